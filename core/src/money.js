@@ -1,0 +1,34 @@
+import Big from 'big.js';
+
+const Decimal = Big();
+Decimal.DP = 30;
+// Venues and people both reject "1e-8", so no value is ever written with an exponent.
+Decimal.NE = -100;
+Decimal.PE = 100;
+
+export const CURRENCIES = ['AUD', 'USD'];
+export const CASH_PLACES = 2;
+export const QTY_PLACES = 8;
+export const PRICE_PLACES = 10;
+
+export const dec = value => new Decimal(value);
+export const ZERO = dec(0);
+
+export const sum = values => values.reduce((total, value) => total.plus(value), ZERO);
+export const sumOf = (rows, field) => sum(rows.map(row => row[field]));
+export const min = (a, b) => (dec(a).lte(b) ? dec(a) : dec(b));
+export const max = (a, b) => (dec(a).gte(b) ? dec(a) : dec(b));
+
+export const roundTo = (value, places) => dec(value).round(places, Decimal.roundHalfUp);
+export const roundDown = (value, places) => dec(value).round(places, Decimal.roundDown);
+export const roundUp = (value, places) => dec(value).round(places, Decimal.roundUp);
+export const toCents = value => roundTo(value, CASH_PLACES);
+export const percentOf = (value, pct) => dec(value).times(pct).times('0.01');
+
+/** Converts at `rate`, the USD that one AUD buys. The result is not rounded. */
+export function convert(amount, from, to, rate) {
+  if (from === to) return dec(amount);
+  return to === 'USD' ? dec(amount).times(rate) : dec(amount).div(rate);
+}
+
+export const midOf = quote => dec(quote.bid).plus(quote.ask).times('0.5');

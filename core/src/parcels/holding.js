@@ -1,0 +1,149 @@
+import { dec, min, PRICE_PLACES, QTY_PLACES, roundDown, roundTo, sumOf, toCents, ZERO } from '../money.js';
+
+export const PARCEL_METHODS = ['fifo', 'lifo', 'highest_cost'];
+export const EMPTY_HOLDING = { qty: '0', cost: '0', parcels: [] };
+
+const oldestFirst = (a, b) => new Date(a.acquired_at) - new Date(b.acquired_at) || a.seq - b.seq;
+const ORDER_OF_USE = {
+  fifo: oldestFirst,
+  lifo: (a, b) => oldestFirst(b, a),
+  highest_cost: (a, b) => dec(b.cost_aud).times(a.qty).cmp(dec(a.cost_aud).times(b.qty)) || oldestFirst(a, b),
+};
+
+const shareOf = (amount, part, whole) => toCents(dec(amount).times(part).div(whole));
+
+/** The parcels that a sale of `qty` would use, each as `{ parcel, qty, cost_aud }`. */
+export function pickParcels(parcels, qty, method) {
+  const picks = [];
+  let wanted = dec(qty);
+  for (const parcel of parcels.filter(candidate => dec(candidate.qty).gt(0)).sort(ORDER_OF_USE[method])) {
+    if (wanted.eq(0)) break;
+    const used = min(wanted, parcel.qty);
+    picks.push({ parcel, qty: used, cost_aud: shareOf(parcel.cost_aud, used, parcel.qty) });
+    wanted = wanted.minus(used);
+  }
+  return picks;
+}
+
+const adjusted = (parcel, qty, costAud) => ({
+  ...parcel,
+  qty: dec(parcel.qty).plus(qty).toFixed(),
+  cost_aud: dec(parcel.cost_aud).plus(costAud).toFixed(),
+});
+
+const newParcel = ({ id, seq, lot, at }) => ({ id, seq, lot: lot ?? id, acquired_at: at, qty: '0', cost_aud: '0' });
+
+function acquire(holding, movement) {
+  const parcels = [];
+  const disposals = [];
+  let qty = dec(movement.qty);
+  let costAud = dec(movement.amount_aud);
+
+  for (const shortfall of holding.parcels.filter(parcel => dec(parcel.qty).lt(0)).sort(oldestFirst)) {
+    if (qty.eq(0)) break;
+    const covered = min(qty, dec(shortfall.qty).neg());
+    const cost = shareOf(costAud, covered, qty);
+    const proceeds = shareOf(shortfall.cost_aud, covered, shortfall.qty);
+    parcels.push(adjusted(shortfall, covered, proceeds));
+    disposals.push({
+      movement_id: shortfall.id,
+      parcel_id: movement.id,
+      acquired_at: movement.at,
+      disposed_at: shortfall.acquired_at,
+      qty: covered.toFixed(),
+      cost_aud: cost.toFixed(),
+      proceeds_aud: proceeds.toFixed(),
+    });
+    qty = qty.minus(covered);
+    costAud = costAud.minus(cost);
+  }
+
+  if (qty.gt(0)) {
+    const sameLot = holding.parcels.find(parcel => parcel.lot === movement.lot);
+    parcels.push(adjusted(sameLot ?? newParcel(movement), qty, costAud));
+  }
+  const cost = dec(holding.cost).plus(shareOf(movement.amount, qty, movement.qty));
+  return { cost, parcels, disposals };
+}
+
+function dispose(holding, movement) {
+  const parcels = [];
+  const disposals = [];
+  let qty = dec(movement.qty).neg();
+  let proceedsAud = dec(movement.amount_aud);
+  const kept = dec(holding.qty).minus(qty);
+  const cost = kept.gt(0) ? roundTo(dec(holding.cost).times(kept).div(holding.qty), PRICE_PLACES) : ZERO;
+
+  for (const pick of pickParcels(holding.parcels, qty, movement.method)) {
+    const proceeds = shareOf(proceedsAud, pick.qty, qty);
+    parcels.push(adjusted(pick.parcel, pick.qty.neg(), pick.cost_aud.neg()));
+    disposals.push({
+      movement_id: movement.id,
+      parcel_id: pick.parcel.id,
+      acquired_at: pick.parcel.acquired_at,
+      disposed_at: movement.at,
+      qty: pick.qty.toFixed(),
+      cost_aud: pick.cost_aud.toFixed(),
+      proceeds_aud: proceeds.toFixed(),
+    });
+    qty = qty.minus(pick.qty);
+    proceedsAud = proceedsAud.minus(proceeds);
+  }
+
+  // Only a busted purchase leaves a sale uncovered. A negative parcel keeps its proceeds until a later buy covers it.
+  if (qty.gt(0)) parcels.push(adjusted(newParcel(movement), qty.neg(), proceedsAud.neg()));
+  return { cost, parcels, disposals };
+}
+
+function split(holding, movement) {
+  const parcels = [...holding.parcels]
+    .sort(oldestFirst)
+    .map(parcel => ({ ...parcel, qty: rescaleQty(parcel.qty, movement.ratio).toFixed() }));
+  if (parcels.length === 0) return { cost: ZERO, parcels, disposals: [] };
+
+  // The largest parcel takes what rounding left over, and the cost of any parcel that rounded to nothing.
+  const largest = parcels.reduce((best, parcel) => (dec(parcel.qty).abs().gt(dec(best.qty).abs()) ? parcel : best));
+  const vanished = parcels.filter(parcel => parcel !== largest && dec(parcel.qty).eq(0));
+  const leftOver = rescaleQty(holding.qty, movement.ratio).minus(sumOf(parcels, 'qty'));
+  Object.assign(largest, adjusted(largest, leftOver, sumOf(vanished, 'cost_aud')));
+  for (const parcel of vanished) parcel.cost_aud = '0';
+  return { cost: dec(holding.cost), parcels, disposals: [] };
+}
+
+/** `ratio` is `{ from, to }`: every `from` units become `to` units. */
+export const rescaleQty = (qty, ratio) => roundDown(dec(qty).times(ratio.to).div(ratio.from), QTY_PLACES);
+
+const EFFECTS = { acquire, dispose, roll_over: dispose, split };
+
+/**
+ * What one movement does to a holding of `{ qty, cost, parcels }`. A movement's `qty` is signed.
+ * Gives the new `qty` and `cost`, only the `parcels` that changed (used-up ones have no quantity), and the `disposals`.
+ */
+export function applyMovement(holding, movement) {
+  const { cost, parcels, disposals } = EFFECTS[movement.kind](holding, movement);
+  const qty = movement.kind === 'split' ? rescaleQty(holding.qty, movement.ratio) : dec(holding.qty).plus(movement.qty);
+  return {
+    qty: qty.toFixed(),
+    cost: cost.toFixed(),
+    parcels,
+    // Rolling an option's premium into shares is not a taxable event.
+    disposals: movement.kind === 'roll_over' ? [] : disposals,
+  };
+}
+
+/** Rebuilds a holding and all its disposals from its history. */
+export function replayMovements(movements) {
+  const parcels = new Map();
+  const disposals = [];
+  let holding = EMPTY_HOLDING;
+  for (const movement of [...movements].sort((a, b) => a.seq - b.seq)) {
+    const effect = applyMovement(holding, movement);
+    for (const parcel of effect.parcels) {
+      if (dec(parcel.qty).eq(0)) parcels.delete(parcel.id);
+      else parcels.set(parcel.id, parcel);
+    }
+    disposals.push(...effect.disposals);
+    holding = { qty: effect.qty, cost: effect.cost, parcels: [...parcels.values()] };
+  }
+  return { ...holding, disposals };
+}

@@ -1,0 +1,1 @@
+export const accountsArea = { name: 'accounts', setup: () => ({}) };

@@ -1,0 +1,1 @@
+export const authArea = { name: 'auth', setup: () => ({}) };

@@ -1,0 +1,1 @@
+export const basketsArea = { name: 'baskets', setup: () => ({}) };

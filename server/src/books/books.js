@@ -1,0 +1,102 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { Book } from './book.js';
+import { defineBookModels } from './models.js';
+import { loadWorkingSets, saveWorkingSets } from './storage.js';
+
+/**
+ * The one door to cash, positions, parcels and orders. A command is
+ *
+ *   account    { id, user_id }; its owner is locked, and its row and cash are always loaded
+ *   key        optional; a command whose key has been booked runs `onRepeat(book)` instead
+ *   load       more rows: [{ from: table, by: { column: value }, where: fixed SQL }]
+ *   decide     (book) => result; synchronous; whatever it throws undoes it
+ *   mayOverdraw  set only where a venue has the last word
+ *
+ * Commands that arrive together share a transaction.
+ */
+export function createBooks({ db, bus, clock }, { batchSize = 256, lanes = db.embedded ? 1 : 2 } = {}) {
+  defineBookModels(db);
+  const waiting = [];
+  const running = new Set();
+
+  function decide(command, set, now, announcements) {
+    const book = new Book({ set, account: command.account, now, announcements });
+    if (command.key) {
+      if (set.get('command_keys', command)) return command.onRepeat?.(book);
+      set.insert('command_keys', { key: command.key, at: now });
+    }
+    const result = command.decide(book);
+    book.checkLimits(command.mayOverdraw);
+    return result;
+  }
+
+  function decideTogether({ commands }, sets, now) {
+    const setOf = command => sets.get(command.account.user_id);
+    const announcements = [];
+    try {
+      const results = commands.map(command => decide(command, setOf(command), now, announcements));
+      for (const command of commands) setOf(command).keep();
+      return { results, announcements };
+    } catch (error) {
+      for (const command of commands) setOf(command).undo();
+      return { error };
+    }
+  }
+
+  async function commit(batch) {
+    let outcomes;
+    try {
+      await db.transaction(async () => {
+        const sets = await loadWorkingSets(
+          db,
+          batch.flatMap(unit => unit.commands),
+        );
+        const now = clock.now();
+        const decided = batch.map(unit => ({ ...unit, ...decideTogether(unit, sets, now) }));
+        await saveWorkingSets(db, sets);
+        for (const { alongside, results } of decided) if (results && alongside) await alongside(results);
+        outcomes = decided;
+      });
+    } catch (error) {
+      // A failed commit may still have happened, so it is never repeated here.
+      if (outcomes || batch.length === 1) return batch.forEach(unit => unit.reject(error));
+      // Halving finds the command that the database refused, and lets its neighbours through.
+      await commit(batch.slice(0, batch.length >> 1));
+      return commit(batch.slice(batch.length >> 1));
+    }
+    for (const { results, announcements = [], error, resolve, reject } of outcomes) {
+      for (const [topic, payload] of announcements) bus.publish(topic, payload);
+      if (results) resolve(results);
+      else reject(error);
+    }
+  }
+
+  function openLane() {
+    const lane = (async () => {
+      await nextTurn();
+      while (waiting.length > 0) {
+        await commit(waiting.splice(0, batchSize));
+        await nextTurn();
+      }
+      running.delete(lane);
+    })();
+    running.add(lane);
+  }
+
+  /** Books all of `commands` or none. `alongside(results)` may write more in the same transaction. */
+  function runTogether(commands, alongside) {
+    if (db.inTransaction()) return Promise.reject(new Error('The books cannot be called inside a transaction'));
+    return new Promise((resolve, reject) => {
+      waiting.push({ commands, alongside, resolve, reject });
+      if (running.size < lanes) openLane();
+    });
+  }
+
+  return {
+    runTogether,
+    run: async command => (await runTogether([command]))[0],
+    async idle() {
+      while (running.size > 0) await Promise.all(running);
+    },
+  };
+}

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto';
+import { dec, sumOf, toCents } from '#core/money';
+import { applyMovement, pickParcels, replayMovements, rescaleQty } from '#core/parcels/holding';
+
+// Each change to a holding is a movement. Positions, parcels and disposals follow from the movements in order.
+
+/** Rows to load in order to read or hold a position. */
+export const positionRows = (accountId, symbol) => [{ from: 'positions', by: { account_id: accountId, symbol } }];
+
+/** Rows to load in order to `acquire`. Acquisitions that name the same `lot` make one parcel. */
+export const acquisitionRows = (accountId, symbol, lot) => [
+  ...positionRows(accountId, symbol),
+  { from: 'parcels', by: { account_id: accountId, symbol }, where: 'qty < 0' },
+  ...(lot ? [{ from: 'parcels', by: { lot } }] : []),
+];
+
+/** Rows to load in order to `dispose`, `rollOver` or `split`. They serve for `acquire` too. */
+export const holdingRows = (accountId, symbol) => [
+  ...positionRows(accountId, symbol),
+  { from: 'parcels', by: { account_id: accountId, symbol } },
+];
+
+/** Rows to load in order to `restate` or `rename`. */
+export const historyRows = (accountId, symbol) => [
+  ...holdingRows(accountId, symbol),
+  { from: 'movements', by: { account_id: accountId, symbol } },
+  { from: 'disposals', by: { account_id: accountId, symbol } },
+];
+
+const scopeOf = (book, symbol) => ({ account_id: book.accountId, symbol });
+
+function move(book, kind, signedQty, details) {
+  const { id = randomUUID(), symbol, cause = 'trade', contra, description, refId = null, at = book.now } = details;
+  const { amount = '0', amountAud = '0', fxRate = null, lot = null, ratio = null } = details;
+  const scope = scopeOf(book, symbol);
+  const position = book.position(symbol);
+  const movement = book.insert('movements', {
+    ...scope,
+    id,
+    seq: position.last_seq + 1,
+    kind,
+    cause,
+    qty: signedQty.toFixed(),
+    amount,
+    amount_aud: amountAud,
+    fx_rate: fxRate,
+    lot,
+    method: book.account.parcel_method,
+    ratio,
+    ref_id: refId,
+    at,
+  });
+
+  const { qty, cost, parcels, disposals } = applyMovement(
+    { ...position, parcels: book.find('parcels', scope) },
+    movement,
+  );
+  for (const parcel of parcels) {
+    book.remove('parcels', parcel);
+    if (!dec(parcel.qty).eq(0)) book.insert('parcels', { ...parcel, ...scope });
+  }
+  for (const disposal of disposals) book.insert('disposals', { ...disposal, ...scope });
+  book.postUnits(
+    symbol,
+    { qty, cost, last_seq: movement.seq },
+    { contra, kind: cause, description, refId, effectiveAt: at },
+  );
+}
+
+/**
+ * Adds units. Takes `symbol`, `qty`, `amount` (their cost with fees, in the instrument's currency), `amountAud`,
+ * `fxRate`, `contra` and `description`, and optionally `cause`, `refId`, `lot`, `at` and `id`. Cash is posted separately.
+ */
+export const acquire = (book, details) => move(book, 'acquire', dec(details.qty), details);
+
+/** Removes units and records the gain. As `acquire`, with the amounts being proceeds net of fees. */
+export const dispose = (book, details) => move(book, 'dispose', dec(details.qty).neg(), details);
+
+/** Removes units without a taxable event, and gives their `{ amount, amountAud }` to carry into another holding. */
+export function rollOver(book, details) {
+  const position = book.position(details.symbol);
+  const picks = pickParcels(
+    book.find('parcels', scopeOf(book, details.symbol)),
+    details.qty,
+    book.account.parcel_method,
+  );
+  const cost = {
+    amount: toCents(dec(position.cost).times(details.qty).div(position.qty)),
+    amountAud: sumOf(picks, 'cost_aud'),
+  };
+  move(book, 'roll_over', dec(details.qty).neg(), { ...details, ...cost });
+  return cost;
+}
+
+/** Rescales a holding by `ratio`, keeping its cost and purchase dates. */
+export function split(book, details) {
+  const { qty } = book.position(details.symbol);
+  move(book, 'split', rescaleQty(qty, details.ratio).minus(qty), { ...details, cause: 'split' });
+}
+
+/** Rebuilds a position, its parcels and its disposals after past movements were corrected or removed. */
+export function restate(book, symbol, entry) {
+  const scope = scopeOf(book, symbol);
+  const movements = book.find('movements', scope).sort((a, b) => a.seq - b.seq);
+
+  let running = dec(0);
+  for (const movement of movements) {
+    const moved = movement.kind === 'split' ? rescaleQty(running, movement.ratio).minus(running) : dec(movement.qty);
+    if (!moved.eq(movement.qty)) book.update('movements', movement, { qty: moved.toFixed() });
+    running = running.plus(moved);
+  }
+
+  const { qty, cost, ...rebuilt } = replayMovements(movements);
+  for (const [table, rows] of Object.entries(rebuilt)) {
+    for (const row of book.find(table, scope)) book.remove(table, row);
+    for (const row of rows) book.insert(table, { ...row, ...scope });
+  }
+  book.postUnits(symbol, { qty, cost }, entry);
+}
+
+/** Carries a holding and its history over to a new symbol. */
+export function rename(book, symbol, newSymbol, entry) {
+  const { qty, cost, last_seq } = book.position(symbol);
+  for (const table of ['movements', 'parcels', 'disposals']) {
+    for (const row of book.find(table, scopeOf(book, symbol))) book.update(table, row, { symbol: newSymbol });
+  }
+  book.postUnits(symbol, { qty: '0', cost: '0', last_seq: 0 }, entry);
+  book.postUnits(newSymbol, { qty, cost, last_seq }, entry);
+}

@@ -1,0 +1,1 @@
+export const confirmationsArea = { name: 'confirmations', setup: () => ({}) };

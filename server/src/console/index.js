@@ -1,0 +1,1 @@
+export const consoleArea = { name: 'console', setup: () => ({}) };

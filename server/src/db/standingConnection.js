@@ -1,0 +1,41 @@
+import pg from 'pg';
+import { postgresOptions } from './postgresOptions.js';
+
+const RETRY_MS = 500;
+const SILENCE_MS = 5000;
+
+/** One PostgreSQL connection outside the pool, for LISTEN and session locks, reopened whenever it drops. */
+export async function keepConnected({ settings, log }, { onConnect, onDrop }) {
+  let client;
+  let retry;
+  let closed = false;
+
+  async function open() {
+    const opening = new pg.Client({
+      ...postgresOptions(settings),
+      query_timeout: SILENCE_MS,
+      connectionTimeoutMillis: SILENCE_MS,
+    });
+    client = opening;
+    const drop = error => {
+      if (closed || client !== opening) return;
+      log.warn({ err: error }, 'database connection lost');
+      client = undefined;
+      opening.end().catch(() => {});
+      onDrop();
+      retry = setTimeout(open, RETRY_MS);
+    };
+    opening.on('error', drop);
+    await opening
+      .connect()
+      .then(() => onConnect(opening, drop))
+      .catch(drop);
+  }
+
+  await open();
+  return async function close() {
+    closed = true;
+    clearTimeout(retry);
+    await client?.end();
+  };
+}

@@ -1,0 +1,1 @@
+export const exceptionsArea = { name: 'exceptions', setup: () => ({}) };

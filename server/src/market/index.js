@@ -1,0 +1,1 @@
+export const marketArea = { name: 'market', setup: () => ({}) };

@@ -1,0 +1,35 @@
+import { found, invalidRequest } from '#core/refusal';
+import { INSTANT, JSONB, serialKey, TEXT } from '../db/columns.js';
+
+/** What operators can do, from the `brolga` command and the console alike, and the append-only log of it. */
+export function createOperations(ctx, definitions) {
+  const LogEntry = ctx.db.define('OperationsLogEntry', 'operations_log', {
+    id: serialKey(),
+    at: INSTANT,
+    actor: TEXT,
+    action: TEXT,
+    subject: TEXT,
+    detail: JSONB,
+  });
+
+  /** The log outlives a customer's deletion, so `subject` and `detail` name people by id only. */
+  const record = ({ actor, action, subject = null, detail = {} }) =>
+    LogEntry.create({ at: ctx.clock.now(), actor, action, subject, detail });
+
+  return {
+    definitions,
+    record,
+    /** Gives `{ message, ok, ...}`. An operation that is not `readOnly` is logged once it has been accepted. */
+    async run(name, given, { actor, progress = () => {} }) {
+      const operation = found(
+        definitions.find(definition => definition.name === name),
+        'Operation',
+      );
+      const { success, data: input, error } = operation.input.safeParse(given);
+      if (!success) throw invalidRequest(error);
+      const result = await operation.run(ctx, input, { actor, progress });
+      if (!operation.readOnly) await record({ actor, action: name, subject: result.subject, detail: input });
+      return { ok: true, ...result };
+    },
+  };
+}

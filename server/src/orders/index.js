@@ -1,0 +1,1 @@
+export const ordersArea = { name: 'orders', setup: () => ({}) };

@@ -1,0 +1,1 @@
+export const plansArea = { name: 'plans', setup: () => ({}) };

@@ -1,0 +1,1 @@
+export const privacyArea = { name: 'privacy', setup: () => ({}) };

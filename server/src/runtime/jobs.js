@@ -1,0 +1,55 @@
+/**
+ * Timed work. A job asks the database what is due at the clock's time, does a bounded batch of it and
+ * gives the number of things it did. It runs again at once until that is zero.
+ */
+export function createJobs({ clock, bus, log }) {
+  const jobs = new Map();
+  let isRunning = false;
+  let workDone = 0;
+
+  async function drain(job) {
+    while (job.isWanted && isRunning) {
+      job.isWanted = false;
+      try {
+        const count = await job.run(clock.now());
+        if (count > 0) {
+          workDone += count;
+          job.isWanted = true;
+        }
+      } catch (error) {
+        log.error({ err: error, job: job.name }, 'job failed');
+      }
+    }
+    job.draining = undefined;
+  }
+
+  function trigger(job) {
+    job.isWanted = true;
+    return (job.draining ??= Promise.resolve(job).then(drain));
+  }
+
+  bus.subscribe('wake_job', name => void (jobs.has(name) && trigger(jobs.get(name))));
+
+  return {
+    add: ({ name, everyMs, run }) => void jobs.set(name, { name, everyMs, run }),
+    /** Runs a job now, in every process, instead of at its next interval. */
+    wake: name => bus.publish('wake_job', name),
+    /** Grows whenever a job does something. */
+    workDone: () => workDone,
+    async runDue() {
+      for (const job of jobs.values()) await trigger(job);
+    },
+    start() {
+      isRunning = true;
+      for (const job of jobs.values()) {
+        job.timer = setInterval(() => trigger(job), job.everyMs);
+        trigger(job);
+      }
+    },
+    async stop() {
+      isRunning = false;
+      for (const job of jobs.values()) clearInterval(job.timer);
+      await Promise.all([...jobs.values()].map(job => job.draining));
+    },
+  };
+}

@@ -1,0 +1,1 @@
+export const systemArea = { name: 'system', setup: () => ({}) };

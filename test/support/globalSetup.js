@@ -1,0 +1,3 @@
+import { prepareTemplate } from './freshDatabase.js';
+
+export const setup = prepareTemplate;
