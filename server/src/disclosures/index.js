@@ -1,1 +1,44 @@
-export const disclosuresArea = { name: 'disclosures', setup: () => ({}) };
+import { Refusal } from '#core/refusal';
+import { INSTANT, key, TEXT, UUID } from '../db/columns.js';
+import { DOCUMENTS } from './documents/index.js';
+import { addDisclosureRoutes } from './routes.js';
+
+function setup(ctx) {
+  const Disclosure = ctx.db.define('Disclosure', 'disclosures', {
+    user_id: key(UUID),
+    kind: key(TEXT),
+    version: key(TEXT),
+    accepted_at: INSTANT,
+  });
+  addDisclosureRoutes(ctx);
+
+  const currentVersion = (userId, kind) => ({ user_id: userId, kind, version: DOCUMENTS[kind].version });
+  const hasAccepted = async (userId, kind) => (await Disclosure.count({ where: currentVersion(userId, kind) })) > 0;
+
+  /** Every version that the user has accepted, oldest first. */
+  const acceptances = userId =>
+    Disclosure.findAll({
+      attributes: ['kind', 'version', 'accepted_at'],
+      where: { user_id: userId },
+      order: ['accepted_at', 'kind'],
+      raw: true,
+    });
+
+  return {
+    hasAccepted,
+    acceptances,
+    /** Accepting again keeps the first date. */
+    accept: (userId, kind) =>
+      Disclosure.bulkCreate([{ ...currentVersion(userId, kind), accepted_at: ctx.clock.now() }], {
+        ignoreDuplicates: true,
+      }),
+    async require(userId, kind) {
+      if (await hasAccepted(userId, kind)) return;
+      throw new Refusal('disclosure_required', `Read and accept “${DOCUMENTS[kind].title}” first`, { kind });
+    },
+    exportUser: async user => ({ disclosures: await acceptances(user.id) }),
+    eraseUser: user => Disclosure.destroy({ where: { user_id: user.id } }),
+  };
+}
+
+export const disclosuresArea = { name: 'disclosures', setup };

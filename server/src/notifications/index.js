@@ -1,1 +1,48 @@
-export const notificationsArea = { name: 'notifications', setup: () => ({}) };
+import { MINUTE_MS } from '#core/calendar/dates';
+import { mailUnshown } from './mailUnshown.js';
+import { defineNotification } from './models.js';
+import { addNotificationRoutes } from './routes.js';
+import { notificationSchema } from './schemas.js';
+
+/** `emailed` says that the subject has a mail of its own, so no copy follows. */
+const toRow = ({ emailed = false, ...notification }, now) => ({
+  ...notification,
+  created_at: now,
+  mail_due_at: emailed ? null : new Date(now.getTime() + MINUTE_MS),
+});
+
+function setup(ctx) {
+  const Notification = defineNotification(ctx.db);
+  addNotificationRoutes(ctx);
+  ctx.jobs.add({ name: 'mail-notifications', everyMs: 5000, run: now => mailUnshown(ctx, now) });
+
+  /** Joins an open transaction. A notification whose `key` its user already has is dropped. */
+  async function sendAll(notifications) {
+    const now = ctx.clock.now();
+    const rows = notifications.map(notification => toRow(notification, now));
+    for (const row of await ctx.db.insertRows('notifications', rows, 'ON CONFLICT DO NOTHING RETURNING *')) {
+      const payload = notificationSchema.parse(row);
+      ctx.bus.publish('user_event', { user_id: row.user_id, event: 'notification', payload });
+    }
+  }
+
+  return {
+    sendAll,
+    send: notification => sendAll([notification]),
+
+    /** Inside the books, where the command's own key guards against repeats. */
+    write(book, notification) {
+      const about = { user_id: book.account.user_id, account_id: book.accountId };
+      const row = book.insert('notifications', toRow({ ...notification, ...about }, book.now));
+      book.emit('notification', notificationSchema.parse(row));
+    },
+
+    async exportUser(user) {
+      const rows = await Notification.findAll({ where: { user_id: user.id }, order: ['seq'], raw: true });
+      return { notifications: rows.map(row => notificationSchema.parse(row)) };
+    },
+    eraseUser: user => Notification.destroy({ where: { user_id: user.id } }),
+  };
+}
+
+export const notificationsArea = { name: 'notifications', setup };

@@ -1,0 +1,20 @@
+const BATCH = 200;
+
+/** E-mails what no device showed in time. The claim and the mail commit together, so each is sent once. */
+export const mailUnshown = (ctx, now) =>
+  ctx.db.transaction(async () => {
+    const due = await ctx.db.query(
+      `WITH claimed AS (
+         UPDATE notifications SET mail_due_at = NULL
+         WHERE id = ANY (ARRAY(
+           SELECT id FROM notifications WHERE mail_due_at <= $1 ORDER BY mail_due_at LIMIT $2 FOR UPDATE SKIP LOCKED))
+         RETURNING user_id, seq, title, body, link)
+       SELECT claimed.*, users.email FROM claimed JOIN users ON users.id = claimed.user_id ORDER BY seq`,
+      [now, BATCH],
+    );
+    for (const { email, title, body, link } of due.filter(notification => notification.email)) {
+      const address = `${ctx.settings.BROLGA_PUBLIC_URL}${link ?? '/'}`;
+      await ctx.mail.send({ to: email, subject: title, text: `${body}\n\nOpen in Brolga: ${address}` });
+    }
+    return due.length;
+  });
