@@ -1,0 +1,88 @@
+import { currencyOfMarket, marketOf } from '#core/instruments/symbols';
+
+const TOPIC = 'instruments_changed';
+
+// One JSON value crosses from the database several times faster than ten thousand rows do.
+const SELECT = `SELECT coalesce(json_agg(listed), '[]') AS rows FROM (
+  SELECT symbol, market, class, name, currency, underlying, expiry, strike::text, "right", multiplier,
+         state, leveraged, sample, sector, popularity, revision
+  FROM instruments WHERE $1::text[] IS NULL OR symbol = ANY($1)) listed`;
+
+const differs = (row, known) => !known || Object.keys(known).some(field => field in row && row[field] !== known[field]);
+
+/** Every instrument, in memory, kept the same in each server process. */
+export function createRegistry({ db, bus }) {
+  const bySymbol = new Map();
+  const read = async (symbols = null) => (await db.one(SELECT, [symbols])).rows;
+  let edition = 0;
+
+  function remember(rows) {
+    // Two processes' messages can cross, so the revision decides.
+    const fresh = rows.filter(row => row.revision > (bySymbol.get(row.symbol)?.revision ?? 0));
+    for (const row of fresh) bySymbol.set(row.symbol, row);
+    if (fresh.some(row => row.class !== 'option')) edition += 1;
+  }
+
+  function forget(symbols) {
+    for (const symbol of symbols) bySymbol.delete(symbol);
+    if (symbols.length > 0) edition += 1;
+  }
+
+  async function load() {
+    const before = [...bySymbol.keys()];
+    const rows = await read();
+    const stored = new Set(rows.map(row => row.symbol));
+    forget(before.filter(symbol => !stored.has(symbol)));
+    remember(rows);
+  }
+
+  async function write(rows) {
+    await db.lock('instruments');
+    const table = db.table('instruments');
+    const stored = new Map((await read(rows.map(row => row.symbol))).map(row => [row.symbol, row]));
+    const merged = new Map();
+    for (const row of rows) {
+      const market = marketOf(row.symbol);
+      const known = merged.get(row.symbol) ?? stored.get(row.symbol);
+      const base = known ?? table.complete({ market, currency: currencyOfMarket(market) });
+      const fields = Object.entries(base).map(([field, value]) => [
+        field,
+        row[field] === undefined ? value : row[field],
+      ]);
+      merged.set(row.symbol, { ...Object.fromEntries(fields), revision: base.revision + 1 });
+    }
+    const written = JSON.parse(JSON.stringify([...merged.values()]));
+    await db.insertRows(
+      'instruments',
+      written.filter(row => !stored.has(row.symbol)),
+    );
+    await db.query(table.updateSql('$1'), [JSON.stringify(written.filter(row => stored.has(row.symbol)))]);
+    bus.publish(TOPIC, { rows: written });
+  }
+
+  bus.subscribe(TOPIC, ({ rows = [], removed = [] }) => {
+    remember(rows);
+    forget(removed);
+  });
+  bus.subscribe('resync', load);
+
+  return {
+    load,
+    get: symbol => bySymbol.get(symbol),
+    all: () => [...bySymbol.values()],
+    /** Rises whenever anything but an option contract changes, so that indexes know when they are out of date. */
+    edition: () => edition,
+
+    /** Adds instruments, or changes the given fields of known ones. `get` sees them once the transaction commits. */
+    async upsert(rows) {
+      const changes = rows.filter(row => differs(row, bySymbol.get(row.symbol)));
+      if (changes.length > 0) await db.transaction(() => write(changes));
+    },
+
+    /** Only for instruments that nothing refers to. Any other is delisted, so that its history keeps its name. */
+    async remove(symbols) {
+      await db.models.Instrument.destroy({ where: { symbol: symbols } });
+      bus.publish(TOPIC, { removed: symbols });
+    },
+  };
+}

@@ -1,0 +1,30 @@
+import { CLASSES, MARKETS, SEARCH_CLASSES } from '#core/instruments/symbols';
+import { pageQuery } from '../http/paging.js';
+import { currency, date, decimal, z } from '../http/schemas.js';
+
+export const instrumentSchema = z
+  .object({
+    symbol: z.string(),
+    market: z.enum(MARKETS),
+    class: z.enum(CLASSES),
+    name: z.string(),
+    currency,
+    underlying: z.string().nullable(),
+    expiry: date.nullable(),
+    strike: decimal.nullable(),
+    right: z.enum(['call', 'put']).nullable(),
+    multiplier: z.int(),
+    state: z.enum(['active', 'delisted']),
+    leveraged: z.boolean().describe('A leveraged or inverse fund'),
+    sample: z.boolean().describe('A fictional fund'),
+    sector: z.string().nullable(),
+  })
+  .openapi('Instrument');
+
+export const searchText = z.string().trim().max(200).optional();
+
+export const instrumentQuery = pageQuery.extend({
+  q: searchText,
+  class: z.enum([...new Set([...CLASSES, ...Object.keys(SEARCH_CLASSES)])]).optional(),
+  market: z.enum(MARKETS).optional(),
+});
