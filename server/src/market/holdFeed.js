@@ -1,0 +1,108 @@
+import { faultOf, FX_SYMBOL, tidyQuote } from '#core/market/quotes';
+import { RENEW_EVERY_MS } from './quoteBoard.js';
+
+const LEASE_MS = 4 * RENEW_EVERY_MS;
+
+/**
+ * The duty of the one process that holds the market feed. Subscriptions are leases: any process may take or renew one
+ * over the bus, and one that nobody renews is given up.
+ */
+export function holdFeed(ctx, recorder) {
+  const { bus, clock, db, log } = ctx;
+  const leases = new Map();
+  const dropped = { crossed: 0, zero: 0, out_of_order: 0, malformed: 0 };
+  let feed;
+
+  function lease(symbols) {
+    if (!feed) return;
+    const until = performance.now() + LEASE_MS;
+    const added = [];
+    for (const symbol of symbols) {
+      if (!leases.has(symbol)) added.push(symbol);
+      leases.set(symbol, { ...leases.get(symbol), until });
+    }
+    if (added.length > 0) feed.subscribe(added);
+  }
+
+  function endLapsedLeases() {
+    const lapsed = [...leases.keys()].filter(symbol => leases.get(symbol).until < performance.now());
+    if (lapsed.length === 0) return;
+    for (const symbol of lapsed) leases.delete(symbol);
+    feed.unsubscribe(lapsed);
+    bus.publish('symbols_dropped', lapsed);
+  }
+
+  async function reviewLeases() {
+    if (!feed) return;
+    const held = await db.query('SELECT DISTINCT symbol FROM positions WHERE qty <> 0');
+    const needed = [...held.map(row => row.symbol), ...(await ctx.ask('neededSymbols')).flatMap(list => [...list])];
+    lease([FX_SYMBOL, ...needed.filter(symbol => ctx.instruments.get(symbol)?.state === 'active')]);
+    endLapsedLeases();
+  }
+
+  function onQuotes(arrived) {
+    const now = clock.now();
+    const accepted = [];
+    for (const raw of arrived) {
+      const held = leases.get(raw.symbol);
+      if (!held) continue;
+      const fault = faultOf(raw, held.quote);
+      if (fault) {
+        dropped[fault] += 1;
+        continue;
+      }
+      const quote = tidyQuote(raw, now);
+      recorder.record(quote, held.quote, now);
+      held.quote = quote;
+      accepted.push(quote);
+    }
+    if (accepted.length > 0) bus.publish('quotes', accepted);
+  }
+
+  // A halt and its lifting must reach the database in the order they were announced.
+  let lastWrite = Promise.resolve();
+  const inOrder = write =>
+    (lastWrite = lastWrite.then(write).catch(error => log.error({ err: error }, 'feed notice was not stored')));
+
+  function onHalt({ symbol, halted }) {
+    const halt = { scope: symbol, source: 'feed' };
+    return inOrder(() =>
+      halted ? ctx.controls.setHalt({ ...halt, reason: 'Halted by the exchange' }) : ctx.controls.clearHalt(halt),
+    );
+  }
+
+  bus.subscribe('symbols_wanted', ({ symbols, unseen }) => {
+    const known = unseen.map(symbol => leases.get(symbol)?.quote).filter(Boolean);
+    if (known.length > 0) bus.publish('quotes', known);
+    lease(symbols);
+  });
+
+  const duty = ctx.leadership.add('market_feed', {
+    async start() {
+      await ctx.links.feed.start({
+        onQuotes,
+        onHalt,
+        onAlive: markets => bus.publish('feed_alive', markets),
+        onInstruments: rows => inOrder(() => ctx.instruments.upsert(rows)),
+      });
+      feed = ctx.links.feed;
+      bus.publish('feed_started');
+      await reviewLeases();
+    },
+    async stop() {
+      feed?.unsubscribe([...leases.keys()]);
+      feed = undefined;
+      leases.clear();
+      await ctx.links.feed.stop();
+      await inOrder(recorder.save);
+    },
+  });
+
+  ctx.jobs.add({ name: 'review_subscriptions', everyMs: RENEW_EVERY_MS, run: reviewLeases });
+
+  return {
+    isHeld: duty.isHeld,
+    subscribedSymbols: () => [...leases.keys()],
+    droppedQuotes: () => ({ ...dropped }),
+  };
+}

@@ -1,0 +1,107 @@
+import { FX_SYMBOL } from '#core/market/quotes';
+
+const SILENT_AFTER_MS = 10_000;
+const SNAPSHOT_WAIT_MS = 3000;
+export const RENEW_EVERY_MS = 30_000;
+
+/** What every process knows of the market: the latest quotes, which of them are live, and whether the feed is. */
+export function createQuoteBoard(ctx) {
+  const { bus, db } = ctx;
+  const latest = new Map();
+  // Symbols that the feed is keeping up to date. Any other quote on the board is only the last one known.
+  const live = new Set();
+  const askedAt = new Map();
+  const heardAt = new Map();
+  const waiters = new Set();
+
+  const marketOf = symbol => ctx.instruments.get(symbol)?.market;
+  const isQuoted = symbol => symbol === FX_SYMBOL || ctx.instruments.get(symbol)?.state === 'active';
+
+  /** Without a market: whether every feed is silent. */
+  function isFeedSilent(market) {
+    const heard = market ? heardAt.get(market) : Math.max(...heardAt.values());
+    return !(performance.now() - heard <= SILENT_AFTER_MS);
+  }
+
+  /** Asks whichever process holds the feed to subscribe, or to stay subscribed. */
+  function want(symbols) {
+    const now = performance.now();
+    const due = symbols.filter(symbol => !(now - askedAt.get(symbol)?.last < RENEW_EVERY_MS / 2) && isQuoted(symbol));
+    if (due.length === 0) return;
+    db.afterCommit(() => {
+      for (const symbol of due) askedAt.set(symbol, { first: askedAt.get(symbol)?.first ?? now, last: now });
+      bus.publish('symbols_wanted', { symbols: due, unseen: due.filter(symbol => !live.has(symbol)) });
+    });
+  }
+
+  function snapshotsOf(symbols) {
+    return new Promise(resolve => {
+      const waiter = { missing: new Set(symbols), finish };
+      const timer = setTimeout(finish, SNAPSHOT_WAIT_MS);
+      function finish() {
+        clearTimeout(timer);
+        waiters.delete(waiter);
+        resolve();
+      }
+      waiters.add(waiter);
+    });
+  }
+
+  // A symbol that the feed has never answered for holds up its first callers only.
+  const isOnItsWay = symbol =>
+    !live.has(symbol) &&
+    performance.now() - askedAt.get(symbol)?.first < SNAPSHOT_WAIT_MS &&
+    !isFeedSilent(marketOf(symbol));
+
+  async function quotes(wanted) {
+    const symbols = [...wanted];
+    want(symbols);
+    const awaited = symbols.filter(isOnItsWay);
+    // Inside a transaction the request has not left yet, and waiting would hold its locks.
+    if (awaited.length > 0 && !db.inTransaction()) await snapshotsOf(awaited);
+    return new Map(symbols.filter(symbol => latest.has(symbol)).map(symbol => [symbol, latest.get(symbol)]));
+  }
+
+  function forget(symbols) {
+    for (const symbol of symbols) {
+      live.delete(symbol);
+      askedAt.delete(symbol);
+    }
+  }
+
+  function askAgain() {
+    const symbols = [...askedAt.keys()];
+    forget([...symbols, ...live]);
+    want(symbols);
+  }
+
+  bus.subscribe('quotes', arrived => {
+    for (const quote of arrived) {
+      latest.set(quote.symbol, quote);
+      live.add(quote.symbol);
+    }
+    for (const waiter of waiters) {
+      for (const { symbol } of arrived) waiter.missing.delete(symbol);
+      if (waiter.missing.size === 0) waiter.finish();
+    }
+  });
+  bus.subscribe('feed_alive', markets => markets.forEach(market => heardAt.set(market, performance.now())));
+  bus.subscribe('symbols_dropped', forget);
+  bus.subscribe('feed_started', askAgain);
+  bus.subscribe('resync', askAgain);
+
+  return {
+    want,
+    quotes,
+    isFeedSilent,
+    quote: async symbol => (await quotes([symbol])).get(symbol) ?? null,
+    latest: symbol => latest.get(symbol) ?? null,
+    /** Whether `latest` is the price right now, and not merely the last one known. */
+    isLive: symbol => live.has(symbol) && !isFeedSilent(marketOf(symbol)),
+
+    async load() {
+      const rows = await db.query('SELECT DISTINCT ON (symbol) quote FROM stored_quotes ORDER BY symbol, date DESC');
+      for (const { quote } of rows) if (!latest.has(quote.symbol)) latest.set(quote.symbol, quote);
+    },
+  };
+}

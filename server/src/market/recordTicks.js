@@ -1,0 +1,83 @@
+import { addDays, DAY_MS, sydneyDate } from '#core/calendar/dates';
+import { candleTime } from '#core/market/candles';
+
+const KEPT_DAYS = { '1m': 30, '1h': 730 };
+const SPANS = ['1m', '1h', '1D'];
+
+const REPLACE_QUOTE = 'ON CONFLICT (symbol, date) DO UPDATE SET quote = excluded.quote, source = excluded.source';
+const EXTEND_CANDLE = `ON CONFLICT (symbol, span, ts) DO UPDATE SET
+  high = greatest(tick_candles.high, excluded.high), low = least(tick_candles.low, excluded.low),
+  close = excluded.close, volume = tick_candles.volume + excluded.volume`;
+
+/** A quote's volume is the day's running total, which starts again each day. */
+function tradedSince(previous, quote) {
+  if (!previous) return 0;
+  return quote.volume >= previous.volume ? quote.volume - previous.volume : quote.volume;
+}
+
+/** Gathers ticks into candles and each day's last quote, and saves them a batch at a time. */
+export function createRecorder(ctx) {
+  const { db } = ctx;
+  let quotes = new Map();
+  let candles = new Map();
+  let saving = Promise.resolve();
+
+  function keep(quote, now) {
+    const date = sydneyDate(now);
+    quotes.set(`${quote.symbol} ${date}`, { symbol: quote.symbol, date, quote, source: ctx.links.feed.source });
+  }
+
+  function extend(part) {
+    const key = `${part.symbol} ${part.span} ${part.ts}`;
+    const candle = candles.get(key);
+    if (!candle) return void candles.set(key, part);
+    if (Number(part.high) > Number(candle.high)) candle.high = part.high;
+    if (Number(part.low) < Number(candle.low)) candle.low = part.low;
+    candle.close = part.close;
+    candle.volume += part.volume;
+  }
+
+  function record(quote, previous, now) {
+    keep(quote, now);
+    const { symbol, last } = quote;
+    const instrument = ctx.instruments.get(symbol);
+    const at = new Date(quote.ts);
+    if (!instrument || !ctx.controls.calendar().sessionFor(instrument, at).isOpen) return;
+    const tick = { symbol, open: last, high: last, low: last, close: last, volume: tradedSince(previous, quote) };
+    for (const span of SPANS) extend({ ...tick, span, ts: candleTime(at.getTime(), span, instrument.market) });
+  }
+
+  async function write() {
+    const batch = { quotes, candles: [...candles.values()] };
+    if (batch.quotes.size === 0) return;
+    quotes = new Map();
+    candles = new Map();
+    try {
+      await db.transaction(async () => {
+        await db.insertRows('stored_quotes', [...batch.quotes.values()], REPLACE_QUOTE);
+        const rows = batch.candles.map(candle => ({ ...candle, ts: new Date(candle.ts) }));
+        await db.insertRows('tick_candles', rows, EXTEND_CANDLE);
+      });
+    } catch (error) {
+      // The batch goes back in front of what has arrived since, for the next try.
+      const newer = [...candles.values()];
+      quotes = new Map([...batch.quotes, ...quotes]);
+      candles = new Map();
+      [...batch.candles, ...newer].forEach(extend);
+      throw error;
+    }
+  }
+
+  async function prune(now) {
+    for (const [span, days] of Object.entries(KEPT_DAYS)) {
+      await db.query('DELETE FROM tick_candles WHERE span = $1 AND ts < $2', [span, new Date(now - days * DAY_MS)]);
+    }
+    await db.query(
+      `DELETE FROM stored_quotes old WHERE date < $1
+       AND EXISTS (SELECT FROM stored_quotes newer WHERE newer.symbol = old.symbol AND newer.date > old.date)`,
+      [addDays(sydneyDate(now), -1)],
+    );
+  }
+
+  return { record, keep, prune, save: () => (saving = saving.then(write, write)) };
+}
