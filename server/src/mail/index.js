@@ -1,1 +1,53 @@
-export const mailArea = { name: 'mail', setup: () => ({}) };
+import { z } from 'zod';
+import { INSTANT, INTEGER, JSONB, serialKey } from '../db/columns.js';
+import { deliverDueMail } from './deliver.js';
+
+const KEEP_TRYING_MS = 7 * 24 * 3600_000;
+
+const packAttachment = ({ filename, content, contentType }) => ({
+  filename,
+  contentType,
+  content: Buffer.from(content).toString('base64'),
+  encoding: 'base64',
+});
+
+const outboxRow = ({ to, subject, text, attachments = [], expiresAt = new Date(Date.now() + KEEP_TRYING_MS) }) => ({
+  message: { to, subject, text, attachments: attachments.map(packAttachment) },
+  attempts: 0,
+  due_at: new Date(),
+  expires_at: expiresAt,
+});
+
+/** Mail is stored with the change that caused it, and sent once that has committed. */
+export const mailArea = {
+  name: 'mail',
+  settings: {
+    BROLGA_SMTP_URL: z
+      .url({ protocol: /^smtps?$/ })
+      .describe('The mail server, as smtp://user:password@host:587 or smtps://user:password@host:465'),
+    BROLGA_SMTP_CA_FILE: z.string().optional().describe("The authority that signed the mail server's certificate"),
+    BROLGA_MAIL_FROM: z.string().includes('@').describe('The sender of all mail, such as Brolga <hello@example.com>'),
+  },
+  setup(ctx) {
+    const OutboxMail = ctx.db.define('OutboxMail', 'mail_outbox', {
+      id: serialKey(),
+      message: JSONB,
+      attempts: INTEGER,
+      due_at: INSTANT,
+      expires_at: INSTANT,
+    });
+    ctx.jobs.add({ name: 'mail', everyMs: 5000, run: () => deliverDueMail(ctx) });
+
+    return {
+      async send(mail) {
+        await OutboxMail.create(outboxRow(mail), { returning: false });
+        ctx.jobs.wake('mail');
+      },
+      write(book, mail) {
+        book.insert('mail_outbox', outboxRow(mail));
+        book.announce('wake_job', 'mail');
+      },
+      stop: () => ctx.links.mail?.close(),
+    };
+  },
+};
