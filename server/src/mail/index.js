@@ -38,15 +38,20 @@ export const mailArea = {
     });
     ctx.jobs.add({ name: 'mail', everyMs: 5000, run: () => deliverDueMail(ctx) });
 
+    async function sendAll(mails) {
+      if (mails.length === 0) return;
+      await ctx.db.insertRows('mail_outbox', mails.map(outboxRow));
+      ctx.jobs.wake('mail');
+    }
+
     return {
-      async send(mail) {
-        await OutboxMail.create(outboxRow(mail), { returning: false });
-        ctx.jobs.wake('mail');
-      },
+      sendAll,
+      send: mail => sendAll([mail]),
       write(book, mail) {
         book.insert('mail_outbox', outboxRow(mail));
         book.announce('wake_job', 'mail');
       },
+      eraseUser: user => OutboxMail.destroy({ where: { message: { to: user.email } } }),
       stop: () => ctx.links.mail?.close(),
     };
   },
