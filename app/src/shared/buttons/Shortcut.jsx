@@ -1,0 +1,29 @@
+import { StyleSheet } from 'react-native';
+import { Row } from '../basics/layout';
+import { Text } from '../basics/Text';
+import { IconCircle } from '../graphics/avatars';
+import { Tappable } from './Tappable';
+
+export function Shortcut({ icon, title, disabled, ...rest }) {
+  return (
+    <Tappable disabled={disabled} style={[styles.shortcut, disabled && styles.disabled]} {...rest}>
+      <IconCircle icon={icon} size={44} />
+      <Text variant="small" weight="medium" align="center">
+        {title}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function ShortcutRow({ children }) {
+  return (
+    <Row gap={0} align="flex-start" justify="space-around" wrap>
+      {children}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  shortcut: { minWidth: 60, alignItems: 'center', gap: 6 },
+  disabled: { opacity: 0.35 },
+});

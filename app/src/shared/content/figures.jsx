@@ -1,0 +1,102 @@
+import { Children, cloneElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { space } from '../../theme';
+import { Row, Stack } from '../basics/layout';
+import { Text } from '../basics/Text';
+import { NO_FIGURE } from './badges';
+
+function Figure({ children, ...text }) {
+  if (children && typeof children === 'object') return children;
+  return (
+    <Text weight="semibold" numeric {...text}>
+      {children ?? NO_FIGURE}
+    </Text>
+  );
+}
+
+function Note({ children, align }) {
+  if (!children) return null;
+  return (
+    <Text variant="caption" tone="muted" align={align}>
+      {children}
+    </Text>
+  );
+}
+
+/** A label on the left and its value on the right. `strong` marks a total. */
+export function ValueRow({ label, value, hint, valueHint, tone, strong, trailing, testID }) {
+  return (
+    <Row role="group" aria-label={label} testID={testID} gap={space.md} align={trailing ? 'center' : 'flex-start'}>
+      <Stack gap={2} style={styles.label}>
+        <Text
+          variant={strong ? 'body' : 'label'}
+          weight={strong ? 'semibold' : 'regular'}
+          tone={strong ? 'text' : 'muted'}
+        >
+          {label}
+        </Text>
+        <Note>{hint}</Note>
+      </Stack>
+      <Stack gap={2} align="flex-end" style={styles.value}>
+        <Figure variant={strong ? 'lead' : 'label'} tone={tone} align="right" style={styles.fitted} selectable>
+          {value}
+        </Figure>
+        <Note align="right">{valueHint}</Note>
+      </Stack>
+      {trailing}
+    </Row>
+  );
+}
+
+/** A small label above its value. */
+export function Stat({ label, value, hint, tone, align = 'left', variant = 'body', grow, style }) {
+  return (
+    <Stack
+      role="group"
+      aria-label={label}
+      gap={2}
+      grow={grow}
+      align={align === 'right' ? 'flex-end' : 'flex-start'}
+      style={[styles.stat, style]}
+    >
+      <Note align={align}>{label}</Note>
+      <Figure variant={variant} tone={tone} align={align}>
+        {value}
+      </Figure>
+      <Note align={align}>{hint}</Note>
+    </Stack>
+  );
+}
+
+/** Stats spread across a row, with the last against the right edge. */
+export function StatRow({ children, style }) {
+  const stats = Children.toArray(children);
+  return (
+    <Row gap={space.md} align="flex-start" justify="space-between" style={style}>
+      {stats.map((stat, index) =>
+        index > 0 && index === stats.length - 1 ? cloneElement(stat, { align: 'right' }) : stat,
+      )}
+    </Row>
+  );
+}
+
+/** A headline figure with its currency or unit in grey after it. */
+export function BigFigure({ value, unit, variant = 'balance', ...text }) {
+  return (
+    <Text variant={variant} weight="semibold" numeric {...text}>
+      {value ?? NO_FIGURE}
+      {Boolean(unit) && (
+        <Text variant={variant === 'balance' ? 'lead' : 'caption'} weight="regular" tone="muted">
+          {` ${unit}`}
+        </Text>
+      )}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flexGrow: 1, flexShrink: 1 },
+  value: { maxWidth: '65%' },
+  fitted: { maxWidth: '100%' },
+  stat: { flexShrink: 1 },
+});

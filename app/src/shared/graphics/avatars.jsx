@@ -1,0 +1,50 @@
+import { View } from 'react-native';
+import { useTheme } from '../../theme';
+import { Icon } from '../basics/Icon';
+import { Text } from '../basics/Text';
+
+export function Circle({ size, color, children }) {
+  const shape = { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' };
+  return (
+    <View aria-hidden style={[shape, { backgroundColor: color }]}>
+      {children}
+    </View>
+  );
+}
+
+export function Letters({ size, tone, children }) {
+  return (
+    <Text
+      weight="semibold"
+      tone={tone}
+      allowFontScaling={false}
+      style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
+    >
+      {children}
+    </Text>
+  );
+}
+
+export function IconCircle({ icon, tone, fill = 'panel', size = 36 }) {
+  const { colors } = useTheme();
+  return (
+    <Circle size={size} color={colors[fill]}>
+      <Icon name={icon} tone={tone} size={Math.round(size / 4) * 2} />
+    </Circle>
+  );
+}
+
+/** A person's initials, from their name or e-mail address. */
+export function PersonAvatar({ name, size = 34 }) {
+  const { colors } = useTheme();
+  const words = (name ?? '')
+    .split('@')[0]
+    .split(/[\s._-]+/)
+    .filter(Boolean);
+  const initials = [words[0], words.slice(1).pop()].map(word => [...(word ?? '')][0]).join('');
+  return (
+    <Circle size={size} color={colors.field}>
+      <Letters size={size}>{initials.toUpperCase()}</Letters>
+    </Circle>
+  );
+}

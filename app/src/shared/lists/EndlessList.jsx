@@ -1,0 +1,62 @@
+import { FlashList } from '@shopify/flash-list';
+import { useMemo } from 'react';
+import { Greyed } from '../../theme';
+import { usePullToRefresh } from '../frames/Screen';
+import { useKit } from '../kitContext';
+import { ErrorState } from '../states/messages';
+import { itemsOf, QueryView } from '../states/QueryView';
+import { ListSkeleton } from '../states/Skeleton';
+
+export const keyOfItem = item => String(item.id ?? item.symbol);
+
+// Otherwise a row added at the top, such as a new order, would arrive out of sight.
+const STAY_AT_TOP = { disabled: true };
+
+/**
+ * A recycling list over a query, infinite or not, with every state of QueryView. It fetches the next page near its
+ * end. `header` shows in every state, and `footer` after the last row. It must not be inside a scroll view.
+ */
+export function EndlessList({ query, items, renderItem, keyOf = keyOfItem, header, footer, empty, skeleton, ...rest }) {
+  const { isOffline } = useKit();
+  const rows = useMemo(() => items ?? itemsOf(query.data), [items, query.data]);
+  const pull = usePullToRefresh(query.refetch);
+
+  function fetchMore() {
+    if (query.hasNextPage && !query.isFetchingNextPage) query.fetchNextPage();
+  }
+
+  function ending() {
+    if (query.isFetchNextPageError) return <ErrorState error={query.error} onRetry={fetchMore} />;
+    return query.hasNextPage && !isOffline ? <ListSkeleton rows={2} avatar={false} /> : footer;
+  }
+
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={({ item, index }) => (
+        <Greyed when={isOffline || Boolean(query.isRefetchError)}>{renderItem(item, index)}</Greyed>
+      )}
+      onEndReached={fetchMore}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={STAY_AT_TOP}
+      keyboardShouldPersistTaps="handled"
+      ListHeaderComponent={
+        <>
+          {header}
+          <QueryView
+            query={query}
+            skeleton={skeleton ?? <ListSkeleton />}
+            empty={empty}
+            isEmpty={() => rows.length === 0}
+          >
+            {() => null}
+          </QueryView>
+        </>
+      }
+      ListFooterComponent={<>{ending()}</>}
+      {...pull}
+      {...rest}
+    />
+  );
+}

@@ -1,0 +1,78 @@
+// Every text colour keeps a contrast of 4.5 on page, panel, field and its own tint. The chart colours are
+// brighter than that allows, so they are never used for text.
+export const light = {
+  page: '#FFFFFF',
+  panel: '#F7F7F7',
+  field: '#EDEDEE',
+  sheet: '#FFFFFF',
+  divider: '#E5E7EB',
+  outline: '#8A8F98',
+  text: '#000000',
+  muted: '#6B6B6B',
+  link: '#1E56F5',
+  primary: '#303237',
+  onPrimary: '#FFFFFF',
+  accent: '#D1AA67',
+  gold: '#886529',
+  goldTint: '#F9F3EA',
+  gain: '#257956',
+  gainTint: '#E7F6F0',
+  loss: '#BE3F3F',
+  lossTint: '#FDEDED',
+  danger: '#BE3F3F',
+  buy: '#28845D',
+  sell: '#D14545',
+  onSide: '#FFFFFF',
+  chartUp: '#38B781',
+  chartDown: '#ED4E4E',
+  series: ['#303237', '#D1AA67', '#1E56F5', '#9CA3AF', '#38B781', '#8B5CD6', '#E07B39', '#2A9DB5'],
+  avatars: ['#8C2F39', '#274B9B', '#B3531A', '#1D6F8A', '#5B4A9E', '#886529', '#3F7422', '#4A5263'],
+  onAvatar: '#FFFFFF',
+  skeleton: 'rgba(0, 0, 0, 0.05)',
+  hover: 'rgba(0, 0, 0, 0.03)',
+  scrim: 'rgba(0, 0, 0, 0.7)',
+  clear: 'transparent',
+};
+
+export const dark = {
+  ...light,
+  page: '#171A20',
+  panel: '#202630',
+  field: '#2B313D',
+  sheet: '#1B1F27',
+  divider: '#303744',
+  outline: '#7C828D',
+  text: '#FFFFFF',
+  muted: '#A2A3A6',
+  link: '#7094F9',
+  primary: '#1E56F5',
+  gold: '#D1AA67',
+  goldTint: '#312E2A',
+  gain: '#38B781',
+  gainTint: '#1B302E',
+  loss: '#F07070',
+  lossTint: '#352126',
+  danger: '#F07070',
+  buy: '#38B781',
+  sell: '#ED4E4E',
+  onSide: '#171A20',
+  series: ['#FFFFFF', '#D1AA67', '#7094F9', '#7C828D', '#38B781', '#A98AE8', '#E8935A', '#4DB8CE'],
+  skeleton: 'rgba(255, 255, 255, 0.08)',
+  hover: 'rgba(255, 255, 255, 0.04)',
+};
+
+/** The palette for figures that are no longer live: nothing in it suggests a direction. */
+export function greyed(colors) {
+  const { muted, field, outline } = colors;
+  return {
+    ...colors,
+    text: muted,
+    gain: muted,
+    loss: muted,
+    buy: muted,
+    sell: muted,
+    gainTint: field,
+    chartUp: outline,
+    chartDown: outline,
+  };
+}
