@@ -1,0 +1,48 @@
+// Under steady load from other clients something is always happening, so the wait has an end.
+const MOST_ROUNDS = 25;
+
+/** Gives `settle`, which resolves once everything set off so far has been booked, and `jumpTo`, which moves the clock. */
+export function createSettler({ ctx, clock, exchange, linksSettled, linkActivity }) {
+  const activity = () => ctx.jobs.workDone() + linkActivity();
+  let turn = Promise.resolve();
+
+  // A jump stops the jobs, so it must not overlap a wait for them.
+  const inTurn = work => {
+    const result = turn.then(work);
+    turn = result.catch(() => {});
+    return result;
+  };
+
+  async function drain() {
+    await linksSettled();
+    await ctx.ask('idle');
+    await ctx.bus.idle();
+    await ctx.books.idle();
+    await ctx.bus.idle();
+  }
+
+  async function settle() {
+    exchange.tick();
+    await drain();
+    for (let round = 0, before; round < MOST_ROUNDS && before !== activity(); round += 1) {
+      before = activity();
+      await ctx.jobs.runDue();
+      await drain();
+    }
+  }
+
+  /** Like downtime: no job sees the new time until the feed's prices have caught up with it. */
+  async function jumpTo(instant) {
+    await ctx.jobs.stop();
+    try {
+      await drain();
+      if (instant > clock.now()) clock.set(instant);
+      exchange.tick();
+      await drain();
+    } finally {
+      ctx.jobs.start();
+    }
+  }
+
+  return { settle: () => inTurn(settle), jumpTo: instant => inTurn(() => jumpTo(instant)) };
+}

@@ -1,0 +1,50 @@
+import fs from 'node:fs';
+import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
+import { nextOpen } from './controls/market.js';
+
+const MIGRATIONS = new URL('../server/src/db/migrations/', import.meta.url);
+const STORY_DAYS = 560;
+
+/** `untold`, `unfinished` (a first start was killed halfway) or `told`. */
+export async function storyState(db) {
+  await db.query('CREATE TABLE IF NOT EXISTS sandbox_story (state text NOT NULL)');
+  return (await db.one('SELECT state FROM sandbox_story'))?.state ?? 'untold';
+}
+
+export const setStoryState = (db, state) =>
+  db.query('WITH gone AS (DELETE FROM sandbox_story) INSERT INTO sandbox_story VALUES ($1)', [state]);
+
+/** Drops what Brolga's migrations made, and nothing else. Nobody has used a sandbox whose story is unfinished. */
+export function forgetUnfinishedStory(db) {
+  const sql = fs.readdirSync(MIGRATIONS).map(name => fs.readFileSync(new URL(name, MIGRATIONS), 'utf8'));
+  const made = sql.join('\n').matchAll(/^CREATE (?:UNLOGGED )?(TABLE|VIEW|FUNCTION|SEQUENCE|TYPE) (\w+)/gm);
+  const drops = [...made].map(([, kind, name]) => `DROP ${kind} IF EXISTS ${name} CASCADE`);
+  return db.transaction(() => db.query([...drops, 'DROP TABLE migrations, sandbox_story'].join(';')));
+}
+
+/** Moments in the test logins' past, counted back from the sandbox's first business time. */
+export function createPast(ctx, end) {
+  const daysAgo = days => new Date(end.getTime() - days * DAY_MS);
+  return {
+    start: daysAgo(STORY_DAYS),
+    end,
+    daysAgo,
+    /** An hour into the first session of `market` after `days` ago. */
+    session: (market, days) => new Date(nextOpen(ctx.controls.calendar(), market, daysAgo(days)).getTime() + HOUR_MS),
+  };
+}
+
+/** Plays every part's steps in time order, through the real clock, books and exchange. */
+export async function playStory(sandbox) {
+  const { parts, logins, past, jumpTo, settle } = sandbox;
+  Object.assign(logins.main, await sandbox.investor({ ...logins.main, options: false, crypto: true }));
+  const steps = [];
+  for (const part of parts) steps.push(...((await part.story?.(sandbox, logins)) ?? []));
+  const timed = steps.map(step => ({ ...step, at: new Date(step.at) })).filter(({ at }) => at <= past.end);
+  for (const { at, run } of timed.sort((a, b) => a.at - b.at)) {
+    if (at > sandbox.clock.now()) await jumpTo(at);
+    await run?.();
+    await settle();
+  }
+  await jumpTo(past.end);
+}
