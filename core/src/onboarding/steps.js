@@ -1,0 +1,91 @@
+import { z } from 'zod';
+import { address, dateOfBirth, folded, identifier, line } from './fields.js';
+import { ID_TYPES, numberNameOf, taxStatusesOf, TRUST_KINDS, TRUSTEE_KINDS } from './kinds.js';
+import { peopleStep } from './people.js';
+
+/** The form shows these one at a time, and the server checks them all. */
+export const STEPS = {
+  identity: ['about', 'home', 'tax', 'photo'],
+  individual: ['declarations'],
+  smsf: ['entity', 'trustee', 'people', 'tax', 'evidence', 'declarations'],
+  trust: ['entity', 'parties', 'trustee', 'people', 'tax', 'evidence', 'declarations'],
+  company: ['entity', 'people', 'tax', 'evidence', 'declarations'],
+};
+
+// Each schema depends on the answers so far, and drops the fields that they make irrelevant.
+const SCHEMAS = {
+  about: (details, { today }) => z.object({ legal_name: line('Enter your full legal name'), dob: dateOfBirth(today) }),
+
+  home: details => z.object({ address: address(details.address) }),
+
+  tax: (details, { kind }) =>
+    z.object({
+      tax_status: z.enum(taxStatusesOf(kind), 'Choose one of these'),
+      ...(details.tax_status === 'tfn' && { tfn: identifier('TFN') }),
+    }),
+
+  photo: details =>
+    z.object({
+      id_type: z.enum(ID_TYPES, 'Choose the kind of ID'),
+      document: z.guid('Add a photo of your ID'),
+      ...(details.id_type !== 'passport' && details.document_back && { document_back: z.guid('Add this photo again') }),
+    }),
+
+  entity: (details, { kind }) =>
+    z.object({
+      entity_name: line('Enter the full name'),
+      entity_reg_no: identifier(numberNameOf(kind)),
+      address: address(details.address),
+    }),
+
+  parties: () =>
+    z.object({
+      trust_kind: z.enum(TRUST_KINDS, 'Choose the kind of trust'),
+      settlor: line('Enter the settlor named in the deed'),
+      appointor: line('Enter the appointor, or "None"'),
+      beneficiaries: z.string().trim().min(1, 'Name the beneficiaries or their classes'),
+    }),
+
+  trustee: details =>
+    z.object({
+      trustee_kind: z.enum(TRUSTEE_KINDS, 'Choose one of these'),
+      ...(details.trustee_kind === 'corporate' && {
+        trustee_name: line("Enter the company's name"),
+        trustee_acn: identifier('ACN'),
+      }),
+    }),
+
+  people: peopleStep,
+
+  evidence: (details, { kind }) =>
+    z.object({ document: z.guid(kind === 'company' ? 'Add the company extract' : 'Add the trust deed') }),
+
+  declarations: (details, { holder }) =>
+    z.object({
+      declares_authority: z.literal(true, 'Tick this to continue'),
+      declares_us_tax: z.literal(true, 'Tick this to continue'),
+      signature: line('Type your name to sign').refine(
+        name => folded(name) === folded(holder.legal_name),
+        `Sign as ${holder.legal_name}`,
+      ),
+    }),
+};
+
+/** Runs a schema, and gives `cleaned` values or `problems`: the first message for each dotted field path. */
+export function checkWith(schema, values) {
+  const { data, error } = schema.safeParse(values);
+  const problems = {};
+  for (const { path, message } of error?.issues ?? []) problems[path.join('.')] ??= message;
+  return { cleaned: data, problems };
+}
+
+/** `details` is a draft. `context` is `{ kind, today, holder: { legal_name, dob, email } }`. */
+export const checkStep = (step, details, context) => checkWith(SCHEMAS[step](details, context), details);
+
+export function checkApplication(details, context) {
+  const checks = STEPS[context.kind].map(step => checkStep(step, details, context));
+  return {
+    cleaned: Object.assign({}, ...checks.map(check => check.cleaned)),
+    problems: Object.assign({}, ...checks.map(check => check.problems)),
+  };
+}
