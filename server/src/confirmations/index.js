@@ -1,1 +1,40 @@
-export const confirmationsArea = { name: 'confirmations', setup: () => ({}) };
+import { MINUTE_MS } from '#core/calendar/dates';
+import { dec } from '#core/money';
+import { INSTANT, INTEGER, JSONB, key, serialKey, UUID } from '../db/columns.js';
+import { createWorker } from '../pdf/worker.js';
+import { issueDue, queuePartlyFilled } from './issueConfirmations.js';
+import { addConfirmationRoutes } from './routes.js';
+
+/** The books only note that a confirmation is due. A job issues it, and its PDF is made when someone asks for it. */
+function setup(ctx) {
+  const { db, jobs } = ctx;
+  db.define('ConfirmationDue', 'confirmations_due', { id: serialKey(), order_id: UUID });
+  db.define('Confirmation', 'confirmations', {
+    order_id: key(UUID),
+    version: key(INTEGER),
+    issued_at: INSTANT,
+    trade: JSONB,
+  });
+  const worker = createWorker(new URL('../pdf/pdfWorker.js', import.meta.url));
+  addConfirmationRoutes(ctx, worker);
+  jobs.add({ name: 'confirm_partly_filled', everyMs: 5 * MINUTE_MS, run: now => queuePartlyFilled(ctx, now) });
+  jobs.add({ name: 'issue_confirmations', everyMs: 1000, run: now => issueDue(ctx, now) });
+
+  return {
+    onOrderEnded(book, order) {
+      // An order with nothing filled can still have fills, which were busted.
+      const hasTraded = dec(order.filled_qty).gt(0) || book.find('fills', { order_id: order.id }).length > 0;
+      if (hasTraded && order.venue !== 'paper') book.insert('confirmations_due', { order_id: order.id });
+    },
+    exportUser: async user => ({
+      confirmations: await db.query(
+        `SELECT confirmations.* FROM confirmations JOIN orders ON orders.id = order_id
+         WHERE account_id IN (SELECT id FROM accounts WHERE user_id = $1) ORDER BY seq, version`,
+        [user.id],
+      ),
+    }),
+    stop: worker.stop,
+  };
+}
+
+export const confirmationsArea = { name: 'confirmations', setup };

@@ -12,9 +12,11 @@ export const mailUnshown = (ctx, now) =>
        SELECT claimed.*, users.email FROM claimed JOIN users ON users.id = claimed.user_id ORDER BY seq`,
       [now, BATCH],
     );
-    for (const { email, title, body, link } of due.filter(notification => notification.email)) {
-      const address = `${ctx.settings.BROLGA_PUBLIC_URL}${link ?? '/'}`;
-      await ctx.mail.send({ to: email, subject: title, text: `${body}\n\nOpen in Brolga: ${address}` });
-    }
+    const mails = due.map(({ email, title, body, link }) => ({
+      to: email,
+      subject: title,
+      text: `${body}\n\nOpen in Brolga: ${ctx.settings.BROLGA_PUBLIC_URL}${link ?? '/'}`,
+    }));
+    await ctx.mail.sendAll(mails.filter(mail => mail.to));
     return due.length;
   });

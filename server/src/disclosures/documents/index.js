@@ -16,3 +16,7 @@ export function documentOf(kind, settings) {
   const { write, ...about } = DOCUMENTS[kind];
   return { kind, ...about, ...write(entityNames(settings)) };
 }
+
+/** The sentence that every confirmation and report carries. */
+export const entitiesStatement = ({ broker, provider }) =>
+  `Crypto is provided by ${provider}, a separate legal entity from the share broker, ${broker}.`;

@@ -1,0 +1,4 @@
+import { renderPdf } from './renderPdf.js';
+import { serveTasks } from './worker.js';
+
+serveTasks({ renderPdf });

@@ -1,0 +1,105 @@
+import pdfmake from 'pdfmake';
+import { BASE_FONT, FONT_FAMILIES, FONT_FILES } from './fonts.js';
+import { CELL_PADDING, GOLD, MARGIN, MUTED, NOTICE, PAGE_MARGINS, pageSize, PANEL, RULE, shareWidth } from './look.js';
+import { drawSchedules, setAsideLongTables } from './schedules.js';
+import { typeset } from './typeset.js';
+
+pdfmake.setFonts(FONT_FAMILIES);
+pdfmake.setUrlAccessPolicy(() => false);
+pdfmake.setLocalAccessPolicy(file => FONT_FILES.has(file));
+
+const ROOM_FOR_HEADING = 150;
+
+const ruled = padding => ({
+  hLineWidth: line => (line === 0 ? 0 : 0.5),
+  vLineWidth: () => 0,
+  hLineColor: () => RULE,
+  paddingTop: () => padding,
+  paddingBottom: () => padding,
+});
+
+const BLOCKS = {
+  heading: ({ text, newPage }) => ({
+    text: typeset(text),
+    fontSize: 13,
+    bold: true,
+    headlineLevel: 1,
+    margin: [0, newPage ? 0 : 16, 0, 6],
+    ...(newPage && { pageBreak: 'before' }),
+  }),
+  text: ({ text }) => ({ text: typeset(text), lineHeight: 1.25, margin: [0, 0, 0, 6] }),
+  note: ({ text }) => ({ text: typeset(text), fontSize: 8, color: MUTED, lineHeight: 1.25, margin: [0, 2, 0, 2] }),
+  notice: ({ text }) => ({
+    table: { widths: ['*'], body: [[{ text: typeset(text), fillColor: NOTICE, lineHeight: 1.25, margin: [8, 6] }]] },
+    layout: 'noBorders',
+    margin: [0, 2, 0, 8],
+  }),
+  facts: ({ rows }) => ({
+    table: {
+      widths: [200, '*'],
+      dontBreakRows: true,
+      body: rows.map(({ label, value, strong }) => [
+        { text: typeset(label), ...(strong ? { bold: true, fillColor: PANEL } : { color: MUTED }) },
+        { text: typeset(value), alignment: 'right', ...(strong && { bold: true, fillColor: PANEL }) },
+      ]),
+    },
+    layout: ruled(4),
+    margin: [0, 0, 0, 8],
+  }),
+  table({ columns, rows, total }, page) {
+    const line = (cells, style) =>
+      cells.map((cell, index) => ({ text: typeset(cell), alignment: columns[index].align, ...style }));
+    const titles = columns.map(column => column.title);
+    const emphasis = { bold: true, fillColor: PANEL };
+    return {
+      table: {
+        headerRows: 1,
+        dontBreakRows: true,
+        widths: shareWidth(columns, page).map(width => width - 2 * CELL_PADDING),
+        body: [line(titles, emphasis), ...rows.map(row => line(row)), ...(total ? [line(total, emphasis)] : [])],
+      },
+      layout: ruled(3),
+      fontSize: 8,
+      margin: [0, 0, 0, 8],
+    };
+  },
+};
+
+const masthead = ({ title, subtitle }) => ({
+  columns: [
+    [
+      { text: typeset(title), fontSize: 20, bold: true },
+      { text: typeset(subtitle), color: MUTED, margin: [0, 4, 0, 0] },
+    ],
+    { text: ['Brolga', { text: '.', color: GOLD }], width: 80, fontSize: 18, bold: true, alignment: 'right' },
+  ],
+  margin: [0, 0, 0, 16],
+});
+
+/**
+ * Lays out `{ title, subtitle, footer, landscape, createdAt, blocks }`, where each block is plain data with a `kind`
+ * named above. Layout is slow, so only workers import this.
+ */
+export async function renderPdf({ footer, landscape, createdAt, ...document }) {
+  const page = pageSize(landscape);
+  const { blocks, sheets } = setAsideLongTables(document.blocks, page);
+  const definition = {
+    info: { title: document.title, creator: 'Brolga', creationDate: new Date(createdAt) },
+    language: 'en-AU',
+    pageSize: page,
+    pageMargins: PAGE_MARGINS,
+    defaultStyle: { font: BASE_FONT, fontSize: 9.5 },
+    content: [masthead(document), ...blocks.map(block => BLOCKS[block.kind](block, page))],
+    // Keeps a heading from being stranded at the foot of a page.
+    pageBreakBefore: node => node.headlineLevel === 1 && node.startPosition.top > page.height - ROOM_FOR_HEADING,
+    footer: (number, count) => ({
+      columns: [{ text: typeset(footer) }, { text: `Page ${number} of ${count}`, width: 70, alignment: 'right' }],
+      fontSize: 7,
+      color: MUTED,
+      margin: [MARGIN, 14, MARGIN, 0],
+    }),
+  };
+  const pdf = pdfmake.createPdf(definition, { bufferPages: true });
+  drawSchedules(await pdf.getStream(), sheets, page);
+  return pdf.getBuffer();
+}
