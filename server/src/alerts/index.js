@@ -1,1 +1,33 @@
-export const alertsArea = { name: 'alerts', setup: () => ({}) };
+import { DECIMAL, INSTANT, serial, TEXT, UUID, uuidKey } from '../db/columns.js';
+import { createAlert, followCorporateAction } from './manageAlerts.js';
+import { addAlertRoutes } from './routes.js';
+import { watchLevels } from './watchLevels.js';
+
+function setup(ctx) {
+  const Alert = ctx.db.define('Alert', 'alerts', {
+    id: uuidKey(),
+    seq: serial(),
+    user_id: UUID,
+    symbol: TEXT,
+    direction: TEXT,
+    level: DECIMAL,
+    state: TEXT,
+    created_at: INSTANT,
+    armed_at: INSTANT,
+    fired_at: INSTANT,
+    fired_price: DECIMAL,
+  });
+  addAlertRoutes(ctx);
+
+  return {
+    ...watchLevels(ctx),
+    create: (userId, fields) => createAlert(ctx, userId, fields),
+    onCorporateAction: action => followCorporateAction(ctx, action),
+    exportUser: async user => ({
+      alerts: await Alert.findAll({ where: { user_id: user.id }, order: ['seq'], raw: true }),
+    }),
+    eraseUser: user => Alert.destroy({ where: { user_id: user.id } }),
+  };
+}
+
+export const alertsArea = { name: 'alerts', setup };

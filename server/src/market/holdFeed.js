@@ -1,4 +1,5 @@
-import { faultOf, FX_SYMBOL, tidyQuote } from '#core/market/quotes';
+import { FX_SYMBOL } from '#core/instruments/symbols';
+import { faultOf, tidyQuote } from '#core/market/quotes';
 import { RENEW_EVERY_MS } from './quoteBoard.js';
 
 const LEASE_MS = 4 * RENEW_EVERY_MS;

@@ -1,4 +1,5 @@
-import { FX_SYMBOL, valuingPrice } from '#core/market/quotes';
+import { FX_SYMBOL } from '#core/instruments/symbols';
+import { valuingPrice } from '#core/market/quotes';
 import { adjustHistory } from './adjustHistory.js';
 import { holdFeed } from './holdFeed.js';
 import { defineMarketModels } from './models.js';
@@ -31,6 +32,7 @@ function setup(ctx) {
 
   return {
     ...board,
+    holdsFeed: isHeld,
     subscribedSymbols,
     droppedQuotes,
     fxRate: () => board.latest(FX_SYMBOL) && valuingPrice(board.latest(FX_SYMBOL)),

@@ -1,4 +1,4 @@
-import { FX_SYMBOL } from '#core/market/quotes';
+import { FX_SYMBOL } from '#core/instruments/symbols';
 
 const SILENT_AFTER_MS = 10_000;
 const SNAPSHOT_WAIT_MS = 3000;

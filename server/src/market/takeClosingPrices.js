@@ -1,5 +1,6 @@
 import { addDays, endOfSydneyDay, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
-import { FX_SYMBOL, valuingPrice } from '#core/market/quotes';
+import { FX_SYMBOL } from '#core/instruments/symbols';
+import { valuingPrice } from '#core/market/quotes';
 
 const DAYS_AT_ONCE = 60;
 

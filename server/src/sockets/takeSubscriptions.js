@@ -1,4 +1,4 @@
-import { FX_SYMBOL } from '#core/market/quotes';
+import { FX_SYMBOL } from '#core/instruments/symbols';
 import { invalidRequest, Refusal } from '#core/refusal';
 import { refusalSchema, symbol, z } from '../http/schemas.js';
 import { quoteSchema } from '../market/schemas.js';
