@@ -53,6 +53,15 @@ export function createCalendar(closures = []) {
     return { ...session, isOpen: now >= session.opensAt };
   }
 
+  /** The start of the latest day on which the instrument has traded: what "today" means for its price change. */
+  function latestDayStart(instrument, now) {
+    const { market } = instrument;
+    const session = sessionFor(instrument, now);
+    let date = session.isOpen ? session.date : addDays(session.date, -1);
+    while (!isTradingDay(market, date)) date = addDays(date, -1);
+    return sessionOn(market, date, WHOLE_DAY).opensAt;
+  }
+
   function nextSettlingDay(market, date) {
     const next = tradingDayFrom([market], addDays(date, 1));
     return specialDays(market, next).unsettled.includes(next) ? nextSettlingDay(market, next) : next;
@@ -68,5 +77,5 @@ export function createCalendar(closures = []) {
     return { date, at: sessionOn(market, date, WHOLE_DAY).opensAt };
   }
 
-  return { isTradingDay, tradingDayFrom, regularSession, sessionFor, settlement };
+  return { isTradingDay, tradingDayFrom, regularSession, sessionFor, latestDayStart, settlement };
 }

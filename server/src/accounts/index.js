@@ -1,1 +1,57 @@
-export const accountsArea = { name: 'accounts', setup: () => ({}) };
+import { CURRENCIES } from '#core/money';
+import { found } from '#core/refusal';
+import { accountOperations } from './operations.js';
+import { addAccountRoutes } from './routes.js';
+import { readValuedAccount } from './valueAccount.js';
+
+const EXPORTED_TABLES = ['cash_balances', 'positions', 'parcels', 'disposals', 'ledger_entries', 'income'];
+
+function setup(ctx) {
+  const { db } = ctx;
+  const { Account } = db.models;
+  addAccountRoutes(ctx);
+
+  const announce = book => book.emit('account_update', { account_id: book.accountId });
+  const ofUser = userId => Account.findAll({ where: { user_id: userId }, order: ['created_at', 'id'], raw: true });
+
+  return {
+    announce,
+    ofUser,
+    value: account => readValuedAccount(ctx, account),
+    owned: async (user, id) => found(await Account.findOne({ where: { id, user_id: user.id }, raw: true }), 'Account'),
+
+    open: fields =>
+      db.transaction(async () => {
+        const account = (await Account.create({ created_at: ctx.clock.now(), ...fields })).get({ plain: true });
+        await db.insertRows(
+          'cash_balances',
+          CURRENCIES.map(currency => ({ account_id: account.id, currency })),
+        );
+        return account;
+      }),
+
+    change(book, changes) {
+      const before = book.account;
+      const account = book.update('accounts', before, changes);
+      ctx.tell('onAccountChange', book, before);
+      announce(book);
+      return account;
+    },
+
+    neededSymbols: async () =>
+      (await db.query('SELECT DISTINCT symbol FROM positions WHERE qty <> 0')).map(row => row.symbol),
+
+    async exportUser(user) {
+      const accounts = await ofUser(user.id);
+      const sections = { accounts: accounts.map(({ state_reason, ...account }) => account) };
+      for (const table of EXPORTED_TABLES) {
+        sections[table] = await db.query(`SELECT * FROM ${table} WHERE account_id = ANY($1::uuid[])`, [
+          accounts.map(account => account.id),
+        ]);
+      }
+      return sections;
+    },
+  };
+}
+
+export const accountsArea = { name: 'accounts', operations: accountOperations, setup };

@@ -8,7 +8,7 @@ import { loadWorkingSets, saveWorkingSets } from './storage.js';
  *
  *   account    { id, user_id }; its owner is locked, and its row and cash are always loaded
  *   key        optional; a command whose key has been booked runs `onRepeat(book)` instead
- *   load       more rows: [{ from: table, by: { column: value }, where: fixed SQL }]
+ *   load       more rows: [{ from: table, by: { column: value }, where: fixed SQL, latest: column }]
  *   decide     (book) => result; synchronous; whatever it throws undoes it
  *   mayOverdraw  set only where a venue has the last word
  *

@@ -22,18 +22,18 @@ export async function loadWorkingSets(db, commands) {
   const asked = new Set();
   for (const command of commands) {
     const owner = command.account.user_id;
-    for (const { from, by, where } of selectionsOf(command)) {
+    for (const { from, by, where, latest } of selectionsOf(command)) {
       const fields = Object.keys(by);
-      const shape = `${from} ${fields} ${where}`;
+      const shape = `${from} ${fields} ${where} ${latest}`;
       const question = `${shape} ${owner} ${Object.values(by)}`;
       if (asked.has(question)) continue;
       asked.add(question);
-      addTo(groups, shape, { from, fields, where }, { by, set: sets.get(owner) });
+      addTo(groups, shape, { from, fields, where, latest }, { by, set: sets.get(owner) });
     }
   }
 
-  for (const { from, fields, where, items } of groups.values()) {
-    const rows = await db.query(db.table(from).selectSql('$1', fields, where), [
+  for (const { from, fields, where, latest, items } of groups.values()) {
+    const rows = await db.query(db.table(from).selectSql('$1', fields, where, latest), [
       JSON.stringify(items.map(item => item.by)),
     ]);
     for (const { asked_by: askedBy, ...row } of rows) items[askedBy - 1].set.loaded(from, row);

@@ -35,8 +35,9 @@ export function describeTable(model) {
       `UPDATE ${name} SET ${assignments.join(', ')} FROM ${given(param)} given WHERE ${matching(keys)}`,
     deleteSql: param => `DELETE FROM ${name} USING ${given(param)} given WHERE ${matching(keys)}`,
     // OFFSET 0 keeps the planner on one index lookup per given row, whatever it believes of the table's size.
-    selectSql: (param, fields, where = 'true') =>
+    selectSql: (param, fields, where = 'true', latest) =>
       `SELECT given.ordinality::int AS asked_by, matched.* FROM ${given(param)} WITH ORDINALITY given,
-       LATERAL (SELECT * FROM ${name} WHERE ${matching(fields)} AND (${where}) OFFSET 0) matched`,
+       LATERAL (SELECT * FROM ${name} WHERE ${matching(fields)} AND (${where})
+         ${latest ? `ORDER BY ${latest} DESC LIMIT 1` : 'OFFSET 0'}) matched`,
   };
 }

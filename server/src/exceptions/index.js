@@ -1,1 +1,109 @@
-export const exceptionsArea = { name: 'exceptions', setup: () => ({}) };
+import { Op } from 'sequelize';
+import { found } from '#core/refusal';
+import { INSTANT, JSONB, serial, TEXT, UUID, uuidKey } from '../db/columns.js';
+import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
+import { id, timestamp, z } from '../http/schemas.js';
+
+const exceptionSchema = z
+  .object({
+    id,
+    kind: z.string(),
+    message: z.string(),
+    account_id: id.nullable(),
+    order_id: id.nullable(),
+    detail: z.record(z.string(), z.unknown()).nullable(),
+    raised_at: timestamp,
+    resolved_at: timestamp.nullable(),
+    resolved_by: z.string().nullable(),
+    resolution: z.string().nullable(),
+  })
+  .openapi('Exception');
+
+const LISTED_BY_COMMAND = 200;
+
+const operations = [
+  {
+    name: 'exceptions',
+    summary: 'List the oldest open exceptions',
+    readOnly: true,
+    input: z.object({}),
+    async run(ctx) {
+      const { items } = await ctx.exceptions.list({ state: 'open', limit: LISTED_BY_COMMAND });
+      const lines = items.map(
+        item => `${item.id}  ${item.kind}  ${item.message}${item.order_id ? `  (order ${item.order_id})` : ''}`,
+      );
+      return { message: lines.join('\n') || 'No open exceptions.' };
+    },
+  },
+  {
+    name: 'resolve-exception',
+    summary: 'Close an exception, saying what was done',
+    positional: ['id'],
+    input: z.object({
+      id: id.describe("The exception's id"),
+      note: z.string().trim().min(1).max(1000).describe('What was done'),
+    }),
+    async run(ctx, input, { actor }) {
+      const [resolved] = await ctx.db.models.Exception.update(
+        { resolved_at: ctx.clock.now(), resolved_by: actor, resolution: input.note },
+        { where: { id: input.id, resolved_at: null } },
+      );
+      found(resolved, 'Open exception');
+      return { subject: input.id, message: 'Resolved.' };
+    },
+  },
+];
+
+/** Whatever Brolga will not guess at waits here for a person. */
+function setup({ db, http, clock }) {
+  const Exception = db.define('Exception', 'exceptions', {
+    id: uuidKey(),
+    seq: serial(),
+    key: TEXT,
+    kind: TEXT,
+    message: TEXT,
+    account_id: UUID,
+    order_id: UUID,
+    detail: JSONB,
+    raised_at: INSTANT,
+    resolved_at: INSTANT,
+    resolved_by: TEXT,
+    resolution: TEXT,
+  });
+
+  async function list({ state, limit, cursor }) {
+    const after = readCursor(cursor);
+    const [resolvedAt, onwards, direction] =
+      state === 'open' ? [null, Op.gt, 'ASC'] : [{ [Op.ne]: null }, Op.lt, 'DESC'];
+    const where = { resolved_at: resolvedAt, ...(after && { seq: { [onwards]: after } }) };
+    return toPage(
+      await Exception.findAll({ where, order: [['seq', direction]], limit: limit + 1, raw: true }),
+      limit,
+      row => row.seq,
+    );
+  }
+
+  http.route(
+    {
+      method: 'get',
+      path: '/console/exceptions',
+      access: 'reviewer',
+      summary: 'Open exceptions, oldest first, or resolved ones, newest first',
+      query: pageQuery.extend({ state: z.enum(['open', 'resolved']).default('open') }),
+      response: listOf(exceptionSchema),
+    },
+    ({ query }) => list(query),
+  );
+
+  return {
+    list,
+    /** A `key` that was raised before is not raised again. */
+    raise: exception =>
+      db.insertRows('exceptions', [{ ...exception, raised_at: clock.now() }], 'ON CONFLICT (key) DO NOTHING'),
+    /** Inside the books it is the command that must not repeat, so no key is kept. */
+    write: (book, exception) =>
+      book.insert('exceptions', { account_id: book.accountId, ...exception, key: null, raised_at: book.now }),
+  };
+}
+
+export const exceptionsArea = { name: 'exceptions', operations, setup };

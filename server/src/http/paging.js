@@ -28,3 +28,11 @@ export function toPage(rows, limit, positionOf) {
   const items = rows.slice(0, limit);
   return { items, next_cursor: rows.length > limit ? writeCursor(positionOf(items.at(-1))) : null };
 }
+
+/** For short lists that are built in memory: they come whole unless a `limit` is given. */
+export const wholeListQuery = pageQuery.extend({ limit: pageQuery.shape.limit.unwrap().optional() });
+
+export function slicePage(rows, { limit = rows.length, cursor }) {
+  const start = readCursor(cursor, z.int().min(0)) ?? 0;
+  return toPage(rows.slice(start), limit, () => start + limit);
+}

@@ -17,7 +17,7 @@ export const cash = written(
 );
 export const timestamp = written(value => new Date(value).toISOString(), z.string().openapi({ format: 'date-time' }));
 
-export const id = z.guid();
+export const id = z.guid().toLowerCase();
 export const date = z.iso.date();
 export const currency = z.enum(CURRENCIES);
 export const symbol = z.string().trim().toUpperCase().min(1).max(32);

@@ -1,3 +1,4 @@
+import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { serveStatic } from '@hono/node-server/serve-static';
@@ -13,6 +14,7 @@ export function serveWebApps(app) {
     ['', 'app'],
   ]) {
     const root = path.join(DIST, folder);
+    if (!fs.existsSync(root)) continue;
     const page = serveStatic({ root, path: 'index.html' });
     app.get(
       `${prefix}/*`,

@@ -1,1 +1,88 @@
-export const ordersArea = { name: 'orders', setup: () => ({}) };
+import { z } from 'zod';
+import { HOUR_MS } from '#core/calendar/dates';
+import { BookedOrder, ORDER_HEAD, orderCommand } from './bookedOrder.js';
+import { createDraft, submitDraft } from './drafts.js';
+import { requestCancel } from './endOrder.js';
+import { defineOrderModels } from './models.js';
+import { placementRows, placeReviewed, reviewInBook } from './placeOrder.js';
+import { presentOrder } from './presentOrder.js';
+import { expireIfDue, requeueIfClosed } from './releaseOrder.js';
+import { addOrderRoutes } from './routes.js';
+
+const EXPIRY_BATCH = 200;
+const OF_USER = 'orders.account_id IN (SELECT id FROM accounts WHERE user_id = $1)';
+
+function setup(ctx) {
+  const { db, books, jobs } = ctx;
+  defineOrderModels(db);
+  addOrderRoutes(ctx);
+
+  const openOrders = (condition, bind) =>
+    db.query(`SELECT ${ORDER_HEAD} FROM orders WHERE ended_at IS NULL AND ${condition}`, bind);
+  const actOnEach = (heads, act) => Promise.all(heads.map(head => books.run(orderCommand(ctx, head, act))));
+
+  jobs.add({
+    name: 'expire_orders',
+    everyMs: 1000,
+    async run(now) {
+      const due = await openOrders('cancel_requested_at IS NULL AND expires_at <= $1 ORDER BY expires_at LIMIT $2', [
+        now,
+        EXPIRY_BATCH,
+      ]);
+      return (await actOnEach(due, expireIfDue)).length;
+    },
+  });
+
+  jobs.add({
+    name: 'purge_drafts',
+    everyMs: HOUR_MS,
+    run: async () => void (await db.query("DELETE FROM order_drafts WHERE stored_at < now() - interval '7 days'")),
+  });
+
+  return {
+    present: order => presentOrder(ctx, order),
+    draft: (user, account, request) => createDraft(ctx, user, account, request),
+    submit: approved => submitDraft(ctx, approved),
+    /** Asks to cancel orders, given their rows. The causes are listed in endOrder.js. */
+    cancel: (orders, cause) => actOnEach(orders, order => requestCancel(order, cause)),
+    openIn: symbols => openOrders('symbol = ANY($1::text[])', [symbols]),
+    requeueForClosures: async () =>
+      (await actOnEach(await openOrders('sent_at IS NULL'), requeueIfClosed)).filter(Boolean).length,
+
+    // For areas that place or cancel orders inside commands of their own.
+    marketFor: async symbols => ({ quotes: await ctx.market.quotes(symbols), fxRate: ctx.market.fxRate() }),
+    rowsFor: (account, symbols, side = 'buy') => symbols.flatMap(symbol => placementRows(account, { symbol, side })),
+    /** Refuses before it changes anything, so a caller may catch the refusal and carry on. */
+    place: (book, request, market) => placeReviewed(ctx, book, reviewInBook(ctx, book, request, market)),
+    inBook: (book, id) => new BookedOrder(ctx, book, id),
+
+    neededSymbols: async () =>
+      (await db.query('SELECT DISTINCT symbol FROM orders WHERE ended_at IS NULL')).map(row => row.symbol),
+
+    async exportUser(user) {
+      const partsOf = table =>
+        db.query(`SELECT part.* FROM ${table} part JOIN orders ON orders.id = part.order_id WHERE ${OF_USER}`, [
+          user.id,
+        ]);
+      return {
+        orders: await db.query(`SELECT * FROM orders WHERE ${OF_USER} ORDER BY seq`, [user.id]),
+        fills: await partsOf('fills'),
+        order_events: await partsOf('order_events'),
+      };
+    },
+    eraseUser: user => db.models.OrderDraft.destroy({ where: { user_id: user.id } }),
+  };
+}
+
+export const ordersArea = {
+  name: 'orders',
+  settings: {
+    BROLGA_ORDERS_PER_MINUTE: z.coerce
+      .number()
+      .int()
+      .min(120)
+      .default(1200)
+      .describe('How many orders one user may draft in a minute'),
+  },
+  setup,
+};

@@ -1,1 +1,55 @@
-export const systemArea = { name: 'system', setup: () => ({}) };
+import { Refusal } from '#core/refusal';
+import { z } from '../http/schemas.js';
+
+const aboutSchema = z
+  .object({
+    version: z.string(),
+    broker_name: z.string(),
+    crypto_provider_name: z.string(),
+    simulation_url: z
+      .string()
+      .nullable()
+      .describe('Set where prices and fills are simulated: the page that controls them'),
+  })
+  .openapi('About');
+
+const OTHER_KIND = {
+  production:
+    'This database was made by the sandbox, so it holds simulated money and test logins. Point BROLGA_DATA_DIR or DATABASE_URL at another.',
+  sandbox:
+    'This is a production database, and the sandbox will not touch it. Point BROLGA_DATA_DIR or DATABASE_URL at another.',
+};
+
+function setup(ctx) {
+  const { db, settings } = ctx;
+
+  ctx.http.route(
+    { method: 'get', path: '/about', access: 'public', summary: 'Who runs this server', response: aboutSchema },
+    () => ({
+      version: ctx.version,
+      broker_name: settings.BROLGA_BROKER_NAME,
+      crypto_provider_name: settings.BROLGA_CRYPTO_PROVIDER_NAME,
+      simulation_url: settings.BROLGA_SIMULATION_URL ?? null,
+    }),
+  );
+
+  return {
+    /** The first server to start on a database decides for good whether its money is real. */
+    async claimDatabase(kind) {
+      await db.query('INSERT INTO installation (kind) VALUES ($1) ON CONFLICT DO NOTHING', [kind]);
+      if ((await db.one('SELECT kind FROM installation')).kind !== kind)
+        throw new Refusal('wrong_database', OTHER_KIND[kind]);
+    },
+  };
+}
+
+export const systemArea = {
+  name: 'system',
+  settings: {
+    BROLGA_SIMULATION_URL: z
+      .string()
+      .optional()
+      .describe('Marks prices as simulated in the app, and links to this page'),
+  },
+  setup,
+};

@@ -1,0 +1,78 @@
+import { dec, max, min, percentOf, PRICE_PLACES, QTY_PLACES, roundDown, roundUp } from '../money.js';
+
+const COIN_TICK = '0.0000000001';
+const ALWAYS_PENNY_OPTIONS = ['SPY', 'QQQ', 'IWM'];
+
+export function tickAt(instrument, price) {
+  const at = dec(price);
+  if (instrument.market === 'CRYPTO') return COIN_TICK;
+  if (instrument.market === 'ASX') return at.lte('0.1') ? '0.001' : at.lte(2) ? '0.005' : '0.01';
+  // Which other option classes trade in pennies changes monthly, so the finer tick is allowed and the venue decides.
+  if (instrument.class === 'option')
+    return at.lt(3) || ALWAYS_PENNY_OPTIONS.includes(instrument.underlying) ? '0.01' : '0.05';
+  return at.lt(1) ? '0.0001' : '0.01';
+}
+
+export const tickDown = (instrument, price) => dec(price).minus(dec(price).mod(tickAt(instrument, price)));
+
+export function tickUp(instrument, price) {
+  const below = tickDown(instrument, price);
+  return below.eq(price) ? below : below.plus(tickAt(instrument, price));
+}
+
+/** The next valid price above (`direction` 1) or below (-1), never under the smallest. */
+export function stepPrice(instrument, price, direction) {
+  const nudged = dec(price).plus(dec(COIN_TICK).times(direction));
+  return max((direction > 0 ? tickUp : tickDown)(instrument, nudged), tickAt(instrument, 0));
+}
+
+/** How many decimals a quantity may have. */
+export function qtyPlaces(instrument, tif = 'day') {
+  if (instrument.market === 'CRYPTO') return QTY_PLACES;
+  return instrument.market === 'US' && instrument.class !== 'option' && tif === 'day' ? 6 : 0;
+}
+
+/** `price` moved by `pct` against the customer: up for a buy, down for a sale. */
+export const through = (price, side, pct) => dec(price)[side === 'buy' ? 'plus' : 'minus'](percentOf(price, pct));
+
+/** Whether `price` is worse for the customer than `limit`. */
+export const isPast = (price, side, limit) => (side === 'buy' ? dec(price).gt(limit) : dec(price).lt(limit));
+
+/** A venue's price with the crypto spread added. It rounds the customer's way, so an amount is never overspent. */
+export function customerPrice({ instrument, side, rates }, price) {
+  if (instrument.market !== 'CRYPTO') return dec(price);
+  return (side === 'buy' ? roundDown : roundUp)(through(price, side, rates.crypto_spread_pct), PRICE_PLACES);
+}
+
+/** The worst price at the venue whose `customerPrice` is still within `limit`. */
+export function venueLimit({ instrument, side, rates }, limit) {
+  if (instrument.market !== 'CRYPTO') return dec(limit);
+  const factor = through(1, side, rates.crypto_spread_pct);
+  return side === 'buy'
+    ? roundUp(dec(limit).plus(COIN_TICK).div(factor), PRICE_PLACES).minus(COIN_TICK)
+    : roundDown(dec(limit).minus(COIN_TICK).div(factor), PRICE_PLACES).plus(COIN_TICK);
+}
+
+/** What the venue may spend of a buy's `cost`, once the spread is set aside. */
+export function venueAmount({ instrument, rates }, cost) {
+  if (instrument.market !== 'CRYPTO') return dec(cost);
+  return roundDown(dec(cost).div(through(1, 'buy', rates.crypto_spread_pct)), PRICE_PLACES);
+}
+
+/** The price at which the customer could trade now. */
+export const quotedPrice = (trade, quote) => customerPrice(trade, trade.side === 'buy' ? quote.ask : quote.bid);
+
+/** The limit at which a market order goes out. */
+export function protectionPrice({ instrument, side, rates }, quoted) {
+  const furthest = through(
+    quoted,
+    side,
+    instrument.class === 'option' ? rates.option_protection_pct : rates.protection_pct,
+  );
+  return side === 'buy'
+    ? max(tickDown(instrument, furthest), tickUp(instrument, quoted))
+    : max(min(tickUp(instrument, furthest), tickDown(instrument, quoted)), tickAt(instrument, 0));
+}
+
+/** The limit that an order of either type works at. */
+export const workingLimit = order => order.limit_price ?? order.protection_price;

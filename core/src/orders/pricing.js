@@ -1,0 +1,76 @@
+import { CASH_PLACES, convert, dec, max, min, roundDown, roundUp, toCents } from '../money.js';
+import { chargesFor, costWithin, isConverted, valueAt } from './charges.js';
+import {
+  protectionPrice,
+  qtyPlaces,
+  quotedPrice,
+  through,
+  tickDown,
+  tickUp,
+  venueAmount,
+  venueLimit,
+} from './prices.js';
+
+export const tradeOf = (order, instrument, rates) => ({
+  instrument,
+  side: order.side,
+  payCurrency: order.pay_currency ?? instrument.currency,
+  rates,
+});
+
+const inPayCurrency = (trade, amount, fxRate) => convert(amount, trade.instrument.currency, trade.payCurrency, fxRate);
+
+/** What `cash` in the pay currency is worth in the instrument's, in whole cents. */
+export const spendingPower = (trade, cash, fxRate) =>
+  roundDown(convert(max(cash, 0), trade.payCurrency, trade.instrument.currency, fxRate), CASH_PLACES);
+
+function sizeAt(request, trade, price, approved) {
+  if (request.qty) return { qty: dec(request.qty), venue_amount: null };
+  const places = qtyPlaces(trade.instrument);
+  if (trade.side === 'sell')
+    return { qty: dec(approved?.qty ?? roundDown(dec(request.notional).div(price), places)), venue_amount: null };
+  const amount = venueAmount(trade, costWithin(trade, request.notional));
+  return { qty: roundDown(amount.div(venueLimit(trade, price)), places), venue_amount: amount };
+}
+
+function estimateAt(trade, qty, price, fxRate) {
+  const charges = chargesFor(trade, qty, valueAt(trade.instrument, qty, price));
+  return {
+    ...charges,
+    price,
+    spread: toCents(price.minus(venueLimit(trade, price)).abs().times(qty)),
+    pay_total: toCents(inPayCurrency(trade, charges.total, fxRate)),
+    fx_rate: fxRate ?? null,
+  };
+}
+
+/**
+ * Sizes and itemises an order without judging it. `cash` is what it may spend, in the pay currency.
+ * `approved` is the draft being submitted, whose protection price and maximum are never loosened.
+ */
+export function priceOrder(request, trade, { quote, fxRate, cash, approved }) {
+  const { instrument, side } = trade;
+  const isMarket = request.type === 'market';
+  let price = isMarket ? quotedPrice(trade, quote) : dec(request.limit_price);
+  let protection = isMarket ? dec(approved?.protection_price ?? protectionPrice(trade, price)) : null;
+  if (isMarket) price = (side === 'buy' ? min : max)(price, protection);
+
+  const size = sizeAt(request, trade, price, approved);
+  const estimate = estimateAt(trade, size.qty, price, fxRate);
+  if (side === 'sell') return { ...size, protection_price: protection, estimate: { ...estimate, max_total: dec(0) } };
+
+  const totalAt = limit => chargesFor(trade, size.qty, valueAt(instrument, size.qty, limit)).total;
+  if (isMarket && !request.notional) {
+    const power = spendingPower(trade, cash, fxRate);
+    if (totalAt(protection).gt(power)) {
+      const covered = costWithin(trade, power, size.qty).div(size.qty.times(instrument.multiplier));
+      protection = max(tickDown(instrument, covered), tickUp(instrument, price));
+    }
+  }
+
+  const worst = inPayCurrency(trade, request.notional ?? totalAt(protection ?? price), fxRate);
+  const wanted = isConverted(trade) ? roundUp(through(worst, side, trade.rates.fx_move_pct), CASH_PLACES) : worst;
+  const needed = request.notional ? toCents(worst) : estimate.pay_total;
+  const maxTotal = min(approved?.estimate.max_total ?? wanted, max(cash, needed));
+  return { ...size, protection_price: protection, needed, estimate: { ...estimate, max_total: maxTotal } };
+}

@@ -1,0 +1,58 @@
+import { convert, dec, PRICE_PLACES, roundTo, sum, toCents } from './money.js';
+
+const percent = (part, whole) =>
+  part && whole && dec(whole).gt(0) ? roundTo(dec(part).times(100).div(whole), 2) : null;
+
+/** Null while the amount, or the rate it needs, is unknown. */
+export function inAud(amount, currency, fxRate) {
+  if (amount === null) return null;
+  if (currency === 'AUD' || dec(amount).eq(0)) return toCents(amount);
+  return fxRate ? toCents(convert(amount, currency, 'AUD', fxRate)) : null;
+}
+
+/**
+ * Adds a position's figures at a quote. The position carries `qty`, `cost`, `multiplier` and `currency`, and
+ * what today's trades added to it as `day_qty` and `day_cost`, so that units bought today count from their own price.
+ */
+export function valuePosition(position, quote, fxRate) {
+  const { qty, cost, multiplier, currency, day_qty: dayQty = 0, day_cost: dayCost = 0 } = position;
+  const worth = (units, price) => toCents(dec(units).times(multiplier).times(price));
+  const value = quote ? worth(qty, quote.last) : null;
+  const gain = value && value.minus(toCents(cost));
+  return {
+    ...position,
+    avg_cost: roundTo(dec(cost).div(dec(qty).times(multiplier)), PRICE_PLACES),
+    last: quote?.last ?? null,
+    market_value: value,
+    market_value_aud: inAud(value, currency, fxRate),
+    unrealised_pl: gain,
+    unrealised_pl_pct: percent(gain, cost),
+    day_change: quote?.prev_close ? value.minus(worth(dec(qty).minus(dayQty), quote.prev_close)).minus(dayCost) : null,
+  };
+}
+
+/** An account's AUD totals from its cash and valued positions. `is_partial` says that a price or the rate was missing. */
+export function valueAccount({ cash, positions, fxRate }) {
+  const total = amounts => sum(amounts.filter(Boolean));
+  const cashValues = cash.map(row => inAud(dec(row.available).plus(row.held), row.currency, fxRate));
+  const holdingValues = positions.map(position => position.market_value_aud);
+  const totalOf = field => total(positions.map(position => inAud(position[field], position.currency, fxRate)));
+  const holdingsValue = total(holdingValues);
+  const totalValue = holdingsValue.plus(total(cashValues));
+  const dayChange = totalOf('day_change');
+  return {
+    total_value: totalValue,
+    cash_value: total(cashValues),
+    holdings_value: holdingsValue,
+    unrealised_pl: totalOf('unrealised_pl'),
+    day_change: dayChange,
+    day_change_pct: percent(dayChange, totalValue.minus(dayChange)),
+    yield_earned: total(cash.map(row => inAud(dec(row.paid_yield).plus(row.accrued_yield), row.currency, fxRate))),
+    is_partial: [...cashValues, ...holdingValues].includes(null),
+    cash,
+    positions: positions.map(position => ({
+      ...position,
+      weight_pct: percent(position.market_value_aud, holdingsValue),
+    })),
+  };
+}

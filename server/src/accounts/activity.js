@@ -1,0 +1,43 @@
+import { Readable } from 'node:stream';
+import { sydneyDate } from '#core/calendar/dates';
+import { csvHeading, csvLines } from '../http/download.js';
+import { activitySchema } from './schemas.js';
+
+const EXPORT_BATCH = 1000;
+const HEADINGS = ['Date (Sydney)', 'Time (UTC)', 'Type', 'Description', 'Currency', 'Amount', 'Balance', 'Order'];
+
+/** An account's cash movements, newest first. */
+export const readActivity = (db, accountId, { currency = null, before = null, limit }) =>
+  db.query(
+    `SELECT id, at, kind, description, asset AS currency, amount, balance,
+       (SELECT orders.id FROM orders WHERE orders.id = ref_id) AS order_id
+     FROM ledger_entries
+     WHERE account_id = $1 AND is_cash AND ($2::text IS NULL OR asset = $2) AND ($3::bigint IS NULL OR id < $3)
+     ORDER BY id DESC LIMIT $4`,
+    [accountId, currency, before, limit],
+  );
+
+async function* activityLines(db, accountId, currency) {
+  yield csvHeading(HEADINGS);
+  let rows;
+  do {
+    rows = await readActivity(db, accountId, { currency, before: rows?.at(-1).id, limit: EXPORT_BATCH });
+    yield csvLines(
+      rows
+        .map(row => activitySchema.parse(row))
+        .map(row => [
+          sydneyDate(row.at),
+          row.at,
+          row.kind,
+          row.description,
+          row.currency,
+          row.amount,
+          row.balance,
+          row.order_id,
+        ]),
+    );
+  } while (rows.length === EXPORT_BATCH);
+}
+
+export const streamActivityCsv = (db, accountId, currency) =>
+  Readable.toWeb(Readable.from(activityLines(db, accountId, currency), { objectMode: false }));

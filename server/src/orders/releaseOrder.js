@@ -1,0 +1,112 @@
+import { formatSydneyTime } from '#core/calendar/dates';
+import { dec, roundDown } from '#core/money';
+import { checkNoSelfTrade, checkTradable } from '#core/orders/checks';
+import { qtyPlaces, venueLimit, workingLimit } from '#core/orders/prices';
+import { priceOrder } from '#core/orders/pricing';
+import { Refusal } from '#core/refusal';
+import { endOrder, requestCancel } from './endOrder.js';
+import { ownLiveOrders } from './placeOrder.js';
+
+const RETRY_PRICING_MS = 2000;
+
+// A deferred order waits for regular hours, even in a fund that trades all day.
+const sessionAt = (order, instant) =>
+  order.ctx.controls
+    .calendar()
+    .sessionFor(order.row.is_deferred ? { market: order.instrument.market } : order.instrument, instant);
+
+function queueFor(order, session) {
+  const { tif, awaits_original: isWaiting } = order.row;
+  order.change({
+    release_at: session.opensAt,
+    send_at: isWaiting ? null : session.opensAt,
+    ...(tif === 'day' && { expires_at: session.closesAt }),
+  });
+  order.addEvent('queued', `The market is closed. Queued until ${formatSydneyTime(session.opensAt)}.`);
+}
+
+/** Moves an unsent order whose trading day has since been declared closed. Says whether it did. */
+export function requeueIfClosed(order) {
+  if (!order.isOpen || order.row.sent_at) return false;
+  const session = sessionAt(order, order.row.release_at);
+  if (!session.isOpen) queueFor(order, session);
+  return !session.isOpen;
+}
+
+export function expireIfDue(order) {
+  requeueIfClosed(order);
+  if (order.row.expires_at <= order.book.now) requestCancel(order, order.row.tif === 'gtc' ? 'gtc_end' : 'day_end');
+}
+
+export function instructionFor(kind, row, trade) {
+  return {
+    kind,
+    order_id: row.id,
+    account_id: row.account_id,
+    instrument: trade.instrument,
+    side: row.side,
+    qty: row.venue_amount ? null : dec(row.qty).toFixed(),
+    amount: row.venue_amount ? dec(row.venue_amount).toFixed() : null,
+    limit_price: venueLimit(trade, workingLimit(row)).toFixed(),
+    tif: row.tif,
+    expires_at: row.expires_at,
+  };
+}
+
+function priceDeferred(order, quote) {
+  const { row, book, ctx } = order;
+  const request = { ...row, qty: row.notional ? null : row.qty };
+  const { qty, protection_price } = priceOrder(request, order.trade, {
+    quote,
+    fxRate: ctx.market.fxRate(),
+    cash: row.max_total,
+  });
+  order.change({ qty, protection_price, is_deferred: false });
+  checkNoSelfTrade(order.row, ownLiveOrders(book, row.symbol));
+}
+
+function sizeByQuantity(order) {
+  const { row, trade } = order;
+  const qty = roundDown(dec(row.venue_amount).div(venueLimit(trade, workingLimit(row))), qtyPlaces(trade.instrument));
+  if (qty.eq(0)) throw new Refusal('below_minimum', 'The amount is too small at this price');
+  order.change({ qty, venue_amount: null });
+}
+
+/** Takes an order out of the queue if it may still go. Says whether it is to be sent now. */
+function release(order, { takesAmounts }) {
+  const { ctx, book, instrument } = order;
+  expireIfDue(order);
+  if (!order.isOpen || order.row.release_at > book.now) return false;
+  const session = sessionAt(order, book.now);
+  if (!session.isOpen) {
+    queueFor(order, session);
+    return false;
+  }
+  const quote = ctx.market.latest(instrument.symbol);
+  if (order.row.is_deferred && !ctx.market.isLive(instrument.symbol)) {
+    order.change({ send_at: new Date(book.now.getTime() + RETRY_PRICING_MS) });
+    return false;
+  }
+
+  try {
+    checkTradable({ account: book.account, instrument, halt: ctx.controls.haltOf(instrument) });
+    if (order.row.is_deferred) priceDeferred(order, quote);
+    if (order.row.venue_amount && !takesAmounts) sizeByQuantity(order);
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    endOrder(order, 'rejected', `Not sent. ${error.message.replace(/\.?$/, '.')}`);
+    return false;
+  }
+  order.change({ sent_at: book.now });
+  order.addEvent('sent', `Sent to ${order.venueName}.`);
+  return true;
+}
+
+/** The message that the venue is owed about this order, if any. It must be stored in the same transaction. */
+export function takeInstruction(order, link) {
+  const { send_at: dueAt, sent_at: sentAt } = order.row;
+  if (!dueAt || dueAt > order.book.now) return null;
+  if (!sentAt && !release(order, link)) return null;
+  order.change({ send_at: null, unanswered_since: order.book.now });
+  return instructionFor(sentAt ? 'cancel' : 'new', order.row, order.trade);
+}

@@ -1,0 +1,112 @@
+import { formatPrice } from '#core/format';
+import { dec, max, sum } from '#core/money';
+import { isPast, quotedPrice } from '#core/orders/prices';
+import { cancelReason, dropReplacement, endOrder } from '../orders/endOrder.js';
+import { fillsOf } from './bookFills.js';
+import { EXECUTIONS, isAlreadyBooked, isSameReport } from './executions.js';
+
+const withReason = (text, reason) => (reason ? `${text}: ${reason.replace(/\.?$/, '.')}` : `${text}.`);
+
+function explainResting(order) {
+  const { type, side, symbol, protection_price: protection } = order.row;
+  const quote = order.ctx.market.latest(symbol);
+  if (type !== 'market' || !quote || !isPast(quotedPrice(order.trade, quote), side, protection)) return;
+  const message = `The market has moved past this order's protection price of ${formatPrice(protection)}. It waits there until the price returns, its day ends or you cancel it.`;
+  order.addEvent('resting', message);
+  order.notify('order_resting', 'Waiting', message);
+}
+
+const noteEnding =
+  status =>
+  (order, { cum_qty, reason }) => {
+    if (!order.row.venue_ending) order.change({ venue_ending: { status, cum_qty, reason } });
+  };
+
+/** What each report that moves no money does to an open order. */
+const NOTICES = {
+  accepted(order) {
+    if (order.row.status !== 'submitted') return;
+    order.change({ status: 'working' });
+    order.addEvent('accepted', `Accepted by ${order.venueName}.`);
+    explainResting(order);
+  },
+  done: noteEnding('filled'),
+  cancelled: noteEnding('cancelled'),
+  rejected: noteEnding('rejected'),
+  cancel_refused(order, { reason }) {
+    if (!order.row.cancel_requested_at || order.row.is_cancel_refused) return;
+    order.change({ is_cancel_refused: true });
+    order.addEvent(
+      'cancel_refused',
+      `${withReason(`The cancel was refused by ${order.venueName}`, reason)} We will keep asking.`,
+    );
+    dropReplacement(order, 'The original order could not be cancelled.');
+  },
+};
+
+export const isOrderReport = report => Object.hasOwn(NOTICES, report.kind) || Object.hasOwn(EXECUTIONS, report.kind);
+
+/** Reports can overtake one another, so one that does not fit yet is kept and tried again after each that does. */
+function execute(order, report, { splits, hasHistory }) {
+  let parked = order.row.parked_reports ?? [];
+  if (isAlreadyBooked(order, report) || parked.some(other => isSameReport(other, report))) return;
+  const attempt = each => EXECUTIONS[each.kind](order, each, splits);
+
+  const misfit = attempt(report);
+  if (misfit) {
+    order.change({ parked_reports: [...parked, report] });
+    order.raise('report_misfit', `A ${report.kind} was not booked, because ${misfit}.`, report);
+    return;
+  }
+  while (hasHistory) {
+    const booked = parked.find(each => !attempt(each));
+    if (!booked) return;
+    parked = parked.filter(each => each !== booked);
+    order.change({ parked_reports: parked.length > 0 ? parked : null });
+  }
+}
+
+function finish(order, { status, reason }) {
+  const { filled_qty: filled, venue_amount: amount, cancel_requested_at: wasAsked } = order.row;
+  const hasTraded = dec(filled).gt(0);
+  if (status === 'rejected' && !hasTraded)
+    return endOrder(order, 'rejected', withReason(`Rejected by ${order.venueName}`, reason));
+  if (status === 'filled' && amount && hasTraded) {
+    order.change({ qty: filled });
+    return endOrder(order, 'filled', 'Filled in full.');
+  }
+  return endOrder(
+    order,
+    'cancelled',
+    wasAsked ? cancelReason(order) : withReason(`Cancelled by ${order.venueName}`, reason),
+  );
+}
+
+/** Brings an open order's status into line with its fills and with what the venue has said of its end. */
+function settleStatus(order, report) {
+  const { filled_qty: filled, qty, venue_amount: amount, venue_ending: ending } = order.row;
+  if (!amount && dec(filled).gte(qty)) return endOrder(order, 'filled', 'Filled in full.');
+
+  const fills = fillsOf(order);
+  const status = dec(filled).gt(0) ? 'partially_filled' : 'working';
+  if (fills.length > 0 && status !== order.row.status) order.change({ status });
+
+  // The hold stays until every fill that the venue counted has arrived.
+  const heardOf = sum(fills.map(fill => max(fill.qty, fill.first_qty)));
+  const counted = ending?.cum_qty ?? (ending?.status === 'filled' && !amount ? qty : 0);
+  if (ending && heardOf.gte(counted)) return finish(order, ending);
+
+  const isOwedMore =
+    Boolean(ending || order.row.cancel_requested_at) ||
+    heardOf.lt(report.cum_qty ?? 0) ||
+    order.row.status === 'submitted';
+  if (isOwedMore !== Boolean(order.row.unanswered_since))
+    order.change({ unanswered_since: isOwedMore ? order.book.now : null });
+}
+
+/** Applies one venue report to the order that it names. A repeated report changes nothing. */
+export function applyReport(order, report, loaded) {
+  if (Object.hasOwn(EXECUTIONS, report.kind)) execute(order, report, loaded);
+  else if (order.isOpen) NOTICES[report.kind](order, report);
+  if (order.isOpen) settleStatus(order, report);
+}
