@@ -33,6 +33,7 @@ export function createApi({ log, version }) {
   const guards = new Map([['public', () => ({})]]);
   const socketEvents = {};
   let document;
+  let observer;
 
   app.onError((error, c) => {
     if (error instanceof Refusal) {
@@ -44,10 +45,21 @@ export function createApi({ log, version }) {
     log.error({ err: error, method: c.req.method, route: c.get('route') }, 'request failed');
     return c.json({ code: 'server_error', message: 'Something went wrong on our side. Please try again.' }, 500);
   });
+  app.use('/v1/*', async (c, next) => {
+    const started = performance.now();
+    await next();
+    observer?.(
+      { method: c.req.method, route: c.get('route') ?? 'none', status: c.res.status },
+      (performance.now() - started) / 1000,
+    );
+  });
   app.notFound(c => c.json({ code: 'not_found', message: 'Not found' }, 404));
 
   return {
     app,
+
+    /** Reports each answer's `{ method, route, status }` and the seconds that it took. */
+    observe: report => (observer = report),
 
     /** Defines a kind of access. `identify(c)` refuses, or gives what handlers receive, such as `{ user }`. */
     guard(access, identify) {

@@ -36,6 +36,7 @@ function setup(ctx) {
   jobs.add({
     name: 'purge_drafts',
     everyMs: HOUR_MS,
+    isUpkeep: true,
     run: async () => void (await db.query("DELETE FROM order_drafts WHERE stored_at < now() - interval '7 days'")),
   });
 

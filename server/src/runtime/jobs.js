@@ -31,19 +31,20 @@ export function createJobs({ clock, bus, log }) {
   bus.subscribe('wake_job', name => void (jobs.has(name) && trigger(jobs.get(name))));
 
   return {
-    add: ({ name, everyMs, run }) => void jobs.set(name, { name, everyMs, run }),
+    /** Takes `{ name, everyMs, run }`. A job that `isUpkeep` owes nothing to the clock, and runs only at its interval. */
+    add: job => void jobs.set(job.name, { ...job }),
     /** Runs a job now, in every process, instead of at its next interval. */
     wake: name => bus.publish('wake_job', name),
     /** Grows whenever a job does something. */
     workDone: () => workDone,
     async runDue() {
-      for (const job of jobs.values()) await trigger(job);
+      for (const job of jobs.values()) if (!job.isUpkeep) await trigger(job);
     },
     start() {
       isRunning = true;
       for (const job of jobs.values()) {
         job.timer = setInterval(() => trigger(job), job.everyMs);
-        trigger(job);
+        if (!job.isUpkeep) trigger(job);
       }
     },
     async stop() {

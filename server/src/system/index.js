@@ -1,5 +1,9 @@
 import { Refusal } from '#core/refusal';
 import { z } from '../http/schemas.js';
+import { auditOperation } from './audit.js';
+import { backupOperation } from './backup.js';
+import { maintainEmbedded } from './maintainEmbedded.js';
+import { serveMetrics } from './metrics.js';
 
 const aboutSchema = z
   .object({
@@ -22,6 +26,9 @@ const OTHER_KIND = {
 
 function setup(ctx) {
   const { db, settings } = ctx;
+  if (db.embedded)
+    ctx.jobs.add({ name: 'maintain_database', everyMs: 30_000, isUpkeep: true, run: () => maintainEmbedded(db) });
+  if (settings.BROLGA_METRICS_TOKEN) serveMetrics(ctx, settings.BROLGA_METRICS_TOKEN);
 
   ctx.http.route(
     { method: 'get', path: '/about', access: 'public', summary: 'Who runs this server', response: aboutSchema },
@@ -45,7 +52,13 @@ function setup(ctx) {
 
 export const systemArea = {
   name: 'system',
+  operations: [auditOperation, backupOperation],
   settings: {
+    BROLGA_METRICS_TOKEN: z
+      .string()
+      .regex(/^[\w-]{16,}$/, 'must be 16 or more letters and digits')
+      .optional()
+      .describe('The bearer token for /metrics, which is off without one'),
     BROLGA_SIMULATION_URL: z
       .string()
       .optional()
