@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { formatDecimal } from '../format.js';
+import { dec, roundTo, sum, ZERO } from '../money.js';
+
+const LIMIT_PROBLEM = 'Enter a percentage above 0 and up to 100, with at most two decimals';
+
+export const limitSchema = z
+  .string()
+  .regex(/^\d{1,3}(\.\d{1,2})?$/, { error: LIMIT_PROBLEM, abort: true })
+  .refine(text => dec(text).gt(0) && dec(text).lte(100), LIMIT_PROBLEM);
+
+export const formatShare = pct => `${formatDecimal(pct, 0, 2)}%`;
+export const isCoin = position => position.class === 'crypto';
+
+/** Crypto as a percentage of a valued account, after `addedAud` more of its cash has gone into coins. */
+export function cryptoShare({ positions, total_value: total }, addedAud = ZERO) {
+  if (dec(total).lte(0)) return ZERO;
+  const crypto = sum(positions.filter(isCoin).map(position => position.market_value_aud ?? 0));
+  return roundTo(crypto.plus(addedAud).times(100).div(total), 2);
+}
+
+// Without this margin, a price that hovers at the limit would tell the holder again and again.
+const REARM_BELOW = '0.95';
+
+/** Whether the account counts as past its limit. Once past, it stays so until it is clearly back under. */
+export const isPastLimit = ({ share, limit, wasPast }) => share.gt(wasPast ? dec(limit).times(REARM_BELOW) : limit);

@@ -1,0 +1,59 @@
+import { accountName } from '#core/accounts';
+import { cryptoShare, formatShare, isPastLimit } from '#core/crypto/strategyLimit';
+import { sum } from '#core/money';
+import { inAud } from '#core/valuation';
+
+const OPEN_BUYS = `
+  SELECT coalesce(sum(greatest((estimate ->> 'cost')::numeric - cost, 0)), 0) AS unfilled FROM orders
+  WHERE account_id = $1 AND ended_at IS NULL AND side = 'buy' AND venue = 'crypto_provider' AND id IS DISTINCT FROM $2::uuid`;
+
+/** A null `limit` removes it. An account that is already past a new limit is not told: the wallet shows it. */
+export async function setStrategyLimit(ctx, account, limit) {
+  const { StrategyLimit } = ctx.db.models;
+  if (limit === null) return StrategyLimit.destroy({ where: { account_id: account.id } });
+  const share = cryptoShare(await ctx.accounts.value(account));
+  return StrategyLimit.upsert({ account_id: account.id, limit_pct: limit, is_past: isPastLimit({ share, limit }) });
+}
+
+/** The warning for a buy that, with those still open, would take crypto past the account's limit. */
+export async function limitWarnings(ctx, { account, order, estimate }) {
+  const row = await ctx.db.models.StrategyLimit.findByPk(account.id, { raw: true });
+  if (!row) return [];
+  const valued = await ctx.accounts.value(account);
+  const { unfilled } = await ctx.db.one(OPEN_BUYS, [account.id, order.replaces_id ?? null]);
+  const share = cryptoShare(valued, inAud(sum([estimate.cost, unfilled]), 'USD', valued.fx_rate) ?? 0);
+  if (!isPastLimit({ share, limit: row.limit_pct })) return [];
+  const message = `This would make crypto about ${formatShare(share)} of the account, past its strategy limit of ${formatShare(row.limit_pct)}.`;
+  return [{ code: 'strategy_limit', message }];
+}
+
+/** The update decides which process tells the holder. */
+const recordCrossing = (ctx, account, share) =>
+  ctx.db.transaction(async () => {
+    const { id, is_past: wasPast, limit_pct: limit } = account;
+    const where = { account_id: id, is_past: wasPast, limit_pct: limit };
+    const [changed] = await ctx.db.models.StrategyLimit.update({ is_past: !wasPast }, { where });
+    if (changed === 0 || wasPast) return;
+    await ctx.notifications.send({
+      user_id: account.user_id,
+      account_id: id,
+      kind: 'strategy_limit',
+      title: `${accountName(account)} is past its crypto limit`,
+      body: `Crypto is now ${formatShare(share)} of the account, and its strategy limit is ${formatShare(limit)}. Nothing is sold for you.`,
+      link: `/crypto?account=${id}`,
+    });
+  });
+
+/** Values each account that has a limit, one at a time so that orders are never crowded out. */
+export async function watchLimits(ctx) {
+  const accounts = await ctx.db.query(
+    `SELECT accounts.*, limit_pct, is_past FROM strategy_limits JOIN accounts ON accounts.id = account_id
+     WHERE is_past OR EXISTS (SELECT FROM positions WHERE account_id = accounts.id AND symbol LIKE '%-USD' AND qty > 0)`,
+  );
+  for (const account of accounts) {
+    const valued = await ctx.accounts.value(account);
+    const share = cryptoShare(valued);
+    const isPast = isPastLimit({ share, limit: account.limit_pct, wasPast: account.is_past });
+    if (!valued.is_partial && isPast !== account.is_past) await recordCrossing(ctx, account, share);
+  }
+}
