@@ -1,0 +1,54 @@
+import i18next from 'i18next';
+import { api, ApiError } from '../../services/api';
+import { queryClient } from '../../services/cache/queryClient';
+import { approvalKey } from '../../services/device/approvalKey';
+import { ask } from './questions';
+
+const textFor = kind => key => i18next.t(`approval:${key}`, { kind: i18next.t(`approval:kinds.${kind}`) });
+
+/** Sets up this device's key, for which the server wants the password. Resolves to null if the user backs out. */
+export async function enrol(kind) {
+  const t = textFor(kind);
+  const key = await ask('password', {
+    title: t('enrol.title'),
+    message: t('enrol.message'),
+    confirmTitle: t('enrol.confirm'),
+    submit: password =>
+      approvalKey.enrol(password).catch(cause => {
+        throw cause instanceof ApiError ? cause : new Error(t('enrol.failed'), { cause });
+      }),
+  });
+  queryClient.invalidateQueries({ queryKey: ['me', 'keys'] });
+  return key;
+}
+
+async function signWithKey(kind, subject, title) {
+  let nextStep = 'retry';
+  while (nextStep) {
+    if (nextStep === 'enrol' && !(await enrol(kind))) break;
+    const challenge = await api.post('/approvals/challenges', { subject });
+    if (!(await approvalKey.isEnrolled(challenge))) {
+      nextStep = 'enrol';
+      continue;
+    }
+    try {
+      return await approvalKey.sign(challenge, title);
+    } catch {
+      nextStep = await ask('failure', { method: approvalKey.method, enrolTitle: textFor(kind)('enrol.title') });
+    }
+  }
+  return null;
+}
+
+/**
+ * Has the user approve `subject` by the best means that this device has, then calls `send(approval)`.
+ * Resolves to what `send` gave (true for an empty answer), or to null, with nothing sent, if the user backs out.
+ */
+export async function approve({ subject, title = i18next.t('approval:title'), message, send }) {
+  const deliver = async approval => (await send(approval)) || true;
+  const kind = await approvalKey.kind();
+  if (!kind) return ask('password', { title, message, submit: password => deliver({ method: 'password', password }) });
+
+  const approval = await signWithKey(kind, subject, title);
+  return approval && deliver(approval);
+}

@@ -1,0 +1,100 @@
+import { CODE_LENGTH, CODE_MINUTES } from '@brolga/core/auth/schemas';
+import { useMutation } from '@tanstack/react-query';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { guestApi } from '../../services/api';
+import { Banner, Button, CodeField, showToast, Stack, Text, TextLink } from '../../shared';
+import { AuthPage } from './AuthPage';
+
+const RESEND_AFTER_SECONDS = 30;
+
+function Resend({ request }) {
+  const { t } = useTranslation('auth');
+  const [seconds, setSeconds] = useState(RESEND_AFTER_SECONDS);
+  const resend = useMutation({
+    mutationFn: request,
+    onSuccess() {
+      setSeconds(RESEND_AFTER_SECONDS);
+      showToast(t('code.resent'));
+    },
+  });
+
+  useEffect(() => {
+    const timer = seconds > 0 && setTimeout(() => setSeconds(seconds - 1), 1000);
+    return () => clearTimeout(timer);
+  }, [seconds]);
+
+  return (
+    <>
+      {resend.isError && <Banner tone="error" message={resend.error.message} />}
+      <Stack gap={0} align="center">
+        <Text variant="label" tone="muted" align="center">
+          {t('code.missing')}
+        </Text>
+        <TextLink
+          title={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
+          disabled={seconds > 0 || resend.isPending}
+          onPress={resend.mutate}
+        />
+      </Stack>
+    </>
+  );
+}
+
+function CodeStep({ email, request, confirm, onBack }) {
+  const { t } = useTranslation('auth');
+  const boxes = useRef(null);
+  const [code, setCode] = useState('');
+  const check = useMutation({
+    mutationFn: confirm,
+    onError(error) {
+      if (!error.isRefusal) return;
+      boxes.current?.clear();
+      boxes.current?.focus();
+      setCode('');
+    },
+  });
+
+  return (
+    <AuthPage
+      title={t('code.title')}
+      lead={t('code.lead', { email, length: CODE_LENGTH, minutes: CODE_MINUTES })}
+      onBack={onBack}
+    >
+      <CodeField
+        ref={boxes}
+        label={t('code.label')}
+        error={check.error?.message}
+        onChange={setCode}
+        onFilled={check.mutate}
+      />
+      <Button
+        title={t('code.submit')}
+        loading={check.isPending}
+        disabled={code.length < CODE_LENGTH}
+        onPress={() => check.mutate(code)}
+      />
+      <Resend request={request} />
+    </AuthPage>
+  );
+}
+
+/**
+ * The second half of signing in by code, signing up and resetting. `sendCode(fields)` mails a code, after which
+ * `codeStep` is the page to show. The fields wait in memory, so that no password ever reaches a URL.
+ */
+export function useCodeStep(purpose, confirm) {
+  const [fields, setFields] = useState(null);
+  const request = ({ email }) => guestApi.post('/auth/codes', { email, purpose });
+  return {
+    sendCode: entered => request(entered).then(() => setFields(entered)),
+    codeStep: fields && (
+      <CodeStep
+        email={fields.email}
+        request={() => request(fields)}
+        confirm={code => confirm({ ...fields, code })}
+        onBack={() => setFields(null)}
+      />
+    ),
+  };
+}

@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Banner } from '../../shared';
+import { AuthPage } from './AuthPage';
+import { EmailField, NewPasswordField, Submit } from './fields';
+import { useNewPassword } from './useNewPassword';
+
+export function ResetScreen() {
+  const { t } = useTranslation('auth');
+  const { form, codeStep } = useNewPassword('reset', '/auth/reset');
+  if (codeStep) return codeStep;
+
+  return (
+    <AuthPage title={t('reset.title')} lead={t('reset.lead')}>
+      <EmailField form={form} />
+      <NewPasswordField form={form} label={t('newPassword')} />
+      <Banner tone="neutral" icon="shield-lock-outline" message={t('reset.consequences')} />
+      <Submit form={form} title={t('sendCode')} />
+    </AuthPage>
+  );
+}

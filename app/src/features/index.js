@@ -1,0 +1,56 @@
+import accounts from './accounts';
+import activity from './activity';
+import alerts from './alerts';
+import approval from './approval';
+import auth from './auth';
+import baskets from './baskets';
+import cash from './cash';
+import charts from './charts';
+import confirmations from './confirmations';
+import crypto from './crypto';
+import disclosures from './disclosures';
+import etfs from './etfs';
+import home from './home';
+import instrument from './instrument';
+import notifications from './notifications';
+import onboarding from './onboarding';
+import options from './options';
+import orders from './orders';
+import paper from './paper';
+import plans from './plans';
+import portfolio from './portfolio';
+import privacy from './privacy';
+import reports from './reports';
+import search from './search';
+import settings from './settings';
+import ticket from './ticket';
+
+/** Every feature's manifest. Its key here is also the i18next namespace of its strings. */
+export const features = {
+  accounts,
+  activity,
+  alerts,
+  approval,
+  auth,
+  baskets,
+  cash,
+  charts,
+  confirmations,
+  crypto,
+  disclosures,
+  etfs,
+  home,
+  instrument,
+  notifications,
+  onboarding,
+  options,
+  orders,
+  paper,
+  plans,
+  portfolio,
+  privacy,
+  reports,
+  search,
+  settings,
+  ticket,
+};

@@ -1,0 +1,14 @@
+import { useInfiniteQuery } from '@tanstack/react-query';
+import { api } from '../services/api';
+
+const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap(page => page.items) });
+
+/** An infinite query over a list route. `data` is the first page's fields with every page's `items`. */
+export const usePagedQuery = ({ path, params, ...options }) =>
+  useInfiniteQuery({
+    queryFn: ({ pageParam, signal }) => api.get(path, { params: { ...params, cursor: pageParam }, signal }),
+    initialPageParam: null,
+    getNextPageParam: page => page.next_cursor,
+    select: joinPages,
+    ...options,
+  });

@@ -1,0 +1,36 @@
+import { Component } from 'react';
+import { useTranslation } from 'react-i18next';
+import { reportCrash } from '../services/crashReports';
+import { restart } from '../services/device/restart';
+import { EmptyState, Screen } from '../shared';
+
+function Crashed({ onRetry }) {
+  const { t } = useTranslation();
+  return (
+    <Screen title="">
+      <EmptyState
+        role="alert"
+        icon="alert-circle-outline"
+        title={t('crash.title')}
+        message={t('crash.message')}
+        action={{ title: t('crash.retry'), onPress: onRetry }}
+      />
+    </Screen>
+  );
+}
+
+/** Keeps a crash inside one screen, so that the rest of the app still works. `quiet` shows nothing in its place. */
+export class ErrorBoundary extends Component {
+  state = { hasCrashed: false };
+
+  static getDerivedStateFromError = () => ({ hasCrashed: true });
+
+  componentDidCatch(error) {
+    reportCrash(error);
+  }
+
+  render() {
+    if (!this.state.hasCrashed) return this.props.children;
+    return this.props.quiet ? null : <Crashed onRetry={() => restart(() => this.setState({ hasCrashed: false }))} />;
+  }
+}

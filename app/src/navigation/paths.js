@@ -1,0 +1,36 @@
+import { findFocusedRoute, getStateFromPath } from '@react-navigation/native';
+import { screens, slotEntries } from './registry';
+import { TABS_ROUTE, tabScreens } from './tabs';
+
+const pathsOf = list => Object.fromEntries(list.map(({ name, path }) => [name, path.replace(/^\//, '')]));
+
+export const guestScreens = () => screens.filter(({ access }) => access === 'guest' || access === 'anyone');
+export const stackScreens = () => screens.filter(({ access, tab }) => access !== 'guest' && !tab);
+
+let configs;
+
+/** React Navigation's table of paths, for someone signed in or not. */
+export function pathConfig(isSignedIn) {
+  configs ??= {
+    guest: { initialRouteName: 'Welcome', screens: pathsOf(guestScreens()) },
+    member: {
+      initialRouteName: TABS_ROUTE,
+      screens: { [TABS_ROUTE]: { screens: pathsOf(tabScreens()) }, ...pathsOf(stackScreens()) },
+    },
+  };
+  return isSignedIn ? configs.member : configs.guest;
+}
+
+export const stateFor = (path, isSignedIn) => getStateFromPath(path, pathConfig(isSignedIn));
+
+/** The screen and parameters that a path names, if any. */
+export function routeFor(path, isSignedIn) {
+  const state = stateFor(path, isSignedIn);
+  return state && findFocusedRoute(state);
+}
+
+/** The item on the desktop's rail that opens a screen, if any. */
+export const railItemOf = screenName =>
+  [...slotEntries('rail.items'), ...slotEntries('rail.footer')].find(
+    ({ path }) => routeFor(path, true)?.name === screenName,
+  );

@@ -1,0 +1,7 @@
+import { serverUrl } from '../device/build';
+import { fetchToFile } from '../device/files';
+import { authorised } from '.';
+
+/** Saves what a signed-in route gives: as a download on desktop, and where the user chooses on a phone. */
+export const downloadFile = (path, filename) =>
+  authorised(headers => fetchToFile({ url: `${serverUrl}/v1${path}`, headers, filename }));

@@ -1,0 +1,66 @@
+import { nanoid } from '@reduxjs/toolkit';
+import { tokenVault } from '../device/tokenVault';
+import { ApiError } from './ApiError';
+import { guestApi } from './client';
+
+// One object per sign-in, so that a late answer for an earlier one cannot touch the present one.
+let current = null;
+let onExpiry = () => {};
+
+const signedOutError = () => new ApiError({ code: 'unauthorized' }, 401);
+
+// The retry key lets a refresh whose answer was lost be repeated. Any other reuse of a token ends the sign-in.
+const pairOf = ({ access_token, refresh_token }) =>
+  refresh_token ? { access_token, refresh_token, retry_key: nanoid() } : { access_token };
+
+async function exchange(signIn) {
+  try {
+    const { refresh_token, retry_key } = signIn.pair;
+    const fresh = await guestApi.post('/auth/refresh', { refresh_token, retry_key, ...tokenVault.requestFields });
+    if (signIn !== current) throw signedOutError();
+    signIn.pair = pairOf(fresh);
+    await tokenVault.write(signIn.pair);
+    return fresh.access_token;
+  } catch (error) {
+    // Only the server's refusal ends a sign-in. A bad connection never does.
+    if (error.status === 401 && signIn === current) onExpiry();
+    throw error;
+  }
+}
+
+export const tokens = {
+  /** Resumes the sign-in that this device kept, and says whether there was one. */
+  async restore() {
+    const pair = await tokenVault.read();
+    current ??= pair && { pair };
+    return Boolean(current);
+  },
+
+  async keep(answer) {
+    const pair = pairOf(answer);
+    await tokenVault.open(pair);
+    current = { pair };
+  },
+
+  /** Forgets the sign-in at once, and gives what the server needs to end it. */
+  async discard() {
+    const pair = current?.pair;
+    current = null;
+    await tokenVault.clear();
+    return pair;
+  },
+
+  /** An access token other than `refused`. Everyone who needs a new one shares a single refresh. */
+  async access(refused) {
+    const signIn = current;
+    if (!signIn) throw signedOutError();
+    const held = signIn.pair.access_token;
+    if (!signIn.refreshing && held && held !== refused) return held;
+    signIn.refreshing ??= tokenVault.exclusively(() => exchange(signIn)).finally(() => (signIn.refreshing = null));
+    return signIn.refreshing;
+  },
+
+  whenExpired(listener) {
+    onExpiry = listener;
+  },
+};

@@ -1,0 +1,24 @@
+import { QueryClient } from '@tanstack/react-query';
+
+export const CACHE_MS = 7 * 24 * 60 * 60_000;
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: 10_000,
+      gcTime: CACHE_MS,
+      networkMode: 'always',
+      // A slow or unreachable server shows its retry state at once, and reconnecting refetches everything.
+      retry: (failures, error) => error.code === 'server_error' && failures < 1,
+      refetchOnWindowFocus: false,
+    },
+    // The default would hold an order made offline and send it whenever the network came back.
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+/** Refetches an account's money: the list of accounts, and every query whose key holds its id. */
+export const refreshAccount = accountId =>
+  queryClient.invalidateQueries({
+    predicate: ({ queryKey }) => queryKey.includes(accountId) || (queryKey.length === 1 && queryKey[0] === 'accounts'),
+  });

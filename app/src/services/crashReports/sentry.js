@@ -1,0 +1,19 @@
+import { captureException, init, setTag } from '@sentry/react-native';
+import { store } from '../../store';
+import { selectAccountId } from '../../store/session';
+import { anonymise } from './anonymise';
+
+/** Gives the function that reports an error. The only thing that ties a report to a customer is an account id. */
+export function startSentry(dsn) {
+  init({ dsn, sendDefaultPii: false, maxBreadcrumbs: 0, enableAutoSessionTracking: false, beforeSend: anonymise });
+
+  let taggedId;
+  function tagAccount() {
+    const accountId = selectAccountId(store.getState());
+    if (accountId !== taggedId) setTag('account_id', accountId ?? 'none');
+    taggedId = accountId;
+  }
+  tagAccount();
+  store.subscribe(tagAccount);
+  return captureException;
+}

@@ -1,0 +1,3 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+
+export const copyText = async text => Clipboard.setString(text);

@@ -1,0 +1,2 @@
+/** Starts a crashed screen again. */
+export const restart = renderAgain => renderAgain();

@@ -1,0 +1,15 @@
+import { defineConfig } from 'vite';
+import manifest from './package.json' with { type: 'json' };
+import { reactNativeWeb } from './web/reactNativeWeb.mjs';
+
+const target = process.env.BROLGA_SERVER_URL ?? 'http://localhost:3000';
+// The server refuses cookies and sandbox controls from any origin but its own.
+const toServer = { target, changeOrigin: true, ws: true, headers: { origin: target } };
+
+export default defineConfig({
+  root: 'web',
+  plugins: [reactNativeWeb()],
+  define: { 'import.meta.env.APP_VERSION': JSON.stringify(manifest.version) },
+  server: { proxy: Object.fromEntries(['/v1', '/healthz', '/socket.io', '/sandbox'].map(path => [path, toServer])) },
+  build: { outDir: '../../dist/app', emptyOutDir: true },
+});
