@@ -6,7 +6,6 @@ import { US_FUNDS } from './usFunds.js';
 import { US_SHARES } from './usShares.js';
 
 const MOST_POPULAR = 1000;
-const LEVERAGED = new Set(['TQQQ', 'SQQQ', 'SOXL', 'UPRO', 'SH', 'GEAR.AX', 'BBOZ.AX']);
 
 const instrumentsOf = (kind, list) =>
   list.map(([symbol, name, price], place) => ({
@@ -16,7 +15,6 @@ const instrumentsOf = (kind, list) =>
     market: marketOf(symbol),
     currency: currencyOfMarket(marketOf(symbol)),
     multiplier: 1,
-    leveraged: LEVERAGED.has(symbol),
     popularity: MOST_POPULAR - place,
     price,
   }));

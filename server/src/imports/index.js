@@ -1,1 +1,29 @@
-export const importsArea = { name: 'imports', setup: () => ({}) };
+import { importFiles, saveParts } from './importFiles.js';
+import { importOperation } from './importOperation.js';
+import { addImportRoutes } from './routes.js';
+import { createStores } from './stores.js';
+
+export const importsArea = {
+  name: 'imports',
+  operations: [importOperation],
+  setup(ctx) {
+    const stores = createStores(ctx.db);
+    addImportRoutes(ctx);
+    return {
+      run: (sources, options = {}) => importFiles(ctx, stores, sources, options),
+      /** Stores facts that did not come from a file. Parts are as `readReferenceFile` gives them. */
+      save: parts => saveParts(ctx, stores, parts),
+      factsOf: stores.facts.read,
+      holdingsOf: stores.holdings.read,
+
+      /** The old symbol keeps its copy, for valuations of days before the change. */
+      async onCorporateAction({ kind, symbol, new_symbol }) {
+        if (kind !== 'symbol_change') return;
+        for (const store of Object.values(stores)) {
+          const facts = (await store.read([symbol])).get(symbol);
+          if (facts) await store.write([{ symbol: new_symbol, facts, fields: Object.keys(facts) }]);
+        }
+      },
+    };
+  },
+};

@@ -1,4 +1,4 @@
-import { BOOLEAN, DAY, DECIMAL, INTEGER, key, TEXT, withDefault } from '../db/columns.js';
+import { BIGINT, BOOLEAN, DAY, DECIMAL, INTEGER, key, TEXT, withDefault } from '../db/columns.js';
 
 export function defineInstrumentModels(db) {
   db.define('Instrument', 'instruments', {
@@ -30,5 +30,6 @@ export function defineInstrumentModels(db) {
     volume: DECIMAL,
     source: TEXT,
     as_of: DAY,
+    saved_at: BIGINT,
   });
 }

@@ -1,6 +1,7 @@
+import { gearingIn } from '#core/catalogue/gearing';
 import { currencyOfMarket, marketOf } from '#core/instruments/symbols';
 
-const TOPIC = 'instruments_changed';
+export const INSTRUMENTS_CHANGED = 'instruments_changed';
 
 // One JSON value crosses from the database several times faster than ten thousand rows do.
 const SELECT = `SELECT coalesce(json_agg(listed), '[]') AS rows FROM (
@@ -9,6 +10,11 @@ const SELECT = `SELECT coalesce(json_agg(listed), '[]') AS rows FROM (
   FROM instruments WHERE $1::text[] IS NULL OR symbol = ANY($1)) listed`;
 
 const differs = (row, known) => !known || Object.keys(known).some(field => field in row && row[field] !== known[field]);
+
+function impliedBy({ symbol, name, class: kind }) {
+  const market = marketOf(symbol);
+  return { market, currency: currencyOfMarket(market), leveraged: kind === 'etf' && Boolean(gearingIn(name)) };
+}
 
 /** Every instrument, in memory, kept the same in each server process. */
 export function createRegistry({ db, bus }) {
@@ -23,18 +29,7 @@ export function createRegistry({ db, bus }) {
     if (fresh.some(row => row.class !== 'option')) edition += 1;
   }
 
-  function forget(symbols) {
-    for (const symbol of symbols) bySymbol.delete(symbol);
-    if (symbols.length > 0) edition += 1;
-  }
-
-  async function load() {
-    const before = [...bySymbol.keys()];
-    const rows = await read();
-    const stored = new Set(rows.map(row => row.symbol));
-    forget(before.filter(symbol => !stored.has(symbol)));
-    remember(rows);
-  }
+  const load = async () => remember(await read());
 
   async function write(rows) {
     await db.lock('instruments');
@@ -42,9 +37,8 @@ export function createRegistry({ db, bus }) {
     const stored = new Map((await read(rows.map(row => row.symbol))).map(row => [row.symbol, row]));
     const merged = new Map();
     for (const row of rows) {
-      const market = marketOf(row.symbol);
       const known = merged.get(row.symbol) ?? stored.get(row.symbol);
-      const base = known ?? table.complete({ market, currency: currencyOfMarket(market) });
+      const base = known ?? table.complete(impliedBy(row));
       const fields = Object.entries(base).map(([field, value]) => [
         field,
         row[field] === undefined ? value : row[field],
@@ -57,13 +51,10 @@ export function createRegistry({ db, bus }) {
       written.filter(row => !stored.has(row.symbol)),
     );
     await db.query(table.updateSql('$1'), [JSON.stringify(written.filter(row => stored.has(row.symbol)))]);
-    bus.publish(TOPIC, { rows: written });
+    bus.publish(INSTRUMENTS_CHANGED, written);
   }
 
-  bus.subscribe(TOPIC, ({ rows = [], removed = [] }) => {
-    remember(rows);
-    forget(removed);
-  });
+  bus.subscribe(INSTRUMENTS_CHANGED, remember);
   bus.subscribe('resync', load);
 
   return {
@@ -77,12 +68,6 @@ export function createRegistry({ db, bus }) {
     async upsert(rows) {
       const changes = rows.filter(row => differs(row, bySymbol.get(row.symbol)));
       if (changes.length > 0) await db.transaction(() => write(changes));
-    },
-
-    /** Only for instruments that nothing refers to. Any other is delisted, so that its history keeps its name. */
-    async remove(symbols) {
-      await db.models.Instrument.destroy({ where: { symbol: symbols } });
-      bus.publish(TOPIC, { removed: symbols });
     },
   };
 }

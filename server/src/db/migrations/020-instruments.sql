@@ -26,7 +26,8 @@ CREATE TABLE daily_prices (
   close numeric NOT NULL CHECK (close > 0),
   volume numeric,
   source text NOT NULL,
-  -- The last day in the file that gave this row. Where two files give the same day, the later one wins.
+  -- The last day in the file that gave this row, and when that file was saved, in milliseconds. The later file wins.
   as_of date,
+  saved_at bigint,
   PRIMARY KEY (symbol, date)
 );

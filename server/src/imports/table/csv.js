@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { CsvError, parse } from 'csv-parse';
 import { parse as parseNow } from 'csv-parse/sync';
+import { inBatches } from '../inBatches.js';
 import { unreadableFile } from './problems.js';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
@@ -30,14 +30,6 @@ function chooseSeparator(bytes) {
   return trials.sort((a, b) => b.rows - a.rows || b.width - a.width)[0].separator;
 }
 
-/** A running server answers other requests between one chunk and the next. */
-async function* chunksOf(bytes) {
-  for (let at = 0; at < bytes.length; at += CHUNK_BYTES) {
-    yield bytes.subarray(at, at + CHUNK_BYTES);
-    await nextTurn();
-  }
-}
-
 export async function readCsv(bytes) {
   const separator = chooseSeparator(bytes);
   const rows = [];
@@ -47,7 +39,7 @@ export async function readCsv(bytes) {
     line += 1 + (cells.join(' ').match(LINE_END)?.length ?? 0);
   };
   try {
-    await Readable.from(chunksOf(bytes))
+    await Readable.from(inBatches(bytes, CHUNK_BYTES))
       .pipe(parse({ ...optionsFor(separator), on_record }))
       .toArray();
   } catch (error) {

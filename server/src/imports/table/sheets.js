@@ -1,8 +1,9 @@
 import { fileTypeFromBuffer } from 'file-type';
+import { MAX_TABLE_MB } from '#core/imports/options';
 import { readCsv } from './csv.js';
 import { unreadableFile } from './problems.js';
 
-export const MAX_TABLE_MB = 100;
+
 export const MAX_TABLE_BYTES = MAX_TABLE_MB * 1024 ** 2;
 
 export function checkTableSize(size) {

@@ -1,0 +1,67 @@
+import { firstMatch } from './firstMatch.js';
+
+// Each list reads a fund's name or a publisher's label for it. The first rule to match wins.
+
+const ASSET_CLASS_RULES = [
+  ['alternatives', /\bvix\b|^volatility$|^alternatives?$|managed futures|market neutral|merger|long[ /-]short|hedge fund/i],
+  ['shares', /miners|mining|producers|companies|innovators|cash flow|cash cows|crypto (?:industry|economy)/i],
+  ['crypto', /bitcoin|\bether(?:eum)?\b|solana|\bxrp\b|crypto|dogecoin|litecoin|chainlink|avalanche/i],
+  ['cash', /\bcash\b|money market/i],
+  ['property', /real estate|\bproperty\b|reits?\b/i],
+  ['mixed', /multi-?asset|^mixed$|allocation|balanced|conservative index|diversified (?:\w+ )?growth|target date|stocks? (?:&|and) bonds?/i],
+  ['bonds', /preferred|hybrid/i],
+  ['shares', /\bequit(?:y|ies)\b|\bstocks?\b|dividend|australian shares/i],
+  ['bonds', /\bbonds?\b|fixed (?:income|interest)|treasur|t-bill|\bmuni|\btips\b|credit|\bdebt\b|\bclo\b|\bloans?\b|floating rate|mortgage|\bmbs\b|high yield|duration|short.*income|government|corporate|securitized/i],
+  ['commodities', /commodit|\bgold\b|\bsilver\b|physical|palladium|crude|oil fund|natural gas|precious metals/i],
+  ['currency', /^currency$|currencyshares|\bdollar\b/i],
+  ['shares', /\bshares?\b|s&p|nasdaq|msci|ftse|russell|dow jones|(?:large|mid|small|micro|mega|all)[ -]?cap|growth|value|quality|momentum|moat|leaders|equal weight|australia \d00/i],
+];
+
+const REGION_RULES = [
+  ['emerging', /emerging|\bem\b|frontier market/i],
+  ['china', /china|chinese|hong kong/i],
+  ['japan', /japan|nikkei/i],
+  ['india', /\bindia\b|nifty/i],
+  ['asia', /\basian?\b|\bpacific\b|korea|taiwan|singapore|vietnam|indonesia|malaysia|thailand|philippines|new zealand/i],
+  ['europe', /\beuro|german|france|united kingdom|\buk\b|ftse 100|switzerland|spain|italy|sweden|netherlands|poland|norway/i],
+  ['emerging', /latin america|brazil|mexico|chile|argentina|africa|saudi|turkey/i],
+  ['australia', /australia|\basx\b|\baus(?:\b|\d)/i],
+  ['global', /global|world|international|\bintl\b|\beafe\b|\bacwi\b|developed|foreign/i],
+  ['us', /\bu\.?s\.?a?\b|s&p ?(?:[1456]00|1500|mid|small)|nasdaq[ -]?100|\bqqq\b|russell [123]000|dow jones industrial|select sector|\bmuni|total stock market/i],
+];
+
+const FOCUS_RULES = [
+  ['Real Estate', /real estate|\bproperty\b|reits?\b/i],
+  ['Health Care', /health|biotech|pharma|medical|genomic/i],
+  ['Financials', /financial|\bbank(?:s|ing)?\b|insurance|fintech/i],
+  ['Industrials', /industrials|aerospace|defen[cs]e\b|transportation|industrial select/i],
+  ['Materials', /materials|miners|mining|resources|lithium|rare earth/i],
+  ['Energy', /energy|\boil\b|uranium|\bmlps?\b|solar/i],
+  ['Information Technology', /\btech|semiconductor|software|cyber|cloud comp|robotics|artificial intelligence/i],
+  ['Utilities', /utilities/i],
+  ['Communication Services', /communication|\bmedia\b|telecom/i],
+  ['Consumer Staples', /staples/i],
+  ['Consumer Discretionary', /discretionary|\bretail\b/i],
+];
+
+const BRAND_THAT_MISLEADS = /^(?:global x|leverage shares|volatility shares|u\.?s\.? global|alpha architect|pacific|american \w+)/i;
+const LEFT_OUT = /\bex[ -](?:china|japan|australia)\b/gi;
+const OUTSIDE_US = /\bex[ -]u\.?s\b/gi;
+const subjectOf = text => text?.replace(BRAND_THAT_MISLEADS, '').replace(LEFT_OUT, '').replace(OUTSIDE_US, 'international');
+
+export const ASSET_CLASSES = ['shares', 'bonds', 'cash', 'property', 'mixed', 'commodities', 'crypto', 'currency', 'alternatives'];
+export const REGIONS = ['australia', 'us', 'global', 'emerging', 'asia', 'china', 'japan', 'india', 'europe'];
+
+export const regionIn = text => firstMatch(REGION_RULES, subjectOf(text));
+export const sectorFocusIn = text => firstMatch(FOCUS_RULES, subjectOf(text));
+export const assetClassIn = text => firstMatch(ASSET_CLASS_RULES, subjectOf(text)) ?? (sectorFocusIn(text) && 'shares');
+
+/** Whether what a fund holds is, as far as is known, shares in companies. */
+export const holdsCompanies = assetClass => ['shares', 'property', null].includes(assetClass);
+
+/** In the US a bare "Hedged" is usually an options strategy, and on the ASX it always means the currency. */
+export function hedgingIn(name, market) {
+  if (/unhedged/i.test(name)) return false;
+  const pattern = market === 'ASX' ? /hedged|\bhdg\b/i : /(?:currency|usd|europe|japan) hedged|adrhedged/i;
+  return pattern.test(name) || null;
+}

@@ -1,0 +1,60 @@
+import { dec } from '../money.js';
+import { assetClassIn, hedgingIn, holdsCompanies, regionIn, sectorFocusIn } from './classify.js';
+import { gearingFact, isGeared } from './gearing.js';
+import { countHoldings, sectorWeights } from './holdings.js';
+import { issuerFact } from './issuers.js';
+import { SECTORS } from './sectors.js';
+
+const FOCUS_FROM_PCT = 60;
+const AS_PUBLISHED = ['benchmark', 'expense_ratio_pct', 'net_assets', 'yield_pct', 'return_1y_pct', 'return_3y_pct', 'return_5y_pct', 'inception', 'distributions'];
+
+const inferred = value => (value === null ? undefined : { value, inferred: true });
+
+/** A fact worked out from another, which keeps that one's source and date. */
+function derived(fact, read) {
+  const value = fact && read(fact.value);
+  return value && value.length !== 0 ? { ...fact, value } : undefined;
+}
+
+/** A published figure comes first, unless it only stands in until something is imported. */
+const publishedOr = (published, worked) => (published?.provisional && worked) || published || worked;
+
+function assetClassFact(name, { asset_class: published }) {
+  const named = assetClassIn(name);
+  // Screeners file bitcoin under currencies.
+  return published && !(published.value === 'currency' && named === 'crypto') ? published : inferred(named);
+}
+
+const dominantSector = ([largest]) => SECTORS.includes(largest.name) && dec(largest.weight_pct).gte(FOCUS_FROM_PCT) && largest.name;
+
+/**
+ * All that is known of a fund, from its listing, its imported facts and its lists of holdings.
+ * An unknown field is null, and `sources` says where each of the others came from.
+ */
+export function describeFund(instrument, facts = {}, { complete } = {}) {
+  const { name, market } = instrument;
+  const asset_class = assetClassFact(name, facts);
+  const top_sectors = publishedOr(facts.sectors, derived(complete, sectorWeights));
+  const known = {
+    issuer: issuerFact(name, facts),
+    asset_class,
+    region: facts.region ?? inferred(regionIn(name)) ?? derived(facts.category, regionIn) ?? derived(facts.benchmark, regionIn),
+    sector: holdsCompanies(asset_class?.value ?? null)
+      ? (derived(facts.category, sectorFocusIn) ?? derived(top_sectors, dominantSector) ?? inferred(sectorFocusIn(name)))
+      : undefined,
+    hedged: facts.hedged?.value ? facts.hedged : (inferred(hedgingIn(name, market)) ?? facts.hedged),
+    gearing: gearingFact(name, facts),
+    holdings_count: publishedOr(facts.holdings_count, derived(complete, countHoldings)),
+    top_sectors,
+  };
+  for (const field of AS_PUBLISHED) known[field] = facts[field];
+
+  const fund = { ...instrument, leveraged: instrument.leveraged || isGeared(known.gearing?.value), sources: {} };
+  for (const [field, fact] of Object.entries(known)) {
+    fund[field] = fact?.value ?? null;
+    if (fact) fund.sources[field] = sourceOf(fact);
+  }
+  return fund;
+}
+
+export const sourceOf = fact => ({ source: fact.source ?? null, as_of: fact.as_of ?? null, inferred: Boolean(fact.inferred) });

@@ -1,0 +1,19 @@
+import { z } from 'zod';
+
+export const MAX_TABLE_MB = 100;
+
+/** What an operator can tell Brolga about files that do not say it themselves. */
+export const importOptions = z.object({
+  as_of: z.iso.date().optional().describe('The date of the figures (YYYY-MM-DD), for rows that have none'),
+  source: z.string().trim().min(1).max(120).optional().describe('The publisher to show, for rows that name none'),
+  symbol: z.string().trim().min(1).max(32).optional().describe('The instrument that a holdings or price file is for'),
+  market: z.enum(['ASX', 'US']).optional().describe('ASX, if the file gives ASX codes without .AX'),
+  date_order: z.enum(['day-first', 'month-first']).optional().describe('How to read a date such as 01/02/2026'),
+});
+
+/** Skipped rows as `[{ reason, lines }]`, so that a thousand warrants take one line of a report. */
+export function groupSkipped(skipped) {
+  const linesByReason = new Map(skipped.map(({ reason }) => [reason, []]));
+  for (const { line, reason } of skipped) linesByReason.get(reason).push(line);
+  return [...linesByReason].map(([reason, lines]) => ({ reason, lines }));
+}

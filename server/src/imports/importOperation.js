@@ -1,0 +1,40 @@
+import { z } from 'zod';
+import { formatQty } from '#core/format';
+import { groupSkipped, importOptions } from '#core/imports/options';
+import { findSources } from './sources.js';
+
+const BRIEF = 20;
+
+function shorten(items, limit, describeRest) {
+  return items.length > limit ? [...items.slice(0, limit), describeRest(formatQty(items.length - limit))] : items;
+}
+
+function describeReport({ file, error, kind, subject, added, changed, unchanged, skipped, notes }, limit) {
+  if (error) return [`${file}: NOT IMPORTED. ${error}`];
+  const counts = Object.entries({ added, changed, unchanged, skipped: skipped.length }).map(([what, rows]) => `${formatQty(rows)} ${what}`);
+  const reasons = groupSkipped(skipped).map(
+    ({ reason, lines }) => `skipped ${lines.length > 1 ? 'lines' : 'line'} ${shorten(lines, limit, more => `and ${more} more`).join(', ')}: ${reason}`,
+  );
+  const details = [...shorten(reasons, limit, more => `and ${more} more reasons; --verbose lists them`), ...notes];
+  return [`${file} (${subject ? `${kind} of ${subject}` : kind}): ${counts.join(', ')}`, ...details.map(detail => `  ${detail}`)];
+}
+
+export const importOperation = {
+  name: 'import',
+  summary: 'Load listings, fund research, holdings, exchange rates and prices from files, folders or URLs',
+  input: importOptions.extend({
+    paths: z.array(z.string().min(1)).min(1).describe('Files, folders or URLs'),
+    dry_run: z.boolean().default(false).describe('Report what would change, and change nothing'),
+    verbose: z.boolean().default(false).describe('List every skipped line'),
+  }),
+  positional: ['paths'],
+  paths: ['paths'],
+  async run(ctx, { paths, verbose, ...options }, { progress }) {
+    const reports = await ctx.imports.run(await findSources(paths), { ...options, progress });
+    // What went wrong comes last, where it is seen.
+    const inOrder = [...reports].sort((a, b) => Boolean(a.error) - Boolean(b.error));
+    const lines = inOrder.flatMap(report => describeReport(report, verbose ? Infinity : BRIEF));
+    if (options.dry_run) lines.push('Dry run: nothing was changed.');
+    return { ok: reports.every(report => !report.error), message: lines.join('\n'), reports };
+  },
+};

@@ -1,0 +1,73 @@
+import { sectorOf } from '#core/catalogue/sectors';
+import { marketOf } from '#core/instruments/symbols';
+import { dateReadings } from '../table/dates.js';
+import { RowProblem } from '../table/index.js';
+import { shortText } from './cells.js';
+import { readSymbolRows, SYMBOL_COLUMNS } from './symbolRows.js';
+
+const CLASS_NAMES = new Map(Object.entries({ etf: 'etf', fund: 'etf', share: 'share', stock: 'share', crypto: 'crypto' }));
+const PLAIN_SHARE_SUFFIX = /(?: -)? (?:Common Stock|Common Shares|Ordinary Shares?)$/i;
+// Units are what a partnership or a trust has in place of shares.
+const ISSUES_UNITS = /\bL\.?P\b|partner|\bLLC\b|beneficial interest|american depositary/i;
+
+function isWarrantRightOrUnit(symbol, name) {
+  if (/\.(?:WS?|RT?|U)$/.test(symbol) || /\bwarrants?\b|\brights?\b(?! to receive)/i.test(name)) return true;
+  // Nasdaq marks them with a fifth letter.
+  if (/^[A-Z]{4}[WRU]$/.test(symbol)) return /\b(?:units?|rights?|ADW)\b/i.test(name);
+  return /\bunits?\b/i.test(name) && !ISSUES_UNITS.test(name);
+}
+
+function classIn(row, symbol) {
+  const isCoin = marketOf(symbol) === 'CRYPTO';
+  if (row.heading('class')) {
+    const stated = CLASS_NAMES.get(row.text('class')?.toLowerCase());
+    if (!stated) throw row.problem('class', 'is not share, etf or crypto');
+    if ((stated === 'crypto') !== isCoin) throw row.problem('symbol', 'does not fit its class: only a coin ends in -USD');
+    return stated;
+  }
+  if (!row.heading('is_etf')) return isCoin ? 'crypto' : null;
+  if (row.flag('is_etf') === null) throw row.problem('is_etf', 'is not yes or no');
+  return row.flag('is_etf') ? 'etf' : 'share';
+}
+
+function listingIn(row, symbol) {
+  const name = shortText(row, 'name');
+  if (row.flag('is_test')) throw new RowProblem(row.line, 'a test issue');
+  if (!name) throw new RowProblem(row.line, 'no name');
+  const kind = classIn(row, symbol);
+  if (kind !== 'etf' && marketOf(symbol) === 'US' && isWarrantRightOrUnit(symbol, name)) {
+    throw new RowProblem(row.line, 'a warrant, right or unit');
+  }
+  return { name: name.replace(PLAIN_SHARE_SUFFIX, ''), class: kind, sector: sectorOf(row.text('sector')) };
+}
+
+/** Nasdaq Trader dates a file in its last line: "File Creation Time: 0501202614:01". */
+function trailerDate({ rows }) {
+  const [, month, day, year] = rows.at(-1)?.cells.join('').match(/^File Creation Time: (\d\d)(\d\d)(\d{4})/) ?? [];
+  return year && dateReadings(`${year}-${month}-${day}`)['day-first'];
+}
+
+function publisherOf(table) {
+  if (table.has('is_test')) return 'Nasdaq Trader';
+  return table.has('asx_code') ? 'ASX' : undefined;
+}
+
+/** Says what can be traded, so it must say what kind of thing each row is. */
+export const listings = {
+  name: 'listings',
+  columns: {
+    ...SYMBOL_COLUMNS,
+    name: ['name', 'Security name', 'Company name', 'Company', 'Fund name'],
+    class: ['class'],
+    is_etf: ['ETF'],
+    is_test: ['Test issue'],
+    sector: ['sector', 'GICS sector', 'GICS industry group', 'Industry group', 'Industry'],
+    asx_code: ['ASX code'],
+    company: ['Company name', 'Company', 'Security name'],
+  },
+  required: ['symbol', 'name', ['class', 'is_etf', 'is_test']],
+  read: (table, file) => readSymbolRows(table, file, { source: publisherOf(table), as_of: trailerDate(table) }, listingIn),
+};
+
+/** An exchange's list of companies, which gives no class. */
+export const companyListings = { ...listings, required: ['symbol', 'name', ['company', 'asx_code', 'market']] };

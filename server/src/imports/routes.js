@@ -1,0 +1,47 @@
+import { importOptions } from '#core/imports/options';
+import { listOf } from '../http/paging.js';
+import { z } from '../http/schemas.js';
+import { unreadableFile } from './table/index.js';
+import { MAX_TABLE_BYTES } from './table/sheets.js';
+
+const upload = z.object({
+  ...importOptions.shape,
+  file: z.file().openapi({ type: 'string', format: 'binary' }),
+  dry_run: z.enum(['true', 'false']),
+});
+
+const reportSchema = z
+  .object({
+    file: z.string(),
+    kind: z.string(),
+    subject: z.string().nullable().default(null),
+    added: z.int(),
+    changed: z.int(),
+    unchanged: z.int(),
+    skipped: z.array(z.object({ line: z.int(), reason: z.string() })),
+    notes: z.array(z.string()),
+  })
+  .openapi('ImportReport');
+
+export function addImportRoutes(ctx) {
+  ctx.http.route(
+    {
+      method: 'post',
+      path: '/console/imports',
+      access: 'reviewer',
+      summary: 'Import a reference file, or report what importing it would change',
+      form: upload,
+      maxBytes: MAX_TABLE_BYTES,
+      response: listOf(reportSchema),
+    },
+    async ({ form: { file, ...options }, actor }) => {
+      const dry_run = options.dry_run === 'true';
+      const name = file.name.toWellFormed().replace(/\p{Cc}/gu, '');
+      const open = async () => ({ name, bytes: await file.arrayBuffer(), saved_at: Date.now() });
+      const items = await ctx.imports.run([{ label: name, open }], { ...options, dry_run });
+      if (items[0].error) throw unreadableFile(items[0].error);
+      if (!dry_run) await ctx.operations.record({ actor, action: 'import', detail: { ...options, dry_run, paths: [name] } });
+      return { items };
+    },
+  );
+}

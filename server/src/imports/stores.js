@@ -1,0 +1,62 @@
+import { JSONB, key, TEXT } from '../db/columns.js';
+import { inBatches } from './inBatches.js';
+
+// A store keeps facts by symbol and field. `read(symbols)` gives a Map from symbol to its facts, and
+// `write(changes)` takes `[{ symbol, facts, fields }]`, where `fields` names the facts that are new.
+
+function jsonStore(db, model, table) {
+  db.define(model, table, { symbol: key(TEXT), facts: JSONB });
+  return {
+    async read(symbols) {
+      const sql = `SELECT json_object_agg(symbol, facts) AS found FROM ${table} WHERE symbol = ANY($1)`;
+      return new Map(Object.entries((await db.one(sql, [symbols])).found ?? {}));
+    },
+    write: changes =>
+      db.insertRows(table, changes.map(({ symbol, facts }) => ({ symbol, facts })), 'ON CONFLICT (symbol) DO UPDATE SET facts = excluded.facts'),
+  };
+}
+
+const PRICE_FIELDS = ['open', 'high', 'low', 'close', 'volume', 'source', 'as_of', 'saved_at'];
+const REPLACE_DAY = `ON CONFLICT (symbol, date) DO UPDATE SET ${PRICE_FIELDS.map(field => `${field} = excluded.${field}`).join(', ')}`;
+
+/** A symbol's price history as facts, with a field for each date. */
+function priceStore(db) {
+  return {
+    async read(symbols) {
+      const found = new Map();
+      const days = await db.models.DailyPrice.findAll({ where: { symbol: symbols }, raw: true });
+      for (const { symbol, date, source, as_of, saved_at, ...value } of days) {
+        if (!found.has(symbol)) found.set(symbol, {});
+        found.get(symbol)[date] = { value, source, as_of, saved_at: Number(saved_at) };
+      }
+      return found;
+    },
+    async write(changes) {
+      const days = changes.flatMap(({ symbol, facts, fields }) =>
+        fields.map(date => ({ symbol, date, ...facts[date], ...facts[date].value, value: undefined })),
+      );
+      for await (const batch of inBatches(days)) await db.insertRows('daily_prices', batch, REPLACE_DAY);
+    },
+  };
+}
+
+export const createStores = db => ({
+  facts: jsonStore(db, 'ReferenceFacts', 'reference_facts'),
+  holdings: jsonStore(db, 'FundHoldings', 'fund_holdings'),
+  prices: priceStore(db),
+});
+
+/** Stands in front of a store and keeps what is written in memory, so that a dry run's later files see its earlier ones. */
+export function rehearsalOf(store) {
+  const written = new Map();
+  return {
+    async read(symbols) {
+      const found = await store.read(symbols);
+      for (const symbol of symbols) if (written.has(symbol)) found.set(symbol, written.get(symbol));
+      return found;
+    },
+    write(changes) {
+      for (const { symbol, facts } of changes) written.set(symbol, facts);
+    },
+  };
+}
