@@ -1,0 +1,26 @@
+import { formatDecimal, formatMoney } from '../format.js';
+import { percentOf, roundTo, sum, sumOf } from '../money.js';
+
+const COSTLY_BROKERAGE_PCT = 1;
+
+/**
+ * The yearly fund fee of `legs` (`{ pct, expense_ratio_pct }`, zero for a share). A fund whose fee is unknown is
+ * left out, never taken as free, and `known_pct` says how much of the plan the figure covers.
+ */
+export function blendedExpenseRatio(legs) {
+  const known = legs.filter(leg => leg.expense_ratio_pct !== null);
+  const knownPct = sumOf(known, 'pct');
+  const weighted = sum(known.map(leg => percentOf(leg.expense_ratio_pct, leg.pct)));
+  return { pct: knownPct.gt(0) ? roundTo(weighted.times(100).div(knownPct), 3) : null, known_pct: knownPct };
+}
+
+/** Warns where `brokerage` is over 1% of the `size` of a leg's usual order. */
+export function brokerageWarning({ symbol, size, brokerage }, currency) {
+  if (brokerage.lte(percentOf(size, COSTLY_BROKERAGE_PCT))) return null;
+  const pct = formatDecimal(brokerage.times(100).div(size), 0, 2);
+  return {
+    code: 'high_brokerage',
+    symbol,
+    message: `Brokerage of ${formatMoney(brokerage, currency)} would take ${pct}% of each ${symbol} order. A larger amount, less often, costs less.`,
+  };
+}

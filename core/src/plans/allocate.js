@@ -1,0 +1,119 @@
+import { convert, dec, max, min, sum, sumOf, toCents, ZERO } from '../money.js';
+import { chargesFor, valueAt } from '../orders/charges.js';
+import { spendingPower, tradeOf } from '../orders/pricing.js';
+import { Refusal } from '../refusal.js';
+import { shareOutUnits } from './pool.js';
+import { splitAmount, splitTowardsTargets } from './split.js';
+
+const isAsx = leg => leg.instrument.market === 'ASX';
+const isFree = leg => !leg.obstacle;
+
+function shareAmong(legs, amount, keepToTargets) {
+  const setShares = (some, shares) => some.forEach((leg, index) => (leg.share = shares[index]));
+  setShares(
+    legs,
+    splitAmount(
+      amount,
+      legs.map(leg => leg.pct),
+    ),
+  );
+  // A leg that cannot be bought falls ever further behind. It keeps its plain share, or it would take everything.
+  const free = legs.filter(isFree);
+  if (keepToTargets) setShares(free, splitTowardsTargets(sumOf(free, 'share'), free));
+}
+
+/** Carry is a note, not a hold: what `spareCash` no longer covers is dropped, evenly and never leaving a debt. */
+function dropUncoveredCarry(legs, spareCash) {
+  const uncovered = sumOf(legs, 'carry').minus(spareCash);
+  if (uncovered.lte(0)) return;
+  const purses = [legs.filter(isAsx), ...legs.filter(leg => !isAsx(leg)).map(leg => [leg])];
+  const carryOf = some => max(sumOf(some, 'carry'), 0);
+  splitAmount(uncovered, purses.map(carryOf)).forEach((cut, index) => {
+    if (cut.eq(0)) return;
+    const purse = purses[index];
+    const weights = purse.map(leg => carryOf([leg]));
+    splitAmount(cut, weights).forEach((part, position) => (purse[position].dropped = part));
+  });
+}
+
+/** ASX legs buy whole units from one pool, and what is left of it pays for their price protection. */
+function sizeAsxLegs(legs, fxRate) {
+  const free = legs.filter(isFree);
+  const debts = legs.filter(leg => !isFree(leg)).map(leg => min(leg.budget, 0));
+  const pool = sumOf(free, 'budget').plus(sum(debts));
+  const buyers = free.map(({ budget, trade, instrument, quote }) => {
+    const toPay = amount => convert(amount, instrument.currency, trade.payCurrency, fxRate);
+    const totalOf = units => chargesFor(trade, units, valueAt(instrument, units, quote.ask)).total;
+    return { budget, price: toPay(quote.ask), costOf: units => (units === 0 ? ZERO : toCents(toPay(totalOf(units)))) };
+  });
+  const units = shareOutUnits(buyers, pool);
+  const costs = buyers.map((buyer, index) => buyer.costOf(units[index]));
+  if (sum(costs).eq(0)) return;
+  const margins = splitAmount(pool.minus(sum(costs)), costs);
+  free.forEach((leg, index) => {
+    const cost = costs[index];
+    if (cost.gt(0)) leg.wanted = { cost, size: { qty: String(units[index]), budget: cost.plus(margins[index]) } };
+  });
+}
+
+function sizeUsLeg(leg, fxRate) {
+  const notional = spendingPower(leg.trade, leg.budget, fxRate);
+  if (notional.gt(0)) leg.wanted = { cost: leg.budget, size: { notional: notional.toFixed(), budget: leg.budget } };
+}
+
+function buy(leg, placeOrder) {
+  const { instrument, share, budget, dropped, wanted } = leg;
+  // A leg that fails gives back this run's money, once that has repaid what it borrowed, and keeps its carry.
+  const ownMoney = max(min(share, budget), 0);
+  const outcome = ({ note = null, order = null, returned = ZERO, returnable = ZERO }) => {
+    const reserved = dec(order?.estimate.max_total ?? 0);
+    return {
+      symbol: instrument.symbol,
+      share,
+      carry_before: dec(leg.carry),
+      carry_after: budget.minus(reserved).minus(returned),
+      dropped,
+      returned: returned.plus(dropped),
+      reserved,
+      returnable,
+      note,
+      order,
+    };
+  };
+  if (leg.obstacle) return outcome({ note: leg.obstacle, returned: ownMoney });
+  if (!wanted) return outcome({ note: 'too_small' });
+
+  const returnable = min(wanted.cost, ownMoney);
+  try {
+    const request = { symbol: instrument.symbol, side: 'buy', type: 'market', tif: 'day', ...wanted.size };
+    return outcome({ order: placeOrder({ ...request, pay_currency: leg.trade.payCurrency }), returnable });
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    return outcome(error.code === 'below_minimum' ? { note: 'too_small' } : { note: error.code, returned: returnable });
+  }
+}
+
+/**
+ * The one allocator, for plans, previews and baskets. It turns `amount` into at most one order for each leg.
+ *
+ *   legs        [{ instrument, pct, quote, carry, value (of its holding, for keepToTargets), obstacle }]
+ *   cash        available in `currency`, and at least `amount`
+ *   placeOrder  takes a request with a `budget`, and gives an order with its `estimate` or throws a Refusal
+ *
+ * For every leg that it gives, share + carry_before = reserved + carry_after + returned.
+ * `reserved` is the most that its order can cost, and `note` says why it has none.
+ */
+export function allocate({ amount, currency, cash, keepToTargets, legs: given }, { rates, fxRate, placeOrder }) {
+  const legs = given.map(leg => ({
+    ...leg,
+    dropped: ZERO,
+    trade: tradeOf({ side: 'buy', pay_currency: currency }, leg.instrument, rates),
+  }));
+  shareAmong(legs, amount, keepToTargets);
+  dropUncoveredCarry(legs, dec(cash).minus(amount));
+  for (const leg of legs) leg.budget = leg.share.plus(leg.carry).minus(leg.dropped);
+
+  sizeAsxLegs(legs.filter(isAsx), fxRate);
+  for (const leg of legs) if (isFree(leg) && !isAsx(leg)) sizeUsLeg(leg, fxRate);
+  return legs.map(leg => buy(leg, placeOrder));
+}

@@ -1,0 +1,60 @@
+import { addDays } from '../calendar/dates.js';
+import { marketOf } from '../instruments/symbols.js';
+import { Refusal } from '../refusal.js';
+import { dueAfter, firstDueAhead, todayFor } from './schedule.js';
+import { checkAmount, checkDates, marketsOf } from './terms.js';
+import { alarmsOf, upcomingRuns } from './timetable.js';
+
+function checkHasARun(plan, now, calendar) {
+  if (upcomingRuns(plan, now, calendar, 1).length === 0) {
+    throw new Refusal('invalid_request', 'The plan would end before its first run', { field: 'end_date' });
+  }
+}
+
+/** A plan from its checked terms, ready to be saved or previewed. */
+export function startPlan(terms, now, calendar) {
+  checkAmount(terms);
+  checkDates(terms, now);
+  const fresh = { state: 'active', carry: {}, holdings: {}, next_due: terms.start_date };
+  const plan = { ...terms, ...fresh, name: terms.name || null, markets: marketsOf(terms.legs) };
+  checkHasARun(plan, now, calendar);
+  return { ...plan, ...alarmsOf(plan, calendar) };
+}
+
+/** A leg that leaves takes its carry with it. ASX legs lend to one another, so theirs is cleared together. */
+function carryFor(legs, carry) {
+  const stays = symbol => legs.some(leg => leg.symbol === symbol);
+  const isPoolBroken = Object.keys(carry).some(symbol => !stays(symbol) && marketOf(symbol) === 'ASX');
+  const keeps = symbol => stays(symbol) && !(isPoolBroken && marketOf(symbol) === 'ASX');
+  return Object.fromEntries(Object.entries(carry).filter(([symbol]) => keeps(symbol)));
+}
+
+function placeInSchedule(saved, plan, now, calendar) {
+  if (plan.frequency !== saved.frequency || plan.start_date !== saved.start_date) {
+    // A day that has had its run never gets a second.
+    const yesterday = addDays(todayFor(plan.markets, now), -1);
+    const doneThrough = saved.last_run_on > yesterday ? saved.last_run_on : yesterday;
+    return { next_due: dueAfter(plan, doneThrough), skip_due: null };
+  }
+  // Nothing accumulates while a plan is paused or has ended.
+  return saved.check_at ? {} : { next_due: firstDueAhead(plan, plan.next_due, now, calendar) };
+}
+
+/** `saved` after an edit, a pause, a resumption or `skip_next`. */
+export function revisePlan(saved, { skip_next: skipsNext, ...changes }, now, calendar) {
+  const terms = { ...saved, ...changes };
+  if (terms.currency !== saved.currency) {
+    throw new Refusal('invalid_request', "A plan's currency cannot change. Start a new plan.", { field: 'currency' });
+  }
+  checkAmount(terms);
+  checkDates(terms, now, saved);
+
+  const edited = { ...terms, name: terms.name || null, markets: marketsOf(terms.legs) };
+  const plan = { ...edited, ...placeInSchedule(saved, edited, now, calendar), carry: carryFor(terms.legs, saved.carry) };
+  if (skipsNext !== undefined) {
+    const [next] = upcomingRuns(plan, now, calendar, 1);
+    if (skipsNext && !next) throw new Refusal('no_next_run', 'This plan has no run coming to skip');
+    plan.skip_due = skipsNext ? next.due : null;
+  }
+  return { ...plan, ...alarmsOf(plan, calendar) };
+}

@@ -1,0 +1,90 @@
+import { randomUUID } from 'node:crypto';
+import { basketTermsSchema, checkCanInvest, investmentSchema } from '#core/plans/terms';
+import { approvalSchema } from '../approvals/schemas.js';
+import { listOf, slicePage, wholeListQuery } from '../http/paging.js';
+import { decimal, z } from '../http/schemas.js';
+import { accountRoutes, routesUnder, RUN_LIST } from '../plans/routes.js';
+import { investNow } from '../plans/runs/investNow.js';
+import { readRunPage } from '../plans/runs/presentRun.js';
+import { previewRun } from '../plans/runs/previewRun.js';
+import { previewSchema, runSchema, sourceFields } from '../plans/runs/schemas.js';
+import { retryId } from '../plans/schemas.js';
+import { checkLegs, readValuation, valueSource } from '../plans/sources.js';
+
+const basketSchema = z
+  .object({ ...sourceFields, legs: z.array(z.object({ symbol: z.string(), weight: decimal })) })
+  .openapi('DiyBasket', { description: 'Its amounts are in AUD' });
+
+export function addBasketRoutes(ctx, store) {
+  const accountRoute = accountRoutes(ctx);
+  const basketRoute = routesUnder(ctx, '/baskets', store.owned);
+
+  async function presentAll(accountId, baskets) {
+    const valuation = await readValuation(ctx, accountId, baskets);
+    return baskets.map(basket => valueSource(ctx, basket, 'AUD', valuation));
+  }
+  const present = async basket => (await presentAll(basket.account_id, [basket]))[0];
+
+  accountRoute(
+    { path: '/baskets', summary: "An account's baskets", query: wholeListQuery, response: listOf(basketSchema) },
+    async (account, { query }) => slicePage(await presentAll(account.id, await store.ofAccount(account.id)), query),
+  );
+
+  accountRoute(
+    {
+      method: 'post',
+      path: '/baskets',
+      summary: 'Make a basket',
+      body: basketTermsSchema.extend({ id: retryId }),
+      response: basketSchema,
+      status: 201,
+    },
+    async (account, { body: { id = randomUUID(), ...terms } }) => {
+      checkCanInvest(account);
+      checkLegs(ctx, terms.legs);
+      return present(await store.create(account, id, () => terms));
+    },
+  );
+
+  basketRoute({ summary: 'One basket', response: basketSchema }, present);
+
+  basketRoute(
+    { method: 'patch', summary: 'Edit a basket', body: basketTermsSchema.partial(), response: basketSchema },
+    async (basket, { body }) => {
+      if (body.legs) checkLegs(ctx, body.legs);
+      return present(await store.change(basket, () => body));
+    },
+  );
+
+  basketRoute(
+    { method: 'delete', summary: 'Delete a basket, keeping its holdings and runs', response: basketSchema },
+    async basket => present(await store.change(basket, (saved, book) => ({ deleted_at: book.now }))),
+  );
+
+  basketRoute({ ...RUN_LIST, summary: 'Each time a basket was invested in' }, (basket, { query }) =>
+    readRunPage(ctx, { account_id: basket.account_id, basket_id: basket.id }, query),
+  );
+
+  basketRoute(
+    {
+      method: 'post',
+      path: '/runs/preview',
+      summary: 'The orders that an amount would make, and what is left over',
+      body: investmentSchema,
+      response: previewSchema,
+    },
+    async (basket, { user, body }) => previewRun(ctx, await ctx.accounts.owned(user, basket.account_id), basket, body),
+  );
+
+  basketRoute(
+    {
+      method: 'post',
+      path: '/runs',
+      summary: 'Invest in a basket',
+      body: investmentSchema.extend({ id: retryId, approval: approvalSchema }),
+      response: runSchema,
+      status: 201,
+    },
+    (basket, request) => investNow(ctx, store, basket, request.body, request),
+  );
+}

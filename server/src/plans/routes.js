@@ -1,0 +1,116 @@
+import { found } from '#core/refusal';
+import { listOf, pageQuery, slicePage, wholeListQuery } from '../http/paging.js';
+import { idParams } from '../http/schemas.js';
+import { presentPlans, readGrowth } from './presentPlan.js';
+import { investNow } from './runs/investNow.js';
+import { readRunPage, readRuns } from './runs/presentRun.js';
+import { previewRun } from './runs/previewRun.js';
+import { previewSchema, runSchema } from './runs/schemas.js';
+import { changePlan, createPlan, previewPlan, STOPPED } from './savePlan.js';
+import { extraRun, growthSchema, newPlan, planChanges, planPreviewRequest, planPreviewSchema, planSchema } from './schemas.js';
+
+/** Makes routes under `base`, whose handlers first receive what `find(user, id)` gives. */
+export const routesUnder =
+  (ctx, base, find) =>
+  ({ method = 'get', path = '', ...route }, handle) =>
+    ctx.http.route({ method, path: `${base}/:id${path}`, params: idParams, ...route }, async request =>
+      handle(await find(request.user, request.params.id), request),
+    );
+
+export const accountRoutes = ctx => routesUnder(ctx, '/accounts', (user, id) => ctx.accounts.owned(user, id));
+
+export const RUN_LIST = { path: '/runs', query: pageQuery, response: listOf(runSchema) };
+
+function addRunRoutes(ctx) {
+  const { Plan, Run } = ctx.db.models;
+  const everOwned = async (user, id) => found(await Plan.findOne({ where: { id, user_id: user.id } }), 'Plan');
+  async function ownedRun(user, id) {
+    const accounts = await ctx.accounts.ofUser(user.id);
+    return found(await Run.findOne({ where: { id, account_id: accounts.map(account => account.id) } }), 'Run');
+  }
+
+  routesUnder(ctx, '/plans', everOwned)(
+    { ...RUN_LIST, summary: "A plan's runs, which outlive it" },
+    (plan, { query }) => readRunPage(ctx, { account_id: plan.account_id, plan_id: plan.id }, query),
+  );
+  accountRoutes(ctx)({ ...RUN_LIST, summary: 'Every run of a plan or basket, deleted or not' }, (account, { query }) =>
+    readRunPage(ctx, { account_id: account.id }, query),
+  );
+  routesUnder(ctx, '/runs', ownedRun)(
+    { summary: 'One run', response: runSchema },
+    async run => (await readRuns(ctx, { id: run.id }))[0],
+  );
+}
+
+export function addPlanRoutes(ctx, store) {
+  const accountRoute = accountRoutes(ctx);
+  const planRoute = routesUnder(ctx, '/plans', store.owned);
+  const present = async plan => (await presentPlans(ctx, store, plan.account_id, [plan]))[0];
+  addRunRoutes(ctx);
+
+  accountRoute(
+    { path: '/plans', summary: "An account's Auto-Invest plans", query: wholeListQuery, response: listOf(planSchema) },
+    async (account, { query }) => {
+      const page = slicePage(await store.ofAccount(account.id), query);
+      return { ...page, items: await presentPlans(ctx, store, account.id, page.items) };
+    },
+  );
+
+  accountRoute(
+    { method: 'post', path: '/plans', summary: 'Start a plan', body: newPlan, response: planSchema, status: 201 },
+    async (account, request) => present(await createPlan(ctx, store, account, request.body, request)),
+  );
+
+  accountRoute(
+    {
+      method: 'post',
+      path: '/plans/preview',
+      summary: "A plan's next run and dates, before it is saved",
+      body: planPreviewRequest,
+      response: planPreviewSchema,
+    },
+    (account, { body }) => previewPlan(ctx, store, account, body),
+  );
+
+  planRoute({ summary: 'One plan', response: planSchema }, present);
+
+  planRoute(
+    { method: 'patch', summary: 'Edit, pause or resume a plan, or skip its next run', body: planChanges, response: planSchema },
+    async (plan, request) => present(await changePlan(ctx, store, plan, request.body, request)),
+  );
+
+  planRoute({ method: 'delete', summary: 'Delete a plan, keeping its holdings and runs', response: planSchema }, async plan =>
+    present(await store.change(plan, (saved, book) => ({ ...STOPPED, deleted_at: book.now }))),
+  );
+
+  planRoute(
+    { path: '/growth', summary: 'Money in against value, oldest first', response: listOf(growthSchema) },
+    async plan => ({ items: await readGrowth(ctx, plan) }),
+  );
+
+  const extraRunOf = (plan, body) => ({ ...body, amount: body.amount ?? plan.amount, currency: plan.currency });
+
+  planRoute(
+    {
+      method: 'post',
+      path: '/runs/preview',
+      summary: 'What Invest now would buy',
+      body: extraRun.pick({ amount: true }),
+      response: previewSchema,
+    },
+    async (plan, { user, body }) =>
+      previewRun(ctx, await ctx.accounts.owned(user, plan.account_id), plan, extraRunOf(plan, body)),
+  );
+
+  planRoute(
+    {
+      method: 'post',
+      path: '/runs',
+      summary: 'Invest now: an extra run, which leaves the schedule as it is',
+      body: extraRun,
+      response: runSchema,
+      status: 201,
+    },
+    (plan, request) => investNow(ctx, store, plan, extraRunOf(plan, request.body), request),
+  );
+}

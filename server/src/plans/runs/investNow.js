@@ -1,0 +1,52 @@
+import { randomUUID } from 'node:crypto';
+import { sydneyDate } from '#core/calendar/dates';
+import { formatMoney } from '#core/format';
+import { dec, max } from '#core/money';
+import { checkAmount, checkCanInvest, investApproval } from '#core/plans/terms';
+import { found, Refusal } from '#core/refusal';
+import { symbolsOf } from '../sources.js';
+import { isAsSeen, placeRun, runRows } from './placeRun.js';
+import { readRuns } from './presentRun.js';
+
+const NOTHING_BOUGHT = {
+  too_small: ['below_minimum', 'That amount is too small to buy anything in this basket'],
+  not_tradable: ['not_tradable', 'Nothing here is listed any more'],
+  halted: ['halted', 'Trading is halted. Try again later.'],
+  quote_stale: ['quote_stale', 'Prices are delayed. Try again shortly.'],
+  self_trade: ['self_trade', 'This could trade with your own open sell order. Cancel that order first.'],
+};
+
+function checkWorthwhile({ legs, plan_id: planId }) {
+  // A plan's money is not idle while it saves up for a unit, but a basket carries nothing.
+  if (legs.some(leg => leg.order_id || (planId && leg.note === 'too_small'))) return;
+  throw new Refusal(...(NOTHING_BOUGHT[legs[0].note] ?? [legs[0].note, 'None of these orders could be placed']));
+}
+
+/** An approved run outside any schedule: a plan's "Invest now" or a basket's "Invest". Its `id` makes it safe to retry. */
+export async function investNow(ctx, store, seen, { approval, ...request }, { user, session }) {
+  const { id = randomUUID(), amount, currency } = request;
+  const account = await ctx.accounts.owned(user, seen.account_id);
+  checkCanInvest(account);
+  checkAmount(request);
+  await ctx.approvals.verify({ user, session, approval, subject: investApproval(seen, request) });
+
+  const market = await ctx.orders.marketFor(symbolsOf(seen));
+  await ctx.books.run({
+    account,
+    key: `run ${id}`,
+    load: runRows(ctx, store.table, seen),
+    decide(book) {
+      const source = store.current(book, seen.id);
+      checkCanInvest(book.account);
+      if (!isAsSeen(seen, source)) throw new Refusal('changed', 'This has just changed. Review it and try again.');
+      const { available } = book.cash(currency);
+      if (dec(available).lt(amount)) {
+        throw new Refusal('insufficient_cash', `Not enough cash: ${formatMoney(max(available, 0), currency)} is available`);
+      }
+      const run = { id, amount, currency, date: sydneyDate(book.now) };
+      checkWorthwhile(placeRun(ctx, book, store.table, source, run, market));
+      ctx.accounts.announce(book);
+    },
+  });
+  return found((await readRuns(ctx, { id, account_id: account.id }))[0], 'Run');
+}

@@ -1,0 +1,82 @@
+import { ratesAt } from '#core/fees/rates';
+import { convert, max, percentOf, toCents, ZERO } from '#core/money';
+import { chargesFor } from '#core/orders/charges';
+import { tradeOf } from '#core/orders/pricing';
+import { reviewOrder } from '#core/orders/review';
+import { blendedExpenseRatio, brokerageWarning } from '#core/plans/advice';
+import { carriedBack, sumsOfLeg, sumsOfRun } from '#core/plans/runSums';
+import { checkAmount, checkCanInvest } from '#core/plans/terms';
+import { pctOf, readValuation } from '../sources.js';
+import { allocateRun, regularHours } from './allocateRun.js';
+
+const availableCash = async (ctx, accountId, currency) =>
+  (await ctx.db.models.CashBalance.findOne({ where: { account_id: accountId, currency }, raw: true })).available;
+
+/** A leg as it would stand if its order filled at the estimate. */
+function asIfFilled(ctx, { order, ...leg }, { carries, now }) {
+  const instrument = ctx.instruments.get(leg.symbol);
+  const filled = order ? { ...order.estimate, status: 'filled' } : undefined;
+  const settled = { carried: filled ? carriedBack(leg, filled) : ZERO };
+  const hours = regularHours(ctx, instrument.market, now);
+  return {
+    ...leg,
+    ...sumsOfLeg({ ...leg, settled }, filled, { carries }),
+    name: instrument.name,
+    qty: order?.qty ?? 0,
+    price: order?.estimate.price ?? null,
+    opens_at: hours.isOpen ? null : hours.opensAt,
+  };
+}
+
+/** Judged on a leg's usual order, so that one which is only saving up this time is warned about too. */
+function warnOfBrokerage(ctx, leg, { amount, currency }, { quotes, fxRate }, rates) {
+  const instrument = ctx.instruments.get(leg.symbol);
+  const share = convert(percentOf(amount, pctOf(leg)), currency, instrument.currency, fxRate);
+  const smallest = instrument.market === 'ASX' ? (quotes.get(leg.symbol)?.ask ?? 0) : rates.fractional_min;
+  const size = max(share, smallest);
+  const { brokerage } = chargesFor(tradeOf({ side: 'buy' }, instrument, rates), 1, size);
+  const toPay = figure => convert(figure, instrument.currency, currency, fxRate);
+  return brokerageWarning({ symbol: leg.symbol, size: toPay(size), brokerage: toCents(toPay(brokerage)) }, currency);
+}
+
+async function expenseRatioOf(ctx, symbol) {
+  if (ctx.instruments.get(symbol).class !== 'etf') return 0;
+  return (await ctx.catalogue.get(symbol))?.expense_ratio_pct ?? null;
+}
+
+/** What a run of a plan or basket would do at today's prices, supposing that its amount is there. It changes nothing. */
+export async function previewRun(ctx, account, source, { amount, currency }) {
+  checkCanInvest(account);
+  checkAmount({ amount, currency });
+  const now = ctx.clock.now();
+  const rates = ratesAt(ctx.controls.fees(), now);
+  const available = await availableCash(ctx, account.id, currency);
+  const { market, unitsOwned } = await readValuation(ctx, account.id, [source]);
+
+  function placeOrder({ budget, ...request }) {
+    const instrument = ctx.instruments.get(request.symbol);
+    const prices = { quote: market.quotes.get(request.symbol), fxRate: market.fxRate, rates };
+    const session = regularHours(ctx, instrument.market, now);
+    const review = reviewOrder(request, { ...prices, account, instrument, session, now, cash: budget });
+    if (review.refusal) throw review.refusal;
+    return review;
+  }
+
+  const investment = { amount, currency, cash: max(available, amount) };
+  const allocated = allocateRun(ctx, source, investment, { now, market, unitsOwned, placeOrder });
+  const legs = allocated.legs.map(leg => asIfFilled(ctx, leg, { carries: Boolean(source.carry), now }));
+  const ratios = await Promise.all(
+    source.legs.map(async leg => ({ pct: pctOf(leg), expense_ratio_pct: await expenseRatioOf(ctx, leg.symbol) })),
+  );
+  return {
+    ...sumsOfRun(amount, legs),
+    amount,
+    currency,
+    available,
+    legs,
+    fx_rate: market.fxRate,
+    expense_ratio: blendedExpenseRatio(ratios),
+    overlaps: await ctx.catalogue.overlaps(source.legs.map(leg => leg.symbol)),
+    warnings: source.legs.map(leg => warnOfBrokerage(ctx, leg, investment, market, rates)).filter(Boolean),
+  };
+}
