@@ -65,7 +65,7 @@ function asxYear(year) {
   };
 }
 
-const RULES = { US: usYear, ASX: asxYear };
+const RULES = { US: usYear, ASX: asxYear, CRYPTO: () => ({ closed: [], halfDays: [], unsettled: [] }) };
 const years = new Map();
 
 /** The closed days, half days and days without settlement in the year of `date`. */

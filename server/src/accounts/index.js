@@ -38,9 +38,6 @@ function setup(ctx) {
       return account;
     },
 
-    neededSymbols: async () =>
-      (await db.query('SELECT DISTINCT symbol FROM positions WHERE qty <> 0')).map(row => row.symbol),
-
     async exportUser(user) {
       const accounts = await ofUser(user.id);
       const sections = { accounts: accounts.map(({ state_reason, ...account }) => account) };

@@ -1,3 +1,4 @@
+import { sydneyDate } from '#core/calendar/dates';
 import { dec, toCents } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 
@@ -131,6 +132,7 @@ export class Book {
     return this.update('cash_balances', cash, {
       available: dec(cash.available).plus(toAvailable).toFixed(),
       held: dec(cash.held).plus(toHeld).toFixed(),
+      ...(this.account.yield_enabled && { openings: { [sydneyDate(this.now)]: cash.available, ...cash.openings } }),
     });
   }
 

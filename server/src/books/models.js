@@ -39,6 +39,7 @@ export function defineBookModels(db) {
     held: fromZero(),
     accrued_yield: fromZero(),
     paid_yield: fromZero(),
+    openings: withDefault(JSONB, {}),
   });
 
   db.define('LedgerEntry', 'ledger_entries', {

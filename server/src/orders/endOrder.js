@@ -16,6 +16,8 @@ const CANCEL_CAUSES = {
 const ASKED_BY_OWNER = ['user', 'replaced', 'paper_reset'];
 const EXPIRIES = ['day_end', 'gtc_end'];
 
+export const expiryCause = ({ tif }) => (tif === 'gtc' ? 'gtc_end' : 'day_end');
+
 export function describeTraded({ row, instrument }) {
   if (dec(row.filled_qty).eq(0)) return 'Nothing traded, and nothing was charged.';
   const [verb, outcome] = row.side === 'buy' ? ['Bought', 'Paid'] : ['Sold', 'Received'];

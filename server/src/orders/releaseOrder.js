@@ -2,9 +2,9 @@ import { formatSydneyTime } from '#core/calendar/dates';
 import { dec, roundDown } from '#core/money';
 import { checkNoSelfTrade, checkTradable } from '#core/orders/checks';
 import { qtyPlaces, venueLimit, workingLimit } from '#core/orders/prices';
-import { priceOrder } from '#core/orders/pricing';
+import { priceOrder, spendingPower } from '#core/orders/pricing';
 import { Refusal } from '#core/refusal';
-import { endOrder, requestCancel } from './endOrder.js';
+import { endOrder, expiryCause, requestCancel } from './endOrder.js';
 import { ownLiveOrders } from './placeOrder.js';
 
 const RETRY_PRICING_MS = 2000;
@@ -35,7 +35,7 @@ export function requeueIfClosed(order) {
 
 export function expireIfDue(order) {
   requeueIfClosed(order);
-  if (order.row.expires_at <= order.book.now) requestCancel(order, order.row.tif === 'gtc' ? 'gtc_end' : 'day_end');
+  if (order.row.expires_at <= order.book.now) requestCancel(order, expiryCause(order.row));
 }
 
 export function instructionFor(kind, row, trade) {
@@ -53,15 +53,19 @@ export function instructionFor(kind, row, trade) {
   };
 }
 
-function priceDeferred(order, quote) {
-  const { row, book, ctx } = order;
-  const request = { ...row, qty: row.notional ? null : row.qty };
-  const { qty, protection_price } = priceOrder(request, order.trade, {
-    quote,
-    fxRate: ctx.market.fxRate(),
-    cash: row.max_total,
+function priceDeferred(order) {
+  const { row, book, ctx, trade } = order;
+  const facts = { quote: ctx.market.latest(row.symbol), fxRate: ctx.market.fxRate(), cash: row.max_total };
+  const size = row.notional ? { qty: null, notional: spendingPower(trade, row.max_total, facts.fxRate) } : {};
+  const { qty, protection_price, venue_amount, estimate } = priceOrder({ ...row, ...size }, trade, facts);
+  order.change({
+    ...size,
+    qty,
+    protection_price,
+    venue_amount,
+    estimate: { ...estimate, max_total: row.max_total },
+    is_deferred: false,
   });
-  order.change({ qty, protection_price, is_deferred: false });
   checkNoSelfTrade(order.row, ownLiveOrders(book, row.symbol));
 }
 
@@ -82,7 +86,6 @@ function release(order, { takesAmounts }) {
     queueFor(order, session);
     return false;
   }
-  const quote = ctx.market.latest(instrument.symbol);
   if (order.row.is_deferred && !ctx.market.isLive(instrument.symbol)) {
     order.change({ send_at: new Date(book.now.getTime() + RETRY_PRICING_MS) });
     return false;
@@ -90,7 +93,7 @@ function release(order, { takesAmounts }) {
 
   try {
     checkTradable({ account: book.account, instrument, halt: ctx.controls.haltOf(instrument) });
-    if (order.row.is_deferred) priceDeferred(order, quote);
+    if (order.row.is_deferred) priceDeferred(order);
     if (order.row.venue_amount && !takesAmounts) sizeByQuantity(order);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

@@ -37,6 +37,8 @@ export function createJobs({ clock, bus, log }) {
     wake: name => bus.publish('wake_job', name),
     /** Grows whenever a job does something. */
     workDone: () => workDone,
+    /** One batch of one job, for a caller that drives time itself instead of starting the timers. */
+    step: name => jobs.get(name).run(clock.now()),
     async runDue() {
       for (const job of jobs.values()) if (!job.isUpkeep) await trigger(job);
     },

@@ -1,7 +1,7 @@
 import { formatPrice } from '#core/format';
 import { dec, max, sum } from '#core/money';
 import { isPast, quotedPrice } from '#core/orders/prices';
-import { cancelReason, dropReplacement, endOrder } from '../orders/endOrder.js';
+import { cancelReason, dropReplacement, endOrder, expiryCause } from '../orders/endOrder.js';
 import { fillsOf } from './bookFills.js';
 import { EXECUTIONS, isAlreadyBooked, isSameReport } from './executions.js';
 
@@ -31,7 +31,10 @@ const NOTICES = {
     explainResting(order);
   },
   done: noteEnding('filled'),
-  cancelled: noteEnding('cancelled'),
+  cancelled(order, report) {
+    if (report.is_expiry && !order.row.cancel_cause) order.change({ cancel_cause: expiryCause(order.row) });
+    noteEnding('cancelled')(order, report);
+  },
   rejected: noteEnding('rejected'),
   cancel_refused(order, { reason }) {
     if (!order.row.cancel_requested_at || order.row.is_cancel_refused) return;
@@ -67,7 +70,7 @@ function execute(order, report, { splits, hasHistory }) {
 }
 
 function finish(order, { status, reason }) {
-  const { filled_qty: filled, venue_amount: amount, cancel_requested_at: wasAsked } = order.row;
+  const { filled_qty: filled, venue_amount: amount, cancel_cause: cause } = order.row;
   const hasTraded = dec(filled).gt(0);
   if (status === 'rejected' && !hasTraded)
     return endOrder(order, 'rejected', withReason(`Rejected by ${order.venueName}`, reason));
@@ -78,7 +81,7 @@ function finish(order, { status, reason }) {
   return endOrder(
     order,
     'cancelled',
-    wasAsked ? cancelReason(order) : withReason(`Cancelled by ${order.venueName}`, reason),
+    cause ? cancelReason(order) : withReason(`Cancelled by ${order.venueName}`, reason),
   );
 }
 

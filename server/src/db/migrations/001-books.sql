@@ -55,6 +55,8 @@ CREATE TABLE cash_balances (
   held numeric(18, 2) NOT NULL CHECK (held >= 0),
   accrued_yield numeric(18, 4) NOT NULL,
   paid_yield numeric(18, 2) NOT NULL,
+  -- What was available as each Sydney day began, until yield has accrued on it. Holds are not in the ledger.
+  openings jsonb NOT NULL,
   PRIMARY KEY (account_id, currency)
 );
 
