@@ -1,8 +1,8 @@
 import { html, raw } from 'hono/html';
 
 const STYLE = `
-  :root { --ground: #ffffff; --ink: #14171c; --muted: #5c6470; --panel: #f3f4f6; --line: #e2e5e9; }
-  :root.dark { --ground: #14171c; --ink: #f3f4f6; --muted: #a3abb8; --panel: #20242b; --line: #2e333c; color-scheme: dark; }
+  :root { --ground: #ffffff; --ink: #000000; --muted: #6b6b6b; --panel: #f7f7f7; --line: #dddddd; }
+  :root.dark { --ground: #171a20; --ink: #ffffff; --muted: #a2a3a6; --panel: #202630; --line: #303744; color-scheme: dark; }
   body { margin: 0; background: var(--ground); color: var(--ink); font: 16px/1.55 system-ui, sans-serif; }
   main { max-width: 42rem; margin: 0 auto; padding: 1.25rem 1rem 3rem; overflow-wrap: anywhere; }
   h1 { font-size: 1.5rem; line-height: 1.25; margin: 0 0 0.25rem; }

@@ -1,0 +1,19 @@
+import { formatDate } from '#core/calendar/dates';
+import { formatYear } from '#core/tax/years';
+import { dateQuery, gainsSchema, valuationSchema, yearEndSchema, yearQuery } from './schemas.js';
+
+const CONTENT_TYPES = { pdf: 'application/pdf', csv: 'text/csv; charset=utf-8', zip: 'application/zip' };
+
+export const REPORTS = [
+  { name: 'capital-gains', title: 'Capital gains', query: yearQuery, response: gainsSchema, formats: ['pdf', 'csv'] },
+  { name: 'valuation', title: 'Valuation', query: dateQuery, response: valuationSchema, formats: ['pdf', 'csv'] },
+  { name: 'year-end', title: 'Year-end pack', query: yearQuery, response: yearEndSchema, formats: ['zip'] },
+];
+
+/** Each report in each of its formats. The holder and their accountant download the same files. */
+export const REPORT_FILES = REPORTS.flatMap(({ formats, ...report }) =>
+  formats.map(format => ({ ...report, format, file: `${report.name}.${format}`, type: CONTENT_TYPES[format] })),
+);
+
+export const describeFile = ({ title, format }, { year, date, scope }) =>
+  `${title} ${year ? formatYear(year) : `at ${formatDate(date)}`}${scope === 'crypto' ? ', crypto only' : ''} (${format.toUpperCase()})`;

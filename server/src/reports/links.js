@@ -1,0 +1,68 @@
+import { createHash, randomBytes } from 'node:crypto';
+import { accountName } from '#core/accounts';
+import { DAY_MS, formatSydneyTime } from '#core/calendar/dates';
+import { Refusal } from '#core/refusal';
+
+export const SHARED_PATH = '/shared-reports';
+const MOST_ACTIVE = 20;
+const MOST_LISTED = 200;
+
+const digestOf = token => createHash('sha256').update(token).digest('base64url');
+
+function withState(link, now) {
+  const lapsed = link.expires_at <= now ? 'expired' : 'active';
+  return { use_count: 0, last_used_at: null, ...link, state: link.revoked_at ? 'revoked' : lapsed };
+}
+
+/** Read-only links to one account's reports. Only a token's digest is stored, so its address is shown just once. */
+export function createLinks(ctx) {
+  const { db, clock } = ctx;
+  const { ReportLink } = db.models;
+
+  async function list(userId, accountId = null) {
+    const rows = await db.query(
+      `SELECT report_links.*, used.* FROM report_links,
+         LATERAL (SELECT count(*)::int AS use_count, max(at) AS last_used_at FROM report_link_uses WHERE link_id = report_links.id) used
+       WHERE user_id = $1 AND account_id = coalesce($2, account_id)
+       ORDER BY (revoked_at IS NULL AND expires_at > $3) DESC, created_at DESC LIMIT ${MOST_LISTED}`,
+      [userId, accountId, clock.now()],
+    );
+    return rows.map(row => withState(row, clock.now()));
+  }
+
+  async function create(user, account, { label, days }) {
+    const active = (await list(user.id, account.id)).filter(link => link.state === 'active');
+    if (active.length >= MOST_ACTIVE) {
+      throw new Refusal('too_many_links', `An account can have ${MOST_ACTIVE} links at once. Revoke one first.`);
+    }
+    const now = clock.now();
+    const token = randomBytes(32).toString('base64url');
+    const link = await ReportLink.create({
+      account_id: account.id,
+      user_id: user.id,
+      label,
+      token_digest: digestOf(token),
+      created_at: now,
+      expires_at: new Date(now.getTime() + days * DAY_MS),
+    });
+    await ctx.mail.send({
+      to: user.email,
+      subject: 'You shared your Brolga reports',
+      text: `A read-only link to the reports of ${accountName(account)} was made for “${label}”. It works until ${formatSydneyTime(link.expires_at)}.\n\nIf this was not you, reset your password, which revokes every link.`,
+    });
+    return {
+      ...withState(link.get({ plain: true }), now),
+      url: `${ctx.settings.BROLGA_PUBLIC_URL}/v1${SHARED_PATH}/${token}`,
+    };
+  }
+
+  return {
+    list,
+    create,
+    revoke: where => ReportLink.update({ revoked_at: clock.now() }, { where: { ...where, revoked_at: null } }),
+    async findActive(token) {
+      const link = await ReportLink.findOne({ where: { token_digest: digestOf(token) }, raw: true });
+      return link && withState(link, clock.now()).state === 'active' ? link : null;
+    },
+  };
+}

@@ -1,0 +1,53 @@
+import { SYDNEY, sydneyDate } from '#core/calendar/dates';
+import { FX_SYMBOL } from '#core/market/quotes';
+import { sumOf } from '#core/money';
+import { inAud } from '#core/valuation';
+
+const DIVIDENDS =
+  'SELECT * FROM income WHERE account_id = $1 AND paid_at >= $2 AND paid_at < $3 ORDER BY paid_at, symbol';
+
+// Yield is paid at midnight, so its rate is the one that closed the day before.
+const YIELD = `
+  SELECT asset AS currency, amount AS gross, effective_at AS paid_at,
+    (SELECT price FROM closing_prices WHERE symbol = '${FX_SYMBOL}' AND date = (effective_at AT TIME ZONE '${SYDNEY}')::date - 1) AS fx_rate
+  FROM ledger_entries WHERE id = ANY($1::bigint[]) ORDER BY id`;
+
+const NO_TAX = { withheld_aud: '0', franked_aud: '0', franking_credit_aud: '0' };
+const TYPES = { dividend: 'Dividend', distribution: 'Distribution', yield: 'Yield on cash' };
+
+async function readPayments(job, { from, until }, yieldEntryIds) {
+  const dividends = await job.query(DIVIDENDS, [job.subject.account.id, from, until]);
+  const yields = (await job.query(YIELD, [yieldEntryIds])).map(row => ({
+    ...row,
+    ...NO_TAX,
+    kind: 'yield',
+    symbol: null,
+    gross_aud: inAud(row.gross, row.currency, row.fx_rate),
+  }));
+  return [...dividends, ...yields]
+    .sort((a, b) => a.paid_at - b.paid_at)
+    .map(row => ({
+      ...row,
+      type: TYPES[row.kind],
+      date: sydneyDate(row.paid_at),
+      fx_rate: row.currency === 'AUD' ? null : row.fx_rate,
+    }));
+}
+
+/** A year's dividends, distributions and yield. Coins pay none. A total is null if a payment in it has no exchange rate. */
+export async function readIncome(job, period, yieldEntryIds) {
+  const payments = job.scope === 'crypto' ? [] : await readPayments(job, period, yieldEntryIds);
+  const yields = payments.filter(payment => payment.kind === 'yield');
+  const paidIn = currency => payments.filter(payment => payment.kind !== 'yield' && payment.currency === currency);
+  const [australian, foreign] = [paidIn('AUD'), paidIn('USD')];
+  return {
+    payments,
+    franked: sumOf(australian, 'franked_aud'),
+    unfranked: sumOf(australian, 'gross_aud').minus(sumOf(australian, 'franked_aud')),
+    franking_credits: sumOf(australian, 'franking_credit_aud'),
+    australian_tax_withheld: sumOf(australian, 'withheld_aud'),
+    foreign: sumOf(foreign, 'gross_aud'),
+    foreign_tax_withheld: sumOf(foreign, 'withheld_aud'),
+    yield: yields.some(payment => payment.gross_aud === null) ? null : sumOf(yields, 'gross_aud'),
+  };
+}

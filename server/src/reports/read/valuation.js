@@ -1,0 +1,102 @@
+import { addDays, isWeekend, sydneyDate, weekdayOf } from '#core/calendar/dates';
+import { currencyOfMarket, marketOf } from '#core/instruments/symbols';
+import { FX_SYMBOL } from '#core/market/quotes';
+import { CURRENCIES, dec, sum, toCents, ZERO } from '#core/money';
+import { inAud } from '#core/valuation';
+import { cashPages, pagesByTime } from './pages.js';
+import { cutOff } from './period.js';
+
+const FRIDAY = 5;
+
+async function addUp(pages) {
+  const totals = new Map();
+  for await (const rows of pages) {
+    for (const { asset, amount } of rows) totals.set(asset, dec(amount).plus(totals.get(asset) ?? 0));
+  }
+  return totals;
+}
+
+/** History is kept under today's symbols, but a price was stored under the symbol of its day. */
+async function namerAt(job, until) {
+  const changes = await job.query(
+    `SELECT symbol, terms ->> 'new_symbol' AS became FROM corporate_actions
+     WHERE kind = 'symbol_change' AND applied_at >= $1 ORDER BY applied_at DESC, seq DESC`,
+    [until],
+  );
+  return current => changes.reduce((symbol, change) => (change.became === symbol ? change.symbol : symbol), current);
+}
+
+async function readHeld(job, until) {
+  const select =
+    'SELECT symbol AS asset, sum(qty) AS amount, max(at) AS reached FROM page GROUP BY symbol ORDER BY reached';
+  const units = await addUp(pagesByTime(job, { table: 'movements', time: 'at', until, select, isSummed: true }));
+  const symbolThen = await namerAt(job, until);
+  return [...units]
+    .filter(([, qty]) => !qty.eq(0))
+    .map(([current, qty]) => ({ symbol: symbolThen(current), current_symbol: current, qty }))
+    .sort((a, b) => (a.symbol < b.symbol ? -1 : 1));
+}
+
+async function readCashAt(job, until) {
+  const select = 'SELECT asset, sum(amount) AS amount, max(id) AS reached FROM page GROUP BY asset ORDER BY reached';
+  const balances = await addUp(cashPages(job, { until, select, isSummed: true }));
+  return CURRENCIES.map(currency => ({ currency, balance: balances.get(currency) ?? ZERO }));
+}
+
+/** Only crypto has a close of its own on a weekend. For the rest, Friday's stands. */
+const publishedOn = (symbol, date) =>
+  isWeekend(date) && marketOf(symbol) !== 'CRYPTO' ? addDays(date, FRIDAY - weekdayOf(date)) : date;
+
+async function readEvidence(job, symbols, date, isFinal) {
+  const rows = await job.query(
+    `SELECT symbol, name, multiplier, closing.price, closing.source AS price_source, closing.at AS price_at,
+       published.close AS published_price, published.source AS published_source, published.date::text AS published_on
+     FROM unnest($1::text[], $2::date[]) wanted (symbol, date)
+     LEFT JOIN daily_prices published USING (symbol, date)
+     LEFT JOIN instruments USING (symbol)
+     LEFT JOIN (SELECT symbol, price, source, at FROM closing_prices WHERE date = $3) closing USING (symbol)`,
+    [symbols, symbols.map(symbol => publishedOn(symbol, date)), date],
+  );
+  return new Map(rows.map(row => [row.symbol, isFinal ? row : { ...row, ...job.live.get(row.symbol) }]));
+}
+
+/** What the account held at the end of a Sydney day. Today's is provisional, at the latest prices. */
+export async function readValuation(job, date) {
+  const until = cutOff(job, date);
+  const isFinal = date < sydneyDate(job.now);
+  const held = await readHeld(job, until);
+  const evidence = await readEvidence(job, [FX_SYMBOL, ...held.map(holding => holding.symbol)], date, isFinal);
+  const rate = evidence.get(FX_SYMBOL);
+
+  const holdings = held.map(holding => {
+    const { name, multiplier, ...priced } = evidence.get(holding.symbol);
+    const currency = currencyOfMarket(marketOf(holding.symbol));
+    const value = priced.price === null ? null : toCents(holding.qty.times(multiplier ?? 1).times(priced.price));
+    return {
+      ...priced,
+      ...holding,
+      name: name ?? holding.symbol,
+      currency,
+      value,
+      value_aud: inAud(value, currency, rate.price),
+    };
+  });
+  const balances = await readCashAt(job, until);
+  const cash =
+    job.scope === 'crypto'
+      ? []
+      : balances.map(row => ({ ...row, value_aud: inAud(row.balance, row.currency, rate.price) }));
+  const parts = [...holdings, ...cash];
+  const missing = parts.filter(part => part.value_aud === null).map(part => part.symbol ?? `${part.currency} cash`);
+
+  return {
+    date,
+    is_final: isFinal,
+    holdings,
+    cash,
+    balances,
+    fx_rate: rate,
+    missing,
+    total_aud: missing.length > 0 ? null : sum(parts.map(part => part.value_aud)),
+  };
+}

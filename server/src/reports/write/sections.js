@@ -1,0 +1,194 @@
+import { ACCOUNT_TYPE_NAMES } from '#core/accounts';
+import { formatDate, formatSydneyTime } from '#core/calendar/dates';
+import { formatShare } from '#core/crypto/strategyLimit';
+import { formatDecimal } from '#core/format';
+import { audFact, fact, facts, heading, note, notice, paragraph } from './blocks.js';
+import { listingOf, MISSING } from './listing.js';
+import { CASH_RECONCILIATION, HOLDINGS, INCOME, UNIT_RECONCILIATION } from './tables.js';
+
+// A section is `{ blocks, listings }`: its part of the PDF, and its CSV files by name.
+
+const METHOD_NAMES = { fifo: 'First in, first out', lifo: 'Last in, first out', highest_cost: 'Highest cost first' };
+const STRONG = { strong: true };
+
+export const holderSection = ({ account, holder }) => ({
+  blocks: [
+    facts([
+      fact('Account holder', holder),
+      fact('Kind of account', ACCOUNT_TYPE_NAMES[account.type]),
+      account.entity_reg_no && fact('Registration number', account.entity_reg_no),
+      fact('Account', account.id),
+    ]),
+  ],
+});
+
+export function ownershipSection({ account, holder, officers, broker, provider }) {
+  const owner =
+    account.type === 'smsf' || account.type === 'trust' ? `the trustees of ${holder}, in that capacity` : holder;
+  return {
+    blocks: [
+      heading('Who owns these holdings'),
+      paragraph(
+        `The holdings and cash in this pack are held for ${owner}, and for nobody else. They are recorded in this account alone, apart from every other account, and Brolga allows nothing to move between accounts. ${provider} holds the coins in custody, and ${broker} holds the shares, ETFs and options.`,
+      ),
+      officers.length > 0 && facts(officers.map(officer => fact(officer.role, officer.name))),
+    ],
+  };
+}
+
+export const declarationsSection = ({ declarations, limit }) => ({
+  blocks: [
+    heading('Crypto declarations'),
+    declarations.length === 0 && paragraph('No declaration has been made for this account.'),
+    ...declarations.flatMap(({ declared_at: at, statements, warning_version: version, declarant }) => [
+      paragraph(
+        `On ${formatSydneyTime(at)}, having accepted version ${version} of the crypto risk warning, ${declarant} declared:`,
+      ),
+      ...statements.map(statement => paragraph(`“${statement}”`)),
+    ]),
+    limit && paragraph(`The holder's strategy limit for crypto is now ${formatShare(limit)} of the account.`),
+  ],
+});
+
+export const gainsSection = (gains, { account }) => ({
+  listings: { 'capital-gains': gains.disposals },
+  blocks: [
+    heading('Capital gains'),
+    gains.indexation_notice && notice(gains.indexation_notice),
+    facts([
+      !gains.indexation_notice && audFact('Gains that can be discounted', gains.discountable_gains),
+      !gains.indexation_notice && audFact('Other gains', gains.other_gains),
+      audFact('Total gains', gains.gains),
+      audFact('Losses this year', gains.losses),
+      gains.loss_brought_forward && audFact('Losses from earlier years', gains.loss_brought_forward),
+      gains.losses_applied && audFact('Less losses applied', gains.losses_applied),
+      gains.discount && audFact(`Less discount (${gains.discount_name})`, gains.discount),
+      gains.net_gain && audFact('Net capital gain', gains.net_gain, STRONG),
+      gains.loss_carried_forward && audFact('Losses carried forward', gains.loss_carried_forward),
+    ]),
+    heading('Disposals'),
+    gains.disposals.toBlock({
+      empty: 'Nothing was sold in this year.',
+      total: { proceeds_aud: gains.proceeds, cost_aud: gains.cost, gain_aud: gains.gains.minus(gains.losses) },
+    }),
+    ...gains.notes.map(note),
+    note(
+      `Losses from earlier years include any that the holder entered. Each sale used the parcel method that the account had then. It is now: ${METHOD_NAMES[account.parcel_method].toLowerCase()}.`,
+    ),
+  ],
+});
+
+const formatRate = rate => `AUD 1 = USD ${formatDecimal(rate, 4, 10)}`;
+
+const rateFacts = rate => [
+  fact(
+    'Exchange rate',
+    rate.price ? `${formatRate(rate.price)} (${rate.price_source}, ${formatSydneyTime(rate.price_at)})` : MISSING,
+  ),
+  fact(
+    'Published rate',
+    rate.published_price
+      ? `${formatRate(rate.published_price)} (${rate.published_source}, ${formatDate(rate.published_on)})`
+      : 'Not imported for this date',
+  ),
+];
+
+export function valuationSection(valuation, { title, name }) {
+  const caption = `${title} at ${formatDate(valuation.date)}`;
+  const listing = listingOf({ ...HOLDINGS, title: caption }, [
+    ...valuation.holdings.map(holding => ({
+      ...holding,
+      price: holding.price ?? MISSING,
+      value_aud: holding.value_aud ?? MISSING,
+    })),
+    ...valuation.cash.map(({ currency, balance, value_aud: value }) => ({
+      name: 'Cash',
+      currency,
+      qty: balance,
+      value: balance,
+      value_aud: value ?? MISSING,
+    })),
+  ]);
+  return {
+    listings: { [name]: listing },
+    blocks: [
+      heading(caption),
+      !valuation.is_final && notice('This day has not ended, so these figures are provisional, at the latest prices.'),
+      valuation.missing.length > 0 &&
+        notice(
+          `No price or exchange rate was recorded on this day for ${valuation.missing.join(', ')}, so there is no total.`,
+        ),
+      listing.toBlock({ empty: 'Nothing was held.', total: { value_aud: valuation.total_aud ?? MISSING } }),
+      listing.count > 0 &&
+        facts([...rateFacts(valuation.fx_rate), audFact('Total value', valuation.total_aud, STRONG)]),
+      valuation.holdings.length > 0 &&
+        note(
+          "Prices are the last of the Sydney day, before any spread. A published close is outside evidence: it is struck at its own market's time, so it can differ.",
+        ),
+    ],
+  };
+}
+
+export const transactionsSection = ({ transactions }) => ({
+  listings: { transactions },
+  blocks: [heading('Transactions'), transactions.toBlock({ empty: 'There were no transactions in this year.' })],
+});
+
+export function incomeSection({ income }, scope) {
+  const listing = listingOf(
+    INCOME,
+    income.payments.map(payment => ({ ...payment, gross_aud: payment.gross_aud ?? MISSING })),
+  );
+  const empty =
+    scope === 'crypto'
+      ? 'Coins in Brolga earn no income. The pack for all assets has dividends and yield.'
+      : 'No income was paid in this year.';
+  const totals = facts([
+    audFact('Australian income, franked', income.franked),
+    audFact('Australian income, unfranked', income.unfranked),
+    audFact('Franking credits', income.franking_credits),
+    audFact('Australian tax withheld', income.australian_tax_withheld),
+    audFact('Foreign income, before tax', income.foreign),
+    audFact('Foreign tax withheld', income.foreign_tax_withheld),
+    audFact('Yield on cash', income.yield),
+  ]);
+  return {
+    listings: { income: listing },
+    blocks: [
+      heading('Income'),
+      listing.count > 0 && totals,
+      listing.toBlock({ empty }),
+      income.payments.some(payment => payment.kind === 'distribution') &&
+        note("A fund's annual tax statement gives the final components of its distributions."),
+    ],
+  };
+}
+
+export const cashSection = ({ cash_statement: statement }, scope) => ({
+  listings: { 'cash-statement': statement },
+  blocks: [
+    heading('Cash statement'),
+    scope === 'crypto' &&
+      paragraph('The account has one pool of cash, so this covers all of it, not only what went into crypto.'),
+    statement.toBlock({ empty: 'No cash moved in this year.' }),
+  ],
+});
+
+export function reconciliationSection(yearEnd) {
+  const [units, cash] = [listingOf(UNIT_RECONCILIATION, yearEnd.units), listingOf(CASH_RECONCILIATION, yearEnd.cash)];
+  return {
+    listings: { 'reconciliation-units': units, 'reconciliation-cash': cash },
+    blocks: [
+      heading('Reconciliation'),
+      yearEnd.is_reconciled
+        ? paragraph(
+            'The transactions and cash movements in this pack account for every unit and every cent between opening and closing.',
+          )
+        : notice(
+            'Some of the change between opening and closing is not explained. Download the pack again, and contact us if that remains.',
+          ),
+      units.toBlock({ empty: 'No units were held in this year.' }),
+      cash.toBlock({}),
+    ],
+  };
+}

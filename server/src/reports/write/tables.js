@@ -1,0 +1,94 @@
+// Each table is declared once for its CSV and its PDF. A column is [title, key, format, width in the PDF];
+// one without a width is only in the CSV.
+const table = (title, columns) => ({
+  title,
+  columns: columns.map(([heading, key, format, width]) => ({ title: heading, key, format, width })),
+});
+
+export const DISPOSALS = table('Disposals', [
+  ['Symbol', 'symbol', 'text', 3],
+  ['Quantity', 'qty', 'qty', 3],
+  ['Bought', 'acquired_on', 'date', 2],
+  ['Sold', 'disposed_on', 'date', 2],
+  ['Proceeds (AUD)', 'proceeds_aud', 'money', 2.5],
+  ['Cost (AUD)', 'cost_aud', 'money', 2.5],
+  ['Gain or loss (AUD)', 'gain_aud', 'money', 2.5],
+  ['Discountable', 'discountable', 'flag', 2],
+]);
+
+export const HOLDINGS = table('Holdings', [
+  ['Symbol', 'symbol', 'text', 2.2],
+  ['Name', 'name', 'text', 3],
+  ['Quantity', 'qty', 'qty', 3],
+  ['Currency', 'currency', 'text', 1.4],
+  ['Price', 'price', 'price', 2.2],
+  ['Value', 'value', 'money'],
+  ['Value (AUD)', 'value_aud', 'money', 2.1],
+  ['Price source', 'price_source', 'text', 2.6],
+  ['Price time', 'price_at', 'time', 2.6],
+  ['Published close', 'published_price', 'price', 2.2],
+  ['Published for', 'published_on', 'date'],
+  ['Published by', 'published_source', 'text', 2.4],
+]);
+
+export const TRANSACTIONS = table('Transactions', [
+  ['Date', 'date', 'date', 1.8],
+  ['Time', 'at', 'time'],
+  ['Type', 'type', 'text', 1.8],
+  ['Symbol', 'symbol', 'text', 3.2],
+  ['Quantity', 'qty', 'qty', 3.2],
+  ['Currency', 'currency', 'text', 1.5],
+  ['Price', 'price', 'price', 2.8],
+  ['Fees and spread', 'costs', 'money', 2.3],
+  ['Total', 'amount', 'money', 2.3],
+  ['USD per AUD', 'fx_rate', 'price', 2],
+  ['Total (AUD)', 'amount_aud', 'money', 2.3],
+  ['Through', 'through', 'text'],
+  ['Reference', 'ref_id', 'text'],
+]);
+
+export const INCOME = table('Income', [
+  ['Paid', 'date', 'date', 1],
+  ['Type', 'type', 'text', 1.1],
+  ['Symbol', 'symbol', 'text', 1],
+  ['Currency', 'currency', 'text', 0.8],
+  ['Gross', 'gross', 'money', 1],
+  ['USD per AUD', 'fx_rate', 'price', 1],
+  ['Gross (AUD)', 'gross_aud', 'money', 1.1],
+  ['Franked (AUD)', 'franked_aud', 'money', 1.1],
+  ['Franking credit (AUD)', 'franking_credit_aud', 'money', 1.5],
+  ['Tax withheld (AUD)', 'withheld_aud', 'money', 1.4],
+]);
+
+export const CASH_STATEMENT = table('Cash statement', [
+  ['Date', 'date', 'date', 1],
+  ['Time', 'at', 'time'],
+  ['Description', 'description', 'text', 6],
+  ['Currency', 'currency', 'text', 0.8],
+  ['Amount', 'amount', 'money', 1.5],
+  ['Balance', 'balance', 'money', 1.5],
+  ['Reference', 'ref_id', 'text'],
+]);
+
+export const UNIT_RECONCILIATION = table('Reconciliation of units', [
+  ['Symbol', 'asset', 'text', 1],
+  ['Opening', 'opening', 'qty', 1],
+  ['Bought', 'bought', 'qty', 1],
+  ['Sold', 'sold', 'qty', 1],
+  ['Splits and other', 'other', 'qty', 1],
+  ['Closing', 'closing', 'qty', 1],
+  ['Unexplained', 'difference', 'qty', 0.7],
+]);
+
+export const CASH_RECONCILIATION = table('Reconciliation of cash', [
+  ['Currency', 'asset', 'text', 0.6],
+  ['Opening', 'opening', 'money', 1],
+  ['Net deposits', 'transfers', 'money', 1],
+  ['Sales less buys', 'trades', 'money', 1],
+  ['Fees and spread', 'fees', 'money', 1],
+  ['Conversions', 'conversions', 'money', 1],
+  ['Income after tax', 'income', 'money', 1],
+  ['Other', 'other', 'money', 0.7],
+  ['Closing', 'closing', 'money', 1],
+  ['Unexplained', 'difference', 'money', 0.8],
+]);
