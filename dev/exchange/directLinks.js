@@ -81,9 +81,9 @@ function createFeedLink(exchange, count) {
   function publish() {
     if (!host || exchange.faults.feed === 'down') return;
     host.onAlive(MARKETS);
-    const changed = [...subscribed.keys()].map(exchange.market.snapshot).filter(({ symbol, bid, ask, last }) => {
+    const changed = [...subscribed.keys()].map(exchange.market.snapshot).filter(({ symbol, bid, ask, last, ts }) => {
       const before = subscribed.get(symbol);
-      return subscribed.set(symbol, `${bid} ${ask} ${last}`).get(symbol) !== before;
+      return subscribed.set(symbol, `${bid} ${ask} ${last} ${ts}`).get(symbol) !== before;
     });
     if (changed.length === 0) return;
     count();

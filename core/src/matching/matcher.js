@@ -1,9 +1,5 @@
-import { dec, min, QTY_PLACES, roundDown } from '../money.js';
-
-function unitPlaces({ market, class: kind }) {
-  if (market === 'CRYPTO') return QTY_PLACES;
-  return market === 'US' && kind !== 'option' ? 6 : 0;
-}
+import { dec, min, roundDown } from '../money.js';
+import { isPast, qtyPlaces } from '../orders/prices.js';
 
 /**
  * What a resting limit order trades against a quote: `{ qty, price, is_final }`, or null for nothing.
@@ -13,9 +9,9 @@ function unitPlaces({ market, class: kind }) {
 export function matchOrder(order, quote, size) {
   const { instrument, side, limit_price, amount, qty, filled_qty = 0, filled_value = 0 } = order;
   const price = dec(side === 'buy' ? quote.ask : quote.bid);
-  if (price.lte(0) || (side === 'buy' ? price.gt(limit_price) : price.lt(limit_price))) return null;
+  if (price.lte(0) || isPast(price, side, limit_price)) return null;
 
-  const places = unitPlaces(instrument);
+  const places = qtyPlaces(instrument);
   const wanted = amount ? roundDown(dec(amount).minus(filled_value).div(price), places) : dec(qty).minus(filled_qty);
   const traded = size === undefined ? wanted : min(wanted, roundDown(size, places));
   if (traded.eq(0) && wanted.gt(0)) return null;

@@ -1,0 +1,113 @@
+import { randomUUID } from 'node:crypto';
+import { Type } from './tags.js';
+
+const TAKEN_AT_ONCE = 500;
+
+// Every write below starts from this row, so one by a process that has been replaced finds nothing to change.
+const HELD = 'name = $1 AND holder = $2';
+const THIS_RUN = 'session = $1 AND run = (SELECT run FROM fix_sessions WHERE name = $1)';
+
+const TAKE_STAGED = `
+  WITH staged AS (
+    SELECT id, row_number() OVER (ORDER BY id) AS place
+    FROM (SELECT id FROM fix_messages WHERE session = $1 AND state = 'staged' ORDER BY id LIMIT ${TAKEN_AT_ONCE}) oldest
+  ), taken AS (
+    UPDATE fix_sessions SET next_out = next_out + total FROM (SELECT count(*) AS total FROM staged) counted
+    WHERE ${HELD} AND total > 0 RETURNING run, next_out - total AS first_seq
+  )
+  UPDATE fix_messages SET state = 'sent', run = taken.run, seq = first_seq + place - 1, sending_time = $3
+  FROM staged, taken WHERE fix_messages.id = staged.id AND fix_messages.id = ANY(ARRAY(SELECT id FROM staged))
+  RETURNING seq, type, body`;
+
+const SAVE_NEXT_IN = `
+  WITH answered AS (
+    UPDATE fix_messages SET state = 'answered'
+    WHERE order_id = ANY($4::text[]) AND session = $1 AND type = '${Type.NewOrderSingle}' AND state = 'sent'
+  )
+  UPDATE fix_sessions SET next_in = $3 WHERE ${HELD} RETURNING name`;
+
+/** Thrown at a process whose link has been claimed by another. */
+export class Replaced extends Error {
+  message = 'Another server process has taken over this link';
+}
+
+/** Starts a new run of sequence numbers. Messages of earlier runs are never sent again. */
+export const restartNumbers = (db, name) =>
+  db.query('UPDATE fix_sessions SET run = run + 1, next_in = 1, next_out = 1, reset_at = $2 WHERE name = $1', [
+    name,
+    new Date(),
+  ]);
+
+/**
+ * A session's sequence numbers and outbound messages, in the database. A message is `staged` with the change that
+ * caused it, and `sent` once it has a number, which is committed before it is written. So one that is still staged
+ * has certainly never left. An order that the venue has `answered`, or that was `withdrawn`, is never sent again.
+ */
+export function createDatabaseStore(db, name) {
+  let holder = randomUUID();
+
+  async function asHolder(sql, ...values) {
+    const row = await db.one(sql, [name, holder, ...values]);
+    if (!row) throw new Replaced();
+    return row;
+  }
+
+  const lock = () => asHolder(`SELECT name FROM fix_sessions WHERE ${HELD} FOR UPDATE`);
+
+  return {
+    /** Makes this process the only one that can use the session. */
+    async claim() {
+      holder = randomUUID();
+      await db.query(
+        'INSERT INTO fix_sessions (name, holder, reset_at) VALUES ($1, $2, $3) ON CONFLICT (name) DO UPDATE SET holder = $2',
+        [name, holder, new Date()],
+      );
+    },
+    load: () =>
+      asHolder(
+        `SELECT next_in AS "nextIn", next_out AS "nextOut", reset_at AS "resetAt" FROM fix_sessions WHERE ${HELD}`,
+      ),
+    reset: () => db.transaction(() => lock().then(() => restartNumbers(db, name))),
+
+    /** Takes `{ type, body, order_id }`, in the caller's transaction and from any process. */
+    stage: messages =>
+      db.query(
+        `INSERT INTO fix_messages (session, type, body, order_id)
+         SELECT $1, type, body, order_id FROM json_populate_recordset(NULL::fix_messages, $2)`,
+        [name, JSON.stringify(messages)],
+      ),
+    staged: () => db.query(`SELECT type, order_id FROM fix_messages WHERE session = $1 AND state = 'staged'`, [name]),
+
+    async takeNumber() {
+      const sql = `UPDATE fix_sessions SET next_out = next_out + 1 WHERE ${HELD} RETURNING next_out - 1 AS seq`;
+      return (await asHolder(sql)).seq;
+    },
+    async takeStaged(sendingTime) {
+      const messages = await db.query(TAKE_STAGED, [name, holder, sendingTime]);
+      return { messages: messages.sort((a, b) => a.seq - b.seq), hasMore: messages.length === TAKEN_AT_ONCE };
+    },
+    sentBetween: (from, to) =>
+      db.query(
+        `SELECT seq, type, body, order_id, sending_time FROM fix_messages
+         WHERE ${THIS_RUN} AND seq BETWEEN $2 AND $3 AND state = 'sent' ORDER BY seq`,
+        [name, from, to],
+      ),
+    newOrder: orderId =>
+      db.one('SELECT body, state FROM fix_messages WHERE order_id = $2 AND session = $1 AND type = $3', [
+        name,
+        orderId,
+        Type.NewOrderSingle,
+      ]),
+
+    saveNextIn: (seq, answeredOrderIds = []) => asHolder(SAVE_NEXT_IN, seq, answeredOrderIds),
+
+    /** Keeps these orders, and every message about them, from being sent. It must run in a transaction. */
+    async withdraw(orderIds) {
+      await lock();
+      await db.query(`UPDATE fix_messages SET state = 'withdrawn' WHERE order_id = ANY($2::text[]) AND session = $1`, [
+        name,
+        orderIds,
+      ]);
+    },
+  };
+}

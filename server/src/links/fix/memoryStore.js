@@ -1,0 +1,24 @@
+/** A session store that keeps no messages, for market data: a stale price or request is never worth repeating. */
+export function createMemoryStore() {
+  let numbers = { nextIn: 1, nextOut: 1 };
+  let resetAt = new Date();
+  let staged = [];
+  const takeNumber = () => (numbers.nextOut += 1) - 1;
+
+  return {
+    claim() {},
+    load() {
+      staged = [];
+      return { ...numbers, resetAt };
+    },
+    reset() {
+      numbers = { nextIn: 1, nextOut: 1 };
+      resetAt = new Date();
+    },
+    stage: messages => messages.forEach(message => staged.push(message)),
+    takeNumber,
+    takeStaged: () => ({ messages: staged.splice(0).map(message => ({ ...message, seq: takeNumber() })) }),
+    sentBetween: () => [],
+    saveNextIn: seq => void (numbers.nextIn = seq),
+  };
+}

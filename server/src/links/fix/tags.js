@@ -1,0 +1,51 @@
+/** The FIX fields that Brolga reads or writes, by their names in the standard. */
+// prettier-ignore
+export const TAGS = {
+  Account: 1, AvgPx: 6, BeginSeqNo: 7, BeginString: 8, BodyLength: 9, CheckSum: 10, ClOrdID: 11, CumQty: 14,
+  Currency: 15, EndSeqNo: 16, ExecID: 17, ExecRefID: 19, ExecTransType: 20, HandlInst: 21, LastPx: 31, LastQty: 32,
+  MsgSeqNum: 34, MsgType: 35, NewSeqNo: 36, OrderID: 37, OrderQty: 38, OrdStatus: 39, OrdType: 40, OrigClOrdID: 41,
+  PossDupFlag: 43, Price: 44, RefSeqNum: 45, SenderCompID: 49, SendingTime: 52, Side: 54, Symbol: 55,
+  TargetCompID: 56, Text: 58, TimeInForce: 59, TransactTime: 60, SymbolSfx: 65, PositionEffect: 77,
+  RawDataLength: 95, RawData: 96, PossResend: 97, EncryptMethod: 98, CxlRejReason: 102, OrdRejReason: 103,
+  SecurityDesc: 107, HeartBtInt: 108, TestReqID: 112, OnBehalfOfCompID: 115, OnBehalfOfSubID: 116,
+  OrigSendingTime: 122, GapFillFlag: 123, ExpireTime: 126, DeliverToCompID: 128, DeliverToSubID: 129,
+  ResetSeqNumFlag: 141, OnBehalfOfLocationID: 144, DeliverToLocationID: 145, NoRelatedSym: 146, ExecType: 150,
+  LeavesQty: 151, CashOrderQty: 152, SecurityType: 167, MaturityMonthYear: 200, PutOrCall: 201, StrikePrice: 202,
+  MaturityDay: 205, ContractMultiplier: 231, MDReqID: 262, SubscriptionRequestType: 263, MarketDepth: 264,
+  MDUpdateType: 265, NoMDEntryTypes: 267, NoMDEntries: 268, MDEntryType: 269, MDEntryPx: 270, MDEntrySize: 271,
+  MDEntryDate: 272, MDEntryTime: 273, MDUpdateAction: 279, SecurityReqID: 320, SecurityResponseID: 322,
+  SecurityStatusReqID: 324, SecurityTradingStatus: 326, TradingSessionID: 336, RefTagID: 371, RefMsgType: 372,
+  SessionRejectReason: 373, BusinessRejectRefID: 379, BusinessRejectReason: 380, NoTradingSessions: 386,
+  TotalVolumeTraded: 387, TotNoRelatedSym: 393, CxlRejResponseTo: 434, MaturityDate: 541, Username: 553,
+  Password: 554, SecurityListRequestType: 559, SecurityRequestResult: 560, AccountType: 581, NoPositions: 702,
+  PosType: 703, LongQty: 704, PosTransType: 709, PosReqID: 710, PosMaintAction: 712, OrigPosReqRefID: 713,
+  ClearingBusinessDate: 715, PosMaintRptID: 721, PosMaintStatus: 722, LastFragment: 893,
+};
+
+export const Type = {
+  Heartbeat: '0',
+  TestRequest: '1',
+  ResendRequest: '2',
+  Reject: '3',
+  SequenceReset: '4',
+  Logout: '5',
+  ExecutionReport: '8',
+  OrderCancelReject: '9',
+  Logon: 'A',
+  NewOrderSingle: 'D',
+  OrderCancelRequest: 'F',
+  OrderStatusRequest: 'H',
+  MarketDataRequest: 'V',
+  MarketDataSnapshot: 'W',
+  MarketDataIncrement: 'X',
+  MarketDataRequestReject: 'Y',
+  SecurityStatusRequest: 'e',
+  SecurityStatus: 'f',
+  BusinessMessageReject: 'j',
+  SecurityListRequest: 'x',
+  SecurityList: 'y',
+  PositionMaintenanceRequest: 'AL',
+  PositionMaintenanceReport: 'AM',
+};
+
+export const SOH = '\x01';
