@@ -26,6 +26,7 @@ export { SearchButton, SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
 export { StepperField } from './fields/StepperField';
 export { NumberField, PasswordField, TextField } from './fields/TextField';
+export { useSettled } from './fields/useSettled';
 export { Rail, RailItem } from './frames/Rail';
 export { Screen, ScrollBody } from './frames/Screen';
 export { Toolbar } from './frames/Toolbar';

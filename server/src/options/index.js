@@ -1,1 +1,50 @@
-export const optionsArea = { name: 'options', setup: () => ({}) };
+import { MINUTE_MS } from '#core/calendar/dates';
+import { windUpTimeOf } from '#core/options/contracts';
+import { Refusal } from '#core/refusal';
+import { adjustHoldings } from './adjustHoldings.js';
+import { HELD_FOR_EXERCISE } from './claims.js';
+import { commandForReport, instructBroker } from './instructBroker.js';
+import { createListings } from './listings.js';
+import { defineOptionModels } from './models.js';
+import { remindHolders } from './remindHolders.js';
+import { addOptionRoutes } from './routes.js';
+import { settleOptionOperation } from './settleOption.js';
+import { windUpContracts } from './windUp.js';
+
+const HELD_UNDERLYINGS = `
+  SELECT DISTINCT underlying FROM positions JOIN instruments USING (symbol) WHERE qty > 0 AND underlying IS NOT NULL`;
+
+function setup(ctx) {
+  const { db, jobs } = ctx;
+  defineOptionModels(db);
+  const listings = createListings(ctx);
+  addOptionRoutes(ctx, listings);
+
+  jobs.add({ name: 'remind_option_holders', everyMs: 10 * MINUTE_MS, run: now => remindHolders(ctx, now) });
+  jobs.add({ name: 'wind_up_options', everyMs: 5000, run: now => windUpContracts(ctx, now) });
+  jobs.add({ name: 'instruct_exercises', everyMs: 5000, run: now => instructBroker(ctx, now) });
+
+  return {
+    beforeCorporateAction: action => adjustHoldings(ctx, listings, action),
+    commandForReport: (venue, report) => commandForReport(ctx, venue, report),
+
+    async reviewOrder({ user, instrument, order }) {
+      if (instrument.class !== 'option') return;
+      await ctx.disclosures.require(user.id, 'options');
+      if (order.side === 'buy' && ctx.clock.now() >= windUpTimeOf(instrument, ctx.controls.calendar())) {
+        throw new Refusal(
+          'not_tradable',
+          'This contract is in its last 30 minutes, when it can be sold but not bought',
+        );
+      }
+    },
+
+    neededSymbols: async () => (await db.query(HELD_UNDERLYINGS)).map(row => row.underlying),
+    heldAmountsSql: () => HELD_FOR_EXERCISE,
+    exportUser: async user => ({
+      option_exercises: await db.models.OptionExercise.findAll({ where: { user_id: user.id }, raw: true }),
+    }),
+  };
+}
+
+export const optionsArea = { name: 'options', operations: [settleOptionOperation], setup };

@@ -1,1 +1,3 @@
-export default {};
+import { strings } from './strings';
+
+export default { strings };

@@ -1,0 +1,20 @@
+export const strings = {
+  named: '{{name}} account',
+  switch: 'Accounts',
+  switchFrom: '{{name}}. Switch account',
+  open: 'Open an account',
+  paperMark: 'PAPER',
+  virtualMoney: 'Virtual money',
+  hideBalances: 'Hide balances',
+  showBalances: 'Show balances',
+  totalValue: 'Total value',
+  today: 'today',
+  partial: 'A price is missing, so this total leaves something out.',
+  types: { individual: 'Individual', smsf: 'SMSF', trust: 'Trust', company: 'Company', paper: 'Paper' },
+  states: { pending_review: 'Pending review', restricted: 'Restricted', closed: 'Closed' },
+  none: {
+    title: 'Start investing',
+    message: 'Invest in your own name, or for your SMSF, trust or company.',
+    practise: 'Or practise with paper money',
+  },
+};

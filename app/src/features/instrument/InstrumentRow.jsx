@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Badge, InstrumentAvatar, ListRow } from '../../shared';
+import { titleOf } from './figures';
+import { instrumentPath } from './queries';
+
+/** Hundreds of tickers exist in both countries, so an Australian listing says that it is one. */
+export function ListingBadge({ instrument }) {
+  const { t } = useTranslation('instrument');
+  if (instrument.sample) return <Badge title={t('sample')} tone="gold" />;
+  return instrument.market === 'ASX' ? <Badge title={t('markets.ASX')} /> : null;
+}
+
+/** A list row that names an instrument and, unless told otherwise, opens it. */
+export function InstrumentRow({ instrument, badge, onPress, ...row }) {
+  return (
+    <ListRow
+      leading={<InstrumentAvatar symbol={instrument.symbol} />}
+      title={titleOf(instrument)}
+      badge={badge ?? <ListingBadge instrument={instrument} />}
+      subtitle={instrument.class === 'option' ? instrument.symbol : instrument.name}
+      clip={instrument.class !== 'option'}
+      onPress={() => (onPress ? onPress(instrument) : openPath(instrumentPath(instrument.symbol)))}
+      {...row}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { useIsOffline, useQuote } from '../../hooks';
+import { BigFigure, Change, ChangeBadge, Stack, Text } from '../../shared';
+import { Greyed } from '../../theme';
+import { dayChangeOf, shown } from './figures';
+import { InstrumentRow } from './InstrumentRow';
+
+// Only this part of a row renders again on a tick.
+function LivePrice({ instrument, compact }) {
+  const quote = useQuote(instrument.symbol);
+  const { percent } = dayChangeOf(quote);
+  return (
+    <Greyed when={useIsOffline()}>
+      <Stack gap={1} align="flex-end">
+        <BigFigure variant="body" value={shown(quote?.last)} unit={compact && instrument.currency} />
+        {compact ? (
+          <Change percent={percent} />
+        ) : (
+          <Text variant="small" tone="muted">
+            {instrument.currency}
+          </Text>
+        )}
+      </Stack>
+      {!compact && <ChangeBadge percent={percent} />}
+    </Greyed>
+  );
+}
+
+/** An instrument with its live price and today's change. `compact` is for a narrow column. */
+export const PriceRow = memo(function PriceRow({ instrument, compact, ...row }) {
+  return (
+    <InstrumentRow
+      instrument={instrument}
+      trailing={<LivePrice instrument={instrument} compact={compact} />}
+      {...row}
+    />
+  );
+});

@@ -1,0 +1,44 @@
+import { dec } from '#core/money';
+import { exerciseTerms, lastCloseOf } from '#core/options/contracts';
+import { venueFor } from '../orders/placeOrder.js';
+
+/** Sets `qty` contracts aside to be exercised or to lapse, with whatever an exercise needs. */
+export function claim(ctx, book, { contract, kind, qty }) {
+  const { symbol, underlying, currency, right } = contract;
+  const { cash, shares } = exerciseTerms(contract, kind === 'exercise' ? qty : 0);
+  const row = book.insert('option_exercises', {
+    account_id: book.accountId,
+    user_id: book.account.user_id,
+    symbol,
+    underlying,
+    venue: venueFor(book.account, contract),
+    kind,
+    qty: qty.toFixed(),
+    ...(right === 'call' ? { held_cash: cash.toFixed() } : { held_shares: shares.toFixed() }),
+    due_at: new Date(Math.max(lastCloseOf(contract, ctx.controls.calendar()), book.now)),
+  });
+  book.holdUnits(symbol, qty);
+  book.hold(currency, row.held_cash);
+  if (dec(row.held_shares).gt(0)) book.holdUnits(underlying, row.held_shares);
+  ctx.accounts.announce(book);
+}
+
+/** Frees the cash or shares that were held for an exercise. */
+export function releaseCover(ctx, book, row, changes) {
+  book.release('USD', row.held_cash);
+  if (dec(row.held_shares).gt(0)) book.releaseUnits(row.underlying, row.held_shares);
+  ctx.accounts.announce(book);
+  return book.update('option_exercises', row, { held_cash: '0', held_shares: '0', ...changes });
+}
+
+/** Ends a claim and frees everything that it held. */
+export function endClaim(ctx, book, row, exercisedQty) {
+  book.releaseUnits(row.symbol, row.qty);
+  releaseCover(ctx, book, row, { exercised_qty: dec(exercisedQty).toFixed(), settled_at: book.now });
+}
+
+export const HELD_FOR_EXERCISE = `
+  SELECT account_id, held.asset, held.is_cash, held.amount
+  FROM option_exercises, LATERAL (VALUES (symbol, false, qty), (underlying, false, held_shares), ('USD', true, held_cash))
+    AS held (asset, is_cash, amount)
+  WHERE settled_at IS NULL AND held.amount > 0`;

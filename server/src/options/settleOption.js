@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import { dec } from '#core/money';
+import { found, Refusal } from '#core/refusal';
+import { id } from '../http/schemas.js';
+import { bookOutcome, claimCommand } from './bookOutcome.js';
+import { countContracts } from './holders.js';
+
+export const settleOptionOperation = {
+  name: 'settle-option',
+  summary: "Book the broker's word that expired options were exercised or lapsed",
+  positional: ['id', 'outcome'],
+  input: z.object({
+    id: id.describe('The id named in the task'),
+    outcome: z.enum(['exercise', 'lapse']).describe('exercise or lapse'),
+    qty: z.coerce.number().int().positive().optional().describe('Contracts exercised, if not all; the rest lapse'),
+  }),
+  async run(ctx, input, { actor }) {
+    const head = found(await ctx.db.models.OptionExercise.findByPk(input.id, { raw: true }), 'Option task');
+    if (head.due_at > ctx.clock.now()) throw new Refusal('wrong_state', 'That contract is still trading');
+    if (input.qty && input.outcome === 'lapse') throw new Refusal('invalid_request', 'qty: goes only with exercise');
+    const exercisedQty = input.outcome === 'exercise' ? (input.qty ?? head.qty) : 0;
+    if (dec(exercisedQty).gt(head.qty))
+      throw new Refusal('invalid_request', `qty: the task is for ${countContracts(head.qty)}`);
+
+    const message = await ctx.books.run(
+      claimCommand(head, (book, row) => bookOutcome(ctx, book, row, { exercisedQty, reportedBy: actor })),
+    );
+    if (!message) throw new Refusal('wrong_state', 'That has already been booked');
+    return { subject: head.id, message };
+  },
+};
