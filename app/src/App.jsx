@@ -23,6 +23,7 @@ import { ThemeProvider, useTheme } from './theme';
 setUpText(features);
 addReducers(features);
 registerFeatures({ ...features, notFound });
+Object.values(features).forEach(feature => feature.start?.());
 
 function Screens() {
   const { colors } = useTheme();

@@ -1,5 +1,6 @@
 export { useFeedStatus, useIsOffline } from './useConnection';
 export { useIsOnScreen } from './useIsOnScreen';
+export { useLeaveGuard } from './useLeaveGuard';
 export { useMe } from './useMe';
 export { usePagedQuery } from './usePagedQuery';
 export { usePreference } from './usePreference';

@@ -14,5 +14,11 @@ export const appStrings = {
     message: 'Your orders and money are not affected. Check Orders before you place an order again.',
     retry: 'Try again',
   },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you entered here has not been saved.',
+    confirmTitle: 'Discard',
+    cancelTitle: 'Keep editing',
+  },
   notFound: { title: 'Page not found', message: 'The link may be old or mistyped.', action: 'Go to Home' },
 };

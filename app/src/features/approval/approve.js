@@ -6,6 +6,8 @@ import { ask } from './questions';
 
 const textFor = kind => key => i18next.t(`approval:${key}`, { kind: i18next.t(`approval:kinds.${kind}`) });
 
+export const enrolTitle = kind => textFor(kind)('enrol.title');
+
 /** Sets up this device's key, for which the server wants the password. Resolves to null if the user backs out. */
 export async function enrol(kind) {
   const t = textFor(kind);
@@ -34,7 +36,7 @@ async function signWithKey(kind, subject, title) {
     try {
       return await approvalKey.sign(challenge, title);
     } catch {
-      nextStep = await ask('failure', { method: approvalKey.method, enrolTitle: textFor(kind)('enrol.title') });
+      nextStep = await ask('failure', { method: approvalKey.method, enrolTitle: enrolTitle(kind) });
     }
   }
   return null;

@@ -1,1 +1,32 @@
-export default {};
+import { lazyNamed } from '../../navigation';
+import { Bell } from './Bell';
+import { startDelivery } from './delivery';
+import { NotificationListener } from './NotificationListener';
+import { strings } from './strings';
+
+export default {
+  strings,
+  start: startDelivery,
+  screens: [
+    {
+      name: 'Notifications',
+      path: '/notifications',
+      title: 'notifications:title',
+      component: lazyNamed(() => import('./NotificationsScreen'), 'NotificationsScreen'),
+    },
+  ],
+  slots: {
+    'app.overlays': [{ key: 'notifications', component: NotificationListener }],
+    'home.actions': [{ key: 'notifications', order: 10, component: Bell }],
+    'settings.rows': [
+      {
+        key: 'notifications',
+        order: 60,
+        group: 'account',
+        icon: 'bell-outline',
+        title: 'notifications:title',
+        path: '/notifications',
+      },
+    ],
+  },
+};

@@ -31,7 +31,7 @@ async function exchange(signIn) {
 export const tokens = {
   /** Resumes the sign-in that this device kept, and says whether there was one. */
   async restore() {
-    const pair = await tokenVault.read();
+    const pair = await tokenVault.read().catch(() => null);
     current ??= pair && { pair };
     return Boolean(current);
   },

@@ -10,6 +10,7 @@ import { appLock } from '../device/appLock';
 import { deviceName } from '../device/build';
 import { watchForeground } from '../device/foreground';
 import { watchNetwork } from '../device/network';
+import { notifier } from '../device/notifier';
 import { deviceStorage, userStorage } from '../device/storage';
 import { tokenVault } from '../device/tokenVault';
 import { openSocket, socketEvents } from '../socket/connection';
@@ -44,7 +45,7 @@ async function end(session) {
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'about' });
   queryClient.getMutationCache().clear();
   quoteBoard.clear();
-  await userStorage.clear();
+  await Promise.all([userStorage.clear(), notifier.clear()]);
   return discarding;
 }
 
@@ -59,7 +60,7 @@ async function revoke(refresh_token) {
 }
 
 async function restore() {
-  const [isSignedIn] = await Promise.all([tokens.restore().catch(() => false), restoreTheme()]);
+  const [isSignedIn] = await Promise.all([tokens.restore(), restoreTheme()]);
   if (isSignedIn) {
     const [accountId, isLocked] = await Promise.all([restoreChoices(), appLock.isAvailable(), restoreOfflineCopy()]);
     return begin({ accountId, isLocked });

@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { notifier } from '../../services/device/notifier';
+import { Banner } from '../../shared';
+import { askToNotify, usePermission } from './permission';
+
+/** Says that notifications are off and how to turn them on. Nothing shows while they are allowed. */
+export function NotificationHint({ style }) {
+  const { t } = useTranslation('notifications');
+  const permission = usePermission();
+  if (!permission || permission === 'granted') return null;
+
+  async function turnOn() {
+    const isStillDenied = (await askToNotify()) === 'denied' && permission === 'denied';
+    if (isStillDenied) notifier.openSettings();
+  }
+
+  const canTurnOn = permission === 'default' || Boolean(notifier.openSettings);
+  return (
+    <Banner
+      icon="bell-off-outline"
+      title={t('hint.title')}
+      message={canTurnOn ? t('hint.message') : `${t('hint.message')} ${t('hint.inBrowser')}`}
+      action={canTurnOn && { title: t('hint.turnOn'), onPress: turnOn }}
+      style={style}
+    />
+  );
+}

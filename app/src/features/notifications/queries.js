@@ -1,0 +1,12 @@
+import { usePagedQuery } from '../../hooks';
+import { api } from '../../services/api';
+import { queryClient } from '../../services/cache/queryClient';
+
+const queryKey = ['notifications'];
+
+export const useNotifications = () => usePagedQuery({ queryKey, path: '/notifications', params: { limit: 30 } });
+
+export const refreshNotifications = () => queryClient.invalidateQueries({ queryKey });
+
+/** Without `ids`, marks them all. */
+export const markRead = ids => api.post('/notifications/read', { ids }).then(refreshNotifications);

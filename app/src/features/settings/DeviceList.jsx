@@ -1,0 +1,73 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { Badge, Button, formatDay, formatMoment, ListRow, Section, useConfirm } from '../../shared';
+import { space } from '../../theme';
+import { useRevoke } from './queries';
+
+const ICONS = { ios: 'cellphone', android: 'cellphone', web: 'laptop' };
+
+function SignOutButton({ name, path, ...button }) {
+  const { t } = useTranslation('settings');
+  const confirm = useConfirm();
+  const revoke = useRevoke();
+  const label = t('devices.signOutNamed', { name });
+
+  async function signOut() {
+    const question = {
+      title: t('devices.signOutTitle', { name }),
+      message: t('devices.signOutMessage'),
+      confirmTitle: t('signOut.action'),
+      destructive: true,
+    };
+    if (await confirm(question)) revoke.mutate(path);
+  }
+
+  return (
+    <Button
+      title={label}
+      label={label}
+      disabled={useIsOffline()}
+      loading={revoke.isPending}
+      onPress={signOut}
+      {...button}
+    />
+  );
+}
+
+export function DeviceList({ sessions }) {
+  const { t } = useTranslation('settings');
+  const thisOneFirst = [...sessions].sort((a, b) => b.is_current - a.is_current);
+  return (
+    <Section title={t('devices.title')} gap={space.xs}>
+      {thisOneFirst.map(({ id, name, platform, created_at, last_seen_at, is_current }) => (
+        <ListRow
+          key={id}
+          padded={false}
+          icon={ICONS[platform] ?? 'devices'}
+          title={name}
+          subtitle={
+            is_current
+              ? t('devices.signedIn', { date: formatDay(created_at) })
+              : t('devices.lastSeen', { time: formatMoment(last_seen_at) })
+          }
+          action={
+            is_current ? (
+              <Badge title={t('devices.current')} tone="gain" />
+            ) : (
+              <SignOutButton
+                name={name}
+                path={`/me/sessions/${id}`}
+                title={t('signOut.action')}
+                variant="danger"
+                size="small"
+              />
+            )
+          }
+        />
+      ))}
+      {sessions.length > 2 && (
+        <SignOutButton name={t('devices.others')} path="/me/sessions" variant="secondary" size="medium" />
+      )}
+    </Section>
+  );
+}

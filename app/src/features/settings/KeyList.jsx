@@ -1,0 +1,72 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { Banner, Button, formatDay, ListRow, Section, showToast, Text, useConfirm } from '../../shared';
+import { enrol, enrolTitle } from '../approval/approve';
+import { useKeyKind, useRevoke } from './queries';
+
+const ICONS = { device_key: 'fingerprint', passkey: 'key-outline' };
+
+function KeyRow({ id, name, method, created_at }) {
+  const { t } = useTranslation('settings');
+  const confirm = useConfirm();
+  const revoke = useRevoke();
+
+  async function remove() {
+    const question = {
+      title: t('keys.removeTitle', { name }),
+      message: t('keys.removeMessage'),
+      confirmTitle: t('keys.remove'),
+      destructive: true,
+    };
+    if (await confirm(question)) revoke.mutate(`/me/keys/${id}`);
+  }
+
+  return (
+    <ListRow
+      padded={false}
+      icon={ICONS[method]}
+      title={name}
+      subtitle={t(`keys.${method}`, { date: formatDay(created_at) })}
+      action={
+        <Button
+          title={t('keys.remove')}
+          label={t('keys.removeNamed', { name })}
+          variant="danger"
+          size="small"
+          disabled={useIsOffline()}
+          loading={revoke.isPending}
+          onPress={remove}
+        />
+      }
+    />
+  );
+}
+
+export function KeyList({ keys }) {
+  const { t } = useTranslation('settings');
+  const kind = useKeyKind();
+  const isOffline = useIsOffline();
+  const add = useMutation({ mutationFn: () => enrol(kind), onSuccess: key => key && showToast(t('keys.added')) });
+  return (
+    <Section title={t('keys.title')}>
+      <Text variant="label" tone="muted">
+        {t('keys.about')} {kind === null && t('keys.unavailable')}
+      </Text>
+      {keys.map(key => (
+        <KeyRow key={key.id} {...key} />
+      ))}
+      {add.isError && <Banner tone="error" message={add.error.message} />}
+      {kind && !keys.some(key => key.is_current) && (
+        <Button
+          title={enrolTitle(kind)}
+          icon="plus"
+          variant="secondary"
+          size="medium"
+          disabled={isOffline}
+          onPress={add.mutate}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,34 @@
+import { newPasswordSchema, passwordSchema } from '@brolga/core/auth/schemas';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { api } from '../../services/api';
+import { Banner, fieldProps, PasswordField, Screen, showToast, Text } from '../../shared';
+import { NewPasswordField, Submit } from '../auth/fields';
+import { useRequestForm } from '../auth/useRequestForm';
+import { refreshSecurity } from './queries';
+
+export function PasswordScreen({ navigation }) {
+  const { t } = useTranslation('settings');
+  const isOffline = useIsOffline();
+  const form = useRequestForm({
+    initialValues: { current_password: '', password: '' },
+    rules: { current_password: passwordSchema, password: newPasswordSchema },
+    async send(passwords) {
+      await api.post('/me/password', passwords);
+      refreshSecurity();
+      showToast(t('password.changed'));
+      navigation.goBack();
+    },
+  });
+  return (
+    <Screen title={t('password.title')} width="narrow">
+      <Text tone="muted">{t('password.hint')}</Text>
+      <PasswordField label={t('password.current')} autoFocus {...fieldProps(form, 'current_password')} />
+      <NewPasswordField form={form} label={t('auth:newPassword')} />
+      {isOffline && !form.status && (
+        <Banner tone="neutral" icon="cloud-off-outline" message={t('app:failures.offline')} />
+      )}
+      <Submit form={form} title={t('password.title')} disabled={isOffline} />
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { api } from '../../services/api';
+import { queryClient } from '../../services/cache/queryClient';
+import { approvalKey } from '../../services/device/approvalKey';
+import { showToast } from '../../shared';
+
+const useMine = name => useQuery({ queryKey: ['me', name], queryFn: () => api.get(`/me/${name}`), staleTime: 0 });
+
+export const useKeys = () => useMine('keys');
+export const useSessions = () => useMine('sessions');
+
+/** What this device can approve with: null if only the password, undefined until known. */
+export const useKeyKind = () =>
+  useQuery({ queryKey: ['keyKind'], queryFn: approvalKey.kind, staleTime: 0, meta: { persist: false } }).data;
+
+// Ending a sign-in also removes that phone's key, so both lists are fetched again.
+export const refreshSecurity = () => queryClient.invalidateQueries({ queryKey: ['me'] });
+
+/** Takes the path of a key or a sign-in. */
+export const useRevoke = () =>
+  useMutation({
+    mutationFn: path => api.delete(path),
+    onError: error => showToast(error.message),
+    onSettled: refreshSecurity,
+  });
