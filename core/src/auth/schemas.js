@@ -29,3 +29,6 @@ export const codeSchema = z
   .string('Enter the code')
   .overwrite(text => text.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH}-digit code`);
+
+export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
+export const passwordChangeSchema = z.object({ current_password: passwordSchema, password: newPasswordSchema });

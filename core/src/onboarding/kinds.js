@@ -14,6 +14,7 @@ export const MAX_DOCUMENT_BYTES = 20 * 1024 ** 2;
 
 export const isEntity = kind => ENTITY_KINDS.includes(kind);
 export const isEditable = ({ status }) => ['draft', 'more_needed', 'rejected'].includes(status);
+export const queueOf = kind => (isEntity(kind) && 'entities') || (kind === 'identity' ? 'identities' : null);
 export const numberNameOf = kind => (kind === 'company' ? 'ACN' : 'ABN');
 
 export const taxStatusesOf = kind => [

@@ -1,18 +1,25 @@
+import { passwordChangeSchema } from '#core/auth/schemas';
 import { found } from '#core/refusal';
 import { listOf } from '../http/paging.js';
 import { idParams, timestamp, z } from '../http/schemas.js';
-import { passwordChange, sessionSchema, userSchema } from './schemas.js';
+import { sessionSchema, userSchema } from './schemas.js';
 
-export function addProfileRoutes({ http, db }, { logins, sessions }) {
+export function addProfileRoutes(ctx, { logins, sessions }) {
+  const { http, db } = ctx;
   http.route(
     {
       method: 'get',
       path: '/me',
       summary: 'The signed-in user',
-      response: z.object({ ...userSchema.shape, cooling_off_until: timestamp.nullable() }),
+      response: z.object({
+        ...userSchema.shape,
+        legal_name: z.string().nullable(),
+        cooling_off_until: timestamp.nullable(),
+      }),
     },
     async ({ user }) => ({
       ...(await db.models.User.findByPk(user.id, { raw: true })),
+      legal_name: await ctx.onboarding.legalName(user.id),
       cooling_off_until: await logins.coolingOffUntil(user.id),
     }),
   );
@@ -22,7 +29,7 @@ export function addProfileRoutes({ http, db }, { logins, sessions }) {
       method: 'post',
       path: '/me/password',
       summary: 'Change the password and sign other devices out',
-      body: passwordChange,
+      body: passwordChangeSchema,
     },
     request => logins.changePassword(request, request.body),
   );

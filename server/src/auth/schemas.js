@@ -24,8 +24,6 @@ export const signInRequest = arrival
 
 export const newPasswordRequest = arrival.extend({ password: newPasswordSchema, code: codeSchema });
 
-export const passwordChange = z.object({ current_password: passwordSchema, password: newPasswordSchema });
-
 export const signOutRequest = z.object({ refresh_token: z.string().max(1000).nullish(), use_cookie: useCookie });
 
 export const refreshRequest = signOutRequest.extend({

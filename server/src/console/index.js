@@ -1,3 +1,4 @@
+import { addCustomerRoutes } from './customerRoutes.js';
 import { addOperationRoutes } from './operationRoutes.js';
 import { REVIEWER_OPERATIONS } from './operations.js';
 import { createReviewers } from './reviewers.js';
@@ -10,6 +11,7 @@ export const consoleArea = {
     const reviewers = createReviewers(ctx);
     addReviewerSignIn(ctx, reviewers);
     addOperationRoutes(ctx);
+    addCustomerRoutes(ctx);
     return { reviewers };
   },
 };

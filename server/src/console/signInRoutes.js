@@ -1,11 +1,9 @@
-import { codeSchema, emailSchema, passwordSchema } from '#core/auth/schemas';
+import { codeSchema, credentialsSchema, passwordChangeSchema } from '#core/auth/schemas';
 import { privateCookie } from '../auth/cookies.js';
-import { passwordChange } from '../auth/schemas.js';
 import { bearerToken } from '../auth/tokens.js';
 import { id, z } from '../http/schemas.js';
 import { SHIFT_SECONDS } from './reviewers.js';
 
-const credentials = z.object({ email: emailSchema, password: passwordSchema });
 const reviewerSchema = z.object({ id, email: z.string() }).openapi('Reviewer');
 
 export function addReviewerSignIn({ http, edge, settings, operations }, reviewers) {
@@ -18,7 +16,7 @@ export function addReviewerSignIn({ http, edge, settings, operations }, reviewer
       path: '/console/auth/codes',
       access: 'public',
       summary: "Check a reviewer's password and mail a code",
-      body: credentials,
+      body: credentialsSchema,
     },
     ({ body, c }) => reviewers.requestCode({ ...body, address: edge.clientAddress(c.env.incoming) }),
   );
@@ -29,7 +27,7 @@ export function addReviewerSignIn({ http, edge, settings, operations }, reviewer
       path: '/console/auth/sign-in',
       access: 'public',
       summary: 'Sign a reviewer in with their password and mailed code',
-      body: credentials.extend({ code: codeSchema, use_cookie: z.boolean().default(false) }),
+      body: credentialsSchema.extend({ code: codeSchema, use_cookie: z.boolean().default(false) }),
       response: z.object({ reviewer: reviewerSchema, access_token: z.string().nullable() }),
     },
     async ({ body, c }) => {
@@ -65,7 +63,7 @@ export function addReviewerSignIn({ http, edge, settings, operations }, reviewer
       path: '/console/me/password',
       access: 'reviewer',
       summary: "Change the reviewer's password",
-      body: passwordChange,
+      body: passwordChangeSchema,
     },
     request => reviewers.changePassword(request, request.body),
   );

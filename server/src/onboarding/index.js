@@ -1,1 +1,45 @@
-export const onboardingArea = { name: 'onboarding', setup: () => ({}) };
+import { addCaseRoutes } from './caseRoutes.js';
+import { openIndividualAccounts } from './decideCase.js';
+import { createHolders } from './holders.js';
+import { defineOnboardingModels } from './models.js';
+import { addApplicantRoutes } from './routes.js';
+import { documentSchema, summarySchema } from './schemas.js';
+import { formOf } from './storedDetails.js';
+
+export const onboardingArea = {
+  name: 'onboarding',
+  setup(ctx) {
+    defineOnboardingModels(ctx.db);
+    const { Application, Document } = ctx.db.models;
+    addApplicantRoutes(ctx);
+    addCaseRoutes(ctx);
+    // Finishes what a crash between verifying a holder and opening their account would leave undone.
+    ctx.jobs.add({ name: 'open individual accounts', everyMs: 10 * 60_000, run: () => openIndividualAccounts(ctx) });
+
+    const ownedBy = (model, user) => model.findAll({ where: { user_id: user.id }, order: ['created_at'], raw: true });
+
+    return {
+      ...createHolders(ctx),
+
+      exportUser: async user => ({
+        applications: (await ownedBy(Application, user)).map(row => ({
+          ...summarySchema.parse(row),
+          details: formOf(ctx.settings, row),
+        })),
+        documents: (await ownedBy(Document, user)).map(row => ({
+          ...documentSchema.parse(row),
+          path: `/v1/documents/${row.id}`,
+        })),
+      }),
+
+      /** The law wants a record of who was identified and how. It does not want copies of documents, or TFNs. */
+      retainUser: async user => ({
+        identification: (await ownedBy(Application, user))
+          .filter(row => row.submitted_at)
+          .map(row => ({ ...summarySchema.parse(row), details: row.details, history: row.history })),
+      }),
+
+      eraseUser: user => Application.destroy({ where: { user_id: user.id } }),
+    };
+  },
+};

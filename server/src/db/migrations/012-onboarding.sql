@@ -43,8 +43,9 @@ CREATE TABLE document_parts (
 -- Encrypted bytes do not compress.
 ALTER TABLE document_parts ALTER sealed SET STORAGE EXTERNAL;
 
--- For the console's customer list, duplicate check and log.
+-- For the console's lists.
 CREATE INDEX ON users (created_at, id);
 CREATE INDEX ON accounts (entity_reg_no) WHERE entity_reg_no IS NOT NULL;
 CREATE INDEX ON operations_log (actor, id);
 CREATE INDEX ON operations_log (action, id);
+CREATE INDEX ON accounts (id) WHERE state = 'restricted';

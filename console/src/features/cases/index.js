@@ -1,0 +1,1 @@
+export const casesFeature = { pages: [], strings: {} };

@@ -1,0 +1,25 @@
+import { casesFeature } from './cases';
+import { cryptoFeature } from './crypto';
+import { customersFeature } from './customers';
+import { importsFeature } from './imports';
+import { linksFeature } from './links';
+import { logFeature } from './log';
+import { privacyFeature } from './privacy';
+import { tradingFeature } from './trading';
+import { transfersFeature } from './transfers';
+
+/**
+ * In the rail's order. A feature is `{ icon, title, pages: [{ path, component, tab }], waiting, strings }`.
+ * `waiting` names the list routes whose items its badge counts, and `strings` loads under the feature's name.
+ */
+export const FEATURES = {
+  cases: casesFeature,
+  customers: customersFeature,
+  trading: tradingFeature,
+  transfers: transfersFeature,
+  crypto: cryptoFeature,
+  imports: importsFeature,
+  privacy: privacyFeature,
+  links: linksFeature,
+  log: logFeature,
+};

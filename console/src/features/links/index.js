@@ -1,0 +1,1 @@
+export const linksFeature = { pages: [], strings: {} };

@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { formatFullMoment } from '../../kit';
+import { ListPage } from '../../parts';
+
+const describe = detail =>
+  Object.entries(detail)
+    .map(([name, value]) => `${name}: ${typeof value === 'object' ? JSON.stringify(value) : value}`)
+    .join(' · ');
+
+export function LogPage() {
+  const { t } = useTranslation('log');
+  const columns = [
+    { key: 'at', width: 135, render: entry => formatFullMoment(entry.at) },
+    { key: 'actor', flex: 2 },
+    { key: 'action', flex: 2, strong: true },
+    { key: 'subject', flex: 3.4 },
+    { key: 'detail', flex: 5, lines: 8, render: entry => describe(entry.detail) },
+  ];
+  return (
+    <ListPage
+      subtitle={t('about')}
+      path="/console/log"
+      search={t('search')}
+      columns={columns.map(column => ({ ...column, title: t(`columns.${column.key}`) }))}
+      empty={{ icon: 'history', title: t('empty') }}
+    />
+  );
+}

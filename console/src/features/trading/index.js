@@ -1,0 +1,1 @@
+export const tradingFeature = { pages: [], strings: {} };

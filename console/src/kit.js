@@ -1,0 +1,2 @@
+export * from '../../app/src/shared';
+export * from '../../app/src/theme';

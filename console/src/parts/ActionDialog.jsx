@@ -1,0 +1,122 @@
+import { useMutation } from '@tanstack/react-query';
+import { useFormik } from 'formik';
+import { createContext, useContext, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  Banner,
+  Button,
+  Checkbox,
+  DateField,
+  Dialog,
+  fieldProps,
+  NumberField,
+  RadioGroup,
+  SelectField,
+  showToast,
+  Text,
+  TextField,
+  validateWith,
+} from '../kit';
+
+const CONTROLS = {
+  text: TextField,
+  number: NumberField,
+  date: DateField,
+  select: SelectField,
+  radio: RadioGroup,
+  checkbox: Checkbox,
+};
+
+const OpenActionContext = createContext(null);
+
+/**
+ * Asks for `fields`, then calls `run(values)` without the ones left empty, and shows the `message` that it gives.
+ * A field is `{ name, label, type, value, optional, when(values) }` and any props of its control.
+ */
+export function ActionDialog({
+  title,
+  message,
+  fields = [],
+  schema,
+  confirmTitle = title,
+  destructive,
+  done,
+  run,
+  onDone,
+  onClose,
+}) {
+  const { t } = useTranslation();
+  const shownFor = values => fields.filter(field => field.when?.(values) ?? true);
+  const isBlank = value => String(value).trim() === '';
+  const filled = values =>
+    Object.fromEntries(
+      shownFor(values).flatMap(({ name }) =>
+        isBlank(values[name]) ? [] : [[name, values[name].trim?.() ?? values[name]]],
+      ),
+    );
+
+  const action = useMutation({
+    mutationFn: values => run(filled(values)),
+    onSuccess(result) {
+      if (done ?? result?.message) showToast(done ?? result.message);
+      onClose();
+      onDone?.(result);
+    },
+  });
+  const form = useFormik({
+    initialValues: Object.fromEntries(
+      fields.map(({ name, type, value }) => [name, value ?? (type === 'checkbox' ? false : '')]),
+    ),
+    validate(values) {
+      const missing = shownFor(values).filter(field => !field.optional && isBlank(values[field.name]));
+      return {
+        ...Object.fromEntries(missing.map(({ name }) => [name, t('required')])),
+        ...(schema && validateWith(schema, filled)(values)),
+      };
+    },
+    onSubmit: values => !action.isPending && action.mutate(values),
+  });
+
+  const shown = shownFor(form.values);
+  const faultyField = shown.find(({ name }) => name === action.error?.details?.field)?.name;
+  return (
+    <Dialog
+      visible
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button
+          title={confirmTitle}
+          variant={destructive ? 'sell' : 'primary'}
+          loading={action.isPending}
+          onPress={form.submitForm}
+        />
+      }
+    >
+      {Boolean(message) && <Text tone="muted">{message}</Text>}
+      {shown.map(({ name, type = 'text', value, optional, when, ...control }) => {
+        const Control = CONTROLS[type];
+        const refusal = name === faultyField && { error: action.error.message.replace(`${name}:`, control.label) };
+        return <Control key={name} {...control} {...fieldProps(form, name)} {...refusal} />;
+      })}
+      {action.isError && !faultyField && <Banner tone="error" message={action.error.message} />}
+    </Dialog>
+  );
+}
+
+/** Holds the open dialog outside any table, whose rows are reused for other records as the list refreshes. */
+export function ActionHost({ children }) {
+  const [action, setAction] = useState(null);
+  return (
+    <OpenActionContext value={setAction}>
+      {children}
+      {action && <ActionDialog {...action} onClose={() => setAction(null)} />}
+    </OpenActionContext>
+  );
+}
+
+/** A button that opens an ActionDialog with the props in `action`. */
+export function ActionButton({ action, ...button }) {
+  const openAction = useContext(OpenActionContext);
+  return <Button size="medium" {...button} onPress={() => openAction({ title: button.title, ...action })} />;
+}

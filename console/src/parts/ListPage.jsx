@@ -1,0 +1,87 @@
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSearchParams } from 'wouter';
+import { Chips, EmptyState, ListSkeleton, Row, SearchField, space, Stack, Table } from '../kit';
+import { useList } from '../services/queries';
+import { Page } from './Page';
+
+const TYPING_PAUSE_MS = 250;
+const REFRESH_MS = 30_000;
+
+function useSettled(text) {
+  const [settled, setSettled] = useState(text);
+  useEffect(() => {
+    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [text]);
+  return settled;
+}
+
+/**
+ * A page that is one endless table over a list route. `filter` is `{ name, options }`, shown as chips and kept in the
+ * URL; `columns` and `empty` may be functions of its value. `search` is a placeholder, and sends what is typed as `q`.
+ */
+export function ListPage({
+  path,
+  params,
+  filter,
+  search,
+  columns,
+  empty,
+  onRowPress,
+  keyOf,
+  label,
+  children,
+  ...page
+}) {
+  const { t } = useTranslation();
+  const [inUrl, setInUrl] = useSearchParams();
+  // Typing stays out of the URL, since it is often a customer's name.
+  const [typed, setTyped] = useState(inUrl.get('q') ?? '');
+  const q = useSettled(typed.trim()) || undefined;
+  const chosen =
+    filter && (filter.options.find(({ value }) => value === inUrl.get(filter.name)) ?? filter.options[0]).value;
+  const query = useList(
+    path,
+    { ...params, q, ...(filter && { [filter.name]: chosen }) },
+    { refetchInterval: REFRESH_MS },
+  );
+  const forChoice = given => (typeof given === 'function' ? given(chosen) : given);
+
+  return (
+    <Page scroll={false} {...page}>
+      {Boolean(filter || search) && (
+        <Row padded style={{ paddingVertical: space.sm }}>
+          <Stack grow>
+            {filter && (
+              <Chips
+                wrap
+                label={filter.label}
+                options={filter.options}
+                value={chosen}
+                onChange={value => setInUrl({ [filter.name]: value }, { replace: true })}
+              />
+            )}
+          </Stack>
+          {search && <SearchField placeholder={search} value={typed} onChange={setTyped} style={{ width: 340 }} />}
+        </Row>
+      )}
+      {children}
+      <Table
+        label={label}
+        query={query}
+        columns={forChoice(columns)}
+        keyOf={keyOf}
+        onRowPress={onRowPress}
+        skeleton={<ListSkeleton avatar={false} />}
+        empty={
+          q ? (
+            <EmptyState icon="magnify" title={t('noMatches.title')} message={t('noMatches.message')} />
+          ) : (
+            <EmptyState {...forChoice(empty)} />
+          )
+        }
+      />
+    </Page>
+  );
+}

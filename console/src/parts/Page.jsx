@@ -1,0 +1,34 @@
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLocation } from 'wouter';
+import { Row, Screen, Tabs } from '../kit';
+
+/** The feature whose page is showing. */
+export const FeatureContext = createContext(null);
+
+/** Gives `open(path)`, for a path under /console. */
+export const useOpen = () => useLocation()[1];
+
+/** A console page: its feature's title and tabs, unless it is given a `title` of its own. */
+export function Page({ title, actions, header, ...screen }) {
+  const { t } = useTranslation();
+  const feature = useContext(FeatureContext);
+  const [location, open] = useLocation();
+  const tabs = feature.pages.filter(page => page.tab).map(page => ({ value: page.path, label: t(page.tab) }));
+  return (
+    <Screen
+      width="full"
+      title={title ?? t(feature.title)}
+      actions={<Row style={{ paddingRight: 10 }}>{actions}</Row>}
+      header={
+        <>
+          {tabs.some(tab => tab.value === location) && (
+            <Tabs label={t(feature.title)} options={tabs} value={location} onChange={path => open(path)} />
+          )}
+          {header}
+        </>
+      }
+      {...screen}
+    />
+  );
+}

@@ -1,0 +1,6 @@
+export { api, download, runOperation, upload } from '../services/api';
+export { useData, useList } from '../services/queries';
+export { ActionButton, ActionDialog } from './ActionDialog';
+export { FileButton } from './FileButton';
+export { ListPage } from './ListPage';
+export { Page, useOpen } from './Page';

@@ -1,0 +1,49 @@
+import { MutationCache, QueryCache, QueryClient, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { api } from './api';
+
+const REVIEWER = ['reviewer'];
+
+/** Signing in or out also drops everything that was read, so no customer's details outlast a session. */
+export function setReviewer(reviewer) {
+  queryClient.setQueryData(REVIEWER, reviewer);
+  queryClient.removeQueries({ queryKey: ['data'] });
+}
+
+const onError = error => error.code === 'unauthorized' && setReviewer(null);
+
+export const queryClient = new QueryClient({
+  queryCache: new QueryCache({ onError }),
+  // Even a refused action may mean that a colleague got there first, so every action refreshes what is on screen.
+  mutationCache: new MutationCache({
+    onError,
+    onSettled: () => void queryClient.invalidateQueries({ queryKey: ['data'] }),
+  }),
+  defaultOptions: {
+    queries: { retry: false, networkMode: 'always', refetchOnReconnect: true },
+    mutations: { networkMode: 'always', gcTime: 0 },
+  },
+});
+
+export const useReviewer = () =>
+  useQuery({
+    queryKey: REVIEWER,
+    queryFn: () =>
+      api.get('/console/me').catch(error => (error.code === 'unauthorized' ? null : Promise.reject(error))),
+  });
+
+export const dataQuery = (path, params, options) => ({
+  queryKey: ['data', path, params],
+  queryFn: () => api.get(path, { params }),
+  ...options,
+});
+
+export const useData = (...request) => useQuery(dataQuery(...request));
+
+export const useList = (path, params, options) =>
+  useInfiniteQuery({
+    queryKey: ['data', 'pages', path, params],
+    queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
+    initialPageParam: undefined,
+    getNextPageParam: page => page.next_cursor,
+    ...options,
+  });

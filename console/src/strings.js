@@ -1,0 +1,28 @@
+export const consoleStrings = {
+  sections: 'Sections',
+  pageTitle: '{{title}} · Brolga console',
+  noMatches: { title: 'Nothing matches', message: 'Check the spelling, or try fewer words.' },
+  unreachable: 'Brolga did not answer. Check your connection and try again.',
+  required: 'This is needed',
+  signIn: {
+    title: 'Operations console',
+    about: 'For Brolga staff. Every decision, and every document you view, is logged.',
+    email: 'Work e-mail',
+    password: 'Password',
+    next: 'Continue',
+    codeSent: 'We sent a six-digit code to {{email}}.',
+    code: 'Code',
+    resend: 'Send a new code',
+    resent: 'We sent a new code',
+    back: 'Use another login',
+  },
+  profile: {
+    rail: 'You',
+    title: 'Your login',
+    changePassword: 'Change password',
+    current: 'Current password',
+    next: 'New password',
+    changed: 'Password changed',
+    signOut: 'Sign out',
+  },
+};

@@ -1,0 +1,38 @@
+import { isEditable } from '#core/onboarding/kinds';
+import { found, Refusal } from '#core/refusal';
+
+export function checkEditable(application) {
+  if (isEditable(application)) return;
+  const why = application.status === 'approved' ? 'has been approved' : 'is being reviewed';
+  throw new Refusal('not_editable', `This application ${why}, so it cannot be changed`, { status: 409 });
+}
+
+/** Takes the same lock on the owner as the books do, until the transaction ends. */
+export async function lockOwner(db, userId) {
+  const owner = await db.one('SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  if (owner.status === 'deletion_requested') {
+    throw new Refusal('deletion_requested', 'Applications are on hold while a request to delete this login is open');
+  }
+  return owner;
+}
+
+/**
+ * Runs `work(application, owner)` on fresh rows, under the owner's lock. With `accountState`, the application's
+ * account takes that state through the books, in the same transaction.
+ */
+export async function changeApplication(ctx, { id, user_id: userId, account_id: accountId }, { accountState }, work) {
+  const { db, books, accounts } = ctx;
+  let result;
+  async function run() {
+    const owner = await lockOwner(db, userId);
+    const application = found(await db.models.Application.findByPk(id), 'Application');
+    result = await work(application, owner);
+  }
+  const decide = book => accounts.change(book, { state: accountState });
+  if (accountId && accountState)
+    await books.runTogether([{ account: { id: accountId, user_id: userId }, decide }], run);
+  else await db.transaction(run);
+  return result;
+}
+
+export const withEvent = (application, event) => [...application.history, { actor: null, note: null, ...event }];

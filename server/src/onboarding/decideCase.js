@@ -1,0 +1,76 @@
+import { CHECKLISTS } from '#core/onboarding/review';
+import { Refusal } from '#core/refusal';
+import { changeApplication, withEvent } from './changeApplication.js';
+import { tellOfDecision } from './notices.js';
+
+const OUTCOMES = {
+  approved: { action: 'approve-case', userStatus: 'verified', accountState: 'active' },
+  more_needed: { action: 'ask-for-more', userStatus: 'kyc_pending' },
+  rejected: { action: 'reject-case', userStatus: 'rejected', accountState: 'closed' },
+};
+
+const READY_SQL = `
+  SELECT applications.id, user_id, account_id, revision FROM applications JOIN users ON users.id = user_id
+  WHERE queue IS NULL AND applications.status = 'pending' AND users.status = 'verified' AND ($1::uuid IS NULL OR user_id = $1)
+  LIMIT 100`;
+
+const conflict = (code, message) => new Refusal(code, message, { status: 409 });
+
+function checkDecidable(application, owner, { outcome, revision, checked = [], actor }) {
+  if (application.status !== 'pending') {
+    throw conflict(
+      'already_decided',
+      `${application.history.at(-1)?.actor ?? 'Someone'} has already decided this case`,
+    );
+  }
+  if (application.revision !== revision) {
+    throw conflict('case_changed', 'The customer has resubmitted this case since you opened it. Please read it again.');
+  }
+  if (owner.email === actor) throw new Refusal('own_case', 'Another reviewer must decide your own application');
+  if (outcome !== 'approved') return;
+  if (application.kind !== 'identity' && owner.status !== 'verified') {
+    throw new Refusal('holder_unverified', "Approve the holder's identity first");
+  }
+  if (CHECKLISTS[application.kind]?.some(item => !checked.includes(item))) {
+    throw new Refusal('checklist_incomplete', 'Confirm every item of the checklist before approving');
+  }
+}
+
+/** `decision` is `{ outcome, revision, note, checked, actor }`. Of two that race, the second is refused. */
+export function decideCase(ctx, application, decision) {
+  const { outcome, note = null, checked, actor } = decision;
+  const { action, userStatus, accountState } = OUTCOMES[outcome];
+
+  return changeApplication(ctx, application, { accountState }, async (fresh, owner) => {
+    checkDecidable(fresh, owner, decision);
+    const now = ctx.clock.now();
+    await fresh.update({
+      status: outcome,
+      review_note: note,
+      decided_at: now,
+      history: withEvent(fresh, { status: outcome, at: now, actor, note }),
+    });
+    if (fresh.kind === 'identity') await ctx.auth.setStatus(owner.id, userStatus);
+    else ctx.auth.announce(owner.id);
+    // The note may name people, so it stays with the case, which a deletion erases.
+    const detail = { case_id: fresh.id, kind: fresh.kind, revision: fresh.revision, checked };
+    await ctx.operations.record({ actor, action, subject: owner.id, detail });
+    await tellOfDecision(ctx, fresh, owner);
+    return fresh;
+  });
+}
+
+/** An individual account has nothing to review but its holder, so it opens once they are verified. */
+export async function openIndividualAccounts(ctx, userId = null) {
+  let opened = 0;
+  for (const application of await ctx.db.query(READY_SQL, [userId])) {
+    try {
+      await decideCase(ctx, application, { outcome: 'approved', revision: application.revision, actor: 'brolga' });
+      opened += 1;
+    } catch (error) {
+      // Another process opened it, or its holder withdrew it.
+      if (!(error instanceof Refusal)) throw error;
+    }
+  }
+  return opened;
+}

@@ -1,0 +1,53 @@
+import { draftSchema } from '#core/onboarding/draft';
+import { isEntity } from '#core/onboarding/kinds';
+import { Refusal } from '#core/refusal';
+import { changeApplication, checkEditable, lockOwner } from './changeApplication.js';
+import { toColumns } from './storedDetails.js';
+
+const MOST_DRAFTS = 10;
+
+/** Gives the application to fill in: the user's only one of a personal kind, or an entity's that is still blank. */
+export const startApplication = ({ db, clock }, user, kind) =>
+  db.transaction(async () => {
+    await lockOwner(db, user.id);
+    const own = await db.models.Application.findAll({ where: { user_id: user.id } });
+    const begun = own.find(other => other.kind === kind && !(isEntity(kind) && (other.name || other.submitted_at)));
+    if (begun) return begun;
+
+    const identity = own.find(other => other.kind === 'identity' && other.submitted_at);
+    if (kind !== 'identity' && !identity) throw new Refusal('identity_required', 'Tell us who you are first');
+    if (own.filter(other => other.status === 'draft').length >= MOST_DRAFTS) {
+      throw new Refusal(
+        'too_many_drafts',
+        `You have ${MOST_DRAFTS} unfinished applications. Finish or delete one first.`,
+      );
+    }
+    // Most funds, trusts and small companies are run from home.
+    const { tfn, ...details } = draftSchema.parse(isEntity(kind) ? { address: identity.details.address } : {});
+    return db.models.Application.create({ user_id: user.id, kind, details, created_at: clock.now() });
+  });
+
+export const saveDraft = (ctx, application, details) =>
+  changeApplication(ctx, application, {}, fresh => {
+    checkEditable(fresh);
+    return fresh.update(toColumns(ctx.settings, fresh, details));
+  });
+
+/** Deletes an application for an account that never opened, with its documents. */
+export const withdrawApplication = (ctx, application) =>
+  changeApplication(ctx, application, { accountState: 'closed' }, async fresh => {
+    if (fresh.kind === 'identity' || fresh.status === 'approved' || fresh.account_id !== application.account_id) {
+      throw new Refusal('not_editable', 'This application cannot be withdrawn', { status: 409 });
+    }
+    await fresh.destroy();
+    if (fresh.submitted_at) {
+      const entry = {
+        actor: 'customer',
+        action: 'withdraw-case',
+        subject: fresh.user_id,
+        detail: { case_id: fresh.id },
+      };
+      await ctx.operations.record(entry);
+    }
+    ctx.auth.announce(fresh.user_id);
+  });

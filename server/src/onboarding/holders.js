@@ -1,0 +1,64 @@
+import { formatAddress } from '#core/onboarding/fields';
+import { isEntity, rolesOf, structureOf } from '#core/onboarding/kinds';
+import { mailOfficers } from './notices.js';
+
+const NAMES_SQL = `
+  SELECT users.id, email, applications.name FROM users
+  LEFT JOIN applications ON user_id = users.id AND kind = 'identity' AND submitted_at IS NOT NULL
+  WHERE users.id = ANY($1::uuid[])`;
+
+const NO_ENTITY = { officers: [], members: [], trustee_name: null, trustee_acn: null, address: null };
+
+/** What other areas need to know of the people behind an account. */
+export function createHolders(ctx) {
+  const { db } = ctx;
+  const entityOf = async account =>
+    isEntity(account.type) ? db.models.Application.findOne({ where: { account_id: account.id }, raw: true }) : null;
+  const legalName = async userId => (await db.one(NAMES_SQL, [[userId]]))?.name ?? null;
+
+  /** A map from each account's id to its entity's name or its holder's. Someone with only a paper account has just an e-mail. */
+  async function holderNames(accounts) {
+    const users = await db.query(NAMES_SQL, [accounts.map(account => account.user_id)]);
+    const names = new Map(users.map(user => [user.id, user.name ?? user.email ?? 'Former customer']));
+    return new Map(accounts.map(account => [account.id, account.entity_name ?? names.get(account.user_id)]));
+  }
+
+  return {
+    legalName,
+    holderNames,
+    holderName: async account => (await holderNames([account])).get(account.id),
+
+    /** Whether a TFN or an exemption was quoted. */
+    async hasTaxNumber(account) {
+      const where = isEntity(account.type)
+        ? { account_id: account.id }
+        : { user_id: account.user_id, kind: 'identity' };
+      const application = await db.models.Application.findOne({ where, attributes: ['details'], raw: true });
+      return ['tfn', 'exempt'].includes(application?.details.tax_status);
+    },
+
+    async entityDetails(account) {
+      const entity = await entityOf(account);
+      if (!entity) return NO_ENTITY;
+      const { details } = entity;
+      const structure = structureOf(entity.kind, details);
+      const everyone = [{ legal_name: await legalName(account.user_id), ...details.applicant }, ...details.people];
+      const named = role =>
+        everyone.filter(person => rolesOf(person, structure).includes(role)).map(person => person.legal_name);
+      return {
+        officers: named(structure.officer).map(name => ({ name, role: structure.officer })),
+        members: named('member'),
+        trustee_name: details.trustee_name || null,
+        trustee_acn: details.trustee_acn || null,
+        address: formatAddress(details.address),
+      };
+    },
+
+    async mailOtherOfficers(account, mail) {
+      const application = await db.models.Application.findOne({
+        where: { account_id: account.id, status: 'approved' },
+      });
+      if (application) await mailOfficers(ctx, application, mail);
+    },
+  };
+}

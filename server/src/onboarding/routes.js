@@ -1,0 +1,130 @@
+import { sydneyDate } from '#core/calendar/dates';
+import { formatAddress } from '#core/onboarding/fields';
+import { MAX_DOCUMENT_BYTES } from '#core/onboarding/kinds';
+import { found } from '#core/refusal';
+import { listOf } from '../http/paging.js';
+import { idParams } from '../http/schemas.js';
+import { checkEditable } from './changeApplication.js';
+import { documentReply, storeDocument } from './documents.js';
+import { saveDraft, startApplication, withdrawApplication } from './drafts.js';
+import {
+  applicationSchema,
+  documentSchema,
+  draftRequest,
+  identitySchema,
+  startRequest,
+  summarySchema,
+  uploadRequest,
+} from './schemas.js';
+import { formOf } from './storedDetails.js';
+import { submitApplication } from './submitApplication.js';
+
+const FORM_OVERHEAD_BYTES = 16 * 1024;
+
+export function addApplicantRoutes(ctx) {
+  const { http, db, settings, clock } = ctx;
+  const { Application, Document } = db.models;
+  const uploads = ctx.rateLimits.define({ name: 'documents', points: 200, seconds: 24 * 3600 });
+  const identityOf = user => Application.findOne({ where: { user_id: user.id, kind: 'identity' }, raw: true });
+
+  const present = async (application, user) => ({
+    ...application.get(),
+    details: formOf(settings, application),
+    documents: await Document.findAll({ where: { application_id: application.id }, raw: true }),
+    holder: { ...(await identityOf(user)).details, email: user.email },
+    today: sydneyDate(clock.now()),
+  });
+
+  const ownRoute = ({ path = '', ...route }, handle) =>
+    http.route({ path: `/applications/:id${path}`, params: idParams, ...route }, async request => {
+      const where = { id: request.params.id, user_id: request.user.id };
+      return handle(found(await Application.findOne({ where }), 'Application'), request);
+    });
+
+  http.route(
+    {
+      method: 'get',
+      path: '/applications',
+      summary: "The user's identity check and account applications",
+      response: listOf(summarySchema),
+    },
+    async ({ user }) => ({
+      items: await Application.findAll({ where: { user_id: user.id }, order: [['created_at', 'DESC']], raw: true }),
+    }),
+  );
+
+  http.route(
+    {
+      method: 'post',
+      path: '/applications',
+      summary: 'Begin or resume an application',
+      body: startRequest,
+      response: applicationSchema,
+    },
+    async ({ user, body }) => present(await startApplication(ctx, user, body.kind), user),
+  );
+
+  ownRoute(
+    { method: 'get', summary: 'An application with its form', response: applicationSchema },
+    (application, { user }) => present(application, user),
+  );
+
+  ownRoute(
+    { method: 'put', summary: 'Save the form, finished or not', body: draftRequest, response: summarySchema },
+    (application, { body }) => saveDraft(ctx, application, body.details),
+  );
+
+  ownRoute(
+    { method: 'post', path: '/submit', summary: 'Send the saved form for review', response: summarySchema },
+    application => submitApplication(ctx, application),
+  );
+
+  ownRoute({ method: 'delete', summary: 'Withdraw the application for an account that has not opened' }, application =>
+    withdrawApplication(ctx, application),
+  );
+
+  ownRoute(
+    {
+      method: 'post',
+      path: '/documents',
+      summary: 'Upload a JPEG, PNG or PDF of up to 20 MB, for the form to name by its id',
+      form: uploadRequest,
+      maxBytes: MAX_DOCUMENT_BYTES + FORM_OVERHEAD_BYTES,
+      response: documentSchema,
+      status: 201,
+    },
+    async (application, { form }) => {
+      checkEditable(application);
+      await uploads.spend(application.user_id);
+      return storeDocument(ctx, application, form.file);
+    },
+  );
+
+  http.route(
+    {
+      method: 'get',
+      path: '/documents/:id',
+      summary: "One of the user's own documents",
+      params: idParams,
+      produces: '*/*',
+    },
+    async ({ user, params }) =>
+      documentReply(ctx, found(await Document.findOne({ where: { id: params.id, user_id: user.id } }), 'Document')),
+  );
+
+  http.route(
+    { method: 'get', path: '/me/identity', summary: 'The identity that the user submitted', response: identitySchema },
+    async ({ user }) => {
+      const identity = await identityOf(user);
+      found(identity?.submitted_at, 'Identity');
+      const { address, document } = identity.details;
+      return {
+        ...identity,
+        ...identity.details,
+        country: address.country,
+        address: formatAddress(address),
+        id_doc_path: document ? `/v1/documents/${document}` : null,
+      };
+    },
+  );
+}
