@@ -24,6 +24,8 @@ function setup(ctx) {
       raw: true,
     });
 
+  const recordOf = async user => ({ disclosures: await acceptances(user.id) });
+
   return {
     hasAccepted,
     acceptances,
@@ -36,7 +38,8 @@ function setup(ctx) {
       if (await hasAccepted(userId, kind)) return;
       throw new Refusal('disclosure_required', `Read and accept “${DOCUMENTS[kind].title}” first`, { kind });
     },
-    exportUser: async user => ({ disclosures: await acceptances(user.id) }),
+    exportUser: recordOf,
+    retainUser: recordOf,
     eraseUser: user => Disclosure.destroy({ where: { user_id: user.id } }),
   };
 }

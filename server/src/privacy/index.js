@@ -1,1 +1,17 @@
-export const privacyArea = { name: 'privacy', setup: () => ({}) };
+import { HOUR_MS } from '#core/calendar/dates';
+import { addDeletionQueueRoute } from './consoleRoutes.js';
+import { definePrivacyModels } from './models.js';
+import { privacyOperations } from './operations.js';
+import { purgeRecords } from './retainedRecords.js';
+import { addPrivacyRoutes } from './routes.js';
+
+/** Export and deletion reach every other area through its `exportUser`, `deletionBlockers`, `retainUser` and `eraseUser`. */
+function setup(ctx) {
+  definePrivacyModels(ctx.db);
+  addPrivacyRoutes(ctx);
+  addDeletionQueueRoute(ctx);
+  ctx.jobs.add({ name: 'purge_retained_records', everyMs: HOUR_MS, run: now => purgeRecords(ctx, now) });
+  return {};
+}
+
+export const privacyArea = { name: 'privacy', operations: privacyOperations, setup };
