@@ -44,7 +44,9 @@ async function applyToHoldings(ctx, due) {
   const contracts = [...ctx.instruments.all()].filter(instrument => instrument.underlying === symbol);
   const openOrders = () => ctx.orders.openIn([symbol, ...contracts.map(contract => contract.symbol)]);
   await ctx.orders.cancel(await openOrders(), kind);
-  if (!action || (await openOrders()).length > 0) return false;
+  // Units can also be held for an option that awaits exercise.
+  const areUnitsHeld = () => ctx.db.one('SELECT FROM positions WHERE symbol = $1 AND held_qty > 0 LIMIT 1', [symbol]);
+  if (!action || (await openOrders()).length > 0 || (await areUnitsHeld())) return false;
 
   const change = { id: action.id, kind, symbol, date: action.date, new_symbol: terms.new_symbol, ratio: terms.ratio };
   await ctx.ask('beforeCorporateAction', change);

@@ -32,7 +32,7 @@ export function createEdge({ BROLGA_TRUSTED_PROXIES = '' }) {
   };
 }
 
-export const securityHeaders = ({ connectTo = [] }) =>
+export const securityHeaders = ({ BROLGA_SENTRY_DSN }) =>
   secureHeaders({
     xFrameOptions: 'SAMEORIGIN',
     contentSecurityPolicy: {
@@ -42,7 +42,7 @@ export const securityHeaders = ({ connectTo = [] }) =>
       imgSrc: ["'self'", 'data:', 'blob:'],
       fontSrc: ["'self'", 'data:'],
       frameSrc: ["'self'", 'blob:'],
-      connectSrc: ["'self'", 'blob:', ...connectTo],
+      connectSrc: ["'self'", 'blob:', ...(BROLGA_SENTRY_DSN ? [new URL(BROLGA_SENTRY_DSN).origin] : [])],
       frameAncestors: ["'self'"],
       baseUri: ["'none'"],
       formAction: ["'self'"],

@@ -10,7 +10,7 @@ export function createFrontDoor(ctx) {
   const { app } = ctx.http;
   let listener;
 
-  app.use(securityHeaders({}));
+  app.use(securityHeaders(ctx.settings));
   app.get('/healthz', async c => {
     const isReady = await ctx.db.query('SELECT 1').then(
       () => listener.listening,

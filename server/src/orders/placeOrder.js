@@ -127,7 +127,7 @@ export function placeReviewed(ctx, book, { warnings, original_filled_qty, ...ter
     terms.side === 'buy'
       ? `${formatMoney(terms.max_total, terms.pay_currency)} held, the most it can cost.`
       : `${formatQty(terms.qty)} set aside to sell.`;
-  order.addEvent('approved', `${PLACED_BY[terms.source]} ${held}`);
+  order.addEvent('approved', `${terms.placed_by ?? PLACED_BY[terms.source]} ${held}`);
   if (terms.release_at > book.now)
     order.addEvent('queued', `Queued until ${formatSydneyTime(terms.release_at)}, when the market opens.`);
   if (original) {

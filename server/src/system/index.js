@@ -10,6 +10,7 @@ const aboutSchema = z
     version: z.string(),
     broker_name: z.string(),
     crypto_provider_name: z.string(),
+    sentry_dsn: z.string().nullable(),
     simulation_url: z
       .string()
       .nullable()
@@ -36,6 +37,7 @@ function setup(ctx) {
       version: ctx.version,
       broker_name: settings.BROLGA_BROKER_NAME,
       crypto_provider_name: settings.BROLGA_CRYPTO_PROVIDER_NAME,
+      sentry_dsn: settings.BROLGA_SENTRY_DSN ?? null,
       simulation_url: settings.BROLGA_SIMULATION_URL ?? null,
     }),
   );
@@ -59,6 +61,7 @@ export const systemArea = {
       .regex(/^[\w-]{16,}$/, 'must be 16 or more letters and digits')
       .optional()
       .describe('The bearer token for /metrics, which is off without one'),
+    BROLGA_SENTRY_DSN: z.url().optional().describe('Where the apps send crash reports, which are off without it'),
     BROLGA_SIMULATION_URL: z
       .string()
       .optional()

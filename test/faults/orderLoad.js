@@ -1,0 +1,65 @@
+import assert from 'node:assert/strict';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { dec } from '#core/money';
+
+/** Keeps each investor placing orders, whatever happens to the server, and remembers which were acknowledged. */
+export function keepOrdering(investors, requests) {
+  const acknowledged = new Set();
+  let isOrdering = true;
+
+  async function order(investor) {
+    let draft;
+    for (let count = 0; isOrdering; count += 1) {
+      try {
+        draft ??= (await investor.draft(requests[count % requests.length])).body;
+        const { status } = draft.id ? await investor.submit(draft) : { status: 400 };
+        if (status === 200) acknowledged.add(draft.id);
+        else await sleep(50);
+        // As the app does, repeat a submit whose outcome is unknown.
+        if (status < 500) draft = undefined;
+      } catch {
+        await sleep(50);
+      }
+    }
+  }
+
+  const loops = investors.map(order);
+  return {
+    acknowledged,
+    async stop() {
+      isOrdering = false;
+      await Promise.all(loops);
+    },
+  };
+}
+
+export async function everyOrderOf(investors) {
+  const orders = [];
+  for (const investor of investors) {
+    for (let cursor = ''; cursor !== null;) {
+      const { body } = await investor.get(`/accounts/${investor.account_id}/orders?limit=200&cursor=${cursor}`);
+      orders.push(...body.items);
+      cursor = body.next_cursor;
+    }
+  }
+  return orders;
+}
+
+/** Every acknowledged order is on the books, and books and exchange hold the same orders, each once and filled alike. */
+export function assertNothingLostOrDoubled({ acknowledged, orders, atExchange }) {
+  const booked = new Set(orders.map(order => order.id));
+  assert.deepEqual(
+    [...acknowledged].filter(id => !booked.has(id)),
+    [],
+  );
+  assert.deepEqual(
+    orders.filter(order => order.status !== 'filled'),
+    [],
+  );
+  assert.deepEqual(
+    atExchange.filter(order => order.times_received !== 1),
+    [],
+  );
+  const fillsOf = list => list.map(order => `${order.id} ${dec(order.filled_qty)}`).sort();
+  assert.deepEqual(fillsOf(orders), fillsOf(atExchange));
+}

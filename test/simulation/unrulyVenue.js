@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { matchOrder } from '#core/matching/matcher';
+import { dec, roundUp, sum, sumOf } from '#core/money';
+import { qtyPlaces, stepPrice } from '#core/orders/prices';
+
+/** One account's orders at a venue that trades honestly, but reports late, twice and out of order. */
+export function unrulyVenue(random, clock) {
+  const orders = new Map();
+  const undelivered = [];
+  const delivered = [];
+  let executions = 0;
+
+  const cumQty = order => sumOf(order.fills, 'qty').toFixed();
+  const report = (order, kind, fields) =>
+    undelivered.push({ kind, order_id: order.order_id, at: clock.now(), cum_qty: cumQty(order), ...fields });
+  const nextExecId = () => `E${(executions += 1)}`;
+
+  function end(order, kind, fields) {
+    order.ending = kind;
+    report(order, kind, fields);
+  }
+
+  const ANSWERS = {
+    new(instruction) {
+      assert(!orders.has(instruction.order_id), 'An order was sent twice');
+      const order = { ...instruction, fills: [] };
+      orders.set(order.order_id, order);
+      if (random.chance(0.04)) end(order, 'rejected', { reason: 'Not today' });
+      else if (random.chance(0.9)) report(order, 'accepted');
+    },
+    cancel(instruction, order) {
+      if (order.ending || random.chance(0.05)) return report(order, 'cancel_refused');
+      // Without a count of its fills, one that is still on its way arrives after the hold has gone.
+      const hidesFills = order.fills.length > 0 && random.chance(0.1);
+      venue.hasRewrittenHistory ||= hidesFills;
+      return end(order, 'cancelled', hidesFills && { cum_qty: undefined });
+    },
+    status: (instruction, order) => report(order, order.ending ?? 'accepted'),
+  };
+
+  const venue = {
+    orders,
+    hasRewrittenHistory: false,
+    openOrders: () => [...orders.values()].filter(order => !order.ending),
+    receive: instruction => ANSWERS[instruction.kind](instruction, orders.get(instruction.order_id)),
+    cancelUnasked: order => end(order, 'cancelled', { reason: 'Purged' }),
+
+    trade(order, quote) {
+      const progress = {
+        ...order,
+        filled_qty: cumQty(order),
+        filled_value: sum(order.fills.map(fill => dec(fill.qty).times(fill.price))),
+      };
+      const whole = matchOrder(progress, quote);
+      if (!whole) return;
+      const part = roundUp(dec(whole.qty).times(random.between(1, 150)).div(100), qtyPlaces(order.instrument));
+      const { is_final, ...traded } = part.gt(0) ? matchOrder(progress, quote, part) : whole;
+      if (dec(traded.qty).eq(0)) return end(order, 'cancelled');
+      const fill = { ...traded, exec_id: nextExecId() };
+      order.fills.push(fill);
+      if (is_final) order.ending = 'done';
+      report(order, 'fill', { ...fill, is_final });
+    },
+
+    amend() {
+      const order = random.pick([...orders.values()].filter(each => each.fills.length > 0));
+      if (!order) return;
+      venue.hasRewrittenHistory = true;
+      const [fill] = order.fills.splice(random.between(0, order.fills.length - 1), 1);
+      const amended = { ...fill, exec_id: nextExecId(), ref_exec_id: fill.exec_id };
+      if (random.chance(0.5)) return report(order, 'bust', amended);
+      amended.price = stepPrice(order.instrument, fill.price, random.pick([1, -1])).toFixed();
+      order.fills.push(amended);
+      report(order, 'correction', amended);
+    },
+
+    someReports() {
+      const reports = [];
+      while (undelivered.length > 0 && random.chance(0.7)) {
+        reports.push(...undelivered.splice(random.chance(0.7) ? 0 : random.between(0, undelivered.length - 1), 1));
+      }
+      delivered.push(...reports);
+      return delivered.length > 0 && random.chance(0.3) ? [...reports, random.pick(delivered)] : reports;
+    },
+    allReports: () => undelivered.splice(0),
+  };
+  return venue;
+}
