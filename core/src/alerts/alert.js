@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { dec, PRICE_PLACES } from '../money.js';
+import { dec, percentOf, PRICE_PLACES, roundTo } from '../money.js';
 import { readTypedNumber } from '../typedNumber.js';
 
 export const DIRECTIONS = ['above', 'below'];
@@ -26,3 +26,11 @@ export const conditionSchema = z.object({ direction: z.enum(DIRECTIONS), level: 
 /** An alert fires when the last price reaches its level or passes it. */
 export const isMetBy = ({ direction, level }, price) =>
   direction === 'above' ? dec(price).gte(level) : dec(price).lte(level);
+
+export const percentAway = (level, price) => dec(level).div(price).minus(1).times(100);
+
+/** A tidy level that is `percent` away from a price: whole cents, or four significant digits under a dollar. */
+export function levelAway(price, percent) {
+  const level = percentOf(price, 100 + percent);
+  return level.gte(1) ? level.toFixed(2) : roundTo(level.prec(4), PRICE_PLACES).toFixed();
+}

@@ -19,10 +19,8 @@ const reading = (read, options) => ({ plots: [plot(read, options)] });
 
 const ZERO = { guides: [0] };
 const BARS = { ...reading(value => value, { style: 'bars' }), ...ZERO };
-const BANDS = { ...lines('upper', 'middle', 'lower'), fill: [0, 2] };
+const BANDS = { ...lines('upper', 'middle', 'lower'), fill: [0, 2], isBand: true };
 const between = (low, high) => ({ guides: [low, high] });
-// The library's `replace` corrupts its directional movement, so a live candle recalculates these.
-const DIRECTIONAL = { cannotReplace: true };
 
 function stochasticRsi(library, [length, kPeriod, kSlowingPeriod, dPeriod]) {
   const rsi = new library.RSI(length);
@@ -83,11 +81,10 @@ const IN_OWN_PANE = [
     byName('StochasticOscillator', 'kPeriod', 'kSlowingPeriod', 'dPeriod'), { ...lines('stochK', 'stochD'), ...between(20, 80) }],
   ['ATR', 'Average true range', one(14), inOrder('ATR')],
   ['OBV', 'On-balance volume', [], library => new library.OBV(2)],
-  ['AC', 'Accelerator oscillator', [...fastSlow(5, 34), period('signal', 5)], inOrder('AC'), BARS],
   ['AD', 'Accumulation/distribution', [], inOrder('AD')],
   ['AROON', 'Aroon', one(14), inOrder('Aroon'), { ...lines('aroonUp', 'aroonDown'), ...between(30, 70) }],
-  ['ADX', 'Average directional index', one(14), inOrder('ADX'), { guides: [25], ...DIRECTIONAL }],
-  ['ADXR', 'Average directional index rating', one(14), inOrder('ADXR'), { guides: [25], ...DIRECTIONAL }],
+  ['ADX', 'Average directional index', one(14), inOrder('ADX'), { guides: [25] }],
+  ['ADXR', 'Average directional index rating', one(14), inOrder('ADXR'), { guides: [25] }],
   ['AO', 'Awesome oscillator', fastSlow(5, 34), inOrder('AO'), BARS],
   ['BOP', 'Balance of power', [], inOrder('BOP'), BARS],
   ['PCTB', 'Bollinger %B', widened(20, 2), byName('PercentB', 'interval', 'deviationMultiplier'), between(0, 1)],
@@ -104,7 +101,7 @@ const IN_OWN_PANE = [
   ['DEM', 'DeMarker', one(14), byName('DeMarker', 'interval'), between(0.3, 0.7)],
   ['DPO', 'Detrended price oscillator', one(20), inOrder('DPO'), ZERO],
   ['DMI', 'Directional movement (+DI, −DI and DX)', one(14), inOrder('DX'),
-    { plots: [plot((dx, { pdi }) => pdi * 100), plot((dx, { mdi }) => mdi * 100), plot(dx => dx)], ...DIRECTIONAL }],
+    { plots: [plot((dx, { pdi }) => pdi * 100), plot((dx, { mdi }) => mdi * 100), plot(dx => dx)] }],
   ['DISPARITY', 'Disparity index', one(14), inOrder('DisparityIndex'), ZERO],
   ['EMV', 'Ease of movement', one(14), inOrder('EMV'), ZERO],
   ['ERI', 'Elder ray (bull and bear power)', one(13), inOrder('ElderRay'), { ...lines('bullPower', 'bearPower'), ...ZERO }],

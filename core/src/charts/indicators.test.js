@@ -13,6 +13,12 @@ const IDS = [...INDICATORS.keys()];
 const everyFifty = ts => Math.floor(ts / (50 * 60_000));
 const calculate = (spec, candles) => createStudy(library, spec, everyFifty).update(candles);
 
+const flatCandle = ({ ts }, volume) => ({ ts, open: 100, high: 100, low: 100, close: 100, volume });
+const MARKETS = {
+  busy: walkingCandles(140),
+  'stop-and-go': walkingCandles(140).map((candle, index) => (index % 70 < 45 ? flatCandle(candle, 0) : candle)),
+};
+
 /** The largest gap between two series, as a share of the second's largest value. A value that only one has is Infinity. */
 function gap(actual, expected) {
   const scale = Math.max(...expected.map(Math.abs)) || 1;
@@ -42,7 +48,7 @@ describe.each(IDS)('%s', id => {
   const indicator = INDICATORS.get(id);
 
   test('gives only numbers and gaps on flat, untraded or short data, at any settings', () => {
-    const flat = volume => walkingCandles(120).map(({ ts }) => ({ ts, open: 5, high: 5, low: 5, close: 5, volume }));
+    const flat = volume => MARKETS.busy.map(candle => flatCandle(candle, volume));
     const samples = [flat(100), flat(0), ...[0, 1, 2, 5].map(count => walkingCandles(count))];
     const anySettings = fc
       .tuple(...indicator.settings.map(({ least, initial, most }) => fc.constantFrom(least, initial, most)))
@@ -57,12 +63,11 @@ describe.each(IDS)('%s', id => {
     fc.assert(property, { seed: 9, numRuns: 6 });
   });
 
-  test('updated tick by tick, equals a full recalculation', () => {
+  test.each(Object.keys(MARKETS))('updated tick by tick in a %s market, equals a full recalculation', kind => {
     const study = createStudy(library, id, everyFifty);
-    const candles = walkingCandles(indicator.cannotReplace ? 620 : 160);
+    const candles = MARKETS[kind];
     let live;
     for (const [index, candle] of candles.entries()) {
-      if (index > 160 && index < 610) continue;
       const { open, high, volume } = candle;
       const opening = { ...candle, high: open, low: open, close: open, volume: 0 };
       const rising = { ...opening, high, close: high, volume: volume / 2 };

@@ -1,8 +1,5 @@
 import { readSpec } from './indicatorSpec.js';
 
-// After this many of its own periods, a smoothed series has forgotten its start to twelve digits.
-const PERIODS_TO_SETTLE = 40;
-
 const INPUTS = { price: candle => candle.close, volume: candle => candle.volume };
 
 /**
@@ -31,15 +28,6 @@ export function createStudy(library, spec, anchorOf = () => 0) {
     });
   }
 
-  function revise(candles, index) {
-    if (!indicator.cannotReplace && Number.isFinite(series[0][index - 1])) return step(candles, index, true);
-    // Replacing is also unreliable while an indicator warms up, when starting again costs little.
-    machine = undefined;
-    const first = indicator.cannotReplace ? Math.max(0, index - PERIODS_TO_SETTLE * values[0]) : 0;
-    for (let earlier = first; earlier < index; earlier += 1) step(candles, earlier, false);
-    return step(candles, index, false);
-  }
-
   /**
    * Gives one array for each plot, level with `candles`, with null where there is no value. When only the newest
    * candle has changed or more have followed it, just those are worked out.
@@ -51,7 +39,7 @@ export function createStudy(library, spec, anchorOf = () => 0) {
     if (!continues) {
       series = indicator.plots.map(() => []);
       machine = undefined;
-    } else if (candles[last] !== seen[last]) store(last, revise(candles, last));
+    } else if (candles[last] !== seen[last]) store(last, step(candles, last, true));
     for (let index = series[0].length; index < candles.length; index += 1) store(index, step(candles, index, false));
     seen = candles;
     return series;

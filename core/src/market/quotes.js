@@ -37,3 +37,9 @@ export function tidyQuote(quote, now) {
 
 /** The price that values a holding: the last trade, or the mid for the exchange rate. */
 export const valuingPrice = quote => (quote.symbol === FX_SYMBOL ? midOf(quote).toFixed() : quote.last);
+
+/** A quote's volume is the day's running total, which starts again each day. */
+export function tradedSince(previous, quote) {
+  if (!previous) return 0;
+  return quote.volume >= previous.volume ? quote.volume - previous.volume : quote.volume;
+}

@@ -1,5 +1,6 @@
 import { addDays, DAY_MS, sydneyDate } from '#core/calendar/dates';
 import { candleTime } from '#core/market/candles';
+import { tradedSince } from '#core/market/quotes';
 
 const KEPT_DAYS = { '1m': 30, '1h': 730 };
 const SPANS = ['1m', '1h', '1D'];
@@ -8,12 +9,6 @@ const REPLACE_QUOTE = 'ON CONFLICT (symbol, date) DO UPDATE SET quote = excluded
 const EXTEND_CANDLE = `ON CONFLICT (symbol, span, ts) DO UPDATE SET
   high = greatest(tick_candles.high, excluded.high), low = least(tick_candles.low, excluded.low),
   close = excluded.close, volume = tick_candles.volume + excluded.volume`;
-
-/** A quote's volume is the day's running total, which starts again each day. */
-function tradedSince(previous, quote) {
-  if (!previous) return 0;
-  return quote.volume >= previous.volume ? quote.volume - previous.volume : quote.volume;
-}
 
 /** Gathers ticks into candles and each day's last quote, and saves them a batch at a time. */
 export function createRecorder(ctx) {

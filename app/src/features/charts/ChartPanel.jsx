@@ -1,0 +1,122 @@
+import { readSpec } from '@brolga/core/charts/indicatorSpec';
+import { EMPTY_LAYOUT } from '@brolga/core/charts/layout';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { usePreference } from '../../hooks';
+import { openPath } from '../../navigation';
+import { Banner, EmptyState, QueryView, useKit } from '../../shared';
+import { ChartCanvas } from './canvas/ChartCanvas';
+import { ChartSkeleton } from './ChartSkeleton';
+import { ChartToolbar } from './ChartToolbar';
+import { DrawingBar } from './DrawingBar';
+import { DrawingSheet } from './DrawingSheet';
+import { IndicatorSheet } from './IndicatorSheet';
+import { NoteSheet } from './NoteSheet';
+import { useCandles } from './useCandles';
+import { useDrawingEditor } from './useDrawingEditor';
+import { useLayout } from './useLayout';
+import { useLiveCandles } from './useLiveCandles';
+
+const HEIGHT_PER_PANE = 70;
+
+function LiveCanvas({ history, instrument, interval, ...canvas }) {
+  const { t } = useTranslation('charts');
+  const candles = useLiveCandles(history, instrument, interval);
+  if (candles.length === 0)
+    return <EmptyState icon="chart-line-variant" title={t('empty.title')} message={t('empty.message')} />;
+  const canFetchOlder = history.hasNextPage && !history.isFetching && !history.isError;
+  return (
+    <ChartCanvas
+      candles={candles}
+      interval={interval}
+      market={instrument.market}
+      label={t('description', { symbol: instrument.symbol, interval })}
+      onNearStart={canFetchOlder ? () => history.fetchNextPage({ cancelRefetch: false }) : undefined}
+      {...canvas}
+    />
+  );
+}
+
+function Trouble({ history, saved }) {
+  const { t } = useTranslation('charts');
+  const { isOffline } = useKit();
+  const say = (message, onPress) => (
+    <Banner
+      tone="neutral"
+      icon="cloud-off-outline"
+      message={message}
+      action={isOffline ? undefined : { title: t('retry'), onPress }}
+    />
+  );
+  if (saved.saveProblem) return say(t('unsaved', { reason: saved.saveProblem }), saved.retry);
+  if (isOffline || !history.data) return null;
+  if (saved.didNotLoad) return say(t('layoutFailed'), saved.retry);
+  return history.isFetchNextPageError && say(t('olderFailed'), () => history.fetchNextPage());
+}
+
+export function ChartPanel({ instrument, height, isFullScreen }) {
+  const [interval, setInterval] = usePreference('chartInterval', '1D');
+  const [style, setStyle] = usePreference('chartStyle', 'candles');
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [sheet, setSheet] = useState(null);
+  const history = useCandles(instrument.symbol, interval);
+  const saved = useLayout(instrument.symbol);
+  const { indicators, drawings } = saved.layout ?? EMPTY_LAYOUT;
+  const editor = useDrawingEditor(drawings, next => saved.change({ drawings: next }));
+
+  const paneCount = indicators.filter(spec => !readSpec(spec).indicator.isOverPrice).length;
+  const closeSheet = () => setSheet(null);
+  const expand = () => openPath(`/charts/${encodeURIComponent(instrument.symbol)}`);
+  // A hidden screen measures nothing, and should keep its place in the history.
+  const measure = ({ nativeEvent: { layout } }) =>
+    layout.width > 0 && setSize({ width: layout.width, height: layout.height });
+
+  return (
+    <View style={!height && styles.fill}>
+      {editor.isOpen ? (
+        <DrawingBar editor={editor} onOpenTools={() => setSheet('tools')} />
+      ) : (
+        <ChartToolbar
+          width={size.width}
+          view={{ interval, setInterval, style, setStyle }}
+          layout={saved.layout}
+          onOpen={setSheet}
+          onExpand={isFullScreen ? undefined : expand}
+        />
+      )}
+      <View onLayout={measure} style={height ? { height: height + paneCount * HEIGHT_PER_PANE } : styles.fill}>
+        <View style={styles.plot}>
+          <QueryView query={history} skeleton={<ChartSkeleton />} quiet>
+            {() =>
+              size.width > 0 && (
+                <LiveCanvas
+                  key={interval}
+                  history={history}
+                  instrument={instrument}
+                  interval={interval}
+                  style={style}
+                  specs={indicators}
+                  editor={editor}
+                  isInScroller={Boolean(height)}
+                  {...size}
+                />
+              )
+            }
+          </QueryView>
+        </View>
+      </View>
+      <Trouble history={history} saved={saved} />
+      {sheet === 'indicators' && (
+        <IndicatorSheet specs={indicators} onChange={next => saved.change({ indicators: next })} onClose={closeSheet} />
+      )}
+      {sheet === 'tools' && <DrawingSheet editor={editor} onClose={closeSheet} />}
+      {editor.note && <NoteSheet note={editor.note} onSave={editor.put} onClose={editor.cancel} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  plot: { position: 'absolute', inset: 0, justifyContent: 'center', overflow: 'hidden' },
+});

@@ -1,0 +1,30 @@
+import { clamp } from '@brolga/core/charts/viewport';
+import { formatCompact, formatDecimal } from '@brolga/core/format';
+import { isIntraday } from '@brolga/core/market/candles';
+import { PRICE_PLACES } from '@brolga/core/money';
+import { DateTime } from 'luxon';
+
+/** Two decimals, or enough for four significant digits of a small figure. */
+export const placesFor = size => (size > 0 ? clamp(3 - Math.floor(Math.log10(size)), 2, PRICE_PLACES) : 2);
+
+export const formatReading = value =>
+  Math.abs(value) >= 100_000 ? formatCompact(value) : formatDecimal(value, 0, placesFor(Math.abs(value) * 10));
+
+// A daily candle is named by midnight UTC of its date, and shorter ones show in the device's zone.
+const timeOf = (ts, interval) =>
+  DateTime.fromMillis(ts, { zone: isIntraday(interval) ? 'local' : 'utc', locale: 'en-US' });
+
+export function formatCandleTime(ts, interval) {
+  const dayPattern = interval === '1M' ? 'LLL yyyy' : 'ccc d LLL yyyy';
+  return timeOf(ts, interval).toFormat(isIntraday(interval) ? 'ccc d LLL, HH:mm' : dayPattern);
+}
+
+/** Labels for the time axis, each saying only what has changed since the one before. */
+export function formatTimeTicks(times, interval) {
+  const moments = times.map(ts => timeOf(ts, interval));
+  return moments.map((moment, index) => {
+    const before = moments[index - 1];
+    if (isIntraday(interval)) return moment.toFormat(moment.day === before?.day ? 'HH:mm' : 'd LLL');
+    return moment.toFormat(interval === '1D' && moment.year === before?.year ? 'd LLL' : 'LLL yyyy');
+  });
+}

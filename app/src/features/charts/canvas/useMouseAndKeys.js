@@ -1,0 +1,2 @@
+/** A phone has no wheel, hover or arrow keys. */
+export function useMouseAndKeys() {}

@@ -1,0 +1,30 @@
+import { useIsOnScreen, usePagedQuery } from '../../hooks';
+import { instrumentPath } from '../instrument/queries';
+
+const PAGE_SIZE = 500;
+const KEPT_MS = 5 * 60_000;
+
+// A chart only places pixels, so its prices are plain numbers.
+const toPlotted = ({ ts, open, high, low, close, volume }) => ({
+  ts: Date.parse(ts),
+  open: Number(open),
+  high: Number(high),
+  low: Number(low),
+  close: Number(close),
+  volume,
+});
+
+const oldestFirst = ({ pages }) => [...pages].reverse().flatMap(page => page.items.map(toPlotted));
+
+/** History as one array, oldest first. Each further page is older. */
+export const useCandles = (symbol, interval) =>
+  usePagedQuery({
+    queryKey: ['candles', symbol, interval],
+    path: `${instrumentPath(symbol)}/candles`,
+    params: { interval, limit: PAGE_SIZE },
+    select: oldestFirst,
+    structuralSharing: false,
+    gcTime: KEPT_MS,
+    // A hidden chart hears no ticks, so it fetches what it missed when it is shown again.
+    enabled: useIsOnScreen(),
+  });

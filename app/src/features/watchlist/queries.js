@@ -1,0 +1,21 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { api } from '../../services/api';
+
+const queryKey = ['watchlist'];
+
+/** Its data is `{ symbols, items }`, where the items are instruments. */
+export const useWatchlist = () => useQuery({ queryKey, queryFn: () => api.get('/watchlist') });
+
+/** Takes `{ symbol, isWatched }`. */
+export function useSetWatched() {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: ({ symbol, isWatched }) =>
+      api[isWatched ? 'put' : 'delete'](`/watchlist/${encodeURIComponent(symbol)}`),
+    scope: { id: 'watchlist' },
+    async onSuccess(watchlist) {
+      await client.cancelQueries({ queryKey });
+      client.setQueryData(queryKey, watchlist);
+    },
+  });
+}
