@@ -1,10 +1,7 @@
 import DeviceInfo from 'react-native-device-info';
 
-// Babel writes these settings into the bundle. Debug builds reach a sandbox on the developer's machine.
-const configuredUrl = process.env.BROLGA_SERVER_URL || (__DEV__ ? 'http://localhost:3000' : '');
-if (!__DEV__ && !configuredUrl.startsWith('https://')) throw new Error('BROLGA_SERVER_URL must start with https://');
-
-export const serverUrl = configuredUrl.replace(/\/+$/, '');
+// Babel writes the address into the bundle, and refuses to build a release with any but an https:// one.
+export const serverUrl = (process.env.BROLGA_SERVER_URL || 'http://localhost:3000').replace(/\/+$/, '');
 export const appVersion = () => `${DeviceInfo.getVersion()} (${DeviceInfo.getBuildNumber()})`;
 export const deviceName = () =>
   `${DeviceInfo.getModel()}, ${DeviceInfo.getSystemName()} ${DeviceInfo.getSystemVersion()}`;

@@ -1,5 +1,7 @@
 import { pick, types } from '@react-native-documents/picker';
+import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
+import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { nullIfDismissed } from './dismissal';
 
 // Large enough to read an ID, small enough to upload on a slow line. "compatible" turns HEIC into JPEG.
@@ -20,9 +22,14 @@ function photoFrom({ didCancel, errorCode, errorMessage, assets }) {
   return picked({ uri, name: fileName, type, size: fileSize });
 }
 
+// Refused the camera, the image picker opens a black viewfinder on iOS. Android's camera app needs no permission.
+const isCameraRefused = async () =>
+  Platform.OS === 'ios' && (await request(PERMISSIONS.IOS.CAMERA)) !== RESULTS.GRANTED;
+
 // Each gives a file, or null if the user backs out. Errors have the code `permission` or `camera_unavailable`.
 export const hasCamera = true;
-export const takePhoto = () => launchCamera(PHOTO).then(photoFrom);
+export const takePhoto = async () =>
+  photoFrom((await isCameraRefused()) ? { errorCode: 'permission' } : await launchCamera(PHOTO));
 export const pickPhoto = () => launchImageLibrary(PHOTO).then(photoFrom);
 export const pickDocument = () =>
   pick({ type: [types.pdf, types.images] }).then(([file]) => picked(file), nullIfDismissed);

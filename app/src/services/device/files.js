@@ -11,10 +11,14 @@ export async function fetchToFile({ url, headers, filename }) {
     const response = await BlobUtil.config({ path })
       .fetch('GET', url, headers)
       .catch(() => Promise.reject(toApiError({})));
-    const { status } = response.info();
+    const { status, headers: given } = response.info();
     if (status !== 200) throw toApiError({ response: { status, data: await response.json().catch(() => null) } });
     const sourceUris = [encodeURI(`file://${path}`)];
-    return Boolean(await saveDocuments({ sourceUris, fileName, copy: true }).catch(nullIfDismissed));
+    // Android cannot tell a plain file's type for itself.
+    const [mimeType] = new Headers(given).get('Content-Type').split(';');
+    const [saved] = (await saveDocuments({ sourceUris, fileName, mimeType, copy: true }).catch(nullIfDismissed)) ?? [];
+    if (saved?.error) throw new Error(saved.error);
+    return Boolean(saved);
   } finally {
     // No statement is left behind for the phone's next user.
     await BlobUtil.fs.unlink(path).catch(() => {});

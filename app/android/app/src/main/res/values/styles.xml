@@ -1,0 +1,15 @@
+<resources xmlns:tools="http://schemas.android.com/tools">
+
+    <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
+        <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <item name="android:windowBackground">@color/page</item>
+        <item name="colorAccent">@color/gold</item>
+    </style>
+
+    <!-- From Android 12 the system draws the launch screen itself, from the icon and this colour. -->
+    <style name="LaunchTheme" parent="AppTheme">
+        <item name="android:windowBackground">@drawable/launch_screen</item>
+        <item name="android:windowSplashScreenBackground" tools:targetApi="31">@color/page</item>
+    </style>
+
+</resources>
