@@ -1,21 +1,11 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'wouter';
-import { Chips, EmptyState, ListSkeleton, Row, SearchField, space, Stack, Table } from '../kit';
+import { Chips, EmptyState, ListSkeleton, Row, SearchField, space, Stack, Table, useSettled } from '../kit';
 import { useList } from '../services/queries';
 import { Page } from './Page';
 
-const TYPING_PAUSE_MS = 250;
 const REFRESH_MS = 30_000;
-
-function useSettled(text) {
-  const [settled, setSettled] = useState(text);
-  useEffect(() => {
-    const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [text]);
-  return settled;
-}
 
 /**
  * A page that is one endless table over a list route. `filter` is `{ name, options }`, shown as chips and kept in the

@@ -4,3 +4,4 @@ export { ActionButton, ActionDialog } from './ActionDialog';
 export { FileButton } from './FileButton';
 export { ListPage } from './ListPage';
 export { Page, useOpen } from './Page';
+export { titled } from './titled';

@@ -10,8 +10,10 @@ export const CHECKLISTS = {
   company: ['extract_matches', 'directors_match', 'owners_match', ...EVERY_ENTITY],
 };
 
-export const reviewNoteSchema = z
-  .string('Tell the customer why')
-  .trim()
-  .min(1, 'Tell the customer why')
-  .max(1000, 'Use at most 1,000 characters');
+export const reviewNoteSchema = z.object({
+  note: z
+    .string('Tell the customer why')
+    .trim()
+    .min(1, 'Tell the customer why')
+    .max(1000, 'Use at most 1,000 characters'),
+});

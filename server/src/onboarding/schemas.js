@@ -84,5 +84,5 @@ export const caseSchema = z
 const revision = z.int().describe('The revision of the case that was read');
 export const decisionRequest = z.discriminatedUnion('outcome', [
   z.object({ outcome: z.literal('approved'), revision, checked: z.array(z.string().regex(/^[a-z_]{1,40}$/)).max(20) }),
-  z.object({ outcome: z.enum(['more_needed', 'rejected']), revision, note: reviewNoteSchema }),
+  z.object({ outcome: z.enum(['more_needed', 'rejected']), revision, ...reviewNoteSchema.shape }),
 ]);

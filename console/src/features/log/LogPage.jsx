@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { formatFullMoment } from '../../kit';
-import { ListPage } from '../../parts';
+import { ListPage, titled } from '../../parts';
 
 const describe = detail =>
   Object.entries(detail)
@@ -21,7 +21,7 @@ export function LogPage() {
       subtitle={t('about')}
       path="/console/log"
       search={t('search')}
-      columns={columns.map(column => ({ ...column, title: t(`columns.${column.key}`) }))}
+      columns={titled(t, columns)}
       empty={{ icon: 'history', title: t('empty') }}
     />
   );

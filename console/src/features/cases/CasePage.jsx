@@ -1,0 +1,81 @@
+import { queueOf } from '@brolga/core/onboarding/kinds';
+import { useTranslation } from 'react-i18next';
+import { Button, Divider, formatMoment, QueryView, Row, ScrollBody, Section, Stack, Timeline } from '../../kit';
+import { Page, useData, useOpen } from '../../parts';
+import { CaseForm } from './CaseForm';
+import { Decision } from './Decision';
+import { DocumentViewer } from './DocumentViewer';
+import { CaseStatus } from './QueuePages';
+
+const EVENT_LOOKS = {
+  pending: { icon: 'send-outline', tone: 'muted' },
+  more_needed: { icon: 'help', tone: 'gold' },
+  rejected: { icon: 'close', tone: 'loss' },
+};
+
+function History({ history }) {
+  const { t } = useTranslation('cases');
+  const steps = history.map(({ status, at, actor, note }) => ({
+    ...EVENT_LOOKS[status],
+    title: t(`events.${status}`),
+    detail: [actor, note].filter(Boolean).join(': '),
+    time: formatMoment(at),
+  }));
+  return (
+    <Section title={t('history')}>
+      <Timeline label={t('history')} steps={steps} />
+    </Section>
+  );
+}
+
+/** The form, its documents and the checklist, side by side. */
+export function CasePage({ params }) {
+  const { t } = useTranslation('cases');
+  const open = useOpen();
+  const query = useData(`/console/cases/${params.id}`);
+  const shown = query.data;
+  const backToQueue = () => open(`/${queueOf(shown?.kind ?? 'identity')}`);
+
+  return (
+    <Page
+      scroll={false}
+      title={shown?.name ?? t('title')}
+      subtitle={shown && `${t(`kinds.${shown.kind}`)} · ${shown.holder.email}`}
+      onBack={backToQueue}
+      actions={
+        shown && (
+          <>
+            <CaseStatus {...shown} />
+            <Button
+              title={t('customer')}
+              size="medium"
+              variant="secondary"
+              onPress={() => open(`/customers/${shown.user_id}`)}
+            />
+          </>
+        )
+      }
+    >
+      <Divider />
+      <QueryView query={query}>
+        {application => (
+          // A resubmission must not inherit the ticks made for the one before.
+          <Row key={application.revision} grow gap={0} align="stretch">
+            <Stack style={{ width: '27%' }}>
+              <CaseForm application={application} />
+            </Stack>
+            <Divider vertical />
+            <DocumentViewer application={application} />
+            <Divider vertical />
+            <Stack style={{ width: 320 }}>
+              <ScrollBody>
+                {application.status === 'pending' && <Decision application={application} onDecided={backToQueue} />}
+                <History history={application.history} />
+              </ScrollBody>
+            </Stack>
+          </Row>
+        )}
+      </QueryView>
+    </Page>
+  );
+}

@@ -1,0 +1,51 @@
+import { ACCOUNT_TYPE_NAMES } from '@brolga/core/accounts';
+import { useTranslation } from 'react-i18next';
+import { formatDay } from '../../kit';
+import { ListPage, titled, useOpen } from '../../parts';
+import { CustomerStatus, RestrictionButton } from './parts';
+
+export function CustomersPage() {
+  const { t } = useTranslation('customers');
+  const open = useOpen();
+  const columns = titled(t, [
+    { key: 'legal_name', flex: 2, strong: true },
+    { key: 'email', flex: 2 },
+    { key: 'status', render: customer => <CustomerStatus status={customer.status} /> },
+    { key: 'created_at', align: 'right', render: customer => formatDay(customer.created_at) },
+  ]);
+  return (
+    <ListPage
+      path="/console/customers"
+      label={t('all')}
+      search={t('search')}
+      columns={columns}
+      empty={{ title: t('none') }}
+      onRowPress={({ id }) => open(`/customers/${id}`)}
+    />
+  );
+}
+
+export function RestrictionsPage() {
+  const { t } = useTranslation('customers');
+  const open = useOpen();
+  const columns = titled(t, [
+    { key: 'holder', flex: 2, strong: true },
+    { key: 'type', render: account => ACCOUNT_TYPE_NAMES[account.type] },
+    { key: 'state_reason', flex: 4 },
+    {
+      key: 'lift',
+      width: 120,
+      action: true,
+      render: ({ id }) => <RestrictionButton accountId={id} state="restricted" />,
+    },
+  ]);
+  return (
+    <ListPage
+      path="/console/restrictions"
+      label={t('restricted')}
+      columns={columns}
+      empty={{ icon: 'lock-open-outline', ...t('noneRestricted', { returnObjects: true }) }}
+      onRowPress={account => open(`/customers/${account.user_id}`)}
+    />
+  );
+}
