@@ -24,6 +24,7 @@ import reports from './reports';
 import search from './search';
 import settings from './settings';
 import ticket from './ticket';
+import watchlist from './watchlist';
 
 /** Every feature's manifest. Its key here is also the i18next namespace of its strings. */
 export const features = {
@@ -53,4 +54,5 @@ export const features = {
   search,
   settings,
   ticket,
+  watchlist,
 };
