@@ -1,5 +1,9 @@
 import { STARTER_INSTRUMENTS } from '../starter/index.js';
 
-/** Adds only what is missing, so that imported names and delistings outlast a restart. */
-export const setup = ({ ctx }) =>
-  ctx.instruments.upsert(STARTER_INSTRUMENTS.filter(({ symbol }) => !ctx.instruments.get(symbol)));
+/** An instrument that is already listed keeps its imported name, or its delisting. */
+export const setup = ({ ctx: { instruments } }) =>
+  instruments.upsert(
+    STARTER_INSTRUMENTS.map(starter =>
+      instruments.get(starter.symbol) ? { symbol: starter.symbol, popularity: starter.popularity } : starter,
+    ),
+  );

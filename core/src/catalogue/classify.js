@@ -3,18 +3,30 @@ import { firstMatch } from './firstMatch.js';
 // Each list reads a fund's name or a publisher's label for it. The first rule to match wins.
 
 const ASSET_CLASS_RULES = [
-  ['alternatives', /\bvix\b|^volatility$|^alternatives?$|managed futures|market neutral|merger|long[ /-]short|hedge fund/i],
+  [
+    'alternatives',
+    /\bvix\b|^volatility$|^alternatives?$|managed futures|market neutral|merger|long[ /-]short|hedge fund/i,
+  ],
   ['shares', /miners|mining|producers|companies|innovators|cash flow|cash cows|crypto (?:industry|economy)/i],
   ['crypto', /bitcoin|\bether(?:eum)?\b|solana|\bxrp\b|crypto|dogecoin|litecoin|chainlink|avalanche/i],
   ['cash', /\bcash\b|money market/i],
   ['property', /real estate|\bproperty\b|reits?\b/i],
-  ['mixed', /multi-?asset|^mixed$|allocation|balanced|conservative index|diversified (?:\w+ )?growth|target date|stocks? (?:&|and) bonds?/i],
+  [
+    'mixed',
+    /multi-?asset|^mixed$|allocation|balanced|conservative index|diversified (?:\w+ )?growth|target date|stocks? (?:&|and) bonds?/i,
+  ],
   ['bonds', /preferred|hybrid/i],
   ['shares', /\bequit(?:y|ies)\b|\bstocks?\b|dividend|australian shares/i],
-  ['bonds', /\bbonds?\b|fixed (?:income|interest)|treasur|t-bill|\bmuni|\btips\b|credit|\bdebt\b|\bclo\b|\bloans?\b|floating rate|mortgage|\bmbs\b|high yield|duration|short.*income|government|corporate|securitized/i],
+  [
+    'bonds',
+    /\bbonds?\b|fixed (?:income|interest)|treasur|t-bill|\bmuni|\btips\b|inflation-protected|credit|\bdebt\b|\bclo\b|\bloans?\b|floating rate|mortgage|\bmbs\b|high yield|duration|short(?: \w+)? (?<!option )income|government|corporate|securitized/i,
+  ],
   ['commodities', /commodit|\bgold\b|\bsilver\b|physical|palladium|crude|oil fund|natural gas|precious metals/i],
   ['currency', /^currency$|currencyshares|\bdollar\b/i],
-  ['shares', /\bshares?\b|s&p|nasdaq|msci|ftse|russell|dow jones|(?:large|mid|small|micro|mega|all)[ -]?cap|growth|value|quality|momentum|moat|leaders|equal weight|australia \d00/i],
+  [
+    'shares',
+    /\bshares?\b|s&p|nasdaq|msci|ftse|russell|dow jones|(?:large|mid|small|micro|mega|all)[ -]?cap|growth|value|quality|momentum|moat|leaders|equal weight|australia \d00/i,
+  ],
 ];
 
 const REGION_RULES = [
@@ -22,12 +34,21 @@ const REGION_RULES = [
   ['china', /china|chinese|hong kong/i],
   ['japan', /japan|nikkei/i],
   ['india', /\bindia\b|nifty/i],
-  ['asia', /\basian?\b|\bpacific\b|korea|taiwan|singapore|vietnam|indonesia|malaysia|thailand|philippines|new zealand/i],
-  ['europe', /\beuro|german|france|united kingdom|\buk\b|ftse 100|switzerland|spain|italy|sweden|netherlands|poland|norway/i],
+  [
+    'asia',
+    /\basian?\b|\bpacific\b|korea|taiwan|singapore|vietnam|indonesia|malaysia|thailand|philippines|new zealand/i,
+  ],
+  [
+    'europe',
+    /\beuro|german|france|united kingdom|\buk\b|ftse 100|switzerland|spain|italy|sweden|netherlands|poland|norway/i,
+  ],
   ['emerging', /latin america|brazil|mexico|chile|argentina|africa|saudi|turkey/i],
   ['australia', /australia|\basx\b|\baus(?:\b|\d)/i],
   ['global', /global|world|international|\bintl\b|\beafe\b|\bacwi\b|developed|foreign/i],
-  ['us', /\bu\.?s\.?a?\b|s&p ?(?:[1456]00|1500|mid|small)|nasdaq[ -]?100|\bqqq\b|russell [123]000|dow jones industrial|select sector|\bmuni|total stock market/i],
+  [
+    'us',
+    /\bu\.?s\.?a?\b|s&p ?(?:[1456]00|1500|mid|small)|nasdaq[ -]?100|\bqqq\b|russell [123]000|dow jones industrial|select sector|\bmuni|total stock market|^(?:large|mid|small) cap \w+ equities$/i,
+  ],
 ];
 
 const FOCUS_RULES = [
@@ -44,12 +65,24 @@ const FOCUS_RULES = [
   ['Consumer Discretionary', /discretionary|\bretail\b/i],
 ];
 
-const BRAND_THAT_MISLEADS = /^(?:global x|leverage shares|volatility shares|u\.?s\.? global|alpha architect|pacific|american \w+)/i;
+const BRAND_THAT_MISLEADS =
+  /^(?:global x|leverage shares|volatility shares|u\.?s\.? global|alpha architect|pacific|american \w+)/i;
 const LEFT_OUT = /\bex[ -](?:china|japan|australia)\b/gi;
 const OUTSIDE_US = /\bex[ -]u\.?s\b/gi;
-const subjectOf = text => text?.replace(BRAND_THAT_MISLEADS, '').replace(LEFT_OUT, '').replace(OUTSIDE_US, 'international');
+const subjectOf = text =>
+  text?.replace(BRAND_THAT_MISLEADS, '').replace(LEFT_OUT, '').replace(OUTSIDE_US, 'international');
 
-export const ASSET_CLASSES = ['shares', 'bonds', 'cash', 'property', 'mixed', 'commodities', 'crypto', 'currency', 'alternatives'];
+export const ASSET_CLASSES = [
+  'shares',
+  'bonds',
+  'cash',
+  'property',
+  'mixed',
+  'commodities',
+  'crypto',
+  'currency',
+  'alternatives',
+];
 export const REGIONS = ['australia', 'us', 'global', 'emerging', 'asia', 'china', 'japan', 'india', 'europe'];
 
 export const regionIn = text => firstMatch(REGION_RULES, subjectOf(text));

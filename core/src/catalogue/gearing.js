@@ -1,9 +1,11 @@
 // "Short" more often means bonds that mature soon than a bet on a fall.
-const NOT_A_BET = /long[ /-]?short|short[ -]?(?:term|dur|matur|horizon|dated)|ultra[ -]?(?:buffer|small|dividend)/gi;
-const TRADING_BRAND = /^(?:proshares|direxion|microsectors|global x ultra)/i;
-const MULTIPLE = /(?:^|[ (-])(?!1x)\d(?:\.\d+)?x\b/i;
-const INVERSE = /\b(?:inverse|bear)\b|(?:^|[ (])-\d(?:\.\d+)?x|\b(?:\dx|\d\.\d+x|geared|double|daily|yieldmax) short\b/i;
-const LEVERAGED = /\bleveraged?\b(?! loan)|\bgeared\b|\bdouble long\b|\bstrong \w+ dollar|\bweeklypay\b|\breturn stacked\b/i;
+const NOT_A_BET = /long[ /-]?short|short[ -]?(?:term|dur|matur|horizon|dated)|ultra[ -]?buffer/gi;
+const TRADING_BRAND = /^(?:proshares|direxion|microsectors|global x ultra|ultrapro)/i;
+const MULTIPLE = /(?:^|[ (-])(?!1x)\d(?:\.\d+)?x(?:\b|lev)/i;
+const INVERSE =
+  /\b(?:inverse|bear)\b|(?:^|[ (])-\d(?:\.\d+)?x|\b(?:\dx|\d\.\d+x|geared|double|daily|yieldmax(?: \w+)?) short\b/i;
+const LEVERAGED =
+  /\bleveraged?\b(?! loan)|\bgeared\b|\bdouble long\b|\bstrong \w+ dollar|\bweeklypay\b|\breturn stacked\b/i;
 
 /** 'inverse' or 'leveraged' if a fund's name says so, or null. */
 export function gearingIn(fundName) {
@@ -19,7 +21,11 @@ export function gearingIn(fundName) {
  */
 export function gearingFact(name, { gearing: published }) {
   const named = gearingIn(name);
-  return named && (published?.value ?? 'none') === 'none' ? { value: named, inferred: true } : published;
+  return named && published?.value !== named ? { value: named, inferred: true } : published;
 }
+
+/** Whether an order for an instrument should warn. Exchanges list geared notes (ETNs) among their shares. */
+export const needsGearingWarning = ({ name, class: kind }, facts = {}) =>
+  (kind === 'etf' || /\bET[NF]s?\b|exchange.traded note/i.test(name)) && isGeared(gearingFact(name, facts)?.value);
 
 export const isGeared = gearing => gearing === 'leveraged' || gearing === 'inverse';

@@ -1,1 +1,21 @@
-export const catalogueArea = { name: 'catalogue', setup: () => ({}) };
+import { readFunds } from './readFunds.js';
+import { createResearch } from './research.js';
+import { addCatalogueRoutes } from './routes.js';
+import { createSnapshots } from './snapshot.js';
+
+export const catalogueArea = {
+  name: 'catalogue',
+  setup(ctx) {
+    const snapshots = createSnapshots(ctx);
+    const research = createResearch(ctx, snapshots);
+    const search = async query => (await snapshots.current()).search(query);
+    addCatalogueRoutes(ctx, { search, research });
+    return {
+      search,
+      get: async symbol => (await readFunds(ctx, [symbol]))[0]?.fund,
+      overlaps: research.overlaps,
+      start: snapshots.start,
+      stop: snapshots.stop,
+    };
+  },
+};

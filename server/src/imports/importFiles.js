@@ -33,8 +33,9 @@ export function saveParts({ db, bus, instruments }, stores, parts) {
   }
   return db.transaction(async () => {
     await db.lock('reference data');
+    const tallies = await mergeParts({ stores, instruments: { get: pending.get, upsert } }, parts);
     bus.publish(REFERENCE_CHANGED);
-    return mergeParts({ stores, instruments: { get: pending.get, upsert } }, parts);
+    return tallies;
   });
 }
 
@@ -42,7 +43,8 @@ function notesOn({ entries }, today) {
   const hasDate = test => entries.some(entry => Object.values(entry.facts).some(fact => test(fact.as_of)));
   return [
     hasDate(date => date === null) && 'Rows without a date never replace dated figures.',
-    hasDate(date => date > today) && 'Some rows are dated in the future, so files dated before then will not replace them.',
+    hasDate(date => date > today) &&
+      'Some rows are dated in the future, so files dated before then will not replace them.',
   ].filter(Boolean);
 }
 
@@ -72,7 +74,13 @@ export async function importFiles(ctx, stores, sources, { dry_run, progress = ()
     progress(`${dry_run ? 'Checking' : 'Saving'} ${label} (${at + 1} of ${files.length})`);
     const tallies = await (dry_run ? mergeParts(rehearsal, parts) : saveParts(ctx, stores, parts));
     reports.push(
-      ...parts.map((part, index) => ({ file: label, kind: part.kind, subject: part.subject, ...tallies[index], notes: notesOn(part, today) })),
+      ...parts.map((part, index) => ({
+        file: label,
+        kind: part.kind,
+        subject: part.subject,
+        ...tallies[index],
+        notes: notesOn(part, today),
+      })),
     );
   }
   return reports;

@@ -1,8 +1,14 @@
 import { compareFacts, saysTheSame } from '#core/catalogue/facts';
-import { gearingFact, isGeared } from '#core/catalogue/gearing';
+import { needsGearingWarning } from '#core/catalogue/gearing';
 import { inBatches } from './inBatches.js';
 
-const STORE_OF_KIND = { listings: 'facts', research: 'facts', holdings: 'holdings', prices: 'prices', 'exchange rates': 'prices' };
+const STORE_OF_KIND = {
+  listings: 'facts',
+  research: 'facts',
+  holdings: 'holdings',
+  prices: 'prices',
+  'exchange rates': 'prices',
+};
 const SYMBOLS_AT_ONCE = { facts: 500, holdings: 500, prices: 10 };
 
 /** Puts an entry's newer facts into `held`, and says what that amounted to. */
@@ -17,7 +23,9 @@ function mergeInto(held, { facts }, newFields) {
     if (!old) return 'added';
     if (saysTheSame(fact, old)) return 'unchanged';
     if (isNewer) return 'changed';
-    return fact.as_of ? 'newer figures are already held' : 'it has no date, and later or dated figures are already held';
+    return fact.as_of
+      ? 'newer figures are already held'
+      : 'it has no date, and later or dated figures are already held';
   });
   return ['changed', 'added', 'unchanged'].find(outcome => results.includes(outcome)) ?? results[0];
 }
@@ -26,7 +34,7 @@ function instrumentFrom(symbol, facts, known) {
   const name = facts.name?.value ?? known.name;
   // The ASX's list of companies has a few funds in it.
   const kind = facts.class?.value ?? known?.class ?? (/\bETF$/i.test(name) ? 'etf' : 'share');
-  const leveraged = kind === 'etf' && isGeared(gearingFact(name, facts)?.value);
+  const leveraged = needsGearingWarning({ name, class: kind }, facts);
   return { symbol, name, class: kind, sector: facts.sector?.value ?? known?.sector ?? null, leveraged };
 }
 
@@ -50,7 +58,7 @@ export async function mergeEntries({ stores, instruments }, { kind, entries, ski
   const tally = { added: 0, changed: 0, unchanged: 0, skipped: [...skipped] };
   const groups = groupBySymbol(entries);
 
-  function count({ lines }, outcome) {
+  function count({ lines = [] }, outcome) {
     if (outcome in tally) tally[outcome] += lines.length;
     else for (const line of lines) tally.skipped.push({ line, reason: outcome });
   }

@@ -1,4 +1,4 @@
-import { gearingIn } from '#core/catalogue/gearing';
+import { needsGearingWarning } from '#core/catalogue/gearing';
 import { currencyOfMarket, marketOf } from '#core/instruments/symbols';
 
 export const INSTRUMENTS_CHANGED = 'instruments_changed';
@@ -11,9 +11,9 @@ const SELECT = `SELECT coalesce(json_agg(listed), '[]') AS rows FROM (
 
 const differs = (row, known) => !known || Object.keys(known).some(field => field in row && row[field] !== known[field]);
 
-function impliedBy({ symbol, name, class: kind }) {
-  const market = marketOf(symbol);
-  return { market, currency: currencyOfMarket(market), leveraged: kind === 'etf' && Boolean(gearingIn(name)) };
+function impliedBy(row) {
+  const market = marketOf(row.symbol);
+  return { market, currency: currencyOfMarket(market), leveraged: needsGearingWarning(row) };
 }
 
 /** Every instrument, in memory, kept the same in each server process. */

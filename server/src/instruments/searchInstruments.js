@@ -1,12 +1,18 @@
 import { SEARCH_CLASSES } from '#core/instruments/symbols';
-import { createTextIndex } from './textIndex.js';
+import {
+  createTickerIndex,
+  createWordIndex,
+  matchingAll,
+  queryWords,
+  scoreWord,
+  TICKER_AND_NAME,
+} from './textIndex.js';
 
 const WELL_KNOWN_BONUS = 5;
 const SAMPLE_PENALTY = 100;
 
 /** Well-known instruments first and sample funds last. No two tie, so pages never overlap. */
-export const byProminence = (a, b) =>
-  a.sample - b.sample || b.popularity - a.popularity || (a.symbol < b.symbol ? -1 : 1);
+const byProminence = (a, b) => a.sample - b.sample || b.popularity - a.popularity || (a.symbol < b.symbol ? -1 : 1);
 
 /** A text score, adjusted for how likely it is that this is the instrument that was meant. */
 export const relevance = (instrument, score) =>
@@ -26,8 +32,10 @@ export function createInstrumentSearch(registry) {
   function matchListed(query) {
     const { listed } = currentIndex();
     if (!query) return listed;
-    index.score ??= createTextIndex(listed, [{ weight: 4, read: instrument => [instrument.name] }]);
-    const scores = index.score(query);
+    index.words ??= createWordIndex(listed, TICKER_AND_NAME);
+    index.raiseTickers ??= createTickerIndex(listed);
+    const byWord = queryWords(query).map(word => scoreWord(word, [index.words])[0]);
+    const scores = index.raiseTickers(query, matchingAll(byWord, listed.length));
     return listed
       .flatMap((instrument, at) => (scores[at] ? [{ instrument, rank: relevance(instrument, scores[at]) }] : []))
       .sort((a, b) => b.rank - a.rank)

@@ -35,7 +35,8 @@ function sectorsIn(row, column) {
     const [, label, weight = ''] = part.match(/^([^:]{1,60}):(.+)$/) ?? [];
     const { point, comma } = numberReadings(weight);
     const weight_pct = weight.includes(',') ? comma : point;
-    if (!weight_pct || parts.length > MOST_SECTORS) throw row.problem(column, 'should read like Financials:18.2|Energy:4.5');
+    if (!weight_pct || parts.length > MOST_SECTORS)
+      throw row.problem(column, 'should read like Financials:18.2|Energy:4.5');
     return { sector: sectorOf(label) ?? label.trim(), weight_pct };
   });
   if (totalWeight(sectors).gt(MOST_SECTOR_TOTAL)) throw row.problem(column, 'adds up to more than 100%');
@@ -44,20 +45,68 @@ function sectorsIn(row, column) {
 
 function gearingIn(row) {
   const multiple = row.text('gearing');
+  const isPlain = /^(?:false|no?|none|0|1x)$/i.test(multiple);
+  // ETF Database gives every inverse fund a multiple, so such a row contradicts itself.
+  if (row.flag('inverse') && isPlain && row.heading('etf_database')) return null;
   if (row.flag('inverse') || /^(?:-\d|inverse)/i.test(multiple)) return 'inverse';
-  if (multiple === null) return null;
-  return /^(?:false|no?|none|0|1x)$/i.test(multiple) ? 'none' : 'leveraged';
+  return multiple && (isPlain ? 'none' : 'leveraged');
 }
 
 /** Each field's reader, then the headings that it goes by besides its own name. */
 const FIELDS = {
-  expense_ratio_pct: [within(0, 25, 4), 'ER', 'Net expense ratio', 'MER', 'MER (% p.a)', 'Management fee', 'Management fee (% p.a.)', 'Management cost', 'TER', 'Fee'],
-  net_assets: [netAssetsIn, 'Assets', 'Total assets', 'Net assets (USD)', 'Net assets (AUD)', 'AUM', 'FUM', 'Fund size'],
-  yield_pct: [within(0, 1000, 4), 'Annual dividend yield', 'Dividend yield', 'Distribution yield', 'Historical distribution yield', '12m trailing yield'],
+  expense_ratio_pct: [
+    within(0, 25, 4),
+    'ER',
+    'Net expense ratio',
+    'MER',
+    'MER (% p.a)',
+    'Management fee',
+    'Management fee (% p.a.)',
+    'Management cost',
+    'TER',
+    'Fee',
+  ],
+  net_assets: [
+    netAssetsIn,
+    'Assets',
+    'Total assets',
+    'Net assets (USD)',
+    'Net assets (AUD)',
+    'AUM',
+    'FUM',
+    'Fund size',
+  ],
+  yield_pct: [
+    within(0, 1000, 4),
+    'Annual dividend yield',
+    'Dividend yield',
+    'Distribution yield',
+    'Historical distribution yield',
+    '12m trailing yield',
+  ],
   return_1y_pct: [percentReturn, '1 year return', '1 year returns', '1 year total return', '1y return', '1 year'],
-  return_3y_pct: [percentReturn, '3 year return', '3 year returns', '3 year total return (ann.)', '3y return', '3 year'],
-  return_5y_pct: [percentReturn, '5 year return', '5 year returns', '5 year total return (ann.)', '5y return', '5 year'],
-  holdings_count: [(row, column) => zeroAsUnknown(Number(within(0, 1e6, 0)(row, column))), '# of holdings', 'Number of holdings', 'No. of holdings'],
+  return_3y_pct: [
+    percentReturn,
+    '3 year return',
+    '3 year returns',
+    '3 year total return (ann.)',
+    '3y return',
+    '3 year',
+  ],
+  return_5y_pct: [
+    percentReturn,
+    '5 year return',
+    '5 year returns',
+    '5 year total return (ann.)',
+    '5y return',
+    '5 year',
+  ],
+  holdings_count: [
+    (row, column) => zeroAsUnknown(Number(within(0, 1e6, 0)(row, column))),
+    '# of holdings',
+    'Number of holdings',
+    'No. of holdings',
+  ],
   sectors: [sectorsIn, 'top_sectors'],
   benchmark: [shortText, 'Index', 'Underlying index', 'Index tracked'],
   issuer: [shortText, 'Fund manager', 'Provider', 'Sponsor'],
@@ -70,7 +119,8 @@ const FIELDS = {
   category: [shortText, 'ETF Database Category'],
 };
 
-const mapFields = change => Object.fromEntries(Object.entries(FIELDS).map(([field, rule]) => [field, change(field, rule)]));
+const mapFields = change =>
+  Object.fromEntries(Object.entries(FIELDS).map(([field, rule]) => [field, change(field, rule)]));
 
 export const research = {
   name: 'research',

@@ -7,6 +7,7 @@ const FIGURE = /^[-+$]?\d[\d.,%/-]*$/;
 export const headingKey = text =>
   text
     .toLowerCase()
+    .replace(/^%/, 'pct')
     .replace(/[^a-z0-9]/g, '')
     .replace(/(?<=.)pct$/, '');
 
