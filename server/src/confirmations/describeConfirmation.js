@@ -2,6 +2,7 @@ import { ACCOUNT_TYPE_NAMES } from '#core/accounts';
 import { formatDate, formatSydneyTime } from '#core/calendar/dates';
 import { formatAveragePrice, formatMoney, formatPrice, formatQty } from '#core/format';
 import { dec, toCents } from '#core/money';
+import { formatRegistration } from '#core/reports/registration';
 import { entitiesStatement } from '../disclosures/documents/index.js';
 
 // GST is 10%, so it is an eleventh of a price that includes it.
@@ -68,7 +69,7 @@ export function describeConfirmation({ order_id, version, issued_at, trade }, { 
         title: 'Parties',
         rows: listed([
           ['Account holder', `${holder} (${ACCOUNT_TYPE_NAMES[account.type]})`],
-          account.entity_reg_no && ['Registration number', account.entity_reg_no],
+          account.entity_reg_no && ['Registration', formatRegistration(account.entity_reg_no)],
           ['Confirmed by', trade.market === 'CRYPTO' ? trade.provider : trade.broker],
           ['Confirmation number', number],
           ['Issued', formatSydneyTime(issued_at)],

@@ -16,13 +16,13 @@ export const yearsOf = (account, now) => yearsBetween(yearAt(account.created_at)
 /** Whom a report is about. */
 async function subjectOf(ctx, account) {
   const { declarations, limit } = await ctx.crypto.permissionsOf(account.id);
-  const declarant = await ctx.onboarding.holderName({ ...account, type: 'individual', entity_name: null });
+  const declarant = await ctx.onboarding.holderName({ ...account, entity_name: null });
   const losses = await ctx.db.models.EarlierLoss.findAll({ where: { account_id: account.id }, raw: true });
   return {
     ...entityNames(ctx.settings),
     account,
     holder: await ctx.onboarding.holderName(account),
-    officers: (await ctx.onboarding.entityDetails(account)).officers,
+    entity: await ctx.onboarding.entityDetails(account),
     declarations: declarations.map(declaration => ({ ...declaration, declarant })),
     limit,
     earlierLosses: new Map(losses.map(loss => [loss.year, loss.amount])),

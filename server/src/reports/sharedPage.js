@@ -1,6 +1,7 @@
 import { html } from 'hono/html';
 import { ACCOUNT_TYPE_NAMES } from '#core/accounts';
 import { addDays, formatDate, formatSydneyTime } from '#core/calendar/dates';
+import { formatRegistration } from '#core/reports/registration';
 import { firstDayOf, formatYear, lastDayOf } from '#core/tax/years';
 import { entitiesStatement } from '../disclosures/documents/index.js';
 import { htmlPage } from '../disclosures/htmlPage.js';
@@ -53,7 +54,9 @@ const valuationForm = ({ base, today }) =>
   </form>`;
 
 export function sharedPage({ account, holder, link, years, ...page }) {
-  const about = [ACCOUNT_TYPE_NAMES[account.type], account.entity_reg_no].filter(Boolean).join(' · ');
+  const about = [ACCOUNT_TYPE_NAMES[account.type], account.entity_reg_no && formatRegistration(account.entity_reg_no)]
+    .filter(Boolean)
+    .join(' · ');
   return htmlPage({
     title: `Reports for ${holder}`,
     style: STYLE,

@@ -2,6 +2,7 @@ import { ACCOUNT_TYPE_NAMES } from '#core/accounts';
 import { formatDate, formatSydneyTime } from '#core/calendar/dates';
 import { formatShare } from '#core/crypto/strategyLimit';
 import { formatDecimal } from '#core/format';
+import { formatRegistration } from '#core/reports/registration';
 import { audFact, fact, facts, heading, note, notice, paragraph } from './blocks.js';
 import { listingOf, MISSING } from './listing.js';
 import { CASH_RECONCILIATION, HOLDINGS, INCOME, UNIT_RECONCILIATION } from './tables.js';
@@ -9,6 +10,7 @@ import { CASH_RECONCILIATION, HOLDINGS, INCOME, UNIT_RECONCILIATION } from './ta
 // A section is `{ blocks, listings }`: its part of the PDF, and its CSV files by name.
 
 const METHOD_NAMES = { fifo: 'First in, first out', lifo: 'Last in, first out', highest_cost: 'Highest cost first' };
+const OFFICER_NAMES = { director: 'Director', trustee: 'Trustee' };
 const STRONG = { strong: true };
 
 export const holderSection = ({ account, holder }) => ({
@@ -16,13 +18,21 @@ export const holderSection = ({ account, holder }) => ({
     facts([
       fact('Account holder', holder),
       fact('Kind of account', ACCOUNT_TYPE_NAMES[account.type]),
-      account.entity_reg_no && fact('Registration number', account.entity_reg_no),
+      account.entity_reg_no && fact('Registration', formatRegistration(account.entity_reg_no)),
       fact('Account', account.id),
     ]),
   ],
 });
 
-export function ownershipSection({ account, holder, officers, broker, provider }) {
+const entityFacts = ({ trustee_name: trustee, trustee_acn: acn, officers, members, address }) =>
+  facts([
+    trustee && fact('Corporate trustee', `${trustee} (${formatRegistration(acn)})`),
+    ...officers.map(({ role, name }) => fact(OFFICER_NAMES[role], name)),
+    ...members.map(name => fact('Member', name)),
+    fact('Address', address),
+  ]);
+
+export function ownershipSection({ account, holder, entity, broker, provider }) {
   const owner =
     account.type === 'smsf' || account.type === 'trust' ? `the trustees of ${holder}, in that capacity` : holder;
   return {
@@ -31,7 +41,7 @@ export function ownershipSection({ account, holder, officers, broker, provider }
       paragraph(
         `The holdings and cash in this pack are held for ${owner}, and for nobody else. They are recorded in this account alone, apart from every other account, and Brolga allows nothing to move between accounts. ${provider} holds the coins in custody, and ${broker} holds the shares, ETFs and options.`,
       ),
-      officers.length > 0 && facts(officers.map(officer => fact(officer.role, officer.name))),
+      entity.officers.length > 0 && entityFacts(entity),
     ],
   };
 }
