@@ -1,7 +1,7 @@
+import { FX_SYMBOL } from '../instruments/symbols.js';
 import { dec, midOf } from '../money.js';
 
-/** The exchange rate, in USD per AUD. It is quoted like an instrument but is not one. */
-export const FX_SYMBOL = 'AUDUSD';
+export { FX_SYMBOL };
 
 const PLAIN_DECIMAL = /^-?\d{1,18}(\.\d{1,30})?$/;
 const isDecimal = value => PLAIN_DECIMAL.test(value);

@@ -3,15 +3,16 @@ import { alertSchema, withInstrument } from './schemas.js';
 
 const BATCH = 1000;
 
-const reached = (direction, comparison) => `
+const reached = (direction, comparison, price) => `
   SELECT id FROM alerts
-  WHERE symbol = $1 AND state = 'armed' AND direction = '${direction}' AND level ${comparison} AND armed_at <= $4`;
+  WHERE symbol = $1 AND state = 'armed' AND direction = '${direction}' AND level ${comparison} ${price}::numeric
+    AND armed_at <= $4 AND outdated_price IS DISTINCT FROM ${price}::numeric`;
 
 // Checking the state again on the locked row is what makes each alert fire once, whoever else is trying.
 const FIRE = `
   UPDATE alerts SET state = 'fired', fired_at = $5, fired_price = CASE direction WHEN 'above' THEN $2 ELSE $3 END
   WHERE state = 'armed' AND id = ANY(ARRAY(
-    ${reached('above', '<= $2::numeric')} UNION ALL ${reached('below', '>= $3::numeric')} LIMIT ${BATCH}))
+    ${reached('above', '<=', '$2')} UNION ALL ${reached('below', '>=', '$3')} LIMIT ${BATCH}))
   RETURNING *`;
 
 function notificationOf({ user_id, symbol, direction, level, fired_price, instrument }) {

@@ -14,6 +14,7 @@ function setup(ctx) {
     state: TEXT,
     created_at: INSTANT,
     armed_at: INSTANT,
+    outdated_price: DECIMAL,
     fired_at: INSTANT,
     fired_price: DECIMAL,
   });

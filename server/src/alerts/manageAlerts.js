@@ -9,7 +9,7 @@ function arm(ctx, symbol) {
   }
   ctx.bus.publish('alert_armed', symbol);
   ctx.market.want([symbol]);
-  return { state: 'armed', armed_at: ctx.clock.now(), fired_at: null, fired_price: null };
+  return { state: 'armed', armed_at: ctx.clock.now(), outdated_price: null, fired_at: null, fired_price: null };
 }
 
 const ownAlert = async ({ db }, user_id, id) =>
@@ -42,10 +42,15 @@ export const deleteAlert = (ctx, userId, id) =>
     ctx.bus.publish('alerts_moved', alert.symbol);
   });
 
-export async function followCorporateAction({ db, bus }, { kind, symbol, new_symbol, ratio }) {
+export async function followCorporateAction({ db, bus, market }, { kind, symbol, new_symbol, ratio }) {
   if (kind === 'split') {
     const rescaled = `greatest(round(level * $2 / $3, ${PRICE_PLACES}), 1e-${PRICE_PLACES})`;
-    await db.query(`UPDATE alerts SET level = ${rescaled} WHERE symbol = $1`, [symbol, ratio.from, ratio.to]);
+    await db.query(`UPDATE alerts SET level = ${rescaled}, outdated_price = $4 WHERE symbol = $1`, [
+      symbol,
+      ratio.from,
+      ratio.to,
+      market.latest(symbol)?.last ?? null,
+    ]);
   }
   if (kind === 'symbol_change') {
     await db.models.Alert.update({ symbol: new_symbol }, { where: { symbol } });

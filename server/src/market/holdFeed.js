@@ -12,6 +12,7 @@ export function holdFeed(ctx, recorder) {
   const { bus, clock, db, log } = ctx;
   const leases = new Map();
   const dropped = { crossed: 0, zero: 0, out_of_order: 0, malformed: 0 };
+  let halts = new Set();
   let feed;
 
   function lease(symbols) {
@@ -36,7 +37,8 @@ export function holdFeed(ctx, recorder) {
   async function reviewLeases() {
     if (!feed) return;
     const held = await db.query('SELECT DISTINCT symbol FROM positions WHERE qty <> 0');
-    const needed = [...held.map(row => row.symbol), ...(await ctx.ask('neededSymbols')).flatMap(list => [...list])];
+    // A halted symbol stays subscribed, or the end of its halt would go unheard.
+    const needed = [held.map(row => row.symbol), halts, ...(await ctx.ask('neededSymbols'))].flatMap(list => [...list]);
     lease([FX_SYMBOL, ...needed.filter(symbol => ctx.instruments.get(symbol)?.state === 'active')]);
     endLapsedLeases();
   }
@@ -66,6 +68,8 @@ export function holdFeed(ctx, recorder) {
     (lastWrite = lastWrite.then(write).catch(error => log.error({ err: error }, 'feed notice was not stored')));
 
   function onHalt({ symbol, halted }) {
+    if (halted === halts.has(symbol)) return lastWrite;
+    halts[halted ? 'add' : 'delete'](symbol);
     const halt = { scope: symbol, source: 'feed' };
     return inOrder(() =>
       halted ? ctx.controls.setHalt({ ...halt, reason: 'Halted by the exchange' }) : ctx.controls.clearHalt(halt),
@@ -80,6 +84,7 @@ export function holdFeed(ctx, recorder) {
 
   const duty = ctx.leadership.add('market_feed', {
     async start() {
+      halts = new Set((await db.models.Halt.findAll({ where: { source: 'feed' } })).map(halt => halt.scope));
       await ctx.links.feed.start({
         onQuotes,
         onHalt,
@@ -99,10 +104,11 @@ export function holdFeed(ctx, recorder) {
     },
   });
 
-  ctx.jobs.add({ name: 'review_subscriptions', everyMs: RENEW_EVERY_MS, run: reviewLeases });
+  ctx.jobs.add({ name: 'review_subscriptions', everyMs: RENEW_EVERY_MS, isUpkeep: true, run: reviewLeases });
 
   return {
-    isHeld: duty.isHeld,
+    holdsFeed: duty.isHeld,
+    idle: () => lastWrite,
     subscribedSymbols: () => [...leases.keys()],
     droppedQuotes: () => ({ ...dropped }),
   };

@@ -16,25 +16,23 @@ function setup(ctx) {
   addMarketRoutes(ctx);
   const board = createQuoteBoard(ctx);
   const recorder = createRecorder(ctx);
-  const { isHeld, subscribedSymbols, droppedQuotes } = holdFeed(ctx, recorder);
+  const feed = holdFeed(ctx, recorder);
 
-  ctx.jobs.add({ name: 'save_ticks', everyMs: SAVE_EVERY_MS, run: recorder.save });
+  ctx.jobs.add({ name: 'save_ticks', everyMs: SAVE_EVERY_MS, isUpkeep: true, run: recorder.save });
   ctx.jobs.add({
     name: 'closing_prices',
     everyMs: CLOSE_DAYS_EVERY_MS,
     run(now) {
-      if (!isHeld()) return 0;
+      if (!feed.holdsFeed()) return 0;
       // A quote that stands all day, as on a Sunday, is still that day's price.
-      for (const symbol of subscribedSymbols().filter(board.isLive)) recorder.keep(board.latest(symbol), now);
+      for (const symbol of feed.subscribedSymbols().filter(board.isLive)) recorder.keep(board.latest(symbol), now);
       return takeClosingPrices(ctx, recorder, now);
     },
   });
 
   return {
     ...board,
-    holdsFeed: isHeld,
-    subscribedSymbols,
-    droppedQuotes,
+    ...feed,
     fxRate: () => board.latest(FX_SYMBOL) && valuingPrice(board.latest(FX_SYMBOL)),
     onCorporateAction: action => adjustHistory(ctx.db, action),
   };

@@ -87,6 +87,7 @@ function setup(ctx) {
   ctx.jobs.add({
     name: 'renew_watched_symbols',
     everyMs: RENEW_EVERY_MS,
+    isUpkeep: true,
     run: () => ctx.market.want(fanOut.watchedSymbols()),
   });
 

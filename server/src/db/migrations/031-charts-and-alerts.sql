@@ -17,6 +17,8 @@ CREATE TABLE alerts (
   state text NOT NULL CHECK (state IN ('armed', 'fired')),
   created_at timestamptz NOT NULL,
   armed_at timestamptz NOT NULL,
+  -- The last price before a split. A feed repeats it until the next trade, though the level is in new units.
+  outdated_price numeric,
   fired_at timestamptz,
   fired_price numeric
 );
