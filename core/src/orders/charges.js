@@ -25,6 +25,7 @@ function regulatoryFeesOn({ instrument, side, rates }, qty, cost) {
   return sum(fees.map(fee => roundUp(fee, CASH_PLACES)));
 }
 
+export const fxFeeOn = (amount, rates) => toCents(percentOf(amount, rates.fx_pct));
 export const isConverted = trade => trade.payCurrency !== trade.instrument.currency;
 export const valueAt = (instrument, qty, price) => dec(qty).times(price).times(instrument.multiplier);
 
@@ -39,7 +40,7 @@ export function chargesFor(trade, qty, value) {
   const brokerage = brokerageOn(trade, qty, cost);
   const fees = regulatoryFeesOn(trade, qty, cost);
   const beforeFx = cost.plus(brokerage).plus(fees);
-  const fxFee = isConverted(trade) ? toCents(percentOf(beforeFx, trade.rates.fx_pct)) : ZERO;
+  const fxFee = isConverted(trade) ? fxFeeOn(beforeFx, trade.rates) : ZERO;
   return { cost, brokerage, fees, fx_fee: fxFee, total: beforeFx.plus(fxFee) };
 }
 
