@@ -1,16 +1,18 @@
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import { SETTINGS } from '../server/src/areas.js';
+import { LINK_SETTINGS } from '../server/src/links/index.js';
 import { BASE_SETTINGS, readSettings } from '../server/src/runtime/settings.js';
 import { replaceFile, sandboxFile } from './store/files.js';
 
 const LOOPBACK = '127.0.0.1';
-// Whatever the environment says, a sandbox is reached only from this machine.
+// Whatever the environment says, a sandbox is reached only from this machine, and reaches no real venue.
 const NEVER_EXPOSED = {
   BROLGA_HOST: LOOPBACK,
   BROLGA_TLS_CERT_FILE: '',
   BROLGA_TLS_KEY_FILE: '',
   BROLGA_TRUSTED_PROXIES: '',
+  ...Object.fromEntries(Object.keys(LINK_SETTINGS).map(name => [name, ''])),
 };
 
 /** The few settings that are needed before the port is known. */
@@ -39,5 +41,5 @@ export function sandboxSettings({ env, dataDir, origin, parts, links }) {
   );
   const given = Object.fromEntries(Object.entries(env).filter(([, value]) => value !== '' && value !== undefined));
   const fixed = { ...NEVER_EXPOSED, ...links, BROLGA_PUBLIC_URL: origin, BROLGA_SIMULATION_URL: `${origin}/sandbox` };
-  return readSettings(SETTINGS, { ...defaults, ...given, ...fixed });
+  return readSettings({ ...SETTINGS, ...LINK_SETTINGS }, { ...defaults, ...given, ...fixed });
 }

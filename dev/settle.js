@@ -1,9 +1,12 @@
+import { watchWire } from './wire.js';
+
 // Under steady load from other clients something is always happening, so the wait has an end.
 const MOST_ROUNDS = 25;
 
 /** Gives `settle`, which resolves once everything set off so far has been booked, and `jumpTo`, which moves the clock. */
-export function createSettler({ ctx, clock, exchange, linksSettled, linkActivity }) {
-  const activity = () => ctx.jobs.workDone() + linkActivity();
+export function createSettler({ ctx, clock, exchange }) {
+  const wire = watchWire(ctx, exchange);
+  const activity = () => ctx.jobs.workDone() + wire.traffic();
   let turn = Promise.resolve();
 
   // A jump stops the jobs, so it must not overlap a wait for them.
@@ -14,7 +17,8 @@ export function createSettler({ ctx, clock, exchange, linksSettled, linkActivity
   };
 
   async function drain() {
-    await linksSettled();
+    await wire.settled();
+    for (const link of ctx.venues.links()) await link.settled();
     await ctx.ask('idle');
     await ctx.bus.idle();
     await ctx.books.idle();
@@ -37,7 +41,7 @@ export function createSettler({ ctx, clock, exchange, linksSettled, linkActivity
     try {
       await drain();
       if (instant > clock.now()) clock.set(instant);
-      exchange.tick();
+      exchange.requote();
       await drain();
     } finally {
       ctx.jobs.start();

@@ -47,4 +47,5 @@ export async function playStory(sandbox) {
     await settle();
   }
   await jumpTo(past.end);
+  await settle();
 }

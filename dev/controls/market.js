@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MINUTE_MS } from '#core/calendar/dates';
+import { HOUR_MS, instantAt, MINUTE_MS, SYDNEY } from '#core/calendar/dates';
 import { parseOptionSymbol } from '#core/instruments/optionSymbol';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { dec, midOf, PRICE_PLACES, QTY_PLACES, roundTo } from '#core/money';
@@ -11,7 +11,12 @@ const LATEST = new Date('2100-01-01T00:00:00Z');
 const price = positiveDecimal(PRICE_PLACES);
 
 const clockRequest = z.union(
-  [z.object({ now: z.iso.datetime({ offset: true }) }), z.object({ next_open: z.enum(['US', 'ASX']) })],
+  [
+    z.object({ now: z.iso.datetime({ offset: true }) }),
+    z.object({ next_open: z.enum(['US', 'ASX']) }),
+    z.object({ sydney_time: z.iso.datetime({ local: true }) }),
+    z.object({ hours: z.number().positive().max(100_000) }),
+  ],
   { error: 'Give now, such as "2027-03-02T15:00:00Z", or next_open, "US" or "ASX"' },
 );
 
@@ -31,6 +36,12 @@ export function nextOpen(calendar, market, now) {
   const share = { market, class: 'share' };
   const session = calendar.sessionFor(share, now);
   return (session.isOpen ? calendar.sessionFor(share, session.closesAt) : session).opensAt;
+}
+
+function timeAsked({ now: instant, sydney_time, hours, next_open }, now, calendar) {
+  if (next_open) return nextOpen(calendar, next_open, now);
+  if (sydney_time) return instantAt(...sydney_time.split('T'), SYDNEY);
+  return new Date(instant ?? now.getTime() + hours * HOUR_MS);
 }
 
 function completeQuote({ bid, ask, last, size }) {
@@ -55,7 +66,7 @@ export function addMarketControls({ ctx, clock, exchange, control, jumpTo }) {
 
   control({ method: 'put', path: '/clock', body: clockRequest }, async ({ body }) => {
     const now = clock.now();
-    const wanted = body.now ? new Date(body.now) : nextOpen(ctx.controls.calendar(), body.next_open, now);
+    const wanted = timeAsked(body, now, ctx.controls.calendar());
     // The clock runs on, so asking again for the time that was just set is not a step back.
     if (now - wanted > MINUTE_MS) {
       throw new Refusal('invalid_request', `The clock only moves forward, and it is already ${now.toISOString()}`);
@@ -68,17 +79,17 @@ export function addMarketControls({ ctx, clock, exchange, control, jumpTo }) {
   control({ method: 'put', path: '/quotes/:symbol', body: quoteRequest }, async ({ params, body }) => {
     const quote = completeQuote(body);
     const symbol = await listedSymbol(params);
-    exchange.pins.set(symbol, quote);
+    exchange.pin(symbol, quote);
     if (exchange.faults.feed !== 'down') await ctx.market.quote(symbol);
     return { symbol, ...quote, size: quote.size ?? null };
   });
 
   control({ method: 'delete', path: '/quotes/:symbol' }, async ({ params }) =>
-    exchange.pins.remove(await listedSymbol(params)),
+    exchange.pin(await listedSymbol(params)),
   );
 
   control(
-    { method: 'put', path: '/halts/:symbol', body: z.object({ halted: z.boolean() }) },
+    { method: 'put', path: '/halts/:symbol', body: z.object({ halted: z.boolean().default(true) }) },
     async ({ params, body }) => {
       const symbol = await listedSymbol(params);
       exchange.setHalt(symbol, body.halted);

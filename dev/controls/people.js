@@ -2,6 +2,15 @@ import { found } from '#core/refusal';
 import { download } from '../../server/src/http/download.js';
 import { createInvestor, investorRequest } from '../investors.js';
 
+export const describeMail = mail => ({
+  ...mail,
+  attachments: mail.attachments.map(({ filename, type }, place) => ({
+    filename,
+    type,
+    url: `/sandbox/mail/${mail.id}/attachments/${place}`,
+  })),
+});
+
 /** The controls that make investors and read their mail. */
 export function addPeopleControls(sandbox) {
   const { control, mailbox, settle } = sandbox;
@@ -13,15 +22,7 @@ export function addPeopleControls(sandbox) {
 
   control({ method: 'get', path: '/mail' }, async ({ query }) => {
     await settle();
-    const items = mailbox.list(query.to).map(mail => ({
-      ...mail,
-      attachments: mail.attachments.map(({ filename, type }, place) => ({
-        filename,
-        type,
-        url: `/sandbox/mail/${mail.id}/attachments/${place}`,
-      })),
-    }));
-    return { items, next_cursor: null };
+    return { items: mailbox.list(query.to).map(describeMail), next_cursor: null };
   });
 
   control({ method: 'get', path: '/mail/:id/attachments/:place' }, ({ params }) => {

@@ -18,6 +18,9 @@ const DAILY_TURNOVER = { US: 2e9, ASX: 4e7, CRYPTO: 3e8 };
 /** The simulated market's quotes and history: the price model, overridden by whatever is pinned. */
 export function createMarket({ clock, pins, findInstrument = () => undefined }) {
   const paths = new Map();
+  // After a split or a change of symbol, prices follow the `origin` symbol's path at some `scale`.
+  const lineages = new Map();
+  const lineageOf = symbol => lineages.get(symbol) ?? { origin: symbol, scale: 1 };
   let importedCloses = new Map();
 
   function describe(symbol) {
@@ -28,10 +31,11 @@ export function createMarket({ clock, pins, findInstrument = () => undefined }) 
   }
 
   function modelOf(instrument) {
-    const { symbol } = instrument;
     if (instrument.class !== 'option') {
-      if (!paths.has(symbol)) paths.set(symbol, createPricePath(instrument, importedCloses.get(symbol)));
-      return paths.get(symbol);
+      const { origin, scale } = lineageOf(instrument.symbol);
+      if (!paths.has(origin)) paths.set(origin, createPricePath(describe(origin), importedCloses.get(origin)));
+      const path = paths.get(origin);
+      return (ms, session) => scale * path(ms, session);
     }
     const underlying = seriesOf(instrument.underlying);
     const volatility = yearlyVolatility(underlying.instrument);
@@ -141,6 +145,11 @@ export function createMarket({ clock, pins, findInstrument = () => undefined }) 
       const pinned = pins.all().map(({ symbol }) => parseOptionSymbol(symbol));
       const contracts = [...listed, ...pinned.filter(contract => contract?.underlying === underlying)];
       return [...new Map(contracts.map(contract => [contract.symbol, contract])).values()];
+    },
+
+    applyAction({ symbol, new_symbol, ratio }) {
+      const { origin, scale } = lineageOf(symbol);
+      lineages.set(new_symbol ?? symbol, { origin, scale: ratio ? (scale * ratio.from) / ratio.to : scale });
     },
 
     /** `closes` maps symbols to their imported daily closes, oldest first. */

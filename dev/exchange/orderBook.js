@@ -1,19 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { createCalendar } from '#core/calendar/calendar';
 import { matchOrder, matchOrders } from '#core/matching/matcher';
 import { dec } from '#core/money';
 import { chance, seedOf } from './prices/noise.js';
+import { calendar } from './prices/tradingTime.js';
 
-const calendar = createCalendar();
 /** Unless its quote is pinned, an order trades between one and two times this value each second. */
 const DEPTH = 30_000;
-const STATUS_KINDS = {
-  open: 'accepted',
-  filled: 'done',
-  cancelled: 'cancelled',
-  expired: 'expired',
-  rejected: 'rejected',
-};
 
 /** The exchange's orders. Each change calls `report(kind, order, detail)`; the caller commits the journal. */
 export function createOrderBook({ journal, clock, market, pins, halts, faults, report }) {
@@ -70,6 +62,17 @@ export function createOrderBook({ journal, clock, market, pins, halts, faults, r
     return tif === 'day' ? calendar.sessionFor(market.describe(symbol), clock.now()).closesAt.toISOString() : null;
   }
 
+  const newOrder = request => ({
+    ...request,
+    status: 'open',
+    received_at: clock.now().toISOString(),
+    expires_at: endOf(request),
+    times_received: 1,
+    filled_qty: '0',
+    filled_value: '0',
+    fills: [],
+  });
+
   return {
     get: orders.get,
     all: orders.values,
@@ -79,19 +82,14 @@ export function createOrderBook({ journal, clock, market, pins, halts, faults, r
       const known = orders.get(request.id);
       // Counted, so that a test can see an order that was sent twice.
       if (known) return tell('duplicate', save({ ...known, times_received: known.times_received + 1 }));
-      const order = {
-        ...request,
-        received_at: clock.now().toISOString(),
-        expires_at: endOf(request),
-        times_received: 1,
-        filled_qty: '0',
-        filled_value: '0',
-        fills: [],
-      };
+      const order = newOrder(request);
       if (faults.broker === 'reject') return end(order, 'rejected', { reason: 'The broker refused this order' });
-      tell('accepted', save({ ...order, status: 'open' }));
+      tell('accepted', save(order));
       match(order.symbol, [orders.get(order.id)]);
     },
+
+    /** Takes in an order that is open at Brolga, without a word to it. */
+    adopt: (request, traded) => save({ ...newOrder(request), ...traded }),
 
     /** Gives false where there is no open order to cancel. */
     cancel(id, detail = {}) {
@@ -100,7 +98,11 @@ export function createOrderBook({ journal, clock, market, pins, halts, faults, r
       return true;
     },
 
-    reportStatus: order => tell(STATUS_KINDS[order.status], order, { is_status: true, reason: order.reason }),
+    reportStatus(request) {
+      const order = orders.get(request.id);
+      if (order) tell('status', order, { reason: order.reason });
+      else tell('unknown', { ...newOrder(request), status: 'rejected' }, { reason: 'Unknown order' });
+    },
 
     /** Takes a fill back or, given a `price`, corrects it. */
     amendFill(order, execution, price) {

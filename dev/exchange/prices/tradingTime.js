@@ -1,7 +1,7 @@
 import { createCalendar, MARKET_ZONES, tradesAroundTheClock } from '#core/calendar/calendar';
-import { addDays, dateIn, DAY_MS, HOUR_MS, isWeekend } from '#core/calendar/dates';
+import { addDays, dateIn, DAY_MS, HOUR_MS } from '#core/calendar/dates';
 
-const calendar = createCalendar();
+export const calendar = createCalendar();
 // The share of a day's movement that happens between one close and the next open.
 const OVERNIGHT = 0.15;
 const FIRST_MONDAY = 4;
@@ -15,7 +15,7 @@ function weekdaysBefore(date) {
 export function sessionOn(instrument, date) {
   const midnight = Date.parse(date);
   if (instrument.market === 'CRYPTO') return { date, opensAt: midnight, closesAt: midnight + DAY_MS };
-  if (isWeekend(date) || !calendar.isTradingDay(instrument.market, date)) return null;
+  if (!calendar.isTradingDay(instrument.market, date)) return null;
   const during = new Date(midnight + (instrument.market === 'US' ? 15 : 1) * HOUR_MS);
   const { opensAt, closesAt } = calendar.sessionFor(instrument, during);
   return { date, opensAt: opensAt.getTime(), closesAt: closesAt.getTime() };

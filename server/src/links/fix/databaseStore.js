@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Type } from './tags.js';
 
 const TAKEN_AT_ONCE = 500;
+const DAYS_KEPT = 100;
 
 // Every write below starts from this row, so one by a process that has been replaced finds nothing to change.
 const HELD = 'name = $1 AND holder = $2';
@@ -31,12 +32,22 @@ export class Replaced extends Error {
   message = 'Another server process has taken over this link';
 }
 
-/** Starts a new run of sequence numbers. Messages of earlier runs are never sent again. */
-export const restartNumbers = (db, name) =>
-  db.query('UPDATE fix_sessions SET run = run + 1, next_in = 1, next_out = 1, reset_at = $2 WHERE name = $1', [
-    name,
-    new Date(),
-  ]);
+/** A new outbound number starts a new run, and messages of earlier runs are never sent again. */
+export const setNumbers = (db, name, { nextIn = null, nextOut = null }) =>
+  db.one(
+    `UPDATE fix_sessions SET next_in = coalesce($2, next_in), next_out = coalesce($3, next_out),
+       run = run + ($3::int IS NOT NULL)::int, reset_at = $4
+     WHERE name = $1 RETURNING next_in, next_out`,
+    [name, nextIn, nextOut, new Date()],
+  );
+
+export async function forgetOldMessages(db) {
+  const gone = await db.query(
+    `DELETE FROM fix_messages WHERE id = ANY(ARRAY(SELECT id FROM fix_messages ORDER BY id LIMIT 5000))
+       AND state <> 'staged' AND staged_at < now() - interval '${DAYS_KEPT} days' RETURNING id`,
+  );
+  return gone.length;
+}
 
 /**
  * A session's sequence numbers and outbound messages, in the database. A message is `staged` with the change that
@@ -67,7 +78,7 @@ export function createDatabaseStore(db, name) {
       asHolder(
         `SELECT next_in AS "nextIn", next_out AS "nextOut", reset_at AS "resetAt" FROM fix_sessions WHERE ${HELD}`,
       ),
-    reset: () => db.transaction(() => lock().then(() => restartNumbers(db, name))),
+    reset: () => db.transaction(() => lock().then(() => setNumbers(db, name, { nextIn: 1, nextOut: 1 }))),
 
     /** Takes `{ type, body, order_id }`, in the caller's transaction and from any process. */
     stage: messages =>

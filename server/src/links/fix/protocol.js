@@ -88,7 +88,7 @@ export function createProtocol({ config, store, app, sender, sequencer, probes, 
   /** Acts on a message when its number comes up. One that `isHandled` only takes its place in the sequence. */
   async function takeInTurn(message, { isHandled = false } = {}) {
     if (message.seq > sequencer.expected()) {
-      if (!sequencer.keepEarly({ message, isHandled })) return;
+      if (!sequencer.keepEarly({ message, isHandled }) || status.leaving) return;
       await reply(Type.ResendRequest, encodeFields({ BeginSeqNo: sequencer.expected(), EndSeqNo: 0 }));
       return;
     }

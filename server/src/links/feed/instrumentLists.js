@@ -1,0 +1,66 @@
+import { tickerOf } from '#core/instruments/symbols';
+import { encodeFields } from '../fix/encode.js';
+import { echoOf } from '../fix/problems.js';
+import { Type } from '../fix/tags.js';
+import { readCount } from '../fix/values.js';
+
+export const ListBy = { securityType: '1', everything: '4' };
+const LIST_WAIT_MS = 15_000;
+const MOST_ENTRIES = 50_000;
+
+/** Asks a feed for its option chains and coins. A list that does not come in time, or at all, is empty. */
+export function createInstrumentLists({ symbology, send }) {
+  const waiting = new Map();
+  let lastId = 0;
+
+  function finish(id, entries = []) {
+    const request = waiting.get(id);
+    waiting.delete(id);
+    clearTimeout(request.timer);
+    request.resolve(entries);
+  }
+
+  function ask(fields) {
+    const id = `list-${(lastId += 1)}`;
+    return new Promise(resolve => {
+      waiting.set(id, { resolve, entries: [], timer: setTimeout(finish, LIST_WAIT_MS, id) });
+      if (!send([{ type: Type.SecurityListRequest, body: encodeFields({ SecurityReqID: id, ...fields }) }])) finish(id);
+    });
+  }
+
+  return {
+    /** A long list comes in fragments. */
+    receive(message) {
+      const id = message.get('SecurityReqID');
+      const request = waiting.get(id);
+      if (!request) return;
+      request.entries = request.entries.concat(message.group('NoRelatedSym'));
+      const { length } = request.entries;
+      const isLast = message.get('LastFragment')
+        ? message.is('LastFragment')
+        : !(length < readCount(message.get('TotNoRelatedSym')));
+      if (isLast || length >= MOST_ENTRIES) finish(id, request.entries);
+    },
+    abandon: () => [...waiting.keys()].forEach(id => finish(id)),
+
+    async options(underlying) {
+      const by = {
+        SecurityListRequestType: ListBy.securityType,
+        ...symbology.writeSymbol(underlying),
+        SecurityType: 'OPT',
+      };
+      // An adjusted contract delivers something other than 100 shares, which Brolga does not trade.
+      return (await ask(by))
+        .filter(entry => Number(entry.get('ContractMultiplier') ?? 100) === 100)
+        .map(symbology.readOption)
+        .filter(contract => contract?.underlying === underlying);
+    },
+
+    async coins() {
+      return (await ask({ SecurityListRequestType: ListBy.everything }))
+        .map(entry => ({ symbol: symbology.read(entry), name: echoOf(entry.get('SecurityDesc')) }))
+        .filter(({ symbol }) => symbol?.endsWith('-USD'))
+        .map(({ symbol, name = tickerOf(symbol) }) => ({ symbol, name, class: 'crypto' }));
+    },
+  };
+}
