@@ -8,13 +8,14 @@ import { US_SHARES } from './usShares.js';
 const MOST_POPULAR = 1000;
 
 const instrumentsOf = (kind, list) =>
-  list.map(([symbol, name, price], place) => ({
+  list.map(([symbol, name, price, sector = null], place) => ({
     symbol,
     name,
     class: kind,
     market: marketOf(symbol),
     currency: currencyOfMarket(marketOf(symbol)),
     multiplier: 1,
+    sector,
     popularity: MOST_POPULAR - place,
     price,
   }));

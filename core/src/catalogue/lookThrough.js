@@ -69,7 +69,7 @@ export function lookThrough(positions, { companyLimit }) {
   }
 
   const companies = groupSame(holdingsIn(positions).filter(holding => holding.is_company))
-    .map(group => ({ ...labelOf(group), value: sumOf(group, 'value'), held_through: sumBy('through', group) }))
+    .map(group => ({ ...labelOf(group), value: sumOf(group, 'value'), held_through: sumBy('through', group).map(({ through }) => through) }))
     .sort(byValue);
   const sectorParts = sumBy('name', positions.flatMap(sectorsIn));
   const hasNoCompanies = ({ contents }) =>

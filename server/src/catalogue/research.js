@@ -8,7 +8,7 @@ import { found } from '#core/refusal';
 import { readFunds } from './readFunds.js';
 import { similarFunds } from './similarFunds.js';
 
-const COMPANIES_SHOWN = 25;
+const COMPANIES_SHOWN = 12;
 
 export const withSummary = fund => ({ ...fund, summary: summarise(fund) });
 

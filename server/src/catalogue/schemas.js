@@ -148,7 +148,7 @@ export const lookThroughSchema = z.object({
     share.extend({
       name: z.string(),
       symbol: text,
-      held_through: z.array(z.object({ through: z.string(), value: cash })),
+      held_through: z.array(z.string()),
     }),
   ),
   company_count: z.int(),

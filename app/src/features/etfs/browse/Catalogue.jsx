@@ -1,0 +1,40 @@
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AdviceNotice, EmptyState, Stack, useSettled } from '../../../shared';
+import { useIsDesktop } from '../../../theme';
+import { useFunds } from '../queries';
+import { FilterBar } from './FilterBar';
+import { FundList } from './FundList';
+import { FundTable } from './FundTable';
+import { useFilters } from './useFilters';
+
+export function Catalogue({ search = '' }) {
+  const { t } = useTranslation('etfs');
+  const choices = useFilters();
+  const params = { ...choices.filters, sort: choices.sort, q: useSettled(search.trim()) || undefined };
+  const query = useFunds(params);
+  const Results = useIsDesktop() ? FundTable : FundList;
+  const isFiltered = choices.collection !== 'all';
+
+  const listRef = useRef(null);
+  const asked = JSON.stringify(params);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [asked]);
+
+  const empty = (
+    <EmptyState
+      icon="magnify"
+      title={t('browse.empty')}
+      message={t(isFiltered ? 'browse.emptyFiltered' : 'browse.emptyHint')}
+      action={isFiltered ? { title: t('browse.clearFilters'), onPress: () => choices.clear() } : undefined}
+    />
+  );
+  return (
+    <Stack gap={0} grow>
+      <FilterBar choices={choices} query={query} isSearching={Boolean(params.q)} />
+      <Results query={query} choices={choices} listRef={listRef} isNarrowed={isFiltered || Boolean(params.q)} empty={empty} />
+      <AdviceNotice />
+    </Stack>
+  );
+}

@@ -1,0 +1,39 @@
+import { useTranslation } from 'react-i18next';
+import { FIGURE_SORTS } from '@brolga/core/catalogue/filters';
+import { formatQty } from '@brolga/core/format';
+import { Badge, Banner, EndlessList, Row, Stack, Text } from '../../../shared';
+import { space } from '../../../theme';
+import { PriceRow } from '../../instrument/PriceRow';
+import { fieldText } from '../wording';
+import { FundName } from './FundName';
+
+/** The phone's list. Each row's badge is the figure being sorted by, or else the fee. */
+export function FundList({ query, choices, listRef, isNarrowed, empty }) {
+  const { t } = useTranslation('etfs');
+  const field = FIGURE_SORTS.find(figure => choices.sort?.endsWith(figure)) ?? 'expense_ratio_pct';
+  const count = query.data?.total;
+
+  const header = (
+    <Stack padded gap={space.sm} style={{ paddingTop: space.xs }}>
+      {!isNarrowed && <Banner icon="tag-outline" title={t('browse.zeroBrokerage')} message={t('browse.otherFees')} />}
+      {count > 0 && (
+        <Row>
+          <Text variant="small" tone="muted" role="status" grow>
+            {t('browse.countWith', { count, total: formatQty(count), figure: t(`fields.${field}`).toLowerCase() })}
+          </Text>
+          <Text variant="small" tone="muted">
+            {t('browse.priceToday')}
+          </Text>
+        </Row>
+      )}
+    </Stack>
+  );
+  const row = fund => (
+    <PriceRow
+      instrument={fund}
+      subtitle={<FundName fund={fund} />}
+      badge={fund.sample ? undefined : <Badge title={fieldText(t, fund, field)} />}
+    />
+  );
+  return <EndlessList ref={listRef} query={query} header={header} empty={empty} renderItem={row} />;
+}

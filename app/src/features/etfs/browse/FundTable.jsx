@@ -1,0 +1,108 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
+import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
+import { formatQty } from '@brolga/core/format';
+import { openPath } from '../../../navigation';
+import { Badge, Button, Chip, IconButton, InstrumentAvatar, Row, Stack, Table, Text } from '../../../shared';
+import { makeStyles, space } from '../../../theme';
+import { titleOf } from '../../instrument/figures';
+import { ListingBadge } from '../../instrument/InstrumentRow';
+import { LivePrice } from '../../instrument/PriceRow';
+import { comparePath, fundPath } from '../queries';
+import { fieldText, fieldTone } from '../wording';
+import { FundName } from './FundName';
+import { toggled } from './useFilters';
+
+const ROOMY_WIDTH = 1280;
+const FIGURES = ['expense_ratio_pct', 'net_assets', 'yield_pct', 'return_1y_pct', 'return_3y_pct', 'return_5y_pct', 'holdings_count'];
+const ONLY_WITH_ROOM = ['return_3y_pct', 'return_5y_pct'];
+
+function FundCell({ fund }) {
+  const { t } = useTranslation('etfs');
+  return (
+    <Row gap={10} grow style={{ minHeight: 44 }}>
+      <InstrumentAvatar symbol={fund.symbol} />
+      <Stack gap={1} grow>
+        <Row gap={6}>
+          <Text weight="semibold">{titleOf(fund)}</Text>
+          <ListingBadge instrument={fund} />
+          {fund.leveraged && <Badge tone="loss" title={fieldText(t, fund, 'gearing')} />}
+        </Row>
+        <FundName fund={fund} />
+      </Stack>
+    </Row>
+  );
+}
+
+export function FundTable({ query, choices, listRef, empty }) {
+  const { t } = useTranslation('etfs');
+  const styles = useStyles();
+  const hasRoom = useWindowDimensions().width >= ROOMY_WIDTH;
+  const [picked, setPicked] = useState([]);
+  const toggle = symbol => setPicked(toggled(picked, symbol));
+  const count = query.data?.total;
+
+  const figureColumn = field => ({
+    key: field,
+    title: t(`columns.${field}`),
+    width: field === 'net_assets' ? 96 : 82,
+    align: 'right',
+    sortable: true,
+    descendingFirst: field !== 'expense_ratio_pct',
+    render: fund => (
+      <Text variant={fund[field] === null ? 'caption' : 'label'} tone={fieldTone(fund, field)} numeric>
+        {fieldText(t, fund, field)}
+      </Text>
+    ),
+  });
+  const pickBox = ({ symbol }) => (
+    <IconButton
+      role="checkbox"
+      aria-checked={picked.includes(symbol)}
+      label={t('compare.pick', { symbol })}
+      icon={picked.includes(symbol) ? 'checkbox-marked' : 'checkbox-blank-outline'}
+      tone={picked.includes(symbol) ? 'text' : 'muted'}
+      disabled={picked.length === MAX_COMPARED && !picked.includes(symbol)}
+      onPress={() => toggle(symbol)}
+    />
+  );
+  const columns = [
+    { key: 'symbol', title: t('columns.fund'), sortable: true, render: fund => <FundCell fund={fund} /> },
+    { key: 'price', title: t('browse.priceToday'), width: 100, align: 'right', render: fund => <LivePrice instrument={fund} compact /> },
+    ...FIGURES.filter(field => hasRoom || !ONLY_WITH_ROOM.includes(field) || choices.sort?.endsWith(field)).map(figureColumn),
+    { key: 'compare', title: t('compare.action'), width: 56, align: 'right', action: true, render: pickBox },
+  ];
+
+  return (
+    <>
+      <Table
+        ref={listRef}
+        label={t('title')}
+        columns={columns}
+        query={query}
+        sort={choices.sort}
+        onSort={choices.setSort}
+        onRowPress={fund => openPath(fundPath(fund.symbol))}
+        empty={empty}
+      />
+      <Row padded gap={space.sm} style={styles.foot}>
+        <Text variant="label" weight="semibold" role="status">
+          {count !== undefined && t('browse.count', { count, total: formatQty(count) })}
+        </Text>
+        <Badge tone="gold" title={t('zeroBrokerage')} />
+        <Text variant="small" tone="muted" numberOfLines={2} grow>
+          {t('browse.tableNote')}
+        </Text>
+        {picked.map(symbol => (
+          <Chip key={symbol} selected title={symbol} trailingIcon="close" label={t('browse.remove', { title: symbol })} onPress={() => toggle(symbol)} />
+        ))}
+        {picked.length > 0 && <Button size="small" title={t('compare.some', { count: picked.length })} onPress={() => openPath(comparePath(picked))} />}
+      </Row>
+    </>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  foot: { minHeight: 48, borderTopWidth: 1, borderColor: colors.divider },
+}));

@@ -1,0 +1,83 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { openPath } from '../../../navigation';
+import { Badge, Dot, Row, seriesColor, Stack, Tappable, Text } from '../../../shared';
+import { makeStyles, sizes, space, useIsDesktop, useTheme } from '../../../theme';
+import { instrumentPath } from '../../instrument/queries';
+import { fundPath } from '../queries';
+import { SmallPrint } from '../SmallPrint';
+import { SourceNotes, useFootnotes } from '../SourceNotes';
+import { fieldText, fieldTone } from '../wording';
+
+const FIELDS = ['expense_ratio_pct', 'return_1y_pct', 'return_3y_pct', 'return_5y_pct', 'yield_pct', 'net_assets', 'holdings_count', 'benchmark', 'market', 'asset_class', 'region', 'hedged', 'gearing'];
+
+/** On a phone the label goes above its figures, which leaves the width for four funds. */
+function GridRow({ label, funds, cell }) {
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
+  return (
+    <View role="group" aria-label={label} style={[styles.row, isDesktop && styles.across]}>
+      {(isDesktop || Boolean(label)) && (
+        <Text variant={isDesktop ? 'label' : 'caption'} tone="muted" style={isDesktop && styles.label}>
+          {label}
+        </Text>
+      )}
+      <Row gap={space.sm} align="flex-start" grow={isDesktop}>
+        {funds.map((fund, index) => (
+          <Stack key={fund.symbol} grow>
+            {cell(fund, index)}
+          </Stack>
+        ))}
+      </Row>
+    </View>
+  );
+}
+
+export function FigureGrid({ funds }) {
+  const { t } = useTranslation('etfs');
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const isDesktop = useIsDesktop();
+  const footnotes = useFootnotes(FIELDS.flatMap(field => funds.map(fund => fund.sources[field])));
+  const variant = isDesktop || funds.length < 4 ? 'label' : 'small';
+
+  const heading = (fund, index) => (
+    <Tappable role="link" style={styles.heading} onPress={() => openPath((isDesktop ? fundPath : instrumentPath)(fund.symbol))}>
+      <Row gap={5}>
+        <Dot color={seriesColor(colors, index)} />
+        <Text variant={isDesktop ? 'lead' : variant} weight="semibold">
+          {fund.symbol}
+        </Text>
+      </Row>
+      <SmallPrint numberOfLines={4}>{fund.name}</SmallPrint>
+      {fund.leveraged && <Badge tone="loss" title={fieldText(t, fund, 'gearing')} />}
+    </Tappable>
+  );
+  const figure = (fund, field) => (
+    <Text variant={variant} weight={fund[field] === null ? 'regular' : 'semibold'} tone={fieldTone(fund, field)} numeric>
+      {fieldText(t, fund, field)}
+      <Text variant={variant} weight="regular" tone="muted">
+        {footnotes.markOf(fund.sources[field])}
+      </Text>
+    </Text>
+  );
+  return (
+    <Stack gap={space.md}>
+      <View>
+        <GridRow funds={funds} cell={heading} />
+        {FIELDS.map(field => (
+          <GridRow key={field} label={t(`fields.${field}`)} funds={funds} cell={fund => figure(fund, field)} />
+        ))}
+      </View>
+      <SourceNotes footnotes={footnotes} />
+      <SmallPrint>{`${t('compare.datesDiffer')} ${t('pastReturns')}`}</SmallPrint>
+    </Stack>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  row: { gap: space.xs, paddingVertical: space.sm, borderBottomWidth: 1, borderColor: colors.divider },
+  across: { flexDirection: 'row' },
+  label: { width: 200 },
+  heading: { minHeight: sizes.touch, gap: 2, alignItems: 'flex-start' },
+}));

@@ -1,0 +1,45 @@
+import { useTranslation } from 'react-i18next';
+import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
+import { openPath } from '../../../navigation';
+import { Bleed, Section, TextLink } from '../../../shared';
+import { useIsDesktop } from '../../../theme';
+import { InstrumentRow } from '../../instrument/InstrumentRow';
+import { comparePath, fundPath } from '../queries';
+import { SmallPrint } from '../SmallPrint';
+import { SourceNotes, useFootnotes } from '../SourceNotes';
+import { fieldText } from '../wording';
+
+/** Similar funds with their fees. A row opens its fund unless `onPress` says otherwise. */
+export function SimilarRows({ funds, ...row }) {
+  const { t } = useTranslation('etfs');
+  const footnotes = useFootnotes(funds.map(fund => fund.sources.expense_ratio_pct));
+  return (
+    <>
+      <Bleed>
+        {funds.map(fund => (
+          <InstrumentRow
+            key={fund.symbol}
+            instrument={fund}
+            value={fieldText(t, fund, 'expense_ratio_pct')}
+            valueHint={`${t('fund.feeAYear')}${footnotes.markOf(fund.sources.expense_ratio_pct)}`}
+            {...row}
+          />
+        ))}
+      </Bleed>
+      <SourceNotes footnotes={footnotes} />
+      <SmallPrint>{t('fund.similarNote')}</SmallPrint>
+    </>
+  );
+}
+
+export function SimilarFunds({ fund }) {
+  const { t } = useTranslation('etfs');
+  const isDesktop = useIsDesktop();
+  if (fund.similar.length === 0) return null;
+  const symbols = [fund, ...fund.similar].slice(0, MAX_COMPARED).map(({ symbol }) => symbol);
+  return (
+    <Section title={t('fund.similar')} trailing={<TextLink title={t('fund.sideBySide')} onPress={() => openPath(comparePath(symbols))} />}>
+      <SimilarRows funds={fund.similar} onPress={isDesktop ? ({ symbol }) => openPath(fundPath(symbol)) : undefined} />
+    </Section>
+  );
+}
