@@ -5,7 +5,9 @@ import { createAlert, deleteAlert, rearmAlert } from './manageAlerts.js';
 import { alertSchema, alertsQuery, newAlertSchema, withInstrument } from './schemas.js';
 
 export function addAlertRoutes(ctx) {
-  const { route } = ctx.http;
+  const { route, socketEvent } = ctx.http;
+
+  socketEvent('alert_fired', { from: 'server', summary: 'An alert has reached its level', schema: alertSchema });
 
   route(
     { method: 'post', path: '/alerts', summary: 'Set a price alert', body: newAlertSchema, response: alertSchema },

@@ -1,10 +1,10 @@
 import { frameOf } from './outlet.js';
 
-const FLUSH_EVERY_MS = 200;
+const FLUSH_EVERY_MS = 250;
 const REPEAT_EVERY_MS = 5000;
 
 /**
- * Delivers quotes to subscribers. Five times a second, each changed symbol's newest quote is encoded once and each
+ * Delivers quotes to subscribers. Four times a second, each changed symbol's newest quote is encoded once and each
  * client gets one write. Nothing is queued for a client that is behind: it is sent the latest prices when it recovers.
  */
 export function createFanOut(ctx) {

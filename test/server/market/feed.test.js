@@ -200,7 +200,7 @@ describe('the quote stream', () => {
     server.ctx.links.feed.stop();
     passRealTime(11_000);
     const late = await connect();
-    await sleep(450);
+    await sleep(550);
     expect(pricesAt(socket)).toEqual(['302', '302']);
     expect(late.heard('heartbeat')[0]).toEqual({ silent_markets: ['ASX', 'US', 'CRYPTO'] });
     vi.restoreAllMocks();
@@ -243,7 +243,7 @@ describe('the quote stream', () => {
     wire.pause();
     await eventually(() => tickAll('1') ?? connection.writableLength > 0);
     const backlog = connection.writableLength;
-    for (const last of ['2', '3', '4']) await sleep(220, tickAll(last));
+    for (const last of ['2', '3', '4']) await sleep(270, tickAll(last));
     expect(connection.writableLength).toBeLessThan(backlog + 1000);
 
     wire.resume();
