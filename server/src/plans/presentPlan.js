@@ -44,7 +44,6 @@ export async function presentPlans(ctx, store, accountId, plans) {
 export async function readGrowth(ctx, plan) {
   const runs = await readRuns(ctx, { account_id: plan.account_id, plan_id: plan.id });
   const points = runs
-    .reverse()
     .filter(run => run.value_before !== null)
     .map(run => ({
       date: sydneyDate(run.at),

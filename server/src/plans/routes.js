@@ -1,6 +1,6 @@
 import { found } from '#core/refusal';
 import { listOf, pageQuery, slicePage, wholeListQuery } from '../http/paging.js';
-import { idParams } from '../http/schemas.js';
+import { accountRoutes, routesUnder } from '../http/routesUnder.js';
 import { presentPlans, readGrowth } from './presentPlan.js';
 import { investNow } from './runs/investNow.js';
 import { readRunPage, readRuns } from './runs/presentRun.js';
@@ -8,16 +8,6 @@ import { previewRun } from './runs/previewRun.js';
 import { previewSchema, runSchema } from './runs/schemas.js';
 import { changePlan, createPlan, previewPlan, STOPPED } from './savePlan.js';
 import { extraRun, growthSchema, newPlan, planChanges, planPreviewRequest, planPreviewSchema, planSchema } from './schemas.js';
-
-/** Makes routes under `base`, whose handlers first receive what `find(user, id)` gives. */
-export const routesUnder =
-  (ctx, base, find) =>
-  ({ method = 'get', path = '', ...route }, handle) =>
-    ctx.http.route({ method, path: `${base}/:id${path}`, params: idParams, ...route }, async request =>
-      handle(await find(request.user, request.params.id), request),
-    );
-
-export const accountRoutes = ctx => routesUnder(ctx, '/accounts', (user, id) => ctx.accounts.owned(user, id));
 
 export const RUN_LIST = { path: '/runs', query: pageQuery, response: listOf(runSchema) };
 

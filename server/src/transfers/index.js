@@ -1,1 +1,50 @@
-export const transfersArea = { name: 'transfers', setup: () => ({}) };
+import { MINUTE_MS } from '#core/calendar/dates';
+import { createCardLink } from '../links/cards.js';
+import { creditMatched } from './bankDeposits.js';
+import { amountOf } from './bookedTransfer.js';
+import { expireCardDeposits } from './cardDeposits.js';
+import { addTransferConsoleRoutes } from './consoleRoutes.js';
+import { defineTransferModels } from './models.js';
+import { transferOperations } from './operations.js';
+import { addTransferRoutes } from './routes.js';
+import { checkTransferSettings, TRANSFER_SETTINGS } from './settings.js';
+
+function setup(ctx) {
+  defineTransferModels(ctx.db);
+  const { BankAccount, BankCredit, Transfer } = ctx.db.models;
+  addTransferRoutes(ctx);
+  addTransferConsoleRoutes(ctx);
+  ctx.jobs.add({ name: 'credit_bank_deposits', everyMs: MINUTE_MS, run: () => creditMatched(ctx) });
+  ctx.jobs.add({ name: 'expire_card_deposits', everyMs: MINUTE_MS, run: now => expireCardDeposits(ctx, now) });
+
+  const ofUser = async user => ({ account_id: (await ctx.accounts.ofUser(user.id)).map(account => account.id) });
+  const rowsOf = async (Model, user, where) =>
+    Model.findAll({ where: { ...(await ofUser(user)), ...where }, order: ['seq'], raw: true });
+  const bankingOf = async user => ({
+    bank_accounts: await rowsOf(BankAccount, user),
+    bank_deposits: await rowsOf(BankCredit, user, { status: 'credited' }),
+  });
+
+  return {
+    cards: createCardLink(ctx.settings),
+    start: () => checkTransferSettings(ctx.settings),
+
+    heldAmountsSql: () => `
+      SELECT account_id, currency AS asset, true AS is_cash, amount
+      FROM transfers WHERE kind = 'withdraw' AND status = 'pending'`,
+
+    deletionBlockers: async user =>
+      (await rowsOf(Transfer, user, { status: 'pending' })).map(
+        transfer => `A ${transfer.kind === 'withdraw' ? 'withdrawal' : 'card deposit'} of ${amountOf(transfer)} is still pending.`,
+      ),
+    exportUser: async user => ({ transfers: await rowsOf(Transfer, user), ...(await bankingOf(user)) }),
+    retainUser: bankingOf,
+    async eraseUser(user) {
+      const where = await ofUser(user);
+      await BankAccount.update({ holder_name: null, bank_code: null, number: null, status: 'removed' }, { where });
+      await BankCredit.update({ narrative: null }, { where });
+    },
+  };
+}
+
+export const transfersArea = { name: 'transfers', settings: TRANSFER_SETTINGS, operations: transferOperations, setup };

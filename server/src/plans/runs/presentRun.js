@@ -1,6 +1,5 @@
-import { Op } from 'sequelize';
 import { sumsOfLeg, sumsOfRun } from '#core/plans/runSums';
-import { readCursor, toPage } from '../../http/paging.js';
+import { readSeqPage } from '../../http/seqPage.js';
 
 function triggerOf(run) {
   if (run.basket_id) return 'basket';
@@ -16,10 +15,8 @@ export function presentRun(run, orders) {
   return { ...run, ...sumsOfRun(run.amount, legs), legs, trigger: triggerOf(run) };
 }
 
-/** Runs, newest first, each with its orders and the name of its plan or basket. */
-export async function readRuns({ db }, where, limit) {
-  const { Run, Order, Plan, Basket } = db.models;
-  const runs = await Run.findAll({ where, order: [['seq', 'DESC']], limit, raw: true });
+async function presentRuns({ db }, runs) {
+  const { Order, Plan, Basket } = db.models;
   const idsOf = field => [...new Set(runs.map(run => run[field]).filter(Boolean))];
   const sourcesIn = (Model, field) =>
     Model.findAll({ attributes: ['id', 'name', 'deleted_at'], where: { id: idsOf(field) }, raw: true });
@@ -35,8 +32,11 @@ export async function readRuns({ db }, where, limit) {
   });
 }
 
-export async function readRunPage(ctx, where, { limit, cursor }) {
-  const before = readCursor(cursor);
-  const runs = await readRuns(ctx, { ...where, ...(before && { seq: { [Op.lt]: before } }) }, limit + 1);
-  return toPage(runs, limit, run => run.seq);
+/** Runs, oldest first, each with its orders and the name of its plan or basket. */
+export const readRuns = async (ctx, where) =>
+  presentRuns(ctx, await ctx.db.models.Run.findAll({ where, order: ['seq'], raw: true }));
+
+export async function readRunPage(ctx, where, query) {
+  const page = await readSeqPage(ctx.db.models.Run, where, query);
+  return { ...page, items: await presentRuns(ctx, page.items) };
 }

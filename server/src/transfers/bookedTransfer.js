@@ -1,0 +1,72 @@
+import { formatMoney } from '#core/format';
+import { dec } from '#core/money';
+import { Refusal } from '#core/refusal';
+import { settlementOf } from '#core/transfers/cash';
+import { accountOf } from '../orders/bookedOrder.js';
+
+export const amountOf = transfer => formatMoney(transfer.amount, transfer.currency);
+
+export function addTransfer(ctx, book, fields) {
+  ctx.accounts.announce(book);
+  return book.insert('transfers', {
+    ...fields,
+    account_id: book.accountId,
+    user_id: book.account.user_id,
+    created_at: book.now,
+    ended_at: fields.status === 'pending' ? null : book.now,
+  });
+}
+
+export function endTransfer(ctx, book, transfer, status, reason = null) {
+  ctx.accounts.announce(book);
+  return book.update('transfers', transfer, { status, failure_reason: reason, ended_at: book.now });
+}
+
+export const notifyOf = (ctx, book, transfer, notice) =>
+  ctx.notifications.write(book, { ...notice, link: `/transfers/${transfer.id}` });
+
+/** Puts a deposit that is done into the account's cash. */
+export function creditDeposit(ctx, book, transfer) {
+  const { id, amount, currency, method } = transfer;
+  const [contra, description] = method === 'card' ? ['cards', 'Card deposit'] : ['bank', 'Bank deposit'];
+  book.post({ currency, amount, contra, kind: 'deposit', description, refId: id });
+  notifyOf(ctx, book, transfer, {
+    kind: 'deposit_arrived',
+    title: `${amountOf(transfer)} has arrived`,
+    body: `Your ${method} deposit is ready to invest.`,
+  });
+  ctx.tell('onCashArrived', book);
+}
+
+/** A command that makes the transfer `wanted`. Sending its `id` again gives that transfer, and moves nothing more. */
+export const newTransferCommand = (account, wanted, { load = [], decide }) => ({
+  account,
+  key: `transfer ${wanted.id}`,
+  load: [{ from: 'transfers', by: { id: wanted.id, account_id: account.id } }, ...load],
+  decide,
+  onRepeat(book) {
+    const made = book.get('transfers', wanted);
+    const isSame =
+      made?.account_id === account.id &&
+      made.kind === wanted.kind &&
+      made.currency === wanted.currency &&
+      dec(made.amount).eq(wanted.amount ?? made.amount);
+    if (!isSame) throw new Refusal('id_in_use', 'That id belongs to a different transfer', { status: 409 });
+    return made;
+  },
+});
+
+/** A command that runs `act(book, transfer)` on a transfer as it stands under its owner's lock. */
+export const transferCommand = (seen, act) => ({
+  account: accountOf(seen),
+  load: [{ from: 'transfers', by: { id: seen.id } }],
+  decide: book => act(book, book.get('transfers', seen)),
+});
+
+/** Rows to load for `settlementIn`. Whatever has settled by `now` stays settled, so an early `now` does no harm. */
+export const unsettledRows = (accountId, now) => [
+  { from: 'ledger_entries', by: { account_id: accountId }, where: `is_cash AND settles_at > '${now.toISOString()}'` },
+];
+
+export const settlementIn = (book, currency) =>
+  settlementOf(book.cash(currency), book.find('ledger_entries', { account_id: book.accountId, is_cash: true }), book.now);

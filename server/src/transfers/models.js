@@ -1,0 +1,54 @@
+import { DAY, DECIMAL, INSTANT, INTEGER, key, serial, TEXT, UUID, uuidKey } from '../db/columns.js';
+
+export function defineTransferModels(db) {
+  const owned = () => ({ id: uuidKey(), seq: serial(), account_id: UUID, user_id: UUID, currency: TEXT, status: TEXT });
+
+  db.define('DepositReference', 'deposit_references', { account_id: key(UUID), reference: TEXT });
+
+  db.define('BankAccount', 'bank_accounts', {
+    ...owned(),
+    holder_name: TEXT,
+    bank_code: TEXT,
+    number: TEXT,
+    rejection: TEXT,
+    created_at: INSTANT,
+  });
+
+  db.define('PaymentBatch', 'payment_batches', {
+    id: uuidKey(),
+    seq: serial(),
+    currency: TEXT,
+    count: INTEGER,
+    total: DECIMAL,
+    pay_date: DAY,
+    created_by: TEXT,
+    created_at: INSTANT,
+  });
+
+  db.define('Transfer', 'transfers', {
+    ...owned(),
+    kind: TEXT,
+    method: TEXT,
+    amount: DECIMAL,
+    failure_reason: TEXT,
+    to_amount: DECIMAL,
+    to_currency: TEXT,
+    fee: DECIMAL,
+    fx_rate: DECIMAL,
+    bank_account_id: UUID,
+    batch_id: UUID,
+    created_at: INSTANT,
+    ended_at: INSTANT,
+  });
+
+  db.define('BankCredit', 'bank_credits', {
+    ...owned(),
+    likeness: TEXT,
+    date: DAY,
+    amount: DECIMAL,
+    balance: DECIMAL,
+    narrative: TEXT,
+    reason: TEXT,
+    imported_at: INSTANT,
+  });
+}

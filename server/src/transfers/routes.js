@@ -1,0 +1,108 @@
+import { Op } from 'sequelize';
+import { found } from '#core/refusal';
+import { settlementOf } from '#core/transfers/cash';
+import { checkCanDeposit } from '#core/transfers/requests';
+import { readCash } from '../accounts/valueAccount.js';
+import { listOf, pageQuery } from '../http/paging.js';
+import { accountRoutes, routesUnder } from '../http/routesUnder.js';
+import { readSeqPage } from '../http/seqPage.js';
+import { addBankAccount, removeBankAccount } from './bankAccounts.js';
+import { referenceOf } from './bankDeposits.js';
+import { receiveCardCallback, startCardDeposit } from './cardDeposits.js';
+import { convertCash, offerRate } from './convert.js';
+import { presentTransfers } from './presentTransfers.js';
+import {
+  bankAccountSchema,
+  cardCallback,
+  fundingSchema,
+  newBankAccount,
+  newCardDeposit,
+  newConversion,
+  newWithdrawal,
+  rateSchema,
+  transferSchema,
+} from './schemas.js';
+import { operatorAccounts } from './settings.js';
+import { cancelTransfer, requestWithdrawal } from './withdraw.js';
+
+const NOT_REMOVED = { status: { [Op.ne]: 'removed' } };
+
+async function readFunding(ctx, account) {
+  checkCanDeposit(account);
+  const now = ctx.clock.now();
+  const unsettled = await ctx.db.models.LedgerEntry.findAll({
+    where: { account_id: account.id, is_cash: true, settles_at: { [Op.gt]: now } },
+    raw: true,
+  });
+  const balances = await readCash(ctx, account.id);
+  return {
+    reference: await referenceOf(ctx, account.id),
+    pay_to: operatorAccounts(ctx.settings),
+    takes_cards: Boolean(ctx.transfers.cards),
+    withdrawable: balances.map(balance => ({ currency: balance.currency, ...settlementOf(balance, unsettled, now) })),
+  };
+}
+
+export function addTransferRoutes(ctx) {
+  const { Transfer, BankAccount } = ctx.db.models;
+  const owned = (Model, what) => async (user, id) =>
+    found(await Model.findOne({ where: { id, user_id: user.id }, raw: true }), what);
+  const accountRoute = accountRoutes(ctx);
+  const transferRoute = routesUnder(ctx, '/transfers', owned(Transfer, 'Transfer'));
+  const present = async transfer => (await presentTransfers(ctx, [transfer]))[0];
+  const newTransferRoute = (route, make) =>
+    accountRoute({ ...route, method: 'post', response: transferSchema, status: 201 }, async (account, request) =>
+      present(await make(ctx, account, request.body, request)),
+    );
+
+  accountRoute(
+    { path: '/funding', summary: 'How to deposit, and how much can be withdrawn', response: fundingSchema },
+    account => readFunding(ctx, account),
+  );
+  accountRoute(
+    { path: '/conversion-rate', summary: 'The rate and fee of a conversion, held for a minute', response: rateSchema },
+    account => offerRate(ctx, account),
+  );
+  accountRoute(
+    { path: '/transfers', summary: 'Deposits, withdrawals and conversions', query: pageQuery, response: listOf(transferSchema) },
+    async (account, { query }) => {
+      const page = await readSeqPage(Transfer, { account_id: account.id }, query);
+      return { ...page, items: await presentTransfers(ctx, page.items) };
+    },
+  );
+
+  newTransferRoute({ path: '/card-deposits', summary: 'Start a card deposit', body: newCardDeposit }, startCardDeposit);
+  newTransferRoute({ path: '/withdrawals', summary: 'Withdraw settled cash', body: newWithdrawal }, requestWithdrawal);
+  newTransferRoute({ path: '/conversions', summary: 'Convert between AUD and USD', body: newConversion }, convertCash);
+
+  transferRoute({ summary: 'One transfer', response: transferSchema }, present);
+  transferRoute(
+    { method: 'post', path: '/cancel', summary: 'Cancel a transfer that has not been sent', response: transferSchema },
+    async transfer => present(await cancelTransfer(ctx, transfer)),
+  );
+
+  ctx.http.route(
+    { method: 'post', path: '/card-callbacks', access: 'public', summary: "The card page's signed result", body: cardCallback },
+    ({ body }) => receiveCardCallback(ctx, body),
+  );
+
+  accountRoute(
+    { path: '/bank-accounts', summary: 'Where withdrawals can go', query: pageQuery, response: listOf(bankAccountSchema) },
+    (account, { query }) => readSeqPage(BankAccount, { account_id: account.id, ...NOT_REMOVED }, query),
+  );
+  accountRoute(
+    {
+      method: 'post',
+      path: '/bank-accounts',
+      summary: 'Add a bank account, for operations to verify',
+      body: newBankAccount,
+      response: bankAccountSchema,
+      status: 201,
+    },
+    (account, request) => addBankAccount(ctx, account, request.body, request),
+  );
+  routesUnder(ctx, '/bank-accounts', owned(BankAccount, 'Bank account'))(
+    { method: 'delete', summary: 'Remove a bank account', response: bankAccountSchema },
+    bankAccount => removeBankAccount(ctx, bankAccount),
+  );
+}

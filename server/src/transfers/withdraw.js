@@ -1,0 +1,112 @@
+import { randomUUID } from 'node:crypto';
+import { formatSydneyTime } from '#core/calendar/dates';
+import { formatMoney } from '#core/format';
+import { dec } from '#core/money';
+import { found, Refusal } from '#core/refusal';
+import { checkCanTransfer, MAX_PAYMENT, withdrawalApproval } from '#core/transfers/requests';
+import { payOut, yieldRows } from '../yields/accrueYield.js';
+import { endingOf, mailHolders } from './bankAccounts.js';
+import {
+  addTransfer,
+  amountOf,
+  endTransfer,
+  newTransferCommand,
+  notifyOf,
+  settlementIn,
+  transferCommand,
+  unsettledRows,
+} from './bookedTransfer.js';
+
+function checkSettled(amount, currency, { settled, unsettled, settles_at: settlesAt }) {
+  const money = figure => formatMoney(figure, currency);
+  if (amount.gt(settled) || amount.eq(0)) {
+    const later = settlesAt ? ` Another ${money(unsettled)} from sales settles by ${formatSydneyTime(settlesAt)}.` : '';
+    throw new Refusal('insufficient_cash', `You can withdraw up to ${money(settled)}.${later}`);
+  }
+  if (amount.gt(MAX_PAYMENT)) throw new Refusal('invalid_request', `Withdraw at most ${money(MAX_PAYMENT)} at a time`);
+}
+
+/** Holds settled cash for a payment to a verified bank account. */
+export async function requestWithdrawal(ctx, account, { approval, ...request }, { user, session }) {
+  checkCanTransfer(account);
+  const where = { id: request.bank_account_id, account_id: account.id };
+  const bankAccount = found(await ctx.db.models.BankAccount.findOne({ where, raw: true }), 'Bank account');
+  if (await ctx.auth.isCoolingOff(user.id)) {
+    throw new Refusal('cooling_off', 'To protect you, withdrawals are paused for 24 hours after a password reset');
+  }
+  await ctx.approvals.verify({ user, session, approval, subject: withdrawalApproval(account.id, request) });
+
+  const { currency } = bankAccount;
+  const wanted = { id: request.id ?? randomUUID(), kind: 'withdraw', currency, amount: request.amount };
+  let made;
+  const command = newTransferCommand(account, wanted, {
+    load: [{ from: 'bank_accounts', by: { id: bankAccount.id } }, ...unsettledRows(account.id, ctx.clock.now()), ...yieldRows(account.id)],
+    decide(book) {
+      checkCanTransfer(book.account);
+      if (book.get('bank_accounts', bankAccount).status !== 'verified') {
+        throw new Refusal('bank_account_unverified', 'Withdrawals go only to a bank account that we have verified');
+      }
+      if (request.everything) payOut(ctx, book, currency);
+      const settlement = settlementIn(book, currency);
+      const amount = dec(request.amount ?? settlement.settled);
+      checkSettled(amount, currency, settlement);
+      book.hold(currency, amount);
+      made = addTransfer(ctx, book, { ...wanted, amount, method: 'bank', status: 'pending', bank_account_id: bankAccount.id });
+      return made;
+    },
+  });
+  const tell = ([transfer]) =>
+    transfer === made &&
+    mailHolders(ctx, user, account, {
+      subject: `A withdrawal of ${amountOf(transfer)} was requested`,
+      text: `${amountOf(transfer)} will be paid to ${endingOf(bankAccount)}.`,
+    });
+  return (await ctx.books.runTogether([command], tell))[0];
+}
+
+/** The owner may call off a card deposit that is unpaid, or a withdrawal that has not gone to the bank. */
+export const cancelTransfer = (ctx, seen) =>
+  ctx.books.run(
+    transferCommand(seen, (book, transfer) => {
+      if (transfer.status === 'failed') return transfer;
+      if (transfer.status === 'done' || transfer.batch_id) {
+        throw new Refusal('too_late', 'This transfer has already been sent, so it cannot be cancelled');
+      }
+      if (transfer.kind === 'withdraw') book.release(transfer.currency, transfer.amount);
+      return endTransfer(ctx, book, transfer, 'failed', 'You cancelled it.');
+    }),
+  );
+
+const postPayment = (book, { id, currency }, amount, description) =>
+  book.post({ currency, amount, contra: 'bank', kind: 'withdrawal', description, refId: id });
+
+/** Says whether the payment was still pending. */
+export function markPaid(ctx, book, transfer) {
+  if (transfer.status !== 'pending') return false;
+  if (!transfer.batch_id) throw new Refusal('not_batched', 'This payment is not in a batch, so it cannot have been made');
+  book.release(transfer.currency, transfer.amount);
+  postPayment(book, transfer, dec(transfer.amount).neg(), 'Withdrawal');
+  notifyOf(ctx, book, endTransfer(ctx, book, transfer, 'done'), {
+    kind: 'withdrawal_paid',
+    title: `${amountOf(transfer)} has been sent to your bank`,
+    body: 'It can take a few business days to show there.',
+  });
+  return true;
+}
+
+/** Gives the money back, even where the bank returns a payment that was marked done. Says whether there was any to give. */
+export function markFailed(ctx, book, transfer, reason) {
+  if (transfer.status === 'failed') return false;
+  if (transfer.status === 'done') postPayment(book, transfer, transfer.amount, 'Withdrawal returned by the bank');
+  else book.release(transfer.currency, transfer.amount);
+  notifyOf(ctx, book, endTransfer(ctx, book, transfer, 'failed', reason), {
+    kind: 'withdrawal_failed',
+    title: `Your withdrawal of ${amountOf(transfer)} failed`,
+    body: `${reason} The money is back in your cash.`,
+  });
+  if (book.account.state === 'closed') {
+    const message = `${amountOf(transfer)} came back to a closed account. Its former holder is owed it.`;
+    ctx.exceptions.write(book, { kind: 'returned_payment', message, detail: { transfer_id: transfer.id } });
+  }
+  return true;
+}
