@@ -39,8 +39,6 @@ export function upcomingRuns(plan, now, calendar, count) {
   }));
 }
 
-export const nextRun = (plan, now, calendar) => upcomingRuns(plan, now, calendar, 2).find(run => !run.skipped);
-
 const warningTimes = new Map();
 
 function warningTime(date) {
