@@ -32,7 +32,7 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
   const where = { id: request.bank_account_id, account_id: account.id };
   const bankAccount = found(await ctx.db.models.BankAccount.findOne({ where, raw: true }), 'Bank account');
   if (await ctx.auth.isCoolingOff(user.id)) {
-    throw new Refusal('cooling_off', 'To protect you, withdrawals are paused for 24 hours after a password reset');
+    throw new Refusal('recent_password_reset', 'To protect you, withdrawals are paused for 24 hours after a password reset');
   }
   await ctx.approvals.verify({ user, session, approval, subject: withdrawalApproval(account.id, request) });
 

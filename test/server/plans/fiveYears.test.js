@@ -1,0 +1,168 @@
+import { DateTime } from 'luxon';
+import { expect, it } from 'vitest';
+import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
+import { dec, roundDown, sum, sumOf } from '#core/money';
+import { startPlan } from '#core/plans/revise';
+import { splitAmount } from '#core/plans/split';
+import { totalCarry } from '#core/plans/timetable';
+import { readRuns } from '../../../server/src/plans/runs/presentRun.js';
+import { audit } from '../../../server/src/system/audit.js';
+import { openBareServer } from '../../support/bareServer.js';
+import { seededRandom } from '../../support/seededRandom.js';
+import { expectSumHolds } from './planner.js';
+
+const SEED = process.env.BROLGA_TEST_SEED ?? '1';
+const LAST_DAY = '2032-04-02';
+const LISTINGS = [
+  ['VAS.AX', 'etf', 100],
+  ['BHP.AX', 'share', 42],
+  ['IOO.AX', 'etf', 185],
+  ['VOO', 'etf', 500],
+  ['AAPL', 'share', 200],
+];
+// Mondays and Fridays meet most holidays, and the ends of months meet February.
+const SCHEDULES = [
+  ['weekly', '2027-03-08'],
+  ['fortnightly', '2027-03-08'],
+  ['fortnightly', '2027-03-26'],
+  ['monthly', '2027-03-31'],
+  ['monthly', '2027-03-29'],
+];
+const random = seededRandom(`plans ${SEED}`);
+const prices = new Map(LISTINGS.map(([symbol, , price]) => [symbol, dec(price)]));
+
+/** Fills most orders, and rejects, cancels or half fills the rest. */
+function unreliableBroker() {
+  const inbox = [];
+  let host;
+  function reportsFor({ kind, order_id, instrument, qty, amount, limit_price: limit }, at) {
+    const price = prices.get(instrument.symbol);
+    const ending = { order_id, at, kind: 'cancelled' };
+    if (kind !== 'new' || price.gt(limit)) return [ending];
+    const luck = seededRandom(`${SEED} ${at.toISOString()} ${instrument.symbol} ${qty ?? amount}`);
+    if (luck.chance(0.04)) return [{ ...ending, kind: 'rejected', reason: 'Refused' }];
+    const whole = dec(qty ?? roundDown(dec(amount).div(price), 6));
+    const part = luck.chance(0.06) ? roundDown(whole.div(2), qty ? 0 : 6) : whole;
+    const fill = { order_id, at, kind: 'fill', exec_id: order_id, qty: part.toFixed(), price: price.toFixed() };
+    return part.eq(whole) ? [{ ...fill, is_final: true }] : [...(part.gt(0) ? [fill] : []), ending];
+  }
+  return {
+    takesAmounts: true,
+    start: given => (host = given),
+    stop() {},
+    isUp: () => true,
+    stage: instructions => inbox.push(...instructions),
+    flush() {},
+    answer: at => inbox.length > 0 && host.onReports(inbox.splice(0).flatMap(instruction => reportsFor(instruction, at))),
+  };
+}
+
+function randomPlan([frequency, start_date], index) {
+  // The last plan is all US, so that one runs on New York's clock.
+  const choices = LISTINGS.slice(index === SCHEDULES.length - 1 ? 3 : 0).map(([symbol]) => symbol);
+  const symbols = choices.filter((symbol, at) => at === 0 || random.chance(0.5));
+  const pcts = splitAmount(100, symbols.map(() => random.pick([1, 20, 50, 90])));
+  return {
+    frequency,
+    start_date,
+    end_date: LAST_DAY,
+    legs: symbols.map((symbol, at) => ({ symbol, pct: pcts[at].toFixed() })),
+    amount: dec(random.between(1000, 60_000)).div(100).toFixed(2),
+    currency: index % 3 === 2 ? 'USD' : 'AUD',
+    keep_to_targets: random.chance(0.4),
+  };
+}
+
+/** Dies with the first due plan's transaction written, and either committed or not. The others never start. */
+async function dieInMidRun(server, commits) {
+  const { books, jobs } = server.ctx;
+  await new Promise(dead => {
+    books.run = command => {
+      books.run = () => new Promise(() => {});
+      books.runTogether([command], () => commits || Promise.reject(new Error('Killed'))).then(dead, dead);
+      return books.run();
+    };
+    jobs.step('run_plans').then(dead);
+  });
+  await server.restart();
+  await server.ctx.market.quotes([...prices.keys()]);
+}
+
+/** Worked out with Luxon's date arithmetic, apart from the schedule under test. */
+function expectedDues({ start_date, frequency }) {
+  const step = count => ({ weekly: { weeks: count }, fortnightly: { weeks: 2 * count }, monthly: { months: count } })[frequency];
+  const dates = Array.from({ length: 300 }, (unused, count) => DateTime.fromISO(start_date).plus(step(count)).toISODate());
+  return dates.filter(date => date <= LAST_DAY);
+}
+
+function checkPlan(plan, runs, calendar) {
+  expect(runs.map(run => run.due)).toEqual(expectedDues(plan));
+  let carry = dec(0);
+  for (const run of runs) {
+    expectSumHolds(run);
+    expect(run.spent.plus(run.fees).lte(carry.plus(run.amount))).toBe(true);
+    carry = carry.plus(run.carry_change);
+    expect([carry.gte(0), run.returned.gte(0), run.in_open_orders.eq(0)]).toEqual([true, true, true]);
+    if (run.outcome !== 'placed') continue;
+    const local = DateTime.fromJSDate(run.at, { zone: plan.markets.includes('ASX') ? 'Australia/Sydney' : 'America/New_York' });
+    expect(local.toFormat('HHmm')).toMatch(/^(10[3-5]|1[1-5])/);
+    expect(plan.markets.every(market => calendar.isTradingDay(market, local.toISODate()))).toBe(true);
+  }
+  expect(totalCarry(plan).toFixed(2)).toBe(carry.toFixed(2));
+  expect(sumOf(runs, 'spent').plus(sumOf(runs, 'fees')).toFixed(2)).toBe(plan.invested);
+}
+
+it(`gives each due date of five years exactly one run that adds up (seed ${SEED})`, { timeout: 400_000 }, async ({ onTestFinished }) => {
+  const venues = { asx_broker: unreliableBroker(), us_broker: unreliableBroker() };
+  const server = await openBareServer({ instruments: LISTINGS.map(([symbol, kind]) => ({ symbol, class: kind })), venues });
+  onTestFinished(server.close);
+  const { clock } = server;
+  const calendar = server.ctx.controls.calendar();
+  const step = job => server.ctx.jobs.step(job);
+
+  const accounts = [(await server.investor()).account, (await server.investor()).account];
+  const terms = SCHEDULES.map(randomPlan).map((plan, index) => ({ ...plan, account: accounts[index < 2 ? 0 : 1] }));
+  for (const { account, ...plan } of terms) {
+    const owner = { account_id: account.id, user_id: account.user_id, created_at: clock.now() };
+    await server.ctx.db.models.Plan.create({ ...startPlan(plan, clock.now(), calendar), ...owner });
+  }
+
+  const deaths = [];
+  const NEXT_EVENT = 'SELECT (SELECT min(check_at) FROM plans) AS run, (SELECT min(send_at) FROM orders) AS send';
+  for (let turn = 0; ; turn += 1) {
+    const { run, send } = await server.ctx.db.one(NEXT_EVENT);
+    if (!run && !send) break;
+    const downtime = random.chance(0.12) ? random.between(0, 45) * DAY_MS + random.between(0, 23) * HOUR_MS : 0;
+    clock.advance(Math.max(Math.min(run ?? Infinity, send ?? Infinity) - clock.now(), 0) + downtime);
+    server.quote('AUDUSD', dec(random.between(6200, 6800)).div(10_000));
+    for (const [symbol, price] of prices) {
+      prices.set(symbol, roundDown(price.times(random.between(970, 1031)).div(1000), 2));
+      server.quote(symbol, prices.get(symbol));
+    }
+    if (turn % 40 === 0) {
+      for (const plan of terms) await server.deposit(plan.account, plan.currency, dec(plan.amount).times(random.between(3, 9)));
+    }
+
+    if (run && run <= clock.now()) {
+      if (deaths.length < 2 && turn > 100 * (deaths.length + 1) && !downtime) deaths.push(await dieInMidRun(server, deaths.length > 0));
+      // Both schedulers read the same due plans before either has committed.
+      await Promise.all([step('run_plans'), step('run_plans')]);
+    }
+    for (const [name, venue] of Object.entries(venues)) await step(`send_to_${name}`).then(() => venue.answer(clock.now()));
+    await step('settle_runs');
+  }
+
+  const { ctx } = server;
+  const runs = await readRuns(ctx, {});
+  for (const plan of await ctx.db.query('SELECT * FROM plans')) checkPlan(plan, runs.filter(run => run.plan_id === plan.id), calendar);
+
+  // The ledger knows nothing of runs, yet must agree with them to the cent.
+  for (const { asset, paid } of await ctx.db.query("SELECT asset, -sum(amount) AS paid FROM ledger_entries WHERE is_cash AND kind <> 'deposit' GROUP BY asset")) {
+    const own = runs.filter(run => run.currency === asset);
+    expect(sum(own.flatMap(run => [run.spent, run.fees])).toFixed(2)).toBe(dec(paid).toFixed(2));
+  }
+  expect((await audit(ctx)).problems).toEqual([]);
+  expect(deaths).toHaveLength(2);
+  expect(new Set(runs.map(run => run.outcome))).toEqual(new Set(['placed', 'skipped', 'missed']));
+  expect(runs.filter(run => run.outcome === 'placed').length).toBeGreaterThan(150);
+});

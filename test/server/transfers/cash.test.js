@@ -1,0 +1,313 @@
+import { randomUUID } from 'node:crypto';
+import fs from 'node:fs';
+import { DateTime } from 'luxon';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
+import { signCardMessage } from '../../../server/src/links/cards.js';
+import { hasPublicData, publicData } from '../../support/publicData.js';
+import { signedInReviewer } from '../../support/reviewer.js';
+import { accepted, startTestSandbox } from '../../support/sandbox.js';
+import { workbook } from '../../support/workbook.js';
+
+const AUD_BANK = { currency: 'AUD', holder_name: 'Zoë O’Neil', bank_code: '062-692', number: '0432 1432' };
+const USD_BANK = { currency: 'USD', holder_name: '=Zoe, "Z"', bank_code: 'ctbaau2s', number: '00123456789' };
+
+let brolga;
+let reviewer;
+
+beforeAll(async () => {
+  brolga = await startTestSandbox();
+  reviewer = await signedInReviewer(brolga);
+  await brolga.pin('AUDUSD', '0.65');
+  await brolga.pin('VOO', '500');
+});
+afterAll(() => brolga.close());
+
+const operate = async (name, input) => accepted(await reviewer.run(name, input));
+const wait = ms => brolga.setClock(brolga.ctx.clock.now().getTime() + ms);
+
+async function customer(cash, more) {
+  const investor = await brolga.investor({ cash, ...more });
+  const base = `/accounts/${investor.account_id}`;
+  const read = async path => accepted(await investor.get(base + path));
+  const send = async (path, body) => (await investor.post(base + path, { approval: investor.approval, ...body })).body;
+  return {
+    ...investor,
+    read,
+    send,
+    balance: async currency => (await read('/cash')).items.find(item => item.currency === currency),
+    switchYield: isOn => investor.patch(base, { yield_enabled: isOn }),
+    async verifiedBank(details) {
+      const { id } = await send('/bank-accounts', details);
+      await operate('verify-bank-account', { id });
+      return request => send('/withdrawals', { bank_account_id: id, ...request });
+    },
+  };
+}
+
+async function upload(content, currency = 'AUD') {
+  const form = new FormData();
+  form.set('file', new Blob([Array.isArray(content) ? content.join('\r\n') : content]), 'statement');
+  form.set('currency', currency);
+  return (await reviewer.post('/console/bank-statements', form)).body;
+}
+
+describe('bank statements', () => {
+  it('credit equal deposits twice, and overlapping statements once, in any layout', async () => {
+    const ann = await customer();
+    const { reference } = await ann.read('/funding');
+    const line = (day, balance) => `0${day}/03/2027,"+1,000.00","Fast Transfer ${reference.toLowerCase()}","+${balance}.00"`;
+    const first = [line(1, 1000), line(1, 2000)];
+    const results = await Promise.all([upload(first), upload(first)]);
+    expect(results.map(result => result.already_seen).sort()).toEqual([0, 2]);
+    expect(await upload([line(2, 3000), ...first.toReversed()])).toMatchObject({ credited: 1, already_seen: 2 });
+
+    const resaved = [['Date', 'Amount', 'Transaction Details', 'Balance'], ['2-Mar-27', 1000, reference, 3000]];
+    expect(await upload(workbook(resaved))).toMatchObject({ credited: 0, queued: 0, already_seen: 1 });
+    expect((await ann.balance('AUD')).available).toBe('3000.00');
+    expect((await ann.read('/transfers')).items).toMatchObject(Array(3).fill({ kind: 'deposit', status: 'done' }));
+  });
+
+  it('queue what cannot be matched, for one decision each', async () => {
+    const ann = await customer();
+    const { reference } = await ann.read('/funding');
+    const typo = reference.replace(/\d$/, digit => (Number(digit) + 1) % 10);
+    expect(await upload([`01/03/2027,70.00,${typo},70`, '01/03/2027,5.00,Interest,75'], 'USD')).toMatchObject({ queued: 2 });
+    const [mistyped, interest] = accepted(await reviewer.get('/console/bank-credits')).items;
+    const assignments = await Promise.all([1, 2].map(() => reviewer.run('assign-deposit', { id: mistyped.id, account: reference })));
+    expect(assignments.map(reply => reply.status).sort()).toEqual([200, 404]);
+    await operate('dismiss-deposit', { id: interest.id, reason: 'not_a_deposit' });
+    expect((await ann.balance('USD')).available).toBe('70.00');
+    expect(accepted(await reviewer.get('/console/bank-credits')).items).toEqual([]);
+    expect((await ann.get('/console/bank-credits')).status).toBe(401);
+  });
+
+  it('change nothing when one line cannot be read', async () => {
+    const ann = await customer();
+    const good = `01/03/2027,9.00,${(await ann.read('/funding')).reference},9`;
+    for (const bad of ['31/02/2027,1.00,x,1', '01/03/2027,ten,x,1', '01/03/2027,1,000.00,x,1', '01/03/2027,25']) {
+      expect((await upload([good, bad])).message).toMatch(/^Line 2/);
+    }
+    expect((await ann.balance('AUD')).available).toBe('0.00');
+  });
+
+  it.skipIf(!hasPublicData)("read three banks' own layouts", async () => {
+    const results = [];
+    for (const bank of ['commbank', 'nab', 'westpac']) results.push(await upload(fs.readFileSync(publicData('bank', `${bank}.csv`))));
+    expect(results).toMatchObject([7, 2, 2].map(debits => ({ debits, queued: 1 })));
+    expect(accepted(await reviewer.get('/console/bank-credits')).items).toMatchObject([
+      { date: '2026-10-05', amount: '4000.00' },
+      { date: '2026-10-09', amount: '250.00' },
+      { date: '2026-10-15', amount: '4000.00' },
+    ]);
+  });
+});
+
+describe('card deposits', () => {
+  async function callBack({ id, amount, currency }, outcome, changes) {
+    const fields = { transfer_id: id, amount, currency, outcome };
+    const signature = signCardMessage(brolga.ctx.settings.BROLGA_CARD_SECRET, 'callback', fields);
+    return (await brolga.anonymous.post('/card-callbacks', { ...fields, signature, ...changes })).status;
+  }
+
+  it('are credited once, and only on a signed callback for the right amount', async () => {
+    const ann = await customer();
+    const deposit = await ann.send('/card-deposits', { amount: '250', currency: 'AUD' });
+    const pageSignature = new URL(deposit.payment_url).searchParams.get('signature');
+    expect(await callBack(deposit, 'approved', { signature: pageSignature })).toBe(401);
+    expect(await callBack(deposit, 'declined', { outcome: 'approved' })).toBe(401);
+    expect(await callBack({ ...deposit, amount: '2.50' }, 'approved')).toBe(422);
+    expect((await ann.balance('AUD')).available).toBe('0.00');
+
+    expect(await Promise.all([1, 2, 3].map(() => callBack(deposit, 'approved')))).toEqual([204, 204, 204]);
+    await callBack(deposit, 'declined');
+    expect((await ann.balance('AUD')).available).toBe('250.00');
+    expect((await ann.read('/transfers')).items).toMatchObject([{ status: 'done', payment_url: null }]);
+  });
+
+  it('fail when declined or left unpaid, yet a late payment still counts', async () => {
+    const ann = await customer();
+    const start = () => ann.send('/card-deposits', { amount: '10', currency: 'USD' });
+    const [declined, late] = [await start(), await start()];
+    await callBack(declined, 'declined');
+    await wait(HOUR_MS);
+    expect((await ann.read('/transfers')).items.map(transfer => transfer.status)).toEqual(['failed', 'failed']);
+    await callBack(late, 'approved');
+    expect((await ann.balance('USD')).available).toBe('10.00');
+  });
+});
+
+it('converts at the rate that was shown, once', async () => {
+  const ann = await customer({ AUD: '2000' });
+  const { rate_token } = await ann.read('/conversion-rate');
+  await brolga.pin('AUDUSD', '0.64');
+  const request = { id: randomUUID(), currency: 'AUD', amount: '1000', rate_token };
+  const replies = await Promise.all([1, 2].map(() => ann.send('/conversions', request)));
+  expect(replies).toMatchObject(Array(2).fill({ id: request.id, fee: '5.00', to_amount: '646.75', status: 'done' }));
+  expect((await ann.read('/cash')).items).toMatchObject([{ available: '1000.00' }, { available: '646.75' }]);
+
+  const refusal = async changes => (await ann.send('/conversions', { ...request, id: undefined, ...changes })).code;
+  expect(await refusal({ id: request.id, amount: '5' })).toBe('id_in_use');
+  expect(await refusal({ rate_token: rate_token.replace('0.65', '0.95') })).toBe('rate_expired');
+  expect(await refusal({ amount: '1000.01' })).toBe('insufficient_cash');
+  await brolga.pin('AUDUSD', '0.65');
+});
+
+it('moves no real money in a paper or pending account', async () => {
+  const ann = await customer({}, { account_type: 'smsf', state: 'pending_review' });
+  const deposit = { amount: '10', currency: 'USD' };
+  expect((await ann.send('/card-deposits', deposit)).code).toBe('pending_review');
+  const paper = accepted(await ann.post('/paper'));
+  for (const path of ['card-deposits', 'conversions']) {
+    expect((await ann.post(`/accounts/${paper.id}/${path}`, deposit)).body.code).toBe('paper_account');
+  }
+});
+
+describe('withdrawals', () => {
+  it("go only to the account's own verified bank account, with approval", async () => {
+    const [ann, bob] = [await customer({ AUD: '100' }), await customer({ AUD: '100' })];
+    const request = { bank_account_id: (await ann.send('/bank-accounts', AUD_BANK)).id, amount: '10' };
+    expect((await ann.send('/withdrawals', request)).code).toBe('bank_account_unverified');
+    await operate('verify-bank-account', { id: request.bank_account_id });
+    expect((await bob.send('/withdrawals', request)).code).toBe('not_found');
+    expect((await ann.send('/withdrawals', { ...request, approval: bob.approval })).code).toBe('approval_failed');
+
+    const { id } = await ann.send('/withdrawals', request);
+    expect((await ann.send('/withdrawals', { ...request, id })).id).toBe(id);
+    expect(await ann.balance('AUD')).toMatchObject({ available: '90.00', held: '10.00' });
+    expect((await ann.delete(`/bank-accounts/${request.bank_account_id}`)).body.code).toBe('in_use');
+    await brolga.settle();
+    expect((await brolga.mail(ann.email)).filter(mail => mail.subject.includes('withdrawal'))).toHaveLength(1);
+    expect((await operate('audit')).ok).toBe(true);
+    await Promise.all([1, 2].map(() => ann.post(`/transfers/${id}/cancel`)));
+    expect(await ann.balance('AUD')).toMatchObject({ available: '100.00', held: '0.00' });
+  });
+
+  it('are each paid in one ABA batch, and a failure returns the money', async () => {
+    const ann = await customer({ AUD: '5000' });
+    const withdraw = await ann.verifiedBank(AUD_BANK);
+    const [paid, failed] = [await withdraw({ amount: '1234.56' }), await withdraw({ amount: '0.07' })];
+    const attempts = await Promise.all([1, 2].map(() => reviewer.run('batch-payments', { currency: 'AUD' })));
+    expect(attempts.map(reply => reply.status).sort()).toEqual([200, 422]);
+    const [batch] = accepted(await reviewer.get('/console/payment-batches')).items;
+    expect(batch).toMatchObject({ count: 2, pending_count: 2, total: '1234.63' });
+    expect((await ann.post(`/transfers/${paid.id}/cancel`)).body.code).toBe('too_late');
+
+    const lines = accepted(await reviewer.get(`/console/payment-batches/${batch.id}/file`)).split('\r\n');
+    expect(lines.map(line => Buffer.byteLength(line))).toEqual([120, 120, 120, 120]);
+    expect(lines[0]).toMatch(/^0 {17}01SBX {7}Sandbox Client Money {6}000001Withdrawals 030327 {40}$/);
+    expect(lines[1]).toMatch(/^1062-692 04321432 500000123456Zoe O'Neil {22}Brolga \d+ +000-000 10000001Sandbox Client M0{8}$/);
+    expect(lines[3]).toMatch(/^7999-999 {12}000012346300001234630{10} {24}000002 {40}$/);
+
+    await operate('fail-payment', { id: failed.id, reason: 'wrong_details' });
+    await Promise.all([1, 2].map(() => operate('complete-batch', { id: batch.id })));
+    expect(await ann.balance('AUD')).toMatchObject({ available: '3765.44', held: '0.00' });
+    await operate('fail-payment', { id: paid.id, reason: 'account_closed' });
+    expect((await reviewer.run('fail-payment', { id: paid.id, reason: 'account_closed' })).status).toBe(422);
+    expect((await ann.balance('AUD')).available).toBe('5000.00');
+  });
+
+  it('in USD are paid from a CSV file, in which names stay text', async () => {
+    const withdraw = await (await customer({ USD: '80' })).verifiedBank(USD_BANK);
+    await withdraw({ everything: true });
+    const { subject: id } = await operate('batch-payments', { currency: 'USD' });
+    const file = accepted(await reviewer.get(`/console/payment-batches/${id}/file`));
+    expect(file).toContain(`"'=Zoe, ""Z""",CTBAAU2S,00123456789,USD,80.00`);
+  });
+
+  it('never spend the same cash as a buy that races them', async () => {
+    const ann = await customer({ USD: '2500' });
+    const withdraw = await ann.verifiedBank(USD_BANK);
+    const drafts = await Promise.all([1, 2, 3, 4].map(() => ann.draft({ symbol: 'VOO', qty: '1', limit_price: '500' })));
+    const buy = async ({ body: { id } }) => (await ann.submit({ id, warnings: [{ code: 'duplicate' }] })).body;
+    const replies = await Promise.all(drafts.flatMap(draft => [withdraw({ amount: '500' }), buy(draft)]));
+    expect(replies.map(reply => reply.code).filter(Boolean)).toEqual(Array(3).fill('insufficient_cash'));
+    await brolga.settle();
+    expect((await ann.balance('USD')).available).toBe('0.00');
+    expect((await operate('audit')).ok).toBe(true);
+  });
+
+  it('wait for sale proceeds to settle, even once they are converted', async () => {
+    const ann = await customer({ USD: '600' });
+    const [withdrawUsd, withdrawAud] = [await ann.verifiedBank(USD_BANK), await ann.verifiedBank(AUD_BANK)];
+    await ann.order({ symbol: 'VOO', qty: '1' });
+    await ann.order({ symbol: 'VOO', qty: '1', side: 'sell' });
+    expect((await withdrawUsd({ amount: '100.01' })).message).toMatch(/up to USD 100.00. Another USD 499.97 from sales/);
+    const { to_amount: amount } = await ann.send('/conversions', { currency: 'USD', amount: '400' });
+    expect((await ann.read('/funding')).withdrawable).toMatchObject([{ settled: '153.08' }, { settled: '0.00' }]);
+    expect((await withdrawAud({ amount })).code).toBe('insufficient_cash');
+    await wait(DAY_MS);
+    expect((await withdrawAud({ amount })).status).toBe('pending');
+  });
+
+  it('are blocked for 24 hours after a password reset', async () => {
+    const ann = await customer({ AUD: '100' });
+    await ann.verifiedBank(AUD_BANK);
+    const [bank] = (await ann.read('/bank-accounts')).items;
+    await brolga.anonymous.post('/auth/codes', { email: ann.email, purpose: 'reset' });
+    await brolga.settle();
+    const [code] = (await brolga.mail(ann.email))[0].text.match(/\b\d{6}\b/);
+    const password = 'a different long password';
+    const reset = accepted(await brolga.anonymous.post('/auth/reset', { email: ann.email, code, password }));
+    const request = { bank_account_id: bank.id, amount: '1', approval: { method: 'password', password } };
+    const withdraw = () => brolga.client(reset.access_token).post(`/accounts/${ann.account_id}/withdrawals`, request);
+    expect((await withdraw()).body.code).toBe('recent_password_reset');
+    await wait(DAY_MS);
+    expect((await withdraw()).status).toBe(201);
+  });
+
+  it('of everything take the accrued yield too, so that no cent blocks a deletion', async () => {
+    const ann = await customer({ AUD: '1000', USD: '0.01' });
+    const withdraw = await ann.verifiedBank(AUD_BANK);
+    await ann.switchYield(true);
+    await wait(3 * DAY_MS);
+    expect((await ann.balance('AUD')).accrued_yield).toBe('0.2877');
+    await ann.send('/conversions', { currency: 'USD', everything: true });
+    expect((await withdraw({ everything: true })).amount).toBe('1000.30');
+    const requestDeletion = async () => (await ann.post('/me/deletion-request', { approval: ann.approval })).body;
+    expect((await requestDeletion()).blockers).toContain('A withdrawal of AUD 1,000.30 is still pending.');
+    await operate('complete-batch', { id: (await operate('batch-payments', { currency: 'AUD' })).subject });
+    expect((await requestDeletion()).status).toBe('deletion_requested');
+  });
+});
+
+it('pays a year of yield that matches an independent sum, through downtime, holds and the switch', async () => {
+  const ann = await customer({ AUD: '25000' });
+  const account = { id: ann.account_id, user_id: ann.user_id };
+  await ann.switchYield(true);
+  // In whole ten-thousandths of a dollar, at 3.50% a year.
+  const model = { available: 250_000_000n, accrued: 0n, paid: 0n, isOn: true };
+  const written = (amount, places) => (Number(amount) / 10_000).toFixed(places);
+  let day = DateTime.fromJSDate(brolga.ctx.clock.now(), { zone: 'Australia/Sydney' }).set({ hour: 12 });
+
+  const deposit = book => book.post({ currency: 'AUD', amount: '1234.56', contra: 'bank', kind: 'deposit', description: 'Deposit' });
+  const steps = [
+    [1, deposit, 12_345_600n],
+    [40, book => book.hold('AUD', '20000'), -200_000_000n],
+    [23, book => book.release('AUD', '20000'), 200_000_000n],
+    [97],
+    [35, deposit, 12_345_600n],
+    [9],
+    [160, deposit, 12_345_600n],
+  ];
+  for (const [days, decide, change] of steps) {
+    for (let count = 0; count < days; count += 1) {
+      if (model.isOn) model.accrued += (model.available * 350n * 2n + 3_650_000n) / (3_650_000n * 2n);
+      day = day.plus({ days: 1 });
+      const due = day.day === 1 ? model.accrued - (model.accrued % 100n) : 0n;
+      Object.assign(model, { accrued: model.accrued - due, available: model.available + due, paid: model.paid + due });
+    }
+    // Back from downtime, money moves before the accrual has caught up.
+    await brolga.ctx.jobs.stop();
+    brolga.sandbox.clock.set(day.toJSDate());
+    if (decide) await brolga.ctx.books.run({ account, decide });
+    else await ann.switchYield((model.isOn = !model.isOn));
+    model.available += change ?? 0n;
+    await Promise.all([1, 2].map(() => brolga.ctx.jobs.step('accrue_yield')));
+
+    const { available, paid_yield: paid, accrued_yield: accrued } = await ann.balance('AUD');
+    expect([available, paid, Number(accrued).toFixed(4)]).toEqual([written(model.available, 2), written(model.paid, 2), written(model.accrued, 4)]);
+  }
+  expect(model.paid).toBeGreaterThan(7_000_000n);
+  expect((await ann.read('/yield-days?limit=1')).items).toMatchObject([{ date: day.minus({ days: 1 }).toISODate(), rate_pct: '3.5' }]);
+});
