@@ -56,13 +56,17 @@ describe('bank statements', () => {
   it('credit equal deposits twice, and overlapping statements once, in any layout', async () => {
     const ann = await customer();
     const { reference } = await ann.read('/funding');
-    const line = (day, balance) => `0${day}/03/2027,"+1,000.00","Fast Transfer ${reference.toLowerCase()}","+${balance}.00"`;
+    const line = (day, balance) =>
+      `0${day}/03/2027,"+1,000.00","Fast Transfer ${reference.toLowerCase()}","+${balance}.00"`;
     const first = [line(1, 1000), line(1, 2000)];
     const results = await Promise.all([upload(first), upload(first)]);
     expect(results.map(result => result.already_seen).sort()).toEqual([0, 2]);
     expect(await upload([line(2, 3000), ...first.toReversed()])).toMatchObject({ credited: 1, already_seen: 2 });
 
-    const resaved = [['Date', 'Amount', 'Transaction Details', 'Balance'], ['2-Mar-27', 1000, reference, 3000]];
+    const resaved = [
+      ['Date', 'Amount', 'Transaction Details', 'Balance'],
+      ['2-Mar-27', '1000', reference, '3000'],
+    ];
     expect(await upload(workbook(resaved))).toMatchObject({ credited: 0, queued: 0, already_seen: 1 });
     expect((await ann.balance('AUD')).available).toBe('3000.00');
     expect((await ann.read('/transfers')).items).toMatchObject(Array(3).fill({ kind: 'deposit', status: 'done' }));
@@ -72,9 +76,13 @@ describe('bank statements', () => {
     const ann = await customer();
     const { reference } = await ann.read('/funding');
     const typo = reference.replace(/\d$/, digit => (Number(digit) + 1) % 10);
-    expect(await upload([`01/03/2027,70.00,${typo},70`, '01/03/2027,5.00,Interest,75'], 'USD')).toMatchObject({ queued: 2 });
+    expect(await upload([`01/03/2027,70.00,${typo},70`, '01/03/2027,5.00,Interest,75'], 'USD')).toMatchObject({
+      queued: 2,
+    });
     const [mistyped, interest] = accepted(await reviewer.get('/console/bank-credits')).items;
-    const assignments = await Promise.all([1, 2].map(() => reviewer.run('assign-deposit', { id: mistyped.id, account: reference })));
+    const assignments = await Promise.all(
+      [1, 2].map(() => reviewer.run('assign-deposit', { id: mistyped.id, account: reference })),
+    );
     expect(assignments.map(reply => reply.status).sort()).toEqual([200, 404]);
     await operate('dismiss-deposit', { id: interest.id, reason: 'not_a_deposit' });
     expect((await ann.balance('USD')).available).toBe('70.00');
@@ -93,7 +101,8 @@ describe('bank statements', () => {
 
   it.skipIf(!hasPublicData)("read three banks' own layouts", async () => {
     const results = [];
-    for (const bank of ['commbank', 'nab', 'westpac']) results.push(await upload(fs.readFileSync(publicData('bank', `${bank}.csv`))));
+    for (const bank of ['commbank', 'nab', 'westpac'])
+      results.push(await upload(fs.readFileSync(publicData('bank', `${bank}.csv`))));
     expect(results).toMatchObject([7, 2, 2].map(debits => ({ debits, queued: 1 })));
     expect(accepted(await reviewer.get('/console/bank-credits')).items).toMatchObject([
       { date: '2026-10-05', amount: '4000.00' },
@@ -196,7 +205,9 @@ describe('withdrawals', () => {
     const lines = accepted(await reviewer.get(`/console/payment-batches/${batch.id}/file`)).split('\r\n');
     expect(lines.map(line => Buffer.byteLength(line))).toEqual([120, 120, 120, 120]);
     expect(lines[0]).toMatch(/^0 {17}01SBX {7}Sandbox Client Money {6}000001Withdrawals 030327 {40}$/);
-    expect(lines[1]).toMatch(/^1062-692 04321432 500000123456Zoe O'Neil {22}Brolga \d+ +000-000 10000001Sandbox Client M0{8}$/);
+    expect(lines[1]).toMatch(
+      /^1062-692 04321432 500000123456Zoe O'Neil {22}Brolga \d+ +000-000 10000001Sandbox Client M0{8}$/,
+    );
     expect(lines[3]).toMatch(/^7999-999 {12}000012346300001234630{10} {24}000002 {40}$/);
 
     await operate('fail-payment', { id: failed.id, reason: 'wrong_details' });
@@ -218,7 +229,9 @@ describe('withdrawals', () => {
   it('never spend the same cash as a buy that races them', async () => {
     const ann = await customer({ USD: '2500' });
     const withdraw = await ann.verifiedBank(USD_BANK);
-    const drafts = await Promise.all([1, 2, 3, 4].map(() => ann.draft({ symbol: 'VOO', qty: '1', limit_price: '500' })));
+    const drafts = await Promise.all(
+      [1, 2, 3, 4].map(() => ann.draft({ symbol: 'VOO', qty: '1', limit_price: '500' })),
+    );
     const buy = async ({ body: { id } }) => (await ann.submit({ id, warnings: [{ code: 'duplicate' }] })).body;
     const replies = await Promise.all(drafts.flatMap(draft => [withdraw({ amount: '500' }), buy(draft)]));
     expect(replies.map(reply => reply.code).filter(Boolean)).toEqual(Array(3).fill('insufficient_cash'));
@@ -232,7 +245,9 @@ describe('withdrawals', () => {
     const [withdrawUsd, withdrawAud] = [await ann.verifiedBank(USD_BANK), await ann.verifiedBank(AUD_BANK)];
     await ann.order({ symbol: 'VOO', qty: '1' });
     await ann.order({ symbol: 'VOO', qty: '1', side: 'sell' });
-    expect((await withdrawUsd({ amount: '100.01' })).message).toMatch(/up to USD 100.00. Another USD 499.97 from sales/);
+    expect((await withdrawUsd({ amount: '100.01' })).message).toMatch(
+      /up to USD 100.00. Another USD 499.97 from sales/,
+    );
     const { to_amount: amount } = await ann.send('/conversions', { currency: 'USD', amount: '400' });
     expect((await ann.read('/funding')).withdrawable).toMatchObject([{ settled: '153.08' }, { settled: '0.00' }]);
     expect((await withdrawAud({ amount })).code).toBe('insufficient_cash');
@@ -280,7 +295,8 @@ it('pays a year of yield that matches an independent sum, through downtime, hold
   const written = (amount, places) => (Number(amount) / 10_000).toFixed(places);
   let day = DateTime.fromJSDate(brolga.ctx.clock.now(), { zone: 'Australia/Sydney' }).set({ hour: 12 });
 
-  const deposit = book => book.post({ currency: 'AUD', amount: '1234.56', contra: 'bank', kind: 'deposit', description: 'Deposit' });
+  const deposit = book =>
+    book.post({ currency: 'AUD', amount: '1234.56', contra: 'bank', kind: 'deposit', description: 'Deposit' });
   const steps = [
     [1, deposit, 12_345_600n],
     [40, book => book.hold('AUD', '20000'), -200_000_000n],
@@ -306,8 +322,14 @@ it('pays a year of yield that matches an independent sum, through downtime, hold
     await Promise.all([1, 2].map(() => brolga.ctx.jobs.step('accrue_yield')));
 
     const { available, paid_yield: paid, accrued_yield: accrued } = await ann.balance('AUD');
-    expect([available, paid, Number(accrued).toFixed(4)]).toEqual([written(model.available, 2), written(model.paid, 2), written(model.accrued, 4)]);
+    expect([available, paid, Number(accrued).toFixed(4)]).toEqual([
+      written(model.available, 2),
+      written(model.paid, 2),
+      written(model.accrued, 4),
+    ]);
   }
   expect(model.paid).toBeGreaterThan(7_000_000n);
-  expect((await ann.read('/yield-days?limit=1')).items).toMatchObject([{ date: day.minus({ days: 1 }).toISODate(), rate_pct: '3.5' }]);
+  expect((await ann.read('/yield-days?limit=1')).items).toMatchObject([
+    { date: day.minus({ days: 1 }).toISODate(), rate_pct: '3.5' },
+  ]);
 });
