@@ -28,7 +28,7 @@ export { StepperField } from './fields/StepperField';
 export { NumberField, PasswordField, TextField } from './fields/TextField';
 export { useSettled } from './fields/useSettled';
 export { Rail, RailItem } from './frames/Rail';
-export { Screen, ScrollBody } from './frames/Screen';
+export { Screen, ScrollBody, usePullToRefresh } from './frames/Screen';
 export { Toolbar } from './frames/Toolbar';
 export { AllocationBar, Donut, Legend, ProgressBar } from './graphics/allocation';
 export { IconCircle, PersonAvatar } from './graphics/avatars';

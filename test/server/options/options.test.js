@@ -143,6 +143,7 @@ describe('expiry', () => {
 
   test('after downtime across the close, a covered call is exercised and an uncovered one lapses', async () => {
     const CALL = 'AAPL270319C00190000';
+    await brolga.setClock('2027-03-15T15:00:00Z');
     await brolga.pin(CALL, '10');
     const [rich, short] = [await holderOf(CALL, '1', '21000'), await holderOf(CALL, '1', '2000')];
     await brolga.setClock('2027-03-22T15:00:00Z');

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Badge } from '../../shared';
+import { Badge, Row, Text } from '../../shared';
+import { makeStyles, radius, space } from '../../theme';
 import { isPaper } from './queries';
 
 const STATE_TONES = { pending_review: 'gold', restricted: 'loss', closed: 'neutral' };
@@ -7,6 +8,20 @@ const STATE_TONES = { pending_review: 'gold', restricted: 'loss', closed: 'neutr
 export function PaperBadge() {
   const { t } = useTranslation('accounts');
   return <Badge title={t('paperMark')} tone="solid" />;
+}
+
+/** Heads every screen on which paper money could be taken for real. */
+export function PaperBanner({ style }) {
+  const { t } = useTranslation('accounts');
+  const styles = useStyles();
+  return (
+    <Row style={[styles.banner, style]}>
+      <PaperBadge />
+      <Text variant="small" grow>
+        {t('paperNote')}
+      </Text>
+    </Row>
+  );
 }
 
 /** What sets an account apart: that it is paper, that it is not active, or its kind of entity. */
@@ -17,3 +32,14 @@ export function AccountBadge({ account }) {
     return <Badge title={t(`states.${account.state}`)} tone={STATE_TONES[account.state]} />;
   return account.entity_name ? <Badge title={t(`types.${account.type}`)} /> : null;
 }
+
+const useStyles = makeStyles(({ colors }) => ({
+  banner: {
+    padding: space.sm,
+    borderRadius: radius.chip,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.gold,
+    backgroundColor: colors.goldTint,
+  },
+}));

@@ -22,7 +22,7 @@ const TEXTS = {
   caption: { variant: 'body', tone: 'muted' },
 };
 
-export function AccountSwitcher({ variant = 'title', realOnly }) {
+export function AccountSwitcher({ variant = 'title', realOnly, style }) {
   const { t } = useTranslation('accounts');
   const styles = useStyles();
   const mask = useMask();
@@ -44,7 +44,7 @@ export function AccountSwitcher({ variant = 'title', realOnly }) {
         label={t('switchFrom', { name: fullName(account) })}
         aria-haspopup="dialog"
         onPress={() => setIsOpen(true)}
-        style={styles.target}
+        style={[styles.target, style]}
       >
         <View style={[styles.face, isPill && styles.pill]}>
           {!(isPill && isPaper(account)) && (

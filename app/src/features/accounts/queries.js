@@ -8,15 +8,17 @@ export const isPaper = account => account?.type === 'paper';
 
 export const useAccounts = () => useQuery({ queryKey: ['accounts'], queryFn: () => api.get('/accounts') });
 
-const useAccountPart = (accountId, part) =>
-  useQuery({
-    queryKey: ['accounts', accountId, part],
-    queryFn: () => api.get(`/accounts/${accountId}/${part}`),
-    enabled: Boolean(accountId),
-  });
+const partQuery = (accountId, part) => ({
+  queryKey: ['accounts', accountId, part],
+  queryFn: () => api.get(`/accounts/${accountId}/${part}`),
+  enabled: Boolean(accountId),
+});
 
-export const useCash = accountId => useAccountPart(accountId, 'cash');
-export const usePositions = accountId => useAccountPart(accountId, 'positions');
+// Prices stream, but weights and what counts as today's trades come from the server.
+export const positionsQuery = accountId => ({ ...partQuery(accountId, 'positions'), refetchInterval: 60_000 });
+
+export const useCash = accountId => useQuery(partQuery(accountId, 'cash'));
+export const usePositions = accountId => useQuery(positionsQuery(accountId));
 
 /** The account that the user chose, or else their first active real one. With `realOnly` it is never the paper one. */
 export function useCurrentAccount({ realOnly = false } = {}) {

@@ -1,9 +1,9 @@
 import { FX_SYMBOL } from '@brolga/core/instruments/symbols';
 import { valuingPrice } from '@brolga/core/market/quotes';
 import { valueAccount, valuePosition } from '@brolga/core/valuation';
-import { useMemo } from 'react';
+import { useQueries } from '@tanstack/react-query';
 import { useQuote, useQuotes } from '../../hooks';
-import { usePositions } from './queries';
+import { positionsQuery } from './queries';
 
 // Smaller holdings keep the server's figures, so that a huge account stays within the limit on subscriptions.
 const MOST_STREAMED = 100;
@@ -12,25 +12,36 @@ export const useFxRate = () => useQuote(FX_SYMBOL, valuingPrice);
 
 export const byValue = (a, b) => Number(b.market_value_aud) - Number(a.market_value_aud);
 
-/** An account's totals and positions at live prices. Every tick re-renders the caller, so keep it small. */
-export function useValuation(account) {
-  const { data } = usePositions(account.id);
-  const streamed = useMemo(
-    () =>
-      [...(data?.items ?? [])]
-        .sort(byValue)
-        .slice(0, MOST_STREAMED)
-        .map(position => position.symbol),
-    [data],
-  );
-  const quotes = useQuotes(streamed);
-  const fxRate = useFxRate() ?? account.fx_rate;
+function combine(queries) {
+  const answers = queries.map(query => query.data);
+  const symbols = answers
+    .flatMap(answer => answer?.items ?? [])
+    .sort(byValue)
+    .map(position => position.symbol);
+  return { answers, streamed: [...new Set(symbols)].slice(0, MOST_STREAMED).sort() };
+}
 
-  return useMemo(() => {
-    if (!data) return { ...account, positions: [] };
-    const positions = data.items.map(position =>
-      quotes[position.symbol] ? valuePosition(position, quotes[position.symbol], fxRate) : position,
+/** Each account's totals and positions at live prices. Every tick re-renders the caller, so keep it small. */
+export function useValuations(accounts) {
+  const { answers, streamed } = useQueries({ queries: accounts.map(({ id }) => positionsQuery(id)), combine });
+  const quotes = useQuotes(streamed);
+  const liveRate = useFxRate();
+
+  return accounts.map((account, index) => {
+    if (!answers[index]) return { ...account, positions: [] };
+    const { items, cash, totals } = answers[index];
+    const fxRate = liveRate ?? totals.fx_rate;
+    const positions = items.map(held =>
+      quotes[held.symbol] ? valuePosition(held, quotes[held.symbol], fxRate) : held,
     );
-    return valueAccount({ cash: data.cash, positions, fxRate });
-  }, [account, data, quotes, fxRate]);
+    return valueAccount({ cash, positions, fxRate });
+  });
+}
+
+export const useValuation = account => useValuations([account])[0];
+
+/** One position at its live price, in its own currency. */
+export function useLivePosition(position) {
+  const quote = useQuote(position.symbol);
+  return quote ? valuePosition(position, quote) : position;
 }

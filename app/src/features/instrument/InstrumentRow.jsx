@@ -11,8 +11,7 @@ export function ListingBadge({ instrument }) {
   return instrument.market === 'ASX' ? <Badge title={t('markets.ASX')} /> : null;
 }
 
-/** A list row that names an instrument and, unless told otherwise, opens it. */
-export function InstrumentRow({ instrument, badge, onPress, ...row }) {
+function Naming({ instrument, badge, ...row }) {
   return (
     <ListRow
       leading={<InstrumentAvatar symbol={instrument.symbol} />}
@@ -20,8 +19,18 @@ export function InstrumentRow({ instrument, badge, onPress, ...row }) {
       badge={badge ?? <ListingBadge instrument={instrument} />}
       subtitle={instrument.class === 'option' ? instrument.symbol : instrument.name}
       clip={instrument.class !== 'option'}
-      onPress={() => (onPress ? onPress(instrument) : openPath(instrumentPath(instrument.symbol)))}
       {...row}
     />
   );
+}
+
+/** A list row that names an instrument and, unless told otherwise, opens it. */
+export function InstrumentRow({ instrument, onPress, ...row }) {
+  const press = () => (onPress ? onPress(instrument) : openPath(instrumentPath(instrument.symbol)));
+  return <Naming instrument={instrument} onPress={press} {...row} />;
+}
+
+/** The same as the first cell of a table's row. */
+export function InstrumentCell(props) {
+  return <Naming padded={false} style={{ flex: 1, minHeight: 0, paddingVertical: 2 }} {...props} />;
 }

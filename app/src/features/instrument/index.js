@@ -1,3 +1,14 @@
+import { lazyNamed } from '../../navigation';
 import { strings } from './strings';
 
-export default { strings };
+export default {
+  strings,
+  screens: [
+    {
+      name: 'Instrument',
+      path: '/instruments/:symbol',
+      title: 'instrument:title',
+      component: lazyNamed(() => import('./InstrumentScreen'), 'InstrumentScreen'),
+    },
+  ],
+};

@@ -1,1 +1,27 @@
-export default {};
+import { lazyNamed } from '../../navigation';
+import { strings } from './strings';
+
+const Results = lazyNamed(() => import('./Results'), 'Results');
+const tab = (key, order, filter) => ({ key, order, filter, title: `search:tabs.${key}`, component: Results });
+
+export default {
+  strings,
+  screens: [
+    {
+      name: 'Markets',
+      tab: 'markets',
+      path: '/markets',
+      title: 'app:tabs.markets',
+      component: lazyNamed(() => import('./MarketsScreen'), 'MarketsScreen'),
+    },
+  ],
+  slots: {
+    'markets.tabs': [
+      tab('all', 0),
+      tab('au', 10, 'au_share'),
+      tab('us', 20, 'us_share'),
+      tab('options', 40, 'option_underlying'),
+      tab('crypto', 50, 'crypto'),
+    ],
+  },
+};

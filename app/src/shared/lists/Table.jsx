@@ -98,6 +98,7 @@ export function Table({
   sort,
   onSort,
   onRowPress,
+  canPress = () => true,
   selectedKey,
   keyOf = keyOfItem,
   label,
@@ -107,7 +108,7 @@ export function Table({
   const rowProps = (row, index) => ({
     columns,
     row,
-    onPress: onRowPress,
+    onPress: canPress(row) ? onRowPress : undefined,
     selected: selectedKey !== undefined && keyOf(row, index) === selectedKey,
   });
   return (

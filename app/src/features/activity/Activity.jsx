@@ -1,0 +1,110 @@
+import { formatAmount, formatMoney } from '@brolga/core/format';
+import { CURRENCIES } from '@brolga/core/money';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline, usePagedQuery } from '../../hooks';
+import { openPath } from '../../navigation';
+import { downloadFile } from '../../services/api/download';
+import {
+  Button,
+  Change,
+  Chips,
+  EmptyState,
+  EndlessList,
+  formatFullMoment,
+  ListRow,
+  ListSkeleton,
+  Row,
+  showToast,
+  Table,
+} from '../../shared';
+import { useIsDesktop } from '../../theme';
+import { useMask } from '../accounts/masking';
+import { isPaper } from '../accounts/queries';
+import { orderPath } from '../orders/queries';
+
+// Money going out is not a loss, so only money coming in is coloured.
+const amountOf = ({ amount }) => (
+  <Change amount={amount} variant="body" weight="semibold" tone={Number(amount) > 0 ? 'gain' : 'text'} />
+);
+const hasOrder = movement => Boolean(movement.order_id);
+const openOrder = movement => openPath(orderPath(movement.order_id));
+
+function Movements({ query }) {
+  const { t } = useTranslation('activity');
+  const mask = useMask();
+  const list = {
+    query,
+    skeleton: <ListSkeleton avatar={false} />,
+    empty: <EmptyState icon="swap-vertical" title={t('empty.title')} message={t('empty.message')} />,
+  };
+
+  if (useIsDesktop()) {
+    const columns = [
+      { key: 'at', width: 150, render: row => formatFullMoment(row.at) },
+      { key: 'description', flex: 4 },
+      { key: 'currency', width: 70 },
+      { key: 'amount', align: 'right', render: amountOf },
+      { key: 'balance', align: 'right', render: row => mask(formatAmount(row.balance)) },
+    ].map(column => ({ ...column, title: t(`columns.${column.key}`) }));
+    return <Table {...list} label={t('title')} columns={columns} onRowPress={openOrder} canPress={hasOrder} />;
+  }
+  return (
+    <EndlessList
+      {...list}
+      renderItem={row => (
+        <ListRow
+          title={row.description}
+          subtitle={formatFullMoment(row.at)}
+          value={amountOf(row)}
+          valueHint={mask(formatMoney(row.balance, row.currency))}
+          onPress={hasOrder(row) ? () => openOrder(row) : undefined}
+        />
+      )}
+    />
+  );
+}
+
+/** Every cash movement of an account, newest first, with the balance after it. */
+export function Activity({ account }) {
+  const { t } = useTranslation('activity');
+  const isOffline = useIsOffline();
+  const [filter, setFilter] = useState('all');
+  const currency = CURRENCIES.find(each => each === filter);
+  const path = `/accounts/${account.id}/activity`;
+  const query = usePagedQuery({ queryKey: ['accounts', account.id, 'activity', filter], path, params: { currency } });
+  const download = useMutation({
+    mutationFn: () =>
+      downloadFile(
+        `${path}.csv${currency ? `?currency=${currency}` : ''}`,
+        isPaper(account) ? 'brolga-paper-activity.csv' : 'brolga-activity.csv',
+      ),
+    onSuccess: isSaved => isSaved && showToast(t('exported')),
+    onError: error => showToast(error.message),
+  });
+
+  return (
+    <>
+      <Row padded justify="space-between">
+        <Chips
+          label={t('currency')}
+          options={[{ value: 'all', label: t('all') }, ...CURRENCIES.map(value => ({ value, label: value }))]}
+          value={filter}
+          onChange={setFilter}
+          wrap
+        />
+        <Button
+          title={t('export')}
+          icon="tray-arrow-down"
+          variant="outline"
+          size="small"
+          disabled={isOffline || !query.data?.items.length}
+          loading={download.isPending}
+          onPress={download.mutate}
+        />
+      </Row>
+      <Movements key={filter} query={query} />
+    </>
+  );
+}

@@ -1,0 +1,88 @@
+import { formatAmount, formatMoney } from '@brolga/core/format';
+import { sumOf } from '@brolga/core/money';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Bleed, Change, Panel, Row, Stack, Text, ValueRow } from '../../shared';
+import { space, useIsDesktop } from '../../theme';
+import { useMask } from '../accounts/masking';
+import { useCurrentAccount } from '../accounts/queries';
+import { useValuation, useValuations } from '../accounts/useValuation';
+
+function CardFigures({ account }) {
+  const { t } = useTranslation('accounts');
+  const mask = useMask();
+  const valuation = useValuation(account);
+  return (
+    <>
+      <Text variant="lead" numeric>
+        {mask(formatAmount(valuation.total_value))}
+      </Text>
+      {account.state === 'active' ? (
+        <Change percent={valuation.day_change_pct} />
+      ) : (
+        <Text variant="small" weight="medium" tone="gold">
+          {t(`states.${account.state}`)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+function RealTotal({ accounts }) {
+  const { t } = useTranslation('home');
+  const mask = useMask();
+  return (
+    <ValueRow
+      label={t('allAccounts')}
+      value={mask(formatMoney(sumOf(useValuations(accounts), 'total_value'), 'AUD'))}
+    />
+  );
+}
+
+/** A card for each real account, where there are several. */
+export function AccountCards() {
+  const { t } = useTranslation('home');
+  const isDesktop = useIsDesktop();
+  const { account: current, accounts, select } = useCurrentAccount({ realOnly: true });
+  if (accounts.length < 2) return null;
+
+  const cards = (
+    <Row role="radiogroup" aria-label={t('accounts')} align="stretch" wrap={isDesktop} padded style={styles.fill}>
+      {accounts.map(account => (
+        <Panel
+          key={account.id}
+          role="radio"
+          aria-checked={account === current}
+          selected={account === current}
+          onPress={() => select(account.id)}
+          gap={2}
+          style={styles.card}
+        >
+          <Text variant="small" tone="muted" numberOfLines={1}>
+            {account.name}
+          </Text>
+          <CardFigures account={account} />
+        </Panel>
+      ))}
+    </Row>
+  );
+  return (
+    <Stack gap={space.sm}>
+      <Bleed>
+        {isDesktop ? (
+          cards
+        ) : (
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
+            {cards}
+          </ScrollView>
+        )}
+      </Bleed>
+      <RealTotal accounts={accounts} />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flexGrow: 1 },
+  card: { flexGrow: 1, minWidth: 112, paddingHorizontal: 10, paddingVertical: space.sm },
+});

@@ -1,0 +1,54 @@
+import { formatMoney } from '@brolga/core/format';
+import { useTranslation } from 'react-i18next';
+import { Row, Stack, Text } from '../../shared';
+import { space } from '../../theme';
+import { AccountBadge } from '../accounts/AccountBadge';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { AccountTotal } from '../accounts/AccountTotal';
+import { MaskButton, useMask } from '../accounts/masking';
+import { useValuation } from '../accounts/useValuation';
+import { DepositButton } from './buttons';
+
+function Sum({ label, amount }) {
+  const mask = useMask();
+  return (
+    <Text variant="small" tone="muted">
+      {label}{' '}
+      <Text weight="semibold" tone="text" numeric>
+        {mask(formatMoney(amount, 'AUD'))}
+      </Text>
+    </Text>
+  );
+}
+
+function Figures({ account, children }) {
+  const { t } = useTranslation('home');
+  const valuation = useValuation(account);
+  return (
+    <Stack gap={space.sm}>
+      <Row>
+        <AccountTotal valuation={valuation} />
+        {children}
+      </Row>
+      <Row gap={0} wrap style={{ columnGap: space.lg }}>
+        <Sum label={t('cash')} amount={valuation.cash_value} />
+        <Sum label={t('yield')} amount={valuation.yield_earned} />
+      </Row>
+    </Stack>
+  );
+}
+
+export function Balance({ account }) {
+  return (
+    <Stack gap={0}>
+      <Row gap={0} style={{ marginVertical: -space.sm }}>
+        <AccountSwitcher variant="caption" realOnly />
+        {account.state !== 'active' && <AccountBadge account={account} />}
+        <MaskButton />
+      </Row>
+      <Figures account={account}>
+        <DepositButton account={account} />
+      </Figures>
+    </Stack>
+  );
+}

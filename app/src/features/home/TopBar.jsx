@@ -1,0 +1,89 @@
+import { formatMoney } from '@brolga/core/format';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Linking, useWindowDimensions } from 'react-native';
+import { openPath, slotEntries } from '../../navigation';
+import { Change, Row, SearchButton, Stat, TextLink, useKit } from '../../shared';
+import { Greyed, makeStyles, sizes, space } from '../../theme';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { useIsMasked } from '../accounts/masking';
+import { isPaper, useCurrentAccount } from '../accounts/queries';
+import { useValuation } from '../accounts/useValuation';
+import { InstrumentPicker } from '../instrument/InstrumentPicker';
+import { MarketStatus } from '../instrument/MarketStatus';
+import { tradePath } from '../instrument/paths';
+import { DepositButton, ProfileButton } from './buttons';
+
+const WIDTH_FOR_TOTALS = 1400;
+
+function Totals({ account }) {
+  const { t } = useTranslation('home');
+  const valuation = useValuation(account);
+  return (
+    <>
+      <Stat
+        label={t('accountValue')}
+        align="right"
+        value={formatMoney(valuation.total_value, 'AUD')}
+        style={{ flexShrink: 0 }}
+      />
+      <Stat
+        label={t('today')}
+        align="right"
+        value={<Change amount={valuation.day_change} variant="body" weight="semibold" />}
+        style={{ flexShrink: 0 }}
+      />
+    </>
+  );
+}
+
+/** The bar above every desktop screen. */
+export function TopBar() {
+  const { t } = useTranslation('home');
+  const styles = useStyles();
+  const { isOffline, simulationUrl } = useKit();
+  const { account } = useCurrentAccount();
+  const [isSearching, setIsSearching] = useState(false);
+  const hasRoom = useWindowDimensions().width >= WIDTH_FOR_TOTALS;
+  const showsTotals = !useIsMasked() && hasRoom && account && !isPaper(account);
+  // Settings is already on the rail.
+  const actions = slotEntries('home.actions').filter(({ key }) => key !== 'settings');
+
+  return (
+    <Row role="banner" gap={space.md} padded style={styles.bar}>
+      <SearchButton placeholder={t('quickSearch')} onPress={() => setIsSearching(true)} style={styles.search} />
+      <MarketStatus />
+      {Boolean(simulationUrl) && (
+        <TextLink
+          title={t('simulated.short')}
+          variant="small"
+          icon="open-in-new"
+          onPress={() => Linking.openURL(simulationUrl)}
+        />
+      )}
+      <Row gap={space.md} justify="flex-end" style={styles.end}>
+        <Greyed when={isOffline}>{showsTotals && <Totals account={account} />}</Greyed>
+        <AccountSwitcher variant="pill" />
+        {account && <DepositButton account={account} />}
+        <Row gap={0}>
+          {actions.map(({ key, component: Action }) => (
+            <Action key={key} />
+          ))}
+          <ProfileButton />
+        </Row>
+      </Row>
+      <InstrumentPicker
+        visible={isSearching}
+        title={t('kit:search')}
+        onPick={({ symbol }) => openPath(tradePath(symbol))}
+        onClose={() => setIsSearching(false)}
+      />
+    </Row>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  bar: { minHeight: 64, borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.page },
+  search: { width: sizes.watchlist - 2 * space.gutter, minWidth: sizes.touch, flexShrink: 100 },
+  end: { flexGrow: 1, flexShrink: 1 },
+}));

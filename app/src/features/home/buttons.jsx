@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useMe } from '../../hooks';
+import { openPath } from '../../navigation';
+import { Button, PersonAvatar, Tappable } from '../../shared';
+import { sizes } from '../../theme';
+import { isPaper } from '../accounts/queries';
+
+export function ProfileButton() {
+  const { t } = useTranslation('home');
+  const me = useMe().data;
+  return (
+    <Tappable label={t('profile')} onPress={() => openPath('/settings/profile')} style={styles.target}>
+      <PersonAvatar name={me?.legal_name ?? me?.email} />
+    </Tappable>
+  );
+}
+
+export function DepositButton({ account }) {
+  const { t } = useTranslation('home');
+  if (account.state !== 'active' || isPaper(account)) return null;
+  return <Button title={t('deposit')} size="medium" onPress={() => openPath('/cash/deposit')} />;
+}
+
+const styles = StyleSheet.create({
+  target: { width: sizes.touch, height: sizes.touch, alignItems: 'center', justifyContent: 'center' },
+});

@@ -1,0 +1,21 @@
+export const strings = {
+  search: 'Search shares, ETFs, options and crypto',
+  quickSearch: 'Search symbol or name',
+  profile: 'Your profile',
+  deposit: 'Deposit',
+  cash: 'Cash',
+  yield: 'Yield earned',
+  today: 'Today',
+  accountValue: 'Account value',
+  accounts: 'Accounts',
+  allAccounts: 'All accounts',
+  simulated: {
+    title: 'Prices and trades are simulated',
+    action: 'Sandbox controls',
+    short: 'Simulated',
+  },
+  onPaper: {
+    title: 'Your tickets are using paper money',
+    action: 'Switch to {{name}}',
+  },
+};

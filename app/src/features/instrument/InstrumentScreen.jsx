@@ -1,0 +1,118 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Slot } from '../../navigation';
+import { AdviceNotice, Bleed, PageSkeleton, Panel, QueryView, Row, Screen, Stack, Tabs, Toolbar } from '../../shared';
+import { sizes, space, useIsDesktop } from '../../theme';
+import { PriceChart } from '../charts/PriceChart';
+import { KeyStats } from './KeyStats';
+import { MyPosition } from './MyPosition';
+import { useInstrument } from './queries';
+import { LastPrice, QuoteStat } from './QuoteFigures';
+import { HaltBanner, StatusBadges } from './StatusBadges';
+import { SymbolButton } from './SymbolButton';
+import { TradeButtons } from './TradeButtons';
+import { useCurrentAccount } from '../accounts/queries';
+
+const TABS = ['chart', 'stats', 'position'];
+
+function QuoteHeader({ instrument }) {
+  const { symbol } = instrument;
+  return (
+    <Stack gap={6}>
+      <Row align="flex-start" justify="space-between" wrap>
+        <LastPrice instrument={instrument} />
+        <Row gap={space.xl}>
+          <Stack gap={space.xs}>
+            <QuoteStat symbol={symbol} field="bid" />
+            <QuoteStat symbol={symbol} field="ask" />
+          </Stack>
+          <Stack gap={space.xs}>
+            <QuoteStat symbol={symbol} field="high" align="right" />
+            <QuoteStat symbol={symbol} field="low" align="right" />
+          </Stack>
+        </Row>
+      </Row>
+      <StatusBadges instrument={instrument} />
+      <HaltBanner instrument={instrument} />
+    </Stack>
+  );
+}
+
+function PhoneDetail({ instrument, children }) {
+  const { t } = useTranslation('instrument');
+  const [tab, setTab] = useState('chart');
+  return (
+    <Stack>
+      <Stack gap={space.xs}>
+        <QuoteHeader instrument={instrument} />
+        <Bleed>
+          <Tabs
+            label={t('tabs.label')}
+            options={TABS.map(value => ({ value, label: t(`tabs.${value}`) }))}
+            value={tab}
+            onChange={setTab}
+          />
+        </Bleed>
+        {tab === 'chart' && <PriceChart instrument={instrument} height={270} />}
+      </Stack>
+      {tab === 'stats' && <KeyStats instrument={instrument} />}
+      {tab === 'position' && <MyPosition instrument={instrument} />}
+      {children}
+    </Stack>
+  );
+}
+
+function DesktopDetail({ instrument, children }) {
+  const { t } = useTranslation('instrument');
+  return (
+    <Row gap={space.xxl} align="flex-start">
+      <Stack grow gap={space.lg}>
+        <QuoteHeader instrument={instrument} />
+        <PriceChart instrument={instrument} height={400} />
+        {children}
+      </Stack>
+      <Stack gap={space.lg} style={{ width: sizes.ticket }}>
+        <TradeButtons instrument={instrument} />
+        <Panel title={t('tabs.position')} gap={0}>
+          <MyPosition instrument={instrument} />
+        </Panel>
+        <Panel title={t('tabs.stats')} gap={space.md}>
+          <KeyStats instrument={instrument} />
+        </Panel>
+      </Stack>
+    </Row>
+  );
+}
+
+export function InstrumentScreen({ route, navigation }) {
+  const isDesktop = useIsDesktop();
+  const { account } = useCurrentAccount();
+  const query = useInstrument(route.params.symbol);
+  const instrument = query.data;
+  const Detail = isDesktop ? DesktopDetail : PhoneDetail;
+  return (
+    <Screen
+      width="wide"
+      header={
+        <Toolbar
+          title={route.params.symbol}
+          actions={instrument && <Slot name="instrument.actions" instrument={instrument} />}
+        >
+          {instrument && (
+            <SymbolButton instrument={instrument} onPick={({ symbol }) => navigation.setParams({ symbol })} />
+          )}
+        </Toolbar>
+      }
+      footer={instrument && !isDesktop && <TradeButtons instrument={instrument} />}
+    >
+      <QueryView query={query} skeleton={<PageSkeleton />} quiet>
+        {() => (
+          <Detail key={instrument.symbol} instrument={instrument}>
+            <Slot name="instrument.sections" instrument={instrument} account={account} />
+            <AdviceNotice />
+          </Detail>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { formatAveragePrice, formatMoney, formatPercent, formatQty } from '@brolga/core/format';
+import { useTranslation } from 'react-i18next';
+import { Change, EmptyState, ListSkeleton, QueryView, Stack, ValueRow } from '../../shared';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { usePositions } from '../accounts/queries';
+import { useLivePosition } from '../accounts/useValuation';
+import { WithAccount } from '../accounts/WithAccount';
+import { shown, titleOf } from './figures';
+
+const skeleton = <ListSkeleton rows={3} avatar={false} padded={false} />;
+
+function Figures({ held }) {
+  const { t } = useTranslation('instrument', { keyPrefix: 'position' });
+  const position = useLivePosition(held);
+  const money = amount => formatMoney(amount, position.currency);
+  const change = (amount, percent) => <Change amount={amount} percent={percent} variant="label" weight="semibold" />;
+  return (
+    <Stack>
+      <ValueRow
+        label={t('qty')}
+        value={formatQty(position.qty)}
+        valueHint={Number(position.held_qty) > 0 && t('offered', { qty: formatQty(position.held_qty) })}
+      />
+      <ValueRow
+        label={t('averageCost')}
+        hint={t('withFees')}
+        value={`${position.currency} ${formatAveragePrice(position.avg_cost)}`}
+      />
+      <ValueRow label={t('cost')} value={money(position.cost)} />
+      <ValueRow label={t('value')} value={shown(position.market_value, money)} />
+      <ValueRow label={t('unrealised')} value={change(position.unrealised_pl, position.unrealised_pl_pct)} />
+      <ValueRow label={t('today')} value={change(position.day_change)} />
+      <ValueRow label={t('weight')} value={shown(position.weight_pct, formatPercent)} />
+    </Stack>
+  );
+}
+
+function PositionIn({ account, instrument }) {
+  const { t } = useTranslation('instrument');
+  const findHeld = ({ items }) => items.find(position => position.symbol === instrument.symbol);
+  return (
+    <Stack gap={0}>
+      <AccountSwitcher variant="caption" />
+      <QueryView
+        query={usePositions(account.id)}
+        skeleton={skeleton}
+        isEmpty={data => !findHeld(data)}
+        empty={
+          <EmptyState
+            icon="briefcase-outline"
+            title={t('position.none', { name: titleOf(instrument) })}
+            message={t('position.noneHint')}
+          />
+        }
+      >
+        {data => <Figures held={findHeld(data)} />}
+      </QueryView>
+    </Stack>
+  );
+}
+
+export function MyPosition({ instrument }) {
+  return (
+    <WithAccount skeleton={skeleton}>{account => <PositionIn account={account} instrument={instrument} />}</WithAccount>
+  );
+}

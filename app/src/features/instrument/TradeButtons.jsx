@@ -1,0 +1,47 @@
+import { isOptionUnderlying } from '@brolga/core/instruments/symbols';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useIsOffline } from '../../hooks';
+import { openPath } from '../../navigation';
+import { Button, Icon, Row, Tappable, Text } from '../../shared';
+import { sizes } from '../../theme';
+import { chainPath, useOpenTicket } from './paths';
+
+export function ChainButton({ instrument }) {
+  const { t } = useTranslation('instrument');
+  const underlying = isOptionUnderlying(instrument) ? instrument.symbol : instrument.underlying;
+  if (!underlying) return null;
+  return (
+    <Tappable label={t('optionsChain')} onPress={() => openPath(chainPath(underlying))} style={styles.chain}>
+      <Icon name="table-large" />
+      <Text variant="caption" weight="medium">
+        {t('options')}
+      </Text>
+    </Tappable>
+  );
+}
+
+export function TradeButtons({ instrument }) {
+  const { t } = useTranslation('instrument');
+  const openTicket = useOpenTicket();
+  const isDisabled = useIsOffline() || instrument.state === 'delisted';
+  return (
+    <Row>
+      <ChainButton instrument={instrument} />
+      {['buy', 'sell'].map(side => (
+        <Button
+          key={side}
+          title={t(side)}
+          variant={side}
+          disabled={isDisabled}
+          grow
+          onPress={() => openTicket(instrument.symbol, side)}
+        />
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  chain: { minWidth: 52, minHeight: sizes.touch, alignItems: 'center', justifyContent: 'center', gap: 1 },
+});

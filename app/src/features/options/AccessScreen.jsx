@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { goBack } from '../../navigation';
+import { Button, FieldError, Panel, Screen, ScrollBody, Switch, Text } from '../../shared';
+import { useCurrentAccount } from '../accounts/queries';
+import { WithAccount } from '../accounts/WithAccount';
+import { DisclosureGate } from '../disclosures/DisclosureGate';
+import { useSwitchOptions } from './queries';
+
+function AccountSwitch({ account }) {
+  const { t } = useTranslation('accounts');
+  const isOffline = useIsOffline();
+  const change = useSwitchOptions(account);
+  const isActive = account.state === 'active';
+  return (
+    <Panel gap={0}>
+      <Switch
+        label={account.name}
+        hint={!isActive && t(`states.${account.state}`)}
+        value={account.options_enabled}
+        disabled={!isActive || isOffline || change.isPending}
+        onChange={change.mutate}
+      />
+      <FieldError>{change.error?.message}</FieldError>
+    </Panel>
+  );
+}
+
+/** Switches live options on or off for each account, after the risk disclosure. */
+export function AccessScreen() {
+  const { t } = useTranslation('options', { keyPrefix: 'access' });
+  const { accounts } = useCurrentAccount({ realOnly: true });
+  return (
+    <Screen title={t('title')} scroll={false}>
+      <DisclosureGate kind="options">
+        <WithAccount realOnly quiet={false}>
+          {() => (
+            <ScrollBody>
+              <Text tone="muted">{t('about')}</Text>
+              {accounts.map(account => (
+                <AccountSwitch key={account.id} account={account} />
+              ))}
+              <Button title={t('done')} onPress={goBack} />
+            </ScrollBody>
+          )}
+        </WithAccount>
+      </DisclosureGate>
+    </Screen>
+  );
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Banner, Button, FieldError, Stack } from '../../shared';
+import { space } from '../../theme';
+import { useEnterPaper } from '../paper/queries';
+
+export function TicketGate({ account }) {
+  const { t } = useTranslation('options', { keyPrefix: 'gate' });
+  const enterPaper = useEnterPaper();
+  return (
+    <Stack gap={space.sm}>
+      <Banner title={t('title', { name: account.name })} message={t('message')} />
+      <Button title={t('turnOn')} onPress={() => openPath('/settings/options')} />
+      <Button title={t('practise')} variant="secondary" loading={enterPaper.isPending} onPress={enterPaper.mutate} />
+      <FieldError>{enterPaper.error?.message}</FieldError>
+    </Stack>
+  );
+}

@@ -1,0 +1,41 @@
+import { describeOrder } from '@brolga/core/orders/progress';
+import { isOpen } from '@brolga/core/orders/states';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { Button, showToast, useConfirm } from '../../shared';
+import { useCancelOrder } from './queries';
+
+export const canCancel = order => isOpen(order) && !order.cancel_requested_at;
+
+export function CancelButton({ order, size = 'small', grow }) {
+  const { t } = useTranslation('orders', { keyPrefix: 'cancel' });
+  const confirm = useConfirm();
+  const isOffline = useIsOffline();
+  const cancel = useCancelOrder(order);
+  if (!canCancel(order)) return null;
+  const named = { order: describeOrder(order, order) };
+
+  async function askAndCancel() {
+    const question = {
+      title: t('title'),
+      message: t('message', named),
+      confirmTitle: t('action'),
+      cancelTitle: t('keep'),
+    };
+    if (await confirm({ ...question, destructive: true }))
+      await cancel.mutateAsync().catch(error => showToast(error.message));
+  }
+
+  const wording = size === 'small' ? { title: t('short'), label: t('named', named) } : { title: t('action') };
+  return (
+    <Button
+      {...wording}
+      variant="danger"
+      size={size}
+      grow={grow}
+      disabled={isOffline}
+      loading={cancel.isPending}
+      onPress={askAndCancel}
+    />
+  );
+}

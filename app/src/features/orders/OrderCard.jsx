@@ -1,0 +1,64 @@
+import { instrumentLabel } from '@brolga/core/orders/progress';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { openPath } from '../../navigation';
+import { Badge, Divider, formatMoment, Row, Stack, Stat, StatRow, Tappable, Text } from '../../shared';
+import { space } from '../../theme';
+import { PaperBadge } from '../accounts/AccountBadge';
+import { canCancel, CancelButton } from './CancelButton';
+import { filledText, hasTraded, leadingPrice, paidText } from './figures';
+import { OrderBadge } from './OrderBadge';
+import { orderPath } from './queries';
+
+export const SIDE_TONES = { buy: 'gain', sell: 'loss' };
+
+export function OrderCard({ order }) {
+  const { t } = useTranslation('orders');
+  const price = leadingPrice(order);
+  return (
+    <View>
+      <Tappable highlight onPress={() => openPath(orderPath(order.id))} style={styles.card}>
+        <Stack gap={2} style={canCancel(order) && styles.besideCancel}>
+          <Row gap={6} wrap>
+            <Text variant="lead" style={styles.name}>
+              {instrumentLabel(order)}
+            </Text>
+            <OrderBadge order={order} />
+            {order.is_paper && <PaperBadge />}
+            {order.source !== 'manual' && <Badge title={t(`sources.${order.source}`)} />}
+          </Row>
+          <Text variant="small" tone="muted">
+            <Text weight="medium" tone={SIDE_TONES[order.side]}>
+              {t(`sides.${order.side}`)} · {t(`types.${order.type}`)}
+            </Text>
+            {` · ${formatMoment(order.created_at)}`}
+          </Text>
+        </Stack>
+        <StatRow>
+          <Stat variant="label" label={t('fields.filled')} value={filledText(order)} />
+          <Stat variant="label" label={t(`fields.${price.field}`)} value={price.text} />
+          {hasTraded(order) && order.ended_at ? (
+            <Stat
+              variant="label"
+              label={t(order.side === 'buy' ? 'fields.paid' : 'fields.received')}
+              value={paidText(order)}
+            />
+          ) : (
+            <Stat variant="label" label={t('fields.tif')} value={t(`tifs.${order.tif}`)} />
+          )}
+        </StatRow>
+      </Tappable>
+      <View style={styles.cancel}>
+        <CancelButton key={order.id} order={order} />
+      </View>
+      <Divider />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.sm, paddingHorizontal: space.gutter, paddingVertical: space.md, outlineOffset: -2 },
+  name: { flexShrink: 1 },
+  besideCancel: { paddingRight: 84 },
+  cancel: { position: 'absolute', top: space.sm, right: space.gutter },
+});

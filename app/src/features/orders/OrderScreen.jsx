@@ -1,0 +1,133 @@
+import { formatAveragePrice } from '@brolga/core/format';
+import { describeOrder } from '@brolga/core/orders/progress';
+import { isOpen } from '@brolga/core/orders/states';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { openPath, Slot } from '../../navigation';
+import {
+  AdviceNotice,
+  Button,
+  Panel,
+  ProgressBar,
+  QueryView,
+  Row,
+  Screen,
+  Stack,
+  Stat,
+  StatRow,
+  Text,
+  TextLink,
+} from '../../shared';
+import { space, useIsDesktop } from '../../theme';
+import { PaperBadge } from '../accounts/AccountBadge';
+import { shown } from '../instrument/figures';
+import { InstrumentRow } from '../instrument/InstrumentRow';
+import { tradePath } from '../instrument/paths';
+import { QuoteStat } from '../instrument/QuoteFigures';
+import { canCancel, CancelButton } from './CancelButton';
+import { filledText } from './figures';
+import { OrderBadge } from './OrderBadge';
+import { OrderDetails } from './OrderDetails';
+import { OrderCash, OrderCharges } from './OrderMoney';
+import { OrderTimeline } from './OrderTimeline';
+import { orderPath, useOrder } from './queries';
+
+function Progress({ order }) {
+  const { t } = useTranslation('orders');
+  const linkTo = (id, title) =>
+    id && <TextLink title={title} icon="arrow-right" onPress={() => openPath(orderPath(id), { replace: true })} />;
+  return (
+    <Panel gap={space.md}>
+      <Stack role="status" aria-label={t('status.title')} gap={6} align="flex-start">
+        <OrderBadge order={order} />
+        <Text>{order.status_note}</Text>
+      </Stack>
+      <ProgressBar label={t('status.progress')} value={order.filled_qty} total={order.qty} tone="chartUp" />
+      <StatRow>
+        <Stat label={t('fields.filled')} value={filledText(order)} />
+        <Stat label={t('fields.average')} value={shown(order.avg_price, formatAveragePrice)} />
+        {isOpen(order) && <QuoteStat symbol={order.symbol} field={order.side === 'buy' ? 'ask' : 'bid'} />}
+      </StatRow>
+      {linkTo(order.replaced_by_id, t('status.replacedBy'))}
+      {linkTo(order.replaces_id, t('status.replaces'))}
+    </Panel>
+  );
+}
+
+function Actions({ order }) {
+  const { t } = useTranslation('orders');
+  const isOffline = useIsOffline();
+  const inAccount = `account=${order.account_id}`;
+  if (canCancel(order)) {
+    return (
+      <Row>
+        <CancelButton order={order} size="large" grow />
+        {order.type === 'limit' && (
+          <Button
+            title={t('status.change')}
+            disabled={isOffline}
+            grow
+            onPress={() => openPath(`${orderPath(order.id)}/change`)}
+          />
+        )}
+      </Row>
+    );
+  }
+  return (
+    <Row>
+      <Button
+        title={t('status.again')}
+        variant="secondary"
+        grow
+        onPress={() => openPath(`${tradePath(order.symbol)}?${inAccount}`)}
+      />
+      <Button title={t('status.portfolio')} grow onPress={() => openPath(`/portfolio?tab=positions&${inAccount}`)} />
+    </Row>
+  );
+}
+
+function OrderStatus({ order }) {
+  const isDesktop = useIsDesktop();
+  const Columns = isDesktop ? Row : Stack;
+  return (
+    <Columns gap={isDesktop ? space.xxl : space.xl} align={isDesktop ? 'flex-start' : 'stretch'}>
+      <Stack grow={isDesktop}>
+        <InstrumentRow
+          instrument={order}
+          title={
+            <Text variant="title" style={{ flexShrink: 1 }}>
+              {describeOrder(order, order)}
+            </Text>
+          }
+          badge={order.is_paper && <PaperBadge />}
+          padded={false}
+          chevron
+        />
+        <Progress order={order} />
+        <OrderCash order={order} />
+        <OrderCharges order={order} />
+        <Slot name="order.sections" order={order} />
+      </Stack>
+      <Stack gap={space.xl} grow={isDesktop}>
+        <OrderTimeline order={order} />
+        <OrderDetails order={order} />
+        {isOpen(order) && <AdviceNotice />}
+      </Stack>
+    </Columns>
+  );
+}
+
+export function OrderScreen({ route }) {
+  const { t } = useTranslation('orders');
+  const query = useOrder(route.params.id);
+  return (
+    <Screen
+      title={t('status.title')}
+      width="broad"
+      onRefresh={query.refetch}
+      footer={query.data && <Actions order={query.data} />}
+    >
+      <QueryView query={query}>{order => <OrderStatus order={order} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { Row, Screen } from '../../shared';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { useLinkedAccount } from '../accounts/useLinkedAccount';
+import { WithAccount } from '../accounts/WithAccount';
+import { AllOrders } from './OrderLists';
+
+export function OrdersScreen({ route, navigation }) {
+  const { t } = useTranslation('orders');
+  useLinkedAccount({ route, navigation });
+  return (
+    <Screen
+      title={t('title')}
+      scroll={false}
+      width="wide"
+      header={
+        <Row padded>
+          <AccountSwitcher />
+        </Row>
+      }
+    >
+      <WithAccount>{account => <AllOrders account={account} initialTab={route.params?.tab} />}</WithAccount>
+    </Screen>
+  );
+}

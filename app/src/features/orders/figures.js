@@ -1,0 +1,22 @@
+import { formatAveragePrice, formatMoney, formatPrice, formatQty } from '@brolga/core/format';
+
+export const hasTraded = order => Number(order.filled_qty) > 0;
+
+const isByAmount = order => order.side === 'buy' && Boolean(order.notional);
+
+/** Such as "1 / 3". The size of a buy by amount is known only once it has filled. */
+export function filledText(order) {
+  if (order.status === 'filled') return formatQty(order.filled_qty);
+  return `${formatQty(order.filled_qty)} / ${isByAmount(order) ? '≈' : ''}${formatQty(order.qty)}`;
+}
+
+/** The price that says most about an order, as `{ field, text }`: what it got once ended, else what it is asking. */
+export function leadingPrice(order) {
+  const inCurrency = (field, price) => ({ field, text: `${order.currency} ${price}` });
+  if (hasTraded(order) && order.ended_at) return inCurrency('average', formatAveragePrice(order.avg_price));
+  return order.limit_price
+    ? inCurrency('limit', formatPrice(order.limit_price))
+    : inCurrency('protection', formatPrice(order.protection_price));
+}
+
+export const paidText = order => formatMoney(order.pay_total, order.pay_currency);

@@ -1,0 +1,27 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { usePagedQuery } from '../../hooks';
+import { api } from '../../services/api';
+import { queryClient, refreshAccount } from '../../services/cache/queryClient';
+
+export const orderPath = id => `/orders/${encodeURIComponent(id)}`;
+
+export const useOrder = id => useQuery({ queryKey: ['orders', id], queryFn: () => api.get(orderPath(id)) });
+
+export const useOrders = (accountId, tab) =>
+  usePagedQuery({
+    queryKey: ['accounts', accountId, 'orders', tab],
+    path: `/accounts/${accountId}/orders`,
+    params: { tab },
+  });
+
+// A first fetch that is still under way would be left to finish, with an answer from before the change.
+export async function refreshOrder(id) {
+  await queryClient.cancelQueries({ queryKey: ['orders', id] });
+  await queryClient.invalidateQueries({ queryKey: ['orders', id] });
+}
+
+export const useCancelOrder = order =>
+  useMutation({
+    mutationFn: () => api.post(`${orderPath(order.id)}/cancel`),
+    onSettled: () => Promise.all([refreshOrder(order.id), refreshAccount(order.account_id)]),
+  });

@@ -1,0 +1,136 @@
+import { formatMoney } from '@brolga/core/format';
+import { PAPER_BALANCE } from '@brolga/core/paper';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline, useIsOnScreen } from '../../hooks';
+import { openPath } from '../../navigation';
+import {
+  AdviceNotice,
+  Bleed,
+  ErrorState,
+  PageSkeleton,
+  QueryView,
+  Screen,
+  Section,
+  Shortcut,
+  ShortcutRow,
+  showToast,
+  Text,
+  TextLink,
+  useConfirm,
+} from '../../shared';
+import { PaperBanner } from '../accounts/AccountBadge';
+import { isPaper, useCurrentAccount, usePositions } from '../accounts/queries';
+import { InstrumentPicker } from '../instrument/InstrumentPicker';
+import { chainPath, useOpenTicket } from '../instrument/paths';
+import { RecentOrders } from '../orders/OrderLists';
+import { PositionList } from '../portfolio/PositionList';
+import { PaperBalance } from './PaperBalance';
+import { useEnterPaper, useResetPaper } from './queries';
+
+function Actions({ account }) {
+  const { t } = useTranslation('paper');
+  const { select } = useCurrentAccount();
+  const confirm = useConfirm();
+  const isOffline = useIsOffline();
+  const openTicket = useOpenTicket();
+  const reset = useResetPaper();
+  const [picking, setPicking] = useState(null);
+
+  function open({ symbol }) {
+    // The desktop's top bar can switch to a real account while this screen shows.
+    select(account.id);
+    if (picking === 'chain') openPath(chainPath(symbol));
+    else openTicket(symbol);
+  }
+
+  async function askAndReset() {
+    const message = t('reset.message', { balance: formatMoney(PAPER_BALANCE.USD, 'USD') });
+    if (!(await confirm({ title: t('reset.title'), message, confirmTitle: t('reset.confirm'), destructive: true })))
+      return;
+    reset.mutate(undefined, {
+      onSuccess: () => showToast(t('reset.done')),
+      onError: error => showToast(error.message),
+    });
+  }
+
+  return (
+    <ShortcutRow>
+      <Shortcut icon="table-large" title={t('chain')} onPress={() => setPicking('chain')} />
+      <Shortcut icon="swap-horizontal" title={t('trade')} onPress={() => setPicking('ticket')} />
+      <Shortcut
+        icon="history"
+        title={t('activity')}
+        onPress={() => openPath(`/portfolio?tab=activity&account=${account.id}`)}
+      />
+      <Shortcut icon="restore" title={t('reset.short')} disabled={isOffline || reset.isPending} onPress={askAndReset} />
+      <InstrumentPicker
+        visible={Boolean(picking)}
+        filter={picking === 'chain' ? 'option_underlying' : undefined}
+        onPick={open}
+        onClose={() => setPicking(null)}
+      />
+    </ShortcutRow>
+  );
+}
+
+function PaperAccount({ account }) {
+  const { t } = useTranslation('paper');
+  return (
+    <QueryView query={usePositions(account.id)}>
+      {({ items }) => (
+        <>
+          <PaperBalance account={account} />
+          <Actions account={account} />
+          <Section title={t('positions')}>
+            {items.length > 0 ? (
+              <PositionList label={t('positions')} positions={items} />
+            ) : (
+              <Text tone="muted">{t('empty')}</Text>
+            )}
+          </Section>
+          <Bleed>
+            <RecentOrders account={account} />
+          </Bleed>
+          <AdviceNotice />
+        </>
+      )}
+    </QueryView>
+  );
+}
+
+/** Showing this screen switches the app to the paper account, opening it the first time. */
+export function PaperScreen() {
+  const { t } = useTranslation('paper');
+  const { accounts, select } = useCurrentAccount();
+  const real = useCurrentAccount({ realOnly: true }).account;
+  const { mutate: enter, error } = useEnterPaper();
+  const isOnScreen = useIsOnScreen();
+  const paper = accounts.find(isPaper);
+  const paperId = paper?.id;
+
+  useEffect(() => {
+    if (!isOnScreen) return;
+    if (paperId) select(paperId);
+    else enter();
+  }, [isOnScreen, paperId, select, enter]);
+
+  function leave() {
+    select(real.id);
+    openPath('/');
+  }
+
+  const waiting = error ? <ErrorState error={error} onRetry={enter} /> : <PageSkeleton />;
+  return (
+    <Screen
+      title={t('title')}
+      width="wide"
+      actions={
+        real && <TextLink title={t('leave')} onPress={leave} style={{ marginRight: 10, justifyContent: 'flex-end' }} />
+      }
+    >
+      <PaperBanner />
+      {paper ? <PaperAccount account={paper} /> : waiting}
+    </Screen>
+  );
+}

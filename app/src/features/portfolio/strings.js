@@ -1,0 +1,25 @@
+export const strings = {
+  sections: 'Portfolio sections',
+  positions: 'Positions',
+  groups: { ASX: 'AU shares', US: 'US shares', etf: 'ETFs', option: 'Options', crypto: 'Crypto' },
+  cash: 'Cash',
+  cashIn: '{{currency}} cash',
+  held: '+ {{amount}} held',
+  unrealised: 'Unrealised P/L (AUD)',
+  holding: '{{qty}} held · {{weight}}',
+  columns: {
+    name: 'Holding',
+    qty: 'Quantity',
+    averageCost: 'Average cost',
+    last: 'Last price',
+    value: 'Market value',
+    unrealised: 'Unrealised P/L',
+    weight: 'Weight',
+  },
+  showAll: 'Show all {{total}}',
+  empty: {
+    title: 'Nothing held yet',
+    message: 'What you buy shows here with its value and return.',
+    action: 'Browse markets',
+  },
+};

@@ -1,0 +1,15 @@
+export const strings = {
+  placeholder: 'Search by symbol or name',
+  classes: 'Asset class',
+  tabs: { all: 'All', au: 'AU shares', us: 'US shares', options: 'Options', crypto: 'Crypto' },
+  results: 'Results',
+  count_one: '1 result',
+  count_other: '{{total}} results',
+  underlyings_one: '1 underlying',
+  underlyings_other: '{{total}} underlyings',
+  columns: { name: 'Name', kind: 'Kind', today: 'Today', priceToday: 'Last price / today' },
+  none: 'Nothing matches “{{search}}”',
+  noneListed: 'Nothing is listed here yet',
+  noneHint: 'Check the spelling, or try the ticker.',
+  searchAll: 'Search all classes',
+};

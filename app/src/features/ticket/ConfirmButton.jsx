@@ -1,0 +1,44 @@
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Button, Row, Stack, Text, TextLink } from '../../shared';
+import { space } from '../../theme';
+import { isPaper } from '../accounts/queries';
+import { otherCurrency } from './readTicket';
+
+function WaysToPay({ ticket: { request, canConvert, available, change, original, facts } }) {
+  const { t } = useTranslation('ticket');
+  const currency = otherCurrency(request.pay_currency);
+  return (
+    <Row gap={space.xl} justify="center" style={{ marginVertical: -space.sm }}>
+      {canConvert && !original && available[currency].gt(0) && (
+        <TextLink title={t('blocked.payOther', { currency })} onPress={() => change({ payCurrency: currency })} />
+      )}
+      {!isPaper(facts.account) && <TextLink title={t('blocked.deposit')} onPress={() => openPath('/cash/deposit')} />}
+    </Row>
+  );
+}
+
+/** Confirm, and under it the `reason` whenever it is disabled. */
+export function ConfirmButton({ ticket, reason, isRefused, isBusy, onPress }) {
+  const { t } = useTranslation('ticket');
+  const { request, original, review, facts } = ticket;
+  const title = t(`${isPaper(facts.account) ? 'confirmPaper' : 'confirm'}.${original ? 'change' : request.side}`);
+  return (
+    <Stack gap={space.sm}>
+      <Button
+        title={title}
+        icon="fingerprint"
+        variant={request.side}
+        disabled={Boolean(reason)}
+        loading={isBusy}
+        onPress={onPress}
+      />
+      {Boolean(reason) && (
+        <Text role="status" variant="label" weight="medium" tone={isRefused ? 'danger' : 'muted'} align="center">
+          {reason}
+        </Text>
+      )}
+      {isRefused && review.refusal.code === 'insufficient_cash' && <WaysToPay ticket={ticket} />}
+    </Stack>
+  );
+}

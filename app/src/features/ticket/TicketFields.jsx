@@ -1,0 +1,130 @@
+import { formatPrice } from '@brolga/core/format';
+import { tickerOf } from '@brolga/core/instruments/symbols';
+import { dec, max } from '@brolga/core/money';
+import { quotedPrice, stepPrice, tickAt, tickDown, tickUp } from '@brolga/core/orders/prices';
+import { tradeOf } from '@brolga/core/orders/pricing';
+import { useTranslation } from 'react-i18next';
+import { PercentTrack, Row, SelectField, Stack, StepperField } from '../../shared';
+import { space } from '../../theme';
+import { sizeFor } from './readTicket';
+import { SideToggle } from './SideToggle';
+
+const AMOUNT_STEP = 10;
+
+const powerOfTen = exponent => dec(`1e${exponent}`);
+
+// A coin's tick is far too fine to step by, so its buttons move the fifth significant digit.
+const coinStep = (instrument, price) => max(powerOfTen(dec(price).e - 4), tickAt(instrument, price));
+
+/** A limit at which the order could trade now, as a starting point. */
+function suggestedLimit({ instrument, quote, rates }, side) {
+  if (!quote) return '';
+  const price = quotedPrice(tradeOf({ side }, instrument, rates), quote);
+  const readable = instrument.class === 'crypto' ? price.prec(7) : price;
+  return formatPrice((side === 'buy' ? tickUp : tickDown)(instrument, readable));
+}
+
+function sizeFieldOf({ instrument, quote }, sizeBy) {
+  if (sizeBy === 'notional') return { name: 'notional', step: AMOUNT_STEP };
+  if (instrument.class === 'crypto') return { name: 'coins', step: powerOfTen(1 - dec(quote?.last ?? 10).e) };
+  return instrument.class === 'option'
+    ? { name: 'contracts', whole: true }
+    : { name: 'qty', whole: instrument.market === 'ASX' };
+}
+
+function percentUsed({ values, request, review, facts: { cash, position } }) {
+  if (values.percent !== null || !review.estimate) return values.percent ?? 0;
+  const [used, all] =
+    request.side === 'buy'
+      ? [review.estimate.pay_total, cash]
+      : [review.qty, dec(position.qty).minus(position.held_qty)];
+  return all.gt(0) ? used.times(100).div(all).toNumber() : 0;
+}
+
+export function TicketFields({ ticket, errors, onSubmit }) {
+  const { t } = useTranslation('ticket');
+  const { values, change, request, sizeBy, facts, original } = ticket;
+  const { instrument, rates } = facts;
+  const { side, type } = request;
+  const isCoin = instrument.class === 'crypto';
+  const { name: sizeName, ...sizeField } = sizeFieldOf(facts, sizeBy);
+
+  const percent = instrument.class === 'option' ? rates.option_protection_pct : rates.protection_pct;
+  const types = ['market', 'limit'].map(value => ({
+    value,
+    label: t(`orders:types.${value}`),
+    hint: t(`typeHints.${value}`, { percent }),
+  }));
+  const tifs = [
+    { value: 'day', label: t('orders:tifs.day'), hint: t(isCoin ? 'tifHints.cryptoDay' : 'tifHints.day') },
+    {
+      value: 'gtc',
+      label: t('orders:tifs.gtc'),
+      disabled: type === 'market',
+      hint: t(type === 'market' ? 'tifHints.gtcNeedsLimit' : 'tifHints.gtc', { days: rates.gtc_days }),
+    },
+  ];
+
+  function stepLimit(direction) {
+    const from = request.limit_price ?? facts.quote?.last ?? 0;
+    const step = coinStep(instrument, from);
+    change({
+      limit: formatPrice(isCoin ? max(step.times(direction).plus(from), step) : stepPrice(instrument, from, direction)),
+    });
+  }
+
+  return (
+    <Stack gap={space.sm}>
+      <SideToggle
+        value={side}
+        disabled={Boolean(original)}
+        onChange={next => next !== side && change({ side: next, limit: suggestedLimit(facts, next) })}
+      />
+      <Row align="flex-start">
+        <SelectField
+          compact
+          grow
+          label={t('type')}
+          options={types}
+          value={type}
+          disabled={Boolean(original)}
+          onChange={next => next !== type && change({ type: next, limit: suggestedLimit(facts, side) })}
+        />
+        <SelectField
+          compact
+          grow
+          label={t('tif')}
+          options={tifs}
+          value={request.tif}
+          disabled={Boolean(original) && original.pay_currency !== original.currency}
+          onChange={tif => change({ tif })}
+        />
+      </Row>
+      {type === 'limit' && (
+        <StepperField
+          label={t('limit', { currency: instrument.currency })}
+          value={values.limit}
+          error={errors.limit}
+          onChange={limit => change({ limit })}
+          onStep={stepLimit}
+          onSubmit={onSubmit}
+        />
+      )}
+      <StepperField
+        {...sizeField}
+        label={t(`size.${sizeName}`, { currency: instrument.currency, ticker: tickerOf(instrument.symbol) })}
+        value={values.size}
+        error={errors.size}
+        onChange={size => change({ size })}
+        onSubmit={onSubmit}
+      />
+      <PercentTrack
+        label={t(`share.${side}`)}
+        fullLabel={t(`all.${side}`)}
+        tone={side === 'buy' ? 'chartUp' : 'chartDown'}
+        value={percentUsed(ticket)}
+        onChange={share => change({ ...sizeFor(share, ticket), percent: share })}
+      />
+    </Stack>
+  );
+}

@@ -1,0 +1,100 @@
+import { formatPercent, formatSigned } from '@brolga/core/format';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePreference, useQuote } from '../../hooks';
+import { openPath } from '../../navigation';
+import { Badge, Bleed, IconButton, QueryView, Row, Screen, toneOf, Toolbar } from '../../shared';
+import { space, useIsDesktop } from '../../theme';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { useLinkedAccount } from '../accounts/useLinkedAccount';
+import { WithAccount } from '../accounts/WithAccount';
+import { dayChangeOf } from '../instrument/figures';
+import { instrumentPath, useInstrument } from '../instrument/queries';
+import { SymbolButton } from '../instrument/SymbolButton';
+import { RecentOrders } from '../orders/OrderLists';
+import { Ticket, ticketSkeleton } from './Ticket';
+import { useDefaultSymbol } from './useDefaultSymbol';
+import { Workspace } from './Workspace';
+
+function DayBadge({ symbol }) {
+  const percent = useQuote(symbol, quote => dayChangeOf(quote).percent?.toFixed(2));
+  if (!percent) return null;
+  return (
+    <Badge title={formatSigned(percent, formatPercent)} tone={Number(percent) === 0 ? 'neutral' : toneOf(percent)} />
+  );
+}
+
+function PhoneTrade({ query, symbol, isPushed, onPick, ticket }) {
+  const { t } = useTranslation('ticket');
+  const instrument = query.data;
+  const actions = (
+    <>
+      <AccountSwitcher variant="pill" style={{ maxWidth: 132 }} />
+      {instrument && !isPushed && (
+        <IconButton icon="chart-line" label={t('openInstrument')} onPress={() => openPath(instrumentPath(symbol))} />
+      )}
+    </>
+  );
+  return (
+    <Screen
+      inTab={!isPushed}
+      gap={space.xs}
+      header={
+        <Toolbar title={t('title')} actions={actions}>
+          {instrument && (
+            <Row gap={space.xs} style={{ paddingRight: space.sm }}>
+              <SymbolButton
+                instrument={instrument}
+                onPick={onPick}
+                badge={instrument.class !== 'option' && <DayBadge symbol={instrument.symbol} />}
+              />
+            </Row>
+          )}
+        </Toolbar>
+      }
+    >
+      <QueryView query={query} skeleton={ticketSkeleton} quiet>
+        {() => (
+          <WithAccount skeleton={ticketSkeleton}>
+            {account => (
+              <>
+                <Ticket {...ticket} account={account} instrument={instrument} withQuote />
+                <Bleed>
+                  <RecentOrders account={account} />
+                </Bleed>
+              </>
+            )}
+          </WithAccount>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+/** The Trade tab, which remembers its symbol, and the same screen pushed above an instrument or a chain. */
+export function TradeScreen({ route, navigation }) {
+  useLinkedAccount({ route, navigation });
+  const [lastSymbol, setLastSymbol] = usePreference('tradeSymbol');
+  const asked = route.params?.symbol ?? lastSymbol;
+  const fallback = useDefaultSymbol({ enabled: !asked });
+  const symbol = asked ?? fallback.data;
+  const query = useInstrument(symbol);
+
+  const loaded = query.data?.symbol;
+  useEffect(() => {
+    if (loaded) setLastSymbol(loaded);
+  }, [loaded, setLastSymbol]);
+
+  const isPushed = route.name === 'Ticket';
+  const side = ['buy', 'sell'].find(each => each === route.params?.side);
+  const Layout = useIsDesktop() ? Workspace : PhoneTrade;
+  return (
+    <Layout
+      query={symbol ? query : fallback}
+      symbol={symbol}
+      isPushed={isPushed}
+      onPick={picked => navigation.setParams({ symbol: picked.symbol, side: undefined })}
+      ticket={{ side, onSideChange: next => navigation.setParams({ side: next }), replacesScreen: isPushed }}
+    />
+  );
+}

@@ -1,0 +1,157 @@
+import { Suspense, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { openPath, Slot, slotEntries } from '../../navigation';
+import {
+  Chips,
+  Divider,
+  IconButton,
+  InstrumentAvatar,
+  PageSkeleton,
+  QueryView,
+  Row,
+  Screen,
+  ScrollBody,
+  Stack,
+  Tabs,
+  useMeasuredWidth,
+} from '../../shared';
+import { sizes, space } from '../../theme';
+import { useCurrentAccount } from '../accounts/queries';
+import { WithAccount } from '../accounts/WithAccount';
+import { PriceChart } from '../charts/PriceChart';
+import { InstrumentList } from '../instrument/InstrumentList';
+import { instrumentPath } from '../instrument/queries';
+import { LastPrice, QuoteStat } from '../instrument/QuoteFigures';
+import { StatusBadges } from '../instrument/StatusBadges';
+import { SymbolButton } from '../instrument/SymbolButton';
+import { ChainButton } from '../instrument/TradeButtons';
+import { AllOrders } from '../orders/OrderLists';
+import { WatchButton } from '../watchlist/WatchButton';
+import { Ticket, ticketSkeleton } from './Ticket';
+
+// Below this the chart needs the watchlist's room.
+const WIDTH_FOR_LISTS = 1280;
+const WIDTH_FOR_DAY_RANGE = 800;
+const FILTERS = ['all', 'US', 'ASX', 'etf', 'crypto'];
+
+function Lists({ account, symbol, onPick }) {
+  const { t } = useTranslation('instrument', { keyPrefix: 'lists' });
+  const [list, setList] = useState('watchlist');
+  const [filter, setFilter] = useState('all');
+  const optionsOf = values => values.map(value => ({ value, label: t(`names.${value}`) }));
+  return (
+    <Stack gap={0} style={styles.lists}>
+      <Tabs label={t('label')} options={optionsOf(['watchlist', 'holdings'])} value={list} onChange={setList} />
+      <Chips label={t('filter')} options={optionsOf(FILTERS)} value={filter} onChange={setFilter} padded />
+      <InstrumentList
+        list={list}
+        account={account}
+        keep={item => ['all', item.market, item.class].includes(filter)}
+        selected={symbol}
+        onPress={onPick}
+        compact
+      />
+    </Stack>
+  );
+}
+
+function QuoteBar({ instrument, onPick }) {
+  const { t } = useTranslation('ticket');
+  const [width, onLayout] = useMeasuredWidth();
+  const fields = width >= WIDTH_FOR_DAY_RANGE ? ['bid', 'ask', 'high', 'low'] : ['bid', 'ask'];
+  return (
+    <Row gap={space.md} onLayout={onLayout} style={styles.quoteBar}>
+      <InstrumentAvatar symbol={instrument.symbol} />
+      <SymbolButton instrument={instrument} onPick={onPick} badge={<StatusBadges instrument={instrument} brief />} />
+      <LastPrice instrument={instrument} variant="price" />
+      <Row gap={space.lg} justify="flex-end" style={styles.stats}>
+        {fields.map(field => (
+          <QuoteStat key={field} symbol={instrument.symbol} field={field} />
+        ))}
+      </Row>
+      <Row gap={0}>
+        <ChainButton instrument={instrument} />
+        <WatchButton instrument={instrument} />
+        <IconButton
+          icon="information-outline"
+          label={t('openInstrument')}
+          onPress={() => openPath(instrumentPath(instrument.symbol))}
+        />
+      </Row>
+    </Row>
+  );
+}
+
+function TicketColumn({ account, instrument, ticket }) {
+  const { t } = useTranslation('ticket');
+  const [tab, setTab] = useState('ticket');
+  const others = slotEntries('ticket.tabs', { instrument });
+  const Other = others.find(({ key }) => key === tab)?.component;
+  const options = [{ key: 'ticket', title: 'title' }, ...others].map(({ key, title }) => ({
+    value: key,
+    label: t(title),
+  }));
+  return (
+    <Stack gap={0} style={styles.ticket}>
+      <Tabs label={t('panels')} options={options} value={Other ? tab : 'ticket'} onChange={setTab} />
+      <ScrollBody gap={space.md}>
+        {Other ? (
+          <Suspense fallback={ticketSkeleton}>
+            <Other key={instrument.symbol} instrument={instrument} />
+          </Suspense>
+        ) : (
+          <WithAccount skeleton={ticketSkeleton}>
+            {() => <Ticket {...ticket} account={account} instrument={instrument} />}
+          </WithAccount>
+        )}
+        <Slot name="instrument.sections" instrument={instrument} account={account} />
+      </ScrollBody>
+    </Stack>
+  );
+}
+
+/** Trading on desktop: lists, the chart above the account's orders, and the ticket. */
+export function Workspace({ query, symbol, onPick, ticket }) {
+  const { account } = useCurrentAccount();
+  const hasLists = useWindowDimensions().width >= WIDTH_FOR_LISTS;
+  return (
+    <Screen inTab scroll={false} width="full">
+      <Row grow gap={0} align="stretch">
+        {hasLists && <Lists account={account} symbol={symbol} onPick={onPick} />}
+        {hasLists && <Divider vertical />}
+        <Stack grow>
+          <QueryView query={query} skeleton={<PageSkeleton padded />} quiet>
+            {instrument => (
+              <Row grow gap={0} align="stretch">
+                <Stack grow gap={0}>
+                  <QuoteBar instrument={instrument} onPick={onPick} />
+                  <Divider />
+                  <Stack grow padded>
+                    <PriceChart instrument={instrument} />
+                  </Stack>
+                  {account && (
+                    <Stack gap={0} style={styles.orders}>
+                      <Divider />
+                      <AllOrders account={account} />
+                    </Stack>
+                  )}
+                </Stack>
+                <Divider vertical />
+                <TicketColumn account={account} instrument={instrument} ticket={ticket} />
+              </Row>
+            )}
+          </QueryView>
+        </Stack>
+      </Row>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  lists: { width: sizes.watchlist },
+  ticket: { width: sizes.ticket },
+  quoteBar: { minHeight: 66, paddingLeft: space.gutter, paddingRight: space.xs, paddingVertical: space.xs },
+  stats: { flexGrow: 1 },
+  orders: { height: '30%', minHeight: 180 },
+});

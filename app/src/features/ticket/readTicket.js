@@ -1,0 +1,67 @@
+import { CASH_PLACES, convert, CURRENCIES, dec, roundDown } from '@brolga/core/money';
+import { qtyPlaces } from '@brolga/core/orders/prices';
+import { sizeForPercent } from '@brolga/core/orders/review';
+import { readTypedNumber } from '@brolga/core/typedNumber';
+
+const FUNDED_FROM = 100;
+// The price or the exchange rate can move between "Max" and the approval, and the order must still be covered then.
+const MAX_WHILE_MOVING_PCT = '99.5';
+
+export const otherCurrency = currency => CURRENCIES.find(each => each !== currency);
+
+/** The instrument's own currency, which costs no FX fee, unless it is all but empty and the other is not. */
+function fundedCurrency({ currency }, available, fxRate) {
+  const other = otherCurrency(currency);
+  const isFunded = dec(available[currency]).gte(FUNDED_FROM);
+  return !isFunded && fxRate && convert(available[other], other, currency, fxRate).gt(available[currency])
+    ? other
+    : currency;
+}
+
+export const takesAmount = (instrument, { side, type }) =>
+  instrument.market === 'CRYPTO' || (qtyPlaces(instrument) > 0 && type === 'market' && side === 'buy');
+
+/**
+ * Turns the form's values into an order request, dropping choices that no longer apply, such as a limit price after
+ * switching to a market order. `problems` are what could not be read.
+ */
+export function readTicket(values, { instrument, available, fxRate }, t) {
+  const { side, type } = values;
+  const tif = type === 'limit' ? values.tif : 'day';
+  const sizeBy = takesAmount(instrument, values) ? values.sizeBy : 'qty';
+  const canConvert = side === 'buy' && tif === 'day';
+
+  let size = readTypedNumber(values.size);
+  if (sizeBy === 'notional' && size.value && !roundDown(size.value, CASH_PLACES).eq(size.value)) {
+    size = { value: null, problem: t('wholeCents') };
+  }
+  const limit = readTypedNumber(type === 'limit' ? values.limit : '');
+
+  return {
+    sizeBy,
+    canConvert,
+    problems: { size: size.problem, limit: limit.problem },
+    request: {
+      symbol: instrument.symbol,
+      side,
+      type,
+      tif,
+      qty: null,
+      notional: null,
+      [sizeBy]: size.value,
+      limit_price: limit.value,
+      pay_currency: canConvert
+        ? (values.payCurrency ?? fundedCurrency(instrument, available, fxRate))
+        : instrument.currency,
+    },
+  };
+}
+
+/** The form's size for `percent` of the cash or the holding. A sale is always by quantity, which leaves no dust. */
+export function sizeFor(percent, { request, sizeBy, facts }) {
+  if (request.side === 'sell') return { sizeBy: 'qty', size: sizeForPercent(request, facts, percent).qty.toFixed() };
+  const canMove = request.pay_currency !== facts.instrument.currency || (request.type === 'market' && sizeBy === 'qty');
+  const at = share => sizeForPercent(request, facts, share)[sizeBy];
+  const withRoom = at(percent === 100 && canMove ? MAX_WHILE_MOVING_PCT : percent);
+  return { size: (withRoom.gt(0) ? withRoom : at(percent)).toFixed() };
+}

@@ -1,0 +1,71 @@
+import { formatMoney, formatPrice } from '@brolga/core/format';
+import { workingLimit } from '@brolga/core/orders/prices';
+import { describeOrder } from '@brolga/core/orders/progress';
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../services/api';
+import { formatMoment, useConfirm } from '../../shared';
+import { useApproval } from '../approval/useApproval';
+import { showPlaced, submitOrder } from './submitOrder';
+
+function wordsFor(draft, account, t) {
+  const title = t(`approval.${draft.side}`, {
+    order: describeOrder(draft, draft),
+    most: formatMoney(draft.estimate.max_total, draft.pay_currency),
+    price: `${draft.currency} ${formatPrice(workingLimit(draft))}`,
+  });
+  const timing = draft.release_at > draft.created_at ? 'queued' : 'now';
+  return {
+    title: draft.is_paper ? t('approval.paper', { title }) : title,
+    message: t(`approval.${timing}`, { account: account.name, time: formatMoment(draft.release_at) }),
+  };
+}
+
+/** Takes a request through draft, warnings and approval. `draft` is the server's pricing while that is under way. */
+export function usePlacement(account, { replacesScreen }) {
+  const { t } = useTranslation('ticket');
+  const approve = useApproval();
+  const confirm = useConfirm();
+  const [progress, setProgress] = useState({});
+  // State would still be stale on the second of two quick taps.
+  const isUnderWay = useRef(false);
+
+  async function acknowledgeAndSubmit(draft, warnings, alreadyRead = []) {
+    const unread = warnings.filter(({ code }) => !alreadyRead.includes(code));
+    const question = {
+      title: t('warnings.title'),
+      message: unread.map(warning => warning.message).join('\n\n'),
+      confirmTitle: t('warnings.accept'),
+      cancelTitle: t('warnings.back'),
+    };
+    if (unread.length > 0 && !(await confirm(question))) return null;
+
+    const acknowledged = [...alreadyRead, ...unread.map(warning => warning.code)];
+    try {
+      return await submitOrder(approve, { id: draft.id, acknowledged, ...wordsFor(draft, account, t) });
+    } catch (error) {
+      // The market can bring up a new warning between the draft and the approval.
+      if (error.code !== 'warning_unacknowledged') throw error;
+      return acknowledgeAndSubmit(draft, error.details.warnings, acknowledged);
+    }
+  }
+
+  async function place(request) {
+    if (isUnderWay.current) return;
+    isUnderWay.current = true;
+    setProgress({ isBusy: true });
+    try {
+      const draft = await api.post(`/accounts/${account.id}/orders`, request);
+      setProgress({ isBusy: true, draft });
+      const order = await acknowledgeAndSubmit(draft, draft.warnings);
+      if (order) await showPlaced(order, { replace: replacesScreen });
+      setProgress({});
+    } catch (error) {
+      setProgress({ error, refused: request });
+    } finally {
+      isUnderWay.current = false;
+    }
+  }
+
+  return { ...progress, place };
+}

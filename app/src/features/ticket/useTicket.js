@@ -1,0 +1,86 @@
+import { formatPrice } from '@brolga/core/format';
+import { dec } from '@brolga/core/money';
+import { findHalt } from '@brolga/core/orders/checks';
+import { reviewOrder } from '@brolga/core/orders/review';
+import { useFormik } from 'formik';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'react-redux';
+import { useFeedStatus, useQuote } from '../../hooks';
+import { useFxRate } from '../accounts/useValuation';
+import { readTicket, takesAmount } from './readTicket';
+import { ticketKept } from './slice';
+
+const unfilled = order => dec(order.qty).minus(order.filled_qty);
+
+function blankValues(instrument, side) {
+  const sizeBy = instrument.class === 'crypto' ? 'notional' : 'qty';
+  return { side, type: 'market', tif: 'day', sizeBy, size: '', limit: '', payCurrency: null, percent: null };
+}
+
+const valuesOf = order => ({
+  ...blankValues(order, order.side),
+  type: order.type,
+  tif: order.tif,
+  sizeBy: 'qty',
+  size: unfilled(order).toFixed(),
+  limit: formatPrice(order.limit_price),
+  payCurrency: order.pay_currency,
+});
+
+/** The cash in each currency and the units that the order may use. What an `original` holds passes to its replacement. */
+function meansOf({ cash, items }, symbol, original) {
+  const freedCash = currency => (original?.pay_currency === currency ? original.cash.held : 0);
+  const { qty = '0', held_qty: held = '0' } = items.find(position => position.symbol === symbol) ?? {};
+  return {
+    available: Object.fromEntries(cash.map(row => [row.currency, dec(row.available).plus(freedCash(row.currency))])),
+    position: { qty, held_qty: dec(held).minus(original?.side === 'sell' ? unfilled(original) : 0) },
+  };
+}
+
+/** The ticket's form, priced and judged at each keystroke and tick by the function that the server uses. */
+export function useTicket({ account, instrument, holdings, rules, side, onSideChange, original }) {
+  const { t } = useTranslation('ticket');
+  const store = useStore();
+  const { symbol } = instrument;
+
+  const [initialValues] = useState(() => {
+    if (original) return valuesOf(original);
+    const { kept } = store.getState().ticket;
+    const isSameTicket = kept?.symbol === symbol && (side ?? kept.values.side) === kept.values.side;
+    return isSameTicket ? { ...kept.values, payCurrency: null, percent: null } : blankValues(instrument, side ?? 'buy');
+  });
+  const { values, setValues } = useFormik({ initialValues });
+
+  function change(changes) {
+    const next = { ...values, percent: null, ...changes };
+    if (!takesAmount(instrument, next)) next.sizeBy = 'qty';
+    // 500 dollars must never turn into 500 shares.
+    if (next.sizeBy !== values.sizeBy) next.size = changes.size ?? '';
+    setValues(next);
+    if (changes.side) onSideChange(changes.side);
+    if (!original) store.dispatch(ticketKept({ symbol, values: next }));
+  }
+
+  useEffect(() => {
+    if (side) setValues(current => (current.side === side ? current : blankValues(instrument, side)));
+  }, [side, instrument, setValues]);
+
+  const fxRate = useFxRate() ?? rules.fxRate;
+  const { available, position } = meansOf(holdings, symbol, original);
+  const read = readTicket(values, { instrument, available, fxRate }, t);
+  const facts = {
+    account,
+    instrument,
+    position,
+    fxRate,
+    quote: useQuote(symbol),
+    isFeedSilent: useFeedStatus(instrument.market) === 'delayed',
+    now: rules.now,
+    rates: rules.rates,
+    session: rules.calendar.sessionFor(instrument, rules.now),
+    halt: findHalt(rules.halts, instrument),
+    cash: available[read.request.pay_currency],
+  };
+  return { ...read, values, change, available, facts, original, review: reviewOrder(read.request, facts) };
+}
