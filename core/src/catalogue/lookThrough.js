@@ -1,4 +1,4 @@
-import { dec, max, percentOf, roundTo, sumOf, toCents, ZERO } from '../money.js';
+import { dec, max, roundTo, sumOf, toCents, ZERO } from '../money.js';
 import { holdsCompanies } from './classify.js';
 import { byWeight, groupSame, identifiable, labelOf, totalWeight } from './holdings.js';
 import { asShare, overlapOf } from './overlap.js';
@@ -32,22 +32,20 @@ export function contentsOfFund(fund, { complete, largest }) {
 
 const byValue = (a, b) => b.value.cmp(a.value);
 
-const holdingsIn = positions =>
-  positions.flatMap(({ symbol: through, value, contents }) =>
-    contents.holdings.map(holding => ({ ...holding, through, value: percentOf(value, holding.weight_pct) })),
-  );
+/** Gives each part its share of a value. Weights that pass 100 are trimmed to fit, but none is ever stretched. */
+function valued(parts, value) {
+  const held = parts.filter(part => dec(part.weight_pct).gt(0));
+  const perPercent = dec(value).div(max(totalWeight(held), WHOLE));
+  return held.map(part => ({ ...part, value: perPercent.times(part.weight_pct) }));
+}
+
+const sectorsIn = ({ value, contents }) => valued(contents.sectors, value);
+const holdingsIn = ({ symbol, value, contents }) => valued(contents.holdings, value).map(holding => ({ ...holding, through: symbol }));
 
 function sumBy(field, parts) {
   const totals = new Map();
   for (const part of parts) totals.set(part[field], (totals.get(part[field]) ?? ZERO).plus(part.value));
   return [...totals].map(([key, value]) => ({ [field]: key, value })).sort(byValue);
-}
-
-function sectorsIn({ value, contents }) {
-  const sectors = contents.sectors.filter(sector => dec(sector.weight_pct).gt(0));
-  // Rounded weights can pass 100. They are trimmed to fit, but never stretched.
-  const whole = max(totalWeight(sectors), WHOLE);
-  return sectors.map(({ name, weight_pct }) => ({ name, value: dec(value).times(weight_pct).div(whole) }));
 }
 
 /**
@@ -68,7 +66,7 @@ export function lookThrough(positions, { companyLimit }) {
     });
   }
 
-  const companies = groupSame(holdingsIn(positions).filter(holding => holding.is_company))
+  const companies = groupSame(positions.flatMap(holdingsIn).filter(holding => holding.is_company))
     .map(group => ({ ...labelOf(group), value: sumOf(group, 'value'), held_through: sumBy('through', group).map(({ through }) => through) }))
     .sort(byValue);
   const sectorParts = sumBy('name', positions.flatMap(sectorsIn));

@@ -8,7 +8,6 @@ const PAGE_SIZE = 50;
 const staleTime = 10 * 60_000;
 const WEEKS_A_YEAR = 52;
 
-export const fundPath = symbol => `/etfs/${encodeURIComponent(symbol)}`;
 export const comparePath = symbols => `/compare?symbols=${symbols.map(encodeURIComponent).join(',')}`;
 
 export const useFunds = params =>
@@ -22,7 +21,7 @@ export const useFunds = params =>
   });
 
 export const useFund = symbol =>
-  useQuery({ queryKey: ['etfs', 'fund', symbol], queryFn: () => api.get(fundPath(symbol)), enabled: Boolean(symbol), staleTime });
+  useQuery({ queryKey: ['etfs', 'fund', symbol], queryFn: () => api.get(`/etfs/${encodeURIComponent(symbol)}`), enabled: Boolean(symbol), staleTime });
 
 export const useComparison = symbols =>
   useQuery({

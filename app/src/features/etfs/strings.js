@@ -54,7 +54,6 @@ export const strings = {
     holdings_count: 'Holdings',
   },
   fund: {
-    title: '{{symbol}} research',
     research: 'ETF research',
     more: 'Full research',
     feeInDollars: '{{amount}} a year\nper 10,000',
@@ -71,8 +70,6 @@ export const strings = {
     similarNote: 'Matched by what they invest in and by name. Not a recommendation.',
     sample: 'Sample fund',
     sampleNote: 'This fund and all of its figures are made up.',
-    buy: 'Buy',
-    sell: 'Sell',
   },
   gearing: {
     leveraged: 'Leveraged fund',

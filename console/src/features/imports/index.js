@@ -1,1 +1,36 @@
-export const importsFeature = { pages: [], strings: {} };
+import { ImportsPage } from './ImportsPage';
+
+export const importsFeature = {
+  icon: 'database-import-outline',
+  title: 'imports:title',
+  pages: [{ path: '/imports', component: ImportsPage }],
+  strings: {
+    title: 'Imports',
+    about: 'Listings, fund research, holdings, exchange rates and price history',
+    choose: 'Choose a file',
+    empty: 'Check a file before you import it',
+    emptyHint: 'CSV or XLSX, up to {{limit}} MB. You see what it would change before anything does.',
+    dryRun: 'Dry run: nothing has changed yet',
+    imported: 'Imported',
+    import: 'Import this file',
+    checkAgain: 'Check again',
+    changedOptions: 'The details have changed, so check the file again before importing it.',
+    kindOf: 'Read as {{kind}} of {{subject}}',
+    kind: 'Read as {{kind}}',
+    counts: { added: 'Rows added', changed: 'Rows changed', unchanged: 'Rows unchanged', skipped: 'Rows skipped' },
+    columns: { reason: 'Skipped because', rows: 'Rows', lines: 'Lines' },
+    moreLines: '{{lines}} and {{count}} more',
+    showAll: 'Show every skipped line',
+    details: 'If the file does not say',
+    options: {
+      as_of: 'Date of the figures',
+      source: 'Publisher',
+      symbol: 'Symbol that a holdings or price file is for',
+      market: 'Market of tickers without .AX',
+      date_order: 'A date such as 01/02/2026 is',
+    },
+    asInFile: 'As the file shows',
+    dayFirst: '1 February',
+    monthFirst: '2 January',
+  },
+};

@@ -1,6 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AdviceNotice, EmptyState, Stack, useSettled } from '../../../shared';
+import { AdviceNotice, EmptyState, Stack } from '../../../shared';
 import { useIsDesktop } from '../../../theme';
 import { useFunds } from '../queries';
 import { FilterBar } from './FilterBar';
@@ -11,7 +11,7 @@ import { useFilters } from './useFilters';
 export function Catalogue({ search = '' }) {
   const { t } = useTranslation('etfs');
   const choices = useFilters();
-  const params = { ...choices.filters, sort: choices.sort, q: useSettled(search.trim()) || undefined };
+  const params = { ...choices.filters, sort: choices.sort, q: search.trim() || undefined };
   const query = useFunds(params);
   const Results = useIsDesktop() ? FundTable : FundList;
   const isFiltered = choices.collection !== 'all';

@@ -9,7 +9,8 @@ import { makeStyles, space } from '../../../theme';
 import { titleOf } from '../../instrument/figures';
 import { ListingBadge } from '../../instrument/InstrumentRow';
 import { LivePrice } from '../../instrument/PriceRow';
-import { comparePath, fundPath } from '../queries';
+import { instrumentPath } from '../../instrument/queries';
+import { comparePath } from '../queries';
 import { fieldText, fieldTone } from '../wording';
 import { FundName } from './FundName';
 import { toggled } from './useFilters';
@@ -83,7 +84,7 @@ export function FundTable({ query, choices, listRef, empty }) {
         query={query}
         sort={choices.sort}
         onSort={choices.setSort}
-        onRowPress={fund => openPath(fundPath(fund.symbol))}
+        onRowPress={fund => openPath(instrumentPath(fund.symbol))}
         empty={empty}
       />
       <Row padded gap={space.sm} style={styles.foot}>

@@ -1,5 +1,6 @@
 export const browsing = {
   browse: {
+    placeholder: 'Fund, issuer, index or holding',
     collections: 'Collections: saved filters, not recommendations',
     filters_zero: 'Filters',
     filters_one: 'Filters (1)',

@@ -1,5 +1,5 @@
 import { QueryView, Stack } from '../../../shared';
-import { space, useIsDesktop } from '../../../theme';
+import { space } from '../../../theme';
 import { Columns } from '../Columns';
 import { useFund } from '../queries';
 import { AccountOverlap } from './AccountOverlap';
@@ -7,31 +7,23 @@ import { Composition } from './Composition';
 import { About, Figures } from './Facts';
 import { SimilarFunds } from './SimilarFunds';
 
-export function FundDetails({ fund }) {
-  return (
-    <>
-      <Columns>
-        <Composition fund={fund} field="top_holdings" />
-        <Composition fund={fund} field="top_sectors" />
-      </Columns>
-      <Columns>
-        <Figures fund={fund} />
-        <About fund={fund} />
-      </Columns>
-    </>
-  );
-}
-
-/** On a phone all of a fund's research follows its card, which also shows any failure to load it. */
-export function PhoneFundDetails({ instrument, account }) {
+/** The research that follows a fund's card. The card shows it loading, or failing to. */
+export function FundDetails({ instrument, account }) {
   const query = useFund(instrument.symbol);
-  if (useIsDesktop() || !query.data) return null;
+  if (!query.data) return null;
   return (
     <QueryView query={query} quiet>
       {fund => (
         <Stack gap={space.xl}>
           {account && <AccountOverlap account={account} symbol={fund.symbol} />}
-          <FundDetails fund={fund} />
+          <Columns>
+            <Composition fund={fund} field="top_holdings" />
+            <Composition fund={fund} field="top_sectors" />
+          </Columns>
+          <Columns>
+            <Figures fund={fund} />
+            <About fund={fund} />
+          </Columns>
           <SimilarFunds fund={fund} />
         </Stack>
       )}

@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { feesOver } from '@brolga/core/catalogue/fundFees';
 import { formatDecimal, formatMoney } from '@brolga/core/format';
 import { openPath } from '../../../navigation';
-import { AllocationBar, Badge, Bone, Button, Panel, QueryView, Row, Skeleton, Stack, Stat, StatRow, Text } from '../../../shared';
-import { space, useIsDesktop } from '../../../theme';
-import { comparePath, fundPath, useFund } from '../queries';
+import { AllocationBar, Badge, Banner, Bone, Button, Panel, QueryView, Row, Skeleton, Stack, Stat, StatRow, Text } from '../../../shared';
+import { space } from '../../../theme';
+import { instrumentPath } from '../../instrument/queries';
+import { comparePath, useFund } from '../queries';
 import { SmallPrint } from '../SmallPrint';
 import { fieldText, fieldTone, sourceText } from '../wording';
 import { GearingWarning } from './GearingWarning';
@@ -69,21 +70,20 @@ const SKELETON = (
   </Skeleton>
 );
 
-export function ResearchCard({ instrument, inFundPage }) {
+/** `compact` is for the column under the desktop ticket, which has its own warning. */
+export function ResearchCard({ instrument, compact }) {
   const { t } = useTranslation('etfs');
   const { symbol } = instrument;
-  // Beside the desktop ticket, which has its own warning, there is room only for the card.
-  const isBesideTicket = useIsDesktop() && !inFundPage;
   return (
     <>
-      {!isBesideTicket && <GearingWarning instrument={instrument} />}
+      {!compact && <GearingWarning instrument={instrument} />}
       {instrument.sample && <Banner icon="flask-outline" title={t('fund.sample')} message={t('fund.sampleNote')} />}
       <Panel title={t('fund.research')} trailing={<Badge tone="gold" title={t('zeroBrokerage')} />} gap={space.md}>
         <QueryView query={useFund(symbol)} skeleton={SKELETON} quiet>
           {fund => <Research fund={fund} />}
         </QueryView>
         <Row gap={space.sm}>
-          {isBesideTicket && <Button size="small" variant="outline" grow title={t('fund.more')} onPress={() => openPath(fundPath(symbol))} />}
+          {compact && <Button size="small" variant="outline" grow title={t('fund.more')} onPress={() => openPath(instrumentPath(symbol))} />}
           <Button size="small" variant="outline" grow icon="compare-horizontal" title={t('compare.action')} onPress={() => openPath(comparePath([symbol]))} />
         </Row>
       </Panel>

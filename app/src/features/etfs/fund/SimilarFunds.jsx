@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
 import { openPath } from '../../../navigation';
 import { Bleed, Section, TextLink } from '../../../shared';
-import { useIsDesktop } from '../../../theme';
 import { InstrumentRow } from '../../instrument/InstrumentRow';
-import { comparePath, fundPath } from '../queries';
+import { comparePath } from '../queries';
 import { SmallPrint } from '../SmallPrint';
 import { SourceNotes, useFootnotes } from '../SourceNotes';
 import { fieldText } from '../wording';
@@ -34,12 +33,11 @@ export function SimilarRows({ funds, ...row }) {
 
 export function SimilarFunds({ fund }) {
   const { t } = useTranslation('etfs');
-  const isDesktop = useIsDesktop();
   if (fund.similar.length === 0) return null;
   const symbols = [fund, ...fund.similar].slice(0, MAX_COMPARED).map(({ symbol }) => symbol);
   return (
     <Section title={t('fund.similar')} trailing={<TextLink title={t('fund.sideBySide')} onPress={() => openPath(comparePath(symbols))} />}>
-      <SimilarRows funds={fund.similar} onPress={isDesktop ? ({ symbol }) => openPath(fundPath(symbol)) : undefined} />
+      <SimilarRows funds={fund.similar} />
     </Section>
   );
 }
