@@ -22,7 +22,10 @@ const buy = (type, coin, notional, payCurrency = 'USD') => ({
 });
 const sell = (type, coin, pct) => ({ type, symbol: `${coin}-USD`, pct });
 
-/** Days ago, and the trades made then. The buys of 350 days ago are about to become eligible for the discount. */
+/**
+ * Days ago, and the trades made then. The buys of 350 days ago are about to become eligible for the discount.
+ * No day both buys and sells a coin, since one user's opposite orders are refused.
+ */
 const TRADING_DAYS = [
   [
     560,
@@ -32,16 +35,17 @@ const TRADING_DAYS = [
     buy('trust', 'SHIB', '600'),
     buy('company', 'BTC', '5000'),
   ],
-  [400, sell('smsf', 'ETH', 25), sell('trust', 'SHIB', 40), sell('company', 'BTC', 20), buy('smsf', 'BTC', '2500')],
+  [400, sell('smsf', 'ETH', 25), sell('trust', 'SHIB', 40), sell('company', 'BTC', 20)],
   [
     350,
     buy('smsf', 'SOL', '2200'),
+    buy('smsf', 'BTC', '2500'),
     buy('smsf', 'XRP', '900', 'AUD'),
     buy('trust', 'BTC', '2000', 'AUD'),
     buy('company', 'LINK', '1500'),
   ],
   [193, sell('smsf', 'BTC', 20), sell('trust', 'ETH', 30)],
-  [40, sell('smsf', 'ETH', 10), buy('company', 'ETH', '1800')],
+  [40, sell('smsf', 'ETH', 10), buy('company', 'SOL', '1800')],
 ];
 
 export async function onInvestor({ ctx }, { account, request }) {

@@ -1,8 +1,6 @@
 import { isCoin, limitSchema } from '#core/crypto/strategyLimit';
-import { walletOf } from '#core/crypto/wallet';
 import { tickerOf } from '#core/instruments/symbols';
 import { found } from '#core/refusal';
-import { positionSchema } from '../accounts/schemas.js';
 import { listOf } from '../http/paging.js';
 import { cash, date, decimal, id, idParams, symbol, timestamp, z } from '../http/schemas.js';
 import { enableCrypto } from './enableCrypto.js';
@@ -19,21 +17,6 @@ const cryptoSchema = z
     realised_aud: cash.describe('Gains less losses on every sale of a coin'),
   })
   .openapi('AccountCrypto');
-
-const walletSchema = z
-  .object({
-    account_id: id,
-    name: z.string(),
-    type: z.string(),
-    coins: z.array(positionSchema),
-    value_usd: cash,
-    value_aud: cash,
-    unrealised_pl: cash,
-    unrealised_pl_pct: decimal.nullable(),
-    share_pct: decimal,
-    is_partial: z.boolean(),
-  })
-  .openapi('Wallet');
 
 const parcelSchema = z
   .object({ id, seq: z.number().int(), acquired_at: timestamp, qty: decimal, cost_aud: cash })
@@ -108,24 +91,6 @@ export function addCryptoRoutes(ctx) {
         raw: true,
       }),
     }),
-  );
-
-  http.route(
-    {
-      method: 'get',
-      path: '/crypto/wallets',
-      summary: "The crypto in each of the user's real accounts",
-      response: listOf(walletSchema),
-    },
-    async ({ user }) => {
-      const items = [];
-      for (const account of await ctx.accounts.ofUser(user.id)) {
-        if (account.type === 'paper' || !account.crypto_enabled) continue;
-        const valued = await ctx.accounts.value(account);
-        items.push({ ...valued, ...walletOf(valued), account_id: account.id });
-      }
-      return { items };
-    },
   );
 
   http.route(

@@ -1,7 +1,8 @@
-import { accountName } from '#core/accounts';
 import { sydneyDate } from '#core/calendar/dates';
-import { FX_SYMBOL, valuingPrice } from '#core/market/quotes';
+import { FX_SYMBOL } from '#core/instruments/symbols';
+import { valuingPrice } from '#core/market/quotes';
 import { Refusal } from '#core/refusal';
+import { reportFilename } from '#core/reports/filename';
 import { firstDayOf, lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { entityNames } from '../disclosures/documents/index.js';
 import { download } from '../http/download.js';
@@ -59,14 +60,6 @@ async function pricesFor(ctx, account, name, { year, date }, today) {
   return valuedOn < today ? checkPricesTaken(ctx, valuedOn) : livePrices(ctx, account);
 }
 
-function filenameOf(account, { name, format }, { year, date, scope }) {
-  const unaccented = accountName(account)
-    .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '');
-  const owner = unaccented.slice(0, 60).match(/[a-z\d]+/gi) ?? [account.type];
-  return `${[...owner, ...(scope === 'crypto' ? [scope] : []), name, year ?? date].join('-').toLowerCase()}.${format}`;
-}
-
 export function createReportMaker(ctx) {
   const worker = createWorker(new URL('./reportWorker.js', import.meta.url), ctx.db.query);
   const limit = ctx.rateLimits.define({ name: 'reports', points: 120, seconds: 60, perProcess: true });
@@ -84,7 +77,7 @@ export function createReportMaker(ctx) {
   return {
     figures: async (account, report, query) => JSON.parse(await make(account, report, query)),
     file: async (account, file, query) =>
-      download(await make(account, file, query), { type: file.type, filename: filenameOf(account, file, query) }),
+      download(await make(account, file, query), { type: file.type, filename: reportFilename(account, file, query) }),
     stop: worker.stop,
   };
 }

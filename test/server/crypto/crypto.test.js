@@ -78,9 +78,7 @@ describe('holding coins', () => {
     expect(accepted(await investor.get(own(investor, '/parcels/SHIB-USD'))).items).toMatchObject([
       { qty, cost_aud: '4.00' },
     ]);
-    expect(accepted(await investor.get('/crypto/wallets')).items).toMatchObject([
-      { type: 'smsf', coins: [{ qty, last: '0.0000084' }] },
-    ]);
+    expect(accepted(await investor.get(own(investor, '/positions'))).items).toMatchObject([{ qty, last: '0.0000084' }]);
     await investor.order({ symbol: 'SHIB-USD', side: 'sell', qty });
     expect(accepted(await investor.get(own(investor, '/positions'))).items).toEqual([]);
 

@@ -1,1 +1,39 @@
-export const cryptoFeature = { pages: [], strings: {} };
+import { ReconciliationsPage } from './ReconciliationsPage';
+
+export const cryptoFeature = {
+  icon: 'currency-btc',
+  title: 'crypto:title',
+  pages: [{ path: '/crypto', component: ReconciliationsPage }],
+  strings: {
+    title: 'Crypto',
+    about: "The provider's holdings statements, compared coin by coin with what customers hold.",
+    import: 'Import statement',
+    importHint: 'A CSV or XLSX file with a column for the coin and one for the quantity.',
+    reconcile: 'Reconcile',
+    struck: { label: 'The statement shows holdings', now: 'As they are now', earlier: 'At an earlier time' },
+    date: 'Date',
+    time: 'Sydney time (optional)',
+    timeHint: 'Such as 10:00. Leave it empty for the end of the day.',
+    badTime: 'Enter a 24-hour time, such as 09:30',
+    asAt: 'As at {{time}}',
+    agrees: 'Agrees',
+    differs_one: '1 difference',
+    differs_other: '{{count}} differences',
+    allAgree: 'Every coin agrees.',
+    raised: 'Each difference has been raised as an exception.',
+    seeExceptions: 'See exceptions',
+    empty: 'No statement has been imported',
+    columns: {
+      as_at: 'As at',
+      filename: 'File',
+      coins: 'Coins',
+      result: 'Result',
+      actor: 'Imported by',
+      created_at: 'Imported',
+      symbol: 'Coin',
+      provider_qty: 'Provider holds',
+      customer_qty: 'Customers hold',
+      difference: 'Difference',
+    },
+  },
+};

@@ -1,5 +1,5 @@
 import { SYDNEY, sydneyDate } from '#core/calendar/dates';
-import { FX_SYMBOL } from '#core/market/quotes';
+import { FX_SYMBOL } from '#core/instruments/symbols';
 import { sumOf } from '#core/money';
 import { inAud } from '#core/valuation';
 

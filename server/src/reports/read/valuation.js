@@ -1,6 +1,5 @@
 import { addDays, isWeekend, sydneyDate, weekdayOf } from '#core/calendar/dates';
-import { currencyOfMarket, marketOf } from '#core/instruments/symbols';
-import { FX_SYMBOL } from '#core/market/quotes';
+import { currencyOfMarket, FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { CURRENCIES, dec, sum, toCents, ZERO } from '#core/money';
 import { inAud } from '#core/valuation';
 import { cashPages, pagesByTime } from './pages.js';

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Banner, EmptyState, Panel, QueryView, Screen, Text, ValueRow } from '../../shared';
+import { DownloadButton } from '../reports/DownloadButton';
+import { confirmationPath, useConfirmations } from './queries';
+
+function Confirmation({ orderId, confirmation, latest }) {
+  const { t } = useTranslation('confirmations');
+  const openLatest = () => openPath(confirmationPath(orderId, latest.version), { replace: true });
+  return (
+    <>
+      <Text variant="title" heading>
+        {confirmation.summary}
+      </Text>
+      {confirmation !== latest && (
+        <Banner tone="warning" message={t('outdated')} action={{ title: t('seeLatest'), onPress: openLatest }} />
+      )}
+      {confirmation.notices.map(notice => (
+        <Banner key={notice} message={notice} />
+      ))}
+      {confirmation.sections.map(({ title, rows }) => (
+        <Panel key={title} title={title}>
+          {rows.map((row, index) => (
+            <ValueRow key={index} {...row} />
+          ))}
+        </Panel>
+      ))}
+      <Text variant="caption" tone="muted">
+        {confirmation.notes.join('\n\n')}
+      </Text>
+    </>
+  );
+}
+
+export function ConfirmationScreen({ route }) {
+  const { t } = useTranslation('confirmations');
+  const { id, version } = route.params;
+  const query = useConfirmations({ id });
+  const confirmation = query.data?.items.find(each => String(each.version) === version);
+  const footer = confirmation && (
+    <DownloadButton
+      title={t('download')}
+      path={`${confirmationPath(id, version)}/pdf`}
+      filename={`confirmation-${confirmation.number}.pdf`}
+    />
+  );
+  return (
+    <Screen title={t('title')} subtitle={confirmation?.number} footer={footer}>
+      <QueryView
+        query={query}
+        isEmpty={() => !confirmation}
+        empty={<EmptyState icon="file-document-outline" title={t('unknown')} />}
+      >
+        {({ items }) => <Confirmation orderId={id} confirmation={confirmation} latest={items[0]} />}
+      </QueryView>
+    </Screen>
+  );
+}

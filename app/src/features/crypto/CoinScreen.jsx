@@ -1,0 +1,140 @@
+import { formatDate, sydneyDate } from '@brolga/core/calendar/dates';
+import { formatAveragePrice, formatMoney, formatQty } from '@brolga/core/format';
+import { tickerOf } from '@brolga/core/instruments/symbols';
+import { discountDate } from '@brolga/core/tax/discount';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { openPath } from '../../navigation';
+import {
+  AdviceNotice,
+  Bleed,
+  Button,
+  Divider,
+  EmptyState,
+  EndlessList,
+  IconButton,
+  ListRow,
+  Panel,
+  Row,
+  Section,
+  Stack,
+  Text,
+  ValueRow,
+} from '../../shared';
+import { space } from '../../theme';
+import { useMask } from '../accounts/masking';
+import { useLinkedAccount } from '../accounts/useLinkedAccount';
+import { useValuation } from '../accounts/useValuation';
+import { shown } from '../instrument/figures';
+import { instrumentPath } from '../instrument/queries';
+import { useTradingRules } from '../instrument/useTradingRules';
+import { AccountScreen } from '../reports/AccountScreen';
+import { ParcelMethodRow } from '../reports/ParcelMethodRow';
+import { CryptoValue } from './CryptoValue';
+import { useParcels, useTicketIn } from './queries';
+
+function Holding({ account, symbol }) {
+  const { t } = useTranslation('crypto', { keyPrefix: 'coin' });
+  const mask = useMask();
+  const coin = useValuation(account).positions.find(position => position.symbol === symbol);
+  if (!coin) return null;
+  return (
+    <Stack gap={space.lg} padded style={{ paddingTop: space.md }}>
+      <CryptoValue
+        label={coin.name}
+        usd={coin.market_value}
+        aud={coin.market_value_aud}
+        gain={coin.unrealised_pl}
+        gainPct={coin.unrealised_pl_pct}
+      />
+      <Panel>
+        <ValueRow label={t('held')} value={mask(`${formatQty(coin.qty)} ${tickerOf(symbol)}`)} />
+        <ValueRow label={t('average')} value={`USD ${formatAveragePrice(coin.avg_cost)}`} />
+        <ValueRow label={t('last')} value={`USD ${shown(coin.last)}`} />
+      </Panel>
+      <Section title={t('parcels')} trailing={t('parcelColumns')} />
+    </Stack>
+  );
+}
+
+function ParcelRow({ parcel, account, today }) {
+  const { t } = useTranslation('crypto', { keyPrefix: 'coin' });
+  const mask = useMask();
+  const boughtOn = sydneyDate(parcel.acquired_at);
+  const from = discountDate({ accountType: account.type, boughtOn, today });
+  const isEligible = from !== null && from <= today;
+  return (
+    <ListRow
+      title={formatDate(boughtOn)}
+      subtitle={
+        <Text variant="small" tone={isEligible ? 'gain' : 'muted'}>
+          {from ? t(isEligible ? 'eligibleSince' : 'eligibleFrom', { date: formatDate(from) }) : t('noDiscount')}
+        </Text>
+      }
+      value={mask(formatQty(parcel.qty))}
+      valueHint={mask(formatMoney(parcel.cost_aud, 'AUD'))}
+    />
+  );
+}
+
+function Coin({ account, symbol }) {
+  const { t } = useTranslation('crypto');
+  const isOffline = useIsOffline();
+  const openTicket = useTicketIn(account);
+  const today = sydneyDate(useTradingRules().data?.now ?? new Date());
+  const footer = (
+    <Stack gap={space.md} padded style={{ paddingVertical: space.sm }}>
+      <Text variant="small" tone="muted">
+        {t(`coin.discount.${account.type}`)}
+      </Text>
+      <Bleed>
+        <ParcelMethodRow account={account} />
+        <ListRow
+          icon="history"
+          title={t('history.of', { ticker: tickerOf(symbol) })}
+          chevron
+          onPress={() => openPath(`/crypto/history?symbol=${encodeURIComponent(symbol)}`)}
+        />
+      </Bleed>
+      <AdviceNotice />
+    </Stack>
+  );
+  return (
+    <>
+      <EndlessList
+        query={useParcels(account, symbol)}
+        header={<Holding account={account} symbol={symbol} />}
+        renderItem={parcel => <ParcelRow parcel={parcel} account={account} today={today} />}
+        empty={<EmptyState icon="bitcoin" title={t('coin.none', { ticker: tickerOf(symbol) })} />}
+        footer={footer}
+      />
+      <Divider />
+      <Row padded style={{ paddingVertical: space.md }}>
+        {['buy', 'sell'].map(side => (
+          <Button
+            key={side}
+            title={t(`actions.${side}`)}
+            variant={side}
+            disabled={isOffline}
+            grow
+            onPress={() => openTicket(symbol, side)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+export function CoinScreen({ route, navigation }) {
+  const { t } = useTranslation('crypto');
+  const { symbol } = route.params;
+  useLinkedAccount({ route, navigation });
+  const chart = (
+    <IconButton icon="chart-line" label={t('coin.chart')} onPress={() => openPath(instrumentPath(symbol))} />
+  );
+  return (
+    <AccountScreen title={tickerOf(symbol)} actions={chart}>
+      {account => <Coin account={account} symbol={symbol} />}
+    </AccountScreen>
+  );
+}

@@ -1,0 +1,101 @@
+import { formatDate } from '@brolga/core/calendar/dates';
+import { DECLARATIONS } from '@brolga/core/crypto/declarations';
+import { limitSchema } from '@brolga/core/crypto/strategyLimit';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+import { goBack } from '../../navigation';
+import {
+  Banner,
+  Button,
+  Checkbox,
+  fieldProps,
+  NumberField,
+  PageSkeleton,
+  Panel,
+  QueryView,
+  ScrollBody,
+  Section,
+  showToast,
+  Text,
+} from '../../shared';
+import { useRequestForm } from '../auth/useRequestForm';
+import { DisclosureGate } from '../disclosures/DisclosureGate';
+import { AccountScreen } from '../reports/AccountScreen';
+import { optionalNumber } from '../reports/NumberSheet';
+import { changeAccount } from '../reports/queries';
+import { ProviderBanner, RiskBanner } from './notices';
+import { useAccountCrypto } from './queries';
+
+function DeclarationForm({ account, crypto }) {
+  const { t } = useTranslation('crypto');
+  const statements = DECLARATIONS[account.type];
+  const declared = Object.keys(statements);
+  const forEach = value => Object.fromEntries(declared.map(name => [name, value]));
+  const form = useRequestForm({
+    initialValues: { ...forEach(false), limit: crypto.strategy_limit_pct ?? '' },
+    rules: { ...forEach(z.literal(true, t('declaration.needed'))), limit: optionalNumber(limitSchema) },
+    async send({ limit }) {
+      await changeAccount(account, 'post', '/crypto/enable', { declared, strategy_limit_pct: limit });
+      showToast(t(crypto.enabled ? 'declaration.renewed' : 'declaration.turnedOn', { name: account.name }));
+      goBack();
+    },
+  });
+
+  return (
+    <ScrollBody>
+      {crypto.declaration && !form.isSubmitting && (
+        <Banner
+          tone="success"
+          title={t('declaration.madeOn', { date: formatDate(crypto.declaration.date) })}
+          message={t('declaration.renewHint')}
+        />
+      )}
+      <Section title={t(`declaration.as.${account.type}`, { name: account.name })}>
+        <Panel gap={0}>
+          {declared.map(name => (
+            <Checkbox key={name} label={statements[name]} {...fieldProps(form, name)} />
+          ))}
+        </Panel>
+        <Text variant="small" tone="muted">
+          {t('declaration.kept')}
+        </Text>
+      </Section>
+      <NumberField
+        label={t('limit.optional')}
+        hint={t('limit.about')}
+        suffix="%"
+        {...fieldProps(form, 'limit')}
+        onSubmit={form.submitForm}
+      />
+      {Boolean(form.status) && <Banner tone="error" message={form.status} />}
+      <Button
+        title={t(crypto.enabled ? 'declaration.renew' : 'declaration.submit')}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+      <ProviderBanner />
+      <RiskBanner />
+    </ScrollBody>
+  );
+}
+
+function Declaration({ account }) {
+  const query = useAccountCrypto(account);
+  return (
+    // An account that already has crypto on came here only to read a new version of the warning.
+    <DisclosureGate kind="crypto" onAccepted={account.crypto_enabled ? goBack : undefined}>
+      <QueryView query={query} skeleton={<PageSkeleton padded />}>
+        {crypto => <DeclarationForm account={account} crypto={crypto} />}
+      </QueryView>
+    </DisclosureGate>
+  );
+}
+
+export function DeclarationScreen() {
+  const { t } = useTranslation('crypto');
+  return (
+    <AccountScreen title={t('declaration.screen')} width="narrow">
+      {account => <Declaration key={account.id} account={account} />}
+    </AccountScreen>
+  );
+}

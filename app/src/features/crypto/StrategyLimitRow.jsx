@@ -1,0 +1,37 @@
+import { formatShare, isPastLimit, limitSchema } from '@brolga/core/crypto/strategyLimit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, ListRow } from '../../shared';
+import { NumberSheet } from '../reports/NumberSheet';
+import { changeAccount } from '../reports/queries';
+
+export function StrategyLimitRow({ account, share, limit }) {
+  const { t } = useTranslation('crypto', { keyPrefix: 'limit' });
+  const [isOpen, setIsOpen] = useState(false);
+  const isPast = Boolean(limit) && isPastLimit({ share, limit });
+  return (
+    <>
+      <ListRow
+        icon="gauge"
+        title={limit ? t('titleOf', { limit: formatShare(limit) }) : t('set')}
+        badge={limit && <Badge title={t(isPast ? 'past' : 'within')} tone={isPast ? 'loss' : 'gain'} />}
+        subtitle={t('share', { share: formatShare(share) })}
+        chevron
+        onPress={() => setIsOpen(true)}
+      />
+      {isOpen && (
+        <NumberSheet
+          title={t('title')}
+          message={t('about')}
+          label={t('label')}
+          hint={t('hint')}
+          suffix="%"
+          value={limit}
+          schema={limitSchema}
+          onSave={pct => changeAccount(account, 'put', '/crypto/strategy-limit', { strategy_limit_pct: pct })}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

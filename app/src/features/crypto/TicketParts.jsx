@@ -1,0 +1,69 @@
+import { cryptoShare, formatShare, isPastLimit } from '@brolga/core/crypto/strategyLimit';
+import { inAud } from '@brolga/core/valuation';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Banner, Button, Stack, Text } from '../../shared';
+import { space } from '../../theme';
+import { useFxRate, useValuation } from '../accounts/useValuation';
+import { useDisclosure } from '../disclosures/queries';
+import { useEntitiesStatement } from './entities';
+import { useAccountCrypto } from './queries';
+import { SaleEstimate } from './SaleEstimate';
+
+const openDeclaration = () => openPath('/crypto/declaration');
+
+/** An early word. The server's own warning, which also counts open orders, must still be acknowledged. */
+function LimitWarning({ account, limit, cost }) {
+  const { t } = useTranslation('crypto');
+  const share = cryptoShare(useValuation(account), inAud(cost, 'USD', useFxRate() ?? account.fx_rate) ?? 0);
+  if (!isPastLimit({ share, limit }) || share.gt(100)) return null;
+  return (
+    <Banner tone="warning" message={t('limit.wouldPass', { share: formatShare(share), limit: formatShare(limit) })} />
+  );
+}
+
+function BuyNotices({ account, estimate }) {
+  const { t } = useTranslation('crypto');
+  const limit = useAccountCrypto(account).data?.strategy_limit_pct;
+  const hasNewWarning = useDisclosure('crypto').data?.accepted === false;
+  return (
+    <>
+      {hasNewWarning && (
+        <Banner
+          tone="warning"
+          message={t('risk.changed')}
+          action={{ title: t('risk.read'), onPress: openDeclaration }}
+        />
+      )}
+      {Boolean(limit && estimate) && <LimitWarning account={account} limit={limit} cost={estimate.cost} />}
+    </>
+  );
+}
+
+export function TicketPanel({ account, instrument, order, estimate }) {
+  const { t } = useTranslation('crypto');
+  const entities = useEntitiesStatement();
+  return (
+    <>
+      {order.side === 'buy' && account.crypto_enabled && <BuyNotices account={account} estimate={estimate} />}
+      {order.side === 'sell' && estimate && (
+        <SaleEstimate account={account} instrument={instrument} qty={order.qty} proceeds={estimate.total} />
+      )}
+      <Text variant="caption" tone="muted">
+        {entities} {t('risk.title')}
+      </Text>
+    </>
+  );
+}
+
+export function TicketGate() {
+  const { t } = useTranslation('crypto');
+  return (
+    <Stack gap={space.sm}>
+      <Text variant="small" tone="muted" align="center">
+        {t('off.title')}
+      </Text>
+      <Button title={t('turnOn')} onPress={openDeclaration} />
+    </Stack>
+  );
+}

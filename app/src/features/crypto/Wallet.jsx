@@ -1,0 +1,192 @@
+import { formatDate } from '@brolga/core/calendar/dates';
+import { formatShare, isPastLimit } from '@brolga/core/crypto/strategyLimit';
+import { walletOf } from '@brolga/core/crypto/wallet';
+import { formatAmount, formatDecimal } from '@brolga/core/format';
+import { tickerOf } from '@brolga/core/instruments/symbols';
+import { dec, sumOf } from '@brolga/core/money';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { refreshAccount } from '../../services/cache/queryClient';
+import {
+  AdviceNotice,
+  AllocationBar,
+  Banner,
+  Bleed,
+  Change,
+  EmptyState,
+  ListRow,
+  ListSkeleton,
+  Panel,
+  QueryView,
+  Row,
+  ScrollBody,
+  Section,
+  Stack,
+  Stat,
+  StatRow,
+} from '../../shared';
+import { space, useIsDesktop } from '../../theme';
+import { useMask } from '../accounts/masking';
+import { useCurrentAccount, usePositions } from '../accounts/queries';
+import { useValuation } from '../accounts/useValuation';
+import { ReportsRow } from '../reports/ReportsRow';
+import { CoinRow } from './CoinRow';
+import { CryptoValue } from './CryptoValue';
+import { ProviderBanner, RiskBanner } from './notices';
+import { useAccountCrypto } from './queries';
+import { StrategyLimitRow } from './StrategyLimitRow';
+import { WalletActions } from './WalletActions';
+
+const NAMED_IN_ALLOCATION = 5;
+
+function Allocation({ wallet }) {
+  const { t } = useTranslation('crypto');
+  const priced = wallet.coins.filter(coin => coin.market_value_aud !== null);
+  const rest = priced.slice(NAMED_IN_ALLOCATION);
+  const partOf = (label, value) => ({
+    label,
+    value,
+    note: `${formatDecimal(dec(value).times(100).div(wallet.value_usd), 1)}%`,
+  });
+  const named = priced.slice(0, NAMED_IN_ALLOCATION).map(coin => partOf(tickerOf(coin.symbol), coin.market_value));
+  return (
+    <AllocationBar parts={rest.length > 0 ? [...named, partOf(t('otherCoins'), sumOf(rest, 'market_value'))] : named} />
+  );
+}
+
+function Results({ wallet, crypto }) {
+  const { t } = useTranslation('crypto', { keyPrefix: 'results' });
+  const mask = useMask();
+  const signed = amount => mask(<Change amount={amount} variant="body" weight="semibold" />);
+  return (
+    <Panel title={t('title')}>
+      <StatRow>
+        <Stat label={t('cost')} value={mask(formatAmount(crypto.cost_aud))} />
+        <Stat
+          label={t('unrealised')}
+          value={signed(wallet.is_partial ? null : wallet.value_aud.minus(crypto.cost_aud))}
+        />
+        <Stat label={t('realised')} value={signed(crypto.realised_aud)} />
+      </StatRow>
+    </Panel>
+  );
+}
+
+function AllAccountsRow({ account }) {
+  const { t } = useTranslation('crypto', { keyPrefix: 'all' });
+  const { accounts } = useCurrentAccount({ realOnly: true });
+  if (!accounts.some(other => other.crypto_enabled && other.id !== account.id)) return null;
+  return (
+    <ListRow
+      icon="layers-outline"
+      title={t('title')}
+      subtitle={t('hint')}
+      chevron
+      onPress={() => openPath('/crypto/accounts')}
+    />
+  );
+}
+
+function Records({ account, wallet, crypto }) {
+  const { t } = useTranslation('crypto', { keyPrefix: 'declaration' });
+  const declared = crypto.declaration ? t('madeOn', { date: formatDate(crypto.declaration.date) }) : t('none');
+  return (
+    <>
+      <Results wallet={wallet} crypto={crypto} />
+      <Bleed>
+        <StrategyLimitRow account={account} share={wallet.share_pct} limit={crypto.strategy_limit_pct} />
+        <ListRow
+          icon="file-sign"
+          title={t('title')}
+          subtitle={declared}
+          chevron
+          onPress={() => openPath('/crypto/declaration')}
+        />
+        <ReportsRow />
+        <AllAccountsRow account={account} />
+      </Bleed>
+    </>
+  );
+}
+
+function OpenWallet({ account }) {
+  const { t } = useTranslation('crypto');
+  const isDesktop = useIsDesktop();
+  const wallet = walletOf(useValuation(account));
+  const crypto = useAccountCrypto(account);
+  const standing = { share: wallet.share_pct, limit: crypto.data?.strategy_limit_pct };
+  const Columns = isDesktop ? Row : Stack;
+  return (
+    <Columns gap={isDesktop ? space.xxl : space.lg} align={isDesktop ? 'flex-start' : 'stretch'}>
+      <Stack gap={space.lg} grow={isDesktop}>
+        <CryptoValue
+          label={t('value')}
+          usd={wallet.value_usd}
+          aud={wallet.value_aud}
+          gain={wallet.unrealised_pl}
+          gainPct={wallet.unrealised_pl_pct}
+        />
+        {wallet.is_partial && <Banner tone="warning" message={t('partial')} />}
+        {wallet.value_usd.gt(0) && <Allocation wallet={wallet} />}
+        {Boolean(standing.limit) && isPastLimit(standing) && (
+          <Banner
+            tone="warning"
+            message={t('limit.isPast', { share: formatShare(standing.share), limit: formatShare(standing.limit) })}
+          />
+        )}
+        <WalletActions account={account} coins={wallet.coins} />
+        {wallet.coins.length === 0 ? (
+          <EmptyState icon="bitcoin" title={t('empty.title')} message={t('empty.message')} />
+        ) : (
+          <Section title={t('holdings')} trailing={t('holdingsColumns')} gap={0}>
+            <Bleed>
+              {wallet.coins.map(coin => (
+                <CoinRow key={coin.symbol} coin={coin} />
+              ))}
+            </Bleed>
+          </Section>
+        )}
+      </Stack>
+      <Stack gap={space.lg} grow={isDesktop}>
+        <RiskBanner />
+        <QueryView query={crypto} skeleton={<ListSkeleton rows={3} />} quiet>
+          {data => <Records account={account} wallet={wallet} crypto={data} />}
+        </QueryView>
+        <AdviceNotice />
+      </Stack>
+    </Columns>
+  );
+}
+
+function ClosedWallet({ account }) {
+  const { t } = useTranslation('crypto');
+  const isActive = account.state === 'active';
+  return (
+    <>
+      <EmptyState
+        icon="bitcoin"
+        title={t('off.title')}
+        message={isActive ? t(`off.${account.type}`) : t(`off.${account.state}`)}
+        action={isActive ? { title: t('turnOn'), onPress: () => openPath('/crypto/declaration') } : undefined}
+      />
+      <RiskBanner />
+      <Bleed>
+        <AllAccountsRow account={account} />
+      </Bleed>
+    </>
+  );
+}
+
+export function Wallet({ account }) {
+  const positions = usePositions(account.id);
+  return (
+    <ScrollBody onRefresh={() => refreshAccount(account.id)}>
+      <ProviderBanner />
+      {account.crypto_enabled ? (
+        <QueryView query={positions}>{() => <OpenWallet account={account} />}</QueryView>
+      ) : (
+        <ClosedWallet account={account} />
+      )}
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,47 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Sheet, Shortcut, ShortcutRow } from '../../shared';
+import { InstrumentPicker } from '../instrument/InstrumentPicker';
+import { CoinRow } from './CoinRow';
+import { useTicketIn } from './queries';
+
+export function WalletActions({ account, coins }) {
+  const { t } = useTranslation('crypto', { keyPrefix: 'actions' });
+  const [side, setSide] = useState(null);
+  const close = () => setSide(null);
+  const openTicket = useTicketIn(account);
+
+  function trade({ symbol }) {
+    close();
+    openTicket(symbol, side);
+  }
+
+  return (
+    <>
+      <ShortcutRow>
+        <Shortcut icon="arrow-bottom-left" title={t('buy')} onPress={() => setSide('buy')} />
+        <Shortcut
+          icon="arrow-top-right"
+          title={t('sell')}
+          disabled={coins.length === 0}
+          onPress={() => setSide('sell')}
+        />
+        <Shortcut icon="view-grid-outline" title={t('all')} onPress={() => openPath('/markets?tab=crypto')} />
+        <Shortcut icon="history" title={t('history')} onPress={() => openPath('/crypto/history')} />
+      </ShortcutRow>
+      <InstrumentPicker
+        visible={side === 'buy'}
+        title={t('whichToBuy')}
+        classes={['crypto']}
+        onPick={trade}
+        onClose={close}
+      />
+      <Sheet visible={side === 'sell'} title={t('whichToSell')} padded={false} onClose={close}>
+        {coins.map(coin => (
+          <CoinRow key={coin.symbol} coin={coin} onPress={() => trade(coin)} />
+        ))}
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { formatQty } from '@brolga/core/format';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Banner } from '../../shared';
+import { useTradingRules } from '../instrument/useTradingRules';
+import { useEntities } from './entities';
+
+export function ProviderBanner() {
+  const { t } = useTranslation('crypto', { keyPrefix: 'provider' });
+  const entities = useEntities();
+  if (!entities) return null;
+  return (
+    <Banner
+      icon="domain"
+      title={t('title', entities)}
+      message={t('message', entities)}
+      action={{ title: t('read'), onPress: () => openPath('/disclosures/crypto') }}
+    />
+  );
+}
+
+export function RiskBanner() {
+  const { t } = useTranslation('crypto', { keyPrefix: 'risk' });
+  const minimum = useTradingRules().data?.rates.crypto_min;
+  return (
+    <Banner
+      tone="risk"
+      title={t('title')}
+      message={minimum ? t('withMinimum', { minimum: formatQty(minimum) }) : t('message')}
+    />
+  );
+}

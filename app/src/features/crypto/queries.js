@@ -1,0 +1,28 @@
+import { usePagedQuery } from '../../hooks';
+import { useCurrentAccount } from '../accounts/queries';
+import { useOpenTicket } from '../instrument/paths';
+import { useAccountData } from '../reports/queries';
+
+/** The account's declaration, strategy limit and results. */
+export const useAccountCrypto = account => useAccountData(account, '/crypto');
+
+export const useParcels = (account, symbol) => useAccountData(account, `/parcels/${encodeURIComponent(symbol)}`);
+
+export const useCryptoHistory = (account, symbol) =>
+  usePagedQuery({
+    queryKey: ['accounts', account.id, 'crypto-history', symbol],
+    path: `/accounts/${account.id}/crypto/history`,
+    params: { symbol },
+  });
+
+export const coinPath = (accountId, symbol) => `/crypto/coins/${encodeURIComponent(symbol)}?account=${accountId}`;
+
+/** Opens a ticket in `account`. The wallet never shows the paper account, but that may be the one selected. */
+export function useTicketIn(account) {
+  const { select } = useCurrentAccount();
+  const openTicket = useOpenTicket();
+  return (symbol, side) => {
+    select(account.id);
+    openTicket(symbol, side);
+  };
+}

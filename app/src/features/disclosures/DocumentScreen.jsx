@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useIsOffline } from '../../hooks';
+import { serverUrl } from '../../services/device/build';
+import { WebPage } from '../../services/device/WebPage';
+import { EmptyState, ErrorState, OfflineState, PageSkeleton, Screen } from '../../shared';
+import { useTheme } from '../../theme';
+import { DISCLOSURE_KINDS } from './queries';
+import { useStanding } from './standing';
+
+function Document({ kind, title }) {
+  const { t } = useTranslation('disclosures');
+  const { isDark } = useTheme();
+  const isOffline = useIsOffline();
+  const [state, setState] = useState('loading');
+
+  if (isOffline && state !== 'shown') return <OfflineState />;
+  if (state === 'failed')
+    return <ErrorState error={{ message: t('unavailable') }} onRetry={() => setState('loading')} />;
+  return (
+    <>
+      <WebPage
+        title={title}
+        uri={`${serverUrl}/v1/disclosures/${kind}/document?theme=${isDark ? 'dark' : 'light'}`}
+        onLoad={() => setState('shown')}
+        onError={() => setState('failed')}
+      />
+      {state === 'loading' && (
+        <View style={StyleSheet.absoluteFill}>
+          <PageSkeleton padded />
+        </View>
+      )}
+    </>
+  );
+}
+
+export function DocumentScreen({ route }) {
+  const { t } = useTranslation('disclosures');
+  const { kind } = route.params;
+  return (
+    <Screen title={t('title')} subtitle={useStanding(kind)} scroll={false}>
+      {DISCLOSURE_KINDS.includes(kind) ? (
+        <Document kind={kind} title={t(`names.${kind}`)} />
+      ) : (
+        <EmptyState icon="file-document-outline" title={t('unknown')} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,23 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { api } from '../../services/api';
+
+const queryKey = ['disclosures'];
+
+export const DISCLOSURE_KINDS = ['general', 'options', 'crypto'];
+
+export const useDisclosure = kind =>
+  useQuery({
+    queryKey,
+    queryFn: () => api.get('/disclosures'),
+    select: ({ items }) => items.find(item => item.kind === kind),
+  });
+
+export function useAcceptDisclosure(onSuccess) {
+  const client = useQueryClient();
+  return useMutation({
+    mutationFn: ({ kind, version }) => api.post(`/disclosures/${kind}/accept`, { version }),
+    onSuccess,
+    // Also after a refusal, which means that there is a newer version to show.
+    onSettled: () => client.invalidateQueries({ queryKey }),
+  });
+}

@@ -1,0 +1,130 @@
+import { deletionSubject } from '@brolga/core/privacy';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useIsOnScreen } from '../../hooks';
+import { openPath } from '../../navigation';
+import { api } from '../../services/api';
+import {
+  Banner,
+  Bleed,
+  Button,
+  formatFullMoment,
+  Icon,
+  ListRow,
+  Panel,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  Text,
+} from '../../shared';
+import { space } from '../../theme';
+import { useApproval } from '../approval/useApproval';
+import { ExportRow } from './ExportRow';
+import { Unsellable } from './Unsellable';
+
+const PATH = '/me/deletion-request';
+
+function Blockers({ blockers }) {
+  const { t } = useTranslation('privacy', { keyPrefix: 'blockers' });
+  return (
+    <Panel title={t('title')}>
+      {blockers.map((blocker, index) => (
+        <Text key={index} variant="label">
+          {blocker}
+        </Text>
+      ))}
+      <Row>
+        <Button
+          title={t('positions')}
+          size="medium"
+          variant="outline"
+          grow
+          onPress={() => openPath('/portfolio?tab=positions')}
+        />
+        <Button title={t('cash')} size="medium" variant="outline" grow onPress={() => openPath('/cash')} />
+      </Row>
+    </Panel>
+  );
+}
+
+function Standing({ standing, onChange }) {
+  const { t } = useTranslation('privacy');
+  const { requested_at: requestedAt, blockers, unsellable } = standing;
+  return (
+    <>
+      {Boolean(requestedAt) && (
+        <Banner
+          tone="warning"
+          icon="clock-outline"
+          title={t('requested.title')}
+          message={t('requested.message', { time: formatFullMoment(requestedAt) })}
+        />
+      )}
+      {blockers.length > 0 && <Blockers blockers={blockers} />}
+      {unsellable.length > 0 && <Unsellable holdings={unsellable} onChange={onChange} />}
+      {['erased', 'kept'].map(part => (
+        <Section key={part} title={t(`${part}.title`)} gap={space.xs}>
+          <Text tone="muted">{t(`${part}.about`)}</Text>
+        </Section>
+      ))}
+      <Section title={t('before.title')} gap={space.xs}>
+        <Bleed>
+          <ListRow
+            leading={<Icon name="file-chart-outline" />}
+            title={t('before.reports')}
+            subtitle={t('before.reportsHint')}
+            chevron
+            onPress={() => openPath('/reports')}
+          />
+          <ExportRow />
+        </Bleed>
+      </Section>
+    </>
+  );
+}
+
+export function DeletionScreen() {
+  const { t } = useTranslation('privacy');
+  const approve = useApproval();
+  const query = useQuery({
+    queryKey: ['me', 'deletion'],
+    queryFn: () => api.get(PATH),
+    staleTime: 0,
+    subscribed: useIsOnScreen(),
+  });
+  const isRequested = Boolean(query.data?.requested_at);
+
+  async function request() {
+    // Nobody is asked to approve a request that the server would refuse.
+    const { refusal } = await api.get(PATH);
+    if (refusal) throw new Error(refusal);
+    return approve({
+      subject: deletionSubject(),
+      title: t('approve'),
+      message: t('approveHint'),
+      send: approval => api.post(PATH, { approval }),
+    });
+  }
+  const change = useMutation({
+    mutationFn: isRequested ? () => api.delete(PATH) : request,
+    onSettled: () => query.refetch(),
+  });
+
+  const footer = query.data && (
+    <>
+      {change.isError && <Banner tone="error" message={change.error.message} />}
+      <Button
+        title={t(isRequested ? 'withdraw' : 'request')}
+        variant={isRequested ? 'primary' : 'danger'}
+        loading={change.isPending}
+        onPress={() => change.mutate()}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('title')} width="narrow" footer={footer} onRefresh={query.refetch}>
+      <QueryView query={query}>{standing => <Standing standing={standing} onChange={query.refetch} />}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { useTranslation } from 'react-i18next';
+import { Icon, ListRow } from '../../shared';
+import { useDownload } from '../reports/DownloadButton';
+
+export function ExportRow() {
+  const { t } = useTranslation('privacy', { keyPrefix: 'export' });
+  const download = useDownload();
+  return (
+    <ListRow
+      leading={<Icon name="tray-arrow-down" />}
+      title={t('title')}
+      subtitle={t(download.isPending ? 'preparing' : 'hint')}
+      disabled={download.isPending}
+      onPress={() => download.mutate({ path: '/me/export', filename: 'brolga-data.json' })}
+    />
+  );
+}

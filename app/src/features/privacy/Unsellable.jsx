@@ -1,0 +1,54 @@
+import { formatQty } from '@brolga/core/format';
+import { surrenderSubject } from '@brolga/core/privacy';
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../services/api';
+import { Bleed, Button, ListRow, Section, showToast, Text } from '../../shared';
+import { useApproval } from '../approval/useApproval';
+
+function UnsellableRow({ holding, onChange }) {
+  const { t } = useTranslation('privacy', { keyPrefix: 'surrender' });
+  const approve = useApproval();
+  const { account_id: accountId, symbol, qty } = holding;
+  const name = `${formatQty(qty)} ${symbol}`;
+  const surrender = useMutation({
+    mutationFn: () =>
+      approve({
+        subject: surrenderSubject(holding),
+        title: t('approve', { name }),
+        message: t('final'),
+        send: approval => api.post(`/accounts/${accountId}/surrenders`, { symbol, qty, approval }),
+      }),
+    onError: error => showToast(error.message),
+    onSettled: () => onChange(),
+  });
+  return (
+    <ListRow
+      title={name}
+      subtitle={`${holding.account_name} · ${holding.reason}`}
+      action={
+        <Button
+          title={t('action')}
+          size="small"
+          variant="danger"
+          loading={surrender.isPending}
+          onPress={() => surrender.mutate()}
+        />
+      }
+    />
+  );
+}
+
+export function Unsellable({ holdings, onChange }) {
+  const { t } = useTranslation('privacy', { keyPrefix: 'surrender' });
+  return (
+    <Section title={t('title')}>
+      <Text tone="muted">{t('about')}</Text>
+      <Bleed>
+        {holdings.map(holding => (
+          <UnsellableRow key={`${holding.account_id} ${holding.symbol}`} holding={holding} onChange={onChange} />
+        ))}
+      </Bleed>
+    </Section>
+  );
+}

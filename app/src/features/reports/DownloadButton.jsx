@@ -1,0 +1,25 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { downloadFile } from '../../services/api/download';
+import { Button, showToast } from '../../shared';
+
+export function useDownload() {
+  const { t } = useTranslation('reports');
+  return useMutation({
+    mutationFn: ({ path, filename }) => downloadFile(path, filename),
+    onSuccess: (isSaved, { filename }) => isSaved && showToast(t('saved', { filename })),
+    onError: error => showToast(error.message),
+  });
+}
+
+export function DownloadButton({ path, filename, ...button }) {
+  const download = useDownload();
+  return (
+    <Button
+      icon="tray-arrow-down"
+      {...button}
+      loading={download.isPending}
+      onPress={() => download.mutate({ path, filename })}
+    />
+  );
+}

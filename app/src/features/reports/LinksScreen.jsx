@@ -1,0 +1,129 @@
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePagedQuery } from '../../hooks';
+import { api } from '../../services/api';
+import {
+  Badge,
+  Bleed,
+  Button,
+  EmptyState,
+  EndlessList,
+  formatDay,
+  formatFullMoment,
+  ListRow,
+  ListSkeleton,
+  QueryView,
+  ScrollBody,
+  Section,
+  Sheet,
+  showToast,
+  Text,
+  useConfirm,
+} from '../../shared';
+import { AccountScreen } from './AccountScreen';
+import { NewLink } from './NewLink';
+import { useAccountData } from './queries';
+
+function UsesSheet({ link, onClose }) {
+  const { t } = useTranslation('reports', { keyPrefix: 'links' });
+  const query = usePagedQuery({
+    queryKey: ['report-links', link.id],
+    path: `/report-links/${link.id}/uses`,
+    staleTime: 0,
+  });
+  return (
+    <Sheet visible tall scroll={false} title={t('usesOf', { label: link.label })} onClose={onClose}>
+      <EndlessList
+        query={query}
+        renderItem={use => (
+          <ListRow
+            title={use.description}
+            subtitle={t('usedFrom', { time: formatFullMoment(use.at), address: use.address })}
+          />
+        )}
+        empty={<EmptyState icon="eye-off-outline" title={t('unused')} />}
+      />
+    </Sheet>
+  );
+}
+
+function LinkRow({ link, onPress, onRevoked }) {
+  const { t } = useTranslation('reports', { keyPrefix: 'links' });
+  const confirm = useConfirm();
+  const isActive = link.state === 'active';
+  const revoke = useMutation({
+    mutationFn: () => api.delete(`/report-links/${link.id}`),
+    onSuccess: () => onRevoked(),
+    onError: error => showToast(error.message),
+  });
+
+  async function askToRevoke() {
+    const question = {
+      title: t('revokeTitle'),
+      message: t('revokeMessage', { label: link.label }),
+      confirmTitle: t('revokeLink'),
+      destructive: true,
+    };
+    if (await confirm(question)) revoke.mutate();
+  }
+
+  const when = isActive
+    ? t('until', { date: formatDay(link.expires_at) })
+    : t('made', { date: formatDay(link.created_at) });
+  return (
+    <ListRow
+      title={link.label}
+      badge={<Badge title={t(`states.${link.state}`)} tone={isActive ? 'gain' : 'neutral'} />}
+      subtitle={`${when} · ${t('used', { count: link.use_count })}`}
+      chevron
+      onPress={onPress}
+      action={
+        isActive && (
+          <Button title={t('revoke')} size="small" variant="danger" loading={revoke.isPending} onPress={askToRevoke} />
+        )
+      }
+    />
+  );
+}
+
+function Links({ account }) {
+  const { t } = useTranslation('reports', { keyPrefix: 'links' });
+  const query = useAccountData(account, '/report-links', { staleTime: 0 });
+  const [opened, setOpened] = useState(null);
+  return (
+    <ScrollBody onRefresh={query.refetch}>
+      <Text tone="muted">{t('about')}</Text>
+      <NewLink account={account} />
+      <Section title={t('list')}>
+        <QueryView
+          query={query}
+          skeleton={
+            <Bleed>
+              <ListSkeleton rows={2} avatar={false} />
+            </Bleed>
+          }
+          empty={<Text tone="muted">{t('empty')}</Text>}
+        >
+          {({ items }) => (
+            <Bleed>
+              {items.map(link => (
+                <LinkRow key={link.id} link={link} onPress={() => setOpened(link)} onRevoked={query.refetch} />
+              ))}
+            </Bleed>
+          )}
+        </QueryView>
+      </Section>
+      {opened && <UsesSheet link={opened} onClose={() => setOpened(null)} />}
+    </ScrollBody>
+  );
+}
+
+export function LinksScreen() {
+  const { t } = useTranslation('reports');
+  return (
+    <AccountScreen title={t('links.title')} width="narrow">
+      {account => <Links account={account} />}
+    </AccountScreen>
+  );
+}

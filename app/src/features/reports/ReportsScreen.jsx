@@ -1,0 +1,134 @@
+import { SCOPES } from '@brolga/core/reports/inputs';
+import { firstDayOf, formatYear, lastDayOf } from '@brolga/core/tax/years';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chips, DateField, Divider, PageSkeleton, QueryView, Row, Screen, Segmented, Stack, Tabs } from '../../shared';
+import { space } from '../../theme';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { useLinkedAccount } from '../accounts/useLinkedAccount';
+import { WithAccount } from '../accounts/WithAccount';
+import { DownloadButton } from './DownloadButton';
+import { GainsReport } from './GainsReport';
+import { reportFile, useAccountData } from './queries';
+import { ValuationReport } from './ValuationReport';
+import { YearEndReport } from './YearEndReport';
+
+const REPORTS = [
+  { name: 'year-end', View: YearEndReport, formats: ['zip'] },
+  { name: 'capital-gains', View: GainsReport, formats: ['csv', 'pdf'] },
+  { name: 'valuation', View: ValuationReport, formats: ['csv', 'pdf'], isOfOneDay: true },
+];
+
+function DayChoice({ value, min, max, onChange }) {
+  const { t } = useTranslation('reports', { keyPrefix: 'valuation' });
+  const [typed, setTyped] = useState(value);
+  const isAllowed = date => date >= min && date <= max;
+  function change(date) {
+    setTyped(date);
+    if (isAllowed(date)) onChange(date);
+  }
+  return (
+    <DateField
+      label={t('date')}
+      value={typed}
+      min={min}
+      max={max}
+      onChange={change}
+      error={isAllowed(typed) ? undefined : t('badDate')}
+    />
+  );
+}
+
+function Report({ account, report: { name, View, formats, isOfOneDay }, calendar: { years, today }, chosen, choose }) {
+  const { t } = useTranslation('reports');
+  // The last completed year is the one that an accountant asks for.
+  const year = years.find(each => String(each) === chosen.year) ?? years[1] ?? years[0];
+  const scope = SCOPES.find(each => each === chosen.scope) ?? SCOPES[0];
+  const date = chosen.date ?? (lastDayOf(year) < today ? lastDayOf(year) : today);
+  const params = isOfOneDay ? { date, scope } : { year, scope };
+
+  const controls = (
+    <Stack gap={space.sm}>
+      {isOfOneDay ? (
+        <DayChoice value={date} min={firstDayOf(years.at(-1))} max={today} onChange={day => choose({ date: day })} />
+      ) : (
+        <Chips
+          label={t('year')}
+          options={years.map(each => ({ value: each, label: formatYear(each) }))}
+          value={year}
+          onChange={each => choose({ year: String(each) })}
+          outlined
+          padded={false}
+        />
+      )}
+      <Segmented
+        label={t('scope.label')}
+        hideLabel
+        options={SCOPES.map(value => ({ value, label: t(`scope.${value}`) }))}
+        value={scope}
+        onChange={each => choose({ scope: each })}
+      />
+    </Stack>
+  );
+
+  return (
+    <>
+      <View account={account} params={params} controls={controls} />
+      <Divider />
+      <Row padded style={{ paddingVertical: space.md }}>
+        {formats.map(format => (
+          <DownloadButton
+            key={format}
+            title={t(`download.${format}`)}
+            variant={format === 'csv' ? 'secondary' : 'primary'}
+            grow
+            {...reportFile(account, name, format, params)}
+          />
+        ))}
+      </Row>
+    </>
+  );
+}
+
+function AccountReports(props) {
+  return (
+    <QueryView query={useAccountData(props.account, '/reports')} skeleton={<PageSkeleton padded />} quiet>
+      {calendar => <Report calendar={calendar} {...props} />}
+    </QueryView>
+  );
+}
+
+export function ReportsScreen({ route, navigation }) {
+  const { t } = useTranslation('reports');
+  useLinkedAccount({ route, navigation });
+  const chosen = route.params ?? {};
+  const report = REPORTS.find(({ name }) => name === chosen.tab) ?? REPORTS[0];
+  const header = (
+    <>
+      <Row padded>
+        <AccountSwitcher realOnly />
+      </Row>
+      <Tabs
+        label={t('title')}
+        options={REPORTS.map(({ name }) => ({ value: name, label: t(`tabs.${name}`) }))}
+        value={report.name}
+        onChange={tab => navigation.setParams({ tab })}
+      />
+    </>
+  );
+  return (
+    <Screen title={t('title')} header={header} scroll={false}>
+      <WithAccount realOnly>
+        {account => (
+          <AccountReports
+            key={account.id}
+            account={account}
+            report={report}
+            chosen={chosen}
+            choose={navigation.setParams}
+          />
+        )}
+      </WithAccount>
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { formatDate } from '@brolga/core/calendar/dates';
+import { formatAmount, formatDecimal, formatQty, formatSigned } from '@brolga/core/format';
+import { tickerOf } from '@brolga/core/instruments/symbols';
+import { dec } from '@brolga/core/money';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Badge, Bleed, ListRow, Panel, QueryView, ScrollBody, Text, ValueRow } from '../../shared';
+import { GainTotals } from './GainsReport';
+import { AudRow, SmallPrint, UnfinishedYear } from './parts';
+import { useReport } from './queries';
+
+/** One asset's closing balance, over the sum that leads to it from the opening one. */
+function ReconciledLine({ label, format, line: { asset, opening, closing, ...flows } }) {
+  const { t } = useTranslation('reports', { keyPrefix: 'pack.flows' });
+  const steps = Object.entries(flows)
+    .filter(([, amount]) => !dec(amount).eq(0))
+    .map(([name, amount]) => `${t(name)} ${formatSigned(amount, format)}`);
+  return (
+    <ValueRow
+      label={label}
+      value={format(closing)}
+      hint={[`${t('opening')} ${format(opening)}`, ...steps].join('\n')}
+    />
+  );
+}
+
+function YearEnd({ report }) {
+  const { t } = useTranslation('reports', { keyPrefix: 'pack' });
+  const income = Object.entries(report.income).filter(([, amount]) => amount === null || !dec(amount).eq(0));
+  return (
+    <>
+      <UnfinishedYear report={report} />
+      <Panel gradient title={t('title')}>
+        <Text variant="label" tone="muted">
+          {t('about')}
+        </Text>
+        {[report.opening, report.closing].map(({ date, total_aud: total }) => (
+          <AudRow key={date} label={t('valueAt', { date: formatDate(date) })} amount={total} />
+        ))}
+        <ValueRow label={t('transactions')} value={formatDecimal(report.transaction_count, 0)} />
+      </Panel>
+      <Bleed>
+        <ListRow
+          icon="link-variant"
+          title={t('share')}
+          subtitle={t('shareHint')}
+          chevron
+          onPress={() => openPath('/reports/links')}
+        />
+      </Bleed>
+      <GainTotals title={t('gains')} gains={report.gains} />
+      {income.length > 0 && (
+        <Panel title={t('income.title')}>
+          {income.map(([name, amount]) => (
+            <AudRow key={name} label={t(`income.${name}`)} amount={amount} />
+          ))}
+        </Panel>
+      )}
+      <Panel
+        title={t('reconciliation')}
+        trailing={
+          <Badge
+            title={t(report.is_reconciled ? 'reconciled' : 'unreconciled')}
+            tone={report.is_reconciled ? 'gain' : 'loss'}
+          />
+        }
+      >
+        {report.units.map(line => (
+          <ReconciledLine key={line.asset} label={tickerOf(line.asset)} line={line} format={formatQty} />
+        ))}
+        {report.cash.map(line => (
+          <ReconciledLine
+            key={line.asset}
+            label={t('cash', { currency: line.asset })}
+            line={line}
+            format={formatAmount}
+          />
+        ))}
+      </Panel>
+      <SmallPrint notes={report.gains.notes} />
+    </>
+  );
+}
+
+export function YearEndReport({ account, params, controls }) {
+  const query = useReport(account, 'year-end', params);
+  return (
+    <ScrollBody onRefresh={query.refetch}>
+      {controls}
+      <QueryView query={query}>{report => <YearEnd report={report} />}</QueryView>
+    </ScrollBody>
+  );
+}

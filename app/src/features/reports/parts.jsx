@@ -1,0 +1,36 @@
+import { formatMoney } from '@brolga/core/format';
+import { useTranslation } from 'react-i18next';
+import { Banner, Stack, Text, ValueRow } from '../../shared';
+import { space } from '../../theme';
+import { useEntitiesStatement } from '../crypto/entities';
+
+/** A figure that could not be worked out says so, and never shows as zero. */
+export function AudRow({ amount, ...row }) {
+  const { t } = useTranslation('reports');
+  return (
+    <ValueRow
+      {...row}
+      value={amount === null ? t('missing') : formatMoney(amount, 'AUD')}
+      tone={amount === null ? 'gold' : undefined}
+    />
+  );
+}
+
+export function UnfinishedYear({ report }) {
+  const { t } = useTranslation('reports');
+  return !report.is_year_complete && <Banner icon="clock-outline" message={t('unfinishedYear')} />;
+}
+
+export function SmallPrint({ notes = [], padded }) {
+  const { t } = useTranslation('reports');
+  const entities = useEntitiesStatement();
+  return (
+    <Stack gap={space.sm} padded={padded} style={padded && { paddingVertical: space.lg }}>
+      {[...notes, entities, t('notAdvice')].filter(Boolean).map(note => (
+        <Text key={note} variant="caption" tone="muted">
+          {note}
+        </Text>
+      ))}
+    </Stack>
+  );
+}

@@ -1,0 +1,10 @@
+import { accountName } from '../accounts.js';
+
+/** Such as riverbend-super-fund-year-end-2027.zip. */
+export function reportFilename(account, { name, format }, { year, date, scope }) {
+  const unaccented = accountName(account)
+    .normalize('NFKD')
+    .replace(/\p{Mark}/gu, '');
+  const owner = unaccented.slice(0, 60).match(/[a-z\d]+/gi) ?? [account.type];
+  return `${[...owner, ...(scope === 'crypto' ? [scope] : []), name, year ?? date].join('-').toLowerCase()}.${format}`;
+}
