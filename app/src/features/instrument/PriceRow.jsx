@@ -6,7 +6,7 @@ import { dayChangeOf, shown } from './figures';
 import { InstrumentRow } from './InstrumentRow';
 
 // Only this part of a row renders again on a tick.
-function LivePrice({ instrument, compact }) {
+export function LivePrice({ instrument, compact }) {
   const quote = useQuote(instrument.symbol);
   const { percent } = dayChangeOf(quote);
   return (

@@ -105,7 +105,7 @@ function TicketColumn({ account, instrument, ticket }) {
             {() => <Ticket {...ticket} account={account} instrument={instrument} />}
           </WithAccount>
         )}
-        <Slot name="instrument.sections" instrument={instrument} account={account} />
+        <Slot name="instrument.sections" instrument={instrument} account={account} compact />
       </ScrollBody>
     </Stack>
   );
