@@ -1,11 +1,19 @@
 import { Component } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../hooks/useConnection';
 import { reportCrash } from '../services/crashReports';
 import { restart } from '../services/device/restart';
-import { EmptyState, Screen } from '../shared';
+import { EmptyState, OfflineState, Screen } from '../shared';
 
 function Crashed({ onRetry }) {
   const { t } = useTranslation();
+  // Offline, the likely cause is a screen whose script has not been downloaded.
+  if (useIsOffline())
+    return (
+      <Screen title="">
+        <OfflineState onRetry={onRetry} />
+      </Screen>
+    );
   return (
     <Screen title="">
       <EmptyState

@@ -1,3 +1,4 @@
+import { store } from '../store';
 import { openLater } from './navigate';
 import { pathConfig, stateFor } from './paths';
 
@@ -8,8 +9,9 @@ function memberState(path) {
 
 function guestState(path) {
   const state = stateFor(path, false);
-  if (!state) openLater(path);
-  return state;
+  // The page that someone signed out on is not where the next person should start.
+  if (!state && store.getState().session.endedBy !== 'user') openLater(path);
+  return state ?? stateFor('/', false);
 }
 
 /** Ties screens to the browser's address bar, and to brolga:// links on a phone. */

@@ -1,6 +1,6 @@
 import { createSlice } from '@reduxjs/toolkit';
 
-const initialState = { status: 'starting', isLocked: false, hasExpired: false, accountId: null };
+const initialState = { status: 'starting', isLocked: false, endedBy: null, accountId: null };
 
 export const sessionSlice = createSlice({
   name: 'session',

@@ -4,6 +4,8 @@ import { queryClient } from '../../services/cache/queryClient';
 import { approvalKey } from '../../services/device/approvalKey';
 import { ask } from './questions';
 
+class KeyUnavailable extends Error {}
+
 const textFor = kind => key => i18next.t(`approval:${key}`, { kind: i18next.t(`approval:kinds.${kind}`) });
 
 export const enrolTitle = kind => textFor(kind)('enrol.title');
@@ -17,7 +19,7 @@ export async function enrol(kind) {
     confirmTitle: t('enrol.confirm'),
     submit: password =>
       approvalKey.enrol(password).catch(cause => {
-        throw cause instanceof ApiError ? cause : new Error(t('enrol.failed'), { cause });
+        throw cause instanceof ApiError ? cause : new KeyUnavailable(t('enrol.failed'), { cause });
       }),
   });
   queryClient.invalidateQueries({ queryKey: ['me', 'keys'] });
@@ -48,9 +50,14 @@ async function signWithKey(kind, subject, title) {
  */
 export async function approve({ subject, title = i18next.t('approval:title'), message, send }) {
   const deliver = async approval => (await send(approval)) || true;
+  const byPassword = () =>
+    ask('password', { title, message, submit: password => deliver({ method: 'password', password }) });
   const kind = await approvalKey.kind();
-  if (!kind) return ask('password', { title, message, submit: password => deliver({ method: 'password', password }) });
+  if (!kind) return byPassword();
 
-  const approval = await signWithKey(kind, subject, title);
-  return approval && deliver(approval);
+  return signWithKey(kind, subject, title).then(
+    approval => approval && deliver(approval),
+    // A device that turns out unable to make a key has none, and its owner must still be able to sell.
+    error => (error instanceof KeyUnavailable ? byPassword() : Promise.reject(error)),
+  );
 }

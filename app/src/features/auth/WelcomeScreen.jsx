@@ -10,7 +10,7 @@ const OFFER_ICONS = { etfs: 'chart-donut', plans: 'calendar-sync', options: 'tab
 export function WelcomeScreen() {
   const { t } = useTranslation('auth');
   const isDesktop = useIsDesktop();
-  const hasExpired = useSelector(state => state.session.hasExpired);
+  const hasExpired = useSelector(state => state.session.endedBy === 'server');
   return (
     <BesideHero>
       <Screen

@@ -13,6 +13,12 @@ const signedOutError = () => new ApiError({ code: 'unauthorized' }, 401);
 const pairOf = ({ access_token, refresh_token }) =>
   refresh_token ? { access_token, refresh_token, retry_key: nanoid() } : { access_token };
 
+// Only the server's refusal ends a sign-in. A bad connection never does.
+function failFor(signIn, error) {
+  if (error.status === 401 && signIn === current) onExpiry();
+  throw error;
+}
+
 async function exchange(signIn) {
   try {
     const { refresh_token, retry_key } = signIn.pair;
@@ -22,9 +28,7 @@ async function exchange(signIn) {
     await tokenVault.write(signIn.pair);
     return fresh.access_token;
   } catch (error) {
-    // Only the server's refusal ends a sign-in. A bad connection never does.
-    if (error.status === 401 && signIn === current) onExpiry();
-    throw error;
+    return failFor(signIn, error);
   }
 }
 
@@ -51,13 +55,25 @@ export const tokens = {
   },
 
   /** An access token other than `refused`. Everyone who needs a new one shares a single refresh. */
-  async access(refused) {
-    const signIn = current;
-    if (!signIn) throw signedOutError();
+  async access(refused, signIn = current) {
+    if (!signIn || signIn !== current) throw signedOutError();
     const held = signIn.pair.access_token;
     if (!signIn.refreshing && held && held !== refused) return held;
     signIn.refreshing ??= tokenVault.exclusively(() => exchange(signIn)).finally(() => (signIn.refreshing = null));
     return signIn.refreshing;
+  },
+
+  /** Runs `call(headers)` with the access token, and after a 401 once more with a fresh one. */
+  async authorise(call) {
+    const signIn = current;
+    const callWith = token => call({ Authorization: `Bearer ${token}` });
+    const token = await tokens.access();
+    try {
+      return await callWith(token);
+    } catch (refusal) {
+      if (refusal.status !== 401) throw refusal;
+      return callWith(await tokens.access(token, signIn)).catch(error => failFor(signIn, error));
+    }
   },
 
   whenExpired(listener) {

@@ -38,10 +38,10 @@ function begin(session) {
 }
 
 /** Leaves nothing of the user on this device. Gives the tokens that it held. */
-async function end(session) {
+async function end(endedBy) {
   stopAll();
   const discarding = tokens.discard();
-  store.dispatch(signedOut(session));
+  store.dispatch(signedOut({ endedBy }));
   queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== 'about' });
   queryClient.getMutationCache().clear();
   quoteBoard.clear();
@@ -75,7 +75,7 @@ async function restore() {
  * that suspends it: Android can close the app's window and later reopen it in the same process.
  */
 export function resumeSession() {
-  tokens.whenExpired(() => end({ hasExpired: true }));
+  tokens.whenExpired(() => end('server'));
   const stopWatching = watchNetwork(isConnected =>
     isConnected ? offline.get() && checkReachable() : offline.set(true),
   );
@@ -94,10 +94,11 @@ export async function signInThrough(path, fields) {
   await deviceStorage.remove(UNFINISHED_SIGN_OUT);
   await tokens.keep(answer);
   queryClient.setQueryData(['me'], answer.user);
+  queryClient.invalidateQueries();
   begin();
 }
 
 export async function signOut() {
-  const pair = await end();
+  const pair = await end('user');
   await revoke(pair?.refresh_token);
 }

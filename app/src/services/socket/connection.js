@@ -4,6 +4,7 @@ import { offline } from '../api/reachability';
 import { tokens } from '../api/tokens';
 import { serverUrl } from '../device/build';
 import { watchForeground } from '../device/foreground';
+import { watchNetwork } from '../device/network';
 import { DELAYED_AFTER_MS, feedHealth } from './feedHealth';
 import { createListeners } from './listeners';
 import { quoteBoard } from './quoteBoard';
@@ -84,7 +85,8 @@ export function openSocket() {
   const stops = [
     followWatchers(socket),
     // A connection that outlived its network looks open and is dead, so it is replaced rather than trusted.
-    offline.subscribe(isOffline => isOffline === socket.connected && reconnect()),
+    watchNetwork(isConnected => !isConnected && socket.connected && reconnect()),
+    offline.subscribe(isOffline => !isOffline && !socket.connected && reconnect()),
     watchForeground({
       onReturn() {
         if (Date.now() - heardAt < HEARTBEAT_OVERDUE_MS) return;

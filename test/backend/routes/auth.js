@@ -1,0 +1,71 @@
+import { randomInt, randomUUID, verify } from 'node:crypto';
+import { Refusal } from '@brolga/core/refusal';
+import { listOf, NOW, PASSWORD, USER } from '../fixtures.js';
+
+function check(isTrue, code, message, status) {
+  if (!isTrue) throw new Refusal(code, message, { status });
+}
+
+const checkPassword = password => check(password === PASSWORD, 'approval_failed', 'That password is wrong');
+
+function renew(session) {
+  const pair = { access_token: randomUUID(), refresh_token: randomUUID() };
+  Object.assign(session, pair);
+  return { ...pair, expires_in: 600, user: USER };
+}
+
+export function startSession(state) {
+  const session = {};
+  state.sessions.push(session);
+  return renew(session);
+}
+
+export function sessionWith(state, field, token) {
+  const session = state.sessions.find(held => held[field] === token);
+  check(session, 'unauthorized', 'Please sign in again');
+  return session;
+}
+
+export function checkApproval(state, session, { method, password, challenge, signature }, subject) {
+  if (method === 'password') return checkPassword(password);
+  const key = { key: Buffer.from(session.public_key, 'base64'), format: 'der', type: 'spki' };
+  const isSigned = verify('sha256', Buffer.from(challenge), key, Buffer.from(signature, 'base64'));
+  check(isSigned && state.challenges[challenge] === subject, 'approval_failed', 'We could not verify that approval');
+}
+
+export const signInRoutes = ({ state }) => ({
+  'POST /auth/codes'({ body }) {
+    state.codes[body.email] = String(randomInt(100_000, 1_000_000));
+    return { expires_in: 600 };
+  },
+  'POST /auth/sign-in'({ body: { email, password, code } }) {
+    if (code) check(code === state.codes[email], 'wrong_code', 'That code is wrong or has expired', 401);
+    else
+      check(
+        email === USER.email && password === PASSWORD,
+        'wrong_credentials',
+        'That e-mail and password do not match',
+        401,
+      );
+    return startSession(state);
+  },
+  'POST /auth/refresh': ({ body }) => renew(sessionWith(state, 'refresh_token', body.refresh_token)),
+  'POST /auth/sign-out'({ body }) {
+    state.sessions = state.sessions.filter(session => session.refresh_token !== body.refresh_token);
+  },
+});
+
+export const userRoutes = ({ state }) => ({
+  'GET /me': () => USER,
+  'GET /me/keys': ({ session }) => listOf(session.key ? [session.key] : []),
+  'POST /me/device-keys'({ session, body }) {
+    checkPassword(body.password);
+    const key = { id: randomUUID(), method: 'device_key', name: 'Phone', created_at: NOW, is_current: true };
+    return Object.assign(session, { key, public_key: body.public_key }).key;
+  },
+  'POST /approvals/challenges'({ session, body }) {
+    const challenge = randomUUID();
+    state.challenges[challenge] = body.subject;
+    return { challenge, has_device_key: Boolean(session.key), passkey_options: null };
+  },
+});

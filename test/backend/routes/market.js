@@ -1,0 +1,35 @@
+import { buildFeeTable } from '@brolga/core/fees/rates';
+import { found } from '@brolga/core/refusal';
+import { FX_RATE, instrumentOf, INSTRUMENTS, listOf, NOW, USER } from '../fixtures.js';
+
+export const FEES = buildFeeTable();
+const WATCHED = ['VOO', 'AAPL', 'BHP.AX'];
+
+export const publicRoutes = () => ({
+  'GET /about': () => ({
+    version: '1.0.0',
+    broker_name: 'Example Securities',
+    crypto_provider_name: 'Example Digital Assets',
+    sentry_dsn: null,
+    simulation_url: null,
+  }),
+  'GET /trading-rules': () => ({ now: NOW, fx_rate: FX_RATE, fees: FEES, closures: [], halts: [] }),
+});
+
+export const marketRoutes = ({ state }) => ({
+  'GET /instruments'({ query: { q = '' } }) {
+    const items = INSTRUMENTS.filter(({ symbol, name }) => `${symbol} ${name}`.toLowerCase().includes(q.toLowerCase()));
+    return listOf(items, { total: items.length });
+  },
+  'GET /instruments/{symbol}': ({ params }) => found(instrumentOf(params.symbol), 'Instrument'),
+  'GET /instruments/{symbol}/candles': () => listOf([]),
+  'GET /instruments/{symbol}/stats': () => ({
+    high_52w: null,
+    low_52w: null,
+    avg_volume_30d: null,
+    change_1m_pct: null,
+    change_1y_pct: null,
+  }),
+  'GET /quotes': ({ query }) => listOf(query.symbols.split(',').flatMap(symbol => state.quotes[symbol] ?? [])),
+  'GET /watchlist': () => ({ user_id: USER.id, symbols: WATCHED, items: WATCHED.map(instrumentOf) }),
+});
