@@ -14,14 +14,15 @@ export function createQuoteBoard(ctx) {
   const heardAt = new Map();
   const waiters = new Set();
 
-  const marketOf = symbol => ctx.instruments.get(symbol)?.market;
+  /** Options and the exchange rate can come over connections of their own. */
+  function feedOf(symbol) {
+    if (symbol === FX_SYMBOL) return 'FX';
+    const instrument = ctx.instruments.get(symbol);
+    return instrument?.class === 'option' ? 'OPTIONS' : instrument?.market;
+  }
   const isQuoted = symbol => symbol === FX_SYMBOL || ctx.instruments.get(symbol)?.state === 'active';
 
-  /** Without a market: whether every feed is silent. */
-  function isFeedSilent(market) {
-    const heard = market ? heardAt.get(market) : Math.max(...heardAt.values());
-    return !(performance.now() - heard <= SILENT_AFTER_MS);
-  }
+  const isFeedSilent = feed => !(performance.now() - heardAt.get(feed) <= SILENT_AFTER_MS);
 
   /** Asks whichever process holds the feed to subscribe, or to stay subscribed. */
   function want(symbols) {
@@ -51,7 +52,7 @@ export function createQuoteBoard(ctx) {
   const isOnItsWay = symbol =>
     !live.has(symbol) &&
     performance.now() - askedAt.get(symbol)?.first < SNAPSHOT_WAIT_MS &&
-    !isFeedSilent(marketOf(symbol));
+    !isFeedSilent(feedOf(symbol));
 
   async function quotes(wanted) {
     const symbols = [...wanted];
@@ -97,7 +98,7 @@ export function createQuoteBoard(ctx) {
     quote: async symbol => (await quotes([symbol])).get(symbol) ?? null,
     latest: symbol => latest.get(symbol) ?? null,
     /** Whether `latest` is the price right now, and not merely the last one known. */
-    isLive: symbol => live.has(symbol) && !isFeedSilent(marketOf(symbol)),
+    isLive: symbol => live.has(symbol) && !isFeedSilent(feedOf(symbol)),
 
     async load() {
       const rows = await db.query('SELECT DISTINCT ON (symbol) quote FROM stored_quotes ORDER BY symbol, date DESC');

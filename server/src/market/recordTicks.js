@@ -10,6 +10,9 @@ const EXTEND_CANDLE = `ON CONFLICT (symbol, span, ts) DO UPDATE SET
   high = greatest(tick_candles.high, excluded.high), low = least(tick_candles.low, excluded.low),
   close = excluded.close, volume = tick_candles.volume + excluded.volume`;
 
+/** A feed made of several vendors names the one behind each symbol. */
+export const sourceOf = (feed, symbol) => feed.sourceOf?.(symbol) ?? feed.source;
+
 /** Gathers ticks into candles and each day's last quote, and saves them a batch at a time. */
 export function createRecorder(ctx) {
   const { db } = ctx;
@@ -19,7 +22,12 @@ export function createRecorder(ctx) {
 
   function keep(quote, now) {
     const date = sydneyDate(now);
-    quotes.set(`${quote.symbol} ${date}`, { symbol: quote.symbol, date, quote, source: ctx.links.feed.source });
+    quotes.set(`${quote.symbol} ${date}`, {
+      symbol: quote.symbol,
+      date,
+      quote,
+      source: sourceOf(ctx.links.feed, quote.symbol),
+    });
   }
 
   function extend(part) {

@@ -1,6 +1,7 @@
 import { addDays, endOfSydneyDay, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { valuingPrice } from '#core/market/quotes';
+import { sourceOf } from './recordTicks.js';
 
 const DAYS_AT_ONCE = 60;
 
@@ -28,7 +29,7 @@ async function fromHistory({ links }, symbols, days) {
     const at = new Date(endOfSydneyDay(date) - 1);
     for (const symbol of symbols) {
       const price = await links.priceHistory.priceAt(symbol, at);
-      if (price) rows.push({ symbol, date, price, source: links.feed.source, at });
+      if (price) rows.push({ symbol, date, price, source: sourceOf(links.feed, symbol), at });
     }
   }
   return rows;

@@ -1,4 +1,5 @@
 import { clamp } from '@brolga/core/charts/viewport';
+import { INTERVAL_MS, isIntraday } from '@brolga/core/market/candles';
 import { memo } from 'react';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
 import { fonts, useTheme } from '../../../theme';
@@ -27,7 +28,8 @@ export const AxisTag = ({ frame, ...tag }) => <Tag x={frame.plotWidth + 4} width
 function timeTicks({ candles, spacing, first, lastSlot, xOf, timeAt, interval, plotWidth }) {
   const step = CANDLES_PER_LABEL.find(count => count * spacing >= PIXELS_PER_TIME_LABEL);
   // Counting from the newest candle keeps each label on its candle when older history arrives.
-  const anchor = candles.length - 1 - Math.floor(step / 2);
+  const pastRoundTime = isIntraday(interval) ? (candles.at(-1).ts / INTERVAL_MS[interval]) % step : 0;
+  const anchor = candles.length - 1 - Math.floor(pastRoundTime);
   const slots = [];
   for (let slot = anchor + Math.floor((first - anchor) / step) * step; slot <= lastSlot; slot += step) {
     if (slot >= 0) slots.push(slot);

@@ -1,7 +1,7 @@
 import { formatCompact } from '@brolga/core/format';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Dot, Row, Text } from '../../../shared';
 import { formatReading } from './figures';
 import { priceAxisFor } from './frame';
@@ -37,7 +37,7 @@ export const Legend = memo(function Legend({ candles, studies, slot, paneTop, pa
   const shown = candle ? slot : candles.length - 1;
   return (
     <>
-      <Row gap={0} wrap style={[styles.legend, { width }]}>
+      <View style={[styles.legend, { width }]}>
         {candle && (
           <Figure testID="chart-readout">
             {t('readout', {
@@ -51,19 +51,19 @@ export const Legend = memo(function Legend({ candles, studies, slot, paneTop, pa
           .map(study => (
             <Readings key={study.spec} study={study} slot={shown} format={formatPrice} />
           ))}
-      </Row>
+      </View>
       {studies
         .filter(study => !study.indicator.isOverPrice)
         .map((study, index) => (
-          <Row key={study.spec} style={[styles.legend, { width, top: paneTop + index * paneHeight }]}>
+          <View key={study.spec} style={[styles.legend, { width, top: paneTop + index * paneHeight }]}>
             <Readings study={study} slot={shown} format={formatReading} />
-          </Row>
+          </View>
         ))}
     </>
   );
 });
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', paddingTop: 3, columnGap: 12, rowGap: 0 },
-  readings: { flexShrink: 1, rowGap: 0 },
+  legend: { position: 'absolute', flexDirection: 'row', flexWrap: 'wrap', paddingTop: 3, columnGap: 12 },
+  readings: { flexShrink: 1 },
 });
