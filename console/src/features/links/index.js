@@ -1,1 +1,48 @@
-export const linksFeature = { pages: [], strings: {} };
+import { LinksPage } from './LinksPage';
+
+export const linksFeature = {
+  icon: 'lan-connect',
+  title: 'links:title',
+  pages: [{ path: '/links', component: LinksPage }],
+  waiting: ['/console/links?state=down'],
+  strings: {
+    title: 'Links',
+    about: 'Connections to the brokers, the crypto provider and the price feeds.',
+    kinds: { orders: 'Orders', feed: 'Prices' },
+    names: {
+      us_broker: 'US broker',
+      asx_broker: 'ASX broker',
+      crypto_provider: 'Crypto provider',
+      us_feed: 'US prices',
+      asx_feed: 'ASX prices',
+      crypto_feed: 'Crypto prices',
+      options_feed: 'Option prices',
+      fx_feed: 'Exchange rate',
+    },
+    states: { up: 'Up', connecting: 'Connecting', down: 'Down' },
+    effects: {
+      orders: 'New orders and cancels wait here, and go out when the link is back.',
+      feed: 'Customers see these prices as delayed, and market orders are refused.',
+    },
+    since: 'Since',
+    waiting: 'Waiting to be sent',
+    address: 'Address',
+    encrypted: 'Verified TLS',
+    unencrypted: 'On this machine, without TLS',
+    session: 'Session',
+    parties: '{{sender}} to {{target}}',
+    numbers: 'Next sequence numbers',
+    inAndOut: '{{next_in}} in, {{next_out}} out',
+    holder: 'Held by',
+    reconnect: 'Reconnect',
+    reconnectTitle: 'Reconnect: {{name}}',
+    reconnectAbout: 'Brolga logs out if it is connected, and connects again at once. Nothing is lost.',
+    setNumbers: 'Set sequence numbers',
+    setNumbersAbout:
+      'Do this only with numbers that the venue has given you. Raising the inbound number skips its reports for good, and a new outbound number means that earlier orders are never sent again.',
+    nextIn: "The venue's next number",
+    nextOut: "Brolga's next number",
+    unchanged: 'Leave empty to keep it',
+    empty: 'No link has been started yet',
+  },
+};

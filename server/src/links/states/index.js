@@ -42,9 +42,10 @@ function setup(ctx) {
       path: '/console/links',
       access: 'reviewer',
       summary: 'The state of each venue and feed connection',
+      query: linkStateSchema.pick({ state: true }).partial(),
       response: listOf(linkStateSchema),
     },
-    async () => ({ items: await list() }),
+    async ({ query }) => ({ items: (await list()).filter(link => !query.state || link.state === query.state) }),
   );
   return { list };
 }

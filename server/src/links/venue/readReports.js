@@ -78,7 +78,9 @@ export function createReportReader(config, store) {
     const reason = state === Exec.rejected && message.get('OrdRejReason');
     // The refusal is of a second copy. The order itself stands.
     if (reason === RejectReason.duplicateOrder || NO_NEWS.includes(state)) return [];
-    if (reason === RejectReason.unknownOrder) return [{ kind: 'unknown_order' }];
+    const isNotFound =
+      type === Exec.status && state === Exec.rejected && !reason && (message.get('OrderID') ?? 'NONE') === 'NONE';
+    if (reason === RejectReason.unknownOrder || isNotFound) return [{ kind: 'unknown_order' }];
     if (state === Exec.doneForDay) return readDoneForDay(orderId);
     // Under a cancel request's id, what was refused is the cancel.
     if (type === Exec.rejected && message.get('ClOrdID')?.includes('.')) return [{ kind: 'cancel_refused' }];

@@ -1,4 +1,5 @@
 import { tradesAroundTheClock } from '#core/calendar/calendar';
+import { dec, roundDown, roundUp } from '#core/money';
 import { encodeFields } from '../fix/encode.js';
 import { Type } from '../fix/tags.js';
 import { fixDate, fixTime } from '../fix/values.js';
@@ -24,7 +25,13 @@ export function createInstructionWriter(config) {
   }
 
   const subjectOf = ({ instrument, side }) => ({ ...symbology.write(instrument), Side: SIDES[side] });
-  const sizeOf = ({ qty, amount }) => ({ OrderQty: qty, CashOrderQty: amount });
+  const sizeOf = ({ qty, amount }) => ({
+    OrderQty: qty,
+    CashOrderQty: amount && roundDown(amount, config.amountPlaces).toFixed(),
+  });
+  // Taking the spread out of a coin's limit leaves more digits than venues accept. Rounding never loosens the limit.
+  const limitOf = ({ side, limit_price }) =>
+    (side === 'buy' ? roundDown : roundUp)(limit_price, config.priceDigits - 1 - dec(limit_price).e).toFixed();
 
   function newOrder(order, id, TransactTime) {
     const { instrument, side } = order;
@@ -37,7 +44,7 @@ export function createInstructionWriter(config) {
       TransactTime,
       ...sizeOf(order),
       OrdType: LIMIT,
-      Price: order.limit_price,
+      Price: limitOf(order),
       Currency: instrument.currency,
       ...lifetimeOf(order),
       // Options are long only, so a purchase opens and a sale closes.

@@ -1,0 +1,254 @@
+import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
+import { LINK_SETTINGS } from '../../../server/src/links/index.js';
+import { createVenueLink } from '../../../server/src/links/venue/venueLink.js';
+import { createLog } from '../../../server/src/runtime/log.js';
+import { openBareServer } from '../../support/bareServer.js';
+import { damages } from './damage.js';
+import { bytesOf, startScriptedVenue, timeText } from './peer.js';
+
+const AAPL = { symbol: 'AAPL', market: 'US', class: 'share', currency: 'USD' };
+const until = condition => vi.waitUntil(condition, { timeout: 30_000, interval: 2 });
+const fillOf = (orderId, execId) => `37=1|11=${orderId}|17=${execId}|150=F|39=1|32=1|31=199.5|14=1`;
+const again = () => `43=Y|122=${timeText(Date.now() - 1000)}`;
+
+let server, db;
+beforeAll(async () => {
+  server = await openBareServer({ instruments: [] });
+  db = server.ctx.db;
+  await db.query('CREATE TABLE booked (id serial, link text, report jsonb)');
+});
+afterAll(() => server.close());
+
+/** A real link and message store, whose host books reports into a table in the same transaction as the books would. */
+function startLink(venue, { name = randomUUID(), options = '', login = '' } = {}) {
+  const config = { ...LINK_SETTINGS.BROLGA_US_BROKER_URL.parse(`fix://${login}${venue.address}${options}`), name };
+  const link = createVenueLink({ ...server.ctx, log: createLog('silent') }, config);
+  const host = {
+    unwantedIds: [],
+    onUp() {},
+    unwanted: ids => ids.filter(id => host.unwantedIds.includes(id)),
+    onReports: (reports, alongside) =>
+      db.transaction(async () => {
+        for (const report of reports)
+          await db.query('INSERT INTO booked (link, report) VALUES ($1, $2)', [name, JSON.stringify(report)]);
+        await alongside();
+        if (reports.some(report => host.failsOn?.(report))) throw new Error('The books failed');
+      }),
+  };
+  link.start(host);
+  onTestFinished(() => Promise.all([venue.close(), link.stop()]));
+
+  async function stage(kind = 'new', order_id = randomUUID()) {
+    await link.stage([
+      { kind, order_id, account_id: 'a', instrument: AAPL, side: 'buy', qty: '5', limit_price: '200', tif: 'day' },
+    ]);
+    return order_id;
+  }
+  return {
+    ...link,
+    name,
+    host,
+    stage,
+    send: (...instruction) => stage(...instruction).finally(link.flush),
+    booked: async () =>
+      (await db.query('SELECT report FROM booked WHERE link = $1 ORDER BY id', [name])).map(row => row.report),
+  };
+}
+
+async function bringUp(venue, link) {
+  const logon = await venue.logOn();
+  await venue.answerTestRequest();
+  await until(link.isUp);
+  return logon;
+}
+
+async function connected(options) {
+  const venue = await startScriptedVenue();
+  const link = startLink(venue, options);
+  return { venue, link, logon: await bringUp(venue, link) };
+}
+
+describe('sending', () => {
+  test('a message and its number are committed before it is written, and a rolled-back one never is', async () => {
+    const { venue, link } = await connected();
+    await expect(db.transaction(() => link.stage().then(() => Promise.reject(new Error('undone'))))).rejects.toThrow(
+      'undone',
+    );
+    const id = await link.send();
+    expect(await venue.next()).toMatchObject({ 35: 'D', 34: '3', 11: id });
+    expect(await db.query('SELECT order_id, seq, state FROM fix_messages WHERE session = $1', [link.name])).toEqual([
+      { order_id: id, seq: 3, state: 'sent' },
+    ]);
+    expect(await venue.sync()).toEqual([]);
+  });
+
+  test('after a restart, only what the venue never got is sent again, under its first number and id', async () => {
+    const { venue, link } = await connected();
+    const [arrived, lost] = [await link.send(), await link.send()];
+    await venue.next();
+    const original = await venue.next();
+    venue.send('8', `37=1|11=${arrived}|17=A|150=0|39=0`);
+    await venue.sync();
+    venue.line.socket.destroy();
+    await link.stop();
+
+    const successor = startLink(venue, { name: link.name });
+    await venue.logOn();
+    venue.send('2', '7=3|16=0');
+    const repeated = (await venue.sync()).filter(message => message[35] === 'D');
+    expect(repeated).toMatchObject([{ 34: original[34], 11: lost, 43: 'Y', 122: original[52] }]);
+    await venue.sync();
+    await until(successor.isUp);
+  });
+
+  test('an order that was cancelled or ran out of time before it reached the venue is not sent late', async () => {
+    const { venue, link } = await connected();
+    const lost = await link.send();
+    await link.send('cancel', lost);
+    await venue.sync();
+    venue.line.socket.destroy();
+    await until(() => !link.isUp());
+    const [neverLeft, stillWanted] = [await link.stage(), await link.stage()];
+    link.host.unwantedIds = [lost, neverLeft];
+
+    await venue.logOn();
+    venue.send('2', '7=3|16=0');
+    expect(await venue.next()).toMatchObject({ 35: '4', 34: '3', 123: 'Y' });
+    expect(await venue.next()).toMatchObject({ 35: 'D', 11: stillWanted });
+    expect(await venue.sync()).toEqual([]);
+    expect(await link.booked()).toMatchObject([lost, neverLeft].map(order_id => ({ kind: 'cancelled', order_id })));
+  });
+
+  test('one that was written on this connection may be queued at the venue, so it is never called cancelled', async () => {
+    const { venue, link } = await connected();
+    link.host.unwantedIds = [await link.send()];
+    await venue.next();
+    venue.send('2', '7=3|16=0');
+    expect(await venue.sync()).toMatchObject([{ 35: 'D', 43: 'Y' }]);
+    expect(await link.booked()).toEqual([]);
+  });
+
+  test('a process that has been replaced can neither send nor book', async () => {
+    for (const act of [({ link }) => link.send(), ({ venue }) => venue.send('8', fillOf('x', 'E'))]) {
+      const old = await connected();
+      const elsewhere = await startScriptedVenue();
+      startLink(elsewhere, { name: old.link.name });
+      expect(await elsewhere.hearLogon()).toMatchObject({ 34: '3' });
+      await act(old);
+      old.venue.send('1', '112=anyone');
+      expect(await old.venue.next()).toBeNull();
+      expect(await old.link.booked()).toEqual([]);
+      await until(() => old.link.connection.condition().reason?.includes('taken over'));
+    }
+  });
+});
+
+describe('receiving', () => {
+  test('a report whose booking fails keeps its number, and is booked once when it comes again', async () => {
+    const { venue, link } = await connected();
+    link.host.failsOn = () => true;
+    venue.send('8', fillOf('x', 'E'));
+    expect(await venue.next()).toBeNull();
+    link.host.failsOn = undefined;
+
+    await venue.logOn();
+    expect(await venue.next()).toMatchObject({ 35: '2', 7: '3', 16: '0' });
+    for (let copy = 0; copy < 2; copy += 1) venue.send('8', `${again()}|${fillOf('x', 'E')}`, 3);
+    await venue.sync();
+    expect(await link.booked()).toMatchObject([{ kind: 'fill', exec_id: 'E' }]);
+  });
+
+  test('a report that can never be booked goes to operations, and the ones behind it get through', async () => {
+    const { venue, link } = await connected();
+    link.host.failsOn = report => report.exec_id === 'poison';
+    const sendBoth = () =>
+      ['poison', 'good'].forEach((id, place) => venue.send('8', `${again()}|${fillOf('x', id)}`, 3 + place));
+    venue.nextOut = 5;
+    for (sendBoth(); !(await venue.sync().catch(() => false));) {
+      await until(() => link.connection.condition().state === 'down');
+      link.connection.reconnect();
+      await venue.logOn();
+      sendBoth();
+      venue.send('4', `${again()}|123=Y|36=${venue.nextOut}`, 5);
+    }
+    expect(await link.booked()).toMatchObject([{ exec_id: 'good' }]);
+    const { items } = await server.ctx.exceptions.list({ state: 'open', limit: 10 });
+    expect(items).toMatchObject([
+      { kind: 'unreadable_report', detail: { message: expect.stringContaining('17=poison') } },
+    ]);
+  });
+
+  test('damaged reports are never booked, and each is booked once after it is asked for again', async () => {
+    const { venue, link } = await connected();
+    const harms = fc.sample(damages, { seed: 42, numRuns: 150 });
+    const ids = harms.map((_, place) => `E${place}`);
+    for (const [place, harm] of harms.entries())
+      venue.line.socket.write(harm(bytesOf(venue.textOf('8', fillOf('x', ids[place])))));
+    // A damaged length can swallow what follows it.
+    venue.line.socket.write(Buffer.alloc(100_000, ' '));
+    for (const [place, id] of ids.entries()) venue.send('8', `${again()}|${fillOf('x', id)}`, 3 + place);
+    expect((await venue.sync())[0]).toMatchObject({ 35: '2' });
+    expect(await link.booked()).toMatchObject(
+      ids.map(exec_id => ({ kind: 'fill', order_id: 'x', exec_id, qty: '1', price: '199.5' })),
+    );
+  });
+
+  test('a fill that arrived ahead of a gap is booked even if the venue then skips over it', async () => {
+    const { venue, link } = await connected();
+    venue.nextOut = 5;
+    venue.send('8', fillOf('x', 'early'));
+    venue.send('4', `${again()}|123=Y|36=6`, 3);
+    await venue.sync();
+    expect(await link.booked()).toMatchObject([{ exec_id: 'early' }]);
+  });
+
+  test('session and business rejects refuse the order or cancel that they name', async () => {
+    const { venue, link } = await connected();
+    const ids = [await link.send(), await link.send('cancel'), await link.send('cancel'), await link.send('status')];
+    await venue.sync();
+    for (const [type, body] of [
+      ['3', '45=3|58=Bad tag'],
+      ['j', '45=4|372=F|380=3'],
+      ['3', '45=5'],
+      ['j', '45=6|372=H|380=3'],
+    ])
+      venue.send(type, body);
+    await venue.sync();
+    expect(await link.booked()).toMatchObject([
+      { kind: 'rejected', order_id: ids[0], reason: 'Bad tag' },
+      { kind: 'cancel_refused', order_id: ids[1] },
+      { kind: 'cancel_refused', order_id: ids[2] },
+    ]);
+  });
+});
+
+describe('logging on', () => {
+  test('the password goes in the logon, and into neither the store nor the state', async () => {
+    const venue = await startScriptedVenue();
+    const link = startLink(venue, {
+      login: 'brolga:s3cr%40t-word@',
+      options: '&logon_fields=8013=N&header_fields=57=DESK',
+    });
+    expect(await venue.hearLogon()).toMatchObject({ 553: 'brolga', 554: 's3cr@t-word', 8013: 'N', 57: 'DESK' });
+    venue.send('5', '58=Wrong password s3cr@t-word');
+    await until(() => link.connection.condition().state === 'down');
+    expect(link.connection.condition().reason).toBe('The other side refused the logon: Wrong password ***');
+    expect(await db.query('SELECT 1 FROM fix_messages WHERE session = $1', [link.name])).toEqual([]);
+  });
+
+  test("past the venue's reset time both numbers start again, and earlier orders are never repeated", async () => {
+    const { venue, link } = await connected({ options: '&reset=17:00@America/New_York' });
+    await link.send();
+    await venue.sync();
+    await db.query(`UPDATE fix_sessions SET reset_at = now() - interval '26 hours' WHERE name = $1`, [link.name]);
+    venue.line.socket.destroy();
+    venue.nextOut = 1;
+    const logon = await bringUp(venue, link);
+    expect([logon[34], logon[141]]).toEqual(['1', undefined]);
+    await venue.sync();
+    venue.send('2', '7=1|16=0');
+    expect(await venue.sync()).toMatchObject([{ 35: '4', 34: '1', 36: '4' }]);
+  });
+});

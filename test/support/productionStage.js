@@ -1,0 +1,52 @@
+import { randomBytes } from 'node:crypto';
+import { startExchange } from '../../dev/exchange/exchange.js';
+import { findParts } from '../../dev/findParts.js';
+import { createInvestor } from '../../dev/investors.js';
+import { startMailCatcher } from '../../dev/mail/catcher.js';
+import { STARTER_INSTRUMENTS } from '../../dev/starter/index.js';
+import { SETTINGS } from '../../server/src/areas.js';
+import { createServer } from '../../server/src/createServer.js';
+import { readSettings } from '../../server/src/runtime/settings.js';
+import { freshDatabase } from './freshDatabase.js';
+import { freePort } from './postgres.js';
+
+/** What `brolga serve` needs around it: its settings, a database with funded investors, an exchange and a mail server. */
+export async function prepareProduction({ investors, postgresUrl, clock = { now: () => new Date() } }) {
+  const database = await freshDatabase(postgresUrl);
+  const dataDir = database.env.BROLGA_DATA_DIR;
+  const exchange = await startExchange({ dataDir, clock });
+  const mailbox = await startMailCatcher({ dataDir, clock });
+  const port = await freePort();
+  const env = {
+    ...database.env,
+    ...exchange.linkSettings(),
+    PORT: String(port),
+    BROLGA_PUBLIC_URL: `http://localhost:${port}`,
+    BROLGA_SECRET: randomBytes(32).toString('hex'),
+    BROLGA_BROKER_NAME: 'Test Broker Pty Ltd',
+    BROLGA_CRYPTO_PROVIDER_NAME: 'Test Coins Pty Ltd',
+    BROLGA_SMTP_URL: mailbox.url,
+    BROLGA_MAIL_FROM: 'brolga@example.com',
+    BROLGA_LOG_LEVEL: 'error',
+  };
+
+  const ctx = await createServer({ settings: readSettings(SETTINGS, env), clock });
+  await ctx.system.claimDatabase('production');
+  await ctx.instruments.upsert(STARTER_INSTRUMENTS);
+  const world = { ctx, clock, parts: await findParts() };
+  const logins = [];
+  while (logins.length < investors) {
+    logins.push(await createInvestor(world, { crypto: true, cash: { AUD: '9000000', USD: '9000000' } }));
+  }
+  await ctx.close();
+
+  return {
+    env,
+    exchange,
+    logins,
+    async remove() {
+      await Promise.all([exchange.close(), mailbox.close()]);
+      await database.remove();
+    },
+  };
+}
