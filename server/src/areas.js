@@ -14,6 +14,7 @@ import { disclosuresArea } from './disclosures/index.js';
 import { exceptionsArea } from './exceptions/index.js';
 import { importsArea } from './imports/index.js';
 import { instrumentsArea } from './instruments/index.js';
+import { linkStatesArea } from './links/states/index.js';
 import { mailArea } from './mail/index.js';
 import { marketArea } from './market/index.js';
 import { notificationsArea } from './notifications/index.js';
@@ -53,6 +54,7 @@ export const AREAS = [
   exceptionsArea,
   ordersArea,
   venuesArea,
+  linkStatesArea,
   corporateActionsArea,
   confirmationsArea,
   onboardingArea,

@@ -9,7 +9,7 @@ function scriptedFeed(clock) {
   let handlers;
   let heartbeat;
   function send(symbols) {
-    handlers?.onAlive(['US', 'ASX', 'CRYPTO']);
+    handlers?.onAlive(['US', 'ASX', 'CRYPTO', 'OPTIONS', 'FX']);
     handlers?.onQuotes(
       symbols.filter(symbol => quotes.has(symbol)).map(symbol => ({ ...quotes.get(symbol), ts: clock.now() })),
     );
