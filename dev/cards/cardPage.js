@@ -13,10 +13,31 @@ const page = payment => {
       <meta name="referrer" content="same-origin" />
       <title>Sandbox card page</title>
       <style>
-        :root { color-scheme: light dark; font: 16px/1.5 system-ui, sans-serif; }
-        main { max-width: 22rem; margin: 12vh auto; padding: 0 1rem; }
-        button { width: 100%; min-height: 50px; margin-top: 0.75rem; border: 0; border-radius: 25px; font: inherit; font-weight: 600; cursor: pointer; }
-        .approve { background: #1e56f5; color: #fff; }
+        :root {
+          color-scheme: light dark;
+          font:
+            16px/1.5 system-ui,
+            sans-serif;
+        }
+        main {
+          max-width: 22rem;
+          margin: 12vh auto;
+          padding: 0 1rem;
+        }
+        button {
+          width: 100%;
+          min-height: 50px;
+          margin-top: 0.75rem;
+          border: 0;
+          border-radius: 25px;
+          font: inherit;
+          font-weight: 600;
+          cursor: pointer;
+        }
+        .approve {
+          background: #1e56f5;
+          color: #fff;
+        }
       </style>
       <main>
         <p>Sandbox card page</p>
@@ -32,7 +53,8 @@ const page = payment => {
 export function addCardPage({ ctx, control, client }) {
   const secret = ctx.settings.BROLGA_CARD_SECRET;
   function checked(payment) {
-    if (!isCardMessageSigned(secret, 'page', payment)) throw new Refusal('invalid_request', 'This payment link is not valid');
+    if (!isCardMessageSigned(secret, 'page', payment))
+      throw new Refusal('invalid_request', 'This payment link is not valid');
     return payment;
   }
 

@@ -45,7 +45,8 @@ export function setup(sandbox) {
   });
   sandbox.panels.push({
     title: 'Bank deposit',
-    about: "Pays the operator's bank account. Copy the reference from Deposit in the app, or leave it out to see a deposit queue for a decision.",
+    about:
+      "Pays the operator's bank account. Copy the reference from Deposit in the app, or leave it out to see a deposit queue for a decision.",
     forms: [
       {
         method: 'POST',
@@ -69,7 +70,12 @@ export function story({ ctx, past }, { main }) {
 
   async function moveCash() {
     await post('/conversions', { currency: 'AUD', amount: '2000' });
-    const bank = await post('/bank-accounts', { currency: 'AUD', holder_name: main.name, bank_code: '000001', number: '20004821' });
+    const bank = await post('/bank-accounts', {
+      currency: 'AUD',
+      holder_name: main.name,
+      bank_code: '000001',
+      number: '20004821',
+    });
     await operate('verify-bank-account', { id: bank.id });
     await post('/withdrawals', { bank_account_id: bank.id, amount: '750' });
     await operate('complete-batch', { id: (await operate('batch-payments', { currency: 'AUD' })).subject });

@@ -52,7 +52,12 @@ describe('shares of the amount', () => {
 
   it('go to the legs furthest under their percentage, when keeping to targets', () => {
     const towards = (amount, ...values) =>
-      written(splitTowardsTargets(amount, [50, 30, 20].map((pct, index) => ({ pct, value: values[index] }))));
+      written(
+        splitTowardsTargets(
+          amount,
+          [50, 30, 20].map((pct, index) => ({ pct, value: values[index] })),
+        ),
+      );
     expect(towards('100', 0, 0, 0)).toEqual(['50', '30', '20']);
     expect(towards('100', 900, 100, 200)).toEqual(['0', '100', '0']);
     expect(towards('200', 700, 200, 100)).toEqual(['0', '110', '90']);
@@ -105,7 +110,12 @@ describe('ASX legs', () => {
 describe('US legs', () => {
   it('buy by amount, with the FX fee inside the budget', () => {
     const [{ order, reserved }] = run([legOf('VOO', 100, '500')], '100');
-    expect(written([order.notional, order.estimate.cost, order.estimate.fx_fee, reserved])).toEqual(['65', '64.68', '0.32', '100']);
+    expect(written([order.notional, order.estimate.cost, order.estimate.fx_fee, reserved])).toEqual([
+      '65',
+      '64.68',
+      '0.32',
+      '100',
+    ]);
   });
 
   it('save up until they reach the minimum, while the rest buy', () => {

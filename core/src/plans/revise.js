@@ -50,7 +50,11 @@ export function revisePlan(saved, { skip_next: skipsNext, ...changes }, now, cal
   checkDates(terms, now, saved);
 
   const edited = { ...terms, name: terms.name || null, markets: marketsOf(terms.legs) };
-  const plan = { ...edited, ...placeInSchedule(saved, edited, now, calendar), carry: carryFor(terms.legs, saved.carry) };
+  const plan = {
+    ...edited,
+    ...placeInSchedule(saved, edited, now, calendar),
+    carry: carryFor(terms.legs, saved.carry),
+  };
   if (skipsNext !== undefined) {
     const [next] = upcomingRuns(plan, now, calendar, 1);
     if (skipsNext && !next) throw new Refusal('no_next_run', 'This plan has no run coming to skip');

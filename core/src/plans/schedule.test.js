@@ -26,13 +26,18 @@ describe('dates', () => {
       { date: '2027-01-25', moved: null },
     ]);
     expect(datesOf(upcoming(planOf({ start_date: '2027-01-18' }), 1))).toEqual(['2027-01-18']);
-    expect(upcoming(planOf({ start_date: '2027-03-27' }), 1)).toMatchObject([{ date: '2027-03-30', moved: { reason: 'weekend' } }]);
+    expect(upcoming(planOf({ start_date: '2027-03-27' }), 1)).toMatchObject([
+      { date: '2027-03-30', moved: { reason: 'weekend' } },
+    ]);
   });
 
   it('starts at 10:30 local time on either side of daylight saving', () => {
     const startsOf = terms => upcoming(planOf(terms), 2).map(run => run.startsAt.toISOString());
     expect(startsOf({ start_date: '2027-03-31' })).toEqual(['2027-03-30T23:30:00.000Z', '2027-04-07T00:30:00.000Z']);
-    expect(startsOf({ start_date: '2027-03-10', legs: legsOf('VOO') })).toEqual(['2027-03-10T15:30:00.000Z', '2027-03-17T14:30:00.000Z']);
+    expect(startsOf({ start_date: '2027-03-10', legs: legsOf('VOO') })).toEqual([
+      '2027-03-10T15:30:00.000Z',
+      '2027-03-17T14:30:00.000Z',
+    ]);
   });
 
   it('shows the next trading day for a plan that starts today, after the close', () => {
@@ -44,7 +49,10 @@ describe('dates', () => {
   });
 
   it('stops at the end date, and refuses a plan that would never run', () => {
-    expect(datesOf(upcoming(planOf({ start_date: '2027-02-01', end_date: '2027-02-08' }), 6))).toEqual(['2027-02-01', '2027-02-08']);
+    expect(datesOf(upcoming(planOf({ start_date: '2027-02-01', end_date: '2027-02-08' }), 6))).toEqual([
+      '2027-02-01',
+      '2027-02-08',
+    ]);
     expect(() => planOf({ start_date: '2027-02-06', end_date: '2027-02-07' })).toThrow('end before its first run');
     expect(() => planOf({ start_date: '2026-12-31' })).toThrow('has passed');
   });
@@ -60,7 +68,11 @@ describe('after downtime', () => {
 
   it('keeps only the latest run, for the next market hours', () => {
     const { lapsed, latest, window } = overdueRuns(plan, new Date('2027-02-16T09:00:00Z'), calendar);
-    expect([datesOf(lapsed), latest.date, window.date]).toEqual([['2027-02-01', '2027-02-08'], '2027-02-15', '2027-02-17']);
+    expect([datesOf(lapsed), latest.date, window.date]).toEqual([
+      ['2027-02-01', '2027-02-08'],
+      '2027-02-15',
+      '2027-02-17',
+    ]);
   });
 
   it('never runs twice in one morning', () => {
@@ -88,7 +100,10 @@ describe('changes', () => {
     const carry = { 'VAS.AX': '-40', 'VGS.AX': '60', VOO: '0.50' };
     const saved = { ...plan, legs: legsOf('VAS.AX', 'VGS.AX', 'VOO'), carry };
     expect(revise(saved, { legs: legsOf('VGS.AX', 'VOO') }, NEW_YEAR).carry).toEqual({ VOO: '0.50' });
-    expect(revise(saved, { legs: legsOf('VAS.AX', 'VGS.AX') }, NEW_YEAR).carry).toEqual({ 'VAS.AX': '-40', 'VGS.AX': '60' });
+    expect(revise(saved, { legs: legsOf('VAS.AX', 'VGS.AX') }, NEW_YEAR).carry).toEqual({
+      'VAS.AX': '-40',
+      'VGS.AX': '60',
+    });
   });
 });
 

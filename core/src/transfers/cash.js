@@ -6,7 +6,12 @@ export const otherCurrency = currency => (currency === 'AUD' ? 'USD' : 'AUD');
 export function priceConversion({ amount, currency }, rate, rates) {
   const fee = toCents(percentOf(amount, rates.fx_pct));
   const to = otherCurrency(currency);
-  return { fee, fx_rate: rate, to_currency: to, to_amount: toCents(convert(dec(amount).minus(fee), currency, to, rate)) };
+  return {
+    fee,
+    fx_rate: rate,
+    to_currency: to,
+    to_amount: toCents(convert(dec(amount).minus(fee), currency, to, rate)),
+  };
 }
 
 /** The whole cents of a balance's accrued yield. */

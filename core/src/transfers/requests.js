@@ -34,7 +34,12 @@ const code = (pattern, message) =>
   z
     .string(message)
     .max(60, message)
-    .overwrite(text => text.normalize('NFKC').replace(/[\s\u2010-\u2015-]/g, '').toUpperCase())
+    .overwrite(text =>
+      text
+        .normalize('NFKC')
+        .replace(/[\s\u2010-\u2015-]/g, '')
+        .toUpperCase(),
+    )
     .regex(pattern, message);
 const holderName = z
   .string('Enter the name on the account')
@@ -63,7 +68,8 @@ export const withdrawalApproval = (accountId, request) =>
   approvalSubject('withdrawal', { account_id: accountId, ...request });
 
 export const formatBsb = bsb => `${bsb.slice(0, 3)}-${bsb.slice(3)}`;
-export const formatBankCode = account => (account.currency === 'AUD' ? formatBsb(account.bank_code) : account.bank_code);
+export const formatBankCode = account =>
+  account.currency === 'AUD' ? formatBsb(account.bank_code) : account.bank_code;
 
 export function checkCanTransfer(account) {
   if (account.type === 'paper') throw new Refusal('paper_account', 'A paper account never holds real money');

@@ -47,8 +47,14 @@ describe('like credits in overlapping statements', () => {
 
 it('reads bank details as people type them', () => {
   const typed = { currency: 'AUD', holder_name: '  Zoë \n O’Neil ', bank_code: '062–000', number: '0012 3456' };
-  expect(bankAccountSchema.parse(typed)).toMatchObject({ holder_name: 'Zoë O’Neil', bank_code: '062000', number: '00123456' });
-  expect(bankAccountSchema.safeParse({ ...typed, bank_code: '62000' }).error.issues[0].message).toBe('A BSB has six digits');
+  expect(bankAccountSchema.parse(typed)).toMatchObject({
+    holder_name: 'Zoë O’Neil',
+    bank_code: '062000',
+    number: '00123456',
+  });
+  expect(bankAccountSchema.safeParse({ ...typed, bank_code: '62000' }).error.issues[0].message).toBe(
+    'A BSB has six digits',
+  );
 });
 
 it('takes an amount or everything, never both or neither', () => {

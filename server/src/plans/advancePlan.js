@@ -37,7 +37,10 @@ function recordLapsed(ctx, book, plan, lapsed) {
       return recordWithoutOrders(book, plan, occurrence, { outcome: 'skipped', reason: 'by_request' });
     }
     const wasWaiting = plan.waiting_for && occurrence.due === plan.next_due;
-    return recordWithoutOrders(book, plan, occurrence, { outcome: 'missed', reason: wasWaiting ? 'outage' : 'downtime' });
+    return recordWithoutOrders(book, plan, occurrence, {
+      outcome: 'missed',
+      reason: wasWaiting ? 'outage' : 'downtime',
+    });
   });
   const missed = runs.filter(run => run.outcome === 'missed');
   if (missed.length === 0) return;
@@ -87,7 +90,8 @@ export function advancePlan(ctx, book, plan, facts) {
 
   let delay;
   if (latest && !hasWaitedAllDay) {
-    delay = book.now < window.startsAt ? { check_at: window.startsAt } : attempt(ctx, book, plan, latest, window, facts);
+    delay =
+      book.now < window.startsAt ? { check_at: window.startsAt } : attempt(ctx, book, plan, latest, window, facts);
     if (!delay) passed.push({ ...latest, date: window.date });
   }
 

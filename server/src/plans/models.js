@@ -1,4 +1,16 @@
-import { BOOLEAN, DAY, DECIMAL, INSTANT, JSONB, serial, serialKey, TEXT, UUID, uuidKey, withDefault } from '../db/columns.js';
+import {
+  BOOLEAN,
+  DAY,
+  DECIMAL,
+  INSTANT,
+  JSONB,
+  serial,
+  serialKey,
+  TEXT,
+  UUID,
+  uuidKey,
+  withDefault,
+} from '../db/columns.js';
 
 /** What plans and baskets have in common. */
 export const sourceColumns = () => ({

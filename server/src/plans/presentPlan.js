@@ -16,7 +16,9 @@ export function outlookOf(ctx, plan, plans, available) {
   return {
     upcoming,
     next_run: next?.date ?? null,
-    funding: next ? { ...cashNeeded(sharingCash, { until: next.startsAt, available, now, calendar }), available } : null,
+    funding: next
+      ? { ...cashNeeded(sharingCash, { until: next.startsAt, available, now, calendar }), available }
+      : null,
   };
 }
 

@@ -47,6 +47,7 @@ export const offerCatchUps = ctx =>
        RETURNING *`,
       [BATCH],
     );
-    if (funded.length > 0) await ctx.notifications.sendAll(funded.map(plan => addressedTo(plan, cashArrivedNotice(plan))));
+    if (funded.length > 0)
+      await ctx.notifications.sendAll(funded.map(plan => addressedTo(plan, cashArrivedNotice(plan))));
     return funded.length;
   });

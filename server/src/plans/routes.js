@@ -7,7 +7,15 @@ import { readRunPage, readRuns } from './runs/presentRun.js';
 import { previewRun } from './runs/previewRun.js';
 import { previewSchema, runSchema } from './runs/schemas.js';
 import { changePlan, createPlan, previewPlan, STOPPED } from './savePlan.js';
-import { extraRun, growthSchema, newPlan, planChanges, planPreviewRequest, planPreviewSchema, planSchema } from './schemas.js';
+import {
+  extraRun,
+  growthSchema,
+  newPlan,
+  planChanges,
+  planPreviewRequest,
+  planPreviewSchema,
+  planSchema,
+} from './schemas.js';
 
 export const RUN_LIST = { path: '/runs', query: pageQuery, response: listOf(runSchema) };
 
@@ -19,17 +27,21 @@ function addRunRoutes(ctx) {
     return found(await Run.findOne({ where: { id, account_id: accounts.map(account => account.id) } }), 'Run');
   }
 
-  routesUnder(ctx, '/plans', everOwned)(
-    { ...RUN_LIST, summary: "A plan's runs, which outlive it" },
-    (plan, { query }) => readRunPage(ctx, { account_id: plan.account_id, plan_id: plan.id }, query),
+  routesUnder(
+    ctx,
+    '/plans',
+    everOwned,
+  )({ ...RUN_LIST, summary: "A plan's runs, which outlive it" }, (plan, { query }) =>
+    readRunPage(ctx, { account_id: plan.account_id, plan_id: plan.id }, query),
   );
   accountRoutes(ctx)({ ...RUN_LIST, summary: 'Every run of a plan or basket, deleted or not' }, (account, { query }) =>
     readRunPage(ctx, { account_id: account.id }, query),
   );
-  routesUnder(ctx, '/runs', ownedRun)(
-    { summary: 'One run', response: runSchema },
-    async run => (await readRuns(ctx, { id: run.id }))[0],
-  );
+  routesUnder(
+    ctx,
+    '/runs',
+    ownedRun,
+  )({ summary: 'One run', response: runSchema }, async run => (await readRuns(ctx, { id: run.id }))[0]);
 }
 
 export function addPlanRoutes(ctx, store) {
@@ -65,12 +77,18 @@ export function addPlanRoutes(ctx, store) {
   planRoute({ summary: 'One plan', response: planSchema }, present);
 
   planRoute(
-    { method: 'patch', summary: 'Edit, pause or resume a plan, or skip its next run', body: planChanges, response: planSchema },
+    {
+      method: 'patch',
+      summary: 'Edit, pause or resume a plan, or skip its next run',
+      body: planChanges,
+      response: planSchema,
+    },
     async (plan, request) => present(await changePlan(ctx, store, plan, request.body, request)),
   );
 
-  planRoute({ method: 'delete', summary: 'Delete a plan, keeping its holdings and runs', response: planSchema }, async plan =>
-    present(await store.change(plan, (saved, book) => ({ ...STOPPED, deleted_at: book.now }))),
+  planRoute(
+    { method: 'delete', summary: 'Delete a plan, keeping its holdings and runs', response: planSchema },
+    async plan => present(await store.change(plan, (saved, book) => ({ ...STOPPED, deleted_at: book.now }))),
   );
 
   planRoute(

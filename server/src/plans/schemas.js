@@ -26,7 +26,9 @@ const outlook = {
       date,
       starts_at: timestamp,
       skipped: z.boolean(),
-      moved: z.object({ reason: z.enum(['weekend', 'holiday', 'after_hours']), markets: z.array(z.string()) }).nullable(),
+      moved: z
+        .object({ reason: z.enum(['weekend', 'holiday', 'after_hours']), markets: z.array(z.string()) })
+        .nullable(),
     }),
   ),
   funding: z.object({ needed: cash, available: cash, shortfall: cash, plan_count: z.int() }).nullable(),

@@ -8,7 +8,9 @@ import { accountOf } from '../orders/bookedOrder.js';
 const MOST_PER_ACCOUNT = 100;
 
 export const pctOf = leg => leg.pct ?? leg.weight;
-export const symbolsOf = ({ legs, holdings }) => [...new Set([...legs.map(leg => leg.symbol), ...Object.keys(holdings)])];
+export const symbolsOf = ({ legs, holdings }) => [
+  ...new Set([...legs.map(leg => leg.symbol), ...Object.keys(holdings)]),
+];
 
 export function checkLegs(ctx, legs) {
   for (const { symbol } of legs) checkInvestable(symbol, ctx.instruments.get(symbol));

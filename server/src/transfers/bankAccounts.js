@@ -9,7 +9,10 @@ export const endingOf = bankAccount => `the account ending in ${bankAccount.numb
 
 /** Tells the holder by e-mail, and an entity's other trustees or directors too. */
 export async function mailHolders(ctx, user, account, { subject, text }) {
-  const mail = { subject, text: `${text}\n\nAccount: ${accountName(account)}\n\nIf you did not expect this, contact us at once.` };
+  const mail = {
+    subject,
+    text: `${text}\n\nAccount: ${accountName(account)}\n\nIf you did not expect this, contact us at once.`,
+  };
   await ctx.mail.send({ ...mail, to: user.email });
   await ctx.onboarding.mailOtherOfficers(account, mail);
 }
@@ -22,7 +25,9 @@ export async function addBankAccount(ctx, account, { approval, ...details }, { u
     account,
     load: [{ from: 'bank_accounts', by: { account_id: account.id } }],
     decide(book) {
-      const usable = book.find('bank_accounts', { account_id: account.id }).filter(row => ['pending', 'verified'].includes(row.status));
+      const usable = book
+        .find('bank_accounts', { account_id: account.id })
+        .filter(row => ['pending', 'verified'].includes(row.status));
       const same = usable.find(row => row.bank_code === details.bank_code && row.number === details.number);
       if (same) return { row: same };
       if (usable.length >= MOST_PER_ACCOUNT) {
@@ -30,7 +35,10 @@ export async function addBankAccount(ctx, account, { approval, ...details }, { u
       }
       ctx.accounts.announce(book);
       const owner = { account_id: account.id, user_id: user.id };
-      return { isNew: true, row: book.insert('bank_accounts', { ...details, ...owner, status: 'pending', created_at: book.now }) };
+      return {
+        isNew: true,
+        row: book.insert('bank_accounts', { ...details, ...owner, status: 'pending', created_at: book.now }),
+      };
     },
   };
   const tell = ([{ isNew }]) =>

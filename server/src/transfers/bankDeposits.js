@@ -45,7 +45,10 @@ function match({ references }, accounts, isDoubtful) {
   const owner = { account_id: account?.id, user_id: account?.user_id };
   if (isDoubtful) return { ...owner, status: 'unmatched', reason: 'possible_duplicate' };
   if (account) return { ...owner, status: 'matched' };
-  return { status: 'unmatched', reason: ['no_reference', 'unknown_reference'][references.length] ?? 'several_references' };
+  return {
+    status: 'unmatched',
+    reason: ['no_reference', 'unknown_reference'][references.length] ?? 'several_references',
+  };
 }
 
 /** Stores the credits that no earlier statement has shown, and gives their ids. */
@@ -81,12 +84,21 @@ function credit(ctx, book, row) {
   }
   book.update('bank_credits', row, { status: 'credited', reason: null });
   const { id, amount, currency } = row;
-  creditDeposit(ctx, book, addTransfer(ctx, book, { id, amount, currency, kind: 'deposit', method: 'bank', status: 'done' }));
+  creditDeposit(
+    ctx,
+    book,
+    addTransfer(ctx, book, { id, amount, currency, kind: 'deposit', method: 'bank', status: 'done' }),
+  );
 }
 
 /** Credits every matched line. As a job, it finishes an upload that a crash cut short. */
 export async function creditMatched(ctx) {
-  const matched = await ctx.db.models.BankCredit.findAll({ where: { status: 'matched' }, order: ['seq'], limit: CREDIT_BATCH, raw: true });
+  const matched = await ctx.db.models.BankCredit.findAll({
+    where: { status: 'matched' },
+    order: ['seq'],
+    limit: CREDIT_BATCH,
+    raw: true,
+  });
   const commandFor = seen => ({
     account: accountOf(seen),
     load: [{ from: 'bank_credits', by: { id: seen.id } }],
@@ -101,7 +113,10 @@ export async function importStatement(ctx, currency, lines) {
   const credits = lines.filter(line => dec(line.amount).gt(0)).map(line => describe(currency, line));
   const ids = await storeNewCredits(ctx, credits, lines);
   await creditMatched(ctx);
-  const credited = await ctx.db.query("SELECT amount FROM bank_credits WHERE id = ANY($1::uuid[]) AND status = 'credited'", [ids]);
+  const credited = await ctx.db.query(
+    "SELECT amount FROM bank_credits WHERE id = ANY($1::uuid[]) AND status = 'credited'",
+    [ids],
+  );
   return {
     currency,
     credited: credited.length,

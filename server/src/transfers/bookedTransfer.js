@@ -69,4 +69,8 @@ export const unsettledRows = (accountId, now) => [
 ];
 
 export const settlementIn = (book, currency) =>
-  settlementOf(book.cash(currency), book.find('ledger_entries', { account_id: book.accountId, is_cash: true }), book.now);
+  settlementOf(
+    book.cash(currency),
+    book.find('ledger_entries', { account_id: book.accountId, is_cash: true }),
+    book.now,
+  );

@@ -4,7 +4,14 @@ import { HOUR_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { checkCanDeposit } from '#core/transfers/requests';
-import { addTransfer, amountOf, creditDeposit, endTransfer, newTransferCommand, transferCommand } from './bookedTransfer.js';
+import {
+  addTransfer,
+  amountOf,
+  creditDeposit,
+  endTransfer,
+  newTransferCommand,
+  transferCommand,
+} from './bookedTransfer.js';
 
 const TIME_TO_PAY_MS = HOUR_MS;
 const EXPIRY_BATCH = 200;
@@ -55,7 +62,12 @@ export async function receiveCardCallback(ctx, callback) {
   );
   if (!problem) return;
   const about = { account_id: seen.account_id, detail: { transfer_id: seen.id } };
-  await ctx.exceptions.raise({ ...about, key: `card ${seen.id} ${callback.amount}`, kind: 'card_payment', message: problem });
+  await ctx.exceptions.raise({
+    ...about,
+    key: `card ${seen.id} ${callback.amount}`,
+    kind: 'card_payment',
+    message: problem,
+  });
   throw new Refusal('not_credited', problem);
 }
 

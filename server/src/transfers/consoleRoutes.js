@@ -8,7 +8,11 @@ import { presentTransfers } from './presentTransfers.js';
 import { MAX_STATEMENT_BYTES, readStatement } from './readStatement.js';
 import { bankAccountSchema, transferSchema } from './schemas.js';
 
-const holder = { account_holder: z.string().nullable(), account_type: z.string().nullable(), account_state: z.string().nullable() };
+const holder = {
+  account_holder: z.string().nullable(),
+  account_type: z.string().nullable(),
+  account_state: z.string().nullable(),
+};
 const creditStatus = z.enum(['unmatched', 'credited', 'dismissed']);
 
 const creditSchema = z
@@ -55,7 +59,10 @@ export function addTransferConsoleRoutes(ctx) {
 
   /** Each row with the name that its money must be in. */
   async function withHolders({ items, ...page }) {
-    const accounts = await Account.findAll({ where: { id: items.map(item => item.account_id).filter(Boolean) }, raw: true });
+    const accounts = await Account.findAll({
+      where: { id: items.map(item => item.account_id).filter(Boolean) },
+      raw: true,
+    });
     const names = await ctx.onboarding.holderNames(accounts);
     const describe = item => {
       const { type = null, state = null } = accounts.find(account => account.id === item.account_id) ?? {};
@@ -66,7 +73,10 @@ export function addTransferConsoleRoutes(ctx) {
 
   async function readBatches(where, query) {
     const page = await readSeqPage(PaymentBatch, where, query);
-    const pending = await Transfer.count({ where: { batch_id: page.items.map(batch => batch.id), status: 'pending' }, group: ['batch_id'] });
+    const pending = await Transfer.count({
+      where: { batch_id: page.items.map(batch => batch.id), status: 'pending' },
+      group: ['batch_id'],
+    });
     const countOf = batch => pending.find(row => row.batch_id === batch.id)?.count ?? 0;
     return { ...page, items: page.items.map(batch => ({ ...batch, pending_count: countOf(batch) })) };
   }
@@ -76,7 +86,10 @@ export function addTransferConsoleRoutes(ctx) {
       method: 'post',
       path: '/bank-statements',
       summary: 'Upload a bank statement and credit its deposits',
-      form: z.object({ file: z.file().openapi({ type: 'string', format: 'binary' }), currency: currency.default('AUD') }),
+      form: z.object({
+        file: z.file().openapi({ type: 'string', format: 'binary' }),
+        currency: currency.default('AUD'),
+      }),
       maxBytes: MAX_STATEMENT_BYTES,
       response: statementResult,
     },
@@ -105,7 +118,8 @@ export function addTransferConsoleRoutes(ctx) {
       query: z.object({ q: z.string().trim().max(60) }),
       response: z.object({ account_id: id, ...holder }),
     },
-    async ({ query }) => (await withHolders({ items: [{ account_id: (await findDepositAccount(ctx, query.q)).id }] })).items[0],
+    async ({ query }) =>
+      (await withHolders({ items: [{ account_id: (await findDepositAccount(ctx, query.q)).id }] })).items[0],
   );
 
   route(
@@ -130,7 +144,10 @@ export function addTransferConsoleRoutes(ctx) {
       const where = batchId ? { batch_id: batchId } : { kind: 'withdraw', status: 'pending', batch_id: null };
       const page = await readSeqPage(Transfer, where, query, { oldestFirst: true });
       const payments = await presentTransfers(ctx, page.items);
-      return withHolders({ ...page, items: payments.map(payment => ({ ...payment, reference: paymentReference(payment) })) });
+      return withHolders({
+        ...page,
+        items: payments.map(payment => ({ ...payment, reference: paymentReference(payment) })),
+      });
     },
   );
 
@@ -145,7 +162,12 @@ export function addTransferConsoleRoutes(ctx) {
   );
 
   route(
-    { path: '/payment-batches/:id/file', summary: 'A batch as an ABA file (AUD) or CSV (USD)', params: idParams, produces: 'text/plain' },
+    {
+      path: '/payment-batches/:id/file',
+      summary: 'A batch as an ABA file (AUD) or CSV (USD)',
+      params: idParams,
+      produces: 'text/plain',
+    },
     async ({ params, actor }) => {
       const file = await downloadBatch(ctx, params.id);
       await ctx.operations.record({ actor, action: 'download-batch', subject: params.id });

@@ -14,7 +14,7 @@ const PURPOSE = 'conversion rate';
 
 function currentRate({ market }) {
   const rate = market.fxRate();
-  if (!rate || market.isFeedSilent()) {
+  if (!rate || market.isFeedSilent('FX')) {
     throw new Refusal('quote_stale', 'The exchange rate is delayed, so conversions are paused. Try again shortly.');
   }
   return rate;
@@ -74,5 +74,7 @@ export function convertCash(ctx, account, { id = randomUUID(), currency, everyth
     return transfer;
   };
   const load = [...unsettledRows(account.id, ctx.clock.now()), ...yieldRows(account.id)];
-  return ctx.books.run(newTransferCommand(account, { id, kind: 'fx', currency, amount: request.amount }, { load, decide }));
+  return ctx.books.run(
+    newTransferCommand(account, { id, kind: 'fx', currency, amount: request.amount }, { load, decide }),
+  );
 }

@@ -35,7 +35,8 @@ function setup(ctx) {
 
     deletionBlockers: async user =>
       (await rowsOf(Transfer, user, { status: 'pending' })).map(
-        transfer => `A ${transfer.kind === 'withdraw' ? 'withdrawal' : 'card deposit'} of ${amountOf(transfer)} is still pending.`,
+        transfer =>
+          `A ${transfer.kind === 'withdraw' ? 'withdrawal' : 'card deposit'} of ${amountOf(transfer)} is still pending.`,
       ),
     exportUser: async user => ({ transfers: await rowsOf(Transfer, user), ...(await bankingOf(user)) }),
     retainUser: bankingOf,

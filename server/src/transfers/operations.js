@@ -66,7 +66,8 @@ export const transferOperations = [
     summary: 'Take a queued bank deposit out of the queue without crediting it',
     thing: 'deposit',
     fields: { reason: oneOf(DISMISSALS) },
-    act: (ctx, input) => decideCredit(ctx, input.id, { status: 'dismissed', reason: input.reason }).then(() => 'Dismissed.'),
+    act: (ctx, input) =>
+      decideCredit(ctx, input.id, { status: 'dismissed', reason: input.reason }).then(() => 'Dismissed.'),
   }),
   decision({
     name: 'verify-bank-account',
@@ -89,7 +90,10 @@ export const transferOperations = [
     async run(ctx, input, { actor }) {
       const batch = await makeBatch(ctx, input.currency, actor);
       const total = formatMoney(batch.total, batch.currency);
-      return { subject: batch.id, message: `Batch ${batch.seq} (${batch.id}) pays ${total}. Download it from the console.` };
+      return {
+        subject: batch.id,
+        message: `Batch ${batch.seq} (${batch.id}) pays ${total}. Download it from the console.`,
+      };
     },
   },
   decision({
@@ -109,7 +113,8 @@ export const transferOperations = [
     name: 'complete-payment',
     summary: 'Mark one withdrawal done',
     thing: 'withdrawal',
-    act: (ctx, input) => markWithdrawal(ctx, input.id, (book, transfer) => markPaid(ctx, book, transfer)).then(() => 'Marked done.'),
+    act: (ctx, input) =>
+      markWithdrawal(ctx, input.id, (book, transfer) => markPaid(ctx, book, transfer)).then(() => 'Marked done.'),
   }),
   decision({
     name: 'fail-payment',
@@ -117,7 +122,9 @@ export const transferOperations = [
     thing: 'withdrawal',
     fields: { reason: oneOf(PAYMENT_FAILURES) },
     async act(ctx, input) {
-      await markWithdrawal(ctx, input.id, (book, transfer) => markFailed(ctx, book, transfer, PAYMENT_FAILURES[input.reason]));
+      await markWithdrawal(ctx, input.id, (book, transfer) =>
+        markFailed(ctx, book, transfer, PAYMENT_FAILURES[input.reason]),
+      );
       return 'Marked failed. The money is back in the account.';
     },
   }),

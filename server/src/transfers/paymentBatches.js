@@ -117,7 +117,8 @@ const csvFile = (batch, payments) =>
 export async function downloadBatch({ db, settings }, id) {
   const batch = found(await db.models.PaymentBatch.findByPk(id, { raw: true }), 'Batch');
   const payments = await db.query(PAYMENTS, [id]);
-  if (payments.length === 0) throw new Refusal('nothing_waiting', 'Every payment in this batch is already done or failed');
+  if (payments.length === 0)
+    throw new Refusal('nothing_waiting', 'Every payment in this batch is already done or failed');
   const name = `brolga-payments-${batch.seq}`;
   return batch.currency === 'AUD'
     ? download(abaFile(settings, batch, payments), { type: 'text/plain; charset=us-ascii', filename: `${name}.aba` })

@@ -64,7 +64,12 @@ export function addTransferRoutes(ctx) {
     account => offerRate(ctx, account),
   );
   accountRoute(
-    { path: '/transfers', summary: 'Deposits, withdrawals and conversions', query: pageQuery, response: listOf(transferSchema) },
+    {
+      path: '/transfers',
+      summary: 'Deposits, withdrawals and conversions',
+      query: pageQuery,
+      response: listOf(transferSchema),
+    },
     async (account, { query }) => {
       const page = await readSeqPage(Transfer, { account_id: account.id }, query);
       return { ...page, items: await presentTransfers(ctx, page.items) };
@@ -82,12 +87,23 @@ export function addTransferRoutes(ctx) {
   );
 
   ctx.http.route(
-    { method: 'post', path: '/card-callbacks', access: 'public', summary: "The card page's signed result", body: cardCallback },
+    {
+      method: 'post',
+      path: '/card-callbacks',
+      access: 'public',
+      summary: "The card page's signed result",
+      body: cardCallback,
+    },
     ({ body }) => receiveCardCallback(ctx, body),
   );
 
   accountRoute(
-    { path: '/bank-accounts', summary: 'Where withdrawals can go', query: pageQuery, response: listOf(bankAccountSchema) },
+    {
+      path: '/bank-accounts',
+      summary: 'Where withdrawals can go',
+      query: pageQuery,
+      response: listOf(bankAccountSchema),
+    },
     (account, { query }) => readSeqPage(BankAccount, { account_id: account.id, ...NOT_REMOVED }, query),
   );
   accountRoute(
@@ -101,8 +117,11 @@ export function addTransferRoutes(ctx) {
     },
     (account, request) => addBankAccount(ctx, account, request.body, request),
   );
-  routesUnder(ctx, '/bank-accounts', owned(BankAccount, 'Bank account'))(
-    { method: 'delete', summary: 'Remove a bank account', response: bankAccountSchema },
-    bankAccount => removeBankAccount(ctx, bankAccount),
+  routesUnder(
+    ctx,
+    '/bank-accounts',
+    owned(BankAccount, 'Bank account'),
+  )({ method: 'delete', summary: 'Remove a bank account', response: bankAccountSchema }, bankAccount =>
+    removeBankAccount(ctx, bankAccount),
   );
 }

@@ -1,4 +1,9 @@
-import { bankAccountSchema as bankDetails, cardDepositSchema, conversionSchema, withdrawalSchema } from '#core/transfers/requests';
+import {
+  bankAccountSchema as bankDetails,
+  cardDepositSchema,
+  conversionSchema,
+  withdrawalSchema,
+} from '#core/transfers/requests';
 import { approvalSchema } from '../approvals/schemas.js';
 import { cash, currency, decimal, id, timestamp, z } from '../http/schemas.js';
 import { retryId } from '../plans/schemas.js';

@@ -11,7 +11,10 @@ const BANK = {
   BROLGA_BANK_ACCOUNT_NAME: optional(inAud.holder_name, "The name on the operator's client money accounts"),
   BROLGA_BANK_BSB: optional(inAud.bank_code, "The BSB of the operator's AUD account"),
   BROLGA_BANK_ACCOUNT_NUMBER: optional(inAud.number, "The number of the operator's AUD account"),
-  BROLGA_BANK_ABBREVIATION: optional(z.string().regex(/^[A-Z]{3}$/), "The bank's three letters in ABA files, such as CBA"),
+  BROLGA_BANK_ABBREVIATION: optional(
+    z.string().regex(/^[A-Z]{3}$/),
+    "The bank's three letters in ABA files, such as CBA",
+  ),
   BROLGA_BANK_USER_ID: optional(z.string().regex(/^\d{1,6}$/), 'The Direct Entry user id that the bank has given'),
 };
 const USD_BANK = {

@@ -32,7 +32,10 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
   const where = { id: request.bank_account_id, account_id: account.id };
   const bankAccount = found(await ctx.db.models.BankAccount.findOne({ where, raw: true }), 'Bank account');
   if (await ctx.auth.isCoolingOff(user.id)) {
-    throw new Refusal('recent_password_reset', 'To protect you, withdrawals are paused for 24 hours after a password reset');
+    throw new Refusal(
+      'recent_password_reset',
+      'To protect you, withdrawals are paused for 24 hours after a password reset',
+    );
   }
   await ctx.approvals.verify({ user, session, approval, subject: withdrawalApproval(account.id, request) });
 
@@ -40,7 +43,11 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
   const wanted = { id: request.id ?? randomUUID(), kind: 'withdraw', currency, amount: request.amount };
   let made;
   const command = newTransferCommand(account, wanted, {
-    load: [{ from: 'bank_accounts', by: { id: bankAccount.id } }, ...unsettledRows(account.id, ctx.clock.now()), ...yieldRows(account.id)],
+    load: [
+      { from: 'bank_accounts', by: { id: bankAccount.id } },
+      ...unsettledRows(account.id, ctx.clock.now()),
+      ...yieldRows(account.id),
+    ],
     decide(book) {
       checkCanTransfer(book.account);
       if (book.get('bank_accounts', bankAccount).status !== 'verified') {
@@ -51,7 +58,13 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
       const amount = dec(request.amount ?? settlement.settled);
       checkSettled(amount, currency, settlement);
       book.hold(currency, amount);
-      made = addTransfer(ctx, book, { ...wanted, amount, method: 'bank', status: 'pending', bank_account_id: bankAccount.id });
+      made = addTransfer(ctx, book, {
+        ...wanted,
+        amount,
+        method: 'bank',
+        status: 'pending',
+        bank_account_id: bankAccount.id,
+      });
       return made;
     },
   });
@@ -83,7 +96,8 @@ const postPayment = (book, { id, currency }, amount, description) =>
 /** Says whether the payment was still pending. */
 export function markPaid(ctx, book, transfer) {
   if (transfer.status !== 'pending') return false;
-  if (!transfer.batch_id) throw new Refusal('not_batched', 'This payment is not in a batch, so it cannot have been made');
+  if (!transfer.batch_id)
+    throw new Refusal('not_batched', 'This payment is not in a batch, so it cannot have been made');
   book.release(transfer.currency, transfer.amount);
   postPayment(book, transfer, dec(transfer.amount).neg(), 'Withdrawal');
   notifyOf(ctx, book, endTransfer(ctx, book, transfer, 'done'), {

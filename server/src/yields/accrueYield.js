@@ -61,6 +61,10 @@ export async function accrueDue(ctx, now) {
     'SELECT account_id, user_id FROM yield_accounts WHERE accrued_until < $1 ORDER BY accrued_until LIMIT $2',
     [sydneyDate(now), BATCH],
   );
-  const commandFor = row => ({ account: accountOf(row), load: yieldRows(row.account_id), decide: book => catchUp(ctx, book) });
+  const commandFor = row => ({
+    account: accountOf(row),
+    load: yieldRows(row.account_id),
+    decide: book => catchUp(ctx, book),
+  });
   return (await Promise.all(due.map(row => ctx.books.run(commandFor(row))))).length;
 }

@@ -1,14 +1,22 @@
+import { formatMoney } from '#core/format';
+import { payableYield } from '#core/transfers/cash';
 import { DAY, DECIMAL, key, TEXT, UUID } from '../db/columns.js';
 import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
 import { accountRoutes } from '../http/routesUnder.js';
 import { cash, currency, date, decimal, z } from '../http/schemas.js';
 import { accrueDue, switchYield } from './accrueYield.js';
 
-const yieldDaySchema = z.object({ date, currency, balance: cash, rate_pct: decimal, amount: decimal }).openapi('YieldDay');
+const yieldDaySchema = z
+  .object({ date, currency, balance: cash, rate_pct: decimal, amount: decimal })
+  .openapi('YieldDay');
 
 function setup(ctx) {
   const { db } = ctx;
-  const YieldAccount = db.define('YieldAccount', 'yield_accounts', { account_id: key(UUID), user_id: UUID, accrued_until: DAY });
+  const YieldAccount = db.define('YieldAccount', 'yield_accounts', {
+    account_id: key(UUID),
+    user_id: UUID,
+    accrued_until: DAY,
+  });
   const YieldDay = db.define('YieldDay', 'yield_days', {
     account_id: key(UUID),
     date: key(DAY),
@@ -36,7 +44,18 @@ function setup(ctx) {
 
   return {
     beforeAccountChange: (account, { yield_enabled: isOn }) => isOn !== undefined && switchYield(ctx, account, isOn),
-    exportUser: async user => ({ yield_days: await YieldDay.findAll({ where: await ofUser(user), order: ['date'], raw: true }) }),
+    async deletionBlockers(user) {
+      const balances = await db.models.CashBalance.findAll({ where: await ofUser(user), raw: true });
+      return balances
+        .filter(balance => payableYield(balance).gt(0))
+        .map(
+          balance =>
+            `${formatMoney(payableYield(balance), balance.currency)} of yield is owed to you. Withdraw or convert everything to have it paid.`,
+        );
+    },
+    exportUser: async user => ({
+      yield_days: await YieldDay.findAll({ where: await ofUser(user), order: ['date'], raw: true }),
+    }),
     eraseUser: async user => YieldAccount.destroy({ where: await ofUser(user) }),
   };
 }

@@ -53,7 +53,8 @@ function unreliableBroker() {
     isUp: () => true,
     stage: instructions => inbox.push(...instructions),
     flush() {},
-    answer: at => inbox.length > 0 && host.onReports(inbox.splice(0).flatMap(instruction => reportsFor(instruction, at))),
+    answer: at =>
+      inbox.length > 0 && host.onReports(inbox.splice(0).flatMap(instruction => reportsFor(instruction, at))),
   };
 }
 
@@ -61,7 +62,10 @@ function randomPlan([frequency, start_date], index) {
   // The last plan is all US, so that one runs on New York's clock.
   const choices = LISTINGS.slice(index === SCHEDULES.length - 1 ? 3 : 0).map(([symbol]) => symbol);
   const symbols = choices.filter((symbol, at) => at === 0 || random.chance(0.5));
-  const pcts = splitAmount(100, symbols.map(() => random.pick([1, 20, 50, 90])));
+  const pcts = splitAmount(
+    100,
+    symbols.map(() => random.pick([1, 20, 50, 90])),
+  );
   return {
     frequency,
     start_date,
@@ -90,8 +94,11 @@ async function dieInMidRun(server, commits) {
 
 /** Worked out with Luxon's date arithmetic, apart from the schedule under test. */
 function expectedDues({ start_date, frequency }) {
-  const step = count => ({ weekly: { weeks: count }, fortnightly: { weeks: 2 * count }, monthly: { months: count } })[frequency];
-  const dates = Array.from({ length: 300 }, (unused, count) => DateTime.fromISO(start_date).plus(step(count)).toISODate());
+  const step = count =>
+    ({ weekly: { weeks: count }, fortnightly: { weeks: 2 * count }, monthly: { months: count } })[frequency];
+  const dates = Array.from({ length: 300 }, (unused, count) =>
+    DateTime.fromISO(start_date).plus(step(count)).toISODate(),
+  );
   return dates.filter(date => date <= LAST_DAY);
 }
 
@@ -104,7 +111,9 @@ function checkPlan(plan, runs, calendar) {
     carry = carry.plus(run.carry_change);
     expect([carry.gte(0), run.returned.gte(0), run.in_open_orders.eq(0)]).toEqual([true, true, true]);
     if (run.outcome !== 'placed') continue;
-    const local = DateTime.fromJSDate(run.at, { zone: plan.markets.includes('ASX') ? 'Australia/Sydney' : 'America/New_York' });
+    const local = DateTime.fromJSDate(run.at, {
+      zone: plan.markets.includes('ASX') ? 'Australia/Sydney' : 'America/New_York',
+    });
     expect(local.toFormat('HHmm')).toMatch(/^(10[3-5]|1[1-5])/);
     expect(plan.markets.every(market => calendar.isTradingDay(market, local.toISODate()))).toBe(true);
   }
@@ -112,57 +121,74 @@ function checkPlan(plan, runs, calendar) {
   expect(sumOf(runs, 'spent').plus(sumOf(runs, 'fees')).toFixed(2)).toBe(plan.invested);
 }
 
-it(`gives each due date of five years exactly one run that adds up (seed ${SEED})`, { timeout: 400_000 }, async ({ onTestFinished }) => {
-  const venues = { asx_broker: unreliableBroker(), us_broker: unreliableBroker() };
-  const server = await openBareServer({ instruments: LISTINGS.map(([symbol, kind]) => ({ symbol, class: kind })), venues });
-  onTestFinished(server.close);
-  const { clock } = server;
-  const calendar = server.ctx.controls.calendar();
-  const step = job => server.ctx.jobs.step(job);
+it(
+  `gives each due date of five years exactly one run that adds up (seed ${SEED})`,
+  { timeout: 400_000 },
+  async ({ onTestFinished }) => {
+    const venues = { asx_broker: unreliableBroker(), us_broker: unreliableBroker() };
+    const server = await openBareServer({
+      instruments: LISTINGS.map(([symbol, kind]) => ({ symbol, class: kind })),
+      venues,
+    });
+    onTestFinished(server.close);
+    const { clock } = server;
+    const calendar = server.ctx.controls.calendar();
+    const step = job => server.ctx.jobs.step(job);
 
-  const accounts = [(await server.investor()).account, (await server.investor()).account];
-  const terms = SCHEDULES.map(randomPlan).map((plan, index) => ({ ...plan, account: accounts[index < 2 ? 0 : 1] }));
-  for (const { account, ...plan } of terms) {
-    const owner = { account_id: account.id, user_id: account.user_id, created_at: clock.now() };
-    await server.ctx.db.models.Plan.create({ ...startPlan(plan, clock.now(), calendar), ...owner });
-  }
-
-  const deaths = [];
-  const NEXT_EVENT = 'SELECT (SELECT min(check_at) FROM plans) AS run, (SELECT min(send_at) FROM orders) AS send';
-  for (let turn = 0; ; turn += 1) {
-    const { run, send } = await server.ctx.db.one(NEXT_EVENT);
-    if (!run && !send) break;
-    const downtime = random.chance(0.12) ? random.between(0, 45) * DAY_MS + random.between(0, 23) * HOUR_MS : 0;
-    clock.advance(Math.max(Math.min(run ?? Infinity, send ?? Infinity) - clock.now(), 0) + downtime);
-    server.quote('AUDUSD', dec(random.between(6200, 6800)).div(10_000));
-    for (const [symbol, price] of prices) {
-      prices.set(symbol, roundDown(price.times(random.between(970, 1031)).div(1000), 2));
-      server.quote(symbol, prices.get(symbol));
-    }
-    if (turn % 40 === 0) {
-      for (const plan of terms) await server.deposit(plan.account, plan.currency, dec(plan.amount).times(random.between(3, 9)));
+    const accounts = [(await server.investor()).account, (await server.investor()).account];
+    const terms = SCHEDULES.map(randomPlan).map((plan, index) => ({ ...plan, account: accounts[index < 2 ? 0 : 1] }));
+    for (const { account, ...plan } of terms) {
+      const owner = { account_id: account.id, user_id: account.user_id, created_at: clock.now() };
+      await server.ctx.db.models.Plan.create({ ...startPlan(plan, clock.now(), calendar), ...owner });
     }
 
-    if (run && run <= clock.now()) {
-      if (deaths.length < 2 && turn > 100 * (deaths.length + 1) && !downtime) deaths.push(await dieInMidRun(server, deaths.length > 0));
-      // Both schedulers read the same due plans before either has committed.
-      await Promise.all([step('run_plans'), step('run_plans')]);
+    const deaths = [];
+    const NEXT_EVENT = 'SELECT (SELECT min(check_at) FROM plans) AS run, (SELECT min(send_at) FROM orders) AS send';
+    for (let turn = 0; ; turn += 1) {
+      const { run, send } = await server.ctx.db.one(NEXT_EVENT);
+      if (!run && !send) break;
+      const downtime = random.chance(0.12) ? random.between(0, 45) * DAY_MS + random.between(0, 23) * HOUR_MS : 0;
+      clock.advance(Math.max(Math.min(run ?? Infinity, send ?? Infinity) - clock.now(), 0) + downtime);
+      server.quote('AUDUSD', dec(random.between(6200, 6800)).div(10_000));
+      for (const [symbol, price] of prices) {
+        prices.set(symbol, roundDown(price.times(random.between(970, 1031)).div(1000), 2));
+        server.quote(symbol, prices.get(symbol));
+      }
+      if (turn % 40 === 0) {
+        for (const plan of terms)
+          await server.deposit(plan.account, plan.currency, dec(plan.amount).times(random.between(3, 9)));
+      }
+
+      if (run && run <= clock.now()) {
+        if (deaths.length < 2 && turn > 100 * (deaths.length + 1) && !downtime)
+          deaths.push(await dieInMidRun(server, deaths.length > 0));
+        // Both schedulers read the same due plans before either has committed.
+        await Promise.all([step('run_plans'), step('run_plans')]);
+      }
+      for (const [name, venue] of Object.entries(venues))
+        await step(`send_to_${name}`).then(() => venue.answer(clock.now()));
+      await step('settle_runs');
     }
-    for (const [name, venue] of Object.entries(venues)) await step(`send_to_${name}`).then(() => venue.answer(clock.now()));
-    await step('settle_runs');
-  }
 
-  const { ctx } = server;
-  const runs = await readRuns(ctx, {});
-  for (const plan of await ctx.db.query('SELECT * FROM plans')) checkPlan(plan, runs.filter(run => run.plan_id === plan.id), calendar);
+    const { ctx } = server;
+    const runs = await readRuns(ctx, {});
+    for (const plan of await ctx.db.query('SELECT * FROM plans'))
+      checkPlan(
+        plan,
+        runs.filter(run => run.plan_id === plan.id),
+        calendar,
+      );
 
-  // The ledger knows nothing of runs, yet must agree with them to the cent.
-  for (const { asset, paid } of await ctx.db.query("SELECT asset, -sum(amount) AS paid FROM ledger_entries WHERE is_cash AND kind <> 'deposit' GROUP BY asset")) {
-    const own = runs.filter(run => run.currency === asset);
-    expect(sum(own.flatMap(run => [run.spent, run.fees])).toFixed(2)).toBe(dec(paid).toFixed(2));
-  }
-  expect((await audit(ctx)).problems).toEqual([]);
-  expect(deaths).toHaveLength(2);
-  expect(new Set(runs.map(run => run.outcome))).toEqual(new Set(['placed', 'skipped', 'missed']));
-  expect(runs.filter(run => run.outcome === 'placed').length).toBeGreaterThan(150);
-});
+    // The ledger knows nothing of runs, yet must agree with them to the cent.
+    for (const { asset, paid } of await ctx.db.query(
+      "SELECT asset, -sum(amount) AS paid FROM ledger_entries WHERE is_cash AND kind <> 'deposit' GROUP BY asset",
+    )) {
+      const own = runs.filter(run => run.currency === asset);
+      expect(sum(own.flatMap(run => [run.spent, run.fees])).toFixed(2)).toBe(dec(paid).toFixed(2));
+    }
+    expect((await audit(ctx)).problems).toEqual([]);
+    expect(deaths).toHaveLength(2);
+    expect(new Set(runs.map(run => run.outcome))).toEqual(new Set(['placed', 'skipped', 'missed']));
+    expect(runs.filter(run => run.outcome === 'placed').length).toBeGreaterThan(150);
+  },
+);

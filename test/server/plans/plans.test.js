@@ -4,7 +4,15 @@ import { addDays } from '#core/calendar/dates';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 import { comingWednesday, expectSumHolds, inNewYork, inSydney, legsOf, planner, unitsOf } from './planner.js';
 
-const PRICES = { AUDUSD: '0.65', 'VAS.AX': '100', 'VGS.AX': '140', 'NDQ.AX': '50', 'IVV.AX': '60', 'BHP.AX': '40', VOO: '500' };
+const PRICES = {
+  AUDUSD: '0.65',
+  'VAS.AX': '100',
+  'VGS.AX': '140',
+  'NDQ.AX': '50',
+  'IVV.AX': '60',
+  'BHP.AX': '40',
+  VOO: '500',
+};
 
 let brolga;
 const saver = (AUD = '1000', more) => planner(brolga, { cash: { AUD }, ...more });
@@ -33,7 +41,9 @@ describe('saving a plan', () => {
     const one = { 'VAS.AX': 100 };
     expect(await refusal({ 'VAS.AX': 60, 'VGS.AX': 30 })).toBe('weights_not_100');
     expect(await refusal(one, { amount: '9.99' })).toBe('below_minimum');
-    expect(await refusal(one, { approval: { method: 'password', password: 'not my password' } })).toBe('approval_failed');
+    expect(await refusal(one, { approval: { method: 'password', password: 'not my password' } })).toBe(
+      'approval_failed',
+    );
     for (const terms of [
       [{ 'VAS.AX': 100, 'VGS.AX': 0 }],
       [{ 'VAS.AX': '33.333', 'VGS.AX': '66.667' }],
@@ -57,7 +67,12 @@ describe('saving a plan', () => {
     const id = randomUUID();
     await Promise.all([1, 2].map(() => ann.plan({ 'VAS.AX': 100 }, { id })));
     expect((await ann.read(`${ann.base}/plans`)).items).toHaveLength(1);
-    const attempts = [bob.get(`/plans/${id}`), bob.get(`/plans/${id}/runs`), bob.delete(`/plans/${id}`), bob.tryPlan({ VOO: 100 }, { id })];
+    const attempts = [
+      bob.get(`/plans/${id}`),
+      bob.get(`/plans/${id}/runs`),
+      bob.delete(`/plans/${id}`),
+      bob.tryPlan({ VOO: 100 }, { id }),
+    ];
     expect((await Promise.all(attempts)).map(reply => reply.status)).toEqual([404, 404, 404, 404]);
   });
 
@@ -79,7 +94,9 @@ describe('saving a plan', () => {
     expect(run).toMatchObject({ spent: preview.spent, fees: preview.fees, carry_change: preview.carry_change });
     expect(unitsOf(run)).toBe(preview.legs.map(leg => leg.qty).join('/'));
     expect(await ann.notices('plan_invested')).toMatchObject([
-      { body: 'Bought 1 VAS.AX, 1 BHP.AX, 0.11642 VOO for AUD 229.55, plus AUD 1.45 in fees. AUD 69.00 is carried to the next run.' },
+      {
+        body: 'Bought 1 VAS.AX, 1 BHP.AX, 0.11642 VOO for AUD 229.55, plus AUD 1.45 in fees. AUD 69.00 is carried to the next run.',
+      },
     ]);
   });
 });
@@ -121,7 +138,9 @@ describe('runs', () => {
     const ann = await saver('150');
     const [older, newer] = [await ann.plan({ 'VAS.AX': 100 }), await ann.plan({ 'NDQ.AX': 100 })];
     await brolga.setClock(inSydney(addDays(older.start_date, -3)));
-    expect(await ann.notices('plan_cash_short')).toMatchObject([{ body: expect.stringMatching(/2 plans need AUD 200.00 .* Deposit AUD 50.00/) }]);
+    expect(await ann.notices('plan_cash_short')).toMatchObject([
+      { body: expect.stringMatching(/2 plans need AUD 200.00 .* Deposit AUD 50.00/) },
+    ]);
 
     await reachRun(older);
     expect(await ann.runs(older)).toMatchObject([{ outcome: 'placed' }]);
@@ -135,7 +154,10 @@ describe('runs', () => {
     await Promise.all([1, 2].map(async () => accepted(await ann.post(`/plans/${newer.id}/runs`, extra))));
     await brolga.settle();
     expect(await ann.runs(newer)).toMatchObject([{ outcome: 'skipped' }, { trigger: 'invest_now', spent: '100.00' }]);
-    expect(await ann.read(`/plans/${newer.id}`)).toMatchObject({ can_catch_up: false, next_run: addDays(newer.start_date, 7) });
+    expect(await ann.read(`/plans/${newer.id}`)).toMatchObject({
+      can_catch_up: false,
+      next_run: addDays(newer.start_date, 7),
+    });
   });
 
   it('do only the latest after downtime, in market hours', async () => {
@@ -181,7 +203,12 @@ describe('runs', () => {
     await brolga.setClock(inSydney(plan.start_date, '16:01'));
     const [run] = await ann.runs(plan);
     expect(run).toMatchObject({ spent: '150.00', returned: '250.00', carry_change: '0.00' });
-    expect(run.legs.map(leg => leg.note ?? leg.order.status)).toEqual(['filled', 'halted', 'not_tradable', 'cancelled']);
+    expect(run.legs.map(leg => leg.note ?? leg.order.status)).toEqual([
+      'filled',
+      'halted',
+      'not_tradable',
+      'cancelled',
+    ]);
     expect(await ann.cash('AUD')).toMatchObject({ available: '850.00', held: '0.00' });
 
     accepted(await brolga.anonymous.post(`/sandbox/exchange/orders/${run.legs[0].order.id}/bust`));
@@ -199,7 +226,10 @@ describe('runs', () => {
     await brolga.pin('CYBR.AX', '20');
     await reachRun(plan, 1);
     expect((await ann.runs(plan)).map(unitsOf)).toEqual(['5/2', '2/3']);
-    expect((await ann.read(`/plans/${plan.id}`)).positions).toMatchObject([{ symbol: 'CYBR.AX', qty: '12' }, { qty: '5' }]);
+    expect((await ann.read(`/plans/${plan.id}`)).positions).toMatchObject([
+      { symbol: 'CYBR.AX', qty: '12' },
+      { qty: '5' },
+    ]);
   });
 
   it('are skipped, with the reason, while the account is restricted', async () => {
@@ -242,7 +272,8 @@ it('invests in a basket with one approval, and carries nothing', async () => {
   const save = weights => ann.post(`${ann.base}/baskets`, { name: 'Home', legs: legsOf(weights, 'weight') });
   expect((await save({ 'IVV.AX': 60, 'NDQ.AX': 30 })).body.code).toBe('weights_not_100');
   const path = `/baskets/${accepted(await save({ 'IVV.AX': 60, 'NDQ.AX': 40 })).id}`;
-  const invest = async amount => (await ann.post(`${path}/runs`, { amount, currency: 'AUD', approval: ann.approval })).body;
+  const invest = async amount =>
+    (await ann.post(`${path}/runs`, { amount, currency: 'AUD', approval: ann.approval })).body;
 
   const preview = accepted(await ann.post(`${path}/runs/preview`, { amount: '250', currency: 'AUD' }));
   expect(preview).toMatchObject({ spent: '220.00', returned: '30.00', legs: [{ qty: '2' }, { qty: '2' }] });
@@ -256,6 +287,8 @@ it('invests in a basket with one approval, and carries nothing', async () => {
 
   expect(accepted(await ann.patch(path, { name: 'Away' })).name).toBe('Away');
   accepted(await ann.delete(path));
-  expect((await ann.read(`${ann.base}/runs`)).items).toMatchObject(Array(2).fill({ name: 'Away', is_source_deleted: true }));
+  expect((await ann.read(`${ann.base}/runs`)).items).toMatchObject(
+    Array(2).fill({ name: 'Away', is_source_deleted: true }),
+  );
   expect(await operate('audit', {})).toMatchObject({ ok: true });
 });

@@ -41,7 +41,10 @@ export async function investNow(ctx, store, seen, { approval, ...request }, { us
       if (!isAsSeen(seen, source)) throw new Refusal('changed', 'This has just changed. Review it and try again.');
       const { available } = book.cash(currency);
       if (dec(available).lt(amount)) {
-        throw new Refusal('insufficient_cash', `Not enough cash: ${formatMoney(max(available, 0), currency)} is available`);
+        throw new Refusal(
+          'insufficient_cash',
+          `Not enough cash: ${formatMoney(max(available, 0), currency)} is available`,
+        );
       }
       const run = { id, amount, currency, date: sydneyDate(book.now) };
       checkWorthwhile(placeRun(ctx, book, store.table, source, run, market));

@@ -35,7 +35,8 @@ export function placeRun(ctx, book, table, source, { id = randomUUID(), ...run }
       now: book.now,
       market,
       unitsOwned: symbol => book.position(symbol).qty,
-      placeOrder: request => ctx.orders.place(book, { ...request, ...origin, session: sessionOf(request.symbol) }, market),
+      placeOrder: request =>
+        ctx.orders.place(book, { ...request, ...origin, session: sessionOf(request.symbol) }, market),
     },
   );
 

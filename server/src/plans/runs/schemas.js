@@ -60,10 +60,18 @@ export const previewSchema = z.object({
   ...sums,
   fx_rate: decimal.nullable(),
   legs: z.array(
-    z.object({ ...legFields, name: z.string(), qty: decimal, price: decimal.nullable(), opens_at: timestamp.nullable() }),
+    z.object({
+      ...legFields,
+      name: z.string(),
+      qty: decimal,
+      price: decimal.nullable(),
+      opens_at: timestamp.nullable(),
+    }),
   ),
   expense_ratio: z.object({ pct: decimal.nullable(), known_pct: decimal }),
-  overlaps: z.array(z.object({ symbols: z.array(z.string()), overlap_pct: decimal.nullable(), is_partial: z.boolean() })),
+  overlaps: z.array(
+    z.object({ symbols: z.array(z.string()), overlap_pct: decimal.nullable(), is_partial: z.boolean() }),
+  ),
   warnings: z.array(z.object({ code: z.string(), symbol: z.string(), message: z.string() })),
 });
 

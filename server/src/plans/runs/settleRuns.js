@@ -31,7 +31,10 @@ function countOrder(source, leg, settled) {
     holdings: addToHolding(source.holdings, leg.symbol, { qty: change('qty'), cost: change('cost') }),
   };
   if (change('carried').eq(0)) return counted;
-  return { ...counted, carry: { ...source.carry, [leg.symbol]: change('carried').plus(source.carry[leg.symbol] ?? 0) } };
+  return {
+    ...counted,
+    carry: { ...source.carry, [leg.symbol]: change('carried').plus(source.carry[leg.symbol] ?? 0) },
+  };
 }
 
 function settle(ctx, book, head, table) {

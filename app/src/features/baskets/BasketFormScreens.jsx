@@ -1,0 +1,69 @@
+import { basketTermsSchema, checkCanInvest, MAX_NAME_LENGTH } from '@brolga/core/plans/terms';
+import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from '../../hooks';
+import { goBack } from '../../navigation';
+import { api } from '../../services/api';
+import { fieldProps, Screen, Text, TextField } from '../../shared';
+import { WhenLoaded, WithRealAccount } from '../cash/gates';
+import { remember, showSaved, useAccountOf, useRecord } from '../cash/queries';
+import { SubmitFooter } from '../cash/SubmitFooter';
+import { useMoneyForm } from '../cash/useMoneyForm';
+import { legPaths, LegsEditor, legsProblem } from '../plans/LegsEditor';
+
+export function NewBasketScreen() {
+  const { t } = useTranslation('baskets');
+  return (
+    <WithRealAccount title={t('new')} check={checkCanInvest}>
+      {account => <BasketForm title={t('new')} account={account} />}
+    </WithRealAccount>
+  );
+}
+
+export function EditBasketScreen({ route }) {
+  const { t } = useTranslation('baskets');
+  const query = useRecord('baskets', route.params.id);
+  const account = useAccountOf(query.data);
+  return (
+    <WhenLoaded title={t('edit')} query={query}>
+      {basket => <BasketForm title={t('edit')} account={account} saved={basket} />}
+    </WhenLoaded>
+  );
+}
+
+function BasketForm({ title, account, saved }) {
+  const { t } = useTranslation('baskets');
+  const form = useMoneyForm({
+    initialValues: { name: saved?.name ?? '', legs: saved?.legs ?? [] },
+    schema: basketTermsSchema,
+    numbers: values => legPaths(values.legs, 'weight'),
+    async send(terms, id) {
+      const basket = await (saved
+        ? api.patch(`/baskets/${saved.id}`, terms)
+        : api.post(`/accounts/${account.id}/baskets`, { ...terms, id }));
+      allowLeaving();
+      if (!saved) return showSaved('baskets', basket);
+      remember('baskets', basket);
+      goBack();
+    },
+  });
+  const allowLeaving = useLeaveGuard(form.dirty);
+
+  return (
+    <Screen
+      title={title}
+      subtitle={account.name}
+      footer={<SubmitFooter form={form} title={t('save')} blocked={legsProblem(t, form.values.legs, 'weight')} />}
+    >
+      <TextField
+        label={t('name')}
+        placeholder={t('nameExample')}
+        maxLength={MAX_NAME_LENGTH}
+        {...fieldProps(form, 'name')}
+      />
+      <LegsEditor form={form} field="weight" />
+      <Text variant="small" tone="muted">
+        {t('savingBuysNothing')}
+      </Text>
+    </Screen>
+  );
+}

@@ -1,0 +1,32 @@
+export const strings = {
+  title: 'Basket',
+  shortcut: 'Baskets',
+  create: 'Build a basket',
+  none: {
+    title: 'Build your own portfolio',
+    message: 'Name a basket, give each ETF or share a weight, and buy them all with one approval.',
+  },
+  count_one: '{{count}} holding',
+  count_other: '{{count}} holdings',
+  new: 'New basket',
+  edit: 'Edit basket',
+  name: 'Basket name',
+  nameExample: 'Clean energy',
+  save: 'Save basket',
+  savingBuysNothing: 'Saving buys and sells nothing. You choose an amount each time you invest.',
+  invest: 'Invest',
+  value: 'Value today',
+  return: 'Return',
+  makePlan: 'Auto-Invest in this basket',
+  runs: {
+    title: 'Investments',
+    none: { title: 'Nothing invested yet', message: 'Choose Invest to see what an amount would buy.' },
+  },
+  delete: {
+    label: 'Delete basket',
+    ask: 'Delete this basket?',
+    keeps: 'Nothing is sold, and what you invested through it stays in History.',
+    confirm: 'Delete',
+    done: 'Basket deleted',
+  },
+};

@@ -1,0 +1,91 @@
+import { checkCanTransfer } from '@brolga/core/transfers/requests';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { api } from '../../services/api';
+import {
+  Badge,
+  Button,
+  EmptyState,
+  IconButton,
+  ListRow,
+  ListSkeleton,
+  QueryView,
+  Screen,
+  Stack,
+  useConfirm,
+} from '../../shared';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { WithRealAccount } from './gates';
+import { describeBankAccount, STATUS_TONES } from './labels';
+import { useAccountAction, useBankAccounts } from './queries';
+
+export function BankAccountsScreen() {
+  const { t } = useTranslation('cash');
+  return (
+    <WithRealAccount title={t('bank.title')} check={checkCanTransfer}>
+      {account => <BankAccounts account={account} />}
+    </WithRealAccount>
+  );
+}
+
+function BankAccountRow({ bankAccount }) {
+  const { t } = useTranslation('cash');
+  const confirm = useConfirm();
+  const removal = useAccountAction(bankAccount.account_id, () => api.delete(`/bank-accounts/${bankAccount.id}`));
+  const details = describeBankAccount(bankAccount);
+
+  async function remove() {
+    const question = {
+      title: t('bank.askRemove'),
+      message: details,
+      confirmTitle: t('bank.remove'),
+      destructive: true,
+    };
+    if (await confirm(question)) removal.mutate();
+  }
+
+  return (
+    <ListRow
+      padded={false}
+      icon="bank-outline"
+      title={bankAccount.holder_name}
+      badge={<Badge title={t(`bank.status.${bankAccount.status}`)} tone={STATUS_TONES[bankAccount.status]} />}
+      subtitle={[details, bankAccount.rejection].filter(Boolean).join('\n')}
+      action={
+        <IconButton
+          icon="trash-can-outline"
+          label={t('bank.removeNamed', { number: bankAccount.number })}
+          onPress={remove}
+        />
+      }
+    />
+  );
+}
+
+function BankAccounts({ account }) {
+  const { t } = useTranslation('cash');
+  const query = useBankAccounts(account.id);
+  return (
+    <Screen
+      title={t('bank.title')}
+      width="narrow"
+      onRefresh={query.refetch}
+      footer={<Button title={t('bank.add')} icon="plus" onPress={() => openPath('/cash/bank-accounts/new')} />}
+    >
+      <AccountSwitcher realOnly />
+      <QueryView
+        query={query}
+        skeleton={<ListSkeleton rows={2} />}
+        empty={<EmptyState icon="bank-outline" title={t('bank.none.title')} message={t('bank.none.message')} />}
+      >
+        {({ items }) => (
+          <Stack gap={0}>
+            {items.map(each => (
+              <BankAccountRow key={each.id} bankAccount={each} />
+            ))}
+          </Stack>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import { formatBankCode } from '@brolga/core/transfers/requests';
+import { useTranslation } from 'react-i18next';
+import { copyText } from '../../services/device/clipboard';
+import { IconButton, showToast, Stack, ValueRow } from '../../shared';
+
+/** The operator's bank details and the account's reference, each with a button that copies it. */
+export function BankDetails({ payTo, reference }) {
+  const { t } = useTranslation('cash');
+  const rows = [
+    [t('bank.accountName'), payTo.holder_name],
+    [t(`bank.code.${payTo.currency}`), formatBankCode(payTo)],
+    [t('bank.number'), payTo.number],
+    [t('deposit.reference'), reference],
+  ];
+
+  async function copy(label, value) {
+    try {
+      await copyText(value);
+      showToast(t('deposit.copied', { label }));
+    } catch {
+      showToast(t('deposit.notCopied'));
+    }
+  }
+
+  return (
+    <Stack gap={0}>
+      {rows.map(([label, value]) => (
+        <ValueRow
+          key={label}
+          label={label}
+          value={value}
+          trailing={
+            <IconButton
+              icon="content-copy"
+              size={18}
+              label={t('deposit.copy', { label })}
+              onPress={() => copy(label, value)}
+            />
+          }
+        />
+      ))}
+    </Stack>
+  );
+}

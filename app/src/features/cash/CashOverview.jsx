@@ -1,0 +1,96 @@
+import { formatAmount, formatMoney } from '@brolga/core/format';
+import { dec } from '@brolga/core/money';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import {
+  Badge,
+  BigFigure,
+  EmptyState,
+  EndlessList,
+  formatFullMoment,
+  ListRow,
+  Panel,
+  Row,
+  Section,
+  Shortcut,
+  ShortcutRow,
+  Stack,
+  Text,
+} from '../../shared';
+import { space } from '../../theme';
+import { useMask } from '../accounts/masking';
+import { STATUS_TONES, transferTitle } from './labels';
+import { useTransfers } from './queries';
+import { YieldPanel } from './YieldPanel';
+
+const ICONS = { deposit: 'tray-arrow-down', withdraw: 'tray-arrow-up', fx: 'swap-horizontal' };
+const SHORTCUTS = [
+  ['deposit.title', ICONS.deposit, '/cash/deposit'],
+  ['withdraw.title', ICONS.withdraw, '/cash/withdraw'],
+  ['convert.title', ICONS.fx, '/cash/convert'],
+  ['bank.title', 'bank-outline', '/cash/bank-accounts'],
+];
+const SIGNS = { deposit: '+', withdraw: '−', fx: '' };
+
+function Balance({ balance }) {
+  const { t } = useTranslation('cash');
+  const mask = useMask();
+  const label = t('availableIn', { currency: balance.currency });
+  return (
+    <Panel grow gap={2} role="group" aria-label={label}>
+      <Text variant="small" tone="muted">
+        {label}
+      </Text>
+      <BigFigure variant="price" value={mask(formatAmount(balance.available))} />
+      {dec(balance.held).gt(0) && (
+        <Text variant="caption" tone="muted">
+          {t('held', { amount: mask(formatAmount(balance.held)) })}
+        </Text>
+      )}
+    </Panel>
+  );
+}
+
+function TransferRow({ transfer }) {
+  const { t } = useTranslation('cash');
+  const mask = useMask();
+  const { kind, status } = transfer;
+  return (
+    <ListRow
+      icon={ICONS[kind]}
+      title={transferTitle(t, transfer)}
+      subtitle={formatFullMoment(transfer.created_at)}
+      value={mask(`${status === 'failed' ? '' : SIGNS[kind]}${formatMoney(transfer.amount, transfer.currency)}`)}
+      valueHint={<Badge title={t(`transfer.status.${status}`)} tone={STATUS_TONES[status]} />}
+      onPress={() => openPath(`/transfers/${transfer.id}`)}
+    />
+  );
+}
+
+/** Balances, what can be done with them, yield, and every transfer. It fills its parent and scrolls itself. */
+export function CashOverview({ account }) {
+  const { t } = useTranslation('cash');
+  return (
+    <EndlessList
+      query={useTransfers(account.id)}
+      renderItem={transfer => <TransferRow transfer={transfer} />}
+      empty={<EmptyState icon="swap-vertical" title={t('transfer.none.title')} message={t('transfer.none.message')} />}
+      header={
+        <Stack padded gap={space.lg} style={{ paddingVertical: space.sm }}>
+          <Row align="stretch">
+            {account.cash.map(balance => (
+              <Balance key={balance.currency} balance={balance} />
+            ))}
+          </Row>
+          <ShortcutRow>
+            {SHORTCUTS.map(([title, icon, path]) => (
+              <Shortcut key={path} icon={icon} title={t(title)} onPress={() => openPath(path)} />
+            ))}
+          </ShortcutRow>
+          <YieldPanel account={account} />
+          <Section title={t('transfer.list')} />
+        </Stack>
+      }
+    />
+  );
+}

@@ -1,0 +1,118 @@
+import { formatDecimal, formatMoney, formatPercent } from '@brolga/core/format';
+import { max } from '@brolga/core/money';
+import { otherCurrency, priceConversion } from '@brolga/core/transfers/cash';
+import { checkCanDeposit, conversionSchema } from '@brolga/core/transfers/requests';
+import { useTranslation } from 'react-i18next';
+import { api } from '../../services/api';
+import {
+  Divider,
+  fieldProps,
+  ListSkeleton,
+  Panel,
+  QueryView,
+  Screen,
+  Segmented,
+  Text,
+  useConfirm,
+  ValueRow,
+} from '../../shared';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { amountOrEverything, amountTaken, checkCovered, EverythingField } from './EverythingField';
+import { WithRealAccount } from './gates';
+import { showSaved, useConversionRate } from './queries';
+import { SubmitFooter } from './SubmitFooter';
+import { useMoneyForm } from './useMoneyForm';
+
+export function ConvertScreen() {
+  const { t } = useTranslation('cash');
+  return (
+    <WithRealAccount title={t('convert.title')} check={checkCanDeposit}>
+      {account => <Convert account={account} />}
+    </WithRealAccount>
+  );
+}
+
+function Convert({ account }) {
+  const { t } = useTranslation('cash');
+  const confirm = useConfirm();
+  const rate = useConversionRate(account.id);
+
+  function purseOf(currency) {
+    const balance = account.cash.find(each => each.currency === currency);
+    return [max(balance.available, 0), balance];
+  }
+
+  function figuresOf(request, offer) {
+    const amount = amountTaken(request, ...purseOf(request.currency));
+    const price = priceConversion({ amount, currency: request.currency }, offer.rate, offer);
+    return {
+      paid: formatMoney(amount, request.currency),
+      fee: formatMoney(price.fee, request.currency),
+      received: formatMoney(price.to_amount, price.to_currency),
+    };
+  }
+
+  const form = useMoneyForm({
+    initialValues: { currency: 'AUD', amount: '', everything: false },
+    schema: conversionSchema,
+    prepare: amountOrEverything,
+    check: request => checkCovered(request, ...purseOf(request.currency)),
+    async send(request, id) {
+      // The rate on the screen keeps moving, so the one that is agreed is fixed here.
+      const offer = rate.data;
+      if (!offer) return;
+      const figures = figuresOf(request, offer);
+      const question = {
+        title: t('convert.ask', figures),
+        message: t('convert.askDetail', figures),
+        confirmTitle: t('convert.confirm'),
+      };
+      if (!(await confirm(question))) return;
+      showSaved(
+        'transfers',
+        await api.post(`/accounts/${account.id}/conversions`, { ...request, id, rate_token: offer.rate_token }),
+      );
+    },
+  });
+
+  const [usable, balance] = purseOf(form.values.currency);
+  const directions = account.cash.map(({ currency }) => ({
+    value: currency,
+    label: t('convert.direction', { from: currency, to: otherCurrency(currency) }),
+  }));
+  const figures = form.request && rate.data ? figuresOf(form.request, rate.data) : {};
+  return (
+    <Screen
+      title={t('convert.title')}
+      width="narrow"
+      footer={
+        <SubmitFooter form={form} title={t('convert.title')} blocked={rate.error?.message} disabled={!rate.data} />
+      }
+    >
+      <AccountSwitcher realOnly />
+      <Segmented label={t('convert.directionLabel')} hideLabel options={directions} {...fieldProps(form, 'currency')} />
+      <EverythingField
+        form={form}
+        usable={usable}
+        balance={balance}
+        hint={t('availableAmount', { amount: formatMoney(usable, balance.currency) })}
+      />
+      <QueryView query={rate} skeleton={<ListSkeleton rows={2} avatar={false} />}>
+        {offer => (
+          <Panel>
+            <ValueRow
+              label={t('convert.rate')}
+              value={t('convert.rateValue', { rate: formatDecimal(offer.rate, 4, 6) })}
+            />
+            <ValueRow label={t('convert.feeAt', { pct: formatPercent(offer.fx_pct) })} value={figures.fee} />
+            <Divider />
+            <ValueRow strong label={t('convert.receive')} value={figures.received} />
+          </Panel>
+        )}
+      </QueryView>
+      <Text variant="small" tone="muted">
+        {t('convert.note')}
+      </Text>
+    </Screen>
+  );
+}

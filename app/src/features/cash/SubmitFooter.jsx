@@ -1,0 +1,26 @@
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { Banner, Button, Stack, Text } from '../../shared';
+import { space } from '../../theme';
+
+/** A money form's pinned button, under its last failure or the reason that it is `blocked`. Offline, nothing is sent. */
+export function SubmitFooter({ form, blocked, disabled, ...button }) {
+  const { t } = useTranslation('cash');
+  const reason = useIsOffline() ? t('offline') : blocked;
+  return (
+    <Stack gap={space.sm}>
+      {Boolean(form.status) && <Banner tone="error" message={form.status} />}
+      {Boolean(reason) && (
+        <Text role="status" variant="small" tone="muted" align="center">
+          {reason}
+        </Text>
+      )}
+      <Button
+        disabled={Boolean(reason || disabled)}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+        {...button}
+      />
+    </Stack>
+  );
+}

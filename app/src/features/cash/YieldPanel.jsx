@@ -1,0 +1,41 @@
+import { formatAmount, formatDecimal, formatPercent } from '@brolga/core/format';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { openPath } from '../../navigation';
+import { api } from '../../services/api';
+import { Divider, Panel, Stat, StatRow, Switch, TextLink } from '../../shared';
+import { space } from '../../theme';
+import { useMask } from '../accounts/masking';
+import { useAccountAction } from './queries';
+
+export function YieldPanel({ account }) {
+  const { t } = useTranslation('cash');
+  const mask = useMask();
+  const isOffline = useIsOffline();
+  const switching = useAccountAction(account.id, isOn => api.patch(`/accounts/${account.id}`, { yield_enabled: isOn }));
+  return (
+    <Panel>
+      <Switch
+        label={t('yield.switch')}
+        hint={t('yield.hint')}
+        value={switching.isPending ? switching.variables : account.yield_enabled}
+        disabled={isOffline}
+        onChange={isOn => !switching.isPending && switching.mutate(isOn)}
+      />
+      <Divider />
+      {account.cash.map(({ currency, yield_rate_pct: rate, accrued_yield: accrued, paid_yield: paid }) => (
+        <StatRow key={currency}>
+          <Stat grow label={t('yield.rate', { currency })} value={t('yield.perYear', { pct: formatPercent(rate) })} />
+          <Stat grow label={t('yield.accrued', { currency })} value={mask(formatDecimal(accrued, 4))} />
+          <Stat grow label={t('yield.paid', { currency })} value={mask(formatAmount(paid))} />
+        </StatRow>
+      ))}
+      <TextLink
+        title={t('yield.days')}
+        icon="arrow-right"
+        style={{ marginVertical: -space.sm }}
+        onPress={() => openPath('/cash/yield')}
+      />
+    </Panel>
+  );
+}

@@ -1,0 +1,46 @@
+import { useRoute } from '@react-navigation/native';
+import { Fragment, useLayoutEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, QueryView, Screen } from '../../shared';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { NoAccount } from '../accounts/NoAccount';
+import { useCurrentAccount } from '../accounts/queries';
+import { refusalFrom } from './useMoneyForm';
+
+/** Stands in for a screen until its `query` has data, then gives way to `children(data)`. */
+export function WhenLoaded({ title, query, children }) {
+  if (query.data !== undefined) return children(query.data);
+  return (
+    <Screen title={title}>
+      <QueryView query={query} />
+    </Screen>
+  );
+}
+
+/** Why an account cannot do something yet. `refusal` comes from one of core's account checks. */
+export function AccountNotReady({ refusal }) {
+  const { t } = useTranslation('cash');
+  return refusal.code === 'pending_review' ? (
+    <EmptyState icon="clock-outline" title={refusal.message} message={t('pendingReview')} />
+  ) : (
+    <EmptyState icon="lock-outline" title={t('unavailable')} message={refusal.message} />
+  );
+}
+
+/** Gives the screen `children(account)` the chosen real account, once it passes `check`. A link may name the `account`. */
+export function WithRealAccount({ title, check, children }) {
+  const { account, select, query } = useCurrentAccount({ realOnly: true });
+  const linkedId = useRoute().params?.account;
+  useLayoutEffect(() => {
+    if (linkedId) select(linkedId);
+  }, [linkedId, select]);
+
+  const refusal = account && refusalFrom(() => check?.(account));
+  if (account && !refusal) return <Fragment key={account.id}>{children(account)}</Fragment>;
+  return (
+    <Screen title={title} width="narrow">
+      <AccountSwitcher realOnly />
+      <QueryView query={query}>{() => (account ? <AccountNotReady refusal={refusal} /> : <NoAccount />)}</QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { Refusal } from '@brolga/core/refusal';
+import { readTypedNumber } from '@brolga/core/typedNumber';
+import { getIn, setIn, useFormik } from 'formik';
+import { useState } from 'react';
+import { validateWith } from '../../shared';
+import { newId } from './newId';
+
+/** The refusal that one of core's checks throws, or null. */
+export function refusalFrom(check) {
+  try {
+    check();
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
+/**
+ * A formik form that is checked by the server's own rules.
+ *
+ *   numbers(values)  the paths of the fields that hold typed numbers
+ *   prepare(values)  turns the values, with those numbers read, into the input of `schema`
+ *   check(request)   may throw a Refusal, which shows beside the field that it names
+ *   send(request, id)  `id` stays the same until the form closes; a failure's message becomes `status`
+ *
+ * `request` is the checked input, or undefined while there is an error.
+ */
+export function useMoneyForm({
+  initialValues,
+  schema,
+  numbers = () => ['amount'],
+  prepare = values => values,
+  check,
+  send,
+}) {
+  const [id] = useState(newId);
+
+  function read(values) {
+    const typed = numbers(values).map(path => ({ path, ...readTypedNumber(getIn(values, path)) }));
+    const input = prepare(typed.reduce((all, { path, value }) => setIn(all, path, value ?? undefined), values));
+    const problems = typed.filter(({ problem }) => problem);
+    const errors = problems.reduce((all, { path, problem }) => setIn(all, path, problem), validateWith(schema)(input));
+    if (Object.keys(errors).length > 0) return { errors };
+    const request = schema.parse(input);
+    const refusal = refusalFrom(() => check?.(request));
+    return refusal ? { errors: { [refusal.details.field ?? 'amount']: refusal.message } } : { errors, request };
+  }
+
+  const form = useFormik({
+    initialValues,
+    validate: values => read(values).errors,
+    async onSubmit(values, { setStatus }) {
+      setStatus(undefined);
+      await send(read(values).request, id).catch(error => setStatus(error.message));
+    },
+  });
+  // The Enter key still works while the button is busy.
+  return { ...form, request: read(form.values).request, submitForm: () => !form.isSubmitting && form.submitForm() };
+}

@@ -1,0 +1,29 @@
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { api } from '../../services/api';
+import { queryClient, refreshAccount } from '../../services/cache/queryClient';
+import { IconButton, showToast, useConfirm } from '../../shared';
+
+/** Deletes a plan or a basket, after a question. `kind` is plans or baskets. */
+export function DeleteButton({ kind, source }) {
+  const { t } = useTranslation(kind);
+  const confirm = useConfirm();
+
+  async function remove() {
+    const question = { title: t('delete.ask'), message: t('delete.keeps'), confirmTitle: t('delete.confirm') };
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await api.delete(`/${kind}/${source.id}`);
+    openPath(`/invest?tab=${kind}`);
+    queryClient.removeQueries({ queryKey: [kind, source.id] });
+    refreshAccount(source.account_id);
+    showToast(t('delete.done'));
+  }
+
+  return (
+    <IconButton
+      icon="trash-can-outline"
+      label={t('delete.label')}
+      onPress={() => remove().catch(error => showToast(error.message))}
+    />
+  );
+}

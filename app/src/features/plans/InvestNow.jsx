@@ -1,0 +1,140 @@
+import { formatMoney } from '@brolga/core/format';
+import { dec } from '@brolga/core/money';
+import { checkAmount, investApproval, investmentSchema } from '@brolga/core/plans/terms';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { api } from '../../services/api';
+import {
+  AdviceNotice,
+  Banner,
+  fieldProps,
+  formatMoment,
+  ListSkeleton,
+  QueryView,
+  Screen,
+  Text,
+  useSettled,
+} from '../../shared';
+import { useApproval } from '../approval/useApproval';
+import { AmountField, CurrencyChoice } from '../cash/AmountField';
+import { WhenLoaded } from '../cash/gates';
+import { showSaved, useAccountOf, useRecord } from '../cash/queries';
+import { SubmitFooter } from '../cash/SubmitFooter';
+import { useMoneyForm } from '../cash/useMoneyForm';
+import { usePreview } from './queries';
+import { RunPreview } from './RunPreview';
+
+const TYPING_PAUSE_MS = 300;
+
+function InvestIn({ kind, id }) {
+  const { t } = useTranslation('plans');
+  return (
+    <WhenLoaded title={t(`investNow.titles.${kind}`)} query={useRecord(kind, id)}>
+      {source => <InvestForm kind={kind} source={source} />}
+    </WhenLoaded>
+  );
+}
+
+export const InvestInPlanScreen = ({ route }) => <InvestIn kind="plans" id={route.params.id} />;
+export const InvestInBasketScreen = ({ route }) => <InvestIn kind="baskets" id={route.params.id} />;
+
+function ClosedMarkets({ legs }) {
+  const { t } = useTranslation('plans');
+  const waiting = legs.filter(leg => leg.opens_at && !leg.note);
+  return [...new Set(waiting.map(leg => leg.opens_at))].map(opensAt => {
+    const symbols = waiting.filter(leg => leg.opens_at === opensAt).map(leg => leg.symbol);
+    return (
+      <Banner
+        key={opensAt}
+        tone="neutral"
+        icon="clock-outline"
+        message={t('investNow.queued', {
+          count: symbols.length,
+          symbols: symbols.join(', '),
+          when: formatMoment(opensAt),
+        })}
+      />
+    );
+  });
+}
+
+/** One run outside any schedule: an amount, its preview, and one approval for all its orders. */
+function InvestForm({ kind, source }) {
+  const { t } = useTranslation('plans');
+  const approve = useApproval();
+  const account = useAccountOf(source);
+  const carries = kind === 'plans';
+  const path = `/${kind}/${source.id}/runs`;
+
+  const form = useMoneyForm({
+    initialValues: { amount: source.amount ?? '', currency: source.currency ?? 'AUD' },
+    schema: investmentSchema,
+    check: checkAmount,
+    async send(request, id) {
+      const run = await approve({
+        subject: investApproval(source, { ...request, id }),
+        title: t('investNow.approve', { amount: formatMoney(request.amount, request.currency) }),
+        message: t('investNow.approveDetail', { symbols: source.legs.map(leg => leg.symbol).join(', ') }),
+        send: approval => api.post(path, { ...request, id, approval }),
+      });
+      if (run) showSaved('runs', run);
+    },
+  });
+
+  const { currency } = form.values;
+  const amount = useSettled(form.request?.amount, TYPING_PAUSE_MS);
+  const preview = usePreview(source.account_id, path, amount && { amount, currency });
+  const isShown = preview.data && !preview.isPlaceholderData && amount === form.request?.amount;
+  const available = account.cash?.find(balance => balance.currency === currency).available;
+  const isShort = Boolean(form.request && available) && dec(form.request.amount).gt(available);
+  const buysNothing = isShown && preview.data.legs.every(leg => leg.note);
+  const blocked = (isShort && t('investNow.short')) || (buysNothing && t('investNow.buysNothing'));
+  const deposit = {
+    title: t('shortfall.deposit'),
+    onPress: () => openPath(`/cash/deposit?account=${account.id}&currency=${currency}`),
+  };
+
+  return (
+    <Screen
+      title={t(`investNow.titles.${kind}`)}
+      subtitle={[source.name, account.name].filter(Boolean).join(' · ')}
+      footer={
+        <SubmitFooter
+          form={form}
+          title={t('investNow.confirm')}
+          icon="fingerprint"
+          blocked={blocked}
+          disabled={form.request && !isShown}
+        />
+      }
+    >
+      <AmountField
+        form={form}
+        currency={currency}
+        hint={available && t('cash:availableAmount', { amount: formatMoney(available, currency) })}
+      />
+      {!carries && <CurrencyChoice label={t('form.payIn')} {...fieldProps(form, 'currency')} />}
+      {isShort && (
+        <Banner
+          tone="warning"
+          message={t('investNow.needs', { amount: formatMoney(dec(form.request.amount).minus(available), currency) })}
+          action={deposit}
+        />
+      )}
+      {Boolean(amount) && (
+        <QueryView query={preview} skeleton={<ListSkeleton rows={source.legs.length} />}>
+          {data => (
+            <>
+              <RunPreview title={t('run.legs')} preview={data} carries={carries} />
+              <ClosedMarkets legs={data.legs} />
+            </>
+          )}
+        </QueryView>
+      )}
+      <Text variant="small" tone="muted">
+        {t(`investNow.notes.${kind}`)}
+      </Text>
+      <AdviceNotice />
+    </Screen>
+  );
+}

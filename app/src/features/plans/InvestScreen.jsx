@@ -1,0 +1,104 @@
+import { formatMoney } from '@brolga/core/format';
+import { dec } from '@brolga/core/money';
+import { useTranslation } from 'react-i18next';
+import { EmptyState, EndlessList, Icon, ListRow, QueryView, Row, Screen, Stack, Tabs, Text } from '../../shared';
+import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { NoAccount } from '../accounts/NoAccount';
+import { useCurrentAccount } from '../accounts/queries';
+import { useAccountList } from '../cash/queries';
+import { formatRunDay, planName, planStatus } from './labels';
+import { RunRow } from './RunList';
+import { SourceList } from './SourceList';
+
+const HOW_IT_WORKS = { choose: 'chart-donut', carry: 'piggy-bank-outline', control: 'pause-circle-outline' };
+
+function NextRun({ plan }) {
+  const { t } = useTranslation('plans');
+  if (!plan.next_run) return null;
+  const isShort = dec(plan.funding.shortfall).gt(0);
+  const tone = isShort ? 'gold' : 'muted';
+  return (
+    <Row gap={6}>
+      <Icon name={isShort ? 'alert-outline' : 'calendar-clock-outline'} size={16} tone={tone} />
+      <Text variant="small" weight="medium" tone={tone} grow>
+        {t(isShort ? 'card.nextShort' : 'card.next', {
+          date: formatRunDay(plan.next_run),
+          amount: formatMoney(plan.funding.shortfall, plan.currency),
+        })}
+      </Text>
+    </Row>
+  );
+}
+
+function Plans({ account }) {
+  const { t } = useTranslation('plans');
+  const describe = plan => ({
+    title: planName(t, plan),
+    badge: planStatus(t, plan),
+    caption: `${formatMoney(plan.amount, plan.currency)} ${t(`every.${plan.frequency}`)}`,
+    note: <NextRun plan={plan} />,
+  });
+  const intro = (
+    <Stack gap={0}>
+      {Object.entries(HOW_IT_WORKS).map(([step, icon]) => (
+        <ListRow
+          key={step}
+          padded={false}
+          icon={icon}
+          title={t(`intro.${step}.title`)}
+          subtitle={t(`intro.${step}.detail`)}
+        />
+      ))}
+    </Stack>
+  );
+  return <SourceList kind="plans" account={account} icon="calendar-sync-outline" describe={describe} intro={intro} />;
+}
+
+function Baskets({ account }) {
+  const { t } = useTranslation('baskets');
+  const describe = basket => ({ title: basket.name, caption: t('count', { count: basket.legs.length }) });
+  return <SourceList kind="baskets" account={account} icon="basket-outline" describe={describe} />;
+}
+
+function History({ account }) {
+  const { t } = useTranslation('plans');
+  return (
+    <EndlessList
+      query={useAccountList(account.id, 'runs')}
+      renderItem={run => <RunRow run={run} named />}
+      empty={<EmptyState icon="history" title={t('history.none')} message={t('history.noneHint')} />}
+    />
+  );
+}
+
+const TABS = new Map([
+  ['plans', Plans],
+  ['baskets', Baskets],
+  ['history', History],
+]);
+
+export function InvestScreen({ route, navigation }) {
+  const { t } = useTranslation('plans');
+  const { account, query } = useCurrentAccount({ realOnly: true });
+  const tab = TABS.has(route.params?.tab) ? route.params.tab : 'plans';
+  const Tab = TABS.get(tab);
+  const options = [...TABS.keys()].map(value => ({ value, label: t(`tabs.${value}`) }));
+  return (
+    <Screen
+      inTab
+      scroll={false}
+      header={
+        <Tabs label={t('tab')} options={options} value={tab} onChange={value => navigation.setParams({ tab: value })} />
+      }
+    >
+      <Row padded>
+        <AccountSwitcher realOnly />
+      </Row>
+      {account ? (
+        <Tab key={account.id} account={account} />
+      ) : (
+        <QueryView query={query}>{() => <NoAccount />}</QueryView>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import { formatMoney } from '@brolga/core/format';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Banner, Row, TextLink } from '../../shared';
+import { space } from '../../theme';
+import { formatRunDay, planName } from './labels';
+import { usePlanChange, usePlans } from './queries';
+import { ShortfallBanner } from './ShortfallBanner';
+
+function CatchUpBanner({ plan }) {
+  const { t } = useTranslation('plans');
+  const change = usePlanChange(plan);
+  return (
+    <Banner
+      icon="cash-check"
+      title={t('catchUp.title', { name: planName(t, plan) })}
+      message={t('catchUp.message', { amount: formatMoney(plan.amount, plan.currency) })}
+    >
+      <Row gap={space.xl} style={{ marginTop: -space.sm, marginBottom: -space.md }}>
+        <TextLink
+          title={t('actions.investNow')}
+          icon="arrow-right"
+          onPress={() => openPath(`/plans/${plan.id}/invest`)}
+        />
+        <TextLink title={t('catchUp.dismiss')} tone="muted" onPress={() => change.mutate({ can_catch_up: false })} />
+      </Row>
+    </Banner>
+  );
+}
+
+/** On Home: cash has arrived since a run was skipped. */
+export function CatchUpPrompts({ account }) {
+  const plans = usePlans(account.id).data?.items ?? [];
+  return plans.filter(plan => plan.can_catch_up).map(plan => <CatchUpBanner key={plan.id} plan={plan} />);
+}
+
+/** Whatever its owner should know before a plan's next run. */
+export function PlanBanners({ plan, account }) {
+  const { t } = useTranslation('plans');
+  const delisted = plan.positions.filter(position => position.state === 'delisted');
+  const edit = { title: t('actions.edit'), onPress: () => openPath(`/plans/${plan.id}/edit`) };
+  if (account.state === 'restricted')
+    return <Banner tone="error" title={t('restricted.title')} message={t('restricted.message')} />;
+  return (
+    <>
+      {plan.waiting_for && (
+        <Banner icon="clock-outline" title={t(`waiting.${plan.waiting_for}`)} message={t('waiting.retries')} />
+      )}
+      {delisted.map(({ symbol }) => (
+        <Banner
+          key={symbol}
+          tone="warning"
+          title={t('delisted.title', { symbol })}
+          message={t('delisted.message')}
+          action={edit}
+        />
+      ))}
+      {plan.can_catch_up && <CatchUpBanner plan={plan} />}
+      {plan.skip_next && (
+        <Banner
+          tone="neutral"
+          icon="debug-step-over"
+          message={t('skipping', { date: formatRunDay(plan.upcoming[0].date) })}
+        />
+      )}
+      <ShortfallBanner accountId={plan.account_id} plan={plan} />
+    </>
+  );
+}

@@ -1,0 +1,167 @@
+import { formatDate } from '@brolga/core/calendar/dates';
+import { formatAmount, formatMoney } from '@brolga/core/format';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { openPath } from '../../navigation';
+import {
+  AdviceNotice,
+  Bleed,
+  Button,
+  EmptyState,
+  Panel,
+  QueryView,
+  Row,
+  Screen,
+  Stack,
+  Stat,
+  StatRow,
+  Tabs,
+} from '../../shared';
+import { space } from '../../theme';
+import { useMask } from '../accounts/masking';
+import { useAccountOf } from '../cash/queries';
+import { Allocation, SourceHeading } from './Allocation';
+import { Columns } from './Columns';
+import { DeleteButton } from './DeleteButton';
+import { FundingGuide } from './FundingGuide';
+import { Growth } from './Growth';
+import { formatRunDay, planName, planStatus } from './labels';
+import { PlanBanners } from './PlanBanners';
+import { usePlan, usePlanChange } from './queries';
+import { RunList } from './RunList';
+import { UpcomingDates } from './UpcomingDates';
+
+export function PlanScreen({ route }) {
+  const { t } = useTranslation('plans');
+  const query = usePlan(route.params.id);
+  const plan = query.data;
+  return (
+    <Screen
+      title={t('title')}
+      width="wide"
+      onRefresh={query.refetch}
+      actions={plan && <DeleteButton kind="plans" source={plan} />}
+      footer={plan && <MainActions plan={plan} />}
+    >
+      <QueryView query={query}>
+        {() => <Columns first={<Overview plan={plan} />} second={<History plan={plan} />} />}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function MainActions({ plan }) {
+  const { t } = useTranslation('plans');
+  const change = usePlanChange(plan);
+  const isOffline = useIsOffline();
+  const [title, icon, state] = plan.state === 'active' ? ['pause', 'pause', 'paused'] : ['resume', 'play', 'active'];
+  return (
+    <Row>
+      {!plan.has_ended && (
+        <Button
+          grow
+          variant="secondary"
+          title={t(`actions.${title}`)}
+          icon={icon}
+          disabled={isOffline}
+          loading={change.isPending}
+          onPress={() => change.mutate({ state })}
+        />
+      )}
+      <Button grow title={t('actions.edit')} onPress={() => openPath(`/plans/${plan.id}/edit`)} />
+    </Row>
+  );
+}
+
+function Overview({ plan }) {
+  const { t } = useTranslation('plans');
+  const mask = useMask();
+  const isOffline = useIsOffline();
+  const account = useAccountOf(plan);
+  const change = usePlanChange(plan);
+  const caption = [t(`frequency.${plan.frequency}`), account.name, plan.keep_to_targets && t('keepsToTargets')];
+  const [dateLabel, date] = plan.end_date ? ['stats.end', plan.end_date] : ['stats.start', plan.start_date];
+  return (
+    <>
+      <SourceHeading
+        source={plan}
+        title={planName(t, plan)}
+        badge={planStatus(t, plan)}
+        figure={formatAmount(plan.amount)}
+        unit={plan.currency}
+        caption={caption.filter(Boolean).join(' · ')}
+      />
+      <Panel>
+        <StatRow>
+          <Stat label={t('stats.nextRun')} value={plan.next_run && formatRunDay(plan.next_run)} />
+          <Stat label={t('stats.invested')} value={mask(formatMoney(plan.invested, plan.currency))} />
+          <Stat label={t(dateLabel)} value={formatDate(date)} />
+        </StatRow>
+      </Panel>
+      <PlanBanners plan={plan} account={account} />
+      <Row>
+        <Button
+          grow
+          size="medium"
+          variant="outline"
+          title={t('actions.investNow')}
+          onPress={() => openPath(`/plans/${plan.id}/invest`)}
+        />
+        {plan.upcoming.length > 0 && (
+          <Button
+            grow
+            size="medium"
+            variant="outline"
+            title={t(plan.skip_next ? 'actions.unskip' : 'actions.skip')}
+            disabled={isOffline}
+            loading={change.isPending}
+            onPress={() => change.mutate({ skip_next: !plan.skip_next })}
+          />
+        )}
+      </Row>
+      <Allocation source={plan} currency={plan.currency} />
+    </>
+  );
+}
+
+function Upcoming({ plan }) {
+  const { t } = useTranslation('plans');
+  if (plan.upcoming.length === 0) {
+    return (
+      <EmptyState
+        icon="calendar-blank-outline"
+        title={t('upcoming.none')}
+        message={t(plan.has_ended ? 'upcoming.ended' : 'upcoming.paused')}
+      />
+    );
+  }
+  return (
+    <>
+      <UpcomingDates upcoming={plan.upcoming} />
+      <FundingGuide accountId={plan.account_id} plan={plan} />
+    </>
+  );
+}
+
+function History({ plan }) {
+  const { t } = useTranslation('plans');
+  const [tab, setTab] = useState('past');
+  const tabs = ['past', 'upcoming'].map(value => ({ value, label: t(`runTabs.${value}`) }));
+  return (
+    <>
+      <Growth plan={plan} />
+      <Stack gap={space.sm}>
+        <Bleed>
+          <Tabs label={t('runTabs.label')} options={tabs} value={tab} onChange={setTab} />
+        </Bleed>
+        {tab === 'past' ? (
+          <RunList kind="plans" source={plan} empty={t('run.none', { returnObjects: true })} />
+        ) : (
+          <Upcoming plan={plan} />
+        )}
+      </Stack>
+      <AdviceNotice />
+    </>
+  );
+}

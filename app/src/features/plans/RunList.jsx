@@ -1,0 +1,60 @@
+import { formatDate } from '@brolga/core/calendar/dates';
+import { formatMoney } from '@brolga/core/format';
+import { sum } from '@brolga/core/money';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Badge, Bleed, Button, EmptyState, ListRow, ListSkeleton, QueryView } from '../../shared';
+import { runStatus } from './labels';
+import { useRunsOf } from './queries';
+
+/** `named` is for a list that mixes the runs of several plans and baskets. */
+export function RunRow({ run, named }) {
+  const { t } = useTranslation('plans');
+  const { icon, ...badge } = runStatus(t, run);
+  const count = run.legs.filter(leg => leg.order).length;
+  const amount = formatMoney(sum([run.spent, run.fees, run.in_open_orders]), run.currency);
+  const outcome = run.reason
+    ? t(`run.reasons.${run.reason}`)
+    : t(count > 0 ? 'run.orders' : 'run.noOrders', { count, amount });
+  const date = formatDate(run.date);
+  return (
+    <ListRow
+      icon={icon}
+      iconTone={badge.tone === 'neutral' ? 'muted' : badge.tone}
+      title={named ? (run.name ?? t('title')) : date}
+      badge={run.trigger === 'invest_now' && <Badge title={t('run.extra')} />}
+      subtitle={named ? `${date} · ${outcome}` : outcome}
+      trailing={<Badge {...badge} />}
+      onPress={() => openPath(`/runs/${run.id}`)}
+    />
+  );
+}
+
+/** The runs of one plan or basket, inside a scrolling page. `empty` has a title and a message. */
+export function RunList({ kind, source, empty }) {
+  const { t } = useTranslation('plans');
+  const query = useRunsOf(kind, source);
+  return (
+    <>
+      <Bleed>
+        <QueryView
+          quiet
+          query={query}
+          skeleton={<ListSkeleton rows={3} />}
+          empty={<EmptyState icon="history" {...empty} />}
+        >
+          {({ items }) => items.map(run => <RunRow key={run.id} run={run} />)}
+        </QueryView>
+      </Bleed>
+      {query.hasNextPage && (
+        <Button
+          title={t('run.earlier')}
+          variant="secondary"
+          size="medium"
+          loading={query.isFetchingNextPage}
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+    </>
+  );
+}

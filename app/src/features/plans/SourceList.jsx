@@ -1,0 +1,79 @@
+import { formatMoney } from '@brolga/core/format';
+import { dec } from '@brolga/core/money';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import {
+  AdviceNotice,
+  AllocationBar,
+  Badge,
+  Button,
+  EmptyState,
+  Panel,
+  QueryView,
+  Row,
+  ScrollBody,
+  Stack,
+  Text,
+} from '../../shared';
+import { space } from '../../theme';
+import { useIsMasked, useMask } from '../accounts/masking';
+import { useAccountQuery } from '../cash/queries';
+import { Gain, targetParts } from './Allocation';
+
+function SourceCard({ kind, source, title, badge, caption, note }) {
+  const mask = useMask();
+  const isMasked = useIsMasked();
+  return (
+    <Panel gap={space.md} onPress={() => openPath(`/${kind}/${source.id}`)}>
+      <Row align="flex-start">
+        <Stack gap={2} grow>
+          <Row wrap gap={6}>
+            <Text variant="lead">{title}</Text>
+            {badge && <Badge {...badge} />}
+          </Row>
+          <Text variant="small" tone="muted">
+            {caption}
+          </Text>
+        </Stack>
+        {dec(source.money_in).gt(0) && (
+          <Stack gap={2} align="flex-end">
+            <Text variant="lead" numeric>
+              {mask(formatMoney(source.value, source.currency ?? 'AUD'))}
+            </Text>
+            {!isMasked && <Gain source={source} />}
+          </Stack>
+        )}
+      </Row>
+      <AllocationBar parts={targetParts(source)} />
+      {note}
+    </Panel>
+  );
+}
+
+/** An account's plans or baskets, as cards. `describe(source)` gives each card's words, and `intro` follows the empty state. */
+export function SourceList({ kind, account, icon, describe, intro }) {
+  const { t } = useTranslation(kind);
+  const query = useAccountQuery(account.id, kind);
+  const create = { title: t('create'), onPress: () => openPath(`/${kind}/new`) };
+  const empty = (
+    <>
+      <EmptyState icon={icon} title={t('none.title')} message={t('none.message')} action={create} />
+      {intro}
+    </>
+  );
+  return (
+    <ScrollBody gap={space.md} onRefresh={query.refetch}>
+      <QueryView query={query} empty={empty}>
+        {({ items }) => (
+          <>
+            {items.map(source => (
+              <SourceCard key={source.id} kind={kind} source={source} {...describe(source)} />
+            ))}
+            <Button icon="plus" {...create} />
+            <AdviceNotice />
+          </>
+        )}
+      </QueryView>
+    </ScrollBody>
+  );
+}

@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { ListRow } from '../../shared';
+
+/** On an ETF's or a share's page. */
+export function StartPlanLink({ instrument: { symbol } }) {
+  const { t } = useTranslation('plans');
+  return (
+    <ListRow
+      padded={false}
+      chevron
+      icon="calendar-sync-outline"
+      title={t('links.start', { symbol })}
+      subtitle={t('links.startHint')}
+      onPress={() => openPath(`/plans/new?symbol=${encodeURIComponent(symbol)}`)}
+    />
+  );
+}
+
+/** On the page of an order that a plan or a basket placed. */
+export function RunLink({ order }) {
+  const { t } = useTranslation('plans');
+  return (
+    <ListRow
+      padded={false}
+      chevron
+      icon={order.source === 'diy' ? 'basket-outline' : 'calendar-sync-outline'}
+      title={t(`links.${order.source}`)}
+      subtitle={t('links.runHint')}
+      onPress={() => openPath(`/runs/${order.source_id}`)}
+    />
+  );
+}

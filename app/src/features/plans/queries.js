@@ -1,0 +1,42 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { useIsOnScreen, usePagedQuery } from '../../hooks';
+import { api } from '../../services/api';
+import { remember, useAccountAction, useAccountQuery, useRecord } from '../cash/queries';
+
+const RUNS_AT_A_TIME = 12;
+const PREVIEW_REFRESH_MS = 15_000;
+
+export const usePlans = accountId => useAccountQuery(accountId, 'plans');
+export const usePlan = id => useRecord('plans', id);
+export const useRun = id => useRecord('runs', id);
+
+/** For the changes that need no approval: pause, resume and skip. */
+export const usePlanChange = plan =>
+  useAccountAction(plan.account_id, async changes => remember('plans', await api.patch(`/plans/${plan.id}`, changes)));
+
+/** `kind` is plans or baskets. */
+export const useRunsOf = (kind, source) =>
+  usePagedQuery({
+    queryKey: [kind, source.id, 'runs', source.account_id],
+    path: `/${kind}/${source.id}/runs`,
+    params: { limit: RUNS_AT_A_TIME },
+  });
+
+export const useGrowth = plan =>
+  useQuery({
+    queryKey: ['plans', plan.id, 'growth', plan.account_id],
+    queryFn: () => api.get(`/plans/${plan.id}/growth`),
+  });
+
+/** What the server's allocator would do with `request` at today's prices. The last answer stays while the next loads. */
+export const usePreview = (accountId, path, request) =>
+  useQuery({
+    queryKey: ['previews', accountId, path, request],
+    queryFn: () => api.post(`${path}/preview`, request),
+    enabled: Boolean(request),
+    placeholderData: keepPreviousData,
+    gcTime: 0,
+    refetchInterval: PREVIEW_REFRESH_MS,
+    subscribed: useIsOnScreen(),
+    meta: { persist: false },
+  });
