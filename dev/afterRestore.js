@@ -24,10 +24,10 @@ async function restartSessionsThatDisagree({ db }, exchange) {
 }
 
 /** A backup holds only the database. After a restore, the clock and the exchange are brought into line with it. */
-export async function catchUpAfterRestore({ ctx, clock, exchange }) {
+export async function catchUpAfterRestore({ ctx, env, clock, exchange }) {
   if ((await restartSessionsThatDisagree(ctx, exchange)) === 0) return;
   const { at } = await ctx.db.one(LATEST_MOMENT);
-  if (at > clock.now()) clock.set(at);
+  if (at && (at > clock.now() || env.BROLGA_SANDBOX_NOW)) clock.set(at);
   for (const row of await ctx.db.query(
     `SELECT * FROM orders WHERE ended_at IS NULL AND sent_at IS NOT NULL AND venue <> 'paper'`,
   )) {

@@ -39,11 +39,18 @@ export async function playStory(sandbox) {
   const { parts, logins, past, jumpTo, settle } = sandbox;
   Object.assign(logins.main, await sandbox.investor({ ...logins.main, options: false, crypto: true }));
   const steps = [];
+  sandbox.skippedSteps = [];
   for (const part of parts) steps.push(...((await part.story?.(sandbox, logins)) ?? []));
   const timed = steps.map(step => ({ ...step, at: new Date(step.at) })).filter(({ at }) => at <= past.end);
   for (const { at, run } of timed.sort((a, b) => a.at - b.at)) {
     if (at > sandbox.clock.now()) await jumpTo(at);
-    await run?.();
+    try {
+      await run?.();
+    } catch (error) {
+      // The past depends on the day it is told. A gap in it is better than a sandbox that will not start.
+      sandbox.ctx.log.warn({ err: error }, "part of the test logins' past was skipped");
+      sandbox.skippedSteps.push(error);
+    }
     await settle();
   }
   await jumpTo(past.end);

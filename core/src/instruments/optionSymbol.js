@@ -1,7 +1,7 @@
-import { formatDate } from '../calendar/dates.js';
+import { formatDate, makeDate } from '../calendar/dates.js';
 import { dec } from '../money.js';
 
-const OCC_SYMBOL = /^([A-Z][A-Z0-9.]{0,6})(\d\d)(0[1-9]|1[0-2])(0[1-9]|[12]\d|3[01])([CP])(\d{8})$/;
+const OCC_SYMBOL = /^([A-Z][A-Z0-9.]{0,6})(\d\d)(\d\d)(\d\d)([CP])(\d{8})$/;
 const SHARES_PER_CONTRACT = 100;
 
 /** The Instrument for an option contract, under a symbol such as AAPL270319C00200000. */
@@ -26,9 +26,11 @@ export function parseOptionSymbol(symbol) {
   const match = OCC_SYMBOL.exec(symbol);
   if (!match) return undefined;
   const [, underlying, year, month, day, right, thousandths] = match;
+  const expiry = `20${year}-${month}-${day}`;
+  if (makeDate(...expiry.split('-').map(Number)) !== expiry) return undefined;
   return optionInstrument({
     underlying,
-    expiry: `20${year}-${month}-${day}`,
+    expiry,
     right: right === 'C' ? 'call' : 'put',
     strike: dec(thousandths).div(1000),
   });

@@ -1,4 +1,4 @@
-import { optionInstrument } from '#core/instruments/optionSymbol';
+import { optionInstrument, parseOptionSymbol } from '#core/instruments/optionSymbol';
 import { FX_SYMBOL, tickerOf } from '#core/instruments/symbols';
 import { fixDate, readDecimal } from './fix/values.js';
 
@@ -39,7 +39,8 @@ export function createSymbology({ market, symbolPattern, shareClass, aliases, op
     const right = ['put', 'call'][Number(fields.get('PutOrCall'))];
     const underlying = readSymbol(fields);
     const isWhole = underlying && right && Date.parse(expiry) && Number(strike) > 0;
-    return isWhole ? optionInstrument({ underlying, expiry, right, strike }) : undefined;
+    // Reading its symbol back refuses a date or strike that no symbol can spell.
+    return isWhole ? parseOptionSymbol(optionInstrument({ underlying, expiry, right, strike }).symbol) : undefined;
   }
 
   return {

@@ -1,9 +1,10 @@
 import { SOH, TAGS } from './tags.js';
 
 const PRINTABLE = /^[ -~]+$/;
+const OPENINGS = new Map(Object.entries(TAGS).map(([name, tag]) => [name, `${tag}=`]));
 
 /**
- * Fields by name, as text for a message's body. Null and undefined values are left out, and an array is a repeating group.
+ * Fields by name or number, as text for a message's body. Null and undefined values are left out, and an array is a repeating group.
  * A value can never smuggle in a field of its own, since only printable ASCII is let through.
  */
 export function encodeFields(fields) {
@@ -11,10 +12,10 @@ export function encodeFields(fields) {
   for (const name in fields) {
     const value = fields[name];
     if (value === undefined || value === null) continue;
-    const tag = TAGS[name] ?? Number(name);
-    if (!tag) throw new Error(`Unknown FIX field ${name}`);
-    if (Array.isArray(value)) text += `${tag}=${value.length}${SOH}${value.map(encodeFields).join('')}`;
-    else if (PRINTABLE.test(value)) text += `${tag}=${value}${SOH}`;
+    const opening = OPENINGS.get(name) ?? (name > 0 && `${name}=`);
+    if (!opening) throw new Error(`Unknown FIX field ${name}`);
+    if (Array.isArray(value)) text += opening + value.length + SOH + value.map(encodeFields).join('');
+    else if (PRINTABLE.test(value)) text += opening + value + SOH;
     else throw new Error(`FIX field ${name} must be printable ASCII`);
   }
   return text;

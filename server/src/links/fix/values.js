@@ -6,16 +6,14 @@ const DECIMAL = /^-?(\d{1,30}\.?\d{0,30}|\.\d{1,30})$/;
 /** 2027-03-02 as 20270302. */
 export const fixDate = date => date.replaceAll('-', '');
 
-let written = { ms: 0, text: '' };
+const twoDigits = number => (number < 10 ? `0${number}` : number);
 
-/** An instant as 20270302-15:00:00.000. */
+/** An instant as 20270302-15:00:00.000. Every message needs one, and `toISOString` is several times slower. */
 export function fixTime(instant = Date.now()) {
-  const ms = typeof instant === 'number' ? instant : new Date(instant).getTime();
-  if (ms !== written.ms) {
-    const iso = new Date(ms).toISOString();
-    written = { ms, text: `${fixDate(iso.slice(0, 10))}-${iso.slice(11, 23)}` };
-  }
-  return written.text;
+  const at = new Date(instant);
+  const date = at.getUTCFullYear() * 10_000 + (at.getUTCMonth() + 1) * 100 + at.getUTCDate();
+  const time = `${twoDigits(at.getUTCHours())}:${twoDigits(at.getUTCMinutes())}:${twoDigits(at.getUTCSeconds())}`;
+  return `${date}-${time}.${String(at.getUTCMilliseconds()).padStart(3, '0')}`;
 }
 
 /** A FIX timestamp as a Date, or undefined if it is not one. */

@@ -1,0 +1,53 @@
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { accepted, createApiClient } from '../../../dev/apiClient.js';
+import { startSandbox } from '../../../dev/sandbox.js';
+import { setStoryState } from '../../../dev/story.js';
+import { freshDatabase } from '../../support/freshDatabase.js';
+
+const SUNDAY = '2027-03-07T01:00:00Z';
+const LEFT_FOR_CHECKS =
+  'AAPL MSFT BHP VOO IVV QQQ VTI BHP.AX CBA.AX VAS.AX VGS.AX IVV.AX NDQ.AX BTC-USD ETH-USD SHIB-USD'.split(' ');
+let database, sandbox, stranger, statusWhileStarting;
+
+beforeAll(async () => {
+  database = await freshDatabase();
+  const env = { ...database.env, PORT: '0', BROLGA_SANDBOX_NOW: SUNDAY };
+  const halfway = await startSandbox(env, { story: false });
+  stranger = await halfway.investor();
+  await setStoryState(halfway.ctx.db, 'unfinished');
+  await halfway.close();
+  const beforeReady = async ({ settings }) =>
+    (statusWhileStarting = (await fetch(`${settings.BROLGA_PUBLIC_URL}/healthz`)).status);
+  sandbox = await startSandbox(env, { beforeReady });
+}, 300_000);
+
+afterAll(async () => {
+  await sandbox.close();
+  await database.remove();
+});
+
+test('a first start that stopped halfway begins again, and is ready only at the end', async () => {
+  expect(await sandbox.ctx.auth.findUser(stranger.email)).toBeFalsy();
+  expect([statusWhileStarting, (await fetch(`${sandbox.url}/healthz`)).status]).toEqual([503, 200]);
+  expect(sandbox.clock.now() - new Date(SUNDAY)).toBeLessThan(60_000);
+});
+
+test('the main login has lived-in accounts whose books balance', async () => {
+  expect(sandbox.skippedSteps).toEqual([]);
+  const send = (path, init) => fetch(sandbox.url + path, init);
+  const { email, password } = sandbox.logins.main;
+  const alex = createApiClient(
+    send,
+    accepted(await createApiClient(send).post('/auth/sign-in', { email, password })).access_token,
+  );
+  const [personal] = accepted(await alex.get('/accounts')).items;
+  const list = async path => accepted(await alex.get(`/accounts/${personal.id}/${path}`)).items;
+  expect((await list('positions')).map(({ symbol }) => symbol)).toEqual(
+    expect.arrayContaining(['VOO', 'BHP.AX', 'BTC-USD']),
+  );
+  for (const tab of ['open', 'filled', 'cancelled']) expect(await list(`orders?tab=${tab}`)).not.toEqual([]);
+
+  const open = await sandbox.ctx.db.query('SELECT symbol FROM orders WHERE ended_at IS NULL');
+  expect(open.filter(({ symbol }) => LEFT_FOR_CHECKS.includes(symbol))).toEqual([]);
+  expect(await sandbox.ctx.operations.run('audit', {}, { actor: 'test' })).toMatchObject({ ok: true });
+});
