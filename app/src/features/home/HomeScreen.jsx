@@ -29,6 +29,7 @@ import { RecentOrders } from '../orders/OrderLists';
 import { AccountCards } from './AccountCards';
 import { Balance } from './Balance';
 import { ProfileButton } from './buttons';
+import { LargestHoldings } from './LargestHoldings';
 import { PaperNotice, SimulationNotice } from './notices';
 
 const LISTS = ['watchlist', 'holdings', 'US', 'ASX'];
@@ -113,6 +114,7 @@ export function HomeScreen() {
           <ScrollBody width="wide" gap={space.xl} style={styles.desktopBody}>
             <Overview account={account} />
             <AccountCards />
+            {account && <LargestHoldings account={account} />}
             <Bleed>{account && <RecentOrders account={account} />}</Bleed>
           </ScrollBody>
           <Divider vertical />

@@ -7,6 +7,8 @@ export const strings = {
   yield: 'Yield earned',
   today: 'Today',
   accountValue: 'Account value',
+  largest: 'Largest holdings',
+  allHoldings: 'See all',
   accounts: 'Accounts',
   allAccounts: 'All accounts',
   simulated: {

@@ -20,8 +20,11 @@ function QuoteHeader({ instrument }) {
   return (
     <Stack gap={6}>
       <Row align="flex-start" justify="space-between" wrap>
-        <LastPrice instrument={instrument} />
-        <Row gap={space.xl}>
+        <Stack gap={6} style={{ flexGrow: 1, flexShrink: 1 }}>
+          <LastPrice instrument={instrument} />
+          <StatusBadges instrument={instrument} />
+        </Stack>
+        <Row gap={space.lg} justify="space-between">
           <Stack gap={space.xs}>
             <QuoteStat symbol={symbol} field="bid" />
             <QuoteStat symbol={symbol} field="ask" />
@@ -32,7 +35,6 @@ function QuoteHeader({ instrument }) {
           </Stack>
         </Row>
       </Row>
-      <StatusBadges instrument={instrument} />
       <HaltBanner instrument={instrument} />
     </Stack>
   );

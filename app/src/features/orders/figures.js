@@ -16,7 +16,10 @@ export function leadingPrice(order) {
   if (hasTraded(order) && order.ended_at) return inCurrency('average', formatAveragePrice(order.avg_price));
   return order.limit_price
     ? inCurrency('limit', formatPrice(order.limit_price))
-    : inCurrency('protection', formatPrice(order.protection_price));
+    : {
+        field: 'protection',
+        text: `${order.side === 'buy' ? '≤' : '≥'} ${order.currency} ${formatPrice(order.protection_price)}`,
+      };
 }
 
 export const paidText = order => formatMoney(order.pay_total, order.pay_currency);

@@ -41,7 +41,7 @@ const columnsFor = (t, mask) =>
   ].map(column => ({ align: 'right', ...column, title: t(`columns.${column.key}`) }));
 
 /** Positions with their live value, unrealised profit and weight, for a padded page. */
-export function PositionList({ label, positions }) {
+export function PositionList({ label, positions, asRows }) {
   const { t } = useTranslation('portfolio');
   const isDesktop = useIsDesktop();
   const mask = useMask();
@@ -49,7 +49,7 @@ export function PositionList({ label, positions }) {
   const rows = showsAll ? positions : positions.slice(0, SHOWN_AT_FIRST);
   return (
     <Bleed>
-      {isDesktop ? (
+      {isDesktop && !asRows ? (
         <Table
           label={label}
           columns={columnsFor(t, mask)}

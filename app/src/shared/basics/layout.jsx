@@ -5,7 +5,7 @@ const GROW = { flex: 1, minWidth: 0 };
 const PADDED = { paddingHorizontal: space.gutter };
 
 export function Stack({ gap = space.md, align, justify, grow, padded, style, ...rest }) {
-  const arrangement = { gap, alignItems: align, justifyContent: justify };
+  const arrangement = { rowGap: gap, columnGap: gap, alignItems: align, justifyContent: justify };
   return <View style={[arrangement, grow && GROW, padded && PADDED, style]} {...rest} />;
 }
 

@@ -25,7 +25,7 @@ export function SelectField({ label, value, options, onChange, placeholder, comp
       >
         <Stack gap={0} grow>
           {compact && (
-            <Text variant="caption" tone="muted" numberOfLines={1} style={{ marginRight: -16 }}>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
               {label}
             </Text>
           )}
@@ -38,7 +38,12 @@ export function SelectField({ label, value, options, onChange, placeholder, comp
             {shown}
           </Text>
         </Stack>
-        <Icon name="menu-down" tone="muted" size={compact ? 16 : 22} style={compact && { marginTop: 14 }} />
+        <Icon
+          name="menu-down"
+          tone="muted"
+          size={compact ? 16 : 22}
+          style={compact && { position: 'absolute', right: 6, bottom: 6 }}
+        />
       </Tappable>
       <OptionSheet
         visible={isOpen}

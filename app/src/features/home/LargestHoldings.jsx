@@ -1,0 +1,27 @@
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { itemsOf, QueryView, Section, TextLink } from '../../shared';
+import { usePositions } from '../accounts/queries';
+import { byValue } from '../accounts/useValuation';
+import { PositionList } from '../portfolio/PositionList';
+
+const SHOWN = 4;
+
+export function LargestHoldings({ account }) {
+  const { t } = useTranslation('home');
+  const query = usePositions(account.id);
+  const largest = [...itemsOf(query.data)].sort(byValue).slice(0, SHOWN);
+  if (largest.length === 0) return null;
+  const openPortfolio = () => openPath(`/portfolio?tab=positions&account=${account.id}`);
+  return (
+    <Section
+      title={t('largest')}
+      gap={0}
+      trailing={<TextLink title={t('allHoldings')} icon="arrow-right" onPress={openPortfolio} />}
+    >
+      <QueryView query={query} quiet>
+        {() => <PositionList positions={largest} asRows />}
+      </QueryView>
+    </Section>
+  );
+}
