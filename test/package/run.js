@@ -43,7 +43,7 @@ async function installAndTrade(name, source) {
     );
     const { id } = await investor.order({ symbol: 'VOO', qty: '1' });
     await eventually(async () => accepted(await investor.get(`/orders/${id}`)).status === 'filled');
-    await eventually(async () => accepted(await investor.get(`/orders/${id}/confirmation.pdf`)).includes('%PDF'));
+    await eventually(async () => accepted(await investor.get(`/orders/${id}/confirmations/1/pdf`)).includes('%PDF'));
     console.log(`Installed from ${name}: it serves the app and the console, and fills and confirms a trade.`);
   } finally {
     await server.stop();

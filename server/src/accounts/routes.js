@@ -2,7 +2,8 @@ import { sumOf } from '#core/money';
 import { Refusal } from '#core/refusal';
 import { download } from '../http/download.js';
 import { listOf, pageQuery, readCursor, slicePage, toPage, wholeListQuery } from '../http/paging.js';
-import { cash, currency, id, idParams, z } from '../http/schemas.js';
+import { accountRoutes } from '../http/routesUnder.js';
+import { cash, currency, id, z } from '../http/schemas.js';
 import { readActivity, streamActivityCsv } from './activity.js';
 import {
   accountChanges,
@@ -22,10 +23,7 @@ export function addAccountRoutes(ctx) {
     schema: z.object({ account_id: id }),
   });
 
-  const accountRoute = ({ method = 'get', path = '', ...route }, handle) =>
-    http.route({ method, path: `/accounts/:id${path}`, params: idParams, ...route }, async request =>
-      handle(await ctx.accounts.owned(request.user, request.params.id), request),
-    );
+  const accountRoute = accountRoutes(ctx);
 
   http.route(
     {

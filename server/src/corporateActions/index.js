@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
-import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
+import { listOf, pageQuery } from '../http/paging.js';
 import { date, id, timestamp, z } from '../http/schemas.js';
+import { readSeqPage } from '../http/seqPage.js';
 import { applyAction } from './applyAction.js';
 import { defineCorporateActionModels } from './models.js';
 import { corporateActionOperations } from './operations.js';
@@ -45,14 +46,7 @@ function setup(ctx) {
       query: pageQuery,
       response: listOf(actionSchema),
     },
-    async ({ query: { limit, cursor } }) => {
-      const where = cursor ? { seq: { [Op.lt]: readCursor(cursor) } } : {};
-      return toPage(
-        await CorporateAction.findAll({ where, order: [['seq', 'DESC']], limit: limit + 1, raw: true }),
-        limit,
-        row => row.seq,
-      );
-    },
+    ({ query }) => readSeqPage(CorporateAction, {}, query),
   );
 
   return {

@@ -1,8 +1,9 @@
 import { Op } from 'sequelize';
 import { found } from '#core/refusal';
 import { INSTANT, JSONB, serial, TEXT, UUID, uuidKey } from '../db/columns.js';
-import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
+import { listOf, pageQuery } from '../http/paging.js';
 import { id, timestamp, z } from '../http/schemas.js';
+import { readSeqPage } from '../http/seqPage.js';
 
 const exceptionSchema = z
   .object({
@@ -71,17 +72,10 @@ function setup({ db, http, clock }) {
     resolution: TEXT,
   });
 
-  async function list({ state, limit, cursor }) {
-    const after = readCursor(cursor);
-    const [resolvedAt, onwards, direction] =
-      state === 'open' ? [null, Op.gt, 'ASC'] : [{ [Op.ne]: null }, Op.lt, 'DESC'];
-    const where = { resolved_at: resolvedAt, ...(after && { seq: { [onwards]: after } }) };
-    return toPage(
-      await Exception.findAll({ where, order: [['seq', direction]], limit: limit + 1, raw: true }),
-      limit,
-      row => row.seq,
-    );
-  }
+  const list = ({ state, ...page }) =>
+    readSeqPage(Exception, { resolved_at: state === 'open' ? null : { [Op.ne]: null } }, page, {
+      oldestFirst: state === 'open',
+    });
 
   http.route(
     {

@@ -28,7 +28,13 @@ function describeRoute({ method, path, access, summary, params, query, body, for
 }
 
 /** The validated, documented routes under /v1. */
-export function createApi({ log, version }) {
+export function createApi({ log, version, settings, rateLimits, edge }) {
+  const requests = rateLimits.define({
+    name: 'requests',
+    points: settings.BROLGA_REQUESTS_PER_MINUTE,
+    seconds: 60,
+    perProcess: true,
+  });
   const app = new OpenAPIHono({ defaultHook: refuseInvalid });
   const guards = new Map([['public', () => ({})]]);
   const socketEvents = {};
@@ -75,7 +81,9 @@ export function createApi({ log, version }) {
       const { body, form, response, produces, status = response || produces ? 200 : 204 } = route;
       const admit = async (c, next) => {
         c.set('route', route.path);
-        c.set('caller', await guards.get(access)(c));
+        const caller = await guards.get(access)(c);
+        await requests.spend(caller.user?.id ?? caller.actor ?? edge.clientAddress(c.env.incoming));
+        c.set('caller', caller);
         await next();
       };
       const middleware = [admit, ...(body || form ? [limitBody(maxBytes)] : []), ...(body ? [checkJsonBody] : [])];

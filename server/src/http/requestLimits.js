@@ -7,13 +7,18 @@ const MAX_NESTING = 16;
 const sizeInWords = bytes =>
   bytes >= 1024 ** 2 ? `${Math.floor(bytes / 1024 ** 2)} MB` : `${Math.floor(bytes / 1024)} kB`;
 
-export const limitBody = maxSize =>
-  bodyLimit({
-    maxSize,
-    onError() {
-      throw new Refusal('too_large', `That is too large. The limit is ${sizeInWords(maxSize)}.`);
-    },
-  });
+export function limitBody(maxSize) {
+  function refuse() {
+    throw new Refusal('too_large', `That is too large. The limit is ${sizeInWords(maxSize)}.`);
+  }
+  const countAsItComes = bodyLimit({ maxSize, onError: refuse });
+  return (c, next) => {
+    const declared = c.req.header('Content-Length');
+    // Hono's check opens the body's stream, which is slow, and once refused stalls the client's connection.
+    if (declared === undefined) return countAsItComes(c, next);
+    return Number(declared) > maxSize ? refuse() : next();
+  };
+}
 
 /** Refuses deep nesting, and text that the database could not store as it was sent. */
 export function checkStorable(value, depth = 0) {

@@ -1,10 +1,10 @@
-import { Op } from 'sequelize';
 import { approvalSubject } from '#core/approvalSubject';
 import { ORDER_TABS } from '#core/orders/states';
 import { found } from '#core/refusal';
 import { approvalSchema } from '../approvals/schemas.js';
-import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
+import { listOf, pageQuery } from '../http/paging.js';
 import { idParams, symbol, z } from '../http/schemas.js';
+import { readSeqPage } from '../http/seqPage.js';
 import { createDraft, draftAsOrder, submitDraft, withdrawDraft } from './drafts.js';
 import { presentOrder } from './presentOrder.js';
 import { orderDetailSchema, orderRequestSchema, orderSchema } from './schemas.js';
@@ -122,23 +122,13 @@ export function addOrderRoutes(ctx) {
     },
     async ({ user, params, query }) => {
       const account = await ctx.accounts.owned(user, params.id);
-      const before = readCursor(query.cursor);
-      const rows = await Order.findAll({
-        where: {
-          account_id: account.id,
-          ...TAB_FILTERS[query.tab],
-          ...(query.symbol && { symbol: query.symbol }),
-          ...(before && { seq: { [Op.lt]: before } }),
-        },
-        order: [['seq', 'DESC']],
-        limit: query.limit + 1,
-        raw: true,
-      });
-      return toPage(
-        rows.map(row => presentOrder(ctx, row)),
-        query.limit,
-        order => order.seq,
-      );
+      const where = {
+        account_id: account.id,
+        ...TAB_FILTERS[query.tab],
+        ...(query.symbol && { symbol: query.symbol }),
+      };
+      const page = await readSeqPage(Order, where, query);
+      return { ...page, items: page.items.map(row => presentOrder(ctx, row)) };
     },
   );
 }

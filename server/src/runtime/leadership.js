@@ -1,6 +1,7 @@
 import { keepConnected } from '../db/standingConnection.js';
 
 const BID_EVERY_MS = 1000;
+const SILENT_HOLDER_MS = 15_000;
 
 /** Gives each named duty, such as holding a venue link, to one server process at a time. */
 export function createLeadership({ db, settings, log }) {
@@ -54,7 +55,11 @@ export function createLeadership({ db, settings, log }) {
         disconnect = await keepConnected(
           { settings, log },
           {
-            onConnect: (client, drop) => (connection = { client, drop }),
+            async onConnect(client, drop) {
+              // A holder that hangs or is cut off loses its locks, as one that dies does.
+              await client.query(`SET idle_session_timeout = ${SILENT_HOLDER_MS}`);
+              connection = { client, drop };
+            },
             onDrop() {
               connection = undefined;
               inTurn(resign);

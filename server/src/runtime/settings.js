@@ -30,6 +30,12 @@ export const BASE_SETTINGS = {
     .string()
     .optional()
     .describe('Addresses or CIDR ranges of the proxies that end TLS, separated by commas'),
+  BROLGA_REQUESTS_PER_MINUTE: z.coerce
+    .number()
+    .int()
+    .min(600)
+    .default(6000)
+    .describe('How many requests one user, or one address before sign-in, may send to each process in a minute'),
   BROLGA_BROKER_NAME: z.string().describe('The legal name of the share broker'),
   BROLGA_CRYPTO_PROVIDER_NAME: z.string().describe('The legal name of the separate crypto provider'),
   BROLGA_LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info').describe('How much is logged'),

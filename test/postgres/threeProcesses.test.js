@@ -1,0 +1,106 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { afterAll, beforeAll, expect, it } from 'vitest';
+import { accepted, createApiClient, createInvestorClient } from '../../dev/apiClient.js';
+import { assertNothingLostOrDoubled, everyOrderOf, keepOrdering } from '../faults/orderLoad.js';
+import { freePort, startPostgres } from '../support/postgres.js';
+import { eventually, runCommand, startProcess } from '../support/processes.js';
+import { prepareProduction } from '../support/productionStage.js';
+import { connectSocket } from '../support/sockets.js';
+
+const ORDER = { symbol: 'BTC-USD', notional: '25' };
+const RESUMES_WITHIN_MS = 10_000;
+const servers = [];
+let postgres, stage;
+
+const sendTo = server => (route, init) => fetch(server.url + route, init);
+const investorOn = (server, login = stage.logins[0]) => createInvestorClient(sendTo(server), login);
+
+beforeAll(async () => {
+  postgres = await startPostgres();
+  stage = await prepareProduction({ investors: 5, postgresUrl: postgres.url });
+  stage.exchange.pin('BTC-USD', { bid: '100000', ask: '100000', last: '100000' });
+  // One after another, so that the first holds every link.
+  while (servers.length < 3)
+    servers.push(await startProcess('serve', { ...stage.env, PORT: String(await freePort()) }));
+}, 300_000);
+
+afterAll(async () => {
+  await Promise.all(servers.map(server => server.stop()));
+  await stage.remove();
+  postgres.remove();
+});
+
+it('brings events to a user on any process', async () => {
+  const socket = await connectSocket(servers[2].url, stage.logins[0].access_token);
+  socket.emit('subscribe', ['ETH-USD']);
+  const { id } = await eventually(() => investorOn(servers[1]).order(ORDER));
+  await expect
+    .poll(() => socket.heard('order_update'), { timeout: 20_000 })
+    .toContainEqual(expect.objectContaining({ id, status: 'filled' }));
+  await expect.poll(() => socket.heard('quote')[0]?.symbol, { timeout: 20_000 }).toBe('ETH-USD');
+  socket.close();
+});
+
+it('holds halts and imports across processes', async () => {
+  const onEach = read => Promise.all(servers.map(server => read(investorOn(server))));
+  const refusals = () => onEach(async investor => (await investor.draft(ORDER)).body.code);
+  await runCommand(['halt', '--market', 'crypto'], stage.env);
+  await expect.poll(refusals, { timeout: 5000 }).toEqual(['halted', 'halted', 'halted']);
+  await runCommand(['resume', '--market', 'crypto'], stage.env);
+  await expect.poll(refusals, { timeout: 5000 }).toEqual([undefined, undefined, undefined]);
+
+  const file = path.join(stage.env.BROLGA_DATA_DIR, 'funds.csv');
+  fs.writeFileSync(file, 'symbol,name,class\nZZZZ.AX,Imported Fund,etf\n');
+  await runCommand(['import', file], stage.env);
+  await expect
+    .poll(() => onEach(async investor => (await investor.get('/instruments/ZZZZ.AX')).status), { timeout: 5000 })
+    .toEqual([200, 200, 200]);
+});
+
+it('holds sign-outs and guessing limits across processes', async () => {
+  const login = stage.logins.pop();
+  const socket = await connectSocket(servers[2].url, login.access_token);
+  accepted(await investorOn(servers[1], login).post('/auth/sign-out'));
+  await socket.ended;
+  expect((await investorOn(servers[2], login).get('/me')).status).toBe(401);
+
+  const guess = async server =>
+    (await createApiClient(sendTo(server)).post('/auth/sign-in', { email: login.email, password: 'a-wrong-guess' }))
+      .status;
+  await eventually(async () => (await guess(servers[0])) === 429);
+  expect(await guess(servers[1])).toBe(429);
+});
+
+it("resumes trading after the links' holder is killed and the database restarts, with nothing lost or doubled", async () => {
+  let turn = 0;
+  const inTurn = (route, init) => sendTo(servers[(turn += 1) % servers.length])(route, init);
+  const investors = stage.logins.map(login => createInvestorClient(inTurn, login));
+  const [probe, ...busy] = investors;
+
+  async function expectTradingToResume() {
+    const deadline = Date.now() + RESUMES_WITHIN_MS;
+    const { id } = await eventually(() => probe.order(ORDER), RESUMES_WITHIN_MS);
+    await eventually(async () => accepted(await probe.get(`/orders/${id}`)).status === 'filled', deadline - Date.now());
+  }
+
+  const load = keepOrdering(busy, [ORDER]);
+  try {
+    await eventually(() => load.acknowledged.size > 20);
+    await servers.shift().stop('SIGKILL');
+    await expectTradingToResume();
+    postgres.crash();
+    postgres.start();
+    await expectTradingToResume();
+  } finally {
+    await load.stop();
+  }
+
+  await eventually(async () => (await everyOrderOf(investors)).every(order => order.ended_at), 30_000);
+  assertNothingLostOrDoubled({
+    acknowledged: load.acknowledged,
+    orders: await everyOrderOf(investors),
+    atExchange: stage.exchange.orders.all(),
+  });
+  expect(await runCommand(['audit'], stage.env)).toMatchObject({ code: 0 });
+});

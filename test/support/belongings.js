@@ -1,0 +1,94 @@
+import { generateKeyPairSync } from 'node:crypto';
+import { accepted } from './sandbox.js';
+
+const LEGS = [{ symbol: 'VOO', pct: '100', weight: '100' }];
+const BANK_ACCOUNT = { currency: 'AUD', holder_name: 'Test Investor', bank_code: '062-000', number: '12345678' };
+
+function documentForm() {
+  const form = new FormData();
+  form.set('file', new File(['%PDF-1.4\n%%EOF\n'], 'deed.pdf'));
+  return form;
+}
+
+/** Gives an investor one of everything that a route can name, and gives the ids by the path segment before them. */
+export async function acquireBelongings(brolga, investor) {
+  const { approval } = investor;
+  const make = async (path, body) => accepted(await investor.post(path, body)).id;
+  const account = `/accounts/${investor.account_id}`;
+  const publicKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).publicKey.export({
+    type: 'spki',
+    format: 'der',
+  });
+
+  const ids = {
+    accounts: investor.account_id,
+    sessions: accepted(await investor.get('/me/sessions')).items[0].id,
+    keys: await make('/me/device-keys', { password: investor.password, public_key: publicKey.toString('base64') }),
+    orders: (await investor.order({ symbol: 'VOO', qty: '1' })).id,
+    applications: await make('/applications', { kind: 'trust' }),
+    'report-links': await make(`${account}/report-links`, { label: 'Accountant', days: 30, approval }),
+    plans: await make(`${account}/plans`, {
+      legs: LEGS,
+      amount: '100',
+      currency: 'USD',
+      frequency: 'weekly',
+      start_date: '2027-06-01',
+      approval,
+    }),
+    baskets: await make(`${account}/baskets`, { name: 'Core', legs: LEGS }),
+    transfers: await make(`${account}/conversions`, { currency: 'AUD', amount: '100' }),
+    'bank-accounts': await make(`${account}/bank-accounts`, { ...BANK_ACCOUNT, approval }),
+    alerts: await make('/alerts', { symbol: 'VOO', direction: 'above', level: '9000' }),
+  };
+  ids.documents = await make(`/applications/${ids.applications}/documents`, documentForm());
+  ids.runs = await make(`/plans/${ids.plans}/runs`, { approval });
+  await brolga.settle();
+  return ids;
+}
+
+/** One well-formed request for every route in an OpenAPI document, naming the things in `ids`. */
+export function requestsFor(document, ids, approval) {
+  const examples = {
+    ...{ symbol: 'VOO', symbols: 'VOO,IVV', underlying: 'AAPL', side: 'buy', type: 'market', qty: '1', approval },
+    ...{ amount: '100', currency: 'AUD', legs: LEGS, frequency: 'weekly', start_date: '2027-06-01', name: 'Core' },
+    ...{ year: 2026, date: '2027-03-01', label: 'Accountant', days: 30, declared: [], strategy_limit_pct: '10' },
+    ...{
+      kind: 'general',
+      details: {},
+      enabled: true,
+      version: 1,
+      bank_account_id: ids['bank-accounts'],
+      queue: 'identities',
+      q: 'test',
+    },
+  };
+
+  function bodyFor(path, { content }) {
+    if (content['multipart/form-data']) return documentForm();
+    if (path.endsWith('/bank-accounts')) return { ...BANK_ACCOUNT, approval };
+    const fields = [
+      ...(content['application/json'].schema.required ?? []),
+      ...(/withdrawals|conversions/.test(path) ? ['amount'] : []),
+    ];
+    return Object.fromEntries(fields.map(field => [field, examples[field]]));
+  }
+
+  return Object.entries(document.paths).flatMap(([path, methods]) =>
+    Object.entries(methods).map(([method, { security, parameters = [], requestBody }]) => {
+      const query = parameters
+        .filter(parameter => parameter.in === 'query' && parameter.required)
+        .map(({ name }) => [name, examples[name]]);
+      const filled = path.replace(
+        /([\w-]+)\/\{(\w+)\}/g,
+        (whole, thing, name) => `${thing}/${name === 'id' ? ids[thing] : examples[name]}`,
+      );
+      const url = `${filled}?${new URLSearchParams(query)}`;
+      return {
+        route: `${method.toUpperCase()} ${path}`,
+        access: Object.keys(security[0] ?? { public: [] })[0],
+        url,
+        sendAs: client => client[method](url, requestBody && bodyFor(path, requestBody)),
+      };
+    }),
+  );
+}
