@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
-import { Suspense } from 'react';
 import { OnScreenContext } from '../hooks/useIsOnScreen';
 import { BackContext, PageSkeleton, Screen } from '../shared';
 import { ErrorBoundary } from './ErrorBoundary';
+import { LazyBoundary } from './lazy';
 
 const loading = (
   <Screen title="">
@@ -16,7 +16,7 @@ export function ScreenFrame({ onBack = null, children }) {
     <OnScreenContext value={useIsFocused()}>
       <BackContext value={onBack}>
         <ErrorBoundary>
-          <Suspense fallback={loading}>{children}</Suspense>
+          <LazyBoundary fallback={loading}>{children}</LazyBoundary>
         </ErrorBoundary>
       </BackContext>
     </OnScreenContext>

@@ -1,4 +1,4 @@
-export { lazyNamed } from './lazy';
+export { LazyBoundary, lazyNamed } from './lazy';
 export { goBack, openPath } from './navigate';
 export { slotEntries } from './registry';
 export { Slot } from './Slot';

@@ -1,7 +1,6 @@
-import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useMe, usePreference, useServerInfo } from '../../hooks';
-import { openPath, slotEntries } from '../../navigation';
+import { LazyBoundary, openPath, slotEntries } from '../../navigation';
 import { appVersion, deviceName } from '../../services/device/build';
 import { copyText } from '../../services/device/clipboard';
 import { signOut } from '../../services/session';
@@ -56,13 +55,13 @@ function Group({ name, user }) {
     <Section title={t(`groups.${name}`)} gap={space.xs}>
       <Bleed>
         {rows.map(({ key, component: Custom, icon, title, path, tone }) => (
-          <Suspense key={key}>
+          <LazyBoundary key={key}>
             {Custom ? (
               <Custom />
             ) : (
               <MenuRow icon={icon} title={t(title)} tone={tone} chevron onPress={() => openPath(path)} />
             )}
-          </Suspense>
+          </LazyBoundary>
         ))}
       </Bleed>
     </Section>
