@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Rail, RailItem } from '../shared';
 import { useIsDesktop } from '../theme';
 import { openFromRail, openTab, rootState } from './navigate';
-import { railItemOf } from './paths';
+import { railItemAbove } from './paths';
 import { slotEntries } from './registry';
 import { Slot } from './Slot';
 import { tabScreens } from './tabs';
@@ -12,7 +12,7 @@ import { tabScreens } from './tabs';
 // The section stays marked while the user goes deeper into it.
 function currentSection() {
   const [tabs, ...pushed] = rootState.get()?.routes ?? [];
-  const item = pushed.map(route => railItemOf(route.name)).findLast(Boolean);
+  const item = pushed.map(route => railItemAbove(route.name)).findLast(Boolean);
   return item ?? tabs?.state?.routes[tabs.state.index ?? 0].name;
 }
 

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useIsDesktop } from '../theme';
-import { guestScreens, railItemOf, stackScreens } from './paths';
+import { guestScreens, isOnRail, stackScreens } from './paths';
 import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
 import { TABS_ROUTE, tabScreens } from './tabs';
@@ -13,9 +13,9 @@ const Tabs = createBottomTabNavigator();
 const STACK_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
 
 function Pushed({ route, navigation, children }) {
-  const isOnRail = useIsDesktop() && railItemOf(route.name);
+  const isSection = useIsDesktop() && isOnRail(route.name);
   const isFirst = navigation.getState().routes[0].key === route.key;
-  return <ScreenFrame onBack={isFirst || isOnRail ? null : navigation.goBack}>{children}</ScreenFrame>;
+  return <ScreenFrame onBack={isFirst || isSection ? null : navigation.goBack}>{children}</ScreenFrame>;
 }
 
 const pushed = props => <Pushed {...props} />;
@@ -38,7 +38,7 @@ function MainTabs() {
 export function MemberNavigator() {
   return (
     <Stack.Navigator screenLayout={pushed} screenOptions={STACK_OPTIONS}>
-      {tabScreens().length > 0 && <Stack.Screen name={TABS_ROUTE} component={MainTabs} />}
+      <Stack.Screen name={TABS_ROUTE} component={MainTabs} />
       {listed(Stack, stackScreens())}
     </Stack.Navigator>
   );

@@ -29,8 +29,13 @@ export function routeFor(path, isSignedIn) {
   return state && findFocusedRoute(state);
 }
 
-/** The item on the desktop's rail that opens a screen, if any. */
-export const railItemOf = screenName =>
-  [...slotEntries('rail.items'), ...slotEntries('rail.footer')].find(
-    ({ path }) => routeFor(path, true)?.name === screenName,
+const pathOf = screenName => screens.find(({ name }) => name === screenName)?.path;
+
+/** The item on the desktop's rail whose section a screen is in: Settings, for /settings/security. */
+export const railItemAbove = screenName =>
+  [...slotEntries('rail.items'), ...slotEntries('rail.footer')].find(({ path }) =>
+    `${pathOf(screenName)}/`.startsWith(`${path}/`),
   );
+
+export const isOnRail = screenName =>
+  Boolean(pathOf(screenName)) && railItemAbove(screenName)?.path === pathOf(screenName);

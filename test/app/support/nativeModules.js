@@ -28,3 +28,9 @@ delete Intl.RelativeTimeFormat;
 delete Intl.ListFormat;
 delete Intl.DisplayNames;
 delete Intl.NumberFormat.prototype.formatToParts;
+
+// The preset reports a made-up version, which sends React Navigation down a deprecated path.
+const { Platform, ReactNativeVersion } = require('react-native');
+jest
+  .spyOn(Platform, 'constants', 'get')
+  .mockReturnValue({ ...Platform.constants, reactNativeVersion: ReactNativeVersion });

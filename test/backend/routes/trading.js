@@ -91,6 +91,7 @@ export function tradingRoutes({ state, changeOrder }) {
       const order = orderOf(request);
       checkApproval(state, request.session, request.body.approval, approvalSubject('order', { id: order.id }));
       if (order.status !== 'draft') return order;
+      order.events.push({ kind: 'approved', message: 'Approved.', at: NOW });
       return changeOrder(order, { status: 'submitted', status_note: 'Sent.', draft_expires_at: null });
     },
     'GET /orders/{id}': orderOf,

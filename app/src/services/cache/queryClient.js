@@ -17,8 +17,11 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetches an account's money: the list of accounts, and every query whose key holds its id. */
+/** Refetches an account's money: the list of accounts, and every query whose key or answer holds its id. */
 export const refreshAccount = accountId =>
   queryClient.invalidateQueries({
-    predicate: ({ queryKey }) => queryKey.includes(accountId) || (queryKey.length === 1 && queryKey[0] === 'accounts'),
+    predicate: ({ queryKey, state }) =>
+      queryKey.includes(accountId) ||
+      state.data?.account_id === accountId ||
+      (queryKey.length === 1 && queryKey[0] === 'accounts'),
   });

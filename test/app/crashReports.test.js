@@ -1,0 +1,27 @@
+import * as Sentry from '@sentry/react-native';
+import { reportCrash, startCrashReports } from '../../app/src/services/crashReports';
+import { store } from '../../app/src/store';
+import { accountSelected } from '../../app/src/store/session';
+
+test('Sentry is off without a DSN, and with one gets the account id but nothing personal', async () => {
+  const crash = new Error('Broken');
+  startCrashReports(null);
+  await reportCrash(crash);
+  expect(Sentry.init).not.toHaveBeenCalled();
+
+  startCrashReports('https://key@sentry.example/1');
+  await reportCrash(crash);
+  store.dispatch(accountSelected('account-1'));
+  expect(Sentry.captureException.mock.calls).toEqual([[crash]]);
+  expect(Sentry.setTag).toHaveBeenLastCalledWith('account_id', 'account-1');
+
+  const [[{ beforeSend }]] = Sentry.init.mock.calls;
+  const sent = beforeSend({
+    user: { email: 'mia@example.com' },
+    request: { url: '/markets?q=mia' },
+    contexts: { device: { name: 'Mia’s iPhone', model: 'iPhone17,1' } },
+    exception: { values: [{ type: 'Error', value: 'No bank account 062-000 12345678 for mia@example.com' }] },
+  });
+  expect(JSON.stringify(sent)).not.toMatch(/mia|1234/i);
+  expect(sent.exception.values[0].value).toBe('No bank account [number] for [e-mail]');
+});

@@ -1,0 +1,61 @@
+import { approveWithPassword, DESKTOP, expect, test } from './support/fixtures.js';
+
+test.use({ viewport: DESKTOP });
+
+/** Gives the browser a fingerprint reader, and a function that says whether it recognises the user. */
+async function addAuthenticator(page) {
+  const devtools = await page.context().newCDPSession(page);
+  await devtools.send('WebAuthn.enable');
+  const { authenticatorId } = await devtools.send('WebAuthn.addVirtualAuthenticator', {
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
+  });
+  return isUserVerified => devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
+}
+
+test('a passkey is set up once, then approves orders, and a failed one sends nothing', async ({
+  page,
+  brolga,
+  signIn,
+}) => {
+  await brolga.pin('VOO', '500');
+  const setRecognised = await addAuthenticator(page);
+  const methods = [];
+  page.on(
+    'request',
+    request => request.url().endsWith('/submit') && methods.push(request.postDataJSON().approval.method),
+  );
+
+  async function confirmBuy(qty) {
+    await page.getByRole('textbox', { name: 'Quantity (units)' }).fill(qty);
+    await page.getByRole('button', { name: 'Confirm buy' }).click();
+  }
+
+  const investor = await signIn('/trade/VOO');
+  await confirmBuy('1');
+  await expect(page.getByRole('heading', { name: 'Set up a passkey' })).toBeVisible();
+  await approveWithPassword(page, investor);
+  await expect(page).toHaveURL(/\/orders\//);
+
+  await page.goBack();
+  await setRecognised(false);
+  await confirmBuy('2');
+  await expect(page.getByText('Nothing was sent.')).toBeVisible();
+  expect(methods).toEqual(['passkey']);
+
+  await setRecognised(true);
+  await page.getByRole('button', { name: 'Try again' }).click();
+  await expect(page).toHaveURL(/\/orders\//);
+  expect(methods).toEqual(['passkey', 'passkey']);
+
+  await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Security' }).click();
+  await page.getByRole('button', { name: /^Remove / }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
+  await expect.poll(async () => (await investor.get('/me/keys')).body.items).toEqual([]);
+});

@@ -1,0 +1,42 @@
+import { expect, test } from './support/fixtures.js';
+
+test.use({ serviceWorkers: 'allow' });
+
+test('Acceptance check 9: offline, Instrument Detail shows the cached quote with its time, and Buy is disabled', async ({
+  page,
+  context,
+  brolga,
+  signIn,
+}) => {
+  const price = text => page.getByText(text).filter({ visible: true }).first();
+  const buy = page.getByRole('button', { name: 'Buy', exact: true });
+  const stored = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
+
+  async function expectCachedQuote() {
+    await expect(page.getByText(/Price as of .*\d\d:\d\d/)).toBeVisible();
+    await expect(price('431.17')).toBeVisible();
+    await expect(buy).toBeDisabled();
+  }
+
+  await brolga.pin('MSFT', '431.17');
+  const investor = await brolga.investor({ cash: { USD: '5000' } });
+  await investor.put('/watchlist/MSFT');
+  await signIn('/', investor);
+  await expect(price('431.17')).toBeVisible();
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+
+  await context.setOffline(true);
+  await page.getByRole('button', { name: /MSFT/ }).click();
+  await expectCachedQuote();
+
+  await test.step('also when the app is opened without a network', async () => {
+    await expect.poll(stored).toMatch(/Microsoft.*431\.17/);
+    await page.reload();
+    await expectCachedQuote();
+  });
+
+  await brolga.pin('MSFT', '433.08');
+  await context.setOffline(false);
+  await expect(price('433.08')).toBeVisible();
+  await expect(buy).toBeEnabled();
+});
