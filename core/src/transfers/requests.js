@@ -96,3 +96,5 @@ export const DISMISSALS = {
   not_a_deposit: "Not a customer's deposit",
   duplicate: 'Already credited',
 };
+
+export const paymentFileName = batch => `brolga-payments-${batch.seq}.${batch.currency === 'AUD' ? 'aba' : 'csv'}`;

@@ -3,7 +3,7 @@ import Aba from 'aba-generator';
 import { sydneyDate } from '#core/calendar/dates';
 import { dec, sumOf } from '#core/money';
 import { found, Refusal } from '#core/refusal';
-import { MAX_PAYMENT } from '#core/transfers/requests';
+import { MAX_PAYMENT, paymentFileName } from '#core/transfers/requests';
 import { csvHeading, csvLines, download } from '../http/download.js';
 import { transferCommand } from './bookedTransfer.js';
 
@@ -119,8 +119,8 @@ export async function downloadBatch({ db, settings }, id) {
   const payments = await db.query(PAYMENTS, [id]);
   if (payments.length === 0)
     throw new Refusal('nothing_waiting', 'Every payment in this batch is already done or failed');
-  const name = `brolga-payments-${batch.seq}`;
+  const filename = paymentFileName(batch);
   return batch.currency === 'AUD'
-    ? download(abaFile(settings, batch, payments), { type: 'text/plain; charset=us-ascii', filename: `${name}.aba` })
-    : download(csvFile(batch, payments), { type: 'text/csv; charset=utf-8', filename: `${name}.csv` });
+    ? download(abaFile(settings, batch, payments), { type: 'text/plain; charset=us-ascii', filename })
+    : download(csvFile(batch, payments), { type: 'text/csv; charset=utf-8', filename });
 }

@@ -5,6 +5,7 @@ import { openPath } from '../../navigation';
 import { AdviceNotice, Button, ListRow, Panel, QueryView, Row, Screen, Section, Stat, StatRow } from '../../shared';
 import { useMask } from '../accounts/masking';
 import { useAccountOf, useRecord } from '../cash/queries';
+import { FOOTER_WIDTH } from '../cash/SubmitFooter';
 import { Allocation, Gain, SourceHeading } from '../plans/Allocation';
 import { Columns } from '../plans/Columns';
 import { DeleteButton } from '../plans/DeleteButton';
@@ -15,7 +16,7 @@ export function BasketScreen({ route }) {
   const query = useRecord('baskets', route.params.id);
   const basket = query.data;
   const footer = basket && (
-    <Row>
+    <Row style={FOOTER_WIDTH}>
       <Button grow variant="secondary" title={t('edit')} onPress={() => openPath(`/baskets/${basket.id}/edit`)} />
       <Button grow title={t('invest')} onPress={() => openPath(`/baskets/${basket.id}/invest`)} />
     </Row>

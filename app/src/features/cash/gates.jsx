@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { Fragment, useLayoutEffect } from 'react';
+import { useLayoutEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryView, Screen } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
@@ -36,7 +36,7 @@ export function WithRealAccount({ title, check, children }) {
   }, [linkedId, select]);
 
   const refusal = account && refusalFrom(() => check?.(account));
-  if (account && !refusal) return <Fragment key={account.id}>{children(account)}</Fragment>;
+  if (account && !refusal) return children(account);
   return (
     <Screen title={title} width="narrow">
       <AccountSwitcher realOnly />

@@ -21,6 +21,7 @@ import {
 import { space } from '../../theme';
 import { useMask } from '../accounts/masking';
 import { useAccountOf } from '../cash/queries';
+import { FOOTER_WIDTH } from '../cash/SubmitFooter';
 import { Allocation, SourceHeading } from './Allocation';
 import { Columns } from './Columns';
 import { DeleteButton } from './DeleteButton';
@@ -57,7 +58,7 @@ function MainActions({ plan }) {
   const isOffline = useIsOffline();
   const [title, icon, state] = plan.state === 'active' ? ['pause', 'pause', 'paused'] : ['resume', 'play', 'active'];
   return (
-    <Row>
+    <Row style={FOOTER_WIDTH}>
       {!plan.has_ended && (
         <Button
           grow

@@ -181,8 +181,8 @@ export const strings = {
     earlier: 'Show earlier runs',
     legs: 'Orders',
     placedAt: 'Placed {{when}}',
-    share: 'Share {{share}}',
-    plusFees: 'Share {{share}} · fees {{fees}}',
+    share: '{{share}} allotted',
+    plusFees: '{{share}} allotted · {{fees}} fees',
     queued: 'Queued until {{when}}',
     orderStatus: {
       submitted: 'Submitted',
