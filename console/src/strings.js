@@ -3,6 +3,7 @@ export const consoleStrings = {
   pageTitle: '{{title}} · Brolga console',
   noMatches: { title: 'Nothing matches', message: 'Check the spelling, or try fewer words.' },
   unreachable: 'Brolga did not answer. Check your connection and try again.',
+  isThisRight: 'Is this right?',
   required: 'This is needed',
   signIn: {
     title: 'Operations console',

@@ -1,3 +1,4 @@
+import { readTypedNumber } from '@brolga/core/typedNumber';
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { createContext, useContext, useState } from 'react';
@@ -15,6 +16,7 @@ import {
   showToast,
   Text,
   TextField,
+  useConfirm,
   validateWith,
 } from '../kit';
 
@@ -27,11 +29,14 @@ const CONTROLS = {
   checkbox: Checkbox,
 };
 
+const read = (type, value) => (type === 'number' ? readTypedNumber(value).value : (value.trim?.() ?? value));
+
 const OpenActionContext = createContext(null);
 
 /**
  * Asks for `fields`, then calls `run(values)` without the ones left empty, and shows the `message` that it gives.
  * A field is `{ name, label, type, value, optional, when(values) }` and any props of its control.
+ * For what cannot be undone, `readBack(values)` says what will happen, and the reviewer confirms it.
  */
 export function ActionDialog({
   title,
@@ -40,19 +45,19 @@ export function ActionDialog({
   schema,
   confirmTitle = title,
   destructive,
+  readBack,
   done,
   run,
   onDone,
   onClose,
 }) {
   const { t } = useTranslation();
+  const confirm = useConfirm();
   const shownFor = values => fields.filter(field => field.when?.(values) ?? true);
   const isBlank = value => String(value).trim() === '';
   const filled = values =>
     Object.fromEntries(
-      shownFor(values).flatMap(({ name }) =>
-        isBlank(values[name]) ? [] : [[name, values[name].trim?.() ?? values[name]]],
-      ),
+      shownFor(values).flatMap(({ name, type }) => (isBlank(values[name]) ? [] : [[name, read(type, values[name])]])),
     );
 
   const action = useMutation({
@@ -68,13 +73,18 @@ export function ActionDialog({
       fields.map(({ name, type, value }) => [name, value ?? (type === 'checkbox' ? false : '')]),
     ),
     validate(values) {
-      const missing = shownFor(values).filter(field => !field.optional && isBlank(values[field.name]));
+      const problemOf = ({ name, type, optional }) =>
+        isBlank(values[name]) ? !optional && t('required') : type === 'number' && readTypedNumber(values[name]).problem;
+      const faulty = shownFor(values).filter(problemOf);
       return {
-        ...Object.fromEntries(missing.map(({ name }) => [name, t('required')])),
+        ...Object.fromEntries(faulty.map(field => [field.name, problemOf(field)])),
         ...(schema && validateWith(schema, filled)(values)),
       };
     },
-    onSubmit: values => !action.isPending && action.mutate(values),
+    async onSubmit(values) {
+      if (readBack && !(await confirm({ title: t('isThisRight'), message: readBack(filled(values)) }))) return;
+      if (!action.isPending) action.mutate(values);
+    },
   });
 
   const shown = shownFor(form.values);

@@ -17,12 +17,8 @@ export const isEditable = ({ status }) => ['draft', 'more_needed', 'rejected'].i
 export const queueOf = kind => (isEntity(kind) && 'entities') || (kind === 'identity' ? 'identities' : null);
 export const numberNameOf = kind => (kind === 'company' ? 'ACN' : 'ABN');
 
-export const taxStatusesOf = kind => [
-  'tfn',
-  'exempt',
-  ...(kind === 'identity' ? ['foreign_resident'] : []),
-  'not_provided',
-];
+const OWN_TAX_STATUSES = { identity: ['foreign_resident'], smsf: ['abn'], trust: ['abn'], company: [] };
+export const taxStatusesOf = kind => ['tfn', ...OWN_TAX_STATUSES[kind], 'exempt', 'not_provided'];
 
 /** Who an entity must name: what its officers are called, and whether it has members or owners. */
 export function structureOf(kind, { trustee_kind: trusteeKind }) {

@@ -71,16 +71,16 @@ const SCHEMAS = {
     }),
 };
 
-/** Runs a schema, and gives `cleaned` values or `problems`: the first message for each dotted field path. */
-export function checkWith(schema, values) {
-  const { data, error } = schema.safeParse(values);
+/**
+ * Gives a step's `cleaned` values, or its `problems`: the first message for each dotted field path.
+ * `details` is a draft, and `context` is `{ kind, today, holder: { legal_name, dob, email } }`.
+ */
+export function checkStep(step, details, context) {
+  const { data, error } = SCHEMAS[step](details, context).safeParse(details);
   const problems = {};
   for (const { path, message } of error?.issues ?? []) problems[path.join('.')] ??= message;
   return { cleaned: data, problems };
 }
-
-/** `details` is a draft. `context` is `{ kind, today, holder: { legal_name, dob, email } }`. */
-export const checkStep = (step, details, context) => checkWith(SCHEMAS[step](details, context), details);
 
 export function checkApplication(details, context) {
   const checks = STEPS[context.kind].map(step => checkStep(step, details, context));

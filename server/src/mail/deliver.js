@@ -1,11 +1,12 @@
 const BATCH = 20;
-// Longer than a batch can take, so no other process sends the same mail meanwhile.
+// No other process sends a claimed mail for this long. After a crash, it is then sent again.
 const CLAIM_MS = 3 * 60_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
 
+// What expires soonest goes first, so a sign-in code never waits behind a day's confirmations.
 const CLAIM_SQL = `
   WITH due AS MATERIALIZED (
-    SELECT id FROM mail_outbox WHERE due_at <= $1 ORDER BY due_at, id LIMIT ${BATCH} FOR UPDATE SKIP LOCKED
+    SELECT id FROM mail_outbox WHERE due_at <= $1 ORDER BY expires_at, id LIMIT ${BATCH} FOR UPDATE SKIP LOCKED
   ), claimed AS (
     UPDATE mail_outbox SET due_at = $2, attempts = attempts + 1 WHERE id IN (SELECT id FROM due) RETURNING *
   )

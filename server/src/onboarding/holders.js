@@ -28,13 +28,13 @@ export function createHolders(ctx) {
     holderNames,
     holderName: async account => (await holderNames([account])).get(account.id),
 
-    /** Whether a TFN or an exemption was quoted. */
+    /** Whether a TFN, an ABN in its place, or an exemption was quoted. */
     async hasTaxNumber(account) {
       const where = isEntity(account.type)
         ? { account_id: account.id }
         : { user_id: account.user_id, kind: 'identity' };
       const application = await db.models.Application.findOne({ where, attributes: ['details'], raw: true });
-      return ['tfn', 'exempt'].includes(application?.details.tax_status);
+      return ['tfn', 'abn', 'exempt'].includes(application?.details.tax_status);
     },
 
     async entityDetails(account) {

@@ -1,5 +1,4 @@
 import { sydneyDate } from '#core/calendar/dates';
-import { formatAddress } from '#core/onboarding/fields';
 import { MAX_DOCUMENT_BYTES } from '#core/onboarding/kinds';
 import { found } from '#core/refusal';
 import { listOf } from '../http/paging.js';
@@ -122,7 +121,6 @@ export function addApplicantRoutes(ctx) {
         ...identity,
         ...identity.details,
         country: address.country,
-        address: formatAddress(address),
         id_doc_path: document ? `/v1/documents/${document}` : null,
       };
     },

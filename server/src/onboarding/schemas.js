@@ -50,7 +50,7 @@ export const identitySchema = z
     legal_name: z.string(),
     dob: z.string(),
     country: z.string(),
-    address: z.string(),
+    address: draftSchema.shape.address,
     tax_status: z.string(),
     id_doc_path: text,
     review_note: text,

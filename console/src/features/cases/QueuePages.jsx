@@ -1,4 +1,4 @@
-import { STATUS_TONES } from '@brolga/core/onboarding/answers';
+import { STATUS_TONES } from '@brolga/core/onboarding/words';
 import { formatIdentifier } from '@brolga/core/onboarding/identifiers';
 import { useTranslation } from 'react-i18next';
 import { Badge, formatFullMoment } from '../../kit';

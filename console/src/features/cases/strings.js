@@ -1,4 +1,4 @@
-import { FORM_WORDS } from '@brolga/core/onboarding/answers';
+import { FORM_WORDS } from '@brolga/core/onboarding/words';
 
 export const strings = {
   ...FORM_WORDS,

@@ -42,6 +42,11 @@ export function CorporateActionsPage() {
     SHOWN_TERMS.filter(name => terms[name])
       .map(name => t(`actions.terms.${name}`, { value: terms[name] }))
       .join(' · ');
+  function readBack({ symbol, to, from, date, pay_date: due = date, ...terms }) {
+    const when = due ? t('actions.appliesOn', { date: formatDate(due) }) : t('actions.appliesNow');
+    const what = describeTerms({ terms: { ...terms, ratio: to && { to, from } } });
+    return [symbol.toUpperCase(), what, when].filter(Boolean).join(' · ');
+  }
   const statusOf = ({ applied_at: appliedAt, due_at: dueAt }) => (
     <Badge
       tone={appliedAt ? 'gain' : 'gold'}
@@ -85,6 +90,7 @@ export function CorporateActionsPage() {
             message: t('actions.about'),
             confirmTitle: t('actions.record'),
             fields: labelled(t, [{ name: 'symbol', hint: t('hints.symbol') }, ...fields]),
+            readBack,
             run: input => runOperation(operation, input),
           }}
         />

@@ -118,6 +118,8 @@ export const strings = {
       franked_pct: '{{value}}% franked',
       withholding_pct: '{{value}}% withheld',
     },
+    appliesOn: 'Applies on {{date}}',
+    appliesNow: 'Applies now, and cannot be undone',
     applied: 'Applied {{time}}',
     due: 'Due {{time}}',
     withdraw: 'Withdraw',

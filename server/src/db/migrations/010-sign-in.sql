@@ -5,7 +5,7 @@ CREATE TABLE mail_outbox (
   due_at timestamptz NOT NULL,
   expires_at timestamptz NOT NULL
 );
-CREATE INDEX ON mail_outbox (due_at);
+CREATE INDEX ON mail_outbox (expires_at, id);
 
 CREATE TABLE logins (
   user_id uuid PRIMARY KEY REFERENCES users,

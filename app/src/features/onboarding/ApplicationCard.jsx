@@ -1,0 +1,61 @@
+import { isEditable } from '@brolga/core/onboarding/kinds';
+import { STATUS_TONES } from '@brolga/core/onboarding/words';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Badge, Banner, Button, formatMoment, IconCircle, ListRow, Panel, Row, Text, useConfirm } from '../../shared';
+import { KIND_ICONS } from './kindIcons';
+import { applicationPath, useWithdrawApplication } from './queries';
+
+function WithdrawButton({ application }) {
+  const { t } = useTranslation('onboarding');
+  const confirm = useConfirm();
+  const withdraw = useWithdrawApplication();
+  const word = key => t(`withdraw.${key}`, { context: application.status });
+  async function ask() {
+    const question = {
+      title: word('title'),
+      message: word('message'),
+      confirmTitle: word('action'),
+      destructive: true,
+    };
+    if (await confirm(question)) withdraw.mutate(application);
+  }
+  return <Button title={word('action')} size="small" variant="outline" loading={withdraw.isPending} onPress={ask} />;
+}
+
+export function ApplicationCard({ application }) {
+  const { t } = useTranslation('onboarding');
+  const { kind, status, name, review_note: note } = application;
+  const kindName = t(`names.${kind}`);
+  const progress =
+    status === 'pending' &&
+    (kind === 'individual' ? t('afterIdentity') : t('submittedAt', { time: formatMoment(application.submitted_at) }));
+
+  return (
+    <Panel role="group" aria-label={name ?? kindName} gap={2} style={{ paddingVertical: 2 }}>
+      <ListRow
+        padded={false}
+        leading={<IconCircle icon={KIND_ICONS[kind]} fill="page" />}
+        title={name ?? kindName}
+        subtitle={name && kindName}
+        trailing={<Badge title={t(`statuses.${status}`, { context: kind })} tone={STATUS_TONES[status]} />}
+      />
+      {Boolean(note) && <Banner tone="warning" title={t('reviewerSays')} message={note} />}
+      {(isEditable(application) || (progress && kind !== 'identity')) && (
+        <Row>
+          <Text variant="small" tone="muted" grow>
+            {progress}
+          </Text>
+          {kind !== 'identity' && <WithdrawButton application={application} />}
+          {isEditable(application) && (
+            <Button
+              title={t(status === 'draft' ? 'resume' : 'fix')}
+              size="small"
+              onPress={() => openPath(applicationPath(application))}
+            />
+          )}
+        </Row>
+      )}
+    </Panel>
+  );
+}

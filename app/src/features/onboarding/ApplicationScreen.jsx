@@ -1,0 +1,113 @@
+import { isEditable } from '@brolga/core/onboarding/kinds';
+import { useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Banner, Button, FieldError, ProgressBar, QueryView, Screen, Stack } from '../../shared';
+import { DisclosureGate } from '../disclosures/DisclosureGate';
+import { useDisclosure } from '../disclosures/queries';
+import { ApplicationContext } from './fields/context';
+import { OnboardingScreen } from './OnboardingScreen';
+import { useApplication } from './queries';
+import { StepHeading } from './StepHeading';
+import { DeclarationsStep } from './steps/DeclarationsStep';
+import { EntityStep, EvidenceStep, PartiesStep, TrusteeStep } from './steps/entitySteps';
+import { AboutStep, HomeStep, PhotoStep, TaxStep } from './steps/identitySteps';
+import { PeopleStep } from './steps/PeopleStep';
+import { ReviewStep } from './steps/ReviewStep';
+import { useApplicationForm } from './useApplicationForm';
+
+const STEP_VIEWS = {
+  about: AboutStep,
+  home: HomeStep,
+  tax: TaxStep,
+  photo: PhotoStep,
+  entity: EntityStep,
+  parties: PartiesStep,
+  trustee: TrusteeStep,
+  people: PeopleStep,
+  evidence: EvidenceStep,
+  declarations: DeclarationsStep,
+  review: ReviewStep,
+};
+
+function Footer({ state: { application, form, isLast, isUploading, autosave, submission } }) {
+  const { t } = useTranslation('onboarding');
+  return (
+    <>
+      {submission.isError && <Banner tone="error" message={submission.error.message} />}
+      {autosave.error && !submission.isError && (
+        <Banner
+          tone="error"
+          title={t('form.notSaved')}
+          message={autosave.error.message}
+          action={{ title: t('form.saveAgain'), onPress: autosave.save }}
+        />
+      )}
+      {form.submitCount > 0 && !form.isValid && <FieldError>{form.errors.group ?? t('form.fixAbove')}</FieldError>}
+      <Button
+        title={isLast ? t('form.submit', { context: application.review_note && 'again' }) : t('form.next')}
+        loading={submission.isPending || isUploading}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}
+
+function ApplicationForm({ application }) {
+  const { t } = useTranslation('onboarding');
+  const state = useApplicationForm(application);
+  const disclosure = useDisclosure('general');
+  const scroller = useRef(null);
+  const { step, index, total } = state;
+  const { kind, review_note: note } = application;
+  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
+
+  const progress = t('form.progress', { number: index + 1, total });
+  const frame = {
+    title: t(`names.${kind}`),
+    width: 'narrow',
+    onBack: state.goBack,
+    ...(total > 1 && {
+      subtitle: progress,
+      header: (
+        <Stack padded>
+          <ProgressBar label={progress} value={index + 1} total={total} />
+        </Stack>
+      ),
+    }),
+  };
+  if (state.isLast && !disclosure.data?.accepted) {
+    return (
+      <Screen {...frame} scroll={false}>
+        <DisclosureGate kind="general" />
+      </Screen>
+    );
+  }
+
+  const Step = STEP_VIEWS[step];
+  return (
+    <ApplicationContext value={state}>
+      <Screen {...frame} scrollRef={scroller} footer={<Footer state={state} />}>
+        <StepHeading title={t(`steps.${step}`, { context: kind })} about={t(`about.${step}`, { context: kind })} />
+        {Boolean(note) && <Banner tone="warning" title={t('reviewerSays')} message={note} />}
+        <Step />
+      </Screen>
+    </ApplicationContext>
+  );
+}
+
+/** Chooses once, so that a form is never swept away while someone is using it. */
+function OpenedApplication({ application }) {
+  const [opened] = useState(application);
+  return isEditable(opened) ? <ApplicationForm application={opened} /> : <OnboardingScreen />;
+}
+
+export function ApplicationScreen({ route }) {
+  const { t } = useTranslation('onboarding');
+  const query = useApplication(route.params.id);
+  if (query.data) return <OpenedApplication key={query.data.id} application={query.data} />;
+  return (
+    <Screen title={t('title')} width="narrow">
+      <QueryView query={query} />
+    </Screen>
+  );
+}

@@ -1,0 +1,95 @@
+import { stageOf } from '@brolga/core/onboarding/stage';
+import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
+import { Button, IconCircle, Panel, QueryView, Screen, Section, Text, Timeline } from '../../shared';
+import { space } from '../../theme';
+import { ApplicationCard } from './ApplicationCard';
+import { applicationPath, useApplications, useStartApplication } from './queries';
+
+const ACCOUNT_TYPE = '/onboarding/account-type';
+
+const STAGES = {
+  identify: { reached: 0, icon: 'card-account-details-outline' },
+  choose: { reached: 1, icon: 'wallet-outline', path: ACCOUNT_TYPE },
+  finish: { reached: 1, icon: 'pencil-outline' },
+  fix: { reached: 2, icon: 'alert-outline' },
+  wait: { reached: 2, icon: 'clock-outline', path: '/markets' },
+  done: { reached: 3, icon: 'chart-line', path: '/' },
+};
+
+function Journey({ stage }) {
+  const { t } = useTranslation('onboarding');
+  const { reached } = STAGES[stage];
+  const steps = ['identify', 'choose', 'wait', 'done'].map((name, index) => ({
+    ...t(`journey.${name}`, { returnObjects: true }),
+    ...(index >= reached && { icon: STAGES[name].icon, tone: 'gold', isAhead: index > reached }),
+  }));
+  return (
+    <Section title={t('journey.title')} gap={space.md}>
+      <Timeline label={t('journey.title')} steps={steps} />
+    </Section>
+  );
+}
+
+function Standing({ applications }) {
+  const { t } = useTranslation('onboarding');
+  const { stage } = stageOf(applications);
+  return (
+    <>
+      <Panel gradient role="status" style={{ padding: space.lg }}>
+        <IconCircle icon={STAGES[stage].icon} tone="gold" fill="page" size={48} />
+        <Text variant="price" heading>
+          {t(`stages.${stage}.title`)}
+        </Text>
+        <Text tone="muted">{t(`stages.${stage}.message`)}</Text>
+      </Panel>
+      {stage !== 'identify' && (
+        <Section title={t('applications')}>
+          {applications.map(application => (
+            <ApplicationCard key={application.id} application={application} />
+          ))}
+          {applications.length > 1 && (
+            <Button
+              title={t('another')}
+              icon="plus"
+              size="medium"
+              variant="secondary"
+              onPress={() => openPath(ACCOUNT_TYPE)}
+            />
+          )}
+        </Section>
+      )}
+      {stage !== 'done' && <Journey stage={stage} />}
+    </>
+  );
+}
+
+function NextStepButton({ applications }) {
+  const { t } = useTranslation('onboarding');
+  const start = useStartApplication();
+  const { stage, application } = stageOf(applications);
+  const path = STAGES[stage].path ?? (application && applicationPath(application));
+  return (
+    <Button
+      title={t(`stages.${stage}.action`, { context: application && 'begun' })}
+      loading={start.isPending}
+      onPress={() => (path ? openPath(path) : start.mutate('identity'))}
+    />
+  );
+}
+
+/** Where the user's identity check and each account application stand, and what comes next. */
+export function OnboardingScreen() {
+  const { t } = useTranslation('onboarding');
+  const query = useApplications();
+  return (
+    <Screen
+      title={t('title')}
+      width="narrow"
+      onRefresh={query.refetch}
+      footer={query.data && <NextStepButton applications={query.data} />}
+    >
+      <QueryView query={query}>{applications => <Standing applications={applications} />}</QueryView>
+    </Screen>
+  );
+}

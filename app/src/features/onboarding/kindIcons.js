@@ -1,0 +1,7 @@
+export const KIND_ICONS = {
+  identity: 'card-account-details-outline',
+  individual: 'account-outline',
+  smsf: 'piggy-bank-outline',
+  trust: 'account-group-outline',
+  company: 'domain',
+};

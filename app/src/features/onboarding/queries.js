@@ -1,0 +1,53 @@
+import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { openPath } from '../../navigation';
+import { api } from '../../services/api';
+import { showToast } from '../../shared';
+
+// Birth dates, addresses and TFNs are never written to the device.
+const NEVER_STORED = { meta: { persist: false } };
+
+export const UPLOAD_KEY = ['upload document'];
+
+export const applicationPath = ({ id }) => `/applications/${id}`;
+
+export const useApplications = () =>
+  useQuery({ queryKey: ['me', 'applications'], queryFn: () => api.get('/applications'), select: list => list.items });
+
+export const useIdentity = () =>
+  useQuery({ queryKey: ['me', 'identity'], queryFn: () => api.get('/me/identity'), ...NEVER_STORED });
+
+/** Read afresh each time, since a form that began from an old copy would save over newer answers. */
+export const useApplication = id =>
+  useQuery({
+    queryKey: ['application', id],
+    queryFn: () => api.get(applicationPath({ id })),
+    gcTime: 0,
+    ...NEVER_STORED,
+  });
+
+export function useRefreshApplications() {
+  const client = useQueryClient();
+  return () => Promise.all(['me', 'accounts'].map(key => client.invalidateQueries({ queryKey: [key] })));
+}
+
+const showFailure = error => showToast(error.message);
+
+/** Begins or resumes an application of a kind, and opens its form. */
+export function useStartApplication(opening) {
+  const refresh = useRefreshApplications();
+  return useMutation({
+    mutationFn: kind => api.post('/applications', { kind }),
+    onSuccess(application) {
+      refresh();
+      openPath(applicationPath(application), opening);
+    },
+    onError: showFailure,
+  });
+}
+
+export const useWithdrawApplication = () =>
+  useMutation({
+    mutationFn: application => api.delete(applicationPath(application)),
+    onSettled: useRefreshApplications(),
+    onError: showFailure,
+  });

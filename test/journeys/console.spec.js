@@ -1,0 +1,66 @@
+import { mailedCode } from '../support/mailedCode.js';
+import { openConsole, signedInReviewer } from '../support/reviewer.js';
+import { button, next, textbox } from './support/applying.js';
+import { DESKTOP, expect, test } from './support/fixtures.js';
+
+test.use({ viewport: DESKTOP });
+
+/** Opens an action's dialog from `opener`, fills it in and confirms it. */
+async function act(page, opener, confirm, fields = {}) {
+  await opener.click();
+  const dialog = page.getByRole('dialog');
+  for (const [label, value] of Object.entries(fields)) await dialog.getByLabel(label, { exact: true }).fill(value);
+  await button(dialog, confirm).click();
+}
+
+test('a reviewer signs in with a password and a mailed code, restricts an account, finds that in the log and signs out', async ({
+  page,
+  brolga,
+}) => {
+  const { email, password } = await signedInReviewer(brolga);
+  const ann = await brolga.investor();
+  await page.goto('/console/customers');
+  await textbox(page, 'Work e-mail').fill(email);
+  await page.getByLabel('Password', { exact: true }).fill(password);
+  await next(page);
+  await expect(page.getByText('We sent a six-digit code')).toBeVisible();
+  await page.getByLabel('Code', { exact: true }).fill(await mailedCode(brolga, email));
+
+  await page.getByRole('button', { name: ann.email }).click();
+  await act(page, button(page, 'Restrict'), 'Restrict', { Reason: 'Court order' });
+  await expect(button(page, 'Lift restriction')).toBeVisible();
+  expect((await ann.draft({ symbol: 'VOO', qty: '1' })).body.code).toBe('account_restricted');
+
+  await button(page, 'Log').last().click();
+  await expect(page.getByRole('main')).toContainText(`${email}restrict${ann.account_id}`);
+  await button(page, 'You').click();
+  await button(page, 'Sign out').click();
+  await expect(textbox(page, 'Work e-mail')).toBeVisible();
+  expect((await page.request.get('/v1/console/me')).status()).toBe(401);
+});
+
+test('a reviewer halts and resumes an instrument, records and withdraws a split, and resolves an exception', async ({
+  page,
+  brolga,
+}) => {
+  const ann = await brolga.investor();
+  const refusal = async () => (await ann.draft({ symbol: 'BHP', qty: '1' })).body.code;
+  await openConsole(page, brolga, '/halts');
+  await act(page, button(page, 'Halt trading'), 'Halt trading', { Symbol: 'bhp', Reason: 'News pending' });
+  await expect.poll(refusal).toBe('halted');
+  await act(page, button(page, 'Resume'), 'Resume');
+  await expect.poll(refusal).toBe('insufficient_cash');
+
+  await page.getByRole('tab', { name: 'Corporate actions' }).click();
+  await act(page, button(page, 'Split'), 'Record', { Symbol: 'BHP', 'Units after': '4', Date: '2040-03-01' });
+  await expect(page.getByText('BHP · 4 for 1 · Applies on 1 Mar 2040')).toBeVisible();
+  await button(page, 'Confirm').click();
+  await act(page, button(page, 'Withdraw'), 'Withdraw');
+  await expect(page.getByText('4 for 1')).toBeHidden();
+
+  await brolga.ctx.exceptions.raise({ kind: 'stray_report', message: 'A report fits no order' });
+  await page.getByRole('tab', { name: 'Exceptions' }).click();
+  await act(page, button(page, 'Resolve').last(), 'Resolve', { 'What was done': 'The broker withdrew it' });
+  await page.getByRole('radio', { name: 'Resolved' }).click();
+  await expect(page.getByRole('main')).toContainText('The broker withdrew it');
+});
