@@ -4,7 +4,7 @@ import { accountName } from '../accounts.js';
 export function reportFilename(account, { name, format }, { year, date, scope }) {
   const unaccented = accountName(account)
     .normalize('NFKD')
-    .replace(/\p{Mark}/gu, '');
+    .replace(/[\u0300-\u036f]/g, '');
   const owner = unaccented.slice(0, 60).match(/[a-z\d]+/gi) ?? [account.type];
   return `${[...owner, ...(scope === 'crypto' ? [scope] : []), name, year ?? date].join('-').toLowerCase()}.${format}`;
 }

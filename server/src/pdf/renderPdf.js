@@ -36,7 +36,8 @@ const BLOCKS = {
   }),
   facts: ({ rows }) => ({
     table: {
-      widths: [200, '*'],
+      // As wide as a portrait page, so that on a landscape one a value stays near its label.
+      widths: [180, 319],
       dontBreakRows: true,
       body: rows.map(({ label, value, strong }) => [
         { text: typeset(label), ...(strong ? { bold: true, fillColor: PANEL } : { color: MUTED }) },

@@ -47,15 +47,27 @@ function runsOf(cell, isBold) {
   return toRuns(text).map(run => ({ text: run.text, face: [FONT_FAMILIES[run.font].normal].flat() }));
 }
 
+/** Digits are all one width, so a column of figures needs only a few measurements. */
+function createMeasure(pdf) {
+  const known = new Map();
+  return ({ text, face }) => {
+    const shape = `${face[0]} ${text.replace(/\d/g, '0')}`;
+    if (!known.has(shape))
+      known.set(
+        shape,
+        pdf
+          .font(...face)
+          .fontSize(FONT_SIZE)
+          .widthOfString(text),
+      );
+    return known.get(shape);
+  };
+}
+
 /** Text that is too wide is set smaller, never cut. */
-function drawCell(pdf, cell, { x, y, width, align, isBold }) {
+function drawCell(pdf, cell, { x, y, width, align, isBold, measure }) {
   const runs = runsOf(cell, isBold);
-  const widths = runs.map(run =>
-    pdf
-      .font(...run.face)
-      .fontSize(FONT_SIZE)
-      .widthOfString(run.text),
-  );
+  const widths = runs.map(measure);
   const natural = widths.reduce((total, each) => total + each);
   const scale = Math.min(1, width / natural);
   let left = align === 'right' ? x + width - natural * scale : x;
@@ -66,7 +78,7 @@ function drawCell(pdf, cell, { x, y, width, align, isBold }) {
   });
 }
 
-function drawSheet(pdf, { columns, rows, total }, page) {
+function drawSheet(pdf, { columns, rows, total }, page, measure) {
   const widths = shareWidth(columns, page);
   const lines = [columns.map(column => column.title), ...rows, ...(total ? [total] : [])];
   const topOf = line => TOP + line * ROW_HEIGHT;
@@ -81,7 +93,7 @@ function drawSheet(pdf, { columns, rows, total }, page) {
     let x = MARGIN + CELL_PADDING;
     cells.forEach((cell, index) => {
       const width = widths[index] - 2 * CELL_PADDING;
-      if (cell) drawCell(pdf, cell, { x, y: topOf(line + 1) - 4, width, align: columns[index].align, isBold });
+      if (cell) drawCell(pdf, cell, { x, y: topOf(line + 1) - 4, width, align: columns[index].align, isBold, measure });
       x += widths[index];
     });
   });
@@ -91,8 +103,9 @@ function drawSheet(pdf, { columns, rows, total }, page) {
 
 export function drawSchedules(pdf, sheets, page) {
   const firstPage = pdf.bufferedPageRange().count - sheets.length;
+  const measure = createMeasure(pdf);
   sheets.forEach((sheet, index) => {
     pdf.switchToPage(firstPage + index);
-    drawSheet(pdf, sheet, page);
+    drawSheet(pdf, sheet, page, measure);
   });
 }

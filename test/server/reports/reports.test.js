@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
-import { sumOf } from '#core/money';
+import { dec, sumOf } from '#core/money';
 import { canReadPdf, csvRows, openPack, pdfText } from '../../support/documents.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 import { seedTrades } from './seedTrades.js';
@@ -38,6 +38,7 @@ beforeAll(async () => {
 
   await brolga.setClock('2027-02-02T12:59:00Z');
   await operate('dividend', { symbol: 'BHP.AX', amount: '0.70', ex_date: '2027-02-01', franked_pct: '100' });
+  await operate('dividend', { symbol: 'VOO', amount: '1', ex_date: '2027-02-01' });
   await pinAll({ AUDUSD: '0.6', 'BTC-USD': '18000', VOO: '200' });
   await fund.order({ symbol: 'BTC-USD', side: 'sell', qty: '1' });
   await person.order({ symbol: 'VOO', side: 'sell', qty: '100' });
@@ -48,6 +49,7 @@ beforeAll(async () => {
   await brolga.setClock('2027-06-30T13:59:00Z');
   await pinAll({ AUDUSD: '0.4', VOO: '150' });
   await person.order({ symbol: 'VOO', side: 'sell', qty: '40' });
+  await person.patch(`/accounts/${person.account_id}`, { yield_enabled: true });
   await brolga.setClock('2027-06-30T14:00:00Z');
   await person.order({ symbol: 'VOO', side: 'sell', qty: '60' });
   await brolga.setClock('2027-07-05T02:00:00Z');
@@ -215,6 +217,32 @@ describe('the year-end pack', () => {
       is_reconciled: true,
       transaction_count: 2,
       income: { franking_credits: '30.00' },
+    });
+  });
+
+  it('gives foreign income and yield in AUD, at the rate when each was paid', async () => {
+    expect((await report(person, 'year-end?year=2027')).income).toMatchObject({
+      foreign: '400.00',
+      foreign_tax_withheld: '60.00',
+    });
+    const [paid] = openPack(await report(person, 'year-end.zip?year=2028'))['income.csv'];
+    expect(paid).toMatchObject({
+      Type: 'Yield on cash',
+      Paid: '2027-07-01',
+      'Gross (AUD)': dec(paid.Gross).div('0.4').toFixed(2),
+    });
+  });
+
+  it('follows a bust, and still reconciles', async () => {
+    const investor = await brolga.investor({ crypto: true, cash: { USD: '1000' } });
+    await investor.order({ symbol: 'BTC-USD', notional: '100' });
+    const sale = await investor.order({ symbol: 'BTC-USD', side: 'sell', notional: '50' });
+    accepted(await brolga.anonymous.post(`/sandbox/exchange/orders/${sale.id}/bust`));
+    expect(await report(investor, 'year-end?year=2028')).toMatchObject({
+      is_reconciled: true,
+      transaction_count: 1,
+      gains: { disposal_count: 0 },
+      cash: [{}, { closing: '900.00' }],
     });
   });
 

@@ -24,6 +24,7 @@ import {
   Stack,
   Stat,
   StatRow,
+  Text,
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
 import { useMask } from '../accounts/masking';
@@ -68,6 +69,9 @@ function Results({ wallet, crypto }) {
         />
         <Stat label={t('realised')} value={signed(crypto.realised_aud)} />
       </StatRow>
+      <Text variant="caption" tone="muted">
+        {t('about')}
+      </Text>
     </Panel>
   );
 }

@@ -48,6 +48,7 @@ export const strings = {
     cost: 'Cost of holdings',
     unrealised: 'Unrealised',
     realised: 'Realised, all time',
+    about: "As for tax, these follow each parcel's cost and include moves in the exchange rate.",
   },
   limit: {
     title: 'Strategy limit',

@@ -58,6 +58,7 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
           value={year}
           onChange={each => choose({ year: String(each) })}
           outlined
+          wrap
           padded={false}
         />
       )}

@@ -81,10 +81,9 @@ export async function readValuation(job, date) {
     };
   });
   const balances = await readCashAt(job, until);
-  const cash =
-    job.scope === 'crypto'
-      ? []
-      : balances.map(row => ({ ...row, value_aud: inAud(row.balance, row.currency, rate.price) }));
+  const cash = balances
+    .filter(row => job.scope !== 'crypto' && !row.balance.eq(0))
+    .map(row => ({ ...row, value_aud: inAud(row.balance, row.currency, rate.price) }));
   const parts = [...holdings, ...cash];
   const missing = parts.filter(part => part.value_aud === null).map(part => part.symbol ?? `${part.currency} cash`);
 

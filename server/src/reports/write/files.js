@@ -17,7 +17,7 @@ function documentOf(job, { title, period, createdAt, parts }) {
     title,
     createdAt,
     subtitle: [subject.holder, dates, SCOPE_NAMES[job.scope]].filter(Boolean).join(' · '),
-    footer: `${entitiesStatement(subject)} ${NOT_ADVICE}`,
+    footer: `${title} for ${subject.holder}. ${entitiesStatement(subject)} ${NOT_ADVICE}`,
     landscape: true,
     blocks: [
       isUnfinished && notice('This financial year has not ended, so these figures can still change.'),

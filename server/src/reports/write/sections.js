@@ -90,17 +90,11 @@ export const gainsSection = (gains, { account }) => ({
 
 const formatRate = rate => `AUD 1 = USD ${formatDecimal(rate, 4, 10)}`;
 
-const rateFacts = rate => [
-  fact(
-    'Exchange rate',
-    rate.price ? `${formatRate(rate.price)} (${rate.price_source}, ${formatSydneyTime(rate.price_at)})` : MISSING,
-  ),
-  fact(
-    'Published rate',
-    rate.published_price
-      ? `${formatRate(rate.published_price)} (${rate.published_source}, ${formatDate(rate.published_on)})`
-      : 'Not imported for this date',
-  ),
+const rateFacts = ({ price, price_source: source, price_at: at, ...rate }) => [
+  fact('Exchange rate', price ? formatRate(price) : MISSING),
+  price && fact('Its source and time', `${source}, ${formatSydneyTime(at)}`),
+  fact('Published rate', rate.published_price ? formatRate(rate.published_price) : 'Not imported for this date'),
+  rate.published_price && fact('Published by', `${rate.published_source}, ${formatDate(rate.published_on)}`),
 ];
 
 export function valuationSection(valuation, { title, name }) {
