@@ -4,7 +4,7 @@ export const strings = {
   switchFrom: '{{name}}. Switch account',
   open: 'Open an account',
   paperMark: 'PAPER',
-  paperNote: 'Virtual money. Nothing here is really traded.',
+  paperNote: 'Virtual money. No real trade is made.',
   virtualMoney: 'Virtual money',
   hideBalances: 'Hide balances',
   showBalances: 'Show balances',

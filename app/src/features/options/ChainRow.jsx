@@ -10,6 +10,8 @@ import { Tappable, Text } from '../../shared';
 import { makeStyles, sizes, space } from '../../theme';
 import { shown } from '../instrument/figures';
 
+export const ROW_HEIGHT = sizes.touch + 1;
+
 const COLUMNS = ['bid', 'ask', 'volume', 'interest', 'volatility'];
 const TONES = { bid: 'gain', ask: 'loss' };
 

@@ -1,8 +1,8 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, EndlessList, ListSkeleton, QueryView } from '../../shared';
+import { EmptyState, EndlessList, ListSkeleton, QueryView, Stack } from '../../shared';
 import { useOpenTicket } from '../instrument/paths';
-import { ChainRow } from './ChainRow';
+import { ChainRow, ROW_HEIGHT } from './ChainRow';
 
 function byStrike(contracts) {
   const rows = [];
@@ -14,22 +14,19 @@ function byStrike(contracts) {
   return rows;
 }
 
-function Strikes({ query, rights, rules }) {
+function Strikes({ query, height, rights, rules }) {
   const openTicket = useOpenTicket();
-  const list = useRef(null);
   const { items, underlying, underlying_price: spot } = query.data;
   const rows = useMemo(() => byStrike(items), [items]);
-  const below = spot ? rows.filter(row => Number(row.strike) < Number(spot)).length : rows.length >> 1;
-  const atTheMoney = Math.min(below, rows.length - 1);
+  const atTheMoney = spot ? rows.filter(row => Number(row.strike) < Number(spot)).length : rows.length >> 1;
+  const inView = Math.max(Math.floor(height / ROW_HEIGHT), 1);
   return (
     <EndlessList
-      ref={list}
       query={query}
       items={rows}
       keyOf={row => row.strike}
-      drawDistance={100}
-      initialScrollIndex={atTheMoney}
-      onLoad={() => list.current.scrollToIndex({ index: atTheMoney, viewPosition: 0.5, animated: false })}
+      drawDistance={2 * ROW_HEIGHT}
+      initialScrollIndex={Math.max(Math.min(atTheMoney - (inView >> 1), rows.length - inView), 0)}
       renderItem={row => (
         <ChainRow row={row} underlying={underlying} rights={rights} rules={rules} onPress={openTicket} />
       )}
@@ -41,9 +38,14 @@ function Strikes({ query, rights, rules }) {
 export function StrikeList({ query, underlying, ...rest }) {
   const { t } = useTranslation('options');
   const empty = <EmptyState icon="table-large" title={t('none.title')} message={t('none.message', { underlying })} />;
+  const [height, setHeight] = useState(0);
+  // A covered screen measures nothing, and must keep its place.
+  const measure = ({ nativeEvent }) => setHeight(known => nativeEvent.layout.height || known);
   return (
-    <QueryView query={query} skeleton={<ListSkeleton rows={8} avatar={false} />} empty={empty} quiet>
-      {({ expiry }) => <Strikes key={expiry} query={query} {...rest} />}
-    </QueryView>
+    <Stack grow onLayout={measure}>
+      <QueryView query={query} skeleton={<ListSkeleton rows={6} avatar={false} />} empty={empty} quiet>
+        {({ expiry }) => height > 0 && <Strikes key={expiry} query={query} height={height} {...rest} />}
+      </QueryView>
+    </Stack>
   );
 }

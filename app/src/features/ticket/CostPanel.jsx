@@ -20,10 +20,7 @@ export function CostPanel({ request, priced, facts: { instrument, rates, session
 
   return (
     <Panel role="group" aria-label={t('label')} gap={6}>
-      <ValueRow
-        label={factors ? `${t(`cost.${side}`)} (${factors.filter(Boolean).join(' × ')})` : t(`cost.${side}`)}
-        value={figure('cost')}
-      />
+      <ValueRow label={t(`cost.${side}`)} hint={factors?.filter(Boolean).join(' × ')} value={figure('cost')} />
       {instrument.class === 'crypto' && (
         <ValueRow label={t('spread', { percent: formatPercent(rates.crypto_spread_pct) })} value={figure('spread')} />
       )}

@@ -57,7 +57,6 @@ export function StepperField({ label, value, onChange, onBlur, step = 1, onStep,
           placeholderTextColor={colors.muted}
           inputMode={whole ? 'numeric' : 'decimal'}
           autoComplete="off"
-          selectTextOnFocus
           style={[field.input, styles.input]}
           {...focusHandlers}
         />

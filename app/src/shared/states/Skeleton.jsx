@@ -1,11 +1,8 @@
-import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Animated, View } from 'react-native';
+import { View } from 'react-native';
 import { sizes, space, useTheme } from '../../theme';
 import { Row, Stack } from '../basics/layout';
-import { animateTo } from '../motion';
-
-const HALF_PULSE = { duration: 600, isInteraction: false };
+import { Pulse } from './Pulse';
 
 /** One grey shape of a skeleton. */
 export function Bone({ width = '100%', height = 14, radius = 6, style }) {
@@ -16,21 +13,15 @@ export function Bone({ width = '100%', height = 14, radius = 6, style }) {
 /** Pulses its Bones, and tells a screen reader that something is loading. */
 export function Skeleton({ gap = space.md, padded, style, children }) {
   const { t } = useTranslation('kit');
-  const [opacity] = useState(() => new Animated.Value(1));
-  useEffect(() => {
-    const pulse = Animated.loop(Animated.sequence([0.45, 1].map(level => animateTo(opacity, level, HALF_PULSE))));
-    pulse.start();
-    return () => pulse.stop();
-  }, [opacity]);
   return (
-    <Animated.View
+    <Pulse
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[{ gap, opacity }, padded && { paddingHorizontal: space.gutter }, style]}
+      style={[{ gap }, padded && { paddingHorizontal: space.gutter }, style]}
     >
       {children}
-    </Animated.View>
+    </Pulse>
   );
 }
 
