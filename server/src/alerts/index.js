@@ -1,5 +1,5 @@
 import { DECIMAL, INSTANT, serial, TEXT, UUID, uuidKey } from '../db/columns.js';
-import { createAlert, followCorporateAction } from './manageAlerts.js';
+import { followCorporateAction } from './manageAlerts.js';
 import { addAlertRoutes } from './routes.js';
 import { watchLevels } from './watchLevels.js';
 
@@ -22,7 +22,6 @@ function setup(ctx) {
 
   return {
     ...watchLevels(ctx),
-    create: (userId, fields) => createAlert(ctx, userId, fields),
     onCorporateAction: action => followCorporateAction(ctx, action),
     exportUser: async user => ({
       alerts: await Alert.findAll({ where: { user_id: user.id }, order: ['seq'], raw: true }),

@@ -1,20 +1,20 @@
-import { useQuote } from '../../hooks';
-import { AdviceNotice, BigFigure, Change, QueryView, Row, Screen, Stack } from '../../shared';
-import { space } from '../../theme';
-import { dayChangeOf, shown, titleOf } from '../instrument/figures';
+import { useIsOffline } from '../../hooks';
+import { AdviceNotice, QueryView, Screen, Stack } from '../../shared';
+import { Greyed, space } from '../../theme';
+import { titleOf } from '../instrument/figures';
 import { useInstrument } from '../instrument/queries';
+import { LastPrice } from '../instrument/QuoteFigures';
+import { StatusBadges } from '../instrument/StatusBadges';
 import { ChartSkeleton } from './ChartSkeleton';
 import { PriceChart } from './PriceChart';
 
-function LastPrice({ instrument }) {
-  const quote = useQuote(instrument.symbol);
+function Price({ instrument }) {
   return (
-    <Row style={{ paddingRight: space.sm }}>
-      <Stack gap={0} align="flex-end">
-        <BigFigure variant="heading" value={shown(quote?.last)} unit={instrument.currency} />
-        <Change percent={dayChangeOf(quote).percent} />
+    <Greyed when={useIsOffline()}>
+      <Stack style={{ paddingHorizontal: space.sm }}>
+        <LastPrice instrument={instrument} variant="heading" />
       </Stack>
-    </Row>
+    </Greyed>
   );
 }
 
@@ -25,13 +25,18 @@ export function ChartScreen({ route }) {
     <Screen
       title={instrument ? titleOf(instrument) : route.params.symbol}
       subtitle={instrument?.name}
-      actions={instrument && <LastPrice instrument={instrument} />}
+      actions={instrument && <Price instrument={instrument} />}
       width="full"
       scroll={false}
     >
       <Stack gap={0} padded grow>
-        <QueryView query={query} skeleton={<ChartSkeleton />}>
-          {() => <PriceChart instrument={instrument} isFullScreen />}
+        <QueryView query={query} skeleton={<ChartSkeleton />} quiet>
+          {() => (
+            <>
+              <StatusBadges instrument={instrument} brief />
+              <PriceChart instrument={instrument} isFullScreen />
+            </>
+          )}
         </QueryView>
       </Stack>
       <AdviceNotice />

@@ -30,7 +30,13 @@ function ToolGroup({ group, onChoose }) {
       </Text>
       <Row gap={0} align="stretch" wrap>
         {tools.map(tool => (
-          <Tappable key={tool.id} highlight style={styles.tool} onPress={() => onChoose(tool.id)}>
+          <Tappable
+            key={tool.id}
+            testID={`tool-${tool.id}`}
+            highlight
+            style={styles.tool}
+            onPress={() => onChoose(tool.id)}
+          >
             <ToolPicture tool={tool} />
             <Text variant="caption" weight="medium" align="center">
               {t(`tools.${tool.id}`)}

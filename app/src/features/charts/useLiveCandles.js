@@ -1,15 +1,14 @@
-import { createCalendar } from '@brolga/core/calendar/calendar';
 import { withQuote } from '@brolga/core/charts/liveCandle';
 import { INTERVAL_MS } from '@brolga/core/market/candles';
 import { useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useQuote } from '../../hooks';
-
-const calendar = createCalendar();
+import { useTradingRules } from '../instrument/useTradingRules';
 
 /** The fetched history, with its last candle and any after it kept up to date from the quote stream. */
 export function useLiveCandles({ data: history, refetch }, instrument, interval) {
-  const quote = useQuote(instrument.symbol);
+  const calendar = useTradingRules().data?.calendar;
+  const quote = useQuote(calendar && instrument.symbol);
   const fetched = history.at(-1);
   const [live, setLive] = useState({ fetched, tail: history.slice(-1) });
 

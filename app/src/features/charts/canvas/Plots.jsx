@@ -3,6 +3,9 @@ import Svg, { G, Path } from 'react-native-svg';
 import { useTheme } from '../../../theme';
 import { bandPath, barPaths, candlePaths, dotsPath, linePath, rulesPath, volumePaths } from './paths';
 
+// Only curves are smoothed. Everything else lies on whole pixels, where smoothing costs time and changes nothing.
+const SMOOTH = { shapeRendering: 'auto' };
+
 function UpAndDown({ paths, opacity = 1, testID }) {
   const { colors } = useTheme();
   return (
@@ -21,7 +24,7 @@ function PriceLine({ frame }) {
   return (
     <G testID="chart-line">
       <Path d={`${line}V${price.height}H${frame.xOf(first)}z`} fill={color} fillOpacity={0.08} />
-      <Path d={line} fill="none" stroke={color} strokeWidth={1.75} strokeLinejoin="round" />
+      <Path d={line} fill="none" stroke={color} strokeWidth={1.75} strokeLinejoin="round" {...SMOOTH} />
     </G>
   );
 }
@@ -45,6 +48,7 @@ function Study({ frame, pane, study: { indicator, series, colors } }) {
         strokeWidth={isDots ? 3 : 1}
         strokeLinecap={isDots ? 'round' : 'butt'}
         strokeLinejoin="bevel"
+        {...SMOOTH}
       />
     );
   }
@@ -74,7 +78,7 @@ export const Plots = memo(function Plots({ frame, style }) {
       : [pane.top, ...(pane.guides.length === 1 ? [pane.yOf(pane.guides[0])] : [])],
   );
   return (
-    <Svg width={plotWidth} height={frame.plotHeight}>
+    <Svg width={plotWidth} height={frame.plotHeight} shapeRendering="crispEdges">
       <Path d={panes.map(pane => zonePath(pane, plotWidth)).join('')} fill={colors.panel} />
       <Path d={rulesPath(rules, plotWidth)} stroke={colors.divider} strokeOpacity={0.7} />
       <UpAndDown paths={volumePaths(frame)} opacity={0.35} testID="chart-volume" />
