@@ -89,6 +89,9 @@ export const regionIn = text => firstMatch(REGION_RULES, subjectOf(text));
 export const sectorFocusIn = text => firstMatch(FOCUS_RULES, subjectOf(text));
 export const assetClassIn = text => firstMatch(ASSET_CLASS_RULES, subjectOf(text)) ?? (sectorFocusIn(text) && 'shares');
 
+/** Words for a fund's index, for matching only. US fund names call the Nasdaq-100 "QQQ". */
+export const indexWordsOf = ({ name, benchmark }) => benchmark ?? (/\bQQQ\b/.test(name) ? 'Nasdaq 100' : '');
+
 /** Whether what a fund holds is, as far as is known, shares in companies. */
 export const holdsCompanies = assetClass => ['shares', 'property', null].includes(assetClass);
 

@@ -6,7 +6,17 @@ import { issuerFact } from './issuers.js';
 import { SECTORS } from './sectors.js';
 
 const FOCUS_FROM_PCT = 60;
-const AS_PUBLISHED = ['benchmark', 'expense_ratio_pct', 'net_assets', 'yield_pct', 'return_1y_pct', 'return_3y_pct', 'return_5y_pct', 'inception', 'distributions'];
+const AS_PUBLISHED = [
+  'benchmark',
+  'expense_ratio_pct',
+  'net_assets',
+  'yield_pct',
+  'return_1y_pct',
+  'return_3y_pct',
+  'return_5y_pct',
+  'inception',
+  'distributions',
+];
 
 const inferred = value => (value === null ? undefined : { value, inferred: true });
 
@@ -25,7 +35,8 @@ function assetClassFact(name, { asset_class: published }) {
   return published && !(published.value === 'currency' && named === 'crypto') ? published : inferred(named);
 }
 
-const dominantSector = ([largest]) => SECTORS.includes(largest.name) && dec(largest.weight_pct).gte(FOCUS_FROM_PCT) && largest.name;
+const dominantSector = ([largest]) =>
+  SECTORS.includes(largest.name) && dec(largest.weight_pct).gte(FOCUS_FROM_PCT) && largest.name;
 
 /**
  * All that is known of a fund, from its listing, its imported facts and its lists of holdings.
@@ -38,9 +49,15 @@ export function describeFund(instrument, facts = {}, { complete } = {}) {
   const known = {
     issuer: issuerFact(name, facts),
     asset_class,
-    region: facts.region ?? inferred(regionIn(name)) ?? derived(facts.category, regionIn) ?? derived(facts.benchmark, regionIn),
+    region:
+      facts.region ??
+      inferred(regionIn(name)) ??
+      derived(facts.category, regionIn) ??
+      derived(facts.benchmark, regionIn),
     sector: holdsCompanies(asset_class?.value ?? null)
-      ? (derived(facts.category, sectorFocusIn) ?? derived(top_sectors, dominantSector) ?? inferred(sectorFocusIn(name)))
+      ? (derived(facts.category, sectorFocusIn) ??
+        derived(top_sectors, dominantSector) ??
+        inferred(sectorFocusIn(name)))
       : undefined,
     hedged: facts.hedged?.value ? facts.hedged : (inferred(hedgingIn(name, market)) ?? facts.hedged),
     gearing: gearingFact(name, facts),
@@ -57,4 +74,8 @@ export function describeFund(instrument, facts = {}, { complete } = {}) {
   return fund;
 }
 
-export const sourceOf = fact => ({ source: fact.source ?? null, as_of: fact.as_of ?? null, inferred: Boolean(fact.inferred) });
+export const sourceOf = fact => ({
+  source: fact.source ?? null,
+  as_of: fact.as_of ?? null,
+  inferred: Boolean(fact.inferred),
+});

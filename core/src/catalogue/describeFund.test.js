@@ -52,7 +52,9 @@ test('a fund known only by name has no figures, and says what was inferred', () 
 });
 
 test('a fee of zero is a figure', () => {
-  expect(summarise(describeFund(listing('Nameless'), { expense_ratio_pct: stated('0') }))).toContain('0.00% comes to AUD 0.00');
+  expect(summarise(describeFund(listing('Nameless'), { expense_ratio_pct: stated('0') }))).toContain(
+    '0.00% comes to AUD 0.00',
+  );
 });
 
 test('a full holdings file fills in for missing figures only, without scaling', () => {
@@ -61,13 +63,22 @@ test('a full holdings file fills in for missing figures only, without scaling', 
     { name: 'B', weight_pct: '58' },
     { name: 'Cash', weight_pct: '2', kind: 'cash' },
   ]);
-  expect(describeFund(listing('X'), {}, { complete })).toMatchObject({ holdings_count: 2, top_sectors: [{ name: 'Energy', weight_pct: '40' }] });
+  expect(describeFund(listing('X'), {}, { complete })).toMatchObject({
+    holdings_count: 2,
+    top_sectors: [{ name: 'Energy', weight_pct: '40' }],
+  });
   expect(describeFund(listing('X'), { holdings_count: stated(7) }, { complete }).holdings_count).toBe(7);
-  expect(describeFund(listing('X'), {}, { largest: complete })).toMatchObject({ holdings_count: null, top_sectors: null });
+  expect(describeFund(listing('X'), {}, { largest: complete })).toMatchObject({
+    holdings_count: null,
+    top_sectors: null,
+  });
 });
 
 test('a name that says 2x warns even where research says otherwise', () => {
-  expect(describeFund(listing('Daily 2x Long ETF'), { gearing: stated('none') })).toMatchObject({ leveraged: true, gearing: 'leveraged' });
+  expect(describeFund(listing('Daily 2x Long ETF'), { gearing: stated('none') })).toMatchObject({
+    leveraged: true,
+    gearing: 'leveraged',
+  });
 });
 
 test('fees on 10,000', () => {
@@ -77,5 +88,9 @@ test('fees on 10,000', () => {
 test('growth starts when the youngest fund does', () => {
   const history = closes => Object.entries(closes).map(([ts, close]) => ({ ts, close }));
   const growth = growthOf([history({ a: '10', b: '20', c: '30' }), history({ b: '5', c: '4' }), []]);
-  expect(growth.map(steps => steps.map(step => String(step.value)))).toEqual([['10000', '15000'], ['10000', '8000'], []]);
+  expect(growth.map(steps => steps.map(step => String(step.value)))).toEqual([
+    ['10000', '15000'],
+    ['10000', '8000'],
+    [],
+  ]);
 });

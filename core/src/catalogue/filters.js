@@ -33,7 +33,15 @@ export const readChoices = text => (text ? text.split(SEPARATOR) : []);
 export const writeChoices = values => values.join(SEPARATOR) || undefined;
 
 export const TEXT_SORTS = ['symbol', 'name'];
-export const FIGURE_SORTS = ['expense_ratio_pct', 'net_assets', 'return_1y_pct', 'return_3y_pct', 'return_5y_pct', 'yield_pct', 'holdings_count'];
+export const FIGURE_SORTS = [
+  'expense_ratio_pct',
+  'net_assets',
+  'return_1y_pct',
+  'return_3y_pct',
+  'return_5y_pct',
+  'yield_pct',
+  'holdings_count',
+];
 export const SORTS = [...TEXT_SORTS, ...FIGURE_SORTS].flatMap(field => [field, `-${field}`]);
 
 const ungeared = filters => ({ ...filters, gearing: 'none' });

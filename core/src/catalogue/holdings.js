@@ -17,8 +17,14 @@ const KIND_BY_LABEL = [
 
 const KIND_BY_NAME = [
   ['derivative', /^cboe global|options clearing|\b(?:futures?|e-mini)\b.*\d|\bswap\b/i],
-  ['cash', /\bcash\b(?! (?:flow|cows|converters))|money market|repurchase|\bliq|mktliq|slcmt|(?:government|treasury) obli|^dreyfus|^goldman financial|\bdollars?$/i],
-  ['bond', /^u\.?s\.? treasury|^treasury (?:bill|note|bond)|^united states (?:of america|treasury|gov)|fannie mae|freddie mac|mortgage association|^umbs/i],
+  [
+    'cash',
+    /\bcash\b(?! (?:flow|cows|converters))|money market|repurchase|\bliq|mktliq|slcmt|(?:government|treasury) obli|^dreyfus|^goldman financial|\bdollars?$/i,
+  ],
+  [
+    'bond',
+    /^u\.?s\.? treasury|^treasury (?:bill|note|bond)|^united states (?:of america|treasury|gov)|fannie mae|freddie mac|mortgage association|^umbs/i,
+  ],
   // A filing names the trust that issued a fund, which does not say which of its funds is held.
   ['unnamed', /\bfunds?\b|^ishares,? (?:trust|inc)|(?:series|etf|street) trust|global advisors/i],
 ];
@@ -26,8 +32,10 @@ const KIND_BY_NAME = [
 export const kindOfLabel = label => firstMatch(KIND_BY_LABEL, label);
 export const kindOfName = name => firstMatch(KIND_BY_NAME, name);
 
-const SHARE_CLASS = / - .*|[ -](?:class|cl|series) [a-z]\b.*|[ -](?:common|ordinary|capital) (?:stock|shares).*| (?:sponsored |sp )?adr\b.*| american depositary.*|\/.*|\(.*?\)/g;
-const LEGAL_FORM = /^the |(?: (?:inc|incorporated|corp|corporation|co|cos|company|companies|ltd|limited|plc|the|and|[abc]))+$/g;
+const SHARE_CLASS =
+  / - .*|[ -](?:class|cl|series) [a-z]\b.*|[ -](?:common|ordinary|capital) (?:stock|shares).*| (?:sponsored |sp )?adr\b.*| american depositary.*|\/.*|\(.*?\)/g;
+const LEGAL_FORM =
+  /^the |(?: (?:inc|incorporated|corp|corporation|co|cos|company|companies|ltd|limited|plc|the|and|[abc]))+$/g;
 
 /** "NVIDIA Corp.", "NVIDIA CORPORATION" and "Nvidia Corp - Common Stock" give one key, as do share classes. */
 export const companyKey = name =>
@@ -35,7 +43,7 @@ export const companyKey = name =>
     .normalize('NFKD')
     .toLowerCase()
     .replace(SHARE_CLASS, '')
-    .replace(/[.'’\u0300-\u036f]/g, '')
+    .replace(/[.'’\p{M}]/gu, '')
     .replace(/[^\p{L}\d]+/gu, ' ')
     .trim()
     .replace(LEGAL_FORM, '')
@@ -65,7 +73,8 @@ export function sectorWeights(holdings) {
 }
 
 /** A bond fund's "JPMorgan Chase" is a loan, not a share, so a bare name counts only in a fund of shares. */
-export const isCompany = (holding, assetClass) => holding.kind === 'share' || (!holding.kind && holdsCompanies(assetClass));
+export const isCompany = (holding, assetClass) =>
+  holding.kind === 'share' || (!holding.kind && holdsCompanies(assetClass));
 
 /** The holdings that can be recognised in another fund, each with the `keys` by which it is. */
 export function identifiable(holdings, assetClass) {

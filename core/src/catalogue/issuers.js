@@ -35,7 +35,10 @@ const OWN_BRANDS = `abrdn, AdvisorShares, Airlie, Alphinity, American Century, A
   Principal, Quay, Resolution Capital, Roundhill, Russell Investments, Schroder, Schwab, Simplify, Sprott,
   T. Rowe Price, VanEck, Vanguard, Virtus, WisdomTree`.split(/,\s+/);
 
-const BRANDS = [...BRANDS_WITH_PARENTS, ...OWN_BRANDS.map(brand => [brand, new RegExp(`^${brand}\\b`, 'i'), new RegExp(brand, 'i')])];
+const BRANDS = [
+  ...BRANDS_WITH_PARENTS,
+  ...OWN_BRANDS.map(brand => [brand, new RegExp(`^${brand}\\b`, 'i'), new RegExp(brand, 'i')]),
+];
 
 /** A fund's issuer as a fact, under one name in both markets wherever its own name and its research agree. */
 export function issuerFact(name, { issuer: published }) {

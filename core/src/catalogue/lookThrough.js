@@ -14,7 +14,11 @@ const wholly = name => (name ? [{ name, weight_pct: WHOLE }] : []);
 export function contentsOfInstrument({ symbol, name, class: kind, sector }) {
   if (kind === 'crypto') return { holdings: [], is_partial: false, sectors: wholly('Crypto') };
   if (kind !== 'share') return UNKNOWN;
-  return { holdings: identifiable([{ symbol, name, kind, weight_pct: WHOLE }]), is_partial: false, sectors: wholly(sector) };
+  return {
+    holdings: identifiable([{ symbol, name, kind, weight_pct: WHOLE }]),
+    is_partial: false,
+    sectors: wholly(sector),
+  };
 }
 
 export function contentsOfFund(fund, { complete, largest }) {
@@ -40,7 +44,8 @@ function valued(parts, value) {
 }
 
 const sectorsIn = ({ value, contents }) => valued(contents.sectors, value);
-const holdingsIn = ({ symbol, value, contents }) => valued(contents.holdings, value).map(holding => ({ ...holding, through: symbol }));
+const holdingsIn = ({ symbol, value, contents }) =>
+  valued(contents.holdings, value).map(holding => ({ ...holding, through: symbol }));
 
 function sumBy(field, parts) {
   const totals = new Map();
@@ -67,11 +72,16 @@ export function lookThrough(positions, { companyLimit }) {
   }
 
   const companies = groupSame(positions.flatMap(holdingsIn).filter(holding => holding.is_company))
-    .map(group => ({ ...labelOf(group), value: sumOf(group, 'value'), held_through: sumBy('through', group).map(({ through }) => through) }))
+    .map(group => ({
+      ...labelOf(group),
+      value: sumOf(group, 'value'),
+      held_through: sumBy('through', group).map(({ through }) => through),
+    }))
     .sort(byValue);
   const sectorParts = sumBy('name', positions.flatMap(sectorsIn));
   const hasNoCompanies = ({ contents }) =>
-    Object.values(SECTOR_OF_CLASS).includes(contents.sectors[0]?.name) && !contents.holdings.some(holding => holding.is_company);
+    Object.values(SECTOR_OF_CLASS).includes(contents.sectors[0]?.name) &&
+    !contents.holdings.some(holding => holding.is_company);
 
   const sectors = shareOut(sectorParts);
   const named = shareOut([
@@ -96,7 +106,11 @@ export function lookThrough(positions, { companyLimit }) {
 export function overlapWithPositions(contents, positions) {
   const everything = { holdings: positions.flatMap(position => position.contents.holdings) };
   const is_partial = contents.is_partial || positions.some(position => position.contents.is_partial);
-  const shared = overlapOf(contents, everything).shared.map(({ name, symbol, weights_pct }) => ({ name, symbol, weight_pct: weights_pct[0] }));
+  const shared = overlapOf(contents, everything).shared.map(({ name, symbol, weights_pct }) => ({
+    name,
+    symbol,
+    weight_pct: weights_pct[0],
+  }));
   const isKnown = contents.holdings.length > 0 && (everything.holdings.length > 0 || !is_partial);
   return {
     owned_pct: isKnown ? asShare(totalWeight(shared), is_partial) : null,

@@ -44,14 +44,20 @@ function clausesOf({ issuer, asset_class, region, sector, hedged, gearing }) {
 }
 
 function whatItDoes(fund) {
-  const clauses = clausesOf(fund).map(([text, fields]) => ({ text, isInferred: fields.some(field => fund.sources[field]?.inferred) }));
-  const [published, inferred] = [false, true].map(wanted => listed(clauses.filter(({ isInferred }) => isInferred === wanted).map(({ text }) => text)));
+  const clauses = clausesOf(fund).map(([text, fields]) => ({
+    text,
+    isInferred: fields.some(field => fund.sources[field]?.inferred),
+  }));
+  const [published, inferred] = [false, true].map(wanted =>
+    listed(clauses.filter(({ isInferred }) => isInferred === wanted).map(({ text }) => text)),
+  );
   return [published && `It ${published}`, inferred && `Going by its name, it ${inferred}`];
 }
 
 function whatItHolds({ holdings_count: count, top_sectors, asset_class }) {
   const largest = holdsCompanies(asset_class) && top_sectors?.[0];
-  const sector = largest && `largest sector is ${largest.name.toLowerCase()}, at ${formatDecimal(largest.weight_pct, 0)}%`;
+  const sector =
+    largest && `largest sector is ${largest.name.toLowerCase()}, at ${formatDecimal(largest.weight_pct, 0)}%`;
   if (!count) return sector && `Its ${sector}`;
   return `It has ${formatDecimal(count, 0)} ${count === 1 ? 'holding' : 'holdings'}${sector ? `, and its ${sector}` : ''}`;
 }

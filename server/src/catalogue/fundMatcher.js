@@ -1,3 +1,4 @@
+import { indexWordsOf } from '#core/catalogue/classify';
 import { companyKey } from '#core/catalogue/holdings';
 import { readChoices } from '#core/catalogue/filters';
 import { tickerOf } from '#core/instruments/symbols';
@@ -11,11 +12,7 @@ import {
   TICKER_AND_NAME,
 } from '../instruments/textIndex.js';
 
-const FUND_FIELDS = [
-  ...TICKER_AND_NAME,
-  { weight: 3, read: fund => fund.issuer },
-  { weight: 3, read: fund => fund.benchmark },
-];
+const FUND_FIELDS = [...TICKER_AND_NAME, { weight: 3, read: fund => fund.issuer }, { weight: 3, read: indexWordsOf }];
 const COMPANY_FIELDS = [
   { weight: 1, read: company => company.name },
   { weight: 1, read: company => company.symbol && tickerOf(company.symbol) },

@@ -1,13 +1,26 @@
+import { indexWordsOf } from '#core/catalogue/classify';
 import { wordsOf } from '../instruments/textIndex.js';
 
 const MOST_SIMILAR = 5;
 const LEAST_LIKENESS_ALONE = 0.4;
 const WELL_KNOWN_LIKENESS = 0.35;
-const FILLER = new Set(['etf', 'fund', 'trust', 'index', 'shares', 'core', 'the', 'active', 'spdr', 'portfolio']);
+const FILLER = new Set([
+  'etf',
+  'fund',
+  'trust',
+  'index',
+  'shares',
+  'stock',
+  'core',
+  'the',
+  'active',
+  'spdr',
+  'portfolio',
+]);
 
-function subjectWords({ name, issuer, benchmark }) {
-  const brand = new Set(wordsOf(issuer ?? ''));
-  return new Set(wordsOf(`${name} ${benchmark ?? ''}`).filter(word => !FILLER.has(word) && !brand.has(word)));
+function subjectWords(fund) {
+  const brand = new Set(wordsOf(fund.issuer ?? ''));
+  return new Set(wordsOf(`${fund.name} ${indexWordsOf(fund)}`).filter(word => !FILLER.has(word) && !brand.has(word)));
 }
 
 const kindOf = ({ sample, asset_class, region, sector, gearing }) =>

@@ -11,12 +11,18 @@ function shorten(items, limit, describeRest) {
 
 function describeReport({ file, error, kind, subject, added, changed, unchanged, skipped, notes }, limit) {
   if (error) return [`${file}: NOT IMPORTED. ${error}`];
-  const counts = Object.entries({ added, changed, unchanged, skipped: skipped.length }).map(([what, rows]) => `${formatQty(rows)} ${what}`);
+  const counts = Object.entries({ added, changed, unchanged, skipped: skipped.length }).map(
+    ([what, rows]) => `${formatQty(rows)} ${what}`,
+  );
   const reasons = groupSkipped(skipped).map(
-    ({ reason, lines }) => `skipped ${lines.length > 1 ? 'lines' : 'line'} ${shorten(lines, limit, more => `and ${more} more`).join(', ')}: ${reason}`,
+    ({ reason, lines }) =>
+      `skipped ${lines.length > 1 ? 'lines' : 'line'} ${shorten(lines, limit, more => `and ${more} more`).join(', ')}: ${reason}`,
   );
   const details = [...shorten(reasons, limit, more => `and ${more} more reasons; --verbose lists them`), ...notes];
-  return [`${file} (${subject ? `${kind} of ${subject}` : kind}): ${counts.join(', ')}`, ...details.map(detail => `  ${detail}`)];
+  return [
+    `${file} (${subject ? `${kind} of ${subject}` : kind}): ${counts.join(', ')}`,
+    ...details.map(detail => `  ${detail}`),
+  ];
 }
 
 export const importOperation = {

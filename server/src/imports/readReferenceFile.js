@@ -5,7 +5,15 @@ import { research, researchAlongside } from './kinds/research.js';
 import { findTable, readSheets, unreadableFile } from './table/index.js';
 
 // A file is the first kind whose columns it has. Brolga's own layouts may carry research on the same rows.
-const KINDS = [[exchangeRates], [ownHoldings, researchAlongside], [issuerHoldings], [listings, research], [research], [prices], [companyListings]];
+const KINDS = [
+  [exchangeRates],
+  [ownHoldings, researchAlongside],
+  [issuerHoldings],
+  [listings, research],
+  [research],
+  [prices],
+  [companyListings],
+];
 
 const NO_KNOWN_HEADER =
   'No header row was recognised. A listing needs the columns symbol, name and class; research needs symbol and a ' +
@@ -27,7 +35,9 @@ export async function readReferenceFile({ name, bytes, saved_at }, options) {
     const part = await readAs(kind, table);
     if (part.entries.length === 0) {
       const [first] = part.skipped;
-      throw unreadableFile(first ? `No row could be read. Line ${first.line}: ${first.reason}.` : 'The file has a header and no rows.');
+      throw unreadableFile(
+        first ? `No row could be read. Line ${first.line}: ${first.reason}.` : 'The file has a header and no rows.',
+      );
     }
     const otherTable = tableOf(alongside);
     const other = otherTable && (await readAs(alongside, otherTable));

@@ -40,7 +40,8 @@ export function addImportRoutes(ctx) {
       const open = async () => ({ name, bytes: await file.arrayBuffer(), saved_at: Date.now() });
       const items = await ctx.imports.run([{ label: name, open }], { ...options, dry_run });
       if (items[0].error) throw unreadableFile(items[0].error);
-      if (!dry_run) await ctx.operations.record({ actor, action: 'import', detail: { ...options, dry_run, paths: [name] } });
+      if (!dry_run)
+        await ctx.operations.record({ actor, action: 'import', detail: { ...options, dry_run, paths: [name] } });
       return { items };
     },
   );

@@ -12,7 +12,11 @@ function jsonStore(db, model, table) {
       return new Map(Object.entries((await db.one(sql, [symbols])).found ?? {}));
     },
     write: changes =>
-      db.insertRows(table, changes.map(({ symbol, facts }) => ({ symbol, facts })), 'ON CONFLICT (symbol) DO UPDATE SET facts = excluded.facts'),
+      db.insertRows(
+        table,
+        changes.map(({ symbol, facts }) => ({ symbol, facts })),
+        'ON CONFLICT (symbol) DO UPDATE SET facts = excluded.facts',
+      ),
   };
 }
 

@@ -17,7 +17,7 @@ const symbolsAt = async (path, query) => (await get(path, query)).items.map(item
 
 async function everyFund(query) {
   const funds = [];
-  for (let cursor = ''; cursor !== null; ) {
+  for (let cursor = ''; cursor !== null;) {
     const page = await get('/etfs', { ...query, limit: 97, cursor });
     funds.push(...page.items);
     cursor = page.next_cursor;
@@ -75,7 +75,10 @@ describe('fund search', () => {
     expect(found.indexOf(true)).toBe(found.lastIndexOf(false) + 1);
   });
 
-  test.each([['expense_ratio_pct', 1], ['holdings_count', -1]])('paging by %s gives each fund once, unknowns last', async (field, direction) => {
+  test.each([
+    ['expense_ratio_pct', 1],
+    ['holdings_count', -1],
+  ])('paging by %s gives each fund once, unknowns last', async (field, direction) => {
     const funds = await everyFund({ sort: direction > 0 ? field : `-${field}` });
     const values = funds.map(fund => fund[field]);
     const known = values.filter(value => value !== null).sort((a, b) => direction * (a - b));
@@ -86,7 +89,10 @@ describe('fund search', () => {
   test("each count is what choosing that value gives under the other facets' filters", async () => {
     const filters = { market: 'ASX', asset_class: 'shares|bonds', expense: 'lowest|medium' };
     const [all, { facets, total }] = [await everyFund(), await get('/etfs', filters)];
-    const passing = chosen => all.filter(fund => Object.entries(chosen).every(([name, values]) => values.split('|').includes(FACETS[name].of(fund)))).length;
+    const passing = chosen =>
+      all.filter(fund =>
+        Object.entries(chosen).every(([name, values]) => values.split('|').includes(FACETS[name].of(fund))),
+      ).length;
     expect(total).toBe(passing(filters));
     for (const [name, options] of Object.entries(facets)) {
       expect(options.length).toBeGreaterThan(0);
@@ -102,14 +108,23 @@ describe('fund search', () => {
     }
   });
 
-  test.each(['/etfs?sort=colour', '/etfs?region=mars', '/etfs?cursor=x', '/etf-comparison?symbols=VOO,IVV,SPY,QQQ,VTI'])('%s is refused', async path => {
+  test.each([
+    '/etfs?sort=colour',
+    '/etfs?region=mars',
+    '/etfs?cursor=x',
+    '/etf-comparison?symbols=VOO,IVV,SPY,QQQ,VTI',
+  ])('%s is refused', async path => {
     expect((await ann.get(path)).body.code).toBe('invalid_request');
   });
 });
 
 test('a fund has its card, a source for each figure, and similar funds from both markets', async () => {
   const fund = await get('/etfs/voo');
-  expect(fund).toMatchObject({ expense_ratio_pct: '0.03', holdings_count: 506, summary: expect.stringContaining('USD 3.00 a year') });
+  expect(fund).toMatchObject({
+    expense_ratio_pct: '0.03',
+    holdings_count: 506,
+    summary: expect.stringContaining('USD 3.00 a year'),
+  });
   for (const field of ['expense_ratio_pct', 'holdings_count', 'top_sectors', 'return_1y_pct', 'top_holdings']) {
     expect(fund.sources[field]).toEqual({ source: expect.any(String), as_of: expect.any(String), inferred: false });
   }
@@ -118,11 +133,16 @@ test('a fund has its card, a source for each figure, and similar funds from both
 });
 
 test("overlap and look-through follow an account's holdings, for its owner only", async () => {
-  for (const [symbol, price] of Object.entries({ AUDUSD: '0.5', QQQ: '500', AAPL: '250' })) await brolga.pin(symbol, price);
+  for (const [symbol, price] of Object.entries({ AUDUSD: '0.5', QQQ: '500', AAPL: '250' }))
+    await brolga.pin(symbol, price);
   for (const symbol of ['QQQ', 'AAPL']) await ann.order({ symbol, qty: '2' });
   const account = `/accounts/${ann.account_id}`;
 
-  expect(await get(`${account}/overlap/VOO`)).toMatchObject({ owned_pct: '34.91', is_partial: true, positions: [{ symbol: 'QQQ' }, { symbol: 'AAPL', overlap_pct: '6.66' }] });
+  expect(await get(`${account}/overlap/VOO`)).toMatchObject({
+    owned_pct: '34.91',
+    is_partial: true,
+    positions: [{ symbol: 'QQQ' }, { symbol: 'AAPL', overlap_pct: '6.66' }],
+  });
   const seen = await get(`${account}/look-through`);
   expect(seen.total_value).toBe('3000.00');
   expect(seen.companies[0]).toMatchObject({ symbol: 'AAPL', value: '1152.60', held_through: ['AAPL', 'QQQ'] });
@@ -141,5 +161,7 @@ test('research follows a change of symbol, and outlasts a restart', async () => 
   await brolga.ctx.operations.run('change-symbol', { symbol: 'SCHD', new_symbol: 'DIVS' }, { actor: 'test' });
   await brolga.settle();
   await brolga.restart();
-  expect((await get('/etfs', { q: 'schwab dividend' })).items).toMatchObject([{ symbol: 'DIVS', expense_ratio_pct: '0.06' }]);
+  expect((await get('/etfs', { q: 'schwab dividend' })).items).toMatchObject([
+    { symbol: 'DIVS', expense_ratio_pct: '0.06' },
+  ]);
 });

@@ -18,7 +18,8 @@ describe.skipIf(!hasPublicData)('the public reference files', () => {
   }, 180_000);
   afterAll(() => brolga.close());
 
-  const read = (file, bytes = fs.readFileSync(publicData(file))) => readReferenceFile({ name: path.basename(file), bytes }, {});
+  const read = (file, bytes = fs.readFileSync(publicData(file))) =>
+    readReferenceFile({ name: path.basename(file), bytes }, {});
 
   test('give at least 5,552 real funds', async () => {
     expect((await get('/etfs?limit=1')).total).toBeGreaterThanOrEqual(5552);
@@ -38,19 +39,33 @@ describe.skipIf(!hasPublicData)('the public reference files', () => {
 
   test('sample funds retire at the import that finds the catalogue full', async () => {
     await addSampleFunds(brolga.ctx, 2);
-    const { reports } = await brolga.ctx.operations.run('import', { paths: [publicData('reference/fx')] }, { actor: 'test' });
+    const { reports } = await brolga.ctx.operations.run(
+      'import',
+      { paths: [publicData('reference/fx')] },
+      { actor: 'test' },
+    );
     await brolga.settle();
     expect(reports).toMatchObject([{ added: 0, changed: 0, unchanged: 841 }]);
     expect(brolga.ctx.instruments.get('ZZ0002').state).toBe('delisted');
   });
 
-  test.each([['BHP.AX', 4780], ['BTC-USD', 3735]])('every day of %s reads', async (subject, days) => {
+  test.each([
+    ['BHP.AX', 4780],
+    ['BTC-USD', 3735],
+  ])('every day of %s reads', async (subject, days) => {
     expect(await read(`prices/${subject}.csv`)).toMatchObject([{ subject, entries: { length: days }, skipped: [] }]);
   });
 
-  test.each(['holdings/VTI.csv', 'holdings/E200.AX.csv', 'funds/asx-research.csv', 'listings/ASXListedCompanies.csv'])('%s reads the same from a workbook', async name => {
-    const file = `reference/${name}`;
-    const rows = parse(fs.readFileSync(publicData(file)), { bom: true, relax_column_count: true, record_delimiter: ['\r\n', '\n'] });
-    expect(await read(file, workbook(rows))).toEqual(await read(file));
-  });
+  test.each(['holdings/VTI.csv', 'holdings/E200.AX.csv', 'funds/asx-research.csv', 'listings/ASXListedCompanies.csv'])(
+    '%s reads the same from a workbook',
+    async name => {
+      const file = `reference/${name}`;
+      const rows = parse(fs.readFileSync(publicData(file)), {
+        bom: true,
+        relax_column_count: true,
+        record_delimiter: ['\r\n', '\n'],
+      });
+      expect(await read(file, workbook(rows))).toEqual(await read(file));
+    },
+  );
 });

@@ -26,7 +26,8 @@ function folderOf(files) {
   return folder;
 }
 const load = (files, options) => run([folderOf(files)], options);
-const list = (...symbols) => load({ 'list.csv': `symbol,name,class\n${symbols.map(symbol => `${symbol},Plain ${symbol},etf\n`).join('')}` });
+const list = (...symbols) =>
+  load({ 'list.csv': `symbol,name,class\n${symbols.map(symbol => `${symbol},Plain ${symbol},etf\n`).join('')}` });
 
 describe('listings', () => {
   test('leave out test issues, warrants, rights and units, each with its line', async () => {
@@ -45,7 +46,11 @@ describe('listings', () => {
       '  skipped lines 3, 4: a warrant, right or unit',
       '  skipped line 7: a test issue',
     ]);
-    expect((await ann.get('/instruments/NA')).body).toMatchObject({ name: 'Nano Labs', class: 'share', currency: 'USD' });
+    expect((await ann.get('/instruments/NA')).body).toMatchObject({
+      name: 'Nano Labs',
+      class: 'share',
+      currency: 'USD',
+    });
     expect((await ann.get('/instruments/TWOX')).body).toMatchObject({ class: 'etf', leveraged: true });
     expect((await ann.get('/instruments/ZTST')).status).toBe(404);
   });
@@ -59,7 +64,10 @@ describe('listings', () => {
   });
 
   test('a list of companies never turns a fund into a share', async () => {
-    await load({ 'asx.csv': 'ASX listed companies as at Fri Dec 05 08:08:59 AEDT 2025\n\nCompany name,ASX code,GICS industry group\nPERTH MINT,PMGOLD,Not Applic\nNEW BANK,NBK,Banks' });
+    await load({
+      'asx.csv':
+        'ASX listed companies as at Fri Dec 05 08:08:59 AEDT 2025\n\nCompany name,ASX code,GICS industry group\nPERTH MINT,PMGOLD,Not Applic\nNEW BANK,NBK,Banks',
+    });
     expect(brolga.ctx.instruments.get('PMGOLD.AX').class).toBe('etf');
     expect(brolga.ctx.instruments.get('NBK.AX')).toMatchObject({ class: 'share', market: 'ASX', sector: 'Financials' });
   });
@@ -67,12 +75,13 @@ describe('listings', () => {
 
 describe('research', () => {
   test('the newest value wins field by field, in any order, and a repeat changes nothing', async () => {
-    const filesFor = symbol => [
-      `symbol,name,class\n${symbol},Plain,etf`,
-      `symbol,expense_ratio_pct,return_1y_pct,as_of,source\n${symbol},0.5,9,2025-01-31,Old`,
-      `symbol,expense_ratio_pct,return_1y_pct,as_of,source\n${symbol},0.2,N/A,2026-01-31,New`,
-      `symbol,expense_ratio_pct,yield_pct\n${symbol},0.9,4`,
-    ].map(content => folderOf({ 'file.csv': content }));
+    const filesFor = symbol =>
+      [
+        `symbol,name,class\n${symbol},Plain,etf`,
+        `symbol,expense_ratio_pct,return_1y_pct,as_of,source\n${symbol},0.5,9,2025-01-31,Old`,
+        `symbol,expense_ratio_pct,return_1y_pct,as_of,source\n${symbol},0.2,N/A,2026-01-31,New`,
+        `symbol,expense_ratio_pct,yield_pct\n${symbol},0.9,4`,
+      ].map(content => folderOf({ 'file.csv': content }));
     const forwards = filesFor('FWD');
     for (const folder of [...forwards, ...filesFor('BACK').reverse()]) await run([folder]);
     for (const symbol of ['FWD', 'BACK']) {
@@ -89,14 +98,18 @@ describe('research', () => {
 
   test('of two files with one date, the one saved later is the correction', async () => {
     await list('FIX');
-    const [first, second] = ['0.9', '0.09'].map(fee => folderOf({ 'f.csv': `symbol,MER,as_of\nFIX,${fee},2026-01-31` }));
+    const [first, second] = ['0.9', '0.09'].map(fee =>
+      folderOf({ 'f.csv': `symbol,MER,as_of\nFIX,${fee},2026-01-31` }),
+    );
     fs.utimesSync(path.join(first, 'f.csv'), 1, 1);
     await run([second, first]);
     expect((await fund('FIX')).expense_ratio_pct).toBe('0.09');
   });
 
   test('never creates an instrument, and reports each bad row', async () => {
-    const { ok, reports } = await load({ 'r.csv': 'symbol,name,expense_ratio_pct\nGHOST,Ghost ETF,0.1\nSPY,S,cheap\nSPY,S,95\nSPY,S,0,09\n,S,1' });
+    const { ok, reports } = await load({
+      'r.csv': 'symbol,name,expense_ratio_pct\nGHOST,Ghost ETF,0.1\nSPY,S,cheap\nSPY,S,95\nSPY,S,0,09\n,S,1',
+    });
     expect(ok).toBe(true);
     expect(reports[0].skipped.map(({ line, reason }) => `${line} ${reason}`)).toEqual([
       '2 not in any listing',
@@ -110,33 +123,64 @@ describe('research', () => {
 
   test('an older workbook still replaces starter facts, and is searchable at once', async () => {
     await ann.get('/etfs?q=wombat');
-    await load({ 'screen.xlsx': workbook([['Data as of 2020-01-31'], ['Symbol', 'ER', 'Assets', 'Index', 'Leveraged'], ['VTI', '0.09%', '$1,200', 'Wombat 50', '-2x']]) });
+    await load({
+      'screen.xlsx': workbook([
+        ['Data as of 2020-01-31'],
+        ['Symbol', 'ER', 'Assets', 'Index', 'Leveraged'],
+        ['VTI', '0.09%', '$1,200', 'Wombat 50', '-2x'],
+      ]),
+    });
     expect((await ann.get('/etfs?q=wombat')).body.items).toMatchObject([
-      { symbol: 'VTI', expense_ratio_pct: '0.09', net_assets: '1200', gearing: 'inverse', sources: { net_assets: { as_of: '2020-01-31' } } },
+      {
+        symbol: 'VTI',
+        expense_ratio_pct: '0.09',
+        net_assets: '1200',
+        gearing: 'inverse',
+        sources: { net_assets: { as_of: '2020-01-31' } },
+      },
     ]);
     expect(brolga.ctx.instruments.get('VTI').leveraged).toBe(true);
   });
 
   test('one file can list a fund and describe it, with semicolons', async () => {
-    await load({ 'both.csv': 'Symbol; Name ;CLASS;expense_ratio_pct;sectors\n both.ax ;Both;ETF;0,25;Financials:18,2|Healthcare:4,5' });
-    expect(await fund('BOTH.AX')).toMatchObject({ expense_ratio_pct: '0.25', top_sectors: [{ name: 'Financials', weight_pct: '18.2' }, { name: 'Health Care', weight_pct: '4.5' }] });
+    await load({
+      'both.csv':
+        'Symbol; Name ;CLASS;expense_ratio_pct;sectors\n both.ax ;Both;ETF;0,25;Financials:18,2|Healthcare:4,5',
+    });
+    expect(await fund('BOTH.AX')).toMatchObject({
+      expense_ratio_pct: '0.25',
+      top_sectors: [
+        { name: 'Financials', weight_pct: '18.2' },
+        { name: 'Health Care', weight_pct: '4.5' },
+      ],
+    });
   });
 });
 
 test("issuers' holdings match across layouts, and the same ticker on another exchange does not", async () => {
   await list('ONE.AX', 'TWO.AX');
   await load({
-    'ONE.AX.csv': 'Ticker,Name,Asset Class,Sector,Weight (%)\nBHP AT,BHP GROUP LTD,Equities,Materials,60\nBA/ LN,BAE SYSTEMS,Equities,,39\nAUD,AUD,Cash,,1',
-    'TWO.AX_holdings (1).csv': 'Fund Holdings as of,"Mar 31, 2026"\n\nTicker,Name,Sector,Asset Class,Weight (%),Location\nBHP,B.H.P. Billiton,Materials,Equity,25,Australia\nBA,Boeing,Industrials,Equity,75,United States\nTotal,,,,100,\n"Holdings are subject to change."',
+    'ONE.AX.csv':
+      'Ticker,Name,Asset Class,Sector,Weight (%)\nBHP AT,BHP GROUP LTD,Equities,Materials,60\nBA/ LN,BAE SYSTEMS,Equities,,39\nAUD,AUD,Cash,,1',
+    'TWO.AX_holdings (1).csv':
+      'Fund Holdings as of,"Mar 31, 2026"\n\nTicker,Name,Sector,Asset Class,Weight (%),Location\nBHP,B.H.P. Billiton,Materials,Equity,25,Australia\nBA,Boeing,Industrials,Equity,75,United States\nTotal,,,,100,\n"Holdings are subject to change."',
   });
   const { funds, overlaps } = (await ann.get('/etf-comparison?symbols=ONE.AX,TWO.AX')).body;
-  expect(overlaps).toMatchObject([{ overlap_pct: '25', is_partial: false, shared: [{ symbol: 'BHP.AX' }], sources: [{ as_of: null }, { as_of: '2026-03-31' }] }]);
+  expect(overlaps).toMatchObject([
+    {
+      overlap_pct: '25',
+      is_partial: false,
+      shared: [{ symbol: 'BHP.AX' }],
+      sources: [{ as_of: null }, { as_of: '2026-03-31' }],
+    },
+  ]);
   expect(funds[0]).toMatchObject({ holdings_count: 2, top_sectors: [{ name: 'Materials', weight_pct: '60' }] });
 });
 
 test('prices and Reserve Bank rates', async () => {
   const folder = folderOf({
-    'AAPL.csv': 'Date,Open,High,Low,Close,Volume\n2024-12-06 00:00:00-05:00,1,300,1,242.83999633789062,10\n2024-12-05,null,null,null,null,null',
+    'AAPL.csv':
+      'Date,Open,High,Low,Close,Volume\n2024-12-06 00:00:00-05:00,1,300,1,242.83999633789062,10\n2024-12-05,null,null,null,null,null',
     'f11.csv': 'F11.1 EXCHANGE RATES\nTitle,A$1=USD,Index\nSeries ID,FXRUSD,FXRTWI\n03-Jan-2023,0.6828,61.40',
   });
   await run([folder]);
@@ -169,7 +213,10 @@ test.each([
 test('URLs import, and one that fails does not stop the others', async () => {
   const server = http.createServer((request, response) => {
     if (request.url === '/list.csv') response.end('symbol,name,class\nWEB,Web,etf');
-    else if (request.url === '/cut.csv') response.writeHead(200, { 'content-length': 999 }).write('symbol,name,class\nCUT,Cut,etf\n', () => response.destroy());
+    else if (request.url === '/cut.csv')
+      response
+        .writeHead(200, { 'content-length': 999 })
+        .write('symbol,name,class\nCUT,Cut,etf\n', () => response.destroy());
     else response.writeHead(404).end();
   });
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -177,7 +224,12 @@ test('URLs import, and one that fails does not stop the others', async () => {
   const { ok, reports } = await run([...urls, path.join(folderOf({}), 'missing.csv')]);
   server.close();
   expect(ok).toBe(false);
-  expect(reports.map(report => report.error ?? report.added)).toEqual(['The server answered 404.', expect.stringContaining('could not be read'), 'There is no such file or folder.', 1]);
+  expect(reports.map(report => report.error ?? report.added)).toEqual([
+    'The server answered 404.',
+    expect.stringContaining('could not be read'),
+    'There is no such file or folder.',
+    1,
+  ]);
   expect(brolga.ctx.instruments.get('CUT')).toBeUndefined();
 });
 
@@ -191,7 +243,9 @@ test('a reviewer can upload a file but cannot name a path, and an investor can d
   }
   expect((await upload(ann, false)).status).toBe(401);
   expect((await upload(reviewer, true)).body.items).toMatchObject([{ kind: 'listings', added: 1 }]);
-  expect((await reviewer.run('import', { paths: [folderOf({ 'up.csv': 'symbol,name,class\nUP,Up,etf' })] })).status).toBe(404);
+  expect(
+    (await reviewer.run('import', { paths: [folderOf({ 'up.csv': 'symbol,name,class\nUP,Up,etf' })] })).status,
+  ).toBe(404);
   expect(brolga.ctx.instruments.get('UP')).toBeUndefined();
   expect((await upload(reviewer, false, 'nonsense')).body.code).toBe('unreadable_file');
   await upload(reviewer, false);

@@ -20,7 +20,9 @@ export function WeightBars({ rows }) {
               {formatPercent(weight_pct)}
             </Text>
           </Row>
-          {!isRest && Number(weight_pct) > 0 && <View style={[styles.bar, { width: `${(100 * Number(weight_pct)) / largest}%` }]} />}
+          {!isRest && Number(weight_pct) > 0 && (
+            <View style={[styles.bar, { width: `${(100 * Number(weight_pct)) / largest}%` }]} />
+          )}
           {Boolean(hint) && <SmallPrint>{hint}</SmallPrint>}
         </Stack>
       ))}
@@ -29,5 +31,5 @@ export function WeightBars({ rows }) {
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  bar: { height: 4, minWidth: 4, borderRadius: radius.pill, backgroundColor: colors.accent },
+  bar: { height: 4, minWidth: 4, borderRadius: radius.pill, backgroundColor: colors.primary },
 }));

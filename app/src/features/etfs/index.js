@@ -6,16 +6,41 @@ const isFund = ({ instrument }) => instrument.class === 'etf';
 export default {
   strings,
   screens: [
-    { name: 'CompareFunds', path: '/compare', title: 'etfs:compare.title', component: lazyNamed(() => import('./compare/CompareScreen'), 'CompareScreen') },
+    {
+      name: 'CompareFunds',
+      path: '/compare',
+      title: 'etfs:compare.title',
+      component: lazyNamed(() => import('./compare/CompareScreen'), 'CompareScreen'),
+    },
   ],
   slots: {
     'home.shortcuts': [{ key: 'etfs', order: 10, icon: 'chart-donut', title: 'etfs:title', path: '/markets?tab=etfs' }],
-    'markets.tabs': [{ key: 'etfs', order: 30, title: 'etfs:title', placeholder: 'etfs:browse.placeholder', component: lazyNamed(() => import('./browse/Catalogue'), 'Catalogue') }],
-    'instrument.sections': [
-      { key: 'research', order: 10, when: isFund, component: lazyNamed(() => import('./fund/ResearchCard'), 'ResearchCard') },
-      { key: 'fundDetails', order: 60, when: props => isFund(props) && !props.compact, component: lazyNamed(() => import('./fund/FundDetails'), 'FundDetails') },
+    'markets.tabs': [
+      {
+        key: 'etfs',
+        order: 30,
+        title: 'etfs:title',
+        placeholder: 'etfs:browse.placeholder',
+        component: lazyNamed(() => import('./browse/Catalogue'), 'Catalogue'),
+      },
     ],
-    'ticket.panels': [{ key: 'fund', order: 10, when: isFund, component: lazyNamed(() => import('./fund/TicketNotes'), 'TicketNotes') }],
+    'instrument.sections': [
+      {
+        key: 'research',
+        order: 10,
+        when: isFund,
+        component: lazyNamed(() => import('./fund/ResearchCard'), 'ResearchCard'),
+      },
+      {
+        key: 'fundDetails',
+        order: 60,
+        when: props => isFund(props) && !props.compact,
+        component: lazyNamed(() => import('./fund/FundDetails'), 'FundDetails'),
+      },
+    ],
+    'ticket.panels': [
+      { key: 'fund', order: 10, when: isFund, component: lazyNamed(() => import('./fund/TicketNotes'), 'TicketNotes') },
+    ],
     'portfolio.sections': [
       {
         key: 'lookThrough',

@@ -21,7 +21,12 @@ export const useFunds = params =>
   });
 
 export const useFund = symbol =>
-  useQuery({ queryKey: ['etfs', 'fund', symbol], queryFn: () => api.get(`/etfs/${encodeURIComponent(symbol)}`), enabled: Boolean(symbol), staleTime });
+  useQuery({
+    queryKey: ['etfs', 'fund', symbol],
+    queryFn: () => api.get(`/etfs/${encodeURIComponent(symbol)}`),
+    enabled: Boolean(symbol),
+    staleTime,
+  });
 
 export const useComparison = symbols =>
   useQuery({
@@ -35,7 +40,11 @@ export const useComparison = symbols =>
 export function useWeeklyPrices(symbols, years) {
   const params = { interval: '1W', limit: years * WEEKS_A_YEAR + 1 };
   const candlesOf = async symbol => (await api.get(`${instrumentPath(symbol)}/candles`, { params })).items;
-  return useQuery({ queryKey: ['etfs', 'weekly', symbols, years], queryFn: () => Promise.all(symbols.map(candlesOf)), staleTime });
+  return useQuery({
+    queryKey: ['etfs', 'weekly', symbols, years],
+    queryFn: () => Promise.all(symbols.map(candlesOf)),
+    staleTime,
+  });
 }
 
 export const useAccountOverlap = (account, symbol) =>
@@ -45,4 +54,7 @@ export const useAccountOverlap = (account, symbol) =>
   });
 
 export const useLookThrough = account =>
-  useQuery({ queryKey: ['accounts', account.id, 'look-through'], queryFn: () => api.get(`/accounts/${account.id}/look-through`) });
+  useQuery({
+    queryKey: ['accounts', account.id, 'look-through'],
+    queryFn: () => api.get(`/accounts/${account.id}/look-through`),
+  });

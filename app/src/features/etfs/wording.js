@@ -23,7 +23,8 @@ const FORMATS = {
 };
 
 /** One of a fund's fields in words. What is not known says so, and is never a zero. */
-export const fieldText = (t, fund, field) => (fund[field] === null ? t('notAvailable') : (FORMATS[field] ?? String)(fund[field], fund, t));
+export const fieldText = (t, fund, field) =>
+  fund[field] === null ? t('notAvailable') : (FORMATS[field] ?? String)(fund[field], fund, t);
 
 export function fieldTone(fund, field) {
   if (fund[field] === null) return 'muted';
@@ -38,4 +39,5 @@ export function sourceText(t, { source, as_of, inferred }) {
 export const shareText = value => `${formatDecimal(value, 1)}%`;
 
 /** A floor is rounded down, so that "at least" stays true. */
-export const overlapText = (t, value, isPartial) => (isPartial ? t('overlap.atLeast', { share: shareText(roundDown(value, 1)) }) : shareText(value));
+export const overlapText = (t, value, isPartial) =>
+  isPartial ? t('overlap.atLeast', { share: shareText(roundDown(value, 1)) }) : shareText(value);

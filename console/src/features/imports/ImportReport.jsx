@@ -36,7 +36,12 @@ export function ImportReport({ report: { kind, subject, added, changed, unchange
       ))}
       {groups.length > 0 && (
         <Bleed>
-          <Table label={t('columns.reason')} columns={titled(t, columns)} rows={groups.slice(0, limit)} keyOf={group => group.reason} />
+          <Table
+            label={t('columns.reason')}
+            columns={titled(t, columns)}
+            rows={groups.slice(0, limit)}
+            keyOf={group => group.reason}
+          />
         </Bleed>
       )}
       {isCutShort && <TextLink title={t('showAll')} onPress={() => setLimit(Infinity)} />}

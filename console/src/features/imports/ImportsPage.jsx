@@ -2,7 +2,21 @@ import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { importOptions, MAX_TABLE_MB } from '@brolga/core/imports/options';
-import { Banner, Button, DateField, EmptyState, fieldProps, ListSkeleton, Row, Section, SelectField, sizes, space, TextField, validateWith } from '../../kit';
+import {
+  Banner,
+  Button,
+  DateField,
+  EmptyState,
+  fieldProps,
+  ListSkeleton,
+  Row,
+  Section,
+  SelectField,
+  sizes,
+  space,
+  TextField,
+  validateWith,
+} from '../../kit';
 import { FileButton, Page, upload } from '../../parts';
 import { ImportReport } from './ImportReport';
 
@@ -31,10 +45,16 @@ function FileDetails({ form, children }) {
 
 export function ImportsPage() {
   const { t } = useTranslation('imports');
-  const sending = useMutation({ mutationFn: ({ values, ...fields }) => upload('/console/imports', { ...filledIn(values), ...fields }) });
+  const sending = useMutation({
+    mutationFn: ({ values, ...fields }) => upload('/console/imports', { ...filledIn(values), ...fields }),
+  });
   const sent = sending.variables;
   const check = (file, values) => sending.mutate({ file, values, dry_run: true });
-  const form = useFormik({ initialValues: BLANK, validate: validateWith(importOptions, filledIn), onSubmit: async values => check(sent.file, values) });
+  const form = useFormik({
+    initialValues: BLANK,
+    validate: validateWith(importOptions, filledIn),
+    onSubmit: async values => check(sent.file, values),
+  });
   // Only what a dry run has shown can be imported.
   const isAsChecked = JSON.stringify(sent?.values) === JSON.stringify(form.values);
 
@@ -44,7 +64,12 @@ export function ImportsPage() {
   }
 
   return (
-    <Page subtitle={t('about')} actions={<FileButton title={t('choose')} accept=".csv,.tsv,.txt,.xlsx" disabled={sending.isPending} onPick={start} />}>
+    <Page
+      subtitle={t('about')}
+      actions={
+        <FileButton title={t('choose')} accept=".csv,.tsv,.txt,.xlsx" disabled={sending.isPending} onPick={start} />
+      }
+    >
       {sent ? (
         <Row gap={space.xxl} align="flex-start" wrap>
           <Section title={sent.file.name} gap={space.md} grow>
@@ -53,8 +78,18 @@ export function ImportsPage() {
             {sending.isSuccess && !sent.dry_run && <Banner tone="success" title={t('imported')} />}
             {sending.isSuccess && sent.dry_run && (
               <Row gap={space.md}>
-                <Banner tone="neutral" title={t('dryRun')} message={!isAsChecked && t('changedOptions')} style={{ flex: 1 }} />
-                <Button size="medium" title={t('import')} disabled={!isAsChecked} onPress={() => sending.mutate({ ...sent, dry_run: false })} />
+                <Banner
+                  tone="neutral"
+                  title={t('dryRun')}
+                  message={!isAsChecked && t('changedOptions')}
+                  style={{ flex: 1 }}
+                />
+                <Button
+                  size="medium"
+                  title={t('import')}
+                  disabled={!isAsChecked}
+                  onPress={() => sending.mutate({ ...sent, dry_run: false })}
+                />
               </Row>
             )}
             {sending.data?.items.map(report => (
@@ -62,7 +97,13 @@ export function ImportsPage() {
             ))}
           </Section>
           <FileDetails form={form}>
-            <Button size="medium" variant="secondary" title={t('checkAgain')} disabled={sending.isPending} onPress={form.submitForm} />
+            <Button
+              size="medium"
+              variant="secondary"
+              title={t('checkAgain')}
+              disabled={sending.isPending}
+              onPress={form.submitForm}
+            />
           </FileDetails>
         </Row>
       ) : (

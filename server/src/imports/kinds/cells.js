@@ -8,11 +8,17 @@ const LONGEST_TEXT = 300;
 const DATE_IN_TITLE = /\d{4}-\d\d-\d\d|\d\d?[-/. ](?:\d\d?|[a-z]{3,9})[-/. ](?:\d{4}|\d\d)\b|[a-z]{3,9} \d\d?,? \d{4}/i;
 const CLOCK_BEFORE_YEAR = / \d\d:\d\d:\d\d [A-Z]{3,4}(?= \d{4})/;
 
-export const PROVENANCE_COLUMNS = { as_of: ['as_of', 'As of date', 'As at', 'Effective date', 'Date'], source: ['source'] };
+export const PROVENANCE_COLUMNS = {
+  as_of: ['as_of', 'As of date', 'As at', 'Effective date', 'Date'],
+  source: ['source'],
+};
 
 /** Brolga's symbol for a ticker as some file writes it, or undefined if it cannot be one. */
 export function toSymbol(ticker, market) {
-  const written = ticker.toUpperCase().replace(/^ASX: ?(.+)/, '$1.AX').replace(/[/-](?=[A-Z]$)/, '.');
+  const written = ticker
+    .toUpperCase()
+    .replace(/^ASX: ?(.+)/, '$1.AX')
+    .replace(/[/-](?=[A-Z]$)/, '.');
   const symbol = market === 'ASX' && !written.endsWith('.AX') ? `${written}.AX` : written;
   return SYMBOL.test(symbol) ? symbol : undefined;
 }
@@ -42,18 +48,24 @@ export function numberWithin(row, column, least, most) {
 export function subjectOf(table, file) {
   const inName = file.stem.match(/^[A-Z0-9]{1,6}(?:\.[A-Z]{1,2}|-USD|-[A-Z]$)?(?=$|[_ -])/)?.[0];
   const wholeName = file.stem.match(/^[a-z0-9]{1,5}(?:\.ax|-usd)?$/i)?.[0];
-  const inTitle = table.titles.join('\n').match(/(?:(?:ETF|Fund|Shares) \(|(?:Ticker|Symbol|Code):? )([A-Z0-9.]{1,8})\b/)?.[1];
+  const inTitle = table.titles
+    .join('\n')
+    .match(/(?:(?:ETF|Fund|Shares) \(|(?:Ticker|Symbol|Code):? )([A-Z0-9.]{1,8})\b/)?.[1];
   const named = inName ?? wholeName;
   const ticker = file.symbol ?? (/\.ax$/i.test(named ?? '') ? named : (inTitle ?? named));
   const market = /ASX Code/i.test(table.titles.join()) ? 'ASX' : file.market;
   const symbol = ticker && toSymbol(ticker, market);
   if (symbol) return symbol;
-  throw unreadableFile('The file does not say which instrument it is for. Give its symbol, or name it like VAS.AX.csv.');
+  throw unreadableFile(
+    'The file does not say which instrument it is for. Give its symbol, or name it like VAS.AX.csv.',
+  );
 }
 
 /** The date in a title such as "Data as of 2025-09-28", or null. */
 export function dateInTitles({ titles }, { date_order }) {
-  const dated = titles.map(title => title.replace(CLOCK_BEFORE_YEAR, '').match(/(?:\bas (?:of|at)\b|^date\b)(.*)/i)?.[1]);
+  const dated = titles.map(
+    title => title.replace(CLOCK_BEFORE_YEAR, '').match(/(?:\bas (?:of|at)\b|^date\b)(.*)/i)?.[1],
+  );
   const written = dated.map(text => text?.match(DATE_IN_TITLE)?.[0]).find(Boolean);
   if (!written) return null;
   const readings = dateReadings(written);
@@ -85,7 +97,8 @@ export async function eachRow({ rows }, read) {
       try {
         if (/^(?:grand |sub-?)?totals?:?$/i.test(filled[0])) throw new RowProblem(row.line, 'a total');
         if (row.surplus > 0) throw new RowProblem(row.line, 'more values than the header has columns');
-        if (row.surplus < 0 && row === rows.at(-1)) throw new RowProblem(row.line, 'the file ends in the middle of this row');
+        if (row.surplus < 0 && row === rows.at(-1))
+          throw new RowProblem(row.line, 'the file ends in the middle of this row');
         read(row);
       } catch (error) {
         if (!(error instanceof RowProblem)) throw error;

@@ -4,7 +4,16 @@ import { sectorOf } from '#core/catalogue/sectors';
 import { marketOf } from '#core/instruments/symbols';
 import { roundTo, sumOf } from '#core/money';
 import { RowProblem, unreadableFile } from '../table/index.js';
-import { eachRow, numberWithin, PROVENANCE_COLUMNS, provenanceReader, shortText, subjectOf, symbolIn, toSymbol } from './cells.js';
+import {
+  eachRow,
+  numberWithin,
+  PROVENANCE_COLUMNS,
+  provenanceReader,
+  shortText,
+  subjectOf,
+  symbolIn,
+  toSymbol,
+} from './cells.js';
 
 const WEIGHT_PLACES = 6;
 const MOST_WEIGHT = 100_000;
@@ -60,7 +69,9 @@ function finishList(read) {
   const lines = new Map();
   for (const { name } of read) lines.set(name, (lines.get(name) ?? 0) + 1);
   return withAllWeights(read)
-    .map(holding => (!holding.kind && lines.get(holding.name) > MOST_SHARE_CLASSES ? { ...holding, kind: 'unnamed' } : holding))
+    .map(holding =>
+      !holding.kind && lines.get(holding.name) > MOST_SHARE_CLASSES ? { ...holding, kind: 'unnamed' } : holding,
+    )
     .sort((a, b) => byWeight(a, b) || a.name.localeCompare(b.name, 'en'));
 }
 
@@ -100,7 +111,17 @@ async function read(table, file) {
 
 const COLUMNS = {
   ...PROVENANCE_COLUMNS,
-  weight: ['weight_pct', 'Weighting', '% of funds', '% of fund', '% of net assets', '% net assets', 'Portfolio weight', 'Percent of assets', 'Holding percent'],
+  weight: [
+    'weight_pct',
+    'Weighting',
+    '% of funds',
+    '% of fund',
+    '% of net assets',
+    '% net assets',
+    'Portfolio weight',
+    'Percent of assets',
+    'Holding percent',
+  ],
   own_symbol: ['holding_symbol'],
   kind: ['Asset class', 'Security type'],
   sector: ['sector', 'Sector classification', 'GICS sector', 'Sub-industry', 'Industry'],
@@ -127,7 +148,18 @@ export const issuerHoldings = {
   columns: {
     ...COLUMNS,
     fund: ['Fund ticker', 'Fund symbol', 'ETF ticker', 'Fund'],
-    name: ['Holding name', 'Name', 'Holdings', 'Holding', 'Security name', 'Security', 'Company name', 'Company', 'Security description', 'Description'],
+    name: [
+      'Holding name',
+      'Name',
+      'Holdings',
+      'Holding',
+      'Security name',
+      'Security',
+      'Company name',
+      'Company',
+      'Security description',
+      'Description',
+    ],
     ticker: ['Holding ticker', 'Ticker', 'Symbol', 'ASX code', 'Security code', 'Code'],
   },
   required: ['weight', ['name', 'ticker']],

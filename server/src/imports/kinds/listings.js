@@ -5,7 +5,9 @@ import { RowProblem } from '../table/index.js';
 import { shortText } from './cells.js';
 import { readSymbolRows, SYMBOL_COLUMNS } from './symbolRows.js';
 
-const CLASS_NAMES = new Map(Object.entries({ etf: 'etf', fund: 'etf', share: 'share', stock: 'share', crypto: 'crypto' }));
+const CLASS_NAMES = new Map(
+  Object.entries({ etf: 'etf', fund: 'etf', share: 'share', stock: 'share', crypto: 'crypto' }),
+);
 const PLAIN_SHARE_SUFFIX = /(?: -)? (?:Common Stock|Common Shares|Ordinary Shares?)$/i;
 // Units are what a partnership or a trust has in place of shares.
 const ISSUES_UNITS = /\bL\.?P\b|partner|\bLLC\b|beneficial interest|american depositary/i;
@@ -22,7 +24,8 @@ function classIn(row, symbol) {
   if (row.heading('class')) {
     const stated = CLASS_NAMES.get(row.text('class')?.toLowerCase());
     if (!stated) throw row.problem('class', 'is not share, etf or crypto');
-    if ((stated === 'crypto') !== isCoin) throw row.problem('symbol', 'does not fit its class: only a coin ends in -USD');
+    if ((stated === 'crypto') !== isCoin)
+      throw row.problem('symbol', 'does not fit its class: only a coin ends in -USD');
     return stated;
   }
   if (!row.heading('is_etf')) return isCoin ? 'crypto' : null;
@@ -43,7 +46,11 @@ function listingIn(row, symbol) {
 
 /** Nasdaq Trader dates a file in its last line: "File Creation Time: 0501202614:01". */
 function trailerDate({ rows }) {
-  const [, month, day, year] = rows.at(-1)?.cells.join('').match(/^File Creation Time: (\d\d)(\d\d)(\d{4})/) ?? [];
+  const [, month, day, year] =
+    rows
+      .at(-1)
+      ?.cells.join('')
+      .match(/^File Creation Time: (\d\d)(\d\d)(\d{4})/) ?? [];
   return year && dateReadings(`${year}-${month}-${day}`)['day-first'];
 }
 
@@ -66,7 +73,8 @@ export const listings = {
     company: ['Company name', 'Company', 'Security name'],
   },
   required: ['symbol', 'name', ['class', 'is_etf', 'is_test']],
-  read: (table, file) => readSymbolRows(table, file, { source: publisherOf(table), as_of: trailerDate(table) }, listingIn),
+  read: (table, file) =>
+    readSymbolRows(table, file, { source: publisherOf(table), as_of: trailerDate(table) }, listingIn),
 };
 
 /** An exchange's list of companies, which gives no class. */

@@ -27,7 +27,13 @@ async function readDays(table, file, { subject, source }) {
     if (date === null) throw new RowProblem(row.line, 'no date');
     const key = `${symbol} ${date}`;
     if (days.has(key)) throw new RowProblem(row.line, `${date} is already on line ${days.get(key).line}`);
-    days.set(key, { symbol, date, line: row.line, value: barIn(row), source: shortText(row, 'source') ?? file.source ?? source });
+    days.set(key, {
+      symbol,
+      date,
+      line: row.line,
+      value: barIn(row),
+      source: shortText(row, 'source') ?? file.source ?? source,
+    });
     if (date > (lastDates.get(symbol) ?? '')) lastDates.set(symbol, date);
   });
   // Publishers restate history, so the file that runs latest has the last word on each of its days.
@@ -53,7 +59,10 @@ export const prices = {
   },
   required: ['date', 'close'],
   read: (table, file) =>
-    readDays(table, file, { subject: table.has('symbol') ? undefined : subjectOf(table, file), source: `Price history file ${file.stem}` }),
+    readDays(table, file, {
+      subject: table.has('symbol') ? undefined : subjectOf(table, file),
+      source: `Price history file ${file.stem}`,
+    }),
 };
 
 /** The Reserve Bank's table F11.1, whose last heading row is "Series ID", with the dates beneath it. */
@@ -61,5 +70,9 @@ export const exchangeRates = {
   name: 'exchange rates',
   columns: { date: ['Series ID', 'date'], close: ['FXRUSD', FX_SYMBOL], series: ['FXRUSD'], source: ['source'] },
   required: ['date', 'close'],
-  read: (table, file) => readDays(table, file, { subject: FX_SYMBOL, source: table.has('series') ? 'Reserve Bank of Australia' : file.stem }),
+  read: (table, file) =>
+    readDays(table, file, {
+      subject: FX_SYMBOL,
+      source: table.has('series') ? 'Reserve Bank of Australia' : file.stem,
+    }),
 };

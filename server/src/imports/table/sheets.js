@@ -3,7 +3,6 @@ import { MAX_TABLE_MB } from '#core/imports/options';
 import { readCsv } from './csv.js';
 import { unreadableFile } from './problems.js';
 
-
 export const MAX_TABLE_BYTES = MAX_TABLE_MB * 1024 ** 2;
 
 export function checkTableSize(size) {

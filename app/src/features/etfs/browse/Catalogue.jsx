@@ -33,7 +33,13 @@ export function Catalogue({ search = '' }) {
   return (
     <Stack gap={0} grow>
       <FilterBar choices={choices} query={query} isSearching={Boolean(params.q)} />
-      <Results query={query} choices={choices} listRef={listRef} isNarrowed={isFiltered || Boolean(params.q)} empty={empty} />
+      <Results
+        query={query}
+        choices={choices}
+        listRef={listRef}
+        isNarrowed={isFiltered || Boolean(params.q)}
+        empty={empty}
+      />
       <AdviceNotice />
     </Stack>
   );

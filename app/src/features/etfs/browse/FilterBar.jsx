@@ -16,8 +16,14 @@ function FacetChip({ facet, choices, ...chip }) {
   const [first, ...others] = choices.chosen(facet);
   const name = t(`facets.${facet}`);
   const value = first && choiceLabel(t, facet, first);
-  const title = first ? t(others.length > 0 ? 'browse.chosenMore' : 'browse.chosen', { name, value, more: others.length }) : name;
-  const removes = !chip.onPress && { trailingIcon: 'close', label: t('browse.remove', { title }), onPress: () => choices.clear(facet) };
+  const title = first
+    ? t(others.length > 0 ? 'browse.chosenMore' : 'browse.chosen', { name, value, more: others.length })
+    : name;
+  const removes = !chip.onPress && {
+    trailingIcon: 'close',
+    label: t('browse.remove', { title }),
+    onPress: () => choices.clear(facet),
+  };
   return <Chip outlined title={title} selected={Boolean(first)} trailingIcon="menu-down" {...chip} {...removes} />;
 }
 
@@ -26,11 +32,20 @@ function SortChip({ choices: { sort, setSort }, isSearching }) {
   const [isOpen, setOpen] = useState(false);
   const options = [
     { value: UNSORTED, label: t(isSearching ? 'sorts.match' : 'sorts.none') },
-    ...SORTS.filter(value => !['-symbol', '-name'].includes(value)).map(value => ({ value, label: t(`sorts.${value}`) })),
+    ...SORTS.filter(value => !['-symbol', '-name'].includes(value)).map(value => ({
+      value,
+      label: t(`sorts.${value}`),
+    })),
   ];
   return (
     <>
-      <Chip outlined icon="sort" title={sort ? t(`sorts.${sort}`) : t('browse.sort')} selected={Boolean(sort)} onPress={() => setOpen(true)} />
+      <Chip
+        outlined
+        icon="sort"
+        title={sort ? t(`sorts.${sort}`) : t('browse.sort')}
+        selected={Boolean(sort)}
+        onPress={() => setOpen(true)}
+      />
       <OptionSheet
         visible={isOpen}
         title={t('browse.sortBy')}
@@ -52,7 +67,14 @@ export function FilterBar({ choices, query, isSearching }) {
 
   return (
     <View>
-      <Chips padded label={t('browse.collections')} options={collections} value={choices.collection} onChange={choices.openCollection} wrap={isDesktop} />
+      <Chips
+        padded
+        label={t('browse.collections')}
+        options={collections}
+        value={choices.collection}
+        onChange={choices.openCollection}
+        wrap={isDesktop}
+      />
       {isDesktop ? (
         <Row padded wrap gap={0} style={{ columnGap: space.sm }}>
           {EVERY_FACET.map(facet => (
@@ -64,16 +86,24 @@ export function FilterBar({ choices, query, isSearching }) {
       ) : (
         <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
           <Row padded gap={space.sm}>
-            <Chip outlined icon="tune-variant" title={t('browse.filters', { count: inUse.length })} selected={inUse.length > 0} onPress={() => setOpenFacets(EVERY_FACET)} />
+            <Chip
+              outlined
+              icon="tune-variant"
+              title={t('browse.filters', { count: inUse.length })}
+              selected={inUse.length > 0}
+              onPress={() => setOpenFacets(EVERY_FACET)}
+            />
             <SortChip choices={choices} isSearching={isSearching} />
-            <Chip outlined icon="compare-horizontal" title={t('compare.action')} onPress={() => openPath('/compare')} />
             {inUse.map(facet => (
               <FacetChip key={facet} facet={facet} choices={choices} />
             ))}
+            <Chip outlined icon="compare-horizontal" title={t('compare.action')} onPress={() => openPath('/compare')} />
           </Row>
         </ScrollView>
       )}
-      {openFacets && <FilterSheet facets={openFacets} choices={choices} query={query} onClose={() => setOpenFacets(null)} />}
+      {openFacets && (
+        <FilterSheet facets={openFacets} choices={choices} query={query} onClose={() => setOpenFacets(null)} />
+      )}
     </View>
   );
 }

@@ -59,11 +59,21 @@ export function FilterSheet({ facets, choices, query, onClose }) {
   const footer = (
     <Row gap={space.md}>
       <Button title={t('browse.clear')} variant="secondary" onPress={() => choices.clear(only)} />
-      <Button title={count === undefined ? t('browse.done') : t('browse.show', { count, total: formatQty(count) })} grow onPress={onClose} />
+      <Button
+        title={count === undefined ? t('browse.done') : t('browse.show', { count, total: formatQty(count) })}
+        grow
+        onPress={onClose}
+      />
     </Row>
   );
   return (
-    <Sheet visible tall={!only} title={only ? t(`facets.${only}`) : t('browse.filters', { count: 0 })} footer={footer} onClose={onClose}>
+    <Sheet
+      visible
+      tall={!only}
+      title={only ? t(`facets.${only}`) : t('browse.filters', { count: 0 })}
+      footer={footer}
+      onClose={onClose}
+    >
       <QueryView query={query}>
         {data => (
           <Stack gap={space.lg}>

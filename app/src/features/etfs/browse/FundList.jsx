@@ -7,10 +7,12 @@ import { PriceRow } from '../../instrument/PriceRow';
 import { fieldText } from '../wording';
 import { FundName } from './FundName';
 
+const FEE = 'expense_ratio_pct';
+
 /** The phone's list. Each row's badge is the figure being sorted by, or else the fee. */
 export function FundList({ query, choices, listRef, isNarrowed, empty }) {
   const { t } = useTranslation('etfs');
-  const field = FIGURE_SORTS.find(figure => choices.sort?.endsWith(figure)) ?? 'expense_ratio_pct';
+  const field = FIGURE_SORTS.find(figure => choices.sort?.endsWith(figure)) ?? FEE;
   const count = query.data?.total;
 
   const header = (
@@ -28,11 +30,15 @@ export function FundList({ query, choices, listRef, isNarrowed, empty }) {
       )}
     </Stack>
   );
+  function badgeOf(fund) {
+    const figure = fieldText(t, fund, field);
+    return field === FEE && fund[FEE] !== null ? t('browse.fee', { figure }) : figure;
+  }
   const row = fund => (
     <PriceRow
       instrument={fund}
       subtitle={<FundName fund={fund} />}
-      badge={fund.sample ? undefined : <Badge title={fieldText(t, fund, field)} />}
+      badge={fund.sample ? undefined : <Badge title={badgeOf(fund)} />}
     />
   );
   return <EndlessList ref={listRef} query={query} header={header} empty={empty} renderItem={row} />;

@@ -4,10 +4,9 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
 import { formatQty } from '@brolga/core/format';
 import { openPath } from '../../../navigation';
-import { Badge, Button, Chip, IconButton, InstrumentAvatar, Row, Stack, Table, Text } from '../../../shared';
+import { Badge, Button, Chip, IconButton, Row, Table, Text } from '../../../shared';
 import { makeStyles, space } from '../../../theme';
-import { titleOf } from '../../instrument/figures';
-import { ListingBadge } from '../../instrument/InstrumentRow';
+import { InstrumentCell, ListingBadge } from '../../instrument/InstrumentRow';
 import { LivePrice } from '../../instrument/PriceRow';
 import { instrumentPath } from '../../instrument/queries';
 import { comparePath } from '../queries';
@@ -16,24 +15,26 @@ import { FundName } from './FundName';
 import { toggled } from './useFilters';
 
 const ROOMY_WIDTH = 1280;
-const FIGURES = ['expense_ratio_pct', 'net_assets', 'yield_pct', 'return_1y_pct', 'return_3y_pct', 'return_5y_pct', 'holdings_count'];
+const FIGURES = [
+  'expense_ratio_pct',
+  'net_assets',
+  'yield_pct',
+  'return_1y_pct',
+  'return_3y_pct',
+  'return_5y_pct',
+  'holdings_count',
+];
 const ONLY_WITH_ROOM = ['return_3y_pct', 'return_5y_pct'];
 
 function FundCell({ fund }) {
   const { t } = useTranslation('etfs');
-  return (
-    <Row gap={10} grow style={{ minHeight: 44 }}>
-      <InstrumentAvatar symbol={fund.symbol} />
-      <Stack gap={1} grow>
-        <Row gap={6}>
-          <Text weight="semibold">{titleOf(fund)}</Text>
-          <ListingBadge instrument={fund} />
-          {fund.leveraged && <Badge tone="loss" title={fieldText(t, fund, 'gearing')} />}
-        </Row>
-        <FundName fund={fund} />
-      </Stack>
-    </Row>
+  const badges = (
+    <>
+      <ListingBadge instrument={fund} />
+      {fund.leveraged && <Badge tone="loss" title={fieldText(t, fund, 'gearing')} />}
+    </>
   );
+  return <InstrumentCell instrument={fund} badge={badges} subtitle={<FundName fund={fund} />} />;
 }
 
 export function FundTable({ query, choices, listRef, empty }) {
@@ -70,8 +71,16 @@ export function FundTable({ query, choices, listRef, empty }) {
   );
   const columns = [
     { key: 'symbol', title: t('columns.fund'), sortable: true, render: fund => <FundCell fund={fund} /> },
-    { key: 'price', title: t('browse.priceToday'), width: 100, align: 'right', render: fund => <LivePrice instrument={fund} compact /> },
-    ...FIGURES.filter(field => hasRoom || !ONLY_WITH_ROOM.includes(field) || choices.sort?.endsWith(field)).map(figureColumn),
+    {
+      key: 'price',
+      title: t('browse.priceToday'),
+      width: 100,
+      align: 'right',
+      render: fund => <LivePrice instrument={fund} compact />,
+    },
+    ...FIGURES.filter(field => hasRoom || !ONLY_WITH_ROOM.includes(field) || choices.sort?.endsWith(field)).map(
+      figureColumn,
+    ),
     { key: 'compare', title: t('compare.action'), width: 56, align: 'right', action: true, render: pickBox },
   ];
 
@@ -96,9 +105,22 @@ export function FundTable({ query, choices, listRef, empty }) {
           {t('browse.tableNote')}
         </Text>
         {picked.map(symbol => (
-          <Chip key={symbol} selected title={symbol} trailingIcon="close" label={t('browse.remove', { title: symbol })} onPress={() => toggle(symbol)} />
+          <Chip
+            key={symbol}
+            selected
+            title={symbol}
+            trailingIcon="close"
+            label={t('browse.remove', { title: symbol })}
+            onPress={() => toggle(symbol)}
+          />
         ))}
-        {picked.length > 0 && <Button size="small" title={t('compare.some', { count: picked.length })} onPress={() => openPath(comparePath(picked))} />}
+        {picked.length > 0 && (
+          <Button
+            size="small"
+            title={t('compare.some', { count: picked.length })}
+            onPress={() => openPath(comparePath(picked))}
+          />
+        )}
       </Row>
     </>
   );

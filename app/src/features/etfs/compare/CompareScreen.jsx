@@ -44,7 +44,9 @@ function Comparison({ symbols }) {
 export function CompareScreen({ navigation, route }) {
   const { t } = useTranslation('etfs');
   const [isPicking, setPicking] = useState(false);
-  const given = String(route.params?.symbols ?? '').toUpperCase().split(',');
+  const given = String(route.params?.symbols ?? '')
+    .toUpperCase()
+    .split(',');
   const symbols = [...new Set(given.filter(Boolean))].slice(0, MAX_COMPARED);
   const show = list => navigation.setParams({ symbols: list.join(',') || undefined });
   const add = ({ symbol }) => show([...symbols, symbol]);
@@ -53,17 +55,38 @@ export function CompareScreen({ navigation, route }) {
   const header = symbols.length > 0 && (
     <Row padded wrap gap={0} style={{ columnGap: space.sm }}>
       {symbols.map(symbol => (
-        <Chip key={symbol} selected title={symbol} trailingIcon="close" label={t('browse.remove', { title: symbol })} onPress={() => show(symbols.filter(other => other !== symbol))} />
+        <Chip
+          key={symbol}
+          selected
+          title={symbol}
+          trailingIcon="close"
+          label={t('browse.remove', { title: symbol })}
+          onPress={() => show(symbols.filter(other => other !== symbol))}
+        />
       ))}
       {symbols.length < MAX_COMPARED && <Chip outlined icon="plus" {...adding} />}
     </Row>
   );
   return (
     <Screen title={t('compare.title')} width="wide" header={header}>
-      {symbols.length === 0 && <EmptyState icon="compare-horizontal" title={t('compare.empty')} message={t('compare.emptyHint')} action={adding} />}
+      {symbols.length === 0 && (
+        <EmptyState
+          icon="compare-horizontal"
+          title={t('compare.empty')}
+          message={t('compare.emptyHint')}
+          action={adding}
+        />
+      )}
       {symbols.length === 1 && <Suggestions symbol={symbols[0]} onPick={add} />}
       {symbols.length > 0 && <Comparison symbols={symbols} />}
-      <InstrumentPicker visible={isPicking} title={t('compare.add')} classes={['etf']} exclude={symbols} onPick={add} onClose={() => setPicking(false)} />
+      <InstrumentPicker
+        visible={isPicking}
+        title={t('compare.add')}
+        classes={['etf']}
+        exclude={symbols}
+        onPick={add}
+        onClose={() => setPicking(false)}
+      />
     </Screen>
   );
 }

@@ -14,8 +14,16 @@ export function FeeComparison({ funds }) {
     <Section title={t('compare.fees')} gap={space.md}>
       {funds.map(({ symbol, currency }, index) => (
         <Stack key={symbol} gap={space.xs}>
-          <ValueRow label={symbol} value={fees[index] ? formatMoney(fees[index], currency) : t('notAvailable')} tone={fees[index] ? 'text' : 'muted'} />
-          <AllocationBar legend={false} total={dearest} parts={[{ value: fees[index] ?? 0, color: seriesColor(colors, index) }]} />
+          <ValueRow
+            label={symbol}
+            value={fees[index] ? formatMoney(fees[index], currency) : t('notAvailable')}
+            tone={fees[index] ? 'text' : 'muted'}
+          />
+          <AllocationBar
+            legend={false}
+            total={dearest}
+            parts={[{ value: fees[index] ?? 0, color: seriesColor(colors, index) }]}
+          />
         </Stack>
       ))}
       <SmallPrint>{t('compare.feesNote')}</SmallPrint>

@@ -8,7 +8,21 @@ import { SmallPrint } from '../SmallPrint';
 import { SourceNotes, useFootnotes } from '../SourceNotes';
 import { fieldText, fieldTone } from '../wording';
 
-const FIELDS = ['expense_ratio_pct', 'return_1y_pct', 'return_3y_pct', 'return_5y_pct', 'yield_pct', 'net_assets', 'holdings_count', 'benchmark', 'market', 'asset_class', 'region', 'hedged', 'gearing'];
+const FIELDS = [
+  'expense_ratio_pct',
+  'return_1y_pct',
+  'return_3y_pct',
+  'return_5y_pct',
+  'yield_pct',
+  'net_assets',
+  'holdings_count',
+  'benchmark',
+  'market',
+  'asset_class',
+  'region',
+  'hedged',
+  'gearing',
+];
 
 /** On a phone the label goes above its figures, which leaves the width for four funds. */
 function GridRow({ label, funds, cell }) {
@@ -53,7 +67,12 @@ export function FigureGrid({ funds }) {
     </Tappable>
   );
   const figure = (fund, field) => (
-    <Text variant={variant} weight={fund[field] === null ? 'regular' : 'semibold'} tone={fieldTone(fund, field)} numeric>
+    <Text
+      variant={variant}
+      weight={fund[field] === null ? 'regular' : 'semibold'}
+      tone={fieldTone(fund, field)}
+      numeric
+    >
       {fieldText(t, fund, field)}
       <Text variant={variant} weight="regular" tone="muted">
         {footnotes.markOf(fund.sources[field])}

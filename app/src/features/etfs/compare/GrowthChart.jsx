@@ -44,7 +44,12 @@ export function GrowthChart({ funds }) {
   );
   return (
     <Section title={t('compare.growth')} trailing={isSimulated && <Badge tone="gold" title={t('compare.simulated')} />}>
-      <Chips label={t('compare.period')} options={SPANS.map(count => ({ value: count, label: t('compare.years', { count }) }))} value={years} onChange={setYears} />
+      <Chips
+        label={t('compare.period')}
+        options={SPANS.map(count => ({ value: count, label: t('compare.years', { count }) }))}
+        value={years}
+        onChange={setYears}
+      />
       <QueryView query={useWeeklyPrices(symbols, years)} skeleton={skeleton} quiet>
         {histories => <Lines symbols={symbols} histories={histories} />}
       </QueryView>

@@ -19,7 +19,13 @@ function SharedHoldings({ overlap, onClose }) {
   const { symbols, shared, sources, known_pcts } = overlap;
   const columns = [
     { key: 'name', title: t('overlap.largestShared') },
-    ...symbols.map((symbol, side) => ({ key: symbol, title: symbol, width: 68, align: 'right', render: row => formatPercent(row.weights_pct[side]) })),
+    ...symbols.map((symbol, side) => ({
+      key: symbol,
+      title: symbol,
+      width: 68,
+      align: 'right',
+      render: row => formatPercent(row.weights_pct[side]),
+    })),
   ];
   return (
     <Sheet visible title={titleOf(t, overlap)} onClose={onClose}>
@@ -29,7 +35,13 @@ function SharedHoldings({ overlap, onClose }) {
       </Bleed>
       <Stack gap={space.xs}>
         {symbols.map((symbol, side) => (
-          <SmallPrint key={symbol}>{t('overlap.coverage', { symbol, share: shareText(known_pcts[side]), source: sourceText(t, sources[side]) })}</SmallPrint>
+          <SmallPrint key={symbol}>
+            {t('overlap.coverage', {
+              symbol,
+              share: shareText(known_pcts[side]),
+              source: sourceText(t, sources[side]),
+            })}
+          </SmallPrint>
         ))}
       </Stack>
     </Sheet>
@@ -48,7 +60,11 @@ export function Overlaps({ overlaps }) {
             leading={<Donut size={32} thickness={5} total={100} parts={[{ value: overlap.overlap_pct ?? 0 }]} />}
             title={titleOf(t, overlap)}
             subtitle={describe(t, overlap)}
-            value={overlap.is_partial && overlap.shared_count === 0 ? t('notAvailable') : overlapText(t, overlap.overlap_pct, overlap.is_partial)}
+            value={
+              overlap.is_partial && overlap.shared_count === 0
+                ? t('notAvailable')
+                : overlapText(t, overlap.overlap_pct, overlap.is_partial)
+            }
             chevron={overlap.shared_count > 0}
             onPress={overlap.shared_count > 0 ? () => setOpened(overlap) : undefined}
           />

@@ -13,7 +13,10 @@ function describeOverlap(t, { owned_pct, is_partial, is_held, other_positions, s
   if (other_positions === 0) return t(is_held ? 'overlap.onlyThis' : 'overlap.nothingHeld');
   if (owned_pct === null) return t('overlap.unknown');
   if (shared.length === 0) return t(is_partial ? 'overlap.noneKnown' : 'overlap.noneOwned');
-  const names = shared.slice(0, NAMES_SHOWN).map(holding => holding.name.replace(/,|\.$/g, '')).join(', ');
+  const names = shared
+    .slice(0, NAMES_SHOWN)
+    .map(holding => holding.name.replace(/,|\.$/g, ''))
+    .join(', ');
   return t('overlap.owned', { share: overlapText(t, owned_pct, is_partial), names });
 }
 
@@ -23,7 +26,12 @@ export function OverlapDetails({ overlap }) {
     <Stack gap={space.sm}>
       <Text variant="label">{describeOverlap(t, overlap)}</Text>
       {overlap.positions.slice(0, POSITIONS_SHOWN).map(({ symbol, name, overlap_pct, is_partial }) => (
-        <ValueRow key={symbol} label={t('overlap.with', { symbol })} hint={name} value={overlapText(t, overlap_pct, is_partial)} />
+        <ValueRow
+          key={symbol}
+          label={t('overlap.with', { symbol })}
+          hint={name}
+          value={overlapText(t, overlap_pct, is_partial)}
+        />
       ))}
       {overlap.shared.length > 0 && (
         <SmallPrint>

@@ -2,7 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { feesOver } from '@brolga/core/catalogue/fundFees';
 import { formatDecimal, formatMoney } from '@brolga/core/format';
 import { openPath } from '../../../navigation';
-import { AllocationBar, Badge, Banner, Bone, Button, Panel, QueryView, Row, Skeleton, Stack, Stat, StatRow, Text } from '../../../shared';
+import {
+  AllocationBar,
+  Badge,
+  Banner,
+  Bone,
+  Button,
+  Panel,
+  QueryView,
+  Row,
+  Skeleton,
+  Stack,
+  Stat,
+  StatRow,
+  Text,
+} from '../../../shared';
 import { space } from '../../../theme';
 import { instrumentPath } from '../../instrument/queries';
 import { comparePath, useFund } from '../queries';
@@ -16,8 +30,14 @@ const SECTORS_SHOWN = 3;
 /** One line for each source, naming the figures that came from it. */
 function Sources({ fund }) {
   const { t } = useTranslation('etfs');
-  const sourced = [...HEADLINES, 'top_sectors'].filter(field => fund.sources[field]).map(field => ({ figure: t(`fields.${field}`), source: sourceText(t, fund.sources[field]) }));
-  const figuresFrom = source => sourced.filter(each => each.source === source).map(each => each.figure).join(', ');
+  const sourced = [...HEADLINES, 'top_sectors']
+    .filter(field => fund.sources[field])
+    .map(field => ({ figure: t(`fields.${field}`), source: sourceText(t, fund.sources[field]) }));
+  const figuresFrom = source =>
+    sourced
+      .filter(each => each.source === source)
+      .map(each => each.figure)
+      .join(', ');
   return (
     <Stack gap={2}>
       {[...new Set(sourced.map(each => each.source))].map(source => (
@@ -31,7 +51,9 @@ function TopSectors({ sectors }) {
   const { t } = useTranslation('etfs');
   const label = t('fields.top_sectors');
   if (!sectors) return <Stat label={label} value={t('notAvailable')} tone="muted" variant="label" />;
-  const parts = sectors.slice(0, SECTORS_SHOWN).map(({ name, weight_pct }) => ({ label: name, value: weight_pct, note: `${formatDecimal(weight_pct, 0)}%` }));
+  const parts = sectors
+    .slice(0, SECTORS_SHOWN)
+    .map(({ name, weight_pct }) => ({ label: name, value: weight_pct, note: `${formatDecimal(weight_pct, 0)}%` }));
   return (
     <Stack role="group" aria-label={label} gap={6}>
       <SmallPrint>{label}</SmallPrint>
@@ -43,7 +65,9 @@ function TopSectors({ sectors }) {
 function Research({ fund }) {
   const { t } = useTranslation('etfs');
   const fee = fund.expense_ratio_pct;
-  const hints = { expense_ratio_pct: fee !== null && t('fund.feeInDollars', { amount: formatMoney(feesOver(1, fee), fund.currency) }) };
+  const hints = {
+    expense_ratio_pct: fee !== null && t('fund.feeInDollars', { amount: formatMoney(feesOver(1, fee), fund.currency) }),
+  };
   return (
     <Stack gap={space.md}>
       <Text variant="label" tone="muted">
@@ -51,7 +75,14 @@ function Research({ fund }) {
       </Text>
       <StatRow>
         {HEADLINES.map(field => (
-          <Stat key={field} label={t(`fields.${field}`)} value={fieldText(t, fund, field)} tone={fieldTone(fund, field)} variant={fund[field] === null ? 'label' : 'heading'} hint={hints[field]} />
+          <Stat
+            key={field}
+            label={t(`fields.${field}`)}
+            value={fieldText(t, fund, field)}
+            tone={fieldTone(fund, field)}
+            variant={fund[field] === null ? 'label' : 'heading'}
+            hint={hints[field]}
+          />
         ))}
       </StatRow>
       <TopSectors sectors={fund.top_sectors} />
@@ -83,8 +114,23 @@ export function ResearchCard({ instrument, compact }) {
           {fund => <Research fund={fund} />}
         </QueryView>
         <Row gap={space.sm}>
-          {compact && <Button size="small" variant="outline" grow title={t('fund.more')} onPress={() => openPath(instrumentPath(symbol))} />}
-          <Button size="small" variant="outline" grow icon="compare-horizontal" title={t('compare.action')} onPress={() => openPath(comparePath([symbol]))} />
+          {compact && (
+            <Button
+              size="small"
+              variant="outline"
+              grow
+              title={t('fund.more')}
+              onPress={() => openPath(instrumentPath(symbol))}
+            />
+          )}
+          <Button
+            size="small"
+            variant="outline"
+            grow
+            icon="compare-horizontal"
+            title={t('compare.action')}
+            onPress={() => openPath(comparePath([symbol]))}
+          />
         </Row>
       </Panel>
     </>

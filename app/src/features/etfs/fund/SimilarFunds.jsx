@@ -36,7 +36,10 @@ export function SimilarFunds({ fund }) {
   if (fund.similar.length === 0) return null;
   const symbols = [fund, ...fund.similar].slice(0, MAX_COMPARED).map(({ symbol }) => symbol);
   return (
-    <Section title={t('fund.similar')} trailing={<TextLink title={t('fund.sideBySide')} onPress={() => openPath(comparePath(symbols))} />}>
+    <Section
+      title={t('fund.similar')}
+      trailing={<TextLink title={t('fund.sideBySide')} onPress={() => openPath(comparePath(symbols))} />}
+    >
       <SimilarRows funds={fund.similar} />
     </Section>
   );

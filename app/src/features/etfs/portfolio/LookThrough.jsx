@@ -23,14 +23,18 @@ function Breakdown({ data, view }) {
 
   function withHint(row) {
     const value = mask(formatMoney(row.value, 'AUD'));
-    return { ...row, hint: row.held_through ? t('lookThrough.through', { value, symbols: row.held_through.join(', ') }) : value };
+    return {
+      ...row,
+      hint: row.held_through ? t('lookThrough.through', { value, symbols: row.held_through.join(', ') }) : value,
+    };
   }
   return <WeightBars rows={[...data[view], ...rests].map(withHint)} />;
 }
 
 function SourcesSheet({ sources, onClose }) {
   const { t } = useTranslation('etfs');
-  const line = (figures, source) => t('source.of', { figures, source: source ? sourceText(t, source) : t('notAvailable') });
+  const line = (figures, source) =>
+    t('source.of', { figures, source: source ? sourceText(t, source) : t('notAvailable') });
   return (
     <Sheet visible title={t('lookThrough.sources')} onClose={onClose}>
       {sources.map(({ symbol, sectors, holdings }) => (
@@ -61,7 +65,13 @@ function Breakdowns({ data }) {
   }
   return (
     <>
-      <Segmented label={t('lookThrough.title')} options={VIEWS.map(value => ({ value, label: t(`lookThrough.${value}`) }))} value={view} onChange={setView} />
+      <Segmented
+        hideLabel
+        label={t('lookThrough.title')}
+        options={VIEWS.map(value => ({ value, label: t(`lookThrough.${value}`) }))}
+        value={view}
+        onChange={setView}
+      />
       <Breakdown data={data} view={view} />
     </>
   );
@@ -73,7 +83,12 @@ export function LookThrough({ account }) {
   const [showsSources, setShowsSources] = useState(false);
   const sources = query.data?.sources ?? [];
   return (
-    <Section title={t('lookThrough.title')} trailing={sources.length > 0 && <TextLink title={t('lookThrough.sources')} onPress={() => setShowsSources(true)} />}>
+    <Section
+      title={t('lookThrough.title')}
+      trailing={
+        sources.length > 0 && <TextLink title={t('lookThrough.sources')} onPress={() => setShowsSources(true)} />
+      }
+    >
       <Text variant="small" tone="muted">
         {t('lookThrough.about')}
       </Text>
@@ -82,7 +97,8 @@ export function LookThrough({ account }) {
           <Stack gap={space.md}>
             <Breakdowns data={data} />
             <SmallPrint>
-              {t('lookThrough.note')} {data.unpriced.length > 0 && t('lookThrough.unpriced', { symbols: data.unpriced.join(', ') })}
+              {t('lookThrough.note')}{' '}
+              {data.unpriced.length > 0 && t('lookThrough.unpriced', { symbols: data.unpriced.join(', ') })}
             </SmallPrint>
           </Stack>
         )}

@@ -1,0 +1,85 @@
+import { openConsole } from '../support/reviewer.js';
+import { DESKTOP, expect, test } from './support/fixtures.js';
+
+const shown = (page, text) => page.getByText(text).filter({ visible: true }).first();
+const figure = (page, name) => page.getByRole('group', { name, exact: true });
+
+test('a newcomer finds a fund, reads it, and sees that they already own much of it', async ({
+  page,
+  brolga,
+  signIn,
+}) => {
+  const investor = await brolga.investor({ cash: { USD: '9000' } });
+  await investor.order({ symbol: 'QQQ', qty: '1' });
+  await signIn('/markets?tab=etfs', investor);
+
+  await page.getByPlaceholder('Fund, issuer, index or holding').fill('vangard s&p500');
+  await expect(shown(page, /^1 fund/)).toBeVisible();
+  await page.getByRole('button', { name: /Vanguard S&P 500 ETF/ }).click();
+  await expect(figure(page, 'Expense ratio')).toContainText('0.03%USD 3.00 a year');
+  await expect(shown(page, /Expense ratio: SEC prospectus filing, \d+ \w+ \d{4}/)).toBeVisible();
+  await expect(figure(page, 'Index')).toContainText('Not available');
+  await expect(figure(page, 'Region')).toContainText('Inferred from the fund’s name');
+  await expect(figure(page, 'Overlap with QQQ')).toContainText('At least 34.9%');
+
+  await page.getByRole('button', { name: 'Buy', exact: true }).click();
+  await expect(page.getByRole('button', { name: /At least 34.9% of this fund/ })).toBeVisible();
+
+  await page.goto('/portfolio');
+  await page.getByRole('radio', { name: 'Companies' }).click();
+  await expect(figure(page, 'NVIDIA Corp.')).toContainText('8.68%');
+  await expect(figure(page, 'Companies not known')).toContainText('53.15%');
+});
+
+test('filters count their funds, and an inverse fund warns on its page and its ticket', async ({ page, signIn }) => {
+  await signIn('/markets?tab=etfs');
+  await page.getByRole('button', { name: 'Filters' }).click();
+  await page.getByRole('checkbox', { name: 'ASX (52)' }).click();
+  await page.getByRole('checkbox', { name: 'Inverse (1)' }).click();
+  await page.getByRole('button', { name: 'Show 1 fund' }).click();
+  await page.getByRole('button', { name: /Strong Bear/ }).click();
+  await expect(shown(page, 'It loses when its market rises')).toBeVisible();
+  await page.getByRole('button', { name: 'Buy', exact: true }).click();
+  await expect(figure(page, 'Estimated total')).toBeVisible();
+  await expect(shown(page, 'It loses when its market rises')).toBeVisible();
+});
+
+test.describe('on desktop', () => {
+  test.use({ viewport: DESKTOP });
+
+  test('the table keeps its filters in the URL, and funds from both markets compare', async ({ page, signIn }) => {
+    await signIn('/markets?tab=etfs&region=mars');
+    await page.getByRole('radio', { name: 'S&P 500' }).click();
+    await figure(page, 'ETFs')
+      .getByRole('button', { name: /Expense ratio/ })
+      .click();
+    await expect(page).toHaveURL(/topic=S%26P.*sort=expense_ratio_pct/);
+    await page.reload();
+    await expect(page.getByRole('radio', { name: 'S&P 500' })).toBeChecked();
+
+    for (const symbol of ['VOO', 'IVV', 'IVV.AX'])
+      await page.getByRole('checkbox', { name: `Compare ${symbol}`, exact: true }).click();
+    await page.getByRole('button', { name: 'Compare 3 funds' }).press('Enter');
+    await expect(figure(page, 'IVV.AX')).toContainText('AUD 39.93');
+    await expect(page.getByRole('img', { name: 'Growth of 10,000 in VOO, IVV, IVV.AX' })).toBeVisible();
+    await page.getByRole('button', { name: /VOO and IVV.*At least 36.4%/ }).click();
+    await expect(page.getByRole('dialog')).toContainText('NVIDIA Corp');
+  });
+
+  test('a reviewer checks a file, says what it leaves out, and imports it', async ({ page, brolga }) => {
+    const fee = async () => (await brolga.ctx.catalogue.get('YMAX.AX')).expense_ratio_pct;
+    await openConsole(page, brolga, '/imports');
+    const buffer = Buffer.from('ASX code,MER,Date\nYMAX,1.23%,01/02/2026\nNOPE,1%,01/02/2026');
+    await page.locator('input[type=file]').setInputFiles({ name: 'fees.csv', mimeType: 'text/csv', buffer });
+    await expect(page.getByRole('alert')).toContainText('could have the day or the month first');
+
+    await page.getByText('As the file shows').click();
+    await page.getByRole('radio', { name: '1 February' }).click();
+    await page.getByRole('button', { name: 'Check again' }).click();
+    await expect(page.getByText('not in any listing')).toBeVisible();
+    expect(await fee()).not.toBe('1.23');
+    await page.getByRole('button', { name: 'Import this file' }).click();
+    await expect(page.getByText('Imported', { exact: true })).toBeVisible();
+    expect(await fee()).toBe('1.23');
+  });
+});
