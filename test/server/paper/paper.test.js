@@ -62,6 +62,25 @@ test('paper orders fill with real fees, reach no venue and leave the real total 
   expect(contras).toEqual([{ contra: 'paper' }]);
 });
 
+test('it cannot be funded, converted, made to earn yield or reported on', async () => {
+  const ann = await learner();
+  await ann.trade({ symbol: 'AAPL', qty: '2' });
+  await ann.trade({ symbol: 'AAPL', side: 'sell', qty: '1' });
+  const paper = `/accounts/${ann.paper_id}`;
+  const attempts = await Promise.all([
+    ann.get(`${paper}/funding`),
+    ann.post(`${paper}/card-deposits`, { amount: '100', currency: 'AUD' }),
+    ann.post(`${paper}/conversions`, { amount: '100', currency: 'USD' }),
+    ann.patch(paper, { yield_enabled: true }),
+    ann.get(`${paper}/reports/capital-gains?year=2027`),
+  ]);
+  expect(attempts.map(reply => reply.body.code)).toEqual(attempts.map(() => 'paper_account'));
+  await expect(brolga.sandbox.deposit({ id: ann.paper_id, user_id: ann.user_id }, { USD: '1' })).rejects.toThrow(
+    'never mix',
+  );
+  expect(accepted(await ann.get(`/accounts/${ann.account_id}/reports/capital-gains?year=2027`)).disposals).toEqual([]);
+});
+
 test('a resting order survives a restart, and fills only once the quote is live', async () => {
   await brolga.pin('MSFT', '400');
   const ann = await learner();

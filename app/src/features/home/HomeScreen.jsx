@@ -47,7 +47,7 @@ function Overview({ account }) {
   const { t } = useTranslation();
   return (
     <>
-      <WithAccount realOnly skeleton={balanceSkeleton}>
+      <WithAccount realOnly quiet={false} skeleton={balanceSkeleton}>
         {() => <Balance account={account} />}
       </WithAccount>
       <PaperNotice realAccount={account} />

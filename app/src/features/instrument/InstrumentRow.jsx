@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
 import { Badge, InstrumentAvatar, ListRow } from '../../shared';
 import { titleOf } from './figures';
-import { instrumentPath } from './queries';
+import { instrumentPath, rememberInstrument } from './queries';
 
 /** Hundreds of tickers exist in both countries, so an Australian listing says that it is one. */
 export function ListingBadge({ instrument }) {
@@ -26,7 +26,11 @@ function Naming({ instrument, badge, ...row }) {
 
 /** A list row that names an instrument and, unless told otherwise, opens it. */
 export function InstrumentRow({ instrument, onPress, ...row }) {
-  const press = () => (onPress ? onPress(instrument) : openPath(instrumentPath(instrument.symbol)));
+  function press() {
+    rememberInstrument(instrument);
+    if (onPress) onPress(instrument);
+    else openPath(instrumentPath(instrument.symbol));
+  }
   return <Naming instrument={instrument} onPress={press} {...row} />;
 }
 

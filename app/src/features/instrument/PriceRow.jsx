@@ -1,18 +1,17 @@
 import { memo } from 'react';
-import { useIsOffline, useQuote } from '../../hooks';
+import { useIsOffline } from '../../hooks';
 import { BigFigure, Change, ChangeBadge, Stack, Text } from '../../shared';
 import { Greyed } from '../../theme';
-import { dayChangeOf, shown } from './figures';
+import { shown, useLastPrice } from './figures';
 import { InstrumentRow } from './InstrumentRow';
 
 // Only this part of a row renders again on a tick.
 export function LivePrice({ instrument, compact }) {
-  const quote = useQuote(instrument.symbol);
-  const { percent } = dayChangeOf(quote);
+  const { last, percent } = useLastPrice(instrument.symbol);
   return (
     <Greyed when={useIsOffline()}>
       <Stack gap={1} align="flex-end">
-        <BigFigure variant="body" value={shown(quote?.last)} unit={compact && instrument.currency} />
+        <BigFigure variant="body" value={shown(last)} unit={compact && instrument.currency} />
         {compact ? (
           <Change percent={percent} />
         ) : (

@@ -2,7 +2,7 @@ import { formatPrice } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { useQuote } from '../../hooks';
 import { BigFigure, Change, Stack, Stat, Text, toneOf } from '../../shared';
-import { dayChangeOf, shown } from './figures';
+import { shown, useLastPrice } from './figures';
 import { PriceAge } from './StatusBadges';
 
 /** One field of a live quote, which renders again only when that field changes. */
@@ -30,14 +30,13 @@ export function QuoteStat({ symbol, field, align }) {
 
 export function LastPrice({ instrument, variant }) {
   const { t } = useTranslation('instrument');
-  const quote = useQuote(instrument.symbol);
-  const change = dayChangeOf(quote);
+  const { last, ...change } = useLastPrice(instrument.symbol);
   const tone = toneOf(change.amount);
   return (
     <Stack role="group" aria-label={t('quote.last')} gap={0}>
       <BigFigure
         variant={variant}
-        value={shown(quote?.last)}
+        value={shown(last)}
         unit={instrument.currency}
         tone={tone === 'muted' ? 'text' : tone}
       />

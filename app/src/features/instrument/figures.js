@@ -1,6 +1,7 @@
 import { formatPrice } from '@brolga/core/format';
 import { tickerOf } from '@brolga/core/instruments/symbols';
 import { dec } from '@brolga/core/money';
+import { useQuote } from '../../hooks';
 import { NO_FIGURE } from '../../shared';
 
 /** Formats a figure that may not be known yet. */
@@ -15,4 +16,10 @@ export function dayChangeOf(quote) {
   if (!quote?.prev_close) return {};
   const amount = dec(quote.last).minus(quote.prev_close);
   return { amount, percent: amount.times(100).div(quote.prev_close) };
+}
+
+/** A symbol's `last` price with its day change. A tick that moves neither does not render the caller. */
+export function useLastPrice(symbol) {
+  const last = useQuote(symbol, quote => quote.last);
+  return { last, ...dayChangeOf({ last, prev_close: useQuote(symbol, quote => quote.prev_close) }) };
 }

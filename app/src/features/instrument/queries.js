@@ -1,6 +1,7 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '../../hooks';
 import { api } from '../../services/api';
+import { queryClient } from '../../services/cache/queryClient';
 
 const FIVE_MINUTES_MS = 5 * 60_000;
 const TREND = { interval: '1D', limit: 30 };
@@ -13,6 +14,13 @@ export const useInstrument = symbol =>
     queryFn: () => api.get(instrumentPath(symbol)),
     enabled: Boolean(symbol),
   });
+
+/** Lets a list's copy stand in until the instrument is fetched, so that its screen opens at once, and offline too. */
+export function rememberInstrument(listed) {
+  // Positions and orders name an instrument without carrying all of it.
+  if (!listed.state) return;
+  queryClient.setQueryData(['instruments', listed.symbol], known => (known ? undefined : listed), { updatedAt: 0 });
+}
 
 export const useKeyStats = symbol =>
   useQuery({

@@ -1,6 +1,5 @@
-import { Suspense } from 'react';
 import { useTranslation } from 'react-i18next';
-import { slotEntries } from '../../navigation';
+import { LazyBoundary, slotEntries } from '../../navigation';
 import { PageSkeleton, Row, Screen, Tabs } from '../../shared';
 import { space } from '../../theme';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
@@ -36,9 +35,9 @@ export function PortfolioScreen({ route, navigation }) {
     >
       <WithAccount quiet={false}>
         {() => (
-          <Suspense fallback={<PageSkeleton padded />}>
+          <LazyBoundary fallback={<PageSkeleton padded />}>
             <Content key={`${key} ${account.id}`} account={account} />
-          </Suspense>
+          </LazyBoundary>
         )}
       </WithAccount>
     </Screen>

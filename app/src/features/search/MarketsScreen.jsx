@@ -1,7 +1,7 @@
-import { Suspense, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { slotEntries } from '../../navigation';
+import { LazyBoundary, slotEntries } from '../../navigation';
 import { ListSkeleton, Screen, SearchField, Tabs } from '../../shared';
 import { space } from '../../theme';
 
@@ -58,9 +58,9 @@ export function MarketsScreen({ route, navigation }) {
         </>
       }
     >
-      <Suspense fallback={<ListSkeleton />}>
+      <LazyBoundary fallback={<ListSkeleton />}>
         <Content key={key} search={search} filter={filter} onSearchAll={() => openTab('all')} />
-      </Suspense>
+      </LazyBoundary>
     </Screen>
   );
 }

@@ -1,7 +1,7 @@
-import { Suspense, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { openPath, Slot, slotEntries } from '../../navigation';
+import { LazyBoundary, openPath, Slot, slotEntries } from '../../navigation';
 import {
   Chips,
   Divider,
@@ -97,9 +97,9 @@ function TicketColumn({ account, instrument, ticket }) {
       <Tabs label={t('panels')} options={options} value={Other ? tab : 'ticket'} onChange={setTab} />
       <ScrollBody gap={space.md}>
         {Other ? (
-          <Suspense fallback={ticketSkeleton}>
+          <LazyBoundary fallback={ticketSkeleton}>
             <Other key={instrument.symbol} instrument={instrument} />
-          </Suspense>
+          </LazyBoundary>
         ) : (
           <WithAccount skeleton={ticketSkeleton}>
             {() => <Ticket {...ticket} account={account} instrument={instrument} />}

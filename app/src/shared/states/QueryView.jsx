@@ -1,10 +1,13 @@
-import { Greyed, useTheme } from '../../theme';
+import { createContext, useContext } from 'react';
+import { Greyed } from '../../theme';
 import { useKit } from '../kitContext';
 import { ErrorState, OfflineState, StaleNotice } from './messages';
 import { PageSkeleton } from './Skeleton';
 
 /** The rows of a list, of one page of a list, or of an infinite query's pages. */
 export const itemsOf = data => data?.pages?.flatMap(page => page.items) ?? data?.items ?? data ?? [];
+
+const UnderNotice = createContext(false);
 
 const hasNoItems = data => itemsOf(data).length === 0;
 
@@ -14,7 +17,7 @@ const hasNoItems = data => itemsOf(data).length === 0;
  */
 export function QueryView({ query, skeleton = <PageSkeleton />, empty, isEmpty = hasNoItems, quiet, children }) {
   const { isOffline } = useKit();
-  const { isGreyed } = useTheme();
+  const isUnderNotice = useContext(UnderNotice);
   const retry = () => query.refetch();
 
   if (query.data === undefined) {
@@ -23,12 +26,11 @@ export function QueryView({ query, skeleton = <PageSkeleton />, empty, isEmpty =
   }
 
   const isStale = isOffline || query.isRefetchError;
+  const showsNotice = isStale && !isUnderNotice && !quiet && query.dataUpdatedAt > 0;
   return (
-    <>
-      {isStale && !isGreyed && !quiet && query.dataUpdatedAt > 0 && (
-        <StaleNotice at={query.dataUpdatedAt} onRetry={retry} />
-      )}
+    <UnderNotice value={isUnderNotice || showsNotice}>
+      {showsNotice && <StaleNotice at={query.dataUpdatedAt} onRetry={retry} />}
       <Greyed when={Boolean(isStale)}>{empty && isEmpty(query.data) ? empty : children(query.data)}</Greyed>
-    </>
+    </UnderNotice>
   );
 }
