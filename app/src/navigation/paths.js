@@ -21,7 +21,16 @@ export function pathConfig(isSignedIn) {
   return isSignedIn ? configs.member : configs.guest;
 }
 
-export const stateFor = (path, isSignedIn) => getStateFromPath(path, pathConfig(isSignedIn));
+/** Undefined for a path that names no screen, or that was mangled on its way, as by a broken escape or a repeated value. */
+export function stateFor(path, isSignedIn) {
+  try {
+    const state = getStateFromPath(path, pathConfig(isSignedIn));
+    const values = Object.values((state && findFocusedRoute(state).params) ?? {});
+    return values.some(value => typeof value === 'object') ? undefined : state;
+  } catch (error) {
+    if (!(error instanceof URIError)) throw error;
+  }
+}
 
 /** The screen and parameters that a path names, if any. */
 export function routeFor(path, isSignedIn) {

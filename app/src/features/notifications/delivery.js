@@ -20,10 +20,13 @@ const handled = new Set();
 const leaveToMail = () => {};
 
 async function show(notification) {
-  if ((await notifier.permission()) === 'granted') {
-    await notifier.show({ ...notification, link: notification.link ?? LIST_PATH });
-    return true;
-  }
+  const bySystem = () =>
+    notifier.show({ ...notification, link: notification.link ?? LIST_PATH }).then(
+      () => true,
+      () => false,
+    );
+  if ((await notifier.permission()) === 'granted' && (await bySystem())) return true;
+
   const isWatching = AppState.currentState === 'active' && !store.getState().session.isLocked;
   if (isWatching) showToast(notification.title);
   return isWatching;

@@ -23,10 +23,8 @@ export async function restoreOfflineCopy() {
   const [copy, quotes] = await Promise.all([userStorage.read(KEY), userStorage.read('quotes')]);
   quoteBoard.restore(quotes ?? []);
   // Another version's answers may have another shape.
-  if (copy?.version !== appVersion()) return;
-  for (const { queryKey, data, updatedAt } of copy.answers) {
-    if (Date.now() - updatedAt < CACHE_MS) queryClient.setQueryData(queryKey, data, { updatedAt });
-  }
+  if (copy?.version !== appVersion() || Date.now() - copy.savedAt > CACHE_MS) return;
+  for (const { queryKey, data, updatedAt } of copy.answers) queryClient.setQueryData(queryKey, data, { updatedAt });
   await queryClient.invalidateQueries();
 }
 
@@ -48,7 +46,7 @@ function saveAfterChanges(subscribe, save) {
 export const keepAnswers = () =>
   saveAfterChanges(
     changed => queryClient.getQueryCache().subscribe(event => event.action?.type === 'success' && changed()),
-    () => userStorage.write(KEY, { version: appVersion(), answers: latestAnswers() }),
+    () => userStorage.write(KEY, { version: appVersion(), savedAt: Date.now(), answers: latestAnswers() }),
   );
 
 export const keepQuotes = () =>

@@ -1,11 +1,14 @@
 import notifee, { AndroidImportance, AndroidStyle, AuthorizationStatus, EventType } from '@notifee/react-native';
 import i18next from 'i18next';
-import { Linking } from 'react-native';
+import { Linking, Platform } from 'react-native';
 
 // Android answers "denied" until it has been asked.
 const permissionFrom = ({ authorizationStatus }) =>
   ({ [AuthorizationStatus.DENIED]: 'denied', [AuthorizationStatus.NOT_DETERMINED]: 'default' })[authorizationStatus] ??
   'granted';
+
+// On Android, Notifee reads text as HTML, and a notification can quote a name that the user chose.
+const asText = text => (Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text);
 
 /** The system's notifications. A permission is `granted`, `denied` or, before it is asked for, `default`. */
 export const notifier = {
@@ -22,14 +25,14 @@ export const notifier = {
     });
     await notifee.displayNotification({
       id,
-      title,
-      body,
+      title: asText(title),
+      body: asText(body),
       data: { link },
       android: {
         channelId,
         smallIcon: 'ic_notification',
         pressAction: { id: 'default' },
-        style: { type: AndroidStyle.BIGTEXT, text: body },
+        style: { type: AndroidStyle.BIGTEXT, text: asText(body) },
       },
     });
   },
