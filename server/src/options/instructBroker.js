@@ -68,9 +68,11 @@ export async function instructBroker(ctx, now) {
   const link = ctx.venues.link(VENUE);
   const due = await ctx.db.query(DUE, [now, new Date(now - REPORT_PATIENCE_MS)]);
   const commands = (await Promise.all(due.map(head => nextStep(ctx, head, link, now)))).flat();
-  const stage = ([instruction]) => instruction && link.stage([instruction]);
-  const results = await Promise.all(commands.map(command => ctx.books.runTogether([command], stage)));
-  if (results.flat().some(Boolean)) await link.flush();
+  async function commitThenSend(command) {
+    const [instruction] = await ctx.books.runTogether([command], ([made]) => made && link.stage([made]));
+    if (instruction) await link.flush();
+  }
+  await Promise.all(commands.map(commitThenSend));
   return commands.length;
 }
 

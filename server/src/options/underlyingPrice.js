@@ -12,8 +12,9 @@ export async function decidingPrice(ctx, contract, now) {
   const closesAt = lastCloseOf(contract, ctx.controls.calendar());
   if (now - closesAt < MINUTE_MS) {
     const quote = await ctx.market.quote(underlying);
-    return ctx.market.isLive(underlying) ? quote.last : null;
+    if (ctx.market.isLive(underlying)) return quote.last;
   }
+  if (now < closesAt) return null;
   if (ctx.links.priceHistory) return ctx.links.priceHistory.priceAt(underlying, closesAt);
   return (await ctx.db.one(LAST_MINUTES, [underlying, closesAt]))?.close ?? null;
 }

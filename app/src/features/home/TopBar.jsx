@@ -13,6 +13,7 @@ import { InstrumentPicker } from '../instrument/InstrumentPicker';
 import { MarketStatus } from '../instrument/MarketStatus';
 import { tradePath } from '../instrument/paths';
 import { DepositButton, ProfileButton } from './buttons';
+import { useSearchKey } from './useSearchKey';
 
 const WIDTH_FOR_TOTALS = 1400;
 
@@ -44,6 +45,7 @@ export function TopBar() {
   const { isOffline, simulationUrl } = useKit();
   const { account } = useCurrentAccount();
   const [isSearching, setIsSearching] = useState(false);
+  useSearchKey(setIsSearching);
   const hasRoom = useWindowDimensions().width >= WIDTH_FOR_TOTALS;
   const showsTotals = !useIsMasked() && hasRoom && account && !isPaper(account);
   // Settings is already on the rail.

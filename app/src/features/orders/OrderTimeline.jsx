@@ -21,12 +21,10 @@ const MARKS = {
 export function OrderTimeline({ order }) {
   const { t } = useTranslation('orders');
   if (order.events.length === 0) return null;
-  const steps = order.events.map(({ kind, message, at }) => ({
-    ...MARKS[kind],
-    title: t([`events.${kind}`, 'events.other']),
-    detail: message,
-    time: formatExactMoment(at),
-  }));
+  const steps = order.events.map(({ kind, message, at }) => {
+    const title = t([`events.${kind}`, 'events.other']);
+    return { ...MARKS[kind], title, detail: message.replace(`${title}. `, ''), time: formatExactMoment(at) };
+  });
   return (
     <Section title={t('status.timeline')}>
       <Timeline label={t('status.timeline')} steps={steps} />

@@ -6,7 +6,7 @@ export const strings = {
   cashIn: '{{currency}} cash',
   held: '+ {{amount}} held',
   unrealised: 'Unrealised P/L (AUD)',
-  holding: '{{qty}} held · {{weight}}',
+  holding: '{{qty}} held · {{weight}} weight',
   columns: {
     name: 'Holding',
     qty: 'Quantity',
