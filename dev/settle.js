@@ -40,6 +40,11 @@ export function createSettler({ ctx, clock, exchange }) {
     await ctx.jobs.stop();
     try {
       await drain();
+      // The exchange is not down: resting orders get their chance in a session that the jump passes over.
+      for (const opensAt of exchange.orders.nextOpens().filter(at => at < instant)) {
+        clock.set(opensAt);
+        exchange.orders.sweep();
+      }
       if (instant > clock.now()) clock.set(instant);
       exchange.requote();
       await drain();

@@ -143,7 +143,11 @@ export function createMarket({ clock, pins, findInstrument = () => undefined }) 
     listOptions(underlying) {
       const listed = listContracts(underlying, dec(quote(underlying).last).toNumber(), nowMs());
       const pinned = pins.all().map(({ symbol }) => parseOptionSymbol(symbol));
-      const contracts = [...listed, ...pinned.filter(contract => contract?.underlying === underlying)];
+      // A preferred share's symbol cannot be spelled in an option's.
+      const contracts = [
+        ...listed.filter(({ symbol }) => parseOptionSymbol(symbol)),
+        ...pinned.filter(contract => contract?.underlying === underlying),
+      ];
       return [...new Map(contracts.map(contract => [contract.symbol, contract])).values()];
     },
 

@@ -129,6 +129,14 @@ export function createOrderBook({ journal, clock, market, pins, halts, faults, r
       });
     },
 
+    /** When each closed market that has resting orders next opens, soonest first. */
+    nextOpens() {
+      const sessions = [...resting.values()].map(({ symbol }) =>
+        calendar.sessionFor(market.describe(symbol), clock.now()),
+      );
+      return [...new Set(sessions.filter(({ isOpen }) => !isOpen).map(({ opensAt }) => opensAt))].sort((a, b) => a - b);
+    },
+
     /** Ends orders whose time is up, and trades the rest at the current quotes. */
     sweep() {
       const now = clock.now().toISOString();

@@ -16,7 +16,9 @@ export const renderPage = sandbox =>
       </head>
       <body>
         <header>
-          <h1>Brolga ${badge('Sandbox', 'gold')}</h1>
+          <h1>
+            <span>Brolga<b aria-hidden="true">.</b></span> ${badge('Sandbox', 'gold')}
+          </h1>
           <nav><a class="button" href="/console">Console</a><a class="button primary" href="/">Open the app</a></nav>
         </header>
         <main>

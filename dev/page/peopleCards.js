@@ -3,7 +3,7 @@ import { formatSydneyTime } from '#core/calendar/dates';
 import { describeMail } from '../controls/people.js';
 import { card, form, list, live, row } from './widgets.js';
 
-const MAIL_SHOWN = 12;
+const MAIL_SHOWN = 10;
 const ACCOUNT_TYPES = Object.entries({ individual: 'Individual', smsf: 'SMSF', trust: 'Trust', company: 'Company' });
 
 export function loginsCard({ logins }) {

@@ -25,7 +25,7 @@ export function createSymbology({ market, symbolPattern, shareClass, aliases, op
     if (!name.startsWith(before) || !name.endsWith(after)) return undefined;
     const parts = name.slice(before.length, name.length - after.length).split(shareClass);
     const ticker = [...parts, fields.get('SymbolSfx')].filter(Boolean).join('.');
-    return /^[A-Z0-9.]{1,20}$/.test(ticker) ? ticker + SUFFIXES[market] : undefined;
+    return /^[A-Z0-9][A-Z0-9.$]{0,19}$/.test(ticker) ? ticker + SUFFIXES[market] : undefined;
   }
 
   /** The option Instrument that the fields describe, if they describe one. */

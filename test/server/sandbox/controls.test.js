@@ -129,6 +129,12 @@ describe('the exchange', () => {
     expect((await ann.draft({ symbol: 'AAPL', qty: '1' })).status).toBe(201);
   });
 
+  test('imported share classes and preferred shares are quoted and trade', async () => {
+    const symbols = ['BF.B', 'ABR$D'];
+    await brolga.ctx.instruments.upsert(symbols.map(symbol => ({ symbol, name: symbol, class: 'share' })));
+    for (const symbol of symbols) expect((await ann.order({ symbol, qty: '1' })).status).toBe('filled');
+  });
+
   test('an option from the listed chain trades', async () => {
     const { items } = accepted(await ann.get('/options/MSFT/chain'));
     expect((await ann.order({ symbol: items[20].symbol, qty: '1' })).status).toBe('filled');
@@ -160,6 +166,18 @@ describe('the exchange', () => {
     await brolga.pin('BHP.AX', '38');
     await brolga.setFaults({ broker: null });
     expect(await stateOf(order)).toMatchObject({ status: 'cancelled', filled_qty: '0' });
+  });
+
+  test('a GTC order fills in a session that a jump passes over, at the price that was pinned', async () => {
+    const order = await ann.order({ symbol: 'BHP.AX', qty: '1', limit_price: '37', tif: 'gtc' });
+    await control('put', '/clock', { hours: 8 });
+    await brolga.pin('BHP.AX', '36');
+    expect((await stateOf(order)).status).toBe('working');
+    await control('put', '/clock', { sydney_time: '2027-03-05T18:00' });
+    expect((await stateOf(order)).fills).toMatchObject([
+      { price: '36', ts: expect.stringMatching(/^2027-03-04T23:00/) },
+    ]);
+    await control('put', '/clock', { next_open: 'ASX' });
   });
 
   test('a split rescales the simulated price', async () => {

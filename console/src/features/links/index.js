@@ -7,7 +7,7 @@ export const linksFeature = {
   waiting: ['/console/links?state=down'],
   strings: {
     title: 'Links',
-    about: 'Connections to the brokers, the crypto provider and the price feeds.',
+    about: 'Connections to venues and price feeds',
     kinds: { orders: 'Orders', feed: 'Prices' },
     names: {
       us_broker: 'US broker',

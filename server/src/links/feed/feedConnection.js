@@ -1,6 +1,6 @@
 import { createInitiator } from '../fix/initiator.js';
 import { createMemoryStore } from '../fix/memoryStore.js';
-import { echoOf } from '../fix/problems.js';
+import { echoOf, withoutSecrets } from '../fix/problems.js';
 import { Type } from '../fix/tags.js';
 import { createSymbology } from '../symbology.js';
 import { createInstrumentLists } from './instrumentLists.js';
@@ -41,7 +41,10 @@ export function createFeedConnection(ctx, config) {
 
   function noteRefusal(message) {
     const symbol = subscriptions.symbolOf(message.get('MDReqID'));
-    log.warn({ link: config.name, symbol, reason: echoOf(message.get('Text')) }, 'the feed refused a request');
+    log.warn(
+      { link: config.name, symbol, reason: echoOf(withoutSecrets(message.get('Text'), config)) },
+      'the feed refused a request',
+    );
   }
 
   const notices = {

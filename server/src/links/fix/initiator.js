@@ -1,10 +1,10 @@
-import { once } from 'node:events';
+import { addAbortListener, once } from 'node:events';
 import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import tls from 'node:tls';
 import { DateTime } from 'luxon';
 import { Replaced } from './databaseStore.js';
-import { echoOf } from './problems.js';
+import { echoOf, withoutSecrets } from './problems.js';
 import { openSession } from './session.js';
 
 const CONNECT_WAIT_MS = 10_000;
@@ -44,7 +44,7 @@ export function resetsAround(now, { hour, minute, zone }) {
  * `onLogon(session)` resolves with whether the link is fit to use, and it may have `onUp()` and `onDown()`.
  */
 export function createInitiator({ config, store, app, log }) {
-  const { name, secrets = [] } = config;
+  const { name } = config;
   let condition = { state: 'stopped', reason: null, since: new Date() };
   let session;
   let running;
@@ -54,8 +54,7 @@ export function createInitiator({ config, store, app, log }) {
   let failures = 0;
 
   function enter(state, said) {
-    // A venue may quote the logon back in its refusal.
-    const reason = echoOf(said && secrets.reduce((text, secret) => text.replaceAll(secret, '***'), said)) ?? null;
+    const reason = echoOf(withoutSecrets(said, config)) ?? null;
     if (state === condition.state && reason === condition.reason) return;
     log[state === 'down' ? 'warn' : 'info']({ link: name, reason }, `link ${state}`);
     condition = { state, reason, since: state === condition.state ? condition.since : new Date() };
@@ -95,7 +94,7 @@ export function createInitiator({ config, store, app, log }) {
     });
     session = opened;
     opened.logOn({ withReset: config.resetsOnLogon });
-    signal.addEventListener('abort', () => opened.logOut('Reconnecting'));
+    addAbortListener(signal, () => opened.logOut('Reconnecting'));
     const timer = resets && setTimeout(() => opened.logOut('The daily sequence reset'), resets.next - Date.now());
     const outcome = await opened.ended;
     clearTimeout(timer);

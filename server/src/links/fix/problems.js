@@ -50,6 +50,10 @@ const ROUTES = ['CompID', 'SubID', 'LocationID'].flatMap(part => [
 /** A received value, made fit to send back. */
 export const echoOf = text => text?.slice(0, 200).replace(/[^ -~]/g, '?') || undefined;
 
+/** A venue may quote the logon back in a refusal, so its words pass through this before they are logged or stored. */
+export const withoutSecrets = (text, { secrets = [] }) =>
+  secrets.reduce((rest, secret) => rest?.replaceAll(secret, '***'), text);
+
 /** The body of a Reject or BusinessMessageReject, routed back the way that `message` came. */
 export const refusalOf = (message, fields) =>
   encodeFields({

@@ -35,20 +35,30 @@ export function createProbes(send) {
 export function startPulse({ status, sender, sequencer, send, isBusy, end }) {
   const openedAt = performance.now();
   let testedAt = 0;
+  let isBeating = false;
+
+  async function beat(intervalMs) {
+    if (isBeating || sender.quietMs() < intervalMs) return;
+    isBeating = true;
+    await send(Type.Heartbeat);
+    isBeating = false;
+  }
 
   function check() {
     const now = performance.now();
     const intervalMs = status.heartbeatSeconds * 1000;
     if (status.leaving) return now - status.leaving.since > LOGOUT_WAIT_MS && end(status.leaving.reason);
     if (!status.isLoggedOn) return now - openedAt > LOGON_WAIT_MS && end('The logon was not answered');
-    if (intervalMs === 0 || isBusy()) return undefined;
+    if (intervalMs === 0) return undefined;
+    // While this side has a backlog, the other side's silence proves nothing.
+    if (isBusy()) return beat(intervalMs);
     if (sequencer.stalledMs() > 2 * PATIENCE * intervalMs) return end('Missing messages were not sent again');
     if (testedAt > status.heardAt) return now - testedAt > PATIENCE * intervalMs && end('The other side went silent');
     if (now - status.heardAt > PATIENCE * intervalMs) {
       testedAt = now;
       return send(Type.TestRequest, encodeFields({ TestReqID: 'TEST' }));
     }
-    return sender.quietMs() >= intervalMs && send(Type.Heartbeat);
+    return beat(intervalMs);
   }
 
   const timer = setInterval(check, CHECK_EVERY_MS);

@@ -54,7 +54,7 @@ export function openSession({ socket, config, store, numbers, app }) {
   const probes = createProbes(send);
   const protocol = createProtocol({ config, store, app, sender, sequencer, probes, status, end });
   const stopPulse = startPulse({ status, sender, sequencer, send, end, isBusy: () => turnsWaiting > 0 });
-  const isOpen = () => status.isLoggedOn && !status.leaving && !outcome;
+  const isOpen = () => status.isLoggedOn && !status.leaving && !outcome && socket.writable;
 
   async function readInbox() {
     const arrivals = inbox;
@@ -81,7 +81,7 @@ export function openSession({ socket, config, store, numbers, app }) {
     isFlushWaiting = true;
     inTurn(async () => {
       isFlushWaiting = false;
-      if (isOpen() && socket.writable && (await sender.sendStaged())) flush();
+      if (isOpen() && (await sender.sendStaged())) flush();
     });
   }
 

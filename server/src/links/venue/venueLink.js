@@ -1,5 +1,6 @@
 import { createDatabaseStore, Replaced } from '../fix/databaseStore.js';
 import { createInitiator } from '../fix/initiator.js';
+import { withoutSecrets } from '../fix/problems.js';
 import { Type } from '../fix/tags.js';
 import { createReportReader } from './readReports.js';
 import { createInstructionWriter } from './writeInstruction.js';
@@ -25,7 +26,7 @@ export function createVenueLink(ctx, config) {
       key: `unreadable ${name} ${message.seq} ${message.get('SendingTime')?.replace(/\W/g, '')}`,
       kind: 'unreadable_report',
       message: `${name} sent a message that was not booked, because ${why}. Check it against the venue's statement.`,
-      detail: { message: String(message).slice(0, 4000) },
+      detail: { message: withoutSecrets(String(message), config).slice(0, 4000) },
     });
 
   async function book(messages, save) {
