@@ -1,4 +1,5 @@
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
+import { receiveReports } from '../../../server/src/venues/receiveReports.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 
 let brolga;
@@ -150,6 +151,15 @@ describe('expiry', () => {
     expect(await read(rich, 'positions')).toMatchObject([{ symbol: 'AAPL', qty: '100' }]);
     expect(await read(short, 'positions')).toEqual([]);
     expect((await usdOf(short)).available).toBe('999.45');
+
+    // A repeated report changes nothing, and one that contradicts the books goes to operations.
+    const { id } = await brolga.ctx.db.one('SELECT id FROM option_exercises WHERE account_id = $1', [rich.account_id]);
+    const reports = ['exercise', 'lapse'].map(kind => ({ kind, order_id: id, exec_id: kind, qty: '1' }));
+    await receiveReports(brolga.ctx, 'us_broker', reports);
+    expect(await read(rich, 'positions')).toMatchObject([{ symbol: 'AAPL', qty: '100' }]);
+    expect((await brolga.ctx.exceptions.list({ state: 'open', limit: 9 })).items).toMatchObject([
+      { kind: 'unmatched_report', detail: { kind: 'lapse' } },
+    ]);
   });
 
   test('a broker that takes no exercises over its link makes a console task, which is booked once', async () => {

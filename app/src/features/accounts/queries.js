@@ -27,7 +27,10 @@ export function useCurrentAccount({ realOnly = false } = {}) {
   const chosenId = useSelector(selectAccountId);
   const select = useCallback(id => dispatch(accountSelected(id)), [dispatch]);
 
-  const all = query.data?.items ?? [];
+  // A withdrawn or rejected application leaves an empty, closed account behind.
+  const all = (query.data?.items ?? []).filter(
+    account => account.state !== 'closed' || Number(account.total_value) !== 0,
+  );
   const real = all.filter(account => !isPaper(account));
   const accounts = realOnly ? real : [...real, ...all.filter(isPaper)];
   const account =

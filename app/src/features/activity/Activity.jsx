@@ -18,6 +18,7 @@ import {
   Row,
   showToast,
   Table,
+  Text,
 } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { useMask } from '../accounts/masking';
@@ -55,7 +56,11 @@ function Movements({ query }) {
       {...list}
       renderItem={row => (
         <ListRow
-          title={row.description}
+          title={
+            <Text weight="medium" grow>
+              {row.description}
+            </Text>
+          }
           subtitle={formatFullMoment(row.at)}
           value={amountOf(row)}
           valueHint={mask(formatMoney(row.balance, row.currency))}

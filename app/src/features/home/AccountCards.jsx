@@ -2,8 +2,9 @@ import { formatAmount, formatMoney } from '@brolga/core/format';
 import { sumOf } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useIsOffline } from '../../hooks';
 import { Bleed, Change, Panel, Row, Stack, Text, ValueRow } from '../../shared';
-import { space, useIsDesktop } from '../../theme';
+import { Greyed, space, useIsDesktop } from '../../theme';
 import { useMask } from '../accounts/masking';
 import { useCurrentAccount } from '../accounts/queries';
 import { useValuation, useValuations } from '../accounts/useValuation';
@@ -43,6 +44,7 @@ function RealTotal({ accounts }) {
 export function AccountCards() {
   const { t } = useTranslation('home');
   const isDesktop = useIsDesktop();
+  const isOffline = useIsOffline();
   const { account: current, accounts, select } = useCurrentAccount({ realOnly: true });
   if (accounts.length < 2) return null;
 
@@ -67,18 +69,21 @@ export function AccountCards() {
     </Row>
   );
   return (
-    <Stack gap={space.sm}>
-      <Bleed>
-        {isDesktop ? (
-          cards
-        ) : (
-          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
-            {cards}
-          </ScrollView>
-        )}
-      </Bleed>
-      <RealTotal accounts={accounts} />
-    </Stack>
+    <Greyed when={isOffline}>
+      {' '}
+      <Stack gap={space.sm}>
+        <Bleed>
+          {isDesktop ? (
+            cards
+          ) : (
+            <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
+              {cards}
+            </ScrollView>
+          )}
+        </Bleed>
+        <RealTotal accounts={accounts} />
+      </Stack>
+    </Greyed>
   );
 }
 

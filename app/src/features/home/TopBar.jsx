@@ -22,17 +22,11 @@ function Totals({ account }) {
   const valuation = useValuation(account);
   return (
     <>
-      <Stat
-        label={t('accountValue')}
-        align="right"
-        value={formatMoney(valuation.total_value, 'AUD')}
-        style={{ flexShrink: 0 }}
-      />
+      <Stat label={t('accountValue')} align="right" value={formatMoney(valuation.total_value, 'AUD')} />
       <Stat
         label={t('today')}
         align="right"
         value={<Change amount={valuation.day_change} variant="body" weight="semibold" />}
-        style={{ flexShrink: 0 }}
       />
     </>
   );
@@ -86,6 +80,6 @@ export function TopBar() {
 
 const useStyles = makeStyles(({ colors }) => ({
   bar: { minHeight: 64, borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.page },
-  search: { width: sizes.watchlist - 2 * space.gutter, minWidth: sizes.touch, flexShrink: 100 },
-  end: { flexGrow: 1, flexShrink: 1 },
+  search: { width: sizes.watchlist - 2 * space.gutter, minWidth: sizes.touch, flexShrink: 1 },
+  end: { flexGrow: 1 },
 }));

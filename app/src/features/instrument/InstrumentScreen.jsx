@@ -20,11 +20,11 @@ function QuoteHeader({ instrument }) {
   return (
     <Stack gap={6}>
       <Row align="flex-start" justify="space-between" wrap>
-        <Stack gap={6} style={{ flexGrow: 1, flexShrink: 1 }}>
+        <Stack gap={6} style={{ flexGrow: 100, flexShrink: 1 }}>
           <LastPrice instrument={instrument} />
           <StatusBadges instrument={instrument} />
         </Stack>
-        <Row gap={space.lg} justify="space-between">
+        <Row gap={space.lg} justify="space-between" style={{ flexGrow: 1 }}>
           <Stack gap={space.xs}>
             <QuoteStat symbol={symbol} field="bid" />
             <QuoteStat symbol={symbol} field="ask" />

@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@brolga/core/calendar/dates';
 import { findHalt } from '@brolga/core/orders/checks';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
 import { Bone, Dot, formatClock, formatWeekdayClock, Icon, Row, Text } from '../../shared';
 import { makeStyles, radius, space } from '../../theme';
 import { useTradingRules } from './useTradingRules';
@@ -30,6 +31,8 @@ export function MarketStatus() {
   const { t } = useTranslation('instrument');
   const styles = useStyles();
   const rules = useTradingRules().data;
+  // Saved hours would go on saying that a market is open.
+  if (useIsOffline()) return null;
   if (!rules) return <Bone width="auto" height={36} radius={radius.card} />;
   return (
     <Row role="group" aria-label={t('status.label')} wrap gap={space.xs} justify="space-between" style={styles.banner}>

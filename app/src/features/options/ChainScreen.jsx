@@ -33,8 +33,9 @@ function Countdown({ expiry, now }) {
   const { t } = useTranslation('options');
   const count = (Date.parse(expiry) - Date.parse(dateIn(now, NEW_YORK))) / DAY_MS;
   return (
-    <Text variant="small" tone="muted">
+    <Text variant="caption" tone="muted" align="right">
       {count > 0 ? t('expiresIn', { count }) : t('expiresToday')}
+      {`\n${t('shaded')}`}
     </Text>
   );
 }
@@ -91,7 +92,7 @@ function Chain({ instrument, askedExpiry, onExpiry }) {
       <Stack grow>
         <StrikeList query={query} underlying={instrument.symbol} rights={rights} rules={rules} />
       </Stack>
-      <AdviceNotice lead={t('shaded')} />
+      <AdviceNotice />
     </>
   );
 }

@@ -6,7 +6,7 @@ export const strings = {
   expiresToday: 'Expires today',
   expiresIn_one: 'Expires in 1 day',
   expiresIn_other: 'Expires in {{count}} days',
-  shaded: 'Shaded: in the money.',
+  shaded: 'Shaded rows are in the money',
   columns: {
     strike: 'Strike',
     bid: 'Bid',

@@ -2,6 +2,7 @@ import { formatMoney, formatQty } from '@brolga/core/format';
 import { CURRENCIES, dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Chips, Row, Stack, Text, ValueRow } from '../../shared';
+import { space } from '../../theme';
 import { takesAmount } from './readTicket';
 
 function Choice({ label, ...chips }) {
@@ -25,7 +26,7 @@ export function Funding({ ticket: { request, sizeBy, canConvert, change, facts, 
       : formatQty(dec(position.qty).minus(position.held_qty));
   return (
     <Stack gap={0}>
-      <Row gap={0} wrap justify="space-between">
+      <Row gap={0} wrap justify="space-between" style={{ minHeight: space.md }}>
         {canConvert && !original && (
           <Choice
             label={t('payIn')}

@@ -17,13 +17,14 @@ export function Shortcut({ icon, title, disabled, ...rest }) {
 
 export function ShortcutRow({ children }) {
   return (
-    <Row gap={0} align="flex-start" justify="space-around" wrap>
+    <Row gap={0} align="flex-start" justify="space-around" wrap style={styles.row}>
       {children}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  shortcut: { minWidth: 60, alignItems: 'center', gap: 6 },
+  row: { rowGap: 12 },
+  shortcut: { minWidth: 48, alignItems: 'center', gap: 6 },
   disabled: { opacity: 0.35 },
 });

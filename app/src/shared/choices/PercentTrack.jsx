@@ -16,7 +16,7 @@ export function PercentTrack({ label, value = 0, onChange, tone = 'chartUp', ful
         <View style={{ width: `${reached}%`, height: 2, backgroundColor: color }} />
       </View>
       {STOPS.map(stop => {
-        const isChosen = stop === reached;
+        const isChosen = stop === value;
         return (
           <Tappable key={stop} disabled={disabled} onPress={() => onChange(stop)} style={styles.stop}>
             <View style={[styles.diamond, stop <= reached && { backgroundColor: color, borderColor: color }]} />

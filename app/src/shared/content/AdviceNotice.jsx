@@ -7,13 +7,13 @@ import { Stack } from '../basics/layout';
 import { useKit } from '../kitContext';
 
 /** Goes wherever market data does. Where the server's prices are simulated, it says that too. */
-export function AdviceNotice({ lead, style }) {
+export function AdviceNotice({ style }) {
   const { t } = useTranslation('kit');
   const { simulationUrl } = useKit();
   return (
     <Stack gap={0} align="center" style={[styles.notice, style]}>
       <Text variant="caption" tone="muted" align="center">
-        {lead ? `${lead} ${t('generalAdvice')}` : t('generalAdvice')}
+        {t('generalAdvice')}
       </Text>
       {Boolean(simulationUrl) && (
         <Tappable onPress={() => Linking.openURL(simulationUrl)} hitSlop={10} style={styles.link}>
