@@ -1,8 +1,6 @@
 import { FX_SYMBOL } from '../instruments/symbols.js';
 import { dec, midOf } from '../money.js';
 
-export { FX_SYMBOL };
-
 const PLAIN_DECIMAL = /^-?\d{1,18}(\.\d{1,30})?$/;
 const isDecimal = value => PLAIN_DECIMAL.test(value);
 const priceOrNull = value => (isDecimal(value) && Number(value) > 0 ? String(value) : null);

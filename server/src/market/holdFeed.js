@@ -26,12 +26,11 @@ export function holdFeed(ctx, recorder) {
     if (added.length > 0) feed.subscribe(added);
   }
 
-  function endLapsedLeases() {
-    const lapsed = [...leases.keys()].filter(symbol => leases.get(symbol).until < performance.now());
-    if (lapsed.length === 0) return;
-    for (const symbol of lapsed) leases.delete(symbol);
-    feed.unsubscribe(lapsed);
-    bus.publish('symbols_dropped', lapsed);
+  function giveUp(symbols) {
+    if (symbols.length === 0) return;
+    for (const symbol of symbols) leases.delete(symbol);
+    feed.unsubscribe(symbols);
+    bus.publish('symbols_dropped', symbols);
   }
 
   async function reviewLeases() {
@@ -40,7 +39,7 @@ export function holdFeed(ctx, recorder) {
     // A halted symbol stays subscribed, or the end of its halt would go unheard.
     const needed = [held.map(row => row.symbol), halts, ...(await ctx.ask('neededSymbols'))].flatMap(list => [...list]);
     lease([FX_SYMBOL, ...needed.filter(symbol => ctx.instruments.get(symbol)?.state === 'active')]);
-    endLapsedLeases();
+    giveUp([...leases.keys()].filter(symbol => leases.get(symbol).until < performance.now()));
   }
 
   function onQuotes(arrived) {
@@ -62,19 +61,29 @@ export function holdFeed(ctx, recorder) {
     if (accepted.length > 0) bus.publish('quotes', accepted);
   }
 
+  /** A price from before a silence must not pass as live after it, so each such symbol is asked for afresh. */
+  function onAlive(feeds) {
+    const returning = feeds.filter(ctx.market.isFeedSilent);
+    const isOutdated = symbol => leases.get(symbol).quote && returning.includes(ctx.market.feedOf(symbol));
+    const outdated = returning.length > 0 ? [...leases.keys()].filter(isOutdated) : [];
+    bus.publish('feed_alive', feeds);
+    if (outdated.length === 0) return;
+    giveUp(outdated);
+    lease(outdated);
+  }
+
   // A halt and its lifting must reach the database in the order they were announced.
   let lastWrite = Promise.resolve();
   const inOrder = write =>
     (lastWrite = lastWrite.then(write).catch(error => log.error({ err: error }, 'feed notice was not stored')));
 
-  function onHalt({ symbol, halted }) {
-    if (halted === halts.has(symbol)) return lastWrite;
-    halts[halted ? 'add' : 'delete'](symbol);
-    const halt = { scope: symbol, source: 'feed' };
-    return inOrder(() =>
-      halted ? ctx.controls.setHalt({ ...halt, reason: 'Halted by the exchange' }) : ctx.controls.clearHalt(halt),
-    );
-  }
+  const onHalt = ({ symbol, halted }) =>
+    inOrder(async () => {
+      if (halted === halts.has(symbol)) return;
+      const halt = { scope: symbol, source: 'feed', reason: 'Halted by the exchange' };
+      await (halted ? ctx.controls.setHalt(halt) : ctx.controls.clearHalt(halt));
+      halts[halted ? 'add' : 'delete'](symbol);
+    });
 
   bus.subscribe('symbols_wanted', ({ symbols, unseen }) => {
     const known = unseen.map(symbol => leases.get(symbol)?.quote).filter(Boolean);
@@ -88,7 +97,7 @@ export function holdFeed(ctx, recorder) {
       await ctx.links.feed.start({
         onQuotes,
         onHalt,
-        onAlive: markets => bus.publish('feed_alive', markets),
+        onAlive,
         onInstruments: rows => inOrder(() => ctx.instruments.upsert(rows)),
       });
       feed = ctx.links.feed;

@@ -94,6 +94,7 @@ export function createQuoteBoard(ctx) {
   return {
     want,
     quotes,
+    feedOf,
     isFeedSilent,
     quote: async symbol => (await quotes([symbol])).get(symbol) ?? null,
     latest: symbol => latest.get(symbol) ?? null,

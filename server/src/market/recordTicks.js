@@ -3,6 +3,7 @@ import { candleTime } from '#core/market/candles';
 import { tradedSince } from '#core/market/quotes';
 
 const KEPT_DAYS = { '1m': 30, '1h': 730 };
+const UNHELD_QUOTE_DAYS = 90;
 const SPANS = ['1m', '1h', '1D'];
 
 const REPLACE_QUOTE = 'ON CONFLICT (symbol, date) DO UPDATE SET quote = excluded.quote, source = excluded.source';
@@ -79,6 +80,11 @@ export function createRecorder(ctx) {
       `DELETE FROM stored_quotes old WHERE date < $1
        AND EXISTS (SELECT FROM stored_quotes newer WHERE newer.symbol = old.symbol AND newer.date > old.date)`,
       [addDays(sydneyDate(now), -1)],
+    );
+    // Otherwise every expired option's last quote would be loaded at each start.
+    await db.query(
+      'DELETE FROM stored_quotes WHERE date < $1 AND symbol NOT IN (SELECT DISTINCT symbol FROM positions WHERE qty <> 0)',
+      [addDays(sydneyDate(now), -UNHELD_QUOTE_DAYS)],
     );
   }
 

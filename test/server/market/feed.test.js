@@ -153,6 +153,14 @@ test("a day's closing price is its own last tick, and a day that was missed has 
   ]);
 });
 
+test('after a silence, a price is live again only once the feed has sent it afresh', () => {
+  passRealTime(11_000);
+  server.feed.onAlive(['US']);
+  expect(server.ctx.market.isLive('HELD')).toBe(false);
+  server.tick('HELD', '51');
+  expect(server.ctx.market.isLive('HELD')).toBe(true);
+});
+
 describe('the quote stream', () => {
   let door;
   const opened = [];

@@ -52,6 +52,7 @@ function Trouble({ history, saved }) {
   if (saved.saveProblem) return say(t('unsaved', { reason: saved.saveProblem }), saved.retry);
   if (isOffline || !history.data) return null;
   if (saved.didNotLoad) return say(t('layoutFailed'), saved.retry);
+  if (history.isRefetchError) return say(t('refreshFailed'), () => history.refetch());
   return history.isFetchNextPageError && say(t('olderFailed'), () => history.fetchNextPage());
 }
 

@@ -1,7 +1,7 @@
 import { readSpec, writeSpec } from '@brolga/core/charts/indicatorSpec';
 import { INDICATORS } from '@brolga/core/charts/indicatorTable';
 import { MAX_INDICATORS } from '@brolga/core/charts/layout';
-import { useState } from 'react';
+import { memo, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Banner, Button, EmptyState, Icon, IconButton, ListRow, Row, SearchField, Sheet, Text } from '../../shared';
@@ -42,6 +42,22 @@ function ActiveRow({ spec, onEdit, onRemove }) {
   return <ListRow title={name} subtitle={nameOf(study.indicator)} action={buttons} />;
 }
 
+const Choice = memo(function Choice({ indicator, disabled, onAdd }) {
+  const { t } = useTranslation('charts');
+  const name = useIndicatorName()(indicator);
+  return (
+    <ListRow
+      title={name}
+      label={t('indicators.add', { name: `${name} ${indicator.id}` })}
+      valueHint={indicator.id}
+      trailing={<Icon name="plus" />}
+      disabled={disabled}
+      onPress={() => onAdd.current(writeSpec(indicator))}
+    />
+  );
+});
+
+/** `onAdd` is a ref, so that adding one indicator does not render every row again. */
 function Choices({ search, specs, onAdd }) {
   const { t } = useTranslation('charts');
   const nameOf = useIndicatorName();
@@ -57,14 +73,11 @@ function Choices({ search, specs, onAdd }) {
       {matches
         .filter(indicator => indicator.isOverPrice === isOverPrice)
         .map(indicator => (
-          <ListRow
+          <Choice
             key={indicator.id}
-            title={nameOf(indicator)}
-            label={t('indicators.add', { name: `${nameOf(indicator)} ${indicator.id}` })}
-            valueHint={indicator.id}
-            trailing={<Icon name="plus" />}
+            indicator={indicator}
             disabled={specs.length >= MAX_INDICATORS || specs.includes(indicator.id)}
-            onPress={() => onAdd(writeSpec(indicator))}
+            onAdd={onAdd}
           />
         ))}
     </Group>
@@ -79,6 +92,12 @@ export function IndicatorSheet({ specs, onChange, onClose }) {
   const counts = { active: specs.length, most: MAX_INDICATORS };
   const without = spec => specs.filter(other => other !== spec);
 
+  const add = useRef(null);
+  useLayoutEffect(() => {
+    // A second of the same kind needs settings of its own first.
+    add.current = spec => (specs.includes(spec) ? setEditing(readSpec(spec)) : onChange([...specs, spec]));
+  });
+
   if (editing) {
     const { replaces, ...study } = editing;
     const apply = spec => {
@@ -92,8 +111,6 @@ export function IndicatorSheet({ specs, onChange, onClose }) {
     );
   }
 
-  // A second of the same kind needs settings of its own first.
-  const add = spec => (specs.includes(spec) ? setEditing(readSpec(spec)) : onChange([...specs, spec]));
   const header = (
     <SearchField placeholder={t('indicators.search', { total: INDICATORS.size })} value={search} onChange={setSearch} />
   );

@@ -1,6 +1,5 @@
-import { Suspense } from 'react';
 import { View } from 'react-native';
-import { lazyNamed } from '../../navigation';
+import { LazyBoundary, lazyNamed } from '../../navigation';
 import { sizes } from '../../theme';
 import { ChartSkeleton } from './ChartSkeleton';
 
@@ -17,8 +16,8 @@ export function PriceChart({ instrument, height, ...rest }) {
     </View>
   );
   return (
-    <Suspense fallback={skeleton}>
+    <LazyBoundary fallback={skeleton}>
       <ChartPanel key={instrument.symbol} instrument={instrument} height={height} {...rest} />
-    </Suspense>
+    </LazyBoundary>
   );
 }

@@ -9,6 +9,7 @@ export const strings = {
   readout: 'O {{open}}  H {{high}}  L {{low}}  C {{close}}  Vol {{volume}}',
   empty: { title: 'No price history yet', message: 'Try another interval, or look again once it has traded.' },
   unsaved: 'Kept on this device only. {{reason}}',
+  refreshFailed: 'This chart could not be brought up to date.',
   olderFailed: 'Older prices did not load.',
   layoutFailed: 'Your indicators and drawings did not load.',
   retry: 'Try again',
