@@ -24,7 +24,8 @@ const ANSWERED = [
   'tax_status',
 ];
 const FORMATS = {
-  dob: formatDate,
+  // A form that was sent back can hold a date as it is being retyped.
+  dob: dob => (/^\d{4}-\d\d-\d\d$/.test(dob) ? formatDate(dob) : dob),
   address: formatAddress,
   entity_reg_no: formatIdentifier,
   trustee_acn: formatIdentifier,

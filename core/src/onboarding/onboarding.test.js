@@ -74,6 +74,7 @@ describe('a person', () => {
     const bare = { ...address, state: '', postcode: '' };
     expect(messagesOf('home', { address: bare })).toEqual(['Choose a state', 'Enter 4 digits']);
     expect(messagesOf('home', { address: { ...bare, country: 'HK' } })).toEqual([]);
+    expect(messagesOf('home', { address: { ...bare, country: 'US' } })[0]).toMatch(/US residents/);
     expect(messagesOf('home', { address: { ...address, street: 'P.O. Box 12' } })).toHaveLength(1);
   });
 

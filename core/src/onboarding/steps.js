@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { approvalSubject } from '../approvalSubject.js';
 import { address, dateOfBirth, folded, identifier, line } from './fields.js';
 import { ID_TYPES, numberNameOf, taxStatusesOf, TRUST_KINDS, TRUSTEE_KINDS } from './kinds.js';
 import { peopleStep } from './people.js';
@@ -12,11 +13,28 @@ export const STEPS = {
   company: ['entity', 'people', 'tax', 'evidence', 'declarations'],
 };
 
+/** The steps that a holder can answer again after approval, with no new review. */
+export const UPDATABLE_STEPS = {
+  identity: ['home', 'tax'],
+  individual: [],
+  smsf: ['tax'],
+  trust: ['tax'],
+  company: ['tax'],
+};
+
+export const updateSubject = ({ id }, changes) => approvalSubject('update_details', { id, ...changes });
+
 // Each schema depends on the answers so far, and drops the fields that they make irrelevant.
 const SCHEMAS = {
   about: (details, { today }) => z.object({ legal_name: line('Enter your full legal name'), dob: dateOfBirth(today) }),
 
-  home: details => z.object({ address: address(details.address) }),
+  home: details =>
+    z.object({
+      address: address(details.address).refine(({ country }) => country !== 'US', {
+        path: ['country'],
+        error: 'Brolga cannot offer accounts to US residents',
+      }),
+    }),
 
   tax: (details, { kind }) =>
     z.object({

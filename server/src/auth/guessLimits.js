@@ -27,7 +27,7 @@ export function createGuessLimits({ rateLimits, settings }) {
   }
 
   /** Gives the answer of `check`, which is falsy for a wrong guess. `target` names the secret being guessed. */
-  return function guess({ target, address }, check) {
+  function guess({ target, address }, check) {
     const key = sign(settings, 'limits', target);
     const counters = perTarget.map(limit => [limit, key]);
     if (address) counters.push([perAddress, sign(settings, 'limits', address)]);
@@ -41,5 +41,10 @@ export function createGuessLimits({ rateLimits, settings }) {
       else await Promise.all(counters.map(([limit, counted]) => limit.spend(counted)));
       return answer;
     });
-  };
+  }
+
+  const forgive = target =>
+    Promise.all(perTarget.map(({ limiter }) => limiter.delete(sign(settings, 'limits', target))));
+
+  return { guess, forgive };
 }

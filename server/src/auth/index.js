@@ -15,10 +15,10 @@ export const authArea = {
   setup(ctx) {
     defineAuthModels(ctx.db);
     const { User, Login, Session, OneTimeCode } = ctx.db.models;
-    const guess = createGuessLimits(ctx);
+    const { guess, forgive } = createGuessLimits(ctx);
     const codes = createCodes(ctx, guess);
     const sessions = createSessions(ctx);
-    const logins = createLogins(ctx, { guess, codes, sessions });
+    const logins = createLogins(ctx, { guess, forgive, codes, sessions });
     const identify = createIdentify(ctx);
 
     ctx.http.guard('investor', c => identify(bearerToken(c)));

@@ -15,7 +15,7 @@ export const wrongCredentials = () =>
   new Refusal('wrong_credentials', 'That e-mail and password do not match', { status: 401 });
 
 /** Signing up, signing in, and everything that proves or changes a password. */
-export function createLogins(ctx, { guess, codes, sessions }) {
+export function createLogins(ctx, { guess, forgive, codes, sessions }) {
   const { db, settings, clock } = ctx;
   const { User, Login, Session } = db.models;
   // Spares a run of approvals the slow hash. It lives as long as the guard's session object: a minute at most.
@@ -96,13 +96,16 @@ export function createLogins(ctx, { guess, codes, sessions }) {
       const user = await findUser(email);
       if (!user) throw wrongCredentials();
       const passwordHash = await hashPassword(password);
-      return db.transaction(async () => {
+      const tokens = await db.transaction(async () => {
         await Login.update({ password_hash: passwordHash, reset_at: clock.now() }, { where: { user_id: user.id } });
         await sessions.end({ user_id: user.id });
         await ctx.ask('onPasswordReset', user);
         await ctx.mail.send({ to: email, ...PASSWORD_RESET });
         return sessions.start(user, device);
       });
+      // Wrong guesses at the forgotten password must not lock the new one.
+      await Promise.all([`password ${email}`, `approval ${user.id}`].map(forgive));
+      return tokens;
     },
 
     async changePassword({ user, session }, { current_password: current, password }) {

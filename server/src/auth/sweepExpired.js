@@ -4,6 +4,7 @@ import { Op } from 'sequelize';
 export function sweepExpired({ jobs }, model) {
   jobs.add({
     name: `sweep ${model.tableName}`,
+    isUpkeep: true,
     everyMs: 10 * 60_000,
     run: () => model.destroy({ where: { expires_at: { [Op.lt]: new Date() } }, limit: 5000 }),
   });

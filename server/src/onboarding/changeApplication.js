@@ -7,6 +7,13 @@ export function checkEditable(application) {
   throw new Refusal('not_editable', `This application ${why}, so it cannot be changed`, { status: 409 });
 }
 
+/** Gives a checked form's cleaned values, or refuses with its first problem. */
+export function withoutProblems({ cleaned, problems }) {
+  const [field] = Object.keys(problems);
+  if (field) throw new Refusal('invalid_request', problems[field], { field, problems });
+  return cleaned;
+}
+
 /** Takes the same lock on the owner as the books do, until the transaction ends. */
 export async function lockOwner(db, userId) {
   const owner = await db.one('SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);

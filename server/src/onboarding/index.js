@@ -14,7 +14,12 @@ export const onboardingArea = {
     addApplicantRoutes(ctx);
     addCaseRoutes(ctx);
     // Finishes what a crash between verifying a holder and opening their account would leave undone.
-    ctx.jobs.add({ name: 'open individual accounts', everyMs: 10 * 60_000, run: () => openIndividualAccounts(ctx) });
+    ctx.jobs.add({
+      name: 'open individual accounts',
+      isUpkeep: true,
+      everyMs: 10 * 60_000,
+      run: () => openIndividualAccounts(ctx),
+    });
 
     const ownedBy = (model, user) => model.findAll({ where: { user_id: user.id }, order: ['created_at'], raw: true });
 

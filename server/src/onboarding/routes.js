@@ -1,5 +1,5 @@
 import { sydneyDate } from '#core/calendar/dates';
-import { MAX_DOCUMENT_BYTES } from '#core/onboarding/kinds';
+import { isEditable, MAX_DOCUMENT_BYTES } from '#core/onboarding/kinds';
 import { found } from '#core/refusal';
 import { listOf } from '../http/paging.js';
 import { idParams } from '../http/schemas.js';
@@ -13,10 +13,12 @@ import {
   identitySchema,
   startRequest,
   summarySchema,
+  updateRequest,
   uploadRequest,
 } from './schemas.js';
 import { formOf } from './storedDetails.js';
 import { submitApplication } from './submitApplication.js';
+import { updateDetails } from './updateDetails.js';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 
@@ -28,7 +30,8 @@ export function addApplicantRoutes(ctx) {
 
   const present = async (application, user) => ({
     ...application.get(),
-    details: formOf(settings, application),
+    // A TFN is sent back only to a form that is still being filled in.
+    details: isEditable(application) ? formOf(settings, application) : application.details,
     documents: await Document.findAll({ where: { application_id: application.id }, raw: true }),
     holder: { ...(await identityOf(user)).details, email: user.email },
     today: sydneyDate(clock.now()),
@@ -47,9 +50,15 @@ export function addApplicantRoutes(ctx) {
       summary: "The user's identity check and account applications",
       response: listOf(summarySchema),
     },
-    async ({ user }) => ({
-      items: await Application.findAll({ where: { user_id: user.id }, order: [['created_at', 'DESC']], raw: true }),
-    }),
+    async ({ user }) => {
+      const own = await Application.findAll({
+        where: { user_id: user.id },
+        order: [['created_at', 'DESC']],
+        raw: true,
+      });
+      // A form that was only looked at is not worth a reminder.
+      return { items: own.filter(({ status, name }) => status !== 'draft' || name) };
+    },
   );
 
   http.route(
@@ -76,6 +85,16 @@ export function addApplicantRoutes(ctx) {
   ownRoute(
     { method: 'post', path: '/submit', summary: 'Send the saved form for review', response: summarySchema },
     application => submitApplication(ctx, application),
+  );
+
+  ownRoute(
+    {
+      method: 'patch',
+      summary: "Update an approved application's home address or tax file status",
+      body: updateRequest,
+      response: summarySchema,
+    },
+    (application, request) => updateDetails(ctx, application, request),
   );
 
   ownRoute({ method: 'delete', summary: 'Withdraw the application for an account that has not opened' }, application =>

@@ -1,6 +1,7 @@
 import { draftSchema } from '#core/onboarding/draft';
 import { APPLICATION_KINDS, APPLICATION_STATUSES } from '#core/onboarding/kinds';
 import { reviewNoteSchema } from '#core/onboarding/review';
+import { approvalSchema } from '../approvals/schemas.js';
 import { userSchema } from '../auth/schemas.js';
 import { pageQuery } from '../http/paging.js';
 import { id, timestamp, z } from '../http/schemas.js';
@@ -10,6 +11,7 @@ const text = z.string().nullable();
 
 export const startRequest = z.object({ kind: z.enum(APPLICATION_KINDS) });
 export const draftRequest = z.object({ details: draftSchema });
+export const updateRequest = draftRequest.extend({ step: z.enum(['home', 'tax']), approval: approvalSchema });
 export const uploadRequest = z.object({
   file: z.file('Choose a file').meta({ type: 'string', format: 'binary' }),
 });

@@ -4,7 +4,7 @@ import { draftSchema } from '#core/onboarding/draft';
 import { documentIdsOf, isEditable, isEntity, numberNameOf, queueOf } from '#core/onboarding/kinds';
 import { checkApplication } from '#core/onboarding/steps';
 import { Refusal } from '#core/refusal';
-import { changeApplication, checkEditable, withEvent } from './changeApplication.js';
+import { changeApplication, checkEditable, withEvent, withoutProblems } from './changeApplication.js';
 import { openIndividualAccounts } from './decideCase.js';
 import { removeUnusedDocuments } from './documents.js';
 import { searchWordsOf } from './searchWords.js';
@@ -18,10 +18,7 @@ async function finishedForm({ db, clock, settings }, application, owner) {
     today: sydneyDate(clock.now()),
     holder: { ...identity.details, email: owner.email },
   };
-  const { cleaned, problems } = checkApplication(formOf(settings, application), context);
-  const [field] = Object.keys(problems);
-  if (field) throw new Refusal('invalid_request', problems[field], { field, problems });
-
+  const cleaned = withoutProblems(checkApplication(formOf(settings, application), context));
   const ids = documentIdsOf(cleaned);
   if ((await Document.count({ where: { id: ids, application_id: application.id } })) < ids.length) {
     throw new Refusal('document_missing', 'One of the documents is missing. Please add it again.');

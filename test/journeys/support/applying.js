@@ -105,7 +105,7 @@ export async function applyForAccount(page, kind, holder, changes) {
 
 /** In the console: finds a customer's case in a queue, and opens it. */
 export async function openCase(desk, queue, email) {
-  await desk.getByRole('tab', { name: queue }).click();
+  await desk.getByRole('tab', { name: queue, exact: true }).click();
   await desk.getByRole('searchbox').fill(email);
   await desk.getByRole('button', { name: email }).click();
   await expect(desk.getByRole('heading', { name: 'Checklist' })).toBeVisible();

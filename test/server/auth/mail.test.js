@@ -54,7 +54,7 @@ test.each([
   ['has a certificate that nobody vouches for', {}, /certificate/],
 ])('a remote mail server that %s is sent nothing', async (_, options, reason) => {
   // smtp-server warns of its built-in certificate, which is just the kind wanted here.
-  vi.spyOn(console, 'warn').mockReturnValue();
+  vi.spyOn(console, 'error').mockReturnValue();
   const peer = new SMTPServer({ authOptional: true, disableReverseLookup: true, ...options }).on('error', () => {});
   await once(peer.listen(0, '127.0.0.1'), 'listening');
   onTestFinished(() => new Promise(resolve => peer.close(resolve)));

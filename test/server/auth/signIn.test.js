@@ -86,6 +86,13 @@ describe('signing up and in', () => {
     );
   });
 
+  test('a reset unlocks the password', async () => {
+    const { email } = await brolga.investor();
+    await Promise.all(times(10, () => auth('sign-in', { email, password: 'forgotten' })));
+    accepted(await auth('reset', { email, code: await codeFor(email, 'reset'), password: PASSWORD }));
+    expect((await auth('sign-in', { email, password: PASSWORD })).status).toBe(200);
+  });
+
   test('one address cannot spread its guesses over many logins', async () => {
     const guess = (index, address = '192.0.2.7') =>
       brolga.ctx.auth.guess({ target: `login ${index}`, address }, async () => false);

@@ -99,6 +99,26 @@ describe('applying', () => {
     expect((await read(mai, '/accounts')).items.map(account => account.type)).toEqual(['smsf', 'trust']);
   });
 
+  test('a verified holder can move house and withdraw or quote a TFN, but change nothing else', async () => {
+    const ann = await brolga.investor();
+    const identity = (await read(ann, '/applications')).items.find(({ kind }) => kind === 'identity');
+    const update = (step, details, approval = ann.approval) =>
+      ann.patch(`/applications/${identity.id}`, { step, details, approval });
+    const storedTfn = async () => (await reviewer.get(`/console/cases/${identity.id}/tfn`)).body.tfn;
+    const hasTaxNumber = () => brolga.ctx.onboarding.hasTaxNumber({ user_id: ann.user_id, type: 'individual' });
+
+    expect((await update('home', PEOPLE.priya, { ...ann.approval, password: 'wrong' })).status).toBe(403);
+    accepted(await update('home', PEOPLE.priya));
+    expect(await read(ann, '/me/identity')).toMatchObject({ legal_name: 'Sam Sample', address: PEOPLE.priya.address });
+    expect(await storedTfn()).toBe('123456782');
+
+    accepted(await update('tax', { tax_status: 'not_provided' }));
+    expect([await storedTfn(), await hasTaxNumber()]).toEqual([undefined, false]);
+    expect((await update('tax', { tax_status: 'tfn', tfn: '123456789' })).body.field).toBe('tfn');
+    accepted(await update('tax', { tax_status: 'tfn', tfn: '12 345 677' }));
+    expect([await storedTfn(), await hasTaxNumber()]).toEqual(['12345677', true]);
+  });
+
   test('a withdrawn application leaves the queue and takes its documents with it', async () => {
     const mai = await verifiedApplicant();
     const company = await mai.apply('company');
@@ -236,9 +256,11 @@ describe('documents and tax file numbers', () => {
     const siobhan = await createApplicant(brolga, PEOPLE.siobhan);
     const { id } = await siobhan.apply('identity');
     const { details } = await read(siobhan, `/applications/${id}`);
+    const tfn = '123456782';
+    expect(details.tfn).toBe('');
     const { db } = brolga.ctx;
     const stored = await db.one('SELECT applications::text AS row, sealed_tfn FROM applications WHERE id = $1', [id]);
-    expect(`${stored.row} ${stored.sealed_tfn}`).not.toContain(details.tfn);
+    expect(`${stored.row} ${stored.sealed_tfn}`).not.toContain(tfn);
     const { sealed } = await db.one('SELECT sealed FROM document_parts WHERE document_id = $1', [details.document]);
     expect(sealed.includes('IHDR')).toBe(false);
 
@@ -246,11 +268,11 @@ describe('documents and tax file numbers', () => {
     expect((await stranger.get(`/documents/${details.document}`)).status).toBe(404);
     expect((await stranger.get(`/applications/${id}`)).status).toBe(404);
     const borrowed = await stranger.fill('identity');
-    accepted(await stranger.put(`/applications/${borrowed}`, { details }));
+    accepted(await stranger.put(`/applications/${borrowed}`, { details: { ...details, tfn } }));
     expect((await stranger.post(`/applications/${borrowed}/submit`)).body.code).toBe('document_missing');
 
-    expect(JSON.stringify(await read(reviewer, `/console/cases/${id}`))).not.toContain(details.tfn);
-    expect(await read(reviewer, `/console/cases/${id}/tfn`)).toEqual({ tfn: '123456782' });
+    expect(JSON.stringify(await read(reviewer, `/console/cases/${id}`))).not.toContain(tfn);
+    expect(await read(reviewer, `/console/cases/${id}/tfn`)).toEqual({ tfn });
     expect(png.equals(await read(reviewer, `/console/documents/${details.document}`))).toBe(true);
     expect(await logOf(siobhan)).toMatchObject([
       { actor: reviewer.email, action: 'view-document', detail: { document_id: details.document } },

@@ -1,8 +1,22 @@
 import { isEditable } from '@brolga/core/onboarding/kinds';
+import { UPDATABLE_STEPS } from '@brolga/core/onboarding/steps';
 import { STATUS_TONES } from '@brolga/core/onboarding/words';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
-import { Badge, Banner, Button, formatMoment, IconCircle, ListRow, Panel, Row, Text, useConfirm } from '../../shared';
+import {
+  Badge,
+  Banner,
+  Button,
+  formatMoment,
+  IconCircle,
+  ListRow,
+  Panel,
+  Row,
+  Text,
+  TextLink,
+  useConfirm,
+} from '../../shared';
+import { space } from '../../theme';
 import { KIND_ICONS } from './kindIcons';
 import { applicationPath, useWithdrawApplication } from './queries';
 
@@ -54,6 +68,18 @@ export function ApplicationCard({ application }) {
               onPress={() => openPath(applicationPath(application))}
             />
           )}
+        </Row>
+      )}
+      {status === 'approved' && (
+        <Row wrap gap={0} style={{ columnGap: space.xl }}>
+          {UPDATABLE_STEPS[kind].map(step => (
+            <TextLink
+              key={step}
+              title={t(`update.${step}`)}
+              variant="small"
+              onPress={() => openPath(`${applicationPath(application)}/${step}`)}
+            />
+          ))}
         </Row>
       )}
     </Panel>

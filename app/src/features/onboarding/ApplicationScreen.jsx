@@ -1,12 +1,11 @@
 import { isEditable } from '@brolga/core/onboarding/kinds';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, FieldError, ProgressBar, QueryView, Screen, Stack } from '../../shared';
+import { Banner, Button, FieldError, ProgressBar, Screen, Stack } from '../../shared';
 import { DisclosureGate } from '../disclosures/DisclosureGate';
 import { useDisclosure } from '../disclosures/queries';
 import { ApplicationContext } from './fields/context';
 import { OnboardingScreen } from './OnboardingScreen';
-import { useApplication } from './queries';
 import { StepHeading } from './StepHeading';
 import { DeclarationsStep } from './steps/DeclarationsStep';
 import { EntityStep, EvidenceStep, PartiesStep, TrusteeStep } from './steps/entitySteps';
@@ -14,6 +13,7 @@ import { AboutStep, HomeStep, PhotoStep, TaxStep } from './steps/identitySteps';
 import { PeopleStep } from './steps/PeopleStep';
 import { ReviewStep } from './steps/ReviewStep';
 import { useApplicationForm } from './useApplicationForm';
+import { WithApplication } from './WithApplication';
 
 const STEP_VIEWS = {
   about: AboutStep,
@@ -101,13 +101,8 @@ function OpenedApplication({ application }) {
   return isEditable(opened) ? <ApplicationForm application={opened} /> : <OnboardingScreen />;
 }
 
-export function ApplicationScreen({ route }) {
-  const { t } = useTranslation('onboarding');
-  const query = useApplication(route.params.id);
-  if (query.data) return <OpenedApplication key={query.data.id} application={query.data} />;
-  return (
-    <Screen title={t('title')} width="narrow">
-      <QueryView query={query} />
-    </Screen>
-  );
-}
+export const ApplicationScreen = ({ route }) => (
+  <WithApplication id={route.params.id}>
+    {application => <OpenedApplication key={application.id} application={application} />}
+  </WithApplication>
+);

@@ -82,9 +82,10 @@ function NextStepButton({ applications }) {
 export function OnboardingScreen() {
   const { t } = useTranslation('onboarding');
   const query = useApplications();
+  const hasOpenAccount = query.data?.some(({ kind, status }) => kind !== 'identity' && status === 'approved');
   return (
     <Screen
-      title={t('title')}
+      title={t(hasOpenAccount ? 'overview' : 'title')}
       width="narrow"
       onRefresh={query.refetch}
       footer={query.data && <NextStepButton applications={query.data} />}

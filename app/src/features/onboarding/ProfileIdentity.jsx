@@ -1,6 +1,7 @@
 import { answersOf } from '@brolga/core/onboarding/answers';
 import { useTranslation } from 'react-i18next';
-import { ListSkeleton, Panel, QueryView, Section, Stat, Text } from '../../shared';
+import { openPath } from '../../navigation';
+import { ListSkeleton, Panel, QueryView, Section, Stat, TextLink } from '../../shared';
 import { space } from '../../theme';
 import { useIdentity } from './queries';
 
@@ -17,9 +18,7 @@ function VerifiedIdentity() {
           </Panel>
         )}
       </QueryView>
-      <Text variant="small" tone="muted">
-        {t('profile.toChange')}
-      </Text>
+      <TextLink title={t('profile.update')} icon="arrow-right" onPress={() => openPath('/onboarding')} />
     </Section>
   );
 }

@@ -23,6 +23,18 @@ export default {
       title: 'onboarding:title',
       component: lazyNamed(() => import('./ApplicationScreen'), 'ApplicationScreen'),
     },
+    {
+      name: 'UpdateAddress',
+      path: '/applications/:id/home',
+      title: 'onboarding:update.home',
+      component: lazyNamed(() => import('./UpdateScreen'), 'UpdateAddressScreen'),
+    },
+    {
+      name: 'UpdateTax',
+      path: '/applications/:id/tax',
+      title: 'onboarding:update.tax',
+      component: lazyNamed(() => import('./UpdateScreen'), 'UpdateTaxScreen'),
+    },
   ],
   slots: {
     'app.overlays': [{ key: 'onboarding', component: NewUserRedirect }],
@@ -38,7 +50,7 @@ export default {
         group: 'account',
         order: 15,
         icon: 'card-account-details-outline',
-        title: 'onboarding:settingsRow',
+        title: 'onboarding:overview',
         path: '/onboarding',
       },
     ],

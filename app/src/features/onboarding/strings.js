@@ -4,7 +4,7 @@ export const strings = {
   ...FORM_WORDS,
   statuses: { ...FORM_WORDS.statuses, rejected: 'Not approved', approved: 'Open', approved_identity: 'Verified' },
   title: 'Open an account',
-  settingsRow: 'Identity and accounts',
+  overview: 'Identity and accounts',
   names: {
     identity: 'Your identity',
     individual: 'Individual account',
@@ -220,5 +220,6 @@ export const strings = {
     signatureHint: 'Type {{name}}',
     accepted: 'Accepted',
   },
-  profile: { title: 'Identity', toChange: 'Contact us to change these, since we must check them again.' },
+  profile: { title: 'Identity', update: 'Update your address or tax details' },
+  update: { home: 'Update address', tax: 'Update tax details', save: 'Save', done: 'Your details are updated' },
 };

@@ -1,12 +1,13 @@
 import { checkStep, STEPS } from '@brolga/core/onboarding/steps';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
-import { setIn, useFormik } from 'formik';
+import { useFormik } from 'formik';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks';
 import { goBack, openPath } from '../../navigation';
 import { api } from '../../services/api';
 import { showToast } from '../../shared';
+import { errorsIn } from './fields/context';
 import { applicationPath, UPLOAD_KEY, useRefreshApplications } from './queries';
 import { useAutosave } from './useAutosave';
 
@@ -15,9 +16,8 @@ export function useApplicationForm(application) {
   const { t } = useTranslation('onboarding');
   const questions = STEPS[application.kind];
   const steps = questions.length > 1 ? [...questions, 'review'] : questions;
-  const problemsIn = (step, values) =>
-    step === 'review' ? [] : Object.entries(checkStep(step, values, application).problems);
-  const firstUnfinished = values => questions.find(question => problemsIn(question, values).length > 0) ?? steps.at(-1);
+  const firstUnfinished = values =>
+    questions.find(question => !checkStep(question, values, application).cleaned) ?? steps.at(-1);
 
   const [{ step, isRevisiting }, setPlace] = useState(() => ({ step: firstUnfinished(application.details) }));
   const [documents, setDocuments] = useState(application.documents);
@@ -27,7 +27,7 @@ export function useApplicationForm(application) {
 
   const form = useFormik({
     initialValues: application.details,
-    validate: values => problemsIn(step, values).reduce((errors, [path, message]) => setIn(errors, path, message), {}),
+    validate: values => (step === 'review' ? {} : errorsIn(step, values, application)),
     onSubmit(values) {
       if (isLast) submission.mutate();
       else goTo(isRevisiting ? firstUnfinished(values) : steps[index + 1], { isRevisiting });

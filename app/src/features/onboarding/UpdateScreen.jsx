@@ -1,0 +1,65 @@
+import { checkStep, updateSubject } from '@brolga/core/onboarding/steps';
+import { useMutation } from '@tanstack/react-query';
+import { useFormik } from 'formik';
+import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from '../../hooks';
+import { goBack } from '../../navigation';
+import { api } from '../../services/api';
+import { Banner, Button, Screen, showToast, Text } from '../../shared';
+import { useApproval } from '../approval/useApproval';
+import { ApplicationContext, errorsIn } from './fields/context';
+import { applicationPath, useRefreshApplications } from './queries';
+import { HomeStep, TaxStep } from './steps/identitySteps';
+import { WithApplication } from './WithApplication';
+
+function UpdateForm({ application, step }) {
+  const { t } = useTranslation('onboarding');
+  const approve = useApproval();
+  const refresh = useRefreshApplications();
+  const title = t(`update.${step}`);
+
+  const saving = useMutation({
+    async mutationFn(values) {
+      const { cleaned: details } = checkStep(step, values, application);
+      const send = approval => api.patch(applicationPath(application), { step, details, approval });
+      if (!(await approve({ title, subject: updateSubject(application, details), send }))) return;
+      refresh();
+      showToast(t('update.done'));
+      allowLeaving();
+      goBack();
+    },
+  });
+  const form = useFormik({
+    initialValues: application.details,
+    validate: values => errorsIn(step, values, application),
+    onSubmit: values => saving.mutate(values),
+  });
+  const allowLeaving = useLeaveGuard(form.dirty);
+
+  const footer = (
+    <>
+      {saving.isError && <Banner tone="error" message={saving.error.message} />}
+      <Button title={t('update.save')} loading={saving.isPending} onPress={form.submitForm} />
+    </>
+  );
+  return (
+    <ApplicationContext value={{ application, form }}>
+      <Screen title={title} subtitle={application.name} width="narrow" footer={footer}>
+        <Text tone="muted">{t(`about.${step}`)}</Text>
+        {step === 'home' ? <HomeStep /> : <TaxStep />}
+      </Screen>
+    </ApplicationContext>
+  );
+}
+
+const screenFor = step =>
+  function UpdateScreen({ route }) {
+    return (
+      <WithApplication id={route.params.id}>
+        {application => <UpdateForm application={application} step={step} />}
+      </WithApplication>
+    );
+  };
+
+export const UpdateAddressScreen = screenFor('home');
+export const UpdateTaxScreen = screenFor('tax');

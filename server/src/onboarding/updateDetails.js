@@ -1,0 +1,32 @@
+import { checkStep, UPDATABLE_STEPS, updateSubject } from '#core/onboarding/steps';
+import { Refusal } from '#core/refusal';
+import { IF_NOT_YOU } from '../auth/mails.js';
+import { changeApplication, withoutProblems } from './changeApplication.js';
+import { formOf, toColumns } from './storedDetails.js';
+
+const WORDS = { home: 'home address', tax: 'tax file status' };
+
+/** Changes a part of an approved application that needs no new review. */
+export async function updateDetails(ctx, application, { user, session, body: { step, details, approval } }) {
+  if (application.status !== 'approved' || !UPDATABLE_STEPS[application.kind].includes(step)) {
+    throw new Refusal('not_editable', 'That cannot be updated here', { status: 409 });
+  }
+  const changes = withoutProblems(checkStep(step, details, application));
+  await ctx.approvals.verify({ user, session, approval, subject: updateSubject(application, changes) });
+
+  return changeApplication(ctx, application, {}, async fresh => {
+    const form = { ...formOf(ctx.settings, fresh), ...(step === 'tax' && { tfn: '' }), ...changes };
+    await ctx.operations.record({
+      actor: 'customer',
+      action: 'update-details',
+      subject: user.id,
+      detail: { case_id: fresh.id, step },
+    });
+    await ctx.mail.send({
+      to: user.email,
+      subject: 'Your Brolga details were changed',
+      text: `The ${WORDS[step]} of ${fresh.name} was changed.\n\n${IF_NOT_YOU}`,
+    });
+    return fresh.update(toColumns(ctx.settings, fresh, form));
+  });
+}
