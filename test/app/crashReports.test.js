@@ -1,4 +1,5 @@
 import * as Sentry from '@sentry/react-native';
+import { queryClient } from '../../app/src/services/cache/queryClient';
 import { reportCrash, startCrashReports } from '../../app/src/services/crashReports';
 import { store } from '../../app/src/store';
 import { accountSelected } from '../../app/src/store/session';
@@ -11,9 +12,10 @@ test('Sentry is off without a DSN, and with one gets the account id but nothing 
 
   startCrashReports('https://key@sentry.example/1');
   await reportCrash(crash);
-  store.dispatch(accountSelected('account-1'));
+  queryClient.setQueryData(['accounts'], { items: [{ id: 'first' }, { id: 'chosen' }] });
+  store.dispatch(accountSelected('chosen'));
   expect(Sentry.captureException.mock.calls).toEqual([[crash]]);
-  expect(Sentry.setTag).toHaveBeenLastCalledWith('account_id', 'account-1');
+  expect(Sentry.setTag.mock.calls).toEqual(['first', 'chosen'].map(id => ['account_id', id]));
 
   const [[{ beforeSend }]] = Sentry.init.mock.calls;
   const sent = beforeSend({

@@ -1,6 +1,7 @@
 import { captureException, init, setTag } from '@sentry/react-native';
 import { store } from '../../store';
 import { selectAccountId } from '../../store/session';
+import { queryClient } from '../cache/queryClient';
 import { anonymise } from './anonymise';
 
 /** Gives the function that reports an error. The only thing that ties a report to a customer is an account id. */
@@ -9,11 +10,13 @@ export function startSentry(dsn) {
 
   let taggedId;
   function tagAccount() {
-    const accountId = selectAccountId(store.getState());
+    // Until the user picks an account, the app shows their first.
+    const accountId = selectAccountId(store.getState()) ?? queryClient.getQueryData(['accounts'])?.items[0]?.id;
     if (accountId !== taggedId) setTag('account_id', accountId ?? 'none');
     taggedId = accountId;
   }
   tagAccount();
   store.subscribe(tagAccount);
+  queryClient.getQueryCache().subscribe(tagAccount);
   return captureException;
 }
