@@ -160,6 +160,9 @@ function readLinkUrl(link, address) {
     .map(part => [part, decodeURIComponent(url[part])]);
   const { data: options, error } = OPTIONS.safeParse(Object.fromEntries([...url.searchParams, ...credentials]));
   if (error) return { problem: [...error.issues[0].path, error.issues[0].message].join(' ') };
+  if (link.kind === 'feed' && (options.reset ?? 'logon') !== 'logon') {
+    return { problem: "a feed's sequence numbers start again at each logon, so leave out reset" };
+  }
   const needs44 = options.version === '4.2' && ['username', 'exercises', 'lists'].find(name => options[name]);
   return needs44 ? { problem: `${needs44} needs version 4.4` } : configOf(link, url, options);
 }

@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import http from 'node:http';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { sandboxFile } from '../../../dev/store/files.js';
+import { createLinkStates } from '../../../server/src/links/states/linkStates.js';
 import { hasPublicData } from '../../support/publicData.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
@@ -103,6 +104,18 @@ describe('the exchange', () => {
     expect(brolga.exchange.orders.get(cancelled.id)).toBeUndefined();
     expect(await linksDown()).toEqual([]);
     expect((await reviewer.run('set-link-sequence', { link: 'us_broker', next_in: 1 })).body.code).toBe('link_is_up');
+  });
+
+  test('a process that holds no link sees their states, and sees when their holder has gone', async () => {
+    const { ctx } = brolga;
+    const statesElsewhere = async () =>
+      (await createLinkStates({ ...ctx, links: {} }).list()).map(({ state }) => state);
+    await createLinkStates(ctx).publish();
+    expect(await statesElsewhere()).toEqual(Array(6).fill('up'));
+    await ctx.db.transaction(async () => {
+      await ctx.db.query(`UPDATE link_states SET reported_at = now() - interval '1 minute'`);
+      expect(await statesElsewhere()).toEqual(Array(6).fill('down'));
+    });
   });
 
   test('a fill made while the link was down is booked once it is back, even after its numbers were moved on', async () => {

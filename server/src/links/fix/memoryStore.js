@@ -1,7 +1,6 @@
 /** A session store that keeps no messages, for market data: a stale price or request is never worth repeating. */
 export function createMemoryStore() {
   let numbers = { nextIn: 1, nextOut: 1 };
-  let resetAt = new Date();
   let staged = [];
   const takeNumber = () => (numbers.nextOut += 1) - 1;
 
@@ -9,11 +8,10 @@ export function createMemoryStore() {
     claim() {},
     load() {
       staged = [];
-      return { ...numbers, resetAt };
+      return { ...numbers };
     },
     reset() {
       numbers = { nextIn: 1, nextOut: 1 };
-      resetAt = new Date();
     },
     stage: messages => messages.forEach(message => staged.push(message)),
     takeNumber,
