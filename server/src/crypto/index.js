@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { isCoin } from '#core/crypto/strategyLimit';
+import { inAccountsOf } from '../privacy/inAccountsOf.js';
 import { addReconciliationRoutes } from './consoleRoutes.js';
 import { enableCrypto } from './enableCrypto.js';
 import { defineCryptoModels } from './models.js';
@@ -13,8 +14,6 @@ function setup(ctx) {
   addCryptoRoutes(ctx);
   addReconciliationRoutes(ctx);
   ctx.jobs.add({ name: 'watch_strategy_limits', everyMs: 5 * MINUTE_MS, run: () => watchLimits(ctx) });
-
-  const ofUser = async user => ({ account_id: (await ctx.accounts.ofUser(user.id)).map(account => account.id) });
 
   return {
     enable: (account, declared) => enableCrypto(ctx, account, declared),
@@ -34,13 +33,13 @@ function setup(ctx) {
     },
 
     async exportUser(user) {
-      const where = await ofUser(user);
+      const where = await inAccountsOf(ctx, user);
       return {
         crypto_declarations: await CryptoDeclaration.findAll({ where, raw: true }),
         strategy_limits: await StrategyLimit.findAll({ where, raw: true }),
       };
     },
-    eraseUser: async user => StrategyLimit.destroy({ where: await ofUser(user) }),
+    eraseUser: async user => StrategyLimit.destroy({ where: await inAccountsOf(ctx, user) }),
   };
 }
 

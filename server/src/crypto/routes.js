@@ -2,6 +2,7 @@ import { isCoin, limitSchema } from '#core/crypto/strategyLimit';
 import { tickerOf } from '#core/instruments/symbols';
 import { found } from '#core/refusal';
 import { listOf } from '../http/paging.js';
+import { accountRoutes } from '../http/routesUnder.js';
 import { cash, date, decimal, id, idParams, symbol, timestamp, z } from '../http/schemas.js';
 import { enableCrypto } from './enableCrypto.js';
 import { setStrategyLimit } from './strategyLimit.js';
@@ -39,20 +40,18 @@ export function addCryptoRoutes(ctx) {
     };
   }
 
-  const accountRoute = (route, handle) =>
-    http.route({ params: idParams, response: cryptoSchema, ...route }, async request =>
-      handle(await ctx.accounts.owned(request.user, request.params.id), request),
-    );
+  const accountRoute = accountRoutes(ctx);
 
   accountRoute(
-    { method: 'get', path: '/accounts/:id/crypto', summary: "An account's declaration, strategy limit and results" },
+    { path: '/crypto', response: cryptoSchema, summary: "An account's declaration, strategy limit and results" },
     cryptoOf,
   );
 
   accountRoute(
     {
       method: 'post',
-      path: '/accounts/:id/crypto/enable',
+      path: '/crypto/enable',
+      response: cryptoSchema,
       summary: 'Make the declaration for this kind of account, and turn crypto on',
       body: z.object({ declared: z.array(z.string().max(40)).max(10), strategy_limit_pct: limitSchema.nullish() }),
     },
@@ -66,7 +65,8 @@ export function addCryptoRoutes(ctx) {
   accountRoute(
     {
       method: 'put',
-      path: '/accounts/:id/crypto/strategy-limit',
+      path: '/crypto/strategy-limit',
+      response: cryptoSchema,
       summary: 'Set the largest share of the account that crypto should be, or remove it with null',
       body: z.object({ strategy_limit_pct: limitSchema.nullable() }),
     },
@@ -78,8 +78,7 @@ export function addCryptoRoutes(ctx) {
 
   accountRoute(
     {
-      method: 'get',
-      path: '/accounts/:id/parcels/:symbol',
+      path: '/parcels/:symbol',
       summary: "A holding's parcels, oldest first",
       params: idParams.extend({ symbol }),
       response: listOf(parcelSchema),

@@ -4,7 +4,8 @@ import { deletionSubject, surrenderSubject } from '#core/privacy';
 import { approvalSchema } from '../approvals/schemas.js';
 import { userSchema } from '../auth/schemas.js';
 import { download } from '../http/download.js';
-import { decimal, id, idParams, positiveDecimal, symbol, timestamp, z } from '../http/schemas.js';
+import { accountRoutes } from '../http/routesUnder.js';
+import { decimal, id, positiveDecimal, symbol, timestamp, z } from '../http/schemas.js';
 import { findBlockers, HOLDINGS_REMAIN } from './blockers.js';
 import { requestDeletion, withdrawRequest } from './requests.js';
 import { findUnsellable, surrenderHolding } from './surrender.js';
@@ -76,16 +77,14 @@ export function addPrivacyRoutes(ctx) {
     ({ user }) => withdrawRequest(ctx, user.id),
   );
 
-  http.route(
+  accountRoutes(ctx)(
     {
       method: 'post',
-      path: '/accounts/:id/surrenders',
+      path: '/surrenders',
       summary: 'Give up a holding that cannot be sold',
-      params: idParams,
       body: z.object({ symbol, qty: positiveDecimal(QTY_PLACES, 20), approval: approvalSchema }),
     },
-    async ({ user, session, params, body }) => {
-      const account = await ctx.accounts.owned(user, params.id);
+    async (account, { user, session, body }) => {
       const subject = surrenderSubject({ ...body, account_id: account.id });
       await ctx.approvals.verify({ user, session, approval: body.approval, subject });
       await surrenderHolding(ctx, user, account, body);

@@ -1,3 +1,4 @@
+import { inAccountsOf } from '../privacy/inAccountsOf.js';
 import { addLinkRoutes } from './linkRoutes.js';
 import { createLinks } from './links.js';
 import { createReportMaker } from './makeReport.js';
@@ -15,20 +16,18 @@ function setup(ctx) {
   addLinkRoutes(ctx, links);
   addSharedRoutes(ctx, { links, maker });
 
-  const ofUser = async user => ({ account_id: (await ctx.accounts.ofUser(user.id)).map(account => account.id) });
-
   return {
     onPasswordReset: user => links.revoke({ user_id: user.id }),
     async exportUser(user) {
       const made = await links.list(user.id);
       return {
-        earlier_losses: await EarlierLoss.findAll({ where: await ofUser(user), raw: true }),
+        earlier_losses: await EarlierLoss.findAll({ where: await inAccountsOf(ctx, user), raw: true }),
         report_links: made.map(link => linkSchema.parse(link)),
         report_link_uses: await ReportLinkUse.findAll({ where: { link_id: made.map(link => link.id) }, raw: true }),
       };
     },
     async eraseUser(user) {
-      await EarlierLoss.destroy({ where: await ofUser(user) });
+      await EarlierLoss.destroy({ where: await inAccountsOf(ctx, user) });
       await ReportLink.destroy({ where: { user_id: user.id } });
     },
     stop: maker.stop,

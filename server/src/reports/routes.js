@@ -1,7 +1,8 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { earlierLossSchema } from '#core/reports/inputs';
 import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
-import { date, idParams, symbol, z } from '../http/schemas.js';
+import { accountRoutes } from '../http/routesUnder.js';
+import { date, symbol, z } from '../http/schemas.js';
 import { REPORT_FILES, REPORTS } from './kinds.js';
 import { checkReportable, yearsOf } from './makeReport.js';
 import { transactionSchema, year } from './schemas.js';
@@ -14,10 +15,7 @@ const HISTORY_PAGE = `(
   ORDER BY at DESC, id DESC LIMIT $5)`;
 
 export function addReportRoutes(ctx, maker) {
-  const accountRoute = ({ path, ...route }, handle) =>
-    ctx.http.route({ method: 'get', params: idParams, ...route, path: `/accounts/:id${path}` }, async request =>
-      handle(await ctx.accounts.owned(request.user, request.params.id), request),
-    );
+  const accountRoute = accountRoutes(ctx);
 
   accountRoute(
     {

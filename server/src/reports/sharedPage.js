@@ -15,7 +15,7 @@ const STYLE = `
   label { display: inline-flex; align-items: center; gap: 0.4rem; min-height: 44px; margin-right: 0.75rem; }
   input { font: inherit; accent-color: #303237; }
   input[type='date'] { min-height: 44px; padding: 0 0.75rem; border: 1px solid var(--line); border-radius: 9px; }
-  button { font: inherit; font-size: 0.9rem; font-weight: 600; min-height: 44px; padding: 0 1.1rem; border-radius: 22px;
+  button { flex: 1 1 auto; font: inherit; font-size: 0.9rem; font-weight: 600; min-height: 44px; padding: 0 1.1rem; border-radius: 22px;
     border: 1px solid var(--line); background: var(--ground); color: var(--ink); cursor: pointer; }
   button.main { background: #303237; border-color: #303237; color: #ffffff; }
 `;

@@ -65,14 +65,14 @@ function ParcelRow({ parcel, account, today }) {
   const isEligible = from !== null && from <= today;
   return (
     <ListRow
-      title={formatDate(boughtOn)}
+      title={mask(formatQty(parcel.qty))}
       subtitle={
         <Text variant="small" tone={isEligible ? 'gain' : 'muted'}>
           {from ? t(isEligible ? 'eligibleSince' : 'eligibleFrom', { date: formatDate(from) }) : t('noDiscount')}
         </Text>
       }
-      value={mask(formatQty(parcel.qty))}
-      valueHint={mask(formatMoney(parcel.cost_aud, 'AUD'))}
+      value={mask(formatMoney(parcel.cost_aud, 'AUD'))}
+      valueHint={formatDate(boughtOn)}
     />
   );
 }

@@ -1,6 +1,7 @@
 import { formatDate } from '@brolga/core/calendar/dates';
 import { DECLARATIONS } from '@brolga/core/crypto/declarations';
 import { limitSchema } from '@brolga/core/crypto/strategyLimit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { goBack } from '../../navigation';
@@ -9,15 +10,18 @@ import {
   Button,
   Checkbox,
   fieldProps,
+  Icon,
   NumberField,
   PageSkeleton,
   Panel,
   QueryView,
+  Row,
   ScrollBody,
   Section,
   showToast,
   Text,
 } from '../../shared';
+import { space } from '../../theme';
 import { useRequestForm } from '../auth/useRequestForm';
 import { DisclosureGate } from '../disclosures/DisclosureGate';
 import { AccountScreen } from '../reports/AccountScreen';
@@ -43,13 +47,6 @@ function DeclarationForm({ account, crypto }) {
 
   return (
     <ScrollBody>
-      {crypto.declaration && !form.isSubmitting && (
-        <Banner
-          tone="success"
-          title={t('declaration.madeOn', { date: formatDate(crypto.declaration.date) })}
-          message={t('declaration.renewHint')}
-        />
-      )}
       <Section title={t(`declaration.as.${account.type}`, { name: account.name })}>
         <Panel gap={0}>
           {declared.map(name => (
@@ -79,13 +76,37 @@ function DeclarationForm({ account, crypto }) {
   );
 }
 
+function MadeDeclaration({ declaration, onRenew }) {
+  const { t } = useTranslation('crypto', { keyPrefix: 'declaration' });
+  return (
+    <ScrollBody>
+      <Panel title={t('madeOn', { date: formatDate(declaration.date) })} gap={space.md}>
+        {declaration.statements.map(statement => (
+          <Row key={statement} align="flex-start">
+            <Icon name="check-circle-outline" tone="gain" />
+            <Text grow>{statement}</Text>
+          </Row>
+        ))}
+      </Panel>
+      <Text tone="muted">{t('renewHint')}</Text>
+      <Button title={t('renew')} variant="secondary" onPress={onRenew} />
+    </ScrollBody>
+  );
+}
+
+function FormOrRecord({ account, crypto }) {
+  const [isDeclaring, setIsDeclaring] = useState(!crypto.declaration);
+  if (isDeclaring) return <DeclarationForm account={account} crypto={crypto} />;
+  return <MadeDeclaration declaration={crypto.declaration} onRenew={() => setIsDeclaring(true)} />;
+}
+
 function Declaration({ account }) {
   const query = useAccountCrypto(account);
   return (
     // An account that already has crypto on came here only to read a new version of the warning.
     <DisclosureGate kind="crypto" onAccepted={account.crypto_enabled ? goBack : undefined}>
       <QueryView query={query} skeleton={<PageSkeleton padded />}>
-        {crypto => <DeclarationForm account={account} crypto={crypto} />}
+        {crypto => <FormOrRecord account={account} crypto={crypto} />}
       </QueryView>
     </DisclosureGate>
   );

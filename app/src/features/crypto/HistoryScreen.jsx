@@ -1,5 +1,6 @@
-import { formatMoney, formatPrice, formatQty, formatSigned } from '@brolga/core/format';
+import { formatMoney, formatPrice, formatQty } from '@brolga/core/format';
 import { tickerOf } from '@brolga/core/instruments/symbols';
+import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
 import { EmptyState, EndlessList, formatFullMoment, InstrumentAvatar, ListRow } from '../../shared';
@@ -15,12 +16,12 @@ function TransactionRow({
   return (
     <ListRow
       leading={<InstrumentAvatar symbol={symbol} />}
-      title={`${type} ${tickerOf(symbol)}`}
+      title={`${type} ${mask(formatQty(dec(qty).abs()))} ${tickerOf(symbol)}`}
       subtitle={[price && t('history.at', { currency, price: formatPrice(price) }), formatFullMoment(at)]
         .filter(Boolean)
         .join('\n')}
-      value={mask(formatSigned(qty, formatQty))}
-      valueHint={mask(`${formatMoney(amount, currency)}\n${formatMoney(aud, 'AUD')}`)}
+      value={mask(formatMoney(amount, currency))}
+      valueHint={mask(formatMoney(aud, 'AUD'))}
       onPress={orderId ? () => openPath(`/orders/${orderId}`) : undefined}
     />
   );

@@ -92,7 +92,7 @@ export const strings = {
     last: 'Last price',
     chart: 'Price and chart',
     parcels: 'Parcels',
-    parcelColumns: 'Quantity / cost',
+    parcelColumns: 'Cost / bought',
     eligibleSince: 'Discount since {{date}}',
     eligibleFrom: 'Discount from {{date}}',
     noDiscount: 'No discount',

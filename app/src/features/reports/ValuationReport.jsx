@@ -21,6 +21,8 @@ import { space } from '../../theme';
 import { AudRow, SmallPrint } from './parts';
 import { useReport } from './queries';
 
+const UNDER_TITLE = { paddingLeft: 46, marginTop: -space.sm };
+
 /** Where a price or rate came from, and the published one that stands beside it. */
 function Evidence({ of: { price_source: source, price_at: at, published_price, published_source, published_on } }) {
   const { t } = useTranslation('reports', { keyPrefix: 'valuation' });
@@ -50,7 +52,9 @@ function Holding({ holding }) {
           holding.value_aud === null ? <Badge title={t('missing')} tone="gold" /> : formatAmount(holding.value_aud)
         }
       />
-      <Evidence of={holding} />
+      <Stack style={UNDER_TITLE}>
+        <Evidence of={holding} />
+      </Stack>
     </Stack>
   );
 }

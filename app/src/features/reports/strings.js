@@ -14,9 +14,9 @@ export const strings = {
   gains: {
     gains: 'Gains',
     discountable: '{{amount}} can be discounted',
-    losses: 'Losses this year',
-    loss_brought_forward: 'Losses from earlier years',
-    discount: 'Discount ({{name}})',
+    losses: 'Less losses this year',
+    loss_brought_forward: 'Less losses from earlier years',
+    discount: 'Less discount ({{name}})',
     net_gain: 'Net capital gain',
     loss_carried_forward: 'Losses carried forward',
     disposals: 'Disposals',
