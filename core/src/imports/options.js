@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const MAX_TABLE_MB = 100;
+export const MAX_TABLE_MB = 50;
 
 /** What an operator can tell Brolga about files that do not say it themselves. */
 export const importOptions = z.object({

@@ -1,4 +1,5 @@
 import { JSONB, key, TEXT } from '../db/columns.js';
+import { replacing, rowsWithSymbols } from '../instruments/symbolSql.js';
 import { inBatches } from './inBatches.js';
 
 // A store keeps facts by symbol and field. `read(symbols)` gives a Map from symbol to its facts, and
@@ -8,20 +9,19 @@ function jsonStore(db, model, table) {
   db.define(model, table, { symbol: key(TEXT), facts: JSONB });
   return {
     async read(symbols) {
-      const sql = `SELECT json_object_agg(symbol, facts) AS found FROM ${table} WHERE symbol = ANY($1)`;
+      const sql = `SELECT json_object_agg(symbol, facts) AS found FROM ${rowsWithSymbols(table)}`;
       return new Map(Object.entries((await db.one(sql, [symbols])).found ?? {}));
     },
     write: changes =>
       db.insertRows(
         table,
         changes.map(({ symbol, facts }) => ({ symbol, facts })),
-        'ON CONFLICT (symbol) DO UPDATE SET facts = excluded.facts',
+        replacing('symbol', ['facts']),
       ),
   };
 }
 
 const PRICE_FIELDS = ['open', 'high', 'low', 'close', 'volume', 'source', 'as_of', 'saved_at'];
-const REPLACE_DAY = `ON CONFLICT (symbol, date) DO UPDATE SET ${PRICE_FIELDS.map(field => `${field} = excluded.${field}`).join(', ')}`;
 
 /** A symbol's price history as facts, with a field for each date. */
 function priceStore(db) {
@@ -39,7 +39,8 @@ function priceStore(db) {
       const days = changes.flatMap(({ symbol, facts, fields }) =>
         fields.map(date => ({ symbol, date, ...facts[date], ...facts[date].value, value: undefined })),
       );
-      for await (const batch of inBatches(days)) await db.insertRows('daily_prices', batch, REPLACE_DAY);
+      for await (const batch of inBatches(days))
+        await db.insertRows('daily_prices', batch, replacing('symbol, date', PRICE_FIELDS));
     },
   };
 }

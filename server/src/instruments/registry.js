@@ -1,13 +1,14 @@
 import { needsGearingWarning } from '#core/catalogue/gearing';
 import { currencyOfMarket, marketOf } from '#core/instruments/symbols';
+import { replacing, rowsWithSymbols } from './symbolSql.js';
 
 export const INSTRUMENTS_CHANGED = 'instruments_changed';
 
 // One JSON value crosses from the database several times faster than ten thousand rows do.
-const SELECT = `SELECT coalesce(json_agg(listed), '[]') AS rows FROM (
+const selectFrom = rows => `SELECT coalesce(json_agg(listed), '[]') AS rows FROM (
   SELECT symbol, market, class, name, currency, underlying, expiry, strike::text, "right", multiplier,
          state, leveraged, sample, sector, popularity, revision
-  FROM instruments WHERE $1::text[] IS NULL OR symbol = ANY($1)) listed`;
+  FROM ${rows}) listed`;
 
 const differs = (row, known) => !known || Object.keys(known).some(field => field in row && row[field] !== known[field]);
 
@@ -19,7 +20,7 @@ function impliedBy(row) {
 /** Every instrument, in memory, kept the same in each server process. */
 export function createRegistry({ db, bus }) {
   const bySymbol = new Map();
-  const read = async (symbols = null) => (await db.one(SELECT, [symbols])).rows;
+  const read = async (from, values) => (await db.one(selectFrom(from), values)).rows;
   let edition = 0;
 
   function remember(rows) {
@@ -29,12 +30,13 @@ export function createRegistry({ db, bus }) {
     if (fresh.some(row => row.class !== 'option')) edition += 1;
   }
 
-  const load = async () => remember(await read());
+  const load = async () => remember(await read('instruments'));
 
   async function write(rows) {
     await db.lock('instruments');
     const table = db.table('instruments');
-    const stored = new Map((await read(rows.map(row => row.symbol))).map(row => [row.symbol, row]));
+    const found = await read(rowsWithSymbols('instruments'), [rows.map(row => row.symbol)]);
+    const stored = new Map(found.map(row => [row.symbol, row]));
     const merged = new Map();
     for (const row of rows) {
       const known = merged.get(row.symbol) ?? stored.get(row.symbol);
@@ -46,11 +48,7 @@ export function createRegistry({ db, bus }) {
       merged.set(row.symbol, { ...Object.fromEntries(fields), revision: base.revision + 1 });
     }
     const written = JSON.parse(JSON.stringify([...merged.values()]));
-    await db.insertRows(
-      'instruments',
-      written.filter(row => !stored.has(row.symbol)),
-    );
-    await db.query(table.updateSql('$1'), [JSON.stringify(written.filter(row => stored.has(row.symbol)))]);
+    await db.insertRows('instruments', written, replacing('symbol', Object.keys(written[0])));
     bus.publish(INSTRUMENTS_CHANGED, written);
   }
 

@@ -202,6 +202,8 @@ test('a dry run reports what the import then does, and changes nothing', async (
 test.each([
   ['damaged.csv', 'symbol,name,class\nHALF,Half,etf\nX,"Never closed', 'quotation mark'],
   ['page.csv', '<html>Sign in</html>', 'No header row was recognised'],
+  ['count.csv', 'symbol;holdings_count\nVOO;3,480', 'is not a whole number'],
+  ['fees.csv', 'symbol,ER\nVOO,0.0003\nSPY,0.0009\nQQQ,0.002\nGLD,0.004\nARKK,0.0075', 'look like fractions'],
   ['header.csv', 'symbol,name,class\n', 'a header and no rows'],
   ['portfolio.csv', 'Name,Weight\nApple,100', 'which instrument'],
   ['HALF.csv', 'Name,Weight\nApple,0.6\nVisa,0.4', 'look like fractions'],

@@ -3,7 +3,7 @@ import { inBatches } from '../inBatches.js';
 import { dateReadings } from '../table/dates.js';
 import { RowProblem, unreadableFile } from '../table/index.js';
 
-const SYMBOL = /^[A-Z0-9]{1,12}(?:[.$][A-Z0-9]{0,4}){0,2}(?:-USD)?$/;
+const SYMBOL = /^[A-Z0-9]{1,12}(?:\.[A-Z0-9]{1,4}|\$[A-Z]{0,2}){0,2}(?:-USD)?$/;
 const LONGEST_TEXT = 300;
 const DATE_IN_TITLE = /\d{4}-\d\d-\d\d|\d\d?[-/. ](?:\d\d?|[a-z]{3,9})[-/. ](?:\d{4}|\d\d)\b|[a-z]{3,9} \d\d?,? \d{4}/i;
 const CLOCK_BEFORE_YEAR = / \d\d:\d\d:\d\d [A-Z]{3,4}(?= \d{4})/;
@@ -16,6 +16,7 @@ export const PROVENANCE_COLUMNS = {
 /** Brolga's symbol for a ticker as some file writes it, or undefined if it cannot be one. */
 export function toSymbol(ticker, market) {
   const written = ticker
+    .normalize('NFKC')
     .toUpperCase()
     .replace(/^ASX: ?(.+)/, '$1.AX')
     .replace(/[/-](?=[A-Z]$)/, '.');

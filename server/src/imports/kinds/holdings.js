@@ -20,7 +20,7 @@ const MOST_WEIGHT = 100_000;
 // A company has one or two classes of share. More lines under one bare name are its bonds or contracts.
 const MOST_SHARE_CLASSES = 2;
 const MARKETS_BY_PLACE = [
-  ['US', /^(?:U[SNWQFAPR]|USA|USD|United States)$/i],
+  ['US', /^(?:U[SNWQFAPR]|U\.?S\.?A?\.?|USD|United States)$/i],
   ['ASX', /^(?:A[TU]|AUS|AUD|Australia)$/i],
 ];
 

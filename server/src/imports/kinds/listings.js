@@ -38,7 +38,7 @@ function listingIn(row, symbol) {
   if (row.flag('is_test')) throw new RowProblem(row.line, 'a test issue');
   if (!name) throw new RowProblem(row.line, 'no name');
   const kind = classIn(row, symbol);
-  if (kind !== 'etf' && marketOf(symbol) === 'US' && isWarrantRightOrUnit(symbol, name)) {
+  if (!row.heading('class') && kind !== 'etf' && marketOf(symbol) === 'US' && isWarrantRightOrUnit(symbol, name)) {
     throw new RowProblem(row.line, 'a warrant, right or unit');
   }
   return { name: name.replace(PLAIN_SHARE_SUFFIX, ''), class: kind, sector: sectorOf(row.text('sector')) };
@@ -46,11 +46,11 @@ function listingIn(row, symbol) {
 
 /** Nasdaq Trader dates a file in its last line: "File Creation Time: 0501202614:01". */
 function trailerDate({ rows }) {
-  const [, month, day, year] =
-    rows
-      .at(-1)
-      ?.cells.join('')
-      .match(/^File Creation Time: (\d\d)(\d\d)(\d{4})/) ?? [];
+  const ending = rows
+    .slice(-3)
+    .flatMap(row => row.cells)
+    .join();
+  const [, month, day, year] = ending.match(/File Creation Time: (\d\d)(\d\d)(\d{4})/) ?? [];
   return year && dateReadings(`${year}-${month}-${day}`)['day-first'];
 }
 

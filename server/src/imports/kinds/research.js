@@ -2,12 +2,15 @@ import { ASSET_CLASSES, assetClassIn, regionIn, REGIONS } from '#core/catalogue/
 import { sectorWeights, totalWeight } from '#core/catalogue/holdings';
 import { sectorOf } from '#core/catalogue/sectors';
 import { roundTo } from '#core/money';
+import { unreadableFile } from '../table/index.js';
 import { numberReadings } from '../table/numbers.js';
 import { numberWithin, shortText } from './cells.js';
 import { readSymbolRows, SYMBOL_COLUMNS } from './symbolRows.js';
 
 const MOST_SECTOR_TOTAL = 102;
 const MOST_SECTORS = 40;
+const TINY_FEE_PCT = 0.02;
+const FEWEST_TO_JUDGE = 5;
 
 const within = (least, most, places) => (row, column) => {
   const value = numberWithin(row, column, least, most);
@@ -17,6 +20,12 @@ const percentReturn = within(-100, 100_000, 4);
 
 // No fund has nothing in it, so a zero here is a publisher's way of saying "unknown".
 const zeroAsUnknown = value => (Number(value) === 0 ? null : value);
+
+function countIn(row, column) {
+  const count = Number(numberWithin(row, column, 0, 1e6));
+  if (!Number.isInteger(count)) throw row.problem(column, 'is not a whole number');
+  return zeroAsUnknown(count);
+}
 
 function netAssetsIn(row) {
   const millions = numberWithin(row, 'net_assets_m', 0, 1e8);
@@ -101,12 +110,7 @@ const FIELDS = {
     '5y return',
     '5 year',
   ],
-  holdings_count: [
-    (row, column) => zeroAsUnknown(Number(within(0, 1e6, 0)(row, column))),
-    '# of holdings',
-    'Number of holdings',
-    'No. of holdings',
-  ],
+  holdings_count: [countIn, '# of holdings', 'Number of holdings', 'No. of holdings'],
   sectors: [sectorsIn, 'top_sectors'],
   benchmark: [shortText, 'Index', 'Underlying index', 'Index tracked'],
   issuer: [shortText, 'Fund manager', 'Provider', 'Sponsor'],
@@ -122,6 +126,16 @@ const FIELDS = {
 const mapFields = change =>
   Object.fromEntries(Object.entries(FIELDS).map(([field, rule]) => [field, change(field, rule)]));
 
+/** A spreadsheet that has lost its percent formats holds 0.0009 for 0.09%. No real list of funds is so cheap. */
+function checkArePercentages({ rows }, { entries }) {
+  const fees = entries.map(({ facts }) => Number(facts.expense_ratio_pct?.value)).filter(Boolean);
+  const areAllTiny =
+    fees.length >= FEWEST_TO_JUDGE && fees.filter(fee => fee < TINY_FEE_PCT).length > fees.length * 0.9;
+  if (areAllTiny && !rows.some(row => row.text('expense_ratio_pct')?.includes('%'))) {
+    throw unreadableFile('The expense ratios look like fractions. Format them, and any returns, as percentages.');
+  }
+}
+
 export const research = {
   name: 'research',
   columns: {
@@ -132,10 +146,12 @@ export const research = {
     etf_database: ['ETF Database Category'],
   },
   required: ['symbol', [...Object.keys(FIELDS), 'net_assets_m', 'inverse']],
-  read: (table, file) =>
-    readSymbolRows(table, file, { source: table.has('etf_database') ? 'ETF Database' : undefined }, row =>
-      mapFields((field, [read]) => read(row, field)),
-    ),
+  async read(table, file) {
+    const origin = { source: table.has('etf_database') ? 'ETF Database' : undefined };
+    const part = await readSymbolRows(table, file, origin, row => mapFields((field, [read]) => read(row, field)));
+    checkArePercentages(table, part);
+    return part;
+  },
 };
 
 /** Research on the rows of another kind of file, where "Asset class" or "Issuer" may describe something else. */

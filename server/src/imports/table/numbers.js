@@ -1,6 +1,8 @@
 import { dec } from '#core/money';
 
 const LONGEST = 60;
+// Three decimals could be thousands, so they take the long way.
+const ALREADY_PLAIN = /^(?:0|[1-9]\d*)\.(?!\d{3}$)\d*[1-9]$/;
 const UNITS = /AUD|USD|(?:AU?|US)?\$|%(?: ?p\.?a\.?)?/gi;
 const WITH_POINT = /^(?:\d+|[1-9]\d{0,2}(?:[, ']\d{3})+|(?=\.\d))(?:\.\d*)?(?:e[+-]?\d{1,2})?$/i;
 const WITH_COMMA = /^(?:\d+|[1-9]\d{0,2}(?:[. ']\d{3})+(?!e))(?:,\d+)?(?:e[+-]?\d{1,2})?$/i;
@@ -12,6 +14,7 @@ const NEGATIVE = /^\((.*)\)$|^-(.*)$|^(.*?)(?:-|DR)$/i;
  */
 export function numberReadings(cell) {
   if (cell.length > LONGEST) return {};
+  if (ALREADY_PLAIN.test(cell)) return { point: cell };
   const signed = cell.normalize('NFKC').replace(UNITS, '').replace(/[−–]/, '-').trim();
   const negative = signed.match(NEGATIVE);
   const digits = (negative ? (negative[1] ?? negative[2] ?? negative[3]) : signed.replace(/^\+|CR$/gi, '')).trim();

@@ -4,7 +4,7 @@ import { dec } from '#core/money';
 import { Refusal } from '#core/refusal';
 import { unreadableFile } from './problems.js';
 
-const MAX_UNPACKED_MB = 400;
+const MAX_UNPACKED_MB = 200;
 const SPREADSHEET_DIGITS = 15;
 const BUILT_IN_PERCENT_FORMATS = ['9', '10'];
 
