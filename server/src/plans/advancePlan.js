@@ -60,7 +60,10 @@ function waitFor(ctx, book, plan, window, { market, outages }) {
   const outage = outages.outageIn(leadMarket(plan.markets));
   if (outage) return { waiting_for: outage, waiting_until: window.endsAt, check_at: window.endsAt };
   const obstacles = plan.legs.map(leg => obstacleTo(ctx, leg.symbol, market, book.now));
-  if (!lacksRate(plan, plan.currency, market) && obstacles.includes(null)) return null;
+  const liveRate = ctx.market.isFeedSilent('FX') ? null : market.fxRate;
+  // Just after a reconnection some prices are still on their way, so a leg without one is waited for once.
+  const mayYetBePriced = obstacles.includes('quote_stale') && !plan.waiting_for?.startsWith('legs');
+  if (obstacles.includes(null) && !mayYetBePriced && !lacksRate(plan, plan.currency, liveRate)) return null;
   return {
     waiting_for: obstacles.includes('halted') ? 'legs halt' : 'legs prices',
     waiting_until: window.endsAt,

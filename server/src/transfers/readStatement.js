@@ -44,7 +44,10 @@ function readLine(row, usualSurplus) {
 export async function readStatement(bytes) {
   const rows = (await readTable(bytes, LAYOUT)).rows.filter(row => !isAside(row));
   if (rows.length === 0) throw unreadableFile('The statement has no transactions.');
+  const isHeaderless = LAYOUT.headerless.every(column => rows[0].heading(column) === column);
+  // A first row of words is a header that lacks a column, and reading it as one says which.
+  if (isHeaderless && !/\d/.test(rows[0].cells.join(''))) await readTable(bytes, { ...LAYOUT, headerless: undefined });
   // A file without a header may also be without its last column, the balance.
-  const usualSurplus = rows.every(row => row.surplus === -1 && row.heading('date') === 'date') ? -1 : 0;
+  const usualSurplus = isHeaderless && rows.every(row => row.surplus === -1) ? -1 : 0;
   return rows.map(row => readLine(row, usualSurplus));
 }

@@ -1,7 +1,15 @@
 import { addDays, formatDate, sydneyDate } from '@brolga/core/calendar/dates';
 import { formatAmount, formatMoney } from '@brolga/core/format';
 import { startPlan } from '@brolga/core/plans/revise';
-import { checkAmount, checkDates, planApproval, planChangeApproval, planTermsSchema } from '@brolga/core/plans/terms';
+import { leadMarket } from '@brolga/core/plans/schedule';
+import {
+  checkAmount,
+  checkDates,
+  marketsOf,
+  planApproval,
+  planChangeApproval,
+  planTermsSchema,
+} from '@brolga/core/plans/terms';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks';
@@ -63,7 +71,11 @@ function Review({ account, terms, preview, now }) {
       }
       second={
         <>
-          <Section title={t('review.dates')} gap={0}>
+          <Section
+            title={t('review.dates')}
+            trailing={t(`review.runTime.${leadMarket(marketsOf(terms.legs))}`)}
+            gap={0}
+          >
             {first ? <UpcomingDates upcoming={preview.upcoming} /> : <Text tone="muted">{t('upcoming.none')}</Text>}
           </Section>
           <FundingGuide accountId={account.id} plan={terms} />

@@ -15,6 +15,8 @@ export function UpcomingDates({ upcoming }) {
           key={run.due}
           padded={false}
           title={formatFullRunDay(run.date)}
+          icon={run.moved ? 'calendar-arrow-right' : 'calendar-blank-outline'}
+          iconTone={run.moved ? 'gold' : 'muted'}
           subtitle={whyMoved(run)}
           trailing={run.skipped && <Badge title={t('upcoming.skipped')} tone="gold" />}
         />

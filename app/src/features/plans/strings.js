@@ -95,6 +95,7 @@ export const strings = {
     title: 'Review plan',
     nextRun: 'Next run',
     dates: 'Next dates',
+    runTime: { ASX: 'From 10:30 in Sydney', US: 'From 10:30 in New York' },
     atOnce: 'This run is due now, so it goes ahead as soon as you save.',
     save: 'Save plan',
     approve: 'Invest {{amount}} {{every}}',

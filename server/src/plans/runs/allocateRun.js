@@ -17,12 +17,12 @@ export function obstacleTo(ctx, symbol, { quotes }, now) {
   return isStale || !quotes.has(symbol) ? 'quote_stale' : null;
 }
 
-export const lacksRate = ({ legs }, currency, { fxRate }) =>
+export const lacksRate = ({ legs }, currency, fxRate) =>
   !fxRate && (currency === 'USD' || marketsOf(legs).includes('US'));
 
 /** Gathers what the allocator needs to know about a plan or basket. Gives its legs, and the holdings before them. */
 export function allocateRun(ctx, source, { amount, currency, cash }, { now, market, unitsOwned, placeOrder }) {
-  if (lacksRate(source, currency, market)) {
+  if (lacksRate(source, currency, market.fxRate)) {
     throw new Refusal('quote_stale', 'The exchange rate is not available right now. Try again shortly.');
   }
   const holdings = stillHeld(source.holdings, unitsOwned);

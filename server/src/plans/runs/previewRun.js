@@ -1,5 +1,5 @@
 import { ratesAt } from '#core/fees/rates';
-import { convert, max, percentOf, toCents, ZERO } from '#core/money';
+import { convert, max, percentOf, ZERO } from '#core/money';
 import { chargesFor } from '#core/orders/charges';
 import { tradeOf } from '#core/orders/pricing';
 import { reviewOrder } from '#core/orders/review';
@@ -33,10 +33,11 @@ function warnOfBrokerage(ctx, leg, { amount, currency }, { quotes, fxRate }, rat
   const instrument = ctx.instruments.get(leg.symbol);
   const share = convert(percentOf(amount, pctOf(leg)), currency, instrument.currency, fxRate);
   const smallest = instrument.market === 'ASX' ? (quotes.get(leg.symbol)?.ask ?? 0) : rates.fractional_min;
-  const size = max(share, smallest);
-  const { brokerage } = chargesFor(tradeOf({ side: 'buy' }, instrument, rates), 1, size);
+  const chargesOn = cost => chargesFor(tradeOf({ side: 'buy' }, instrument, rates), 1, cost);
+  const size = max(share, chargesOn(smallest).total);
+  const { brokerage } = chargesOn(size);
   const toPay = figure => convert(figure, instrument.currency, currency, fxRate);
-  return brokerageWarning({ symbol: leg.symbol, size: toPay(size), brokerage: toCents(toPay(brokerage)) }, currency);
+  return brokerageWarning({ symbol: leg.symbol, size: toPay(size), brokerage: toPay(brokerage) }, currency);
 }
 
 async function expenseRatioOf(ctx, symbol) {
