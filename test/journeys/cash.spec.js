@@ -28,13 +28,21 @@ test('deposit, convert, trade, withdraw everything and delete', async ({ page, c
   await test.step('deposit by bank', async () => {
     await button(page, 'Deposit').click();
     const [reference] = (await figure(page, 'Reference').innerText()).match(/BRG\d+/);
-    const buffer = Buffer.from(`09/03/2027,"+1,000.00","Fast Transfer ${reference}","+1,000.00"\r\n`);
+    const buffer = Buffer.from(
+      `09/03/2027,"+900.00","Fast Transfer ${reference}","+900.00"\r\n09/03/2027,"+100.00","S SAMPLE","+1,000.00"`,
+    );
     await desk
       .locator('input[type=file]')
       .last()
       .setInputFiles({ name: 'statement.csv', mimeType: 'text/csv', buffer });
     await button(desk, 'Credit deposits').click();
-    await expect(desk.getByText('1 deposit credited, AUD 1,000.00')).toBeVisible();
+    await expect(desk.getByText('1 deposit credited, AUD 900.00')).toBeVisible();
+    await button(desk, 'Credit').click();
+    await desk.getByLabel('Deposit reference or account id').fill(reference);
+    await button(desk, 'Find account').click();
+    await expect(desk.getByText('To the Individual account of Sam Sample')).toBeVisible();
+    await button(desk, 'Credit AUD 100.00').click();
+    await expect(desk.getByText('No deposits need a decision')).toBeVisible();
   });
 
   await test.step('convert and trade', async () => {

@@ -44,6 +44,12 @@ test('Acceptance check 5: a plan of 60% and 30% cannot be saved until it totals 
   await approveWithPassword(page, investor);
 
   await expect(figure(page, 'Next run')).toContainText('Mon 15 Mar');
+  await button(page, 'Edit plan').click();
+  await page.getByLabel('End date (optional)').fill('2027-12-31');
+  await button(page, 'Review and save').click();
+  await button(page, 'Save plan').click();
+  await approveWithPassword(page, investor);
+  await expect(figure(page, 'End date')).toContainText('31 Dec 2027');
   await button(page, 'Skip next run').click();
   await expect(figure(page, 'Next run')).toContainText('Tue 30 Mar');
   await button(page, 'Pause').click();

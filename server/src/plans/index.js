@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '#core/calendar/dates';
+import { inAccountsOf } from '../privacy/inAccountsOf.js';
 import { followCorporateAction, reportDelisting } from './followCorporateAction.js';
 import { definePlanModels } from './models.js';
 import { watchOutages } from './outages.js';
@@ -33,8 +34,7 @@ function setup(ctx) {
       action.kind === 'delisting' ? reportDelisting(ctx, action.symbol) : followCorporateAction(ctx, 'plans', action),
 
     async exportUser(user) {
-      const accounts = await ctx.accounts.ofUser(user.id);
-      const runs = await readRuns(ctx, { account_id: accounts.map(account => account.id) });
+      const runs = await readRuns(ctx, await inAccountsOf(ctx, user));
       return { plans: await store.exportUser(user), runs: runs.map(run => runSchema.parse(run)) };
     },
     eraseUser: user => store.eraseUser(user, STOPPED),

@@ -1,6 +1,7 @@
 import { found } from '#core/refusal';
 import { listOf, pageQuery, slicePage, wholeListQuery } from '../http/paging.js';
 import { accountRoutes, routesUnder } from '../http/routesUnder.js';
+import { inAccountsOf } from '../privacy/inAccountsOf.js';
 import { presentPlans, readGrowth } from './presentPlan.js';
 import { investNow } from './runs/investNow.js';
 import { readRunPage, readRuns } from './runs/presentRun.js';
@@ -22,10 +23,8 @@ export const RUN_LIST = { path: '/runs', query: pageQuery, response: listOf(runS
 function addRunRoutes(ctx) {
   const { Plan, Run } = ctx.db.models;
   const everOwned = async (user, id) => found(await Plan.findOne({ where: { id, user_id: user.id } }), 'Plan');
-  async function ownedRun(user, id) {
-    const accounts = await ctx.accounts.ofUser(user.id);
-    return found(await Run.findOne({ where: { id, account_id: accounts.map(account => account.id) } }), 'Run');
-  }
+  const ownedRun = async (user, id) =>
+    found(await Run.findOne({ where: { id, ...(await inAccountsOf(ctx, user)) } }), 'Run');
 
   routesUnder(
     ctx,

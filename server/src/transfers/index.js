@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { createCardLink } from '../links/cards.js';
+import { inAccountsOf } from '../privacy/inAccountsOf.js';
 import { creditMatched } from './bankDeposits.js';
 import { amountOf } from './bookedTransfer.js';
 import { expireCardDeposits } from './cardDeposits.js';
@@ -17,9 +18,8 @@ function setup(ctx) {
   ctx.jobs.add({ name: 'credit_bank_deposits', everyMs: MINUTE_MS, run: () => creditMatched(ctx) });
   ctx.jobs.add({ name: 'expire_card_deposits', everyMs: MINUTE_MS, run: now => expireCardDeposits(ctx, now) });
 
-  const ofUser = async user => ({ account_id: (await ctx.accounts.ofUser(user.id)).map(account => account.id) });
   const rowsOf = async (Model, user, where) =>
-    Model.findAll({ where: { ...(await ofUser(user)), ...where }, order: ['seq'], raw: true });
+    Model.findAll({ where: { ...(await inAccountsOf(ctx, user)), ...where }, order: ['seq'], raw: true });
   const bankingOf = async user => ({
     bank_accounts: await rowsOf(BankAccount, user),
     bank_deposits: await rowsOf(BankCredit, user, { status: 'credited' }),
@@ -41,7 +41,7 @@ function setup(ctx) {
     exportUser: async user => ({ transfers: await rowsOf(Transfer, user), ...(await bankingOf(user)) }),
     retainUser: bankingOf,
     async eraseUser(user) {
-      const where = await ofUser(user);
+      const where = await inAccountsOf(ctx, user);
       await BankAccount.update({ holder_name: null, bank_code: null, number: null, status: 'removed' }, { where });
       await BankCredit.update({ narrative: null }, { where });
     },

@@ -4,6 +4,7 @@ import { DAY, DECIMAL, key, TEXT, UUID } from '../db/columns.js';
 import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
 import { accountRoutes } from '../http/routesUnder.js';
 import { cash, currency, date, decimal, z } from '../http/schemas.js';
+import { inAccountsOf } from '../privacy/inAccountsOf.js';
 import { accrueDue, switchYield } from './accrueYield.js';
 
 const yieldDaySchema = z
@@ -40,12 +41,10 @@ function setup(ctx) {
     },
   );
 
-  const ofUser = async user => ({ account_id: (await ctx.accounts.ofUser(user.id)).map(account => account.id) });
-
   return {
     beforeAccountChange: (account, { yield_enabled: isOn }) => isOn !== undefined && switchYield(ctx, account, isOn),
     async deletionBlockers(user) {
-      const balances = await db.models.CashBalance.findAll({ where: await ofUser(user), raw: true });
+      const balances = await db.models.CashBalance.findAll({ where: await inAccountsOf(ctx, user), raw: true });
       return balances
         .filter(balance => payableYield(balance).gt(0))
         .map(
@@ -54,9 +53,9 @@ function setup(ctx) {
         );
     },
     exportUser: async user => ({
-      yield_days: await YieldDay.findAll({ where: await ofUser(user), order: ['date'], raw: true }),
+      yield_days: await YieldDay.findAll({ where: await inAccountsOf(ctx, user), order: ['date'], raw: true }),
     }),
-    eraseUser: async user => YieldAccount.destroy({ where: await ofUser(user) }),
+    eraseUser: async user => YieldAccount.destroy({ where: await inAccountsOf(ctx, user) }),
   };
 }
 

@@ -3,7 +3,8 @@ import fs from 'node:fs';
 import { DateTime } from 'luxon';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
-import { signCardMessage } from '../../../server/src/links/cards.js';
+import { createCardLink, signCardMessage } from '../../../server/src/links/cards.js';
+import { checkTransferSettings } from '../../../server/src/transfers/settings.js';
 import { hasPublicData, publicData } from '../../support/publicData.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
@@ -173,8 +174,8 @@ it('moves no real money in a paper or pending account', async () => {
 });
 
 describe('withdrawals', () => {
-  it("go only to the account's own verified bank account, with approval", async () => {
-    const [ann, bob] = [await customer({ AUD: '100' }), await customer({ AUD: '100' })];
+  it("go only to the account's own verified bank account, with approval, and every trustee is told", async () => {
+    const [ann, bob] = [await customer({ AUD: '100' }, { account_type: 'smsf' }), await customer({ AUD: '100' })];
     const request = { bank_account_id: (await ann.send('/bank-accounts', AUD_BANK)).id, amount: '10' };
     expect((await ann.send('/withdrawals', request)).code).toBe('bank_account_unverified');
     await operate('verify-bank-account', { id: request.bank_account_id });
@@ -186,7 +187,9 @@ describe('withdrawals', () => {
     expect(await ann.balance('AUD')).toMatchObject({ available: '90.00', held: '10.00' });
     expect((await ann.delete(`/bank-accounts/${request.bank_account_id}`)).body.code).toBe('in_use');
     await brolga.settle();
-    expect((await brolga.mail(ann.email)).filter(mail => mail.subject.includes('withdrawal'))).toHaveLength(1);
+    for (const trustee of [ann.email, `officer.${ann.email}`]) {
+      expect((await brolga.mail(trustee)).filter(mail => mail.subject.includes('withdrawal'))).toHaveLength(1);
+    }
     expect((await operate('audit')).ok).toBe(true);
     await Promise.all([1, 2].map(() => ann.post(`/transfers/${id}/cancel`)));
     expect(await ann.balance('AUD')).toMatchObject({ available: '100.00', held: '0.00' });
@@ -332,4 +335,12 @@ it('pays a year of yield that matches an independent sum, through downtime, hold
   expect((await ann.read('/yield-days?limit=1')).items).toMatchObject([
     { date: day.minus({ days: 1 }).toISODate(), rate_pct: '3.5' },
   ]);
+});
+
+it('offers cards only with a payment page, and names what a half-set group lacks', () => {
+  expect(createCardLink({})).toBeUndefined();
+  expect(() => checkTransferSettings({})).not.toThrow();
+  expect(() => checkTransferSettings({ BROLGA_CARD_PAGE_URL: 'https://pay.example.com' })).toThrow(
+    'BROLGA_CARD_SECRET is missing',
+  );
 });

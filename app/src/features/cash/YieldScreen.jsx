@@ -16,6 +16,8 @@ function YieldDays({ account }) {
     <Screen title={t('yield.title')} subtitle={account.name} scroll={false}>
       <EndlessList
         query={useYieldDays(account.id)}
+        // No row can take the focus, and a keyboard scrolls only what has it.
+        tabIndex={0}
         keyOf={day => day.date + day.currency}
         header={
           <Stack padded>

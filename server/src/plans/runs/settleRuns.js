@@ -6,7 +6,7 @@ import { boughtNotice } from './notices.js';
 import { presentRun } from './presentRun.js';
 
 export const SETTLE_JOB = 'settle_runs';
-const BATCH = 250;
+const BATCH = 100;
 const NOTHING_YET = { qty: 0, cost: 0, carried: 0 };
 
 /** An order's own command has not loaded its run, so it leaves a note for `settleRuns`. */
