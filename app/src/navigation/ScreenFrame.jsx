@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
 import { OnScreenContext } from '../hooks/useIsOnScreen';
 import { BackContext, PageSkeleton, Screen } from '../shared';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -12,13 +13,19 @@ const loading = (
 
 /** What surrounds every screen: its way back, a skeleton while its code loads, and a boundary for its crashes. */
 export function ScreenFrame({ onBack = null, children }) {
+  const isFocused = useIsFocused();
+  // In a browser, the Tab key would otherwise reach the tabs that stay mounted behind this one.
   return (
-    <OnScreenContext value={useIsFocused()}>
-      <BackContext value={onBack}>
-        <ErrorBoundary>
-          <LazyBoundary fallback={loading}>{children}</LazyBoundary>
-        </ErrorBoundary>
-      </BackContext>
-    </OnScreenContext>
+    <View inert={!isFocused} style={styles.fill}>
+      <OnScreenContext value={isFocused}>
+        <BackContext value={onBack}>
+          <ErrorBoundary>
+            <LazyBoundary fallback={loading}>{children}</LazyBoundary>
+          </ErrorBoundary>
+        </BackContext>
+      </OnScreenContext>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

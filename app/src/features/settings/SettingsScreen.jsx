@@ -26,7 +26,9 @@ import { StatusBadge } from './StatusBadge';
 const GROUPS = ['account', 'documents', 'data'];
 const THEMES = ['system', 'light', 'dark'];
 
-const MenuRow = ({ icon, tone, ...row }) => <ListRow leading={<Icon name={icon} tone={tone} />} tone={tone} {...row} />;
+const MenuRow = ({ icon, tone, ...row }) => (
+  <ListRow leading={<Icon name={icon} tone={tone} />} tone={tone} style={{ minHeight: 52 }} {...row} />
+);
 
 function Identity({ user }) {
   const name = user.legal_name ?? user.email;
