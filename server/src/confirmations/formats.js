@@ -12,7 +12,7 @@ export const confirmationMail = ({ title, summary, notices, sections, notes }, o
 export const confirmationDocument = ({ title, summary, number, issued_at, notices, sections, notes }) => ({
   title,
   subtitle: summary,
-  footer: `Confirmation ${number}`,
+  footer: [`Confirmation ${number}`],
   createdAt: issued_at,
   blocks: [
     ...notices.map(text => ({ kind: 'notice', text })),

@@ -29,17 +29,27 @@ const FONTS = [BASE, ...NOTO_FAMILIES.flatMap(slicesOf), LAST_RESORT];
 const fileOf = font => [font.normal].flat()[0];
 const opened = new Map();
 
+/** A font at its normal weight, read only once. */
+export function openFont(name) {
+  if (!opened.has(name)) opened.set(name, openSync(...[FONT_FAMILIES[name].normal].flat()));
+  return opened.get(name);
+}
+
 function covers(font, point) {
   if (font.ranges && !font.ranges.some(([first, last = first]) => point >= first && point <= last)) return false;
-  if (!opened.has(font)) opened.set(font, openSync(fileOf(font)));
-  return opened.get(font).hasGlyphForCodePoint(point);
+  return openFont(font.name).hasGlyphForCodePoint(point);
 }
 
 export const FONT_FAMILIES = Object.fromEntries(FONTS.map(({ name, normal, bold }) => [name, { normal, bold }]));
 export const FONT_FILES = new Set([BASE.bold, ...FONTS.map(fileOf)]);
 
+const chosen = new Map();
+
 /** The first font that can draw the whole of a character, with its marks. */
 export function fontFor(grapheme) {
-  const points = [...grapheme].map(character => character.codePointAt(0));
-  return (FONTS.find(font => points.every(point => covers(font, point))) ?? LAST_RESORT).name;
+  if (!chosen.has(grapheme)) {
+    const points = [...grapheme].map(character => character.codePointAt(0));
+    chosen.set(grapheme, FONTS.find(font => points.every(point => covers(font, point))) ?? LAST_RESORT);
+  }
+  return chosen.get(grapheme).name;
 }

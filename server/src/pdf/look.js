@@ -18,3 +18,5 @@ export function shareWidth(columns, page) {
   const unit = (page.width - 2 * MARGIN) / weights.reduce((total, weight) => total + weight);
   return weights.map(weight => weight * unit);
 }
+
+export const pageNumber = (number, count) => `Page ${number} of ${count}`;

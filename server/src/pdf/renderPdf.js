@@ -1,6 +1,18 @@
 import pdfmake from 'pdfmake';
 import { BASE_FONT, FONT_FAMILIES, FONT_FILES } from './fonts.js';
-import { CELL_PADDING, GOLD, MARGIN, MUTED, NOTICE, PAGE_MARGINS, pageSize, PANEL, RULE, shareWidth } from './look.js';
+import {
+  CELL_PADDING,
+  GOLD,
+  MARGIN,
+  MUTED,
+  NOTICE,
+  PAGE_MARGINS,
+  pageNumber,
+  pageSize,
+  PANEL,
+  RULE,
+  shareWidth,
+} from './look.js';
 import { drawSchedules, setAsideLongTables } from './schedules.js';
 import { typeset } from './typeset.js';
 
@@ -9,6 +21,7 @@ pdfmake.setUrlAccessPolicy(() => false);
 pdfmake.setLocalAccessPolicy(file => FONT_FILES.has(file));
 
 const ROOM_FOR_HEADING = 150;
+const MOST_ROWS_KEPT_TOGETHER = 10;
 
 const ruled = padding => ({
   hLineWidth: line => (line === 0 ? 0 : 0.5),
@@ -19,14 +32,7 @@ const ruled = padding => ({
 });
 
 const BLOCKS = {
-  heading: ({ text, newPage }) => ({
-    text: typeset(text),
-    fontSize: 13,
-    bold: true,
-    headlineLevel: 1,
-    margin: [0, newPage ? 0 : 16, 0, 6],
-    ...(newPage && { pageBreak: 'before' }),
-  }),
+  heading: ({ text }) => ({ text: typeset(text), fontSize: 13, bold: true, headlineLevel: 1, margin: [0, 16, 0, 6] }),
   text: ({ text }) => ({ text: typeset(text), lineHeight: 1.25, margin: [0, 0, 0, 6] }),
   note: ({ text }) => ({ text: typeset(text), fontSize: 8, color: MUTED, lineHeight: 1.25, margin: [0, 2, 0, 2] }),
   notice: ({ text }) => ({
@@ -66,6 +72,18 @@ const BLOCKS = {
   },
 };
 
+/** A short block stays on one page with its heading, so that a sum is never cut from its result. */
+function layOut(blocks, page) {
+  const nodes = [];
+  blocks.forEach((block, index) => {
+    const node = BLOCKS[block.kind](block, page);
+    const staysWithHeading =
+      blocks[index - 1]?.kind === 'heading' && (block.rows?.length ?? 0) <= MOST_ROWS_KEPT_TOGETHER;
+    nodes.push(staysWithHeading ? { stack: [nodes.pop(), node], unbreakable: true } : node);
+  });
+  return nodes;
+}
+
 const masthead = ({ title, subtitle }) => ({
   columns: [
     [
@@ -78,8 +96,8 @@ const masthead = ({ title, subtitle }) => ({
 });
 
 /**
- * Lays out `{ title, subtitle, footer, landscape, createdAt, blocks }`, where each block is plain data with a `kind`
- * named above. Layout is slow, so only workers import this.
+ * Lays out `{ title, subtitle, footer, landscape, createdAt, blocks }`, where `footer` is lines and each block is
+ * plain data with a `kind` named above. Layout is slow, so only workers import this.
  */
 export async function renderPdf({ footer, landscape, createdAt, ...document }) {
   const page = pageSize(landscape);
@@ -90,17 +108,22 @@ export async function renderPdf({ footer, landscape, createdAt, ...document }) {
     pageSize: page,
     pageMargins: PAGE_MARGINS,
     defaultStyle: { font: BASE_FONT, fontSize: 9.5 },
-    content: [masthead(document), ...blocks.map(block => BLOCKS[block.kind](block, page))],
+    content: [masthead(document), ...layOut(blocks, page)],
     // Keeps a heading from being stranded at the foot of a page.
     pageBreakBefore: node => node.headlineLevel === 1 && node.startPosition.top > page.height - ROOM_FOR_HEADING,
     footer: (number, count) => ({
-      columns: [{ text: typeset(footer) }, { text: `Page ${number} of ${count}`, width: 70, alignment: 'right' }],
+      columns: [
+        footer.map(line => ({ text: typeset(line) })),
+        { text: pageNumber(number, count + sheets.length), width: 70, alignment: 'right' },
+      ],
       fontSize: 7,
       color: MUTED,
       margin: [MARGIN, 14, MARGIN, 0],
     }),
   };
-  const pdf = pdfmake.createPdf(definition, { bufferPages: true });
-  drawSchedules(await pdf.getStream(), sheets, page);
+  const pdf = pdfmake.createPdf(definition);
+  const canvas = await pdf.getStream();
+  const { start, count } = canvas.bufferedPageRange();
+  drawSchedules(canvas, sheets, { page, footer, pagesBefore: start + count });
   return pdf.getBuffer();
 }

@@ -1,17 +1,16 @@
-import { FONT_FAMILIES } from './fonts.js';
-import { CELL_PADDING, FOOTER_HEIGHT, MARGIN, PANEL, RULE, shareWidth } from './look.js';
+import { openFont } from './fonts.js';
+import { CELL_PADDING, FOOTER_HEIGHT, MARGIN, MUTED, pageNumber, PANEL, RULE, shareWidth } from './look.js';
 import { toRuns } from './typeset.js';
 
 // pdfmake needs seconds and hundreds of megabytes for a few thousand rows. So a long table becomes a schedule at the
-// end of the document: pdfmake lays out its empty pages, and the rows, each one line high, are drawn straight on them.
+// end of the document, whose rows are one line high and are drawn straight onto its pages, one page at a time.
 
 const MOST_ROWS_IN_PLACE = 30;
 const TOP = MARGIN + 24;
 const ROW_HEIGHT = 13;
-const FONT_SIZE = 7.5;
 const IN_HELVETICA = /^[ -~\u00a0-\u00ff–’“”]*$/;
 
-/** Gives `blocks` with a pointer in place of each long table and its pages at the end, and the `sheets` to draw on those. */
+/** Gives `blocks` with a pointer in place of each long table, and those tables cut into `sheets` of a page each. */
 export function setAsideLongTables(blocks, page) {
   const long = blocks.filter(block => block.kind === 'table' && block.rows.length > MOST_ROWS_IN_PLACE);
   const nameOf = table => `Schedule ${String.fromCharCode(65 + long.indexOf(table))}`;
@@ -31,54 +30,41 @@ export function setAsideLongTables(blocks, page) {
     kind: 'text',
     text: `${nameOf(table)}, at the end of this document, lists each line.`,
   });
-  return {
-    sheets,
-    blocks: [
-      ...blocks.map(block => (long.includes(block) ? pointerTo(block) : block)),
-      ...sheets.map(sheet => ({ kind: 'heading', text: sheet.heading, newPage: true })),
-    ],
-  };
+  return { sheets, blocks: blocks.map(block => (long.includes(block) ? pointerTo(block) : block)) };
 }
 
 /** Helvetica is built into PDF and needs no shaping, which makes it many times faster than any other font. */
-function runsOf(cell, isBold) {
-  const text = cell.replaceAll('−', '–').replace(/\s+/g, ' ');
-  if (IN_HELVETICA.test(text)) return [{ text, face: [isBold ? 'Helvetica-Bold' : 'Helvetica'] }];
-  return toRuns(text).map(run => ({ text: run.text, face: [FONT_FAMILIES[run.font].normal].flat() }));
+function runsOf(line, isBold) {
+  const text = line.replaceAll('−', '–').replace(/\s+/g, ' ');
+  if (!IN_HELVETICA.test(text)) return toRuns(text).map(run => ({ ...run, face: openFont(run.font) }));
+  const font = isBold ? 'Helvetica-Bold' : 'Helvetica';
+  return [{ text, font, face: font }];
 }
 
-/** Digits are all one width, so a column of figures needs only a few measurements. */
-function createMeasure(pdf) {
-  const known = new Map();
-  return ({ text, face }) => {
-    const shape = `${face[0]} ${text.replace(/\d/g, '0')}`;
-    if (!known.has(shape))
-      known.set(
-        shape,
-        pdf
-          .font(...face)
-          .fontSize(FONT_SIZE)
-          .widthOfString(text),
-      );
-    return known.get(shape);
+/** Gives a function that writes one line. Text that is too wide is set smaller, never cut. */
+function createPen(pdf) {
+  const unitWidths = new Map();
+  // Digits are all one width, so a column of figures needs only a few measurements.
+  function measure({ text, font, face }) {
+    const shape = `${font} ${text.replace(/\d/g, '0')}`;
+    if (!unitWidths.has(shape)) unitWidths.set(shape, pdf.font(face).fontSize(1).widthOfString(text));
+    return unitWidths.get(shape);
+  }
+
+  return (line, { x, y, width, align, isBold, size = 7.5 }) => {
+    const runs = runsOf(line, isBold);
+    const widths = runs.map(measure);
+    const unitWidth = widths.reduce((total, each) => total + each);
+    const fitted = Math.min(size, width / unitWidth);
+    let left = align === 'right' ? x + width - unitWidth * fitted : x;
+    runs.forEach(({ text, face }, index) => {
+      pdf.font(face).fontSize(fitted).text(text, left, y, { lineBreak: false, baseline: 'alphabetic' });
+      left += widths[index] * fitted;
+    });
   };
 }
 
-/** Text that is too wide is set smaller, never cut. */
-function drawCell(pdf, cell, { x, y, width, align, isBold, measure }) {
-  const runs = runsOf(cell, isBold);
-  const widths = runs.map(measure);
-  const natural = widths.reduce((total, each) => total + each);
-  const scale = Math.min(1, width / natural);
-  let left = align === 'right' ? x + width - natural * scale : x;
-  runs.forEach((run, index) => {
-    pdf.font(...run.face).fontSize(FONT_SIZE * scale);
-    pdf.text(run.text, left, y, { lineBreak: false, baseline: 'alphabetic' });
-    left += widths[index] * scale;
-  });
-}
-
-function drawSheet(pdf, { columns, rows, total }, page, measure) {
+function drawTable(pdf, write, { columns, rows, total }, page) {
   const widths = shareWidth(columns, page);
   const lines = [columns.map(column => column.title), ...rows, ...(total ? [total] : [])];
   const topOf = line => TOP + line * ROW_HEIGHT;
@@ -93,7 +79,7 @@ function drawSheet(pdf, { columns, rows, total }, page, measure) {
     let x = MARGIN + CELL_PADDING;
     cells.forEach((cell, index) => {
       const width = widths[index] - 2 * CELL_PADDING;
-      if (cell) drawCell(pdf, cell, { x, y: topOf(line + 1) - 4, width, align: columns[index].align, isBold, measure });
+      if (cell) write(cell, { x, y: topOf(line + 1) - 4, width, align: columns[index].align, isBold });
       x += widths[index];
     });
   });
@@ -101,11 +87,18 @@ function drawSheet(pdf, { columns, rows, total }, page, measure) {
   pdf.lineWidth(0.5).stroke(RULE);
 }
 
-export function drawSchedules(pdf, sheets, page) {
-  const firstPage = pdf.bufferedPageRange().count - sheets.length;
-  const measure = createMeasure(pdf);
+/** Adds the sheets after the `pagesBefore` that pdfmake laid out. */
+export function drawSchedules(pdf, sheets, { page, footer, pagesBefore }) {
+  const write = createPen(pdf);
+  const across = { x: MARGIN, width: page.width - 2 * MARGIN };
+  const footerLine = line => ({ ...across, size: 7, y: page.height - FOOTER_HEIGHT + 20.5 + line * 8.2 });
+
   sheets.forEach((sheet, index) => {
-    pdf.switchToPage(firstPage + index);
-    drawSheet(pdf, sheet, page, measure);
+    pdf.addPage({ size: [page.width, page.height], margin: 0 });
+    write(sheet.heading, { ...across, y: MARGIN + 12, size: 13, isBold: true });
+    drawTable(pdf, write, sheet, page);
+    pdf.fillColor(MUTED);
+    footer.forEach((text, line) => write(text, footerLine(line)));
+    write(pageNumber(pagesBefore + index + 1, pagesBefore + sheets.length), { ...footerLine(0), align: 'right' });
   });
 }

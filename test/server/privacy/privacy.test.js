@@ -208,6 +208,17 @@ describe('a deletion request', () => {
     expect(accepted(await investor.get('/me')).status).toBe('verified');
   });
 
+  it('waits for a dividend that was earned before the holding was sold', async () => {
+    const investor = await brolga.investor({ cash: { USD: '500' } });
+    await investor.order({ symbol: 'VOO', qty: '1' });
+    await brolga.setClock('2027-03-09T15:00:00Z');
+    await operate('dividend', { symbol: 'VOO', amount: '1', ex_date: '2027-03-09', pay_date: '2027-04-01' });
+    await investor.order({ symbol: 'VOO', qty: '1', side: 'sell' });
+    expect((await request(investor)).body.blockers).toContain(
+      'Individual account is still to be paid income from VOO.',
+    );
+  });
+
   it('ignores paper money, needs approval, and can be withdrawn', async () => {
     const investor = await brolga.investor();
     await investor.order({ symbol: 'VOO', qty: '1', account_id: accepted(await investor.post('/paper')).id });

@@ -46,17 +46,22 @@ const cashIn = valuation => new Map(valuation.balances.map(row => [row.currency,
 export async function readUnitFlows(job, { from, until }, { opening, closing }) {
   const { broker, provider } = job.subject;
   const listing = createListing(TRANSACTIONS, job);
-  const reconciliation = createReconciliation(['bought', 'sold', 'other'], unitsIn(opening));
+  const totals = { bought: ZERO, sold: ZERO, other: ZERO };
+  const reconciliation = createReconciliation(Object.keys(totals), unitsIn(opening));
   const select = `${selectTransactions('page')} ORDER BY at, symbol, seq`;
 
   for await (const rows of pagesByTime(job, { table: 'movements', time: 'at', from, until, select })) {
     const transactions = rows.map(row =>
       presentTransaction({ ...row, through: marketOf(row.symbol) === 'CRYPTO' ? provider : broker }),
     );
-    for (const { symbol, type, qty } of transactions) reconciliation.add(symbol, UNIT_FLOWS[type] ?? 'other', qty);
+    for (const { symbol, type, qty, amount_aud: aud } of transactions) {
+      const flow = UNIT_FLOWS[type] ?? 'other';
+      reconciliation.add(symbol, flow, qty);
+      totals[flow] = totals[flow].plus(aud);
+    }
     listing.add(transactions);
   }
-  return { listing, lines: reconciliation.against(unitsIn(closing)) };
+  return { listing, totals, lines: reconciliation.against(unitsIn(closing)) };
 }
 
 export async function readCashFlows(job, { from, until }, { opening, closing }) {

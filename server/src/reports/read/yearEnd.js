@@ -20,6 +20,7 @@ async function readOnce(job, year) {
     gains,
     income: await readIncome(job, period, cash.yieldEntryIds),
     transactions: units.listing,
+    traded: units.totals,
     transaction_count: units.listing.count,
     cash_statement: cash.listing,
     units: units.lines,

@@ -17,7 +17,7 @@ function documentOf(job, { title, period, createdAt, parts }) {
     title,
     createdAt,
     subtitle: [subject.holder, dates, SCOPE_NAMES[job.scope]].filter(Boolean).join(' · '),
-    footer: `${title} for ${subject.holder}. ${entitiesStatement(subject)} ${NOT_ADVICE}`,
+    footer: [`${title} for ${subject.holder}`, entitiesStatement(subject), NOT_ADVICE],
     landscape: true,
     blocks: [
       isUnfinished && notice('This financial year has not ended, so these figures can still change.'),
@@ -63,7 +63,7 @@ export const yearEndDocument = (job, yearEnd) =>
 
 const wordingOf = ({ title, subtitle, footer, blocks }) => [
   [title, subtitle],
-  ...wordingRows([...blocks, note(footer)]),
+  ...wordingRows([...blocks, ...footer.map(note)]),
 ];
 
 // Reports on screen need no PDF engine, and loading it takes longer than making most of them.

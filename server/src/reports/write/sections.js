@@ -133,9 +133,13 @@ export function valuationSection(valuation, { title, name }) {
   };
 }
 
-export const transactionsSection = ({ transactions }) => ({
+export const transactionsSection = ({ transactions, traded }) => ({
   listings: { transactions },
-  blocks: [heading('Transactions'), transactions.toBlock({ empty: 'There were no transactions in this year.' })],
+  blocks: [
+    heading('Transactions'),
+    facts([audFact('Bought, with fees', traded.bought), audFact('Sold, after fees', traded.sold)]),
+    transactions.toBlock({ empty: 'There were no transactions in this year.' }),
+  ],
 });
 
 export function incomeSection({ income }, scope) {
