@@ -101,7 +101,7 @@ test('deposit, convert, trade, withdraw everything and delete', async ({ page, c
     await expect(shownText(page, 'You have asked us to delete your data')).toBeVisible();
     expect((await reviewer.run('complete-deletion', { user_id: investor.user_id })).status).toBe(200);
     const kept = await brolga.ctx.db.query(
-      'SELECT number, narrative FROM bank_accounts JOIN bank_credits USING (account_id)',
+      'SELECT DISTINCT number, narrative FROM bank_accounts JOIN bank_credits USING (account_id)',
     );
     expect(kept).toEqual([{ number: null, narrative: null }]);
   });
