@@ -14,7 +14,7 @@ const STAGES = {
   finish: { reached: 1, icon: 'pencil-outline' },
   fix: { reached: 2, icon: 'alert-outline' },
   wait: { reached: 2, icon: 'clock-outline', path: '/markets' },
-  done: { reached: 3, icon: 'chart-line', path: '/' },
+  done: { reached: 3, icon: 'chart-line', path: ACCOUNT_TYPE },
 };
 
 function Journey({ stage }) {
@@ -48,7 +48,7 @@ function Standing({ applications }) {
           {applications.map(application => (
             <ApplicationCard key={application.id} application={application} />
           ))}
-          {applications.length > 1 && (
+          {STAGES[stage].path !== ACCOUNT_TYPE && (
             <Button
               title={t('another')}
               icon="plus"

@@ -46,6 +46,9 @@ function UpdateForm({ application, step }) {
     <ApplicationContext value={{ application, form }}>
       <Screen title={title} subtitle={application.name} width="narrow" footer={footer}>
         <Text tone="muted">{t(`about.${step}`)}</Text>
+        {step === 'tax' && application.details.tax_status === 'tfn' && (
+          <Banner tone="neutral" icon="lock-outline" message={t('update.tfnHeld')} />
+        )}
         {step === 'home' ? <HomeStep /> : <TaxStep />}
       </Screen>
     </ApplicationContext>

@@ -44,7 +44,7 @@ export const strings = {
     done: {
       title: 'You are ready to invest',
       message: 'Each account keeps its own cash and holdings, all under this login.',
-      action: 'Go to Home',
+      action: 'Open another account',
     },
   },
   seeProgress: 'See where it stands',
@@ -93,6 +93,7 @@ export const strings = {
     submit: 'Submit for review',
     submit_again: 'Resubmit for review',
     submitted: 'Submitted for review',
+    submitted_identity: 'Your identity is with our reviewers',
     opened: 'Your account is open',
     fixAbove: 'Check the answers marked in red.',
     notSaved: 'Your latest answers are not saved yet',
@@ -221,5 +222,11 @@ export const strings = {
     accepted: 'Accepted',
   },
   profile: { title: 'Identity', update: 'Update your address or tax details' },
-  update: { home: 'Update address', tax: 'Update tax details', save: 'Save', done: 'Your details are updated' },
+  update: {
+    home: 'Update address',
+    tax: 'Update tax details',
+    tfnHeld: 'We hold a TFN, but do not show it. Type one only to replace it.',
+    save: 'Save',
+    done: 'Your details are updated',
+  },
 };

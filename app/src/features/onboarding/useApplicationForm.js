@@ -45,7 +45,7 @@ export function useApplicationForm(application) {
     async onSuccess({ kind, status, revision }) {
       await refresh();
       allowLeaving();
-      showToast(t(status === 'approved' ? 'form.opened' : 'form.submitted'));
+      showToast(t(status === 'approved' ? 'form.opened' : 'form.submitted', { context: kind }));
       if (kind === 'identity' && revision === 1) openPath('/onboarding/account-type', { replace: true });
       else goBack();
     },
