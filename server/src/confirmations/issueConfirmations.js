@@ -5,7 +5,7 @@ import { entityNames } from '../disclosures/documents/index.js';
 import { describeConfirmation } from './describeConfirmation.js';
 import { confirmationMail } from './formats.js';
 
-const BATCH = 200;
+const BATCH = 50;
 const QUIET_MS = 15 * MINUTE_MS;
 
 const LATEST = 'SELECT version, trade FROM confirmations WHERE order_id = orders.id ORDER BY version DESC LIMIT 1';

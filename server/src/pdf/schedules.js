@@ -1,6 +1,5 @@
-import { openFont } from './fonts.js';
 import { CELL_PADDING, FOOTER_HEIGHT, MARGIN, MUTED, pageNumber, PANEL, RULE, shareWidth } from './look.js';
-import { toRuns } from './typeset.js';
+import { createPen } from './pen.js';
 
 // pdfmake needs seconds and hundreds of megabytes for a few thousand rows. So a long table becomes a schedule at the
 // end of the document, whose rows are one line high and are drawn straight onto its pages, one page at a time.
@@ -8,7 +7,6 @@ import { toRuns } from './typeset.js';
 const MOST_ROWS_IN_PLACE = 30;
 const TOP = MARGIN + 24;
 const ROW_HEIGHT = 13;
-const IN_HELVETICA = /^[ -~\u00a0-\u00ff–’“”]*$/;
 
 /** Gives `blocks` with a pointer in place of each long table, and those tables cut into `sheets` of a page each. */
 export function setAsideLongTables(blocks, page) {
@@ -31,37 +29,6 @@ export function setAsideLongTables(blocks, page) {
     text: `${nameOf(table)}, at the end of this document, lists each line.`,
   });
   return { sheets, blocks: blocks.map(block => (long.includes(block) ? pointerTo(block) : block)) };
-}
-
-/** Helvetica is built into PDF and needs no shaping, which makes it many times faster than any other font. */
-function runsOf(line, isBold) {
-  const text = line.replaceAll('−', '–').replace(/\s+/g, ' ');
-  if (!IN_HELVETICA.test(text)) return toRuns(text).map(run => ({ ...run, face: openFont(run.font) }));
-  const font = isBold ? 'Helvetica-Bold' : 'Helvetica';
-  return [{ text, font, face: font }];
-}
-
-/** Gives a function that writes one line. Text that is too wide is set smaller, never cut. */
-function createPen(pdf) {
-  const unitWidths = new Map();
-  // Digits are all one width, so a column of figures needs only a few measurements.
-  function measure({ text, font, face }) {
-    const shape = `${font} ${text.replace(/\d/g, '0')}`;
-    if (!unitWidths.has(shape)) unitWidths.set(shape, pdf.font(face).fontSize(1).widthOfString(text));
-    return unitWidths.get(shape);
-  }
-
-  return (line, { x, y, width, align, isBold, size = 7.5 }) => {
-    const runs = runsOf(line, isBold);
-    const widths = runs.map(measure);
-    const unitWidth = widths.reduce((total, each) => total + each);
-    const fitted = Math.min(size, width / unitWidth);
-    let left = align === 'right' ? x + width - unitWidth * fitted : x;
-    runs.forEach(({ text, face }, index) => {
-      pdf.font(face).fontSize(fitted).text(text, left, y, { lineBreak: false, baseline: 'alphabetic' });
-      left += widths[index] * fitted;
-    });
-  };
 }
 
 function drawTable(pdf, write, { columns, rows, total }, page) {
