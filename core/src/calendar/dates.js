@@ -32,7 +32,15 @@ export const startOfSydneyDay = date => instantAt(date, '00:00', SYDNEY);
 export const endOfSydneyDay = date => startOfSydneyDay(addDays(date, 1));
 
 export const formatDate = date => DateTime.fromISO(date, { locale: 'en-US' }).toFormat('d LLL yyyy');
-export const formatSydneyTime = instant =>
-  DateTime.fromJSDate(new Date(instant), { zone: SYDNEY })
-    .setLocale('en-US')
-    .toFormat("ccc d LLL yyyy, HH:mm 'Sydney time'");
+
+// Thousands of plan orders queue for the same open, so the last answer is kept.
+let lastFormatted = {};
+
+export function formatSydneyTime(instant) {
+  const ms = new Date(instant).getTime();
+  if (lastFormatted.ms !== ms) {
+    const time = DateTime.fromMillis(ms, { zone: SYDNEY, locale: 'en-US' });
+    lastFormatted = { ms, text: time.toFormat("ccc d LLL yyyy, HH:mm 'Sydney time'") };
+  }
+  return lastFormatted.text;
+}

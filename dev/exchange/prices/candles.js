@@ -17,24 +17,28 @@ function* sessionsBefore(instrument, ms) {
   }
 }
 
-/** Each bar is its start and the stretches of trading in it, newest first. */
-function* intradayBars(instrument, span, ms) {
+function* intradayStretches(instrument, span, ms) {
   for (const session of sessionsBefore(instrument, ms)) {
     const end = Math.min(ms, session.closesAt - 1);
     for (let ts = end - (end % span); ts + span > session.opensAt; ts -= span) {
-      const stretch = { session, from: Math.max(ts, session.opensAt), to: Math.min(ts + span, session.closesAt) };
-      yield { ts, stretches: [stretch] };
+      yield { ts, session, from: Math.max(ts, session.opensAt), to: Math.min(ts + span, session.closesAt) };
     }
   }
 }
 
-function* periodBars(instrument, periodOf, ms) {
-  let bar;
+function* periodStretches(instrument, periodOf, ms) {
   for (const session of sessionsBefore(instrument, ms)) {
-    const ts = Date.parse(periodOf(session.date));
+    yield { ts: Date.parse(periodOf(session.date)), session, from: session.opensAt, to: session.closesAt };
+  }
+}
+
+/** Each bar is its start and the stretches of trading in it. Bars come newest first. */
+function* barsOf(stretches) {
+  let bar;
+  for (const { ts, ...stretch } of stretches) {
     if (bar && bar.ts !== ts) yield bar;
     if (bar?.ts !== ts) bar = { ts, stretches: [] };
-    bar.stretches.unshift({ session, from: session.opensAt, to: session.closesAt });
+    bar.stretches.unshift(stretch);
   }
 }
 
@@ -42,9 +46,11 @@ function* periodBars(instrument, periodOf, ms) {
 export function candlesOf({ instrument, priceAt, volumeAt }, interval, { now, before = Infinity, limit }) {
   const isIntraday = interval in SPANS;
   const newest = Math.min(now, isIntraday ? before - 1 : before + 32 * DAY_MS);
-  const bars = isIntraday
-    ? intradayBars(instrument, SPANS[interval], newest)
-    : periodBars(instrument, PERIODS[interval], newest);
+  const bars = barsOf(
+    isIntraday
+      ? intradayStretches(instrument, SPANS[interval], newest)
+      : periodStretches(instrument, PERIODS[interval], newest),
+  );
   const candles = [];
   for (const { ts, stretches } of bars) {
     if (candles.length >= limit || ts < now - HISTORY_MS) break;

@@ -33,6 +33,6 @@ export function recordShortfall(order) {
     kind: 'account_restricted',
     title: `Your account is short ${owed}`,
     body: `A ${symbol} trade was reported late or corrected by ${order.venueName}. The account is restricted until the shortfall is settled. Please contact us.`,
-    link: `/orders/${order.id}`,
+    link: order.id ? `/orders/${order.id}` : '/portfolio',
   });
 }
