@@ -86,7 +86,11 @@ export function ChartPanel({ instrument, height, isFullScreen }) {
           onExpand={isFullScreen ? undefined : expand}
         />
       )}
-      <View onLayout={measure} style={height ? { height: height + paneCount * HEIGHT_PER_PANE } : styles.fill}>
+      <View
+        testID="chart-area"
+        onLayout={measure}
+        style={height ? { height: height + paneCount * HEIGHT_PER_PANE } : styles.fill}
+      >
         <View style={styles.plot}>
           <QueryView query={history} skeleton={<ChartSkeleton />} quiet>
             {() =>
