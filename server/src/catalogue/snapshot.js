@@ -6,7 +6,8 @@ import { createFundSearch } from './searchFunds.js';
 
 const FUNDS_AT_ONCE = 250;
 const LEAST_FINDABLE_PCT = 0.01;
-const WARM_UP_DELAY_MS = 2000;
+// Long enough not to compete with the rest of start-up.
+const WARM_UP_DELAY_MS = 6000;
 
 const byProminence = ({ fund: a }, { fund: b }) =>
   a.sample - b.sample ||

@@ -7,6 +7,7 @@ import { FilterBar } from './FilterBar';
 import { FundList } from './FundList';
 import { FundTable } from './FundTable';
 import { useFilters } from './useFilters';
+import { useVisibleSymbols, VisibleSymbols } from './visibleRows';
 
 export function Catalogue({ search = '' }) {
   const { t } = useTranslation('etfs');
@@ -16,6 +17,7 @@ export function Catalogue({ search = '' }) {
   const Results = useIsDesktop() ? FundTable : FundList;
   const isFiltered = choices.collection !== 'all';
 
+  const visible = useVisibleSymbols(query.data?.items);
   const listRef = useRef(null);
   const asked = JSON.stringify(params);
   useEffect(() => {
@@ -33,13 +35,14 @@ export function Catalogue({ search = '' }) {
   return (
     <Stack gap={0} grow>
       <FilterBar choices={choices} query={query} isSearching={Boolean(params.q)} />
-      <Results
-        query={query}
-        choices={choices}
-        listRef={listRef}
-        isNarrowed={isFiltered || Boolean(params.q)}
-        empty={empty}
-      />
+      <VisibleSymbols value={visible.symbols}>
+        <Results
+          query={query}
+          choices={choices}
+          list={{ ref: listRef, empty, ...visible.listProps }}
+          isNarrowed={isFiltered || Boolean(params.q)}
+        />
+      </VisibleSymbols>
       <AdviceNotice />
     </Stack>
   );

@@ -6,11 +6,12 @@ import { space } from '../../../theme';
 import { PriceRow } from '../../instrument/PriceRow';
 import { fieldText } from '../wording';
 import { FundName } from './FundName';
+import { WhileVisible } from './visibleRows';
 
 const FEE = 'expense_ratio_pct';
 
 /** The phone's list. Each row's badge is the figure being sorted by, or else the fee. */
-export function FundList({ query, choices, listRef, isNarrowed, empty }) {
+export function FundList({ query, choices, list, isNarrowed }) {
   const { t } = useTranslation('etfs');
   const field = FIGURE_SORTS.find(figure => choices.sort?.endsWith(figure)) ?? FEE;
   const count = query.data?.total;
@@ -35,11 +36,13 @@ export function FundList({ query, choices, listRef, isNarrowed, empty }) {
     return field === FEE && fund[FEE] !== null ? t('browse.fee', { figure }) : figure;
   }
   const row = fund => (
-    <PriceRow
-      instrument={fund}
-      subtitle={<FundName fund={fund} />}
-      badge={fund.sample ? undefined : <Badge title={badgeOf(fund)} />}
-    />
+    <WhileVisible symbol={fund.symbol}>
+      <PriceRow
+        instrument={fund}
+        subtitle={<FundName fund={fund} />}
+        badge={fund.sample ? undefined : <Badge title={badgeOf(fund)} />}
+      />
+    </WhileVisible>
   );
-  return <EndlessList ref={listRef} query={query} header={header} empty={empty} renderItem={row} />;
+  return <EndlessList query={query} header={header} renderItem={row} {...list} />;
 }

@@ -13,6 +13,7 @@ import { comparePath } from '../queries';
 import { fieldText, fieldTone } from '../wording';
 import { FundName } from './FundName';
 import { toggled } from './useFilters';
+import { WhileVisible } from './visibleRows';
 
 const ROOMY_WIDTH = 1280;
 const FIGURES = [
@@ -37,7 +38,7 @@ function FundCell({ fund }) {
   return <InstrumentCell instrument={fund} badge={badges} subtitle={<FundName fund={fund} />} />;
 }
 
-export function FundTable({ query, choices, listRef, empty }) {
+export function FundTable({ query, choices, list }) {
   const { t } = useTranslation('etfs');
   const styles = useStyles();
   const hasRoom = useWindowDimensions().width >= ROOMY_WIDTH;
@@ -76,7 +77,11 @@ export function FundTable({ query, choices, listRef, empty }) {
       title: t('browse.priceToday'),
       width: 100,
       align: 'right',
-      render: fund => <LivePrice instrument={fund} compact />,
+      render: fund => (
+        <WhileVisible symbol={fund.symbol}>
+          <LivePrice instrument={fund} compact />
+        </WhileVisible>
+      ),
     },
     ...FIGURES.filter(field => hasRoom || !ONLY_WITH_ROOM.includes(field) || choices.sort?.endsWith(field)).map(
       figureColumn,
@@ -87,14 +92,13 @@ export function FundTable({ query, choices, listRef, empty }) {
   return (
     <>
       <Table
-        ref={listRef}
         label={t('title')}
         columns={columns}
         query={query}
         sort={choices.sort}
         onSort={choices.setSort}
         onRowPress={fund => openPath(instrumentPath(fund.symbol))}
-        empty={empty}
+        {...list}
       />
       <Row padded gap={space.sm} style={styles.foot}>
         <Text variant="label" weight="semibold" role="status">
