@@ -46,7 +46,7 @@ export { Dialog } from './overlays/Dialog';
 export { OptionSheet } from './overlays/OptionSheet';
 export { Sheet } from './overlays/Sheet';
 export { showToast } from './overlays/toast';
-export { EmptyState, ErrorState, OfflineState, StaleNotice } from './states/messages';
+export { EmptyState, ErrorState, OfflineState } from './states/messages';
 export { itemsOf, QueryView } from './states/QueryView';
 export { Bone, ListSkeleton, PageSkeleton, Skeleton } from './states/Skeleton';
 export { kitStrings } from './strings';

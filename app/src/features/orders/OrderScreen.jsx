@@ -104,6 +104,7 @@ function OrderStatus({ order }) {
           chevron
         />
         <Progress order={order} />
+        {isDesktop && <Actions order={order} />}
         <OrderCash order={order} />
         <OrderCharges order={order} />
         <Slot name="order.sections" order={order} />
@@ -119,13 +120,14 @@ function OrderStatus({ order }) {
 
 export function OrderScreen({ route }) {
   const { t } = useTranslation('orders');
+  const isDesktop = useIsDesktop();
   const query = useOrder(route.params.id);
   return (
     <Screen
       title={t('status.title')}
       width="broad"
       onRefresh={query.refetch}
-      footer={query.data && <Actions order={query.data} />}
+      footer={!isDesktop && query.data && <Actions order={query.data} />}
     >
       <QueryView query={query}>{order => <OrderStatus order={order} />}</QueryView>
     </Screen>

@@ -8,10 +8,12 @@ import { formatMoment, useConfirm } from '../../shared';
 import { useApproval } from '../approval/useApproval';
 import { showPlaced, submitOrder } from './submitOrder';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 function wordsFor(draft, account, t) {
   const title = t(`approval.${draft.side}`, {
     order: describeOrder(draft, draft),
-    most: formatMoney(draft.estimate.max_total, draft.pay_currency),
+    most: formatMoney(draft.estimate.max_total, draft.pay_currency).replace(' ', NO_BREAK_SPACE),
     price: `${draft.currency} ${formatPrice(workingLimit(draft))}`,
   });
   const timing = draft.release_at > draft.created_at ? 'queued' : 'now';

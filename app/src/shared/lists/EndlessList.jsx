@@ -6,6 +6,7 @@ import { useKit } from '../kitContext';
 import { ErrorState } from '../states/messages';
 import { itemsOf, QueryView } from '../states/QueryView';
 import { ListSkeleton } from '../states/Skeleton';
+import { ListCell, RowCount } from './ListCell';
 
 export const keyOfItem = item => String(item.id ?? item.symbol);
 
@@ -31,32 +32,36 @@ export function EndlessList({ query, items, renderItem, keyOf = keyOfItem, heade
   }
 
   return (
-    <FlashList
-      data={rows}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <Greyed when={isOffline || Boolean(query.isRefetchError)}>{renderItem(item, index)}</Greyed>
-      )}
-      onEndReached={fetchMore}
-      onEndReachedThreshold={1}
-      maintainVisibleContentPosition={STAY_AT_TOP}
-      keyboardShouldPersistTaps="handled"
-      ListHeaderComponent={
-        <>
-          {header}
-          <QueryView
-            query={query}
-            skeleton={skeleton ?? <ListSkeleton />}
-            empty={empty}
-            isEmpty={() => rows.length === 0}
-          >
-            {() => null}
-          </QueryView>
-        </>
-      }
-      ListFooterComponent={<>{ending()}</>}
-      {...pull}
-      {...rest}
-    />
+    <RowCount value={rows.length}>
+      {' '}
+      <FlashList
+        CellRendererComponent={ListCell}
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({ item, index }) => (
+          <Greyed when={isOffline || Boolean(query.isRefetchError)}>{renderItem(item, index)}</Greyed>
+        )}
+        onEndReached={fetchMore}
+        onEndReachedThreshold={1}
+        maintainVisibleContentPosition={STAY_AT_TOP}
+        keyboardShouldPersistTaps="handled"
+        ListHeaderComponent={
+          <>
+            {header}
+            <QueryView
+              query={query}
+              skeleton={skeleton ?? <ListSkeleton />}
+              empty={empty}
+              isEmpty={() => rows.length === 0}
+            >
+              {() => null}
+            </QueryView>
+          </>
+        }
+        ListFooterComponent={<>{ending()}</>}
+        {...pull}
+        {...rest}
+      />
+    </RowCount>
   );
 }

@@ -1,0 +1,15 @@
+import { createContext, useContext, useLayoutEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+export const RowCount = createContext(0);
+
+/** A browser reports a row's size a moment late, and FlashList throws if the list has lost that row by then. */
+export function ListCell({ index, onLayout, ...rest }) {
+  const exists = index < useContext(RowCount);
+  const shownIndex = useRef(null);
+  useLayoutEffect(() => {
+    shownIndex.current = exists ? index : null;
+    return () => void (shownIndex.current = null);
+  }, [exists, index]);
+  return <View onLayout={event => shownIndex.current === index && onLayout(event)} {...rest} />;
+}
