@@ -1,22 +1,7 @@
 import { approveWithPassword, DESKTOP, expect, test } from './support/fixtures.js';
+import { addAuthenticator } from './support/passkey.js';
 
 test.use({ viewport: DESKTOP });
-
-/** Gives the browser a fingerprint reader, and a function that says whether it recognises the user. */
-async function addAuthenticator(page) {
-  const devtools = await page.context().newCDPSession(page);
-  await devtools.send('WebAuthn.enable');
-  const { authenticatorId } = await devtools.send('WebAuthn.addVirtualAuthenticator', {
-    options: {
-      protocol: 'ctap2',
-      transport: 'internal',
-      hasResidentKey: true,
-      hasUserVerification: true,
-      isUserVerified: true,
-    },
-  });
-  return isUserVerified => devtools.send('WebAuthn.setUserVerified', { authenticatorId, isUserVerified });
-}
 
 test('a passkey is set up once, then approves orders, and a failed one sends nothing', async ({
   page,

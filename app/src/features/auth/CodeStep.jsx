@@ -31,11 +31,13 @@ function Resend({ request }) {
         <Text variant="label" tone="muted" align="center">
           {t('code.missing')}
         </Text>
-        <TextLink
-          title={seconds > 0 ? t('code.resendIn', { seconds }) : t('code.resend')}
-          disabled={seconds > 0 || resend.isPending}
-          onPress={resend.mutate}
-        />
+        {seconds > 0 ? (
+          <Text variant="label" tone="muted" numeric>
+            {t('code.resendIn', { seconds })}
+          </Text>
+        ) : (
+          <TextLink title={t('code.resend')} disabled={resend.isPending} onPress={resend.mutate} />
+        )}
       </Stack>
     </>
   );

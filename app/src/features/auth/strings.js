@@ -46,9 +46,9 @@ export const strings = {
     label: 'Code',
     submit: 'Confirm',
     resend: 'Send a new code',
-    resendIn: 'Send a new code in {{seconds}} s',
+    resendIn: 'You can ask for a new one in {{seconds}} s.',
     resent: 'A new code is on its way',
-    missing: 'No code? Check the address above and your junk folder.',
+    missing: 'No code? Check the address and your junk folder.',
   },
   unlock: {
     title: 'Brolga is locked',
