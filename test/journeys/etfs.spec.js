@@ -37,7 +37,8 @@ test('filters count their funds, and an inverse fund warns on its page and its t
   await page.getByRole('checkbox', { name: 'ASX (52)' }).click();
   await page.getByRole('checkbox', { name: 'Inverse (1)' }).click();
   await page.getByRole('button', { name: 'Show 1 fund' }).click();
-  await page.getByRole('button', { name: /Strong Bear/ }).click();
+  // The row shows a live price once it is in view.
+  await page.getByRole('button', { name: /Strong Bear.* \d+\.\d+ AUD/ }).click();
   await expect(shown(page, 'It loses when its market rises')).toBeVisible();
   await page.getByRole('button', { name: 'Buy', exact: true }).click();
   await expect(figure(page, 'Estimated total')).toBeVisible();
