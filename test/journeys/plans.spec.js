@@ -1,5 +1,6 @@
 import { comingWednesday, inSydney, planner } from '../server/plans/planner.js';
 import { approveWithPassword, expect, test } from './support/fixtures.js';
+import { addAuthenticator } from './support/passkey.js';
 import { figure, shownText } from './support/ticket.js';
 
 // Monday 8 March 2027, 11:00 in Sydney.
@@ -89,6 +90,8 @@ test('a basket previews its orders and what is left over, and buys them with one
   page,
   signIn,
 }) => {
+  // A passkey, unlike a password, fails unless the app and the server agree on what is being approved.
+  await addAuthenticator(page);
   const investor = await signIn('/baskets/new');
   await page.getByLabel('Basket name').fill('Home and away');
   await addLeg(page, 'VAS.AX');
