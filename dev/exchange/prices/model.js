@@ -1,8 +1,7 @@
-import { HOUR_MS } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { STARTER_PRICES } from '../../starter/index.js';
 import { chance, seedOf, walk } from './noise.js';
-import { latestSession, sessionOn, tradingDay } from './tradingTime.js';
+import { dayAtClose, tradingDay } from './tradingTime.js';
 
 /** When every instrument stands at its starter price. */
 const STARTER_MS = Date.parse('2027-01-01T00:00:00Z');
@@ -43,10 +42,7 @@ function interpolate(points, day) {
 }
 
 function knownPrices(instrument, closes) {
-  const known = closes.map(({ date, close }) => {
-    const session = sessionOn(instrument, date) ?? latestSession(instrument, Date.parse(date) + 12 * HOUR_MS);
-    return { day: tradingDay(instrument, session.closesAt, session), price: Number(close) };
-  });
+  const known = closes.map(({ date, close }) => ({ day: dayAtClose(instrument, date), price: Number(close) }));
   const starter = instrument.symbol === FX_SYMBOL ? STARTER_RATE : STARTER_PRICES.get(instrument.symbol);
   const day = tradingDay(instrument, STARTER_MS);
   if (known.length > 0 && (!starter || known.at(-1).day >= day)) return known;

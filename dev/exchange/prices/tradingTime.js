@@ -8,7 +8,7 @@ const FIRST_MONDAY = 4;
 
 function weekdaysBefore(date) {
   const days = Date.parse(date) / DAY_MS - FIRST_MONDAY;
-  return Math.floor(days / 7) * 5 + (days % 7);
+  return Math.floor(days / 7) * 5 + Math.min(days % 7, 5);
 }
 
 /** `{ date, opensAt, closesAt }` in milliseconds, or null on a closed day. A coin's day is the UTC day. */
@@ -33,6 +33,10 @@ export function latestSession(instrument, ms) {
 
 export const progressOf = ({ opensAt, closesAt }, ms) =>
   Math.min(1, (Math.floor(ms / 1000) * 1000 - opensAt) / (closesAt - opensAt));
+
+/** `tradingDay` at the close of `date`, without the cost of looking up its hours. */
+export const dayAtClose = ({ market }, date) =>
+  market === 'CRYPTO' ? Date.parse(date) / DAY_MS + 1 : weekdaysBefore(addDays(date, 1));
 
 /** Time in trading days. It stands still while the instrument's market is closed, and so do prices. */
 export function tradingDay(instrument, ms, session = latestSession(instrument, ms)) {

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dec, sumOf, toCents } from '#core/money';
+import { dec, max, sumOf, toCents } from '#core/money';
 import { applyMovement, pickParcels, replayMovements, rescaleQty } from '#core/parcels/holding';
 
 // Each change to a holding is a movement. Positions, parcels and disposals follow from the movements in order.
@@ -20,11 +20,18 @@ export const holdingRows = (accountId, symbol) => [
   { from: 'parcels', by: { account_id: accountId, symbol } },
 ];
 
-/** Rows to load in order to `restate` or `rename`. */
+/** Rows to load in order to `restate`. */
 export const historyRows = (accountId, symbol) => [
   ...holdingRows(accountId, symbol),
   { from: 'movements', by: { account_id: accountId, symbol } },
   { from: 'disposals', by: { account_id: accountId, symbol } },
+];
+
+/** Rows to load in order to `rename`. */
+export const renameRows = (accountId, symbol, newSymbol) => [
+  ...historyRows(accountId, symbol),
+  ...positionRows(accountId, newSymbol),
+  { from: 'orders', by: { account_id: accountId, symbol } },
 ];
 
 const scopeOf = (book, symbol) => ({ account_id: book.accountId, symbol });
@@ -85,7 +92,7 @@ export function rollOver(book, details) {
     book.account.parcel_method,
   );
   const cost = {
-    amount: toCents(dec(position.cost).times(details.qty).div(position.qty)),
+    amount: toCents(dec(position.cost).times(details.qty).div(max(position.qty, details.qty))),
     amountAud: sumOf(picks, 'cost_aud'),
   };
   move(book, 'roll_over', dec(details.qty).neg(), { ...details, ...cost });
@@ -118,12 +125,17 @@ export function restate(book, symbol, entry) {
   book.postUnits(symbol, { qty, cost }, entry);
 }
 
-/** Carries a holding and its history over to a new symbol. */
+/** Carries a holding over to a new symbol. Its past orders follow, so that a later correction of one still finds it. */
 export function rename(book, symbol, newSymbol, entry) {
-  const { qty, cost, last_seq } = book.position(symbol);
-  for (const table of ['movements', 'parcels', 'disposals']) {
+  const [from, to] = [book.position(symbol), book.position(newSymbol)];
+  for (const table of ['movements', 'parcels']) {
+    for (const row of book.find(table, scopeOf(book, symbol)))
+      book.update(table, row, { symbol: newSymbol, seq: to.last_seq + row.seq });
+  }
+  for (const table of ['disposals', 'orders']) {
     for (const row of book.find(table, scopeOf(book, symbol))) book.update(table, row, { symbol: newSymbol });
   }
+  const joined = field => sumOf([from, to], field).toFixed();
   book.postUnits(symbol, { qty: '0', cost: '0', last_seq: 0 }, entry);
-  book.postUnits(newSymbol, { qty, cost, last_seq }, entry);
+  book.postUnits(newSymbol, { qty: joined('qty'), cost: joined('cost'), last_seq: from.last_seq + to.last_seq }, entry);
 }

@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { createCalendar } from '#core/calendar/calendar';
 import { findHalt } from '#core/orders/checks';
 import { DAY, INSTANT, key, TEXT } from '../db/columns.js';
@@ -31,6 +32,8 @@ function setup(ctx) {
     calendar = createCalendar(closures);
   }
 
+  const haltsInForce = () => halts.filter(halt => halt.at <= ctx.clock.now());
+
   // One read at a time, so that a slow one never overwrites a newer one.
   const load = () => (loading = loading.then(read, read));
   bus.subscribe('controls_changed', load);
@@ -51,15 +54,19 @@ function setup(ctx) {
       summary: "The server's time, fees, closures and halts",
       response: tradingRulesSchema,
     },
-    () => ({ now: ctx.clock.now(), fx_rate: ctx.market.fxRate(), fees, closures, halts }),
+    () => ({ now: ctx.clock.now(), fx_rate: ctx.market.fxRate(), fees, closures, halts: haltsInForce() }),
   );
 
   return {
     load,
     fees: () => fees,
     calendar: () => calendar,
-    haltOf: instrument => findHalt(halts, instrument),
-    setHalt: halt => change(Halt.upsert({ ...halt, at: ctx.clock.now() })),
+    haltOf: instrument => findHalt(haltsInForce(), instrument),
+    /** It starts now, or at its own `at`. */
+    setHalt: halt => change(Halt.upsert({ at: ctx.clock.now(), ...halt })),
+    onCorporateAction: ({ symbol, new_symbol }) =>
+      new_symbol &&
+      change(Halt.update({ scope: new_symbol }, { where: { scope: symbol, source: { [Op.startsWith]: 'action ' } } })),
     clearHalt: ({ scope, source }) => change(Halt.destroy({ where: { scope, source } })),
     addClosure: closure => change(Closure.upsert(closure)),
   };

@@ -2,7 +2,7 @@ import { formatMoney, formatQty } from '#core/format';
 import { dec, roundDown, toCents } from '#core/money';
 import { qtyPlaces } from '#core/orders/prices';
 import { inAud } from '#core/valuation';
-import { dispose, historyRows, holdingRows, rename, split } from '../books/holdings.js';
+import { dispose, holdingRows, rename, renameRows, split } from '../books/holdings.js';
 import { venueFor } from '../orders/placeOrder.js';
 
 function payOut(book, { instrument, action, fxRate }, qty, entry) {
@@ -70,20 +70,11 @@ export async function holdingCommands(ctx, action) {
 
   return accounts.map(account => ({
     account,
-    load: isRename
-      ? [
-          ...historyRows(account.id, symbol),
-          ...holdingRows(account.id, terms.new_symbol),
-          { from: 'orders', by: { account_id: account.id, symbol } },
-        ]
-      : holdingRows(account.id, symbol),
+    load: isRename ? renameRows(account.id, symbol, terms.new_symbol) : holdingRows(account.id, symbol),
     mayOverdraw: true,
     decide(book) {
       const isHeld = !dec(book.position(symbol).qty).eq(0);
       const notice = CHANGES[kind](book, facts, { contra: venueFor(book.account, facts.instrument), refId: action.id });
-      // Past orders follow the holding, so that a later correction of one still finds it.
-      const renamed = isRename ? book.find('orders', { account_id: account.id, symbol }) : [];
-      for (const order of renamed) book.update('orders', order, { symbol: terms.new_symbol });
       if (isHeld) ctx.notifications.write(book, { kind, ...notice, link: '/portfolio' });
       ctx.accounts.announce(book);
     },

@@ -22,6 +22,14 @@ const actionSchema = z
 const NEXT_DUE =
   'SELECT DISTINCT ON (symbol) * FROM corporate_actions WHERE applied_at IS NULL AND due_at <= $1 ORDER BY symbol, due_at, seq';
 
+/** One action that fails must not hold up the others. It is tried again on the next run. */
+async function reportFailure(ctx, { id, symbol }, error) {
+  ctx.log.error({ err: error, action_id: id }, 'corporate action failed');
+  const message = `A corporate action in ${symbol} could not be finished. It is being tried again; see the log.`;
+  await ctx.exceptions.raise({ key: `action ${id}`, kind: 'action_failed', message });
+  return false;
+}
+
 function setup(ctx) {
   const { db } = ctx;
   defineCorporateActionModels(db);
@@ -32,7 +40,9 @@ function setup(ctx) {
     everyMs: 5000,
     async run(now) {
       let finished = 0;
-      for (const action of await db.query(NEXT_DUE, [now])) finished += Number(await applyAction(ctx, action));
+      for (const action of await db.query(NEXT_DUE, [now])) {
+        finished += Number(await applyAction(ctx, action).catch(error => reportFailure(ctx, action, error)));
+      }
       return finished;
     },
   });

@@ -4,7 +4,7 @@ import { marketOf } from '#core/instruments/symbols';
 import { PRICE_PLACES } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { id, positiveDecimal, symbol, z } from '../http/schemas.js';
-import { applyAction } from './applyAction.js';
+import { applyAction, haltWhenDue, liftHalt } from './applyAction.js';
 
 const day = z.iso.date('must be a date as YYYY-MM-DD');
 const price = positiveDecimal(PRICE_PLACES);
@@ -22,9 +22,14 @@ function listedSecurity(ctx, wanted) {
 }
 
 async function schedule(ctx, fields) {
-  const [action] = await ctx.db.insertRows('corporate_actions', [fields], 'ON CONFLICT DO NOTHING RETURNING *');
   const name = `The ${fields.kind.replace('_', ' ')} of ${fields.symbol} on ${fields.date}`;
-  if (!action) throw new Refusal('already_recorded', `${name} is already recorded, so nothing was changed.`);
+  const action = await ctx.db.transaction(async () => {
+    const [added] = await ctx.db.insertRows('corporate_actions', [fields], 'ON CONFLICT DO NOTHING RETURNING *');
+    if (!added) throw new Refusal('already_recorded', `${name} is already recorded, so nothing was changed.`);
+    await haltWhenDue(ctx, added);
+    return added;
+  });
+  await ctx.controls.load();
   const result = { subject: action.symbol, id: action.id };
   if (action.due_at > ctx.clock.now())
     return { ...result, message: `${name} applies at ${formatSydneyTime(action.due_at)}. Its id is ${action.id}.` };
@@ -42,7 +47,7 @@ const hasTraded = (ctx, wanted, since = new Date(0)) =>
   ]);
 
 async function scheduleChange(ctx, kind, input, terms) {
-  const { today, startOf, state } = listedSecurity(ctx, input.symbol);
+  const { today, startOf, state, market } = listedSecurity(ctx, input.symbol);
   if (state === 'delisted' && kind !== 'delisting') throw invalid(`${input.symbol} is no longer listed`);
   if (kind === 'split' && input.date && (await hasTraded(ctx, input.symbol, startOf(input.date)))) {
     throw invalid(
@@ -56,7 +61,10 @@ async function scheduleChange(ctx, kind, input, terms) {
     kind,
     symbol: input.symbol,
     date: input.date ?? today,
-    terms,
+    terms: {
+      ...terms,
+      trades_from: input.date && ctx.controls.calendar().sessionFor({ market }, startOf(input.date)).opensAt,
+    },
     due_at: input.date ? startOf(input.date) : ctx.clock.now(),
   });
 }
@@ -146,12 +154,14 @@ export const corporateActionOperations = [
     summary: 'Withdraw a corporate action that is not yet due',
     positional: ['id'],
     input: z.object({ id: id.describe("The action's id") }),
-    async run(ctx, input) {
-      const withdrawn = await ctx.db.one(
-        'DELETE FROM corporate_actions WHERE id = $1 AND due_at > $2 RETURNING symbol',
-        [input.id, ctx.clock.now()],
-      );
-      return { subject: found(withdrawn, 'Future corporate action').symbol, message: 'Withdrawn.' };
-    },
+    run: (ctx, input) =>
+      ctx.db.transaction(async () => {
+        const withdrawn = await ctx.db.one('DELETE FROM corporate_actions WHERE id = $1 AND due_at > $2 RETURNING *', [
+          input.id,
+          ctx.clock.now(),
+        ]);
+        await liftHalt(ctx, found(withdrawn, 'Future corporate action'));
+        return { subject: withdrawn.symbol, message: 'Withdrawn.' };
+      }),
   },
 ];

@@ -1,6 +1,6 @@
 import { dec } from '#core/money';
 import { adjustContract, timesAdjusted } from '#core/options/adjustment';
-import { historyRows, rename, split } from '../books/holdings.js';
+import { rename, renameRows, split } from '../books/holdings.js';
 import { countContracts, noticeOf } from './holders.js';
 
 // Closed positions move too: a held contract may be about to take the symbol that their history is under.
@@ -47,9 +47,7 @@ export async function adjustHoldings(ctx, listings, action) {
     await ctx.books.run({
       account,
       key: keyStart + account.id,
-      load: moves.flatMap(({ old, contract }) =>
-        [old, contract].flatMap(({ symbol }) => historyRows(account.id, symbol)),
-      ),
+      load: moves.flatMap(({ old, contract }) => renameRows(account.id, old.symbol, contract.symbol)),
       decide(book) {
         for (const move of moves) moveHolding(ctx, book, action, move);
         ctx.accounts.announce(book);

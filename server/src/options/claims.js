@@ -37,6 +37,15 @@ export function endClaim(ctx, book, row, exercisedQty) {
   releaseCover(ctx, book, row, { exercised_qty: dec(exercisedQty).toFixed(), settled_at: book.now });
 }
 
+/** Cuts a claim down to the contracts that a bust has left. Gives what remains of it, if anything. */
+export function trimClaim(ctx, book, row) {
+  const missing = book.freeUnits(row.symbol).neg();
+  if (missing.lte(0)) return row;
+  if (missing.gte(row.qty)) return endClaim(ctx, book, row, 0);
+  book.releaseUnits(row.symbol, missing);
+  return book.update('option_exercises', row, { qty: dec(row.qty).minus(missing).toFixed() });
+}
+
 export const HELD_FOR_EXERCISE = `
   SELECT account_id, held.asset, held.is_cash, held.amount
   FROM option_exercises, LATERAL (VALUES (symbol, false, qty), (underlying, false, held_shares), ('USD', true, held_cash))

@@ -3,7 +3,7 @@ import { dec } from '#core/money';
 import { isInTheMoney } from '#core/options/contracts';
 import { id } from '../http/schemas.js';
 import { bookOutcome, claimCommand } from './bookOutcome.js';
-import { releaseCover } from './claims.js';
+import { releaseCover, trimClaim } from './claims.js';
 import { countContracts } from './holders.js';
 import { decidingPrice } from './underlyingPrice.js';
 
@@ -49,7 +49,9 @@ async function nextStep(ctx, head, link, now) {
   return claimCommand(head, (book, claimed) => {
     // Another process got here first.
     if (claimed.task_id || Boolean(claimed.sent_at) !== Boolean(head.sent_at)) return;
-    const row = isWorthless ? releaseCover(ctx, book, claimed, { kind: 'lapse' }) : claimed;
+    const standing = claimed.sent_at ? claimed : trimClaim(ctx, book, claimed);
+    if (!standing) return;
+    const row = isWorthless ? releaseCover(ctx, book, standing, { kind: 'lapse' }) : standing;
     if (isPaper) return void bookOutcome(ctx, book, row, { exercisedQty: row.kind === 'exercise' ? row.qty : 0 });
     if (reason) return raiseTask(ctx, book, row, reason);
     book.update('option_exercises', row, { sent_at: book.now });

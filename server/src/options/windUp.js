@@ -58,9 +58,19 @@ async function offerForSale(ctx, { account, contract }) {
     const key = `expiry sale ${account.id} ${symbol}`;
     return await ctx.books.run({ account, key, load: ctx.orders.rowsFor(account, [symbol], 'sell'), decide });
   } catch (error) {
-    // A halt or a silent feed may be over by the next try.
-    if (error instanceof Refusal) return false;
-    throw error;
+    if (!(error instanceof Refusal)) throw error;
+    // A halt or a silent feed may be over by the next try, but there are only minutes left for a person to act.
+    const key = `expiry sale refused ${account.id} ${symbol}`;
+    const body = `It is in the money and the account cannot cover its exercise, but its sale was refused: ${error.message}`;
+    await ctx.exceptions.raise({
+      key,
+      kind: 'option_unsold',
+      account_id: account.id,
+      message: `${contract.name}: ${body}`,
+    });
+    const notice = noticeOf(account, contract, { kind: 'option_unsold', headline: 'About to lapse', body });
+    await ctx.notifications.send({ ...notice, key, user_id: account.user_id, account_id: account.id });
+    return false;
   }
 }
 

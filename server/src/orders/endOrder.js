@@ -66,6 +66,7 @@ export function endOrder(order, status, reason) {
     send_at: null,
     unanswered_since: null,
     venue_ending: null,
+    replaced_by_id: order.replacement?.id ?? null,
   });
   order.holdExactly(0);
   order.addEvent(status, reason);
@@ -74,8 +75,8 @@ export function endOrder(order, status, reason) {
   order.ctx.tell('onOrderEnded', order.book, order.row);
 }
 
-export function cancelReason({ row }) {
-  const wasDropped = row.cancel_cause === 'replaced' && !row.replaced_by_id;
+export function cancelReason({ row, replacement }) {
+  const wasDropped = row.cancel_cause === 'replaced' && !replacement;
   return wasDropped ? 'It was cancelled for a change that did not go ahead.' : CANCEL_CAUSES[row.cancel_cause];
 }
 

@@ -34,7 +34,13 @@ export async function sendDue(ctx, venue, link, now) {
     orderCommand(ctx, head, order => takeInstruction(order, link), {
       load: head.is_deferred ? placementRows(accountOf(head), head) : [],
     });
-  return commitThenSend(ctx, link, due.map(commandFor));
+  const commands = due.map(commandFor);
+  return commitThenSend(ctx, link, commands).catch(async error => {
+    // One order that cannot be sent must not hold up the rest. A repeat finds nothing due, so it sends nothing twice.
+    ctx.log.error({ err: error, venue }, 'sending failed; trying each order alone');
+    const outcomes = await Promise.allSettled(commands.map(command => commitThenSend(ctx, link, [command])));
+    return outcomes.filter(outcome => outcome.status === 'fulfilled').length;
+  });
 }
 
 /** Asks how an order stands, and repeats its cancel if one is outstanding. The order itself is never sent again. */

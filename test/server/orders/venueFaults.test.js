@@ -164,6 +164,46 @@ describe('corporate actions', () => {
     ]);
     expect((await ida.cash('USD')).available).toBe('17.00');
   });
+
+  it('never releases a queued order ahead of a split that fell due during downtime', async () => {
+    const kim = await desk.investor({ USD: '5000' });
+    await desk.operate('split', { symbol: 'AAPL', to: '4', from: '1', date: '2027-03-11' });
+    const queued = await kim.order({ symbol: 'AAPL', qty: '10' });
+    await pin('AAPL', '50');
+    await desk.brolga.setClock('2027-03-11T15:00:00Z');
+    expect(kindsOf(await kim.reread(queued))).not.toContain('sent');
+    expect(await kim.cash('USD')).toMatchObject({ available: '5000.00' });
+  });
+
+  it('adds a renamed holding to one that was bought under the new symbol meanwhile', async () => {
+    await pin('MSFT', '100');
+    await pin('BHP', '100');
+    const lee = await desk.investor({ USD: '5000' });
+    await lee.order({ symbol: 'MSFT', qty: '10' });
+    await desk.operate('change-symbol', { symbol: 'MSFT', new_symbol: 'BHP', date: '2027-03-12' });
+    await lee.order({ symbol: 'BHP', qty: '7' });
+    await desk.brolga.setClock('2027-03-12T15:00:00Z');
+    expect(await lee.own('positions')).toMatchObject([{ symbol: 'BHP', qty: '17', cost: '1702' }]);
+  });
+
+  it('takes back busted contracts after a split, and after they were covered for exercise', async () => {
+    const max = await desk.investor({ USD: '30000' }, { options: true });
+    const buyCall = async (underlying, symbol) => {
+      await pin(underlying, '210');
+      await pin(symbol, '10');
+      return max.order({ symbol, qty: '1' });
+    };
+    const adjusted = await buyCall('NVDA', 'NVDA270319C00200000');
+    await desk.operate('split', { symbol: 'NVDA', to: '2', from: '1' });
+    await atExchange(adjusted, 'bust');
+    const expiring = await buyCall('QQQ', 'QQQ270312C00200000');
+    await desk.brolga.setClock('2027-03-12T20:40:00Z');
+    expect((await max.cash('USD')).held).toBe('20000.00');
+    await atExchange(expiring, 'bust');
+    await desk.brolga.setClock('2027-03-12T22:00:00Z');
+    expect(await max.own('positions')).toEqual([]);
+    expect(await max.cash('USD')).toMatchObject({ available: '30000.00', held: '0.00' });
+  });
 });
 
 it('fails the audit, naming the account, when a balance is corrupted', async () => {
