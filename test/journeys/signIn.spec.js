@@ -85,6 +85,7 @@ test.describe('on desktop', () => {
     expect(refresh_token).toBeNull();
     for (const token of [cookie.value, access_token]) expect(await readableByScripts(page)).not.toContain(token);
 
+    await page.bringToFront();
     await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click();
     await button(page, 'Sign out').click();
     await button(page.getByRole('dialog'), 'Sign out').click();
