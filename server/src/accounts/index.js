@@ -1,5 +1,6 @@
 import { CURRENCIES } from '#core/money';
 import { found } from '#core/refusal';
+import { addHistoryRoute } from './history.js';
 import { accountOperations } from './operations.js';
 import { addAccountRoutes } from './routes.js';
 import { readValuedAccount } from './valueAccount.js';
@@ -10,6 +11,7 @@ function setup(ctx) {
   const { db } = ctx;
   const { Account } = db.models;
   addAccountRoutes(ctx);
+  addHistoryRoute(ctx);
 
   const announce = book => book.emit('account_update', { account_id: book.accountId });
   const ofUser = userId => Account.findAll({ where: { user_id: userId }, order: ['created_at', 'id'], raw: true });

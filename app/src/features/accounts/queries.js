@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@brolga/core/calendar/dates';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
@@ -19,6 +20,10 @@ export const positionsQuery = accountId => ({ ...partQuery(accountId, 'positions
 
 export const useCash = accountId => useQuery(partQuery(accountId, 'cash'));
 export const usePositions = accountId => useQuery(positionsQuery(accountId));
+
+// Days that have ended do not change, so the key is one that a trade does not refetch.
+export const useDailyValues = accountId =>
+  useQuery({ ...partQuery(accountId, 'daily-values'), queryKey: ['daily-values', { accountId }], staleTime: HOUR_MS });
 
 /** The account that the user chose, or else their first active real one. With `realOnly` it is never the paper one. */
 export function useCurrentAccount({ realOnly = false } = {}) {

@@ -3,23 +3,27 @@ import { sumOf } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks';
-import { Bleed, Change, Panel, Row, Stack, Text, ValueRow } from '../../shared';
+import { Bleed, Change, Panel, Row, Sparkline, Stack, Text, ValueRow } from '../../shared';
 import { Greyed, space, useIsDesktop } from '../../theme';
 import { useMask } from '../accounts/masking';
-import { useCurrentAccount } from '../accounts/queries';
+import { useCurrentAccount, useDailyValues } from '../accounts/queries';
 import { useValuation, useValuations } from '../accounts/useValuation';
 
 function CardFigures({ account }) {
   const { t } = useTranslation('accounts');
   const mask = useMask();
   const valuation = useValuation(account);
+  const past = useDailyValues(account.id).data?.items ?? [];
   return (
     <>
       <Text variant="lead" numeric>
         {mask(formatAmount(valuation.total_value))}
       </Text>
       {account.state === 'active' ? (
-        <Change percent={valuation.day_change_pct} />
+        <Row>
+          <Change percent={valuation.day_change_pct} />
+          <Sparkline values={[...past, valuation].map(day => day.total_value)} height={18} style={styles.trend} />
+        </Row>
       ) : (
         <Text variant="small" weight="medium" tone="gold">
           {t(`states.${account.state}`)}
@@ -35,6 +39,7 @@ function RealTotal({ accounts }) {
   return (
     <ValueRow
       label={t('allAccounts')}
+      hint={t('cardKey')}
       value={mask(formatMoney(sumOf(useValuations(accounts), 'total_value'), 'AUD'))}
     />
   );
@@ -70,7 +75,6 @@ export function AccountCards() {
   );
   return (
     <Greyed when={isOffline}>
-      {' '}
       <Stack gap={space.sm}>
         <Bleed>
           {isDesktop ? (
@@ -89,5 +93,6 @@ export function AccountCards() {
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
+  trend: { flex: 1, minWidth: 32 },
   card: { flexGrow: 1, minWidth: 112, paddingHorizontal: 10, paddingVertical: space.sm },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, useWindowDimensions } from 'react-native';
 import { openPath, slotEntries } from '../../navigation';
-import { Change, Row, SearchButton, Stat, TextLink, useKit } from '../../shared';
+import { Change, IconButton, Row, SearchButton, Stat, TextLink, useKit } from '../../shared';
 import { Greyed, makeStyles, sizes, space } from '../../theme';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
 import { useIsMasked } from '../accounts/masking';
@@ -15,6 +15,7 @@ import { tradePath } from '../instrument/paths';
 import { DepositButton, ProfileButton } from './buttons';
 import { useSearchKey } from './useSearchKey';
 
+const WIDTH_FOR_SEARCH = 1200;
 const WIDTH_FOR_TOTALS = 1400;
 
 function Totals({ account }) {
@@ -40,14 +41,18 @@ export function TopBar() {
   const { account } = useCurrentAccount();
   const [isSearching, setIsSearching] = useState(false);
   useSearchKey(setIsSearching);
-  const hasRoom = useWindowDimensions().width >= WIDTH_FOR_TOTALS;
-  const showsTotals = !useIsMasked() && hasRoom && account && !isPaper(account);
+  const { width } = useWindowDimensions();
+  const showsTotals = !useIsMasked() && width >= WIDTH_FOR_TOTALS && account && !isPaper(account);
   // Settings is already on the rail.
   const actions = slotEntries('home.actions').filter(({ key }) => key !== 'settings');
 
   return (
     <Row role="banner" gap={space.md} padded style={styles.bar}>
-      <SearchButton placeholder={t('quickSearch')} onPress={() => setIsSearching(true)} style={styles.search} />
+      {width >= WIDTH_FOR_SEARCH ? (
+        <SearchButton placeholder={t('quickSearch')} onPress={() => setIsSearching(true)} style={styles.search} />
+      ) : (
+        <IconButton icon="magnify" label={t('quickSearch')} onPress={() => setIsSearching(true)} />
+      )}
       <MarketStatus />
       {Boolean(simulationUrl) && (
         <TextLink

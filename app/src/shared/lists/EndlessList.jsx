@@ -33,7 +33,6 @@ export function EndlessList({ query, items, renderItem, keyOf = keyOfItem, heade
 
   return (
     <RowCount value={rows.length}>
-      {' '}
       <FlashList
         CellRendererComponent={ListCell}
         data={rows}

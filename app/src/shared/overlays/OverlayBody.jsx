@@ -11,8 +11,8 @@ export function OverlayBody({ title, onClose, header, footer, scroll = true, pad
   const bodyStyle = tall ? styles.fill : styles.fit;
   return (
     <>
-      <Row style={styles.titleRow}>
-        <Text variant="title" heading grow>
+      <Row align="flex-start" style={styles.titleRow}>
+        <Text variant="title" heading grow style={styles.title}>
           {title}
         </Text>
         <IconButton icon="close" label={t('close')} tone="muted" onPress={onClose} />
@@ -40,6 +40,7 @@ export function OverlayBody({ title, onClose, header, footer, scroll = true, pad
 
 const styles = StyleSheet.create({
   titleRow: { paddingLeft: space.gutter, paddingRight: 6, paddingBottom: space.xs },
+  title: { paddingVertical: 10 },
   header: { paddingHorizontal: space.gutter, paddingBottom: space.sm },
   fill: { flex: 1 },
   fit: { flexGrow: 0, flexShrink: 1 },

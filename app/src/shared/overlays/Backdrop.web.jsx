@@ -1,0 +1,19 @@
+import { Modal, StyleSheet, View } from 'react-native';
+import { makeStyles, space } from '../../theme';
+
+/** react-native-modal listens for a phone's Back button, which is an error in a browser. Escape closes this one. */
+export function Backdrop({ label, onClose, children }) {
+  const styles = useStyles();
+  return (
+    <Modal transparent aria-label={label} onRequestClose={onClose}>
+      <View style={styles.centre}>
+        <View onClick={() => onClose()} style={StyleSheet.absoluteFill} />
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = makeStyles(({ colors }) => ({
+  centre: { flex: 1, justifyContent: 'center', padding: space.gutter, backgroundColor: colors.scrim },
+}));
