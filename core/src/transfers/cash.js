@@ -1,10 +1,11 @@
-import { CASH_PLACES, convert, dec, max, percentOf, roundDown, sumOf, toCents } from '../money.js';
+import { CASH_PLACES, convert, dec, max, min, roundDown, sum, sumOf, toCents } from '../money.js';
+import { fxFeeOn } from '../orders/charges.js';
 
 export const otherCurrency = currency => (currency === 'AUD' ? 'USD' : 'AUD');
 
 /** What `amount` of `currency` becomes at the mid `rate`. The fee comes out of the amount. */
 export function priceConversion({ amount, currency }, rate, rates) {
-  const fee = toCents(percentOf(amount, rates.fx_pct));
+  const fee = fxFeeOn(amount, rates);
   const to = otherCurrency(currency);
   return {
     fee,
@@ -17,12 +18,25 @@ export function priceConversion({ amount, currency }, rate, rates) {
 /** The whole cents of a balance's accrued yield. */
 export const payableYield = balance => roundDown(balance.accrued_yield, CASH_PLACES);
 
-/** Divides a balance's available cash by the ledger `entries` of its currency that settle after `now`. */
-export function settlementOf(balance, entries, now) {
-  const waiting = entries.filter(entry => entry.asset === balance.currency && entry.settles_at > now);
-  const free = max(balance.available, 0);
-  const settled = max(free.minus(max(sumOf(waiting, 'amount'), 0)), 0);
-  const unsettled = free.minus(settled);
+/**
+ * Divides the available cash in `currency` by the ledger `entries` that settle after `now`. Proceeds in the other
+ * currency count too where they paid for a buy in this one, since a coin can be sold again and settle at once.
+ */
+export function settlementOf(currency, { balances, entries, fxRate, now }) {
+  const other = otherCurrency(currency);
+  const freeIn = asset => max(balances.find(balance => balance.currency === asset).available, 0);
+  const waitingIn = asset => entries.filter(entry => entry.asset === asset && entry.settles_at > now);
+  const [own, foreign] = [waitingIn(currency), waitingIn(other)];
+
+  const isSpentSince = entry =>
+    entry.asset === other && entry.kind === 'fx' && !entry.settles_at && foreign.some(sale => sale.at <= entry.at);
+  const spent = sum(entries.filter(isSpentSince).map(entry => max(dec(entry.amount).neg(), 0)));
+  const crossed = min(spent, sumOf(foreign, 'amount').minus(freeIn(other)));
+  const [waiting, carriedOver] = crossed.gt(0)
+    ? [[...own, ...foreign], toCents(convert(crossed, other, currency, fxRate))]
+    : [own, 0];
+
+  const unsettled = min(freeIn(currency), max(sumOf(own, 'amount').plus(carriedOver), 0));
   const latest = waiting.reduce((last, entry) => (entry.settles_at > last ? entry.settles_at : last), now);
-  return { settled, unsettled, settles_at: unsettled.gt(0) ? latest : null };
+  return { settled: freeIn(currency).minus(unsettled), unsettled, settles_at: unsettled.gt(0) ? latest : null };
 }

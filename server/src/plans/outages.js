@@ -16,8 +16,13 @@ export function watchOutages(ctx) {
   const isUpHere = market => Boolean(ctx.venues.link(venueFor({}, { market }))?.isUp());
   const isBrokerUp = market => isUpHere(market) || performance.now() - upElsewhereAt.get(market) < TRUSTED_FOR_MS;
 
+  // Silence takes ten seconds to show, but the process that holds the feed knows of a lost connection at once.
+  const isFeedLost = market =>
+    ctx.market.holdsFeed() &&
+    ctx.links.feed.connections?.some(feed => feed.config.name === `${market.toLowerCase()}_feed` && !feed.isUp());
+
   function outageIn(market) {
-    if (ctx.market.isFeedSilent(market)) return `${market} prices`;
+    if (ctx.market.isFeedSilent(market) || isFeedLost(market)) return `${market} prices`;
     if (!isBrokerUp(market)) return `${market} broker`;
     return ctx.controls.haltOf({ market }) ? `${market} halt` : null;
   }

@@ -63,14 +63,19 @@ export const transferCommand = (seen, act) => ({
   decide: book => act(book, book.get('transfers', seen)),
 });
 
-/** Rows to load for `settlementIn`. Whatever has settled by `now` stays settled, so an early `now` does no harm. */
+/** SQL for the ledger entries that `settlementOf` reads. An early `now` only selects a few more. */
+export const bearsOnSettlement = now =>
+  `is_cash AND (settles_at > '${now.toISOString()}' OR kind = 'fx' AND at + interval '14 days' > '${now.toISOString()}')`;
+
+/** Rows to load for `settlementIn`. */
 export const unsettledRows = (accountId, now) => [
-  { from: 'ledger_entries', by: { account_id: accountId }, where: `is_cash AND settles_at > '${now.toISOString()}'` },
+  { from: 'ledger_entries', by: { account_id: accountId }, where: bearsOnSettlement(now) },
 ];
 
-export const settlementIn = (book, currency) =>
-  settlementOf(
-    book.cash(currency),
-    book.find('ledger_entries', { account_id: book.accountId, is_cash: true }),
-    book.now,
-  );
+export const settlementIn = (ctx, book, currency) =>
+  settlementOf(currency, {
+    balances: book.find('cash_balances', { account_id: book.accountId }),
+    entries: book.find('ledger_entries', { account_id: book.accountId, is_cash: true }),
+    fxRate: ctx.market.fxRate(),
+    now: book.now,
+  });

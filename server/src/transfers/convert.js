@@ -69,7 +69,7 @@ export function convertCash(ctx, account, { id = randomUUID(), currency, everyth
     const rate = agreedRate(ctx, account, token);
     const price = priceConversion({ amount, currency }, rate, ratesAt(ctx.controls.fees(), book.now));
     const transfer = addTransfer(ctx, book, { ...price, id, kind: 'fx', amount, currency, status: 'done' });
-    postConversion(book, transfer, settlementIn(book, currency));
+    postConversion(book, transfer, settlementIn(ctx, book, currency));
     ctx.tell('onCashArrived', book);
     return transfer;
   };

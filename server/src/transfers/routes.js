@@ -8,6 +8,7 @@ import { accountRoutes, routesUnder } from '../http/routesUnder.js';
 import { readSeqPage } from '../http/seqPage.js';
 import { addBankAccount, removeBankAccount } from './bankAccounts.js';
 import { referenceOf } from './bankDeposits.js';
+import { bearsOnSettlement } from './bookedTransfer.js';
 import { receiveCardCallback, startCardDeposit } from './cardDeposits.js';
 import { convertCash, offerRate } from './convert.js';
 import { presentTransfers } from './presentTransfers.js';
@@ -30,16 +31,17 @@ const NOT_REMOVED = { status: { [Op.ne]: 'removed' } };
 async function readFunding(ctx, account) {
   checkCanDeposit(account);
   const now = ctx.clock.now();
-  const unsettled = await ctx.db.models.LedgerEntry.findAll({
-    where: { account_id: account.id, is_cash: true, settles_at: { [Op.gt]: now } },
-    raw: true,
-  });
+  const entries = await ctx.db.query(
+    `SELECT * FROM ledger_entries WHERE account_id = $1 AND ${bearsOnSettlement(now)}`,
+    [account.id],
+  );
   const balances = await readCash(ctx, account.id);
+  const facts = { balances, entries, fxRate: ctx.market.fxRate(), now };
   return {
     reference: await referenceOf(ctx, account.id),
     pay_to: operatorAccounts(ctx.settings),
     takes_cards: Boolean(ctx.transfers.cards),
-    withdrawable: balances.map(balance => ({ currency: balance.currency, ...settlementOf(balance, unsettled, now) })),
+    withdrawable: balances.map(({ currency }) => ({ currency, ...settlementOf(currency, facts) })),
   };
 }
 

@@ -54,7 +54,7 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
         throw new Refusal('bank_account_unverified', 'Withdrawals go only to a bank account that we have verified');
       }
       if (request.everything) payOut(ctx, book, currency);
-      const settlement = settlementIn(book, currency);
+      const settlement = settlementIn(ctx, book, currency);
       const amount = dec(request.amount ?? settlement.settled);
       checkSettled(amount, currency, settlement);
       book.hold(currency, amount);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { addDays } from '#core/calendar/dates';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 import { comingWednesday, expectSumHolds, inNewYork, inSydney, legsOf, planner, unitsOf } from './planner.js';
@@ -174,11 +174,11 @@ describe('runs', () => {
   it('wait for the feed and the broker, and give up at the close', async () => {
     const ann = await saver();
     const plan = await ann.plan({ 'VAS.AX': 100 });
-    const silence = vi.spyOn(brolga.ctx.market, 'isFeedSilent').mockReturnValue(true);
+    await brolga.setFaults({ feed: 'down' });
     await reachRun(plan);
     expect(await ann.read(`/plans/${plan.id}`)).toMatchObject({ waiting_for: 'prices', next_run: plan.start_date });
     await brolga.setFaults({ broker: 'down' });
-    silence.mockRestore();
+    await brolga.setFaults({ feed: null });
     await brolga.setClock(inSydney(plan.start_date, '14:00'));
     expect(await ann.runs(plan)).toEqual([]);
     await brolga.setFaults({ broker: null });

@@ -258,6 +258,24 @@ describe('withdrawals', () => {
     expect((await withdrawAud({ amount })).status).toBe('pending');
   });
 
+  it('wait for proceeds that went through a coin, but not for those that stayed in their currency', async () => {
+    await brolga.pin('BTC-USD', '100000');
+    await brolga.pin('VAS.AX', '100');
+    await brolga.anonymous.put('/sandbox/clock', { next_open: 'ASX' });
+    const ann = await customer({ AUD: '1000', USD: '50' }, { crypto: true });
+    const settledUsd = async () => Number((await ann.read('/funding')).withdrawable[1].settled);
+    for (const [side, qty] of [
+      ['buy', '10'],
+      ['sell', '10'],
+      ['buy', '1'],
+    ])
+      await ann.order({ symbol: 'VAS.AX', side, qty });
+    expect(await settledUsd()).toBe(50);
+    const { filled_qty: qty } = await ann.order({ symbol: 'BTC-USD', notional: '500', pay_currency: 'AUD' });
+    await ann.order({ symbol: 'BTC-USD', side: 'sell', qty });
+    expect(await settledUsd()).toBeLessThanOrEqual(50);
+  });
+
   it('are blocked for 24 hours after a password reset', async () => {
     const ann = await customer({ AUD: '100' });
     await ann.verifiedBank(AUD_BANK);
