@@ -1,3 +1,4 @@
+import './withoutEval';
 import { AppRegistry } from 'react-native';
 import { name } from '../app.json';
 import { App } from '../src/App';

@@ -11,6 +11,8 @@ export function setUpText(features) {
     defaultNS: 'app',
     resources: { en: { app: appStrings, kit: kitStrings, ...Object.fromEntries(featureStrings) } },
     initAsync: false,
+    // A missing string then cannot pass for a word.
+    appendNamespaceToMissingKey: true,
     // React already treats every string as text.
     interpolation: { escapeValue: false },
   });

@@ -7,12 +7,12 @@ import { openFromRail, openTab, rootState } from './navigate';
 import { railItemAbove } from './paths';
 import { slotEntries } from './registry';
 import { Slot } from './Slot';
-import { tabScreens } from './tabs';
+import { tabAbove, tabScreens } from './tabs';
 
 // The section stays marked while the user goes deeper into it.
 function currentSection() {
   const [tabs, ...pushed] = rootState.get()?.routes ?? [];
-  const item = pushed.map(route => railItemAbove(route.name)).findLast(Boolean);
+  const item = pushed.map(route => railItemAbove(route.name) ?? tabAbove(route.name)).findLast(Boolean);
   return item ?? tabs?.state?.routes[tabs.state.index ?? 0].name;
 }
 

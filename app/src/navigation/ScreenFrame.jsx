@@ -4,6 +4,7 @@ import { OnScreenContext } from '../hooks/useIsOnScreen';
 import { BackContext, PageSkeleton, Screen } from '../shared';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LazyBoundary } from './lazy';
+import { useArrivalFocus } from './useArrivalFocus';
 
 const loading = (
   <Screen title="">
@@ -16,7 +17,7 @@ export function ScreenFrame({ onBack = null, children }) {
   const isFocused = useIsFocused();
   // In a browser, the Tab key would otherwise reach the tabs that stay mounted behind this one.
   return (
-    <View inert={!isFocused} style={styles.fill}>
+    <View inert={!isFocused} style={styles.fill} {...useArrivalFocus(isFocused)}>
       <OnScreenContext value={isFocused}>
         <BackContext value={onBack}>
           <ErrorBoundary>
@@ -28,4 +29,4 @@ export function ScreenFrame({ onBack = null, children }) {
   );
 }
 
-const styles = StyleSheet.create({ fill: { flex: 1 } });
+const styles = StyleSheet.create({ fill: { flex: 1, outlineWidth: 0, outlineStyle: 'solid' } });

@@ -15,3 +15,9 @@ export const tabScreens = () =>
   Object.entries(TAB_ICONS).flatMap(([tab, icon]) =>
     screens.filter(screen => screen.tab === tab).map(screen => ({ ...screen, icon, label: `app:tabs.${tab}` })),
   );
+
+/** The name of the tab that a pushed screen belongs to, where its manifest gives a `section` such as 'invest'. */
+export function tabAbove(screenName) {
+  const section = screens.find(({ name }) => name === screenName)?.section;
+  return section && screens.find(({ tab }) => tab === section).name;
+}

@@ -31,7 +31,7 @@ export { Rail, RailItem } from './frames/Rail';
 export { Screen, ScrollBody, usePullToRefresh } from './frames/Screen';
 export { Toolbar } from './frames/Toolbar';
 export { AllocationBar, Donut, Legend, ProgressBar } from './graphics/allocation';
-export { IconCircle, PersonAvatar } from './graphics/avatars';
+export { IconCircle, initialsOf, PersonAvatar } from './graphics/avatars';
 export { InstrumentAvatar } from './graphics/InstrumentAvatar';
 export { LineChart } from './graphics/LineChart';
 export { seriesColor, useMeasuredWidth } from './graphics/plotting';

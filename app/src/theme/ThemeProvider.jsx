@@ -36,3 +36,6 @@ export function makeStyles(build) {
 }
 
 export const useIsDesktop = () => useWindowDimensions().width >= DESKTOP_WIDTH;
+
+/** True where the phone's text size is set so high that crowded rows need a roomier layout. */
+export const useHasLargeText = () => useWindowDimensions().fontScale > 1.2;

@@ -41,7 +41,8 @@ export function AccountSwitcher({ variant = 'title', realOnly, style }) {
   return (
     <>
       <Tappable
-        label={t('switchFrom', { name: fullName(account) })}
+        label={isPill ? t('switchFrom', { name: fullName(account) }) : undefined}
+        accessibilityHint={isPill ? undefined : t('switch')}
         aria-haspopup="dialog"
         onPress={() => setIsOpen(true)}
         style={[styles.target, style]}

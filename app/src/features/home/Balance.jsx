@@ -1,7 +1,7 @@
 import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack, Text } from '../../shared';
-import { space } from '../../theme';
+import { space, useHasLargeText } from '../../theme';
 import { AccountBadge } from '../accounts/AccountBadge';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
 import { AccountTotal } from '../accounts/AccountTotal';
@@ -24,16 +24,18 @@ function Sum({ label, amount }) {
 function Figures({ account, children }) {
   const { t } = useTranslation('home');
   const valuation = useValuation(account);
+  const isStacked = useHasLargeText();
   return (
     <Stack gap={space.sm}>
       <Row>
         <AccountTotal valuation={valuation} />
-        {children}
+        {!isStacked && children}
       </Row>
       <Row gap={0} wrap style={{ columnGap: space.lg }}>
         <Sum label={t('cash')} amount={valuation.cash_value} />
         <Sum label={t('yield')} amount={valuation.yield_earned} />
       </Row>
+      {isStacked && children}
     </Stack>
   );
 }

@@ -2,16 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks';
 import { openPath } from '../../navigation';
-import { Button, PersonAvatar, Tappable } from '../../shared';
+import { Button, initialsOf, PersonAvatar, Tappable } from '../../shared';
 import { sizes } from '../../theme';
 import { isPaper } from '../accounts/queries';
 
 export function ProfileButton() {
   const { t } = useTranslation('home');
   const me = useMe().data;
+  const name = me?.legal_name ?? me?.email;
   return (
-    <Tappable label={t('profile')} onPress={() => openPath('/settings/profile')} style={styles.target}>
-      <PersonAvatar name={me?.legal_name ?? me?.email} />
+    <Tappable
+      label={t('profile', { initials: initialsOf(name) })}
+      onPress={() => openPath('/settings/profile')}
+      style={styles.target}
+    >
+      <PersonAvatar name={name} />
     </Tappable>
   );
 }

@@ -1,7 +1,7 @@
 export const strings = {
   search: 'Search shares, ETFs, options and crypto',
   quickSearch: 'Search symbol or name',
-  profile: 'Your profile',
+  profile: 'Your profile, {{initials}}',
   deposit: 'Deposit',
   cash: 'Cash',
   yield: 'Yield earned',

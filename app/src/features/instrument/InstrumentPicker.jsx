@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdviceNotice, EmptyState, EndlessList, itemsOf, SearchField, Sheet, useSettled } from '../../shared';
 import { PriceRow } from './PriceRow';
@@ -12,6 +12,7 @@ export function InstrumentPicker({ visible, ...rest }) {
 function OpenPicker({ title, classes, filter, exclude = [], onPick, onClose }) {
   const { t } = useTranslation('instrument');
   const [search, setSearch] = useState('');
+  const [entered, setEntered] = useState(null);
   const settled = useSettled(search);
   const query = useInstrumentSearch({ search: settled, filter: classes?.length === 1 ? classes[0] : filter });
   const items = itemsOf(query.data).filter(
@@ -23,6 +24,11 @@ function OpenPicker({ title, classes, filter, exclude = [], onPick, onClose }) {
     onClose();
     onPick(instrument);
   }
+
+  // Enter may be pressed before the results for what was typed have come.
+  useEffect(() => {
+    if (entered === search && isCurrent && items[0]) pick(items[0]);
+  });
 
   return (
     <Sheet
@@ -37,7 +43,7 @@ function OpenPicker({ title, classes, filter, exclude = [], onPick, onClose }) {
           autoFocus
           value={search}
           onChange={setSearch}
-          onSubmit={() => isCurrent && items[0] && pick(items[0])}
+          onSubmit={() => setEntered(search)}
           placeholder={t('picker.placeholder')}
         />
       }

@@ -16,7 +16,7 @@ export function SymbolButton({ instrument, title = nameOf(instrument), onPick, f
   return (
     <>
       <Tappable
-        label={t('change', { name: title })}
+        accessibilityHint={t('change')}
         aria-haspopup="dialog"
         onPress={() => setIsPicking(true)}
         style={styles.target}

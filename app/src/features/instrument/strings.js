@@ -20,6 +20,7 @@ export const strings = {
   quote: { last: 'Last price', bid: 'Bid', ask: 'Ask', high: 'Day high', low: 'Day low', volume: 'Volume' },
   lists: {
     label: 'Lists',
+    filter: 'Market or kind',
     names: {
       watchlist: 'Watchlist',
       holdings: 'Holdings',
@@ -41,7 +42,7 @@ export const strings = {
   sell: 'Sell',
   options: 'Options',
   optionsChain: 'Options chain',
-  change: '{{name}}. Choose another instrument',
+  change: 'Chooses another instrument',
   tabs: { label: 'About this instrument', chart: 'Chart', stats: 'Key stats', position: 'My position' },
   stats: {
     open: 'Open',

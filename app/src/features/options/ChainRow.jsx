@@ -3,14 +3,20 @@ import { dec } from '@brolga/core/money';
 import { isInTheMoney } from '@brolga/core/options/contracts';
 import { impliedVolatility } from '@brolga/core/options/volatility';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { useQuote } from '../../hooks';
 import { quoteBoard } from '../../services/socket/quoteBoard';
 import { Tappable, Text } from '../../shared';
-import { makeStyles, sizes, space } from '../../theme';
+import { makeStyles, sizes, space, typeScale, useHasLargeText } from '../../theme';
 import { shown } from '../instrument/figures';
 
-export const ROW_HEIGHT = sizes.touch + 1;
+/** In large text a contract's five figures take two lines. */
+export function useRowHeight() {
+  const twoLines = 2 * (typeScale.label.lineHeight * useWindowDimensions().fontScale + space.xs);
+  return (useHasLargeText() ? twoLines : sizes.touch) + 1;
+}
+
+const useCellStyle = () => (useHasLargeText() ? { width: '33%' } : { flex: 1, minWidth: 0 });
 
 const COLUMNS = ['bid', 'ask', 'volume', 'interest', 'volatility'];
 const TONES = { bid: 'gain', ask: 'loss' };
@@ -18,6 +24,7 @@ const TONES = { bid: 'gain', ask: 'loss' };
 function ContractCells({ contract, rules, onPress }) {
   const { t } = useTranslation('options');
   const styles = useStyles();
+  const cell = useCellStyle();
   const live = useQuote(contract.symbol);
   const inTheMoney = useQuote(contract.underlying, ({ last }) => isInTheMoney(contract, last));
   // Read, not watched: a tick of the underlying must not render every row.
@@ -47,7 +54,7 @@ function ContractCells({ contract, rules, onPress }) {
           tone={TONES[column]}
           align="right"
           numeric
-          grow
+          style={cell}
         >
           {figures[column]}
         </Text>
@@ -71,6 +78,7 @@ function Sides({ rights, strike, renderSide, style }) {
 export function ChainHeadings({ rights }) {
   const { t } = useTranslation('options');
   const styles = useStyles();
+  const cell = useCellStyle();
   const heading = (column, props) => (
     <Text key={column} variant="caption" tone="muted" {...props}>
       {t(`columns.${column}`)}
@@ -89,7 +97,7 @@ export function ChainHeadings({ rights }) {
         strike={heading('strike')}
         renderSide={() => (
           <View style={[styles.side, styles.headings]}>
-            {COLUMNS.map(column => heading(column, { align: 'right', grow: true }))}
+            {COLUMNS.map(column => heading(column, { align: 'right', style: cell }))}
           </View>
         )}
       />
@@ -125,8 +133,16 @@ const useStyles = makeStyles(({ colors }) => ({
   row: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.divider },
   atTheMoney: { borderColor: colors.text },
   strike: { width: 64, alignItems: 'center', justifyContent: 'center', backgroundColor: colors.panel },
-  side: { flex: 1, flexDirection: 'row', alignItems: 'center', paddingRight: space.gutter, outlineOffset: -2 },
-  tall: { minHeight: sizes.touch },
+  side: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    paddingRight: space.gutter,
+    outlineOffset: -2,
+  },
+  tall: { minHeight: sizes.touch, paddingVertical: space.xs },
   inTheMoney: { backgroundColor: colors.goldTint },
   headings: { paddingVertical: space.sm },
 }));

@@ -59,7 +59,7 @@ function Chain({ instrument, askedExpiry, onExpiry }) {
         {isPaper(account) && <PaperBanner />}
         <Row justify="space-between">
           <LastPrice instrument={instrument} variant="price" />
-          <Stack gap={space.xs} align="flex-end">
+          <Stack gap={space.xs} align="flex-end" grow>
             {/* A fund may trade all night, but its options do not. */}
             <StatusBadges instrument={{ ...instrument, class: 'option' }} brief />
             {Boolean(expiry && rules) && <Countdown expiry={expiry} now={rules.now} />}

@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, EndlessList, ListSkeleton, QueryView, Stack } from '../../shared';
 import { useOpenTicket } from '../instrument/paths';
-import { ChainRow, ROW_HEIGHT } from './ChainRow';
+import { ChainRow, useRowHeight } from './ChainRow';
 
 function byStrike(contracts) {
   const rows = [];
@@ -19,13 +19,14 @@ function Strikes({ query, height, rights, rules }) {
   const { items, underlying, underlying_price: spot } = query.data;
   const rows = useMemo(() => byStrike(items), [items]);
   const atTheMoney = spot ? rows.filter(row => Number(row.strike) < Number(spot)).length : rows.length >> 1;
-  const inView = Math.max(Math.floor(height / ROW_HEIGHT), 1);
+  const rowHeight = useRowHeight();
+  const inView = Math.max(Math.floor(height / rowHeight), 1);
   return (
     <EndlessList
       query={query}
       items={rows}
       keyOf={row => row.strike}
-      drawDistance={2 * ROW_HEIGHT}
+      drawDistance={2 * rowHeight}
       initialScrollIndex={Math.max(Math.min(atTheMoney - (inView >> 1), rows.length - inView), 0)}
       renderItem={row => (
         <ChainRow row={row} underlying={underlying} rights={rights} rules={rules} onPress={openTicket} />

@@ -5,7 +5,7 @@ import { quotedPrice, stepPrice, tickAt, tickDown, tickUp } from '@brolga/core/o
 import { tradeOf } from '@brolga/core/orders/pricing';
 import { useTranslation } from 'react-i18next';
 import { PercentTrack, Row, SelectField, Stack, StepperField } from '../../shared';
-import { space } from '../../theme';
+import { space, useHasLargeText } from '../../theme';
 import { sizeFor } from './readTicket';
 import { SideToggle } from './SideToggle';
 
@@ -48,6 +48,8 @@ export function TicketFields({ ticket, errors, onSubmit }) {
   const { side, type } = request;
   const isCoin = instrument.class === 'crypto';
   const { name: sizeName, ...sizeField } = sizeFieldOf(facts, sizeBy);
+  const isStacked = useHasLargeText();
+  const Pair = isStacked ? Stack : Row;
 
   const percent = instrument.class === 'option' ? rates.option_protection_pct : rates.protection_pct;
   const types = ['market', 'limit'].map(value => ({
@@ -80,10 +82,10 @@ export function TicketFields({ ticket, errors, onSubmit }) {
         disabled={Boolean(original)}
         onChange={next => next !== side && change({ side: next, limit: suggestedLimit(facts, next) })}
       />
-      <Row align="flex-start">
+      <Pair gap={space.sm} align="stretch">
         <SelectField
           compact
-          grow
+          grow={!isStacked}
           label={t('type')}
           options={types}
           value={type}
@@ -92,14 +94,14 @@ export function TicketFields({ ticket, errors, onSubmit }) {
         />
         <SelectField
           compact
-          grow
+          grow={!isStacked}
           label={t('tif')}
           options={tifs}
           value={request.tif}
           disabled={Boolean(original) && original.pay_currency !== original.currency}
           onChange={tif => change({ tif })}
         />
-      </Row>
+      </Pair>
       {type === 'limit' && (
         <StepperField
           label={t('limit', { currency: instrument.currency })}

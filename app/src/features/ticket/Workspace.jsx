@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { LazyBoundary, openPath, Slot, slotEntries } from '../../navigation';
@@ -28,6 +28,7 @@ import { SymbolButton } from '../instrument/SymbolButton';
 import { ChainButton } from '../instrument/TradeButtons';
 import { AllOrders } from '../orders/OrderLists';
 import { WatchButton } from '../watchlist/WatchButton';
+import { SkipLink } from './SkipLink';
 import { Ticket, ticketSkeleton } from './Ticket';
 
 // Below this the chart needs the watchlist's room.
@@ -83,7 +84,7 @@ function QuoteBar({ instrument, onPick }) {
   );
 }
 
-function TicketColumn({ account, instrument, ticket }) {
+function TicketColumn({ ref, account, instrument, ticket }) {
   const { t } = useTranslation('ticket');
   const [tab, setTab] = useState('ticket');
   const others = slotEntries('ticket.tabs', { instrument });
@@ -95,7 +96,7 @@ function TicketColumn({ account, instrument, ticket }) {
   return (
     <Stack gap={0} style={styles.ticket}>
       <Tabs label={t('panels')} options={options} value={Other ? tab : 'ticket'} onChange={setTab} />
-      <ScrollBody gap={space.md}>
+      <ScrollBody ref={ref} gap={space.md}>
         {Other ? (
           <LazyBoundary fallback={ticketSkeleton}>
             <Other key={instrument.symbol} instrument={instrument} />
@@ -113,10 +114,13 @@ function TicketColumn({ account, instrument, ticket }) {
 
 /** Trading on desktop: lists, the chart above the account's orders, and the ticket. */
 export function Workspace({ query, symbol, onPick, ticket }) {
+  const { t } = useTranslation('ticket');
   const { account } = useCurrentAccount();
+  const column = useRef(null);
   const hasLists = useWindowDimensions().width >= WIDTH_FOR_LISTS;
   return (
     <Screen inTab scroll={false} width="full">
+      <SkipLink title={t('skip')} onPress={() => column.current?.focus()} />
       <Row grow gap={0} align="stretch">
         {hasLists && <Lists account={account} symbol={symbol} onPick={onPick} />}
         {hasLists && <Divider vertical />}
@@ -138,7 +142,7 @@ export function Workspace({ query, symbol, onPick, ticket }) {
                   )}
                 </Stack>
                 <Divider vertical />
-                <TicketColumn account={account} instrument={instrument} ticket={ticket} />
+                <TicketColumn ref={column} account={account} instrument={instrument} ticket={ticket} />
               </Row>
             )}
           </QueryView>

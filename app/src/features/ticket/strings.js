@@ -1,4 +1,5 @@
 export const strings = {
+  skip: 'Skip to the ticket',
   title: 'Order ticket',
   panels: 'Ticket panels',
   side: 'Side',

@@ -25,10 +25,12 @@ export function Button({ title, variant = 'primary', size = 'large', icon, loadi
   const { fill, ink, border = fill } = VARIANTS[variant];
   return (
     <Tappable
-      disabled={Boolean(disabled || loading)}
+      disabled={Boolean(disabled)}
       aria-busy={loading}
       style={[styles.target, grow && styles.grow, disabled && styles.disabled, style]}
       {...rest}
+      // A busy button ignores presses but stays enabled, or it would lose the keyboard's focus.
+      {...(loading && { onPress: undefined })}
     >
       <View style={[styles.face, styles[size], { backgroundColor: colors[fill], borderColor: colors[border] }]}>
         {loading && <ActivityIndicator aria-hidden size="small" color={colors[ink]} />}
@@ -60,6 +62,6 @@ const styles = StyleSheet.create({
   large: { minHeight: sizes.button, paddingHorizontal: space.lg, borderRadius: radius.pill },
   medium: { minHeight: 38, paddingHorizontal: 18, borderRadius: radius.pill },
   small: { minHeight: 28, paddingHorizontal: space.md, borderRadius: 6 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, paddingVertical: 2 },
   link: { minHeight: sizes.touch, minWidth: sizes.touch, flexDirection: 'row', alignItems: 'center', gap: space.xs },
 });

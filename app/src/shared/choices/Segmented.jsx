@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, radius, sizes, space } from '../../theme';
+import { makeStyles, radius, sizes, space, useHasLargeText } from '../../theme';
 import { Text } from '../basics/Text';
 import { Tappable } from '../buttons/Tappable';
 import { FieldFrame } from '../fields/FieldFrame';
@@ -7,6 +7,7 @@ import { FieldFrame } from '../fields/FieldFrame';
 /** Two to four short choices side by side. */
 export function Segmented({ label, hideLabel, options, value, onChange, disabled, ...frame }) {
   const styles = useStyles();
+  const size = useHasLargeText() ? styles.fitted : styles.even;
   return (
     <FieldFrame label={!hideLabel && label} {...frame}>
       <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -19,7 +20,7 @@ export function Segmented({ label, hideLabel, options, value, onChange, disabled
               aria-checked={isChosen}
               disabled={disabled}
               onPress={() => onChange(option.value)}
-              style={[styles.segment, isChosen && styles.chosen]}
+              style={[styles.segment, size, isChosen && styles.chosen]}
             >
               <Text variant="label" weight="semibold" tone={isChosen ? 'text' : 'muted'} align="center">
                 {option.label}
@@ -33,9 +34,10 @@ export function Segmented({ label, hideLabel, options, value, onChange, disabled
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  track: { flexDirection: 'row', borderRadius: radius.field, backgroundColor: colors.field },
+  even: { flex: 1 },
+  fitted: { flexGrow: 1, flexShrink: 1 },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.field, backgroundColor: colors.field },
   segment: {
-    flex: 1,
     minHeight: sizes.touch,
     justifyContent: 'center',
     paddingHorizontal: space.xs,

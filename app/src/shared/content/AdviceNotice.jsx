@@ -27,6 +27,6 @@ export function AdviceNotice({ style }) {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingVertical: space.xs },
+  notice: { paddingVertical: space.xs, paddingHorizontal: space.md },
   link: { minHeight: 24, justifyContent: 'center' },
 });

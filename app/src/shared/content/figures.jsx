@@ -1,6 +1,6 @@
 import { Children, cloneElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { space, useHasLargeText } from '../../theme';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { NO_FIGURE } from './badges';
@@ -25,6 +25,7 @@ function Note({ children, align }) {
 
 /** A label on the left and its value on the right. `strong` marks a total. */
 export function ValueRow({ label, value, hint, valueHint, tone, strong, trailing, testID }) {
+  const isCrowded = useHasLargeText() && Boolean(trailing);
   return (
     <Row role="group" aria-label={label} testID={testID} gap={space.md} align={trailing ? 'center' : 'flex-start'}>
       <Stack gap={2} style={styles.label}>
@@ -37,7 +38,7 @@ export function ValueRow({ label, value, hint, valueHint, tone, strong, trailing
         </Text>
         <Note>{hint}</Note>
       </Stack>
-      <Stack gap={2} align="flex-end" style={styles.value}>
+      <Stack gap={2} align="flex-end" style={isCrowded ? styles.narrowValue : styles.value}>
         <Figure variant={strong ? 'lead' : 'label'} tone={tone} align="right" style={styles.fitted} selectable>
           {value}
         </Figure>
@@ -68,13 +69,14 @@ export function Stat({ label, value, hint, tone, align = 'left', variant = 'body
   );
 }
 
-/** Stats spread across a row, with the last against the right edge. */
+/** Stats spread across a row, with the last against the right edge. In large text they break into lines. */
 export function StatRow({ children, style }) {
   const stats = Children.toArray(children);
+  const wraps = useHasLargeText();
   return (
-    <Row gap={space.md} align="flex-start" justify="space-between" style={style}>
+    <Row gap={space.md} align="flex-start" justify="space-between" wrap={wraps} style={style}>
       {stats.map((stat, index) =>
-        index > 0 && index === stats.length - 1 ? cloneElement(stat, { align: 'right' }) : stat,
+        !wraps && index > 0 && index === stats.length - 1 ? cloneElement(stat, { align: 'right' }) : stat,
       )}
     </Row>
   );
@@ -97,6 +99,7 @@ export function BigFigure({ value, unit, variant = 'balance', ...text }) {
 const styles = StyleSheet.create({
   label: { flexGrow: 1, flexShrink: 1 },
   value: { maxWidth: '65%' },
+  narrowValue: { maxWidth: '45%' },
   fitted: { maxWidth: '100%' },
   stat: { flexShrink: 1 },
 });

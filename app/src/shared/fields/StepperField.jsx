@@ -1,8 +1,8 @@
 import { dec, max } from '@brolga/core/money';
 import { readTypedNumber } from '@brolga/core/typedNumber';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
-import { fonts, useTheme } from '../../theme';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
+import { fonts, typeScale, useTheme } from '../../theme';
 import { Text } from '../basics/Text';
 import { IconButton } from '../buttons/IconButton';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
@@ -15,6 +15,7 @@ export function StepperField({ label, value, onChange, onBlur, step = 1, onStep,
   const { colors } = useTheme();
   const field = useFieldStyles();
   const [isFocused, focusHandlers] = useFocus({ onBlur });
+  const labelHeight = typeScale.caption.lineHeight * useWindowDimensions().fontScale;
 
   function stepEvenly(direction) {
     const current = dec(readTypedNumber(value).value ?? 0);
@@ -35,14 +36,7 @@ export function StepperField({ label, value, onChange, onBlur, step = 1, onStep,
   return (
     <FieldFrame error={error} {...frame}>
       <View style={[field.box, field.compact, styles.box, isFocused && field.focused, error && field.invalid]}>
-        <Text
-          aria-hidden
-          variant="caption"
-          tone="muted"
-          align="center"
-          maxFontSizeMultiplier={1.2}
-          style={styles.label}
-        >
+        <Text aria-hidden variant="caption" tone="muted" align="center" numberOfLines={1} style={styles.label}>
           {label}
         </Text>
         {stepButton('minus', 'decrease', -1)}
@@ -57,7 +51,7 @@ export function StepperField({ label, value, onChange, onBlur, step = 1, onStep,
           placeholderTextColor={colors.muted}
           inputMode={whole ? 'numeric' : 'decimal'}
           autoComplete="off"
-          style={[field.input, styles.input]}
+          style={[field.input, styles.input, { paddingTop: labelHeight }]}
           {...focusHandlers}
         />
         {stepButton('plus', 'increase', 1)}
@@ -69,5 +63,5 @@ export function StepperField({ label, value, onChange, onBlur, step = 1, onStep,
 const styles = StyleSheet.create({
   box: { paddingHorizontal: 0 },
   label: { position: 'absolute', top: 4, left: 0, right: 0, pointerEvents: 'none' },
-  input: { paddingTop: 15, textAlign: 'center', fontFamily: fonts.semibold, fontVariant: ['tabular-nums'] },
+  input: { marginVertical: 4, textAlign: 'center', fontFamily: fonts.semibold, fontVariant: ['tabular-nums'] },
 });

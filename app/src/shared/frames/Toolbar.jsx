@@ -41,7 +41,7 @@ export function Toolbar({ title, subtitle, actions, onBack, children }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { minHeight: sizes.toolbar, paddingRight: 6 },
+  bar: { minHeight: sizes.toolbar, paddingRight: 6, paddingVertical: space.xs },
   withoutBack: { paddingLeft: space.gutter },
   side: { flexGrow: 1, minWidth: sizes.touch },
   middle: { flexShrink: 1 },

@@ -35,16 +35,22 @@ export function IconCircle({ icon, tone, fill = 'panel', size = 36 }) {
 }
 
 /** A person's initials, from their name or e-mail address. */
-export function PersonAvatar({ name, size = 34 }) {
-  const { colors } = useTheme();
+export function initialsOf(name) {
   const words = (name ?? '')
     .split('@')[0]
     .split(/[\s._-]+/)
     .filter(Boolean);
-  const initials = [words[0], words.slice(1).pop()].map(word => [...(word ?? '')][0]).join('');
+  return [words[0], words.slice(1).pop()]
+    .map(word => [...(word ?? '')][0])
+    .join('')
+    .toUpperCase();
+}
+
+export function PersonAvatar({ name, size = 34 }) {
+  const { colors } = useTheme();
   return (
     <Circle size={size} color={colors.field}>
-      <Letters size={size}>{initials.toUpperCase()}</Letters>
+      <Letters size={size}>{initialsOf(name)}</Letters>
     </Circle>
   );
 }

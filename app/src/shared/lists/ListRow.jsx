@@ -1,5 +1,5 @@
 import { View } from 'react-native';
-import { makeStyles, sizes, space } from '../../theme';
+import { makeStyles, sizes, space, useHasLargeText } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
@@ -18,6 +18,7 @@ function Line({ children, ...text }) {
 export function ListRow({ icon, iconTone, leading, title, badge, subtitle, value, valueHint, trailing, ...frame }) {
   const { tone, chevron, action, clip, selected, padded = true, style, ...press } = frame;
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   const Frame = press.onPress ? Tappable : View;
   const lines = clip ? 1 : undefined;
   const row = (
@@ -36,7 +37,7 @@ export function ListRow({ icon, iconTone, leading, title, badge, subtitle, value
     >
       {icon ? <IconCircle icon={icon} tone={iconTone ?? tone} /> : leading}
       <Stack gap={1} grow>
-        <Row gap={6}>
+        <Row gap={0} wrap={hasLargeText} style={styles.heading}>
           <Line weight="semibold" tone={tone} numberOfLines={lines} style={styles.title}>
             {title}
           </Line>
@@ -82,6 +83,7 @@ const useStyles = makeStyles(({ colors }) => ({
   padded: { paddingHorizontal: space.gutter },
   selected: { backgroundColor: colors.panel },
   disabled: { opacity: 0.5 },
+  heading: { columnGap: 6 },
   title: { flexShrink: 1 },
   values: { maxWidth: '50%' },
   besideAction: { flex: 1, paddingRight: space.sm },

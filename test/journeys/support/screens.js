@@ -1,0 +1,54 @@
+export const GUEST_SCREENS = ['/', '/sign-in', '/sign-up', '/reset-password'];
+
+/** Every screen of a signed-in user, as its manifest spells it. test/app/screens.test.js fails if one is left out. */
+export const MEMBER_SCREENS = `
+  / /markets /instruments/:symbol /charts/:symbol /compare /options/:underlying /alerts /notifications
+  /trade/:symbol? /ticket/:symbol /orders /orders/:id /orders/:id/change /orders/:id/confirmations/:version
+  /invest /plans/new /plans/:id /plans/:id/edit /plans/:id/invest /runs/:id
+  /baskets/new /baskets/:id /baskets/:id/edit /baskets/:id/invest
+  /portfolio /cash /cash/deposit /cash/withdraw /cash/convert /cash/bank-accounts /cash/bank-accounts/new /cash/yield
+  /transfers/:id /crypto /crypto/declaration /crypto/history /crypto/accounts /crypto/coins/:symbol
+  /reports /reports/links /disclosures/:kind
+  /onboarding /onboarding/account-type /applications/:id /applications/:id/home /applications/:id/tax
+  /settings /settings/profile /settings/security /settings/password /settings/options /settings/deletion /not-found
+  /paper`
+  .trim()
+  .split(/\s+/);
+
+const TABS_WITHIN = [
+  ...['etfs', 'options', 'crypto'].map(tab => `/markets?tab=${tab}`),
+  ...['crypto', 'cash', 'orders', 'activity'].map(tab => `/portfolio?tab=${tab}`),
+  '/invest?tab=baskets',
+];
+const EXAMPLES = { symbol: 'VOO', underlying: 'AAPL', version: 1, kind: 'general' };
+const OWN_EXAMPLES = { '/compare': '/compare?symbols=VOO,IVV', '/crypto/coins/:symbol': '/crypto/coins/BTC-USD' };
+
+/** `{ name, path }` for each screen and main tab, filled in with the ids that `acquireBelongings` gave. */
+export function screensOf(ids) {
+  const fill = name =>
+    name.replace(/([\w-]+)\/:(\w+)\??/g, (_, thing, part) => `${thing}/${part === 'id' ? ids[thing] : EXAMPLES[part]}`);
+  // Paper stays last, because opening it switches to the paper account.
+  return [...TABS_WITHIN, ...MEMBER_SCREENS].map(name => ({ name, path: OWN_EXAMPLES[name] ?? fill(name) }));
+}
+
+/** Opens a path without reloading, and gives the milliseconds until its last skeleton had gone. */
+export const openScreen = (page, path) =>
+  page.evaluate(async to => {
+    const started = performance.now();
+    history.pushState(null, '', to);
+    dispatchEvent(new PopStateEvent('popstate'));
+
+    // An endless list keeps a skeleton below its last row, out of sight.
+    const isLoading = () =>
+      [...document.querySelectorAll('[role=progressbar][aria-label=Loading]')].some(
+        each => !each.closest('[inert]') && each.getBoundingClientRect().top < innerHeight,
+      );
+    // One skeleton can give way to another, so the screen must stay clear of them for a few frames.
+    let clearFrames = [];
+    while (clearFrames.length < 4) {
+      if (performance.now() - started > 20_000) throw new Error(`${to} is still loading`);
+      await new Promise(requestAnimationFrame);
+      clearFrames = isLoading() ? [] : [...clearFrames, performance.now()];
+    }
+    return clearFrames[0] - started;
+  }, path);
