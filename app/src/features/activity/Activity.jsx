@@ -23,6 +23,7 @@ import {
 import { useIsDesktop } from '../../theme';
 import { useMask } from '../accounts/masking';
 import { isPaper } from '../accounts/queries';
+import { DepositButton } from '../home/buttons';
 import { orderPath } from '../orders/queries';
 
 // Money going out is not a loss, so only money coming in is coloured.
@@ -32,13 +33,17 @@ const amountOf = ({ amount }) => (
 const hasOrder = movement => Boolean(movement.order_id);
 const openOrder = movement => openPath(orderPath(movement.order_id));
 
-function Movements({ query }) {
+function Movements({ account, query }) {
   const { t } = useTranslation('activity');
   const mask = useMask();
   const list = {
     query,
     skeleton: <ListSkeleton avatar={false} />,
-    empty: <EmptyState icon="swap-vertical" title={t('empty.title')} message={t('empty.message')} />,
+    empty: (
+      <EmptyState icon="swap-vertical" title={t('empty.title')} message={t('empty.message')}>
+        <DepositButton account={account} />
+      </EmptyState>
+    ),
   };
 
   if (useIsDesktop()) {
@@ -109,7 +114,7 @@ export function Activity({ account }) {
           onPress={download.mutate}
         />
       </Row>
-      <Movements key={filter} query={query} />
+      <Movements key={filter} account={account} query={query} />
     </>
   );
 }

@@ -30,10 +30,10 @@ function Exchange({ market, rules: { calendar, halts, now } }) {
 export function MarketStatus() {
   const { t } = useTranslation('instrument');
   const styles = useStyles();
-  const rules = useTradingRules().data;
+  const { data: rules, isError } = useTradingRules();
   // Saved hours would go on saying that a market is open.
   if (useIsOffline()) return null;
-  if (!rules) return <Bone width="auto" height={36} radius={radius.card} />;
+  if (!rules) return isError ? null : <Bone width="auto" height={36} radius={radius.card} />;
   return (
     <Row role="group" aria-label={t('status.label')} wrap gap={space.xs} justify="space-between" style={styles.banner}>
       <Exchange market="US" rules={rules} />

@@ -1,9 +1,15 @@
+import { useEffect, useState } from 'react';
 import { Modal, StyleSheet, View } from 'react-native';
 import { makeStyles, space } from '../../theme';
 
 /** react-native-modal listens for a phone's Back button, which is an error in a browser. Escape closes this one. */
 export function Backdrop({ label, onClose, children }) {
   const styles = useStyles();
+
+  // The modal itself notes where focus was too late, once a field with autoFocus has taken it.
+  const [opener] = useState(() => document.activeElement);
+  useEffect(() => () => void setTimeout(() => document.activeElement === document.body && opener.focus()), [opener]);
+
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       <View style={styles.centre}>
