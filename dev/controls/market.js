@@ -21,7 +21,7 @@ const clockRequest = z.union(
 );
 
 const quoteRequest = z.object({
-  bid: price.optional(),
+  bid: decimalFromZero(PRICE_PLACES).optional(),
   ask: price.optional(),
   last: price.optional(),
   size: decimalFromZero(QTY_PLACES, 20).nullish(),
@@ -79,6 +79,8 @@ export function addMarketControls({ ctx, clock, exchange, control, jumpTo }) {
   control({ method: 'put', path: '/quotes/:symbol', body: quoteRequest }, async ({ params, body }) => {
     const quote = completeQuote(body);
     const symbol = await listedSymbol(params);
+    if (quote.bid === '0' && !parseOptionSymbol(symbol))
+      throw new Refusal('invalid_request', 'Only an option can have no bid');
     exchange.pin(symbol, quote);
     if (exchange.faults.feed !== 'down') await ctx.market.quote(symbol);
     return { symbol, ...quote, size: quote.size ?? null };

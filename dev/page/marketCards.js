@@ -54,21 +54,19 @@ export function clockCard({ ctx, clock }) {
 }
 
 export function pricesCard({ exchange }) {
-  const pinned = exchange.pins
-    .all()
-    .map(({ symbol, bid, ask, last, size }) =>
-      row(
-        symbol,
-        `Bid ${formatPrice(bid)} · Ask ${formatPrice(ask)} · Last ${formatPrice(last)}${size ? ` · ${formatQty(size)} left` : ''}`,
-        action({
-          method: 'DELETE',
-          path: `/quotes/${symbol}`,
-          title: 'Release',
-          label: `Release ${symbol}`,
-          done: `${symbol} is moving again.`,
-        }),
-      ),
-    );
+  const pinned = exchange.pins.all().map(({ symbol, bid, ask, last, size }) =>
+    row(
+      symbol,
+      `Bid ${formatPrice(bid)} · Ask ${formatPrice(ask)} · Last ${formatPrice(last)}${size ? ` · ${formatQty(size)} left` : ''}`,
+      action({
+        method: 'DELETE',
+        path: `/quotes/${symbol}`,
+        title: 'Release',
+        label: `Release ${symbol}`,
+        done: `${symbol} is moving again.`,
+      }),
+    ),
+  );
   const figures = [
     ['bid', 'Bid'],
     ['ask', 'Ask'],
@@ -105,21 +103,19 @@ export function faultsCard({ exchange }) {
       <div class="choices">${buttons}</div>
     </fieldset>`;
   });
-  const halted = exchange.halts
-    .keys()
-    .map(symbol =>
-      row(
-        symbol,
-        'Halted',
-        action({
-          path: `/halts/${symbol}`,
-          body: { halted: false },
-          title: 'Resume',
-          label: `Resume ${symbol}`,
-          done: `${symbol} is trading again.`,
-        }),
-      ),
-    );
+  const halted = exchange.halts.keys().map(symbol =>
+    row(
+      symbol,
+      'Halted',
+      action({
+        path: `/halts/${symbol}`,
+        body: { halted: false },
+        title: 'Resume',
+        label: `Resume ${symbol}`,
+        done: `${symbol} is trading again.`,
+      }),
+    ),
+  );
   return card(
     { title: 'Faults', about: 'See what Brolga does when the other end refuses, goes quiet or halts a symbol.' },
     live('faults', switches),

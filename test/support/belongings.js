@@ -3,6 +3,45 @@ import { accepted } from './sandbox.js';
 
 const LEGS = [{ symbol: 'VOO', pct: '100', weight: '100' }];
 const BANK_ACCOUNT = { currency: 'AUD', holder_name: 'Test Investor', bank_code: '062-000', number: '12345678' };
+const PUBLIC_KEY = generateKeyPairSync('rsa', { modulusLength: 2048 })
+  .publicKey.export({ type: 'spki', format: 'der' })
+  .toString('base64');
+
+/** A valid value for each name that a route requires. */
+const EXAMPLES = {
+  symbol: 'VOO',
+  symbols: 'VOO,IVV',
+  underlying: 'AAPL',
+  side: 'buy',
+  type: 'market',
+  qty: '1',
+  amount: '100',
+  currency: 'AUD',
+  legs: LEGS,
+  frequency: 'weekly',
+  start_date: '2027-06-01',
+  name: 'Core',
+  year: 2027,
+  date: '2027-03-01',
+  label: 'Accountant',
+  days: 30,
+  declared: [],
+  strategy_limit_pct: '10',
+  kind: 'general',
+  details: {},
+  step: 'home',
+  enabled: true,
+  version: 1,
+  queue: 'identities',
+  q: 'test',
+  direction: 'above',
+  level: '9000',
+  indicators: [],
+  drawings: [],
+  ids: [],
+  subject: 'order',
+  public_key: PUBLIC_KEY,
+};
 
 function documentForm() {
   const form = new FormData();
@@ -15,15 +54,11 @@ export async function acquireBelongings(brolga, investor) {
   const { approval } = investor;
   const make = async (path, body) => accepted(await investor.post(path, body)).id;
   const account = `/accounts/${investor.account_id}`;
-  const publicKey = generateKeyPairSync('rsa', { modulusLength: 2048 }).publicKey.export({
-    type: 'spki',
-    format: 'der',
-  });
 
   const ids = {
     accounts: investor.account_id,
     sessions: accepted(await investor.get('/me/sessions')).items[0].id,
-    keys: await make('/me/device-keys', { password: investor.password, public_key: publicKey.toString('base64') }),
+    keys: await make('/me/device-keys', { password: investor.password, public_key: PUBLIC_KEY }),
     orders: (await investor.order({ symbol: 'VOO', qty: '1' })).id,
     applications: await make('/applications', { kind: 'trust' }),
     'report-links': await make(`${account}/report-links`, { label: 'Accountant', days: 30, approval }),
@@ -47,20 +82,13 @@ export async function acquireBelongings(brolga, investor) {
 }
 
 /** One well-formed request for every route in an OpenAPI document, naming the things in `ids`. */
-export function requestsFor(document, ids, approval) {
+export function requestsFor(document, ids, approval, overrides) {
   const examples = {
-    ...{ symbol: 'VOO', symbols: 'VOO,IVV', underlying: 'AAPL', side: 'buy', type: 'market', qty: '1', approval },
-    ...{ amount: '100', currency: 'AUD', legs: LEGS, frequency: 'weekly', start_date: '2027-06-01', name: 'Core' },
-    ...{ year: 2026, date: '2027-03-01', label: 'Accountant', days: 30, declared: [], strategy_limit_pct: '10' },
-    ...{
-      kind: 'general',
-      details: {},
-      enabled: true,
-      version: 1,
-      bank_account_id: ids['bank-accounts'],
-      queue: 'identities',
-      q: 'test',
-    },
+    ...EXAMPLES,
+    approval,
+    password: approval?.password,
+    bank_account_id: ids['bank-accounts'],
+    ...overrides,
   };
 
   function bodyFor(path, { content }) {

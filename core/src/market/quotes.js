@@ -1,3 +1,4 @@
+import { parseOptionSymbol } from '../instruments/optionSymbol.js';
 import { FX_SYMBOL } from '../instruments/symbols.js';
 import { dec, midOf } from '../money.js';
 
@@ -9,9 +10,11 @@ const priceOrNull = value => (isDecimal(value) && Number(value) > 0 ? String(val
 export function faultOf(quote, previous) {
   const at = new Date(quote.ts ?? NaN).getTime();
   if (!isDecimal(quote.bid) || !isDecimal(quote.ask) || Number.isNaN(at)) return 'malformed';
-  const last = quote.last ?? quote.bid;
+  const last = quote.last ?? quote.ask;
   if (!isDecimal(last)) return 'malformed';
-  if ([quote.bid, quote.ask, last].some(price => Number(price) <= 0)) return 'zero';
+  if (Number(quote.ask) <= 0 || Number(last) <= 0) return 'zero';
+  // Nobody bids for a worthless option. Dropping that quote would leave its old price standing.
+  if (Number(quote.bid) < 0 || (Number(quote.bid) === 0 && !parseOptionSymbol(quote.symbol))) return 'zero';
   if (dec(quote.bid).gt(quote.ask)) return 'crossed';
   return previous && at < Date.parse(previous.ts) ? 'out_of_order' : null;
 }

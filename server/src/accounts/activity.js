@@ -1,6 +1,5 @@
-import { Readable } from 'node:stream';
 import { sydneyDate } from '#core/calendar/dates';
-import { csvHeading, csvLines } from '../http/download.js';
+import { csvHeading, csvLines, streamOf } from '../http/download.js';
 import { activitySchema } from './schemas.js';
 
 const EXPORT_BATCH = 1000;
@@ -39,5 +38,4 @@ async function* activityLines(db, accountId, currency) {
   } while (rows.length === EXPORT_BATCH);
 }
 
-export const streamActivityCsv = (db, accountId, currency) =>
-  Readable.toWeb(Readable.from(activityLines(db, accountId, currency), { objectMode: false }));
+export const streamActivityCsv = (db, accountId, currency) => streamOf(activityLines(db, accountId, currency));

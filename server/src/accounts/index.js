@@ -1,11 +1,12 @@
 import { CURRENCIES } from '#core/money';
 import { found } from '#core/refusal';
 import { addHistoryRoute } from './history.js';
+import { jsonPages, OF_USER } from '../db/jsonPages.js';
 import { accountOperations } from './operations.js';
 import { addAccountRoutes } from './routes.js';
 import { readValuedAccount } from './valueAccount.js';
 
-const EXPORTED_TABLES = ['cash_balances', 'positions', 'parcels', 'disposals', 'ledger_entries', 'income'];
+const EXPORTED_MODELS = ['CashBalance', 'Position', 'Parcel', 'Disposal', 'LedgerEntry', 'Income'];
 
 function setup(ctx) {
   const { db } = ctx;
@@ -41,12 +42,16 @@ function setup(ctx) {
     },
 
     async exportUser(user) {
-      const accounts = await ofUser(user.id);
-      const sections = { accounts: accounts.map(({ state_reason, ...account }) => account) };
-      for (const table of EXPORTED_TABLES) {
-        sections[table] = await db.query(`SELECT * FROM ${table} WHERE account_id = ANY($1::uuid[])`, [
-          accounts.map(account => account.id),
-        ]);
+      const sections = { accounts: (await ofUser(user.id)).map(({ state_reason, ...account }) => account) };
+      for (const Model of EXPORTED_MODELS.map(name => db.models[name])) {
+        const { tableName, primaryKeyAttribute: key } = Model;
+        sections[tableName] = jsonPages(
+          db,
+          Model,
+          key,
+          `SELECT DISTINCT ${key} FROM ${tableName} WHERE ${OF_USER} ORDER BY 1`,
+          [user.id],
+        );
       }
       return sections;
     },

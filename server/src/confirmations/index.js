@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { INSTANT, INTEGER, JSONB, key, serialKey, UUID } from '../db/columns.js';
+import { orderPages } from '../db/jsonPages.js';
 import { createWorker } from '../pdf/worker.js';
 import { issueDue, queuePartlyFilled } from './issueConfirmations.js';
 import { addConfirmationRoutes } from './routes.js';
@@ -26,13 +27,7 @@ function setup(ctx) {
       const hasTraded = dec(order.filled_qty).gt(0) || book.find('fills', { order_id: order.id }).length > 0;
       if (hasTraded && order.venue !== 'paper') book.insert('confirmations_due', { order_id: order.id });
     },
-    exportUser: async user => ({
-      confirmations: await db.query(
-        `SELECT confirmations.* FROM confirmations JOIN orders ON orders.id = order_id
-         WHERE account_id IN (SELECT id FROM accounts WHERE user_id = $1) ORDER BY seq, version`,
-        [user.id],
-      ),
-    }),
+    exportUser: user => ({ confirmations: orderPages(db, db.models.Confirmation, user) }),
     stop: worker.stop,
   };
 }

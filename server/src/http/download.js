@@ -1,3 +1,4 @@
+import { Readable } from 'node:stream';
 import { stringify } from 'csv-stringify/sync';
 
 const NUMBER = /^-?\d+(\.\d+)?$/;
@@ -16,6 +17,9 @@ export const csvLines = rows =>
 
 /** The first line of a CSV file, with the mark that tells Excel it is UTF-8. */
 export const csvHeading = titles => `\uFEFF${csvLines([titles])}`;
+
+/** A body that is written only as fast as it is read, from an iterable of text. */
+export const streamOf = pieces => Readable.toWeb(Readable.from(pieces, { objectMode: false }));
 
 /** A reply that the browser saves. `content` is a string, bytes or a stream. */
 export const download = (content, { type, filename }) =>

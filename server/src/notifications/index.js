@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '#core/calendar/dates';
+import { jsonPages } from '../db/jsonPages.js';
 import { mailUnshown } from './mailUnshown.js';
 import { defineNotification } from './models.js';
 import { addNotificationRoutes } from './routes.js';
@@ -37,10 +38,15 @@ function setup(ctx) {
       book.emit('notification', notificationSchema.parse(row));
     },
 
-    async exportUser(user) {
-      const rows = await Notification.findAll({ where: { user_id: user.id }, order: ['seq'], raw: true });
-      return { notifications: rows.map(row => notificationSchema.parse(row)) };
-    },
+    exportUser: user => ({
+      notifications: jsonPages(
+        ctx.db,
+        Notification,
+        'id',
+        'SELECT id FROM notifications WHERE user_id = $1 ORDER BY seq',
+        [user.id],
+      ),
+    }),
     eraseUser: user => Notification.destroy({ where: { user_id: user.id } }),
   };
 }

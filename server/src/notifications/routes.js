@@ -1,6 +1,7 @@
-import { Op } from 'sequelize';
-import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
+import { col, fn } from 'sequelize';
+import { listOf, pageQuery } from '../http/paging.js';
 import { id, z } from '../http/schemas.js';
+import { readSeqPage } from '../http/seqPage.js';
 import { notificationSchema } from './schemas.js';
 
 const ids = z.array(id).max(200);
@@ -23,18 +24,8 @@ export function addNotificationRoutes({ db, http, clock }) {
       response: listOf(notificationSchema, unreadCount),
     },
     async ({ user, query }) => {
-      const before = readCursor(query.cursor);
-      const rows = await Notification.findAll({
-        where: {
-          user_id: user.id,
-          ...(query.unshown && { shown_at: null }),
-          ...(before && { seq: { [Op.lt]: before } }),
-        },
-        order: [['seq', 'DESC']],
-        limit: query.limit + 1,
-        raw: true,
-      });
-      return { ...toPage(rows, query.limit, row => row.seq), unread_count: await countUnread(user) };
+      const where = { user_id: user.id, ...(query.unshown && { shown_at: null }) };
+      return { ...(await readSeqPage(Notification, where, query)), unread_count: await countUnread(user) };
     },
   );
 
@@ -48,8 +39,11 @@ export function addNotificationRoutes({ db, http, clock }) {
     },
     async ({ user, body }) => {
       const where = { user_id: user.id, ...(body.ids && { id: body.ids }) };
-      await markShown(where);
-      await Notification.update({ read_at: clock.now() }, { where: { ...where, read_at: null } });
+      const now = clock.now();
+      await Notification.update(
+        { read_at: now, shown_at: fn('coalesce', col('shown_at'), now), mail_due_at: null },
+        { where: { ...where, read_at: null } },
+      );
       return { unread_count: await countUnread(user) };
     },
   );

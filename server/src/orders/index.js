@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { HOUR_MS } from '#core/calendar/dates';
+import { orderPages } from '../db/jsonPages.js';
 import { BookedOrder, ORDER_HEAD, orderCommand } from './bookedOrder.js';
 import { createDraft, submitDraft } from './drafts.js';
 import { requestCancel } from './endOrder.js';
@@ -10,7 +11,6 @@ import { expireIfDue, requeueIfClosed } from './releaseOrder.js';
 import { addOrderRoutes } from './routes.js';
 
 const EXPIRY_BATCH = 200;
-const OF_USER = 'orders.account_id IN (SELECT id FROM accounts WHERE user_id = $1)';
 
 function setup(ctx) {
   const { db, books, jobs } = ctx;
@@ -60,17 +60,11 @@ function setup(ctx) {
     neededSymbols: async () =>
       (await db.query('SELECT DISTINCT symbol FROM orders WHERE ended_at IS NULL')).map(row => row.symbol),
 
-    async exportUser(user) {
-      const partsOf = table =>
-        db.query(`SELECT part.* FROM ${table} part JOIN orders ON orders.id = part.order_id WHERE ${OF_USER}`, [
-          user.id,
-        ]);
-      return {
-        orders: await db.query(`SELECT * FROM orders WHERE ${OF_USER} ORDER BY seq`, [user.id]),
-        fills: await partsOf('fills'),
-        order_events: await partsOf('order_events'),
-      };
-    },
+    exportUser: user => ({
+      orders: orderPages(db, db.models.Order, user, 'id'),
+      fills: orderPages(db, db.models.Fill, user),
+      order_events: orderPages(db, db.models.OrderEvent, user),
+    }),
     eraseUser: user => db.models.OrderDraft.destroy({ where: { user_id: user.id } }),
   };
 }

@@ -1,4 +1,5 @@
 import { found, Refusal } from '#core/refusal';
+import { resetPaperAccount } from '../paper/paperAccount.js';
 import { checkDeletable } from './blockers.js';
 import { completedMail } from './mails.js';
 import { lockUser } from './requests.js';
@@ -17,7 +18,11 @@ const CLOSED_AND_NAMELESS = {
 /** Checks every blocker again, closes the accounts, seals the retained record and erases the rest, all or nothing. */
 export async function completeDeletion(ctx, userId, actor) {
   const { db } = ctx;
+  const readRequest = async () => found(await db.models.DeletionRequest.findByPk(userId), 'Deletion request');
+  await readRequest();
   const accounts = await ctx.accounts.ofUser(userId);
+  // Otherwise a paper order or option could still fill or expire, and notify the erased user.
+  for (const account of accounts) if (account.type === 'paper') await resetPaperAccount(ctx, account);
   const closings = accounts.map(account => ({
     account,
     decide: book => ctx.accounts.change(book, CLOSED_AND_NAMELESS),
@@ -25,7 +30,7 @@ export async function completeDeletion(ctx, userId, actor) {
 
   await ctx.books.runTogether(closings, async () => {
     const user = await lockUser(db, userId);
-    const request = found(await db.models.DeletionRequest.findByPk(userId), 'Deletion request');
+    const request = await readRequest();
     if ((await ctx.accounts.ofUser(userId)).length !== accounts.length) {
       throw new Refusal('try_again', 'This customer has just opened an account. Please try again.', { status: 409 });
     }

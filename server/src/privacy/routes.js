@@ -3,12 +3,13 @@ import { QTY_PLACES } from '#core/money';
 import { deletionSubject, surrenderSubject } from '#core/privacy';
 import { approvalSchema } from '../approvals/schemas.js';
 import { userSchema } from '../auth/schemas.js';
-import { download } from '../http/download.js';
+import { download, streamOf } from '../http/download.js';
 import { accountRoutes } from '../http/routesUnder.js';
 import { decimal, id, positiveDecimal, symbol, timestamp, z } from '../http/schemas.js';
 import { findBlockers, HOLDINGS_REMAIN } from './blockers.js';
 import { requestDeletion, withdrawRequest } from './requests.js';
 import { findUnsellable, surrenderHolding } from './surrender.js';
+import { writeExport } from './writeExport.js';
 
 const REQUEST_PATH = '/me/deletion-request';
 
@@ -32,8 +33,8 @@ export function addPrivacyRoutes(ctx) {
     async ({ user }) => {
       await exports.spend(user.id);
       const now = ctx.clock.now();
-      const data = Object.assign({ exported_at: now }, ...(await ctx.ask('exportUser', user)));
-      return download(JSON.stringify(data, null, 2), {
+      const sections = Object.assign({}, ...(await ctx.ask('exportUser', user)));
+      return download(streamOf(writeExport(now, sections)), {
         type: 'application/json',
         filename: `brolga-data-${sydneyDate(now)}.json`,
       });

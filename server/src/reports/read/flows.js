@@ -40,6 +40,15 @@ function createReconciliation(flowNames, opening) {
   };
 }
 
+// Only the pack lists each line. For the screen the database adds up like lines first.
+const UNITS_LISTED = `${selectTransactions('page')} ORDER BY at, symbol, seq`;
+const UNITS_SUMMED = `SELECT symbol, kind, cause, count(*)::int AS lines, sum(qty) AS qty, sum(amount_aud) AS amount_aud,
+  max(at) AS at, max(at) AS reached FROM page GROUP BY symbol, kind, cause ORDER BY reached`;
+const CASH_LISTED = `SELECT id, asset AS currency, contra, amount, description, ref_id, effective_at AS at, id AS reached
+  FROM page ORDER BY id`;
+const CASH_SUMMED = `SELECT max(id) AS id, asset AS currency, contra, sum(amount) AS amount, max(effective_at) AS at,
+  max(id) AS reached FROM page GROUP BY asset, contra, CASE contra WHEN 'yield' THEN id END ORDER BY reached`;
+
 const unitsIn = valuation => new Map(valuation.holdings.map(holding => [holding.current_symbol, holding.qty]));
 const cashIn = valuation => new Map(valuation.balances.map(row => [row.currency, row.balance]));
 
@@ -48,20 +57,22 @@ export async function readUnitFlows(job, { from, until }, { opening, closing }) 
   const listing = createListing(TRANSACTIONS, job);
   const totals = { bought: ZERO, sold: ZERO, other: ZERO };
   const reconciliation = createReconciliation(Object.keys(totals), unitsIn(opening));
-  const select = `${selectTransactions('page')} ORDER BY at, symbol, seq`;
+  const reading = job.withCsv ? { select: UNITS_LISTED } : { select: UNITS_SUMMED, isSummed: true };
+  let count = 0;
 
-  for await (const rows of pagesByTime(job, { table: 'movements', time: 'at', from, until, select })) {
+  for await (const rows of pagesByTime(job, { table: 'movements', time: 'at', from, until, ...reading })) {
     const transactions = rows.map(row =>
       presentTransaction({ ...row, through: marketOf(row.symbol) === 'CRYPTO' ? provider : broker }),
     );
-    for (const { symbol, type, qty, amount_aud: aud } of transactions) {
+    for (const { symbol, type, qty, amount_aud: aud, lines = 1 } of transactions) {
+      count += lines;
       const flow = UNIT_FLOWS[type] ?? 'other';
       reconciliation.add(symbol, flow, qty);
       totals[flow] = totals[flow].plus(aud);
     }
     listing.add(transactions);
   }
-  return { listing, totals, lines: reconciliation.against(unitsIn(closing)) };
+  return { listing, count, totals, lines: reconciliation.against(unitsIn(closing)) };
 }
 
 export async function readCashFlows(job, { from, until }, { opening, closing }) {
@@ -69,10 +80,9 @@ export async function readCashFlows(job, { from, until }, { opening, closing }) 
   const reconciliation = createReconciliation([...CASH_FLOWS.map(([name]) => name), 'other'], cashIn(opening));
   const balances = cashIn(opening);
   const yieldEntryIds = [];
-  const select =
-    'SELECT id, asset AS currency, contra, amount, description, ref_id, effective_at AS at, id AS reached FROM page ORDER BY id';
+  const reading = job.withCsv ? { select: CASH_LISTED } : { select: CASH_SUMMED, isSummed: true };
 
-  for await (const rows of cashPages(job, { from, until, select })) {
+  for await (const rows of cashPages(job, { from, until, ...reading })) {
     yieldEntryIds.push(...rows.filter(row => row.contra === 'yield').map(row => row.id));
     listing.add(
       rows.map(row => {

@@ -21,7 +21,7 @@ async function readOnce(job, year) {
     income: await readIncome(job, period, cash.yieldEntryIds),
     transactions: units.listing,
     traded: units.totals,
-    transaction_count: units.listing.count,
+    transaction_count: units.count,
     cash_statement: cash.listing,
     units: units.lines,
     cash: cash.lines,
