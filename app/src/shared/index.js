@@ -27,6 +27,7 @@ export { SelectField } from './fields/SelectField';
 export { StepperField } from './fields/StepperField';
 export { NumberField, PasswordField, TextField } from './fields/TextField';
 export { useSettled } from './fields/useSettled';
+export { Columns } from './frames/Columns';
 export { Rail, RailItem } from './frames/Rail';
 export { Screen, ScrollBody, usePullToRefresh } from './frames/Screen';
 export { Toolbar } from './frames/Toolbar';

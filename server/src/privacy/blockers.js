@@ -30,8 +30,8 @@ function describeRemains({ symbols, open_orders: orders, payers, cash, ...accoun
         ? `owes ${formatMoney(dec(amount).abs(), currency)}`
         : `has ${formatMoney(amount, currency)} in cash`,
     ),
-  ];
-  return remains.filter(Boolean).map(remain => `${accountName(account)} account ${remain}.`);
+  ].filter(Boolean);
+  return remains.length > 0 ? [`${accountName(account)} account ${remains.join('; ')}.`] : [];
 }
 
 /** What stands in the way of deleting a user. Paper money never does. */

@@ -1,8 +1,9 @@
 import { accountName, checkAccountActive } from '#core/accounts';
 import { DAY_MS } from '#core/calendar/dates';
 import { formatQty } from '#core/format';
-import { toCents } from '#core/money';
+import { roundDown, toCents } from '#core/money';
 import { valueAt } from '#core/orders/charges';
+import { qtyPlaces } from '#core/orders/prices';
 import { Refusal } from '#core/refusal';
 import { dispose, holdingRows } from '../books/holdings.js';
 
@@ -15,6 +16,7 @@ function whyUnsellable(ctx, { symbol, qty }, quote) {
   if (halt?.scope === symbol && ctx.clock.now() - halt.at >= LONG_HALT_DAYS * DAY_MS) {
     return `It has been halted for more than ${LONG_HALT_DAYS} days.`;
   }
+  if (roundDown(qty, qtyPlaces(instrument)).eq(0)) return 'It is less than the smallest quantity that can be sold.';
   return quote && toCents(valueAt(instrument, qty, quote.bid)).eq(0) ? 'It is worth less than a cent.' : null;
 }
 

@@ -2,12 +2,23 @@ import { formatAmount, formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
-import { AdviceNotice, Button, ListRow, Panel, QueryView, Row, Screen, Section, Stat, StatRow } from '../../shared';
+import {
+  AdviceNotice,
+  Button,
+  Columns,
+  ListRow,
+  Panel,
+  QueryView,
+  Row,
+  Screen,
+  Section,
+  Stat,
+  StatRow,
+} from '../../shared';
 import { useMask } from '../accounts/masking';
 import { useAccountOf, useRecord } from '../cash/queries';
 import { FOOTER_WIDTH } from '../cash/SubmitFooter';
 import { Allocation, Gain, SourceHeading } from '../plans/Allocation';
-import { Columns } from '../plans/Columns';
 import { DeleteButton } from '../plans/DeleteButton';
 import { RunList } from '../plans/RunList';
 
@@ -39,43 +50,39 @@ function Basket({ basket }) {
   const mask = useMask();
   const account = useAccountOf(basket);
   return (
-    <Columns
-      first={
-        <>
-          <SourceHeading
-            source={basket}
-            title={basket.name}
-            figure={mask(formatAmount(basket.value))}
-            unit="AUD"
-            caption={[t('value'), account.name].filter(Boolean).join(' · ')}
-          />
-          {dec(basket.money_in).gt(0) && (
-            <Panel>
-              <StatRow>
-                <Stat label={t('plans:growth.moneyIn')} value={mask(formatMoney(basket.money_in, 'AUD'))} />
-                <Stat label={t('return')} value={mask(<Gain source={basket} variant="body" weight="semibold" />)} />
-              </StatRow>
-            </Panel>
-          )}
-          <Allocation source={basket} currency="AUD" />
-          <ListRow
-            padded={false}
-            chevron
-            icon="calendar-sync-outline"
-            title={t('makePlan')}
-            subtitle={t('plans:links.startHint')}
-            onPress={() => openPath(`/plans/new?basket=${basket.id}`)}
-          />
-        </>
-      }
-      second={
-        <>
-          <Section title={t('runs.title')}>
-            <RunList kind="baskets" source={basket} empty={t('runs.none', { returnObjects: true })} />
-          </Section>
-          <AdviceNotice />
-        </>
-      }
-    />
+    <Columns>
+      <>
+        <SourceHeading
+          source={basket}
+          title={basket.name}
+          figure={mask(formatAmount(basket.value))}
+          unit="AUD"
+          caption={[t('value'), account.name].filter(Boolean).join(' · ')}
+        />
+        {dec(basket.money_in).gt(0) && (
+          <Panel>
+            <StatRow>
+              <Stat label={t('plans:growth.moneyIn')} value={mask(formatMoney(basket.money_in, 'AUD'))} />
+              <Stat label={t('return')} value={mask(<Gain source={basket} variant="body" weight="semibold" />)} />
+            </StatRow>
+          </Panel>
+        )}
+        <Allocation source={basket} currency="AUD" />
+        <ListRow
+          padded={false}
+          chevron
+          icon="calendar-sync-outline"
+          title={t('makePlan')}
+          subtitle={t('plans:links.startHint')}
+          onPress={() => openPath(`/plans/new?basket=${basket.id}`)}
+        />
+      </>
+      <>
+        <Section title={t('runs.title')}>
+          <RunList kind="baskets" source={basket} empty={t('runs.none', { returnObjects: true })} />
+        </Section>
+        <AdviceNotice />
+      </>
+    </Columns>
   );
 }

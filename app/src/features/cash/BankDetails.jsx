@@ -1,7 +1,8 @@
 import { formatBankCode } from '@brolga/core/transfers/requests';
 import { useTranslation } from 'react-i18next';
 import { copyText } from '../../services/device/clipboard';
-import { IconButton, showToast, Stack, ValueRow } from '../../shared';
+import { IconButton, Row, showToast, Stack, Stat } from '../../shared';
+import { space } from '../../theme';
 
 /** The operator's bank details and the account's reference, each with a button that copies it. */
 export function BankDetails({ payTo, reference }) {
@@ -23,21 +24,17 @@ export function BankDetails({ payTo, reference }) {
   }
 
   return (
-    <Stack gap={0}>
+    <Stack gap={space.sm}>
       {rows.map(([label, value]) => (
-        <ValueRow
-          key={label}
-          label={label}
-          value={value}
-          trailing={
-            <IconButton
-              icon="content-copy"
-              size={18}
-              label={t('deposit.copy', { label })}
-              onPress={() => copy(label, value)}
-            />
-          }
-        />
+        <Row key={label}>
+          <Stat grow variant="lead" label={label} value={value} />
+          <IconButton
+            icon="content-copy"
+            size={18}
+            label={t('deposit.copy', { label })}
+            onPress={() => copy(label, value)}
+          />
+        </Row>
       ))}
     </Stack>
   );

@@ -11,13 +11,14 @@ import {
   ListRow,
   Panel,
   Row,
+  ScrollBody,
   Section,
   Shortcut,
   ShortcutRow,
   Stack,
   Text,
 } from '../../shared';
-import { space } from '../../theme';
+import { space, useIsDesktop } from '../../theme';
 import { useMask } from '../accounts/masking';
 import { STATUS_TONES, transferTitle } from './labels';
 import { useTransfers } from './queries';
@@ -31,13 +32,15 @@ const SHORTCUTS = [
   ['bank.title', 'bank-outline', '/cash/bank-accounts'],
 ];
 const SIGNS = { deposit: '+', withdraw: '−', fx: '' };
+// Two to a row, until a long figure or large text needs the whole of it.
+const BALANCE = { flexGrow: 1, minWidth: '45%', maxWidth: '100%' };
 
 function Balance({ balance }) {
   const { t } = useTranslation('cash');
   const mask = useMask();
   const label = t('availableIn', { currency: balance.currency });
   return (
-    <Panel grow gap={2} role="group" aria-label={label}>
+    <Panel style={BALANCE} gap={2} role="group" aria-label={label}>
       <Text variant="small" tone="muted">
         {label}
       </Text>
@@ -67,8 +70,26 @@ function TransferRow({ transfer }) {
   );
 }
 
-/** Balances, what can be done with them, yield, and every transfer. It fills its parent and scrolls itself. */
-export function CashOverview({ account }) {
+function Balances({ account }) {
+  const { t } = useTranslation('cash');
+  return (
+    <Stack gap={space.lg}>
+      <Row wrap align="stretch">
+        {account.cash.map(balance => (
+          <Balance key={balance.currency} balance={balance} />
+        ))}
+      </Row>
+      <ShortcutRow>
+        {SHORTCUTS.map(([title, icon, path]) => (
+          <Shortcut key={path} icon={icon} title={t(title)} onPress={() => openPath(path)} />
+        ))}
+      </ShortcutRow>
+      <YieldPanel account={account} />
+    </Stack>
+  );
+}
+
+function Transfers({ account, above }) {
   const { t } = useTranslation('cash');
   return (
     <EndlessList
@@ -77,20 +98,24 @@ export function CashOverview({ account }) {
       empty={<EmptyState icon="swap-vertical" title={t('transfer.none.title')} message={t('transfer.none.message')} />}
       header={
         <Stack padded gap={space.lg} style={{ paddingVertical: space.sm }}>
-          <Row align="stretch">
-            {account.cash.map(balance => (
-              <Balance key={balance.currency} balance={balance} />
-            ))}
-          </Row>
-          <ShortcutRow>
-            {SHORTCUTS.map(([title, icon, path]) => (
-              <Shortcut key={path} icon={icon} title={t(title)} onPress={() => openPath(path)} />
-            ))}
-          </ShortcutRow>
-          <YieldPanel account={account} />
+          {above}
           <Section title={t('transfer.list')} />
         </Stack>
       }
     />
+  );
+}
+
+/** Balances, what can be done with them, yield, and every transfer. It fills its parent and scrolls itself. */
+export function CashOverview({ account }) {
+  const balances = <Balances account={account} />;
+  if (!useIsDesktop()) return <Transfers account={account} above={balances} />;
+  return (
+    <Row grow gap={0} align="stretch">
+      <ScrollBody>{balances}</ScrollBody>
+      <Stack grow>
+        <Transfers account={account} />
+      </Stack>
+    </Row>
   );
 }

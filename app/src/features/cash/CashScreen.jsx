@@ -1,19 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { Row, Screen } from '../../shared';
+import { QueryView, Row, Screen } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { useAccounts } from '../accounts/queries';
 import { CashOverview } from './CashOverview';
 import { WithRealAccount } from './gates';
 
 export function CashScreen() {
   const { t } = useTranslation('cash');
+  const accounts = useAccounts();
   return (
     <WithRealAccount title={t('title')}>
       {account => (
-        <Screen title={t('title')} scroll={false}>
+        <Screen title={t('title')} width="wide" scroll={false}>
           <Row padded>
             <AccountSwitcher realOnly />
           </Row>
-          <CashOverview account={account} />
+          <QueryView query={accounts}>{() => <CashOverview account={account} />}</QueryView>
         </Screen>
       )}
     </WithRealAccount>

@@ -8,7 +8,7 @@ export const strings = {
   tooMuch: 'The most you can use is {{most}}',
   availableIn: '{{currency}} available',
   availableAmount: '{{amount}} available',
-  held: '{{amount}} held for orders and withdrawals',
+  held: '{{amount}} on hold',
   offline: 'You are offline. What you have typed stays here until you reconnect.',
   pendingReview: 'This opens once we have approved the account. We will let you know.',
   unavailable: 'Not available for this account',

@@ -1,6 +1,6 @@
 import { formatShare } from '@brolga/core/crypto/strategyLimit';
 import { walletOf } from '@brolga/core/crypto/wallet';
-import { formatMoney } from '@brolga/core/format';
+import { formatAmount } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
 import {
@@ -10,13 +10,14 @@ import {
   ListSkeleton,
   Panel,
   QueryView,
+  Row,
   Screen,
   Stack,
   Stat,
   StatRow,
   Text,
 } from '../../shared';
-import { space } from '../../theme';
+import { space, useIsDesktop } from '../../theme';
 import { AccountBadge } from '../accounts/AccountBadge';
 import { useMask } from '../accounts/masking';
 import { useCurrentAccount, usePositions } from '../accounts/queries';
@@ -38,8 +39,8 @@ function AccountCoins({ account }) {
             onPress={() => openPath(`/crypto?account=${account.id}`)}
           >
             <StatRow>
-              <Stat label={t('value')} value={mask(formatMoney(wallet.value_usd, 'USD'))} />
-              <Stat label={t('inAud')} value={mask(formatMoney(wallet.value_aud, 'AUD'))} />
+              <Stat label={t('value')} value={mask(formatAmount(wallet.value_usd))} />
+              <Stat label={t('inAud')} value={mask(formatAmount(wallet.value_aud))} />
               <Stat label={t('share')} value={formatShare(wallet.share_pct)} />
             </StatRow>
           </Panel>
@@ -58,6 +59,7 @@ function AccountCoins({ account }) {
 export function AllWalletsScreen() {
   const { t } = useTranslation('crypto');
   const { accounts, query } = useCurrentAccount({ realOnly: true });
+  const isDesktop = useIsDesktop();
   const enabled = accounts.filter(account => account.crypto_enabled);
   const empty = (
     <EmptyState
@@ -67,10 +69,18 @@ export function AllWalletsScreen() {
     />
   );
   return (
-    <Screen title={t('all.title')}>
+    <Screen title={t('all.title')} width="wide">
       <Text tone="muted">{t('all.about')}</Text>
       <QueryView query={query} isEmpty={() => enabled.length === 0} empty={empty}>
-        {() => enabled.map(account => <AccountCoins key={account.id} account={account} />)}
+        {() => (
+          <Row wrap align="flex-start" justify="space-between" gap={space.lg}>
+            {enabled.map(account => (
+              <Stack key={account.id} style={{ width: isDesktop ? '48.5%' : '100%' }}>
+                <AccountCoins account={account} />
+              </Stack>
+            ))}
+          </Row>
+        )}
       </QueryView>
       <ProviderBanner />
       <AdviceNotice />

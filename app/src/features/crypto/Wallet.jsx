@@ -13,29 +13,28 @@ import {
   Banner,
   Bleed,
   Change,
+  Columns,
   EmptyState,
   ListRow,
   ListSkeleton,
   Panel,
   QueryView,
-  Row,
   ScrollBody,
-  Section,
-  Stack,
   Stat,
   StatRow,
   Text,
 } from '../../shared';
-import { space, useIsDesktop } from '../../theme';
+import { useIsDesktop } from '../../theme';
 import { useMask } from '../accounts/masking';
 import { useCurrentAccount, usePositions } from '../accounts/queries';
 import { useValuation } from '../accounts/useValuation';
 import { ReportsRow } from '../reports/ReportsRow';
-import { CoinRow } from './CoinRow';
 import { CryptoValue } from './CryptoValue';
+import { Holdings } from './Holdings';
 import { ProviderBanner, RiskBanner } from './notices';
 import { useAccountCrypto } from './queries';
 import { StrategyLimitRow } from './StrategyLimitRow';
+import { RecentTransactions } from './Transactions';
 import { WalletActions } from './WalletActions';
 
 const NAMED_IN_ALLOCATION = 5;
@@ -119,10 +118,9 @@ function OpenWallet({ account }) {
   const wallet = walletOf(useValuation(account));
   const crypto = useAccountCrypto(account);
   const standing = { share: wallet.share_pct, limit: crypto.data?.strategy_limit_pct };
-  const Columns = isDesktop ? Row : Stack;
   return (
-    <Columns gap={isDesktop ? space.xxl : space.lg} align={isDesktop ? 'flex-start' : 'stretch'}>
-      <Stack gap={space.lg} grow={isDesktop}>
+    <Columns aside>
+      <>
         <CryptoValue
           label={t('value')}
           usd={wallet.value_usd}
@@ -142,22 +140,18 @@ function OpenWallet({ account }) {
         {wallet.coins.length === 0 ? (
           <EmptyState icon="bitcoin" title={t('empty.title')} message={t('empty.message')} />
         ) : (
-          <Section title={t('holdings')} trailing={t('holdingsColumns')} gap={0}>
-            <Bleed>
-              {wallet.coins.map(coin => (
-                <CoinRow key={coin.symbol} coin={coin} />
-              ))}
-            </Bleed>
-          </Section>
+          <Holdings coins={wallet.coins} />
         )}
-      </Stack>
-      <Stack gap={space.lg} grow={isDesktop}>
+        {isDesktop && <RecentTransactions account={account} />}
+      </>
+      <>
+        {isDesktop && <ProviderBanner />}
         <RiskBanner />
         <QueryView query={crypto} skeleton={<ListSkeleton rows={3} />} quiet>
           {data => <Records account={account} wallet={wallet} crypto={data} />}
         </QueryView>
         <AdviceNotice />
-      </Stack>
+      </>
     </Columns>
   );
 }
@@ -182,10 +176,11 @@ function ClosedWallet({ account }) {
 }
 
 export function Wallet({ account }) {
+  const isDesktop = useIsDesktop();
   const positions = usePositions(account.id);
   return (
     <ScrollBody onRefresh={() => refreshAccount(account.id)}>
-      <ProviderBanner />
+      {!(isDesktop && account.crypto_enabled) && <ProviderBanner />}
       {account.crypto_enabled ? (
         <QueryView query={positions}>{() => <OpenWallet account={account} />}</QueryView>
       ) : (

@@ -14,7 +14,7 @@ export function WalletScreen(props) {
     </Row>
   );
   return (
-    <Screen title={t('title')} header={header} width="broad" scroll={false}>
+    <Screen title={t('title')} header={header} width="wide" scroll={false}>
       <WithAccount realOnly>{account => <Wallet account={account} />}</WithAccount>
     </Screen>
   );

@@ -112,6 +112,7 @@ export const strings = {
     addSimilar: 'Add a similar fund',
     empty: 'Compare up to four funds',
     emptyHint: 'See fees, returns and shared holdings side by side, from either market.',
+    unknown: 'Not available: {{fields}}',
     datesDiffer: 'Figures of different dates or currencies are not like for like.',
     growth: 'Growth of 10,000',
     growthLabel: 'Growth of 10,000 in {{symbols}}',

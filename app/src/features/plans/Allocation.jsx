@@ -110,7 +110,18 @@ export function Allocation({ source, currency }) {
             leading={<InstrumentAvatar symbol={position.symbol} />}
             title={position.symbol}
             badge={position.state === 'delisted' && <Badge title={t('allocation.delisted')} tone="loss" />}
-            subtitle={position.name}
+            subtitle={
+              <>
+                <Text variant="small" tone="muted" numberOfLines={1}>
+                  {position.name}
+                </Text>
+                {isInvested && (
+                  <Text variant="small" numeric>
+                    {mask(formatMoney(position.value, currency))}
+                  </Text>
+                )}
+              </>
+            }
             value={
               <Row gap={6}>
                 <Dot color={seriesColor(colors, index)} />
@@ -119,14 +130,7 @@ export function Allocation({ source, currency }) {
                 </Text>
               </Row>
             }
-            valueHint={
-              isInvested
-                ? t('allocation.now', {
-                    pct: formatDecimal(position.actual_pct, 1),
-                    value: mask(formatMoney(position.value, currency)),
-                  })
-                : undefined
-            }
+            valueHint={isInvested ? t('allocation.now', { pct: formatDecimal(position.actual_pct, 1) }) : undefined}
             onPress={() => openPath(instrumentPath(position.symbol))}
           />
         ))}

@@ -2,6 +2,7 @@ import { formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, EndlessList, Icon, ListRow, QueryView, Row, Screen, Stack, Tabs, Text } from '../../shared';
+import { space } from '../../theme';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
 import { NoAccount } from '../accounts/NoAccount';
 import { useCurrentAccount } from '../accounts/queries';
@@ -86,9 +87,16 @@ export function InvestScreen({ route, navigation }) {
   return (
     <Screen
       inTab
+      width="wide"
       scroll={false}
       header={
-        <Tabs label={t('tab')} options={options} value={tab} onChange={value => navigation.setParams({ tab: value })} />
+        <Tabs
+          label={t('tab')}
+          options={options}
+          value={tab}
+          onChange={value => navigation.setParams({ tab: value })}
+          style={{ marginTop: space.sm }}
+        />
       }
     >
       <Row padded>

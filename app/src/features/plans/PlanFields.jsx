@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import {
   Button,
+  Columns,
   DateField,
   fieldProps,
   Panel,
@@ -17,7 +18,6 @@ import {
 } from '../../shared';
 import { space } from '../../theme';
 import { AmountField, CurrencyChoice } from '../cash/AmountField';
-import { Columns } from './Columns';
 import { formatRunDay } from './labels';
 import { LegsEditor } from './LegsEditor';
 
@@ -52,48 +52,42 @@ export function PlanFields({ form, isNew, today, calendar }) {
   const { currency, end_date: endDate } = form.values;
   const frequencies = FREQUENCIES.map(value => ({ value, label: t(`frequency.${value}`) }));
   return (
-    <Columns
-      first={
-        <>
-          <LegsEditor form={form} field="pct" />
-          <Switch
-            label={t('form.keepToTargets')}
-            hint={t('form.keepToTargetsHint')}
-            {...fieldProps(form, 'keep_to_targets')}
+    <Columns>
+      <>
+        <LegsEditor form={form} field="pct" />
+        <Switch
+          label={t('form.keepToTargets')}
+          hint={t('form.keepToTargetsHint')}
+          {...fieldProps(form, 'keep_to_targets')}
+        />
+        <Section title={t('form.howMuch')} gap={space.lg}>
+          <AmountField
+            form={form}
+            currency={currency}
+            label={t('form.amount')}
+            hint={t('form.amountHint', { currency, least: MIN_AMOUNT })}
           />
-          <Section title={t('form.howMuch')} gap={space.lg}>
-            <AmountField
-              form={form}
-              currency={currency}
-              label={t('form.amount')}
-              hint={t('form.amountHint', { currency, least: MIN_AMOUNT })}
-            />
-            {isNew && <CurrencyChoice label={t('form.payIn')} {...fieldProps(form, 'currency')} />}
-          </Section>
-        </>
-      }
-      second={
-        <Section title={t('form.when')} gap={space.lg}>
-          <Segmented label={t('form.frequency')} options={frequencies} {...fieldProps(form, 'frequency')} />
-          <DateField
-            label={t('form.start')}
-            hint={t('form.startHint')}
-            min={isNew ? today : undefined}
-            {...fieldProps(form, 'start_date')}
-          />
-          <PaydayHelper form={form} today={today} calendar={calendar} />
-          <DateField label={t('form.end')} hint={t('form.endHint')} min={today} {...fieldProps(form, 'end_date')} />
-          {Boolean(endDate) && (
-            <TextLink title={t('form.clearEnd')} onPress={() => form.setFieldValue('end_date', '')} />
-          )}
-          <TextField
-            label={t('form.name')}
-            placeholder={t('form.nameExample')}
-            maxLength={MAX_NAME_LENGTH}
-            {...fieldProps(form, 'name')}
-          />
+          {isNew && <CurrencyChoice label={t('form.payIn')} {...fieldProps(form, 'currency')} />}
         </Section>
-      }
-    />
+      </>
+      <Section title={t('form.when')} gap={space.lg}>
+        <Segmented label={t('form.frequency')} options={frequencies} {...fieldProps(form, 'frequency')} />
+        <DateField
+          label={t('form.start')}
+          hint={t('form.startHint')}
+          min={isNew ? today : undefined}
+          {...fieldProps(form, 'start_date')}
+        />
+        <PaydayHelper form={form} today={today} calendar={calendar} />
+        <DateField label={t('form.end')} hint={t('form.endHint')} min={today} {...fieldProps(form, 'end_date')} />
+        {Boolean(endDate) && <TextLink title={t('form.clearEnd')} onPress={() => form.setFieldValue('end_date', '')} />}
+        <TextField
+          label={t('form.name')}
+          placeholder={t('form.nameExample')}
+          maxLength={MAX_NAME_LENGTH}
+          {...fieldProps(form, 'name')}
+        />
+      </Section>
+    </Columns>
   );
 }

@@ -15,12 +15,22 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks';
 import { goBack } from '../../navigation';
 import { api } from '../../services/api';
-import { AdviceNotice, Banner, BigFigure, QueryView, Screen, Section, showToast, Stack, Text } from '../../shared';
+import {
+  AdviceNotice,
+  Banner,
+  BigFigure,
+  Columns,
+  QueryView,
+  Screen,
+  Section,
+  showToast,
+  Stack,
+  Text,
+} from '../../shared';
 import { useApproval } from '../approval/useApproval';
 import { remember, showSaved } from '../cash/queries';
 import { SubmitFooter } from '../cash/SubmitFooter';
 import { useMoneyForm } from '../cash/useMoneyForm';
-import { Columns } from './Columns';
 import { FundingGuide } from './FundingGuide';
 import { planName } from './labels';
 import { legPaths, legsProblem } from './LegsEditor';
@@ -55,34 +65,26 @@ function Review({ account, terms, preview, now }) {
     terms.keep_to_targets && t('keepsToTargets'),
   ];
   return (
-    <Columns
-      first={
-        <>
-          <Stack gap={2}>
-            <Text variant="heading">{planName(t, terms)}</Text>
-            <BigFigure value={formatAmount(terms.amount)} unit={terms.currency} />
-            <Text tone="muted">{summary.filter(Boolean).join(' · ')}</Text>
-          </Stack>
-          {startsAtOnce && <Banner icon="clock-fast" message={t('review.atOnce')} />}
-          <ShortfallBanner accountId={account.id} plan={preview} />
-          <RunPreview title={t('review.nextRun')} preview={preview} carries />
-          <MixFacts preview={preview} />
-        </>
-      }
-      second={
-        <>
-          <Section
-            title={t('review.dates')}
-            trailing={t(`review.runTime.${leadMarket(marketsOf(terms.legs))}`)}
-            gap={0}
-          >
-            {first ? <UpcomingDates upcoming={preview.upcoming} /> : <Text tone="muted">{t('upcoming.none')}</Text>}
-          </Section>
-          <FundingGuide accountId={account.id} plan={terms} />
-          <AdviceNotice />
-        </>
-      }
-    />
+    <Columns>
+      <>
+        <Stack gap={2}>
+          <Text variant="heading">{planName(t, terms)}</Text>
+          <BigFigure value={formatAmount(terms.amount)} unit={terms.currency} />
+          <Text tone="muted">{summary.filter(Boolean).join(' · ')}</Text>
+        </Stack>
+        {startsAtOnce && <Banner icon="clock-fast" message={t('review.atOnce')} />}
+        <ShortfallBanner accountId={account.id} plan={preview} />
+        <RunPreview title={t('review.nextRun')} preview={preview} carries />
+        <MixFacts preview={preview} />
+      </>
+      <>
+        <Section title={t('review.dates')} trailing={t(`review.runTime.${leadMarket(marketsOf(terms.legs))}`)} gap={0}>
+          {first ? <UpcomingDates upcoming={preview.upcoming} /> : <Text tone="muted">{t('upcoming.none')}</Text>}
+        </Section>
+        <FundingGuide accountId={account.id} plan={terms} />
+        <AdviceNotice />
+      </>
+    </Columns>
   );
 }
 

@@ -8,6 +8,7 @@ import {
   AdviceNotice,
   Bleed,
   Button,
+  Columns,
   EmptyState,
   Panel,
   QueryView,
@@ -23,7 +24,6 @@ import { useMask } from '../accounts/masking';
 import { useAccountOf } from '../cash/queries';
 import { FOOTER_WIDTH } from '../cash/SubmitFooter';
 import { Allocation, SourceHeading } from './Allocation';
-import { Columns } from './Columns';
 import { DeleteButton } from './DeleteButton';
 import { FundingGuide } from './FundingGuide';
 import { Growth } from './Growth';
@@ -46,7 +46,12 @@ export function PlanScreen({ route }) {
       footer={plan && <MainActions plan={plan} />}
     >
       <QueryView query={query}>
-        {() => <Columns first={<Overview plan={plan} />} second={<History plan={plan} />} />}
+        {() => (
+          <Columns>
+            <Overview plan={plan} />
+            <History plan={plan} />
+          </Columns>
+        )}
       </QueryView>
     </Screen>
   );

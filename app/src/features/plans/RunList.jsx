@@ -3,9 +3,24 @@ import { formatMoney } from '@brolga/core/format';
 import { sum } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
-import { Badge, Bleed, Button, EmptyState, ListRow, ListSkeleton, QueryView } from '../../shared';
+import {
+  Badge,
+  Bleed,
+  Button,
+  EmptyState,
+  itemsOf,
+  ListRow,
+  ListSkeleton,
+  QueryView,
+  Section,
+  TextLink,
+} from '../../shared';
+import { useAccountList } from '../cash/queries';
 import { runStatus } from './labels';
 import { useRunsOf } from './queries';
+
+const RECENT = 6;
+const SOURCE_IDS = { plans: 'plan_id', baskets: 'basket_id' };
 
 /** `named` is for a list that mixes the runs of several plans and baskets. */
 export function RunRow({ run, named }) {
@@ -56,5 +71,25 @@ export function RunList({ kind, source, empty }) {
         />
       )}
     </>
+  );
+}
+
+/** The latest runs of an account's plans, or of its baskets. The History tab has them all. */
+export function RecentRuns({ account, kind }) {
+  const { t } = useTranslation('plans', { keyPrefix: 'history' });
+  const runs = itemsOf(useAccountList(account.id, 'runs').data).filter(run => run[SOURCE_IDS[kind]]);
+  if (runs.length === 0) return null;
+  return (
+    <Section
+      title={t(`recent.${kind}`)}
+      trailing={<TextLink title={t('all')} icon="arrow-right" onPress={() => openPath('/invest?tab=history')} />}
+      gap={0}
+    >
+      <Bleed>
+        {runs.slice(0, RECENT).map(run => (
+          <RunRow key={run.id} run={run} named />
+        ))}
+      </Bleed>
+    </Section>
   );
 }

@@ -7,6 +7,7 @@ import {
   AllocationBar,
   Badge,
   Button,
+  Columns,
   EmptyState,
   Panel,
   QueryView,
@@ -15,10 +16,13 @@ import {
   Stack,
   Text,
 } from '../../shared';
-import { space } from '../../theme';
+import { contentWidths, space, useIsDesktop } from '../../theme';
 import { useIsMasked, useMask } from '../accounts/masking';
 import { useAccountQuery } from '../cash/queries';
 import { Gain, targetParts } from './Allocation';
+import { RecentRuns } from './RunList';
+
+const INTRO_WIDTH = { width: '100%', maxWidth: contentWidths.narrow, alignSelf: 'center' };
 
 function SourceCard({ kind, source, title, badge, caption, note }) {
   const mask = useMask();
@@ -54,11 +58,12 @@ function SourceCard({ kind, source, title, badge, caption, note }) {
 export function SourceList({ kind, account, icon, describe, intro }) {
   const { t } = useTranslation(kind);
   const query = useAccountQuery(account.id, kind);
+  const isDesktop = useIsDesktop();
   const create = { title: t('create'), onPress: () => openPath(`/${kind}/new`) };
   const empty = (
     <>
       <EmptyState icon={icon} title={t('none.title')} message={t('none.message')} action={create} />
-      {intro}
+      <Stack style={INTRO_WIDTH}>{intro}</Stack>
     </>
   );
   return (
@@ -66,10 +71,16 @@ export function SourceList({ kind, account, icon, describe, intro }) {
       <QueryView query={query} empty={empty}>
         {({ items }) => (
           <>
-            {items.map(source => (
-              <SourceCard key={source.id} kind={kind} source={source} {...describe(source)} />
-            ))}
-            <Button icon="plus" {...create} />
+            <Columns>
+              <Stack gap={space.md}>
+                {items.map(source => (
+                  <SourceCard key={source.id} kind={kind} source={source} {...describe(source)} />
+                ))}
+                <Button icon="plus" {...create} />
+                {isDesktop && intro}
+              </Stack>
+              <RecentRuns account={account} kind={kind} />
+            </Columns>
             <AdviceNotice />
           </>
         )}

@@ -19,6 +19,8 @@ export const strings = {
     },
   },
   history: {
+    recent: { plans: 'Recent runs', baskets: 'Recent investments' },
+    all: 'See all',
     none: 'Nothing here yet',
     noneHint: 'Every run of a plan or basket is kept here, even after you delete it.',
   },
@@ -200,7 +202,7 @@ export const strings = {
     target: 'Target',
     actual: 'Actual',
     targetAndActual: 'Target / actual',
-    now: '{{value}} · {{pct}}%',
+    now: '{{pct}}% now',
     delisted: 'Delisted',
     of: { etf_one: 'ETF', etf_other: 'ETFs', share_one: 'share', share_other: 'shares', mixed_other: 'holdings' },
   },

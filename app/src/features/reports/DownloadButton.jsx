@@ -1,5 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
 import { downloadFile } from '../../services/api/download';
 import { Button, showToast } from '../../shared';
 
@@ -14,10 +15,12 @@ export function useDownload() {
 
 export function DownloadButton({ path, filename, ...button }) {
   const download = useDownload();
+  const isOffline = useIsOffline();
   return (
     <Button
       icon="tray-arrow-down"
       {...button}
+      disabled={isOffline}
       loading={download.isPending}
       onPress={() => download.mutate({ path, filename })}
     />

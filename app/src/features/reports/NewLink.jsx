@@ -1,6 +1,7 @@
 import { LINK_DAYS, reportLinkSchema, reportLinkSubject } from '@brolga/core/reports/inputs';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
 import { copyText } from '../../services/device/clipboard';
 import { Banner, Button, fieldProps, Panel, Row, Segmented, showToast, Stack, Text, TextField } from '../../shared';
 import { space } from '../../theme';
@@ -10,6 +11,7 @@ import { changeAccount } from './queries';
 
 function LinkForm({ account, onMade }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
+  const isOffline = useIsOffline();
   const approve = useApproval();
   const form = useRequestForm({
     initialValues: { label: '', days: LINK_DAYS[1] },
@@ -35,7 +37,13 @@ function LinkForm({ account, onMade }) {
         {...fieldProps(form, 'days')}
       />
       {Boolean(form.status) && <Banner tone="error" message={form.status} />}
-      <Button title={t('create')} icon="link-variant" loading={form.isSubmitting} onPress={form.submitForm} />
+      <Button
+        title={t('create')}
+        icon="link-variant"
+        disabled={isOffline}
+        loading={form.isSubmitting}
+        onPress={form.submitForm}
+      />
     </Stack>
   );
 }

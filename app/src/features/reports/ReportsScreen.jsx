@@ -3,16 +3,18 @@ import { firstDayOf, formatYear, lastDayOf } from '@brolga/core/tax/years';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, DateField, Divider, PageSkeleton, QueryView, Row, Screen, Segmented, Stack, Tabs } from '../../shared';
-import { space } from '../../theme';
+import { space, useIsDesktop } from '../../theme';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
 import { useLinkedAccount } from '../accounts/useLinkedAccount';
 import { WithAccount } from '../accounts/WithAccount';
 import { DownloadButton } from './DownloadButton';
 import { GainsReport } from './GainsReport';
+import { ShareRow } from './parts';
 import { reportFile, useAccountData } from './queries';
 import { ValuationReport } from './ValuationReport';
 import { YearEndReport } from './YearEndReport';
 
+const SIDEBAR = { width: 340, paddingTop: space.sm };
 const REPORTS = [
   { name: 'year-end', View: YearEndReport, formats: ['zip'] },
   { name: 'capital-gains', View: GainsReport, formats: ['csv', 'pdf'] },
@@ -41,6 +43,7 @@ function DayChoice({ value, min, max, onChange }) {
 
 function Report({ account, report: { name, View, formats, isOfOneDay }, calendar: { years, today }, chosen, choose }) {
   const { t } = useTranslation('reports');
+  const isDesktop = useIsDesktop();
   // The last completed year is the one that an accountant asks for.
   const year = years.find(each => String(each) === chosen.year) ?? years[1] ?? years[0];
   const scope = SCOPES.find(each => each === chosen.scope) ?? SCOPES[0];
@@ -72,20 +75,36 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
     </Stack>
   );
 
+  const downloads = formats.map(format => (
+    <DownloadButton
+      key={format}
+      title={t(`download.${format}`)}
+      variant={format === 'csv' ? 'secondary' : 'primary'}
+      grow={!isDesktop}
+      {...reportFile(account, name, format, params)}
+    />
+  ));
+
+  if (isDesktop) {
+    return (
+      <Row grow gap={0} align="stretch" style={{ paddingTop: space.sm }}>
+        <Stack padded gap={space.lg} style={SIDEBAR}>
+          {controls}
+          <Stack gap={space.sm}>{downloads}</Stack>
+          <ShareRow />
+        </Stack>
+        <Stack grow>
+          <View account={account} params={params} />
+        </Stack>
+      </Row>
+    );
+  }
   return (
     <>
       <View account={account} params={params} controls={controls} />
       <Divider />
       <Row padded style={{ paddingVertical: space.md }}>
-        {formats.map(format => (
-          <DownloadButton
-            key={format}
-            title={t(`download.${format}`)}
-            variant={format === 'csv' ? 'secondary' : 'primary'}
-            grow
-            {...reportFile(account, name, format, params)}
-          />
-        ))}
+        {downloads}
       </Row>
     </>
   );
@@ -118,7 +137,7 @@ export function ReportsScreen({ route, navigation }) {
     </>
   );
   return (
-    <Screen title={t('title')} header={header} scroll={false}>
+    <Screen title={t('title')} header={header} width="wide" scroll={false}>
       <WithAccount realOnly>
         {account => (
           <AccountReports

@@ -3,10 +3,10 @@ import { formatAmount, formatDecimal, formatQty, formatSigned } from '@brolga/co
 import { tickerOf } from '@brolga/core/instruments/symbols';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
-import { Badge, Bleed, ListRow, Panel, QueryView, ScrollBody, Text, ValueRow } from '../../shared';
+import { Badge, Panel, QueryView, ScrollBody, Text, ValueRow } from '../../shared';
+import { useIsDesktop } from '../../theme';
 import { GainTotals } from './GainsReport';
-import { AudRow, SmallPrint, UnfinishedYear } from './parts';
+import { AudRow, ShareRow, SmallPrint, UnfinishedYear } from './parts';
 import { useReport } from './queries';
 
 /** One asset's closing balance, over the sum that leads to it from the opening one. */
@@ -26,6 +26,7 @@ function ReconciledLine({ label, format, line: { asset, opening, closing, ...flo
 
 function YearEnd({ report }) {
   const { t } = useTranslation('reports', { keyPrefix: 'pack' });
+  const isDesktop = useIsDesktop();
   const income = Object.entries(report.income).filter(([, amount]) => amount === null || !dec(amount).eq(0));
   return (
     <>
@@ -39,15 +40,7 @@ function YearEnd({ report }) {
         ))}
         <ValueRow label={t('transactions')} value={formatDecimal(report.transaction_count, 0)} />
       </Panel>
-      <Bleed>
-        <ListRow
-          icon="link-variant"
-          title={t('share')}
-          subtitle={t('shareHint')}
-          chevron
-          onPress={() => openPath('/reports/links')}
-        />
-      </Bleed>
+      {!isDesktop && <ShareRow />}
       <GainTotals title={t('gains')} gains={report.gains} />
       {income.length > 0 && (
         <Panel title={t('income.title')}>

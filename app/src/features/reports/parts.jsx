@@ -1,6 +1,7 @@
 import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { Banner, Stack, Text, ValueRow } from '../../shared';
+import { openPath } from '../../navigation';
+import { Banner, Bleed, ListRow, Stack, Text, ValueRow } from '../../shared';
 import { space } from '../../theme';
 import { useEntitiesStatement } from '../crypto/entities';
 
@@ -19,6 +20,21 @@ export function AudRow({ amount, ...row }) {
 export function UnfinishedYear({ report }) {
   const { t } = useTranslation('reports');
   return !report.is_year_complete && <Banner icon="clock-outline" message={t('unfinishedYear')} />;
+}
+
+export function ShareRow() {
+  const { t } = useTranslation('reports', { keyPrefix: 'pack' });
+  return (
+    <Bleed>
+      <ListRow
+        icon="link-variant"
+        title={t('share')}
+        subtitle={t('shareHint')}
+        chevron
+        onPress={() => openPath('/reports/links')}
+      />
+    </Bleed>
+  );
 }
 
 export function SmallPrint({ notes = [], padded }) {

@@ -2,9 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { formatFullMoment } from '../../kit';
 import { ListPage, titled } from '../../parts';
 
+function inWords(value) {
+  if (Array.isArray(value)) return value.map(inWords).join(', ');
+  return typeof value === 'object' ? JSON.stringify(value) : value;
+}
+
 const describe = detail =>
   Object.entries(detail)
-    .map(([name, value]) => `${name}: ${typeof value === 'object' ? JSON.stringify(value) : value}`)
+    .map(([name, value]) => `${name}: ${inWords(value)}`)
     .join(' · ');
 
 export function LogPage() {

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { FIGURE_SORTS } from '@brolga/core/catalogue/filters';
 import { formatQty } from '@brolga/core/format';
 import { Badge, Banner, EndlessList, Row, Stack, Text } from '../../../shared';
@@ -6,18 +7,23 @@ import { space } from '../../../theme';
 import { PriceRow } from '../../instrument/PriceRow';
 import { fieldText } from '../wording';
 import { FundName } from './FundName';
+import { FundTiles } from './FundTiles';
 import { WhileVisible } from './visibleRows';
 
 const FEE = 'expense_ratio_pct';
+const TALL_ENOUGH_FOR_TILES = 760;
 
 /** The phone's list. Each row's badge is the figure being sorted by, or else the fee. */
 export function FundList({ query, choices, list, isNarrowed }) {
   const { t } = useTranslation('etfs');
   const field = FIGURE_SORTS.find(figure => choices.sort?.endsWith(figure)) ?? FEE;
+  const { height, fontScale } = useWindowDimensions();
+  const hasRoom = height / fontScale >= TALL_ENOUGH_FOR_TILES;
   const count = query.data?.total;
 
   const header = (
     <Stack padded gap={space.sm} style={{ paddingTop: space.xs }}>
+      {hasRoom && !isNarrowed && !choices.sort && count > 0 && <FundTiles funds={query.data.items} />}
       {!isNarrowed && <Banner icon="tag-outline" title={t('browse.zeroBrokerage')} message={t('browse.otherFees')} />}
       {count > 0 && (
         <Row>

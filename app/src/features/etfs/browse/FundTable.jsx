@@ -25,7 +25,9 @@ const FIGURES = [
   'return_5y_pct',
   'holdings_count',
 ];
-const ONLY_WITH_ROOM = ['return_3y_pct', 'return_5y_pct'];
+// Shown only with room, and if one of the first rows has them, so that columns stay put while the list scrolls.
+const OPTIONAL = ['return_3y_pct', 'return_5y_pct'];
+const FIRST_ROWS = 20;
 
 function FundCell({ fund }) {
   const { t } = useTranslation('etfs');
@@ -46,6 +48,10 @@ export function FundTable({ query, choices, list }) {
   const toggle = symbol => setPicked(toggled(picked, symbol));
   const count = query.data?.total;
 
+  const isWorthAColumn = field =>
+    !OPTIONAL.includes(field) ||
+    choices.sort?.endsWith(field) ||
+    (hasRoom && query.data?.items.slice(0, FIRST_ROWS).some(fund => fund[field] !== null));
   const figureColumn = field => ({
     key: field,
     title: t(`columns.${field}`),
@@ -83,9 +89,7 @@ export function FundTable({ query, choices, list }) {
         </WhileVisible>
       ),
     },
-    ...FIGURES.filter(field => hasRoom || !ONLY_WITH_ROOM.includes(field) || choices.sort?.endsWith(field)).map(
-      figureColumn,
-    ),
+    ...FIGURES.filter(isWorthAColumn).map(figureColumn),
     { key: 'compare', title: t('compare.action'), width: 56, align: 'right', action: true, render: pickBox },
   ];
 

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
-import { AdviceNotice, Chip, EmptyState, Icon, QueryView, Row, Screen, Section, Stack } from '../../../shared';
+import { AdviceNotice, Chip, Columns, EmptyState, Icon, QueryView, Row, Screen, Section, Stack } from '../../../shared';
 import { space } from '../../../theme';
 import { InstrumentPicker } from '../../instrument/InstrumentPicker';
-import { Columns } from '../Columns';
 import { SimilarRows } from '../fund/SimilarFunds';
 import { useComparison, useFund } from '../queries';
 import { FeeComparison } from './FeeComparison';
@@ -29,7 +28,7 @@ function Comparison({ symbols }) {
       {({ funds, overlaps }) => (
         <Stack gap={space.xl}>
           <FigureGrid funds={funds} />
-          <Columns>
+          <Columns gap={space.xl}>
             <GrowthChart funds={funds} />
             <FeeComparison funds={funds} />
           </Columns>

@@ -52,6 +52,8 @@ export function FigureGrid({ funds }) {
   const styles = useStyles();
   const isDesktop = useIsDesktop();
   const footnotes = useFootnotes(FIELDS.flatMap(field => funds.map(fund => fund.sources[field])));
+  const known = FIELDS.filter(field => funds.some(fund => fund[field] !== null));
+  const unknown = FIELDS.filter(field => !known.includes(field)).map(field => t(`fields.${field}`).toLowerCase());
   const variant = isDesktop || funds.length < 4 ? 'label' : 'small';
 
   const heading = (fund, index) => (
@@ -83,10 +85,15 @@ export function FigureGrid({ funds }) {
     <Stack gap={space.md}>
       <View>
         <GridRow funds={funds} cell={heading} />
-        {FIELDS.map(field => (
+        {known.map(field => (
           <GridRow key={field} label={t(`fields.${field}`)} funds={funds} cell={fund => figure(fund, field)} />
         ))}
       </View>
+      {unknown.length > 0 && (
+        <Text variant="small" tone="muted">
+          {t('compare.unknown', { fields: unknown.join(', ') })}
+        </Text>
+      )}
       <SourceNotes footnotes={footnotes} />
       <SmallPrint>{`${t('compare.datesDiffer')} ${t('pastReturns')}`}</SmallPrint>
     </Stack>

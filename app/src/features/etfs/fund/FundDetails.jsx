@@ -1,6 +1,5 @@
-import { QueryView, Stack } from '../../../shared';
+import { Columns, QueryView, Stack } from '../../../shared';
 import { space } from '../../../theme';
-import { Columns } from '../Columns';
 import { useFund } from '../queries';
 import { AccountOverlap } from './AccountOverlap';
 import { Composition } from './Composition';
@@ -16,11 +15,11 @@ export function FundDetails({ instrument, account }) {
       {fund => (
         <Stack gap={space.xl}>
           {account && <AccountOverlap account={account} symbol={fund.symbol} />}
-          <Columns>
+          <Columns gap={space.xl}>
             <Composition fund={fund} field="top_holdings" />
             <Composition fund={fund} field="top_sectors" />
           </Columns>
-          <Columns>
+          <Columns gap={space.xl}>
             <Figures fund={fund} />
             <About fund={fund} />
           </Columns>

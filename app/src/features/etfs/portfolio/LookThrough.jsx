@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatMoney, formatQty } from '@brolga/core/format';
-import { ListSkeleton, QueryView, Section, Segmented, Sheet, Stack, Text, TextLink } from '../../../shared';
+import { Columns, ListSkeleton, QueryView, Section, Segmented, Sheet, Stack, Text, TextLink } from '../../../shared';
 import { space, useIsDesktop } from '../../../theme';
 import { useMask } from '../../accounts/masking';
-import { Columns } from '../Columns';
 import { useLookThrough } from '../queries';
 import { SmallPrint } from '../SmallPrint';
 import { WeightBars } from '../WeightBars';
@@ -53,7 +52,7 @@ function Breakdowns({ data }) {
   const [view, setView] = useState(VIEWS[0]);
   if (useIsDesktop()) {
     return (
-      <Columns>
+      <Columns gap={space.xl}>
         {VIEWS.map(each => (
           <Stack key={each} gap={space.md}>
             <Text weight="semibold">{t(`lookThrough.${each}`)}</Text>
