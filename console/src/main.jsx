@@ -1,3 +1,4 @@
+import '../../app/web/withoutEval';
 import { QueryClientProvider } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { createRoot } from 'react-dom/client';

@@ -1,7 +1,13 @@
+import fs from 'node:fs';
+import { createApplicant } from '../../dev/onboarding/applicant.js';
+import { PEOPLE } from '../../dev/onboarding/forms.js';
+import { acquireBelongings } from '../support/belongings.js';
 import { mailedCode } from '../support/mailedCode.js';
 import { openConsole, signedInReviewer } from '../support/reviewer.js';
+import { accepted } from '../support/sandbox.js';
 import { button, next, textbox } from './support/applying.js';
 import { DESKTOP, expect, test } from './support/fixtures.js';
+import { faultsOn } from './support/pageFaults.js';
 
 test.use({ viewport: DESKTOP });
 
@@ -63,4 +69,44 @@ test('a reviewer halts and resumes an instrument, records and withdraws a split,
   await act(page, button(page, 'Resolve').last(), 'Resolve', { 'What was done': 'The broker withdrew it' });
   await page.getByRole('radio', { name: 'Resolved' }).click();
   await expect(page.getByRole('main')).toContainText('The broker withdrew it');
+});
+
+/** Read from the features' manifests, so that a new page is scanned without being listed here. */
+function consolePaths(ids) {
+  const features = new URL('../../console/src/features/', import.meta.url);
+  return fs
+    .readdirSync(features, { withFileTypes: true })
+    .filter(entry => entry.isDirectory())
+    .flatMap(({ name }) => [
+      ...fs.readFileSync(new URL(`${name}/index.js`, features), 'utf8').matchAll(/path: '(.+?)'/g),
+    ])
+    .map(([, path]) => `/console${path.replace(/(\w+)\/:id/, (_, thing) => `${thing}/${ids[thing]}`)}`);
+}
+
+test('every console page is accessible, fits the window and has all its words, in both themes', async ({
+  page,
+  brolga,
+}) => {
+  test.slow();
+  await page.goto('/console/');
+  expect(await faultsOn(page, ['/console/'])).toEqual([]);
+
+  const applicant = await createApplicant(brolga, Object.values(PEOPLE)[0]);
+  await applicant.apply('identity');
+  const application = await applicant.apply('smsf');
+  const ann = await brolga.investor({ cash: { AUD: '5000', USD: '5000' } });
+  const bankAccount = (await acquireBelongings(brolga, ann))['bank-accounts'];
+  const reviewer = await openConsole(page, brolga);
+  accepted(await reviewer.run('verify-bank-account', { id: bankAccount }));
+  const withdrawal = { bank_account_id: bankAccount, amount: '100', approval: ann.approval };
+  accepted(await ann.post(`/accounts/${ann.account_id}/withdrawals`, withdrawal));
+  const batch = accepted(await reviewer.run('batch-payments', { currency: 'AUD' }));
+
+  const paths = consolePaths({ cases: application.id, customers: ann.user_id, batches: batch.subject });
+  expect(paths).toContain(`/console/cases/${application.id}`);
+  expect(paths.join()).not.toContain('undefined');
+  for (const colorScheme of ['light', 'dark']) {
+    await page.emulateMedia({ colorScheme });
+    expect(await faultsOn(page, paths), colorScheme).toEqual([]);
+  }
 });

@@ -9,6 +9,7 @@ export default {
     {
       name: 'CompareFunds',
       path: '/compare',
+      section: 'markets',
       title: 'etfs:compare.title',
       component: lazyNamed(() => import('./compare/CompareScreen'), 'CompareScreen'),
     },
