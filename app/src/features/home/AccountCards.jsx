@@ -20,7 +20,7 @@ function CardFigures({ account }) {
         {mask(formatAmount(valuation.total_value))}
       </Text>
       {account.state === 'active' ? (
-        <Row>
+        <Row justify="space-between">
           <Change percent={valuation.day_change_pct} />
           <Sparkline values={[...past, valuation].map(day => day.total_value)} height={18} style={styles.trend} />
         </Row>
@@ -63,7 +63,7 @@ export function AccountCards() {
           selected={account === current}
           onPress={() => select(account.id)}
           gap={2}
-          style={styles.card}
+          style={[styles.card, isDesktop && styles.wideCard]}
         >
           <Text variant="small" tone="muted" numberOfLines={1}>
             {account.name}
@@ -93,6 +93,7 @@ export function AccountCards() {
 
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  trend: { flex: 1, minWidth: 32 },
+  wideCard: { flexBasis: 180 },
+  trend: { flex: 1, minWidth: 32, maxWidth: 96 },
   card: { flexGrow: 1, minWidth: 112, paddingHorizontal: 10, paddingVertical: space.sm },
 });

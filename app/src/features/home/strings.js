@@ -11,7 +11,7 @@ export const strings = {
   allHoldings: 'See all',
   accounts: 'Accounts',
   allAccounts: 'All accounts',
-  cardKey: 'Today’s change, 30 days of value',
+  cardKey: 'Lines show the last 30 days',
   simulated: {
     title: 'Prices and trades are simulated',
     action: 'Sandbox controls',

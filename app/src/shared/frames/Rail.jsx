@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { makeStyles, sizes, space } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Logo } from '../basics/Logo';
@@ -6,15 +6,18 @@ import { Text } from '../basics/Text';
 import { Tappable } from '../buttons/Tappable';
 import { Badge } from '../content/badges';
 
+const HEIGHT_FOR_ROOMY_ITEMS = 800;
+
 export function RailItem({ icon, title, selected, count, onPress }) {
   const styles = useStyles();
+  const isTight = useWindowDimensions().height < HEIGHT_FOR_ROOMY_ITEMS;
   const tone = selected ? 'text' : 'muted';
   return (
     <Tappable
       aria-current={selected ? 'page' : undefined}
       highlight={!selected}
       onPress={onPress}
-      style={[styles.item, selected && styles.selected]}
+      style={[styles.item, isTight && styles.tight, selected && styles.selected]}
     >
       <Icon name={icon} size={22} tone={tone} />
       <Text variant="caption" weight={selected ? 'semibold' : 'medium'} tone={tone} align="center">
@@ -57,6 +60,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 3,
     borderRadius: 10,
   },
+  tight: { minHeight: 48, marginVertical: 1 },
   selected: { backgroundColor: colors.field },
   count: { position: 'absolute', top: 2, right: 4 },
 }));
