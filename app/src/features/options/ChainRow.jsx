@@ -42,13 +42,13 @@ function ContractCells({ contract, rules, onPress }) {
   return (
     <Tappable
       highlight
-      label={t('contract', { name: contract.name, ...figures })}
       onPress={() => onPress(contract.symbol)}
       style={[styles.side, styles.tall, inTheMoney && styles.inTheMoney]}
     >
       {COLUMNS.map(column => (
         <Text
           key={column}
+          aria-label={t(`spoken.${column}`, { name: contract.name, figure: figures[column] })}
           variant="label"
           weight={TONES[column] && 'semibold'}
           tone={TONES[column]}

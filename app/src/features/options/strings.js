@@ -15,8 +15,13 @@ export const strings = {
     interest: 'Open int.',
     volatility: 'Impl. vol.',
   },
-  contract:
-    '{{name}}. Bid {{bid}}, ask {{ask}}, volume {{volume}}, open interest {{interest}}, implied volatility {{volatility}}',
+  spoken: {
+    bid: '{{name}}. Bid {{figure}},',
+    ask: 'ask {{figure}},',
+    volume: 'volume {{figure}},',
+    interest: 'open interest {{figure}},',
+    volatility: 'implied volatility {{figure}}',
+  },
   none: {
     title: 'No options are listed',
     message: 'Nothing is trading on {{underlying}} right now. Try another US share or ETF.',

@@ -34,7 +34,9 @@ export function Toolbar({ title, subtitle, actions, onBack, children }) {
         )}
       </Stack>
       <Row gap={0} justify="flex-end" style={isCentred && styles.side}>
-        {actions}
+        <Row gap={0} style={isCentred && styles.counterweight}>
+          {actions}
+        </Row>
       </Row>
     </Row>
   );
@@ -44,5 +46,7 @@ const styles = StyleSheet.create({
   bar: { minHeight: sizes.toolbar, paddingRight: 6, paddingVertical: space.xs },
   withoutBack: { paddingLeft: space.gutter },
   side: { flexGrow: 1, minWidth: sizes.touch },
+  // As wide as Back, so that a title without actions is still in the centre.
+  counterweight: { minWidth: sizes.touch - 6 },
   middle: { flexShrink: 1 },
 });
