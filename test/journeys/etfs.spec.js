@@ -60,7 +60,10 @@ test.describe('on desktop', () => {
 
     for (const symbol of ['VOO', 'IVV', 'IVV.AX'])
       await page.getByRole('checkbox', { name: `Compare ${symbol}`, exact: true }).click();
-    await page.getByRole('button', { name: 'Compare 3 funds' }).press('Enter');
+    // The button comes before the rows, which have no end to tab past.
+    await page.getByRole('button', { name: 'Sort by Fund' }).press('Shift+Tab');
+    await expect(page.getByRole('button', { name: 'Compare 3 funds' })).toBeFocused();
+    await page.keyboard.press('Enter');
     await expect(figure(page, 'IVV.AX')).toContainText('AUD 39.93');
     await expect(page.getByRole('img', { name: 'Growth of 10,000 in VOO, IVV, IVV.AX' })).toBeVisible();
     await page.getByRole('button', { name: /VOO and IVV.*At least 36.4%/ }).click();

@@ -104,5 +104,5 @@ test('a basket previews its orders and what is left over, and buys them with one
   await approveWithPassword(page, investor);
   await expect(button(page, /^NDQ.AX/)).toContainText('4 × AUD 50.00');
   await button(page, 'Open the basket').click();
-  await expect(button(page, /^VAS.AX/)).toContainText('AUD 200.00 · 50.0%');
+  await expect(button(page, /^VAS.AX/)).toContainText(/AUD 200.00.*50.0% now/);
 });

@@ -4,7 +4,7 @@ import { useIsOffline } from '../../hooks';
 import { openPath } from '../../navigation';
 import { api } from '../../services/api';
 import { Divider, Panel, Stat, StatRow, Switch, TextLink } from '../../shared';
-import { space } from '../../theme';
+import { space, useHasLargeText } from '../../theme';
 import { useMask } from '../accounts/masking';
 import { useAccountAction } from './queries';
 
@@ -12,6 +12,7 @@ export function YieldPanel({ account }) {
   const { t } = useTranslation('cash');
   const mask = useMask();
   const isOffline = useIsOffline();
+  const inColumns = !useHasLargeText();
   const switching = useAccountAction(account.id, isOn => api.patch(`/accounts/${account.id}`, { yield_enabled: isOn }));
   return (
     <Panel>
@@ -25,9 +26,13 @@ export function YieldPanel({ account }) {
       <Divider />
       {account.cash.map(({ currency, yield_rate_pct: rate, accrued_yield: accrued, paid_yield: paid }) => (
         <StatRow key={currency}>
-          <Stat grow label={t('yield.rate', { currency })} value={t('yield.perYear', { pct: formatPercent(rate) })} />
-          <Stat grow label={t('yield.accrued', { currency })} value={mask(formatDecimal(accrued, 4))} />
-          <Stat grow label={t('yield.paid', { currency })} value={mask(formatAmount(paid))} />
+          <Stat
+            grow={inColumns}
+            label={t('yield.rate', { currency })}
+            value={t('yield.perYear', { pct: formatPercent(rate) })}
+          />
+          <Stat grow={inColumns} label={t('yield.accrued', { currency })} value={mask(formatDecimal(accrued, 4))} />
+          <Stat grow={inColumns} label={t('yield.paid', { currency })} value={mask(formatAmount(paid))} />
         </StatRow>
       ))}
       <TextLink

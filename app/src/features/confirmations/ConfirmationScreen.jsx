@@ -1,11 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
-import { Banner, EmptyState, Panel, QueryView, Screen, Text, ValueRow } from '../../shared';
+import { Banner, EmptyState, Panel, QueryView, Screen, Stat, Text, ValueRow } from '../../shared';
+import { useHasLargeText } from '../../theme';
 import { DownloadButton } from '../reports/DownloadButton';
 import { confirmationPath, useConfirmations } from './queries';
 
 function Confirmation({ orderId, confirmation, latest }) {
   const { t } = useTranslation('confirmations');
+  const hasLargeText = useHasLargeText();
   const openLatest = () => openPath(confirmationPath(orderId, latest.version), { replace: true });
   return (
     <>
@@ -20,9 +22,9 @@ function Confirmation({ orderId, confirmation, latest }) {
       ))}
       {confirmation.sections.map(({ title, rows }) => (
         <Panel key={title} title={title}>
-          {rows.map((row, index) => (
-            <ValueRow key={index} {...row} />
-          ))}
+          {rows.map((row, index) =>
+            hasLargeText ? <Stat key={index} label={row.label} value={row.value} /> : <ValueRow key={index} {...row} />,
+          )}
         </Panel>
       ))}
       <Text variant="caption" tone="muted">

@@ -16,12 +16,13 @@ import {
   ListRow,
   Panel,
   Row,
+  ScrollBody,
   Section,
   Stack,
   Text,
   ValueRow,
 } from '../../shared';
-import { space } from '../../theme';
+import { space, useIsDesktop } from '../../theme';
 import { useMask } from '../accounts/masking';
 import { useLinkedAccount } from '../accounts/useLinkedAccount';
 import { useValuation } from '../accounts/useValuation';
@@ -52,7 +53,6 @@ function Holding({ account, symbol }) {
         <ValueRow label={t('average')} value={`USD ${formatAveragePrice(coin.avg_cost)}`} />
         <ValueRow label={t('last')} value={`USD ${shown(coin.last)}`} />
       </Panel>
-      <Section title={t('parcels')} trailing={t('parcelColumns')} />
     </Stack>
   );
 }
@@ -79,10 +79,13 @@ function ParcelRow({ parcel, account, today }) {
 
 function Coin({ account, symbol }) {
   const { t } = useTranslation('crypto');
+  const isDesktop = useIsDesktop();
   const isOffline = useIsOffline();
   const openTicket = useTicketIn(account);
   const today = sydneyDate(useTradingRules().data?.now ?? new Date());
-  const footer = (
+  const query = useParcels(account, symbol);
+  const holding = <Holding account={account} symbol={symbol} />;
+  const notes = (
     <Stack gap={space.md} padded style={{ paddingVertical: space.sm }}>
       <Text variant="small" tone="muted">
         {t(`coin.discount.${account.type}`)}
@@ -99,28 +102,57 @@ function Coin({ account, symbol }) {
       <AdviceNotice />
     </Stack>
   );
+  const parcels = (
+    <EndlessList
+      query={query}
+      header={
+        <>
+          {!isDesktop && holding}
+          <Section
+            padded
+            title={t('coin.parcels')}
+            trailing={t('coin.parcelColumns')}
+            style={{ paddingTop: space.lg }}
+          />
+        </>
+      }
+      renderItem={parcel => <ParcelRow parcel={parcel} account={account} today={today} />}
+      empty={<EmptyState icon="bitcoin" title={t('coin.none', { ticker: tickerOf(symbol) })} />}
+      footer={!isDesktop && notes}
+    />
+  );
+  const sides = (
+    <Row padded style={{ paddingVertical: space.md }}>
+      {['buy', 'sell'].map(side => (
+        <Button
+          key={side}
+          title={t(`actions.${side}`)}
+          variant={side}
+          disabled={isOffline}
+          grow
+          onPress={() => openTicket(symbol, side)}
+        />
+      ))}
+    </Row>
+  );
+
+  if (isDesktop) {
+    return (
+      <Row grow gap={0} align="stretch">
+        <ScrollBody padded={false} gap={space.xs}>
+          {holding}
+          {sides}
+          {notes}
+        </ScrollBody>
+        <Stack grow>{parcels}</Stack>
+      </Row>
+    );
+  }
   return (
     <>
-      <EndlessList
-        query={useParcels(account, symbol)}
-        header={<Holding account={account} symbol={symbol} />}
-        renderItem={parcel => <ParcelRow parcel={parcel} account={account} today={today} />}
-        empty={<EmptyState icon="bitcoin" title={t('coin.none', { ticker: tickerOf(symbol) })} />}
-        footer={footer}
-      />
+      {parcels}
       <Divider />
-      <Row padded style={{ paddingVertical: space.md }}>
-        {['buy', 'sell'].map(side => (
-          <Button
-            key={side}
-            title={t(`actions.${side}`)}
-            variant={side}
-            disabled={isOffline}
-            grow
-            onPress={() => openTicket(symbol, side)}
-          />
-        ))}
-      </Row>
+      {sides}
     </>
   );
 }
@@ -133,7 +165,7 @@ export function CoinScreen({ route, navigation }) {
     <IconButton icon="chart-line" label={t('coin.chart')} onPress={() => openPath(instrumentPath(symbol))} />
   );
   return (
-    <AccountScreen title={tickerOf(symbol)} actions={chart}>
+    <AccountScreen title={tickerOf(symbol)} actions={chart} width="wide">
       {account => <Coin account={account} symbol={symbol} />}
     </AccountScreen>
   );

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks';
 import { serverUrl } from '../../services/device/build';
 import { WebPage } from '../../services/device/WebPage';
-import { EmptyState, ErrorState, OfflineState, PageSkeleton, Screen } from '../../shared';
+import { Banner, EmptyState, ErrorState, OfflineState, PageSkeleton, Screen, Stack } from '../../shared';
 import { useTheme } from '../../theme';
 import { DISCLOSURE_KINDS } from './queries';
 import { useStanding } from './standing';
@@ -38,8 +38,14 @@ function Document({ kind, title }) {
 export function DocumentScreen({ route }) {
   const { t } = useTranslation('disclosures');
   const { kind } = route.params;
+  const standing = useStanding(kind);
   return (
-    <Screen title={t('title')} subtitle={useStanding(kind)} scroll={false}>
+    <Screen title={t('title')} scroll={false}>
+      {Boolean(standing) && (
+        <Stack padded>
+          <Banner tone="neutral" icon="file-sign" message={standing} />
+        </Stack>
+      )}
       {DISCLOSURE_KINDS.includes(kind) ? (
         <Document kind={kind} title={t(`names.${kind}`)} />
       ) : (

@@ -40,4 +40,4 @@ export const shareText = value => `${formatDecimal(value, 1)}%`;
 
 /** A floor is rounded down, so that "at least" stays true. */
 export const overlapText = (t, value, isPartial) =>
-  isPartial ? t('overlap.atLeast', { share: shareText(roundDown(value, 1)) }) : shareText(value);
+  isPartial ? t('etfs:overlap.atLeast', { share: shareText(roundDown(value, 1)) }) : shareText(value);

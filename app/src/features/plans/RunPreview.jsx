@@ -2,6 +2,7 @@ import { formatDecimal, formatMoney } from '@brolga/core/format';
 import { dec, percentOf } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Banner, Panel, Section, Text, ValueRow } from '../../shared';
+import { overlapText } from '../etfs/wording';
 import { formatShare, legNote } from './labels';
 import { describePurchase, LegOutcome } from './LegOutcome';
 import { RunSums } from './RunSums';
@@ -42,8 +43,9 @@ export function RunPreview({ title, preview, carries }) {
 export function MixFacts({ preview }) {
   const { t } = useTranslation('plans');
   const { pct, known_pct: knownPct } = preview.expense_ratio;
+  // Finding nothing in common among partial holdings says nothing.
   const known = preview.overlaps
-    .filter(pair => pair.overlap_pct !== null)
+    .filter(pair => pair.overlap_pct !== null && !(pair.is_partial && dec(pair.overlap_pct).eq(0)))
     .sort((a, b) => dec(b.overlap_pct).cmp(a.overlap_pct));
   const unknownCount = preview.overlaps.length - known.length;
   const yearly = pct !== null && {
@@ -66,7 +68,7 @@ export function MixFacts({ preview }) {
           <ValueRow
             key={first + second}
             label={t('mix.overlap', { first, second })}
-            value={t(isPartial ? 'mix.atLeast' : 'mix.exactly', { pct: formatDecimal(overlap, 0, 1) })}
+            value={overlapText(t, overlap, isPartial)}
           />
         ))}
       {unknownCount > 0 && (

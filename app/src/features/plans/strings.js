@@ -112,8 +112,6 @@ export const strings = {
     yearly: '{{fee}} a year on {{holding}}',
     partlyKnown: 'Known for {{pct}} of the mix',
     overlap: '{{first}} and {{second}} overlap',
-    atLeast: 'At least {{pct}}%',
-    exactly: '{{pct}}%',
     anyOverlap: 'Overlap between funds',
     otherOverlaps: 'Other overlaps',
     unknown: 'Not available',

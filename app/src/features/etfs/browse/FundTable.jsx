@@ -4,7 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
 import { formatQty } from '@brolga/core/format';
 import { openPath } from '../../../navigation';
-import { Badge, Button, Chip, IconButton, Row, Table, Text } from '../../../shared';
+import { Badge, Button, Chip, IconButton, Row, Stack, Table, Text } from '../../../shared';
 import { makeStyles, space } from '../../../theme';
 import { InstrumentCell, ListingBadge } from '../../instrument/InstrumentRow';
 import { LivePrice } from '../../instrument/PriceRow';
@@ -94,16 +94,7 @@ export function FundTable({ query, choices, list }) {
   ];
 
   return (
-    <>
-      <Table
-        label={t('title')}
-        columns={columns}
-        query={query}
-        sort={choices.sort}
-        onSort={choices.setSort}
-        onRowPress={fund => openPath(instrumentPath(fund.symbol))}
-        {...list}
-      />
+    <Stack grow gap={0} style={styles.footFirst}>
       <Row padded gap={space.sm} style={styles.foot}>
         <Text variant="label" weight="semibold" role="status">
           {count !== undefined && t('browse.count', { count, total: formatQty(count) })}
@@ -130,10 +121,21 @@ export function FundTable({ query, choices, list }) {
           />
         )}
       </Row>
-    </>
+      <Table
+        label={t('title')}
+        columns={columns}
+        query={query}
+        sort={choices.sort}
+        onSort={choices.setSort}
+        onRowPress={fund => openPath(instrumentPath(fund.symbol))}
+        {...list}
+      />
+    </Stack>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
+  // The foot is drawn last but comes first, since Tab would never reach a button that follows an endless list.
+  footFirst: { flexDirection: 'column-reverse' },
   foot: { minHeight: 48, borderTopWidth: 1, borderColor: colors.divider },
 }));
