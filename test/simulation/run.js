@@ -5,7 +5,7 @@ import { isMainThread, parentPort, Worker, workerData } from 'node:worker_thread
 import { prepareTemplate } from '../support/freshDatabase.js';
 import { runEpisode } from './episode.js';
 
-const EPISODE = { investors: 100, rounds: 100 };
+const EPISODE = { investors: 200, rounds: 50 };
 const STEPS_PER_SEED = EPISODE.investors * EPISODE.rounds;
 
 async function main() {

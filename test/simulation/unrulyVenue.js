@@ -69,7 +69,7 @@ export function unrulyVenue(random, clock) {
       const [fill] = order.fills.splice(random.between(0, order.fills.length - 1), 1);
       const amended = { ...fill, exec_id: nextExecId(), ref_exec_id: fill.exec_id };
       if (random.chance(0.5)) return report(order, 'bust', amended);
-      amended.price = stepPrice(order.instrument, fill.price, random.pick([1, -1])).toFixed();
+      amended.price = stepPrice(order.instrument, fill.price, order.amount ? -1 : random.pick([1, -1])).toFixed();
       order.fills.push(amended);
       report(order, 'correction', amended);
     },

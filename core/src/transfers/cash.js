@@ -1,4 +1,4 @@
-import { CASH_PLACES, convert, dec, max, min, roundDown, sum, sumOf, toCents } from '../money.js';
+import { CASH_PLACES, convert, dec, max, min, roundDown, roundTo, sum, sumOf, toCents } from '../money.js';
 import { fxFeeOn } from '../orders/charges.js';
 
 export const otherCurrency = currency => (currency === 'AUD' ? 'USD' : 'AUD');
@@ -6,12 +6,14 @@ export const otherCurrency = currency => (currency === 'AUD' ? 'USD' : 'AUD');
 /** What `amount` of `currency` becomes at the mid `rate`. The fee comes out of the amount. */
 export function priceConversion({ amount, currency }, rate, rates) {
   const fee = fxFeeOn(amount, rates);
+  // A sum too small to bear a fee rounds down, or converting cents back and forth would make money.
+  const round = fee.eq(0) ? roundDown : roundTo;
   const to = otherCurrency(currency);
   return {
     fee,
     fx_rate: rate,
     to_currency: to,
-    to_amount: toCents(convert(dec(amount).minus(fee), currency, to, rate)),
+    to_amount: round(convert(dec(amount).minus(fee), currency, to, rate), CASH_PLACES),
   };
 }
 

@@ -1,7 +1,16 @@
 import { describe, expect, it } from 'vitest';
+import { DEFAULT_RATES } from '../fees/rates.js';
+import { dec } from '../money.js';
+import { priceConversion } from './cash.js';
 import { newCredits } from './newCredits.js';
 import { makeReference, referencesIn } from './reference.js';
 import { bankAccountSchema, withdrawalSchema } from './requests.js';
+
+it('never gains from converting small sums there and back', () => {
+  const change = (amount, currency) => priceConversion({ amount, currency }, '0.65', DEFAULT_RATES).to_amount;
+  const sums = Array.from({ length: 500 }, (_, cents) => dec(cents + 1).div(100));
+  expect(sums.filter(sum => change(change(sum, 'AUD'), 'USD').gt(sum))).toEqual([]);
+});
 
 describe('deposit references', () => {
   const reference = makeReference(48213907);

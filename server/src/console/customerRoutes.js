@@ -2,9 +2,9 @@ import { Op } from 'sequelize';
 import { found } from '#core/refusal';
 import { accountSchema, positionSchema } from '../accounts/schemas.js';
 import { userSchema } from '../auth/schemas.js';
-import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
+import { listOf, pageQuery, readCursor, timeAndId, toPage } from '../http/paging.js';
 import { id, idParams, z } from '../http/schemas.js';
-import { searchQuery, summarySchema, timeAndId } from '../onboarding/schemas.js';
+import { searchQuery, summarySchema } from '../onboarding/schemas.js';
 import { searchQueryOf } from '../onboarding/searchWords.js';
 import { orderSchema } from '../orders/schemas.js';
 

@@ -1,7 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { HTTPException } from 'hono/http-exception';
 import { invalidRequest, Refusal } from '#core/refusal';
-import { checkJsonBody, checkStorable, limitBody, MAX_JSON_BYTES } from './requestLimits.js';
+import { checkJsonBody, checkStorable, limitBody, limitUploadsInFlight, MAX_JSON_BYTES } from './requestLimits.js';
 import { refusalSchema, z } from './schemas.js';
 
 const json = schema => ({ 'application/json': { schema } });
@@ -37,6 +37,7 @@ export function createApi({ log, version, settings, rateLimits, edge }) {
   });
   const app = new OpenAPIHono({ defaultHook: refuseInvalid });
   const guards = new Map([['public', () => ({})]]);
+  const limitUploads = limitUploadsInFlight();
   const socketEvents = {};
   let document;
   let observer;
@@ -82,11 +83,17 @@ export function createApi({ log, version, settings, rateLimits, edge }) {
       const admit = async (c, next) => {
         c.set('route', route.path);
         const caller = await guards.get(access)(c);
-        await requests.spend(caller.user?.id ?? caller.actor ?? edge.clientAddress(c.env.incoming));
         c.set('caller', caller);
+        c.set('sender', caller.user?.id ?? caller.actor ?? edge.clientAddress(c.env.incoming));
+        await requests.spend(c.get('sender'));
         await next();
       };
-      const middleware = [admit, ...(body || form ? [limitBody(maxBytes)] : []), ...(body ? [checkJsonBody] : [])];
+      const middleware = [
+        admit,
+        form && limitUploads,
+        (body || form) && limitBody(maxBytes),
+        body && checkJsonBody,
+      ].filter(Boolean);
 
       app.openapi({ ...describeRoute({ ...route, access, status }), middleware }, async c => {
         const input = { params: c.req.valid('param'), query: c.req.valid('query'), form: c.req.valid('form') };

@@ -3,6 +3,8 @@ import { Refusal } from '#core/refusal';
 
 export const MAX_JSON_BYTES = 256 * 1024;
 const MAX_NESTING = 16;
+const UPLOADS_AT_ONCE = 24;
+const UPLOADS_EACH = 3;
 
 const sizeInWords = bytes =>
   bytes >= 1024 ** 2 ? `${Math.floor(bytes / 1024 ** 2)} MB` : `${Math.floor(bytes / 1024)} kB`;
@@ -17,6 +19,21 @@ export function limitBody(maxSize) {
     // Hono's check opens the body's stream, which is slow, and once refused stalls the client's connection.
     if (declared === undefined) return countAsItComes(c, next);
     return Number(declared) > maxSize ? refuse() : next();
+  };
+}
+
+/** An upload is held in memory whole, so only a few are read at once. */
+export function limitUploadsInFlight() {
+  const senders = [];
+  return async (c, next) => {
+    const sender = c.get('sender');
+    if (senders.length >= UPLOADS_AT_ONCE || senders.filter(other => other === sender).length >= UPLOADS_EACH) {
+      throw new Refusal('rate_limited', 'Too many files are being sent at once. Try again in a moment.', {
+        retry_after: 5,
+      });
+    }
+    senders.push(sender);
+    await next().finally(() => senders.splice(senders.indexOf(sender), 1));
   };
 }
 

@@ -41,6 +41,8 @@ export const importOperation = {
     const inOrder = [...reports].sort((a, b) => Boolean(a.error) - Boolean(b.error));
     const lines = inOrder.flatMap(report => describeReport(report, verbose ? Infinity : BRIEF));
     if (options.dry_run) lines.push('Dry run: nothing was changed.');
-    return { ok: reports.every(report => !report.error), message: lines.join('\n'), reports };
+    // A URL's query or password may be a key to the source.
+    const logged = { ...options, paths: reports.map(report => report.file) };
+    return { logged, ok: reports.every(report => !report.error), message: lines.join('\n'), reports };
   },
 };

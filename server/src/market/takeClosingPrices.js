@@ -1,9 +1,10 @@
-import { addDays, endOfSydneyDay, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
-import { FX_SYMBOL } from '#core/instruments/symbols';
+import { addDays, endOfSydneyDay, startOfSydneyDay, sydneyDate, weekdayOf } from '#core/calendar/dates';
+import { FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { valuingPrice } from '#core/market/quotes';
 import { sourceOf } from './recordTicks.js';
 
 const DAYS_AT_ONCE = 60;
+const SUNDAY = 7;
 
 async function openDays(db, now) {
   const today = sydneyDate(now);
@@ -35,14 +36,31 @@ async function fromHistory({ links }, symbols, days) {
   return rows;
 }
 
-async function fromTicks({ db }, symbols, days) {
-  const rows = await db.models.StoredQuote.findAll({ where: { symbol: symbols, date: days }, raw: true });
-  return rows.map(({ quote, ...row }) => ({ ...row, price: valuingPrice(quote), at: quote.ts }));
+/** Whether a symbol's price cannot move at any time of a Sydney day, which spans two dates in New York. */
+function standsStill(calendar, symbol, date) {
+  if (symbol === FX_SYMBOL) return weekdayOf(date) === SUNDAY;
+  const market = marketOf(symbol);
+  return (market === 'US' ? [addDays(date, -1), date] : [date]).every(day => !calendar.isTradingDay(market, day));
+}
+
+/** A feed may log out while its market is closed, so such a day keeps the price of the day before. */
+async function fromTicks({ db, controls }, symbols, days) {
+  const { ClosingPrice, StoredQuote } = db.models;
+  const heard = await StoredQuote.findAll({ where: { symbol: symbols, date: days }, raw: true });
+  let prices = await ClosingPrice.findAll({ where: { symbol: symbols, date: addDays(days[0], -1) }, raw: true });
+  return days.flatMap(date => {
+    const kept = prices.filter(({ symbol }) => standsStill(controls.calendar(), symbol, date));
+    const fresh = heard
+      .filter(row => row.date === date)
+      .map(({ quote, ...row }) => ({ ...row, price: valuingPrice(quote), at: quote.ts }));
+    prices = [...new Map([...kept, ...fresh].map(row => [row.symbol, { ...row, date }])).values()];
+    return prices;
+  });
 }
 
 /**
- * Stores the closing prices of Sydney days that have ended, and gives the number of days. A day on which no quote was
- * heard gets no price, since a later one would be false evidence in a valuation.
+ * Stores the closing prices of Sydney days that have ended, and gives the number of days. A trading day on which no quote
+ * was heard gets no price, since a later one would be false evidence in a valuation.
  */
 export async function takeClosingPrices(ctx, recorder, now) {
   const { db } = ctx;

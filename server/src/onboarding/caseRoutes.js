@@ -1,10 +1,10 @@
 import { Op } from 'sequelize';
 import { found } from '#core/refusal';
-import { listOf, readCursor, toPage } from '../http/paging.js';
+import { listOf, readCursor, timeAndId, toPage } from '../http/paging.js';
 import { idParams, z } from '../http/schemas.js';
 import { decideCase, openIndividualAccounts } from './decideCase.js';
 import { documentReply } from './documents.js';
-import { caseSchema, decisionRequest, queuedCaseSchema, queueQuery, summarySchema, timeAndId } from './schemas.js';
+import { caseSchema, decisionRequest, queuedCaseSchema, queueQuery, summarySchema } from './schemas.js';
 import { searchQueryOf } from './searchWords.js';
 import { tfnOf } from './storedDetails.js';
 

@@ -65,8 +65,6 @@ export const queueQuery = searchQuery.extend({
   queue: z.enum(['identities', 'entities']),
   status: status.exclude(['draft']).default('pending'),
 });
-export const timeAndId = z.tuple([z.iso.datetime(), id]);
-
 export const queuedCaseSchema = z
   .object({ ...summary, email: z.string(), holder_status: userSchema.shape.status, entity_reg_no: text })
   .openapi('QueuedCase');

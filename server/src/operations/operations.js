@@ -19,7 +19,10 @@ export function createOperations(ctx, definitions) {
   return {
     definitions,
     record,
-    /** Gives `{ message, ok, ...}`. An operation that is not `readOnly` is logged once it has been accepted. */
+    /**
+     * Gives `{ message, ok, ...}`. An operation that is not `readOnly` is logged once it has been accepted,
+     * with its input or else the `logged` that it gives.
+     */
     async run(name, given, { actor, progress = () => {} }) {
       const operation = found(
         definitions.find(definition => definition.name === name),
@@ -28,7 +31,8 @@ export function createOperations(ctx, definitions) {
       const { success, data: input, error } = operation.input.safeParse(given);
       if (!success) throw invalidRequest(error);
       const result = await operation.run(ctx, input, { actor, progress });
-      if (!operation.readOnly) await record({ actor, action: name, subject: result.subject, detail: input });
+      if (!operation.readOnly)
+        await record({ actor, action: name, subject: result.subject, detail: result.logged ?? input });
       return { ok: true, ...result };
     },
   };

@@ -63,7 +63,7 @@ function bookLapse(book, contract, qty, entry) {
   return {
     kind: 'option_lapsed',
     headline: 'Expired',
-    body: `${countContracts(qty)} expired worthless. There is nothing more to pay.`,
+    body: `${countContracts(qty)} expired without being exercised. There is nothing more to pay.`,
   };
 }
 

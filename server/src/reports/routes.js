@@ -1,6 +1,6 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { earlierLossSchema } from '#core/reports/inputs';
-import { listOf, pageQuery, readCursor, toPage } from '../http/paging.js';
+import { listOf, pageQuery, readCursor, timeAndId, toPage } from '../http/paging.js';
 import { accountRoutes } from '../http/routesUnder.js';
 import { date, symbol, z } from '../http/schemas.js';
 import { REPORT_FILES, REPORTS } from './kinds.js';
@@ -8,7 +8,6 @@ import { checkReportable, yearsOf } from './makeReport.js';
 import { transactionSchema, year } from './schemas.js';
 import { presentTransaction, selectTransactions } from './transactions.js';
 
-const historyPosition = z.tuple([z.iso.datetime(), z.guid()]);
 const HISTORY_PAGE = `(
   SELECT * FROM movements WHERE account_id = $1 AND symbol LIKE '%-USD' AND ($2::text IS NULL OR symbol = $2)
     AND at <= $3 AND (at < $3 OR id < $4::uuid)
@@ -62,7 +61,7 @@ export function addReportRoutes(ctx, maker) {
       response: listOf(transactionSchema),
     },
     async (account, { query }) => {
-      const before = readCursor(query.cursor, historyPosition) ?? ['infinity', null];
+      const before = readCursor(query.cursor, timeAndId) ?? ['infinity', null];
       const sql = `${selectTransactions(HISTORY_PAGE)} ORDER BY at DESC, moved.id DESC`;
       const rows = await ctx.db.query(sql, [account.id, query.symbol ?? null, ...before, query.limit + 1]);
       return toPage(rows.map(presentTransaction), query.limit, row => [row.at, row.id]);

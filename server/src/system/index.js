@@ -1,4 +1,5 @@
 import { Refusal } from '#core/refusal';
+import { sign } from '../auth/secrets.js';
 import { z } from '../http/schemas.js';
 import { auditOperation } from './audit.js';
 import { backupOperation } from './backup.js';
@@ -45,9 +46,19 @@ function setup(ctx) {
   return {
     /** The first server to start on a database decides for good whether its money is real. */
     async claimDatabase(kind) {
-      await db.query('INSERT INTO installation (kind) VALUES ($1) ON CONFLICT DO NOTHING', [kind]);
-      if ((await db.one('SELECT kind FROM installation')).kind !== kind)
-        throw new Refusal('wrong_database', OTHER_KIND[kind]);
+      const secretCheck = kind === 'production' ? sign(settings, 'installation', kind) : '';
+      await db.query('INSERT INTO installation (kind, secret_check) VALUES ($1, $2) ON CONFLICT DO NOTHING', [
+        kind,
+        secretCheck,
+      ]);
+      const claim = await db.one('SELECT * FROM installation');
+      if (claim.kind !== kind) throw new Refusal('wrong_database', OTHER_KIND[kind]);
+      if (claim.secret_check !== secretCheck) {
+        throw new Refusal(
+          'invalid_settings',
+          "BROLGA_SECRET is not the one that this database's documents are encrypted with.",
+        );
+      }
     },
   };
 }

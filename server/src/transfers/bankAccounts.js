@@ -63,13 +63,19 @@ const changeBankAccount = (ctx, seen, changesTo) =>
     },
   });
 
-export const removeBankAccount = (ctx, seen) =>
-  changeBankAccount(ctx, seen, (row, book) => {
+export async function removeBankAccount(ctx, seen, user) {
+  const removed = await changeBankAccount(ctx, seen, (row, book) => {
     if (book.find('transfers', { bank_account_id: row.id, status: 'pending' }).length > 0) {
       throw new Refusal('in_use', 'A withdrawal to this bank account is still pending');
     }
     return { status: 'removed' };
   });
+  if (seen.status !== 'removed') {
+    const mail = { subject: 'A bank account was removed', text: `Withdrawals can no longer go to ${endingOf(seen)}.` };
+    await mailHolders(ctx, user, await ctx.accounts.owned(user, seen.account_id), mail);
+  }
+  return removed;
+}
 
 /** Verifies a bank account or, given a `reason`, rejects it. */
 export async function reviewBankAccount(ctx, id, reason) {

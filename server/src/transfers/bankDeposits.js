@@ -1,11 +1,11 @@
 import { createHash, randomInt } from 'node:crypto';
 import { dec, sumOf } from '#core/money';
-import { found } from '#core/refusal';
+import { found, Refusal } from '#core/refusal';
 import { newCredits } from '#core/transfers/newCredits';
 import { makeReference, referencesIn } from '#core/transfers/reference';
 import { checkCanDeposit } from '#core/transfers/requests';
 import { accountOf } from '../orders/bookedOrder.js';
-import { addTransfer, creditDeposit } from './bookedTransfer.js';
+import { addTransfer, amountOf, creditDeposit, endTransfer, notifyOf, transferCommand } from './bookedTransfer.js';
 
 const CREDIT_BATCH = 200;
 const LONGEST_NARRATIVE = 500;
@@ -36,7 +36,7 @@ function describe(currency, line) {
   const narrative = line.narrative.replace(/[\s\p{C}]+/gu, ' ').trim();
   const references = referencesIn(narrative);
   const words = references.join() || narrative.normalize('NFKC').toUpperCase();
-  const likeness = createHash('sha256').update(`${currency} ${line.date} ${line.amount} ${words}`).digest('base64url');
+  const likeness = createHash('sha256').update(`${line.date} ${line.amount} ${words}`).digest('base64url');
   return { ...line, currency, references, likeness, narrative: narrative.slice(0, LONGEST_NARRATIVE).toWellFormed() };
 }
 
@@ -56,7 +56,7 @@ const storeNewCredits = ({ db, clock }, credits, lines) =>
   db.transaction(async () => {
     await db.lock('bank statements');
     const known = groupByLikeness(
-      await db.query('SELECT likeness, balance FROM bank_credits WHERE likeness = ANY($1::text[])', [
+      await db.query('SELECT likeness, currency, balance FROM bank_credits WHERE likeness = ANY($1::text[])', [
         credits.map(credit => credit.likeness),
       ]),
     );
@@ -66,10 +66,14 @@ const storeNewCredits = ({ db, clock }, credits, lines) =>
     const hasBalance = balance => balances.has(dec(balance).toFixed());
 
     const rows = [...groupByLikeness(credits)].flatMap(([likeness, alike]) => {
-      const { fresh, doubtful } = newCredits(alike, known.get(likeness) ?? [], hasBalance);
+      const seen = known.get(likeness) ?? [];
+      const inThisCurrency = seen.filter(credit => credit.currency === alike[0].currency);
+      // Most likely the same statement, uploaded again after the wrong currency was chosen.
+      const isInOtherCurrency = inThisCurrency.length < seen.length;
+      const { fresh, doubtful } = newCredits(alike, inThisCurrency, hasBalance);
       return [...fresh, ...doubtful].map(credit => ({
         ...credit,
-        ...match(credit, accounts, doubtful.includes(credit)),
+        ...match(credit, accounts, isInOtherCurrency || doubtful.includes(credit)),
         imported_at: clock.now(),
       }));
     });
@@ -125,6 +129,32 @@ export async function importStatement(ctx, currency, lines) {
     already_seen: credits.length - ids.length,
     debits: lines.length - credits.length,
   };
+}
+
+/** Takes back a deposit that was credited in error, recalled or charged back. It is refused if the cash has been spent. */
+export async function reverseDeposit(ctx, id) {
+  const seen = found(await ctx.db.models.Transfer.findOne({ where: { id, kind: 'deposit' }, raw: true }), 'Deposit');
+  await ctx.books.run(
+    transferCommand(seen, (book, transfer) => {
+      if (transfer.status !== 'done') throw new Refusal('already_decided', 'This deposit is not credited');
+      const { currency, amount, method } = transfer;
+      const contra = method === 'card' ? 'cards' : 'bank';
+      book.post({
+        currency,
+        amount: dec(amount).neg(),
+        contra,
+        kind: 'deposit',
+        description: 'Deposit reversed',
+        refId: id,
+      });
+      const body = 'It was credited in error, or the bank took it back. Contact us if you did not expect this.';
+      notifyOf(ctx, book, endTransfer(ctx, book, transfer, 'failed', body), {
+        kind: 'deposit_reversed',
+        title: `A deposit of ${amountOf(transfer)} was reversed`,
+        body,
+      });
+    }),
+  );
 }
 
 /** Takes a line out of the queue. Of two reviewers who decide it at once, the second is refused. */

@@ -1,16 +1,18 @@
 import fs from 'node:fs/promises';
+import { formatSydneyTime } from '#core/calendar/dates';
 import { formatMoney } from '#core/format';
 import { found, Refusal } from '#core/refusal';
 import { BANK_ACCOUNT_REJECTIONS, DISMISSALS, PAYMENT_FAILURES } from '#core/transfers/requests';
 import { currency, id, z } from '../http/schemas.js';
 import { unreadableFile } from '../imports/table/index.js';
 import { reviewBankAccount } from './bankAccounts.js';
-import { creditMatched, decideCredit, findDepositAccount, importStatement } from './bankDeposits.js';
-import { transferCommand } from './bookedTransfer.js';
+import { creditMatched, decideCredit, findDepositAccount, importStatement, reverseDeposit } from './bankDeposits.js';
+import { amountOf, transferCommand } from './bookedTransfer.js';
 import { makeBatch } from './paymentBatches.js';
 import { readStatement } from './readStatement.js';
 import { markFailed, markPaid } from './withdraw.js';
 
+const accountName = z.string().trim().max(60).describe("The account's deposit reference or id");
 const oneOf = reasons => z.enum(Object.keys(reasons)).describe(`One of: ${Object.keys(reasons).join(', ')}`);
 
 /** An operation on one `thing`, named by its id. `act` gives the message. */
@@ -50,10 +52,31 @@ export const transferOperations = [
     },
   },
   decision({
+    name: 'reverse-deposit',
+    summary: 'Take back a deposit that was credited in error, recalled or charged back',
+    thing: 'deposit',
+    act: (ctx, input) => reverseDeposit(ctx, input.id).then(() => 'Reversed.'),
+  }),
+  {
+    name: 'deposits',
+    summary: "List an account's latest deposits, with their ids",
+    readOnly: true,
+    positional: ['account'],
+    input: z.object({ account: accountName }),
+    async run(ctx, input) {
+      const where = { account_id: (await findDepositAccount(ctx, input.account)).id, kind: 'deposit' };
+      const rows = await ctx.db.models.Transfer.findAll({ where, order: [['seq', 'DESC']], limit: 50, raw: true });
+      const lines = rows.map(row =>
+        [row.id, formatSydneyTime(row.created_at), amountOf(row), row.method, row.status].join('  '),
+      );
+      return { message: lines.join('\n') || 'No deposits.' };
+    },
+  },
+  decision({
     name: 'assign-deposit',
     summary: 'Credit a queued bank deposit to an account',
     thing: 'deposit',
-    fields: { account: z.string().trim().max(60).describe("The account's deposit reference or id") },
+    fields: { account: accountName },
     async act(ctx, input) {
       const account = await findDepositAccount(ctx, input.account);
       await decideCredit(ctx, input.id, { status: 'matched', account_id: account.id, user_id: account.user_id });

@@ -123,7 +123,7 @@ export function addTransferRoutes(ctx) {
     ctx,
     '/bank-accounts',
     owned(BankAccount, 'Bank account'),
-  )({ method: 'delete', summary: 'Remove a bank account', response: bankAccountSchema }, bankAccount =>
-    removeBankAccount(ctx, bankAccount),
+  )({ method: 'delete', summary: 'Remove a bank account', response: bankAccountSchema }, (bankAccount, { user }) =>
+    removeBankAccount(ctx, bankAccount, user),
   );
 }

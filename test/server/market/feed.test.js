@@ -140,11 +140,9 @@ test("a day's closing price is its own last tick, and a day that was missed has 
   ]);
   await expect(ClosingPrice.update({ price: '1' }, { where: {} })).rejects.toThrow('append-only');
 
-  // Nothing trades on Sunday the 7th, but the feed is alive and its quote stands.
-  for (let day = 0; day < 2; day += 1) {
-    server.clock.advance(DAY_MS);
-    await runJobs();
-  }
+  // Nothing trades on Sunday the 7th, so Saturday's price stands although nothing is heard that day.
+  server.clock.advance(2 * DAY_MS);
+  await runJobs();
   const held = (await closes()).filter(({ symbol }) => symbol === 'HELD');
   expect(held.map(({ date, price }) => `${date} ${price}`)).toEqual([
     '2027-03-03 11',

@@ -74,10 +74,18 @@ it('keeps sandbox and production databases apart', async () => {
     'This is a production database',
   );
   const other = await openBareServer({ instruments: [] });
+  other.ctx.settings.BROLGA_SECRET = stage.env.BROLGA_SECRET;
   await other.ctx.system.claimDatabase('sandbox');
   await expect(other.ctx.system.claimDatabase('production').finally(other.close)).rejects.toThrow(
     'made by the sandbox',
   );
+});
+
+it('refuses to start with another secret', async () => {
+  expect(await runCommand(['serve'], { ...stage.env, BROLGA_SECRET: 'another'.repeat(5) })).toMatchObject({
+    code: 1,
+    output: expect.stringContaining('BROLGA_SECRET is not the one'),
+  });
 });
 
 it('serves plain HTTP only on loopback or behind a declared proxy', async () => {

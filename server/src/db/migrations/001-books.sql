@@ -3,6 +3,7 @@ CREATE FUNCTION refuse_change() RETURNS trigger LANGUAGE plpgsql AS
 
 CREATE TABLE installation (
   kind text NOT NULL CHECK (kind IN ('sandbox', 'production')),
+  secret_check text NOT NULL,
   only_row boolean PRIMARY KEY DEFAULT true CHECK (only_row)
 );
 
