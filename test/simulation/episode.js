@@ -7,7 +7,7 @@ import { audit } from '../../server/src/system/audit.js';
 import { openBareServer } from '../support/bareServer.js';
 import { seededRandom } from '../support/seededRandom.js';
 import { takeStep } from './investorSteps.js';
-import { unrulyVenue } from './unrulyVenue.js';
+import { unrulyVenue, valueOf } from './unrulyVenue.js';
 
 const LISTINGS = [
   ['AAPL', 'share', '200'],
@@ -143,7 +143,11 @@ async function checkAgainstVenue(world) {
   const investors = [...world.investors.values()];
   await Promise.all(investors.map(investor => world.deliver(investor, investor.venue.allReports())));
   await checkBooks(world);
-  const orders = await world.ctx().db.query('SELECT * FROM orders');
+  const orders = await world
+    .ctx()
+    .db.query(
+      'SELECT *, (SELECT sum(qty * venue_price) FROM fills WHERE order_id = orders.id AND NOT is_busted) AS value FROM orders',
+    );
   assert.deepEqual(
     orders.map(order => order.id).sort(),
     investors.flatMap(({ placed }) => placed.map(order => order.id)).sort(),
@@ -153,8 +157,17 @@ async function checkAgainstVenue(world) {
     assert.equal(Boolean(order.sent_at), Boolean(atVenue));
     if (!atVenue) continue;
     assert.deepEqual(
-      { filled: dec(order.filled_qty).toFixed(), hasEnded: Boolean(order.ended_at), parked: order.parked_reports },
-      { filled: sumOf(atVenue.fills, 'qty').toFixed(), hasEnded: Boolean(atVenue.ending), parked: null },
+      {
+        filled: dec(order.filled_qty).toFixed(),
+        hasEnded: Boolean(order.ended_at),
+        value: dec(order.value ?? 0).toFixed(),
+      },
+      {
+        filled: sumOf(atVenue.fills, 'qty').toFixed(),
+        hasEnded: Boolean(atVenue.ending),
+        value: valueOf(atVenue.fills).toFixed(),
+      },
+      JSON.stringify({ order, atVenue }, null, 2),
     );
   }
 }

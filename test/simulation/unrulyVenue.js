@@ -3,6 +3,8 @@ import { matchOrder } from '#core/matching/matcher';
 import { dec, roundUp, sum, sumOf } from '#core/money';
 import { qtyPlaces, stepPrice } from '#core/orders/prices';
 
+export const valueOf = fills => sum(fills.map(fill => dec(fill.qty).times(fill.price)));
+
 /** One account's orders at a venue that trades honestly, but reports late, twice and out of order. */
 export function unrulyVenue(random, clock) {
   const orders = new Map();
@@ -49,7 +51,7 @@ export function unrulyVenue(random, clock) {
       const progress = {
         ...order,
         filled_qty: cumQty(order),
-        filled_value: sum(order.fills.map(fill => dec(fill.qty).times(fill.price))),
+        filled_value: valueOf(order.fills),
       };
       const whole = matchOrder(progress, quote);
       if (!whole) return;

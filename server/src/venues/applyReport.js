@@ -49,17 +49,28 @@ const NOTICES = {
 
 export const isOrderReport = report => Object.hasOwn(NOTICES, report.kind) || Object.hasOwn(EXECUTIONS, report.kind);
 
+/** A fill whose corrections came first is booked as corrected, since its first terms may no longer fit. */
+function asCorrected(report, parked) {
+  const correction = parked.find(other => other.kind === 'correction' && other.ref_exec_id === report.exec_id);
+  if (!correction) return report;
+  const { qty, price } = asCorrected(
+    correction,
+    parked.filter(other => other !== correction),
+  );
+  return { ...report, qty, price };
+}
+
 /** Reports can overtake one another, so one that does not fit yet is kept and tried again after each that does. */
 function execute(order, report, { splits, hasHistory }) {
   let parked = order.row.parked_reports ?? [];
   if (isAlreadyBooked(order, report) || parked.some(other => isSameReport(other, report))) return;
-  const attempt = each => EXECUTIONS[each.kind](order, each, splits);
+  const attempt = each => EXECUTIONS[each.kind](order, asCorrected(each, parked), splits);
 
   const misfit = attempt(report);
   if (misfit) {
-    order.change({ parked_reports: [...parked, report] });
+    parked = [...parked, report];
+    order.change({ parked_reports: parked });
     order.raise('report_misfit', `A ${report.kind} was not booked, because ${misfit}.`, report);
-    return;
   }
   while (hasHistory) {
     const booked = parked.find(each => !attempt(each));
