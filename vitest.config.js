@@ -9,6 +9,7 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.js',
     // Each file starts a server of its own, so sharing loaded modules between files is safe and much faster.
     isolate: false,
+    maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,
   },

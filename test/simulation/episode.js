@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { HOUR_MS } from '#core/calendar/dates';
 import { dec, sumOf } from '#core/money';
-import { stepPrice, tickUp } from '#core/orders/prices';
+import { isPast, stepPrice, tickUp } from '#core/orders/prices';
 import { venueFor } from '../../server/src/orders/placeOrder.js';
 import { audit } from '../../server/src/system/audit.js';
 import { openBareServer } from '../support/bareServer.js';
@@ -156,6 +156,8 @@ async function checkAgainstVenue(world) {
     const atVenue = world.investors.get(order.account_id).venue.orders.get(order.id);
     assert.equal(Boolean(order.sent_at), Boolean(atVenue));
     if (!atVenue) continue;
+    const { side, limit_price: limit } = atVenue;
+    const withinLimit = fill => (isPast(fill.price, side, limit) ? { ...fill, price: limit } : fill);
     assert.deepEqual(
       {
         filled: dec(order.filled_qty).toFixed(),
@@ -165,7 +167,7 @@ async function checkAgainstVenue(world) {
       {
         filled: sumOf(atVenue.fills, 'qty').toFixed(),
         hasEnded: Boolean(atVenue.ending),
-        value: valueOf(atVenue.fills).toFixed(),
+        value: valueOf(atVenue.fills.map(withinLimit)).toFixed(),
       },
       JSON.stringify({ order, atVenue }, null, 2),
     );
