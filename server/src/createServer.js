@@ -27,8 +27,8 @@ export async function createServer({ settings, clock, createLinks = () => ({ ven
   ctx.leadership = createLeadership(ctx);
   ctx.rateLimits = createRateLimits(ctx);
   ctx.operations = createOperations(ctx, OPERATIONS);
-  ctx.books = createBooks(ctx, booksOptions);
   ctx.http = createApi(ctx);
+  ctx.books = createBooks(ctx, booksOptions);
   const frontDoor = createFrontDoor(ctx);
   ctx.links = await createLinks(ctx);
 

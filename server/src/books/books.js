@@ -1,7 +1,10 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { Book } from './book.js';
 import { defineBookModels } from './models.js';
 import { loadWorkingSets, saveWorkingSets } from './storage.js';
+
+const LONG_BATCH_MS = 120;
+const GIVE_WAY_MS = 100;
 
 /**
  * The one door to cash, positions, parcels and orders. A command is
@@ -14,7 +17,7 @@ import { loadWorkingSets, saveWorkingSets } from './storage.js';
  *
  * Commands that arrive together share a transaction.
  */
-export function createBooks({ db, bus, clock }, { batchSize = 256, lanes = db.embedded ? 1 : 2 } = {}) {
+export function createBooks({ db, bus, clock, http }, { batchSize = 256, lanes = db.embedded ? 1 : 2 } = {}) {
   defineBookModels(db);
   const waiting = [];
   const running = new Set();
@@ -71,12 +74,26 @@ export function createBooks({ db, bus, clock }, { batchSize = 256, lanes = db.em
     }
   }
 
+  function takeBatch() {
+    let size = 0;
+    const overflow = waiting.findIndex((unit, index) => (size += unit.commands.length) > batchSize && index > 0);
+    return waiting.splice(0, overflow < 0 ? waiting.length : overflow);
+  }
+
+  /**
+   * The embedded database has one connection, so each query of a request would wait out another long batch.
+   * After one, a request that has not yet reached the books is given a moment to get there.
+   */
+  const shouldGiveWay = batchMs => db.embedded && batchMs > LONG_BATCH_MS && http.hasRequestOlderThan(batchMs / 2);
+
   function openLane() {
     const lane = (async () => {
       await nextTurn();
       while (waiting.length > 0) {
-        await commit(waiting.splice(0, batchSize));
+        const started = performance.now();
+        await commit(takeBatch());
         await nextTurn();
+        if (shouldGiveWay(performance.now() - started)) await sleep(GIVE_WAY_MS);
       }
       running.delete(lane);
     })();

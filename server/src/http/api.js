@@ -41,6 +41,7 @@ export function createApi({ log, version, settings, rateLimits, edge }) {
   const socketEvents = {};
   let document;
   let observer;
+  const unanswered = new Map();
 
   app.onError((error, c) => {
     if (error instanceof Refusal) {
@@ -54,7 +55,8 @@ export function createApi({ log, version, settings, rateLimits, edge }) {
   });
   app.use('/v1/*', async (c, next) => {
     const started = performance.now();
-    await next();
+    unanswered.set(c, started);
+    await next().finally(() => unanswered.delete(c));
     observer?.(
       { method: c.req.method, route: c.get('route') ?? 'none', status: c.res.status },
       (performance.now() - started) / 1000,
@@ -64,6 +66,8 @@ export function createApi({ log, version, settings, rateLimits, edge }) {
 
   return {
     app,
+
+    hasRequestOlderThan: ms => performance.now() - unanswered.values().next().value > ms,
 
     /** Reports each answer's `{ method, route, status }` and the seconds that it took. */
     observe: report => (observer = report),

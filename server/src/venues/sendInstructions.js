@@ -3,7 +3,7 @@ import { accountOf, ORDER_HEAD, orderCommand } from '../orders/bookedOrder.js';
 import { placementRows } from '../orders/placeOrder.js';
 import { instructionFor, takeInstruction } from '../orders/releaseOrder.js';
 
-const BATCH = 100;
+const BATCH = 50;
 const PATIENCE_MS = MINUTE_MS;
 
 // People's own orders go ahead of a queue of plan orders.
