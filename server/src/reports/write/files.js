@@ -83,7 +83,7 @@ async function zip(document) {
     'summary.csv': Buffer.from(csvHeading(['Item', 'Value']) + csvLines(wordingOf(document))),
   };
   for (const [name, listing] of Object.entries(document.listings)) files[`${name}.csv`] = listing.toCsv();
-  return zipSync(files, { level: 3 });
+  return zipSync(files, { level: 1 });
 }
 
 export const WRITERS = { pdf, csv, zip };
