@@ -66,6 +66,26 @@ describe('reports', () => {
     ['a fill with an exponent', `${NOTICE}|150=F|39=2|32=1e-8|31=5`, [{ kind: 'unreadable' }]],
   ])('%s', async (_, text, expected) => expect(await read(text)).toMatchObject(expected));
 
+  test.each([
+    ['a share', '', '55=AAPL|54=1|1=A1', { symbol: 'AAPL', side: 'buy', account_id: 'a1' }],
+    ['nothing', '', '55=[N/A]', { symbol: undefined, side: undefined, account_id: undefined }],
+    ['a share class', 'share_class=suffix', '55=BRK|65=B|54=2', { symbol: 'BRK.B', side: 'sell' }],
+    ['a contract', '', '55=AAPL|201=0|202=202.5|541=20270319', { symbol: 'AAPL270319P00202500' }],
+    ['a contract by its OCC symbol', '', '55=AAPL  270319P00202500', { symbol: 'AAPL270319P00202500' }],
+    ['half a contract', '', '55=AAPL|202=202.5', { symbol: 'AAPL at 202.5' }],
+    ['what Brolga has no name for', 'symbol={ticker}.O', '55=AAPL.L|54=5', { symbol: 'AAPL.L', side: '5' }],
+    ['a prefixed account', 'account=BR-{account}&account_tag=109', '1=X|109=BR-a1', { account_id: 'a1' }],
+    ['the omnibus account', 'account=HOUSE', '1=HOUSE', { account_id: undefined }],
+    ["another firm's account", 'account=HOUSE', '1=OTHER', { account_id: 'OTHER' }],
+  ])('a fill that names %s', async (_, options, named, expected) =>
+    expect(await read(`${TRADE}|150=F|39=1|${named}`, { options })).toMatchObject([expected]),
+  );
+
+  test('a quantity keeps every decimal that the venue gave', async () => {
+    const qty = '0.123456789012';
+    expect(await read(`35=8|17=E|150=F|32=${qty}|31=5|14=${qty}`)).toMatchObject([{ qty, cum_qty: qty }]);
+  });
+
   test('"done for day" ends a day order and leaves a GTC order open', async () => {
     const kindFor = async tif => (await read(`${NOTICE}|150=3|39=3`, { sent: writeSample('', { tif }) }))[0].kind;
     expect([await kindFor('day'), await kindFor('gtc')]).toEqual(['cancelled', 'accepted']);

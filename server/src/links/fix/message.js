@@ -8,9 +8,9 @@ export class Fields {
     this.values = values;
   }
 
-  /** The first value of a field, by name. An empty one counts as missing. */
+  /** The first value of a field, by name or number. An empty one counts as missing. */
   get(name) {
-    const place = this.tags.indexOf(TAGS[name]);
+    const place = this.tags.indexOf(TAGS[name] ?? name);
     return (place >= 0 && this.values[place]) || undefined;
   }
 

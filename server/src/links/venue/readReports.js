@@ -2,6 +2,7 @@ import { encodeFields } from '../fix/encode.js';
 import { SOH, Type } from '../fix/tags.js';
 import { readCount, readDecimal, readTime } from '../fix/values.js';
 import { orderIdOf } from './orderIds.js';
+import { createSubjectReader } from './readSubject.js';
 import { POSITION_CHANGES, TIMES_IN_FORCE } from './writeInstruction.js';
 
 /** The codes of ExecType. OrdStatus shares those up to `pendingReplace`. */
@@ -61,6 +62,8 @@ function readPositionReport(message) {
 
 /** `read(message)` gives the reports that one of a venue's messages stands for, and `types` lists the messages it reads. */
 export function createReportReader(config, store) {
+  const subjectOf = createSubjectReader(config);
+
   // "Done for day" ends a day order, and leaves any other open for tomorrow.
   async function readDoneForDay(orderId) {
     const sent = await store.newOrder(orderId ?? '');
@@ -116,6 +119,7 @@ export function createReportReader(config, store) {
       message.get('OrigClOrdID') ?? message.get('ClOrdID') ?? message.get('PosReqID') ?? message.get('OrigPosReqRefID');
     const shared = {
       order_id: orderIdOf(clientId?.replace(/[^ -~]/g, '?'), config),
+      ...subjectOf(message),
       exec_id: message.get('ExecID'),
       cum_qty: readDecimal(message.get('CumQty')),
       reason: message.get('Text'),
