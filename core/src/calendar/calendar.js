@@ -1,4 +1,4 @@
-import { addDays, dateIn, DAY_MS, instantAt, isWeekend, NEW_YORK, SYDNEY, sydneyDate } from './dates.js';
+import { addDays, dateIn, DAY_MS, HOUR_MS, instantAt, isWeekend, NEW_YORK, SYDNEY, sydneyDate } from './dates.js';
 import { specialDays } from './holidays.js';
 
 export const MARKET_ZONES = { ASX: SYDNEY, US: NEW_YORK, CRYPTO: SYDNEY };
@@ -8,6 +8,8 @@ const REGULAR_HOURS = {
   US: { opens: '09:30', closes: '16:00', closesEarly: '13:00' },
 };
 const WHOLE_DAY = { opens: '00:00', closes: '24:00', closesEarly: '24:00' };
+// The overnight session, from 20:00 in New York, belongs to the next trading day.
+const OVERNIGHT_MS = { US: 4 * HOUR_MS, ASX: 0, CRYPTO: 0 };
 
 export const tradesAroundTheClock = instrument => instrument.market === 'US' && instrument.class === 'etf';
 
@@ -36,6 +38,11 @@ export function createCalendar(closures = []) {
     return markets.every(market => isTradingDay(market, date)) ? date : tradingDayFrom(markets, addDays(date, 1));
   }
 
+  function tradingDayBefore(market, date) {
+    const before = addDays(date, -1);
+    return isTradingDay(market, before) ? before : tradingDayBefore(market, before);
+  }
+
   /** `{ date, opensAt, closesAt }` of an exchange's regular hours, or null on a closed day. */
   const regularSession = (market, date) =>
     isTradingDay(market, date) ? sessionOn(market, date, REGULAR_HOURS[market]) : null;
@@ -57,10 +64,16 @@ export function createCalendar(closures = []) {
   function latestDayStart(instrument, now) {
     const { market } = instrument;
     const session = sessionFor(instrument, now);
-    let date = session.isOpen ? session.date : addDays(session.date, -1);
-    while (!isTradingDay(market, date)) date = addDays(date, -1);
-    return sessionOn(market, date, WHOLE_DAY).opensAt;
+    return sessionOn(market, session.isOpen ? session.date : tradingDayBefore(market, session.date), WHOLE_DAY).opensAt;
   }
+
+  /** The date that a trade made at `tradedAt` bears for settlement, dividends and splits. */
+  const tradeDate = (market, tradedAt) =>
+    tradingDayFrom([market], dateIn(new Date(tradedAt).getTime() + OVERNIGHT_MS[market], MARKET_ZONES[market]));
+
+  /** The instant from which trades bear `date` or a later one. */
+  const tradeDateStart = (market, date) =>
+    new Date(sessionOn(market, tradingDayBefore(market, date), WHOLE_DAY).closesAt - OVERNIGHT_MS[market]);
 
   function nextSettlingDay(market, date) {
     const next = tradingDayFrom([market], addDays(date, 1));
@@ -69,13 +82,22 @@ export function createCalendar(closures = []) {
 
   /** When a trade made at `tradedAt` settles: `{ date, at }`, where `at` is the start of that day in the market's zone. */
   function settlement(market, tradedAt) {
-    const zone = MARKET_ZONES[market];
-    const tradeDate = dateIn(tradedAt, zone);
-    if (market === 'CRYPTO') return { date: tradeDate, at: tradedAt };
-    const dayAfter = nextSettlingDay(market, tradeDate);
+    const tradedOn = tradeDate(market, tradedAt);
+    if (market === 'CRYPTO') return { date: tradedOn, at: tradedAt };
+    const dayAfter = nextSettlingDay(market, tradedOn);
     const date = market === 'US' ? dayAfter : nextSettlingDay(market, dayAfter);
     return { date, at: sessionOn(market, date, WHOLE_DAY).opensAt };
   }
 
-  return { isTradingDay, tradingDayFrom, regularSession, sessionFor, latestDayStart, settlement };
+  return {
+    isTradingDay,
+    tradingDayFrom,
+    tradingDayBefore,
+    regularSession,
+    sessionFor,
+    latestDayStart,
+    tradeDate,
+    tradeDateStart,
+    settlement,
+  };
 }

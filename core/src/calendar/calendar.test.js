@@ -71,3 +71,20 @@ it('settles US trades in one banking day, ASX trades in two and crypto at once',
   expect(calendar.settlement('ASX', new Date('2027-03-25T00:00Z')).date).toBe('2027-03-31');
   expect(calendar.settlement('CRYPTO', new Date('2027-03-27T00:00Z')).at).toEqual(new Date('2027-03-27T00:00Z'));
 });
+
+it.each([
+  ['19:59 in New York', 'US', '2027-03-03T00:59Z', '2027-03-02', '2027-03-03'],
+  ['20:00 in New York', 'US', '2027-03-03T01:00Z', '2027-03-03', '2027-03-04'],
+  ['20:00 in its summer', 'US', '2027-07-07T00:00Z', '2027-07-07', '2027-07-08'],
+  ['the night before Good Friday', 'US', '2027-03-26T01:30Z', '2027-03-29', '2027-03-30'],
+  ['21:00 in Sydney', 'ASX', '2027-03-02T10:00Z', '2027-03-02', '2027-03-04'],
+])('dates and settles a trade at %s', (name, market, at, tradeDate, settles) => {
+  expect(calendar.tradeDate(market, new Date(at))).toBe(tradeDate);
+  expect(calendar.settlement(market, new Date(at)).date).toBe(settles);
+});
+
+it('starts a US trade date at 20:00 on the trading day before, and an ASX one at midnight after it', () => {
+  expect(calendar.tradeDateStart('US', '2027-03-03')).toEqual(new Date('2027-03-03T01:00Z'));
+  expect(calendar.tradeDateStart('US', '2027-03-29')).toEqual(new Date('2027-03-26T00:00Z'));
+  expect(calendar.tradeDateStart('ASX', '2027-03-03')).toEqual(new Date('2027-03-02T13:00Z'));
+});

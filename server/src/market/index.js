@@ -4,6 +4,7 @@ import { adjustHistory } from './adjustHistory.js';
 import { holdFeed } from './holdFeed.js';
 import { defineMarketModels } from './models.js';
 import { createQuoteBoard } from './quoteBoard.js';
+import { readPastRate } from './readPastRate.js';
 import { createRecorder } from './recordTicks.js';
 import { addMarketRoutes } from './routes.js';
 import { takeClosingPrices } from './takeClosingPrices.js';
@@ -34,6 +35,7 @@ function setup(ctx) {
     ...board,
     ...feed,
     fxRate: () => board.latest(FX_SYMBOL) && valuingPrice(board.latest(FX_SYMBOL)),
+    fxRateAt: instant => readPastRate(ctx, recorder, new Date(instant)),
     onCorporateAction: action => adjustHistory(ctx.db, action),
   };
 }

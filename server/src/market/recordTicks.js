@@ -1,10 +1,12 @@
 import { addDays, DAY_MS, sydneyDate } from '#core/calendar/dates';
+import { FX_SYMBOL } from '#core/instruments/symbols';
 import { candleTime } from '#core/market/candles';
-import { tradedSince } from '#core/market/quotes';
+import { tradedSince, valuingPrice } from '#core/market/quotes';
 
 const KEPT_DAYS = { '1m': 30, '1h': 730 };
 const UNHELD_QUOTE_DAYS = 90;
 const SPANS = ['1m', '1h', '1D'];
+const RATE_SPANS = ['1m', '1h'];
 
 const REPLACE_QUOTE = 'ON CONFLICT (symbol, date) DO UPDATE SET quote = excluded.quote, source = excluded.source';
 const EXTEND_CANDLE = `ON CONFLICT (symbol, span, ts) DO UPDATE SET
@@ -43,12 +45,16 @@ export function createRecorder(ctx) {
 
   function record(quote, previous, now) {
     keep(quote, now);
-    const { symbol, last } = quote;
+    const { symbol } = quote;
     const instrument = ctx.instruments.get(symbol);
     const at = new Date(quote.ts);
-    if (!instrument || !ctx.controls.calendar().sessionFor(instrument, at).isOpen) return;
-    const tick = { symbol, open: last, high: last, low: last, close: last, volume: tradedSince(previous, quote) };
-    for (const span of SPANS) extend({ ...tick, span, ts: candleTime(at.getTime(), span, instrument.market) });
+    const isRate = symbol === FX_SYMBOL;
+    if (!isRate && !(instrument && ctx.controls.calendar().sessionFor(instrument, at).isOpen)) return;
+    const price = valuingPrice(quote);
+    const tick = { symbol, open: price, high: price, low: price, close: price, volume: tradedSince(previous, quote) };
+    for (const span of isRate ? RATE_SPANS : SPANS) {
+      extend({ ...tick, span, ts: candleTime(at.getTime(), span, instrument?.market) });
+    }
   }
 
   async function write() {
@@ -88,5 +94,9 @@ export function createRecorder(ctx) {
     );
   }
 
-  return { record, keep, prune, save: () => (saving = saving.then(write, write)) };
+  /** The latest minute up to `instant` that has not been saved yet. */
+  const unsavedMinute = (symbol, instant) =>
+    [...candles.values()].findLast(part => part.symbol === symbol && part.span === '1m' && part.ts <= instant);
+
+  return { record, keep, prune, unsavedMinute, save: () => (saving = saving.then(write, write)) };
 }
