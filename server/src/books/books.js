@@ -1,6 +1,7 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { Book } from './book.js';
 import { defineBookModels } from './models.js';
+import { digestOf, idInUse } from './requests.js';
 import { loadWorkingSets, saveWorkingSets } from './storage.js';
 
 const LONG_BATCH_MS = 120;
@@ -11,6 +12,7 @@ const GIVE_WAY_MS = 100;
  *
  *   account    { id, user_id }; its owner is locked, and its row and cash are always loaded
  *   key        optional; a command whose key has been booked runs `onRepeat(book)` instead
+ *   terms      with `key`, from `requested`; a repeat with other terms, or for another account, is refused
  *   load       more rows: [{ from: table, by: { column: value }, where: fixed SQL, latest: column }]
  *   decide     (book) => result; synchronous; whatever it throws undoes it
  *   mayOverdraw  set only where a venue has the last word
@@ -25,8 +27,10 @@ export function createBooks({ db, bus, clock, http }, { batchSize = 256, lanes =
   function decide(command, set, now, announcements) {
     const book = new Book({ set, account: command.account, now, announcements });
     if (command.key) {
-      if (set.get('command_keys', command)) return command.onRepeat?.(book);
-      set.insert('command_keys', { key: command.key, at: now });
+      const [booked, digest] = [set.get('command_keys', command), digestOf(command)];
+      if (booked && booked.digest !== digest) throw idInUse();
+      if (booked) return command.onRepeat?.(book);
+      set.insert('command_keys', { key: command.key, digest, at: now });
     }
     const result = command.decide(book);
     book.checkLimits(command.mayOverdraw);

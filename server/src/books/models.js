@@ -108,5 +108,5 @@ export function defineBookModels(db) {
     proceeds_aud: DECIMAL,
   });
 
-  db.define('CommandKey', 'command_keys', { key: key(TEXT), at: INSTANT });
+  db.define('CommandKey', 'command_keys', { key: key(TEXT), digest: TEXT, at: INSTANT });
 }

@@ -1,7 +1,6 @@
 import { formatMoney } from '#core/format';
-import { dec } from '#core/money';
-import { Refusal } from '#core/refusal';
 import { settlementOf } from '#core/transfers/cash';
+import { idInUse, requested } from '../books/requests.js';
 import { accountOf } from '../orders/bookedOrder.js';
 
 export const amountOf = transfer => formatMoney(transfer.amount, transfer.currency);
@@ -38,22 +37,21 @@ export function creditDeposit(ctx, book, transfer) {
   ctx.tell('onCashArrived', book);
 }
 
-/** A command that makes the transfer `wanted`. Sending its `id` again gives that transfer, and moves nothing more. */
-export const newTransferCommand = (account, wanted, { load = [], decide }) => ({
+/** A command that makes the transfer `id`. Sending it again gives that transfer, and moves nothing more. */
+export const newTransferCommand = (
   account,
-  key: `transfer ${wanted.id}`,
-  load: [{ from: 'transfers', by: { id: wanted.id, account_id: account.id } }, ...load],
-  decide,
-  onRepeat(book) {
-    const made = book.get('transfers', wanted);
-    const isSame =
-      made?.account_id === account.id &&
-      made.kind === wanted.kind &&
-      made.currency === wanted.currency &&
-      dec(made.amount).eq(wanted.amount ?? made.amount);
-    if (!isSame) throw new Refusal('id_in_use', 'That id belongs to a different transfer', { status: 409 });
-    return made;
+  { id, kind, currency, amount, bank_account_id },
+  { load = [], decide },
+) => ({
+  account,
+  ...requested('transfers', id, { kind, currency, amount, bank_account_id }),
+  load: [{ from: 'transfers', by: { id } }, ...load],
+  decide(book) {
+    // A bank deposit has an id that no caller chose.
+    if (book.get('transfers', { id })) throw idInUse();
+    return decide(book);
   },
+  onRepeat: book => book.get('transfers', { id }),
 });
 
 /** A command that runs `act(book, transfer)` on a transfer as it stands under its owner's lock. */

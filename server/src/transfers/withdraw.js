@@ -40,7 +40,13 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
   await ctx.approvals.verify({ user, session, approval, subject: withdrawalApproval(account.id, request) });
 
   const { currency } = bankAccount;
-  const wanted = { id: request.id ?? randomUUID(), kind: 'withdraw', currency, amount: request.amount };
+  const wanted = {
+    id: request.id ?? randomUUID(),
+    kind: 'withdraw',
+    currency,
+    amount: request.amount,
+    bank_account_id: bankAccount.id,
+  };
   let made;
   const command = newTransferCommand(account, wanted, {
     load: [
@@ -58,13 +64,7 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
       const amount = dec(request.amount ?? settlement.settled);
       checkSettled(amount, currency, settlement);
       book.hold(currency, amount);
-      made = addTransfer(ctx, book, {
-        ...wanted,
-        amount,
-        method: 'bank',
-        status: 'pending',
-        bank_account_id: bankAccount.id,
-      });
+      made = addTransfer(ctx, book, { ...wanted, amount, method: 'bank', status: 'pending' });
       return made;
     },
   });

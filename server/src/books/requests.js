@@ -1,0 +1,16 @@
+import { createHash } from 'node:crypto';
+import { approvalSubject } from '#core/approvalSubject';
+import { Refusal } from '#core/refusal';
+
+const KEY_PREFIXES = { transfers: 'transfer', plans: 'plans', baskets: 'baskets', runs: 'run' };
+export const REQUEST_KINDS = Object.keys(KEY_PREFIXES);
+
+/** Spread into a command that a caller named with its own `id`. `terms` is all that the caller asked for. */
+export const requested = (kind, id, terms) => ({ key: `${KEY_PREFIXES[kind]} ${id}`, terms });
+
+/** A hash, since terms can hold names that must be erasable. */
+export const digestOf = ({ account, terms }) =>
+  terms ? createHash('sha256').update(approvalSubject(account.id, terms)).digest('hex') : null;
+
+export const idInUse = () =>
+  new Refusal('id_in_use', 'That id has already been used, so nothing more was done', { status: 409 });
