@@ -1,9 +1,26 @@
-import { CASH_PLACES, dec, max, min, percentOf, roundDown, roundUp, sum, toCents, ZERO } from '../money.js';
+import {
+  CASH_PLACES,
+  convert,
+  dec,
+  max,
+  min,
+  percentOf,
+  roundDown,
+  roundTo,
+  roundUp,
+  sum,
+  sumOf,
+  toCents,
+  ZERO,
+} from '../money.js';
 
 // A `trade` is `{ instrument, side, payCurrency, rates }`: all that its fees depend on, apart from its size.
 
 const CENT = dec('0.01');
 const MOST_GUESSES = 8;
+const EXACT_PLACES = 20;
+// Half a cent is a real part of a fee this small, so it rounds up, or many tiny buys would be a cheap way to convert.
+const SMALL_FX_FEE = '0.25';
 
 function brokerageOn({ instrument, rates }, qty, cost) {
   if (instrument.class === 'option') return toCents(dec(qty).times(rates.option_per_contract));
@@ -25,13 +42,20 @@ function regulatoryFeesOn({ instrument, side, rates }, qty, cost) {
   return sum(fees.map(fee => roundUp(fee, CASH_PLACES)));
 }
 
-export const fxFeeOn = (amount, rates) => toCents(percentOf(amount, rates.fx_pct));
+const roundConverted = (amount, fxFee) => (fxFee.lte(SMALL_FX_FEE) ? roundUp(amount, CASH_PLACES) : toCents(amount));
+
+export function fxFeeOn(amount, rates) {
+  const fee = percentOf(amount, rates.fx_pct);
+  return roundConverted(fee, fee);
+}
+
 export const isConverted = trade => trade.payCurrency !== trade.instrument.currency;
 export const valueAt = (instrument, qty, price) => dec(qty).times(price).times(instrument.multiplier);
 
 /** Itemises `qty` units worth `value`, in the instrument's currency. `total` is what a buy costs or a sale brings. */
 export function chargesFor(trade, qty, value) {
-  const cost = toCents(value);
+  // Against the customer, or many small trades and one large one would make money from rounding.
+  const cost = (trade.side === 'buy' ? roundUp : roundDown)(value, CASH_PLACES);
   if (trade.side === 'sell') {
     const fees = min(regulatoryFeesOn(trade, qty, cost), cost);
     const brokerage = min(brokerageOn(trade, qty, cost), cost.minus(fees));
@@ -42,6 +66,13 @@ export function chargesFor(trade, qty, value) {
   const beforeFx = cost.plus(brokerage).plus(fees);
   const fxFee = isConverted(trade) ? fxFeeOn(beforeFx, trade.rates) : ZERO;
   return { cost, brokerage, fees, fx_fee: fxFee, total: beforeFx.plus(fxFee) };
+}
+
+/** What an order's `parts` ({ total, fx_fee, fx_rate }) come to in the pay currency. */
+export function payTotalOf({ instrument, payCurrency }, parts) {
+  const total = sum(parts.map(part => convert(part.total, instrument.currency, payCurrency, part.fx_rate)));
+  // Each division is cut short, and what that adds up to must not tip a whole cent.
+  return roundConverted(roundTo(total, EXACT_PLACES), sumOf(parts, 'fx_fee'));
 }
 
 /** The largest cost that `budget` covers with its fees, both in the instrument's currency. Only options need `qty`. */

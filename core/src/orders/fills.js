@@ -1,15 +1,33 @@
-import { convert, dec, min, sum, sumOf, toCents } from '../money.js';
-import { chargesFor, valueAt } from './charges.js';
+import { convert, dec, max, min, roundDown, sum, sumOf, toCents, ZERO } from '../money.js';
+import { chargesFor, payTotalOf, valueAt } from './charges.js';
+import { qtyPlaces } from './prices.js';
 
-export const FILL_FIGURES = ['cost', 'spread', 'brokerage', 'fees', 'fx_fee', 'total', 'pay_total'];
+/** `covered` is what the house paid to keep a buy within its maximum. It and `pay_total` are in the pay currency. */
+export const FILL_FIGURES = ['cost', 'spread', 'brokerage', 'fees', 'fx_fee', 'total', 'pay_total', 'covered'];
 
 export const totalsOf = fills => Object.fromEntries(FILL_FIGURES.map(figure => [figure, sumOf(fills, figure)]));
+
+/** What the venue traded: the customer's units and the house's residue. */
+export const venueQtyOf = fill => dec(fill.qty).plus(fill.residue);
+
+/**
+ * Divides `venueQty` into the customer's `qty` and the house's `residue`: decimals that could never be sold, and
+ * whatever the venue bought beyond an order's `amount`. Residues that add up to a tradable unit go back to the customer.
+ */
+export function divideFill({ instrument, amount }, earlier, venueQty, venuePrice) {
+  const spent = sum(earlier.map(fill => dec(fill.qty).times(fill.venue_price)));
+  const offered = sumOf(earlier, 'residue').plus(venueQty);
+  const wanted = amount ? min(offered, max(dec(amount).minus(spent), 0).div(venuePrice)) : offered;
+  const qty = roundDown(wanted, qtyPlaces(instrument));
+  return { qty: qty.toFixed(), residue: dec(venueQty).minus(qty).toFixed() };
+}
 
 /**
  * What one more fill ({ qty, price, venue_price, fx_rate }) adds to an order that has been charged for `earlier`.
  * Everything is worked out on the running total, so ten partial fills cost the same as one.
  */
 export function chargeFill(trade, earlier, fill, maxTotal) {
+  if (dec(fill.qty).eq(0)) return { ...totalsOf([]), total_aud: ZERO };
   const { instrument, side, payCurrency } = trade;
   const fills = [...earlier, fill];
   const charged = totalsOf(earlier);
@@ -23,17 +41,21 @@ export function chargeFill(trade, earlier, fill, maxTotal) {
     Object.entries(running).map(([figure, amount]) => [figure, amount.minus(charged[figure])]),
   );
 
-  if (side === 'sell') {
+  if (side === 'sell' && added.total.lt(0)) {
     // A sale never needs cash: fees that a tiny fill cannot pay wait for the next one.
     added.fees = min(added.fees, added.cost);
-    added.brokerage = min(added.brokerage, added.cost.minus(added.fees));
-    added.total = added.cost.minus(added.fees).minus(added.brokerage);
+    added.brokerage = added.cost.minus(added.fees);
+    added.total = ZERO;
   }
 
-  const inPayCurrency = each => convert(each.total, instrument.currency, payCurrency, each.fx_rate);
-  const owed = toCents(sum([...earlier, { ...fill, ...added }].map(inPayCurrency)));
-  const payTotal = (side === 'buy' ? min(owed, maxTotal) : owed).minus(charged.pay_total);
+  const owed = payTotalOf(trade, [...earlier, { ...fill, ...added }]);
+  const paid = side === 'buy' ? min(owed, maxTotal) : owed;
+  const payTotal = paid.minus(charged.pay_total);
+  const covered = owed.minus(paid).minus(charged.covered);
+  const inAud = (amount, currency) => convert(amount, currency, 'AUD', fill.fx_rate);
   const totalAud =
-    payCurrency === 'AUD' ? payTotal : toCents(convert(added.total, instrument.currency, 'AUD', fill.fx_rate));
-  return { ...added, pay_total: payTotal, total_aud: totalAud };
+    payCurrency === 'AUD'
+      ? payTotal
+      : toCents(inAud(added.total, instrument.currency).minus(inAud(covered, payCurrency)));
+  return { ...added, pay_total: payTotal, covered, total_aud: totalAud };
 }

@@ -62,16 +62,27 @@ export function venueAmount({ instrument, rates }, cost) {
 /** The price at which the customer could trade now. */
 export const quotedPrice = (trade, quote) => customerPrice(trade, trade.side === 'buy' ? quote.ask : quote.bid);
 
+/** Every option class takes these steps, whether or not it also trades in pennies. */
+function optionStepTowards(side, price) {
+  const step = dec(price).lt(3) ? '0.05' : '0.10';
+  return (side === 'buy' ? roundDown : roundUp)(dec(price).div(step), 0).times(step);
+}
+
+/** The price nearest `furthest` that a venue is sure to take, rounded towards the quote and never short of it. */
+export function protectionWithin({ instrument, side }, quoted, furthest) {
+  const [towards, away] = side === 'buy' ? [tickDown, tickUp] : [tickUp, tickDown];
+  const [rounded, atQuote] =
+    instrument.class === 'option'
+      ? [optionStepTowards(side, furthest), quoted]
+      : [towards(instrument, furthest), away(instrument, quoted)];
+  return max((side === 'buy' ? max : min)(rounded, atQuote), tickAt(instrument, 0));
+}
+
 /** The limit at which a market order goes out. */
-export function protectionPrice({ instrument, side, rates }, quoted) {
-  const furthest = through(
-    quoted,
-    side,
-    instrument.class === 'option' ? rates.option_protection_pct : rates.protection_pct,
-  );
-  return side === 'buy'
-    ? max(tickDown(instrument, furthest), tickUp(instrument, quoted))
-    : max(min(tickUp(instrument, furthest), tickDown(instrument, quoted)), tickAt(instrument, 0));
+export function protectionPrice(trade, quoted) {
+  const { instrument, side, rates } = trade;
+  const pct = instrument.class === 'option' ? rates.option_protection_pct : rates.protection_pct;
+  return protectionWithin(trade, quoted, through(quoted, side, pct));
 }
 
 /** The limit that an order of either type works at. */

@@ -1,12 +1,11 @@
 import { CASH_PLACES, convert, dec, max, min, roundDown, roundUp, toCents } from '../money.js';
-import { chargesFor, costWithin, isConverted, valueAt } from './charges.js';
+import { chargesFor, costWithin, isConverted, payTotalOf, valueAt } from './charges.js';
 import {
   protectionPrice,
+  protectionWithin,
   qtyPlaces,
   quotedPrice,
   through,
-  tickDown,
-  tickUp,
   venueAmount,
   venueLimit,
 } from './prices.js';
@@ -39,7 +38,7 @@ function estimateAt(trade, qty, price, fxRate) {
     ...charges,
     price,
     spread: toCents(price.minus(venueLimit(trade, price)).abs().times(qty)),
-    pay_total: toCents(inPayCurrency(trade, charges.total, fxRate)),
+    pay_total: payTotalOf(trade, [{ ...charges, fx_rate: fxRate }]),
     fx_rate: fxRate ?? null,
   };
 }
@@ -61,16 +60,16 @@ export function priceOrder(request, trade, { quote, fxRate, cash, approved }) {
 
   const totalAt = limit => chargesFor(trade, size.qty, valueAt(instrument, size.qty, limit)).total;
   if (isMarket && !request.notional) {
-    const power = spendingPower(trade, cash, fxRate);
+    const power = spendingPower(trade, min(cash, approved?.estimate.max_total ?? cash), fxRate);
     if (totalAt(protection).gt(power)) {
       const covered = costWithin(trade, power, size.qty).div(size.qty.times(instrument.multiplier));
-      protection = max(tickDown(instrument, covered), tickUp(instrument, price));
+      protection = protectionWithin(trade, price, covered);
     }
   }
 
   const worst = inPayCurrency(trade, request.notional ?? totalAt(protection ?? price), fxRate);
   const wanted = isConverted(trade) ? roundUp(through(worst, side, trade.rates.fx_move_pct), CASH_PLACES) : worst;
-  const needed = request.notional ? toCents(worst) : estimate.pay_total;
+  const needed = payTotalOf(trade, [{ ...estimate, total: request.notional ?? estimate.total }]);
   const maxTotal = min(approved?.estimate.max_total ?? wanted, max(cash, needed));
   return { ...size, protection_price: protection, needed, estimate: { ...estimate, max_total: maxTotal } };
 }

@@ -98,6 +98,35 @@ describe('the most it can cost', () => {
     expect(review(BHP, '0.02', { qty: '100' }).protection_price).toBe('0.02');
   });
 
+  it.each([
+    ['sell', '4.5', '4.1'],
+    ['sell', '3.2', '2.9'],
+    ['sell', '3.3', '3'],
+    ['sell', '0.12', '0.12'],
+    ['sell', '0.01', '0.01'],
+    ['buy', '4.5', '4.9'],
+    ['buy', '2.8', '3'],
+    ['buy', '1.23', '1.35'],
+    ['buy', '0.12', '0.12'],
+  ])("sends an option's %s quoted at %s out at %s, a step that every class takes", (side, quoted, protection) => {
+    expect(review(CALL, quoted, { side, qty: '1' }).protection_price).toBe(protection);
+  });
+
+  it("keeps to those steps when cash lowers an option's protection", () => {
+    const protectionWith = cash => review(CALL, '4.55', { qty: '1' }, { cash }).protection_price;
+    expect(['478', '459'].map(protectionWith)).toEqual(['4.7', '4.55']);
+  });
+
+  it('lowers the protection to what the approved maximum covers once the rate has moved', () => {
+    const order = { qty: '2', pay_currency: 'AUD' };
+    const approved = review(VOO, '500', order);
+    expect(review(VOO, '500', order, { approved }).protection_price).toBe('510');
+    expect(review(VOO, '500', order, { approved, fxRate: '0.635' })).toMatchObject({
+      refusal: null,
+      protection_price: '503.21',
+    });
+  });
+
   it('lowers the protection to what cash covers, and refuses only a cent short of the ask', () => {
     expect(review(AAPL, '200', { qty: '10' }, { cash: '2011' })).toMatchObject({
       protection_price: '201',

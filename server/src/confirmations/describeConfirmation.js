@@ -12,11 +12,11 @@ const MARKET_NAMES = { ASX: 'ASX', US: 'United States', CRYPTO: 'Crypto' };
 const numberOf = (trade, version) => `C${trade.order_number.padStart(7, '0')}-${version}`;
 const listed = rows => rows.filter(Boolean).map(([label, value, strong = false]) => ({ label, value, strong }));
 
-function amountRows(trade) {
+function amountRows(trade, covered) {
   const money = amount => formatMoney(amount, trade.currency);
   const isBuy = trade.side === 'buy';
   const isConverted = trade.pay_currency !== trade.currency;
-  const covered = dec(trade.pay_total).minus(trade.total);
+  const paid = amount => formatMoney(amount, trade.pay_currency);
   return listed([
     [isBuy ? 'Cost' : 'Proceeds', money(trade.cost)],
     trade.market === 'CRYPTO' && ['Spread, included in the price', money(trade.spread)],
@@ -25,8 +25,9 @@ function amountRows(trade) {
     ['Regulatory fees', money(trade.fees)],
     ['FX fee', money(trade.fx_fee)],
     isConverted && [`Total in ${trade.currency}`, money(trade.total)],
-    !isConverted && !covered.eq(0) && ['Covered by us, to keep to your maximum', money(covered)],
-    [isBuy ? 'Total paid' : 'Total received', formatMoney(trade.pay_total, trade.pay_currency), true],
+    isConverted && covered.gt(0) && [`Total in ${trade.pay_currency}`, paid(covered.plus(trade.pay_total))],
+    covered.gt(0) && ['Covered by us, to keep to your maximum', paid(covered.neg())],
+    [isBuy ? 'Total paid' : 'Total received', paid(trade.pay_total), true],
   ]);
 }
 
@@ -37,7 +38,7 @@ function fillRow(trade, fill) {
 }
 
 /** A confirmation's wording, which the app, the e-mail and the PDF all show. */
-export function describeConfirmation({ order_id, version, issued_at, trade }, { account, holder }) {
+export function describeConfirmation({ order_id, version, issued_at, trade, covered }, { account, holder }) {
   const number = numberOf(trade, version);
   const hasTraded = dec(trade.qty).gt(0);
   const settlements = new Set(trade.fills.filter(fill => !fill.is_busted).map(fill => formatDate(fill.settles_on)));
@@ -63,7 +64,7 @@ export function describeConfirmation({ order_id, version, issued_at, trade }, { 
           hasTraded && ['Settlement date', [...settlements].join(', ')],
         ]),
       },
-      { title: 'Amounts', rows: amountRows(trade) },
+      { title: 'Amounts', rows: amountRows(trade, dec(covered)) },
       { title: 'Fills', rows: listed(trade.fills.map(fill => fillRow(trade, fill))) },
       {
         title: 'Parties',

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
-import { INSTANT, INTEGER, JSONB, key, serialKey, UUID } from '../db/columns.js';
+import { DECIMAL, INSTANT, INTEGER, JSONB, key, serialKey, UUID } from '../db/columns.js';
 import { orderPages } from '../db/jsonPages.js';
 import { createWorker } from '../pdf/worker.js';
 import { issueDue, queuePartlyFilled } from './issueConfirmations.js';
@@ -15,6 +15,7 @@ function setup(ctx) {
     version: key(INTEGER),
     issued_at: INSTANT,
     trade: JSONB,
+    covered: DECIMAL,
   });
   const worker = createWorker(new URL('../pdf/pdfWorker.js', import.meta.url));
   addConfirmationRoutes(ctx, worker);

@@ -21,7 +21,7 @@ const CLAIM_DUE = `
   WITH claimed AS (
     DELETE FROM confirmations_due WHERE id = ANY (ARRAY(SELECT id FROM confirmations_due ORDER BY id LIMIT $1)) RETURNING order_id)
   SELECT orders.id, seq, account_id, symbol, side, ended_at, filled_qty, avg_price, cost, spread, brokerage, fees, fx_fee,
-    total, pay_total, pay_currency, traded.fills, latest.version, latest.trade AS confirmed,
+    total, pay_total, covered, pay_currency, traded.fills, latest.version, latest.trade AS confirmed,
     (SELECT email FROM users WHERE id = orders.user_id), (SELECT to_jsonb(accounts) FROM accounts WHERE id = account_id) AS account
   FROM orders CROSS JOIN LATERAL (${FILLS}) traded LEFT JOIN LATERAL (${LATEST}) latest ON true
   WHERE orders.id = ANY (ARRAY(SELECT order_id FROM claimed)) ORDER BY seq`;
@@ -52,7 +52,13 @@ export async function issueDue(ctx, now) {
     const orders = claimed.filter(order => !isConfirmed(order));
     const holders = await ctx.onboarding.holderNames(orders.map(order => order.account));
     const issued = orders.map(order => {
-      const row = { order_id: order.id, version: (order.version ?? 0) + 1, issued_at: now, trade: tradeOf(ctx, order) };
+      const row = {
+        order_id: order.id,
+        version: (order.version ?? 0) + 1,
+        issued_at: now,
+        covered: order.covered,
+        trade: tradeOf(ctx, order),
+      };
       const wording = describeConfirmation(row, { account: order.account, holder: holders.get(order.account_id) });
       return {
         row,

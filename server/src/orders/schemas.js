@@ -51,6 +51,7 @@ export const orderSchema = z
     filled_qty: decimal,
     avg_price: decimal.nullable(),
     ...charges,
+    covered: cash.describe('What Brolga paid, in the pay currency, to keep a buy within its maximum'),
     cash: z.object({ held: cash, spent: cash, released: cash, received: cash }).describe('In the pay currency'),
     estimate: z.object({ ...charges, price: decimal, fx_rate: decimal.nullable() }),
     warnings: z.array(z.object({ code: z.string(), message: z.string() })).default([]),

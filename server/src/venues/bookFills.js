@@ -28,17 +28,18 @@ function postCash(order, figures, { description, at, fxRate, prefix = '' }) {
   const post = (kind, contra, amount, text, changes) =>
     book.post({ ...shared, kind, contra, amount, description: prefix + text, ...changes });
 
+  const inPayCurrency = { currency: trade.payCurrency };
+  post(
+    'price_protection',
+    'write_offs',
+    figures.covered,
+    `Covered by us, to keep ${label} within its maximum`,
+    inPayCurrency,
+  );
   if (isConverted(trade)) {
     const conversion = `Converted ${trade.payCurrency} to ${currency} at ${dec(fxRate)} for ${label}`;
-    post('fx', 'fx_desk', figures.pay_total.neg(), conversion, { currency: trade.payCurrency });
+    post('fx', 'fx_desk', figures.pay_total.plus(figures.covered).neg(), conversion, inPayCurrency);
     post('fx', 'fx_desk', figures.total, conversion);
-  } else {
-    post(
-      'price_protection',
-      'write_offs',
-      figures.total.minus(figures.pay_total),
-      `Covered by us, to keep ${label} within its maximum`,
-    );
   }
   post(
     'trade',
