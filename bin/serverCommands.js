@@ -42,4 +42,5 @@ export async function restore(file) {
   const settings = readSettings(BASE_SETTINGS, process.env, { allowMissing: true });
   await restoreBackup(settings, file);
   console.log(`Restored into ${settings.BROLGA_DATA_DIR}. Run "brolga audit" to prove it.`);
+  console.log('Payments, plan runs and orders are on hold. Run "brolga restore-checklist" to see what to check first.');
 }

@@ -27,6 +27,7 @@ export function watchWire(ctx, exchange) {
   }
 
   async function settle({ gateway, connection, name }) {
+    if (connection.config.kind === 'orders' && ctx.restore.isHeld()) return;
     if (!gateway.isDown() && connection.condition().state === 'down' && !gateway.session) connection.reconnect();
     const isJoined = () => connection.isUp() && Boolean(gateway.session?.isOpen());
     await until(() => (gateway.isDown() ? !connection.isUp() : isJoined()), `${name} to connect`);
@@ -37,7 +38,7 @@ export function watchWire(ctx, exchange) {
   }
 
   return {
-    /** Resolves once each link is up (or down, under a fault), and all that was sent has been answered and booked. */
+    /** Resolves once each link is up (or down, under a fault or a hold), and all that was sent has been answered and booked. */
     settled: () => Promise.all(wires.map(settle)),
 
     /** Changes whenever a message passes. Prices tick for ever, so they do not count. */

@@ -25,6 +25,7 @@ import { paperArea } from './paper/index.js';
 import { plansArea } from './plans/index.js';
 import { privacyArea } from './privacy/index.js';
 import { reportsArea } from './reports/index.js';
+import { restoreArea } from './restore/index.js';
 import { socketsArea } from './sockets/index.js';
 import { systemArea } from './system/index.js';
 import { transfersArea } from './transfers/index.js';
@@ -38,6 +39,7 @@ import { BASE_SETTINGS } from './runtime/settings.js';
  * the service that other areas reach as `ctx[name]`. Services load and start in this order, and stop in reverse.
  */
 export const AREAS = [
+  restoreArea,
   mailArea,
   authArea,
   approvalsArea,

@@ -2,16 +2,19 @@
  * Timed work. A job asks the database what is due at the clock's time, does a bounded batch of it and
  * gives the number of things it did. It runs again at once until that is zero.
  */
-export function createJobs({ clock, bus, log }) {
+export function createJobs(ctx) {
+  const { clock, bus, log } = ctx;
   const jobs = new Map();
   let isRunning = false;
   let workDone = 0;
+
+  const runOnce = job => (job.waitsAfterRestore && ctx.restore.isHeld() ? 0 : job.run(clock.now()));
 
   async function drain(job) {
     while (job.isWanted && isRunning) {
       job.isWanted = false;
       try {
-        const count = await job.run(clock.now());
+        const count = await runOnce(job);
         if (count > 0) {
           workDone += count;
           job.isWanted = true;
@@ -31,14 +34,17 @@ export function createJobs({ clock, bus, log }) {
   bus.subscribe('wake_job', name => void (jobs.has(name) && trigger(jobs.get(name))));
 
   return {
-    /** Takes `{ name, everyMs, run }`. A job that `isUpkeep` owes nothing to the clock, and runs only at its interval. */
+    /**
+     * Takes `{ name, everyMs, run }`. A job that `isUpkeep` owes nothing to the clock, and runs only at its interval.
+     * One that could repeat what was done since a backup `waitsAfterRestore`, until an operator releases it.
+     */
     add: job => void jobs.set(job.name, { ...job }),
     /** Runs a job now, in every process, instead of at its next interval. */
     wake: name => bus.publish('wake_job', name),
     /** Grows whenever a job does something. */
     workDone: () => workDone,
     /** One batch of one job, for a caller that drives time itself instead of starting the timers. */
-    step: name => jobs.get(name).run(clock.now()),
+    step: name => runOnce(jobs.get(name)),
     async runDue() {
       for (const job of jobs.values()) if (!job.isUpkeep) await trigger(job);
     },

@@ -4,7 +4,8 @@ const BID_EVERY_MS = 1000;
 const SILENT_HOLDER_MS = 15_000;
 
 /** Gives each named duty, such as holding a venue link, to one server process at a time. */
-export function createLeadership({ db, settings, log }) {
+export function createLeadership(ctx) {
+  const { db, settings, log } = ctx;
   const duties = [];
   let connection;
   let disconnect;
@@ -12,7 +13,7 @@ export function createLeadership({ db, settings, log }) {
   let turn = Promise.resolve();
 
   // Starts and stops take turns, so a duty never starts while it is still stopping.
-  const inTurn = work => (turn = turn.then(work).catch(error => log.error({ err: error }, 'duty failed')));
+  const inTurn = work => (turn = turn.then(() => work()).catch(error => log.error({ err: error }, 'duty failed')));
 
   async function wins(duty) {
     if (db.embedded) return true;
@@ -23,9 +24,12 @@ export function createLeadership({ db, settings, log }) {
     return Boolean(reply?.rows[0].won);
   }
 
+  const mustWait = duty => duty.waitsAfterRestore && ctx.restore.isHeld();
+
   async function bid() {
+    await resign(duties.filter(mustWait));
     for (const duty of duties) {
-      if (!(await wins(duty)) || duty.isHeld) continue;
+      if (mustWait(duty) || !(await wins(duty)) || duty.isHeld) continue;
       duty.isHeld = true;
       try {
         await duty.start();
@@ -37,19 +41,21 @@ export function createLeadership({ db, settings, log }) {
     }
   }
 
-  async function resign() {
-    const held = duties.filter(duty => duty.isHeld);
+  async function resign(from = duties) {
+    const held = from.filter(duty => duty.isHeld);
     for (const duty of held) duty.isHeld = false;
     await Promise.all(held.map(duty => duty.stop()));
   }
 
   return {
     /** `start` runs when this process gains the duty, and `stop` when it loses it or shuts down. */
-    add(name, { start, stop }) {
-      const duty = { name, start, stop, isHeld: false };
+    add(name, { start, stop, waitsAfterRestore }) {
+      const duty = { name, start, stop, waitsAfterRestore, isHeld: false };
       duties.push(duty);
       return { isHeld: () => duty.isHeld };
     },
+    /** Takes up or lays down duties now, instead of at the next bid. */
+    review: () => timer && inTurn(bid),
     async start() {
       if (!db.embedded) {
         disconnect = await keepConnected(
@@ -71,7 +77,7 @@ export function createLeadership({ db, settings, log }) {
       await inTurn(bid);
     },
     async stop() {
-      clearInterval(timer);
+      timer = clearInterval(timer);
       await inTurn(resign);
       await disconnect?.();
     },

@@ -1,7 +1,10 @@
 import fs from 'node:fs';
+import path from 'node:path';
 import { z } from 'zod';
 import { Refusal } from '#core/refusal';
+import { openDatabase } from '../db/database.js';
 import { lockFolder } from '../db/folderLock.js';
+import { placeHold } from '../restore/hold.js';
 
 const onPostgres = tool =>
   new Refusal('not_embedded', `This is for the embedded database. With DATABASE_URL set, use ${tool}.`);
@@ -31,6 +34,8 @@ export const backupOperation = {
 export async function restoreBackup({ BROLGA_DATA_DIR: dataDir, DATABASE_URL }, file) {
   if (DATABASE_URL) throw onPostgres('pg_restore');
   const { createEmbedded, embeddedFolder } = await import('../db/embedded.js');
+  // The database reaches its place only once it is on hold, so a kill halfway never leaves one that would pay twice.
+  const unfinished = path.join(dataDir, 'restoring');
   const unlock = lockFolder(dataDir);
   try {
     if (fs.existsSync(embeddedFolder(dataDir))) {
@@ -39,10 +44,16 @@ export async function restoreBackup({ BROLGA_DATA_DIR: dataDir, DATABASE_URL }, 
         `${dataDir} already holds a database, which a restore never replaces. Set BROLGA_DATA_DIR to a new folder.`,
       );
     }
-    await createEmbedded(dataDir, { loadDataDir: new File([fs.readFileSync(file)], 'backup.tar.gz') }).catch(() => {
+    fs.rmSync(unfinished, { recursive: true, force: true });
+    fs.mkdirSync(unfinished);
+    await createEmbedded(unfinished, { loadDataDir: new File([fs.readFileSync(file)], 'backup.tar.gz') }).catch(() => {
       throw new Refusal('unreadable_file', `${file} is not a Brolga backup, or is damaged. Nothing was restored.`);
     });
+    const db = await openDatabase({ BROLGA_DATA_DIR: unfinished });
+    await placeHold(db).finally(db.close);
+    fs.renameSync(embeddedFolder(unfinished), embeddedFolder(dataDir));
   } finally {
+    fs.rmSync(unfinished, { recursive: true, force: true });
     unlock();
   }
 }

@@ -16,6 +16,7 @@ const aboutSchema = z
       .string()
       .nullable()
       .describe('Set where prices and fills are simulated: the page that controls them'),
+    is_on_hold: z.boolean().describe('After a restore: recent activity may be missing, and orders and payments wait'),
   })
   .openapi('About');
 
@@ -40,6 +41,7 @@ function setup(ctx) {
       crypto_provider_name: settings.BROLGA_CRYPTO_PROVIDER_NAME,
       sentry_dsn: settings.BROLGA_SENTRY_DSN ?? null,
       simulation_url: settings.BROLGA_SIMULATION_URL ?? null,
+      is_on_hold: ctx.restore.isHeld(),
     }),
   );
 

@@ -28,37 +28,41 @@ function withinFileTotal(payments) {
   return payments.filter(payment => (total = total.plus(payment.amount)).lte(MAX_PAYMENT));
 }
 
+/** Books `commandsFor(batchId)`, each of which gives the payment that it put in the batch, if any. Gives the batch, or null. */
+export async function bookAsBatch(ctx, actor, commandsFor) {
+  const { PaymentBatch } = ctx.db.models;
+  const id = randomUUID();
+  await ctx.books.runTogether(commandsFor(id), async results => {
+    const payments = results.filter(Boolean);
+    if (payments.length === 0) return;
+    const [{ currency }] = payments;
+    const now = ctx.clock.now();
+    await PaymentBatch.create({
+      id,
+      currency,
+      count: payments.length,
+      total: sumOf(payments, 'amount').toFixed(),
+      pay_date: ctx.controls.calendar().tradingDayFrom([currency === 'AUD' ? 'ASX' : 'US'], sydneyDate(now)),
+      created_by: actor,
+      created_at: now,
+    });
+  });
+  return PaymentBatch.findByPk(id, { raw: true });
+}
+
 /** Puts waiting withdrawals into a new batch. Each is claimed under its owner's lock, so it is in one batch only. */
 export async function makeBatch(ctx, currency, actor) {
+  ctx.restore.checkReleased();
   if (currency === 'AUD' && !ctx.settings.BROLGA_BANK_BSB) {
     throw new Refusal('not_offered', "An ABA file needs the operator's bank details. Set the BROLGA_BANK settings.");
   }
-  const id = randomUUID();
-  function claim(book, transfer) {
-    if (transfer.status !== 'pending' || transfer.batch_id) return null;
+  const claimFor = batchId => (book, transfer) => {
+    if (transfer.status !== 'pending' || transfer.batch_id || book.account.state !== 'active') return null;
     ctx.accounts.announce(book);
-    return book.update('transfers', transfer, { batch_id: id });
-  }
+    return book.update('transfers', transfer, { batch_id: batchId });
+  };
   const waiting = withinFileTotal(await ctx.db.query(WAITING, [currency]));
-
-  await ctx.books.runTogether(
-    waiting.map(seen => transferCommand(seen, claim)),
-    async results => {
-      const payments = results.filter(Boolean);
-      if (payments.length === 0) return;
-      const now = ctx.clock.now();
-      await ctx.db.models.PaymentBatch.create({
-        id,
-        currency,
-        count: payments.length,
-        total: sumOf(payments, 'amount').toFixed(),
-        pay_date: ctx.controls.calendar().tradingDayFrom([currency === 'AUD' ? 'ASX' : 'US'], sydneyDate(now)),
-        created_by: actor,
-        created_at: now,
-      });
-    },
-  );
-  const batch = await ctx.db.models.PaymentBatch.findByPk(id, { raw: true });
+  const batch = await bookAsBatch(ctx, actor, id => waiting.map(seen => transferCommand(seen, claimFor(id))));
   if (!batch) throw new Refusal('nothing_waiting', `No ${currency} withdrawals are waiting for a batch`);
   return batch;
 }
@@ -114,7 +118,8 @@ const csvFile = (batch, payments) =>
   );
 
 /** A batch as the bank takes it. Payments already marked done or failed are left out, so that none is paid again. */
-export async function downloadBatch({ db, settings }, id) {
+export async function downloadBatch({ db, settings, restore }, id) {
+  restore.checkReleased();
   const batch = found(await db.models.PaymentBatch.findByPk(id, { raw: true }), 'Batch');
   const payments = await db.query(PAYMENTS, [id]);
   if (payments.length === 0)

@@ -12,6 +12,7 @@ export const publicRoutes = () => ({
     crypto_provider_name: 'Example Digital Assets',
     sentry_dsn: null,
     simulation_url: null,
+    is_on_hold: false,
   }),
   'GET /trading-rules': () => ({ now: NOW, fx_rate: FX_RATE, fees: FEES, closures: [], halts: [] }),
 });

@@ -1,0 +1,63 @@
+import { Refusal } from '#core/refusal';
+import { BIGINT, INSTANT, serialKey } from '../db/columns.js';
+import { restoreOperations } from './operations.js';
+import { addRestoreRoutes } from './routes.js';
+
+const WHILE_CHECKING = 'while we check our records after a fault';
+
+/**
+ * A restored database has forgotten what was paid, run and sent since its backup, and would do it all again.
+ * Until an operator releases the hold, every job and duty that `waitsAfterRestore` stands still.
+ */
+function setup(ctx) {
+  const { db, bus } = ctx;
+  const RestoreHold = db.define('RestoreHold', 'restore_holds', {
+    id: serialKey(),
+    restored_to: INSTANT,
+    last_order_seq: BIGINT,
+    last_transfer_seq: BIGINT,
+    released_at: INSTANT,
+  });
+  let hold = null;
+  let loading = Promise.resolve();
+
+  async function read() {
+    hold = await RestoreHold.findOne({ where: { released_at: null }, raw: true });
+    await ctx.leadership.review();
+  }
+  const load = () => (loading = loading.then(read, read));
+  for (const topic of ['restore_hold_changed', 'resync']) bus.subscribe(topic, load);
+  addRestoreRoutes(ctx);
+
+  const isFromBackup = (row, last) => hold !== null && Number(row.seq) <= Number(hold[last]);
+
+  return {
+    load,
+    hold: () => hold,
+    isHeld: () => hold !== null,
+    changed() {
+      bus.publish('restore_hold_changed');
+      return loading;
+    },
+
+    checkReleased() {
+      if (hold) throw new Refusal('on_hold', 'Payments wait until the hold that follows a restore is released');
+    },
+
+    /** Why a withdrawal cannot be cancelled, if it may have been paid since the backup. */
+    doubtAbout: transfer =>
+      transfer.kind === 'withdraw' && isFromBackup(transfer, 'last_transfer_seq')
+        ? new Refusal('on_hold', `This may already have been paid, so it cannot be cancelled ${WHILE_CHECKING}`)
+        : null,
+
+    /** What to tell an open order's owner in place of its usual progress. */
+    noteOn(order) {
+      if (!hold || order.venue === 'paper' || order.status === 'draft' || order.ended_at) return null;
+      return isFromBackup(order, 'last_order_seq')
+        ? `On hold ${WHILE_CHECKING}. More of it may have traded than is shown here.`
+        : `Not sent yet. Orders wait ${WHILE_CHECKING}.`;
+    },
+  };
+}
+
+export const restoreArea = { name: 'restore', operations: restoreOperations, setup };

@@ -1,0 +1,102 @@
+import { randomUUID } from 'node:crypto';
+import { dueAfter } from '#core/plans/schedule';
+import { alarmsOf, overdueRuns } from '#core/plans/timetable';
+import { found, Refusal } from '#core/refusal';
+import { Type } from '../links/fix/tags.js';
+import { accountOf, orderCommand } from '../orders/bookedOrder.js';
+import { NOT_WAITING } from '../plans/advancePlan.js';
+import { addTransfer, transferCommand } from '../transfers/bookedTransfer.js';
+import { bookAsBatch, paymentReference } from '../transfers/paymentBatches.js';
+import { markPaid } from '../transfers/withdraw.js';
+
+// A link sends a staged message once it is up, and repeats a sent one if the venue asks.
+const TO_BE_SENT = `order_id = ANY($1::text[]) AND type = '${Type.NewOrderSingle}' AND state IN ('staged', 'sent')`;
+
+/** The ids of those `orders` that a link could still send. */
+export const ordersToBeSent = async (db, orders) =>
+  (await db.query(`SELECT order_id FROM fix_messages WHERE ${TO_BE_SENT}`, [orders.map(order => order.id)])).map(
+    message => message.order_id,
+  );
+
+/** The order is never sent again. Once its link is up it is asked about, and its reports are booked. Gives its row. */
+export async function markOrderSent(ctx, id) {
+  const head = found(await ctx.db.models.Order.findByPk(id, { raw: true }), 'Order');
+  if (head.venue === 'paper' || Number(head.seq) > Number(ctx.restore.hold().last_order_seq)) {
+    throw new Refusal('wrong_state', 'That order cannot have reached a venue');
+  }
+  function mark(order) {
+    const { now } = order.book;
+    if (!order.row.sent_at) {
+      order.change({ sent_at: now, send_at: null, is_deferred: false, unanswered_since: order.isOpen ? now : null });
+      order.addEvent('sent', `We found that it had already been sent to ${order.venueName}.`);
+    }
+    return order.row;
+  }
+  const [order] = await ctx.books.runTogether([orderCommand(ctx, head, mark)], () =>
+    ctx.db.query(`UPDATE fix_messages SET state = 'answered' WHERE ${TO_BE_SENT}`, [[id]]),
+  );
+  return order;
+}
+
+/** Moves a plan past its overdue runs, or those due by `lastDue`, without placing them. Gives how many. */
+export async function markPlanRun(ctx, id, lastDue) {
+  const seen = found(await ctx.db.models.Plan.findByPk(id, { raw: true }), 'Plan');
+  const calendar = ctx.controls.calendar();
+  return ctx.books.run({
+    account: accountOf(seen),
+    load: [{ from: 'plans', by: { id } }],
+    decide(book) {
+      const plan = book.get('plans', seen);
+      const { latest, lapsed } = overdueRuns(plan, book.now, calendar);
+      const passed = [...lapsed, latest].filter(run => run && run.due <= (lastDue ?? run.due));
+      const last = passed.at(-1);
+      if (!plan.check_at || !last) throw new Refusal('wrong_state', 'That plan has no such run whose time has come');
+      const progress = { next_due: dueAfter(plan, last.due), last_run_on: last.date };
+      book.update('plans', plan, { ...progress, ...NOT_WAITING, ...alarmsOf({ ...plan, ...progress }, calendar) });
+      ctx.accounts.announce(book);
+      return passed.length;
+    },
+  });
+}
+
+/** A payment whose batch was lost with the restore gets one of its own, which has nothing left to download. */
+function payInBatch(ctx, book, transfer, batchId) {
+  const batched = book.update('transfers', transfer, { batch_id: transfer.batch_id ?? batchId });
+  if (!markPaid(ctx, book, batched)) throw new Refusal('already_decided', 'This payment has already been marked');
+  return batched.batch_id === batchId && batched;
+}
+
+export async function markWithdrawalPaid(ctx, id, actor) {
+  const seen = await ctx.db.models.Transfer.findOne({ where: { id, kind: 'withdraw' }, raw: true });
+  if (!ctx.restore.doubtAbout(found(seen, 'Withdrawal'))) {
+    throw new Refusal('wrong_state', 'That withdrawal was requested after the restore, so it cannot have been paid');
+  }
+  await bookAsBatch(ctx, actor, batchId => [
+    transferCommand(seen, (book, transfer) => payInBatch(ctx, book, transfer, batchId)),
+  ]);
+}
+
+/** Books a withdrawal that was both requested and paid after the backup. `seq` is the number in its bank reference. */
+export async function recordLostPayment(ctx, account, { amount, currency, seq }, actor) {
+  const hold = ctx.restore.hold();
+  const reference = paymentReference({ seq });
+  if (seq <= Number(hold.last_transfer_seq)) {
+    throw new Refusal('wrong_state', `${reference} is from before the backup. If it is still pending, mark it paid.`);
+  }
+  const withdrawal = { id: randomUUID(), kind: 'withdraw', method: 'bank', status: 'pending', amount, currency };
+  await bookAsBatch(ctx, actor, batchId => [
+    {
+      account,
+      key: `lost payment ${hold.id} ${seq}`,
+      mayOverdraw: true,
+      decide(book) {
+        book.hold(currency, amount);
+        return payInBatch(ctx, book, addTransfer(ctx, book, withdrawal), batchId);
+      },
+      onRepeat() {
+        throw new Refusal('already_decided', `${reference} has already been recorded`);
+      },
+    },
+  ]);
+  return withdrawal.id;
+}
