@@ -29,6 +29,8 @@ import { restoreArea } from './restore/index.js';
 import { socketsArea } from './sockets/index.js';
 import { systemArea } from './system/index.js';
 import { transfersArea } from './transfers/index.js';
+import { paymentsArea } from './transfers/payments/index.js';
+import { statementsArea } from './transfers/statements/index.js';
 import { venuesArea } from './venues/index.js';
 import { watchlistArea } from './watchlist/index.js';
 import { yieldsArea } from './yields/index.js';
@@ -66,6 +68,8 @@ export const AREAS = [
   plansArea,
   basketsArea,
   transfersArea,
+  statementsArea,
+  paymentsArea,
   yieldsArea,
   alertsArea,
   optionsArea,

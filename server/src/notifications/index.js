@@ -15,7 +15,12 @@ const toRow = ({ emailed = false, ...notification }, now) => ({
 function setup(ctx) {
   const Notification = defineNotification(ctx.db);
   addNotificationRoutes(ctx);
-  ctx.jobs.add({ name: 'mail_notifications', everyMs: 5000, waitsAfterRestore: true, run: now => mailUnshown(ctx, now) });
+  ctx.jobs.add({
+    name: 'mail_notifications',
+    everyMs: 5000,
+    waitsAfterRestore: true,
+    run: now => mailUnshown(ctx, now),
+  });
 
   /** Joins an open transaction. A notification whose `key` its user already has is dropped. */
   async function sendAll(notifications) {

@@ -6,7 +6,7 @@ import { Type } from '../links/fix/tags.js';
 import { accountOf, orderCommand } from '../orders/bookedOrder.js';
 import { NOT_WAITING } from '../plans/advancePlan.js';
 import { addTransfer, transferCommand } from '../transfers/bookedTransfer.js';
-import { bookAsBatch, paymentReference } from '../transfers/paymentBatches.js';
+import { bookAsBatch, paymentReference } from '../transfers/payments/batches.js';
 import { markPaid } from '../transfers/withdraw.js';
 
 // A link sends a staged message once it is up, and repeats a sent one if the venue asks.

@@ -2,6 +2,7 @@ import { hundredths } from '#core/hundredths';
 import { Refusal } from '#core/refusal';
 import { currency, date, id, z } from '../http/schemas.js';
 import { findDepositAccount } from '../transfers/bankDeposits.js';
+import { accountName } from '../transfers/decision.js';
 import { writeChecklist } from './checks.js';
 import { placeHold, releaseHold } from './hold.js';
 import { markOrderSent, markPlanRun, markWithdrawalPaid, recordLostPayment } from './marks.js';
@@ -50,7 +51,7 @@ export const restoreOperations = [
     summary: 'After a restore, book a withdrawal that was both requested and paid since the backup',
     positional: ['account', 'amount', 'currency'],
     input: z.object({
-      account: z.string().trim().max(60).describe("The account's deposit reference or id"),
+      account: accountName,
       amount: hundredths('Enter an amount').describe('What the bank paid'),
       currency: currency.describe('AUD or USD'),
       reference: z
@@ -72,7 +73,9 @@ export const restoreOperations = [
     input: z.object({ id: id.describe("The order's id") }),
     async run(ctx, input) {
       const order = await markOrderSent(ctx, input.id);
-      const next = order.ended_at ? 'It has ended here, so have the venue cancel what is left.' : 'It is not sent again.';
+      const next = order.ended_at
+        ? 'It has ended here, so have the venue cancel what is left.'
+        : 'It is not sent again.';
       return { subject: input.id, message: `Marked sent. ${next}` };
     },
   }),

@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { createCardLink } from '../links/cards.js';
 import { inAccountsOf } from '../privacy/inAccountsOf.js';
-import { creditMatched } from './bankDeposits.js';
 import { amountOf } from './bookedTransfer.js';
 import { expireCardDeposits } from './cardDeposits.js';
 import { addTransferConsoleRoutes } from './consoleRoutes.js';
@@ -12,17 +11,15 @@ import { checkTransferSettings, TRANSFER_SETTINGS } from './settings.js';
 
 function setup(ctx) {
   defineTransferModels(ctx.db);
-  const { BankAccount, BankCredit, Transfer } = ctx.db.models;
+  const { BankAccount, Transfer } = ctx.db.models;
   addTransferRoutes(ctx);
   addTransferConsoleRoutes(ctx);
-  ctx.jobs.add({ name: 'credit_bank_deposits', everyMs: MINUTE_MS, run: () => creditMatched(ctx) });
   ctx.jobs.add({ name: 'expire_card_deposits', everyMs: MINUTE_MS, run: now => expireCardDeposits(ctx, now) });
 
   const rowsOf = async (Model, user, where) =>
     Model.findAll({ where: { ...(await inAccountsOf(ctx, user)), ...where }, order: ['seq'], raw: true });
   const bankingOf = async user => ({
     bank_accounts: await rowsOf(BankAccount, user),
-    bank_deposits: await rowsOf(BankCredit, user, { status: 'credited' }),
   });
 
   return {
@@ -43,7 +40,6 @@ function setup(ctx) {
     async eraseUser(user) {
       const where = await inAccountsOf(ctx, user);
       await BankAccount.update({ holder_name: null, bank_code: null, number: null, status: 'removed' }, { where });
-      await BankCredit.update({ narrative: null }, { where });
     },
   };
 }

@@ -1,4 +1,4 @@
-import { DAY, DECIMAL, INSTANT, INTEGER, key, serial, TEXT, UUID, uuidKey } from '../db/columns.js';
+import { DECIMAL, INSTANT, key, serial, TEXT, UUID, uuidKey } from '../db/columns.js';
 
 export function defineTransferModels(db) {
   const owned = () => ({ id: uuidKey(), seq: serial(), account_id: UUID, user_id: UUID, currency: TEXT, status: TEXT });
@@ -11,17 +11,6 @@ export function defineTransferModels(db) {
     bank_code: TEXT,
     number: TEXT,
     rejection: TEXT,
-    created_at: INSTANT,
-  });
-
-  db.define('PaymentBatch', 'payment_batches', {
-    id: uuidKey(),
-    seq: serial(),
-    currency: TEXT,
-    count: INTEGER,
-    total: DECIMAL,
-    pay_date: DAY,
-    created_by: TEXT,
     created_at: INSTANT,
   });
 
@@ -39,16 +28,5 @@ export function defineTransferModels(db) {
     batch_id: UUID,
     created_at: INSTANT,
     ended_at: INSTANT,
-  });
-
-  db.define('BankCredit', 'bank_credits', {
-    ...owned(),
-    likeness: TEXT,
-    date: DAY,
-    amount: DECIMAL,
-    balance: DECIMAL,
-    narrative: TEXT,
-    reason: TEXT,
-    imported_at: INSTANT,
   });
 }

@@ -38,6 +38,7 @@ it.skipIf(process.env.BROLGA_TEST_POSTGRES_URL).each(versions)(
       BROLGA_LOG_LEVEL: 'error',
     });
     onTestFinished(sandbox.close);
+    await sandbox.ctx.operations.run('release-hold', { confirm: true }, { actor: 'test' });
     expect((await audit(sandbox.ctx)).problems).toEqual([]);
     const owner = sandbox.client(
       accepted(await sandbox.client().post('/auth/sign-in', { email, password })).access_token,

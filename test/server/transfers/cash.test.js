@@ -1,14 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import fs from 'node:fs';
 import { DateTime } from 'luxon';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
 import { createCardLink, signCardMessage } from '../../../server/src/links/cards.js';
 import { checkTransferSettings } from '../../../server/src/transfers/settings.js';
-import { hasPublicData, publicData } from '../../support/publicData.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
-import { workbook } from '../../support/workbook.js';
 
 const AUD_BANK = { currency: 'AUD', holder_name: 'Zoë O’Neil', bank_code: '062-692', number: '0432 1432' };
 const USD_BANK = { currency: 'USD', holder_name: '=Zoe, "Z"', bank_code: 'ctbaau2s', number: '00123456789' };
@@ -45,86 +42,6 @@ async function customer(cash, more) {
     },
   };
 }
-
-async function upload(content, currency = 'AUD') {
-  const form = new FormData();
-  form.set('file', new Blob([Array.isArray(content) ? content.join('\r\n') : content]), 'statement');
-  form.set('currency', currency);
-  return (await reviewer.post('/console/bank-statements', form)).body;
-}
-
-describe('bank statements', () => {
-  it('credit equal deposits twice, and overlapping statements once, in any layout', async () => {
-    const ann = await customer();
-    const { reference } = await ann.read('/funding');
-    const line = (day, balance) =>
-      `0${day}/03/2027,"+1,000.00","Fast Transfer ${reference.toLowerCase()}","+${balance}.00"`;
-    const first = [line(1, 1000), line(1, 2000)];
-    const results = await Promise.all([upload(first), upload(first)]);
-    expect(results.map(result => result.already_seen).sort()).toEqual([0, 2]);
-    expect(await upload([line(2, 3000), ...first.toReversed()])).toMatchObject({ credited: 1, already_seen: 2 });
-
-    const resaved = [
-      ['Date', 'Amount', 'Transaction Details', 'Balance'],
-      ['2-Mar-27', '1000', reference, '3000'],
-    ];
-    expect(await upload(workbook(resaved))).toMatchObject({ credited: 0, queued: 0, already_seen: 1 });
-    expect((await ann.balance('AUD')).available).toBe('3000.00');
-    expect((await ann.read('/transfers')).items).toMatchObject(Array(3).fill({ kind: 'deposit', status: 'done' }));
-  });
-
-  it('uploaded under the wrong currency credit once, and can be put right', async () => {
-    const ann = await customer();
-    const statement = [`01/03/2027,+500.00,${(await ann.read('/funding')).reference},+500.00`];
-    await upload(statement, 'USD');
-    expect(await upload(statement, 'AUD')).toMatchObject({ credited: 0, queued: 1 });
-    const [id] = (await operate('deposits', { account: ann.account_id })).message.split(' ');
-    await operate('reverse-deposit', { id });
-    expect((await reviewer.run('reverse-deposit', { id })).body.code).toBe('already_decided');
-    const [queued] = accepted(await reviewer.get('/console/bank-credits')).items;
-    await operate('assign-deposit', { id: queued.id, account: ann.account_id });
-    expect((await ann.read('/cash')).items.map(row => row.available)).toEqual(['500.00', '0.00']);
-  });
-
-  it('queue what cannot be matched, for one decision each', async () => {
-    const ann = await customer();
-    const { reference } = await ann.read('/funding');
-    const typo = reference.replace(/\d$/, digit => (Number(digit) + 1) % 10);
-    expect(await upload([`01/03/2027,70.00,${typo},70`, '01/03/2027,5.00,Interest,75'], 'USD')).toMatchObject({
-      queued: 2,
-    });
-    const [mistyped, interest] = accepted(await reviewer.get('/console/bank-credits')).items;
-    const assignments = await Promise.all(
-      [1, 2].map(() => reviewer.run('assign-deposit', { id: mistyped.id, account: reference })),
-    );
-    expect(assignments.map(reply => reply.status).sort()).toEqual([200, 404]);
-    await operate('dismiss-deposit', { id: interest.id, reason: 'not_a_deposit' });
-    expect((await ann.balance('USD')).available).toBe('70.00');
-    expect(accepted(await reviewer.get('/console/bank-credits')).items).toEqual([]);
-    expect((await ann.get('/console/bank-credits')).status).toBe(401);
-  });
-
-  it('change nothing when one line cannot be read', async () => {
-    const ann = await customer();
-    const good = `01/03/2027,9.00,${(await ann.read('/funding')).reference},9`;
-    for (const bad of ['31/02/2027,1.00,x,1', '01/03/2027,ten,x,1', '01/03/2027,1,000.00,x,1', '01/03/2027,25']) {
-      expect((await upload([good, bad])).message).toMatch(/^Line 2/);
-    }
-    expect((await ann.balance('AUD')).available).toBe('0.00');
-  });
-
-  it.skipIf(!hasPublicData)("read three banks' own layouts", async () => {
-    const results = [];
-    for (const bank of ['commbank', 'nab', 'westpac'])
-      results.push(await upload(fs.readFileSync(publicData('bank', `${bank}.csv`))));
-    expect(results).toMatchObject([7, 2, 2].map(debits => ({ debits, queued: 1 })));
-    expect(accepted(await reviewer.get('/console/bank-credits')).items).toMatchObject([
-      { date: '2026-10-05', amount: '4000.00' },
-      { date: '2026-10-09', amount: '250.00' },
-      { date: '2026-10-15', amount: '4000.00' },
-    ]);
-  });
-});
 
 describe('card deposits', () => {
   async function callBack({ id, amount, currency }, outcome, changes) {
@@ -206,40 +123,6 @@ describe('withdrawals', () => {
     expect((await operate('audit')).ok).toBe(true);
     await Promise.all([1, 2].map(() => ann.post(`/transfers/${id}/cancel`)));
     expect(await ann.balance('AUD')).toMatchObject({ available: '100.00', held: '0.00' });
-  });
-
-  it('are each paid in one ABA batch, and a failure returns the money', async () => {
-    const ann = await customer({ AUD: '5000' });
-    const withdraw = await ann.verifiedBank(AUD_BANK);
-    const [paid, failed] = [await withdraw({ amount: '1234.56' }), await withdraw({ amount: '0.07' })];
-    const attempts = await Promise.all([1, 2].map(() => reviewer.run('batch-payments', { currency: 'AUD' })));
-    expect(attempts.map(reply => reply.status).sort()).toEqual([200, 422]);
-    const [batch] = accepted(await reviewer.get('/console/payment-batches')).items;
-    expect(batch).toMatchObject({ count: 2, pending_count: 2, total: '1234.63' });
-    expect((await ann.post(`/transfers/${paid.id}/cancel`)).body.code).toBe('too_late');
-
-    const lines = accepted(await reviewer.get(`/console/payment-batches/${batch.id}/file`)).split('\r\n');
-    expect(lines.map(line => Buffer.byteLength(line))).toEqual([120, 120, 120, 120]);
-    expect(lines[0]).toMatch(/^0 {17}01SBX {7}Sandbox Client Money {6}000001Withdrawals 030327 {40}$/);
-    expect(lines[1]).toMatch(
-      /^1062-692 04321432 500000123456Zoe O'Neil {22}Brolga \d+ +000-000 10000001Sandbox Client M0{8}$/,
-    );
-    expect(lines[3]).toMatch(/^7999-999 {12}000012346300001234630{10} {24}000002 {40}$/);
-
-    await operate('fail-payment', { id: failed.id, reason: 'wrong_details' });
-    await Promise.all([1, 2].map(() => operate('complete-batch', { id: batch.id })));
-    expect(await ann.balance('AUD')).toMatchObject({ available: '3765.44', held: '0.00' });
-    await operate('fail-payment', { id: paid.id, reason: 'account_closed' });
-    expect((await reviewer.run('fail-payment', { id: paid.id, reason: 'account_closed' })).status).toBe(422);
-    expect((await ann.balance('AUD')).available).toBe('5000.00');
-  });
-
-  it('in USD are paid from a CSV file, in which names stay text', async () => {
-    const withdraw = await (await customer({ USD: '80' })).verifiedBank(USD_BANK);
-    await withdraw({ everything: true });
-    const { subject: id } = await operate('batch-payments', { currency: 'USD' });
-    const file = accepted(await reviewer.get(`/console/payment-batches/${id}/file`));
-    expect(file).toContain(`"'=Zoe, ""Z""",CTBAAU2S,00123456789,USD,80.00`);
   });
 
   it('never spend the same cash as a buy that races them', async () => {

@@ -4,8 +4,8 @@ import { sydneyDate } from '#core/calendar/dates';
 import { dec, sumOf } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { MAX_PAYMENT, paymentFileName } from '#core/transfers/requests';
-import { csvHeading, csvLines, download } from '../http/download.js';
-import { transferCommand } from './bookedTransfer.js';
+import { csvHeading, csvLines, download } from '../../http/download.js';
+import { transferCommand } from '../bookedTransfer.js';
 
 // The most that every bank takes in one ABA file.
 const MOST_PAYMENTS = 500;

@@ -1,5 +1,5 @@
 import { dec, toCents } from '#core/money';
-import { readTable, RowProblem, unreadableFile } from '../imports/table/index.js';
+import { readTable, RowProblem, unreadableFile } from '../../imports/table/index.js';
 
 export const MAX_STATEMENT_BYTES = 20 * 1024 ** 2;
 const LARGEST_CREDIT = '1e12';
