@@ -1,3 +1,5 @@
+// Hermes has no crypto.getRandomValues, from which request ids are made.
+import 'react-native-get-random-values';
 import { AppRegistry } from 'react-native';
 import { name } from './app.json';
 import { App } from './src/App';

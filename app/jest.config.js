@@ -9,6 +9,7 @@ const PUBLISHED_AS_MODULES = [
   'immer',
   'standard-navigation',
   'trading-signals',
+  'uuid',
 ];
 
 module.exports = {

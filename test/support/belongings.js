@@ -1,4 +1,4 @@
-import { generateKeyPairSync } from 'node:crypto';
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { accepted } from './sandbox.js';
 
 const LEGS = [{ symbol: 'VOO', pct: '100', weight: '100' }];
@@ -40,6 +40,8 @@ const EXAMPLES = {
   drawings: [],
   ids: [],
   subject: 'order',
+  makes: 'transfers',
+  request_id: randomUUID(),
   public_key: PUBLIC_KEY,
 };
 

@@ -21,6 +21,7 @@ import plans from './plans';
 import portfolio from './portfolio';
 import privacy from './privacy';
 import reports from './reports';
+import requests from './requests';
 import search from './search';
 import settings from './settings';
 import ticket from './ticket';
@@ -51,6 +52,7 @@ export const features = {
   portfolio,
   privacy,
   reports,
+  requests,
   search,
   settings,
   ticket,

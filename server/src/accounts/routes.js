@@ -1,5 +1,6 @@
 import { sumOf } from '#core/money';
 import { Refusal } from '#core/refusal';
+import { cancelRequest, REQUEST_KINDS } from '../books/requests.js';
 import { download } from '../http/download.js';
 import { listOf, pageQuery, readCursor, slicePage, toPage, wholeListQuery } from '../http/paging.js';
 import { accountRoutes } from '../http/routesUnder.js';
@@ -60,6 +61,16 @@ export function addAccountRoutes(ctx) {
       await ctx.ask('beforeAccountChange', account, body);
       return ctx.accounts.value(await ctx.books.run({ account, decide: book => ctx.accounts.change(book, body) }));
     },
+  );
+
+  accountRoute(
+    {
+      method: 'post',
+      path: '/cancelled-requests',
+      summary: 'Make sure that an unanswered request is never booked, unless it already has been',
+      body: z.object({ makes: z.enum(REQUEST_KINDS), request_id: id }),
+    },
+    (account, { body }) => cancelRequest(ctx.books, account, body.makes, body.request_id),
   );
 
   accountRoute(

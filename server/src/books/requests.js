@@ -14,3 +14,9 @@ export const digestOf = ({ account, terms }) =>
 
 export const idInUse = () =>
   new Refusal('id_in_use', 'That id has already been used, so nothing more was done', { status: 409 });
+
+/** Uses up an id, so that a request which is still on its way is refused. One that has been booked stands. */
+export const cancelRequest = (books, account, kind, id) =>
+  books.run({ account, ...requested(kind, id, { is_cancelled: true }), decide() {} }).catch(error => {
+    if (error.code !== 'id_in_use') throw error;
+  });

@@ -3,7 +3,6 @@ import { max } from '@brolga/core/money';
 import { otherCurrency, priceConversion } from '@brolga/core/transfers/cash';
 import { checkCanDeposit, conversionSchema } from '@brolga/core/transfers/requests';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../services/api';
 import {
   Divider,
   fieldProps,
@@ -19,7 +18,8 @@ import {
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
 import { amountOrEverything, amountTaken, checkCovered, EverythingField } from './EverythingField';
 import { WithRealAccount } from './gates';
-import { showSaved, useConversionRate } from './queries';
+import { useConversionRate } from './queries';
+import { sendTransfer } from './sendTransfer';
 import { SubmitFooter } from './SubmitFooter';
 import { useMoneyForm } from './useMoneyForm';
 
@@ -68,9 +68,11 @@ function Convert({ account }) {
         confirmTitle: t('convert.confirm'),
       };
       if (!(await confirm(question))) return;
-      showSaved(
-        'transfers',
-        await api.post(`/accounts/${account.id}/conversions`, { ...request, id, rate_token: offer.rate_token }),
+      await sendTransfer(
+        account,
+        'conversions',
+        { ...request, id, rate_token: offer.rate_token },
+        { title: t('convert.named', figures) },
       );
     },
   });

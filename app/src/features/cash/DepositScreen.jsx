@@ -1,13 +1,14 @@
+import { formatMoney } from '@brolga/core/format';
 import { cardDepositSchema, checkCanDeposit } from '@brolga/core/transfers/requests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../services/api';
 import { Banner, Bleed, fieldProps, Panel, QueryView, Screen, Tabs, Text } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
 import { AmountField, CurrencyChoice } from './AmountField';
 import { BankDetails } from './BankDetails';
 import { WithRealAccount } from './gates';
-import { showSaved, useFunding } from './queries';
+import { useFunding } from './queries';
+import { sendTransfer } from './sendTransfer';
 import { SubmitFooter } from './SubmitFooter';
 import { useMoneyForm } from './useMoneyForm';
 
@@ -45,8 +46,13 @@ function Deposit({ account, suggested }) {
   const form = useMoneyForm({
     initialValues: { amount: suggested.amount ?? '', currency: suggested.currency === 'USD' ? 'USD' : 'AUD' },
     schema: cardDepositSchema,
-    send: async (request, id) =>
-      showSaved('transfers', await api.post(`/accounts/${account.id}/card-deposits`, { ...request, id })),
+    send: (request, id) =>
+      sendTransfer(
+        account,
+        'card-deposits',
+        { ...request, id },
+        { title: t('deposit.named', { amount: formatMoney(request.amount, request.currency) }) },
+      ),
   });
   const { currency } = form.values;
   const methods = ['bank', 'card'].map(value => ({ value, label: t(`deposit.by.${value}`) }));

@@ -3,14 +3,13 @@ import { checkCanTransfer, withdrawalApproval, withdrawalSchema } from '@brolga/
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks';
 import { openPath } from '../../navigation';
-import { api } from '../../services/api';
 import { Banner, EmptyState, fieldProps, formatMoment, Panel, RadioGroup, Screen, Text, ValueRow } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useApproval } from '../approval/useApproval';
 import { amountOrEverything, amountTaken, checkCovered, EverythingField } from './EverythingField';
 import { WhenLoaded, WithRealAccount } from './gates';
 import { describeBankAccount } from './labels';
-import { showSaved, useBankAccounts, useFunding } from './queries';
+import { useBankAccounts, useFunding } from './queries';
+import { sendTransfer } from './sendTransfer';
 import { SubmitFooter } from './SubmitFooter';
 import { useMoneyForm } from './useMoneyForm';
 
@@ -65,7 +64,6 @@ function NoDestination({ isPending }) {
 
 function WithdrawForm({ account, destinations, withdrawable }) {
   const { t } = useTranslation('cash');
-  const approve = useApproval();
   const pausedUntil = useMe().data?.cooling_off_until;
 
   function routeOf({ bank_account_id: id }) {
@@ -84,14 +82,13 @@ function WithdrawForm({ account, destinations, withdrawable }) {
     schema: withdrawalSchema,
     prepare: amountOrEverything,
     check: request => checkCovered(request, routeOf(request).settled, routeOf(request).balance),
-    async send(request, id) {
-      const transfer = await approve({
-        subject: withdrawalApproval(account.id, { ...request, id }),
+    send(request, id) {
+      const body = { ...request, id };
+      return sendTransfer(account, 'withdrawals', body, {
+        subject: withdrawalApproval(account.id, body),
         title: t('withdraw.approve', { amount: totalOf(request) }),
         message: t('withdraw.approveTo', { account: describeBankAccount(routeOf(request).destination) }),
-        send: approval => api.post(`/accounts/${account.id}/withdrawals`, { ...request, id, approval }),
       });
-      if (transfer) showSaved('transfers', transfer);
     },
   });
 

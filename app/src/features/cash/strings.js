@@ -31,6 +31,7 @@ export const strings = {
       USD: 'We do not take bank transfers in USD. Deposit AUD, then convert it.',
     },
     cardNote: 'You pay on a separate, secure page. Brolga never sees your card number.',
+    named: 'Deposit {{amount}} by card',
     continue: 'Continue',
   },
   convert: {
@@ -44,6 +45,7 @@ export const strings = {
     receive: 'You receive',
     received: 'You received',
     note: 'This is the mid-market rate, and the fee comes out of the amount. You get exactly the figure that you confirm.',
+    named: 'Convert {{paid}}',
     ask: 'Convert {{paid}}?',
     askDetail: 'You receive {{received}}, after a fee of {{fee}}.',
     confirm: 'Confirm',

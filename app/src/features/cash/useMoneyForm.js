@@ -1,9 +1,9 @@
 import { Refusal } from '@brolga/core/refusal';
 import { readTypedNumber } from '@brolga/core/typedNumber';
 import { getIn, setIn, useFormik } from 'formik';
-import { useState } from 'react';
+import { useRef } from 'react';
+import { v4 as randomId } from 'uuid';
 import { validateWith } from '../../shared';
-import { newId } from './newId';
 
 /** The refusal that one of core's checks throws, or null. */
 export function refusalFrom(check) {
@@ -22,7 +22,7 @@ export function refusalFrom(check) {
  *   numbers(values)  the paths of the fields that hold typed numbers
  *   prepare(values)  turns the values, with those numbers read, into the input of `schema`
  *   check(request)   may throw a Refusal, which shows beside the field that it names
- *   send(request, id)  `id` stays the same until the form closes; a failure's message becomes `status`
+ *   send(request, id)  `id` is new each time, for `sendMoneyRequest`; a failure's message becomes `status`
  *
  * `request` is the checked input, or undefined while there is an error.
  */
@@ -34,7 +34,8 @@ export function useMoneyForm({
   check,
   send,
 }) {
-  const [id] = useState(newId);
+  // Formik's own state would still be stale on the second of two quick taps.
+  const isUnderWay = useRef(false);
 
   function read(values) {
     const typed = numbers(values).map(path => ({ path, ...readTypedNumber(getIn(values, path)) }));
@@ -52,9 +53,15 @@ export function useMoneyForm({
     validate: values => read(values).errors,
     async onSubmit(values, { setStatus }) {
       setStatus(undefined);
-      await send(read(values).request, id).catch(error => setStatus(error.message));
+      await send(read(values).request, randomId()).catch(error => setStatus(error.message));
     },
   });
-  // The Enter key still works while the button is busy.
-  return { ...form, request: read(form.values).request, submitForm: () => !form.isSubmitting && form.submitForm() };
+
+  async function submitForm() {
+    if (isUnderWay.current) return;
+    isUnderWay.current = true;
+    await form.submitForm().finally(() => (isUnderWay.current = false));
+  }
+
+  return { ...form, request: read(form.values).request, submitForm };
 }

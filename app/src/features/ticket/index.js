@@ -17,9 +17,4 @@ export default {
       component: lazyNamed(() => import('./ChangeOrderScreen'), 'ChangeOrderScreen'),
     },
   ],
-  slots: {
-    'app.overlays': [
-      { key: 'unconfirmed-order', component: lazyNamed(() => import('./UnconfirmedOrder'), 'UnconfirmedOrder') },
-    ],
-  },
 };

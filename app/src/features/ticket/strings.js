@@ -54,7 +54,6 @@ export const strings = {
   confirmPaper: { buy: 'Confirm PAPER buy', sell: 'Confirm PAPER sell', change: 'Confirm PAPER change' },
   blocked: {
     offline: 'You’re offline. Orders can be placed once Brolga can be reached.',
-    unconfirmed: 'Checking whether your last order was placed…',
     field: 'Check the field marked above',
     qty: 'Enter a quantity',
     notional: 'Enter an amount',
@@ -72,14 +71,6 @@ export const strings = {
   },
   notPlaced: 'Not placed',
   readDisclosure: 'Read the disclosure',
-  unconfirmed: {
-    found: 'Your order was placed',
-    title: 'Your order has not reached us',
-    message: '{{title}}. Nothing has been held or traded. You can send it again: it can only ever be placed once.',
-    resend: 'Send it again',
-    withdraw: 'Don’t place it',
-    withdrawn: 'The order was not placed',
-  },
   change: {
     title: 'Change order',
     explanation:

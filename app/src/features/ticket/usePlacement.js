@@ -1,3 +1,4 @@
+import { approvalSubject } from '@brolga/core/approvalSubject';
 import { formatMoney, formatPrice } from '@brolga/core/format';
 import { workingLimit } from '@brolga/core/orders/prices';
 import { describeOrder } from '@brolga/core/orders/progress';
@@ -5,8 +6,9 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { formatMoment, useConfirm } from '../../shared';
-import { useApproval } from '../approval/useApproval';
-import { showPlaced, submitOrder } from './submitOrder';
+import { orderPath } from '../orders/queries';
+import { sendMoneyRequest } from '../requests/sendMoneyRequest';
+import { showPlaced } from './showPlaced';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -23,10 +25,19 @@ function wordsFor(draft, account, t) {
   };
 }
 
+const submitOrder = ({ id }, acknowledged, words) =>
+  sendMoneyRequest({
+    kind: 'orders',
+    id,
+    path: `${orderPath(id)}/submit`,
+    body: { acknowledged },
+    subject: approvalSubject('order', { id }),
+    ...words,
+  });
+
 /** Takes a request through draft, warnings and approval. `draft` is the server's pricing while that is under way. */
 export function usePlacement(account, { replacesScreen }) {
   const { t } = useTranslation('ticket');
-  const approve = useApproval();
   const confirm = useConfirm();
   const [progress, setProgress] = useState({});
   // State would still be stale on the second of two quick taps.
@@ -44,7 +55,7 @@ export function usePlacement(account, { replacesScreen }) {
 
     const acknowledged = [...alreadyRead, ...unread.map(warning => warning.code)];
     try {
-      return await submitOrder(approve, { id: draft.id, acknowledged, ...wordsFor(draft, account, t) });
+      return await submitOrder(draft, acknowledged, wordsFor(draft, account, t));
     } catch (error) {
       // The market can bring up a new warning between the draft and the approval.
       if (error.code !== 'warning_unacknowledged') throw error;
@@ -60,7 +71,7 @@ export function usePlacement(account, { replacesScreen }) {
       const draft = await api.post(`/accounts/${account.id}/orders`, request);
       setProgress({ isBusy: true, draft });
       const order = await acknowledgeAndSubmit(draft, draft.warnings);
-      if (order) await showPlaced(order, { replace: replacesScreen });
+      if (order) showPlaced(order, { replace: replacesScreen });
       setProgress({});
     } catch (error) {
       setProgress({ error, refused: request });
