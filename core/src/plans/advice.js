@@ -1,7 +1,10 @@
 import { formatDecimal, formatMoney } from '../format.js';
 import { percentOf, roundTo, sum, sumOf } from '../money.js';
+import { tradeOf } from '../orders/pricing.js';
+import { warningsFor } from '../orders/warnings.js';
 
 const COSTLY_BROKERAGE_PCT = 1;
+const TO_ACKNOWLEDGE = ['leveraged_fund', 'wide_spread'];
 
 /**
  * The yearly fund fee of `legs` (`{ pct, expense_ratio_pct }`, zero for a share). A fund whose fee is unknown is
@@ -23,4 +26,14 @@ export function brokerageWarning({ symbol, size, brokerage }, currency) {
     symbol,
     message: `Brokerage of ${formatMoney(brokerage, currency)} would take ${pct}% of each ${symbol} order. A larger amount, less often, costs less.`,
   };
+}
+
+export const needsAcknowledging = warning => TO_ACKNOWLEDGE.includes(warning.code);
+
+/** The ticket's warnings about buying `instrument`, at any size. Its spread counts only where a `quote` is given. */
+export function ticketWarnings(instrument, rates, quote) {
+  const trade = tradeOf({ side: 'buy' }, instrument, rates);
+  return warningsFor({ request: { type: quote && 'market' }, trade, quote, estimate: { cost: 0 } })
+    .filter(needsAcknowledging)
+    .map(({ code, message }) => ({ code, symbol: instrument.symbol, message: `${instrument.symbol}: ${message}` }));
 }

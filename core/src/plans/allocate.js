@@ -1,9 +1,8 @@
-import { convert, dec, max, min, sum, sumOf, toCents, ZERO } from '../money.js';
-import { chargesFor, valueAt } from '../orders/charges.js';
+import { dec, max, min, sum, sumOf, ZERO } from '../money.js';
 import { spendingPower, tradeOf } from '../orders/pricing.js';
 import { Refusal } from '../refusal.js';
-import { shareOutUnits } from './pool.js';
 import { splitAmount, splitTowardsTargets } from './split.js';
+import { sizeWholeUnits } from './wholeUnits.js';
 
 const isAsx = leg => leg.instrument.market === 'ASX';
 const isFree = leg => !leg.obstacle;
@@ -36,24 +35,15 @@ function dropUncoveredCarry(legs, spareCash) {
   });
 }
 
-/** ASX legs buy whole units from one pool, and what is left of it pays for their price protection. */
-function sizeAsxLegs(legs, fxRate) {
+/** A leg that cannot be bought still owes the pool what it has borrowed. */
+function sizeAsxLegs(legs, terms) {
   const free = legs.filter(isFree);
   const debts = legs.filter(leg => !isFree(leg)).map(leg => min(leg.budget, 0));
-  const pool = sumOf(free, 'budget').plus(sum(debts));
-  const buyers = free.map(({ budget, trade, instrument, quote }) => {
-    const toPay = amount => convert(amount, instrument.currency, trade.payCurrency, fxRate);
-    const totalOf = units => chargesFor(trade, units, valueAt(instrument, units, quote.ask)).total;
-    return { budget, price: toPay(quote.ask), costOf: units => (units === 0 ? ZERO : toCents(toPay(totalOf(units)))) };
-  });
-  const units = shareOutUnits(buyers, pool);
-  const costs = buyers.map((buyer, index) => buyer.costOf(units[index]));
-  if (sum(costs).eq(0)) return;
-  const margins = splitAmount(pool.minus(sum(costs)), costs);
-  free.forEach((leg, index) => {
-    const cost = costs[index];
-    if (cost.gt(0)) leg.wanted = { cost, size: { qty: String(units[index]), budget: cost.plus(margins[index]) } };
-  });
+  sizeWholeUnits(free, sumOf(free, 'budget').plus(sum(debts)), terms).forEach(
+    ({ units, cost, target, most }, index) => {
+      if (units > 0) free[index].wanted = { cost, size: { qty: String(units), budget: most, target_total: target } };
+    },
+  );
 }
 
 function sizeUsLeg(leg, fxRate) {
@@ -98,12 +88,16 @@ function buy(leg, placeOrder) {
  *
  *   legs        [{ instrument, pct, quote, carry, value (of its holding, for keepToTargets), obstacle }]
  *   cash        available in `currency`, and at least `amount`
+ *   carries     true for a plan, whose ASX legs may borrow from one another because later runs repay it
  *   placeOrder  takes a request with a `budget`, and gives an order with its `estimate` or throws a Refusal
  *
  * For every leg that it gives, share + carry_before = reserved + carry_after + returned.
  * `reserved` is the most that its order can cost, and `note` says why it has none.
  */
-export function allocate({ amount, currency, cash, keepToTargets, legs: given }, { rates, fxRate, placeOrder }) {
+export function allocate(
+  { amount, currency, cash, carries, keepToTargets, legs: given },
+  { rates, fxRate, placeOrder },
+) {
   const legs = given.map(leg => ({
     ...leg,
     dropped: ZERO,
@@ -113,7 +107,7 @@ export function allocate({ amount, currency, cash, keepToTargets, legs: given },
   dropUncoveredCarry(legs, dec(cash).minus(amount));
   for (const leg of legs) leg.budget = leg.share.plus(leg.carry).minus(leg.dropped);
 
-  sizeAsxLegs(legs.filter(isAsx), fxRate);
+  sizeAsxLegs(legs.filter(isAsx), { carries, fxRate });
   for (const leg of legs) if (isFree(leg) && !isAsx(leg)) sizeUsLeg(leg, fxRate);
   return legs.map(leg => buy(leg, placeOrder));
 }

@@ -3,11 +3,13 @@ import { describe, expect, it } from 'vitest';
 import { DEFAULT_RATES as rates } from '../fees/rates.js';
 import { currencyOfMarket, marketOf } from '../instruments/symbols.js';
 import { dec, sum, sumOf, toCents } from '../money.js';
+import { tradeOf } from '../orders/pricing.js';
 import { reviewOrder } from '../orders/review.js';
 import { allocate } from './allocate.js';
 import { shareOutUnits } from './pool.js';
 import { carriedBack } from './runSums.js';
 import { evenPercentages, splitAmount, splitTowardsTargets } from './split.js';
+import { unitsAtOpen } from './wholeUnits.js';
 
 const fxRate = '0.65';
 const now = new Date('2027-03-03T00:00:00Z');
@@ -27,9 +29,12 @@ function run(legs, amount, more) {
     const facts = { account: { state: 'active' }, instrument, quote, fxRate, rates, session, now, cash: budget };
     const review = reviewOrder(request, facts);
     if (review.refusal) throw review.refusal;
-    return { ...request, ...review };
+    return { ...request, ...review, budget };
   }
-  return allocate({ amount, currency: 'AUD', cash: '1e10', legs, ...more }, { rates, fxRate, placeOrder });
+  return allocate(
+    { amount, currency: 'AUD', cash: '1e10', carries: true, legs, ...more },
+    { rates, fxRate, placeOrder },
+  );
 }
 
 /** Runs a plan `times`, with every order filling at the ask. */
@@ -104,6 +109,125 @@ describe('ASX legs', () => {
   it('size a billion cheap units without counting them', () => {
     const [cheap, dear] = run([legOf('A.AX', 50, '0.001'), legOf('B.AX', 50, '100')], '2000000');
     expect(written([cheap.order.estimate.cost, dear.order.qty])).toEqual(['1000000', '10000']);
+  });
+});
+
+describe("a basket's ASX legs", () => {
+  const unitsFor = (amount, ...legs) =>
+    run(
+      legs.map(([pct, price, kind], index) => legOf(`L${index}.AX`, pct, price, { class: kind })),
+      amount,
+      { carries: false },
+    )
+      .map(leg => leg.order?.qty ?? 0)
+      .join('/');
+
+  it.each([
+    [
+      'never wait for a leg that is too dear',
+      '150',
+      [
+        [50, '155'],
+        [50, '4'],
+      ],
+      '0/19',
+    ],
+    [
+      'count brokerage in a share',
+      '150',
+      [
+        [50, '140'],
+        [50, '5', 'share'],
+      ],
+      '0/15',
+    ],
+    [
+      "never spend another leg's share",
+      '200',
+      [
+        [50, '140'],
+        [30, '20'],
+        [20, '10'],
+      ],
+      '0/3/4',
+    ],
+    [
+      'give what is left to the leg that it brings closest',
+      '100',
+      [
+        [50, '70'],
+        [50, '60'],
+      ],
+      '0/1',
+    ],
+    [
+      'give it to the earlier on a tie',
+      '100',
+      [
+        [50, '60'],
+        [50, '60'],
+      ],
+      '1/0',
+    ],
+    [
+      'leave it in cash where it brings none closer',
+      '100',
+      [
+        [50, '200'],
+        [50, '20'],
+      ],
+      '0/2',
+    ],
+    [
+      'size a hundred million units without counting them',
+      '2000000',
+      [
+        [50, '0.01'],
+        [50, '3000000'],
+      ],
+      '100000000/0',
+    ],
+  ])('%s', (name, amount, legs, units) => expect(unitsFor(amount, ...legs)).toBe(units));
+});
+
+describe('an ASX leg that waits for the open', () => {
+  function resize({ instrument }, { order }, ask) {
+    const trade = tradeOf(order, instrument, rates);
+    return unitsAtOpen(trade, { target: order.target_total, most: order.budget }, { quote: { ask }, fxRate });
+  }
+
+  it.each([true, false])('buys fewer units after a rise and more after a fall (carries: %s)', carries => {
+    const leg = legOf('A.AX', 100, '99.90');
+    const [placed] = run([leg], '1000', { carries });
+    expect(['100.20', '90', '1000.01'].map(ask => resize(leg, placed, ask))).toEqual([9, 11, 0]);
+  });
+
+  it("keeps its unit while the run's spare money covers the rise", () => {
+    const legs = [legOf('A.AX', 50, '100'), legOf('B.AX', 50, '70')];
+    expect(resize(legs[0], run(legs, '200', { carries: false })[0], '101')).toBe(1);
+  });
+
+  it('buys what was previewed at an unchanged price, and all of them stay within the amount', () => {
+    const anyLeg = fc.record({
+      pct: fc.integer({ min: 1, max: 90 }),
+      price: cents(1, 30_000),
+      class: fc.constantFrom('etf', 'share'),
+    });
+    const holds = (given, amount, currency, carries) => {
+      const legs = given.map((leg, index) => legOf(`L${index}.AX`, leg.pct, leg.price, leg));
+      const outcome = run(legs, amount, { currency, carries });
+      outcome.forEach((placed, index) => {
+        expect([null, 'too_small']).toContain(placed.note);
+        if (placed.order) expect(resize(legs[index], placed, given[index].price)).toBe(Number(placed.order.qty));
+      });
+      expect(sum(outcome.map(placed => placed.order?.budget ?? 0)).lte(amount)).toBe(true);
+    };
+    const terms = [
+      fc.array(anyLeg, { minLength: 1, maxLength: 6 }),
+      cents(1000, 200_000),
+      fc.constantFrom('AUD', 'USD'),
+    ];
+    fc.assert(fc.property(...terms, fc.boolean(), holds), { seed: 5, numRuns: 200 });
   });
 });
 

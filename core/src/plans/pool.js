@@ -1,5 +1,7 @@
 import { dec, max, min, roundDown, roundUp, sum } from '../money.js';
 
+// A leg here is `{ budget, price, costOf(units) }`, where `costOf` includes fees and `price` does not.
+
 // Up to this many units, handing them out one by one is the quickest way.
 const FEW_UNITS = 24;
 
@@ -32,8 +34,7 @@ function headStart(legs, pool, cheapest) {
 
 /**
  * Whole units for legs that share `pool`: the leg with the most budget left (the earlier on a tie) gets one, again
- * and again, until the pool cannot pay for that leg's unit. A leg is `{ budget, price, costOf(units) }`, where
- * `costOf` includes fees and `price` does not.
+ * and again, until the pool cannot pay for that leg's unit.
  */
 export function shareOutUnits(legs, pool) {
   if (legs.length === 0 || dec(pool).lte(0)) return legs.map(() => 0);
@@ -54,4 +55,34 @@ export function shareOutUnits(legs, pool) {
     budgetsLeft[next] = budgetsLeft[next].minus(extra);
     poolLeft = poolLeft.minus(extra);
   }
+}
+
+const unitsWithin = ({ price, costOf }, cash) =>
+  leastPassing(roundUp(dec(cash).plus('0.01').div(price), 0).toNumber(), units => costOf(units + 1).gt(cash));
+
+/**
+ * Whole units for legs that have no carry to even things out later. Each gets what its own budget covers, and what
+ * is left of `pool` goes a unit at a time to whichever leg that brings closest to its budget (the earlier on a tie).
+ */
+export function unitsNearBudgets(legs, pool) {
+  const units = legs.map(leg => unitsWithin(leg, min(leg.budget, pool)));
+  const costs = legs.map((leg, index) => leg.costOf(units[index]));
+  let poolLeft = dec(pool).minus(sum(costs));
+
+  // One more unit takes a leg past its budget, so a second could never bring it closer.
+  const steps = legs
+    .map(({ budget, costOf }, index) => ({
+      index,
+      under: dec(budget).minus(costs[index]),
+      over: costOf(units[index] + 1).minus(budget),
+    }))
+    .filter(({ under, over }) => over.lt(under))
+    .sort((a, b) => a.over.cmp(b.over));
+  for (const { index, under, over } of steps) {
+    const extra = under.plus(over);
+    if (extra.gt(poolLeft)) continue;
+    units[index] += 1;
+    poolLeft = poolLeft.minus(extra);
+  }
+  return units;
 }

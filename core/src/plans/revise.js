@@ -15,7 +15,7 @@ function checkHasARun(plan, now, calendar) {
 export function startPlan(terms, now, calendar) {
   checkAmount(terms);
   checkDates(terms, now);
-  const fresh = { state: 'active', carry: {}, holdings: {}, next_due: terms.start_date };
+  const fresh = { state: 'active', carry: {}, next_due: terms.start_date };
   const plan = { ...terms, ...fresh, name: terms.name || null, markets: marketsOf(terms.legs) };
   checkHasARun(plan, now, calendar);
   return { ...plan, ...alarmsOf(plan, calendar) };
@@ -29,15 +29,24 @@ function carryFor(legs, carry) {
   return Object.fromEntries(Object.entries(carry).filter(([symbol]) => keeps(symbol)));
 }
 
+/** Nothing accumulates while a plan is paused or has ended. */
+const comingDue = (plan, now, calendar) =>
+  plan.check_at ? plan.next_due : firstDueAhead(plan, plan.next_due, now, calendar);
+
+/** The run that comes next, or that would if the plan were resumed. */
+const comingRun = (plan, now, calendar) =>
+  upcomingRuns({ ...plan, state: 'active', next_due: comingDue(plan, now, calendar) }, now, calendar, 1)[0];
+
 function placeInSchedule(saved, plan, now, calendar) {
-  if (plan.frequency !== saved.frequency || plan.start_date !== saved.start_date) {
-    // A day that has had its run never gets a second.
-    const yesterday = addDays(todayFor(plan.markets, now), -1);
-    const doneThrough = saved.last_run_on > yesterday ? saved.last_run_on : yesterday;
-    return { next_due: dueAfter(plan, doneThrough), skip_due: null };
+  if (plan.frequency === saved.frequency && plan.start_date === saved.start_date) {
+    return { next_due: comingDue(plan, now, calendar) };
   }
-  // Nothing accumulates while a plan is paused or has ended.
-  return saved.check_at ? {} : { next_due: firstDueAhead(plan, plan.next_due, now, calendar) };
+  // A day that has had its run never gets a second.
+  const yesterday = addDays(todayFor(plan.markets, now), -1);
+  const nextDue = dueAfter(plan, saved.last_run_on > yesterday ? saved.last_run_on : yesterday);
+  // "Skip next run" means whichever run is next.
+  const skipped = comingRun(saved, now, calendar)?.skipped && comingRun({ ...plan, next_due: nextDue }, now, calendar);
+  return { next_due: nextDue, skip_due: skipped ? skipped.due : null };
 }
 
 /** `saved` after an edit, a pause, a resumption or `skip_next`. */

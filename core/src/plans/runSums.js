@@ -4,7 +4,9 @@ export const RUN_FIGURES = ['spent', 'fees', 'in_open_orders', 'carry_change', '
 
 /** What goes back into a leg's carry once its order has ended. The rest of what it did not use is returned. */
 export function carriedBack(leg, order) {
-  const unfilled = order.status === 'filled' ? ZERO : max(dec(leg.returnable).minus(order.pay_total), 0);
+  // A leg whose budget bought nothing at the open goes on saving up.
+  const keepsAll = order.status === 'filled' || order.cancel_cause === 'over_budget';
+  const unfilled = keepsAll ? ZERO : max(dec(leg.returnable).minus(order.pay_total), 0);
   return max(dec(leg.reserved).minus(order.pay_total).minus(unfilled), 0);
 }
 

@@ -96,6 +96,27 @@ describe('changes', () => {
     expect(revise(ran, { frequency: 'monthly' }, '2027-02-01T01:00:00Z').next_due).toBe('2027-03-01');
   });
 
+  describe('with the next run skipped', () => {
+    const skipping = revise(plan, { skip_next: true }, NEW_YEAR);
+    const skippedDates = (saved, now) => datesOf(upcoming(saved, 6, now).filter(run => run.skipped));
+
+    it.each([
+      [{ start_date: '2027-02-03' }, '2027-02-03'],
+      [{ start_date: '2027-01-18' }, '2027-01-18'],
+      [{ frequency: 'monthly' }, '2027-02-01'],
+    ])('still skips the next after %o', (changes, date) => {
+      expect(skippedDates(revise(skipping, changes, NEW_YEAR))).toEqual([date]);
+    });
+
+    it.each([
+      ['keeps a skip that is still ahead', '2027-01-20T00:00:00Z', ['2027-03-03']],
+      ['does not revive one whose date has passed', '2027-02-20T00:00:00Z', []],
+    ])('%s when a paused plan is moved', (name, now, dates) => {
+      const moved = revise(revise(skipping, { state: 'paused' }, NEW_YEAR), { start_date: '2027-03-03' }, now);
+      expect(skippedDates(revise(moved, { state: 'active' }, now), now)).toEqual(dates);
+    });
+  });
+
   it('clears the shared ASX carry only when an ASX leg leaves', () => {
     const carry = { 'VAS.AX': '-40', 'VGS.AX': '60', VOO: '0.50' };
     const saved = { ...plan, legs: legsOf('VAS.AX', 'VGS.AX', 'VOO'), carry };

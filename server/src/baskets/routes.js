@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { basketTermsSchema, checkCanInvest, investmentSchema } from '#core/plans/terms';
-import { approvalSchema } from '../approvals/schemas.js';
 import { listOf, slicePage, wholeListQuery } from '../http/paging.js';
 import { accountRoutes, routesUnder } from '../http/routesUnder.js';
 import { decimal, z } from '../http/schemas.js';
@@ -9,8 +8,9 @@ import { investNow } from '../plans/runs/investNow.js';
 import { readRunPage } from '../plans/runs/presentRun.js';
 import { previewRun } from '../plans/runs/previewRun.js';
 import { previewSchema, runSchema, sourceFields } from '../plans/runs/schemas.js';
-import { retryId } from '../plans/schemas.js';
-import { checkLegs, readValuation, valueSource } from '../plans/sources.js';
+import { consent, retryId } from '../plans/schemas.js';
+import { checkLegs } from '../plans/sources.js';
+import { readValuation, valueSource } from '../plans/valuation.js';
 
 const basketSchema = z
   .object({ ...sourceFields, legs: z.array(z.object({ symbol: z.string(), weight: decimal })) })
@@ -20,15 +20,15 @@ export function addBasketRoutes(ctx, store) {
   const accountRoute = accountRoutes(ctx);
   const basketRoute = routesUnder(ctx, '/baskets', store.owned);
 
-  async function presentAll(accountId, baskets) {
-    const valuation = await readValuation(ctx, accountId, baskets);
+  async function presentAll(baskets) {
+    const valuation = await readValuation(ctx, baskets);
     return baskets.map(basket => valueSource(ctx, basket, 'AUD', valuation));
   }
-  const present = async basket => (await presentAll(basket.account_id, [basket]))[0];
+  const present = async basket => (await presentAll([basket]))[0];
 
   accountRoute(
     { path: '/baskets', summary: "An account's baskets", query: wholeListQuery, response: listOf(basketSchema) },
-    async (account, { query }) => slicePage(await presentAll(account.id, await store.ofAccount(account.id)), query),
+    async (account, { query }) => slicePage(await presentAll(await store.ofAccount(account.id)), query),
   );
 
   accountRoute(
@@ -43,7 +43,7 @@ export function addBasketRoutes(ctx, store) {
     async (account, { body: { id = randomUUID(), ...terms } }) => {
       checkCanInvest(account);
       checkLegs(ctx, terms.legs);
-      return present(await store.create(account, id, () => terms));
+      return present(await store.create(account, id, terms));
     },
   );
 
@@ -59,7 +59,7 @@ export function addBasketRoutes(ctx, store) {
 
   basketRoute(
     { method: 'delete', summary: 'Delete a basket, keeping its holdings and runs', response: basketSchema },
-    async basket => present(await store.change(basket, (saved, book) => ({ deleted_at: book.now }))),
+    async basket => present(await store.remove(basket)),
   );
 
   basketRoute({ ...RUN_LIST, summary: 'Each time a basket was invested in' }, (basket, { query }) =>
@@ -82,7 +82,7 @@ export function addBasketRoutes(ctx, store) {
       method: 'post',
       path: '/runs',
       summary: 'Invest in a basket',
-      body: investmentSchema.extend({ id: retryId, approval: approvalSchema }),
+      body: investmentSchema.extend({ id: retryId, ...consent }),
       response: runSchema,
       status: 201,
     },

@@ -4,10 +4,9 @@ import { found, Refusal } from '#core/refusal';
 import { accountOf, BookedOrder, orderRows } from './bookedOrder.js';
 import { requestCancel } from './endOrder.js';
 import { placeReviewed, reviewInBook, ticketRows } from './placeOrder.js';
+import { warningGuard } from './warningGuard.js';
 
 const DRAFT_LIFE_MS = 2 * MINUTE_MS;
-// Trading at a bad price is how a stolen login would move money out.
-const BLOCKED_AFTER_RESET = ['price_far', 'wide_spread'];
 
 const expiryOf = draft => new Date(new Date(draft.terms.created_at).getTime() + DRAFT_LIFE_MS);
 
@@ -45,25 +44,13 @@ export async function createDraft(ctx, user, account, request) {
   });
 }
 
-function checkWarnings(warnings, { acknowledged, isCoolingOff }) {
-  if (isCoolingOff && warnings.some(({ code }) => BLOCKED_AFTER_RESET.includes(code))) {
-    throw new Refusal(
-      'recent_password_reset',
-      'For 24 hours after a password reset, orders must be close to the market price',
-    );
-  }
-  const unread = warnings.find(({ code }) => !acknowledged.includes(code));
-  if (unread) throw new Refusal('warning_unacknowledged', unread.message, { warnings });
-}
-
 /** Places an approved draft. The order takes the draft's id, so however often it is submitted there is one order. */
 export async function submitDraft(ctx, { user, account, draft, acknowledged }) {
   const { id, terms: approved } = draft;
   const { request } = approved;
   const market = await ctx.orders.marketFor([request.symbol]);
   const extraWarnings = await otherWarnings(ctx, user, account, approved);
-  const isCoolingOff =
-    acknowledged.some(code => BLOCKED_AFTER_RESET.includes(code)) && (await ctx.auth.isCoolingOff(user.id));
+  const checkWarnings = await warningGuard(ctx, user, acknowledged);
 
   return ctx.books.run({
     account,
@@ -88,7 +75,7 @@ export async function submitDraft(ctx, { user, account, draft, acknowledged }) {
           'More of the original order has filled since you changed it. Review it again.',
         );
       }
-      checkWarnings([...terms.warnings, ...extraWarnings], { acknowledged, isCoolingOff });
+      checkWarnings([...terms.warnings, ...extraWarnings]);
       return placeReviewed(ctx, book, { ...terms, id });
     },
   });

@@ -12,8 +12,11 @@ const CANCEL_CAUSES = {
   option_expiry: 'The contract is about to expire.',
   paper_reset: 'The paper account was reset.',
   shortfall: 'A corrected trade left too few units to sell.',
+  plan_paused: 'You paused its plan before it was sent.',
+  source_deleted: 'You deleted its plan or basket before it was sent.',
+  over_budget: 'At the opening price, its budget was too small to buy any.',
 };
-const ASKED_BY_OWNER = ['user', 'replaced', 'paper_reset'];
+const ASKED_BY_OWNER = ['user', 'replaced', 'paper_reset', 'plan_paused', 'source_deleted'];
 const EXPIRIES = ['day_end', 'gtc_end'];
 
 export const expiryCause = ({ tif }) => (tif === 'gtc' ? 'gtc_end' : 'day_end');

@@ -43,6 +43,7 @@ export function defineOrderModels(db) {
     protection_price: DECIMAL,
     estimate: JSONB,
     max_total: DECIMAL,
+    target_total: DECIMAL,
     fingerprint: TEXT,
     held: withDefault(DECIMAL, '0'),
     filled_qty: withDefault(DECIMAL, '0'),

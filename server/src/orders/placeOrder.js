@@ -70,6 +70,7 @@ export function reviewInBook(ctx, book, { budget, session, ...fields }, market, 
   // What the original holds passes to its replacement.
   const freed = side => (original?.side === side ? original.held : 0);
   const available = dec(book.cash(request.pay_currency).available).plus(freed('buy'));
+  const cash = budget ? min(available, budget) : available;
   const position = book.position(request.symbol);
   const fingerprint = request.source === 'manual' ? fingerprintOf(request) : null;
   const isRecent = order => now - order.submitted_at < MINUTE_MS;
@@ -88,7 +89,7 @@ export function reviewInBook(ctx, book, { budget, session, ...fields }, market, 
     session: session
       ? { ...session, isOpen: session.opensAt <= now }
       : ctx.controls.calendar().sessionFor(instrument, now),
-    cash: budget ? min(available, budget) : available,
+    cash,
     position: { qty: position.qty, held_qty: dec(position.held_qty).minus(freed('sell')) },
     openOrders: ownLiveOrders(book, request.symbol),
     isRepeat:
@@ -96,6 +97,9 @@ export function reviewInBook(ctx, book, { budget, session, ...fields }, market, 
   });
   if (refusal) throw refusal;
 
+  // A deferred order is sized again when its session opens, so it holds its whole budget until then.
+  const isDeferred = Boolean(session) && session.opensAt > now;
+  if (isDeferred && budget) review.estimate.max_total = cash;
   return {
     ...request,
     ...review,
@@ -104,7 +108,7 @@ export function reviewInBook(ctx, book, { budget, session, ...fields }, market, 
     max_total: review.estimate.max_total,
     fingerprint,
     venue: venueFor(account, instrument),
-    is_deferred: Boolean(session) && session.opensAt > now,
+    is_deferred: isDeferred,
     original_filled_qty: original?.filled_qty,
     created_at: createdAt,
   };

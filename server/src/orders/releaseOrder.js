@@ -1,8 +1,10 @@
 import { formatSydneyTime } from '#core/calendar/dates';
+import { formatQty } from '#core/format';
 import { dec, roundDown } from '#core/money';
 import { checkNoSelfTrade, checkTradable } from '#core/orders/checks';
 import { qtyPlaces, venueLimit, workingLimit } from '#core/orders/prices';
 import { priceOrder, spendingPower } from '#core/orders/pricing';
+import { unitsAtOpen } from '#core/plans/wholeUnits';
 import { Refusal } from '#core/refusal';
 import { endOrder, expiryCause, requestCancel } from './endOrder.js';
 import { ownLiveOrders } from './placeOrder.js';
@@ -53,10 +55,19 @@ export function instructionFor(kind, row, trade) {
   };
 }
 
+function sizeAtOpen({ row, trade }, facts) {
+  if (row.notional) return { qty: null, notional: spendingPower(trade, row.max_total, facts.fxRate) };
+  return { qty: unitsAtOpen(trade, { target: row.target_total, most: row.max_total }, facts) };
+}
+
 function priceDeferred(order) {
   const { row, book, ctx, trade } = order;
   const facts = { quote: ctx.market.latest(row.symbol), fxRate: ctx.market.fxRate(), cash: row.max_total };
-  const size = row.notional ? { qty: null, notional: spendingPower(trade, row.max_total, facts.fxRate) } : {};
+  const size = sizeAtOpen(order, facts);
+  if (size.qty === 0) return requestCancel(order, 'over_budget');
+  if (size.qty && !dec(size.qty).eq(row.qty)) {
+    order.addEvent('released', `At the opening price, its budget buys ${formatQty(size.qty)}.`);
+  }
   const { qty, protection_price, venue_amount, estimate } = priceOrder({ ...row, ...size }, trade, facts);
   order.change({
     ...size,
@@ -94,6 +105,7 @@ function release(order, { takesAmounts }) {
   try {
     checkTradable({ account: book.account, instrument, halt: ctx.controls.haltOf(instrument) });
     if (order.row.is_deferred) priceDeferred(order);
+    if (!order.isOpen) return false;
     if (order.row.venue_amount && !takesAmounts) sizeByQuantity(order);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

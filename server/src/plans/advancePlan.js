@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
-import { stillHeld, valueHoldings } from '#core/plans/holdings';
+import { valueHoldings } from '#core/plans/holdings';
 import { dueAfter, leadMarket } from '#core/plans/schedule';
 import { alarmsOf, overdueRuns } from '#core/plans/timetable';
 import { lacksRate, obstacleTo } from './runs/allocateRun.js';
@@ -22,9 +22,8 @@ const recordWithoutOrders = (book, plan, { due, date }, fields) =>
     finished_at: book.now,
   });
 
-function skip(ctx, book, plan, occurrence, reason, market) {
-  const holdings = stillHeld(plan.holdings, symbol => book.position(symbol).qty);
-  const { value, money_in: moneyIn } = valueHoldings(holdings, plan.currency, market);
+function skip(ctx, book, plan, occurrence, reason, { market, holdingsOf }) {
+  const { value, money_in: moneyIn } = valueHoldings(holdingsOf(plan), plan.currency, market);
   const fields = { outcome: 'skipped', reason, value_before: value, money_in_before: moneyIn };
   const run = recordWithoutOrders(book, plan, occurrence, fields);
   ctx.notifications.write(book, skippedNotice(plan, run, book.cash(plan.currency).available));
@@ -74,10 +73,10 @@ function waitFor(ctx, book, plan, window, { market, outages }) {
 /** Places or skips a run whose window is open. Where it has to wait instead, gives the plan's changes. */
 function attempt(ctx, book, plan, { due, date }, window, facts) {
   const reason = reasonToSkip(ctx, book, plan, { due });
-  if (reason) return skip(ctx, book, plan, { due, date }, reason, facts.market);
+  if (reason) return skip(ctx, book, plan, { due, date }, reason, facts);
   const waiting = waitFor(ctx, book, plan, window, facts);
   if (waiting) return waiting;
-  placeRun(ctx, book, 'plans', plan, { due, date, amount: plan.amount, currency: plan.currency }, facts.market);
+  placeRun(ctx, book, 'plans', plan, { due, date, amount: plan.amount, currency: plan.currency }, facts);
 }
 
 /**

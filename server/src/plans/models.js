@@ -20,7 +20,6 @@ export const sourceColumns = () => ({
   user_id: UUID,
   name: TEXT,
   legs: JSONB,
-  holdings: withDefault(JSONB, {}),
   invested: withDefault(DECIMAL, '0'),
   created_at: INSTANT,
   deleted_at: INSTANT,

@@ -2,7 +2,7 @@ import { sydneyDate } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { cashNeeded, totalCarry, upcomingRuns } from '#core/plans/timetable';
 import { readRuns } from './runs/presentRun.js';
-import { readValuation, valueSource } from './sources.js';
+import { readValuation, valueSource } from './valuation.js';
 
 const DATES_SHOWN = 6;
 
@@ -26,7 +26,7 @@ export function outlookOf(ctx, plan, plans, available) {
 export async function presentPlans(ctx, store, accountId, plans) {
   const all = await store.ofAccount(accountId);
   const balances = await ctx.db.models.CashBalance.findAll({ where: { account_id: accountId }, raw: true });
-  const valuation = await readValuation(ctx, accountId, plans);
+  const valuation = await readValuation(ctx, plans);
   return plans.map(plan => {
     const { available } = balances.find(balance => balance.currency === plan.currency);
     const outlook = outlookOf(ctx, plan, all, available);
@@ -52,7 +52,7 @@ export async function readGrowth(ctx, plan) {
       money_in: run.spent.plus(run.fees).plus(run.money_in_before),
       value: run.spent.plus(run.value_before),
     }));
-  const today = valueSource(ctx, plan, plan.currency, await readValuation(ctx, plan.account_id, [plan]));
+  const today = valueSource(ctx, plan, plan.currency, await readValuation(ctx, [plan]));
   const lastOfEachDay = new Map([...points, { ...today, date: sydneyDate(ctx.clock.now()) }].map(at => [at.date, at]));
   return [...lastOfEachDay.values()];
 }

@@ -87,7 +87,7 @@ export function addPlanRoutes(ctx, store) {
 
   planRoute(
     { method: 'delete', summary: 'Delete a plan, keeping its holdings and runs', response: planSchema },
-    async plan => present(await store.change(plan, (saved, book) => ({ ...STOPPED, deleted_at: book.now }))),
+    async plan => present(await store.remove(plan, STOPPED)),
   );
 
   planRoute(

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '#core/calendar/dates';
 import { accountOf } from '../orders/bookedOrder.js';
 import { advancePlan } from './advancePlan.js';
 import { isAsSeen, runRows } from './runs/placeRun.js';
-import { symbolsOf } from './sources.js';
+import { readValuation } from './valuation.js';
 
 // Small enough that someone's own order never waits long behind a transaction of plans.
 const BATCH = 40;
@@ -39,7 +39,7 @@ async function setAside(ctx, plan, error) {
 export async function runDuePlans(ctx, outages, now) {
   const due = await ctx.db.query(DUE, [now, outages.ended()]);
   if (due.length === 0) return 0;
-  const market = await ctx.orders.marketFor([...new Set(due.flatMap(symbolsOf))]);
+  const valuation = await readValuation(ctx, due);
 
   const advance = seen =>
     ctx.books
@@ -50,7 +50,7 @@ export async function runDuePlans(ctx, outages, now) {
           // One that was edited, or run by another process, since it was read is left for the next batch.
           const plan = book.get('plans', seen);
           const isUntouched = plan.check_at?.getTime() === seen.check_at.getTime() && isAsSeen(seen, plan);
-          if (isUntouched) advancePlan(ctx, book, plan, { market, outages });
+          if (isUntouched) advancePlan(ctx, book, plan, { ...valuation, outages });
         },
       })
       .catch(error => setAside(ctx, seen, error));

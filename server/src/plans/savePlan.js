@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import { revisePlan, startPlan } from '#core/plans/revise';
 import { checkCanInvest, planApproval, planChangeApproval } from '#core/plans/terms';
 import { found, Refusal } from '#core/refusal';
+import { warningGuard } from '../orders/warningGuard.js';
 import { NOT_WAITING } from './advancePlan.js';
 import { outlookOf } from './presentPlan.js';
 import { previewRun } from './runs/previewRun.js';
+import { warningsAbout } from './runs/warnings.js';
 import { checkLegs } from './sources.js';
 
 export const RUN_JOB = 'run_plans';
@@ -13,7 +15,9 @@ export const STOPPED = { ...NOT_WAITING, state: 'paused', check_at: null, warn_a
 // These spend nothing that was not approved with the plan.
 const NEED_NO_APPROVAL = ['state', 'skip_next', 'can_catch_up', 'name'];
 
-export async function createPlan(ctx, store, account, { id = randomUUID(), approval, ...terms }, { user, session }) {
+export async function createPlan(ctx, store, account, request, { user, session }) {
+  const { id = randomUUID(), approval, acknowledged, ...terms } = request;
+  const checkWarnings = await warningGuard(ctx, user, acknowledged);
   const build = ({ account: current, now }) => {
     checkCanInvest(current);
     checkLegs(ctx, terms.legs);
@@ -21,13 +25,14 @@ export async function createPlan(ctx, store, account, { id = randomUUID(), appro
   };
   // Once before the approval, so that a mistake does not use one up.
   build({ account, now: ctx.clock.now() });
+  checkWarnings(warningsAbout(ctx, terms));
   await ctx.approvals.verify({ user, session, approval, subject: planApproval(account.id, terms) });
-  const plan = await store.create(account, id, build);
+  const plan = await store.create(account, id, terms, build);
   ctx.jobs.wake(RUN_JOB);
   return plan;
 }
 
-export async function changePlan(ctx, store, seen, { approval, ...request }, { user, session }) {
+export async function changePlan(ctx, store, seen, { approval, acknowledged, ...request }, { user, session }) {
   const { can_catch_up: offersCatchUp = true, ...changes } = request;
   const revise = (saved, { now }) => {
     if (changes.legs) checkLegs(ctx, changes.legs);
@@ -36,11 +41,12 @@ export async function changePlan(ctx, store, seen, { approval, ...request }, { u
   };
   if (Object.keys(changes).some(field => !NEED_NO_APPROVAL.includes(field))) {
     checkCanInvest(await ctx.accounts.owned(user, seen.account_id));
-    revise(seen, { now: ctx.clock.now() });
+    const checkWarnings = await warningGuard(ctx, user, acknowledged);
+    checkWarnings(warningsAbout(ctx, revise(seen, { now: ctx.clock.now() })));
     if (!approval) throw new Refusal('approval_failed', 'This change needs your approval');
     await ctx.approvals.verify({ user, session, approval, subject: planChangeApproval(seen.id, request) });
   }
-  const plan = await store.change(seen, revise);
+  const plan = await store.change(seen, revise, { stops: changes.state === 'paused' });
   ctx.jobs.wake(RUN_JOB);
   return plan;
 }
@@ -58,7 +64,7 @@ export async function previewPlan(ctx, store, account, { plan_id: planId, ...ter
   checkLegs(ctx, terms.legs);
   const [now, calendar] = [ctx.clock.now(), ctx.controls.calendar()];
   const plan = saved ? revisePlan(saved, terms, now, calendar) : startPlan(terms, now, calendar);
-  const preview = await previewRun(ctx, account, plan, plan);
+  const preview = await previewRun(ctx, account, plan, plan, { isByHand: false });
   const withOthers = saved ? plans.map(each => (each === saved ? plan : each)) : [plan, ...plans];
   return { ...preview, ...outlookOf(ctx, plan, withOthers, preview.available) };
 }

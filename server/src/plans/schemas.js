@@ -2,20 +2,25 @@ import { FREQUENCIES } from '#core/plans/schedule';
 import { planTermsSchema } from '#core/plans/terms';
 import { approvalSchema } from '../approvals/schemas.js';
 import { cash, currency, date, decimal, id, timestamp, z } from '../http/schemas.js';
+import { acknowledgedSchema } from '../orders/warningGuard.js';
 import { previewSchema, sourceFields } from './runs/schemas.js';
 
 const state = z.enum(['active', 'paused']);
 
 export const retryId = id.optional().describe('Chosen by the caller, so that the request is safe to send again');
-export const newPlan = planTermsSchema.extend({ id: retryId, approval: approvalSchema });
+export const consent = {
+  approval: approvalSchema,
+  acknowledged: acknowledgedSchema,
+};
+export const newPlan = planTermsSchema.extend({ id: retryId, ...consent });
 export const planChanges = planTermsSchema
-  .extend({ state, skip_next: z.boolean(), can_catch_up: z.literal(false), approval: approvalSchema })
+  .extend({ state, skip_next: z.boolean(), can_catch_up: z.literal(false), ...consent })
   .partial();
 export const planPreviewRequest = planTermsSchema.extend({ plan_id: id.optional().describe('The plan being edited') });
 export const extraRun = z.object({
   id: retryId,
   amount: planTermsSchema.shape.amount.optional(),
-  approval: approvalSchema,
+  ...consent,
 });
 
 const outlook = {

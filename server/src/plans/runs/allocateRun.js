@@ -1,9 +1,9 @@
 import { ratesAt } from '#core/fees/rates';
 import { allocate } from '#core/plans/allocate';
-import { stillHeld, valueHoldings } from '#core/plans/holdings';
+import { valueHoldings } from '#core/plans/holdings';
 import { marketsOf } from '#core/plans/terms';
 import { Refusal } from '#core/refusal';
-import { pctOf } from '../sources.js';
+import { carries, pctOf } from '../sources.js';
 
 /** The regular hours that are open at `now`, or else the next. */
 export const regularHours = (ctx, market, now) => ctx.controls.calendar().sessionFor({ market }, now);
@@ -20,13 +20,12 @@ export function obstacleTo(ctx, symbol, { quotes }, now) {
 export const lacksRate = ({ legs }, currency, fxRate) =>
   !fxRate && (currency === 'USD' || marketsOf(legs).includes('US'));
 
-/** Gathers what the allocator needs to know about a plan or basket. Gives its legs, and the holdings before them. */
-export function allocateRun(ctx, source, { amount, currency, cash }, { now, market, unitsOwned, placeOrder }) {
+/** Gathers what the allocator needs to know about a plan or basket. Gives its legs, and what it was worth before them. */
+export function allocateRun(ctx, source, { amount, currency, cash }, { now, market, holdingsOf, placeOrder }) {
   if (lacksRate(source, currency, market.fxRate)) {
     throw new Refusal('quote_stale', 'The exchange rate is not available right now. Try again shortly.');
   }
-  const holdings = stillHeld(source.holdings, unitsOwned);
-  const { values, ...before } = valueHoldings(holdings, currency, market);
+  const { values, ...before } = valueHoldings(holdingsOf(source), currency, market);
   const legs = source.legs.map(leg => ({
     instrument: ctx.instruments.get(leg.symbol),
     pct: pctOf(leg),
@@ -37,8 +36,10 @@ export function allocateRun(ctx, source, { amount, currency, cash }, { now, mark
   }));
   const facts = { rates: ratesAt(ctx.controls.fees(), now), fxRate: market.fxRate, placeOrder };
   return {
-    holdings,
     before,
-    legs: allocate({ amount, currency, cash, keepToTargets: source.keep_to_targets, legs }, facts),
+    legs: allocate(
+      { amount, currency, cash, carries: carries(source), keepToTargets: source.keep_to_targets, legs },
+      facts,
+    ),
   };
 }

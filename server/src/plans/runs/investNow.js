@@ -4,9 +4,12 @@ import { formatMoney } from '#core/format';
 import { dec, max } from '#core/money';
 import { checkAmount, checkCanInvest, investApproval } from '#core/plans/terms';
 import { found, Refusal } from '#core/refusal';
-import { symbolsOf } from '../sources.js';
+import { requested } from '../../books/requests.js';
+import { warningGuard } from '../../orders/warningGuard.js';
+import { readValuation } from '../valuation.js';
 import { isAsSeen, placeRun, runRows } from './placeRun.js';
 import { readRuns } from './presentRun.js';
+import { warningsAbout } from './warnings.js';
 
 const NOTHING_BOUGHT = {
   too_small: ['below_minimum', 'That amount is too small to buy anything in this basket'],
@@ -23,17 +26,18 @@ function checkWorthwhile({ legs, plan_id: planId }) {
 }
 
 /** An approved run outside any schedule: a plan's "Invest now" or a basket's "Invest". Its `id` makes it safe to retry. */
-export async function investNow(ctx, store, seen, { approval, ...request }, { user, session }) {
+export async function investNow(ctx, store, seen, { approval, acknowledged, ...request }, { user, session }) {
   const { id = randomUUID(), amount, currency } = request;
   const account = await ctx.accounts.owned(user, seen.account_id);
   checkCanInvest(account);
   checkAmount(request);
   await ctx.approvals.verify({ user, session, approval, subject: investApproval(seen, request) });
 
-  const market = await ctx.orders.marketFor(symbolsOf(seen));
+  const valuation = await readValuation(ctx, [seen]);
+  const checkWarnings = await warningGuard(ctx, user, acknowledged);
   await ctx.books.run({
     account,
-    key: `run ${id}`,
+    ...requested('runs', id, { source_id: seen.id, amount, currency }),
     load: runRows(ctx, store.table, seen),
     decide(book) {
       const source = store.current(book, seen.id);
@@ -46,8 +50,16 @@ export async function investNow(ctx, store, seen, { approval, ...request }, { us
           `Not enough cash: ${formatMoney(max(available, 0), currency)} is available`,
         );
       }
-      const run = { id, amount, currency, date: sydneyDate(book.now) };
-      checkWorthwhile(placeRun(ctx, book, store.table, source, run, market));
+      const run = placeRun(
+        ctx,
+        book,
+        store.table,
+        source,
+        { id, amount, currency, date: sydneyDate(book.now) },
+        valuation,
+      );
+      checkWorthwhile(run);
+      checkWarnings(warningsAbout(ctx, source, { ...valuation, buying: run.legs.filter(leg => leg.order_id) }));
       ctx.accounts.announce(book);
     },
   });

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { marketOf } from '#core/instruments/symbols';
-import { positionRows } from '../../books/holdings.js';
 import { accountOf } from '../../orders/bookedOrder.js';
+import { symbolsOf } from '../sources.js';
 import { allocateRun, regularHours } from './allocateRun.js';
 import { boughtNotice } from './notices.js';
 import { presentRun } from './presentRun.js';
@@ -9,39 +9,33 @@ import { presentRun } from './presentRun.js';
 /** Rows to load in order to `placeRun`. `table` is plans or baskets. */
 export const runRows = (ctx, table, source) => [
   { from: table, by: { id: source.id } },
-  ...ctx.orders.rowsFor(
-    accountOf(source),
-    source.legs.map(leg => leg.symbol),
-  ),
-  ...Object.keys(source.holdings).flatMap(symbol => positionRows(source.account_id, symbol)),
+  ...ctx.orders.rowsFor(accountOf(source), symbolsOf(source)),
 ];
 
 /** Whether the rows and quotes that were fetched for `seen` still serve for `current`. */
-export const isAsSeen = (seen, current) =>
-  JSON.stringify(seen.legs) === JSON.stringify(current.legs) &&
-  Object.keys(current.holdings).every(symbol => symbol in seen.holdings);
+export const isAsSeen = (seen, current) => JSON.stringify(seen.legs) === JSON.stringify(current.legs);
 
 /** Creates a run and all its orders. `run` has its `date`, `amount` and `currency`, and may have an `id` or a `due`. */
-export function placeRun(ctx, book, table, source, { id = randomUUID(), ...run }, market) {
+export function placeRun(ctx, book, table, source, { id = randomUUID(), ...run }, { market, holdingsOf }) {
   const isPlan = table === 'plans';
   const origin = { source: isPlan ? 'autoinvest' : 'diy', source_id: id };
-  // A US leg waits for regular hours, where spreads are narrowest, even in a fund that trades all day.
-  const sessionOf = symbol => (marketOf(symbol) === 'US' ? regularHours(ctx, 'US', book.now) : undefined);
-  const { legs, holdings, before } = allocateRun(
+  // Every leg waits for regular hours, where spreads are narrowest, even in a fund that trades all day.
+  const sessionOf = symbol => regularHours(ctx, marketOf(symbol), book.now);
+  const { legs, before } = allocateRun(
     ctx,
     source,
     { ...run, cash: book.cash(run.currency).available },
     {
       now: book.now,
       market,
-      unitsOwned: symbol => book.position(symbol).qty,
+      holdingsOf,
       placeOrder: request =>
         ctx.orders.place(book, { ...request, ...origin, session: sessionOf(request.symbol) }, market),
     },
   );
 
   const carry = Object.fromEntries(legs.map(leg => [leg.symbol, leg.carry_after]));
-  book.update(table, source, { holdings, ...(isPlan && { carry, catch_up: null }) });
+  if (isPlan) book.update(table, source, { carry, catch_up: null });
   const hasOrders = legs.some(leg => leg.order);
   const row = book.insert('runs', {
     ...run,

@@ -6,21 +6,23 @@ import { reviewOrder } from '#core/orders/review';
 import { blendedExpenseRatio, brokerageWarning } from '#core/plans/advice';
 import { carriedBack, sumsOfLeg, sumsOfRun } from '#core/plans/runSums';
 import { checkAmount, checkCanInvest } from '#core/plans/terms';
-import { pctOf, readValuation } from '../sources.js';
+import { carries, pctOf } from '../sources.js';
+import { readValuation } from '../valuation.js';
 import { allocateRun, regularHours } from './allocateRun.js';
+import { warningsAbout } from './warnings.js';
 
 const availableCash = async (ctx, accountId, currency) =>
   (await ctx.db.models.CashBalance.findOne({ where: { account_id: accountId, currency }, raw: true })).available;
 
 /** A leg as it would stand if its order filled at the estimate. */
-function asIfFilled(ctx, { order, ...leg }, { carries, now }) {
+function asIfFilled(ctx, { order, ...leg }, { source, now }) {
   const instrument = ctx.instruments.get(leg.symbol);
   const filled = order ? { ...order.estimate, status: 'filled' } : undefined;
   const settled = { carried: filled ? carriedBack(leg, filled) : ZERO };
   const hours = regularHours(ctx, instrument.market, now);
   return {
     ...leg,
-    ...sumsOfLeg({ ...leg, settled }, filled, { carries }),
+    ...sumsOfLeg({ ...leg, settled }, filled, { carries: carries(source) }),
     name: instrument.name,
     qty: order?.qty ?? 0,
     price: order?.estimate.price ?? null,
@@ -46,13 +48,13 @@ async function expenseRatioOf(ctx, symbol) {
 }
 
 /** What a run of a plan or basket would do at today's prices, supposing that its amount is there. It changes nothing. */
-export async function previewRun(ctx, account, source, { amount, currency }) {
+export async function previewRun(ctx, account, source, { amount, currency }, { isByHand = true } = {}) {
   checkCanInvest(account);
   checkAmount({ amount, currency });
   const now = ctx.clock.now();
   const rates = ratesAt(ctx.controls.fees(), now);
   const available = await availableCash(ctx, account.id, currency);
-  const { market, unitsOwned } = await readValuation(ctx, account.id, [source]);
+  const { market, holdingsOf } = await readValuation(ctx, [source]);
 
   function placeOrder({ budget, ...request }) {
     const instrument = ctx.instruments.get(request.symbol);
@@ -64,8 +66,8 @@ export async function previewRun(ctx, account, source, { amount, currency }) {
   }
 
   const investment = { amount, currency, cash: max(available, amount) };
-  const allocated = allocateRun(ctx, source, investment, { now, market, unitsOwned, placeOrder });
-  const legs = allocated.legs.map(leg => asIfFilled(ctx, leg, { carries: Boolean(source.carry), now }));
+  const allocated = allocateRun(ctx, source, investment, { now, market, holdingsOf, placeOrder });
+  const legs = allocated.legs.map(leg => asIfFilled(ctx, leg, { source, now }));
   const ratios = await Promise.all(
     source.legs.map(async leg => ({ pct: pctOf(leg), expense_ratio_pct: await expenseRatioOf(ctx, leg.symbol) })),
   );
@@ -78,6 +80,9 @@ export async function previewRun(ctx, account, source, { amount, currency }) {
     fx_rate: market.fxRate,
     expense_ratio: blendedExpenseRatio(ratios),
     overlaps: await ctx.catalogue.overlaps(source.legs.map(leg => leg.symbol)),
-    warnings: source.legs.map(leg => warnOfBrokerage(ctx, leg, investment, market, rates)).filter(Boolean),
+    warnings: [
+      ...warningsAbout(ctx, source, { buying: isByHand ? legs.filter(leg => !leg.note) : [], market }),
+      ...source.legs.map(leg => warnOfBrokerage(ctx, leg, investment, market, rates)).filter(Boolean),
+    ],
   };
 }

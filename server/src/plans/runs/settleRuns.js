@@ -1,5 +1,4 @@
 import { convert, dec, toCents } from '#core/money';
-import { addToHolding } from '#core/plans/holdings';
 import { carriedBack } from '#core/plans/runSums';
 import { accountOf } from '../../orders/bookedOrder.js';
 import { boughtNotice } from './notices.js';
@@ -7,7 +6,7 @@ import { presentRun } from './presentRun.js';
 
 export const SETTLE_JOB = 'settle_runs';
 const BATCH = 100;
-const NOTHING_YET = { qty: 0, cost: 0, carried: 0 };
+const NOTHING_YET = { cost: 0, carried: 0 };
 
 /** An order's own command has not loaded its run, so it leaves a note for `settleRuns`. */
 export function noteEndedOrder(book, order) {
@@ -25,11 +24,7 @@ const costOf = (run, order) =>
 /** Counts the difference from last time, since a late fill or a correction ends an order again. */
 function countOrder(source, leg, settled) {
   const change = figure => dec(settled[figure]).minus((leg.settled ?? NOTHING_YET)[figure]);
-  const counted = {
-    ...source,
-    invested: change('cost').plus(source.invested),
-    holdings: addToHolding(source.holdings, leg.symbol, { qty: change('qty'), cost: change('cost') }),
-  };
+  const counted = { ...source, invested: change('cost').plus(source.invested) };
   if (change('carried').eq(0)) return counted;
   return {
     ...counted,
@@ -48,7 +43,7 @@ function settle(ctx, book, head, table) {
     if (!order?.ended_at) return leg;
     const stillCarries = run.plan_id && source.legs.some(each => each.symbol === leg.symbol);
     const carried = stillCarries ? carriedBack(leg, order) : (leg.settled?.carried ?? 0);
-    const settled = { qty: order.filled_qty, cost: costOf(run, order), carried };
+    const settled = { cost: costOf(run, order), carried };
     source = countOrder(source, leg, settled);
     return { ...leg, settled };
   });
@@ -60,7 +55,7 @@ function settle(ctx, book, head, table) {
   ctx.accounts.announce(book);
 }
 
-/** Moves what ended orders bought into their plan's or basket's holdings, and what they left into its carry. */
+/** Adds what ended orders paid to their plan's or basket's `invested`, and what they left to its carry. */
 export async function settleRuns(ctx) {
   const heads = await ctx.db.query(
     `SELECT run.*, noted.user_id
