@@ -1,15 +1,16 @@
-import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Panel, Text } from '../../shared';
 import { BankDetails } from '../cash/BankDetails';
 import { useFunding } from '../cash/queries';
+import { useMoney } from './useMoney';
 
 /** How to keep a plan in cash without thinking about it. */
 export function FundingGuide({ accountId, plan }) {
   const { t } = useTranslation('plans');
+  const money = useMoney();
   const funding = useFunding(accountId).data;
   const payTo = funding?.pay_to.find(each => each.currency === plan.currency);
-  const transfer = { amount: formatMoney(plan.amount, plan.currency), every: t(`every.${plan.frequency}`) };
+  const transfer = { amount: money(plan.amount, plan.currency), every: t(`every.${plan.frequency}`) };
   return (
     <Panel title={t('funding.title')}>
       <Text variant="label" tone="muted">

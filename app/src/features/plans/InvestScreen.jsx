@@ -1,4 +1,3 @@
-import { formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, EndlessList, Icon, ListRow, QueryView, Row, Screen, Stack, Tabs, Text } from '../../shared';
@@ -10,11 +9,13 @@ import { useAccountList } from '../cash/queries';
 import { formatRunDay, planName, planStatus } from './labels';
 import { RunRow } from './RunList';
 import { SourceList } from './SourceList';
+import { useMoney } from './useMoney';
 
 const HOW_IT_WORKS = { choose: 'chart-donut', carry: 'piggy-bank-outline', control: 'pause-circle-outline' };
 
 function NextRun({ plan }) {
   const { t } = useTranslation('plans');
+  const money = useMoney();
   if (!plan.next_run) return null;
   const isShort = dec(plan.funding.shortfall).gt(0);
   const tone = isShort ? 'gold' : 'muted';
@@ -24,7 +25,7 @@ function NextRun({ plan }) {
       <Text variant="small" weight="medium" tone={tone} grow>
         {t(isShort ? 'card.nextShort' : 'card.next', {
           date: formatRunDay(plan.next_run),
-          amount: formatMoney(plan.funding.shortfall, plan.currency),
+          amount: money(plan.funding.shortfall, plan.currency),
         })}
       </Text>
     </Row>
@@ -33,10 +34,11 @@ function NextRun({ plan }) {
 
 function Plans({ account }) {
   const { t } = useTranslation('plans');
+  const money = useMoney();
   const describe = plan => ({
     title: planName(t, plan),
     badge: planStatus(t, plan),
-    caption: `${formatMoney(plan.amount, plan.currency)} ${t(`every.${plan.frequency}`)}`,
+    caption: `${money(plan.amount, plan.currency)} ${t(`every.${plan.frequency}`)}`,
     note: <NextRun plan={plan} />,
   });
   const intro = (

@@ -20,6 +20,7 @@ import {
   Text,
 } from '../../shared';
 import { space } from '../../theme';
+import { GearingWarning } from '../etfs/fund/GearingWarning';
 import { InstrumentPicker } from '../instrument/InstrumentPicker';
 import { useInstrument } from '../instrument/queries';
 import { formatShare } from './labels';
@@ -69,6 +70,7 @@ function LegRow({ symbol, input: { error, ...input }, onRemove }) {
           onPress={onRemove}
         />
       </Row>
+      {instrument && <GearingWarning instrument={instrument} />}
       <FieldError>{instrument?.state === 'delisted' ? t('legs.delisted') : error}</FieldError>
     </Stack>
   );

@@ -1,4 +1,3 @@
-import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
 import { Banner, Row, TextLink } from '../../shared';
@@ -6,15 +5,17 @@ import { space } from '../../theme';
 import { formatRunDay, planName } from './labels';
 import { usePlanChange, usePlans } from './queries';
 import { ShortfallBanner } from './ShortfallBanner';
+import { useMoney } from './useMoney';
 
 function CatchUpBanner({ plan }) {
   const { t } = useTranslation('plans');
+  const money = useMoney();
   const change = usePlanChange(plan);
   return (
     <Banner
       icon="cash-check"
       title={t('catchUp.title', { name: planName(t, plan) })}
-      message={t('catchUp.message', { amount: formatMoney(plan.amount, plan.currency) })}
+      message={t('catchUp.message', { amount: money(plan.amount, plan.currency) })}
     >
       <Row gap={space.xl} style={{ marginTop: -space.sm, marginBottom: -space.md }}>
         <TextLink

@@ -94,7 +94,7 @@ function Overview({ plan }) {
         source={plan}
         title={planName(t, plan)}
         badge={planStatus(t, plan)}
-        figure={formatAmount(plan.amount)}
+        figure={mask(formatAmount(plan.amount))}
         unit={plan.currency}
         caption={caption.filter(Boolean).join(' · ')}
       />

@@ -1,5 +1,4 @@
 import { formatDate } from '@brolga/core/calendar/dates';
-import { formatMoney } from '@brolga/core/format';
 import { sum } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
@@ -18,6 +17,7 @@ import {
 import { useAccountList } from '../cash/queries';
 import { runStatus } from './labels';
 import { useRunsOf } from './queries';
+import { useMoney } from './useMoney';
 
 const RECENT = 6;
 const SOURCE_IDS = { plans: 'plan_id', baskets: 'basket_id' };
@@ -25,9 +25,10 @@ const SOURCE_IDS = { plans: 'plan_id', baskets: 'basket_id' };
 /** `named` is for a list that mixes the runs of several plans and baskets. */
 export function RunRow({ run, named }) {
   const { t } = useTranslation('plans');
+  const money = useMoney();
   const { icon, ...badge } = runStatus(t, run);
   const count = run.legs.filter(leg => leg.order).length;
-  const amount = formatMoney(sum([run.spent, run.fees, run.in_open_orders]), run.currency);
+  const amount = money(sum([run.spent, run.fees, run.in_open_orders]), run.currency);
   const outcome = run.reason
     ? t(`run.reasons.${run.reason}`)
     : t(count > 0 ? 'run.orders' : 'run.noOrders', { count, amount });

@@ -1,4 +1,4 @@
-import { formatDecimal, formatMoney } from '@brolga/core/format';
+import { formatDecimal, formatMoney, formatQty } from '@brolga/core/format';
 import { dec, percentOf } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Banner, Panel, Section, Text, ValueRow } from '../../shared';
@@ -22,7 +22,9 @@ export function RunPreview({ title, preview, carries }) {
             key={leg.symbol}
             leg={leg}
             currency={preview.currency}
-            subtitle={leg.note ? legNote(t, leg.note, { carries }) : describePurchase(leg.symbol, leg.qty, leg.price)}
+            subtitle={
+              leg.note ? legNote(t, leg.note, { carries }) : describePurchase(leg.symbol, formatQty(leg.qty), leg.price)
+            }
           />
         ))}
         {isConverted && (
@@ -33,7 +35,7 @@ export function RunPreview({ title, preview, carries }) {
       </Section>
       <RunSums run={preview} carries={carries} />
       {preview.warnings.map(warning => (
-        <Banner key={warning.symbol} tone="warning" message={warning.message} />
+        <Banner key={warning.code + warning.symbol} tone="warning" message={warning.message} />
       ))}
     </>
   );

@@ -1,5 +1,5 @@
 import { formatDate, sydneyDate } from '@brolga/core/calendar/dates';
-import { formatAmount } from '@brolga/core/format';
+import { formatAmount, formatQty } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
@@ -17,6 +17,8 @@ import {
   TextLink,
 } from '../../shared';
 import { space } from '../../theme';
+import { useMask } from '../accounts/masking';
+import { useAccountOf } from '../cash/queries';
 import { legNote, runStatus } from './labels';
 import { describePurchase, LegOutcome } from './LegOutcome';
 import { useRun } from './queries';
@@ -32,15 +34,18 @@ export function RunScreen({ route }) {
   );
 }
 
-function describeOrder(t, run, { symbol, order }) {
+function describeOrder(t, run, { symbol, order }, mask) {
   if (order.status === 'submitted' && order.release_at > run.at)
     return t('run.queued', { when: formatMoment(order.release_at) });
-  const bought = dec(order.filled_qty).gt(0) && describePurchase(symbol, order.filled_qty, order.avg_price);
+  const bought =
+    dec(order.filled_qty).gt(0) && describePurchase(symbol, mask(formatQty(order.filled_qty)), order.avg_price);
   return [order.status !== 'filled' && t(`run.orderStatus.${order.status}`), bought].filter(Boolean).join(' · ');
 }
 
 function Run({ run }) {
   const { t } = useTranslation('plans');
+  const mask = useMask();
+  const account = useAccountOf(run);
   const { title, tone } = runStatus(t, run);
   const carries = Boolean(run.plan_id);
   const kind = carries ? 'plans' : 'baskets';
@@ -48,9 +53,9 @@ function Run({ run }) {
     <>
       <Stack align="center" gap={space.xs}>
         <Text tone="muted" align="center">
-          {[run.name, formatDate(run.date)].filter(Boolean).join(' · ')}
+          {[run.name, account.name, formatDate(run.date)].filter(Boolean).join(' · ')}
         </Text>
-        <BigFigure value={formatAmount(run.amount)} unit={run.currency} />
+        <BigFigure value={mask(formatAmount(run.amount))} unit={run.currency} />
         <Badge title={title} tone={tone} />
       </Stack>
       {run.reason && <Banner tone="neutral" title={t(`run.reasons.${run.reason}`)} message={t('run.nothingTaken')} />}
@@ -65,13 +70,14 @@ function Run({ run }) {
               key={leg.symbol}
               leg={leg}
               currency={run.currency}
-              subtitle={leg.order ? describeOrder(t, run, leg) : legNote(t, leg.note, { carries })}
+              mask={mask}
+              subtitle={leg.order ? describeOrder(t, run, leg, mask) : legNote(t, leg.note, { carries })}
               onPress={leg.order ? () => openPath(`/orders/${leg.order.id}`) : undefined}
             />
           ))}
         </Section>
       )}
-      <RunSums run={run} carries={carries} />
+      <RunSums run={run} carries={carries} mask={mask} />
       {run.is_source_deleted ? (
         <Text variant="small" tone="muted">
           {t(`run.deleted.${kind}`)}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Divider, Panel, ValueRow } from '../../shared';
 
 /** Where every cent of a run, or of its preview, goes. The rows add up to the amount. */
-export function RunSums({ run, carries }) {
+export function RunSums({ run, carries, mask = String }) {
   const { t } = useTranslation('plans');
-  const money = amount => formatMoney(amount, run.currency);
+  const money = amount => mask(formatMoney(amount, run.currency));
   const partOf = figure => sumOf(run.legs, figure);
   const feeParts = ['brokerage', 'fx_fee']
     .filter(fee => partOf(fee).gt(0))

@@ -3,13 +3,15 @@ import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
 import { Banner } from '../../shared';
+import { useMask } from '../accounts/masking';
 import { formatRunDay } from './labels';
 
 /** What to deposit for the next run of a plan, or of its preview. Nothing while cash covers it. */
 export function ShortfallBanner({ accountId, plan: { funding, currency, next_run: date } }) {
   const { t } = useTranslation('plans');
+  const mask = useMask();
   if (!funding || dec(funding.shortfall).eq(0)) return null;
-  const money = figure => formatMoney(funding[figure], currency);
+  const money = figure => mask(formatMoney(funding[figure], currency));
   return (
     <Banner
       tone="warning"

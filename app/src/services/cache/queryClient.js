@@ -1,8 +1,14 @@
-import { QueryClient } from '@tanstack/react-query';
+import { QueryCache, QueryClient } from '@tanstack/react-query';
 
 export const CACHE_MS = 7 * 24 * 60 * 60_000;
 
 export const queryClient = new QueryClient({
+  queryCache: new QueryCache({
+    // A failed refresh keeps the last answer on show, which would be untrue of something that has been deleted.
+    onError(error, query) {
+      if (error.code === 'not_found') query.setState({ data: undefined });
+    },
+  }),
   defaultOptions: {
     queries: {
       staleTime: 10_000,
