@@ -2,7 +2,7 @@ import { MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { DECIMAL, INSTANT, INTEGER, JSONB, key, serialKey, UUID } from '../db/columns.js';
 import { orderPages } from '../db/jsonPages.js';
-import { createWorker } from '../pdf/worker.js';
+import { createWorkerPool } from '../runtime/workerPool.js';
 import { issueDue, queuePartlyFilled } from './issueConfirmations.js';
 import { addConfirmationRoutes } from './routes.js';
 
@@ -17,7 +17,7 @@ function setup(ctx) {
     trade: JSONB,
     covered: DECIMAL,
   });
-  const worker = createWorker(new URL('../pdf/pdfWorker.js', import.meta.url));
+  const worker = createWorkerPool(ctx);
   addConfirmationRoutes(ctx, worker);
   jobs.add({ name: 'confirm_partly_filled', everyMs: 5 * MINUTE_MS, run: now => queuePartlyFilled(ctx, now) });
   jobs.add({ name: 'issue_confirmations', everyMs: 1000, run: now => issueDue(ctx, now) });

@@ -5,6 +5,8 @@ import { idParams, timestamp, z } from '../http/schemas.js';
 import { describeConfirmation } from './describeConfirmation.js';
 import { confirmationDocument } from './formats.js';
 
+const RENDERER = new URL('../pdf/renderPdf.js', import.meta.url);
+
 const rowSchema = z.object({ label: z.string(), value: z.string(), strong: z.boolean() });
 const confirmationSchema = z
   .object({
@@ -64,7 +66,7 @@ export function addConfirmationRoutes(ctx, worker) {
         'Confirmation',
       );
       await downloads.spend(user.id);
-      const pdf = await worker.run('renderPdf', confirmationDocument(confirmation));
+      const pdf = await worker.run(RENDERER, 'renderPdf', [confirmationDocument(confirmation)]);
       return download(pdf, { type: 'application/pdf', filename: `confirmation-${confirmation.number}.pdf` });
     },
   );

@@ -25,7 +25,12 @@ export async function readStatement(bytes, coins) {
     if (!symbol) throw row.problem('coin', 'is not a coin');
     const qty = row.number('qty');
     if (qty === null) throw row.problem('qty', 'is missing');
-    held.set(symbol, dec(qty).plus(held.get(symbol) ?? 0));
+    held.set(
+      symbol,
+      dec(qty)
+        .plus(held.get(symbol) ?? 0)
+        .toFixed(),
+    );
   }
   if (held.size === 0) throw unreadableFile('The statement lists no coins.');
   if (held.size > MOST_COINS) throw unreadableFile(`The statement lists more than ${MOST_COINS} coins.`);

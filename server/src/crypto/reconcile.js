@@ -3,7 +3,8 @@ import { isCoin } from '#core/crypto/strategyLimit';
 import { dec } from '#core/money';
 import { Refusal } from '#core/refusal';
 import { z } from '../http/schemas.js';
-import { readStatement } from './readStatement.js';
+
+const READER = new URL('./readStatement.js', import.meta.url);
 
 export const asAtSchema = z
   .union([z.iso.date(), z.iso.datetime({ offset: true })], 'must be a date, or a time such as 2027-06-30T00:00:00Z')
@@ -46,7 +47,7 @@ export const describeDifference = line =>
 export async function reconcileProvider(ctx, { bytes, filename, asAt, actor }) {
   const now = ctx.clock.now();
   const instant = instantOf(asAt, now);
-  const provider = await readStatement(bytes, ctx.instruments.all().filter(isCoin));
+  const provider = await ctx.imports.readUpload(READER, 'readStatement', bytes, ctx.instruments.all().filter(isCoin));
   const held = await ctx.db.query(CUSTOMERS_HELD, [instant]);
   const lines = compare(provider, new Map(held.map(row => [row.symbol, row.qty])));
 

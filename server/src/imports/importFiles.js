@@ -1,10 +1,10 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { Refusal } from '#core/refusal';
 import { mergeEntries } from './mergeEntries.js';
-import { readReferenceFile } from './readReferenceFile.js';
 import { rehearsalOf } from './stores.js';
 
 export const REFERENCE_CHANGED = 'reference_changed';
+const READER = new URL('./readReferenceFile.js', import.meta.url);
 
 function rehearse({ stores, instruments }) {
   const listed = new Map();
@@ -58,7 +58,7 @@ export async function importFiles(ctx, stores, sources, { dry_run, progress = ()
   for (const [at, { label, open }] of sources.entries()) {
     progress(`Reading ${label} (${at + 1} of ${sources.length})`);
     try {
-      files.push({ label, parts: await readReferenceFile(await open(), options) });
+      files.push({ label, parts: await ctx.imports.readUpload(READER, 'readReferenceFile', await open(), options) });
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       reports.push({ file: label, error: error.message });

@@ -2,7 +2,7 @@ import { importOptions } from '#core/imports/options';
 import { listOf } from '../http/paging.js';
 import { z } from '../http/schemas.js';
 import { unreadableFile } from './table/index.js';
-import { MAX_TABLE_BYTES } from './table/sheets.js';
+import { MAX_TABLE_BYTES } from './table/limits.js';
 
 const upload = z.object({
   ...importOptions.shape,

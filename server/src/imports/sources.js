@@ -2,7 +2,7 @@ import fs from 'node:fs/promises';
 import path from 'node:path';
 import { Refusal } from '#core/refusal';
 import { unreadableFile } from './table/index.js';
-import { checkTableSize } from './table/sheets.js';
+import { checkTableSize } from './table/limits.js';
 
 const DOWNLOAD_SECONDS = 120;
 const TABLE_FILE = /\.(?:csv|tsv|txt|xlsx?)$/i;

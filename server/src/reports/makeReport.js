@@ -6,7 +6,9 @@ import { reportFilename } from '#core/reports/filename';
 import { firstDayOf, lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { entityNames } from '../disclosures/documents/index.js';
 import { download } from '../http/download.js';
-import { createWorker } from '../pdf/worker.js';
+import { createWorkerPool } from '../runtime/workerPool.js';
+
+const WRITER = new URL('./reportWorker.js', import.meta.url);
 
 export function checkReportable(account) {
   if (account.type === 'paper') throw new Refusal('paper_account', 'A paper account has no tax reports');
@@ -61,7 +63,7 @@ async function pricesFor(ctx, account, name, { year, date }, today) {
 }
 
 export function createReportMaker(ctx) {
-  const worker = createWorker(new URL('./reportWorker.js', import.meta.url), ctx.db.query);
+  const worker = createWorkerPool(ctx);
   const limit = ctx.rateLimits.define({ name: 'reports', points: 120, seconds: 60, perProcess: true });
 
   async function make(account, { name, format }, query) {
@@ -71,7 +73,8 @@ export function createReportMaker(ctx) {
     const now = new Date(ctx.clock.now().getTime() + 1);
     const live = await pricesFor(ctx, account, name, query, sydneyDate(now));
     const subject = await subjectOf(ctx, account);
-    return worker.run(name, { subject, now, live, format, scope: query.scope, when: query.year ?? query.date });
+    const request = { subject, now, live, format, scope: query.scope, when: query.year ?? query.date };
+    return worker.run(WRITER, 'writeReport', [name, request], ctx.db.query);
   }
 
   return {

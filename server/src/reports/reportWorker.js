@@ -1,4 +1,3 @@
-import { serveTasks } from '../pdf/worker.js';
 import { readGains } from './read/gains.js';
 import { readValuation } from './read/valuation.js';
 import { readYearEnd } from './read/yearEnd.js';
@@ -18,8 +17,10 @@ const withoutLines = ({ transactions, cash_statement, gains: { disposals, ...gai
   gains,
 });
 
-serveTasks({
+const REPORTS = {
   'capital-gains': report(readGains, gainsDocument),
   valuation: report(readValuation, valuationDocument),
   'year-end': report(readYearEnd, yearEndDocument, withoutLines),
-});
+};
+
+export const writeReport = (name, request, query) => REPORTS[name](request, query);

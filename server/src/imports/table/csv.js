@@ -1,12 +1,13 @@
-import { Readable } from 'node:stream';
-import { CsvError, parse } from 'csv-parse';
-import { parse as parseNow } from 'csv-parse/sync';
-import { inBatches } from '../inBatches.js';
+import { CsvError, parse } from 'csv-parse/sync';
+import { MAX_TABLE_ROWS } from '#core/imports/options';
+import { createRowCounter, tooMany } from './limits.js';
 import { unreadableFile } from './problems.js';
 
 const SEPARATORS = ['\t', ';', ',', '|'];
-const CHUNK_BYTES = 64 * 1024;
+const SAMPLE_BYTES = 64 * 1024;
 const SAMPLE_ROWS = 60;
+// A spreadsheet may save every row of its grid, however many are empty.
+const MOST_LINES = 2 ** 20;
 const LINE_END = /\r\n|\r|\n/g;
 
 const optionsFor = delimiter => ({
@@ -22,7 +23,7 @@ const optionsFor = delimiter => ({
 function chooseSeparator(bytes) {
   const trials = SEPARATORS.map(separator => {
     const options = { ...optionsFor(separator), to: SAMPLE_ROWS, skip_records_with_error: true };
-    const widths = parseNow(bytes.subarray(0, CHUNK_BYTES), options).map(cells => cells.length);
+    const widths = parse(bytes.subarray(0, SAMPLE_BYTES), options).map(cells => cells.length);
     const rowsOf = width => widths.filter(other => other === width).length;
     const [width = 0] = widths.filter(each => each > 1).sort((a, b) => rowsOf(b) - rowsOf(a) || b - a);
     return { separator, width, rows: rowsOf(width) };
@@ -30,18 +31,29 @@ function chooseSeparator(bytes) {
   return trials.sort((a, b) => b.rows - a.rows || b.width - a.width)[0].separator;
 }
 
-export async function readCsv(bytes) {
+/** Counting line ends is many times quicker than parsing up to the limit. */
+function checkLineCount(bytes) {
+  for (const lineEnd of Buffer.from('\n\r')) {
+    let lines = 0;
+    for (let at = bytes.indexOf(lineEnd); at >= 0; at = bytes.indexOf(lineEnd, at + 1)) {
+      lines += 1;
+      if (lines > MOST_LINES) throw tooMany(MAX_TABLE_ROWS, 'rows');
+    }
+  }
+}
+
+export function readCsv(bytes) {
+  checkLineCount(bytes);
+  const counts = createRowCounter();
   const separator = chooseSeparator(bytes);
   const rows = [];
   let line = 1;
   const on_record = cells => {
-    rows.push({ line, cells });
+    if (counts({ cells })) rows.push({ line, cells });
     line += 1 + (cells.join(' ').match(LINE_END)?.length ?? 0);
   };
   try {
-    await Readable.from(inBatches(bytes, CHUNK_BYTES))
-      .pipe(parse({ ...optionsFor(separator), on_record }))
-      .toArray();
+    parse(bytes, { ...optionsFor(separator), on_record });
   } catch (error) {
     if (!(error instanceof CsvError)) throw error;
     throw unreadableFile(`Line ${line}: a quotation mark is not closed. The file is damaged or was cut short.`);

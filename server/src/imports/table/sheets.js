@@ -1,13 +1,7 @@
 import { fileTypeFromBuffer } from 'file-type';
-import { MAX_TABLE_MB } from '#core/imports/options';
 import { readCsv } from './csv.js';
+import { checkTableSize } from './limits.js';
 import { unreadableFile } from './problems.js';
-
-export const MAX_TABLE_BYTES = MAX_TABLE_MB * 1024 ** 2;
-
-export function checkTableSize(size) {
-  if (size > MAX_TABLE_BYTES) throw unreadableFile(`The file is larger than ${MAX_TABLE_MB} MB. Split it into parts.`);
-}
 
 const NEEDS_TIDYING = /[^ -~]| {2}/;
 const tidy = cell =>

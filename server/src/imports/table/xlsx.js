@@ -1,10 +1,14 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/node';
+import { formatQty } from '#core/format';
 import { dec } from '#core/money';
 import { Refusal } from '#core/refusal';
+import { createRowCounter, MAX_CELLS } from './limits.js';
 import { unreadableFile } from './problems.js';
 
 const MAX_UNPACKED_MB = 200;
+const CELL = /<(?:\w+:)?c\s[^<>]*(?<!\/)>.*?<\/(?:\w+:)?c>/gs;
+const HAS_VALUE = /<(?:\w+:)?(?:v|is)[\s>]/;
 const SPREADSHEET_DIGITS = 15;
 const BUILT_IN_PERCENT_FORMATS = ['9', '10'];
 
@@ -24,6 +28,23 @@ function unpack(bytes) {
   });
 }
 
+const columnNumber = letters => [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
+
+/** read-excel-file fills in every cell up to a sheet's last row and column, so one stray value can cost gigabytes. */
+function checkExtent(sheetXml) {
+  let [width, height] = [0, 0];
+  for (const [cell] of sheetXml.matchAll(CELL)) {
+    const [, letters, row] = (HAS_VALUE.test(cell) && cell.match(/^[^>]*\sr=["']([A-Z]{1,9})(\d{1,12})/)) || [];
+    if (!row) continue;
+    [width, height] = [Math.max(width, columnNumber(letters)), Math.max(height, Number(row))];
+    if (width * height > MAX_CELLS) {
+      throw unreadableFile(
+        `The value at ${letters}${row} makes its sheet larger than ${formatQty(MAX_CELLS)} cells. Delete stray cells, or split the file.`,
+      );
+    }
+  }
+}
+
 function percentStyles(stylesXml) {
   const showsPercent = code => code.replace(/&quot;.*?&quot;|".*?"|[\\_]./g, '').includes('%');
   const custom = tagsNamed(stylesXml, 'numFmt').filter(tag => showsPercent(attribute(tag, 'formatCode')));
@@ -36,24 +57,23 @@ function percentStyles(stylesXml) {
  * A cell that shows 0.09% holds 0.0009, and read-excel-file does not report formats. Unmarked, a fee would read
  * a hundred times too small.
  */
-function markPercentages(parts) {
-  const styles = percentStyles(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+function markPercentages(sheetXml, styles) {
   const mark = cell =>
     styles.has(cell.match(/^[^>]*\ss=["'](\d+)/)?.[1]) && !/^[^>]*\st=["'](?!n["'])/.test(cell)
       ? cell.replace(/(?<=\d)<\/(?:\w+:)?v>/, '%$&')
       : cell;
-  const marked = Object.keys(parts)
-    .filter(name => styles.size > 0 && /^xl\/worksheets\/[^/]+$/.test(name))
-    .map(name => [
-      name,
-      strToU8(
-        strFromU8(parts[name])
-          .split(/(?=<(?:\w+:)?c[\s>])/)
-          .map(mark)
-          .join(''),
-      ),
-    ]);
-  return { ...parts, ...Object.fromEntries(marked) };
+  return styles.size > 0 ? sheetXml.replace(CELL, mark) : sheetXml;
+}
+
+function prepare(bytes) {
+  const parts = unpack(bytes);
+  const styles = percentStyles(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
+  for (const name of Object.keys(parts).filter(part => /^xl\/worksheets\/[^/]+$/.test(part))) {
+    const sheetXml = strFromU8(parts[name]);
+    checkExtent(sheetXml);
+    parts[name] = strToU8(markPercentages(sheetXml, styles));
+  }
+  return Buffer.from(zipSync(parts, { level: 0 }));
 }
 
 function parseNumber(stored) {
@@ -69,9 +89,11 @@ function asText(cell) {
 
 export async function readXlsx(bytes) {
   try {
-    const workbook = Buffer.from(zipSync(markPercentages(unpack(bytes)), { level: 0 }));
-    const sheets = await readExcelFile(workbook, { parseNumber });
-    return sheets.map(({ data }) => ({ rows: data.map((cells, at) => ({ line: at + 1, cells: cells.map(asText) })) }));
+    const sheets = await readExcelFile(prepare(bytes), { parseNumber });
+    const counts = createRowCounter();
+    return sheets.map(({ data }) => ({
+      rows: data.map((cells, at) => ({ line: at + 1, cells: cells.map(asText) })).filter(counts),
+    }));
   } catch (error) {
     if (error instanceof Refusal) throw error;
     throw unreadableFile('The file is damaged, or is not an Excel workbook. Save it as XLSX or CSV.');

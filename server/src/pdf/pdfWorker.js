@@ -1,4 +1,0 @@
-import { renderPdf } from './renderPdf.js';
-import { serveTasks } from './worker.js';
-
-serveTasks({ renderPdf });
