@@ -4,7 +4,7 @@ import { dec, midOf } from '../money.js';
 
 const PLAIN_DECIMAL = /^-?\d{1,18}(\.\d{1,30})?$/;
 const isDecimal = value => PLAIN_DECIMAL.test(value);
-const priceOrNull = value => (isDecimal(value) && Number(value) > 0 ? String(value) : null);
+export const priceOrNull = value => (isDecimal(value) && Number(value) > 0 ? String(value) : null);
 
 /** Why a quote from the feed cannot be used, or null if it can. `previous` is the symbol's last good quote. */
 export function faultOf(quote, previous) {

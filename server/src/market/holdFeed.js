@@ -1,5 +1,5 @@
 import { FX_SYMBOL } from '#core/instruments/symbols';
-import { faultOf, tidyQuote } from '#core/market/quotes';
+import { faultOf, priceOrNull, tidyQuote } from '#core/market/quotes';
 import { RENEW_EVERY_MS } from './quoteBoard.js';
 
 const LEASE_MS = 4 * RENEW_EVERY_MS;
@@ -40,6 +40,21 @@ export function holdFeed(ctx, recorder) {
     const needed = [held.map(row => row.symbol), halts, ...(await ctx.ask('neededSymbols'))].flatMap(list => [...list]);
     lease([FX_SYMBOL, ...needed.filter(symbol => ctx.instruments.get(symbol)?.state === 'active')]);
     giveUp([...leases.keys()].filter(symbol => leases.get(symbol).until < performance.now()));
+    keepUnquotedTrades();
+  }
+
+  /** The orders that stand in a halt can be anywhere, so their mid price must not replace the last trade. */
+  function withLastWhileHalted(raw) {
+    const instrument = ctx.instruments.get(raw.symbol);
+    const isHalted = halts.has(raw.symbol) || halts.has(instrument?.underlying);
+    return isHalted ? { ...raw, last: ctx.market.latest(raw.symbol)?.last } : raw;
+  }
+
+  /** A suspended symbol has no bid or ask to trade on, but the last trade that its feed still gives is the day's price. */
+  function keepUnquotedTrades() {
+    for (const [symbol, { unquotedTrade }] of leases)
+      if (unquotedTrade && !ctx.market.isFeedSilent(ctx.market.feedOf(symbol)))
+        recorder.keep(unquotedTrade, clock.now());
   }
 
   function onQuotes(arrived) {
@@ -51,11 +66,14 @@ export function holdFeed(ctx, recorder) {
       const fault = faultOf(raw, held.quote);
       if (fault) {
         dropped[fault] += 1;
+        if (fault === 'zero' && priceOrNull(raw.last))
+          held.unquotedTrade = tidyQuote({ ...raw, bid: raw.last, ask: raw.last }, now);
         continue;
       }
-      const quote = tidyQuote(raw, now);
+      const quote = tidyQuote(raw.last ? raw : withLastWhileHalted(raw), now);
       recorder.record(quote, held.quote, now);
       held.quote = quote;
+      held.unquotedTrade = undefined;
       accepted.push(quote);
     }
     if (accepted.length > 0) bus.publish('quotes', accepted);

@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { addDays, endOfSydneyDay, startOfSydneyDay, sydneyDate, weekdayOf } from '#core/calendar/dates';
 import { FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { valuingPrice } from '#core/market/quotes';
@@ -43,16 +44,34 @@ function standsStill(calendar, symbol, date) {
   return (market === 'US' ? [addDays(date, -1), date] : [date]).every(day => !calendar.isTradingDay(market, day));
 }
 
-/** A feed may log out while its market is closed, so such a day keeps the price of the day before. */
-async function fromTicks({ db, controls }, symbols, days) {
-  const { ClosingPrice, StoredQuote } = db.models;
+const priceOf = ({ quote, ...row }) => ({ ...row, price: valuingPrice(quote), at: quote.ts });
+
+/** The symbols that are themselves halted: since when, and the last price heard of each before `date`. */
+async function suspendedAmong({ db, instruments }, symbols, date) {
+  const halts = await db.models.Halt.findAll({ order: ['at'], raw: true });
+  const haltOf = symbol => halts.find(({ scope }) => [symbol, instruments.get(symbol)?.underlying].includes(scope));
+  const halted = symbols.filter(haltOf);
+  const where = { symbol: halted, date: { [Op.lt]: date } };
+  const heard = await db.models.StoredQuote.findAll({ where, order: ['date'], raw: true });
+  return {
+    haltedAt: new Map(halted.map(symbol => [symbol, haltOf(symbol).at])),
+    lastHeard: new Map(heard.map(row => [row.symbol, priceOf(row)])),
+  };
+}
+
+/** A feed may log out while its market is closed and say nothing of a suspended symbol, so both keep their last price. */
+async function fromTicks(ctx, symbols, days) {
+  const { ClosingPrice, StoredQuote } = ctx.db.models;
   const heard = await StoredQuote.findAll({ where: { symbol: symbols, date: days }, raw: true });
+  const { haltedAt, lastHeard } = await suspendedAmong(ctx, symbols, days[0]);
   let prices = await ClosingPrice.findAll({ where: { symbol: symbols, date: addDays(days[0], -1) }, raw: true });
   return days.flatMap(date => {
-    const kept = prices.filter(({ symbol }) => standsStill(controls.calendar(), symbol, date));
-    const fresh = heard
-      .filter(row => row.date === date)
-      .map(({ quote, ...row }) => ({ ...row, price: valuingPrice(quote), at: quote.ts }));
+    const kept = [
+      ...[...lastHeard.values()].filter(({ symbol }) => haltedAt.get(symbol) < endOfSydneyDay(date)),
+      ...prices.filter(({ symbol }) => standsStill(ctx.controls.calendar(), symbol, date)),
+    ];
+    const fresh = heard.filter(row => row.date === date).map(priceOf);
+    for (const row of fresh) lastHeard.set(row.symbol, row);
     prices = [...new Map([...kept, ...fresh].map(row => [row.symbol, { ...row, date }])).values()];
     return prices;
   });
@@ -60,7 +79,7 @@ async function fromTicks({ db, controls }, symbols, days) {
 
 /**
  * Stores the closing prices of Sydney days that have ended, and gives the number of days. A trading day on which no quote
- * was heard gets no price, since a later one would be false evidence in a valuation.
+ * was heard gets no price unless the symbol was halted, since another day's would be false evidence in a valuation.
  */
 export async function takeClosingPrices(ctx, recorder, now) {
   const { db } = ctx;

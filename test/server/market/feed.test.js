@@ -159,6 +159,31 @@ test('after a silence, a price is live again only once the feed has sent it afre
   expect(server.ctx.market.isLive('HELD')).toBe(true);
 });
 
+test('a suspended holding keeps its last price, however its feed shows the suspension', async () => {
+  const { db, market, instruments } = server.ctx;
+  const symbols = ['EMPTY', 'MUTE', 'STUBS'];
+  const { account } = await server.investor();
+  await instruments.upsert(symbols.map(symbol => ({ symbol, name: symbol, class: 'share' })));
+  await db.models.Position.bulkCreate(symbols.map(symbol => ({ account_id: account.id, symbol, qty: '1' })));
+  market.want(symbols);
+  for (const symbol of symbols) server.tick(symbol, '7');
+  const tradedAt = server.clock.now();
+  for (const symbol of ['MUTE', 'STUBS']) await server.feed.onHalt({ symbol, halted: true });
+  await server.restart();
+
+  server.tick('EMPTY', '7', { bid: '0', ask: '0', ts: tradedAt });
+  server.tick('STUBS', undefined, { bid: '0.01', ask: '999' });
+  for (let day = 0; day < 3; day += 1) {
+    server.clock.advance(DAY_MS);
+    await runJobs();
+  }
+  const where = { symbol: symbols, date: '2027-03-10' };
+  expect(await server.ctx.db.models.ClosingPrice.findAll({ where, order: ['symbol'], raw: true })).toMatchObject(
+    symbols.map(symbol => ({ symbol, price: '7', at: tradedAt })),
+  );
+  expect(server.ctx.market.isLive('EMPTY')).toBe(false);
+});
+
 describe('the quote stream', () => {
   let door;
   const opened = [];
