@@ -14,6 +14,7 @@ import { disclosuresArea } from './disclosures/index.js';
 import { exceptionsArea } from './exceptions/index.js';
 import { importsArea } from './imports/index.js';
 import { instrumentsArea } from './instruments/index.js';
+import { venueAccountsArea } from './links/accounts/index.js';
 import { linkStatesArea } from './links/states/index.js';
 import { mailArea } from './mail/index.js';
 import { marketArea } from './market/index.js';
@@ -59,6 +60,7 @@ export const AREAS = [
   ordersArea,
   venuesArea,
   linkStatesArea,
+  venueAccountsArea,
   corporateActionsArea,
   confirmationsArea,
   onboardingArea,

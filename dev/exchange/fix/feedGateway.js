@@ -30,7 +30,7 @@ export function createFeedGateway(exchange, config) {
 
   function entriesOf(quote, fields) {
     const [MDEntryDate, MDEntryTime] = fixTime(quote.ts).split('-');
-    const sizes = Object.keys(SIZE_ENTRIES).filter(field => config.is44 && field in quote);
+    const sizes = Object.keys(SIZE_ENTRIES).filter(field => !config.is42 && field in quote);
     return [
       ...fields.map(field => ({
         MDEntryType: PRICE_ENTRIES[field],
@@ -42,7 +42,7 @@ export function createFeedGateway(exchange, config) {
     ];
   }
 
-  const volumeOf = quote => ({ TotalVolumeTraded: config.is44 ? null : quote.volume });
+  const volumeOf = quote => ({ TotalVolumeTraded: config.is42 ? quote.volume : null });
 
   function sendSnapshot({ id, symbol }) {
     const quote = market.snapshot(symbol);

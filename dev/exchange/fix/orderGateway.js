@@ -52,7 +52,7 @@ export function createOrderGateway(exchange, config) {
   exchange.events.on('report', (kind, order, detail) => {
     if (order.venue !== config.name) return;
     const instrument = market.describe(order.symbol);
-    send(writeReport({ kind, order, detail, instrument, named: symbology.write(instrument), is44: config.is44 }));
+    send(writeReport({ kind, order, detail, instrument, named: symbology.write(instrument), is42: config.is42 }));
   });
 
   const gateway = { config, store, handlers, isDown: () => exchange.faults.broker === 'down' };

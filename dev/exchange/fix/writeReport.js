@@ -17,9 +17,9 @@ const EVENTS = {
 const REASONS = { duplicate: RejectReason.duplicateOrder, unknown: RejectReason.unknownOrder };
 const TRANSACTIONS = new Map([...TRANSACTION_TYPES].map(([code, event]) => [event, code]));
 
-function eventFields(kind, OrdStatus, is44) {
+function eventFields(kind, OrdStatus, is42) {
   const event = EVENTS[kind] ?? OrdStatus;
-  if (is44) return { ExecType: event, OrdStatus };
+  if (!is42) return { ExecType: event, OrdStatus };
   return {
     ExecTransType: TRANSACTIONS.get(event) ?? '0',
     ExecType: event === Exec.rejected ? event : OrdStatus,
@@ -27,14 +27,14 @@ function eventFields(kind, OrdStatus, is44) {
   };
 }
 
-function executionReport({ kind, order, detail, named, is44 }) {
+function executionReport({ kind, order, detail, named, is42 }) {
   const hasTraded = dec(order.filled_qty).gt(0);
   return {
     OrderID: order.id,
     ...(detail.cancel_id ? { ClOrdID: detail.cancel_id, OrigClOrdID: order.id } : { ClOrdID: order.id }),
     ExecID: detail.exec_id,
     ExecRefID: detail.ref_exec_id,
-    ...eventFields(kind, ENDED[order.status] ?? (hasTraded ? Exec.partialFill : Exec.new), is44),
+    ...eventFields(kind, ENDED[order.status] ?? (hasTraded ? Exec.partialFill : Exec.new), is42),
     OrdRejReason: REASONS[kind],
     Account: order.account,
     ...named,

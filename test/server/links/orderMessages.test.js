@@ -27,7 +27,7 @@ describe.each(['4.2', '4.4'])('instructions in FIX %s', version => {
 
 describe('reports', () => {
   const read = (text, { options = '', sent } = {}) =>
-    createReportReader(configOf(options), { newOrder: () => sent }).read(
+    createReportReader(configOf(options), { originals: () => new Map([[ID, sent]]) }).read(
       messageOf(bytesOf(`8=FIX.4.4|${text}|52=20270302-15:00:00|`)),
     );
   const TRADE = `35=8|11=${ID}|17=E2|32=002.50|31=200.|14=2.5`;

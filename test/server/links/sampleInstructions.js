@@ -1,5 +1,6 @@
 import { parseOptionSymbol } from '#core/instruments/optionSymbol';
 import { LINK_SETTINGS } from '../../../server/src/links/index.js';
+import { cancelIdOf, clientIdOf } from '../../../server/src/links/venue/orderIds.js';
 import { createInstructionWriter } from '../../../server/src/links/venue/writeInstruction.js';
 
 export const ID = '0b9f6c1e-3a57-4d0c-9a31-5f2e8c7d6b4a';
@@ -11,7 +12,6 @@ const PUT = parseOptionSymbol('AAPL270319P00202500');
 const ORDER = {
   kind: 'new',
   order_id: ID,
-  account_id: 'A1',
   instrument: us('AAPL', 'share'),
   side: 'buy',
   qty: '5',
@@ -83,5 +83,7 @@ export const sampleInstructions = version =>
 export function writeSample(options, changes) {
   const instruction = { ...ORDER, ...changes };
   const config = configOf(options, instruction.instrument.market);
-  return { config, ...createInstructionWriter(config)(instruction, NOW) };
+  const id = clientIdOf(ID, config);
+  const names = { id, cancelId: cancelIdOf(id), account: config.accountPattern.replace('{account}', 'A1') };
+  return { config, ...createInstructionWriter(config)(instruction, names, NOW) };
 }

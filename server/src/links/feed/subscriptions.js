@@ -10,7 +10,7 @@ const INCREMENTS = 1;
 export function createSubscriptions(config, symbology) {
   const bySymbol = new Map();
   const byId = new Map();
-  const entryTypes = Object.values({ ...PRICE_ENTRIES, ...(config.is44 && SIZE_ENTRIES) });
+  const entryTypes = Object.values({ ...PRICE_ENTRIES, ...(!config.is42 && SIZE_ENTRIES) });
   let lastId = 0;
 
   function requestsFor({ id, instrument }, SubscriptionRequestType) {
@@ -51,15 +51,8 @@ export function createSubscriptions(config, symbology) {
   }
 
   function update(subscription, entries, message) {
-    const isSnapshot = message.type === Type.MarketDataSnapshot;
-    const book = applyEntries(
-      isSnapshot ? { volume: message.get('TotalVolumeTraded') } : subscription.book,
-      entries,
-      message,
-    );
-    // A late update is passed on to be counted, but must not colour the quotes that follow it.
-    if (!(book.quotedAt < subscription.book.quotedAt)) subscription.book = book;
-    return quoteOf(subscription.instrument.symbol, book, message);
+    subscription.book = applyEntries(subscription.book, entries, message, config);
+    return quoteOf(subscription.instrument.symbol, subscription.book);
   }
 
   return {

@@ -1,4 +1,5 @@
 import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
+import { Type } from '../fix/tags.js';
 import { readDecimal, readTime } from '../fix/values.js';
 
 /** MDEntryType codes, by the field of a quote that each gives. FIX 4.2 lacks the two that give sizes. */
@@ -22,16 +23,28 @@ function timeOf(entry, message) {
 const isBetter = (field, price, best) =>
   field === 'bid' ? Number(price) > Number(best) : Number(price) < Number(best);
 
-function applyTrade(book, price, size) {
+/** A print that is flagged, as an average-price or late-reported trade is, counts towards volume and sets no price. */
+function applyTrade(book, entry, price, regularTrades) {
+  book.tradedSinceSnapshot = (book.tradedSinceSnapshot ?? 0) + Number(readDecimal(entry.get('MDEntrySize')) ?? 0);
+  const conditions = entry.get('TradeCondition')?.match(/\S+/g) ?? [];
+  if (!conditions.every(condition => regularTrades.includes(condition))) {
+    book.last ??= book.lastBeforeSnapshot;
+    return;
+  }
   book.last = price;
   if (Number(price) > Number(book.high)) book.high = price;
   if (Number(price) > 0 && Number(price) < Number(book.low)) book.low = price;
-  book.tradedSinceSnapshot = (book.tradedSinceSnapshot ?? 0) + Number(size ?? 0);
 }
 
-/** One instrument's best prices after the `entries` of `message`. A snapshot starts from `{}`. */
-export function applyEntries(before, entries, message) {
-  const book = { ...before };
+/**
+ * One instrument's best prices after the `entries` of `message`. The order of messages decides what is current, since
+ * quotes and trades are stamped by different clocks, so the book's time never goes back.
+ */
+export function applyEntries(before, entries, message, { regularTrades }) {
+  const isSnapshot = message.type === Type.MarketDataSnapshot;
+  const book = isSnapshot
+    ? { volume: message.get('TotalVolumeTraded'), lastBeforeSnapshot: before.last }
+    : { ...before };
   const sidesSet = new Set();
   const times = [];
   for (const entry of entries) {
@@ -46,20 +59,21 @@ export function applyEntries(before, entries, message) {
     } else if (isSide) {
       if (!sidesSet.has(field) || isBetter(field, price, book[field])) book[field] = price;
       sidesSet.add(field);
-    } else if (field === 'last') applyTrade(book, price, readDecimal(entry.get('MDEntrySize')));
+    } else if (field === 'last') applyTrade(book, entry, price, regularTrades);
     else if (field) book[field] = field in SIZE_ENTRIES ? entry.get('MDEntrySize') : price;
   }
-  book.quotedAt = times.reduce((latest, time) => Math.max(latest, time), 0) || before.quotedAt;
+  const stamped = times.length > 0 ? times.reduce((latest, time) => Math.max(latest, time)) : before.quotedAt;
+  book.quotedAt = Math.max(before.quotedAt ?? 0, stamped || readTime(message.get('SendingTime')));
   return book;
 }
 
 /** An empty side is given as zero, so that the quote is dropped and counted like any other unusable one. */
-export function quoteOf(symbol, book, message) {
+export function quoteOf(symbol, book) {
   const { bid = '0', ask = '0', last, open, high, low, prev_close, open_interest, quotedAt } = book;
   return {
     ...{ symbol, bid, ask, last, open, high, low, prev_close },
     volume: book.volume ?? book.tradedSinceSnapshot,
-    ts: quotedAt ? new Date(quotedAt) : readTime(message.get('SendingTime')),
+    ts: new Date(quotedAt),
     ...(open_interest && { open_interest: Math.floor(Number(open_interest)) || 0 }),
   };
 }

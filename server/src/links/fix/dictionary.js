@@ -23,12 +23,13 @@ const FORMATS = Object.fromEntries(
 const elementsOf = node => node?.children.filter(child => child.type === 'element') ?? [];
 const byName = nodes => new Map(nodes.map(node => [node.attributes.name, node]));
 
-function readDictionary(file) {
-  const sections = elementsOf(parseXml(fs.readFileSync(file, 'utf8')).root);
-  const section = name => sections.find(node => node.name === name);
+function readDictionary(files) {
+  const sections = files.flatMap(file => elementsOf(parseXml(fs.readFileSync(file, 'utf8')).root));
+  const section = name => ({ children: sections.filter(node => node.name === name).flatMap(elementsOf) });
   const fields = byName(elementsOf(section('fields')));
   const components = byName(elementsOf(section('components')));
   if (fields.size === 0) throw new Error('it defines no fields');
+  if (elementsOf(section('header')).length === 0) throw new Error('it has no header, so name the FIXT.1.1 file first');
 
   /** `[tag, { isRequired, group }]` for each field, with components spelled out. */
   const membersOf = (parent, isParentRequired = true) =>
@@ -57,7 +58,7 @@ function valueProblem(tag, value, rule) {
   if (value === '') return Problem.empty(tag);
   if (!rule) return Problem.invalidTag(tag);
   if (FORMATS[rule.type]?.test(value) === false) return Problem.format(tag);
-  const chosen = rule.type === 'MULTIPLEVALUESTRING' ? value.split(' ') : [value];
+  const chosen = rule.type?.startsWith('MULTIPLE') ? value.split(' ') : [value];
   return rule.choices.size > 0 && !chosen.every(each => rule.choices.has(each)) ? Problem.outOfRange(tag) : undefined;
 }
 
@@ -94,9 +95,12 @@ function layoutProblem({ tags, values }, layouts) {
   return misplaced[0] ?? missing[0];
 }
 
-/** Reads a dictionary in QuickFIX's XML format, and gives the function that finds a message's first problem under it. */
-export function loadDictionary(file) {
-  const { rules, header, trailer, bodies } = readDictionary(file);
+/**
+ * Reads a dictionary in QuickFIX's XML format, and gives the function that finds a message's first problem under it.
+ * FIX 5 has two files: the transport's, then the application's.
+ */
+export function loadDictionary(...files) {
+  const { rules, header, trailer, bodies } = readDictionary(files);
   return message => {
     if (!bodies.has(message.type)) return Problem.invalidType();
     for (const [place, tag] of message.tags.entries()) {

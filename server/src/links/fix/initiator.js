@@ -2,9 +2,10 @@ import { addAbortListener, once } from 'node:events';
 import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import tls from 'node:tls';
-import { DateTime } from 'luxon';
 import { Replaced } from './databaseStore.js';
+import { createPacer } from './pacer.js';
 import { echoOf, withoutSecrets } from './problems.js';
+import { resetsAround } from './resetSchedule.js';
 import { openSession } from './session.js';
 
 const CONNECT_WAIT_MS = 10_000;
@@ -15,6 +16,8 @@ const LONGEST_RETRY_AFTER_REFUSAL_MS = 60_000;
 // Long enough for a process that has lost its leadership to find out and stop.
 const RECLAIM_AFTER_MS = 8000;
 const STEADY_AFTER_MS = 10_000;
+// A venue whose clock is ahead logs out for its reset this much early.
+const RESET_SKEW_MS = 5000;
 
 async function connect({ host, port, tls: secure }, signal) {
   const socket = secure
@@ -32,19 +35,13 @@ async function connect({ host, port, tls: secure }, signal) {
   }
 }
 
-/** The last and the next time that a venue restarts its sequence numbers. */
-export function resetsAround(now, { hour, minute, zone }) {
-  const today = DateTime.fromJSDate(now, { zone }).startOf('day');
-  const times = [-1, 0, 1].map(days => today.plus({ days }).set({ hour, minute }).toJSDate());
-  return { last: times.findLast(time => time <= now), next: times.find(time => time > now) };
-}
-
 /**
  * Keeps one outbound FIX connection open, trying again with back-off. `app` is a session's, except that its
  * `onLogon(session)` resolves with whether the link is fit to use, and it may have `onUp()` and `onDown()`.
  */
 export function createInitiator({ config, store, app, log }) {
   const { name } = config;
+  const pacer = config.messagesPerSecond && createPacer(config.messagesPerSecond);
   let condition = { state: 'stopped', reason: null, since: new Date() };
   let session;
   let running;
@@ -75,14 +72,23 @@ export function createInitiator({ config, store, app, log }) {
     hasClaimed = true;
     const numbers = await store.load();
     if (!(numbers.resetAt < resets?.last)) return numbers;
+    await app.onGap?.('scheduled_reset');
     // Not by ResetSeqNumFlag, which would discard reports that the venue has queued since its own reset.
     await store.reset();
     return store.load();
   }
 
+  /** A session that was heard to its end at the reset time has no gap. */
+  async function resetAt(time) {
+    while (Date.now() < time) await sleep(time - Date.now());
+    await store.reset();
+  }
+
   async function holdConnection(signal) {
-    const resets = config.resetTime && resetsAround(new Date(), config.resetTime);
+    const resets = config.resetSchedule && resetsAround(new Date(), config.resetSchedule);
     const numbers = await loadNumbers(resets);
+    if (resets?.reopens > Date.now())
+      return { reason: `Closed for its sequence reset until ${resets.reopens.toISOString()}` };
     const { socket, reason } = await connect(config, signal);
     if (!socket) return { reason };
     const opened = openSession({
@@ -90,15 +96,18 @@ export function createInitiator({ config, store, app, log }) {
       config,
       store,
       numbers,
+      pacer,
       app: { ...app, onLogon: () => void becomeReady(opened) },
     });
     session = opened;
     opened.logOn({ withReset: config.resetsOnLogon });
     addAbortListener(signal, () => opened.logOut('Reconnecting'));
-    const timer = resets && setTimeout(() => opened.logOut('The daily sequence reset'), resets.next - Date.now());
+    const timer = resets && setTimeout(() => opened.logOut("The venue's sequence reset"), resets.next - Date.now());
     const outcome = await opened.ended;
     clearTimeout(timer);
     app.onDown?.();
+    const isResetTime = !signal.aborted && resets?.next - Date.now() < RESET_SKEW_MS;
+    if (isResetTime && outcome.hasHeardAll) await resetAt(resets.next);
     return outcome;
   }
 

@@ -15,7 +15,10 @@ export function createMemoryStore() {
     },
     stage: messages => messages.forEach(message => staged.push(message)),
     takeNumber,
-    takeStaged: () => ({ messages: staged.splice(0).map(message => ({ ...message, seq: takeNumber() })) }),
+    takeStaged: (_, most) => ({
+      messages: staged.splice(0, most).map(message => ({ ...message, seq: takeNumber() })),
+      hasMore: staged.length > 0,
+    }),
     sentBetween: () => [],
     saveNextIn: seq => void (numbers.nextIn = seq),
   };

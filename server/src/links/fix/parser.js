@@ -16,7 +16,7 @@ const FRAMING_TAGS = [TAGS.BeginString, TAGS.BodyLength, TAGS.MsgType];
 /** Fields that may hold any byte, each with the field just before it that gives its length. */
 const LENGTH_TAGS = new Map([
   [89, 93],
-  ...[91, 96, 213, 349, 351, 353, 355, 357, 359, 361, 363, 365, 446, 619, 622].map(tag => [tag, tag - 1]),
+  ...[91, 96, 213, 349, 351, 353, 355, 357, 359, 361, 363, 365, 446, 619, 622, 1185].map(tag => [tag, tag - 1]),
 ]);
 
 /** The message in `bytes` from `start` to `end`, or undefined if it is garbled. */

@@ -51,8 +51,8 @@ const ROUTES = ['CompID', 'SubID', 'LocationID'].flatMap(part => [
 export const echoOf = text => text?.slice(0, 200).replace(/[^ -~]/g, '?') || undefined;
 
 /** A venue may quote the logon back in a refusal, so its words pass through this before they are logged or stored. */
-export const withoutSecrets = (text, { secrets = [] }) =>
-  secrets.reduce((rest, secret) => rest?.replaceAll(secret, '***'), text);
+export const withoutSecrets = (text, { secrets }) =>
+  (secrets?.() ?? []).reduce((rest, secret) => rest?.replaceAll(secret, '***'), text);
 
 /** The body of a Reject or BusinessMessageReject, routed back the way that `message` came. */
 export const refusalOf = (message, fields) =>

@@ -1,4 +1,5 @@
 import { encodeFields } from './encode.js';
+import { withFields } from './fieldLists.js';
 import { absenceOf, echoOf, headerProblem, Problem, refusalOf, rejectionOf } from './problems.js';
 import { TAGS, Type } from './tags.js';
 import { readCount } from './values.js';
@@ -22,7 +23,14 @@ export function createProtocol({ config, store, app, sender, sequencer, probes, 
   let hasSentLogon = false;
   let hasAskedForReset = false;
 
+  /** Stops waiting for the numbers before `seq`. A report that did arrive among them is still booked. */
+  async function giveUpBefore(seq, cause) {
+    await app.onGap?.(cause);
+    for (const { message } of sequencer.takeEarlyBefore(seq)) if (isForApp(message)) sequencer.deliver(message);
+  }
+
   async function restart() {
+    await giveUpBefore(Infinity, hasSentLogon ? 'venue_reset' : 'logon_reset');
     await sequencer.commit();
     await store.reset();
     sequencer.restart();
@@ -33,8 +41,14 @@ export function createProtocol({ config, store, app, sender, sequencer, probes, 
     if (withReset) await restart();
     hasSentLogon = true;
     hasAskedForReset = withReset;
-    const fields = { EncryptMethod: 0, HeartBtInt: status.heartbeatSeconds, ResetSeqNumFlag: withReset ? 'Y' : null };
-    await sender.send(Type.Logon, encodeFields(fields) + (config.logonFields ?? ''));
+    const fields = {
+      EncryptMethod: 0,
+      HeartBtInt: status.heartbeatSeconds,
+      DefaultApplVerID: config.applicationVersion,
+    };
+    const complete = (body, header) =>
+      withFields(config.completeLogon?.(body, header) ?? body, withReset ? [[TAGS.ResetSeqNumFlag, 'Y']] : []);
+    await sender.send(Type.Logon, encodeFields(fields), complete);
   }
 
   /** What was received earlier is booked before anything is said about what came after it. */
@@ -57,14 +71,13 @@ export function createProtocol({ config, store, app, sender, sequencer, probes, 
   const reject = (message, problem) => reply(Type.Reject, rejectionOf(message, problem, config));
   const tooLow = ({ seq }) => hangUp(`MsgSeqNum too low, expecting ${sequencer.expected()} but received ${seq}`);
 
-  /** A report that did arrive is booked even if the other side then skips over its number. */
-  function skipTo(seq) {
-    for (const { message } of sequencer.moveTo(seq)) if (isForApp(message)) sequencer.deliver(message);
-  }
-
-  function resetSequence(message) {
+  async function resetSequence(message) {
     const seq = readCount(message.get('NewSeqNo'));
-    return seq < sequencer.expected() ? reject(message, Problem.outOfRange()) : skipTo(seq);
+    if (seq < sequencer.expected()) return reject(message, Problem.outOfRange());
+    // A gap fill stands in for its own number too.
+    if (message.is('GapFillFlag')) await giveUpBefore(seq, 'gap_fill');
+    else if (seq > sequencer.expected()) await giveUpBefore(seq, 'venue_skip');
+    return sequencer.moveTo(seq);
   }
 
   async function act(message) {
@@ -116,9 +129,11 @@ export function createProtocol({ config, store, app, sender, sequencer, probes, 
     const text = message.get('Text');
     const said = `The other side ${status.isLoggedOn ? 'logged out' : 'refused the logon'}${text ? `: ${text}` : ''}`;
     // Its number counts only if it is the next one, or a message that is still missing would be skipped.
-    if (status.isLoggedOn && message.seq === sequencer.expected()) sequencer.moveTo(message.seq + 1);
+    const hasHeardAll = status.isLoggedOn && message.seq === sequencer.expected();
+    if (hasHeardAll) sequencer.moveTo(message.seq + 1);
+    await sequencer.commit();
     if (status.isLoggedOn) await logOut(said);
-    end(status.leaving?.reason ?? said, { isRefusal: !status.isLoggedOn });
+    end(status.leaving?.reason ?? said, { isRefusal: !status.isLoggedOn, hasHeardAll });
   }
 
   /** Answered at once, even out of turn: if both sides waited for their own gap first, neither would ever move. */

@@ -5,8 +5,11 @@ import { fixTime } from './values.js';
 const RESEND_PAGE = 1000;
 const MOST_UNREAD_BYTES = 32 * 1024 * 1024;
 
-/** A connection's outbound half. Nothing is written until the store has committed its sequence number. */
-export function createSender({ socket, config, store, app, end }, firstSeq) {
+/**
+ * A connection's outbound half. Nothing is written until the store has committed its sequence number, and nothing is
+ * numbered or dated until the pacer has room for it.
+ */
+export function createSender({ socket, config, store, app, pacer, end }, firstSeq) {
   const encode = createEncoder(config);
   let nextOut = firstSeq;
   let wroteAt = performance.now();
@@ -14,6 +17,7 @@ export function createSender({ socket, config, store, app, end }, firstSeq) {
   function write(frames) {
     if (!socket.writable) return;
     socket.write(Buffer.concat(frames));
+    pacer.spend(frames.length);
     wroteAt = performance.now();
     if (socket.writableLength > MOST_UNREAD_BYTES) end('The other side stopped reading');
   }
@@ -23,12 +27,20 @@ export function createSender({ socket, config, store, app, end }, firstSeq) {
     write(messages.map(message => encode(message, sentAt)));
   }
 
-  /** Sends a message that is never stored or repeated. A logon, with its password, is one. */
-  const send = async (type, body = '') => writeNew([{ type, body, seq: await store.takeNumber() }], fixTime());
-
-  async function sendStaged() {
+  /** Sends a message that is never stored or repeated. A logon is one, and `complete` signs its number and time. */
+  async function send(type, body = '', complete) {
+    await pacer.untilRoom();
+    const seq = await store.takeNumber();
     const sentAt = fixTime();
-    const { messages, hasMore } = await store.takeStaged(sentAt);
+    writeNew([{ type, seq, body: complete?.(body, { seq, sentAt }) ?? body }], sentAt);
+  }
+
+  /** Says whether more may be waiting. */
+  async function sendStaged() {
+    const room = pacer.room();
+    if (room <= 0) return true;
+    const sentAt = fixTime();
+    const { messages, hasMore } = await store.takeStaged(sentAt, room);
     if (messages.length > 0) writeNew(messages, sentAt);
     return hasMore;
   }
@@ -42,27 +54,29 @@ export function createSender({ socket, config, store, app, end }, firstSeq) {
     return store.sentBetween(from, to);
   }
 
+  async function repeat(message) {
+    if (socket.writable) await pacer.untilRoom();
+    const now = fixTime();
+    // Another process, with a clock a little ahead, may have been the first to send it.
+    write([encode(message, now, message.sending_time < now ? message.sending_time : now)]);
+  }
+
   /** Repeats stored messages under their own numbers, and fills the gaps between them. A `to` of 0 means all. */
   async function resend(from, to) {
     const last = Math.min(to || Infinity, nextOut - 1);
+    const page = Math.min(RESEND_PAGE, pacer.perSecond);
     let next = from;
-    function skipTo(seq, now) {
-      const body = encodeFields({ NewSeqNo: seq, GapFillFlag: 'Y' });
-      return seq > next ? [encode({ type: Type.SequenceReset, seq: next, body }, now, now)] : [];
-    }
-    for (let start = from; start <= last && socket.writable; start += RESEND_PAGE) {
-      const messages = await resendable(start, Math.min(last, start + RESEND_PAGE - 1));
-      const now = fixTime();
-      for (const message of messages) {
-        // Another process, with a clock a little ahead, may have been the first to send it.
-        write([
-          ...skipTo(message.seq, now),
-          encode(message, now, message.sending_time < now ? message.sending_time : now),
-        ]);
+    const skipTo = seq =>
+      seq > next &&
+      repeat({ type: Type.SequenceReset, seq: next, body: encodeFields({ NewSeqNo: seq, GapFillFlag: 'Y' }) });
+    for (let start = from; start <= last && socket.writable; start += page) {
+      for (const message of await resendable(start, Math.min(last, start + page - 1))) {
+        await skipTo(message.seq);
+        await repeat(message);
         next = message.seq + 1;
       }
     }
-    write(skipTo(last + 1, fixTime()));
+    await skipTo(last + 1);
   }
 
   return {

@@ -35,13 +35,16 @@ export function createSequencer({ store, app }, firstSeq) {
     deliver: message => batch.push(message),
     isBatchFull: () => batch.length >= (app.batchSize?.() ?? BATCH),
     takeNext: () => takeEarly(expected),
+    /** Gives up the early messages that come before `seq`, in order. */
+    takeEarlyBefore: seq =>
+      [...early.keys()]
+        .filter(each => each < seq)
+        .sort((a, b) => a - b)
+        .map(takeEarly),
 
-    /** Moves on to `seq`, and gives any early messages that this passes over. */
     moveTo(seq) {
-      const passed = seq > expected + 1 ? [...early.keys()].filter(each => each < seq) : [];
       expected = seq;
       if (gap) gap.movedAt = performance.now();
-      return passed.sort((a, b) => a - b).map(takeEarly);
     },
 
     /** Keeps a message that came too soon, and says whether it opens a gap. What does not fit comes again with the resend. */

@@ -1,3 +1,4 @@
+import { UNPACED } from './pacer.js';
 import { createParser } from './parser.js';
 import { createProtocol } from './protocol.js';
 import { createProbes, startPulse } from './pulse.js';
@@ -8,23 +9,24 @@ const MOST_UNHANDLED_BYTES = 1024 * 1024;
 const LAST_WORDS_MS = 1000;
 
 /**
- * Speaks FIX 4.2 or 4.4 on one connected socket, as either side. All of its work takes turns, and any failure ends
+ * Speaks FIX on one connected socket, as either side. All of its work takes turns, and any failure ends
  * the connection: the next one starts again from what `store` committed, so nothing is lost or done twice.
  *
- *   config   { beginString, sender, target, heartbeatSeconds, headerFields, logonFields, validate }
+ *   config   { beginString, applicationVersion, sender, target, heartbeatSeconds, headerFields, completeLogon, validate }
  *   numbers  { nextIn, nextOut }, from `store.load()`
  *   app      takes: the application's message types
  *            receive(messages, save): handles them and calls `save()` in the same transaction. A message
  *              with a `problem` is being rejected, and must not be acted on.
- *            onLogon(), beforeResend(messages) and batchSize() are optional
+ *            onGap(cause): is told before inbound numbers that may have been reports are given up
+ *            onGap, onLogon(), beforeResend(messages) and batchSize() are optional
  */
-export function openSession({ socket, config, store, numbers, app }) {
+export function openSession({ socket, config, store, numbers, app, pacer = UNPACED }) {
   const status = { isLoggedOn: false, heartbeatSeconds: config.heartbeatSeconds, heardAt: performance.now() };
   let inbox = [];
   let inboxBytes = 0;
   let lastTurn = Promise.resolve();
   let turnsWaiting = 0;
-  let isFlushWaiting = false;
+  let nextFlush;
   let outcome;
   let announceEnd;
   const ended = new Promise(resolve => (announceEnd = resolve));
@@ -49,7 +51,7 @@ export function openSession({ socket, config, store, numbers, app }) {
   }
 
   const send = (type, body) => inTurn(() => sender.send(type, body));
-  const sender = createSender({ socket, config, store, app, end }, numbers.nextOut);
+  const sender = createSender({ socket, config, store, app, pacer, end }, numbers.nextOut);
   const sequencer = createSequencer({ store, app }, numbers.nextIn);
   const probes = createProbes(send);
   const protocol = createProtocol({ config, store, app, sender, sequencer, probes, status, end });
@@ -75,14 +77,19 @@ export function openSession({ socket, config, store, numbers, app }) {
     onGarbled: () => status.isLoggedOn || inbox.length > 0 || end('The other side sent something that is not FIX'),
   });
 
-  /** Numbers and sends whatever has been staged in the store. */
+  /** Numbers and sends whatever has been staged in the store. Resolves once that is done, or the connection is over. */
   function flush() {
-    if (isFlushWaiting) return;
-    isFlushWaiting = true;
-    inTurn(async () => {
-      isFlushWaiting = false;
-      if (isOpen() && (await sender.sendStaged())) flush();
+    let hasMore = false;
+    nextFlush ??= inTurn(async () => {
+      nextFlush = undefined;
+      hasMore = isOpen() && (await sender.sendStaged());
+    }).then(async () => {
+      if (!hasMore) return;
+      // The wait is out of turn, so that reports are booked meanwhile.
+      await pacer.untilRoom();
+      await flush();
     });
+    return nextFlush;
   }
 
   // What arrived before the line dropped is still dealt with.
@@ -94,7 +101,7 @@ export function openSession({ socket, config, store, numbers, app }) {
   socket.resume();
 
   return {
-    /** Resolves with `{ reason, isRefusal, error }` once the connection is over and its work has stopped. */
+    /** Resolves with `{ reason, isRefusal, hasHeardAll, error }` once the connection is over and its work has stopped. */
     ended,
     isOpen,
     flush,

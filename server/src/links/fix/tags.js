@@ -13,13 +13,14 @@ export const TAGS = {
   LeavesQty: 151, CashOrderQty: 152, SecurityType: 167, MaturityMonthYear: 200, PutOrCall: 201, StrikePrice: 202,
   MaturityDay: 205, ContractMultiplier: 231, MDReqID: 262, SubscriptionRequestType: 263, MarketDepth: 264,
   MDUpdateType: 265, NoMDEntryTypes: 267, NoMDEntries: 268, MDEntryType: 269, MDEntryPx: 270, MDEntrySize: 271,
-  MDEntryDate: 272, MDEntryTime: 273, MDUpdateAction: 279, SecurityReqID: 320, SecurityResponseID: 322,
+  MDEntryDate: 272, MDEntryTime: 273, TradeCondition: 277, MDUpdateAction: 279, SecurityReqID: 320,
+  SecurityResponseID: 322,
   SecurityStatusReqID: 324, SecurityTradingStatus: 326, TradingSessionID: 336, RefTagID: 371, RefMsgType: 372,
   SessionRejectReason: 373, BusinessRejectRefID: 379, BusinessRejectReason: 380, NoTradingSessions: 386,
   TotalVolumeTraded: 387, TotNoRelatedSym: 393, CxlRejResponseTo: 434, MaturityDate: 541, Username: 553,
   Password: 554, SecurityListRequestType: 559, SecurityRequestResult: 560, AccountType: 581, NoPositions: 702,
   PosType: 703, LongQty: 704, PosTransType: 709, PosReqID: 710, PosMaintAction: 712, OrigPosReqRefID: 713,
-  ClearingBusinessDate: 715, PosMaintRptID: 721, PosMaintStatus: 722, LastFragment: 893,
+  ClearingBusinessDate: 715, PosMaintRptID: 721, PosMaintStatus: 722, LastFragment: 893, DefaultApplVerID: 1137,
 };
 
 export const Type = {
@@ -32,6 +33,7 @@ export const Type = {
   ExecutionReport: '8',
   OrderCancelReject: '9',
   Logon: 'A',
+  News: 'B',
   NewOrderSingle: 'D',
   OrderCancelRequest: 'F',
   OrderStatusRequest: 'H',

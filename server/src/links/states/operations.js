@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { found, Refusal } from '#core/refusal';
-import { setNumbers } from '../fix/databaseStore.js';
-import { LINKS } from '../linkSettings.js';
+import { noteGap, setNumbers } from '../fix/databaseStore.js';
+import { LINKS, ORDER_LINKS } from '../linkSettings.js';
 
 const nameAmong = links => z.enum(links.map(link => link.name)).describe('The link');
 const sequenceNumber = z.coerce.number().int().min(1).max(999_999_999).optional();
@@ -39,7 +39,7 @@ export const LINK_OPERATIONS = [
     positional: ['link'],
     input: z
       .object({
-        link: nameAmong(LINKS.filter(link => link.kind === 'orders')),
+        link: nameAmong(ORDER_LINKS),
         next_in: sequenceNumber.describe("The number of the venue's next message"),
         next_out: sequenceNumber.describe("The number of Brolga's next message"),
       })
@@ -50,6 +50,7 @@ export const LINK_OPERATIONS = [
         'Link',
       );
       if (state === 'up') throw new Refusal('link_is_up', `${link} is up, so its sequence numbers are right`);
+      if (next_in) await noteGap(ctx.db, link, 'operator');
       const numbers = found(await setNumbers(ctx.db, link, { nextIn: next_in, nextOut: next_out }), 'Link');
       ctx.bus.publish('link_reconnect', link);
       return { subject: link, message: `${link} now expects ${numbers.next_in} and will send ${numbers.next_out}.` };

@@ -1,25 +1,27 @@
-import { createDatabaseStore, Replaced } from '../fix/databaseStore.js';
+import { createDatabaseStore, noteGap, Replaced } from '../fix/databaseStore.js';
 import { createInitiator } from '../fix/initiator.js';
-import { withoutSecrets } from '../fix/problems.js';
+import { echoOf, withoutSecrets } from '../fix/problems.js';
 import { Type } from '../fix/tags.js';
+import { reviewGaps } from './missedReports.js';
 import { createReportReader } from './readReports.js';
-import { createInstructionWriter } from './writeInstruction.js';
+import { createStager } from './stageInstructions.js';
 
 const SWEEP_EVERY_MS = 5000;
 const MOST_BOOKING_ATTEMPTS = 3;
-const PROVE_ARRIVAL = ['accepted', 'fill', 'done', 'cancelled', 'rejected'];
+const PROVE_ARRIVAL = ['received', 'accepted', 'fill', 'done', 'cancelled', 'rejected'];
 
 /** One broker's or crypto provider's order connection. */
 export function createVenueLink(ctx, config) {
   const { db, bus, clock, log } = ctx;
   const { name } = config;
   const store = createDatabaseStore(db, name);
-  const write = createInstructionWriter(config);
+  const stager = createStager(ctx, config, store);
   const reader = createReportReader(config, store);
   // After a batch fails, its messages are tried one at a time. `attempts` counts the failures of the one that is next.
   let trouble = { suspects: 0, attempts: 0 };
   let host;
   let sweeper;
+  let hasUnaddressed = false;
 
   const setAside = (message, why) =>
     ctx.exceptions.raise({
@@ -32,17 +34,24 @@ export function createVenueLink(ctx, config) {
   async function book(messages, save) {
     const reports = [];
     const unread = [];
+    const answered = new Map();
     for (const message of messages) {
-      for (const report of await reader.read(message)) {
-        if (report.kind === 'unreadable') unread.push([message, report.why]);
-        else reports.push(report);
+      for (const { venue_order_id, ...report } of await reader.read(message)) {
+        const { kind, order_id } = report;
+        if (order_id && PROVE_ARRIVAL.includes(kind))
+          answered.set(order_id, answered.get(order_id) ?? venue_order_id ?? null);
+        if (kind === 'unreadable') unread.push([message, report.why]);
+        else if (kind === 'news') log.info({ link: name, text: echoOf(report.reason) }, 'news from the venue');
+        else if (kind !== 'received') reports.push(report);
       }
     }
-    const answered = reports.filter(({ kind }) => PROVE_ARRIVAL.includes(kind)).map(report => report.order_id ?? '');
+    let hasStaged = false;
     await host.onReports(reports, async () => {
       await save(answered);
+      hasStaged = await stager.stageWaiting(answered.keys());
       for (const [message, why] of unread) await setAside(message, why);
     });
+    if (hasStaged) flush();
   }
 
   /** One report that can never be booked must not hold up everyone else's, so in the end it goes to a person. */
@@ -73,9 +82,22 @@ export function createVenueLink(ctx, config) {
     );
   }
 
+  /** Ends the orders, and hands to operations the exercises, of accounts that the venue has given no number. */
+  async function refuseUnaddressed() {
+    const messages = await store.unaddressed();
+    if (messages.length === 0) return;
+    const reason = 'this account is not open with it yet';
+    const kindOf = type => (type === Type.NewOrderSingle ? 'rejected' : 'exercise_refused');
+    await host.onReports(
+      messages.map(({ type, order_id }) => ({ kind: kindOf(type), order_id, reason, cum_qty: '0', at: clock.now() })),
+      () => store.withdraw(messages.map(message => message.order_id)),
+    );
+  }
+
   /** Sends what was staged while the link was down, or by a transaction whose flush never came. */
   const sweep = session =>
     session.inTurn(async () => {
+      await refuseUnaddressed();
       const staged = await store.staged();
       await withdrawUnwanted(staged);
       if (staged.length > 0) session.flush();
@@ -91,7 +113,18 @@ export function createVenueLink(ctx, config) {
       batchSize: () => (trouble.suspects > 0 ? 1 : undefined),
       beforeResend: withdrawUnwanted,
       // Nothing new is sent until each side has all that it missed.
-      onLogon: async session => (await session.probe()) && sweep(session).then(() => true),
+      async onLogon(session) {
+        if (!(await session.probe())) return false;
+        session.inTurn(() => reviewGaps(ctx, config, store));
+        return sweep(session).then(() => true);
+      },
+      async onGap(cause) {
+        await noteGap(db, name, cause);
+        // As after a logon, the books then ask about every open order.
+        if (connection.isUp())
+          connection.session().inTurn(async () => (await reviewGaps(ctx, config, store)) && host.onUp());
+      },
+      onDown: stager.forgetWaiting,
       onUp() {
         flush();
         host.onUp();
@@ -99,8 +132,21 @@ export function createVenueLink(ctx, config) {
     },
   });
 
+  /** On a paced link it resolves once all has gone, so that orders queue in the books, where a customer's own go first. */
   function flush() {
-    if (connection.isUp()) connection.session().flush();
+    const sent = connection.isUp() && connection.session().flush();
+    return config.messagesPerSecond && sent;
+  }
+
+  async function stage(instructions) {
+    if (await db.transaction(() => stager.stage(instructions))) hasUnaddressed = true;
+  }
+
+  async function send() {
+    if (!sweeper) return bus.publish('link_staged', name);
+    if (hasUnaddressed && connection.isUp()) sweep(connection.session());
+    hasUnaddressed = false;
+    return flush();
   }
 
   bus.subscribe('link_staged', link => link === name && flush());
@@ -110,9 +156,10 @@ export function createVenueLink(ctx, config) {
     takesAmounts: config.takesAmounts,
     takesStatusRequests: config.takesStatusRequests,
     takesExercises: config.takesExercises,
+    hasAccountNumbers: config.hasAccountNumbers,
     isUp: connection.isUp,
-    stage: instructions => store.stage(instructions.map(instruction => write(instruction, clock.now()))),
-    flush: () => (sweeper ? flush() : bus.publish('link_staged', name)),
+    stage,
+    flush: send,
     settled: async () => connection.session()?.idle(),
     start(given) {
       host = given;

@@ -1,10 +1,10 @@
 import { tradesAroundTheClock } from '#core/calendar/calendar';
 import { dec, roundDown, roundUp } from '#core/money';
 import { encodeFields } from '../fix/encode.js';
-import { Type } from '../fix/tags.js';
+import { pairsOf, withFields } from '../fix/fieldLists.js';
+import { TAGS, Type } from '../fix/tags.js';
 import { fixDate, fixTime } from '../fix/values.js';
 import { createSymbology } from '../symbology.js';
-import { cancelIdOf, clientIdOf } from './orderIds.js';
 
 export const SIDES = { buy: '1', sell: '2' };
 export const TIMES_IN_FORCE = { day: '0', gtc: '1', gtd: '6' };
@@ -14,14 +14,24 @@ const AUTOMATED = '1';
 const CUSTOMER_ACCOUNT = '1';
 const NEW_REQUEST = '1';
 
-/** Gives the function that turns an instruction from the books into one venue's message: `{ type, body, order_id }`. */
+/** The account that a stored message named. */
+export const accountIn = (message, { accountTag }) => message && new Map(pairsOf(message.body)).get(accountTag);
+
+/**
+ * Gives the function that turns an instruction from the books into one venue's message: `{ type, body, order_id }`.
+ * Its `names` are what the venue knows things by: `{ id, cancelId, venueId, account }`.
+ */
 export function createInstructionWriter(config) {
   const symbology = createSymbology(config);
+  // A repeating group is replaced whole, or its count would be left without its entry.
+  const extendedSession = !config.orderFields.some(([tag]) => tag === TAGS.TradingSessionID) && config.extendedSession;
 
   function lifetimeOf({ instrument, tif, expires_at }) {
     // No venue can work out when these end: a coin has no close, and a GTC order's limit is Brolga's own.
-    const isDated = config.takesExpireTime && (tif === 'gtc' || instrument.market === 'CRYPTO');
-    return { TimeInForce: TIMES_IN_FORCE[isDated ? 'gtd' : tif], ExpireTime: isDated ? fixTime(expires_at) : null };
+    const isDated = tif === 'gtc' ? config.expireTime === true : config.expireTime && instrument.market === 'CRYPTO';
+    if (!isDated) return { TimeInForce: TIMES_IN_FORCE[tif] };
+    const time = fixTime(expires_at);
+    return { TimeInForce: TIMES_IN_FORCE.gtd, ExpireTime: config.expireTime === 'day' ? time.split('.')[0] : time };
   }
 
   const subjectOf = ({ instrument, side }) => ({ ...symbology.write(instrument), Side: SIDES[side] });
@@ -33,13 +43,13 @@ export function createInstructionWriter(config) {
   const limitOf = ({ side, limit_price }) =>
     (side === 'buy' ? roundDown : roundUp)(limit_price, config.priceDigits - 1 - dec(limit_price).e).toFixed();
 
-  function newOrder(order, id, TransactTime) {
+  function newOrder(order, { id }, TransactTime) {
     const { instrument, side } = order;
-    const isExtended = config.extendedSession && tradesAroundTheClock(instrument);
+    const isExtended = extendedSession && tradesAroundTheClock(instrument);
     const fields = {
       ClOrdID: id,
       HandlInst: AUTOMATED,
-      NoTradingSessions: isExtended ? [{ TradingSessionID: config.extendedSession }] : null,
+      NoTradingSessions: isExtended ? [{ TradingSessionID: extendedSession }] : null,
       ...subjectOf(order),
       TransactTime,
       ...sizeOf(order),
@@ -53,7 +63,7 @@ export function createInstructionWriter(config) {
     return [Type.NewOrderSingle, fields, config.orderFields];
   }
 
-  const positionChange = ({ kind, instrument, qty }, id, TransactTime) => [
+  const positionChange = ({ kind, instrument, qty }, { id }, TransactTime) => [
     Type.PositionMaintenanceRequest,
     {
       PosReqID: id,
@@ -69,19 +79,23 @@ export function createInstructionWriter(config) {
 
   const writers = {
     new: newOrder,
-    cancel: (order, id, TransactTime) => [
+    cancel: (order, { id, cancelId, venueId }, TransactTime) => [
       Type.OrderCancelRequest,
-      { OrigClOrdID: id, ClOrdID: cancelIdOf(id), ...subjectOf(order), TransactTime, ...sizeOf(order) },
+      { OrigClOrdID: id, OrderID: venueId, ClOrdID: cancelId, ...subjectOf(order), TransactTime, ...sizeOf(order) },
+      config.cancelFields,
     ],
-    status: (order, id) => [Type.OrderStatusRequest, { ClOrdID: id, ...subjectOf(order) }],
+    status: (order, { id, venueId }) => [
+      Type.OrderStatusRequest,
+      { OrderID: venueId, ClOrdID: id, ...subjectOf(order) },
+      config.statusFields,
+    ],
     exercise: positionChange,
     lapse: positionChange,
   };
 
-  return (instruction, now) => {
-    const { kind, order_id, account_id } = instruction;
-    const [type, fields, extra = ''] = writers[kind](instruction, clientIdOf(order_id, config), fixTime(now));
-    const account = encodeFields({ [config.accountTag]: config.accountPattern.replace('{account}', account_id) });
-    return { type, order_id, body: account + encodeFields(fields) + extra };
+  return (instruction, names, now) => {
+    const [type, fields, configured = []] = writers[instruction.kind](instruction, names, fixTime(now));
+    const body = encodeFields({ [config.accountTag]: names.account }) + encodeFields(fields);
+    return { type, order_id: instruction.order_id, body: withFields(body, configured) };
   };
 }
