@@ -1,21 +1,6 @@
-import { CASH_PLACES, convert, dec, max, min, roundDown, roundTo, sum, sumOf, toCents } from '../money.js';
-import { fxFeeOn } from '../orders/charges.js';
+import { CASH_PLACES, convert, dec, max, min, roundDown, sum, sumOf, toCents } from '../money.js';
 
 export const otherCurrency = currency => (currency === 'AUD' ? 'USD' : 'AUD');
-
-/** What `amount` of `currency` becomes at the mid `rate`. The fee comes out of the amount. */
-export function priceConversion({ amount, currency }, rate, rates) {
-  const fee = fxFeeOn(amount, rates);
-  // A sum too small to bear a fee rounds down, or converting cents back and forth would make money.
-  const round = fee.eq(0) ? roundDown : roundTo;
-  const to = otherCurrency(currency);
-  return {
-    fee,
-    fx_rate: rate,
-    to_currency: to,
-    to_amount: round(convert(dec(amount).minus(fee), currency, to, rate), CASH_PLACES),
-  };
-}
 
 /** The whole cents of a balance's accrued yield. */
 export const payableYield = balance => roundDown(balance.accrued_yield, CASH_PLACES);

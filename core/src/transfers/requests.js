@@ -6,16 +6,22 @@ import { hundredths } from '../hundredths.js';
 import { CURRENCIES, dec } from '../money.js';
 import { Refusal } from '../refusal.js';
 
+/** For one deposit, and for all of a user's in a week. AUD and USD count alike. */
 export const MAX_CARD_DEPOSIT = 50_000;
 /** The largest payment, and the largest total, that an ABA file can hold. */
 export const MAX_PAYMENT = '99999999.99';
 
 const currency = z.enum(CURRENCIES);
 const amount = hundredths('Enter an amount');
+const everything = z
+  .boolean()
+  .describe(
+    'Pays the accrued yield first. With `amount`, the figure that the user saw, whatever has arrived since stays.',
+  );
 const amountOrEverything = schema =>
   schema
-    .extend({ amount: amount.optional(), everything: z.boolean().optional() })
-    .refine(request => Boolean(request.amount) !== Boolean(request.everything), {
+    .extend({ amount: amount.optional(), everything: everything.optional() })
+    .refine(request => request.amount || request.everything, {
       path: ['amount'],
       error: 'Enter an amount, or choose everything',
     });

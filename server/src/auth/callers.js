@@ -4,7 +4,7 @@ import { readAccessToken, signedOut } from './tokens.js';
 const REMEMBER_MS = 60_000;
 
 const CALLER_SQL = `
-  SELECT users.*, sessions.name AS device_name FROM sessions JOIN users ON users.id = sessions.user_id WHERE sessions.id = $1`;
+  SELECT users.*, sessions.name AS device_name, platform FROM sessions JOIN users ON users.id = sessions.user_id WHERE sessions.id = $1`;
 
 /** Turns an access token into its user and session. Every request asks, so a token seen lately costs one map lookup. */
 export function createIdentify({ db, bus, settings }) {
@@ -25,8 +25,8 @@ export function createIdentify({ db, bus, settings }) {
     const changesBefore = changes;
     const row = await db.one(CALLER_SQL, [sessionId]);
     if (!row) throw signedOut();
-    const { device_name: name, ...user } = row;
-    const caller = { user, session: { id: sessionId, name }, expiresAt };
+    const { device_name: name, platform, ...user } = row;
+    const caller = { user, session: { id: sessionId, name, platform }, expiresAt };
     // A sign-out announced during the query may be newer than its answer.
     if (changes === changesBefore) callers.set(token, caller);
     return caller;

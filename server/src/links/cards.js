@@ -22,11 +22,11 @@ export function createCardLink({ BROLGA_CARD_PAGE_URL: page, BROLGA_CARD_SECRET:
   if (!page) return undefined;
   return {
     isGenuine: callback => isCardMessageSigned(secret, 'callback', callback),
-    pageFor(payment) {
+    pageFor(payment, { isOnPhone }) {
       const fields = {
         ...payment,
         callback_url: `${origin}/v1/card-callbacks`,
-        return_url: `${origin}/transfers/${payment.transfer_id}`,
+        return_url: `${origin}/${isOnPhone ? 'v1/card-returns' : 'transfers'}/${payment.transfer_id}`,
       };
       const url = new URL(page);
       for (const [name, value] of Object.entries(fields)) url.searchParams.set(name, value);

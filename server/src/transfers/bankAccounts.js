@@ -17,21 +17,40 @@ export async function mailHolders(ctx, user, account, { subject, text }) {
   await ctx.onboarding.mailOtherOfficers(account, mail);
 }
 
-/** Adding the same details again gives the bank account that is already there. */
+const pendingTransfers = accountId => ({
+  from: 'transfers',
+  by: { account_id: accountId },
+  where: "status = 'pending'",
+});
+
+function checkUnused(book, bankAccount) {
+  if (book.find('transfers', { bank_account_id: bankAccount.id, status: 'pending' }).length > 0) {
+    throw new Refusal('in_use', 'A withdrawal to this bank account is still pending');
+  }
+}
+
+/**
+ * Adding the same details again gives the bank account that is already there. Under another name a new one takes its
+ * place, so that no verification of the old name, past or under way, can count for it.
+ */
 export async function addBankAccount(ctx, account, { approval, ...details }, { user, session }) {
   checkCanTransfer(account);
   await ctx.approvals.verify({ user, session, approval, subject: bankAccountApproval(account.id, details) });
   const command = {
     account,
-    load: [{ from: 'bank_accounts', by: { account_id: account.id } }],
+    load: [{ from: 'bank_accounts', by: { account_id: account.id } }, pendingTransfers(account.id)],
     decide(book) {
-      const usable = book
-        .find('bank_accounts', { account_id: account.id })
-        .filter(row => ['pending', 'verified'].includes(row.status));
-      const same = usable.find(row => row.bank_code === details.bank_code && row.number === details.number);
-      if (same) return { row: same };
-      if (usable.length >= MOST_PER_ACCOUNT) {
+      const listed = book.find('bank_accounts', { account_id: account.id }).filter(row => row.status !== 'removed');
+      const usable = listed.filter(row => row.status !== 'rejected');
+      const isSame = row => row.bank_code === details.bank_code && row.number === details.number;
+      const unchanged = usable.find(row => isSame(row) && row.holder_name === details.holder_name);
+      if (unchanged) return { row: unchanged };
+      if (usable.filter(row => !isSame(row)).length >= MOST_PER_ACCOUNT) {
         throw new Refusal('too_many', `An account can have ${MOST_PER_ACCOUNT} bank accounts. Remove one first.`);
+      }
+      for (const replaced of listed.filter(isSame)) {
+        checkUnused(book, replaced);
+        book.update('bank_accounts', replaced, { status: 'removed' });
       }
       ctx.accounts.announce(book);
       const owner = { account_id: account.id, user_id: user.id };
@@ -53,10 +72,7 @@ export async function addBankAccount(ctx, account, { approval, ...details }, { u
 const changeBankAccount = (ctx, seen, changesTo) =>
   ctx.books.run({
     account: accountOf(seen),
-    load: [
-      { from: 'bank_accounts', by: { id: seen.id } },
-      { from: 'transfers', by: { account_id: seen.account_id }, where: "status = 'pending'" },
-    ],
+    load: [{ from: 'bank_accounts', by: { id: seen.id } }, pendingTransfers(seen.account_id)],
     decide(book) {
       ctx.accounts.announce(book);
       return book.update('bank_accounts', seen, changesTo(book.get('bank_accounts', seen), book));
@@ -65,9 +81,7 @@ const changeBankAccount = (ctx, seen, changesTo) =>
 
 export async function removeBankAccount(ctx, seen, user) {
   const removed = await changeBankAccount(ctx, seen, (row, book) => {
-    if (book.find('transfers', { bank_account_id: row.id, status: 'pending' }).length > 0) {
-      throw new Refusal('in_use', 'A withdrawal to this bank account is still pending');
-    }
+    checkUnused(book, row);
     return { status: 'removed' };
   });
   if (seen.status !== 'removed') {

@@ -21,6 +21,10 @@ export function endTransfer(ctx, book, transfer, status, reason = null) {
   return book.update('transfers', transfer, { status, failure_reason: reason, ended_at: book.now });
 }
 
+/** Ends a deposit so that nothing can credit it again. */
+export const voidDeposit = (ctx, book, transfer, reason) =>
+  book.update('transfers', endTransfer(ctx, book, transfer, 'failed', reason), { is_void: true });
+
 export const notifyOf = (ctx, book, transfer, notice) =>
   ctx.notifications.write(book, { ...notice, link: `/transfers/${transfer.id}` });
 
@@ -29,7 +33,7 @@ export function creditDeposit(ctx, book, transfer) {
   const { id, amount, currency, method } = transfer;
   const [contra, description] = method === 'card' ? ['cards', 'Card deposit'] : ['bank', 'Bank deposit'];
   book.post({ currency, amount, contra, kind: 'deposit', description, refId: id });
-  notifyOf(ctx, book, transfer, {
+  notifyOf(ctx, book, book.update('transfers', transfer, { paid_at: book.now }), {
     kind: 'deposit_arrived',
     title: `${amountOf(transfer)} has arrived`,
     body: `Your ${method} deposit is ready to invest.`,
@@ -55,14 +59,14 @@ export const newTransferCommand = (
 });
 
 /** A command that runs `act(book, transfer)` on a transfer as it stands under its owner's lock. */
-export const transferCommand = (seen, act) => ({
+export const transferCommand = (seen, act, load = []) => ({
   account: accountOf(seen),
-  load: [{ from: 'transfers', by: { id: seen.id } }],
+  load: [{ from: 'transfers', by: { id: seen.id } }, ...load],
   decide: book => act(book, book.get('transfers', seen)),
 });
 
 /** SQL for the ledger entries that `settlementOf` reads. An early `now` only selects a few more. */
-export const bearsOnSettlement = now =>
+const bearsOnSettlement = now =>
   `is_cash AND (settles_at > '${now.toISOString()}' OR kind = 'fx' AND at + interval '14 days' > '${now.toISOString()}')`;
 
 /** Rows to load for `settlementIn`. */

@@ -3,7 +3,8 @@ import { ratesAt } from '#core/fees/rates';
 import { formatMoney } from '#core/format';
 import { dec, max, toCents } from '#core/money';
 import { Refusal } from '#core/refusal';
-import { otherCurrency, priceConversion } from '#core/transfers/cash';
+import { otherCurrency } from '#core/transfers/cash';
+import { priceConversion, standsAt, sweepsDust } from '#core/transfers/conversion';
 import { checkCanDeposit, checkCanTransfer } from '#core/transfers/requests';
 import { isSigned, sign } from '../auth/secrets.js';
 import { payOut, yieldRows } from '../yields/accrueYield.js';
@@ -20,25 +21,33 @@ function currentRate({ market }) {
   return rate;
 }
 
-/** The mid rate, with a token that holds it for this account for a minute. */
+/** The mid rate and the fee, with a token that holds them for this account for a minute. */
 export function offerRate(ctx, account) {
   const rate = currentRate(ctx);
+  const { fx_pct: feePct } = ratesAt(ctx.controls.fees(), ctx.clock.now());
   const offer = `${rate}:${Date.now() + RATE_HELD_SECONDS * 1000}`;
   return {
     rate,
-    fx_pct: ratesAt(ctx.controls.fees(), ctx.clock.now()).fx_pct,
-    rate_token: `${offer}:${sign(ctx.settings, PURPOSE, `${account.id}:${offer}`)}`,
+    fx_pct: feePct,
+    rate_token: `${offer}:${sign(ctx.settings, PURPOSE, `${account.id}:${offer}:${feePct}`)}`,
     expires_in: RATE_HELD_SECONDS,
   };
 }
 
-function agreedRate(ctx, account, token) {
-  if (!token) return currentRate(ctx);
+function agreedPrice(ctx, book, wanted, token) {
+  const [liveRate, rates] = [currentRate(ctx), ratesAt(ctx.controls.fees(), book.now)];
+  if (!token) return priceConversion(wanted, liveRate, rates);
+
   const [rate, expiresAt, signature] = token.split(':');
-  if (!isSigned(ctx.settings, PURPOSE, `${account.id}:${rate}:${expiresAt}`, signature) || Date.now() > expiresAt) {
+  const terms = `${book.accountId}:${rate}:${expiresAt}:${rates.fx_pct}`;
+  if (!isSigned(ctx.settings, PURPOSE, terms, signature) || Date.now() > expiresAt) {
     throw new Refusal('rate_expired', 'That rate has expired. Check the new one and try again.');
   }
-  return rate;
+  const price = priceConversion(wanted, rate, rates);
+  if (!standsAt(liveRate, { ...wanted, ...price })) {
+    throw new Refusal('rate_expired', 'The rate has moved. Check the new one and try again.');
+  }
+  return price;
 }
 
 /** Sale proceeds that have not settled stay unsettled in the other currency, or converting would be a way round the wait. */
@@ -66,8 +75,11 @@ export function convertCash(ctx, account, { id = randomUUID(), currency, everyth
     if (amount.gt(available) || amount.eq(0)) {
       throw new Refusal('insufficient_cash', `Not enough cash: ${formatMoney(available, currency)} is available`);
     }
-    const rate = agreedRate(ctx, account, token);
-    const price = priceConversion({ amount, currency }, rate, ratesAt(ctx.controls.fees(), book.now));
+    const isSweep = sweepsDust({ everything, amount }, book.cash(currency));
+    if (isSweep && amount.lt(available)) {
+      throw new Refusal('changed', 'More cash has arrived, so this is no longer free. Check it and try again.');
+    }
+    const price = agreedPrice(ctx, book, { amount, currency, isSweep }, token);
     const transfer = addTransfer(ctx, book, { ...price, id, kind: 'fx', amount, currency, status: 'done' });
     postConversion(book, transfer, settlementIn(ctx, book, currency));
     ctx.tell('onCashArrived', book);

@@ -1,4 +1,4 @@
-import { DECIMAL, INSTANT, key, serial, TEXT, UUID, uuidKey } from '../db/columns.js';
+import { BOOLEAN, DECIMAL, INSTANT, key, serial, TEXT, UUID, uuidKey, withDefault } from '../db/columns.js';
 
 export function defineTransferModels(db) {
   const owned = () => ({ id: uuidKey(), seq: serial(), account_id: UUID, user_id: UUID, currency: TEXT, status: TEXT });
@@ -28,5 +28,7 @@ export function defineTransferModels(db) {
     batch_id: UUID,
     created_at: INSTANT,
     ended_at: INSTANT,
+    paid_at: INSTANT,
+    is_void: withDefault(BOOLEAN, false),
   });
 }

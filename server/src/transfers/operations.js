@@ -12,7 +12,8 @@ export const transferOperations = [
     name: 'reverse-deposit',
     summary: 'Take back a deposit that was credited in error, recalled or charged back',
     thing: 'deposit',
-    act: (ctx, input) => reverseDeposit(ctx, input.id).then(() => 'Reversed.'),
+    act: (ctx, input) =>
+      reverseDeposit(ctx, input.id).then(owed => (owed ? `Reversed. The account owes ${owed}.` : 'Reversed.')),
   }),
   {
     name: 'deposits',

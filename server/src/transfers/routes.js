@@ -1,15 +1,15 @@
 import { Op } from 'sequelize';
+import { CURRENCIES } from '#core/money';
 import { found } from '#core/refusal';
-import { settlementOf } from '#core/transfers/cash';
 import { checkCanDeposit } from '#core/transfers/requests';
-import { readCash } from '../accounts/valueAccount.js';
 import { listOf, pageQuery } from '../http/paging.js';
 import { accountRoutes, routesUnder } from '../http/routesUnder.js';
+import { idParams } from '../http/schemas.js';
 import { readSeqPage } from '../http/seqPage.js';
 import { addBankAccount, removeBankAccount } from './bankAccounts.js';
 import { referenceOf } from './bankDeposits.js';
-import { bearsOnSettlement } from './bookedTransfer.js';
-import { receiveCardCallback, startCardDeposit } from './cardDeposits.js';
+import { cardLimitIn, receiveCardCallback, startCardDeposit } from './cardDeposits.js';
+import { cardReturnPage } from './cardReturnPage.js';
 import { convertCash, offerRate } from './convert.js';
 import { presentTransfers } from './presentTransfers.js';
 import {
@@ -25,23 +25,22 @@ import {
 } from './schemas.js';
 import { operatorAccounts } from './settings.js';
 import { cancelTransfer, requestWithdrawal } from './withdraw.js';
+import { prepareWithdrawable } from './withdrawable.js';
 
 const NOT_REMOVED = { status: { [Op.ne]: 'removed' } };
 
 async function readFunding(ctx, account) {
   checkCanDeposit(account);
-  const now = ctx.clock.now();
-  const entries = await ctx.db.query(
-    `SELECT * FROM ledger_entries WHERE account_id = $1 AND ${bearsOnSettlement(now)}`,
-    [account.id],
-  );
-  const balances = await readCash(ctx, account.id);
-  const facts = { balances, entries, fxRate: ctx.market.fxRate(), now };
+  const { load, withdrawableIn } = await prepareWithdrawable(ctx, account);
+  const decide = book => ({
+    withdrawable: CURRENCIES.map(currency => withdrawableIn(book, currency)),
+    card_limit_left: cardLimitIn(book),
+  });
   return {
+    ...(await ctx.books.run({ account, load, decide })),
     reference: await referenceOf(ctx, account.id),
     pay_to: operatorAccounts(ctx.settings),
     takes_cards: Boolean(ctx.transfers.cards),
-    withdrawable: balances.map(({ currency }) => ({ currency, ...settlementOf(currency, facts) })),
   };
 }
 
@@ -51,10 +50,10 @@ export function addTransferRoutes(ctx) {
     found(await Model.findOne({ where: { id, user_id: user.id }, raw: true }), what);
   const accountRoute = accountRoutes(ctx);
   const transferRoute = routesUnder(ctx, '/transfers', owned(Transfer, 'Transfer'));
-  const present = async transfer => (await presentTransfers(ctx, [transfer]))[0];
+  const present = async (transfer, { session }) => (await presentTransfers(ctx, [transfer], session))[0];
   const newTransferRoute = (route, make) =>
     accountRoute({ ...route, method: 'post', response: transferSchema, status: 201 }, async (account, request) =>
-      present(await make(ctx, account, request.body, request)),
+      present(await make(ctx, account, request.body, request), request),
     );
 
   accountRoute(
@@ -72,9 +71,9 @@ export function addTransferRoutes(ctx) {
       query: pageQuery,
       response: listOf(transferSchema),
     },
-    async (account, { query }) => {
+    async (account, { query, session }) => {
       const page = await readSeqPage(Transfer, { account_id: account.id }, query);
-      return { ...page, items: await presentTransfers(ctx, page.items) };
+      return { ...page, items: await presentTransfers(ctx, page.items, session) };
     },
   );
 
@@ -85,7 +84,7 @@ export function addTransferRoutes(ctx) {
   transferRoute({ summary: 'One transfer', response: transferSchema }, present);
   transferRoute(
     { method: 'post', path: '/cancel', summary: 'Cancel a transfer that has not been sent', response: transferSchema },
-    async transfer => present(await cancelTransfer(ctx, transfer)),
+    async (transfer, request) => present(await cancelTransfer(ctx, transfer), request),
   );
 
   ctx.http.route(
@@ -97,6 +96,17 @@ export function addTransferRoutes(ctx) {
       body: cardCallback,
     },
     ({ body }) => receiveCardCallback(ctx, body),
+  );
+  ctx.http.route(
+    {
+      method: 'get',
+      path: '/card-returns/:id',
+      access: 'public',
+      summary: 'Leads from the card page back to the phone app',
+      params: idParams,
+      produces: 'text/html',
+    },
+    ({ c, params }) => cardReturnPage(c, params.id),
   );
 
   accountRoute(

@@ -67,7 +67,17 @@ export const fundingSchema = z
     reference: z.string(),
     pay_to: z.array(z.object(bankDetailFields)),
     takes_cards: z.boolean(),
-    withdrawable: z.array(z.object({ currency, settled: cash, unsettled: cash, settles_at: timestamp.nullable() })),
+    card_limit_left: cash.describe('How much more the user can deposit by card, in either currency'),
+    withdrawable: z.array(
+      z.object({
+        currency,
+        settled: cash.describe('What can be withdrawn'),
+        unsettled: cash,
+        settles_at: timestamp.nullable(),
+        uncleared: cash.describe('What waits for card deposits to clear'),
+        clears_at: timestamp.nullable(),
+      }),
+    ),
   })
   .openapi('Funding');
 

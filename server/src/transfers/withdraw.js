@@ -6,31 +6,24 @@ import { found, Refusal } from '#core/refusal';
 import { checkCanTransfer, MAX_PAYMENT, withdrawalApproval } from '#core/transfers/requests';
 import { payOut, yieldRows } from '../yields/accrueYield.js';
 import { endingOf, mailHolders } from './bankAccounts.js';
-import {
-  addTransfer,
-  amountOf,
-  endTransfer,
-  newTransferCommand,
-  notifyOf,
-  settlementIn,
-  transferCommand,
-  unsettledRows,
-} from './bookedTransfer.js';
+import { addTransfer, amountOf, endTransfer, newTransferCommand, notifyOf, transferCommand } from './bookedTransfer.js';
+import { prepareWithdrawable } from './withdrawable.js';
 
-function checkSettled(amount, currency, { settled, unsettled, settles_at: settlesAt }) {
+function checkWithdrawable(amount, withdrawable) {
+  const { currency, settled, unsettled, uncleared, settles_at: settlesAt, clears_at: clearsAt } = withdrawable;
   const money = figure => formatMoney(figure, currency);
   if (amount.gt(settled) || amount.eq(0)) {
-    const later = settlesAt ? ` Another ${money(unsettled)} from sales settles by ${formatSydneyTime(settlesAt)}.` : '';
-    throw new Refusal('insufficient_cash', `You can withdraw up to ${money(settled)}.${later}`);
+    const sentences = [
+      `You can withdraw up to ${money(settled)}.`,
+      settlesAt && `Another ${money(unsettled)} from sales settles by ${formatSydneyTime(settlesAt)}.`,
+      clearsAt && `Another ${money(uncleared)} waits for card deposits to clear, by ${formatSydneyTime(clearsAt)}.`,
+    ];
+    throw new Refusal('insufficient_cash', sentences.filter(Boolean).join(' '));
   }
   if (amount.gt(MAX_PAYMENT)) throw new Refusal('invalid_request', `Withdraw at most ${money(MAX_PAYMENT)} at a time`);
 }
 
-/** Holds settled cash for a payment to a verified bank account. */
-export async function requestWithdrawal(ctx, account, { approval, ...request }, { user, session }) {
-  checkCanTransfer(account);
-  const where = { id: request.bank_account_id, account_id: account.id };
-  const bankAccount = found(await ctx.db.models.BankAccount.findOne({ where, raw: true }), 'Bank account');
+async function checkApproved(ctx, account, { approval, ...request }, { user, session }) {
   if (await ctx.auth.isCoolingOff(user.id)) {
     throw new Refusal(
       'recent_password_reset',
@@ -38,6 +31,17 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
     );
   }
   await ctx.approvals.verify({ user, session, approval, subject: withdrawalApproval(account.id, request) });
+}
+
+/** Holds settled, cleared cash for a payment to a verified bank account. */
+export async function requestWithdrawal(ctx, account, request, caller) {
+  const { BankAccount, Transfer } = ctx.db.models;
+  const own = id => ({ where: { id, account_id: account.id }, raw: true });
+  // A repeat moves nothing, and has to be answered even though its approval is spent.
+  const isRepeat = request.id && (await Transfer.findOne(own(request.id)));
+  if (!isRepeat) checkCanTransfer(account);
+  const bankAccount = found(await BankAccount.findOne(own(request.bank_account_id)), 'Bank account');
+  if (!isRepeat) await checkApproved(ctx, account, request, caller);
 
   const { currency } = bankAccount;
   const wanted = {
@@ -47,22 +51,19 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
     amount: request.amount,
     bank_account_id: bankAccount.id,
   };
+  const { load, withdrawableIn } = await prepareWithdrawable(ctx, account);
   let made;
   const command = newTransferCommand(account, wanted, {
-    load: [
-      { from: 'bank_accounts', by: { id: bankAccount.id } },
-      ...unsettledRows(account.id, ctx.clock.now()),
-      ...yieldRows(account.id),
-    ],
+    load: [{ from: 'bank_accounts', by: { id: bankAccount.id } }, ...load, ...yieldRows(account.id)],
     decide(book) {
       checkCanTransfer(book.account);
       if (book.get('bank_accounts', bankAccount).status !== 'verified') {
         throw new Refusal('bank_account_unverified', 'Withdrawals go only to a bank account that we have verified');
       }
       if (request.everything) payOut(ctx, book, currency);
-      const settlement = settlementIn(ctx, book, currency);
-      const amount = dec(request.amount ?? settlement.settled);
-      checkSettled(amount, currency, settlement);
+      const withdrawable = withdrawableIn(book, currency);
+      const amount = dec(request.amount ?? withdrawable.settled);
+      checkWithdrawable(amount, withdrawable);
       book.hold(currency, amount);
       made = addTransfer(ctx, book, { ...wanted, amount, method: 'bank', status: 'pending' });
       return made;
@@ -70,7 +71,7 @@ export async function requestWithdrawal(ctx, account, { approval, ...request }, 
   });
   const tell = ([transfer]) =>
     transfer === made &&
-    mailHolders(ctx, user, account, {
+    mailHolders(ctx, caller.user, account, {
       subject: `A withdrawal of ${amountOf(transfer)} was requested`,
       text: `${amountOf(transfer)} will be paid to ${endingOf(bankAccount)}.`,
     });
@@ -82,6 +83,8 @@ export const cancelTransfer = (ctx, seen) =>
   ctx.books.run(
     transferCommand(seen, (book, transfer) => {
       if (transfer.status === 'failed') return transfer;
+      const doubt = ctx.restore.doubtAbout(transfer);
+      if (doubt && transfer.status === 'pending') throw doubt;
       if (transfer.status === 'done' || transfer.batch_id) {
         throw new Refusal('too_late', 'This transfer has already been sent, so it cannot be cancelled');
       }

@@ -5,7 +5,7 @@ import { accepted, startTestSandbox } from '../../support/sandbox.js';
 import { connectSocket } from '../../support/sockets.js';
 
 const PUBLIC =
-  /^\w+ \/v1\/(auth\/|console\/auth\/(codes|sign-in)|shared-reports\/|about|trading-rules|card-callbacks|coins\/\{symbol\}\/icon|disclosures\/\{kind\}\/document)/;
+  /^\w+ \/v1\/(auth\/|console\/auth\/(codes|sign-in)|shared-reports\/|about|trading-rules|card-callbacks|card-returns|coins\/\{symbol\}\/icon|disclosures\/\{kind\}\/document)/;
 const SHARED_EVENTS = ['subscribe', 'unsubscribe', 'quote', 'heartbeat', 'refusal'];
 
 let brolga, owner, stranger, sockets, document, ids, requests;

@@ -9,6 +9,7 @@ import { useApproval } from '../approval/useApproval';
 import { CurrencyChoice } from './AmountField';
 import { WithRealAccount } from './gates';
 import { describeBankAccount } from './labels';
+import { useBankAccounts } from './queries';
 import { SubmitFooter } from './SubmitFooter';
 import { useMoneyForm } from './useMoneyForm';
 
@@ -16,14 +17,20 @@ export function AddBankAccountScreen() {
   const { t } = useTranslation('cash');
   return (
     <WithRealAccount title={t('bank.add')} check={checkCanTransfer}>
-      {account => <AddBankAccount account={account} />}
+      {account => <AddBankAccount key={account.id} account={account} />}
     </WithRealAccount>
   );
+}
+
+function outcomeOf(saved, listed) {
+  if (listed.some(({ id }) => id === saved.id)) return 'unchanged';
+  return listed.some(each => describeBankAccount(each) === describeBankAccount(saved)) ? 'replaced' : 'added';
 }
 
 function AddBankAccount({ account }) {
   const { t } = useTranslation('cash');
   const approve = useApproval();
+  const listed = useBankAccounts(account.id).data?.items ?? [];
   const legalName = useMe().data?.legal_name;
   const form = useMoneyForm({
     initialValues: { currency: 'AUD', holder_name: account.entity_name ?? legalName ?? '', bank_code: '', number: '' },
@@ -38,7 +45,7 @@ function AddBankAccount({ account }) {
       });
       if (!added) return;
       refreshAccount(account.id);
-      showToast(t('bank.added'));
+      showToast(t(`bank.outcomes.${outcomeOf(added, listed)}`));
       allowLeaving();
       goBack();
     },

@@ -1,6 +1,7 @@
 import { formatDecimal, formatMoney, formatPercent } from '@brolga/core/format';
 import { max } from '@brolga/core/money';
-import { otherCurrency, priceConversion } from '@brolga/core/transfers/cash';
+import { otherCurrency } from '@brolga/core/transfers/cash';
+import { priceConversion, sweepsDust } from '@brolga/core/transfers/conversion';
 import { checkCanDeposit, conversionSchema } from '@brolga/core/transfers/requests';
 import { useTranslation } from 'react-i18next';
 import {
@@ -16,7 +17,8 @@ import {
   ValueRow,
 } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { amountOrEverything, amountTaken, checkCovered, EverythingField } from './EverythingField';
+import { useMask } from '../accounts/masking';
+import { amountOrEverything, asSeen, checkCovered, EverythingField, useEverythingMask } from './EverythingField';
 import { WithRealAccount } from './gates';
 import { useConversionRate } from './queries';
 import { sendTransfer } from './sendTransfer';
@@ -27,7 +29,7 @@ export function ConvertScreen() {
   const { t } = useTranslation('cash');
   return (
     <WithRealAccount title={t('convert.title')} check={checkCanDeposit}>
-      {account => <Convert account={account} />}
+      {account => <Convert key={account.id} account={account} />}
     </WithRealAccount>
   );
 }
@@ -35,6 +37,7 @@ export function ConvertScreen() {
 function Convert({ account }) {
   const { t } = useTranslation('cash');
   const confirm = useConfirm();
+  const mask = useMask();
   const rate = useConversionRate(account.id);
 
   function purseOf(currency) {
@@ -43,10 +46,11 @@ function Convert({ account }) {
   }
 
   function figuresOf(request, offer) {
-    const amount = amountTaken(request, ...purseOf(request.currency));
-    const price = priceConversion({ amount, currency: request.currency }, offer.rate, offer);
+    const [usable, balance] = purseOf(request.currency);
+    const seen = asSeen(request, usable, balance);
+    const price = priceConversion({ ...seen, isSweep: sweepsDust(seen, balance) }, offer.rate, offer);
     return {
-      paid: formatMoney(amount, request.currency),
+      paid: formatMoney(seen.amount, request.currency),
       fee: formatMoney(price.fee, request.currency),
       received: formatMoney(price.to_amount, price.to_currency),
     };
@@ -56,7 +60,10 @@ function Convert({ account }) {
     initialValues: { currency: 'AUD', amount: '', everything: false },
     schema: conversionSchema,
     prepare: amountOrEverything,
-    check: request => checkCovered(request, ...purseOf(request.currency)),
+    check(request) {
+      checkCovered(request, ...purseOf(request.currency), mask);
+      if (rate.data) figuresOf(request, rate.data);
+    },
     async send(request, id) {
       // The rate on the screen keeps moving, so the one that is agreed is fixed here.
       const offer = rate.data;
@@ -68,15 +75,15 @@ function Convert({ account }) {
         confirmTitle: t('convert.confirm'),
       };
       if (!(await confirm(question))) return;
-      await sendTransfer(
-        account,
-        'conversions',
-        { ...request, id, rate_token: offer.rate_token },
-        { title: t('convert.named', figures) },
-      );
+      const body = { ...asSeen(request, ...purseOf(request.currency)), id, rate_token: offer.rate_token };
+      await sendTransfer(account, 'conversions', body, { title: t('convert.named', figures) }).catch(error => {
+        if (error.code === 'rate_expired') rate.refetch();
+        throw error;
+      });
     },
   });
 
+  const maskEverything = useEverythingMask(form);
   const [usable, balance] = purseOf(form.values.currency);
   const directions = account.cash.map(({ currency }) => ({
     value: currency,
@@ -97,7 +104,7 @@ function Convert({ account }) {
         form={form}
         usable={usable}
         balance={balance}
-        hint={t('availableAmount', { amount: formatMoney(usable, balance.currency) })}
+        hint={t('availableAmount', { amount: mask(formatMoney(usable, balance.currency)) })}
       />
       <QueryView query={rate} skeleton={<ListSkeleton rows={2} avatar={false} />}>
         {offer => (
@@ -106,9 +113,12 @@ function Convert({ account }) {
               label={t('convert.rate')}
               value={t('convert.rateValue', { rate: formatDecimal(offer.rate, 4, 6) })}
             />
-            <ValueRow label={t('convert.feeAt', { pct: formatPercent(offer.fx_pct) })} value={figures.fee} />
+            <ValueRow
+              label={t('convert.feeAt', { pct: formatPercent(offer.fx_pct) })}
+              value={maskEverything(figures.fee)}
+            />
             <Divider />
-            <ValueRow strong label={t('convert.receive')} value={figures.received} />
+            <ValueRow strong label={t('convert.receive')} value={maskEverything(figures.received)} />
           </Panel>
         )}
       </QueryView>

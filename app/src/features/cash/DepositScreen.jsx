@@ -1,4 +1,5 @@
 import { formatMoney } from '@brolga/core/format';
+import { CARD_CLEARING_DAYS, checkCardLimit } from '@brolga/core/transfers/cards';
 import { cardDepositSchema, checkCanDeposit } from '@brolga/core/transfers/requests';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +17,7 @@ export function DepositScreen({ route }) {
   const { t } = useTranslation('cash');
   return (
     <WithRealAccount title={t('deposit.title')} check={checkCanDeposit}>
-      {account => <Deposit account={account} suggested={route.params ?? {}} />}
+      {account => <Deposit key={account.id} account={account} suggested={route.params ?? {}} />}
     </WithRealAccount>
   );
 }
@@ -46,6 +47,7 @@ function Deposit({ account, suggested }) {
   const form = useMoneyForm({
     initialValues: { amount: suggested.amount ?? '', currency: suggested.currency === 'USD' ? 'USD' : 'AUD' },
     schema: cardDepositSchema,
+    check: ({ amount }) => checkCardLimit(amount, funding.data?.card_limit_left ?? amount),
     send: (request, id) =>
       sendTransfer(
         account,
@@ -79,6 +81,9 @@ function Deposit({ account, suggested }) {
               <>
                 <AmountField form={form} currency={currency} onSubmit={form.submitForm} />
                 <Banner tone="neutral" icon="lock-outline" message={t('deposit.cardNote')} />
+                <Text variant="small" tone="muted">
+                  {t('deposit.cardClearing', { days: CARD_CLEARING_DAYS })}
+                </Text>
               </>
             )}
           </>

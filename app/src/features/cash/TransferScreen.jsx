@@ -18,6 +18,7 @@ import {
   ValueRow,
 } from '../../shared';
 import { space } from '../../theme';
+import { useMask } from '../accounts/masking';
 import { describeBankAccount, STATUS_TONES, transferTitle } from './labels';
 import { useAccountAction, useAccountOf, useTransfer } from './queries';
 
@@ -48,13 +49,14 @@ function Progress({ transfer }) {
 
 function Receipt({ transfer }) {
   const { t } = useTranslation('cash');
+  const mask = useMask();
   const account = useAccountOf(transfer);
   const { bank_account: bankAccount, status } = transfer;
   return (
     <>
       <Stack align="center" gap={space.xs}>
         <Text tone="muted">{transferTitle(t, transfer)}</Text>
-        <BigFigure value={formatAmount(transfer.amount)} unit={transfer.currency} />
+        <BigFigure value={mask(formatAmount(transfer.amount))} unit={transfer.currency} />
         <Badge title={t(`transfer.status.${status}`)} tone={STATUS_TONES[status]} />
       </Stack>
       <Progress transfer={transfer} />
@@ -73,8 +75,11 @@ function Receipt({ transfer }) {
               label={t('convert.rate')}
               value={t('convert.rateValue', { rate: formatDecimal(transfer.fx_rate, 4, 6) })}
             />
-            <ValueRow label={t('convert.fee')} value={formatMoney(transfer.fee, transfer.currency)} />
-            <ValueRow label={t('convert.received')} value={formatMoney(transfer.to_amount, transfer.to_currency)} />
+            <ValueRow label={t('convert.fee')} value={mask(formatMoney(transfer.fee, transfer.currency))} />
+            <ValueRow
+              label={t('convert.received')}
+              value={mask(formatMoney(transfer.to_amount, transfer.to_currency))}
+            />
           </>
         )}
         {transfer.ended_at !== transfer.created_at && (

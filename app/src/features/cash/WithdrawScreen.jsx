@@ -5,7 +5,8 @@ import { useMe } from '../../hooks';
 import { openPath } from '../../navigation';
 import { Banner, EmptyState, fieldProps, formatMoment, Panel, RadioGroup, Screen, Text, ValueRow } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { amountOrEverything, amountTaken, checkCovered, EverythingField } from './EverythingField';
+import { useMask } from '../accounts/masking';
+import { amountOrEverything, asSeen, checkCovered, EverythingField, useEverythingMask } from './EverythingField';
 import { WhenLoaded, WithRealAccount } from './gates';
 import { describeBankAccount } from './labels';
 import { useBankAccounts, useFunding } from './queries';
@@ -64,6 +65,7 @@ function NoDestination({ isPending }) {
 
 function WithdrawForm({ account, destinations, withdrawable }) {
   const { t } = useTranslation('cash');
+  const mask = useMask();
   const pausedUntil = useMe().data?.cooling_off_until;
 
   function routeOf({ bank_account_id: id }) {
@@ -72,18 +74,16 @@ function WithdrawForm({ account, destinations, withdrawable }) {
     return { destination, balance: account.cash.find(inCurrency), ...withdrawable.find(inCurrency) };
   }
 
-  function totalOf(request) {
-    const { settled, balance, currency } = routeOf(request);
-    return formatMoney(amountTaken(request, settled, balance), currency);
-  }
+  const seen = request => asSeen(request, routeOf(request).settled, routeOf(request).balance);
+  const totalOf = request => formatMoney(seen(request).amount, routeOf(request).currency);
 
   const form = useMoneyForm({
     initialValues: { bank_account_id: destinations[0].id, amount: '', everything: false },
     schema: withdrawalSchema,
     prepare: amountOrEverything,
-    check: request => checkCovered(request, routeOf(request).settled, routeOf(request).balance),
+    check: request => checkCovered(request, routeOf(request).settled, routeOf(request).balance, mask),
     send(request, id) {
-      const body = { ...request, id };
+      const body = { ...seen(request), id };
       return sendTransfer(account, 'withdrawals', body, {
         subject: withdrawalApproval(account.id, body),
         title: t('withdraw.approve', { amount: totalOf(request) }),
@@ -92,7 +92,13 @@ function WithdrawForm({ account, destinations, withdrawable }) {
     },
   });
 
-  const { settled, unsettled, settles_at: settlesAt, balance, currency } = routeOf(form.values);
+  const maskEverything = useEverythingMask(form);
+  const { settled, balance, currency, ...later } = routeOf(form.values);
+  const money = amount => mask(formatMoney(amount, currency));
+  const waits = [
+    { key: 'settling', amount: later.unsettled, until: later.settles_at },
+    { key: 'clearing', amount: later.uncleared, until: later.clears_at },
+  ].filter(({ until }) => until);
   const options = destinations.map(each => ({
     value: each.id,
     icon: 'bank-outline',
@@ -112,17 +118,18 @@ function WithdrawForm({ account, destinations, withdrawable }) {
         form={form}
         usable={settled}
         balance={balance}
-        hint={t('withdraw.upTo', { amount: formatMoney(settled, currency) })}
+        hint={t('withdraw.upTo', { amount: money(settled) })}
       />
-      {settlesAt && (
+      {waits.map(({ key, amount, until }) => (
         <Banner
+          key={key}
           icon="clock-outline"
-          message={t('withdraw.settling', { amount: formatMoney(unsettled, currency), when: formatMoment(settlesAt) })}
+          message={t(`withdraw.${key}`, { amount: money(amount), when: formatMoment(until) })}
         />
-      )}
+      ))}
       <Panel>
         <ValueRow label={t('withdraw.fee')} value={formatMoney(0, currency)} />
-        <ValueRow strong label={t('withdraw.sent')} value={form.request && totalOf(form.request)} />
+        <ValueRow strong label={t('withdraw.sent')} value={form.request && maskEverything(totalOf(form.request))} />
       </Panel>
       <Text variant="small" tone="muted">
         {t('withdraw.note')} {Boolean(account.entity_name) && t('withdraw.officersTold')}

@@ -2,6 +2,7 @@ import { formatDate } from '@brolga/core/calendar/dates';
 import { formatDecimal, formatMoney, formatPercent } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState, EndlessList, ListRow, Screen, Stack } from '../../shared';
+import { useMask } from '../accounts/masking';
 import { WithRealAccount } from './gates';
 import { useYieldDays } from './queries';
 
@@ -12,6 +13,7 @@ export function YieldScreen() {
 
 function YieldDays({ account }) {
   const { t } = useTranslation('cash');
+  const mask = useMask();
   return (
     <Screen title={t('yield.title')} subtitle={account.name} scroll={false}>
       <EndlessList
@@ -35,10 +37,10 @@ function YieldDays({ account }) {
           <ListRow
             title={formatDate(day.date)}
             subtitle={t('yield.sum', {
-              balance: formatMoney(day.balance, day.currency),
+              balance: mask(formatMoney(day.balance, day.currency)),
               pct: formatPercent(day.rate_pct),
             })}
-            value={`+${formatDecimal(day.amount, 4)}`}
+            value={mask(`+${formatDecimal(day.amount, 4)}`)}
             valueHint={day.currency}
           />
         )}

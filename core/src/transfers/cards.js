@@ -1,0 +1,50 @@
+import { DAY_MS } from '../calendar/dates.js';
+import { formatAmount, formatDecimal } from '../format.js';
+import { CASH_PLACES, convert, dec, max, min, roundDown, sumOf, ZERO } from '../money.js';
+import { Refusal } from '../refusal.js';
+import { otherCurrency } from './cash.js';
+import { MAX_CARD_DEPOSIT } from './requests.js';
+
+export const CARD_LIMIT_DAYS = 7;
+export const CARD_CLEARING_DAYS = 10;
+
+const daysAfter = (instant, days) => new Date(instant.getTime() + days * DAY_MS);
+
+/** How much more a user may deposit by card. Their `deposits` count while they wait to be paid, and even if reversed. */
+export function cardLimitLeft(deposits, now) {
+  const counts = ({ status, paid_at: paidAt }) =>
+    status === 'pending' || (paidAt && daysAfter(paidAt, CARD_LIMIT_DAYS) > now);
+  return max(dec(MAX_CARD_DEPOSIT).minus(sumOf(deposits.filter(counts), 'amount')), 0);
+}
+
+export function checkCardLimit(amount, left) {
+  if (dec(amount).lte(left)) return;
+  const limit = `Card deposits can total ${formatDecimal(MAX_CARD_DEPOSIT, 0)} in ${CARD_LIMIT_DAYS} days, unpaid ones included`;
+  throw new Refusal('card_limit', `${limit}, and you have ${formatAmount(left)} left. Use a bank transfer for more.`);
+}
+
+/**
+ * Takes out of the `settled` cash in `currency` what has to stay, so that the account is still worth its uncleared card
+ * `deposits`. `worth` lists its cash and holdings, less withdrawals under way, each as `{ currency, amount }`.
+ */
+export function clearanceOf(currency, settled, { deposits, worth, fxRate, now }) {
+  const uncleared = deposits
+    .filter(deposit => deposit.status === 'done')
+    .map(deposit => ({ ...deposit, clears_at: daysAfter(deposit.paid_at, CARD_CLEARING_DAYS) }))
+    .filter(deposit => deposit.clears_at > now);
+  if (uncleared.length === 0) return { settled, uncleared: ZERO, clears_at: null };
+
+  const totalIn = (asset, rows) =>
+    sumOf(
+      rows.filter(row => row.currency === asset),
+      'amount',
+    );
+  const spareIn = asset => totalIn(asset, worth).minus(totalIn(asset, uncleared));
+  const other = otherCurrency(currency);
+  const withoutRate = spareIn(other).lt(0) ? ZERO : spareIn(currency);
+  const spare = fxRate ? spareIn(currency).plus(convert(spareIn(other), other, currency, fxRate)) : withoutRate;
+
+  const free = min(settled, roundDown(max(spare, 0), CASH_PLACES));
+  const clearsAt = new Date(Math.max(...uncleared.map(deposit => deposit.clears_at)));
+  return { settled: free, uncleared: dec(settled).minus(free), clears_at: free.lt(settled) ? clearsAt : null };
+}
