@@ -48,7 +48,7 @@ export async function tradeThroughKills(versions, kills) {
   const shift = msUntilOpen();
   const stage = await prepareProduction({ investors: 6, clock: { now: () => new Date(Date.now() + shift) } });
   const executor = await startExecutor(versions);
-  const relay = await startRelay(executor.port);
+  const relay = await startRelay(executor.port, shift);
   const env = { ...stage.env, MS_UNTIL_OPEN: String(shift) };
   if (shift > 0) env.NODE_OPTIONS = `--import=${new URL('openMarket.js', import.meta.url)}`;
   for (const [name, version] of Object.entries(versions)) {

@@ -21,6 +21,12 @@ export function describeOrder(order, instrument) {
 
 export const instrumentLabel = instrument => (instrument.class === 'option' ? instrument.name : instrument.symbol);
 
+/** For an order's timeline, which is read long after the hold has gone. */
+export const describeHold = order =>
+  order.side === 'buy'
+    ? `${formatMoney(order.max_total, order.pay_currency)} was set aside, the most it could cost.`
+    : `${formatQty(order.qty)} set aside to sell.`;
+
 /** One sentence that says what is happening to an order now. */
 export function describeProgress(order, now) {
   const venue = VENUE_NAMES[order.venue];

@@ -11,6 +11,7 @@ const MARKET_NAMES = { ASX: 'ASX', US: 'United States', CRYPTO: 'Crypto' };
 
 const numberOf = (trade, version) => `C${trade.order_number.padStart(7, '0')}-${version}`;
 const listed = rows => rows.filter(Boolean).map(([label, value, strong = false]) => ({ label, value, strong }));
+const listDates = dates => [...new Set(dates)].map(date => formatDate(date)).join(', ');
 
 function amountRows(trade, covered) {
   const money = amount => formatMoney(amount, trade.currency);
@@ -41,7 +42,7 @@ function fillRow(trade, fill) {
 export function describeConfirmation({ order_id, version, issued_at, trade, covered }, { account, holder }) {
   const number = numberOf(trade, version);
   const hasTraded = dec(trade.qty).gt(0);
-  const settlements = new Set(trade.fills.filter(fill => !fill.is_busted).map(fill => formatDate(fill.settles_on)));
+  const settlements = trade.fills.filter(fill => !fill.is_busted).map(fill => fill.settles_on);
   const traded = `${trade.side === 'buy' ? 'Bought' : 'Sold'} ${formatQty(trade.qty)} ${trade.label}`;
   return {
     number,
@@ -61,7 +62,8 @@ export function describeConfirmation({ order_id, version, issued_at, trade, cove
           ['Market', MARKET_NAMES[trade.market]],
           [trade.multiplier > 1 ? `Contracts of ${trade.multiplier} shares` : 'Quantity', formatQty(trade.qty)],
           hasTraded && ['Average price', `${trade.currency} ${formatAveragePrice(trade.avg_price)}`],
-          hasTraded && ['Settlement date', [...settlements].join(', ')],
+          hasTraded && trade.trade_dates && ['Trade date', listDates(trade.trade_dates)],
+          hasTraded && ['Settlement date', listDates(settlements)],
         ]),
       },
       { title: 'Amounts', rows: amountRows(trade, dec(covered)) },

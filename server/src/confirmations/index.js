@@ -25,7 +25,8 @@ function setup(ctx) {
   return {
     onOrderEnded(book, order) {
       // An order with nothing filled can still have fills, which were busted.
-      const hasTraded = dec(order.filled_qty).gt(0) || book.find('fills', { order_id: order.id }).length > 0;
+      const hasTraded =
+        dec(order.filled_qty).gt(0) || book.find('fills', { order_id: order.id }).some(fill => dec(fill.qty).gt(0));
       if (hasTraded && order.venue !== 'paper') book.insert('confirmations_due', { order_id: order.id });
     },
     exportUser: user => ({ confirmations: orderPages(db, db.models.Confirmation, user) }),

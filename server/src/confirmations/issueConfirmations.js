@@ -11,10 +11,10 @@ const QUIET_MS = 15 * MINUTE_MS;
 const LATEST = 'SELECT version, trade FROM confirmations WHERE order_id = orders.id ORDER BY version DESC LIMIT 1';
 // Decimals go into JSON as text, which keeps them exact.
 const FILLS = `
-  SELECT jsonb_agg(jsonb_build_object('qty', qty::text, 'price', price::text, 'fx_rate', fx_rate::text,
-    'ts', floor(extract(epoch FROM ts) * 1000), 'settles_on', settles_on, 'is_busted', is_busted) ORDER BY number) AS fills,
+  SELECT coalesce(jsonb_agg(jsonb_build_object('qty', qty::text, 'price', price::text, 'fx_rate', fx_rate::text,
+    'ts', floor(extract(epoch FROM ts) * 1000), 'settles_on', settles_on, 'is_busted', is_busted) ORDER BY number), '[]') AS fills,
     max(ts) AS last_fill_at
-  FROM fills WHERE order_id = orders.id`;
+  FROM fills WHERE order_id = orders.id AND qty > 0`;
 
 // One statement, so that an order's totals and its fills are of the same moment.
 const CLAIM_DUE = `
@@ -31,8 +31,10 @@ function tradeOf(ctx, order) {
     order;
   const instrument = ctx.instruments.get(symbol);
   const { name, market, currency, multiplier } = instrument;
+  const tradeDateOf = fill => ctx.controls.calendar().tradeDate(market, new Date(fill.ts));
   return {
     ...entityNames(ctx.settings),
+    trade_dates: fills.filter(fill => !fill.is_busted).map(tradeDateOf),
     ...{ symbol, name, market, currency, multiplier, label: instrumentLabel(instrument) },
     ...{ order_number: order.seq, side, qty: order.filled_qty, is_open: !order.ended_at, fills },
     ...{ avg_price, cost, spread, brokerage, fees, fx_fee, total, pay_total, pay_currency },

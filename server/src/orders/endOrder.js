@@ -1,5 +1,6 @@
 import { formatAveragePrice, formatMoney, formatQty } from '#core/format';
 import { dec } from '#core/money';
+import { describeHold } from '#core/orders/progress';
 
 const CANCEL_CAUSES = {
   user: 'You cancelled it.',
@@ -30,12 +31,13 @@ export function describeTraded({ row, instrument }) {
 
 function notifyEnding(order) {
   const { status, source, cancel_cause: cause, end_reason: reason } = order.row;
+  const body = `${reason} ${describeTraded(order)}`;
   if (status === 'filled') {
     // A plan reports its whole run in one notification, and the confirmation is a fill's e-mail.
-    if (source !== 'autoinvest') order.notify('order_filled', 'Filled', describeTraded(order), { emailed: true });
+    if (source !== 'autoinvest')
+      order.notify('order_filled', 'Filled', cause ? body : describeTraded(order), { emailed: true });
     return;
   }
-  const body = `${reason} ${describeTraded(order)}`;
   if (status === 'rejected') order.notify('order_rejected', 'Rejected', body);
   else if (EXPIRIES.includes(cause)) order.notify('order_expired', 'Expired', body);
   else if (!ASKED_BY_OWNER.includes(cause)) order.notify('order_cancelled', 'Cancelled', body);
@@ -55,7 +57,10 @@ function handOver(order) {
   if (!replacement) return;
   replacement.change({ awaits_original: false, send_at: replacement.row.release_at });
   replacement.holdExactly(replacement.need);
-  replacement.addEvent('released', 'The original order has ended, so this one takes its place.');
+  replacement.addEvent(
+    'released',
+    `The original order has ended, so this one takes its place. ${describeHold(replacement.row)}`,
+  );
   replacement.announce();
 }
 
@@ -76,6 +81,13 @@ export function endOrder(order, status, reason) {
   notifyEnding(order);
   handOver(order);
   order.ctx.tell('onOrderEnded', order.book, order.row);
+}
+
+export const tooLateTo = verb => `It was too late to ${verb}: the order had already filled.`;
+
+export function endAsFilled(order) {
+  const asked = { user: 'cancel', replaced: 'change' }[order.row.cancel_cause];
+  endOrder(order, 'filled', asked ? tooLateTo(asked) : 'Filled in full.');
 }
 
 export function cancelReason({ row, replacement }) {

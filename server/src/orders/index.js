@@ -24,6 +24,8 @@ function setup(ctx) {
   jobs.add({
     name: 'expire_orders',
     everyMs: 1000,
+    // An order that looks unsent may have traded since the backup.
+    waitsAfterRestore: true,
     async run(now) {
       const due = await openOrders('cancel_requested_at IS NULL AND expires_at <= $1 ORDER BY expires_at LIMIT $2', [
         now,

@@ -8,7 +8,7 @@ function cashOf(order) {
 }
 
 /** An order's row with what its owner is shown beside it, ready for `orderSchema`. */
-export function presentOrder({ instruments, clock }, order) {
+export function presentOrder({ instruments, clock, restore }, order) {
   const instrument = instruments.get(order.symbol);
   return {
     ...order,
@@ -17,7 +17,7 @@ export function presentOrder({ instruments, clock }, order) {
     class: instrument.class,
     currency: instrument.currency,
     is_paper: order.venue === 'paper',
-    status_note: describeProgress(order, clock.now()),
+    status_note: restore.noteOn(order) ?? describeProgress(order, clock.now()),
     cash: cashOf(order),
   };
 }

@@ -112,7 +112,7 @@ function release(order, { takesAmounts }) {
     endOrder(order, 'rejected', `Not sent. ${error.message.replace(/\.?$/, '.')}`);
     return false;
   }
-  order.change({ sent_at: book.now });
+  order.change({ sent_at: book.now, sent_symbol: instrument.symbol });
   order.addEvent('sent', `Sent to ${order.venueName}.`);
   return true;
 }

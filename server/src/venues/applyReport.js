@@ -1,9 +1,11 @@
 import { formatPrice } from '#core/format';
 import { dec, max, sum } from '#core/money';
+import { venueQtyOf } from '#core/orders/fills';
 import { isPast, quotedPrice } from '#core/orders/prices';
-import { cancelReason, dropReplacement, endOrder, expiryCause } from '../orders/endOrder.js';
+import { cancelReason, dropReplacement, endAsFilled, endOrder, expiryCause } from '../orders/endOrder.js';
 import { fillsOf } from './bookFills.js';
-import { EXECUTIONS, isAlreadyBooked, isSameReport } from './executions.js';
+import { EXECUTIONS } from './executions.js';
+import { bookOrPark, parkedOn, unpark } from './parkedReports.js';
 
 const withReason = (text, reason) => (reason ? `${text}: ${reason.replace(/\.?$/, '.')}` : `${text}.`);
 
@@ -18,8 +20,12 @@ function explainResting(order) {
 
 const noteEnding =
   status =>
-  (order, { cum_qty, reason }) => {
-    if (!order.row.venue_ending) order.change({ venue_ending: { status, cum_qty, reason } });
+  (order, { cum_qty, reason, is_from_statement: isLastWord }) => {
+    if (isLastWord)
+      unpark(order, () => true, "Not booked: the order was settled from the venue's statement without it.");
+    const noted = order.row.venue_ending;
+    if (isLastWord || !noted || (cum_qty && !noted.cum_qty))
+      order.change({ venue_ending: { status, cum_qty, reason } });
   };
 
 /** What each report that moves no money does to an open order. */
@@ -47,38 +53,8 @@ const NOTICES = {
   },
 };
 
-export const isOrderReport = report => Object.hasOwn(NOTICES, report.kind) || Object.hasOwn(EXECUTIONS, report.kind);
-
-/** A fill whose corrections came first is booked as corrected, since its first terms may no longer fit. */
-function asCorrected(report, parked) {
-  const correction = parked.find(other => other.kind === 'correction' && other.ref_exec_id === report.exec_id);
-  if (!correction) return report;
-  const { qty, price } = asCorrected(
-    correction,
-    parked.filter(other => other !== correction),
-  );
-  return { ...report, qty, price };
-}
-
-/** Reports can overtake one another, so one that does not fit yet is kept and tried again after each that does. */
-function execute(order, report, { splits, hasHistory }) {
-  let parked = order.row.parked_reports ?? [];
-  if (isAlreadyBooked(order, report) || parked.some(other => isSameReport(other, report))) return;
-  const attempt = each => EXECUTIONS[each.kind](order, asCorrected(each, parked), splits);
-
-  const misfit = attempt(report);
-  if (misfit) {
-    parked = [...parked, report];
-    order.change({ parked_reports: parked });
-    order.raise('report_misfit', `A ${report.kind} was not booked, because ${misfit}.`, report);
-  }
-  while (hasHistory) {
-    const booked = parked.find(each => !attempt(each));
-    if (!booked) return;
-    parked = parked.filter(each => each !== booked);
-    order.change({ parked_reports: parked.length > 0 ? parked : null });
-  }
-}
+export const isExecution = report => Object.hasOwn(EXECUTIONS, report.kind);
+export const isOrderReport = report => Object.hasOwn(NOTICES, report.kind) || isExecution(report);
 
 function finish(order, { status, reason }) {
   const { filled_qty: filled, venue_amount: amount, cancel_cause: cause } = order.row;
@@ -87,7 +63,7 @@ function finish(order, { status, reason }) {
     return endOrder(order, 'rejected', withReason(`Rejected by ${order.venueName}`, reason));
   if (status === 'filled' && amount && hasTraded) {
     order.change({ qty: filled });
-    return endOrder(order, 'filled', 'Filled in full.');
+    return endAsFilled(order);
   }
   return endOrder(
     order,
@@ -97,22 +73,23 @@ function finish(order, { status, reason }) {
 }
 
 /** Brings an open order's status into line with its fills and with what the venue has said of its end. */
-function settleStatus(order, report) {
+export function settleStatus(order, reportedQty) {
   const { filled_qty: filled, qty, venue_amount: amount, venue_ending: ending } = order.row;
-  if (!amount && dec(filled).gte(qty)) return endOrder(order, 'filled', 'Filled in full.');
+  if (!amount && dec(filled).gte(qty)) return endAsFilled(order);
 
   const fills = fillsOf(order);
   const status = dec(filled).gt(0) ? 'partially_filled' : 'working';
   if (fills.length > 0 && status !== order.row.status) order.change({ status });
 
   // The hold stays until every fill that the venue counted has arrived.
-  const heardOf = sum(fills.map(fill => max(fill.qty, fill.first_qty)));
+  const heardOf = sum(fills.map(fill => max(venueQtyOf(fill), fill.first_qty)));
   const counted = ending?.cum_qty ?? (ending?.status === 'filled' && !amount ? qty : 0);
-  if (ending && heardOf.gte(counted)) return finish(order, ending);
+  const mayHaveTradedMore = !ending?.cum_qty && parkedOn(order).some(({ kind }) => kind === 'fill');
+  if (ending && heardOf.gte(counted) && !mayHaveTradedMore) return finish(order, ending);
 
   const isOwedMore =
     Boolean(ending || order.row.cancel_requested_at) ||
-    heardOf.lt(report.cum_qty ?? 0) ||
+    heardOf.lt(reportedQty ?? 0) ||
     order.row.status === 'submitted';
   if (isOwedMore !== Boolean(order.row.unanswered_since))
     order.change({ unanswered_since: isOwedMore ? order.book.now : null });
@@ -120,7 +97,7 @@ function settleStatus(order, report) {
 
 /** Applies one venue report to the order that it names. A repeated report changes nothing. */
 export function applyReport(order, report, loaded) {
-  if (Object.hasOwn(EXECUTIONS, report.kind)) execute(order, report, loaded);
+  if (isExecution(report)) bookOrPark(order, report, loaded);
   else if (order.isOpen) NOTICES[report.kind](order, report);
-  if (order.isOpen) settleStatus(order, report);
+  if (order.isOpen) settleStatus(order, report.cum_qty);
 }

@@ -2,7 +2,7 @@ import { sydneyDate } from '#core/calendar/dates';
 import { formatPrice, formatQty } from '#core/format';
 import { dec, PRICE_PLACES, roundTo, sum, sumOf } from '#core/money';
 import { isConverted } from '#core/orders/charges';
-import { chargeFill, FILL_FIGURES, totalsOf } from '#core/orders/fills';
+import { chargeFill, divideFill, FILL_FIGURES, totalsOf, venueQtyOf } from '#core/orders/fills';
 import { instrumentLabel } from '#core/orders/progress';
 import { rescaleQty } from '#core/parcels/holding';
 import { acquire, dispose, restate } from '../books/holdings.js';
@@ -65,12 +65,36 @@ function updateTotals(order) {
   order.holdExactly(order.need);
 }
 
-/** Books one new fill: its cash, units and parcel. `splits` are those applied since it traded. */
-export function bookFill(order, { at, ...traded }, splits) {
-  const { book, ctx, row } = order;
-  const priced = { ...traded, fx_rate: ctx.market.fxRate() ?? row.estimate.fx_rate };
-  const figures = chargeFill(order.trade, standingFills(order), priced, row.max_total);
-  const fill = book.insert('fills', {
+/** The customer's units of `fill` and what they are charged, after the `earlier` ones. */
+function figuresOf({ row, trade }, earlier, fill) {
+  const size = { instrument: trade.instrument, amount: row.venue_amount };
+  const units = divideFill(size, earlier, venueQtyOf(fill), fill.venue_price);
+  return { ...units, ...chargeFill(trade, earlier, { ...fill, ...units }, row.max_total) };
+}
+
+function moveUnits(order, fill, splits) {
+  const { book, row } = order;
+  if (dec(fill.qty).eq(0)) return;
+  (row.side === 'buy' ? acquire : dispose)(book, {
+    id: fill.id,
+    symbol: row.symbol,
+    qty: splits.reduce(rescaleQty, fill.qty),
+    amount: fill.total,
+    amountAud: fill.total_aud,
+    fxRate: fill.fx_rate,
+    lot: row.side === 'buy' ? lotOf(order.id, fill.ts) : null,
+    contra: row.venue,
+    description: describeFill(order, fill),
+    refId: order.id,
+    at: fill.ts,
+  });
+}
+
+/** Books one new fill: its cash, units and parcel. `fxRate` is that of its own time, and `splits` are those since. */
+export function bookFill(order, { at, ...traded }, { fxRate, splits }) {
+  const priced = { ...traded, residue: '0', fx_rate: fxRate ?? order.row.estimate.fx_rate };
+  const figures = figuresOf(order, standingFills(order), priced);
+  const fill = order.book.insert('fills', {
     ...priced,
     ...figures,
     order_id: order.id,
@@ -79,49 +103,43 @@ export function bookFill(order, { at, ...traded }, splits) {
     ts: at,
     settles_on: settlementOf(order, at).date,
   });
-
-  const description = describeFill(order, fill);
-  postCash(order, figures, { description, at, fxRate: fill.fx_rate });
-  (row.side === 'buy' ? acquire : dispose)(book, {
-    id: fill.id,
-    symbol: row.symbol,
-    qty: splits.reduce(rescaleQty, fill.qty),
-    amount: fill.total,
-    amountAud: fill.total_aud,
-    fxRate: fill.fx_rate,
-    lot: row.side === 'buy' ? lotOf(order.id, at) : null,
-    contra: row.venue,
-    description,
-    refId: order.id,
-    at,
-  });
+  postCash(order, figures, { description: describeFill(order, fill), at, fxRate: fill.fx_rate });
+  moveUnits(order, fill, splits);
   updateTotals(order);
   return fill;
 }
 
-/** Busts or corrects a fill. Fees follow the running total, so every fill is charged afresh and the difference posted. */
-export function amendFill(order, fill, changes) {
-  const { book, row, trade } = order;
-  const before = totalsOf(standingFills(order));
-  book.update('fills', fill, changes);
-  if (changes.is_busted) {
-    book.remove('movements', fill);
-  } else {
-    const { qty } = book.get('movements', fill);
-    book.update('movements', fill, { qty: rescaleQty(qty, { from: fill.qty, to: changes.qty }).toFixed() });
-  }
+/** Makes the movement of a fill that was for `formerQty` follow what the fill has become. */
+function amendMovement(order, fill, formerQty, splits) {
+  const { book } = order;
+  const movement = book.get('movements', fill);
+  if (fill.is_busted || dec(fill.qty).eq(0)) return book.remove('movements', fill);
+  if (!movement) return moveUnits(order, fill, splits);
+  const qty = rescaleQty(movement.qty, { from: formerQty, to: fill.qty }).toFixed();
+  book.update('movements', fill, { qty, amount: fill.total, amount_aud: fill.total_aud });
+}
+
+/**
+ * Busts or corrects a fill, and gives it as amended. Fees and residues follow the running total, so every fill is
+ * worked out afresh and the difference posted.
+ */
+export function amendFill(order, fill, changes, splits) {
+  const { book, row } = order;
+  const formerly = standingFills(order);
+  const before = totalsOf(formerly);
 
   const charged = [];
-  for (const standing of standingFills(order)) {
-    const figures = chargeFill(trade, charged, standing, row.max_total);
-    charged.push(book.update('fills', standing, figures));
-    book.update('movements', standing, { amount: figures.total, amount_aud: figures.total_aud });
+  for (const former of formerly) {
+    const reported = book.update('fills', former, former.id === fill.id ? changes : {});
+    if (!reported.is_busted) charged.push(book.update('fills', former, figuresOf(order, charged, reported)));
+    amendMovement(order, book.get('fills', former), former.qty, splits);
   }
 
   const after = totalsOf(charged);
   const difference = Object.fromEntries(FILL_FIGURES.map(figure => [figure, after[figure].minus(before[figure])]));
   const prefix = changes.is_busted ? 'Reversed: ' : 'Corrected: ';
-  const description = describeFill(order, book.get('fills', fill));
+  const amended = book.get('fills', fill);
+  const description = describeFill(order, amended);
   postCash(order, difference, { description, prefix, at: fill.ts, fxRate: fill.fx_rate });
   restate(book, row.symbol, {
     contra: row.venue,
@@ -131,4 +149,5 @@ export function amendFill(order, fill, changes) {
     effectiveAt: fill.ts,
   });
   updateTotals(order);
+  return amended;
 }

@@ -1,14 +1,11 @@
 import { formatPrice, formatQty } from '#core/format';
-import { dec, PRICE_PLACES, QTY_PLACES, roundDown, roundTo, sum, sumOf } from '#core/money';
+import { dec, PRICE_PLACES, roundDown, roundUp, sum } from '#core/money';
+import { venueQtyOf } from '#core/orders/fills';
 import { customerPrice, isPast, venueLimit, workingLimit } from '#core/orders/prices';
 import { describeTraded, dropReplacement } from '../orders/endOrder.js';
 import { amendFill, bookFill, describeFill, fillsOf, standingFills } from './bookFills.js';
+import { excessOf } from './misfits.js';
 import { recordShortfall } from './shortfall.js';
-
-const PLAIN_NUMBER = /^\d{1,18}(\.\d+)?$/;
-const LARGEST_VALUE = '1e13';
-// Venues round what an amount buys in their own ways.
-const AMOUNT_TOLERANCE = '0.01';
 
 // Execution ids are unique only within a venue's day.
 const stampOf = report => [report.exec_id, new Date(report.at).toISOString().slice(0, 10)];
@@ -18,30 +15,11 @@ export const isSameReport = (a, b) => String(stampOf(a)) === String(stampOf(b));
 export const isAlreadyBooked = (order, report) =>
   fillsOf(order).some(fill => fill.reports.some(stamp => String(stamp) === String(stampOf(report))));
 
-function misfitOf(order, report, otherFills) {
-  const { qty, price } = report;
-  const isNumber = text => PLAIN_NUMBER.test(text) && roundTo(text, PRICE_PLACES).gt(0);
-  if (
-    !isNumber(qty) ||
-    !isNumber(price) ||
-    !roundDown(qty, QTY_PLACES).eq(qty) ||
-    dec(qty).times(price).gte(LARGEST_VALUE)
-  ) {
-    return 'its quantity or price is not usable';
-  }
-  const fills = [...otherFills, { qty, venue_price: price }];
-  const { venue_amount: amount } = order.row;
-  const isOver = amount
-    ? sum(fills.map(fill => dec(fill.qty).times(fill.venue_price))).gt(dec(amount).plus(AMOUNT_TOLERANCE))
-    : sumOf(fills, 'qty').gt(order.row.qty);
-  return isOver ? 'it is for more than was ordered' : null;
-}
-
 /** The customer never gets a worse price than they approved. Operations take up the difference with the venue. */
 function tradedTerms(order, report) {
   const { trade } = order;
   const limit = venueLimit(trade, workingLimit(order.row));
-  let price = roundTo(report.price, PRICE_PLACES);
+  let price = (trade.side === 'buy' ? roundUp : roundDown)(report.price, PRICE_PLACES);
   if (isPast(price, trade.side, limit)) {
     order.raise(
       'price_past_limit',
@@ -68,24 +46,27 @@ function restateEnding(order, isComplete) {
 
 function followUp(order, report, { kind, headline, message }) {
   const { filled_qty: filled, qty, venue_amount: amount } = order.row;
-  const isLastOfAmount = Boolean(amount && report.is_final) && dec(filled).gte(report.cum_qty ?? 0);
+  const traded = sum(standingFills(order).map(venueQtyOf));
+  const isLastOfAmount = Boolean(amount && report.is_final) && traded.gte(report.cum_qty ?? 0);
   order.addEvent(kind, message);
-  if (!order.isOpen) restateEnding(order, dec(filled).gt(0) && (isLastOfAmount || dec(filled).gte(qty)));
+  if (!order.isOpen) restateEnding(order, dec(filled).gt(0) && (isLastOfAmount || traded.gte(qty)));
   order.raise(kind, message, report);
   order.notify('order_corrected', headline, `${message} Now: ${describeTraded(order)}`);
   recordShortfall(order);
 }
 
-function applyFill(order, report, splits) {
-  const misfit = misfitOf(order, report, standingFills(order));
+function applyFill(order, report, facts) {
+  const misfit = excessOf(order, report, standingFills(order));
   if (misfit) return misfit;
   dropReplacement(order, 'The original order traded before it could be changed.');
   const fill = bookFill(
     order,
     { ...tradedTerms(order, report), reports: [stampOf(report)], at: new Date(report.at) },
-    splits,
+    facts,
   );
+  const isAllResidue = dec(fill.qty).eq(0);
   if (!order.isOpen) {
+    if (isAllResidue) return null;
     followUp(order, report, {
       kind: 'late_fill',
       headline: 'Late fill',
@@ -93,12 +74,12 @@ function applyFill(order, report, splits) {
     });
     return null;
   }
-  order.addEvent('fill', `${describeFill(order, fill)}.`);
+  if (!isAllResidue) order.addEvent('fill', `${describeFill(order, fill)}.`);
   if (report.is_final) order.change({ venue_ending: { status: 'filled', cum_qty: report.cum_qty } });
   return null;
 }
 
-function applyAmendment(order, report) {
+function applyAmendment(order, report, { splits }) {
   const fills = standingFills(order);
   const fill = fills.findLast(({ reports }) => reports.some(([execId]) => execId === report.ref_exec_id));
   if (!fill) return 'it refers to a fill that is not on the books';
@@ -106,22 +87,21 @@ function applyAmendment(order, report) {
   const traded = `The trade of ${formatQty(fill.qty)} at ${formatPrice(fill.price)}`;
 
   if (report.kind === 'bust') {
-    amendFill(order, fill, { is_busted: true, reports });
+    amendFill(order, fill, { is_busted: true, reports }, splits);
     followUp(order, report, {
       kind: 'bust',
       headline: 'Trade reversed',
       message: `${traded} was reversed by ${order.venueName}.`,
     });
   } else {
-    const misfit = misfitOf(
+    const misfit = excessOf(
       order,
       report,
       fills.filter(other => other !== fill),
     );
     if (misfit) return misfit;
-    const terms = tradedTerms(order, report);
-    amendFill(order, fill, { ...terms, reports });
-    const message = `${traded} was corrected by ${order.venueName} to ${formatQty(terms.qty)} at ${formatPrice(terms.price)}.`;
+    const { qty, price } = amendFill(order, fill, { ...tradedTerms(order, report), residue: '0', reports }, splits);
+    const message = `${traded} was corrected by ${order.venueName} to ${formatQty(qty)} at ${formatPrice(price)}.`;
     followUp(order, report, { kind: 'correction', headline: 'Trade corrected', message });
   }
   dropReplacement(order, 'A trade of the original order was corrected before it could be changed.');

@@ -1,5 +1,6 @@
 import { receiveReports } from './receiveReports.js';
-import { chaseUnanswered, reconcile, sendDue } from './sendInstructions.js';
+import { recheckParked } from './recheckParked.js';
+import { chaseUnanswered, openAtVenue, reconcile, sendDue } from './sendInstructions.js';
 import { settleOrderOperation } from './settleOrder.js';
 
 const UNWANTED = `
@@ -11,22 +12,27 @@ function setup(ctx) {
   const links = new Map();
 
   function add(venue, link) {
-    let needsReconciling = false;
+    // After each logon, every open order is checked with the venue.
+    let round = { unchecked: [] };
     const host = {
       onReports: (reports, alongside) => receiveReports(ctx, venue, reports, alongside),
       onUp() {
-        needsReconciling = true;
+        round = {};
         ctx.jobs.wake(`send_to_${venue}`);
       },
       unwanted: async orderIds => (await ctx.db.query(UNWANTED, [orderIds, ctx.clock.now()])).map(order => order.id),
     };
-    const duty = ctx.leadership.add(`venue ${venue}`, { start: () => link.start(host), stop: () => link.stop() });
+    const duty = ctx.leadership.add(`venue ${venue}`, {
+      start: () => link.start(host),
+      stop: () => link.stop(),
+      waitsAfterRestore: true,
+    });
     const whileUp = work => now => (duty.isHeld() && link.isUp() ? work(now) : 0);
 
     async function send(now) {
-      const reconciled = needsReconciling ? await reconcile(ctx, venue, link) : 0;
-      needsReconciling = false;
-      return reconciled + (await sendDue(ctx, venue, link, now));
+      const current = round;
+      current.unchecked ??= await openAtVenue(ctx, venue);
+      return (await reconcile(ctx, link, current.unchecked)) + (await sendDue(ctx, venue, link, now));
     }
 
     links.set(venue, link);
@@ -38,6 +44,7 @@ function setup(ctx) {
     });
   }
 
+  ctx.jobs.add({ name: 'recheck_parked_reports', everyMs: 5000, run: now => recheckParked(ctx, now) });
   for (const [venue, link] of Object.entries(ctx.links.venues)) add(venue, link);
   return { add, link: venue => links.get(venue), links: () => [...links.values()] };
 }

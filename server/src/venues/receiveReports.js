@@ -1,8 +1,12 @@
 import { acquisitionRows, historyRows, holdingRows } from '../books/holdings.js';
 import { id } from '../http/schemas.js';
 import { ORDER_HEAD, orderCommand } from '../orders/bookedOrder.js';
-import { applyReport, isOrderReport } from './applyReport.js';
+import { applyReport, isExecution, isOrderReport } from './applyReport.js';
 import { lotOf } from './bookFills.js';
+import { misfitRows } from './parkedReports.js';
+import { lookUpFacts } from './reportFacts.js';
+
+export const REPORTED_HEAD = `${ORDER_HEAD}, created_at, ended_at, parked_reports`;
 
 const LONGEST_TEXT = 300;
 
@@ -15,14 +19,26 @@ const storable = report =>
     ]),
   );
 
-function rowsToBook(head, report, hasHistory) {
-  const { id: orderId, account_id: accountId, user_id, symbol, side } = head;
-  const fills = { from: 'fills', by: { order_id: orderId } };
-  const openSales = { from: 'orders', by: { symbol, user_id, side: 'sell' }, where: 'ended_at IS NULL' };
-  if (hasHistory) return [fills, openSales, ...historyRows(accountId, symbol)];
-  if (report.kind !== 'fill') return [fills];
-  if (side === 'sell') return [fills, openSales, ...holdingRows(accountId, symbol)];
-  return [fills, ...acquisitionRows(accountId, symbol, lotOf(orderId, report.at))];
+const fillRows = head => ({ from: 'fills', by: { order_id: head.id } });
+const openSales = ({ symbol, user_id }) => ({
+  from: 'orders',
+  by: { symbol, user_id, side: 'sell' },
+  where: 'ended_at IS NULL',
+});
+
+/** Rows that serve for any report, a bust or a parked one included. */
+export const rowsToRestate = head => [
+  fillRows(head),
+  openSales(head),
+  ...historyRows(head.account_id, head.symbol),
+  ...misfitRows(head.id),
+];
+
+function rowsToBook(head, report) {
+  const { account_id: accountId, symbol } = head;
+  if (report.kind !== 'fill') return [fillRows(head)];
+  if (head.side === 'sell') return [fillRows(head), openSales(head), ...holdingRows(accountId, symbol)];
+  return [fillRows(head), ...acquisitionRows(accountId, symbol, lotOf(head.id, report.at))];
 }
 
 function describeStray(venue, report, head) {
@@ -50,24 +66,28 @@ export async function receiveReports(ctx, venue, received, alongside) {
   const reports = received.map(report => ({ ...storable(report), at: report.at ?? ctx.clock.now() }));
   const ids = reports.map(report => report.order_id).filter(orderId => id.safeParse(orderId).success);
   const rows = await ctx.db.query(
-    `SELECT ${ORDER_HEAD}, ended_at, parked_reports FROM orders WHERE id = ANY($1::uuid[]) AND venue = $2 AND sent_at IS NOT NULL`,
+    `SELECT ${REPORTED_HEAD} FROM orders WHERE id = ANY($1::uuid[]) AND venue = $2 AND sent_at IS NOT NULL`,
     [ids, venue],
   );
   const heads = new Map(rows.map(head => [head.id, head]));
-  const amended = new Set(
-    reports.filter(({ kind }) => kind === 'bust' || kind === 'correction').map(report => report.order_id),
-  );
+  const loadedFor = new Map();
+  for (const head of rows) {
+    const executions = reports.filter(report => report.order_id === head.id && isExecution(report));
+    loadedFor.set(head.id, {
+      hasHistory: head.parked_reports !== null || executions.some(({ kind }) => kind !== 'fill'),
+      factsOf: await lookUpFacts(ctx, head, [...(head.parked_reports ?? []), ...executions]),
+    });
+  }
 
   const commands = [];
   const strays = [];
   for (const report of reports) {
     const head = heads.get(report.order_id);
     if (head && isOrderReport(report)) {
-      const hasHistory = amended.has(head.id) || head.parked_reports !== null;
-      const splits = head.ended_at ? await ctx.corporateActions.splitsSince(head.symbol, head.ended_at) : [];
-      const load = rowsToBook(head, report, hasHistory);
+      const loaded = loadedFor.get(head.id);
+      const load = loaded.hasHistory ? rowsToRestate(head) : rowsToBook(head, report);
       commands.push(
-        orderCommand(ctx, head, order => applyReport(order, report, { splits, hasHistory }), {
+        orderCommand(ctx, head, order => applyReport(order, report, loaded), {
           load,
           mayOverdraw: true,
         }),

@@ -62,15 +62,15 @@ const askAboutEach = (ctx, link, heads) =>
     heads.map(head => orderCommand(ctx, head, order => askAbout(order, link))),
   );
 
-/** After each logon, checks every open order with the venue. */
-export async function reconcile(ctx, venue, link) {
-  const open = await ctx.db.query(
-    `SELECT ${ORDER_HEAD} FROM orders WHERE ended_at IS NULL AND venue = $1 AND sent_at IS NOT NULL`,
-    [venue],
-  );
-  for (let start = 0; start < open.length; start += BATCH)
-    await askAboutEach(ctx, link, open.slice(start, start + BATCH));
-  return open.length;
+export const openAtVenue = (ctx, venue) =>
+  ctx.db.query(`SELECT ${ORDER_HEAD} FROM orders WHERE ended_at IS NULL AND venue = $1 AND sent_at IS NOT NULL`, [
+    venue,
+  ]);
+
+/** Checks a batch of `unchecked` orders with the venue and takes them off the list, so new orders can go in between. */
+export async function reconcile(ctx, link, unchecked) {
+  const asked = await askAboutEach(ctx, link, unchecked.slice(0, BATCH));
+  return unchecked.splice(0, asked).length;
 }
 
 export async function chaseUnanswered(ctx, venue, link, now) {

@@ -1,5 +1,6 @@
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
 import { audit } from '../../../server/src/system/audit.js';
+import { receiveReports } from '../../../server/src/venues/receiveReports.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 
 /** One sandbox for a file of trading stories, audited after each. */
@@ -7,6 +8,13 @@ export function useTradingSandbox() {
   const desk = {
     operate: (name, input) =>
       desk.brolga.ctx.operations.run(name, input, { actor: 'test' }).finally(() => desk.brolga.settle()),
+    /** Books reports as if the US broker had sent them. */
+    report: (order, ...reports) =>
+      receiveReports(
+        desk.brolga.ctx,
+        'us_broker',
+        reports.map(fields => ({ order_id: order.id, at: order.created_at, ...fields })),
+      ),
     exceptionsOf: async ({ id }) =>
       (await desk.brolga.ctx.db.query('SELECT kind FROM exceptions WHERE order_id = $1 ORDER BY seq', [id])).map(
         row => row.kind,

@@ -1,15 +1,9 @@
 import { describe, expect, it } from 'vitest';
-import { receiveReports } from '../../../server/src/venues/receiveReports.js';
 import { kindsOf, useTradingSandbox } from './trading.js';
 
 const desk = useTradingSandbox();
 const pin = (symbol, quote) => desk.brolga.pin(symbol, quote);
-const report = (order, ...reports) =>
-  receiveReports(
-    desk.brolga.ctx,
-    'us_broker',
-    reports.map(fields => ({ order_id: order.id, at: order.created_at, ...fields })),
-  );
+const { report } = desk;
 const atExchange = (order, action, body = {}) =>
   desk.brolga.anonymous.post(`/sandbox/exchange/orders/${order.id}/${action}`, body);
 

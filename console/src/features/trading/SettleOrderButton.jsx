@@ -7,15 +7,17 @@ const forKinds =
   ({ kind }) =>
     kinds.includes(kind);
 
-export function SettleOrderButton({ orderId }) {
+/** `reported` is a report that was not booked. Its ids are filled in, but its terms must come from the statement. */
+export function SettleOrderButton({ orderId, reported }) {
   const { t } = useTranslation('trading');
   const fields = labelled(t, [
-    { name: 'kind', type: 'select', options: optionsIn(t, 'settle.kinds') },
-    { name: 'exec_id', when: forKinds('fill', 'bust', 'correction') },
-    { name: 'ref_exec_id', when: forKinds('bust', 'correction') },
+    { name: 'kind', value: reported?.kind, type: 'select', options: optionsIn(t, 'settle.kinds') },
+    { name: 'exec_id', value: reported?.exec_id, when: forKinds('fill', 'bust', 'correction') },
+    { name: 'ref_exec_id', value: reported?.ref_exec_id, when: forKinds('bust', 'correction') },
     { name: 'qty', type: 'number', when: forKinds('fill', 'correction') },
     { name: 'price', type: 'number', hint: t('hints.venuePrice'), when: forKinds('fill', 'correction') },
     { name: 'at', hint: t('hints.at'), when: forKinds('fill') },
+    { name: 'confirm', type: 'checkbox', label: t('settle.confirmPrice'), when: forKinds('fill', 'correction') },
   ]);
   return (
     <ActionButton

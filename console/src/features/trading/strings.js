@@ -71,6 +71,7 @@ export const strings = {
     title: 'Settle',
     heading: "Settle from the venue's statement",
     message: 'This is booked as if the venue had reported it, and moves the customer’s cash and holdings.',
+    confirmPrice: 'The price is right, even if it is far from the market',
     kinds: {
       fill: 'A fill',
       cancelled: 'The order was cancelled',
