@@ -94,7 +94,7 @@ export function checkPosition(qty, position, { symbol }) {
   throw new Refusal('insufficient_position', `You can sell up to ${formatQty(max(free, 0))}${offered}`);
 }
 
-/** `openOrders` are the user's open orders for the same symbol, in all real accounts. */
+/** `openOrders` are the user's open orders for the same symbol, in all real accounts, each with its `account_name`. */
 export function checkNoSelfTrade(order, openOrders) {
   const couldTrade = other =>
     other.side !== order.side && !isPast(workingLimit(other), order.side, workingLimit(order));
@@ -102,7 +102,7 @@ export function checkNoSelfTrade(order, openOrders) {
   if (other) {
     throw new Refusal(
       'self_trade',
-      `This could trade with your own open ${other.side} order at ${formatPrice(workingLimit(other))}. Cancel that order or change the price.`,
+      `This could trade with your own open ${other.side} order at ${formatPrice(workingLimit(other))} in your ${other.account_name} account. Cancel that order or change the price.`,
     );
   }
 }

@@ -1,6 +1,6 @@
 export const OPEN_STATUSES = ['submitted', 'working', 'partially_filled'];
 export const ORDER_STATUSES = ['draft', ...OPEN_STATUSES, 'filled', 'cancelled', 'rejected'];
-export const ORDER_TABS = { open: OPEN_STATUSES, filled: ['filled'], cancelled: ['cancelled', 'rejected'] };
+export const ORDER_TABS = ['open', 'filled', 'cancelled'];
 
 const NEXT_STATUSES = {
   draft: ['submitted'],

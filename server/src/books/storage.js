@@ -6,7 +6,7 @@ function addTo(groups, name, start, item) {
 }
 
 const selectionsOf = ({ account, key, load = [] }) => [
-  { from: 'accounts', by: { id: account.id } },
+  { from: 'accounts', by: { user_id: account.user_id } },
   { from: 'cash_balances', by: { account_id: account.id } },
   ...(key ? [{ from: 'command_keys', by: { key } }] : []),
   ...load,

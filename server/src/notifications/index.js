@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { jsonPages } from '../db/jsonPages.js';
+import { inAccount } from './inAccount.js';
 import { mailUnshown } from './mailUnshown.js';
 import { defineNotification } from './models.js';
 import { addNotificationRoutes } from './routes.js';
@@ -25,7 +26,12 @@ function setup(ctx) {
   /** Joins an open transaction. A notification whose `key` its user already has is dropped. */
   async function sendAll(notifications) {
     const now = ctx.clock.now();
-    const rows = notifications.map(notification => toRow(notification, now));
+    const ids = notifications.map(notification => notification.account_id).filter(Boolean);
+    const accounts = ids.length > 0 ? await ctx.db.models.Account.findAll({ where: { id: ids }, raw: true }) : [];
+    const byId = new Map(accounts.map(account => [account.id, account]));
+    const rows = notifications.map(each =>
+      toRow(each.account_id ? inAccount(byId.get(each.account_id), each) : each, now),
+    );
     for (const row of await ctx.db.insertRows('notifications', rows, 'ON CONFLICT DO NOTHING RETURNING *')) {
       const payload = notificationSchema.parse(row);
       ctx.bus.publish('user_event', { user_id: row.user_id, event: 'notification', payload });
@@ -38,8 +44,7 @@ function setup(ctx) {
 
     /** Inside the books, where the command's own key guards against repeats. */
     write(book, notification) {
-      const about = { user_id: book.account.user_id, account_id: book.accountId };
-      const row = book.insert('notifications', toRow({ ...notification, ...about }, book.now));
+      const row = book.insert('notifications', toRow(inAccount(book.account, notification), book.now));
       book.emit('notification', notificationSchema.parse(row));
     },
 

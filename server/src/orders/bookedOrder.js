@@ -1,3 +1,4 @@
+import { accountName } from '#core/accounts';
 import { ratesAt } from '#core/fees/rates';
 import { dec, max } from '#core/money';
 import { tradeOf } from '#core/orders/pricing';
@@ -70,7 +71,8 @@ export class BookedOrder {
   }
 
   notify(kind, headline, body, options) {
-    const title = `${this.row.venue === 'paper' ? 'PAPER: ' : ''}${headline}: ${describeOrder(this.row, this.instrument)}`;
+    const named = this.row.venue === 'paper' ? '' : ` · ${accountName(this.book.account)}`;
+    const title = `${headline}: ${describeOrder(this.row, this.instrument)}${named}`;
     this.ctx.notifications.write(this.book, { kind, title, body, link: `/orders/${this.id}`, ...options });
   }
 

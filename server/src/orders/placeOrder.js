@@ -1,7 +1,8 @@
+import { accountName } from '#core/accounts';
 import { formatSydneyTime, MINUTE_MS } from '#core/calendar/dates';
 import { ratesAt } from '#core/fees/rates';
-import { formatMoney, formatQty } from '#core/format';
 import { dec, max, min } from '#core/money';
+import { describeHold } from '#core/orders/progress';
 import { reviewOrder } from '#core/orders/review';
 import { isOpen } from '#core/orders/states';
 import { found, Refusal } from '#core/refusal';
@@ -42,7 +43,10 @@ export const ticketRows = (account, request) => [
 export const ownLiveOrders = (book, symbol) =>
   book.account.type === 'paper'
     ? []
-    : book.find('orders', { symbol, is_deferred: false }).filter(order => isOpen(order) && order.venue !== 'paper');
+    : book
+        .find('orders', { symbol, is_deferred: false })
+        .filter(order => isOpen(order) && order.venue !== 'paper')
+        .map(order => ({ ...order, account_name: accountName(book.get('accounts', { id: order.account_id })) }));
 
 function findOriginal(book, request) {
   if (!request.replaces_id) return undefined;
@@ -127,10 +131,7 @@ export function placeReviewed(ctx, book, { warnings, original_filled_qty, ...ter
   const order = new BookedOrder(ctx, book, id);
   order.holdExactly(original ? max(order.need.minus(original.row.held), 0) : order.need);
 
-  const held =
-    terms.side === 'buy'
-      ? `${formatMoney(terms.max_total, terms.pay_currency)} held, the most it can cost.`
-      : `${formatQty(terms.qty)} set aside to sell.`;
+  const held = original ? 'It takes over the hold of the original order, once that is cancelled.' : describeHold(terms);
   order.addEvent('approved', `${terms.placed_by ?? PLACED_BY[terms.source]} ${held}`);
   if (terms.release_at > book.now)
     order.addEvent('queued', `Queued until ${formatSydneyTime(terms.release_at)}, when the market opens.`);

@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { approvalSubject } from '#core/approvalSubject';
 import { ORDER_TABS } from '#core/orders/states';
 import { found } from '#core/refusal';
@@ -6,13 +7,15 @@ import { listOf, pageQuery } from '../http/paging.js';
 import { idParams, symbol, z } from '../http/schemas.js';
 import { readSeqPage } from '../http/seqPage.js';
 import { createDraft, draftAsOrder, submitDraft, withdrawDraft } from './drafts.js';
+import { tooLateTo } from './endOrder.js';
 import { presentOrder } from './presentOrder.js';
 import { orderDetailSchema, orderRequestSchema, orderSchema } from './schemas.js';
+import { acknowledgedSchema } from './warningGuard.js';
 
 const TAB_FILTERS = {
   open: { ended_at: null },
-  filled: { status: ORDER_TABS.filled },
-  cancelled: { status: ORDER_TABS.cancelled },
+  filled: { ended_at: { [Op.ne]: null }, filled_qty: { [Op.gt]: 0 } },
+  cancelled: { status: ['cancelled', 'rejected'] },
 };
 
 const UNPLACED_DRAFT = `
@@ -35,7 +38,11 @@ export function addOrderRoutes(ctx) {
         (await findOwn(Order, user, id)) ?? draftAsOrder(ctx, found(await findOwn(OrderDraft, user, id), 'Order'));
       return {
         ...presentOrder(ctx, order),
-        fills: await Fill.findAll({ where: { order_id: id, is_busted: false }, order: ['number'], raw: true }),
+        fills: await Fill.findAll({
+          where: { order_id: id, is_busted: false, qty: { [Op.gt]: 0 } },
+          order: ['number'],
+          raw: true,
+        }),
         events: await OrderEvent.findAll({ where: { order_id: id }, order: ['id'], raw: true }),
       };
     });
@@ -69,7 +76,7 @@ export function addOrderRoutes(ctx) {
       path: '/orders/:id/submit',
       summary: 'Place an approved draft. Repeating it gives the same order.',
       params: idParams,
-      body: z.object({ approval: approvalSchema, acknowledged: z.array(z.string().max(50)).max(50).default([]) }),
+      body: z.object({ approval: approvalSchema, acknowledged: acknowledgedSchema }),
       response: orderSchema,
     },
     async ({ user, session, params: { id }, body: { approval, acknowledged } }) => {
@@ -93,7 +100,8 @@ export function addOrderRoutes(ctx) {
       const order = await findOwn(Order, user, id);
       if (order) await ctx.orders.cancel([order], 'user');
       else await withdrawDraft(ctx, found(await findOwn(OrderDraft, user, id), 'Order'));
-      return readDetail(user, id);
+      const detail = await readDetail(user, id);
+      return detail.status === 'filled' ? { ...detail, status_note: tooLateTo('cancel') } : detail;
     },
   );
 
@@ -115,7 +123,10 @@ export function addOrderRoutes(ctx) {
       summary: "An account's orders, newest first",
       params: idParams,
       query: pageQuery.extend({
-        tab: z.enum([...Object.keys(TAB_FILTERS), 'all']).default('all'),
+        tab: z
+          .enum([...ORDER_TABS, 'all'])
+          .default('all')
+          .describe('An order that was cancelled after it traded in part is both filled and cancelled'),
         symbol: symbol.optional(),
       }),
       response: listOf(orderSchema),

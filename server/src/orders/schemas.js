@@ -61,6 +61,7 @@ export const orderSchema = z
     is_paper: z.boolean(),
     replaces_id: id.nullable(),
     replaced_by_id: id.nullable(),
+    awaits_original: z.boolean().describe('It has not taken over from the order that it replaces, nor its hold'),
     created_at: timestamp,
     draft_expires_at: timestamp.nullable().default(null),
     release_at: timestamp,

@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../shared';
 import { space } from '../../theme';
+import { useCurrentAccount } from '../accounts/queries';
 import { openNotification } from './delivery';
 import { NotificationHint } from './NotificationHint';
 import { markRead, useNotifications } from './queries';
@@ -33,6 +34,7 @@ const iconOf = kind => ICONS.find(([pattern]) => pattern.test(kind))?.[1] ?? 'in
 function NotificationRow({ notification }) {
   const { t } = useTranslation('notifications');
   const { kind, title, body, link, created_at, read_at } = notification;
+  const account = useCurrentAccount().accounts.find(({ id }) => id === notification.account_id);
   return (
     <ListRow
       icon={iconOf(kind)}
@@ -42,7 +44,9 @@ function NotificationRow({ notification }) {
         <Stack gap={2}>
           <Text variant="label">{body}</Text>
           <Text variant="caption" tone="muted">
-            {formatMoment(created_at)}
+            {[formatMoment(created_at), account && !title.includes(account.name) && account.name]
+              .filter(Boolean)
+              .join(' · ')}
           </Text>
         </Stack>
       }

@@ -22,8 +22,11 @@ export function CancelButton({ order, size = 'small', grow }) {
       confirmTitle: t('action'),
       cancelTitle: t('keep'),
     };
-    if (await confirm({ ...question, destructive: true }))
-      await cancel.mutateAsync().catch(error => showToast(error.message));
+    if (!(await confirm({ ...question, destructive: true }))) return;
+    await cancel.mutateAsync().then(
+      ({ status }) => status === 'filled' && showToast(t('tooLate', named)),
+      error => showToast(error.message),
+    );
   }
 
   const wording = size === 'small' ? { title: t('short'), label: t('named', named) } : { title: t('action') };

@@ -13,11 +13,11 @@ const skeleton = <ListSkeleton rows={3} avatar={false} />;
 
 function useOrderTabs(account, initialTab) {
   const { t } = useTranslation('orders');
-  const [tab, setTab] = useState(Object.keys(ORDER_TABS).includes(initialTab) ? initialTab : 'open');
+  const [tab, setTab] = useState(ORDER_TABS.includes(initialTab) ? initialTab : 'open');
   const open = useOrders(account.id, 'open').data;
   const openLabel =
     open?.items.length > 0 && t('openCount', { total: `${open.items.length}${open.next_cursor ? '+' : ''}` });
-  const options = Object.keys(ORDER_TABS).map(value => ({
+  const options = ORDER_TABS.map(value => ({
     value,
     label: (value === 'open' && openLabel) || t(`tabs.${value}`),
   }));

@@ -1,14 +1,16 @@
 import { formatMoney } from '@brolga/core/format';
+import { dec } from '@brolga/core/money';
 import { isOpen } from '@brolga/core/orders/states';
 import { useTranslation } from 'react-i18next';
 import { Divider, Panel, Stat, StatRow, Text, ValueRow } from '../../shared';
 import { hasTraded, paidText } from './figures';
 
-/** Where a buy's maximum has gone: it always equals held plus spent plus released. */
+/** Where a buy's maximum has gone: held, spent or released, unless the order that it replaces still holds it. */
 export function OrderCash({ order }) {
   const { t } = useTranslation('orders', { keyPrefix: 'status' });
   if (order.side !== 'buy' || order.events.length === 0) return null;
   const money = amount => formatMoney(amount, order.pay_currency);
+  const whileOpen = order.awaits_original ? 'heldByOriginal' : 'maximumOpen';
   return (
     <Panel title={t('cash')}>
       <StatRow>
@@ -17,7 +19,7 @@ export function OrderCash({ order }) {
         ))}
       </StatRow>
       <Text variant="small" tone="muted">
-        {t(isOpen(order) ? 'maximumOpen' : 'maximum', { amount: money(order.max_total) })}
+        {t(isOpen(order) ? whileOpen : 'maximum', { amount: money(order.max_total) })}
       </Text>
     </Panel>
   );
@@ -27,6 +29,9 @@ export function OrderCharges({ order }) {
   const { t } = useTranslation('orders', { keyPrefix: 'status' });
   if (!hasTraded(order)) return null;
   const money = amount => formatMoney(amount, order.currency);
+  const paid = amount => formatMoney(amount, order.pay_currency);
+  const isCovered = Number(order.covered) > 0;
+  const beforeConversion = order.pay_currency !== order.currency && money(order.total);
   return (
     <Panel title={t(isOpen(order) ? 'charges' : 'chargesEnded')}>
       <ValueRow
@@ -37,12 +42,20 @@ export function OrderCharges({ order }) {
       <ValueRow label={t('brokerage')} value={money(order.brokerage)} />
       <ValueRow label={t('fxFee')} value={money(order.fx_fee)} />
       <ValueRow label={t('regulatory')} value={money(order.fees)} />
+      {isCovered && beforeConversion && (
+        <ValueRow
+          label={t('converted', { currency: order.pay_currency })}
+          value={paid(dec(order.pay_total).plus(order.covered))}
+          valueHint={beforeConversion}
+        />
+      )}
+      {isCovered && <ValueRow label={t('covered')} hint={t('coveredHint')} value={paid(dec(order.covered).neg())} />}
       <Divider />
       <ValueRow
         strong
         label={t(`total.${order.side}`)}
         value={paidText(order)}
-        valueHint={order.pay_currency !== order.currency && money(order.total)}
+        valueHint={!isCovered && beforeConversion}
       />
     </Panel>
   );

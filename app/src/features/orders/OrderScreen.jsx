@@ -1,6 +1,7 @@
 import { formatAveragePrice } from '@brolga/core/format';
 import { describeOrder } from '@brolga/core/orders/progress';
 import { isOpen } from '@brolga/core/orders/states';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
 import { openPath, Slot } from '../../navigation';
@@ -20,6 +21,7 @@ import {
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
 import { PaperBadge } from '../accounts/AccountBadge';
+import { useCurrentAccount } from '../accounts/queries';
 import { shown } from '../instrument/figures';
 import { InstrumentRow } from '../instrument/InstrumentRow';
 import { tradePath } from '../instrument/paths';
@@ -88,6 +90,9 @@ function Actions({ order }) {
 
 function OrderStatus({ order }) {
   const isDesktop = useIsDesktop();
+  const { select } = useCurrentAccount();
+  // Whatever is opened from here, such as the instrument and its ticket, is of the order's own account.
+  useEffect(() => void select(order.account_id), [select, order.account_id]);
   const Columns = isDesktop ? Row : Stack;
   return (
     <Columns gap={isDesktop ? space.xxl : space.xl} align={isDesktop ? 'flex-start' : 'stretch'}>

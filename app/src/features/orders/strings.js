@@ -51,6 +51,7 @@ export const strings = {
     title: 'Cancel this order?',
     message: '{{order}}. Anything that trades before the cancel is confirmed still stands.',
     keep: 'Keep order',
+    tooLate: 'Too late to cancel: {{order}} had already filled.',
   },
   status: {
     title: 'Order status',
@@ -61,6 +62,10 @@ export const strings = {
     released: 'Released',
     maximum: 'The most it could cost was {{amount}}.',
     maximumOpen: 'It can never cost more than {{amount}}.',
+    heldByOriginal: 'It can never cost more than {{amount}}. What the original order holds passes to it.',
+    converted: 'Total in {{currency}}',
+    covered: 'Covered by us',
+    coveredHint: 'To keep to your maximum',
     charges: 'Charged so far',
     chargesEnded: 'Costs',
     cost: { buy: 'Cost', sell: 'Proceeds' },

@@ -1,0 +1,22 @@
+const PAPER = 'PAPER: ';
+
+function titleIn({ type, entity_name: name }, title) {
+  if (type === 'paper') return title.startsWith(PAPER) ? title : PAPER + title;
+  return name && !title.includes(name) ? `${title} · ${name}` : title;
+}
+
+function linkIn(account, link) {
+  const [path, query] = link.split('?');
+  const params = new URLSearchParams(query);
+  params.set('account', account.id);
+  return `${path}?${params}`;
+}
+
+/** A notice of a fund's, trust's, company's or paper account never reads as the user's own, and its link opens that account. */
+export const inAccount = (account, { title, link, ...notice }) => ({
+  ...notice,
+  user_id: account.user_id,
+  account_id: account.id,
+  title: titleIn(account, title),
+  link: link && linkIn(account, link),
+});
