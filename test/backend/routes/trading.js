@@ -58,6 +58,8 @@ function draft(state, body) {
     status: 'draft',
     status_note: 'Not placed.',
     filled_qty: '0',
+    covered: '0.00',
+    awaits_original: false,
     max_total: estimate.max_total.toFixed(2),
     cash: fields(['held', 'spent', 'released', 'received'], () => '0.00'),
     estimate: { ...estimate, ...fields([...CHARGES, 'max_total'], name => estimate[name].toFixed(2)) },
