@@ -28,6 +28,7 @@ Object.values(features).forEach(feature => feature.start?.());
 function Screens() {
   const { colors } = useTheme();
   const status = useSelector(state => state.session.status);
+  const isLocked = useSelector(state => state.session.isLocked);
   const { simulation_url, sentry_dsn } = useServerInfo();
 
   useEffect(() => startCrashReports(sentry_dsn), [sentry_dsn]);
@@ -35,7 +36,13 @@ function Screens() {
   return (
     <GestureHandlerRootView style={{ flex: 1, backgroundColor: colors.page }}>
       <SystemBars />
-      <KitProvider key={status} isOffline={useIsOffline()} serverUrl={serverUrl} simulationUrl={simulation_url}>
+      <KitProvider
+        key={status}
+        isOffline={useIsOffline()}
+        isLocked={isLocked}
+        serverUrl={serverUrl}
+        simulationUrl={simulation_url}
+      >
         <ErrorBoundary>
           <LockGate>
             <AppNavigation isSignedIn={status === 'signedIn'} />

@@ -17,7 +17,8 @@ test('Sentry is off without a DSN, and with one gets the account id but nothing 
   expect(Sentry.captureException.mock.calls).toEqual([[crash]]);
   expect(Sentry.setTag.mock.calls).toEqual(['first', 'chosen'].map(id => ['account_id', id]));
 
-  const [[{ beforeSend }]] = Sentry.init.mock.calls;
+  const [[{ beforeSend, enableNative }]] = Sentry.init.mock.calls;
+  expect(enableNative).toBe(false);
   const sent = beforeSend({
     user: { email: 'mia@example.com' },
     request: { url: '/markets?q=mia' },

@@ -1,14 +1,13 @@
 import { button, happen, launchSignedIn, pass, press, screen, setAppState, type } from './support/app';
 import { draftSchema } from '@brolga/core/onboarding/draft';
 import { randomUUID } from 'node:crypto';
-import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
-import { request, RESULTS } from 'react-native-permissions';
 import { api } from '../../app/src/services/api';
-
-jest.mock('react-native-image-picker', () => ({ launchCamera: jest.fn(), launchImageLibrary: jest.fn() }));
+import { runAs, SYSTEMS } from './support/phone';
+import { files } from './support/phoneFiles';
 
 const ID = randomUUID();
 const PATH = `/applications/${ID}`;
+const UPLOADED = { id: ID, name: 'photo.jpg', content_type: 'image/jpeg', size: 900_000 };
 const ALL_BUT_THE_PHOTO = {
   legal_name: 'Jo Citizen',
   dob: '1990-01-31',
@@ -20,10 +19,6 @@ const ALL_BUT_THE_PHOTO = {
 const { get } = api;
 const [reads, saves, uploads] = ['get', 'put', 'post'].map(verb => jest.spyOn(api, verb));
 const lastSaved = () => saves.mock.lastCall[1].details;
-const libraryHas = fileSize =>
-  launchImageLibrary.mockResolvedValue({
-    assets: [{ uri: 'file:///photo.jpg', fileName: 'photo.jpg', type: 'image/jpeg', fileSize }],
-  });
 
 async function openIdentityForm(details) {
   const application = {
@@ -36,30 +31,72 @@ async function openIdentityForm(details) {
   };
   reads.mockImplementation(async (path, options) => (path === PATH ? application : get(path, options)));
   saves.mockReset().mockResolvedValue(application);
-  uploads.mockReset().mockResolvedValue({ id: ID, name: 'photo.jpg', content_type: 'image/jpeg', size: 900_000 });
+  uploads.mockReset().mockResolvedValue(UPLOADED);
   await launchSignedIn(PATH);
 }
 
-test('with the camera denied, the photo library is offered, and its photo is converted and uploaded', async () => {
-  await openIdentityForm(ALL_BUT_THE_PHOTO);
-  request.mockResolvedValueOnce(RESULTS.BLOCKED);
-  await press('Take a photo');
-  expect(screen.getByText('You can upload a photo from your library instead.')).toBeVisible();
-  expect(launchCamera).not.toHaveBeenCalled();
+const uploaded = () => uploads.mock.calls.map(([, form]) => form.getAll('file')[0]);
+const wrongFormat = () => screen.getByText(/^That file is not a JPEG, PNG or PDF/);
 
-  libraryHas(21 * 1024 ** 2);
-  await press('Choose from photo library');
-  expect(screen.getByText('That file is 21 MB. The limit is 20 MB.')).toBeVisible();
-  expect(uploads).not.toHaveBeenCalled();
+describe.each(SYSTEMS)('on %s', (system, version) => {
+  runAs(system, version);
+  beforeEach(() => openIdentityForm(ALL_BUT_THE_PHOTO));
 
-  libraryHas(900_000);
-  await press('Choose from photo library');
-  await pass(1000);
-  expect(launchImageLibrary).toHaveBeenLastCalledWith(
-    expect.objectContaining({ assetRepresentationMode: 'compatible' }),
-  );
-  expect(screen.getByText('photo.jpg')).toBeVisible();
-  expect(lastSaved()).toMatchObject({ ...ALL_BUT_THE_PHOTO, document: ID });
+  test('a photo from the camera leaves the phone, whether or not its upload gets through', async () => {
+    await press('Take a photo');
+    expect(uploads).not.toHaveBeenCalled();
+
+    files.chosen = { format: 'jpeg' };
+    uploads.mockRejectedValueOnce(new Error('No connection'));
+    await press('Take a photo');
+    expect(screen.getByText('No connection')).toBeVisible();
+    expect([...files.cache]).toEqual([]);
+
+    uploads.mockImplementationOnce(async () => {
+      expect([...files.cache]).toContain(uploaded()[1].uri.replace('file://', ''));
+      return UPLOADED;
+    });
+    await press('Take a photo');
+    expect(screen.getByText('photo.jpg')).toBeVisible();
+    expect([...files.cache]).toEqual([]);
+  });
+
+  test('without the camera, the photo library is offered, and its HEIC photo is uploaded as JPEG', async () => {
+    files.camera = system === 'ios' ? 'refused' : 'missing';
+    await press('Take a photo');
+    expect(
+      screen.getByText(system === 'ios' ? /not allowed to use the camera/ : /camera is not available/),
+    ).toBeVisible();
+    expect(screen.getByText('You can upload a photo from your library instead.')).toBeVisible();
+
+    files.chosen = { format: 'jpeg', size: 21 * 1024 ** 2 };
+    await press('Choose from photo library');
+    expect(screen.getByText('That file is 21 MB. The limit is 20 MB.')).toBeVisible();
+    files.chosen = { format: 'heic', isUndecodable: true };
+    await press('Choose from photo library');
+    expect(wrongFormat()).toBeVisible();
+    expect(uploads).not.toHaveBeenCalled();
+
+    files.chosen = { format: 'heic' };
+    await press('Choose from photo library');
+    await pass(1000);
+    expect(uploaded()).toMatchObject([{ name: 'photo.jpg', type: 'image/jpeg' }]);
+    expect(screen.getByText('photo.jpg')).toBeVisible();
+    expect(lastSaved()).toMatchObject({ ...ALL_BUT_THE_PHOTO, document: ID });
+    expect([...files.cache]).toEqual([]);
+  });
+
+  test('a HEIC file is never uploaded, and a PDF is, leaving no copy', async () => {
+    files.chosen = { format: 'heic' };
+    await press('Choose a file');
+    expect(uploads).not.toHaveBeenCalled();
+
+    files.chosen = { format: 'pdf' };
+    await press('Choose a file');
+    expect(uploaded()).toMatchObject([{ name: 'my passport.pdf', type: 'application/pdf' }]);
+    expect([...files.cache]).toEqual([]);
+    expect(files.deleted.filter(path => !path.startsWith('/cache/'))).toEqual([]);
+  });
 });
 
 test('a save that fails is shown, keeps what was typed, and is tried again on leaving the app', async () => {

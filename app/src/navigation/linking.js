@@ -1,3 +1,4 @@
+import { launchLink } from '../services/device/launchLink';
 import { store } from '../store';
 import { openLater } from './navigate';
 import { pathConfig, stateFor } from './paths';
@@ -17,6 +18,7 @@ function guestState(path) {
 /** Ties screens to the browser's address bar, and to brolga:// links on a phone. */
 export const linkingFor = isSignedIn => ({
   prefixes: ['brolga://'],
+  getInitialURL: launchLink,
   config: pathConfig(isSignedIn),
   getStateFromPath: isSignedIn ? memberState : guestState,
 });

@@ -1,7 +1,7 @@
 // First, so that axios has its adapter before the app makes its client.
 import { network } from './network';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { AppState, Linking } from 'react-native';
+import { AccessibilityInfo, AppState, Linking, Platform } from 'react-native';
 import { App } from '../../../app/src/App';
 import { openPath } from '../../../app/src/navigation';
 import { queryClient } from '../../../app/src/services/cache/queryClient';
@@ -12,6 +12,7 @@ import { quoteBoard } from '../../../app/src/services/socket/quoteBoard';
 import { createBackend } from '../../backend/backend';
 import { NOW } from '../../backend/fixtures';
 import { listen, phone, resetPhone } from './phone';
+import { resetFiles } from './phoneFiles';
 
 export { phone, screen };
 
@@ -28,7 +29,7 @@ export async function happen(event) {
 }
 
 export async function launch(path = '/') {
-  Linking.getInitialURL.mockResolvedValue(`brolga:/${path}`);
+  phone.launchLink = `brolga:/${path}`;
   render(<App />);
   await happen(() => {});
   await happen(() => {});
@@ -65,10 +66,26 @@ export const setAppState = state =>
     phone.events.emit('change', state);
   });
 
+/** Leaves the app for long enough that it locks, and comes back without unlocking it. */
+export async function lock() {
+  phone.face = 'cancels';
+  await setAppState('background');
+  jest.setSystemTime(Date.now() + 120_000);
+  await setAppState('active');
+}
+
+export function unlock() {
+  phone.face = 'matches';
+  return press('Unlock');
+}
+
 beforeEach(() => {
   jest.setSystemTime(new Date(NOW));
   backend = network.backend = createBackend();
   resetPhone();
+  resetFiles();
+  Linking.getInitialURL.mockImplementation(async () => (Platform.OS === 'android' ? phone.launchLink : null));
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockImplementation(words => phone.spoken.push(words));
   AppState.currentState = 'active';
   AppState.addEventListener.mockImplementation((event, listener) => ({ remove: listen(event, listener) }));
 });

@@ -12,15 +12,22 @@ jest.mock('@notifee/react-native', () => ({
 jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest'));
 jest.mock('@react-native-clipboard/clipboard', () => require('@react-native-clipboard/clipboard/jest/clipboard-mock'));
 jest.mock('react-native-device-info', () => require('react-native-device-info/jest/react-native-device-info-mock'));
-jest.mock('react-native-permissions', () => require('react-native-permissions/mock'));
+jest.mock('react-native-permissions', () => ({
+  ...require('react-native-permissions/mock'),
+  request: require('./phoneFiles').askForCamera,
+}));
+jest.mock('react-native-image-picker', () => require('./phoneFiles').imagePicker);
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default);
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
-jest.mock('react-native-blob-util', () => ({}));
-jest.mock('@react-native-documents/picker', () => ({}));
+jest.mock('react-native-blob-util', () => require('./phoneFiles').blobUtil);
+jest.mock('@react-native-documents/picker', () => require('./phoneFiles').documentPicker);
 jest.mock('@sentry/react-native', () => ({ init: jest.fn(), setTag: jest.fn(), captureException: jest.fn() }));
 jest.mock('socket.io-client', () => ({
   io: (_, options) => require('./network').network.backend.stream.connect(options),
 }));
+
+// A phone's forms hold a file by its address.
+globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 
 // Hermes lacks these, so code that needs them must fail here too.
 delete Intl.PluralRules;
@@ -30,7 +37,9 @@ delete Intl.DisplayNames;
 delete Intl.NumberFormat.prototype.formatToParts;
 
 // The preset reports a made-up version, which sends React Navigation down a deprecated path.
-const { Platform, ReactNativeVersion } = require('react-native');
+const { NativeModules, Platform, ReactNativeVersion } = require('react-native');
 jest
   .spyOn(Platform, 'constants', 'get')
   .mockReturnValue({ ...Platform.constants, reactNativeVersion: ReactNativeVersion });
+
+Object.assign(NativeModules, require('./phone').ownModules);

@@ -1,5 +1,6 @@
 import { generateKeyPairSync, sign } from 'node:crypto';
 import { EventEmitter } from 'node:events';
+import { Platform } from 'react-native';
 
 const keyPair = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
@@ -9,14 +10,31 @@ export const phone = { events: new EventEmitter().setMaxListeners(0) };
 export const resetPhone = () =>
   Object.assign(phone, {
     hasBiometrics: false,
+    hasPasscode: false,
+    enrolledFaces: ['owner'],
     face: 'matches',
     hasKey: false,
     keychain: null,
     isConnected: true,
     allowsNotifications: true,
+    notificationPrompts: 0,
     notifications: [],
     toasts: [],
+    spoken: [],
+    launchLink: null,
   });
+
+/** Has the tests around it take this system's branches: `ios` and its version, or `android` and its API level. */
+export function runAs(OS, Version) {
+  const original = Object.getOwnPropertyDescriptors(Platform);
+  beforeEach(() => void Object.defineProperties(Platform, { OS: { value: OS }, Version: { value: Version } }));
+  afterEach(() => void Object.defineProperties(Platform, original));
+}
+
+export const SYSTEMS = [
+  ['ios', '27.0'],
+  ['android', 36],
+];
 
 export function listen(event, listener) {
   phone.events.on(event, listener);
@@ -29,14 +47,29 @@ async function prompt(result) {
 }
 
 export class Biometrics {
-  isSensorAvailable = async () => ({ available: phone.hasBiometrics, biometryType: 'FaceID' });
+  constructor({ allowDeviceCredentials } = {}) {
+    this.allowsPasscode = allowDeviceCredentials;
+  }
+
   biometricKeysExist = async () => ({ keysExist: phone.hasKey });
   simplePrompt = () => prompt();
-  createSignature = ({ payload }) =>
-    prompt({ signature: sign('sha256', Buffer.from(payload), keyPair.privateKey).toString('base64') });
+
+  async isSensorAvailable() {
+    const countsPasscode = this.allowsPasscode && (Platform.OS === 'ios' || Platform.Version >= 30);
+    return {
+      available: phone.hasBiometrics || Boolean(countsPasscode && phone.hasPasscode),
+      biometryType: Platform.OS === 'ios' ? 'FaceID' : 'Biometrics',
+    };
+  }
+
+  async createSignature({ payload }) {
+    const isInvalidated = Platform.OS === 'android' && phone.keyFaces !== phone.enrolledFaces.join();
+    if (isInvalidated) throw new Error('Key permanently invalidated');
+    return prompt({ signature: sign('sha256', Buffer.from(payload), keyPair.privateKey).toString('base64') });
+  }
 
   async createKeys() {
-    phone.hasKey = true;
+    Object.assign(phone, { hasKey: true, keyFaces: phone.enrolledFaces.join() });
     return { publicKey: keyPair.publicKey.export({ format: 'der', type: 'spki' }).toString('base64') };
   }
 
@@ -44,6 +77,15 @@ export class Biometrics {
     phone.hasKey = false;
   }
 }
+
+/** The modules in app/ios and app/android. */
+export const ownModules = {
+  BrolgaDevice: { launchLink: async () => phone.launchLink, biometricState: async () => phone.enrolledFaces.join() },
+  ScreenLock: {
+    isSet: async () => phone.hasPasscode || phone.hasBiometrics,
+    confirm: async () => phone.face === 'matches',
+  },
+};
 
 export const keychain = {
   ACCESSIBLE: {},
@@ -64,7 +106,10 @@ const notificationSettings = async () => ({ authorizationStatus: phone.allowsNot
 
 export const notifee = {
   getNotificationSettings: notificationSettings,
-  requestPermission: notificationSettings,
+  requestPermission() {
+    phone.notificationPrompts++;
+    return notificationSettings();
+  },
   createChannel: async ({ id }) => id,
   displayNotification: async notification => phone.notifications.push(notification),
   cancelAllNotifications: async () => (phone.notifications = []),

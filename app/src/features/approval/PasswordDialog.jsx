@@ -1,6 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, Dialog, PasswordField, Text } from '../../shared';
+import { Button, Dialog, PasswordField, Text, useKit } from '../../shared';
 
 const CAN_RETYPE = ['approval_failed', 'rate_limited'];
 
@@ -10,18 +10,28 @@ export function PasswordDialog({ title, message, confirmTitle, submit, resolve, 
   const [password, setPassword] = useState('');
   const [error, setError] = useState();
   const [isSending, setIsSending] = useState(false);
+  // Two presses in one frame both see the old state.
+  const hasLeft = useRef(false);
 
   // Once the request has left, closing would report "nothing sent" about something that was.
-  const close = () => !isSending && resolve(null);
+  const close = () => !hasLeft.current && resolve(null);
+
+  // The passcode opens the lock, and must not find a password already typed behind it.
+  const { isLocked } = useKit();
+  useEffect(() => {
+    if (isLocked) close();
+  });
 
   function send() {
-    if (!password || isSending) return;
+    if (!password || hasLeft.current) return;
+    hasLeft.current = true;
     setError(undefined);
     setIsSending(true);
     submit(password).then(resolve, failure => {
       if (!CAN_RETYPE.includes(failure.code)) return reject(failure);
       setError(failure.message);
       setIsSending(false);
+      hasLeft.current = false;
     });
   }
 

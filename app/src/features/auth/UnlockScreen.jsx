@@ -1,5 +1,6 @@
 import { useCallback, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard } from 'react-native';
 import { useDispatch } from 'react-redux';
 import { appLock } from '../../services/device/appLock';
 import { signOut } from '../../services/session';
@@ -20,6 +21,16 @@ export function UnlockScreen() {
   }, [dispatch, t]);
 
   useEffect(() => void unlock(), [unlock]);
+
+  // The keyboard and Android's Back button would otherwise reach the screen that is hidden beneath.
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      BackHandler.exitApp();
+      return true;
+    });
+    return () => subscription.remove();
+  }, []);
 
   return (
     <Screen width="narrow">

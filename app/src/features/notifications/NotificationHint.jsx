@@ -9,18 +9,16 @@ export function NotificationHint({ style }) {
   const permission = usePermission();
   if (!permission || permission === 'granted') return null;
 
-  async function turnOn() {
-    const isStillDenied = (await askToNotify()) === 'denied' && permission === 'denied';
-    if (isStillDenied) notifier.openSettings();
-  }
-
-  const canTurnOn = permission === 'default' || Boolean(notifier.openSettings);
+  const action =
+    permission === 'default'
+      ? { title: t('hint.turnOn'), onPress: askToNotify }
+      : notifier.openSettings && { title: t('hint.openSettings'), onPress: notifier.openSettings };
   return (
     <Banner
       icon="bell-off-outline"
       title={t('hint.title')}
-      message={canTurnOn ? t('hint.message') : `${t('hint.message')} ${t('hint.inBrowser')}`}
-      action={canTurnOn && { title: t('hint.turnOn'), onPress: turnOn }}
+      message={action ? t('hint.message') : `${t('hint.message')} ${t('hint.inBrowser')}`}
+      action={action}
       style={style}
     />
   );

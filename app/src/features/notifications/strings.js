@@ -12,5 +12,6 @@ export const strings = {
     message: 'Alerts still fire and stay listed. Any that you miss are e-mailed to you.',
     inBrowser: 'To turn them on, allow notifications for this site in your browser’s settings.',
     turnOn: 'Turn on notifications',
+    openSettings: 'Turn on in Settings',
   },
 };

@@ -198,6 +198,7 @@ export const strings = {
     uploaded: 'Uploaded · {{size}}',
     remove: 'Remove {{label}}',
     tooLarge: 'That file is {{size}}. The limit is 20 MB.',
+    wrongFormat: 'That file is not a JPEG, PNG or PDF. Choose another, or take a photo.',
     noCamera: {
       permission: 'Brolga is not allowed to use the camera',
       camera_unavailable: 'The camera is not available',

@@ -6,7 +6,7 @@ const choose = attributes =>
     input.oncancel = () => resolve(null);
     input.onchange = () => {
       const [file] = input.files;
-      resolve({ name: file.name, type: file.type, size: file.size, uri: URL.createObjectURL(file), formPart: file });
+      resolve({ size: file.size, preview: URL.createObjectURL(file), formPart: file, discard() {} });
     };
     input.click();
   });

@@ -1,19 +1,34 @@
 import notifee, { AndroidImportance, AndroidStyle, AuthorizationStatus, EventType } from '@notifee/react-native';
 import i18next from 'i18next';
 import { Linking, Platform } from 'react-native';
+import { deviceStorage } from './storage';
 
-// Android answers "denied" until it has been asked.
+const ANDROID_13 = 33;
+const HAS_ASKED = 'hasAskedToNotify';
+
 const permissionFrom = ({ authorizationStatus }) =>
   ({ [AuthorizationStatus.DENIED]: 'denied', [AuthorizationStatus.NOT_DETERMINED]: 'default' })[authorizationStatus] ??
   'granted';
+
+// Android has a prompt from version 13, and answers "denied" both before it and after a refusal.
+const isPromptUnseen = async () =>
+  Platform.OS === 'android' && Platform.Version >= ANDROID_13 && !(await deviceStorage.read(HAS_ASKED));
 
 // On Android, Notifee reads text as HTML, and a notification can quote a name that the user chose.
 const asText = text => (Platform.OS === 'android' ? text.replace(/&/g, '&amp;').replace(/</g, '&lt;') : text);
 
 /** The system's notifications. A permission is `granted`, `denied` or, before it is asked for, `default`. */
 export const notifier = {
-  permission: () => notifee.getNotificationSettings().then(permissionFrom),
-  ask: () => notifee.requestPermission().then(permissionFrom),
+  async permission() {
+    const permission = permissionFrom(await notifee.getNotificationSettings());
+    return permission === 'denied' && (await isPromptUnseen()) ? 'default' : permission;
+  },
+
+  async ask() {
+    await deviceStorage.write(HAS_ASKED, true);
+    return permissionFrom(await notifee.requestPermission());
+  },
+
   openSettings: () => Linking.openSettings(),
   clear: () => notifee.cancelAllNotifications(),
 

@@ -4,6 +4,7 @@ import { Icon } from '../basics/Icon';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { TextLink } from '../buttons/Button';
+import { useAnnouncement } from '../useAnnouncement';
 
 const TONES = {
   gold: { fill: 'goldTint', ink: 'gold', icon: 'information-outline' },
@@ -18,6 +19,7 @@ const TONES = {
 export function Banner({ tone = 'gold', icon, title, message, action, style, children }) {
   const { colors } = useTheme();
   const look = TONES[tone];
+  useAnnouncement(look.role ? [title, message] : []);
   return (
     <Row
       role={look.role}

@@ -1,8 +1,10 @@
 import { makeStyles, radius, sizes, space, typeScale } from '../../theme';
 import { Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 export function FieldError({ children }) {
+  useAnnouncement([children]);
   if (!children) return null;
   return (
     <Text role="alert" variant="small" tone="danger">

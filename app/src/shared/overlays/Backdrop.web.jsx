@@ -3,7 +3,7 @@ import { Modal, StyleSheet, View } from 'react-native';
 import { makeStyles, space } from '../../theme';
 
 /** react-native-modal listens for a phone's Back button, which is an error in a browser. Escape closes this one. */
-export function Backdrop({ label, onClose, children }) {
+export function Backdrop({ label, onClose, onPress, children }) {
   const styles = useStyles();
 
   // The modal itself notes where focus was too late, once a field with autoFocus has taken it.
@@ -13,7 +13,7 @@ export function Backdrop({ label, onClose, children }) {
   return (
     <Modal transparent aria-label={label} onRequestClose={onClose}>
       <View style={styles.centre}>
-        <View onClick={() => onClose()} style={StyleSheet.absoluteFill} />
+        <View onClick={onPress} style={StyleSheet.absoluteFill} />
         {children}
       </View>
     </Modal>

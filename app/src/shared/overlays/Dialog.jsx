@@ -1,23 +1,19 @@
 import { useWindowDimensions, View } from 'react-native';
 import { makeStyles, radius, space } from '../../theme';
 import { Backdrop } from './Backdrop';
-import { OverlayBody } from './OverlayBody';
+import { Overlay } from './Overlay';
 
 const TALL = 680;
 
-export function Dialog({ visible, ...rest }) {
-  return visible ? <OpenDialog {...rest} /> : null;
-}
+export const Dialog = props => <Overlay Frame={DialogFrame} {...props} />;
 
-function OpenDialog({ width = 440, ...body }) {
+function DialogFrame({ title, width = 440, tall, closesOnBackdrop, onClose, children }) {
   const styles = useStyles();
   const viewport = useWindowDimensions();
   return (
-    <Backdrop label={body.title} onClose={body.onClose}>
-      <View
-        style={[styles.card, { maxWidth: width, maxHeight: viewport.height * 0.88 }, body.tall && { height: TALL }]}
-      >
-        <OverlayBody {...body} />
+    <Backdrop label={title} onClose={onClose} onPress={() => closesOnBackdrop && onClose()}>
+      <View style={[styles.card, { maxWidth: width, maxHeight: viewport.height * 0.88 }, tall && { height: TALL }]}>
+        {children}
       </View>
     </Backdrop>
   );

@@ -5,16 +5,14 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, radius, space, useIsDesktop } from '../../theme';
 import { animateTo } from '../motion';
 import { Dialog } from './Dialog';
-import { OverlayBody } from './OverlayBody';
+import { Overlay } from './Overlay';
 
 /** Rises from the bottom of a phone, as high as its content or, if `tall`, as the screen. On desktop it is a dialog. */
-export function Sheet({ visible, ...rest }) {
-  const isDesktop = useIsDesktop();
-  if (!visible) return null;
-  return isDesktop ? <Dialog visible {...rest} /> : <OpenSheet {...rest} />;
+export function Sheet(props) {
+  return useIsDesktop() ? <Dialog {...props} /> : <Overlay Frame={SheetFrame} {...props} />;
 }
 
-function OpenSheet(body) {
+function SheetFrame({ closesOnBackdrop, children, ...body }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const tallest = useWindowDimensions().height - insets.top - space.xl;
@@ -47,6 +45,7 @@ function OpenSheet(body) {
       ref={sheet}
       draggable
       closeOnPressBack
+      closeOnPressMask={closesOnBackdrop}
       openDuration={0}
       closeDuration={0}
       onClose={askToClose}
@@ -54,7 +53,7 @@ function OpenSheet(body) {
       customAvoidingViewProps={{ behavior: 'padding' }}
       customStyles={{ wrapper: styles.scrim, draggableIcon: styles.handle, container: { ...styles.sheet, ...size } }}
     >
-      <OverlayBody {...body} />
+      {children}
     </BottomSheet>
   );
 }

@@ -8,9 +8,11 @@ import { Button, TextLink } from '../buttons/Button';
 import { IconCircle } from '../graphics/avatars';
 import { useKit } from '../kitContext';
 import { formatMoment } from '../times';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** `action` is the props of a Button that says what to do next. */
 export function EmptyState({ icon = 'tray', title, message, action, role, style, children }) {
+  useAnnouncement(role ? [title, message] : []);
   return (
     <Stack role={role} gap={space.sm} align="center" style={[styles.state, style]}>
       <IconCircle icon={icon} tone="muted" size={56} />

@@ -34,14 +34,18 @@ function useUpload(onUploaded) {
     mutationKey: UPLOAD_KEY,
     async mutationFn({ file, failure }) {
       if (failure) throw failure;
+      if (file.isWrongFormat) throw new Error(t('document.wrongFormat'));
       if (file.size > MAX_DOCUMENT_BYTES) throw new Error(t('document.tooLarge', { size: sizeInWords(file.size) }));
       setFraction(0);
       const onUploadProgress = ({ progress = 0 }) => setFraction(shown => (shown === null ? null : progress));
       const document = await upload(`${applicationPath(application)}/documents`, { file }, { onUploadProgress });
-      addDocument({ ...document, preview: document.content_type.startsWith('image/') && file.uri });
+      addDocument({ ...document, preview: document.content_type.startsWith('image/') && file.preview });
       onUploaded(document.id);
     },
-    onSettled: () => setFraction(null),
+    onSettled(_document, _error, { file }) {
+      setFraction(null);
+      file?.discard();
+    },
   });
 
   const takeFrom = pick =>

@@ -1,0 +1,2 @@
+// A browser announces the alert and status roles itself.
+export function useAnnouncement() {}
