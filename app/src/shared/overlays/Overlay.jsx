@@ -27,7 +27,7 @@ function OpenOverlay({ Frame, body }) {
   return (
     <Frame {...top.body} closesOnBackdrop={settledId === top.id}>
       {layers.map(layer => (
-        <View key={layer.id} style={layer === top ? styles.shown : styles.covered}>
+        <View key={layer.id} style={[layer.body.tall ? styles.fill : styles.fit, layer !== top && styles.covered]}>
           <OverlayBody {...layer.body} />
         </View>
       ))}
@@ -35,4 +35,4 @@ function OpenOverlay({ Frame, body }) {
   );
 }
 
-const styles = StyleSheet.create({ shown: { flexGrow: 1, flexShrink: 1 }, covered: { display: 'none' } });
+const styles = StyleSheet.create({ fill: { flex: 1 }, fit: { flexShrink: 1 }, covered: { display: 'none' } });
