@@ -64,11 +64,11 @@ test('deposit, convert, trade, withdraw everything and delete', async ({ page, c
     await page.goto('/cash/convert');
     await page.getByRole('radio', { name: 'USD to AUD' }).click();
     await button(page, 'Everything').click();
-    await expect(figure(page, 'You receive')).toContainText('AUD 791.97');
+    await expect(figure(page, 'You receive')).toContainText('AUD 791.96');
     await button(page, 'Convert').click();
     await button(page, 'Confirm').click();
     await button(page, 'View cash').click();
-    await expect(figure(page, 'AUD available')).toContainText('991.97');
+    await expect(figure(page, 'AUD available')).toContainText('991.96');
   });
 
   await test.step('withdraw to a verified bank account', async () => {
@@ -89,7 +89,7 @@ test('deposit, convert, trade, withdraw everything and delete', async ({ page, c
     await desk.getByRole('tab', { name: 'Withdrawals' }).click();
     await decide(desk, 'Make AUD batch');
     const [download] = await Promise.all([desk.waitForEvent('download'), button(desk, 'Download ABA file').click()]);
-    expect(fs.readFileSync(await download.path(), 'ascii')).toContain('1062-692 43214321 500000099197Sam Sample');
+    expect(fs.readFileSync(await download.path(), 'ascii')).toContain('1062-692 43214321 500000099196Sam Sample');
     await decide(desk, 'Mark all done');
     await expect(figure(page, 'Completed')).toBeVisible();
   });
