@@ -1,14 +1,17 @@
-import { CASH_PLACES, convert, max, min, roundUp, sum, toCents, ZERO } from '../money.js';
-import { chargesFor, isConverted, valueAt } from '../orders/charges.js';
+import { CASH_PLACES, convert, max, min, roundUp, sum, ZERO } from '../money.js';
+import { chargesFor, isConverted, payTotalOf, valueAt } from '../orders/charges.js';
 import { through } from '../orders/prices.js';
 import { shareOutUnits, unitsNearBudgets } from './pool.js';
 import { splitAmount } from './split.js';
 
 function buyerOf({ budget, trade, quote }, fxRate) {
   const { instrument } = trade;
-  const toPay = amount => convert(amount, instrument.currency, trade.payCurrency, fxRate);
-  const totalOf = units => chargesFor(trade, units, valueAt(instrument, units, quote.ask)).total;
-  return { budget, price: toPay(quote.ask), costOf: units => (units === 0 ? ZERO : toCents(toPay(totalOf(units)))) };
+  const chargesOn = units => chargesFor(trade, units, valueAt(instrument, units, quote.ask));
+  return {
+    budget,
+    price: convert(quote.ask, instrument.currency, trade.payCurrency, fxRate),
+    costOf: units => (units === 0 ? ZERO : payTotalOf(trade, [{ ...chargesOn(units), fx_rate: fxRate }])),
+  };
 }
 
 function withProtection(trade, cost) {

@@ -23,9 +23,14 @@ function setup(ctx) {
 
   jobs.add({ name: 'share_broker_states', everyMs: 2000, run: outages.tellOthers });
   jobs.add({ name: SETTLE_JOB, everyMs: 10_000, run: () => settleRuns(ctx) });
-  jobs.add({ name: RUN_JOB, everyMs: 2000, run: now => runDuePlans(ctx, outages, now) });
-  jobs.add({ name: 'warn_of_shortfalls', everyMs: MINUTE_MS, run: now => warnOfShortfalls(ctx, now) });
-  jobs.add({ name: CATCH_UP_JOB, everyMs: MINUTE_MS, run: () => offerCatchUps(ctx) });
+  jobs.add({ name: RUN_JOB, everyMs: 2000, waitsAfterRestore: true, run: now => runDuePlans(ctx, outages, now) });
+  jobs.add({
+    name: 'warn_of_shortfalls',
+    everyMs: MINUTE_MS,
+    waitsAfterRestore: true,
+    run: now => warnOfShortfalls(ctx, now),
+  });
+  jobs.add({ name: CATCH_UP_JOB, everyMs: MINUTE_MS, waitsAfterRestore: true, run: () => offerCatchUps(ctx) });
 
   return {
     onOrderEnded: noteEndedOrder,
