@@ -2,13 +2,14 @@ import { basketTermsSchema, checkCanInvest, MAX_NAME_LENGTH } from '@brolga/core
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks';
 import { goBack } from '../../navigation';
-import { api } from '../../services/api';
 import { fieldProps, Screen, Text, TextField } from '../../shared';
-import { WhenLoaded, WithRealAccount } from '../cash/gates';
-import { remember, showSaved, useAccountOf, useRecord } from '../cash/queries';
+import { WithRealAccount } from '../cash/gates';
+import { remember, showSaved } from '../cash/queries';
 import { SubmitFooter } from '../cash/SubmitFooter';
 import { useMoneyForm } from '../cash/useMoneyForm';
 import { legPaths, LegsEditor, legsProblem } from '../plans/LegsEditor';
+import { WithSource } from '../plans/WithSource';
+import { createBasket, editBasket } from './queries';
 
 export function NewBasketScreen() {
   const { t } = useTranslation('baskets');
@@ -21,12 +22,10 @@ export function NewBasketScreen() {
 
 export function EditBasketScreen({ route }) {
   const { t } = useTranslation('baskets');
-  const query = useRecord('baskets', route.params.id);
-  const account = useAccountOf(query.data);
   return (
-    <WhenLoaded title={t('edit')} query={query}>
-      {basket => <BasketForm title={t('edit')} account={account} saved={basket} />}
-    </WhenLoaded>
+    <WithSource kind="baskets" id={route.params.id} title={t('edit')}>
+      {(basket, { account }) => <BasketForm title={t('edit')} account={account} saved={basket} />}
+    </WithSource>
   );
 }
 
@@ -37,9 +36,8 @@ function BasketForm({ title, account, saved }) {
     schema: basketTermsSchema,
     numbers: values => legPaths(values.legs, 'weight'),
     async send(terms, id) {
-      const basket = await (saved
-        ? api.patch(`/baskets/${saved.id}`, terms)
-        : api.post(`/accounts/${account.id}/baskets`, { ...terms, id }));
+      const basket = await (saved ? editBasket(saved, terms) : createBasket(account.id, terms, id));
+      if (!basket) return;
       allowLeaving();
       if (!saved) return showSaved('baskets', basket);
       remember('baskets', basket);

@@ -16,39 +16,44 @@ import {
   StatRow,
 } from '../../shared';
 import { useMask } from '../accounts/masking';
-import { useAccountOf, useRecord } from '../cash/queries';
 import { FOOTER_WIDTH } from '../cash/SubmitFooter';
 import { Allocation, Gain, SourceHeading } from '../plans/Allocation';
 import { DeleteButton } from '../plans/DeleteButton';
 import { RunList } from '../plans/RunList';
+import { WithSource } from '../plans/WithSource';
 
 export function BasketScreen({ route }) {
   const { t } = useTranslation('baskets');
-  const query = useRecord('baskets', route.params.id);
-  const basket = query.data;
-  const footer = basket && (
+  return (
+    <WithSource kind="baskets" id={route.params.id} title={t('title')}>
+      {(basket, { account, query }) => (
+        <Screen
+          title={t('title')}
+          width="wide"
+          onRefresh={query.refetch}
+          actions={<DeleteButton kind="baskets" source={basket} />}
+          footer={<MainActions basket={basket} />}
+        >
+          <QueryView query={query}>{() => <Basket basket={basket} account={account} />}</QueryView>
+        </Screen>
+      )}
+    </WithSource>
+  );
+}
+
+function MainActions({ basket }) {
+  const { t } = useTranslation('baskets');
+  return (
     <Row style={FOOTER_WIDTH}>
       <Button grow variant="secondary" title={t('edit')} onPress={() => openPath(`/baskets/${basket.id}/edit`)} />
       <Button grow title={t('invest')} onPress={() => openPath(`/baskets/${basket.id}/invest`)} />
     </Row>
   );
-  return (
-    <Screen
-      title={t('title')}
-      width="wide"
-      onRefresh={query.refetch}
-      actions={basket && <DeleteButton kind="baskets" source={basket} />}
-      footer={footer}
-    >
-      <QueryView query={query}>{() => <Basket basket={basket} />}</QueryView>
-    </Screen>
-  );
 }
 
-function Basket({ basket }) {
+function Basket({ basket, account }) {
   const { t } = useTranslation('baskets');
   const mask = useMask();
-  const account = useAccountOf(basket);
   return (
     <Columns>
       <>

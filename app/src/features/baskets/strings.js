@@ -22,10 +22,15 @@ export const strings = {
     title: 'Investments',
     none: { title: 'Nothing invested yet', message: 'Choose Invest to see what an amount would buy.' },
   },
+  gone: {
+    title: 'This basket no longer exists',
+    message: 'What it bought stays in your portfolio, and its investments stay in History.',
+    seeAll: 'See your baskets',
+  },
   delete: {
     label: 'Delete basket',
     ask: 'Delete this basket?',
-    keeps: 'Nothing is sold, and what you invested through it stays in History.',
+    keeps: 'Orders not yet sent are cancelled. Nothing is sold, and what you invested through it stays in History.',
     confirm: 'Delete',
     done: 'Basket deleted',
   },

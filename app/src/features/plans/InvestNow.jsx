@@ -1,9 +1,9 @@
 import { formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
-import { checkAmount, investApproval, investmentSchema } from '@brolga/core/plans/terms';
+import { needsAcknowledging } from '@brolga/core/plans/advice';
+import { checkAmount, investmentSchema } from '@brolga/core/plans/terms';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
-import { api } from '../../services/api';
 import {
   AdviceNotice,
   Banner,
@@ -15,23 +15,24 @@ import {
   Text,
   useSettled,
 } from '../../shared';
-import { useApproval } from '../approval/useApproval';
 import { AmountField, CurrencyChoice } from '../cash/AmountField';
-import { WhenLoaded } from '../cash/gates';
-import { showSaved, useAccountOf, useRecord } from '../cash/queries';
+import { showSaved } from '../cash/queries';
 import { SubmitFooter } from '../cash/SubmitFooter';
 import { useMoneyForm } from '../cash/useMoneyForm';
-import { usePreview } from './queries';
-import { RunPreview } from './RunPreview';
+import { useAcknowledgement } from '../ticket/useAcknowledgement';
+import { runsPath, startRun, usePreview } from './queries';
+import { RunPreview, Warnings } from './RunPreview';
+import { useMoney } from './useMoney';
+import { WithSource } from './WithSource';
 
 const TYPING_PAUSE_MS = 300;
 
 function InvestIn({ kind, id }) {
   const { t } = useTranslation('plans');
   return (
-    <WhenLoaded title={t(`investNow.titles.${kind}`)} query={useRecord(kind, id)}>
-      {source => <InvestForm kind={kind} source={source} />}
-    </WhenLoaded>
+    <WithSource kind={kind} id={id} title={t(`investNow.titles.${kind}`)}>
+      {(source, { account }) => <InvestForm kind={kind} source={source} account={account} />}
+    </WithSource>
   );
 }
 
@@ -59,31 +60,31 @@ function ClosedMarkets({ legs }) {
 }
 
 /** One run outside any schedule: an amount, its preview, and one approval for all its orders. */
-function InvestForm({ kind, source }) {
+function InvestForm({ kind, source, account }) {
   const { t } = useTranslation('plans');
-  const approve = useApproval();
-  const account = useAccountOf(source);
+  const acknowledge = useAcknowledgement(t('goBack'));
+  const money = useMoney();
   const carries = kind === 'plans';
-  const path = `/${kind}/${source.id}/runs`;
 
   const form = useMoneyForm({
     initialValues: { amount: source.amount ?? '', currency: source.currency ?? 'AUD' },
     schema: investmentSchema,
     check: checkAmount,
     async send(request, id) {
-      const run = await approve({
-        subject: investApproval(source, { ...request, id }),
+      const words = {
         title: t('investNow.approve', { amount: formatMoney(request.amount, request.currency) }),
         message: t('investNow.approveDetail', { symbols: source.legs.map(leg => leg.symbol).join(', ') }),
-        send: approval => api.post(path, { ...request, id, approval }),
-      });
+      };
+      const run = await acknowledge(preview.data?.warnings.filter(needsAcknowledging) ?? [], acknowledged =>
+        startRun(kind, source, { ...request, id, acknowledged }, words),
+      );
       if (run) showSaved('runs', run);
     },
   });
 
   const { currency } = form.values;
   const amount = useSettled(form.request?.amount, TYPING_PAUSE_MS);
-  const preview = usePreview(source.account_id, path, amount && { amount, currency });
+  const preview = usePreview(source.account_id, runsPath(kind, source), amount && { amount, currency });
   const isShown = preview.data && !preview.isPlaceholderData && amount === form.request?.amount;
   const available = account.cash?.find(balance => balance.currency === currency).available;
   const isShort = Boolean(form.request && available) && dec(form.request.amount).gt(available);
@@ -111,13 +112,13 @@ function InvestForm({ kind, source }) {
       <AmountField
         form={form}
         currency={currency}
-        hint={available && t('cash:availableAmount', { amount: formatMoney(available, currency) })}
+        hint={available && t('cash:availableAmount', { amount: money(available, currency) })}
       />
       {!carries && <CurrencyChoice label={t('form.payIn')} {...fieldProps(form, 'currency')} />}
       {isShort && (
         <Banner
           tone="warning"
-          message={t('investNow.needs', { amount: formatMoney(dec(form.request.amount).minus(available), currency) })}
+          message={t('investNow.needs', { amount: money(dec(form.request.amount).minus(available), currency) })}
           action={deposit}
         />
       )}
@@ -126,6 +127,7 @@ function InvestForm({ kind, source }) {
           {data => (
             <>
               <RunPreview title={t('run.legs')} preview={data} carries={carries} />
+              <Warnings preview={data} />
               <ClosedMarkets legs={data.legs} />
             </>
           )}

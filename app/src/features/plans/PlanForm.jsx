@@ -1,20 +1,13 @@
 import { addDays, formatDate, sydneyDate } from '@brolga/core/calendar/dates';
 import { formatAmount, formatMoney } from '@brolga/core/format';
+import { needsAcknowledging } from '@brolga/core/plans/advice';
 import { startPlan } from '@brolga/core/plans/revise';
 import { leadMarket } from '@brolga/core/plans/schedule';
-import {
-  checkAmount,
-  checkDates,
-  marketsOf,
-  planApproval,
-  planChangeApproval,
-  planTermsSchema,
-} from '@brolga/core/plans/terms';
+import { checkAmount, checkDates, marketsOf, planTermsSchema } from '@brolga/core/plans/terms';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks';
 import { goBack } from '../../navigation';
-import { api } from '../../services/api';
 import {
   AdviceNotice,
   Banner,
@@ -27,16 +20,16 @@ import {
   Stack,
   Text,
 } from '../../shared';
-import { useApproval } from '../approval/useApproval';
 import { remember, showSaved } from '../cash/queries';
 import { SubmitFooter } from '../cash/SubmitFooter';
 import { useMoneyForm } from '../cash/useMoneyForm';
+import { useAcknowledgement } from '../ticket/useAcknowledgement';
 import { FundingGuide } from './FundingGuide';
 import { planName } from './labels';
 import { legPaths, legsProblem } from './LegsEditor';
 import { PlanFields } from './PlanFields';
-import { usePreview } from './queries';
-import { MixFacts, RunPreview } from './RunPreview';
+import { createPlan, editPlan, usePreview } from './queries';
+import { MixFacts, RunPreview, Warnings } from './RunPreview';
 import { ShortfallBanner } from './ShortfallBanner';
 import { UpcomingDates } from './UpcomingDates';
 
@@ -55,7 +48,7 @@ function initialValuesOf(saved, legs, { now, calendar }) {
   return Object.fromEntries(Object.entries(blank).map(([field, value]) => [field, saved?.[field] ?? value]));
 }
 
-function Review({ account, terms, preview, now }) {
+function Review({ account, terms, preview, isPaused, now }) {
   const { t } = useTranslation('plans');
   const [first] = preview.upcoming;
   const startsAtOnce = first && !first.skipped && new Date(first.starts_at) <= now;
@@ -74,13 +67,29 @@ function Review({ account, terms, preview, now }) {
         </Stack>
         {startsAtOnce && <Banner icon="clock-fast" message={t('review.atOnce')} />}
         <ShortfallBanner accountId={account.id} plan={preview} />
-        <RunPreview title={t('review.nextRun')} preview={preview} carries />
+        {preview.next_run ? (
+          <RunPreview title={t('review.nextRun')} preview={preview} carries />
+        ) : (
+          <Banner
+            tone="neutral"
+            icon="calendar-blank-outline"
+            title={t('upcoming.none')}
+            message={t(isPaused ? 'review.staysPaused' : 'review.endsFirst')}
+          />
+        )}
+        <Warnings preview={preview} />
         <MixFacts preview={preview} />
       </>
       <>
-        <Section title={t('review.dates')} trailing={t(`review.runTime.${leadMarket(marketsOf(terms.legs))}`)} gap={0}>
-          {first ? <UpcomingDates upcoming={preview.upcoming} /> : <Text tone="muted">{t('upcoming.none')}</Text>}
-        </Section>
+        {first && (
+          <Section
+            title={t('review.dates')}
+            trailing={t(`review.runTime.${leadMarket(marketsOf(terms.legs))}`)}
+            gap={0}
+          >
+            <UpcomingDates upcoming={preview.upcoming} />
+          </Section>
+        )}
         <FundingGuide accountId={account.id} plan={terms} />
         <AdviceNotice />
       </>
@@ -91,7 +100,7 @@ function Review({ account, terms, preview, now }) {
 /** Sets up a new plan, starting from `legs`, or edits `saved`: first its terms, then a preview to approve. */
 export function PlanForm({ account, rules, saved, legs = [] }) {
   const { t } = useTranslation('plans');
-  const approve = useApproval();
+  const acknowledge = useAcknowledgement(t('goBack'));
   const [isReviewing, setIsReviewing] = useState(false);
 
   function save(terms, id) {
@@ -99,15 +108,12 @@ export function PlanForm({ account, rules, saved, legs = [] }) {
       amount: formatMoney(terms.amount, terms.currency),
       every: t(`every.${terms.frequency}`),
     });
-    return approve({
-      title,
-      message: t('review.approveDetail'),
-      subject: saved ? planChangeApproval(saved.id, terms) : planApproval(account.id, terms),
-      send: approval =>
-        saved
-          ? api.patch(`/plans/${saved.id}`, { ...terms, approval })
-          : api.post(`/accounts/${account.id}/plans`, { ...terms, id, approval }),
-    });
+    const words = { title, message: t('review.approveDetail') };
+    return acknowledge(preview.data.warnings.filter(needsAcknowledging), acknowledged =>
+      saved
+        ? editPlan(saved, terms, { ...words, acknowledged })
+        : createPlan(account.id, terms, { ...words, id, acknowledged }),
+    );
   }
 
   const form = useMoneyForm({
@@ -148,7 +154,15 @@ export function PlanForm({ account, rules, saved, legs = [] }) {
         footer={footer}
       >
         <QueryView query={current}>
-          {data => <Review account={account} terms={terms} preview={data} now={rules.now} />}
+          {data => (
+            <Review
+              account={account}
+              terms={terms}
+              preview={data}
+              isPaused={saved?.state === 'paused'}
+              now={rules.now}
+            />
+          )}
         </QueryView>
       </Screen>
     );

@@ -1,10 +1,9 @@
 import { checkCanInvest } from '@brolga/core/plans/terms';
 import { useTranslation } from 'react-i18next';
 import { WhenLoaded, WithRealAccount } from '../cash/gates';
-import { useAccountOf, useRecord } from '../cash/queries';
 import { useTradingRules } from '../instrument/useTradingRules';
 import { PlanForm } from './PlanForm';
-import { usePlan } from './queries';
+import { WithSource } from './WithSource';
 
 function WithRules({ title, ...form }) {
   return (
@@ -15,18 +14,12 @@ function WithRules({ title, ...form }) {
 }
 
 function FromBasket({ id, title }) {
-  const query = useRecord('baskets', id);
-  const account = useAccountOf(query.data);
   return (
-    <WhenLoaded title={title} query={query}>
-      {basket => (
-        <WithRules
-          title={title}
-          account={account}
-          legs={basket.legs.map(({ symbol, weight }) => ({ symbol, pct: weight }))}
-        />
+    <WithSource kind="baskets" id={id} title={title}>
+      {({ legs }, { account }) => (
+        <WithRules title={title} account={account} legs={legs.map(({ symbol, weight }) => ({ symbol, pct: weight }))} />
       )}
-    </WhenLoaded>
+    </WithSource>
   );
 }
 
@@ -45,11 +38,9 @@ export function NewPlanScreen({ route }) {
 
 export function EditPlanScreen({ route }) {
   const { t } = useTranslation('plans');
-  const query = usePlan(route.params.id);
-  const account = useAccountOf(query.data);
   return (
-    <WhenLoaded title={t('form.edit')} query={query}>
-      {plan => <WithRules title={t('form.edit')} account={account} saved={plan} />}
-    </WhenLoaded>
+    <WithSource kind="plans" id={route.params.id} title={t('form.edit')}>
+      {(plan, { account }) => <WithRules title={t('form.edit')} account={account} saved={plan} />}
+    </WithSource>
   );
 }

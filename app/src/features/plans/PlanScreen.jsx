@@ -21,7 +21,6 @@ import {
 } from '../../shared';
 import { space } from '../../theme';
 import { useMask } from '../accounts/masking';
-import { useAccountOf } from '../cash/queries';
 import { FOOTER_WIDTH } from '../cash/SubmitFooter';
 import { Allocation, SourceHeading } from './Allocation';
 import { DeleteButton } from './DeleteButton';
@@ -29,31 +28,34 @@ import { FundingGuide } from './FundingGuide';
 import { Growth } from './Growth';
 import { formatRunDay, planName, planStatus } from './labels';
 import { PlanBanners } from './PlanBanners';
-import { usePlan, usePlanChange } from './queries';
+import { usePlanChange } from './queries';
 import { RunList } from './RunList';
 import { UpcomingDates } from './UpcomingDates';
+import { WithSource } from './WithSource';
 
 export function PlanScreen({ route }) {
   const { t } = useTranslation('plans');
-  const query = usePlan(route.params.id);
-  const plan = query.data;
   return (
-    <Screen
-      title={t('title')}
-      width="wide"
-      onRefresh={query.refetch}
-      actions={plan && <DeleteButton kind="plans" source={plan} />}
-      footer={plan && <MainActions plan={plan} />}
-    >
-      <QueryView query={query}>
-        {() => (
-          <Columns>
-            <Overview plan={plan} />
-            <History plan={plan} />
-          </Columns>
-        )}
-      </QueryView>
-    </Screen>
+    <WithSource kind="plans" id={route.params.id} title={t('title')}>
+      {(plan, { account, query }) => (
+        <Screen
+          title={t('title')}
+          width="wide"
+          onRefresh={query.refetch}
+          actions={<DeleteButton kind="plans" source={plan} />}
+          footer={<MainActions plan={plan} />}
+        >
+          <QueryView query={query}>
+            {() => (
+              <Columns>
+                <Overview plan={plan} account={account} />
+                <History plan={plan} />
+              </Columns>
+            )}
+          </QueryView>
+        </Screen>
+      )}
+    </WithSource>
   );
 }
 
@@ -80,11 +82,10 @@ function MainActions({ plan }) {
   );
 }
 
-function Overview({ plan }) {
+function Overview({ plan, account }) {
   const { t } = useTranslation('plans');
   const mask = useMask();
   const isOffline = useIsOffline();
-  const account = useAccountOf(plan);
   const change = usePlanChange(plan);
   const caption = [t(`frequency.${plan.frequency}`), account.name, plan.keep_to_targets && t('keepsToTargets')];
   const [dateLabel, date] = plan.end_date ? ['stats.end', plan.end_date] : ['stats.start', plan.start_date];

@@ -34,12 +34,12 @@ export function RunPreview({ title, preview, carries }) {
         )}
       </Section>
       <RunSums run={preview} carries={carries} />
-      {preview.warnings.map(warning => (
-        <Banner key={warning.code + warning.symbol} tone="warning" message={warning.message} />
-      ))}
     </>
   );
 }
+
+export const Warnings = ({ preview }) =>
+  preview.warnings.map(({ code, symbol, message }) => <Banner key={code + symbol} tone="warning" message={message} />);
 
 /** What the mix costs to hold each year, and where its funds own the same things. */
 export function MixFacts({ preview }) {

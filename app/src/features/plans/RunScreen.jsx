@@ -18,6 +18,7 @@ import {
 } from '../../shared';
 import { space } from '../../theme';
 import { useMask } from '../accounts/masking';
+import { useFollowAccount } from '../accounts/useFollowAccount';
 import { useAccountOf } from '../cash/queries';
 import { legNote, runStatus } from './labels';
 import { describePurchase, LegOutcome } from './LegOutcome';
@@ -27,6 +28,7 @@ import { RunSums } from './RunSums';
 export function RunScreen({ route }) {
   const { t } = useTranslation('plans');
   const query = useRun(route.params.id);
+  useFollowAccount(query.data);
   return (
     <Screen title={t(`run.titles.${query.data?.trigger ?? 'schedule'}`)} onRefresh={query.refetch}>
       <QueryView query={query}>{run => <Run run={run} />}</QueryView>

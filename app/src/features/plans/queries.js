@@ -1,14 +1,49 @@
+import { investApproval, planApproval, planChangeApproval } from '@brolga/core/plans/terms';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsOnScreen, usePagedQuery } from '../../hooks';
 import { api } from '../../services/api';
+import { approve } from '../approval/approve';
 import { remember, useAccountAction, useAccountQuery, useRecord } from '../cash/queries';
+import { sendMoneyRequest } from '../requests/sendMoneyRequest';
 
 const RUNS_AT_A_TIME = 12;
 const PREVIEW_REFRESH_MS = 15_000;
 
 export const usePlans = accountId => useAccountQuery(accountId, 'plans');
-export const usePlan = id => useRecord('plans', id);
 export const useRun = id => useRecord('runs', id);
+
+// Each of these asks for approval in `words`, and gives null if there is nothing to show.
+
+export const createPlan = (accountId, terms, { id, acknowledged, ...words }) =>
+  sendMoneyRequest({
+    ...words,
+    kind: 'plans',
+    id,
+    accountId,
+    path: `/accounts/${accountId}/plans`,
+    body: { ...terms, id, acknowledged },
+    subject: planApproval(accountId, terms),
+  });
+
+export const editPlan = (plan, terms, { acknowledged, ...words }) =>
+  approve({
+    ...words,
+    subject: planChangeApproval(plan.id, terms),
+    send: approval => api.patch(`/plans/${plan.id}`, { ...terms, acknowledged, approval }),
+  });
+
+export const runsPath = (kind, source) => `/${kind}/${source.id}/runs`;
+
+export const startRun = (kind, source, run, words) =>
+  sendMoneyRequest({
+    ...words,
+    kind: 'runs',
+    id: run.id,
+    accountId: source.account_id,
+    path: runsPath(kind, source),
+    body: run,
+    subject: investApproval(source, run),
+  });
 
 /** For the changes that need no approval: pause, resume and skip. */
 export const usePlanChange = plan =>
@@ -18,7 +53,7 @@ export const usePlanChange = plan =>
 export const useRunsOf = (kind, source) =>
   usePagedQuery({
     queryKey: [kind, source.id, 'runs', source.account_id],
-    path: `/${kind}/${source.id}/runs`,
+    path: runsPath(kind, source),
     params: { limit: RUNS_AT_A_TIME },
   });
 

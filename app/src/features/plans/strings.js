@@ -43,10 +43,17 @@ export const strings = {
   delete: {
     label: 'Delete plan',
     ask: 'Delete this plan?',
-    keeps: 'It will not run again. Nothing is sold, orders already placed go on, and its runs stay in History.',
+    keeps:
+      'It will not run again, and orders not yet sent are cancelled. Nothing is sold, and its runs stay in History.',
     confirm: 'Delete',
     done: 'Plan deleted',
   },
+  gone: {
+    title: 'This plan no longer exists',
+    message: 'What it bought stays in your portfolio, and its runs stay in History.',
+    seeAll: 'See your plans',
+  },
+  goBack: 'Go back',
   legs: {
     title: 'What to buy',
     intro: 'Choose up to {{most}} ETFs or shares, from the ASX, the US or both.',
@@ -99,6 +106,8 @@ export const strings = {
     dates: 'Next dates',
     runTime: { ASX: 'From 10:30 in Sydney', US: 'From 10:30 in New York' },
     atOnce: 'This run is due now, so it goes ahead as soon as you save.',
+    staysPaused: 'The plan stays paused after you save. Resume it when you are ready.',
+    endsFirst: 'The plan ends before it would run again. Change the end date to carry on.',
     save: 'Save plan',
     approve: 'Invest {{amount}} {{every}}',
     approveDetail: 'Its orders are placed without asking again, until you pause or delete the plan.',
@@ -244,8 +253,10 @@ export const strings = {
       plans: "This is an extra run, and may use what the plan is carrying. The plan's dates stay as they are.",
       baskets: 'Orders are sized again when you confirm, and never cost more than the amount, fees included.',
     },
-    queued_one: 'The market for {{symbols}} is closed. Its order waits until {{when}}, with its cash held.',
-    queued_other: 'The market for {{symbols}} is closed. Their orders wait until {{when}}, with their cash held.',
+    queued_one:
+      'The market for {{symbols}} is closed. Its cash is held until {{when}}, and its order is sized at the price then.',
+    queued_other:
+      'The market for {{symbols}} is closed. Their cash is held until {{when}}, and their orders are sized at the prices then.',
     needs: 'This needs {{amount}} more cash.',
     short: 'Not enough cash for this amount.',
     buysNothing: 'This amount would not buy anything right now.',

@@ -5,10 +5,11 @@ import { describeOrder } from '@brolga/core/orders/progress';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
-import { formatMoment, useConfirm } from '../../shared';
+import { formatMoment } from '../../shared';
 import { orderPath } from '../orders/queries';
 import { sendMoneyRequest } from '../requests/sendMoneyRequest';
 import { showPlaced } from './showPlaced';
+import { useAcknowledgement } from './useAcknowledgement';
 
 const NO_BREAK_SPACE = '\u00a0';
 
@@ -38,30 +39,10 @@ const submitOrder = ({ id }, acknowledged, words) =>
 /** Takes a request through draft, warnings and approval. `draft` is the server's pricing while that is under way. */
 export function usePlacement(account, { replacesScreen }) {
   const { t } = useTranslation('ticket');
-  const confirm = useConfirm();
+  const acknowledge = useAcknowledgement(t('warnings.back'));
   const [progress, setProgress] = useState({});
   // State would still be stale on the second of two quick taps.
   const isUnderWay = useRef(false);
-
-  async function acknowledgeAndSubmit(draft, warnings, alreadyRead = []) {
-    const unread = warnings.filter(({ code }) => !alreadyRead.includes(code));
-    const question = {
-      title: t('warnings.title'),
-      message: unread.map(warning => warning.message).join('\n\n'),
-      confirmTitle: t('warnings.accept'),
-      cancelTitle: t('warnings.back'),
-    };
-    if (unread.length > 0 && !(await confirm(question))) return null;
-
-    const acknowledged = [...alreadyRead, ...unread.map(warning => warning.code)];
-    try {
-      return await submitOrder(draft, acknowledged, wordsFor(draft, account, t));
-    } catch (error) {
-      // The market can bring up a new warning between the draft and the approval.
-      if (error.code !== 'warning_unacknowledged') throw error;
-      return acknowledgeAndSubmit(draft, error.details.warnings, acknowledged);
-    }
-  }
 
   async function place(request) {
     if (isUnderWay.current) return;
@@ -70,7 +51,7 @@ export function usePlacement(account, { replacesScreen }) {
     try {
       const draft = await api.post(`/accounts/${account.id}/orders`, request);
       setProgress({ isBusy: true, draft });
-      const order = await acknowledgeAndSubmit(draft, draft.warnings);
+      const order = await acknowledge(draft.warnings, codes => submitOrder(draft, codes, wordsFor(draft, account, t)));
       if (order) showPlaced(order, { replace: replacesScreen });
       setProgress({});
     } catch (error) {
