@@ -140,6 +140,18 @@ test('an order that never arrived can be sent again, and is placed once', async 
   expect(await ordersOf(investor)).toHaveLength(1);
 });
 
+test('a cancel that a fill beats says so, and the costs show what was covered', async ({ page, brolga, signIn }) => {
+  const investor = await brolga.investor({ cash: { AUD: '5000' } });
+  const order = await investor.order({ symbol: 'VOO', qty: '2', limit_price: '490', pay_currency: 'AUD' });
+  await signIn(`/orders/${order.id}`, investor);
+  await page.getByRole('button', { name: 'Cancel order' }).click();
+  await brolga.pin('AUDUSD', '0.60');
+  await brolga.pin('VOO', '490');
+  await expect(figure(page, /^Covered by us/)).toContainText('111.11');
+  await page.getByRole('dialog').getByRole('button', { name: 'Cancel order' }).click();
+  await expect(shownText(page, 'Too late to cancel')).toBeVisible();
+});
+
 test.describe('on desktop', () => {
   test.use({ viewport: DESKTOP });
 

@@ -64,7 +64,7 @@ function Actions({ order }) {
     return (
       <Row>
         <CancelButton order={order} size="large" grow />
-        {order.type === 'limit' && (
+        {order.type === 'limit' && !order.awaits_original && (
           <Button
             title={t('status.change')}
             disabled={isOffline}
