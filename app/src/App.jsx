@@ -29,7 +29,7 @@ function Screens() {
   const { colors } = useTheme();
   const status = useSelector(state => state.session.status);
   const isLocked = useSelector(state => state.session.isLocked);
-  const { simulation_url, sentry_dsn } = useServerInfo();
+  const { simulation_url, sentry_dsn, is_on_hold } = useServerInfo();
 
   useEffect(() => startCrashReports(sentry_dsn), [sentry_dsn]);
 
@@ -40,6 +40,7 @@ function Screens() {
         key={status}
         isOffline={useIsOffline()}
         isLocked={isLocked}
+        isOnHold={is_on_hold && status === 'signedIn' && !isLocked}
         serverUrl={serverUrl}
         simulationUrl={simulation_url}
       >

@@ -5,10 +5,17 @@ import { OverlayStack } from './overlays/overlayStack';
 import { ToastHost } from './overlays/toast';
 
 /** Tells the kit what it cannot ask a service for, and hosts its questions and short messages. */
-export function KitProvider({ isOffline = false, isLocked = false, simulationUrl = null, serverUrl = '', children }) {
+export function KitProvider({
+  isOffline = false,
+  isLocked = false,
+  isOnHold = false,
+  simulationUrl = null,
+  serverUrl = '',
+  children,
+}) {
   const facts = useMemo(
-    () => ({ isOffline, isLocked, simulationUrl, serverUrl }),
-    [isOffline, isLocked, simulationUrl, serverUrl],
+    () => ({ isOffline, isLocked, isOnHold, simulationUrl, serverUrl }),
+    [isOffline, isLocked, isOnHold, simulationUrl, serverUrl],
   );
   return (
     <KitContext value={facts}>

@@ -1,6 +1,12 @@
 import { createContext, useContext } from 'react';
 
-export const KitContext = createContext({ isOffline: false, isLocked: false, simulationUrl: null, serverUrl: '' });
+export const KitContext = createContext({
+  isOffline: false,
+  isLocked: false,
+  isOnHold: false,
+  simulationUrl: null,
+  serverUrl: '',
+});
 export const useKit = () => useContext(KitContext);
 
 /** What a toolbar's back button does on this screen, or null where there is no way back. */

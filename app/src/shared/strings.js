@@ -18,6 +18,9 @@ export const kitStrings = {
   offlineMessage: 'This will load when Brolga can be reached again.',
   offlineSince: 'Offline. Last updated {{time}}',
   offlineTitle: 'You’re offline',
+  onHoldMessage:
+    'Recent activity may be missing from what you see. Orders, Auto-Invest and withdrawals wait until we finish.',
+  onHoldTitle: 'We’re checking our records after a fault',
   retry: 'Try again',
   search: 'Search',
   showTyping: 'Show what I type',

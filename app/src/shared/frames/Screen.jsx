@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidths, makeStyles, space } from '../../theme';
+import { HoldNotice } from '../states/HoldNotice';
 import { Toolbar } from './Toolbar';
 
 const columnOf = width => ({ width: '100%', maxWidth: contentWidths[width], alignSelf: 'center' });
@@ -67,6 +68,7 @@ export function Screen({ title, subtitle, actions, onBack, header, footer, inTab
         <View style={column}>
           {title !== undefined && <Toolbar title={title} subtitle={subtitle} actions={actions} onBack={onBack} />}
           {header}
+          <HoldNotice />
         </View>
         {scroll ? (
           <ScrollBody ref={scrollRef} width={width} padded={padded} gap={gap} bottomInset={bodyInset} {...scrolling}>
