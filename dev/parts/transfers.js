@@ -1,4 +1,4 @@
-import { randomBytes } from 'node:crypto';
+import { randomBytes, randomUUID } from 'node:crypto';
 import { z } from 'zod';
 import { sydneyDate } from '#core/calendar/dates';
 import { hundredths } from '#core/hundredths';
@@ -32,10 +32,10 @@ export const settings = ({ origin }) => ({
 export async function payByBank(ctx, { account_id: accountId, reference = '', amount, currency }) {
   if (accountId) found(await ctx.db.models.Account.findByPk(accountId), 'Account');
   const date = sydneyDate(ctx.clock.now());
-  const earlier = await ctx.db.models.BankCredit.findAll({ where: { date, currency }, raw: true });
+  const earlier = await ctx.db.models.BankCredit.findAll({ where: { date, currency, is_debit: false }, raw: true });
   const narrative = `Direct credit ${accountId ? await referenceOf(ctx, accountId) : reference}`;
-  const payment = { date, narrative, amount: dec(amount).toFixed(2), balance: null };
-  return importStatement(ctx, currency, [...earlier.filter(line => line.narrative), payment]);
+  const payment = { date, narrative, amount: dec(amount).toFixed(2), balance: null, stamp: randomUUID() };
+  return importStatement(ctx, currency, [...earlier.filter(line => line.narrative && line.stamp), payment]);
 }
 
 export function setup(sandbox) {

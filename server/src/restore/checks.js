@@ -4,7 +4,7 @@ import { describeOrder } from '#core/orders/progress';
 import { formatBankCode } from '#core/transfers/requests';
 import { readSeqPage } from '../http/seqPage.js';
 import { amountOf } from '../transfers/bookedTransfer.js';
-import { paymentReference } from '../transfers/payments/batches.js';
+import { paymentReference } from '../transfers/payments/bankFiles.js';
 import { presentTransfers } from '../transfers/presentTransfers.js';
 import { ordersToBeSent } from './marks.js';
 

@@ -1,13 +1,11 @@
-import { randomUUID } from 'node:crypto';
 import { dueAfter } from '#core/plans/schedule';
 import { alarmsOf, overdueRuns } from '#core/plans/timetable';
 import { found, Refusal } from '#core/refusal';
 import { Type } from '../links/fix/tags.js';
 import { accountOf, orderCommand } from '../orders/bookedOrder.js';
 import { NOT_WAITING } from '../plans/advancePlan.js';
-import { addTransfer, transferCommand } from '../transfers/bookedTransfer.js';
-import { bookAsBatch, paymentReference } from '../transfers/payments/batches.js';
-import { markPaid } from '../transfers/withdraw.js';
+import { findWithdrawal } from '../transfers/payments/operations.js';
+import { markPastPayment, recordPastPayment } from '../transfers/payments/pastPayments.js';
 
 // A link sends a staged message once it is up, and repeats a sent one if the venue asks.
 const TO_BE_SENT = `order_id = ANY($1::text[]) AND type = '${Type.NewOrderSingle}' AND state IN ('staged', 'sent')`;
@@ -27,7 +25,9 @@ export async function markOrderSent(ctx, id) {
   function mark(order) {
     const { now } = order.book;
     if (!order.row.sent_at) {
-      order.change({ sent_at: now, send_at: null, is_deferred: false, unanswered_since: order.isOpen ? now : null });
+      // The earliest that it can have left, since it cannot have traded before it was sent.
+      const sentAt = new Date(Math.min(order.row.release_at, now));
+      order.change({ sent_at: sentAt, send_at: null, is_deferred: false, unanswered_since: order.isOpen ? now : null });
       order.addEvent('sent', `We found that it had already been sent to ${order.venueName}.`);
     }
     return order.row;
@@ -59,44 +59,19 @@ export async function markPlanRun(ctx, id, lastDue) {
   });
 }
 
-/** A payment whose batch was lost with the restore gets one of its own, which has nothing left to download. */
-function payInBatch(ctx, book, transfer, batchId) {
-  const batched = book.update('transfers', transfer, { batch_id: transfer.batch_id ?? batchId });
-  if (!markPaid(ctx, book, batched)) throw new Refusal('already_decided', 'This payment has already been marked');
-  return batched.batch_id === batchId && batched;
-}
-
 export async function markWithdrawalPaid(ctx, id, actor) {
-  const seen = await ctx.db.models.Transfer.findOne({ where: { id, kind: 'withdraw' }, raw: true });
-  if (!ctx.restore.doubtAbout(found(seen, 'Withdrawal'))) {
+  const seen = await findWithdrawal(ctx, id);
+  if (!ctx.restore.doubtAbout(seen)) {
     throw new Refusal('wrong_state', 'That withdrawal was requested after the restore, so it cannot have been paid');
   }
-  await bookAsBatch(ctx, actor, batchId => [
-    transferCommand(seen, (book, transfer) => payInBatch(ctx, book, transfer, batchId)),
-  ]);
+  await markPastPayment(ctx, seen, actor);
 }
 
 /** Books a withdrawal that was both requested and paid after the backup. `seq` is the number in its bank reference. */
-export async function recordLostPayment(ctx, account, { amount, currency, seq }, actor) {
+export function recordLostPayment(ctx, { seq, ...payment }) {
   const hold = ctx.restore.hold();
-  const reference = paymentReference({ seq });
   if (seq <= Number(hold.last_transfer_seq)) {
-    throw new Refusal('wrong_state', `${reference} is from before the backup. If it is still pending, mark it paid.`);
+    throw new Refusal('wrong_state', 'That reference is from before the backup. If it is still pending, mark it paid.');
   }
-  const withdrawal = { id: randomUUID(), kind: 'withdraw', method: 'bank', status: 'pending', amount, currency };
-  await bookAsBatch(ctx, actor, batchId => [
-    {
-      account,
-      key: `lost payment ${hold.id} ${seq}`,
-      mayOverdraw: true,
-      decide(book) {
-        book.hold(currency, amount);
-        return payInBatch(ctx, book, addTransfer(ctx, book, withdrawal), batchId);
-      },
-      onRepeat() {
-        throw new Refusal('already_decided', `${reference} has already been recorded`);
-      },
-    },
-  ]);
-  return withdrawal.id;
+  return recordPastPayment(ctx, { ...payment, key: `lost payment ${hold.id} ${seq}` });
 }

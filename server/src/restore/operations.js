@@ -60,9 +60,10 @@ export const restoreOperations = [
         .regex(/^(brolga\s*)?\d{1,15}$/i, 'must be as the bank shows it, such as "Brolga 57"')
         .describe('The reference on the bank\'s statement, such as "Brolga 57"'),
     }),
-    async run(ctx, { account, reference, ...payment }, { actor }) {
+    async run(ctx, { reference, ...payment }, { actor }) {
       const seq = Number(reference.replace(/\D/g, ''));
-      const subject = await recordLostPayment(ctx, await findDepositAccount(ctx, account), { ...payment, seq }, actor);
+      const account = await findDepositAccount(ctx, payment.account);
+      const subject = await recordLostPayment(ctx, { ...payment, account, seq, actor });
       return { subject, message: "Recorded, and taken from the account's cash." };
     },
   }),

@@ -29,7 +29,15 @@ const CARDS = {
   BROLGA_CARD_SECRET: optional(z.string().min(32), '32 or more random characters, shared with the card payment page'),
 };
 
-export const TRANSFER_SETTINGS = { ...BANK, ...USD_BANK, ...CARDS };
+export const TRANSFER_SETTINGS = {
+  ...BANK,
+  ...USD_BANK,
+  ...CARDS,
+  BROLGA_ABA_BALANCING_RECORD: z
+    .stringbool()
+    .default(false)
+    .describe("true to end each ABA file with a debit of its total from the operator's account, as some banks require"),
+};
 
 /** Each group is given whole or not at all. */
 export function checkTransferSettings(settings) {

@@ -1,6 +1,9 @@
-import { describe, expect, it } from 'vitest';
+import fs from 'node:fs';
+import { describe, expect, it, onTestFinished } from 'vitest';
+import { signCardMessage } from '../../../server/src/links/cards.js';
+import { publicData } from '../../support/publicData.js';
 import { accepted } from '../../support/sandbox.js';
-import { AUD_BANK, customer, operate, reviewer, USD_BANK, openBackOffice } from './backOffice.js';
+import { AUD_BANK, brolga, customer, operate, reviewer, USD_BANK, openBackOffice } from './backOffice.js';
 
 openBackOffice();
 
@@ -38,4 +41,117 @@ describe('withdrawals', () => {
     const file = accepted(await reviewer.get(`/console/payment-batches/${id}/file`));
     expect(file).toContain(`"'=Zoe, ""Z""",CTBAAU2S,00123456789,USD,80.00`);
   });
+});
+
+const download = id => reviewer.get(`/console/payment-batches/${id}/file`);
+const readBatch = async id => accepted(await reviewer.get(`/console/payment-batches/${id}`));
+const makeBatch = async () => (await operate('batch-payments', { currency: 'AUD' })).subject;
+const centsIn = async id =>
+  accepted(await download(id))
+    .split('\r\n')
+    .slice(1, -1)
+    .map(line => Number(line.slice(20, 30)));
+
+/** A batch of Ann's 10 and Bob's 20. */
+async function batchOfTwo() {
+  const [ann, bob] = [await customer({ AUD: '100' }), await customer({ AUD: '100' })];
+  const payments = [
+    await (await ann.verifiedBank(AUD_BANK))({ amount: '10' }),
+    await (await bob.verifiedBank(AUD_BANK))({ amount: '20' }),
+  ];
+  return { ann, payments, id: await makeBatch() };
+}
+
+describe('an account that is restricted after batching', () => {
+  const restrict = ({ account_id }) => operate('restrict', { account_id, reason: 'Under review' });
+  const lift = ({ account_id }) => operate('unrestrict', { account_id, reason: 'Reviewed' });
+
+  it('leaves a batch that was never downloaded, and is paid in a later one', async () => {
+    const { ann, id } = await batchOfTwo();
+    await restrict(ann);
+    expect(await centsIn(id)).toEqual([2000]);
+    await lift(ann);
+    expect(await centsIn(id)).toEqual([2000]);
+    await operate('complete-batch', { id });
+    expect(await readBatch(id)).toMatchObject({ count: 1, total: '20.00', status: 'done' });
+
+    const later = await makeBatch();
+    expect(await centsIn(later)).toEqual([1000]);
+    await operate('complete-batch', { id: later });
+    expect(await ann.balance('AUD')).toMatchObject({ available: '90.00', held: '0.00' });
+  });
+
+  it('is withheld from later files of one that was, until a reviewer says that the bank never paid it', async () => {
+    const { ann, id, payments } = await batchOfTwo();
+    expect(await centsIn(id)).toEqual([1000, 2000]);
+    await restrict(ann);
+    expect(await centsIn(id)).toEqual([2000]);
+    await lift(ann);
+    expect(await centsIn(id)).toEqual([2000]);
+    expect((await reviewer.run('requeue-payment', { id: payments[1].id })).status).toBe(404);
+    expect((await operate('complete-batch', { id })).message).toMatch(/done: 1. Withheld.*: 1/);
+    expect((await reviewer.run('batch-payments', { currency: 'AUD' })).body.code).toBe('nothing_waiting');
+    expect((await ann.post(`/transfers/${payments[0].id}/cancel`)).body.code).toBe('too_late');
+    expect((await readBatch(id)).status).toBe('pending');
+
+    await operate('requeue-payment', { id: payments[0].id });
+    const later = await makeBatch();
+    expect(await centsIn(later)).toEqual([1000]);
+    await operate('complete-batch', { id: later });
+    expect(await ann.balance('AUD')).toMatchObject({ available: '90.00', held: '0.00' });
+    expect((await operate('audit')).ok).toBe(true);
+  });
+});
+
+it('never calls a batch done whose payments failed', async () => {
+  const { id, payments } = await batchOfTwo();
+  await operate('complete-batch', { id });
+  const statuses = [(await readBatch(id)).status];
+  for (const payment of payments) {
+    await operate('fail-payment', { id: payment.id, reason: 'not_sent' });
+    statuses.push((await readBatch(id)).status);
+  }
+  expect(statuses).toEqual(['done', 'partly_failed', 'failed']);
+});
+
+it("shows the reviewer a customer's recent card deposits", async () => {
+  const ann = await customer({ AUD: '100' });
+  for (const [amount, outcome] of [
+    ['250.00', 'approved'],
+    ['50.00', 'approved'],
+    ['7.00', 'declined'],
+  ]) {
+    const { id } = await ann.send('/card-deposits', { amount, currency: 'AUD' });
+    const fields = { transfer_id: id, amount, currency: 'AUD', outcome };
+    const signature = signCardMessage(brolga.ctx.settings.BROLGA_CARD_SECRET, 'callback', fields);
+    await brolga.anonymous.post('/card-callbacks', { ...fields, signature });
+  }
+  const { id } = await (await ann.verifiedBank(AUD_BANK))({ amount: '10' });
+  expect(accepted(await reviewer.get('/console/withdrawals')).items).toMatchObject([
+    { id, card_deposits: [{ currency: 'AUD', count: 2, total: '300.00' }] },
+  ]);
+  await ann.post(`/transfers/${id}/cancel`);
+});
+
+const PARSER = publicData('bank', 'aba-parser', 'index.ts');
+
+it.for([false, true])('writes an ABA file that aba-parser reads back, balanced: %s', async (isBalanced, { skip }) => {
+  const { settings } = brolga.ctx;
+  brolga.ctx.settings = { ...settings, BROLGA_ABA_BALANCING_RECORD: isBalanced };
+  onTestFinished(() => void (brolga.ctx.settings = settings));
+  const file = accepted(await download((await batchOfTwo()).id));
+  const [debit, net] = isBalanced ? [30, 0] : [0, 30];
+  expect(file.split('\r\n').at(-1).slice(20, 50).match(/.{10}/g).map(Number)).toEqual([net * 100, 3000, debit * 100]);
+
+  skip(!fs.existsSync(PARSER), "aba-parser's source is not among the public data");
+  const { ABA } = await import(PARSER);
+  const credit = { transactionCode: 50, bsb: '062692', account: '04321432', accountTitle: "Zoe O'Neil" };
+  const balancing = { transactionCode: 13, bsb: '000000', account: '10000001', amount: 30 };
+  expect(new ABA({ validation: true }).parse(file)).toMatchObject([
+    {
+      header: { bank: 'SBX', user: 'Sandbox Client Money', date: '030327' },
+      transactions: [{ ...credit, amount: 10 }, { ...credit, amount: 20 }, ...(isBalanced ? [balancing] : [])],
+      footer: { creditTotal: 30, debitTotal: debit, netTotal: net },
+    },
+  ]);
 });

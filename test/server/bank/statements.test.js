@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { hasPublicData, publicData } from '../../support/publicData.js';
 import { accepted } from '../../support/sandbox.js';
 import { workbook } from '../../support/workbook.js';
-import { customer, operate, reviewer, openBackOffice } from './backOffice.js';
+import { AUD_BANK, customer, operate, reviewer, openBackOffice } from './backOffice.js';
 
 openBackOffice();
 
@@ -85,4 +85,96 @@ describe('bank statements', () => {
       { date: '2026-10-15', amount: '4000.00' },
     ]);
   });
+});
+
+const queueOf = async ({ account_id: id }) =>
+  accepted(await reviewer.get('/console/bank-credits?limit=200')).items.filter(line => line.account_id === id);
+const cashOf = async investor => (await investor.balance('AUD')).available;
+
+async function depositor() {
+  const investor = await customer();
+  return { ...investor, reference: (await investor.read('/funding')).reference };
+}
+
+describe('statements without balances', () => {
+  it('queue an equal deposit in a later file, and pass over the same file again', async () => {
+    const ann = await depositor();
+    const deposit = `01/03/2027,40.00,${ann.reference}`;
+    const morning = [deposit, '01/03/2027,-1.00,Fee'];
+    await upload(morning);
+    expect(await upload(morning)).toMatchObject({ credited: 0, queued: 0, already_seen: 1 });
+    expect(await upload([deposit])).toMatchObject({ credited: 0, queued: 1, already_seen: 0 });
+    await operate('assign-deposit', { id: (await queueOf(ann))[0].id, account: ann.reference });
+    expect(await upload(['28/02/2027,-1.00,Fee', ...morning, deposit, '02/03/2027,-1.00,Fee'])).toMatchObject({
+      queued: 0,
+      already_seen: 2,
+    });
+    expect(await cashOf(ann)).toBe('80.00');
+  });
+
+  it('credit equal deposits in each currency', async () => {
+    const ann = await depositor();
+    for (const currency of ['AUD', 'USD']) await upload([`01/03/2027,40.00,${ann.reference}`], currency);
+    expect((await ann.read('/cash')).items.map(row => row.available)).toEqual(['40.00', '40.00']);
+  });
+});
+
+describe('a reversal', () => {
+  async function reversed(amount = '300.00', between = () => {}) {
+    const ann = await depositor();
+    const lines = [
+      `01/03/2027,300.00,${ann.reference},1300`,
+      `02/03/2027,-${amount},Recall ${ann.reference},${1300 - amount}`,
+    ];
+    await upload(lines.slice(0, 1));
+    await between(ann);
+    expect(await upload(lines)).toMatchObject({ credited: 0, queued: 1, reversals: 1, debits: 0 });
+    expect(await upload(lines)).toMatchObject({ queued: 0, already_seen: 2 });
+    return { ann, id: (await queueOf(ann))[0].id };
+  }
+
+  it('is never credited, stops payments until it is decided, and is booked once, as a debt if need be', async () => {
+    const { ann, id } = await reversed('300.00', async owner =>
+      (await owner.verifiedBank(AUD_BANK))({ amount: '250' }),
+    );
+    expect((await reviewer.run('assign-deposit', { id, account: ann.reference })).status).toBe(404);
+    expect(accepted(await reviewer.get('/console/withdrawals')).items).toMatchObject([{ awaits_reversal: true }]);
+    expect((await reviewer.run('batch-payments', { currency: 'AUD' })).body.code).toBe('nothing_waiting');
+
+    const replies = await Promise.all([1, 2].map(() => reviewer.run('book-reversal', { id })));
+    expect(replies.filter(reply => reply.status === 200)).toHaveLength(1);
+    expect(await cashOf(ann)).toBe('-250.00');
+    expect(accepted(await ann.get('/accounts')).items).toMatchObject([{ state: 'restricted' }]);
+    expect((await operate('audit')).ok).toBe(true);
+  });
+
+  it('of part of a deposit takes that part', async () => {
+    const { ann, id } = await reversed('120.00');
+    await Promise.all([1, 2].map(() => reviewer.run('book-reversal', { id })));
+    expect(await cashOf(ann)).toBe('180.00');
+    expect((await operate('audit')).ok).toBe(true);
+  });
+
+  it('takes nothing more from a deposit that was already reversed', async () => {
+    const { ann, id } = await reversed();
+    await operate('reverse-deposit', { id: (await ann.read('/transfers')).items[0].id });
+    expect((await operate('book-reversal', { id })).message).toMatch('No cash moved');
+    expect([await cashOf(ann), await queueOf(ann)]).toEqual(['0.00', []]);
+  });
+});
+
+it.skipIf(!hasPublicData).each([
+  [['bank-debit-flag.csv'], '500.00', ['reversal']],
+  [['bank-redated-1.csv', 'bank-redated-2.csv'], '500.00', ['possible_duplicate']],
+  [['bank-reversal.csv'], '500.00', ['reversal']],
+  [['bank-usd.csv'], '0.00', []],
+  [['bank-bendigo.csv'], '500.00', []],
+  [['bank-up.csv', 'bank-up.csv'], '500.00', []],
+  [['bank.ofx', 'bank.ofx'], '500.00', []],
+])('%s credits %s', async (names, cash, reasons) => {
+  const ann = await depositor();
+  for (const name of names) {
+    await upload(fs.readFileSync(publicData('misread', name), 'utf8').replaceAll('BRG1234567889', ann.reference));
+  }
+  expect([await cashOf(ann), (await queueOf(ann)).map(line => line.reason)]).toEqual([cash, reasons]);
 });

@@ -1,4 +1,4 @@
-import { DAY, DECIMAL, INSTANT, INTEGER, serial, TEXT, uuidKey } from '../../db/columns.js';
+import { DAY, DECIMAL, INSTANT, INTEGER, key, serial, TEXT, UUID, uuidKey } from '../../db/columns.js';
 import { paymentOperations } from './operations.js';
 import { addPaymentRoutes } from './routes.js';
 
@@ -13,7 +13,9 @@ function setup(ctx) {
     pay_date: DAY,
     created_by: TEXT,
     created_at: INSTANT,
+    downloaded_at: INSTANT,
   });
+  db.define('WithheldPayment', 'withheld_payments', { transfer_id: key(UUID) });
 
   addPaymentRoutes(ctx);
   return {};

@@ -6,10 +6,13 @@ import { transferCommand } from '../bookedTransfer.js';
 import { decision, oneOf } from '../decision.js';
 import { markFailed, markPaid } from '../withdraw.js';
 import { makeBatch } from './batches.js';
+import { paymentCommand, requeuePayment } from './withholding.js';
 
-async function markWithdrawal(ctx, transferId, mark) {
-  const seen = await ctx.db.models.Transfer.findOne({ where: { id: transferId, kind: 'withdraw' }, raw: true });
-  const isChanged = await ctx.books.run(transferCommand(found(seen, 'Withdrawal'), mark));
+export const findWithdrawal = async ({ db }, id) =>
+  found(await db.models.Transfer.findOne({ where: { id, kind: 'withdraw' }, raw: true }), 'Withdrawal');
+
+async function markWithdrawal(ctx, id, mark) {
+  const isChanged = await ctx.books.run(transferCommand(await findWithdrawal(ctx, id), mark));
   if (!isChanged) throw new Refusal('already_decided', 'This payment has already been marked');
 }
 
@@ -35,10 +38,23 @@ export const paymentOperations = [
     async act(ctx, input) {
       const payments = await ctx.db.models.Transfer.findAll({ where: { batch_id: input.id }, raw: true });
       found(payments.length, 'Batch');
-      const marked = await ctx.books.runTogether(
-        payments.map(seen => transferCommand(seen, (book, transfer) => markPaid(ctx, book, transfer))),
-      );
-      return `Marked done: ${marked.filter(Boolean).length}.`;
+      function complete(book, transfer, withheld) {
+        if (transfer.status !== 'pending' || transfer.batch_id !== input.id) return null;
+        return withheld ? 'withheld' : markPaid(ctx, book, transfer) && 'done';
+      }
+      const outcomes = await ctx.books.runTogether(payments.map(seen => paymentCommand(seen, complete)));
+      const count = outcome => outcomes.filter(each => each === outcome).length;
+      const rest = count('withheld') > 0 ? ` Withheld, to be marked one by one: ${count('withheld')}.` : '';
+      return `Marked done: ${count('done')}.${rest}`;
+    },
+  }),
+  decision({
+    name: 'requeue-payment',
+    summary: 'Let a withheld withdrawal that the bank never paid wait for another batch',
+    thing: 'withdrawal',
+    async act(ctx, input) {
+      await requeuePayment(ctx, await findWithdrawal(ctx, input.id));
+      return 'It waits for another batch.';
     },
   }),
   decision({

@@ -2,10 +2,10 @@ import { found } from '#core/refusal';
 import { listOf, pageQuery } from '../../http/paging.js';
 import { cash, currency, date, id, idParams, timestamp, z } from '../../http/schemas.js';
 import { readSeqPage } from '../../http/seqPage.js';
-import { presentTransfers } from '../presentTransfers.js';
 import { holder, reviewerRoutes, withHolders } from '../reviewerRoutes.js';
 import { transferSchema } from '../schemas.js';
-import { downloadBatch, paymentReference } from './batches.js';
+import { downloadBatch } from './bankFiles.js';
+import { presentBatches, presentPayments } from './presentPayments.js';
 
 const batchSchema = z
   .object({
@@ -14,12 +14,25 @@ const batchSchema = z
     currency,
     count: z.int(),
     pending_count: z.int(),
+    failed_count: z.int(),
+    status: z.enum(['pending', 'done', 'partly_failed', 'failed', 'empty']),
     total: cash,
     pay_date: date,
     created_by: z.string(),
     created_at: timestamp,
+    downloaded_at: timestamp.nullable(),
   })
   .openapi('PaymentBatch');
+
+const paymentSchema = transferSchema.extend({
+  ...holder,
+  reference: z.string(),
+  is_withheld: z.boolean().describe('It was in an earlier file of its batch, and is kept out of later ones'),
+  awaits_reversal: z.boolean().describe("The bank may have taken back one of the account's deposits"),
+  card_deposits: z
+    .array(z.object({ currency, count: z.int(), total: cash, latest_at: timestamp }))
+    .describe("The customer's recent card deposits, in any account, reversed ones included"),
+});
 
 export function addPaymentRoutes(ctx) {
   const { PaymentBatch, Transfer } = ctx.db.models;
@@ -27,12 +40,7 @@ export function addPaymentRoutes(ctx) {
 
   async function readBatches(where, query) {
     const page = await readSeqPage(PaymentBatch, where, query);
-    const pending = await Transfer.count({
-      where: { batch_id: page.items.map(batch => batch.id), status: 'pending' },
-      group: ['batch_id'],
-    });
-    const countOf = batch => pending.find(row => row.batch_id === batch.id)?.count ?? 0;
-    return { ...page, items: page.items.map(batch => ({ ...batch, pending_count: countOf(batch) })) };
+    return { ...page, items: await presentBatches(ctx, page.items) };
   }
 
   route(
@@ -40,16 +48,12 @@ export function addPaymentRoutes(ctx) {
       path: '/withdrawals',
       summary: "Withdrawals that wait for a batch, or one batch's payments, oldest first",
       query: pageQuery.extend({ batch_id: id.optional() }),
-      response: listOf(transferSchema.extend({ ...holder, reference: z.string() })),
+      response: listOf(paymentSchema),
     },
     async ({ query: { batch_id: batchId, ...query } }) => {
       const where = batchId ? { batch_id: batchId } : { kind: 'withdraw', status: 'pending', batch_id: null };
       const page = await readSeqPage(Transfer, where, query, { oldestFirst: true });
-      const payments = await presentTransfers(ctx, page.items);
-      return withHolders(ctx, {
-        ...page,
-        items: payments.map(payment => ({ ...payment, reference: paymentReference(payment) })),
-      });
+      return withHolders(ctx, { ...page, items: await presentPayments(ctx, page.items) });
     },
   );
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '#core/calendar/dates';
-import { DAY, DECIMAL, INSTANT, serial, TEXT, UUID, uuidKey } from '../../db/columns.js';
+import { BOOLEAN, DAY, DECIMAL, INSTANT, serial, TEXT, UUID, uuidKey } from '../../db/columns.js';
 import { inAccountsOf } from '../../privacy/inAccountsOf.js';
 import { creditMatched } from './importStatement.js';
 import { statementOperations } from './operations.js';
@@ -19,6 +19,10 @@ function setup(ctx) {
     balance: DECIMAL,
     narrative: TEXT,
     reason: TEXT,
+    is_debit: BOOLEAN,
+    reverses_id: UUID,
+    stamp: TEXT,
+    statement: TEXT,
     imported_at: INSTANT,
   });
   addStatementRoutes(ctx);
@@ -26,7 +30,7 @@ function setup(ctx) {
 
   const depositsOf = async user => ({
     bank_deposits: await BankCredit.findAll({
-      where: { ...(await inAccountsOf(ctx, user)), status: 'credited' },
+      where: { ...(await inAccountsOf(ctx, user)), status: ['credited', 'reversed'] },
       order: ['seq'],
       raw: true,
     }),

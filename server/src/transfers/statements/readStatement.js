@@ -1,53 +1,60 @@
 import { dec, toCents } from '#core/money';
-import { readTable, RowProblem, unreadableFile } from '../../imports/table/index.js';
+import { findDirections } from '#core/statements/directions';
+import { unreadableFile } from '../../imports/table/index.js';
+import { isOfx, readOfx } from './readOfx.js';
+import { readRows } from './readRows.js';
 
-export const MAX_STATEMENT_BYTES = 20 * 1024 ** 2;
-const LARGEST_CREDIT = '1e12';
-const SUMMARY_LINE = /^(grand |sub-?)?totals?\b|^(opening|closing) balance/i;
+const LARGEST_AMOUNT = '1e12';
+const MOST_PLACES_NAMED = 5;
 
-const LAYOUT = {
-  columns: {
-    date: ['Date', 'Transaction Date', 'Processed Date', 'Posting Date'],
-    amount: ['Amount', 'Transaction Amount'],
-    credit: ['Credit Amount', 'Credit', 'Credits'],
-    narrative: ['Narrative', 'Transaction Details', 'Description', 'Details'],
-    reference: ['Reference', 'Payment Reference'],
-    balance: ['Balance', 'Running Balance'],
-  },
-  required: ['date', ['amount', 'credit'], 'narrative'],
-  // CommBank's export has no header row.
-  headerless: ['date', 'amount', 'narrative', 'balance'],
-  dateOrder: 'day-first',
-};
+const refuse = (entry, reason) => unreadableFile(`${entry.place}: ${reason}`);
 
-/** Titles, notes and totals that a bank or a person has put around the transactions. */
-function isAside({ cells }) {
-  const filled = cells.filter(Boolean);
-  return SUMMARY_LINE.test(filled[0]) || (filled.length <= 2 && !/^\d/.test(filled[0]));
+function check(entry, currency) {
+  const other = entry.currencies.find(named => named !== currency);
+  if (other) throw refuse(entry, `it is in ${other}, but this was imported as a statement in ${currency}.`);
+  if (!toCents(entry.size).eq(entry.size) || entry.size.gte(LARGEST_AMOUNT)) {
+    throw refuse(entry, `${entry.size.toFixed()} is not dollars and cents`);
+  }
 }
 
-function readLine(row, usualSurplus) {
-  if (row.surplus > 0) throw new RowProblem(row.line, 'it has too many columns. Look for a stray comma.');
-  if (row.surplus < usualSurplus) throw new RowProblem(row.line, 'it stops early. Download the statement again.');
-  const date = row.date('date');
-  if (!date) throw row.problem('date', 'is not a date');
-  const column = row.heading('credit') ? 'credit' : 'amount';
-  const written = row.number(column);
-  if (written === null && column === 'amount') throw row.problem(column, 'is not a number');
-  const amount = dec(written ?? 0);
-  if (!toCents(amount).eq(amount) || amount.gte(LARGEST_CREDIT)) throw row.problem(column, 'is not dollars and cents');
-  const narrative = [row.text('narrative'), row.text('reference')].filter(Boolean).join(' ');
-  return { date, amount: amount.toFixed(2), narrative, balance: row.number('balance') };
+function noteOn(what, entries) {
+  const named = entries.slice(0, MOST_PLACES_NAMED).map(entry => entry.place.toLowerCase());
+  const more = entries.length > named.length ? ` and ${entries.length - named.length} more` : '';
+  return entries.length > 0 && `Left out ${what}: ${named.join(', ')}${more}.`;
 }
 
-/** Every transaction of a bank statement, as `{ date, amount, narrative, balance }`. One bad line refuses the file. */
-export async function readStatement(bytes) {
-  const rows = (await readTable(bytes, LAYOUT)).rows.filter(row => !isAside(row));
-  if (rows.length === 0) throw unreadableFile('The statement has no transactions.');
-  const isHeaderless = LAYOUT.headerless.every(column => rows[0].heading(column) === column);
-  // A first row of words is a header that lacks a column, and reading it as one says which.
-  if (isHeaderless && !/\d/.test(rows[0].cells.join(''))) await readTable(bytes, { ...LAYOUT, headerless: undefined });
-  // A file without a header may also be without its last column, the balance.
-  const usualSurplus = isHeaderless && rows.every(row => row.surplus === -1) ? -1 : 0;
-  return rows.map(row => readLine(row, usualSurplus));
+function toLine(entry, { direction, conflict }) {
+  if (conflict) {
+    const [one, other] = conflict.map(sign => `${sign.source} says money ${sign.direction}`);
+    throw refuse(entry, `${one}, but ${other}. Download the whole statement again.`);
+  }
+  const { date, size, narrative, type, balance, stamp } = entry;
+  const amount = (direction === 'out' ? size.neg() : size).toFixed(2);
+  return { date, amount, narrative, type, balance, stamp, isUnclear: direction === 'unclear' };
+}
+
+/**
+ * A bank statement in `currency`, as its `lines` and `notes` on whatever else it held. A line's `amount` is below zero
+ * for money out. One bad line refuses the file.
+ */
+export async function readStatement(content, { currency }) {
+  const bytes = Buffer.from(content);
+  const { entries, asides = [] } = isOfx(bytes) ? readOfx(bytes) : await readRows(bytes);
+  if (entries.length === 0) throw unreadableFile('The statement has no transactions.');
+  for (const entry of entries) check(entry, currency);
+
+  const isEmpty = entry => dec(entry.size).eq(0);
+  const moves = entries.filter(entry => !entry.isUnsettled && !isEmpty(entry));
+  const { verdicts, gaps } = findDirections(moves);
+  const notes = [
+    noteOn('as not a transaction', asides),
+    noteOn(
+      'as not settled',
+      entries.filter(entry => entry.isUnsettled),
+    ),
+    noteOn('for having no amount', entries.filter(isEmpty)),
+    gaps > 0 &&
+      `The running balance does not follow on in ${gaps === 1 ? 'one place' : `${gaps} places`}, so lines may be missing.`,
+  ];
+  return { lines: moves.map((entry, index) => toLine(entry, verdicts[index])), notes: notes.filter(Boolean) };
 }

@@ -3,10 +3,10 @@ import { cash, currency, date, id, z } from '../../http/schemas.js';
 import { readSeqPage } from '../../http/seqPage.js';
 import { findDepositAccount } from '../bankDeposits.js';
 import { holder, reviewerRoutes, withHolders } from '../reviewerRoutes.js';
-import { importStatement } from './importStatement.js';
-import { MAX_STATEMENT_BYTES, readStatement } from './readStatement.js';
+import { importStatementFile } from './importStatement.js';
 
-const creditStatus = z.enum(['unmatched', 'credited', 'dismissed']);
+const MAX_STATEMENT_BYTES = 20 * 1024 ** 2;
+const creditStatus = z.enum(['unmatched', 'credited', 'reversed', 'dismissed']);
 
 const creditSchema = z
   .object({
@@ -14,6 +14,7 @@ const creditSchema = z
     date,
     amount: cash,
     currency,
+    is_debit: z.boolean().describe('Money out, which may have taken a deposit back'),
     narrative: z.string().nullable(),
     status: creditStatus,
     reason: z.string().nullable(),
@@ -27,8 +28,10 @@ const statementResult = z.object({
   credited: z.int(),
   credited_total: cash,
   queued: z.int(),
+  reversals: z.int().describe('How many of those queued are debits'),
   already_seen: z.int(),
-  debits: z.int(),
+  debits: z.int().describe('Other debits, which are not booked'),
+  notes: z.array(z.string()),
 });
 
 export function addStatementRoutes(ctx) {
@@ -48,7 +51,7 @@ export function addStatementRoutes(ctx) {
       response: statementResult,
     },
     async ({ form, actor }) => {
-      const result = await importStatement(ctx, form.currency, await readStatement(await form.file.arrayBuffer()));
+      const result = await importStatementFile(ctx, form.currency, await form.file.arrayBuffer());
       await ctx.operations.record({ actor, action: 'import-statement', detail: statementResult.parse(result) });
       return result;
     },
@@ -57,7 +60,7 @@ export function addStatementRoutes(ctx) {
   route(
     {
       path: '/bank-credits',
-      summary: 'Deposits that wait for a decision, oldest first, or decided ones, newest first',
+      summary: 'Deposits and reversals that wait for a decision, oldest first, or decided ones, newest first',
       query: pageQuery.extend({ status: creditStatus.default('unmatched') }),
       response: listOf(creditSchema),
     },
