@@ -5,6 +5,7 @@ import { importsFeature } from './imports';
 import { linksFeature } from './links';
 import { logFeature } from './log';
 import { privacyFeature } from './privacy';
+import { restoreFeature } from './restore';
 import { tradingFeature } from './trading';
 import { transfersFeature } from './transfers';
 
@@ -21,5 +22,6 @@ export const FEATURES = {
   imports: importsFeature,
   privacy: privacyFeature,
   links: linksFeature,
+  restore: restoreFeature,
   log: logFeature,
 };

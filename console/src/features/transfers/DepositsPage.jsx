@@ -1,38 +1,12 @@
-import { ACCOUNT_TYPE_NAMES } from '@brolga/core/accounts';
 import { formatDate } from '@brolga/core/calendar/dates';
 import { formatMoney } from '@brolga/core/format';
-import { DISMISSALS } from '@brolga/core/transfers/requests';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Row, Stack, useConfirm } from '../../kit';
-import { ActionButton, ActionDialog, api, FileButton, ListPage, runOperation, titled, upload } from '../../parts';
-import { AMOUNT_COLUMN, amountOf, reasonField, statusFilter } from './parts';
-
-function Decision({ credit, onFound }) {
-  const { t } = useTranslation('transfers');
-  const message = `${amountOf(credit)} · ${formatDate(credit.date)} · ${credit.narrative ?? ''}`;
-  // The reviewer sees whose account it is before any money moves.
-  const find = {
-    title: t('deposits.findTitle'),
-    message,
-    confirmTitle: t('deposits.find'),
-    fields: [{ name: 'q', label: t('deposits.account'), value: credit.account_id }],
-    run: params => api.get('/console/deposit-account', { params }),
-    onDone: account => onFound({ ...credit, ...account }),
-  };
-  const dismiss = {
-    message,
-    fields: [reasonField(t, DISMISSALS)],
-    run: values => runOperation('dismiss-deposit', { ...values, id: credit.id }),
-  };
-  return (
-    <Row>
-      <ActionButton title={t('deposits.credit')} size="small" action={find} />
-      <ActionButton title={t('deposits.dismiss')} size="small" variant="outline" action={dismiss} />
-    </Row>
-  );
-}
+import { Banner, Stack, useConfirm } from '../../kit';
+import { FileButton, ListPage, titled, upload } from '../../parts';
+import { BookingDialog, Decision, dismissalsFor } from './LineDecision';
+import { AMOUNT_COLUMN, amountOf, statusFilter } from './parts';
 
 function UploadResult({ uploading: { data, error, variables } }) {
   const { t } = useTranslation('transfers');
@@ -44,13 +18,13 @@ function UploadResult({ uploading: { data, error, variables } }) {
         <Banner tone="error" title={t('deposits.refused', { name })} message={error.message} />
       ) : (
         <Banner
-          tone="success"
+          tone={data.reversals > 0 || data.notes.length > 0 ? 'gold' : 'success'}
           title={t('deposits.credited', {
             name,
             count: data.credited,
             total: formatMoney(data.credited_total, data.currency),
           })}
-          message={t('deposits.rest', data)}
+          message={[t('deposits.rest', data), ...data.notes].join(' ')}
         />
       )}
     </Stack>
@@ -60,7 +34,7 @@ function UploadResult({ uploading: { data, error, variables } }) {
 export function DepositsPage() {
   const { t } = useTranslation('transfers');
   const confirm = useConfirm();
-  const [assigning, setAssigning] = useState(null);
+  const [booking, setBooking] = useState(null);
   const uploading = useMutation({ mutationFn: fields => upload('/console/bank-statements', fields) });
 
   async function send(file, currency) {
@@ -73,13 +47,13 @@ export function DepositsPage() {
 
   const line = [
     { key: 'date', width: 110, render: row => formatDate(row.date) },
-    AMOUNT_COLUMN,
-    { key: 'narrative', flex: 4 },
+    { ...AMOUNT_COLUMN, render: row => amountOf(row.is_debit ? { ...row, amount: `-${row.amount}` } : row) },
+    { key: 'narrative', flex: 3 },
   ];
   const reason = {
     key: 'reason',
     flex: 2,
-    render: row => DISMISSALS[row.reason] ?? t(`deposits.reasons.${row.reason}`),
+    render: row => dismissalsFor(t, row)[row.reason] ?? t(`deposits.reasons.${row.reason}`),
   };
   const holder = { key: 'account_holder', flex: 2 };
   const columns = {
@@ -87,9 +61,10 @@ export function DepositsPage() {
       ...line,
       reason,
       holder,
-      { key: 'decide', width: 160, action: true, render: row => <Decision credit={row} onFound={setAssigning} /> },
+      { key: 'decide', width: 170, action: true, render: row => <Decision line={row} onFound={setBooking} /> },
     ],
     credited: [...line, holder],
+    reversed: [...line, holder],
     dismissed: [...line, reason],
   };
 
@@ -104,7 +79,7 @@ export function DepositsPage() {
         <FileButton
           key={currency}
           title={t('deposits.upload', { currency })}
-          accept=".csv,.txt,.tsv,.xlsx"
+          accept=".csv,.txt,.tsv,.xlsx,.ofx,.qfx"
           variant={currency === 'AUD' ? 'primary' : 'secondary'}
           loading={uploading.isPending}
           onPick={([file]) => send(file, currency)}
@@ -112,17 +87,7 @@ export function DepositsPage() {
       ))}
     >
       <UploadResult uploading={uploading} />
-      {assigning && (
-        <ActionDialog
-          title={t('deposits.creditAmount', { amount: amountOf(assigning) })}
-          message={t('deposits.creditTo', {
-            name: assigning.account_holder,
-            type: ACCOUNT_TYPE_NAMES[assigning.account_type],
-          })}
-          run={() => runOperation('assign-deposit', { id: assigning.id, account: assigning.account_id })}
-          onClose={() => setAssigning(null)}
-        />
-      )}
+      {booking && <BookingDialog line={booking} onClose={() => setBooking(null)} />}
     </ListPage>
   );
 }

@@ -3,15 +3,31 @@ import { formatMoney } from '@brolga/core/format';
 import { PAYMENT_FAILURES, paymentFileName } from '@brolga/core/transfers/requests';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, formatFullMoment, Row, showToast } from '../../kit';
+import { Badge, Button, formatDay, formatFullMoment, Row, showToast, Text } from '../../kit';
 import { ActionButton, download, ListPage, runOperation, titled, useData, useOpen } from '../../parts';
 import { AMOUNT_COLUMN, amountOf, numberOf, reasonField } from './parts';
 
-const TONES = { pending: 'gold', done: 'gain', failed: 'loss', on_hold: 'loss' };
+const TONES = { pending: 'gold', done: 'gain', empty: 'neutral' };
 
 function Status({ status }) {
   const { t } = useTranslation('transfers');
-  return <Badge title={t(`status.${status}`)} tone={TONES[status]} />;
+  return <Badge title={t(`status.${status}`)} tone={TONES[status] ?? 'loss'} />;
+}
+
+function statusOf(payment, isBatched) {
+  if (payment.status !== 'pending') return payment.status;
+  if (payment.is_withheld) return 'withheld';
+  if (payment.account_state !== 'active') return 'on_hold';
+  return payment.awaits_reversal && !isBatched ? 'awaits_reversal' : 'pending';
+}
+
+function CardDeposits({ deposits }) {
+  const { t } = useTranslation('transfers');
+  return deposits.map(({ currency, count, total, latest_at: latestAt }) => (
+    <Text key={currency} variant="small" weight="semibold" tone="loss">
+      {t('payments.cards', { count, total: formatMoney(total, currency), day: formatDay(latestAt) })}
+    </Text>
+  ));
 }
 
 function Marking({ payment, isBatched }) {
@@ -25,8 +41,12 @@ function Marking({ payment, isBatched }) {
     fields: [reasonField(t, PAYMENT_FAILURES)],
     run: values => runOperation('fail-payment', { ...values, id }),
   };
+  const requeue = { message: t('payments.requeueWhen', facts), run: () => runOperation('requeue-payment', { id }) };
   return (
     <Row>
+      {payment.is_withheld && (
+        <ActionButton title={t('payments.requeue')} size="small" variant="outline" action={requeue} />
+      )}
       {isBatched && status === 'pending' && (
         <ActionButton title={t('payments.done')} size="small" variant="outline" action={complete} />
       )}
@@ -37,17 +57,21 @@ function Marking({ payment, isBatched }) {
 
 function PaymentList({ batchId, ...page }) {
   const { t } = useTranslation('transfers');
-  const statusOf = row => (batchId || row.account_state === 'active' ? row.status : 'on_hold');
   const columns = [
     { key: 'created_at', width: 140, render: row => formatFullMoment(row.created_at) },
     { key: 'reference', width: 110 },
     { key: 'holder_name', flex: 2, strong: true, render: row => row.bank_account?.holder_name },
     { key: 'number', flex: 2, render: row => numberOf(row.bank_account) },
     AMOUNT_COLUMN,
-    { key: 'status', width: 130, render: row => <Status status={statusOf(row)} /> },
+    {
+      key: 'card_deposits',
+      flex: 2,
+      render: row => (row.card_deposits.length > 0 ? <CardDeposits deposits={row.card_deposits} /> : null),
+    },
+    { key: 'status', width: 130, render: row => <Status status={statusOf(row, Boolean(batchId))} /> },
     {
       key: 'mark',
-      width: batchId ? 200 : 100,
+      width: batchId ? 280 : 100,
       action: true,
       render: row => <Marking payment={row} isBatched={Boolean(batchId)} />,
     },
@@ -90,7 +114,7 @@ function BatchActions({ batch }) {
     onError: error => showToast(error.message),
   });
   const complete = {
-    message: t('batches.doneWhen', { count: batch.pending_count }),
+    message: t('batches.doneWhen'),
     run: () => runOperation('complete-batch', { id: batch.id }),
   };
   return (
@@ -107,6 +131,11 @@ function BatchActions({ batch }) {
   );
 }
 
+function summarise(t, { count, total, currency, pay_date: payDate, downloaded_at: downloadedAt }) {
+  const summary = t('batches.summary', { count, total: formatMoney(total, currency), date: formatDate(payDate) });
+  return downloadedAt ? `${summary} · ${t('batches.downloaded', { time: formatFullMoment(downloadedAt) })}` : summary;
+}
+
 export function BatchPage({ params: { id } }) {
   const { t } = useTranslation('transfers');
   const open = useOpen();
@@ -115,14 +144,7 @@ export function BatchPage({ params: { id } }) {
     <PaymentList
       batchId={id}
       title={t('batches.named', { seq: batch?.seq ?? '' })}
-      subtitle={
-        batch &&
-        t('batches.summary', {
-          count: batch.count,
-          total: formatMoney(batch.total, batch.currency),
-          date: formatDate(batch.pay_date),
-        })
-      }
+      subtitle={batch && summarise(t, batch)}
       onBack={() => open('/cash/batches')}
       actions={batch?.pending_count > 0 && <BatchActions batch={batch} />}
     />
@@ -138,7 +160,7 @@ export function BatchesPage() {
     { key: 'created_by', flex: 2 },
     { key: 'count', width: 100, align: 'right' },
     { key: 'amount', width: 170, align: 'right', strong: true, render: row => formatMoney(row.total, row.currency) },
-    { key: 'status', width: 120, render: row => <Status status={row.pending_count > 0 ? 'pending' : 'done'} /> },
+    { key: 'status', width: 120, render: row => <Status status={row.status} /> },
   ];
   return (
     <ListPage

@@ -1,0 +1,112 @@
+import { formatMoney } from '@brolga/core/format';
+import { CURRENCIES } from '@brolga/core/money';
+import { useTranslation } from 'react-i18next';
+import { useSearchParams } from 'wouter';
+import { Banner, Button, EmptyState, formatFullMoment, PageSkeleton, QueryView, Row, Stack } from '../../kit';
+import { ActionButton, ListPage, Page, runOperation, titled, useData, useOpen } from '../../parts';
+
+const MARKS = { withdrawals: 'mark-paid', orders: 'mark-sent', plans: 'mark-run' };
+
+function DoubtActions({ kind, doubt }) {
+  const { t } = useTranslation('restore');
+  const open = useOpen();
+  const { id, due } = doubt;
+  return (
+    <Row>
+      <Button
+        title={t('customer')}
+        size="small"
+        variant="outline"
+        onPress={() => open(`/customers/${doubt.user_id}`)}
+      />
+      {doubt.can_mark && (
+        <ActionButton
+          title={t(`marks.${kind}.title`)}
+          size="small"
+          action={{
+            message: `${doubt.description}. ${t(`marks.${kind}.when`)}`,
+            run: () => runOperation(MARKS[kind], { id, due }),
+          }}
+        />
+      )}
+    </Row>
+  );
+}
+
+function HoldActions({ checks }) {
+  const { t } = useTranslation('restore');
+  const currencies = CURRENCIES.map(value => ({ value, label: value }));
+  const record = {
+    message: t('record.message'),
+    fields: [
+      { name: 'account' },
+      { name: 'amount', type: 'number' },
+      { name: 'currency', type: 'radio', options: currencies },
+      { name: 'reference', hint: t('record.referenceHint') },
+    ].map(field => ({ ...field, label: t(`record.${field.name}`) })),
+    readBack: ({ account, amount, currency }) =>
+      t('record.readBack', { account, amount: formatMoney(amount, currency) }),
+    run: payment => runOperation('record-payment', payment),
+  };
+  const release = {
+    message: t('release.message'),
+    fields: checks.map(({ kind, title }) => ({ name: kind, type: 'checkbox', label: title })),
+    run(ticks) {
+      const unchecked = checks.filter(({ kind }) => !ticks[kind]).map(({ title }) => title);
+      if (unchecked.length > 0) throw new Error(t('release.unchecked', { list: unchecked.join(', ') }));
+      return runOperation('release-hold', { confirm: true });
+    },
+  };
+  return (
+    <>
+      <ActionButton title={t('record.title')} variant="secondary" action={record} />
+      <ActionButton title={t('release.title')} action={release} />
+    </>
+  );
+}
+
+function Checklist({ hold: { restored_to: restoredTo, checks } }) {
+  const { t } = useTranslation('restore');
+  const open = useOpen();
+  const [inUrl] = useSearchParams();
+  const { kind, advice } = checks.find(check => check.kind === inUrl.get('kind')) ?? checks[0];
+  const columns = [
+    { key: 'description', flex: 3 },
+    { key: 'id', width: 310 },
+    { key: 'mark', width: 210, action: true, render: row => <DoubtActions kind={kind} doubt={row} /> },
+  ];
+  return (
+    <ListPage
+      path="/console/restore-doubts"
+      subtitle={restoredTo ? t('since', { time: formatFullMoment(restoredTo) }) : t('sinceStart')}
+      filter={{
+        name: 'kind',
+        label: t('check'),
+        options: checks.map(check => ({ value: check.kind, label: check.title })),
+      }}
+      columns={titled(t, columns)}
+      empty={{ icon: 'history', title: t('empty') }}
+      actions={<HoldActions checks={checks} />}
+    >
+      <Stack padded>
+        <Banner
+          message={advice}
+          action={kind === 'erasures' && { title: t('deletions'), onPress: () => open('/deletions') }}
+        />
+      </Stack>
+    </ListPage>
+  );
+}
+
+export function RestorePage() {
+  const { t } = useTranslation('restore');
+  const query = useData('/console/restore-holds');
+  const hold = query.data?.items[0];
+  if (hold) return <Checklist hold={hold} />;
+  const none = <EmptyState icon="history" title={t('none.title')} message={t('none.message')} />;
+  return (
+    <Page>
+      <QueryView query={query} skeleton={<PageSkeleton />} empty={none} />
+    </Page>
+  );
+}

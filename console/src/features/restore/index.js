@@ -1,0 +1,10 @@
+import { RestorePage } from './RestorePage';
+import { strings } from './strings';
+
+export const restoreFeature = {
+  icon: 'history',
+  title: 'restore:title',
+  pages: [{ path: '/restore', component: RestorePage }],
+  waiting: ['/console/restore-holds'],
+  strings,
+};
