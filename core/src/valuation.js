@@ -1,4 +1,4 @@
-import { convert, dec, PRICE_PLACES, roundTo, sum, toCents } from './money.js';
+import { convert, dec, PRICE_PLACES, roundTo, sum, toCents, ZERO } from './money.js';
 
 const percent = (part, whole) =>
   part && whole && dec(whole).gt(0) ? roundTo(dec(part).times(100).div(whole), 2) : null;
@@ -10,14 +10,22 @@ export function inAud(amount, currency, fxRate) {
   return fxRate ? toCents(convert(amount, currency, 'AUD', fxRate)) : null;
 }
 
+const worth = (units, multiplier, price) => toCents(dec(units).times(multiplier).times(price));
+
 /**
- * Adds a position's figures at a quote. The position carries `qty`, `cost`, `multiplier` and `currency`, and
- * what today's trades added to it as `day_qty` and `day_cost`, so that units bought today count from their own price.
+ * Today's result of a position, open or closed, or null without a price that it needs. `day_qty` and `day_cost` are what
+ * today's trades added to it, so that units bought today count from their own price, and units sold count up to theirs.
  */
+export function dayChangeOf({ qty, multiplier, day_qty: dayQty = 0, day_cost: dayCost = 0 }, quote) {
+  const valueOf = (units, price) => (dec(units).eq(0) ? ZERO : price && worth(units, multiplier, price));
+  const [start, end] = [valueOf(dec(qty).minus(dayQty), quote?.prev_close), valueOf(qty, quote?.last)];
+  return start && end ? end.minus(start).minus(dayCost) : null;
+}
+
+/** Adds a position's figures at a quote. The position carries `qty`, `cost`, `multiplier` and `currency`. */
 export function valuePosition(position, quote, fxRate) {
-  const { qty, cost, multiplier, currency, day_qty: dayQty = 0, day_cost: dayCost = 0 } = position;
-  const worth = (units, price) => toCents(dec(units).times(multiplier).times(price));
-  const value = quote ? worth(qty, quote.last) : null;
+  const { qty, cost, multiplier, currency } = position;
+  const value = quote ? worth(qty, multiplier, quote.last) : null;
   const gain = value && value.minus(toCents(cost));
   return {
     ...position,
@@ -27,25 +35,29 @@ export function valuePosition(position, quote, fxRate) {
     market_value_aud: inAud(value, currency, fxRate),
     unrealised_pl: gain,
     unrealised_pl_pct: percent(gain, cost),
-    day_change: quote?.prev_close ? value.minus(worth(dec(qty).minus(dayQty), quote.prev_close)).minus(dayCost) : null,
+    day_change: dayChangeOf(position, quote),
   };
 }
 
-/** An account's AUD totals from its cash and valued positions. `is_partial` says that a price or the rate was missing. */
-export function valueAccount({ cash, positions, fxRate }) {
+/**
+ * An account's AUD totals from its cash, its valued positions and today's result, in AUD, of those that it has closed.
+ * `is_partial` says that a price or the rate was missing.
+ */
+export function valueAccount({ cash, positions, fxRate, closedDayChange = ZERO }) {
   const total = amounts => sum(amounts.filter(Boolean));
   const cashValues = cash.map(row => inAud(dec(row.available).plus(row.held), row.currency, fxRate));
   const holdingValues = positions.map(position => position.market_value_aud);
   const totalOf = field => total(positions.map(position => inAud(position[field], position.currency, fxRate)));
   const holdingsValue = total(holdingValues);
   const totalValue = holdingsValue.plus(total(cashValues));
-  const dayChange = totalOf('day_change');
+  const dayChange = totalOf('day_change').plus(closedDayChange);
   return {
     total_value: totalValue,
     cash_value: total(cashValues),
     holdings_value: holdingsValue,
     unrealised_pl: totalOf('unrealised_pl'),
     day_change: dayChange,
+    closed_day_change: closedDayChange,
     day_change_pct: percent(dayChange, totalValue.minus(dayChange)),
     yield_earned: total(cash.map(row => inAud(dec(row.paid_yield).plus(row.accrued_yield), row.currency, fxRate))),
     is_partial: [...cashValues, ...holdingValues].includes(null),

@@ -20,6 +20,7 @@ const totals = {
   holdings_value: cash,
   unrealised_pl: cash,
   day_change: cash,
+  closed_day_change: cash.describe('The part of day_change that is from holdings closed today'),
   day_change_pct: decimal.nullable(),
   yield_earned: cash,
   is_partial: z.boolean().describe('A price or the exchange rate is missing, so the AUD totals leave something out'),

@@ -34,7 +34,7 @@ export function useValuations(accounts) {
     const positions = items.map(held =>
       quotes[held.symbol] ? valuePosition(held, quotes[held.symbol], fxRate) : held,
     );
-    return valueAccount({ cash, positions, fxRate });
+    return valueAccount({ cash, positions, fxRate, closedDayChange: totals.closed_day_change });
   });
 }
 
