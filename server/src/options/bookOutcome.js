@@ -67,15 +67,19 @@ function bookLapse(book, contract, qty, entry) {
   };
 }
 
+/** A claim's outcome is dated at the contract's last close, however late it is reported, and takes that moment's rate. */
+export const rateOfOutcome = (ctx, { symbol }) =>
+  ctx.market.fxRateAt(lastCloseOf(ctx.instruments.get(symbol), ctx.controls.calendar()));
+
 /** Books what became of a claim: `exercisedQty` of its contracts were exercised, and the rest lapsed. */
-export function bookOutcome(ctx, book, row, { exercisedQty, reportedBy }) {
+export function bookOutcome(ctx, book, row, { exercisedQty, fxRate, reportedBy }) {
   const contract = ctx.instruments.get(row.symbol);
   const lapsedQty = dec(row.qty).minus(exercisedQty);
   const entry = {
     contra: row.venue,
     refId: row.id,
     at: lastCloseOf(contract, ctx.controls.calendar()),
-    fxRate: ctx.market.fxRate(),
+    fxRate,
   };
   const notify = notice => ctx.notifications.write(book, noticeOf(book.account, contract, notice));
 

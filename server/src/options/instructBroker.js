@@ -2,7 +2,7 @@ import { DAY_MS, MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { isInTheMoney } from '#core/options/contracts';
 import { id } from '../http/schemas.js';
-import { bookOutcome, claimCommand } from './bookOutcome.js';
+import { bookOutcome, claimCommand, rateOfOutcome } from './bookOutcome.js';
 import { releaseCover, trimClaim } from './claims.js';
 import { countContracts } from './holders.js';
 import { decidingPrice } from './underlyingPrice.js';
@@ -45,6 +45,7 @@ async function nextStep(ctx, head, link, now) {
   const reason = !isPaper && whyByHand({ head, contract, price, link, now });
   if (!isPaper && !reason && !link.isUp()) return [];
   const isWorthless = price ? !isInTheMoney(contract, price) : isPaper;
+  const fxRate = isPaper ? await rateOfOutcome(ctx, head) : null;
 
   return claimCommand(head, (book, claimed) => {
     // Another process got here first.
@@ -52,7 +53,7 @@ async function nextStep(ctx, head, link, now) {
     const standing = claimed.sent_at ? claimed : trimClaim(ctx, book, claimed);
     if (!standing) return;
     const row = isWorthless ? releaseCover(ctx, book, standing, { kind: 'lapse' }) : standing;
-    if (isPaper) return void bookOutcome(ctx, book, row, { exercisedQty: row.kind === 'exercise' ? row.qty : 0 });
+    if (isPaper) return void bookOutcome(ctx, book, row, { exercisedQty: row.kind === 'exercise' ? row.qty : 0, fxRate });
     if (reason) return raiseTask(ctx, book, row, reason);
     book.update('option_exercises', row, { sent_at: book.now });
     return {
@@ -92,5 +93,6 @@ export async function commandForReport(ctx, venue, report) {
   const exercisedQty = report.kind === 'exercise' ? head.qty : 0;
   const contradictsBooks = head.settled_at && !dec(head.exercised_qty).eq(exercisedQty);
   if (contradictsBooks || Number(report.qty) !== Number(head.qty)) return null;
-  return claimCommand(head, (book, row) => bookOutcome(ctx, book, row, { exercisedQty, reportedBy: venue }));
+  const fxRate = await rateOfOutcome(ctx, head);
+  return claimCommand(head, (book, row) => bookOutcome(ctx, book, row, { exercisedQty, fxRate, reportedBy: venue }));
 }

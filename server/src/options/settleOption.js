@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { dec } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { id } from '../http/schemas.js';
-import { bookOutcome, claimCommand } from './bookOutcome.js';
+import { bookOutcome, claimCommand, rateOfOutcome } from './bookOutcome.js';
 import { countContracts } from './holders.js';
 
 export const settleOptionOperation = {
@@ -22,8 +22,9 @@ export const settleOptionOperation = {
     if (dec(exercisedQty).gt(head.qty))
       throw new Refusal('invalid_request', `qty: the task is for ${countContracts(head.qty)}`);
 
+    const fxRate = await rateOfOutcome(ctx, head);
     const message = await ctx.books.run(
-      claimCommand(head, (book, row) => bookOutcome(ctx, book, row, { exercisedQty, reportedBy: actor })),
+      claimCommand(head, (book, row) => bookOutcome(ctx, book, row, { exercisedQty, fxRate, reportedBy: actor })),
     );
     if (!message) throw new Refusal('wrong_state', 'That has already been booked');
     return { subject: head.id, message };

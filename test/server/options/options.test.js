@@ -175,7 +175,11 @@ describe('expiry', () => {
 
     const settle = qty => operate('settle-option', { id: task.detail.exercise_id, outcome: 'exercise', qty });
     await expect(settle(3)).rejects.toThrow('the task is for 2 contracts');
+    await brolga.pin('AUDUSD', '0.8');
     expect((await settle(1)).message).toBe('Booked: 1 exercised, 1 lapsed.');
+    await brolga.pin('AUDUSD', '0.5');
+    const parcels = await brolga.ctx.db.models.Parcel.findAll({ where: { account_id: ann.account_id } });
+    expect(parcels).toMatchObject([{ cost_aud: '40001.08' }]);
     await expect(settle(1)).rejects.toThrow('already been booked');
     expect(await read(ann, 'positions')).toMatchObject([{ symbol: 'AAPL', qty: '100' }]);
     expect(await usdOf(ann)).toMatchObject({ held: '0.00', available: '19998.92' });
