@@ -1,3 +1,4 @@
+import { rescaleQuote } from '#core/market/splitPrices';
 import { REFERENCE_CHANGED } from '../server/src/imports/importFiles.js';
 
 const CLOSES = `
@@ -25,6 +26,10 @@ export async function followServer({ db, bus }, exchange) {
   }
 
   bus.subscribe(REFERENCE_CHANGED, joinHistory);
+  bus.subscribe('price_split', split => {
+    const pin = exchange.pins.get(split.symbol);
+    if (pin && !split.repriced_at) exchange.pin(split.symbol, rescaleQuote(pin, split, true));
+  });
   // Each such action ends by lifting its halt.
   bus.subscribe('controls_changed', applyActions);
   await joinHistory();

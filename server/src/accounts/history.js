@@ -25,7 +25,7 @@ const CLOSING_VALUES = `
     SELECT date, asset AS currency, amount AS value FROM held WHERE is_cash
     UNION ALL SELECT held.date, currency, round(amount * multiplier * price, 2)
       FROM held LEFT JOIN instruments ON instruments.symbol = asset
-      LEFT JOIN closing_prices closing ON closing.symbol = asset AND closing.date = held.date
+      LEFT JOIN valuing_prices closing ON closing.symbol = asset AND closing.date = held.date
       WHERE NOT is_cash
   )
   SELECT date::text,

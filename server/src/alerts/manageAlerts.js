@@ -42,14 +42,17 @@ export const deleteAlert = (ctx, userId, id) =>
     ctx.bus.publish('alerts_moved', alert.symbol);
   });
 
-export async function followCorporateAction({ db, bus, market }, { kind, symbol, new_symbol, ratio }) {
+export async function followCorporateAction({ db, bus, market }, action) {
+  const { kind, symbol, new_symbol, ratio, repriced_at: repricedAt } = action;
   if (kind === 'split') {
     const rescaled = `greatest(round(level * $2 / $3, ${PRICE_PLACES}), 1e-${PRICE_PLACES})`;
-    await db.query(`UPDATE alerts SET level = ${rescaled}, outdated_price = $4 WHERE symbol = $1`, [
+    // A level that was chosen after the price had moved is already in new units.
+    await db.query(`UPDATE alerts SET level = ${rescaled}, outdated_price = $4 WHERE symbol = $1 AND created_at <= $5`, [
       symbol,
       ratio.from,
       ratio.to,
-      market.latest(symbol)?.last ?? null,
+      repricedAt ? null : (market.latest(symbol)?.last ?? null),
+      repricedAt ?? 'infinity',
     ]);
   }
   if (kind === 'symbol_change') {

@@ -36,6 +36,23 @@ export const renameRows = (accountId, symbol, newSymbol) => [
 
 const scopeOf = (book, symbol) => ({ account_id: book.accountId, symbol });
 
+const movementsFrom = (book, symbol, at) =>
+  book
+    .find('movements', scopeOf(book, symbol))
+    .filter(movement => new Date(movement.at) >= at)
+    .sort((a, b) => a.seq - b.seq);
+
+/** The units held just before `at`. Needs `historyRows`. */
+export const heldBefore = (book, symbol, at) =>
+  dec(book.position(symbol).qty).minus(sumOf(movementsFrom(book, symbol, at), 'qty'));
+
+/** Puts the newest movement ahead of those from its time on, and gives the last number in the new order. */
+function moveAhead(book, { symbol, at, seq, ref_id: refId }) {
+  const later = movementsFrom(book, symbol, at).filter(movement => movement.ref_id !== refId);
+  later.forEach((movement, index) => book.update('movements', movement, { seq: seq + 1 + index }));
+  return seq + later.length;
+}
+
 function move(book, kind, signedQty, details) {
   const { id = randomUUID(), symbol, cause = 'trade', contra, description, refId = null, at = book.now } = details;
   const { amount = '0', amountAud = '0', fxRate = null, lot = null, ratio = null } = details;
@@ -57,6 +74,9 @@ function move(book, kind, signedQty, details) {
     ref_id: refId,
     at,
   });
+  const entry = { contra, kind: cause, description, refId, effectiveAt: at };
+  const lastSeq = details.isBackdated ? moveAhead(book, movement) : movement.seq;
+  if (lastSeq > movement.seq) return restate(book, symbol, entry, { last_seq: lastSeq });
 
   const { qty, cost, parcels, disposals } = applyMovement(
     { ...position, parcels: book.find('parcels', scope) },
@@ -67,16 +87,13 @@ function move(book, kind, signedQty, details) {
     if (!dec(parcel.qty).eq(0)) book.insert('parcels', { ...parcel, ...scope });
   }
   for (const disposal of disposals) book.insert('disposals', { ...disposal, ...scope });
-  book.postUnits(
-    symbol,
-    { qty, cost, last_seq: movement.seq },
-    { contra, kind: cause, description, refId, effectiveAt: at },
-  );
+  book.postUnits(symbol, { qty, cost, last_seq: lastSeq }, entry);
 }
 
 /**
  * Adds units. Takes `symbol`, `qty`, `amount` (their cost with fees, in the instrument's currency), `amountAud`,
  * `fxRate`, `contra` and `description`, and optionally `cause`, `refId`, `lot`, `at` and `id`. Cash is posted separately.
+ * With `isBackdated`, which needs `historyRows`, whatever happened from `at` on is restated to follow it.
  */
 export const acquire = (book, details) => move(book, 'acquire', dec(details.qty), details);
 
@@ -106,7 +123,7 @@ export function split(book, details) {
 }
 
 /** Rebuilds a position, its parcels and its disposals after past movements were corrected or removed. */
-export function restate(book, symbol, entry) {
+export function restate(book, symbol, entry, changes) {
   const scope = scopeOf(book, symbol);
   const movements = book.find('movements', scope).sort((a, b) => a.seq - b.seq);
 
@@ -122,7 +139,7 @@ export function restate(book, symbol, entry) {
     for (const row of book.find(table, scope)) book.remove(table, row);
     for (const row of rows) book.insert(table, { ...row, ...scope });
   }
-  book.postUnits(symbol, { qty, cost }, entry);
+  book.postUnits(symbol, { ...changes, qty, cost }, entry);
 }
 
 /** Carries a holding over to a new symbol. Its past orders follow, so that a later correction of one still finds it. */

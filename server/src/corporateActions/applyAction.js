@@ -1,10 +1,15 @@
-import { dec, PRICE_PLACES, roundTo } from '#core/money';
 import { holdingCommands } from './changeHoldings.js';
-import { incomeCommands } from './payIncome.js';
+import { cutOffOf, isDated } from './dates.js';
+import { incomeCommands, isIncome } from './payIncome.js';
+import { priceSplit } from './priceSplit.js';
 
 const ACCOUNTS_AT_ONCE = 200;
 
-const isIncome = action => action.kind === 'dividend' || action.kind === 'distribution';
+// Open sales aside, units can be held for an option that awaits exercise.
+const HELD_FOR_EXERCISE = `
+  SELECT FROM positions WHERE symbol = $1 AND held_qty > 0 AND held_qty > (
+    SELECT coalesce(sum(held), 0) FROM orders
+    WHERE account_id = positions.account_id AND symbol = $1 AND side = 'sell' AND ended_at IS NULL) LIMIT 1`;
 
 const haltOf = ({ id, symbol, terms }) => ({
   scope: [symbol, terms.new_symbol].filter(Boolean),
@@ -21,55 +26,74 @@ export async function haltWhenDue(ctx, action) {
 
 export const liftHalt = (ctx, action) => ctx.controls.clearHalt(haltOf(action));
 
-/** Each account's part has a key of its own, so an action that is interrupted or runs twice still applies once. */
-async function runOnce(ctx, action, commands) {
+/** Each account's part has a key of its own, so work that is interrupted or runs twice still happens once. */
+export async function runOnce(ctx, name, commands) {
   for (let start = 0; start < commands.length; start += ACCOUNTS_AT_ONCE) {
     const batch = commands.slice(start, start + ACCOUNTS_AT_ONCE);
-    await Promise.all(
-      batch.map(command => ctx.books.run({ ...command, key: `action ${action.id} ${command.account.id}` })),
-    );
+    await Promise.all(batch.map(command => ctx.books.run({ ...command, key: `${name} ${command.account.id}` })));
   }
 }
 
-/** Fractions are paid at the last price, in terms of the new units. It is fixed once so that every holder gets the same. */
-async function withFractionPrice(ctx, action) {
-  if (action.kind !== 'split' || action.terms.price) return action;
-  const quote = await ctx.market.quote(action.symbol);
-  if (!quote) return null;
-  const { ratio, trades_from: tradesFrom } = action.terms;
-  const isRescaled = tradesFrom && quote.ts >= tradesFrom;
-  const price = isRescaled ? quote.last : roundTo(dec(quote.last).times(ratio.from).div(ratio.to), PRICE_PLACES);
-  return ctx.db.one('UPDATE corporate_actions SET terms = $2::jsonb || terms WHERE id = $1 RETURNING *', [
+/** The price of a fraction is fixed once, so that every holder gets the same. */
+const withFractionPrice = (ctx, action, price) =>
+  ctx.db.one('UPDATE corporate_actions SET terms = $2::jsonb || terms WHERE id = $1 RETURNING *', [
     action.id,
     JSON.stringify({ price }),
   ]);
-}
 
 const markApplied = async (ctx, { id }) =>
   (
     await ctx.db.models.CorporateAction.update({ applied_at: ctx.clock.now() }, { where: { id, applied_at: null } })
   )[0] > 0;
 
-async function applyToHoldings(ctx, due) {
-  const { kind, symbol, terms } = due;
-  const action = await withFractionPrice(ctx, due);
+/** An order placed at a split's new prices stands, unless it may offer more units than a consolidation leaves. */
+async function outdatedOrders(ctx, { symbol, terms }, repricedAt) {
   const contracts = [...ctx.instruments.all()].filter(instrument => instrument.underlying === symbol);
-  const openOrders = () => ctx.orders.openIn([symbol, ...contracts.map(contract => contract.symbol)]);
-  const stale = await openOrders();
-  // If another process has just finished the action, these are new orders.
-  if ((await ctx.db.models.CorporateAction.findByPk(due.id)).applied_at) return true;
-  await ctx.orders.cancel(stale, kind);
-  // Units can also be held for an option that awaits exercise.
-  const areUnitsHeld = () => ctx.db.one('SELECT FROM positions WHERE symbol = $1 AND held_qty > 0 LIMIT 1', [symbol]);
-  if (!action || (await openOrders()).length > 0 || (await areUnitsHeld())) return false;
+  const orders = await ctx.db.models.Order.findAll({
+    attributes: ['id', 'account_id', 'user_id', 'symbol', 'side', 'created_at'],
+    where: { symbol: [symbol, ...contracts.map(contract => contract.symbol)], ended_at: null },
+    raw: true,
+  });
+  const stands = order =>
+    order.symbol === symbol &&
+    order.created_at > repricedAt &&
+    (order.side === 'buy' || terms.ratio.to > terms.ratio.from);
+  return repricedAt ? orders.filter(order => !stands(order)) : orders;
+}
 
-  const change = { id: action.id, kind, symbol, date: action.date, new_symbol: terms.new_symbol, ratio: terms.ratio };
+async function applyToHoldings(ctx, due) {
+  const { id, kind, symbol, date, terms } = due;
+  const isSplit = kind === 'split';
+  const prices = isSplit ? await priceSplit(ctx, due) : {};
+  const openOrders = () => outdatedOrders(ctx, due, prices?.repricedAt);
+  const outdated = await openOrders();
+  // If another process has just finished the action, these are new orders.
+  if ((await ctx.db.models.CorporateAction.findByPk(id)).applied_at) return true;
+  await ctx.orders.cancel(outdated, kind);
+  if (!prices || (await openOrders()).length > 0 || (await ctx.db.one(HELD_FOR_EXERCISE, [symbol]))) return false;
+
+  const action = isSplit ? await withFractionPrice(ctx, due, prices.priceThen) : due;
+  const change = {
+    ...{ id, kind, symbol, date, new_symbol: terms.new_symbol, is_retirement: terms.is_retirement, ratio: terms.ratio },
+    cut_off: isSplit && isDated(action) ? cutOffOf(ctx, action) : null,
+    new_prices_from: prices.newPricesFrom ?? null,
+    repriced_at: prices.repricedAt ?? null,
+  };
+  // Without a date, it takes in every trade up to and including this instant.
+  const effectiveAt = change.cut_off ?? new Date(ctx.clock.now().getTime() + 1);
   await ctx.ask('beforeCorporateAction', change);
   if (terms.new_symbol) await ctx.instruments.upsert([{ ...ctx.instruments.get(symbol), symbol: terms.new_symbol }]);
-  await runOnce(ctx, action, await holdingCommands(ctx, action));
+  await runOnce(ctx, `action ${id}`, await holdingCommands(ctx, action));
   await ctx.db.transaction(async () => {
     await liftHalt(ctx, action);
-    if (await markApplied(ctx, action)) await ctx.ask('onCorporateAction', change);
+    if (!(await markApplied(ctx, action))) return;
+    await ctx.ask('onCorporateAction', change);
+    if (!isSplit) return;
+    await ctx.market.addSplit({
+      ...{ action_id: id, symbol, date, ratio: terms.ratio, price: prices.last, repriced_at: change.repriced_at },
+      effective_at: effectiveAt,
+      applied_at: ctx.clock.now(),
+    });
   });
   await ctx.controls.load();
   return true;
@@ -78,7 +102,14 @@ async function applyToHoldings(ctx, due) {
 /** Takes a due action as far as it can go now. Says whether it is finished. */
 export async function applyAction(ctx, action) {
   if (!isIncome(action)) return applyToHoldings(ctx, action);
-  await runOnce(ctx, action, await incomeCommands(ctx, action));
+  await runOnce(ctx, `action ${action.id}`, await incomeCommands(ctx, action));
   await markApplied(ctx, action);
   return true;
 }
+
+/** One action a symbol at a time, in order, since each builds on the holdings that the last one left. */
+export const nextDue = ({ db }, now) =>
+  db.query(
+    'SELECT DISTINCT ON (symbol) * FROM corporate_actions WHERE applied_at IS NULL AND due_at <= $1 ORDER BY symbol, due_at, seq',
+    [now],
+  );

@@ -1,15 +1,27 @@
 import { formatMoney, formatQty } from '#core/format';
 import { dec, roundDown, toCents } from '#core/money';
 import { qtyPlaces } from '#core/orders/prices';
+import { rescaleQty } from '#core/parcels/holding';
 import { inAud } from '#core/valuation';
-import { dispose, holdingRows, rename, renameRows, split } from '../books/holdings.js';
+import { recordDebt } from '../accounts/debts.js';
+import { dispose, heldBefore, historyRows, holdingRows, rename, renameRows, split } from '../books/holdings.js';
 import { venueFor } from '../orders/placeOrder.js';
+import { cutOffOf, isDated } from './dates.js';
+import { tellHolder } from './holders.js';
 
-function payOut(book, { instrument, action, fxRate }, qty, entry) {
+/** What a split makes of `qty` units: those that are `kept`, and the `fraction` that cannot be traded and is paid in cash. */
+export function splitUnits(qty, ratio, instrument) {
+  const rescaled = rescaleQty(qty, ratio);
+  const kept = roundDown(rescaled, qtyPlaces(instrument));
+  return { kept, fraction: rescaled.minus(kept) };
+}
+
+function payOut(book, { instrument, action, fxRate, timing }, qty, entry) {
   const { symbol, currency } = instrument;
   const amount = toCents(qty.times(action.terms.price));
   dispose(book, {
     ...entry,
+    ...timing,
     symbol,
     qty,
     amount,
@@ -17,19 +29,20 @@ function payOut(book, { instrument, action, fxRate }, qty, entry) {
     fxRate,
     cause: entry.kind,
   });
-  book.post({ ...entry, currency, amount });
+  book.post({ ...entry, currency, amount, effectiveAt: timing.at });
   return ` ${formatMoney(amount, currency)} was paid for ${formatQty(qty)} units.`;
 }
 
-/** Each changes one account's holding and gives what its owner is told. */
+/** Each changes one account's holding and gives what its owner is told, if anything. */
 const CHANGES = {
   split(book, facts, entry) {
-    const { symbol, terms } = facts.action;
+    const { action, instrument, timing } = facts;
+    const { symbol, terms } = action;
+    const qty = timing.at ? heldBefore(book, symbol, timing.at) : dec(book.position(symbol).qty);
+    if (qty.eq(0)) return null;
     const title = `${symbol} split ${terms.ratio.to} for ${terms.ratio.from}`;
-    split(book, { ...entry, symbol, ratio: terms.ratio, description: title });
-    const { qty } = book.position(symbol);
-    const tradable = roundDown(qty, qtyPlaces(facts.instrument));
-    const fraction = dec(qty).minus(tradable);
+    split(book, { ...entry, ...timing, symbol, ratio: terms.ratio, description: title });
+    const { fraction } = splitUnits(qty, terms.ratio, instrument);
     const paid = fraction.gt(0)
       ? payOut(book, facts, fraction, {
           ...entry,
@@ -37,13 +50,15 @@ const CHANGES = {
           description: `Cash for the fraction left when ${title}`,
         })
       : '';
-    return { title, body: `You now hold ${formatQty(tradable)}. Your cost and purchase dates carry over.${paid}` };
+    const held = formatQty(book.position(symbol).qty);
+    return { title, body: `You now hold ${held}. Your cost and purchase dates carry over.${paid}` };
   },
 
   symbol_change(book, { action: { symbol, terms } }, entry) {
     const title = `${symbol} is now ${terms.new_symbol}`;
+    const isHeld = !dec(book.position(symbol).qty).eq(0);
     rename(book, symbol, terms.new_symbol, { ...entry, kind: 'symbol_change', description: title });
-    return { title, body: 'Your holding, its cost and its purchase dates are unchanged.' };
+    return isHeld && { title, body: 'Your holding, its cost and its purchase dates are unchanged.' };
   },
 
   delisting(book, facts, entry) {
@@ -54,29 +69,58 @@ const CHANGES = {
       terms.price && qty.gt(0)
         ? payOut(book, facts, qty, { ...entry, kind: 'delisting', description: `Paid out when ${title}` })
         : '';
-    return { title, body: `It can no longer be traded.${paid}` };
+    return !qty.eq(0) && { title, body: `It can no longer be traded.${paid}` };
   },
 };
+
+/** When a change is booked as having happened. Without `at` that is the moment of booking. */
+async function timingOf(ctx, action) {
+  if (!isDated(action) || action.kind === 'symbol_change') return {};
+  if (action.kind === 'split') return { at: cutOffOf(ctx, action), isBackdated: true };
+  // Units cannot be paid out before they were bought.
+  const { at } = await ctx.db.one(
+    `SELECT greatest(max(at), $2::timestamptz) AS at FROM positions JOIN movements USING (account_id, symbol)
+     WHERE symbol = $1 AND cause <> 'paper_reset'`,
+    [action.symbol, action.due_at],
+  );
+  return { at };
+}
+
+const TOUCHED = `
+  SELECT accounts.id, user_id FROM positions JOIN accounts ON accounts.id = account_id
+  WHERE symbol = $1 AND (qty <> 0 OR ($2 AND last_seq > 0)
+    OR EXISTS (SELECT FROM movements WHERE account_id = accounts.id AND symbol = $1 AND at >= $3))`;
 
 /** The books commands that apply a split, symbol change or delisting to everyone it touches. */
 export async function holdingCommands(ctx, action) {
   const { kind, symbol, terms } = action;
   const isRename = kind === 'symbol_change';
-  const facts = { action, instrument: ctx.instruments.get(symbol), fxRate: ctx.market.fxRate() };
-  const accounts = await ctx.db.query(
-    'SELECT accounts.id, user_id FROM positions JOIN accounts ON accounts.id = account_id WHERE symbol = $1 AND (qty <> 0 OR ($2 AND last_seq > 0))',
-    [symbol, isRename],
-  );
+  const timing = await timingOf(ctx, action);
+  const fxRate = await ctx.market.fxRateAt(timing.at ?? ctx.clock.now());
+  const facts = { action, instrument: ctx.instruments.get(symbol), fxRate, timing };
+  const accounts = await ctx.db.query(TOUCHED, [symbol, isRename, timing.isBackdated ? timing.at : 'infinity']);
+
+  function rowsOf(account) {
+    if (isRename) return renameRows(account.id, symbol, terms.new_symbol);
+    return (timing.isBackdated ? historyRows : holdingRows)(account.id, symbol);
+  }
 
   return accounts.map(account => ({
     account,
-    load: isRename ? renameRows(account.id, symbol, terms.new_symbol) : holdingRows(account.id, symbol),
+    load: rowsOf(account),
     mayOverdraw: true,
     decide(book) {
-      const isHeld = !dec(book.position(symbol).qty).eq(0);
       const notice = CHANGES[kind](book, facts, { contra: venueFor(book.account, facts.instrument), refId: action.id });
-      if (isHeld) ctx.notifications.write(book, { kind, ...notice, link: '/portfolio' });
-      ctx.accounts.announce(book);
+      if (!notice) return;
+      tellHolder(ctx, book, { kind, ...notice });
+      if (timing.isBackdated && book.freeUnits(symbol).lt(0)) {
+        recordDebt(ctx, book, {
+          symbol,
+          cause: 'a consolidation was entered late',
+          explanation: `More ${symbol} was sold than its consolidation left.`,
+          link: '/portfolio',
+        });
+      }
     },
   }));
 }

@@ -1,26 +1,11 @@
 import { Op } from 'sequelize';
-import { listOf, pageQuery } from '../http/paging.js';
-import { date, id, timestamp, z } from '../http/schemas.js';
-import { readSeqPage } from '../http/seqPage.js';
-import { applyAction } from './applyAction.js';
+import { applyAction, nextDue } from './applyAction.js';
 import { defineCorporateActionModels } from './models.js';
 import { corporateActionOperations } from './operations.js';
-
-const actionSchema = z
-  .object({
-    id,
-    kind: z.string(),
-    symbol: z.string(),
-    date,
-    terms: z.record(z.string(), z.unknown()),
-    due_at: timestamp,
-    applied_at: timestamp.nullable(),
-  })
-  .openapi('CorporateAction');
-
-// One action a symbol at a time, in order, since each builds on the holdings that the last one left.
-const NEXT_DUE =
-  'SELECT DISTINCT ON (symbol) * FROM corporate_actions WHERE applied_at IS NULL AND due_at <= $1 ORDER BY symbol, due_at, seq';
+import { planChange } from './planAction.js';
+import { recordAction } from './recordAction.js';
+import { reverseAction } from './reverseAction.js';
+import { addCorporateActionRoutes } from './routes.js';
 
 /** One action that fails must not hold up the others. It is tried again on the next run. */
 async function reportFailure(ctx, { id, symbol }, error) {
@@ -33,40 +18,37 @@ async function reportFailure(ctx, { id, symbol }, error) {
 function setup(ctx) {
   const { db } = ctx;
   defineCorporateActionModels(db);
-  const { CorporateAction } = db.models;
+  addCorporateActionRoutes(ctx);
+  const { CorporateAction, PriceSplit } = db.models;
+
+  const halfReversed = () =>
+    CorporateAction.findAll({ where: { reversal_reason: { [Op.ne]: null }, reversed_at: null }, raw: true });
+
+  async function countFinished(actions, finish) {
+    let finished = 0;
+    for (const action of actions) {
+      finished += Number(await finish(ctx, action).catch(error => reportFailure(ctx, action, error)));
+    }
+    return finished;
+  }
 
   ctx.jobs.add({
     name: 'corporate_actions',
     everyMs: 5000,
-    async run(now) {
-      let finished = 0;
-      for (const action of await db.query(NEXT_DUE, [now])) {
-        finished += Number(await applyAction(ctx, action).catch(error => reportFailure(ctx, action, error)));
-      }
-      return finished;
-    },
+    run: async now =>
+      (await countFinished(await halfReversed(), reverseAction)) + (await countFinished(await nextDue(ctx, now), applyAction)),
   });
 
-  ctx.http.route(
-    {
-      method: 'get',
-      path: '/console/corporate-actions',
-      access: 'reviewer',
-      summary: 'Corporate actions, newest first',
-      query: pageQuery,
-      response: listOf(actionSchema),
-    },
-    ({ query }) => readSeqPage(CorporateAction, {}, query),
-  );
-
   return {
-    async splitsSince(symbol, since) {
-      const splits = await CorporateAction.findAll({
-        where: { kind: 'split', symbol, applied_at: { [Op.gte]: since } },
-        order: ['applied_at'],
-        raw: true,
-      });
-      return splits.map(split => split.terms.ratio);
+    /** The ratios of the applied splits that took effect after a trade at `tradedAt`. */
+    async splitsSince(symbol, tradedAt) {
+      const where = { symbol, effective_at: { [Op.gt]: tradedAt } };
+      return (await PriceSplit.findAll({ where, order: ['effective_at'], raw: true })).map(split => split.ratio);
+    },
+    /** Moves a delisted instrument to `newSymbol`, so that another can take its own. Says whether that is done. */
+    async retire(symbol, newSymbol) {
+      const planned = planChange(ctx, 'symbol_change', { symbol }, { new_symbol: newSymbol, is_retirement: true });
+      return (await recordAction(ctx, planned)).is_applied;
     },
     async onCorporateAction({ symbol, new_symbol }) {
       if (new_symbol) await CorporateAction.update({ symbol: new_symbol }, { where: { symbol, applied_at: null } });

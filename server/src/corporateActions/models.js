@@ -1,4 +1,4 @@
-import { DAY, DECIMAL, INSTANT, JSONB, serial, TEXT, UUID, uuidKey } from '../db/columns.js';
+import { BOOLEAN, DAY, DECIMAL, INSTANT, JSONB, serial, TEXT, UUID, uuidKey, withDefault } from '../db/columns.js';
 
 export function defineCorporateActionModels(db) {
   db.define('CorporateAction', 'corporate_actions', {
@@ -10,6 +10,9 @@ export function defineCorporateActionModels(db) {
     terms: JSONB,
     due_at: INSTANT,
     applied_at: INSTANT,
+    is_special: withDefault(BOOLEAN, false),
+    reversal_reason: TEXT,
+    reversed_at: INSTANT,
   });
 
   db.define('Income', 'income', {
@@ -30,5 +33,6 @@ export function defineCorporateActionModels(db) {
     franking_credit_aud: DECIMAL,
     ex_date: DAY,
     paid_at: INSTANT,
+    reversed_at: INSTANT,
   });
 }

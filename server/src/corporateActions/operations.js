@@ -1,72 +1,32 @@
-import { MARKET_ZONES } from '#core/calendar/calendar';
-import { dateIn, formatSydneyTime, instantAt } from '#core/calendar/dates';
-import { marketOf } from '#core/instruments/symbols';
 import { PRICE_PLACES } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { id, positiveDecimal, symbol, z } from '../http/schemas.js';
-import { applyAction, haltWhenDue, liftHalt } from './applyAction.js';
+import { liftHalt } from './applyAction.js';
+import { isIncome } from './payIncome.js';
+import { planDelisting, planDividend, planSplit, planSymbolChange } from './planAction.js';
+import { previewAction } from './previewAction.js';
+import { nameOf, recordAction } from './recordAction.js';
+import { previewReversal, reverseAction } from './reverseAction.js';
 
 const day = z.iso.date('must be a date as YYYY-MM-DD');
 const price = positiveDecimal(PRICE_PLACES);
 const units = z.coerce.number().int().min(1).max(1_000_000);
 const percent = z.coerce.string().regex(/^(100|\d{1,2}(\.\d{1,6})?)$/, 'must be a percentage from 0 to 100');
 const target = { symbol: symbol.describe('The share or ETF') };
-const effective = { date: day.optional().describe("The day it takes effect, in the market's zone (default: at once)") };
-const invalid = message => new Refusal('invalid_request', message);
+const effective = { date: day.optional().describe("The day it takes effect, in the market's zone (default: at once). It may be past.") };
 
-function listedSecurity(ctx, wanted) {
-  const instrument = found(ctx.instruments.get(wanted), wanted);
-  if (!['share', 'etf'].includes(instrument.class)) throw invalid('Corporate actions apply to shares and ETFs');
-  const zone = MARKET_ZONES[instrument.market];
-  return { ...instrument, today: dateIn(ctx.clock.now(), zone), startOf: date => instantAt(date, '00:00', zone) };
-}
+const recording = plan => ({
+  preview: async (ctx, input) => previewAction(ctx, await plan(ctx, input)),
+  run: async (ctx, input) => recordAction(ctx, await plan(ctx, input)),
+});
 
-async function schedule(ctx, fields) {
-  const name = `The ${fields.kind.replace('_', ' ')} of ${fields.symbol} on ${fields.date}`;
-  const action = await ctx.db.transaction(async () => {
-    const [added] = await ctx.db.insertRows('corporate_actions', [fields], 'ON CONFLICT DO NOTHING RETURNING *');
-    if (!added) throw new Refusal('already_recorded', `${name} is already recorded, so nothing was changed.`);
-    await haltWhenDue(ctx, added);
-    return added;
-  });
-  await ctx.controls.load();
-  const result = { subject: action.symbol, id: action.id };
-  if (action.due_at > ctx.clock.now())
-    return { ...result, message: `${name} applies at ${formatSydneyTime(action.due_at)}. Its id is ${action.id}.` };
-  if (await applyAction(ctx, action)) return { ...result, message: `${name} is applied.` };
-  return {
-    ...result,
-    message: `${name} applies once the venue has cancelled its open orders. It is halted until then.`,
-  };
-}
-
-const hasTraded = (ctx, wanted, since = new Date(0)) =>
-  ctx.db.one('SELECT FROM positions JOIN movements USING (account_id, symbol) WHERE symbol = $1 AND at >= $2 LIMIT 1', [
-    wanted,
-    since,
-  ]);
-
-async function scheduleChange(ctx, kind, input, terms) {
-  const { today, startOf, state, market } = listedSecurity(ctx, input.symbol);
-  if (state === 'delisted' && kind !== 'delisting') throw invalid(`${input.symbol} is no longer listed`);
-  if (kind === 'split' && input.date && (await hasTraded(ctx, input.symbol, startOf(input.date)))) {
-    throw invalid(
-      `Holdings of ${input.symbol} have changed since ${input.date} began. Leave out the date to split all that is held now.`,
-    );
-  }
-  if (kind === 'split' && !terms.price && !(await ctx.market.quote(input.symbol))) {
-    throw invalid(`There is no quote for ${input.symbol}, so give the price at which fractions are paid`);
-  }
-  return schedule(ctx, {
-    kind,
-    symbol: input.symbol,
-    date: input.date ?? today,
-    terms: {
-      ...terms,
-      trades_from: input.date && ctx.controls.calendar().sessionFor({ market }, startOf(input.date)).opensAt,
-    },
-    due_at: input.date ? startOf(input.date) : ctx.clock.now(),
-  });
+async function findReversible({ db }, actionId) {
+  const action = found(await db.models.CorporateAction.findByPk(actionId, { lock: true }), 'Corporate action');
+  const refuse = why => new Refusal('wrong_state', `${nameOf(action)} ${why}`);
+  if (!isIncome(action) && action.kind !== 'delisting') throw refuse('is not a payment, so it cannot be reversed');
+  if (!action.applied_at) throw refuse('has not been paid. Until it is due, it can be withdrawn.');
+  if (action.reversal_reason) throw refuse('is already reversed');
+  return action;
 }
 
 export const corporateActionOperations = [
@@ -83,10 +43,7 @@ export const corporateActionOperations = [
         .optional()
         .describe('The price after the split at which fractions are paid (default: the last price, rescaled)'),
     }),
-    run(ctx, input) {
-      if (input.to === input.from) throw invalid('That ratio changes nothing');
-      return scheduleChange(ctx, 'split', input, { ratio: { from: input.from, to: input.to }, price: input.price });
-    },
+    ...recording(planSplit),
   },
   {
     name: 'change-symbol',
@@ -97,14 +54,7 @@ export const corporateActionOperations = [
       new_symbol: symbol.regex(/^[A-Z0-9.]+$/, 'must be letters, digits and dots').describe('Its new symbol'),
       ...effective,
     }),
-    async run(ctx, input) {
-      const { new_symbol } = input;
-      if (new_symbol === input.symbol || marketOf(new_symbol) !== marketOf(input.symbol))
-        throw invalid('The new symbol must be another one in the same market');
-      if ((await hasTraded(ctx, new_symbol)) || (await ctx.orders.openIn([new_symbol])).length > 0)
-        throw invalid(`Customers have already traded ${new_symbol}`);
-      return scheduleChange(ctx, 'symbol_change', input, { new_symbol });
-    },
+    ...recording(planSymbolChange),
   },
   {
     name: 'delist',
@@ -115,7 +65,7 @@ export const corporateActionOperations = [
       ...effective,
       price: price.optional().describe('Cash paid for each unit, as in a takeover'),
     }),
-    run: (ctx, input) => scheduleChange(ctx, 'delisting', input, { price: input.price }),
+    ...recording(planDelisting),
   },
   {
     name: 'dividend',
@@ -134,19 +84,26 @@ export const corporateActionOperations = [
       withholding_pct: percent
         .optional()
         .describe('Withheld from the unfranked part (default: 15 in the US; 47 on the ASX without a TFN or ABN)'),
+      special: z.boolean().optional().describe('A second payment with the same ex-date'),
+      confirm: z.boolean().optional().describe('Pay it even if it is over 20% of the price'),
     }),
-    run(ctx, { symbol: wanted, ex_date: date, pay_date: payDate, ...terms }) {
-      const security = listedSecurity(ctx, wanted);
-      if ((payDate ?? security.today) < date) throw invalid('Give a pay date that is on or after the ex-date');
-      if (Number(terms.franked_pct) > 0 && security.market !== 'ASX')
-        throw invalid('Only Australian dividends are franked');
-      return schedule(ctx, {
-        kind: security.class === 'etf' ? 'distribution' : 'dividend',
-        symbol: wanted,
-        date,
-        terms: { ...terms, entitled_before: security.startOf(date) },
-        due_at: payDate ? security.startOf(payDate) : ctx.clock.now(),
-      });
+    ...recording(planDividend),
+  },
+  {
+    name: 'reverse-action',
+    summary: 'Take back a dividend, distribution or delisting that was entered wrongly',
+    positional: ['id'],
+    input: z.object({
+      id: id.describe("The action's id"),
+      reason: z.string().trim().min(1).max(200).describe('Why. Holders see this.'),
+    }),
+    preview: async (ctx, input) => previewReversal(ctx, await findReversible(ctx, input.id)),
+    async run(ctx, input) {
+      const action = await ctx.db.transaction(async () =>
+        (await findReversible(ctx, input.id)).update({ reversal_reason: input.reason }),
+      );
+      await reverseAction(ctx, action);
+      return { subject: action.symbol, message: `${nameOf(action)} is reversed, and its holders have been told.` };
     },
   },
   {

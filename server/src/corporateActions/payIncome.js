@@ -1,12 +1,20 @@
 import { dividendFor } from '#core/dividends';
 import { formatMoney, formatPrice, formatQty } from '#core/format';
+import { dec } from '#core/money';
 import { inAud } from '#core/valuation';
+import { holdersAt, tellHolder } from './holders.js';
 
-const ENTITLED = `
-  SELECT accounts.*, held.qty
-  FROM positions JOIN accounts ON accounts.id = account_id,
-    LATERAL (SELECT sum(qty) AS qty FROM movements WHERE account_id = accounts.id AND symbol = $1 AND at < $2) held
-  WHERE symbol = $1 AND type <> 'paper' AND held.qty > 0`;
+export const isIncome = action => action.kind === 'dividend' || action.kind === 'distribution';
+
+/** Posts an income row's cash and tax or, once the row is reversed, their opposites. */
+export function postIncome(book, { id, kind, symbol, currency, ...income }) {
+  const [sign, prefix] = income.reversed_at ? [-1, 'Reversed: '] : [1, ''];
+  const post = (amount, text, entry) =>
+    book.post({ ...entry, currency, amount: amount.times(sign), description: prefix + text, refId: id, effectiveAt: income.paid_at });
+  const paid = `${symbol} ${kind}: ${formatQty(income.qty)} at ${formatPrice(income.per_unit)}`;
+  post(dec(income.gross), paid, { contra: 'issuers', kind });
+  post(dec(income.withheld).neg(), `Tax withheld from the ${symbol} ${kind}`, { contra: 'tax_withheld', kind: 'tax_withheld' });
+}
 
 function payIncome(ctx, book, action, { qty, hasTaxNumber, fxRate }) {
   const { kind, symbol, terms } = action;
@@ -22,7 +30,7 @@ function payIncome(ctx, book, action, { qty, hasTaxNumber, fxRate }) {
   });
   if (gross.eq(0)) return;
 
-  const { id } = book.insert('income', {
+  const income = book.insert('income', {
     account_id: book.accountId,
     action_id: action.id,
     kind,
@@ -40,28 +48,19 @@ function payIncome(ctx, book, action, { qty, hasTaxNumber, fxRate }) {
     ex_date: action.date,
     paid_at: action.due_at,
   });
-  const entry = { currency, refId: id, effectiveAt: action.due_at };
-  const description = `${symbol} ${kind}: ${formatQty(qty)} at ${formatPrice(terms.amount)}`;
-  book.post({ ...entry, amount: gross, contra: 'issuers', kind, description });
-  book.post({
-    ...entry,
-    amount: withheld.neg(),
-    contra: 'tax_withheld',
-    kind: 'tax_withheld',
-    description: `Tax withheld from the ${symbol} ${kind}`,
-  });
+  postIncome(book, income);
 
   const afterTax = withheld.gt(0) ? `, after ${formatMoney(withheld, currency)} of tax was withheld` : '';
   const body = `${formatMoney(gross.minus(withheld), currency)} was added to your cash${afterTax}.`;
-  ctx.notifications.write(book, { kind, title: `${symbol} paid a ${kind}`, body, link: '/portfolio' });
-  ctx.accounts.announce(book);
+  tellHolder(ctx, book, { kind, title: `${symbol} paid a ${action.is_special ? 'special ' : ''}${kind}`, body });
 }
 
 /** The books commands that pay everyone who held units when the ex-date began. */
 export async function incomeCommands(ctx, action) {
   const commands = [];
-  for (const { qty, ...account } of await ctx.db.query(ENTITLED, [action.symbol, action.terms.entitled_before])) {
-    const holder = { qty, hasTaxNumber: await ctx.onboarding.hasTaxNumber(account), fxRate: ctx.market.fxRate() };
+  const fxRate = await ctx.market.fxRateAt(action.due_at);
+  for (const { qty, ...account } of await holdersAt(ctx.db, action.symbol, action.terms.entitled_before)) {
+    const holder = { qty, hasTaxNumber: await ctx.onboarding.hasTaxNumber(account), fxRate };
     commands.push({ account, decide: book => payIncome(ctx, book, action, holder) });
   }
   return commands;

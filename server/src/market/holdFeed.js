@@ -8,7 +8,7 @@ const LEASE_MS = 4 * RENEW_EVERY_MS;
  * The duty of the one process that holds the market feed. Subscriptions are leases: any process may take or renew one
  * over the bus, and one that nobody renews is given up.
  */
-export function holdFeed(ctx, recorder) {
+export function holdFeed(ctx, recorder, splits) {
   const { bus, clock, db, log } = ctx;
   const leases = new Map();
   const dropped = { crossed: 0, zero: 0, out_of_order: 0, malformed: 0 };
@@ -70,7 +70,7 @@ export function holdFeed(ctx, recorder) {
           held.unquotedTrade = tidyQuote({ ...raw, bid: raw.last, ask: raw.last }, now);
         continue;
       }
-      const quote = tidyQuote(raw.last ? raw : withLastWhileHalted(raw), now);
+      const quote = splits.fromFeed(tidyQuote(raw.last ? raw : withLastWhileHalted(raw), now));
       recorder.record(quote, held.quote, now);
       held.quote = quote;
       held.unquotedTrade = undefined;

@@ -1,6 +1,8 @@
+import { Op } from 'sequelize';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { valuingPrice } from '#core/market/quotes';
-import { adjustHistory } from './adjustHistory.js';
+import { adjustHistory, retireHistory } from './adjustHistory.js';
+import { followSplits } from './followSplits.js';
 import { holdFeed } from './holdFeed.js';
 import { defineMarketModels } from './models.js';
 import { createQuoteBoard } from './quoteBoard.js';
@@ -17,7 +19,8 @@ function setup(ctx) {
   addMarketRoutes(ctx);
   const board = createQuoteBoard(ctx);
   const recorder = createRecorder(ctx);
-  const feed = holdFeed(ctx, recorder);
+  const splits = followSplits(ctx, board);
+  const feed = holdFeed(ctx, recorder, splits);
 
   ctx.jobs.add({ name: 'save_ticks', everyMs: SAVE_EVERY_MS, isUpkeep: true, run: recorder.save });
   ctx.jobs.add({
@@ -36,7 +39,24 @@ function setup(ctx) {
     ...feed,
     fxRate: () => board.latest(FX_SYMBOL) && valuingPrice(board.latest(FX_SYMBOL)),
     fxRateAt: instant => readPastRate(ctx, recorder, new Date(instant)),
-    onCorporateAction: action => adjustHistory(ctx.db, action),
+    addSplit: splits.add,
+    /** The hourly candles that Brolga itself heard, oldest first. */
+    async heardHours(symbol, from, until) {
+      await recorder.save();
+      const where = { symbol, span: '1h', ts: { [Op.between]: [from, until] } };
+      return ctx.db.models.TickCandle.findAll({ where, order: ['ts'], raw: true });
+    },
+    async load() {
+      await board.load();
+      await splits.load();
+    },
+    beforeCorporateAction: recorder.save,
+    async onCorporateAction(action) {
+      await adjustHistory(ctx, action);
+      if (!action.is_retirement) return;
+      await splits.end(action.symbol);
+      await retireHistory(ctx, action);
+    },
   };
 }
 

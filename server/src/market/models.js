@@ -1,4 +1,4 @@
-import { DAY, DECIMAL, INSTANT, JSONB, key, TEXT } from '../db/columns.js';
+import { DAY, DECIMAL, INSTANT, JSONB, key, TEXT, UUID } from '../db/columns.js';
 
 export function defineMarketModels(db) {
   db.define('StoredQuote', 'stored_quotes', { symbol: key(TEXT), date: key(DAY), quote: JSONB, source: TEXT });
@@ -20,6 +20,17 @@ export function defineMarketModels(db) {
     price: DECIMAL,
     source: TEXT,
     at: INSTANT,
+  });
+
+  db.define('PriceSplit', 'price_splits', {
+    action_id: key(UUID),
+    symbol: TEXT,
+    date: DAY,
+    ratio: JSONB,
+    price: DECIMAL,
+    effective_at: INSTANT,
+    applied_at: INSTANT,
+    repriced_at: INSTANT,
   });
 
   db.define('ClosedDay', 'closed_days', { date: key(DAY) });

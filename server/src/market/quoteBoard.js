@@ -88,6 +88,11 @@ export function createQuoteBoard(ctx) {
   });
   bus.subscribe('feed_alive', markets => markets.forEach(market => heardAt.set(market, performance.now())));
   bus.subscribe('symbols_dropped', forget);
+  bus.subscribe('symbol_retired', ({ symbol, new_symbol }) => {
+    if (latest.has(symbol)) latest.set(new_symbol, { ...latest.get(symbol), symbol: new_symbol });
+    latest.delete(symbol);
+    forget([symbol]);
+  });
   bus.subscribe('feed_started', askAgain);
   bus.subscribe('resync', askAgain);
 
@@ -98,6 +103,7 @@ export function createQuoteBoard(ctx) {
     isFeedSilent,
     quote: async symbol => (await quotes([symbol])).get(symbol) ?? null,
     latest: symbol => latest.get(symbol) ?? null,
+    revise: (symbol, change) => latest.has(symbol) && latest.set(symbol, change(latest.get(symbol))),
     /** Whether `latest` is the price right now, and not merely the last one known. */
     isLive: symbol => live.has(symbol) && !isFeedSilent(feedOf(symbol)),
 

@@ -4,9 +4,12 @@ import { rename, renameRows, split } from '../books/holdings.js';
 import { countContracts, noticeOf } from './holders.js';
 
 // Closed positions move too: a held contract may be about to take the symbol that their history is under.
+// A contract that was bought only after a split's date is already a new one.
 const HOLDERS = `
   SELECT account_id AS id, user_id, array_agg(symbol) AS symbols FROM positions JOIN accounts ON accounts.id = account_id
   WHERE symbol = ANY($1::text[]) AND last_seq > 0 AND NOT EXISTS (SELECT FROM command_keys WHERE key = $2 || account_id)
+    AND (qty = 0 OR 0 <> (
+      SELECT sum(qty) FROM movements WHERE account_id = accounts.id AND symbol = positions.symbol AND at < $3))
   GROUP BY account_id, user_id HAVING bool_or(qty <> 0)`;
 
 /** In this order, each contract has left its symbol before another takes it. */
@@ -36,7 +39,7 @@ function moveHolding(ctx, book, action, { old, contract, factor }) {
 export async function adjustHoldings(ctx, listings, action) {
   const symbols = (await listings.contractsOf(action.symbol)).map(contract => contract.symbol);
   const keyStart = `adjust options ${action.id} `;
-  const holders = action.kind === 'delisting' ? [] : await ctx.db.query(HOLDERS, [symbols, keyStart]);
+  const holders = action.kind === 'delisting' ? [] : await ctx.db.query(HOLDERS, [symbols, keyStart, action.cut_off ?? 'infinity']);
 
   for (const { symbols: held, ...account } of holders) {
     const moves = held

@@ -123,7 +123,7 @@ describe('corporate actions', () => {
     expect((await gus.reread(sale)).status).toBe('cancelled');
     expect(await gus.own('positions')).toMatchObject([{ qty: '2', avg_cost: '400.4' }]);
     expect((await gus.cash('AUD')).available).toBe('200.00');
-    expect((await gus.draft({ symbol: 'BHP.AX', qty: '1' })).status).toBe(201);
+    expect((await gus.draft({ symbol: 'BHP.AX', side: 'sell', qty: '1' })).status).toBe(201);
   });
 
   it('carries a holding to its new symbol, and pays out a delisting', async () => {

@@ -4,7 +4,7 @@ import { sumOf } from '#core/money';
 import { inAud } from '#core/valuation';
 
 const DIVIDENDS =
-  'SELECT * FROM income WHERE account_id = $1 AND paid_at >= $2 AND paid_at < $3 ORDER BY paid_at, symbol';
+  'SELECT * FROM income WHERE account_id = $1 AND paid_at >= $2 AND paid_at < $3 AND reversed_at IS NULL ORDER BY paid_at, symbol';
 
 // Yield is paid at midnight, so its rate is the one that closed the day before.
 const YIELD = `

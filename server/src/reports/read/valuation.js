@@ -1,11 +1,10 @@
-import { addDays, isWeekend, sydneyDate, weekdayOf } from '#core/calendar/dates';
+import { sydneyDate } from '#core/calendar/dates';
 import { currencyOfMarket, FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { CURRENCIES, dec, sum, toCents, ZERO } from '#core/money';
 import { inAud } from '#core/valuation';
+import { readEvidence } from './evidence.js';
 import { cashPages, pagesByTime } from './pages.js';
 import { cutOff } from './period.js';
-
-const FRIDAY = 5;
 
 async function addUp(pages) {
   const totals = new Map();
@@ -42,29 +41,12 @@ async function readCashAt(job, until) {
   return CURRENCIES.map(currency => ({ currency, balance: balances.get(currency) ?? ZERO }));
 }
 
-/** Only crypto has a close of its own on a weekend. For the rest, Friday's stands. */
-const publishedOn = (symbol, date) =>
-  isWeekend(date) && marketOf(symbol) !== 'CRYPTO' ? addDays(date, FRIDAY - weekdayOf(date)) : date;
-
-async function readEvidence(job, symbols, date, isFinal) {
-  const rows = await job.query(
-    `SELECT symbol, name, multiplier, closing.price, closing.source AS price_source, closing.at AS price_at,
-       published.close AS published_price, published.source AS published_source, published.date::text AS published_on
-     FROM unnest($1::text[], $2::date[]) wanted (symbol, date)
-     LEFT JOIN daily_prices published USING (symbol, date)
-     LEFT JOIN instruments USING (symbol)
-     LEFT JOIN (SELECT symbol, price, source, at FROM closing_prices WHERE date = $3) closing USING (symbol)`,
-    [symbols, symbols.map(symbol => publishedOn(symbol, date)), date],
-  );
-  return new Map(rows.map(row => [row.symbol, isFinal ? row : { ...row, ...job.live.get(row.symbol) }]));
-}
-
 /** What the account held at the end of a Sydney day. Today's is provisional, at the latest prices. */
 export async function readValuation(job, date) {
   const until = cutOff(job, date);
   const isFinal = date < sydneyDate(job.now);
   const held = await readHeld(job, until);
-  const evidence = await readEvidence(job, [FX_SYMBOL, ...held.map(holding => holding.symbol)], date, isFinal);
+  const evidence = await readEvidence(job, [{ symbol: FX_SYMBOL, current_symbol: FX_SYMBOL }, ...held], { date, until, isFinal });
   const rate = evidence.get(FX_SYMBOL);
 
   const holdings = held.map(holding => {

@@ -1,0 +1,69 @@
+import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { dec } from '#core/money';
+import { inAud } from '#core/valuation';
+import { acquire, dispose, holdingRows } from '../../../server/src/books/holdings.js';
+import { venueFor } from '../../../server/src/orders/placeOrder.js';
+import { audit } from '../../../server/src/system/audit.js';
+import { openFeedServer } from '../../support/feedServer.js';
+
+/** One server with a scripted feed for a file of stories about `symbols`, audited after each. */
+export function useActionsDesk(symbols, { funds = [] } = {}) {
+  const rowsOf = (model, order) => (account, where) =>
+    desk.ctx().db.models[model].findAll({ where: { account_id: account.id, ...where }, order, raw: true });
+
+  const desk = {
+    ctx: () => desk.server.ctx,
+    operate: (name, input) => desk.ctx().operations.run(name, input, { actor: 'test' }),
+    tick: (...quote) => desk.server.tick(...quote),
+    value: async account => JSON.parse(JSON.stringify(await desk.ctx().accounts.value(account))),
+    cash: async (account, currency) => (await rowsOf('CashBalance')(account, { currency }))[0].available,
+    held: async account => (await desk.value(account)).positions.map(position => Number(position.qty)),
+    parcels: rowsOf('Parcel', ['acquired_at']),
+    disposals: rowsOf('Disposal', ['disposed_at', 'acquired_at']),
+    income: rowsOf('Income', ['gross']),
+    notices: rowsOf('Notification', ['seq']),
+
+    async goTo(instant) {
+      desk.server.clock.advance(new Date(instant) - desk.server.clock.now());
+      for (const job of ['corporate_actions', 'closing_prices']) await desk.ctx().jobs.step(job);
+    },
+    async price(symbol, last) {
+      desk.server.quote(symbol, last);
+      await desk.ctx().market.quote(symbol);
+      await desk.ctx().bus.idle();
+    },
+    async investor(cash = { AUD: '10000', USD: '10000' }) {
+      const { account } = await desk.server.investor();
+      for (const deposit of Object.entries(cash)) await desk.server.deposit(account, ...deposit);
+      return account;
+    },
+    /** Books a trade without fees, at a price that the feed also shows. A negative `qty` sells. */
+    async trade(account, symbol, qty, price) {
+      await desk.price(symbol, price);
+      const instrument = desk.ctx().instruments.get(symbol);
+      const { currency } = instrument;
+      const cost = dec(qty).times(price);
+      const fxRate = desk.ctx().market.fxRate();
+      const entry = { kind: 'trade', description: 'Trade', contra: venueFor(account, instrument) };
+      const amounts = { amount: cost.abs(), amountAud: inAud(cost.abs(), currency, fxRate), fxRate };
+      await desk.ctx().books.run({
+        account,
+        load: holdingRows(account.id, symbol),
+        decide(book) {
+          (qty > 0 ? acquire : dispose)(book, { ...entry, ...amounts, symbol, qty: Math.abs(qty) });
+          book.post({ ...entry, currency, amount: cost.neg() });
+        },
+      });
+    },
+  };
+
+  beforeAll(async () => {
+    desk.server = await openFeedServer([
+      ...symbols.map(symbol => ({ symbol, class: 'share' })),
+      ...funds.map(symbol => ({ symbol, class: 'etf' })),
+    ]);
+  });
+  afterEach(async () => expect((await audit(desk.ctx())).problems).toEqual([]));
+  afterAll(() => desk.server.close());
+  return desk;
+}
