@@ -31,12 +31,14 @@ const CONTROLS = {
 
 const read = (type, value) => (type === 'number' ? readTypedNumber(value).value : (value.trim?.() ?? value));
 
+const DECLINED = Symbol('declined');
+
 const OpenActionContext = createContext(null);
 
 /**
  * Asks for `fields`, then calls `run(values)` without the ones left empty, and shows the `message` that it gives.
  * A field is `{ name, label, type, value, optional, when(values) }` and any props of its control.
- * For what cannot be undone, `readBack(values)` says what will happen, and the reviewer confirms it.
+ * For what cannot be undone, `readBack(values)` says what will happen, perhaps after asking the server, and the reviewer confirms it.
  */
 export function ActionDialog({
   title,
@@ -61,8 +63,12 @@ export function ActionDialog({
     );
 
   const action = useMutation({
-    mutationFn: values => run(filled(values)),
+    async mutationFn(values) {
+      const question = readBack && { title: t('isThisRight'), message: await readBack(values) };
+      return question && !(await confirm(question)) ? DECLINED : run(values);
+    },
     onSuccess(result) {
+      if (result === DECLINED) return;
       if (done ?? result?.message) showToast(done ?? result.message);
       onClose();
       onDone?.(result);
@@ -82,8 +88,7 @@ export function ActionDialog({
       };
     },
     async onSubmit(values) {
-      if (readBack && !(await confirm({ title: t('isThisRight'), message: readBack(filled(values)) }))) return;
-      if (!action.isPending) action.mutate(values);
+      if (!action.isPending) action.mutate(filled(values));
     },
   });
 

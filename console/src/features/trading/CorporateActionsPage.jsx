@@ -1,9 +1,13 @@
 import { formatDate } from '@brolga/core/calendar/dates';
+import { formatMoney, formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Badge, formatFullMoment } from '../../kit';
-import { ActionButton, ListPage, runOperation, titled } from '../../parts';
+import { ActionButton, api, ListPage, runOperation, titled } from '../../parts';
 import { labelled, plainOptions } from './fields';
 
+const PATH = '/console/corporate-actions';
+const PAYMENTS = ['dividend', 'distribution', 'delisting'];
+const STATUSES = Object.entries({ reversed: 'loss', applied: 'gain', due: 'gold' });
 const SHOWN_TERMS = ['ratio', 'new_symbol', 'amount', 'price', 'franked_pct', 'withholding_pct'];
 
 /** What each operation asks for, after the symbol. */
@@ -24,6 +28,8 @@ function formsOf(t) {
         when: values => Boolean(values.franked_pct),
       },
       optional('withholding_pct', 'number'),
+      { name: 'special', type: 'checkbox' },
+      { name: 'confirm', type: 'checkbox' },
     ],
     split: [
       { name: 'to', type: 'number', whole: true },
@@ -42,42 +48,64 @@ export function CorporateActionsPage() {
     SHOWN_TERMS.filter(name => terms[name])
       .map(name => t(`actions.terms.${name}`, { value: terms[name] }))
       .join(' · ');
-  function readBack({ symbol, to, from, date, pay_date: due = date, ...terms }) {
+  async function preview(operation, input) {
+    const {
+      holders,
+      total,
+      currency,
+      qty = 0,
+      qty_after: after = 0,
+    } = await api.post(`${PATH}/preview`, { ...input, operation });
+    if (holders === 0) return t('actions.preview.nobody');
+    return t(`actions.preview.${operation}`, {
+      holders: t('actions.preview.holders', { count: holders }),
+      qty: formatQty(qty),
+      after: formatQty(after),
+      total: formatMoney(total, currency),
+    });
+  }
+  async function readBack(operation, input) {
+    const { symbol, to, from, date, pay_date: due = date, ...terms } = input;
     const when = due ? t('actions.appliesOn', { date: formatDate(due) }) : t('actions.appliesNow');
     const what = describeTerms({ terms: { ...terms, ratio: to && { to, from } } });
-    return [symbol.toUpperCase(), what, when].filter(Boolean).join(' · ');
+    return `${[symbol.toUpperCase(), what, when].filter(Boolean).join(' · ')}\n\n${await preview(operation, input)}`;
   }
-  const statusOf = ({ applied_at: appliedAt, due_at: dueAt }) => (
-    <Badge
-      tone={appliedAt ? 'gain' : 'gold'}
-      title={t(appliedAt ? 'actions.applied' : 'actions.due', { time: formatFullMoment(appliedAt ?? dueAt) })}
-    />
-  );
-  const withdrawButton = ({ id, symbol, applied_at: appliedAt }) =>
-    !appliedAt && (
-      <ActionButton
-        title={t('actions.withdraw')}
-        size="small"
-        variant="danger"
-        action={{
-          message: t('actions.withdrawing', { symbol }),
-          destructive: true,
-          run: () => runOperation('withdraw-action', { id }),
-        }}
-      />
-    );
+  function statusOf(action) {
+    const [name, tone] = STATUSES.find(([status]) => action[`${status}_at`]);
+    return <Badge tone={tone} title={t(`actions.${name}`, { time: formatFullMoment(action[`${name}_at`]) })} />;
+  }
+  const withdrawal = ({ id, symbol }) => ({
+    title: t('actions.withdraw'),
+    message: t('actions.withdrawing', { symbol }),
+    run: () => runOperation('withdraw-action', { id }),
+  });
+  const reversal = ({ id, symbol }) => ({
+    title: t('actions.reverse'),
+    message: t('actions.reversing', { symbol }),
+    fields: labelled(t, [{ name: 'reason', hint: t('hints.reason') }]),
+    readBack: input => preview('reverse-action', { ...input, id }),
+    run: input => runOperation('reverse-action', { ...input, id }),
+  });
+  function undoButton(action) {
+    if (action.applied_at && (action.reversal_reason || !PAYMENTS.includes(action.kind))) return null;
+    const undo = (action.applied_at ? reversal : withdrawal)(action);
+    return <ActionButton title={undo.title} size="small" variant="danger" action={{ ...undo, destructive: true }} />;
+  }
 
   return (
     <ListPage
-      path="/console/corporate-actions"
+      path={PATH}
       label={t('actions.title')}
       columns={titled(t, [
         { key: 'symbol', strong: true },
-        { key: 'kind', render: action => t(`actions.kinds.${action.kind}`) },
+        {
+          key: 'kind',
+          render: action => t(`actions.kinds.${action.kind}`, { context: action.is_special ? 'special' : '' }),
+        },
         { key: 'date', render: action => formatDate(action.date) },
         { key: 'terms', flex: 2, render: describeTerms },
         { key: 'status', width: 200, render: statusOf },
-        { key: 'withdraw', width: 90, action: true, render: withdrawButton },
+        { key: 'undo', width: 90, action: true, render: undoButton },
       ])}
       empty={{ title: t('actions.none'), message: t('actions.about') }}
       actions={Object.entries(formsOf(t)).map(([operation, fields]) => (
@@ -90,7 +118,7 @@ export function CorporateActionsPage() {
             message: t('actions.about'),
             confirmTitle: t('actions.record'),
             fields: labelled(t, [{ name: 'symbol', hint: t('hints.symbol') }, ...fields]),
-            readBack,
+            readBack: input => readBack(operation, input),
             run: input => runOperation(operation, input),
           }}
         />
