@@ -1,5 +1,5 @@
 // Mail that was queued in the backup may have gone out since. New mail, such as a sign-in code, is not held.
-const MAIL_HELD_UNTIL = new Date('9999-01-01T00:00:00Z');
+export const MAIL_HELD_UNTIL = new Date('9999-01-01T00:00:00Z');
 
 // A backup that was taken during a hold keeps that hold's moment, since its checks were never finished.
 const PLACE_HOLD = `

@@ -27,7 +27,9 @@ export const backupOperation = {
     const unfinished = `${file}.unfinished`;
     fs.writeFileSync(unfinished, new Uint8Array(await archive.arrayBuffer()), { mode: 0o600, flush: true });
     fs.renameSync(unfinished, file);
-    return { message: `Saved ${file}. Keep BROLGA_SECRET too: documents and tax numbers cannot be read without it.` };
+    return {
+      message: `Saved ${file}. Keep BROLGA_SECRET apart from it: documents and tax numbers cannot be read without the secret.`,
+    };
   },
 };
 
