@@ -40,7 +40,8 @@ export async function openBareServer({ instruments, venues = {}, postgresUrl, bo
   const settings = readSettings(SETTINGS, { ...database.env, BROLGA_LOG_LEVEL: 'error' }, { allowMissing: true });
 
   async function open() {
-    server.ctx = await createServer({ settings, clock, booksOptions, createLinks: () => ({ venues, feed }) });
+    const createLinks = ctx => ({ venues: typeof venues === 'function' ? venues(ctx) : venues, feed });
+    server.ctx = await createServer({ settings, clock, booksOptions, createLinks });
     await server.ctx.instruments.upsert(instruments.map(instrument => ({ name: instrument.symbol, ...instrument })));
     await server.ctx.leadership.start();
   }

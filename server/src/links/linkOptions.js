@@ -9,7 +9,7 @@ import { TAGS } from './fix/tags.js';
 // prettier-ignore
 const HEADER = ['BeginString', 'BodyLength', 'MsgType', 'MsgSeqNum', 'SenderCompID', 'TargetCompID', 'SendingTime', 'PossDupFlag', 'CheckSum'];
 // What the customer approved, and the ids by which reports find it.
-const TERMS = ['ClOrdID', 'OrigClOrdID', 'Symbol', 'Side', 'OrderQty', 'CashOrderQty', 'Price'];
+const TERMS = ['ClOrdID', 'OrigClOrdID', 'Symbol', 'Side', 'Price'];
 
 const text = z.string({ error: 'is needed' }).regex(/^[ -~]+$/, 'must be plain ASCII text');
 const yesOrNo = z.stringbool({ error: 'must be yes or no' });
@@ -26,7 +26,7 @@ const fieldList = (reserved = [], fixed = {}) =>
       return name ? check.addIssue(`cannot change field ${TAGS[name]} (${name})`) : fields;
     })
     .default([]);
-const instructionFields = fieldList(TERMS, { OrdType: '2' });
+const followUpFields = fieldList(TERMS, { OrdType: '2', OrderQty: '', CashOrderQty: '' });
 
 const fileReadBy = read =>
   z
@@ -65,9 +65,9 @@ export const LINK_OPTIONS = z.strictObject({
   dictionary_file: fileReadBy(files => loadDictionary(...files.split('|'))),
   logon_fields: fieldList(['HeartBtInt'], { ResetSeqNumFlag: 'N' }),
   header_fields: fieldList(),
-  order_fields: instructionFields,
-  cancel_fields: instructionFields,
-  status_fields: instructionFields,
+  order_fields: fieldList([...TERMS, 'OrderQty', 'CashOrderQty'], { OrdType: '2' }),
+  cancel_fields: followUpFields,
+  status_fields: followUpFields,
 
   symbol: text.includes('{ticker}', 'must contain {ticker}').optional(),
   share_class: text.default('.'),

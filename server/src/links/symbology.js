@@ -40,7 +40,8 @@ export function createSymbology({ market, symbolPattern, shareClass, aliases, op
     const underlying = readSymbol(fields);
     const isWhole = underlying && right && Date.parse(expiry) && Number(strike) > 0;
     // Reading its symbol back refuses a date or strike that no symbol can spell.
-    return isWhole ? parseOptionSymbol(optionInstrument({ underlying, expiry, right, strike }).symbol) : undefined;
+    const contract = isWhole && parseOptionSymbol(optionInstrument({ underlying, expiry, right, strike }).symbol);
+    return contract?.strike === strike && contract.expiry === expiry ? contract : undefined;
   }
 
   return {

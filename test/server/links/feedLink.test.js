@@ -1,21 +1,16 @@
-import { execFileSync } from 'node:child_process';
-import fs from 'node:fs';
-import os from 'node:os';
-import path from 'node:path';
 import tls from 'node:tls';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { parseOptionSymbol } from '#core/instruments/optionSymbol';
 import { faultOf } from '#core/market/quotes';
 import { createFeedConnection } from '../../../server/src/links/feed/feedConnection.js';
-import { resetsAround } from '../../../server/src/links/fix/resetSchedule.js';
 import { LINK_SETTINGS } from '../../../server/src/links/index.js';
 import { createLog } from '../../../server/src/runtime/log.js';
-import { readSettings } from '../../../server/src/runtime/settings.js';
+import { makeCertificate } from './certificate.js';
+import { until } from './linkHarness.js';
 import { listenForLines, startScriptedVenue } from './peer.js';
 
 const CALL = parseOptionSymbol('AAPL270319C00200000');
 const share = symbol => ({ symbol, market: 'US', class: 'share' });
-const until = condition => vi.waitUntil(condition, { timeout: 30_000, interval: 2 });
 
 function startFeed(venue, { url = `fix://${venue.address}`, setting = 'BROLGA_US_FEED_URL' } = {}) {
   const heard = { quotes: [], halts: [], instruments: [], alive: 0 };
@@ -185,50 +180,16 @@ describe('instrument lists', () => {
 });
 
 test('TLS is verified: a logon goes only to a server whose certificate is trusted and names its address', async () => {
-  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'brolga-tls-'));
-  onTestFinished(() => fs.rmSync(folder, { recursive: true }));
   async function connectTo(name, { isTrusted }) {
-    const [key, cert] = ['key', 'cert'].map(file => path.join(folder, file));
-    const request = `req -x509 -newkey ed25519 -nodes -subj /CN=venue -addext subjectAltName=${name}`;
-    execFileSync('openssl', [...request.split(' '), '-keyout', key, '-out', cert], { stdio: 'ignore' });
-    const server = tls.createServer({ key: fs.readFileSync(key), cert: fs.readFileSync(cert) });
+    const certificate = makeCertificate(name);
+    const server = tls.createServer(certificate);
     const venue = await startScriptedVenue('4.4', await listenForLines(server, 'secureConnection'));
-    const { feed } = startFeed(venue, { url: `fixs://${venue.address}${isTrusted ? `&ca_file=${cert}` : ''}` });
+    const { feed } = startFeed(venue, {
+      url: `fixs://${venue.address}${isTrusted ? `&ca_file=${certificate.file}` : ''}`,
+    });
     return { venue, failure: () => until(() => feed.connection.condition().reason) };
   }
   expect(await (await connectTo('IP:127.0.0.1', { isTrusted: true })).venue.hearLogon()).toMatchObject({ 35: 'A' });
   expect(await (await connectTo('IP:127.0.0.1', { isTrusted: false })).failure()).toContain('SELF_SIGNED');
   expect(await (await connectTo('DNS:other.example', { isTrusted: true })).failure()).toContain('ALTNAME');
-});
-
-describe('settings', () => {
-  test.each([
-    ['fix://u:hunter2@broker.example:1?sender=A&target=B', 'only over TLS'],
-    ['fixs://u:hunter2@broker.example?sender=A&target=B', 'write it as'],
-    ['fixs://u:hunter2%@broker.example:1?sender=A&target=B', 'percent-encoded'],
-    ['fixs://u:hunter2@broker.example:1?sender=A', 'target is needed'],
-    ['fixs://broker.example:1?sender=A&target=B&verison=4.2', 'verison'],
-    ['fixs://broker.example:1?sender=A&target=B&version=5.0', 'version must be 4.2 or 4.4'],
-    ['fixs://broker.example:1?sender=A&target=B&version=4.2&exercises=yes', 'exercises needs version 4.4'],
-    ['fixs://broker.example:1?sender=A&target=B&reset=17:00@Nowhere', 'reset must be'],
-    ['fixs://broker.example:1?sender=A%0135=D&target=B', 'sender must be plain ASCII'],
-    ['fixs://broker.example:1?sender=A&target=B&ca_file=/no/such/file', 'ca_file could not be read'],
-  ])('%s is refused with its cause, and without its password', (url, cause) => {
-    const { message } = LINK_SETTINGS.BROLGA_US_BROKER_URL.safeParse(url).error.issues[0];
-    expect(message).toContain(cause);
-    expect(message).not.toContain('hunter2');
-  });
-
-  test('each missing connection is named', () => {
-    expect(() => readSettings(LINK_SETTINGS, {})).toThrow(
-      /US_BROKER.*ASX_BROKER.*CRYPTO_PROVIDER.*US_FEED.*ASX_FEED.*CRYPTO_FEED/s,
-    );
-  });
-
-  test("a reset time follows its zone's daylight saving", () => {
-    expect(resetsAround(new Date('2027-03-14T12:00:00Z'), { hour: 17, minute: 0, zone: 'America/New_York' })).toEqual({
-      last: new Date('2027-03-13T22:00:00Z'),
-      next: new Date('2027-03-14T21:00:00Z'),
-    });
-  });
 });

@@ -25,6 +25,16 @@ describe.each(['4.2', '4.4'])('instructions in FIX %s', version => {
   );
 });
 
+test('configured fields replace, remove and copy those of an order and its cancel, and may repeat', () => {
+  const options = 'order_fields=21=2|15=|48={55}|453=2|448=A|448=B|100=XNAS&cancel_fields=100=';
+  const sent = kind =>
+    String(write(options, { kind }).message)
+      .match(/(?<=\|)(15|21|48|100|448|453)=[^|]*/g)
+      .join(' ');
+  expect(sent('new')).toBe('21=2 48=AAPL 453=2 448=A 448=B 100=XNAS');
+  expect(sent('cancel')).toBe('21=2 48=AAPL 453=2 448=A 448=B');
+});
+
 describe('reports', () => {
   const read = (text, { options = '', sent } = {}) =>
     createReportReader(configOf(options), { originals: () => new Map([[ID, sent]]) }).read(
@@ -54,6 +64,7 @@ describe('reports', () => {
     ['a pending cancel', `${NOTICE}|150=6|39=6`, []],
     ['a cancel', `35=8|11=${ID}.x1|41=${ID.toUpperCase()}|150=4|39=4`, [{ kind: 'cancelled', order_id: ID }]],
     ['an unasked cancel', `${NOTICE}|150=4|39=4|58=Purged`, [{ kind: 'cancelled', reason: 'Purged' }]],
+    ['"done" for an order that has filled', `${NOTICE}|150=3|39=2`, [{ kind: 'done' }]],
     ['an expiry', `${NOTICE}|150=C|39=C`, [{ kind: 'cancelled', is_expiry: true }]],
     ['a rejection', `${NOTICE}|150=8|39=8|103=3|58=Too big`, [{ kind: 'rejected', reason: 'Too big' }]],
     ['the rejection of a second copy', `${NOTICE}|150=8|39=8|103=6`, []],
@@ -72,14 +83,21 @@ describe('reports', () => {
     ['a share class', 'share_class=suffix', '55=BRK|65=B|54=2', { symbol: 'BRK.B', side: 'sell' }],
     ['a contract', '', '55=AAPL|201=0|202=202.5|541=20270319', { symbol: 'AAPL270319P00202500' }],
     ['a contract by its OCC symbol', '', '55=AAPL  270319P00202500', { symbol: 'AAPL270319P00202500' }],
+    ['a strike that no contract has', '', '55=AAPL|201=0|202=0.0001|541=20270319', { symbol: 'AAPL at 0.0001' }],
     ['half a contract', '', '55=AAPL|202=202.5', { symbol: 'AAPL at 202.5' }],
     ['what Brolga has no name for', 'symbol={ticker}.O', '55=AAPL.L|54=5', { symbol: 'AAPL.L', side: '5' }],
     ['a prefixed account', 'account=BR-{account}&account_tag=109', '1=X|109=BR-a1', { account_id: 'a1' }],
     ['the omnibus account', 'account=HOUSE', '1=HOUSE', { account_id: undefined }],
+    ["another customer's number", 'account={number}', '1=N2', { account_id: 'N2' }],
     ["another firm's account", 'account=HOUSE', '1=OTHER', { account_id: 'OTHER' }],
   ])('a fill that names %s', async (_, options, named, expected) =>
     expect(await read(`${TRADE}|150=F|39=1|${named}`, { options })).toMatchObject([expected]),
   );
+
+  test('a password that the venue quotes does not reach the order', async () => {
+    const [{ reason }] = await read(`${NOTICE}|150=8|39=8|58=hunter2 has expired`, { options: 'password=hunter2' });
+    expect(reason).toBe('*** has expired');
+  });
 
   test('a quantity keeps every decimal that the venue gave', async () => {
     const qty = '0.123456789012';

@@ -3,10 +3,10 @@ import { expect, test } from 'vitest';
 import { createEncoder, encodeFields } from '../../../server/src/links/fix/encode.js';
 import { createParser, MAX_MESSAGE_BYTES } from '../../../server/src/links/fix/parser.js';
 import { readDecimal, readTime } from '../../../server/src/links/fix/values.js';
+import { FUZZ_TEST, fuzzOptions } from '../../support/fuzz.js';
 import { cutUp, cuts, damages } from './damage.js';
 import { bytesOf } from './peer.js';
 
-const SEEDED = { seed: 44, numRuns: 3000 };
 const report = seq =>
   `8=FIX.4.4|35=8|34=${seq}|49=V|56=B|52=20270302-15:00:00|11=order-${seq}|17=E${seq}|150=F|32=${seq}0|31=199.5|`;
 const shown = bytes => bytes.toString('latin1').slice(0, -1).replaceAll('\x01', '|');
@@ -18,25 +18,25 @@ function parse(chunks) {
   return messages;
 }
 
-test('however the bytes are split, the same messages come out', () => {
+test('however the bytes are split, the same messages come out', FUZZ_TEST, () => {
   const sent = [1, 2, 3, 4].map(seq => bytesOf(report(seq)));
   fc.assert(
     fc.property(cuts, places => {
       expect(parse(cutUp(Buffer.concat(sent), places)).map(String)).toEqual(sent.map(shown));
     }),
-    SEEDED,
+    fuzzOptions(3000),
   );
   expect(parse([...Buffer.concat(sent)].map(byte => Buffer.of(byte)))).toHaveLength(4);
 });
 
-test('however they are damaged, only messages that were really sent come out, in order and once', () => {
+test('however they are damaged, only messages that were really sent come out, in order and once', FUZZ_TEST, () => {
   fc.assert(
     fc.property(fc.array(damages, { minLength: 1, maxLength: 6 }), cuts, (harms, places) => {
       const sent = harms.map((_, place) => bytesOf(report(place + 1)));
       const heard = parse(cutUp(Buffer.concat(sent.map((bytes, place) => harms[place](bytes))), places)).map(String);
       expect(heard).toEqual(sent.map(shown).filter(text => heard.includes(text)));
     }),
-    SEEDED,
+    fuzzOptions(3000),
   );
 });
 

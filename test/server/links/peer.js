@@ -4,6 +4,7 @@ import net from 'node:net';
 // The tests write and read FIX for themselves, with | for SOH, so that they share no mistake with the engine.
 
 export const timeText = (ms = Date.now()) => new Date(ms).toISOString().replace(/-|Z/g, '').replace('T', '-');
+export const msOf = time => Date.parse(time.replace(/^(....)(..)(..)-(.*)/, '$1-$2-$3T$4Z'));
 const checksumOf = text =>
   String([...Buffer.from(text.replaceAll('|', '\x01'), 'latin1')].reduce((sum, byte) => sum + byte, 0) % 256).padStart(
     3,

@@ -1,74 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { LINK_SETTINGS } from '../../../server/src/links/index.js';
-import { createVenueLink } from '../../../server/src/links/venue/venueLink.js';
-import { createLog } from '../../../server/src/runtime/log.js';
-import { openBareServer } from '../../support/bareServer.js';
+import { beforeAll, describe, expect, test } from 'vitest';
 import { damages } from './damage.js';
-import { bytesOf, startScriptedVenue, timeText } from './peer.js';
+import { again, bringUp, fillOf, until, useLinks } from './linkHarness.js';
+import { bytesOf, msOf, startScriptedVenue } from './peer.js';
 
-const AAPL = { symbol: 'AAPL', market: 'US', class: 'share', currency: 'USD' };
-const until = condition => vi.waitUntil(condition, { timeout: 30_000, interval: 2 });
-const fillOf = (orderId, execId) => `37=1|11=${orderId}|17=${execId}|150=F|39=1|32=1|31=199.5|14=1`;
-const again = () => `43=Y|122=${timeText(Date.now() - 1000)}`;
-
-let server, db;
-beforeAll(async () => {
-  server = await openBareServer({ instruments: [] });
-  db = server.ctx.db;
-  await db.query('CREATE TABLE booked (id serial, link text, report jsonb)');
-});
-afterAll(() => server.close());
-
-/** A real link and message store, whose host books reports into a table in the same transaction as the books would. */
-function startLink(venue, { name = randomUUID(), options = '', login = '' } = {}) {
-  const config = { ...LINK_SETTINGS.BROLGA_US_BROKER_URL.parse(`fix://${login}${venue.address}${options}`), name };
-  const link = createVenueLink({ ...server.ctx, log: createLog('silent') }, config);
-  const host = {
-    unwantedIds: [],
-    onUp() {},
-    unwanted: ids => ids.filter(id => host.unwantedIds.includes(id)),
-    onReports: (reports, alongside) =>
-      db.transaction(async () => {
-        for (const report of reports)
-          await db.query('INSERT INTO booked (link, report) VALUES ($1, $2)', [name, JSON.stringify(report)]);
-        await alongside();
-        if (reports.some(report => host.failsOn?.(report))) throw new Error('The books failed');
-      }),
-  };
-  link.start(host);
-  onTestFinished(() => Promise.all([venue.close(), link.stop()]));
-
-  async function stage(kind = 'new', order_id = randomUUID()) {
-    await link.stage([
-      { kind, order_id, account_id: 'a', instrument: AAPL, side: 'buy', qty: '5', limit_price: '200', tif: 'day' },
-    ]);
-    return order_id;
-  }
-  return {
-    ...link,
-    name,
-    host,
-    stage,
-    send: (...instruction) => stage(...instruction).finally(link.flush),
-    booked: async () =>
-      (await db.query('SELECT report FROM booked WHERE link = $1 ORDER BY id', [name])).map(row => row.report),
-  };
-}
-
-async function bringUp(venue, link) {
-  const logon = await venue.logOn();
-  await venue.answerTestRequest();
-  await until(link.isUp);
-  return logon;
-}
-
-async function connected(options) {
-  const venue = await startScriptedVenue();
-  const link = startLink(venue, options);
-  return { venue, link, logon: await bringUp(venue, link) };
-}
+const links = useLinks();
+const { start: startLink, connected } = links;
+let db;
+beforeAll(() => void (db = links.ctx.db));
 
 describe('sending', () => {
   test('a message and its number are committed before it is written, and a rolled-back one never is', async () => {
@@ -145,6 +84,78 @@ describe('sending', () => {
   });
 });
 
+describe('a message limit', () => {
+  const options = '&rate=10';
+  const stageMany = (link, count) => Promise.all(Array.from({ length: count }, () => link.stage()));
+  /** By the messages' own times, which do not depend on how promptly the test hears them. */
+  function mostInASecond(messages) {
+    const times = messages.map(message => msOf(message[52]));
+    return Math.max(...times.map(start => times.filter(time => time >= start && time < start + 1000).length));
+  }
+
+  test('holds orders back unnumbered, while reports are still booked', async () => {
+    const { venue, link } = await connected({ options });
+    await stageMany(link, 40);
+    link.flush();
+    await venue.next();
+    venue.send('8', fillOf('x', 'E'));
+    await until(async () => (await link.booked()).length === 1);
+    const held = await db.query(`SELECT id FROM fix_messages WHERE session = $1 AND seq IS NULL`, [link.name]);
+    expect(held.length).toBeGreaterThan(0);
+  });
+
+  test('covers repeats and session messages too, and a crash in mid-queue loses and doubles nothing', async () => {
+    const { venue, link } = await connected({ options });
+    const ids = await stageMany(link, 25);
+    link.flush();
+    for (let count = 0; count < 12; count += 1) await venue.next();
+    venue.line.socket.destroy();
+    await link.stop();
+
+    startLink(venue, { name: link.name, options });
+    const heard = [await venue.logOn()];
+    const orders = () => heard.filter(message => message[35] === 'D');
+    venue.send('2', '7=3|16=0');
+    while (orders().length < ids.length) heard.push(await venue.next());
+    heard.push(...(await venue.sync()));
+    expect(
+      orders()
+        .map(order => order[11])
+        .sort(),
+    ).toEqual(ids.sort());
+    expect(orders().filter(order => order[43] === 'Y').length).toBeGreaterThanOrEqual(12);
+    expect(mostInASecond(heard)).toBeLessThanOrEqual(10);
+  });
+});
+
+describe("a venue's own way with ids", () => {
+  test('a cancel that needs its id for the order waits for the first answer, or to be asked for again', async () => {
+    const { venue, link } = await connected({ options: '&venue_ids=yes' });
+    const [answered, ignored] = [await link.send(), await link.send()];
+    for (const id of [answered, ignored]) for (const kind of ['status', 'cancel']) await link.send(kind, id);
+    expect(await venue.sync()).toMatchObject([{ 35: 'D' }, { 35: 'D' }]);
+    venue.send('8', `37=V-1|11=${answered}|17=A|150=A|39=A`);
+    expect(await venue.next()).toMatchObject({ 35: 'F', 37: 'V-1', 41: answered });
+    await link.send('cancel', ignored);
+    expect(await venue.sync()).toMatchObject([{ 35: 'F', 41: ignored }]);
+  });
+
+  test('rising ids lead back to their orders, and a rejection under the id of a cancel refuses only that', async () => {
+    const { venue, link } = await connected({ options: '&order_ids=rising' });
+    const [kept, refused] = [await link.send(), await link.send()];
+    await link.send('cancel', kept);
+    const [first, second, cancel] = await venue.sync();
+    expect(cancel[41]).toBe(first[11]);
+    venue.send('j', `45=0|372=D|379=${second[11]}|380=0`);
+    venue.send('8', `11=${cancel[11]}|150=8|39=8`);
+    await venue.sync();
+    expect(await link.booked()).toMatchObject([
+      { kind: 'rejected', order_id: refused },
+      { kind: 'cancel_refused', order_id: kept },
+    ]);
+  });
+});
+
 describe('receiving', () => {
   test('a report whose booking fails keeps its number, and is booked once when it comes again', async () => {
     const { venue, link } = await connected();
@@ -174,7 +185,7 @@ describe('receiving', () => {
       venue.send('4', `${again()}|123=Y|36=${venue.nextOut}`, 5);
     }
     expect(await link.booked()).toMatchObject([{ exec_id: 'good' }]);
-    const { items } = await server.ctx.exceptions.list({ state: 'open', limit: 10 });
+    const { items } = await links.ctx.exceptions.list({ state: 'open', limit: 10 });
     expect(items).toMatchObject([
       { kind: 'unreadable_report', detail: { message: expect.stringContaining('17=poison') } },
     ]);

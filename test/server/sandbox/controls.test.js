@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import http from 'node:http';
-import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { sandboxFile } from '../../../dev/store/files.js';
 import { createLinkStates } from '../../../server/src/links/states/linkStates.js';
 import { hasPublicData } from '../../support/publicData.js';
@@ -104,6 +104,19 @@ describe('the exchange', () => {
     expect(brolga.exchange.orders.get(cancelled.id)).toBeUndefined();
     expect(await linksDown()).toEqual([]);
     expect((await reviewer.run('set-link-sequence', { link: 'us_broker', next_in: 1 })).body.code).toBe('link_is_up');
+  });
+
+  test('the console lists an account as missing its number only at a venue that needs one, until it is set', async () => {
+    const reviewer = await signedInReviewer(brolga);
+    const listed = async query => accepted(await reviewer.get(`/console/venue-accounts?${query}`)).items;
+    const { account_id } = ann;
+    expect(await listed('')).toEqual([]);
+    const link = Object.assign(brolga.ctx.venues.link('us_broker'), { hasAccountNumbers: true });
+    onTestFinished(() => void (link.hasAccountNumbers = false));
+    expect(await listed(`q=${account_id}`)).toMatchObject([{ account_id, venue: 'us_broker', number: null }]);
+    accepted(await reviewer.run('set-venue-account', { link: 'us_broker', account_id, number: 'DW-1' }));
+    expect(await listed(`q=${account_id}`)).toEqual([]);
+    expect(await listed('state=stored&q=dw-1')).toMatchObject([{ account_id, number: 'DW-1' }]);
   });
 
   test('a process that holds no link sees their states, and sees when their holder has gone', async () => {

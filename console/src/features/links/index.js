@@ -1,12 +1,17 @@
 import { LinksPage } from './LinksPage';
+import { VenueAccountsPage } from './VenueAccountsPage';
 
 export const linksFeature = {
   icon: 'lan-connect',
   title: 'links:title',
-  pages: [{ path: '/links', component: LinksPage }],
-  waiting: ['/console/links?state=down'],
+  pages: [
+    { path: '/links', tab: 'links:tabs.connections', component: LinksPage },
+    { path: '/links/accounts', tab: 'links:tabs.accounts', component: VenueAccountsPage },
+  ],
+  waiting: ['/console/links?state=down', '/console/venue-accounts'],
   strings: {
     title: 'Links',
+    tabs: { connections: 'Connections', accounts: 'Account numbers' },
     about: 'Connections to venues and price feeds',
     kinds: { orders: 'Orders', feed: 'Prices' },
     names: {
@@ -44,5 +49,29 @@ export const linksFeature = {
     nextOut: "Brolga's next number",
     unchanged: 'Leave empty to keep it',
     empty: 'No link has been started yet',
+    columns: {
+      holder: 'Holder',
+      type: 'Type',
+      account_id: 'Account id',
+      venue: 'Venue',
+      number: 'Number at the venue',
+    },
+    accounts: {
+      about: "The numbers by which venues know customers' accounts",
+      show: 'Show',
+      search: 'Account id or number',
+      missing: { label: 'Missing', empty: 'No account is waiting for a number' },
+      stored: { label: 'Stored', empty: 'No number has been stored' },
+      whenNeeded: "Where a link's address has account={number}, an account can trade only once its number is set.",
+      set: 'Set number',
+      change: 'Change',
+      remove: 'Remove',
+      save: 'Save',
+      setTitle: 'Set an account number',
+      setFor: '{{holder}} ({{type}}) · {{venue}}',
+      numberHint: 'Exactly as the venue gave it. Open orders keep the one that they were sent with.',
+      removeAbout:
+        '{{holder}} ({{type}}) · {{venue}}. Without {{number}}, this account cannot place orders where a number is needed.',
+    },
   },
 };

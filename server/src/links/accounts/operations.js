@@ -3,6 +3,7 @@ import { found, Refusal } from '#core/refusal';
 import { id, z } from '../../http/schemas.js';
 import { ORDER_LINKS } from '../linkSettings.js';
 
+const labelOf = name => ORDER_LINKS.find(link => link.name === name).label;
 const accountAtVenue = z.object({
   link: z.enum(ORDER_LINKS.map(link => link.name)).describe('The order link'),
   account_id: id.describe("The account's id in Brolga"),
@@ -28,7 +29,7 @@ export const VENUE_ACCOUNT_OPERATIONS = [
         if (!(error instanceof UniqueConstraintError)) throw error;
         throw new Refusal('number_in_use', `Another account already has the number ${number} at this venue`);
       });
-      return { subject: account_id, message: `The account's number at ${link} is ${number}.` };
+      return { subject: account_id, message: `The account's number at the ${labelOf(link)} is ${number}.` };
     },
   },
   {
@@ -38,7 +39,7 @@ export const VENUE_ACCOUNT_OPERATIONS = [
     input: accountAtVenue,
     async run({ db }, { link, account_id }) {
       found(await db.models.VenueAccount.destroy({ where: { account_id, venue: link } }), 'Account number');
-      return { subject: account_id, message: `The account has no number at ${link}.` };
+      return { subject: account_id, message: `The account has no number at the ${labelOf(link)}.` };
     },
   },
 ];

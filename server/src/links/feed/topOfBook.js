@@ -8,7 +8,14 @@ export const SIZE_ENTRIES = { volume: 'B', open_interest: 'C' };
 
 const FIELDS = new Map(Object.entries({ ...PRICE_ENTRIES, ...SIZE_ENTRIES }).map(([field, code]) => [code, field]));
 const DELETE = '2';
+const LARGEST_SIZE = 1e15;
 const TIMED = ['bid', 'ask', 'last'];
+
+/** A volume or a count, unless it is unreadable or beyond what can be stored. */
+function readSize(text) {
+  const size = readDecimal(text);
+  return size >= 0 && size <= LARGEST_SIZE ? size : undefined;
+}
 
 function timeOf(entry, message) {
   const time = entry.get('MDEntryTime');
@@ -25,7 +32,7 @@ const isBetter = (field, price, best) =>
 
 /** A print that is flagged, as an average-price or late-reported trade is, counts towards volume and sets no price. */
 function applyTrade(book, entry, price, regularTrades) {
-  book.tradedSinceSnapshot = (book.tradedSinceSnapshot ?? 0) + Number(readDecimal(entry.get('MDEntrySize')) ?? 0);
+  book.tradedSinceSnapshot = (book.tradedSinceSnapshot ?? 0) + Number(readSize(entry.get('MDEntrySize')) ?? 0);
   const conditions = entry.get('TradeCondition')?.match(/\S+/g) ?? [];
   if (!conditions.every(condition => regularTrades.includes(condition))) {
     book.last ??= book.lastBeforeSnapshot;
@@ -43,7 +50,7 @@ function applyTrade(book, entry, price, regularTrades) {
 export function applyEntries(before, entries, message, { regularTrades }) {
   const isSnapshot = message.type === Type.MarketDataSnapshot;
   const book = isSnapshot
-    ? { volume: message.get('TotalVolumeTraded'), lastBeforeSnapshot: before.last }
+    ? { volume: readSize(message.get('TotalVolumeTraded')), lastBeforeSnapshot: before.last }
     : { ...before };
   const sidesSet = new Set();
   const times = [];
@@ -52,7 +59,7 @@ export function applyEntries(before, entries, message, { regularTrades }) {
     const price = readDecimal(entry.get('MDEntryPx'));
     const isSide = field === 'bid' || field === 'ask';
     if (TIMED.includes(field)) times.push(timeOf(entry, message) ?? 0);
-    book.volume = entry.get('TotalVolumeTraded') ?? book.volume;
+    book.volume = readSize(entry.get('TotalVolumeTraded')) ?? book.volume;
 
     if (entry.get('MDUpdateAction') === DELETE) {
       if (isSide && !sidesSet.has(field) && (!price || price === book[field])) delete book[field];
@@ -60,7 +67,7 @@ export function applyEntries(before, entries, message, { regularTrades }) {
       if (!sidesSet.has(field) || isBetter(field, price, book[field])) book[field] = price;
       sidesSet.add(field);
     } else if (field === 'last') applyTrade(book, entry, price, regularTrades);
-    else if (field) book[field] = field in SIZE_ENTRIES ? entry.get('MDEntrySize') : price;
+    else if (field) book[field] = field in SIZE_ENTRIES ? readSize(entry.get('MDEntrySize')) : price;
   }
   const stamped = times.length > 0 ? times.reduce((latest, time) => Math.max(latest, time)) : before.quotedAt;
   book.quotedAt = Math.max(before.quotedAt ?? 0, stamped || readTime(message.get('SendingTime')));
@@ -74,6 +81,6 @@ export function quoteOf(symbol, book) {
     ...{ symbol, bid, ask, last, open, high, low, prev_close },
     volume: book.volume ?? book.tradedSinceSnapshot,
     ts: new Date(quotedAt),
-    ...(open_interest && { open_interest: Math.floor(Number(open_interest)) || 0 }),
+    ...(open_interest && { open_interest: Math.floor(Number(open_interest)) }),
   };
 }
