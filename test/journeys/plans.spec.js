@@ -1,4 +1,5 @@
-import { comingWednesday, inSydney, planner } from '../server/plans/planner.js';
+import { comingWednesday, inSydney, legsOf, planner } from '../server/plans/planner.js';
+import { accepted } from '../support/sandbox.js';
 import { approveWithPassword, expect, test } from './support/fixtures.js';
 import { addAuthenticator } from './support/passkey.js';
 import { figure, shownText } from './support/ticket.js';
@@ -17,7 +18,13 @@ async function addLeg(page, symbol) {
 }
 
 test.beforeAll(async ({ brolga }) => {
-  for (const [symbol, price] of Object.entries({ AUDUSD: '0.65', 'VAS.AX': '100', 'NDQ.AX': '50', VOO: '500' })) {
+  for (const [symbol, price] of Object.entries({
+    AUDUSD: '0.65',
+    'VAS.AX': '100',
+    'NDQ.AX': '50',
+    'GEAR.AX': '25',
+    VOO: '500',
+  })) {
     await brolga.pin(symbol, price);
   }
 });
@@ -73,7 +80,7 @@ test('Acceptance check 6: a run without the cash places nothing and says it was 
 
   await brolga.setClock(inSydney(today));
   await button(page, /Your weekly plan was skipped/).click();
-  await expect(page).toHaveURL(`/plans/${plan.id}`);
+  await expect(page).toHaveURL(`/plans/${plan.id}?account=${investor.account_id}`);
   await expect(button(page, /Not enough cash, so no orders placed/)).toContainText('Skipped');
   expect((await investor.read(`${investor.base}/orders`)).items).toEqual([]);
 
@@ -105,4 +112,76 @@ test('a basket previews its orders and what is left over, and buys them with one
   await expect(button(page, /^NDQ.AX/)).toContainText('4 × AUD 50.00');
   await button(page, 'Open the basket').click();
   await expect(button(page, /^VAS.AX/)).toContainText(/AUD 200.00.*50.0% now/);
+});
+
+test('a leveraged plan is saved once, through a double tap and a lost reply', async ({ page, brolga, signIn }) => {
+  const investor = await planner(brolga, { cash: { AUD: '5000' } });
+  await signIn('/plans/new?symbol=GEAR.AX', investor);
+  await expect(shownText(page, /^Leveraged (or inverse )?fund/)).toBeVisible();
+  await page.getByLabel('Amount each run').fill('1000');
+  await button(page, 'Review and save').click();
+  await page.route('**/plans', route => route.fetch().then(() => route.abort()), { times: 1 });
+  await button(page, 'Save plan').dblclick({ delay: 60 });
+  await expect(page.getByRole('dialog')).toContainText('GEAR.AX: This fund is leveraged or inverse');
+  await button(page, 'I understand, continue').click();
+  await approveWithPassword(page, investor);
+
+  await expect(button(page, 'Pause')).toBeVisible();
+  expect((await investor.read(`${investor.base}/plans`)).items).toMatchObject([{ amount: '1000.00' }]);
+});
+
+test('an open plan follows a pause and a deletion made elsewhere', async ({ page, brolga, signIn }) => {
+  const investor = await planner(brolga, { cash: { AUD: '5000' } });
+  const path = `/plans/${(await investor.plan({ 'VAS.AX': 100 })).id}`;
+  await signIn(path, investor);
+  await expect(shownText(page, 'Active')).toBeVisible();
+  await investor.patch(path, { state: 'paused' });
+  await expect(shownText(page, 'Paused')).toBeVisible();
+
+  await button(page, 'Edit plan').click();
+  await button(page, 'Review and save').click();
+  await expect(shownText(page, /The plan stays paused after you save/)).toBeVisible();
+  await expect(shownText(page, 'Next run')).toHaveCount(0);
+  await button(page, 'Save plan').dblclick({ delay: 60 });
+  await approveWithPassword(page, investor);
+  await expect(button(page, 'Resume')).toBeVisible();
+
+  await investor.delete(path);
+  await expect(shownText(page, 'This plan no longer exists')).toBeVisible();
+  await button(page, 'See your plans').click();
+  await expect(shownText(page, 'Invest on a schedule')).toBeVisible();
+});
+
+test('Hide balances covers plans, baskets and their runs', async ({ page, brolga, signIn }) => {
+  const investor = await planner(brolga, { cash: { AUD: '1600' } });
+  const post = async (path, body) => accepted(await investor.post(path, { ...body, approval: investor.approval })).id;
+  const plan = `/plans/${(await investor.plan({ 'VAS.AX': 100 }, { amount: '730', name: 'Mine' })).id}`;
+  const legs = legsOf({ 'VAS.AX': 100 }, 'weight');
+  const basket = `/baskets/${await post(`${investor.base}/baskets`, { name: 'Mine', legs })}`;
+  const run = `/runs/${await post(`${plan}/runs`)}`;
+  await post(`${basket}/runs`, { amount: '730', currency: 'AUD' });
+  await brolga.settle();
+
+  await signIn('/', investor);
+  await button(page, 'Hide balances').click();
+  for (const path of ['/invest', '/invest?tab=baskets', '/invest?tab=history', plan, basket, `${basket}/invest`, run]) {
+    await page.goto(path);
+    await expect(shownText(page, /••••••/).first()).toBeVisible();
+    await expect(page.getByRole('progressbar')).toHaveCount(0);
+    // A unit's price is public, and so are percentages.
+    expect((await page.locator('body').innerText()).match(/(?<!× AUD )\b[\d,]+\.\d\d(?!%)/g), path).toBeNull();
+  }
+});
+
+test("a link to a plan opens it in the plan's own account", async ({ page, brolga, signIn }) => {
+  const investor = await planner(brolga, { cash: { AUD: '5000' } });
+  const plan = await investor.plan({ 'VAS.AX': 100 });
+  const paper = accepted(await investor.post('/paper'));
+  await signIn(`/portfolio?account=${paper.id}`, investor);
+  await expect(shownText(page, 'PAPER').first()).toBeVisible();
+  await page.goto(`/plans/${plan.id}`);
+  await expect(shownText(page, 'Active')).toBeVisible();
+  await page.goto('/portfolio');
+  await expect(shownText(page, /5,000\.00/).first()).toBeVisible();
+  await expect(shownText(page, 'PAPER')).toHaveCount(0);
 });
