@@ -79,7 +79,7 @@ export async function startScriptedVenue(version = '4.4', listener) {
   const venue = {
     close,
     nextOut: 1,
-    address: `127.0.0.1:${port}?sender=BROLGA&target=VENUE&version=${version}`,
+    address: `127.0.0.1:${port}?sender=BROLGA&target=VENUE&version=${version}&heartbeat=30`,
     textOf: (type, body = '', seq = (venue.nextOut += 1) - 1) =>
       `8=FIX.${version}|35=${type}|34=${seq}|49=VENUE|56=BROLGA|52=${timeText()}|${body}${body && '|'}`,
     send: (...message) => venue.line.write(venue.textOf(...message)),
