@@ -18,8 +18,7 @@ export const kitStrings = {
   offlineMessage: 'This will load when Brolga can be reached again.',
   offlineSince: 'Offline. Last updated {{time}}',
   offlineTitle: 'You’re offline',
-  onHoldMessage:
-    'Recent activity may be missing from what you see. Orders, Auto-Invest and withdrawals wait until we finish.',
+  onHoldMessage: 'Recent activity may be missing. Orders, Auto-Invest and withdrawals wait for now.',
   onHoldTitle: 'We’re checking our records after a fault',
   retry: 'Try again',
   search: 'Search',

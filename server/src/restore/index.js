@@ -50,9 +50,18 @@ function setup(ctx) {
         ? new Refusal('on_hold', `This may already have been paid, so it cannot be cancelled ${WHILE_CHECKING}`)
         : null,
 
+    /** A change waits only for an original that is known to be live, so both could end up at the venue. */
+    async reviewOrder({ order: { replaces_id: originalId } }) {
+      const original = hold && originalId && (await db.models.Order.findByPk(originalId, { raw: true }));
+      if (original && original.venue !== 'paper' && isFromBackup(original, 'last_order_seq')) {
+        throw new Refusal('on_hold', `This order may already have traded, so it cannot be changed ${WHILE_CHECKING}`);
+      }
+    },
+
     /** What to tell an open order's owner in place of its usual progress. */
     noteOn(order) {
       if (!hold || order.venue === 'paper' || order.status === 'draft' || order.ended_at) return null;
+      if (order.cancel_requested_at) return `Its cancel waits ${WHILE_CHECKING}. It can still trade until then.`;
       return isFromBackup(order, 'last_order_seq')
         ? `On hold ${WHILE_CHECKING}. More of it may have traded than is shown here.`
         : `Not sent yet. Orders wait ${WHILE_CHECKING}.`;

@@ -58,6 +58,8 @@ describe.skipIf(process.env.BROLGA_TEST_POSTGRES_URL)('a restored backup', () =>
 
     expect(await isOnHold()).toBe(true);
     expect((await read(`/orders/${order.id}`)).status_note).toMatch(/^On hold.*may have traded/);
+    const change = { symbol: 'VAS.AX', qty: '2', limit_price: '100', replaces_id: order.id };
+    expect((await ann.draft(change)).body.code).toBe('on_hold');
     expect((await read(`/transfers/${unbatched.id}`)).can_cancel).toBe(false);
     expect((await ann.post(`/transfers/${unbatched.id}/cancel`)).body.code).toBe('on_hold');
   });

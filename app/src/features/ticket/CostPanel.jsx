@@ -1,10 +1,11 @@
 import { formatDecimal, formatMoney, formatPercent, formatPrice, formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { Divider, formatMoment, Panel, ValueRow } from '../../shared';
+import { Divider, formatMoment, Panel, useKit, ValueRow } from '../../shared';
 
 /** The itemised estimate. `priced` is the ticket's own review, or the server's draft once there is one. */
-export function CostPanel({ request, priced, facts: { instrument, rates, session } }) {
+export function CostPanel({ request, priced, facts: { account, instrument, rates, session } }) {
   const { t } = useTranslation('ticket', { keyPrefix: 'costs' });
+  const { isOnHold } = useKit();
   const { side, pay_currency: payCurrency } = request;
   const { estimate } = priced;
   const isConverted = payCurrency !== instrument.currency;
@@ -53,7 +54,7 @@ export function CostPanel({ request, priced, facts: { instrument, rates, session
         tone={session.isOpen ? 'text' : 'gold'}
         value={
           session.isOpen
-            ? t('now', { time: formatMoment(priced.expires_at) })
+            ? t(isOnHold && account?.type !== 'paper' ? 'onHold' : 'now', { time: formatMoment(priced.expires_at) })
             : t('opens', { time: formatMoment(priced.release_at) })
         }
         valueHint={!session.isOpen && t('until', { time: formatMoment(priced.expires_at) })}

@@ -46,6 +46,7 @@ export const strings = {
     lowest: 'Lowest price it can get',
     when: 'When it works',
     now: 'Now, until {{time}}',
+    onHold: 'After our checks, until {{time}}',
     opens: 'From {{time}}',
     until: 'until {{time}}',
     closed: 'The market is closed',

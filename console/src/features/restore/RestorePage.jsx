@@ -1,8 +1,9 @@
+import { formatSydneyTime } from '@brolga/core/calendar/dates';
 import { formatMoney } from '@brolga/core/format';
 import { CURRENCIES } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'wouter';
-import { Banner, Button, EmptyState, formatFullMoment, PageSkeleton, QueryView, Row, Stack } from '../../kit';
+import { Banner, Button, EmptyState, PageSkeleton, QueryView, Row, Stack } from '../../kit';
 import { ActionButton, ListPage, Page, runOperation, titled, useData, useOpen } from '../../parts';
 
 const MARKS = { withdrawals: 'mark-paid', orders: 'mark-sent', plans: 'mark-run' };
@@ -78,14 +79,14 @@ function Checklist({ hold: { restored_to: restoredTo, checks } }) {
   return (
     <ListPage
       path="/console/restore-doubts"
-      subtitle={restoredTo ? t('since', { time: formatFullMoment(restoredTo) }) : t('sinceStart')}
+      subtitle={restoredTo ? t('since', { time: formatSydneyTime(restoredTo) }) : t('sinceStart')}
       filter={{
         name: 'kind',
         label: t('check'),
         options: checks.map(check => ({ value: check.kind, label: check.title })),
       }}
       columns={titled(t, columns)}
-      empty={{ icon: 'history', title: t('empty') }}
+      empty={{ icon: 'backup-restore', title: t('empty') }}
       actions={<HoldActions checks={checks} />}
     >
       <Stack padded>
@@ -103,7 +104,7 @@ export function RestorePage() {
   const query = useData('/console/restore-holds');
   const hold = query.data?.items[0];
   if (hold) return <Checklist hold={hold} />;
-  const none = <EmptyState icon="history" title={t('none.title')} message={t('none.message')} />;
+  const none = <EmptyState icon="backup-restore" title={t('none.title')} message={t('none.message')} />;
   return (
     <Page>
       <QueryView query={query} skeleton={<PageSkeleton />} empty={none} />

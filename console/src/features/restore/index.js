@@ -2,7 +2,7 @@ import { RestorePage } from './RestorePage';
 import { strings } from './strings';
 
 export const restoreFeature = {
-  icon: 'history',
+  icon: 'backup-restore',
   title: 'restore:title',
   pages: [{ path: '/restore', component: RestorePage }],
   waiting: ['/console/restore-holds'],

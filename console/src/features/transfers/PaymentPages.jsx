@@ -3,7 +3,7 @@ import { formatMoney } from '@brolga/core/format';
 import { PAYMENT_FAILURES, paymentFileName } from '@brolga/core/transfers/requests';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, formatDay, formatFullMoment, Row, showToast, Text } from '../../kit';
+import { Badge, Button, formatDay, formatFullMoment, Row, showToast, Stack, Text } from '../../kit';
 import { ActionButton, download, ListPage, runOperation, titled, useData, useOpen } from '../../parts';
 import { AMOUNT_COLUMN, amountOf, numberOf, reasonField } from './parts';
 
@@ -14,19 +14,24 @@ function Status({ status }) {
   return <Badge title={t(`status.${status}`)} tone={TONES[status] ?? 'loss'} />;
 }
 
-function statusOf(payment, isBatched) {
+function statusOf(payment) {
   if (payment.status !== 'pending') return payment.status;
   if (payment.is_withheld) return 'withheld';
   if (payment.account_state !== 'active') return 'on_hold';
-  return payment.awaits_reversal && !isBatched ? 'awaits_reversal' : 'pending';
+  return payment.awaits_reversal ? 'awaits_reversal' : 'pending';
 }
 
 function CardDeposits({ deposits }) {
   const { t } = useTranslation('transfers');
   return deposits.map(({ currency, count, total, latest_at: latestAt }) => (
-    <Text key={currency} variant="small" weight="semibold" tone="loss">
-      {t('payments.cards', { count, total: formatMoney(total, currency), day: formatDay(latestAt) })}
-    </Text>
+    <Stack key={currency} gap={0}>
+      <Text variant="label" weight="semibold" tone="loss">
+        {formatMoney(total, currency)}
+      </Text>
+      <Text variant="small" tone="muted">
+        {t('payments.cards', { count, day: formatDay(latestAt) })}
+      </Text>
+    </Stack>
   ));
 }
 
@@ -58,7 +63,7 @@ function Marking({ payment, isBatched }) {
 function PaymentList({ batchId, ...page }) {
   const { t } = useTranslation('transfers');
   const columns = [
-    { key: 'created_at', width: 140, render: row => formatFullMoment(row.created_at) },
+    ...(batchId ? [] : [{ key: 'created_at', width: 140, render: row => formatFullMoment(row.created_at) }]),
     { key: 'reference', width: 110 },
     { key: 'holder_name', flex: 2, strong: true, render: row => row.bank_account?.holder_name },
     { key: 'number', flex: 2, render: row => numberOf(row.bank_account) },
@@ -68,7 +73,7 @@ function PaymentList({ batchId, ...page }) {
       flex: 2,
       render: row => (row.card_deposits.length > 0 ? <CardDeposits deposits={row.card_deposits} /> : null),
     },
-    { key: 'status', width: 130, render: row => <Status status={statusOf(row, Boolean(batchId))} /> },
+    { key: 'status', width: 130, render: row => <Status status={statusOf(row)} /> },
     {
       key: 'mark',
       width: batchId ? 280 : 100,

@@ -98,8 +98,8 @@ export const strings = {
     batched: 'The batch is ready to download',
     done: 'Mark done',
     doneWhen: 'Do this once the bank has paid {{amount}} to {{name}}.',
-    cards_one: '{{total}} on {{day}}',
-    cards_other: '{{total}} in {{count}}, to {{day}}',
+    cards_one: 'On {{day}}',
+    cards_other: '{{count}} up to {{day}}',
     requeue: 'Requeue',
     requeueWhen:
       'This was in an earlier download of the batch. Be sure that the bank has not paid {{amount}} to {{name}}, and never will from that file. It then waits for another batch.',
