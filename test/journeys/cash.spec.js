@@ -123,3 +123,32 @@ test('a card deposit is paid on the card page, and shows as done without a refre
   await button(page, 'View cash').click();
   await expect(figure(page, 'AUD available')).toContainText('1,250.50');
 });
+
+test('Hide balances covers Convert, Withdraw, a transfer and the yield days', async ({ page, brolga, signIn }) => {
+  const investor = await signIn('/', { cash: { AUD: '8000' } });
+  const account = `/accounts/${investor.account_id}`;
+  const make = async (path, body) =>
+    (await investor.post(account + path, { ...body, approval: investor.approval })).body.id;
+  const id = await make('/bank-accounts', {
+    currency: 'AUD',
+    holder_name: 'Sam',
+    bank_code: '062692',
+    number: '43214321',
+  });
+  await brolga.ctx.operations.run('verify-bank-account', { id }, { actor: 'test' });
+  const transferId = await make('/conversions', { currency: 'AUD', amount: '3000' });
+  await investor.patch(account, { yield_enabled: true });
+  await brolga.setClock(brolga.ctx.clock.now().getTime() + DAY_MS);
+  await button(page, 'Hide balances').click();
+  await expect(button(page, 'Show balances')).toBeVisible();
+
+  for (const path of ['/cash/convert', '/cash/withdraw', `/transfers/${transferId}`, '/cash/yield']) {
+    await page.goto(path);
+    await expect(shownText(page, '••••••').first()).toBeVisible();
+    await expect(shownText(page, /\d,\d{3}/)).toHaveCount(0);
+    if (!/convert|withdraw/.test(path)) continue;
+    await button(page, 'Everything').click();
+    await expect(page.getByLabel('Amount')).toHaveValue('');
+    await expect(shownText(page, /\d,\d{3}/)).toHaveCount(0);
+  }
+});
