@@ -57,6 +57,7 @@ function TicketForm({ withQuote, replacesScreen, ...given }) {
   const fields = <TicketFields ticket={ticket} errors={errors} onSubmit={submit} />;
   return (
     <Stack role="form" aria-label={t('title')} gap={10} style={placement.isBusy && styles.frozen}>
+      {Boolean(doubtNotice) && <Banner tone="warning" message={doubtNotice} />}
       {isPaper(account) && <PaperBanner />}
       <Stack gap={0}>
         {withQuote ? (
