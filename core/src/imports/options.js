@@ -8,7 +8,7 @@ export const importOptions = z.object({
   as_of: z.iso.date().optional().describe('The date of the figures (YYYY-MM-DD), for rows that have none'),
   source: z.string().trim().min(1).max(120).optional().describe('The publisher to show, for rows that name none'),
   symbol: z.string().trim().min(1).max(32).optional().describe('The instrument that a holdings or price file is for'),
-  market: z.enum(['ASX', 'US']).optional().describe('ASX, if the file gives ASX codes without .AX'),
+  market: z.enum(['ASX', 'US']).optional().describe('The market of tickers without .AX'),
   date_order: z.enum(['day-first', 'month-first']).optional().describe('How to read a date such as 01/02/2026'),
 });
 
@@ -18,3 +18,6 @@ export function groupSkipped(skipped) {
   for (const { line, reason } of skipped) linesByReason.get(reason).push(line);
   return [...linesByReason].map(([reason, lines]) => ({ reason, lines }));
 }
+
+/** Whether any row of a report is in use afterwards. One that was already held counts. */
+export const loadsRows = ({ added, changed, unchanged }) => added + changed + unchanged > 0;

@@ -1,6 +1,8 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { Refusal } from '#core/refusal';
+import { checkMarket } from './checkMarket.js';
 import { mergeEntries } from './mergeEntries.js';
+import { freeReusedSymbols, screenParts } from './reusedSymbols.js';
 import { rehearsalOf } from './stores.js';
 
 export const REFERENCE_CHANGED = 'reference_changed';
@@ -48,40 +50,56 @@ function notesOn({ entries }, today) {
   ].filter(Boolean);
 }
 
+async function importParts(ctx, target, partsRead, options) {
+  const onMarket = checkMarket(target.instruments, partsRead[0], options);
+  const parts = await screenParts(ctx, target, partsRead);
+  const freed = await freeReusedSymbols(ctx, parts[0], options);
+  const tallies = await (options.dry_run ? mergeParts(target, parts) : saveParts(ctx, target.stores, parts));
+  const onFile = [...onMarket, ...freed, ...notesOn(parts[0], sydneyDate(ctx.clock.now()))];
+  return parts.map(({ kind, subject, left_out = [], unused_columns = [], unused_sheets = [] }, at) => ({
+    kind,
+    subject,
+    ...tallies[at],
+    left_out,
+    unused_columns,
+    unused_sheets,
+    notes: [...tallies[at].notes, ...(at === 0 ? onFile : [])],
+  }));
+}
+
 /**
- * Imports sources from `findSources`. Gives a report for each part of each file: `{ file, error }`, or
- * `{ file, kind, subject, added, changed, unchanged, skipped: [{ line, reason }], notes }`.
+ * Imports sources from `findSources`. Gives `{ file, error }` for a file that is refused, and for each part of any other
+ * a report as `ImportReport` in routes.js.
  */
-export async function importFiles(ctx, stores, sources, { dry_run, progress = () => {}, ...options }) {
+export async function importFiles(ctx, stores, sources, { progress = () => {}, ...options }) {
   const reports = [];
-  const files = [];
-  for (const [at, { label, open }] of sources.entries()) {
-    progress(`Reading ${label} (${at + 1} of ${sources.length})`);
+  async function attempt(file, step) {
     try {
-      files.push({ label, parts: await ctx.imports.readUpload(READER, 'readReferenceFile', await open(), options) });
+      await step();
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
-      reports.push({ file: label, error: error.message });
+      reports.push({ file, error: error.message });
     }
   }
 
-  // The order changes nothing that is stored, but the report can only say what is listed once listings are in.
+  const files = [];
+  for (const [at, { label, open }] of sources.entries()) {
+    progress(`Reading ${label} (${at + 1} of ${sources.length})`);
+    await attempt(label, async () => {
+      files.push({ label, parts: await ctx.imports.readUpload(READER, 'readReferenceFile', await open(), options) });
+    });
+  }
+
+  // What the other files are about is known only once listings are in.
   const isListing = file => file.parts[0].kind === 'listings';
   files.sort((a, b) => isListing(b) - isListing(a));
-  const rehearsal = dry_run && rehearse({ stores, instruments: ctx.instruments });
-  const today = sydneyDate(ctx.clock.now());
+  const real = { stores, instruments: ctx.instruments };
+  const target = options.dry_run ? rehearse(real) : real;
   for (const [at, { label, parts }] of files.entries()) {
-    progress(`${dry_run ? 'Checking' : 'Saving'} ${label} (${at + 1} of ${files.length})`);
-    const tallies = await (dry_run ? mergeParts(rehearsal, parts) : saveParts(ctx, stores, parts));
-    reports.push(
-      ...parts.map((part, index) => ({
-        file: label,
-        kind: part.kind,
-        subject: part.subject,
-        ...tallies[index],
-        notes: notesOn(part, today),
-      })),
-    );
+    progress(`${options.dry_run ? 'Checking' : 'Saving'} ${label} (${at + 1} of ${files.length})`);
+    await attempt(label, async () => {
+      for (const report of await importParts(ctx, target, parts, options)) reports.push({ file: label, ...report });
+    });
   }
   return reports;
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatQty } from '#core/format';
-import { groupSkipped, importOptions } from '#core/imports/options';
+import { groupSkipped, importOptions, loadsRows } from '#core/imports/options';
 import { findSources } from './sources.js';
 
 const BRIEF = 20;
@@ -9,16 +9,28 @@ function shorten(items, limit, describeRest) {
   return items.length > limit ? [...items.slice(0, limit), describeRest(formatQty(items.length - limit))] : items;
 }
 
-function describeReport({ file, error, kind, subject, added, changed, unchanged, skipped, notes }, limit) {
+function describeLines(verb, problems, limit) {
+  const reasons = groupSkipped(problems).map(
+    ({ reason, lines }) =>
+      `${verb} ${lines.length > 1 ? 'lines' : 'line'} ${shorten(lines, limit, more => `and ${more} more`).join(', ')}: ${reason}`,
+  );
+  return shorten(reasons, limit, more => `and ${more} more reasons; --verbose lists them`);
+}
+
+const describeUnused = (what, names) => (names.length > 0 ? [`${what} not used: "${names.join('", "')}"`] : []);
+
+function describeReport({ file, error, kind, subject, added, changed, unchanged, skipped, ...report }, limit) {
   if (error) return [`${file}: NOT IMPORTED. ${error}`];
   const counts = Object.entries({ added, changed, unchanged, skipped: skipped.length }).map(
     ([what, rows]) => `${formatQty(rows)} ${what}`,
   );
-  const reasons = groupSkipped(skipped).map(
-    ({ reason, lines }) =>
-      `skipped ${lines.length > 1 ? 'lines' : 'line'} ${shorten(lines, limit, more => `and ${more} more`).join(', ')}: ${reason}`,
-  );
-  const details = [...shorten(reasons, limit, more => `and ${more} more reasons; --verbose lists them`), ...notes];
+  const details = [
+    ...describeLines('skipped', skipped, limit),
+    ...describeLines('left a value out of', report.left_out, limit),
+    ...describeUnused('columns', report.unused_columns),
+    ...describeUnused('sheets', report.unused_sheets),
+    ...report.notes,
+  ];
   return [
     `${file} (${subject ? `${kind} of ${subject}` : kind}): ${counts.join(', ')}`,
     ...details.map(detail => `  ${detail}`),
@@ -40,9 +52,12 @@ export const importOperation = {
     // What went wrong comes last, where it is seen.
     const inOrder = [...reports].sort((a, b) => Boolean(a.error) - Boolean(b.error));
     const lines = inOrder.flatMap(report => describeReport(report, verbose ? Infinity : BRIEF));
+    const areAllRead = reports.every(report => !report.error);
+    const isLoaded = reports.some(loadsRows);
+    if (areAllRead && !isLoaded) lines.push('Nothing was loaded: every row was skipped, for the reasons above.');
     if (options.dry_run) lines.push('Dry run: nothing was changed.');
     // A URL's query or password may be a key to the source.
     const logged = { ...options, paths: reports.map(report => report.file) };
-    return { logged, ok: reports.every(report => !report.error), message: lines.join('\n'), reports };
+    return { logged, ok: areAllRead && isLoaded, message: lines.join('\n'), reports };
   },
 };

@@ -21,12 +21,13 @@ export const importsArea = {
       factsOf: stores.facts.read,
       holdingsOf: stores.holdings.read,
 
-      /** The old symbol keeps its copy, for valuations of days before the change. */
-      async onCorporateAction({ kind, symbol, new_symbol }) {
+      /** The old symbol keeps its copy, for valuations of days before the change, unless it is to be reused. */
+      async onCorporateAction({ kind, symbol, new_symbol, is_retirement }) {
         if (kind !== 'symbol_change') return;
         for (const store of Object.values(stores)) {
           const facts = (await store.read([symbol])).get(symbol);
           if (facts) await store.write([{ symbol: new_symbol, facts, fields: Object.keys(facts) }]);
+          if (is_retirement) await store.remove(symbol);
         }
       },
     };

@@ -1,5 +1,6 @@
 import { compareFacts, saysTheSame } from '#core/catalogue/facts';
 import { needsGearingWarning } from '#core/catalogue/gearing';
+import { groupBy } from './groupBy.js';
 import { inBatches } from './inBatches.js';
 
 const STORE_OF_KIND = {
@@ -10,6 +11,8 @@ const STORE_OF_KIND = {
   'exchange rates': 'prices',
 };
 const SYMBOLS_AT_ONCE = { facts: 500, holdings: 500, prices: 10 };
+const UNLISTED = 'not in any listing';
+const NEWLY_LISTED = { state: 'active', sample: false, popularity: 0 };
 
 /** Puts an entry's newer facts into `held`, and says what that amounted to. */
 function mergeInto(held, { facts }, newFields) {
@@ -40,47 +43,53 @@ function instrumentFrom(symbol, facts, known) {
 
 /** Such rows are stored all the same, so that a listing which arrives later finds them. */
 function whyNotShown(kind, instrument) {
-  if (instrument?.state === 'delisted' && kind === 'listings') return 'delisted by operations';
-  if (kind !== 'research' && kind !== 'holdings') return undefined;
-  if (!instrument) return 'not in any listing';
-  return instrument.class === 'etf' ? undefined : 'not listed as a fund';
-}
-
-function groupBySymbol(entries) {
-  const groups = new Map(entries.map(({ symbol }) => [symbol, []]));
-  for (const entry of entries) groups.get(entry.symbol).push(entry);
-  return groups;
+  if (kind === 'listings' || kind === 'exchange rates') return undefined;
+  if (!instrument) return UNLISTED;
+  return kind === 'prices' || instrument.class === 'etf' ? undefined : 'not listed as a fund';
 }
 
 /** Merges one part of a file into the stores, field by field, and counts its rows by what became of them. */
-export async function mergeEntries({ stores, instruments }, { kind, entries, skipped = [] }) {
+export async function mergeEntries({ stores, instruments }, { kind, entries, skipped = [], notes = [] }) {
   const storeName = STORE_OF_KIND[kind];
-  const tally = { added: 0, changed: 0, unchanged: 0, skipped: [...skipped] };
-  const groups = groupBySymbol(entries);
+  const tally = { added: 0, changed: 0, unchanged: 0, skipped: [...skipped], notes: [...notes] };
+  const groups = groupBy(entries, ({ symbol }) => symbol);
 
   function count({ lines = [] }, outcome) {
     if (outcome in tally) tally[outcome] += lines.length;
     else for (const line of lines) tally.skipped.push({ line, reason: outcome });
   }
 
+  function mergeSymbol(symbol, storedFacts) {
+    const group = groups.get(symbol);
+    // An instrument that takes over a symbol starts with nothing of the last one's.
+    const reused_on = group.find(entry => entry.reused_on)?.reused_on;
+    const known = reused_on ? undefined : instruments.get(symbol);
+    const facts = reused_on ? {} : { ...storedFacts };
+    const fields = new Set();
+    for (const entry of group) {
+      const outcome = mergeInto(facts, entry, fields);
+      const isRelisting = kind === 'listings' && known && outcome === 'added';
+      count(entry, whyNotShown(kind, known) ?? (isRelisting ? 'changed' : outcome));
+    }
+    const change = { symbol, facts, fields: [...fields] };
+    if (kind !== 'listings' && !(kind === 'research' && known)) return change;
+
+    const instrument = { ...(!known && { ...NEWLY_LISTED, reused_on }), ...instrumentFrom(symbol, facts, known) };
+    if (known && instrument.name !== known.name && group.some(entry => entry.is_held)) {
+      tally.notes.push(`${symbol}, which customers have held, is renamed from ${known.name} to ${instrument.name}.`);
+    }
+    return { ...change, instrument };
+  }
+
   for await (const symbols of inBatches([...groups.keys()], SYMBOLS_AT_ONCE[storeName])) {
     const stored = await stores[storeName].read(symbols);
-    const changes = [];
-    const listed = [];
-    for (const symbol of symbols) {
-      const known = instruments.get(symbol);
-      const facts = { ...stored.get(symbol) };
-      const fields = new Set();
-      for (const entry of groups.get(symbol)) {
-        const outcome = mergeInto(facts, entry, fields);
-        const isRelisting = kind === 'listings' && known && outcome === 'added';
-        count(entry, whyNotShown(kind, known) ?? (isRelisting ? 'changed' : outcome));
-      }
-      if (fields.size > 0) changes.push({ symbol, facts, fields: [...fields] });
-      if (kind === 'listings' || (kind === 'research' && known)) listed.push(instrumentFrom(symbol, facts, known));
-    }
+    const merged = symbols.map(symbol => mergeSymbol(symbol, stored.get(symbol)));
+    const changes = merged.filter(({ fields }) => fields.length > 0);
     if (changes.length > 0) await stores[storeName].write(changes);
-    await instruments.upsert(listed);
+    await instruments.upsert(merged.flatMap(({ instrument }) => instrument ?? []));
+  }
+  if (tally.skipped.some(({ reason }) => reason === UNLISTED)) {
+    tally.notes.push('Rows that are not in any listing stay out of sight until a listing names their symbol.');
   }
   tally.skipped.sort((a, b) => a.line - b.line);
   return tally;

@@ -1,15 +1,20 @@
+import { asxReportFigures, asxReportFunds } from './kinds/asxReport.js';
 import { issuerHoldings, ownHoldings } from './kinds/holdings.js';
-import { companyListings, listings } from './kinds/listings.js';
+import { companyListings, listings, screenerListings } from './kinds/listings.js';
 import { exchangeRates, prices } from './kinds/prices.js';
 import { research, researchAlongside } from './kinds/research.js';
+import { unstackTickers } from './kinds/yfinance.js';
+import { unusedHeadings } from './table/findTable.js';
 import { findTable, readSheets, unreadableFile } from './table/index.js';
 
-// A file is the first kind whose columns it has. Brolga's own layouts may carry research on the same rows.
+// A file is the first kind whose columns it has. Some layouts carry research on the same rows.
 const KINDS = [
   [exchangeRates],
+  [asxReportFunds, asxReportFigures],
   [ownHoldings, researchAlongside],
   [issuerHoldings],
   [listings, research],
+  [screenerListings],
   [research],
   [prices],
   [companyListings],
@@ -19,29 +24,38 @@ const NO_KNOWN_HEADER =
   'No header row was recognised. A listing needs the columns symbol, name and class; research needs symbol and a ' +
   'figure such as expense_ratio_pct; holdings need a name and a weight; prices need date and close.';
 
+function checkHasEntries({ entries, skipped: [first] }) {
+  if (entries.length > 0) return;
+  throw unreadableFile(
+    first ? `No row could be read. Line ${first.line}: ${first.reason}.` : 'The file has a header and no rows.',
+  );
+}
+
+function unreadSheets(sheets, tables) {
+  const read = new Set(tables.flatMap(({ sections }) => sections.map(({ sheet }) => sheet)));
+  return sheets.filter(sheet => !read.has(sheet)).map(({ name }) => name);
+}
+
 /**
- * Reads one file without touching the database. Gives its parts, each `{ kind, subject, entries, skipped }`,
- * where an entry is `{ symbol, lines, facts }`.
+ * Reads one file without touching the database. Gives its parts, each `{ kind, subject, entries, skipped, left_out,
+ * notes }`, where an entry is `{ symbol, lines, facts }`. The last also has the file's `unused_columns` and `unused_sheets`.
  */
 export async function readReferenceFile({ name, bytes, saved_at }, options) {
-  const sheets = await readSheets(bytes);
+  const sheets = (await readSheets(bytes)).map(unstackTickers);
   const file = { ...options, saved_at, stem: name.replace(/\.(?:csv|tsv|txt|xlsx)$/i, '') };
   const tableOf = kind => kind && findTable(sheets, { ...kind, dateOrder: options.date_order });
-  const readAs = async (kind, table) => ({ kind: kind.name, ...(await kind.read(table, file)) });
 
-  for (const [kind, alongside] of KINDS) {
-    const table = tableOf(kind);
-    if (!table) continue;
-    const part = await readAs(kind, table);
-    if (part.entries.length === 0) {
-      const [first] = part.skipped;
-      throw unreadableFile(
-        first ? `No row could be read. Line ${first.line}: ${first.reason}.` : 'The file has a header and no rows.',
-      );
-    }
-    const otherTable = tableOf(alongside);
-    const other = otherTable && (await readAs(alongside, otherTable));
-    return other?.entries.length > 0 ? [part, other] : [part];
+  for (const kinds of KINDS) {
+    const first = tableOf(kinds[0]);
+    if (!first) continue;
+    const tables = [first, tableOf(kinds[1])].filter(Boolean);
+    const parts = tables.map((table, at) => ({ kind: kinds[at].name, ...kinds[at].read(table, file) }));
+    checkHasEntries(parts[0]);
+    Object.assign(parts.at(-1), {
+      unused_columns: unusedHeadings(tables),
+      unused_sheets: unreadSheets(sheets, tables),
+    });
+    return parts;
   }
   throw unreadableFile(NO_KNOWN_HEADER);
 }

@@ -10,6 +10,8 @@ const upload = z.object({
   dry_run: z.enum(['true', 'false']),
 });
 
+const lineProblems = z.array(z.object({ line: z.int(), reason: z.string() }));
+
 const reportSchema = z
   .object({
     file: z.string(),
@@ -18,7 +20,10 @@ const reportSchema = z
     added: z.int(),
     changed: z.int(),
     unchanged: z.int(),
-    skipped: z.array(z.object({ line: z.int(), reason: z.string() })),
+    skipped: lineProblems,
+    left_out: lineProblems.describe('Single values that could not be read, in rows that were loaded'),
+    unused_columns: z.array(z.string()),
+    unused_sheets: z.array(z.string()),
     notes: z.array(z.string()),
   })
   .openapi('ImportReport');

@@ -4,6 +4,7 @@ import { inBatches } from './inBatches.js';
 
 // A store keeps facts by symbol and field. `read(symbols)` gives a Map from symbol to its facts, and
 // `write(changes)` takes `[{ symbol, facts, fields }]`, where `fields` names the facts that are new.
+// `remove(symbol)` forgets all of a symbol's.
 
 function jsonStore(db, model, table) {
   db.define(model, table, { symbol: key(TEXT), facts: JSONB });
@@ -18,6 +19,7 @@ function jsonStore(db, model, table) {
         changes.map(({ symbol, facts }) => ({ symbol, facts })),
         replacing('symbol', ['facts']),
       ),
+    remove: symbol => db.models[model].destroy({ where: { symbol } }),
   };
 }
 
@@ -42,6 +44,7 @@ function priceStore(db) {
       for await (const batch of inBatches(days))
         await db.insertRows('daily_prices', batch, replacing('symbol, date', PRICE_FIELDS));
     },
+    remove: symbol => db.models.DailyPrice.destroy({ where: { symbol } }),
   };
 }
 

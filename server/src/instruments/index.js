@@ -9,10 +9,12 @@ export const instrumentsArea = {
     defineInstrumentModels(ctx.db);
     const registry = createRegistry(ctx);
 
-    async function onCorporateAction({ kind, symbol, new_symbol }) {
+    async function onCorporateAction({ kind, symbol, new_symbol, is_retirement }) {
       if (kind === 'split') return;
       if (kind === 'symbol_change') {
-        await registry.upsert([{ ...registry.get(symbol), symbol: new_symbol, state: 'active' }]);
+        await registry.upsert([
+          { ...registry.get(symbol), symbol: new_symbol, state: is_retirement ? 'delisted' : 'active' },
+        ]);
       }
       await registry.upsert([{ symbol, state: 'delisted' }]);
     }

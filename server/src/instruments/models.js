@@ -17,6 +17,7 @@ export function defineInstrumentModels(db) {
     sample: withDefault(BOOLEAN, false),
     sector: TEXT,
     popularity: withDefault(INTEGER, 0),
+    reused_on: DAY,
     revision: withDefault(INTEGER, 0),
   });
 

@@ -6,26 +6,24 @@ import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { startTestSandbox } from '../../support/sandbox.js';
 import { workbook } from '../../support/workbook.js';
+import { importingInto } from './importing.js';
 
 const NASDAQ_HEADER = 'Symbol|Security Name|Market Category|Test Issue|ETF|NextShares\n';
 
 let brolga;
 let ann;
+let run;
+let load;
+let folderOf;
 beforeAll(async () => {
   brolga = await startTestSandbox();
   ann = await brolga.investor();
+  ({ run, load, folderOf } = importingInto(brolga));
 });
 afterAll(() => brolga.close());
 
-const run = (paths, options) => brolga.ctx.operations.run('import', { paths, ...options }, { actor: 'test' });
 const fund = async symbol => (await ann.get(`/etfs/${symbol}`)).body;
 
-function folderOf(files) {
-  const folder = fs.mkdtempSync(path.join(brolga.env.BROLGA_DATA_DIR, 'files-'));
-  for (const [name, content] of Object.entries(files)) fs.writeFileSync(path.join(folder, name), content);
-  return folder;
-}
-const load = (files, options) => run([folderOf(files)], options);
 const list = (...symbols) =>
   load({ 'list.csv': `symbol,name,class\n${symbols.map(symbol => `${symbol},Plain ${symbol},etf\n`).join('')}` });
 
@@ -45,6 +43,7 @@ describe('listings', () => {
       'nasdaqlisted.txt (listings): 3 added, 0 changed, 0 unchanged, 3 skipped',
       '  skipped lines 3, 4: a warrant, right or unit',
       '  skipped line 7: a test issue',
+      '  columns not used: "Market Category", "NextShares"',
     ]);
     expect((await ann.get('/instruments/NA')).body).toMatchObject({
       name: 'Nano Labs',
@@ -107,10 +106,11 @@ describe('research', () => {
   });
 
   test('never creates an instrument, and reports each bad row', async () => {
-    const { ok, reports } = await load({
+    const { ok, message, reports } = await load({
       'r.csv': 'symbol,name,expense_ratio_pct\nGHOST,Ghost ETF,0.1\nSPY,S,cheap\nSPY,S,95\nSPY,S,0,09\n,S,1',
     });
-    expect(ok).toBe(true);
+    expect(ok).toBe(false);
+    expect(message).toContain('Nothing was loaded');
     expect(reports[0].skipped.map(({ line, reason }) => `${line} ${reason}`)).toEqual([
       '2 not in any listing',
       '3 expense_ratio_pct "cheap" is not a number',
@@ -189,6 +189,38 @@ test('prices and Reserve Bank rates', async () => {
     { symbol: 'AUDUSD', date: '2023-01-03', close: '0.6828', source: 'Reserve Bank of Australia' },
   ]);
   expect((await run([folder])).reports).toMatchObject([{ unchanged: 1 }, { unchanged: 1 }]);
+});
+
+describe('a ticker without .AX', () => {
+  const HOLDINGS = 'Name,Weight (%)\nOne,70\nTwo,30';
+  const FEES = 'Ticker,MER\nTWIN,0.4\nSOLO,0.5';
+  const refused = text => ({ ok: false, reports: [{ error: expect.stringContaining(text) }] });
+  beforeAll(() => list('TWIN', 'TWIN.AX', 'SOLO.AX'));
+
+  test("in a file's name needs its market if both list it", async () => {
+    expect(await load({ 'TWIN.csv': HOLDINGS })).toMatchObject(refused('Which market'));
+    await load({ 'TWIN.csv': HOLDINGS }, { market: 'ASX' });
+    expect([(await fund('TWIN.AX')).holdings_count, (await fund('TWIN')).holdings_count]).toEqual([2, null]);
+    await load({ 'TWIN.csv': HOLDINGS }, { symbol: 'TWIN' });
+    expect((await fund('TWIN')).holdings_count).toBe(2);
+  });
+
+  test('that the US does not list loads no prices', async () => {
+    const days = 'Date,Close\n2026-03-02,4';
+    expect(await load({ 'SOLO.csv': days })).toMatchObject(refused('If the file is for SOLO.AX (Plain SOLO.AX)'));
+    expect(await brolga.ctx.db.models.DailyPrice.count({ where: { symbol: 'SOLO' } })).toBe(0);
+    expect(await load({ 'NONE.csv': days })).toMatchObject({
+      ok: false,
+      reports: [{ added: 0, skipped: [{ reason: 'not in any listing' }] }],
+    });
+  });
+
+  test('among ASX codes does not reach the US fund', async () => {
+    expect(await load({ 'fees.csv': FEES })).toMatchObject(refused('look like ASX codes'));
+    expect((await fund('TWIN')).expense_ratio_pct).toBeNull();
+    expect((await load({ 'fees.csv': FEES }, { market: 'ASX' })).reports).toMatchObject([{ added: 2 }]);
+    expect((await load({ 'fees.csv': 'symbol,MER\nTWIN,0.1' })).message).toContain('read as the US one');
+  });
 });
 
 test('a dry run reports what the import then does, and changes nothing', async () => {

@@ -1,7 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { importOptions, MAX_TABLE_MB } from '@brolga/core/imports/options';
+import { formatQty } from '@brolga/core/format';
+import { importOptions, loadsRows, MAX_TABLE_MB, MAX_TABLE_ROWS } from '@brolga/core/imports/options';
 import {
   Banner,
   Button,
@@ -20,12 +22,13 @@ import {
 import { FileButton, Page, upload } from '../../parts';
 import { ImportReport } from './ImportReport';
 
-const BLANK = { as_of: '', source: '', symbol: '', market: 'US', date_order: '' };
+const BLANK = { as_of: '', source: '', symbol: '', market: '', date_order: '' };
 const filledIn = values => Object.fromEntries(Object.entries(values).filter(([, value]) => value?.trim()));
 
 function FileDetails({ form, children }) {
   const { t } = useTranslation('imports');
   const field = name => ({ label: t(`options.${name}`), ...fieldProps(form, name) });
+  const markets = ['', 'US', 'ASX'].map(value => ({ value, label: value || t('anyMarket') }));
   const dateOrders = [
     { value: '', label: t('asInFile') },
     { value: 'day-first', label: t('dayFirst') },
@@ -36,20 +39,36 @@ function FileDetails({ form, children }) {
       <DateField {...field('as_of')} />
       <TextField {...field('source')} />
       <TextField {...field('symbol')} autoCapitalize="characters" />
-      <SelectField {...field('market')} options={['US', 'ASX'].map(value => ({ value, label: value }))} />
+      <SelectField {...field('market')} options={markets} />
       <SelectField {...field('date_order')} options={dateOrders} />
       {children}
     </Section>
   );
 }
 
-export function ImportsPage() {
-  const { t } = useTranslation('imports');
+function useSending() {
+  // The second half of a double click arrives before the page has been drawn as busy.
+  const isBusy = useRef(false);
   const sending = useMutation({
     mutationFn: ({ values, ...fields }) => upload('/console/imports', { ...filledIn(values), ...fields }),
+    onSettled() {
+      isBusy.current = false;
+    },
   });
+  function send(fields) {
+    if (isBusy.current) return;
+    isBusy.current = true;
+    sending.mutate(fields);
+  }
+  return [sending, send];
+}
+
+export function ImportsPage() {
+  const { t } = useTranslation('imports');
+  const [sending, send] = useSending();
+  const hasRows = sending.data?.items.some(loadsRows);
   const sent = sending.variables;
-  const check = (file, values) => sending.mutate({ file, values, dry_run: true });
+  const check = (file, values) => send({ file, values, dry_run: true });
   const form = useFormik({
     initialValues: BLANK,
     validate: validateWith(importOptions, filledIn),
@@ -75,8 +94,11 @@ export function ImportsPage() {
           <Section title={sent.file.name} gap={space.md} grow>
             {sending.isPending && <ListSkeleton rows={3} avatar={false} />}
             {sending.isError && <Banner tone="error" message={sending.error.message} />}
-            {sending.isSuccess && !sent.dry_run && <Banner tone="success" title={t('imported')} />}
-            {sending.isSuccess && sent.dry_run && (
+            {sending.isSuccess && !hasRows && (
+              <Banner tone="error" title={t('nothingToLoad')} message={t('allSkipped')} />
+            )}
+            {hasRows && !sent.dry_run && <Banner tone="success" title={t('imported')} />}
+            {hasRows && sent.dry_run && (
               <Row gap={space.md}>
                 <Banner
                   tone="neutral"
@@ -88,7 +110,7 @@ export function ImportsPage() {
                   size="medium"
                   title={t('import')}
                   disabled={!isAsChecked}
-                  onPress={() => sending.mutate({ ...sent, dry_run: false })}
+                  onPress={() => send({ ...sent, dry_run: false })}
                 />
               </Row>
             )}
@@ -107,7 +129,11 @@ export function ImportsPage() {
           </FileDetails>
         </Row>
       ) : (
-        <EmptyState icon="file-table-outline" title={t('empty')} message={t('emptyHint', { limit: MAX_TABLE_MB })} />
+        <EmptyState
+          icon="file-table-outline"
+          title={t('empty')}
+          message={t('emptyHint', { megabytes: MAX_TABLE_MB, rows: formatQty(MAX_TABLE_ROWS) })}
+        />
       )}
     </Page>
   );

@@ -1,12 +1,12 @@
 import { FX_SYMBOL } from '#core/instruments/symbols';
-import { inBatches } from '../inBatches.js';
-import { dateReadings } from '../table/dates.js';
 import { RowProblem, unreadableFile } from '../table/index.js';
+import { dateInTitles } from './titles.js';
 
 const SYMBOL = /^[A-Z0-9]{1,12}(?:\.[A-Z0-9]{1,4}|\$[A-Z]{0,2}){0,2}(?:-USD)?$/;
 const LONGEST_TEXT = 300;
-const DATE_IN_TITLE = /\d{4}-\d\d-\d\d|\d\d?[-/. ](?:\d\d?|[a-z]{3,9})[-/. ](?:\d{4}|\d\d)\b|[a-z]{3,9} \d\d?,? \d{4}/i;
-const CLOCK_BEFORE_YEAR = / \d\d:\d\d:\d\d [A-Z]{3,4}(?= \d{4})/;
+const TOTAL = /^(?:grand |sub-?)?totals?:?$/i;
+
+export const SAYS_PERCENT = /%|pct|percent/i;
 
 export const PROVENANCE_COLUMNS = {
   as_of: ['as_of', 'As of date', 'As at', 'Effective date', 'Date'],
@@ -19,7 +19,8 @@ export function toSymbol(ticker, market) {
     .normalize('NFKC')
     .toUpperCase()
     .replace(/^ASX: ?(.+)/, '$1.AX')
-    .replace(/[/-](?=[A-Z]$)/, '.');
+    .replace(/[/ -](?=[A-Z]$)/, '.')
+    .replace('^', '$');
   const symbol = market === 'ASX' && !written.endsWith('.AX') ? `${written}.AX` : written;
   return SYMBOL.test(symbol) ? symbol : undefined;
 }
@@ -62,45 +63,35 @@ export function subjectOf(table, file) {
   );
 }
 
-/** The date in a title such as "Data as of 2025-09-28", or null. */
-export function dateInTitles({ titles }, { date_order }) {
-  const dated = titles.map(
-    title => title.replace(CLOCK_BEFORE_YEAR, '').match(/(?:\bas (?:of|at)\b|^date\b)(.*)/i)?.[1],
-  );
-  const written = dated.map(text => text?.match(DATE_IN_TITLE)?.[0]).find(Boolean);
-  if (!written) return null;
-  const readings = dateReadings(written);
-  const [date = null, other] = new Set(Object.values(readings).filter(Boolean));
-  if (!other) return date;
-  if (date_order) return readings[date_order];
-  throw unreadableFile(`The title's date, ${written}, could have the day or the month first. Give the file's date.`);
-}
-
 /** Where and when a row's figures are from. The row knows best, then the operator, then the file's titles. */
-export function provenanceReader(table, file, { source, as_of }) {
-  const fileDate = file.as_of ?? as_of ?? dateInTitles(table, file);
+export function provenanceReader({ titles }, file, { source, as_of, hasRowDates = true }) {
+  const fileDate = file.as_of ?? as_of ?? dateInTitles(titles, file);
   return row => ({
-    as_of: row.date('as_of') ?? fileDate,
+    as_of: (hasRowDates && row.date('as_of')) || fileDate,
     source: shortText(row, 'source') ?? file.source ?? source ?? file.stem,
     saved_at: file.saved_at,
   });
 }
 
-const isRemark = filled => filled.length === 1 && /\s|^`/.test(filled[0]);
+function isRemark({ cells }) {
+  const filled = cells.filter(Boolean);
+  return filled.length === 1 && /\s|^`/.test(filled[0]);
+}
 
-/** Calls `read` for each row of data, and gives the rows that could not be read as `{ line, reason }`. */
-export async function eachRow({ rows }, read) {
+/** Calls `read` for each row above a section's footnotes, and gives the rows that could not be read as `{ line, reason }`. */
+export function eachRow({ sections }, read) {
   const skipped = [];
-  for await (const batch of inBatches(rows)) {
-    for (const row of batch) {
-      const filled = row.cells.filter(Boolean);
-      if (isRemark(filled)) continue;
+  const lastRow = sections.at(-1).rows.at(-1);
+  for (const section of sections) {
+    const end = section.rows.findLastIndex(row => !isRemark(row)) + 1;
+    for (const row of section.rows.slice(0, end)) {
       try {
-        if (/^(?:grand |sub-?)?totals?:?$/i.test(filled[0])) throw new RowProblem(row.line, 'a total');
+        if (isRemark(row)) throw new RowProblem(row.line, 'a heading or note');
+        if (TOTAL.test(row.cells.find(Boolean))) throw new RowProblem(row.line, 'a total');
         if (row.surplus > 0) throw new RowProblem(row.line, 'more values than the header has columns');
-        if (row.surplus < 0 && row === rows.at(-1))
+        if (row === lastRow && row.surplus < 0)
           throw new RowProblem(row.line, 'the file ends in the middle of this row');
-        read(row);
+        read(row, section);
       } catch (error) {
         if (!(error instanceof RowProblem)) throw error;
         skipped.push({ line: error.line, reason: error.reason });

@@ -3,6 +3,8 @@ import { dec, PRICE_PLACES, roundTo } from '#core/money';
 import { RowProblem } from '../table/index.js';
 import { eachRow, numberWithin, shortText, subjectOf, symbolIn } from './cells.js';
 
+const ADJUSTED = 'The closes are adjusted for later dividends, so they can be below the prices that traded.';
+
 /** Exports carry binary noise, such as 242.83999633789062 for 242.84. */
 function priceIn(row, column) {
   const written = numberWithin(row, column, 0, 1e12);
@@ -18,10 +20,10 @@ function barIn(row) {
   return { open, high, low, close, volume: numberWithin(row, 'volume', 0, 1e20) };
 }
 
-async function readDays(table, file, { subject, source }) {
+function readDays(table, file, { subject, source }) {
   const days = new Map();
   const lastDates = new Map();
-  const skipped = await eachRow(table, row => {
+  const skipped = eachRow(table, row => {
     const symbol = subject ?? symbolIn(row, 'symbol', file.market);
     const date = row.date('date');
     if (date === null) throw new RowProblem(row.line, 'no date');
@@ -42,7 +44,8 @@ async function readDays(table, file, { subject, source }) {
     lines: [line],
     facts: { [date]: { ...fact, as_of: lastDates.get(symbol), saved_at: file.saved_at } },
   }));
-  return { entries, skipped, subject };
+  const isAdjusted = /adj/i.test(table.rows[0]?.heading('close'));
+  return { entries, skipped, subject, notes: isAdjusted ? [ADJUSTED] : [] };
 }
 
 export const prices = {

@@ -1,22 +1,48 @@
+import Big from 'big.js';
 import { ASSET_CLASSES, assetClassIn, regionIn, REGIONS } from '#core/catalogue/classify';
 import { sectorWeights, totalWeight } from '#core/catalogue/holdings';
 import { sectorOf } from '#core/catalogue/sectors';
-import { roundTo } from '#core/money';
-import { unreadableFile } from '../table/index.js';
+import { dec, roundTo } from '#core/money';
+import { RowProblem, unreadableFile } from '../table/index.js';
 import { numberReadings } from '../table/numbers.js';
-import { numberWithin, shortText } from './cells.js';
+import { numberWithin, SAYS_PERCENT, shortText } from './cells.js';
 import { readSymbolRows, SYMBOL_COLUMNS } from './symbolRows.js';
 
 const MOST_SECTOR_TOTAL = 102;
 const MOST_SECTORS = 40;
-const TINY_FEE_PCT = 0.02;
 const FEWEST_TO_JUDGE = 5;
+const LOWEST_FEE_PCT = 0.01;
+// A list of real funds does not stay under these, in percent.
+const FRACTIONS_BELOW = {
+  expense_ratio_pct: 0.02,
+  yield_pct: 0.2,
+  return_1y_pct: 1,
+  return_3y_pct: 1,
+  return_5y_pct: 1,
+};
+
+export const PERFORMANCE_FIELDS = ['yield_pct', 'return_1y_pct', 'return_3y_pct', 'return_5y_pct'];
 
 const within = (least, most, places) => (row, column) => {
   const value = numberWithin(row, column, least, most);
   return value && roundTo(value, places).toFixed();
 };
-const percentReturn = within(-100, 100_000, 4);
+
+const performance = (least, most) => (row, column, toPercent) => {
+  const value = numberWithin(row, column, least, most);
+  return value && roundTo(toPercent?.(row, column, value) ?? value, 4).toFixed();
+};
+const percentReturn = performance(-100, 100_000);
+
+export const withoutPercentSign = (row, column) => !row.text(column)?.includes('%');
+
+function feeIn(row, column) {
+  const fee = Number(row.number(column));
+  if (fee > 0 && fee < LOWEST_FEE_PCT && withoutPercentSign(row, column)) {
+    throw row.problem(column, 'looks like a fraction. Write it as a percentage');
+  }
+  return within(0, 25, 4)(row, column);
+}
 
 // No fund has nothing in it, so a zero here is a publisher's way of saying "unknown".
 const zeroAsUnknown = value => (Number(value) === 0 ? null : value);
@@ -29,7 +55,9 @@ function countIn(row, column) {
 
 function netAssetsIn(row) {
   const millions = numberWithin(row, 'net_assets_m', 0, 1e8);
-  return zeroAsUnknown(within(0, 1e14, 0)(row, 'net_assets') ?? (millions && roundTo(`${millions}e6`, 0).toFixed()));
+  return zeroAsUnknown(
+    within(0, 1e14, 0)(row, 'net_assets') ?? (millions && dec(`${millions}e6`).round(0, Big.roundHalfEven).toFixed()),
+  );
 }
 
 const oneOf = (values, classify) => (row, column) => {
@@ -64,14 +92,21 @@ function gearingIn(row) {
 /** Each field's reader, then the headings that it goes by besides its own name. */
 const FIELDS = {
   expense_ratio_pct: [
-    within(0, 25, 4),
+    feeIn,
     'ER',
     'Net expense ratio',
     'MER',
     'MER (% p.a)',
     'Management fee',
     'Management fee (% p.a.)',
+    'Management fees',
+    'Management fees and costs',
+    'Mgmt fee',
+    'Mgmt fee (% p.a.)',
+    'Mgmt cost',
     'Management cost',
+    'Management costs',
+    'Total expense ratio',
     'TER',
     'Fee',
   ],
@@ -86,7 +121,7 @@ const FIELDS = {
     'Fund size',
   ],
   yield_pct: [
-    within(0, 1000, 4),
+    performance(0, 1000),
     'Annual dividend yield',
     'Dividend yield',
     'Distribution yield',
@@ -126,13 +161,42 @@ const FIELDS = {
 const mapFields = change =>
   Object.fromEntries(Object.entries(FIELDS).map(([field, rule]) => [field, change(field, rule)]));
 
-/** A spreadsheet that has lost its percent formats holds 0.0009 for 0.09%. No real list of funds is so cheap. */
-function checkArePercentages({ rows }, { entries }) {
-  const fees = entries.map(({ facts }) => Number(facts.expense_ratio_pct?.value)).filter(Boolean);
-  const areAllTiny =
-    fees.length >= FEWEST_TO_JUDGE && fees.filter(fee => fee < TINY_FEE_PCT).length > fees.length * 0.9;
-  if (areAllTiny && !rows.some(row => row.text('expense_ratio_pct')?.includes('%'))) {
+/** A row's figures. A word where a figure should be, such as "?", costs the row only that figure. */
+export const figuresIn = (row, { leaveOut, toPercent }) =>
+  mapFields((field, [read]) => {
+    try {
+      return read(row, field, toPercent);
+    } catch (error) {
+      // A wrong number may mean that the whole row is out of place.
+      if (!(error instanceof RowProblem) || /\d/.test(error.cell)) throw error;
+      leaveOut(error);
+      return null;
+    }
+  });
+
+/** A spreadsheet that has lost its percent formats holds 0.0009 for 0.09%. */
+export function isWrittenAsFractions({ rows }, fields, fewest = 1) {
+  const areTiny = fields.flatMap(field =>
+    rows
+      .filter(row => row.text(field) && withoutPercentSign(row, field))
+      .map(row => numberReadings(row.text(field)))
+      .map(({ point, comma }) => Math.abs(point ?? comma))
+      .filter(Boolean)
+      .map(size => size < FRACTIONS_BELOW[field]),
+  );
+  return areTiny.length >= fewest && areTiny.filter(Boolean).length > areTiny.length * 0.9;
+}
+
+function checkArePercentages(table) {
+  const { rows } = table;
+  const hasNoSigns = field => rows.every(row => withoutPercentSign(row, field));
+  const hasNoUnit = field => hasNoSigns(field) && !SAYS_PERCENT.test(rows[0]?.heading(field));
+  const fee = 'expense_ratio_pct';
+  if (hasNoSigns(fee) && isWrittenAsFractions(table, [fee], hasNoUnit(fee) ? 1 : FEWEST_TO_JUDGE)) {
     throw unreadableFile('The expense ratios look like fractions. Format them, and any returns, as percentages.');
+  }
+  if (isWrittenAsFractions(table, PERFORMANCE_FIELDS.filter(hasNoUnit))) {
+    throw unreadableFile('The yields or returns look like fractions. Format them as percentages.');
   }
 }
 
@@ -146,11 +210,10 @@ export const research = {
     etf_database: ['ETF Database Category'],
   },
   required: ['symbol', [...Object.keys(FIELDS), 'net_assets_m', 'inverse']],
-  async read(table, file) {
+  read(table, file) {
     const origin = { source: table.has('etf_database') ? 'ETF Database' : undefined };
-    const part = await readSymbolRows(table, file, origin, row => mapFields((field, [read]) => read(row, field)));
-    checkArePercentages(table, part);
-    return part;
+    checkArePercentages(table);
+    return readSymbolRows(table, file, origin, figuresIn);
   },
 };
 

@@ -10,6 +10,7 @@ export { RowProblem, unreadableFile } from './problems.js';
  * - `columns`: for each key, the headings that it may go by, the preferred one first
  * - `required`: the keys that make a row the header (all of them, unless given); an inner list means "any of these"
  * - `headerless`: the keys in order, for a file that has no header row
+ * - `firstSheetOnly`: leaves out later sheets that have the same columns
  * - `dateOrder`: 'day-first' or 'month-first', for a file whose own dates do not settle it
  */
 export async function readTable(bytes, layout) {

@@ -9,9 +9,10 @@ export const quote = text =>
 
 /** Something wrong with one row. A reader may catch it and skip the row; otherwise it refuses the file. */
 export class RowProblem extends Refusal {
-  constructor(line, reason) {
+  constructor(line, reason, cell) {
     super('unreadable_file', `Line ${line}: ${reason}`);
     this.line = line;
     this.reason = reason;
+    this.cell = cell;
   }
 }

@@ -62,11 +62,15 @@ export class Row {
   }
 
   problem(column, complaint) {
-    return new RowProblem(this.line, `${this.heading(column)} ${quote(this.text(column) ?? '')} ${complaint}`);
+    const cell = this.text(column) ?? '';
+    return new RowProblem(this.line, `${this.heading(column)} ${quote(cell)} ${complaint}`, cell);
   }
 
   text(column) {
-    const cell = this.cells[this.#header.positions[column]] ?? '';
+    const position = this.#header.positions[column];
+    if (position === undefined) return null;
+    this.#header.used.add(position);
+    const cell = this.cells[position] ?? '';
     if (cell.includes('\ufffd')) {
       throw unreadableFile(
         `Line ${this.line}: ${quote(cell)} is not UTF-8 text. Save the file as "CSV UTF-8" or XLSX.`,

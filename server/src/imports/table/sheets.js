@@ -22,11 +22,12 @@ async function readByType(bytes) {
   return readCsv(bytes);
 }
 
-/** Reads CSV or XLSX as `[{ rows: [{ line, cells }] }]`. Every cell is trimmed text, and empty rows are left out. */
+/** Reads CSV or XLSX as `[{ name, rows: [{ line, cells }] }]`. Every cell is trimmed text, and empty rows are left out. */
 export async function readSheets(content) {
   checkTableSize(content.byteLength);
   const sheets = await readByType(Buffer.isBuffer(content) ? content : Buffer.from(content));
   for (const sheet of sheets) {
+    sheet.name = tidy(sheet.name ?? '');
     for (const row of sheet.rows) row.cells = row.cells.map(tidy);
     sheet.rows = sheet.rows.filter(row => row.cells.some(Boolean));
   }

@@ -91,7 +91,8 @@ export async function readXlsx(bytes) {
   try {
     const sheets = await readExcelFile(prepare(bytes), { parseNumber });
     const counts = createRowCounter();
-    return sheets.map(({ data }) => ({
+    return sheets.map(({ sheet, data }) => ({
+      name: sheet,
       rows: data.map((cells, at) => ({ line: at + 1, cells: cells.map(asText) })).filter(counts),
     }));
   } catch (error) {
