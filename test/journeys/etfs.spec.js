@@ -70,20 +70,27 @@ test.describe('on desktop', () => {
     await expect(page.getByRole('dialog')).toContainText('NVIDIA Corp');
   });
 
-  test('a reviewer checks a file, says what it leaves out, and imports it', async ({ page, brolga }) => {
+  test('a reviewer checks a file, says what it leaves out, and imports it once', async ({ page, brolga }) => {
     const fee = async () => (await brolga.ctx.catalogue.get('YMAX.AX')).expense_ratio_pct;
     await openConsole(page, brolga, '/imports');
-    const buffer = Buffer.from('ASX code,MER,Date\nYMAX,1.23%,01/02/2026\nNOPE,1%,01/02/2026');
+    const buffer = Buffer.from('ASX code,MER,Date,Flyer\nYMAX,1.23%,01/02/2026,\nNOPE,1%,01/02/2026,');
     await page.locator('input[type=file]').setInputFiles({ name: 'fees.csv', mimeType: 'text/csv', buffer });
     await expect(page.getByRole('alert')).toContainText('could have the day or the month first');
 
     await page.getByText('As the file shows').click();
     await page.getByRole('radio', { name: '1 February' }).click();
     await page.getByRole('button', { name: 'Check again' }).click();
-    await expect(page.getByText('not in any listing')).toBeVisible();
+    await expect(page.getByText('not in any listing', { exact: true })).toBeVisible();
+    await expect(page.getByText('Flyer')).toBeVisible();
     expect(await fee()).not.toBe('1.23');
-    await page.getByRole('button', { name: 'Import this file' }).click();
+    const uploads = [];
+    page.on('request', request => request.url().endsWith('/console/imports') && uploads.push(request));
+    await page.getByRole('button', { name: 'Import this file' }).evaluate(button => {
+      button.click();
+      button.click();
+    });
     await expect(page.getByText('Imported', { exact: true })).toBeVisible();
     expect(await fee()).toBe('1.23');
+    expect(uploads).toHaveLength(1);
   });
 });

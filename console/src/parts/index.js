@@ -5,3 +5,4 @@ export { FileButton } from './FileButton';
 export { ListPage } from './ListPage';
 export { Page, useOpen } from './Page';
 export { titled } from './titled';
+export { useSingleMutation } from './useSingleMutation';

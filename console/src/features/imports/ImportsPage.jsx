@@ -1,6 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatQty } from '@brolga/core/format';
 import { importOptions, loadsRows, MAX_TABLE_MB, MAX_TABLE_ROWS } from '@brolga/core/imports/options';
@@ -19,7 +17,7 @@ import {
   TextField,
   validateWith,
 } from '../../kit';
-import { FileButton, Page, upload } from '../../parts';
+import { FileButton, Page, upload, useSingleMutation } from '../../parts';
 import { ImportReport } from './ImportReport';
 
 const BLANK = { as_of: '', source: '', symbol: '', market: '', date_order: '' };
@@ -46,29 +44,14 @@ function FileDetails({ form, children }) {
   );
 }
 
-function useSending() {
-  // The second half of a double click arrives before the page has been drawn as busy.
-  const isBusy = useRef(false);
-  const sending = useMutation({
-    mutationFn: ({ values, ...fields }) => upload('/console/imports', { ...filledIn(values), ...fields }),
-    onSettled() {
-      isBusy.current = false;
-    },
-  });
-  function send(fields) {
-    if (isBusy.current) return;
-    isBusy.current = true;
-    sending.mutate(fields);
-  }
-  return [sending, send];
-}
-
 export function ImportsPage() {
   const { t } = useTranslation('imports');
-  const [sending, send] = useSending();
+  const sending = useSingleMutation({
+    mutationFn: ({ values, ...fields }) => upload('/console/imports', { ...filledIn(values), ...fields }),
+  });
   const hasRows = sending.data?.items.some(loadsRows);
   const sent = sending.variables;
-  const check = (file, values) => send({ file, values, dry_run: true });
+  const check = (file, values) => sending.mutate({ file, values, dry_run: true });
   const form = useFormik({
     initialValues: BLANK,
     validate: validateWith(importOptions, filledIn),
@@ -110,7 +93,7 @@ export function ImportsPage() {
                   size="medium"
                   title={t('import')}
                   disabled={!isAsChecked}
-                  onPress={() => send({ ...sent, dry_run: false })}
+                  onPress={() => sending.mutate({ ...sent, dry_run: false })}
                 />
               </Row>
             )}
