@@ -32,12 +32,16 @@ function scriptedFeed(clock) {
 }
 
 /** The real server and books with no port, timers or exchange: the caller supplies prices, venues and time. */
-export async function openBareServer({ instruments, venues = {}, postgresUrl, booksOptions }) {
+export async function openBareServer({ instruments, venues = {}, postgresUrl, booksOptions, env }) {
   const database = await freshDatabase(postgresUrl);
   let time = Date.parse('2027-03-02T15:00:00Z');
   const clock = { now: () => new Date(time), advance: ms => (time += ms) };
   const feed = scriptedFeed(clock);
-  const settings = readSettings(SETTINGS, { ...database.env, BROLGA_LOG_LEVEL: 'error' }, { allowMissing: true });
+  const settings = readSettings(
+    SETTINGS,
+    { ...database.env, BROLGA_LOG_LEVEL: 'error', ...env },
+    { allowMissing: true },
+  );
 
   async function open() {
     const createLinks = ctx => ({ venues: typeof venues === 'function' ? venues(ctx) : venues, feed });
@@ -69,8 +73,9 @@ export async function openBareServer({ instruments, venues = {}, postgresUrl, bo
         account: await accounts.open({ user_id: user.id, type: 'individual', state: 'active', crypto_enabled: true }),
       };
     },
-    async restart() {
+    async restart(whileStopped) {
       await server.ctx.close();
+      await whileStopped?.();
       await open();
     },
     async close() {
