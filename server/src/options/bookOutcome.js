@@ -87,9 +87,8 @@ export function bookOutcome(ctx, book, row, { exercisedQty, fxRate, reportedBy }
   if (lapsedQty.gt(0)) notify(bookLapse(book, contract, lapsedQty, entry));
   if (dec(exercisedQty).gt(0)) {
     notify(bookExercise(ctx, book, contract, exercisedQty, entry));
-    const raise = (kind, message) => ctx.exceptions.write(book, { kind, message, detail: { exercise_id: row.id } });
-    if (row.kind === 'lapse')
-      recordShortfall({ ctx, book, raise, row: { symbol: row.underlying }, venueName: VENUE_NAMES[row.venue] });
+    const trade = { ctx, book, row: { symbol: row.underlying }, venueName: VENUE_NAMES[row.venue] };
+    if (row.kind === 'lapse') recordShortfall(trade, { detail: { exercise_id: row.id } });
   }
 
   const resolution = `Booked: ${formatQty(exercisedQty)} exercised, ${formatQty(lapsedQty)} lapsed.`;

@@ -4,7 +4,7 @@ import { BookedOrder } from '../orders/bookedOrder.js';
 import { requestCancel } from '../orders/endOrder.js';
 
 /** After the venue has had its last word: a balance below zero is a debt, which restricts the account. */
-export function recordShortfall(order) {
+export function recordShortfall(order, about = { order_id: order.id }) {
   const { ctx, book } = order;
   const { symbol } = order.row;
   if (book.freeUnits(symbol).lt(0)) {
@@ -18,7 +18,7 @@ export function recordShortfall(order) {
   recordDebt(ctx, book, {
     symbol,
     cause: 'a late fill or correction',
-    about: { order_id: order.id },
+    about,
     explanation: `A ${symbol} trade was reported late or corrected by ${order.venueName}.`,
     link: order.id ? `/orders/${order.id}` : '/portfolio',
   });
