@@ -71,6 +71,32 @@ test('a reviewer halts and resumes an instrument, records and withdraws a split,
   await expect(page.getByRole('main')).toContainText('The broker withdrew it');
 });
 
+test('a reviewer is stopped at a dividend in cents, sees whom it pays, and reverses it', async ({ page, brolga }) => {
+  await brolga.pin('MSFT', '10');
+  const ann = await brolga.investor({ cash: { USD: '2000' } });
+  await ann.order({ symbol: 'MSFT', qty: '100' });
+  const bought = { at: '2027-02-01T15:00:00Z' };
+  await brolga.ctx.db.models.Movement.update(bought, { where: { account_id: ann.account_id } });
+
+  await openConsole(page, brolga, '/corporate-actions');
+  await act(page, button(page, 'Dividend'), 'Record', {
+    Symbol: 'MSFT',
+    'Cash per unit': '22.5',
+    'Ex-date': '2027-03-01',
+  });
+  await expect(page.getByText('USD 22.50 a unit is over 20% of the price')).toBeVisible();
+  await page.getByRole('checkbox', { name: /^Pay it even if/ }).click();
+  await button(page, 'Record').click();
+  await expect(page.getByText('Pays USD 2,250.00, before tax, to 1 holder of 100 units.')).toBeVisible();
+  await button(page, 'Confirm').click();
+
+  await act(page, button(page, 'Reverse'), 'Reverse', { Reason: 'Entered in cents' });
+  await expect(page.getByText('Takes back USD 2,250.00, before tax, from 1 holder.')).toBeVisible();
+  await button(page, 'Confirm').click();
+  await expect(page.getByText(/^Reversed /)).toBeVisible();
+  await expect(button(page, 'Reverse')).toBeHidden();
+});
+
 /** Read from the features' manifests, so that a new page is scanned without being listed here. */
 function consolePaths(ids) {
   const features = new URL('../../console/src/features/', import.meta.url);
