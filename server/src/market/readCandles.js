@@ -1,5 +1,5 @@
 import { candleTime, INTERVAL_MS, isIntraday } from '#core/market/candles';
-import { max, min } from '#core/money';
+import { max, min, PRICE_PLACES } from '#core/money';
 
 const PERIODS = { '1D': 'day', '1W': 'week', '1M': 'month' };
 
@@ -13,14 +13,23 @@ const INTRADAY = grouped(
   'SELECT *, false AS is_published FROM tick_candles WHERE symbol = $1 AND span = $6 AND ts < $2',
 );
 
+const rescaled = price => `trim_scale(round(coalesce(${price}, close) * scale, ${PRICE_PLACES})) AS ${price}`;
+
+// A file that ends before a split has not been adjusted for it.
+const PUBLISHED = `
+  SELECT date::timestamp AT TIME ZONE 'UTC' AS ts, ${['open', 'high', 'low', 'close'].map(rescaled)},
+    coalesce(volume, 0) / scale AS volume, true AS is_published
+  FROM daily_prices, LATERAL (
+    SELECT coalesce(exp(sum(ln((ratio ->> 'from')::numeric / (ratio ->> 'to')::numeric))), 1) AS scale
+    FROM price_splits WHERE symbol = $1 AND date > as_of) splits
+  WHERE symbol = $1`;
+
 // Ticks are heard only while someone needs the symbol, so a published day replaces the one built from them.
 const DAILY = grouped(
   `date_trunc($5, ts, 'UTC')`,
   `SELECT * FROM (
      SELECT DISTINCT ON (ts) * FROM (
-       SELECT date::timestamp AT TIME ZONE 'UTC' AS ts, coalesce(open, close) AS open, coalesce(high, close) AS high,
-         coalesce(low, close) AS low, close, coalesce(volume, 0) AS volume, true AS is_published
-       FROM daily_prices WHERE symbol = $1
+       ${PUBLISHED}
        UNION ALL
        SELECT ts, open, high, low, close, volume, false FROM tick_candles WHERE symbol = $1 AND span = $6
      ) sources WHERE ts < $2 ORDER BY ts, is_published DESC

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '#core/calendar/dates';
 import { createAlert } from '../../../server/src/alerts/manageAlerts.js';
+import { readCandles } from '../../../server/src/market/readCandles.js';
 import { paperAccountOf } from '../../../server/src/paper/paperAccount.js';
 import { useActionsDesk } from './desk.js';
 
@@ -89,6 +90,16 @@ describe('prices around a split', () => {
     await desk.goTo('2027-03-17T15:00Z');
     await desk.server.restart();
     expect(await position()).toMatchObject({ last: '200' });
+  });
+
+  it('rescales the chart of a published history that ends before the split, and no other', async () => {
+    const day = (date, close, lastDay) => ({ symbol: 'NVDA', date, close, as_of: lastDay, source: 'A publisher' });
+    await desk
+      .ctx()
+      .db.insertRows('daily_prices', [day('2027-02-01', '180', '2027-02-01'), day('2027-02-02', '46', '2027-03-16')]);
+    const range = { before: new Date('2027-03-01'), limit: 9 };
+    const candles = await readCandles(desk.ctx(), desk.ctx().instruments.get('NVDA'), '1D', range);
+    expect(candles.map(candle => candle.close)).toEqual(['45', '46']);
   });
 
   it.each([
