@@ -84,7 +84,7 @@ test('a reviewer is stopped at a dividend in cents, sees whom it pays, and rever
     'Cash per unit': '22.5',
     'Ex-date': '2027-03-01',
   });
-  await expect(page.getByText('USD 22.50 a unit is over 20% of the price')).toBeVisible();
+  await expect(page.getByText('USD 22.50 a unit is over 20% of the price')).toBeInViewport();
   await page.getByRole('checkbox', { name: /^Pay it even if/ }).click();
   await button(page, 'Record').click();
   await expect(page.getByText('Pays USD 2,250.00, before tax, to 1 holder of 100 units.')).toBeVisible();

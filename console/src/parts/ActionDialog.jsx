@@ -100,12 +100,15 @@ export function ActionDialog({
       title={title}
       onClose={onClose}
       footer={
-        <Button
-          title={confirmTitle}
-          variant={destructive ? 'sell' : 'primary'}
-          loading={action.isPending}
-          onPress={form.submitForm}
-        />
+        <>
+          {action.isError && !faultyField && <Banner tone="error" message={action.error.message} />}
+          <Button
+            title={confirmTitle}
+            variant={destructive ? 'sell' : 'primary'}
+            loading={action.isPending}
+            onPress={form.submitForm}
+          />
+        </>
       }
     >
       {Boolean(message) && <Text tone="muted">{message}</Text>}
@@ -114,7 +117,6 @@ export function ActionDialog({
         const refusal = name === faultyField && { error: action.error.message.replace(`${name}:`, control.label) };
         return <Control key={name} {...control} {...fieldProps(form, name)} {...refusal} />;
       })}
-      {action.isError && !faultyField && <Banner tone="error" message={action.error.message} />}
     </Dialog>
   );
 }
