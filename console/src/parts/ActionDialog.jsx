@@ -1,5 +1,4 @@
 import { readTypedNumber } from '@brolga/core/typedNumber';
-import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -19,6 +18,7 @@ import {
   useConfirm,
   validateWith,
 } from '../kit';
+import { useSingleMutation } from './useSingleMutation';
 
 const CONTROLS = {
   text: TextField,
@@ -62,7 +62,7 @@ export function ActionDialog({
       shownFor(values).flatMap(({ name, type }) => (isBlank(values[name]) ? [] : [[name, read(type, values[name])]])),
     );
 
-  const action = useMutation({
+  const action = useSingleMutation({
     async mutationFn(values) {
       const question = readBack && { title: t('isThisRight'), message: await readBack(values) };
       return question && !(await confirm(question)) ? DECLINED : run(values);
@@ -88,7 +88,7 @@ export function ActionDialog({
       };
     },
     async onSubmit(values) {
-      if (!action.isPending) action.mutate(filled(values));
+      action.mutate(filled(values));
     },
   });
 
