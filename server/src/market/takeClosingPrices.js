@@ -77,9 +77,20 @@ async function fromTicks(ctx, symbols, days) {
   });
 }
 
+/** No feed prices a delisted share or fund, so its last price stands for as long as it is held. */
+const fromLastQuotes = ({ instruments, links, market }, symbols, days) =>
+  symbols.flatMap(symbol => {
+    const instrument = instruments.get(symbol);
+    const quote = market.latest(symbol);
+    if (!quote || instrument?.state !== 'delisted' || instrument.class === 'option') return [];
+    return days
+      .filter(date => sydneyDate(quote.ts) <= date)
+      .map(date => priceOf({ symbol, date, quote, source: sourceOf(links.feed, symbol) }));
+  });
+
 /**
  * Stores the closing prices of Sydney days that have ended, and gives the number of days. A trading day on which no quote
- * was heard gets no price unless the symbol was halted, since another day's would be false evidence in a valuation.
+ * was heard gets no price unless it was halted or delisted, since another day's would be false evidence in a valuation.
  */
 export async function takeClosingPrices(ctx, recorder, now) {
   const { db } = ctx;
@@ -90,7 +101,7 @@ export async function takeClosingPrices(ctx, recorder, now) {
   const prices = await (ctx.links.priceHistory ? fromHistory : fromTicks)(ctx, symbols, days);
   const closed = days.map(date => ({ date }));
   await db.transaction(async () => {
-    await db.insertRows('closing_prices', prices, 'ON CONFLICT DO NOTHING');
+    await db.insertRows('closing_prices', [...fromLastQuotes(ctx, symbols, days), ...prices], 'ON CONFLICT DO NOTHING');
     await db.insertRows('closed_days', closed, 'ON CONFLICT DO NOTHING');
   });
   await recorder.prune(endOfSydneyDay(days.at(-1)));
