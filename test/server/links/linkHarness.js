@@ -31,9 +31,9 @@ function startLink(ctx, venue, { name = randomUUID(), options = '', login = '' }
   link.start(host);
   onTestFinished(() => Promise.all([venue.close(), link.stop()]));
 
-  async function stage(kind = 'new', order_id = randomUUID()) {
+  async function stage(kind = 'new', order_id = randomUUID(), instrument = AAPL) {
     await link.stage([
-      { kind, order_id, account_id: 'a', instrument: AAPL, side: 'buy', qty: '5', limit_price: '200', tif: 'day' },
+      { kind, order_id, account_id: randomUUID(), instrument, side: 'buy', qty: '5', limit_price: '200', tif: 'day' },
     ]);
     return order_id;
   }

@@ -1,5 +1,7 @@
+import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, test } from 'vitest';
+import { parseOptionSymbol } from '#core/instruments/optionSymbol';
 import { damages } from './damage.js';
 import { again, bringUp, fillOf, until, useLinks } from './linkHarness.js';
 import { bytesOf, msOf, startScriptedVenue } from './peer.js';
@@ -67,6 +69,13 @@ describe('sending', () => {
     venue.send('2', '7=3|16=0');
     expect(await venue.sync()).toMatchObject([{ 35: 'D', 43: 'Y' }]);
     expect(await link.booked()).toEqual([]);
+  });
+
+  test('an exercise for an account without a number comes back refused, and never leaves', async () => {
+    const { venue, link } = await connected({ options: '&account={number}&exercises=yes' });
+    const order_id = await link.send('exercise', randomUUID(), parseOptionSymbol('AAPL270319C00200000'));
+    expect(await venue.sync()).toEqual([]);
+    expect(await link.booked()).toMatchObject([{ kind: 'exercise_refused', order_id }]);
   });
 
   test('a process that has been replaced can neither send nor book', async () => {
