@@ -1,12 +1,23 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { Refusal } from '#core/refusal';
 import { checkMarket } from './checkMarket.js';
+import { inBatches } from './inBatches.js';
 import { mergeEntries } from './mergeEntries.js';
 import { freeReusedSymbols, screenParts } from './reusedSymbols.js';
 import { rehearsalOf } from './stores.js';
 
 export const REFERENCE_CHANGED = 'reference_changed';
-const READER = new URL('./readReferenceFile.js', import.meta.url);
+const READER = new URL('./referenceWorker.js', import.meta.url);
+
+async function readParts(ctx, file, options) {
+  const parts = [];
+  for (const { batches, ...part } of await ctx.imports.readUpload(READER, 'readInBatches', file, options)) {
+    const entries = [];
+    for await (const [batch] of inBatches(batches, 1)) entries.push(...JSON.parse(batch));
+    parts.push({ ...part, entries });
+  }
+  return parts;
+}
 
 function rehearse({ stores, instruments }) {
   const listed = new Map();
@@ -86,7 +97,7 @@ export async function importFiles(ctx, stores, sources, { progress = () => {}, .
   for (const [at, { label, open }] of sources.entries()) {
     progress(`Reading ${label} (${at + 1} of ${sources.length})`);
     await attempt(label, async () => {
-      files.push({ label, parts: await ctx.imports.readUpload(READER, 'readReferenceFile', await open(), options) });
+      files.push({ label, parts: await readParts(ctx, await open(), options) });
     });
   }
 

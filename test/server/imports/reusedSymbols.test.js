@@ -11,14 +11,14 @@ let ann;
 let load;
 const get = async route => accepted(await ann.get(route));
 const ofAccount = route => get(`/accounts/${ann.account_id}/${route}`);
-const buy = qty => ann.trade({ symbol: 'GUM.AX', side: 'buy', type: 'market', qty });
+const buy = qty => ann.order({ symbol: 'GUM.AX', side: 'buy', type: 'market', qty });
 
 beforeAll(async () => {
   brolga = await startTestSandbox({ now: '2027-03-02T01:00:00Z' });
   ann = await brolga.investor({ cash: { AUD: '5000' } });
   ({ load } = importingInto(brolga));
   await load({ ...OLD, 'GUM.AX.csv': 'Date,Close\n2027-03-02,2.01' });
-  await brolga.quote('GUM.AX', '2');
+  await brolga.pin('GUM.AX', '2');
   await buy('100');
   await brolga.setClock('2027-03-03T01:00:00Z');
 });
@@ -48,7 +48,7 @@ test('a reused ticker trades as the new fund, and the old holding keeps its name
   expect(reports).toEqual(rehearsed.reports);
   expect(message).toContain('The delisted Gum Mining Ltd becomes GUM.OLD.AX');
 
-  await brolga.quote('GUM.AX', '50');
+  await brolga.pin('GUM.AX', '50');
   await buy('3');
   const positions = (await ofAccount('positions')).items.sort((a, b) => a.qty - b.qty);
   expect(positions).toMatchObject([

@@ -7,7 +7,11 @@ const SEPARATORS = ['\t', ';', ',', '|'];
 const SAMPLE_BYTES = 64 * 1024;
 const SAMPLE_ROWS = 60;
 // A spreadsheet may save every row of its grid, however many are empty.
-const MOST_LINES = 2 ** 20;
+const MOST_LINES = [
+  [/\w.*/g, MAX_TABLE_ROWS],
+  [/\n/g, 2 ** 20],
+  [/\r/g, 2 ** 20],
+];
 const LINE_END = /\r\n|\r|\n/g;
 
 const optionsFor = delimiter => ({
@@ -31,14 +35,12 @@ function chooseSeparator(bytes) {
   return trials.sort((a, b) => b.rows - a.rows || b.width - a.width)[0].separator;
 }
 
-/** Counting line ends is many times quicker than parsing up to the limit. */
+/** Counting lines is many times quicker than parsing up to the limit. */
 function checkLineCount(bytes) {
-  for (const lineEnd of Buffer.from('\n\r')) {
-    let lines = 0;
-    for (let at = bytes.indexOf(lineEnd); at >= 0; at = bytes.indexOf(lineEnd, at + 1)) {
-      lines += 1;
-      if (lines > MOST_LINES) throw tooMany(MAX_TABLE_ROWS, 'rows');
-    }
+  const text = bytes.toString('latin1');
+  for (const [line, most] of MOST_LINES) {
+    const matches = text.matchAll(line);
+    for (let count = 1; !matches.next().done; count += 1) if (count > most) throw tooMany(MAX_TABLE_ROWS, 'rows');
   }
 }
 

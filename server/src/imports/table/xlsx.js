@@ -68,8 +68,9 @@ function markPercentages(sheetXml, styles) {
 function prepare(bytes) {
   const parts = unpack(bytes);
   const styles = percentStyles(strFromU8(parts['xl/styles.xml'] ?? new Uint8Array()));
-  for (const name of Object.keys(parts).filter(part => /^xl\/worksheets\/[^/]+$/.test(part))) {
+  for (const name of Object.keys(parts)) {
     const sheetXml = strFromU8(parts[name]);
+    if (!sheetXml.includes('sheetData')) continue;
     checkExtent(sheetXml);
     parts[name] = strToU8(markPercentages(sheetXml, styles));
   }
