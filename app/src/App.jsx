@@ -5,7 +5,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider, useSelector } from 'react-redux';
 import { features } from './features';
 import { LockGate } from './features/auth/LockGate';
-import { useIsOffline, usePreference, useServerInfo } from './hooks';
+import { useIsDelayed, useIsOffline, usePreference, useServerInfo } from './hooks';
 import { setUpText } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
@@ -39,6 +39,7 @@ function Screens() {
       <KitProvider
         key={status}
         isOffline={useIsOffline()}
+        isDelayed={useIsDelayed()}
         isLocked={isLocked}
         isOnHold={is_on_hold && status === 'signedIn' && !isLocked}
         serverUrl={serverUrl}

@@ -6,6 +6,7 @@ import {
   launchSignedIn,
   open,
   pass,
+  phone,
   press,
   quit,
   screen,
@@ -13,6 +14,7 @@ import {
   setAppState,
   type,
 } from './support/app';
+import { signOut } from '../../app/src/services/session';
 
 const shows = text => screen.queryAllByText(text).length > 0;
 
@@ -61,6 +63,98 @@ test('Delayed shows after ten silent seconds, and while the server has lost that
   backend.stream.silentMarkets = ['US'];
   await pass(3000);
   expect(shows('Delayed')).toBe(true);
+});
+
+test('Home says Delayed only while a price that it shows has stopped', async () => {
+  await launchSignedIn();
+  backend.stream.silentMarkets = ['CRYPTO'];
+  await pass(3000);
+  expect(shows('Delayed')).toBe(false);
+  backend.stream.silentMarkets = ['ASX'];
+  await pass(3000);
+  expect(shows('Delayed')).toBe(true);
+  await open('/settings');
+  expect(shows('Delayed')).toBe(false);
+});
+
+test('Portfolio says Delayed when the stream stops', async () => {
+  await launchSignedIn('/portfolio');
+  backend.stream.isStalled = true;
+  await pass(11_000);
+  expect(shows('Delayed')).toBe(true);
+});
+
+test('a network that swallows traffic is Offline until something gets through', async () => {
+  await launchSignedIn('/instruments/VOO');
+  backend.stream.isStalled = true;
+  const answer = jest.spyOn(backend, 'answer').mockReturnValue(new Promise(() => {}));
+  backend.state.isReachable = false;
+  await pass(15_000);
+  expect(shows('Offline')).toBe(true);
+  expect(button('Buy')).toBeDisabled();
+
+  answer.mockRestore();
+  backend.stream.isStalled = false;
+  backend.setReachable(true);
+  await pass(10_000);
+  expect(button('Buy')).toBeEnabled();
+});
+
+test('a failed refresh is tried again unasked, less and less often', async () => {
+  await launchSignedIn('/portfolio');
+  const readsSoFar = backend.callsTo('GET /accounts').length;
+  backend.refuse('GET /accounts', 'rate_limited', 'Too many requests');
+  await happen(() => backend.emit('account_update', { account_id: backend.state.account.id }));
+  await pass(20_000);
+  expect(shows(/Couldn’t refresh/)).toBe(true);
+  expect(backend.callsTo('GET /accounts').length - readsSoFar).toBeLessThan(8);
+
+  backend.mend('GET /accounts');
+  await pass(15_000);
+  expect(shows(/Couldn’t refresh/)).toBe(false);
+});
+
+test('a change whose refresh was lost shows within seconds', async () => {
+  await launchSignedIn('/portfolio');
+  backend.state.account.state = 'restricted';
+  backend.fail('GET /accounts');
+  await happen(() => backend.emit('account_update', { account_id: backend.state.account.id }));
+  backend.mend('GET /accounts');
+  expect(shows('Restricted')).toBe(false);
+  await pass(2000);
+  expect(shows('Restricted')).toBe(true);
+});
+
+test('what changes unannounced is read again, but not in the background, and what is announced is left alone', async () => {
+  backend.notify({ kind: 'order_filled', title: 'Filled', body: 'Bought 1 VOO.' });
+  await launchSignedIn();
+  expect(button('Notifications, 1 unread')).toBeVisible();
+  const accountReads = backend.callsTo('GET /accounts').length;
+  backend.state.notifications[0].read_at = new Date().toISOString();
+  await pass(15_000);
+  expect(screen.queryByRole('button', { name: /unread/ })).toBeNull();
+  expect(backend.callsTo('GET /accounts')).toHaveLength(accountReads);
+
+  await setAppState('background');
+  const listReads = backend.callsTo('GET /watchlist').length;
+  await pass(30_000);
+  expect(backend.callsTo('GET /watchlist')).toHaveLength(listReads);
+});
+
+test.each([
+  ['stays open', () => {}],
+  ['is closed meanwhile', () => (quit(), launch())],
+])('a sign-out made offline reaches the server when the network returns, if the app %s', async (_, meanwhile) => {
+  await launchSignedIn();
+  await setAirplaneMode(true);
+  await happen(signOut);
+  await meanwhile();
+  expect(button('Sign in')).toBeVisible();
+  expect(backend.state.sessions).toHaveLength(1);
+
+  await setAirplaneMode(false);
+  expect(backend.state.sessions).toEqual([]);
+  expect(phone.keychain).toBeNull();
 });
 
 test('on return from the background a dead socket is replaced, and what was missed is fetched', async () => {

@@ -40,3 +40,24 @@ test('Acceptance check 9: offline, Instrument Detail shows the cached quote with
   await expect(price('433.08')).toBeVisible();
   await expect(buy).toBeEnabled();
 });
+
+test('a sign-out made offline reaches the server when the network returns, also after a restart', async ({
+  page,
+  context,
+  signIn,
+}) => {
+  const investor = await signIn('/settings');
+  const browsers = async () => (await investor.get('/me/sessions')).body.items.filter(each => each.platform === 'web');
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await context.setOffline(true);
+  await page.locator('[aria-modal]').getByRole('button', { name: 'Sign out' }).click();
+  await expect.poll(async () => JSON.stringify(await context.storageState({ indexedDB: true }))).toContain('SignOut');
+  await page.reload();
+  await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
+  expect(await browsers()).toHaveLength(1);
+
+  await context.setOffline(false);
+  await expect.poll(browsers).toEqual([]);
+  await expect.poll(() => context.cookies()).toEqual([]);
+});

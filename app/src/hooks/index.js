@@ -1,4 +1,4 @@
-export { useFeedStatus, useIsOffline } from './useConnection';
+export { useFeedStatus, useIsDelayed, useIsOffline } from './useConnection';
 export { useIsOnScreen } from './useIsOnScreen';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useMe } from './useMe';

@@ -7,6 +7,7 @@ import { ToastHost } from './overlays/toast';
 /** Tells the kit what it cannot ask a service for, and hosts its questions and short messages. */
 export function KitProvider({
   isOffline = false,
+  isDelayed = false,
   isLocked = false,
   isOnHold = false,
   simulationUrl = null,
@@ -14,8 +15,8 @@ export function KitProvider({
   children,
 }) {
   const facts = useMemo(
-    () => ({ isOffline, isLocked, isOnHold, simulationUrl, serverUrl }),
-    [isOffline, isLocked, isOnHold, simulationUrl, serverUrl],
+    () => ({ isOffline, isDelayed, isLocked, isOnHold, simulationUrl, serverUrl }),
+    [isOffline, isDelayed, isLocked, isOnHold, simulationUrl, serverUrl],
   );
   return (
     <KitContext value={facts}>

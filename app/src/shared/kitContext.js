@@ -2,6 +2,7 @@ import { createContext, useContext } from 'react';
 
 export const KitContext = createContext({
   isOffline: false,
+  isDelayed: false,
   isLocked: false,
   isOnHold: false,
   simulationUrl: null,

@@ -7,6 +7,8 @@ export const kitStrings = {
   close: 'Close',
   confirm: 'Confirm',
   decrease: 'Decrease {{label}}',
+  delayed: 'Delayed',
+  delayedMessage: 'Prices have stopped updating.',
   done: 'Done',
   errorMessage: 'Something went wrong on our side.',
   errorTitle: 'We couldn’t load this',

@@ -5,8 +5,6 @@ import { Chips, EmptyState, ListSkeleton, Row, SearchField, space, Stack, Table,
 import { useList } from '../services/queries';
 import { Page } from './Page';
 
-const REFRESH_MS = 30_000;
-
 /**
  * A page that is one endless table over a list route. `filter` is `{ name, options }`, shown as chips and kept in the
  * URL; `columns` and `empty` may be functions of its value. `search` is a placeholder, and sends what is typed as `q`.
@@ -31,11 +29,7 @@ export function ListPage({
   const q = useSettled(typed.trim()) || undefined;
   const chosen =
     filter && (filter.options.find(({ value }) => value === inUrl.get(filter.name)) ?? filter.options[0]).value;
-  const query = useList(
-    path,
-    { ...params, q, ...(filter && { [filter.name]: chosen }) },
-    { refetchInterval: REFRESH_MS },
-  );
+  const query = useList(path, { ...params, q, ...(filter && { [filter.name]: chosen }) });
   const forChoice = given => (typeof given === 'function' ? given(chosen) : given);
 
   return (

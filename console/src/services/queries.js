@@ -2,6 +2,7 @@ import { MutationCache, QueryCache, QueryClient, useInfiniteQuery, useQuery } fr
 import { api } from './api';
 
 const REVIEWER = ['reviewer'];
+const REFRESH_MS = 15_000;
 
 /** Signing in or out also drops everything that was read, so no customer's details outlast a session. */
 export function setReviewer(reviewer) {
@@ -12,7 +13,13 @@ export function setReviewer(reviewer) {
 const onError = error => error.code === 'unauthorized' && setReviewer(null);
 
 export const queryClient = new QueryClient({
-  queryCache: new QueryCache({ onError }),
+  queryCache: new QueryCache({
+    onError(error, query) {
+      onError(error);
+      // What is gone, such as a withdrawn case, must not stay on show with its buttons.
+      if (error.code === 'not_found') query.setState({ data: undefined });
+    },
+  }),
   // Even a refused action may mean that a colleague got there first, so every action refreshes what is on screen.
   mutationCache: new MutationCache({
     onError,
@@ -31,9 +38,13 @@ export const useReviewer = () =>
       api.get('/console/me').catch(error => (error.code === 'unauthorized' ? null : Promise.reject(error))),
   });
 
+// Customers and colleagues change what is on screen, and the console has no stream to hear of it.
+const refetchInterval = ({ state }) => state.error?.code !== 'not_found' && REFRESH_MS;
+
 export const dataQuery = (path, params, options) => ({
   queryKey: ['data', path, params],
   queryFn: () => api.get(path, { params }),
+  refetchInterval,
   ...options,
 });
 
@@ -45,5 +56,6 @@ export const useList = (path, params, options) =>
     queryFn: ({ pageParam }) => api.get(path, { params: { ...params, cursor: pageParam } }),
     initialPageParam: undefined,
     getNextPageParam: page => page.next_cursor,
+    refetchInterval,
     ...options,
   });

@@ -25,6 +25,7 @@ export const useCandles = (symbol, interval) =>
     select: oldestFirst,
     structuralSharing: false,
     gcTime: KEPT_MS,
+    meta: { isStreamed: true },
     // A hidden chart hears no ticks, so it fetches what it missed when it is shown again.
     enabled: useIsOnScreen(),
   });

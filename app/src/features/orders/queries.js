@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '../../hooks';
 import { api } from '../../services/api';
-import { queryClient, refreshAccount } from '../../services/cache/queryClient';
+import { refresh, refreshAccount } from '../../services/cache/queryClient';
 
 export const orderPath = id => `/orders/${encodeURIComponent(id)}`;
 
@@ -14,11 +14,7 @@ export const useOrders = (accountId, tab) =>
     params: { tab },
   });
 
-// A first fetch that is still under way would be left to finish, with an answer from before the change.
-export async function refreshOrder(id) {
-  await queryClient.cancelQueries({ queryKey: ['orders', id] });
-  await queryClient.invalidateQueries({ queryKey: ['orders', id] });
-}
+export const refreshOrder = id => refresh({ queryKey: ['orders', id] });
 
 export const useCancelOrder = order =>
   useMutation({

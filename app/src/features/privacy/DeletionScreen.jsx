@@ -1,7 +1,6 @@
 import { deletionSubject } from '@brolga/core/privacy';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { useIsOnScreen } from '../../hooks';
 import { openPath } from '../../navigation';
 import { api } from '../../services/api';
 import {
@@ -21,9 +20,8 @@ import {
 import { space } from '../../theme';
 import { useApproval } from '../approval/useApproval';
 import { ExportRow } from './ExportRow';
+import { DELETION_PATH, useDeletion } from './queries';
 import { Unsellable } from './Unsellable';
-
-const PATH = '/me/deletion-request';
 
 function Blockers({ blockers }) {
   const { t } = useTranslation('privacy', { keyPrefix: 'blockers' });
@@ -87,27 +85,22 @@ function Standing({ standing, onChange }) {
 export function DeletionScreen() {
   const { t } = useTranslation('privacy');
   const approve = useApproval();
-  const query = useQuery({
-    queryKey: ['me', 'deletion'],
-    queryFn: () => api.get(PATH),
-    staleTime: 0,
-    subscribed: useIsOnScreen(),
-  });
+  const query = useDeletion();
   const isRequested = Boolean(query.data?.requested_at);
 
   async function request() {
     // Nobody is asked to approve a request that the server would refuse.
-    const { refusal } = await api.get(PATH);
+    const { refusal } = await api.get(DELETION_PATH);
     if (refusal) throw new Error(refusal);
     return approve({
       subject: deletionSubject(),
       title: t('approve'),
       message: t('approveHint'),
-      send: approval => api.post(PATH, { approval }),
+      send: approval => api.post(DELETION_PATH, { approval }),
     });
   }
   const change = useMutation({
-    mutationFn: isRequested ? () => api.delete(PATH) : request,
+    mutationFn: isRequested ? () => api.delete(DELETION_PATH) : request,
     onSettled: () => query.refetch(),
   });
 

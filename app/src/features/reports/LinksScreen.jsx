@@ -89,12 +89,12 @@ function LinkRow({ link, onPress, onRevoked }) {
 
 function Links({ account }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
-  const query = useAccountData(account, '/report-links', { staleTime: 0 });
+  const query = useAccountData(account, '/report-links', { staleTime: 0, meta: { isStreamed: false } });
   const [opened, setOpened] = useState(null);
   return (
     <ScrollBody onRefresh={query.refetch}>
       <Text tone="muted">{t('about')}</Text>
-      <NewLink account={account} />
+      <NewLink account={account} links={query.data?.items} />
       <Section title={t('list')}>
         <QueryView
           query={query}

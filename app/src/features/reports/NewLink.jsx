@@ -48,10 +48,12 @@ function LinkForm({ account, onMade }) {
   );
 }
 
-export function NewLink({ account }) {
+/** The form, then the new link's address until it is put away or `links` shows that it has stopped working. */
+export function NewLink({ account, links = [] }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
   const [link, setLink] = useState(null);
-  if (!link) return <LinkForm account={account} onMade={setLink} />;
+  const hasEnded = links.some(({ id, state }) => id === link?.id && state !== 'active');
+  if (!link || hasEnded) return <LinkForm account={account} onMade={setLink} />;
 
   const copy = () =>
     copyText(link.url)

@@ -1,6 +1,7 @@
 import i18next from 'i18next';
 
 const GATEWAY_STATUSES = [502, 503, 504];
+const TOO_MANY_REQUESTS = 429;
 
 /** Every failed call. `message` is fit to show; `code` is the server's, or `timeout` or `offline`. */
 export class ApiError extends Error {
@@ -12,6 +13,8 @@ export class ApiError extends Error {
     this.details = details;
     /** False when the server may have acted although no answer came. */
     this.isRefusal = status >= 400 && status < 500;
+    /** Asking again would get the same answer. */
+    this.isFinal = this.isRefusal && status !== TOO_MANY_REQUESTS;
   }
 }
 

@@ -1,9 +1,11 @@
 import axios from 'axios';
 import { serverUrl } from '../device/build';
 import { toApiError } from './ApiError';
-import { offline } from './reachability';
+import { heardFromServer, offline, timesHeard } from './reachability';
 
 const SLOW_CALL_MS = 10_000;
+const PROBE_MS = 4000;
+const HEALTH_PATH = '/healthz';
 
 const http = axios.create({
   baseURL: `${serverUrl}/v1`,
@@ -15,12 +17,14 @@ const http = axios.create({
 export async function send(request) {
   try {
     const { data } = await http.request(request);
-    offline.set(false);
+    heardFromServer();
     return data;
   } catch (cause) {
     if (axios.isCancel(cause) || !axios.isAxiosError(cause)) throw cause;
     const error = toApiError(cause);
-    if (error.code !== 'timeout') offline.set(error.code === 'offline');
+    if (error.code === 'offline') offline.set(true);
+    else if (error.code !== 'timeout') heardFromServer();
+    else if (request.url !== HEALTH_PATH) checkReachable();
     throw error;
   }
 }
@@ -36,5 +40,9 @@ export const withVerbs = call => ({
 /** The routes that need no sign-in. */
 export const guestApi = withVerbs(send);
 
-/** Asks only so that `offline` learns the answer. */
-export const checkReachable = () => guestApi.get('/healthz', { baseURL: serverUrl }).catch(() => {});
+/** Tells `offline` whether anything gets through, since a network that swallows traffic gives no error. */
+export async function checkReachable() {
+  const heardBefore = timesHeard();
+  await guestApi.get(HEALTH_PATH, { baseURL: serverUrl, timeout: PROBE_MS }).catch(() => {});
+  if (timesHeard() === heardBefore) offline.set(true);
+}

@@ -36,7 +36,7 @@ export const tokens = {
   /** Resumes the sign-in that this device kept, and says whether there was one. */
   async restore() {
     const pair = await tokenVault.read().catch(() => null);
-    current ??= pair && { pair };
+    if (pair && !pair.ended_token) current ??= { pair };
     return Boolean(current);
   },
 

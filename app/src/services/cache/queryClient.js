@@ -23,11 +23,18 @@ export const queryClient = new QueryClient({
   },
 });
 
-/** Refetches an account's money: the list of accounts, and every query whose key or answer holds its id. */
-export const refreshAccount = accountId =>
-  queryClient.invalidateQueries({
-    predicate: ({ queryKey, state }) =>
-      queryKey.includes(accountId) ||
-      state.data?.account_id === accountId ||
-      (queryKey.length === 1 && queryKey[0] === 'accounts'),
-  });
+/** Reads again what has just changed. A first fetch would be left to finish, with an answer from before the change. */
+export function refresh(filters) {
+  const matching = new Set(queryClient.getQueryCache().findAll(filters));
+  const isFirstFetch = query => matching.has(query) && query.state.data === undefined;
+  queryClient.cancelQueries({ type: 'active', fetchStatus: 'fetching', predicate: isFirstFetch });
+  return queryClient.invalidateQueries(filters);
+}
+
+/** The list of accounts, and every query whose key or answer holds the account's id. */
+export const isOfAccount = ({ queryKey, state }, accountId) =>
+  queryKey.includes(accountId) ||
+  state.data?.account_id === accountId ||
+  (queryKey.length === 1 && queryKey[0] === 'accounts');
+
+export const refreshAccount = accountId => refresh({ predicate: query => isOfAccount(query, accountId) });

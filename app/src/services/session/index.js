@@ -4,20 +4,19 @@ import { signedIn, signedOut, suspended } from '../../store/session';
 import { checkReachable, guestApi } from '../api/client';
 import { offline } from '../api/reachability';
 import { tokens } from '../api/tokens';
+import { keepFresh } from '../cache/keepFresh';
 import { keepAnswers, keepQuotes, restoreOfflineCopy } from '../cache/offlineCopy';
-import { queryClient, refreshAccount } from '../cache/queryClient';
+import { queryClient } from '../cache/queryClient';
 import { appLock } from '../device/appLock';
 import { deviceName } from '../device/build';
-import { watchForeground } from '../device/foreground';
 import { watchNetwork } from '../device/network';
 import { notifier } from '../device/notifier';
-import { deviceStorage, userStorage } from '../device/storage';
+import { userStorage } from '../device/storage';
 import { tokenVault } from '../device/tokenVault';
-import { openSocket, socketEvents } from '../socket/connection';
+import { openSocket } from '../socket/connection';
 import { quoteBoard } from '../socket/quoteBoard';
 import { keepChoices, restoreChoices, restoreTheme } from './choices';
-
-const UNFINISHED_SIGN_OUT = 'unfinishedSignOut';
+import { finishSignOut, keepFinishingSignOut, noteSignOut, tryToFinishSignOut } from './unfinishedSignOut';
 
 let stops = [];
 
@@ -25,16 +24,7 @@ const stopAll = () => stops.splice(0).forEach(stop => stop());
 
 function begin(session) {
   store.dispatch(signedIn(session));
-  stops = [
-    openSocket(),
-    socketEvents.add('reconnected', () => queryClient.invalidateQueries()),
-    socketEvents.add('account_update', ({ account_id }) => refreshAccount(account_id)),
-    socketEvents.add('user_update', () => queryClient.invalidateQueries({ queryKey: ['me'] })),
-    watchForeground({ onReturn: () => queryClient.refetchQueries({ type: 'active', stale: true }) }),
-    keepAnswers(),
-    keepQuotes(),
-    keepChoices(),
-  ];
+  stops = [openSocket(), keepFresh(), keepAnswers(), keepQuotes(), keepChoices()];
 }
 
 /** Leaves nothing of the user on this device. Gives the tokens that it held. */
@@ -49,16 +39,6 @@ async function end(endedBy) {
   return discarding;
 }
 
-// Only the server can remove its cookie, so a sign-out made offline is finished on the next start.
-async function revoke(refresh_token) {
-  await deviceStorage.write(UNFINISHED_SIGN_OUT, true);
-  const isDone = await guestApi.post('/auth/sign-out', { refresh_token, ...tokenVault.requestFields }).then(
-    () => true,
-    error => error.isRefusal,
-  );
-  if (isDone) await deviceStorage.remove(UNFINISHED_SIGN_OUT);
-}
-
 async function restore() {
   const [isSignedIn] = await Promise.all([tokens.restore(), restoreTheme()]);
   if (isSignedIn) {
@@ -67,7 +47,6 @@ async function restore() {
   }
   await userStorage.clear();
   store.dispatch(signedOut());
-  if (await deviceStorage.read(UNFINISHED_SIGN_OUT)) await revoke();
 }
 
 /**
@@ -79,9 +58,11 @@ export function resumeSession() {
   const stopWatching = watchNetwork(isConnected =>
     isConnected ? offline.get() && checkReachable() : offline.set(true),
   );
+  const stopFinishing = keepFinishingSignOut();
   restore();
   return () => {
     stopWatching();
+    stopFinishing();
     stopAll();
     store.dispatch(suspended());
   };
@@ -89,9 +70,10 @@ export function resumeSession() {
 
 /** Posts to a route that gives tokens (sign-in, sign-up or reset) and starts that user's session. */
 export async function signInThrough(path, fields) {
+  // The new token or cookie takes the place of the one that ends the last sign-in.
+  await finishSignOut();
   const device = { name: deviceName(), platform: Platform.OS };
   const answer = await guestApi.post(path, { ...fields, device, ...tokenVault.requestFields });
-  await deviceStorage.remove(UNFINISHED_SIGN_OUT);
   await tokens.keep(answer);
   queryClient.setQueryData(['me'], answer.user);
   queryClient.invalidateQueries();
@@ -100,5 +82,6 @@ export async function signInThrough(path, fields) {
 
 export async function signOut() {
   const pair = await end('user');
-  await revoke(pair?.refresh_token);
+  await noteSignOut(pair?.refresh_token);
+  await tryToFinishSignOut();
 }

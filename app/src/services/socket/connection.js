@@ -1,6 +1,6 @@
 import { io } from 'socket.io-client';
 import { checkReachable } from '../api/client';
-import { offline } from '../api/reachability';
+import { heardFromServer, offline } from '../api/reachability';
 import { tokens } from '../api/tokens';
 import { serverUrl } from '../device/build';
 import { watchForeground } from '../device/foreground';
@@ -44,12 +44,13 @@ export function openSocket() {
     clearTimeout(silenceTimer);
     silenceTimer = setTimeout(() => {
       feedHealth.set({ stream: 'delayed', silentMarkets: [] });
+      checkReachable();
       if (socket.connected) reconnect();
     }, DELAYED_AFTER_MS);
   }
 
   socket.on('connect', () => {
-    offline.set(false);
+    heardFromServer();
     expectMore();
     if (hasGap) socketEvents.call('reconnected');
     hasGap = false;
@@ -72,7 +73,7 @@ export function openSocket() {
   });
   socket.on('heartbeat', ({ silent_markets }) => {
     heardAt = Date.now();
-    offline.set(false);
+    heardFromServer();
     feedHealth.set({ stream: 'live', silentMarkets: silent_markets });
     expectMore();
   });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidths, makeStyles, space } from '../../theme';
+import { DelayedNotice } from '../states/DelayedNotice';
 import { HoldNotice } from '../states/HoldNotice';
 import { Toolbar } from './Toolbar';
 
@@ -69,6 +70,7 @@ export function Screen({ title, subtitle, actions, onBack, header, footer, inTab
           {title !== undefined && <Toolbar title={title} subtitle={subtitle} actions={actions} onBack={onBack} />}
           {header}
           <HoldNotice />
+          <DelayedNotice />
         </View>
         {scroll ? (
           <ScrollBody ref={scrollRef} width={width} padded={padded} gap={gap} bottomInset={bodyInset} {...scrolling}>

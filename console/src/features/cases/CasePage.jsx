@@ -1,6 +1,17 @@
 import { queueOf } from '@brolga/core/onboarding/kinds';
 import { useTranslation } from 'react-i18next';
-import { Button, Divider, formatMoment, QueryView, Row, ScrollBody, Section, Stack, Timeline } from '../../kit';
+import {
+  Button,
+  Divider,
+  EmptyState,
+  formatMoment,
+  QueryView,
+  Row,
+  ScrollBody,
+  Section,
+  Stack,
+  Timeline,
+} from '../../kit';
 import { Page, useData, useOpen } from '../../parts';
 import { CaseForm } from './CaseForm';
 import { Decision } from './Decision';
@@ -36,6 +47,13 @@ export function CasePage({ params }) {
   const shown = query.data;
   const backToQueue = () => open(`/${queueOf(shown?.kind ?? 'identity')}`);
 
+  if (query.error?.code === 'not_found') {
+    return (
+      <Page title={t('title')} onBack={backToQueue}>
+        <EmptyState role="status" title={t('gone.title')} message={t('gone.message')} />
+      </Page>
+    );
+  }
   return (
     <Page
       scroll={false}

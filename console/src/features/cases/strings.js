@@ -3,6 +3,7 @@ import { FORM_WORDS } from '@brolga/core/onboarding/words';
 export const strings = {
   ...FORM_WORDS,
   title: 'Reviews',
+  gone: { title: 'This case is no longer here', message: 'If its customer withdrew it, the log says when.' },
   queues: { identities: 'Identities', entities: 'Entities' },
   search: { identities: 'Search by name or e-mail', entities: 'Search by name, ABN, ACN or e-mail' },
   columns: {

@@ -1,0 +1,59 @@
+import { AppState } from 'react-native';
+import { offline } from '../api/reachability';
+import { watchForeground } from '../device/foreground';
+import { socketEvents } from '../socket/connection';
+import { isOfAccount, queryClient, refresh, refreshAccount } from './queryClient';
+
+const POLL_MS = 15_000;
+const STREAMED_POLL_MS = 5 * 60_000;
+const RETRY_MS = [1000, 2000, 4000, 8000];
+
+const cache = queryClient.getQueryCache();
+
+// A fetch that is under way is left to finish.
+const refetch = filters => queryClient.refetchQueries({ type: 'active', ...filters }, { cancelRefetch: false });
+
+/** Whether the server announces this query's changes, as it does an account's. `meta.isStreamed` overrides that. */
+const isStreamed = query =>
+  query.meta?.isStreamed ?? queryClient.getQueryData(['accounts'])?.items.some(({ id }) => isOfAccount(query, id));
+
+function isDue(query) {
+  const { error, dataUpdatedAt } = query.state;
+  if (error) return !error.isFinal;
+  if (query.options.refetchInterval) return false;
+  return query.isStale() && (!isStreamed(query) || Date.now() - dataUpdatedAt > STREAMED_POLL_MS);
+}
+
+/** Reads again what failed, and what another device or a reviewer may have changed without a word. */
+export function refetchDue() {
+  // An answer from before a change that is on its way would undo it on screen.
+  if (offline.get() || AppState.currentState === 'background' || queryClient.isMutating()) return;
+  refetch({ predicate: isDue });
+}
+
+/** Old figures are on show after a failed refresh, so the first tries do not wait for the poll. */
+function retryFailedRefreshes() {
+  const failures = new WeakMap();
+  return cache.subscribe(({ query, action }) => {
+    if (action?.type === 'success') failures.delete(query);
+    if (action?.type !== 'error' || action.error.isFinal || query.state.data === undefined) return;
+    const count = failures.get(query) ?? 0;
+    failures.set(query, count + 1);
+    if (count >= RETRY_MS.length) return;
+    setTimeout(() => query.state.error && refetch({ predicate: each => each === query }), RETRY_MS[count]);
+  });
+}
+
+/** Keeps every answer in use up to date. Gives a function that stops it. */
+export function keepFresh() {
+  const poll = setInterval(refetchDue, POLL_MS);
+  const stops = [
+    () => clearInterval(poll),
+    retryFailedRefreshes(),
+    socketEvents.add('reconnected', () => refresh()),
+    socketEvents.add('account_update', ({ account_id }) => refreshAccount(account_id)),
+    socketEvents.add('user_update', () => refresh({ queryKey: ['me'] })),
+    watchForeground({ onReturn: () => refetch({ stale: true }) }),
+  ];
+  return () => stops.forEach(stop => stop());
+}
