@@ -1,10 +1,13 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OnScreenContext } from '../hooks/useIsOnScreen';
+import { refetchDue } from '../services/cache/keepFresh';
 import { BackContext, PageSkeleton, Screen } from '../shared';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LazyBoundary } from './lazy';
 import { useArrivalFocus } from './useArrivalFocus';
+import { useFollowAccount } from './useFollowAccount';
 
 const loading = (
   <Screen title="">
@@ -12,15 +15,30 @@ const loading = (
   </Screen>
 );
 
-/** What surrounds every screen: its way back, a skeleton while its code loads, and a boundary for its crashes. */
+/** Any link may name its `account`. The name is used once, so that the user can then switch. */
+function useAccountOfLink(accountId) {
+  const navigation = useNavigation();
+  useFollowAccount(accountId, { closes: false });
+  useEffect(() => {
+    if (accountId) navigation.setParams({ account: undefined });
+  }, [accountId, navigation]);
+}
+
+/** What surrounds every screen: its account, its way back, a skeleton while its code loads, and a boundary for its crashes. */
 export function ScreenFrame({ onBack = null, children }) {
   const isFocused = useIsFocused();
+  const { account, id } = useRoute().params ?? {};
+  useAccountOfLink(isFocused ? account : undefined);
+  useEffect(() => {
+    if (isFocused) refetchDue();
+  }, [isFocused]);
   // In a browser, the Tab key would otherwise reach the tabs that stay mounted behind this one.
   return (
     <View inert={!isFocused} style={styles.fill} {...useArrivalFocus(isFocused)}>
       <OnScreenContext value={isFocused}>
         <BackContext value={onBack}>
-          <ErrorBoundary>
+          {/* A link to another record can reuse the screen, which must then start afresh. */}
+          <ErrorBoundary key={id}>
             <LazyBoundary fallback={loading}>{children}</LazyBoundary>
           </ErrorBoundary>
         </BackContext>

@@ -5,7 +5,7 @@ import { slotEntries } from './registry';
 /** Renders the `component` of each entry in a slot whose `when(props)` holds, passing on its other props. */
 export function Slot({ name, ...props }) {
   return slotEntries(name, props).map(({ key, component: Component }) => (
-    <ErrorBoundary key={key} quiet>
+    <ErrorBoundary key={`${key} ${props.account?.id}`} quiet>
       <LazyBoundary>
         <Component {...props} />
       </LazyBoundary>

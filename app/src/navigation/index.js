@@ -2,3 +2,4 @@ export { LazyBoundary, lazyNamed } from './lazy';
 export { goBack, openPath } from './navigate';
 export { slotEntries } from './registry';
 export { Slot } from './Slot';
+export { useFollowAccount } from './useFollowAccount';

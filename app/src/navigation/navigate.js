@@ -2,7 +2,7 @@ import { createNavigationContainerRef, StackActions } from '@react-navigation/na
 import { shallowEqual } from 'react-redux';
 import { createSignal } from '../services/signal';
 import { store } from '../store';
-import { accountSelected, selectIsSignedIn } from '../store/session';
+import { selectIsSignedIn } from '../store/session';
 import { routeFor } from './paths';
 import { TABS_ROUTE, tabScreens } from './tabs';
 
@@ -36,7 +36,6 @@ export function openPath(path, { replace = false } = {}) {
   if (!route) return openLater(path);
 
   const { name, params } = route;
-  if (params?.account) store.dispatch(accountSelected(params.account));
   if (isTab(name)) return openTab(name, params);
   const shown = navigationRef.getCurrentRoute();
   if (shown.name === name && shallowEqual(shown.params, params)) return;

@@ -1,8 +1,12 @@
+import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { usePreference } from '../../hooks';
-import { IconButton } from '../../shared';
+import { EmptyState, IconButton } from '../../shared';
 
 const HIDDEN = '••••••';
+
+// An amount, or the units before a symbol. Dates and counts stay readable.
+const FIGURES = /\b\d[\d,]*(\.\d+|(?= [A-Z][A-Z\d]*\b))/g;
 
 const useMaskPreference = () => usePreference('hidesBalances', false);
 
@@ -12,6 +16,27 @@ export const useIsMasked = () => useMaskPreference()[0];
 export function useMask() {
   const isMasked = useIsMasked();
   return figure => (isMasked ? HIDDEN : figure);
+}
+
+/** `formatMoney`, hidden along with the user's balances. */
+export function useMoney() {
+  const mask = useMask();
+  return (amount, currency) => mask(formatMoney(amount, currency));
+}
+
+/** Like `useMask`, for the figures in a sentence that the server wrote. */
+export function useMaskWithin() {
+  const mask = useMask();
+  return sentence => sentence.replace(FIGURES, mask);
+}
+
+/** Stands in for a document that is all figures, such as a report. */
+export function UnlessMasked({ children }) {
+  const { t } = useTranslation('accounts');
+  const [isMasked, setIsMasked] = useMaskPreference();
+  if (!isMasked) return children;
+  const show = { title: t('showBalances'), variant: 'secondary', onPress: () => setIsMasked(false) };
+  return <EmptyState icon="eye-off-outline" title={t('balancesHidden')} action={show} style={{ flexGrow: 1 }} />;
 }
 
 export function MaskButton() {

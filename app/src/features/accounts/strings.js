@@ -8,6 +8,7 @@ export const strings = {
   virtualMoney: 'Virtual money',
   hideBalances: 'Hide balances',
   showBalances: 'Show balances',
+  balancesHidden: 'Your balances are hidden',
   totalValue: 'Total value',
   today: 'today',
   partial: 'A price is missing, so this total leaves something out.',

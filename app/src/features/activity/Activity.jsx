@@ -21,7 +21,7 @@ import {
   Text,
 } from '../../shared';
 import { useIsDesktop } from '../../theme';
-import { useMask } from '../accounts/masking';
+import { useMask, useMaskWithin } from '../accounts/masking';
 import { isPaper } from '../accounts/queries';
 import { DepositButton } from '../home/buttons';
 import { orderPath } from '../orders/queries';
@@ -36,6 +36,7 @@ const openOrder = movement => openPath(orderPath(movement.order_id));
 function Movements({ account, query }) {
   const { t } = useTranslation('activity');
   const mask = useMask();
+  const maskWithin = useMaskWithin();
   const list = {
     query,
     skeleton: <ListSkeleton avatar={false} />,
@@ -49,9 +50,9 @@ function Movements({ account, query }) {
   if (useIsDesktop()) {
     const columns = [
       { key: 'at', width: 150, render: row => formatFullMoment(row.at) },
-      { key: 'description', flex: 4 },
+      { key: 'description', flex: 4, render: row => maskWithin(row.description) },
       { key: 'currency', width: 70 },
-      { key: 'amount', align: 'right', render: amountOf },
+      { key: 'amount', align: 'right', render: row => mask(amountOf(row)) },
       { key: 'balance', align: 'right', render: row => mask(formatAmount(row.balance)) },
     ].map(column => ({ ...column, title: t(`columns.${column.key}`) }));
     return <Table {...list} label={t('title')} columns={columns} onRowPress={openOrder} canPress={hasOrder} />;
@@ -63,11 +64,11 @@ function Movements({ account, query }) {
         <ListRow
           title={
             <Text weight="medium" grow>
-              {row.description}
+              {maskWithin(row.description)}
             </Text>
           }
           subtitle={formatFullMoment(row.at)}
-          value={amountOf(row)}
+          value={mask(amountOf(row))}
           valueHint={mask(formatMoney(row.balance, row.currency))}
           onPress={hasOrder(row) ? () => openOrder(row) : undefined}
         />

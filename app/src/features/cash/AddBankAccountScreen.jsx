@@ -17,7 +17,7 @@ export function AddBankAccountScreen() {
   const { t } = useTranslation('cash');
   return (
     <WithRealAccount title={t('bank.add')} check={checkCanTransfer}>
-      {account => <AddBankAccount key={account.id} account={account} />}
+      {account => <AddBankAccount account={account} />}
     </WithRealAccount>
   );
 }

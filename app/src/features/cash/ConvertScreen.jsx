@@ -29,7 +29,7 @@ export function ConvertScreen() {
   const { t } = useTranslation('cash');
   return (
     <WithRealAccount title={t('convert.title')} check={checkCanDeposit}>
-      {account => <Convert key={account.id} account={account} />}
+      {account => <Convert account={account} />}
     </WithRealAccount>
   );
 }

@@ -17,7 +17,7 @@ export function DepositScreen({ route }) {
   const { t } = useTranslation('cash');
   return (
     <WithRealAccount title={t('deposit.title')} check={checkCanDeposit}>
-      {account => <Deposit key={account.id} account={account} suggested={route.params ?? {}} />}
+      {account => <Deposit account={account} suggested={route.params ?? {}} />}
     </WithRealAccount>
   );
 }

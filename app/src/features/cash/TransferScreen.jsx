@@ -1,7 +1,7 @@
 import { formatAmount, formatDecimal, formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { openPath } from '../../navigation';
+import { openPath, useFollowAccount } from '../../navigation';
 import { api } from '../../services/api';
 import {
   Badge,
@@ -25,6 +25,7 @@ import { useAccountAction, useAccountOf, useTransfer } from './queries';
 export function TransferScreen({ route }) {
   const { t } = useTranslation('cash');
   const query = useTransfer(route.params.id);
+  useFollowAccount(query.data?.account_id);
   return (
     <Screen
       title={t('transfer.title')}
@@ -112,11 +113,7 @@ function NextSteps({ transfer }) {
 
   if (!transfer.can_cancel) {
     return (
-      <Button
-        title={t('transfer.viewCash')}
-        variant="secondary"
-        onPress={() => openPath(`/cash?account=${transfer.account_id}`, { replace: true })}
-      />
+      <Button title={t('transfer.viewCash')} variant="secondary" onPress={() => openPath('/cash', { replace: true })} />
     );
   }
   return (

@@ -18,7 +18,7 @@ export function WithdrawScreen() {
   const { t } = useTranslation('cash');
   return (
     <WithRealAccount title={t('withdraw.title')} check={checkCanTransfer}>
-      {account => <Withdraw key={account.id} account={account} />}
+      {account => <Withdraw account={account} />}
     </WithRealAccount>
   );
 }

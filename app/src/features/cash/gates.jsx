@@ -1,5 +1,4 @@
-import { useRoute } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryView, Screen } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
@@ -27,16 +26,11 @@ export function AccountNotReady({ refusal }) {
   );
 }
 
-/** Gives the screen `children(account)` the chosen real account, once it passes `check`. A link may name the `account`. */
+/** Gives the screen `children(account)` the chosen real account, once it passes `check`. Each account starts it afresh. */
 export function WithRealAccount({ title, check, children }) {
-  const { account, select, query } = useCurrentAccount({ realOnly: true });
-  const linkedId = useRoute().params?.account;
-  useLayoutEffect(() => {
-    if (linkedId) select(linkedId);
-  }, [linkedId, select]);
-
+  const { account, query } = useCurrentAccount({ realOnly: true });
   const refusal = account && refusalFrom(() => check?.(account));
-  if (account && !refusal) return children(account);
+  if (account && !refusal) return <Fragment key={account.id}>{children(account)}</Fragment>;
   return (
     <Screen title={title} width="narrow">
       <AccountSwitcher realOnly />

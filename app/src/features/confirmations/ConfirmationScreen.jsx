@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, useFollowAccount } from '../../navigation';
 import { Banner, EmptyState, Panel, QueryView, Screen, Stat, Text, ValueRow } from '../../shared';
 import { useHasLargeText } from '../../theme';
+import { UnlessMasked } from '../accounts/masking';
+import { useOrder } from '../orders/queries';
 import { DownloadButton } from '../reports/DownloadButton';
 import { confirmationPath, useConfirmations } from './queries';
 
@@ -38,6 +40,7 @@ export function ConfirmationScreen({ route }) {
   const { t } = useTranslation('confirmations');
   const { id, version } = route.params;
   const query = useConfirmations({ id });
+  useFollowAccount(useOrder(id).data?.account_id);
   const confirmation = query.data?.items.find(each => String(each.version) === version);
   const footer = confirmation && (
     <DownloadButton
@@ -53,7 +56,11 @@ export function ConfirmationScreen({ route }) {
         isEmpty={() => !confirmation}
         empty={<EmptyState icon="file-document-outline" title={t('unknown')} />}
       >
-        {({ items }) => <Confirmation orderId={id} confirmation={confirmation} latest={items[0]} />}
+        {({ items }) => (
+          <UnlessMasked>
+            <Confirmation orderId={id} confirmation={confirmation} latest={items[0]} />
+          </UnlessMasked>
+        )}
       </QueryView>
     </Screen>
   );

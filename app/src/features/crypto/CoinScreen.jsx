@@ -24,15 +24,15 @@ import {
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
 import { useMask } from '../accounts/masking';
-import { useLinkedAccount } from '../accounts/useLinkedAccount';
 import { useValuation } from '../accounts/useValuation';
 import { shown } from '../instrument/figures';
+import { useOpenTicket } from '../instrument/paths';
 import { instrumentPath } from '../instrument/queries';
 import { useTradingRules } from '../instrument/useTradingRules';
 import { AccountScreen } from '../reports/AccountScreen';
 import { ParcelMethodRow } from '../reports/ParcelMethodRow';
 import { CryptoValue } from './CryptoValue';
-import { useParcels, useTicketIn } from './queries';
+import { useParcels } from './queries';
 
 function Holding({ account, symbol }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'coin' });
@@ -81,7 +81,7 @@ function Coin({ account, symbol }) {
   const { t } = useTranslation('crypto');
   const isDesktop = useIsDesktop();
   const isOffline = useIsOffline();
-  const openTicket = useTicketIn(account);
+  const openTicket = useOpenTicket(account);
   const today = sydneyDate(useTradingRules().data?.now ?? new Date());
   const query = useParcels(account, symbol);
   const holding = <Holding account={account} symbol={symbol} />;
@@ -157,10 +157,9 @@ function Coin({ account, symbol }) {
   );
 }
 
-export function CoinScreen({ route, navigation }) {
+export function CoinScreen({ route }) {
   const { t } = useTranslation('crypto');
   const { symbol } = route.params;
-  useLinkedAccount({ route, navigation });
   const chart = (
     <IconButton icon="chart-line" label={t('coin.chart')} onPress={() => openPath(instrumentPath(symbol))} />
   );

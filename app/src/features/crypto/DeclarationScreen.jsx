@@ -116,7 +116,7 @@ export function DeclarationScreen() {
   const { t } = useTranslation('crypto');
   return (
     <AccountScreen title={t('declaration.screen')} width="narrow">
-      {account => <Declaration key={account.id} account={account} />}
+      {account => <Declaration account={account} />}
     </AccountScreen>
   );
 }

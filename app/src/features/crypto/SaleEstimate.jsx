@@ -1,11 +1,12 @@
 import { formatDate } from '@brolga/core/calendar/dates';
-import { formatMoney, formatQty } from '@brolga/core/format';
+import { formatQty } from '@brolga/core/format';
 import { dec, sumOf } from '@brolga/core/money';
 import { estimateSale } from '@brolga/core/tax/estimateSale';
 import { inAud } from '@brolga/core/valuation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Change, Panel, Text, TextLink, toneOf, ValueRow } from '../../shared';
+import { useMask, useMoney } from '../accounts/masking';
 import { useFxRate } from '../accounts/useValuation';
 import { useTradingRules } from '../instrument/useTradingRules';
 import { useParcels } from './queries';
@@ -15,19 +16,22 @@ const MORE_AT_A_TIME = 50;
 
 function Waiting({ parcels }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'sale' });
+  const money = useMoney();
   const last = parcels.reduce((latest, parcel) => (parcel.wait_days > latest.wait_days ? parcel : latest));
   const message = t('wait', {
     count: parcels.length,
     days: t('days', { count: last.wait_days }),
     bought: formatDate(last.acquired_on),
     date: formatDate(last.discount_from),
-    gain: formatMoney(sumOf(parcels, 'gain_aud'), 'AUD'),
+    gain: money(sumOf(parcels, 'gain_aud'), 'AUD'),
   });
   return <Banner icon="calendar-clock-outline" message={message} />;
 }
 
 export function SaleEstimate({ account, instrument, qty, proceeds }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'sale' });
+  const money = useMoney();
+  const mask = useMask();
   const [listed, setListed] = useState(FIRST_LISTED);
   const parcels = useParcels(account, instrument.symbol).data?.items;
   const now = useTradingRules().data?.now;
@@ -43,15 +47,15 @@ export function SaleEstimate({ account, instrument, qty, proceeds }) {
         <ValueRow
           strong
           label={t(sale.gain_aud.lt(0) ? 'loss' : 'gain')}
-          value={formatMoney(sale.gain_aud.abs(), 'AUD')}
+          value={money(sale.gain_aud.abs(), 'AUD')}
           tone={toneOf(sale.gain_aud)}
         />
         {sale.parcels.slice(0, listed).map(parcel => (
           <ValueRow
             key={parcel.parcel_id}
-            label={t('parcel', { qty: formatQty(parcel.qty), date: formatDate(parcel.acquired_on) })}
-            hint={t(parcel.discountable ? 'costWithDiscount' : 'cost', { cost: formatMoney(parcel.cost_aud, 'AUD') })}
-            value={<Change amount={parcel.gain_aud} variant="label" />}
+            label={t('parcel', { qty: mask(formatQty(parcel.qty)), date: formatDate(parcel.acquired_on) })}
+            hint={t(parcel.discountable ? 'costWithDiscount' : 'cost', { cost: money(parcel.cost_aud, 'AUD') })}
+            value={mask(<Change amount={parcel.gain_aud} variant="label" />)}
           />
         ))}
         {unlisted > 0 && (

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
 import { Sheet, Shortcut, ShortcutRow } from '../../shared';
 import { InstrumentPicker } from '../instrument/InstrumentPicker';
+import { useOpenTicket } from '../instrument/paths';
 import { CoinRow } from './CoinRow';
-import { useTicketIn } from './queries';
 
 export function WalletActions({ account, coins }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'actions' });
   const [side, setSide] = useState(null);
   const close = () => setSide(null);
-  const openTicket = useTicketIn(account);
+  const openTicket = useOpenTicket(account);
 
   function trade({ symbol }) {
     close();

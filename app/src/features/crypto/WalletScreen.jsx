@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Row, Screen } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useLinkedAccount } from '../accounts/useLinkedAccount';
 import { WithAccount } from '../accounts/WithAccount';
 import { Wallet } from './Wallet';
 
-export function WalletScreen(props) {
+export function WalletScreen() {
   const { t } = useTranslation('crypto');
-  useLinkedAccount(props);
   const header = (
     <Row padded>
       <AccountSwitcher realOnly />

@@ -1,6 +1,4 @@
 import { usePagedQuery } from '../../hooks';
-import { useCurrentAccount } from '../accounts/queries';
-import { useOpenTicket } from '../instrument/paths';
 import { useAccountData } from '../reports/queries';
 
 /** The account's declaration, strategy limit and results. */
@@ -16,13 +14,3 @@ export const useCryptoHistory = (account, symbol) =>
   });
 
 export const coinPath = (accountId, symbol) => `/crypto/coins/${encodeURIComponent(symbol)}?account=${accountId}`;
-
-/** Opens a ticket in `account`. The wallet never shows the paper account, but that may be the one selected. */
-export function useTicketIn(account) {
-  const { select } = useCurrentAccount();
-  const openTicket = useOpenTicket();
-  return (symbol, side) => {
-    select(account.id);
-    openTicket(symbol, side);
-  };
-}

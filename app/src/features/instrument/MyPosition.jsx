@@ -2,6 +2,7 @@ import { formatAveragePrice, formatMoney, formatPercent, formatQty } from '@brol
 import { useTranslation } from 'react-i18next';
 import { Change, EmptyState, ListSkeleton, QueryView, Stack, ValueRow } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { useIsMasked, useMask } from '../accounts/masking';
 import { usePositions } from '../accounts/queries';
 import { useLivePosition } from '../accounts/useValuation';
 import { WithAccount } from '../accounts/WithAccount';
@@ -12,14 +13,16 @@ const skeleton = <ListSkeleton rows={3} avatar={false} padded={false} />;
 function Figures({ held }) {
   const { t } = useTranslation('instrument', { keyPrefix: 'position' });
   const position = useLivePosition(held);
-  const money = amount => formatMoney(amount, position.currency);
+  const mask = useMask();
+  const isMasked = useIsMasked();
+  const money = amount => mask(formatMoney(amount, position.currency));
   const change = (amount, percent) => <Change amount={amount} percent={percent} variant="label" weight="semibold" />;
   return (
     <Stack>
       <ValueRow
         label={t('qty')}
-        value={formatQty(position.qty)}
-        valueHint={Number(position.held_qty) > 0 && t('offered', { qty: formatQty(position.held_qty) })}
+        value={mask(formatQty(position.qty))}
+        valueHint={Number(position.held_qty) > 0 && t('offered', { qty: mask(formatQty(position.held_qty)) })}
       />
       <ValueRow
         label={t('averageCost')}
@@ -28,8 +31,11 @@ function Figures({ held }) {
       />
       <ValueRow label={t('cost')} value={money(position.cost)} />
       <ValueRow label={t('value')} value={shown(position.market_value, money)} />
-      <ValueRow label={t('unrealised')} value={change(position.unrealised_pl, position.unrealised_pl_pct)} />
-      <ValueRow label={t('today')} value={change(position.day_change)} />
+      <ValueRow
+        label={t('unrealised')}
+        value={change(isMasked ? null : position.unrealised_pl, position.unrealised_pl_pct)}
+      />
+      <ValueRow label={t('today')} value={mask(change(position.day_change))} />
       <ValueRow label={t('weight')} value={shown(position.weight_pct, formatPercent)} />
     </Stack>
   );

@@ -15,6 +15,7 @@ import {
   Text,
 } from '../../shared';
 import { space } from '../../theme';
+import { useMaskWithin } from '../accounts/masking';
 import { useCurrentAccount } from '../accounts/queries';
 import { openNotification } from './delivery';
 import { NotificationHint } from './NotificationHint';
@@ -34,15 +35,17 @@ const iconOf = kind => ICONS.find(([pattern]) => pattern.test(kind))?.[1] ?? 'in
 function NotificationRow({ notification }) {
   const { t } = useTranslation('notifications');
   const { kind, title, body, link, created_at, read_at } = notification;
+  const maskWithin = useMaskWithin();
+  const worded = text => (notification.account_id ? maskWithin(text) : text);
   const account = useCurrentAccount().accounts.find(({ id }) => id === notification.account_id);
   return (
     <ListRow
       icon={iconOf(kind)}
-      title={title}
+      title={worded(title)}
       badge={!read_at && <Badge title={t('unread')} tone="gold" />}
       subtitle={
         <Stack gap={2}>
-          <Text variant="label">{body}</Text>
+          <Text variant="label">{worded(body)}</Text>
           <Text variant="caption" tone="muted">
             {[formatMoment(created_at), account && !title.includes(account.name) && account.name]
               .filter(Boolean)

@@ -5,6 +5,7 @@ import { breakEvens, mostLost, payoffAt, payoffCurve } from '@brolga/core/option
 import { useTranslation } from 'react-i18next';
 import { useQuote } from '../../hooks';
 import { LineChart, Panel, Stat, StatRow, ValueRow } from '../../shared';
+import { useMoney } from '../accounts/masking';
 import { usePositions } from '../accounts/queries';
 
 /** The account's shares of the underlying, and its contracts of the same expiry. */
@@ -23,6 +24,7 @@ export function PayoffPanel({ account, instrument, order, estimate }) {
   const { underlying, currency } = instrument;
   const spot = useQuote(underlying, quote => quote.last);
   const held = relatedLegs(usePositions(account.id).data?.items ?? [], instrument);
+  const money = useMoney();
   if (!estimate) return null;
 
   const isBuy = order.side === 'buy';
@@ -59,7 +61,7 @@ export function PayoffPanel({ account, instrument, order, estimate }) {
       {held.length > 0 && (
         <>
           <ValueRow label={t('combinedBreakEven')} value={breakEvenText(together)} />
-          <ValueRow label={t('combinedMostLost')} value={formatMoney(mostLost(together), currency)} />
+          <ValueRow label={t('combinedMostLost')} value={money(mostLost(together), currency)} />
         </>
       )}
     </Panel>

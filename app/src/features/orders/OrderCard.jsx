@@ -5,8 +5,9 @@ import { openPath } from '../../navigation';
 import { Badge, Divider, formatMoment, Row, Stack, Stat, StatRow, Tappable, Text } from '../../shared';
 import { space } from '../../theme';
 import { PaperBadge } from '../accounts/AccountBadge';
+import { useMoney } from '../accounts/masking';
 import { canCancel, CancelButton } from './CancelButton';
-import { filledText, hasTraded, leadingPrice, paidText } from './figures';
+import { filledText, hasTraded, leadingPrice } from './figures';
 import { OrderBadge } from './OrderBadge';
 import { orderPath } from './queries';
 
@@ -14,6 +15,7 @@ export const SIDE_TONES = { buy: 'gain', sell: 'loss' };
 
 export function OrderCard({ order }) {
   const { t } = useTranslation('orders');
+  const money = useMoney();
   const price = leadingPrice(order);
   return (
     <View>
@@ -41,7 +43,7 @@ export function OrderCard({ order }) {
             <Stat
               variant="label"
               label={t(order.side === 'buy' ? 'fields.paid' : 'fields.received')}
-              value={paidText(order)}
+              value={money(order.pay_total, order.pay_currency)}
             />
           ) : (
             <Stat variant="label" label={t('fields.tif')} value={t(`tifs.${order.tif}`)} />

@@ -1,15 +1,16 @@
-import { formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { isOpen } from '@brolga/core/orders/states';
 import { useTranslation } from 'react-i18next';
 import { Divider, Panel, Stat, StatRow, Text, ValueRow } from '../../shared';
-import { hasTraded, paidText } from './figures';
+import { useMoney } from '../accounts/masking';
+import { hasTraded } from './figures';
 
 /** Where a buy's maximum has gone: held, spent or released, unless the order that it replaces still holds it. */
 export function OrderCash({ order }) {
   const { t } = useTranslation('orders', { keyPrefix: 'status' });
+  const moneyIn = useMoney();
   if (order.side !== 'buy' || order.events.length === 0) return null;
-  const money = amount => formatMoney(amount, order.pay_currency);
+  const money = amount => moneyIn(amount, order.pay_currency);
   const whileOpen = order.awaits_original ? 'heldByOriginal' : 'maximumOpen';
   return (
     <Panel title={t('cash')}>
@@ -27,9 +28,10 @@ export function OrderCash({ order }) {
 
 export function OrderCharges({ order }) {
   const { t } = useTranslation('orders', { keyPrefix: 'status' });
+  const moneyIn = useMoney();
   if (!hasTraded(order)) return null;
-  const money = amount => formatMoney(amount, order.currency);
-  const paid = amount => formatMoney(amount, order.pay_currency);
+  const money = amount => moneyIn(amount, order.currency);
+  const paid = amount => moneyIn(amount, order.pay_currency);
   const isCovered = Number(order.covered) > 0;
   const beforeConversion = order.pay_currency !== order.currency && money(order.total);
   return (
@@ -54,7 +56,7 @@ export function OrderCharges({ order }) {
       <ValueRow
         strong
         label={t(`total.${order.side}`)}
-        value={paidText(order)}
+        value={paid(order.pay_total)}
         valueHint={!isCovered && beforeConversion}
       />
     </Panel>

@@ -1,10 +1,9 @@
 import { formatAveragePrice } from '@brolga/core/format';
 import { describeOrder } from '@brolga/core/orders/progress';
 import { isOpen } from '@brolga/core/orders/states';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { openPath, Slot } from '../../navigation';
+import { openPath, Slot, useFollowAccount } from '../../navigation';
 import {
   AdviceNotice,
   Button,
@@ -21,7 +20,6 @@ import {
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
 import { PaperBadge } from '../accounts/AccountBadge';
-import { useCurrentAccount } from '../accounts/queries';
 import { shown } from '../instrument/figures';
 import { InstrumentRow } from '../instrument/InstrumentRow';
 import { tradePath } from '../instrument/paths';
@@ -59,7 +57,6 @@ function Progress({ order }) {
 function Actions({ order }) {
   const { t } = useTranslation('orders');
   const isOffline = useIsOffline();
-  const inAccount = `account=${order.account_id}`;
   if (canCancel(order)) {
     return (
       <Row>
@@ -77,22 +74,14 @@ function Actions({ order }) {
   }
   return (
     <Row>
-      <Button
-        title={t('status.again')}
-        variant="secondary"
-        grow
-        onPress={() => openPath(`${tradePath(order.symbol)}?${inAccount}`)}
-      />
-      <Button title={t('status.portfolio')} grow onPress={() => openPath(`/portfolio?tab=positions&${inAccount}`)} />
+      <Button title={t('status.again')} variant="secondary" grow onPress={() => openPath(tradePath(order.symbol))} />
+      <Button title={t('status.portfolio')} grow onPress={() => openPath('/portfolio?tab=positions')} />
     </Row>
   );
 }
 
 function OrderStatus({ order }) {
   const isDesktop = useIsDesktop();
-  const { select } = useCurrentAccount();
-  // Whatever is opened from here, such as the instrument and its ticket, is of the order's own account.
-  useEffect(() => void select(order.account_id), [select, order.account_id]);
   const Columns = isDesktop ? Row : Stack;
   return (
     <Columns gap={isDesktop ? space.xxl : space.xl} align={isDesktop ? 'flex-start' : 'stretch'}>
@@ -127,6 +116,7 @@ export function OrderScreen({ route }) {
   const { t } = useTranslation('orders');
   const isDesktop = useIsDesktop();
   const query = useOrder(route.params.id);
+  useFollowAccount(query.data?.account_id);
   return (
     <Screen
       title={t('status.title')}

@@ -1,13 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { Row, Screen } from '../../shared';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useLinkedAccount } from '../accounts/useLinkedAccount';
 import { WithAccount } from '../accounts/WithAccount';
 import { AllOrders } from './OrderLists';
 
-export function OrdersScreen({ route, navigation }) {
+export function OrdersScreen({ route }) {
   const { t } = useTranslation('orders');
-  useLinkedAccount({ route, navigation });
   return (
     <Screen
       title={t('title')}

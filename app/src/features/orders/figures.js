@@ -1,4 +1,4 @@
-import { formatAveragePrice, formatMoney, formatPrice, formatQty } from '@brolga/core/format';
+import { formatAveragePrice, formatPrice, formatQty } from '@brolga/core/format';
 
 export const hasTraded = order => Number(order.filled_qty) > 0;
 
@@ -21,5 +21,3 @@ export function leadingPrice(order) {
         text: `${order.side === 'buy' ? '≤' : '≥'} ${order.currency} ${formatPrice(order.protection_price)}`,
       };
 }
-
-export const paidText = order => formatMoney(order.pay_total, order.pay_currency);

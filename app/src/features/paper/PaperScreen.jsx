@@ -3,7 +3,7 @@ import { PAPER_BALANCE } from '@brolga/core/paper';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline, useIsOnScreen } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, useFollowAccount } from '../../navigation';
 import {
   AdviceNotice,
   Bleed,
@@ -30,7 +30,6 @@ import { useEnterPaper, useResetPaper } from './queries';
 
 function Actions({ account }) {
   const { t } = useTranslation('paper');
-  const { select } = useCurrentAccount();
   const confirm = useConfirm();
   const isOffline = useIsOffline();
   const openTicket = useOpenTicket();
@@ -38,8 +37,6 @@ function Actions({ account }) {
   const [picking, setPicking] = useState(null);
 
   function open({ symbol }) {
-    // The desktop's top bar can switch to a real account while this screen shows.
-    select(account.id);
     if (picking === 'chain') openPath(chainPath(symbol));
     else openTicket(symbol);
   }
@@ -102,23 +99,19 @@ function PaperAccount({ account }) {
 /** Showing this screen switches the app to the paper account, opening it the first time. */
 export function PaperScreen() {
   const { t } = useTranslation('paper');
-  const { accounts, select } = useCurrentAccount();
+  const { accounts } = useCurrentAccount();
   const real = useCurrentAccount({ realOnly: true }).account;
   const { mutate: enter, error } = useEnterPaper();
   const isOnScreen = useIsOnScreen();
   const paper = accounts.find(isPaper);
   const paperId = paper?.id;
 
+  useFollowAccount(paperId);
   useEffect(() => {
-    if (!isOnScreen) return;
-    if (paperId) select(paperId);
-    else enter();
-  }, [isOnScreen, paperId, select, enter]);
+    if (isOnScreen && !paperId) enter();
+  }, [isOnScreen, paperId, enter]);
 
-  function leave() {
-    select(real.id);
-    openPath('/');
-  }
+  const leave = () => openPath(`/?account=${real.id}`);
 
   const waiting = error ? <ErrorState error={error} onRetry={enter} /> : <PageSkeleton />;
   return (

@@ -15,6 +15,7 @@ import {
   Text,
   useSettled,
 } from '../../shared';
+import { useMoney } from '../accounts/masking';
 import { AmountField, CurrencyChoice } from '../cash/AmountField';
 import { showSaved } from '../cash/queries';
 import { SubmitFooter } from '../cash/SubmitFooter';
@@ -22,7 +23,6 @@ import { useMoneyForm } from '../cash/useMoneyForm';
 import { useAcknowledgement } from '../ticket/useAcknowledgement';
 import { runsPath, startRun, usePreview } from './queries';
 import { RunPreview, Warnings } from './RunPreview';
-import { useMoney } from './useMoney';
 import { WithSource } from './WithSource';
 
 const TYPING_PAUSE_MS = 300;

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState, EndlessList, Icon, ListRow, QueryView, Row, Screen, Stack, Tabs, Text } from '../../shared';
 import { space } from '../../theme';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { useMoney } from '../accounts/masking';
 import { NoAccount } from '../accounts/NoAccount';
 import { useCurrentAccount } from '../accounts/queries';
 import { useAccountList } from '../cash/queries';
 import { formatRunDay, planName, planStatus } from './labels';
 import { RunRow } from './RunList';
 import { SourceList } from './SourceList';
-import { useMoney } from './useMoney';
 
 const HOW_IT_WORKS = { choose: 'chart-donut', carry: 'piggy-bank-outline', control: 'pause-circle-outline' };
 

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
 import { Banner, Row, TextLink } from '../../shared';
 import { space } from '../../theme';
+import { useMoney } from '../accounts/masking';
 import { formatRunDay, planName } from './labels';
 import { usePlanChange, usePlans } from './queries';
 import { ShortfallBanner } from './ShortfallBanner';
-import { useMoney } from './useMoney';
 
 function CatchUpBanner({ plan }) {
   const { t } = useTranslation('plans');

@@ -14,10 +14,10 @@ import {
   Section,
   TextLink,
 } from '../../shared';
+import { useMoney } from '../accounts/masking';
 import { useAccountList } from '../cash/queries';
 import { runStatus } from './labels';
 import { useRunsOf } from './queries';
-import { useMoney } from './useMoney';
 
 const RECENT = 6;
 const SOURCE_IDS = { plans: 'plan_id', baskets: 'basket_id' };

@@ -2,7 +2,7 @@ import { formatDate, sydneyDate } from '@brolga/core/calendar/dates';
 import { formatAmount, formatQty } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, useFollowAccount } from '../../navigation';
 import {
   Badge,
   Banner,
@@ -18,7 +18,6 @@ import {
 } from '../../shared';
 import { space } from '../../theme';
 import { useMask } from '../accounts/masking';
-import { useFollowAccount } from '../accounts/useFollowAccount';
 import { useAccountOf } from '../cash/queries';
 import { legNote, runStatus } from './labels';
 import { describePurchase, LegOutcome } from './LegOutcome';
@@ -28,7 +27,7 @@ import { RunSums } from './RunSums';
 export function RunScreen({ route }) {
   const { t } = useTranslation('plans');
   const query = useRun(route.params.id);
-  useFollowAccount(query.data);
+  useFollowAccount(query.data?.account_id);
   return (
     <Screen title={t(`run.titles.${query.data?.trigger ?? 'schedule'}`)} onRefresh={query.refetch}>
       <QueryView query={query}>{run => <Run run={run} />}</QueryView>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, useFollowAccount } from '../../navigation';
 import { EmptyState, Screen } from '../../shared';
-import { useFollowAccount } from '../accounts/useFollowAccount';
 import { WhenLoaded } from '../cash/gates';
 import { useAccountOf, useRecord } from '../cash/queries';
 
@@ -10,7 +9,7 @@ export function WithSource({ kind, id, title, children }) {
   const { t } = useTranslation(kind);
   const query = useRecord(kind, id);
   const account = useAccountOf(query.data);
-  useFollowAccount(query.data);
+  useFollowAccount(query.data?.account_id);
 
   if (query.error?.code === 'not_found') {
     const seeAll = { title: t('gone.seeAll'), onPress: () => openPath(`/invest?tab=${kind}`) };

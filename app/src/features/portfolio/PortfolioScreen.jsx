@@ -4,12 +4,10 @@ import { PageSkeleton, Row, Screen, Tabs } from '../../shared';
 import { space } from '../../theme';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
 import { isPaper, useCurrentAccount } from '../accounts/queries';
-import { useLinkedAccount } from '../accounts/useLinkedAccount';
 import { WithAccount } from '../accounts/WithAccount';
 
 export function PortfolioScreen({ route, navigation }) {
   const { t } = useTranslation('portfolio');
-  useLinkedAccount({ route, navigation });
   const { account } = useCurrentAccount();
   const tabs = slotEntries('portfolio.tabs').filter(tab => tab.onPaper || !isPaper(account));
   const { key, component: Content } = tabs.find(tab => tab.key === route.params?.tab) ?? tabs[0];
@@ -36,7 +34,7 @@ export function PortfolioScreen({ route, navigation }) {
       <WithAccount quiet={false}>
         {() => (
           <LazyBoundary fallback={<PageSkeleton padded />}>
-            <Content key={`${key} ${account.id}`} account={account} />
+            <Content key={key} account={account} />
           </LazyBoundary>
         )}
       </WithAccount>

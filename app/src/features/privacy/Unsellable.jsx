@@ -4,10 +4,12 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { api } from '../../services/api';
 import { Bleed, Button, ListRow, Section, showToast, Text } from '../../shared';
+import { useMask } from '../accounts/masking';
 import { useApproval } from '../approval/useApproval';
 
 function UnsellableRow({ holding, onChange }) {
   const { t } = useTranslation('privacy', { keyPrefix: 'surrender' });
+  const mask = useMask();
   const approve = useApproval();
   const { account_id: accountId, symbol, qty } = holding;
   const name = `${formatQty(qty)} ${symbol}`;
@@ -24,7 +26,7 @@ function UnsellableRow({ holding, onChange }) {
   });
   return (
     <ListRow
-      title={name}
+      title={`${mask(formatQty(qty))} ${symbol}`}
       subtitle={`${holding.account_name} · ${holding.reason}`}
       action={
         <Button

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { Chips, DateField, Divider, PageSkeleton, QueryView, Row, Screen, Segmented, Stack, Tabs } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useLinkedAccount } from '../accounts/useLinkedAccount';
+import { UnlessMasked } from '../accounts/masking';
 import { WithAccount } from '../accounts/WithAccount';
 import { DownloadButton } from './DownloadButton';
 import { GainsReport } from './GainsReport';
@@ -94,19 +94,21 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
           <ShareRow />
         </Stack>
         <Stack grow>
-          <View account={account} params={params} />
+          <UnlessMasked>
+            <View account={account} params={params} />
+          </UnlessMasked>
         </Stack>
       </Row>
     );
   }
   return (
-    <>
+    <UnlessMasked>
       <View account={account} params={params} controls={controls} />
       <Divider />
       <Row padded style={{ paddingVertical: space.md }}>
         {downloads}
       </Row>
-    </>
+    </UnlessMasked>
   );
 }
 
@@ -120,7 +122,6 @@ function AccountReports(props) {
 
 export function ReportsScreen({ route, navigation }) {
   const { t } = useTranslation('reports');
-  useLinkedAccount({ route, navigation });
   const chosen = route.params ?? {};
   const report = REPORTS.find(({ name }) => name === chosen.tab) ?? REPORTS[0];
   const header = (
@@ -139,15 +140,7 @@ export function ReportsScreen({ route, navigation }) {
   return (
     <Screen title={t('title')} header={header} width="wide" scroll={false}>
       <WithAccount realOnly>
-        {account => (
-          <AccountReports
-            key={account.id}
-            account={account}
-            report={report}
-            chosen={chosen}
-            choose={navigation.setParams}
-          />
-        )}
+        {account => <AccountReports account={account} report={report} chosen={chosen} choose={navigation.setParams} />}
       </WithAccount>
     </Screen>
   );

@@ -1,7 +1,7 @@
 import { formatQty } from '@brolga/core/format';
 import { describeOrder } from '@brolga/core/orders/progress';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, useFollowAccount } from '../../navigation';
 import { Banner, EmptyState, QueryView, Screen } from '../../shared';
 import { useAccounts } from '../accounts/queries';
 import { useInstrument } from '../instrument/queries';
@@ -53,6 +53,7 @@ function Change({ order }) {
 export function ChangeOrderScreen({ route }) {
   const { t } = useTranslation('ticket');
   const query = useOrder(route.params.id);
+  useFollowAccount(query.data?.account_id);
   return (
     <Screen title={t('change.title')} subtitle={query.data && describeOrder(query.data, query.data)} width="narrow">
       <QueryView query={query} skeleton={ticketSkeleton} quiet>

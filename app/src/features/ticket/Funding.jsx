@@ -3,6 +3,7 @@ import { CURRENCIES, dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Chips, Row, Stack, Text, ValueRow } from '../../shared';
 import { space } from '../../theme';
+import { useMask } from '../accounts/masking';
 import { takesAmount } from './readTicket';
 
 function Choice({ label, ...chips }) {
@@ -19,6 +20,7 @@ function Choice({ label, ...chips }) {
 /** How the order is sized and paid for, and what the account has for it. */
 export function Funding({ ticket: { request, sizeBy, canConvert, change, facts, original } }) {
   const { t } = useTranslation('ticket');
+  const mask = useMask();
   const { account, instrument, position, cash } = facts;
   const available =
     request.side === 'buy'
@@ -46,7 +48,7 @@ export function Funding({ ticket: { request, sizeBy, canConvert, change, facts, 
           />
         )}
       </Row>
-      <ValueRow label={t('available', { account: account.name })} value={available} />
+      <ValueRow label={t('available', { account: account.name })} value={mask(available)} />
     </Stack>
   );
 }

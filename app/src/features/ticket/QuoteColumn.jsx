@@ -3,6 +3,7 @@ import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Row, Sparkline, Stack, Stat, Text, toneOf } from '../../shared';
 import { makeStyles, space } from '../../theme';
+import { useMask } from '../accounts/masking';
 import { dayChangeOf, shown } from '../instrument/figures';
 import { useTrend } from '../instrument/queries';
 import { PriceAge, StatusBadges } from '../instrument/StatusBadges';
@@ -25,6 +26,7 @@ function Line({ label, value, tone, style }) {
 /** The market beside a phone's ticket. */
 export function QuoteColumn({ facts: { instrument, quote, position }, style }) {
   const { t } = useTranslation('ticket');
+  const mask = useMask();
   const styles = useStyles();
   const trend = useTrend(instrument.symbol).data;
   const last = shown(quote?.last);
@@ -57,7 +59,7 @@ export function QuoteColumn({ facts: { instrument, quote, position }, style }) {
         <Line label={t('spread')} value={shown(quote && dec(quote.ask).minus(quote.bid))} />
       )}
       <Line label={t('instrument:quote.volume')} value={shown(quote?.volume, formatCompact)} />
-      <Line label={t('youHold')} value={formatQty(position.qty)} />
+      <Line label={t('youHold')} value={mask(formatQty(position.qty))} />
     </Stack>
   );
 }

@@ -6,7 +6,6 @@ import { openPath } from '../../navigation';
 import { Badge, Bleed, IconButton, QueryView, Row, Screen, toneOf, Toolbar } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useLinkedAccount } from '../accounts/useLinkedAccount';
 import { WithAccount } from '../accounts/WithAccount';
 import { dayChangeOf } from '../instrument/figures';
 import { instrumentPath, useInstrument } from '../instrument/queries';
@@ -73,7 +72,6 @@ function PhoneTrade({ query, symbol, isPushed, onPick, ticket }) {
 
 /** The Trade tab, which remembers its symbol, and the same screen pushed above an instrument or a chain. */
 export function TradeScreen({ route, navigation }) {
-  useLinkedAccount({ route, navigation });
   const [lastSymbol, setLastSymbol] = usePreference('tradeSymbol');
   const asked = route.params?.symbol ?? lastSymbol;
   const fallback = useDefaultSymbol({ enabled: !asked });

@@ -137,7 +137,7 @@ export function Workspace({ query, symbol, onPick, ticket }) {
                   {account && (
                     <Stack gap={0} style={styles.orders}>
                       <Divider />
-                      <AllOrders account={account} />
+                      <AllOrders key={account.id} account={account} />
                     </Stack>
                   )}
                 </Stack>
