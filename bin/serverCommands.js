@@ -2,16 +2,22 @@ import { SETTINGS } from '../server/src/areas.js';
 import { createServer } from '../server/src/createServer.js';
 import { listen } from '../server/src/http/listen.js';
 import { serveCommands } from '../server/src/operations/commandSocket.js';
+import { halt } from '../server/src/runtime/halt.js';
 import { BASE_SETTINGS, readSettings } from '../server/src/runtime/settings.js';
 import { restoreBackup } from '../server/src/system/backup.js';
 
 export const REAL_CLOCK = { now: () => new Date() };
 
+const SHUTDOWN_SECONDS = 25;
+
 /** The first signal shuts down in good order. Later ones are ignored, since npm passes on the terminal's own. */
-function closeOnSignal(close) {
+function closeOnSignal(log, close) {
   let closing;
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.on(signal, () => (closing ??= close().then(() => process.exit(0))));
+  function shutDown() {
+    setTimeout(() => halt(log, `Not shut down after ${SHUTDOWN_SECONDS} seconds`), SHUTDOWN_SECONDS * 1000);
+    return close().then(() => process.exit(0));
+  }
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (closing ??= shutDown()));
 }
 
 export async function runSandbox() {
@@ -20,7 +26,7 @@ export async function runSandbox() {
   const sandbox = await startSandbox(process.env, {
     beforeReady: async ctx => (stopCommands = await serveCommands(ctx)),
   });
-  closeOnSignal(() => sandbox.close().then(stopCommands));
+  closeOnSignal(sandbox.ctx.log, () => sandbox.close().then(stopCommands));
   await printWelcome(sandbox);
 }
 
@@ -34,7 +40,7 @@ export async function serve() {
   // On PostgreSQL a command opens the database itself.
   const stopCommands = ctx.db.embedded ? await serveCommands(ctx) : undefined;
   ctx.serve(listener);
-  closeOnSignal(() => ctx.close().then(stopCommands));
+  closeOnSignal(ctx.log, () => ctx.close().then(stopCommands));
   ctx.log.info({ port: listener.address().port, version: ctx.version }, 'ready');
 }
 

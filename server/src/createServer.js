@@ -21,7 +21,7 @@ export const { version: VERSION } = createRequire(import.meta.url)('../../packag
 export async function createServer({ settings, clock, createLinks = () => ({ venues: {} }), booksOptions }) {
   const log = createLog(settings.BROLGA_LOG_LEVEL);
   const ctx = { settings, clock, log, version: VERSION, edge: createEdge(settings) };
-  ctx.db = await openDatabase(settings);
+  ctx.db = await openDatabase(settings, log);
   ctx.bus = await createBus(ctx);
   ctx.jobs = createJobs(ctx);
   ctx.leadership = createLeadership(ctx);

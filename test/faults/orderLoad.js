@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { dec } from '#core/money';
+import { accepted } from '../../dev/apiClient.js';
+import { eventually, runCommand } from '../support/processes.js';
 
 /** Keeps each investor placing orders, whatever happens to the server, and remembers which were acknowledged. */
 export function keepOrdering(investors, requests) {
@@ -62,4 +64,23 @@ export function assertNothingLostOrDoubled({ acknowledged, orders, atExchange })
   );
   const fillsOf = list => list.map(order => `${order.id} ${dec(order.filled_qty)}`).sort();
   assert.deepEqual(fillsOf(orders), fillsOf(atExchange));
+}
+
+/** Places one order, as soon as that can be done, and waits for it to fill. */
+export async function trade(investor, request) {
+  const { id } = await eventually(() => investor.order(request));
+  await eventually(async () => accepted(await investor.get(`/orders/${id}`)).status === 'filled');
+}
+
+/** Fails if `work` is still going after `ms`, even where a request of its own hangs. */
+export const within = (ms, work) =>
+  Promise.race([work, sleep(ms, null, { ref: false }).then(() => assert.fail(`Not done within ${ms} ms`))]);
+
+/** Once every order has ended, the books agree with the stage's exchange and pass the audit. */
+export async function assertBooksWhole(stage, investors, acknowledged) {
+  await eventually(async () => (await everyOrderOf(investors)).every(order => order.ended_at), 30_000);
+  const orders = await everyOrderOf(investors);
+  assertNothingLostOrDoubled({ acknowledged, orders, atExchange: stage.exchange.orders.all() });
+  const audit = await runCommand(['audit'], stage.env);
+  assert.equal(audit.code, 0, audit.output);
 }

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { accepted, createApiClient, createInvestorClient } from '../../dev/apiClient.js';
-import { assertNothingLostOrDoubled, everyOrderOf, keepOrdering } from '../faults/orderLoad.js';
+import { assertBooksWhole, keepOrdering, trade, within } from '../faults/orderLoad.js';
 import { freePort, startPostgres } from '../support/postgres.js';
 import { eventually, runCommand, startProcess } from '../support/processes.js';
 import { prepareProduction } from '../support/productionStage.js';
@@ -13,8 +13,7 @@ const RESUMES_WITHIN_MS = 10_000;
 const servers = [];
 let postgres, stage;
 
-const sendTo = server => (route, init) => fetch(server.url + route, init);
-const investorOn = (server, login = stage.logins[0]) => createInvestorClient(sendTo(server), login);
+const investorOn = (server, login = stage.logins[0]) => createInvestorClient(server.send, login);
 
 beforeAll(async () => {
   postgres = await startPostgres();
@@ -66,7 +65,7 @@ it('holds sign-outs and guessing limits across processes', async () => {
   expect((await investorOn(servers[2], login).get('/me')).status).toBe(401);
 
   const guess = async server =>
-    (await createApiClient(sendTo(server)).post('/auth/sign-in', { email: login.email, password: 'a-wrong-guess' }))
+    (await createApiClient(server.send).post('/auth/sign-in', { email: login.email, password: 'a-wrong-guess' }))
       .status;
   await eventually(async () => (await guess(servers[0])) === 429);
   expect(await guess(servers[1])).toBe(429);
@@ -74,15 +73,11 @@ it('holds sign-outs and guessing limits across processes', async () => {
 
 it("resumes trading after the links' holder is killed and the database restarts, with nothing lost or doubled", async () => {
   let turn = 0;
-  const inTurn = (route, init) => sendTo(servers[(turn += 1) % servers.length])(route, init);
+  const inTurn = (route, init) => servers[(turn += 1) % servers.length].send(route, init);
   const investors = stage.logins.map(login => createInvestorClient(inTurn, login));
   const [probe, ...busy] = investors;
 
-  async function expectTradingToResume() {
-    const deadline = Date.now() + RESUMES_WITHIN_MS;
-    const { id } = await eventually(() => probe.order(ORDER), RESUMES_WITHIN_MS);
-    await eventually(async () => accepted(await probe.get(`/orders/${id}`)).status === 'filled', deadline - Date.now());
-  }
+  const expectTradingToResume = () => within(RESUMES_WITHIN_MS, trade(probe, ORDER));
 
   const load = keepOrdering(busy, [ORDER]);
   try {
@@ -96,11 +91,5 @@ it("resumes trading after the links' holder is killed and the database restarts,
     await load.stop();
   }
 
-  await eventually(async () => (await everyOrderOf(investors)).every(order => order.ended_at), 30_000);
-  assertNothingLostOrDoubled({
-    acknowledged: load.acknowledged,
-    orders: await everyOrderOf(investors),
-    atExchange: stage.exchange.orders.all(),
-  });
-  expect(await runCommand(['audit'], stage.env)).toMatchObject({ code: 0 });
+  await assertBooksWhole(stage, investors, load.acknowledged);
 });

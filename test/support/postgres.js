@@ -16,8 +16,8 @@ export async function freePort() {
 const output = (program, ...args) => execFileSync(program, args, { encoding: 'utf8' }).trim();
 
 /** A PostgreSQL of its own on loopback, from the installation that `pg_config` names. */
-export async function startPostgres() {
-  const folder = fs.mkdtempSync(path.join(os.tmpdir(), 'brolga-postgres-'));
+export async function startPostgres(parent = os.tmpdir()) {
+  const folder = fs.mkdtempSync(path.join(parent, 'brolga-postgres-'));
   const port = await freePort();
   // PostgreSQL will not run as root.
   const owner = process.getuid?.() === 0 && {

@@ -36,7 +36,8 @@ export async function startProcess(command, env, { program = BROLGA, isReady } =
     stdio: ['ignore', 'ignore', 'pipe'],
   });
   const exited = once(child, 'exit');
-  const running = { url, log: '' };
+  const running = { url, child, log: '' };
+  running.send = (route, init) => fetch(url + route, init);
   child.stderr.on('data', text => (running.log += text));
   /** Gives the exit code. */
   running.stop = async (signal = 'SIGTERM') => {

@@ -1,6 +1,9 @@
 import pg from 'pg';
 import { QueryTypes, Sequelize, Transaction } from 'sequelize';
+import { createLog } from '../runtime/log.js';
+import { createHealth } from './health.js';
 import { migrate } from './migrate.js';
+import { watchPeers } from './peers.js';
 import { postgresOptions } from './postgresOptions.js';
 import { describeTable } from './tables.js';
 import { afterCommit, inTransaction, transact } from './transactions.js';
@@ -8,25 +11,31 @@ import { afterCommit, inTransaction, transact } from './transactions.js';
 const POOL_SIZE = 16;
 const COMMON = { dialect: 'postgres', dialectModule: pg, logging: false, define: { timestamps: false } };
 
-async function connect(settings) {
-  if (settings.DATABASE_URL) {
-    const { user, ssl, keepAlive, ...address } = postgresOptions(settings);
-    const options = { ...address, username: user, dialectOptions: { ssl, keepAlive }, pool: { max: POOL_SIZE } };
-    return { sequelize: new Sequelize({ ...COMMON, ...options }) };
+class WatchedSequelize extends Sequelize {
+  query(...request) {
+    return super.query(...request).catch(error => {
+      this.options.onQueryError(error);
+      throw error;
+    });
   }
-  const { openEmbedded } = await import('./embedded.js');
-  const embedded = await openEmbedded(settings.BROLGA_DATA_DIR);
-  const options = {
-    username: 'postgres',
-    database: 'postgres',
-    dialectOptions: { stream: embedded.connect },
-    pool: { min: 1, max: 1 },
-  };
-  return { embedded, sequelize: new Sequelize({ ...COMMON, ...options }) };
 }
 
-export async function openDatabase(settings) {
-  const { sequelize, embedded } = await connect(settings);
+function optionsFor(settings, embedded) {
+  if (embedded) {
+    const dialectOptions = { stream: embedded.connect };
+    return { username: 'postgres', database: 'postgres', dialectOptions, pool: { min: 1, max: 1 } };
+  }
+  const { host, port, user: username, password, database, ...dialectOptions } = postgresOptions(settings);
+  return { host, port, username, password, database, dialectOptions, pool: { max: POOL_SIZE } };
+}
+
+export async function openDatabase(settings, log = createLog('error')) {
+  const embedded = settings.DATABASE_URL
+    ? undefined
+    : await (await import('./embedded.js')).openEmbedded(settings.BROLGA_DATA_DIR, log);
+  const health = createHealth(sql => sequelize.query(sql));
+  const sequelize = new WatchedSequelize({ ...COMMON, ...optionsFor(settings, embedded), onQueryError: health.note });
+  let stopWatching;
   const tables = new Map();
 
   /** Runs SQL with $1-style parameters and gives plain rows. */
@@ -44,6 +53,7 @@ export async function openDatabase(settings) {
     snapshot: work => transact(sequelize, work, { isolationLevel: Transaction.ISOLATION_LEVELS.REPEATABLE_READ }),
     afterCommit,
     inTransaction,
+    isWritable: health.isWritable,
     /** Waits until no other transaction holds `name`, and holds it until this one ends. */
     lock: name => query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [name]),
 
@@ -62,11 +72,14 @@ export async function openDatabase(settings) {
 
     async close() {
       await sequelize.close();
+      await stopWatching?.();
       await embedded?.close();
     },
   };
 
   try {
+    await sequelize.authenticate();
+    if (!embedded) stopWatching = await watchPeers({ settings, log });
     await migrate(db);
   } catch (error) {
     await db.close();

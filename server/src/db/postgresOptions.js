@@ -1,5 +1,10 @@
+import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import { isLoopback } from '../runtime/loopback.js';
+
+export const PROCESS_PREFIX = 'brolga process ';
+/** Marks every connection of this process. Its id alone could be the same on two machines. */
+export const PROCESS_NAME = `${PROCESS_PREFIX}${process.pid} ${randomBytes(6).toString('hex')}`;
 
 /** `pg` options for DATABASE_URL. A database on another machine is reached only over verified TLS, whatever the URL asks. */
 export function postgresOptions({ DATABASE_URL, BROLGA_DATABASE_CA_FILE }) {
@@ -18,5 +23,6 @@ export function postgresOptions({ DATABASE_URL, BROLGA_DATABASE_CA_FILE }) {
       ca: BROLGA_DATABASE_CA_FILE && fs.readFileSync(BROLGA_DATABASE_CA_FILE, 'utf8'),
     },
     keepAlive: true,
+    application_name: PROCESS_NAME,
   };
 }

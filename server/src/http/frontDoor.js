@@ -12,10 +12,7 @@ export function createFrontDoor(ctx) {
 
   app.use(securityHeaders(ctx.settings));
   app.get('/healthz', async c => {
-    const isReady = await ctx.db.query('SELECT 1').then(
-      () => listener.listening,
-      () => false,
-    );
+    const isReady = (await ctx.db.isWritable()) && listener.listening;
     return c.json({ status: isReady ? 'ready' : 'unavailable', version: ctx.version }, isReady ? 200 : 503);
   });
   app.use((c, next) => {

@@ -1,7 +1,7 @@
+import { HUNG_AFTER_MS } from '../db/peers.js';
 import { keepConnected } from '../db/standingConnection.js';
 
 const BID_EVERY_MS = 1000;
-const SILENT_HOLDER_MS = 15_000;
 
 /** Gives each named duty, such as holding a venue link, to one server process at a time. */
 export function createLeadership(ctx) {
@@ -63,7 +63,7 @@ export function createLeadership(ctx) {
           {
             async onConnect(client, drop) {
               // A holder that hangs or is cut off loses its locks, as one that dies does.
-              await client.query(`SET idle_session_timeout = ${SILENT_HOLDER_MS}`);
+              await client.query(`SET idle_session_timeout = ${HUNG_AFTER_MS}`);
               connection = { client, drop };
             },
             onDrop() {

@@ -1,3 +1,4 @@
+import { isOutage } from '../../db/health.js';
 import { createDatabaseStore, noteGap, Replaced } from '../fix/databaseStore.js';
 import { createInitiator } from '../fix/initiator.js';
 import { echoOf, withoutSecrets } from '../fix/problems.js';
@@ -64,7 +65,7 @@ export function createVenueLink(ctx, config) {
         );
       trouble = { suspects: Math.max(0, trouble.suspects - messages.length), attempts: 0 };
     } catch (error) {
-      const isAlone = messages.length === 1 && !(error instanceof Replaced);
+      const isAlone = messages.length === 1 && !(error instanceof Replaced) && !isOutage(error);
       trouble = { suspects: Math.max(trouble.suspects, messages.length), attempts: isAlone ? trouble.attempts + 1 : 0 };
       throw error;
     }
