@@ -4,6 +4,7 @@ import { customersFeature } from './customers';
 import { importsFeature } from './imports';
 import { linksFeature } from './links';
 import { logFeature } from './log';
+import { mailFeature } from './mail';
 import { privacyFeature } from './privacy';
 import { restoreFeature } from './restore';
 import { tradingFeature } from './trading';
@@ -22,6 +23,7 @@ export const FEATURES = {
   imports: importsFeature,
   privacy: privacyFeature,
   links: linksFeature,
+  mail: mailFeature,
   restore: restoreFeature,
   log: logFeature,
 };

@@ -1,31 +1,47 @@
+import { isBadRecipient } from './badRecipient.js';
+
 const BATCH = 20;
 // No other process sends a claimed mail for this long. After a crash, it is then sent again.
 const CLAIM_MS = 3 * 60_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
+const LONGEST_FAILURE = 500;
 
-// What expires soonest goes first, so a sign-in code never waits behind a day's confirmations.
+// A sign-in code never waits behind a day's confirmations.
 const CLAIM_SQL = `
   WITH due AS MATERIALIZED (
-    SELECT id FROM mail_outbox WHERE due_at <= $1 ORDER BY expires_at, id LIMIT ${BATCH} FOR UPDATE SKIP LOCKED
+    SELECT id FROM mail_outbox WHERE due_at <= $1 AND (claimed_until IS NULL OR claimed_until <= $1)
+    ORDER BY is_perishable DESC, id LIMIT ${BATCH} FOR UPDATE SKIP LOCKED
   ), claimed AS (
-    UPDATE mail_outbox SET due_at = $2, attempts = attempts + 1 WHERE id IN (SELECT id FROM due) RETURNING *
+    UPDATE mail_outbox SET claimed_until = $2, attempts = attempts + 1 WHERE id IN (SELECT id FROM due) RETURNING *
   )
   SELECT * FROM claimed ORDER BY id`;
 
-// Any other failure, such as a wrong SMTP password, is the operator's to fix and must not lose mail.
-const isUndeliverable = error => error.command === 'RCPT TO' && [550, 551, 553].includes(error.responseCode);
+const fromNow = ms => new Date(Date.now() + ms);
 
-async function deliver({ db, links, log }, { id, message, attempts, expires_at: expiresAt }) {
+async function deliver({ db, links, log }, mail) {
   const { OutboxMail } = db.models;
+  const { id, attempts } = mail;
+  // A process that was held up past its claim finds that another has counted an attempt since.
+  const whileOurs = { where: { id, attempts } };
+  const [isOurs] = await OutboxMail.update({ claimed_until: fromNow(CLAIM_MS) }, whileOurs);
+  if (!isOurs) return undefined;
+
+  const hasExpired = mail.expires_at <= new Date();
   try {
-    if (expiresAt > new Date()) await links.mail.send(message);
-    else log.error({ mail: id, attempts }, 'mail expired unsent');
+    if (hasExpired && mail.is_perishable) log.error({ mail: id, attempts }, 'mail expired unsent');
+    else await links.mail.send(mail.message);
   } catch (error) {
+    const isDropped = isBadRecipient(error);
     // A mail server's own words may quote the address, so only codes are logged.
-    log.warn({ mail: id, attempts, code: error.code, reply: error.responseCode }, 'mail not sent');
-    if (!isUndeliverable(error)) {
-      const wait = Math.min(1000 * 2 ** attempts, LONGEST_WAIT_MS);
-      return OutboxMail.update({ due_at: new Date(Date.now() + wait) }, { where: { id } });
+    log.warn({ mail: id, attempts, code: error.code, reply: error.responseCode, isDropped }, 'mail not sent');
+    if (!isDropped) {
+      const setback = {
+        claimed_until: null,
+        due_at: hasExpired ? null : fromNow(Math.min(1000 * 2 ** attempts, LONGEST_WAIT_MS)),
+        failing_since: mail.failing_since ?? new Date(),
+        failure: (error.response ?? error.message).replace(/\p{C}+/gu, ' ').slice(0, LONGEST_FAILURE),
+      };
+      return OutboxMail.update(setback, whileOurs);
     }
   }
   return OutboxMail.destroy({ where: { id } });
@@ -33,7 +49,7 @@ async function deliver({ db, links, log }, { id, message, attempts, expires_at: 
 
 /** Sends one batch: recipients side by side, and each one's mail in the order it was written. */
 export async function deliverDueMail(ctx) {
-  const claimed = await ctx.db.query(CLAIM_SQL, [new Date(), new Date(Date.now() + CLAIM_MS)]);
+  const claimed = await ctx.db.query(CLAIM_SQL, [new Date(), fromNow(CLAIM_MS)]);
   const recipients = new Set(claimed.map(mail => mail.message.to));
   await Promise.all(
     [...recipients].map(async to => {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
-import { INSTANT, INTEGER, JSONB, serialKey } from '../db/columns.js';
+import { BOOLEAN, INSTANT, INTEGER, JSONB, serialKey, TEXT } from '../db/columns.js';
 import { deliverDueMail } from './deliver.js';
+import { addStuckMailRoute, mailOperations } from './stuckMail.js';
 
 const KEEP_TRYING_MS = 7 * 24 * 3600_000;
 
@@ -11,16 +12,18 @@ const packAttachment = ({ filename, content, contentType }) => ({
   encoding: 'base64',
 });
 
-const outboxRow = ({ to, subject, text, attachments = [], expiresAt = new Date(Date.now() + KEEP_TRYING_MS) }) => ({
+const outboxRow = ({ to, subject, text, attachments = [], expiresAt }) => ({
   message: { to, subject, text, attachments: attachments.map(packAttachment) },
   attempts: 0,
   due_at: new Date(),
-  expires_at: expiresAt,
+  expires_at: expiresAt ?? new Date(Date.now() + KEEP_TRYING_MS),
+  is_perishable: Boolean(expiresAt),
 });
 
 /** Mail is stored with the change that caused it, and sent once that has committed. */
 export const mailArea = {
   name: 'mail',
+  operations: mailOperations,
   settings: {
     BROLGA_SMTP_URL: z
       .url({ protocol: /^smtps?$/ })
@@ -35,7 +38,12 @@ export const mailArea = {
       attempts: INTEGER,
       due_at: INSTANT,
       expires_at: INSTANT,
+      is_perishable: BOOLEAN,
+      claimed_until: INSTANT,
+      failing_since: INSTANT,
+      failure: TEXT,
     });
+    addStuckMailRoute(ctx);
     ctx.jobs.add({ name: 'mail', everyMs: 5000, run: () => deliverDueMail(ctx) });
 
     async function sendAll(mails) {

@@ -5,6 +5,7 @@ const BACKLOGS = {
   open_orders: ['Orders that have not ended', 'orders WHERE ended_at IS NULL'],
   unanswered_orders: ['Orders or cancels that a venue has yet to answer', 'orders WHERE unanswered_since IS NOT NULL'],
   open_exceptions: ['Exceptions that wait for a person', 'exceptions WHERE resolved_at IS NULL'],
+  stuck_mail: ['Mail that the mail server has not taken', 'mail_outbox WHERE failing_since IS NOT NULL'],
 };
 
 /** Prometheus figures at /metrics, for whoever has the token. */
