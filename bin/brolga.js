@@ -4,6 +4,7 @@ import { Refusal } from '#core/refusal';
 import { OPERATIONS } from '../server/src/areas.js';
 import { VERSION } from '../server/src/createServer.js';
 import { addOperationCommand } from './operationCommand.js';
+import { rotate } from './rotateCommand.js';
 import { restore, runSandbox, serve } from './serverCommands.js';
 
 program
@@ -21,6 +22,10 @@ program
   .description('Make the embedded database from a backup')
   .argument('<file>', 'A file from "brolga backup"')
   .action(restore);
+program
+  .command('rotate-secret')
+  .description('With every server stopped, change BROLGA_SECRET to the value of BROLGA_NEW_SECRET')
+  .action(rotate);
 
 try {
   await program.parseAsync();

@@ -17,9 +17,12 @@ const progress = text => console.error(text);
 const absolute = value =>
   Array.isArray(value) ? value.map(absolute) : /^https?:\/\//i.test(value) ? value : path.resolve(value);
 
-async function runHere(settings, operation, { name, input, actor }) {
+export const commandActor = () => `command:${os.userInfo().username}`;
+
+/** Brolga in this process, with no links, timers or port. */
+export async function openHere(settings, { needsExistingData }) {
   const has = part => fs.existsSync(path.join(settings.BROLGA_DATA_DIR, part));
-  if (operation.needsExistingData && !settings.DATABASE_URL && !has('database')) {
+  if (needsExistingData && !settings.DATABASE_URL && !has('database')) {
     throw new Refusal(
       'no_database',
       `There is no database in ${settings.BROLGA_DATA_DIR}. Set BROLGA_DATA_DIR or DATABASE_URL.`,
@@ -28,14 +31,18 @@ async function runHere(settings, operation, { name, input, actor }) {
   const clock = has('sandbox')
     ? (await import('../dev/clock.js')).sandboxClockOf(settings.BROLGA_DATA_DIR)
     : REAL_CLOCK;
-  const ctx = await createServer({ settings, clock });
+  return createServer({ settings, clock });
+}
+
+async function runHere(settings, operation, { name, input, actor }) {
+  const ctx = await openHere(settings, operation);
   return ctx.operations.run(name, input, { actor, progress }).finally(ctx.close);
 }
 
 async function run(operation, input) {
   for (const field of operation.paths ?? []) input[field] &&= absolute(input[field]);
   const settings = readSettings(SETTINGS, process.env, { allowMissing: true });
-  const request = { name: operation.name, input, actor: `command:${os.userInfo().username}` };
+  const request = { name: operation.name, input, actor: commandActor() };
   const { ok, message } =
     (await runInServer(settings, request, progress)) ?? (await runHere(settings, operation, request));
   console[ok ? 'log' : 'error'](message);

@@ -56,6 +56,10 @@ export const authArea = {
         announce(userId);
       },
 
+      async onSecretRotated() {
+        for (const model of [Session, OneTimeCode]) await model.destroy({ where: {} });
+      },
+
       exportUser: async user => ({
         user: await User.findByPk(user.id, { raw: true }),
         devices: await sessions.list(user.id),

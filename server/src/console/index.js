@@ -12,6 +12,6 @@ export const consoleArea = {
     addReviewerSignIn(ctx, reviewers);
     addOperationRoutes(ctx);
     addCustomerRoutes(ctx);
-    return { reviewers };
+    return { reviewers, onSecretRotated: reviewers.endEverySession };
   },
 };

@@ -45,6 +45,7 @@ export function createReviewers(ctx) {
 
   return {
     startSession,
+    endEverySession: () => ReviewerSession.destroy({ where: {} }),
     list: () => Reviewer.findAll({ attributes: ['email'], order: ['email'], raw: true }),
 
     async add({ email, password }) {

@@ -12,6 +12,8 @@ const UNUSED_AFTER_MS = 10 * 60_000;
 const PDF_HEADER_WITHIN = 1024;
 const END_MARKS = { 'image/jpeg': Buffer.from([0xff, 0xd9]), 'image/png': 'IEND', 'application/pdf': '%%EOF' };
 
+export const placeOfPart = ({ document_id: id, start }) => `document ${id} ${start}`;
+
 const unreadable = message => new Refusal('unreadable_file', message);
 
 async function typeOf(bytes) {
@@ -62,7 +64,8 @@ export async function storeDocument(ctx, application, file) {
     created_at: new Date(),
   });
   for (let start = 0; start < bytes.length; start += PART_BYTES) {
-    const sealed = seal(settings, `document ${document.id} ${start}`, bytes.subarray(start, start + PART_BYTES));
+    const place = placeOfPart({ document_id: document.id, start });
+    const sealed = seal(settings, place, bytes.subarray(start, start + PART_BYTES));
     await db.query('INSERT INTO document_parts VALUES ($1, $2, $3)', [document.id, start, sealed]);
   }
   return document;
@@ -71,8 +74,8 @@ export async function storeDocument(ctx, application, file) {
 export async function documentReply({ db, settings }, { id, size, content_type: type }) {
   const parts = [];
   for (let start = 0; start < size; start += parts.at(-1).length) {
-    const part = await db.one('SELECT sealed FROM document_parts WHERE document_id = $1 AND start = $2', [id, start]);
-    parts.push(unseal(settings, `document ${id} ${start}`, found(part, 'Document').sealed));
+    const part = found(await db.models.DocumentPart.findOne({ where: { document_id: id, start } }), 'Document');
+    parts.push(unseal(settings, placeOfPart(part), part.sealed));
   }
   return new Response(Buffer.concat(parts), {
     headers: { 'Content-Type': type, 'Content-Disposition': `inline; filename="document.${type.split('/')[1]}"` },

@@ -1,16 +1,17 @@
 import { addCaseRoutes } from './caseRoutes.js';
 import { openIndividualAccounts } from './decideCase.js';
+import { placeOfPart } from './documents.js';
 import { createHolders } from './holders.js';
 import { defineOnboardingModels } from './models.js';
 import { addApplicantRoutes } from './routes.js';
 import { documentSchema, summarySchema } from './schemas.js';
-import { formOf } from './storedDetails.js';
+import { formOf, placeOfTfn } from './storedDetails.js';
 
 export const onboardingArea = {
   name: 'onboarding',
   setup(ctx) {
     defineOnboardingModels(ctx.db);
-    const { Application, Document } = ctx.db.models;
+    const { Application, Document, DocumentPart } = ctx.db.models;
     addApplicantRoutes(ctx);
     addCaseRoutes(ctx);
     // Finishes what a crash between verifying a holder and opening their account would leave undone.
@@ -43,6 +44,11 @@ export const onboardingArea = {
           .filter(row => row.submitted_at)
           .map(row => ({ ...summarySchema.parse(row), details: row.details, history: row.history })),
       }),
+
+      sealedColumns: () => [
+        { model: Application, column: 'sealed_tfn', placeOf: placeOfTfn },
+        { model: DocumentPart, column: 'sealed', placeOf: placeOfPart },
+      ],
 
       eraseUser: user => Application.destroy({ where: { user_id: user.id } }),
     };

@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { BLOB, INSTANT, INTEGER, JSONB, TEXT, UUID, uuidKey, withDefault } from '../db/columns.js';
+import { BLOB, INSTANT, INTEGER, JSONB, key, TEXT, UUID, uuidKey, withDefault } from '../db/columns.js';
 
 export function defineOnboardingModels(db) {
   db.define('Application', 'applications', {
@@ -30,4 +30,6 @@ export function defineOnboardingModels(db) {
     size: INTEGER,
     created_at: INSTANT,
   });
+
+  db.define('DocumentPart', 'document_parts', { document_id: key(UUID), start: key(INTEGER), sealed: BLOB });
 }

@@ -2,7 +2,7 @@ import { HOUR_MS } from '#core/calendar/dates';
 import { addDeletionQueueRoute } from './consoleRoutes.js';
 import { definePrivacyModels } from './models.js';
 import { privacyOperations } from './operations.js';
-import { purgeRecords } from './retainedRecords.js';
+import { purgeRecords, sealedRecords } from './retainedRecords.js';
 import { addPrivacyRoutes } from './routes.js';
 
 /** Export and deletion reach every other area through its `exportUser`, `deletionBlockers`, `retainUser` and `eraseUser`. */
@@ -11,7 +11,7 @@ function setup(ctx) {
   addPrivacyRoutes(ctx);
   addDeletionQueueRoute(ctx);
   ctx.jobs.add({ name: 'purge_retained_records', everyMs: HOUR_MS, run: now => purgeRecords(ctx, now) });
-  return {};
+  return { sealedColumns: () => [sealedRecords(ctx)] };
 }
 
 export const privacyArea = { name: 'privacy', operations: privacyOperations, setup };

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { emailSchema } from '#core/auth/schemas';
-import { found, Refusal } from '#core/refusal';
+import { found } from '#core/refusal';
 import { id } from '../http/schemas.js';
 import { completeDeletion } from './completeDeletion.js';
 import { openRecords } from './retainedRecords.js';
@@ -12,7 +12,7 @@ export const privacyOperations = [
     positional: ['user_id'],
     input: z.object({ user_id: id.describe("The customer's id") }),
     async run(ctx, { user_id: userId }, { actor }) {
-      checkSecret(ctx);
+      await ctx.system.checkSecret();
       await completeDeletion(ctx, userId, actor);
       return { subject: userId, message: 'The data has been deleted, and the customer has been told.' };
     },
@@ -29,7 +29,7 @@ export const privacyOperations = [
       reason: z.string().trim().min(1).max(500).describe('The authority or reference for the request, which is logged'),
     }),
     async run(ctx, { email, reason }, { actor }) {
-      checkSecret(ctx);
+      await ctx.system.checkSecret();
       const records = await openRecords(ctx, email);
       found(records[0], 'Retained record');
       for (const { user } of records) {
@@ -39,8 +39,3 @@ export const privacyOperations = [
     },
   },
 ];
-
-/** Commands run without the server's settings, but retained records are sealed with its secret. */
-function checkSecret({ settings }) {
-  if (!settings.BROLGA_SECRET) throw new Refusal('invalid_settings', 'Set BROLGA_SECRET as it is set for the server');
-}

@@ -6,6 +6,13 @@ import { seal, sign, unseal } from '../auth/secrets.js';
 const placeOf = userId => `retained_records ${userId}`;
 const digestOf = (settings, email) => sign(settings, 'retained_records', email);
 
+export const sealedRecords = ({ db }) => ({
+  model: db.models.RetainedRecord,
+  column: 'sealed',
+  placeOf: row => placeOf(row.user_id),
+  digestsOf: (settings, record) => ({ email_digest: digestOf(settings, JSON.parse(record).user.email) }),
+});
+
 /** Seals what the law makes Brolga keep about who a user was, and gives the time at which it is purged. */
 export async function retain(ctx, user, accounts) {
   const now = ctx.clock.now();

@@ -1,8 +1,7 @@
-import { Refusal } from '#core/refusal';
-import { sign } from '../auth/secrets.js';
 import { z } from '../http/schemas.js';
 import { auditOperation } from './audit.js';
 import { backupOperation } from './backup.js';
+import { checkSecret, claimDatabase } from './installation.js';
 import { maintainEmbedded } from './maintainEmbedded.js';
 import { serveMetrics } from './metrics.js';
 
@@ -19,13 +18,6 @@ const aboutSchema = z
     is_on_hold: z.boolean().describe('After a restore: recent activity may be missing, and orders and payments wait'),
   })
   .openapi('About');
-
-const OTHER_KIND = {
-  production:
-    'This database was made by the sandbox, so it holds simulated money and test logins. Point BROLGA_DATA_DIR or DATABASE_URL at another.',
-  sandbox:
-    'This is a production database, and the sandbox will not touch it. Point BROLGA_DATA_DIR or DATABASE_URL at another.',
-};
 
 function setup(ctx) {
   const { db, settings } = ctx;
@@ -45,24 +37,7 @@ function setup(ctx) {
     }),
   );
 
-  return {
-    /** The first server to start on a database decides for good whether its money is real. */
-    async claimDatabase(kind) {
-      const secretCheck = kind === 'production' ? sign(settings, 'installation', kind) : '';
-      await db.query('INSERT INTO installation (kind, secret_check) VALUES ($1, $2) ON CONFLICT DO NOTHING', [
-        kind,
-        secretCheck,
-      ]);
-      const claim = await db.one('SELECT * FROM installation');
-      if (claim.kind !== kind) throw new Refusal('wrong_database', OTHER_KIND[kind]);
-      if (claim.secret_check !== secretCheck) {
-        throw new Refusal(
-          'invalid_settings',
-          "BROLGA_SECRET is not the one that this database's documents are encrypted with.",
-        );
-      }
-    },
-  };
+  return { claimDatabase: kind => claimDatabase(ctx, kind), checkSecret: () => checkSecret(ctx) };
 }
 
 export const systemArea = {
