@@ -35,8 +35,10 @@ function build(platform, folder) {
     'bundle',
     ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, `${value}`]),
   ]);
-  if (!hasHermes)
+  if (!hasHermes) {
+    process.exitCode = 1;
     return `${sizeOf(bundle)} of script, NOT compiled: Hermes has no compiler for Linux on ${process.arch}`;
+  }
 
   run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
   return `${sizeOf(bundle)} of script, compiled to ${sizeOf(bytecode)} of bytecode`;

@@ -1,6 +1,8 @@
+import assert from 'node:assert/strict';
 import { killUnderLoad } from './killUnderLoad.js';
 
 const kills = Number(process.argv[2] ?? 100);
+assert(Number.isInteger(kills) && kills > 0, 'Give the number of kills: 1 or more');
 const { acknowledged, audit } = await killUnderLoad(kills, (kill, orders) =>
   console.log(`Kill ${kill} of ${kills}: ${orders} orders acknowledged`),
 );
