@@ -24,6 +24,7 @@ export { FieldError, FieldFrame } from './fields/FieldFrame';
 export { fieldProps, validateWith } from './fields/forms';
 export { SearchButton, SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';
+export { asTyped, readNumber } from './fields/numbers';
 export { StepperField } from './fields/StepperField';
 export { NumberField, PasswordField, TextField } from './fields/TextField';
 export { useSettled } from './fields/useSettled';

@@ -1,4 +1,3 @@
-import { readTypedNumber } from '@brolga/core/typedNumber';
 import { useFormik } from 'formik';
 import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +10,7 @@ import {
   fieldProps,
   NumberField,
   RadioGroup,
+  readNumber,
   SelectField,
   showToast,
   Text,
@@ -29,7 +29,8 @@ const CONTROLS = {
   checkbox: Checkbox,
 };
 
-const read = (type, value) => (type === 'number' ? readTypedNumber(value).value : (value.trim?.() ?? value));
+const read = ({ name, type, unit }, values) =>
+  type === 'number' ? readNumber(values[name], unit?.(values)) : { value: values[name].trim?.() ?? values[name] };
 
 const DECLINED = Symbol('declined');
 
@@ -37,7 +38,7 @@ const OpenActionContext = createContext(null);
 
 /**
  * Asks for `fields`, then calls `run(values)` without the ones left empty, and shows the `message` that it gives.
- * A field is `{ name, label, type, value, optional, when(values) }` and any props of its control.
+ * A field is `{ name, label, type, value, optional, when(values), unit(values) }` and any props of its control.
  * For what cannot be undone, `readBack(values)` says what will happen, perhaps after asking the server, and the reviewer confirms it.
  */
 export function ActionDialog({
@@ -59,7 +60,7 @@ export function ActionDialog({
   const isBlank = value => String(value).trim() === '';
   const filled = values =>
     Object.fromEntries(
-      shownFor(values).flatMap(({ name, type }) => (isBlank(values[name]) ? [] : [[name, read(type, values[name])]])),
+      shownFor(values).flatMap(field => (isBlank(values[field.name]) ? [] : [[field.name, read(field, values).value]])),
     );
 
   const action = useSingleMutation({
@@ -79,8 +80,8 @@ export function ActionDialog({
       fields.map(({ name, type, value }) => [name, value ?? (type === 'checkbox' ? false : '')]),
     ),
     validate(values) {
-      const problemOf = ({ name, type, optional }) =>
-        isBlank(values[name]) ? !optional && t('required') : type === 'number' && readTypedNumber(values[name]).problem;
+      const problemOf = field =>
+        isBlank(values[field.name]) ? !field.optional && t('required') : read(field, values).problem;
       const faulty = shownFor(values).filter(problemOf);
       return {
         ...Object.fromEntries(faulty.map(field => [field.name, problemOf(field)])),
@@ -112,7 +113,7 @@ export function ActionDialog({
       }
     >
       {Boolean(message) && <Text tone="muted">{message}</Text>}
-      {shown.map(({ name, type = 'text', value, optional, when, ...control }) => {
+      {shown.map(({ name, type = 'text', value, optional, when, unit, ...control }) => {
         const Control = CONTROLS[type];
         const refusal = name === faultyField && { error: action.error.message.replace(`${name}:`, control.label) };
         return <Control key={name} {...control} {...fieldProps(form, name)} {...refusal} />;

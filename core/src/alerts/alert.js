@@ -14,14 +14,18 @@ function problemWithLevel({ value, problem }) {
   return dec(value).round(PRICE_PLACES).eq(value) ? undefined : `Use at most ${PRICE_PLACES} decimal places`;
 }
 
-const levelSchema = z.union([z.string(), z.number()], 'Enter a price').transform((given, context) => {
-  const typed = readTypedNumber(typeof given === 'number' ? dec(given).toFixed() : given);
-  const problem = problemWithLevel(typed);
-  if (problem) context.addIssue(problem);
-  return typed.value;
-});
+const levelSchema = read =>
+  z.union([z.string(), z.number()], 'Enter a price').transform((given, context) => {
+    const typed = read(typeof given === 'number' ? dec(given).toFixed() : given);
+    const problem = problemWithLevel(typed);
+    if (problem) context.addIssue(problem);
+    return typed.value;
+  });
 
-export const conditionSchema = z.object({ direction: z.enum(DIRECTIONS), level: levelSchema });
+/** An alert's condition, with its level read from text by `read`. */
+export const conditionReadBy = read => z.object({ direction: z.enum(DIRECTIONS), level: levelSchema(read) });
+
+export const conditionSchema = conditionReadBy(text => readTypedNumber(text, { unit: '$' }));
 
 /** An alert fires when the last price reaches its level or passes it. */
 export const isMetBy = ({ direction, level }, price) =>

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { emailSchema } from '../auth/schemas.js';
 import { dec } from '../money.js';
+import { readTypedNumber } from '../typedNumber.js';
 import { address, dateOfBirth, folded, line } from './fields.js';
 import { structureOf } from './kinds.js';
 
@@ -15,7 +16,8 @@ function stakeFields({ hasMembers, hasOwners }, isOfficer) {
     : `Enter ${LEAST_OWNED_PCT} to 100. Smaller owners need not be listed.`;
   const share = z
     .string()
-    .overwrite(text => text.replace(/%\s*$/, '').trim())
+    // A share never reaches a thousand, so a comma in it is a decimal mark on any keypad.
+    .overwrite(text => readTypedNumber(text, { unit: '%', decimalMark: ',' }).value ?? text.trim())
     .refine(text => isOwnersShare(text) || (isOfficer && !text), { error: message, abort: true });
   return { ...(hasMembers && { is_member: z.boolean() }), ...(hasOwners && { owned_pct: share }) };
 }

@@ -3,6 +3,7 @@ jest.mock('react-native-biometrics', () => require('./phone').Biometrics);
 jest.mock('react-native-keychain', () => require('./phone').keychain);
 jest.mock('react-native-background-fetch', () => require('./phone').backgroundFetch);
 jest.mock('@react-native-community/netinfo', () => require('./phone').netInfo);
+jest.mock('react-native-localize', () => require('react-native-localize/mock/jest'));
 jest.mock('react-native-simple-toast', () => ({ show: text => require('./phone').phone.toasts.push(text) }));
 jest.mock('@notifee/react-native', () => ({
   ...require('@notifee/react-native/jest-mock'),

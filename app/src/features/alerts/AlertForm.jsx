@@ -1,6 +1,7 @@
-import { conditionSchema, DIRECTIONS, isMetBy, levelAway, percentAway } from '@brolga/core/alerts/alert';
+import { conditionReadBy, DIRECTIONS, isMetBy, levelAway, percentAway } from '@brolga/core/alerts/alert';
 import { formatDecimal, formatPercent, formatSigned } from '@brolga/core/format';
 import { useFormik } from 'formik';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline, useQuote } from '../../hooks';
 import {
@@ -9,6 +10,7 @@ import {
   Chip,
   fieldProps,
   NumberField,
+  readNumber,
   Row,
   Segmented,
   showToast,
@@ -27,6 +29,7 @@ export function AlertForm({ instrument: { symbol, currency }, onCreated }) {
   const last = useQuote(symbol, quote => quote.last);
   const isOffline = useIsOffline();
   const create = useCreateAlert();
+  const conditionSchema = useMemo(() => conditionReadBy(text => readNumber(text, currency)), [currency]);
 
   const form = useFormik({
     initialValues: { direction: 'above', level: '' },

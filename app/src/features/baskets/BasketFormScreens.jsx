@@ -7,7 +7,7 @@ import { WithRealAccount } from '../cash/gates';
 import { remember, showSaved } from '../cash/queries';
 import { SubmitFooter } from '../cash/SubmitFooter';
 import { useMoneyForm } from '../cash/useMoneyForm';
-import { legPaths, LegsEditor, legsProblem } from '../plans/LegsEditor';
+import { legNumbers, LegsEditor, legsProblem } from '../plans/LegsEditor';
 import { WithSource } from '../plans/WithSource';
 import { createBasket, editBasket } from './queries';
 
@@ -34,7 +34,7 @@ function BasketForm({ title, account, saved }) {
   const form = useMoneyForm({
     initialValues: { name: saved?.name ?? '', legs: saved?.legs ?? [] },
     schema: basketTermsSchema,
-    numbers: values => legPaths(values.legs, 'weight'),
+    numbers: values => legNumbers(values.legs, 'weight'),
     async send(terms, id) {
       const basket = await (saved ? editBasket(saved, terms) : createBasket(account.id, terms, id));
       if (!basket) return;

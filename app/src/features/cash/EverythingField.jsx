@@ -4,7 +4,7 @@ import { Refusal } from '@brolga/core/refusal';
 import { payableYield } from '@brolga/core/transfers/cash';
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
-import { TextLink } from '../../shared';
+import { asTyped, TextLink } from '../../shared';
 import { useIsMasked, useMask } from '../accounts/masking';
 import { AmountField } from './AmountField';
 
@@ -46,7 +46,7 @@ export function EverythingField({ form, usable, balance, hint }) {
   const earned = payableYield(balance);
   const figure = useIsMasked()
     ? { value: '', placeholder: t('everything') }
-    : { value: formatAmount(earned.plus(usable)) };
+    : { value: asTyped(formatAmount(earned.plus(usable))) };
   const set = changes => form.setValues({ ...form.values, ...changes });
   return (
     <AmountField

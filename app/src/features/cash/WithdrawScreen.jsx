@@ -80,6 +80,7 @@ function WithdrawForm({ account, destinations, withdrawable }) {
   const form = useMoneyForm({
     initialValues: { bank_account_id: destinations[0].id, amount: '', everything: false },
     schema: withdrawalSchema,
+    numbers: values => ({ amount: routeOf(values).currency }),
     prepare: amountOrEverything,
     check: request => checkCovered(request, routeOf(request).settled, routeOf(request).balance, mask),
     send(request, id) {

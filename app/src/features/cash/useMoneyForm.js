@@ -1,9 +1,8 @@
 import { Refusal } from '@brolga/core/refusal';
-import { readTypedNumber } from '@brolga/core/typedNumber';
 import { getIn, setIn, useFormik } from 'formik';
 import { useRef } from 'react';
 import { v4 as randomId } from 'uuid';
-import { validateWith } from '../../shared';
+import { readNumber, validateWith } from '../../shared';
 
 /** The refusal that one of core's checks throws, or null. */
 export function refusalFrom(check) {
@@ -19,7 +18,7 @@ export function refusalFrom(check) {
 /**
  * A formik form that is checked by the server's own rules.
  *
- *   numbers(values)  the paths of the fields that hold typed numbers
+ *   numbers(values)  the unit of each field that holds a typed number, by its path
  *   prepare(values)  turns the values, with those numbers read, into the input of `schema`
  *   check(request)   may throw a Refusal, which shows beside the field that it names
  *   send(request, id)  `id` is new each time, for `sendMoneyRequest`; a failure's message becomes `status`
@@ -29,7 +28,7 @@ export function refusalFrom(check) {
 export function useMoneyForm({
   initialValues,
   schema,
-  numbers = () => ['amount'],
+  numbers = values => ({ amount: values.currency }),
   prepare = values => values,
   check,
   send,
@@ -38,7 +37,10 @@ export function useMoneyForm({
   const isUnderWay = useRef(false);
 
   function read(values) {
-    const typed = numbers(values).map(path => ({ path, ...readTypedNumber(getIn(values, path)) }));
+    const typed = Object.entries(numbers(values)).map(([path, unit]) => ({
+      path,
+      ...readNumber(getIn(values, path), unit),
+    }));
     const input = prepare(typed.reduce((all, { path, value }) => setIn(all, path, value ?? undefined), values));
     const problems = typed.filter(({ problem }) => problem);
     const errors = problems.reduce((all, { path, problem }) => setIn(all, path, problem), validateWith(schema)(input));

@@ -37,7 +37,7 @@ function DeclarationForm({ account, crypto }) {
   const forEach = value => Object.fromEntries(declared.map(name => [name, value]));
   const form = useRequestForm({
     initialValues: { ...forEach(false), limit: crypto.strategy_limit_pct ?? '' },
-    rules: { ...forEach(z.literal(true, t('declaration.needed'))), limit: optionalNumber(limitSchema) },
+    rules: { ...forEach(z.literal(true, t('declaration.needed'))), limit: optionalNumber(limitSchema, '%') },
     async send({ limit }) {
       await changeAccount(account, 'post', '/crypto/enable', { declared, strategy_limit_pct: limit });
       showToast(t(crypto.enabled ? 'declaration.renewed' : 'declaration.turnedOn', { name: account.name }));

@@ -1,7 +1,6 @@
 import { dec, sum } from '@brolga/core/money';
 import { evenPercentages } from '@brolga/core/plans/split';
 import { MAX_LEGS } from '@brolga/core/plans/terms';
-import { readTypedNumber } from '@brolga/core/typedNumber';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,6 +13,7 @@ import {
   IconButton,
   InstrumentAvatar,
   NumberField,
+  readNumber,
   Row,
   Section,
   Stack,
@@ -27,9 +27,10 @@ import { formatShare } from './labels';
 
 // `field` names a leg's percentage: "pct" in a plan and "weight" in a basket.
 
-const sharesOf = (legs, field) => legs.map(leg => dec(readTypedNumber(leg[field]).value ?? 0));
+const sharesOf = (legs, field) => legs.map(leg => dec(readNumber(leg[field], '%').value ?? 0));
 
-export const legPaths = (legs, field) => legs.map((leg, index) => `legs.${index}.${field}`);
+export const legNumbers = (legs, field) =>
+  Object.fromEntries(legs.map((leg, index) => [`legs.${index}.${field}`, '%']));
 
 /** Why the legs cannot be saved yet, or null. */
 export function legsProblem(t, legs, field) {

@@ -26,7 +26,7 @@ import { useMoneyForm } from '../cash/useMoneyForm';
 import { useAcknowledgement } from '../ticket/useAcknowledgement';
 import { FundingGuide } from './FundingGuide';
 import { planName } from './labels';
-import { legPaths, legsProblem } from './LegsEditor';
+import { legNumbers, legsProblem } from './LegsEditor';
 import { PlanFields } from './PlanFields';
 import { createPlan, editPlan, usePreview } from './queries';
 import { MixFacts, RunPreview, Warnings } from './RunPreview';
@@ -119,7 +119,7 @@ export function PlanForm({ account, rules, saved, legs = [] }) {
   const form = useMoneyForm({
     initialValues: initialValuesOf(saved, legs, rules),
     schema: planTermsSchema,
-    numbers: values => ['amount', ...legPaths(values.legs, 'pct')],
+    numbers: values => ({ amount: values.currency, ...legNumbers(values.legs, 'pct') }),
     prepare: values => ({ ...values, end_date: values.end_date || null }),
     check(terms) {
       if (!saved) return startPlan(terms, rules.now, rules.calendar);

@@ -4,13 +4,14 @@ import { dec, max } from '@brolga/core/money';
 import { quotedPrice, stepPrice, tickAt, tickDown, tickUp } from '@brolga/core/orders/prices';
 import { tradeOf } from '@brolga/core/orders/pricing';
 import { useTranslation } from 'react-i18next';
-import { PercentTrack, Row, SelectField, Stack, StepperField } from '../../shared';
+import { asTyped, PercentTrack, Row, SelectField, Stack, StepperField } from '../../shared';
 import { space, useHasLargeText } from '../../theme';
 import { sizeFor } from './readTicket';
 import { SideToggle } from './SideToggle';
 
 const AMOUNT_STEP = 10;
 
+const typedPrice = price => asTyped(formatPrice(price));
 const powerOfTen = exponent => dec(`1e${exponent}`);
 
 // A coin's tick is far too fine to step by, so its buttons move the fifth significant digit.
@@ -21,7 +22,7 @@ function suggestedLimit({ instrument, quote, rates }, side) {
   if (!quote) return '';
   const price = quotedPrice(tradeOf({ side }, instrument, rates), quote);
   const readable = instrument.class === 'crypto' ? price.prec(7) : price;
-  return formatPrice((side === 'buy' ? tickUp : tickDown)(instrument, readable));
+  return typedPrice((side === 'buy' ? tickUp : tickDown)(instrument, readable));
 }
 
 function sizeFieldOf({ instrument, quote }, sizeBy) {
@@ -71,7 +72,7 @@ export function TicketFields({ ticket, errors, onSubmit }) {
     const from = request.limit_price ?? facts.quote?.last ?? 0;
     const step = coinStep(instrument, from);
     change({
-      limit: formatPrice(isCoin ? max(step.times(direction).plus(from), step) : stepPrice(instrument, from, direction)),
+      limit: typedPrice(isCoin ? max(step.times(direction).plus(from), step) : stepPrice(instrument, from, direction)),
     });
   }
 
@@ -105,6 +106,7 @@ export function TicketFields({ ticket, errors, onSubmit }) {
       {type === 'limit' && (
         <StepperField
           label={t('limit', { currency: instrument.currency })}
+          unit={instrument.currency}
           value={values.limit}
           error={errors.limit}
           onChange={limit => change({ limit })}
@@ -115,6 +117,7 @@ export function TicketFields({ ticket, errors, onSubmit }) {
       <StepperField
         {...sizeField}
         label={t(`size.${sizeName}`, { currency: instrument.currency, ticker: tickerOf(instrument.symbol) })}
+        unit={ticket.sizeUnit}
         value={values.size}
         error={errors.size}
         onChange={size => change({ size })}

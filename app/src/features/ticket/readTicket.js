@@ -1,7 +1,7 @@
 import { CASH_PLACES, convert, CURRENCIES, dec, roundDown } from '@brolga/core/money';
 import { qtyPlaces } from '@brolga/core/orders/prices';
 import { sizeForPercent } from '@brolga/core/orders/review';
-import { readTypedNumber } from '@brolga/core/typedNumber';
+import { readNumber } from '../../shared';
 
 const FUNDED_FROM = 100;
 // The price or the exchange rate can move between "Max" and the approval, and the order must still be covered then.
@@ -31,14 +31,16 @@ export function readTicket(values, { instrument, available, fxRate }, t) {
   const sizeBy = takesAmount(instrument, values) ? values.sizeBy : 'qty';
   const canConvert = side === 'buy' && tif === 'day';
 
-  let size = readTypedNumber(values.size);
+  const sizeUnit = sizeBy === 'notional' ? instrument.currency : undefined;
+  let size = readNumber(values.size, sizeUnit);
   if (sizeBy === 'notional' && size.value && !roundDown(size.value, CASH_PLACES).eq(size.value)) {
     size = { value: null, problem: t('wholeCents') };
   }
-  const limit = readTypedNumber(type === 'limit' ? values.limit : '');
+  const limit = readNumber(type === 'limit' ? values.limit : '', instrument.currency);
 
   return {
     sizeBy,
+    sizeUnit,
     canConvert,
     problems: { size: size.problem, limit: limit.problem },
     request: {

@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useFeedStatus, useQuote } from '../../hooks';
+import { asTyped } from '../../shared';
 import { useFxRate } from '../accounts/useValuation';
 import { readTicket, takesAmount } from './readTicket';
 import { ticketKept } from './slice';
@@ -24,7 +25,7 @@ const valuesOf = order => ({
   tif: order.tif,
   sizeBy: 'qty',
   size: unfilled(order).toFixed(),
-  limit: formatPrice(order.limit_price),
+  limit: asTyped(formatPrice(order.limit_price)),
   payCurrency: order.pay_currency,
 });
 

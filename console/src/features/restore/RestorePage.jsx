@@ -41,7 +41,7 @@ function HoldActions({ checks }) {
     message: t('record.message'),
     fields: [
       { name: 'account' },
-      { name: 'amount', type: 'number' },
+      { name: 'amount', type: 'number', unit: ({ currency }) => currency || '$' },
       { name: 'currency', type: 'radio', options: currencies },
       { name: 'reference', hint: t('record.referenceHint') },
     ].map(field => ({ ...field, label: t(`record.${field.name}`) })),

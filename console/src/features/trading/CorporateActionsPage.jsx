@@ -1,5 +1,6 @@
 import { formatDate } from '@brolga/core/calendar/dates';
 import { formatMoney, formatQty } from '@brolga/core/format';
+import { currencyOfMarket, marketOf } from '@brolga/core/instruments/symbols';
 import { useTranslation } from 'react-i18next';
 import { Badge, formatFullMoment } from '../../kit';
 import { ActionButton, api, ListPage, runOperation, titled } from '../../parts';
@@ -10,16 +11,20 @@ const PAYMENTS = ['dividend', 'distribution', 'delisting'];
 const STATUSES = Object.entries({ reversed: 'loss', applied: 'gain', due: 'gold' });
 const SHOWN_TERMS = ['ratio', 'new_symbol', 'amount', 'price', 'franked_pct', 'withholding_pct'];
 
+const currencyOf = ({ symbol }) => currencyOfMarket(marketOf(symbol.trim().toUpperCase()));
+
 /** What each operation asks for, after the symbol. */
 function formsOf(t) {
   const optional = (name, type, hint = name) => ({ name, type, optional: true, hint: t(`hints.${hint}`) });
+  const percentage = name => ({ ...optional(name, 'number'), unit: () => '%' });
+  const price = hint => ({ ...optional('price', 'number', hint), unit: currencyOf });
   const date = optional('date', 'date');
   return {
     dividend: [
-      { name: 'amount', type: 'number', hint: t('hints.amount') },
+      { name: 'amount', type: 'number', unit: currencyOf, hint: t('hints.amount') },
       { name: 'ex_date', type: 'date' },
       optional('pay_date', 'date'),
-      optional('franked_pct', 'number'),
+      percentage('franked_pct'),
       {
         name: 'company_tax_pct',
         type: 'select',
@@ -27,7 +32,7 @@ function formsOf(t) {
         options: plainOptions(['30', '25']),
         when: values => Boolean(values.franked_pct),
       },
-      optional('withholding_pct', 'number'),
+      percentage('withholding_pct'),
       { name: 'special', type: 'checkbox' },
       { name: 'confirm', type: 'checkbox' },
     ],
@@ -35,10 +40,10 @@ function formsOf(t) {
       { name: 'to', type: 'number', whole: true },
       { name: 'from', type: 'number', whole: true, value: '1' },
       date,
-      optional('price', 'number', 'fractions'),
+      price('fractions'),
     ],
     'change-symbol': [{ name: 'new_symbol' }, date],
-    delist: [date, optional('price', 'number', 'payout')],
+    delist: [date, price('payout')],
   };
 }
 

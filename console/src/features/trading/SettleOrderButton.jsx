@@ -15,7 +15,13 @@ export function SettleOrderButton({ orderId, reported }) {
     { name: 'exec_id', value: reported?.exec_id, when: forKinds('fill', 'bust', 'correction') },
     { name: 'ref_exec_id', value: reported?.ref_exec_id, when: forKinds('bust', 'correction') },
     { name: 'qty', type: 'number', when: forKinds('fill', 'correction') },
-    { name: 'price', type: 'number', hint: t('hints.venuePrice'), when: forKinds('fill', 'correction') },
+    {
+      name: 'price',
+      type: 'number',
+      unit: () => '$',
+      hint: t('hints.venuePrice'),
+      when: forKinds('fill', 'correction'),
+    },
     { name: 'at', hint: t('hints.at'), when: forKinds('fill') },
     { name: 'confirm', type: 'checkbox', label: t('settle.confirmPrice'), when: forKinds('fill', 'correction') },
   ]);
