@@ -25,6 +25,14 @@ export const roundUp = (value, places) => dec(value).round(places, Decimal.round
 export const toCents = value => roundTo(value, CASH_PLACES);
 export const percentOf = (value, pct) => dec(value).times(pct).times('0.01');
 
+/** The multiple of `step` at or under a positive `value`. */
+export const stepDown = (value, step) => dec(value).minus(dec(value).mod(step));
+
+export function stepUp(value, step) {
+  const below = stepDown(value, step);
+  return below.eq(value) ? below : below.plus(step);
+}
+
 /** Converts at `rate`, the USD that one AUD buys. The result is not rounded. */
 export function convert(amount, from, to, rate) {
   if (from === to) return dec(amount);

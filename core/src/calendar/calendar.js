@@ -11,7 +11,8 @@ const WHOLE_DAY = { opens: '00:00', closes: '24:00', closesEarly: '24:00' };
 // The overnight session, from 20:00 in New York, belongs to the next trading day.
 const OVERNIGHT_MS = { US: 4 * HOUR_MS, ASX: 0, CRYPTO: 0 };
 
-export const tradesAroundTheClock = instrument => instrument.market === 'US' && instrument.class === 'etf';
+export const tradesAroundTheClock = instrument =>
+  instrument.market === 'US' && instrument.class === 'etf' && instrument.overnight !== false;
 
 const sessions = new Map();
 

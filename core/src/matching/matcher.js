@@ -1,5 +1,6 @@
-import { dec, min, roundDown } from '../money.js';
-import { isPast, qtyPlaces } from '../orders/prices.js';
+import { dec, min } from '../money.js';
+import { isPast } from '../orders/prices.js';
+import { sizeDown } from '../orders/sizes.js';
 
 /**
  * What a resting limit order trades against a quote: `{ qty, price, is_final }`, or null for nothing.
@@ -11,9 +12,8 @@ export function matchOrder(order, quote, size) {
   const price = dec(side === 'buy' ? quote.ask : quote.bid);
   if (price.lte(0) || isPast(price, side, limit_price)) return null;
 
-  const places = qtyPlaces(instrument);
-  const wanted = amount ? roundDown(dec(amount).minus(filled_value).div(price), places) : dec(qty).minus(filled_qty);
-  const traded = size === undefined ? wanted : min(wanted, roundDown(size, places));
+  const wanted = amount ? sizeDown(instrument, dec(amount).minus(filled_value).div(price)) : dec(qty).minus(filled_qty);
+  const traded = size === undefined ? wanted : min(wanted, sizeDown(instrument, size));
   if (traded.eq(0) && wanted.gt(0)) return null;
   return { qty: traded.toFixed(), price: price.toFixed(), is_final: traded.eq(wanted) };
 }

@@ -1,6 +1,7 @@
 import { convert, dec, max, min, roundDown, sum, sumOf, toCents, ZERO } from '../money.js';
 import { chargesFor, payTotalOf, valueAt } from './charges.js';
 import { qtyPlaces } from './prices.js';
+import { venueQty } from './sizes.js';
 
 /** `covered` is what the house paid to keep a buy within its maximum. It and `pay_total` are in the pay currency. */
 export const FILL_FIGURES = ['cost', 'spread', 'brokerage', 'fees', 'fx_fee', 'total', 'pay_total', 'covered'];
@@ -11,15 +12,19 @@ export const totalsOf = fills => Object.fromEntries(FILL_FIGURES.map(figure => [
 export const venueQtyOf = fill => dec(fill.qty).plus(fill.residue);
 
 /**
- * Divides `venueQty` into the customer's `qty` and the house's `residue`: decimals that could never be sold, and
+ * Divides what the venue `traded` into the customer's `qty` and the house's `residue`: decimals that could never be sold, and
  * whatever the venue bought beyond an order's `amount`. Residues that add up to a tradable unit go back to the customer.
+ * Once the venue has sold its part of the units `forSale`, the house buys their dust at the same price.
  */
-export function divideFill({ instrument, amount }, earlier, venueQty, venuePrice) {
+export function divideFill({ instrument, amount, forSale }, earlier, traded, venuePrice) {
   const spent = sum(earlier.map(fill => dec(fill.qty).times(fill.venue_price)));
-  const offered = sumOf(earlier, 'residue').plus(venueQty);
+  const isSoldOut = forSale && sum(earlier.map(venueQtyOf)).plus(traded).eq(venueQty(instrument, forSale));
+  const offered = isSoldOut
+    ? dec(forSale).minus(sumOf(earlier, 'qty'))
+    : max(sumOf(earlier, 'residue').plus(traded), 0);
   const wanted = amount ? min(offered, max(dec(amount).minus(spent), 0).div(venuePrice)) : offered;
   const qty = roundDown(wanted, qtyPlaces(instrument));
-  return { qty: qty.toFixed(), residue: dec(venueQty).minus(qty).toFixed() };
+  return { qty: qty.toFixed(), residue: dec(traded).minus(qty).toFixed() };
 }
 
 /**

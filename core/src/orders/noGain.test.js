@@ -6,10 +6,16 @@ import { valueAt } from './charges.js';
 import { chargeFill, divideFill, totalsOf } from './fills.js';
 import { customerPrice, qtyPlaces } from './prices.js';
 import { priceOrder, tradeOf } from './pricing.js';
+import { qtyStep, sizeDown, takesFractions, venueQty } from './sizes.js';
 
 const US_FUND = { market: 'US', class: 'etf', currency: 'USD', multiplier: 1 };
 const ASX_FUND = { market: 'ASX', class: 'etf', currency: 'AUD', multiplier: 1 };
 const COIN = { ...US_FUND, market: 'CRYPTO', class: 'crypto' };
+const STEPPED_COINS = [
+  { ...COIN, price_step: '0.001', qty_step: '0.0001' },
+  { ...COIN, price_step: '0.05', qty_step: '0.25' },
+];
+const WHOLE_FUND = { ...US_FUND, fractional: false };
 const US_SHARE = { ...US_FUND, class: 'share' };
 const OPTION = { ...US_FUND, class: 'option', multiplier: 100 };
 // With every fee at zero, nothing hides a gain from rounding.
@@ -25,11 +31,11 @@ function execute({ instrument, price, fxRate, rates }, { parts = 1, overspend = 
     venue_amount: amount,
     estimate,
   } = priceOrder({ type: 'market', ...request }, trade, { quote, fxRate, cash: 0 });
-  const traded = amount ? roundDown(amount.plus(overspend).div(price), 9) : qty;
+  const traded = amount ? roundDown(amount.plus(overspend).div(price), 9) : venueQty(instrument, qty);
   const each = roundDown(traded.div(parts), qtyPlaces(instrument) > 0 ? 9 : 0);
   const fills = [];
   for (const size of [...Array(parts - 1).fill(each), traded.minus(each.times(parts - 1))]) {
-    const units = divideFill({ instrument, amount }, fills, size, price);
+    const units = divideFill({ instrument, amount, forSale: request.side === 'sell' && qty }, fills, size, price);
     const fill = { ...units, venue_price: price, price: customerPrice(trade, price), fx_rate: fxRate };
     fills.push({ ...fill, ...chargeFill(trade, fills, fill, estimate.max_total) });
   }
@@ -76,7 +82,7 @@ it('at unchanged prices, no order raises wealth or needs the house to cover it',
   const scaled = (most, places) =>
     fc.tuple(fc.integer({ min: 1, max: most }), places).map(([digits, shift]) => dec(`${digits}e-${shift}`));
   const markets = fc.record({
-    instrument: fc.constantFrom(US_FUND, US_SHARE, ASX_FUND, COIN, OPTION),
+    instrument: fc.constantFrom(US_FUND, US_SHARE, ASX_FUND, COIN, OPTION, WHOLE_FUND, ...STEPPED_COINS),
     price: scaled(99_999, fc.constantFrom(1, 2, 3)),
     fxRate: fc.integer({ min: 4000, max: 11_000 }).map(points => dec(points).div(10_000)),
     rates: fc.constantFrom(DEFAULT_RATES, FREE),
@@ -93,12 +99,12 @@ it('at unchanged prices, no order raises wealth or needs the house to cover it',
   fc.assert(
     fc.property(markets, orders, (market, { size, isByAmount, currency, ...order }) => {
       const { instrument, price, fxRate } = market;
-      const places = qtyPlaces(instrument);
+      const units = order.side === 'buy' ? sizeDown(instrument, size) : roundDown(size, qtyPlaces(instrument));
       const payCurrency = order.side === 'buy' ? currency : instrument.currency;
       const sized =
-        isByAmount && places > 0
+        isByAmount && takesFractions(instrument)
           ? { notional: roundDown(size, 2).plus(3) }
-          : { qty: roundDown(size, places).plus(`1e-${places}`) };
+          : { qty: units.plus(qtyStep(instrument)) };
       const done = execute(market, { ...order, ...sized, pay_currency: payCurrency });
 
       const worth = convert(valueAt(instrument, done.qty, price), instrument.currency, payCurrency, fxRate);
@@ -107,6 +113,6 @@ it('at unchanged prices, no order raises wealth or needs the house to cover it',
       expect(done.covered.toNumber()).toBe(0);
       expect(done.fills.filter(fill => fill.total.lt(0))).toEqual([]);
     }),
-    { seed: 2027, numRuns: 1500 },
+    { seed: 2027, numRuns: 2400 },
   );
 });

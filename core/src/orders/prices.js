@@ -1,11 +1,11 @@
-import { dec, max, min, percentOf, PRICE_PLACES, QTY_PLACES, roundDown, roundUp } from '../money.js';
+import { dec, max, min, percentOf, PRICE_PLACES, QTY_PLACES, roundDown, roundUp, stepDown, stepUp } from '../money.js';
 
 const COIN_TICK = '0.0000000001';
 const ALWAYS_PENNY_OPTIONS = ['SPY', 'QQQ', 'IWM'];
 
 export function tickAt(instrument, price) {
   const at = dec(price);
-  if (instrument.market === 'CRYPTO') return COIN_TICK;
+  if (instrument.market === 'CRYPTO') return instrument.price_step ?? COIN_TICK;
   if (instrument.market === 'ASX') return at.lte('0.1') ? '0.001' : at.lte(2) ? '0.005' : '0.01';
   // Which other option classes trade in pennies changes monthly, so the finer tick is allowed and the venue decides.
   if (instrument.class === 'option')
@@ -13,12 +13,8 @@ export function tickAt(instrument, price) {
   return at.lt(1) ? '0.0001' : '0.01';
 }
 
-export const tickDown = (instrument, price) => dec(price).minus(dec(price).mod(tickAt(instrument, price)));
-
-export function tickUp(instrument, price) {
-  const below = tickDown(instrument, price);
-  return below.eq(price) ? below : below.plus(tickAt(instrument, price));
-}
+export const tickDown = (instrument, price) => stepDown(price, tickAt(instrument, price));
+export const tickUp = (instrument, price) => stepUp(price, tickAt(instrument, price));
 
 /** The next valid price above (`direction` 1) or below (-1), never under the smallest. */
 export function stepPrice(instrument, price, direction) {
@@ -26,7 +22,7 @@ export function stepPrice(instrument, price, direction) {
   return max((direction > 0 ? tickUp : tickDown)(instrument, nudged), tickAt(instrument, 0));
 }
 
-/** How many decimals a quantity may have. */
+/** How many decimals a quantity may have in its market. An instrument's orders may take a coarser `qtyStep`. */
 export function qtyPlaces(instrument, tif = 'day') {
   if (instrument.market === 'CRYPTO') return QTY_PLACES;
   return instrument.market === 'US' && instrument.class !== 'option' && tif === 'day' ? 6 : 0;
@@ -45,7 +41,7 @@ export function customerPrice({ instrument, side, rates }, price) {
 }
 
 /** The worst price at the venue whose `customerPrice` is still within `limit`. */
-export function venueLimit({ instrument, side, rates }, limit) {
+export function venuePrice({ instrument, side, rates }, limit) {
   if (instrument.market !== 'CRYPTO') return dec(limit);
   const factor = through(1, side, rates.crypto_spread_pct);
   return side === 'buy'
@@ -53,10 +49,16 @@ export function venueLimit({ instrument, side, rates }, limit) {
     : roundDown(dec(limit).minus(COIN_TICK).div(factor), PRICE_PLACES).plus(COIN_TICK);
 }
 
+/** The limit that the venue is sent: the nearest of its steps that keeps within the customer's, spread included. */
+export function venueLimit(trade, limit) {
+  if (trade.instrument.market !== 'CRYPTO') return dec(limit);
+  return (trade.side === 'buy' ? tickDown : tickUp)(trade.instrument, venuePrice(trade, limit));
+}
+
 /** What the venue may spend of a buy's `cost`, once the spread is set aside. */
 export function venueAmount({ instrument, rates }, cost) {
   if (instrument.market !== 'CRYPTO') return dec(cost);
-  return roundDown(dec(cost).div(through(1, 'buy', rates.crypto_spread_pct)), PRICE_PLACES);
+  return stepDown(dec(cost).div(through(1, 'buy', rates.crypto_spread_pct)), min(tickAt(instrument, 0), '0.01'));
 }
 
 /** The price at which the customer could trade now. */

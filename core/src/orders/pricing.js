@@ -1,14 +1,7 @@
 import { CASH_PLACES, convert, dec, max, min, roundDown, roundUp, toCents } from '../money.js';
 import { chargesFor, costWithin, isConverted, payTotalOf, valueAt } from './charges.js';
-import {
-  protectionPrice,
-  protectionWithin,
-  qtyPlaces,
-  quotedPrice,
-  through,
-  venueAmount,
-  venueLimit,
-} from './prices.js';
+import { protectionPrice, protectionWithin, quotedPrice, through, venueAmount, venuePrice } from './prices.js';
+import { sizeDown } from './sizes.js';
 
 export const tradeOf = (order, instrument, rates) => ({
   instrument,
@@ -25,11 +18,11 @@ export const spendingPower = (trade, cash, fxRate) =>
 
 function sizeAt(request, trade, price, approved) {
   if (request.qty) return { qty: dec(request.qty), venue_amount: null };
-  const places = qtyPlaces(trade.instrument);
+  const { instrument } = trade;
   if (trade.side === 'sell')
-    return { qty: dec(approved?.qty ?? roundDown(dec(request.notional).div(price), places)), venue_amount: null };
+    return { qty: dec(approved?.qty ?? sizeDown(instrument, dec(request.notional).div(price))), venue_amount: null };
   const amount = venueAmount(trade, costWithin(trade, request.notional));
-  return { qty: roundDown(amount.div(venueLimit(trade, price)), places), venue_amount: amount };
+  return { qty: sizeDown(instrument, amount.div(venuePrice(trade, price))), venue_amount: amount };
 }
 
 function estimateAt(trade, qty, price, fxRate) {
@@ -37,7 +30,7 @@ function estimateAt(trade, qty, price, fxRate) {
   return {
     ...charges,
     price,
-    spread: toCents(price.minus(venueLimit(trade, price)).abs().times(qty)),
+    spread: toCents(price.minus(venuePrice(trade, price)).abs().times(qty)),
     pay_total: payTotalOf(trade, [{ ...charges, fx_rate: fxRate }]),
     fx_rate: fxRate ?? null,
   };

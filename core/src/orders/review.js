@@ -3,9 +3,10 @@ import { formatMoney } from '../format.js';
 import { CASH_PLACES, dec, max, percentOf, roundDown } from '../money.js';
 import { Refusal } from '../refusal.js';
 import { chargesFor, costWithin, isConverted, valueAt } from './charges.js';
-import { checkMinimum, checkNoSelfTrade, checkPosition, checkShape, checkTradable } from './checks.js';
+import { checkMinimum, checkNoSelfTrade, checkPosition, checkShape, checkTradable, hasExpired } from './checks.js';
 import { qtyPlaces, quotedPrice } from './prices.js';
 import { priceOrder, spendingPower, tradeOf } from './pricing.js';
+import { sizeDown } from './sizes.js';
 import { warningsFor } from './warnings.js';
 
 const NO_POSITION = { qty: '0', held_qty: '0' };
@@ -20,8 +21,13 @@ export function orderTimes({ tif }, session, now, rates) {
   };
 }
 
-function checkPriceable(request, trade, { quote, fxRate }) {
-  checkShape(request, trade);
+function checkOpenToOrders(facts) {
+  checkTradable(facts);
+  if (hasExpired(facts.instrument, facts.session)) throw new Refusal('not_tradable', 'This contract has expired');
+}
+
+function checkPriceable(request, trade, { quote, fxRate, position = NO_POSITION }) {
+  checkShape(request, trade, position);
   if (request.type === 'market' && !quote) {
     throw new Refusal(
       'quote_stale',
@@ -36,8 +42,6 @@ function checkPriceable(request, trade, { quote, fxRate }) {
 
 function checkAcceptable(request, trade, priced, facts) {
   const { instrument, session, isFeedSilent, cash, position = NO_POSITION, openOrders = [] } = facts;
-  if (instrument.expiry && session.date > instrument.expiry)
-    throw new Refusal('not_tradable', 'This contract has expired');
   if (request.type === 'market' && session.isOpen && isFeedSilent) {
     throw new Refusal(
       'quote_stale',
@@ -82,7 +86,7 @@ export function reviewOrder(request, facts) {
   const { instrument, rates, quote, isRepeat } = facts;
   const trade = tradeOf(request, instrument, rates);
   const times = orderTimes(request, facts.session, facts.now, rates);
-  const untradable = refusalOf(() => checkTradable(facts));
+  const untradable = refusalOf(() => checkOpenToOrders(facts));
   const unpriceable = refusalOf(() => checkPriceable(request, trade, facts));
   if (unpriceable) return { ...times, refusal: untradable ?? unpriceable, warnings: [], estimate: null };
 
@@ -114,9 +118,10 @@ export function sizeForPercent(request, facts, pct = 100) {
   const { instrument, quote, fxRate, rates, cash, position = NO_POSITION } = facts;
   const trade = tradeOf(request, instrument, rates);
   const price = dec(request.type === 'limit' ? (request.limit_price ?? 0) : quote ? quotedPrice(trade, quote) : 0);
-  const places = qtyPlaces(instrument, request.tif);
   if (request.side === 'sell') {
-    const qty = roundDown(percentOf(max(dec(position.qty).minus(position.held_qty), 0), pct), places);
+    const share = percentOf(max(dec(position.qty).minus(position.held_qty), 0), pct);
+    const takesDust = dec(pct).eq(100) && (instrument.market === 'CRYPTO' || request.tif !== 'gtc');
+    const qty = takesDust ? roundDown(share, qtyPlaces(instrument)) : sizeDown(instrument, share, request.tif);
     return { qty, notional: roundDown(valueAt(instrument, qty, price), CASH_PLACES) };
   }
   if (price.eq(0) || (isConverted(trade) && !fxRate)) return { qty: dec(0), notional: dec(0) };
@@ -124,6 +129,6 @@ export function sizeForPercent(request, facts, pct = 100) {
   const qty =
     instrument.class === 'option'
       ? contractsWithin(trade, power, price)
-      : roundDown(costWithin(trade, power).div(price), places);
+      : sizeDown(instrument, costWithin(trade, power).div(price), request.tif);
   return { qty, notional: power };
 }

@@ -1,10 +1,11 @@
 import { dec, max, min, sum, sumOf, ZERO } from '../money.js';
 import { spendingPower, tradeOf } from '../orders/pricing.js';
+import { takesFractions } from '../orders/sizes.js';
 import { Refusal } from '../refusal.js';
 import { splitAmount, splitTowardsTargets } from './split.js';
 import { sizeWholeUnits } from './wholeUnits.js';
 
-const isAsx = leg => leg.instrument.market === 'ASX';
+const isPooled = leg => !takesFractions(leg.instrument);
 const isFree = leg => !leg.obstacle;
 
 function shareAmong(legs, amount, keepToTargets) {
@@ -25,7 +26,7 @@ function shareAmong(legs, amount, keepToTargets) {
 function dropUncoveredCarry(legs, spareCash) {
   const uncovered = sumOf(legs, 'carry').minus(spareCash);
   if (uncovered.lte(0)) return;
-  const purses = [legs.filter(isAsx), ...legs.filter(leg => !isAsx(leg)).map(leg => [leg])];
+  const purses = [legs.filter(isPooled), ...legs.filter(leg => !isPooled(leg)).map(leg => [leg])];
   const carryOf = some => max(sumOf(some, 'carry'), 0);
   splitAmount(uncovered, purses.map(carryOf)).forEach((cut, index) => {
     if (cut.eq(0)) return;
@@ -35,10 +36,10 @@ function dropUncoveredCarry(legs, spareCash) {
   });
 }
 
-/** A leg that cannot be bought still owes the pool what it has borrowed. */
-function sizeAsxLegs(legs, terms) {
-  const free = legs.filter(isFree);
-  const debts = legs.filter(leg => !isFree(leg)).map(leg => min(leg.budget, 0));
+/** Legs in whole units share a pool. One that cannot be bought, or has left the pool, still owes what it borrowed. */
+function sizePooledLegs(legs, terms) {
+  const free = legs.filter(leg => isPooled(leg) && isFree(leg));
+  const debts = legs.filter(leg => !free.includes(leg)).map(leg => min(leg.budget, 0));
   sizeWholeUnits(free, sumOf(free, 'budget').plus(sum(debts)), terms).forEach(
     ({ units, cost, target, most }, index) => {
       if (units > 0) free[index].wanted = { cost, size: { qty: String(units), budget: most, target_total: target } };
@@ -46,7 +47,7 @@ function sizeAsxLegs(legs, terms) {
   );
 }
 
-function sizeUsLeg(leg, fxRate) {
+function sizeByAmount(leg, fxRate) {
   const notional = spendingPower(leg.trade, leg.budget, fxRate);
   if (notional.gt(0)) leg.wanted = { cost: leg.budget, size: { notional: notional.toFixed(), budget: leg.budget } };
 }
@@ -88,7 +89,7 @@ function buy(leg, placeOrder) {
  *
  *   legs        [{ instrument, pct, quote, carry, value (of its holding, for keepToTargets), obstacle }]
  *   cash        available in `currency`, and at least `amount`
- *   carries     true for a plan, whose ASX legs may borrow from one another because later runs repay it
+ *   carries     true for a plan, whose pooled legs may borrow from one another because later runs repay it
  *   placeOrder  takes a request with a `budget`, and gives an order with its `estimate` or throws a Refusal
  *
  * For every leg that it gives, share + carry_before = reserved + carry_after + returned.
@@ -107,7 +108,7 @@ export function allocate(
   dropUncoveredCarry(legs, dec(cash).minus(amount));
   for (const leg of legs) leg.budget = leg.share.plus(leg.carry).minus(leg.dropped);
 
-  sizeAsxLegs(legs.filter(isAsx), { carries, fxRate });
-  for (const leg of legs) if (isFree(leg) && !isAsx(leg)) sizeUsLeg(leg, fxRate);
+  sizePooledLegs(legs, { carries, fxRate });
+  for (const leg of legs) if (isFree(leg) && !isPooled(leg)) sizeByAmount(leg, fxRate);
   return legs.map(leg => buy(leg, placeOrder));
 }

@@ -69,6 +69,21 @@ describe('shares of the amount', () => {
   });
 });
 
+describe('a US leg that takes no fractions', () => {
+  const fractional = legOf('THIN', 100, '39');
+  const whole = { ...fractional, instrument: { ...fractional.instrument, fractional: false } };
+
+  it('buys whole units, and carries the rest', () => {
+    expect(repeat([whole], '100', 3)).toEqual({ bought: ['1', '2', '1'], carry: '58.78' });
+  });
+
+  it('still owes the pool what it borrowed once it takes them', () => {
+    const lender = legOf('A.AX', 50, '1', { carry: '40' });
+    const legs = run([{ ...fractional, pct: 50, carry: '-40' }, lender], '20');
+    expect(written(legs.map(leg => leg.reserved))).toEqual(['0', '20']);
+  });
+});
+
 describe('ASX legs', () => {
   it('buy 1, 2 and 2 units with 100 a week at 60', () => {
     expect(repeat([legOf('A.AX', 100, '60')], '100', 3)).toEqual({ bought: ['1', '2', '2'], carry: '0.00' });

@@ -1,5 +1,6 @@
 import { addDays } from '../calendar/dates.js';
 import { marketOf } from '../instruments/symbols.js';
+import { dec, sum } from '../money.js';
 import { Refusal } from '../refusal.js';
 import { dueAfter, firstDueAhead, todayFor } from './schedule.js';
 import { checkAmount, checkDates, marketsOf } from './terms.js';
@@ -21,11 +22,19 @@ export function startPlan(terms, now, calendar) {
   return { ...plan, ...alarmsOf(plan, calendar) };
 }
 
-/** A leg that leaves takes its carry with it. ASX legs lend to one another, so theirs is cleared together. */
+/**
+ * A leg that leaves takes its carry with it. ASX legs lend to one another, so theirs is cleared together,
+ * and every leg's is where a US one in whole units has lent or borrowed too.
+ */
 function carryFor(legs, carry) {
   const stays = symbol => legs.some(leg => leg.symbol === symbol);
-  const isPoolBroken = Object.keys(carry).some(symbol => !stays(symbol) && marketOf(symbol) === 'ASX');
-  const keeps = symbol => stays(symbol) && !(isPoolBroken && marketOf(symbol) === 'ASX');
+  const isAsx = symbol => marketOf(symbol) === 'ASX';
+  const symbols = Object.keys(carry);
+  const asxCarry = sum(symbols.filter(isAsx).map(symbol => carry[symbol]));
+  const hasUsLoan = asxCarry.lt(0) || symbols.some(symbol => !isAsx(symbol) && dec(carry[symbol]).lt(0));
+  const isPooled = symbol => hasUsLoan || isAsx(symbol);
+  const isPoolBroken = symbols.some(symbol => !stays(symbol) && isPooled(symbol));
+  const keeps = symbol => stays(symbol) && !(isPoolBroken && isPooled(symbol));
   return Object.fromEntries(Object.entries(carry).filter(([symbol]) => keeps(symbol)));
 }
 

@@ -34,7 +34,7 @@ function turnsOf(legs, costs) {
 }
 
 /**
- * Sizes ASX `legs` (`{ budget, trade, quote }`) from one `pool`. Each gets its `units`, their `cost`, the `target`
+ * Sizes `legs` (`{ budget, trade, quote }`) from one `pool`. Each gets its `units`, their `cost`, the `target`
  * that it would spend if units could be divided, and the `most` that it may spend. What the units leave of the pool
  * pays for price protection first, then lets each leg reach its target, and is otherwise shared against larger moves.
  */

@@ -1,6 +1,6 @@
 import { formatMoney, formatQty } from '#core/format';
-import { dec, roundDown, toCents } from '#core/money';
-import { qtyPlaces } from '#core/orders/prices';
+import { dec, toCents } from '#core/money';
+import { sizeDown } from '#core/orders/sizes';
 import { rescaleQty } from '#core/parcels/holding';
 import { inAud } from '#core/valuation';
 import { recordDebt } from '../accounts/debts.js';
@@ -12,7 +12,7 @@ import { tellHolder } from './holders.js';
 /** What a split makes of `qty` units: those that are `kept`, and the `fraction` that cannot be traded and is paid in cash. */
 export function splitUnits(qty, ratio, instrument) {
   const rescaled = rescaleQty(qty, ratio);
-  const kept = roundDown(rescaled, qtyPlaces(instrument));
+  const kept = sizeDown(instrument, rescaled);
   return { kept, fraction: rescaled.minus(kept) };
 }
 

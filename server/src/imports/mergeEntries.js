@@ -2,10 +2,12 @@ import { compareFacts, saysTheSame } from '#core/catalogue/facts';
 import { needsGearingWarning } from '#core/catalogue/gearing';
 import { groupBy } from './groupBy.js';
 import { inBatches } from './inBatches.js';
+import { TERM_NAMES } from './kinds/tradingTerms.js';
 
 const STORE_OF_KIND = {
   listings: 'facts',
   research: 'facts',
+  'trading terms': 'facts',
   holdings: 'holdings',
   prices: 'prices',
   'exchange rates': 'prices',
@@ -41,11 +43,13 @@ function instrumentFrom(symbol, facts, known) {
   return { symbol, name, class: kind, sector: facts.sector?.value ?? known?.sector ?? null, leveraged };
 }
 
+const valuesOf = (facts, names) => Object.fromEntries(names.map(name => [name, facts[name]?.value ?? null]));
+
 /** Such rows are stored all the same, so that a listing which arrives later finds them. */
 function whyNotShown(kind, instrument) {
   if (kind === 'listings' || kind === 'exchange rates') return undefined;
   if (!instrument) return UNLISTED;
-  return kind === 'prices' || instrument.class === 'etf' ? undefined : 'not listed as a fund';
+  return ['prices', 'trading terms'].includes(kind) || instrument.class === 'etf' ? undefined : 'not listed as a fund';
 }
 
 /** Merges one part of a file into the stores, field by field, and counts its rows by what became of them. */
@@ -72,9 +76,17 @@ export async function mergeEntries({ stores, instruments }, { kind, entries, ski
       count(entry, whyNotShown(kind, known) ?? (isRelisting ? 'changed' : outcome));
     }
     const change = { symbol, facts, fields: [...fields] };
+    if (kind === 'trading terms' && known) {
+      // Only those that this file gives: the venue's own list may have changed the others since.
+      const given = group.flatMap(entry => Object.keys(entry.facts));
+      return { ...change, instrument: { symbol, ...valuesOf(facts, given) } };
+    }
     if (kind !== 'listings' && !(kind === 'research' && known)) return change;
 
-    const instrument = { ...(!known && { ...NEWLY_LISTED, reused_on }), ...instrumentFrom(symbol, facts, known) };
+    const instrument = {
+      ...(!known && { ...NEWLY_LISTED, ...valuesOf(facts, TERM_NAMES), reused_on }),
+      ...instrumentFrom(symbol, facts, known),
+    };
     if (known && instrument.name !== known.name && group.some(entry => entry.is_held)) {
       tally.notes.push(`${symbol}, which customers have held, is renamed from ${known.name} to ${instrument.name}.`);
     }

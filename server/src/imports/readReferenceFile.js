@@ -3,26 +3,29 @@ import { issuerHoldings, ownHoldings } from './kinds/holdings.js';
 import { companyListings, listings, screenerListings } from './kinds/listings.js';
 import { exchangeRates, prices } from './kinds/prices.js';
 import { research, researchAlongside } from './kinds/research.js';
+import { tradingTerms } from './kinds/tradingTerms.js';
 import { unstackTickers } from './kinds/yfinance.js';
 import { unusedHeadings } from './table/findTable.js';
 import { findTable, readSheets, unreadableFile } from './table/index.js';
 
-// A file is the first kind whose columns it has. Some layouts carry research on the same rows.
+// A file is the first kind whose columns it has. Some layouts carry research or trading terms on the same rows.
 const KINDS = [
   [exchangeRates],
   [asxReportFunds, asxReportFigures],
   [ownHoldings, researchAlongside],
   [issuerHoldings],
-  [listings, research],
+  [listings, research, tradingTerms],
   [screenerListings],
-  [research],
+  [research, tradingTerms],
+  [tradingTerms],
   [prices],
   [companyListings],
 ];
 
 const NO_KNOWN_HEADER =
   'No header row was recognised. A listing needs the columns symbol, name and class; research needs symbol and a ' +
-  'figure such as expense_ratio_pct; holdings need a name and a weight; prices need date and close.';
+  'figure such as expense_ratio_pct; holdings need a name and a weight; prices need date and close; ' +
+  'trading terms need symbol and a term such as qty_step or fractional.';
 
 function checkHasEntries({ entries, skipped: [first] }) {
   if (entries.length > 0) return;
@@ -43,13 +46,14 @@ function unreadSheets(sheets, tables) {
 export async function readReferenceFile({ name, bytes, saved_at }, options) {
   const sheets = (await readSheets(bytes)).map(unstackTickers);
   const file = { ...options, saved_at, stem: name.replace(/\.(?:csv|tsv|txt|xlsx)$/i, '') };
-  const tableOf = kind => kind && findTable(sheets, { ...kind, dateOrder: options.date_order });
+  const tableOf = kind => findTable(sheets, { ...kind, dateOrder: options.date_order });
 
   for (const kinds of KINDS) {
     const first = tableOf(kinds[0]);
     if (!first) continue;
-    const tables = [first, tableOf(kinds[1])].filter(Boolean);
-    const parts = tables.map((table, at) => ({ kind: kinds[at].name, ...kinds[at].read(table, file) }));
+    const found = [first, ...kinds.slice(1).map(tableOf)];
+    const tables = found.filter(Boolean);
+    const parts = kinds.flatMap((kind, at) => (found[at] ? { kind: kind.name, ...kind.read(found[at], file) } : []));
     checkHasEntries(parts[0]);
     Object.assign(parts.at(-1), {
       unused_columns: unusedHeadings(tables),

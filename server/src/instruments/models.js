@@ -17,6 +17,12 @@ export function defineInstrumentModels(db) {
     sample: withDefault(BOOLEAN, false),
     sector: TEXT,
     popularity: withDefault(INTEGER, 0),
+    price_step: DECIMAL,
+    qty_step: DECIMAL,
+    min_qty: DECIMAL,
+    min_amount: DECIMAL,
+    fractional: BOOLEAN,
+    overnight: BOOLEAN,
     reused_on: DAY,
     revision: withDefault(INTEGER, 0),
   });

@@ -7,7 +7,8 @@ export const INSTRUMENTS_CHANGED = 'instruments_changed';
 // One JSON value crosses from the database several times faster than ten thousand rows do.
 const selectFrom = rows => `SELECT coalesce(json_agg(listed), '[]') AS rows FROM (
   SELECT symbol, market, class, name, currency, underlying, expiry, strike::text, "right", multiplier,
-         state, leveraged, sample, sector, popularity, reused_on, revision
+         state, leveraged, sample, sector, popularity, reused_on, revision,
+         price_step::text, qty_step::text, min_qty::text, min_amount::text, fractional, overnight
   FROM ${rows}) listed`;
 
 const differs = (row, known) => !known || Object.keys(known).some(field => field in row && row[field] !== known[field]);

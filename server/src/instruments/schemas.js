@@ -18,6 +18,12 @@ export const instrumentSchema = z
     leveraged: z.boolean().describe('A leveraged or inverse fund'),
     sample: z.boolean().describe('A fictional fund'),
     sector: z.string().nullable(),
+    price_step: decimal.nullish().describe("A coin's tick, if it is not 0.0000000001"),
+    qty_step: decimal.nullish().describe("What a coin's quantity is a multiple of, if not 0.00000001"),
+    min_qty: decimal.nullish().describe("The provider's smallest order of a coin"),
+    min_amount: decimal.nullish().describe("The provider's smallest order of a coin in USD, before the spread"),
+    fractional: z.boolean().nullish().describe('False for a US share or ETF that trades only in whole units'),
+    overnight: z.boolean().nullish().describe('False for a US ETF that trades only in regular hours'),
   })
   .openapi('Instrument');
 

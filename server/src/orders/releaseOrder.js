@@ -1,9 +1,10 @@
 import { formatSydneyTime } from '#core/calendar/dates';
 import { formatQty } from '#core/format';
-import { dec, roundDown } from '#core/money';
-import { checkNoSelfTrade, checkTradable } from '#core/orders/checks';
-import { qtyPlaces, venueLimit, workingLimit } from '#core/orders/prices';
+import { dec } from '#core/money';
+import { checkNoSelfTrade, checkStillOnStep, checkTradable, checkVenueMinimum } from '#core/orders/checks';
+import { venueLimit, workingLimit } from '#core/orders/prices';
 import { priceOrder, spendingPower } from '#core/orders/pricing';
+import { sizeDown, takesFractions, venueQty } from '#core/orders/sizes';
 import { unitsAtOpen } from '#core/plans/wholeUnits';
 import { Refusal } from '#core/refusal';
 import { endOrder, expiryCause, requestCancel } from './endOrder.js';
@@ -47,7 +48,7 @@ export function instructionFor(kind, row, trade) {
     account_id: row.account_id,
     instrument: trade.instrument,
     side: row.side,
-    qty: row.venue_amount ? null : dec(row.qty).toFixed(),
+    qty: row.venue_amount ? null : venueQty(trade.instrument, row.qty).toFixed(),
     amount: row.venue_amount ? dec(row.venue_amount).toFixed() : null,
     limit_price: venueLimit(trade, workingLimit(row)).toFixed(),
     tif: row.tif,
@@ -56,8 +57,12 @@ export function instructionFor(kind, row, trade) {
 }
 
 function sizeAtOpen({ row, trade }, facts) {
-  if (row.notional) return { qty: null, notional: spendingPower(trade, row.max_total, facts.fxRate) };
-  return { qty: unitsAtOpen(trade, { target: row.target_total, most: row.max_total }, facts) };
+  if (row.notional && takesFractions(trade.instrument))
+    return { qty: null, notional: spendingPower(trade, row.max_total, facts.fxRate) };
+  return {
+    notional: null,
+    qty: unitsAtOpen(trade, { target: row.target_total ?? row.max_total, most: row.max_total }, facts),
+  };
 }
 
 function priceDeferred(order) {
@@ -82,8 +87,8 @@ function priceDeferred(order) {
 
 function sizeByQuantity(order) {
   const { row, trade } = order;
-  const qty = roundDown(dec(row.venue_amount).div(venueLimit(trade, workingLimit(row))), qtyPlaces(trade.instrument));
-  if (qty.eq(0)) throw new Refusal('below_minimum', 'The amount is too small at this price');
+  const qty = sizeDown(trade.instrument, dec(row.venue_amount).div(venueLimit(trade, workingLimit(row))));
+  checkVenueMinimum(trade, { ...row, qty, venue_amount: null });
   order.change({ qty, venue_amount: null });
 }
 
@@ -106,6 +111,7 @@ function release(order, { takesAmounts }) {
     checkTradable({ account: book.account, instrument, halt: ctx.controls.haltOf(instrument) });
     if (order.row.is_deferred) priceDeferred(order);
     if (!order.isOpen) return false;
+    checkStillOnStep(order.trade, order.row);
     if (order.row.venue_amount && !takesAmounts) sizeByQuantity(order);
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;

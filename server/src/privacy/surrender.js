@@ -3,7 +3,9 @@ import { DAY_MS } from '#core/calendar/dates';
 import { formatQty } from '#core/format';
 import { roundDown, toCents } from '#core/money';
 import { valueAt } from '#core/orders/charges';
+import { missedMinimum } from '#core/orders/checks';
 import { qtyPlaces } from '#core/orders/prices';
+import { venueQty } from '#core/orders/sizes';
 import { Refusal } from '#core/refusal';
 import { dispose, holdingRows } from '../books/holdings.js';
 
@@ -16,8 +18,12 @@ function whyUnsellable(ctx, { symbol, qty }, quote) {
   if (halt?.scope === symbol && ctx.clock.now() - halt.at >= LONG_HALT_DAYS * DAY_MS) {
     return `It has been halted for more than ${LONG_HALT_DAYS} days.`;
   }
-  if (roundDown(qty, qtyPlaces(instrument)).eq(0)) return 'It is less than the smallest quantity that can be sold.';
-  return quote && toCents(valueAt(instrument, qty, quote.bid)).eq(0) ? 'It is worth less than a cent.' : null;
+  const sellable = venueQty(instrument, roundDown(qty, qtyPlaces(instrument)));
+  if (sellable.eq(0)) return 'It is less than the smallest quantity that can be sold.';
+  if (!quote) return null;
+  const value = valueAt(instrument, sellable, quote.bid);
+  if (toCents(value).eq(0)) return 'It is worth less than a cent.';
+  return missedMinimum(instrument, sellable, value) && 'It is under the smallest order that the crypto provider takes.';
 }
 
 /** The user's real holdings that cannot be sold, each with the reason. */

@@ -66,8 +66,12 @@ export function createFeedConnection(ctx, config) {
     save();
   }
 
-  async function addNewCoins() {
-    const coins = (await lists.coins()).filter(coin => !ctx.instruments.get(coin.symbol));
+  /** A coin that is already listed keeps its name, and takes only the venue's steps and minimums. */
+  async function updateCoins() {
+    const coins = (await lists.coins()).flatMap(({ terms, ...coin }) => {
+      if (!ctx.instruments.get(coin.symbol)) return { ...coin, ...terms };
+      return terms ? { symbol: coin.symbol, ...terms } : [];
+    });
     if (coins.length > 0) await host.onInstruments(coins);
   }
 
@@ -92,7 +96,7 @@ export function createFeedConnection(ctx, config) {
       onUp() {
         send(subscriptions.renew());
         host.onAlive();
-        if (config.market === 'CRYPTO') addNewCoins();
+        if (config.market === 'CRYPTO') updateCoins();
       },
       onDown: lists.abandon,
     },

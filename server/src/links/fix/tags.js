@@ -21,6 +21,9 @@ export const TAGS = {
   Password: 554, SecurityListRequestType: 559, SecurityRequestResult: 560, AccountType: 581, NoPositions: 702,
   PosType: 703, LongQty: 704, PosTransType: 709, PosReqID: 710, PosMaintAction: 712, OrigPosReqRefID: 713,
   ClearingBusinessDate: 715, PosMaintRptID: 721, PosMaintStatus: 722, LastFragment: 893, DefaultApplVerID: 1137,
+  RoundLot: 561, MinTradeVol: 562, MinPriceIncrement: 969,
+  // Kraken's own.
+  QtyMin: 5011, MinimumCost: 5013, TickSize: 5022,
 };
 
 export const Type = {

@@ -3,6 +3,7 @@ import { convert, max, percentOf, ZERO } from '#core/money';
 import { chargesFor } from '#core/orders/charges';
 import { tradeOf } from '#core/orders/pricing';
 import { reviewOrder } from '#core/orders/review';
+import { takesFractions } from '#core/orders/sizes';
 import { blendedExpenseRatio, brokerageWarning } from '#core/plans/advice';
 import { carriedBack, sumsOfLeg, sumsOfRun } from '#core/plans/runSums';
 import { checkAmount, checkCanInvest } from '#core/plans/terms';
@@ -34,7 +35,7 @@ function asIfFilled(ctx, { order, ...leg }, { source, now }) {
 function warnOfBrokerage(ctx, leg, { amount, currency }, { quotes, fxRate }, rates) {
   const instrument = ctx.instruments.get(leg.symbol);
   const share = convert(percentOf(amount, pctOf(leg)), currency, instrument.currency, fxRate);
-  const smallest = instrument.market === 'ASX' ? (quotes.get(leg.symbol)?.ask ?? 0) : rates.fractional_min;
+  const smallest = takesFractions(instrument) ? rates.fractional_min : (quotes.get(leg.symbol)?.ask ?? 0);
   const chargesOn = cost => chargesFor(tradeOf({ side: 'buy' }, instrument, rates), 1, cost);
   const size = max(share, chargesOn(smallest).total);
   const { brokerage } = chargesOn(size);
