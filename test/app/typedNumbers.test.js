@@ -3,11 +3,12 @@ import { backend, button, launchSignedIn, press, screen, type } from './support/
 
 const drafted = () => backend.callsTo('POST /accounts/{id}/orders').map(({ body }) => body);
 
-test('money and percentages are not taken for units', async () => {
+test('money and percentages are not taken for units, nor stepped into them', async () => {
   await launchSignedIn('/trade/AAPL');
   await type('Quantity (units)', '$20');
   expect(screen.getByText('That is an amount of money. Enter a plain number')).toBeOnTheScreen();
   expect(button('Confirm buy')).toBeDisabled();
+  expect(button(/^Increase Quantity/)).toBeDisabled();
 
   await press('Amount', 'radio');
   await type('Amount (USD)', 'A$500');

@@ -1,26 +1,25 @@
 import { dec, max } from '@brolga/core/money';
-import { readTypedNumber } from '@brolga/core/typedNumber';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { fonts, typeScale, useTheme } from '../../theme';
 import { Text } from '../basics/Text';
 import { IconButton } from '../buttons/IconButton';
 import { FieldFrame, useFieldStyles } from './FieldFrame';
+import { readNumber } from './numbers';
 import { useFocus } from './useFocus';
 
 /** A number between minus and plus buttons. They move it by `step`, or call `onStep(-1 or 1)` where steps vary. */
 export function StepperField({ label, value, onChange, onBlur, step = 1, onStep, whole, disabled, error, ...rest }) {
-  const { placeholder = '0', onSubmit, ...frame } = rest;
+  const { placeholder = '0', unit, onSubmit, ...frame } = rest;
   const { t } = useTranslation('kit');
   const { colors } = useTheme();
   const field = useFieldStyles();
   const [isFocused, focusHandlers] = useFocus({ onBlur });
   const labelHeight = typeScale.caption.lineHeight * useWindowDimensions().fontScale;
 
-  function stepEvenly(direction) {
-    const current = dec(readTypedNumber(value).value ?? 0);
-    onChange(max(current.plus(dec(step).times(direction)), 0).toFixed());
-  }
+  const typed = readNumber(value, unit);
+  const current = dec(typed.value ?? 0);
+  const stepEvenly = direction => onChange(max(current.plus(dec(step).times(direction)), 0).toFixed());
 
   const stepButton = (icon, name, direction) => (
     <IconButton
@@ -28,7 +27,7 @@ export function StepperField({ label, value, onChange, onBlur, step = 1, onStep,
       label={t(name, { label })}
       tone="muted"
       size={16}
-      disabled={disabled}
+      disabled={disabled || Boolean(typed.problem)}
       onPress={() => (onStep ?? stepEvenly)(direction)}
     />
   );
