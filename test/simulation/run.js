@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { isMainThread, parentPort, Worker, workerData } from 'node:worker_threads';
 import { prepareTemplate } from '../support/freshDatabase.js';
+import { startPostgres } from '../support/postgres.js';
 import { runEpisode } from './episode.js';
 
 const EPISODE = { investors: 200, rounds: 50 };
@@ -11,14 +12,25 @@ const STEPS_PER_SEED = EPISODE.investors * EPISODE.rounds;
 async function main() {
   const option = fallback => ({ type: 'string', default: String(fallback) });
   const { values } = parseArgs({
-    options: { steps: option(1_000_000), seed: option(1), workers: option(os.availableParallelism()) },
+    options: {
+      steps: option(1_000_000),
+      seed: option(1),
+      workers: option(os.availableParallelism()),
+      postgres: { type: 'boolean' },
+    },
   });
   const seeds = Array.from(
     { length: Math.ceil(values.steps / STEPS_PER_SEED) },
     (_, index) => Number(values.seed) + index,
   );
   const totals = { steps: seeds.length * STEPS_PER_SEED };
-  await prepareTemplate();
+  if (values.postgres) {
+    const postgres = await startPostgres();
+    process.on('exit', postgres.remove);
+    process.env.BROLGA_TEST_POSTGRES_URL = postgres.url;
+  } else {
+    await prepareTemplate();
+  }
 
   async function work() {
     for (let seed = seeds.shift(); seed !== undefined; seed = seeds.shift()) {

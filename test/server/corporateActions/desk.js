@@ -1,10 +1,37 @@
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
+import { sydneyDate } from '#core/calendar/dates';
 import { dec } from '#core/money';
+import { totalsOf } from '#core/orders/fills';
 import { inAud } from '#core/valuation';
 import { acquire, dispose, holdingRows } from '../../../server/src/books/holdings.js';
 import { venueFor } from '../../../server/src/orders/placeOrder.js';
 import { audit } from '../../../server/src/system/audit.js';
 import { openFeedServer } from '../../support/feedServer.js';
+
+function addFilledOrder(book, instrument, signedQty, price) {
+  const { account, now } = book;
+  const qty = Math.abs(signedQty);
+  const cost = dec(qty).times(price);
+  const figures = { ...totalsOf([]), qty, cost, total: cost, pay_total: cost };
+  const order = book.insert('orders', {
+    ...figures,
+    ...{
+      account_id: account.id,
+      user_id: account.user_id,
+      symbol: instrument.symbol,
+      venue: venueFor(account, instrument),
+    },
+    ...{ side: signedQty > 0 ? 'buy' : 'sell', type: 'market', tif: 'day', status: 'filled', filled_qty: qty },
+    ...{ pay_currency: instrument.currency, estimate: {}, max_total: cost },
+    ...{ created_at: now, submitted_at: now, release_at: now, expires_at: now, ended_at: now },
+  });
+  book.insert('fills', {
+    ...figures,
+    ...{ order_id: order.id, number: 1, reports: [], first_qty: qty, price, venue_price: price, total_aud: cost },
+    ...{ ts: now, settles_on: sydneyDate(now) },
+  });
+  return order;
+}
 
 /** One server with a scripted feed for a file of stories about `symbols`, audited after each. */
 export function useActionsDesk(symbols, { funds = [] } = {}) {
@@ -44,12 +71,13 @@ export function useActionsDesk(symbols, { funds = [] } = {}) {
       const { currency } = instrument;
       const cost = dec(qty).times(price);
       const fxRate = desk.ctx().market.fxRate();
-      const entry = { kind: 'trade', description: 'Trade', contra: venueFor(account, instrument) };
       const amounts = { amount: cost.abs(), amountAud: inAud(cost.abs(), currency, fxRate), fxRate };
       await desk.ctx().books.run({
         account,
         load: holdingRows(account.id, symbol),
         decide(book) {
+          const order = addFilledOrder(book, instrument, qty, price);
+          const entry = { kind: 'trade', description: 'Trade', contra: order.venue, refId: order.id };
           (qty > 0 ? acquire : dispose)(book, { ...entry, ...amounts, symbol, qty: Math.abs(qty) });
           book.post({ ...entry, currency, amount: cost.neg() });
         },

@@ -8,7 +8,7 @@ export const valueOf = fills => sum(fills.map(fill => dec(fill.qty).times(fill.p
 /** One account's orders at a venue that trades honestly, but reports late, twice and out of order. */
 export function unrulyVenue(random, clock) {
   const orders = new Map();
-  const undelivered = [];
+  let undelivered = [];
   const delivered = [];
   let executions = 0;
 
@@ -46,7 +46,12 @@ export function unrulyVenue(random, clock) {
     openOrders: () => [...orders.values()].filter(order => !order.ending),
     receive: instruction => ANSWERS[instruction.kind](instruction, orders.get(instruction.order_id)),
     cancelUnasked: order => end(order, 'cancelled', { reason: 'Purged' }),
+    drop(id) {
+      orders.delete(id);
+      undelivered = undelivered.filter(each => each.order_id !== id);
+    },
 
+    /** Says whether anything came of it. */
     trade(order, quote) {
       const progress = {
         ...order,
@@ -54,14 +59,18 @@ export function unrulyVenue(random, clock) {
         filled_value: valueOf(order.fills),
       };
       const whole = matchOrder(progress, quote);
-      if (!whole) return;
+      if (!whole) return false;
       const part = roundUp(dec(whole.qty).times(random.between(1, 150)).div(100), qtyPlaces(order.instrument));
       const { is_final, ...traded } = part.gt(0) ? matchOrder(progress, quote, part) : whole;
-      if (dec(traded.qty).eq(0)) return end(order, 'cancelled');
-      const fill = { ...traded, exec_id: nextExecId() };
+      if (dec(traded.qty).eq(0)) {
+        end(order, 'cancelled');
+        return true;
+      }
+      const fill = { ...traded, exec_id: nextExecId(), at: clock.now() };
       order.fills.push(fill);
       if (is_final) order.ending = 'done';
       report(order, 'fill', { ...fill, is_final });
+      return true;
     },
 
     amend() {
@@ -70,10 +79,10 @@ export function unrulyVenue(random, clock) {
       venue.hasRewrittenHistory = true;
       const [fill] = order.fills.splice(random.between(0, order.fills.length - 1), 1);
       const amended = { ...fill, exec_id: nextExecId(), ref_exec_id: fill.exec_id };
-      if (random.chance(0.5)) return report(order, 'bust', amended);
+      if (random.chance(0.5)) return report(order, 'bust', { ...amended, at: clock.now() });
       amended.price = stepPrice(order.instrument, fill.price, order.amount ? -1 : random.pick([1, -1])).toFixed();
       order.fills.push(amended);
-      report(order, 'correction', amended);
+      report(order, 'correction', { ...amended, at: clock.now() });
     },
 
     someReports() {

@@ -2,9 +2,10 @@ import { dec, roundUp } from '#core/money';
 import { qtyPlaces, tickUp } from '#core/orders/prices';
 import { Refusal } from '#core/refusal';
 
-const ALL_WARNINGS = ['price_far', 'large_order', 'duplicate', 'wide_spread'];
+export const ALL_WARNINGS = ['price_far', 'large_order', 'duplicate', 'wide_spread'];
 
-function randomRequest(world, { random, holdings }) {
+function randomRequest(world, investor) {
+  const { random, holdings } = investor;
   const holding = random.chance(0.4) && random.pick(holdings);
   const symbol = holding ? holding.symbol : random.pick(world.symbols);
   const instrument = world.ctx().instruments.get(symbol);
@@ -16,7 +17,7 @@ function randomRequest(world, { random, holdings }) {
   }
   if (!holding && request.tif === 'day') request.pay_currency = random.pick(['AUD', 'USD']);
 
-  const amount = dec(random.between(150, random.pick([2000, 400_000]))).div(100);
+  const amount = investor.someAmount();
   if (!holding && instrument.market !== 'ASX' && random.chance(0.3)) return { ...request, notional: amount.toFixed() };
   const qty = holding
     ? dec(holding.qty)
@@ -45,7 +46,7 @@ async function submit(world, investor, request) {
 
 const recentOrder = ({ random, placed }) => random.pick(placed.slice(-3));
 
-const STEPS = {
+export const TRADING_STEPS = {
   place: [30, (world, investor) => submit(world, investor, randomRequest(world, investor))],
   trade: [
     25,
@@ -64,21 +65,6 @@ const STEPS = {
       return original && `replace ${await submit(world, investor, { ...original.request, replaces_id: original.id })}`;
     },
   ],
-  amend: [2, (world, { venue }) => void venue.amend()],
+  amend: [2, (world, { venue, isSkimmer }) => void (isSkimmer || venue.amend())],
   purge: [1, (world, { venue }) => venue.openOrders().slice(0, 1).forEach(venue.cancelUnasked)],
-  deposit: [
-    3,
-    async (world, { account, random }) => {
-      await world.deposit(account, random.pick(['AUD', 'USD']), String(random.between(1, 5000)));
-      await world.ctx().books.run({ account, decide: book => book.update('accounts', account, { state: 'active' }) });
-    },
-  ],
 };
-
-const WEIGHTED = Object.entries(STEPS).flatMap(([name, [weight]]) => Array(weight).fill(name));
-
-/** Takes one random step for an investor, and says what came of it. */
-export async function takeStep(world, investor) {
-  const name = investor.random.pick(WEIGHTED);
-  return (await STEPS[name][1](world, investor)) ?? name;
-}

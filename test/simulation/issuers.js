@@ -1,0 +1,95 @@
+import assert from 'node:assert/strict';
+import { MARKET_ZONES } from '#core/calendar/calendar';
+import { addDays, instantAt } from '#core/calendar/dates';
+import { dec } from '#core/money';
+import { dayOf } from './outside/registry.js';
+
+const SECURITIES = ['AAPL', 'VOO', 'BHP.AX'];
+const RATIOS = [
+  { to: 2, from: 1 },
+  { to: 3, from: 2 },
+  { to: 4, from: 1 },
+  { to: 1, from: 7 },
+];
+
+/** A security with no action half done, and the latest trading day that has begun for it. */
+async function pickSecurity(world) {
+  const symbol = world.random.pick(SECURITIES);
+  const { db, controls } = world.ctx();
+  const actions = await db.models.CorporateAction.findAll({ where: { symbol }, raw: true });
+  if (world.backlog.has(symbol) || actions.some(action => !action.applied_at)) return null;
+  const { market, currency } = world.instrument(symbol);
+  const date = controls.calendar().tradingDayBefore(market, addDays(dayOf(symbol, world.clock.now()), 1));
+  // Trades after the last trading day, as on a Friday night, belong to this one.
+  const firstDay = addDays(controls.calendar().tradingDayBefore(market, date), 1);
+  const isSplitSince = actions.some(action => action.kind === 'split' && dayOf(symbol, action.applied_at) >= firstDay);
+  return isSplitSince
+    ? null
+    : { symbol, market, currency, date, firstDay, isPaidFor: actions.some(action => action.date === date) };
+}
+
+/** Prices and the register change at once. A split that took effect in the last jump of the clock is entered rounds later. */
+export async function splitSomething(world, lastRoundAt) {
+  const { symbol, date, firstDay } = (await pickSecurity(world)) ?? {};
+  if (!symbol) return;
+  const terms = { symbol, ...world.random.pick(RATIOS) };
+  const split = { ...terms, at: world.clock.now() };
+  const enter = async more => void (split.id = (await world.operate('split', { ...terms, ...more })).id);
+
+  const isLate = dayOf(symbol, lastRoundAt) < firstDay;
+  if (isLate) world.backlog.set(symbol, () => enter({ date }));
+  else await enter();
+  world.count(isLate ? 'split entered late' : 'split');
+
+  world.registry.splits.push(split);
+  const quote = world.quotes.get(symbol);
+  quote.bid = dec(quote.bid).times(terms.from).div(terms.to);
+  for (const investor of world.investors) {
+    const { venue } = investor;
+    venue
+      .openOrders()
+      .filter(order => order.instrument.symbol === symbol)
+      .forEach(venue.cancelUnasked);
+    investor.mayOwe ||= isLate && terms.to < terms.from && world.registry.unitsOf(investor, symbol).gt(0);
+  }
+}
+
+/** A dividend that has gone ex already. Operations sometimes take its cents for dollars, and put that right later. */
+export async function payDividend(world) {
+  const { symbol, market, currency, date, firstDay, isPaidFor } = (await pickSecurity(world)) ?? {};
+  const paidAt = symbol && instantAt(date, '00:00', MARKET_ZONES[market]);
+  if (!symbol || isPaidFor || paidAt > world.clock.now() || paidAt < world.fxRates[0].at) return;
+  const amount = dec(world.quotes.get(symbol).bid).div(80).round(4);
+  const terms = { symbol, ex_date: date, pay_date: date };
+
+  async function enter(more) {
+    const { db } = world.ctx();
+    world.registry.dividends.push({ symbol, currency, amount, firstDay });
+    const { id } = await world.operate('dividend', { ...terms, amount: amount.toFixed(), ...more });
+    for (const { fx_rate: rate } of await db.models.Income.findAll({
+      where: { action_id: id, currency: 'USD' },
+      limit: 1,
+    }))
+      assert(world.fxRateAt(paidAt).eq(rate), `A dividend of ${date} took the rate ${rate}`);
+    world.count('dividend');
+  }
+
+  if (world.random.chance(0.6)) {
+    await enter();
+    if (world.random.chance(0.3)) await enter({ special: true });
+    return;
+  }
+  const { id } = await world.operate('dividend', { ...terms, amount: amount.times(100).toFixed(), confirm: true });
+  for (const income of await world.ctx().db.models.Income.findAll({ where: { action_id: id }, raw: true }))
+    world.investorOf(income).mayOwe = true;
+  world.backlog.set(symbol, async () => {
+    await world.operate('reverse-action', { id, reason: 'It was in cents' });
+    world.count('dividend reversed');
+    await enter();
+  });
+}
+
+export async function clearBacklog(world) {
+  for (const enter of world.backlog.values()) await enter();
+  world.backlog.clear();
+}
