@@ -46,9 +46,11 @@ const movementsFrom = (book, symbol, at) =>
 export const heldBefore = (book, symbol, at) =>
   dec(book.position(symbol).qty).minus(sumOf(movementsFrom(book, symbol, at), 'qty'));
 
-/** Puts the newest movement ahead of those from its time on, and gives the last number in the new order. */
+/** Puts the newest movement ahead of those from its time on, its own split aside, and gives the last number in the new order. */
 function moveAhead(book, { symbol, at, seq, ref_id: refId }) {
-  const later = movementsFrom(book, symbol, at).filter(movement => movement.ref_id !== refId);
+  const later = movementsFrom(book, symbol, at).filter(
+    movement => movement.seq < seq && !(movement.kind === 'split' && movement.ref_id === refId),
+  );
   later.forEach((movement, index) => book.update('movements', movement, { seq: seq + 1 + index }));
   return seq + later.length;
 }
@@ -120,6 +122,14 @@ export function rollOver(book, details) {
 export function split(book, details) {
   const { qty } = book.position(details.symbol);
   move(book, 'split', rescaleQty(qty, details.ratio).minus(qty), { ...details, cause: 'split' });
+}
+
+/** Adds the past `splits` that found nothing held, so that a trade from before them follows them. Needs `historyRows`. */
+export function joinSplits(book, splits, details) {
+  for (const { action_id: refId, ratio, effective_at: at } of splits) {
+    const isJoined = book.find('movements', { ...scopeOf(book, details.symbol), ref_id: refId }).length > 0;
+    if (!isJoined) split(book, { ...details, refId, ratio, at, isBackdated: true });
+  }
 }
 
 /** Rebuilds a position, its parcels and its disposals after past movements were corrected or removed. */

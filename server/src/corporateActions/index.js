@@ -4,6 +4,7 @@ import { defineCorporateActionModels } from './models.js';
 import { corporateActionOperations } from './operations.js';
 import { planChange } from './planAction.js';
 import { recordAction } from './recordAction.js';
+import { notePastTrade, restateIncome } from './restateIncome.js';
 import { reverseAction } from './reverseAction.js';
 import { addCorporateActionRoutes } from './routes.js';
 
@@ -36,15 +37,18 @@ function setup(ctx) {
     name: 'corporate_actions',
     everyMs: 5000,
     run: async now =>
-      (await countFinished(await halfReversed(), reverseAction)) + (await countFinished(await nextDue(ctx, now), applyAction)),
+      (await countFinished(await halfReversed(), reverseAction)) +
+      (await countFinished(await nextDue(ctx, now), applyAction)),
   });
+  ctx.jobs.add({ name: 'restate_income', everyMs: 5000, run: now => restateIncome(ctx, now) });
 
   return {
-    /** The ratios of the applied splits that took effect after a trade at `tradedAt`. */
-    async splitsSince(symbol, tradedAt) {
+    /** The applied splits that took effect after a trade at `tradedAt`. */
+    splitsSince(symbol, tradedAt) {
       const where = { symbol, effective_at: { [Op.gt]: tradedAt } };
-      return (await PriceSplit.findAll({ where, order: ['effective_at'], raw: true })).map(split => split.ratio);
+      return PriceSplit.findAll({ where, order: ['effective_at'], raw: true });
     },
+    onPastTradeChanged: notePastTrade,
     /** Moves a delisted instrument to `newSymbol`, so that another can take its own. Says whether that is done. */
     async retire(symbol, newSymbol) {
       const planned = planChange(ctx, 'symbol_change', { symbol }, { new_symbol: newSymbol, is_retirement: true });

@@ -35,4 +35,6 @@ export function defineCorporateActionModels(db) {
     paid_at: INSTANT,
     reversed_at: INSTANT,
   });
+
+  db.define('ChangedTrade', 'changed_trades', { id: uuidKey(), account_id: UUID, symbol: TEXT, traded_at: INSTANT });
 }

@@ -7,16 +7,41 @@ import { holdersAt, tellHolder } from './holders.js';
 export const isIncome = action => action.kind === 'dividend' || action.kind === 'distribution';
 
 /** Posts an income row's cash and tax or, once the row is reversed, their opposites. */
-export function postIncome(book, { id, kind, symbol, currency, ...income }) {
+function postIncome(book, { id, kind, symbol, currency, ...income }) {
   const [sign, prefix] = income.reversed_at ? [-1, 'Reversed: '] : [1, ''];
   const post = (amount, text, entry) =>
-    book.post({ ...entry, currency, amount: amount.times(sign), description: prefix + text, refId: id, effectiveAt: income.paid_at });
+    book.post({
+      ...entry,
+      currency,
+      amount: amount.times(sign),
+      description: prefix + text,
+      refId: id,
+      effectiveAt: income.paid_at,
+    });
   const paid = `${symbol} ${kind}: ${formatQty(income.qty)} at ${formatPrice(income.per_unit)}`;
   post(dec(income.gross), paid, { contra: 'issuers', kind });
-  post(dec(income.withheld).neg(), `Tax withheld from the ${symbol} ${kind}`, { contra: 'tax_withheld', kind: 'tax_withheld' });
+  post(dec(income.withheld).neg(), `Tax withheld from the ${symbol} ${kind}`, {
+    contra: 'tax_withheld',
+    kind: 'tax_withheld',
+  });
 }
 
-function payIncome(ctx, book, action, { qty, hasTaxNumber, fxRate }) {
+export const incomeRows = (accountId, action) => [
+  { from: 'income', by: { account_id: accountId, action_id: action.id } },
+];
+
+/** What the account has been paid under `action`, if that stands. Needs `incomeRows`. */
+export const standingIncome = (book, action) =>
+  book.find('income', { account_id: book.accountId, action_id: action.id }).find(income => !income.reversed_at);
+
+/** Gives the cash that was taken back, in words. */
+export function takeBackIncome(book, standing) {
+  const income = book.update('income', standing, { reversed_at: book.now });
+  postIncome(book, income);
+  return formatMoney(dec(income.gross).minus(income.withheld), income.currency);
+}
+
+export function payIncome(ctx, book, action, { qty, hasTaxNumber, fxRate }) {
   const { kind, symbol, terms } = action;
   const { market, currency } = ctx.instruments.get(symbol);
   const { gross, withheld, franked, franking_credit } = dividendFor({

@@ -5,22 +5,21 @@ import { historyRows, restate } from '../books/holdings.js';
 import { venueFor } from '../orders/placeOrder.js';
 import { runOnce } from './applyAction.js';
 import { tellHolder } from './holders.js';
-import { isIncome, postIncome } from './payIncome.js';
+import { incomeRows, isIncome, standingIncome, takeBackIncome } from './payIncome.js';
 
 const PAID_INCOME = `
   SELECT income.id, account_id, user_id, symbol, gross AS amount FROM income JOIN accounts ON accounts.id = account_id
-  WHERE action_id = $1`;
+  WHERE action_id = $1 AND reversed_at IS NULL`;
 const PAID_OUT = `
   SELECT movements.id, account_id, user_id, type, symbol, amount FROM movements JOIN accounts ON accounts.id = account_id
   WHERE ref_id = $1 AND cause = 'delisting'`;
 
 const INCOME = {
   payments: PAID_INCOME,
-  rows: ({ id }) => [{ from: 'income', by: { id } }],
-  takeBack(ctx, book, payment) {
-    const income = book.update('income', payment, { reversed_at: book.now });
-    postIncome(book, income);
-    return formatMoney(dec(income.gross).minus(income.withheld), income.currency);
+  rows: (payment, action) => incomeRows(payment.account_id, action),
+  takeBack(ctx, book, payment, action) {
+    const standing = standingIncome(book, action);
+    return standing && takeBackIncome(book, standing);
   },
 };
 
@@ -65,10 +64,12 @@ export async function reverseAction(ctx, action) {
   const { payments, rows, takeBack } = paymentKindOf(action);
   const commands = (await ctx.db.query(payments, [id])).map(payment => ({
     account: { id: payment.account_id, user_id: payment.user_id },
-    load: rows(payment),
+    load: rows(payment, action),
     mayOverdraw: true,
     decide(book) {
-      const body = `${takeBack(ctx, book, payment)} was paid in error and has been taken back. Reason: ${reason}`;
+      const taken = takeBack(ctx, book, payment, action);
+      if (!taken) return;
+      const body = `${taken} was paid in error and has been taken back. Reason: ${reason}`;
       tellHolder(ctx, book, { kind, title: `${symbol} ${kind} reversed`, body });
       recordDebt(ctx, book, {
         cause: `a ${kind} was reversed`,

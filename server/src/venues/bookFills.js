@@ -5,7 +5,7 @@ import { isConverted } from '#core/orders/charges';
 import { chargeFill, divideFill, FILL_FIGURES, totalsOf, venueQtyOf } from '#core/orders/fills';
 import { instrumentLabel } from '#core/orders/progress';
 import { rescaleQty } from '#core/parcels/holding';
-import { acquire, dispose, restate } from '../books/holdings.js';
+import { acquire, dispose, joinSplits, restate } from '../books/holdings.js';
 
 /** A buy's fills of one Sydney day make one parcel. */
 export const lotOf = (orderId, at) => `${orderId} ${sydneyDate(at)}`;
@@ -75,23 +75,26 @@ function figuresOf({ row, trade }, earlier, fill) {
 function moveUnits(order, fill, splits) {
   const { book, row } = order;
   if (dec(fill.qty).eq(0)) return;
+  const details = { symbol: row.symbol, contra: row.venue, description: describeFill(order, fill) };
+  const later = splits.filter(split => split.effective_at > new Date(fill.ts));
+  const earlier = splits.filter(split => !later.includes(split));
+  joinSplits(book, later, details);
   (row.side === 'buy' ? acquire : dispose)(book, {
+    ...details,
     id: fill.id,
-    symbol: row.symbol,
-    qty: splits.reduce(rescaleQty, fill.qty),
+    qty: earlier.reduce((qty, { ratio }) => rescaleQty(qty, ratio), fill.qty),
+    isBackdated: later.length > 0,
     amount: fill.total,
     amountAud: fill.total_aud,
     fxRate: fill.fx_rate,
     lot: row.side === 'buy' ? lotOf(order.id, fill.ts) : null,
-    contra: row.venue,
-    description: describeFill(order, fill),
     refId: order.id,
     at: fill.ts,
   });
 }
 
 /** Books one new fill: its cash, units and parcel. `fxRate` is that of its own time, and `splits` are those since. */
-export function bookFill(order, { at, ...traded }, { fxRate, splits }) {
+export function bookFill(order, { at, ...traded }, { fxRate, splits, isLate }) {
   const priced = { ...traded, residue: '0', fx_rate: fxRate ?? order.row.estimate.fx_rate };
   const figures = figuresOf(order, standingFills(order), priced);
   const fill = order.book.insert('fills', {
@@ -105,6 +108,7 @@ export function bookFill(order, { at, ...traded }, { fxRate, splits }) {
   });
   postCash(order, figures, { description: describeFill(order, fill), at, fxRate: fill.fx_rate });
   moveUnits(order, fill, splits);
+  if (isLate) order.ctx.tell('onPastTradeChanged', order.book, order.row.symbol, at);
   updateTotals(order);
   return fill;
 }
@@ -148,6 +152,7 @@ export function amendFill(order, fill, changes, splits) {
     refId: order.id,
     effectiveAt: fill.ts,
   });
+  order.ctx.tell('onPastTradeChanged', book, row.symbol, fill.ts);
   updateTotals(order);
   return amended;
 }

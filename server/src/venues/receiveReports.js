@@ -73,10 +73,9 @@ export async function receiveReports(ctx, venue, received, alongside) {
   const loadedFor = new Map();
   for (const head of rows) {
     const executions = reports.filter(report => report.order_id === head.id && isExecution(report));
-    loadedFor.set(head.id, {
-      hasHistory: head.parked_reports !== null || executions.some(({ kind }) => kind !== 'fill'),
-      factsOf: await lookUpFacts(ctx, head, [...(head.parked_reports ?? []), ...executions]),
-    });
+    const factsOf = await lookUpFacts(ctx, head, [...(head.parked_reports ?? []), ...executions]);
+    const restates = report => report.kind !== 'fill' || factsOf(report).splits.length > 0;
+    loadedFor.set(head.id, { factsOf, hasHistory: head.parked_reports !== null || executions.some(restates) });
   }
 
   const commands = [];

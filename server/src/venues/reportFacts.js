@@ -2,7 +2,7 @@ import { MINUTE_MS } from '#core/calendar/dates';
 
 const timeOf = report => new Date(report.at).getTime();
 
-/** Gives `factsOf(report)` for an order's `reports`: the `fxRate` when a fill traded, and the `splits` since. */
+/** Gives `factsOf(report)` for an order's `reports`: whether it `isLate`, the `fxRate` of its time and the `splits` since. */
 export async function lookUpFacts(ctx, head, reports) {
   const now = ctx.clock.now();
   const known = new Map();
@@ -12,6 +12,7 @@ export async function lookUpFacts(ctx, head, reports) {
     // Whatever a report's date, it counts in the units that its order had while open.
     const countedAt = new Date(Math.min(at, head.ended_at ?? at));
     known.set(time, {
+      isLate,
       fxRate: await ctx.market.fxRateAt(at),
       splits: isLate ? await ctx.corporateActions.splitsSince(head.symbol, countedAt) : [],
     });

@@ -1,0 +1,48 @@
+import { expect, it, onTestFinished } from 'vitest';
+import { audit } from '../../../server/src/system/audit.js';
+import { importStatements } from '../../simulation/backOffice.js';
+import { createWorld } from '../../simulation/world.js';
+import { accepted } from '../../support/sandbox.js';
+
+it('books a fill from before a dividend and a split as of its own day, and takes all back with a bust', async () => {
+  const world = await createWorld(1, 1);
+  onTestFinished(world.close);
+  const [investor] = world.investors;
+  const { api, path, approval } = investor;
+  const read = async part => accepted(await api.get(`${path}/${part}`));
+  const goTo = date => world.clock.advance(Date.parse(`${date}T11:00+11:00`) - world.clock.now());
+  async function settle(line) {
+    await world.operate('settle-order', { order_id: order.id, ...line });
+    await world.runJobs();
+    expect((await audit(world.ctx())).problems).toEqual([]);
+    return { cash: (await read('cash')).items[0].available, units: (await read('positions')).items[0]?.qty };
+  }
+
+  goTo('2027-03-03');
+  world.publishPrices();
+  world.banks.AUD.receive(investor, 1000);
+  await importStatements(world);
+  const order = accepted(
+    await api.post(`${path}/orders`, { symbol: 'BHP.AX', side: 'buy', type: 'market', qty: '100' }),
+  );
+  accepted(await api.post(`/orders/${order.id}/submit`, { approval }));
+  await world.runJobs();
+  const at = world.clock.now().toISOString();
+  await settle({ kind: 'cancelled' });
+  goTo('2027-03-04');
+  await world.operate('dividend', { symbol: 'BHP.AX', amount: '0.1', ex_date: '2027-03-04', franked_pct: '100' });
+  goTo('2027-03-05');
+  await world.operate('split', { symbol: 'BHP.AX', to: 4, from: 1 });
+  goTo('2027-03-08');
+
+  expect(await settle({ kind: 'fill', exec_id: 'A', qty: '100', price: '1.95', at })).toEqual({
+    cash: '814.00',
+    units: '400',
+  });
+  expect((await read('reports/valuation?date=2027-03-04')).holdings).toMatchObject([{ qty: '100' }]);
+  expect(await settle({ kind: 'correction', exec_id: 'B', ref_exec_id: 'A', qty: '60', price: '1.95' })).toEqual({
+    cash: '888.00',
+    units: '240',
+  });
+  expect(await settle({ kind: 'bust', exec_id: 'C', ref_exec_id: 'B' })).toEqual({ cash: '1000.00', units: undefined });
+});
