@@ -21,6 +21,7 @@ export { Timeline } from './content/Timeline';
 export { CodeField } from './fields/CodeField';
 export { DateField } from './fields/DateField';
 export { FieldError, FieldFrame } from './fields/FieldFrame';
+export { useErrorInView } from './fields/FormScroller';
 export { fieldProps, validateWith } from './fields/forms';
 export { SearchButton, SearchField } from './fields/SearchField';
 export { SelectField } from './fields/SelectField';

@@ -18,6 +18,7 @@ import {
   Section,
   Stack,
   Text,
+  useErrorInView,
 } from '../../shared';
 import { space } from '../../theme';
 import { GearingWarning } from '../etfs/fund/GearingWarning';
@@ -43,7 +44,7 @@ function LegRow({ symbol, input: { error, ...input }, onRemove }) {
   const { t } = useTranslation('plans');
   const instrument = useInstrument(symbol).data;
   return (
-    <Stack gap={space.xs}>
+    <Stack ref={useErrorInView(error, input.attempt)} gap={space.xs}>
       <Row>
         <InstrumentAvatar symbol={symbol} />
         <Stack gap={1} grow>

@@ -6,10 +6,10 @@ import { Tappable } from '../buttons/Tappable';
 import { FieldFrame } from '../fields/FieldFrame';
 
 /** One card for each of a few choices that need explaining. */
-export function RadioGroup({ label, hideLabel, options, value, onChange, error, hint }) {
+export function RadioGroup({ label, hideLabel, options, value, onChange, error, attempt, hint }) {
   const styles = useStyles();
   return (
-    <FieldFrame label={!hideLabel && label} error={error} hint={hint}>
+    <FieldFrame label={!hideLabel && label} error={error} attempt={attempt} hint={hint}>
       <Stack role="radiogroup" aria-label={label} gap={space.sm}>
         {options.map(option => {
           const isChosen = option.value === value;

@@ -6,6 +6,7 @@ import { Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { Tappable } from '../buttons/Tappable';
 import { FieldError } from '../fields/FieldFrame';
+import { useErrorInView } from '../fields/FormScroller';
 import { animateTo } from '../motion';
 
 const KNOB_TRAVEL = 20;
@@ -23,10 +24,10 @@ function Wording({ label, hint, weight }) {
   );
 }
 
-export function Checkbox({ label, hint, value, onChange, error, disabled }) {
+export function Checkbox({ label, hint, value, onChange, error, attempt, disabled }) {
   const styles = useStyles();
   return (
-    <View>
+    <View ref={useErrorInView(error, attempt)}>
       <Tappable
         role="checkbox"
         aria-checked={Boolean(value)}

@@ -2,6 +2,7 @@ import { makeStyles, radius, sizes, space, typeScale } from '../../theme';
 import { Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { useAnnouncement } from '../useAnnouncement';
+import { useErrorInView } from './FormScroller';
 
 export function FieldError({ children }) {
   useAnnouncement([children]);
@@ -14,9 +15,9 @@ export function FieldError({ children }) {
 }
 
 /** A label above a control, and its error or hint below. */
-export function FieldFrame({ label, hint, error, grow, style, children }) {
+export function FieldFrame({ label, hint, error, attempt, grow, style, children }) {
   return (
-    <Stack gap={6} grow={grow} style={style}>
+    <Stack ref={useErrorInView(error, attempt)} gap={6} grow={grow} style={style}>
       {Boolean(label) && (
         <Text variant="label" weight="semibold">
           {label}

@@ -10,12 +10,12 @@ import { useFocus } from './useFocus';
 const Affix = ({ children }) => (typeof children === 'string' ? <Text tone="muted">{children}</Text> : children);
 
 export function TextField({ label, hideLabel, hint, error, grow, style, prefix, suffix, disabled, ...input }) {
-  const { value, onChange, onFocus, onBlur, onSubmit, ...rest } = input;
+  const { value, onChange, onFocus, onBlur, onSubmit, attempt, ...rest } = input;
   const { colors } = useTheme();
   const field = useFieldStyles();
   const [isFocused, focusHandlers] = useFocus({ onFocus, onBlur });
   return (
-    <FieldFrame label={!hideLabel && label} hint={hint} error={error} grow={grow} style={style}>
+    <FieldFrame label={!hideLabel && label} hint={hint} error={error} attempt={attempt} grow={grow} style={style}>
       <View style={[field.box, isFocused && field.focused, error && field.invalid, disabled && field.disabled]}>
         <Affix>{prefix}</Affix>
         <TextInput
@@ -37,7 +37,7 @@ export function TextField({ label, hideLabel, hint, error, grow, style, prefix, 
   );
 }
 
-/** Its value stays the text as typed: read it with core's `readTypedNumber`. */
+/** Its value stays the text as typed: read it with `readNumber`. */
 export function NumberField({ whole, ...rest }) {
   return <TextField inputMode={whole ? 'numeric' : 'decimal'} autoComplete="off" autoCorrect={false} {...rest} />;
 }

@@ -9,6 +9,7 @@ export function fieldProps(form, name) {
     onChange: value => form.setFieldValue(name, value),
     onBlur: () => form.setFieldTouched(name),
     error: isDue && typeof error === 'string' ? error : undefined,
+    attempt: form.submitCount,
   };
 }
 

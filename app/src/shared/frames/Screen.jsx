@@ -1,8 +1,9 @@
 import { useState } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidths, makeStyles, space } from '../../theme';
 import { DelayedNotice } from '../states/DelayedNotice';
+import { FormScroller } from '../fields/FormScroller';
 import { HoldNotice } from '../states/HoldNotice';
 import { Toolbar } from './Toolbar';
 
@@ -34,10 +35,9 @@ export function ScrollBody({
   const styles = useStyles();
   const pull = usePullToRefresh(onRefresh);
   return (
-    <ScrollView
+    <FormScroller
       // A keyboard can scroll only what it can focus.
       tabIndex={Platform.OS === 'web' ? 0 : undefined}
-      keyboardShouldPersistTaps="handled"
       refreshControl={pull ? <RefreshControl {...pull} /> : undefined}
       style={styles.scroller}
       contentContainerStyle={[
@@ -48,7 +48,7 @@ export function ScrollBody({
       {...rest}
     >
       {children}
-    </ScrollView>
+    </FormScroller>
   );
 }
 

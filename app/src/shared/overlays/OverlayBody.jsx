@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { space } from '../../theme';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { IconButton } from '../buttons/IconButton';
+import { FormScroller } from '../fields/FormScroller';
 
 /** What a sheet and a dialog share: a title with a close button, a body that scrolls, and a pinned footer. */
 export function OverlayBody({ title, onClose, header, footer, scroll = true, padded = scroll, tall, children }) {
@@ -19,13 +20,9 @@ export function OverlayBody({ title, onClose, header, footer, scroll = true, pad
       </Row>
       {Boolean(header) && <Stack style={styles.header}>{header}</Stack>}
       {scroll ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={bodyStyle}
-          contentContainerStyle={padded && styles.padded}
-        >
+        <FormScroller style={bodyStyle} contentContainerStyle={padded && styles.padded}>
           {children}
-        </ScrollView>
+        </FormScroller>
       ) : (
         <View style={[bodyStyle, padded && styles.padded]}>{children}</View>
       )}
