@@ -29,10 +29,15 @@ export const createAlert = (ctx, user_id, { symbol, direction, level }) =>
     return (await Alert.create({ ...fields, ...arm(ctx, symbol), created_at: ctx.clock.now() })).get();
   });
 
+/** It takes the place of an alert that has since been set at the same level, so one crossing is told once. */
 export const rearmAlert = (ctx, userId, id) =>
   ctx.db.transaction(async () => {
+    await ctx.db.lock(`alerts ${userId}`);
     const alert = await ownAlert(ctx, userId, id);
-    return (await alert.update(arm(ctx, alert.symbol))).get();
+    if (alert.state === 'armed') return alert.get();
+    const { symbol, direction, level } = alert;
+    await ctx.db.models.Alert.destroy({ where: { user_id: userId, symbol, direction, level, state: 'armed' } });
+    return (await alert.update(arm(ctx, symbol))).get();
   });
 
 export const deleteAlert = (ctx, userId, id) =>
@@ -47,13 +52,16 @@ export async function followCorporateAction({ db, bus, market }, action) {
   if (kind === 'split') {
     const rescaled = `greatest(round(level * $2 / $3, ${PRICE_PLACES}), 1e-${PRICE_PLACES})`;
     // A level that was chosen after the price had moved is already in new units.
-    await db.query(`UPDATE alerts SET level = ${rescaled}, outdated_price = $4 WHERE symbol = $1 AND created_at <= $5`, [
-      symbol,
-      ratio.from,
-      ratio.to,
-      repricedAt ? null : (market.latest(symbol)?.last ?? null),
-      repricedAt ?? 'infinity',
-    ]);
+    await db.query(
+      `UPDATE alerts SET level = ${rescaled}, outdated_price = $4 WHERE symbol = $1 AND created_at <= $5`,
+      [
+        symbol,
+        ratio.from,
+        ratio.to,
+        repricedAt ? null : (market.latest(symbol)?.last ?? null),
+        repricedAt ?? 'infinity',
+      ],
+    );
   }
   if (kind === 'symbol_change') {
     await db.models.Alert.update({ symbol: new_symbol }, { where: { symbol } });

@@ -184,6 +184,19 @@ describe('alerts', () => {
     expect(await user.states()).toEqual(['fired', 'armed']);
   });
 
+  test('are not doubled by arming one again beside its twin', async () => {
+    const user = await watcher('MSFT', '90', ['above', '100']);
+    await brolga.pin('MSFT', '101');
+    await brolga.pin('MSFT', '90');
+    const setAgain = () => user.post('/alerts', { symbol: 'MSFT', direction: 'above', level: '100' });
+    const rearm = () => user.post(`/alerts/${user.alerts[0].id}/rearm`);
+    accepted(await setAgain());
+    (await Promise.all([rearm(), setAgain(), rearm()])).forEach(reply => accepted(reply));
+    expect(accepted(await user.get('/alerts')).items).toMatchObject([{ state: 'armed' }]);
+    await brolga.pin('MSFT', '101');
+    expect(await user.notices()).toHaveLength(2);
+  });
+
   test('are private, checked, safe to retry and limited in number', async () => {
     const user = await watcher('VOO', '500', ['above', '1,000.50']);
     const [{ id, level }] = user.alerts;
