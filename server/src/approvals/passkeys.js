@@ -10,8 +10,10 @@ import { saveKey } from './saveKey.js';
 
 // EdDSA, ES256 and RS256.
 const ALGORITHMS = [-8, -7, -257];
-const ENROLMENT = 'enrolment';
 const UNVERIFIED = { verified: false };
+
+// A device is kept from making a second passkey only by the list that it was shown, so that list must still be whole.
+const enrolmentBeside = credentials => `enrolment ${credentials.map(({ id }) => id).sort()}`;
 
 export function createPasskeys(ctx) {
   const { ApprovalKey } = ctx.db.models;
@@ -34,20 +36,23 @@ export function createPasskeys(ctx) {
   return {
     async enrolmentOptions({ user, session }, password) {
       await ctx.auth.confirmPassword({ user, session }, password);
-      // Known passkeys are not excluded: a browser that has forgotten its own must be able to enrol again.
+      const excludeCredentials = await credentialsOf(user);
       return generateRegistrationOptions({
         rpName: 'Brolga',
         rpID: siteName(),
         userID: Buffer.from(user.id),
         userName: user.email,
-        challenge: Buffer.from(enrolments.issue(session, ENROLMENT), 'base64url'),
+        challenge: Buffer.from(enrolments.issue(session, enrolmentBeside(excludeCredentials)), 'base64url'),
+        excludeCredentials,
         authenticatorSelection: { residentKey: 'preferred', userVerification: 'required' },
         supportedAlgorithmIDs: ALGORITHMS,
       });
     },
 
     async enrol(caller, request) {
-      enrolments.check(caller.session, ENROLMENT, request.challenge);
+      const checkChallenge = async () =>
+        enrolments.check(caller.session, enrolmentBeside(await credentialsOf(caller.user)), request.challenge);
+      await checkChallenge();
       const { verified, registrationInfo } = await verifyRegistrationResponse({
         ...expectations(request),
         supportedAlgorithmIDs: ALGORITHMS,
@@ -59,7 +64,10 @@ export function createPasskeys(ctx) {
       await enrolments.spend(request.challenge);
       const name = request.name ?? caller.session.name;
       const key = { method: 'passkey', name, public_key: Buffer.from(publicKey), counter, transports };
-      return saveKey(ctx, caller, key, { credential_id: id });
+      return ctx.auth.whileSignedIn(caller, async () => {
+        await checkChallenge();
+        return saveKey(ctx, caller, key, { credential_id: id });
+      });
     },
 
     async approvalOptions(user, challenge) {

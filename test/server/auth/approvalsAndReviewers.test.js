@@ -120,6 +120,18 @@ describe('approvals', () => {
     }
   });
 
+  test('a device is shown the passkeys that it must not double, and two enrolments begun together add one', async () => {
+    const ann = await brolga.investor();
+    const begin = async () => accepted(await ann.post('/me/passkeys/options', { password: ann.password })).options;
+    const finish = ({ challenge }) => ann.post('/me/passkeys', createAuthenticator(brolga.url).enrol(challenge));
+    await Promise.all([await begin(), await begin()].map(finish));
+    expect(accepted(await ann.get('/me/keys')).items).toHaveLength(1);
+
+    const onAnotherDevice = await begin();
+    expect(onAnotherDevice.excludeCredentials).toHaveLength(1);
+    accepted(await finish(onAnotherDevice));
+  });
+
   test('50 right passwords at once all pass after nine wrong ones, and a tenth wrong one locks them', async () => {
     const ann = await brolga.investor();
     const atOnce = (count, password) =>
