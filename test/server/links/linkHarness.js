@@ -25,7 +25,7 @@ function startLink(ctx, venue, { name = randomUUID(), options = '', login = '' }
         for (const report of reports)
           await db.query('INSERT INTO booked (link, report) VALUES ($1, $2)', [name, JSON.stringify(report)]);
         await alongside();
-        if (reports.some(report => host.failsOn?.(report))) throw new Error('The books failed');
+        if (reports.some(report => host.failsOn?.(report))) throw host.failure ?? new Error('The books failed');
       }),
   };
   link.start(host);

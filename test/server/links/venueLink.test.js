@@ -180,11 +180,9 @@ describe('receiving', () => {
     expect(await link.booked()).toMatchObject([{ kind: 'fill', exec_id: 'E' }]);
   });
 
-  test('a report that can never be booked goes to operations, and the ones behind it get through', async () => {
-    const { venue, link } = await connected();
-    link.host.failsOn = report => report.exec_id === 'poison';
-    const sendBoth = () =>
-      ['poison', 'good'].forEach((id, place) => venue.send('8', `${again()}|${fillOf('x', id)}`, 3 + place));
+  /** Sends two fills, and again after each time that the link drops. */
+  async function sendUntilTaken({ venue, link }, ids) {
+    const sendBoth = () => ids.forEach((id, place) => venue.send('8', `${again()}|${fillOf('x', id)}`, 3 + place));
     venue.nextOut = 5;
     for (sendBoth(); !(await venue.sync().catch(() => false));) {
       await until(() => link.connection.condition().state === 'down');
@@ -193,6 +191,21 @@ describe('receiving', () => {
       sendBoth();
       venue.send('4', `${again()}|123=Y|36=${venue.nextOut}`, 5);
     }
+  }
+
+  test('a report waits for as long as the database is out of room, and is then booked', async () => {
+    const { venue, link } = await connected();
+    let failuresLeft = 6;
+    link.host.failsOn = () => (failuresLeft -= 1) >= 0;
+    link.host.failure = await links.ctx.db.query("DO 'BEGIN RAISE disk_full; END'").catch(error => error);
+    await sendUntilTaken({ venue, link }, ['first', 'second']);
+    expect(await link.booked()).toMatchObject([{ exec_id: 'first' }, { exec_id: 'second' }]);
+  });
+
+  test('a report that can never be booked goes to operations, and the ones behind it get through', async () => {
+    const { venue, link } = await connected();
+    link.host.failsOn = report => report.exec_id === 'poison';
+    await sendUntilTaken({ venue, link }, ['poison', 'good']);
     expect(await link.booked()).toMatchObject([{ exec_id: 'good' }]);
     const { items } = await links.ctx.exceptions.list({ state: 'open', limit: 10 });
     expect(items).toMatchObject([
