@@ -1,3 +1,4 @@
+import { DAY_MS } from '#core/calendar/dates';
 import { found, Refusal } from '#core/refusal';
 import { resetPaperAccount } from '../paper/paperAccount.js';
 import { checkDeletable } from './blockers.js';
@@ -38,7 +39,7 @@ export async function completeDeletion(ctx, userId, actor) {
     const purgeAt = await retain(ctx, user, accounts);
     await ctx.ask('eraseUser', user);
     await request.update({ completed_at: ctx.clock.now(), completed_by: actor });
-    // The outbox forgets this last mail, and the address with it, once it is sent.
-    await ctx.mail.send({ to: user.email, ...completedMail(purgeAt) });
+    // The outbox forgets this last mail, and the address with it, once it is sent or after a week of trying.
+    await ctx.mail.send({ to: user.email, ...completedMail(purgeAt), expiresAt: new Date(Date.now() + 7 * DAY_MS) });
   });
 }
