@@ -5,6 +5,7 @@ import fs from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
 import { createInvestorClient } from '../../dev/apiClient.js';
+import { openDatabase } from '../../server/src/db/database.js';
 import { embeddedFolder } from '../../server/src/db/embedded.js';
 import { startPostgres } from '../support/postgres.js';
 import { eventually, runCommand, startProcess } from '../support/processes.js';
@@ -24,6 +25,14 @@ const fillDisk = () =>
   }, /ENOSPC/);
 
 const untilHealthIs = (server, status) => eventually(async () => (await server.send('/healthz')).status === status);
+
+/** Begins a new 16 MB file of the database's log, so that the log does not happen to run out during a trial. */
+async function prepare(postgresUrl) {
+  const stage = await prepareProduction({ investors: 3, postgresUrl });
+  const db = await openDatabase(stage.env);
+  await db.query('SELECT pg_switch_wal()').finally(db.close);
+  return stage;
+}
 
 /** Runs `trial` while customers keep ordering, and then proves that nothing acknowledged was lost. */
 async function underLoad(stage, trial) {
@@ -59,7 +68,7 @@ async function underLoad(stage, trial) {
 }
 
 async function tryEmbedded() {
-  const stage = await prepareProduction({ investors: 3, postgresUrl: '' });
+  const stage = await prepare('');
   const dataDir = path.join(disk, 'embedded');
   const logFolder = path.join(embeddedFolder(dataDir), 'pg_wal');
   fs.cpSync(embeddedFolder(stage.env.BROLGA_DATA_DIR), embeddedFolder(dataDir), { recursive: true });
@@ -98,7 +107,7 @@ async function tryEmbedded() {
 async function tryPostgres() {
   const postgres = await startPostgres(disk);
   try {
-    const stage = await prepareProduction({ investors: 3, postgresUrl: postgres.url });
+    const stage = await prepare(postgres.url);
     await underLoad(stage, ({ start, fillAndFree }) => start().then(fillAndFree));
   } finally {
     postgres.remove();
