@@ -3,6 +3,7 @@ import { createCalendar } from '../calendar/calendar.js';
 import { parseOptionSymbol } from '../instruments/optionSymbol.js';
 import { adjustContract } from './adjustment.js';
 import { contractsCovered, exerciseTerms, isInTheMoney, lastCloseOf, windUpTimeOf } from './contracts.js';
+import { shareOutCover } from './cover.js';
 import { breakEvens, mostLost, payoffAt, payoffCurve } from './payoff.js';
 import { modelPrice, volatilityAt } from './volatility.js';
 
@@ -95,4 +96,22 @@ describe('adjustments', () => {
   test('a symbol change keeps the terms', () => {
     expect(adjustContract(PUT, { new_symbol: 'APLE' }).contract.name).toBe('APLE 19 Mar 2027 200 Put');
   });
+});
+
+test('scarce cash and shares cover the contracts worth most, and what is left covers any that it can', () => {
+  const wants = [
+    ['AAPL270319C00200000', '201'],
+    ['BHP270319C00050000', '50.5'],
+    ['MSFT270319C00400000', '450'],
+    ['QQQ270319P00500000', '490'],
+    ['QQQ270319P00520000', '490'],
+  ].map(([symbol, price]) => ({ contract: parseOptionSymbol(symbol), qty: 2, price }));
+  const shared = shareOutCover(wants, { cash: '46000', shares: { QQQ: '350' } });
+  expect(shared.map(({ contract, covered }) => `${covered} ${contract.symbol}`)).toEqual([
+    '1 MSFT270319C00400000',
+    '2 QQQ270319P00520000',
+    '1 QQQ270319P00500000',
+    '0 AAPL270319C00200000',
+    '1 BHP270319C00050000',
+  ]);
 });

@@ -1,12 +1,13 @@
 import { DAY_MS } from '../calendar/dates.js';
-import { midOf } from '../money.js';
-import { lastCloseOf } from './contracts.js';
+import { max, midOf, roundTo } from '../money.js';
+import { intrinsicValue, lastCloseOf } from './contracts.js';
 
-// Volatility is a statistic and no money depends on it, so this file works in floats.
+// Volatility is a statistic and nothing is paid by it, so this file works in floats.
 const YEAR_MS = 365 * DAY_MS;
 const LOWEST = 0.005;
 const HIGHEST = 10;
 const HALVINGS = 26;
+const ESTIMATE_PLACES = 6;
 
 // Abramowitz and Stegun 26.2.17, which is within 0.0000001.
 const TAIL_TERMS = [1.330274429, -1.821255978, 1.781477937, -0.356563782, 0.31938153];
@@ -40,15 +41,26 @@ export function volatilityAt(terms, price) {
   return (low + high) / 2;
 }
 
+export const modelTerms = (contract, { spot, now, calendar, rates }) => ({
+  right: contract.right,
+  strike: Number(contract.strike),
+  spot: Number(spot),
+  years: (lastCloseOf(contract, calendar) - now) / YEAR_MS,
+  rate: Number(rates.yield_usd_pct) / 100,
+});
+
 /** A contract's yearly implied volatility at its mid price, as a fraction such as "0.2841", or null. */
-export function impliedVolatility(contract, { quote, spot, now, calendar, rates }) {
-  if (!quote || !spot) return null;
-  const terms = {
-    right: contract.right,
-    strike: Number(contract.strike),
-    spot: Number(spot),
-    years: (lastCloseOf(contract, calendar) - now) / YEAR_MS,
-    rate: Number(rates.yield_usd_pct) / 100,
-  };
-  return volatilityAt(terms, midOf(quote).toNumber())?.toFixed(4) ?? null;
+export function impliedVolatility(contract, { quote, ...facts }) {
+  if (!quote || !facts.spot) return null;
+  return volatilityAt(modelTerms(contract, facts), midOf(quote).toNumber())?.toFixed(4) ?? null;
+}
+
+/** A price for a contract that has no quote: the model's, where a volatility is known, and never less than exercising gives. */
+export function estimatePrice(contract, facts, volatility) {
+  const terms = modelTerms(contract, facts);
+  const modelled = volatility && terms.years > 0 ? modelPrice(terms, Number(volatility)) : 0;
+  return roundTo(
+    max(modelled.toFixed(ESTIMATE_PLACES), intrinsicValue(contract, facts.spot)),
+    ESTIMATE_PLACES,
+  ).toFixed();
 }

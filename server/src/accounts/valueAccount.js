@@ -24,7 +24,8 @@ export async function readValuedAccount(ctx, account) {
     await readCash(ctx, account.id),
     await readPositions(ctx, account),
   ]);
-  const quotes = await ctx.market.quotes(held.map(position => position.symbol));
+  const symbols = held.map(position => position.symbol);
+  const quotes = new Map([...(await ctx.market.quotes(symbols)), ...(await ctx.options.estimates.quotes(symbols))]);
   const fxRate = ctx.market.fxRate();
   const [open, closed] = [false, true].map(isClosed => held.filter(({ qty }) => dec(qty).eq(0) === isClosed));
   const positions = open.map(position => valuePosition(position, quotes.get(position.symbol), fxRate));

@@ -45,6 +45,7 @@ const operations = [
       note: z.string().trim().min(1).max(1000).describe('What was done'),
     }),
     async run(ctx, input, { actor }) {
+      await ctx.ask('beforeResolvingException', input.id);
       const [resolved] = await ctx.db.models.Exception.update(
         { resolved_at: ctx.clock.now(), resolved_by: actor, resolution: input.note },
         { where: { id: input.id, resolved_at: null } },

@@ -98,7 +98,8 @@ export async function takeClosingPrices(ctx, recorder, now) {
   if (days.length === 0) return 0;
   await recorder.save();
   const symbols = await heldSince(db, days[0]);
-  const prices = await (ctx.links.priceHistory ? fromHistory : fromTicks)(ctx, symbols, days);
+  const read = ctx.links.priceHistory ? fromHistory : fromTicks;
+  const prices = await ctx.options.estimates.closingPrices(symbols, quoted => read(ctx, quoted, days));
   const closed = days.map(date => ({ date }));
   await db.transaction(async () => {
     await db.insertRows('closing_prices', [...fromLastQuotes(ctx, symbols, days), ...prices], 'ON CONFLICT DO NOTHING');

@@ -1,6 +1,7 @@
 import { dec } from '#core/money';
 import { adjustContract, timesAdjusted } from '#core/options/adjustment';
 import { rename, renameRows, split } from '../books/holdings.js';
+import { expiryRows, moveExpiry } from './expiries.js';
 import { countContracts, noticeOf } from './holders.js';
 
 // Closed positions move too: a held contract may be about to take the symbol that their history is under.
@@ -22,12 +23,15 @@ function moveHolding(ctx, book, action, { old, contract, factor }) {
     split(book, { ...entry, symbol: old.symbol, ratio: { from: '1', to: factor.toFixed() } });
   rename(book, old.symbol, contract.symbol, { ...entry, kind: action.kind });
   if (!wasHeld) return;
+  moveExpiry(book, old.symbol, contract.symbol);
 
   const isTradable = contract.state === 'active';
   const cause = action.kind === 'split' ? 'was split' : 'changed its symbol';
   const body =
     `${action.symbol} ${cause}, so you now hold ${countContracts(book.position(contract.symbol).qty)} of ${contract.name}, at the same total cost.` +
-    (isTradable ? '' : ' It can still be exercised at expiry, but cannot be traded in the app.');
+    (isTradable
+      ? ''
+      : ' It can still be exercised at expiry, but cannot be traded in the app, so the value shown is an estimate.');
   ctx.notifications.write(book, noticeOf(book.account, old, { kind: 'option_adjusted', headline: 'Adjusted', body }));
   if (!isTradable && book.account.type !== 'paper') {
     const message = `${entry.description}. Check its terms, and any cash for part of a share, against the broker's notice.`;
@@ -39,7 +43,8 @@ function moveHolding(ctx, book, action, { old, contract, factor }) {
 export async function adjustHoldings(ctx, listings, action) {
   const symbols = (await listings.contractsOf(action.symbol)).map(contract => contract.symbol);
   const keyStart = `adjust options ${action.id} `;
-  const holders = action.kind === 'delisting' ? [] : await ctx.db.query(HOLDERS, [symbols, keyStart, action.cut_off ?? 'infinity']);
+  const holders =
+    action.kind === 'delisting' ? [] : await ctx.db.query(HOLDERS, [symbols, keyStart, action.cut_off ?? 'infinity']);
 
   for (const { symbols: held, ...account } of holders) {
     const moves = held
@@ -47,10 +52,14 @@ export async function adjustHoldings(ctx, listings, action) {
       .sort(inMovingOrder)
       .map(old => ({ old, ...adjustContract(old, action) }));
     await ctx.instruments.upsert(moves.map(move => move.contract));
+    for (const move of moves) await ctx.options.estimates.calibrate(move, action);
     await ctx.books.run({
       account,
       key: keyStart + account.id,
-      load: moves.flatMap(({ old, contract }) => renameRows(account.id, old.symbol, contract.symbol)),
+      load: [
+        ...expiryRows(account.id),
+        ...moves.flatMap(({ old, contract }) => renameRows(account.id, old.symbol, contract.symbol)),
+      ],
       decide(book) {
         for (const move of moves) moveHolding(ctx, book, action, move);
         ctx.accounts.announce(book);

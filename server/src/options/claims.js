@@ -2,8 +2,12 @@ import { dec } from '#core/money';
 import { exerciseTerms, lastCloseOf } from '#core/options/contracts';
 import { venueFor } from '../orders/placeOrder.js';
 
-/** Sets `qty` contracts aside to be exercised or to lapse, with whatever an exercise needs. */
-export function claim(ctx, book, { contract, kind, qty }) {
+/**
+ * Holds what exercising `qty` contracts needs, if that is the claim's `kind`. A final claim holds the contracts too, and
+ * goes to the broker. Any other is only cover, and leaves them free to be sold.
+ */
+export function claim(ctx, book, { contract, kind, qty, isFinal }) {
+  if (qty.lte(0)) return;
   const { symbol, underlying, currency, right } = contract;
   const { cash, shares } = exerciseTerms(contract, kind === 'exercise' ? qty : 0);
   const row = book.insert('option_exercises', {
@@ -13,11 +17,12 @@ export function claim(ctx, book, { contract, kind, qty }) {
     underlying,
     venue: venueFor(book.account, contract),
     kind,
+    is_final: isFinal,
     qty: qty.toFixed(),
     ...(right === 'call' ? { held_cash: cash.toFixed() } : { held_shares: shares.toFixed() }),
     due_at: new Date(Math.max(lastCloseOf(contract, ctx.controls.calendar()), book.now)),
   });
-  book.holdUnits(symbol, qty);
+  if (isFinal) book.holdUnits(symbol, qty);
   book.hold(currency, row.held_cash);
   if (dec(row.held_shares).gt(0)) book.holdUnits(underlying, row.held_shares);
   ctx.accounts.announce(book);
@@ -33,7 +38,7 @@ export function releaseCover(ctx, book, row, changes) {
 
 /** Ends a claim and frees everything that it held. */
 export function endClaim(ctx, book, row, exercisedQty) {
-  book.releaseUnits(row.symbol, row.qty);
+  if (row.is_final) book.releaseUnits(row.symbol, row.qty);
   releaseCover(ctx, book, row, { exercised_qty: dec(exercisedQty).toFixed(), settled_at: book.now });
 }
 
@@ -48,6 +53,7 @@ export function trimClaim(ctx, book, row) {
 
 export const HELD_FOR_EXERCISE = `
   SELECT account_id, held.asset, held.is_cash, held.amount
-  FROM option_exercises, LATERAL (VALUES (symbol, false, qty), (underlying, false, held_shares), ('USD', true, held_cash))
+  FROM option_exercises, LATERAL (VALUES
+    (symbol, false, CASE WHEN is_final THEN qty END), (underlying, false, held_shares), ('USD', true, held_cash))
     AS held (asset, is_cash, amount)
   WHERE settled_at IS NULL AND held.amount > 0`;

@@ -1,17 +1,21 @@
 import { addDays, dateIn, NEW_YORK } from '#core/calendar/dates';
 
-/** Positions in contracts that expire within `days` or have expired, each with its `account` and `contract`. */
-export async function expiringHoldings({ db, instruments }, now, days) {
-  const rows = await db.query(
-    `SELECT account_id, user_id, type, entity_name, symbol, qty, held_qty
-     FROM positions JOIN instruments USING (symbol) JOIN accounts ON accounts.id = account_id
-     WHERE qty > 0 AND expiry <= $1 ORDER BY expiry, symbol`,
-    [addDays(dateIn(now, NEW_YORK), days)],
-  );
-  return rows.map(({ account_id: id, user_id, type, entity_name, symbol, ...position }) => ({
-    ...position,
-    account: { id, user_id, type, entity_name },
+export const NOTICE_DAYS = 7;
+
+const EXPIRING = `
+  SELECT accounts.id, accounts.user_id, type, entity_name, symbol, qty, declined_at
+  FROM positions JOIN instruments USING (symbol) LEFT JOIN option_expiries USING (account_id, symbol)
+  JOIN accounts ON accounts.id = account_id
+  WHERE qty > 0 AND expiry <= $1 AND ($2::uuid IS NULL OR account_id = $2) ORDER BY expiry, symbol`;
+
+/** Everyone's, or one account's, positions in contracts that expire within a week or have expired. */
+export async function expiringHoldings({ db, instruments }, now, accountId = null) {
+  const rows = await db.query(EXPIRING, [addDays(dateIn(now, NEW_YORK), NOTICE_DAYS), accountId]);
+  return rows.map(({ symbol, qty, declined_at: declinedAt, ...account }) => ({
+    account,
     contract: instruments.get(symbol),
+    qty,
+    isDeclined: Boolean(declinedAt),
   }));
 }
 

@@ -3,12 +3,14 @@ import { windUpTimeOf } from '#core/options/contracts';
 import { Refusal } from '#core/refusal';
 import { adjustHoldings } from './adjustHoldings.js';
 import { HELD_FOR_EXERCISE } from './claims.js';
+import { createEstimates } from './estimates.js';
+import { addExpiryRoutes } from './expiryRoutes.js';
 import { commandForReport, instructBroker } from './instructBroker.js';
 import { createListings } from './listings.js';
 import { defineOptionModels } from './models.js';
 import { remindHolders } from './remindHolders.js';
 import { addOptionRoutes } from './routes.js';
-import { settleOptionOperation } from './settleOption.js';
+import { refuseUnbookedTask, settleOptionOperation } from './settleOption.js';
 import { windUpContracts } from './windUp.js';
 
 const HELD_UNDERLYINGS = `
@@ -18,13 +20,17 @@ function setup(ctx) {
   const { db, jobs } = ctx;
   defineOptionModels(db);
   const listings = createListings(ctx);
+  const estimates = createEstimates(ctx);
   addOptionRoutes(ctx, listings);
+  addExpiryRoutes(ctx);
 
   jobs.add({ name: 'remind_option_holders', everyMs: 10 * MINUTE_MS, run: now => remindHolders(ctx, now) });
   jobs.add({ name: 'wind_up_options', everyMs: 5000, run: now => windUpContracts(ctx, now) });
   jobs.add({ name: 'instruct_exercises', everyMs: 5000, run: now => instructBroker(ctx, now) });
 
   return {
+    estimates,
+    beforeResolvingException: id => refuseUnbookedTask(ctx, id),
     beforeCorporateAction: action => adjustHoldings(ctx, listings, action),
     commandForReport: (venue, report) => commandForReport(ctx, venue, report),
 
@@ -43,7 +49,9 @@ function setup(ctx) {
     heldAmountsSql: () => HELD_FOR_EXERCISE,
     exportUser: async user => ({
       option_exercises: await db.models.OptionExercise.findAll({ where: { user_id: user.id }, raw: true }),
+      option_expiries: await db.models.OptionExpiry.findAll({ where: { user_id: user.id }, raw: true }),
     }),
+    eraseUser: user => db.models.OptionExpiry.destroy({ where: { user_id: user.id } }),
   };
 }
 

@@ -15,7 +15,7 @@ const REPORT_PATIENCE_MS = 3 * DAY_MS;
 
 const DUE = `
   SELECT * FROM option_exercises
-  WHERE settled_at IS NULL AND task_id IS NULL AND due_at <= $1 AND (sent_at IS NULL OR sent_at <= $2)`;
+  WHERE settled_at IS NULL AND is_final AND task_id IS NULL AND due_at <= $1 AND (sent_at IS NULL OR sent_at <= $2)`;
 
 function raiseTask(ctx, book, row, reason) {
   const contracts = `${countContracts(row.qty)} of ${ctx.instruments.get(row.symbol).name}`;
@@ -53,7 +53,8 @@ async function nextStep(ctx, head, link, now) {
     const standing = claimed.sent_at ? claimed : trimClaim(ctx, book, claimed);
     if (!standing) return;
     const row = isWorthless ? releaseCover(ctx, book, standing, { kind: 'lapse' }) : standing;
-    if (isPaper) return void bookOutcome(ctx, book, row, { exercisedQty: row.kind === 'exercise' ? row.qty : 0, fxRate });
+    if (isPaper)
+      return void bookOutcome(ctx, book, row, { exercisedQty: row.kind === 'exercise' ? row.qty : 0, fxRate });
     if (reason) return raiseTask(ctx, book, row, reason);
     book.update('option_exercises', row, { sent_at: book.now });
     return {

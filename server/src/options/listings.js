@@ -17,7 +17,9 @@ export function createListings(ctx) {
     const outcome = { underlying };
     try {
       const contracts = await ctx.links.feed.listOptions(underlying);
+      if (!contracts) return;
       await ctx.instruments.upsert(contracts.map(contract => ({ ...contract, state: 'active' })));
+      outcome.isAnswered = true;
       if (contracts.length > 0) outcome.edition = edition;
     } finally {
       beingListed.delete(underlying);
@@ -25,19 +27,24 @@ export function createListings(ctx) {
     }
   });
 
-  bus.subscribe('options_listed', ({ underlying, edition }) => {
+  bus.subscribe('options_listed', ({ underlying, edition, isAnswered = false }) => {
     editions.set(underlying, edition);
-    listed.emit(underlying);
+    listed.emit(underlying, isAnswered);
   });
 
   return {
-    /** Exchanges add expiries by the day and strikes as the price moves. Without an answer, the stored list serves. */
+    /** Exchanges add expiries by the day and strikes as the price moves. Says whether the stored list is up to date. */
     async refresh(underlying, spot) {
       const edition = `${dateIn(clock.now(), NEW_YORK)} ${Math.round(Math.log(spot ?? 1) / PRICE_STEP)}`;
-      if (editions.get(underlying) === edition || ctx.market.isFeedSilent('US')) return;
+      if (editions.get(underlying) === edition) return true;
+      if (ctx.market.isFeedSilent('OPTIONS')) return false;
       const answer = once(listed, underlying, { signal: AbortSignal.timeout(LISTING_WAIT_MS) });
       bus.publish('options_wanted', { underlying, edition });
-      await answer.catch(() => ctx.log.warn({ underlying }, 'the feed did not list options in time'));
+      const [isAnswered] = await answer.catch(() => {
+        ctx.log.warn({ underlying }, 'the feed did not list options in time');
+        return [false];
+      });
+      return isAnswered;
     },
 
     forget: underlying => bus.publish('options_listed', { underlying }),

@@ -18,9 +18,12 @@ export async function readChain(ctx, listings, symbol, askedExpiry) {
     throw new Refusal('invalid_request', 'Options are listed only on US shares and ETFs');
   }
   const spot = (await ctx.market.quote(symbol))?.last ?? null;
-  await listings.refresh(symbol, spot);
+  const isUpToDate = await listings.refresh(symbol, spot);
 
   const listed = (await listings.contractsOf(symbol)).filter(contract => contract.state === 'active');
+  if (listed.length === 0 && !isUpToDate) {
+    throw new Refusal('quote_stale', 'The options price feed is not answering. Try again shortly.');
+  }
   const expiries = [...new Set(listed.map(contract => contract.expiry))];
   const expiry = askedExpiry ?? expiries[0] ?? null;
   if (askedExpiry && !expiries.includes(askedExpiry)) {

@@ -5,6 +5,13 @@ import { id } from '../http/schemas.js';
 import { bookOutcome, claimCommand, rateOfOutcome } from './bookOutcome.js';
 import { countContracts } from './holders.js';
 
+/** Closing a task with a note would leave its contracts, cash and shares held for good. */
+export async function refuseUnbookedTask({ db }, taskId) {
+  const claim = await db.models.OptionExercise.findOne({ where: { task_id: taskId, settled_at: null } });
+  if (claim)
+    throw new Refusal('wrong_state', `This task ends when its outcome is booked, with settle-option ${claim.id}`);
+}
+
 export const settleOptionOperation = {
   name: 'settle-option',
   summary: "Book the broker's word that expired options were exercised or lapsed",
@@ -16,7 +23,7 @@ export const settleOptionOperation = {
   }),
   async run(ctx, input, { actor }) {
     const head = found(await ctx.db.models.OptionExercise.findByPk(input.id, { raw: true }), 'Option task');
-    if (head.due_at > ctx.clock.now()) throw new Refusal('wrong_state', 'That contract is still trading');
+    if (!head.is_final) throw new Refusal('wrong_state', 'That contract is still trading');
     if (input.qty && input.outcome === 'lapse') throw new Refusal('invalid_request', 'qty: goes only with exercise');
     const exercisedQty = input.outcome === 'exercise' ? (input.qty ?? head.qty) : 0;
     if (dec(exercisedQty).gt(head.qty))

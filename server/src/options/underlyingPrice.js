@@ -1,20 +1,29 @@
+import { Op } from 'sequelize';
 import { MINUTE_MS } from '#core/calendar/dates';
 import { lastCloseOf } from '#core/options/contracts';
 
-const LAST_MINUTES = `
-  SELECT close FROM tick_candles
-  WHERE symbol = $1 AND span = '1m' AND ts < $2 AND ts >= $2::timestamptz - interval '5 minutes'
-  ORDER BY ts DESC LIMIT 1`;
+const LAST_MINUTES_MS = 5 * MINUTE_MS;
+// Whichever process holds the feed saves its ticks every ten seconds.
+const RECORDING_MS = 30_000;
 
-/** The price that decides whether a contract is in the money: live until its last close, then as at that close. */
+/** Whether the regular session's last price can be read yet. */
+export const isCloseRecorded = (ctx, contract, now) =>
+  now - lastCloseOf(contract, ctx.controls.calendar()) >= (ctx.links.priceHistory ? 0 : RECORDING_MS);
+
+/**
+ * The price that decides whether a contract is in the money, or null: live until its last close, then the regular
+ * session's last. Shares go on trading after hours, so a live quote says nothing about the close.
+ */
 export async function decidingPrice(ctx, contract, now) {
-  const { underlying } = contract;
+  const { underlying: symbol } = contract;
   const closesAt = lastCloseOf(contract, ctx.controls.calendar());
-  if (now - closesAt < MINUTE_MS) {
-    const quote = await ctx.market.quote(underlying);
-    if (ctx.market.isLive(underlying)) return quote.last;
+  if (now < closesAt) {
+    const quote = await ctx.market.quote(symbol);
+    return ctx.market.isLive(symbol) ? quote.last : null;
   }
-  if (now < closesAt) return null;
-  if (ctx.links.priceHistory) return ctx.links.priceHistory.priceAt(underlying, closesAt);
-  return (await ctx.db.one(LAST_MINUTES, [underlying, closesAt]))?.close ?? null;
+  if (!isCloseRecorded(ctx, contract, now)) return null;
+  if (ctx.links.priceHistory) return ctx.links.priceHistory.priceAt(symbol, closesAt);
+  const ts = { [Op.gte]: new Date(closesAt - LAST_MINUTES_MS), [Op.lt]: closesAt };
+  const last = await ctx.db.models.TickCandle.findOne({ where: { symbol, span: '1m', ts }, order: [['ts', 'DESC']] });
+  return last?.close ?? null;
 }

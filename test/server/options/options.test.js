@@ -71,6 +71,15 @@ describe('the chain and the two gates', () => {
     expect(Number(call.implied_volatility)).toBeCloseTo(0.281, 2);
   });
 
+  test('a feed outage is not taken for an empty chain, and a stored chain still serves', async () => {
+    const ann = await brolga.investor({ options: true });
+    await brolga.setFaults({ feed: 'down' });
+    const [unseen, stored] = [await ann.get('/options/IVV/chain'), await ann.get('/options/AAPL/chain')];
+    await brolga.setFaults({ feed: null });
+    expect([unseen.body.code, stored.body.expiry]).toEqual(['quote_stale', '2027-03-05']);
+    expect(accepted(await ann.get('/options/IVV/chain')).expiry).toBe('2027-03-05');
+  });
+
   test.each([
     ['/options/BHP.AX/chain', 400],
     ['/options/BTC-USD/chain', 400],
@@ -173,6 +182,7 @@ describe('expiry', () => {
     expect([task.kind, others]).toEqual(['option_task', []]);
     expect(await read(ann, 'positions')).toMatchObject([{ symbol: CALL, held_qty: '2' }]);
 
+    await expect(operate('resolve-exception', { id: task.id, note: 'Rang them' })).rejects.toThrow('settle-option');
     const settle = qty => operate('settle-option', { id: task.detail.exercise_id, outcome: 'exercise', qty });
     await expect(settle(3)).rejects.toThrow('the task is for 2 contracts');
     await brolga.pin('AUDUSD', '0.8');
@@ -208,6 +218,28 @@ describe('splits', () => {
       { name: 'QQQ 18 Jun 2027 200 Call', qty: '6', cost: '601.63' },
     ]);
     expect(await ann.order({ symbol: LOW, side: 'sell', qty: '6' })).toMatchObject({ status: 'filled' });
+  });
+
+  test('after three for two a contract keeps its value, follows its shares, and is promised no sale', async () => {
+    await brolga.pin('AMZN', '210');
+    await brolga.pin('AMZN270416C00200000', '12');
+    const ann = await holderOf('AMZN270416C00200000', '1', '2000');
+    const account = async () => accepted(await ann.get(`/accounts/${ann.account_id}`));
+    const { total_value } = await account();
+    await split('AMZN', 3, 2);
+    expect(await account()).toMatchObject({ total_value, is_partial: false });
+
+    await brolga.pin('AMZN', '180');
+    const [{ market_value: value }] = await read(ann, 'positions');
+    // Exercising gives 150 x 180 - 20,000, and the interest on the 20,000 is worth a little more.
+    expect(Number(value)).toBeCloseTo(7025, -2);
+
+    await brolga.setClock('2027-04-16T19:30:00Z');
+    expect((await read(ann, 'daily-values')).at(-1).date).toBe('2027-04-16');
+    const [{ body }] = await noticesOf(ann, 'option_expiring');
+    expect(body).toMatch(/cannot be traded in the app.*cannot cover lapses/);
+    expect(body).not.toContain('sale');
+    expect(await tasksOf(ann)).toMatchObject([{ kind: 'option_adjusted' }, { kind: 'option_unsold' }]);
   });
 
   test('a reverse split changes what a contract delivers, and operations are told', async () => {

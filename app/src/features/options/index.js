@@ -2,6 +2,7 @@ import { lazyNamed } from '../../navigation';
 import { strings } from './strings';
 
 const isOption = ({ instrument }) => instrument.class === 'option';
+const ExpiringOptions = lazyNamed(() => import('./ExpiringOptions'), 'ExpiringOptions');
 
 export default {
   strings,
@@ -29,6 +30,22 @@ export default {
     ],
     'ticket.panels': [
       { key: 'payoff', order: 10, when: isOption, component: lazyNamed(() => import('./PayoffPanel'), 'PayoffPanel') },
+    ],
+    'portfolio.sections': [
+      {
+        key: 'expiring',
+        order: 5,
+        when: ({ positions }) => positions.some(instrument => isOption({ instrument })),
+        component: ExpiringOptions,
+      },
+    ],
+    'instrument.sections': [
+      {
+        key: 'expiring',
+        order: 5,
+        when: props => isOption(props) && Boolean(props.account),
+        component: ExpiringOptions,
+      },
     ],
     'settings.rows': [
       {

@@ -1,6 +1,8 @@
+import { exerciseChoiceSubject } from '@brolga/core/options/cover';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../../services/api';
 import { refreshAccount } from '../../services/cache/queryClient';
+import { useApproval } from '../approval/useApproval';
 import { chainPath } from '../instrument/paths';
 
 export const useChain = (underlying, expiry) =>
@@ -15,3 +17,24 @@ export const useSwitchOptions = account =>
     mutationFn: enabled => api.put(`/accounts/${account.id}/options`, { enabled }),
     onSuccess: () => refreshAccount(account.id),
   });
+
+export const useExpiringOptions = account =>
+  useQuery({
+    queryKey: ['accounts', account.id, 'expiring-options'],
+    queryFn: () => api.get(`/accounts/${account.id}/expiring-options`),
+    refetchInterval: 60_000,
+  });
+
+/** Takes `{ exercise }`, with the `title` and `message` under which the user approves it. */
+export function useChooseExercise(account, symbol) {
+  const approve = useApproval();
+  return useMutation({
+    mutationFn: ({ exercise, ...wording }) =>
+      approve({
+        ...wording,
+        subject: exerciseChoiceSubject({ account_id: account.id, symbol, exercise }),
+        send: approval => api.put(`/accounts/${account.id}/exercise-choice`, { symbol, exercise, approval }),
+      }),
+    onSettled: () => refreshAccount(account.id),
+  });
+}

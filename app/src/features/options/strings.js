@@ -38,6 +38,30 @@ export const strings = {
     turnOn: 'Turn on options',
     practise: 'Try it with paper money',
   },
+  expiring: {
+    title: 'Expiring soon',
+    contracts_one: '1 contract',
+    contracts_other: '{{count}} contracts',
+    tradesUntil: 'Trades until',
+    expires: 'Expiry',
+    takes: 'Exercising takes',
+    setAside: 'Set aside for it',
+    fate: {
+      exercise:
+        'In the money at the close, it is exercised. What the account cannot cover is offered for sale in the last 30 minutes.',
+      exercise_untradable:
+        'It cannot be traded in the app. In the money at the close, it is exercised. What the account cannot cover lapses.',
+      declined:
+        'It will not be exercised. In the money, it is offered at the market price in its last 30 minutes. What does not sell lapses.',
+      declined_untradable:
+        'It will not be exercised, and cannot be traded in the app. It lapses, and any value is lost.',
+      closed: 'Trading has ended. We will tell you as soon as the broker confirms whether it was exercised or lapsed.',
+    },
+    sell: 'Sell',
+    decline: 'Don’t exercise',
+    allow: 'Allow exercise',
+    about: '{{action}} {{name}}',
+  },
   payoff: {
     title: 'At expiry',
     chart: 'Profit or loss at expiry by the price of {{underlying}}',

@@ -43,8 +43,11 @@ function Remedies({ exception: { id, kind, message, detail, account_id: accountI
         <Button title={t('exceptions.customer')} {...SMALL} onPress={() => open(`/customers/${accountId}`)} />
       )}
       {orderId && <SettleOrderButton orderId={orderId} reported={kind === 'report_misfit' ? detail : null} />}
-      {kind === 'option_task' && <ActionButton title={t('option.title')} {...SMALL} action={bookOption} />}
-      <ActionButton title={t('exceptions.resolve')} {...SMALL} action={resolve} />
+      {kind === 'option_task' ? (
+        <ActionButton title={t('option.title')} {...SMALL} action={bookOption} />
+      ) : (
+        <ActionButton title={t('exceptions.resolve')} {...SMALL} action={resolve} />
+      )}
     </Row>
   );
 }

@@ -8,12 +8,12 @@ export const ListBy = { securityType: '1', everything: '4' };
 const LIST_WAIT_MS = 15_000;
 const MOST_ENTRIES = 50_000;
 
-/** Asks a feed for its option chains and coins. A list that does not come in time, or at all, is empty. */
+/** Asks a feed for its option chains and coins. Without an answer in time, a chain is undefined and there are no coins. */
 export function createInstrumentLists({ symbology, send }) {
   const waiting = new Map();
   let lastId = 0;
 
-  function finish(id, entries = []) {
+  function finish(id, entries) {
     const request = waiting.get(id);
     waiting.delete(id);
     clearTimeout(request.timer);
@@ -51,13 +51,13 @@ export function createInstrumentLists({ symbology, send }) {
       };
       // An adjusted contract delivers something other than 100 shares, which Brolga does not trade.
       return (await ask(by))
-        .filter(entry => Number(entry.get('ContractMultiplier') ?? 100) === 100)
+        ?.filter(entry => Number(entry.get('ContractMultiplier') ?? 100) === 100)
         .map(symbology.readOption)
         .filter(contract => contract?.underlying === underlying);
     },
 
     async coins() {
-      return (await ask({ SecurityListRequestType: ListBy.everything }))
+      return ((await ask({ SecurityListRequestType: ListBy.everything })) ?? [])
         .map(entry => ({ symbol: symbology.read(entry), name: echoOf(entry.get('SecurityDesc')) }))
         .filter(({ symbol }) => symbol?.endsWith('-USD'))
         .map(({ symbol, name = tickerOf(symbol) }) => ({ symbol, name, class: 'crypto' }));

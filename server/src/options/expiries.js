@@ -1,0 +1,25 @@
+const ENDED = `
+  DELETE FROM option_expiries expiry WHERE NOT EXISTS (
+    SELECT FROM positions WHERE account_id = expiry.account_id AND symbol = expiry.symbol AND qty > 0)`;
+
+export const expiryRows = accountId => [{ from: 'option_expiries', by: { account_id: accountId } }];
+
+/** Whether the holder has declined exercise, and the sale placed for them, if either has happened. Needs `expiryRows`. */
+export const expiryOf = (book, symbol) => book.get('option_expiries', { account_id: book.accountId, symbol });
+
+export function noteExpiry(book, symbol, changes) {
+  const row = expiryOf(book, symbol);
+  if (row) book.update('option_expiries', row, changes);
+  else
+    book.insert('option_expiries', { account_id: book.accountId, user_id: book.account.user_id, symbol, ...changes });
+}
+
+export function moveExpiry(book, symbol, newSymbol) {
+  const row = expiryOf(book, symbol);
+  if (!row) return;
+  book.remove('option_expiries', row);
+  noteExpiry(book, newSymbol, { ...row, symbol: newSymbol });
+}
+
+/** A choice is about one holding, and must not bind a later purchase of the same contract. */
+export const forgetEndedExpiries = ({ db }) => db.query(ENDED);
