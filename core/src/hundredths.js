@@ -1,9 +1,10 @@
 import { z } from 'zod';
+import { exactNumberAsText } from './money.js';
 
 /** A cash amount or a percentage, as a form or a request gives it: above zero, with at most two decimals. */
 export const hundredths = missing =>
   z.preprocess(
-    value => (typeof value === 'number' ? String(value) : value),
+    exactNumberAsText,
     z
       .string(missing)
       .regex(/^\d+(\.\d+)?$/, { error: 'Enter a number above zero', abort: true })

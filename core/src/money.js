@@ -14,6 +14,10 @@ export const PRICE_PLACES = 10;
 export const dec = value => new Decimal(value);
 export const ZERO = dec(0);
 
+/** A JSON number's digits, unless reading it has rounded it or made it infinite. Anything else stays as it is. */
+export const exactNumberAsText = value =>
+  Number.isFinite(value) && Number(value.toPrecision(15)) === value ? dec(value).toFixed() : value;
+
 export const sum = values => values.reduce((total, value) => total.plus(value), ZERO);
 export const sumOf = (rows, field) => sum(rows.map(row => row[field]));
 export const min = (a, b) => (dec(a).lte(b) ? dec(a) : dec(b));

@@ -2,13 +2,13 @@ import { generateKeyPairSync, randomUUID } from 'node:crypto';
 import { accepted } from './sandbox.js';
 
 const LEGS = [{ symbol: 'VOO', pct: '100', weight: '100' }];
-const BANK_ACCOUNT = { currency: 'AUD', holder_name: 'Test Investor', bank_code: '062-000', number: '12345678' };
+export const BANK_ACCOUNT = { currency: 'AUD', holder_name: 'Test Investor', bank_code: '062-000', number: '12345678' };
 const PUBLIC_KEY = generateKeyPairSync('rsa', { modulusLength: 2048 })
   .publicKey.export({ type: 'spki', format: 'der' })
   .toString('base64');
 
 /** A valid value for each name that a route requires. */
-const EXAMPLES = {
+export const EXAMPLES = {
   symbol: 'VOO',
   symbols: 'VOO,IVV',
   underlying: 'AAPL',
@@ -45,7 +45,7 @@ const EXAMPLES = {
   public_key: PUBLIC_KEY,
 };
 
-function documentForm() {
+export function documentForm() {
   const form = new FormData();
   form.set('file', new File(['%PDF-1.4\n%%EOF\n'], 'deed.pdf'));
   return form;

@@ -1,11 +1,12 @@
 import { z } from 'zod';
+import { givenDate } from '../calendar/schemas.js';
 
 export const MAX_TABLE_MB = 50;
 export const MAX_TABLE_ROWS = 250_000;
 
 /** What an operator can tell Brolga about files that do not say it themselves. */
 export const importOptions = z.object({
-  as_of: z.iso.date().optional().describe('The date of the figures (YYYY-MM-DD), for rows that have none'),
+  as_of: givenDate().optional().describe('The date of the figures (YYYY-MM-DD), for rows that have none'),
   source: z.string().trim().min(1).max(120).optional().describe('The publisher to show, for rows that name none'),
   symbol: z.string().trim().min(1).max(32).optional().describe('The instrument that a holdings or price file is for'),
   market: z.enum(['ASX', 'US']).optional().describe('The market of tickers without .AX'),

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { checkAccountActive } from '../accounts.js';
 import { approvalSubject } from '../approvalSubject.js';
 import { addDays } from '../calendar/dates.js';
+import { givenDate } from '../calendar/schemas.js';
 import { formatDecimal } from '../format.js';
 import { hundredths } from '../hundredths.js';
 import { marketOf } from '../instruments/symbols.js';
@@ -18,7 +19,7 @@ const symbol = z.string().trim().toUpperCase().min(1).max(32);
 const percentage = hundredths('Enter a percentage');
 const amount = hundredths('Enter an amount');
 const currency = z.enum(CURRENCIES);
-const date = z.iso.date('Enter a date');
+const date = givenDate('Enter a date');
 const name = z.string().trim().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters`);
 const legsOf = leg =>
   z

@@ -56,7 +56,7 @@ export function addConfirmationRoutes(ctx, worker) {
       method: 'get',
       path: '/orders/:id/confirmations/:version/pdf',
       summary: 'A confirmation as a PDF',
-      params: idParams.extend({ version: z.coerce.number().int().min(1) }),
+      params: idParams.extend({ version: z.coerce.number().pipe(z.int32().min(1)) }),
       produces: 'application/pdf',
     },
     async ({ user, params }) => {

@@ -1,3 +1,4 @@
+import { givenDate } from '#core/calendar/schemas';
 import { PRICE_PLACES } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { id, positiveDecimal, symbol, z } from '../http/schemas.js';
@@ -8,12 +9,14 @@ import { previewAction } from './previewAction.js';
 import { nameOf, recordAction } from './recordAction.js';
 import { previewReversal, reverseAction } from './reverseAction.js';
 
-const day = z.iso.date('must be a date as YYYY-MM-DD');
+const day = givenDate();
 const price = positiveDecimal(PRICE_PLACES);
 const units = z.coerce.number().int().min(1).max(1_000_000);
 const percent = z.coerce.string().regex(/^(100|\d{1,2}(\.\d{1,6})?)$/, 'must be a percentage from 0 to 100');
 const target = { symbol: symbol.describe('The share or ETF') };
-const effective = { date: day.optional().describe("The day it takes effect, in the market's zone (default: at once). It may be past.") };
+const effective = {
+  date: day.optional().describe("The day it takes effect, in the market's zone (default: at once). It may be past."),
+};
 
 const recording = plan => ({
   preview: async (ctx, input) => previewAction(ctx, await plan(ctx, input)),

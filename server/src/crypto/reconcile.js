@@ -1,4 +1,5 @@
 import { endOfSydneyDay, formatSydneyTime, sydneyDate } from '#core/calendar/dates';
+import { givenDate, givenInstant } from '#core/calendar/schemas';
 import { isCoin } from '#core/crypto/strategyLimit';
 import { dec } from '#core/money';
 import { Refusal } from '#core/refusal';
@@ -7,7 +8,7 @@ import { z } from '../http/schemas.js';
 const READER = new URL('./readStatement.js', import.meta.url);
 
 export const asAtSchema = z
-  .union([z.iso.date(), z.iso.datetime({ offset: true })], 'must be a date, or a time such as 2027-06-30T00:00:00Z')
+  .union([givenDate(), givenInstant], 'must be a date, or a time such as 2027-06-30T00:00:00Z')
   .optional()
   .describe('When the statement was struck: a time, or a date for the end of that Sydney day. Now, if left out');
 

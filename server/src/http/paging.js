@@ -1,3 +1,4 @@
+import { givenInstant } from '#core/calendar/schemas';
 import { Refusal } from '#core/refusal';
 import { z } from './schemas.js';
 
@@ -14,7 +15,7 @@ export const writeCursor = position => Buffer.from(JSON.stringify(position)).toS
 const serialPosition = z.string().regex(/^\d{1,18}$/);
 
 /** A position in a list that is ordered by time, then id. */
-export const timeAndId = z.tuple([z.iso.datetime().refine(time => time >= '1970'), z.guid()]);
+export const timeAndId = z.tuple([givenInstant, z.guid()]);
 
 /** The position that `writeCursor` was given, checked against `schema`, or undefined on the first page. */
 export function readCursor(cursor, schema = serialPosition) {

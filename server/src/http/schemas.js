@@ -1,5 +1,5 @@
 import { z } from '@hono/zod-openapi';
-import { CASH_PLACES, CURRENCIES, dec } from '#core/money';
+import { CASH_PLACES, CURRENCIES, dec, exactNumberAsText } from '#core/money';
 
 export { z };
 
@@ -16,16 +16,17 @@ export const cash = written(
   z.string(),
 );
 export const timestamp = written(value => new Date(value).toISOString(), z.string().openapi({ format: 'date-time' }));
+/** A date in a reply. Requests take `givenDate`. */
+export const date = z.iso.date();
 
 export const id = z.guid().toLowerCase();
-export const date = z.iso.date();
 export const currency = z.enum(CURRENCIES);
 export const symbol = z.string().trim().toUpperCase().min(1).max(32);
 
 /** A decimal above zero in a request. A JSON number is accepted only while it is still exact. */
 export const positiveDecimal = (places, wholeDigits = 12) =>
   z.preprocess(
-    value => (typeof value === 'number' && Number(value.toPrecision(15)) === value ? dec(value).toFixed() : value),
+    exactNumberAsText,
     z
       .string()
       .regex(

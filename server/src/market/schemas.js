@@ -1,3 +1,4 @@
+import { givenInstant } from '#core/calendar/schemas';
 import { INTERVALS } from '#core/market/candles';
 import { decimal, symbol, timestamp, z } from '../http/schemas.js';
 
@@ -28,12 +29,10 @@ export const quotesQuery = z.object({
     .openapi({ type: 'string', description: `Up to ${MAX_QUOTES} symbols, separated by commas` }),
 });
 
-const instant = z.iso.datetime({ offset: true });
-
 export const candlesQuery = z.object({
   interval: z.enum(INTERVALS).default('1D'),
-  before: instant.optional(),
-  cursor: instant.optional(),
+  before: givenInstant.optional(),
+  cursor: givenInstant.optional(),
   limit: z.coerce.number().int().min(1).max(MAX_CANDLES).default(300),
 });
 

@@ -1,6 +1,7 @@
+import { givenDate } from '#core/calendar/schemas';
 import { hundredths } from '#core/hundredths';
 import { Refusal } from '#core/refusal';
-import { currency, date, id, z } from '../http/schemas.js';
+import { currency, id, z } from '../http/schemas.js';
 import { findDepositAccount } from '../transfers/bankDeposits.js';
 import { accountName } from '../transfers/decision.js';
 import { writeChecklist } from './checks.js';
@@ -86,7 +87,7 @@ export const restoreOperations = [
     positional: ['id'],
     input: z.object({
       id: id.describe("The plan's id"),
-      due: date.optional().describe('The due date of the last run that happened; without it, every overdue run'),
+      due: givenDate().optional().describe('The due date of the last run that happened; without it, every overdue run'),
     }),
     run: async (ctx, input) => ({
       subject: input.id,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { givenInstant } from '#core/calendar/schemas';
 import { PRICE_PLACES } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { id, positiveDecimal } from '../http/schemas.js';
@@ -28,7 +29,7 @@ export const settleOrderOperation = {
     ref_exec_id: z.string().trim().min(1).max(100).optional().describe('The execution that is busted or corrected'),
     qty: positiveDecimal(VENUE_QTY_PLACES, 18).optional().describe('Units traded'),
     price: positiveDecimal(PRICE_PLACES).optional().describe("The venue's price, before any spread"),
-    at: z.iso.datetime({ offset: true }).optional().describe('When it traded, such as 2027-01-07T15:04:05Z'),
+    at: givenInstant.optional().describe('When it traded, such as 2027-01-07T15:04:05Z'),
     confirm: z.boolean().optional().describe('Book a price that is far from both the market and the limit'),
   }),
   async run(ctx, { confirm, ...report }) {
