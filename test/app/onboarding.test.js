@@ -1,7 +1,8 @@
 import { button, happen, launchSignedIn, pass, press, screen, setAppState, type } from './support/app';
 import { draftSchema } from '@brolga/core/onboarding/draft';
 import { randomUUID } from 'node:crypto';
-import { api } from '../../app/src/services/api';
+import { goBack } from '../../app/src/navigation';
+import { api, ApiError } from '../../app/src/services/api';
 import { runAs, SYSTEMS } from './support/phone';
 import { files } from './support/phoneFiles';
 
@@ -25,6 +26,7 @@ async function openIdentityForm(details) {
     id: ID,
     kind: 'identity',
     status: 'draft',
+    version: 0,
     details: draftSchema.parse(details),
     documents: [],
     today: '2027-03-02',
@@ -33,6 +35,7 @@ async function openIdentityForm(details) {
   saves.mockReset().mockResolvedValue(application);
   uploads.mockReset().mockResolvedValue(UPLOADED);
   await launchSignedIn(PATH);
+  return application;
 }
 
 const uploaded = () => uploads.mock.calls.map(([, form]) => form.getAll('file')[0]);
@@ -110,4 +113,33 @@ test('a save that fails is shown, keeps what was typed, and is tried again on le
   expect([saves.mock.calls.length, lastSaved().dob]).toEqual([2, '31/01/1990']);
   await setAppState('active');
   expect(screen.queryByText('Save again')).toBeNull();
+});
+
+test("a save whose reply was lost is not mistaken for another device's", async () => {
+  const application = await openIdentityForm({});
+  saves.mockRejectedValueOnce(new Error('No connection'));
+  await type('Full legal name', 'Jo');
+  await pass(1000);
+  const stored = { ...application, version: 1, details: lastSaved() };
+  reads.mockImplementation(async (path, options) => (path === PATH ? stored : get(path, options)));
+  saves.mockRejectedValueOnce(new ApiError({ code: 'application_changed', message: 'Changed' }, 409));
+  saves.mockResolvedValue({ version: 2 });
+
+  await type('Full legal name', 'Jo Citizen');
+  await pass(1000);
+  expect(saves.mock.lastCall[1]).toMatchObject({ version: 1, details: { legal_name: 'Jo Citizen' } });
+  expect(screen.queryByText(/other device/)).toBeNull();
+});
+
+test("the phone's Back goes through the steps, also those of an earlier visit, before it leaves", async () => {
+  await openIdentityForm(ALL_BUT_THE_PHOTO);
+  await happen(goBack);
+  await press('Continue');
+  expect(screen.getByRole('heading', { name: 'Your photo ID' })).toBeVisible();
+  for (const step of ['Tax details', 'Where you live', 'About you']) {
+    await happen(goBack);
+    expect(screen.getByRole('heading', { name: step })).toBeVisible();
+  }
+  await happen(goBack);
+  expect(screen.queryByText('About you')).toBeNull();
 });

@@ -1,7 +1,10 @@
 import { z } from 'zod';
 
+export { default as isSameAnswer } from 'fast-deep-equal';
+
 export const MAX_TEXT = 200;
 export const MAX_LONG_TEXT = 2000;
+export const MAX_PEOPLE = 20;
 
 const text = z.string().max(MAX_TEXT).default('');
 const flag = start => z.boolean().default(start);
@@ -39,7 +42,7 @@ export const draftSchema = z.object({
   trustee_name: text,
   trustee_acn: text,
   applicant: z.object(stake).prefault({}),
-  people: z.array(draftPersonSchema).max(20).default([]),
+  people: z.array(draftPersonSchema).max(MAX_PEOPLE).default([]),
   document: text,
   document_back: text,
   declares_authority: flag(false),

@@ -72,4 +72,4 @@ export const address = ({ country }) =>
   });
 
 export const formatAddress = ({ street, suburb, state, postcode, country }) =>
-  [street, [suburb, state, postcode].filter(Boolean).join(' '), COUNTRIES[country]].join(', ');
+  [street, [suburb, state, postcode].filter(Boolean).join(' '), COUNTRIES[country]].filter(Boolean).join(', ');

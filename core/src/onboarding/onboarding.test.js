@@ -90,11 +90,22 @@ describe('a person', () => {
   });
 });
 
+test.each([
+  ['smsf', 'US', /based in Australia/],
+  ['smsf', 'NZ', /based in Australia/],
+  ['company', 'NZ', /must be in Australia/],
+  ['trust', 'US', /US residents/],
+  ['trust', 'NZ', /^$/],
+])('a %s with an address in %s: %s', (kind, country, message) => {
+  const details = { entity_name: 'Banksia', address: { ...address, country } };
+  expect(check('entity', details, { kind }).problems['address.country'] ?? '').toMatch(message);
+});
+
 describe("an entity's people", () => {
   const person = (changes, index) => ({
     legal_name: `Person ${index}`,
     dob: '1970-01-01',
-    email: 'other@example.com',
+    email: `other${index}@example.com`,
     address,
     document: crypto.randomUUID(),
     ...changes,
@@ -107,6 +118,16 @@ describe("an entity's people", () => {
     ['smsf', 'corporate', {}, [], /^$/],
     ['smsf', 'corporate', NON_MEMBER, [], /at least one member/],
     ['smsf', 'corporate', {}, [NON_MEMBER, NON_MEMBER], /at most two directors/],
+    ['smsf', 'individual', NON_MEMBER, [{}], /^$/],
+    ['smsf', 'individual', {}, [{}, NON_MEMBER], /every trustee must be a member. Person 1 is not/],
+    ['smsf', 'corporate', NON_MEMBER, [{}, {}], /every director must be a member. Zoë O'Neil is not/],
+    ...['smsf', 'trust', 'company'].map(kind => [
+      kind,
+      '',
+      {},
+      [{}, { email: 'OTHER0@example.com' }],
+      /Person 0 has this/,
+    ]),
     ['smsf', 'individual', {}, Array(5).fill({}), /^$/],
     ['smsf', 'individual', {}, Array(6).fill({}), /at most 6/],
     ['trust', 'individual', {}, [{ document: '' }], /photo of their ID/],

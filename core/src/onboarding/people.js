@@ -22,11 +22,18 @@ function stakeFields({ hasMembers, hasOwners }, isOfficer) {
   return { ...(hasMembers && { is_member: z.boolean() }), ...(hasOwners && { owned_pct: share }) };
 }
 
-/** A trustee, director or owner other than the applicant. */
-export function personSchema(person, structure, { today, holder }) {
-  const isOfficer = person.is_officer || !structure.hasOwners;
-  // Their mail is a check on the applicant, so it must not go to the applicant.
-  const email = emailSchema.refine(given => given !== holder.email, 'Enter their own e-mail address, not yours');
+/** A trustee, director or owner other than the applicant, who is one of `people`. */
+export function personSchema(person, people, structure, { today, holder }) {
+  const holdsOffice = other => other.is_officer || !structure.hasOwners;
+  const isOfficer = holdsOffice(person);
+  const earlierOfficers = people.slice(0, people.indexOf(person)).filter(holdsOffice);
+  const userOf = given => earlierOfficers.find(other => emailSchema.safeParse(other.email).data === given);
+  // Their mail is a check on the other officers, so it must not go to one of them.
+  const email = emailSchema
+    .refine(given => given !== holder.email, 'Enter their own e-mail address, not yours')
+    .refine(given => !userOf(given), {
+      error: ({ input }) => `${userOf(input).legal_name} has this e-mail address. Each person needs their own.`,
+    });
   return z.object({
     legal_name: line('Enter their full legal name'),
     dob: dateOfBirth(today, { mustBeAdult: isOfficer }),
@@ -44,6 +51,8 @@ function fundProblem(everyone, { officer }) {
   if (officer === 'trustee' && everyone.length < 2)
     return 'An SMSF with individual trustees has at least two. Add the other trustee.';
   if (members === 1 && everyone.length > 2) return `An SMSF with one member has at most two ${officer}s`;
+  const outsider = members > 1 && everyone.find(person => !person.is_member);
+  if (outsider) return `With two or more members, every ${officer} must be a member. ${outsider.legal_name} is not.`;
   return undefined;
 }
 
@@ -63,7 +72,7 @@ export function peopleStep(details, context) {
   return z
     .object({
       applicant: z.object(stakeFields(structure, true)),
-      people: z.tuple(details.people.map(person => personSchema(person, structure, context))),
+      people: z.tuple(details.people.map(person => personSchema(person, details.people, structure, context))),
     })
     .superRefine((group, check) => {
       const message = groupProblem(group, structure, context.holder);

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { approvalSubject } from '../approvalSubject.js';
-import { address, dateOfBirth, folded, identifier, line } from './fields.js';
+import { isSignedBy } from './declarations.js';
+import { address, dateOfBirth, identifier, line } from './fields.js';
 import { ID_TYPES, numberNameOf, taxStatusesOf, TRUST_KINDS, TRUSTEE_KINDS } from './kinds.js';
 import { peopleStep } from './people.js';
 
@@ -24,22 +25,42 @@ export const UPDATABLE_STEPS = {
 
 export const updateSubject = ({ id }, changes) => approvalSubject('update_details', { id, ...changes });
 
+const NOT_IN_THE_US = [country => country !== 'US', 'Brolga cannot offer accounts to US residents'];
+const COUNTRY_RULES = {
+  identity: NOT_IN_THE_US,
+  trust: NOT_IN_THE_US,
+  smsf: [country => country === 'AU', 'An SMSF must be based in Australia'],
+  company: [country => country === 'AU', "An Australian company's registered office must be in Australia"],
+};
+
+function ownAddress(details, kind) {
+  const [isAllowed, error] = COUNTRY_RULES[kind];
+  const schema = address(details.address);
+  return schema.extend({ country: schema.shape.country.refine(isAllowed, error) });
+}
+
+const ticked = z.literal(true, 'Tick this to continue');
+const signatureOf = holder =>
+  line('Type your name to sign').refine(name => isSignedBy(name, holder), `Sign as ${holder.legal_name}`);
+
+/** The US tax declaration names the country where its signer lives, so it is made again on moving to another. */
+export const isMovingCountry = (details, held) => Boolean(held) && details.address.country !== held.address.country;
+
 // Each schema depends on the answers so far, and drops the fields that they make irrelevant.
 const SCHEMAS = {
   about: (details, { today }) => z.object({ legal_name: line('Enter your full legal name'), dob: dateOfBirth(today) }),
 
-  home: details =>
+  home: (details, { kind, held }) =>
     z.object({
-      address: address(details.address).refine(({ country }) => country !== 'US', {
-        path: ['country'],
-        error: 'Brolga cannot offer accounts to US residents',
-      }),
+      address: ownAddress(details, kind),
+      ...(isMovingCountry(details, held) && { declares_us_tax: ticked, signature: signatureOf(held) }),
     }),
 
-  tax: (details, { kind }) =>
+  tax: (details, { kind, held }) =>
     z.object({
       tax_status: z.enum(taxStatusesOf(kind), 'Choose one of these'),
-      ...(details.tax_status === 'tfn' && { tfn: identifier('TFN') }),
+      ...(details.tax_status === 'tfn' &&
+        (details.tfn.trim() || held?.tax_status !== 'tfn') && { tfn: identifier('TFN') }),
     }),
 
   photo: details =>
@@ -53,7 +74,7 @@ const SCHEMAS = {
     z.object({
       entity_name: line('Enter the full name'),
       entity_reg_no: identifier(numberNameOf(kind)),
-      address: address(details.address),
+      address: ownAddress(details, kind),
     }),
 
   parties: () =>
@@ -79,19 +100,13 @@ const SCHEMAS = {
     z.object({ document: z.guid(kind === 'company' ? 'Add the company extract' : 'Add the trust deed') }),
 
   declarations: (details, { holder }) =>
-    z.object({
-      declares_authority: z.literal(true, 'Tick this to continue'),
-      declares_us_tax: z.literal(true, 'Tick this to continue'),
-      signature: line('Type your name to sign').refine(
-        name => folded(name) === folded(holder.legal_name),
-        `Sign as ${holder.legal_name}`,
-      ),
-    }),
+    z.object({ declares_authority: ticked, declares_us_tax: ticked, signature: signatureOf(holder) }),
 };
 
 /**
  * Gives a step's `cleaned` values, or its `problems`: the first message for each dotted field path.
  * `details` is a draft, and `context` is `{ kind, today, holder: { legal_name, dob, email } }`.
+ * In an update, `context.held` is the approved form: a TFN that it quotes can be left empty, to keep it.
  */
 export function checkStep(step, details, context) {
   const { data, error } = SCHEMAS[step](details, context).safeParse(details);

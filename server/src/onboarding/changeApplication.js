@@ -7,6 +7,13 @@ export function checkEditable(application) {
   throw new Refusal('not_editable', `This application ${why}, so it cannot be changed`, { status: 409 });
 }
 
+/** `version` is that of the copy which the caller has seen. */
+export function checkVersion(application, version = application.version) {
+  if (version === application.version) return;
+  const message = 'This application was changed on another device. Check its answers again.';
+  throw new Refusal('application_changed', message, { status: 409 });
+}
+
 /** Gives a checked form's cleaned values, or refuses with its first problem. */
 export function withoutProblems({ cleaned, problems }) {
   const [field] = Object.keys(problems);

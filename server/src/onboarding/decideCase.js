@@ -1,7 +1,9 @@
+import { isSignedBy } from '#core/onboarding/declarations';
 import { CHECKLISTS } from '#core/onboarding/review';
 import { Refusal } from '#core/refusal';
 import { changeApplication, withEvent } from './changeApplication.js';
 import { tellOfDecision } from './notices.js';
+import { askToSignAgain } from './signAgain.js';
 
 const OUTCOMES = {
   approved: { action: 'approve-case', userStatus: 'verified', accountState: 'active' },
@@ -36,6 +38,23 @@ function checkDecidable(application, owner, { outcome, revision, checked = [], a
   }
 }
 
+/** No account opens on declarations in another name than the one that was verified. */
+async function checkSignatures(ctx, { kind, details }, owner) {
+  const holder = { legal_name: await ctx.onboarding.legalName(owner.id) };
+  if (kind === 'identity') {
+    await askToSignAgain(
+      ctx,
+      owner,
+      other => other.status === 'pending' && !isSignedBy(other.details.signature, holder),
+    );
+  } else if (!isSignedBy(details.signature, holder)) {
+    throw new Refusal(
+      'signature_outdated',
+      'The declarations are signed in an earlier name. Ask the holder to sign again.',
+    );
+  }
+}
+
 /** `decision` is `{ outcome, revision, note, checked, actor }`. Of two that race, the second is refused. */
 export function decideCase(ctx, application, decision) {
   const { outcome, note = null, checked, actor } = decision;
@@ -43,6 +62,7 @@ export function decideCase(ctx, application, decision) {
 
   return changeApplication(ctx, application, { accountState }, async (fresh, owner) => {
     checkDecidable(fresh, owner, decision);
+    if (outcome === 'approved') await checkSignatures(ctx, fresh, owner);
     const now = ctx.clock.now();
     await fresh.update({
       status: outcome,

@@ -1,8 +1,10 @@
-import { draftSchema } from '#core/onboarding/draft';
+import { afterEdit, declaredFactsOf } from '#core/onboarding/declarations';
+import { draftSchema, isSameAnswer } from '#core/onboarding/draft';
 import { isEntity } from '#core/onboarding/kinds';
 import { Refusal } from '#core/refusal';
-import { changeApplication, checkEditable, lockOwner } from './changeApplication.js';
-import { toColumns } from './storedDetails.js';
+import { changeApplication, checkEditable, checkVersion, lockOwner } from './changeApplication.js';
+import { askToSignAgain } from './signAgain.js';
+import { formOf, toColumns } from './storedDetails.js';
 
 const MOST_DRAFTS = 10;
 
@@ -27,10 +29,17 @@ export const startApplication = ({ db, clock }, user, kind) =>
     return db.models.Application.create({ user_id: user.id, kind, details, created_at: clock.now() });
   });
 
-export const saveDraft = (ctx, application, details) =>
-  changeApplication(ctx, application, {}, fresh => {
+export const saveDraft = (ctx, application, { details, version }) =>
+  changeApplication(ctx, application, {}, async (fresh, owner) => {
     checkEditable(fresh);
-    return fresh.update(toColumns(ctx.settings, fresh, details));
+    checkVersion(fresh, version);
+    const before = formOf(ctx.settings, fresh);
+    if (isSameAnswer(before, details)) return fresh;
+    if (fresh.kind === 'identity' && !isSameAnswer(declaredFactsOf(before), declaredFactsOf(details))) {
+      // First, so that its mail does not greet them by a half-typed name.
+      await askToSignAgain(ctx, owner);
+    }
+    return fresh.update({ ...toColumns(ctx.settings, fresh, afterEdit(before, details)), version: fresh.version + 1 });
   });
 
 /** Deletes an application for an account that never opened, with its documents. */

@@ -14,6 +14,7 @@ export function defineOnboardingModels(db) {
     sealed_tfn: BLOB,
     search_words: DataTypes.TSVECTOR,
     revision: withDefault(INTEGER, 0),
+    version: withDefault(INTEGER, 0),
     review_note: TEXT,
     history: withDefault(JSONB, []),
     created_at: INSTANT,

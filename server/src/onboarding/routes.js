@@ -11,7 +11,9 @@ import {
   documentSchema,
   draftRequest,
   identitySchema,
+  savedSchema,
   startRequest,
+  submitQuery,
   summarySchema,
   updateRequest,
   uploadRequest,
@@ -78,13 +80,19 @@ export function addApplicantRoutes(ctx) {
   );
 
   ownRoute(
-    { method: 'put', summary: 'Save the form, finished or not', body: draftRequest, response: summarySchema },
-    (application, { body }) => saveDraft(ctx, application, body.details),
+    { method: 'put', summary: 'Save the form, finished or not', body: draftRequest, response: savedSchema },
+    (application, { body }) => saveDraft(ctx, application, body),
   );
 
   ownRoute(
-    { method: 'post', path: '/submit', summary: 'Send the saved form for review', response: summarySchema },
-    application => submitApplication(ctx, application),
+    {
+      method: 'post',
+      path: '/submit',
+      summary: 'Send the saved form for review',
+      query: submitQuery,
+      response: summarySchema,
+    },
+    (application, { query }) => submitApplication(ctx, application, query.version),
   );
 
   ownRoute(

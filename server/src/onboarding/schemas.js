@@ -10,8 +10,14 @@ const status = z.enum(APPLICATION_STATUSES);
 const text = z.string().nullable();
 
 export const startRequest = z.object({ kind: z.enum(APPLICATION_KINDS) });
-export const draftRequest = z.object({ details: draftSchema });
-export const updateRequest = draftRequest.extend({ step: z.enum(['home', 'tax']), approval: approvalSchema });
+const SEEN = 'The version that was last read or saved. If there is a newer one, the answer is `application_changed`.';
+export const draftRequest = z.object({ details: draftSchema, version: z.int().optional().describe(SEEN) });
+export const submitQuery = z.object({ version: z.coerce.number().int().optional().describe(SEEN) });
+export const updateRequest = z.object({
+  details: draftSchema,
+  step: z.enum(['home', 'tax']),
+  approval: approvalSchema,
+});
 export const uploadRequest = z.object({
   file: z.file('Choose a file').meta({ type: 'string', format: 'binary' }),
 });
@@ -33,12 +39,15 @@ const summary = {
   submitted_at: timestamp.nullable(),
   decided_at: timestamp.nullable(),
 };
+const version = z.int().describe('Counts changes to the form');
 const documents = z.array(documentSchema);
 
 export const summarySchema = z.object(summary).openapi('ApplicationSummary');
+export const savedSchema = z.object({ ...summary, version }).openapi('SavedApplication');
 export const applicationSchema = z
   .object({
     ...summary,
+    version,
     details: draftSchema,
     documents,
     holder: z.object({ legal_name: z.string(), dob: z.string(), email: z.string() }),

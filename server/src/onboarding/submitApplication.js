@@ -4,7 +4,7 @@ import { draftSchema } from '#core/onboarding/draft';
 import { documentIdsOf, isEditable, isEntity, numberNameOf, queueOf } from '#core/onboarding/kinds';
 import { checkApplication } from '#core/onboarding/steps';
 import { Refusal } from '#core/refusal';
-import { changeApplication, checkEditable, withEvent, withoutProblems } from './changeApplication.js';
+import { changeApplication, checkEditable, checkVersion, withEvent, withoutProblems } from './changeApplication.js';
 import { openIndividualAccounts } from './decideCase.js';
 import { removeUnusedDocuments } from './documents.js';
 import { searchWordsOf } from './searchWords.js';
@@ -51,11 +51,13 @@ async function accountFor(ctx, { kind, user_id: userId, account_id: accountId },
 }
 
 /** Sends a finished form for review. Submitting it again changes nothing. */
-export async function submitApplication(ctx, application) {
+export async function submitApplication(ctx, application, version) {
+  checkVersion(application, version);
   if (!isEditable(application)) return application;
   await ctx.disclosures.require(application.user_id, 'general');
 
   await changeApplication(ctx, application, { accountState: 'pending_review' }, async (fresh, owner) => {
+    checkVersion(fresh, version);
     if (fresh.status === 'pending') return;
     checkEditable(fresh);
     const details = await finishedForm(ctx, fresh, owner);

@@ -11,16 +11,19 @@ export async function updateDetails(ctx, application, { user, session, body: { s
   if (application.status !== 'approved' || !UPDATABLE_STEPS[application.kind].includes(step)) {
     throw new Refusal('not_editable', 'That cannot be updated here', { status: 409 });
   }
-  const changes = withoutProblems(checkStep(step, details, application));
+  const changes = withoutProblems(checkStep(step, details, { kind: application.kind, held: application.details }));
   await ctx.approvals.verify({ user, session, approval, subject: updateSubject(application, changes) });
 
   return changeApplication(ctx, application, {}, async fresh => {
-    const form = { ...formOf(ctx.settings, fresh), ...(step === 'tax' && { tfn: '' }), ...changes };
+    // Another device may have withdrawn the TFN that this one means to keep.
+    withoutProblems(checkStep(step, details, { kind: fresh.kind, held: fresh.details }));
+    const form = { ...formOf(ctx.settings, fresh), ...changes };
+    if (form.tax_status !== 'tfn') form.tfn = '';
     await ctx.operations.record({
       actor: 'customer',
       action: 'update-details',
       subject: user.id,
-      detail: { case_id: fresh.id, step },
+      detail: { case_id: fresh.id, step, declares_us_tax: changes.declares_us_tax },
     });
     await ctx.mail.send({
       to: user.email,

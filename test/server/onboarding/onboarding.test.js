@@ -45,6 +45,48 @@ describe('applying', () => {
     expect((await reviewer.get(`/console/cases/${id}`)).status).toBe(404);
   });
 
+  test('an older copy can neither save nor submit, even in a race', async () => {
+    const mai = await verifiedApplicant();
+    const path = `/applications/${await mai.fill('smsf')}`;
+    const { details, version } = await read(mai, path);
+    const signAs = signature => mai.put(path, { version, details: { ...details, signature } });
+    const replies = await Promise.all(['Tran Thi Mai', 'TRAN THI MAI'].map(signAs));
+    expect(replies.map(({ body }) => body.code ?? body.version).sort()).toEqual([version + 1, 'application_changed']);
+
+    const submit = async seen => (await mai.post(`${path}/submit?version=${seen}`)).body;
+    expect((await submit(version)).code).toBe('application_changed');
+    expect([await submit(version + 1), await submit(version + 1)]).toMatchObject([{ revision: 1 }, { revision: 1 }]);
+    expect((await submit(version)).code).toBe('application_changed');
+  });
+
+  test.each([{ legal_name: 'Trần Thị Mai Anh' }, { address: { ...PEOPLE.mai.address, country: 'NZ' } }])(
+    'an identity corrected to %j has its accounts signed for again',
+    async correction => {
+      const mai = await newApplicant();
+      const identity = await mai.apply('identity');
+      const accounts = [await mai.apply('individual'), await mai.apply('trust')];
+      accepted(await decide(identity, 'more_needed', { note: 'Your ID says otherwise.' }));
+      accepted(await decide(await mai.apply('identity', correction), 'approved'));
+      for (const { id } of accounts) {
+        expect(await read(mai, `/applications/${id}`)).toMatchObject({
+          status: 'more_needed',
+          details: { signature: '' },
+        });
+      }
+      const signature = correction.legal_name ?? PEOPLE.mai.legal_name;
+      expect((await mai.apply('individual', { signature })).status).toBe('approved');
+    },
+  );
+
+  test('a stored declaration in an earlier name opens no account', async () => {
+    const mai = await newApplicant();
+    const identity = await mai.apply('identity');
+    const individual = await brolga.ctx.db.models.Application.findByPk((await mai.apply('individual')).id);
+    await individual.update({ details: { ...individual.details, signature: 'Mai Tran' } });
+    accepted(await decide(identity, 'approved'));
+    expect((await individual.reload()).status).toBe('more_needed');
+  });
+
   test('the general disclosure comes before submitting', async () => {
     const mai = await newApplicant();
     await brolga.ctx.disclosures.eraseUser(mai.user);
@@ -112,7 +154,14 @@ describe('applying', () => {
     expect(await read(ann, '/me/identity')).toMatchObject({ legal_name: 'Sam Sample', address: PEOPLE.priya.address });
     expect(await storedTfn()).toBe('123456782');
 
+    const abroad = { address: { ...PEOPLE.priya.address, country: 'NZ' } };
+    expect((await update('home', abroad)).body.field).toBe('declares_us_tax');
+    accepted(await update('home', { ...abroad, declares_us_tax: true, signature: 'Sam Sample' }));
+
+    accepted(await update('tax', { tax_status: 'tfn' }));
+    expect(await storedTfn()).toBe('123456782');
     accepted(await update('tax', { tax_status: 'not_provided' }));
+    expect((await update('tax', { tax_status: 'tfn' })).body.field).toBe('tfn');
     expect([await storedTfn(), await hasTaxNumber()]).toEqual([undefined, false]);
     expect((await update('tax', { tax_status: 'tfn', tfn: '123456789' })).body.field).toBe('tfn');
     accepted(await update('tax', { tax_status: 'tfn', tfn: '12 345 677' }));
@@ -147,9 +196,10 @@ describe('reviewing', () => {
 
     const { details, review_note: shown } = await read(mai, `/applications/${fund.id}`);
     expect(shown).toBe(note);
-    accepted(
-      await mai.put(`/applications/${fund.id}`, { details: { ...details, entity_name: 'Banksia Retirement Fund' } }),
-    );
+    const corrected = { details: { ...details, entity_name: 'Banksia Retirement Fund' } };
+    accepted(await mai.put(`/applications/${fund.id}`, corrected));
+    expect((await mai.post(`/applications/${fund.id}/submit`)).body.field).toBe('declares_authority');
+    accepted(await mai.put(`/applications/${fund.id}`, corrected));
     const again = accepted(await mai.post(`/applications/${fund.id}/submit`));
     expect((await decide(fund, 'approved')).body.code).toBe('case_changed');
     accepted(await decide(again, 'approved'));

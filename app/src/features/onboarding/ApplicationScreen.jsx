@@ -1,11 +1,14 @@
 import { isEditable } from '@brolga/core/onboarding/kinds';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnScreen } from '../../hooks';
 import { Banner, Button, FieldError, ProgressBar, Screen, Stack } from '../../shared';
 import { DisclosureGate } from '../disclosures/DisclosureGate';
 import { useDisclosure } from '../disclosures/queries';
+import { ClashScreen } from './ClashScreen';
 import { ApplicationContext } from './fields/context';
 import { OnboardingScreen } from './OnboardingScreen';
+import { isOutdated } from './queries';
 import { StepHeading } from './StepHeading';
 import { DeclarationsStep } from './steps/DeclarationsStep';
 import { EntityStep, EvidenceStep, PartiesStep, TrusteeStep } from './steps/entitySteps';
@@ -29,17 +32,20 @@ const STEP_VIEWS = {
   review: ReviewStep,
 };
 
-function Footer({ state: { application, form, isLast, isUploading, autosave, submission } }) {
+function Footer({ state: { application, form, isLast, isUploading, wasMerged, autosave, submission } }) {
   const { t } = useTranslation('onboarding');
   return (
     <>
-      {submission.isError && <Banner tone="error" message={submission.error.message} />}
+      {wasMerged && <Banner tone="warning" title={t('merged.title')} message={t('merged.message')} />}
+      {submission.isError && !(wasMerged && isOutdated(submission.error)) && (
+        <Banner tone="error" message={submission.error.message} />
+      )}
       {autosave.error && !submission.isError && (
         <Banner
           tone="error"
           title={t('form.notSaved')}
           message={autosave.error.message}
-          action={{ title: t('form.saveAgain'), onPress: autosave.save }}
+          action={{ title: t('form.saveAgain'), onPress: autosave.retry }}
         />
       )}
       {form.submitCount > 0 && !form.isValid && <FieldError>{form.errors.group ?? t('form.fixAbove')}</FieldError>}
@@ -65,7 +71,6 @@ function ApplicationForm({ application }) {
   const frame = {
     title: t(`names.${kind}`),
     width: 'narrow',
-    onBack: state.goBack,
     ...(total > 1 && {
       subtitle: progress,
       header: (
@@ -75,6 +80,13 @@ function ApplicationForm({ application }) {
       ),
     }),
   };
+  if (state.autosave.clashes) {
+    return (
+      <ApplicationContext value={state}>
+        <ClashScreen key={application.version} title={frame.title} />
+      </ApplicationContext>
+    );
+  }
   if (state.isLast && !disclosure.data?.accepted) {
     return (
       <Screen {...frame} scroll={false}>
@@ -97,12 +109,19 @@ function ApplicationForm({ application }) {
 
 /** Chooses once, so that a form is never swept away while someone is using it. */
 function OpenedApplication({ application }) {
-  const [opened] = useState(application);
-  return isEditable(opened) ? <ApplicationForm application={opened} /> : <OnboardingScreen />;
+  const [wasEditable] = useState(isEditable(application));
+  return wasEditable ? <ApplicationForm application={application} /> : <OnboardingScreen />;
 }
 
-export const ApplicationScreen = ({ route }) => (
-  <WithApplication id={route.params.id}>
-    {application => <OpenedApplication key={application.id} application={application} />}
-  </WithApplication>
-);
+export function ApplicationScreen({ route }) {
+  // The routes beneath an open form only stand for its earlier steps.
+  const isOnScreen = useIsOnScreen();
+  const [wasShown, setWasShown] = useState(isOnScreen);
+  if (isOnScreen && !wasShown) setWasShown(true);
+  if (!wasShown) return null;
+  return (
+    <WithApplication id={route.params.id}>
+      {application => <OpenedApplication key={application.id} application={application} />}
+    </WithApplication>
+  );
+}

@@ -1,4 +1,5 @@
-import { checkStep, updateSubject } from '@brolga/core/onboarding/steps';
+import { unsigned } from '@brolga/core/onboarding/declarations';
+import { checkStep, isMovingCountry, updateSubject } from '@brolga/core/onboarding/steps';
 import { useMutation } from '@tanstack/react-query';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
@@ -9,6 +10,7 @@ import { Banner, Button, Screen, showToast, Text } from '../../shared';
 import { useApproval } from '../approval/useApproval';
 import { ApplicationContext, errorsIn } from './fields/context';
 import { applicationPath, useRefreshApplications } from './queries';
+import { SignedUsTaxDeclaration } from './steps/DeclarationsStep';
 import { HomeStep, TaxStep } from './steps/identitySteps';
 import { WithApplication } from './WithApplication';
 
@@ -17,10 +19,11 @@ function UpdateForm({ application, step }) {
   const approve = useApproval();
   const refresh = useRefreshApplications();
   const title = t(`update.${step}`);
+  const context = { kind: application.kind, held: application.details };
 
   const saving = useMutation({
     async mutationFn(values) {
-      const { cleaned: details } = checkStep(step, values, application);
+      const { cleaned: details } = checkStep(step, values, context);
       const send = approval => api.patch(applicationPath(application), { step, details, approval });
       if (!(await approve({ title, subject: updateSubject(application, details), send }))) return;
       refresh();
@@ -30,8 +33,8 @@ function UpdateForm({ application, step }) {
     },
   });
   const form = useFormik({
-    initialValues: application.details,
-    validate: values => errorsIn(step, values, application),
+    initialValues: unsigned(application.details),
+    validate: values => errorsIn(step, values, context),
     onSubmit: values => saving.mutate(values),
   });
   const allowLeaving = useLeaveGuard(form.dirty);
@@ -50,6 +53,9 @@ function UpdateForm({ application, step }) {
           <Banner tone="neutral" icon="lock-outline" message={t('update.tfnHeld')} />
         )}
         {step === 'home' ? <HomeStep /> : <TaxStep />}
+        {isMovingCountry(form.values, application.details) && step === 'home' && (
+          <SignedUsTaxDeclaration kind="individual" />
+        )}
       </Screen>
     </ApplicationContext>
   );

@@ -1,6 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { openPath } from '../../navigation';
 import { api } from '../../services/api';
+import { queryClient } from '../../services/cache/queryClient';
 import { showToast } from '../../shared';
 
 // Birth dates, addresses and TFNs are never written to the device.
@@ -16,14 +17,31 @@ export const useApplications = () =>
 export const useIdentity = () =>
   useQuery({ queryKey: ['me', 'identity'], queryFn: () => api.get('/me/identity'), ...NEVER_STORED });
 
-/** Read afresh each time, since a form that began from an old copy would save over newer answers. */
-export const useApplication = id =>
-  useQuery({
-    queryKey: ['application', id],
-    queryFn: () => api.get(applicationPath({ id })),
-    gcTime: 0,
-    ...NEVER_STORED,
-  });
+const applicationQuery = id => ({
+  queryKey: ['application', id],
+  queryFn: () => api.get(applicationPath({ id })),
+  gcTime: 0,
+  staleTime: 0,
+  ...NEVER_STORED,
+});
+
+/** Read afresh each time, since another device may have changed it. */
+export const useApplication = id => useQuery(applicationQuery(id));
+export const rereadApplication = ({ id }) => queryClient.fetchQuery(applicationQuery(id));
+
+export async function saveApplication(application, { details, version }) {
+  const summary = await api.put(applicationPath(application), { details, version });
+  queryClient.setQueryData(
+    applicationQuery(application.id).queryKey,
+    known => known && { ...known, ...summary, details },
+  );
+  return summary;
+}
+
+export const submitApplication = (application, version) =>
+  api.post(`${applicationPath(application)}/submit?version=${version}`);
+
+export const isOutdated = failure => failure?.code === 'application_changed';
 
 export function useRefreshApplications() {
   const client = useQueryClient();

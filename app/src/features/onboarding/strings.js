@@ -101,6 +101,19 @@ export const strings = {
     edit: 'Edit',
     editStep: 'Edit {{step}}',
   },
+  merged: {
+    title: 'Updated from your other device',
+    message: 'This form now has the answers that you gave there. Check them before you submit.',
+  },
+  clash: {
+    title: 'Which answers are right?',
+    about: 'You changed these both here and on another device. All your other answers, from both, are kept.',
+    labels: { applicant: 'Your part', people: 'The other people' },
+    mine: 'From this device',
+    theirs: 'From the other device',
+    empty: 'Left empty',
+    keep: 'Keep these answers',
+  },
   steps: {
     about: 'About you',
     home: 'Where you live',
@@ -221,6 +234,7 @@ export const strings = {
     signature: 'Signature',
     signatureHint: 'Type {{name}}',
     accepted: 'Accepted',
+    signAgain: 'An answer has changed since you signed, so please sign again.',
   },
   profile: { title: 'Identity', update: 'Update your address or tax details' },
   update: {

@@ -96,12 +96,12 @@ function Sources({ isPhoto, takeFrom, cameraFault }) {
 export function DocumentField({ name, isPhoto, ...given }) {
   const { t, field, documentOf } = useOpenForm();
   const styles = useStyles();
-  const { label, value, onChange, error } = { ...field(name), ...given };
+  const { label, value, onChange, error, attempt } = { ...field(name), ...given };
   const uploading = useUpload(onChange);
   const document = documentOf(value);
 
   return (
-    <FieldFrame label={label} error={uploading.error?.message ?? error}>
+    <FieldFrame label={label} error={uploading.error?.message ?? error} attempt={attempt}>
       <Stack role="group" aria-label={label} style={document ? styles.filled : styles.empty}>
         {document && (
           <ListRow

@@ -1,28 +1,44 @@
 import { formatDate } from '@brolga/core/calendar/dates';
 import { usTaxFormExpiry, usTaxFormOf } from '@brolga/core/onboarding/kinds';
-import { Checkbox, Panel } from '../../../shared';
+import { Banner, Checkbox, Panel } from '../../../shared';
 import { useOpenForm } from '../fields/context';
 import { LineField } from '../fields/textFields';
 
-export function DeclarationsStep() {
-  const { t, kind, field, values, application } = useOpenForm();
-  const wording = key => t(`declarations.${key}_text`, { context: kind, name: values.entity_name.trim() });
+/** `kind` is that of the account which it is made for. */
+export function SignedUsTaxDeclaration({ kind, hint }) {
+  const { t, field, values, application } = useOpenForm();
   return (
     <>
-      <Panel title={t('declarations.authority')} gap={0}>
-        <Checkbox {...field('declares_authority')} label={wording('authority')} />
-      </Panel>
       <Panel title={t('declarations.usTax', { form: usTaxFormOf(kind) })} gap={0}>
         <Checkbox
           {...field('declares_us_tax')}
-          label={wording('usTax')}
-          hint={t('declarations.usTaxAbout', { date: formatDate(usTaxFormExpiry(application.today)) })}
+          label={t('declarations.usTax_text', { context: kind, name: values.entity_name.trim() })}
+          hint={hint}
         />
       </Panel>
       <LineField
         name="signature"
         label={t('declarations.signature')}
         hint={t('declarations.signatureHint', { name: application.holder.legal_name })}
+      />
+    </>
+  );
+}
+
+export function DeclarationsStep() {
+  const { t, kind, field, values, application, wasSigned } = useOpenForm();
+  return (
+    <>
+      {wasSigned && !values.signature && <Banner tone="neutral" message={t('declarations.signAgain')} />}
+      <Panel title={t('declarations.authority')} gap={0}>
+        <Checkbox
+          {...field('declares_authority')}
+          label={t('declarations.authority_text', { context: kind, name: values.entity_name.trim() })}
+        />
+      </Panel>
+      <SignedUsTaxDeclaration
+        kind={kind}
+        hint={t('declarations.usTaxAbout', { date: formatDate(usTaxFormExpiry(application.today)) })}
       />
     </>
   );

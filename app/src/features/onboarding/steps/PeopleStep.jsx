@@ -60,7 +60,7 @@ export function PeopleStep() {
   const { people } = values;
   const { legal_name: holderName } = application.holder;
   const structure = structureOf(kind, values);
-  const isIncomplete = person => !personSchema(person, structure, application).safeParse(person).success;
+  const isIncomplete = person => !personSchema(person, people, structure, application).safeParse(person).success;
 
   // Each press of Continue opens the first person who still needs something.
   const [opened, setOpened] = useState({ index: people.findIndex(isIncomplete), submitCount: 0 });

@@ -1,34 +1,37 @@
-import { answersOf, describeRoles } from '@brolga/core/onboarding/answers';
-import { structureOf, usTaxFormOf } from '@brolga/core/onboarding/kinds';
+import { usTaxFormOf } from '@brolga/core/onboarding/kinds';
 import { checkStep, STEPS } from '@brolga/core/onboarding/steps';
-import { Panel, Stat, TextLink } from '../../../shared';
+import { ListRow, Panel, PersonAvatar, Stack, Stat, TextLink } from '../../../shared';
 import { useOpenForm } from '../fields/context';
+import { peopleIn, summaryOf } from '../summaries';
 
-/** A step's answers as `{ label, value }`, in the form in which they will be submitted. */
-function summaryOf(step, { t, kind, values, application, documentOf }) {
+const listed = answers => answers.map(({ label, value }) => <Stat key={label} label={label} value={value} />);
+
+/** A step's answers, in the form in which they will be submitted. */
+function Answers({ step }) {
+  const open = useOpenForm();
+  const { t, kind, values, application } = open;
   const { cleaned = {} } = checkStep(step, values, application);
-  const { tfn, signature, applicant, people } = cleaned;
-  const everyone = people ? [{ ...application.holder, ...applicant }, ...people] : [];
-  return [
-    ...answersOf(cleaned, kind, t),
-    { label: t('fields.tfn'), value: tfn && t('tfnEnding', { digits: tfn.slice(-3) }) },
-    ...['document', 'document_back'].map(name => ({
-      label: t(`fields.${name}`, { context: kind }),
-      value: documentOf(cleaned[name])?.name,
-    })),
-    ...everyone.map(person => ({
-      label: describeRoles(person, structureOf(kind, values), t),
-      value: person.legal_name,
-    })),
-    { label: t('declarations.authority'), value: signature && t('declarations.accepted') },
-    { label: t('declarations.usTax', { form: usTaxFormOf(kind) }), value: signature && t('declarations.accepted') },
-    { label: t('declarations.signature'), value: signature },
-  ].filter(answer => answer.value);
+  return (
+    <>
+      {listed(summaryOf(cleaned, open))}
+      {peopleIn(cleaned, open).map(({ name, roles, answers }, index) => (
+        <Stack key={index} role="group" aria-label={name}>
+          <ListRow padded={false} leading={<PersonAvatar name={name} />} title={name} subtitle={roles} />
+          {listed(answers)}
+        </Stack>
+      ))}
+      {Boolean(cleaned.signature) &&
+        listed([
+          { label: t('declarations.authority'), value: t('declarations.accepted') },
+          { label: t('declarations.usTax', { form: usTaxFormOf(kind) }), value: t('declarations.accepted') },
+          { label: t('declarations.signature'), value: cleaned.signature },
+        ])}
+    </>
+  );
 }
 
 export function ReviewStep() {
-  const open = useOpenForm();
-  const { t, kind, revisit } = open;
+  const { t, kind, revisit } = useOpenForm();
   return STEPS[kind].map(step => {
     const title = t(`steps.${step}`, { context: kind });
     const edit = (
@@ -41,9 +44,7 @@ export function ReviewStep() {
     );
     return (
       <Panel key={step} title={title} trailing={edit}>
-        {summaryOf(step, open).map(({ label, value }, index) => (
-          <Stat key={index} label={label} value={value} />
-        ))}
+        <Answers step={step} />
       </Panel>
     );
   });
