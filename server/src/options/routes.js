@@ -1,4 +1,5 @@
 import { checkAccountActive } from '#core/accounts';
+import { givenDate } from '#core/calendar/schemas';
 import { dec } from '#core/money';
 import { isOpen } from '#core/orders/states';
 import { Refusal } from '#core/refusal';
@@ -55,7 +56,7 @@ export function addOptionRoutes(ctx, listings) {
       path: '/options/:underlying/chain',
       summary: "One expiry of an underlying's options",
       params: z.object({ underlying: symbol }),
-      query: wholeListQuery.extend({ expiry: date.optional() }),
+      query: wholeListQuery.extend({ expiry: givenDate().optional() }),
       response: chainSchema,
     },
     async ({ user, params, query }) => {

@@ -86,6 +86,7 @@ describe('the chain and the two gates', () => {
     ['/options/NOSUCH/chain', 404],
     ['/options/AAPL/chain?expiry=2027-03-18', 400],
     ['/options/AAPL/chain?expiry=soon', 400],
+    ['/options/AAPL/chain?expiry=0000-01-01', 400],
   ])('%s is refused', async (path, status) => {
     expect((await (await brolga.investor({ options: true })).get(path)).status).toBe(status);
   });
