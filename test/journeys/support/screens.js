@@ -8,7 +8,7 @@ export const MEMBER_SCREENS = `
   /baskets/new /baskets/:id /baskets/:id/edit /baskets/:id/invest
   /portfolio /cash /cash/deposit /cash/withdraw /cash/convert /cash/bank-accounts /cash/bank-accounts/new /cash/yield
   /transfers/:id /crypto /crypto/declaration /crypto/history /crypto/accounts /crypto/coins/:symbol
-  /reports /reports/links /disclosures/:kind
+  /reports /reports/links /disclosures/:kind /disclosures/:kind/accept
   /onboarding /onboarding/account-type /applications/:id /applications/:id/home /applications/:id/tax
   /settings /settings/profile /settings/security /settings/password /settings/options /settings/deletion /not-found
   /paper`

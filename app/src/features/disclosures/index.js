@@ -10,6 +10,12 @@ export default {
       title: 'disclosures:title',
       component: lazyNamed(() => import('./DocumentScreen'), 'DocumentScreen'),
     },
+    {
+      name: 'AcceptDisclosure',
+      path: '/disclosures/:kind/accept',
+      title: 'disclosures:title',
+      component: lazyNamed(() => import('./AcceptScreen'), 'AcceptScreen'),
+    },
   ],
   slots: {
     'settings.rows': [

@@ -10,7 +10,7 @@ function WaysToPay({ ticket: { request, canConvert, available, change, original,
   const currency = otherCurrency(request.pay_currency);
   return (
     <Row gap={space.xl} justify="center" style={{ marginVertical: -space.sm }}>
-      {canConvert && !original && available[currency].gt(0) && (
+      {canConvert && request.tif === 'day' && !original && available[currency].gt(0) && (
         <TextLink title={t('blocked.payOther', { currency })} onPress={() => change({ payCurrency: currency })} />
       )}
       {!isPaper(facts.account) && <TextLink title={t('blocked.deposit')} onPress={() => openPath('/cash/deposit')} />}

@@ -50,7 +50,9 @@ export function CostPanel({ request, priced, facts: { account, instrument, rates
       )}
       <ValueRow
         label={t('when')}
-        hint={!session.isOpen && t('closed')}
+        hint={
+          !session.isOpen && t(instrument.class === 'etf' && instrument.overnight === false ? 'notOvernight' : 'closed')
+        }
         tone={session.isOpen ? 'text' : 'gold'}
         value={
           session.isOpen

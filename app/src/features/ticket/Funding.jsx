@@ -1,10 +1,10 @@
 import { formatMoney, formatQty } from '@brolga/core/format';
 import { CURRENCIES, dec } from '@brolga/core/money';
+import { takesAmount } from '@brolga/core/orders/sizes';
 import { useTranslation } from 'react-i18next';
 import { Chips, Row, Stack, Text, ValueRow } from '../../shared';
 import { space } from '../../theme';
 import { useMask } from '../accounts/masking';
-import { takesAmount } from './readTicket';
 
 function Choice({ label, ...chips }) {
   return (
@@ -37,7 +37,7 @@ export function Funding({ ticket: { request, sizeBy, canConvert, change, facts, 
             onChange={payCurrency => change({ payCurrency })}
           />
         )}
-        {takesAmount(instrument, request) && (
+        {(takesAmount(instrument, request) || sizeBy === 'notional') && (
           <Chips
             label={t('sizeBy.label')}
             wrap

@@ -7,8 +7,10 @@ import { AdviceNotice, Banner, Bone, QueryView, Row, Skeleton, Stack } from '../
 import { radius, sizes, space } from '../../theme';
 import { PaperBanner } from '../accounts/AccountBadge';
 import { isPaper, usePositions } from '../accounts/queries';
+import { useDisclosure } from '../disclosures/queries';
 import { useTradingRules } from '../instrument/useTradingRules';
 import { useDoubtNotice } from '../requests/doubt';
+import { ChoiceNotice } from './ChoiceNotice';
 import { ConfirmButton } from './ConfirmButton';
 import { CostPanel } from './CostPanel';
 import { Funding } from './Funding';
@@ -29,13 +31,17 @@ export const ticketSkeleton = (
   </Skeleton>
 );
 
+function DisclosureNeeded({ kind, message }) {
+  const { t } = useTranslation('ticket');
+  if (useDisclosure(kind).data?.accepted) return <Banner title={t('notPlaced')} message={t('disclosureAccepted')} />;
+  const action = { title: t('readDisclosure'), onPress: () => openPath(`/disclosures/${kind}/accept`) };
+  return <Banner tone="error" title={t('notPlaced')} message={message} action={action} />;
+}
+
 function Refusal({ error }) {
   const { t } = useTranslation('ticket');
-  const needsDisclosure = error.code === 'disclosure_required';
-  const action = { title: t('readDisclosure'), onPress: () => openPath(`/disclosures/${error.details.kind}`) };
-  return (
-    <Banner tone="error" title={t('notPlaced')} message={error.message} action={needsDisclosure ? action : undefined} />
-  );
+  if (error.code === 'disclosure_required') return <DisclosureNeeded {...error.details} message={error.message} />;
+  return <Banner tone="error" title={t('notPlaced')} message={error.message} />;
 }
 
 function TicketForm({ withQuote, replacesScreen, ...given }) {
@@ -70,6 +76,7 @@ function TicketForm({ withQuote, replacesScreen, ...given }) {
         )}
         <Funding ticket={ticket} />
       </Stack>
+      <ChoiceNotice ticket={ticket} />
       <CostPanel request={placement.draft ?? request} priced={placement.draft ?? review} facts={facts} />
       {review.warnings.map(({ code, message }) => (
         <Banner key={code} tone="warning" message={message} />

@@ -1,8 +1,9 @@
 import { formatPrice } from '@brolga/core/format';
 import { tickerOf } from '@brolga/core/instruments/symbols';
-import { dec, max } from '@brolga/core/money';
-import { quotedPrice, stepPrice, tickAt, tickDown, tickUp } from '@brolga/core/orders/prices';
+import { dec, max, stepUp } from '@brolga/core/money';
+import { quotedPrice, stepPrice, tickDown, tickUp } from '@brolga/core/orders/prices';
 import { tradeOf } from '@brolga/core/orders/pricing';
+import { qtyStep, takesFractions } from '@brolga/core/orders/sizes';
 import { useTranslation } from 'react-i18next';
 import { asTyped, PercentTrack, Row, SelectField, Stack, StepperField } from '../../shared';
 import { space, useHasLargeText } from '../../theme';
@@ -15,7 +16,7 @@ const typedPrice = price => asTyped(formatPrice(price));
 const powerOfTen = exponent => dec(`1e${exponent}`);
 
 // A coin's tick is far too fine to step by, so its buttons move the fifth significant digit.
-const coinStep = (instrument, price) => max(powerOfTen(dec(price).e - 4), tickAt(instrument, price));
+const coinStep = (instrument, price) => tickUp(instrument, powerOfTen(dec(price).e - 4));
 
 /** A limit at which the order could trade now, as a starting point. */
 function suggestedLimit({ instrument, quote, rates }, side) {
@@ -27,10 +28,11 @@ function suggestedLimit({ instrument, quote, rates }, side) {
 
 function sizeFieldOf({ instrument, quote }, sizeBy) {
   if (sizeBy === 'notional') return { name: 'notional', step: AMOUNT_STEP };
-  if (instrument.class === 'crypto') return { name: 'coins', step: powerOfTen(1 - dec(quote?.last ?? 10).e) };
+  if (instrument.class === 'crypto')
+    return { name: 'coins', step: stepUp(powerOfTen(1 - dec(quote?.last ?? 10).e), qtyStep(instrument)) };
   return instrument.class === 'option'
     ? { name: 'contracts', whole: true }
-    : { name: 'qty', whole: instrument.market === 'ASX' };
+    : { name: instrument.fractional === false ? 'whole' : 'qty', whole: !takesFractions(instrument) };
 }
 
 function percentUsed({ values, request, review, facts: { cash, position } }) {
@@ -72,7 +74,11 @@ export function TicketFields({ ticket, errors, onSubmit }) {
     const from = request.limit_price ?? facts.quote?.last ?? 0;
     const step = coinStep(instrument, from);
     change({
-      limit: typedPrice(isCoin ? max(step.times(direction).plus(from), step) : stepPrice(instrument, from, direction)),
+      limit: typedPrice(
+        isCoin
+          ? max(step.times(direction).plus(tickDown(instrument, from)), step)
+          : stepPrice(instrument, from, direction),
+      ),
     });
   }
 

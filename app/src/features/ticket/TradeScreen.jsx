@@ -1,18 +1,17 @@
 import { formatPercent, formatSigned } from '@brolga/core/format';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePreference, useQuote } from '../../hooks';
+import { useQuote } from '../../hooks';
 import { openPath } from '../../navigation';
 import { Badge, Bleed, IconButton, QueryView, Row, Screen, toneOf, Toolbar } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
 import { AccountSwitcher } from '../accounts/AccountSwitcher';
 import { WithAccount } from '../accounts/WithAccount';
 import { dayChangeOf } from '../instrument/figures';
-import { instrumentPath, useInstrument } from '../instrument/queries';
+import { instrumentPath } from '../instrument/queries';
 import { SymbolButton } from '../instrument/SymbolButton';
 import { RecentOrders } from '../orders/OrderLists';
 import { Ticket, ticketSkeleton } from './Ticket';
-import { useDefaultSymbol } from './useDefaultSymbol';
+import { useTradeSymbol } from './useTradeSymbol';
 import { Workspace } from './Workspace';
 
 function DayBadge({ symbol }) {
@@ -72,23 +71,13 @@ function PhoneTrade({ query, symbol, isPushed, onPick, ticket }) {
 
 /** The Trade tab, which remembers its symbol, and the same screen pushed above an instrument or a chain. */
 export function TradeScreen({ route, navigation }) {
-  const [lastSymbol, setLastSymbol] = usePreference('tradeSymbol');
-  const asked = route.params?.symbol ?? lastSymbol;
-  const fallback = useDefaultSymbol({ enabled: !asked });
-  const symbol = asked ?? fallback.data;
-  const query = useInstrument(symbol);
-
-  const loaded = query.data?.symbol;
-  useEffect(() => {
-    if (loaded) setLastSymbol(loaded);
-  }, [loaded, setLastSymbol]);
-
+  const { symbol, query } = useTradeSymbol(route.params?.symbol);
   const isPushed = route.name === 'Ticket';
   const side = ['buy', 'sell'].find(each => each === route.params?.side);
   const Layout = useIsDesktop() ? Workspace : PhoneTrade;
   return (
     <Layout
-      query={symbol ? query : fallback}
+      query={query}
       symbol={symbol}
       isPushed={isPushed}
       onPick={picked => navigation.setParams({ symbol: picked.symbol, side: undefined })}

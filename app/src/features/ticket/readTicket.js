@@ -1,6 +1,6 @@
 import { CASH_PLACES, convert, CURRENCIES, dec, roundDown } from '@brolga/core/money';
-import { qtyPlaces } from '@brolga/core/orders/prices';
 import { sizeForPercent } from '@brolga/core/orders/review';
+import { takesAmount } from '@brolga/core/orders/sizes';
 import { readNumber } from '../../shared';
 
 const FUNDED_FROM = 100;
@@ -18,18 +18,23 @@ function fundedCurrency({ currency }, available, fxRate) {
     : currency;
 }
 
-export const takesAmount = (instrument, { side, type }) =>
-  instrument.market === 'CRYPTO' || (qtyPlaces(instrument) > 0 && type === 'market' && side === 'buy');
+/** The form's values after `changes`. `undone` names any other choice that had to give way, so that the user is told. */
+export function withChanges(values, changes, instrument) {
+  const next = { ...values, percent: null, undone: null, ...changes };
+  if (next.type === 'market' && next.tif !== 'day') Object.assign(next, { tif: 'day', undone: 'gtc' });
+  if (next.sizeBy === 'notional' && !takesAmount(instrument, next)) {
+    Object.assign(next, { sizeBy: 'qty', size: '', undone: 'amount' });
+  } else if (next.sizeBy !== values.sizeBy) {
+    // 500 dollars must never turn into 500 shares.
+    next.size = changes.size ?? '';
+  }
+  return next;
+}
 
-/**
- * Turns the form's values into an order request, dropping choices that no longer apply, such as a limit price after
- * switching to a market order. `problems` are what could not be read.
- */
+/** Turns the form's values into an order request. `problems` are what could not be read. */
 export function readTicket(values, { instrument, available, fxRate }, t) {
-  const { side, type } = values;
-  const tif = type === 'limit' ? values.tif : 'day';
-  const sizeBy = takesAmount(instrument, values) ? values.sizeBy : 'qty';
-  const canConvert = side === 'buy' && tif === 'day';
+  const { side, type, tif, sizeBy } = values;
+  const canConvert = side === 'buy';
 
   const sizeUnit = sizeBy === 'notional' ? instrument.currency : undefined;
   let size = readNumber(values.size, sizeUnit);

@@ -18,6 +18,7 @@ export const strings = {
   limit: 'Limit price ({{currency}})',
   size: {
     qty: 'Quantity (units)',
+    whole: 'Quantity (whole units)',
     coins: 'Quantity ({{ticker}})',
     contracts: 'Contracts',
     notional: 'Amount ({{currency}})',
@@ -26,6 +27,11 @@ export const strings = {
   share: { buy: 'Share of your cash', sell: 'Share of your holding' },
   all: { buy: 'Max', sell: 'Sell all' },
   payIn: 'Pay in',
+  undone: {
+    gtc: 'Market orders are day orders, so the time in force has changed to Day.',
+    amount: 'This order cannot be by amount, so enter a quantity.',
+  },
+  gtcConverted: 'A GTC order cannot be paid in {{chosen}}. Choose Day, or pay in {{currency}}.',
   available: 'Available in {{account}}',
   lastPrice: 'Last price ({{currency}})',
   spread: 'Spread',
@@ -50,6 +56,7 @@ export const strings = {
     opens: 'From {{time}}',
     until: 'until {{time}}',
     closed: 'The market is closed',
+    notOvernight: 'This fund trades only in regular hours',
   },
   confirm: { buy: 'Confirm buy', sell: 'Confirm sell', change: 'Confirm change' },
   confirmPaper: { buy: 'Confirm PAPER buy', sell: 'Confirm PAPER sell', change: 'Confirm PAPER change' },
@@ -72,6 +79,7 @@ export const strings = {
   },
   notPlaced: 'Not placed',
   readDisclosure: 'Read the disclosure',
+  disclosureAccepted: 'You have accepted the disclosure. Confirm again to place the order.',
   change: {
     title: 'Change order',
     explanation:

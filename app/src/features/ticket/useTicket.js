@@ -9,7 +9,7 @@ import { useStore } from 'react-redux';
 import { useFeedStatus, useQuote } from '../../hooks';
 import { asTyped } from '../../shared';
 import { useFxRate } from '../accounts/useValuation';
-import { readTicket, takesAmount } from './readTicket';
+import { readTicket, withChanges } from './readTicket';
 import { ticketKept } from './slice';
 
 const unfilled = order => dec(order.qty).minus(order.filled_qty);
@@ -48,20 +48,11 @@ export function useTicket({ account, instrument, holdings, rules, side, onSideCh
   const [initialValues] = useState(() => {
     if (original) return valuesOf(original);
     const { kept } = store.getState().ticket;
-    const isSameTicket = kept?.symbol === symbol && (side ?? kept.values.side) === kept.values.side;
-    return isSameTicket ? { ...kept.values, payCurrency: null, percent: null } : blankValues(instrument, side ?? 'buy');
+    const isSameTicket =
+      kept?.accountId === account.id && kept.symbol === symbol && (side ?? kept.values.side) === kept.values.side;
+    return isSameTicket ? { ...kept.values, percent: null } : blankValues(instrument, side ?? 'buy');
   });
   const { values, setValues } = useFormik({ initialValues });
-
-  function change(changes) {
-    const next = { ...values, percent: null, ...changes };
-    if (!takesAmount(instrument, next)) next.sizeBy = 'qty';
-    // 500 dollars must never turn into 500 shares.
-    if (next.sizeBy !== values.sizeBy) next.size = changes.size ?? '';
-    setValues(next);
-    if (changes.side) onSideChange(changes.side);
-    if (!original) store.dispatch(ticketKept({ symbol, values: next }));
-  }
 
   useEffect(() => {
     if (side) setValues(current => (current.side === side ? current : blankValues(instrument, side)));
@@ -70,6 +61,16 @@ export function useTicket({ account, instrument, holdings, rules, side, onSideCh
   const fxRate = useFxRate() ?? rules.fxRate;
   const { available, position } = meansOf(holdings, symbol, original);
   const read = readTicket(values, { instrument, available, fxRate }, t);
+
+  function change(changes) {
+    // The currency on show stays from the first touch, whatever cash arrives afterwards.
+    const payCurrency = read.canConvert ? read.request.pay_currency : values.payCurrency;
+    const next = withChanges({ ...values, payCurrency }, changes, instrument);
+    setValues(next);
+    if (changes.side) onSideChange(changes.side);
+    if (!original) store.dispatch(ticketKept({ accountId: account.id, symbol, values: next }));
+  }
+
   const facts = {
     account,
     instrument,
