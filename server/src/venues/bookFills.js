@@ -67,7 +67,7 @@ function updateTotals(order) {
 
 /** The customer's units of `fill` and what they are charged, after the `earlier` ones. */
 function figuresOf({ row, trade }, earlier, fill) {
-  const size = { instrument: trade.instrument, amount: row.venue_amount };
+  const size = { instrument: trade.instrument, amount: row.venue_amount, forSale: row.side === 'sell' && row.qty };
   const units = divideFill(size, earlier, venueQtyOf(fill), fill.venue_price);
   return { ...units, ...chargeFill(trade, earlier, { ...fill, ...units }, row.max_total) };
 }
