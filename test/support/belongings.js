@@ -31,6 +31,7 @@ export const EXAMPLES = {
   details: {},
   step: 'home',
   enabled: true,
+  exercise: false,
   version: 1,
   queue: 'identities',
   q: 'test',
