@@ -79,7 +79,10 @@ function layOut(blocks, page) {
     const node = BLOCKS[block.kind](block, page);
     const staysWithHeading =
       blocks[index - 1]?.kind === 'heading' && (block.rows?.length ?? 0) <= MOST_ROWS_KEPT_TOGETHER;
-    nodes.push(staysWithHeading ? { stack: [nodes.pop(), node], unbreakable: true } : node);
+    // The pair moves as one. A page break before its heading would fall inside it, and leave a page blank.
+    nodes.push(
+      staysWithHeading ? { stack: [{ ...nodes.pop(), headlineLevel: undefined }, node], unbreakable: true } : node,
+    );
   });
   return nodes;
 }

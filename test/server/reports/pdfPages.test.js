@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import { renderPdf } from '../../../server/src/pdf/renderPdf.js';
+import { fact, facts, heading, paragraph } from '../../../server/src/reports/write/blocks.js';
+import { canReadPdf, pdfText } from '../../support/documents.js';
+
+const lines = count => Array.from({ length: count }, () => paragraph('Line'));
+const rows = count => facts(Array.from({ length: count }, () => fact('Label', 'Value')));
+
+it.skipIf(!canReadPdf).each([1, 14])(
+  'leaves no page blank and no heading stranded, wherever a section of %i rows falls',
+  async size => {
+    for (let before = 14; before <= 22; before += 1) {
+      const pdf = await renderPdf({
+        ...{ title: 'Report', subtitle: 'Holder', footer: [''], landscape: true, createdAt: '2027-07-01' },
+        blocks: [...lines(before), heading('Section'), rows(size)],
+      });
+      const pages = pdfText(pdf)
+        .split(/Page \d+ of \d+/)
+        .slice(0, -1);
+      expect(pages.length).toBeGreaterThan(0);
+      for (const page of pages) expect(page.trim(), `after ${before} lines`).toMatch(/(Line|Value)$/);
+    }
+  },
+);
