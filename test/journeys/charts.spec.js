@@ -55,6 +55,42 @@ test.describe('with a mouse', () => {
     await expect.poll(async () => (await savedLayout(investor)).indicators).toEqual(['RSI(9)']);
   });
 
+  test("an open chart follows a split, and its next save keeps another device's drawing", async ({
+    page,
+    signIn,
+    brolga,
+  }) => {
+    const investor = await brolga.investor();
+    const draw = (id, price) =>
+      investor.patch('/charts/AMZN', { put_drawings: [{ id, tool: 'horizontal_line', points: [{ ts: 0, price }] }] });
+    await brolga.pin('AMZN', '200');
+    await draw('before', 200);
+    await signIn('/charts/AMZN', investor);
+    const lastPrice = page.getByTestId('chart-last-price');
+    await expect(lastPrice).toHaveText('200.00');
+
+    await brolga.ctx.operations.run('split', { symbol: 'AMZN', from: 1, to: 4 }, { actor: 'test' });
+    await brolga.settle();
+    await expect(lastPrice).toHaveText(/^50\.00/);
+    await page.getByRole('img', { name: /price chart/ }).press('End');
+    await page.keyboard.press('ArrowRight');
+    await expect(page.getByTestId('chart-readout')).toHaveText(/O\s*\d\d\.\d+\s*H\s*\d\d\.\d+.*C\s*50\.00/s);
+
+    await draw('elsewhere', 51);
+    await page.getByRole('button', { name: /^Indicators/ }).click();
+    await page
+      .getByLabel(/^Add .* RSI$/)
+      .first()
+      .dispatchEvent('click');
+    await expect
+      .poll(async () => (await investor.get('/charts/AMZN')).body)
+      .toMatchObject({
+        indicators: [expect.any(String)],
+        drawings: [{ points: [{ price: 50 }] }, { points: [{ price: 51 }] }],
+      });
+    await expect(page.getByTestId('drawing-horizontal_line')).toHaveCount(2);
+  });
+
   test('every tool draws, and is found again after a reload', async ({ page, signIn }) => {
     const { investor, at } = await openChart(page, signIn);
     const tools = [...DRAWING_TOOLS.values()];

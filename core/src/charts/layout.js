@@ -7,6 +7,7 @@ export const MAX_DRAWINGS = 100;
 export const MAX_NOTE_LENGTH = 80;
 export const EMPTY_LAYOUT = { indicators: [], drawings: [] };
 
+const MOST_REMOVED = 2000;
 const FARTHEST_MS = 8e15;
 const FARTHEST_PRICE = 1e15;
 
@@ -31,9 +32,11 @@ const anchorSchema = z.object({
   price: z.number().min(-FARTHEST_PRICE).max(FARTHEST_PRICE),
 });
 
+const drawingId = z.string().regex(/^[\w-]{1,40}$/);
+
 export const drawingSchema = z
   .object({
-    id: z.string().regex(/^[\w-]{1,40}$/),
+    id: drawingId,
     tool: z.enum([...DRAWING_TOOLS.keys()]),
     points: z.array(anchorSchema),
     text: noteSchema.optional(),
@@ -55,4 +58,15 @@ export const layoutSchema = z.object({
       drawings => new Set(drawings.map(({ id }) => id)).size === drawings.length,
       'Each drawing needs its own id',
     ),
+});
+
+export const layoutEditSchema = z.strictObject({
+  as_of: z.iso
+    .datetime({ offset: true })
+    .optional()
+    .describe('From the layout that was edited. Drawings are rescaled for any split since.'),
+  add_indicators: z.array(indicatorSchema).max(MAX_INDICATORS).default([]),
+  remove_indicators: z.array(indicatorSchema).max(MOST_REMOVED).default([]),
+  put_drawings: z.array(drawingSchema).max(MAX_DRAWINGS).default([]).describe('Each replaces any that has its id'),
+  remove_drawings: z.array(drawingId).max(MOST_REMOVED).default([]),
 });

@@ -1,4 +1,5 @@
 import { JSONB, key, TEXT, UUID } from '../db/columns.js';
+import { createLayouts } from './layouts.js';
 import { addChartRoutes } from './routes.js';
 
 function setup(ctx) {
@@ -9,27 +10,13 @@ function setup(ctx) {
     indicators: JSONB,
     drawings: JSONB,
   });
-  addChartRoutes(ctx);
-
-  async function rescaleDrawings(symbol, { from, to }) {
-    const rescale = point => ({ ...point, price: (point.price * from) / to });
-    for (const layout of await ChartLayout.findAll({ where: { symbol }, lock: true })) {
-      const drawings = layout.drawings.map(drawing => ({ ...drawing, points: drawing.points.map(rescale) }));
-      await layout.update({ drawings });
-    }
-  }
-
-  const moveLayouts = (symbol, newSymbol) =>
-    db.query(
-      `WITH moved AS (DELETE FROM chart_layouts WHERE symbol = $1 RETURNING *)
-       INSERT INTO chart_layouts SELECT user_id, $2, indicators, drawings FROM moved ON CONFLICT DO NOTHING`,
-      [symbol, newSymbol],
-    );
+  const layouts = createLayouts(ctx);
+  addChartRoutes(ctx, layouts);
 
   return {
-    async onCorporateAction({ kind, symbol, new_symbol, ratio }) {
-      if (kind === 'split') await rescaleDrawings(symbol, ratio);
-      if (kind === 'symbol_change') await moveLayouts(symbol, new_symbol);
+    async onCorporateAction(action) {
+      if (action.kind === 'split') await layouts.followSplit(action);
+      if (action.kind === 'symbol_change') await layouts.followSymbol(action);
     },
     exportUser: async user => ({
       chart_layouts: await ChartLayout.findAll({ where: { user_id: user.id }, order: ['symbol'], raw: true }),

@@ -1,7 +1,7 @@
 import { Server } from 'socket.io';
 import { MARKETS } from '#core/instruments/symbols';
 import { Refusal } from '#core/refusal';
-import { z } from '../http/schemas.js';
+import { timestamp, z } from '../http/schemas.js';
 import { RENEW_EVERY_MS } from '../market/quoteBoard.js';
 import { createFanOut } from './fanOut.js';
 import { MAX_MESSAGE_BYTES } from './limits.js';
@@ -42,6 +42,11 @@ function setup(ctx) {
     summary: 'Sent every three seconds, with the markets whose feed is silent',
     schema: z.object({ silent_markets: z.array(z.enum(MARKETS)) }),
   });
+  ctx.http.socketEvent('split', {
+    from: 'server',
+    summary: "A split has been applied, so the symbol's candles and drawings have been rescaled",
+    schema: z.object({ symbol: z.string(), at: timestamp }),
+  });
   const beat = audience => audience.emit('heartbeat', { silent_markets: MARKETS.filter(ctx.market.isFeedSilent) });
 
   async function admit(socket) {
@@ -78,6 +83,7 @@ function setup(ctx) {
   bus.subscribe('user_event', ({ user_id, event, payload }) => {
     if (adapter.rooms.has(userRoom(user_id))) io.to(userRoom(user_id)).emit(event, payload);
   });
+  bus.subscribe('price_split', ({ symbol, applied_at }) => io.emit('split', { symbol, at: applied_at }));
   bus.subscribe('sessions_ended', ({ session_ids }) => {
     for (const id of session_ids) io.in(sessionRoom(id)).disconnectSockets(true);
   });

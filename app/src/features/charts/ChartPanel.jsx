@@ -17,12 +17,13 @@ import { useCandles } from './useCandles';
 import { useDrawingEditor } from './useDrawingEditor';
 import { useLayout } from './useLayout';
 import { useLiveCandles } from './useLiveCandles';
+import { useSplitTime } from './useSplitTime';
 
 const HEIGHT_PER_PANE = 70;
 
-function LiveCanvas({ history, instrument, interval, ...canvas }) {
+function LiveCanvas({ history, instrument, interval, splitTime, ...canvas }) {
   const { t } = useTranslation('charts');
-  const candles = useLiveCandles(history, instrument, interval);
+  const candles = useLiveCandles(history, instrument, interval, splitTime);
   if (candles.length === 0)
     return <EmptyState icon="chart-line-variant" title={t('empty.title')} message={t('empty.message')} />;
   const canFetchOlder = history.hasNextPage && !history.isFetching && !history.isError;
@@ -62,9 +63,10 @@ export function ChartPanel({ instrument, height, isFullScreen }) {
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [sheet, setSheet] = useState(null);
   const history = useCandles(instrument.symbol, interval);
+  const splitTime = useSplitTime(instrument.symbol);
   const saved = useLayout(instrument.symbol);
   const { indicators, drawings } = saved.layout ?? EMPTY_LAYOUT;
-  const editor = useDrawingEditor(drawings, next => saved.change({ drawings: next }));
+  const editor = useDrawingEditor(drawings, next => saved.change({ drawings: next }), saved.splitAt);
 
   const paneCount = indicators.filter(spec => !readSpec(spec).indicator.isOverPrice).length;
   const closeSheet = () => setSheet(null);
@@ -100,6 +102,7 @@ export function ChartPanel({ instrument, height, isFullScreen }) {
                   history={history}
                   instrument={instrument}
                   interval={interval}
+                  splitTime={splitTime}
                   style={style}
                   specs={indicators}
                   editor={editor}

@@ -1,19 +1,30 @@
 import { DRAWING_TOOLS } from '@brolga/core/charts/drawingTools';
+import { drawingEdit, editDrawings } from '@brolga/core/charts/layoutEdits';
 import { nanoid } from '@reduxjs/toolkit';
 import { useState } from 'react';
 
 const UNDO_STEPS = 50;
 const AT_REST = { isOpen: false, placed: [] };
 const OPEN = { ...AT_REST, isOpen: true };
+const NO_HISTORY = { past: [], future: [] };
 
-/** Placing, selecting, moving and deleting drawings, with undo. Every change goes to `onChange` whole. */
-export function useDrawingEditor(drawings, onChange) {
+/**
+ * Placing, selecting, moving and deleting drawings. Every change goes to `onChange` whole. Undo keeps edits, so that it
+ * leaves another device's drawings alone, and forgets them at a split, whose prices they no longer fit.
+ */
+export function useDrawingEditor(drawings, onChange, splitAt) {
   const [mode, setMode] = useState(AT_REST);
-  const [{ past, future }, setHistory] = useState({ past: [], future: [] });
+  const [{ past, future }, setHistory] = useState(NO_HISTORY);
+  const [knownSplit, setKnownSplit] = useState(splitAt);
+  if (knownSplit !== splitAt) {
+    setKnownSplit(splitAt);
+    setHistory(NO_HISTORY);
+    setMode(mode.isOpen ? OPEN : AT_REST);
+  }
   const selected = drawings.find(({ id }) => id === mode.selectedId);
 
   function commit(next, selectedId) {
-    setHistory({ past: [...past, drawings].slice(-UNDO_STEPS), future: [] });
+    setHistory({ past: [...past, drawingEdit(next, drawings)].slice(-UNDO_STEPS), future: [] });
     setMode({ ...OPEN, selectedId });
     onChange(next);
   }
@@ -34,9 +45,10 @@ export function useDrawingEditor(drawings, onChange) {
     else put(drawing);
   }
 
-  function travel(to, history) {
-    if (!to) return;
-    setHistory(history);
+  function travel(edit, historyWith) {
+    if (!edit) return;
+    const to = editDrawings(drawings, edit);
+    setHistory(historyWith(drawingEdit(to, drawings)));
     setMode(OPEN);
     onChange(to);
   }
@@ -57,8 +69,8 @@ export function useDrawingEditor(drawings, onChange) {
     editNote: () => setMode({ ...mode, note: selected }),
     removeSelected: () => selected && remove(selected.id),
     clear: () => commit([]),
-    undo: () => travel(past.at(-1), { past: past.slice(0, -1), future: [...future, drawings] }),
-    redo: () => travel(future.at(-1), { past: [...past, drawings], future: future.slice(0, -1) }),
+    undo: () => travel(past.at(-1), back => ({ past: past.slice(0, -1), future: [...future, back] })),
+    redo: () => travel(future.at(-1), back => ({ past: [...past, back], future: future.slice(0, -1) })),
     cancel: () => setMode(mode.tool || mode.note || selected ? OPEN : AT_REST),
     close: () => setMode(AT_REST),
   };

@@ -6,7 +6,7 @@ import { useQuote } from '../../hooks';
 import { useTradingRules } from '../instrument/useTradingRules';
 
 /** The fetched history, with its last candle and any after it kept up to date from the quote stream. */
-export function useLiveCandles({ data: history, refetch }, instrument, interval) {
+export function useLiveCandles({ data: history, refetch }, instrument, interval, splitTime) {
   const calendar = useTradingRules().data?.calendar;
   const quote = useQuote(calendar && instrument.symbol);
   const fetched = history.at(-1);
@@ -15,7 +15,9 @@ export function useLiveCandles({ data: history, refetch }, instrument, interval)
   const isRefetched = !shallowEqual(live.fetched, fetched);
   if (isRefetched || live.quote !== quote) {
     const tail = isRefetched ? history.slice(-1) : live.tail;
-    const isTrade = quote && calendar.sessionFor(instrument, new Date(quote.ts)).isOpen;
+    // History already holds a quote from before it was fetched, and after a split holds it in other units.
+    const isNew = quote && quote !== live.quote && Date.parse(quote.ts) > splitTime;
+    const isTrade = isNew && calendar.sessionFor(instrument, new Date(quote.ts)).isOpen;
     const chart = { interval, market: instrument.market };
     setLive({ fetched, quote, tail: isTrade ? withQuote(tail, quote, live.quote, chart) : tail });
   }
