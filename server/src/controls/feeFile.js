@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { z } from 'zod';
+import { givenDate } from '#core/calendar/schemas';
 import { buildFeeTable, DEFAULT_RATES } from '#core/fees/rates';
 import { Refusal } from '#core/refusal';
 
@@ -8,7 +9,7 @@ const rate = z.coerce
   .regex(/^\d+(\.\d+)?$/, 'must be a plain number')
   .optional();
 const changes = z.array(
-  z.strictObject({ from: z.iso.date(), ...Object.fromEntries(Object.keys(DEFAULT_RATES).map(name => [name, rate])) }),
+  z.strictObject({ from: givenDate(), ...Object.fromEntries(Object.keys(DEFAULT_RATES).map(name => [name, rate])) }),
 );
 
 export function readFeeTable(file) {

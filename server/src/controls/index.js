@@ -69,6 +69,7 @@ function setup(ctx) {
       change(Halt.update({ scope: new_symbol }, { where: { scope: symbol, source: { [Op.startsWith]: 'action ' } } })),
     clearHalt: ({ scope, source }) => change(Halt.destroy({ where: { scope, source } })),
     addClosure: closure => change(Closure.upsert(closure)),
+    removeClosure: ({ market, date }) => change(Closure.destroy({ where: { market, date } })),
   };
 }
 

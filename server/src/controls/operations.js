@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { givenDate } from '#core/calendar/schemas';
 import { found, Refusal } from '#core/refusal';
 
 const reason = z.string().trim().min(1).max(200).describe('Why, in words that customers will see');
@@ -11,6 +12,11 @@ const target = z.object({
     .optional()
     .describe('ASX, US or CRYPTO'),
   everything: z.boolean().optional().describe('All trading'),
+});
+
+const marketDay = z.object({
+  market: upperCase.pipe(z.enum(['ASX', 'US'])).describe('ASX or US'),
+  date: givenDate().describe("The day, in the market's own zone"),
 });
 
 function scopeOf(ctx, { symbol, market, everything }) {
@@ -48,17 +54,30 @@ export const controlOperations = [
     name: 'add-closure',
     summary: 'Close a market for a day that its calendar has open',
     positional: ['market', 'date'],
-    input: z.object({
-      market: upperCase.pipe(z.enum(['ASX', 'US'])).describe('ASX or US'),
-      date: z.iso.date('must be a date as YYYY-MM-DD').describe("The day, in the market's own zone"),
-      reason: reason.default('Market closed'),
-    }),
+    input: marketDay.extend({ reason: reason.default('Market closed') }),
     async run(ctx, closure) {
       await ctx.controls.addClosure(closure);
       const moved = await ctx.orders.requeueForClosures();
       return {
         subject: `market:${closure.market}`,
         message: `${closure.market} is closed on ${closure.date}. Queued orders moved: ${moved}.`,
+      };
+    },
+  },
+  {
+    name: 'remove-closure',
+    summary: 'Take back a closure that was added by mistake',
+    positional: ['market', 'date'],
+    input: marketDay,
+    async run(ctx, { market, date }) {
+      const wasRemoved = await ctx.controls.removeClosure({ market, date });
+      // Before the refusal, so that repeating an interrupted command finishes its work.
+      const moved = await ctx.orders.requeueForClosures();
+      await ctx.plans.restoreRuns(date);
+      found(wasRemoved, `An added closure of ${market} on ${date}`);
+      return {
+        subject: `market:${market}`,
+        message: `Removed the closure of ${market} on ${date}. Queued orders moved: ${moved}.`,
       };
     },
   },

@@ -7,7 +7,7 @@ import { requestCancel } from './endOrder.js';
 import { defineOrderModels } from './models.js';
 import { placementRows, placeReviewed, reviewInBook } from './placeOrder.js';
 import { presentOrder } from './presentOrder.js';
-import { expireIfDue, requeueIfClosed } from './releaseOrder.js';
+import { expireIfDue, requeueIfClosed, requeueIfReopened } from './releaseOrder.js';
 import { addOrderRoutes } from './routes.js';
 
 const EXPIRY_BATCH = 200;
@@ -50,7 +50,12 @@ function setup(ctx) {
     cancel: (orders, cause) => actOnEach(orders, order => requestCancel(order, cause)),
     openIn: symbols => openOrders('symbol = ANY($1::text[])', [symbols]),
     requeueForClosures: async () =>
-      (await actOnEach(await openOrders('sent_at IS NULL'), requeueIfClosed)).filter(Boolean).length,
+      (
+        await actOnEach(
+          await openOrders('sent_at IS NULL'),
+          order => requeueIfClosed(order) || requeueIfReopened(order),
+        )
+      ).filter(Boolean).length,
 
     // For areas that place or cancel orders inside commands of their own.
     marketFor: async symbols => ({ quotes: await ctx.market.quotes(symbols), fxRate: ctx.market.fxRate() }),

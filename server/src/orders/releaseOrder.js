@@ -18,13 +18,17 @@ const sessionAt = (order, instant) =>
     .calendar()
     .sessionFor(order.row.is_deferred ? { market: order.instrument.market } : order.instrument, instant);
 
-function queueFor(order, session) {
+function reschedule(order, releaseAt, session) {
   const { tif, awaits_original: isWaiting } = order.row;
   order.change({
-    release_at: session.opensAt,
-    send_at: isWaiting ? null : session.opensAt,
+    release_at: releaseAt,
+    send_at: isWaiting ? null : releaseAt,
     ...(tif === 'day' && { expires_at: session.closesAt }),
   });
+}
+
+function queueFor(order, session) {
+  reschedule(order, session.opensAt, session);
   order.addEvent('queued', `The market is closed. Queued until ${formatSydneyTime(session.opensAt)}.`);
 }
 
@@ -34,6 +38,17 @@ export function requeueIfClosed(order) {
   const session = sessionAt(order, order.row.release_at);
   if (!session.isOpen) queueFor(order, session);
   return !session.isOpen;
+}
+
+/** Brings forward an unsent order that a closure, since removed, had put off. Says whether it did. */
+export function requeueIfReopened(order) {
+  if (!order.isOpen || order.row.sent_at) return false;
+  const session = sessionAt(order, order.book.now);
+  const releaseAt = session.isOpen ? order.book.now : session.opensAt;
+  if (releaseAt >= order.row.release_at) return false;
+  reschedule(order, releaseAt, session);
+  order.addEvent('queued', `The market opens sooner than we said. Brought forward to ${formatSydneyTime(releaseAt)}.`);
+  return true;
 }
 
 export function expireIfDue(order) {

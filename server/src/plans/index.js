@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { inAccountsOf } from '../privacy/inAccountsOf.js';
+import { restoreRuns } from './followCalendar.js';
 import { followCorporateAction, reportDelisting } from './followCorporateAction.js';
 import { definePlanModels } from './models.js';
 import { watchOutages } from './outages.js';
@@ -33,6 +34,7 @@ function setup(ctx) {
   jobs.add({ name: CATCH_UP_JOB, everyMs: MINUTE_MS, waitsAfterRestore: true, run: () => offerCatchUps(ctx) });
 
   return {
+    restoreRuns: date => restoreRuns(ctx, date),
     onOrderEnded: noteEndedOrder,
     onCashArrived: book => book.announce('wake_job', CATCH_UP_JOB),
     onCorporateAction: action =>

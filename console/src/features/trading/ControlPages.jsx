@@ -79,6 +79,18 @@ export function HaltsPage() {
 }
 
 export function ClosuresPage() {
+  const { t } = useTranslation('trading');
+  const removeButton = ({ market, date }) => (
+    <ActionButton
+      title={t('closures.remove')}
+      size="small"
+      variant="outline"
+      action={{
+        message: t('closures.removing', { market, date: formatDate(date) }),
+        run: () => runOperation('remove-closure', { market, date }),
+      }}
+    />
+  );
   return (
     <RulesPage
       list="closures"
@@ -87,6 +99,7 @@ export function ClosuresPage() {
         { key: 'market', strong: true },
         { key: 'date', render: closure => formatDate(closure.date) },
         { key: 'reason', flex: 3 },
+        { key: 'remove', width: 80, action: true, render: removeButton },
       ]}
       fields={[
         { name: 'market', type: 'radio', options: plainOptions(['ASX', 'US']) },

@@ -99,6 +99,9 @@ export const strings = {
     add: 'Add a closure',
     about: 'Exchange holidays are built in. Add a day only when a market closes unexpectedly.',
     none: 'No extra closures',
+    remove: 'Remove',
+    removing:
+      '{{market}} will keep its usual hours on {{date}}. Queued orders and Auto-Invest runs move back, and go at once if the market is open.',
   },
   actions: {
     title: 'Corporate actions',
