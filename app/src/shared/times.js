@@ -1,11 +1,23 @@
+import { SYDNEY } from '@brolga/core/calendar/dates';
 import { DateTime } from 'luxon';
 
-// Times show in the device's zone. The US locale is the one that shortens every month to three letters.
-const formatter = pattern => instant => DateTime.fromJSDate(new Date(instant)).toFormat(pattern, { locale: 'en-US' });
+// The US locale is the one that shortens every month to three letters.
+const onDevice = instant => DateTime.fromJSDate(new Date(instant)).setLocale('en-US');
 
-export const formatClock = formatter('HH:mm');
-export const formatWeekdayClock = formatter('ccc HH:mm');
-export const formatDay = formatter('d LLL yyyy');
-export const formatMoment = formatter('d LLL, HH:mm');
-export const formatFullMoment = formatter('d LLL yyyy, HH:mm');
-export const formatExactMoment = formatter('d LLL, HH:mm:ss');
+// A time of day alone, such as a market's opening, is the device's.
+export const formatClock = instant => onDevice(instant).toFormat('HH:mm');
+export const formatWeekdayClock = instant => onDevice(instant).toFormat('ccc HH:mm');
+
+// A date is Sydney's, as in the reports, so a trade is in one financial year wherever it is read.
+export const formatDay = instant => onDevice(instant).setZone(SYDNEY).toFormat('d LLL yyyy');
+
+const momentFormatter = pattern => instant => {
+  const local = onDevice(instant);
+  const sydney = local.setZone(SYDNEY);
+  const text = sydney.toFormat(pattern);
+  return !local.isValid || local.offset === sydney.offset ? text : `${text} ${sydney.isInDST ? 'AEDT' : 'AEST'}`;
+};
+
+export const formatMoment = momentFormatter('d LLL, HH:mm');
+export const formatFullMoment = momentFormatter('d LLL yyyy, HH:mm');
+export const formatExactMoment = momentFormatter('d LLL, HH:mm:ss');

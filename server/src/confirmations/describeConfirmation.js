@@ -1,6 +1,6 @@
 import { ACCOUNT_TYPE_NAMES } from '#core/accounts';
-import { formatDate, formatSydneyTime } from '#core/calendar/dates';
-import { formatAveragePrice, formatMoney, formatPrice, formatQty } from '#core/format';
+import { formatDate, formatSydneyTime, sydneyDate } from '#core/calendar/dates';
+import { formatMoney, formatPrice, formatQty } from '#core/format';
 import { dec, toCents } from '#core/money';
 import { formatRegistration } from '#core/reports/registration';
 import { entitiesStatement } from '../disclosures/documents/index.js';
@@ -8,6 +8,7 @@ import { entitiesStatement } from '../disclosures/documents/index.js';
 // GST is 10%, so it is an eleventh of a price that includes it.
 const GST_DIVISOR = 11;
 const MARKET_NAMES = { ASX: 'ASX', US: 'United States', CRYPTO: 'Crypto' };
+const US_DATES = "The trade date is Sydney's, as in your tax reports. Settlement is counted from the US trading day.";
 
 const numberOf = (trade, version) => `C${trade.order_number.padStart(7, '0')}-${version}`;
 const listed = rows => rows.filter(Boolean).map(([label, value, strong = false]) => ({ label, value, strong }));
@@ -42,7 +43,7 @@ function fillRow(trade, fill) {
 export function describeConfirmation({ order_id, version, issued_at, trade, covered }, { account, holder }) {
   const number = numberOf(trade, version);
   const hasTraded = dec(trade.qty).gt(0);
-  const settlements = trade.fills.filter(fill => !fill.is_busted).map(fill => fill.settles_on);
+  const standing = trade.fills.filter(fill => !fill.is_busted);
   const traded = `${trade.side === 'buy' ? 'Bought' : 'Sold'} ${formatQty(trade.qty)} ${trade.label}`;
   return {
     number,
@@ -61,9 +62,10 @@ export function describeConfirmation({ order_id, version, issued_at, trade, cove
           ['Investment', `${trade.name} (${trade.symbol})`],
           ['Market', MARKET_NAMES[trade.market]],
           [trade.multiplier > 1 ? `Contracts of ${trade.multiplier} shares` : 'Quantity', formatQty(trade.qty)],
-          hasTraded && ['Average price', `${trade.currency} ${formatAveragePrice(trade.avg_price)}`],
-          hasTraded && trade.trade_dates && ['Trade date', listDates(trade.trade_dates)],
-          hasTraded && ['Settlement date', listDates(settlements)],
+          hasTraded && ['Average price', `${trade.currency} ${formatPrice(trade.avg_price)}`],
+          hasTraded && ['Trade date', listDates(standing.map(fill => sydneyDate(fill.ts)))],
+          hasTraded && trade.market === 'US' && trade.trade_dates && ['US trading day', listDates(trade.trade_dates)],
+          hasTraded && ['Settlement date', listDates(standing.map(fill => fill.settles_on))],
         ]),
       },
       { title: 'Amounts', rows: amountRows(trade, dec(covered)) },
@@ -82,6 +84,7 @@ export function describeConfirmation({ order_id, version, issued_at, trade, cove
     ],
     notes: [
       entitiesStatement(trade),
+      ...(trade.market === 'US' ? [US_DATES] : []),
       'This trade is subject to the rules of the market or provider on which it was made, and to the correction of errors. Please check it and tell us at once if anything is wrong. Keep it for your tax records.',
     ],
   };

@@ -1,10 +1,14 @@
+import { givenDate } from '#core/calendar/schemas';
 import { SCOPES } from '#core/reports/inputs';
 import { cash, currency, date, decimal, id, timestamp, z } from '../http/schemas.js';
 
 export const year = z.coerce.number().int().min(2000).max(2200).describe('2027 is 1 July 2026 to 30 June 2027');
 const scope = z.enum(SCOPES).default('all');
 export const yearQuery = z.object({ year, scope });
-export const dateQuery = z.object({ date: date.refine(text => text >= '1999', 'must be in 1999 or later'), scope });
+export const dateQuery = z.object({
+  date: givenDate().refine(text => text >= '1999', 'must be in 1999 or later'),
+  scope,
+});
 
 const fields = (names, schema) => Object.fromEntries(names.map(name => [name, schema]));
 const period = { year: z.number().int(), first_day: date, last_day: date, is_year_complete: z.boolean() };

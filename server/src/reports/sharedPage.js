@@ -40,11 +40,20 @@ const yearForm = (year, { base, today }) =>
     </div>
   </form>`;
 
-const valuationForm = ({ base, today }) =>
+const valuationForm = (firstYear, { base, today }) =>
   html`<form action="${base}/valuation.pdf" aria-label="Valuation">
     <h2>Valuation at any date</h2>
     <div class="row">
-      <label>End of <input type="date" name="date" required max="${today}" value="${addDays(today, -1)}" /></label>
+      <label
+        >End of
+        <input
+          type="date"
+          name="date"
+          required
+          min="${firstDayOf(firstYear)}"
+          max="${today}"
+          value="${today > firstDayOf(firstYear) ? addDays(today, -1) : today}"
+      /></label>
     </div>
     ${scopeChoice}
     <div class="row">
@@ -67,7 +76,7 @@ export function sharedPage({ account, holder, link, years, ...page }) {
         These reports are shared with ${link.label}, read-only, until ${formatSydneyTime(link.expires_at)}. The account
         holder sees each visit and download, with its network address.
       </p>
-      ${years.map(year => yearForm(year, page))} ${valuationForm(page)}
+      ${years.map(year => yearForm(year, page))} ${valuationForm(years.at(-1), page)}
       <p class="muted">${entitiesStatement(page)} General information, not personal or tax advice.</p>`,
   });
 }

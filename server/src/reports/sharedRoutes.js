@@ -7,10 +7,21 @@ import { SHARED_PATH } from './links.js';
 import { yearsOf } from './makeReport.js';
 import { problemPage, sharedPage } from './sharedPage.js';
 
+const EVERY_PATH = `/v1${SHARED_PATH}/*`;
+
+/** A person in a browser gets a page for whatever went wrong, including what is refused before a route is reached. */
+async function showProblemsAsPages(c, next) {
+  await next();
+  if (c.res.status < 400 || !c.req.header('Accept')?.includes('text/html')) return;
+  const { message } = await c.res.clone().json();
+  c.res = await c.html(problemPage(message), c.res.status);
+}
+
 /** What an accountant can reach with a link. The token is the only credential, and every use is recorded. */
 export function addSharedRoutes(ctx, { links, maker }) {
   const { Account, ReportLinkUse } = ctx.db.models;
   const limit = ctx.rateLimits.define({ name: 'report_links', points: 120, seconds: 600 });
+  ctx.http.app.use(EVERY_PATH, showProblemsAsPages);
 
   async function serve({ c, params, query }, describe, respond) {
     const link = await links.findActive(params.token);
@@ -38,13 +49,7 @@ export function addSharedRoutes(ctx, { links, maker }) {
         path: `${SHARED_PATH}/:token${path}`,
         params: z.object({ token: z.string().max(100) }),
       },
-      request =>
-        serve(request, describe, respond).catch(error => {
-          // A person in a browser gets a page, not JSON.
-          const isForPerson = error instanceof Refusal && request.c.req.header('Accept')?.includes('text/html');
-          if (!isForPerson) throw error;
-          return request.c.html(problemPage(error.message), error.status);
-        }),
+      request => serve(request, describe, respond),
     );
 
   sharedRoute(
@@ -71,4 +76,8 @@ export function addSharedRoutes(ctx, { links, maker }) {
       ({ account, query }) => maker.file(account, file, query),
     );
   }
+
+  ctx.http.app.get(EVERY_PATH, () => {
+    throw new Refusal('not_found', 'There is no report at this address. Check that the whole link was copied.');
+  });
 }

@@ -5,6 +5,7 @@ import { isConverted } from '#core/orders/charges';
 import { chargeFill, divideFill, FILL_FIGURES, totalsOf, venueQtyOf } from '#core/orders/fills';
 import { instrumentLabel } from '#core/orders/progress';
 import { rescaleQty } from '#core/parcels/holding';
+import { atPriceBeforeSpread } from '../books/cashWording.js';
 import { acquire, dispose, joinSplits, restate } from '../books/holdings.js';
 
 /** A buy's fills of one Sydney day make one parcel. */
@@ -13,13 +14,16 @@ export const lotOf = (orderId, at) => `${orderId} ${sydneyDate(at)}`;
 export const fillsOf = order => order.book.find('fills', { order_id: order.id }).sort((a, b) => a.number - b.number);
 export const standingFills = order => fillsOf(order).filter(fill => !fill.is_busted);
 
-export const describeFill = ({ row, instrument }, fill) =>
-  `${row.side === 'buy' ? 'Bought' : 'Sold'} ${formatQty(fill.qty)} ${instrumentLabel(instrument)} at ${formatPrice(fill.price)}`;
+const describeUnits = ({ row, instrument }, fill) =>
+  `${row.side === 'buy' ? 'Bought' : 'Sold'} ${formatQty(fill.qty)} ${instrumentLabel(instrument)}`;
+
+export const describeFill = (order, fill) => `${describeUnits(order, fill)} at ${formatPrice(fill.price)}`;
 
 const settlementOf = (order, at) => order.ctx.controls.calendar().settlement(order.instrument.market, at);
 
 /** One ledger entry for each part of a trade's price. `figures` are negative where a correction takes them back. */
-function postCash(order, figures, { description, at, fxRate, prefix = '' }) {
+function postCash(order, figures, { fill, prefix = '' }) {
+  const { ts: at, fx_rate: fxRate } = fill;
   const { book, trade, row } = order;
   const { currency } = trade.instrument;
   const label = instrumentLabel(trade.instrument);
@@ -45,7 +49,9 @@ function postCash(order, figures, { description, at, fxRate, prefix = '' }) {
     'trade',
     row.venue,
     (isBuy ? figures.cost.neg() : figures.cost).plus(figures.spread),
-    figures.spread.eq(0) ? description : `${description}, spread apart`,
+    figures.spread.eq(0)
+      ? describeFill(order, fill)
+      : describeUnits(order, fill) + atPriceBeforeSpread(fill.venue_price),
   );
   post('spread', 'crypto_spread', figures.spread.neg(), `Spread on ${label}`);
   post('brokerage', 'brokerage', figures.brokerage.neg(), `Brokerage on ${label}`);
@@ -106,7 +112,7 @@ export function bookFill(order, { at, ...traded }, { fxRate, splits, isLate }) {
     ts: at,
     settles_on: settlementOf(order, at).date,
   });
-  postCash(order, figures, { description: describeFill(order, fill), at, fxRate: fill.fx_rate });
+  postCash(order, figures, { fill });
   moveUnits(order, fill, splits);
   if (isLate) order.ctx.tell('onPastTradeChanged', order.book, order.row.symbol, at);
   updateTotals(order);
@@ -144,7 +150,7 @@ export function amendFill(order, fill, changes, splits) {
   const prefix = changes.is_busted ? 'Reversed: ' : 'Corrected: ';
   const amended = book.get('fills', fill);
   const description = describeFill(order, amended);
-  postCash(order, difference, { description, prefix, at: fill.ts, fxRate: fill.fx_rate });
+  postCash(order, difference, { fill: amended, prefix });
   restate(book, row.symbol, {
     contra: row.venue,
     kind: 'trade',

@@ -88,6 +88,15 @@ describe('capital gains', () => {
     });
   });
 
+  it("dates that sale's confirmation in the same year, beside the US trading day", async () => {
+    const [sale] = accepted(await person.get(`/accounts/${person.account_id}/orders`)).items;
+    const [{ sections }] = accepted(await person.get(`/orders/${sale.id}/confirmations`)).items;
+    expect(Object.fromEntries(sections[0].rows.map(row => [row.label, row.value]))).toMatchObject({
+      'Trade date': '1 Jul 2027',
+      'US trading day': '30 Jun 2027',
+    });
+  });
+
   it('can leave out all but crypto', async () => {
     expect(await report(person, 'capital-gains?year=2027&scope=crypto')).toMatchObject({
       disposals: [],
@@ -220,6 +229,26 @@ describe('the year-end pack', () => {
     });
   });
 
+  it("words a coin's cash at the price that multiplies out, also where 1.0.0 booked it", async () => {
+    const line = { Description: 'Sold 1 BTC-USD at 18,000.00, before spread', Amount: '18000.00' };
+    const pack = openPack(await report(fund, 'year-end.zip?year=2027'));
+    const sale = pack['cash-statement.csv'].find(row => row.Description.startsWith('Sold'));
+    expect(sale).toMatchObject(line);
+
+    const investor = await brolga.investor();
+    await brolga.ctx.books.run({
+      account: await brolga.ctx.db.models.Account.findByPk(investor.account_id, { raw: true }),
+      decide: book =>
+        book.post({
+          ...{ currency: 'USD', amount: '18000', contra: 'crypto_provider', kind: 'trade', refId: sale.Reference },
+          description: 'Sold 1 BTC-USD at 17,946.00, spread apart',
+        }),
+    });
+    const activity = accepted(await investor.get(`/accounts/${investor.account_id}/activity.csv`));
+    expect(csvRows(activity)).toMatchObject([line]);
+    expect(openPack(await report(investor, 'year-end.zip?year=2028'))['cash-statement.csv']).toMatchObject([line]);
+  });
+
   it('gives foreign income and yield in AUD, at the rate when each was paid', async () => {
     expect((await report(person, 'year-end?year=2027')).income).toMatchObject({
       foreign: '400.00',
@@ -303,6 +332,16 @@ describe("an accountant's link", () => {
     ]);
     expect((await brolga.client(link.url.split('/').at(-1)).get('/accounts')).status).toBe(401);
   });
+
+  it.each(['/valuation.pdf?date=', '/valuation.pdf?date=2099-01-01', '/year-end.zip?year=27', '/unknown.pdf', '/'])(
+    'answers a browser with a page, and a program with JSON, when %s is refused',
+    async path => {
+      const link = await share(person);
+      const [page, json] = [await link.open(path, { Accept: 'text/html' }), await link.open(path)];
+      expect(page.body).toContain('<h1>These reports are not available</h1>');
+      expect(json).toMatchObject({ status: page.status, body: { code: expect.any(String) } });
+    },
+  );
 
   it('needs approval, and belongs to its maker', async () => {
     const wrong = await person.post(linksOf(person), {

@@ -13,14 +13,14 @@ export function useDownload() {
   });
 }
 
-export function DownloadButton({ path, filename, ...button }) {
+export function DownloadButton({ path, filename, disabled, ...button }) {
   const download = useDownload();
   const isOffline = useIsOffline();
   return (
     <Button
       icon="tray-arrow-down"
       {...button}
-      disabled={isOffline}
+      disabled={disabled || isOffline}
       loading={download.isPending}
       onPress={() => download.mutate({ path, filename })}
     />

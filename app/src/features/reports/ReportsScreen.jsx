@@ -1,6 +1,5 @@
 import { SCOPES } from '@brolga/core/reports/inputs';
 import { firstDayOf, formatYear, lastDayOf } from '@brolga/core/tax/years';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Chips, DateField, Divider, PageSkeleton, QueryView, Row, Screen, Segmented, Stack, Tabs } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
@@ -21,26 +20,6 @@ const REPORTS = [
   { name: 'valuation', View: ValuationReport, formats: ['csv', 'pdf'], isOfOneDay: true },
 ];
 
-function DayChoice({ value, min, max, onChange }) {
-  const { t } = useTranslation('reports', { keyPrefix: 'valuation' });
-  const [typed, setTyped] = useState(value);
-  const isAllowed = date => date >= min && date <= max;
-  function change(date) {
-    setTyped(date);
-    if (isAllowed(date)) onChange(date);
-  }
-  return (
-    <DateField
-      label={t('date')}
-      value={typed}
-      min={min}
-      max={max}
-      onChange={change}
-      error={isAllowed(typed) ? undefined : t('badDate')}
-    />
-  );
-}
-
 function Report({ account, report: { name, View, formats, isOfOneDay }, calendar: { years, today }, chosen, choose }) {
   const { t } = useTranslation('reports');
   const isDesktop = useIsDesktop();
@@ -49,11 +28,20 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
   const scope = SCOPES.find(each => each === chosen.scope) ?? SCOPES[0];
   const date = chosen.date ?? (lastDayOf(year) < today ? lastDayOf(year) : today);
   const params = isOfOneDay ? { date, scope } : { year, scope };
+  const firstDay = firstDayOf(years.at(-1));
+  const isRefused = Boolean(isOfOneDay) && !(date >= firstDay && date <= today);
 
   const controls = (
     <Stack gap={space.sm}>
       {isOfOneDay ? (
-        <DayChoice value={date} min={firstDayOf(years.at(-1))} max={today} onChange={day => choose({ date: day })} />
+        <DateField
+          label={t('valuation.date')}
+          value={date}
+          min={firstDay}
+          max={today}
+          onChange={day => choose({ date: day })}
+          error={isRefused ? t('valuation.badDate') : undefined}
+        />
       ) : (
         <Chips
           label={t('year')}
@@ -81,6 +69,7 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
       title={t(`download.${format}`)}
       variant={format === 'csv' ? 'secondary' : 'primary'}
       grow={!isDesktop}
+      disabled={isRefused}
       {...reportFile(account, name, format, params)}
     />
   ));
@@ -95,7 +84,7 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
         </Stack>
         <Stack grow>
           <UnlessMasked>
-            <View account={account} params={params} />
+            <View account={account} params={params} isRefused={isRefused} />
           </UnlessMasked>
         </Stack>
       </Row>
@@ -103,7 +92,7 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
   }
   return (
     <UnlessMasked>
-      <View account={account} params={params} controls={controls} />
+      <View account={account} params={params} isRefused={isRefused} controls={controls} />
       <Divider />
       <Row padded style={{ paddingVertical: space.md }}>
         {downloads}

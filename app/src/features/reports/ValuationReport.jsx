@@ -94,12 +94,17 @@ function Valuation({ valuation }) {
   );
 }
 
-export function ValuationReport({ account, params, controls }) {
-  const query = useReport(account, 'valuation', params);
+export function ValuationReport({ account, params, isRefused, controls }) {
+  const { t } = useTranslation('reports', { keyPrefix: 'valuation' });
+  const query = useReport(account, 'valuation', params, { enabled: !isRefused });
   return (
-    <ScrollBody onRefresh={query.refetch}>
+    <ScrollBody onRefresh={async () => isRefused || query.refetch()}>
       {controls}
-      <QueryView query={query}>{valuation => <Valuation valuation={valuation} />}</QueryView>
+      {isRefused ? (
+        <EmptyState icon="calendar-blank-outline" title={t('noDate')} message={t('noDateHint')} />
+      ) : (
+        <QueryView query={query}>{valuation => <Valuation valuation={valuation} />}</QueryView>
+      )}
     </ScrollBody>
   );
 }

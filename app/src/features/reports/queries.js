@@ -19,8 +19,8 @@ export async function changeAccount(account, method, path, body) {
 }
 
 // A report can run to thousands of lines, which is too much to keep for offline use.
-export const useReport = (account, name, params) =>
-  useAccountData(account, `/reports/${name}`, { params, meta: { persist: false } });
+export const useReport = (account, name, params, options) =>
+  useAccountData(account, `/reports/${name}`, { params, meta: { persist: false }, ...options });
 
 /** The props of a DownloadButton for a report. */
 export const reportFile = (account, name, format, params) => ({

@@ -45,6 +45,8 @@ export const strings = {
   valuation: {
     date: 'At the end of this day in Sydney',
     badDate: "Choose a day between the start of the account's first financial year and today",
+    noDate: 'No valuation for this date',
+    noDateHint: 'Choose another day to see its figures and download them.',
     provisional: 'Today has not ended, so these figures are provisional, at the latest prices.',
     incomplete: 'No price or exchange rate was recorded on this day for {{names}}, so there is no total.',
     total: 'Total value',

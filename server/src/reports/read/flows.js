@@ -1,6 +1,7 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { marketOf } from '#core/instruments/symbols';
 import { dec, sum, ZERO } from '#core/money';
+import { CASH_WORDING, describeCash } from '../../books/cashWording.js';
 import { presentTransaction, selectTransactions } from '../transactions.js';
 import { createListing } from '../write/listing.js';
 import { CASH_STATEMENT, TRANSACTIONS } from '../write/tables.js';
@@ -44,7 +45,7 @@ function createReconciliation(flowNames, opening) {
 const UNITS_LISTED = `${selectTransactions('page')} ORDER BY at, symbol, seq`;
 const UNITS_SUMMED = `SELECT symbol, kind, cause, count(*)::int AS lines, sum(qty) AS qty, sum(amount_aud) AS amount_aud,
   max(at) AS at, max(at) AS reached FROM page GROUP BY symbol, kind, cause ORDER BY reached`;
-const CASH_LISTED = `SELECT id, asset AS currency, contra, amount, description, ref_id, effective_at AS at, id AS reached
+const CASH_LISTED = `SELECT id, asset AS currency, contra, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached
   FROM page ORDER BY id`;
 const CASH_SUMMED = `SELECT max(id) AS id, asset AS currency, contra, sum(amount) AS amount, max(effective_at) AS at,
   max(id) AS reached FROM page GROUP BY asset, contra, CASE contra WHEN 'yield' THEN id END ORDER BY reached`;
@@ -88,7 +89,12 @@ export async function readCashFlows(job, { from, until }, { opening, closing }) 
       rows.map(row => {
         reconciliation.add(row.currency, cashFlowOf(row.contra), row.amount);
         balances.set(row.currency, balances.get(row.currency).plus(row.amount));
-        return { ...row, date: sydneyDate(row.at), balance: balances.get(row.currency) };
+        return {
+          ...row,
+          description: describeCash(row),
+          date: sydneyDate(row.at),
+          balance: balances.get(row.currency),
+        };
       }),
     );
   }

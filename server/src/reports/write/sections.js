@@ -139,6 +139,7 @@ export const transactionsSection = ({ transactions, traded }) => ({
     heading('Transactions'),
     facts([audFact('Bought, with fees', traded.bought), audFact('Sold, after fees', traded.sold)]),
     transactions.toBlock({ empty: 'There were no transactions in this year.' }),
+    transactions.count > 0 && note("A coin's price already includes its spread. Other fees are on top of the price."),
   ],
 });
 
