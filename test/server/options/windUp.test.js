@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { addDays, MINUTE_MS } from '#core/calendar/dates';
 import { optionInstrument } from '#core/instruments/optionSymbol';
 import { lastCloseOf } from '#core/options/contracts';
+import { migrate } from '../../../server/src/db/migrate.js';
 import { accepted } from '../../support/sandbox.js';
 import { useTradingSandbox } from '../orders/trading.js';
 
@@ -15,13 +16,14 @@ const callOn = (underlying, strike) => optionInstrument({ underlying, strike, ex
 const minutesLeft = minutes =>
   desk.brolga.setClock(lastCloseOf({ expiry }, desk.brolga.ctx.controls.calendar()) - minutes * MINUTE_MS);
 
-beforeEach(async () => {
+async function nextFriday() {
   expiry = addDays(expiry, 7);
   call = callOn('AAPL', '200');
   await minutesLeft(60);
   await pin('AAPL', '210');
   await pin(call, '10');
-});
+}
+beforeEach(nextFriday);
 
 async function holder(qty, usd) {
   const investor = await desk.investor({ USD: usd }, { options: true });
@@ -152,4 +154,27 @@ test('an uncovered exercise that is booked late takes its own date’s rate, and
   const parcel = await desk.brolga.ctx.db.models.Parcel.findOne({ where: { account_id: ann.account_id } });
   expect(Number(parcel.cost_aud)).toBeCloseTo(21000.55 / 0.65, 1);
   expect((await ann.exceptions())[1]).toMatchObject({ kind: 'debt', detail: { exercise_id: detail.exercise_id } });
+});
+
+test('an upgrade frees covered contracts for sale, and reopens a task that was closed unbooked', async () => {
+  const { db, jobs, venues } = desk.brolga.ctx;
+  venues.link('us_broker').takesExercises = false;
+  const ann = await holder('1', '25000');
+  await nextFriday();
+  const bo = await holder('1', '25000');
+  await minutesLeft(20);
+
+  await jobs.stop();
+  await db.query(`
+    UPDATE positions SET held_qty = qty WHERE account_id = '${bo.account_id}';
+    UPDATE exceptions SET resolved_at = now(), resolved_by = 'Jo', resolution = 'Rang them' WHERE resolved_at IS NULL;
+    ALTER TABLE option_exercises DROP is_final;
+    DROP TABLE option_expiries, adjusted_options;
+    DELETE FROM migrations WHERE name = '210-option-expiry.sql'`);
+  await migrate(db);
+  jobs.start();
+
+  expect(await ann.exceptions()).toMatchObject([{ resolved_at: null, message: expect.stringContaining('Rang them') }]);
+  expect(await bo.sell({ qty: '1' })).toMatchObject({ status: 'filled' });
+  expect([await ann.held(), await bo.held()]).toEqual(['20000.00', '0.00']);
 });
