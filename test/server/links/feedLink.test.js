@@ -169,6 +169,24 @@ describe('instrument lists', () => {
     expect(await listed).toEqual([CALL, parseOptionSymbol('AAPL270319P00202500')]);
   });
 
+  test("coins take their steps and minimums from the standard's fields or Kraken's", async () => {
+    const venue = await startScriptedVenue();
+    const { heard } = startFeed(venue, { setting: 'BROLGA_CRYPTO_FEED_URL' });
+    await venue.logOn();
+    const coins = [
+      '55=BTC/USD|107=XBT|562=0.00000001|5011=0.00005|5013=0.5|5022=0.1',
+      '55=SOL/USD|561=0.001|562=0.01|969=0.010',
+      '55=PEPE/USD|561=100|562=1|969=0.000000000001',
+    ];
+    venue.send('y', `320=${(await venue.next())[320]}|560=0|146=3|${coins.join('|')}`);
+    await venue.sync();
+    expect(heard.instruments).toEqual([
+      { symbol: 'BTC-USD', price_step: '0.1', qty_step: '0.00000001', min_qty: '0.00005', min_amount: '0.5' },
+      { symbol: 'SOL-USD', name: 'SOL', class: 'crypto', price_step: '0.01', qty_step: '0.001', min_qty: '0.01' },
+      { symbol: 'PEPE-USD', name: 'PEPE', class: 'crypto', price_step: null, min_qty: '1' },
+    ]);
+  });
+
   test('new USD coins are added at logon', async () => {
     const venue = await startScriptedVenue();
     const { heard } = startFeed(venue, { setting: 'BROLGA_CRYPTO_FEED_URL' });

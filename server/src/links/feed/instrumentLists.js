@@ -3,6 +3,7 @@ import { encodeFields } from '../fix/encode.js';
 import { echoOf } from '../fix/problems.js';
 import { Type } from '../fix/tags.js';
 import { readCount } from '../fix/values.js';
+import { coinTermsIn } from './coinTerms.js';
 
 export const ListBy = { securityType: '1', everything: '4' };
 const LIST_WAIT_MS = 15_000;
@@ -58,9 +59,14 @@ export function createInstrumentLists({ symbology, send }) {
 
     async coins() {
       return ((await ask({ SecurityListRequestType: ListBy.everything })) ?? [])
-        .map(entry => ({ symbol: symbology.read(entry), name: echoOf(entry.get('SecurityDesc')) }))
+        .map(entry => ({ symbol: symbology.read(entry), name: echoOf(entry.get('SecurityDesc')), entry }))
         .filter(({ symbol }) => symbol?.endsWith('-USD'))
-        .map(({ symbol, name = tickerOf(symbol) }) => ({ symbol, name, class: 'crypto' }));
+        .map(({ symbol, name = tickerOf(symbol), entry }) => ({
+          symbol,
+          name,
+          class: 'crypto',
+          terms: coinTermsIn(entry),
+        }));
     },
   };
 }
