@@ -142,3 +142,12 @@ it("balances an ABA file, by a setting, with a debit from the operator's account
   );
   expect(lines[4]).toMatch(/^7999-999 {12}0{10}00000030000000003000 {24}000003 {40}$/);
 });
+
+it('keeps every letter of a name in an ABA file', async () => {
+  const withdraw = await (
+    await customer({ AUD: '10' })
+  ).verifiedBank({ ...AUD_BANK, holder_name: 'Đức Søren-Łukasz Weiß' });
+  await withdraw({ everything: true });
+  const { subject: id } = await operate('batch-payments', { currency: 'AUD' });
+  expect(accepted(await download(id))).toContain('0000001000Duc Soren-Lukasz Weiss          Brolga');
+});

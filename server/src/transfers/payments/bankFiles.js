@@ -1,4 +1,5 @@
 import Aba from 'aba-generator';
+import anyAscii from 'any-ascii';
 import { sumOf } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { paymentFileName } from '#core/transfers/requests';
@@ -15,12 +16,9 @@ const PAYMENTS = `
 
 export const paymentReference = transfer => `Brolga ${transfer.seq}`;
 
-/** ABA lines are counted in bytes and take few characters, so accents are dropped and anything else becomes a space. */
+/** ABA lines are counted in bytes and take few characters, so letters are spelt in ASCII and odd signs become spaces. */
 const abaText = text =>
-  text
-    .normalize('NFKD')
-    .replace(/\p{M}/gu, '')
-    .replace(/[‘’]/g, "'")
+  anyAscii(text)
     .replace(/[^\w^[\]',?;:=#/.*()&%!$@+-]+/g, ' ')
     .trim();
 
