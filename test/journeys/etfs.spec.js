@@ -45,6 +45,20 @@ test('filters count their funds, and an inverse fund warns on its page and its t
   await expect(shown(page, 'It loses when its market rises')).toBeVisible();
 });
 
+test('the rows that a sort brings into view have prices', async ({ page, signIn }) => {
+  await signIn('/markets?tab=etfs');
+  await expect(shown(page, /^\d+ funds/)).toBeVisible();
+  await page.getByRole('button', { name: /^Sort/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('radio', { name: /Largest/ })
+    .click();
+  // Sorting puts the tiles away, which makes room for the eighth row.
+  const lastRow = page.getByRole('button', { name: /IEFA/ });
+  await expect(lastRow).toBeInViewport();
+  await expect(lastRow).toHaveAccessibleName(/\d+\.\d+ USD/);
+});
+
 test.describe('on desktop', () => {
   test.use({ viewport: DESKTOP });
 

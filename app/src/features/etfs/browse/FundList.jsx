@@ -20,10 +20,11 @@ export function FundList({ query, choices, list, isNarrowed }) {
   const { height, fontScale } = useWindowDimensions();
   const hasRoom = height / fontScale >= TALL_ENOUGH_FOR_TILES;
   const count = query.data?.total;
+  const hasTiles = hasRoom && !isNarrowed && !choices.sort && count > 0;
 
   const header = (
     <Stack padded gap={space.sm} style={{ paddingTop: space.xs }}>
-      {hasRoom && !isNarrowed && !choices.sort && count > 0 && <FundTiles funds={query.data.items} />}
+      {hasTiles && <FundTiles funds={query.data.items} />}
       {!isNarrowed && <Banner icon="tag-outline" title={t('browse.zeroBrokerage')} message={t('browse.otherFees')} />}
       {count > 0 && (
         <Row>
@@ -50,5 +51,6 @@ export function FundList({ query, choices, list, isNarrowed }) {
       />
     </WhileVisible>
   );
-  return <EndlessList query={query} header={header} renderItem={row} {...list} />;
+  // Until it is next scrolled, FlashList works out which rows are visible from its header's former height.
+  return <EndlessList key={`${hasTiles} ${isNarrowed}`} query={query} header={header} renderItem={row} {...list} />;
 }
