@@ -45,6 +45,20 @@ test('a reviewer signs in with a password and a mailed code, restricts an accoun
   expect((await page.request.get('/v1/console/me')).status()).toBe(401);
 });
 
+test('a case that is withdrawn while open loses its buttons', async ({ page, brolga }) => {
+  const applicant = await createApplicant(brolga, Object.values(PEOPLE)[1]);
+  await applicant.apply('identity');
+  const { id } = await applicant.apply('trust');
+  await page.clock.install();
+  await openConsole(page, brolga, `/cases/${id}`);
+  await expect(button(page, 'Approve')).toBeVisible();
+
+  accepted(await applicant.delete(`/applications/${id}`));
+  await page.clock.fastForward(15_000);
+  await expect(page.getByText('This case is no longer here')).toBeVisible();
+  await expect(button(page, 'Approve')).toBeHidden();
+});
+
 test('a reviewer halts and resumes an instrument, records and withdraws a split, and resolves an exception', async ({
   page,
   brolga,

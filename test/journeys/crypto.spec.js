@@ -90,6 +90,7 @@ test("an accountant's link works until the holder revokes it", async ({ page, co
   await page.bringToFront();
   await button(page, 'Revoke').click();
   await button(page, 'Revoke link').click();
+  await expect(page.getByText('/shared-reports/')).toBeHidden();
   await button(page, /^Kim Revoked/).click();
   await expect(page.getByRole('dialog', { name: 'Uses by Kim' })).toContainText('Year-end pack 2026–27 (ZIP)');
   expect((await accountant.reload()).status()).toBe(404);

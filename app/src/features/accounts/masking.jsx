@@ -5,8 +5,8 @@ import { EmptyState, IconButton } from '../../shared';
 
 const HIDDEN = '••••••';
 
-// An amount, or the units before a symbol. Dates and counts stay readable.
-const FIGURES = /\b\d[\d,]*(\.\d+|(?= [A-Z][A-Z\d]*\b))/g;
+// An amount, or units as in "3 VOO" and "3 at". Dates stay readable.
+const FIGURES = /\b\d[\d,]*(\.\d+|(?= (at|of|units?|[A-Z][A-Z\d]*)\b))/g;
 
 const useMaskPreference = () => usePreference('hidesBalances', false);
 

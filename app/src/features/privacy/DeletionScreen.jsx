@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../shared';
 import { space } from '../../theme';
+import { useMaskWithin } from '../accounts/masking';
 import { useApproval } from '../approval/useApproval';
 import { ExportRow } from './ExportRow';
 import { DELETION_PATH, useDeletion } from './queries';
@@ -25,11 +26,12 @@ import { Unsellable } from './Unsellable';
 
 function Blockers({ blockers }) {
   const { t } = useTranslation('privacy', { keyPrefix: 'blockers' });
+  const maskWithin = useMaskWithin();
   return (
     <Panel title={t('title')}>
       {blockers.map((blocker, index) => (
         <Text key={index} variant="label">
-          {blocker}
+          {maskWithin(blocker)}
         </Text>
       ))}
       <Row>
