@@ -80,7 +80,9 @@ test('Acceptance check 6: a run without the cash places nothing and says it was 
 
   await brolga.setClock(inSydney(today));
   await button(page, /Your weekly plan was skipped/).click();
-  await expect(page).toHaveURL(`/plans/${plan.id}?account=${investor.account_id}`);
+  const links = (await investor.read('/notifications')).items.map(notice => notice.link);
+  expect(links).toContain(`/plans/${plan.id}?account=${investor.account_id}`);
+  await expect(page).toHaveURL(`/plans/${plan.id}`);
   await expect(button(page, /Not enough cash, so no orders placed/)).toContainText('Skipped');
   expect((await investor.read(`${investor.base}/orders`)).items).toEqual([]);
 
