@@ -22,9 +22,10 @@ const HAPPENINGS = `
   SELECT 'event ' || kind AS what, count(*)::int FROM order_events GROUP BY kind
   UNION ALL SELECT 'plan run ' || outcome, count(*)::int FROM runs WHERE due IS NOT NULL GROUP BY outcome`;
 
-function passTime({ clock, random }) {
-  if (random.chance(0.7)) return clock.advance(random.pick([5 * MOMENT_MS, 5 * MOMENT_MS, 2 * MINUTE_MS]));
-  if (random.chance(0.2)) return clock.advance(random.between(1, 12) * HOUR_MS);
+function passTime({ clock, random }, mustBeBusy) {
+  if (!mustBeBusy && random.chance(0.7))
+    return clock.advance(random.pick([5 * MOMENT_MS, 5 * MOMENT_MS, 2 * MINUTE_MS]));
+  if (!mustBeBusy && random.chance(0.2)) return clock.advance(random.between(1, 12) * HOUR_MS);
   const [time, zone] = random.pick(BUSY_TIMES);
   const day = addDays(dateIn(clock.now(), zone), random.pick([1, 1, 1, 3]));
   return clock.advance(instantAt(day, time, zone) - clock.now());
@@ -43,11 +44,11 @@ function movePrices(world) {
   world.publishPrices();
 }
 
-async function moveTheWorld(world) {
+async function moveTheWorld(world, { mustBeBusy }) {
   const { random, clock } = world;
   const lastRoundAt = clock.now();
   if (random.chance(0.02)) await world.restart().then(() => world.count('restart'));
-  passTime(world);
+  passTime(world, mustBeBusy);
   if (random.chance(0.08)) await splitSomething(world, lastRoundAt);
   else if (random.chance(0.3)) await clearBacklog(world);
   movePrices(world);
@@ -101,7 +102,7 @@ export async function runEpisode({ seed, investors, rounds }) {
     await importStatements(world);
 
     for (let round = 1; round <= rounds; round += 1) {
-      await moveTheWorld(world);
+      await moveTheWorld(world, { mustBeBusy: round === restoreRound });
       clock.advance(MOMENT_MS);
       const stillSince = clock.now();
       await takeSteps(world);

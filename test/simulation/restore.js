@@ -41,8 +41,10 @@ async function workThroughChecklist(world, { lostPayments, lostRuns }) {
     world.count('restore: payment marked');
   }
   for (const order of await doubts('orders')) {
-    if (!world.investorOf(order).venue.orders.has(order.id)) continue;
-    await world.operate('mark-sent', { id: order.id });
+    const sent = world.investorOf(order).venue.orders.get(order.id);
+    if (!sent) continue;
+    const terms = { price: sent.limit_price, ...(sent.qty ? { qty: sent.qty } : { amount: sent.amount }) };
+    await world.operate('mark-sent', { id: order.id, ...(order.needs_terms && terms) });
     world.count('restore: order marked');
   }
   for (const { id } of await doubts('plans')) {

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
 import { runEpisode } from './episode.js';
 
-it('keeps the books right through random orders, unruly reports, splits and restarts', async () => {
-  const tally = await runEpisode({ seed: 1, investors: 25, rounds: 60 });
+it('keeps the books right through random orders, transfers, plans, unruly news and a restore', async () => {
+  const tally = await runEpisode({ seed: 5, investors: 25, rounds: 60 });
   const exercised = [
     'event fill',
     'event bust',
@@ -10,8 +10,17 @@ it('keeps the books right through random orders, unruly reports, splits and rest
     'event cancel_refused',
     'replace placed',
     'refused insufficient_cash',
+    'convert: done',
+    'charge back: done',
+    'statement line: reversal',
+    'payment',
+    'plan run placed',
+    'checked for gain',
     'split',
+    'split entered late',
+    'dividend reversed',
     'restart',
+    'restore: payment marked',
   ];
   expect(Object.keys(tally)).toEqual(expect.arrayContaining(exercised));
 });

@@ -133,5 +133,6 @@ export async function createWorld(seed, investorCount) {
   world.investors = await Promise.all(
     Array.from({ length: investorCount }, (_, index) => createInvestor(server, `${seed} investor ${index}`, index)),
   );
+  world.publishPrices();
   return world;
 }

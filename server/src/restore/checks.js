@@ -34,6 +34,7 @@ async function describeOrders(ctx, orders) {
       ...order,
       description: `${describeOrder(order, ctx.instruments.get(order.symbol))} at ${order.venue}, ${state}`,
       can_mark: isUnsent,
+      needs_terms: order.is_deferred,
     };
   });
 }

@@ -16,8 +16,20 @@ export const ordersToBeSent = async (db, orders) =>
     message => message.order_id,
   );
 
+/** A deferred order is sized and priced as it leaves, so only the venue still knows its terms. */
+function termsAsSent(row, { qty, amount, price }) {
+  if (!row.is_deferred) return {};
+  if (!price || Boolean(qty) === Boolean(amount)) {
+    throw new Refusal(
+      'invalid_request',
+      "This order was priced as it left. Give the venue's limit (--price), and its size as either --qty or --amount.",
+    );
+  }
+  return { qty: qty ?? row.qty, venue_amount: amount ?? null, protection_price: price };
+}
+
 /** The order is never sent again. Once its link is up it is asked about, and its reports are booked. Gives its row. */
-export async function markOrderSent(ctx, id) {
+export async function markOrderSent(ctx, { id, ...terms }) {
   const head = found(await ctx.db.models.Order.findByPk(id, { raw: true }), 'Order');
   if (head.venue === 'paper' || Number(head.seq) > Number(ctx.restore.hold().last_order_seq)) {
     throw new Refusal('wrong_state', 'That order cannot have reached a venue');
@@ -27,6 +39,7 @@ export async function markOrderSent(ctx, id) {
     if (!order.row.sent_at) {
       // The earliest that it can have left, since it cannot have traded before it was sent.
       const sentAt = new Date(Math.min(order.row.release_at, now));
+      order.change(termsAsSent(order.row, terms));
       order.change({ sent_at: sentAt, send_at: null, is_deferred: false, unanswered_since: order.isOpen ? now : null });
       order.addEvent('sent', `We found that it had already been sent to ${order.venueName}.`);
     }

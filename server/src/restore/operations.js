@@ -1,7 +1,8 @@
 import { givenDate } from '#core/calendar/schemas';
 import { hundredths } from '#core/hundredths';
+import { CASH_PLACES, PRICE_PLACES, QTY_PLACES } from '#core/money';
 import { Refusal } from '#core/refusal';
-import { currency, id, z } from '../http/schemas.js';
+import { currency, id, positiveDecimal, z } from '../http/schemas.js';
 import { findDepositAccount } from '../transfers/bankDeposits.js';
 import { accountName } from '../transfers/decision.js';
 import { writeChecklist } from './checks.js';
@@ -72,9 +73,16 @@ export const restoreOperations = [
     name: 'mark-sent',
     summary: 'After a restore, keep an order that has already reached its venue from being sent again',
     positional: ['id'],
-    input: z.object({ id: id.describe("The order's id") }),
+    input: z.object({
+      id: id.describe("The order's id"),
+      price: positiveDecimal(PRICE_PLACES)
+        .optional()
+        .describe("For an order that was priced as it left: the venue's limit"),
+      qty: positiveDecimal(QTY_PLACES).optional().describe('With --price: its units'),
+      amount: positiveDecimal(CASH_PLACES).optional().describe('With --price: its amount, if it went by amount'),
+    }),
     async run(ctx, input) {
-      const order = await markOrderSent(ctx, input.id);
+      const order = await markOrderSent(ctx, input);
       const next = order.ended_at
         ? 'It has ended here, so have the venue cancel what is left.'
         : 'It is not sent again.';

@@ -12,7 +12,14 @@ const holdSchema = z
   .openapi('RestoreHold');
 
 const doubtSchema = z
-  .object({ id, user_id: id, description: z.string(), due: date.optional(), can_mark: z.boolean().default(false) })
+  .object({
+    id,
+    user_id: id,
+    description: z.string(),
+    due: date.optional(),
+    can_mark: z.boolean().default(false),
+    needs_terms: z.boolean().default(false),
+  })
   .openapi('RestoreDoubt');
 
 export function addRestoreRoutes(ctx) {

@@ -7,11 +7,17 @@ import { Banner, Button, EmptyState, PageSkeleton, QueryView, Row, Stack } from 
 import { ActionButton, ListPage, Page, runOperation, titled, useData, useOpen } from '../../parts';
 
 const MARKS = { withdrawals: 'mark-paid', orders: 'mark-sent', plans: 'mark-run' };
+const SENT_TERMS = [
+  { name: 'price', type: 'number', unit: () => '$' },
+  { name: 'qty', type: 'number', optional: true },
+  { name: 'amount', type: 'number', unit: () => '$', optional: true },
+];
 
 function DoubtActions({ kind, doubt }) {
   const { t } = useTranslation('restore');
   const open = useOpen();
   const { id, due } = doubt;
+  const fields = doubt.needs_terms ? SENT_TERMS.map(field => ({ ...field, label: t(`sentTerms.${field.name}`) })) : [];
   return (
     <Row>
       <Button
@@ -26,7 +32,8 @@ function DoubtActions({ kind, doubt }) {
           size="small"
           action={{
             message: `${doubt.description}. ${t(`marks.${kind}.when`)}`,
-            run: () => runOperation(MARKS[kind], { id, due }),
+            fields,
+            run: terms => runOperation(MARKS[kind], { ...terms, id, due }),
           }}
         />
       )}

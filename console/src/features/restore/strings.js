@@ -16,6 +16,7 @@ export const strings = {
     orders: { title: 'Mark sent', when: 'Do this if the venue has seen it. It is then never sent again.' },
     plans: { title: 'Mark run', when: 'Do this if the venue has its orders. The plan then waits for its next date.' },
   },
+  sentTerms: { price: 'Its limit at the venue', qty: 'Its units', amount: 'Or its amount' },
   record: {
     title: 'Record a payment',
     message:
