@@ -3,6 +3,7 @@ import { startExchange } from '../../dev/exchange/exchange.js';
 import { findParts } from '../../dev/findParts.js';
 import { createInvestor } from '../../dev/investors.js';
 import { startMailCatcher } from '../../dev/mail/catcher.js';
+import { payByBank } from '../../dev/parts/transfers.js';
 import { STARTER_INSTRUMENTS } from '../../dev/starter/index.js';
 import { SETTINGS } from '../../server/src/areas.js';
 import { createServer } from '../../server/src/createServer.js';
@@ -36,7 +37,10 @@ export async function prepareProduction({ investors, postgresUrl, clock = { now:
   const world = { ctx, clock, parts: await findParts() };
   const logins = [];
   while (logins.length < investors) {
-    logins.push(await createInvestor(world, { crypto: true, cash: { AUD: '9000000', USD: '9000000' } }));
+    const login = await createInvestor(world, { crypto: true });
+    // In a production database, the audit wants a bank statement behind every deposit.
+    for (const currency of ['AUD', 'USD']) await payByBank(ctx, { ...login, currency, amount: '9000000' });
+    logins.push(login);
   }
   await ctx.close();
 
