@@ -13,6 +13,15 @@ async function beginFund(brolga) {
   return { mai, path, read: async () => accepted(await mai.get(path)) };
 }
 
+/** Has another device act just before this one's next write to `url` arrives. */
+async function getInFirst(page, url, act) {
+  let acting;
+  await page.route(url, async route => {
+    if (route.request().method() !== 'GET') await (acting ??= act());
+    await route.continue();
+  });
+}
+
 async function sign(page) {
   await expect(textbox(page, 'Signature')).toBeEmpty();
   for (const declaration of await page.getByRole('checkbox').all()) await declaration.click();
@@ -28,7 +37,7 @@ test('a form open on two devices loses nothing, and submits only what its review
   const { mai, path, read } = await beginFund(brolga);
   await signIn(path, mai);
   await expect(heading(page, 'About the fund')).toBeVisible();
-  await mai.fill('smsf');
+  await getInFirst(page, `**/v1${path}`, () => mai.fill('smsf'));
 
   await textbox(page, 'Fund name').fill('Wattle Super Fund');
   await expect(page.getByRole('radio', { name: 'From the other device' })).toContainText('Banksia Super Fund');
@@ -47,7 +56,8 @@ test('a form open on two devices loses nothing, and submits only what its review
   await expect(page.getByText('deed.pdf')).toBeVisible();
 
   await expect.poll(async () => (await read()).details.signature).toBe(PEOPLE.mai.legal_name);
-  accepted(await mai.put(path, { details: { ...(await read()).details, tax_status: 'exempt' } }));
+  const details = { ...(await read()).details, tax_status: 'exempt' };
+  await getInFirst(page, /\/submit/, () => mai.put(path, { details }));
   await button(page, 'Submit for review').click();
   await expect(page.getByText('Updated from your other device')).toBeVisible();
   expect((await read()).status).toBe('draft');
