@@ -6,7 +6,7 @@ import { connectSocket } from '../../support/sockets.js';
 
 const PUBLIC =
   /^\w+ \/v1\/(auth\/|console\/auth\/(codes|sign-in)|shared-reports\/|about|trading-rules|card-callbacks|card-returns|coins\/\{symbol\}\/icon|disclosures\/\{kind\}\/document)/;
-const SHARED_EVENTS = ['subscribe', 'unsubscribe', 'quote', 'heartbeat', 'refusal'];
+const SHARED_EVENTS = ['subscribe', 'unsubscribe', 'quote', 'heartbeat', 'split', 'refusal'];
 
 let brolga, owner, stranger, sockets, document, ids, requests;
 beforeAll(async () => {
