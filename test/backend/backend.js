@@ -4,6 +4,7 @@ import { ACCOUNT, NOW, PRICES } from './fixtures.js';
 import { alertRoutes, fireAlerts } from './routes/alerts.js';
 import { sessionWith, signInRoutes, startSession, userRoutes } from './routes/auth.js';
 import { marketRoutes, publicRoutes } from './routes/market.js';
+import { belongings, recordedRoutes } from './routes/recorded.js';
 import { tradingRoutes } from './routes/trading.js';
 import { createStream } from './stream.js';
 
@@ -22,8 +23,8 @@ const quoteAt = (symbol, last) => ({
   low: null,
 });
 
-const compile = (table, isPublic) =>
-  Object.entries(table).map(([name, handle]) => ({
+const compile = (tables, isPublic) =>
+  Object.entries(Object.assign({}, ...tables)).map(([name, handle]) => ({
     name,
     handle,
     isPublic,
@@ -32,7 +33,8 @@ const compile = (table, isPublic) =>
 
 /**
  * The server's routes and stream from memory, for the app's tests. It prices through core and keeps no books:
- * what happens to an order after it is submitted is up to the test. A route is named as "GET /orders/{id}".
+ * what happens to an order after it is submitted is up to the test. A route is named as "GET /orders/{id}", and gives
+ * its reply in recorded.json unless it has a script in routes/.
  */
 export function createBackend() {
   const state = {
@@ -41,6 +43,8 @@ export function createBackend() {
     sessions: [],
     codes: {},
     challenges: {},
+    paperAccounts: [],
+    positions: [],
     orders: [],
     alerts: [],
     notifications: [],
@@ -53,10 +57,20 @@ export function createBackend() {
   const backend = {
     state,
     stream,
+    /** Every request that was refused, and why. */
+    refusals: [],
     emit: (event, payload) => stream.emit(event, asSent(payload)),
     startSession: () => startSession(state),
+    /** Gives the account the holdings, orders, alerts and notifications that the recorded replies speak of. */
+    furnish: () => Object.assign(state, asSent(belongings)),
     callsTo: name => calls.filter(call => call.name === name),
 
+    /** Changes some fields of a route's reply. */
+    amend(name, changes) {
+      const route = backend.routes.find(each => each.name === name);
+      const { handle } = route;
+      route.handle = request => ({ ...handle(request), ...changes });
+    },
     delay: (name, ms) => faults.set(name, { ms }),
     refuse: (name, code, message) => faults.set(name, { refusal: new Refusal(code, message) }),
     /** The connection breaks: before the request arrives or, with `afterActing`, once it has been carried out. */
@@ -112,14 +126,16 @@ export function createBackend() {
         return breaks ? null : { status: body ? 200 : 204, body };
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
+        backend.refusals.push(`${asked}: ${error.message}`);
         return { status: error.status, body: error.toJSON() };
       }
     },
   };
 
+  const scripts = [userRoutes, marketRoutes, tradingRoutes, alertRoutes].map(routesOf => routesOf(backend));
   backend.routes = [
-    ...[signInRoutes, publicRoutes].flatMap(routesOf => compile(routesOf(backend), true)),
-    ...[userRoutes, marketRoutes, tradingRoutes, alertRoutes].flatMap(routesOf => compile(routesOf(backend), false)),
+    ...compile([signInRoutes(backend), publicRoutes], true),
+    ...compile([recordedRoutes, ...scripts], false),
   ];
   return backend;
 }

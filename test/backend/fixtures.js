@@ -27,6 +27,8 @@ export const ACCOUNT = {
   created_at: USER.created_at,
 };
 
+export const PAPER_ACCOUNT = { ...ACCOUNT, id: '00000000-0000-4000-8000-100000000002', type: 'paper', name: 'Paper' };
+
 export const CASH = Object.entries({ AUD: '1000.00', USD: '6500.00' }).map(([currency, available]) => ({
   account_id: ACCOUNT.id,
   currency,

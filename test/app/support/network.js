@@ -21,3 +21,9 @@ axios.defaults.adapter = config =>
       return answer.status < 400 ? resolve(response) : fail('ERR_BAD_REQUEST', response);
     }, reject);
   });
+
+// Coins' icons come by fetch.
+globalThis.fetch = async url => {
+  const { status, body } = await network.backend.answer({ method: 'GET', path: url.replace(/^.*?\/v1/, '') });
+  return new Response(body, { status });
+};

@@ -33,20 +33,22 @@ export function checkApproval(state, session, { method, password, challenge, sig
   check(isSigned && state.challenges[challenge] === subject, 'approval_failed', 'We could not verify that approval');
 }
 
+function enterWithCode(state, { email, code }) {
+  check(code === state.codes[email], 'wrong_code', 'That code is wrong or has expired', 401);
+  return startSession(state);
+}
+
 export const signInRoutes = ({ state }) => ({
   'POST /auth/codes'({ body }) {
     state.codes[body.email] = String(randomInt(100_000, 1_000_000));
     return { expires_in: 600 };
   },
-  'POST /auth/sign-in'({ body: { email, password, code } }) {
-    if (code) check(code === state.codes[email], 'wrong_code', 'That code is wrong or has expired', 401);
-    else
-      check(
-        email === USER.email && password === PASSWORD,
-        'wrong_credentials',
-        'That e-mail and password do not match',
-        401,
-      );
+  'POST /auth/sign-up': ({ body }) => enterWithCode(state, body),
+  'POST /auth/reset': ({ body }) => enterWithCode(state, body),
+  'POST /auth/sign-in'({ body }) {
+    if (body.code) return enterWithCode(state, body);
+    const isKnown = body.email === USER.email && body.password === PASSWORD;
+    check(isKnown, 'wrong_credentials', 'That e-mail and password do not match', 401);
     return startSession(state);
   },
   'POST /auth/refresh': ({ body }) => renew(sessionWith(state, 'refresh_token', body.refresh_token)),

@@ -5,7 +5,7 @@ import { FX_RATE, instrumentOf, INSTRUMENTS, listOf, NOW, USER } from '../fixtur
 export const FEES = buildFeeTable();
 const WATCHED = ['VOO', 'AAPL', 'BHP.AX'];
 
-export const publicRoutes = () => ({
+export const publicRoutes = {
   'GET /about': () => ({
     version: '1.0.0',
     broker_name: 'Example Securities',
@@ -15,7 +15,9 @@ export const publicRoutes = () => ({
     is_on_hold: false,
   }),
   'GET /trading-rules': () => ({ now: NOW, fx_rate: FX_RATE, fees: FEES, closures: [], halts: [] }),
-});
+  'GET /disclosures/{kind}/document': () => '<p>A disclosure</p>',
+  'GET /coins/{symbol}/icon': () => '<svg viewBox="0 0 2 2"><circle cx="1" cy="1" r="1" /></svg>',
+};
 
 export const marketRoutes = ({ state }) => ({
   'GET /instruments'({ query: { q = '' } }) {
@@ -23,14 +25,6 @@ export const marketRoutes = ({ state }) => ({
     return listOf(items, { total: items.length });
   },
   'GET /instruments/{symbol}': ({ params }) => found(instrumentOf(params.symbol), 'Instrument'),
-  'GET /instruments/{symbol}/candles': () => listOf([]),
-  'GET /instruments/{symbol}/stats': () => ({
-    high_52w: null,
-    low_52w: null,
-    avg_volume_30d: null,
-    change_1m_pct: null,
-    change_1y_pct: null,
-  }),
   'GET /quotes': ({ query }) => listOf(query.symbols.split(',').flatMap(symbol => state.quotes[symbol] ?? [])),
   'GET /watchlist': () => ({ user_id: USER.id, symbols: WATCHED, items: WATCHED.map(instrumentOf) }),
 });

@@ -5,7 +5,7 @@ import { ratesAt } from '@brolga/core/fees/rates';
 import { reviewOrder } from '@brolga/core/orders/review';
 import { found } from '@brolga/core/refusal';
 import { valueAccount } from '@brolga/core/valuation';
-import { CASH, FX_RATE, instrumentOf, listOf, NOW } from '../fixtures.js';
+import { CASH, FX_RATE, instrumentOf, listOf, NOW, PAPER_ACCOUNT } from '../fixtures.js';
 import { checkApproval } from './auth.js';
 import { FEES } from './market.js';
 
@@ -29,7 +29,7 @@ const TABS = {
 };
 
 const fields = (names, valueOf) => Object.fromEntries(names.map(name => [name, valueOf(name)]));
-const totals = () => ({ ...valueAccount({ cash: CASH, positions: [], fxRate: FX_RATE }), fx_rate: FX_RATE });
+const totals = positions => ({ ...valueAccount({ cash: CASH, positions, fxRate: FX_RATE }), fx_rate: FX_RATE });
 
 function draft(state, body) {
   const instrument = found(instrumentOf(body.symbol), 'Instrument');
@@ -80,9 +80,17 @@ export function tradingRoutes({ state, changeOrder }) {
       'Order',
     );
   return {
-    'GET /accounts': () => listOf([{ ...state.account, ...totals() }], { real_total: totals().total_value }),
+    'GET /accounts'() {
+      const real = { ...state.account, ...totals(state.positions) };
+      const paper = state.paperAccounts.map(account => ({ ...account, ...totals([]) }));
+      return listOf([real, ...paper], { real_total: real.total_value });
+    },
+    'POST /paper'() {
+      state.paperAccounts = [PAPER_ACCOUNT];
+      return PAPER_ACCOUNT;
+    },
     'GET /accounts/{id}/cash': () => listOf(CASH),
-    'GET /accounts/{id}/positions': () => listOf([], { totals: totals(), cash: CASH }),
+    'GET /accounts/{id}/positions': () => listOf(state.positions, { totals: totals(state.positions), cash: CASH }),
     'GET /accounts/{id}/orders': ({ query }) =>
       listOf(state.orders.filter(({ status }) => (TABS[query.tab] ?? Object.values(TABS).flat()).includes(status))),
     'POST /accounts/{id}/orders'({ body }) {

@@ -1,8 +1,11 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { z } from 'zod';
+import { appRoutesIn } from '../../backend/appRoutes.js';
 import { createBackend } from '../../backend/backend.js';
 import { ACCOUNT, PASSWORD, USER } from '../../backend/fixtures.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
+
+const TO_MEND = 'If the server has changed, run `node test/backend/record.js`';
 
 let brolga;
 let document;
@@ -21,9 +24,12 @@ function expectToFit(schema, value, what) {
   expect.soft(error?.issues ?? [], what).toEqual([]);
 }
 
-const schemaIn = part => part?.content?.['application/json'].schema;
+const withCode = ({ state }) => ({ body: { email: USER.email, password: PASSWORD, code: state.codes[USER.email] } });
 
+/** What the scripted routes need. A recorded reply is the same whatever is asked. */
 const requestsTo = backend => ({
+  'POST /auth/sign-up': withCode(backend),
+  'POST /auth/reset': withCode(backend),
   'POST /auth/codes': { body: { email: USER.email } },
   'POST /auth/sign-in': { body: { email: USER.email, password: PASSWORD } },
   'POST /auth/refresh': { body: { refresh_token: backend.startSession().refresh_token } },
@@ -38,6 +44,11 @@ const requestsTo = backend => ({
   'POST /notifications/read': { body: {} },
 });
 
+test("the in-memory backend has every one of an investor's routes, as public as the real one, and no other", () => {
+  const listed = routes => routes.map(({ name, isPublic }) => `${name}${isPublic ? ', public' : ''}`).sort();
+  expect(listed(createBackend().routes), TO_MEND).toEqual(listed(appRoutesIn(document)));
+});
+
 test("every route and event of the app's in-memory backend is as the real server documents it", async () => {
   const backend = createBackend();
   const token = backend.startSession().access_token;
@@ -46,26 +57,23 @@ test("every route and event of the app's in-memory backend is as the real server
   socket.onAny((event, payload) => heard.set(event, payload));
 
   async function callEveryRoute() {
-    const requests = requestsTo(backend);
-    for (const { name, isPublic } of backend.routes) {
-      const [method, template] = name.split(' ');
-      const real = document.paths[`/v1${template}`]?.[method.toLowerCase()];
-      expect(real, `${name} on the real server`).toBeDefined();
-      expect(real.security.length === 0, `${name} is public`).toBe(isPublic);
-      if (real.requestBody) expectToFit(schemaIn(real.requestBody), requests[name]?.body, `the request to ${name}`);
+    for (const { name, requestSchema, schema, fileType } of appRoutesIn(document)) {
+      const request = requestsTo(backend)[name];
+      if (request?.body) expectToFit(requestSchema, request.body, `the request to ${name}`);
 
+      const [method, template] = name.split(' ');
       const id = template.startsWith('/orders') ? backend.state.orders[0].id : ACCOUNT.id;
       const path = template.replace('{id}', id).replace('{symbol}', 'VOO');
-      const { status, body } = await backend.answer({ method, path, token, ...requests[name] });
-      const promised = schemaIn(real.responses[200] ?? real.responses[201]);
-      expect(status, name).toBe(promised ? 200 : 204);
-      if (promised) expectToFit(promised, body, name);
+      const { status, body } = await backend.answer({ method, path, token, ...request });
+      expect.soft(status, `${name}. ${TO_MEND}`).toBe(schema || fileType ? 200 : 204);
+      if (schema) expectToFit(schema, body, `${name}. ${TO_MEND}`);
     }
   }
 
   await callEveryRoute();
   socket.emit('subscribe', ['AAPL']);
   backend.pushQuote('AAPL', '101');
+  backend.furnish();
   // Again, now that the lists have something in them.
   await callEveryRoute();
   socket.disconnect();
