@@ -4,7 +4,7 @@ import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 
-const SCREENS = ['app/**/*.{js,jsx}', 'console/**/*.{js,jsx}', 'test/app/**/*.{js,jsx}', 'bench/**/*.jsx'];
+const SCREENS = ['app/**/*.{js,jsx}', 'console/**/*.{js,jsx}', 'test/{app,phones}/**/*.{js,jsx}', 'bench/**/*.jsx'];
 const keepOut = (target, from) => ({ target, from });
 
 export default [
@@ -77,6 +77,6 @@ export default [
       'react-hooks/exhaustive-deps': 'error',
     },
   },
-  { files: ['test/app/**', 'app/**/*.test.{js,jsx}'], languageOptions: { globals: globals.jest } },
+  { files: ['test/{app,phones}/**', 'app/**/*.test.{js,jsx}'], languageOptions: { globals: globals.jest } },
   { files: ['test/journeys/**', 'bench/**', 'dev/**/*.browser.js'], languageOptions: { globals: globals.browser } },
 ];

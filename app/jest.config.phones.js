@@ -1,0 +1,14 @@
+const { testTimeout, ...shared } = require('./jest.config');
+
+// Each project resolves its own platform's files, in React Native and every library, as Metro does.
+module.exports = {
+  rootDir: shared.rootDir,
+  testTimeout,
+  projects: ['ios', 'android'].map(platform => ({
+    ...shared,
+    rootDir: `${__dirname}/..`,
+    displayName: platform,
+    roots: ['<rootDir>/test/phones'],
+    haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
+  })),
+};
