@@ -1,4 +1,4 @@
-// Builds the iOS and Android release bundles with Metro and compiles each with Hermes, as Xcode and Gradle would.
+// Builds the iOS and Android release bundles with Metro and Hermes, as Xcode and Gradle would, and boots each.
 // This catches what the browser cannot: an import that only the web resolves, or syntax that Hermes lacks.
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
@@ -10,6 +10,7 @@ import { fileURLToPath } from 'node:url';
 const HERMESC = { linux: 'linux64-bin/hermesc', darwin: 'osx-bin/hermesc', win32: 'win64-bin/hermesc.exe' };
 
 const app = fileURLToPath(new URL('../app/', import.meta.url));
+const boot = fileURLToPath(new URL('../test/bundles/boot.js', import.meta.url));
 const folderOf = name => path.dirname(createRequire(app).resolve(`${name}/package.json`));
 const cli = path.join(folderOf('react-native'), 'cli.js');
 const hermesc = path.join(folderOf('hermes-compiler'), 'hermesc', HERMESC[process.platform]);
@@ -35,13 +36,14 @@ function build(platform, folder) {
     'bundle',
     ...Object.entries(options).flatMap(([name, value]) => [`--${name}`, `${value}`]),
   ]);
+  run(process.execPath, [boot, platform, bundle, env.BROLGA_SERVER_URL]);
   if (!hasHermes) {
     process.exitCode = 1;
-    return `${sizeOf(bundle)} of script, NOT compiled: Hermes has no compiler for Linux on ${process.arch}`;
+    return `${sizeOf(bundle)} of script, booted but NOT compiled: Hermes has no compiler for Linux on ${process.arch}`;
   }
 
   run(hermesc, ['-emit-binary', '-O', '-w', '-out', bytecode, bundle]);
-  return `${sizeOf(bundle)} of script, compiled to ${sizeOf(bytecode)} of bytecode`;
+  return `${sizeOf(bundle)} of script, booted and compiled to ${sizeOf(bytecode)} of bytecode`;
 }
 
 const asked = process.argv.slice(2);

@@ -30,12 +30,7 @@ jest.mock('socket.io-client', () => ({
 // A phone's forms hold a file by its address.
 globalThis.FormData = require('react-native/Libraries/Network/FormData').default;
 
-// Hermes lacks these, so code that needs them must fail here too.
-delete Intl.PluralRules;
-delete Intl.RelativeTimeFormat;
-delete Intl.ListFormat;
-delete Intl.DisplayNames;
-delete Intl.NumberFormat.prototype.formatToParts;
+require('../../support/hermes').removeWhatHermesLacks(Intl);
 
 // The preset reports a made-up version, which sends React Navigation down a deprecated path.
 const { NativeModules, Platform, ReactNativeVersion } = require('react-native');
