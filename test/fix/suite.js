@@ -1,11 +1,14 @@
 import assert from 'node:assert/strict';
 import os from 'node:os';
+import { matchOrders } from './matchOrders.js';
 import { tradeThroughKills } from './tradeThroughKills.js';
 import { validateMessages } from './validateMessages.js';
 
 const KILLS_EACH_WAY = 15;
 
 assert.deepEqual(Object.keys(os.networkInterfaces()), ['lo'], 'Start this with npm run test:fix');
+
+await matchOrders(outcome => console.log(`Against an order book: ${outcome}.`));
 
 for (const [broker, provider] of [
   ['4.2', '4.4'],

@@ -1,23 +1,13 @@
 import assert from 'node:assert/strict';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createCalendar } from '#core/calendar/calendar';
-import { HOUR_MS } from '#core/calendar/dates';
-import { accepted, createApiClient, createInvestorClient } from '../../dev/apiClient.js';
+import { accepted } from '../../dev/apiClient.js';
 import { assertNothingLostOrDoubled, everyOrderOf, keepOrdering } from '../faults/orderLoad.js';
-import { eventually, runCommand, startProcess } from '../support/processes.js';
-import { prepareProduction } from '../support/productionStage.js';
+import { eventually, startProcess } from '../support/processes.js';
 import { seededRandom } from '../support/seededRandom.js';
-import { startExecutor } from './executor.js';
-import { startRelay } from './relay.js';
+import { stageAgainst } from './stage.js';
 
 const REQUESTS = { US_BROKER: { symbol: 'VOO', qty: '2' }, CRYPTO_PROVIDER: { symbol: 'BTC-USD', notional: '100' } };
 const LOSSES = [null, 'orders', 'reports'];
-
-/** Zero, unless US funds are closed now or their day ends within the hour. */
-function msUntilOpen() {
-  const { opensAt } = createCalendar().sessionFor({ market: 'US', class: 'etf' }, new Date(Date.now() + HOUR_MS));
-  return Math.max(0, opensAt - Date.now());
-}
 
 async function placeOneOfEach(investor, executor) {
   for (const [session, request] of Object.entries(REQUESTS)) {
@@ -45,23 +35,9 @@ function assertAgreement({ acknowledged, orders, executor }) {
 
 /** Trades through `brolga serve` against the executor, killing the server again and again with messages in flight. */
 export async function tradeThroughKills(versions, kills) {
-  const shift = msUntilOpen();
-  const stage = await prepareProduction({ investors: 6, clock: { now: () => new Date(Date.now() + shift) } });
-  const executor = await startExecutor(versions);
-  const relay = await startRelay(executor.port, shift);
-  const env = { ...stage.env, MS_UNTIL_OPEN: String(shift) };
-  if (shift > 0) env.NODE_OPTIONS = `--import=${new URL('openMarket.js', import.meta.url)}`;
-  for (const [name, version] of Object.entries(versions)) {
-    env[`BROLGA_${name}_URL`] =
-      `fix://127.0.0.1:${relay.port}?sender=BROLGA&target=${name}&version=${version}&status_requests=no&price_digits=8`;
-  }
-  const send = (path, init) => fetch(env.BROLGA_PUBLIC_URL + path, init);
-  const signIn = async ({ email, password, account_id }) =>
-    createInvestorClient(send, {
-      password,
-      account_id,
-      ...accepted(await createApiClient(send).post('/auth/sign-in', { email, password })),
-    });
+  const options = 'status_requests=no&price_digits=8';
+  const stage = await stageAgainst('executor', { versions, options, investors: 6 });
+  const { env, relay, signIn, venue: executor } = stage;
   const everyone = () => Promise.all(stage.logins.map(signIn));
   const random = seededRandom(kills);
   let server;
@@ -95,9 +71,7 @@ export async function tradeThroughKills(versions, kills) {
     ).catch(() => {});
     const orders = await everyOrderOf(investors);
     assertAgreement({ acknowledged, orders, executor });
-    assert.equal((await runCommand(['exceptions'], env)).output.trim(), 'No open exceptions.');
-    const audit = await runCommand(['audit'], env);
-    assert.equal(audit.code, 0, audit.output);
+    await stage.assertBooksInOrder();
 
     const repeats = type =>
       executor
@@ -109,8 +83,6 @@ export async function tradeThroughKills(versions, kills) {
     return outcome;
   } finally {
     await server?.stop();
-    relay.close();
-    await executor.stop();
     await stage.remove();
   }
 }

@@ -9,7 +9,7 @@ import { createSymbology } from '../../server/src/links/symbology.js';
 import { createLog } from '../../server/src/runtime/log.js';
 import { sampleInstructions, writeSample } from '../server/links/sampleInstructions.js';
 import { eventually } from '../support/processes.js';
-import { startExecutor } from './executor.js';
+import { startExample } from './quickfix.js';
 
 const QUOTED = [{ symbol: 'BRK.B', class: 'share' }, { symbol: 'AUDUSD' }, parseOptionSymbol('AAPL270319C00200000')];
 
@@ -27,7 +27,7 @@ function feedRequests(config) {
 
 /** Has QuickFIX validate one of every message that Brolga sends. It rejects an invalid one before its application sees it. */
 export async function validateMessages(version) {
-  const executor = await startExecutor({ VENUE: version });
+  const executor = await startExample('executor', { VENUE: version });
   const login = version === '4.4' ? 'brolga:secret' : ':secret';
   const config = LINK_SETTINGS.BROLGA_US_FEED_URL.parse(
     `fix://${login}@127.0.0.1:${executor.port}?sender=BROLGA&target=VENUE&version=${version}`,
