@@ -44,7 +44,11 @@ async function installAndTrade(name, source) {
     const { id } = await investor.order({ symbol: 'VOO', qty: '1' });
     await eventually(async () => accepted(await investor.get(`/orders/${id}`)).status === 'filled');
     await eventually(async () => accepted(await investor.get(`/orders/${id}/confirmations/1/pdf`)).includes('%PDF'));
-    console.log(`Installed from ${name}: it serves the app and the console, and fills and confirms a trade.`);
+    const { access_token } = accepted(await createApiClient(send).post('/sandbox/reviewers'));
+    const form = new FormData();
+    form.set('file', new File(['Date,Description,Amount\n2027-03-01,Direct credit,10.00\n'], 'statement.csv'));
+    assert.equal(accepted(await createApiClient(send, access_token).post('/console/bank-statements', form)).queued, 1);
+    console.log(`Installed from ${name}: it serves both apps, fills and confirms a trade, and reads an upload.`);
   } finally {
     await server.stop();
   }
