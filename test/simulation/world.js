@@ -15,11 +15,20 @@ const LISTINGS = [
   ['VOO', 'etf', '500'],
   ['BHP.AX', 'share', '1.95'],
   ['BTC-USD', 'crypto', '100000'],
+  ['ETH-USD', 'crypto', '3000', { price_step: '0.5', qty_step: '0.0001' }],
   ['SHIB-USD', 'crypto', '0.0000084'],
 ];
 const VENUES = ['us_broker', 'asx_broker', 'crypto_provider'];
 const JOBS = [
-  ...['expire_orders', 'expire_card_deposits', 'corporate_actions', 'restate_income', 'settle_runs', 'run_plans'],
+  ...[
+    'save_ticks',
+    'expire_orders',
+    'expire_card_deposits',
+    'corporate_actions',
+    'restate_income',
+    'settle_runs',
+    'run_plans',
+  ],
   ...VENUES.flatMap(venue => [`send_to_${venue}`, `chase_${venue}`]),
 ];
 const SETTINGS = {
@@ -70,7 +79,7 @@ export async function createWorld(seed, investorCount) {
     flush() {},
   });
   const server = await openBareServer({
-    instruments: LISTINGS.map(([symbol, kind]) => ({ symbol, class: kind })),
+    instruments: LISTINGS.map(([symbol, kind, , terms]) => ({ symbol, class: kind, ...terms })),
     venues: Object.fromEntries(VENUES.map(venue => [venue, linkTo(venue)])),
     env: SETTINGS,
   });

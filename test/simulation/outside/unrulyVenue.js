@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { matchOrder } from '#core/matching/matcher';
-import { dec, roundUp, sum, sumOf } from '#core/money';
-import { qtyPlaces, stepPrice } from '#core/orders/prices';
+import { dec, stepUp, sum, sumOf } from '#core/money';
+import { stepPrice } from '#core/orders/prices';
+import { qtyStep } from '#core/orders/sizes';
 
 export const valueOf = fills => sum(fills.map(fill => dec(fill.qty).times(fill.price)));
 
@@ -25,6 +26,9 @@ export function unrulyVenue(random, clock) {
   const ANSWERS = {
     new(instruction) {
       assert(!orders.has(instruction.order_id), 'An order was sent twice');
+      const { qty, limit_price: limit, instrument } = instruction;
+      const isOnStep = (figure, step) => !figure || !step || dec(figure).mod(step).eq(0);
+      assert(isOnStep(qty, instrument.qty_step) && isOnStep(limit, instrument.price_step), 'An order is off its steps');
       const order = { ...instruction, fills: [] };
       orders.set(order.order_id, order);
       if (random.chance(0.04)) end(order, 'rejected', { reason: 'Not today' });
@@ -60,7 +64,7 @@ export function unrulyVenue(random, clock) {
       };
       const whole = matchOrder(progress, quote);
       if (!whole) return false;
-      const part = roundUp(dec(whole.qty).times(random.between(1, 150)).div(100), qtyPlaces(order.instrument));
+      const part = stepUp(dec(whole.qty).times(random.between(1, 150)).div(100), qtyStep(order.instrument));
       const { is_final, ...traded } = part.gt(0) ? matchOrder(progress, quote, part) : whole;
       if (dec(traded.qty).eq(0)) {
         end(order, 'cancelled');

@@ -1,5 +1,6 @@
-import { dec, roundUp } from '#core/money';
-import { qtyPlaces, tickUp } from '#core/orders/prices';
+import { dec, stepUp } from '#core/money';
+import { tickUp } from '#core/orders/prices';
+import { qtyStep } from '#core/orders/sizes';
 import { Refusal } from '#core/refusal';
 
 export const ALL_WARNINGS = ['price_far', 'large_order', 'duplicate', 'wide_spread'];
@@ -24,7 +25,7 @@ function randomRequest(world, investor) {
         .times(random.pick([1, 10, 50, 100, 100, 120]))
         .div(100)
     : amount.div(ask);
-  return { ...request, qty: roundUp(qty, qtyPlaces(instrument, request.tif)).toFixed() };
+  return { ...request, qty: stepUp(qty, qtyStep(instrument, request.tif)).toFixed() };
 }
 
 async function submit(world, investor, request) {
