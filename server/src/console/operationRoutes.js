@@ -15,7 +15,7 @@ const logEntrySchema = z
   .openapi('LogEntry');
 
 // A reviewer has no shell on the server, and must not gain its files or its network through an operation.
-const isForReviewers = operation => !operation.commandOnly && !operation.paths?.length;
+export const isForReviewers = operation => !operation.commandOnly && !operation.paths?.length;
 
 export function addOperationRoutes({ http, db, operations }) {
   http.route(

@@ -1,0 +1,145 @@
+import fs from 'node:fs';
+import path from 'node:path';
+import { accepted } from '../../support/sandbox.js';
+import { TABLES } from './routeRecipes.js';
+
+/** For each operation that its schema alone cannot satisfy: the rest of a valid input. */
+export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
+  const { ctx } = brolga;
+  const run = (name, input = {}) => ctx.operations.run(name, input, { actor: 'command' });
+  const firstOf = async list => ({ id: accepted(await reviewer.get(`/console/${list}`)).items[0].id });
+  const newPath = ending => path.join(brolga.env.BROLGA_DATA_DIR, make.serial() + ending);
+  function saved(text) {
+    const file = newPath('.csv');
+    fs.writeFileSync(file, text);
+    return file;
+  }
+  /** The input of an operation that undoes `name`. */
+  const after = (name, inputOf) => async () => {
+    const input = await inputOf();
+    await run(name, input);
+    return input;
+  };
+  const beforeRestore = inputOf => () => inputOf().finally(() => run('hold-after-restore'));
+  const ofNewAccount = async () => ({ account_id: (await brolga.investor()).account_id, reason: 'A reason' });
+  const ofShare = fields => async () => ({ symbol: await make.heldShare(), ...fields });
+  const dividend = ofShare({ amount: '0.1', ex_date: '2027-03-01' });
+  const venueAccount = async () => ({ ...(await ofNewAccount()), link: 'us_broker', number: make.serial() });
+  const closure = () => ({ market: 'ASX', date: '2027-07-01' });
+  const payment = async () => ({ id: (await make.batch()).payment });
+  const bankAccount = async () => ({ id: (await make.bankAccount()).id });
+  async function queuedLine(text, amount) {
+    await run('import-statement', {
+      file: saved(`${TABLES.statement}2027-03-02,${text} ${make.serial()},${amount}\n`),
+    });
+    const { id } = await ctx.db.models.BankCredit.findOne({ where: { date: '2027-03-02' }, order: [['seq', 'DESC']] });
+    return { id, account: investor.account_id };
+  }
+  const queuedDeposit = () => queuedLine('Direct credit', '5.00');
+  async function leaver() {
+    const { post, approval, user_id, email } = await brolga.investor();
+    accepted(await post('/me/deletion-request', { approval }));
+    return { user_id, email };
+  }
+
+  let queuedOrder;
+
+  const inputs = {
+    'mark-paid': beforeRestore(async () => ({ id: await make.withdrawal() })),
+    'record-payment': beforeRestore(async () => ({ reference: `Brolga 9${make.serial()}` })),
+    'mark-sent': beforeRestore(async () => ({
+      id: (await (queuedOrder ??= investor.order({ symbol: 'BHP.AX', qty: '100' }))).id,
+    })),
+    'mark-run': beforeRestore(async () => {
+      const due = '2027-02-23';
+      await ctx.db.models.Plan.update(
+        { start_date: due, next_due: due, last_run_on: null },
+        { where: { id: ids.plans } },
+      );
+      return { id: ids.plans };
+    }),
+    'release-hold': beforeRestore(async () => ({ confirm: true })),
+    async 'discard-mail'() {
+      const now = ctx.clock.now();
+      const mail = { message: { to: make.email(), subject: 'Stuck' }, attempts: 1, is_perishable: false };
+      const { id } = await ctx.db.models.OutboxMail.create({
+        ...mail,
+        expires_at: now,
+        failing_since: now,
+        failure: '550',
+      });
+      return { id: String(id) };
+    },
+    import: () => ({ paths: [saved(TABLES.prices)] }),
+    'reconcile-crypto': () => ({ file: saved(TABLES.coins) }),
+    'import-statement': () => ({ file: saved(TABLES.statement) }),
+    backup: () => ({ file: newPath('.backup') }),
+
+    restrict: ofNewAccount,
+    unrestrict: after('restrict', ofNewAccount),
+    halt: ofShare({ reason: 'A reason' }),
+    resume: after('halt', ofShare({ reason: 'A reason' })),
+    'add-closure': closure,
+    'remove-closure': after('add-closure', closure),
+    async 'resolve-exception'() {
+      await ctx.exceptions.raise({ kind: 'stray_report', message: `Report ${make.serial()} fits no order` });
+      return firstOf('exceptions');
+    },
+    'settle-order': async () => ({
+      order_id: await make.openOrder(),
+      ...{ kind: 'fill', exec_id: make.serial(), qty: '1', price: '1', at: ctx.clock.now().toISOString() },
+    }),
+    'set-link-sequence': () => brolga.setFaults({ broker: 'down' }).then(() => ({ next_out: 5000 })),
+    'set-venue-account': venueAccount,
+    'remove-venue-account': after('set-venue-account', venueAccount),
+    async 'settle-option'() {
+      const { expiry, items } = accepted(await investor.get('/options/MSFT/chain'));
+      const { symbol } = items.find(contract => /C\d{8}$/.test(contract.symbol));
+      await brolga.setClock(`${expiry}T15:00:00Z`);
+      await investor.order({ symbol, qty: '2' });
+      ctx.venues.link('us_broker').takesExercises = false;
+      await brolga.setClock(`${expiry}T23:00:00Z`);
+      return { id: (await ctx.db.models.OptionExercise.findOne({ where: { symbol } })).id };
+    },
+
+    split: ofShare({ to: 2, from: 1 }),
+    'change-symbol': () => ofShare({ new_symbol: make.symbol() })(),
+    delist: ofShare({ price: '10' }),
+    dividend,
+    'reverse-action': () => after('dividend', dividend)().then(() => firstOf('corporate-actions')),
+    'withdraw-action': () =>
+      after('delist', ofShare({ date: '2027-07-01' }))().then(() => firstOf('corporate-actions')),
+
+    'add-reviewer': () => ({ email: make.email() }),
+    'remove-reviewer': after('add-reviewer', () => ({ email: make.email() })),
+    'complete-deletion': leaver,
+    'open-retained-record': after('complete-deletion', leaver),
+
+    async 'reverse-deposit'() {
+      await after('assign-deposit', queuedDeposit)();
+      return { id: accepted(await investor.get(`/accounts/${investor.account_id}/transfers`)).items[0].id };
+    },
+    'verify-bank-account': bankAccount,
+    'reject-bank-account': bankAccount,
+    'book-reversal': () => queuedLine('Reversal', '-5.00'),
+    'assign-deposit': queuedDeposit,
+    'dismiss-deposit': queuedDeposit,
+    'batch-payments': async () => void (await make.withdrawal()),
+    'complete-batch': make.batch,
+    async 'requeue-payment'() {
+      const batch = await make.batch();
+      for (const change of ['restrict', 'unrestrict']) {
+        await reviewer.get(`/console/payment-batches/${batch.id}/file`);
+        await run(change, { account_id: investor.account_id, reason: 'A reason' });
+      }
+      return { id: batch.payment };
+    },
+    'complete-payment': payment,
+    'fail-payment': payment,
+  };
+  const recipeOf = inputOf => async () => {
+    if (ctx.restore.isHeld()) await run('release-hold', { confirm: true });
+    return { body: await inputOf() };
+  };
+  return Object.fromEntries(Object.entries(inputs).map(([name, inputOf]) => [name, recipeOf(inputOf)]));
+}
