@@ -6,13 +6,13 @@ export const appRoutesIn = document =>
     Object.entries(methods).flatMap(([method, { security, requestBody, responses }]) => {
       const isPublic = security.length === 0;
       if (isPublic ? FOR_OTHERS.test(path) : !security[0].investor) return [];
-      const { 'application/json': json, ...files } = (responses[200] ?? responses[201])?.content ?? {};
+      const [type, reply] = Object.entries((responses[200] ?? responses[201])?.content ?? {})[0] ?? [];
+      const isFile = reply?.schema.type === 'string';
       return {
         name: `${method.toUpperCase()} ${path.replace('/v1', '')}`,
         isPublic,
         requestSchema: requestBody?.content['application/json']?.schema,
-        schema: json?.schema,
-        fileType: Object.keys(files)[0],
+        ...(isFile ? { fileType: type } : { schema: reply?.schema }),
       };
     }),
   );

@@ -82,12 +82,11 @@ export function tradingRoutes({ state, changeOrder }) {
   return {
     'GET /accounts'() {
       const real = { ...state.account, ...totals(state.positions) };
-      const paper = state.paperAccounts.map(account => ({ ...account, ...totals([]) }));
-      return listOf([real, ...paper], { real_total: real.total_value });
+      return listOf([real, ...state.paperAccounts], { real_total: real.total_value });
     },
     'POST /paper'() {
-      state.paperAccounts = [PAPER_ACCOUNT];
-      return PAPER_ACCOUNT;
+      state.paperAccounts = [{ ...PAPER_ACCOUNT, ...totals([]) }];
+      return state.paperAccounts[0];
     },
     'GET /accounts/{id}/cash': () => listOf(CASH),
     'GET /accounts/{id}/positions': () => listOf(state.positions, { totals: totals(state.positions), cash: CASH }),
