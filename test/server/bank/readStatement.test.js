@@ -29,6 +29,12 @@ describe('the direction of a line', () => {
     ['a type', ['Date,Type,Description,Amount', '1/3/27,Withdrawal,a,70', '2/3/27,Direct Debit,b,5'], '-70 5?'],
     ["not a payer's own word", ['Date,Description,Reference,Amount', '1/3/27,DR,Debit,70'], '70'],
     ['a suffix', [PLAIN, '1/3/27,a,70.00 DR,', '2/3/27,b,(5.00),', '2/3/27,c,9 CR,'], '-70 -5 9'],
+    ['a plus', [PLAIN, '1/3/27,Reversal,+70,'], '70'],
+    [
+      "not an exponent's plus",
+      ['Date,Description,Amount,Dr/Cr', '1/3/27,a,7.00E+01,DR', '1/3/27,Reversal,5E+0,'],
+      '-70 5?',
+    ],
     ['two columns', ['Date,Description,Credit,Debit', '1/3/27,a,,70', '1/3/27,b,0.00,-5', '2/3/27,c,9,'], '-70 -5 9'],
     ['the balance, oldest first', [PLAIN, '1/3/27,a,70,170', '2/3/27,b,70,100', '2/3/27,c,5,105'], '70? -70 5'],
     ['the balance, newest first', [PLAIN, '2/3/27,c,5,105', '2/3/27,b,70,100', '1/3/27,a,70,170'], '5 -70 70?'],
