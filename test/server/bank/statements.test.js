@@ -148,6 +148,19 @@ describe('a reversal', () => {
     expect((await operate('audit')).ok).toBe(true);
   });
 
+  it('keeps a payment that is already in a batch out of its file', async () => {
+    let batch;
+    const { ann } = await reversed('300.00', async owner => {
+      await (
+        await owner.verifiedBank(AUD_BANK)
+      )({ amount: '250' });
+      batch = await operate('batch-payments', { currency: 'AUD' });
+    });
+    expect((await reviewer.get(`/console/payment-batches/${batch.subject}/file`)).status).toBe(422);
+    const waiting = accepted(await reviewer.get('/console/withdrawals')).items;
+    expect(waiting.at(-1)).toMatchObject({ account_id: ann.account_id, awaits_reversal: true });
+  });
+
   it('of part of a deposit takes that part', async () => {
     const { ann, id } = await reversed('120.00');
     await Promise.all([1, 2].map(() => reviewer.run('book-reversal', { id })));

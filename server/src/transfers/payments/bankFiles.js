@@ -76,7 +76,7 @@ export async function downloadBatch(ctx, id) {
   if (payments.length === 0)
     throw new Refusal(
       'nothing_waiting',
-      'Every payment in this batch is done, failed or withheld from a restricted account',
+      'Every payment in this batch is done, failed, or withheld for a restriction or a reversal',
     );
   const filename = paymentFileName(batch);
   return batch.currency === 'AUD'

@@ -1,6 +1,7 @@
 import { DAY_MS } from '#core/calendar/dates';
 import { presentTransfers } from '../presentTransfers.js';
 import { paymentReference } from './bankFiles.js';
+import { undecidedReversals } from './withholding.js';
 
 const RECENT_CARD_DAYS = 30;
 
@@ -20,10 +21,7 @@ export async function presentPayments(ctx, transfers) {
     new Date(ctx.clock.now() - RECENT_CARD_DAYS * DAY_MS),
   ]);
   const withheld = await WithheldPayment.findAll({ where: { transfer_id: all('id') }, raw: true });
-  const reversals = await BankCredit.findAll({
-    where: { account_id: all('account_id'), is_debit: true, status: 'unmatched' },
-    raw: true,
-  });
+  const reversals = await BankCredit.findAll({ where: undecidedReversals(transfers), raw: true });
   return (await presentTransfers(ctx, transfers)).map(payment => ({
     ...payment,
     reference: paymentReference(payment),

@@ -9,6 +9,13 @@ export function paymentCommand(seen, act) {
   return { ...command, load: [...command.load, { from: 'withheld_payments', by }] };
 }
 
+/** Selects the statement lines that may have taken back a deposit from the accounts of `transfers`. */
+export const undecidedReversals = transfers => ({
+  account_id: transfers.map(transfer => transfer.account_id),
+  is_debit: true,
+  status: 'unmatched',
+});
+
 function leaveBatch(ctx, book, transfer) {
   ctx.accounts.announce(book);
   book.update('transfers', transfer, { batch_id: null });
@@ -21,17 +28,19 @@ async function recount({ db }, batchId) {
 }
 
 /**
- * The ids of the payments that a download of the batch may hold: those still pending, of accounts that are active.
- * Any other pending one goes back to wait or, if an earlier file may have taken it to the bank, is withheld until a
- * reviewer says what became of it.
+ * The ids of the payments that a download of the batch may hold: those still pending, of active accounts with no
+ * undecided reversal. Any other pending one goes back to wait or, if an earlier file may have taken it to the bank,
+ * is withheld until a reviewer says what became of it.
  */
 export async function takePayable(ctx, batch) {
-  const { PaymentBatch, Transfer } = ctx.db.models;
+  const { BankCredit, PaymentBatch, Transfer } = ctx.db.models;
   const pending = await Transfer.findAll({ where: { batch_id: batch.id, status: 'pending' }, raw: true });
+  const reversals = await BankCredit.findAll({ where: undecidedReversals(pending), raw: true });
 
   function sort(book, transfer, withheld) {
     if (transfer.status !== 'pending' || transfer.batch_id !== batch.id || withheld) return [];
-    if (book.account.state === 'active') return transfer.id;
+    const awaitsReversal = reversals.some(line => line.account_id === book.accountId);
+    if (book.account.state === 'active' && !awaitsReversal) return transfer.id;
     if (batch.downloaded_at) book.insert('withheld_payments', { transfer_id: transfer.id });
     else leaveBatch(ctx, book, transfer);
     return [];
