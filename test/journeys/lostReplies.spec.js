@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '#core/calendar/dates';
+import { planner } from '../server/plans/planner.js';
 import { accepted } from '../support/sandbox.js';
 import { approveWithPassword, expect, test } from './support/fixtures.js';
 import { confirmButton, figure, sizeField } from './support/ticket.js';
@@ -51,6 +52,44 @@ test('a conversion that is called off is refused when it arrives late', async ({
   await expect(figure(page, 'You received')).toBeVisible();
   expect((await investor.post(`/accounts/${investor.account_id}/conversions`, late)).body.code).toBe('id_in_use');
   expect(await amountsMoved(investor)).toEqual(['100.00']);
+});
+
+test('a conversion in doubt outlasts a sign-out, and only its own user hears of it', async ({ page, signIn }) => {
+  const investor = await signIn('/cash/convert');
+  await page.route(CONVERSIONS, route => route.fetch().then(() => route.abort()));
+  await page.route('**/v1/transfers/*', route => route.abort());
+  await page.getByLabel('Amount').fill('700');
+  await button(page, 'Convert').click();
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('dialog')).toContainText('Checking on your transfer');
+  await page.context().clearCookies();
+  await page.goto('/');
+  await expect(button(page, 'Sign in')).toBeVisible();
+  await page.unrouteAll();
+
+  await signIn('/cash/convert');
+  await page.getByLabel('Amount').fill('5');
+  await expect(button(page, 'Convert')).toBeEnabled();
+
+  await signIn('/cash/convert', investor);
+  await expect(figure(page, 'You received')).toBeVisible();
+  expect(await amountsMoved(investor)).toEqual(['700.00']);
+});
+
+test("a plan's edit whose answer is lost is found to be saved", async ({ page, brolga, signIn }) => {
+  const investor = await planner(brolga, { cash: { AUD: '5000' } });
+  const path = `/plans/${(await investor.plan({ VOO: 100 })).id}`;
+  await signIn(path, investor);
+  await button(page, 'Edit plan').click();
+  await page.getByLabel('Amount each run').fill('250');
+  await button(page, 'Review and save').click();
+  await page.route(`**/v1${path}`, route =>
+    route.request().method() === 'PATCH' ? route.fetch().then(() => route.abort()) : route.continue(),
+  );
+  await button(page, 'Save plan').click();
+  await approveWithPassword(page, investor);
+  await expect(button(page, 'Pause')).toBeVisible();
+  expect((await investor.read(path)).amount).toBe('250.00');
 });
 
 test('an order that never arrived is not offered again once its draft has expired', async ({

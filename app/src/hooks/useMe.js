@@ -1,4 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
 
-export const useMe = () => useQuery({ queryKey: ['me'], queryFn: () => api.get('/me') });
+export const ME_QUERY = { queryKey: ['me'], queryFn: () => api.get('/me') };
+
+export const useMe = () => useQuery(ME_QUERY);

@@ -2,7 +2,13 @@ import { createHash } from 'node:crypto';
 import { approvalSubject } from '#core/approvalSubject';
 import { Refusal } from '#core/refusal';
 
-const KEY_PREFIXES = { transfers: 'transfer', plans: 'plans', baskets: 'baskets', runs: 'run' };
+const KEY_PREFIXES = {
+  transfers: 'transfer',
+  plans: 'plans',
+  plan_edits: 'plan edit',
+  baskets: 'baskets',
+  runs: 'run',
+};
 export const REQUEST_KINDS = Object.keys(KEY_PREFIXES);
 
 /** Spread into a command that a caller named with its own `id`. `terms` is all that the caller asked for. */

@@ -45,6 +45,7 @@ export function definePlanModels(db) {
     waiting_for: TEXT,
     waiting_until: INSTANT,
     catch_up: TEXT,
+    edit_id: UUID,
   });
 
   db.define('Run', 'runs', {

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { revisePlan, startPlan } from '#core/plans/revise';
 import { checkCanInvest, planApproval, planChangeApproval } from '#core/plans/terms';
 import { found, Refusal } from '#core/refusal';
+import { requested } from '../books/requests.js';
 import { warningGuard } from '../orders/warningGuard.js';
 import { NOT_WAITING } from './advancePlan.js';
 import { outlookOf } from './presentPlan.js';
@@ -32,11 +33,16 @@ export async function createPlan(ctx, store, account, request, { user, session }
   return plan;
 }
 
-export async function changePlan(ctx, store, seen, { approval, acknowledged, ...request }, { user, session }) {
+export async function changePlan(ctx, store, seen, body, { user, session }) {
+  const { approval, acknowledged, edit_id: editId, ...request } = body;
   const { can_catch_up: offersCatchUp = true, ...changes } = request;
   const revise = (saved, { now }) => {
     if (changes.legs) checkLegs(ctx, changes.legs);
-    const plan = { ...revisePlan(saved, changes, now, ctx.controls.calendar()), ...NOT_WAITING };
+    const plan = {
+      ...revisePlan(saved, changes, now, ctx.controls.calendar()),
+      ...NOT_WAITING,
+      edit_id: editId ?? saved.edit_id,
+    };
     return offersCatchUp && plan.state === 'active' ? plan : { ...plan, catch_up: null };
   };
   if (Object.keys(changes).some(field => !NEED_NO_APPROVAL.includes(field))) {
@@ -46,7 +52,10 @@ export async function changePlan(ctx, store, seen, { approval, acknowledged, ...
     if (!approval) throw new Refusal('approval_failed', 'This change needs your approval');
     await ctx.approvals.verify({ user, session, approval, subject: planChangeApproval(seen.id, request) });
   }
-  const plan = await store.change(seen, revise, { stops: changes.state === 'paused' });
+  const plan = await store.change(seen, revise, {
+    stops: changes.state === 'paused',
+    request: editId && requested('plan_edits', editId, { id: seen.id, ...request }),
+  });
   ctx.jobs.wake(RUN_JOB);
   return plan;
 }

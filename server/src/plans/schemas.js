@@ -14,7 +14,7 @@ export const consent = {
 };
 export const newPlan = planTermsSchema.extend({ id: retryId, ...consent });
 export const planChanges = planTermsSchema
-  .extend({ state, skip_next: z.boolean(), can_catch_up: z.literal(false), ...consent })
+  .extend({ state, skip_next: z.boolean(), can_catch_up: z.literal(false), edit_id: retryId, ...consent })
   .partial();
 export const planPreviewRequest = planTermsSchema.extend({ plan_id: id.optional().describe('The plan being edited') });
 export const extraRun = z.object({
@@ -56,6 +56,7 @@ export const planSchema = z
     waiting_for: z.enum(['prices', 'broker', 'halt']).nullable(),
     can_catch_up: z.boolean(),
     carry: cash,
+    edit_id: id.nullable().default(null).describe('That of the latest edit which had one'),
   })
   .openapi('AutoInvestPlan');
 

@@ -28,10 +28,15 @@ export function createSourceStore(ctx, Model) {
     return found(row?.account_id === book.accountId && !row.deleted_at && row, Model.name);
   }
 
-  /** Saves what `changesTo(row, book)` gives, under the lock that runs take. One that `stops` it cancels unsent orders. */
-  const change = (source, changesTo, { stops } = {}) =>
+  /**
+   * Saves what `changesTo(row, book)` gives, under the lock that runs take. One that `stops` it cancels unsent orders,
+   * and one with a `request`, from `requested`, is made only once.
+   */
+  const change = (source, changesTo, { stops, request } = {}) =>
     ctx.books.run({
       account: accountOf(source),
+      ...request,
+      onRepeat: book => current(book, source.id),
       load: [...rowsOf(source.id), ...(stops ? unsentOrderRows(source) : [])],
       decide(book) {
         const changed = book.update(table, source, changesTo(current(book, source.id), book));

@@ -76,6 +76,25 @@ describe('saving a plan', () => {
     expect((await Promise.all(attempts)).map(reply => reply.status)).toEqual([404, 404, 404, 404]);
   });
 
+  it('makes an edit once, and never after it was called off', async () => {
+    const ann = await saver();
+    const { id } = await ann.plan({ 'VAS.AX': 100 });
+    const [first, second, late] = [randomUUID(), randomUUID(), randomUUID()];
+    const edit = async (editId, amount) =>
+      (await ann.patch(`/plans/${id}`, { edit_id: editId, amount, approval: ann.approval })).body;
+    expect(await edit(first, '1000')).toMatchObject({ edit_id: first, amount: '1000.00' });
+    expect((await edit(first, '200')).code).toBe('id_in_use');
+    await edit(second, '200');
+    expect(await edit(first, '1000')).toMatchObject({ edit_id: second, amount: '200.00' });
+
+    await ann.post(`${ann.base}/cancelled-requests`, { makes: 'plan_edits', request_id: late });
+    expect((await edit(late, '5000')).code).toBe('id_in_use');
+    expect((await ann.patch(`/plans/${id}`, { state: 'paused' })).body).toMatchObject({
+      edit_id: second,
+      amount: '200.00',
+    });
+  });
+
   it('refuses an id that is repeated with other terms', async () => {
     const ann = await saver();
     const { id } = await ann.plan({ 'VAS.AX': 100 }, { id: randomUUID(), amount: '1000' });

@@ -111,7 +111,7 @@ export function PlanForm({ account, rules, saved, legs = [] }) {
     const words = { title, message: t('review.approveDetail') };
     return acknowledge(preview.data.warnings.filter(needsAcknowledging), acknowledged =>
       saved
-        ? editPlan(saved, terms, { ...words, acknowledged })
+        ? editPlan(saved, terms, { ...words, id, acknowledged })
         : createPlan(account.id, terms, { ...words, id, acknowledged }),
     );
   }

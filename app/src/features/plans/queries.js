@@ -2,7 +2,6 @@ import { investApproval, planApproval, planChangeApproval } from '@brolga/core/p
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useIsOnScreen, usePagedQuery } from '../../hooks';
 import { api } from '../../services/api';
-import { approve } from '../approval/approve';
 import { remember, useAccountAction, useAccountQuery, useRecord } from '../cash/queries';
 import { sendMoneyRequest } from '../requests/sendMoneyRequest';
 
@@ -25,11 +24,17 @@ export const createPlan = (accountId, terms, { id, acknowledged, ...words }) =>
     subject: planApproval(accountId, terms),
   });
 
-export const editPlan = (plan, terms, { acknowledged, ...words }) =>
-  approve({
+export const editPlan = (plan, terms, { id, acknowledged, ...words }) =>
+  sendMoneyRequest({
     ...words,
+    kind: 'plan_edits',
+    id,
+    planId: plan.id,
+    accountId: plan.account_id,
+    method: 'patch',
+    path: `/plans/${plan.id}`,
+    body: { ...terms, edit_id: id, acknowledged },
     subject: planChangeApproval(plan.id, terms),
-    send: approval => api.patch(`/plans/${plan.id}`, { ...terms, acknowledged, approval }),
   });
 
 export const runsPath = (kind, source) => `/${kind}/${source.id}/runs`;

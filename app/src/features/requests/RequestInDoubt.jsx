@@ -22,7 +22,7 @@ async function settle(request, record, refusal) {
   });
   showToast(refusal && !record ? `${news}. ${refusal.message}` : news);
   if (tellSender) tellSender(record);
-  else if (record) enquiriesFor(request).show(request, record);
+  else if (record) enquiriesFor(request).show(record);
 }
 
 function stopWaiting(next) {
@@ -35,13 +35,19 @@ export function RequestInDoubt() {
   const { request, isHidden } = useDoubt() ?? {};
   const isLocked = useSelector(state => state.session.isLocked);
   useEffect(() => {
-    findEarlierRequest();
+    // If this fails, it is tried again before anything else is sent.
+    findEarlierRequest().catch(() => {});
     return () => stopWaiting(null);
   }, []);
   return request && !isLocked ? <Enquiry key={request.id} request={request} isHidden={isHidden} /> : null;
 }
 
-/** Keeps asking, and gives what is known: `checking`, `unsent` or `expired`. */
+function stageOfMissing(request, { isExpired }) {
+  if (!request.path) return 'signedOut';
+  return isExpired ? 'expired' : 'unsent';
+}
+
+/** Keeps asking, and gives what is known: `checking`, `unsent`, `expired` or `signedOut`. */
 function useStage(request, isPaused) {
   const [stage, setStage] = useState('checking');
   useEffect(() => {
@@ -54,7 +60,7 @@ function useStage(request, isPaused) {
       if (!isCurrent) return;
       if (answer?.record) return settle(request, answer.record);
       if (!answer) setStage('checking');
-      else if (misses >= MISSES_BEFORE_ASKING_USER) setStage(answer.isExpired ? 'expired' : 'unsent');
+      else if (misses >= MISSES_BEFORE_ASKING_USER) setStage(stageOfMissing(request, answer));
       setTimeout(ask, ASK_EVERY_MS, answer ? misses + 1 : 1);
     }
     ask(1);
@@ -101,7 +107,7 @@ function Enquiry({ request, isHidden }) {
         </>
       }
     >
-      <Text weight="semibold">{request.title}</Text>
+      {Boolean(request.title) && <Text weight="semibold">{request.title}</Text>}
       <Text role="status" tone="muted">
         {t(`${stage}.message`)}
       </Text>

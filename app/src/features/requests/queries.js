@@ -18,20 +18,29 @@ const ORDER = {
     // Drafts that were never placed are purged after a week.
     return (await getIfAny(orderPath(id))) && ifPlaced(await api.post(`${orderPath(id)}/cancel`));
   },
-  show: (request, order) => showPlaced(order),
+  show: showPlaced,
 };
 
-const RECORD = {
-  lookUp: async ({ kind, id }) => ({ record: await getIfAny(`/${kind}/${id}`) }),
-  async callOff({ kind, id, accountId }) {
-    await api.post(`/accounts/${accountId}/cancelled-requests`, { makes: kind, request_id: id });
-    return getIfAny(`/${kind}/${id}`);
+/** For a request with an id of the caller's own. `find(request)` gives the record that it made, one of `kind`. */
+const enquiriesAbout = (kind, find = ({ id }) => getIfAny(`/${kind}/${id}`)) => ({
+  lookUp: async request => ({ record: await find(request) }),
+  async callOff(request) {
+    await api.post(`/accounts/${request.accountId}/cancelled-requests`, {
+      makes: request.kind,
+      request_id: request.id,
+    });
+    return find(request);
   },
-  show({ kind }, record) {
+  show(record) {
     remember(kind, record);
     openPath(`/${kind}/${record.id}`);
   },
-};
+});
+
+const PLAN_EDIT = enquiriesAbout('plans', async ({ id, planId }) => {
+  const plan = await getIfAny(`/plans/${planId}`);
+  return plan?.edit_id === id ? plan : null;
+});
 
 /**
  * How to ask the server about a request.
@@ -40,6 +49,6 @@ const RECORD = {
  *   callOff   makes sure that it is never booked, even if it is still on its way; gives its record if it already was
  *   show      opens its record
  */
-export const enquiriesFor = request => (request.kind === 'orders' ? ORDER : RECORD);
+export const enquiriesFor = ({ kind }) => ({ orders: ORDER, plan_edits: PLAN_EDIT })[kind] ?? enquiriesAbout(kind);
 
-export const postRequest = ({ path, body }, approval) => api.post(path, { ...body, approval });
+export const sendRequest = ({ method = 'post', path, body }, approval) => api[method](path, { ...body, approval });

@@ -1,6 +1,6 @@
 import { approve } from '../approval/approve';
 import { doubt, inFlight } from './doubt';
-import { enquiriesFor, postRequest } from './queries';
+import { enquiriesFor, sendRequest } from './queries';
 
 export const UNANSWERED = Symbol('unanswered');
 
@@ -8,7 +8,7 @@ async function deliver(request, approval) {
   // On the device before it is on the wire, so that it is found again even if the app is killed.
   await inFlight.write(request);
   try {
-    return await postRequest(request, approval);
+    return await sendRequest(request, approval);
   } catch (error) {
     if (!error.isRefusal) return UNANSWERED;
     // A network stack may itself repeat a request whose connection broke, and that copy's approval is spent.
@@ -38,8 +38,9 @@ export async function findEarlierRequest() {
  * The one way to send a request that moves money.
  *
  *   kind, id        it makes the record at `/${kind}/${id}`: one of orders, transfers, plans, baskets or runs
+ *   planId          with the kind plan_edits: the plan that takes `id` as its `edit_id`
  *   accountId
- *   path, body      what is posted, with the approval added
+ *   path, body      what is sent, with the approval added, by `method` or else by POST
  *   subject         what the user approves, if it needs approval
  *   title, message  the words in which it is approved, and later asked about
  *

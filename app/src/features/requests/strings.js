@@ -1,5 +1,12 @@
 export const strings = {
-  kinds: { orders: 'order', transfers: 'transfer', plans: 'plan', baskets: 'basket', runs: 'investment' },
+  kinds: {
+    orders: 'order',
+    transfers: 'transfer',
+    plans: 'plan',
+    plan_edits: 'plan change',
+    baskets: 'basket',
+    runs: 'investment',
+  },
   checking: {
     title: 'Checking on your {{kind}}',
     message:
@@ -15,6 +22,11 @@ export const strings = {
   expired: {
     title: 'Your {{kind}} has not reached us',
     message: 'No money has moved. Its price is now out of date, so review it afresh if you still want it.',
+    callOff: 'OK',
+  },
+  signedOut: {
+    title: 'Your last {{kind}} has not reached us',
+    message: 'You sent it before you were signed out. No money has moved, so start again if you still want it.',
     callOff: 'OK',
   },
   found: 'Your {{kind}} reached us',
