@@ -19,7 +19,7 @@ export const saleRows = (ctx, account, contracts) => [
   ...contracts.map(({ symbol }) => ({ from: 'orders', by: { account_id: account.id, symbol, side: 'sell' } })),
 ];
 
-/** The holder hears of every rejection, so tries grow further apart, and closer again as time runs out. */
+/** Each try is an order in the holder's list, so tries grow further apart, and closer again as time runs out. */
 const retryDelay = (tries, msLeft) => Math.max(Math.min(FIRST_RETRY_MS * 2 ** (tries - 1), msLeft / 2), FIRST_RETRY_MS);
 
 /** A holder who cancels the sale has chosen to keep the contracts, unless they go on to decline their exercise. */
@@ -33,7 +33,7 @@ function placeSale(ctx, book, { contract, qty, expiry }, market) {
     ? 'You chose not to exercise it.'
     : `Exercising ${countContracts(qty)} takes ${describeNeed(contract, qty)}, which the account does not have to spare.`;
   const request = { symbol, side: 'sell', type: 'market', qty, placed_by: `Placed for you before expiry. ${why}` };
-  const { id } = ctx.orders.place(book, request, market);
+  const { id } = ctx.orders.place(book, { ...request, is_expiry_sale: true }, market);
   noteExpiry(book, symbol, { sale_id: id, sale_tries: (expiry?.sale_tries ?? 0) + 1 });
   if (expiry?.sale_id) return;
   const body = `${why} Whatever has not sold by the close expires worthless.`;

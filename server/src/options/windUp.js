@@ -5,7 +5,7 @@ import { coverContracts, coverRows } from './coverContracts.js';
 import { forgetEndedExpiries } from './expiries.js';
 import { offerForSale, saleRows } from './offerForSale.js';
 import { decidingPrice, isCloseRecorded } from './underlyingPrice.js';
-import { tellOutcome, tellSaleInDoubt } from './windUpNotices.js';
+import { resolveUnsold, tellOutcome, tellSaleInDoubt } from './windUpNotices.js';
 
 // A closure can bring a contract's last close forward from its expiry date.
 const LOOK_AHEAD_DAYS = 4;
@@ -73,6 +73,7 @@ export async function windUpContracts(ctx, now) {
     return order.submitted_at < windUpTimeOf(contract, calendar) || now >= lastCloseOf(contract, calendar);
   };
   await forgetEndedExpiries(ctx);
+  await resolveUnsold(ctx, now);
 
   const open = (await ctx.db.query(OPEN_ORDERS, [latestExpiry])).filter(order => isWindingUp(order.symbol));
   const overdue = open.filter(order => !order.cancel_requested_at && isOverdue(order));

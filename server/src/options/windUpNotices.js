@@ -3,6 +3,19 @@ import { countContracts, noticeOf } from './holders.js';
 
 // The wind-up comes round every few seconds, so each of these has a key that keeps it to one.
 
+const UNSOLD_KEY = 'expiry sale refused';
+
+// Its key is given up, so that the same trouble can be raised again. One whose contracts lapsed is left for a person.
+const RESOLVE_UNSOLD = `
+  UPDATE exceptions SET resolved_at = $1, resolved_by = 'Brolga', key = NULL,
+    resolution = 'The contracts were sold, or covered for exercise.'
+  FROM positions, LATERAL (
+    SELECT coalesce(sum(qty) FILTER (WHERE settled_at IS NULL), 0) AS qty, bool_or(kind = 'lapse') AS has_lapsed
+    FROM option_exercises WHERE account_id = positions.account_id AND symbol = positions.symbol) claims
+  WHERE resolved_at IS NULL AND kind = 'option_unsold' AND positions.account_id = exceptions.account_id
+    AND key = concat_ws(' ', $2::text, positions.account_id, symbol)
+    AND positions.qty <= claims.qty AND has_lapsed IS NOT TRUE`;
+
 const notify = (ctx, account, contract, { key, ...notice }) =>
   ctx.notifications.send({
     ...noticeOf(account, contract, notice),
@@ -30,7 +43,7 @@ const tellOwnOffer = (ctx, account, { contract, uncovered }) =>
   });
 
 async function tellUnsold(ctx, account, { contract, uncovered, trouble }, isTrading) {
-  const key = `expiry sale refused ${account.id} ${contract.symbol}`;
+  const key = `${UNSOLD_KEY} ${account.id} ${contract.symbol}`;
   const problem = `${countContracts(uncovered)} in the money will not be exercised, and ${trouble.replace(/\.?$/, '.')}`;
   if (account.type !== 'paper')
     await ctx.exceptions.raise({
@@ -57,6 +70,8 @@ export async function tellOutcome(ctx, account, outcome, now) {
   if (outcome.isOnOwnOffer) await tellOwnOffer(ctx, account, outcome);
   if (outcome.trouble) await tellUnsold(ctx, account, outcome, isTrading);
 }
+
+export const resolveUnsold = ({ db }, now) => db.query(RESOLVE_UNSOLD, [now, UNSOLD_KEY]);
 
 export const tellSaleInDoubt = (ctx, { id, account_id, symbol }) =>
   ctx.exceptions.raise({

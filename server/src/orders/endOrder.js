@@ -38,6 +38,8 @@ function notifyEnding(order) {
       order.notify('order_filled', 'Filled', cause ? body : describeTraded(order), { emailed: true });
     return;
   }
+  // It may be one of many tries, and the holder is told once that the contracts are unsold.
+  if (order.row.is_expiry_sale && dec(order.row.filled_qty).eq(0)) return;
   if (status === 'rejected') order.notify('order_rejected', 'Rejected', body);
   else if (EXPIRIES.includes(cause)) order.notify('order_expired', 'Expired', body);
   else if (!ASKED_BY_OWNER.includes(cause)) order.notify('order_cancelled', 'Cancelled', body);

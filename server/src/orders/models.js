@@ -54,6 +54,7 @@ export function defineOrderModels(db) {
     venue_ending: JSONB,
     parked_reports: JSONB,
     is_deferred: withDefault(BOOLEAN, false),
+    is_expiry_sale: withDefault(BOOLEAN, false),
     replaces_id: UUID,
     replaced_by_id: UUID,
     awaits_original: withDefault(BOOLEAN, false),

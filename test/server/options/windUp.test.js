@@ -128,6 +128,27 @@ describe('the sale of an uncovered contract', () => {
     const sales = await ann.sales();
     expect(sales.map(sale => sale.status)).toEqual(['rejected', 'rejected', 'filled']);
     expect(sales.map(sale => Number(sale.protection_price))).toEqual([4.1, 4.1, 4.1]);
+    expect(await ann.exceptions()).toMatchObject([{ resolved_by: 'Brolga' }]);
+    expect((await ann.notified()).filter(kind => /unsold|rejected/.test(kind))).toEqual(['option_unsold']);
+  });
+
+  test('leaves an exception open only while contracts are at risk, or once they have lapsed', async () => {
+    const ann = await holder('1', '25000');
+    const areOpen = async () => (await ann.exceptions()).map(exception => !exception.resolved_at);
+    await desk.brolga.setFaults({ broker: 'reject' });
+    await minutesLeft(20);
+    await ann.choose(false);
+    await minutesLeft(19);
+    expect(await areOpen()).toEqual([true]);
+    await ann.choose(true);
+    await minutesLeft(18);
+    expect(await areOpen()).toEqual([false]);
+    await ann.choose(false);
+    await minutesLeft(17);
+    await desk.brolga.setFaults({ broker: null });
+    await minutesLeft(-1);
+    expect(await ann.own('positions')).toEqual([]);
+    expect(await areOpen()).toEqual([false, true]);
   });
 
   test('follows a bid that falls past its protection price, unless its holder has cancelled it', async () => {
