@@ -53,4 +53,12 @@ export { EmptyState, ErrorState, OfflineState } from './states/messages';
 export { itemsOf, QueryView } from './states/QueryView';
 export { Bone, ListSkeleton, PageSkeleton, Skeleton } from './states/Skeleton';
 export { kitStrings } from './strings';
-export { formatClock, formatDay, formatExactMoment, formatFullMoment, formatMoment, formatWeekdayClock } from './times';
+export {
+  formatClock,
+  formatDay,
+  formatExactMoment,
+  formatFullMoment,
+  formatMoment,
+  formatWeekdayClock,
+  momentColumn,
+} from './times';

@@ -11,13 +11,25 @@ export const formatWeekdayClock = instant => onDevice(instant).toFormat('ccc HH:
 // A date is Sydney's, as in the reports, so a trade is in one financial year wherever it is read.
 export const formatDay = instant => onDevice(instant).setZone(SYDNEY).toFormat('d LLL yyyy');
 
-const momentFormatter = pattern => instant => {
+function zoneMark(instant) {
   const local = onDevice(instant);
   const sydney = local.setZone(SYDNEY);
-  const text = sydney.toFormat(pattern);
-  return !local.isValid || local.offset === sydney.offset ? text : `${text} ${sydney.isInDST ? 'AEDT' : 'AEST'}`;
-};
+  if (!local.isValid || local.offset === sydney.offset) return '';
+  return sydney.isInDST ? ' AEDT' : ' AEST';
+}
+
+const momentFormatter = pattern => instant => onDevice(instant).setZone(SYDNEY).toFormat(pattern) + zoneMark(instant);
 
 export const formatMoment = momentFormatter('d LLL, HH:mm');
 export const formatFullMoment = momentFormatter('d LLL yyyy, HH:mm');
 export const formatExactMoment = momentFormatter('d LLL, HH:mm:ss');
+
+// Brisbane keeps Sydney's time only in winter.
+const SUMMER_AND_WINTER = ['2027-01-01', '2027-07-01'];
+
+/** A table's column of full moments, wide enough to keep each on one line. */
+export const momentColumn = (key, field = key) => ({
+  key,
+  width: SUMMER_AND_WINTER.some(zoneMark) ? 176 : 136,
+  render: row => formatFullMoment(row[field]),
+});

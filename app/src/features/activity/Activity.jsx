@@ -15,6 +15,7 @@ import {
   formatFullMoment,
   ListRow,
   ListSkeleton,
+  momentColumn,
   Row,
   showToast,
   Table,
@@ -49,7 +50,7 @@ function Movements({ account, query }) {
 
   if (useIsDesktop()) {
     const columns = [
-      { key: 'at', width: 150, render: row => formatFullMoment(row.at) },
+      momentColumn('at'),
       { key: 'description', flex: 4, render: row => maskWithin(row.description) },
       { key: 'currency', width: 70 },
       { key: 'amount', align: 'right', render: row => mask(amountOf(row)) },

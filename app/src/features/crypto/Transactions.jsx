@@ -9,6 +9,7 @@ import {
   InstrumentAvatar,
   itemsOf,
   ListRow,
+  momentColumn,
   Section,
   Stack,
   Table,
@@ -62,7 +63,7 @@ export function TransactionTable({ brief, ...table }) {
   const mask = useMask();
   const columns = [
     { key: 'transaction', flex: 0.9, align: 'left', strong: true, render: titleOf },
-    { key: 'time', flex: 1.3, align: 'left', render: row => formatFullMoment(row.at) },
+    { ...momentColumn('time', 'at'), align: 'left' },
     { key: 'qty', flex: 1.2, render: row => mask(unitsOf(row)) },
     { key: 'price', flex: 1.2, render: row => shown(row.price) },
     { key: 'amount', flex: 1.1, render: row => mask(formatMoney(row.amount, row.currency)) },

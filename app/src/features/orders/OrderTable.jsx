@@ -1,7 +1,7 @@
 import { instrumentLabel } from '@brolga/core/orders/progress';
 import { useTranslation } from 'react-i18next';
 import { openPath } from '../../navigation';
-import { formatFullMoment, Stack, Table, Text, useMeasuredWidth } from '../../shared';
+import { momentColumn, Stack, Table, Text, useMeasuredWidth } from '../../shared';
 import { CancelButton } from './CancelButton';
 import { filledText, leadingPrice } from './figures';
 import { OrderBadge } from './OrderBadge';
@@ -10,7 +10,7 @@ import { orderPath } from './queries';
 
 const columnsFor = t => [
   { key: 'instrument', flex: 1.3, strong: true, render: instrumentLabel },
-  { key: 'placed', width: 136, from: 820, render: order => formatFullMoment(order.created_at) },
+  { ...momentColumn('placed', 'created_at'), from: 820 },
   {
     key: 'side',
     width: 32,

@@ -1,7 +1,7 @@
 import { STATUS_TONES } from '@brolga/core/onboarding/words';
 import { formatIdentifier } from '@brolga/core/onboarding/identifiers';
 import { useTranslation } from 'react-i18next';
-import { Badge, formatFullMoment } from '../../kit';
+import { Badge, momentColumn } from '../../kit';
 import { ListPage, titled, useOpen } from '../../parts';
 
 const STATUSES = ['pending', 'more_needed', 'rejected', 'approved'];
@@ -24,7 +24,7 @@ function Queue({ queue, details = [] }) {
     { key: 'email', flex: 2 },
     ...details,
     { key: 'status', render: row => <CaseStatus {...row} /> },
-    { key: 'submitted_at', width: 140, align: 'right', render: row => formatFullMoment(row.submitted_at) },
+    { ...momentColumn('submitted_at'), align: 'right' },
   ]);
   return (
     <ListPage

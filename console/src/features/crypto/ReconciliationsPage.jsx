@@ -3,7 +3,7 @@ import { formatDecimal, formatSigned } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { Badge, Banner, Bleed, Dialog, formatFullMoment, Table } from '../../kit';
+import { Badge, Banner, Bleed, Dialog, momentColumn, Table } from '../../kit';
 import { ActionDialog, FileButton, ListPage, titled, upload, useOpen } from '../../parts';
 
 const PATH = '/console/crypto-reconciliations';
@@ -96,7 +96,7 @@ export function ReconciliationsPage() {
     { key: 'coins', width: 60, render: row => row.lines.length },
     { key: 'filename', flex: 2.5 },
     { key: 'actor', flex: 2.5 },
-    { key: 'created_at', width: 135, render: row => formatFullMoment(row.created_at) },
+    momentColumn('created_at'),
   ];
 
   return (

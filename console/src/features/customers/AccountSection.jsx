@@ -6,7 +6,7 @@ import {
   Banner,
   Bleed,
   Button,
-  formatFullMoment,
+  momentColumn,
   NO_FIGURE,
   Panel,
   Row,
@@ -45,7 +45,7 @@ const orderColumns = t => [
   },
   { key: 'status', render: order => t(`orderStatuses.${order.status}`) },
   { key: 'filled_qty', render: order => formatQty(order.filled_qty) },
-  { key: 'placed', width: 135, render: order => formatFullMoment(order.created_at) },
+  momentColumn('placed', 'created_at'),
   { key: 'id', width: 300 },
   { key: 'settle', width: 64, action: true, render: order => <SettleOrderButton orderId={order.id} /> },
 ];

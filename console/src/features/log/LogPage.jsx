@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { formatFullMoment } from '../../kit';
+import { momentColumn } from '../../kit';
 import { ListPage, titled } from '../../parts';
 
 function inWords(value) {
@@ -15,7 +15,7 @@ const describe = detail =>
 export function LogPage() {
   const { t } = useTranslation('log');
   const columns = [
-    { key: 'at', width: 135, render: entry => formatFullMoment(entry.at) },
+    momentColumn('at'),
     { key: 'actor', flex: 2 },
     { key: 'action', flex: 2, strong: true },
     { key: 'subject', flex: 3.4 },

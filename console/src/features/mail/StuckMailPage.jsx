@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, formatFullMoment, Row } from '../../kit';
+import { Badge, momentColumn, Row } from '../../kit';
 import { ActionButton, ListPage, runOperation, titled } from '../../parts';
 
 const TONES = { retrying: 'gold', stopped: 'loss' };
@@ -24,7 +24,7 @@ export function StuckMailPage() {
   const { t } = useTranslation('mail');
   const retryAll = { message: t('retryAllMessage'), run: () => runOperation('retry-mail') };
   const columns = titled(t, [
-    { key: 'failing_since', width: 135, render: mail => formatFullMoment(mail.failing_since) },
+    momentColumn('failing_since'),
     { key: 'to', flex: 2, strong: true, lines: 2 },
     { key: 'subject', flex: 2, lines: 3 },
     { key: 'failure', flex: 3, lines: 8 },

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, formatDay, formatFullMoment, Row, Text } from '../../kit';
+import { Badge, formatDay, momentColumn, Row, Text } from '../../kit';
 import { ActionButton, ListPage, runOperation, titled } from '../../parts';
-
-const moment = key => ({ key, width: 135, render: row => formatFullMoment(row[key]) });
 
 function Readiness({ blockers }) {
   const { t } = useTranslation('privacy');
@@ -35,16 +33,16 @@ export function DeletionsPage() {
   const { t } = useTranslation('privacy');
   const columns = {
     open: [
-      moment('requested_at'),
+      momentColumn('requested_at'),
       { key: 'name', flex: 2, strong: true },
       { key: 'email', flex: 3 },
       { key: 'blockers', flex: 4, render: row => <Readiness blockers={row.blockers} /> },
       { key: 'complete', width: 100, action: true, render: row => <CompleteButton request={row} /> },
     ],
     completed: [
-      moment('completed_at'),
+      momentColumn('completed_at'),
       { key: 'user_id', flex: 3 },
-      moment('requested_at'),
+      momentColumn('requested_at'),
       { key: 'completed_by', flex: 3 },
       { key: 'purge_at', width: 135, render: row => (row.purge_at ? formatDay(row.purge_at) : t('purged')) },
     ],

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, formatFullMoment, Row, Stack, Text } from '../../kit';
+import { Banner, Button, momentColumn, Row, Stack, Text } from '../../kit';
 import { ActionButton, ListPage, runOperation, titled, useOpen } from '../../parts';
 import { inWords, labelled, optionsIn } from './fields';
 import { SettleOrderButton } from './SettleOrderButton';
@@ -58,7 +58,7 @@ export function ExceptionsPage() {
   const verdict = audit.data ?? audit.error;
   const columns = state =>
     titled(t, [
-      { key: 'raised_at', width: 135, render: exception => formatFullMoment(exception.raised_at) },
+      momentColumn('raised_at'),
       { key: 'kind', width: 140, strong: true, render: exception => inWords(exception.kind) },
       { key: 'message', flex: 3, render: exception => <Description exception={exception} /> },
       ...(state === 'open'

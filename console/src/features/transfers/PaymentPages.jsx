@@ -3,7 +3,7 @@ import { formatMoney } from '@brolga/core/format';
 import { PAYMENT_FAILURES, paymentFileName } from '@brolga/core/transfers/requests';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, formatDay, formatFullMoment, Row, showToast, Stack, Text } from '../../kit';
+import { Badge, Button, formatDay, formatFullMoment, momentColumn, Row, showToast, Stack, Text } from '../../kit';
 import { ActionButton, download, ListPage, runOperation, titled, useData, useOpen } from '../../parts';
 import { AMOUNT_COLUMN, amountOf, numberOf, reasonField } from './parts';
 
@@ -63,7 +63,7 @@ function Marking({ payment, isBatched }) {
 function PaymentList({ batchId, ...page }) {
   const { t } = useTranslation('transfers');
   const columns = [
-    ...(batchId ? [] : [{ key: 'created_at', width: 140, render: row => formatFullMoment(row.created_at) }]),
+    ...(batchId ? [] : [momentColumn('created_at')]),
     { key: 'reference', width: 110 },
     { key: 'holder_name', flex: 2, strong: true, render: row => row.bank_account?.holder_name },
     { key: 'number', flex: 2, render: row => numberOf(row.bank_account) },
@@ -161,7 +161,7 @@ export function BatchesPage() {
   const open = useOpen();
   const columns = [
     { key: 'seq', width: 100, strong: true, render: row => t('batches.named', { seq: row.seq }) },
-    { key: 'created_at', width: 150, render: row => formatFullMoment(row.created_at) },
+    momentColumn('created_at'),
     { key: 'created_by', flex: 2 },
     { key: 'count', width: 100, align: 'right' },
     { key: 'amount', width: 170, align: 'right', strong: true, render: row => formatMoney(row.total, row.currency) },
