@@ -13,7 +13,11 @@ export const MAX_PAYMENT = '99999999.99';
 
 const currency = z.enum(CURRENCIES);
 const amount = hundredths('Enter an amount');
-const everything = z.boolean().describe('Pays the accrued yield first, so that `amount` can include it');
+const everything = z
+  .boolean()
+  .describe(
+    'Pays the accrued yield first. With `amount`, the figure that the user saw, whatever has arrived since stays.',
+  );
 const amountOrEverything = schema =>
   schema
     .extend({ amount: amount.optional(), everything: everything.optional() })

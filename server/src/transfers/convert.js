@@ -71,8 +71,8 @@ export function convertCash(ctx, account, { id = randomUUID(), currency, everyth
     (repaysDebt ? checkCanDeposit : checkCanTransfer)(book.account);
     if (everything) payOut(ctx, book, currency);
     const available = max(book.cash(currency).available, 0);
-    const amount = dec(request.amount);
-    if (amount.gt(available)) {
+    const amount = dec(request.amount ?? available);
+    if (amount.gt(available) || amount.eq(0)) {
       throw new Refusal('insufficient_cash', `Not enough cash: ${formatMoney(available, currency)} is available`);
     }
     const isSweep = sweepsDust({ everything, amount }, book.cash(currency));

@@ -1,4 +1,3 @@
-import { hundredths } from '#core/hundredths';
 import {
   bankAccountSchema as bankDetails,
   cardDepositSchema,
@@ -9,13 +8,10 @@ import { approvalSchema } from '../approvals/schemas.js';
 import { cash, currency, decimal, id, timestamp, z } from '../http/schemas.js';
 import { retryId } from '../plans/schemas.js';
 
-const amount = hundredths('Enter an amount').describe('With `everything`, the figure that the user saw');
-
 export const newCardDeposit = cardDepositSchema.extend({ id: retryId });
-export const newWithdrawal = withdrawalSchema.safeExtend({ id: retryId, amount, approval: approvalSchema });
+export const newWithdrawal = withdrawalSchema.safeExtend({ id: retryId, approval: approvalSchema });
 export const newConversion = conversionSchema.safeExtend({
   id: retryId,
-  amount,
   rate_token: z.string().max(200).optional().describe('From the conversion rate; without it, the rate of the moment'),
 });
 export const newBankAccount = z.discriminatedUnion(

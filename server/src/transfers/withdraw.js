@@ -12,7 +12,7 @@ import { prepareWithdrawable } from './withdrawable.js';
 function checkWithdrawable(amount, withdrawable) {
   const { currency, settled, unsettled, uncleared, settles_at: settlesAt, clears_at: clearsAt } = withdrawable;
   const money = figure => formatMoney(figure, currency);
-  if (amount.gt(settled)) {
+  if (amount.gt(settled) || amount.eq(0)) {
     const sentences = [
       `You can withdraw up to ${money(settled)}.`,
       settlesAt && `Another ${money(unsettled)} from sales settles by ${formatSydneyTime(settlesAt)}.`,
@@ -61,8 +61,9 @@ export async function requestWithdrawal(ctx, account, request, caller) {
         throw new Refusal('bank_account_unverified', 'Withdrawals go only to a bank account that we have verified');
       }
       if (request.everything) payOut(ctx, book, currency);
-      const amount = dec(request.amount);
-      checkWithdrawable(amount, withdrawableIn(book, currency));
+      const withdrawable = withdrawableIn(book, currency);
+      const amount = dec(request.amount ?? withdrawable.settled);
+      checkWithdrawable(amount, withdrawable);
       book.hold(currency, amount);
       made = addTransfer(ctx, book, { ...wanted, amount, method: 'bank', status: 'pending' });
       return made;

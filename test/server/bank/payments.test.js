@@ -34,7 +34,7 @@ describe('withdrawals', () => {
 
   it('in USD are paid from a CSV file, in which names stay text', async () => {
     const withdraw = await (await customer({ USD: '80' })).verifiedBank(USD_BANK);
-    await withdraw({ amount: '80' });
+    await withdraw({ everything: true });
     const { subject: id } = await operate('batch-payments', { currency: 'USD' });
     const file = accepted(await reviewer.get(`/console/payment-batches/${id}/file`));
     expect(file).toContain(`"'=Zoe, ""Z""",CTBAAU2S,00123456789,USD,80.00`);
@@ -147,7 +147,7 @@ it('keeps every letter of a name in an ABA file', async () => {
   const withdraw = await (
     await customer({ AUD: '10' })
   ).verifiedBank({ ...AUD_BANK, holder_name: 'Đức Søren-Łukasz Weiß' });
-  await withdraw({ amount: '10' });
+  await withdraw({ everything: true });
   const { subject: id } = await operate('batch-payments', { currency: 'AUD' });
   expect(accepted(await download(id))).toContain('0000001000Duc Soren-Lukasz Weiss          Brolga');
 });

@@ -22,7 +22,7 @@ describe('a repeated id', () => {
     const fund = await brolga.ctx.accounts.open({ user_id: ann.user_id, type: 'smsf', state: 'active' });
     const others = [
       await convert(ann, { ...request, amount: '5' }),
-      await convert(ann, { ...request, amount: '900', everything: true }),
+      await convert(ann, { ...request, amount: undefined, everything: true }),
       await convert(ann, { ...request, currency: 'USD' }),
       await ann.send('/card-deposits', request),
       (await ann.post(`/accounts/${fund.id}/conversions`, request)).body,
@@ -97,14 +97,6 @@ describe('everything', () => {
     await deposit(ann, '20000');
     expect([await convert(ann, seen), await withdraw(seen)]).toMatchObject(Array(2).fill({ amount: '400.00' }));
     expect(await cashOf(ann)).toEqual(['19600.00', '258.70']);
-  });
-
-  it('is refused without that figure', async () => {
-    const ann = await customer({ AUD: '400' });
-    const withdraw = await ann.verifiedBank(AUD_BANK);
-    const replies = [await convert(ann, { everything: true }), await withdraw({ everything: true })];
-    expect(replies).toMatchObject(Array(2).fill({ code: 'invalid_request' }));
-    expect(await cashOf(ann)).toEqual(['400.00', '0.00']);
   });
 
   it('is free only for the last cents', async () => {

@@ -163,9 +163,9 @@ describe('an uncleared deposit', () => {
     expect(replies.filter(reply => reply.id)).toHaveLength(1);
 
     await wait(10 * DAY_MS - HOUR_MS);
-    expect((await withdraw({ amount: '0.01' })).code).toBe('insufficient_cash');
+    expect((await withdraw({ everything: true })).code).toBe('insufficient_cash');
     await wait(HOUR_MS);
-    expect((await withdraw({ amount: '1000' })).amount).toBe('1000.00');
+    expect((await withdraw({ everything: true })).amount).toBe('1000.00');
   });
 
   it('stays whatever it has been converted or traded into', async () => {
