@@ -1,5 +1,5 @@
 import { createFeedLink } from './feed/feedLink.js';
-import { LINK_SETTINGS, LINKS, settingOf } from './linkSettings.js';
+import { LINK_SETTINGS, linkConfigsIn } from './linkSettings.js';
 import { createMailLink } from './mail.js';
 import { createVenueLink } from './venue/venueLink.js';
 
@@ -7,7 +7,7 @@ export { LINK_SETTINGS };
 
 /** Brolga's connections to the outside, from its settings. None is opened until its holder starts it. */
 export function createLinks(ctx) {
-  const configs = LINKS.map(link => ctx.settings[settingOf(link)]).filter(Boolean);
+  const configs = linkConfigsIn(ctx.settings);
   const ofKind = kind => configs.filter(config => config.kind === kind);
   const venues = Object.fromEntries(ofKind('orders').map(config => [config.name, createVenueLink(ctx, config)]));
   const feed = createFeedLink(ctx, ofKind('feed'));

@@ -50,7 +50,7 @@ export const LINK_OPTIONS = z.strictObject({
   // A key is base64, and an address reads the + of one that was pasted as it is as a space.
   secret: text.transform(key => key.replaceAll(' ', '+')).optional(),
   version: z.enum(['4.2', '4.4', '5.0SP2'], { error: 'must be 4.2 or 4.4, or 5.0SP2 for FIXT.1.1' }).default('4.4'),
-  heartbeat: z.coerce.number().int().min(1).max(300).default(5),
+  heartbeat: z.coerce.number().int().min(1).max(300).optional(),
   rate: z.coerce.number().int().min(2).max(100_000).optional(),
   reset: z
     .string()

@@ -38,7 +38,8 @@ function configOf(link, url, options) {
     is42,
     sender: options.sender,
     target: options.target,
-    heartbeatSeconds: options.heartbeat,
+    heartbeatSeconds: options.heartbeat ?? 30,
+    takeoverHeartbeatSeconds: options.heartbeat ?? 5,
     messagesPerSecond: options.rate,
     resetsOnLogon: reset === 'logon',
     resetSchedule: readResetSchedule(reset),
@@ -107,3 +108,12 @@ function schemaOf(link) {
 }
 
 export const LINK_SETTINGS = Object.fromEntries(LINKS.map(link => [settingOf(link), schemaOf(link)]));
+
+/**
+ * The connections that are set. On PostgreSQL, a short heartbeat has the venue free a hung process's session for the
+ * next. The embedded database has no next process, and its long queries keep heartbeats from leaving.
+ */
+export const linkConfigsIn = settings =>
+  LINKS.flatMap(link => settings[settingOf(link)] ?? []).map(config =>
+    settings.DATABASE_URL ? { ...config, heartbeatSeconds: config.takeoverHeartbeatSeconds } : config,
+  );

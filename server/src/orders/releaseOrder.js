@@ -108,7 +108,7 @@ function sizeByQuantity(order) {
 }
 
 /** Takes an order out of the queue if it may still go. Says whether it is to be sent now. */
-function release(order, { takesAmounts }) {
+function release(order, { takesAmounts, knowsAccount }) {
   const { ctx, book, instrument } = order;
   expireIfDue(order);
   if (!order.isOpen || order.row.release_at > book.now) return false;
@@ -124,6 +124,8 @@ function release(order, { takesAmounts }) {
 
   try {
     checkTradable({ account: book.account, instrument, halt: ctx.controls.haltOf(instrument) });
+    if (!knowsAccount)
+      throw new Refusal('venue_account_pending', `This account is not open with ${order.venueName} yet`);
     if (order.row.is_deferred) priceDeferred(order);
     if (!order.isOpen) return false;
     checkStillOnStep(order.trade, order.row);
@@ -139,10 +141,10 @@ function release(order, { takesAmounts }) {
 }
 
 /** The message that the venue is owed about this order, if any. It must be stored in the same transaction. */
-export function takeInstruction(order, link) {
+export function takeInstruction(order, venueTerms) {
   const { send_at: dueAt, sent_at: sentAt } = order.row;
   if (!dueAt || dueAt > order.book.now) return null;
-  if (!sentAt && !release(order, link)) return null;
+  if (!sentAt && !release(order, venueTerms)) return null;
   order.change({ send_at: null, unanswered_since: order.book.now });
   return instructionFor(sentAt ? 'cancel' : 'new', order.row, order.trade);
 }

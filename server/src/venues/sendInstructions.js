@@ -30,8 +30,11 @@ export async function sendDue(ctx, venue, link, now) {
   const due = await ctx.db.query(DUE, [venue, now]);
   const deferred = due.filter(head => head.is_deferred);
   if (deferred.length > 0) await ctx.market.quotes([...new Set(deferred.map(head => head.symbol))]);
+  const accountIds = due.map(head => head.account_id);
+  const unnumbered = await ctx.venueAccounts.unnumbered(venue, accountIds);
+  const termsFor = head => ({ takesAmounts: link.takesAmounts, knowsAccount: !unnumbered.includes(head.account_id) });
   const commandFor = head =>
-    orderCommand(ctx, head, order => takeInstruction(order, link), {
+    orderCommand(ctx, head, order => takeInstruction(order, termsFor(head)), {
       load: head.is_deferred ? placementRows(accountOf(head), head) : [],
     });
   const commands = due.map(commandFor);

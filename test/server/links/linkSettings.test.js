@@ -1,9 +1,21 @@
 import { describe, expect, test } from 'vitest';
 import { readResetSchedule, resetsAround } from '../../../server/src/links/fix/resetSchedule.js';
-import { LINK_SETTINGS } from '../../../server/src/links/index.js';
+import { LINK_SETTINGS, linkConfigsIn } from '../../../server/src/links/linkSettings.js';
 import { readSettings } from '../../../server/src/runtime/settings.js';
 
 describe('settings', () => {
+  test.each([
+    [undefined, '', 30],
+    ['postgres://localhost/brolga', '', 5],
+    [undefined, '&heartbeat=10', 10],
+    ['postgres://localhost/brolga', '&heartbeat=30', 30],
+  ])('the heartbeat is short only where another process could take over: %s %s', (DATABASE_URL, option, seconds) => {
+    const config = LINK_SETTINGS.BROLGA_US_BROKER_URL.parse(`fixs://broker.example:1?sender=A&target=B${option}`);
+    expect(linkConfigsIn({ DATABASE_URL, BROLGA_US_BROKER_URL: config })).toMatchObject([
+      { heartbeatSeconds: seconds },
+    ]);
+  });
+
   test.each([
     ['fix://u:hunter2@broker.example:1?sender=A&target=B', 'only over TLS'],
     ['fixs://u:hunter2@broker.example?sender=A&target=B', 'write it as'],

@@ -132,7 +132,23 @@ describe("a venue's own account numbers", () => {
     const id = await place({}, newcomer);
     await run('remove-venue-account', { account_id });
     await until(link.isUp);
-    await expectOrder(venue, id, { status: 'rejected', status_note: expect.stringContaining('not open with it yet') });
+    await expectOrder(venue, id, {
+      status: 'rejected',
+      status_note: expect.stringMatching(/^Not sent.* not open with/),
+    });
+    const timeline = await server.ctx.db.query('SELECT kind FROM order_events WHERE order_id = $1', [id]);
+    expect(timeline).toContainEqual({ kind: 'rejected' });
+    expect(timeline).not.toContainEqual({ kind: 'sent' });
+
+    // The number can also go between that check and the writing of the message.
+    const check = vi.spyOn(server.ctx.venueAccounts, 'unnumbered').mockImplementation(async (name, ids) => {
+      if (ids.includes(account_id)) await server.ctx.db.models.VenueAccount.destroy({ where: { account_id } });
+      return [];
+    });
+    await run('set-venue-account', { account_id, number: 'ACC-2' });
+    const refused = { status: 'rejected', status_note: expect.stringContaining('not open with it yet') };
+    await expectOrder(venue, await place({}, newcomer), refused);
+    check.mockRestore();
     expect(venue.orders).toEqual([]);
     const where = { account_id, currency: 'USD' };
     expect(await server.ctx.db.models.CashBalance.findOne({ where })).toMatchObject({
@@ -164,5 +180,9 @@ describe("a venue's own account numbers", () => {
     expect(await venueAccounts.exportUser(first.user)).toMatchObject({ venue_accounts: [{ number: 'dw-77' }] });
     await venueAccounts.eraseUser(first.user);
     expect(await venueAccounts.exportUser(first.user)).toEqual({ venue_accounts: [] });
+    const logged = await server.ctx.db.query('SELECT detail FROM operations_log WHERE subject = $1', [
+      first.account.id,
+    ]);
+    expect(logged).toEqual([{ detail: { link: 'us_broker', account_id: first.account.id } }]);
   });
 });

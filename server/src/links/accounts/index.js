@@ -18,11 +18,17 @@ function setup(ctx) {
     venue_accounts: await VenueAccount.findAll({ where: await inAccountsOf(ctx, user), raw: true }),
   });
 
+  /** Those of these accounts that need a number at the venue and have none. */
+  async function unnumbered(venue, accountIds) {
+    if (accountIds.length === 0 || !ctx.venues.link(venue)?.hasAccountNumbers) return [];
+    const stored = await VenueAccount.findAll({ where: { account_id: accountIds, venue }, raw: true });
+    return accountIds.filter(id => !stored.some(row => row.account_id === id));
+  }
+
   return {
+    unnumbered,
     async reviewOrder({ account, instrument }) {
-      const venue = venueFor(account, instrument);
-      if (!ctx.venues.link(venue)?.hasAccountNumbers) return [];
-      if (await VenueAccount.count({ where: { account_id: account.id, venue } })) return [];
+      if ((await unnumbered(venueFor(account, instrument), [account.id])).length === 0) return [];
       throw new Refusal(
         'venue_account_pending',
         'This account is still being opened for this market. You can trade here once that is done.',

@@ -29,7 +29,9 @@ export const VENUE_ACCOUNT_OPERATIONS = [
         if (!(error instanceof UniqueConstraintError)) throw error;
         throw new Refusal('number_in_use', `Another account already has the number ${number} at this venue`);
       });
-      return { subject: account_id, message: `The account's number at the ${labelOf(link)} is ${number}.` };
+      const message = `The account's number at the ${labelOf(link)} is ${number}.`;
+      // The number is erased with its customer, which the log never is.
+      return { subject: account_id, message, logged: { link, account_id } };
     },
   },
   {
