@@ -7,8 +7,8 @@ const MARKED = new RegExp(`^(${MARK})? ?(.*?) ?(${MARK})?$`, 'i');
 // Each gives the whole part, perhaps in groups of three, and the decimals.
 const WITH_STOP = /^(\d*|[1-9]\d{0,2}(?:(?:,\d{3})+|(?: \d{3})+))(?:\.(\d*))?$/;
 const WITH_COMMA = /^(\d*|[1-9]\d{0,2}(?:(?:\.\d{3})+|(?: \d{3})+)),(\d*)$/;
-// Decimals need no zero at the end, so this may be thousands as the app shows them.
-const EITHER_WAY = /^[1-9]\d{0,2},\d\d0$/;
+// Decimals need no zero at the end, so this may be thousands, as the app or the device writes them.
+const EITHER_WAY = /^[1-9]\d{0,2}[.,]\d\d0$/;
 
 const refused = problem => ({ value: null, problem });
 
@@ -37,7 +37,8 @@ function readFigure(figure, decimalMark) {
   const [withStop, withComma] = [WITH_STOP, WITH_COMMA].map(pattern => spelledAs(pattern, figure));
   const takesComma = decimalMark === ',';
   if (takesComma && EITHER_WAY.test(figure)) {
-    return refused(`${figure} can be read two ways. Enter ${withStop} or ${figure.replace(/,?0+$/, '')}`);
+    const [thousands, decimal] = [/[.,]/, /[.,]?0+$/].map(dropped => figure.replace(dropped, ''));
+    return refused(`${figure} can be read two ways. Enter ${thousands} or ${decimal}`);
   }
   const read = (takesComma && withComma) || withStop;
   if (read) return { value: dec(read).toFixed() };

@@ -65,6 +65,8 @@ describe('on a keypad with a decimal comma', () => {
   it.each([
     ['1,500', 'Enter 1500 or 1,5'],
     ['20,000', 'Enter 20000 or 20'],
+    ['1.500', 'Enter 1500 or 1.5'],
+    ['20.000', 'Enter 20000 or 20'],
     ['1.000.000', 'such as 1000,50'],
   ])('questions %j', (typed, words) => expect(read(typed)).toEqual(questioned(words)));
 
