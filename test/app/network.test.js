@@ -55,7 +55,7 @@ test('Delayed shows after ten silent seconds, and while the server has lost that
   await pass(8000);
   expect(shows('Live')).toBe(true);
   await pass(2000);
-  expect(shows('Delayed')).toBe(true);
+  expect(screen.getAllByText('Delayed')).toHaveLength(1);
 
   Object.assign(backend.stream, { isStalled: false, silentMarkets: ['ASX'] });
   await pass(3000);
@@ -139,6 +139,17 @@ test('what changes unannounced is read again, but not in the background, and wha
   const listReads = backend.callsTo('GET /watchlist').length;
   await pass(30_000);
   expect(backend.callsTo('GET /watchlist')).toHaveLength(listReads);
+});
+
+test('a screen behind another is not polled, and catches up when it returns', async () => {
+  const reads = () => ['GET /watchlist', 'GET /notifications'].map(route => backend.callsTo(route).length);
+  await launchSignedIn();
+  await open('/settings');
+  const before = reads();
+  await pass(45_000);
+  expect(reads()).toEqual(before);
+  await press('Back');
+  expect(reads()).toEqual(before.map(count => count + 1));
 });
 
 test.each([

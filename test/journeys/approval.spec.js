@@ -40,7 +40,10 @@ test('a passkey is set up once, then approves orders, and a failed one sends not
 
   await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click();
   await page.getByRole('button', { name: 'Security' }).click();
+  const setUp = page.getByRole('button', { name: 'Set up a passkey', includeHidden: true });
   await page.getByRole('button', { name: /^Remove / }).click();
+  await expect(setUp).toHaveCount(0);
   await page.getByRole('dialog').getByRole('button', { name: 'Remove' }).click();
   await expect.poll(async () => (await investor.get('/me/keys')).body.items).toEqual([]);
+  await expect(setUp).toBeVisible();
 });

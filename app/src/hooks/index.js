@@ -3,6 +3,7 @@ export { useIsOnScreen } from './useIsOnScreen';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useMe } from './useMe';
 export { usePagedQuery } from './usePagedQuery';
+export { usePolling } from './usePolling';
 export { usePreference } from './usePreference';
 export { useQuote, useQuotes } from './useQuote';
 export { useServerInfo } from './useServerInfo';

@@ -2,12 +2,15 @@ import { HOUR_MS } from '@brolga/core/calendar/dates';
 import { useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
+import { usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { accountSelected, selectAccountId } from '../../store/session';
 
 export const isPaper = account => account?.type === 'paper';
 
-export const useAccounts = () => useQuery({ queryKey: ['accounts'], queryFn: () => api.get('/accounts') });
+// Changes are announced, but each account's total also drifts with prices.
+export const useAccounts = () =>
+  useQuery({ queryKey: ['accounts'], queryFn: () => api.get('/accounts'), meta: usePolling(5 * 60_000) });
 
 const partQuery = (accountId, part) => ({
   queryKey: ['accounts', accountId, part],
@@ -16,10 +19,13 @@ const partQuery = (accountId, part) => ({
 });
 
 // Prices stream, but weights and what counts as today's trades come from the server.
-export const positionsQuery = accountId => ({ ...partQuery(accountId, 'positions'), refetchInterval: 60_000 });
+export function usePositionsQuery() {
+  const meta = usePolling(60_000);
+  return accountId => ({ ...partQuery(accountId, 'positions'), meta });
+}
 
 export const useCash = accountId => useQuery(partQuery(accountId, 'cash'));
-export const usePositions = accountId => useQuery(positionsQuery(accountId));
+export const usePositions = accountId => useQuery(usePositionsQuery()(accountId));
 
 // Days that have ended do not change, so the key is one that a trade does not refetch.
 export const useDailyValues = accountId =>

@@ -3,7 +3,7 @@ import { valuingPrice } from '@brolga/core/market/quotes';
 import { valueAccount, valuePosition } from '@brolga/core/valuation';
 import { useQueries } from '@tanstack/react-query';
 import { useQuote, useQuotes } from '../../hooks';
-import { positionsQuery } from './queries';
+import { usePositionsQuery } from './queries';
 
 // Smaller holdings keep the server's figures, so that a huge account stays within the limit on subscriptions.
 const MOST_STREAMED = 100;
@@ -23,6 +23,7 @@ function combine(queries) {
 
 /** Each account's totals and positions at live prices. Every tick re-renders the caller, so keep it small. */
 export function useValuations(accounts) {
+  const positionsQuery = usePositionsQuery();
   const { answers, streamed } = useQueries({ queries: accounts.map(({ id }) => positionsQuery(id)), combine });
   const quotes = useQuotes(streamed);
   const liveRate = useFxRate();

@@ -25,7 +25,6 @@ export const useCandles = (symbol, interval) =>
     select: oldestFirst,
     structuralSharing: false,
     gcTime: KEPT_MS,
-    meta: { isStreamed: true },
     // A hidden chart hears no ticks, so it fetches what it missed when it is shown again.
     enabled: useIsOnScreen(),
   });

@@ -1,6 +1,7 @@
 import { EMPTY_LAYOUT } from '@brolga/core/charts/layout';
 import { combineEdits, editBetween, editIndicators, NO_EDIT } from '@brolga/core/charts/layoutEdits';
 import { useQuery } from '@tanstack/react-query';
+import { usePolling } from '../../hooks';
 import { queryClient } from '../../services/cache/queryClient';
 import { userStorage } from '../../services/device/storage';
 import { fetchLayout, layoutKey, sendLayoutEdit } from './queries';
@@ -47,7 +48,11 @@ const inTurn = work => (turn = turn.then(work, work));
 /** A symbol's indicators and drawings. A change shows at once, and is kept on the device until the server has it. */
 export function useLayout(symbol) {
   const queryKey = layoutKey(symbol);
-  const query = useQuery({ queryKey, queryFn: () => inTurn(() => synchronise(symbol)), meta: { persist: false } });
+  const query = useQuery({
+    queryKey,
+    queryFn: () => inTurn(() => synchronise(symbol)),
+    meta: { persist: false, ...usePolling() },
+  });
 
   function change(part) {
     const { layout: before, unsent = NO_EDIT, asOf, splitAt } = queryClient.getQueryData(queryKey);

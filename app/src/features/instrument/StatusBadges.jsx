@@ -6,7 +6,7 @@ import { Badge, Banner, formatExactMoment, Row, Text, useKit } from '../../share
 import { space } from '../../theme';
 import { useTradingRules } from './useTradingRules';
 
-const TONES = { live: 'gain', delayed: 'gold', halted: 'loss', delisted: 'loss' };
+const TONES = { live: 'gain', halted: 'loss', delisted: 'loss' };
 
 function usePriceState(instrument) {
   const feed = useFeedStatus(instrument.market);
@@ -17,14 +17,14 @@ function usePriceState(instrument) {
   return rules.calendar.sessionFor(instrument, rules.now).isOpen ? 'live' : 'closed';
 }
 
-/** How far the price can be trusted and, unless `brief`, what kind of instrument it is. */
+/** How far the price can be trusted and, unless `brief`, what kind of instrument it is. `Screen` says Delayed. */
 export function StatusBadges({ instrument, brief }) {
   const { t } = useTranslation('instrument');
   const { simulationUrl } = useKit();
   const state = usePriceState(instrument);
   return (
     <Row gap={space.xs} wrap>
-      <Badge title={t(`feed.${state}`)} tone={TONES[state]} />
+      {state !== 'delayed' && <Badge title={t(`feed.${state}`)} tone={TONES[state]} />}
       {Boolean(simulationUrl) && <Badge title={t('feed.simulated')} tone="gold" />}
       {instrument.sample && <Badge title={t('sample')} tone="gold" />}
       {!brief && <Badge title={t(`kinds.${instrument.class}`, { market: t(`markets.${instrument.market}`) })} />}

@@ -9,7 +9,6 @@ export const strings = {
     live: 'Live',
     closed: 'Market closed',
     connecting: 'Connecting',
-    delayed: 'Delayed',
     offline: 'Offline',
     halted: 'Halted',
     delisted: 'Delisted',

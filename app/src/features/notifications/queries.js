@@ -1,10 +1,11 @@
-import { usePagedQuery } from '../../hooks';
+import { usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 
 const queryKey = ['notifications'];
 
-export const useNotifications = () => usePagedQuery({ queryKey, path: '/notifications', params: { limit: 30 } });
+export const useNotifications = () =>
+  usePagedQuery({ queryKey, path: '/notifications', params: { limit: 30 }, meta: usePolling() });
 
 export const refreshNotifications = () => queryClient.invalidateQueries({ queryKey });
 

@@ -1,4 +1,5 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { usePolling } from '../../hooks';
 import { openPath } from '../../navigation';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
@@ -12,7 +13,12 @@ export const UPLOAD_KEY = ['upload document'];
 export const applicationPath = ({ id }) => `/applications/${id}`;
 
 export const useApplications = () =>
-  useQuery({ queryKey: ['me', 'applications'], queryFn: () => api.get('/applications'), select: list => list.items });
+  useQuery({
+    queryKey: ['me', 'applications'],
+    queryFn: () => api.get('/applications'),
+    select: list => list.items,
+    meta: usePolling(),
+  });
 
 export const useIdentity = () =>
   useQuery({ queryKey: ['me', 'identity'], queryFn: () => api.get('/me/identity'), ...NEVER_STORED });
@@ -26,7 +32,8 @@ const applicationQuery = id => ({
 });
 
 /** Read afresh each time, since another device may have changed it. */
-export const useApplication = id => useQuery(applicationQuery(id));
+export const useApplication = id =>
+  useQuery({ ...applicationQuery(id), meta: { ...NEVER_STORED.meta, ...usePolling() } });
 export const rereadApplication = ({ id }) => queryClient.fetchQuery(applicationQuery(id));
 
 export async function saveApplication(application, { details, version }) {

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import { useIsOnScreen, useSocketEvent } from '../../hooks';
+import { useIsOnScreen, usePolling, useSocketEvent } from '../../hooks';
 import { api } from '../../services/api';
 import { refresh } from '../../services/cache/queryClient';
 
@@ -9,5 +9,11 @@ const queryKey = ['me', 'deletion'];
 /** The user's request and what stands in its way, which a change to any of their accounts can alter. */
 export function useDeletion() {
   useSocketEvent('account_update', () => refresh({ queryKey }));
-  return useQuery({ queryKey, queryFn: () => api.get(DELETION_PATH), staleTime: 0, subscribed: useIsOnScreen() });
+  return useQuery({
+    queryKey,
+    queryFn: () => api.get(DELETION_PATH),
+    staleTime: 0,
+    subscribed: useIsOnScreen(),
+    meta: usePolling(),
+  });
 }

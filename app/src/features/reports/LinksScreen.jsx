@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery } from '../../hooks';
+import { usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import {
   Badge,
@@ -89,7 +89,7 @@ function LinkRow({ link, onPress, onRevoked }) {
 
 function Links({ account }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
-  const query = useAccountData(account, '/report-links', { staleTime: 0, meta: { isStreamed: false } });
+  const query = useAccountData(account, '/report-links', { staleTime: 0, meta: usePolling() });
   const [opened, setOpened] = useState(null);
   return (
     <ScrollBody onRefresh={query.refetch}>

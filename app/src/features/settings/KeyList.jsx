@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
 import { Banner, Button, formatDay, ListRow, Section, showToast, Text, useConfirm } from '../../shared';
 import { enrol, enrolTitle } from '../approval/approve';
-import { useKeyKind, useRevoke } from './queries';
+import { useHoldsKey, useKeyKind, useRevoke } from './queries';
 
 const ICONS = { device_key: 'fingerprint', passkey: 'key-outline' };
 
@@ -46,6 +46,7 @@ function KeyRow({ id, name, method, created_at }) {
 export function KeyList({ keys }) {
   const { t } = useTranslation('settings');
   const kind = useKeyKind();
+  const holdsKey = useHoldsKey(keys);
   const isOffline = useIsOffline();
   const add = useMutation({ mutationFn: () => enrol(kind), onSuccess: key => key && showToast(t('keys.added')) });
   return (
@@ -57,7 +58,7 @@ export function KeyList({ keys }) {
         <KeyRow key={key.id} {...key} />
       ))}
       {add.isError && <Banner tone="error" message={add.error.message} />}
-      {kind && !keys.some(key => key.is_current) && (
+      {kind && holdsKey === false && (
         <Button
           title={enrolTitle(kind)}
           icon="plus"

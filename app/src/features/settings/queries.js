@@ -1,10 +1,12 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
+import { usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 import { approvalKey } from '../../services/device/approvalKey';
 import { showToast } from '../../shared';
 
-const useMine = name => useQuery({ queryKey: ['me', name], queryFn: () => api.get(`/me/${name}`), staleTime: 0 });
+const useMine = name =>
+  useQuery({ queryKey: ['me', name], queryFn: () => api.get(`/me/${name}`), staleTime: 0, meta: usePolling() });
 
 export const useKeys = () => useMine('keys');
 export const useSessions = () => useMine('sessions');
@@ -12,6 +14,10 @@ export const useSessions = () => useMine('sessions');
 /** What this device can approve with: null if only the password, undefined until known. */
 export const useKeyKind = () =>
   useQuery({ queryKey: ['keyKind'], queryFn: approvalKey.kind, staleTime: 0, meta: { persist: false } }).data;
+
+/** Whether this device holds one of `keys`. Undefined until known. */
+export const useHoldsKey = keys =>
+  useQuery({ queryKey: ['me', 'keys', keys], queryFn: () => approvalKey.isAmong(keys), meta: { persist: false } }).data;
 
 // Ending a sign-in also removes that phone's key, so both lists are fetched again.
 export const refreshSecurity = () => queryClient.invalidateQueries({ queryKey: ['me'] });

@@ -1,10 +1,11 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { usePolling } from '../../hooks';
 import { api } from '../../services/api';
 
 const queryKey = ['watchlist'];
 
 /** Its data is `{ symbols, items }`, where the items are instruments. */
-export const useWatchlist = () => useQuery({ queryKey, queryFn: () => api.get('/watchlist') });
+export const useWatchlist = () => useQuery({ queryKey, queryFn: () => api.get('/watchlist'), meta: usePolling() });
 
 /** Takes `{ symbol, isWatched }`. */
 export function useSetWatched() {

@@ -2,10 +2,9 @@ import { AppState } from 'react-native';
 import { offline } from '../api/reachability';
 import { watchForeground } from '../device/foreground';
 import { socketEvents } from '../socket/connection';
-import { isOfAccount, queryClient, refresh, refreshAccount } from './queryClient';
+import { queryClient, refresh, refreshAccount } from './queryClient';
 
 const POLL_MS = 15_000;
-const STREAMED_POLL_MS = 5 * 60_000;
 const RETRY_MS = [1000, 2000, 4000, 8000];
 
 const cache = queryClient.getQueryCache();
@@ -13,18 +12,14 @@ const cache = queryClient.getQueryCache();
 // A fetch that is under way is left to finish.
 const refetch = filters => queryClient.refetchQueries({ type: 'active', ...filters }, { cancelRefetch: false });
 
-/** Whether the server announces this query's changes, as it does an account's. `meta.isStreamed` overrides that. */
-const isStreamed = query =>
-  query.meta?.isStreamed ?? queryClient.getQueryData(['accounts'])?.items.some(({ id }) => isOfAccount(query, id));
-
-function isDue(query) {
-  const { error, dataUpdatedAt } = query.state;
+function isDue({ state: { data, error, dataUpdatedAt }, observers }) {
   if (error) return !error.isFinal;
-  if (query.options.refetchInterval) return false;
-  return query.isStale() && (!isStreamed(query) || Date.now() - dataUpdatedAt > STREAMED_POLL_MS);
+  // Each page of a long list would be a request of its own.
+  if (data?.pages?.length > 1) return false;
+  return observers.some(({ options }) => Date.now() - dataUpdatedAt >= (options.meta?.maxAgeMs ?? Infinity));
 }
 
-/** Reads again what failed, and what another device or a reviewer may have changed without a word. */
+/** Reads again what failed, and what `usePolling` asks for. */
 export function refetchDue() {
   // An answer from before a change that is on its way would undo it on screen.
   if (offline.get() || AppState.currentState === 'background' || queryClient.isMutating()) return;

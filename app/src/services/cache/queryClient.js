@@ -32,7 +32,7 @@ export function refresh(filters) {
 }
 
 /** The list of accounts, and every query whose key or answer holds the account's id. */
-export const isOfAccount = ({ queryKey, state }, accountId) =>
+const isOfAccount = ({ queryKey, state }, accountId) =>
   queryKey.includes(accountId) ||
   state.data?.account_id === accountId ||
   (queryKey.length === 1 && queryKey[0] === 'accounts');

@@ -29,6 +29,8 @@ export const approvalKey = {
   isEnrolled: async ({ has_device_key }) =>
     has_device_key && (await sensor.biometricKeysExist()).keysExist && hasSameBiometrics(),
 
+  isAmong: async keys => keys.some(key => key.is_current) && hasSameBiometrics(),
+
   /** Gives the new key, or null if the user backs out. */
   async enrol(password) {
     const state = await biometricState();
