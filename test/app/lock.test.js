@@ -1,5 +1,18 @@
-import { backend, launchSignedIn, lock, open, pass, phone, press, screen, type, unlock } from './support/app';
+import {
+  backend,
+  launchSignedIn,
+  lock,
+  open,
+  pass,
+  phone,
+  press,
+  screen,
+  setAppState,
+  type,
+  unlock,
+} from './support/app';
 import { Modal } from 'react-native';
+import { showToast } from '../../app/src/shared';
 import { PASSWORD } from '../backend/fixtures';
 import { runAs, SYSTEMS } from './support/phone';
 
@@ -43,6 +56,19 @@ describe.each(SYSTEMS)('on %s, with a key that has approved one order', (system,
     await pass(5000);
     expect(screen.getByText('Brolga is locked')).toBeVisible();
     expect(submitted()).toHaveLength(1);
+  });
+
+  test('a toast that comes late waits until the app is back and unlocked', async () => {
+    phone.toasts.length = 0;
+    await setAppState('background');
+    showToast('AUD 500.00 was withdrawn');
+    await lock();
+    showToast('Too late to cancel: 2 AAPL were bought');
+    await pass(5000);
+    expect(phone.toasts).toEqual([]);
+    await unlock();
+    showToast('Copied');
+    expect(phone.toasts).toEqual(['AUD 500.00 was withdrawn', 'Too late to cancel: 2 AAPL were bought', 'Copied']);
   });
 
   test('a cancelled or failed scan approves nothing, nor does a face added later until the password is given', async () => {
