@@ -68,7 +68,7 @@ export const linksFeature = {
       remove: 'Remove',
       save: 'Save',
       setTitle: 'Set an account number',
-      setFor: '{{holder}} ({{type}}) · {{venue}}',
+      setFor: '{{holder}} ({{type}}) · {{venue}}\n{{account_id}}',
       numberHint: 'Exactly as the venue gave it. Open orders keep the one that they were sent with.',
       removeAbout:
         '{{holder}} ({{type}}) · {{venue}}. Without {{number}}, this account cannot place orders where a number is needed.',
