@@ -62,6 +62,12 @@ export function addMarketControls({ ctx, clock, exchange, control, jumpTo }) {
     return symbol;
   }
 
+  /** The step from a simulated price to a first pin is no market move, yet its size could pass for a split's. */
+  async function forgetSimulatedTicks(symbol) {
+    await ctx.jobs.step('save_ticks');
+    await ctx.db.models.TickCandle.destroy({ where: { symbol } });
+  }
+
   control({ method: 'get', path: '/clock' }, () => ({ now: clock.now() }));
 
   control({ method: 'put', path: '/clock', body: clockRequest }, async ({ body }) => {
@@ -81,6 +87,7 @@ export function addMarketControls({ ctx, clock, exchange, control, jumpTo }) {
     const symbol = await listedSymbol(params);
     if (quote.bid === '0' && !parseOptionSymbol(symbol))
       throw new Refusal('invalid_request', 'Only an option can have no bid');
+    if (symbol !== FX_SYMBOL && !exchange.pins.get(symbol)) await forgetSimulatedTicks(symbol);
     exchange.pin(symbol, quote);
     if (exchange.faults.feed !== 'down') await ctx.market.quote(symbol);
     return { symbol, ...quote, size: quote.size ?? null };

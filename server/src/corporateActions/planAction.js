@@ -23,7 +23,8 @@ function listedSecurity(ctx, symbol) {
 
 export function planChange(ctx, kind, { symbol, date }, terms) {
   const { today, state, market } = listedSecurity(ctx, symbol);
-  if (state === 'delisted' && kind !== 'delisting' && !terms.is_retirement) throw invalid(`${symbol} is no longer listed`);
+  if (state === 'delisted' && kind !== 'delisting' && !terms.is_retirement)
+    throw invalid(`${symbol} is no longer listed`);
   if (!date) return { kind, symbol, date: today, terms, due_at: ctx.clock.now() };
   const start = startOfDay(symbol, date);
   return {
@@ -58,7 +59,9 @@ async function checkNoneTradedSince({ db }, { symbol, terms }, { last, newPrices
     [symbol, newPricesFrom],
   );
   if (fills.some(fill => unitsOf(fill.price, last, terms.ratio) === 'new')) {
-    throw invalid(`${symbol} has already traded at prices from after this split, so give the date on which it took effect`);
+    throw invalid(
+      `${symbol} has already traded at prices from after this split, so give the date on which it took effect (--date). If its price has only moved, give the price after the split (--price).`,
+    );
   }
 }
 
@@ -101,7 +104,8 @@ async function checkUsualSize(ctx, { symbol, currency }, amount) {
 export async function planDividend(ctx, { symbol, ex_date: date, pay_date: payDate, special, confirm, ...terms }) {
   const security = listedSecurity(ctx, symbol);
   if ((payDate ?? security.today) < date) throw invalid('Give a pay date that is on or after the ex-date');
-  if (Number(terms.franked_pct) > 0 && security.market !== 'ASX') throw invalid('Only Australian dividends are franked');
+  if (Number(terms.franked_pct) > 0 && security.market !== 'ASX')
+    throw invalid('Only Australian dividends are franked');
   if (!confirm) await checkUsualSize(ctx, security, terms.amount);
   return {
     kind: security.class === 'etf' ? 'distribution' : 'dividend',

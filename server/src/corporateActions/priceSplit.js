@@ -20,13 +20,22 @@ async function readDated(ctx, action, quote) {
   return { newPricesFrom: cutOff, repricedAt, priceThen };
 }
 
+/** Hours from around an earlier split may hold prices in the units from before that one. */
+async function hoursSinceLastSplit(ctx, symbol, now) {
+  const appliedAt = await ctx.db.models.PriceSplit.max('applied_at', { where: { symbol } });
+  return (await hoursBefore(ctx, symbol, now)).filter(hour => !appliedAt || hour.ts > appliedAt);
+}
+
 async function readUndated(ctx, { symbol, terms: { price, ratio } }, quote) {
   const now = ctx.clock.now();
   const isOld = heard => unitsOf(heard, quote.last, ratio) === 'old';
-  const lastOldHour = (await hoursBefore(ctx, symbol, now)).findLast(hour => isOld(hour.open) || isOld(hour.close));
+  const hours = await hoursSinceLastSplit(ctx, symbol, now);
+  const lastOldHour = hours.findLast(hour => isOld(hour.open) || isOld(hour.close));
   const units = (price && unitsOf(quote.last, price, ratio)) ?? (lastOldHour ? 'new' : 'old');
   if (units === 'old') return {};
-  const newPricesFrom = lastOldHour ? lastOldHour.ts.getTime() + (isOld(lastOldHour.close) ? HOUR_MS : 0) : now - LOOK_BACK_MS;
+  const newPricesFrom = lastOldHour
+    ? lastOldHour.ts.getTime() + (isOld(lastOldHour.close) ? HOUR_MS : 0)
+    : now - LOOK_BACK_MS;
   return { newPricesFrom: new Date(newPricesFrom), repricedAt: now };
 }
 

@@ -8,9 +8,14 @@ export const nameOf = ({ kind, symbol, date, is_special: isSpecial }) =>
 
 async function alreadyRecorded({ db }, planned) {
   const { kind, symbol, date, is_special = false } = planned;
-  const { id } = await db.models.CorporateAction.findOne({ where: { kind, symbol, date, is_special, reversed_at: null } });
+  const { id } = await db.models.CorporateAction.findOne({
+    where: { kind, symbol, date, is_special, reversed_at: null },
+  });
   const hint = isIncome(planned) && !is_special ? ' Mark a second payment as special (--special).' : '';
-  return new Refusal('already_recorded', `${nameOf(planned)} is already recorded, so nothing was changed. Its id is ${id}.${hint}`);
+  return new Refusal(
+    'already_recorded',
+    `${nameOf(planned)} is already recorded, so nothing was changed. Its id is ${id}.${hint}`,
+  );
 }
 
 async function applyIfDue(ctx, action) {

@@ -46,7 +46,9 @@ export function addCorporateActionRoutes(ctx) {
       path: '/console/corporate-actions/preview',
       access: 'reviewer',
       summary: 'The holders and total of a corporate action or its reversal, without recording it',
-      body: z.looseObject({ operation: z.string().describe("The brolga command. Its options are the body's other fields.") }),
+      body: z.looseObject({
+        operation: z.string().describe("The brolga command. Its options are the body's other fields."),
+      }),
       response: previewSchema,
     },
     ({ body: { operation: name, ...given } }) => {

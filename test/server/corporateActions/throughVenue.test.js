@@ -79,3 +79,23 @@ it("leaves a reversed payment out of the year's income, and its cash still recon
   expect(year.income).toMatchObject({ franked: '22.50' });
   expect(year.cash[0]).toMatchObject({ income: '22.50', difference: '0.00' });
 });
+
+it("takes neither a first pin nor an earlier split for a split's new price", async () => {
+  await desk.brolga.setClock('2027-03-15T00:00:00Z');
+  const di = await desk.investor({ AUD: '1000' });
+  const simulated = accepted(await di.draft({ symbol: 'WES.AX', qty: '1' })).estimate.price;
+  const ninth = Math.round((simulated * 2) / 3 / 9);
+  await desk.brolga.pin('WES.AX', String(9 * ninth));
+  await di.order({ symbol: 'WES.AX', qty: '4' });
+  const split = () => desk.operate('split', { symbol: 'WES.AX', to: 3, from: 2 });
+  await split();
+  expect(await di.own('positions')).toMatchObject([{ qty: '6', last: String(6 * ninth) }]);
+
+  await on('2027-03-16T00:00:00Z', 'WES.AX', '900');
+  await desk.brolga.pin('WES.AX', '600');
+  await split();
+  await desk.brolga.setClock('2027-03-17T00:00:00Z');
+  await di.order({ symbol: 'WES.AX', side: 'sell', qty: '1' });
+  await split();
+  expect(await di.own('positions')).toMatchObject([{ qty: '12', last: '400' }]);
+});
