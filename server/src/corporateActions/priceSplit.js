@@ -30,7 +30,7 @@ async function readUndated(ctx, { symbol, terms: { price, ratio } }, quote) {
   const now = ctx.clock.now();
   const isOld = heard => unitsOf(heard, quote.last, ratio) === 'old';
   const hours = await hoursSinceLastSplit(ctx, symbol, now);
-  const lastOldHour = hours.findLast(hour => isOld(hour.open) || isOld(hour.close));
+  const lastOldHour = hours.findLast(({ open, high, low, close }) => [open, high, low, close].some(isOld));
   const units = (price && unitsOf(quote.last, price, ratio)) ?? (lastOldHour ? 'new' : 'old');
   if (units === 'old') return {};
   const newPricesFrom = lastOldHour
