@@ -51,7 +51,7 @@ export function CorporateActionsPage() {
   const { t } = useTranslation('trading');
   const describeTerms = ({ terms }) =>
     SHOWN_TERMS.filter(name => terms[name])
-      .map(name => t(`actions.terms.${name}`, { value: terms[name] }))
+      .map(name => t(`actions.terms.${name}`, { value: terms[name], context: terms.ratio ? 'split' : '' }))
       .join(' · ');
   async function preview(operation, input) {
     const {
@@ -70,10 +70,11 @@ export function CorporateActionsPage() {
     });
   }
   async function readBack(operation, input) {
-    const { symbol, to, from, date, pay_date: due = date, ...terms } = input;
+    const { symbol, to, from, date, ex_date: exDate, pay_date: due = date, ...terms } = input;
     const when = due ? t('actions.appliesOn', { date: formatDate(due) }) : t('actions.appliesNow');
     const what = describeTerms({ terms: { ...terms, ratio: to && { to, from } } });
-    return `${[symbol.toUpperCase(), what, when].filter(Boolean).join(' · ')}\n\n${await preview(operation, input)}`;
+    const entitled = exDate && t('actions.exDate', { date: formatDate(exDate) });
+    return `${[symbol.toUpperCase(), what, entitled, when].filter(Boolean).join(' · ')}\n\n${await preview(operation, input)}`;
   }
   function statusOf(action) {
     const [name, tone] = STATUSES.find(([status]) => action[`${status}_at`]);

@@ -123,9 +123,11 @@ export const strings = {
       new_symbol: 'Becomes {{value}}',
       amount: '{{value}} a unit',
       price: 'Paid out at {{value}}',
+      price_split: 'Fractions paid at {{value}}',
       franked_pct: '{{value}}% franked',
       withholding_pct: '{{value}}% withheld',
     },
+    exDate: 'Ex-date {{date}}',
     appliesOn: 'Applies on {{date}}',
     appliesNow: 'Applies now',
     preview: {
