@@ -1,5 +1,5 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useIsOnScreen, usePagedQuery } from '../../hooks';
+import { useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
 import { openPath } from '../../navigation';
 import { api } from '../../services/api';
 import { queryClient, refreshAccount } from '../../services/cache/queryClient';
@@ -7,18 +7,30 @@ import { showToast } from '../../shared';
 import { useAccounts } from '../accounts/queries';
 
 const RATE_REFRESH_MS = 15_000;
+// The value of a plan or basket drifts with prices, unannounced.
+const REVALUE_MS = 60_000;
 // Bank details stay off the device's disk.
 const NOT_KEPT = { meta: { persist: false } };
 
 const keyOf = (accountId, part) => ['accounts', accountId, part];
 
 export const useAccountQuery = (accountId, part, options) =>
-  useQuery({ queryKey: keyOf(accountId, part), queryFn: () => api.get(`/accounts/${accountId}/${part}`), ...options });
+  useQuery({
+    queryKey: keyOf(accountId, part),
+    queryFn: () => api.get(`/accounts/${accountId}/${part}`),
+    meta: usePolling(REVALUE_MS),
+    ...options,
+  });
 export const useAccountList = (accountId, part, options) =>
   usePagedQuery({ queryKey: keyOf(accountId, part), path: `/accounts/${accountId}/${part}`, ...options });
 /** One transfer, plan, basket or run. `kind` is the first part of its route. */
 export const useRecord = (kind, id, options) =>
-  useQuery({ queryKey: [kind, id], queryFn: () => api.get(`/${kind}/${encodeURIComponent(id)}`), ...options });
+  useQuery({
+    queryKey: [kind, id],
+    queryFn: () => api.get(`/${kind}/${encodeURIComponent(id)}`),
+    meta: usePolling(REVALUE_MS),
+    ...options,
+  });
 
 /** The account that a record belongs to. It has only its id until the accounts have loaded. */
 export const useAccountOf = record =>

@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../../hooks';
+import { usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 
@@ -13,6 +13,7 @@ export const useInstrument = symbol =>
     queryKey: ['instruments', symbol],
     queryFn: () => api.get(instrumentPath(symbol)),
     enabled: Boolean(symbol),
+    meta: usePolling(FIVE_MINUTES_MS),
   });
 
 /** Lets a list's copy stand in until the instrument is fetched, so that its screen opens at once, and offline too. */
@@ -27,6 +28,7 @@ export const useKeyStats = symbol =>
     queryKey: ['instruments', symbol, 'stats'],
     queryFn: () => api.get(`${instrumentPath(symbol)}/stats`),
     staleTime: FIVE_MINUTES_MS,
+    meta: usePolling(FIVE_MINUTES_MS),
   });
 
 /** The last 30 daily closes, for a sparkline. */
