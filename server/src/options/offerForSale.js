@@ -70,6 +70,7 @@ export function offerForSale(ctx, book, { contract, uncovered, closesAt }, marke
 
   const trouble = sale && wasTurnedDown(sale) && `its sale was turned down: ${sale.end_reason}`;
   const msLeft = closesAt - book.now;
+  if (msLeft <= 0 && !sale) return { trouble: 'trading ended before Brolga could offer it for sale' };
   if (msLeft <= 0 || (trouble && book.now - sale.ended_at < retryDelay(expiry.sale_tries, msLeft))) return { trouble };
 
   const unoffered = min(uncovered.minus(sumOf(sales, 'held')), book.freeUnits(symbol));

@@ -5,6 +5,8 @@ import { id } from '../http/schemas.js';
 import { bookOutcome, claimCommand, rateOfOutcome } from './bookOutcome.js';
 import { countContracts } from './holders.js';
 
+const invalidQty = problem => new Refusal('invalid_request', `qty: ${problem}`, { field: 'qty' });
+
 /** Closing a task with a note would leave its contracts, cash and shares held for good. */
 export async function refuseUnbookedTask({ db }, taskId) {
   const claim = await db.models.OptionExercise.findOne({ where: { task_id: taskId, settled_at: null } });
@@ -24,10 +26,9 @@ export const settleOptionOperation = {
   async run(ctx, input, { actor }) {
     const head = found(await ctx.db.models.OptionExercise.findByPk(input.id, { raw: true }), 'Option task');
     if (!head.is_final) throw new Refusal('wrong_state', 'That contract is still trading');
-    if (input.qty && input.outcome === 'lapse') throw new Refusal('invalid_request', 'qty: goes only with exercise');
+    if (input.qty && input.outcome === 'lapse') throw invalidQty('goes only with exercise');
     const exercisedQty = input.outcome === 'exercise' ? (input.qty ?? head.qty) : 0;
-    if (dec(exercisedQty).gt(head.qty))
-      throw new Refusal('invalid_request', `qty: the task is for ${countContracts(head.qty)}`);
+    if (dec(exercisedQty).gt(head.qty)) throw invalidQty(`is too high, as the task is for ${countContracts(head.qty)}`);
 
     const fxRate = await rateOfOutcome(ctx, head);
     const message = await ctx.books.run(

@@ -168,6 +168,7 @@ describe('expiry', () => {
     await receiveReports(brolga.ctx, 'us_broker', reports);
     expect(await read(rich, 'positions')).toMatchObject([{ symbol: 'AAPL', qty: '100' }]);
     expect((await brolga.ctx.exceptions.list({ state: 'open', limit: 9 })).items).toMatchObject([
+      { kind: 'option_unsold', account_id: short.account_id },
       { kind: 'unmatched_report', detail: { kind: 'lapse' } },
     ]);
   });
@@ -211,8 +212,17 @@ describe('splits', () => {
     const ann = await holderOf(HIGH, '3', '5000');
     await ann.order({ symbol: LOW, qty: '1' });
     const resting = await ann.order({ symbol: HIGH, side: 'sell', qty: '1', limit_price: '9' });
+    const { account_id, approval } = ann;
+    accepted(await ann.put(`/accounts/${account_id}/exercise-choice`, { symbol: HIGH, exercise: false, approval }));
+    accepted(await ann.put(`/accounts/${account_id}/exercise-choice`, { symbol: LOW, exercise: true, approval }));
 
     await split('QQQ', 2, 1);
+    expect(await brolga.ctx.db.models.OptionExpiry.findAll({ where: { account_id }, order: ['symbol'] })).toMatchObject(
+      [
+        { symbol: 'QQQ270618C00100000', declined_at: null },
+        { symbol: LOW, declined_at: expect.any(Date) },
+      ],
+    );
     expect(accepted(await ann.get(`/orders/${resting.id}`)).status).toBe('cancelled');
     expect(await read(ann, 'positions')).toMatchObject([
       { name: 'QQQ 18 Jun 2027 100 Call', qty: '2', cost: '2000.55' },

@@ -169,12 +169,13 @@ test('an uncovered exercise that is booked late takes its own date’s rate, and
   desk.brolga.ctx.venues.link('us_broker').takesExercises = false;
   await minutesLeft(-3 * 24 * 60);
   await pin('AUDUSD', '0.5');
-  const [{ detail }] = await ann.exceptions();
+  const [unsold, { detail }] = await ann.exceptions();
+  expect(unsold).toMatchObject({ kind: 'option_unsold', resolved_at: null });
   await desk.operate('settle-option', { id: detail.exercise_id, outcome: 'exercise' });
 
   const parcel = await desk.brolga.ctx.db.models.Parcel.findOne({ where: { account_id: ann.account_id } });
   expect(Number(parcel.cost_aud)).toBeCloseTo(21000.55 / 0.65, 1);
-  expect((await ann.exceptions())[1]).toMatchObject({ kind: 'debt', detail: { exercise_id: detail.exercise_id } });
+  expect((await ann.exceptions())[2]).toMatchObject({ kind: 'debt', detail: { exercise_id: detail.exercise_id } });
 });
 
 test('an upgrade frees covered contracts for sale, and reopens a task that was closed unbooked', async () => {

@@ -57,6 +57,17 @@ it('sends a coin on its steps, and sells the whole of a holding from before them
   expect(await ann.cash('USD')).toMatchObject({ available: '998.80', held: '0.00' });
 });
 
+it('lets a holding of less than one step be surrendered, since it cannot be sold', async () => {
+  await desk.brolga.pin('ETH-USD', '3000');
+  const ann = await desk.investor({ USD: '100' }, { crypto: true });
+  const dust = { symbol: 'ETH-USD', qty: '0.0075' };
+  await ann.order(dust);
+  await load('symbol,qty_step\nETH-USD,0.01');
+  expect(await refusalOf(ann, { ...dust, side: 'sell' })).toContain('The least that can be sold is 0.01 ETH');
+  accepted(await ann.post(`/accounts/${ann.account_id}/surrenders`, { ...dust, approval: ann.approval }));
+  expect(await ann.own('positions')).toEqual([]);
+});
+
 it('buys only whole units of a symbol that is not fractional, and still closes a fraction', async () => {
   const ann = await desk.investor({ USD: '5000' });
   const resting = await ann.order({ symbol: 'VOO', qty: '0.5', limit_price: '490' });
