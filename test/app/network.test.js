@@ -125,6 +125,23 @@ test('a change whose refresh was lost shows within seconds', async () => {
   expect(shows('Restricted')).toBe(true);
 });
 
+test('holdings are valued again once a split has reached prices', async () => {
+  await launchSignedIn('/portfolio');
+  const readsSoFar = backend.callsTo('GET /accounts').length;
+  await happen(() => backend.emit('split', { symbol: 'VOO', at: new Date().toISOString() }));
+  expect(backend.callsTo('GET /accounts')).toHaveLength(readsSoFar + 1);
+});
+
+test('an option chain that the feed could not list loads by itself once it can', async () => {
+  const CHAIN = 'GET /options/{underlying}/chain';
+  backend.refuse(CHAIN, 'quote_stale', 'The feed is not answering');
+  await launchSignedIn('/options/AAPL');
+  expect(shows('The feed is not answering')).toBe(true);
+  backend.mend(CHAIN);
+  await pass(11_000);
+  expect(shows('The feed is not answering')).toBe(false);
+});
+
 test('what changes unannounced is read again, but not in the background, and what is announced is left alone', async () => {
   backend.notify({ kind: 'order_filled', title: 'Filled', body: 'Bought 1 VOO.' });
   await launchSignedIn();

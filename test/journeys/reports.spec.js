@@ -25,14 +25,14 @@ for (const timezoneId of ['Australia/Perth', 'America/New_York']) {
     test("a trade shows Sydney's date, and says so", async ({ page, signIn }) => {
       const investor = await signIn('/', { crypto: true, cash: { USD: '1000' } });
       const order = await investor.order({ symbol: 'BTC-USD', notional: '100' });
-      for (const path of [`/orders/${order.id}`, '/portfolio?tab=activity', '/notifications']) {
+      for (const path of [`/orders/${order.id}`, '/orders?tab=filled', '/portfolio?tab=activity', '/notifications']) {
         await page.goto(path);
-        await expect(
-          page
-            .getByText(/1 Jul.*00:3\d AEST/)
-            .filter({ visible: true })
-            .first(),
-        ).toBeVisible();
+        const time = page
+          .getByText(/1 Jul.*00:3\d AEST/)
+          .filter({ visible: true })
+          .first();
+        await expect(time).toBeVisible();
+        expect((await time.boundingBox()).height, 'one line').toBeLessThan(24);
         await expect(page.getByText('30 Jun')).toHaveCount(0);
       }
     });

@@ -5,11 +5,14 @@ import { refreshAccount } from '../../services/cache/queryClient';
 import { useApproval } from '../approval/useApproval';
 import { chainPath } from '../instrument/paths';
 
+const FEED_RETRY_MS = 10_000;
+
 export const useChain = (underlying, expiry) =>
   useQuery({
     queryKey: ['options', underlying, expiry ?? 'nearest'],
     queryFn: ({ signal }) => api.get(`${chainPath(underlying)}/chain`, { params: { expiry }, signal }),
     staleTime: 60_000,
+    refetchInterval: ({ state }) => state.error?.code === 'quote_stale' && FEED_RETRY_MS,
   });
 
 export const useSwitchOptions = account =>

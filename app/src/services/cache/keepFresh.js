@@ -47,6 +47,8 @@ export function keepFresh() {
     retryFailedRefreshes(),
     socketEvents.add('reconnected', () => refresh()),
     socketEvents.add('account_update', ({ account_id }) => refreshAccount(account_id)),
+    // Holdings are split before prices are, so an account that was read in between has the wrong value.
+    socketEvents.add('split', () => refresh({ queryKey: ['accounts'] })),
     socketEvents.add('user_update', () => refresh({ queryKey: ['me'] })),
     watchForeground({ onReturn: () => refetch({ stale: true }) }),
   ];
