@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+import { deposit } from '../../../dev/investors.js';
 import { accepted } from '../../support/sandbox.js';
 import { useTradingSandbox } from './trading.js';
 
@@ -54,11 +55,7 @@ it('names the account in a self-trade refusal, in notices and in their links', a
   const own = await ctx.accounts.open({ user_id: fund.user_id, type: 'individual', state: 'active' });
   const bought = await di.order({ symbol: 'AAPL', qty: '1' });
   await di.order({ symbol: 'AAPL', side: 'sell', qty: '1', limit_price: '201' });
-  await ctx.books.run({
-    account: own,
-    decide: book =>
-      book.post({ currency: 'USD', amount: '500', contra: 'write_offs', kind: 'adjustment', description: 'Credit' }),
-  });
+  await deposit(ctx, own, { USD: '500' });
   const refusal = await di.post(`/accounts/${own.id}/orders`, {
     symbol: 'AAPL',
     side: 'buy',
