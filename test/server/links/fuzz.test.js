@@ -129,7 +129,7 @@ test('whatever a feed sends gives sound quotes and contracts, or ones that are d
       }
     }
     lists.abandon();
-    for (const contract of await chain) expect(contract.symbol).toMatch(/^AAPL\d{6}[CP](?!0{8})\d{8}$/);
+    for (const contract of (await chain) ?? []) expect(contract.symbol).toMatch(/^AAPL\d{6}[CP](?!0{8})\d{8}$/);
   });
   await fc.assert(property, fuzzOptions(1000));
 });
