@@ -77,6 +77,14 @@ test('Home says Delayed only while a price that it shows has stopped', async () 
   expect(shows('Delayed')).toBe(false);
 });
 
+test('a split rescales the price that is shown, even while its feed is silent', async () => {
+  await launchSignedIn('/instruments/VOO');
+  backend.state.quotes.VOO = { ...backend.state.quotes.VOO, bid: '123.4', ask: '123.5', last: '123.45' };
+  await happen(() => backend.stream.emit('split', { symbol: 'VOO', at: new Date().toISOString() }));
+  await pass(200);
+  expect(shows(/123\.45/)).toBe(true);
+});
+
 test('Portfolio says Delayed when the stream stops', async () => {
   await launchSignedIn('/portfolio');
   backend.stream.isStalled = true;

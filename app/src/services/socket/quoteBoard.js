@@ -55,6 +55,11 @@ export const quoteBoard = {
     batchTimer ??= setTimeout(flush, BATCH_MS);
   },
 
+  forget(symbol) {
+    arrivals.delete(symbol);
+    quotes.delete(symbol);
+  },
+
   restore(saved) {
     for (const quote of saved) quotes.set(quote.symbol, quote);
   },
