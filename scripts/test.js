@@ -3,7 +3,7 @@ import { findChromium } from '../test/journeys/support/chromium.js';
 import { prepareTemplate } from '../test/support/freshDatabase.js';
 
 // The lanes run side by side, so that one suite's waiting is another's turn.
-const LANES = [['test:journeys'], ['lint', 'test:app', 'test:server']];
+const LANES = [['lint', 'test:app', 'test:acceptance'], ['test:server']];
 
 function installBrowser() {
   const isDebianRoot = process.getuid?.() === 0 && spawnSync('dpkg', ['-s', 'debian-archive-keyring']).status === 0;
