@@ -19,8 +19,6 @@ import {
 const CENT = dec('0.01');
 const MOST_GUESSES = 8;
 const EXACT_PLACES = 20;
-// Half a cent is a real part of a fee this small, so it rounds up, or many tiny buys would be a cheap way to convert.
-const SMALL_FX_FEE = '0.25';
 
 function brokerageOn({ instrument, rates }, qty, cost) {
   if (instrument.class === 'option') return toCents(dec(qty).times(rates.option_per_contract));
@@ -42,7 +40,8 @@ function regulatoryFeesOn({ instrument, side, rates }, qty, cost) {
   return sum(fees.map(fee => roundUp(fee, CASH_PLACES)));
 }
 
-const roundConverted = (amount, fxFee) => (fxFee.lte(SMALL_FX_FEE) ? roundUp(amount, CASH_PLACES) : toCents(amount));
+// Rounding could give back all of a fee of a cent or less, and tiny buys would then convert for nothing.
+const roundConverted = (amount, fxFee) => (fxFee.lte(CENT) ? roundUp(amount, CASH_PLACES) : toCents(amount));
 
 export function fxFeeOn(amount, rates) {
   const fee = percentOf(amount, rates.fx_pct);
