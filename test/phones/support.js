@@ -2,13 +2,11 @@ import './androidModules';
 import { backend, happen, launch, launchSignedIn, screen } from '../app/support/app';
 import { Platform } from 'react-native';
 import { runAs, SYSTEMS } from '../app/support/phone';
+import { UNFINISHED_TEXT } from '../support/unfinishedText';
 
 export * from '../app/support/app';
 
 const LAID_OUT = { nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 700 } }, persist() {} };
-
-// A string that i18next lacks, or a value that it was not given.
-const UNFINISHED_TEXT = /\b[a-z]+:[a-zA-Z]|\{\{|\b(undefined|NaN)\b|\[object /;
 
 runAs(...SYSTEMS.find(([system]) => system === Platform.OS));
 beforeEach(() => void backend.furnish());

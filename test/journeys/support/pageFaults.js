@@ -1,5 +1,6 @@
 import { expect } from '@playwright/test';
 import axe from 'axe-core';
+import { UNFINISHED_TEXT } from '../../support/unfinishedText.js';
 import { openScreen } from './screens.js';
 
 async function accessibilityFaults() {
@@ -9,9 +10,7 @@ async function accessibilityFaults() {
     .map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
 }
 
-function textFaults() {
-  // i18next shows a key that it lacks as "namespace:key", and leaves the braces around a value that it was not given.
-  const unfinished = /\b[a-z]+:[a-zA-Z]|\{\{|\b(undefined|NaN)\b|\[object /;
+function textFaults(unfinished) {
   const scrollsSideways = element =>
     Boolean(element) && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement));
 
@@ -33,7 +32,10 @@ export async function faultsOn(page, paths) {
   for (const path of paths) {
     await openScreen(page, path);
     expect.soft(new URL(page.url()).pathname).toBe(path.split('?')[0]);
-    const found = [...(await page.evaluate(accessibilityFaults)), ...(await page.evaluate(textFaults))];
+    const found = [
+      ...(await page.evaluate(accessibilityFaults)),
+      ...(await page.evaluate(textFaults, UNFINISHED_TEXT)),
+    ];
     faults.push(...found.map(fault => `${path} ${fault}`));
   }
   return faults;

@@ -24,7 +24,6 @@ export function usePositionsQuery() {
   return accountId => ({ ...partQuery(accountId, 'positions'), meta });
 }
 
-export const useCash = accountId => useQuery(partQuery(accountId, 'cash'));
 export const usePositions = accountId => useQuery(usePositionsQuery()(accountId));
 
 // Days that have ended do not change, so the key is one that a trade does not refetch.
