@@ -32,6 +32,7 @@ export const renameRows = (accountId, symbol, newSymbol) => [
   ...historyRows(accountId, symbol),
   ...positionRows(accountId, newSymbol),
   { from: 'orders', by: { account_id: accountId, symbol } },
+  { from: 'changed_trades', by: { account_id: accountId, symbol } },
 ];
 
 const scopeOf = (book, symbol) => ({ account_id: book.accountId, symbol });
@@ -159,7 +160,7 @@ export function rename(book, symbol, newSymbol, entry) {
     for (const row of book.find(table, scopeOf(book, symbol)))
       book.update(table, row, { symbol: newSymbol, seq: to.last_seq + row.seq });
   }
-  for (const table of ['disposals', 'orders']) {
+  for (const table of ['disposals', 'orders', 'changed_trades']) {
     for (const row of book.find(table, scopeOf(book, symbol))) book.update(table, row, { symbol: newSymbol });
   }
   const joined = field => sumOf([from, to], field).toFixed();

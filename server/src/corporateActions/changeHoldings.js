@@ -86,10 +86,12 @@ async function timingOf(ctx, action) {
   return { at };
 }
 
+// An order that filled nothing is renamed too, since its fill may yet be reported.
 const TOUCHED = `
   SELECT accounts.id, user_id FROM positions JOIN accounts ON accounts.id = account_id
   WHERE symbol = $1 AND (qty <> 0 OR ($2 AND last_seq > 0)
-    OR EXISTS (SELECT FROM movements WHERE account_id = accounts.id AND symbol = $1 AND at >= $3))`;
+    OR EXISTS (SELECT FROM movements WHERE account_id = accounts.id AND symbol = $1 AND at >= $3))
+  UNION SELECT account_id, user_id FROM orders WHERE $2 AND symbol = $1 AND sent_at IS NOT NULL`;
 
 /** The books commands that apply a split, symbol change or delisting to everyone it touches. */
 export async function holdingCommands(ctx, action) {

@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { actionConcerns } from './actionConcerns.js';
 import { applyAction, nextDue } from './applyAction.js';
 import { defineCorporateActionModels } from './models.js';
 import { corporateActionOperations } from './operations.js';
@@ -7,6 +8,10 @@ import { recordAction } from './recordAction.js';
 import { notePastTrade, restateIncome } from './restateIncome.js';
 import { reverseAction } from './reverseAction.js';
 import { addCorporateActionRoutes } from './routes.js';
+
+const SPLITS_SINCE = `
+  SELECT price_splits.* FROM price_splits JOIN corporate_actions action ON action.id = action_id
+  WHERE kind = 'split' AND effective_at > $2 AND ${actionConcerns('$1::text')} ORDER BY effective_at`;
 
 /** One action that fails must not hold up the others. It is tried again on the next run. */
 async function reportFailure(ctx, { id, symbol }, error) {
@@ -20,7 +25,7 @@ function setup(ctx) {
   const { db } = ctx;
   defineCorporateActionModels(db);
   addCorporateActionRoutes(ctx);
-  const { CorporateAction, PriceSplit } = db.models;
+  const { CorporateAction } = db.models;
 
   const halfReversed = () =>
     CorporateAction.findAll({ where: { reversal_reason: { [Op.ne]: null }, reversed_at: null }, raw: true });
@@ -44,10 +49,7 @@ function setup(ctx) {
 
   return {
     /** The applied splits that took effect after a trade at `tradedAt`. */
-    splitsSince(symbol, tradedAt) {
-      const where = { symbol, effective_at: { [Op.gt]: tradedAt } };
-      return PriceSplit.findAll({ where, order: ['effective_at'], raw: true });
-    },
+    splitsSince: (symbol, tradedAt) => db.query(SPLITS_SINCE, [symbol, tradedAt]),
     onPastTradeChanged: notePastTrade,
     /** Moves a delisted instrument to `newSymbol`, so that another can take its own. Says whether that is done. */
     async retire(symbol, newSymbol) {

@@ -2,6 +2,7 @@ import { formatQty } from '#core/format';
 import { max } from '#core/money';
 import { recordDebt } from '../accounts/debts.js';
 import { heldBefore, historyRows } from '../books/holdings.js';
+import { actionConcerns } from './actionConcerns.js';
 import { tellHolder } from './holders.js';
 import { incomeRows, payIncome, standingIncome, takeBackIncome } from './payIncome.js';
 
@@ -11,10 +12,11 @@ const BATCH = 200;
 const CHANGED_TRADES = `
   SELECT trade.*, to_json(accounts) AS account, (
     SELECT coalesce(json_agg(action), '[]') FROM corporate_actions action
-    WHERE symbol = trade.symbol AND applied_at IS NOT NULL AND reversal_reason IS NULL
-      AND (terms ->> 'entitled_before')::timestamptz > traded_at) AS payments
+    WHERE applied_at IS NOT NULL AND reversal_reason IS NULL
+      AND (terms ->> 'entitled_before')::timestamptz > traded_at AND ${actionConcerns('trade.symbol')}) AS payments
   FROM changed_trades trade JOIN accounts ON accounts.id = account_id
-  WHERE NOT EXISTS (SELECT FROM corporate_actions WHERE symbol = trade.symbol AND applied_at IS NULL AND due_at <= $1)
+  WHERE NOT EXISTS (
+    SELECT FROM corporate_actions WHERE trade.symbol IN (symbol, terms ->> 'new_symbol') AND applied_at IS NULL AND due_at <= $1)
   LIMIT ${BATCH}`;
 
 export function notePastTrade(book, symbol, tradedAt) {
@@ -22,8 +24,8 @@ export function notePastTrade(book, symbol, tradedAt) {
     book.insert('changed_trades', { account_id: book.accountId, symbol, traded_at: tradedAt });
 }
 
-function payAfresh(ctx, book, { action, ...holder }) {
-  const { kind, symbol, terms, reversal_reason: isReversed } = book.get('corporate_actions', action);
+function payAfresh(ctx, book, symbol, { action, ...holder }) {
+  const { kind, terms, reversal_reason: isReversed } = book.get('corporate_actions', action);
   const qty = max(heldBefore(book, symbol, new Date(terms.entitled_before)), 0);
   const standing = standingIncome(book, action);
   if (isReversed || qty.eq(standing?.qty ?? 0)) return;
@@ -58,8 +60,10 @@ async function commandFor(ctx, { id, symbol, account, payments }) {
     load: [{ from: 'changed_trades', by: { id } }, ...payments.flatMap(rowsOf)],
     mayOverdraw: true,
     decide(book) {
+      // Since it was read, another process may have dealt with it, or its holding been renamed.
+      if (book.get('changed_trades', { id })?.symbol !== symbol) return;
       book.remove('changed_trades', { id });
-      for (const holder of holders) payAfresh(ctx, book, holder);
+      for (const holder of holders) payAfresh(ctx, book, symbol, holder);
     },
   };
 }

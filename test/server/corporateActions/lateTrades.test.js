@@ -4,7 +4,7 @@ import { importStatements } from '../../simulation/backOffice.js';
 import { createWorld } from '../../simulation/world.js';
 import { accepted } from '../../support/sandbox.js';
 
-it('books a fill from before a dividend and a split as of its own day, and takes all back with a bust', async () => {
+it('books a fill from before a dividend, a split and new symbols as of its own day, and takes all back with a bust', async () => {
   const world = await createWorld(1, 1);
   onTestFinished(world.close);
   const [investor] = world.investors;
@@ -34,15 +34,23 @@ it('books a fill from before a dividend and a split as of its own day, and takes
   goTo('2027-03-05');
   await world.operate('split', { symbol: 'BHP.AX', to: 4, from: 1 });
   goTo('2027-03-08');
+  await world.operate('change-symbol', { symbol: 'BHP.AX', new_symbol: 'BHQ.AX' });
 
   expect(await settle({ kind: 'fill', exec_id: 'A', qty: '100', price: '1.95', at })).toEqual({
     cash: '814.00',
     units: '400',
   });
   expect((await read('reports/valuation?date=2027-03-04')).holdings).toMatchObject([{ qty: '100' }]);
+  await world.operate('change-symbol', { symbol: 'BHQ.AX', new_symbol: 'BHR.AX' });
+  expect((await read('positions')).items).toMatchObject([{ symbol: 'BHR.AX' }]);
   expect(await settle({ kind: 'correction', exec_id: 'B', ref_exec_id: 'A', qty: '60', price: '1.95' })).toEqual({
     cash: '888.00',
     units: '240',
   });
-  expect(await settle({ kind: 'bust', exec_id: 'C', ref_exec_id: 'B' })).toEqual({ cash: '1000.00', units: undefined });
+  // The symbol changes again before the payment has been worked out for this correction.
+  const repriced = { kind: 'correction', exec_id: 'C', ref_exec_id: 'B', qty: '60', price: '1.90' };
+  await world.operate('settle-order', { order_id: order.id, ...repriced });
+  await world.operate('change-symbol', { symbol: 'BHR.AX', new_symbol: 'BHS.AX' });
+  expect(await settle(repriced)).toEqual({ cash: '891.00', units: '240' });
+  expect(await settle({ kind: 'bust', exec_id: 'D', ref_exec_id: 'C' })).toEqual({ cash: '1000.00', units: undefined });
 });

@@ -15,7 +15,9 @@ const holdersOf = actions => `
   SELECT action.*, account_id, held FROM (${actions}) action JOIN positions USING (symbol),
     LATERAL (SELECT coalesce(sum(qty), 0) AS held FROM movements
              WHERE account_id = positions.account_id AND symbol = action.symbol AND at < cut_off) holding
-  WHERE NOT EXISTS (
+  WHERE last_seq > 0 AND NOT EXISTS (
+    SELECT FROM corporate_actions WHERE kind = 'symbol_change' AND symbol = action.symbol AND applied_at >= action.applied_at
+  ) AND NOT EXISTS (
     SELECT FROM ledger_entries WHERE account_id = positions.account_id AND asset = action.symbol AND NOT is_cash
       AND at >= applied_at AND ref_id IS DISTINCT FROM action.id AND (effective_at < cut_off OR kind = 'symbol_change'))`;
 
