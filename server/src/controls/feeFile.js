@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import { z } from 'zod';
+import { sydneyDate } from '#core/calendar/dates';
 import { givenDate } from '#core/calendar/schemas';
 import { buildFeeTable, DEFAULT_RATES } from '#core/fees/rates';
 import { Refusal } from '#core/refusal';
@@ -23,3 +24,20 @@ export function readFeeTable(file) {
     );
   }
 }
+
+/** Open orders, corrections and yield are still charged by past entries, so none may go missing. */
+export const keepPastFees = ({ db, clock }, fees) =>
+  db.transaction(async () => {
+    const { FeeDate } = db.models;
+    const dates = new Set(fees.map(rates => rates.from));
+    await db.lock('fee dates');
+    const lost = (await FeeDate.findAll()).find(({ date }) => date < sydneyDate(clock.now()) && !dates.has(date));
+    if (lost) {
+      throw new Refusal(
+        'invalid_settings',
+        `BROLGA_FEES_FILE has lost its entry from ${lost.date}, which has been in force. Put it back, and add a later one to change its rates.`,
+      );
+    }
+    await FeeDate.destroy({ where: {} });
+    await FeeDate.bulkCreate([...dates].map(date => ({ date })));
+  });

@@ -3,7 +3,7 @@ import { createCalendar } from '#core/calendar/calendar';
 import { findHalt } from '#core/orders/checks';
 import { DAY, INSTANT, key, TEXT } from '../db/columns.js';
 import { date, decimal, timestamp, z } from '../http/schemas.js';
-import { readFeeTable } from './feeFile.js';
+import { keepPastFees, readFeeTable } from './feeFile.js';
 import { controlOperations } from './operations.js';
 
 const tradingRulesSchema = z
@@ -20,6 +20,7 @@ function setup(ctx) {
   const { db, bus } = ctx;
   const Halt = db.define('Halt', 'halts', { scope: key(TEXT), source: key(TEXT), reason: TEXT, at: INSTANT });
   const Closure = db.define('MarketClosure', 'market_closures', { market: key(TEXT), date: key(DAY), reason: TEXT });
+  db.define('FeeDate', 'fee_dates', { date: key(TEXT) });
   const fees = readFeeTable(ctx.settings.BROLGA_FEES_FILE);
   let halts = [];
   let closures = [];
@@ -59,6 +60,7 @@ function setup(ctx) {
 
   return {
     load,
+    start: () => keepPastFees(ctx, fees),
     fees: () => fees,
     calendar: () => calendar,
     haltOf: instrument => findHalt(haltsInForce(), instrument),

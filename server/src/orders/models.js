@@ -81,6 +81,7 @@ export function defineOrderModels(db) {
     number: INTEGER,
     reports: JSONB,
     is_busted: withDefault(BOOLEAN, false),
+    is_from_statement: withDefault(BOOLEAN, false),
     qty: DECIMAL,
     residue: withDefault(DECIMAL, '0'),
     first_qty: DECIMAL,

@@ -61,7 +61,12 @@ function applyFill(order, report, facts) {
   dropReplacement(order, 'The original order traded before it could be changed.');
   const fill = bookFill(
     order,
-    { ...tradedTerms(order, report), reports: [stampOf(report)], at: new Date(report.at) },
+    {
+      ...tradedTerms(order, report),
+      reports: [stampOf(report)],
+      at: new Date(report.at),
+      is_from_statement: Boolean(report.is_from_statement),
+    },
     facts,
   );
   const isAllResidue = dec(fill.qty).eq(0);

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '#core/calendar/dates';
 import { formatPrice } from '#core/format';
-import { dec, PRICE_PLACES, roundDown, sum } from '#core/money';
+import { dec, PRICE_PLACES, roundDown, sum, sumOf } from '#core/money';
 import { venueQtyOf } from '#core/orders/fills';
 import { qtyPlaces, workingLimit } from '#core/orders/prices';
 import { fillsOf } from './bookFills.js';
@@ -50,11 +50,22 @@ function absurdPrice(order, { price, received_at: receivedAt, is_price_confirmed
   return `its price is far from both the market and the order's limit of ${formatPrice(workingLimit(row))}`;
 }
 
+/** A statement may give a trade another id or date than its report does. A higher running count proves it new. */
+function repeatOfStatement(order, { kind, exec_id: execId, qty, price, cum_qty: counted, is_from_statement: isLine }) {
+  const fills = fillsOf(order);
+  const isAlike = fill =>
+    fill.is_from_statement &&
+    (fill.reports[0][0] === execId || (dec(fill.first_qty).eq(qty) && dec(fill.venue_price).eq(price)));
+  if (kind !== 'fill' || isLine || !fills.some(isAlike) || sumOf(fills, 'first_qty').lt(counted ?? 0)) return null;
+  return "it may repeat a line that was booked from the venue's statement";
+}
+
 /** What is wrong with a fill, bust or correction in itself. */
 export const doubtAbout = (order, report) =>
   otherSubject(order, report) ||
   impossibleDate(order, report) ||
-  (report.kind !== 'bust' && (unusableNumbers(order, report) || absurdPrice(order, report)));
+  (report.kind !== 'bust' &&
+    (unusableNumbers(order, report) || absurdPrice(order, report) || repeatOfStatement(order, report)));
 
 export function excessOf({ row }, { qty, price }, otherFills) {
   const fills = [...otherFills, { qty, residue: 0, venue_price: price }];

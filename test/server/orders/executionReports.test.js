@@ -35,6 +35,18 @@ async function confirmationOf(investor, order) {
 
 beforeEach(() => desk.brolga.pin('VOO', '500'));
 
+it("never doubles a statement's line that the venue later reports under another id", async () => {
+  const { ann, order } = await restingBuy();
+  const one = { ...FILL, qty: '1' };
+  await settle(order, { ...one, exec_id: 'Line 7', at: desk.brolga.ctx.clock.now().toISOString() });
+  await report(order, { ...one, cum_qty: '1' });
+  expect((await ann.reread(order)).filled_qty).toBe('1');
+  expect(await openExceptionsOf(order)).toEqual([expect.stringContaining('may repeat a line')]);
+
+  await report(order, { ...one, exec_id: 'B', cum_qty: '2' });
+  expect((await ann.reread(order)).filled_qty).toBe('2');
+});
+
 describe('a report that cannot be right', () => {
   it('is not booked as a fill, and leaves the hold', async () => {
     const { ann, order } = await restingBuy();
