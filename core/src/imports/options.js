@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { givenDate } from '../calendar/schemas.js';
 
 export const MAX_TABLE_MB = 50;
-export const MAX_TABLE_ROWS = 250_000;
+export const MAX_TABLE_ROWS = 500_000;
 
 /** What an operator can tell Brolga about files that do not say it themselves. */
 export const importOptions = z.object({

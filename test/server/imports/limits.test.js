@@ -26,8 +26,8 @@ test('a stray value in the last cell of a sheet is named, and mere formatting th
 });
 
 test.each([
-  ['millions of short lines', 'A,1\n', 4_750_000, '250,000 rows'],
-  ['one row too many', 'A,1\n', 250_001, '250,000 rows'],
+  ['millions of short lines', 'A,1\n', 4_750_000, '500,000 rows'],
+  ['one row too many', 'A,1\n', 500_001, '500,000 rows'],
   ['wide rows', `A${','.repeat(9999)}\n`, 501, '5,000,000 cells'],
 ])('a file of %s is refused', async (_, line, times, limit) => {
   await expect(readSheets(Buffer.from(line.repeat(times)))).rejects.toMatchObject(refusal(`more than ${limit}`));
