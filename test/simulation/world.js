@@ -29,8 +29,10 @@ const JOBS = [
     'settle_runs',
     'run_plans',
   ],
-  ...VENUES.flatMap(venue => [`send_to_${venue}`, `chase_${venue}`]),
+  ...VENUES.map(venue => `send_to_${venue}`),
 ];
+const CHASES = VENUES.map(venue => `chase_${venue}`);
+const RUNS_PER_CHASE = 5;
 const SETTINGS = {
   ...bankSettings({ origin: 'http://localhost' }),
   BROLGA_CARD_SECRET: CARD_SECRET,
@@ -69,6 +71,7 @@ async function createInvestor(server, name, index) {
 export async function createWorld(seed, investorCount) {
   const hosts = {};
   let staged = [];
+  let jobRuns = 0;
   const linkTo = venue => ({
     takesAmounts: seed % 2 === 1 || venue === 'crypto_provider',
     takesStatusRequests: true,
@@ -126,7 +129,8 @@ export async function createWorld(seed, investorCount) {
 
     /** Runs what is due. Each account's venue hears its messages in a fixed order, so that a seed replays exactly. */
     async runJobs() {
-      for (const job of JOBS) while ((await server.ctx.jobs.step(job)) > 0);
+      const chases = (jobRuns += 1) % RUNS_PER_CHASE === 0 ? CHASES : [];
+      for (const job of [...JOBS, ...chases]) while ((await server.ctx.jobs.step(job)) > 0);
       const orders = await server.ctx.db.models.Order.findAll({
         attributes: ['id', 'seq'],
         where: { id: staged.map(instruction => instruction.order_id) },

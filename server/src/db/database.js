@@ -26,7 +26,9 @@ function optionsFor(settings, embedded) {
     return { username: 'postgres', database: 'postgres', dialectOptions, pool: { min: 1, max: 1 } };
   }
   const { host, port, user: username, password, database, ...dialectOptions } = postgresOptions(settings);
-  return { host, port, username, password, database, dialectOptions, pool: { max: POOL_SIZE } };
+  // PostgreSQL compiles any query that it guesses is large, which can take far longer than running it.
+  const hooks = { afterConnect: connection => connection.query('SET jit = off') };
+  return { host, port, username, password, database, dialectOptions, hooks, pool: { max: POOL_SIZE } };
 }
 
 export async function openDatabase(settings, log = createLog('error')) {
