@@ -1,3 +1,4 @@
+import assert from 'node:assert/strict';
 import { addDays, dateIn, HOUR_MS, instantAt, MINUTE_MS, NEW_YORK, SYDNEY } from '#core/calendar/dates';
 import { CURRENCIES, dec } from '#core/money';
 import { stepPrice, tickUp } from '#core/orders/prices';
@@ -12,6 +13,7 @@ import { takeStep } from './steps/index.js';
 import { createWorld } from './world.js';
 
 const MOMENT_MS = 1000;
+const MOST_TRIES = 20;
 // Each market with its plans due, and the hours that belong to New York's next trading day.
 const BUSY_TIMES = [
   ['11:00', SYDNEY],
@@ -80,8 +82,11 @@ function serveSkimmers(world) {
 async function catchUp(world) {
   await world.hearAll(world.investors);
   await clearBacklog(world);
-  do await world.hearAll(world.investors);
-  while ((await world.runJobs()).length > 0);
+  const countUnapplied = () => world.ctx().db.models.CorporateAction.count({ where: { applied_at: null } });
+  for (let tries = 1; (await world.runJobs()).length + (await countUnapplied()) > 0; tries += 1) {
+    assert(tries < MOST_TRIES, 'A split never applied, or a venue is asked for ever');
+    await world.hearAll(world.investors);
+  }
   for (const investor of world.investors) {
     for (const charge of investor.card.charges.filter(each => !each.isReported)) await callBack(investor, charge);
   }

@@ -137,6 +137,7 @@ export function amendFill(order, fill, changes, splits) {
   const { book, row } = order;
   const formerly = standingFills(order);
   const before = totalsOf(formerly);
+  joinSplits(book, splits, { symbol: row.symbol, contra: row.venue, description: describeFill(order, fill) });
 
   const charged = [];
   for (const former of formerly) {

@@ -4,30 +4,48 @@ import { importStatements } from '../../simulation/backOffice.js';
 import { createWorld } from '../../simulation/world.js';
 import { accepted } from '../../support/sandbox.js';
 
-it('books a fill from before a dividend, a split and new symbols as of its own day, and takes all back with a bust', async () => {
+async function openAccount() {
   const world = await createWorld(1, 1);
   onTestFinished(world.close);
   const [investor] = world.investors;
   const { api, path, approval } = investor;
   const read = async part => accepted(await api.get(`${path}/${part}`));
   const goTo = date => world.clock.advance(Date.parse(`${date}T11:00+11:00`) - world.clock.now());
-  async function settle(line) {
-    await world.operate('settle-order', { order_id: order.id, ...line });
+
+  async function send(side) {
+    const order = accepted(await api.post(`${path}/orders`, { symbol: 'BHP.AX', side, type: 'market', qty: '100' }));
+    accepted(await api.post(`/orders/${order.id}/submit`, { approval }));
     await world.runJobs();
-    expect((await audit(world.ctx())).problems).toEqual([]);
-    return { cash: (await read('cash')).items[0].available, units: (await read('positions')).items[0]?.qty };
+    async function settle(line) {
+      await world.operate('settle-order', { order_id: order.id, ...line });
+      await world.runJobs();
+      expect((await audit(world.ctx())).problems).toEqual([]);
+      return { cash: (await read('cash')).items[0].available, units: (await read('positions')).items[0]?.qty };
+    }
+    return { order, settle };
   }
 
   goTo('2027-03-03');
   world.publishPrices();
   world.banks.AUD.receive(investor, 1000);
   await importStatements(world);
-  const order = accepted(
-    await api.post(`${path}/orders`, { symbol: 'BHP.AX', side: 'buy', type: 'market', qty: '100' }),
-  );
-  accepted(await api.post(`/orders/${order.id}/submit`, { approval }));
-  await world.runJobs();
-  const at = world.clock.now().toISOString();
+  return { world, read, goTo, send, at: world.clock.now().toISOString() };
+}
+
+it('splits the units that a busted sale brings back, though none were held at the split', async () => {
+  const { world, goTo, send, at } = await openAccount();
+  const fill = { kind: 'fill', exec_id: 'A', qty: '100', price: '1.95', at };
+  await (await send('buy')).settle(fill);
+  const { settle } = await send('sell');
+  await settle(fill);
+  goTo('2027-03-04');
+  await world.operate('split', { symbol: 'BHP.AX', to: 4, from: 1 });
+  expect(await settle({ kind: 'bust', exec_id: 'B', ref_exec_id: 'A' })).toEqual({ cash: '804.00', units: '400' });
+});
+
+it('books a fill from before a dividend, a split and new symbols as of its own day, and takes all back with a bust', async () => {
+  const { world, read, goTo, send, at } = await openAccount();
+  const { order, settle } = await send('buy');
   await settle({ kind: 'cancelled' });
   goTo('2027-03-04');
   await world.operate('dividend', { symbol: 'BHP.AX', amount: '0.1', ex_date: '2027-03-04', franked_pct: '100' });
