@@ -54,6 +54,8 @@ test('deposit, convert, trade, withdraw everything and delete', async ({ page, c
     await expect(figure(page, 'You received')).toContainText('USD 517.40');
 
     await page.goto('/trade/VOO');
+    // The stored copy may be from before the conversion, and the first touch settles which currency pays.
+    await expect(shownText(page, 'USD 517.40')).toBeVisible();
     await sizeField(page).fill('1');
     await confirmButton(page).click();
     await approveWithPassword(page, investor);

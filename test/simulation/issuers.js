@@ -20,8 +20,8 @@ async function pickSecurity(world) {
   if (world.backlog.has(symbol) || actions.some(action => !action.applied_at)) return null;
   const { market, currency } = world.instrument(symbol);
   const date = controls.calendar().tradingDayBefore(market, addDays(dayOf(symbol, world.clock.now()), 1));
-  // Trades after the last trading day, as on a Friday night, belong to this one.
-  const firstDay = addDays(controls.calendar().tradingDayBefore(market, date), 1);
+  // US trades after the last trading day, as on a Friday night, belong to this one.
+  const firstDay = market === 'US' ? addDays(controls.calendar().tradingDayBefore(market, date), 1) : date;
   const isSplitSince = actions.some(action => action.kind === 'split' && dayOf(symbol, action.applied_at) >= firstDay);
   return isSplitSince
     ? null
