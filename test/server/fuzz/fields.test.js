@@ -65,7 +65,10 @@ it('answers every route without failing, whatever one field holds', LONG_TEST, a
 
 it('runs or refuses every operation, whatever one field holds', LONG_TEST, async () => {
   const lateness = ({ name }) => STOPS_TRADING.indexOf(name);
-  const operations = operationsOf(brolga).sort((a, b) => lateness(a) - lateness(b));
+  const suitsDatabase = ({ name }) => name !== 'backup' || brolga.ctx.db.embedded;
+  const operations = operationsOf(brolga)
+    .filter(suitsDatabase)
+    .sort((a, b) => lateness(a) - lateness(b));
   expect(await fuzz(operations)).toEqual([]);
 });
 
