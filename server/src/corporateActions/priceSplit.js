@@ -4,7 +4,8 @@ import { cutOffOf, isDated } from './dates.js';
 
 const LOOK_BACK_MS = 7 * DAY_MS;
 
-const hoursBefore = (ctx, symbol, until) => ctx.market.heardHours(symbol, new Date(until - LOOK_BACK_MS), until);
+const hoursBefore = (ctx, symbol, instant, until = instant) =>
+  ctx.market.heardHours(symbol, new Date(instant - LOOK_BACK_MS), until);
 
 async function readDated(ctx, action, quote) {
   const { symbol, terms } = action;
@@ -21,15 +22,15 @@ async function readDated(ctx, action, quote) {
 }
 
 /** Hours from around an earlier split may hold prices in the units from before that one. */
-async function hoursSinceLastSplit(ctx, symbol, now) {
+async function hoursSinceLastSplit(ctx, symbol, dueAt, now) {
   const appliedAt = await ctx.db.models.PriceSplit.max('applied_at', { where: { symbol } });
-  return (await hoursBefore(ctx, symbol, now)).filter(hour => !appliedAt || hour.ts > appliedAt);
+  return (await hoursBefore(ctx, symbol, dueAt, now)).filter(hour => !appliedAt || hour.ts > appliedAt);
 }
 
-async function readUndated(ctx, { symbol, terms: { price, ratio } }, quote) {
+async function readUndated(ctx, { symbol, due_at: dueAt, terms: { price, ratio } }, quote) {
   const now = ctx.clock.now();
   const isOld = heard => unitsOf(heard, quote.last, ratio) === 'old';
-  const hours = await hoursSinceLastSplit(ctx, symbol, now);
+  const hours = await hoursSinceLastSplit(ctx, symbol, dueAt, now);
   const lastOldHour = hours.findLast(({ open, high, low, close }) => [open, high, low, close].some(isOld));
   const units = (price && unitsOf(quote.last, price, ratio)) ?? (lastOldHour ? 'new' : 'old');
   if (units === 'old') return {};

@@ -72,3 +72,15 @@ it('books a fill from before a dividend, a split and new symbols as of its own d
   expect(await settle(repriced)).toEqual({ cash: '891.00', units: '240' });
   expect(await settle({ kind: 'bust', exec_id: 'D', ref_exec_id: 'C' })).toEqual({ cash: '1000.00', units: undefined });
 });
+
+it('rescales the price once, though the venue confirms its cancel over a week after the split', async () => {
+  const { world, read, goTo, send, at } = await openAccount();
+  const { settle } = await send('buy');
+  await settle({ kind: 'fill', exec_id: 'A', qty: '40', price: '1.95', at });
+  await world.operate('split', { symbol: 'BHP.AX', to: 1, from: 10 });
+  world.quotes.set('BHP.AX', { bid: '19.5', ask: '19.5' });
+  goTo('2027-03-12');
+  world.publishPrices();
+  await settle({ kind: 'cancelled' });
+  expect((await read('positions')).items).toMatchObject([{ qty: '4', market_value: '78.00' }]);
+});
