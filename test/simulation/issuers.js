@@ -80,10 +80,10 @@ export async function payDividend(world) {
     return;
   }
   const { id } = await world.operate('dividend', { ...terms, amount: amount.times(100).toFixed(), confirm: true });
-  for (const income of await world.ctx().db.models.Income.findAll({ where: { action_id: id }, raw: true }))
-    world.investorOf(income).mayOwe = true;
   world.backlog.set(symbol, async () => {
     await world.operate('reverse-action', { id, reason: 'It was in cents' });
+    for (const income of await world.ctx().db.models.Income.findAll({ where: { action_id: id }, raw: true }))
+      world.investorOf(income).mayOwe = true;
     world.count('dividend reversed');
     await enter();
   });
