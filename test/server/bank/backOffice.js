@@ -18,6 +18,8 @@ export function openBackOffice() {
 }
 
 export const operate = async (name, input) => accepted(await reviewer.run(name, input));
+export const wait = ms => brolga.setClock(brolga.ctx.clock.now().getTime() + ms);
+export const switchYield = (owner, isOn) => owner.patch(`/accounts/${owner.account_id}`, { yield_enabled: isOn });
 
 export async function customer(cash, more) {
   const investor = await brolga.investor({ cash, ...more });

@@ -3,13 +3,12 @@ import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
 import { createCardLink, signCardMessage } from '../../../server/src/links/cards.js';
 import { checkTransferSettings } from '../../../server/src/transfers/settings.js';
 import { accepted } from '../../support/sandbox.js';
-import { AUD_BANK, brolga, customer, openBackOffice, operate, reviewer, USD_BANK } from '../bank/backOffice.js';
+import { AUD_BANK, brolga, customer, openBackOffice, operate, reviewer, USD_BANK, wait } from '../bank/backOffice.js';
 import { backfill } from './backfill.js';
 
 openBackOffice();
 beforeAll(() => brolga.pin('AUDUSD', '0.65'));
 
-const wait = ms => brolga.setClock(brolga.ctx.clock.now().getTime() + ms);
 const begin = (owner, amount, currency = 'AUD') => owner.send('/card-deposits', { amount, currency });
 const exceptionsOf = async ({ account_id }) =>
   (await brolga.ctx.db.models.Exception.findAll({ where: { account_id }, raw: true })).map(row => row.message);
@@ -198,4 +197,14 @@ it('offers cards only with a payment page, and names what a half-set group lacks
   expect(() => checkTransferSettings({ BROLGA_CARD_PAGE_URL: 'https://pay.example.com' })).toThrow(
     'BROLGA_CARD_SECRET is missing',
   );
+});
+
+it('moves no real money in a paper or pending account', async () => {
+  const ann = await customer({}, { account_type: 'smsf', state: 'pending_review' });
+  const deposit = { amount: '10', currency: 'USD' };
+  expect((await ann.send('/card-deposits', deposit)).code).toBe('pending_review');
+  const paper = accepted(await ann.post('/paper'));
+  for (const path of ['card-deposits', 'conversions']) {
+    expect((await ann.post(`/accounts/${paper.id}/${path}`, deposit)).body.code).toBe('paper_account');
+  }
 });

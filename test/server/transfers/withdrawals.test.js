@@ -1,26 +1,21 @@
-import { DateTime } from 'luxon';
 import { beforeAll, describe, expect, it } from 'vitest';
 import { DAY_MS } from '#core/calendar/dates';
 import { accepted } from '../../support/sandbox.js';
-import { AUD_BANK, brolga, customer, openBackOffice, operate, USD_BANK } from '../bank/backOffice.js';
+import {
+  AUD_BANK,
+  brolga,
+  customer,
+  openBackOffice,
+  operate,
+  switchYield,
+  USD_BANK,
+  wait,
+} from '../bank/backOffice.js';
 
 openBackOffice();
 beforeAll(async () => {
   await brolga.pin('AUDUSD', '0.65');
   await brolga.pin('VOO', '500');
-});
-
-const wait = ms => brolga.setClock(brolga.ctx.clock.now().getTime() + ms);
-const switchYield = (owner, isOn) => owner.patch(`/accounts/${owner.account_id}`, { yield_enabled: isOn });
-
-it('moves no real money in a paper or pending account', async () => {
-  const ann = await customer({}, { account_type: 'smsf', state: 'pending_review' });
-  const deposit = { amount: '10', currency: 'USD' };
-  expect((await ann.send('/card-deposits', deposit)).code).toBe('pending_review');
-  const paper = accepted(await ann.post('/paper'));
-  for (const path of ['card-deposits', 'conversions']) {
-    expect((await ann.post(`/accounts/${paper.id}/${path}`, deposit)).body.code).toBe('paper_account');
-  }
 });
 
 describe('withdrawals', () => {
@@ -121,52 +116,4 @@ describe('withdrawals', () => {
     await operate('complete-batch', { id: (await operate('batch-payments', { currency: 'AUD' })).subject });
     expect((await requestDeletion()).status).toBe('deletion_requested');
   });
-});
-
-it('pays a year of yield that matches an independent sum, through downtime, holds and the switch', async () => {
-  const ann = await customer({ AUD: '25000' });
-  const account = { id: ann.account_id, user_id: ann.user_id };
-  await switchYield(ann, true);
-  // In whole ten-thousandths of a dollar, at 3.50% a year.
-  const model = { available: 250_000_000n, accrued: 0n, paid: 0n, isOn: true };
-  const written = (amount, places) => (Number(amount) / 10_000).toFixed(places);
-  let day = DateTime.fromJSDate(brolga.ctx.clock.now(), { zone: 'Australia/Sydney' }).set({ hour: 12 });
-
-  const deposit = book =>
-    book.post({ currency: 'AUD', amount: '1234.56', contra: 'bank', kind: 'deposit', description: 'Deposit' });
-  const steps = [
-    [1, deposit, 12_345_600n],
-    [40, book => book.hold('AUD', '20000'), -200_000_000n],
-    [23, book => book.release('AUD', '20000'), 200_000_000n],
-    [97],
-    [35, deposit, 12_345_600n],
-    [9],
-    [160, deposit, 12_345_600n],
-  ];
-  for (const [days, decide, change] of steps) {
-    for (let count = 0; count < days; count += 1) {
-      if (model.isOn) model.accrued += (model.available * 350n * 2n + 3_650_000n) / (3_650_000n * 2n);
-      day = day.plus({ days: 1 });
-      const due = day.day === 1 ? model.accrued - (model.accrued % 100n) : 0n;
-      Object.assign(model, { accrued: model.accrued - due, available: model.available + due, paid: model.paid + due });
-    }
-    // Back from downtime, money moves before the accrual has caught up.
-    await brolga.ctx.jobs.stop();
-    brolga.sandbox.clock.set(day.toJSDate());
-    if (decide) await brolga.ctx.books.run({ account, decide });
-    else await switchYield(ann, (model.isOn = !model.isOn));
-    model.available += change ?? 0n;
-    await Promise.all([1, 2].map(() => brolga.ctx.jobs.step('accrue_yield')));
-
-    const { available, paid_yield: paid, accrued_yield: accrued } = await ann.balance('AUD');
-    expect([available, paid, Number(accrued).toFixed(4)]).toEqual([
-      written(model.available, 2),
-      written(model.paid, 2),
-      written(model.accrued, 4),
-    ]);
-  }
-  expect(model.paid).toBeGreaterThan(7_000_000n);
-  expect((await ann.read('/yield-days?limit=1')).items).toMatchObject([
-    { date: day.minus({ days: 1 }).toISODate(), rate_pct: '3.5' },
-  ]);
 });

@@ -1,60 +1,11 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { describe, expect, it } from 'vitest';
 import { dec, sumOf } from '#core/money';
 import { canReadPdf, csvRows, openPack, pdfText } from '../../support/documents.js';
-import { accepted, startTestSandbox } from '../../support/sandbox.js';
+import { accepted } from '../../support/sandbox.js';
+import { brolga, fund, FUND_NAME, openHistory, person, report } from './history.js';
 import { seedTrades } from './seedTrades.js';
 
-const FUND_NAME = '=Nguyễn 陈伟 <b>Super</b> Fund';
-let brolga;
-let fund;
-let person;
-
-const report = async (investor, path) =>
-  accepted(await investor.get(`/accounts/${investor.account_id}/reports/${path}`));
-const operate = async (name, input) => {
-  await brolga.ctx.operations.run(name, input, { actor: 'test' });
-  await brolga.settle();
-};
-const pinAll = async prices => {
-  for (const [symbol, price] of Object.entries(prices)) await brolga.pin(symbol, price);
-};
-
-// The clock only goes forward, so one history serves every test.
-beforeAll(async () => {
-  brolga = await startTestSandbox({ now: '2026-02-02T01:00:00Z' });
-  fund = await brolga.investor({
-    account_type: 'smsf',
-    entity_name: FUND_NAME,
-    crypto: true,
-    cash: { AUD: '100000', USD: '100000' },
-  });
-  person = await brolga.investor({ crypto: true, cash: { USD: '100000' } });
-  await pinAll({ AUDUSD: '0.5', 'BTC-USD': '10000', 'SHIB-USD': '0.0000084', VOO: '150', 'BHP.AX': '40' });
-  await fund.order({ symbol: 'BTC-USD', qty: '3' });
-  await fund.order({ symbol: 'SHIB-USD', qty: '1000000' });
-  await fund.order({ symbol: 'BHP.AX', qty: '100' });
-  await brolga.setClock('2026-02-02T06:00:00Z');
-  await person.order({ symbol: 'VOO', qty: '200' });
-
-  await brolga.setClock('2027-02-02T12:59:00Z');
-  await operate('dividend', { symbol: 'BHP.AX', amount: '0.70', ex_date: '2027-02-01', franked_pct: '100' });
-  await operate('dividend', { symbol: 'VOO', amount: '1', ex_date: '2027-02-01' });
-  await pinAll({ AUDUSD: '0.6', 'BTC-USD': '18000', VOO: '200' });
-  await fund.order({ symbol: 'BTC-USD', side: 'sell', qty: '1' });
-  await person.order({ symbol: 'VOO', side: 'sell', qty: '100' });
-
-  await brolga.setClock('2027-02-02T13:00:00Z');
-  await fund.order({ symbol: 'BTC-USD', side: 'sell', qty: '1' });
-
-  await brolga.setClock('2027-06-30T13:59:00Z');
-  await pinAll({ AUDUSD: '0.4', VOO: '150' });
-  await person.order({ symbol: 'VOO', side: 'sell', qty: '40' });
-  await person.patch(`/accounts/${person.account_id}`, { yield_enabled: true });
-  await brolga.setClock('2027-06-30T14:00:00Z');
-  await person.order({ symbol: 'VOO', side: 'sell', qty: '60' });
-  await brolga.setClock('2027-07-05T02:00:00Z');
-}, 60_000);
-afterAll(() => brolga.close());
+openHistory();
 
 describe('capital gains', () => {
   it("discounts a fund's sale from the Sydney day after the anniversary, by a third", async () => {
@@ -124,72 +75,6 @@ describe('capital gains', () => {
     });
     const trailer = Object.fromEntries(rows.map(row => [row.Symbol, row.Quantity]));
     expect(trailer).toMatchObject({ 'Net capital gain (AUD)': '16416.67', 'Account holder': `'${FUND_NAME}` });
-  });
-});
-
-describe('valuation', () => {
-  it("uses that day's holdings, prices and rate, with their source and time", async () => {
-    const valuation = await report(fund, 'valuation?date=2026-06-30&scope=crypto');
-    const evidence = { price_source: expect.any(String), price_at: '2026-06-30T13:59:59.999Z' };
-    expect(valuation).toMatchObject({
-      holdings: [
-        { symbol: 'BTC-USD', qty: '3', price: '10000', value_aud: '60000.00', ...evidence },
-        { symbol: 'SHIB-USD', qty: '1000000', price: '0.0000084', value_aud: '16.80' },
-      ],
-      fx_rate: { price: '0.5', ...evidence },
-      total_aud: '60016.80',
-    });
-  });
-
-  it('reads the same after prices move and a symbol changes', async () => {
-    const read = () =>
-      Promise.all(['', '.pdf', '.csv'].map(format => report(fund, `valuation${format}?date=2027-06-30`)));
-    const before = await read();
-    await pinAll({ 'BTC-USD': '55555', AUDUSD: '0.7' });
-    await operate('change-symbol', { symbol: 'BHP.AX', new_symbol: 'BHQ.AX' });
-    expect((await report(fund, 'valuation?date=2027-07-05')).holdings).toMatchObject([
-      { symbol: 'BHQ.AX' },
-      { price: '55555' },
-      {},
-    ]);
-    expect(await read()).toEqual(before);
-  });
-
-  it('shows an imported close and rate beside its own', async () => {
-    await brolga.ctx.db.insertRows('daily_prices', [
-      { symbol: 'BTC-USD', date: '2027-06-29', close: '18100', source: 'Yahoo Finance' },
-      { symbol: 'AUDUSD', date: '2027-06-29', close: '0.6012', source: 'Reserve Bank of Australia' },
-    ]);
-    expect(await report(fund, 'valuation?date=2027-06-29&scope=crypto')).toMatchObject({
-      holdings: [
-        { price: '18000', published_price: '18100', published_source: 'Yahoo Finance' },
-        { published_price: null },
-      ],
-      fx_rate: { price: '0.6', published_price: '0.6012' },
-    });
-  });
-
-  it('flags a price that was never recorded, and gives no total', async () => {
-    const investor = await brolga.investor({ crypto: true });
-    await seedTrades(brolga.ctx, investor, { count: 1, year: 2025 });
-    expect(await report(investor, 'valuation?date=2025-06-30&scope=crypto')).toMatchObject({
-      holdings: [{ symbol: 'BTC-USD', price: null, value_aud: null }],
-      missing: ['BTC-USD'],
-      total_aud: null,
-    });
-    expect(csvRows(await report(investor, 'valuation.csv?date=2025-06-30'))[0]).toMatchObject({
-      Price: 'Missing',
-      'Value (AUD)': 'Missing',
-    });
-  });
-
-  it.each([
-    'valuation?date=2027-07-06',
-    'valuation?date=2027-02-30',
-    'year-end.zip?year=2029',
-    'capital-gains?year=27',
-  ])('refuses %s', async path => {
-    await expect(report(fund, path)).rejects.toMatchObject({ code: 'invalid_request' });
   });
 });
 
@@ -303,72 +188,4 @@ describe('the year-end pack', () => {
     if (canReadPdf)
       expect(pdfText(pack['year-end-report.pdf'])).toMatch(/There are 5,201 lines.*Schedule B: Transactions/);
   }, 60_000);
-});
-
-describe("an accountant's link", () => {
-  const linksOf = investor => `/accounts/${investor.account_id}/report-links`;
-  async function share(investor, days = 30) {
-    const link = accepted(
-      await investor.post(linksOf(investor), { label: 'Kim <Tax>', days, approval: investor.approval }),
-    );
-    return {
-      ...link,
-      open: (path = '', headers = {}) => brolga.anonymous.get(new URL(link.url).pathname + path, undefined, headers),
-    };
-  }
-
-  it("gives one account's reports to anyone who has it, and lists each use", async () => {
-    const link = await share(fund);
-    expect((await link.open()).body).toContain('&lt;b&gt;Super&lt;/b&gt; Fund');
-    expect((await link.open('/valuation.csv?date=2026-06-30')).body).toBe(
-      await report(fund, 'valuation.csv?date=2026-06-30'),
-    );
-    expect(accepted(await fund.get(`/report-links/${link.id}/uses`)).items.map(use => use.description)).toEqual([
-      'Valuation at 30 Jun 2026 (CSV)',
-      'Opened the page',
-    ]);
-    expect(accepted(await fund.get(linksOf(fund))).items).toEqual([
-      { ...link, url: undefined, open: undefined, use_count: 2, last_used_at: expect.any(String) },
-    ]);
-    expect((await brolga.client(link.url.split('/').at(-1)).get('/accounts')).status).toBe(401);
-  });
-
-  it.each(['/valuation.pdf?date=', '/valuation.pdf?date=2099-01-01', '/year-end.zip?year=27', '/unknown.pdf', '/'])(
-    'answers a browser with a page, and a program with JSON, when %s is refused',
-    async path => {
-      const link = await share(person);
-      const [page, json] = [await link.open(path, { Accept: 'text/html' }), await link.open(path)];
-      expect(page.body).toContain('<h1>These reports are not available</h1>');
-      expect(json).toMatchObject({ status: page.status, body: { code: expect.any(String) } });
-    },
-  );
-
-  it('needs approval, and belongs to its maker', async () => {
-    const wrong = await person.post(linksOf(person), {
-      label: 'Kim',
-      days: 7,
-      approval: { method: 'password', password: 'not the password' },
-    });
-    expect(wrong.body.code).toBe('approval_failed');
-    const link = await share(person);
-    expect([(await fund.delete(`/report-links/${link.id}`)).status, (await link.open()).status]).toEqual([404, 200]);
-  });
-
-  it('stops working when it is revoked, when it expires and when the password is reset', async () => {
-    const investor = await brolga.investor();
-    const links = [await share(investor), await share(investor, 1), await share(investor)];
-    const statuses = async () => (await Promise.all(links.map(link => link.open()))).map(reply => reply.status);
-    await investor.delete(`/report-links/${links[0].id}`);
-    expect(await statuses()).toEqual([404, 200, 200]);
-    await brolga.setClock('2027-07-06T03:00:00Z');
-    expect(await statuses()).toEqual([404, 404, 200]);
-
-    await brolga.anonymous.post('/auth/codes', { email: investor.email, purpose: 'reset' });
-    const [code] = (await brolga.mail(investor.email))[0].text.match(/\b\d{6}\b/);
-    accepted(
-      await brolga.anonymous.post('/auth/reset', { email: investor.email, code, password: 'a wholly new password' }),
-    );
-    expect(await statuses()).toEqual([404, 404, 404]);
-    expect((await links[2].open('', { Accept: 'text/html' })).body).toContain('expired or been revoked');
-  });
 });
