@@ -62,6 +62,7 @@ function AddBankAccount({ account }) {
   return (
     <Screen
       title={t('bank.add')}
+      subtitle={account.name}
       width="narrow"
       footer={<SubmitFooter form={form} title={t('bank.submit')} icon="fingerprint" />}
     >
