@@ -70,7 +70,7 @@ function Movements({ account, query }) {
           }
           subtitle={formatFullMoment(row.at)}
           value={mask(amountOf(row))}
-          valueHint={mask(formatMoney(row.balance, row.currency))}
+          valueHint={maskWithin(formatMoney(row.balance, row.currency))}
           onPress={hasOrder(row) ? () => openOrder(row) : undefined}
         />
       )}
