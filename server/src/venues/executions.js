@@ -1,7 +1,7 @@
 import { formatPrice, formatQty } from '#core/format';
 import { dec, max, PRICE_PLACES, roundDown, roundUp, sum } from '#core/money';
 import { venueQtyOf } from '#core/orders/fills';
-import { customerPrice, isPast, venuePrice, workingLimit } from '#core/orders/prices';
+import { customerPrice, isPast, venueLimit, workingLimit } from '#core/orders/prices';
 import { describeTraded, dropReplacement } from '../orders/endOrder.js';
 import { amendFill, bookFill, describeFill, fillsOf, standingFills } from './bookFills.js';
 import { excessOf } from './misfits.js';
@@ -18,7 +18,7 @@ export const isAlreadyBooked = (order, report) =>
 /** The customer never gets a worse price than they approved. Operations take up the difference with the venue. */
 function tradedTerms(order, report) {
   const { trade } = order;
-  const limit = venuePrice(trade, workingLimit(order.row));
+  const limit = venueLimit(trade, workingLimit(order.row));
   let price = (trade.side === 'buy' ? roundUp : roundDown)(report.price, PRICE_PLACES);
   if (isPast(price, trade.side, limit)) {
     order.raise(

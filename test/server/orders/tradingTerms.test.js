@@ -57,6 +57,15 @@ it('sends a coin on its steps, and sells the whole of a holding from before them
   expect(await ann.cash('USD')).toMatchObject({ available: '998.80', held: '0.00' });
 });
 
+it('holds the venue to the limit that it was sent, which lies on a step', async () => {
+  const ann = await desk.investor({ USD: '1000' }, { crypto: true });
+  const order = await ann.order({ symbol: 'BTC-USD', qty: '0.01', limit_price: '90000' });
+  expect(sentToProvider.at(-1).limit_price).toBe('89730.5');
+  await desk.report(order, { kind: 'fill', exec_id: 'A', qty: '0.01', price: '89730.7' });
+  const fill = await desk.brolga.ctx.db.models.Fill.findOne({ where: { order_id: order.id } });
+  expect([Number(fill.venue_price), await desk.exceptionsOf(order)]).toEqual([89730.5, ['price_past_limit']]);
+});
+
 it('lets a holding of less than one step be surrendered, since it cannot be sold', async () => {
   await desk.brolga.pin('ETH-USD', '3000');
   const ann = await desk.investor({ USD: '100' }, { crypto: true });
