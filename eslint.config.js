@@ -3,6 +3,7 @@ import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { serverWalls } from './scripts/lint/serverWalls.js';
 
 const SCREENS = ['app/**/*.{js,jsx}', 'console/**/*.{js,jsx}', 'test/{app,phones}/**/*.{js,jsx}', 'bench/**/*.jsx'];
 const keepOut = (target, from) => ({ target, from });
@@ -47,12 +48,12 @@ export default [
               ['console', 'app/src/shared', 'app/src/theme'],
               ['features', 'navigation', 'services', 'store'].map(folder => `app/src/${folder}`),
             ),
-            { target: 'server/src/books', from: 'server/src', except: ['./books', './db'] },
           ],
         },
       ],
     },
   },
+  ...serverWalls,
   {
     files: ['core/src/**/*.js'],
     ignores: ['**/*.test.js'],

@@ -5,8 +5,8 @@ import { Option } from 'commander';
 import { Refusal } from '#core/refusal';
 import { SETTINGS } from '../server/src/areas.js';
 import { createServer } from '../server/src/createServer.js';
-import { runInServer } from '../server/src/operations/commandSocket.js';
-import { readSettings } from '../server/src/runtime/settings.js';
+import { runInServer } from '../server/src/platform/operations/commandSocket.js';
+import { readSettings } from '../server/src/platform/runtime/settings.js';
 import { REAL_CLOCK } from './serverCommands.js';
 
 const typeOf = schema => (schema.def.innerType ? typeOf(schema.def.innerType) : schema.def.type);

@@ -1,6 +1,6 @@
 import { SETTINGS } from '../server/src/areas.js';
-import { readSettings } from '../server/src/runtime/settings.js';
-import { rotateSecret } from '../server/src/system/rotateSecret.js';
+import { readSettings } from '../server/src/platform/runtime/settings.js';
+import { rotateSecret } from '../server/src/office/system/rotateSecret.js';
 import { commandActor, openHere } from './operationCommand.js';
 
 const SECRETS = {

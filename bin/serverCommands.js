@@ -1,10 +1,10 @@
 import { SETTINGS } from '../server/src/areas.js';
 import { createServer } from '../server/src/createServer.js';
-import { listen } from '../server/src/http/listen.js';
-import { serveCommands } from '../server/src/operations/commandSocket.js';
-import { halt } from '../server/src/runtime/halt.js';
-import { BASE_SETTINGS, readSettings } from '../server/src/runtime/settings.js';
-import { restoreBackup } from '../server/src/system/backup.js';
+import { listen } from '../server/src/platform/http/listen.js';
+import { serveCommands } from '../server/src/platform/operations/commandSocket.js';
+import { halt } from '../server/src/platform/runtime/halt.js';
+import { BASE_SETTINGS, readSettings } from '../server/src/platform/runtime/settings.js';
+import { restoreBackup } from '../server/src/office/restore/backup.js';
 
 export const REAL_CLOCK = { now: () => new Date() };
 
@@ -31,7 +31,7 @@ export async function runSandbox() {
 }
 
 export async function serve() {
-  const { createLinks, LINK_SETTINGS } = await import('../server/src/links/index.js');
+  const { createLinks, LINK_SETTINGS } = await import('../server/src/platform/links/index.js');
   const settings = readSettings({ ...SETTINGS, ...LINK_SETTINGS }, process.env);
   const listener = await listen(settings);
   const ctx = await createServer({ settings, clock: REAL_CLOCK, createLinks });

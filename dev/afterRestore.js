@@ -1,8 +1,8 @@
 import { ratesAt } from '#core/fees/rates';
 import { dec } from '#core/money';
 import { tradeOf } from '#core/orders/pricing';
-import { setNumbers } from '../server/src/links/fix/databaseStore.js';
-import { instructionFor } from '../server/src/orders/releaseOrder.js';
+import { setNumbers } from '../server/src/platform/fix/databaseStore.js';
+import { instructionFor } from '../server/src/trading/orders/releaseOrder.js';
 
 const LATEST_MOMENT = `
   SELECT greatest((SELECT max(at) FROM ledger_entries), (SELECT max(at) FROM order_events),

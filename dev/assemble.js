@@ -1,5 +1,5 @@
 import { createServer } from '../server/src/createServer.js';
-import { createLinks } from '../server/src/links/index.js';
+import { createLinks } from '../server/src/platform/links/index.js';
 import { createApiClient, createInvestorClient } from './apiClient.js';
 import { sandboxClockOf } from './clock.js';
 import { addMarketControls } from './controls/market.js';

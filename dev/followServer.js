@@ -1,5 +1,4 @@
 import { rescaleQuote } from '#core/market/splitPrices';
-import { REFERENCE_CHANGED } from '../server/src/imports/importFiles.js';
 
 const CLOSES = `
   SELECT symbol, json_agg(json_build_object('date', date, 'close', close) ORDER BY date) AS closes
@@ -25,7 +24,7 @@ export async function followServer({ db, bus }, exchange) {
     if (actions.length > 0) exchange.requote();
   }
 
-  bus.subscribe(REFERENCE_CHANGED, joinHistory);
+  bus.subscribe('reference_changed', joinHistory);
   bus.subscribe('price_split', split => {
     const pin = exchange.pins.get(split.symbol);
     if (pin && !split.repriced_at) exchange.pin(split.symbol, rescaleQuote(pin, split, true));

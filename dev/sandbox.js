@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import { z } from 'zod';
-import { lockFolder } from '../server/src/db/folderLock.js';
-import { listen } from '../server/src/http/listen.js';
-import { readSettings } from '../server/src/runtime/settings.js';
+import { lockFolder } from '../server/src/platform/db/folderLock.js';
+import { listen } from '../server/src/platform/http/listen.js';
+import { readSettings } from '../server/src/platform/runtime/settings.js';
 import { catchUpAfterRestore } from './afterRestore.js';
 import { assemble, furnish } from './assemble.js';
 import { readPlace } from './settings.js';

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import fs from 'node:fs';
 import { SETTINGS } from '../server/src/areas.js';
-import { LINK_SETTINGS } from '../server/src/links/index.js';
-import { BASE_SETTINGS, readSettings } from '../server/src/runtime/settings.js';
+import { LINK_SETTINGS } from '../server/src/platform/links/index.js';
+import { BASE_SETTINGS, readSettings } from '../server/src/platform/runtime/settings.js';
 import { replaceFile, sandboxFile } from './store/files.js';
 
 const LOOPBACK = '127.0.0.1';

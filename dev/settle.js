@@ -19,7 +19,7 @@ export function createSettler({ ctx, clock, exchange }) {
   async function drain() {
     await wire.settled();
     for (const link of ctx.venues.links()) await link.settled();
-    await ctx.ask('idle');
+    await ctx.prices.idle();
     await ctx.bus.idle();
     await ctx.books.idle();
     await ctx.bus.idle();

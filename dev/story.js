@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
 import { nextOpen } from './controls/market.js';
 
-const MIGRATIONS = new URL('../server/src/db/migrations/', import.meta.url);
+const MIGRATIONS = new URL('../server/src/platform/db/migrations/', import.meta.url);
 const STORY_DAYS = 560;
 
 /** `untold`, `unfinished` (a first start was killed halfway) or `told`. */

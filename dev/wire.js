@@ -27,7 +27,7 @@ export function watchWire(ctx, exchange) {
   }
 
   async function settle({ gateway, connection, name }) {
-    if (connection.config.kind === 'orders' && ctx.restore.isHeld()) return;
+    if (connection.config.kind === 'orders' && ctx.restoreHold.isHeld()) return;
     if (!gateway.isDown() && connection.condition().state === 'down' && !gateway.session) connection.reconnect();
     const isJoined = () => connection.isUp() && Boolean(gateway.session?.isOpen());
     await until(() => (gateway.isDown() ? !connection.isUp() : isJoined()), `${name} to connect`);

@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import { formatMoney } from '#core/format';
 import { Refusal } from '#core/refusal';
-import { isCardMessageSigned, signCardMessage } from '../../server/src/links/cards.js';
+import { isCardMessageSigned, signCardMessage } from '../../server/src/platform/links/cards.js';
 import { accepted } from '../apiClient.js';
 
 const page = payment => {

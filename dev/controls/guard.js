@@ -1,5 +1,5 @@
 import { Refusal } from '#core/refusal';
-import { isLoopback } from '../../server/src/runtime/loopback.js';
+import { isLoopback } from '../../server/src/platform/runtime/loopback.js';
 
 const FORWARDING = /^(forwarded|via|x-forwarded-.*|x-real-ip)$/;
 

@@ -4,7 +4,7 @@ import { parseOptionSymbol } from '#core/instruments/optionSymbol';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { dec, midOf, PRICE_PLACES, QTY_PLACES, roundTo } from '#core/money';
 import { found, Refusal } from '#core/refusal';
-import { positiveDecimal } from '../../server/src/http/schemas.js';
+import { positiveDecimal } from '../../server/src/platform/http/schemas.js';
 import { decimalFromZero } from './schemas.js';
 
 const LATEST = new Date('2100-01-01T00:00:00Z');
@@ -89,7 +89,7 @@ export function addMarketControls({ ctx, clock, exchange, control, jumpTo }) {
       throw new Refusal('invalid_request', 'Only an option can have no bid');
     if (symbol !== FX_SYMBOL && !exchange.pins.get(symbol)) await forgetSimulatedTicks(symbol);
     exchange.pin(symbol, quote);
-    if (exchange.faults.feed !== 'down') await ctx.market.quote(symbol);
+    if (exchange.faults.feed !== 'down') await ctx.prices.quote(symbol);
     return { symbol, ...quote, size: quote.size ?? null };
   });
 
@@ -102,7 +102,7 @@ export function addMarketControls({ ctx, clock, exchange, control, jumpTo }) {
     async ({ params, body }) => {
       const symbol = await listedSymbol(params);
       exchange.setHalt(symbol, body.halted);
-      if (exchange.faults.feed !== 'down') await ctx.market.quote(symbol);
+      if (exchange.faults.feed !== 'down') await ctx.prices.quote(symbol);
       return { symbol, ...body };
     },
   );

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { PRICE_PLACES } from '#core/money';
 import { found } from '#core/refusal';
-import { positiveDecimal } from '../../server/src/http/schemas.js';
+import { positiveDecimal } from '../../server/src/platform/http/schemas.js';
 
 /** The exchange's own view of orders, and the things that a venue does unasked. */
 export function addOrderControls({ exchange, control }) {

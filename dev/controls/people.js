@@ -1,5 +1,5 @@
 import { found } from '#core/refusal';
-import { download } from '../../server/src/http/download.js';
+import { download } from '../../server/src/platform/http/download.js';
 import { createInvestor, investorRequest } from '../investors.js';
 
 export const describeMail = mail => ({

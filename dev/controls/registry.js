@@ -1,5 +1,5 @@
 import { invalidRequest } from '#core/refusal';
-import { checkJsonBody, limitBody, MAX_JSON_BYTES } from '../../server/src/http/requestLimits.js';
+import { checkJsonBody, limitBody, MAX_JSON_BYTES } from '../../server/src/platform/http/requestLimits.js';
 import { onlyFromThisMachine } from './guard.js';
 
 const checkAnyBody = async (c, next) => ((await c.req.text()) ? checkJsonBody(c, next) : next());

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { positiveDecimal } from '../../server/src/http/schemas.js';
+import { positiveDecimal } from '../../server/src/platform/http/schemas.js';
 
 const zero = z.union([z.literal(0), z.string().regex(/^0(\.0+)?$/)]).transform(() => '0');
 

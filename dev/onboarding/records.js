@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { draftSchema } from '#core/onboarding/draft';
 import { isEntity, queueOf } from '#core/onboarding/kinds';
-import { searchWordsOf } from '../../server/src/onboarding/searchWords.js';
-import { toColumns } from '../../server/src/onboarding/storedDetails.js';
+import { searchWordsOf } from '../../server/src/money/onboarding/searchWords.js';
+import { toColumns } from '../../server/src/money/onboarding/storedDetails.js';
 import { accountForm, identityForm, PEOPLE } from './forms.js';
 
 // Investors that the sandbox makes skip the review, so their applications are written directly, without documents.

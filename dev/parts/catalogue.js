@@ -1,8 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { Refusal } from '#core/refusal';
-import { REFERENCE_CHANGED } from '../../server/src/imports/importFiles.js';
-import { findSources, tableFilesIn } from '../../server/src/imports/sources.js';
+import { findSources, tableFilesIn } from '../../server/src/office/imports/sources.js';
 import { STARTER_RESEARCH } from '../starter/research/index.js';
 import { addSampleFunds } from '../starter/sampleFunds.js';
 import { replaceFile, sandboxFile } from '../store/files.js';
@@ -33,7 +32,7 @@ async function importReferenceFolder({ ctx, dataDir, isNew, hasStory }, folder) 
 async function retireSamples(ctx) {
   const samples = activeFunds(ctx).filter(fund => fund.sample);
   if (samples.length === 0) return;
-  const inUse = new Set((await ctx.ask('neededSymbols')).flatMap(symbols => [...symbols]));
+  const inUse = new Set((await ctx.hooks.neededSymbols()).flatMap(symbols => [...symbols]));
   await ctx.instruments.upsert(
     samples.filter(({ symbol }) => !inUse.has(symbol)).map(({ symbol }) => ({ symbol, state: 'delisted' })),
   );
@@ -46,5 +45,5 @@ export async function setup(sandbox) {
 
   if (env.BROLGA_REFERENCE_DIR || shortfall(ctx) <= 0) await retireSamples(ctx);
   else if (isNew && hasStory) await addSampleFunds(ctx, shortfall(ctx));
-  ctx.bus.subscribe(REFERENCE_CHANGED, () => shortfall(ctx) <= 0 && retireSamples(ctx));
+  ctx.bus.subscribe('reference_changed', () => shortfall(ctx) <= 0 && retireSamples(ctx));
 }

@@ -3,7 +3,7 @@ import { randomBytes } from 'node:crypto';
 const LOGIN = { email: 'reviewer@example.com', password: 'wetland-review-27' };
 
 export async function setup({ ctx, isNew, hasStory, logins, control }) {
-  const { reviewers } = ctx.console;
+  const { reviewers } = ctx;
   control({ method: 'post', path: '/reviewers', settles: false }, async () => {
     const login = {
       email: `reviewer-${randomBytes(5).toString('hex')}@example.com`,

@@ -1,5 +1,5 @@
 import { CHECKLISTS } from '#core/onboarding/review';
-import { decideCase } from '../../server/src/onboarding/decideCase.js';
+import { decideCase } from '../../server/src/money/onboarding/decideCase.js';
 import { createApplicant } from '../onboarding/applicant.js';
 import { PEOPLE } from '../onboarding/forms.js';
 import { recordAccount, recordIdentity } from '../onboarding/records.js';

@@ -4,8 +4,8 @@ import { sydneyDate } from '#core/calendar/dates';
 import { hundredths } from '#core/hundredths';
 import { CURRENCIES, dec } from '#core/money';
 import { found } from '#core/refusal';
-import { referenceOf } from '../../server/src/transfers/bankDeposits.js';
-import { importStatement } from '../../server/src/transfers/statements/importStatement.js';
+import { referenceOf } from '../../server/src/money/transfers/bankDeposits.js';
+import { importStatement } from '../../server/src/money/transfers/statements/importStatement.js';
 import { accepted } from '../apiClient.js';
 import { addCardPage } from '../cards/cardPage.js';
 

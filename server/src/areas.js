@@ -1,85 +1,80 @@
-import { accountsArea } from './accounts/index.js';
-import { alertsArea } from './alerts/index.js';
-import { approvalsArea } from './approvals/index.js';
-import { authArea } from './auth/index.js';
-import { basketsArea } from './baskets/index.js';
-import { catalogueArea } from './catalogue/index.js';
-import { chartsArea } from './charts/index.js';
-import { confirmationsArea } from './confirmations/index.js';
-import { consoleArea } from './console/index.js';
-import { controlsArea } from './controls/index.js';
-import { corporateActionsArea } from './corporateActions/index.js';
-import { cryptoArea } from './crypto/index.js';
-import { disclosuresArea } from './disclosures/index.js';
-import { exceptionsArea } from './exceptions/index.js';
-import { importsArea } from './imports/index.js';
-import { instrumentsArea } from './instruments/index.js';
-import { venueAccountsArea } from './links/accounts/index.js';
-import { linkStatesArea } from './links/states/index.js';
-import { mailArea } from './mail/index.js';
-import { marketArea } from './market/index.js';
-import { notificationsArea } from './notifications/index.js';
-import { onboardingArea } from './onboarding/index.js';
-import { optionsArea } from './options/index.js';
-import { ordersArea } from './orders/index.js';
-import { paperArea } from './paper/index.js';
-import { plansArea } from './plans/index.js';
-import { privacyArea } from './privacy/index.js';
-import { reportsArea } from './reports/index.js';
-import { restoreArea } from './restore/index.js';
-import { socketsArea } from './sockets/index.js';
-import { systemArea } from './system/index.js';
-import { transfersArea } from './transfers/index.js';
-import { paymentsArea } from './transfers/payments/index.js';
-import { statementsArea } from './transfers/statements/index.js';
-import { venuesArea } from './venues/index.js';
-import { watchlistArea } from './watchlist/index.js';
-import { yieldsArea } from './yields/index.js';
-import { BASE_SETTINGS } from './runtime/settings.js';
+import { busArea } from '#platform/bus';
+import { dbArea } from '#platform/db';
+import { exceptionsArea } from '#platform/exceptions';
+import { httpArea } from '#platform/http';
+import { jobsArea } from '#platform/jobs';
+import { leadershipArea } from '#platform/leadership';
+import { linksArea } from '#platform/links';
+import { mailArea } from '#platform/mail';
+import { operationsArea } from '#platform/operations';
+import { rateLimitsArea } from '#platform/rateLimits';
+import { restoreHoldArea } from '#platform/restoreHold';
+import { BASE_SETTINGS } from '#platform/runtime';
+import { uploadsArea } from '#platform/uploads';
+import { accessArea } from '#identity/access';
+import { approvalsArea } from '#identity/approvals';
+import { authArea } from '#identity/auth';
+import { disclosuresArea } from '#identity/disclosures';
+import { notificationsArea } from '#identity/notifications';
+import { reviewersArea } from '#identity/reviewers';
+import { alertsArea } from '#market/alerts';
+import { chartsArea } from '#market/charts';
+import { controlsArea } from '#market/controls';
+import { instrumentsArea } from '#market/instruments';
+import { pricesArea } from '#market/prices';
+import { socketsArea } from '#market/sockets';
+import { watchlistArea } from '#market/watchlist';
+import { accountsArea } from '#money/accounts';
+import { booksArea } from '#money/books';
+import { onboardingArea } from '#money/onboarding';
+import { transfersArea } from '#money/transfers';
+import { yieldsArea } from '#money/yields';
+import { confirmationsArea } from '#trading/confirmations';
+import { corporateActionsArea } from '#trading/corporateActions';
+import { optionsArea } from '#trading/options';
+import { ordersArea } from '#trading/orders';
+import { paperArea } from '#trading/paper';
+import { venueAccountsArea } from '#trading/venueAccounts';
+import { venuesArea } from '#trading/venues';
+import { catalogueArea } from '#products/catalogue';
+import { cryptoArea } from '#products/crypto';
+import { plansArea } from '#products/plans';
+import { reportsArea } from '#products/reports';
+import { customersArea } from '#office/customers';
+import { importsArea } from '#office/imports';
+import { linkStatesArea } from '#office/linkStates';
+import { privacyArea } from '#office/privacy';
+import { restoreArea } from '#office/restore';
+import { systemArea } from '#office/system';
 
 /**
- * An area is `{ name, settings, operations, setup }`. `setup(ctx)` defines its models, routes and jobs, and gives
- * the service that other areas reach as `ctx[name]`. Services load and start in this order, and stop in reverse.
+ * An area is `{ name, needs, models, settings, operations, setup }`, in the folder of its group. `setup(ctx)` adds its
+ * routes, jobs and hooks, and gives its service. It can need, and import, only areas that are listed before it.
  */
-export const AREAS = [
-  restoreArea,
-  mailArea,
-  authArea,
-  approvalsArea,
-  socketsArea,
-  notificationsArea,
-  disclosuresArea,
-  instrumentsArea,
-  importsArea,
-  catalogueArea,
-  marketArea,
-  watchlistArea,
-  accountsArea,
-  controlsArea,
-  exceptionsArea,
-  ordersArea,
-  venuesArea,
-  linkStatesArea,
-  venueAccountsArea,
-  corporateActionsArea,
-  confirmationsArea,
-  onboardingArea,
-  consoleArea,
-  cryptoArea,
-  reportsArea,
-  plansArea,
-  basketsArea,
-  transfersArea,
-  statementsArea,
-  paymentsArea,
-  yieldsArea,
-  alertsArea,
-  optionsArea,
-  paperArea,
-  chartsArea,
-  privacyArea,
-  systemArea,
-];
+export const GROUPS = {
+  platform: [
+    dbArea,
+    busArea,
+    restoreHoldArea,
+    jobsArea,
+    leadershipArea,
+    rateLimitsArea,
+    operationsArea,
+    httpArea,
+    uploadsArea,
+    exceptionsArea,
+    linksArea,
+    mailArea,
+  ],
+  identity: [authArea, accessArea, approvalsArea, reviewersArea, notificationsArea, disclosuresArea],
+  market: [instrumentsArea, controlsArea, pricesArea, socketsArea, watchlistArea, alertsArea, chartsArea],
+  money: [booksArea, accountsArea, onboardingArea, yieldsArea, transfersArea],
+  trading: [ordersArea, corporateActionsArea, venueAccountsArea, venuesArea, confirmationsArea, optionsArea, paperArea],
+  products: [catalogueArea, cryptoArea, plansArea, reportsArea],
+  office: [importsArea, customersArea, linkStatesArea, systemArea, privacyArea, restoreArea],
+};
 
+export const AREAS = Object.values(GROUPS).flat();
 export const SETTINGS = Object.assign({}, BASE_SETTINGS, ...AREAS.map(area => area.settings));
+export const MODELS = Object.assign({}, ...AREAS.map(area => area.models));
 export const OPERATIONS = AREAS.flatMap(area => area.operations ?? []);

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { encodeFields } from '../../server/src/links/fix/encode.js';
-import { createInitiator } from '../../server/src/links/fix/initiator.js';
-import { createMemoryStore } from '../../server/src/links/fix/memoryStore.js';
-import { fixTime } from '../../server/src/links/fix/values.js';
-import { LINK_SETTINGS } from '../../server/src/links/index.js';
-import { SIDES } from '../../server/src/links/venue/writeInstruction.js';
-import { createLog } from '../../server/src/runtime/log.js';
+import { encodeFields } from '../../server/src/platform/fix/encode.js';
+import { createInitiator } from '../../server/src/platform/fix/initiator.js';
+import { createMemoryStore } from '../../server/src/platform/fix/memoryStore.js';
+import { fixTime } from '../../server/src/platform/fix/values.js';
+import { LINK_SETTINGS } from '../../server/src/platform/links/index.js';
+import { SIDES } from '../../server/src/platform/links/venue/writeInstruction.js';
+import { createLog } from '../../server/src/platform/runtime/log.js';
 import { eventually } from '../support/processes.js';
 
 /** Someone else at the venue, on the FIX 4.2 session `name`, who takes the other side of Brolga's orders. */

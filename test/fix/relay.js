@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import { readTime } from '../../server/src/links/fix/values.js';
+import { readTime } from '../../server/src/platform/fix/values.js';
 import { bytesOf, fieldsOf, timeText } from '../server/links/peer.js';
 
 /** Gives a function from the venue's bytes to the same messages, with each execution dated `shift` ms later. */

@@ -1,7 +1,7 @@
 // A process that takes a lock and then keeps it in one of the ways below. It tells its parent once it is in place.
 import { setTimeout as sleep } from 'node:timers/promises';
-import { openDatabase } from '../../server/src/db/database.js';
-import { HUNG_AFTER_MS } from '../../server/src/db/peers.js';
+import { openDatabase } from '../../server/src/platform/db/database.js';
+import { HUNG_AFTER_MS } from '../../server/src/platform/db/peers.js';
 
 const LONG_MS = HUNG_AFTER_MS + 3000;
 const way = process.argv[2];

@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { afterAll, beforeAll, it } from 'vitest';
-import { openDatabase } from '../../server/src/db/database.js';
+import { openDatabase } from '../../server/src/platform/db/database.js';
 import { within } from '../faults/orderLoad.js';
 import { freshDatabase } from '../support/freshDatabase.js';
 

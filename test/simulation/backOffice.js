@@ -1,7 +1,7 @@
 import { CURRENCIES } from '#core/money';
-import { downloadBatch } from '../../server/src/transfers/payments/bankFiles.js';
-import { importStatement } from '../../server/src/transfers/statements/importStatement.js';
-import { readStatement } from '../../server/src/transfers/statements/readStatement.js';
+import { downloadBatch } from '../../server/src/money/transfers/payments/bankFiles.js';
+import { importStatement } from '../../server/src/money/transfers/statements/importStatement.js';
+import { readStatement } from '../../server/src/money/transfers/statements/readStatement.js';
 
 export const unless =
   (...codes) =>

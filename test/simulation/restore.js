@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import fs from 'node:fs';
 import path from 'node:path';
-import { embeddedFolder } from '../../server/src/db/embedded.js';
-import { readCheck } from '../../server/src/restore/checks.js';
-import { restoreBackup } from '../../server/src/system/backup.js';
+import { embeddedFolder } from '../../server/src/platform/db/embedded.js';
+import { readCheck } from '../../server/src/office/restore/checks.js';
+import { restoreBackup } from '../../server/src/office/restore/backup.js';
 import { payWithdrawals } from './backOffice.js';
 import { withdraw } from './steps/cash.js';
 

@@ -1,8 +1,8 @@
 import { CURRENCIES, dec } from '#core/money';
 import { createApiClient } from '../../dev/apiClient.js';
 import { settings as bankSettings } from '../../dev/parts/transfers.js';
-import { venueFor } from '../../server/src/orders/placeOrder.js';
-import { referenceOf } from '../../server/src/transfers/bankDeposits.js';
+import { venueFor } from '../../server/src/trading/orders/placeOrder.js';
+import { referenceOf } from '../../server/src/money/transfers/bankDeposits.js';
 import { openBareServer } from '../support/bareServer.js';
 import { seededRandom } from '../support/seededRandom.js';
 import { bankAccount } from './outside/bank.js';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { SETTINGS } from '../../server/src/areas.js';
 import { createServer } from '../../server/src/createServer.js';
-import { readSettings } from '../../server/src/runtime/settings.js';
+import { readSettings } from '../../server/src/platform/runtime/settings.js';
 import { freshDatabase } from './freshDatabase.js';
 
 function scriptedFeed(clock) {

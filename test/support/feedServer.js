@@ -1,4 +1,4 @@
-import { listen } from '../../server/src/http/listen.js';
+import { listen } from '../../server/src/platform/http/listen.js';
 import { openBareServer } from './bareServer.js';
 
 /** A bare server with the feed's end of the link in the caller's hands: `feed` takes whatever a vendor might send. */

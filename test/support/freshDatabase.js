@@ -4,7 +4,7 @@ import os from 'node:os';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import pg from 'pg';
-import { createEmbedded, embeddedFolder } from '../../server/src/db/embedded.js';
+import { createEmbedded, embeddedFolder } from '../../server/src/platform/db/embedded.js';
 
 const TEMPLATE = fileURLToPath(new URL('../../node_modules/.cache/brolga-empty-database', import.meta.url));
 

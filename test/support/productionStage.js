@@ -7,7 +7,7 @@ import { payByBank } from '../../dev/parts/transfers.js';
 import { STARTER_INSTRUMENTS } from '../../dev/starter/index.js';
 import { SETTINGS } from '../../server/src/areas.js';
 import { createServer } from '../../server/src/createServer.js';
-import { readSettings } from '../../server/src/runtime/settings.js';
+import { readSettings } from '../../server/src/platform/runtime/settings.js';
 import { freshDatabase } from './freshDatabase.js';
 import { freePort } from './postgres.js';
 

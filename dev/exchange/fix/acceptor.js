@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import net from 'node:net';
-import { createParser } from '../../../server/src/links/fix/parser.js';
-import { openSession } from '../../../server/src/links/fix/session.js';
+import { createParser } from '../../../server/src/platform/fix/parser.js';
+import { openSession } from '../../../server/src/platform/fix/session.js';
 
 const LOGON_WAIT_MS = 10_000;
 const LONGEST_LOGON_BYTES = 16 * 1024;

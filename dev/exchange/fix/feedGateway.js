@@ -1,13 +1,13 @@
-import { ListBy } from '../../../server/src/links/feed/instrumentLists.js';
-import { TradingStatus } from '../../../server/src/links/feed/feedConnection.js';
-import { Request } from '../../../server/src/links/feed/subscriptions.js';
-import { PRICE_ENTRIES, SIZE_ENTRIES } from '../../../server/src/links/feed/topOfBook.js';
-import { encodeFields } from '../../../server/src/links/fix/encode.js';
-import { createMemoryStore } from '../../../server/src/links/fix/memoryStore.js';
-import { echoOf } from '../../../server/src/links/fix/problems.js';
-import { Type } from '../../../server/src/links/fix/tags.js';
-import { fixTime } from '../../../server/src/links/fix/values.js';
-import { createSymbology } from '../../../server/src/links/symbology.js';
+import { ListBy } from '../../../server/src/platform/links/feed/instrumentLists.js';
+import { TradingStatus } from '../../../server/src/platform/links/feed/feedConnection.js';
+import { Request } from '../../../server/src/platform/links/feed/subscriptions.js';
+import { PRICE_ENTRIES, SIZE_ENTRIES } from '../../../server/src/platform/links/feed/topOfBook.js';
+import { encodeFields } from '../../../server/src/platform/fix/encode.js';
+import { createMemoryStore } from '../../../server/src/platform/fix/memoryStore.js';
+import { echoOf } from '../../../server/src/platform/fix/problems.js';
+import { Type } from '../../../server/src/platform/fix/tags.js';
+import { fixTime } from '../../../server/src/platform/fix/values.js';
+import { createSymbology } from '../../../server/src/platform/links/symbology.js';
 import { STARTER_INSTRUMENTS } from '../../starter/index.js';
 
 const CHANGE = '1';

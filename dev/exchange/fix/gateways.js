@@ -1,7 +1,7 @@
-import { LINK_SETTINGS, LINKS, settingOf } from '../../../server/src/links/linkSettings.js';
-import { refusalOf } from '../../../server/src/links/fix/problems.js';
-import { Type } from '../../../server/src/links/fix/tags.js';
-import { createSymbology } from '../../../server/src/links/symbology.js';
+import { LINK_SETTINGS, LINKS, settingOf } from '../../../server/src/platform/links/linkSettings.js';
+import { refusalOf } from '../../../server/src/platform/fix/problems.js';
+import { Type } from '../../../server/src/platform/fix/tags.js';
+import { createSymbology } from '../../../server/src/platform/links/symbology.js';
 import { createFeedGateway } from './feedGateway.js';
 import { createOrderGateway } from './orderGateway.js';
 

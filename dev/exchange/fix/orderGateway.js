@@ -1,7 +1,7 @@
-import { Type } from '../../../server/src/links/fix/tags.js';
-import { readDecimal, readTime } from '../../../server/src/links/fix/values.js';
-import { createSymbology } from '../../../server/src/links/symbology.js';
-import { POSITION_CHANGES, SIDES, TIMES_IN_FORCE } from '../../../server/src/links/venue/writeInstruction.js';
+import { Type } from '../../../server/src/platform/fix/tags.js';
+import { readDecimal, readTime } from '../../../server/src/platform/fix/values.js';
+import { createSymbology } from '../../../server/src/platform/links/symbology.js';
+import { POSITION_CHANGES, SIDES, TIMES_IN_FORCE } from '../../../server/src/platform/links/venue/writeInstruction.js';
 import { createJournalStore } from './journalStore.js';
 import { writeCancelRefusal, writeReport } from './writeReport.js';
 

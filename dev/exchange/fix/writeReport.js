@@ -1,9 +1,14 @@
 import { dec, PRICE_PLACES, roundTo } from '#core/money';
-import { encodeFields } from '../../../server/src/links/fix/encode.js';
-import { Type } from '../../../server/src/links/fix/tags.js';
-import { fixDate, fixTime } from '../../../server/src/links/fix/values.js';
-import { Exec, PositionStatus, RejectReason, TRANSACTION_TYPES } from '../../../server/src/links/venue/readReports.js';
-import { POSITION_CHANGES, SIDES } from '../../../server/src/links/venue/writeInstruction.js';
+import { encodeFields } from '../../../server/src/platform/fix/encode.js';
+import { Type } from '../../../server/src/platform/fix/tags.js';
+import { fixDate, fixTime } from '../../../server/src/platform/fix/values.js';
+import {
+  Exec,
+  PositionStatus,
+  RejectReason,
+  TRANSACTION_TYPES,
+} from '../../../server/src/platform/links/venue/readReports.js';
+import { POSITION_CHANGES, SIDES } from '../../../server/src/platform/links/venue/writeInstruction.js';
 
 const ENDED = { filled: Exec.fill, cancelled: Exec.cancelled, expired: Exec.expired, rejected: Exec.rejected };
 const EVENTS = {

@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
-import { audit, auditChecks } from '../../../server/src/system/audit.js';
+import { audit, auditChecks } from '../../../server/src/office/system/audit.js';
 import { importStatements, payWithdrawals } from '../../simulation/backOffice.js';
 import { createWorld } from '../../simulation/world.js';
 import { accepted } from '../../support/sandbox.js';

@@ -2,8 +2,8 @@ import { once } from 'node:events';
 import nodemailer from 'nodemailer';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
-import { smtpOptions } from '../../../server/src/links/mail.js';
-import { placeHold, releaseHold } from '../../../server/src/restore/hold.js';
+import { smtpOptions } from '../../../server/src/platform/links/mail.js';
+import { placeHold, releaseHold } from '../../../server/src/office/restore/hold.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 

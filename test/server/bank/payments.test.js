@@ -1,5 +1,5 @@
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { signCardMessage } from '../../../server/src/links/cards.js';
+import { signCardMessage } from '../../../server/src/platform/links/cards.js';
 import { accepted } from '../../support/sandbox.js';
 import { AUD_BANK, brolga, customer, operate, reviewer, USD_BANK, openBackOffice } from './backOffice.js';
 
@@ -133,8 +133,8 @@ it("shows the reviewer a customer's recent card deposits", async () => {
 
 it("balances an ABA file, by a setting, with a debit from the operator's account", async () => {
   const { settings } = brolga.ctx;
-  brolga.ctx.settings = { ...settings, BROLGA_ABA_BALANCING_RECORD: true };
-  onTestFinished(() => void (brolga.ctx.settings = settings));
+  settings.BROLGA_ABA_BALANCING_RECORD = true;
+  onTestFinished(() => void (settings.BROLGA_ABA_BALANCING_RECORD = false));
   const lines = accepted(await download((await batchOfTwo()).id)).split('\r\n');
   expect(lines.map(line => Buffer.byteLength(line))).toEqual(Array(5).fill(120));
   expect(lines[3]).toMatch(

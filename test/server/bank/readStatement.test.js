@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { Refusal } from '#core/refusal';
-import { readStatement } from '../../../server/src/transfers/statements/readStatement.js';
+import { readStatement } from '../../../server/src/money/transfers/statements/readStatement.js';
 import { FUZZ_TEST, fuzzOptions } from '../../support/fuzz.js';
 
 const read = (rows, currency = 'AUD') => readStatement(Buffer.from(rows.join('\r\n')), { currency });

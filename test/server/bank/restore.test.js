@@ -1,8 +1,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
-import { embeddedFolder } from '../../../server/src/db/embedded.js';
-import { restoreBackup } from '../../../server/src/system/backup.js';
+import { embeddedFolder } from '../../../server/src/platform/db/embedded.js';
+import { restoreBackup } from '../../../server/src/office/restore/backup.js';
 import { accepted } from '../../support/sandbox.js';
 import { inSydney, legsOf } from '../plans/planner.js';
 import { AUD_BANK, brolga, customer, openBackOffice, operate, reviewer } from './backOffice.js';

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { parse } from 'csv-parse/sync';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { addSampleFunds } from '../../../dev/starter/sampleFunds.js';
-import { readReferenceFile } from '../../../server/src/imports/readReferenceFile.js';
+import { readReferenceFile } from '../../../server/src/office/imports/readReferenceFile.js';
 import { hasPublicData, publicData } from '../../support/publicData.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 import { workbook } from '../../support/workbook.js';

@@ -1,6 +1,6 @@
 import { expect, it, onTestFinished } from 'vitest';
 import { buildFeeTable } from '#core/fees/rates';
-import { keepPastFees } from '../../../server/src/controls/feeFile.js';
+import { keepPastFees } from '../../../server/src/market/controls/feeFile.js';
 import { openBareServer } from '../../support/bareServer.js';
 
 it('refuses a fee table that has lost a past entry, but lets a future one go', async () => {
@@ -11,5 +11,5 @@ it('refuses a fee table that has lost a past entry, but lets a future one go', a
   await startWith('2027-01-01', '2027-07-01');
   await startWith('2027-01-01');
   await expect(startWith('2027-07-01')).rejects.toThrow('has lost its entry from 2027-01-01');
-  await expect(ctx.controls.start()).rejects.toMatchObject({ code: 'invalid_settings' });
+  await expect(ctx.hooks.start()).rejects.toMatchObject({ code: 'invalid_settings' });
 });

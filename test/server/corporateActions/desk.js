@@ -3,9 +3,9 @@ import { sydneyDate } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { totalsOf } from '#core/orders/fills';
 import { inAud } from '#core/valuation';
-import { acquire, dispose, holdingRows } from '../../../server/src/books/holdings.js';
-import { venueFor } from '../../../server/src/orders/placeOrder.js';
-import { audit } from '../../../server/src/system/audit.js';
+import { acquire, dispose, holdingRows } from '../../../server/src/money/books/holdings.js';
+import { venueFor } from '../../../server/src/trading/orders/placeOrder.js';
+import { audit } from '../../../server/src/office/system/audit.js';
 import { openFeedServer } from '../../support/feedServer.js';
 
 function addFilledOrder(book, instrument, signedQty, price) {
@@ -56,7 +56,7 @@ export function useActionsDesk(symbols, { funds = [] } = {}) {
     },
     async price(symbol, last) {
       desk.server.quote(symbol, last);
-      await desk.ctx().market.quote(symbol);
+      await desk.ctx().prices.quote(symbol);
       await desk.ctx().bus.idle();
     },
     async investor(cash = { AUD: '10000', USD: '10000' }) {
@@ -70,7 +70,7 @@ export function useActionsDesk(symbols, { funds = [] } = {}) {
       const instrument = desk.ctx().instruments.get(symbol);
       const { currency } = instrument;
       const cost = dec(qty).times(price);
-      const fxRate = desk.ctx().market.fxRate();
+      const fxRate = desk.ctx().prices.fxRate();
       const amounts = { amount: cost.abs(), amountAud: inAud(cost.abs(), currency, fxRate), fxRate };
       await desk.ctx().books.run({
         account,

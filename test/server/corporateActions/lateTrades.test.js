@@ -1,5 +1,5 @@
 import { expect, it, onTestFinished } from 'vitest';
-import { audit } from '../../../server/src/system/audit.js';
+import { audit } from '../../../server/src/office/system/audit.js';
 import { importStatements } from '../../simulation/backOffice.js';
 import { createWorld } from '../../simulation/world.js';
 import { accepted } from '../../support/sandbox.js';

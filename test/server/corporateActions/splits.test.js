@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { DAY_MS } from '#core/calendar/dates';
-import { createAlert } from '../../../server/src/alerts/manageAlerts.js';
-import { readCandles } from '../../../server/src/market/readCandles.js';
-import { paperAccountOf } from '../../../server/src/paper/paperAccount.js';
+import { createAlert } from '../../../server/src/market/alerts/manageAlerts.js';
+import { readCandles } from '../../../server/src/market/prices/readCandles.js';
+import { paperAccountOf } from '../../../server/src/trading/paper/paperAccount.js';
 import { useActionsDesk } from './desk.js';
 
 const desk = useActionsDesk(['AAPL', 'AMZN', 'NVDA', 'TSLA', 'AAA.AX', 'BBB.AX', 'CCC.AX'], { funds: ['VOO'] });
@@ -82,7 +82,7 @@ describe('prices around a split', () => {
     expect(await position()).toMatchObject({ last: '50', market_value: '2000' });
     await desk.server.restart();
     expect(await position()).toMatchObject({ last: '50', market_value: '2000' });
-    expect(desk.ctx().market.latest('NVDA')).toMatchObject({ bid: '50', ask: '50' });
+    expect(desk.ctx().prices.latest('NVDA')).toMatchObject({ bid: '50', ask: '50' });
 
     await desk.goTo('2027-03-16T15:00Z');
     desk.tick('NVDA', '51', { prev_close: '199' });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { audit } from '../../../server/src/system/audit.js';
+import { audit } from '../../../server/src/office/system/audit.js';
 import { useActionsDesk } from './desk.js';
 
 const desk = useActionsDesk(['OLD.AX']);

@@ -12,11 +12,11 @@ onPostgres("rescales a split's price in every process, whichever holds the feed"
   onTestFinished(() => other.close());
   const expectEverywhere = price =>
     expect
-      .poll(() => [holder.ctx, other].map(ctx => ctx.market.latest('AAPL')?.last), { timeout: 5000 })
+      .poll(() => [holder.ctx, other].map(ctx => ctx.prices.latest('AAPL')?.last), { timeout: 5000 })
       .toEqual([price, price]);
 
   holder.quote('AAPL', '200');
-  await holder.ctx.market.quote('AAPL');
+  await holder.ctx.prices.quote('AAPL');
   await expectEverywhere('200');
   await other.operations.run('split', { symbol: 'AAPL', to: 4, from: 1 }, { actor: 'test' });
   await expectEverywhere('50');

@@ -138,7 +138,7 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
     'fail-payment': payment,
   };
   const recipeOf = inputOf => async () => {
-    if (ctx.restore.isHeld()) await run('release-hold', { confirm: true });
+    if (ctx.restoreHold.isHeld()) await run('release-hold', { confirm: true });
     return { body: await inputOf() };
   };
   return Object.fromEntries(Object.entries(inputs).map(([name, inputOf]) => [name, recipeOf(inputOf)]));

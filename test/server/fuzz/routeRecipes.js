@@ -1,7 +1,7 @@
 import { DECLARATIONS } from '#core/crypto/declarations';
 import { deletionSubject } from '#core/privacy';
 import { reportLinkSubject } from '#core/reports/inputs';
-import { signCardMessage } from '../../../server/src/links/cards.js';
+import { signCardMessage } from '../../../server/src/platform/links/cards.js';
 import { BANK_ACCOUNT, EXAMPLES } from '../../support/belongings.js';
 import { mailedCode } from '../../support/mailedCode.js';
 import { signedInReviewer } from '../../support/reviewer.js';

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from '#core/refusal';
-import { isForReviewers } from '../../../server/src/console/operationRoutes.js';
-import { checkStorable } from '../../../server/src/http/requestLimits.js';
+import { isForReviewers } from '../../../server/src/identity/reviewers/operationRoutes.js';
+import { checkStorable } from '../../../server/src/platform/http/requestLimits.js';
 
 const PATIENCE_MS = 60_000;
 

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { describe, expect, test } from 'vitest';
 import { sectorWeights, totalWeight } from '#core/catalogue/holdings';
-import { readReferenceFile } from '../../../server/src/imports/readReferenceFile.js';
+import { readReferenceFile } from '../../../server/src/office/imports/readReferenceFile.js';
 import { hasPublicData, publicData } from '../../support/publicData.js';
 
 const read = file =>

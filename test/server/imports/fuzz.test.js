@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { Refusal } from '#core/refusal';
-import { readStatement } from '../../../server/src/crypto/readStatement.js';
-import { readReferenceFile } from '../../../server/src/imports/readReferenceFile.js';
+import { readStatement } from '../../../server/src/products/crypto/readStatement.js';
+import { readReferenceFile } from '../../../server/src/office/imports/readReferenceFile.js';
 import { FUZZ_TEST, fuzzOptions } from '../../support/fuzz.js';
 import { workbook } from '../../support/workbook.js';
 

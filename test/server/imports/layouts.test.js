@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readReferenceFile } from '../../../server/src/imports/readReferenceFile.js';
+import { readReferenceFile } from '../../../server/src/office/imports/readReferenceFile.js';
 import { workbook } from '../../support/workbook.js';
 
 const read = (name, content) => readReferenceFile({ name, bytes: Buffer.from(content) }, {});

@@ -1,11 +1,11 @@
 import { afterAll, expect, test } from 'vitest';
-import { readSheets } from '../../../server/src/imports/table/index.js';
-import { createUploadReader } from '../../../server/src/imports/uploadReader.js';
-import { createLog } from '../../../server/src/runtime/log.js';
+import { readSheets } from '../../../server/src/platform/tables/index.js';
+import { createUploadReader } from '../../../server/src/platform/uploads/index.js';
+import { createLog } from '../../../server/src/platform/runtime/log.js';
 import { workbook } from '../../support/workbook.js';
 
 const READERS = new URL('./misbehavingReaders.js', import.meta.url);
-const REFERENCE = new URL('../../../server/src/imports/readReferenceFile.js', import.meta.url);
+const REFERENCE = new URL('../../../server/src/office/imports/readReferenceFile.js', import.meta.url);
 
 const ctx = { log: createLog('error') };
 const cramped = createUploadReader(ctx, { heapMb: 48, seconds: 60 });

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { readTable } from '../../../server/src/imports/table/index.js';
+import { readTable } from '../../../server/src/platform/tables/index.js';
 import { workbook } from '../../support/workbook.js';
 
 const LAYOUT = {

@@ -7,11 +7,11 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 
 import { startAcceptor } from '../../../dev/exchange/fix/acceptor.js';
 import { createJournalStore } from '../../../dev/exchange/fix/journalStore.js';
 import { openJournal } from '../../../dev/store/journal.js';
-import { openDatabase } from '../../../server/src/db/database.js';
-import { createDatabaseStore } from '../../../server/src/links/fix/databaseStore.js';
-import { loadDictionary } from '../../../server/src/links/fix/dictionary.js';
-import { createInitiator } from '../../../server/src/links/fix/initiator.js';
-import { createLog } from '../../../server/src/runtime/log.js';
+import { openDatabase } from '../../../server/src/platform/db/database.js';
+import { createDatabaseStore } from '../../../server/src/platform/fix/databaseStore.js';
+import { loadDictionary } from '../../../server/src/platform/fix/dictionary.js';
+import { createInitiator } from '../../../server/src/platform/fix/initiator.js';
+import { createLog } from '../../../server/src/platform/runtime/log.js';
 import { freshDatabase } from '../../support/freshDatabase.js';
 import { hasPublicData, publicData } from '../../support/publicData.js';
 import { fieldsOf, lineOn, listenForLines, timeText } from './peer.js';

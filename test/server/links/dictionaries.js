@@ -1,5 +1,5 @@
-import { loadDictionary } from '../../../server/src/links/fix/dictionary.js';
-import { createParser } from '../../../server/src/links/fix/parser.js';
+import { loadDictionary } from '../../../server/src/platform/fix/dictionary.js';
+import { createParser } from '../../../server/src/platform/fix/parser.js';
 import { publicData } from '../../support/publicData.js';
 
 const loaded = {};

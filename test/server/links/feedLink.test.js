@@ -2,9 +2,9 @@ import tls from 'node:tls';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
 import { parseOptionSymbol } from '#core/instruments/optionSymbol';
 import { faultOf } from '#core/market/quotes';
-import { createFeedConnection } from '../../../server/src/links/feed/feedConnection.js';
-import { LINK_SETTINGS } from '../../../server/src/links/index.js';
-import { createLog } from '../../../server/src/runtime/log.js';
+import { createFeedConnection } from '../../../server/src/platform/links/feed/feedConnection.js';
+import { LINK_SETTINGS } from '../../../server/src/platform/links/index.js';
+import { createLog } from '../../../server/src/platform/runtime/log.js';
 import { makeCertificate } from './certificate.js';
 import { until } from './linkHarness.js';
 import { listenForLines, startScriptedVenue } from './peer.js';
@@ -14,13 +14,10 @@ const share = symbol => ({ symbol, market: 'US', class: 'share' });
 
 function startFeed(venue, { url = `fix://${venue.address}`, setting = 'BROLGA_US_FEED_URL' } = {}) {
   const heard = { quotes: [], halts: [], instruments: [], alive: 0 };
-  const ctx = {
-    log: createLog('silent'),
-    instruments: { get: symbol => ['AAPL', 'BTC-USD'].includes(symbol) && share(symbol) },
-    controls: { haltOf: () => heard.halts.at(-1)?.halted },
-  };
-  const feed = createFeedConnection(ctx, LINK_SETTINGS[setting].parse(url));
+  const feed = createFeedConnection({ log: createLog('silent') }, LINK_SETTINGS[setting].parse(url));
   feed.start({
+    instrumentOf: symbol => ['AAPL', 'BTC-USD'].includes(symbol) && share(symbol),
+    haltOf: () => heard.halts.at(-1)?.halted,
     onQuotes: quotes => heard.quotes.push(...quotes),
     onHalt: halt => heard.halts.push(halt),
     onInstruments: rows => heard.instruments.push(...rows),

@@ -1,11 +1,11 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { faultOf, tidyQuote } from '#core/market/quotes';
-import { createInstrumentLists } from '../../../server/src/links/feed/instrumentLists.js';
-import { createSubscriptions } from '../../../server/src/links/feed/subscriptions.js';
-import { createParser, MAX_MESSAGE_BYTES } from '../../../server/src/links/fix/parser.js';
-import { TAGS } from '../../../server/src/links/fix/tags.js';
-import { createSymbology } from '../../../server/src/links/symbology.js';
+import { createInstrumentLists } from '../../../server/src/platform/links/feed/instrumentLists.js';
+import { createSubscriptions } from '../../../server/src/platform/links/feed/subscriptions.js';
+import { createParser, MAX_MESSAGE_BYTES } from '../../../server/src/platform/fix/parser.js';
+import { TAGS } from '../../../server/src/platform/fix/tags.js';
+import { createSymbology } from '../../../server/src/platform/links/symbology.js';
 import { FUZZ_TEST, fuzzOptions } from '../../support/fuzz.js';
 import { hasPublicData } from '../../support/publicData.js';
 import { validatorOf } from './dictionaries.js';

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, onTestFinished, vi } from 'vitest';
-import { LINK_SETTINGS } from '../../../server/src/links/index.js';
-import { createVenueLink } from '../../../server/src/links/venue/venueLink.js';
-import { createLog } from '../../../server/src/runtime/log.js';
+import { LINK_SETTINGS } from '../../../server/src/platform/links/index.js';
+import { createVenueLink } from '../../../server/src/platform/links/venue/venueLink.js';
+import { createLog } from '../../../server/src/platform/runtime/log.js';
 import { openBareServer } from '../../support/bareServer.js';
 import { startScriptedVenue, timeText } from './peer.js';
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
-import { readResetSchedule, resetsAround } from '../../../server/src/links/fix/resetSchedule.js';
-import { LINK_SETTINGS, linkConfigsIn } from '../../../server/src/links/linkSettings.js';
-import { readSettings } from '../../../server/src/runtime/settings.js';
+import { readResetSchedule, resetsAround } from '../../../server/src/platform/fix/resetSchedule.js';
+import { LINK_SETTINGS, linkConfigsIn } from '../../../server/src/platform/links/linkSettings.js';
+import { readSettings } from '../../../server/src/platform/runtime/settings.js';
 
 describe('settings', () => {
   test.each([

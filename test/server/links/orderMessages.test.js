@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { createEncoder } from '../../../server/src/links/fix/encode.js';
-import { createReportReader } from '../../../server/src/links/venue/readReports.js';
+import { createEncoder } from '../../../server/src/platform/fix/encode.js';
+import { createReportReader } from '../../../server/src/platform/links/venue/readReports.js';
 import { hasPublicData } from '../../support/publicData.js';
 import { messageOf, validatorOf } from './dictionaries.js';
 import { bytesOf, fieldsOf } from './peer.js';

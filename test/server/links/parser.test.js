@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { createEncoder, encodeFields } from '../../../server/src/links/fix/encode.js';
-import { createParser, MAX_MESSAGE_BYTES } from '../../../server/src/links/fix/parser.js';
-import { readDecimal, readTime } from '../../../server/src/links/fix/values.js';
+import { createEncoder, encodeFields } from '../../../server/src/platform/fix/encode.js';
+import { createParser, MAX_MESSAGE_BYTES } from '../../../server/src/platform/fix/parser.js';
+import { readDecimal, readTime } from '../../../server/src/platform/fix/values.js';
 import { FUZZ_TEST, fuzzOptions } from '../../support/fuzz.js';
 import { cutUp, cuts, damages } from './damage.js';
 import { bytesOf } from './peer.js';

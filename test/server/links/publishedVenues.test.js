@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
-import { LINK_SETTINGS } from '../../../server/src/links/index.js';
-import { createVenueLink } from '../../../server/src/links/venue/venueLink.js';
+import { LINK_SETTINGS } from '../../../server/src/platform/links/index.js';
+import { createVenueLink } from '../../../server/src/platform/links/venue/venueLink.js';
 import { openBareServer } from '../../support/bareServer.js';
 import { makeCertificate } from './certificate.js';
 import { until } from './linkHarness.js';
@@ -176,10 +176,10 @@ describe("a venue's own account numbers", () => {
     await expect(run('set-venue-account', { account_id: second.account.id, number: 'DW-77' })).rejects.toMatchObject({
       code: 'number_in_use',
     });
-    const { venueAccounts } = server.ctx;
-    expect(await venueAccounts.exportUser(first.user)).toMatchObject({ venue_accounts: [{ number: 'dw-77' }] });
-    await venueAccounts.eraseUser(first.user);
-    expect(await venueAccounts.exportUser(first.user)).toEqual({ venue_accounts: [] });
+    const exported = async () => (await server.ctx.hooks.exportUser(first.user)).find(part => part.venue_accounts);
+    expect(await exported()).toMatchObject({ venue_accounts: [{ number: 'dw-77' }] });
+    await server.ctx.hooks.eraseUser(first.user);
+    expect(await exported()).toEqual({ venue_accounts: [] });
     const logged = await server.ctx.db.query('SELECT detail FROM operations_log WHERE subject = $1', [
       first.account.id,
     ]);

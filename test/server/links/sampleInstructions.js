@@ -1,7 +1,7 @@
 import { parseOptionSymbol } from '#core/instruments/optionSymbol';
-import { LINK_SETTINGS } from '../../../server/src/links/index.js';
-import { cancelIdOf, clientIdOf } from '../../../server/src/links/venue/orderIds.js';
-import { createInstructionWriter } from '../../../server/src/links/venue/writeInstruction.js';
+import { LINK_SETTINGS } from '../../../server/src/platform/links/index.js';
+import { cancelIdOf, clientIdOf } from '../../../server/src/platform/links/venue/orderIds.js';
+import { createInstructionWriter } from '../../../server/src/platform/links/venue/writeInstruction.js';
 
 export const ID = '0b9f6c1e-3a57-4d0c-9a31-5f2e8c7d6b4a';
 export const NOW = new Date('2027-03-02T15:00:00Z');

@@ -1,8 +1,8 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, afterEach, beforeAll, describe, expect, test, vi } from 'vitest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '#core/calendar/dates';
-import { readCandles } from '../../../server/src/market/readCandles.js';
-import { MAX_BACKLOG_BYTES, MAX_SYMBOLS } from '../../../server/src/sockets/limits.js';
+import { readCandles } from '../../../server/src/market/prices/readCandles.js';
+import { MAX_BACKLOG_BYTES, MAX_SYMBOLS } from '../../../server/src/market/sockets/limits.js';
 import { openFeedServer } from '../../support/feedServer.js';
 import { eventually } from '../../support/processes.js';
 import { connectLightClient, connectSocket } from '../../support/sockets.js';
@@ -30,26 +30,26 @@ function passRealTime(ms) {
 
 test('crossed, zero, out-of-order and malformed quotes are dropped and counted', async () => {
   server.quote('AAPL', '200');
-  await server.ctx.market.quote('AAPL');
+  await server.ctx.prices.quote('AAPL');
   server.tick('AAPL', '201', { bid: '202' });
   server.tick('AAPL', '201', { bid: '0' });
   server.tick('AAPL', '201', { last: '-1' });
   server.tick('AAPL', '201', { ts: new Date(server.clock.now() - 1) });
   server.tick('AAPL', '1e3');
-  expect(server.ctx.market.droppedQuotes()).toEqual({ crossed: 1, zero: 2, out_of_order: 1, malformed: 1 });
-  expect(server.ctx.market.latest('AAPL').last).toBe('200');
+  expect(server.ctx.prices.droppedQuotes()).toEqual({ crossed: 1, zero: 2, out_of_order: 1, malformed: 1 });
+  expect(server.ctx.prices.latest('AAPL').last).toBe('200');
 
   server.tick('AAPL', '202', { ts: '2099-01-01T00:00:00Z' });
   server.tick('AAPL', '203', { bid: '202', ask: '205', last: undefined });
-  expect(server.ctx.market.latest('AAPL').last).toBe('203.5');
+  expect(server.ctx.prices.latest('AAPL').last).toBe('203.5');
 });
 
 test('a quote that nobody had asked for is waited for', async () => {
-  const asked = server.ctx.market.quote('MSFT');
+  const asked = server.ctx.prices.quote('MSFT');
   await sleep(20);
   server.tick('MSFT', '410.5');
   expect((await asked).last).toBe('410.5');
-  expect(await server.ctx.market.quote('UNLISTED')).toBeNull();
+  expect(await server.ctx.prices.quote('UNLISTED')).toBeNull();
 });
 
 test('candles are built from ticks and joined to imported history', async () => {
@@ -64,7 +64,7 @@ test('candles are built from ticks and joined to imported history', async () => 
     source: 'file',
   });
   await server.ctx.db.insertRows('daily_prices', [day('2027-02-26', '91'), day('2027-03-01', '95')]);
-  server.ctx.market.want(['NVDA']);
+  server.ctx.prices.want(['NVDA']);
   for (const [index, last] of ['100', '104', '98', '101', '102'].entries()) {
     server.tick('NVDA', last, { volume: 1000 + index * 10 });
     server.clock.advance(20_000);
@@ -90,7 +90,7 @@ test('candles are built from ticks and joined to imported history', async () => 
   expect(await read('1W')).toEqual(['02-22T00:00 90 99 80 91 7', '03-01T00:00 90 104 80 102 47']);
   expect(await read('1M')).toEqual(['02-01T00:00 90 99 80 91 7', '03-01T00:00 90 104 80 102 47']);
 
-  await server.ctx.market.onCorporateAction({ kind: 'split', symbol: 'NVDA', ratio: { from: 1, to: 2 } });
+  await server.ctx.hooks.onCorporateAction({ kind: 'split', symbol: 'NVDA', ratio: { from: 1, to: 2 } });
   expect((await read('1m'))[0]).toBe('03-02T15:00 50 52 49 49 40');
 });
 
@@ -99,27 +99,27 @@ test("the feed's halts hold across a restart until it lifts them", async () => {
   await server.feed.onHalt({ symbol: 'HALTED', halted: true });
   await server.restart();
   expect(haltOf()).toMatchObject({ source: 'feed' });
-  expect(server.ctx.market.subscribedSymbols()).toContain('HALTED');
+  expect(server.ctx.prices.subscribedSymbols()).toContain('HALTED');
   await server.feed.onHalt({ symbol: 'HALTED', halted: false });
   expect(haltOf()).toBeFalsy();
 });
 
 test('only what is still needed stays subscribed, and a silent feed gives the last known quote', async () => {
-  const { market } = server.ctx;
+  const { prices } = server.ctx;
   server.quote('BRIEF', '3');
-  await market.quote('BRIEF');
-  expect(market.subscribedSymbols()).toContain('BRIEF');
+  await prices.quote('BRIEF');
+  expect(prices.subscribedSymbols()).toContain('BRIEF');
 
   passRealTime(3 * MINUTE_MS);
-  expect(market.isFeedSilent('US')).toBe(true);
+  expect(prices.isFeedSilent('US')).toBe(true);
   await runJobs();
-  expect(market.subscribedSymbols().sort()).toEqual(['AUDUSD', 'HELD']);
-  expect(market.isLive('BRIEF')).toBe(false);
+  expect(prices.subscribedSymbols().sort()).toEqual(['AUDUSD', 'HELD']);
+  expect(prices.isLive('BRIEF')).toBe(false);
 
   vi.restoreAllMocks();
   await server.restart();
-  expect(server.ctx.market.latest('BRIEF').last).toBe('3');
-  expect(server.ctx.market.fxRate()).toBe('0.65');
+  expect(server.ctx.prices.latest('BRIEF').last).toBe('3');
+  expect(server.ctx.prices.fxRate()).toBe('0.65');
 });
 
 test("a day's closing price is its own last tick, and a day that was missed has none", async () => {
@@ -154,18 +154,18 @@ test("a day's closing price is its own last tick, and a day that was missed has 
 test('after a silence, a price is live again only once the feed has sent it afresh', () => {
   passRealTime(11_000);
   server.feed.onAlive(['US']);
-  expect(server.ctx.market.isLive('HELD')).toBe(false);
+  expect(server.ctx.prices.isLive('HELD')).toBe(false);
   server.tick('HELD', '51');
-  expect(server.ctx.market.isLive('HELD')).toBe(true);
+  expect(server.ctx.prices.isLive('HELD')).toBe(true);
 });
 
 test('a suspended holding keeps its last price, however its feed shows the suspension', async () => {
-  const { db, market, instruments } = server.ctx;
+  const { db, prices, instruments } = server.ctx;
   const symbols = ['EMPTY', 'MUTE', 'STUBS'];
   const { account } = await server.investor();
   await instruments.upsert(symbols.map(symbol => ({ symbol, name: symbol, class: 'share' })));
   await db.models.Position.bulkCreate(symbols.map(symbol => ({ account_id: account.id, symbol, qty: '1' })));
-  market.want(symbols);
+  prices.want(symbols);
   for (const symbol of symbols) server.tick(symbol, '7');
   const tradedAt = server.clock.now();
   for (const symbol of ['MUTE', 'STUBS']) await server.feed.onHalt({ symbol, halted: true });
@@ -181,7 +181,7 @@ test('a suspended holding keeps its last price, however its feed shows the suspe
   expect(await server.ctx.db.models.ClosingPrice.findAll({ where, order: ['symbol'], raw: true })).toMatchObject(
     symbols.map(symbol => ({ symbol, price: '7', at: tradedAt })),
   );
-  expect(server.ctx.market.isLive('EMPTY')).toBe(false);
+  expect(server.ctx.prices.isLive('EMPTY')).toBe(false);
 });
 
 describe('the quote stream', () => {
@@ -201,7 +201,7 @@ describe('the quote stream', () => {
     ['polling', { transports: ['polling'] }],
     ["Socket.IO's defaults", {}],
   ])('gives a snapshot, then one quote an event until unsubscribed, over %s', async (name, options) => {
-    server.ctx.market.want(['TSLA']);
+    server.ctx.prices.want(['TSLA']);
     server.tick('TSLA', '300');
     const socket = await connect(options);
     expect(await socket.emitWithAck('subscribe', ['tsla', 'AAPL', 'NOPE'])).toEqual({
@@ -242,7 +242,7 @@ describe('the quote stream', () => {
     for (const token of [undefined, 'forged']) {
       await expect(connectSocket(door.url, token)).rejects.toMatchObject({ data: { code: 'unauthorized' } });
     }
-    vi.spyOn(server.ctx.edge, 'isPrivate').mockReturnValueOnce(false);
+    vi.spyOn(server.ctx.http.edge, 'isPrivate').mockReturnValueOnce(false);
     await expect(connect()).rejects.toThrow('websocket error');
 
     const caller = await server.ctx.auth.identify(door.token);

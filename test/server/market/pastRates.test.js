@@ -6,7 +6,7 @@ let server;
 beforeAll(async () => (server = await openBareServer({ instruments: [] })));
 afterAll(() => server.close());
 
-const rateAt = instant => server.ctx.market.fxRateAt(instant);
+const rateAt = instant => server.ctx.prices.fxRateAt(instant);
 
 test('a past moment has the rate that stood then, before and after a restart', async () => {
   server.clock.advance(HOUR_MS);

@@ -167,7 +167,7 @@ describe('alerts', () => {
       ['above', '0.0000200002'],
       ['below', '0.000005'],
     );
-    const quote = await brolga.settle().then(() => brolga.ctx.market.latest('SHIB-USD'));
+    const quote = await brolga.settle().then(() => brolga.ctx.prices.latest('SHIB-USD'));
     const spike = ['0.0000200001', '0.000005', '0.00001'].map(last => ({ ...quote, last }));
     brolga.ctx.bus.publish('quotes', spike);
     await brolga.settle();

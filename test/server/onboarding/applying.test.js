@@ -67,7 +67,7 @@ describe('applying', () => {
 
   test('the general disclosure comes before submitting', async () => {
     const mai = await newApplicant();
-    await brolga.ctx.disclosures.eraseUser(mai.user);
+    await brolga.ctx.db.models.Disclosure.destroy({ where: { user_id: mai.user.id } });
     await expect(mai.apply('identity')).rejects.toMatchObject({ code: 'disclosure_required' });
   });
 

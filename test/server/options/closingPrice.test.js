@@ -1,6 +1,6 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { parseOptionSymbol } from '#core/instruments/optionSymbol';
-import { decidingPrice } from '../../../server/src/options/underlyingPrice.js';
+import { decidingPrice } from '../../../server/src/trading/options/underlyingPrice.js';
 import { openBareServer } from '../../support/bareServer.js';
 
 test('exercise is decided on the regular session’s last trade, whatever trades after hours', async () => {
@@ -12,9 +12,9 @@ test('exercise is decided on the regular session’s last trade, whatever trades
   async function priceAfterTrade(time, price) {
     clock.advance(Date.parse(`2027-03-05T${time}Z`) - clock.now());
     server.quote('AAPL', price);
-    await ctx.market.quote('AAPL');
+    await ctx.prices.quote('AAPL');
     await ctx.bus.idle();
-    await ctx.market.heardHours('AAPL', clock.now(), clock.now());
+    await ctx.prices.heardHours('AAPL', clock.now(), clock.now());
     return decidingPrice(ctx, parseOptionSymbol('AAPL270305C00200000'), clock.now());
   }
 

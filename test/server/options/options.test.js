@@ -1,5 +1,5 @@
 import { afterAll, afterEach, beforeAll, describe, expect, test } from 'vitest';
-import { receiveReports } from '../../../server/src/venues/receiveReports.js';
+import { receiveReports } from '../../../server/src/trading/venues/receiveReports.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 
 let brolga;

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { addDays, MINUTE_MS } from '#core/calendar/dates';
 import { optionInstrument } from '#core/instruments/optionSymbol';
 import { lastCloseOf } from '#core/options/contracts';
-import { migrate } from '../../../server/src/db/migrate.js';
+import { migrate } from '../../../server/src/platform/db/migrate.js';
 import { accepted } from '../../support/sandbox.js';
 import { useTradingSandbox } from '../orders/trading.js';
 

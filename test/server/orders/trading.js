@@ -1,6 +1,6 @@
 import { afterAll, afterEach, beforeAll, expect } from 'vitest';
-import { audit } from '../../../server/src/system/audit.js';
-import { receiveReports } from '../../../server/src/venues/receiveReports.js';
+import { audit } from '../../../server/src/office/system/audit.js';
+import { receiveReports } from '../../../server/src/trading/venues/receiveReports.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 
 /** One sandbox for a file of trading stories, audited after each. */

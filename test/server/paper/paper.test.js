@@ -87,7 +87,7 @@ test('a resting order survives a restart, and fills only once the quote is live'
   const order = await ann.trade({ symbol: 'MSFT', qty: '1', limit_price: '390' });
   await brolga.restart();
 
-  const isLive = vi.spyOn(brolga.ctx.market, 'isLive').mockReturnValue(false);
+  const isLive = vi.spyOn(brolga.ctx.prices, 'isLive').mockReturnValue(false);
   await brolga.pin('MSFT', '389');
   expect(await ann.statusOf(order)).toBe('working');
   isLive.mockRestore();

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { addDays } from '#core/calendar/dates';
-import { audit } from '../../../server/src/system/audit.js';
+import { audit } from '../../../server/src/office/system/audit.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 import { comingWednesday, expectSumHolds, inSydney, legsOf, planner, unitsOf } from './planner.js';
 

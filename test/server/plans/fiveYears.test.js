@@ -5,8 +5,8 @@ import { dec, roundDown, sum, sumOf } from '#core/money';
 import { startPlan } from '#core/plans/revise';
 import { splitAmount } from '#core/plans/split';
 import { totalCarry } from '#core/plans/timetable';
-import { readRuns } from '../../../server/src/plans/runs/presentRun.js';
-import { audit } from '../../../server/src/system/audit.js';
+import { readRuns } from '../../../server/src/products/plans/runs/presentRun.js';
+import { audit } from '../../../server/src/office/system/audit.js';
 import { openBareServer } from '../../support/bareServer.js';
 import { seededRandom } from '../../support/seededRandom.js';
 import { expectSumHolds } from './planner.js';
@@ -89,7 +89,7 @@ async function dieInMidRun(server, commits) {
     jobs.step('run_plans').then(dead);
   });
   await server.restart();
-  await server.ctx.market.quotes([...prices.keys()]);
+  await server.ctx.prices.quotes([...prices.keys()]);
 }
 
 /** Worked out with Luxon's date arithmetic, apart from the schedule under test. */

@@ -3,8 +3,8 @@ import { CHECKLISTS } from '#core/onboarding/review';
 import { createInvestorClient } from '../../../dev/apiClient.js';
 import { createApplicant } from '../../../dev/onboarding/applicant.js';
 import { PEOPLE } from '../../../dev/onboarding/forms.js';
-import { decideCase } from '../../../server/src/onboarding/decideCase.js';
-import { purgeRecords } from '../../../server/src/privacy/retainedRecords.js';
+import { decideCase } from '../../../server/src/money/onboarding/decideCase.js';
+import { purgeRecords } from '../../../server/src/office/privacy/retainedRecords.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 

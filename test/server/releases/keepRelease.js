@@ -2,8 +2,8 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gunzipSync } from 'node:zlib';
-import { openDatabase } from '../../../server/src/db/database.js';
-import { backupOperation } from '../../../server/src/system/backup.js';
+import { openDatabase } from '../../../server/src/platform/db/database.js';
+import { backupOperation } from '../../../server/src/office/restore/backup.js';
 import { acquireBelongings } from '../../support/belongings.js';
 import { startTestSandbox } from '../../support/sandbox.js';
 import { digestTables, listTables } from './storedData.js';

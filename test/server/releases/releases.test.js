@@ -5,9 +5,9 @@ import { brotliDecompressSync, gzipSync } from 'node:zlib';
 import { expect, it, onTestFinished } from 'vitest';
 import { accepted } from '../../../dev/apiClient.js';
 import { startSandbox } from '../../../dev/sandbox.js';
-import { openDatabase } from '../../../server/src/db/database.js';
-import { audit } from '../../../server/src/system/audit.js';
-import { restoreBackup } from '../../../server/src/system/backup.js';
+import { openDatabase } from '../../../server/src/platform/db/database.js';
+import { audit } from '../../../server/src/office/system/audit.js';
+import { restoreBackup } from '../../../server/src/office/restore/backup.js';
 import { requestsFor } from '../../support/belongings.js';
 import { digestTables } from './storedData.js';
 

@@ -1,6 +1,6 @@
 import { expect, it } from 'vitest';
-import { renderPdf } from '../../../server/src/pdf/renderPdf.js';
-import { fact, facts, heading, paragraph } from '../../../server/src/reports/write/blocks.js';
+import { renderPdf } from '../../../server/src/platform/pdf/index.js';
+import { fact, facts, heading, paragraph } from '../../../server/src/products/reports/write/blocks.js';
 import { canReadPdf, pdfText } from '../../support/documents.js';
 
 const lines = count => Array.from({ length: count }, () => paragraph('Line'));

@@ -1,7 +1,7 @@
 import { DAY_MS, startOfSydneyDay } from '#core/calendar/dates';
 import { dec, toCents } from '#core/money';
 import { firstDayOf } from '#core/tax/years';
-import { acquire, dispose, holdingRows } from '../../../server/src/books/holdings.js';
+import { acquire, dispose, holdingRows } from '../../../server/src/money/books/holdings.js';
 
 const COINS = { 'BTC-USD': 100_000, 'ETH-USD': 3500, 'SOL-USD': 160, 'LTC-USD': 95, 'LINK-USD': 15 };
 const SYMBOLS = Object.keys(COINS);

@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import http from 'node:http';
 import { afterAll, beforeAll, describe, expect, onTestFinished, test } from 'vitest';
 import { sandboxFile } from '../../../dev/store/files.js';
-import { createLinkStates } from '../../../server/src/links/states/linkStates.js';
+import { createLinkStates } from '../../../server/src/office/linkStates/linkStates.js';
 import { hasPublicData } from '../../support/publicData.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
@@ -207,10 +207,10 @@ describe('the exchange', () => {
   });
 
   test('a split rescales the simulated price', async () => {
-    const before = await brolga.ctx.market.quote('NVDA');
+    const before = await brolga.ctx.prices.quote('NVDA');
     await brolga.ctx.operations.run('split', { symbol: 'NVDA', to: 4, from: 1 }, { actor: 'test' });
     await brolga.settle();
-    expect(before.last / (await brolga.ctx.market.quote('NVDA')).last).toBeCloseTo(4, 2);
+    expect(before.last / (await brolga.ctx.prices.quote('NVDA')).last).toBeCloseTo(4, 2);
   });
 
   test('on a restored database with no sandbox files, time carries on and open orders still work', async () => {

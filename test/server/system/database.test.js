@@ -1,9 +1,9 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
-import { openDatabase } from '../../../server/src/db/database.js';
-import { postgresOptions } from '../../../server/src/db/postgresOptions.js';
-import { serveCommands } from '../../../server/src/operations/commandSocket.js';
+import { openDatabase } from '../../../server/src/platform/db/database.js';
+import { postgresOptions } from '../../../server/src/platform/db/postgresOptions.js';
+import { serveCommands } from '../../../server/src/platform/operations/commandSocket.js';
 import { openBareServer } from '../../support/bareServer.js';
 import { runCommand } from '../../support/processes.js';
 

@@ -1,12 +1,12 @@
 import { afterAll, beforeAll, expect, it, vi } from 'vitest';
 import { SETTINGS } from '../../../server/src/areas.js';
 import { createServer } from '../../../server/src/createServer.js';
-import { documentReply, storeDocument } from '../../../server/src/onboarding/documents.js';
-import { startApplication } from '../../../server/src/onboarding/drafts.js';
-import { tfnOf, toColumns } from '../../../server/src/onboarding/storedDetails.js';
-import { openRecords, retain } from '../../../server/src/privacy/retainedRecords.js';
-import { readSettings } from '../../../server/src/runtime/settings.js';
-import { rotateSecret } from '../../../server/src/system/rotateSecret.js';
+import { documentReply, storeDocument } from '../../../server/src/money/onboarding/documents.js';
+import { startApplication } from '../../../server/src/money/onboarding/drafts.js';
+import { tfnOf, toColumns } from '../../../server/src/money/onboarding/storedDetails.js';
+import { openRecords, retain } from '../../../server/src/office/privacy/retainedRecords.js';
+import { readSettings } from '../../../server/src/platform/runtime/settings.js';
+import { rotateSecret } from '../../../server/src/office/system/rotateSecret.js';
 import { freshDatabase } from '../../support/freshDatabase.js';
 import { runCommand } from '../../support/processes.js';
 
@@ -40,7 +40,7 @@ beforeAll(async () => {
   const login = { email: 'sam@example.com', password: 'a long password' };
   user = await ctx.auth.createUser(login);
   tokens = await ctx.auth.startSession(user);
-  await ctx.console.reviewers.startSession(await ctx.console.reviewers.add(login));
+  await ctx.reviewers.startSession(await ctx.reviewers.add(login));
   application = await startApplication(ctx, user, 'identity');
   await application.update(toColumns(ctx.settings, application, { ...application.details, tfn: TFN }));
   document = await storeDocument(ctx, application, new File([SCAN], 'scan.pdf'));
@@ -57,7 +57,7 @@ it('knows of every encrypted column', async () => {
     `SELECT table_name || '.' || column_name AS name FROM information_schema.columns
      WHERE table_schema = 'public' AND data_type = 'bytea' AND column_name <> 'public_key'`,
   );
-  const known = ctx.tell('sealedColumns').flat();
+  const known = ctx.hooks.sealedColumns().flat();
   expect(known.map(({ model, column }) => `${model.tableName}.${column}`).sort()).toEqual(
     binary.map(({ name }) => name).sort(),
   );

@@ -81,7 +81,7 @@ describe('a held rate', () => {
       'rate_expired',
     );
 
-    const silence = vi.spyOn(brolga.ctx.market, 'isFeedSilent').mockReturnValue(true);
+    const silence = vi.spyOn(brolga.ctx.prices, 'isFeedSilent').mockReturnValue(true);
     expect((await convert(ann, request)).code).toBe('quote_stale');
     silence.mockRestore();
     await brolga.pin('AUDUSD', '0.64');

@@ -1,7 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
-import { createCardLink, signCardMessage } from '../../../server/src/links/cards.js';
-import { checkTransferSettings } from '../../../server/src/transfers/settings.js';
+import { createCardLink, signCardMessage } from '../../../server/src/platform/links/cards.js';
+import { checkTransferSettings } from '../../../server/src/money/transfers/settings.js';
 import { accepted } from '../../support/sandbox.js';
 import { AUD_BANK, brolga, customer, openBackOffice, operate, reviewer, USD_BANK, wait } from '../bank/backOffice.js';
 import { backfill } from './backfill.js';

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { audit } from '../../../server/src/system/audit.js';
+import { audit } from '../../../server/src/office/system/audit.js';
 
 const OVERSPENT_SOURCES = `
   SELECT coalesce(plan_id, id) FROM runs, LATERAL (SELECT sum(pay_total) AS spent FROM orders WHERE source_id = runs.id) legs

@@ -1,5 +1,5 @@
 import { sumOf } from '#core/money';
-import { signCardMessage } from '../../../server/src/links/cards.js';
+import { signCardMessage } from '../../../server/src/platform/links/cards.js';
 
 export const CARD_SECRET = 'the card page of the simulation signs with this';
 

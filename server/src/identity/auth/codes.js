@@ -1,0 +1,49 @@
+import { randomInt } from 'node:crypto';
+import { CODE_LENGTH, CODE_MINUTES } from '#core/auth/schemas';
+import { Refusal } from '#core/refusal';
+import { isSigned, sign } from '#platform/runtime';
+
+const TRIES = 5;
+
+/** One-time codes. An address has one live code for each purpose. */
+export function createCodes(ctx, guess) {
+  const { db, settings, rateLimits } = ctx;
+  const { OneTimeCode } = db.models;
+  const perHolder = rateLimits.define({ name: 'codes', points: 10, seconds: 15 * 60 });
+  const perAddress = rateLimits.define({ name: 'address_codes', points: 300, seconds: 15 * 60 });
+  const holderOf = (purpose, email) => sign(settings, 'codes', `${purpose} ${email}`);
+
+  async function take(holder, code) {
+    const live = await db.one(
+      'UPDATE one_time_codes SET tries = tries + 1 WHERE holder = $1 AND tries < $2 AND expires_at > $3 RETURNING digest',
+      [holder, TRIES, new Date()],
+    );
+    if (!isSigned(settings, 'codes', `${holder} ${code}`, live?.digest)) return false;
+    return (await OneTimeCode.destroy({ where: { holder, digest: live.digest } })) === 1;
+  }
+
+  return {
+    /** `compose(code)` gives the mail to send, if any. A code is stored either way, so every address behaves alike. */
+    async issue({ purpose, email, address }, compose) {
+      const holder = holderOf(purpose, email);
+      await perHolder.spend(holder);
+      await perAddress.spend(sign(settings, 'limits', address));
+      const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
+      const digest = sign(settings, 'codes', `${holder} ${code}`);
+      const expiresAt = new Date(Date.now() + CODE_MINUTES * 60_000);
+      const mail = compose(code);
+      await db.transaction(async () => {
+        await OneTimeCode.upsert({ holder, digest, tries: 0, expires_at: expiresAt });
+        if (mail) await ctx.mail.send({ to: email, ...mail, expiresAt });
+      });
+    },
+
+    async redeem({ purpose, email, address, code }) {
+      const holder = holderOf(purpose, email);
+      if (await guess({ target: holder, address }, () => take(holder, code))) return;
+      throw new Refusal('wrong_code', 'That code is wrong or has expired. Check it, or ask for a new one.', {
+        status: 401,
+      });
+    },
+  };
+}

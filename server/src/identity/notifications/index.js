@@ -1,0 +1,71 @@
+import { MINUTE_MS } from '#core/calendar/dates';
+import { jsonPages } from '#platform/db';
+import { inAccount } from './inAccount.js';
+import { mailUnshown } from './mailUnshown.js';
+import { models } from './models.js';
+import { addNotificationRoutes } from './routes.js';
+import { notificationSchema } from './schemas.js';
+
+/** `emailed` says that the subject has a mail of its own, so no copy follows. */
+const toRow = ({ emailed = false, ...notification }, now) => ({
+  ...notification,
+  created_at: now,
+  mail_due_at: emailed ? null : new Date(now.getTime() + MINUTE_MS),
+});
+
+function setup(ctx) {
+  const { Notification } = ctx.db.models;
+  addNotificationRoutes(ctx);
+  ctx.jobs.add({
+    name: 'mail_notifications',
+    everyMs: 5000,
+    waitsAfterRestore: true,
+    run: now => mailUnshown(ctx, now),
+  });
+
+  /** Joins an open transaction. A notification whose `key` its user already has is dropped. */
+  async function sendAll(notifications) {
+    const now = ctx.clock.now();
+    const ids = notifications.map(notification => notification.account_id).filter(Boolean);
+    const accounts = ids.length > 0 ? await ctx.db.models.Account.findAll({ where: { id: ids }, raw: true }) : [];
+    const byId = new Map(accounts.map(account => [account.id, account]));
+    const rows = notifications.map(each =>
+      toRow(each.account_id ? inAccount(byId.get(each.account_id), each) : each, now),
+    );
+    for (const row of await ctx.db.insertRows('notifications', rows, 'ON CONFLICT DO NOTHING RETURNING *')) {
+      const payload = notificationSchema.parse(row);
+      ctx.bus.publish('user_event', { user_id: row.user_id, event: 'notification', payload });
+    }
+  }
+
+  ctx.hooks.on({
+    exportUser: user => ({
+      notifications: jsonPages(
+        ctx.db,
+        Notification,
+        'id',
+        'SELECT id FROM notifications WHERE user_id = $1 ORDER BY seq',
+        [user.id],
+      ),
+    }),
+    eraseUser: user => Notification.destroy({ where: { user_id: user.id } }),
+  });
+
+  return {
+    sendAll,
+    send: notification => sendAll([notification]),
+
+    /** Inside the books, where the command's own key guards against repeats. */
+    write(book, notification) {
+      const row = book.insert('notifications', toRow(inAccount(book.account, notification), book.now));
+      book.emit('notification', notificationSchema.parse(row));
+    },
+  };
+}
+
+export const notificationsArea = {
+  name: 'notifications',
+  needs: ['db', 'bus', 'jobs', 'http', 'mail', 'access'],
+  models,
+  setup,
+};

@@ -1,0 +1,40 @@
+import { Op } from 'sequelize';
+import { idParams, listOf, readCursor, toPage } from '#platform/http';
+import { createAlert, deleteAlert, rearmAlert } from './manageAlerts.js';
+import { alertSchema, alertsQuery, newAlertSchema, withInstrument } from './schemas.js';
+
+export function addAlertRoutes(ctx) {
+  const { route, socketEvent } = ctx.http;
+
+  socketEvent('alert_fired', { from: 'server', summary: 'An alert has reached its level', schema: alertSchema });
+
+  route(
+    { method: 'post', path: '/alerts', summary: 'Set a price alert', body: newAlertSchema, response: alertSchema },
+    async ({ user, body }) => withInstrument(ctx, await createAlert(ctx, user.id, body)),
+  );
+
+  route(
+    { method: 'get', path: '/alerts', summary: 'Price alerts', query: alertsQuery, response: listOf(alertSchema) },
+    async ({ user, query: { limit, cursor, ...filters } }) => {
+      const where = { ...filters, user_id: user.id, ...(cursor && { seq: { [Op.lt]: readCursor(cursor) } }) };
+      const rows = await ctx.db.models.Alert.findAll({ where, order: [['seq', 'DESC']], limit: limit + 1, raw: true });
+      const alerts = rows.map(row => withInstrument(ctx, row));
+      return toPage(alerts, limit, alert => alert.seq);
+    },
+  );
+
+  route(
+    {
+      method: 'post',
+      path: '/alerts/:id/rearm',
+      summary: 'Arm an alert again',
+      params: idParams,
+      response: alertSchema,
+    },
+    async ({ user, params }) => withInstrument(ctx, await rearmAlert(ctx, user.id, params.id)),
+  );
+
+  route({ method: 'delete', path: '/alerts/:id', summary: 'Delete an alert', params: idParams }, ({ user, params }) =>
+    deleteAlert(ctx, user.id, params.id),
+  );
+}

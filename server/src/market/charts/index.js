@@ -1,0 +1,23 @@
+import { createLayouts } from './layouts.js';
+import { models } from './models.js';
+import { addChartRoutes } from './routes.js';
+
+function setup(ctx) {
+  const { db } = ctx;
+  const { ChartLayout } = db.models;
+  const layouts = createLayouts(ctx);
+  addChartRoutes(ctx, layouts);
+
+  ctx.hooks.on({
+    async onCorporateAction(action) {
+      if (action.kind === 'split') await layouts.followSplit(action);
+      if (action.kind === 'symbol_change') await layouts.followSymbol(action);
+    },
+    exportUser: async user => ({
+      chart_layouts: await ChartLayout.findAll({ where: { user_id: user.id }, order: ['symbol'], raw: true }),
+    }),
+    eraseUser: user => ChartLayout.destroy({ where: { user_id: user.id } }),
+  });
+}
+
+export const chartsArea = { name: 'charts', needs: ['db', 'http', 'instruments', 'prices'], models, setup };

@@ -1,0 +1,42 @@
+import { models } from './models.js';
+import { createStores } from './referenceStores.js';
+import { createRegistry } from './registry.js';
+import { addInstrumentRoutes } from './routes.js';
+import { createInstrumentSearch } from './searchInstruments.js';
+
+export { pageOfRanked } from './pageOfRanked.js';
+export { instrumentSchema, searchText } from './schemas.js';
+export { relevance } from './searchInstruments.js';
+export {
+  createTickerIndex,
+  createWordIndex,
+  matchingAll,
+  queryWords,
+  scoreWord,
+  TICKER_AND_NAME,
+  wordsOf,
+} from './textIndex.js';
+
+export const instrumentsArea = {
+  name: 'instruments',
+  needs: ['db', 'bus', 'http'],
+  models,
+  setup(ctx) {
+    const { load, ...registry } = createRegistry(ctx);
+
+    async function onCorporateAction({ kind, symbol, new_symbol, is_retirement }) {
+      if (kind === 'split') return;
+      if (kind === 'symbol_change') {
+        await registry.upsert([
+          { ...registry.get(symbol), symbol: new_symbol, state: is_retirement ? 'delisted' : 'active' },
+        ]);
+      }
+      await registry.upsert([{ symbol, state: 'delisted' }]);
+    }
+
+    const instruments = { ...registry, search: createInstrumentSearch(registry), stores: createStores(ctx.db) };
+    ctx.hooks.on({ load, onCorporateAction });
+    addInstrumentRoutes(ctx, instruments);
+    return instruments;
+  },
+};

@@ -1,0 +1,28 @@
+import { found } from '#core/refusal';
+import { listOf, symbolParams, z } from '#platform/http';
+import { pageOfRanked } from './pageOfRanked.js';
+import { instrumentQuery, instrumentSchema } from './schemas.js';
+
+export function addInstrumentRoutes({ http }, instruments) {
+  http.route(
+    {
+      method: 'get',
+      path: '/instruments',
+      summary: 'Search instruments by symbol or name, best match first',
+      query: instrumentQuery,
+      response: listOf(instrumentSchema, { total: z.int() }),
+    },
+    ({ query }) => pageOfRanked(instruments.search(query), query),
+  );
+
+  http.route(
+    {
+      method: 'get',
+      path: '/instruments/:symbol',
+      summary: 'One instrument',
+      params: symbolParams,
+      response: instrumentSchema,
+    },
+    ({ params }) => found(instruments.get(params.symbol), 'Instrument'),
+  );
+}

@@ -1,0 +1,77 @@
+import { Op } from 'sequelize';
+import { FX_SYMBOL } from '#core/instruments/symbols';
+import { valuingPrice } from '#core/market/quotes';
+import { adjustHistory, retireHistory } from './adjustHistory.js';
+import { followSplits } from './followSplits.js';
+import { holdFeed } from './holdFeed.js';
+import { models } from './models.js';
+import { createEstimates } from './optionEstimates.js';
+import { createQuoteBoard } from './quoteBoard.js';
+import { readPastRate } from './readPastRate.js';
+import { createRecorder } from './recordTicks.js';
+import { addMarketRoutes } from './routes.js';
+import { takeClosingPrices } from './takeClosingPrices.js';
+import { addTradingRulesRoute } from './tradingRules.js';
+
+export { RENEW_EVERY_MS } from './quoteBoard.js';
+export { quoteSchema } from './schemas.js';
+
+const SAVE_EVERY_MS = 10_000;
+const CLOSE_DAYS_EVERY_MS = 60_000;
+
+function setup(ctx) {
+  addMarketRoutes(ctx);
+  addTradingRulesRoute(ctx);
+  const board = createQuoteBoard(ctx);
+  const recorder = createRecorder(ctx);
+  const splits = followSplits(ctx, board);
+  const feed = holdFeed(ctx, recorder, splits);
+
+  ctx.jobs.add({ name: 'save_ticks', everyMs: SAVE_EVERY_MS, isUpkeep: true, run: recorder.save });
+  ctx.jobs.add({
+    name: 'closing_prices',
+    everyMs: CLOSE_DAYS_EVERY_MS,
+    run(now) {
+      if (!feed.holdsFeed()) return 0;
+      // A quote that stands all day, as on a Sunday, is still that day's price.
+      for (const symbol of feed.subscribedSymbols().filter(board.isLive)) recorder.keep(board.latest(symbol), now);
+      return takeClosingPrices(ctx, recorder, now);
+    },
+  });
+
+  ctx.hooks.on({
+    async load() {
+      await board.load();
+      await splits.load();
+    },
+    beforeCorporateAction: recorder.save,
+    async onCorporateAction(action) {
+      await adjustHistory(ctx, action);
+      if (!action.is_retirement) return;
+      await splits.end(action.symbol);
+      await retireHistory(ctx, action);
+    },
+  });
+
+  return {
+    ...board,
+    ...feed,
+    fxRate: () => board.latest(FX_SYMBOL) && valuingPrice(board.latest(FX_SYMBOL)),
+    fxRateAt: instant => readPastRate(ctx, recorder, new Date(instant)),
+    estimates: createEstimates(ctx),
+    addSplit: splits.add,
+    /** The hourly candles that Brolga itself heard, oldest first. */
+    async heardHours(symbol, from, until) {
+      await recorder.save();
+      const where = { symbol, span: '1h', ts: { [Op.between]: [from, until] } };
+      return ctx.db.models.TickCandle.findAll({ where, order: ['ts'], raw: true });
+    },
+  };
+}
+
+export const pricesArea = {
+  name: 'prices',
+  needs: ['db', 'bus', 'jobs', 'leadership', 'http', 'links', 'instruments', 'controls'],
+  models,
+  setup,
+};

@@ -1,0 +1,50 @@
+import { DAYS_FOR_STATS, keyStats } from '#core/market/keyStats';
+import { found } from '#core/refusal';
+import { listOf, symbolParams } from '#platform/http';
+import { readCandles } from './readCandles.js';
+import { candleSchema, candlesQuery, keyStatsSchema, quoteSchema, quotesQuery } from './schemas.js';
+
+export function addMarketRoutes(ctx) {
+  const { route } = ctx.http;
+  const instrumentAt = params => found(ctx.instruments.get(params.symbol), 'Instrument');
+
+  route(
+    {
+      method: 'get',
+      path: '/quotes',
+      summary: 'The latest quotes. A symbol that has none is left out.',
+      query: quotesQuery,
+      response: listOf(quoteSchema),
+    },
+    async ({ query }) => ({ items: [...(await ctx.prices.quotes(query.symbols)).values()] }),
+  );
+
+  route(
+    {
+      method: 'get',
+      path: '/instruments/:symbol/candles',
+      summary: 'Candles, oldest first. The next page is older.',
+      params: symbolParams,
+      query: candlesQuery,
+      response: listOf(candleSchema),
+    },
+    async ({ params, query: { interval, limit, cursor, before = cursor } }) => {
+      const range = { before: before && new Date(before), limit: limit + 1 };
+      const candles = await readCandles(ctx, instrumentAt(params), interval, range);
+      const items = candles.slice(-limit);
+      return { items, next_cursor: candles.length > limit ? items[0].ts.toISOString() : null };
+    },
+  );
+
+  route(
+    {
+      method: 'get',
+      path: '/instruments/:symbol/stats',
+      summary: 'The 52-week range, average volume and price changes',
+      params: symbolParams,
+      response: keyStatsSchema,
+    },
+    async ({ params }) =>
+      keyStats(await readCandles(ctx, instrumentAt(params), '1D', { limit: DAYS_FOR_STATS }), ctx.clock.now()),
+  );
+}

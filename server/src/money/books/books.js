@@ -1,0 +1,121 @@
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { Book } from './book.js';
+import { digestOf, idInUse } from './requests.js';
+import { loadWorkingSets, saveWorkingSets } from './storage.js';
+
+const LONG_BATCH_MS = 120;
+const GIVE_WAY_MS = 100;
+
+/**
+ * The one door to cash, positions, parcels and orders. A command is
+ *
+ *   account    { id, user_id }; its owner is locked, and its row and cash are always loaded
+ *   key        optional; a command whose key has been booked runs `onRepeat(book)` instead
+ *   terms      with `key`, from `requested`; a repeat with other terms, or for another account, is refused
+ *   load       more rows: [{ from: table, by: { column: value }, where: fixed SQL, latest: column }]
+ *   decide     (book) => result; synchronous; whatever it throws undoes it
+ *   mayOverdraw  set only where a venue has the last word
+ *
+ * Commands that arrive together share a transaction.
+ */
+export function createBooks({ db, bus, clock, http }, { batchSize = 256, lanes = db.embedded ? 1 : 2 } = {}) {
+  const waiting = [];
+  const running = new Set();
+
+  function decide(command, set, now, announcements) {
+    const book = new Book({ set, account: command.account, now, announcements });
+    if (command.key) {
+      const [booked, digest] = [set.get('command_keys', command), digestOf(command)];
+      if (booked && booked.digest !== digest) throw idInUse();
+      if (booked) return command.onRepeat?.(book);
+      set.insert('command_keys', { key: command.key, digest, at: now });
+    }
+    const result = command.decide(book);
+    book.checkLimits(command.mayOverdraw);
+    return result;
+  }
+
+  function decideTogether({ commands }, sets, now) {
+    const setOf = command => sets.get(command.account.user_id);
+    const announcements = [];
+    try {
+      const results = commands.map(command => decide(command, setOf(command), now, announcements));
+      for (const command of commands) setOf(command).keep();
+      return { results, announcements };
+    } catch (error) {
+      for (const command of commands) setOf(command).undo();
+      return { error };
+    }
+  }
+
+  async function commit(batch) {
+    let outcomes;
+    try {
+      await db.transaction(async () => {
+        const sets = await loadWorkingSets(
+          db,
+          batch.flatMap(unit => unit.commands),
+        );
+        const now = clock.now();
+        const decided = batch.map(unit => ({ ...unit, ...decideTogether(unit, sets, now) }));
+        await saveWorkingSets(db, sets);
+        for (const { alongside, results } of decided) if (results && alongside) await alongside(results);
+        outcomes = decided;
+      });
+    } catch (error) {
+      // A failed commit may still have happened, so it is never repeated here.
+      if (outcomes || batch.length === 1) return batch.forEach(unit => unit.reject(error));
+      // Halving finds the command that the database refused, and lets its neighbours through.
+      await commit(batch.slice(0, batch.length >> 1));
+      return commit(batch.slice(batch.length >> 1));
+    }
+    for (const { results, announcements = [], error, resolve, reject } of outcomes) {
+      for (const [topic, payload] of announcements) bus.publish(topic, payload);
+      if (results) resolve(results);
+      else reject(error);
+    }
+  }
+
+  function takeBatch() {
+    let size = 0;
+    const overflow = waiting.findIndex((unit, index) => (size += unit.commands.length) > batchSize && index > 0);
+    return waiting.splice(0, overflow < 0 ? waiting.length : overflow);
+  }
+
+  /**
+   * The embedded database has one connection, so each query of a request would wait out another long batch.
+   * After one, a request that has not yet reached the books is given a moment to get there.
+   */
+  const shouldGiveWay = batchMs => db.embedded && batchMs > LONG_BATCH_MS && http.hasRequestOlderThan(batchMs / 2);
+
+  function openLane() {
+    const lane = (async () => {
+      await nextTurn();
+      while (waiting.length > 0) {
+        const started = performance.now();
+        await commit(takeBatch());
+        await nextTurn();
+        if (shouldGiveWay(performance.now() - started)) await sleep(GIVE_WAY_MS);
+      }
+      running.delete(lane);
+    })();
+    running.add(lane);
+  }
+
+  /** Books all of `commands` or none. `alongside(results)` may write more in the same transaction. */
+  function runTogether(commands, alongside) {
+    if (db.inTransaction()) return Promise.reject(new Error('The books cannot be called inside a transaction'));
+    return new Promise((resolve, reject) => {
+      waiting.push({ commands, alongside, resolve, reject });
+      if (running.size < lanes) openLane();
+    });
+  }
+
+  return {
+    runTogether,
+    run: async command => (await runTogether([command]))[0],
+    async idle() {
+      while (running.size > 0) await Promise.all(running);
+    },
+  };
+}

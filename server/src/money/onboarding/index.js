@@ -1,0 +1,76 @@
+import { addCaseRoutes } from './caseRoutes.js';
+import { openIndividualAccounts } from './decideCase.js';
+import { placeOfPart } from './documents.js';
+import { createHolders } from './holders.js';
+import { models } from './models.js';
+import { addApplicantRoutes } from './routes.js';
+import { documentSchema, summarySchema } from './schemas.js';
+import { formOf, placeOfTfn } from './storedDetails.js';
+
+export { searchQuery, summarySchema } from './schemas.js';
+export { searchQueryOf } from './searchWords.js';
+
+export const onboardingArea = {
+  name: 'onboarding',
+  needs: [
+    'db',
+    'bus',
+    'jobs',
+    'rateLimits',
+    'operations',
+    'http',
+    'mail',
+    'auth',
+    'access',
+    'approvals',
+    'notifications',
+    'disclosures',
+    'books',
+    'accounts',
+  ],
+  models,
+  setup(ctx) {
+    const { Application, Document, DocumentPart } = ctx.db.models;
+    addApplicantRoutes(ctx);
+    addCaseRoutes(ctx);
+    // Finishes what a crash between verifying a holder and opening their account would leave undone.
+    ctx.jobs.add({
+      name: 'open individual accounts',
+      isUpkeep: true,
+      everyMs: 10 * 60_000,
+      run: () => openIndividualAccounts(ctx),
+    });
+
+    const ownedBy = (model, user) => model.findAll({ where: { user_id: user.id }, order: ['created_at'], raw: true });
+    const holders = createHolders(ctx);
+
+    ctx.hooks.on({
+      legalNameOf: holders.legalName,
+      exportUser: async user => ({
+        applications: (await ownedBy(Application, user)).map(row => ({
+          ...summarySchema.parse(row),
+          details: formOf(ctx.settings, row),
+        })),
+        documents: (await ownedBy(Document, user)).map(row => ({
+          ...documentSchema.parse(row),
+          path: `/v1/documents/${row.id}`,
+        })),
+      }),
+
+      /** The law wants a record of who was identified and how. It does not want copies of documents, or TFNs. */
+      retainUser: async user => ({
+        identification: (await ownedBy(Application, user))
+          .filter(row => row.submitted_at)
+          .map(row => ({ ...summarySchema.parse(row), details: row.details, history: row.history })),
+      }),
+
+      sealedColumns: () => [
+        { model: Application, column: 'sealed_tfn', placeOf: placeOfTfn },
+        { model: DocumentPart, column: 'sealed', placeOf: placeOfPart },
+      ],
+
+      eraseUser: user => Application.destroy({ where: { user_id: user.id } }),
+    });
+    return holders;
+  },
+};

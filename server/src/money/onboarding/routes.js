@@ -1,0 +1,154 @@
+import { sydneyDate } from '#core/calendar/dates';
+import { isEditable, MAX_DOCUMENT_BYTES } from '#core/onboarding/kinds';
+import { found } from '#core/refusal';
+import { idParams, listOf } from '#platform/http';
+import { checkEditable } from './changeApplication.js';
+import { documentReply, storeDocument } from './documents.js';
+import { saveDraft, startApplication, withdrawApplication } from './drafts.js';
+import {
+  applicationSchema,
+  documentSchema,
+  draftRequest,
+  identitySchema,
+  savedSchema,
+  startRequest,
+  submitQuery,
+  summarySchema,
+  updateRequest,
+  uploadRequest,
+} from './schemas.js';
+import { formOf } from './storedDetails.js';
+import { submitApplication } from './submitApplication.js';
+import { updateDetails } from './updateDetails.js';
+
+const FORM_OVERHEAD_BYTES = 16 * 1024;
+
+export function addApplicantRoutes(ctx) {
+  const { http, db, settings, clock } = ctx;
+  const { Application, Document } = db.models;
+  const uploads = ctx.rateLimits.define({ name: 'documents', points: 200, seconds: 24 * 3600 });
+  const identityOf = user => Application.findOne({ where: { user_id: user.id, kind: 'identity' }, raw: true });
+
+  const present = async (application, user) => ({
+    ...application.get(),
+    // A TFN is sent back only to a form that is still being filled in.
+    details: isEditable(application) ? formOf(settings, application) : application.details,
+    documents: await Document.findAll({ where: { application_id: application.id }, raw: true }),
+    holder: { ...(await identityOf(user)).details, email: user.email },
+    today: sydneyDate(clock.now()),
+  });
+
+  const ownRoute = ({ path = '', ...route }, handle) =>
+    http.route({ path: `/applications/:id${path}`, params: idParams, ...route }, async request => {
+      const where = { id: request.params.id, user_id: request.user.id };
+      return handle(found(await Application.findOne({ where }), 'Application'), request);
+    });
+
+  http.route(
+    {
+      method: 'get',
+      path: '/applications',
+      summary: "The user's identity check and account applications",
+      response: listOf(summarySchema),
+    },
+    async ({ user }) => {
+      const own = await Application.findAll({
+        where: { user_id: user.id },
+        order: [['created_at', 'DESC']],
+        raw: true,
+      });
+      // A form that was only looked at is not worth a reminder.
+      return { items: own.filter(({ status, name }) => status !== 'draft' || name) };
+    },
+  );
+
+  http.route(
+    {
+      method: 'post',
+      path: '/applications',
+      summary: 'Begin or resume an application',
+      body: startRequest,
+      response: applicationSchema,
+    },
+    async ({ user, body }) => present(await startApplication(ctx, user, body.kind), user),
+  );
+
+  ownRoute(
+    { method: 'get', summary: 'An application with its form', response: applicationSchema },
+    (application, { user }) => present(application, user),
+  );
+
+  ownRoute(
+    { method: 'put', summary: 'Save the form, finished or not', body: draftRequest, response: savedSchema },
+    (application, { body }) => saveDraft(ctx, application, body),
+  );
+
+  ownRoute(
+    {
+      method: 'post',
+      path: '/submit',
+      summary: 'Send the saved form for review',
+      query: submitQuery,
+      response: summarySchema,
+    },
+    (application, { query }) => submitApplication(ctx, application, query.version),
+  );
+
+  ownRoute(
+    {
+      method: 'patch',
+      summary: "Update an approved application's home address or tax file status",
+      body: updateRequest,
+      response: summarySchema,
+    },
+    (application, request) => updateDetails(ctx, application, request),
+  );
+
+  ownRoute({ method: 'delete', summary: 'Withdraw the application for an account that has not opened' }, application =>
+    withdrawApplication(ctx, application),
+  );
+
+  ownRoute(
+    {
+      method: 'post',
+      path: '/documents',
+      summary: 'Upload a JPEG, PNG or PDF of up to 20 MB, for the form to name by its id',
+      form: uploadRequest,
+      maxBytes: MAX_DOCUMENT_BYTES + FORM_OVERHEAD_BYTES,
+      response: documentSchema,
+      status: 201,
+    },
+    async (application, { form }) => {
+      checkEditable(application);
+      await uploads.spend(application.user_id);
+      return storeDocument(ctx, application, form.file);
+    },
+  );
+
+  http.route(
+    {
+      method: 'get',
+      path: '/documents/:id',
+      summary: "One of the user's own documents",
+      params: idParams,
+      produces: '*/*',
+    },
+    async ({ user, params }) =>
+      documentReply(ctx, found(await Document.findOne({ where: { id: params.id, user_id: user.id } }), 'Document')),
+  );
+
+  http.route(
+    { method: 'get', path: '/me/identity', summary: 'The identity that the user submitted', response: identitySchema },
+    async ({ user }) => {
+      const identity = await identityOf(user);
+      found(identity?.submitted_at, 'Identity');
+      const { address, document } = identity.details;
+      return {
+        ...identity,
+        ...identity.details,
+        country: address.country,
+        id_doc_path: document ? `/v1/documents/${document}` : null,
+      };
+    },
+  );
+}

@@ -1,0 +1,35 @@
+import { checkStep, UPDATABLE_STEPS, updateSubject } from '#core/onboarding/steps';
+import { Refusal } from '#core/refusal';
+import { IF_NOT_YOU } from '#identity/auth';
+import { changeApplication, withoutProblems } from './changeApplication.js';
+import { formOf, toColumns } from './storedDetails.js';
+
+const WORDS = { home: 'home address', tax: 'tax file status' };
+
+/** Changes a part of an approved application that needs no new review. */
+export async function updateDetails(ctx, application, { user, session, body: { step, details, approval } }) {
+  if (application.status !== 'approved' || !UPDATABLE_STEPS[application.kind].includes(step)) {
+    throw new Refusal('not_editable', 'That cannot be updated here', { status: 409 });
+  }
+  const changes = withoutProblems(checkStep(step, details, { kind: application.kind, held: application.details }));
+  await ctx.approvals.verify({ user, session, approval, subject: updateSubject(application, changes) });
+
+  return changeApplication(ctx, application, {}, async fresh => {
+    // Another device may have withdrawn the TFN that this one means to keep.
+    withoutProblems(checkStep(step, details, { kind: fresh.kind, held: fresh.details }));
+    const form = { ...formOf(ctx.settings, fresh), ...changes };
+    if (form.tax_status !== 'tfn') form.tfn = '';
+    await ctx.operations.record({
+      actor: 'customer',
+      action: 'update-details',
+      subject: user.id,
+      detail: { case_id: fresh.id, step, declares_us_tax: changes.declares_us_tax },
+    });
+    await ctx.mail.send({
+      to: user.email,
+      subject: 'Your Brolga details were changed',
+      text: `The ${WORDS[step]} of ${fresh.name} was changed.\n\n${IF_NOT_YOU}`,
+    });
+    return fresh.update(toColumns(ctx.settings, fresh, form));
+  });
+}

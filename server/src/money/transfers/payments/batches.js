@@ -1,0 +1,61 @@
+import { randomUUID } from 'node:crypto';
+import { sydneyDate } from '#core/calendar/dates';
+import { dec, sumOf } from '#core/money';
+import { Refusal } from '#core/refusal';
+import { MAX_PAYMENT } from '#core/transfers/requests';
+import { transferCommand } from '../bookedTransfer.js';
+
+// The most that every bank takes in one ABA file.
+const MOST_PAYMENTS = 500;
+
+// A deposit that the bank may have taken back must not be paid out while its reversal waits for a reviewer.
+const WAITING = `
+  SELECT transfers.* FROM transfers JOIN accounts ON accounts.id = account_id
+  WHERE kind = 'withdraw' AND status = 'pending' AND batch_id IS NULL AND currency = $1 AND accounts.state = 'active'
+    AND NOT EXISTS (SELECT FROM bank_credits line WHERE line.account_id = accounts.id AND is_debit AND line.status = 'unmatched')
+  ORDER BY seq LIMIT ${MOST_PAYMENTS}`;
+
+function withinFileTotal(payments) {
+  let total = dec(0);
+  return payments.filter(payment => (total = total.plus(payment.amount)).lte(MAX_PAYMENT));
+}
+
+/** Books `commandsFor(batchId)`, each of which gives the payment that it put in the batch, if any. Gives the batch, or null. */
+export async function bookAsBatch(ctx, actor, commandsFor, alongside) {
+  const { PaymentBatch } = ctx.db.models;
+  const id = randomUUID();
+  await ctx.books.runTogether(commandsFor(id), async results => {
+    await alongside?.();
+    const payments = results.filter(Boolean);
+    if (payments.length === 0) return;
+    const [{ currency }] = payments;
+    const now = ctx.clock.now();
+    await PaymentBatch.create({
+      id,
+      currency,
+      count: payments.length,
+      total: sumOf(payments, 'amount').toFixed(),
+      pay_date: ctx.controls.calendar().tradingDayFrom([currency === 'AUD' ? 'ASX' : 'US'], sydneyDate(now)),
+      created_by: actor,
+      created_at: now,
+    });
+  });
+  return PaymentBatch.findByPk(id, { raw: true });
+}
+
+/** Puts waiting withdrawals into a new batch. Each is claimed under its owner's lock, so it is in one batch only. */
+export async function makeBatch(ctx, currency, actor) {
+  ctx.restoreHold.checkReleased();
+  if (currency === 'AUD' && !ctx.settings.BROLGA_BANK_BSB) {
+    throw new Refusal('not_offered', "An ABA file needs the operator's bank details. Set the BROLGA_BANK settings.");
+  }
+  const claimFor = batchId => (book, transfer) => {
+    if (transfer.status !== 'pending' || transfer.batch_id || book.account.state !== 'active') return null;
+    ctx.accounts.announce(book);
+    return book.update('transfers', transfer, { batch_id: batchId });
+  };
+  const waiting = withinFileTotal(await ctx.db.query(WAITING, [currency]));
+  const batch = await bookAsBatch(ctx, actor, id => waiting.map(seen => transferCommand(seen, claimFor(id))));
+  if (!batch) throw new Refusal('nothing_waiting', `No ${currency} withdrawals are waiting for a batch`);
+  return batch;
+}

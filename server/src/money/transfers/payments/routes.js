@@ -1,0 +1,81 @@
+import { found } from '#core/refusal';
+import { cash, currency, date, id, idParams, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
+import { holder, reviewerRoutes, withHolders } from '../reviewerRoutes.js';
+import { transferSchema } from '../schemas.js';
+import { downloadBatch } from './bankFiles.js';
+import { presentBatches, presentPayments } from './presentPayments.js';
+
+const batchSchema = z
+  .object({
+    id,
+    seq: z.string(),
+    currency,
+    count: z.int(),
+    pending_count: z.int(),
+    failed_count: z.int(),
+    status: z.enum(['pending', 'done', 'partly_failed', 'failed', 'empty']),
+    total: cash,
+    pay_date: date,
+    created_by: z.string(),
+    created_at: timestamp,
+    downloaded_at: timestamp.nullable(),
+  })
+  .openapi('PaymentBatch');
+
+const paymentSchema = transferSchema.extend({
+  ...holder,
+  reference: z.string(),
+  is_withheld: z.boolean().describe('It was in an earlier file of its batch, and is kept out of later ones'),
+  awaits_reversal: z.boolean().describe("The bank may have taken back one of the account's deposits"),
+  card_deposits: z
+    .array(z.object({ currency, count: z.int(), total: cash, latest_at: timestamp }))
+    .describe("The customer's recent card deposits, in any account, reversed ones included"),
+});
+
+export function addPaymentRoutes(ctx) {
+  const { PaymentBatch, Transfer } = ctx.db.models;
+  const route = reviewerRoutes(ctx);
+
+  async function readBatches(where, query) {
+    const page = await readSeqPage(PaymentBatch, where, query);
+    return { ...page, items: await presentBatches(ctx, page.items) };
+  }
+
+  route(
+    {
+      path: '/withdrawals',
+      summary: "Withdrawals that wait for a batch, or one batch's payments, oldest first",
+      query: pageQuery.extend({ batch_id: id.optional() }),
+      response: listOf(paymentSchema),
+    },
+    async ({ query: { batch_id: batchId, ...query } }) => {
+      const where = batchId ? { batch_id: batchId } : { kind: 'withdraw', status: 'pending', batch_id: null };
+      const page = await readSeqPage(Transfer, where, query, { oldestFirst: true });
+      return withHolders(ctx, { ...page, items: await presentPayments(ctx, page.items) });
+    },
+  );
+
+  route(
+    { path: '/payment-batches', summary: 'Batches of payments', query: pageQuery, response: listOf(batchSchema) },
+    ({ query }) => readBatches({}, query),
+  );
+
+  route(
+    { path: '/payment-batches/:id', summary: 'One batch of payments', params: idParams, response: batchSchema },
+    async ({ params }) => found((await readBatches(params, { limit: 1 })).items[0], 'Batch'),
+  );
+
+  route(
+    {
+      path: '/payment-batches/:id/file',
+      summary: 'A batch as an ABA file (AUD) or CSV (USD)',
+      params: idParams,
+      produces: 'text/plain',
+    },
+    async ({ params, actor }) => {
+      const file = await downloadBatch(ctx, params.id);
+      await ctx.operations.record({ actor, action: 'download-batch', subject: params.id });
+      return file;
+    },
+  );
+}

@@ -1,0 +1,70 @@
+import { addDays, formatDate, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
+import { CURRENCIES } from '#core/money';
+import { payableYield } from '#core/transfers/cash';
+import { accrue } from '#core/yields/accrue';
+import { accountOf } from '#money/books';
+
+const BATCH = 250;
+
+/** Rows to load in order to `catchUp` or `payOut`. */
+export const yieldRows = accountId => [{ from: 'yield_accounts', by: { account_id: accountId } }];
+
+function pay(book, currency, { date, amount }, effectiveAt) {
+  const description = `Yield to ${formatDate(addDays(date, -1))}`;
+  book.post({ currency, amount, contra: 'yield', kind: 'yield', description, effectiveAt });
+  book.update('cash_balances', book.cash(currency), { paid_yield: amount.plus(book.cash(currency).paid_yield) });
+}
+
+/** Accrues every day that has ended since the account was last accrued. The day moves on with the money, so never twice. */
+export function catchUp(ctx, book) {
+  const progress = book.get('yield_accounts', { account_id: book.accountId });
+  const today = sydneyDate(book.now);
+  if (!progress || progress.accrued_until >= today) return;
+  const isEarning = book.account.yield_enabled && book.account.state !== 'closed';
+  const period = { from: progress.accrued_until, today, isEarning, feeTable: ctx.controls.fees() };
+
+  for (const currency of CURRENCIES) {
+    const { days, payments, accrued } = accrue(book.cash(currency), period);
+    for (const day of days) book.insert('yield_days', { ...day, account_id: book.accountId, currency });
+    for (const payment of payments) pay(book, currency, payment, startOfSydneyDay(payment.date));
+    book.update('cash_balances', book.cash(currency), { accrued_yield: accrued, openings: {} });
+  }
+
+  const isOwed = CURRENCIES.some(currency => payableYield(book.cash(currency)).gt(0));
+  if (isEarning || isOwed) book.update('yield_accounts', progress, { accrued_until: today });
+  else book.remove('yield_accounts', progress);
+  ctx.accounts.announce(book);
+}
+
+/** For someone who is emptying a balance: pays the accrued yield's whole cents now, and drops the fraction. */
+export function payOut(ctx, book, currency) {
+  catchUp(ctx, book);
+  pay(book, currency, { date: sydneyDate(book.now), amount: payableYield(book.cash(currency)) });
+  book.update('cash_balances', book.cash(currency), { accrued_yield: '0' });
+}
+
+/** Accrues the days gone by as they were, then sets the switch. */
+export const switchYield = (ctx, account, isOn) =>
+  ctx.books.run({
+    account,
+    load: yieldRows(account.id),
+    decide(book) {
+      catchUp(ctx, book);
+      const progress = { account_id: account.id, user_id: account.user_id, accrued_until: sydneyDate(book.now) };
+      if (isOn && !book.get('yield_accounts', progress)) book.insert('yield_accounts', progress);
+      ctx.accounts.change(book, { yield_enabled: isOn });
+    },
+  });
+
+export async function accrueDue(ctx, now) {
+  const due = await ctx.db.query(
+    'SELECT account_id, user_id FROM yield_accounts WHERE accrued_until < $1 ORDER BY accrued_until LIMIT $2',
+    [sydneyDate(now), BATCH],
+  );
+  const commandFor = row => ({
+    account: accountOf(row),
+    load: yieldRows(row.account_id),
+    decide: book => catchUp(ctx, book),
+  });
+  return (await Promise.all(due.map(row => ctx.books.run(commandFor(row))))).length;
+}

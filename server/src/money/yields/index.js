@@ -1,0 +1,56 @@
+import { formatMoney } from '#core/format';
+import { payableYield } from '#core/transfers/cash';
+import { cash, currency, date, decimal, listOf, pageQuery, readCursor, toPage, z } from '#platform/http';
+import { accrueDue, payOut, switchYield } from './accrueYield.js';
+import { models } from './models.js';
+
+export { yieldRows } from './accrueYield.js';
+
+const yieldDaySchema = z
+  .object({ date, currency, balance: cash, rate_pct: decimal, amount: decimal })
+  .openapi('YieldDay');
+
+function setup(ctx) {
+  const { db } = ctx;
+  const { YieldAccount, YieldDay } = db.models;
+  ctx.jobs.add({ name: 'accrue_yield', everyMs: 10_000, run: now => accrueDue(ctx, now) });
+
+  ctx.access.accountRoute(
+    { path: '/yield-days', summary: 'What each day has earned', query: pageQuery, response: listOf(yieldDaySchema) },
+    async (account, { query: { limit, cursor } }) => {
+      const before = readCursor(cursor, z.tuple([date, currency])) ?? ['infinity', ''];
+      const rows = await db.query(
+        `SELECT * FROM yield_days WHERE account_id = $1 AND (date, currency) < ($2::date, $3::text)
+         ORDER BY date DESC, currency DESC LIMIT $4`,
+        [account.id, ...before, limit + 1],
+      );
+      return toPage(rows, limit, row => [row.date, row.currency]);
+    },
+  );
+
+  ctx.hooks.on({
+    beforeAccountChange: (account, { yield_enabled: isOn }) => isOn !== undefined && switchYield(ctx, account, isOn),
+    async deletionBlockers(user) {
+      const balances = await db.models.CashBalance.findAll({ where: await ctx.access.inAccountsOf(user), raw: true });
+      return balances
+        .filter(balance => payableYield(balance).gt(0))
+        .map(
+          balance =>
+            `${formatMoney(payableYield(balance), balance.currency)} of yield is owed to you. Withdraw or convert everything to have it paid.`,
+        );
+    },
+    exportUser: async user => ({
+      yield_days: await YieldDay.findAll({ where: await ctx.access.inAccountsOf(user), order: ['date'], raw: true }),
+    }),
+    eraseUser: async user => YieldAccount.destroy({ where: await ctx.access.inAccountsOf(user) }),
+  });
+
+  return { payOut: (book, currency) => payOut(ctx, book, currency) };
+}
+
+export const yieldsArea = {
+  name: 'yields',
+  needs: ['db', 'jobs', 'http', 'access', 'controls', 'books', 'accounts'],
+  models,
+  setup,
+};

@@ -1,0 +1,130 @@
+import { Op } from 'sequelize';
+import { found } from '#core/refusal';
+import { id, idParams, listOf, pageQuery, readCursor, timeAndId, toPage, z } from '#platform/http';
+import { userSchema } from '#identity/auth';
+import { accountSchema, positionSchema } from '#money/accounts';
+import { searchQuery, searchQueryOf, summarySchema } from '#money/onboarding';
+import { orderSchema } from '#trading/orders';
+
+const RECENT_ORDERS = 20;
+
+const text = z.string().nullable();
+const listed = { ...userSchema.shape, legal_name: text };
+const customerSchema = z.object({
+  ...listed,
+  applications: z.array(summarySchema),
+  accounts: z.array(
+    z.object({
+      ...accountSchema.shape,
+      state_reason: text,
+      positions: z.array(positionSchema),
+      orders: z.array(orderSchema),
+    }),
+  ),
+});
+const restrictionSchema = z.object({ id, user_id: id, type: z.string(), holder: z.string(), state_reason: text });
+
+/** The condition on users that a search means, and its parameters from $4 on. */
+function matching(q) {
+  if (!q) return ['true', []];
+  if (id.safeParse(q).success) return ['users.id IN (SELECT user_id FROM accounts WHERE id = $4 UNION SELECT $4)', [q]];
+  return [
+    'users.id IN (SELECT user_id FROM applications WHERE search_words @@ $4::tsquery UNION SELECT id FROM users WHERE email = $5)',
+    [searchQueryOf(q), q.toLowerCase()],
+  ];
+}
+
+async function findCustomers(db, { q, limit, cursor }) {
+  const [at = null, lastId = null] = readCursor(cursor, timeAndId) ?? [];
+  const [condition, values] = matching(q);
+  const rows = await db.query(
+    `SELECT users.*, (SELECT name FROM applications WHERE user_id = users.id AND queue = 'identities') AS legal_name
+     FROM users
+     WHERE email IS NOT NULL AND ${condition} AND ($1::timestamptz IS NULL OR (created_at, id) < ($1, $2::uuid))
+     ORDER BY created_at DESC, id DESC LIMIT $3`,
+    [at, lastId, limit + 1, ...values],
+  );
+  return toPage(rows, limit, row => [row.created_at, row.id]);
+}
+
+function setup(ctx) {
+  const { http, db } = ctx;
+  const route = (definition, handle) => http.route({ method: 'get', access: 'reviewer', ...definition }, handle);
+  const customerOf = async userOrAccountId =>
+    found((await findCustomers(db, { q: userOrAccountId, limit: 1 })).items[0], 'Customer');
+
+  async function describeAccount(account) {
+    const orders = await db.models.Order.findAll({
+      where: { account_id: account.id },
+      order: [['seq', 'DESC']],
+      limit: RECENT_ORDERS,
+      raw: true,
+    });
+    return { ...(await ctx.accounts.value(account)), orders: orders.map(order => ctx.orders.present(order)) };
+  }
+
+  route(
+    {
+      path: '/console/customers',
+      summary: 'Customers, by name, e-mail, entity, ABN, ACN or id',
+      query: searchQuery,
+      response: listOf(z.object(listed)),
+    },
+    ({ query }) => findCustomers(db, query),
+  );
+
+  route(
+    {
+      path: '/console/customers/:id',
+      summary: "A customer, by their id or an account's",
+      params: idParams,
+      response: customerSchema,
+    },
+    async ({ params }) => {
+      const customer = await customerOf(params.id);
+      const where = { user_id: customer.id, queue: { [Op.ne]: null } };
+      return {
+        ...customer,
+        applications: await db.models.Application.findAll({ where, order: ['created_at'], raw: true }),
+        accounts: await Promise.all((await ctx.access.ofUser(customer.id)).map(describeAccount)),
+      };
+    },
+  );
+
+  route(
+    {
+      method: 'post',
+      path: '/console/customers/:id/sign-out',
+      summary: "Sign all of a customer's devices out",
+      params: idParams,
+    },
+    async ({ params, actor }) => {
+      const customer = await customerOf(params.id);
+      await ctx.auth.endSessionsOf(customer.id);
+      await ctx.operations.record({ actor, action: 'sign-customer-out', subject: customer.id });
+    },
+  );
+
+  route(
+    {
+      path: '/console/restrictions',
+      summary: 'Restricted accounts',
+      query: pageQuery,
+      response: listOf(restrictionSchema),
+    },
+    async ({ query }) => {
+      const after = readCursor(query.cursor, id);
+      const where = { state: 'restricted', ...(after && { id: { [Op.gt]: after } }) };
+      const accounts = await db.models.Account.findAll({ where, order: ['id'], limit: query.limit + 1, raw: true });
+      const names = await ctx.onboarding.holderNames(accounts);
+      const rows = accounts.map(account => ({ ...account, holder: names.get(account.id) }));
+      return toPage(rows, query.limit, row => row.id);
+    },
+  );
+}
+
+export const customersArea = {
+  name: 'customers',
+  needs: ['db', 'operations', 'http', 'auth', 'access', 'accounts', 'onboarding', 'orders'],
+  setup,
+};

@@ -1,0 +1,64 @@
+import { findTable, readSheets, unreadableFile, unusedHeadings } from '#platform/tables';
+import { asxReportFigures, asxReportFunds } from './kinds/asxReport.js';
+import { issuerHoldings, ownHoldings } from './kinds/holdings.js';
+import { companyListings, listings, screenerListings } from './kinds/listings.js';
+import { exchangeRates, prices } from './kinds/prices.js';
+import { research, researchAlongside } from './kinds/research.js';
+import { tradingTerms } from './kinds/tradingTerms.js';
+import { unstackTickers } from './kinds/yfinance.js';
+
+// A file is the first kind whose columns it has. Some layouts carry research or trading terms on the same rows.
+const KINDS = [
+  [exchangeRates],
+  [asxReportFunds, asxReportFigures],
+  [ownHoldings, researchAlongside],
+  [issuerHoldings],
+  [listings, research, tradingTerms],
+  [screenerListings],
+  [research, tradingTerms],
+  [tradingTerms],
+  [prices],
+  [companyListings],
+];
+
+const NO_KNOWN_HEADER =
+  'No header row was recognised. A listing needs the columns symbol, name and class; research needs symbol and a ' +
+  'figure such as expense_ratio_pct; holdings need a name and a weight; prices need date and close; ' +
+  'trading terms need symbol and a term such as qty_step or fractional.';
+
+function checkHasEntries({ entries, skipped: [first] }) {
+  if (entries.length > 0) return;
+  throw unreadableFile(
+    first ? `No row could be read. Line ${first.line}: ${first.reason}.` : 'The file has a header and no rows.',
+  );
+}
+
+function unreadSheets(sheets, tables) {
+  const read = new Set(tables.flatMap(({ sections }) => sections.map(({ sheet }) => sheet)));
+  return sheets.filter(sheet => !read.has(sheet)).map(({ name }) => name);
+}
+
+/**
+ * Reads one file without touching the database. Gives its parts, each `{ kind, subject, entries, skipped, left_out,
+ * notes }`, where an entry is `{ symbol, lines, facts }`. The last also has the file's `unused_columns` and `unused_sheets`.
+ */
+export async function readReferenceFile({ name, bytes, saved_at }, options) {
+  const sheets = (await readSheets(bytes)).map(unstackTickers);
+  const file = { ...options, saved_at, stem: name.replace(/\.(?:csv|tsv|txt|xlsx)$/i, '') };
+  const tableOf = kind => findTable(sheets, { ...kind, dateOrder: options.date_order });
+
+  for (const kinds of KINDS) {
+    const first = tableOf(kinds[0]);
+    if (!first) continue;
+    const found = [first, ...kinds.slice(1).map(tableOf)];
+    const tables = found.filter(Boolean);
+    const parts = kinds.flatMap((kind, at) => (found[at] ? { kind: kind.name, ...kind.read(found[at], file) } : []));
+    checkHasEntries(parts[0]);
+    Object.assign(parts.at(-1), {
+      unused_columns: unusedHeadings(tables),
+      unused_sheets: unreadSheets(sheets, tables),
+    });
+    return parts;
+  }
+  throw unreadableFile(NO_KNOWN_HEADER);
+}

@@ -1,0 +1,41 @@
+import { HOUR_MS } from '#core/calendar/dates';
+import { addDeletionQueueRoute } from './consoleRoutes.js';
+import { models } from './models.js';
+import { privacyOperations } from './operations.js';
+import { purgeRecords, sealedRecords } from './retainedRecords.js';
+import { addPrivacyRoutes } from './routes.js';
+
+/** Export and deletion reach every other area through its `exportUser`, `deletionBlockers`, `retainUser` and `eraseUser`. */
+function setup(ctx) {
+  addPrivacyRoutes(ctx);
+  addDeletionQueueRoute(ctx);
+  ctx.jobs.add({ name: 'purge_retained_records', everyMs: HOUR_MS, run: now => purgeRecords(ctx, now) });
+  ctx.hooks.on({ sealedColumns: () => [sealedRecords(ctx)] });
+}
+
+export const privacyArea = {
+  name: 'privacy',
+  needs: [
+    'db',
+    'jobs',
+    'rateLimits',
+    'operations',
+    'http',
+    'mail',
+    'auth',
+    'access',
+    'approvals',
+    'notifications',
+    'instruments',
+    'controls',
+    'prices',
+    'books',
+    'accounts',
+    'onboarding',
+    'paper',
+    'system',
+  ],
+  models,
+  operations: privacyOperations,
+  setup,
+};

@@ -1,0 +1,74 @@
+import { accountName, checkAccountActive } from '#core/accounts';
+import { DAY_MS } from '#core/calendar/dates';
+import { formatQty } from '#core/format';
+import { roundDown, toCents } from '#core/money';
+import { valueAt } from '#core/orders/charges';
+import { missedMinimum } from '#core/orders/checks';
+import { qtyPlaces } from '#core/orders/prices';
+import { venueQty } from '#core/orders/sizes';
+import { Refusal } from '#core/refusal';
+import { dispose, holdingRows } from '#money/books';
+
+const LONG_HALT_DAYS = 30;
+
+function whyUnsellable(ctx, { symbol, qty }, quote) {
+  const instrument = ctx.instruments.get(symbol);
+  const halt = ctx.controls.haltOf(instrument);
+  if (instrument.state === 'delisted') return 'It is no longer listed.';
+  if (halt?.scope === symbol && ctx.clock.now() - halt.at >= LONG_HALT_DAYS * DAY_MS) {
+    return `It has been halted for more than ${LONG_HALT_DAYS} days.`;
+  }
+  const sellable = venueQty(instrument, roundDown(qty, qtyPlaces(instrument)));
+  if (sellable.eq(0)) return 'It is less than the smallest quantity that can be sold.';
+  if (!quote) return null;
+  const value = valueAt(instrument, sellable, quote.bid);
+  if (toCents(value).eq(0)) return 'It is worth less than a cent.';
+  return missedMinimum(instrument, sellable, value) && 'It is under the smallest order that the crypto provider takes.';
+}
+
+/** The user's real holdings that cannot be sold, each with the reason. */
+export async function findUnsellable(ctx, user) {
+  const held = await ctx.db.query(
+    `SELECT account_id, symbol, qty, type, entity_name FROM positions JOIN accounts ON accounts.id = account_id
+     WHERE user_id = $1 AND type <> 'paper' AND qty > 0 ORDER BY created_at, symbol`,
+    [user.id],
+  );
+  const quotes = await ctx.prices.quotes(held.map(position => position.symbol));
+  return held
+    .map(position => ({
+      ...position,
+      account_name: accountName(position),
+      reason: whyUnsellable(ctx, position, quotes.get(position.symbol)),
+    }))
+    .filter(position => position.reason);
+}
+
+/** Gives up a whole holding for nothing, which is a disposal with no proceeds. `qty` is what the holder approved. */
+export async function surrenderHolding(ctx, user, account, { symbol, qty }) {
+  if (await ctx.auth.isCoolingOff(user.id)) {
+    throw new Refusal('recent_password_reset', 'A holding cannot be surrendered for 24 hours after a password reset');
+  }
+  const unsellable = await findUnsellable(ctx, user);
+  if (!unsellable.some(position => position.account_id === account.id && position.symbol === symbol)) {
+    throw new Refusal('not_surrenderable', 'Only a holding that cannot be sold can be surrendered');
+  }
+  await ctx.books.run({
+    account,
+    load: holdingRows(account.id, symbol),
+    decide(book) {
+      checkAccountActive(book.account);
+      if (!book.freeUnits(symbol).eq(qty) || !book.freeUnits(symbol).eq(book.position(symbol).qty)) {
+        throw new Refusal('not_surrenderable', 'Surrender the whole holding, once no order for it is open');
+      }
+      const description = `Surrendered ${formatQty(qty)} ${symbol}`;
+      dispose(book, { symbol, qty, cause: 'surrender', contra: 'write_offs', description });
+      ctx.notifications.write(book, {
+        kind: 'holding_surrendered',
+        title: description,
+        body: 'Your capital gains report shows it as a disposal with no proceeds.',
+        link: '/reports',
+      });
+      ctx.accounts.announce(book);
+    },
+  });
+}

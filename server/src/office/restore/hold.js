@@ -1,0 +1,23 @@
+import { MAIL_HELD_UNTIL } from '#platform/restoreHold';
+
+// A backup that was taken during a hold keeps that hold's moment, since its checks were never finished.
+const PLACE_HOLD = `
+  INSERT INTO restore_holds (restored_to, last_order_seq, last_transfer_seq)
+  SELECT greatest((SELECT max(at) FROM ledger_entries), (SELECT max(at) FROM order_events),
+                  (SELECT max(created_at) FROM transfers), (SELECT max(at) FROM operations_log)),
+         (SELECT coalesce(max(seq), 0) FROM orders), (SELECT coalesce(max(seq), 0) FROM transfers)
+  ON CONFLICT ((true)) WHERE released_at IS NULL
+  DO UPDATE SET last_order_seq = excluded.last_order_seq, last_transfer_seq = excluded.last_transfer_seq`;
+
+/** Needs no models, since a restore places the hold before any server has opened the database. */
+export const placeHold = db =>
+  db.transaction(async () => {
+    await db.query(PLACE_HOLD);
+    await db.query('UPDATE mail_outbox SET due_at = $1', [MAIL_HELD_UNTIL]);
+  });
+
+export const releaseHold = ({ db, clock }) =>
+  db.transaction(async () => {
+    await db.models.RestoreHold.update({ released_at: clock.now() }, { where: { released_at: null } });
+    await db.models.OutboxMail.update({ due_at: new Date() }, { where: { due_at: MAIL_HELD_UNTIL } });
+  });

@@ -1,0 +1,34 @@
+import { backupOperation } from './backup.js';
+import { restoreOperations } from './operations.js';
+import { addRestoreRoutes } from './routes.js';
+
+/** What an operator checks and marks before releasing the hold that follows a restore. */
+function setup(ctx) {
+  addRestoreRoutes(ctx);
+  ctx.hooks.on({
+    async reviewOrder({ order: { replaces_id: id } }) {
+      const original = id && ctx.restoreHold.isHeld() && (await ctx.db.models.Order.findByPk(id, { raw: true }));
+      if (original) ctx.restoreHold.checkChangeable(original);
+    },
+  });
+}
+
+export const restoreArea = {
+  name: 'restore',
+  needs: [
+    'db',
+    'restoreHold',
+    'http',
+    'mail',
+    'instruments',
+    'controls',
+    'books',
+    'accounts',
+    'transfers',
+    'orders',
+    'plans',
+    'privacy',
+  ],
+  operations: [backupOperation, ...restoreOperations],
+  setup,
+};

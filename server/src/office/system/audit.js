@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { ACTION_CHECKS } from './auditChecks/actions.js';
+import { balanceChecks } from './auditChecks/balances.js';
+import { ORDER_CHECKS } from './auditChecks/orders.js';
+import { TRANSFER_CHECKS } from './auditChecks/transfers.js';
+
+const MOST_LISTED = 100;
+
+/** Each check, by name, is a query for the `account_id` and `problem` of whatever breaks it. */
+export const auditChecks = ctx => ({
+  ...balanceChecks(ctx.hooks.heldAmountsSql()),
+  ...ORDER_CHECKS,
+  ...TRANSFER_CHECKS,
+  ...ACTION_CHECKS,
+});
+
+/** Proves, from one snapshot, that the ledger agrees with every balance and with every record of money that moved. */
+export const audit = ctx =>
+  ctx.db.snapshot(async () => {
+    const checks = auditChecks(ctx);
+    const everyCheck = Object.values(checks).map(
+      (sql, index) => `SELECT $${index + 1}::text AS check, * FROM (${sql}) found`,
+    );
+    return {
+      problems: await ctx.db.query(everyCheck.join(' UNION ALL '), Object.keys(checks)),
+      ...(await ctx.db.one(
+        'SELECT (SELECT count(*) FROM accounts) AS accounts, (SELECT count(*) FROM orders) AS orders, (SELECT count(*) FROM ledger_entries) AS entries',
+      )),
+    };
+  });
+
+export const auditOperation = {
+  name: 'audit',
+  summary: 'Prove that balances, orders, transfers, income and corporate actions agree with the ledger',
+  readOnly: true,
+  needsExistingData: true,
+  input: z.object({}),
+  async run(ctx) {
+    const { problems, accounts, orders, entries } = await audit(ctx);
+    if (problems.length === 0)
+      return { message: `The books balance: ${accounts} accounts, ${orders} orders, ${entries} ledger entries.` };
+    const lines = problems
+      .slice(0, MOST_LISTED)
+      .map(({ account_id, problem }) => `  Account ${account_id}: ${problem}`);
+    return {
+      ok: false,
+      message: [
+        `The books are wrong in ${problems.length} ${problems.length === 1 ? 'place' : 'places'}:`,
+        ...lines,
+      ].join('\n'),
+    };
+  },
+};

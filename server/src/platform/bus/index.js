@@ -1,0 +1,53 @@
+import { declaredTopic } from '#platform/runtime';
+import { relayThroughPostgres } from './relay.js';
+
+/** Carries events, quotes and cache invalidation to every server process. Payloads are plain JSON. */
+async function setup({ db, settings, log }) {
+  const handlers = new Map();
+  const unfinished = new Set();
+
+  async function call(handler, topic, payload) {
+    try {
+      await handler(payload);
+    } catch (error) {
+      log.error({ err: error, topic }, 'event handler failed');
+    }
+  }
+
+  function deliver(topic, payload) {
+    for (const handler of handlers.get(topic) ?? []) {
+      const work = call(handler, topic, payload).then(() => unfinished.delete(work));
+      unfinished.add(work);
+    }
+  }
+
+  const relay = db.embedded ? undefined : await relayThroughPostgres({ settings, log }, deliver);
+
+  async function idle() {
+    while (unfinished.size > 0) await Promise.all(unfinished);
+  }
+
+  return {
+    /** Inside a transaction, the message waits for the commit. */
+    publish(topic, payload) {
+      declaredTopic(topic);
+      db.afterCommit(() => {
+        relay?.send(topic, payload);
+        deliver(topic, payload);
+      });
+    },
+    subscribe(topic, handler) {
+      if (!handlers.has(topic)) handlers.set(declaredTopic(topic), new Set());
+      handlers.get(topic).add(handler);
+      return () => handlers.get(topic).delete(handler);
+    },
+    idle,
+    async close() {
+      await relay?.close();
+      await idle();
+      handlers.clear();
+    },
+  };
+}
+
+export const busArea = { name: 'bus', needs: ['db'], setup };

@@ -1,0 +1,16 @@
+/** Gives Sequelize each area's models, and an association each way for every foreign key. */
+export function defineModels(sequelize, definitions) {
+  for (const [name, { columns, ...options }] of Object.entries(definitions)) {
+    // Sequelize writes into the columns that it is given, and one process can open several databases.
+    const copies = Object.entries(columns).map(([field, column]) => [field, column.type ? { ...column } : column]);
+    sequelize.define(name, Object.fromEntries(copies), options);
+  }
+  for (const model of Object.values(sequelize.models)) {
+    for (const { field: foreignKey, belongsTo } of Object.values(model.getAttributes())) {
+      if (!belongsTo) continue;
+      const parent = sequelize.model(belongsTo);
+      model.belongsTo(parent, { foreignKey, as: foreignKey.replace(/_id$/, '') });
+      parent.hasMany(model, { foreignKey, as: model.tableName });
+    }
+  }
+}

@@ -1,0 +1,136 @@
+import { OpenAPIHono } from '@hono/zod-openapi';
+import { HTTPException } from 'hono/http-exception';
+import { invalidRequest, Refusal } from '#core/refusal';
+import { checkJsonBody, checkStorable, limitBody, limitUploadsInFlight, MAX_JSON_BYTES } from './requestLimits.js';
+import { idParams, refusalSchema, z } from './schemas.js';
+
+const json = schema => ({ 'application/json': { schema } });
+
+function refuseInvalid(result) {
+  if (result.success) return;
+  throw result.target === 'param' ? new Refusal('not_found', 'Not found') : invalidRequest(result.error);
+}
+
+function describeRoute({ method, path, access, summary, params, query, body, form, response, produces, status }) {
+  const sent = (body && json(body)) || (form && { 'multipart/form-data': { schema: form } });
+  const given = (response && json(response)) || (produces && { [produces]: { schema: z.string() } });
+  return {
+    method,
+    path: `/v1${path.replace(/:(\w+)/g, '{$1}')}`,
+    summary,
+    security: access === 'public' ? [] : [{ [access]: [] }],
+    request: { params, query, ...(sent && { body: { required: true, content: sent } }) },
+    responses: {
+      [status]: { description: summary, ...(given && { content: given }) },
+      '4XX': { description: 'A refusal', content: json(refusalSchema) },
+    },
+  };
+}
+
+/** The validated, documented routes under /v1. */
+export function createApi({ log, version, settings, rateLimits }, edge) {
+  const requests = rateLimits.define({
+    name: 'requests',
+    points: settings.BROLGA_REQUESTS_PER_MINUTE,
+    seconds: 60,
+    perProcess: true,
+  });
+  const app = new OpenAPIHono({ defaultHook: refuseInvalid });
+  const guards = new Map([['public', () => ({})]]);
+  const limitUploads = limitUploadsInFlight();
+  const socketEvents = {};
+  let document;
+  let observer;
+  const unanswered = new Map();
+
+  app.onError((error, c) => {
+    if (error instanceof Refusal) {
+      if (error.details.retry_after) c.header('Retry-After', String(error.details.retry_after));
+      return c.json(error.toJSON(), error.status);
+    }
+    if (error instanceof HTTPException)
+      return c.json({ code: 'invalid_request', message: error.message }, error.status);
+    log.error({ err: error, method: c.req.method, route: c.get('route') }, 'request failed');
+    return c.json({ code: 'server_error', message: 'Something went wrong on our side. Please try again.' }, 500);
+  });
+  app.use('/v1/*', async (c, next) => {
+    const started = performance.now();
+    unanswered.set(c, started);
+    await next().finally(() => unanswered.delete(c));
+    observer?.(
+      { method: c.req.method, route: c.get('route') ?? 'none', status: c.res.status },
+      (performance.now() - started) / 1000,
+    );
+  });
+  app.notFound(c => c.json({ code: 'not_found', message: 'Not found' }, 404));
+
+  const api = {
+    app,
+
+    hasRequestOlderThan: ms => performance.now() - unanswered.values().next().value > ms,
+
+    /** Reports each answer's `{ method, route, status }` and the seconds that it took. */
+    observe: report => (observer = report),
+
+    /** Defines a kind of access. `identify(c)` refuses, or gives what handlers receive, such as `{ user }`. */
+    guard(access, identify) {
+      guards.set(access, identify);
+      app.openAPIRegistry.registerComponent('securitySchemes', access, { type: 'http', scheme: 'bearer' });
+    },
+
+    /**
+     * Adds a route. Its handler's result passes through `response`, so only documented fields leave the server.
+     * A route with `produces` gives a Response, and one with neither answers 204.
+     */
+    route({ access = 'investor', maxBytes = MAX_JSON_BYTES, ...route }, handle) {
+      const { body, form, response, produces, status = response || produces ? 200 : 204 } = route;
+      const admit = async (c, next) => {
+        c.set('route', route.path);
+        const caller = await guards.get(access)(c);
+        c.set('caller', caller);
+        c.set('sender', caller.user?.id ?? caller.actor ?? edge.clientAddress(c.env.incoming));
+        await requests.spend(c.get('sender'));
+        await next();
+      };
+      const middleware = [
+        admit,
+        form && limitUploads,
+        (body || form) && limitBody(maxBytes),
+        body && checkJsonBody,
+      ].filter(Boolean);
+
+      app.openapi({ ...describeRoute({ ...route, access, status }), middleware }, async c => {
+        const input = { params: c.req.valid('param'), query: c.req.valid('query'), form: c.req.valid('form') };
+        checkStorable(input);
+        const result = await handle({ ...c.get('caller'), ...input, body: c.req.valid('json'), c });
+        if (result instanceof Response) return result;
+        return response ? c.json(response.parse(result), status) : c.body(null, status);
+      });
+    },
+
+    /** Makes routes under `base`/:id, whose handlers first receive what `find(user, id)` gives. */
+    routesUnder(base, find) {
+      return ({ method = 'get', path = '', ...route }, handle) =>
+        api.route({ method, path: `${base}/:id${path}`, params: idParams, ...route }, async request =>
+          handle(await find(request.user, request.params.id), request),
+        );
+    },
+
+    /** Documents a socket event. `from` is 'server' or 'client'. */
+    socketEvent(name, { from, summary, schema }) {
+      app.openAPIRegistry.register(`${name}_event`, z.object({ payload: schema }));
+      socketEvents[name] = {
+        from,
+        summary,
+        payload: { $ref: `#/components/schemas/${name}_event/properties/payload` },
+      };
+    },
+
+    document: () =>
+      (document ??= {
+        ...app.getOpenAPI31Document({ openapi: '3.1.0', info: { title: 'Brolga', version } }),
+        'x-socket-events': socketEvents,
+      }),
+  };
+  return api;
+}

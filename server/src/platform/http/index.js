@@ -1,0 +1,20 @@
+import { createApi } from './api.js';
+import { createEdge } from './edge.js';
+import { createFrontDoor } from './frontDoor.js';
+
+export { download, streamOf } from './download.js';
+export { htmlPage } from './htmlPage.js';
+export { listOf, pageQuery, readCursor, slicePage, timeAndId, toPage, wholeListQuery, writeCursor } from './paging.js';
+export * from './schemas.js';
+export { readSeqPage } from './seqPage.js';
+export * from './schemas.js';
+export * from './schemas.js';
+export * from './schemas.js';
+
+function setup(ctx) {
+  const edge = createEdge(ctx.settings);
+  const api = createApi(ctx, edge);
+  return { ...api, edge, frontDoor: createFrontDoor(ctx, api, edge) };
+}
+
+export const httpArea = { name: 'http', needs: ['version', 'db', 'rateLimits'], setup };

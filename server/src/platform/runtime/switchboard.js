@@ -1,0 +1,90 @@
+/** Hooks are how an area hears from one below it. Each call gives the answers, in the order of the areas. */
+const AWAITED_HOOKS = [
+  'load', // () before the server is used
+  'start', // () before links and timed work begin
+  'onClosing', // () as the port closes
+  'stop', // ()
+  'onRestoreHoldRead', // ()
+  'onSecretRotated', // ()
+  'beforeResolvingException', // (id), and may refuse
+  'onPasswordReset', // (user)
+  'legalNameOf', // (userId) => name or null
+  'exportUser', // (user) => sections
+  'deletionBlockers', // (user) => sentences
+  'retainUser', // (user) => sections that the law keeps
+  'eraseUser', // (user)
+  'neededSymbols', // () => symbols that must stay quoted
+  'onClosuresChanged', // () => how many orders moved
+  'onMarketReopened', // (date)
+  'beforeCorporateAction', // (action)
+  'onCorporateAction', // (action)
+  'beforeAccountChange', // (account, changes)
+  'reviewOrder', // ({ user, account, instrument, order, estimate }) => warnings, and may refuse
+  'commandForReport', // (venue, report) => a books command, for a report that is not about an order
+];
+
+const IMMEDIATE_HOOKS = [
+  'onListening', // (listener)
+  'sealedColumns', // () => the columns that are encrypted with the secret
+  'heldAmountsSql', // () => a query of what is held, for the audit
+  'onCashArrived', // (book)
+  'onOrderEnded', // (book, order)
+  'onPastTradeChanged', // (book, symbol, tradedAt)
+];
+
+export const HOOKS = [...AWAITED_HOOKS, ...IMMEDIATE_HOOKS];
+
+/** What travels on the bus, to every process. */
+export const TOPICS = [
+  'resync', // Local: messages from other processes may have been missed.
+  'wake_job',
+  'restore_hold_changed',
+  'link_staged',
+  'link_reconnect',
+  'user_event',
+  'user_changed',
+  'sessions_ended',
+  'instruments_changed',
+  'reference_changed',
+  'controls_changed',
+  'quotes',
+  'symbols_wanted',
+  'symbols_dropped',
+  'feed_started',
+  'feed_alive',
+  'price_split',
+  'split_repriced',
+  'symbol_retired',
+  'alert_armed',
+  'alerts_moved',
+  'options_wanted',
+  'options_listed',
+  'brokers_up',
+];
+
+export function declaredTopic(topic) {
+  if (!TOPICS.includes(topic)) throw new Error(`The switchboard has no topic named ${topic}`);
+  return topic;
+}
+
+/** `hooks.on({ name: handler })` answers a hook, and `hooks.name(...args)` calls it. */
+export function createHooks() {
+  const handlers = new Map(HOOKS.map(name => [name, []]));
+  const hooks = {
+    on(answers) {
+      for (const [name, handler] of Object.entries(answers)) {
+        if (!handlers.has(name)) throw new Error(`The switchboard has no hook named ${name}`);
+        handlers.get(name).push(handler);
+      }
+    },
+  };
+  for (const name of IMMEDIATE_HOOKS) hooks[name] = (...args) => handlers.get(name).map(handler => handler(...args));
+  for (const name of AWAITED_HOOKS) {
+    hooks[name] = async (...args) => {
+      const answers = [];
+      for (const handler of handlers.get(name)) answers.push(await handler(...args));
+      return answers;
+    };
+  }
+  return hooks;
+}

@@ -1,0 +1,62 @@
+import { idParams, symbolParams } from '#platform/http';
+import { withSummary } from './research.js';
+import {
+  accountOverlapSchema,
+  comparisonQuery,
+  comparisonSchema,
+  fundListSchema,
+  fundQuery,
+  fundSchema,
+  lookThroughSchema,
+} from './schemas.js';
+
+export function addCatalogueRoutes(ctx, { search, research }) {
+  const get = (path, route, handle) => ctx.http.route({ method: 'get', path, ...route }, handle);
+
+  get(
+    '/etfs',
+    {
+      summary: 'Search, filter and sort funds, with a count for each filter',
+      query: fundQuery,
+      response: fundListSchema,
+    },
+    async ({ query }) => {
+      const page = await search(query);
+      return { ...page, items: page.items.map(withSummary) };
+    },
+  );
+
+  get('/etfs/:symbol', { summary: "A fund's research", params: symbolParams, response: fundSchema }, ({ params }) =>
+    research.page(params.symbol),
+  );
+
+  get(
+    '/etf-comparison',
+    {
+      summary: 'Funds side by side, with the overlap of each pair',
+      query: comparisonQuery,
+      response: comparisonSchema,
+    },
+    ({ query }) => research.compare(query.symbols),
+  );
+
+  get(
+    '/accounts/:id/overlap/:symbol',
+    {
+      summary: 'How much of a fund an account already holds',
+      params: idParams.extend(symbolParams.shape),
+      response: accountOverlapSchema,
+    },
+    async ({ user, params }) => research.overlapWithAccount(await ctx.access.owned(user, params.id), params.symbol),
+  );
+
+  get(
+    '/accounts/:id/look-through',
+    {
+      summary: "An account's holdings by sector and company, seen through its funds",
+      params: idParams,
+      response: lookThroughSchema,
+    },
+    async ({ user, params }) => research.lookThrough(await ctx.access.owned(user, params.id)),
+  );
+}

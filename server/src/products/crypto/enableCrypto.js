@@ -1,0 +1,33 @@
+import { checkAccountActive } from '#core/accounts';
+import { sydneyDate } from '#core/calendar/dates';
+import { DECLARATIONS } from '#core/crypto/declarations';
+import { Refusal } from '#core/refusal';
+import { DOCUMENTS } from '#identity/disclosures';
+
+/** Records the holder's declaration and turns crypto on. Declaring again on a later day renews it. */
+export async function enableCrypto(ctx, account, declared) {
+  if (account.type === 'paper') throw new Refusal('paper_account', 'A paper account needs no declaration');
+  checkAccountActive(account);
+  await ctx.disclosures.require(account.user_id, 'crypto');
+  const statements = DECLARATIONS[account.type];
+  const missing = Object.keys(statements).find(name => !declared.includes(name));
+  if (missing) throw new Refusal('declaration_required', `Please declare this first: ${statements[missing]}`);
+
+  return ctx.books.run({
+    account,
+    load: [{ from: 'crypto_declarations', by: { account_id: account.id } }],
+    decide(book) {
+      checkAccountActive(book.account);
+      const today = { account_id: account.id, date: sydneyDate(book.now) };
+      if (!book.get('crypto_declarations', today)) {
+        book.insert('crypto_declarations', {
+          ...today,
+          declared_at: book.now,
+          statements: Object.values(statements),
+          warning_version: DOCUMENTS.crypto.version,
+        });
+      }
+      return ctx.accounts.change(book, { crypto_enabled: true });
+    },
+  });
+}

@@ -1,0 +1,65 @@
+import { MINUTE_MS } from '#core/calendar/dates';
+import { isCoin } from '#core/crypto/strategyLimit';
+import { addReconciliationRoutes } from './consoleRoutes.js';
+import { enableCrypto } from './enableCrypto.js';
+import { models } from './models.js';
+import { cryptoOperations } from './operations.js';
+import { addCryptoRoutes } from './routes.js';
+import { limitWarnings, watchLimits } from './strategyLimit.js';
+
+function setup(ctx) {
+  const { CryptoDeclaration, StrategyLimit } = ctx.db.models;
+  addCryptoRoutes(ctx);
+  addReconciliationRoutes(ctx);
+  ctx.jobs.add({ name: 'watch_strategy_limits', everyMs: 5 * MINUTE_MS, run: () => watchLimits(ctx) });
+
+  ctx.hooks.on({
+    /** A new version of the risk warning stops buys until it is read, and never a sale. */
+    async reviewOrder(review) {
+      const { user, account, instrument, order } = review;
+      if (!isCoin(instrument) || order.side !== 'buy' || account.type === 'paper') return [];
+      await ctx.disclosures.require(user.id, 'crypto');
+      return limitWarnings(ctx, review);
+    },
+
+    async exportUser(user) {
+      const where = await ctx.access.inAccountsOf(user);
+      return {
+        crypto_declarations: await CryptoDeclaration.findAll({ where, raw: true }),
+        strategy_limits: await StrategyLimit.findAll({ where, raw: true }),
+      };
+    },
+    eraseUser: async user => StrategyLimit.destroy({ where: await ctx.access.inAccountsOf(user) }),
+  });
+
+  return {
+    enable: (account, declared) => enableCrypto(ctx, account, declared),
+
+    /** An account's declarations, oldest first, and its strategy limit. */
+    permissionsOf: async accountId => ({
+      declarations: await CryptoDeclaration.findAll({ where: { account_id: accountId }, order: ['date'], raw: true }),
+      limit: (await StrategyLimit.findByPk(accountId))?.limit_pct ?? null,
+    }),
+  };
+}
+
+export const cryptoArea = {
+  name: 'crypto',
+  needs: [
+    'db',
+    'jobs',
+    'operations',
+    'http',
+    'uploads',
+    'exceptions',
+    'access',
+    'notifications',
+    'disclosures',
+    'instruments',
+    'books',
+    'accounts',
+  ],
+  models,
+  operations: cryptoOperations,
+  setup,
+};

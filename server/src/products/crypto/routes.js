@@ -1,0 +1,110 @@
+import { isCoin, limitSchema } from '#core/crypto/strategyLimit';
+import { tickerOf } from '#core/instruments/symbols';
+import { found } from '#core/refusal';
+import { cash, date, decimal, id, idParams, listOf, symbol, timestamp, z } from '#platform/http';
+import { enableCrypto } from './enableCrypto.js';
+import { setStrategyLimit } from './strategyLimit.js';
+
+const ICON_CACHE = 'public, max-age=604800';
+
+const cryptoSchema = z
+  .object({
+    enabled: z.boolean(),
+    declaration: z.object({ date, statements: z.array(z.string()), warning_version: z.string() }).nullable(),
+    strategy_limit_pct: decimal.nullable(),
+    cost_aud: cash.describe('What the coins now held cost'),
+    realised_aud: cash.describe('Gains less losses on every sale of a coin'),
+  })
+  .openapi('AccountCrypto');
+
+const parcelSchema = z
+  .object({ id, seq: z.number().int(), acquired_at: timestamp, qty: decimal, cost_aud: cash })
+  .openapi('Parcel');
+
+const RESULTS = `SELECT
+  (SELECT coalesce(sum(cost_aud), 0) FROM parcels WHERE account_id = $1 AND symbol LIKE '%-USD') AS cost_aud,
+  (SELECT coalesce(sum(proceeds_aud - cost_aud), 0) FROM disposals WHERE account_id = $1 AND symbol LIKE '%-USD') AS realised_aud`;
+
+export function addCryptoRoutes(ctx) {
+  const { db, http } = ctx;
+
+  async function cryptoOf(account) {
+    const { declarations, limit } = await ctx.crypto.permissionsOf(account.id);
+    return {
+      enabled: account.crypto_enabled,
+      declaration: declarations.at(-1) ?? null,
+      strategy_limit_pct: limit,
+      ...(await db.one(RESULTS, [account.id])),
+    };
+  }
+
+  const accountRoute = ctx.access.accountRoute;
+
+  accountRoute(
+    { path: '/crypto', response: cryptoSchema, summary: "An account's declaration, strategy limit and results" },
+    cryptoOf,
+  );
+
+  accountRoute(
+    {
+      method: 'post',
+      path: '/crypto/enable',
+      response: cryptoSchema,
+      summary: 'Make the declaration for this kind of account, and turn crypto on',
+      body: z.object({ declared: z.array(z.string().max(40)).max(10), strategy_limit_pct: limitSchema.nullish() }),
+    },
+    async (account, { body }) => {
+      const enabled = await enableCrypto(ctx, account, body.declared);
+      if (body.strategy_limit_pct !== undefined) await setStrategyLimit(ctx, enabled, body.strategy_limit_pct);
+      return cryptoOf(enabled);
+    },
+  );
+
+  accountRoute(
+    {
+      method: 'put',
+      path: '/crypto/strategy-limit',
+      response: cryptoSchema,
+      summary: 'Set the largest share of the account that crypto should be, or remove it with null',
+      body: z.object({ strategy_limit_pct: limitSchema.nullable() }),
+    },
+    async (account, { body }) => {
+      await setStrategyLimit(ctx, account, body.strategy_limit_pct);
+      return cryptoOf(account);
+    },
+  );
+
+  accountRoute(
+    {
+      path: '/parcels/:symbol',
+      summary: "A holding's parcels, oldest first",
+      params: idParams.extend({ symbol }),
+      response: listOf(parcelSchema),
+    },
+    async (account, { params }) => ({
+      items: await db.models.Parcel.findAll({
+        where: { account_id: account.id, symbol: params.symbol },
+        order: ['acquired_at', 'seq'],
+        raw: true,
+      }),
+    }),
+  );
+
+  http.route(
+    {
+      method: 'get',
+      path: '/coins/:symbol/icon',
+      access: 'public',
+      summary: "A coin's icon",
+      params: z.object({ symbol: z.string().regex(/^[A-Z\d]{1,15}-USD$/) }),
+      produces: 'image/svg+xml',
+    },
+    async ({ c, params }) => {
+      found(isCoin(ctx.instruments.get(params.symbol) ?? {}), 'Coin');
+      const icon = await import(`@web3icons/core/svgs/tokens/background/${tickerOf(params.symbol)}.svg.js`).catch(
+        () => null,
+      );
+      return c.body(found(icon, 'Icon').default, 200, { 'Content-Type': 'image/svg+xml', 'Cache-Control': ICON_CACHE });
+    },
+  );
+}

@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { basketTermsSchema, checkCanInvest, investmentSchema } from '#core/plans/terms';
+import { decimal, listOf, retryId, slicePage, wholeListQuery, z } from '#platform/http';
+import { RUN_LIST } from '../routes.js';
+import { investNow } from '../runs/investNow.js';
+import { readRunPage } from '../runs/presentRun.js';
+import { previewRun } from '../runs/previewRun.js';
+import { previewSchema, runSchema, sourceFields } from '../runs/schemas.js';
+import { consent } from '../schemas.js';
+import { checkLegs } from '../sources.js';
+import { readValuation, valueSource } from '../valuation.js';
+
+const basketSchema = z
+  .object({ ...sourceFields, legs: z.array(z.object({ symbol: z.string(), weight: decimal })) })
+  .openapi('DiyBasket', { description: 'Its amounts are in AUD' });
+
+export function addBasketRoutes(ctx, store) {
+  const accountRoute = ctx.access.accountRoute;
+  const basketRoute = ctx.http.routesUnder('/baskets', store.owned);
+
+  async function presentAll(baskets) {
+    const valuation = await readValuation(ctx, baskets);
+    return baskets.map(basket => valueSource(ctx, basket, 'AUD', valuation));
+  }
+  const present = async basket => (await presentAll([basket]))[0];
+
+  accountRoute(
+    { path: '/baskets', summary: "An account's baskets", query: wholeListQuery, response: listOf(basketSchema) },
+    async (account, { query }) => slicePage(await presentAll(await store.ofAccount(account.id)), query),
+  );
+
+  accountRoute(
+    {
+      method: 'post',
+      path: '/baskets',
+      summary: 'Make a basket',
+      body: basketTermsSchema.extend({ id: retryId }),
+      response: basketSchema,
+      status: 201,
+    },
+    async (account, { body: { id = randomUUID(), ...terms } }) => {
+      checkCanInvest(account);
+      checkLegs(ctx, terms.legs);
+      return present(await store.create(account, id, terms));
+    },
+  );
+
+  basketRoute({ summary: 'One basket', response: basketSchema }, present);
+
+  basketRoute(
+    { method: 'patch', summary: 'Edit a basket', body: basketTermsSchema.partial(), response: basketSchema },
+    async (basket, { body }) => {
+      if (body.legs) checkLegs(ctx, body.legs);
+      return present(await store.change(basket, () => body));
+    },
+  );
+
+  basketRoute(
+    { method: 'delete', summary: 'Delete a basket, keeping its holdings and runs', response: basketSchema },
+    async basket => present(await store.remove(basket)),
+  );
+
+  basketRoute({ ...RUN_LIST, summary: 'Each time a basket was invested in' }, (basket, { query }) =>
+    readRunPage(ctx, { account_id: basket.account_id, basket_id: basket.id }, query),
+  );
+
+  basketRoute(
+    {
+      method: 'post',
+      path: '/runs/preview',
+      summary: 'The orders that an amount would make, and what is left over',
+      body: investmentSchema,
+      response: previewSchema,
+    },
+    async (basket, { user, body }) => previewRun(ctx, await ctx.access.owned(user, basket.account_id), basket, body),
+  );
+
+  basketRoute(
+    {
+      method: 'post',
+      path: '/runs',
+      summary: 'Invest in a basket',
+      body: investmentSchema.extend({ id: retryId, ...consent }),
+      response: runSchema,
+      status: 201,
+    },
+    (basket, request) => investNow(ctx, store, basket, request.body, request),
+  );
+}

@@ -1,0 +1,76 @@
+import { MINUTE_MS } from '#core/calendar/dates';
+import { setUpBaskets } from './baskets/index.js';
+import { restoreRuns } from './followCalendar.js';
+import { followCorporateAction, reportDelisting } from './followCorporateAction.js';
+import { models } from './models.js';
+import { watchOutages } from './outages.js';
+import { offerCatchUps, warnOfShortfalls } from './remindOfCash.js';
+import { addPlanRoutes } from './routes.js';
+import { runDuePlans } from './runDuePlans.js';
+import { readRuns } from './runs/presentRun.js';
+import { runSchema } from './runs/schemas.js';
+import { noteEndedOrder, SETTLE_JOB, settleRuns } from './runs/settleRuns.js';
+import { RUN_JOB, STOPPED } from './savePlan.js';
+import { createSourceStore } from './sources.js';
+
+export { NOT_WAITING } from './advancePlan.js';
+
+const CATCH_UP_JOB = 'offer_catch_ups';
+
+function setup(ctx) {
+  const { jobs } = ctx;
+  const store = createSourceStore(ctx, ctx.db.models.Plan);
+  const outages = watchOutages(ctx);
+  addPlanRoutes(ctx, store);
+  setUpBaskets(ctx);
+
+  jobs.add({ name: 'share_broker_states', everyMs: 2000, run: outages.tellOthers });
+  jobs.add({ name: SETTLE_JOB, everyMs: 10_000, run: () => settleRuns(ctx) });
+  jobs.add({ name: RUN_JOB, everyMs: 2000, waitsAfterRestore: true, run: now => runDuePlans(ctx, outages, now) });
+  jobs.add({
+    name: 'warn_of_shortfalls',
+    everyMs: MINUTE_MS,
+    waitsAfterRestore: true,
+    run: now => warnOfShortfalls(ctx, now),
+  });
+  jobs.add({ name: CATCH_UP_JOB, everyMs: MINUTE_MS, waitsAfterRestore: true, run: () => offerCatchUps(ctx) });
+
+  ctx.hooks.on({
+    onMarketReopened: date => restoreRuns(ctx, date),
+    onOrderEnded: noteEndedOrder,
+    onCashArrived: book => book.announce('wake_job', CATCH_UP_JOB),
+    onCorporateAction: action =>
+      action.kind === 'delisting' ? reportDelisting(ctx, action.symbol) : followCorporateAction(ctx, 'plans', action),
+
+    async exportUser(user) {
+      const runs = await readRuns(ctx, await ctx.access.inAccountsOf(user));
+      return { plans: await store.exportUser(user), runs: runs.map(run => runSchema.parse(run)) };
+    },
+    eraseUser: user => store.eraseUser(user, STOPPED),
+  });
+}
+
+export const plansArea = {
+  name: 'plans',
+  needs: [
+    'db',
+    'bus',
+    'jobs',
+    'http',
+    'exceptions',
+    'links',
+    'access',
+    'approvals',
+    'notifications',
+    'instruments',
+    'controls',
+    'prices',
+    'books',
+    'accounts',
+    'orders',
+    'venues',
+    'catalogue',
+  ],
+  models,
+  setup,
+};

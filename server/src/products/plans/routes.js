@@ -1,0 +1,118 @@
+import { found } from '#core/refusal';
+import { listOf, pageQuery, slicePage, wholeListQuery } from '#platform/http';
+import { presentPlans, readGrowth } from './presentPlan.js';
+import { investNow } from './runs/investNow.js';
+import { readRunPage, readRuns } from './runs/presentRun.js';
+import { previewRun } from './runs/previewRun.js';
+import { previewSchema, runSchema } from './runs/schemas.js';
+import { changePlan, createPlan, previewPlan, STOPPED } from './savePlan.js';
+import {
+  extraRun,
+  growthSchema,
+  newPlan,
+  planChanges,
+  planPreviewRequest,
+  planPreviewSchema,
+  planSchema,
+} from './schemas.js';
+
+export const RUN_LIST = { path: '/runs', query: pageQuery, response: listOf(runSchema) };
+
+function addRunRoutes(ctx) {
+  const { Plan, Run } = ctx.db.models;
+  const everOwned = async (user, id) => found(await Plan.findOne({ where: { id, user_id: user.id } }), 'Plan');
+  const ownedRun = async (user, id) =>
+    found(await Run.findOne({ where: { id, ...(await ctx.access.inAccountsOf(user)) } }), 'Run');
+
+  ctx.http.routesUnder('/plans', everOwned)(
+    { ...RUN_LIST, summary: "A plan's runs, which outlive it" },
+    (plan, { query }) => readRunPage(ctx, { account_id: plan.account_id, plan_id: plan.id }, query),
+  );
+  ctx.access.accountRoute(
+    { ...RUN_LIST, summary: 'Every run of a plan or basket, deleted or not' },
+    (account, { query }) => readRunPage(ctx, { account_id: account.id }, query),
+  );
+  ctx.http.routesUnder('/runs', ownedRun)(
+    { summary: 'One run', response: runSchema },
+    async run => (await readRuns(ctx, { id: run.id }))[0],
+  );
+}
+
+export function addPlanRoutes(ctx, store) {
+  const accountRoute = ctx.access.accountRoute;
+  const planRoute = ctx.http.routesUnder('/plans', store.owned);
+  const present = async plan => (await presentPlans(ctx, store, plan.account_id, [plan]))[0];
+  addRunRoutes(ctx);
+
+  accountRoute(
+    { path: '/plans', summary: "An account's Auto-Invest plans", query: wholeListQuery, response: listOf(planSchema) },
+    async (account, { query }) => {
+      const page = slicePage(await store.ofAccount(account.id), query);
+      return { ...page, items: await presentPlans(ctx, store, account.id, page.items) };
+    },
+  );
+
+  accountRoute(
+    { method: 'post', path: '/plans', summary: 'Start a plan', body: newPlan, response: planSchema, status: 201 },
+    async (account, request) => present(await createPlan(ctx, store, account, request.body, request)),
+  );
+
+  accountRoute(
+    {
+      method: 'post',
+      path: '/plans/preview',
+      summary: "A plan's next run and dates, before it is saved",
+      body: planPreviewRequest,
+      response: planPreviewSchema,
+    },
+    (account, { body }) => previewPlan(ctx, store, account, body),
+  );
+
+  planRoute({ summary: 'One plan', response: planSchema }, present);
+
+  planRoute(
+    {
+      method: 'patch',
+      summary: 'Edit, pause or resume a plan, or skip its next run',
+      body: planChanges,
+      response: planSchema,
+    },
+    async (plan, request) => present(await changePlan(ctx, store, plan, request.body, request)),
+  );
+
+  planRoute(
+    { method: 'delete', summary: 'Delete a plan, keeping its holdings and runs', response: planSchema },
+    async plan => present(await store.remove(plan, STOPPED)),
+  );
+
+  planRoute(
+    { path: '/growth', summary: 'Money in against value, oldest first', response: listOf(growthSchema) },
+    async plan => ({ items: await readGrowth(ctx, plan) }),
+  );
+
+  const extraRunOf = (plan, body) => ({ ...body, amount: body.amount ?? plan.amount, currency: plan.currency });
+
+  planRoute(
+    {
+      method: 'post',
+      path: '/runs/preview',
+      summary: 'What Invest now would buy',
+      body: extraRun.pick({ amount: true }),
+      response: previewSchema,
+    },
+    async (plan, { user, body }) =>
+      previewRun(ctx, await ctx.access.owned(user, plan.account_id), plan, extraRunOf(plan, body)),
+  );
+
+  planRoute(
+    {
+      method: 'post',
+      path: '/runs',
+      summary: 'Invest now: an extra run, which leaves the schedule as it is',
+      body: extraRun,
+      response: runSchema,
+      status: 201,
+    },
+    (plan, request) => investNow(ctx, store, plan, extraRunOf(plan, request.body), request),
+  );
+}

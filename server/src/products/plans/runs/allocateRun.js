@@ -1,0 +1,45 @@
+import { ratesAt } from '#core/fees/rates';
+import { allocate } from '#core/plans/allocate';
+import { valueHoldings } from '#core/plans/holdings';
+import { marketsOf } from '#core/plans/terms';
+import { Refusal } from '#core/refusal';
+import { carries, pctOf } from '../sources.js';
+
+/** The regular hours that are open at `now`, or else the next. */
+export const regularHours = (ctx, market, now) => ctx.controls.calendar().sessionFor({ market }, now);
+
+/** Why a leg cannot be bought right now, or null. */
+export function obstacleTo(ctx, symbol, { quotes }, now) {
+  const instrument = ctx.instruments.get(symbol);
+  if (instrument.state === 'delisted') return 'not_tradable';
+  if (ctx.controls.haltOf(instrument)) return 'halted';
+  const isStale = !ctx.prices.isLive(symbol) && regularHours(ctx, instrument.market, now).isOpen;
+  return isStale || !quotes.has(symbol) ? 'quote_stale' : null;
+}
+
+export const lacksRate = ({ legs }, currency, fxRate) =>
+  !fxRate && (currency === 'USD' || marketsOf(legs).includes('US'));
+
+/** Gathers what the allocator needs to know about a plan or basket. Gives its legs, and what it was worth before them. */
+export function allocateRun(ctx, source, { amount, currency, cash }, { now, market, holdingsOf, placeOrder }) {
+  if (lacksRate(source, currency, market.fxRate)) {
+    throw new Refusal('quote_stale', 'The exchange rate is not available right now. Try again shortly.');
+  }
+  const { values, ...before } = valueHoldings(holdingsOf(source), currency, market);
+  const legs = source.legs.map(leg => ({
+    instrument: ctx.instruments.get(leg.symbol),
+    pct: pctOf(leg),
+    quote: market.quotes.get(leg.symbol),
+    carry: source.carry?.[leg.symbol] ?? 0,
+    value: values.get(leg.symbol) ?? 0,
+    obstacle: obstacleTo(ctx, leg.symbol, market, now),
+  }));
+  const facts = { rates: ratesAt(ctx.controls.fees(), now), fxRate: market.fxRate, placeOrder };
+  return {
+    before,
+    legs: allocate(
+      { amount, currency, cash, carries: carries(source), keepToTargets: source.keep_to_targets, legs },
+      facts,
+    ),
+  };
+}

@@ -1,0 +1,54 @@
+import { randomUUID } from 'node:crypto';
+import { marketOf } from '#core/instruments/symbols';
+import { accountOf } from '#money/books';
+import { symbolsOf } from '../sources.js';
+import { allocateRun, regularHours } from './allocateRun.js';
+import { boughtNotice } from './notices.js';
+import { presentRun } from './presentRun.js';
+
+/** Rows to load in order to `placeRun`. `table` is plans or baskets. */
+export const runRows = (ctx, table, source) => [
+  { from: table, by: { id: source.id } },
+  ...ctx.orders.rowsFor(accountOf(source), symbolsOf(source)),
+];
+
+/** Whether the rows and quotes that were fetched for `seen` still serve for `current`. */
+export const isAsSeen = (seen, current) => JSON.stringify(seen.legs) === JSON.stringify(current.legs);
+
+/** Creates a run and all its orders. `run` has its `date`, `amount` and `currency`, and may have an `id` or a `due`. */
+export function placeRun(ctx, book, table, source, { id = randomUUID(), ...run }, { market, holdingsOf }) {
+  const isPlan = table === 'plans';
+  const origin = { source: isPlan ? 'autoinvest' : 'diy', source_id: id };
+  // Every leg waits for regular hours, where spreads are narrowest, even in a fund that trades all day.
+  const sessionOf = symbol => regularHours(ctx, marketOf(symbol), book.now);
+  const { legs, before } = allocateRun(
+    ctx,
+    source,
+    { ...run, cash: book.cash(run.currency).available },
+    {
+      now: book.now,
+      market,
+      holdingsOf,
+      placeOrder: request =>
+        ctx.orders.place(book, { ...request, ...origin, session: sessionOf(request.symbol) }, market),
+    },
+  );
+
+  const carry = Object.fromEntries(legs.map(leg => [leg.symbol, leg.carry_after]));
+  if (isPlan) book.update(table, source, { carry, catch_up: null });
+  const hasOrders = legs.some(leg => leg.order);
+  const row = book.insert('runs', {
+    ...run,
+    id,
+    account_id: book.accountId,
+    [isPlan ? 'plan_id' : 'basket_id']: source.id,
+    outcome: 'placed',
+    legs: legs.map(({ order, ...leg }) => ({ ...leg, order_id: order?.id ?? null })),
+    money_in_before: before.money_in,
+    value_before: before.value,
+    at: book.now,
+    finished_at: hasOrders ? null : book.now,
+  });
+  if (isPlan && !hasOrders) ctx.notifications.write(book, boughtNotice(source, presentRun(row, [])));
+  return row;
+}

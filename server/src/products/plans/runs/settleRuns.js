@@ -1,0 +1,80 @@
+import { convert, dec, toCents } from '#core/money';
+import { carriedBack } from '#core/plans/runSums';
+import { accountOf } from '#money/books';
+import { boughtNotice } from './notices.js';
+import { presentRun } from './presentRun.js';
+
+export const SETTLE_JOB = 'settle_runs';
+const BATCH = 100;
+const NOTHING_YET = { cost: 0, carried: 0 };
+
+/** An order's own command has not loaded its run, so it leaves a note for `settleRuns`. */
+export function noteEndedOrder(book, order) {
+  if (order.source === 'manual' || !order.source_id) return;
+  const note = { run_id: order.source_id, user_id: order.user_id };
+  if (book.find('unsettled_runs', note).length > 0) return;
+  book.insert('unsettled_runs', note);
+  book.announce('wake_job', SETTLE_JOB);
+}
+
+/** A plan counts in its own currency. A basket can be paid for in either, and counts in AUD. */
+const costOf = (run, order) =>
+  run.plan_id ? dec(order.pay_total) : toCents(convert(order.pay_total, run.currency, 'AUD', order.estimate.fx_rate));
+
+/** Counts the difference from last time, since a late fill or a correction ends an order again. */
+function countOrder(source, leg, settled) {
+  const change = figure => dec(settled[figure]).minus((leg.settled ?? NOTHING_YET)[figure]);
+  const counted = { ...source, invested: change('cost').plus(source.invested) };
+  if (change('carried').eq(0)) return counted;
+  return {
+    ...counted,
+    carry: { ...source.carry, [leg.symbol]: change('carried').plus(source.carry[leg.symbol] ?? 0) },
+  };
+}
+
+function settle(ctx, book, head, table) {
+  for (const note of book.find('unsettled_runs', { run_id: head.id })) book.remove('unsettled_runs', note);
+  const run = book.get('runs', head);
+  const orders = book.find('orders', { source_id: run.id });
+  let source = book.get(table, { id: run.plan_id ?? run.basket_id });
+
+  const legs = run.legs.map(leg => {
+    const order = orders.find(each => each.id === leg.order_id);
+    if (!order?.ended_at) return leg;
+    const stillCarries = run.plan_id && source.legs.some(each => each.symbol === leg.symbol);
+    const carried = stillCarries ? carriedBack(leg, order) : (leg.settled?.carried ?? 0);
+    const settled = { cost: costOf(run, order), carried };
+    source = countOrder(source, leg, settled);
+    return { ...leg, settled };
+  });
+
+  const finishesNow = !run.finished_at && legs.every(leg => leg.settled || !leg.order_id);
+  const row = book.update('runs', run, { legs, ...(finishesNow && { finished_at: book.now }) });
+  book.update(table, source, source);
+  if (finishesNow && run.plan_id) ctx.notifications.write(book, boughtNotice(source, presentRun(row, orders)));
+  ctx.accounts.announce(book);
+}
+
+/** Adds what ended orders paid to their plan's or basket's `invested`, and what they left to its carry. */
+export async function settleRuns(ctx) {
+  const heads = await ctx.db.query(
+    `SELECT run.*, noted.user_id
+     FROM (SELECT DISTINCT run_id, user_id FROM (SELECT * FROM unsettled_runs ORDER BY id LIMIT $1) oldest) noted,
+       LATERAL (SELECT id, account_id, plan_id, basket_id FROM runs WHERE id = noted.run_id OFFSET 0) run`,
+    [BATCH],
+  );
+  const commandFor = head => {
+    const table = head.plan_id ? 'plans' : 'baskets';
+    return {
+      account: accountOf(head),
+      load: [
+        { from: 'runs', by: { id: head.id } },
+        { from: table, by: { id: head.plan_id ?? head.basket_id } },
+        { from: 'orders', by: { source_id: head.id } },
+        { from: 'unsettled_runs', by: { run_id: head.id } },
+      ],
+      decide: book => settle(ctx, book, head, table),
+    };
+  };
+  return (await Promise.all(heads.map(head => ctx.books.run(commandFor(head))))).length;
+}

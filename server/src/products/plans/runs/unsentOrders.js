@@ -1,0 +1,17 @@
+import { requestCancel } from '#trading/orders';
+
+/** Rows to load in order to `cancelUnsentOrders`. */
+export const unsentOrderRows = ({ account_id }) => [
+  { from: 'runs', by: { account_id }, where: 'finished_at IS NULL' },
+  { from: 'orders', by: { account_id }, where: 'ended_at IS NULL AND sent_at IS NULL' },
+];
+
+/** Sending takes the same lock, so an order has either left already, and goes on, or never will. */
+export function cancelUnsentOrders(ctx, book, source) {
+  const runs = book.find('runs').filter(run => (run.plan_id ?? run.basket_id) === source.id);
+  for (const { id } of runs.flatMap(run => book.find('orders', { source_id: run.id, sent_at: null, ended_at: null }))) {
+    const order = ctx.orders.booked(book, id);
+    requestCancel(order, source.deleted_at ? 'source_deleted' : 'plan_paused');
+    order.announce();
+  }
+}

@@ -1,0 +1,81 @@
+import { checkInvestable, checkTotals100 } from '#core/plans/terms';
+import { found, Refusal } from '#core/refusal';
+import { accountOf, requested } from '#money/books';
+import { cancelUnsentOrders, unsentOrderRows } from './runs/unsentOrders.js';
+
+// A "source" of runs is a plan or a basket.
+
+const MOST_PER_ACCOUNT = 100;
+
+export const carries = source => Boolean(source.carry);
+export const pctOf = leg => leg.pct ?? leg.weight;
+export const symbolsOf = ({ legs }) => legs.map(leg => leg.symbol);
+
+export function checkLegs(ctx, legs) {
+  for (const { symbol } of legs) checkInvestable(symbol, ctx.instruments.get(symbol));
+  checkTotals100(legs.map(pctOf));
+}
+
+/** Finds, lists, changes and erases the rows of `Model`, which is Plan or Basket. */
+export function createSourceStore(ctx, Model) {
+  const table = Model.tableName;
+  const living = where => ({ where: { ...where, deleted_at: null }, order: [['seq', 'DESC']], raw: true });
+  const rowsOf = id => [{ from: table, by: { id } }];
+
+  function current(book, id) {
+    const row = book.get(table, { id });
+    return found(row?.account_id === book.accountId && !row.deleted_at && row, Model.name);
+  }
+
+  /**
+   * Saves what `changesTo(row, book)` gives, under the lock that runs take. One that `stops` it cancels unsent orders,
+   * and one with a `request`, from `requested`, is made only once.
+   */
+  const change = (source, changesTo, { stops, request } = {}) =>
+    ctx.books.run({
+      account: accountOf(source),
+      ...request,
+      onRepeat: book => current(book, source.id),
+      load: [...rowsOf(source.id), ...(stops ? unsentOrderRows(source) : [])],
+      decide(book) {
+        const changed = book.update(table, source, changesTo(current(book, source.id), book));
+        if (stops) cancelUnsentOrders(ctx, book, changed);
+        ctx.accounts.announce(book);
+        return changed;
+      },
+    });
+
+  return {
+    table,
+    current,
+    owned: async (user, id) => found(await Model.findOne(living({ id, user_id: user.id })), Model.name),
+    ofAccount: accountId => Model.findAll(living({ account_id: accountId })),
+
+    /** Saves what `build(book)` gives. Sending the same `id` and `terms` again gives the row that it made. */
+    async create(account, id, terms, build = () => terms) {
+      const made = await Model.findByPk(id, { raw: true });
+      found(!made || made.user_id === account.user_id, Model.name);
+      if (!made && (await Model.count({ where: { account_id: account.id, deleted_at: null } })) >= MOST_PER_ACCOUNT) {
+        throw new Refusal('too_many', `An account can have ${MOST_PER_ACCOUNT} ${table}. Delete one first.`);
+      }
+      return ctx.books.run({
+        account,
+        ...requested(table, id, terms),
+        load: rowsOf(id),
+        onRepeat: book => current(book, id),
+        decide(book) {
+          ctx.accounts.announce(book);
+          const owner = { account_id: account.id, user_id: account.user_id };
+          return book.insert(table, { ...build(book), ...owner, id, created_at: book.now });
+        },
+      });
+    },
+
+    change,
+    remove: (source, more) => change(source, (saved, book) => ({ ...more, deleted_at: book.now }), { stops: true }),
+
+    exportUser: user => Model.findAll({ where: { user_id: user.id }, order: ['seq'], raw: true }),
+    eraseUser: (user, more) =>
+      Model.update({ name: null, deleted_at: ctx.clock.now(), ...more }, { where: { user_id: user.id } }),
+  };
+}

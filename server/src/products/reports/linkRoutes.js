@@ -1,0 +1,54 @@
+import { Op } from 'sequelize';
+import { found } from '#core/refusal';
+import { reportLinkSchema, reportLinkSubject } from '#core/reports/inputs';
+import { listOf, pageQuery, readCursor, toPage, z } from '#platform/http';
+import { approvalSchema } from '#identity/approvals';
+import { checkReportable } from './makeReport.js';
+import { linkSchema, linkUseSchema } from './schemas.js';
+
+const PATH = '/report-links';
+
+export function addLinkRoutes(ctx, links) {
+  const { ReportLink, ReportLinkUse } = ctx.db.models;
+  const accountRoute = ctx.access.accountRoute;
+  const linkRoute = ctx.http.routesUnder(PATH, async (user, id) =>
+    found(await ReportLink.findOne({ where: { id, user_id: user.id } }), 'Link'),
+  );
+
+  accountRoute({ path: PATH, summary: "An account's report links", response: listOf(linkSchema) }, async account => ({
+    items: await links.list(account.user_id, account.id),
+  }));
+
+  accountRoute(
+    {
+      method: 'post',
+      path: PATH,
+      summary: "Make a read-only link to an account's reports",
+      body: reportLinkSchema.extend({ approval: approvalSchema }),
+      response: linkSchema.extend({ url: z.string().describe('Given only here') }),
+      status: 201,
+    },
+    async (account, { user, session, body }) => {
+      checkReportable(account);
+      await ctx.approvals.verify({
+        user,
+        session,
+        approval: body.approval,
+        subject: reportLinkSubject(account.id, body),
+      });
+      return ctx.auth.whileSignedIn({ user, session }, () => links.create(user, account, body));
+    },
+  );
+
+  linkRoute({ method: 'delete', summary: 'Revoke a report link' }, link => links.revoke({ id: link.id }));
+
+  linkRoute(
+    { path: '/uses', summary: 'Each use of a report link', query: pageQuery, response: listOf(linkUseSchema) },
+    async (link, { query }) => {
+      const before = readCursor(query.cursor);
+      const where = { link_id: link.id, ...(before && { id: { [Op.lt]: before } }) };
+      const rows = await ReportLinkUse.findAll({ where, order: [['id', 'DESC']], limit: query.limit + 1, raw: true });
+      return toPage(rows, query.limit, row => row.id);
+    },
+  );
+}

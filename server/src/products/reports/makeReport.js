@@ -1,0 +1,86 @@
+import { sydneyDate } from '#core/calendar/dates';
+import { FX_SYMBOL } from '#core/instruments/symbols';
+import { valuingPrice } from '#core/market/quotes';
+import { Refusal } from '#core/refusal';
+import { reportFilename } from '#core/reports/filename';
+import { firstDayOf, lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
+import { download } from '#platform/http';
+import { createWorkerPool } from '#platform/runtime';
+import { entityNames } from '#identity/disclosures';
+
+const WRITER = new URL('./reportWorker.js', import.meta.url);
+
+export function checkReportable(account) {
+  if (account.type === 'paper') throw new Refusal('paper_account', 'A paper account has no tax reports');
+}
+
+export const yearsOf = (account, now) => yearsBetween(yearAt(account.created_at), yearAt(now));
+
+/** Whom a report is about. */
+async function subjectOf(ctx, account) {
+  const { declarations, limit } = await ctx.crypto.permissionsOf(account.id);
+  const declarant = await ctx.onboarding.holderName({ ...account, entity_name: null });
+  const losses = await ctx.db.models.EarlierLoss.findAll({ where: { account_id: account.id }, raw: true });
+  return {
+    ...entityNames(ctx.settings),
+    account,
+    holder: await ctx.onboarding.holderName(account),
+    entity: await ctx.onboarding.entityDetails(account),
+    declarations: declarations.map(declaration => ({ ...declaration, declarant })),
+    limit,
+    earlierLosses: new Map(losses.map(loss => [loss.year, loss.amount])),
+  };
+}
+
+async function livePrices(ctx, account) {
+  const held = await ctx.db.query('SELECT symbol FROM positions WHERE account_id = $1 AND qty <> 0', [account.id]);
+  const quotes = await ctx.prices.quotes([FX_SYMBOL, ...held.map(position => position.symbol)]);
+  const evidenceOf = quote => ({
+    price: valuingPrice(quote),
+    price_source: ctx.links.feed?.source ?? null,
+    price_at: quote.ts,
+  });
+  return new Map([...quotes].map(([symbol, quote]) => [symbol, evidenceOf(quote)]));
+}
+
+/** A day's prices are stored just after it ends. A valuation made before then would read differently later. */
+async function checkPricesTaken({ db }, date) {
+  const { last } = await db.one('SELECT max(date)::text AS last FROM closed_days');
+  if (last && date > last)
+    throw new Refusal('prices_pending', "That day's prices are still being recorded. Try again in a minute.");
+}
+
+async function pricesFor(ctx, account, name, { year, date }, today) {
+  if (name === 'capital-gains') return undefined;
+  if ((date ?? firstDayOf(year)) > today) {
+    throw new Refusal(
+      'invalid_request',
+      date ? 'Choose today or an earlier date' : 'That financial year has not begun',
+    );
+  }
+  const valuedOn = date ?? lastDayOf(year);
+  return valuedOn < today ? checkPricesTaken(ctx, valuedOn) : livePrices(ctx, account);
+}
+
+export function createReportMaker(ctx) {
+  const worker = createWorkerPool(ctx);
+  const limit = ctx.rateLimits.define({ name: 'reports', points: 120, seconds: 60, perProcess: true });
+
+  async function make(account, { name, format }, query) {
+    checkReportable(account);
+    await limit.spend(account.id);
+    // A millisecond on, so that a trade booked in this very instant is inside the report.
+    const now = new Date(ctx.clock.now().getTime() + 1);
+    const live = await pricesFor(ctx, account, name, query, sydneyDate(now));
+    const subject = await subjectOf(ctx, account);
+    const request = { subject, now, live, format, scope: query.scope, when: query.year ?? query.date };
+    return worker.run(WRITER, 'writeReport', [name, request], ctx.db.query);
+  }
+
+  return {
+    figures: async (account, report, query) => JSON.parse(await make(account, report, query)),
+    file: async (account, file, query) =>
+      download(await make(account, file, query), { type: file.type, filename: reportFilename(account, file, query) }),
+    stop: worker.stop,
+  };
+}

@@ -1,0 +1,68 @@
+import { sydneyDate } from '#core/calendar/dates';
+import { earlierLossSchema } from '#core/reports/inputs';
+import { date, listOf, pageQuery, readCursor, symbol, timeAndId, toPage, z } from '#platform/http';
+import { REPORT_FILES, REPORTS } from './kinds.js';
+import { checkReportable, yearsOf } from './makeReport.js';
+import { transactionSchema, year } from './schemas.js';
+import { presentTransaction, selectTransactions } from './transactions.js';
+
+const HISTORY_PAGE = `(
+  SELECT * FROM movements WHERE account_id = $1 AND symbol LIKE '%-USD' AND ($2::text IS NULL OR symbol = $2)
+    AND at <= $3 AND (at < $3 OR id < $4::uuid)
+  ORDER BY at DESC, id DESC LIMIT $5)`;
+
+export function addReportRoutes(ctx, maker) {
+  const accountRoute = ctx.access.accountRoute;
+
+  accountRoute(
+    {
+      path: '/reports',
+      summary: 'The financial years that an account can report on, newest first',
+      response: z.object({ years: z.array(z.number().int()), today: date }),
+    },
+    account => ({ years: yearsOf(account, ctx.clock.now()), today: sydneyDate(ctx.clock.now()) }),
+  );
+
+  for (const report of REPORTS) {
+    const { name, title, query, response } = report;
+    accountRoute({ path: `/reports/${name}`, summary: title, query, response }, (account, request) =>
+      maker.figures(account, report, request.query),
+    );
+  }
+
+  for (const file of REPORT_FILES) {
+    const summary = `${file.title} as a ${file.format.toUpperCase()} file`;
+    accountRoute(
+      { path: `/reports/${file.file}`, summary, query: file.query, produces: file.type },
+      (account, request) => maker.file(account, file, request.query),
+    );
+  }
+
+  accountRoute(
+    {
+      method: 'put',
+      path: '/reports/earlier-losses',
+      summary: 'Enter the net capital losses, made outside Brolga, that are brought into a year',
+      body: z.object({ year, amount: earlierLossSchema }),
+    },
+    (account, { body }) => {
+      checkReportable(account);
+      return ctx.db.models.EarlierLoss.upsert({ ...body, account_id: account.id });
+    },
+  );
+
+  accountRoute(
+    {
+      path: '/crypto/history',
+      summary: "An account's crypto transactions, with their values in AUD",
+      query: pageQuery.extend({ symbol: symbol.optional() }),
+      response: listOf(transactionSchema),
+    },
+    async (account, { query }) => {
+      const before = readCursor(query.cursor, timeAndId) ?? ['infinity', null];
+      const sql = `${selectTransactions(HISTORY_PAGE)} ORDER BY at DESC, moved.id DESC`;
+      const rows = await ctx.db.query(sql, [account.id, query.symbol ?? null, ...before, query.limit + 1]);
+      return toPage(rows.map(presentTransaction), query.limit, row => [row.at, row.id]);
+    },
+  );
+}

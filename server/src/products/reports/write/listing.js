@@ -1,0 +1,68 @@
+import { DateTime } from 'luxon';
+import { SYDNEY } from '#core/calendar/dates';
+import { formatAmount, formatDecimal, formatPrice, formatQty } from '#core/format';
+import { CASH_PLACES, dec } from '#core/money';
+import { csvHeading, csvLines } from '#platform/tables';
+
+export const MOST_ROWS_SHOWN = 5000;
+/** Stands in a cell whose figure should be there and is not. */
+export const MISSING = 'Missing';
+
+const exact = value => dec(value).toFixed();
+const yesOrNo = value => (value ? 'Yes' : 'No');
+const FORMATS = {
+  text: { csv: String, pdf: String },
+  flag: { csv: yesOrNo, pdf: yesOrNo },
+  date: { csv: String, pdf: date => date.split('-').reverse().join('/') },
+  time: {
+    csv: at => new Date(at).toISOString(),
+    pdf: at => DateTime.fromJSDate(new Date(at), { zone: SYDNEY }).toFormat('dd/LL/yyyy HH:mm'),
+  },
+  money: { csv: value => dec(value).toFixed(CASH_PLACES), pdf: formatAmount, align: 'right' },
+  price: { csv: exact, pdf: formatPrice, align: 'right' },
+  qty: { csv: exact, pdf: formatQty, align: 'right' },
+};
+
+const cellsOf = (row, columns, medium) =>
+  columns.map(({ key, format }) => {
+    const value = row[key] ?? '';
+    return value === '' || value === MISSING ? value : FORMATS[format][medium](value);
+  });
+
+/** Takes a table's rows a page at a time. All go into its CSV, and only as many as a screen or PDF shows stay in memory. */
+export function createListing({ title, columns }, { withCsv }) {
+  const rows = [];
+  const chunks = [Buffer.from(csvHeading(columns.map(column => column.title)))];
+  const printed = columns.filter(column => column.width);
+
+  return {
+    count: 0,
+    width: columns.length,
+    add(page) {
+      this.count += page.length;
+      rows.push(...page.slice(0, MOST_ROWS_SHOWN - rows.length));
+      if (withCsv) chunks.push(Buffer.from(csvLines(page.map(row => cellsOf(row, columns, 'csv')))));
+      return this;
+    },
+    toJSON: () => rows,
+    toCsv: () => Buffer.concat(chunks),
+
+    /** `total` is a row for the foot of the table. */
+    toBlock({ empty, total }) {
+      if (this.count === 0) return { kind: 'text', text: empty };
+      if (this.count > MOST_ROWS_SHOWN) {
+        const text = `There are ${formatDecimal(this.count, 0)} lines, so the PDF gives their totals and the CSV file lists each one.`;
+        return { kind: 'text', text };
+      }
+      return {
+        kind: 'table',
+        title,
+        columns: printed.map(column => ({ ...column, align: FORMATS[column.format].align })),
+        rows: rows.map(row => cellsOf(row, printed, 'pdf')),
+        total: total && ['Total', ...cellsOf(total, printed.slice(1), 'pdf')],
+      };
+    },
+  };
+}
+
+export const listingOf = (table, rows) => createListing(table, { withCsv: true }).add(rows);

@@ -1,0 +1,46 @@
+import { MINUTE_MS } from '#core/calendar/dates';
+import { dec } from '#core/money';
+import { orderPages } from '#platform/db';
+import { createWorkerPool } from '#platform/runtime';
+import { issueDue, queuePartlyFilled } from './issueConfirmations.js';
+import { models } from './models.js';
+import { addConfirmationRoutes } from './routes.js';
+
+/** The books only note that a confirmation is due. A job issues it, and its PDF is made when someone asks for it. */
+function setup(ctx) {
+  const { db, jobs } = ctx;
+  const worker = createWorkerPool(ctx);
+  addConfirmationRoutes(ctx, worker);
+  jobs.add({ name: 'confirm_partly_filled', everyMs: 5 * MINUTE_MS, run: now => queuePartlyFilled(ctx, now) });
+  jobs.add({ name: 'issue_confirmations', everyMs: 1000, run: now => issueDue(ctx, now) });
+
+  ctx.hooks.on({
+    onOrderEnded(book, order) {
+      // An order with nothing filled can still have fills, which were busted.
+      const hasTraded =
+        dec(order.filled_qty).gt(0) || book.find('fills', { order_id: order.id }).some(fill => dec(fill.qty).gt(0));
+      if (hasTraded && order.venue !== 'paper') book.insert('confirmations_due', { order_id: order.id });
+    },
+    exportUser: user => ({ confirmations: orderPages(db, db.models.Confirmation, user) }),
+    stop: worker.stop,
+  });
+}
+
+export const confirmationsArea = {
+  name: 'confirmations',
+  needs: [
+    'db',
+    'jobs',
+    'rateLimits',
+    'http',
+    'mail',
+    'access',
+    'disclosures',
+    'instruments',
+    'controls',
+    'onboarding',
+    'orders',
+  ],
+  models,
+  setup,
+};

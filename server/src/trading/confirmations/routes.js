@@ -1,0 +1,71 @@
+import { found } from '#core/refusal';
+import { download, idParams, listOf, timestamp, z } from '#platform/http';
+import { describeConfirmation } from './describeConfirmation.js';
+import { confirmationDocument } from './formats.js';
+
+const RENDERER = '#platform/pdf';
+
+const rowSchema = z.object({ label: z.string(), value: z.string(), strong: z.boolean() });
+const confirmationSchema = z
+  .object({
+    number: z.string(),
+    version: z.number().int(),
+    issued_at: timestamp,
+    title: z.string(),
+    summary: z.string(),
+    notices: z.array(z.string()),
+    sections: z.array(z.object({ title: z.string(), rows: z.array(rowSchema) })),
+    notes: z.array(z.string()),
+  })
+  .openapi('Confirmation');
+
+export function addConfirmationRoutes(ctx, worker) {
+  const { db, http } = ctx;
+  const downloads = ctx.rateLimits.define({ name: 'confirmation_pdfs', points: 120, seconds: 60, perProcess: true });
+
+  async function confirmationsOf(user, orderId) {
+    const order = found(
+      await db.models.Order.findOne({ where: { id: orderId, user_id: user.id }, raw: true }),
+      'Order',
+    );
+    const account = await ctx.access.owned(user, order.account_id);
+    const holder = await ctx.onboarding.holderName(account);
+    const rows = await db.models.Confirmation.findAll({
+      where: { order_id: orderId },
+      order: [['version', 'DESC']],
+      raw: true,
+    });
+    return rows.map(row => describeConfirmation(row, { account, holder }));
+  }
+
+  http.route(
+    {
+      method: 'get',
+      path: '/orders/:id/confirmations',
+      summary: "An order's confirmation, then any that it replaced",
+      params: idParams,
+      response: listOf(confirmationSchema),
+    },
+    async ({ user, params }) => ({ items: await confirmationsOf(user, params.id) }),
+  );
+
+  http.route(
+    {
+      method: 'get',
+      path: '/orders/:id/confirmations/:version/pdf',
+      summary: 'A confirmation as a PDF',
+      params: idParams.extend({ version: z.coerce.number().pipe(z.int32().min(1)) }),
+      produces: 'application/pdf',
+    },
+    async ({ user, params }) => {
+      const all = await confirmationsOf(user, params.id);
+      const confirmation = found(
+        all.find(each => each.version === params.version),
+        'Confirmation',
+      );
+      await downloads.spend(user.id);
+      const pdf = await worker.run(RENDERER, 'renderPdf', [confirmationDocument(confirmation)]);
+      return download(pdf, { type: 'application/pdf', filename: `confirmation-${confirmation.number}.pdf` });
+    },
+  );
+}

@@ -1,0 +1,115 @@
+import { holdingCommands } from './changeHoldings.js';
+import { cutOffOf, isDated } from './dates.js';
+import { incomeCommands, isIncome } from './payIncome.js';
+import { priceSplit } from './priceSplit.js';
+
+const ACCOUNTS_AT_ONCE = 200;
+
+// Open sales aside, units can be held for an option that awaits exercise.
+const HELD_FOR_EXERCISE = `
+  SELECT FROM positions WHERE symbol = $1 AND held_qty > 0 AND held_qty > (
+    SELECT coalesce(sum(held), 0) FROM orders
+    WHERE account_id = positions.account_id AND symbol = $1 AND side = 'sell' AND ended_at IS NULL) LIMIT 1`;
+
+const haltOf = ({ id, symbol, terms }) => ({
+  scope: [symbol, terms.new_symbol].filter(Boolean),
+  source: `action ${id}`,
+});
+
+/** The halt starts by the clock, so nothing trades between an action falling due and its being applied, even after downtime. */
+export async function haltWhenDue(ctx, action) {
+  if (isIncome(action)) return;
+  const { scope: scopes, source } = haltOf(action);
+  const reason = `a ${action.kind.replace('_', ' ')} is being applied`;
+  for (const scope of scopes) await ctx.controls.setHalt({ scope, source, reason, at: action.due_at });
+}
+
+export const liftHalt = (ctx, action) => ctx.controls.clearHalt(haltOf(action));
+
+/** Each account's part has a key of its own, so work that is interrupted or runs twice still happens once. */
+export async function runOnce(ctx, name, commands) {
+  for (let start = 0; start < commands.length; start += ACCOUNTS_AT_ONCE) {
+    const batch = commands.slice(start, start + ACCOUNTS_AT_ONCE);
+    await Promise.all(batch.map(command => ctx.books.run({ ...command, key: `${name} ${command.account.id}` })));
+  }
+}
+
+/** The price of a fraction is fixed once, so that every holder gets the same. */
+const withFractionPrice = (ctx, action, price) =>
+  ctx.db.one('UPDATE corporate_actions SET terms = $2::jsonb || terms WHERE id = $1 RETURNING *', [
+    action.id,
+    JSON.stringify({ price }),
+  ]);
+
+const markApplied = async (ctx, { id }) =>
+  (
+    await ctx.db.models.CorporateAction.update({ applied_at: ctx.clock.now() }, { where: { id, applied_at: null } })
+  )[0] > 0;
+
+/** An order placed at a split's new prices stands, unless it may offer more units than a consolidation leaves. */
+async function outdatedOrders(ctx, { symbol, terms }, repricedAt) {
+  const contracts = [...ctx.instruments.all()].filter(instrument => instrument.underlying === symbol);
+  const orders = await ctx.db.models.Order.findAll({
+    attributes: ['id', 'account_id', 'user_id', 'symbol', 'side', 'created_at'],
+    where: { symbol: [symbol, ...contracts.map(contract => contract.symbol)], ended_at: null },
+    raw: true,
+  });
+  const stands = order =>
+    order.symbol === symbol &&
+    order.created_at > repricedAt &&
+    (order.side === 'buy' || terms.ratio.to > terms.ratio.from);
+  return repricedAt ? orders.filter(order => !stands(order)) : orders;
+}
+
+async function applyToHoldings(ctx, due) {
+  const { id, kind, symbol, date, terms } = due;
+  const isSplit = kind === 'split';
+  const prices = isSplit ? await priceSplit(ctx, due) : {};
+  const openOrders = () => outdatedOrders(ctx, due, prices?.repricedAt);
+  const outdated = await openOrders();
+  // If another process has just finished the action, these are new orders.
+  if ((await ctx.db.models.CorporateAction.findByPk(id)).applied_at) return true;
+  await ctx.orders.cancel(outdated, kind);
+  if (!prices || (await openOrders()).length > 0 || (await ctx.db.one(HELD_FOR_EXERCISE, [symbol]))) return false;
+
+  const action = isSplit ? await withFractionPrice(ctx, due, prices.priceThen) : due;
+  const change = {
+    ...{ id, kind, symbol, date, new_symbol: terms.new_symbol, is_retirement: terms.is_retirement, ratio: terms.ratio },
+    cut_off: isSplit && isDated(action) ? cutOffOf(ctx, action) : null,
+    new_prices_from: prices.newPricesFrom ?? null,
+    repriced_at: prices.repricedAt ?? null,
+  };
+  // Without a date, it takes in every trade up to and including this instant.
+  const effectiveAt = change.cut_off ?? new Date(ctx.clock.now().getTime() + 1);
+  await ctx.hooks.beforeCorporateAction(change);
+  if (terms.new_symbol) await ctx.instruments.upsert([{ ...ctx.instruments.get(symbol), symbol: terms.new_symbol }]);
+  await runOnce(ctx, `action ${id}`, await holdingCommands(ctx, action));
+  await ctx.db.transaction(async () => {
+    await liftHalt(ctx, action);
+    if (!(await markApplied(ctx, action))) return;
+    await ctx.hooks.onCorporateAction(change);
+    if (!isSplit) return;
+    await ctx.prices.addSplit({
+      ...{ action_id: id, symbol, date, ratio: terms.ratio, price: prices.last, repriced_at: change.repriced_at },
+      effective_at: effectiveAt,
+      applied_at: ctx.clock.now(),
+    });
+  });
+  await ctx.controls.load();
+  return true;
+}
+
+/** Takes a due action as far as it can go now. Says whether it is finished. */
+export async function applyAction(ctx, action) {
+  if (!isIncome(action)) return applyToHoldings(ctx, action);
+  await runOnce(ctx, `action ${action.id}`, await incomeCommands(ctx, action));
+  await markApplied(ctx, action);
+  return true;
+}
+
+/** One action a symbol at a time, in order, since each builds on the holdings that the last one left. */
+export const nextDue = ({ db }, now) =>
+  db.query(
+    'SELECT DISTINCT ON (symbol) * FROM corporate_actions WHERE applied_at IS NULL AND due_at <= $1 ORDER BY symbol, due_at, seq',
+    [now],
+  );

@@ -1,0 +1,127 @@
+import { formatMoney, formatQty } from '#core/format';
+import { dec, toCents } from '#core/money';
+import { sizeDown } from '#core/orders/sizes';
+import { rescaleQty } from '#core/parcels/holding';
+import { inAud } from '#core/valuation';
+import { dispose, heldBefore, historyRows, holdingRows, rename, renameRows, split } from '#money/books';
+import { venueFor } from '#trading/orders';
+import { cutOffOf, isDated } from './dates.js';
+import { tellHolder } from './holders.js';
+
+/** What a split makes of `qty` units: those that are `kept`, and the `fraction` that cannot be traded and is paid in cash. */
+export function splitUnits(qty, ratio, instrument) {
+  const rescaled = rescaleQty(qty, ratio);
+  const kept = sizeDown(instrument, rescaled);
+  return { kept, fraction: rescaled.minus(kept) };
+}
+
+function payOut(book, { instrument, action, fxRate, timing }, qty, entry) {
+  const { symbol, currency } = instrument;
+  const amount = toCents(qty.times(action.terms.price));
+  dispose(book, {
+    ...entry,
+    ...timing,
+    symbol,
+    qty,
+    amount,
+    amountAud: inAud(amount, currency, fxRate),
+    fxRate,
+    cause: entry.kind,
+  });
+  book.post({ ...entry, currency, amount, effectiveAt: timing.at });
+  return ` ${formatMoney(amount, currency)} was paid for ${formatQty(qty)} units.`;
+}
+
+/** Each changes one account's holding and gives what its owner is told, if anything. */
+const CHANGES = {
+  split(book, facts, entry) {
+    const { action, instrument, timing } = facts;
+    const { symbol, terms } = action;
+    const qty = timing.at ? heldBefore(book, symbol, timing.at) : dec(book.position(symbol).qty);
+    if (qty.eq(0)) return null;
+    const title = `${symbol} split ${terms.ratio.to} for ${terms.ratio.from}`;
+    split(book, { ...entry, ...timing, symbol, ratio: terms.ratio, description: title });
+    const { fraction } = splitUnits(qty, terms.ratio, instrument);
+    const paid = fraction.gt(0)
+      ? payOut(book, facts, fraction, {
+          ...entry,
+          kind: 'cash_in_lieu',
+          description: `Cash for the fraction left when ${title}`,
+        })
+      : '';
+    const held = formatQty(book.position(symbol).qty);
+    return { title, body: `You now hold ${held}. Your cost and purchase dates carry over.${paid}` };
+  },
+
+  symbol_change(book, { action: { symbol, terms } }, entry) {
+    const title = `${symbol} is now ${terms.new_symbol}`;
+    const isHeld = !dec(book.position(symbol).qty).eq(0);
+    rename(book, symbol, terms.new_symbol, { ...entry, kind: 'symbol_change', description: title });
+    return isHeld && { title, body: 'Your holding, its cost and its purchase dates are unchanged.' };
+  },
+
+  delisting(book, facts, entry) {
+    const { symbol, terms } = facts.action;
+    const title = `${symbol} was delisted`;
+    const qty = dec(book.position(symbol).qty);
+    const paid =
+      terms.price && qty.gt(0)
+        ? payOut(book, facts, qty, { ...entry, kind: 'delisting', description: `Paid out when ${title}` })
+        : '';
+    return !qty.eq(0) && { title, body: `It can no longer be traded.${paid}` };
+  },
+};
+
+/** When a change is booked as having happened. Without `at` that is the moment of booking. */
+async function timingOf(ctx, action) {
+  if (!isDated(action) || action.kind === 'symbol_change') return {};
+  if (action.kind === 'split') return { at: cutOffOf(ctx, action), isBackdated: true };
+  // Units cannot be paid out before they were bought.
+  const { at } = await ctx.db.one(
+    `SELECT greatest(max(at), $2::timestamptz) AS at FROM positions JOIN movements USING (account_id, symbol)
+     WHERE symbol = $1 AND cause <> 'paper_reset'`,
+    [action.symbol, action.due_at],
+  );
+  return { at };
+}
+
+// An order that filled nothing is renamed too, since its fill may yet be reported.
+const TOUCHED = `
+  SELECT accounts.id, user_id FROM positions JOIN accounts ON accounts.id = account_id
+  WHERE symbol = $1 AND (qty <> 0 OR ($2 AND last_seq > 0)
+    OR EXISTS (SELECT FROM movements WHERE account_id = accounts.id AND symbol = $1 AND at >= $3))
+  UNION SELECT account_id, user_id FROM orders WHERE $2 AND symbol = $1 AND sent_at IS NOT NULL`;
+
+/** The books commands that apply a split, symbol change or delisting to everyone it touches. */
+export async function holdingCommands(ctx, action) {
+  const { kind, symbol, terms } = action;
+  const isRename = kind === 'symbol_change';
+  const timing = await timingOf(ctx, action);
+  const fxRate = await ctx.prices.fxRateAt(timing.at ?? ctx.clock.now());
+  const facts = { action, instrument: ctx.instruments.get(symbol), fxRate, timing };
+  const accounts = await ctx.db.query(TOUCHED, [symbol, isRename, timing.isBackdated ? timing.at : 'infinity']);
+
+  function rowsOf(account) {
+    if (isRename) return renameRows(account.id, symbol, terms.new_symbol);
+    return (timing.isBackdated ? historyRows : holdingRows)(account.id, symbol);
+  }
+
+  return accounts.map(account => ({
+    account,
+    load: rowsOf(account),
+    mayOverdraw: true,
+    decide(book) {
+      const notice = CHANGES[kind](book, facts, { contra: venueFor(book.account, facts.instrument), refId: action.id });
+      if (!notice) return;
+      tellHolder(ctx, book, { kind, ...notice });
+      if (timing.isBackdated && book.freeUnits(symbol).lt(0)) {
+        ctx.accounts.recordDebt(book, {
+          symbol,
+          cause: 'a consolidation was entered late',
+          explanation: `More ${symbol} was sold than its consolidation left.`,
+          link: '/portfolio',
+        });
+      }
+    },
+  }));
+}

@@ -1,0 +1,43 @@
+import { BOOLEAN, DAY, DECIMAL, idOf, INSTANT, JSONB, serial, table, TEXT, uuidKey, withDefault } from '#platform/db';
+
+export const models = {
+  CorporateAction: table('corporate_actions', {
+    id: uuidKey(),
+    seq: serial(),
+    kind: TEXT,
+    symbol: TEXT,
+    date: DAY,
+    terms: JSONB,
+    due_at: INSTANT,
+    applied_at: INSTANT,
+    is_special: withDefault(BOOLEAN, false),
+    reversal_reason: TEXT,
+    reversed_at: INSTANT,
+  }),
+  Income: table('income', {
+    id: uuidKey(),
+    account_id: idOf('Account'),
+    action_id: idOf('CorporateAction'),
+    kind: TEXT,
+    symbol: TEXT,
+    qty: DECIMAL,
+    per_unit: DECIMAL,
+    currency: TEXT,
+    gross: DECIMAL,
+    withheld: DECIMAL,
+    fx_rate: DECIMAL,
+    gross_aud: DECIMAL,
+    withheld_aud: DECIMAL,
+    franked_aud: DECIMAL,
+    franking_credit_aud: DECIMAL,
+    ex_date: DAY,
+    paid_at: INSTANT,
+    reversed_at: INSTANT,
+  }),
+  ChangedTrade: table('changed_trades', {
+    id: uuidKey(),
+    account_id: idOf('Account'),
+    symbol: TEXT,
+    traded_at: INSTANT,
+  }),
+};

@@ -1,0 +1,75 @@
+import { formatQty } from '#core/format';
+import { max } from '#core/money';
+import { heldBefore, historyRows } from '#money/books';
+import { actionConcerns } from './actionConcerns.js';
+import { tellHolder } from './holders.js';
+import { incomeRows, payIncome, standingIncome, takeBackIncome } from './payIncome.js';
+
+const BATCH = 200;
+
+// A payment that is under way may have counted its holders before the trade changed, so it finishes first.
+const CHANGED_TRADES = `
+  SELECT trade.*, to_json(accounts) AS account, (
+    SELECT coalesce(json_agg(action), '[]') FROM corporate_actions action
+    WHERE applied_at IS NOT NULL AND reversal_reason IS NULL
+      AND (terms ->> 'entitled_before')::timestamptz > traded_at AND ${actionConcerns('trade.symbol')}) AS payments
+  FROM changed_trades trade JOIN accounts ON accounts.id = account_id
+  WHERE NOT EXISTS (
+    SELECT FROM corporate_actions WHERE trade.symbol IN (symbol, terms ->> 'new_symbol') AND applied_at IS NULL AND due_at <= $1)
+  LIMIT ${BATCH}`;
+
+export function notePastTrade(book, symbol, tradedAt) {
+  if (book.account.type !== 'paper')
+    book.insert('changed_trades', { account_id: book.accountId, symbol, traded_at: tradedAt });
+}
+
+function payAfresh(ctx, book, symbol, { action, ...holder }) {
+  const { kind, terms, reversal_reason: isReversed } = book.get('corporate_actions', action);
+  const qty = max(heldBefore(book, symbol, new Date(terms.entitled_before)), 0);
+  const standing = standingIncome(book, action);
+  if (isReversed || qty.eq(standing?.qty ?? 0)) return;
+
+  if (standing) {
+    const body = `A trade from before the ex-date has changed, so ${formatQty(qty)} units earned it, not ${formatQty(standing.qty)}. The ${takeBackIncome(book, standing)} that was paid has been taken back.`;
+    tellHolder(ctx, book, { kind, title: `${symbol} ${kind} restated`, body });
+  }
+  payIncome(ctx, book, action, { ...holder, qty });
+  if (qty.lt(standing?.qty ?? 0)) {
+    const explanation = `A ${symbol} payment on units that were not held has been taken back.`;
+    ctx.accounts.recordDebt(book, { cause: `a ${kind} was restated`, explanation, link: '/portfolio' });
+  }
+}
+
+async function commandFor(ctx, { id, symbol, account, payments }) {
+  const holders = [];
+  for (const action of payments) {
+    holders.push({
+      action,
+      hasTaxNumber: await ctx.onboarding.hasTaxNumber(account),
+      fxRate: await ctx.prices.fxRateAt(action.due_at),
+    });
+  }
+  const rowsOf = action => [
+    { from: 'corporate_actions', by: { id: action.id } },
+    ...incomeRows(account.id, action),
+    ...historyRows(account.id, symbol),
+  ];
+  return {
+    account,
+    load: [{ from: 'changed_trades', by: { id } }, ...payments.flatMap(rowsOf)],
+    mayOverdraw: true,
+    decide(book) {
+      // Since it was read, another process may have dealt with it, or its holding been renamed.
+      if (book.get('changed_trades', { id })?.symbol !== symbol) return;
+      book.remove('changed_trades', { id });
+      for (const holder of holders) payAfresh(ctx, book, symbol, holder);
+    },
+  };
+}
+
+/** Makes dividends that are already paid follow the late fills, corrections and busts from before their ex-dates. */
+export async function restateIncome(ctx, now) {
+  const commands = [];
+  for (const trade of await ctx.db.query(CHANGED_TRADES, [now])) commands.push(await commandFor(ctx, trade));
+  return (await Promise.all(commands.map(ctx.books.run))).length;
+}

@@ -1,0 +1,59 @@
+import { found, invalidRequest } from '#core/refusal';
+import { cash, currency, date, decimal, id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
+import { corporateActionOperations } from './operations.js';
+
+const actionSchema = z
+  .object({
+    id,
+    kind: z.string(),
+    symbol: z.string(),
+    date,
+    is_special: z.boolean(),
+    terms: z.record(z.string(), z.unknown()),
+    due_at: timestamp,
+    applied_at: timestamp.nullable(),
+    reversal_reason: z.string().nullable(),
+    reversed_at: timestamp.nullable(),
+  })
+  .openapi('CorporateAction');
+
+const previewSchema = z.object({
+  holders: z.number().describe('Real accounts'),
+  qty: decimal.optional(),
+  qty_after: decimal.optional(),
+  total: cash.describe('Cash paid or taken back, before tax'),
+  currency,
+});
+
+export function addCorporateActionRoutes(ctx) {
+  ctx.http.route(
+    {
+      method: 'get',
+      path: '/console/corporate-actions',
+      access: 'reviewer',
+      summary: 'Corporate actions, newest first',
+      query: pageQuery,
+      response: listOf(actionSchema),
+    },
+    ({ query }) => readSeqPage(ctx.db.models.CorporateAction, {}, query),
+  );
+
+  ctx.http.route(
+    {
+      method: 'post',
+      path: '/console/corporate-actions/preview',
+      access: 'reviewer',
+      summary: 'The holders and total of a corporate action or its reversal, without recording it',
+      body: z.looseObject({
+        operation: z.string().describe("The brolga command. Its options are the body's other fields."),
+      }),
+      response: previewSchema,
+    },
+    ({ body: { operation: name, ...given } }) => {
+      const operation = corporateActionOperations.find(known => known.name === name && known.preview);
+      const { success, data: input, error } = found(operation, 'Operation').input.safeParse(given);
+      if (!success) throw invalidRequest(error);
+      return operation.preview(ctx, input);
+    },
+  );
+}

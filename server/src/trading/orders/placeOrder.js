@@ -1,0 +1,145 @@
+import { accountName } from '#core/accounts';
+import { formatSydneyTime, MINUTE_MS } from '#core/calendar/dates';
+import { ratesAt } from '#core/fees/rates';
+import { dec, max, min } from '#core/money';
+import { describeHold } from '#core/orders/progress';
+import { reviewOrder } from '#core/orders/review';
+import { isOpen } from '#core/orders/states';
+import { found, Refusal } from '#core/refusal';
+import { positionRows } from '#money/books';
+import { BookedOrder } from './bookedOrder.js';
+import { requestCancel } from './endOrder.js';
+
+const VENUES = { US: 'us_broker', ASX: 'asx_broker', CRYPTO: 'crypto_provider' };
+const PLACED_BY = {
+  manual: 'Approved.',
+  autoinvest: 'Placed by your Auto-Invest plan.',
+  diy: 'Approved with its basket.',
+};
+
+export const venueFor = (account, instrument) => (account.type === 'paper' ? 'paper' : VENUES[instrument.market]);
+
+const fingerprintOf = ({ symbol, side, qty, notional }) =>
+  `${side} ${notional ? `$${dec(notional)}` : dec(qty ?? 0)} ${symbol}`;
+
+/** Rows to load in order to place an order on one side of a symbol. */
+export const placementRows = (account, { symbol, side }) => [
+  {
+    from: 'orders',
+    by: { symbol, user_id: account.user_id, side: side === 'buy' ? 'sell' : 'buy' },
+    where: 'ended_at IS NULL',
+  },
+  ...(side === 'sell' ? positionRows(account.id, symbol) : []),
+];
+
+/** The same for an order from the ticket, which may repeat or replace another. */
+export const ticketRows = (account, request) => [
+  ...placementRows(account, request),
+  { from: 'orders', by: { account_id: account.id, fingerprint: fingerprintOf(request) }, latest: 'submitted_at' },
+  ...(request.replaces_id ? [{ from: 'orders', by: { id: request.replaces_id, account_id: account.id } }] : []),
+];
+
+/** The user's own orders that a new one could meet at the venue. A deferred order has no price yet, and is checked when it gets one. */
+export const ownLiveOrders = (book, symbol) =>
+  book.account.type === 'paper'
+    ? []
+    : book
+        .find('orders', { symbol, is_deferred: false })
+        .filter(order => isOpen(order) && order.venue !== 'paper')
+        .map(order => ({ ...order, account_name: accountName(book.get('accounts', { id: order.account_id })) }));
+
+function findOriginal(book, request) {
+  if (!request.replaces_id) return undefined;
+  const original = found(book.find('orders', { id: request.replaces_id, account_id: book.accountId })[0], 'Order');
+  if (!isOpen(original) || original.cancel_requested_at || original.venue_ending) {
+    throw new Refusal('order_not_open', 'That order has ended or is being cancelled, so it cannot be changed');
+  }
+  if (original.awaits_original) throw new Refusal('order_not_open', 'Wait for the last change to this order to finish');
+  const isSameKind = ['symbol', 'side', 'type', 'pay_currency'].every(field => original[field] === request[field]);
+  if (original.type !== 'limit' || !isSameKind) {
+    throw new Refusal('invalid_request', "Only a limit order's price, size and time in force can be changed");
+  }
+  return original;
+}
+
+/**
+ * Runs every check against the books and gives the order's terms, or refuses. It changes nothing.
+ * `approved` is the draft that is being submitted.
+ */
+export function reviewInBook(ctx, book, { budget, session, ...fields }, market, approved) {
+  const { account, now } = book;
+  const instrument = found(ctx.instruments.get(fields.symbol), fields.symbol);
+  const request = { tif: 'day', source: 'manual', ...fields, pay_currency: fields.pay_currency ?? instrument.currency };
+  const original = findOriginal(book, request);
+  // What the original holds passes to its replacement.
+  const freed = side => (original?.side === side ? original.held : 0);
+  const available = dec(book.cash(request.pay_currency).available).plus(freed('buy'));
+  const cash = budget ? min(available, budget) : available;
+  const position = book.position(request.symbol);
+  const fingerprint = request.source === 'manual' ? fingerprintOf(request) : null;
+  const isRecent = order => now - order.submitted_at < MINUTE_MS;
+  const createdAt = approved?.created_at ?? now;
+
+  const { refusal, ...review } = reviewOrder(request, {
+    account,
+    instrument,
+    now,
+    approved,
+    quote: market.quotes.get(request.symbol),
+    fxRate: market.fxRate,
+    isFeedSilent: !ctx.prices.isLive(request.symbol),
+    rates: ratesAt(ctx.controls.fees(), createdAt),
+    halt: ctx.controls.haltOf(instrument),
+    session: session
+      ? { ...session, isOpen: session.opensAt <= now }
+      : ctx.controls.calendar().sessionFor(instrument, now),
+    cash,
+    position: { qty: position.qty, held_qty: dec(position.held_qty).minus(freed('sell')) },
+    openOrders: ownLiveOrders(book, request.symbol),
+    isRepeat:
+      Boolean(fingerprint) && !original && book.find('orders', { account_id: account.id, fingerprint }).some(isRecent),
+  });
+  if (refusal) throw refusal;
+
+  // A deferred order is sized again when its session opens, so it holds its whole budget until then.
+  const isDeferred = Boolean(session) && session.opensAt > now;
+  if (isDeferred && budget) review.estimate.max_total = cash;
+  return {
+    ...request,
+    ...review,
+    account_id: account.id,
+    user_id: account.user_id,
+    max_total: review.estimate.max_total,
+    fingerprint,
+    venue: venueFor(account, instrument),
+    is_deferred: isDeferred,
+    original_filled_qty: original?.filled_qty,
+    created_at: createdAt,
+  };
+}
+
+/** Books reviewed terms as a submitted order, holds what it needs, and gives its row. */
+export function placeReviewed(ctx, book, { warnings, original_filled_qty, ...terms }) {
+  const original = terms.replaces_id && new BookedOrder(ctx, book, terms.replaces_id);
+  const { id } = book.insert('orders', {
+    ...terms,
+    status: 'submitted',
+    submitted_at: book.now,
+    awaits_original: Boolean(original),
+    send_at: original ? null : terms.release_at,
+  });
+  const order = new BookedOrder(ctx, book, id);
+  order.holdExactly(original ? max(order.need.minus(original.row.held), 0) : order.need);
+
+  const held = original ? 'It takes over the hold of the original order, once that is cancelled.' : describeHold(terms);
+  order.addEvent('approved', `${terms.placed_by ?? PLACED_BY[terms.source]} ${held}`);
+  if (terms.release_at > book.now)
+    order.addEvent('queued', `Queued until ${formatSydneyTime(terms.release_at)}, when the market opens.`);
+  if (original) {
+    original.change({ replaced_by_id: id });
+    requestCancel(original, 'replaced');
+    original.announce();
+  }
+  order.announce();
+  return order.row;
+}

@@ -1,0 +1,165 @@
+import { sydneyDate } from '#core/calendar/dates';
+import { formatPrice, formatQty } from '#core/format';
+import { dec, PRICE_PLACES, roundTo, sum, sumOf } from '#core/money';
+import { isConverted } from '#core/orders/charges';
+import { chargeFill, divideFill, FILL_FIGURES, totalsOf, venueQtyOf } from '#core/orders/fills';
+import { instrumentLabel } from '#core/orders/progress';
+import { rescaleQty } from '#core/parcels/holding';
+import { atPriceBeforeSpread } from '#core/transfers/cashWording';
+import { acquire, dispose, joinSplits, restate } from '#money/books';
+
+/** A buy's fills of one Sydney day make one parcel. */
+export const lotOf = (orderId, at) => `${orderId} ${sydneyDate(at)}`;
+
+export const fillsOf = order => order.book.find('fills', { order_id: order.id }).sort((a, b) => a.number - b.number);
+export const standingFills = order => fillsOf(order).filter(fill => !fill.is_busted);
+
+const describeUnits = ({ row, instrument }, fill) =>
+  `${row.side === 'buy' ? 'Bought' : 'Sold'} ${formatQty(fill.qty)} ${instrumentLabel(instrument)}`;
+
+export const describeFill = (order, fill) => `${describeUnits(order, fill)} at ${formatPrice(fill.price)}`;
+
+const settlementOf = (order, at) => order.ctx.controls.calendar().settlement(order.instrument.market, at);
+
+/** One ledger entry for each part of a trade's price. `figures` are negative where a correction takes them back. */
+function postCash(order, figures, { fill, prefix = '' }) {
+  const { ts: at, fx_rate: fxRate } = fill;
+  const { book, trade, row } = order;
+  const { currency } = trade.instrument;
+  const label = instrumentLabel(trade.instrument);
+  const isBuy = row.side === 'buy';
+  const shared = { currency, refId: order.id, effectiveAt: at, settlesAt: isBuy ? null : settlementOf(order, at).at };
+  const post = (kind, contra, amount, text, changes) =>
+    book.post({ ...shared, kind, contra, amount, description: prefix + text, ...changes });
+
+  const inPayCurrency = { currency: trade.payCurrency };
+  post(
+    'price_protection',
+    'write_offs',
+    figures.covered,
+    `Covered by us, to keep ${label} within its maximum`,
+    inPayCurrency,
+  );
+  if (isConverted(trade)) {
+    const conversion = `Converted ${trade.payCurrency} to ${currency} at ${dec(fxRate)} for ${label}`;
+    post('fx', 'fx_desk', figures.pay_total.plus(figures.covered).neg(), conversion, inPayCurrency);
+    post('fx', 'fx_desk', figures.total, conversion);
+  }
+  post(
+    'trade',
+    row.venue,
+    (isBuy ? figures.cost.neg() : figures.cost).plus(figures.spread),
+    figures.spread.eq(0)
+      ? describeFill(order, fill)
+      : describeUnits(order, fill) + atPriceBeforeSpread(fill.venue_price),
+  );
+  post('spread', 'crypto_spread', figures.spread.neg(), `Spread on ${label}`);
+  post('brokerage', 'brokerage', figures.brokerage.neg(), `Brokerage on ${label}`);
+  post('regulatory_fees', 'regulators', figures.fees.neg(), `Regulatory fees on ${label}`);
+  post('fx_fee', 'fx_fees', figures.fx_fee.neg(), `FX fee on ${label}`);
+}
+
+function updateTotals(order) {
+  const fills = standingFills(order);
+  const qty = sumOf(fills, 'qty');
+  const value = sum(fills.map(fill => dec(fill.qty).times(fill.price)));
+  order.change({
+    ...totalsOf(fills),
+    filled_qty: qty.toFixed(),
+    avg_price: qty.gt(0) ? roundTo(value.div(qty), PRICE_PLACES) : null,
+  });
+  order.holdExactly(order.need);
+}
+
+/** The customer's units of `fill` and what they are charged, after the `earlier` ones. */
+function figuresOf({ row, trade }, earlier, fill) {
+  const size = { instrument: trade.instrument, amount: row.venue_amount, forSale: row.side === 'sell' && row.qty };
+  const units = divideFill(size, earlier, venueQtyOf(fill), fill.venue_price);
+  return { ...units, ...chargeFill(trade, earlier, { ...fill, ...units }, row.max_total) };
+}
+
+function moveUnits(order, fill, splits) {
+  const { book, row } = order;
+  if (dec(fill.qty).eq(0)) return;
+  const details = { symbol: row.symbol, contra: row.venue, description: describeFill(order, fill) };
+  const later = splits.filter(split => split.effective_at > new Date(fill.ts));
+  const earlier = splits.filter(split => !later.includes(split));
+  joinSplits(book, later, details);
+  (row.side === 'buy' ? acquire : dispose)(book, {
+    ...details,
+    id: fill.id,
+    qty: earlier.reduce((qty, { ratio }) => rescaleQty(qty, ratio), fill.qty),
+    isBackdated: later.length > 0,
+    amount: fill.total,
+    amountAud: fill.total_aud,
+    fxRate: fill.fx_rate,
+    lot: row.side === 'buy' ? lotOf(order.id, fill.ts) : null,
+    refId: order.id,
+    at: fill.ts,
+  });
+}
+
+/** Books one new fill: its cash, units and parcel. `fxRate` is that of its own time, and `splits` are those since. */
+export function bookFill(order, { at, ...traded }, { fxRate, splits, isLate }) {
+  const priced = { ...traded, residue: '0', fx_rate: fxRate ?? order.row.estimate.fx_rate };
+  const figures = figuresOf(order, standingFills(order), priced);
+  const fill = order.book.insert('fills', {
+    ...priced,
+    ...figures,
+    order_id: order.id,
+    number: fillsOf(order).length + 1,
+    first_qty: traded.qty,
+    ts: at,
+    settles_on: settlementOf(order, at).date,
+  });
+  postCash(order, figures, { fill });
+  moveUnits(order, fill, splits);
+  if (isLate) order.ctx.hooks.onPastTradeChanged(order.book, order.row.symbol, at);
+  updateTotals(order);
+  return fill;
+}
+
+/** Makes the movement of a fill that was for `formerQty` follow what the fill has become. */
+function amendMovement(order, fill, formerQty, splits) {
+  const { book } = order;
+  const movement = book.get('movements', fill);
+  if (fill.is_busted || dec(fill.qty).eq(0)) return book.remove('movements', fill);
+  if (!movement) return moveUnits(order, fill, splits);
+  const qty = rescaleQty(movement.qty, { from: formerQty, to: fill.qty }).toFixed();
+  book.update('movements', fill, { qty, amount: fill.total, amount_aud: fill.total_aud });
+}
+
+/**
+ * Busts or corrects a fill, and gives it as amended. Fees and residues follow the running total, so every fill is
+ * worked out afresh and the difference posted.
+ */
+export function amendFill(order, fill, changes, splits) {
+  const { book, row } = order;
+  const formerly = standingFills(order);
+  const before = totalsOf(formerly);
+  joinSplits(book, splits, { symbol: row.symbol, contra: row.venue, description: describeFill(order, fill) });
+
+  const charged = [];
+  for (const former of formerly) {
+    const reported = book.update('fills', former, former.id === fill.id ? changes : {});
+    if (!reported.is_busted) charged.push(book.update('fills', former, figuresOf(order, charged, reported)));
+    amendMovement(order, book.get('fills', former), former.qty, splits);
+  }
+
+  const after = totalsOf(charged);
+  const difference = Object.fromEntries(FILL_FIGURES.map(figure => [figure, after[figure].minus(before[figure])]));
+  const prefix = changes.is_busted ? 'Reversed: ' : 'Corrected: ';
+  const amended = book.get('fills', fill);
+  const description = describeFill(order, amended);
+  postCash(order, difference, { fill: amended, prefix });
+  restate(book, row.symbol, {
+    contra: row.venue,
+    kind: 'trade',
+    description: prefix + description,
+    refId: order.id,
+    effectiveAt: fill.ts,
+  });
+  order.ctx.hooks.onPastTradeChanged(book, row.symbol, fill.ts);
+  updateTotals(order);
+  return amended;
+}

@@ -1,0 +1,106 @@
+import { id } from '#platform/http';
+import { acquisitionRows, historyRows, holdingRows } from '#money/books';
+import { ORDER_HEAD } from '#trading/orders';
+import { applyReport, isExecution, isOrderReport } from './applyReport.js';
+import { lotOf } from './bookFills.js';
+import { misfitRows } from './parkedReports.js';
+import { lookUpFacts } from './reportFacts.js';
+
+export const REPORTED_HEAD = `${ORDER_HEAD}, created_at, ended_at, parked_reports`;
+
+const LONGEST_TEXT = 300;
+
+/** A venue's text is bounded and made storable, since a report that cannot be stored would block its link. */
+const storable = report =>
+  Object.fromEntries(
+    Object.entries(report).map(([field, value]) => [
+      field,
+      typeof value === 'string' ? value.slice(0, LONGEST_TEXT).replaceAll('\0', '').toWellFormed() : value,
+    ]),
+  );
+
+const fillRows = head => ({ from: 'fills', by: { order_id: head.id } });
+const openSales = ({ symbol, user_id }) => ({
+  from: 'orders',
+  by: { symbol, user_id, side: 'sell' },
+  where: 'ended_at IS NULL',
+});
+
+/** Rows that serve for any report, a bust or a parked one included. */
+export const rowsToRestate = head => [
+  fillRows(head),
+  openSales(head),
+  ...historyRows(head.account_id, head.symbol),
+  ...misfitRows(head.id),
+];
+
+function rowsToBook(head, report) {
+  const { account_id: accountId, symbol } = head;
+  if (report.kind !== 'fill') return [fillRows(head)];
+  if (head.side === 'sell') return [fillRows(head), openSales(head), ...holdingRows(accountId, symbol)];
+  return [fillRows(head), ...acquisitionRows(accountId, symbol, lotOf(head.id, report.at))];
+}
+
+function describeStray(venue, report, head) {
+  const stray = {
+    key: `stray ${venue} ${report.kind} ${report.order_id} ${head ? '' : report.exec_id}`,
+    detail: report,
+  };
+  return head
+    ? {
+        ...stray,
+        kind: 'unknown_at_venue',
+        account_id: head.account_id,
+        order_id: head.id,
+        message: `${venue} says that it does not know this order. Check its statement, then settle the order.`,
+      }
+    : {
+        ...stray,
+        kind: 'unmatched_report',
+        message: `${venue} sent a report (${report.kind}) that fits no order sent to it.`,
+      };
+}
+
+/** Books a venue's reports, all or none, with `alongside` in the same transaction. */
+export async function receiveReports(ctx, venue, received, alongside) {
+  const reports = received.map(report => ({ ...storable(report), at: report.at ?? ctx.clock.now() }));
+  const ids = reports.map(report => report.order_id).filter(orderId => id.safeParse(orderId).success);
+  const rows = await ctx.db.query(
+    `SELECT ${REPORTED_HEAD} FROM orders WHERE id = ANY($1::uuid[]) AND venue = $2 AND sent_at IS NOT NULL`,
+    [ids, venue],
+  );
+  const heads = new Map(rows.map(head => [head.id, head]));
+  const loadedFor = new Map();
+  for (const head of rows) {
+    const executions = reports.filter(report => report.order_id === head.id && isExecution(report));
+    const factsOf = await lookUpFacts(ctx, head, [...(head.parked_reports ?? []), ...executions]);
+    const restates = report => report.kind !== 'fill' || factsOf(report).splits.length > 0;
+    loadedFor.set(head.id, { factsOf, hasHistory: head.parked_reports !== null || executions.some(restates) });
+  }
+
+  const commands = [];
+  const strays = [];
+  for (const report of reports) {
+    const head = heads.get(report.order_id);
+    if (head && isOrderReport(report)) {
+      const loaded = loadedFor.get(head.id);
+      const load = loaded.hasHistory ? rowsToRestate(head) : rowsToBook(head, report);
+      commands.push(
+        ctx.orders.command(head, order => applyReport(order, report, loaded), {
+          load,
+          mayOverdraw: true,
+        }),
+      );
+      continue;
+    }
+    const isForOtherArea = !isOrderReport(report) && report.kind !== 'unknown_order';
+    const command = isForOtherArea && (await ctx.hooks.commandForReport(venue, report)).find(Boolean);
+    if (command) commands.push(command);
+    else if (!head?.ended_at) strays.push(describeStray(venue, report, head));
+  }
+
+  await ctx.books.runTogether(commands, async () => {
+    for (const stray of strays) await ctx.exceptions.raise(stray);
+    await alongside?.();
+  });
+}

@@ -1,0 +1,94 @@
+import { MINUTE_MS } from '#core/calendar/dates';
+import { accountOf } from '#money/books';
+import { instructionFor, ORDER_HEAD, placementRows, takeInstruction } from '#trading/orders';
+
+const BATCH = 50;
+const PATIENCE_MS = MINUTE_MS;
+
+// People's own orders go ahead of a queue of plan orders.
+const DUE = [false, true]
+  .map(
+    isAutomatic => `(SELECT ${ORDER_HEAD}, is_deferred FROM orders
+      WHERE venue = $1 AND (source <> 'manual') IS ${isAutomatic} AND send_at <= $2 ORDER BY source <> 'manual', send_at, seq LIMIT ${BATCH})`,
+  )
+  .join(' UNION ALL ');
+
+/** The link stores the commands' instructions in their own transaction, and writes them only once that has committed. */
+async function commitThenSend(ctx, link, commands) {
+  if (commands.length === 0) return 0;
+  await ctx.books.runTogether(commands, async results => {
+    const instructions = results.flat().filter(Boolean);
+    if (instructions.length > 0) await link.stage(instructions);
+  });
+  await link.flush();
+  return commands.length;
+}
+
+/** Sends a batch of the new orders and cancels that a venue is owed. */
+export async function sendDue(ctx, venue, link, now) {
+  const due = await ctx.db.query(DUE, [venue, now]);
+  const deferred = due.filter(head => head.is_deferred);
+  if (deferred.length > 0) await ctx.prices.quotes([...new Set(deferred.map(head => head.symbol))]);
+  const accountIds = due.map(head => head.account_id);
+  const unnumbered = await ctx.venueAccounts.unnumbered(venue, accountIds);
+  const termsFor = head => ({ takesAmounts: link.takesAmounts, knowsAccount: !unnumbered.includes(head.account_id) });
+  const commandFor = head =>
+    ctx.orders.command(head, order => takeInstruction(order, termsFor(head)), {
+      load: head.is_deferred ? placementRows(accountOf(head), head) : [],
+    });
+  const commands = due.map(commandFor);
+  return commitThenSend(ctx, link, commands).catch(async error => {
+    // One order that cannot be sent must not hold up the rest. A repeat finds nothing due, so it sends nothing twice.
+    ctx.log.error({ err: error, venue }, 'sending failed; trying each order alone');
+    const outcomes = await Promise.allSettled(commands.map(command => commitThenSend(ctx, link, [command])));
+    return outcomes.filter(outcome => outcome.status === 'fulfilled').length;
+  });
+}
+
+/** Asks how an order stands, and repeats its cancel if one is outstanding. The order itself is never sent again. */
+function askAbout(order, link) {
+  const { row, trade } = order;
+  if (!order.isOpen) return [];
+  const kinds = [
+    link.takesStatusRequests && 'status',
+    row.cancel_requested_at && !row.send_at && !row.venue_ending && 'cancel',
+  ].filter(Boolean);
+  if (kinds.length > 0 || row.unanswered_since) order.change({ unanswered_since: order.book.now });
+  return kinds.map(kind => instructionFor(kind, row, trade));
+}
+
+const askAboutEach = (ctx, link, heads) =>
+  commitThenSend(
+    ctx,
+    link,
+    heads.map(head => ctx.orders.command(head, order => askAbout(order, link))),
+  );
+
+export const openAtVenue = (ctx, venue) =>
+  ctx.db.query(`SELECT ${ORDER_HEAD} FROM orders WHERE ended_at IS NULL AND venue = $1 AND sent_at IS NOT NULL`, [
+    venue,
+  ]);
+
+/** Checks a batch of `unchecked` orders with the venue and takes them off the list, so new orders can go in between. */
+export async function reconcile(ctx, link, unchecked) {
+  const asked = await askAboutEach(ctx, link, unchecked.slice(0, BATCH));
+  return unchecked.splice(0, asked).length;
+}
+
+export async function chaseUnanswered(ctx, venue, link, now) {
+  const silent = await ctx.db.query(
+    `SELECT ${ORDER_HEAD} FROM orders WHERE venue = $1 AND unanswered_since <= $2 LIMIT ${BATCH}`,
+    [venue, new Date(now - PATIENCE_MS)],
+  );
+  for (const { id, account_id } of silent) {
+    const message = `${venue} has left this order or its cancel unanswered for a minute. It stays open, with its hold.`;
+    await ctx.exceptions.raise({
+      key: `unanswered ${id}`,
+      kind: 'unanswered_order',
+      message,
+      account_id,
+      order_id: id,
+    });
+  }
+  return askAboutEach(ctx, link, silent);
+}

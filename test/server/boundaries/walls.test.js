@@ -1,0 +1,26 @@
+import { Linter } from 'eslint';
+import { expect, test } from 'vitest';
+import { serverWalls } from '../../../scripts/lint/serverWalls.js';
+
+const problemsIn = (file, code) =>
+  new Linter().verify(code, serverWalls, `server/src/${file}`).map(({ message }) => message);
+
+test.each([
+  ['trading/orders/a.js', "import { a } from '../../money/books/book.js';", /public file/],
+  ['products/plans/runs/a.js', "import { a } from '../../crypto/routes.js';", /public file/],
+  ['money/accounts/a.js', "import { a } from '#trading/orders';", /only the areas that it needs/],
+  ['platform/fix/a.js', "import { a } from '#platform/links';", /only the areas that it needs/],
+  ['money/accounts/a.js', 'ctx.orders.cancel();', /needs of accounts/],
+  ['money/accounts/a.js', 'const { prcies } = ctx;', /needs of accounts/],
+  ['money/accounts/a.js', 'function a({ db, plans }) {}', /needs of accounts/],
+  ['money/accounts/a.js', 'const { Plan } = ctx.db.models;', /model's area/],
+  ['money/accounts/a.js', 'ctx.hooks.erazeUser();', /no such hook/],
+  ['money/accounts/a.js', "book.announce('wake_jobs', 'mail');", /no such topic/],
+])('lint refuses in %s: %s', (file, code, message) => {
+  expect(problemsIn(file, code)).toEqual([expect.stringMatching(message)]);
+});
+
+test('lint allows what an area declares', () => {
+  const code = "import '#trading/orders'; import '../schemas.js'; ctx.orders.place(ctx.db.models.Order);";
+  expect(problemsIn('products/plans/runs/a.js', code)).toEqual([]);
+});
