@@ -8,11 +8,11 @@ export function useTradingSandbox() {
   const desk = {
     operate: (name, input) =>
       desk.brolga.ctx.operations.run(name, input, { actor: 'test' }).finally(() => desk.brolga.settle()),
-    /** Books reports as if the US broker had sent them. */
+    /** Books reports as if the US broker, or a coin's provider, had sent them. */
     report: (order, ...reports) =>
       receiveReports(
         desk.brolga.ctx,
-        'us_broker',
+        order.class === 'crypto' ? 'crypto_provider' : 'us_broker',
         reports.map(fields => ({ order_id: order.id, at: order.created_at, ...fields })),
       ),
     exceptionsOf: async ({ id }) =>
