@@ -6,10 +6,10 @@ export function defineModels(sequelize, definitions) {
     sequelize.define(name, Object.fromEntries(copies), options);
   }
   for (const model of Object.values(sequelize.models)) {
-    for (const { field: foreignKey, belongsTo } of Object.values(model.getAttributes())) {
+    for (const { field: foreignKey, belongsTo, as } of Object.values(model.getAttributes())) {
       if (!belongsTo) continue;
       const parent = sequelize.model(belongsTo);
-      model.belongsTo(parent, { foreignKey, as: foreignKey.replace(/_id$/, '') });
+      model.belongsTo(parent, { foreignKey, as: as ?? foreignKey.replace(/_id$/, '') });
       parent.hasMany(model, { foreignKey, as: model.tableName });
     }
   }
