@@ -1,15 +1,11 @@
+import { inBatches } from '#platform/runtime';
 import { holdingCommands } from './changeHoldings.js';
 import { cutOffOf, isDated } from './dates.js';
 import { incomeCommands, isIncome } from './payIncome.js';
 import { priceSplit } from './priceSplit.js';
+import { addMissingTerms, isHeldForExercise } from './sql.js';
 
 const ACCOUNTS_AT_ONCE = 200;
-
-// Open sales aside, units can be held for an option that awaits exercise.
-const HELD_FOR_EXERCISE = `
-  SELECT FROM positions WHERE symbol = $1 AND held_qty > 0 AND held_qty > (
-    SELECT coalesce(sum(held), 0) FROM orders
-    WHERE account_id = positions.account_id AND symbol = $1 AND side = 'sell' AND ended_at IS NULL) LIMIT 1`;
 
 const haltOf = ({ id, symbol, terms }) => ({
   scope: [symbol, terms.new_symbol].filter(Boolean),
@@ -28,32 +24,18 @@ export const liftHalt = (ctx, action) => ctx.controls.clearHalt(haltOf(action));
 
 /** Each account's part has a key of its own, so work that is interrupted or runs twice still happens once. */
 export async function runOnce(ctx, name, commands) {
-  for (let start = 0; start < commands.length; start += ACCOUNTS_AT_ONCE) {
-    const batch = commands.slice(start, start + ACCOUNTS_AT_ONCE);
+  for await (const batch of inBatches(commands, ACCOUNTS_AT_ONCE))
     await Promise.all(batch.map(command => ctx.books.run({ ...command, key: `${name} ${command.account.id}` })));
-  }
 }
 
-/** The price of a fraction is fixed once, so that every holder gets the same. */
-const withFractionPrice = (ctx, action, price) =>
-  ctx.db.one('UPDATE corporate_actions SET terms = $2::jsonb || terms WHERE id = $1 RETURNING *', [
-    action.id,
-    JSON.stringify({ price }),
-  ]);
-
-const markApplied = async (ctx, { id }) =>
-  (
-    await ctx.db.models.CorporateAction.update({ applied_at: ctx.clock.now() }, { where: { id, applied_at: null } })
-  )[0] > 0;
+const markApplied = async ({ db, clock }, { id }) =>
+  (await db.models.CorporateAction.scope('pending').update({ applied_at: clock.now() }, { where: { id } }))[0] > 0;
 
 /** An order placed at a split's new prices stands, unless it may offer more units than a consolidation leaves. */
 async function outdatedOrders(ctx, { symbol, terms }, repricedAt) {
-  const contracts = [...ctx.instruments.all()].filter(instrument => instrument.underlying === symbol);
-  const orders = await ctx.db.models.Order.findAll({
-    attributes: ['id', 'account_id', 'user_id', 'symbol', 'side', 'created_at'],
-    where: { symbol: [symbol, ...contracts.map(contract => contract.symbol)], ended_at: null },
-    raw: true,
-  });
+  const contracts = ctx.instruments.all().filter(instrument => instrument.underlying === symbol);
+  const where = { symbol: [symbol, ...contracts.map(contract => contract.symbol)] };
+  const orders = await ctx.db.models.Order.scope('open', 'head').findAll({ attributes: ['created_at'], where });
   const stands = order =>
     order.symbol === symbol &&
     order.created_at > repricedAt &&
@@ -70,9 +52,10 @@ async function applyToHoldings(ctx, due) {
   // If another process has just finished the action, these are new orders.
   if ((await ctx.db.models.CorporateAction.findByPk(id)).applied_at) return true;
   await ctx.orders.cancel(outdated, kind);
-  if (!prices || (await openOrders()).length > 0 || (await ctx.db.one(HELD_FOR_EXERCISE, [symbol]))) return false;
+  if (!prices || (await openOrders()).length > 0 || (await isHeldForExercise(ctx.db, symbol))) return false;
 
-  const action = isSplit ? await withFractionPrice(ctx, due, prices.priceThen) : due;
+  // The price of a fraction is fixed once, so that every holder gets the same.
+  const action = isSplit ? await addMissingTerms(ctx.db, id, { price: prices.priceThen }) : due;
   const change = {
     ...{ id, kind, symbol, date, new_symbol: terms.new_symbol, is_retirement: terms.is_retirement, ratio: terms.ratio },
     cut_off: isSplit && isDated(action) ? cutOffOf(ctx, action) : null,
@@ -108,8 +91,7 @@ export async function applyAction(ctx, action) {
 }
 
 /** One action a symbol at a time, in order, since each builds on the holdings that the last one left. */
-export const nextDue = ({ db }, now) =>
-  db.query(
-    'SELECT DISTINCT ON (symbol) * FROM corporate_actions WHERE applied_at IS NULL AND due_at <= $1 ORDER BY symbol, due_at, seq',
-    [now],
-  );
+export async function nextDue({ db }, now) {
+  const due = await db.models.CorporateAction.scope('pending', { method: ['dueBy', now] }).findAll({ raw: true });
+  return due.filter((action, index) => action.symbol !== due[index - 1]?.symbol);
+}

@@ -6,7 +6,8 @@ import { inAud } from '#core/valuation';
 import { dispose, heldBefore, historyRows, holdingRows, rename, renameRows, split } from '#money/books';
 import { venueFor } from '#trading/orders';
 import { cutOffOf, isDated } from './dates.js';
-import { tellHolder } from './holders.js';
+import { lastMovedAt, touchedAccounts } from './sql.js';
+import { tellHolder } from './tellHolder.js';
 
 /** What a split makes of `qty` units: those that are `kept`, and the `fraction` that cannot be traded and is paid in cash. */
 export function splitUnits(qty, ratio, instrument) {
@@ -16,6 +17,7 @@ export function splitUnits(qty, ratio, instrument) {
 }
 
 function payOut(book, { instrument, action, fxRate, timing }, qty, entry) {
+  if (!action.terms.price || qty.lte(0)) return '';
   const { symbol, currency } = instrument;
   const amount = toCents(qty.times(action.terms.price));
   dispose(book, {
@@ -42,13 +44,8 @@ const CHANGES = {
     const title = `${symbol} split ${terms.ratio.to} for ${terms.ratio.from}`;
     split(book, { ...entry, ...timing, symbol, ratio: terms.ratio, description: title });
     const { fraction } = splitUnits(qty, terms.ratio, instrument);
-    const paid = fraction.gt(0)
-      ? payOut(book, facts, fraction, {
-          ...entry,
-          kind: 'cash_in_lieu',
-          description: `Cash for the fraction left when ${title}`,
-        })
-      : '';
+    const description = `Cash for the fraction left when ${title}`;
+    const paid = payOut(book, facts, fraction, { ...entry, kind: 'cash_in_lieu', description });
     const held = formatQty(book.position(symbol).qty);
     return { title, body: `You now hold ${held}. Your cost and purchase dates carry over.${paid}` };
   },
@@ -61,13 +58,10 @@ const CHANGES = {
   },
 
   delisting(book, facts, entry) {
-    const { symbol, terms } = facts.action;
+    const { symbol } = facts.action;
     const title = `${symbol} was delisted`;
     const qty = dec(book.position(symbol).qty);
-    const paid =
-      terms.price && qty.gt(0)
-        ? payOut(book, facts, qty, { ...entry, kind: 'delisting', description: `Paid out when ${title}` })
-        : '';
+    const paid = payOut(book, facts, qty, { ...entry, kind: 'delisting', description: `Paid out when ${title}` });
     return !qty.eq(0) && { title, body: `It can no longer be traded.${paid}` };
   },
 };
@@ -77,20 +71,8 @@ async function timingOf(ctx, action) {
   if (!isDated(action) || action.kind === 'symbol_change') return {};
   if (action.kind === 'split') return { at: cutOffOf(ctx, action), isBackdated: true };
   // Units cannot be paid out before they were bought.
-  const { at } = await ctx.db.one(
-    `SELECT greatest(max(at), $2::timestamptz) AS at FROM positions JOIN movements USING (account_id, symbol)
-     WHERE symbol = $1 AND cause <> 'paper_reset'`,
-    [action.symbol, action.due_at],
-  );
-  return { at };
+  return { at: new Date(Math.max(await lastMovedAt(ctx.db, action.symbol), action.due_at)) };
 }
-
-// An order that filled nothing is renamed too, since its fill may yet be reported.
-const TOUCHED = `
-  SELECT accounts.id, user_id FROM positions JOIN accounts ON accounts.id = account_id
-  WHERE symbol = $1 AND (qty <> 0 OR ($2 AND last_seq > 0)
-    OR EXISTS (SELECT FROM movements WHERE account_id = accounts.id AND symbol = $1 AND at >= $3))
-  UNION SELECT account_id, user_id FROM orders WHERE $2 AND symbol = $1 AND sent_at IS NOT NULL`;
 
 /** The books commands that apply a split, symbol change or delisting to everyone it touches. */
 export async function holdingCommands(ctx, action) {
@@ -99,7 +81,7 @@ export async function holdingCommands(ctx, action) {
   const timing = await timingOf(ctx, action);
   const fxRate = await ctx.prices.fxRateAt(timing.at ?? ctx.clock.now());
   const facts = { action, instrument: ctx.instruments.get(symbol), fxRate, timing };
-  const accounts = await ctx.db.query(TOUCHED, [symbol, isRename, timing.isBackdated ? timing.at : 'infinity']);
+  const accounts = await touchedAccounts(ctx.db, symbol, isRename, timing.isBackdated ? timing.at : 'infinity');
 
   function rowsOf(account) {
     if (isRename) return renameRows(account.id, symbol, terms.new_symbol);

@@ -1,19 +1,29 @@
+import { Op } from 'sequelize';
 import { BOOLEAN, DAY, DECIMAL, idOf, INSTANT, JSONB, serial, table, TEXT, uuidKey, withDefault } from '#platform/db';
 
+const ACTION_COLUMNS = {
+  id: uuidKey(),
+  seq: serial(),
+  kind: TEXT,
+  symbol: TEXT,
+  date: DAY,
+  terms: JSONB,
+  due_at: INSTANT,
+  applied_at: INSTANT,
+  is_special: withDefault(BOOLEAN, false),
+  reversal_reason: TEXT,
+  reversed_at: INSTANT,
+};
+
+const ACTION_SCOPES = {
+  pending: { where: { applied_at: null } },
+  dueBy: now => ({ where: { due_at: { [Op.lte]: now } }, order: ['symbol', 'due_at', 'seq'] }),
+  standing: { where: { applied_at: { [Op.ne]: null }, reversed_at: null } },
+  halfReversed: { where: { reversal_reason: { [Op.ne]: null }, reversed_at: null } },
+};
+
 export const models = {
-  CorporateAction: table('corporate_actions', {
-    id: uuidKey(),
-    seq: serial(),
-    kind: TEXT,
-    symbol: TEXT,
-    date: DAY,
-    terms: JSONB,
-    due_at: INSTANT,
-    applied_at: INSTANT,
-    is_special: withDefault(BOOLEAN, false),
-    reversal_reason: TEXT,
-    reversed_at: INSTANT,
-  }),
+  CorporateAction: table('corporate_actions', ACTION_COLUMNS, { scopes: ACTION_SCOPES }),
   Income: table('income', {
     id: uuidKey(),
     account_id: idOf('Account'),

@@ -8,6 +8,7 @@ import { planDelisting, planDividend, planSplit, planSymbolChange } from './plan
 import { previewAction } from './previewAction.js';
 import { nameOf, recordAction } from './recordAction.js';
 import { previewReversal, reverseAction } from './reverseAction.js';
+import { withdrawUnlessDue } from './sql.js';
 
 const day = givenDate();
 const price = positiveDecimal(PRICE_PLACES);
@@ -116,10 +117,7 @@ export const corporateActionOperations = [
     input: z.object({ id: id.describe("The action's id") }),
     run: (ctx, input) =>
       ctx.db.transaction(async () => {
-        const withdrawn = await ctx.db.one('DELETE FROM corporate_actions WHERE id = $1 AND due_at > $2 RETURNING *', [
-          input.id,
-          ctx.clock.now(),
-        ]);
+        const withdrawn = await withdrawUnlessDue(ctx.db, input.id, ctx.clock.now());
         await liftHalt(ctx, found(withdrawn, 'Future corporate action'));
         return { subject: withdrawn.symbol, message: 'Withdrawn.' };
       }),

@@ -2,7 +2,8 @@ import { dividendFor } from '#core/dividends';
 import { formatMoney, formatPrice, formatQty } from '#core/format';
 import { dec } from '#core/money';
 import { inAud } from '#core/valuation';
-import { holdersAt, tellHolder } from './holders.js';
+import { holdersAt } from './sql.js';
+import { tellHolder } from './tellHolder.js';
 
 export const isIncome = action => action.kind === 'dividend' || action.kind === 'distribution';
 

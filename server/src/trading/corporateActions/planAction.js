@@ -8,6 +8,7 @@ import { percentOf } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { cutOffOf, startOfDay } from './dates.js';
 import { priceSplit } from './priceSplit.js';
+import { lastMovedAt } from './sql.js';
 
 // Each plan checks an operator's input and gives the action that it asks for, without recording it.
 
@@ -38,15 +39,8 @@ export function planChange(ctx, kind, { symbol, date }, terms) {
 
 /** A later payment or split was worked out on units that this split would change. */
 async function checkNothingFollows({ db }, { symbol, date }) {
-  const later = await db.models.CorporateAction.findOne({
-    where: {
-      symbol,
-      kind: ['split', 'dividend', 'distribution'],
-      date: { [Op.gt]: date },
-      applied_at: { [Op.ne]: null },
-      reversed_at: null,
-    },
-  });
+  const where = { symbol, kind: ['split', 'dividend', 'distribution'], date: { [Op.gt]: date } };
+  const later = await db.models.CorporateAction.scope('standing').findOne({ where, raw: true });
   if (!later) return;
   const remedy = later.kind === 'split' ? 'Splits must be entered in order' : `Reverse it first: its id is ${later.id}`;
   throw invalid(`The ${later.kind} of ${later.date} was applied to units that this split would change. ${remedy}.`);
@@ -54,10 +48,13 @@ async function checkNothingFollows({ db }, { symbol, date }) {
 
 /** Without a date, units that were bought at the new price would be split again. */
 async function checkNoneTradedSince({ db }, { symbol, terms }, { last, newPricesFrom }) {
-  const fills = await db.query(
-    'SELECT DISTINCT price FROM fills JOIN orders ON orders.id = order_id WHERE symbol = $1 AND ts >= $2 AND NOT is_busted',
-    [symbol, newPricesFrom],
-  );
+  const fills = await db.models.Fill.findAll({
+    attributes: ['price'],
+    include: { association: 'order', attributes: [], where: { symbol } },
+    where: { ts: { [Op.gte]: newPricesFrom }, is_busted: false },
+    group: 'price',
+    raw: true,
+  });
   if (fills.some(fill => unitsOf(fill.price, last, terms.ratio) === 'new')) {
     throw invalid(
       `${symbol} has already traded at prices from after this split, so give the date on which it took effect (--date). If its price has only moved, give the price after the split (--price).`,
@@ -80,8 +77,7 @@ export async function planSymbolChange(ctx, input) {
   const { symbol, new_symbol } = input;
   if (new_symbol === symbol || marketOf(new_symbol) !== marketOf(symbol))
     throw invalid('The new symbol must be another one in the same market');
-  const traded = 'SELECT FROM positions JOIN movements USING (account_id, symbol) WHERE symbol = $1 LIMIT 1';
-  if ((await ctx.db.one(traded, [new_symbol])) || (await ctx.orders.openIn([new_symbol])).length > 0)
+  if ((await lastMovedAt(ctx.db, new_symbol)) || (await ctx.orders.openIn([new_symbol])).length > 0)
     throw invalid(`Customers have already traded ${new_symbol}`);
   return planChange(ctx, 'symbol_change', input, { new_symbol });
 }

@@ -1,8 +1,8 @@
 import { dec, sum, sumOf, toCents, ZERO } from '#core/money';
 import { splitUnits } from './changeHoldings.js';
 import { isDated } from './dates.js';
-import { holdersAt } from './holders.js';
 import { priceSplit } from './priceSplit.js';
+import { holdersAt } from './sql.js';
 
 /** What one holder of `qty` units is left with, and how many are paid for. */
 function outcomeOf({ kind, terms }, instrument, qty) {

@@ -1,22 +1,11 @@
 import { formatQty } from '#core/format';
 import { max } from '#core/money';
 import { heldBefore, historyRows } from '#money/books';
-import { actionConcerns } from './actionConcerns.js';
-import { tellHolder } from './holders.js';
 import { incomeRows, payIncome, standingIncome, takeBackIncome } from './payIncome.js';
+import { changedTrades } from './sql.js';
+import { tellHolder } from './tellHolder.js';
 
 const BATCH = 200;
-
-// A payment that is under way may have counted its holders before the trade changed, so it finishes first.
-const CHANGED_TRADES = `
-  SELECT trade.*, to_json(accounts) AS account, (
-    SELECT coalesce(json_agg(action), '[]') FROM corporate_actions action
-    WHERE applied_at IS NOT NULL AND reversal_reason IS NULL
-      AND (terms ->> 'entitled_before')::timestamptz > traded_at AND ${actionConcerns('trade.symbol')}) AS payments
-  FROM changed_trades trade JOIN accounts ON accounts.id = account_id
-  WHERE NOT EXISTS (
-    SELECT FROM corporate_actions WHERE trade.symbol IN (symbol, terms ->> 'new_symbol') AND applied_at IS NULL AND due_at <= $1)
-  LIMIT ${BATCH}`;
 
 export function notePastTrade(book, symbol, tradedAt) {
   if (book.account.type !== 'paper')
@@ -41,14 +30,10 @@ function payAfresh(ctx, book, symbol, { action, ...holder }) {
 }
 
 async function commandFor(ctx, { id, symbol, account, payments }) {
+  const hasTaxNumber = payments.length > 0 && (await ctx.onboarding.hasTaxNumber(account));
   const holders = [];
-  for (const action of payments) {
-    holders.push({
-      action,
-      hasTaxNumber: await ctx.onboarding.hasTaxNumber(account),
-      fxRate: await ctx.prices.fxRateAt(action.due_at),
-    });
-  }
+  for (const action of payments)
+    holders.push({ action, hasTaxNumber, fxRate: await ctx.prices.fxRateAt(action.due_at) });
   const rowsOf = action => [
     { from: 'corporate_actions', by: { id: action.id } },
     ...incomeRows(account.id, action),
@@ -70,6 +55,6 @@ async function commandFor(ctx, { id, symbol, account, payments }) {
 /** Makes dividends that are already paid follow the late fills, corrections and busts from before their ex-dates. */
 export async function restateIncome(ctx, now) {
   const commands = [];
-  for (const trade of await ctx.db.query(CHANGED_TRADES, [now])) commands.push(await commandFor(ctx, trade));
+  for (const trade of await changedTrades(ctx.db, now, BATCH)) commands.push(await commandFor(ctx, trade));
   return (await Promise.all(commands.map(ctx.books.run))).length;
 }

@@ -3,18 +3,13 @@ import { dec, sumOf } from '#core/money';
 import { historyRows, restate } from '#money/books';
 import { venueFor } from '#trading/orders';
 import { runOnce } from './applyAction.js';
-import { tellHolder } from './holders.js';
 import { incomeRows, isIncome, standingIncome, takeBackIncome } from './payIncome.js';
+import { tellHolder } from './tellHolder.js';
 
-const PAID_INCOME = `
-  SELECT income.id, account_id, user_id, symbol, gross AS amount FROM income JOIN accounts ON accounts.id = account_id
-  WHERE action_id = $1 AND reversed_at IS NULL`;
-const PAID_OUT = `
-  SELECT movements.id, account_id, user_id, type, symbol, amount FROM movements JOIN accounts ON accounts.id = account_id
-  WHERE ref_id = $1 AND cause = 'delisting'`;
+const withAccounts = (Model, where) => Model.findAll({ where, include: 'account', raw: true, nest: true });
 
 const INCOME = {
-  payments: PAID_INCOME,
+  payments: ({ db }, { id }) => withAccounts(db.models.Income, { action_id: id, reversed_at: null }),
   rows: (payment, action) => incomeRows(payment.account_id, action),
   takeBack(ctx, book, payment, action) {
     const standing = standingIncome(book, action);
@@ -23,7 +18,7 @@ const INCOME = {
 };
 
 const PAYOUT = {
-  payments: PAID_OUT,
+  payments: ({ db }, { id }) => withAccounts(db.models.Movement, { ref_id: id, cause: 'delisting' }),
   rows: payment => historyRows(payment.account_id, payment.symbol),
   takeBack(ctx, book, payment) {
     const { symbol, amount, at, ref_id: refId } = book.get('movements', payment);
@@ -43,26 +38,25 @@ const PAYOUT = {
 };
 
 async function relist({ db, instruments }, { id, symbol }) {
-  const actions = await db.models.CorporateAction.findAll({
-    where: { kind: ['delisting', 'symbol_change'], symbol, reversed_at: null },
-  });
-  if (!actions.some(other => other.id !== id && other.applied_at))
-    await instruments.upsert([{ symbol, state: 'active' }]);
+  const where = { kind: ['delisting', 'symbol_change'], symbol };
+  const endings = await db.models.CorporateAction.scope('standing').findAll({ where, raw: true });
+  if (endings.every(ending => ending.id === id)) await instruments.upsert([{ symbol, state: 'active' }]);
 }
 
 const paymentKindOf = action => (isIncome(action) ? INCOME : PAYOUT);
 
-export async function previewReversal({ db, instruments }, action) {
-  const paid = (await db.query(paymentKindOf(action).payments, [action.id])).filter(({ type }) => type !== 'paper');
-  return { holders: paid.length, total: sumOf(paid, 'amount'), currency: instruments.get(action.symbol).currency };
+export async function previewReversal(ctx, action) {
+  const paid = (await paymentKindOf(action).payments(ctx, action)).filter(({ account }) => account.type !== 'paper');
+  const total = sumOf(paid, isIncome(action) ? 'gross' : 'amount');
+  return { holders: paid.length, total, currency: ctx.instruments.get(action.symbol).currency };
 }
 
 /** Takes back what an action paid, by entries of the payment's own date. It is safe to repeat. */
 export async function reverseAction(ctx, action) {
   const { id, kind, symbol, reversal_reason: reason } = action;
   const { payments, rows, takeBack } = paymentKindOf(action);
-  const commands = (await ctx.db.query(payments, [id])).map(payment => ({
-    account: { id: payment.account_id, user_id: payment.user_id },
+  const commands = (await payments(ctx, action)).map(payment => ({
+    account: payment.account,
     load: rows(payment, action),
     mayOverdraw: true,
     decide(book) {

@@ -1,0 +1,63 @@
+const SYMBOL_NOW = `
+  WITH RECURSIVE names AS (
+    SELECT action.symbol, action.applied_at, action.seq
+    UNION ALL SELECT renamed.* FROM names, LATERAL (
+      SELECT terms ->> 'new_symbol', applied_at, seq FROM corporate_actions
+      WHERE kind = 'symbol_change' AND symbol = names.symbol AND (applied_at, seq) > (names.applied_at, names.seq)
+      ORDER BY applied_at, seq LIMIT 1) renamed)
+  SELECT symbol FROM names ORDER BY applied_at DESC, seq DESC LIMIT 1`;
+
+/** Whether the applied `action` is in the instrument called `symbol`, through any symbol changes since. */
+const actionConcerns = symbol => `${symbol} IN (action.symbol, (${SYMBOL_NOW}))`;
+
+const SPLITS_SINCE = `
+  SELECT price_splits.* FROM price_splits JOIN corporate_actions action ON action.id = action_id
+  WHERE kind = 'split' AND effective_at > $2 AND ${actionConcerns('$1::text')} ORDER BY effective_at`;
+/** The applied splits that took effect after a trade at `tradedAt`. */
+export const splitsSince = (db, symbol, tradedAt) => db.query(SPLITS_SINCE, [symbol, tradedAt]);
+
+// A payment that is under way may have counted its holders before the trade changed, so it finishes first.
+const CHANGED_TRADES = `
+  SELECT trade.*, to_json(accounts) AS account, (
+    SELECT coalesce(json_agg(action), '[]') FROM corporate_actions action
+    WHERE applied_at IS NOT NULL AND reversal_reason IS NULL
+      AND (terms ->> 'entitled_before')::timestamptz > traded_at AND ${actionConcerns('trade.symbol')}) AS payments
+  FROM changed_trades trade JOIN accounts ON accounts.id = account_id
+  WHERE NOT EXISTS (
+    SELECT FROM corporate_actions WHERE trade.symbol IN (symbol, terms ->> 'new_symbol') AND applied_at IS NULL AND due_at <= $1)
+  LIMIT $2`;
+export const changedTrades = (db, now, limit) => db.query(CHANGED_TRADES, [now, limit]);
+
+const HOLDERS = `
+  SELECT accounts.*, held.qty
+  FROM positions JOIN accounts ON accounts.id = account_id,
+    LATERAL (SELECT sum(qty) AS qty FROM movements WHERE account_id = accounts.id AND symbol = $1 AND at < $2) held
+  WHERE symbol = $1 AND type <> 'paper' AND held.qty > 0`;
+/** The real accounts that held units at `instant`, each with its `qty`. */
+export const holdersAt = (db, symbol, instant = 'infinity') => db.query(HOLDERS, [symbol, instant]);
+
+// An order that filled nothing is renamed too, since its fill may yet be reported.
+const TOUCHED = `
+  SELECT accounts.id, user_id FROM positions JOIN accounts ON accounts.id = account_id
+  WHERE symbol = $1 AND (qty <> 0 OR ($2 AND last_seq > 0)
+    OR EXISTS (SELECT FROM movements WHERE account_id = accounts.id AND symbol = $1 AND at >= $3))
+  UNION SELECT account_id, user_id FROM orders WHERE $2 AND symbol = $1 AND sent_at IS NOT NULL`;
+export const touchedAccounts = (db, symbol, isRename, since) => db.query(TOUCHED, [symbol, isRename, since]);
+
+// Open sales aside, units can be held for an option that awaits exercise.
+const HELD_FOR_EXERCISE = `
+  SELECT FROM positions WHERE symbol = $1 AND held_qty > 0 AND held_qty > (
+    SELECT coalesce(sum(held), 0) FROM orders
+    WHERE account_id = positions.account_id AND symbol = $1 AND side = 'sell' AND ended_at IS NULL) LIMIT 1`;
+export const isHeldForExercise = (db, symbol) => db.one(HELD_FOR_EXERCISE, [symbol]).then(Boolean);
+
+// Positions have an index by symbol, which movements lack.
+const LAST_MOVED = `
+  SELECT max(at) AS at FROM positions JOIN movements USING (account_id, symbol) WHERE symbol = $1 AND cause <> 'paper_reset'`;
+export const lastMovedAt = async (db, symbol) => (await db.one(LAST_MOVED, [symbol])).at;
+
+export const addMissingTerms = (db, id, terms) =>
+  db.one('UPDATE corporate_actions SET terms = $2::jsonb || terms WHERE id = $1 RETURNING *', [id, terms]);
+
+export const withdrawUnlessDue = (db, id, now) =>
+  db.one('DELETE FROM corporate_actions WHERE id = $1 AND due_at > $2 RETURNING *', [id, now]);
