@@ -1,4 +1,5 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it, onTestFinished, vi } from 'vitest';
+import { Refusal } from '#core/refusal';
 import { acquireBelongings, requestsFor } from '../../support/belongings.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
@@ -6,6 +7,46 @@ import { connectSocket } from '../../support/sockets.js';
 
 const PUBLIC =
   /^\w+ \/v1\/(auth\/|console\/auth\/(codes|sign-in)|shared-reports\/|about|trading-rules|card-callbacks|card-returns|coins\/\{symbol\}\/icon|disclosures\/\{kind\}\/document)/;
+/** What belongs to a person, and to none of their accounts. */
+const PERSONAL = /\/(sessions|keys|alerts)\/\{id\}/;
+const BEYOND_VIEWING = {
+  trade: [
+    'POST /accounts/{id}/orders',
+    'POST /orders/{id}/submit',
+    'POST /orders/{id}/cancel',
+    'PUT /accounts/{id}/exercise-choice',
+    'POST /accounts/{id}/cancelled-requests',
+    'POST /accounts/{id}/plans/preview',
+    ...['plans', 'baskets'].flatMap(sources => [
+      `POST /accounts/{id}/${sources}`,
+      `PATCH /${sources}/{id}`,
+      `DELETE /${sources}/{id}`,
+      `POST /${sources}/{id}/runs`,
+      `POST /${sources}/{id}/runs/preview`,
+    ]),
+  ],
+  move: [
+    'POST /accounts/{id}/card-deposits',
+    'POST /accounts/{id}/withdrawals',
+    'POST /accounts/{id}/conversions',
+    'POST /transfers/{id}/cancel',
+    'POST /accounts/{id}/bank-accounts',
+    'DELETE /bank-accounts/{id}',
+    'POST /accounts/{id}/surrenders',
+  ],
+  manage: [
+    'PATCH /accounts/{id}',
+    'PUT /accounts/{id}/options',
+    'POST /accounts/{id}/crypto/enable',
+    'PUT /accounts/{id}/crypto/strategy-limit',
+    'PUT /accounts/{id}/reports/earlier-losses',
+    'POST /accounts/{id}/report-links',
+    'DELETE /report-links/{id}',
+    ...['GET', 'PUT', 'PATCH', 'DELETE'].map(method => `${method} /applications/{id}`),
+    'POST /applications/{id}/submit',
+    'POST /applications/{id}/documents',
+  ],
+};
 const SHARED_EVENTS = ['subscribe', 'unsubscribe', 'quote', 'heartbeat', 'split', 'refusal'];
 
 let brolga, owner, stranger, sockets, document, ids, requests;
@@ -57,6 +98,29 @@ it("answers 404 for every one of another user's things", async () => {
     owner,
     200,
   );
+});
+
+it("asks the one door, with the right action, before even an owner reaches an account's things", async () => {
+  const authorize = vi.spyOn(brolga.ctx.access, 'authorize').mockImplementation(async (user, account, action) => {
+    throw new Refusal('barred', 'Barred', { asked: [user.id, account.id, action] });
+  });
+  onTestFinished(() => authorize.mockRestore());
+  const naming = withAccess('investor').filter(({ route }) => route.includes('{id}') && !PERSONAL.test(route));
+  for (const { route, sendAs } of naming) {
+    const listed = Object.keys(BEYOND_VIEWING).find(name => BEYOND_VIEWING[name].includes(route.replace('/v1', '')));
+    const action = listed ?? (route.startsWith('GET') && 'view');
+    const accountId = /applications|documents/.test(route) ? ids.applications : ids.accounts;
+    expect.soft((await sendAs(owner)).body.asked, route).toEqual([owner.user_id, accountId, action]);
+  }
+  expect(naming.length).toBeGreaterThan(70);
+  expect((await owner.post('/paper/reset')).body.asked).toEqual([owner.user_id, expect.any(String), 'trade']);
+});
+
+it('refuses a route that changes something without naming its action, and any unknown action', async () => {
+  const { accountRoute, authorize } = brolga.ctx.access;
+  expect(() => accountRoute({ method: 'post', path: '/gifts' })).toThrow('POST /accounts/:id/gifts must name one of');
+  expect(() => accountRoute({ path: '/gifts', action: 'peek' })).toThrow('GET /accounts/:id/gifts must name one of');
+  await expect(authorize({ id: owner.user_id }, { user_id: owner.user_id }, 'peek')).rejects.toThrow('must name');
 });
 
 it("shows nothing of another user's in any list or export", async () => {

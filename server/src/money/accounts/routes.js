@@ -60,6 +60,7 @@ export function addAccountRoutes(ctx) {
   accountRoute(
     {
       method: 'patch',
+      action: 'manage',
       summary: 'Switch yield, or choose the parcel method',
       body: accountChanges,
       response: accountSchema,
@@ -76,6 +77,7 @@ export function addAccountRoutes(ctx) {
     {
       method: 'post',
       path: '/cancelled-requests',
+      action: 'trade',
       summary: 'Make sure that an unanswered request is never booked, unless it already has been',
       body: z.object({ makes: z.enum(REQUEST_KINDS), request_id: id }),
     },

@@ -1,7 +1,7 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { isEditable, MAX_DOCUMENT_BYTES } from '#core/onboarding/kinds';
 import { found } from '#core/refusal';
-import { idParams, listOf } from '#platform/http';
+import { listOf } from '#platform/http';
 import { checkEditable } from './changeApplication.js';
 import { documentReply, storeDocument } from './documents.js';
 import { saveDraft, startApplication, withdrawApplication } from './drafts.js';
@@ -38,11 +38,18 @@ export function addApplicantRoutes(ctx) {
     today: sydneyDate(clock.now()),
   });
 
-  const ownRoute = ({ path = '', ...route }, handle) =>
-    http.route({ path: `/applications/:id${path}`, params: idParams, ...route }, async request => {
-      const where = { id: request.params.id, user_id: request.user.id };
-      return handle(found(await Application.findOne({ where }), 'Application'), request);
-    });
+  // Until it has an account, an application stands for one that its applicant owns.
+  const accountOf = application => application.account ?? application;
+  const applicationRoute = ctx.access.routesUnder('/applications', Application, {
+    find: id => Application.findByPk(id, { include: 'account' }),
+    accountOf,
+  });
+  // Even reading a form is managing, since it can hold a TFN.
+  const formRoute = (route, handle) => applicationRoute({ action: 'manage', ...route }, handle);
+  const documentRoute = ctx.access.routesUnder('/documents', Document, {
+    find: id => Document.findByPk(id, { include: { association: 'application', include: 'account' } }),
+    accountOf: document => accountOf(document.application),
+  });
 
   http.route(
     {
@@ -73,17 +80,16 @@ export function addApplicantRoutes(ctx) {
     async ({ user, body }) => present(await startApplication(ctx, user, body.kind), user),
   );
 
-  ownRoute(
-    { method: 'get', summary: 'An application with its form', response: applicationSchema },
-    (application, { user }) => present(application, user),
+  formRoute({ summary: 'An application with its form', response: applicationSchema }, (application, { user }) =>
+    present(application, user),
   );
 
-  ownRoute(
+  formRoute(
     { method: 'put', summary: 'Save the form, finished or not', body: draftRequest, response: savedSchema },
     (application, { body }) => saveDraft(ctx, application, body),
   );
 
-  ownRoute(
+  formRoute(
     {
       method: 'post',
       path: '/submit',
@@ -94,7 +100,7 @@ export function addApplicantRoutes(ctx) {
     (application, { query }) => submitApplication(ctx, application, query.version),
   );
 
-  ownRoute(
+  formRoute(
     {
       method: 'patch',
       summary: "Update an approved application's home address or tax file status",
@@ -104,11 +110,11 @@ export function addApplicantRoutes(ctx) {
     (application, request) => updateDetails(ctx, application, request),
   );
 
-  ownRoute({ method: 'delete', summary: 'Withdraw the application for an account that has not opened' }, application =>
+  formRoute({ method: 'delete', summary: 'Withdraw the application for an account that has not opened' }, application =>
     withdrawApplication(ctx, application),
   );
 
-  ownRoute(
+  formRoute(
     {
       method: 'post',
       path: '/documents',
@@ -125,16 +131,8 @@ export function addApplicantRoutes(ctx) {
     },
   );
 
-  http.route(
-    {
-      method: 'get',
-      path: '/documents/:id',
-      summary: "One of the user's own documents",
-      params: idParams,
-      produces: '*/*',
-    },
-    async ({ user, params }) =>
-      documentReply(ctx, found(await Document.findOne({ where: { id: params.id, user_id: user.id } }), 'Document')),
+  documentRoute({ summary: "One of the user's own documents", produces: '*/*' }, document =>
+    documentReply(ctx, document),
   );
 
   http.route(

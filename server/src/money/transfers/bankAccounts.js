@@ -53,7 +53,7 @@ export async function addBankAccount(ctx, account, { approval, ...details }, { u
         book.update('bank_accounts', replaced, { status: 'removed' });
       }
       ctx.accounts.announce(book);
-      const owner = { account_id: account.id, user_id: user.id };
+      const owner = { account_id: account.id, user_id: account.user_id };
       return {
         isNew: true,
         row: book.insert('bank_accounts', { ...details, ...owner, status: 'pending', created_at: book.now }),
@@ -86,7 +86,7 @@ export async function removeBankAccount(ctx, seen, user) {
   });
   if (seen.status !== 'removed') {
     const mail = { subject: 'A bank account was removed', text: `Withdrawals can no longer go to ${endingOf(seen)}.` };
-    await mailHolders(ctx, user, await ctx.access.owned(user, seen.account_id), mail);
+    await mailHolders(ctx, user, seen.account, mail);
   }
   return removed;
 }

@@ -1,6 +1,5 @@
 import { Op } from 'sequelize';
 import { CURRENCIES } from '#core/money';
-import { found } from '#core/refusal';
 import { checkCanDeposit } from '#core/transfers/requests';
 import { idParams, listOf, pageQuery, readSeqPage } from '#platform/http';
 import { addBankAccount, removeBankAccount } from './bankAccounts.js';
@@ -43,14 +42,13 @@ async function readFunding(ctx, account) {
 
 export function addTransferRoutes(ctx) {
   const { Transfer, BankAccount } = ctx.db.models;
-  const owned = (Model, what) => async (user, id) =>
-    found(await Model.findOne({ where: { id, user_id: user.id }, raw: true }), what);
-  const accountRoute = ctx.access.accountRoute;
-  const transferRoute = ctx.http.routesUnder('/transfers', owned(Transfer, 'Transfer'));
+  const { accountRoute, routesUnder } = ctx.access;
+  const transferRoute = routesUnder('/transfers', Transfer);
   const present = async (transfer, { session }) => (await presentTransfers(ctx, [transfer], session))[0];
   const newTransferRoute = (route, make) =>
-    accountRoute({ ...route, method: 'post', response: transferSchema, status: 201 }, async (account, request) =>
-      present(await make(ctx, account, request.body, request), request),
+    accountRoute(
+      { ...route, method: 'post', action: 'move', response: transferSchema, status: 201 },
+      async (account, request) => present(await make(ctx, account, request.body, request), request),
     );
 
   accountRoute(
@@ -80,7 +78,13 @@ export function addTransferRoutes(ctx) {
 
   transferRoute({ summary: 'One transfer', response: transferSchema }, present);
   transferRoute(
-    { method: 'post', path: '/cancel', summary: 'Cancel a transfer that has not been sent', response: transferSchema },
+    {
+      method: 'post',
+      path: '/cancel',
+      action: 'move',
+      summary: 'Cancel a transfer that has not been sent',
+      response: transferSchema,
+    },
     async (transfer, request) => present(await cancelTransfer(ctx, transfer), request),
   );
 
@@ -119,6 +123,7 @@ export function addTransferRoutes(ctx) {
     {
       method: 'post',
       path: '/bank-accounts',
+      action: 'move',
       summary: 'Add a bank account, for operations to verify',
       body: newBankAccount,
       response: bankAccountSchema,
@@ -126,8 +131,8 @@ export function addTransferRoutes(ctx) {
     },
     (account, request) => addBankAccount(ctx, account, request.body, request),
   );
-  ctx.http.routesUnder('/bank-accounts', owned(BankAccount, 'Bank account'))(
-    { method: 'delete', summary: 'Remove a bank account', response: bankAccountSchema },
+  routesUnder('/bank-accounts', BankAccount, { what: 'Bank account' })(
+    { method: 'delete', action: 'move', summary: 'Remove a bank account', response: bankAccountSchema },
     (bankAccount, { user }) => removeBankAccount(ctx, bankAccount, user),
   );
 }

@@ -50,7 +50,7 @@ function setup(ctx) {
 
 export const yieldsArea = {
   name: 'yields',
-  needs: ['db', 'jobs', 'http', 'access', 'controls', 'books', 'accounts'],
+  needs: ['db', 'jobs', 'access', 'controls', 'books', 'accounts'],
   models,
   setup,
 };

@@ -80,6 +80,7 @@ export function addPrivacyRoutes(ctx) {
     {
       method: 'post',
       path: '/surrenders',
+      action: 'move',
       summary: 'Give up a holding that cannot be sold',
       body: z.object({ symbol, qty: positiveDecimal(QTY_PLACES, 20), approval: approvalSchema }),
     },

@@ -2,7 +2,7 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import { HTTPException } from 'hono/http-exception';
 import { invalidRequest, Refusal } from '#core/refusal';
 import { checkJsonBody, checkStorable, limitBody, limitUploadsInFlight, MAX_JSON_BYTES } from './requestLimits.js';
-import { idParams, refusalSchema, z } from './schemas.js';
+import { refusalSchema, z } from './schemas.js';
 
 const json = schema => ({ 'application/json': { schema } });
 
@@ -64,7 +64,7 @@ export function createApi({ log, version, settings, rateLimits }, edge) {
   });
   app.notFound(c => c.json({ code: 'not_found', message: 'Not found' }, 404));
 
-  const api = {
+  return {
     app,
 
     hasRequestOlderThan: ms => performance.now() - unanswered.values().next().value > ms,
@@ -108,14 +108,6 @@ export function createApi({ log, version, settings, rateLimits }, edge) {
       });
     },
 
-    /** Makes routes under `base`/:id, whose handlers first receive what `find(user, id)` gives. */
-    routesUnder(base, find) {
-      return ({ method = 'get', path = '', ...route }, handle) =>
-        api.route({ method, path: `${base}/:id${path}`, params: idParams, ...route }, async request =>
-          handle(await find(request.user, request.params.id), request),
-        );
-    },
-
     /** Documents a socket event. `from` is 'server' or 'client'. */
     socketEvent(name, { from, summary, schema }) {
       app.openAPIRegistry.register(`${name}_event`, z.object({ payload: schema }));
@@ -132,5 +124,4 @@ export function createApi({ log, version, settings, rateLimits }, edge) {
         'x-socket-events': socketEvents,
       }),
   };
-  return api;
 }

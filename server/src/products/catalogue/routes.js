@@ -40,23 +40,22 @@ export function addCatalogueRoutes(ctx, { search, research }) {
     ({ query }) => research.compare(query.symbols),
   );
 
-  get(
-    '/accounts/:id/overlap/:symbol',
+  ctx.access.accountRoute(
     {
+      path: '/overlap/:symbol',
       summary: 'How much of a fund an account already holds',
       params: idParams.extend(symbolParams.shape),
       response: accountOverlapSchema,
     },
-    async ({ user, params }) => research.overlapWithAccount(await ctx.access.owned(user, params.id), params.symbol),
+    (account, { params }) => research.overlapWithAccount(account, params.symbol),
   );
 
-  get(
-    '/accounts/:id/look-through',
+  ctx.access.accountRoute(
     {
+      path: '/look-through',
       summary: "An account's holdings by sector and company, seen through its funds",
-      params: idParams,
       response: lookThroughSchema,
     },
-    async ({ user, params }) => research.lookThrough(await ctx.access.owned(user, params.id)),
+    account => research.lookThrough(account),
   );
 }

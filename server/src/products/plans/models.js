@@ -27,28 +27,34 @@ const sourceColumns = () => ({
   deleted_at: INSTANT,
 });
 
+const scopes = { living: { where: { deleted_at: null } } };
+
 export const models = {
-  Plan: table('plans', {
-    ...sourceColumns(),
-    markets: JSONB,
-    amount: DECIMAL,
-    currency: TEXT,
-    frequency: TEXT,
-    start_date: DAY,
-    end_date: DAY,
-    keep_to_targets: withDefault(BOOLEAN, false),
-    state: withDefault(TEXT, 'active'),
-    carry: withDefault(JSONB, {}),
-    next_due: DAY,
-    skip_due: DAY,
-    last_run_on: DAY,
-    check_at: INSTANT,
-    warn_at: INSTANT,
-    waiting_for: TEXT,
-    waiting_until: INSTANT,
-    catch_up: TEXT,
-    edit_id: UUID,
-  }),
+  Plan: table(
+    'plans',
+    {
+      ...sourceColumns(),
+      markets: JSONB,
+      amount: DECIMAL,
+      currency: TEXT,
+      frequency: TEXT,
+      start_date: DAY,
+      end_date: DAY,
+      keep_to_targets: withDefault(BOOLEAN, false),
+      state: withDefault(TEXT, 'active'),
+      carry: withDefault(JSONB, {}),
+      next_due: DAY,
+      skip_due: DAY,
+      last_run_on: DAY,
+      check_at: INSTANT,
+      warn_at: INSTANT,
+      waiting_for: TEXT,
+      waiting_until: INSTANT,
+      catch_up: TEXT,
+      edit_id: UUID,
+    },
+    { scopes },
+  ),
   Run: table('runs', {
     id: uuidKey(),
     seq: serial(),
@@ -68,5 +74,5 @@ export const models = {
     finished_at: INSTANT,
   }),
   UnsettledRun: table('unsettled_runs', { id: serialKey(), run_id: UUID, user_id: UUID }),
-  Basket: table('baskets', sourceColumns()),
+  Basket: table('baskets', sourceColumns(), { scopes }),
 };

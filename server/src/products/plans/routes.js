@@ -1,4 +1,3 @@
-import { found } from '#core/refusal';
 import { listOf, pageQuery, slicePage, wholeListQuery } from '#platform/http';
 import { presentPlans, readGrowth } from './presentPlan.js';
 import { investNow } from './runs/investNow.js';
@@ -20,19 +19,15 @@ export const RUN_LIST = { path: '/runs', query: pageQuery, response: listOf(runS
 
 function addRunRoutes(ctx) {
   const { Plan, Run } = ctx.db.models;
-  const everOwned = async (user, id) => found(await Plan.findOne({ where: { id, user_id: user.id } }), 'Plan');
-  const ownedRun = async (user, id) =>
-    found(await Run.findOne({ where: { id, ...(await ctx.access.inAccountsOf(user)) } }), 'Run');
+  const { accountRoute, routesUnder } = ctx.access;
 
-  ctx.http.routesUnder('/plans', everOwned)(
-    { ...RUN_LIST, summary: "A plan's runs, which outlive it" },
-    (plan, { query }) => readRunPage(ctx, { account_id: plan.account_id, plan_id: plan.id }, query),
+  routesUnder('/plans', Plan)({ ...RUN_LIST, summary: "A plan's runs, which outlive it" }, (plan, { query }) =>
+    readRunPage(ctx, { account_id: plan.account_id, plan_id: plan.id }, query),
   );
-  ctx.access.accountRoute(
-    { ...RUN_LIST, summary: 'Every run of a plan or basket, deleted or not' },
-    (account, { query }) => readRunPage(ctx, { account_id: account.id }, query),
+  accountRoute({ ...RUN_LIST, summary: 'Every run of a plan or basket, deleted or not' }, (account, { query }) =>
+    readRunPage(ctx, { account_id: account.id }, query),
   );
-  ctx.http.routesUnder('/runs', ownedRun)(
+  routesUnder('/runs', Run)(
     { summary: 'One run', response: runSchema },
     async run => (await readRuns(ctx, { id: run.id }))[0],
   );
@@ -40,7 +35,7 @@ function addRunRoutes(ctx) {
 
 export function addPlanRoutes(ctx, store) {
   const accountRoute = ctx.access.accountRoute;
-  const planRoute = ctx.http.routesUnder('/plans', store.owned);
+  const planRoute = store.route;
   const present = async plan => (await presentPlans(ctx, store, plan.account_id, [plan]))[0];
   addRunRoutes(ctx);
 
@@ -53,7 +48,15 @@ export function addPlanRoutes(ctx, store) {
   );
 
   accountRoute(
-    { method: 'post', path: '/plans', summary: 'Start a plan', body: newPlan, response: planSchema, status: 201 },
+    {
+      method: 'post',
+      path: '/plans',
+      action: 'trade',
+      summary: 'Start a plan',
+      body: newPlan,
+      response: planSchema,
+      status: 201,
+    },
     async (account, request) => present(await createPlan(ctx, store, account, request.body, request)),
   );
 
@@ -61,6 +64,7 @@ export function addPlanRoutes(ctx, store) {
     {
       method: 'post',
       path: '/plans/preview',
+      action: 'trade',
       summary: "A plan's next run and dates, before it is saved",
       body: planPreviewRequest,
       response: planPreviewSchema,
@@ -73,6 +77,7 @@ export function addPlanRoutes(ctx, store) {
   planRoute(
     {
       method: 'patch',
+      action: 'trade',
       summary: 'Edit, pause or resume a plan, or skip its next run',
       body: planChanges,
       response: planSchema,
@@ -81,7 +86,12 @@ export function addPlanRoutes(ctx, store) {
   );
 
   planRoute(
-    { method: 'delete', summary: 'Delete a plan, keeping its holdings and runs', response: planSchema },
+    {
+      method: 'delete',
+      action: 'trade',
+      summary: 'Delete a plan, keeping its holdings and runs',
+      response: planSchema,
+    },
     async plan => present(await store.remove(plan, STOPPED)),
   );
 
@@ -96,18 +106,19 @@ export function addPlanRoutes(ctx, store) {
     {
       method: 'post',
       path: '/runs/preview',
+      action: 'trade',
       summary: 'What Invest now would buy',
       body: extraRun.pick({ amount: true }),
       response: previewSchema,
     },
-    async (plan, { user, body }) =>
-      previewRun(ctx, await ctx.access.owned(user, plan.account_id), plan, extraRunOf(plan, body)),
+    (plan, { body }) => previewRun(ctx, plan.account, plan, extraRunOf(plan, body)),
   );
 
   planRoute(
     {
       method: 'post',
       path: '/runs',
+      action: 'trade',
       summary: 'Invest now: an extra run, which leaves the schedule as it is',
       body: extraRun,
       response: runSchema,

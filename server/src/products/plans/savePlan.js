@@ -27,7 +27,7 @@ export async function createPlan(ctx, store, account, request, { user, session }
   build({ account, now: ctx.clock.now() });
   checkWarnings(warningsAbout(ctx, terms));
   await ctx.approvals.verify({ user, session, approval, subject: planApproval(account.id, terms) });
-  const plan = await store.create(account, id, terms, build);
+  const plan = await store.create(user, account, id, terms, build);
   ctx.jobs.wake(RUN_JOB);
   return plan;
 }
@@ -45,7 +45,7 @@ export async function changePlan(ctx, store, seen, body, { user, session }) {
     return offersCatchUp && plan.state === 'active' ? plan : { ...plan, catch_up: null };
   };
   if (Object.keys(changes).some(field => !NEED_NO_APPROVAL.includes(field))) {
-    checkCanInvest(await ctx.access.owned(user, seen.account_id));
+    checkCanInvest(seen.account);
     const checkWarnings = await ctx.orders.warningGuard(user, acknowledged);
     checkWarnings(warningsAbout(ctx, revise(seen, { now: ctx.clock.now() })));
     if (!approval) throw new Refusal('approval_failed', 'This change needs your approval');

@@ -19,7 +19,7 @@ export function checkLegs(ctx, legs) {
 /** Finds, lists, changes and erases the rows of `Model`, which is Plan or Basket. */
 export function createSourceStore(ctx, Model) {
   const table = Model.tableName;
-  const living = where => ({ where: { ...where, deleted_at: null }, order: [['seq', 'DESC']], raw: true });
+  const Living = Model.scope('living');
   const rowsOf = id => [{ from: table, by: { id } }];
 
   function current(book, id) {
@@ -48,14 +48,14 @@ export function createSourceStore(ctx, Model) {
   return {
     table,
     current,
-    owned: async (user, id) => found(await Model.findOne(living({ id, user_id: user.id })), Model.name),
-    ofAccount: accountId => Model.findAll(living({ account_id: accountId })),
+    route: ctx.access.routesUnder(`/${table}`, Living),
+    ofAccount: accountId => Living.findAll({ where: { account_id: accountId }, order: [['seq', 'DESC']], raw: true }),
 
     /** Saves what `build(book)` gives. Sending the same `id` and `terms` again gives the row that it made. */
-    async create(account, id, terms, build = () => terms) {
-      const made = await Model.findByPk(id, { raw: true });
-      found(!made || made.user_id === account.user_id, Model.name);
-      if (!made && (await Model.count({ where: { account_id: account.id, deleted_at: null } })) >= MOST_PER_ACCOUNT) {
+    async create(user, account, id, terms, build = () => terms) {
+      const made = await Model.findByPk(id, { include: 'account' });
+      if (made) await ctx.access.authorize(user, made.account, 'view', Model.name);
+      if (!made && (await Living.count({ where: { account_id: account.id } })) >= MOST_PER_ACCOUNT) {
         throw new Refusal('too_many', `An account can have ${MOST_PER_ACCOUNT} ${table}. Delete one first.`);
       }
       return ctx.books.run({

@@ -1,5 +1,4 @@
 import { Op } from 'sequelize';
-import { found } from '#core/refusal';
 import { reportLinkSchema, reportLinkSubject } from '#core/reports/inputs';
 import { listOf, pageQuery, readCursor, toPage, z } from '#platform/http';
 import { approvalSchema } from '#identity/approvals';
@@ -10,10 +9,8 @@ const PATH = '/report-links';
 
 export function addLinkRoutes(ctx, links) {
   const { ReportLink, ReportLinkUse } = ctx.db.models;
-  const accountRoute = ctx.access.accountRoute;
-  const linkRoute = ctx.http.routesUnder(PATH, async (user, id) =>
-    found(await ReportLink.findOne({ where: { id, user_id: user.id } }), 'Link'),
-  );
+  const { accountRoute, routesUnder } = ctx.access;
+  const linkRoute = routesUnder(PATH, ReportLink, { what: 'Link' });
 
   accountRoute({ path: PATH, summary: "An account's report links", response: listOf(linkSchema) }, async account => ({
     items: await links.list(account.user_id, account.id),
@@ -23,6 +20,7 @@ export function addLinkRoutes(ctx, links) {
     {
       method: 'post',
       path: PATH,
+      action: 'manage',
       summary: "Make a read-only link to an account's reports",
       body: reportLinkSchema.extend({ approval: approvalSchema }),
       response: linkSchema.extend({ url: z.string().describe('Given only here') }),
@@ -40,7 +38,9 @@ export function addLinkRoutes(ctx, links) {
     },
   );
 
-  linkRoute({ method: 'delete', summary: 'Revoke a report link' }, link => links.revoke({ id: link.id }));
+  linkRoute({ method: 'delete', action: 'manage', summary: 'Revoke a report link' }, link =>
+    links.revoke({ id: link.id }),
+  );
 
   linkRoute(
     { path: '/uses', summary: 'Each use of a report link', query: pageQuery, response: listOf(linkUseSchema) },

@@ -42,6 +42,7 @@ export function addReportRoutes(ctx, maker) {
     {
       method: 'put',
       path: '/reports/earlier-losses',
+      action: 'manage',
       summary: 'Enter the net capital losses, made outside Brolga, that are brought into a year',
       body: z.object({ year, amount: earlierLossSchema }),
     },

@@ -20,45 +20,34 @@ const confirmationSchema = z
   .openapi('Confirmation');
 
 export function addConfirmationRoutes(ctx, worker) {
-  const { db, http } = ctx;
+  const { Order, Confirmation } = ctx.db.models;
+  const orderRoute = ctx.access.routesUnder('/orders', Order);
   const downloads = ctx.rateLimits.define({ name: 'confirmation_pdfs', points: 120, seconds: 60, perProcess: true });
 
-  async function confirmationsOf(user, orderId) {
-    const order = found(
-      await db.models.Order.findOne({ where: { id: orderId, user_id: user.id }, raw: true }),
-      'Order',
-    );
-    const account = await ctx.access.owned(user, order.account_id);
+  async function confirmationsOf({ id, account }) {
     const holder = await ctx.onboarding.holderName(account);
-    const rows = await db.models.Confirmation.findAll({
-      where: { order_id: orderId },
-      order: [['version', 'DESC']],
-      raw: true,
-    });
+    const rows = await Confirmation.findAll({ where: { order_id: id }, order: [['version', 'DESC']], raw: true });
     return rows.map(row => describeConfirmation(row, { account, holder }));
   }
 
-  http.route(
+  orderRoute(
     {
-      method: 'get',
-      path: '/orders/:id/confirmations',
+      path: '/confirmations',
       summary: "An order's confirmation, then any that it replaced",
-      params: idParams,
       response: listOf(confirmationSchema),
     },
-    async ({ user, params }) => ({ items: await confirmationsOf(user, params.id) }),
+    async order => ({ items: await confirmationsOf(order) }),
   );
 
-  http.route(
+  orderRoute(
     {
-      method: 'get',
-      path: '/orders/:id/confirmations/:version/pdf',
+      path: '/confirmations/:version/pdf',
       summary: 'A confirmation as a PDF',
       params: idParams.extend({ version: z.coerce.number().pipe(z.int32().min(1)) }),
       produces: 'application/pdf',
     },
-    async ({ user, params }) => {
-      const all = await confirmationsOf(user, params.id);
+    async (order, { user, params }) => {
+      const all = await confirmationsOf(order);
       const confirmation = found(
         all.find(each => each.version === params.version),
         'Confirmation',

@@ -71,6 +71,7 @@ export function addExpiryRoutes(ctx) {
     {
       method: 'put',
       path: '/exercise-choice',
+      action: 'trade',
       summary: 'Decline the exercise of a held option, so that it is offered for sale instead, or allow it again',
       body: z.strictObject({ symbol, exercise: z.boolean(), approval: approvalSchema }),
     },

@@ -3,7 +3,7 @@ import { givenDate } from '#core/calendar/schemas';
 import { dec } from '#core/money';
 import { isOpen } from '#core/orders/states';
 import { Refusal } from '#core/refusal';
-import { date, decimal, idParams, listOf, slicePage, symbol, wholeListQuery, z } from '#platform/http';
+import { date, decimal, listOf, slicePage, symbol, wholeListQuery, z } from '#platform/http';
 import { instrumentSchema } from '#market/instruments';
 import { accountSchema } from '#money/accounts';
 import { readChain } from './readChain.js';
@@ -65,17 +65,16 @@ export function addOptionRoutes(ctx, listings) {
     },
   );
 
-  ctx.http.route(
+  ctx.access.accountRoute(
     {
       method: 'put',
-      path: '/accounts/:id/options',
+      path: '/options',
+      action: 'manage',
       summary: 'Switch live options on or off for an account',
-      params: idParams,
       body: z.strictObject({ enabled: z.boolean() }),
       response: accountSchema,
     },
-    async ({ user, params, body }) => {
-      const account = await ctx.access.owned(user, params.id);
+    async (account, { user, body }) => {
       checkAccountActive(account);
       if (account.type === 'paper') throw new Refusal('paper_account', 'Options are always on in the paper account');
       if (body.enabled) await ctx.disclosures.require(user.id, 'options');

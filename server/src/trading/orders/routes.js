@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 import { approvalSubject } from '#core/approvalSubject';
 import { ORDER_TABS } from '#core/orders/states';
 import { found } from '#core/refusal';
-import { idParams, listOf, pageQuery, readSeqPage, symbol, z } from '#platform/http';
+import { listOf, pageQuery, readSeqPage, symbol, z } from '#platform/http';
 import { approvalSchema } from '#identity/approvals';
 import { createDraft, draftAsOrder, submitDraft, withdrawDraft } from './drafts.js';
 import { tooLateTo } from './endOrder.js';
@@ -18,7 +18,7 @@ const TAB_FILTERS = {
 
 const UNPLACED_DRAFT = `
   SELECT draft.terms, accounts.* FROM order_drafts draft JOIN accounts ON accounts.id = (draft.terms ->> 'account_id')::uuid
-  WHERE draft.id = $1 AND draft.user_id = $2 AND NOT EXISTS (SELECT FROM orders WHERE orders.id = $1)`;
+  WHERE draft.id = $1 AND NOT EXISTS (SELECT FROM orders WHERE orders.id = $1)`;
 
 export function addOrderRoutes(ctx) {
   const { http, db } = ctx;
@@ -28,12 +28,21 @@ export function addOrderRoutes(ctx) {
     points: ctx.settings.BROLGA_ORDERS_PER_MINUTE,
     seconds: 60,
   });
-  const findOwn = (model, user, id) => model.findOne({ where: { id, user_id: user.id }, raw: true });
+  const { accountRoute } = ctx.access;
+  const orderRoute = ctx.access.routesUnder('/orders', Order, {
+    /** Gives the `account`, with its `draft` or, once that is placed, its `order`. */
+    async find(id) {
+      const { terms, ...account } = (await db.one(UNPLACED_DRAFT, [id])) ?? {};
+      if (terms) return { account, draft: { id, terms } };
+      const order = await Order.findByPk(id, { include: 'account', raw: true, nest: true });
+      return order && { account: order.account, order };
+    },
+  });
 
-  const readDetail = (user, id) =>
+  const readDetail = id =>
     db.snapshot(async () => {
       const order =
-        (await findOwn(Order, user, id)) ?? draftAsOrder(ctx, found(await findOwn(OrderDraft, user, id), 'Order'));
+        (await Order.findByPk(id, { raw: true })) ?? draftAsOrder(ctx, found(await OrderDraft.findByPk(id), 'Order'));
       return {
         ...presentOrder(ctx, order),
         fills: await Fill.findAll({
@@ -51,75 +60,61 @@ export function addOrderRoutes(ctx) {
     schema: orderSchema,
   });
 
-  http.route(
+  accountRoute(
     {
       method: 'post',
-      path: '/accounts/:id/orders',
+      path: '/orders',
+      action: 'trade',
       summary: 'Price an order as a draft',
-      params: idParams,
       body: orderRequestSchema,
       response: orderSchema,
       status: 201,
     },
-    async ({ user, params, body }) => {
+    async (account, { user, body }) => {
       await drafting.spend(user.id);
-      const draft = await createDraft(ctx, user, await ctx.access.owned(user, params.id), body);
-      return presentOrder(ctx, draftAsOrder(ctx, draft));
+      return presentOrder(ctx, draftAsOrder(ctx, await createDraft(ctx, user, account, body)));
     },
   );
 
-  http.route(
+  orderRoute(
     {
       method: 'post',
-      path: '/orders/:id/submit',
+      path: '/submit',
+      action: 'trade',
       summary: 'Place an approved draft. Repeating it gives the same order.',
-      params: idParams,
       body: z.object({ approval: approvalSchema, acknowledged: acknowledgedSchema }),
       response: orderSchema,
     },
-    async ({ user, session, params: { id }, body: { approval, acknowledged } }) => {
-      const unplaced = await db.one(UNPLACED_DRAFT, [id, user.id]);
-      if (!unplaced) return presentOrder(ctx, found(await findOwn(Order, user, id), 'Order'));
-      const { terms, ...account } = unplaced;
+    async ({ account, draft, order }, { user, session, params: { id }, body: { approval, acknowledged } }) => {
+      if (order) return presentOrder(ctx, order);
       await ctx.approvals.verify({ user, session, approval, subject: approvalSubject('order', { id }) });
-      return presentOrder(ctx, await submitDraft(ctx, { user, account, draft: { id, terms }, acknowledged }));
+      return presentOrder(ctx, await submitDraft(ctx, { user, account, draft, acknowledged }));
     },
   );
 
-  http.route(
+  orderRoute(
     {
       method: 'post',
-      path: '/orders/:id/cancel',
+      path: '/cancel',
+      action: 'trade',
       summary: 'Cancel an order, or withdraw a draft',
-      params: idParams,
       response: orderDetailSchema,
     },
-    async ({ user, params: { id } }) => {
-      const order = await findOwn(Order, user, id);
-      if (order) await ctx.orders.cancel([order], 'user');
-      else await withdrawDraft(ctx, found(await findOwn(OrderDraft, user, id), 'Order'));
-      const detail = await readDetail(user, id);
+    async ({ draft, order }, { params }) => {
+      await (order ? ctx.orders.cancel([order], 'user') : withdrawDraft(ctx, draft));
+      const detail = await readDetail(params.id);
       return detail.status === 'filled' ? { ...detail, status_note: tooLateTo('cancel') } : detail;
     },
   );
 
-  http.route(
-    {
-      method: 'get',
-      path: '/orders/:id',
-      summary: 'An order with its fills and timeline',
-      params: idParams,
-      response: orderDetailSchema,
-    },
-    ({ user, params }) => readDetail(user, params.id),
+  orderRoute({ summary: 'An order with its fills and timeline', response: orderDetailSchema }, ({ draft, order }) =>
+    readDetail((order ?? draft).id),
   );
 
-  http.route(
+  accountRoute(
     {
-      method: 'get',
-      path: '/accounts/:id/orders',
+      path: '/orders',
       summary: "An account's orders, newest first",
-      params: idParams,
       query: pageQuery.extend({
         tab: z
           .enum([...ORDER_TABS, 'all'])
@@ -129,8 +124,7 @@ export function addOrderRoutes(ctx) {
       }),
       response: listOf(orderSchema),
     },
-    async ({ user, params, query }) => {
-      const account = await ctx.access.owned(user, params.id);
+    async (account, { query }) => {
       const where = {
         account_id: account.id,
         ...TAB_FILTERS[query.tab],

@@ -19,14 +19,13 @@ function restoreBalance(ctx, book, description) {
 /** The user's paper account, which is opened and given its balance the first time. */
 export async function paperAccountOf(ctx, user) {
   const { db } = ctx;
-  const own = { user_id: user.id, type: 'paper' };
   const account = await db.transaction(async () => {
     await db.lock(`paper ${user.id}`);
-    const opened = await db.models.Account.findOne({ where: own, raw: true });
-    return opened ?? ctx.accounts.open({ ...own, state: 'active', options_enabled: true });
+    const opened = (await ctx.access.ofUser(user.id)).find(({ type }) => type === 'paper');
+    return opened ?? ctx.accounts.open({ user_id: user.id, type: 'paper', state: 'active', options_enabled: true });
   });
   await ctx.books.run({
-    account,
+    account: await ctx.access.authorize(user, account, 'trade'),
     key: `paper opening ${account.id}`,
     decide: book => restoreBalance(ctx, book, 'Starting paper balance'),
   });

@@ -16,7 +16,7 @@ const basketSchema = z
 
 export function addBasketRoutes(ctx, store) {
   const accountRoute = ctx.access.accountRoute;
-  const basketRoute = ctx.http.routesUnder('/baskets', store.owned);
+  const basketRoute = store.route;
 
   async function presentAll(baskets) {
     const valuation = await readValuation(ctx, baskets);
@@ -33,22 +33,29 @@ export function addBasketRoutes(ctx, store) {
     {
       method: 'post',
       path: '/baskets',
+      action: 'trade',
       summary: 'Make a basket',
       body: basketTermsSchema.extend({ id: retryId }),
       response: basketSchema,
       status: 201,
     },
-    async (account, { body: { id = randomUUID(), ...terms } }) => {
+    async (account, { user, body: { id = randomUUID(), ...terms } }) => {
       checkCanInvest(account);
       checkLegs(ctx, terms.legs);
-      return present(await store.create(account, id, terms));
+      return present(await store.create(user, account, id, terms));
     },
   );
 
   basketRoute({ summary: 'One basket', response: basketSchema }, present);
 
   basketRoute(
-    { method: 'patch', summary: 'Edit a basket', body: basketTermsSchema.partial(), response: basketSchema },
+    {
+      method: 'patch',
+      action: 'trade',
+      summary: 'Edit a basket',
+      body: basketTermsSchema.partial(),
+      response: basketSchema,
+    },
     async (basket, { body }) => {
       if (body.legs) checkLegs(ctx, body.legs);
       return present(await store.change(basket, () => body));
@@ -56,7 +63,12 @@ export function addBasketRoutes(ctx, store) {
   );
 
   basketRoute(
-    { method: 'delete', summary: 'Delete a basket, keeping its holdings and runs', response: basketSchema },
+    {
+      method: 'delete',
+      action: 'trade',
+      summary: 'Delete a basket, keeping its holdings and runs',
+      response: basketSchema,
+    },
     async basket => present(await store.remove(basket)),
   );
 
@@ -68,17 +80,19 @@ export function addBasketRoutes(ctx, store) {
     {
       method: 'post',
       path: '/runs/preview',
+      action: 'trade',
       summary: 'The orders that an amount would make, and what is left over',
       body: investmentSchema,
       response: previewSchema,
     },
-    async (basket, { user, body }) => previewRun(ctx, await ctx.access.owned(user, basket.account_id), basket, body),
+    (basket, { body }) => previewRun(ctx, basket.account, basket, body),
   );
 
   basketRoute(
     {
       method: 'post',
       path: '/runs',
+      action: 'trade',
       summary: 'Invest in a basket',
       body: investmentSchema.extend({ id: retryId, ...consent }),
       response: runSchema,

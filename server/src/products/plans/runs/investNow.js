@@ -27,7 +27,7 @@ function checkWorthwhile({ legs, plan_id: planId }) {
 /** An approved run outside any schedule: a plan's "Invest now" or a basket's "Invest". Its `id` makes it safe to retry. */
 export async function investNow(ctx, store, seen, { approval, acknowledged, ...request }, { user, session }) {
   const { id = randomUUID(), amount, currency } = request;
-  const account = await ctx.access.owned(user, seen.account_id);
+  const { account } = seen;
   checkCanInvest(account);
   checkAmount(request);
   await ctx.approvals.verify({ user, session, approval, subject: investApproval(seen, request) });
