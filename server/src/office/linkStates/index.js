@@ -1,6 +1,7 @@
 import { forgetOldMessages } from '#platform/fix';
 import { listOf, timestamp, z } from '#platform/http';
 import { createLinkStates } from './linkStates.js';
+import { models } from './models.js';
 import { LINK_OPERATIONS } from './operations.js';
 
 const linkStateSchema = z
@@ -52,6 +53,7 @@ function setup(ctx) {
 export const linkStatesArea = {
   name: 'linkStates',
   needs: ['db', 'bus', 'jobs', 'http', 'links'],
+  models,
   operations: LINK_OPERATIONS,
   setup,
 };

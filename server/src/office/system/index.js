@@ -3,6 +3,7 @@ import { auditOperation } from './audit.js';
 import { checkSecret, claimDatabase } from './installation.js';
 import { maintainEmbedded } from './maintainEmbedded.js';
 import { serveMetrics } from './metrics.js';
+import { models } from './models.js';
 
 const aboutSchema = z
   .object({
@@ -42,6 +43,7 @@ function setup(ctx) {
 export const systemArea = {
   name: 'system',
   needs: ['version', 'db', 'bus', 'restoreHold', 'jobs', 'operations', 'http', 'links', 'prices', 'sockets'],
+  models,
   operations: [auditOperation],
   settings: {
     BROLGA_METRICS_TOKEN: z

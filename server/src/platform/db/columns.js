@@ -14,3 +14,5 @@ export const uuidKey = () => ({ ...key(UUID), defaultValue: DataTypes.UUIDV4 });
 export const serial = () => ({ type: BIGINT, autoIncrement: true });
 export const serialKey = () => ({ ...serial(), primaryKey: true });
 export const withDefault = (type, defaultValue) => ({ type, defaultValue });
+/** When the row was written, which only the database sets. */
+export const STAMP = { type: INSTANT, isStamp: true };

@@ -10,7 +10,9 @@ import { describeTable } from './tables.js';
 import { afterCommit, inTransaction, transact } from './transactions.js';
 
 const POOL_SIZE = 16;
-const COMMON = { dialect: 'postgres', dialectModule: pg, logging: false, define: { timestamps: false } };
+// By default a query's condition on a column would replace its scope's, instead of narrowing it.
+const EVERY_MODEL = { timestamps: false, whereMergeStrategy: 'and' };
+const COMMON = { dialect: 'postgres', dialectModule: pg, logging: false, define: EVERY_MODEL };
 
 class WatchedSequelize extends Sequelize {
   query(...request) {

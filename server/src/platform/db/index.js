@@ -7,9 +7,6 @@ export { isOutage } from './health.js';
 export { accountPages, jsonPages, orderPages } from './jsonPages.js';
 export { countPeers, HUNG_AFTER_MS } from './peers.js';
 export { keepConnected } from './standingConnection.js';
-export * from './columns.js';
-export * from './columns.js';
-export * from './columns.js';
 
 export const dbArea = {
   name: 'db',

@@ -9,7 +9,7 @@ const quoted = column => `"${column}"`;
  */
 export function describeTable(model) {
   const { tableName: name, primaryKeyAttributes: keys } = model;
-  const attributes = Object.values(model.getAttributes()).filter(attribute => !attribute.autoIncrement);
+  const attributes = Object.values(model.getAttributes()).filter(column => !column.autoIncrement && !column.isStamp);
   const columns = attributes.map(attribute => attribute.field);
   const blank = Object.fromEntries(attributes.map(({ field, defaultValue }) => [field, defaultValue ?? null]));
   const makesOwnId = blank.id instanceof DataTypes.UUIDV4;
@@ -28,7 +28,8 @@ export function describeTable(model) {
 
   return {
     name,
-    keyOf: row => (keys.length === 1 ? row[keys[0]] : keys.map(field => row[field]).join(' ')),
+    /** A row has no key until the database has given it its serial number. */
+    keyOf: row => (keys.every(field => field in row) ? keys.map(field => row[field]).join(' ') : undefined),
     complete: row => ({ ...blank, ...row, ...(makesOwnId && !row.id && { id: randomUUID() }) }),
     insertSql: param => `INSERT INTO ${name} (${list}) SELECT ${list} FROM ${given(param)}`,
     updateSql: param =>

@@ -14,7 +14,7 @@ export const models = {
   }),
   ReportLinkUse: table('report_link_uses', {
     id: serialKey(),
-    link_id: idOf('ReportLink'),
+    link_id: key(idOf('ReportLink')),
     at: INSTANT,
     description: TEXT,
     address: TEXT,
