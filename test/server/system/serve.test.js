@@ -104,3 +104,20 @@ it('serves plain HTTP only on loopback or behind a declared proxy', async () => 
     '198.51.100.1',
   ]);
 });
+
+it.each([
+  ['', '192.0.2.1', '192.0.2.1'],
+  ['192.0.2.1, 198.51.100.0/24', '192.0.2.1', '203.0.113.9'],
+  ['2001:db8::/32', '2001:db8::1', '198.51.100.7'],
+  ['0.0.0.0/0', '::ffff:192.0.2.1', '203.0.113.9'],
+  ['0.0.0.0/0', '2001:db8::1', '2001:db8::1'],
+  ['::/0', '2001:db8::1', '203.0.113.9'],
+  ['192.0.2.0/24', undefined, ''],
+])('with the proxies "%s", takes a request through %s to be from "%s"', (proxies, remoteAddress, client) => {
+  const request = { socket: { remoteAddress }, headers: { 'x-forwarded-for': '203.0.113.9, 198.51.100.7' } };
+  expect(createEdge({ BROLGA_TRUSTED_PROXIES: proxies }).clientAddress(request)).toBe(client);
+});
+
+it.each(['proxy.example', 'loopback', '10'])('refuses "%s" as a proxy', range => {
+  expect(() => createEdge({ BROLGA_TRUSTED_PROXIES: range })).toThrow(`"${range}" is not an address or range`);
+});

@@ -1,30 +1,27 @@
 import net from 'node:net';
 import { secureHeaders } from 'hono/secure-headers';
+import proxyAddr from 'proxy-addr';
 import { Refusal } from '#core/refusal';
 import { isLoopback } from '#platform/runtime';
 
-const familyOf = address => (net.isIPv6(address) ? 'ipv6' : 'ipv4');
+// proxy-addr takes no /0, so each family's whole range is given in parts.
+const EVERY_ADDRESS = { 4: ['0.0.0.0/1', '128.0.0.0/1'], 6: ['::/1', '8000::/1', '::ffff:0:0/96'] };
+
+function subnetsOf(range) {
+  const [address, bits] = range.split('/');
+  const family = net.isIP(address);
+  if (!family) throw new Refusal('invalid_settings', `BROLGA_TRUSTED_PROXIES: "${range}" is not an address or range`);
+  return bits === '0' ? EVERY_ADDRESS[family] : range;
+}
 
 /** Who a request really came from, and whether it was encrypted on the way, given the declared proxies. */
 export function createEdge({ BROLGA_TRUSTED_PROXIES = '' }) {
-  const proxies = new net.BlockList();
-  for (const range of BROLGA_TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean)) {
-    const [address, bits] = range.split('/');
-    if (!net.isIP(address))
-      throw new Refusal('invalid_settings', `BROLGA_TRUSTED_PROXIES: "${range}" is not an address or range`);
-    if (bits) proxies.addSubnet(address, Number(bits), familyOf(address));
-    else proxies.addAddress(address, familyOf(address));
-  }
-  const isProxy = address => net.isIP(address) > 0 && proxies.check(address, familyOf(address));
+  const ranges = BROLGA_TRUSTED_PROXIES.split(/[\s,]+/).filter(Boolean);
+  const isProxy = proxyAddr.compile(ranges.flatMap(subnetsOf));
 
   return {
-    /** Takes a Node request: `c.env.incoming` in a route. A client can forge every hop before the first proxy. */
-    clientAddress({ socket, headers }) {
-      const hops = [...(headers['x-forwarded-for']?.split(',') ?? []), socket.remoteAddress ?? ''].map(hop =>
-        hop.trim(),
-      );
-      return hops.findLast(hop => !isProxy(hop)) ?? hops[0];
-    },
+    /** Takes a Node request: `c.env.incoming` in a route. A socket that has closed has no address. */
+    clientAddress: request => proxyAddr(request, isProxy) ?? '',
     isPrivate({ socket, headers }) {
       if (isProxy(socket.remoteAddress)) return headers['x-forwarded-proto'] === 'https';
       return Boolean(socket.encrypted) || isLoopback(socket.remoteAddress);

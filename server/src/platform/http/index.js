@@ -7,9 +7,6 @@ export { htmlPage } from './htmlPage.js';
 export { listOf, pageQuery, readCursor, slicePage, timeAndId, toPage, wholeListQuery, writeCursor } from './paging.js';
 export * from './schemas.js';
 export { readSeqPage } from './seqPage.js';
-export * from './schemas.js';
-export * from './schemas.js';
-export * from './schemas.js';
 
 function setup(ctx) {
   const edge = createEdge(ctx.settings);
