@@ -1,7 +1,7 @@
 import { ratesAt } from '#core/fees/rates';
 import { dec } from '#core/money';
 import { tradeOf } from '#core/orders/pricing';
-import { setNumbers } from '../server/src/platform/fix/databaseStore.js';
+import { setNumbers } from '../server/src/platform/links/sql.js';
 import { instructionFor } from '../server/src/trading/orders/releaseOrder.js';
 
 const LATEST_MOMENT = `

@@ -3,7 +3,8 @@ import nodemailer from 'nodemailer';
 import { SMTPServer } from 'smtp-server';
 import { afterAll, afterEach, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { smtpOptions } from '../../../server/src/platform/links/mail.js';
-import { placeHold, releaseHold } from '../../../server/src/office/restore/hold.js';
+import { releaseHold } from '../../../server/src/office/restore/operations.js';
+import { placeHold } from '../../../server/src/office/restore/sql.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 

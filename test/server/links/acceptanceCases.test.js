@@ -7,10 +7,11 @@ import { afterAll, beforeAll, describe, expect, onTestFinished, test, vi } from 
 import { startAcceptor } from '../../../dev/exchange/fix/acceptor.js';
 import { createJournalStore } from '../../../dev/exchange/fix/journalStore.js';
 import { openJournal } from '../../../dev/store/journal.js';
+import { MODELS } from '../../../server/src/areas.js';
 import { openDatabase } from '../../../server/src/platform/db/database.js';
-import { createDatabaseStore } from '../../../server/src/platform/fix/databaseStore.js';
 import { loadDictionary } from '../../../server/src/platform/fix/dictionary.js';
 import { createInitiator } from '../../../server/src/platform/fix/initiator.js';
+import { createDatabaseStore } from '../../../server/src/platform/links/venue/databaseStore.js';
 import { createLog } from '../../../server/src/platform/runtime/log.js';
 import { freshDatabase } from '../../support/freshDatabase.js';
 import { hasPublicData, publicData } from '../../support/publicData.js';
@@ -88,7 +89,7 @@ describe.skipIf(!hasPublicData)("QuickFIX's acceptance cases for FIX 4.4", () =>
 
   beforeAll(async () => {
     database = await freshDatabase();
-    db = await openDatabase(database.env);
+    db = await openDatabase(database.env, undefined, MODELS);
     journal = openJournal(path.join(database.env.BROLGA_DATA_DIR, 'journal'));
     config = {
       beginString: 'FIX.4.4',

@@ -36,7 +36,8 @@ async function mergeParts(target, parts) {
 }
 
 /** Writes the parts of one file, all or none, and gives a tally for each. */
-export function saveParts({ db, bus, instruments }, stores, parts) {
+export function saveParts({ db, bus, instruments }, parts) {
+  const { stores } = instruments;
   // The registry learns of a new instrument at the commit, and research in the same file needs it before then.
   const pending = rehearse({ stores, instruments }).instruments;
   async function upsert(rows) {
@@ -64,7 +65,7 @@ async function importParts(ctx, target, partsRead, options) {
   const onMarket = checkMarket(target.instruments, partsRead[0], options);
   const parts = await screenParts(ctx, target, partsRead);
   const freed = await freeReusedSymbols(ctx, parts[0], options);
-  const tallies = await (options.dry_run ? mergeParts(target, parts) : saveParts(ctx, target.stores, parts));
+  const tallies = await (options.dry_run ? mergeParts(target, parts) : saveParts(ctx, parts));
   const onFile = [...onMarket, ...freed, ...notesOn(parts[0], sydneyDate(ctx.clock.now()))];
   return parts.map(({ kind, subject, left_out = [], unused_columns = [], unused_sheets = [] }, at) => ({
     kind,
@@ -81,7 +82,7 @@ async function importParts(ctx, target, partsRead, options) {
  * Imports sources from `findSources`. Gives `{ file, error }` for a file that is refused, and for each part of any other
  * a report as `ImportReport` in routes.js.
  */
-export async function importFiles(ctx, stores, sources, { progress = () => {}, ...options }) {
+export async function importFiles(ctx, sources, { progress = () => {}, ...options } = {}) {
   const reports = [];
   async function attempt(file, step) {
     try {
@@ -103,7 +104,7 @@ export async function importFiles(ctx, stores, sources, { progress = () => {}, .
   // What the other files are about is known only once listings are in.
   const isListing = file => file.parts[0].kind === 'listings';
   files.sort((a, b) => isListing(b) - isListing(a));
-  const real = { stores, instruments: ctx.instruments };
+  const real = { stores: ctx.instruments.stores, instruments: ctx.instruments };
   const target = options.dry_run ? rehearse(real) : real;
   for (const [at, { label, parts }] of files.entries()) {
     progress(`${options.dry_run ? 'Checking' : 'Saving'} ${label} (${at + 1} of ${files.length})`);

@@ -7,13 +7,12 @@ export const importsArea = {
   needs: ['db', 'bus', 'operations', 'http', 'uploads', 'instruments', 'books', 'corporateActions'],
   operations: [importOperation],
   setup(ctx) {
-    const { stores } = ctx.instruments;
     addImportRoutes(ctx);
     ctx.hooks.on({
       /** The old symbol keeps its copy, for valuations of days before the change, unless it is to be reused. */
       async onCorporateAction({ kind, symbol, new_symbol, is_retirement }) {
         if (kind !== 'symbol_change') return;
-        for (const store of Object.values(stores)) {
+        for (const store of Object.values(ctx.instruments.stores)) {
           const facts = (await store.read([symbol])).get(symbol);
           if (facts) await store.write([{ symbol: new_symbol, facts, fields: Object.keys(facts) }]);
           if (is_retirement) await store.remove(symbol);
@@ -22,9 +21,9 @@ export const importsArea = {
     });
 
     return {
-      run: (sources, options = {}) => importFiles(ctx, stores, sources, options),
+      run: (sources, options) => importFiles(ctx, sources, options),
       /** Stores facts that did not come from a file. Parts are as `readReferenceFile` gives them. */
-      save: parts => saveParts(ctx, stores, parts),
+      save: parts => saveParts(ctx, parts),
     };
   },
 };

@@ -1,5 +1,5 @@
-import { forgetOldMessages } from '#platform/fix';
 import { listOf, timestamp, z } from '#platform/http';
+import { forgetOldMessages } from '#platform/links';
 import { createLinkStates } from './linkStates.js';
 import { models } from './models.js';
 import { LINK_OPERATIONS } from './operations.js';
@@ -24,14 +24,10 @@ const linkStateSchema = z
   .openapi('LinkState');
 
 function setup(ctx) {
+  const { db, jobs } = ctx;
   const { publish, list } = createLinkStates(ctx);
-  ctx.jobs.add({ name: 'publish_link_states', everyMs: 1000, isUpkeep: true, run: publish });
-  ctx.jobs.add({
-    name: 'forget_fix_messages',
-    everyMs: 3_600_000,
-    isUpkeep: true,
-    run: () => forgetOldMessages(ctx.db),
-  });
+  jobs.add({ name: 'publish_link_states', everyMs: 1000, isUpkeep: true, run: publish });
+  jobs.add({ name: 'forget_fix_messages', everyMs: 3_600_000, isUpkeep: true, run: () => forgetOldMessages(db) });
   ctx.bus.subscribe('link_reconnect', name =>
     ctx.links.connections?.find(({ config }) => config.name === name)?.reconnect(),
   );
@@ -52,7 +48,7 @@ function setup(ctx) {
 
 export const linkStatesArea = {
   name: 'linkStates',
-  needs: ['db', 'bus', 'jobs', 'http', 'links'],
+  needs: ['db', 'bus', 'jobs', 'http', 'links', 'orders'],
   models,
   operations: LINK_OPERATIONS,
   setup,

@@ -1,8 +1,11 @@
 import os from 'node:os';
+import { fn, Op } from 'sequelize';
 import { LINKS } from '#platform/links';
 
 const REPEAT_EVERY_MS = 5000;
-const HOLDER_GONE_AFTER = `interval '15 seconds'`;
+const HOLDER_GONE_AFTER_MS = 15_000;
+// The clocks of two servers may differ.
+const DATABASE_TIME = fn('now');
 
 function describe(connection) {
   const { name, host, port, tls, beginString, sender, target } = connection.config;
@@ -21,9 +24,14 @@ function describe(connection) {
   };
 }
 
+const lastKnown = ({ state, reported_at, read_at }) =>
+  read_at - reported_at > HOLDER_GONE_AFTER_MS
+    ? { ...state, state: 'down', reason: 'No server process holds this link', since: reported_at, holder: null }
+    : state;
+
 /** Each link's holder writes its state to the database, so that any process can show them all. */
 export function createLinkStates(ctx) {
-  const { db } = ctx;
+  const { LinkState, Order } = ctx.db.models;
   let published = { conditions: '[]', at: 0 };
   const heldHere = () => (ctx.links.connections ?? []).filter(connection => connection.condition().state !== 'stopped');
 
@@ -32,30 +40,16 @@ export function createLinkStates(ctx) {
     const conditions = JSON.stringify(held.map(connection => connection.condition()));
     if (held.length === 0 || (conditions === published.conditions && Date.now() - published.at < REPEAT_EVERY_MS))
       return;
-    await db.query(
-      `INSERT INTO link_states SELECT state->>'name', state, now() FROM jsonb_array_elements($1::jsonb) state
-       ON CONFLICT (name) DO UPDATE SET state = excluded.state, reported_at = excluded.reported_at`,
-      [JSON.stringify(held.map(describe))],
-    );
+    const rows = held.map(describe).map(state => ({ name: state.name, state, reported_at: DATABASE_TIME }));
+    await LinkState.bulkCreate(rows, { updateOnDuplicate: ['state', 'reported_at'] });
     published = { conditions, at: Date.now() };
   }
 
   async function list() {
-    const rows = await db.query(`SELECT *, reported_at < now() - ${HOLDER_GONE_AFTER} AS is_stale FROM link_states`);
-    const waiting = await db.query(
-      'SELECT venue, count(*)::int FROM orders WHERE venue = ANY($1::text[]) AND send_at <= $2 GROUP BY venue',
-      [LINKS.map(link => link.name), ctx.clock.now()],
-    );
-    const unheld = ({ reported_at }) => ({
-      state: 'down',
-      reason: 'No server process holds this link',
-      since: reported_at,
-      holder: null,
-    });
-    const states = [
-      ...heldHere().map(describe),
-      ...rows.map(row => ({ ...row.state, ...(row.is_stale && unheld(row)) })),
-    ];
+    const rows = await LinkState.findAll({ attributes: { include: [[DATABASE_TIME, 'read_at']] }, raw: true });
+    const where = { venue: LINKS.map(link => link.name), send_at: { [Op.lte]: ctx.clock.now() } };
+    const waiting = await Order.count({ where, group: ['venue'] });
+    const states = [...heldHere().map(describe), ...rows.map(lastKnown)];
     return LINKS.flatMap(({ name, kind, fallsBackTo }) => {
       const state = states.find(each => each.name === name);
       const isRemoved = fallsBackTo && ctx.links.connections?.every(({ config }) => config.name !== name);

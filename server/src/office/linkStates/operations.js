@@ -1,7 +1,6 @@
 import { z } from 'zod';
 import { found, Refusal } from '#core/refusal';
-import { noteGap, setNumbers } from '#platform/fix';
-import { LINKS, ORDER_LINKS } from '#platform/links';
+import { LINKS, noteGap, ORDER_LINKS, setNumbers } from '#platform/links';
 
 const nameAmong = links => z.enum(links.map(link => link.name)).describe('The link');
 const sequenceNumber = z.coerce.number().int().min(1).max(999_999_999).optional();

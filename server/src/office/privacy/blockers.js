@@ -2,22 +2,11 @@ import { accountName } from '#core/accounts';
 import { formatMoney } from '#core/format';
 import { dec } from '#core/money';
 import { Refusal } from '#core/refusal';
+import { remainsOf } from './sql.js';
 
 export const HOLDINGS_REMAIN =
   'Close positions and withdraw cash first. Your data can be deleted only once every account is empty.';
 const MOST_NAMED = 5;
-
-const REMAINS = `
-  SELECT accounts.*,
-    ARRAY(SELECT symbol FROM positions WHERE account_id = accounts.id AND qty <> 0 ORDER BY symbol) AS symbols,
-    (SELECT count(*)::int FROM orders WHERE account_id = accounts.id AND ended_at IS NULL) AS open_orders,
-    ARRAY(SELECT DISTINCT symbol FROM corporate_actions action
-          WHERE applied_at IS NULL AND kind IN ('dividend', 'distribution') AND 0 < (
-            SELECT sum(qty) FROM movements
-            WHERE account_id = accounts.id AND symbol = action.symbol AND at < (terms ->> 'entitled_before')::timestamptz)) AS payers,
-    (SELECT json_object_agg(currency, (available + held)::text ORDER BY currency) FROM cash_balances
-     WHERE account_id = accounts.id AND (available <> 0 OR held <> 0)) AS cash
-  FROM accounts WHERE user_id = $1 AND type <> 'paper' ORDER BY created_at`;
 
 function describeRemains({ symbols, open_orders: orders, payers, cash, ...account }) {
   const others = symbols.length > MOST_NAMED ? ` and ${symbols.length - MOST_NAMED} more` : '';
@@ -36,7 +25,7 @@ function describeRemains({ symbols, open_orders: orders, payers, cash, ...accoun
 
 /** What stands in the way of deleting a user. Paper money never does. */
 export async function findBlockers(ctx, user) {
-  const own = (await ctx.db.query(REMAINS, [user.id])).flatMap(describeRemains);
+  const own = (await remainsOf(ctx.db, user)).flatMap(describeRemains);
   return [...own, ...(await ctx.hooks.deletionBlockers(user)).flat()];
 }
 

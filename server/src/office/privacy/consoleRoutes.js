@@ -1,4 +1,5 @@
-import { id, listOf, pageQuery, readCursor, timestamp, toPage, z } from '#platform/http';
+import { col, Op } from 'sequelize';
+import { id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
 import { findBlockers } from './blockers.js';
 
 const requestSchema = z
@@ -14,33 +15,30 @@ const requestSchema = z
   })
   .openapi('DeletionRequest');
 
-const SELECTIONS = {
-  open: 'completed_at IS NULL AND ($1::bigint IS NULL OR seq > $1) ORDER BY seq',
-  completed: 'completed_at IS NOT NULL AND ($1::bigint IS NULL OR seq < $1) ORDER BY seq DESC',
-};
-
 export function addDeletionQueueRoute(ctx) {
+  const WithCustomer = ctx.db.models.DeletionRequest.scope({
+    attributes: { include: ['email', 'purge_at'].map(name => [col(name), name]) },
+    include: { association: 'user', attributes: [], include: { association: 'retained_records', attributes: [] } },
+    subQuery: false,
+  });
   ctx.http.route(
     {
       method: 'get',
       path: '/console/deletion-requests',
       access: 'reviewer',
       summary: 'Open deletion requests, oldest first, or completed ones, newest first',
-      query: pageQuery.extend({ state: z.enum(Object.keys(SELECTIONS)).default('open') }),
+      query: pageQuery.extend({ state: z.enum(['open', 'completed']).default('open') }),
       response: listOf(requestSchema),
     },
     async ({ query }) => {
-      const rows = await ctx.db.query(
-        `SELECT deletion_requests.*, email, purge_at
-         FROM deletion_requests LEFT JOIN retained_records USING (user_id) JOIN users ON users.id = user_id
-         WHERE ${SELECTIONS[query.state]} LIMIT $2`,
-        [readCursor(query.cursor) ?? null, query.limit + 1],
-      );
-      for (const row of rows) {
+      const oldestFirst = query.state === 'open';
+      const where = { completed_at: oldestFirst ? null : { [Op.ne]: null } };
+      const page = await readSeqPage(WithCustomer, where, query, { oldestFirst });
+      for (const row of page.items) {
         row.name = row.completed_at ? null : await ctx.onboarding.legalName(row.user_id);
         row.blockers = row.completed_at ? [] : await findBlockers(ctx, { id: row.user_id, email: row.email });
       }
-      return toPage(rows, query.limit, row => row.seq);
+      return page;
     },
   );
 }

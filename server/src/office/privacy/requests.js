@@ -1,10 +1,13 @@
+import { Op, Transaction } from 'sequelize';
 import { found } from '#core/refusal';
 import { checkDeletable } from './blockers.js';
 import { requestedMail } from './mails.js';
 
 /** Takes the lock that the books take, so that no money moves until the transaction ends. An erased user is not found. */
-export const lockUser = async (db, userId) =>
-  found(await db.one('SELECT * FROM users WHERE id = $1 AND email IS NOT NULL FOR NO KEY UPDATE', [userId]), 'User');
+export async function lockUser(db, id) {
+  const where = { id, email: { [Op.ne]: null } };
+  return found(await db.models.User.findOne({ where, lock: Transaction.LOCK.NO_KEY_UPDATE, raw: true }), 'User');
+}
 
 /** Asking again changes nothing. */
 export const requestDeletion = (ctx, userId) =>

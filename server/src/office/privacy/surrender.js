@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { accountName, checkAccountActive } from '#core/accounts';
 import { DAY_MS } from '#core/calendar/dates';
 import { formatQty } from '#core/format';
@@ -28,16 +29,18 @@ function whyUnsellable(ctx, { symbol, qty }, quote) {
 
 /** The user's real holdings that cannot be sold, each with the reason. */
 export async function findUnsellable(ctx, user) {
-  const held = await ctx.db.query(
-    `SELECT account_id, symbol, qty, type, entity_name FROM positions JOIN accounts ON accounts.id = account_id
-     WHERE user_id = $1 AND type <> 'paper' AND qty > 0 ORDER BY created_at, symbol`,
-    [user.id],
-  );
+  const held = await ctx.db.models.Position.findAll({
+    where: { qty: { [Op.gt]: 0 } },
+    include: { association: 'account', where: { user_id: user.id, type: { [Op.ne]: 'paper' } } },
+    order: [['account', 'created_at'], 'symbol'],
+    raw: true,
+    nest: true,
+  });
   const quotes = await ctx.prices.quotes(held.map(position => position.symbol));
   return held
     .map(position => ({
       ...position,
-      account_name: accountName(position),
+      account_name: accountName(position.account),
       reason: whyUnsellable(ctx, position, quotes.get(position.symbol)),
     }))
     .filter(position => position.reason);

@@ -4,7 +4,7 @@ import { describeOrder } from '#core/orders/progress';
 import { formatBankCode } from '#core/transfers/requests';
 import { readSeqPage } from '#platform/http';
 import { amountOf, paymentReference } from '#money/transfers';
-import { ordersToBeSent } from './marks.js';
+import { toBeSent } from './marks.js';
 
 const PAGE = 200;
 
@@ -24,9 +24,9 @@ async function describeWithdrawals(ctx, transfers) {
 }
 
 async function describeOrders(ctx, orders) {
-  const unanswered = await ordersToBeSent(ctx.db, orders);
+  const unanswered = await ctx.db.models.FixMessage.findAll(toBeSent(orders.map(order => order.id)));
   return orders.map(order => {
-    const isUnsent = !order.sent_at || unanswered.includes(order.id);
+    const isUnsent = !order.sent_at || unanswered.some(message => message.order_id === order.id);
     const state = `${isUnsent ? 'not known to be sent' : 'sent'}${order.ended_at ? ', and ended during the hold' : ''}`;
     return {
       ...order,

@@ -19,6 +19,7 @@ export const restoreArea = {
     'db',
     'restoreHold',
     'http',
+    'links',
     'mail',
     'instruments',
     'controls',

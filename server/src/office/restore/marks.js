@@ -5,14 +5,8 @@ import { Type } from '#platform/fix';
 import { accountOf } from '#money/books';
 import { NOT_WAITING } from '#products/plans';
 
-// A link sends a staged message once it is up, and repeats a sent one if the venue asks.
-const TO_BE_SENT = `order_id = ANY($1::text[]) AND type = '${Type.NewOrderSingle}' AND state IN ('staged', 'sent')`;
-
-/** The ids of those `orders` that a link could still send. */
-export const ordersToBeSent = async (db, orders) =>
-  (await db.query(`SELECT order_id FROM fix_messages WHERE ${TO_BE_SENT}`, [orders.map(order => order.id)])).map(
-    message => message.order_id,
-  );
+/** The messages by which a link could still send these orders: a staged one once it is up, a sent one if the venue asks. */
+export const toBeSent = ids => ({ where: { order_id: ids, type: Type.NewOrderSingle, state: ['staged', 'sent'] } });
 
 /** A deferred order is sized and priced as it leaves, so only the venue still knows its terms. */
 function termsAsSent(row, { qty, amount, price }) {
@@ -44,7 +38,7 @@ export async function markOrderSent(ctx, { id, ...terms }) {
     return order.row;
   }
   const [order] = await ctx.books.runTogether([ctx.orders.command(head, mark)], () =>
-    ctx.db.query(`UPDATE fix_messages SET state = 'answered' WHERE ${TO_BE_SENT}`, [[id]]),
+    ctx.db.models.FixMessage.update({ state: 'answered' }, toBeSent([id])),
   );
   return order;
 }

@@ -3,10 +3,17 @@ import { hundredths } from '#core/hundredths';
 import { CASH_PLACES, PRICE_PLACES, QTY_PLACES } from '#core/money';
 import { Refusal } from '#core/refusal';
 import { currency, id, positiveDecimal, z } from '#platform/http';
+import { MAIL_HELD_UNTIL } from '#platform/restoreHold';
 import { accountName } from '#money/transfers';
 import { writeChecklist } from './checks.js';
-import { placeHold, releaseHold } from './hold.js';
 import { markOrderSent, markPlanRun, markWithdrawalPaid, recordLostPayment } from './marks.js';
+import { placeHold } from './sql.js';
+
+export const releaseHold = ({ db, clock }) =>
+  db.transaction(async () => {
+    await db.models.RestoreHold.update({ released_at: clock.now() }, { where: { released_at: null } });
+    await db.models.OutboxMail.update({ due_at: new Date() }, { where: { due_at: MAIL_HELD_UNTIL } });
+  });
 
 const duringHold = ({ run, ...operation }) => ({
   ...operation,

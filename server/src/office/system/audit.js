@@ -3,6 +3,7 @@ import { ACTION_CHECKS } from './auditChecks/actions.js';
 import { balanceChecks } from './auditChecks/balances.js';
 import { ORDER_CHECKS } from './auditChecks/orders.js';
 import { TRANSFER_CHECKS } from './auditChecks/transfers.js';
+import { countBooks, runChecks } from './sql.js';
 
 const MOST_LISTED = 100;
 
@@ -16,18 +17,7 @@ export const auditChecks = ctx => ({
 
 /** Proves, from one snapshot, that the ledger agrees with every balance and with every record of money that moved. */
 export const audit = ctx =>
-  ctx.db.snapshot(async () => {
-    const checks = auditChecks(ctx);
-    const everyCheck = Object.values(checks).map(
-      (sql, index) => `SELECT $${index + 1}::text AS check, * FROM (${sql}) found`,
-    );
-    return {
-      problems: await ctx.db.query(everyCheck.join(' UNION ALL '), Object.keys(checks)),
-      ...(await ctx.db.one(
-        'SELECT (SELECT count(*) FROM accounts) AS accounts, (SELECT count(*) FROM orders) AS orders, (SELECT count(*) FROM ledger_entries) AS entries',
-      )),
-    };
-  });
+  ctx.db.snapshot(async () => ({ problems: await runChecks(ctx.db, auditChecks(ctx)), ...(await countBooks(ctx.db)) }));
 
 export const auditOperation = {
   name: 'audit',

@@ -1,9 +1,9 @@
 import { z } from '#platform/http';
 import { auditOperation } from './audit.js';
 import { checkSecret, claimDatabase } from './installation.js';
-import { maintainEmbedded } from './maintainEmbedded.js';
 import { serveMetrics } from './metrics.js';
 import { models } from './models.js';
+import { maintainEmbedded } from './sql.js';
 
 const aboutSchema = z
   .object({
@@ -42,7 +42,21 @@ function setup(ctx) {
 
 export const systemArea = {
   name: 'system',
-  needs: ['version', 'db', 'bus', 'restoreHold', 'jobs', 'operations', 'http', 'links', 'prices', 'sockets'],
+  needs: [
+    'version',
+    'db',
+    'bus',
+    'restoreHold',
+    'jobs',
+    'operations',
+    'http',
+    'exceptions',
+    'links',
+    'mail',
+    'prices',
+    'sockets',
+    'orders',
+  ],
   models,
   operations: [auditOperation],
   settings: {

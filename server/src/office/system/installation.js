@@ -9,7 +9,7 @@ const OTHER_KIND = {
 };
 const WRONG_SECRET = "BROLGA_SECRET is not the one that this database's documents are encrypted with.";
 
-export const readInstallation = db => db.one('SELECT * FROM installation');
+export const readInstallation = db => db.models.Installation.findOne();
 
 export const secretCheckOf = (settings, kind) => (kind === 'production' ? sign(settings, 'installation', kind) : '');
 
@@ -26,10 +26,8 @@ export async function checkSecret({ db, settings }) {
 /** The first server to start on a database decides for good whether its money is real. */
 export async function claimDatabase(ctx, kind) {
   const { db, bus, settings, log } = ctx;
-  await db.query('INSERT INTO installation (kind, secret_check) VALUES ($1, $2) ON CONFLICT DO NOTHING', [
-    kind,
-    secretCheckOf(settings, kind),
-  ]);
+  const claim = { only_row: true, kind, secret_check: secretCheckOf(settings, kind) };
+  await db.models.Installation.bulkCreate([claim], { ignoreDuplicates: true });
   if ((await readInstallation(db)).kind !== kind) throw new Refusal('wrong_database', OTHER_KIND[kind]);
   await checkSecret(ctx);
   // A rotation cannot see a server that is cut off from the database at the time.

@@ -1,44 +1,29 @@
 import { bearerAuth } from 'hono/bearer-auth';
 import { collectDefaultMetrics, Gauge, Histogram, Registry } from 'prom-client';
-
-const BACKLOGS = {
-  open_orders: ['Orders that have not ended', 'orders WHERE ended_at IS NULL'],
-  unanswered_orders: ['Orders or cancels that a venue has yet to answer', 'orders WHERE unanswered_since IS NOT NULL'],
-  open_exceptions: ['Exceptions that wait for a person', 'exceptions WHERE resolved_at IS NULL'],
-  stuck_mail: ['Mail that the mail server has not taken', 'mail_outbox WHERE failing_since IS NOT NULL'],
-};
+import { Op } from 'sequelize';
 
 /** Prometheus figures at /metrics, for whoever has the token. */
 export function serveMetrics(ctx, token) {
+  const { Exception, Order, OutboxMail } = ctx.db.models;
   const registry = new Registry();
   const named = (name, help) => ({ name: `brolga_${name}`, help, registers: [registry] });
-  const gauge = (name, help, read, labelNames = []) =>
-    new Gauge({
-      ...named(name, help),
-      labelNames,
-      collect() {
-        return read(this);
-      },
-    });
+  function gauge(name, help, read, labelNames = []) {
+    const self = new Gauge({ ...named(name, help), labelNames, collect: () => read(self) });
+  }
+  const backlog = (name, help, Model, where) => gauge(name, help, async self => self.set(await Model.count({ where })));
+  const each = read => self => read().forEach(([label, value]) => self.labels(label).set(Number(value)));
+  const droppedQuotes = each(() => Object.entries(ctx.prices.droppedQuotes()));
+  const venuesUp = each(() => Object.entries(ctx.links.venues).map(([venue, link]) => [venue, link.isUp()]));
+  const unanswered = { unanswered_since: { [Op.ne]: null } };
 
   collectDefaultMetrics({ register: registry });
-  for (const [name, [help, rows]] of Object.entries(BACKLOGS)) {
-    gauge(name, help, async self => self.set((await ctx.db.one(`SELECT count(*)::int FROM ${rows}`)).count));
-  }
+  backlog('open_orders', 'Orders that have not ended', Order, { ended_at: null });
+  backlog('unanswered_orders', 'Orders or cancels that a venue has yet to answer', Order, unanswered);
+  backlog('open_exceptions', 'Exceptions that wait for a person', Exception, { resolved_at: null });
+  backlog('stuck_mail', 'Mail that the mail server has not taken', OutboxMail.scope('stuck'));
   gauge('sockets', 'Connected devices', self => self.set(ctx.sockets.connectionCount()));
-  const each = read => self => read().forEach(([label, value]) => self.labels(label).set(Number(value)));
-  gauge(
-    'dropped_quotes',
-    'Quotes dropped since this process started',
-    each(() => Object.entries(ctx.prices.droppedQuotes())),
-    ['reason'],
-  );
-  gauge(
-    'venue_up',
-    'Whether this process has the venue connected',
-    each(() => Object.entries(ctx.links.venues).map(([venue, link]) => [venue, link.isUp()])),
-    ['venue'],
-  );
+  gauge('dropped_quotes', 'Quotes dropped since this process started', droppedQuotes, ['reason']);
+  gauge('venue_up', 'Whether this process has the venue connected', venuesUp, ['venue']);
 
   const requests = new Histogram({
     ...named('request_seconds', 'Time taken to answer'),

@@ -2,6 +2,7 @@ import { Refusal } from '#core/refusal';
 import { countPeers } from '#platform/db';
 import { seal, unseal } from '#platform/runtime';
 import { checkSecret, fitsSecret, readInstallation, secretCheckOf } from './installation.js';
+import { lockInstallation } from './sql.js';
 
 /** Gives how many rows were sealed again, and the places of those that the present secret does not open. */
 async function reseal({ settings }, next, { model, column, placeOf, digestsOf }) {
@@ -35,7 +36,7 @@ export const rotateSecret = (ctx, secret, actor) =>
       throw new Refusal('invalid_settings', 'BROLGA_NEW_SECRET is the same as BROLGA_SECRET.');
     }
     // A server that starts from here on waits for this lock, and then finds its secret refused.
-    await db.query('LOCK TABLE installation');
+    await lockInstallation(db);
     const installation = await readInstallation(db);
     if (installation?.kind !== 'production') {
       throw new Refusal('wrong_database', '"brolga serve" has never run on this database, so it has no secret.');
@@ -49,7 +50,7 @@ export const rotateSecret = (ctx, secret, actor) =>
     const outcomes = [];
     for (const sealed of ctx.hooks.sealedColumns().flat()) outcomes.push(await reseal(ctx, next, sealed));
     await ctx.hooks.onSecretRotated();
-    await db.query('UPDATE installation SET secret_check = $1', [secretCheckOf(next, installation.kind)]);
+    await installation.update({ secret_check: secretCheckOf(next, installation.kind) });
 
     const count = outcomes.reduce((sum, outcome) => sum + outcome.count, 0);
     const unreadable = outcomes.flatMap(outcome => outcome.unreadable);

@@ -2,15 +2,15 @@ import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { deflateRawSync, inflateRawSync } from 'node:zlib';
 import { keepConnected } from '#platform/db';
+import { listen, notify } from './sql.js';
 
 // NOTIFY carries under 8,000 bytes. The parts of one statement arrive together and in order.
 const PART = /.{1,7900}/g;
 
 /** Passes bus messages between processes over LISTEN/NOTIFY, a turn's worth at a time. */
-export async function relayThroughPostgres({ settings, log }, deliver) {
+export async function relayThroughPostgres(ctx, deliver) {
   const self = randomUUID();
   const unsent = [];
-  let connection;
   let flushing;
   let parts = [];
   let hasDropped = false;
@@ -31,9 +31,7 @@ export async function relayThroughPostgres({ settings, log }, deliver) {
         .toString('base64')
         .match(PART);
       const payloads = packed.map((part, index) => `${self} ${packed.length - 1 - index} ${part}`);
-      await connection?.client
-        .query(`SELECT pg_notify('brolga', part) FROM unnest($1::text[]) part`, [payloads])
-        .catch(connection.drop);
+      await notify(connection, payloads);
     }
     flushing = undefined;
   }
@@ -43,31 +41,25 @@ export async function relayThroughPostgres({ settings, log }, deliver) {
     flushing ??= flush();
   }
 
-  const disconnect = await keepConnected(
-    { settings, log },
-    {
-      async onConnect(client, drop) {
-        client.on('notification', receive);
-        await client.query('LISTEN brolga');
-        connection = { client, drop };
-        if (!hasDropped) return;
-        // Messages were missed in both directions.
-        deliver('resync');
-        send('resync');
-      },
-      onDrop() {
-        connection = undefined;
-        parts = [];
-        hasDropped = true;
-      },
+  const connection = await keepConnected(ctx, {
+    async onConnect(client) {
+      await listen(client.on('notification', receive));
+      if (!hasDropped) return;
+      // Messages were missed in both directions.
+      deliver('resync');
+      send('resync');
     },
-  );
+    onDrop() {
+      parts = [];
+      hasDropped = true;
+    },
+  });
 
   return {
     send,
     async close() {
       await flushing;
-      await disconnect();
+      await connection.close();
     },
   };
 }

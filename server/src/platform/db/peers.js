@@ -30,21 +30,17 @@ export async function countPeers(db) {
  * life, so slow work is safe, as it would not be under a statement or transaction timeout. Gives the function that stops it.
  */
 export async function watchPeers({ settings, log }) {
-  let connection;
-  const disconnect = await keepConnected(
-    { settings, log },
-    { onConnect: (client, drop) => (connection = { client, drop }), onDrop: () => (connection = undefined) },
-  );
+  const connection = await keepConnected({ settings, log });
 
   async function watch() {
-    const reply = await connection?.client.query(CUT_OFF_HUNG).catch(connection.drop);
-    for (const peer of new Set(reply?.rows.map(row => row.process))) log.error({ peer }, 'hung process cut off');
+    const rows = await connection.query(CUT_OFF_HUNG);
+    for (const peer of new Set(rows.map(row => row.process))) log.error({ peer }, 'hung process cut off');
     timer?.refresh();
   }
 
   let timer = setTimeout(watch, WATCH_EVERY_MS);
   return function stop() {
     timer = clearTimeout(timer);
-    return disconnect();
+    return connection.close();
   };
 }

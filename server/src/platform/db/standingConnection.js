@@ -5,8 +5,9 @@ const RETRY_MS = 500;
 const SILENCE_MS = 5000;
 
 /** One PostgreSQL connection outside the pool, for LISTEN and session locks, reopened whenever it drops. */
-export async function keepConnected({ settings, log }, { onConnect, onDrop }) {
+export async function keepConnected({ settings, log }, { onConnect, onDrop } = {}) {
   let client;
+  let query;
   let retry;
   let closed = false;
 
@@ -21,21 +22,27 @@ export async function keepConnected({ settings, log }, { onConnect, onDrop }) {
       if (closed || client !== opening) return;
       log.warn({ err: error }, 'database connection lost');
       client = undefined;
+      query = undefined;
       opening.end().catch(() => {});
-      onDrop();
+      onDrop?.();
       retry = setTimeout(open, RETRY_MS);
     };
     opening.on('error', drop);
     await opening
       .connect()
-      .then(() => onConnect(opening, drop))
+      .then(() => onConnect?.(opening))
+      .then(() => (query = (sql, values) => opening.query(sql, values).then(reply => reply.rows, drop)))
       .catch(drop);
   }
 
   await open();
-  return async function close() {
-    closed = true;
-    clearTimeout(retry);
-    await client?.end();
+  return {
+    /** Gives no rows while the connection is down. */
+    query: async (sql, values) => (await query?.(sql, values)) ?? [],
+    async close() {
+      closed = true;
+      clearTimeout(retry);
+      await client?.end();
+    },
   };
 }

@@ -1,11 +1,10 @@
-export { createDatabaseStore, forgetOldMessages, noteGap, Replaced, setNumbers } from './databaseStore.js';
 export { loadDictionary } from './dictionary.js';
 export { encodeFields } from './encode.js';
 export { overlay, pairsOf, withFields } from './fieldLists.js';
 export { createInitiator } from './initiator.js';
 export { createCredentials, SIGNATURES } from './logon.js';
 export { createMemoryStore } from './memoryStore.js';
-export { echoOf, withoutSecrets } from './problems.js';
+export { echoOf, Replaced, withoutSecrets } from './problems.js';
 export { readResetSchedule } from './resetSchedule.js';
 export { SOH, TAGS, Type } from './tags.js';
 export { fixDate, fixTime, readCount, readDecimal, readTime } from './values.js';

@@ -2,9 +2,8 @@ import { addAbortListener, once } from 'node:events';
 import net from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import tls from 'node:tls';
-import { Replaced } from './databaseStore.js';
 import { createPacer } from './pacer.js';
-import { echoOf, withoutSecrets } from './problems.js';
+import { echoOf, Replaced, withoutSecrets } from './problems.js';
 import { resetsAround } from './resetSchedule.js';
 import { openSession } from './session.js';
 

@@ -69,3 +69,8 @@ export const rejectionOf = (message, { reason, text, tag }, { beginString }) =>
     RefTagID: tag,
     SessionRejectReason: beginString === 'FIX.4.2' && reason > LAST_REASON_IN_42 ? undefined : reason,
   });
+
+/** Thrown at a process whose link has been claimed by another. */
+export class Replaced extends Error {
+  message = 'Another server process has taken over this link';
+}

@@ -1,28 +1,20 @@
-import { HUNG_AFTER_MS, keepConnected } from '#platform/db';
+import { keepConnected } from '#platform/db';
+import { endWhenSilent, tryLock } from './sql.js';
 
 const BID_EVERY_MS = 1000;
 
 /** Gives each named duty, such as holding a venue link, to one server process at a time. */
 function setup(ctx) {
-  const { db, settings, log } = ctx;
+  const { db, log } = ctx;
   const duties = [];
   let connection;
-  let disconnect;
   let timer;
   let turn = Promise.resolve();
 
   // Starts and stops take turns, so a duty never starts while it is still stopping.
   const inTurn = work => (turn = turn.then(() => work()).catch(error => log.error({ err: error }, 'duty failed')));
 
-  async function wins(duty) {
-    if (db.embedded) return true;
-    // Asking again for a lock that is already held also proves that the connection is alive.
-    const reply = await connection?.client
-      .query('SELECT pg_try_advisory_lock(hashtextextended($1, 1)) AS won', [duty.name])
-      .catch(connection.drop);
-    return Boolean(reply?.rows[0].won);
-  }
-
+  const wins = duty => db.embedded || tryLock(connection, duty.name);
   const mustWait = duty => duty.waitsAfterRestore && ctx.restoreHold.isHeld();
 
   async function bid() {
@@ -56,29 +48,15 @@ function setup(ctx) {
       return { isHeld: () => duty.isHeld };
     },
     async start() {
-      if (!db.embedded) {
-        disconnect = await keepConnected(
-          { settings, log },
-          {
-            async onConnect(client, drop) {
-              // A holder that hangs or is cut off loses its locks, as one that dies does.
-              await client.query(`SET idle_session_timeout = ${HUNG_AFTER_MS}`);
-              connection = { client, drop };
-            },
-            onDrop() {
-              connection = undefined;
-              inTurn(resign);
-            },
-          },
-        );
-      }
+      if (!db.embedded)
+        connection = await keepConnected(ctx, { onConnect: endWhenSilent, onDrop: () => inTurn(resign) });
       timer = setInterval(() => inTurn(bid), BID_EVERY_MS);
       await inTurn(bid);
     },
     async stop() {
       timer = clearInterval(timer);
       await inTurn(resign);
-      await disconnect?.();
+      await connection?.close();
     },
   };
 }

@@ -1,13 +1,12 @@
 import { createFeedLink } from './feed/feedLink.js';
-import { LINK_SETTINGS, linkConfigsIn } from './linkSettings.js';
+import { linkConfigsIn } from './linkSettings.js';
 import { createMailLink } from './mail.js';
 import { models } from './models.js';
 import { createVenueLink } from './venue/venueLink.js';
 
 export { createCardLink } from './cards.js';
-export { LINKS, ORDER_LINKS } from './linkSettings.js';
-
-export { LINK_SETTINGS };
+export { LINK_SETTINGS, LINKS, ORDER_LINKS } from './linkSettings.js';
+export { forgetOldMessages, noteGap, setNumbers } from './sql.js';
 
 /** Brolga's connections to the outside, from its settings. None is opened until its holder starts it. */
 export function createLinks(ctx) {

@@ -1,20 +1,10 @@
 import { isBadRecipient } from './badRecipient.js';
+import { claimDueMail } from './sql.js';
 
-const BATCH = 20;
 // No other process sends a claimed mail for this long. After a crash, it is then sent again.
 const CLAIM_MS = 3 * 60_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
 const LONGEST_FAILURE = 500;
-
-// A sign-in code never waits behind a day's confirmations.
-const CLAIM_SQL = `
-  WITH due AS MATERIALIZED (
-    SELECT id FROM mail_outbox WHERE due_at <= $1 AND (claimed_until IS NULL OR claimed_until <= $1)
-    ORDER BY is_perishable DESC, id LIMIT ${BATCH} FOR UPDATE SKIP LOCKED
-  ), claimed AS (
-    UPDATE mail_outbox SET claimed_until = $2, attempts = attempts + 1 WHERE id IN (SELECT id FROM due) RETURNING *
-  )
-  SELECT * FROM claimed ORDER BY id`;
 
 const fromNow = ms => new Date(Date.now() + ms);
 
@@ -49,7 +39,7 @@ async function deliver({ db, links, log }, mail) {
 
 /** Sends one batch: recipients side by side, and each one's mail in the order it was written. */
 export async function deliverDueMail(ctx) {
-  const claimed = await ctx.db.query(CLAIM_SQL, [new Date(), fromNow(CLAIM_MS)]);
+  const claimed = await claimDueMail(ctx.db, fromNow(CLAIM_MS));
   const recipients = new Set(claimed.map(mail => mail.message.to));
   await Promise.all(
     [...recipients].map(async to => {

@@ -1,10 +1,10 @@
-import { literal, Op } from 'sequelize';
+import { json, Op } from 'sequelize';
 import { found } from '#core/refusal';
-import { listOf, pageQuery, readCursor, timestamp, toPage, z } from '#platform/http';
+import { listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
 import { MAIL_HELD_UNTIL } from '#platform/restoreHold';
 
 const LISTED_BY_COMMAND = 200;
-const STUCK = { failing_since: { [Op.ne]: null } };
+const OLDEST_FIRST = { by: 'id', oldestFirst: true };
 const NOT_HELD = { due_at: { [Op.or]: [null, { [Op.lt]: MAIL_HELD_UNTIL }] } };
 
 const mailId = z.string().regex(/^\d{1,18}$/, 'must be a number from "brolga stuck-mail"');
@@ -24,17 +24,11 @@ const stuckMailSchema = z
 const stateOf = ({ due_at: dueAt }) => (!dueAt ? 'stopped' : dueAt < MAIL_HELD_UNTIL ? 'retrying' : 'held');
 
 /** Leaves out the text, which may hold a sign-in code. */
-async function listStuck({ db }, { limit, cursor }) {
-  const headers = ['to', 'subject'].map(name => [literal(`message->>'${name}'`), name]);
-  const rows = await db.models.OutboxMail.findAll({
-    attributes: ['id', ...headers, 'attempts', 'due_at', 'failing_since', 'failure'],
-    where: { ...STUCK, ...(cursor && { id: { [Op.gt]: readCursor(cursor) } }) },
-    order: ['id'],
-    limit: limit + 1,
-    raw: true,
-  });
-  const mails = rows.map(row => ({ ...row, state: stateOf(row) }));
-  return toPage(mails, limit, mail => mail.id);
+async function listStuck({ db }, query) {
+  const headers = ['to', 'subject'].map(name => [json(`message.${name}`), name]);
+  const attributes = ['id', ...headers, 'attempts', 'due_at', 'failing_since', 'failure'];
+  const page = await readSeqPage(db.models.OutboxMail.scope('stuck', { attributes }), {}, query, OLDEST_FIRST);
+  return { ...page, items: page.items.map(row => ({ ...row, state: stateOf(row) })) };
 }
 
 export const addStuckMailRoute = ctx =>
@@ -70,10 +64,9 @@ export const mailOperations = [
     needsExistingData: true,
     input: z.object({ id: mailId.optional().describe("One message's number; without it, all") }),
     async run({ db, jobs, restoreHold }, { id }) {
-      const { OutboxMail } = db.models;
-      const where = { ...STUCK, ...(id && { id }) };
-      if (id) found(await OutboxMail.count({ where }), 'Stuck mail');
-      const [count] = await OutboxMail.update({ due_at: new Date() }, { where: { ...where, ...NOT_HELD } });
+      const StuckMail = db.models.OutboxMail.scope('stuck');
+      if (id) found(await StuckMail.count({ where: { id } }), 'Stuck mail');
+      const [count] = await StuckMail.update({ due_at: new Date() }, { where: { ...(id && { id }), ...NOT_HELD } });
       jobs.wake('mail');
       const held = restoreHold.isHeld() ? ' Mail from the backup waits until the hold is released.' : '';
       return { subject: id, message: `Messages being tried again: ${count}.${held}` };
@@ -86,7 +79,7 @@ export const mailOperations = [
     needsExistingData: true,
     input: z.object({ id: mailId.describe("The message's number") }),
     async run({ db }, { id }) {
-      found(await db.models.OutboxMail.destroy({ where: { ...STUCK, id } }), 'Stuck mail');
+      found(await db.models.OutboxMail.scope('stuck').destroy({ where: { id } }), 'Stuck mail');
       return { subject: id, message: 'Discarded.' };
     },
   },

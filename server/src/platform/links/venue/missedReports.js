@@ -1,4 +1,4 @@
-import { Type } from '#platform/fix';
+import { ordersOpenAt } from '../sql.js';
 
 const MOST_LISTED = 500;
 const CAUSES = {
@@ -10,11 +10,6 @@ const CAUSES = {
   gap_fill: 'the venue did not repeat some messages, and takes no status requests',
 };
 
-const OPEN_AT_VENUE = `
-  SELECT id FROM orders WHERE venue = $1 AND ended_at IS NULL AND EXISTS (
-    SELECT FROM fix_messages WHERE order_id = orders.id::text AND type = '${Type.NewOrderSingle}' AND seq IS NOT NULL)
-  ORDER BY seq`;
-
 /**
  * Tells operations of the session's gaps, unless no report can have been in them, and says whether there were any.
  * A gap fill nearly always stands for a heartbeat, so it is raised only for open orders that cannot be asked about.
@@ -23,7 +18,7 @@ export const reviewGaps = ({ db, exceptions }, { name, takesStatusRequests }, st
   db.transaction(async () => {
     const { causes, since } = await store.takeGaps();
     if (causes.length === 0) return false;
-    const open = await db.query(OPEN_AT_VENUE, [name]);
+    const open = await ordersOpenAt(db, name);
     const isInDoubt = cause => cause !== 'gap_fill' || (!takesStatusRequests && open.length > 0);
     const doubts = causes.filter(isInDoubt);
     if (doubts.length === 0 || !(await store.hasSent())) return true;

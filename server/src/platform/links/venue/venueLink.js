@@ -1,5 +1,7 @@
 import { isOutage } from '#platform/db';
-import { createDatabaseStore, createInitiator, echoOf, noteGap, Replaced, Type, withoutSecrets } from '#platform/fix';
+import { createInitiator, echoOf, Replaced, Type, withoutSecrets } from '#platform/fix';
+import { noteGap } from '../sql.js';
+import { createDatabaseStore } from './databaseStore.js';
 import { reviewGaps } from './missedReports.js';
 import { createReportReader } from './readReports.js';
 import { createStager } from './stageInstructions.js';

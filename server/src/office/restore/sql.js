@@ -16,8 +16,4 @@ export const placeHold = db =>
     await db.query('UPDATE mail_outbox SET due_at = $1', [MAIL_HELD_UNTIL]);
   });
 
-export const releaseHold = ({ db, clock }) =>
-  db.transaction(async () => {
-    await db.models.RestoreHold.update({ released_at: clock.now() }, { where: { released_at: null } });
-    await db.models.OutboxMail.update({ due_at: new Date() }, { where: { due_at: MAIL_HELD_UNTIL } });
-  });
+export const checkpoint = db => db.query('CHECKPOINT');

@@ -8,3 +8,14 @@ export async function maintainEmbedded(db) {
   for (const { relname } of await db.query(STALE_TABLES)) await db.query(`VACUUM (ANALYZE) "${relname}"`);
   await db.query('CHECKPOINT');
 }
+
+export const lockInstallation = db => db.query('LOCK TABLE installation');
+
+export function runChecks(db, checks) {
+  const each = Object.values(checks).map((sql, index) => `SELECT $${index + 1}::text AS check, * FROM (${sql}) found`);
+  return db.query(each.join(' UNION ALL '), Object.keys(checks));
+}
+
+export const countBooks = db =>
+  db.one(`SELECT (SELECT count(*) FROM accounts) AS accounts, (SELECT count(*) FROM orders) AS orders,
+            (SELECT count(*) FROM ledger_entries) AS entries`);
