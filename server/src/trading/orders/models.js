@@ -7,9 +7,11 @@ import {
   INSTANT,
   INTEGER,
   JSONB,
+  key,
   serial,
   serialKey,
   SYMBOL,
+  STAMP,
   table,
   TEXT,
   UUID,
@@ -82,6 +84,7 @@ export const models = {
     user_id: idOf('User'),
     terms: JSONB,
     is_withdrawn: withDefault(BOOLEAN, false),
+    stored_at: STAMP,
   }),
   Order: table('orders', ORDER_COLUMNS, { scopes: ORDER_SCOPES }),
   Fill: table('fills', {
@@ -104,7 +107,7 @@ export const models = {
   }),
   OrderEvent: table('order_events', {
     id: serialKey(),
-    order_id: idOf('Order'),
+    order_id: key(idOf('Order')),
     kind: TEXT,
     message: TEXT,
     at: INSTANT,
