@@ -22,6 +22,17 @@ export class Refusal extends Error {
   }
 }
 
+/** The refusal that `check` throws, or null. */
+export function refusalOf(check) {
+  try {
+    check();
+    return null;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
+}
+
 /** Passes a row through, or refuses in the same way whether it is missing or somebody else's. */
 export function found(row, what) {
   if (!row) throw new Refusal('not_found', `${what} not found`);

@@ -1,5 +1,5 @@
 import { LINK_SETTINGS, LINKS, settingOf } from '../../../server/src/platform/links/linkSettings.js';
-import { refusalOf } from '../../../server/src/platform/fix/problems.js';
+import { rejectBody } from '../../../server/src/platform/fix/problems.js';
 import { Type } from '../../../server/src/platform/fix/tags.js';
 import { createSymbology } from '../../../server/src/platform/links/symbology.js';
 import { createFeedGateway } from './feedGateway.js';
@@ -30,7 +30,7 @@ function createGateway(exchange, config) {
 
   function handle(message) {
     if (!message.get('Symbol') || symbology.read(message)) return gateway.handlers[message.type](message);
-    const body = refusalOf(message, { BusinessRejectReason: 2, Text: 'Unknown security' });
+    const body = rejectBody(message, { BusinessRejectReason: 2, Text: 'Unknown security' });
     gateway.store.stage([{ type: Type.BusinessMessageReject, body }]);
     return gateway.session.flush();
   }

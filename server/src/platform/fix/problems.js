@@ -55,7 +55,7 @@ export const withoutSecrets = (text, { secrets }) =>
   (secrets?.() ?? []).reduce((rest, secret) => rest?.replaceAll(secret, '***'), text);
 
 /** The body of a Reject or BusinessMessageReject, routed back the way that `message` came. */
-export const refusalOf = (message, fields) =>
+export const rejectBody = (message, fields) =>
   encodeFields({
     ...Object.fromEntries(ROUTES.map(([to, from]) => [to, echoOf(message.get(from))])),
     RefSeqNum: message.seq,
@@ -64,7 +64,7 @@ export const refusalOf = (message, fields) =>
   });
 
 export const rejectionOf = (message, { reason, text, tag }, { beginString }) =>
-  refusalOf(message, {
+  rejectBody(message, {
     Text: text,
     RefTagID: tag,
     SessionRejectReason: beginString === 'FIX.4.2' && reason > LAST_REASON_IN_42 ? undefined : reason,

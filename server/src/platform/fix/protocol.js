@@ -1,6 +1,6 @@
 import { encodeFields } from './encode.js';
 import { withFields } from './fieldLists.js';
-import { absenceOf, echoOf, headerProblem, Problem, refusalOf, rejectionOf } from './problems.js';
+import { absenceOf, echoOf, headerProblem, Problem, rejectBody, rejectionOf } from './problems.js';
 import { TAGS, Type } from './tags.js';
 import { readCount } from './values.js';
 
@@ -94,7 +94,7 @@ export function createProtocol({ config, store, app, sender, sequencer, probes, 
       return probes.answer(message.get('TestReqID'));
     }
     if (isForApp(message) || REJECTS.includes(type)) return undefined;
-    const refusal = refusalOf(message, { Text: 'Unsupported Message Type', BusinessRejectReason: 3 });
+    const refusal = rejectBody(message, { Text: 'Unsupported Message Type', BusinessRejectReason: 3 });
     return reply(Type.BusinessMessageReject, refusal);
   }
 
