@@ -3,6 +3,7 @@ import importPlugin from 'eslint-plugin-import';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { appWalls } from './scripts/lint/appWalls.js';
 import { serverWalls } from './scripts/lint/serverWalls.js';
 
 const SCREENS = ['app/**/*.{js,jsx}', 'console/**/*.{js,jsx}', 'test/{app,phones}/**/*.{js,jsx}', 'bench/**/*.jsx'];
@@ -54,6 +55,7 @@ export default [
     },
   },
   ...serverWalls,
+  ...appWalls,
   {
     files: ['core/src/**/*.js'],
     ignores: ['**/*.test.js'],

@@ -4,7 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider, useSelector } from 'react-redux';
 import { features } from './features';
-import { LockGate } from './features/auth/LockGate';
+import { LockGate } from './features/auth';
 import { useIsDelayed, useIsOffline, usePreference, useServerInfo } from './hooks';
 import { setUpText } from './i18n';
 import { AppNavigation } from './navigation/AppNavigation';

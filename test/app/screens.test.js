@@ -1,8 +1,21 @@
+import { PATHS } from '@brolga/core/paths';
 import { features } from '../../app/src/features';
 import { notFound } from '../../app/src/navigation/NotFoundScreen';
+import { registerFeatures, screen } from '../../app/src/navigation/registry';
 import { GUEST_SCREENS, MEMBER_SCREENS } from '../journeys/support/screens';
 
+const declared = [...Object.values(features), notFound].flatMap(({ screens = [] }) => screens);
+
 test('the journey through every screen leaves none out', () => {
-  const paths = [...Object.values(features), notFound].flatMap(({ screens = [] }) => screens.map(({ path }) => path));
+  const paths = declared.map(({ path }) => path);
   expect([...GUEST_SCREENS, ...MEMBER_SCREENS].sort()).toEqual(paths.sort());
+});
+
+test('each named path has one screen', () => {
+  expect(declared.map(({ name }) => name).sort()).toEqual(Object.keys(PATHS).sort());
+});
+
+test('start-up refuses an unknown screen or slot', () => {
+  expect(() => screen('depsoit')).toThrow('There is no path named depsoit');
+  expect(() => registerFeatures({ cash: { slots: { 'rail.item': [] } } })).toThrow('There is no slot named rail.item');
 });

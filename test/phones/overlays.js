@@ -161,8 +161,18 @@ export const OVERLAYS = [
     steps: [tap(t('reports:method.title'))],
     shows: 'Oldest first',
   },
-  { file: 'reports/LinksScreen', at: '/reports/links', steps: [tap(/^Accountant/)], shows: t('reports:links.unused') },
-  { file: 'reports/LinksScreen', at: '/reports/links', steps: [tap('Revoke')], shows: t('reports:links.revokeTitle') },
+  {
+    file: 'reports/ReportLinksScreen',
+    at: '/reports/links',
+    steps: [tap(/^Accountant/)],
+    shows: t('reports:links.unused'),
+  },
+  {
+    file: 'reports/ReportLinksScreen',
+    at: '/reports/links',
+    steps: [tap('Revoke')],
+    shows: t('reports:links.revokeTitle'),
+  },
 
   { file: 'settings/SettingsScreen', at: '/settings', steps: [tap('Sign out')], shows: t('settings:signOut.message') },
   {

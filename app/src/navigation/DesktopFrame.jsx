@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Rail, RailItem } from '../shared';
 import { useIsDesktop } from '../theme';
 import { openFromRail, openTab, rootState } from './navigate';
-import { railItemAbove } from './paths';
+import { railItemAbove } from './routes';
 import { slotEntries } from './registry';
 import { Slot } from './Slot';
 import { tabAbove, tabScreens } from './tabs';

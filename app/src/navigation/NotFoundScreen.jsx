@@ -1,3 +1,4 @@
+import { PATHS, pathTo } from '@brolga/core/paths';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, Screen } from '../shared';
 import { openPath } from './navigate';
@@ -10,12 +11,12 @@ function NotFoundScreen() {
         icon="map-marker-question-outline"
         title={t('notFound.title')}
         message={t('notFound.message')}
-        action={{ title: t('notFound.action'), onPress: () => openPath('/') }}
+        action={{ title: t('notFound.action'), onPress: () => openPath(pathTo.home()) }}
       />
     </Screen>
   );
 }
 
 export const notFound = {
-  screens: [{ name: 'NotFound', path: '/not-found', title: 'notFound.title', component: NotFoundScreen }],
+  screens: [{ name: 'notFound', path: PATHS.notFound, title: 'notFound.title', component: NotFoundScreen }],
 };

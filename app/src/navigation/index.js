@@ -1,5 +1,6 @@
+export { pathTo } from '@brolga/core/paths';
 export { LazyBoundary, lazyNamed } from './lazy';
-export { goBack, openPath } from './navigate';
-export { slotEntries } from './registry';
+export { goBack, navigationRef, openPath } from './navigate';
+export { screen, slotEntries } from './registry';
 export { Slot } from './Slot';
 export { useFollowAccount } from './useFollowAccount';

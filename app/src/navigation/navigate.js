@@ -3,7 +3,7 @@ import { shallowEqual } from 'react-redux';
 import { createSignal } from '../services/signal';
 import { store } from '../store';
 import { selectIsSignedIn } from '../store/session';
-import { routeFor } from './paths';
+import { routeFor } from './routes';
 import { TABS_ROUTE, tabScreens } from './tabs';
 
 export const navigationRef = createNavigationContainerRef();
@@ -30,7 +30,7 @@ const isTab = name => tabScreens().some(tab => tab.name === name);
 export const openTab = (screen, params) =>
   navigationRef.navigate(TABS_ROUTE, { screen, params, merge: !params }, { pop: true });
 
-/** Opens a screen by its path, such as `/trade/VOO?side=sell`. Path and query values arrive as `route.params`. */
+/** Opens a screen by its path, from `pathTo` or a link. Path and query values arrive as `route.params`. */
 export function openPath(path, { replace = false } = {}) {
   const route = navigationRef.isReady() && routeFor(path, selectIsSignedIn(store.getState()));
   if (!route) return openLater(path);

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useIsDesktop } from '../theme';
-import { guestScreens, isOnRail, stackScreens } from './paths';
+import { guestScreens, isOnRail, stackScreens } from './routes';
 import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
 import { TABS_ROUTE, tabScreens } from './tabs';
@@ -46,7 +46,7 @@ export function MemberNavigator() {
 
 export function GuestNavigator() {
   return (
-    <Stack.Navigator initialRouteName="Welcome" screenLayout={pushed} screenOptions={STACK_OPTIONS}>
+    <Stack.Navigator initialRouteName="welcome" screenLayout={pushed} screenOptions={STACK_OPTIONS}>
       {listed(Stack, guestScreens())}
     </Stack.Navigator>
   );

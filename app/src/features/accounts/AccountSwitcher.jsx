@@ -2,7 +2,7 @@ import { formatMoney } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Button, Icon, OptionSheet, Tappable, Text } from '../../shared';
 import { makeStyles, radius, sizes, space } from '../../theme';
 import { AccountBadge } from './AccountBadge';
@@ -35,7 +35,7 @@ export function AccountSwitcher({ variant = 'title', realOnly, style }) {
 
   function openAnother() {
     setIsOpen(false);
-    openPath('/onboarding');
+    openPath(pathTo.onboarding());
   }
 
   return (

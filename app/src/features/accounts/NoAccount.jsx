@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { EmptyState, TextLink } from '../../shared';
 
 export function NoAccount({ style }) {
@@ -9,10 +9,10 @@ export function NoAccount({ style }) {
       icon="wallet-plus-outline"
       title={t('none.title')}
       message={t('none.message')}
-      action={{ title: t('open'), onPress: () => openPath('/onboarding') }}
+      action={{ title: t('open'), onPress: () => openPath(pathTo.onboarding()) }}
       style={style}
     >
-      <TextLink title={t('none.practise')} onPress={() => openPath('/paper')} />
+      <TextLink title={t('none.practise')} onPress={() => openPath(pathTo.paper())} />
     </EmptyState>
   );
 }

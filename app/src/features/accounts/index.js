@@ -1,3 +1,24 @@
 import { strings } from './strings';
 
+export { AccountBadge, PaperBadge, PaperBanner } from './AccountBadge';
+export { AccountScreen } from './AccountScreen';
+export { AccountSwitcher } from './AccountSwitcher';
+export { AccountTotal } from './AccountTotal';
+export { MaskButton, UnlessMasked, useIsMasked, useMask, useMaskWithin, useMoney } from './masking';
+export { NoAccount } from './NoAccount';
+export {
+  changeAccount,
+  isPaper,
+  useAccountAction,
+  useAccountList,
+  useAccountOf,
+  useAccountPart,
+  useAccounts,
+  useCurrentAccount,
+  useDailyValues,
+  usePositions,
+} from './queries';
+export { byValue, useFxRate, useLivePosition, useValuation, useValuations } from './useValuation';
+export { WithAccount } from './WithAccount';
+
 export default { strings };

@@ -1,9 +1,11 @@
 import { HOUR_MS } from '@brolga/core/calendar/dates';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { usePolling } from '../../hooks';
+import { usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
+import { refreshAccount } from '../../services/cache/queryClient';
+import { showToast } from '../../shared';
 import { accountSelected, selectAccountId } from '../../store/session';
 
 export const isPaper = account => account?.type === 'paper';
@@ -12,11 +14,36 @@ export const isPaper = account => account?.type === 'paper';
 export const useAccounts = () =>
   useQuery({ queryKey: ['accounts'], queryFn: () => api.get('/accounts'), meta: usePolling(5 * 60_000) });
 
+/** The account that a record belongs to. It has only its id until the accounts have loaded. */
+export const useAccountOf = record =>
+  useAccounts().data?.items.find(account => account.id === record?.account_id) ?? { id: record?.account_id };
+
 const partQuery = (accountId, part) => ({
   queryKey: ['accounts', accountId, part],
   queryFn: () => api.get(`/accounts/${accountId}/${part}`),
   enabled: Boolean(accountId),
 });
+
+/** Reads `part` under an account. It is read again whenever the account changes. */
+export const useAccountPart = (accountId, part, options) => useQuery({ ...partQuery(accountId, part), ...options });
+
+export const useAccountList = (accountId, part, options) =>
+  usePagedQuery({
+    queryKey: ['accounts', accountId, part, options?.params],
+    path: `/accounts/${accountId}/${part}`,
+    ...options,
+  });
+
+/** Sends a change to `path` under an account, and resolves once the screens show it. */
+export async function changeAccount(account, method, path, body) {
+  const result = await api[method](`/accounts/${account.id}${path}`, body);
+  await refreshAccount(account.id);
+  return result;
+}
+
+/** A change that needs no form. It stays pending until the account shows it, and a failure is shown as a toast. */
+export const useAccountAction = (accountId, mutationFn) =>
+  useMutation({ mutationFn, onSuccess: () => refreshAccount(accountId), onError: error => showToast(error.message) });
 
 // Prices stream, but weights and what counts as today's trades come from the server.
 export function usePositionsQuery() {

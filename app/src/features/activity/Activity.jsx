@@ -3,9 +3,8 @@ import { CURRENCIES } from '@brolga/core/money';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline, usePagedQuery } from '../../hooks';
-import { openPath } from '../../navigation';
-import { downloadFile } from '../../services/api/download';
+import { useIsOffline } from '../../hooks';
+import { openPath, pathTo } from '../../navigation';
 import {
   Button,
   Change,
@@ -22,17 +21,16 @@ import {
   Text,
 } from '../../shared';
 import { useIsDesktop } from '../../theme';
-import { useMask, useMaskWithin } from '../accounts/masking';
-import { isPaper } from '../accounts/queries';
-import { DepositButton } from '../home/buttons';
-import { orderPath } from '../orders/queries';
+import { useMask, useMaskWithin } from '../accounts';
+import { DepositButton } from '../home';
+import { downloadActivity, useActivity } from './queries';
 
 // Money going out is not a loss, so only money coming in is coloured.
 const amountOf = ({ amount }) => (
   <Change amount={amount} variant="body" weight="semibold" tone={Number(amount) > 0 ? 'gain' : 'text'} />
 );
 const hasOrder = movement => Boolean(movement.order_id);
-const openOrder = movement => openPath(orderPath(movement.order_id));
+const openOrder = movement => openPath(pathTo.order(movement.order_id));
 
 function Movements({ account, query }) {
   const { t } = useTranslation('activity');
@@ -84,14 +82,9 @@ export function Activity({ account }) {
   const isOffline = useIsOffline();
   const [filter, setFilter] = useState('all');
   const currency = CURRENCIES.find(each => each === filter);
-  const path = `/accounts/${account.id}/activity`;
-  const query = usePagedQuery({ queryKey: ['accounts', account.id, 'activity', filter], path, params: { currency } });
+  const query = useActivity(account, currency);
   const download = useMutation({
-    mutationFn: () =>
-      downloadFile(
-        `${path}.csv${currency ? `?currency=${currency}` : ''}`,
-        isPaper(account) ? 'brolga-paper-activity.csv' : 'brolga-activity.csv',
-      ),
+    mutationFn: () => downloadActivity(account, currency),
     onSuccess: isSaved => isSaved && showToast(t('exported')),
     onError: error => showToast(error.message),
   });

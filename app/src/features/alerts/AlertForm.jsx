@@ -18,8 +18,8 @@ import {
   validateWith,
   ValueRow,
 } from '../../shared';
-import { shown } from '../instrument/figures';
-import { askToNotify } from '../notifications/permission';
+import { shown } from '../instrument';
+import { askToNotify } from '../notifications';
 import { useCreateAlert } from './queries';
 
 const QUICK_PERCENTS = [-10, -5, 5, 10];

@@ -5,8 +5,7 @@ import { useIsOffline, useQuote } from '../../hooks';
 import { quoteBoard } from '../../services/socket/quoteBoard';
 import { Badge, formatMoment, IconButton, ListRow, Row, showToast, Stack, Text } from '../../shared';
 import { space } from '../../theme';
-import { titleOf } from '../instrument/figures';
-import { InstrumentRow } from '../instrument/InstrumentRow';
+import { InstrumentRow, titleOf } from '../instrument';
 import { useDeleteAlert, useRearmAlert } from './queries';
 
 function Progress({ alert }) {

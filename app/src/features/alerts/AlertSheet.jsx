@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IconButton, Sheet } from '../../shared';
-import { titleOf } from '../instrument/figures';
+import { titleOf } from '../instrument';
 import { InstrumentAlerts } from './InstrumentAlerts';
 
 export function AlertSheet({ instrument, onClose }) {

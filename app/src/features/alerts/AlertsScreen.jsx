@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdviceNotice, Button, EmptyState, EndlessList, Screen, Stack } from '../../shared';
-import { InstrumentPicker } from '../instrument/InstrumentPicker';
-import { NotificationHint } from '../notifications/NotificationHint';
+import { InstrumentPicker } from '../instrument';
+import { NotificationHint } from '../notifications';
 import { AlertRow } from './AlertRow';
 import { AlertSheet } from './AlertSheet';
 import { useAlerts } from './queries';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ListSkeleton, QueryView, Section, Stack, Text } from '../../shared';
-import { titleOf } from '../instrument/figures';
+import { titleOf } from '../instrument';
 import { AlertForm } from './AlertForm';
 import { AlertRow } from './AlertRow';
 import { useAlerts } from './queries';

@@ -1,19 +1,12 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, pathTo, screen } from '../../navigation';
 import { AlertListener } from './queries';
 import { strings } from './strings';
 
-const link = { key: 'alerts', icon: 'bell-ring-outline', path: '/alerts' };
+const link = { key: 'alerts', icon: 'bell-ring-outline', path: pathTo.alerts() };
 
 export default {
   strings,
-  screens: [
-    {
-      name: 'Alerts',
-      path: '/alerts',
-      title: 'alerts:title',
-      component: lazyNamed(() => import('./AlertsScreen'), 'AlertsScreen'),
-    },
-  ],
+  screens: [screen('alerts', 'alerts:title', () => import('./AlertsScreen'))],
   slots: {
     'app.overlays': [{ key: 'alerts', component: AlertListener }],
     'rail.items': [{ ...link, order: 40, icon: 'bell-ring', title: 'alerts:title' }],

@@ -1,7 +1,8 @@
 import i18next from 'i18next';
-import { api, ApiError } from '../../services/api';
+import { ApiError } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 import { approvalKey } from '../../services/device/approvalKey';
+import { requestChallenge } from './queries';
 import { ask } from './questions';
 
 class KeyUnavailable extends Error {}
@@ -30,7 +31,7 @@ async function signWithKey(kind, subject, title) {
   let nextStep = 'retry';
   while (nextStep) {
     if (nextStep === 'enrol' && !(await enrol(kind))) break;
-    const challenge = await api.post('/approvals/challenges', { subject });
+    const challenge = await requestChallenge(subject);
     if (!(await approvalKey.isEnrolled(challenge))) {
       nextStep = 'enrol';
       continue;

@@ -2,9 +2,9 @@ import { CODE_LENGTH, CODE_MINUTES } from '@brolga/core/auth/schemas';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { guestApi } from '../../services/api';
 import { Banner, Button, CodeField, showToast, Stack, Text, TextLink } from '../../shared';
 import { AuthPage } from './AuthPage';
+import { requestCode } from './queries';
 
 const RESEND_AFTER_SECONDS = 30;
 
@@ -87,7 +87,7 @@ function CodeStep({ email, request, confirm, onBack }) {
  */
 export function useCodeStep(purpose, confirm) {
   const [fields, setFields] = useState(null);
-  const request = ({ email }) => guestApi.post('/auth/codes', { email, purpose });
+  const request = ({ email }) => requestCode(email, purpose);
   return {
     sendCode: entered => request(entered).then(() => setFields(entered)),
     codeStep: fields && (

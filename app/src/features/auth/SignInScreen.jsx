@@ -1,15 +1,13 @@
 import { emailSchema, passwordSchema } from '@brolga/core/auth/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
-import { signInThrough } from '../../services/session';
+import { openPath, pathTo } from '../../navigation';
 import { Bleed, fieldProps, PasswordField, Row, Stack, Tabs, TextLink } from '../../shared';
 import { AuthPage } from './AuthPage';
 import { useCodeStep } from './CodeStep';
 import { EmailField, OtherWay, Submit } from './fields';
+import { signIn } from './queries';
 import { useRequestForm } from './useRequestForm';
-
-const signIn = fields => signInThrough('/auth/sign-in', fields);
 
 export function SignInScreen() {
   const { t } = useTranslation('auth');
@@ -39,12 +37,12 @@ export function SignInScreen() {
         <Stack gap={0}>
           <PasswordField label={t('password')} onSubmit={form.submitForm} {...fieldProps(form, 'password')} />
           <Row justify="flex-end">
-            <TextLink title={t('signIn.forgot')} onPress={() => openPath('/reset-password')} />
+            <TextLink title={t('signIn.forgot')} onPress={() => openPath(pathTo.resetPassword())} />
           </Row>
         </Stack>
       )}
       <Submit form={form} title={t(byPassword ? 'signIn.title' : 'sendCode')} />
-      <OtherWay question={t('signIn.isNew')} title={t('signUp.title')} path="/sign-up" />
+      <OtherWay question={t('signIn.isNew')} title={t('signUp.title')} path={pathTo.signUp()} />
     </AuthPage>
   );
 }

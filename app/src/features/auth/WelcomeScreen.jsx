@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useSelector } from 'react-redux';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner, Button, ListRow, Logo, Screen, Stack, Text, Toolbar } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { BesideHero, Hero } from './AuthPage';
@@ -28,8 +28,8 @@ export function WelcomeScreen() {
         }
         footer={
           <>
-            <Button title={t('welcome.signUp')} onPress={() => openPath('/sign-up')} />
-            <Button title={t('welcome.signIn')} variant="secondary" onPress={() => openPath('/sign-in')} />
+            <Button title={t('welcome.signUp')} onPress={() => openPath(pathTo.signUp())} />
+            <Button title={t('welcome.signIn')} variant="secondary" onPress={() => openPath(pathTo.signIn())} />
           </>
         }
       >

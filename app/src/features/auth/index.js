@@ -1,20 +1,16 @@
-import { lazyNamed } from '../../navigation';
+import { screen } from '../../navigation';
 import { strings } from './strings';
 
-const guest = (name, path, title, load) => ({
-  name,
-  path,
-  title,
-  access: 'guest',
-  component: lazyNamed(load, `${name}Screen`),
-});
+export { NewPasswordField, Submit } from './fields';
+export { LockGate } from './LockGate';
+export { useRequestForm } from './useRequestForm';
 
 export default {
   strings,
   screens: [
-    guest('Welcome', '/', undefined, () => import('./WelcomeScreen')),
-    guest('SignIn', '/sign-in', 'auth:signIn.title', () => import('./SignInScreen')),
-    guest('SignUp', '/sign-up', 'auth:signUp.title', () => import('./SignUpScreen')),
-    guest('Reset', '/reset-password', 'auth:reset.title', () => import('./ResetScreen')),
+    screen('welcome', undefined, () => import('./WelcomeScreen'), { access: 'guest' }),
+    screen('signIn', 'auth:signIn.title', () => import('./SignInScreen'), { access: 'guest' }),
+    screen('signUp', 'auth:signUp.title', () => import('./SignUpScreen'), { access: 'guest' }),
+    screen('resetPassword', 'auth:reset.title', () => import('./ResetPasswordScreen'), { access: 'guest' }),
   ],
 };

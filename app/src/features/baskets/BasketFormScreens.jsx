@@ -3,12 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks';
 import { goBack } from '../../navigation';
 import { fieldProps, Screen, Text, TextField } from '../../shared';
-import { WithRealAccount } from '../cash/gates';
-import { remember, showSaved } from '../cash/queries';
-import { SubmitFooter } from '../cash/SubmitFooter';
-import { useMoneyForm } from '../cash/useMoneyForm';
-import { legNumbers, LegsEditor, legsProblem } from '../plans/LegsEditor';
-import { WithSource } from '../plans/WithSource';
+import { SubmitFooter, useMoneyForm, WithRealAccount } from '../cash';
+import { InvestIn, legNumbers, LegsEditor, legsProblem, WithSource } from '../plans';
+import { remember, showSaved } from '../requests';
 import { createBasket, editBasket } from './queries';
 
 export function NewBasketScreen() {
@@ -19,6 +16,8 @@ export function NewBasketScreen() {
     </WithRealAccount>
   );
 }
+
+export const InvestInBasketScreen = ({ route }) => <InvestIn kind="baskets" id={route.params.id} />;
 
 export function EditBasketScreen({ route }) {
   const { t } = useTranslation('baskets');

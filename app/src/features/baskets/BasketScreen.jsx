@@ -1,52 +1,24 @@
 import { formatAmount, formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
-import {
-  AdviceNotice,
-  Button,
-  Columns,
-  ListRow,
-  Panel,
-  QueryView,
-  Row,
-  Screen,
-  Section,
-  Stat,
-  StatRow,
-} from '../../shared';
-import { useMask } from '../accounts/masking';
-import { FOOTER_WIDTH } from '../cash/SubmitFooter';
-import { Allocation, Gain, SourceHeading } from '../plans/Allocation';
-import { DeleteButton } from '../plans/DeleteButton';
-import { RunList } from '../plans/RunList';
-import { WithSource } from '../plans/WithSource';
+import { openPath, pathTo } from '../../navigation';
+import { AdviceNotice, Button, Columns, ListRow, Panel, Row, Section, Stat, StatRow } from '../../shared';
+import { useMask } from '../accounts';
+import { FOOTER_WIDTH } from '../cash';
+import { Allocation, Gain, RunList, SourceHeading, SourceScreen } from '../plans';
 
-export function BasketScreen({ route }) {
-  const { t } = useTranslation('baskets');
-  return (
-    <WithSource kind="baskets" id={route.params.id} title={t('title')}>
-      {(basket, { account, query }) => (
-        <Screen
-          title={t('title')}
-          width="wide"
-          onRefresh={query.refetch}
-          actions={<DeleteButton kind="baskets" source={basket} />}
-          footer={<MainActions basket={basket} />}
-        >
-          <QueryView query={query}>{() => <Basket basket={basket} account={account} />}</QueryView>
-        </Screen>
-      )}
-    </WithSource>
-  );
-}
+export const BasketScreen = ({ route }) => (
+  <SourceScreen kind="baskets" id={route.params.id} footer={basket => <MainActions basket={basket} />}>
+    {(basket, account) => <Basket basket={basket} account={account} />}
+  </SourceScreen>
+);
 
 function MainActions({ basket }) {
   const { t } = useTranslation('baskets');
   return (
     <Row style={FOOTER_WIDTH}>
-      <Button grow variant="secondary" title={t('edit')} onPress={() => openPath(`/baskets/${basket.id}/edit`)} />
-      <Button grow title={t('invest')} onPress={() => openPath(`/baskets/${basket.id}/invest`)} />
+      <Button grow variant="secondary" title={t('edit')} onPress={() => openPath(pathTo.editBasket(basket.id))} />
+      <Button grow title={t('invest')} onPress={() => openPath(pathTo.investInBasket(basket.id))} />
     </Row>
   );
 }
@@ -79,7 +51,7 @@ function Basket({ basket, account }) {
           icon="calendar-sync-outline"
           title={t('makePlan')}
           subtitle={t('plans:links.startHint')}
-          onPress={() => openPath(`/plans/new?basket=${basket.id}`)}
+          onPress={() => openPath(pathTo.newPlan({ basket: basket.id }))}
         />
       </>
       <>

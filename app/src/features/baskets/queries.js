@@ -1,5 +1,5 @@
 import { api } from '../../services/api';
-import { sendMoneyRequest } from '../requests/sendMoneyRequest';
+import { sendMoneyRequest } from '../requests';
 
 export const createBasket = (accountId, terms, id) =>
   sendMoneyRequest({

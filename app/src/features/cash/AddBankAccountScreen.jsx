@@ -2,14 +2,13 @@ import { bankAccountApproval, bankAccountSchema, checkCanTransfer } from '@brolg
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard, useMe } from '../../hooks';
 import { goBack } from '../../navigation';
-import { api } from '../../services/api';
 import { refreshAccount } from '../../services/cache/queryClient';
 import { Banner, fieldProps, Screen, showToast, TextField } from '../../shared';
-import { useApproval } from '../approval/useApproval';
+import { useApproval } from '../approval';
 import { CurrencyChoice } from './AmountField';
 import { WithRealAccount } from './gates';
 import { describeBankAccount } from './labels';
-import { useBankAccounts } from './queries';
+import { addBankAccount, useBankAccounts } from './queries';
 import { SubmitFooter } from './SubmitFooter';
 import { useMoneyForm } from './useMoneyForm';
 
@@ -41,7 +40,7 @@ function AddBankAccount({ account }) {
         subject: bankAccountApproval(account.id, details),
         title: t('bank.approve'),
         message: describeBankAccount(details),
-        send: approval => api.post(`/accounts/${account.id}/bank-accounts`, { ...details, approval }),
+        send: approval => addBankAccount(account, { ...details, approval }),
       });
       if (!added) return;
       refreshAccount(account.id);

@@ -1,7 +1,6 @@
 import { checkCanTransfer } from '@brolga/core/transfers/requests';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
-import { api } from '../../services/api';
+import { openPath, pathTo } from '../../navigation';
 import {
   Badge,
   Button,
@@ -14,10 +13,10 @@ import {
   Stack,
   useConfirm,
 } from '../../shared';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { AccountSwitcher } from '../accounts';
 import { WithRealAccount } from './gates';
 import { describeBankAccount, STATUS_TONES } from './labels';
-import { useAccountAction, useBankAccounts } from './queries';
+import { useBankAccounts, useRemoveBankAccount } from './queries';
 
 export function BankAccountsScreen() {
   const { t } = useTranslation('cash');
@@ -31,7 +30,7 @@ export function BankAccountsScreen() {
 function BankAccountRow({ bankAccount }) {
   const { t } = useTranslation('cash');
   const confirm = useConfirm();
-  const removal = useAccountAction(bankAccount.account_id, () => api.delete(`/bank-accounts/${bankAccount.id}`));
+  const removal = useRemoveBankAccount(bankAccount);
   const details = describeBankAccount(bankAccount);
 
   async function remove() {
@@ -70,7 +69,7 @@ function BankAccounts({ account }) {
       title={t('bank.title')}
       width="narrow"
       onRefresh={query.refetch}
-      footer={<Button title={t('bank.add')} icon="plus" onPress={() => openPath('/cash/bank-accounts/new')} />}
+      footer={<Button title={t('bank.add')} icon="plus" onPress={() => openPath(pathTo.addBankAccount())} />}
     >
       <AccountSwitcher realOnly />
       <QueryView

@@ -1,7 +1,7 @@
 import { formatAmount, formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import {
   Badge,
   BigFigure,
@@ -19,17 +19,17 @@ import {
   Text,
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { useMask } from '../accounts/masking';
+import { useMask } from '../accounts';
 import { STATUS_TONES, transferTitle } from './labels';
 import { useTransfers } from './queries';
 import { YieldPanel } from './YieldPanel';
 
 const ICONS = { deposit: 'tray-arrow-down', withdraw: 'tray-arrow-up', fx: 'swap-horizontal' };
 const SHORTCUTS = [
-  ['deposit.title', ICONS.deposit, '/cash/deposit'],
-  ['withdraw.title', ICONS.withdraw, '/cash/withdraw'],
-  ['convert.title', ICONS.fx, '/cash/convert'],
-  ['bank.title', 'bank-outline', '/cash/bank-accounts'],
+  ['deposit.title', ICONS.deposit, pathTo.deposit()],
+  ['withdraw.title', ICONS.withdraw, pathTo.withdraw()],
+  ['convert.title', ICONS.fx, pathTo.convert()],
+  ['bank.title', 'bank-outline', pathTo.bankAccounts()],
 ];
 const SIGNS = { deposit: '+', withdraw: '−', fx: '' };
 // Two to a row, until a long figure or large text needs the whole of it.
@@ -65,7 +65,7 @@ function TransferRow({ transfer }) {
       subtitle={formatFullMoment(transfer.created_at)}
       value={mask(`${status === 'failed' ? '' : SIGNS[kind]}${formatMoney(transfer.amount, transfer.currency)}`)}
       valueHint={<Badge title={t(`transfer.status.${status}`)} tone={STATUS_TONES[status]} />}
-      onPress={() => openPath(`/transfers/${transfer.id}`)}
+      onPress={() => openPath(pathTo.transfer(transfer.id))}
     />
   );
 }

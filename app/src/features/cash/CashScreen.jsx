@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { QueryView, Row, Screen } from '../../shared';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useAccounts } from '../accounts/queries';
+import { AccountSwitcher, useAccounts } from '../accounts';
 import { CashOverview } from './CashOverview';
 import { WithRealAccount } from './gates';
 

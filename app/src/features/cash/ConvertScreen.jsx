@@ -16,12 +16,10 @@ import {
   useConfirm,
   ValueRow,
 } from '../../shared';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useMask } from '../accounts/masking';
+import { AccountSwitcher, useMask } from '../accounts';
 import { amountOrEverything, asSeen, checkCovered, EverythingField, useEverythingMask } from './EverythingField';
 import { WithRealAccount } from './gates';
-import { useConversionRate } from './queries';
-import { sendTransfer } from './sendTransfer';
+import { sendConversion, useConversionRate } from './queries';
 import { SubmitFooter } from './SubmitFooter';
 import { useMoneyForm } from './useMoneyForm';
 
@@ -76,7 +74,7 @@ function Convert({ account }) {
       };
       if (!(await confirm(question))) return;
       const body = { ...asSeen(request, ...purseOf(request.currency)), id, rate_token: offer.rate_token };
-      await sendTransfer(account, 'conversions', body, { title: t('convert.named', figures) }).catch(error => {
+      await sendConversion(account, body, { title: t('convert.named', figures) }).catch(error => {
         if (error.code === 'rate_expired') rate.refetch();
         throw error;
       });

@@ -4,12 +4,11 @@ import { cardDepositSchema, checkCanDeposit } from '@brolga/core/transfers/reque
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Bleed, fieldProps, Panel, QueryView, Screen, Tabs, Text } from '../../shared';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
+import { AccountSwitcher } from '../accounts';
 import { AmountField, CurrencyChoice } from './AmountField';
 import { BankDetails } from './BankDetails';
 import { WithRealAccount } from './gates';
-import { useFunding } from './queries';
-import { sendTransfer } from './sendTransfer';
+import { sendCardDeposit, useFunding } from './queries';
 import { SubmitFooter } from './SubmitFooter';
 import { useMoneyForm } from './useMoneyForm';
 
@@ -49,9 +48,8 @@ function Deposit({ account, suggested }) {
     schema: cardDepositSchema,
     check: ({ amount }) => checkCardLimit(amount, funding.data?.card_limit_left ?? amount),
     send: (request, id) =>
-      sendTransfer(
+      sendCardDeposit(
         account,
-        'card-deposits',
         { ...request, id },
         { title: t('deposit.named', { amount: formatMoney(request.amount, request.currency) }) },
       ),

@@ -5,7 +5,7 @@ import { payableYield } from '@brolga/core/transfers/cash';
 import i18next from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { asTyped, TextLink } from '../../shared';
-import { useIsMasked, useMask } from '../accounts/masking';
+import { useIsMasked, useMask } from '../accounts';
 import { AmountField } from './AmountField';
 
 /** For `useMoneyForm`: the figure for `everything` is added only as it is sent. */

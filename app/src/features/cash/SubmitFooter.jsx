@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
 import { Banner, Button, Stack, Text } from '../../shared';
 import { contentWidths, space } from '../../theme';
-import { useDoubtNotice } from '../requests/doubt';
+import { useDoubtNotice } from '../requests';
 
 /** Keeps a wide page's pinned buttons from stretching across it. */
 export const FOOTER_WIDTH = { width: '100%', maxWidth: contentWidths.narrow, alignSelf: 'center' };

@@ -1,8 +1,7 @@
 import { formatAmount, formatDecimal, formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { openPath, useFollowAccount } from '../../navigation';
-import { api } from '../../services/api';
+import { openPath, pathTo, useFollowAccount } from '../../navigation';
 import {
   Badge,
   Banner,
@@ -18,9 +17,9 @@ import {
   ValueRow,
 } from '../../shared';
 import { space } from '../../theme';
-import { useMask } from '../accounts/masking';
+import { useAccountOf, useMask } from '../accounts';
 import { describeBankAccount, STATUS_TONES, transferTitle } from './labels';
-import { useAccountAction, useAccountOf, useTransfer } from './queries';
+import { useCancelTransfer, useTransfer } from './queries';
 
 export function TransferScreen({ route }) {
   const { t } = useTranslation('cash');
@@ -100,7 +99,7 @@ function Receipt({ transfer }) {
 function NextSteps({ transfer }) {
   const { t } = useTranslation('cash');
   const confirm = useConfirm();
-  const cancelling = useAccountAction(transfer.account_id, () => api.post(`/transfers/${transfer.id}/cancel`));
+  const cancelling = useCancelTransfer(transfer);
 
   async function cancel() {
     const question = {
@@ -113,7 +112,11 @@ function NextSteps({ transfer }) {
 
   if (!transfer.can_cancel) {
     return (
-      <Button title={t('transfer.viewCash')} variant="secondary" onPress={() => openPath('/cash', { replace: true })} />
+      <Button
+        title={t('transfer.viewCash')}
+        variant="secondary"
+        onPress={() => openPath(pathTo.cash(), { replace: true })}
+      />
     );
   }
   return (

@@ -2,15 +2,13 @@ import { formatMoney } from '@brolga/core/format';
 import { checkCanTransfer, withdrawalApproval, withdrawalSchema } from '@brolga/core/transfers/requests';
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner, EmptyState, fieldProps, formatMoment, Panel, RadioGroup, Screen, Text, ValueRow } from '../../shared';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useMask } from '../accounts/masking';
+import { AccountSwitcher, useMask } from '../accounts';
 import { amountOrEverything, asSeen, checkCovered, EverythingField, useEverythingMask } from './EverythingField';
 import { WhenLoaded, WithRealAccount } from './gates';
 import { describeBankAccount } from './labels';
-import { useBankAccounts, useFunding } from './queries';
-import { sendTransfer } from './sendTransfer';
+import { sendWithdrawal, useBankAccounts, useFunding } from './queries';
 import { SubmitFooter } from './SubmitFooter';
 import { useMoneyForm } from './useMoneyForm';
 
@@ -48,8 +46,8 @@ function Withdraw({ account }) {
 function NoDestination({ isPending }) {
   const { t } = useTranslation('cash');
   const [state, action] = isPending
-    ? ['verifying', { title: t('bank.title'), onPress: () => openPath('/cash/bank-accounts') }]
-    : ['none', { title: t('bank.add'), onPress: () => openPath('/cash/bank-accounts/new') }];
+    ? ['verifying', { title: t('bank.title'), onPress: () => openPath(pathTo.bankAccounts()) }]
+    : ['none', { title: t('bank.add'), onPress: () => openPath(pathTo.addBankAccount()) }];
   return (
     <Screen title={t('withdraw.title')} width="narrow">
       <AccountSwitcher realOnly />
@@ -85,7 +83,7 @@ function WithdrawForm({ account, destinations, withdrawable }) {
     check: request => checkCovered(request, routeOf(request).settled, routeOf(request).balance, mask),
     send(request, id) {
       const body = { ...seen(request), id };
-      return sendTransfer(account, 'withdrawals', body, {
+      return sendWithdrawal(account, body, {
         subject: withdrawalApproval(account.id, body),
         title: t('withdraw.approve', { amount: totalOf(request) }),
         message: t('withdraw.approveTo', { account: describeBankAccount(routeOf(request).destination) }),

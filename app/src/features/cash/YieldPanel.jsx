@@ -1,19 +1,18 @@
 import { formatAmount, formatDecimal, formatPercent } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { openPath } from '../../navigation';
-import { api } from '../../services/api';
+import { openPath, pathTo } from '../../navigation';
 import { Divider, Panel, Stat, StatRow, Switch, TextLink } from '../../shared';
 import { space, useHasLargeText } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { useAccountAction } from './queries';
+import { useMask } from '../accounts';
+import { useSwitchYield } from './queries';
 
 export function YieldPanel({ account }) {
   const { t } = useTranslation('cash');
   const mask = useMask();
   const isOffline = useIsOffline();
   const inColumns = !useHasLargeText();
-  const switching = useAccountAction(account.id, isOn => api.patch(`/accounts/${account.id}`, { yield_enabled: isOn }));
+  const switching = useSwitchYield(account);
   return (
     <Panel>
       <Switch
@@ -39,7 +38,7 @@ export function YieldPanel({ account }) {
         title={t('yield.days')}
         icon="arrow-right"
         style={{ marginVertical: -space.sm }}
-        onPress={() => openPath('/cash/yield')}
+        onPress={() => openPath(pathTo.yield())}
       />
     </Panel>
   );

@@ -2,7 +2,7 @@ import { formatDate } from '@brolga/core/calendar/dates';
 import { formatDecimal, formatMoney, formatPercent } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Banner, EmptyState, EndlessList, ListRow, Screen, Stack } from '../../shared';
-import { useMask } from '../accounts/masking';
+import { useMask } from '../accounts';
 import { WithRealAccount } from './gates';
 import { useYieldDays } from './queries';
 

@@ -1,9 +1,7 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryView, Screen } from '../../shared';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { NoAccount } from '../accounts/NoAccount';
-import { useCurrentAccount } from '../accounts/queries';
+import { AccountSwitcher, NoAccount, useCurrentAccount } from '../accounts';
 import { refusalFrom } from './useMoneyForm';
 
 /** Stands in for a screen until its `query` has data, then gives way to `children(data)`. */

@@ -1,27 +1,27 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, pathTo, screen } from '../../navigation';
 import { strings } from './strings';
 
-const screen = (name, path, title, load) => ({
-  name,
-  path,
-  title: `cash:${title}`,
-  component: lazyNamed(load, `${name}Screen`),
-});
+export { AmountField, CurrencyChoice } from './AmountField';
+export { BankDetails } from './BankDetails';
+export { WhenLoaded, WithRealAccount } from './gates';
+export { useFunding } from './queries';
+export { FOOTER_WIDTH, SubmitFooter } from './SubmitFooter';
+export { useMoneyForm } from './useMoneyForm';
 
 export default {
   strings,
   screens: [
-    screen('Cash', '/cash', 'title', () => import('./CashScreen')),
-    screen('Deposit', '/cash/deposit', 'deposit.title', () => import('./DepositScreen')),
-    screen('Withdraw', '/cash/withdraw', 'withdraw.title', () => import('./WithdrawScreen')),
-    screen('Convert', '/cash/convert', 'convert.title', () => import('./ConvertScreen')),
-    screen('BankAccounts', '/cash/bank-accounts', 'bank.title', () => import('./BankAccountsScreen')),
-    screen('AddBankAccount', '/cash/bank-accounts/new', 'bank.add', () => import('./AddBankAccountScreen')),
-    screen('Yield', '/cash/yield', 'yield.title', () => import('./YieldScreen')),
-    screen('Transfer', '/transfers/:id', 'transfer.title', () => import('./TransferScreen')),
+    screen('cash', 'cash:title', () => import('./CashScreen')),
+    screen('deposit', 'cash:deposit.title', () => import('./DepositScreen')),
+    screen('withdraw', 'cash:withdraw.title', () => import('./WithdrawScreen')),
+    screen('convert', 'cash:convert.title', () => import('./ConvertScreen')),
+    screen('bankAccounts', 'cash:bank.title', () => import('./BankAccountsScreen')),
+    screen('addBankAccount', 'cash:bank.add', () => import('./AddBankAccountScreen')),
+    screen('yield', 'cash:yield.title', () => import('./YieldScreen')),
+    screen('transfer', 'cash:transfer.title', () => import('./TransferScreen')),
   ],
   slots: {
-    'rail.items': [{ key: 'cash', order: 10, icon: 'bank', title: 'cash:short', path: '/cash' }],
+    'rail.items': [{ key: 'cash', order: 10, icon: 'bank', title: 'cash:short', path: pathTo.cash() }],
     'portfolio.tabs': [
       {
         key: 'cash',
@@ -36,7 +36,7 @@ export default {
         group: 'account',
         icon: 'bank-outline',
         title: 'cash:bank.title',
-        path: '/cash/bank-accounts',
+        path: pathTo.bankAccounts(),
       },
     ],
   },

@@ -1,43 +1,15 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
-import { openPath } from '../../navigation';
+import { useQuery } from '@tanstack/react-query';
+import { useIsOnScreen, usePolling } from '../../hooks';
 import { api } from '../../services/api';
-import { queryClient, refreshAccount } from '../../services/cache/queryClient';
-import { showToast } from '../../shared';
-import { useAccounts } from '../accounts/queries';
+import { useAccountAction, useAccountList, useAccountPart } from '../accounts';
+import { sendMoneyRequest, showSaved, useRecord } from '../requests';
 
 const RATE_REFRESH_MS = 15_000;
-// The value of a plan or basket drifts with prices, unannounced.
-const REVALUE_MS = 60_000;
 // Bank details stay off the device's disk.
 const NOT_KEPT = { meta: { persist: false } };
 
-const keyOf = (accountId, part) => ['accounts', accountId, part];
-
-export const useAccountQuery = (accountId, part, options) =>
-  useQuery({
-    queryKey: keyOf(accountId, part),
-    queryFn: () => api.get(`/accounts/${accountId}/${part}`),
-    meta: usePolling(REVALUE_MS),
-    ...options,
-  });
-export const useAccountList = (accountId, part, options) =>
-  usePagedQuery({ queryKey: keyOf(accountId, part), path: `/accounts/${accountId}/${part}`, ...options });
-/** One transfer, plan, basket or run. `kind` is the first part of its route. */
-export const useRecord = (kind, id, options) =>
-  useQuery({
-    queryKey: [kind, id],
-    queryFn: () => api.get(`/${kind}/${encodeURIComponent(id)}`),
-    meta: usePolling(REVALUE_MS),
-    ...options,
-  });
-
-/** The account that a record belongs to. It has only its id until the accounts have loaded. */
-export const useAccountOf = record =>
-  useAccounts().data?.items.find(account => account.id === record?.account_id) ?? { id: record?.account_id };
-
-export const useFunding = accountId => useAccountQuery(accountId, 'funding');
-export const useBankAccounts = accountId => useAccountQuery(accountId, 'bank-accounts', NOT_KEPT);
+export const useFunding = accountId => useAccountPart(accountId, 'funding', { meta: usePolling(60_000) });
+export const useBankAccounts = accountId => useAccountPart(accountId, 'bank-accounts', NOT_KEPT);
 export const useTransfers = accountId => useAccountList(accountId, 'transfers', NOT_KEPT);
 export const useYieldDays = accountId => useAccountList(accountId, 'yield-days');
 export const useTransfer = id => useRecord('transfers', id, NOT_KEPT);
@@ -53,18 +25,20 @@ export const useConversionRate = accountId =>
     subscribed: useIsOnScreen(),
   });
 
-/** A change that needs no form. It stays pending until the account shows it, and a failure is shown as a toast. */
-export const useAccountAction = (accountId, mutationFn) =>
-  useMutation({ mutationFn, onSuccess: () => refreshAccount(accountId), onError: error => showToast(error.message) });
+export const addBankAccount = (account, body) => api.post(`/accounts/${account.id}/bank-accounts`, body);
+export const useRemoveBankAccount = ({ id, account_id }) =>
+  useAccountAction(account_id, () => api.delete(`/bank-accounts/${id}`));
+export const useCancelTransfer = ({ id, account_id }) =>
+  useAccountAction(account_id, () => api.post(`/transfers/${id}/cancel`));
+export const useSwitchYield = ({ id }) =>
+  useAccountAction(id, isOn => api.patch(`/accounts/${id}`, { yield_enabled: isOn }));
 
-/** Takes in a record that the server has just saved. */
-export function remember(kind, record) {
-  queryClient.setQueryData([kind, record.id], record);
-  refreshAccount(record.account_id);
-}
-
-/** Leaves a form for the page of the record that it made. */
-export function showSaved(kind, record) {
-  remember(kind, record);
-  openPath(`/${kind}/${record.id}`, { replace: true });
-}
+/** Each posts `body` to one of the account's transfer routes, then leaves the form for the transfer's page. */
+const sendingTo = route => async (account, body, words) => {
+  const request = { kind: 'transfers', id: body.id, accountId: account.id, path: `/accounts/${account.id}/${route}` };
+  const transfer = await sendMoneyRequest({ ...request, body, ...words });
+  if (transfer) showSaved('transfers', transfer);
+};
+export const sendCardDeposit = sendingTo('card-deposits');
+export const sendWithdrawal = sendingTo('withdrawals');
+export const sendConversion = sendingTo('conversions');

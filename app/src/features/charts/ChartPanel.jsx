@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePreference } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner, EmptyState, QueryView, useKit } from '../../shared';
 import { ChartCanvas } from './canvas/ChartCanvas';
 import { ChartSkeleton } from './ChartSkeleton';
@@ -13,7 +13,7 @@ import { DrawingBar } from './DrawingBar';
 import { DrawingSheet } from './DrawingSheet';
 import { IndicatorSheet } from './IndicatorSheet';
 import { NoteSheet } from './NoteSheet';
-import { useCandles } from './useCandles';
+import { useCandles } from './queries';
 import { useDrawingEditor } from './useDrawingEditor';
 import { useLayout } from './useLayout';
 import { useLiveCandles } from './useLiveCandles';
@@ -70,7 +70,7 @@ export function ChartPanel({ instrument, height, isFullScreen }) {
 
   const paneCount = indicators.filter(spec => !readSpec(spec).indicator.isOverPrice).length;
   const closeSheet = () => setSheet(null);
-  const expand = () => openPath(`/charts/${encodeURIComponent(instrument.symbol)}`);
+  const expand = () => openPath(pathTo.chart(instrument.symbol));
   // A hidden screen measures nothing, and should keep its place in the history.
   const measure = ({ nativeEvent: { layout } }) =>
     layout.width > 0 && setSize({ width: layout.width, height: layout.height });

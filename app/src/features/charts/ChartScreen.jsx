@@ -1,10 +1,7 @@
 import { useIsOffline } from '../../hooks';
 import { AdviceNotice, QueryView, Screen, Stack } from '../../shared';
 import { Greyed, space } from '../../theme';
-import { titleOf } from '../instrument/figures';
-import { useInstrument } from '../instrument/queries';
-import { LastPrice } from '../instrument/QuoteFigures';
-import { StatusBadges } from '../instrument/StatusBadges';
+import { LastPrice, StatusBadges, titleOf, useInstrument } from '../instrument';
 import { ChartSkeleton } from './ChartSkeleton';
 import { PriceChart } from './PriceChart';
 

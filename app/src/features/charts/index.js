@@ -1,16 +1,14 @@
-import { lazyNamed } from '../../navigation';
+import { screen } from '../../navigation';
+import { PriceChart } from './PriceChart';
 import { strings } from './strings';
+
+export { PriceChart } from './PriceChart';
 
 export default {
   strings,
   screens: [
-    {
-      name: 'Chart',
-      path: '/charts/:symbol',
-      title: 'charts:title',
-      component: lazyNamed(() => import('./ChartScreen'), 'ChartScreen'),
-      // A drag from the left edge pans the chart, and must not also leave it.
-      options: { gestureEnabled: false },
-    },
+    // A drag from the left edge pans the chart, and must not also leave it.
+    screen('chart', 'charts:title', () => import('./ChartScreen'), { options: { gestureEnabled: false } }),
   ],
+  slots: { 'instrument.chart': [{ key: 'price', component: PriceChart }] },
 };

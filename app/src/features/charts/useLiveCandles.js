@@ -3,7 +3,7 @@ import { INTERVAL_MS } from '@brolga/core/market/candles';
 import { useEffect, useMemo, useState } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useQuote } from '../../hooks';
-import { useTradingRules } from '../instrument/useTradingRules';
+import { useTradingRules } from '../instrument';
 
 /** The fetched history, with its last candle and any after it kept up to date from the quote stream. */
 export function useLiveCandles({ data: history, refetch }, instrument, interval, splitTime) {

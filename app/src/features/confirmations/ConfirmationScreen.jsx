@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
-import { openPath, useFollowAccount } from '../../navigation';
+import { openPath, pathTo, useFollowAccount } from '../../navigation';
 import { Banner, EmptyState, Panel, QueryView, Screen, Stat, Text, ValueRow } from '../../shared';
 import { useHasLargeText } from '../../theme';
-import { UnlessMasked } from '../accounts/masking';
-import { useOrder } from '../orders/queries';
-import { DownloadButton } from '../reports/DownloadButton';
-import { confirmationPath, useConfirmations } from './queries';
+import { UnlessMasked } from '../accounts';
+import { useOrder } from '../orders';
+import { DownloadButton } from '../reports';
+import { confirmationFile, useConfirmations } from './queries';
 
 function Confirmation({ orderId, confirmation, latest }) {
   const { t } = useTranslation('confirmations');
   const hasLargeText = useHasLargeText();
-  const openLatest = () => openPath(confirmationPath(orderId, latest.version), { replace: true });
+  const openLatest = () => openPath(pathTo.confirmation(orderId, latest.version), { replace: true });
   return (
     <>
       <Text variant="title" heading>
@@ -42,13 +42,7 @@ export function ConfirmationScreen({ route }) {
   const query = useConfirmations({ id });
   useFollowAccount(useOrder(id).data?.account_id);
   const confirmation = query.data?.items.find(each => String(each.version) === version);
-  const footer = confirmation && (
-    <DownloadButton
-      title={t('download')}
-      path={`${confirmationPath(id, version)}/pdf`}
-      filename={`confirmation-${confirmation.number}.pdf`}
-    />
-  );
+  const footer = confirmation && <DownloadButton title={t('download')} {...confirmationFile(id, confirmation)} />;
   return (
     <Screen title={t('title')} subtitle={confirmation?.number} footer={footer}>
       <QueryView

@@ -2,9 +2,9 @@ import { isOpen } from '@brolga/core/orders/states';
 import { keepPreviousData } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useIsOnScreen } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Badge, Bleed, formatMoment, ListRow, ListSkeleton, QueryView } from '../../shared';
-import { confirmationPath, useConfirmations } from './queries';
+import { useConfirmations } from './queries';
 
 const ICON = 'file-check-outline';
 const EARLY_LOOKS = 4;
@@ -32,7 +32,7 @@ export function OrderConfirmations({ order }) {
               badge={index > 0 && <Badge title={t('replaced')} />}
               subtitle={`${number} · ${formatMoment(issuedAt)}`}
               chevron
-              onPress={() => openPath(confirmationPath(order.id, version))}
+              onPress={() => openPath(pathTo.confirmation(order.id, version))}
             />
           ))
         }

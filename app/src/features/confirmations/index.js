@@ -1,16 +1,9 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, screen } from '../../navigation';
 import { strings } from './strings';
 
 export default {
   strings,
-  screens: [
-    {
-      name: 'Confirmation',
-      path: '/orders/:id/confirmations/:version',
-      title: 'confirmations:title',
-      component: lazyNamed(() => import('./ConfirmationScreen'), 'ConfirmationScreen'),
-    },
-  ],
+  screens: [screen('confirmation', 'confirmations:title', () => import('./ConfirmationScreen'))],
   slots: {
     'order.sections': [
       {

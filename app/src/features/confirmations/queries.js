@@ -1,8 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import { api } from '../../services/api';
 
-export const confirmationPath = (orderId, version) => `/orders/${orderId}/confirmations/${version}`;
-
 /** With the order's `revision`, they are read again whenever the order changes. */
 export const useConfirmations = ({ id, revision }, options) =>
   useQuery({
@@ -11,3 +9,8 @@ export const useConfirmations = ({ id, revision }, options) =>
     staleTime: 0,
     ...options,
   });
+
+export const confirmationFile = (orderId, { version, number }) => ({
+  path: `/orders/${orderId}/confirmations/${version}/pdf`,
+  filename: `confirmation-${number}.pdf`,
+});

@@ -2,7 +2,7 @@ import { formatShare } from '@brolga/core/crypto/strategyLimit';
 import { walletOf } from '@brolga/core/crypto/wallet';
 import { formatAmount } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import {
   AdviceNotice,
   Bleed,
@@ -18,10 +18,7 @@ import {
   Text,
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { AccountBadge } from '../accounts/AccountBadge';
-import { useMask } from '../accounts/masking';
-import { useCurrentAccount, usePositions } from '../accounts/queries';
-import { useValuation } from '../accounts/useValuation';
+import { AccountBadge, useCurrentAccount, useMask, usePositions, useValuation } from '../accounts';
 import { CoinRow } from './CoinRow';
 import { ProviderBanner } from './notices';
 
@@ -36,7 +33,7 @@ function AccountCoins({ account }) {
           <Panel
             title={account.name}
             trailing={<AccountBadge account={account} />}
-            onPress={() => openPath(`/crypto?account=${account.id}`)}
+            onPress={() => openPath(pathTo.crypto({ account: account.id }))}
           >
             <StatRow>
               <Stat label={t('value')} value={mask(formatAmount(wallet.value_usd))} />
@@ -65,7 +62,7 @@ export function AllWalletsScreen() {
     <EmptyState
       icon="bitcoin"
       title={t('all.empty')}
-      action={{ title: t('title'), onPress: () => openPath('/crypto') }}
+      action={{ title: t('title'), onPress: () => openPath(pathTo.crypto()) }}
     />
   );
   return (

@@ -1,12 +1,13 @@
 import { formatAmount, formatQty } from '@brolga/core/format';
 import { tickerOf } from '@brolga/core/instruments/symbols';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Change, InstrumentAvatar, ListRow } from '../../shared';
-import { useMask } from '../accounts/masking';
-import { shown } from '../instrument/figures';
-import { coinPath } from './queries';
+import { useMask } from '../accounts';
+import { shown } from '../instrument';
 
-export function CoinRow({ coin, onPress = () => openPath(coinPath(coin.account_id, coin.symbol)) }) {
+export const openCoin = coin => openPath(pathTo.coin(coin.symbol, { account: coin.account_id }));
+
+export function CoinRow({ coin, onPress = () => openCoin(coin) }) {
   const mask = useMask();
   return (
     <ListRow

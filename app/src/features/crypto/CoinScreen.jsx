@@ -4,7 +4,7 @@ import { tickerOf } from '@brolga/core/instruments/symbols';
 import { discountDate } from '@brolga/core/tax/discount';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import {
   AdviceNotice,
   Bleed,
@@ -23,14 +23,9 @@ import {
   ValueRow,
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { useValuation } from '../accounts/useValuation';
-import { shown } from '../instrument/figures';
-import { useOpenTicket } from '../instrument/paths';
-import { instrumentPath } from '../instrument/queries';
-import { useTradingRules } from '../instrument/useTradingRules';
-import { AccountScreen } from '../reports/AccountScreen';
-import { ParcelMethodRow } from '../reports/ParcelMethodRow';
+import { AccountScreen, useMask, useValuation } from '../accounts';
+import { shown, useOpenTicket, useTradingRules } from '../instrument';
+import { ParcelMethodRow } from '../reports';
 import { CryptoValue } from './CryptoValue';
 import { useParcels } from './queries';
 
@@ -96,7 +91,7 @@ function Coin({ account, symbol }) {
           icon="history"
           title={t('history.of', { ticker: tickerOf(symbol) })}
           chevron
-          onPress={() => openPath(`/crypto/history?symbol=${encodeURIComponent(symbol)}`)}
+          onPress={() => openPath(pathTo.cryptoHistory({ symbol }))}
         />
       </Bleed>
       <AdviceNotice />
@@ -161,7 +156,7 @@ export function CoinScreen({ route }) {
   const { t } = useTranslation('crypto');
   const { symbol } = route.params;
   const chart = (
-    <IconButton icon="chart-line" label={t('coin.chart')} onPress={() => openPath(instrumentPath(symbol))} />
+    <IconButton icon="chart-line" label={t('coin.chart')} onPress={() => openPath(pathTo.instrument(symbol))} />
   );
   return (
     <AccountScreen title={tickerOf(symbol)} actions={chart} width="wide">

@@ -1,8 +1,8 @@
 import { formatAmount, formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { BigFigure, Change, Row, Stack, Text } from '../../shared';
-import { MaskButton, useIsMasked, useMask } from '../accounts/masking';
-import { shown } from '../instrument/figures';
+import { MaskButton, useIsMasked, useMask } from '../accounts';
+import { shown } from '../instrument';
 
 // The button keeps its full target without pushing the figure away from its label.
 const LABEL_ROW = { marginVertical: -10 };

@@ -1,13 +1,10 @@
 import { formatAmount, formatAveragePrice, formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
 import { Bleed, Change, Section, Table } from '../../shared';
 import { useIsDesktop } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { shown } from '../instrument/figures';
-import { InstrumentCell } from '../instrument/InstrumentRow';
-import { CoinRow } from './CoinRow';
-import { coinPath } from './queries';
+import { useMask } from '../accounts';
+import { InstrumentCell, shown } from '../instrument';
+import { CoinRow, openCoin } from './CoinRow';
 
 const columnsFor = (t, mask) =>
   [
@@ -33,12 +30,7 @@ export function Holdings({ coins }) {
     <Section title={t('holdings')} trailing={t(isDesktop ? 'inUsd' : 'holdingsColumns')} gap={0}>
       <Bleed>
         {isDesktop ? (
-          <Table
-            label={t('holdings')}
-            columns={columnsFor(t, mask)}
-            rows={coins}
-            onRowPress={coin => openPath(coinPath(coin.account_id, coin.symbol))}
-          />
+          <Table label={t('holdings')} columns={columnsFor(t, mask)} rows={coins} onRowPress={openCoin} />
         ) : (
           coins.map(coin => <CoinRow key={coin.symbol} coin={coin} />)
         )}

@@ -6,9 +6,8 @@ import { inAud } from '@brolga/core/valuation';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Change, Panel, Text, TextLink, toneOf, ValueRow } from '../../shared';
-import { useMask, useMoney } from '../accounts/masking';
-import { useFxRate } from '../accounts/useValuation';
-import { useTradingRules } from '../instrument/useTradingRules';
+import { useFxRate, useMask, useMoney } from '../accounts';
+import { useTradingRules } from '../instrument';
 import { useParcels } from './queries';
 
 const FIRST_LISTED = 3;

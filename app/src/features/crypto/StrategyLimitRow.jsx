@@ -2,8 +2,8 @@ import { formatShare, isPastLimit, limitSchema } from '@brolga/core/crypto/strat
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../shared';
-import { NumberSheet } from '../reports/NumberSheet';
-import { changeAccount } from '../reports/queries';
+import { NumberSheet } from '../reports';
+import { saveStrategyLimit } from './queries';
 
 export function StrategyLimitRow({ account, share, limit }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'limit' });
@@ -28,7 +28,7 @@ export function StrategyLimitRow({ account, share, limit }) {
           suffix="%"
           value={limit}
           schema={limitSchema}
-          onSave={pct => changeAccount(account, 'put', '/crypto/strategy-limit', { strategy_limit_pct: pct })}
+          onSave={pct => saveStrategyLimit(account, pct)}
           onClose={() => setIsOpen(false)}
         />
       )}

@@ -1,16 +1,15 @@
 import { cryptoShare, formatShare, isPastLimit } from '@brolga/core/crypto/strategyLimit';
 import { inAud } from '@brolga/core/valuation';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner, Button, Stack, Text } from '../../shared';
 import { space } from '../../theme';
-import { useFxRate, useValuation } from '../accounts/useValuation';
-import { useDisclosure } from '../disclosures/queries';
-import { useEntitiesStatement } from './entities';
+import { useFxRate, useValuation } from '../accounts';
+import { useDisclosure, useEntitiesStatement } from '../disclosures';
 import { useAccountCrypto } from './queries';
 import { SaleEstimate } from './SaleEstimate';
 
-const openDeclaration = () => openPath('/crypto/declaration');
+const openDeclaration = () => openPath(pathTo.cryptoDeclaration());
 
 /** An early word. The server's own warning, which also counts open orders, must still be acknowledged. */
 function LimitWarning({ account, limit, cost }) {

@@ -2,7 +2,7 @@ import { formatMoney, formatPrice, formatQty } from '@brolga/core/format';
 import { tickerOf } from '@brolga/core/instruments/symbols';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import {
   Bleed,
   formatFullMoment,
@@ -18,8 +18,8 @@ import {
   TextLink,
 } from '../../shared';
 import { space } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { shown } from '../instrument/figures';
+import { useMask } from '../accounts';
+import { shown } from '../instrument';
 import { useCryptoHistory } from './queries';
 
 const RECENT = 5;
@@ -28,7 +28,7 @@ const UNDER_TITLE = { paddingLeft: 46, marginTop: -space.sm, paddingBottom: spac
 
 const titleOf = ({ type, symbol }) => `${type} ${tickerOf(symbol)}`;
 const unitsOf = ({ qty }) => formatQty(dec(qty).abs());
-const openOrder = transaction => openPath(`/orders/${transaction.order_id}`);
+const openOrder = transaction => openPath(pathTo.order(transaction.order_id));
 
 /** Units and price have a line to themselves, since each can run to eight decimals. */
 export function TransactionRow({ transaction }) {
@@ -89,7 +89,7 @@ export function RecentTransactions({ account }) {
   return (
     <Section
       title={t('recent')}
-      trailing={<TextLink title={t('all')} icon="arrow-right" onPress={() => openPath('/crypto/history')} />}
+      trailing={<TextLink title={t('all')} icon="arrow-right" onPress={() => openPath(pathTo.cryptoHistory())} />}
       gap={0}
     >
       <Bleed>

@@ -5,7 +5,7 @@ import { formatAmount, formatDecimal } from '@brolga/core/format';
 import { tickerOf } from '@brolga/core/instruments/symbols';
 import { dec, sumOf } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { refreshAccount } from '../../services/cache/queryClient';
 import {
   AdviceNotice,
@@ -25,10 +25,8 @@ import {
   Text,
 } from '../../shared';
 import { useIsDesktop } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { useCurrentAccount, usePositions } from '../accounts/queries';
-import { useValuation } from '../accounts/useValuation';
-import { ReportsRow } from '../reports/ReportsRow';
+import { useCurrentAccount, useMask, usePositions, useValuation } from '../accounts';
+import { ReportsRow } from '../reports';
 import { CryptoValue } from './CryptoValue';
 import { Holdings } from './Holdings';
 import { ProviderBanner, RiskBanner } from './notices';
@@ -85,7 +83,7 @@ function AllAccountsRow({ account }) {
       title={t('title')}
       subtitle={t('hint')}
       chevron
-      onPress={() => openPath('/crypto/accounts')}
+      onPress={() => openPath(pathTo.allWallets())}
     />
   );
 }
@@ -103,7 +101,7 @@ function Records({ account, wallet, crypto }) {
           title={t('title')}
           subtitle={declared}
           chevron
-          onPress={() => openPath('/crypto/declaration')}
+          onPress={() => openPath(pathTo.cryptoDeclaration())}
         />
         <ReportsRow />
         <AllAccountsRow account={account} />
@@ -165,7 +163,7 @@ function ClosedWallet({ account }) {
         icon="bitcoin"
         title={t('off.title')}
         message={isActive ? t(`off.${account.type}`) : t(`off.${account.state}`)}
-        action={isActive ? { title: t('turnOn'), onPress: () => openPath('/crypto/declaration') } : undefined}
+        action={isActive ? { title: t('turnOn'), onPress: () => openPath(pathTo.cryptoDeclaration()) } : undefined}
       />
       <RiskBanner />
       <Bleed>

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Sheet, Shortcut, ShortcutRow } from '../../shared';
-import { InstrumentPicker } from '../instrument/InstrumentPicker';
-import { useOpenTicket } from '../instrument/paths';
+import { InstrumentPicker, useOpenTicket } from '../instrument';
 import { CoinRow } from './CoinRow';
 
 export function WalletActions({ account, coins }) {
@@ -27,8 +26,12 @@ export function WalletActions({ account, coins }) {
           disabled={coins.length === 0}
           onPress={() => setSide('sell')}
         />
-        <Shortcut icon="view-grid-outline" title={t('all')} onPress={() => openPath('/markets?tab=crypto')} />
-        <Shortcut icon="history" title={t('history')} onPress={() => openPath('/crypto/history')} />
+        <Shortcut
+          icon="view-grid-outline"
+          title={t('all')}
+          onPress={() => openPath(pathTo.markets({ tab: 'crypto' }))}
+        />
+        <Shortcut icon="history" title={t('history')} onPress={() => openPath(pathTo.cryptoHistory())} />
       </ShortcutRow>
       <InstrumentPicker
         visible={side === 'buy'}

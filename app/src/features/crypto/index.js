@@ -1,42 +1,17 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, pathTo, screen } from '../../navigation';
 import { strings } from './strings';
 
-const entry = { key: 'crypto', icon: 'currency-btc', title: 'crypto:short', path: '/crypto' };
+const entry = { key: 'crypto', icon: 'currency-btc', title: 'crypto:short', path: pathTo.crypto() };
 const isRealCrypto = ({ account, instrument }) => instrument.class === 'crypto' && account.type !== 'paper';
 
 export default {
   strings,
   screens: [
-    {
-      name: 'Crypto',
-      path: '/crypto',
-      title: 'crypto:title',
-      component: lazyNamed(() => import('./WalletScreen'), 'WalletScreen'),
-    },
-    {
-      name: 'CryptoDeclaration',
-      path: '/crypto/declaration',
-      title: 'crypto:declaration.screen',
-      component: lazyNamed(() => import('./DeclarationScreen'), 'DeclarationScreen'),
-    },
-    {
-      name: 'CryptoHistory',
-      path: '/crypto/history',
-      title: 'crypto:history.title',
-      component: lazyNamed(() => import('./HistoryScreen'), 'HistoryScreen'),
-    },
-    {
-      name: 'CryptoAccounts',
-      path: '/crypto/accounts',
-      title: 'crypto:all.title',
-      component: lazyNamed(() => import('./AllWalletsScreen'), 'AllWalletsScreen'),
-    },
-    {
-      name: 'CryptoHolding',
-      path: '/crypto/coins/:symbol',
-      title: 'crypto:coin.title',
-      component: lazyNamed(() => import('./CoinScreen'), 'CoinScreen'),
-    },
+    screen('crypto', 'crypto:title', () => import('./CryptoScreen')),
+    screen('cryptoDeclaration', 'crypto:declaration.screen', () => import('./CryptoDeclarationScreen')),
+    screen('cryptoHistory', 'crypto:history.title', () => import('./CryptoHistoryScreen')),
+    screen('allWallets', 'crypto:all.title', () => import('./AllWalletsScreen')),
+    screen('coin', 'crypto:coin.title', () => import('./CoinScreen')),
   ],
   slots: {
     'home.shortcuts': [{ ...entry, order: 40 }],

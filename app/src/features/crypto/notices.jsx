@@ -1,9 +1,9 @@
 import { formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner } from '../../shared';
-import { useTradingRules } from '../instrument/useTradingRules';
-import { useEntities } from './entities';
+import { useEntities } from '../disclosures';
+import { useTradingRules } from '../instrument';
 
 export function ProviderBanner() {
   const { t } = useTranslation('crypto', { keyPrefix: 'provider' });
@@ -14,7 +14,7 @@ export function ProviderBanner() {
       icon="domain"
       title={t('title', entities)}
       message={t('message', entities)}
-      action={{ title: t('read'), onPress: () => openPath('/disclosures/crypto') }}
+      action={{ title: t('read'), onPress: () => openPath(pathTo.disclosure('crypto')) }}
     />
   );
 }

@@ -1,16 +1,11 @@
-import { usePagedQuery } from '../../hooks';
-import { useAccountData } from '../reports/queries';
+import { changeAccount, useAccountList, useAccountPart } from '../accounts';
 
 /** The account's declaration, strategy limit and results. */
-export const useAccountCrypto = account => useAccountData(account, '/crypto');
-
-export const useParcels = (account, symbol) => useAccountData(account, `/parcels/${encodeURIComponent(symbol)}`);
-
+export const useAccountCrypto = account => useAccountPart(account.id, 'crypto');
+export const useParcels = (account, symbol) => useAccountPart(account.id, `parcels/${encodeURIComponent(symbol)}`);
 export const useCryptoHistory = (account, symbol) =>
-  usePagedQuery({
-    queryKey: ['accounts', account.id, 'crypto-history', symbol],
-    path: `/accounts/${account.id}/crypto/history`,
-    params: { symbol },
-  });
+  useAccountList(account.id, 'crypto/history', { params: { symbol } });
 
-export const coinPath = (accountId, symbol) => `/crypto/coins/${encodeURIComponent(symbol)}?account=${accountId}`;
+export const enableCrypto = (account, declaration) => changeAccount(account, 'post', '/crypto/enable', declaration);
+export const saveStrategyLimit = (account, pct) =>
+  changeAccount(account, 'put', '/crypto/strategy-limit', { strategy_limit_pct: pct });

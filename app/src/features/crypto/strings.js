@@ -28,7 +28,6 @@ export const strings = {
   provider: {
     title: 'Crypto is provided by {{provider}}',
     message: 'It is a separate legal entity from the share broker, {{broker}}.',
-    statement: 'Crypto is provided by {{provider}}, a separate legal entity from the share broker, {{broker}}.',
     read: 'Read the crypto disclosure',
   },
   risk: {

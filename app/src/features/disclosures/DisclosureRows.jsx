@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Icon, ListRow } from '../../shared';
 import { DISCLOSURE_KINDS } from './queries';
 import { useStanding } from './standing';
@@ -12,7 +12,7 @@ function DisclosureRow({ kind }) {
       title={t(`names.${kind}`)}
       subtitle={useStanding(kind)}
       chevron
-      onPress={() => openPath(`/disclosures/${kind}`)}
+      onPress={() => openPath(pathTo.disclosure(kind))}
     />
   );
 }

@@ -1,21 +1,15 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, screen } from '../../navigation';
 import { strings } from './strings';
+
+export { DisclosureGate } from './DisclosureGate';
+export { useEntities, useEntitiesStatement } from './entities';
+export { useDisclosure } from './queries';
 
 export default {
   strings,
   screens: [
-    {
-      name: 'Disclosure',
-      path: '/disclosures/:kind',
-      title: 'disclosures:title',
-      component: lazyNamed(() => import('./DocumentScreen'), 'DocumentScreen'),
-    },
-    {
-      name: 'AcceptDisclosure',
-      path: '/disclosures/:kind/accept',
-      title: 'disclosures:title',
-      component: lazyNamed(() => import('./AcceptScreen'), 'AcceptScreen'),
-    },
+    screen('disclosure', 'disclosures:title', () => import('./DisclosureScreen')),
+    screen('acceptDisclosure', 'disclosures:title', () => import('./AcceptDisclosureScreen')),
   ],
   slots: {
     'settings.rows': [

@@ -1,9 +1,12 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { api } from '../../services/api';
+import { serverUrl } from '../../services/device/build';
 
 const queryKey = ['disclosures'];
 
 export const DISCLOSURE_KINDS = ['general', 'options', 'crypto'];
+
+export const documentUrl = (kind, theme) => `${serverUrl}/v1/disclosures/${kind}/document?theme=${theme}`;
 
 export const useDisclosure = kind =>
   useQuery({

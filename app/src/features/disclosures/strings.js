@@ -10,6 +10,7 @@ export const strings = {
     outdated: 'Version {{accepted_version}} accepted {{date}}. Version {{version}} is new',
     unread: 'Version {{version}}, not accepted yet',
   },
+  entities: 'Crypto is provided by {{provider}}, a separate legal entity from the share broker, {{broker}}.',
   unavailable: 'The document could not be loaded.',
   unknown: 'There is no such document',
 };

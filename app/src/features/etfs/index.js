@@ -1,21 +1,18 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, pathTo, screen } from '../../navigation';
 import { strings } from './strings';
+
+export { GearingWarning } from './fund/GearingWarning';
+export { overlapText } from './wording';
 
 const isFund = ({ instrument }) => instrument.class === 'etf';
 
 export default {
   strings,
-  screens: [
-    {
-      name: 'CompareFunds',
-      path: '/compare',
-      section: 'markets',
-      title: 'etfs:compare.title',
-      component: lazyNamed(() => import('./compare/CompareScreen'), 'CompareScreen'),
-    },
-  ],
+  screens: [screen('compare', 'etfs:compare.title', () => import('./compare/CompareScreen'), { section: 'markets' })],
   slots: {
-    'home.shortcuts': [{ key: 'etfs', order: 10, icon: 'chart-donut', title: 'etfs:title', path: '/markets?tab=etfs' }],
+    'home.shortcuts': [
+      { key: 'etfs', order: 10, icon: 'chart-donut', title: 'etfs:title', path: pathTo.markets({ tab: 'etfs' }) },
+    ],
     'markets.tabs': [
       {
         key: 'etfs',

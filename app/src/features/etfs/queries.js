@@ -1,14 +1,13 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { usePagedQuery } from '../../hooks';
 import { api } from '../../services/api';
-import { instrumentPath } from '../instrument/queries';
+import { useAccountPart } from '../accounts';
+import { candlesEndpoint } from '../instrument';
 
 const PAGE_SIZE = 50;
 // Research changes only when a file is imported.
 const staleTime = 10 * 60_000;
 const WEEKS_A_YEAR = 52;
-
-export const comparePath = symbols => `/compare?symbols=${symbols.map(encodeURIComponent).join(',')}`;
 
 export const useFunds = params =>
   usePagedQuery({
@@ -39,7 +38,7 @@ export const useComparison = symbols =>
 /** Each fund's weekly candles, oldest first. */
 export function useWeeklyPrices(symbols, years) {
   const params = { interval: '1W', limit: years * WEEKS_A_YEAR + 1 };
-  const candlesOf = async symbol => (await api.get(`${instrumentPath(symbol)}/candles`, { params })).items;
+  const candlesOf = async symbol => (await api.get(candlesEndpoint(symbol), { params })).items;
   return useQuery({
     queryKey: ['etfs', 'weekly', symbols, years],
     queryFn: () => Promise.all(symbols.map(candlesOf)),
@@ -48,13 +47,5 @@ export function useWeeklyPrices(symbols, years) {
 }
 
 export const useAccountOverlap = (account, symbol) =>
-  useQuery({
-    queryKey: ['accounts', account.id, 'overlap', symbol],
-    queryFn: () => api.get(`/accounts/${account.id}/overlap/${encodeURIComponent(symbol)}`),
-  });
-
-export const useLookThrough = account =>
-  useQuery({
-    queryKey: ['accounts', account.id, 'look-through'],
-    queryFn: () => api.get(`/accounts/${account.id}/look-through`),
-  });
+  useAccountPart(account.id, `overlap/${encodeURIComponent(symbol)}`);
+export const useLookThrough = account => useAccountPart(account.id, 'look-through');

@@ -5,9 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks';
 import { Bleed, Change, Panel, Row, Sparkline, Stack, Text, ValueRow } from '../../shared';
 import { Greyed, space, useIsDesktop } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { useCurrentAccount, useDailyValues } from '../accounts/queries';
-import { useValuation, useValuations } from '../accounts/useValuation';
+import { useCurrentAccount, useDailyValues, useMask, useValuation, useValuations } from '../accounts';
 
 function CardFigures({ account }) {
   const { t } = useTranslation('accounts');

@@ -2,11 +2,7 @@ import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Row, Stack, Text } from '../../shared';
 import { space, useHasLargeText } from '../../theme';
-import { AccountBadge } from '../accounts/AccountBadge';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { AccountTotal } from '../accounts/AccountTotal';
-import { MaskButton, useMask } from '../accounts/masking';
-import { useValuation } from '../accounts/useValuation';
+import { AccountBadge, AccountSwitcher, AccountTotal, MaskButton, useMask, useValuation } from '../accounts';
 import { DepositButton } from './buttons';
 
 function Sum({ label, amount }) {

@@ -2,7 +2,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { openPath, Slot, slotEntries } from '../../navigation';
+import { openPath, pathTo, Slot, slotEntries } from '../../navigation';
 import {
   AdviceNotice,
   Bleed,
@@ -21,11 +21,10 @@ import {
   usePullToRefresh,
 } from '../../shared';
 import { sizes, space, useIsDesktop } from '../../theme';
-import { useCurrentAccount } from '../accounts/queries';
-import { WithAccount } from '../accounts/WithAccount';
-import { InstrumentList } from '../instrument/InstrumentList';
-import { MarketStatus } from '../instrument/MarketStatus';
-import { RecentOrders } from '../orders/OrderLists';
+import { useCurrentAccount, WithAccount } from '../accounts';
+import { MarketStatus } from '../instrument';
+import { RecentOrders } from '../orders';
+import { InstrumentList } from '../watchlist';
 import { AccountCards } from './AccountCards';
 import { Balance } from './Balance';
 import { ProfileButton } from './buttons';
@@ -62,7 +61,7 @@ function Overview({ account }) {
 }
 
 function PriceLists({ account, children }) {
-  const { t } = useTranslation('instrument');
+  const { t } = useTranslation('watchlist');
   const client = useQueryClient();
   const [list, setList] = useState('watchlist');
   const pull = usePullToRefresh(() => client.refetchQueries({ type: 'active' }));
@@ -98,7 +97,7 @@ function PhoneHeader() {
       </Row>
       <SearchButton
         placeholder={t('search')}
-        onPress={() => openPath('/markets?tab=all&focus=search')}
+        onPress={() => openPath(pathTo.markets({ tab: 'all', focus: 'search' }))}
         style={styles.search}
       />
     </>

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { itemsOf, QueryView, Section, TextLink } from '../../shared';
-import { usePositions } from '../accounts/queries';
-import { byValue } from '../accounts/useValuation';
-import { PositionList } from '../portfolio/PositionList';
+import { byValue, usePositions } from '../accounts';
+import { PositionList } from '../portfolio';
 
 const SHOWN = 4;
 
@@ -12,7 +11,7 @@ export function LargestHoldings({ account }) {
   const query = usePositions(account.id);
   const largest = [...itemsOf(query.data)].sort(byValue).slice(0, SHOWN);
   if (largest.length === 0) return null;
-  const openPortfolio = () => openPath(`/portfolio?tab=positions&account=${account.id}`);
+  const openPortfolio = () => openPath(pathTo.portfolio({ tab: 'positions', account: account.id }));
   return (
     <Section
       title={t('largest')}

@@ -2,16 +2,11 @@ import { formatMoney } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Linking, useWindowDimensions } from 'react-native';
-import { openPath, slotEntries } from '../../navigation';
+import { openPath, pathTo, slotEntries } from '../../navigation';
 import { Change, IconButton, Row, SearchButton, Stat, TextLink, useKit } from '../../shared';
 import { Greyed, makeStyles, sizes, space } from '../../theme';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useIsMasked } from '../accounts/masking';
-import { isPaper, useCurrentAccount } from '../accounts/queries';
-import { useValuation } from '../accounts/useValuation';
-import { InstrumentPicker } from '../instrument/InstrumentPicker';
-import { MarketStatus } from '../instrument/MarketStatus';
-import { tradePath } from '../instrument/paths';
+import { AccountSwitcher, isPaper, useCurrentAccount, useIsMasked, useValuation } from '../accounts';
+import { InstrumentPicker, MarketStatus } from '../instrument';
 import { DepositButton, ProfileButton } from './buttons';
 import { useSearchKey } from './useSearchKey';
 
@@ -76,7 +71,7 @@ export function TopBar() {
       <InstrumentPicker
         visible={isSearching}
         title={t('kit:search')}
-        onPick={({ symbol }) => openPath(tradePath(symbol))}
+        onPick={({ symbol }) => openPath(pathTo.trade(symbol))}
         onClose={() => setIsSearching(false)}
       />
     </Row>

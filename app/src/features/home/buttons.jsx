@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useMe } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Button, initialsOf, PersonAvatar, Tappable } from '../../shared';
 import { sizes } from '../../theme';
-import { isPaper } from '../accounts/queries';
+import { isPaper } from '../accounts';
 
 export function ProfileButton() {
   const { t } = useTranslation('home');
@@ -13,7 +13,7 @@ export function ProfileButton() {
   return (
     <Tappable
       label={t('profile', { initials: initialsOf(name) })}
-      onPress={() => openPath('/settings/profile')}
+      onPress={() => openPath(pathTo.profile())}
       style={styles.target}
     >
       <PersonAvatar name={name} />
@@ -24,7 +24,7 @@ export function ProfileButton() {
 export function DepositButton({ account }) {
   const { t } = useTranslation('home');
   if (account.state !== 'active' || isPaper(account)) return null;
-  return <Button title={t('deposit')} size="medium" onPress={() => openPath('/cash/deposit')} />;
+  return <Button title={t('deposit')} size="medium" onPress={() => openPath(pathTo.deposit())} />;
 }
 
 const styles = StyleSheet.create({

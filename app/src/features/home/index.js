@@ -1,17 +1,11 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, screen } from '../../navigation';
 import { strings } from './strings';
+
+export { DepositButton } from './buttons';
 
 export default {
   strings,
-  screens: [
-    {
-      name: 'Home',
-      tab: 'home',
-      path: '/',
-      title: 'app:tabs.home',
-      component: lazyNamed(() => import('./HomeScreen'), 'HomeScreen'),
-    },
-  ],
+  screens: [screen('home', 'app:tabs.home', () => import('./HomeScreen'), { tab: 'home' })],
   slots: {
     'desktop.header': [{ key: 'top-bar', component: lazyNamed(() => import('./TopBar'), 'TopBar') }],
   },

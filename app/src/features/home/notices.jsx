@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { Banner, Row, Text, TextLink, useKit } from '../../shared';
-import { isPaper, useCurrentAccount } from '../accounts/queries';
+import { isPaper, useCurrentAccount } from '../accounts';
 
 export function SimulationNotice() {
   const { t } = useTranslation('home');

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Badge, InstrumentAvatar, ListRow } from '../../shared';
 import { titleOf } from './figures';
-import { instrumentPath, rememberInstrument } from './queries';
+import { rememberInstrument } from './queries';
 
 /** Hundreds of tickers exist in both countries, so an Australian listing says that it is one. */
 export function ListingBadge({ instrument }) {
@@ -29,7 +29,7 @@ export function InstrumentRow({ instrument, onPress, ...row }) {
   function press() {
     rememberInstrument(instrument);
     if (onPress) onPress(instrument);
-    else openPath(instrumentPath(instrument.symbol));
+    else openPath(pathTo.instrument(instrument.symbol));
   }
   return <Naming instrument={instrument} onPress={press} {...row} />;
 }

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Slot } from '../../navigation';
 import { AdviceNotice, Bleed, PageSkeleton, Panel, QueryView, Row, Screen, Stack, Tabs, Toolbar } from '../../shared';
 import { sizes, space, useIsDesktop } from '../../theme';
-import { PriceChart } from '../charts/PriceChart';
+import { useCurrentAccount } from '../accounts';
 import { KeyStats } from './KeyStats';
 import { MyPosition } from './MyPosition';
 import { useInstrument } from './queries';
@@ -11,7 +11,6 @@ import { LastPrice, QuoteStat } from './QuoteFigures';
 import { HaltBanner, StatusBadges } from './StatusBadges';
 import { SymbolButton } from './SymbolButton';
 import { TradeButtons } from './TradeButtons';
-import { useCurrentAccount } from '../accounts/queries';
 
 const TABS = ['chart', 'stats', 'position'];
 
@@ -55,7 +54,7 @@ function PhoneDetail({ instrument, children }) {
             onChange={setTab}
           />
         </Bleed>
-        {tab === 'chart' && <PriceChart instrument={instrument} height={270} />}
+        {tab === 'chart' && <Slot name="instrument.chart" instrument={instrument} height={270} />}
       </Stack>
       {tab === 'stats' && <KeyStats instrument={instrument} />}
       {tab === 'position' && <MyPosition instrument={instrument} />}
@@ -70,7 +69,7 @@ function DesktopDetail({ instrument, children }) {
     <Row gap={space.xxl} align="flex-start">
       <Stack grow gap={space.lg}>
         <QuoteHeader instrument={instrument} />
-        <PriceChart instrument={instrument} height={400} />
+        <Slot name="instrument.chart" instrument={instrument} height={400} />
         {children}
       </Stack>
       <Stack gap={space.lg} style={{ width: sizes.ticket }}>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
 import { Bone, Dot, formatClock, formatWeekdayClock, Icon, Row, Text } from '../../shared';
 import { makeStyles, radius, space } from '../../theme';
-import { useTradingRules } from './useTradingRules';
+import { useTradingRules } from './queries';
 
 const US_ETF = { market: 'US', class: 'etf' };
 // Further ahead than this, a time alone could be taken for today's.

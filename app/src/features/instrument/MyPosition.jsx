@@ -1,11 +1,7 @@
 import { formatAveragePrice, formatMoney, formatPercent, formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Change, EmptyState, ListSkeleton, QueryView, Stack, ValueRow } from '../../shared';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useIsMasked, useMask } from '../accounts/masking';
-import { usePositions } from '../accounts/queries';
-import { useLivePosition } from '../accounts/useValuation';
-import { WithAccount } from '../accounts/WithAccount';
+import { AccountSwitcher, useIsMasked, useLivePosition, useMask, usePositions, WithAccount } from '../accounts';
 import { shown, titleOf } from './figures';
 
 const skeleton = <ListSkeleton rows={3} avatar={false} padded={false} />;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFeedStatus, useQuote } from '../../hooks';
 import { Badge, Banner, formatExactMoment, Row, Text, useKit } from '../../shared';
 import { space } from '../../theme';
-import { useTradingRules } from './useTradingRules';
+import { useTradingRules } from './queries';
 
 const TONES = { live: 'gain', halted: 'loss', delisted: 'loss' };
 

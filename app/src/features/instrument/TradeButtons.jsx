@@ -2,17 +2,17 @@ import { isOptionUnderlying } from '@brolga/core/instruments/symbols';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Button, Icon, Row, Tappable, Text } from '../../shared';
 import { sizes } from '../../theme';
-import { chainPath, useOpenTicket } from './paths';
+import { useOpenTicket } from './useOpenTicket';
 
 export function ChainButton({ instrument }) {
   const { t } = useTranslation('instrument');
   const underlying = isOptionUnderlying(instrument) ? instrument.symbol : instrument.underlying;
   if (!underlying) return null;
   return (
-    <Tappable label={t('optionsChain')} onPress={() => openPath(chainPath(underlying))} style={styles.chain}>
+    <Tappable label={t('optionsChain')} onPress={() => openPath(pathTo.optionsChain(underlying))} style={styles.chain}>
       <Icon name="table-large" />
       <Text variant="caption" weight="medium">
         {t('options')}

@@ -1,14 +1,27 @@
-import { lazyNamed } from '../../navigation';
+import { screen } from '../../navigation';
 import { strings } from './strings';
+
+export { dayChangeOf, shown, titleOf, useLastPrice } from './figures';
+export { InstrumentPicker } from './InstrumentPicker';
+export { InstrumentCell, InstrumentRow, ListingBadge } from './InstrumentRow';
+export { MarketStatus } from './MarketStatus';
+export { LivePrice, PriceRow } from './PriceRow';
+export {
+  candlesEndpoint,
+  fetchBestKnown,
+  fetchTradingRules,
+  useInstrument,
+  useInstrumentSearch,
+  useTradingRules,
+  useTrend,
+} from './queries';
+export { LastPrice, QuoteStat, QuoteText } from './QuoteFigures';
+export { PriceAge, StatusBadges } from './StatusBadges';
+export { SymbolButton } from './SymbolButton';
+export { ChainButton } from './TradeButtons';
+export { useOpenTicket } from './useOpenTicket';
 
 export default {
   strings,
-  screens: [
-    {
-      name: 'Instrument',
-      path: '/instruments/:symbol',
-      title: 'instrument:title',
-      component: lazyNamed(() => import('./InstrumentScreen'), 'InstrumentScreen'),
-    },
-  ],
+  screens: [screen('instrument', 'instrument:title', () => import('./InstrumentScreen'))],
 };

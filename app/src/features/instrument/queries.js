@@ -1,17 +1,20 @@
+import { createCalendar } from '@brolga/core/calendar/calendar';
+import { ratesAt } from '@brolga/core/fees/rates';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { usePagedQuery, usePolling } from '../../hooks';
-import { api } from '../../services/api';
+import { useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
+import { api, guestApi } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 
 const FIVE_MINUTES_MS = 5 * 60_000;
 const TREND = { interval: '1D', limit: 30 };
 
-export const instrumentPath = symbol => `/instruments/${encodeURIComponent(symbol)}`;
+const endpointOf = symbol => `/instruments/${encodeURIComponent(symbol)}`;
+export const candlesEndpoint = symbol => `${endpointOf(symbol)}/candles`;
 
 export const useInstrument = symbol =>
   useQuery({
     queryKey: ['instruments', symbol],
-    queryFn: () => api.get(instrumentPath(symbol)),
+    queryFn: () => api.get(endpointOf(symbol)),
     enabled: Boolean(symbol),
     meta: usePolling(FIVE_MINUTES_MS),
   });
@@ -26,7 +29,7 @@ export function rememberInstrument(listed) {
 export const useKeyStats = symbol =>
   useQuery({
     queryKey: ['instruments', symbol, 'stats'],
-    queryFn: () => api.get(`${instrumentPath(symbol)}/stats`),
+    queryFn: () => api.get(`${endpointOf(symbol)}/stats`),
     staleTime: FIVE_MINUTES_MS,
     meta: usePolling(FIVE_MINUTES_MS),
   });
@@ -35,10 +38,11 @@ export const useKeyStats = symbol =>
 export const useTrend = symbol =>
   useQuery({
     queryKey: ['instruments', symbol, 'trend'],
-    queryFn: async () =>
-      (await api.get(`${instrumentPath(symbol)}/candles`, { params: TREND })).items.map(candle => candle.close),
+    queryFn: async () => (await api.get(candlesEndpoint(symbol), { params: TREND })).items.map(candle => candle.close),
     staleTime: FIVE_MINUTES_MS,
   });
+
+export const fetchBestKnown = async () => (await api.get('/instruments', { params: { limit: 1 } })).items[0];
 
 /** `filter` is a class, or one of the Search screen's filters. */
 export function useInstrumentSearch({ search = '', filter, market, limit = 40, enabled }) {
@@ -53,3 +57,20 @@ export function useInstrumentSearch({ search = '', filter, market, limit = 40, e
     meta: { persist: !params.q },
   });
 }
+
+function toRules({ now, fees, closures, halts, fx_rate: fxRate }) {
+  return { now: new Date(now), calendar: createCalendar(closures), rates: ratesAt(fees, now), halts, fxRate };
+}
+
+export const fetchTradingRules = () => guestApi.get('/trading-rules');
+
+/** What core's rules need from the server. `now` is the server's time, since a device's clock may be wrong. */
+export const useTradingRules = () =>
+  useQuery({
+    queryKey: ['trading-rules'],
+    queryFn: fetchTradingRules,
+    select: toRules,
+    staleTime: 2000,
+    refetchInterval: 10_000,
+    subscribed: useIsOnScreen(),
+  });

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { IconButton } from '../../shared';
 import { useNotifications } from './queries';
 
@@ -11,7 +11,7 @@ export function Bell() {
       icon="bell-outline"
       label={t('bell', { count })}
       count={count}
-      onPress={() => openPath('/notifications')}
+      onPress={() => openPath(pathTo.notifications())}
     />
   );
 }

@@ -15,8 +15,7 @@ import {
   Text,
 } from '../../shared';
 import { space } from '../../theme';
-import { useMaskWithin } from '../accounts/masking';
-import { useCurrentAccount } from '../accounts/queries';
+import { useCurrentAccount, useMaskWithin } from '../accounts';
 import { openNotification } from './delivery';
 import { NotificationHint } from './NotificationHint';
 import { markRead, useNotifications } from './queries';

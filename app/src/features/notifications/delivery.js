@@ -1,15 +1,13 @@
 import i18next from 'i18next';
 import { AppState } from 'react-native';
-import { openPath } from '../../navigation';
-import { api } from '../../services/api';
+import { openPath, pathTo } from '../../navigation';
 import { tokens } from '../../services/api/tokens';
 import { runInBackground } from '../../services/device/backgroundWork';
 import { notifier } from '../../services/device/notifier';
 import { showToast } from '../../shared';
 import { store } from '../../store';
-import { markRead } from './queries';
+import { fetchUnshown, markRead, markShown } from './queries';
 
-const LIST_PATH = '/notifications';
 const SUMMARY_ID = 'summary';
 const MOST_AT_ONCE = 3;
 
@@ -21,7 +19,7 @@ const leaveToMail = () => {};
 
 async function show(notification) {
   const bySystem = () =>
-    notifier.show({ ...notification, link: notification.link ?? LIST_PATH }).then(
+    notifier.show({ ...notification, link: notification.link ?? pathTo.notifications() }).then(
       () => true,
       () => false,
     );
@@ -43,16 +41,12 @@ async function showAll(newestFirst) {
     body: fresh[0]?.title,
   };
   const shown = await Promise.all((ids.length > MOST_AT_ONCE ? [summary] : fresh.reverse()).map(show));
-  if (shown.includes(true)) await api.post('/notifications/shown', { ids });
+  if (shown.includes(true)) await markShown(ids);
 }
 
 export const deliver = notification => showAll([notification]).catch(leaveToMail);
 
-export const deliverMissed = () =>
-  api
-    .get('/notifications', { params: { unshown: true, limit: 200 } })
-    .then(({ items }) => showAll(items))
-    .catch(leaveToMail);
+export const deliverMissed = () => fetchUnshown().then(showAll).catch(leaveToMail);
 
 export function openNotification({ id, link }) {
   if (link) openPath(link);

@@ -1,20 +1,16 @@
-import { lazyNamed } from '../../navigation';
+import { pathTo, screen } from '../../navigation';
 import { Bell } from './Bell';
 import { startDelivery } from './delivery';
 import { NotificationListener } from './NotificationListener';
 import { strings } from './strings';
 
+export { NotificationHint } from './NotificationHint';
+export { askToNotify } from './permission';
+
 export default {
   strings,
   start: startDelivery,
-  screens: [
-    {
-      name: 'Notifications',
-      path: '/notifications',
-      title: 'notifications:title',
-      component: lazyNamed(() => import('./NotificationsScreen'), 'NotificationsScreen'),
-    },
-  ],
+  screens: [screen('notifications', 'notifications:title', () => import('./NotificationsScreen'))],
   slots: {
     'app.overlays': [{ key: 'notifications', component: NotificationListener }],
     'home.actions': [{ key: 'notifications', order: 10, component: Bell }],
@@ -25,7 +21,7 @@ export default {
         group: 'account',
         icon: 'bell-outline',
         title: 'notifications:title',
-        path: '/notifications',
+        path: pathTo.notifications(),
       },
     ],
   },

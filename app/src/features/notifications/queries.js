@@ -11,3 +11,7 @@ export const refreshNotifications = () => queryClient.invalidateQueries({ queryK
 
 /** Without `ids`, marks them all. */
 export const markRead = ids => api.post('/notifications/read', { ids }).then(refreshNotifications);
+
+export const fetchUnshown = async () =>
+  (await api.get('/notifications', { params: { unshown: true, limit: 200 } })).items;
+export const markShown = ids => api.post('/notifications/shown', { ids });

@@ -2,7 +2,7 @@ import { ACCOUNT_KINDS } from '@brolga/core/onboarding/kinds';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, QueryView, RadioGroup, Screen } from '../../shared';
-import { useAccounts } from '../accounts/queries';
+import { useAccounts } from '../accounts';
 import { KIND_ICONS } from './kindIcons';
 import { useStartApplication } from './queries';
 import { StepHeading } from './StepHeading';

@@ -2,7 +2,7 @@ import { isEditable } from '@brolga/core/onboarding/kinds';
 import { UPDATABLE_STEPS } from '@brolga/core/onboarding/steps';
 import { STATUS_TONES } from '@brolga/core/onboarding/words';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import {
   Badge,
   Banner,
@@ -18,7 +18,9 @@ import {
 } from '../../shared';
 import { space } from '../../theme';
 import { KIND_ICONS } from './kindIcons';
-import { applicationPath, useWithdrawApplication } from './queries';
+import { useWithdrawApplication } from './queries';
+
+const UPDATE_PATHS = { home: pathTo.updateAddress, tax: pathTo.updateTax };
 
 function WithdrawButton({ application }) {
   const { t } = useTranslation('onboarding');
@@ -65,7 +67,7 @@ export function ApplicationCard({ application }) {
             <Button
               title={t(status === 'draft' ? 'resume' : 'fix')}
               size="small"
-              onPress={() => openPath(applicationPath(application))}
+              onPress={() => openPath(pathTo.application(application.id))}
             />
           )}
         </Row>
@@ -77,7 +79,7 @@ export function ApplicationCard({ application }) {
               key={step}
               title={t(`update.${step}`)}
               variant="small"
-              onPress={() => openPath(`${applicationPath(application)}/${step}`)}
+              onPress={() => openPath(UPDATE_PATHS[step](application.id))}
             />
           ))}
         </Row>

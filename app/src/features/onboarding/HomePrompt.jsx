@@ -1,6 +1,6 @@
 import { stageOf } from '@brolga/core/onboarding/stage';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner } from '../../shared';
 import { useApplications } from './queries';
 
@@ -16,7 +16,7 @@ export function HomePrompt() {
       icon={stage === 'wait' ? 'clock-outline' : undefined}
       title={t(`stages.${stage}.title`)}
       message={`${name} · ${t(`statuses.${application.status}`)}`}
-      action={{ title: t('seeProgress'), onPress: () => openPath('/onboarding') }}
+      action={{ title: t('seeProgress'), onPress: () => openPath(pathTo.onboarding()) }}
     />
   );
 }

@@ -1,8 +1,6 @@
 import { useEffect, useRef } from 'react';
 import { useMe } from '../../hooks';
-import { openPath } from '../../navigation';
-import { navigationRef } from '../../navigation/navigate';
-import { routeFor } from '../../navigation/paths';
+import { navigationRef, openPath, pathTo } from '../../navigation';
 
 /** Takes someone who has not yet told us who they are to Onboarding as they arrive, unless a link led elsewhere. */
 export function NewUserRedirect() {
@@ -14,8 +12,7 @@ export function NewUserRedirect() {
     if (!status || hasArrived.current) return undefined;
     function arrive() {
       hasArrived.current = true;
-      if (status === 'new' && navigationRef.getCurrentRoute().name === routeFor('/', true).name)
-        openPath('/onboarding');
+      if (status === 'new' && navigationRef.getCurrentRoute().name === 'home') openPath(pathTo.onboarding());
     }
     return navigationRef.isReady() ? arrive() : navigationRef.addListener('ready', arrive);
   }, [status]);

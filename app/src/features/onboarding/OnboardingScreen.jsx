@@ -1,20 +1,18 @@
 import { stageOf } from '@brolga/core/onboarding/stage';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Button, IconCircle, Panel, QueryView, Screen, Section, Text, Timeline } from '../../shared';
 import { space } from '../../theme';
 import { ApplicationCard } from './ApplicationCard';
-import { applicationPath, useApplications, useStartApplication } from './queries';
-
-const ACCOUNT_TYPE = '/onboarding/account-type';
+import { useApplications, useStartApplication } from './queries';
 
 const STAGES = {
   identify: { reached: 0, icon: 'card-account-details-outline' },
-  choose: { reached: 1, icon: 'wallet-outline', path: ACCOUNT_TYPE },
+  choose: { reached: 1, icon: 'wallet-outline', path: pathTo.accountType() },
   finish: { reached: 1, icon: 'pencil-outline' },
   fix: { reached: 2, icon: 'alert-outline' },
-  wait: { reached: 2, icon: 'clock-outline', path: '/markets' },
-  done: { reached: 3, icon: 'chart-line', path: ACCOUNT_TYPE },
+  wait: { reached: 2, icon: 'clock-outline', path: pathTo.markets() },
+  done: { reached: 3, icon: 'chart-line', path: pathTo.accountType() },
 };
 
 function Journey({ stage }) {
@@ -48,13 +46,13 @@ function Standing({ applications }) {
           {applications.map(application => (
             <ApplicationCard key={application.id} application={application} />
           ))}
-          {STAGES[stage].path !== ACCOUNT_TYPE && (
+          {STAGES[stage].path !== pathTo.accountType() && (
             <Button
               title={t('another')}
               icon="plus"
               size="medium"
               variant="secondary"
-              onPress={() => openPath(ACCOUNT_TYPE)}
+              onPress={() => openPath(pathTo.accountType())}
             />
           )}
         </Section>
@@ -68,7 +66,7 @@ function NextStepButton({ applications }) {
   const { t } = useTranslation('onboarding');
   const start = useStartApplication();
   const { stage, application } = stageOf(applications);
-  const path = STAGES[stage].path ?? (application && applicationPath(application));
+  const path = STAGES[stage].path ?? (application && pathTo.application(application.id));
   return (
     <Button
       title={t(`stages.${stage}.action`, { context: application && 'begun' })}

@@ -1,6 +1,6 @@
 import { answersOf } from '@brolga/core/onboarding/answers';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { ListSkeleton, Panel, QueryView, Section, Stat, TextLink } from '../../shared';
 import { space } from '../../theme';
 import { useIdentity } from './queries';
@@ -18,7 +18,7 @@ function VerifiedIdentity() {
           </Panel>
         )}
       </QueryView>
-      <TextLink title={t('profile.update')} icon="arrow-right" onPress={() => openPath('/onboarding')} />
+      <TextLink title={t('profile.update')} icon="arrow-right" onPress={() => openPath(pathTo.onboarding())} />
     </Section>
   );
 }

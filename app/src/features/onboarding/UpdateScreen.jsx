@@ -5,11 +5,10 @@ import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks';
 import { goBack } from '../../navigation';
-import { api } from '../../services/api';
 import { Banner, Button, Screen, showToast, Text } from '../../shared';
-import { useApproval } from '../approval/useApproval';
+import { useApproval } from '../approval';
 import { ApplicationContext, errorsIn } from './fields/context';
-import { applicationPath, useRefreshApplications } from './queries';
+import { updateApproved, useRefreshApplications } from './queries';
 import { SignedUsTaxDeclaration } from './steps/DeclarationsStep';
 import { HomeStep, TaxStep } from './steps/identitySteps';
 import { WithApplication } from './WithApplication';
@@ -24,7 +23,7 @@ function UpdateForm({ application, step }) {
   const saving = useMutation({
     async mutationFn(values) {
       const { cleaned: details } = checkStep(step, values, context);
-      const send = approval => api.patch(applicationPath(application), { step, details, approval });
+      const send = approval => updateApproved(application, { step, details, approval });
       if (!(await approve({ title, subject: updateSubject(application, details), send }))) return;
       refresh();
       showToast(t('update.done'));

@@ -1,40 +1,15 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, pathTo, screen } from '../../navigation';
 import { NewUserRedirect } from './NewUserRedirect';
 import { strings } from './strings';
 
 export default {
   strings,
   screens: [
-    {
-      name: 'Onboarding',
-      path: '/onboarding',
-      title: 'onboarding:title',
-      component: lazyNamed(() => import('./OnboardingScreen'), 'OnboardingScreen'),
-    },
-    {
-      name: 'AccountType',
-      path: '/onboarding/account-type',
-      title: 'onboarding:accountType.title',
-      component: lazyNamed(() => import('./AccountTypeScreen'), 'AccountTypeScreen'),
-    },
-    {
-      name: 'Application',
-      path: '/applications/:id',
-      title: 'onboarding:title',
-      component: lazyNamed(() => import('./ApplicationScreen'), 'ApplicationScreen'),
-    },
-    {
-      name: 'UpdateAddress',
-      path: '/applications/:id/home',
-      title: 'onboarding:update.home',
-      component: lazyNamed(() => import('./UpdateScreen'), 'UpdateAddressScreen'),
-    },
-    {
-      name: 'UpdateTax',
-      path: '/applications/:id/tax',
-      title: 'onboarding:update.tax',
-      component: lazyNamed(() => import('./UpdateScreen'), 'UpdateTaxScreen'),
-    },
+    screen('onboarding', 'onboarding:title', () => import('./OnboardingScreen')),
+    screen('accountType', 'onboarding:accountType.title', () => import('./AccountTypeScreen')),
+    screen('application', 'onboarding:title', () => import('./ApplicationScreen')),
+    screen('updateAddress', 'onboarding:update.home', () => import('./UpdateScreen')),
+    screen('updateTax', 'onboarding:update.tax', () => import('./UpdateScreen')),
   ],
   slots: {
     'app.overlays': [{ key: 'onboarding', component: NewUserRedirect }],
@@ -51,7 +26,7 @@ export default {
         order: 15,
         icon: 'card-account-details-outline',
         title: 'onboarding:overview',
-        path: '/onboarding',
+        path: pathTo.onboarding(),
       },
     ],
   },

@@ -1,7 +1,7 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 import { usePolling } from '../../hooks';
-import { openPath } from '../../navigation';
-import { api } from '../../services/api';
+import { openPath, pathTo } from '../../navigation';
+import { api, upload } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 import { showToast } from '../../shared';
 
@@ -10,7 +10,7 @@ const NEVER_STORED = { meta: { persist: false } };
 
 export const UPLOAD_KEY = ['upload document'];
 
-export const applicationPath = ({ id }) => `/applications/${id}`;
+const endpointOf = ({ id }) => `/applications/${id}`;
 
 export const useApplications = () =>
   useQuery({
@@ -25,7 +25,7 @@ export const useIdentity = () =>
 
 const applicationQuery = id => ({
   queryKey: ['application', id],
-  queryFn: () => api.get(applicationPath({ id })),
+  queryFn: () => api.get(endpointOf({ id })),
   gcTime: 0,
   staleTime: 0,
   ...NEVER_STORED,
@@ -37,7 +37,7 @@ export const useApplication = id =>
 export const rereadApplication = ({ id }) => queryClient.fetchQuery(applicationQuery(id));
 
 export async function saveApplication(application, { details, version }) {
-  const summary = await api.put(applicationPath(application), { details, version });
+  const summary = await api.put(endpointOf(application), { details, version });
   queryClient.setQueryData(
     applicationQuery(application.id).queryKey,
     known => known && { ...known, ...summary, details },
@@ -46,7 +46,12 @@ export async function saveApplication(application, { details, version }) {
 }
 
 export const submitApplication = (application, version) =>
-  api.post(`${applicationPath(application)}/submit?version=${version}`);
+  api.post(`${endpointOf(application)}/submit?version=${version}`);
+
+export const updateApproved = (application, change) => api.patch(endpointOf(application), change);
+
+export const uploadDocument = (application, file, options) =>
+  upload(`${endpointOf(application)}/documents`, { file }, options);
 
 export const isOutdated = failure => failure?.code === 'application_changed';
 
@@ -64,7 +69,7 @@ export function useStartApplication(opening) {
     mutationFn: kind => api.post('/applications', { kind }),
     onSuccess(application) {
       refresh();
-      openPath(applicationPath(application), opening);
+      openPath(pathTo.application(application.id), opening);
     },
     onError: showFailure,
   });
@@ -72,7 +77,7 @@ export function useStartApplication(opening) {
 
 export const useWithdrawApplication = () =>
   useMutation({
-    mutationFn: application => api.delete(applicationPath(application)),
+    mutationFn: application => api.delete(endpointOf(application)),
     onSettled: useRefreshApplications(),
     onError: showFailure,
   });

@@ -6,7 +6,7 @@ import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { setIn, useFormik } from 'formik';
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { goBack, openPath } from '../../navigation';
+import { goBack, openPath, pathTo } from '../../navigation';
 import { showToast, useConfirm } from '../../shared';
 import { errorsIn } from './fields/context';
 import { isOutdated, submitApplication, UPLOAD_KEY, useRefreshApplications } from './queries';
@@ -78,7 +78,7 @@ export function useApplicationForm(application) {
       await refresh();
       history.close();
       showToast(t(status === 'approved' ? 'form.opened' : 'form.submitted', { context: kind }));
-      if (kind === 'identity' && revision === 1) openPath('/onboarding/account-type', { replace: true });
+      if (kind === 'identity' && revision === 1) openPath(pathTo.accountType(), { replace: true });
       else goBack();
     },
     onError: failure => isOutdated(failure) && autosave.catchUp(),

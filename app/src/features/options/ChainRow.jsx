@@ -8,7 +8,7 @@ import { useQuote } from '../../hooks';
 import { quoteBoard } from '../../services/socket/quoteBoard';
 import { Tappable, Text } from '../../shared';
 import { makeStyles, sizes, space, typeScale, useHasLargeText } from '../../theme';
-import { shown } from '../instrument/figures';
+import { shown } from '../instrument';
 
 /** In large text a contract's five figures take two lines. */
 export function useRowHeight() {

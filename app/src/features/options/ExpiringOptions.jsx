@@ -14,8 +14,8 @@ import {
   useConfirm,
   ValueRow,
 } from '../../shared';
-import { useMask } from '../accounts/masking';
-import { useOpenTicket } from '../instrument/paths';
+import { useMask } from '../accounts';
+import { useOpenTicket } from '../instrument';
 import { useChooseExercise, useExpiringOptions } from './queries';
 
 const isTradable = option => option.state === 'active';

@@ -5,8 +5,7 @@ import { breakEvens, mostLost, payoffAt, payoffCurve } from '@brolga/core/option
 import { useTranslation } from 'react-i18next';
 import { useQuote } from '../../hooks';
 import { LineChart, Panel, Stat, StatRow, ValueRow } from '../../shared';
-import { useMoney } from '../accounts/masking';
-import { usePositions } from '../accounts/queries';
+import { useMoney, usePositions } from '../accounts';
 
 /** The account's shares of the underlying, and its contracts of the same expiry. */
 function relatedLegs(positions, { underlying, expiry }) {

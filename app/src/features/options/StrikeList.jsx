@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, EndlessList, ListSkeleton, QueryView, Stack } from '../../shared';
-import { useOpenTicket } from '../instrument/paths';
+import { useOpenTicket } from '../instrument';
 import { ChainRow, useRowHeight } from './ChainRow';
 
 function byStrike(contracts) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner, Button, FieldError, Stack } from '../../shared';
 import { space } from '../../theme';
-import { useEnterPaper } from '../paper/queries';
+import { useEnterPaper } from '../paper';
 
 export function TicketGate({ account }) {
   const { t } = useTranslation('options', { keyPrefix: 'gate' });
@@ -10,7 +10,7 @@ export function TicketGate({ account }) {
   return (
     <Stack gap={space.sm}>
       <Banner title={t('title', { name: account.name })} message={t('message')} />
-      <Button title={t('turnOn')} onPress={() => openPath('/settings/options')} />
+      <Button title={t('turnOn')} onPress={() => openPath(pathTo.optionsAccess())} />
       <Button title={t('practise')} variant="secondary" loading={enterPaper.isPending} onPress={enterPaper.mutate} />
       <FieldError>{enterPaper.error?.message}</FieldError>
     </Stack>

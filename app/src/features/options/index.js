@@ -1,4 +1,4 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, pathTo, screen } from '../../navigation';
 import { strings } from './strings';
 
 const isOption = ({ instrument }) => instrument.class === 'option';
@@ -7,18 +7,8 @@ const ExpiringOptions = lazyNamed(() => import('./ExpiringOptions'), 'ExpiringOp
 export default {
   strings,
   screens: [
-    {
-      name: 'OptionsChain',
-      path: '/options/:underlying',
-      title: 'options:chainOf',
-      component: lazyNamed(() => import('./ChainScreen'), 'ChainScreen'),
-    },
-    {
-      name: 'OptionsAccess',
-      path: '/settings/options',
-      title: 'options:access.title',
-      component: lazyNamed(() => import('./AccessScreen'), 'AccessScreen'),
-    },
+    screen('optionsChain', 'options:chainOf', () => import('./OptionsChainScreen')),
+    screen('optionsAccess', 'options:access.title', () => import('./OptionsAccessScreen')),
   ],
   slots: {
     'ticket.gates': [
@@ -54,7 +44,7 @@ export default {
         group: 'account',
         icon: 'table-large',
         title: 'options:access.title',
-        path: '/settings/options',
+        path: pathTo.optionsAccess(),
       },
     ],
   },

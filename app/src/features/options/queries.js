@@ -2,15 +2,16 @@ import { exerciseChoiceSubject } from '@brolga/core/options/cover';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { api } from '../../services/api';
 import { refreshAccount } from '../../services/cache/queryClient';
-import { useApproval } from '../approval/useApproval';
-import { chainPath } from '../instrument/paths';
+import { useAccountPart } from '../accounts';
+import { useApproval } from '../approval';
 
 const FEED_RETRY_MS = 10_000;
 
 export const useChain = (underlying, expiry) =>
   useQuery({
     queryKey: ['options', underlying, expiry ?? 'nearest'],
-    queryFn: ({ signal }) => api.get(`${chainPath(underlying)}/chain`, { params: { expiry }, signal }),
+    queryFn: ({ signal }) =>
+      api.get(`/options/${encodeURIComponent(underlying)}/chain`, { params: { expiry }, signal }),
     staleTime: 60_000,
     refetchInterval: ({ state }) => state.error?.code === 'quote_stale' && FEED_RETRY_MS,
   });
@@ -22,11 +23,7 @@ export const useSwitchOptions = account =>
   });
 
 export const useExpiringOptions = account =>
-  useQuery({
-    queryKey: ['accounts', account.id, 'expiring-options'],
-    queryFn: () => api.get(`/accounts/${account.id}/expiring-options`),
-    refetchInterval: 60_000,
-  });
+  useAccountPart(account.id, 'expiring-options', { refetchInterval: 60_000 });
 
 /** Takes `{ exercise }`, with the `title` and `message` under which the user approves it. */
 export function useChooseExercise(account, symbol) {

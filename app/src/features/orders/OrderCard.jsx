@@ -1,15 +1,13 @@
 import { instrumentLabel } from '@brolga/core/orders/progress';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Badge, Divider, formatMoment, Row, Stack, Stat, StatRow, Tappable, Text } from '../../shared';
 import { space } from '../../theme';
-import { PaperBadge } from '../accounts/AccountBadge';
-import { useMoney } from '../accounts/masking';
+import { PaperBadge, useMoney } from '../accounts';
 import { canCancel, CancelButton } from './CancelButton';
 import { filledText, hasTraded, leadingPrice } from './figures';
 import { OrderBadge } from './OrderBadge';
-import { orderPath } from './queries';
 
 export const SIDE_TONES = { buy: 'gain', sell: 'loss' };
 
@@ -19,7 +17,7 @@ export function OrderCard({ order }) {
   const price = leadingPrice(order);
   return (
     <View>
-      <Tappable highlight onPress={() => openPath(orderPath(order.id))} style={styles.card}>
+      <Tappable highlight onPress={() => openPath(pathTo.order(order.id))} style={styles.card}>
         <Stack gap={2} style={canCancel(order) && styles.besideCancel}>
           <Row gap={6} wrap>
             <Text variant="lead" style={styles.name}>

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { copyText } from '../../services/device/clipboard';
 import { formatFullMoment, IconButton, Section, showToast, ValueRow } from '../../shared';
 import { space } from '../../theme';
-import { useCurrentAccount } from '../accounts/queries';
+import { useCurrentAccount } from '../accounts';
 
 export function OrderDetails({ order }) {
   const { t } = useTranslation('orders');

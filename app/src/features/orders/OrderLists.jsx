@@ -1,7 +1,7 @@
 import { ORDER_TABS } from '@brolga/core/orders/states';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { EmptyState, EndlessList, ListSkeleton, QueryView, Stack, Tabs, TextLink } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { OrderCard } from './OrderCard';
@@ -67,7 +67,7 @@ export function RecentOrders({ account }) {
         <TextLink
           title={t('seeAll')}
           icon="arrow-right"
-          onPress={() => openPath(`/orders?tab=${tab}&account=${account.id}`)}
+          onPress={() => openPath(pathTo.orders({ tab, account: account.id }))}
           style={{ alignSelf: 'center' }}
         />
       )}

@@ -2,7 +2,7 @@ import { dec } from '@brolga/core/money';
 import { isOpen } from '@brolga/core/orders/states';
 import { useTranslation } from 'react-i18next';
 import { Divider, Panel, Stat, StatRow, Text, ValueRow } from '../../shared';
-import { useMoney } from '../accounts/masking';
+import { useMoney } from '../accounts';
 import { hasTraded } from './figures';
 
 /** Where a buy's maximum has gone: held, spent or released, unless the order that it replaces still holds it. */

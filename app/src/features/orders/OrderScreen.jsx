@@ -3,7 +3,7 @@ import { describeOrder } from '@brolga/core/orders/progress';
 import { isOpen } from '@brolga/core/orders/states';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { openPath, Slot, useFollowAccount } from '../../navigation';
+import { openPath, pathTo, Slot, useFollowAccount } from '../../navigation';
 import {
   AdviceNotice,
   Button,
@@ -19,23 +19,20 @@ import {
   TextLink,
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { PaperBadge } from '../accounts/AccountBadge';
-import { shown } from '../instrument/figures';
-import { InstrumentRow } from '../instrument/InstrumentRow';
-import { tradePath } from '../instrument/paths';
-import { QuoteStat } from '../instrument/QuoteFigures';
+import { PaperBadge } from '../accounts';
+import { InstrumentRow, QuoteStat, shown } from '../instrument';
 import { canCancel, CancelButton } from './CancelButton';
 import { filledText } from './figures';
 import { OrderBadge } from './OrderBadge';
 import { OrderDetails } from './OrderDetails';
 import { OrderCash, OrderCharges } from './OrderMoney';
 import { OrderTimeline } from './OrderTimeline';
-import { orderPath, useOrder } from './queries';
+import { useOrder } from './queries';
 
 function Progress({ order }) {
   const { t } = useTranslation('orders');
   const linkTo = (id, title) =>
-    id && <TextLink title={title} icon="arrow-right" onPress={() => openPath(orderPath(id), { replace: true })} />;
+    id && <TextLink title={title} icon="arrow-right" onPress={() => openPath(pathTo.order(id), { replace: true })} />;
   return (
     <Panel gap={space.md}>
       <Stack role="status" aria-label={t('status.title')} gap={6} align="flex-start">
@@ -66,7 +63,7 @@ function Actions({ order }) {
             title={t('status.change')}
             disabled={isOffline}
             grow
-            onPress={() => openPath(`${orderPath(order.id)}/change`)}
+            onPress={() => openPath(pathTo.changeOrder(order.id))}
           />
         )}
       </Row>
@@ -74,8 +71,8 @@ function Actions({ order }) {
   }
   return (
     <Row>
-      <Button title={t('status.again')} variant="secondary" grow onPress={() => openPath(tradePath(order.symbol))} />
-      <Button title={t('status.portfolio')} grow onPress={() => openPath('/portfolio?tab=positions')} />
+      <Button title={t('status.again')} variant="secondary" grow onPress={() => openPath(pathTo.trade(order.symbol))} />
+      <Button title={t('status.portfolio')} grow onPress={() => openPath(pathTo.portfolio({ tab: 'positions' }))} />
     </Row>
   );
 }

@@ -1,12 +1,11 @@
 import { instrumentLabel } from '@brolga/core/orders/progress';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { momentColumn, Stack, Table, Text, useMeasuredWidth } from '../../shared';
 import { CancelButton } from './CancelButton';
 import { filledText, leadingPrice } from './figures';
 import { OrderBadge } from './OrderBadge';
 import { SIDE_TONES } from './OrderCard';
-import { orderPath } from './queries';
 
 const columnsFor = t => [
   { key: 'instrument', flex: 1.3, strong: true, render: instrumentLabel },
@@ -46,7 +45,7 @@ export function OrderTable({ tab, ...table }) {
       <Table
         label={t('title')}
         columns={tab === 'open' ? [...columns, CANCEL_COLUMN] : columns}
-        onRowPress={order => openPath(orderPath(order.id))}
+        onRowPress={order => openPath(pathTo.order(order.id))}
         {...table}
       />
     </Stack>

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Row, Screen } from '../../shared';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { WithAccount } from '../accounts/WithAccount';
+import { AccountSwitcher, WithAccount } from '../accounts';
 import { AllOrders } from './OrderLists';
 
 export function OrdersScreen({ route }) {

@@ -1,22 +1,18 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, screen } from '../../navigation';
 import { OrderUpdates } from './OrderUpdates';
 import { strings } from './strings';
+
+export { canCancel } from './CancelButton';
+export { hasTraded } from './figures';
+export { AllOrders, RecentOrders } from './OrderLists';
+export { orderEndpoint, useOrder } from './queries';
+export { orderPlaced, showPlaced } from './showPlaced';
 
 export default {
   strings,
   screens: [
-    {
-      name: 'Orders',
-      path: '/orders',
-      title: 'orders:title',
-      component: lazyNamed(() => import('./OrdersScreen'), 'OrdersScreen'),
-    },
-    {
-      name: 'Order',
-      path: '/orders/:id',
-      title: 'orders:status.title',
-      component: lazyNamed(() => import('./OrderScreen'), 'OrderScreen'),
-    },
+    screen('orders', 'orders:title', () => import('./OrdersScreen')),
+    screen('order', 'orders:status.title', () => import('./OrderScreen')),
   ],
   slots: {
     'app.overlays': [{ key: 'orders', component: OrderUpdates }],

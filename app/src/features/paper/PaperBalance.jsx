@@ -4,8 +4,7 @@ import { PAPER_BALANCE } from '@brolga/core/paper';
 import { useTranslation } from 'react-i18next';
 import { BigFigure, Change, Panel, Stack, Stat, StatRow, Text } from '../../shared';
 import { space } from '../../theme';
-import { useIsMasked, useMask } from '../accounts/masking';
-import { useFxRate, useValuation } from '../accounts/useValuation';
+import { useFxRate, useIsMasked, useMask, useValuation } from '../accounts';
 
 /** The paper account in US dollars, the currency that it starts in. */
 export function PaperBalance({ account }) {

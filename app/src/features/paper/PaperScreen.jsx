@@ -3,7 +3,7 @@ import { PAPER_BALANCE } from '@brolga/core/paper';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline, useIsOnScreen } from '../../hooks';
-import { openPath, useFollowAccount } from '../../navigation';
+import { openPath, pathTo, useFollowAccount } from '../../navigation';
 import {
   AdviceNotice,
   Bleed,
@@ -19,12 +19,10 @@ import {
   TextLink,
   useConfirm,
 } from '../../shared';
-import { PaperBanner } from '../accounts/AccountBadge';
-import { isPaper, useCurrentAccount, usePositions } from '../accounts/queries';
-import { InstrumentPicker } from '../instrument/InstrumentPicker';
-import { chainPath, useOpenTicket } from '../instrument/paths';
-import { RecentOrders } from '../orders/OrderLists';
-import { PositionList } from '../portfolio/PositionList';
+import { isPaper, PaperBanner, useCurrentAccount, usePositions } from '../accounts';
+import { InstrumentPicker, useOpenTicket } from '../instrument';
+import { RecentOrders } from '../orders';
+import { PositionList } from '../portfolio';
 import { PaperBalance } from './PaperBalance';
 import { useEnterPaper, useResetPaper } from './queries';
 
@@ -37,7 +35,7 @@ function Actions({ account }) {
   const [picking, setPicking] = useState(null);
 
   function open({ symbol }) {
-    if (picking === 'chain') openPath(chainPath(symbol));
+    if (picking === 'chain') openPath(pathTo.optionsChain(symbol));
     else openTicket(symbol);
   }
 
@@ -58,7 +56,7 @@ function Actions({ account }) {
       <Shortcut
         icon="history"
         title={t('activity')}
-        onPress={() => openPath(`/portfolio?tab=activity&account=${account.id}`)}
+        onPress={() => openPath(pathTo.portfolio({ tab: 'activity', account: account.id }))}
       />
       <Shortcut icon="restore" title={t('reset.short')} disabled={isOffline || reset.isPending} onPress={askAndReset} />
       <InstrumentPicker
@@ -111,7 +109,7 @@ export function PaperScreen() {
     if (isOnScreen && !paperId) enter();
   }, [isOnScreen, paperId, enter]);
 
-  const leave = () => openPath(`/?account=${real.id}`);
+  const leave = () => openPath(pathTo.home({ account: real.id }));
 
   const waiting = error ? <ErrorState error={error} onRetry={enter} /> : <PageSkeleton />;
   return (

@@ -1,18 +1,13 @@
-import { lazyNamed } from '../../navigation';
+import { pathTo, screen } from '../../navigation';
 import { strings } from './strings';
 
-const entry = { key: 'paper', title: 'paper:short', path: '/paper' };
+export { useEnterPaper } from './queries';
+
+const entry = { key: 'paper', title: 'paper:short', path: pathTo.paper() };
 
 export default {
   strings,
-  screens: [
-    {
-      name: 'Paper',
-      path: '/paper',
-      title: 'paper:title',
-      component: lazyNamed(() => import('./PaperScreen'), 'PaperScreen'),
-    },
-  ],
+  screens: [screen('paper', 'paper:title', () => import('./PaperScreen'))],
   slots: {
     'home.shortcuts': [{ ...entry, order: 50, icon: 'school-outline' }],
     'rail.items': [{ ...entry, order: 30, icon: 'school' }],

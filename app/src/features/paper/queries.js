@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { api } from '../../services/api';
 import { queryClient, refreshAccount } from '../../services/cache/queryClient';
-import { useCurrentAccount } from '../accounts/queries';
+import { useCurrentAccount } from '../accounts';
 
 /** Opens the paper account if need be, and makes it the current one. */
 export function useEnterPaper() {

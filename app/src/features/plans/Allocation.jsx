@@ -2,7 +2,7 @@ import { formatDecimal, formatMoney } from '@brolga/core/format';
 import { tickerOf } from '@brolga/core/instruments/symbols';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import {
   AllocationBar,
   Badge,
@@ -19,8 +19,7 @@ import {
   Text,
 } from '../../shared';
 import { space, useTheme } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { instrumentPath } from '../instrument/queries';
+import { useMask } from '../accounts';
 import { formatShare } from './labels';
 
 // A `source` is a plan or a basket.
@@ -131,7 +130,7 @@ export function Allocation({ source, currency }) {
               </Row>
             }
             valueHint={isInvested ? t('allocation.now', { pct: formatDecimal(position.actual_pct, 1) }) : undefined}
-            onPress={() => openPath(instrumentPath(position.symbol))}
+            onPress={() => openPath(pathTo.instrument(position.symbol))}
           />
         ))}
       </Stack>

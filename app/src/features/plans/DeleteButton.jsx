@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
-import { api } from '../../services/api';
+import { openPath, pathTo } from '../../navigation';
 import { queryClient, refreshAccount } from '../../services/cache/queryClient';
 import { IconButton, showToast, useConfirm } from '../../shared';
+import { deleteSource } from './queries';
 
 /** Deletes a plan or a basket, after a question. `kind` is plans or baskets. */
 export function DeleteButton({ kind, source }) {
@@ -12,8 +12,8 @@ export function DeleteButton({ kind, source }) {
   async function remove() {
     const question = { title: t('delete.ask'), message: t('delete.keeps'), confirmTitle: t('delete.confirm') };
     if (!(await confirm({ ...question, destructive: true }))) return;
-    await api.delete(`/${kind}/${source.id}`);
-    openPath(`/invest?tab=${kind}`);
+    await deleteSource(kind, source);
+    openPath(pathTo.invest({ tab: kind }));
     queryClient.removeQueries({ queryKey: [kind, source.id] });
     refreshAccount(source.account_id);
     showToast(t('delete.done'));

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Panel, Text } from '../../shared';
-import { useMoney } from '../accounts/masking';
-import { BankDetails } from '../cash/BankDetails';
-import { useFunding } from '../cash/queries';
+import { useMoney } from '../accounts';
+import { BankDetails, useFunding } from '../cash';
 
 /** How to keep a plan in cash without thinking about it. */
 export function FundingGuide({ accountId, plan }) {

@@ -4,7 +4,7 @@ import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Bone, LineChart, QueryView, Section, Skeleton, Stat, StatRow, Text } from '../../shared';
 import { space, useTheme } from '../../theme';
-import { useIsMasked, useMask } from '../accounts/masking';
+import { useIsMasked, useMask } from '../accounts';
 import { Gain } from './Allocation';
 import { useGrowth } from './queries';
 

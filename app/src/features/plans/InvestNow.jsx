@@ -3,7 +3,7 @@ import { dec } from '@brolga/core/money';
 import { needsAcknowledging } from '@brolga/core/plans/advice';
 import { checkAmount, investmentSchema } from '@brolga/core/plans/terms';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import {
   AdviceNotice,
   Banner,
@@ -15,19 +15,17 @@ import {
   Text,
   useSettled,
 } from '../../shared';
-import { useMoney } from '../accounts/masking';
-import { AmountField, CurrencyChoice } from '../cash/AmountField';
-import { showSaved } from '../cash/queries';
-import { SubmitFooter } from '../cash/SubmitFooter';
-import { useMoneyForm } from '../cash/useMoneyForm';
-import { useAcknowledgement } from '../ticket/useAcknowledgement';
-import { runsPath, startRun, usePreview } from './queries';
+import { useMoney } from '../accounts';
+import { AmountField, CurrencyChoice, SubmitFooter, useMoneyForm } from '../cash';
+import { showSaved } from '../requests';
+import { useAcknowledgement } from '../ticket';
+import { startRun, useRunPreview } from './queries';
 import { RunPreview, Warnings } from './RunPreview';
 import { WithSource } from './WithSource';
 
 const TYPING_PAUSE_MS = 300;
 
-function InvestIn({ kind, id }) {
+export function InvestIn({ kind, id }) {
   const { t } = useTranslation('plans');
   return (
     <WithSource kind={kind} id={id} title={t(`investNow.titles.${kind}`)}>
@@ -37,7 +35,6 @@ function InvestIn({ kind, id }) {
 }
 
 export const InvestInPlanScreen = ({ route }) => <InvestIn kind="plans" id={route.params.id} />;
-export const InvestInBasketScreen = ({ route }) => <InvestIn kind="baskets" id={route.params.id} />;
 
 function ClosedMarkets({ legs }) {
   const { t } = useTranslation('plans');
@@ -84,7 +81,7 @@ function InvestForm({ kind, source, account }) {
 
   const { currency } = form.values;
   const amount = useSettled(form.request?.amount, TYPING_PAUSE_MS);
-  const preview = usePreview(source.account_id, runsPath(kind, source), amount && { amount, currency });
+  const preview = useRunPreview(kind, source, amount && { amount, currency });
   const isShown = preview.data && !preview.isPlaceholderData && amount === form.request?.amount;
   const available = account.cash?.find(balance => balance.currency === currency).available;
   const isShort = Boolean(form.request && available) && dec(form.request.amount).gt(available);
@@ -92,7 +89,7 @@ function InvestForm({ kind, source, account }) {
   const blocked = (isShort && t('investNow.short')) || (buysNothing && t('investNow.buysNothing'));
   const deposit = {
     title: t('shortfall.deposit'),
-    onPress: () => openPath(`/cash/deposit?account=${account.id}&currency=${currency}`),
+    onPress: () => openPath(pathTo.deposit({ account: account.id, currency })),
   };
 
   return (

@@ -2,12 +2,9 @@ import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, EndlessList, Icon, ListRow, QueryView, Row, Screen, Stack, Tabs, Text } from '../../shared';
 import { space } from '../../theme';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { useMoney } from '../accounts/masking';
-import { NoAccount } from '../accounts/NoAccount';
-import { useCurrentAccount } from '../accounts/queries';
-import { useAccountList } from '../cash/queries';
+import { AccountSwitcher, NoAccount, useCurrentAccount, useMoney } from '../accounts';
 import { formatRunDay, planName, planStatus } from './labels';
+import { useRuns } from './queries';
 import { RunRow } from './RunList';
 import { SourceList } from './SourceList';
 
@@ -67,7 +64,7 @@ function History({ account }) {
   const { t } = useTranslation('plans');
   return (
     <EndlessList
-      query={useAccountList(account.id, 'runs')}
+      query={useRuns(account)}
       renderItem={run => <RunRow run={run} named />}
       empty={<EmptyState icon="history" title={t('history.none')} message={t('history.noneHint')} />}
     />

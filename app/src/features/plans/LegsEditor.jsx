@@ -21,9 +21,8 @@ import {
   useErrorInView,
 } from '../../shared';
 import { space } from '../../theme';
-import { GearingWarning } from '../etfs/fund/GearingWarning';
-import { InstrumentPicker } from '../instrument/InstrumentPicker';
-import { useInstrument } from '../instrument/queries';
+import { GearingWarning } from '../etfs';
+import { InstrumentPicker, useInstrument } from '../instrument';
 import { formatShare } from './labels';
 
 // `field` names a leg's percentage: "pct" in a plan and "weight" in a basket.

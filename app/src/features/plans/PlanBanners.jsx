@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner, Row, TextLink } from '../../shared';
 import { space } from '../../theme';
-import { useMoney } from '../accounts/masking';
+import { useMoney } from '../accounts';
 import { formatRunDay, planName } from './labels';
-import { usePlanChange, usePlans } from './queries';
+import { usePlanChange, useSources } from './queries';
 import { ShortfallBanner } from './ShortfallBanner';
 
 function CatchUpBanner({ plan }) {
@@ -21,7 +21,7 @@ function CatchUpBanner({ plan }) {
         <TextLink
           title={t('actions.investNow')}
           icon="arrow-right"
-          onPress={() => openPath(`/plans/${plan.id}/invest`)}
+          onPress={() => openPath(pathTo.investInPlan(plan.id))}
         />
         <TextLink title={t('catchUp.dismiss')} tone="muted" onPress={() => change.mutate({ can_catch_up: false })} />
       </Row>
@@ -31,7 +31,7 @@ function CatchUpBanner({ plan }) {
 
 /** On Home: cash has arrived since a run was skipped. */
 export function CatchUpPrompts({ account }) {
-  const plans = usePlans(account.id).data?.items ?? [];
+  const plans = useSources('plans', account.id).data?.items ?? [];
   return plans.filter(plan => plan.can_catch_up).map(plan => <CatchUpBanner key={plan.id} plan={plan} />);
 }
 
@@ -39,7 +39,7 @@ export function CatchUpPrompts({ account }) {
 export function PlanBanners({ plan, account }) {
   const { t } = useTranslation('plans');
   const delisted = plan.positions.filter(position => position.state === 'delisted');
-  const edit = { title: t('actions.edit'), onPress: () => openPath(`/plans/${plan.id}/edit`) };
+  const edit = { title: t('actions.edit'), onPress: () => openPath(pathTo.editPlan(plan.id)) };
   if (account.state === 'restricted')
     return <Banner tone="error" title={t('restricted.title')} message={t('restricted.message')} />;
   return (

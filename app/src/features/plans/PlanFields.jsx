@@ -17,7 +17,7 @@ import {
   TextLink,
 } from '../../shared';
 import { space } from '../../theme';
-import { AmountField, CurrencyChoice } from '../cash/AmountField';
+import { AmountField, CurrencyChoice } from '../cash';
 import { formatRunDay } from './labels';
 import { LegsEditor } from './LegsEditor';
 

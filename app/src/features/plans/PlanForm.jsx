@@ -20,15 +20,14 @@ import {
   Stack,
   Text,
 } from '../../shared';
-import { remember, showSaved } from '../cash/queries';
-import { SubmitFooter } from '../cash/SubmitFooter';
-import { useMoneyForm } from '../cash/useMoneyForm';
-import { useAcknowledgement } from '../ticket/useAcknowledgement';
+import { SubmitFooter, useMoneyForm } from '../cash';
+import { remember, showSaved } from '../requests';
+import { useAcknowledgement } from '../ticket';
 import { FundingGuide } from './FundingGuide';
 import { planName } from './labels';
 import { legNumbers, legsProblem } from './LegsEditor';
 import { PlanFields } from './PlanFields';
-import { createPlan, editPlan, usePreview } from './queries';
+import { createPlan, editPlan, usePlanPreview } from './queries';
 import { MixFacts, RunPreview, Warnings } from './RunPreview';
 import { ShortfallBanner } from './ShortfallBanner';
 import { UpcomingDates } from './UpcomingDates';
@@ -139,7 +138,7 @@ export function PlanForm({ account, rules, saved, legs = [] }) {
   });
   const allowLeaving = useLeaveGuard(form.dirty);
   const terms = isReviewing && form.request;
-  const preview = usePreview(account.id, `/accounts/${account.id}/plans`, terms && { ...terms, plan_id: saved?.id });
+  const preview = usePlanPreview(account, terms && { ...terms, plan_id: saved?.id });
 
   if (terms) {
     const current = preview.isPlaceholderData ? { ...preview, data: undefined } : preview;

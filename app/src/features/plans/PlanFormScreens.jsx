@@ -1,7 +1,7 @@
 import { checkCanInvest } from '@brolga/core/plans/terms';
 import { useTranslation } from 'react-i18next';
-import { WhenLoaded, WithRealAccount } from '../cash/gates';
-import { useTradingRules } from '../instrument/useTradingRules';
+import { WhenLoaded, WithRealAccount } from '../cash';
+import { useTradingRules } from '../instrument';
 import { PlanForm } from './PlanForm';
 import { WithSource } from './WithSource';
 

@@ -3,61 +3,31 @@ import { formatAmount, formatMoney } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { openPath } from '../../navigation';
-import {
-  AdviceNotice,
-  Bleed,
-  Button,
-  Columns,
-  EmptyState,
-  Panel,
-  QueryView,
-  Row,
-  Screen,
-  Stack,
-  Stat,
-  StatRow,
-  Tabs,
-} from '../../shared';
+import { openPath, pathTo } from '../../navigation';
+import { AdviceNotice, Bleed, Button, Columns, EmptyState, Panel, Row, Stack, Stat, StatRow, Tabs } from '../../shared';
 import { space } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { FOOTER_WIDTH } from '../cash/SubmitFooter';
+import { useMask } from '../accounts';
+import { FOOTER_WIDTH } from '../cash';
 import { Allocation, SourceHeading } from './Allocation';
-import { DeleteButton } from './DeleteButton';
 import { FundingGuide } from './FundingGuide';
 import { Growth } from './Growth';
 import { formatRunDay, planName, planStatus } from './labels';
 import { PlanBanners } from './PlanBanners';
 import { usePlanChange } from './queries';
 import { RunList } from './RunList';
+import { SourceScreen } from './SourceScreen';
 import { UpcomingDates } from './UpcomingDates';
-import { WithSource } from './WithSource';
 
-export function PlanScreen({ route }) {
-  const { t } = useTranslation('plans');
-  return (
-    <WithSource kind="plans" id={route.params.id} title={t('title')}>
-      {(plan, { account, query }) => (
-        <Screen
-          title={t('title')}
-          width="wide"
-          onRefresh={query.refetch}
-          actions={<DeleteButton kind="plans" source={plan} />}
-          footer={<MainActions plan={plan} />}
-        >
-          <QueryView query={query}>
-            {() => (
-              <Columns>
-                <Overview plan={plan} account={account} />
-                <History plan={plan} />
-              </Columns>
-            )}
-          </QueryView>
-        </Screen>
-      )}
-    </WithSource>
-  );
-}
+export const PlanScreen = ({ route }) => (
+  <SourceScreen kind="plans" id={route.params.id} footer={plan => <MainActions plan={plan} />}>
+    {(plan, account) => (
+      <Columns>
+        <Overview plan={plan} account={account} />
+        <History plan={plan} />
+      </Columns>
+    )}
+  </SourceScreen>
+);
 
 function MainActions({ plan }) {
   const { t } = useTranslation('plans');
@@ -77,7 +47,7 @@ function MainActions({ plan }) {
           onPress={() => change.mutate({ state })}
         />
       )}
-      <Button grow title={t('actions.edit')} onPress={() => openPath(`/plans/${plan.id}/edit`)} />
+      <Button grow title={t('actions.edit')} onPress={() => openPath(pathTo.editPlan(plan.id))} />
     </Row>
   );
 }
@@ -113,7 +83,7 @@ function Overview({ plan, account }) {
           size="medium"
           variant="outline"
           title={t('actions.investNow')}
-          onPress={() => openPath(`/plans/${plan.id}/invest`)}
+          onPress={() => openPath(pathTo.investInPlan(plan.id))}
         />
         {plan.upcoming.length > 0 && (
           <Button

@@ -1,7 +1,7 @@
 import { formatDate } from '@brolga/core/calendar/dates';
 import { sum } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import {
   Badge,
   Bleed,
@@ -14,10 +14,9 @@ import {
   Section,
   TextLink,
 } from '../../shared';
-import { useMoney } from '../accounts/masking';
-import { useAccountList } from '../cash/queries';
+import { useMoney } from '../accounts';
 import { runStatus } from './labels';
-import { useRunsOf } from './queries';
+import { useRuns, useRunsOf } from './queries';
 
 const RECENT = 6;
 const SOURCE_IDS = { plans: 'plan_id', baskets: 'basket_id' };
@@ -41,7 +40,7 @@ export function RunRow({ run, named }) {
       badge={run.trigger === 'invest_now' && <Badge title={t('run.extra')} />}
       subtitle={named ? `${date} · ${outcome}` : outcome}
       trailing={<Badge {...badge} />}
-      onPress={() => openPath(`/runs/${run.id}`)}
+      onPress={() => openPath(pathTo.run(run.id))}
     />
   );
 }
@@ -78,12 +77,14 @@ export function RunList({ kind, source, empty }) {
 /** The latest runs of an account's plans, or of its baskets. The History tab has them all. */
 export function RecentRuns({ account, kind }) {
   const { t } = useTranslation('plans', { keyPrefix: 'history' });
-  const runs = itemsOf(useAccountList(account.id, 'runs').data).filter(run => run[SOURCE_IDS[kind]]);
+  const runs = itemsOf(useRuns(account).data).filter(run => run[SOURCE_IDS[kind]]);
   if (runs.length === 0) return null;
   return (
     <Section
       title={t(`recent.${kind}`)}
-      trailing={<TextLink title={t('all')} icon="arrow-right" onPress={() => openPath('/invest?tab=history')} />}
+      trailing={
+        <TextLink title={t('all')} icon="arrow-right" onPress={() => openPath(pathTo.invest({ tab: 'history' }))} />
+      }
       gap={0}
     >
       <Bleed>

@@ -2,7 +2,7 @@ import { formatDecimal, formatMoney, formatQty } from '@brolga/core/format';
 import { dec, percentOf } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Banner, Panel, Section, Text, ValueRow } from '../../shared';
-import { overlapText } from '../etfs/wording';
+import { overlapText } from '../etfs';
 import { formatShare, legNote } from './labels';
 import { describePurchase, LegOutcome } from './LegOutcome';
 import { RunSums } from './RunSums';

@@ -2,7 +2,7 @@ import { formatDate, sydneyDate } from '@brolga/core/calendar/dates';
 import { formatAmount, formatQty } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath, useFollowAccount } from '../../navigation';
+import { openPath, pathTo, useFollowAccount } from '../../navigation';
 import {
   Badge,
   Banner,
@@ -17,8 +17,8 @@ import {
   TextLink,
 } from '../../shared';
 import { space } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { useAccountOf } from '../cash/queries';
+import { useAccountOf, useMask } from '../accounts';
+import { openRecord } from '../requests';
 import { legNote, runStatus } from './labels';
 import { describePurchase, LegOutcome } from './LegOutcome';
 import { useRun } from './queries';
@@ -73,7 +73,7 @@ function Run({ run }) {
               currency={run.currency}
               mask={mask}
               subtitle={leg.order ? describeOrder(t, run, leg, mask) : legNote(t, leg.note, { carries })}
-              onPress={leg.order ? () => openPath(`/orders/${leg.order.id}`) : undefined}
+              onPress={leg.order ? () => openPath(pathTo.order(leg.order.id)) : undefined}
             />
           ))}
         </Section>
@@ -87,7 +87,7 @@ function Run({ run }) {
         <TextLink
           title={t(`run.open.${kind}`)}
           icon="arrow-right"
-          onPress={() => openPath(`/${kind}/${run.plan_id ?? run.basket_id}`)}
+          onPress={() => openRecord(kind, run.plan_id ?? run.basket_id)}
         />
       )}
     </>

@@ -1,9 +1,9 @@
 import { formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner } from '../../shared';
-import { useMask } from '../accounts/masking';
+import { useMask } from '../accounts';
 import { formatRunDay } from './labels';
 
 /** What to deposit for the next run of a plan, or of its preview. Nothing while cash covers it. */
@@ -23,7 +23,7 @@ export function ShortfallBanner({ accountId, plan: { funding, currency, next_run
       })}
       action={{
         title: t('shortfall.deposit'),
-        onPress: () => openPath(`/cash/deposit?account=${accountId}&currency=${currency}&amount=${funding.shortfall}`),
+        onPress: () => openPath(pathTo.deposit({ account: accountId, currency, amount: funding.shortfall })),
       }}
     />
   );

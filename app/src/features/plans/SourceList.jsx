@@ -1,7 +1,7 @@
 import { formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import {
   AdviceNotice,
   AllocationBar,
@@ -17,9 +17,10 @@ import {
   Text,
 } from '../../shared';
 import { contentWidths, space, useIsDesktop } from '../../theme';
-import { useIsMasked, useMask } from '../accounts/masking';
-import { useAccountQuery } from '../cash/queries';
+import { useIsMasked, useMask } from '../accounts';
+import { openRecord } from '../requests';
 import { Gain, targetParts } from './Allocation';
+import { useSources } from './queries';
 import { RecentRuns } from './RunList';
 
 const INTRO_WIDTH = { width: '100%', maxWidth: contentWidths.narrow, alignSelf: 'center' };
@@ -28,7 +29,7 @@ function SourceCard({ kind, source, title, badge, caption, note }) {
   const mask = useMask();
   const isMasked = useIsMasked();
   return (
-    <Panel gap={space.md} onPress={() => openPath(`/${kind}/${source.id}`)}>
+    <Panel gap={space.md} onPress={() => openRecord(kind, source.id)}>
       <Row align="flex-start">
         <Stack gap={2} grow>
           <Row wrap gap={6}>
@@ -57,9 +58,12 @@ function SourceCard({ kind, source, title, badge, caption, note }) {
 /** An account's plans or baskets, as cards. `describe(source)` gives each card's words, and `intro` follows the empty state. */
 export function SourceList({ kind, account, icon, describe, intro }) {
   const { t } = useTranslation(kind);
-  const query = useAccountQuery(account.id, kind);
+  const query = useSources(kind, account.id);
   const isDesktop = useIsDesktop();
-  const create = { title: t('create'), onPress: () => openPath(`/${kind}/new`) };
+  const create = {
+    title: t('create'),
+    onPress: () => openPath(kind === 'plans' ? pathTo.newPlan() : pathTo.newBasket()),
+  };
   const empty = (
     <>
       <EmptyState icon={icon} title={t('none.title')} message={t('none.message')} action={create} />

@@ -1,5 +1,12 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, pathTo, screen } from '../../navigation';
 import { strings } from './strings';
+
+export { Allocation, Gain, SourceHeading } from './Allocation';
+export { InvestIn } from './InvestNow';
+export { legNumbers, LegsEditor, legsProblem } from './LegsEditor';
+export { RunList } from './RunList';
+export { SourceScreen } from './SourceScreen';
+export { WithSource } from './WithSource';
 
 const forms = () => import('./PlanFormScreens');
 const links = () => import('./links');
@@ -7,52 +14,22 @@ const links = () => import('./links');
 export default {
   strings,
   screens: [
-    {
-      name: 'Invest',
-      tab: 'invest',
-      path: '/invest',
-      title: 'plans:tab',
-      component: lazyNamed(() => import('./InvestScreen'), 'InvestScreen'),
-    },
-    {
-      name: 'NewPlan',
-      path: '/plans/new',
-      section: 'invest',
-      title: 'plans:form.new',
-      component: lazyNamed(forms, 'NewPlanScreen'),
-    },
-    {
-      name: 'Plan',
-      path: '/plans/:id',
-      section: 'invest',
-      title: 'plans:title',
-      component: lazyNamed(() => import('./PlanScreen'), 'PlanScreen'),
-    },
-    {
-      name: 'EditPlan',
-      path: '/plans/:id/edit',
-      section: 'invest',
-      title: 'plans:form.edit',
-      component: lazyNamed(forms, 'EditPlanScreen'),
-    },
-    {
-      name: 'InvestInPlan',
-      path: '/plans/:id/invest',
-      section: 'invest',
-      title: 'plans:actions.investNow',
-      component: lazyNamed(() => import('./InvestNow'), 'InvestInPlanScreen'),
-    },
-    {
-      name: 'Run',
-      path: '/runs/:id',
-      section: 'invest',
-      title: 'plans:tab',
-      component: lazyNamed(() => import('./RunScreen'), 'RunScreen'),
-    },
+    screen('invest', 'plans:tab', () => import('./InvestScreen'), { tab: 'invest' }),
+    screen('newPlan', 'plans:form.new', forms, { section: 'invest' }),
+    screen('plan', 'plans:title', () => import('./PlanScreen'), { section: 'invest' }),
+    screen('editPlan', 'plans:form.edit', forms, { section: 'invest' }),
+    screen('investInPlan', 'plans:actions.investNow', () => import('./InvestNow'), { section: 'invest' }),
+    screen('run', 'plans:tab', () => import('./RunScreen'), { section: 'invest' }),
   ],
   slots: {
     'home.shortcuts': [
-      { key: 'plans', order: 20, icon: 'calendar-sync-outline', title: 'plans:title', path: '/invest?tab=plans' },
+      {
+        key: 'plans',
+        order: 20,
+        icon: 'calendar-sync-outline',
+        title: 'plans:title',
+        path: pathTo.invest({ tab: 'plans' }),
+      },
     ],
     'home.prompts': [
       {

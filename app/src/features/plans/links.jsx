@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { ListRow } from '../../shared';
 
 /** On an ETF's or a share's page. */
@@ -12,7 +12,7 @@ export function StartPlanLink({ instrument: { symbol } }) {
       icon="calendar-sync-outline"
       title={t('links.start', { symbol })}
       subtitle={t('links.startHint')}
-      onPress={() => openPath(`/plans/new?symbol=${encodeURIComponent(symbol)}`)}
+      onPress={() => openPath(pathTo.newPlan({ symbol }))}
     />
   );
 }
@@ -27,7 +27,7 @@ export function RunLink({ order }) {
       icon={order.source === 'diy' ? 'basket-outline' : 'calendar-sync-outline'}
       title={t(`links.${order.source}`)}
       subtitle={t('links.runHint')}
-      onPress={() => openPath(`/runs/${order.source_id}`)}
+      onPress={() => openPath(pathTo.run(order.source_id))}
     />
   );
 }

@@ -1,15 +1,23 @@
 import { investApproval, planApproval, planChangeApproval } from '@brolga/core/plans/terms';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsOnScreen, usePagedQuery } from '../../hooks';
+import { useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
-import { remember, useAccountAction, useAccountQuery, useRecord } from '../cash/queries';
-import { sendMoneyRequest } from '../requests/sendMoneyRequest';
+import { useAccountAction, useAccountList, useAccountPart } from '../accounts';
+import { remember, sendMoneyRequest, useRecord } from '../requests';
 
 const RUNS_AT_A_TIME = 12;
 const PREVIEW_REFRESH_MS = 15_000;
 
-export const usePlans = accountId => useAccountQuery(accountId, 'plans');
-export const useRun = id => useRecord('runs', id);
+// The value of a plan or basket drifts with prices, unannounced.
+const useRevaluing = () => ({ meta: usePolling(60_000) });
+
+// A source is a plan or a basket, and its `kind` is plans or baskets.
+export const useSources = (kind, accountId) => useAccountPart(accountId, kind, useRevaluing());
+export const useSource = (kind, id) => useRecord(kind, id, useRevaluing());
+export const deleteSource = (kind, source) => api.delete(`/${kind}/${source.id}`);
+
+export const useRuns = account => useAccountList(account.id, 'runs');
+export const useRun = id => useRecord('runs', id, useRevaluing());
 
 // Each of these asks for approval in `words`, and gives null if there is nothing to show.
 
@@ -37,7 +45,7 @@ export const editPlan = (plan, terms, { id, acknowledged, ...words }) =>
     subject: planChangeApproval(plan.id, terms),
   });
 
-export const runsPath = (kind, source) => `/${kind}/${source.id}/runs`;
+const runsPath = (kind, source) => `/${kind}/${source.id}/runs`;
 
 export const startRun = (kind, source, run, words) =>
   sendMoneyRequest({
@@ -54,7 +62,6 @@ export const startRun = (kind, source, run, words) =>
 export const usePlanChange = plan =>
   useAccountAction(plan.account_id, async changes => remember('plans', await api.patch(`/plans/${plan.id}`, changes)));
 
-/** `kind` is plans or baskets. */
 export const useRunsOf = (kind, source) =>
   usePagedQuery({
     queryKey: [kind, source.id, 'runs', source.account_id],
@@ -69,7 +76,7 @@ export const useGrowth = plan =>
   });
 
 /** What the server's allocator would do with `request` at today's prices. The last answer stays while the next loads. */
-export const usePreview = (accountId, path, request) =>
+const usePreview = (accountId, path, request) =>
   useQuery({
     queryKey: ['previews', accountId, path, request],
     queryFn: () => api.post(`${path}/preview`, request),
@@ -80,3 +87,6 @@ export const usePreview = (accountId, path, request) =>
     subscribed: useIsOnScreen(),
     meta: { persist: false },
   });
+
+export const usePlanPreview = (account, terms) => usePreview(account.id, `/accounts/${account.id}/plans`, terms);
+export const useRunPreview = (kind, source, run) => usePreview(source.account_id, runsPath(kind, source), run);

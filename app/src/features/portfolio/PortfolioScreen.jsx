@@ -2,9 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { LazyBoundary, slotEntries } from '../../navigation';
 import { PageSkeleton, Row, Screen, Tabs } from '../../shared';
 import { space } from '../../theme';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { isPaper, useCurrentAccount } from '../accounts/queries';
-import { WithAccount } from '../accounts/WithAccount';
+import { AccountSwitcher, isPaper, useCurrentAccount, WithAccount } from '../accounts';
 
 export function PortfolioScreen({ route, navigation }) {
   const { t } = useTranslation('portfolio');

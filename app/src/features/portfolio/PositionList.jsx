@@ -1,15 +1,11 @@
 import { formatAmount, formatAveragePrice, formatPercent, formatQty } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { BigFigure, Bleed, Change, Table, TextLink } from '../../shared';
 import { useIsDesktop } from '../../theme';
-import { useIsMasked, useMask } from '../accounts/masking';
-import { useLivePosition } from '../accounts/useValuation';
-import { shown } from '../instrument/figures';
-import { InstrumentCell, InstrumentRow } from '../instrument/InstrumentRow';
-import { instrumentPath } from '../instrument/queries';
-import { QuoteText } from '../instrument/QuoteFigures';
+import { useIsMasked, useLivePosition, useMask } from '../accounts';
+import { InstrumentCell, InstrumentRow, QuoteText, shown } from '../instrument';
 
 const SHOWN_AT_FIRST = 30;
 
@@ -54,7 +50,7 @@ export function PositionList({ label, positions, asRows }) {
           label={label}
           columns={columnsFor(t, mask)}
           rows={rows}
-          onRowPress={row => openPath(instrumentPath(row.symbol))}
+          onRowPress={row => openPath(pathTo.instrument(row.symbol))}
         />
       ) : (
         rows.map(row => (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { openPath, Slot } from '../../navigation';
+import { openPath, pathTo, Slot } from '../../navigation';
 import { AdviceNotice, EmptyState, QueryView, ScrollBody, Section } from '../../shared';
-import { usePositions } from '../accounts/queries';
+import { usePositions } from '../accounts';
 import { groupsOf } from './groups';
 import { PositionList } from './PositionList';
 import { GroupValue, Summary } from './Summary';
@@ -20,7 +20,7 @@ export function Positions({ account }) {
                 icon="briefcase-outline"
                 title={t('empty.title')}
                 message={t('empty.message')}
-                action={{ title: t('empty.action'), onPress: () => openPath('/markets') }}
+                action={{ title: t('empty.action'), onPress: () => openPath(pathTo.markets()) }}
               />
             )}
             {groupsOf(items).map(group => (

@@ -3,9 +3,7 @@ import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { AllocationBar, Change, Panel, Row, Stack, Stat, StatRow, Text } from '../../shared';
 import { space, useIsDesktop, useTheme } from '../../theme';
-import { AccountTotal } from '../accounts/AccountTotal';
-import { MaskButton, useMask } from '../accounts/masking';
-import { useValuation } from '../accounts/useValuation';
+import { AccountTotal, MaskButton, useMask, useValuation } from '../accounts';
 import { groupsOf } from './groups';
 
 function Allocation({ valuation: { positions, cash_value: cash, total_value: total } }) {

@@ -1,5 +1,5 @@
 import { sum } from '@brolga/core/money';
-import { byValue } from '../accounts/useValuation';
+import { byValue } from '../accounts';
 
 const GROUPS = ['etf', 'ASX', 'US', 'option', 'crypto'];
 

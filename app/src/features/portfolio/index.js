@@ -1,17 +1,11 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, screen } from '../../navigation';
 import { strings } from './strings';
+
+export { PositionList } from './PositionList';
 
 export default {
   strings,
-  screens: [
-    {
-      name: 'Portfolio',
-      tab: 'portfolio',
-      path: '/portfolio',
-      title: 'app:tabs.portfolio',
-      component: lazyNamed(() => import('./PortfolioScreen'), 'PortfolioScreen'),
-    },
-  ],
+  screens: [screen('portfolio', 'app:tabs.portfolio', () => import('./PortfolioScreen'), { tab: 'portfolio' })],
   slots: {
     'portfolio.tabs': [
       {

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner } from '../../shared';
 
 export function DeletionPrompt() {
@@ -10,7 +10,7 @@ export function DeletionPrompt() {
     <Banner
       tone="warning"
       title={t('title')}
-      action={{ title: t('review'), onPress: () => openPath('/settings/deletion') }}
+      action={{ title: t('review'), onPress: () => openPath(pathTo.deletion()) }}
     />
   );
 }

@@ -1,8 +1,7 @@
 import { deletionSubject } from '@brolga/core/privacy';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
-import { api } from '../../services/api';
+import { openPath, pathTo } from '../../navigation';
 import {
   Banner,
   Bleed,
@@ -18,10 +17,10 @@ import {
   Text,
 } from '../../shared';
 import { space } from '../../theme';
-import { useMaskWithin } from '../accounts/masking';
-import { useApproval } from '../approval/useApproval';
+import { useMaskWithin } from '../accounts';
+import { useApproval } from '../approval';
 import { ExportRow } from './ExportRow';
-import { DELETION_PATH, useDeletion } from './queries';
+import { cancelDeletion, fetchDeletion, requestDeletion, useDeletion } from './queries';
 import { Unsellable } from './Unsellable';
 
 function Blockers({ blockers }) {
@@ -40,9 +39,9 @@ function Blockers({ blockers }) {
           size="medium"
           variant="outline"
           grow
-          onPress={() => openPath('/portfolio?tab=positions')}
+          onPress={() => openPath(pathTo.portfolio({ tab: 'positions' }))}
         />
-        <Button title={t('cash')} size="medium" variant="outline" grow onPress={() => openPath('/cash')} />
+        <Button title={t('cash')} size="medium" variant="outline" grow onPress={() => openPath(pathTo.cash())} />
       </Row>
     </Panel>
   );
@@ -75,7 +74,7 @@ function Standing({ standing, onChange }) {
             title={t('before.reports')}
             subtitle={t('before.reportsHint')}
             chevron
-            onPress={() => openPath('/reports')}
+            onPress={() => openPath(pathTo.reports())}
           />
           <ExportRow />
         </Bleed>
@@ -92,17 +91,17 @@ export function DeletionScreen() {
 
   async function request() {
     // Nobody is asked to approve a request that the server would refuse.
-    const { refusal } = await api.get(DELETION_PATH);
+    const { refusal } = await fetchDeletion();
     if (refusal) throw new Error(refusal);
     return approve({
       subject: deletionSubject(),
       title: t('approve'),
       message: t('approveHint'),
-      send: approval => api.post(DELETION_PATH, { approval }),
+      send: requestDeletion,
     });
   }
   const change = useMutation({
-    mutationFn: isRequested ? () => api.delete(DELETION_PATH) : request,
+    mutationFn: isRequested ? cancelDeletion : request,
     onSettled: () => query.refetch(),
   });
 

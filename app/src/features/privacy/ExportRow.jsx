@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Icon, ListRow } from '../../shared';
-import { useDownload } from '../reports/DownloadButton';
+import { useDownload } from '../reports';
+import { EXPORT_FILE } from './queries';
 
 export function ExportRow() {
   const { t } = useTranslation('privacy', { keyPrefix: 'export' });
@@ -11,7 +12,7 @@ export function ExportRow() {
       title={t('title')}
       subtitle={t(download.isPending ? 'preparing' : 'hint')}
       disabled={download.isPending}
-      onPress={() => download.mutate({ path: '/me/export', filename: 'brolga-data.json' })}
+      onPress={() => download.mutate(EXPORT_FILE)}
     />
   );
 }

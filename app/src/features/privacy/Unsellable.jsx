@@ -2,16 +2,16 @@ import { formatQty } from '@brolga/core/format';
 import { surrenderSubject } from '@brolga/core/privacy';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../services/api';
 import { Bleed, Button, ListRow, Section, showToast, Text } from '../../shared';
-import { useMask } from '../accounts/masking';
-import { useApproval } from '../approval/useApproval';
+import { useMask } from '../accounts';
+import { useApproval } from '../approval';
+import { surrenderHolding } from './queries';
 
 function UnsellableRow({ holding, onChange }) {
   const { t } = useTranslation('privacy', { keyPrefix: 'surrender' });
   const mask = useMask();
   const approve = useApproval();
-  const { account_id: accountId, symbol, qty } = holding;
+  const { symbol, qty } = holding;
   const name = `${formatQty(qty)} ${symbol}`;
   const surrender = useMutation({
     mutationFn: () =>
@@ -19,7 +19,7 @@ function UnsellableRow({ holding, onChange }) {
         subject: surrenderSubject(holding),
         title: t('approve', { name }),
         message: t('final'),
-        send: approval => api.post(`/accounts/${accountId}/surrenders`, { symbol, qty, approval }),
+        send: approval => surrenderHolding(holding, approval),
       }),
     onError: error => showToast(error.message),
     onSettled: () => onChange(),

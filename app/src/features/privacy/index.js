@@ -1,18 +1,9 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, pathTo, screen } from '../../navigation';
 import { strings } from './strings';
-
-const path = '/settings/deletion';
 
 export default {
   strings,
-  screens: [
-    {
-      name: 'DataDeletion',
-      path,
-      title: 'privacy:title',
-      component: lazyNamed(() => import('./DeletionScreen'), 'DeletionScreen'),
-    },
-  ],
+  screens: [screen('deletion', 'privacy:title', () => import('./DeletionScreen'))],
   slots: {
     'settings.rows': [
       { key: 'export', order: 10, group: 'data', component: lazyNamed(() => import('./ExportRow'), 'ExportRow') },
@@ -23,7 +14,7 @@ export default {
         icon: 'trash-can-outline',
         title: 'privacy:request',
         tone: 'danger',
-        path,
+        path: pathTo.deletion(),
       },
     ],
     'home.prompts': [

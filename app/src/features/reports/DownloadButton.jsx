@@ -1,17 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { downloadFile } from '../../services/api/download';
-import { Button, showToast } from '../../shared';
-
-export function useDownload() {
-  const { t } = useTranslation('reports');
-  return useMutation({
-    mutationFn: ({ path, filename }) => downloadFile(path, filename),
-    onSuccess: (isSaved, { filename }) => isSaved && showToast(t('saved', { filename })),
-    onError: error => showToast(error.message),
-  });
-}
+import { Button } from '../../shared';
+import { useDownload } from './queries';
 
 export function DownloadButton({ path, filename, disabled, ...button }) {
   const download = useDownload();

@@ -28,7 +28,7 @@ import { space } from '../../theme';
 import { NumberSheet } from './NumberSheet';
 import { ParcelMethodRow } from './ParcelMethodRow';
 import { AudRow, SmallPrint, UnfinishedYear } from './parts';
-import { changeAccount, useReport } from './queries';
+import { saveEarlierLosses, useReport } from './queries';
 
 export function GainTotals({ gains, title }) {
   const { t } = useTranslation('reports', { keyPrefix: 'gains' });
@@ -77,9 +77,7 @@ function EarlierLossesRow({ account, gains }) {
           prefix="AUD"
           value={entered}
           schema={earlierLossSchema}
-          onSave={amount =>
-            changeAccount(account, 'put', '/reports/earlier-losses', { year: gains.year, amount: amount ?? '0' })
-          }
+          onSave={amount => saveEarlierLosses(account, { year: gains.year, amount: amount ?? '0' })}
           onClose={() => setIsOpen(false)}
         />
       )}

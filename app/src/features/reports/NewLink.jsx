@@ -5,9 +5,9 @@ import { useIsOffline } from '../../hooks';
 import { copyText } from '../../services/device/clipboard';
 import { Banner, Button, fieldProps, Panel, Row, Segmented, showToast, Stack, Text, TextField } from '../../shared';
 import { space } from '../../theme';
-import { useApproval } from '../approval/useApproval';
-import { useRequestForm } from '../auth/useRequestForm';
-import { changeAccount } from './queries';
+import { useApproval } from '../approval';
+import { useRequestForm } from '../auth';
+import { createLink } from './queries';
 
 function LinkForm({ account, onMade }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
@@ -20,7 +20,7 @@ function LinkForm({ account, onMade }) {
       approve({
         subject: reportLinkSubject(account.id, fields),
         title: t('approve', { label: fields.label }),
-        send: approval => changeAccount(account, 'post', '/report-links', { ...fields, approval }),
+        send: approval => createLink(account, { ...fields, approval }),
       }).then(onMade),
   });
   return (

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { Banner, Button, fieldProps, NumberField, readNumber, Sheet, Text } from '../../shared';
-import { useRequestForm } from '../auth/useRequestForm';
+import { useRequestForm } from '../auth';
 
 /** A form rule that reads a number as people type it, then checks it with `schema`. An empty field gives null. */
 export const optionalNumber = (schema, unit) =>

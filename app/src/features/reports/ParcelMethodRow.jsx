@@ -2,13 +2,12 @@ import { PARCEL_METHODS } from '@brolga/core/parcels/holding';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, OptionSheet, showToast, Text } from '../../shared';
-import { changeAccount } from './queries';
+import { saveParcelMethod } from './queries';
 
 export function ParcelMethodRow({ account }) {
   const { t } = useTranslation('reports', { keyPrefix: 'method' });
   const [isOpen, setIsOpen] = useState(false);
-  const choose = method =>
-    changeAccount(account, 'patch', '', { parcel_method: method }).catch(error => showToast(error.message));
+  const choose = method => saveParcelMethod(account, method).catch(error => showToast(error.message));
   return (
     <>
       <ListRow

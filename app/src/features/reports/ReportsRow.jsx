@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Bleed, ListRow } from '../../shared';
 
 export function ReportsRow() {
@@ -10,7 +10,7 @@ export function ReportsRow() {
       title={t('title')}
       subtitle={t('hint')}
       chevron
-      onPress={() => openPath('/reports')}
+      onPress={() => openPath(pathTo.reports())}
     />
   );
 }

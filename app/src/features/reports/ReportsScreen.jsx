@@ -3,13 +3,11 @@ import { firstDayOf, formatYear, lastDayOf } from '@brolga/core/tax/years';
 import { useTranslation } from 'react-i18next';
 import { Chips, DateField, Divider, PageSkeleton, QueryView, Row, Screen, Segmented, Stack, Tabs } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { UnlessMasked } from '../accounts/masking';
-import { WithAccount } from '../accounts/WithAccount';
+import { AccountSwitcher, UnlessMasked, WithAccount } from '../accounts';
 import { DownloadButton } from './DownloadButton';
 import { GainsReport } from './GainsReport';
 import { ShareRow } from './parts';
-import { reportFile, useAccountData } from './queries';
+import { reportFile, useReportChoices } from './queries';
 import { ValuationReport } from './ValuationReport';
 import { YearEndReport } from './YearEndReport';
 
@@ -103,7 +101,7 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
 
 function AccountReports(props) {
   return (
-    <QueryView query={useAccountData(props.account, '/reports')} skeleton={<PageSkeleton padded />} quiet>
+    <QueryView query={useReportChoices(props.account)} skeleton={<PageSkeleton padded />} quiet>
       {calendar => <Report calendar={calendar} {...props} />}
     </QueryView>
   );

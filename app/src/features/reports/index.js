@@ -1,23 +1,19 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, pathTo, screen } from '../../navigation';
 import { strings } from './strings';
 
-const entry = { key: 'reports', icon: 'file-chart-outline', path: '/reports' };
+export { DownloadButton } from './DownloadButton';
+export { NumberSheet, optionalNumber } from './NumberSheet';
+export { ParcelMethodRow } from './ParcelMethodRow';
+export { useDownload } from './queries';
+export { ReportsRow } from './ReportsRow';
+
+const entry = { key: 'reports', icon: 'file-chart-outline', path: pathTo.reports() };
 
 export default {
   strings,
   screens: [
-    {
-      name: 'Reports',
-      path: '/reports',
-      title: 'reports:title',
-      component: lazyNamed(() => import('./ReportsScreen'), 'ReportsScreen'),
-    },
-    {
-      name: 'ReportLinks',
-      path: '/reports/links',
-      title: 'reports:links.title',
-      component: lazyNamed(() => import('./LinksScreen'), 'LinksScreen'),
-    },
+    screen('reports', 'reports:title', () => import('./ReportsScreen')),
+    screen('reportLinks', 'reports:links.title', () => import('./ReportLinksScreen')),
   ],
   slots: {
     'rail.items': [{ ...entry, order: 40, title: 'reports:short' }],

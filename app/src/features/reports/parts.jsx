@@ -1,9 +1,9 @@
 import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner, Bleed, ListRow, Stack, Text, ValueRow } from '../../shared';
 import { space } from '../../theme';
-import { useEntitiesStatement } from '../crypto/entities';
+import { useEntitiesStatement } from '../disclosures';
 
 /** A figure that could not be worked out says so, and never shows as zero. */
 export function AudRow({ amount, ...row }) {
@@ -31,7 +31,7 @@ export function ShareRow() {
         title={t('share')}
         subtitle={t('shareHint')}
         chevron
-        onPress={() => openPath('/reports/links')}
+        onPress={() => openPath(pathTo.reportLinks())}
       />
     </Bleed>
   );

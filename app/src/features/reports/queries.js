@@ -1,29 +1,44 @@
 import { reportFilename } from '@brolga/core/reports/filename';
-import { useQuery } from '@tanstack/react-query';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
-import { refreshAccount } from '../../services/cache/queryClient';
+import { downloadFile } from '../../services/api/download';
+import { showToast } from '../../shared';
+import { changeAccount, useAccountPart } from '../accounts';
 
-/** Reads `path` under an account. It is read again whenever the account changes. */
-export const useAccountData = (account, path, { params, ...options } = {}) =>
+export const useReportChoices = account => useAccountPart(account.id, 'reports');
+
+export const useReport = (account, name, params, options) =>
   useQuery({
-    queryKey: ['accounts', account.id, path, params],
-    queryFn: ({ signal }) => api.get(`/accounts/${account.id}${path}`, { params, signal }),
+    queryKey: ['accounts', account.id, 'report', name, params],
+    queryFn: ({ signal }) => api.get(`/accounts/${account.id}/reports/${name}`, { params, signal }),
+    // A report can run to thousands of lines, which is too much to keep for offline use.
+    meta: { persist: false },
     ...options,
   });
-
-/** Sends a change to `path` under an account, and resolves once the screens show it. */
-export async function changeAccount(account, method, path, body) {
-  const result = await api[method](`/accounts/${account.id}${path}`, body);
-  await refreshAccount(account.id);
-  return result;
-}
-
-// A report can run to thousands of lines, which is too much to keep for offline use.
-export const useReport = (account, name, params, options) =>
-  useAccountData(account, `/reports/${name}`, { params, meta: { persist: false }, ...options });
 
 /** The props of a DownloadButton for a report. */
 export const reportFile = (account, name, format, params) => ({
   path: `/accounts/${account.id}/reports/${name}.${format}?${new URLSearchParams(params)}`,
   filename: reportFilename(account, { name, format }, params),
 });
+
+export const saveParcelMethod = (account, method) => changeAccount(account, 'patch', '', { parcel_method: method });
+export const saveEarlierLosses = (account, losses) => changeAccount(account, 'put', '/reports/earlier-losses', losses);
+
+export const useLinks = account => useAccountPart(account.id, 'report-links', { staleTime: 0, meta: usePolling() });
+export const useLinkUses = ({ id }) =>
+  usePagedQuery({ queryKey: ['report-links', id], path: `/report-links/${id}/uses`, staleTime: 0 });
+export const createLink = (account, fields) => changeAccount(account, 'post', '/report-links', fields);
+export const revokeLink = ({ id }) => api.delete(`/report-links/${id}`);
+
+/** Saves a file, given as `{ path, filename }`. */
+export function useDownload() {
+  const { t } = useTranslation('reports');
+  return useMutation({
+    mutationFn: ({ path, filename }) => downloadFile(path, filename),
+    onSuccess: (isSaved, { filename }) => isSaved && showToast(t('saved', { filename })),
+    onError: error => showToast(error.message),
+  });
+}

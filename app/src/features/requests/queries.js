@@ -1,22 +1,43 @@
-import { openPath } from '../../navigation';
-import { api, guestApi } from '../../services/api';
-import { remember } from '../cash/queries';
-import { orderPath } from '../orders/queries';
-import { showPlaced } from '../ticket/showPlaced';
+import { useQuery } from '@tanstack/react-query';
+import { openPath, pathTo } from '../../navigation';
+import { api } from '../../services/api';
+import { queryClient, refreshAccount } from '../../services/cache/queryClient';
+import { fetchTradingRules } from '../instrument';
+import { orderEndpoint, showPlaced } from '../orders';
+
+const PAGES = { transfers: pathTo.transfer, plans: pathTo.plan, baskets: pathTo.basket, runs: pathTo.run };
+
+/** One transfer, plan, basket or run. `kind` is the first part of its route. */
+export const useRecord = (kind, id, options) =>
+  useQuery({ queryKey: [kind, id], queryFn: () => api.get(`/${kind}/${encodeURIComponent(id)}`), ...options });
+
+export const openRecord = (kind, id, opening) => openPath(PAGES[kind](id), opening);
+
+/** Takes in a record that the server has just saved. */
+export function remember(kind, record) {
+  queryClient.setQueryData([kind, record.id], record);
+  refreshAccount(record.account_id);
+}
+
+/** Opens the page of a record just saved, by default in place of the form that made it. */
+export function showSaved(kind, record, opening = { replace: true }) {
+  remember(kind, record);
+  openRecord(kind, record.id, opening);
+}
 
 const getIfAny = path => api.get(path).catch(error => (error.code === 'not_found' ? null : Promise.reject(error)));
 const ifPlaced = order => (order?.events.length > 0 ? order : null);
 
 const ORDER = {
   async lookUp({ id }) {
-    const order = await getIfAny(orderPath(id));
+    const order = await getIfAny(orderEndpoint(id));
     if (order?.status !== 'draft') return { record: ifPlaced(order), isExpired: true };
     // The server's time, since a device's clock may be wrong.
-    return { isExpired: (await guestApi.get('/trading-rules')).now >= order.draft_expires_at };
+    return { isExpired: (await fetchTradingRules()).now >= order.draft_expires_at };
   },
   async callOff({ id }) {
     // Drafts that were never placed are purged after a week.
-    return (await getIfAny(orderPath(id))) && ifPlaced(await api.post(`${orderPath(id)}/cancel`));
+    return (await getIfAny(orderEndpoint(id))) && ifPlaced(await api.post(`${orderEndpoint(id)}/cancel`));
   },
   show: showPlaced,
 };
@@ -31,10 +52,7 @@ const enquiriesAbout = (kind, find = ({ id }) => getIfAny(`/${kind}/${id}`)) => 
     });
     return find(request);
   },
-  show(record) {
-    remember(kind, record);
-    openPath(`/${kind}/${record.id}`);
-  },
+  show: record => showSaved(kind, record, { replace: false }),
 });
 
 const PLAN_EDIT = enquiriesAbout('plans', async ({ id, planId }) => {

@@ -1,4 +1,4 @@
-import { approve } from '../approval/approve';
+import { approve } from '../approval';
 import { doubt, inFlight } from './doubt';
 import { enquiriesFor, sendRequest } from './queries';
 

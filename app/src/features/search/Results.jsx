@@ -1,14 +1,10 @@
 import { formatCompact, formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { useQuote } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { AdviceNotice, BigFigure, ChangeBadge, EmptyState, EndlessList, Row, Table, Text } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { dayChangeOf, shown } from '../instrument/figures';
-import { InstrumentCell } from '../instrument/InstrumentRow';
-import { PriceRow } from '../instrument/PriceRow';
-import { instrumentPath, useInstrumentSearch } from '../instrument/queries';
-import { QuoteText } from '../instrument/QuoteFigures';
+import { dayChangeOf, InstrumentCell, PriceRow, QuoteText, shown, useInstrumentSearch } from '../instrument';
 
 function Last({ instrument }) {
   return (
@@ -85,7 +81,7 @@ export function Results({ search, filter, onSearchAll }) {
           query={query}
           columns={columnsFor(t)}
           empty={empty}
-          onRowPress={row => openPath(instrumentPath(row.symbol))}
+          onRowPress={row => openPath(pathTo.instrument(row.symbol))}
         />
       ) : (
         <EndlessList

@@ -1,4 +1,4 @@
-import { lazyNamed } from '../../navigation';
+import { lazyNamed, screen } from '../../navigation';
 import { strings } from './strings';
 
 const Results = lazyNamed(() => import('./Results'), 'Results');
@@ -6,15 +6,7 @@ const tab = (key, order, filter) => ({ key, order, filter, title: `search:tabs.$
 
 export default {
   strings,
-  screens: [
-    {
-      name: 'Markets',
-      tab: 'markets',
-      path: '/markets',
-      title: 'app:tabs.markets',
-      component: lazyNamed(() => import('./MarketsScreen'), 'MarketsScreen'),
-    },
-  ],
+  screens: [screen('markets', 'app:tabs.markets', () => import('./MarketsScreen'), { tab: 'markets' })],
   slots: {
     'markets.tabs': [
       tab('all', 0),

@@ -2,14 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
 import { Badge, Button, formatDay, formatMoment, ListRow, Section, useConfirm } from '../../shared';
 import { space } from '../../theme';
-import { useRevoke } from './queries';
+import { useEndSession } from './queries';
 
 const ICONS = { ios: 'cellphone', android: 'cellphone', web: 'laptop' };
 
-function SignOutButton({ name, path, ...button }) {
+function SignOutButton({ name, sessionId, ...button }) {
   const { t } = useTranslation('settings');
   const confirm = useConfirm();
-  const revoke = useRevoke();
+  const revoke = useEndSession(sessionId);
   const label = t('devices.signOutNamed', { name });
 
   async function signOut() {
@@ -19,7 +19,7 @@ function SignOutButton({ name, path, ...button }) {
       confirmTitle: t('signOut.action'),
       destructive: true,
     };
-    if (await confirm(question)) revoke.mutate(path);
+    if (await confirm(question)) revoke.mutate();
   }
 
   return (
@@ -54,20 +54,12 @@ export function DeviceList({ sessions }) {
             is_current ? (
               <Badge title={t('devices.current')} tone="gain" />
             ) : (
-              <SignOutButton
-                name={name}
-                path={`/me/sessions/${id}`}
-                title={t('signOut.action')}
-                variant="danger"
-                size="small"
-              />
+              <SignOutButton name={name} sessionId={id} title={t('signOut.action')} variant="danger" size="small" />
             )
           }
         />
       ))}
-      {sessions.length > 2 && (
-        <SignOutButton name={t('devices.others')} path="/me/sessions" variant="secondary" size="medium" />
-      )}
+      {sessions.length > 2 && <SignOutButton name={t('devices.others')} variant="secondary" size="medium" />}
     </Section>
   );
 }

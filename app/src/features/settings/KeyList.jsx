@@ -2,15 +2,15 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
 import { Banner, Button, formatDay, ListRow, Section, showToast, Text, useConfirm } from '../../shared';
-import { enrol, enrolTitle } from '../approval/approve';
-import { useHoldsKey, useKeyKind, useRevoke } from './queries';
+import { enrol, enrolTitle } from '../approval';
+import { useHoldsKey, useKeyKind, useRevokeKey } from './queries';
 
 const ICONS = { device_key: 'fingerprint', passkey: 'key-outline' };
 
 function KeyRow({ id, name, method, created_at }) {
   const { t } = useTranslation('settings');
   const confirm = useConfirm();
-  const revoke = useRevoke();
+  const revoke = useRevokeKey(id);
 
   async function remove() {
     const question = {
@@ -19,7 +19,7 @@ function KeyRow({ id, name, method, created_at }) {
       confirmTitle: t('keys.remove'),
       destructive: true,
     };
-    if (await confirm(question)) revoke.mutate(`/me/keys/${id}`);
+    if (await confirm(question)) revoke.mutate();
   }
 
   return (

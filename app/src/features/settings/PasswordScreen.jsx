@@ -1,11 +1,9 @@
 import { newPasswordSchema, passwordSchema } from '@brolga/core/auth/schemas';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { api } from '../../services/api';
 import { Banner, fieldProps, PasswordField, Screen, showToast, Text } from '../../shared';
-import { NewPasswordField, Submit } from '../auth/fields';
-import { useRequestForm } from '../auth/useRequestForm';
-import { refreshSecurity } from './queries';
+import { NewPasswordField, Submit, useRequestForm } from '../auth';
+import { changePassword, refreshSecurity } from './queries';
 
 export function PasswordScreen({ navigation }) {
   const { t } = useTranslation('settings');
@@ -14,7 +12,7 @@ export function PasswordScreen({ navigation }) {
     initialValues: { current_password: '', password: '' },
     rules: { current_password: passwordSchema, password: newPasswordSchema },
     async send(passwords) {
-      await api.post('/me/password', passwords);
+      await changePassword(passwords);
       refreshSecurity();
       showToast(t('password.changed'));
       navigation.goBack();

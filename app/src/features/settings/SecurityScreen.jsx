@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Banner, Bleed, formatMoment, ListRow, ListSkeleton, QueryView, Screen } from '../../shared';
 import { space } from '../../theme';
 import { DeviceList } from './DeviceList';
@@ -25,7 +25,7 @@ export function SecurityScreen() {
           title={t('password.title')}
           subtitle={t('password.hint')}
           chevron
-          onPress={() => openPath('/settings/password')}
+          onPress={() => openPath(pathTo.password())}
         />
       </Bleed>
       <QueryView query={useKeys()} skeleton={skeleton}>

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { IconButton } from '../../shared';
 import { useIsDesktop } from '../../theme';
 
@@ -7,5 +7,5 @@ export function SettingsButton() {
   const { t } = useTranslation('settings');
   // On desktop, the rail has it.
   if (useIsDesktop()) return null;
-  return <IconButton icon="cog-outline" label={t('title')} onPress={() => openPath('/settings')} />;
+  return <IconButton icon="cog-outline" label={t('title')} onPress={() => openPath(pathTo.settings())} />;
 }

@@ -22,10 +22,15 @@ export const useHoldsKey = keys =>
 // Ending a sign-in also removes that phone's key, so both lists are fetched again.
 export const refreshSecurity = () => queryClient.invalidateQueries({ queryKey: ['me'] });
 
-/** Takes the path of a key or a sign-in. */
-export const useRevoke = () =>
+const useRevoke = endpoint =>
   useMutation({
-    mutationFn: path => api.delete(path),
+    mutationFn: () => api.delete(endpoint),
     onError: error => showToast(error.message),
     onSettled: refreshSecurity,
   });
+
+export const useRevokeKey = id => useRevoke(`/me/keys/${id}`);
+/** Without an `id`, it ends every sign-in but this one. */
+export const useEndSession = id => useRevoke(id ? `/me/sessions/${id}` : '/me/sessions');
+
+export const changePassword = passwords => api.post('/me/password', passwords);

@@ -1,13 +1,11 @@
 import { formatQty } from '@brolga/core/format';
 import { describeOrder } from '@brolga/core/orders/progress';
 import { useTranslation } from 'react-i18next';
-import { openPath, useFollowAccount } from '../../navigation';
+import { openPath, pathTo, useFollowAccount } from '../../navigation';
 import { Banner, EmptyState, QueryView, Screen } from '../../shared';
-import { useAccounts } from '../accounts/queries';
-import { useInstrument } from '../instrument/queries';
-import { canCancel } from '../orders/CancelButton';
-import { hasTraded } from '../orders/figures';
-import { orderPath, useOrder } from '../orders/queries';
+import { useAccounts } from '../accounts';
+import { useInstrument } from '../instrument';
+import { canCancel, hasTraded, useOrder } from '../orders';
 import { Ticket, ticketSkeleton } from './Ticket';
 
 function Change({ order }) {
@@ -15,7 +13,7 @@ function Change({ order }) {
   const account = useAccounts().data?.items.find(({ id }) => id === order.account_id);
   const query = useInstrument(order.symbol);
   if (order.type !== 'limit' || !canCancel(order)) {
-    const back = () => openPath(orderPath(order.replaced_by_id ?? order.id), { replace: true });
+    const back = () => openPath(pathTo.order(order.replaced_by_id ?? order.id), { replace: true });
     return (
       <EmptyState
         icon="clipboard-text-outline"

@@ -4,7 +4,7 @@ import { takesAmount } from '@brolga/core/orders/sizes';
 import { useTranslation } from 'react-i18next';
 import { Chips, Row, Stack, Text, ValueRow } from '../../shared';
 import { space } from '../../theme';
-import { useMask } from '../accounts/masking';
+import { useMask } from '../accounts';
 
 function Choice({ label, ...chips }) {
   return (

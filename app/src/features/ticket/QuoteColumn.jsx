@@ -3,10 +3,8 @@ import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Row, Sparkline, Stack, Stat, Text, toneOf } from '../../shared';
 import { makeStyles, space } from '../../theme';
-import { useMask } from '../accounts/masking';
-import { dayChangeOf, shown } from '../instrument/figures';
-import { useTrend } from '../instrument/queries';
-import { PriceAge, StatusBadges } from '../instrument/StatusBadges';
+import { useMask } from '../accounts';
+import { dayChangeOf, PriceAge, shown, StatusBadges, useTrend } from '../instrument';
 
 const LONG_PRICE = 10;
 

@@ -2,14 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { shallowEqual, useSelector } from 'react-redux';
 import { useIsOffline } from '../../hooks';
-import { openPath, Slot, slotEntries } from '../../navigation';
+import { openPath, pathTo, Slot, slotEntries } from '../../navigation';
 import { AdviceNotice, Banner, Bone, QueryView, Row, Skeleton, Stack } from '../../shared';
 import { radius, sizes, space } from '../../theme';
-import { PaperBanner } from '../accounts/AccountBadge';
-import { isPaper, usePositions } from '../accounts/queries';
-import { useDisclosure } from '../disclosures/queries';
-import { useTradingRules } from '../instrument/useTradingRules';
-import { useDoubtNotice } from '../requests/doubt';
+import { isPaper, PaperBanner, usePositions } from '../accounts';
+import { useDisclosure } from '../disclosures';
+import { useTradingRules } from '../instrument';
+import { useDoubtNotice } from '../requests';
 import { ChoiceNotice } from './ChoiceNotice';
 import { ConfirmButton } from './ConfirmButton';
 import { CostPanel } from './CostPanel';
@@ -34,7 +33,7 @@ export const ticketSkeleton = (
 function DisclosureNeeded({ kind, message }) {
   const { t } = useTranslation('ticket');
   if (useDisclosure(kind).data?.accepted) return <Banner title={t('notPlaced')} message={t('disclosureAccepted')} />;
-  const action = { title: t('readDisclosure'), onPress: () => openPath(`/disclosures/${kind}/accept`) };
+  const action = { title: t('readDisclosure'), onPress: () => openPath(pathTo.acceptDisclosure(kind)) };
   return <Banner tone="error" title={t('notPlaced')} message={message} action={action} />;
 }
 

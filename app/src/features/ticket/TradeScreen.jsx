@@ -1,15 +1,12 @@
 import { formatPercent, formatSigned } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { useQuote } from '../../hooks';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { Badge, Bleed, IconButton, QueryView, Row, Screen, toneOf, Toolbar } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { WithAccount } from '../accounts/WithAccount';
-import { dayChangeOf } from '../instrument/figures';
-import { instrumentPath } from '../instrument/queries';
-import { SymbolButton } from '../instrument/SymbolButton';
-import { RecentOrders } from '../orders/OrderLists';
+import { AccountSwitcher, WithAccount } from '../accounts';
+import { dayChangeOf, SymbolButton } from '../instrument';
+import { RecentOrders } from '../orders';
 import { Ticket, ticketSkeleton } from './Ticket';
 import { useTradeSymbol } from './useTradeSymbol';
 import { Workspace } from './Workspace';
@@ -29,7 +26,7 @@ function PhoneTrade({ query, symbol, isPushed, onPick, ticket }) {
     <>
       <AccountSwitcher variant="pill" style={{ maxWidth: 132 }} />
       {instrument && !isPushed && (
-        <IconButton icon="chart-line" label={t('openInstrument')} onPress={() => openPath(instrumentPath(symbol))} />
+        <IconButton icon="chart-line" label={t('openInstrument')} onPress={() => openPath(pathTo.instrument(symbol))} />
       )}
     </>
   );
@@ -69,10 +66,9 @@ function PhoneTrade({ query, symbol, isPushed, onPick, ticket }) {
   );
 }
 
-/** The Trade tab, which remembers its symbol, and the same screen pushed above an instrument or a chain. */
-export function TradeScreen({ route, navigation }) {
+/** The Trade tab, which remembers its symbol. */
+export function TradeScreen({ route, navigation, isPushed = false }) {
   const { symbol, query } = useTradeSymbol(route.params?.symbol);
-  const isPushed = route.name === 'Ticket';
   const side = ['buy', 'sell'].find(each => each === route.params?.side);
   const Layout = useIsDesktop() ? Workspace : PhoneTrade;
   return (
@@ -85,3 +81,6 @@ export function TradeScreen({ route, navigation }) {
     />
   );
 }
+
+/** The same screen, pushed above an instrument or a chain. */
+export const TicketScreen = props => <TradeScreen {...props} isPushed />;

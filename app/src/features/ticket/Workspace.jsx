@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { LazyBoundary, openPath, Slot, slotEntries } from '../../navigation';
+import { LazyBoundary, openPath, pathTo, Slot, slotEntries } from '../../navigation';
 import {
   Chips,
   Divider,
@@ -17,17 +17,11 @@ import {
   useMeasuredWidth,
 } from '../../shared';
 import { sizes, space } from '../../theme';
-import { useCurrentAccount } from '../accounts/queries';
-import { WithAccount } from '../accounts/WithAccount';
-import { PriceChart } from '../charts/PriceChart';
-import { InstrumentList } from '../instrument/InstrumentList';
-import { instrumentPath } from '../instrument/queries';
-import { LastPrice, QuoteStat } from '../instrument/QuoteFigures';
-import { StatusBadges } from '../instrument/StatusBadges';
-import { SymbolButton } from '../instrument/SymbolButton';
-import { ChainButton } from '../instrument/TradeButtons';
-import { AllOrders } from '../orders/OrderLists';
-import { WatchButton } from '../watchlist/WatchButton';
+import { useCurrentAccount, WithAccount } from '../accounts';
+import { PriceChart } from '../charts';
+import { ChainButton, LastPrice, QuoteStat, StatusBadges, SymbolButton } from '../instrument';
+import { AllOrders } from '../orders';
+import { InstrumentList, WatchButton } from '../watchlist';
 import { SkipLink } from './SkipLink';
 import { Ticket, ticketSkeleton } from './Ticket';
 
@@ -37,7 +31,7 @@ const WIDTH_FOR_DAY_RANGE = 800;
 const FILTERS = ['all', 'US', 'ASX', 'etf', 'crypto'];
 
 function Lists({ account, symbol, onPick }) {
-  const { t } = useTranslation('instrument', { keyPrefix: 'lists' });
+  const { t } = useTranslation('watchlist', { keyPrefix: 'lists' });
   const [list, setList] = useState('watchlist');
   const [filter, setFilter] = useState('all');
   const optionsOf = values => values.map(value => ({ value, label: t(`names.${value}`) }));
@@ -77,7 +71,7 @@ function QuoteBar({ instrument, onPick }) {
         <IconButton
           icon="information-outline"
           label={t('openInstrument')}
-          onPress={() => openPath(instrumentPath(instrument.symbol))}
+          onPress={() => openPath(pathTo.instrument(instrument.symbol))}
         />
       </Row>
     </Row>

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { orderPlaced } from '../orders';
 
 export const ticketSlice = createSlice({
   name: 'ticket',
@@ -6,9 +7,9 @@ export const ticketSlice = createSlice({
   initialState: { kept: null, placedCount: 0 },
   reducers: {
     ticketKept: (state, { payload }) => ({ ...state, kept: payload }),
-    orderPlaced: state => ({ kept: null, placedCount: state.placedCount + 1 }),
   },
+  extraReducers: builder => builder.addCase(orderPlaced, state => ({ kept: null, placedCount: state.placedCount + 1 })),
 });
 
-export const { ticketKept, orderPlaced } = ticketSlice.actions;
+export const { ticketKept } = ticketSlice.actions;
 export const selectPlacedCount = state => state.ticket.placedCount;

@@ -1,14 +1,11 @@
-import { approvalSubject } from '@brolga/core/approvalSubject';
 import { formatMoney, formatPrice } from '@brolga/core/format';
 import { workingLimit } from '@brolga/core/orders/prices';
 import { describeOrder } from '@brolga/core/orders/progress';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { api } from '../../services/api';
 import { formatMoment } from '../../shared';
-import { orderPath } from '../orders/queries';
-import { sendMoneyRequest } from '../requests/sendMoneyRequest';
-import { showPlaced } from './showPlaced';
+import { showPlaced } from '../orders';
+import { draftOrder, submitOrder } from './queries';
 import { useAcknowledgement } from './useAcknowledgement';
 
 const NO_BREAK_SPACE = '\u00a0';
@@ -26,16 +23,6 @@ function wordsFor(draft, account, t) {
   };
 }
 
-const submitOrder = ({ id }, acknowledged, words) =>
-  sendMoneyRequest({
-    kind: 'orders',
-    id,
-    path: `${orderPath(id)}/submit`,
-    body: { acknowledged },
-    subject: approvalSubject('order', { id }),
-    ...words,
-  });
-
 /** Takes a request through draft, warnings and approval. `draft` is the server's pricing while that is under way. */
 export function usePlacement(account, { replacesScreen }) {
   const { t } = useTranslation('ticket');
@@ -49,7 +36,7 @@ export function usePlacement(account, { replacesScreen }) {
     isUnderWay.current = true;
     setProgress({ isBusy: true });
     try {
-      const draft = await api.post(`/accounts/${account.id}/orders`, request);
+      const draft = await draftOrder(account, request);
       setProgress({ isBusy: true, draft });
       const order = await acknowledge(draft.warnings, codes => submitOrder(draft, codes, wordsFor(draft, account, t)));
       if (order) showPlaced(order, { replace: replacesScreen });

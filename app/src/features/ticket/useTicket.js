@@ -8,7 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useFeedStatus, useQuote } from '../../hooks';
 import { asTyped } from '../../shared';
-import { useFxRate } from '../accounts/useValuation';
+import { useFxRate } from '../accounts';
 import { readTicket, withChanges } from './readTicket';
 import { ticketKept } from './slice';
 

@@ -3,15 +3,14 @@ import { useQuery } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useEffect } from 'react';
 import { usePreference } from '../../hooks';
-import { api } from '../../services/api';
-import { useInstrument } from '../instrument/queries';
-import { useTradingRules } from '../instrument/useTradingRules';
+import { fetchBestKnown, useInstrument, useTradingRules } from '../instrument';
+import { fetchWatchlist } from '../watchlist';
 
 const isLasting = instrument => instrument.state !== 'delisted' && !instrument.expiry;
 
 async function findDefault() {
-  const watched = (await api.get('/watchlist')).items.find(isLasting);
-  const instrument = watched ?? (await api.get('/instruments', { params: { limit: 1 } })).items[0];
+  const watched = (await fetchWatchlist()).items.find(isLasting);
+  const instrument = watched ?? (await fetchBestKnown());
   if (!instrument) throw new Error(i18next.t('search:noneListed'));
   return instrument.symbol;
 }

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { IconButton, showToast } from '../../shared';
-import { titleOf } from '../instrument/figures';
+import { titleOf } from '../instrument';
 import { useSetWatched, useWatchlist } from './queries';
 
 export function WatchButton({ instrument }) {

@@ -1,12 +1,12 @@
 import { lazyNamed } from '../../navigation';
+import { strings } from './strings';
+
+export { InstrumentList } from './InstrumentList';
+export { fetchWatchlist } from './queries';
+export { WatchButton } from './WatchButton';
 
 export default {
-  strings: {
-    add: 'Add to watchlist',
-    remove: 'Remove from watchlist',
-    added: '{{name}} added to your watchlist',
-    removed: '{{name}} removed from your watchlist',
-  },
+  strings,
   slots: {
     'instrument.actions': [
       { key: 'watch', order: 10, component: lazyNamed(() => import('./WatchButton'), 'WatchButton') },

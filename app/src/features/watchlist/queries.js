@@ -4,8 +4,9 @@ import { api } from '../../services/api';
 
 const queryKey = ['watchlist'];
 
-/** Its data is `{ symbols, items }`, where the items are instruments. */
-export const useWatchlist = () => useQuery({ queryKey, queryFn: () => api.get('/watchlist'), meta: usePolling() });
+/** Gives `{ symbols, items }`, where the items are instruments. */
+export const fetchWatchlist = () => api.get('/watchlist');
+export const useWatchlist = () => useQuery({ queryKey, queryFn: fetchWatchlist, meta: usePolling() });
 
 /** Takes `{ symbol, isWatched }`. */
 export function useSetWatched() {

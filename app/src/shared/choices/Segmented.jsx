@@ -1,35 +1,20 @@
-import { View } from 'react-native';
 import { makeStyles, radius, sizes, space, useHasLargeText } from '../../theme';
 import { Text } from '../basics/Text';
-import { Tappable } from '../buttons/Tappable';
-import { FieldFrame } from '../fields/FieldFrame';
+import { RadioField } from './RadioField';
 
 /** Two to four short choices side by side. */
-export function Segmented({ label, hideLabel, options, value, onChange, disabled, ...frame }) {
+export function Segmented(field) {
   const styles = useStyles();
   const size = useHasLargeText() ? styles.fitted : styles.even;
+  const styleOf = (_option, isChosen) => [styles.segment, size, isChosen && styles.chosen];
   return (
-    <FieldFrame label={!hideLabel && label} {...frame}>
-      <View role="radiogroup" aria-label={label} style={styles.track}>
-        {options.map(option => {
-          const isChosen = option.value === value;
-          return (
-            <Tappable
-              key={option.value}
-              role="radio"
-              aria-checked={isChosen}
-              disabled={disabled}
-              onPress={() => onChange(option.value)}
-              style={[styles.segment, size, isChosen && styles.chosen]}
-            >
-              <Text variant="label" weight="semibold" tone={isChosen ? 'text' : 'muted'} align="center">
-                {option.label}
-              </Text>
-            </Tappable>
-          );
-        })}
-      </View>
-    </FieldFrame>
+    <RadioField {...field} style={styles.track} styleOf={styleOf}>
+      {(option, isChosen) => (
+        <Text variant="label" weight="semibold" tone={isChosen ? 'text' : 'muted'} align="center">
+          {option.label}
+        </Text>
+      )}
+    </RadioField>
   );
 }
 

@@ -1,8 +1,8 @@
+import { COLLECTIONS, FACETS, SORTS } from '@brolga/core/catalogue/filters';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { COLLECTIONS, FACETS, SORTS } from '@brolga/core/catalogue/filters';
-import { openPath } from '../../../navigation';
+import { openPath, pathTo } from '../../../navigation';
 import { Chip, Chips, OptionSheet, Row } from '../../../shared';
 import { space, useIsDesktop } from '../../../theme';
 import { choiceLabel } from './choiceLabel';
@@ -97,7 +97,12 @@ export function FilterBar({ choices, query, isSearching }) {
             {inUse.map(facet => (
               <FacetChip key={facet} facet={facet} choices={choices} />
             ))}
-            <Chip outlined icon="compare-horizontal" title={t('compare.action')} onPress={() => openPath('/compare')} />
+            <Chip
+              outlined
+              icon="compare-horizontal"
+              title={t('compare.action')}
+              onPress={() => openPath(pathTo.compare())}
+            />
           </Row>
         </ScrollView>
       )}

@@ -1,10 +1,10 @@
-import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { FIGURE_SORTS } from '@brolga/core/catalogue/filters';
 import { formatQty } from '@brolga/core/format';
+import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Badge, Banner, EndlessList, Row, Stack, Text } from '../../../shared';
 import { space } from '../../../theme';
-import { PriceRow } from '../../instrument/PriceRow';
+import { PriceRow } from '../../instrument';
 import { fieldText } from '../wording';
 import { FundName } from './FundName';
 import { FundTiles } from './FundTiles';

@@ -1,15 +1,13 @@
+import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
+import { formatQty } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
-import { formatQty } from '@brolga/core/format';
-import { openPath } from '../../../navigation';
-import { Badge, Button, Chip, IconButton, Row, Stack, Table, Text } from '../../../shared';
+import { openPath, pathTo } from '../../../navigation';
+import { Badge, Button, IconButton, Row, Stack, Table, Text } from '../../../shared';
 import { makeStyles, space } from '../../../theme';
-import { InstrumentCell, ListingBadge } from '../../instrument/InstrumentRow';
-import { LivePrice } from '../../instrument/PriceRow';
-import { instrumentPath } from '../../instrument/queries';
-import { comparePath } from '../queries';
+import { InstrumentCell, ListingBadge, LivePrice } from '../../instrument';
+import { PickedFunds } from '../compare/PickedFunds';
 import { fieldText, fieldTone } from '../wording';
 import { FundName } from './FundName';
 import { toggled } from './useFilters';
@@ -45,7 +43,6 @@ export function FundTable({ query, choices, list }) {
   const styles = useStyles();
   const hasRoom = useWindowDimensions().width >= ROOMY_WIDTH;
   const [picked, setPicked] = useState([]);
-  const toggle = symbol => setPicked(toggled(picked, symbol));
   const count = query.data?.total;
 
   const isWorthAColumn = field =>
@@ -73,7 +70,7 @@ export function FundTable({ query, choices, list }) {
       icon={picked.includes(symbol) ? 'checkbox-marked' : 'checkbox-blank-outline'}
       tone={picked.includes(symbol) ? 'text' : 'muted'}
       disabled={picked.length === MAX_COMPARED && !picked.includes(symbol)}
-      onPress={() => toggle(symbol)}
+      onPress={() => setPicked(toggled(picked, symbol))}
     />
   );
   const columns = [
@@ -103,21 +100,12 @@ export function FundTable({ query, choices, list }) {
         <Text variant="small" tone="muted" numberOfLines={2} grow>
           {t('browse.tableNote')}
         </Text>
-        {picked.map(symbol => (
-          <Chip
-            key={symbol}
-            selected
-            title={symbol}
-            trailingIcon="close"
-            label={t('browse.remove', { title: symbol })}
-            onPress={() => toggle(symbol)}
-          />
-        ))}
+        <PickedFunds symbols={picked} onChange={setPicked} />
         {picked.length > 0 && (
           <Button
             size="small"
             title={t('compare.some', { count: picked.length })}
-            onPress={() => openPath(comparePath(picked))}
+            onPress={() => openPath(pathTo.compare({ symbols: picked.join(',') }))}
           />
         )}
       </Row>
@@ -127,7 +115,7 @@ export function FundTable({ query, choices, list }) {
         query={query}
         sort={choices.sort}
         onSort={choices.setSort}
-        onRowPress={fund => openPath(instrumentPath(fund.symbol))}
+        onRowPress={fund => openPath(pathTo.instrument(fund.symbol))}
         {...list}
       />
     </Stack>

@@ -1,9 +1,8 @@
 import { useIsOffline } from '../../../hooks';
-import { openPath } from '../../../navigation';
+import { openPath, pathTo } from '../../../navigation';
 import { BigFigure, Change, Panel, Row, Sparkline, Text } from '../../../shared';
 import { Greyed, space } from '../../../theme';
-import { shown, titleOf, useLastPrice } from '../../instrument/figures';
-import { instrumentPath, useTrend } from '../../instrument/queries';
+import { shown, titleOf, useLastPrice, useTrend } from '../../instrument';
 import { WhileVisible } from './visibleRows';
 
 const TILES = 3;
@@ -12,7 +11,7 @@ function FundTile({ fund }) {
   const { last, percent } = useLastPrice(fund.symbol);
   const trend = useTrend(fund.symbol).data;
   return (
-    <Panel grow gap={space.xs} style={{ padding: space.sm }} onPress={() => openPath(instrumentPath(fund.symbol))}>
+    <Panel grow gap={space.xs} style={{ padding: space.sm }} onPress={() => openPath(pathTo.instrument(fund.symbol))}>
       <Row wrap gap={0} justify="space-between">
         <Text variant="label" weight="semibold">
           {titleOf(fund)}

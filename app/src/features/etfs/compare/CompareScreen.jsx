@@ -1,15 +1,16 @@
+import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
 import { AdviceNotice, Chip, Columns, EmptyState, Icon, QueryView, Row, Screen, Section, Stack } from '../../../shared';
 import { space } from '../../../theme';
-import { InstrumentPicker } from '../../instrument/InstrumentPicker';
+import { InstrumentPicker } from '../../instrument';
 import { SimilarRows } from '../fund/SimilarFunds';
 import { useComparison, useFund } from '../queries';
 import { FeeComparison } from './FeeComparison';
 import { FigureGrid } from './FigureGrid';
 import { GrowthChart } from './GrowthChart';
 import { Overlaps } from './Overlaps';
+import { PickedFunds } from './PickedFunds';
 
 function Suggestions({ symbol, onPick }) {
   const { t } = useTranslation('etfs');
@@ -53,16 +54,7 @@ export function CompareScreen({ navigation, route }) {
 
   const header = symbols.length > 0 && (
     <Row padded wrap gap={0} style={{ columnGap: space.sm }}>
-      {symbols.map(symbol => (
-        <Chip
-          key={symbol}
-          selected
-          title={symbol}
-          trailingIcon="close"
-          label={t('browse.remove', { title: symbol })}
-          onPress={() => show(symbols.filter(other => other !== symbol))}
-        />
-      ))}
+      <PickedFunds symbols={symbols} onChange={show} />
       {symbols.length < MAX_COMPARED && <Chip outlined icon="plus" {...adding} />}
     </Row>
   );

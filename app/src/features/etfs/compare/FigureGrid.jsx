@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { openPath } from '../../../navigation';
+import { openPath, pathTo } from '../../../navigation';
 import { Badge, Dot, Row, seriesColor, Stack, Tappable, Text } from '../../../shared';
 import { makeStyles, sizes, space, useIsDesktop, useTheme } from '../../../theme';
-import { instrumentPath } from '../../instrument/queries';
 import { SmallPrint } from '../SmallPrint';
 import { SourceNotes, useFootnotes } from '../SourceNotes';
 import { fieldText, fieldTone } from '../wording';
@@ -57,7 +56,7 @@ export function FigureGrid({ funds }) {
   const variant = isDesktop || funds.length < 4 ? 'label' : 'small';
 
   const heading = (fund, index) => (
-    <Tappable role="link" style={styles.heading} onPress={() => openPath(instrumentPath(fund.symbol))}>
+    <Tappable role="link" style={styles.heading} onPress={() => openPath(pathTo.instrument(fund.symbol))}>
       <Row gap={5}>
         <Dot color={seriesColor(colors, index)} />
         <Text variant={isDesktop ? 'lead' : variant} weight="semibold">

@@ -1,7 +1,7 @@
-import { useTranslation } from 'react-i18next';
 import { feesOver } from '@brolga/core/catalogue/fundFees';
 import { formatDecimal, formatMoney } from '@brolga/core/format';
-import { openPath } from '../../../navigation';
+import { useTranslation } from 'react-i18next';
+import { openPath, pathTo } from '../../../navigation';
 import {
   AllocationBar,
   Badge,
@@ -18,8 +18,7 @@ import {
   Text,
 } from '../../../shared';
 import { space } from '../../../theme';
-import { instrumentPath } from '../../instrument/queries';
-import { comparePath, useFund } from '../queries';
+import { useFund } from '../queries';
 import { SmallPrint } from '../SmallPrint';
 import { fieldText, fieldTone, sourceText } from '../wording';
 import { GearingWarning } from './GearingWarning';
@@ -120,7 +119,7 @@ export function ResearchCard({ instrument, compact }) {
               variant="outline"
               grow
               title={t('fund.more')}
-              onPress={() => openPath(instrumentPath(symbol))}
+              onPress={() => openPath(pathTo.instrument(symbol))}
             />
           )}
           <Button
@@ -129,7 +128,7 @@ export function ResearchCard({ instrument, compact }) {
             grow
             icon="compare-horizontal"
             title={t('compare.action')}
-            onPress={() => openPath(comparePath([symbol]))}
+            onPress={() => openPath(pathTo.compare({ symbols: symbol }))}
           />
         </Row>
       </Panel>

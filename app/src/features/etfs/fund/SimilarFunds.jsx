@@ -1,9 +1,8 @@
-import { useTranslation } from 'react-i18next';
 import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
-import { openPath } from '../../../navigation';
+import { useTranslation } from 'react-i18next';
+import { openPath, pathTo } from '../../../navigation';
 import { Bleed, Section, TextLink } from '../../../shared';
-import { InstrumentRow } from '../../instrument/InstrumentRow';
-import { comparePath } from '../queries';
+import { InstrumentRow } from '../../instrument';
 import { SmallPrint } from '../SmallPrint';
 import { SourceNotes, useFootnotes } from '../SourceNotes';
 import { fieldText } from '../wording';
@@ -38,7 +37,12 @@ export function SimilarFunds({ fund }) {
   return (
     <Section
       title={t('fund.similar')}
-      trailing={<TextLink title={t('fund.sideBySide')} onPress={() => openPath(comparePath(symbols))} />}
+      trailing={
+        <TextLink
+          title={t('fund.sideBySide')}
+          onPress={() => openPath(pathTo.compare({ symbols: symbols.join(',') }))}
+        />
+      }
     >
       <SimilarRows funds={fund.similar} />
     </Section>

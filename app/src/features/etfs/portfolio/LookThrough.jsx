@@ -1,9 +1,9 @@
+import { formatMoney, formatQty } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatMoney, formatQty } from '@brolga/core/format';
 import { Columns, ListSkeleton, QueryView, Section, Segmented, Sheet, Stack, Text, TextLink } from '../../../shared';
 import { space, useIsDesktop } from '../../../theme';
-import { useMask } from '../../accounts/masking';
+import { useMask } from '../../accounts';
 import { useLookThrough } from '../queries';
 import { SmallPrint } from '../SmallPrint';
 import { WeightBars } from '../WeightBars';

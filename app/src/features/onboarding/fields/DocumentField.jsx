@@ -2,7 +2,6 @@ import { MAX_DOCUMENT_BYTES } from '@brolga/core/onboarding/kinds';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { Image } from 'react-native';
-import { upload } from '../../../services/api';
 import { hasCamera, pickDocument, pickPhoto, takePhoto } from '../../../services/device/filePicker';
 import {
   Banner,
@@ -17,7 +16,7 @@ import {
   Text,
 } from '../../../shared';
 import { makeStyles, radius, space } from '../../../theme';
-import { applicationPath, UPLOAD_KEY } from '../queries';
+import { UPLOAD_KEY, uploadDocument } from '../queries';
 import { useOpenForm } from './context';
 
 const CAMERA_FAULTS = ['permission', 'camera_unavailable'];
@@ -38,7 +37,7 @@ function useUpload(onUploaded) {
       if (file.size > MAX_DOCUMENT_BYTES) throw new Error(t('document.tooLarge', { size: sizeInWords(file.size) }));
       setFraction(0);
       const onUploadProgress = ({ progress = 0 }) => setFraction(shown => (shown === null ? null : progress));
-      const document = await upload(`${applicationPath(application)}/documents`, { file }, { onUploadProgress });
+      const document = await uploadDocument(application, file, { onUploadProgress });
       addDocument({ ...document, preview: document.content_type.startsWith('image/') && file.preview });
       onUploaded(document.id);
     },

@@ -1,8 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery, usePolling } from '../../hooks';
-import { api } from '../../services/api';
 import {
   Badge,
   Bleed,
@@ -21,17 +19,13 @@ import {
   Text,
   useConfirm,
 } from '../../shared';
-import { AccountScreen } from './AccountScreen';
+import { AccountScreen } from '../accounts';
 import { NewLink } from './NewLink';
-import { useAccountData } from './queries';
+import { revokeLink, useLinks, useLinkUses } from './queries';
 
 function UsesSheet({ link, onClose }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
-  const query = usePagedQuery({
-    queryKey: ['report-links', link.id],
-    path: `/report-links/${link.id}/uses`,
-    staleTime: 0,
-  });
+  const query = useLinkUses(link);
   return (
     <Sheet visible tall scroll={false} title={t('usesOf', { label: link.label })} onClose={onClose}>
       <EndlessList
@@ -53,7 +47,7 @@ function LinkRow({ link, onPress, onRevoked }) {
   const confirm = useConfirm();
   const isActive = link.state === 'active';
   const revoke = useMutation({
-    mutationFn: () => api.delete(`/report-links/${link.id}`),
+    mutationFn: () => revokeLink(link),
     onSuccess: () => onRevoked(),
     onError: error => showToast(error.message),
   });
@@ -89,7 +83,7 @@ function LinkRow({ link, onPress, onRevoked }) {
 
 function Links({ account }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
-  const query = useAccountData(account, '/report-links', { staleTime: 0, meta: usePolling() });
+  const query = useLinks(account);
   const [opened, setOpened] = useState(null);
   return (
     <ScrollBody onRefresh={query.refetch}>
@@ -119,7 +113,7 @@ function Links({ account }) {
   );
 }
 
-export function LinksScreen() {
+export function ReportLinksScreen() {
   const { t } = useTranslation('reports');
   return (
     <AccountScreen title={t('links.title')} width="narrow">

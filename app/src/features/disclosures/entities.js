@@ -8,7 +8,7 @@ export function useEntities() {
 }
 
 export function useEntitiesStatement() {
-  const { t } = useTranslation('crypto');
+  const { t } = useTranslation('disclosures');
   const entities = useEntities();
-  return entities && t('provider.statement', entities);
+  return entities && t('entities', entities);
 }

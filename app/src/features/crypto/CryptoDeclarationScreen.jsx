@@ -22,13 +22,12 @@ import {
   Text,
 } from '../../shared';
 import { space } from '../../theme';
-import { useRequestForm } from '../auth/useRequestForm';
-import { DisclosureGate } from '../disclosures/DisclosureGate';
-import { AccountScreen } from '../reports/AccountScreen';
-import { optionalNumber } from '../reports/NumberSheet';
-import { changeAccount } from '../reports/queries';
+import { AccountScreen } from '../accounts';
+import { useRequestForm } from '../auth';
+import { DisclosureGate } from '../disclosures';
+import { optionalNumber } from '../reports';
 import { ProviderBanner, RiskBanner } from './notices';
-import { useAccountCrypto } from './queries';
+import { enableCrypto, useAccountCrypto } from './queries';
 
 function DeclarationForm({ account, crypto }) {
   const { t } = useTranslation('crypto');
@@ -39,7 +38,7 @@ function DeclarationForm({ account, crypto }) {
     initialValues: { ...forEach(false), limit: crypto.strategy_limit_pct ?? '' },
     rules: { ...forEach(z.literal(true, t('declaration.needed'))), limit: optionalNumber(limitSchema, '%') },
     async send({ limit }) {
-      await changeAccount(account, 'post', '/crypto/enable', { declared, strategy_limit_pct: limit });
+      await enableCrypto(account, { declared, strategy_limit_pct: limit });
       showToast(t(crypto.enabled ? 'declaration.renewed' : 'declaration.turnedOn', { name: account.name }));
       goBack();
     },
@@ -112,7 +111,7 @@ function Declaration({ account }) {
   );
 }
 
-export function DeclarationScreen() {
+export function CryptoDeclarationScreen() {
   const { t } = useTranslation('crypto');
   return (
     <AccountScreen title={t('declaration.screen')} width="narrow">

@@ -2,15 +2,15 @@ import { useTranslation } from 'react-i18next';
 import { goBack } from '../../navigation';
 import { Screen } from '../../shared';
 import { DisclosureGate } from './DisclosureGate';
-import { DocumentScreen } from './DocumentScreen';
+import { DisclosureScreen } from './DisclosureScreen';
 import { DISCLOSURE_KINDS, useDisclosure } from './queries';
 
 /** Has a document read and accepted, then returns to whatever needed it. */
-export function AcceptScreen({ route }) {
+export function AcceptDisclosureScreen({ route }) {
   const { t } = useTranslation('disclosures');
   const { kind } = route.params;
   const isAccepted = useDisclosure(kind).data?.accepted;
-  if (isAccepted || !DISCLOSURE_KINDS.includes(kind)) return <DocumentScreen route={route} />;
+  if (isAccepted || !DISCLOSURE_KINDS.includes(kind)) return <DisclosureScreen route={route} />;
   return (
     <Screen title={t('title')} scroll={false}>
       <DisclosureGate kind={kind} onAccepted={() => goBack()} />

@@ -1,6 +1,6 @@
 import { Screen } from '../../shared';
-import { useCurrentAccount } from '../accounts/queries';
-import { WithAccount } from '../accounts/WithAccount';
+import { useCurrentAccount } from './queries';
+import { WithAccount } from './WithAccount';
 
 /** A screen about the current real account, which it names under its title. `children(account)` does its own scrolling. */
 export function AccountScreen({ children, ...screen }) {

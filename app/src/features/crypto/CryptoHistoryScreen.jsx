@@ -1,9 +1,9 @@
 import { tickerOf } from '@brolga/core/instruments/symbols';
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { EmptyState, EndlessList } from '../../shared';
 import { useIsDesktop } from '../../theme';
-import { AccountScreen } from '../reports/AccountScreen';
+import { AccountScreen } from '../accounts';
 import { useCryptoHistory } from './queries';
 import { TransactionRow, TransactionTable } from './Transactions';
 
@@ -15,7 +15,7 @@ function History({ account, symbol }) {
       icon="history"
       title={t('empty')}
       message={t('emptyHint')}
-      action={{ title: t('browse'), onPress: () => openPath('/markets?tab=crypto') }}
+      action={{ title: t('browse'), onPress: () => openPath(pathTo.markets({ tab: 'crypto' })) }}
     />
   );
   return useIsDesktop() ? (
@@ -25,7 +25,7 @@ function History({ account, symbol }) {
   );
 }
 
-export function HistoryScreen({ route }) {
+export function CryptoHistoryScreen({ route }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'history' });
   const symbol = route.params?.symbol;
   return (

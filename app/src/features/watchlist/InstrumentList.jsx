@@ -1,11 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { openPath } from '../../navigation';
+import { openPath, pathTo } from '../../navigation';
 import { EmptyState, EndlessList, itemsOf } from '../../shared';
-import { usePositions } from '../accounts/queries';
-import { byValue } from '../accounts/useValuation';
-import { useWatchlist } from '../watchlist/queries';
-import { PriceRow } from './PriceRow';
-import { useInstrumentSearch } from './queries';
+import { byValue, usePositions } from '../accounts';
+import { PriceRow, useInstrumentSearch } from '../instrument';
+import { useWatchlist } from './queries';
 
 const EMPTY_ICONS = { watchlist: 'star-outline', holdings: 'briefcase-outline' };
 const NOTHING_HELD = { data: { items: [] }, dataUpdatedAt: 0 };
@@ -13,7 +11,7 @@ const WELL_KNOWN = 15;
 
 /** Live prices for `list`: the watchlist, the account's holdings, or a market's well-known names. */
 export function InstrumentList({ list, account, keep = () => true, selected, compact, onPress, ...rest }) {
-  const { t } = useTranslation('instrument');
+  const { t } = useTranslation('watchlist');
   const own = { watchlist: useWatchlist(), holdings: usePositions(account?.id) };
   const market = useInstrumentSearch({ market: list, limit: WELL_KNOWN, enabled: !own[list] });
   const query = list === 'holdings' && !account ? NOTHING_HELD : (own[list] ?? { ...market, hasNextPage: false });
@@ -36,7 +34,7 @@ export function InstrumentList({ list, account, keep = () => true, selected, com
           icon={EMPTY_ICONS[emptiness]}
           title={t(`lists.empty.${emptiness}`)}
           message={t(`lists.hint.${emptiness}`)}
-          action={{ title: t('lists.browse'), variant: 'secondary', onPress: () => openPath('/markets') }}
+          action={{ title: t('lists.browse'), variant: 'secondary', onPress: () => openPath(pathTo.markets()) }}
         />
       }
       {...rest}

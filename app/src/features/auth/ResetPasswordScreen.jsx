@@ -2,11 +2,12 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../shared';
 import { AuthPage } from './AuthPage';
 import { EmailField, NewPasswordField, Submit } from './fields';
+import { resetPassword } from './queries';
 import { useNewPassword } from './useNewPassword';
 
-export function ResetScreen() {
+export function ResetPasswordScreen() {
   const { t } = useTranslation('auth');
-  const { form, codeStep } = useNewPassword('reset', '/auth/reset');
+  const { form, codeStep } = useNewPassword('reset', resetPassword);
   if (codeStep) return codeStep;
 
   return (

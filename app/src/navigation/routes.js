@@ -4,7 +4,7 @@ import { TABS_ROUTE, tabScreens } from './tabs';
 
 const pathsOf = list => Object.fromEntries(list.map(({ name, path }) => [name, path.replace(/^\//, '')]));
 
-export const guestScreens = () => screens.filter(({ access }) => access === 'guest' || access === 'anyone');
+export const guestScreens = () => screens.filter(({ access }) => access === 'guest');
 export const stackScreens = () => screens.filter(({ access, tab }) => access !== 'guest' && !tab);
 
 let configs;
@@ -12,7 +12,7 @@ let configs;
 /** React Navigation's table of paths, for someone signed in or not. */
 export function pathConfig(isSignedIn) {
   configs ??= {
-    guest: { initialRouteName: 'Welcome', screens: pathsOf(guestScreens()) },
+    guest: { initialRouteName: 'welcome', screens: pathsOf(guestScreens()) },
     member: {
       initialRouteName: TABS_ROUTE,
       screens: { [TABS_ROUTE]: { screens: pathsOf(tabScreens()) }, ...pathsOf(stackScreens()) },

@@ -2,11 +2,10 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsOffline } from '../../hooks';
-import { serverUrl } from '../../services/device/build';
 import { WebPage } from '../../services/device/WebPage';
 import { Banner, EmptyState, ErrorState, OfflineState, PageSkeleton, Screen, Stack } from '../../shared';
 import { useTheme } from '../../theme';
-import { DISCLOSURE_KINDS } from './queries';
+import { DISCLOSURE_KINDS, documentUrl } from './queries';
 import { useStanding } from './standing';
 
 function Document({ kind, title }) {
@@ -22,7 +21,7 @@ function Document({ kind, title }) {
     <>
       <WebPage
         title={title}
-        uri={`${serverUrl}/v1/disclosures/${kind}/document?theme=${isDark ? 'dark' : 'light'}`}
+        uri={documentUrl(kind, isDark ? 'dark' : 'light')}
         onLoad={() => setState('shown')}
         onError={() => setState('failed')}
       />
@@ -35,7 +34,7 @@ function Document({ kind, title }) {
   );
 }
 
-export function DocumentScreen({ route }) {
+export function DisclosureScreen({ route }) {
   const { t } = useTranslation('disclosures');
   const { kind } = route.params;
   const standing = useStanding(kind);

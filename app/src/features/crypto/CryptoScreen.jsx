@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Row, Screen } from '../../shared';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { WithAccount } from '../accounts/WithAccount';
+import { AccountSwitcher, WithAccount } from '../accounts';
 import { Wallet } from './Wallet';
 
-export function WalletScreen() {
+export function CryptoScreen() {
   const { t } = useTranslation('crypto');
   const header = (
     <Row padded>

@@ -2,9 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
 import { goBack } from '../../navigation';
 import { Button, FieldError, Panel, Screen, ScrollBody, Switch, Text } from '../../shared';
-import { useCurrentAccount } from '../accounts/queries';
-import { WithAccount } from '../accounts/WithAccount';
-import { DisclosureGate } from '../disclosures/DisclosureGate';
+import { useCurrentAccount, WithAccount } from '../accounts';
+import { DisclosureGate } from '../disclosures';
 import { useSwitchOptions } from './queries';
 
 function AccountSwitch({ account }) {
@@ -27,7 +26,7 @@ function AccountSwitch({ account }) {
 }
 
 /** Switches live options on or off for each account, after the risk disclosure. */
-export function AccessScreen() {
+export function OptionsAccessScreen() {
   const { t } = useTranslation('options', { keyPrefix: 'access' });
   const { accounts } = useCurrentAccount({ realOnly: true });
   return (

@@ -14,15 +14,9 @@ import {
   Toolbar,
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { PaperBanner } from '../accounts/AccountBadge';
-import { AccountSwitcher } from '../accounts/AccountSwitcher';
-import { isPaper, useCurrentAccount } from '../accounts/queries';
-import { DisclosureGate } from '../disclosures/DisclosureGate';
-import { useInstrument } from '../instrument/queries';
-import { LastPrice } from '../instrument/QuoteFigures';
-import { StatusBadges } from '../instrument/StatusBadges';
-import { SymbolButton } from '../instrument/SymbolButton';
-import { useTradingRules } from '../instrument/useTradingRules';
+import { AccountSwitcher, isPaper, PaperBanner, useCurrentAccount } from '../accounts';
+import { DisclosureGate } from '../disclosures';
+import { LastPrice, StatusBadges, SymbolButton, useInstrument, useTradingRules } from '../instrument';
 import { ChainHeadings } from './ChainRow';
 import { useChain } from './queries';
 import { StrikeList } from './StrikeList';
@@ -97,7 +91,7 @@ function Chain({ instrument, askedExpiry, onExpiry }) {
   );
 }
 
-export function ChainScreen({ route, navigation }) {
+export function OptionsChainScreen({ route, navigation }) {
   const { t } = useTranslation('options');
   const { underlying, expiry } = route.params;
   const query = useInstrument(underlying);

@@ -1,0 +1,3 @@
+import { api } from '../../services/api';
+
+export const requestChallenge = subject => api.post('/approvals/challenges', { subject });

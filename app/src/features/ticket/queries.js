@@ -1,0 +1,16 @@
+import { approvalSubject } from '@brolga/core/approvalSubject';
+import { api } from '../../services/api';
+import { orderEndpoint } from '../orders';
+import { sendMoneyRequest } from '../requests';
+
+export const draftOrder = (account, request) => api.post(`/accounts/${account.id}/orders`, request);
+
+export const submitOrder = ({ id }, acknowledged, words) =>
+  sendMoneyRequest({
+    kind: 'orders',
+    id,
+    path: `${orderEndpoint(id)}/submit`,
+    body: { acknowledged },
+    subject: approvalSubject('order', { id }),
+    ...words,
+  });

@@ -1,0 +1,22 @@
+/** The places where one feature's screen shows what others bring. After each, the props that its entries get. */
+export const SLOTS = [
+  'app.overlays',
+  'desktop.header',
+  'rail.items',
+  'rail.footer',
+  'home.actions',
+  'home.prompts', // account
+  'home.shortcuts',
+  'markets.tabs', // search, filter, onSearchAll
+  'instrument.actions', // instrument
+  'instrument.chart', // instrument, height
+  'instrument.sections', // instrument, account, compact
+  'ticket.gates', // instrument, account
+  'ticket.panels', // instrument, account, order, estimate
+  'ticket.tabs', // instrument
+  'order.sections', // order
+  'portfolio.tabs', // account
+  'portfolio.sections', // account, positions
+  'settings.profile', // user
+  'settings.rows',
+];

@@ -1,0 +1,85 @@
+/** Each of the app's screens, and its path. Stored notifications and sent mails hold these, so a path never changes. */
+export const PATHS = {
+  welcome: '/',
+  signIn: '/sign-in',
+  signUp: '/sign-up',
+  resetPassword: '/reset-password',
+  notFound: '/not-found',
+
+  onboarding: '/onboarding',
+  accountType: '/onboarding/account-type',
+  application: '/applications/:id',
+  updateAddress: '/applications/:id/home',
+  updateTax: '/applications/:id/tax',
+  disclosure: '/disclosures/:kind',
+  acceptDisclosure: '/disclosures/:kind/accept',
+
+  home: '/',
+  notifications: '/notifications',
+  alerts: '/alerts',
+  markets: '/markets',
+  compare: '/compare',
+  instrument: '/instruments/:symbol',
+  chart: '/charts/:symbol',
+  optionsChain: '/options/:underlying',
+
+  trade: '/trade/:symbol?',
+  ticket: '/ticket/:symbol',
+  orders: '/orders',
+  order: '/orders/:id',
+  changeOrder: '/orders/:id/change',
+  confirmation: '/orders/:id/confirmations/:version',
+  paper: '/paper',
+
+  invest: '/invest',
+  newPlan: '/plans/new',
+  plan: '/plans/:id',
+  editPlan: '/plans/:id/edit',
+  investInPlan: '/plans/:id/invest',
+  run: '/runs/:id',
+  newBasket: '/baskets/new',
+  basket: '/baskets/:id',
+  editBasket: '/baskets/:id/edit',
+  investInBasket: '/baskets/:id/invest',
+
+  portfolio: '/portfolio',
+  reports: '/reports',
+  reportLinks: '/reports/links',
+  crypto: '/crypto',
+  cryptoDeclaration: '/crypto/declaration',
+  cryptoHistory: '/crypto/history',
+  allWallets: '/crypto/accounts',
+  coin: '/crypto/coins/:symbol',
+
+  cash: '/cash',
+  deposit: '/cash/deposit',
+  withdraw: '/cash/withdraw',
+  convert: '/cash/convert',
+  bankAccounts: '/cash/bank-accounts',
+  addBankAccount: '/cash/bank-accounts/new',
+  yield: '/cash/yield',
+  transfer: '/transfers/:id',
+
+  settings: '/settings',
+  profile: '/settings/profile',
+  security: '/settings/security',
+  password: '/settings/password',
+  optionsAccess: '/settings/options',
+  deletion: '/settings/deletion',
+};
+
+function fillIn(pattern, values) {
+  const path = pattern.replace(/\/:\w+(\?)?/g, (_, isOptional) => {
+    const value = values.shift();
+    return isOptional && value === undefined ? '' : `/${encodeURIComponent(value)}`;
+  });
+  const query = Object.entries(values.shift() ?? {})
+    .filter(([, value]) => value !== undefined)
+    .map(([name, value]) => `${name}=${encodeURIComponent(value)}`);
+  return query.length > 0 ? `${path}?${query.join('&')}` : path;
+}
+
+/** Each takes its path's values in order, then any query: `pathTo.trade('VOO', { side: 'sell' })`. */
+export const pathTo = Object.fromEntries(
+  Object.entries(PATHS).map(([name, pattern]) => [name, (...values) => fillIn(pattern, values)]),
+);
