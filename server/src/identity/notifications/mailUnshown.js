@@ -1,4 +1,5 @@
 import { accountName } from '#core/accounts';
+import { pathTo } from '#core/paths';
 
 const BATCH = 200;
 
@@ -18,7 +19,7 @@ export const mailUnshown = (ctx, now) =>
     const mails = due.map(({ email, title, body, link, account }) => ({
       to: email,
       subject: title,
-      text: `${body}\n\n${account ? `Account: ${accountName(account)}\n` : ''}Open in Brolga: ${ctx.settings.BROLGA_PUBLIC_URL}${link ?? '/'}`,
+      text: `${body}\n\n${account ? `Account: ${accountName(account)}\n` : ''}Open in Brolga: ${ctx.settings.BROLGA_PUBLIC_URL}${link ?? pathTo.home()}`,
     }));
     await ctx.mail.sendAll(mails.filter(mail => mail.to));
     return due.length;

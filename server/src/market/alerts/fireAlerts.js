@@ -1,4 +1,5 @@
 import { formatPrice } from '#core/format';
+import { pathTo } from '#core/paths';
 import { alertSchema, withInstrument } from './schemas.js';
 
 const BATCH = 1000;
@@ -22,7 +23,7 @@ function notificationOf({ user_id, symbol, direction, level, fired_price, instru
     kind: 'alert_fired',
     title: `${instrument.class === 'option' ? instrument.name : symbol} is at ${price(fired_price)}`,
     body: `You asked to be told when ${instrument.name} was ${direction} ${price(level)}.`,
-    link: `/instruments/${encodeURIComponent(symbol)}`,
+    link: pathTo.instrument(symbol),
   };
 }
 

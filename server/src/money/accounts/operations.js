@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { accountName } from '#core/accounts';
+import { pathTo } from '#core/paths';
 import { found, Refusal } from '#core/refusal';
 
 const stateChange = ({ name, summary, from, to, notice }) => ({
@@ -22,7 +23,7 @@ const stateChange = ({ name, summary, from, to, notice }) => ({
           kind: `account_${to}`,
           title: `${accountName(account)} account is ${to}`,
           body: notice,
-          link: '/',
+          link: pathTo.home(),
         });
       },
     });

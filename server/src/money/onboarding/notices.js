@@ -1,5 +1,6 @@
 import { formatIdentifier } from '#core/onboarding/identifiers';
 import { isEntity, numberNameOf, structureOf } from '#core/onboarding/kinds';
+import { pathTo } from '#core/paths';
 
 const RESUBMIT = 'Your answers are saved, so you only need to change what is asked and submit again.';
 
@@ -36,10 +37,10 @@ export async function tellOfDecision(ctx, application, owner) {
     kind: `application_${status}`,
     title,
     body,
-    link: '/onboarding',
+    link: pathTo.onboarding(),
     emailed: true,
   });
-  const text = `Dear ${await ctx.onboarding.legalName(owner.id)},\n\n${title}.\n\n${body}\n\n${ctx.settings.BROLGA_PUBLIC_URL}/onboarding`;
+  const text = `Dear ${await ctx.onboarding.legalName(owner.id)},\n\n${title}.\n\n${body}\n\n${ctx.settings.BROLGA_PUBLIC_URL}${pathTo.onboarding()}`;
   await ctx.mail.send({ to: owner.email, subject: title, text });
 
   if (status !== 'approved' || !isEntity(kind)) return;

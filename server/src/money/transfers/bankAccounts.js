@@ -1,4 +1,5 @@
 import { accountName } from '#core/accounts';
+import { pathTo } from '#core/paths';
 import { found, Refusal } from '#core/refusal';
 import { BANK_ACCOUNT_REJECTIONS, bankAccountApproval, checkCanTransfer } from '#core/transfers/requests';
 import { accountOf } from '#money/books';
@@ -102,7 +103,7 @@ export async function reviewBankAccount(ctx, id, reason) {
       kind: `bank_account_${status}`,
       title: rejection ? 'We could not verify your bank account' : 'Your bank account is verified',
       body: rejection ? `We cannot pay ${endingOf(row)}. ${rejection}` : `You can now withdraw to ${endingOf(row)}.`,
-      link: `/cash/bank-accounts?account=${row.account_id}`,
+      link: pathTo.bankAccounts({ account: row.account_id }),
     });
     return { status, rejection };
   });

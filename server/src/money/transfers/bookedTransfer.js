@@ -1,4 +1,5 @@
 import { formatMoney } from '#core/format';
+import { pathTo } from '#core/paths';
 import { settlementOf } from '#core/transfers/cash';
 import { accountOf, idInUse, requested } from '#money/books';
 
@@ -25,7 +26,7 @@ export const voidDeposit = (ctx, book, transfer, reason) =>
   book.update('transfers', endTransfer(ctx, book, transfer, 'failed', reason), { is_void: true });
 
 export const notifyOf = (ctx, book, transfer, notice) =>
-  ctx.notifications.write(book, { ...notice, link: `/transfers/${transfer.id}` });
+  ctx.notifications.write(book, { ...notice, link: pathTo.transfer(transfer.id) });
 
 /** Puts a deposit that is done into the account's cash. */
 export function creditDeposit(ctx, book, transfer) {

@@ -1,9 +1,10 @@
 import { html } from 'hono/html';
+import { pathTo } from '#core/paths';
 import { htmlPage } from '#platform/http';
 
 /** Hands the customer back to the phone app. A payment page may refuse to go to anything but a web address. */
 export function cardReturnPage(c, transferId) {
-  const link = `brolga://transfers/${transferId}`;
+  const link = `brolga:/${pathTo.transfer(transferId)}`;
   const page = htmlPage({
     title: 'Back to Brolga',
     style: 'a { display: block; text-align: center; color: inherit; }',

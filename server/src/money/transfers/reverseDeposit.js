@@ -1,4 +1,5 @@
 import { dec } from '#core/money';
+import { pathTo } from '#core/paths';
 import { found, Refusal } from '#core/refusal';
 import { amountOf, notifyOf, transferCommand, voidDeposit } from './bookedTransfer.js';
 
@@ -21,7 +22,7 @@ function takeBack(ctx, book, transfer) {
     cause: 'a reversed deposit',
     about: { detail: { transfer_id: id } },
     explanation: `${title} after its money had been used.`,
-    link: `/transfers/${id}`,
+    link: pathTo.transfer(id),
   });
 }
 

@@ -7,6 +7,7 @@ import { valueAt } from '#core/orders/charges';
 import { missedMinimum } from '#core/orders/checks';
 import { qtyPlaces } from '#core/orders/prices';
 import { venueQty } from '#core/orders/sizes';
+import { pathTo } from '#core/paths';
 import { Refusal } from '#core/refusal';
 import { dispose, holdingRows } from '#money/books';
 
@@ -69,7 +70,7 @@ export async function surrenderHolding(ctx, user, account, { symbol, qty }) {
         kind: 'holding_surrendered',
         title: description,
         body: 'Your capital gains report shows it as a disposal with no proceeds.',
-        link: '/reports',
+        link: pathTo.reports(),
       });
       ctx.accounts.announce(book);
     },

@@ -1,4 +1,5 @@
 import { createHmac, timingSafeEqual } from 'node:crypto';
+import { pathTo } from '#core/paths';
 
 // The first word keeps a page's signature, which the customer can see, from ever passing as a callback's.
 const SIGNED_FIELDS = {
@@ -26,7 +27,8 @@ export function createCardLink({ BROLGA_CARD_PAGE_URL: page, BROLGA_CARD_SECRET:
       const fields = {
         ...payment,
         callback_url: `${origin}/v1/card-callbacks`,
-        return_url: `${origin}/${isOnPhone ? 'v1/card-returns' : 'transfers'}/${payment.transfer_id}`,
+        return_url:
+          origin + (isOnPhone ? `/v1/card-returns/${payment.transfer_id}` : pathTo.transfer(payment.transfer_id)),
       };
       const url = new URL(page);
       for (const [name, value] of Object.entries(fields)) url.searchParams.set(name, value);

@@ -2,6 +2,7 @@ import { formatMoney, formatQty } from '#core/format';
 import { dec, toCents } from '#core/money';
 import { sizeDown } from '#core/orders/sizes';
 import { rescaleQty } from '#core/parcels/holding';
+import { pathTo } from '#core/paths';
 import { inAud } from '#core/valuation';
 import { dispose, heldBefore, historyRows, holdingRows, rename, renameRows, split } from '#money/books';
 import { venueFor } from '#trading/orders';
@@ -101,7 +102,7 @@ export async function holdingCommands(ctx, action) {
           symbol,
           cause: 'a consolidation was entered late',
           explanation: `More ${symbol} was sold than its consolidation left.`,
-          link: '/portfolio',
+          link: pathTo.portfolio(),
         });
       }
     },

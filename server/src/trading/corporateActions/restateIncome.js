@@ -1,5 +1,6 @@
 import { formatQty } from '#core/format';
 import { max } from '#core/money';
+import { pathTo } from '#core/paths';
 import { heldBefore, historyRows } from '#money/books';
 import { incomeRows, payIncome, standingIncome, takeBackIncome } from './payIncome.js';
 import { changedTrades } from './sql.js';
@@ -25,7 +26,7 @@ function payAfresh(ctx, book, symbol, { action, ...holder }) {
   payIncome(ctx, book, action, { ...holder, qty });
   if (qty.lt(standing?.qty ?? 0)) {
     const explanation = `A ${symbol} payment on units that were not held has been taken back.`;
-    ctx.accounts.recordDebt(book, { cause: `a ${kind} was restated`, explanation, link: '/portfolio' });
+    ctx.accounts.recordDebt(book, { cause: `a ${kind} was restated`, explanation, link: pathTo.portfolio() });
   }
 }
 

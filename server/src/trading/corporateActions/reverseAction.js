@@ -1,5 +1,6 @@
 import { formatMoney } from '#core/format';
 import { dec, sumOf } from '#core/money';
+import { pathTo } from '#core/paths';
 import { historyRows, restate } from '#money/books';
 import { venueFor } from '#trading/orders';
 import { runOnce } from './applyAction.js';
@@ -67,7 +68,7 @@ export async function reverseAction(ctx, action) {
       ctx.accounts.recordDebt(book, {
         cause: `a ${kind} was reversed`,
         explanation: `A ${symbol} payment that was made in error has been taken back.`,
-        link: '/portfolio',
+        link: pathTo.portfolio(),
       });
     },
   }));

@@ -1,4 +1,6 @@
+import { pathTo } from '#core/paths';
+
 export function tellHolder(ctx, book, notice) {
-  ctx.notifications.write(book, { ...notice, link: '/portfolio' });
+  ctx.notifications.write(book, { ...notice, link: pathTo.portfolio() });
   ctx.accounts.announce(book);
 }

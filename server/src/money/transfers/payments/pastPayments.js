@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { pathTo } from '#core/paths';
 import { Refusal } from '#core/refusal';
 import { addTransfer, amountOf, transferCommand } from '../bookedTransfer.js';
 import { markPaid } from '../withdraw.js';
@@ -32,7 +33,7 @@ export async function recordPastPayment(ctx, { account, amount, currency, key, a
         cause: 'a payment that the bank had already made',
         about: { detail: { transfer_id: withdrawal.id } },
         explanation: `Our bank had already paid ${amountOf(withdrawal)} out of this account.`,
-        link: `/transfers/${withdrawal.id}`,
+        link: pathTo.transfer(withdrawal.id),
       });
       return payment;
     },

@@ -1,6 +1,7 @@
 import { formatDate } from '#core/calendar/dates';
 import { formatMoney, formatQty } from '#core/format';
 import { dec } from '#core/money';
+import { pathTo } from '#core/paths';
 
 export const planTitle = plan => plan.name || `Your ${plan.frequency} plan`;
 
@@ -37,7 +38,7 @@ export function boughtNotice(plan, run) {
     kind: 'plan_invested',
     title: `${planTitle(plan)} ${bought.length > 0 ? `invested ${money(run.spent.plus(run.fees))}` : 'bought nothing this time'}`,
     body: sentences.filter(Boolean).join(' '),
-    link: `/runs/${run.id}`,
+    link: pathTo.run(run.id),
   };
 }
 
@@ -45,7 +46,7 @@ const notice = (plan, kind, headline, body) => ({
   kind,
   title: `${planTitle(plan)} ${headline}`,
   body,
-  link: `/plans/${plan.id}`,
+  link: pathTo.plan(plan.id),
 });
 
 export function skippedNotice(plan, { date, reason }, available) {
