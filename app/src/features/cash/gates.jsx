@@ -1,8 +1,8 @@
+import { refusalOf } from '@brolga/core/refusal';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryView, Screen } from '../../shared';
 import { AccountSwitcher, NoAccount, useCurrentAccount } from '../accounts';
-import { refusalFrom } from './useMoneyForm';
 
 /** Stands in for a screen until its `query` has data, then gives way to `children(data)`. */
 export function WhenLoaded({ title, query, children }) {
@@ -27,7 +27,7 @@ export function AccountNotReady({ refusal }) {
 /** Gives the screen `children(account)` the chosen real account, once it passes `check`. Each account starts it afresh. */
 export function WithRealAccount({ title, check, children }) {
   const { account, query } = useCurrentAccount({ realOnly: true });
-  const refusal = account && refusalFrom(() => check?.(account));
+  const refusal = account && refusalOf(() => check?.(account));
   if (account && !refusal) return <Fragment key={account.id}>{children(account)}</Fragment>;
   return (
     <Screen title={title} width="narrow">

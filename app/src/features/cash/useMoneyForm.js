@@ -1,19 +1,8 @@
-import { Refusal } from '@brolga/core/refusal';
+import { refusalOf } from '@brolga/core/refusal';
 import { getIn, setIn, useFormik } from 'formik';
 import { useRef } from 'react';
 import { v4 as randomId } from 'uuid';
 import { readNumber, validateWith } from '../../shared';
-
-/** The refusal that one of core's checks throws, or null. */
-export function refusalFrom(check) {
-  try {
-    check();
-    return null;
-  } catch (error) {
-    if (error instanceof Refusal) return error;
-    throw error;
-  }
-}
 
 /**
  * A formik form that is checked by the server's own rules.
@@ -46,7 +35,7 @@ export function useMoneyForm({
     const errors = problems.reduce((all, { path, problem }) => setIn(all, path, problem), validateWith(schema)(input));
     if (Object.keys(errors).length > 0) return { errors };
     const request = schema.parse(input);
-    const refusal = refusalFrom(() => check?.(request));
+    const refusal = refusalOf(() => check?.(request));
     return refusal ? { errors: { [refusal.details.field ?? 'amount']: refusal.message } } : { errors, request };
   }
 

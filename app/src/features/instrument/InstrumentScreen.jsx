@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Slot } from '../../navigation';
+import { Slot, slotEntries } from '../../navigation';
 import { AdviceNotice, Bleed, PageSkeleton, Panel, QueryView, Row, Screen, Stack, Tabs, Toolbar } from '../../shared';
 import { sizes, space, useIsDesktop } from '../../theme';
 import { useCurrentAccount } from '../accounts';
@@ -13,6 +13,9 @@ import { SymbolButton } from './SymbolButton';
 import { TradeButtons } from './TradeButtons';
 
 const TABS = ['chart', 'stats', 'position'];
+
+// A Slot would hide a chart that failed, and with it the way to try again.
+const Chart = props => slotEntries('instrument.chart').map(entry => <entry.component key={entry.key} {...props} />);
 
 function QuoteHeader({ instrument }) {
   const { symbol } = instrument;
@@ -54,7 +57,7 @@ function PhoneDetail({ instrument, children }) {
             onChange={setTab}
           />
         </Bleed>
-        {tab === 'chart' && <Slot name="instrument.chart" instrument={instrument} height={270} />}
+        {tab === 'chart' && <Chart instrument={instrument} height={270} />}
       </Stack>
       {tab === 'stats' && <KeyStats instrument={instrument} />}
       {tab === 'position' && <MyPosition instrument={instrument} />}
@@ -69,7 +72,7 @@ function DesktopDetail({ instrument, children }) {
     <Row gap={space.xxl} align="flex-start">
       <Stack grow gap={space.lg}>
         <QuoteHeader instrument={instrument} />
-        <Slot name="instrument.chart" instrument={instrument} height={400} />
+        <Chart instrument={instrument} height={400} />
         {children}
       </Stack>
       <Stack gap={space.lg} style={{ width: sizes.ticket }}>
