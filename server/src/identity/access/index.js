@@ -1,5 +1,4 @@
 import { found } from '#core/refusal';
-import { idParams } from '#platform/http';
 import { models } from './models.js';
 
 const ACTIONS = [
@@ -22,6 +21,7 @@ async function authorize(user, account, action, what = 'Account') {
 function setup(ctx) {
   const { Account } = ctx.db.models;
   const ofUser = userId => Account.findAll({ where: { user_id: userId }, order: ['created_at', 'id'], raw: true });
+  const inAccountsOf = async user => ({ account_id: (await ofUser(user.id)).map(account => account.id) });
 
   /**
    * Makes routes under `base`/:id. Their handlers first receive that row of `Model`, with its `account`, once the user
@@ -36,7 +36,7 @@ function setup(ctx) {
     return ({ method = 'get', path: rest = '', action = method === 'get' && 'view', ...route }, handle) => {
       const path = `${base}/:id${rest}`;
       checkAction(action, `${method.toUpperCase()} ${path}`);
-      ctx.http.route({ method, path, params: idParams, ...route }, async request => {
+      ctx.http.route({ method, path, ...route }, async request => {
         const row = await find(request.params.id);
         await ctx.access.authorize(request.user, row && accountOf(row), action, what);
         return handle(row, request);
@@ -44,16 +44,31 @@ function setup(ctx) {
     };
   }
 
+  /**
+   * Says what becomes of a model's rows that belong to a user or their accounts: whether they are `exported`, are
+   * `retained` for the law, and on deletion are `erased` or are `blanked` with the given values.
+   */
+  function addPersonalRows(Model, { exported, retained, erased, blanked, section = Model.tableName, only, order }) {
+    const whereFor = user => (Model.associations.user ? { user_id: user.id } : inAccountsOf(user));
+    const read = async user => ({
+      [section]: await Model.findAll({ where: { ...only, ...(await whereFor(user)) }, order, raw: true }),
+    });
+    if (exported) ctx.hooks.on({ exportUser: read });
+    if (retained) ctx.hooks.on({ retainUser: read });
+    if (erased) ctx.hooks.on({ eraseUser: async user => Model.destroy({ where: await whereFor(user) }) });
+    if (blanked) ctx.hooks.on({ eraseUser: async user => Model.update(blanked, { where: await whereFor(user) }) });
+  }
+
   return {
     authorize,
     ofUser,
+    inAccountsOf,
+    addPersonalRows,
     routesUnder,
     accountRoute: routesUnder('/accounts', Account, {
       find: id => Account.findByPk(id, { raw: true }),
       accountOf: account => account,
     }),
-    /** The `where` with which a hook finds its rows in all of a user's accounts. */
-    inAccountsOf: async user => ({ account_id: (await ofUser(user.id)).map(account => account.id) }),
   };
 }
 

@@ -1,5 +1,5 @@
 import { found } from '#core/refusal';
-import { idParams, listOf } from '#platform/http';
+import { listOf } from '#platform/http';
 import {
   challengeRequest,
   challengeSchema,
@@ -45,12 +45,12 @@ export function addApprovalRoutes({ http, db, bus }, { challenges, deviceKeys, p
   );
 
   http.route(
-    { method: 'get', path: '/me/keys', summary: 'Biometric keys and passkeys', response: listOf(keySchema) },
+    { path: '/me/keys', summary: 'Biometric keys and passkeys', response: listOf(keySchema) },
     async ({ user, session }) => ({ items: (await keysOf(user)).map(key => seenFrom(session, key)) }),
   );
 
   http.route(
-    { method: 'delete', path: '/me/keys/:id', summary: 'Remove a biometric key or passkey', params: idParams },
+    { method: 'delete', path: '/me/keys/:id', summary: 'Remove a biometric key or passkey' },
     async ({ user, params }) => {
       found(await db.models.ApprovalKey.destroy({ where: { id: params.id, user_id: user.id } }), 'Key');
       bus.publish('user_changed', { user_id: user.id });

@@ -3,9 +3,6 @@ import { readAccessToken, signedOut } from './tokens.js';
 // Bounds the cache's size, and how long a process that is cut off from the bus can be wrong.
 const REMEMBER_MS = 60_000;
 
-const CALLER_SQL = `
-  SELECT users.*, sessions.name AS device_name, platform FROM sessions JOIN users ON users.id = sessions.user_id WHERE sessions.id = $1`;
-
 /** Turns an access token into its user and session. Every request asks, so a token seen lately costs one map lookup. */
 export function createIdentify({ db, bus, settings }) {
   const callers = new Map();
@@ -23,9 +20,9 @@ export function createIdentify({ db, bus, settings }) {
   async function lookUp(token) {
     const { sessionId, expiresAt } = await readAccessToken(settings, token);
     const changesBefore = changes;
-    const row = await db.one(CALLER_SQL, [sessionId]);
+    const row = await db.models.Session.findByPk(sessionId, { include: 'user', raw: true, nest: true });
     if (!row) throw signedOut();
-    const { device_name: name, platform, ...user } = row;
+    const { name, platform, user } = row;
     const caller = { user, session: { id: sessionId, name, platform }, expiresAt };
     // A sign-out announced during the query may be newer than its answer.
     if (changes === changesBefore) callers.set(token, caller);

@@ -1,4 +1,5 @@
 import { randomInt } from 'node:crypto';
+import { Op } from 'sequelize';
 import { CODE_LENGTH, CODE_MINUTES } from '#core/auth/schemas';
 import { Refusal } from '#core/refusal';
 import { isSigned, sign } from '#platform/runtime';
@@ -14,10 +15,8 @@ export function createCodes(ctx, guess) {
   const holderOf = (purpose, email) => sign(settings, 'codes', `${purpose} ${email}`);
 
   async function take(holder, code) {
-    const live = await db.one(
-      'UPDATE one_time_codes SET tries = tries + 1 WHERE holder = $1 AND tries < $2 AND expires_at > $3 RETURNING digest',
-      [holder, TRIES, new Date()],
-    );
+    const where = { holder, tries: { [Op.lt]: TRIES }, expires_at: { [Op.gt]: new Date() } };
+    const [[[live]]] = await OneTimeCode.increment('tries', { where });
     if (!isSigned(settings, 'codes', `${holder} ${code}`, live?.digest)) return false;
     return (await OneTimeCode.destroy({ where: { holder, digest: live.digest } })) === 1;
   }

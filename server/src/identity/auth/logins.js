@@ -9,8 +9,6 @@ const COOLING_OFF_MS = 24 * 3600_000;
 // Longer than storing a mail takes, so that the time to answer does not show whether one was sent.
 const CODE_ANSWER_MS = 100;
 
-const LOGIN_SQL = 'SELECT users.*, password_hash FROM users JOIN logins ON user_id = users.id WHERE email = $1';
-
 export const wrongCredentials = () =>
   new Refusal('wrong_credentials', 'That e-mail and password do not match', { status: 401 });
 
@@ -79,7 +77,8 @@ export function createLogins(ctx, { guess, forgive, codes, sessions }) {
     },
 
     async signIn({ email, password, code, device, address }) {
-      const { password_hash: storedHash, ...user } = (await db.one(LOGIN_SQL, [email])) ?? {};
+      const include = { association: 'user', where: { email } };
+      const { password_hash: storedHash, user } = (await Login.findOne({ include, raw: true, nest: true })) ?? {};
       if (code) await codes.redeem({ purpose: 'sign_in', email, code, address });
       const isProven =
         code || (await guess({ target: `password ${email}`, address }, () => isPassword(storedHash, password)));

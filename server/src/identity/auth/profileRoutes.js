@@ -1,13 +1,12 @@
 import { passwordChangeSchema } from '#core/auth/schemas';
 import { found } from '#core/refusal';
-import { idParams, listOf, timestamp, z } from '#platform/http';
+import { listOf, timestamp, z } from '#platform/http';
 import { sessionSchema, userSchema } from './schemas.js';
 
 export function addProfileRoutes(ctx, { logins, sessions }) {
   const { http, db } = ctx;
   http.route(
     {
-      method: 'get',
       path: '/me',
       summary: 'The signed-in user',
       response: z.object({
@@ -34,7 +33,7 @@ export function addProfileRoutes(ctx, { logins, sessions }) {
   );
 
   http.route(
-    { method: 'get', path: '/me/sessions', summary: 'Signed-in devices', response: listOf(sessionSchema) },
+    { path: '/me/sessions', summary: 'Signed-in devices', response: listOf(sessionSchema) },
     async ({ user, session }) => ({
       items: (await sessions.list(user.id)).map(row => ({ ...row, is_current: row.id === session.id })),
     }),
@@ -44,8 +43,7 @@ export function addProfileRoutes(ctx, { logins, sessions }) {
     sessions.endOthers(user, session),
   );
 
-  http.route(
-    { method: 'delete', path: '/me/sessions/:id', summary: 'Sign a device out', params: idParams },
-    async ({ user, params }) => found(await sessions.end({ id: params.id, user_id: user.id }), 'Device'),
+  http.route({ method: 'delete', path: '/me/sessions/:id', summary: 'Sign a device out' }, async ({ user, params }) =>
+    found(await sessions.end({ id: params.id, user_id: user.id }), 'Device'),
   );
 }

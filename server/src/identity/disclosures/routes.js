@@ -47,7 +47,6 @@ export function addDisclosureRoutes(ctx) {
 
   ctx.http.route(
     {
-      method: 'get',
       path: '/disclosures',
       summary: 'The disclosure documents, and which versions the user accepted',
       response: listOf(disclosureSchema),
@@ -57,7 +56,6 @@ export function addDisclosureRoutes(ctx) {
 
   ctx.http.route(
     {
-      method: 'get',
       path: '/disclosures/:kind/document',
       access: 'public',
       summary: 'A disclosure document as a web page',

@@ -1,10 +1,10 @@
 import { MINUTE_MS } from '#core/calendar/dates';
-import { jsonPages } from '#platform/db';
 import { inAccount } from './inAccount.js';
 import { mailUnshown } from './mailUnshown.js';
 import { models } from './models.js';
 import { addNotificationRoutes } from './routes.js';
 import { notificationSchema } from './schemas.js';
+import { notificationPages } from './sql.js';
 
 /** `emailed` says that the subject has a mail of its own, so no copy follows. */
 const toRow = ({ emailed = false, ...notification }, now) => ({
@@ -39,15 +39,7 @@ function setup(ctx) {
   }
 
   ctx.hooks.on({
-    exportUser: user => ({
-      notifications: jsonPages(
-        ctx.db,
-        Notification,
-        'id',
-        'SELECT id FROM notifications WHERE user_id = $1 ORDER BY seq',
-        [user.id],
-      ),
-    }),
+    exportUser: user => ({ notifications: notificationPages(ctx.db, user) }),
     eraseUser: user => Notification.destroy({ where: { user_id: user.id } }),
   });
 

@@ -1,21 +1,13 @@
 import { accountName } from '#core/accounts';
 import { pathTo } from '#core/paths';
+import { claimDue } from './sql.js';
 
 const BATCH = 200;
 
 /** E-mails what no device showed in time. The claim and the mail commit together, so each is sent once. */
 export const mailUnshown = (ctx, now) =>
   ctx.db.transaction(async () => {
-    const due = await ctx.db.query(
-      `WITH claimed AS (
-         UPDATE notifications SET mail_due_at = NULL
-         WHERE id = ANY (ARRAY(
-           SELECT id FROM notifications WHERE mail_due_at <= $1 ORDER BY mail_due_at LIMIT $2 FOR UPDATE SKIP LOCKED))
-         RETURNING user_id, account_id, seq, title, body, link)
-       SELECT claimed.*, users.email, (SELECT to_jsonb(accounts) FROM accounts WHERE id = account_id) AS account
-       FROM claimed JOIN users ON users.id = claimed.user_id ORDER BY seq`,
-      [now, BATCH],
-    );
+    const due = await claimDue(ctx.db, now, BATCH);
     const mails = due.map(({ email, title, body, link, account }) => ({
       to: email,
       subject: title,

@@ -15,7 +15,6 @@ export function addNotificationRoutes({ db, http, clock }) {
 
   http.route(
     {
-      method: 'get',
       path: '/notifications',
       summary: 'List notifications, or only those that no device has shown',
       query: pageQuery.extend({ unshown: z.stringbool().default(false) }),

@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { found } from '#core/refusal';
-import { listOf, pageQuery, readCursor, timestamp, toPage, z } from '#platform/http';
+import { listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
 
 const logEntrySchema = z
   .object({
@@ -21,7 +21,6 @@ export function addOperationRoutes({ http, db, operations }) {
     {
       method: 'post',
       path: '/console/operations/:name',
-      access: 'reviewer',
       summary: 'Run an operation of the brolga command, with its options as the body',
       params: z.object({ name: z.string() }),
       body: z.looseObject({}),
@@ -38,26 +37,16 @@ export function addOperationRoutes({ http, db, operations }) {
 
   http.route(
     {
-      method: 'get',
       path: '/console/log',
-      access: 'reviewer',
       summary: 'Every decision, operation and document viewed',
       query: pageQuery.extend({
         q: z.string().trim().max(254).optional().describe('An exact actor, action or subject'),
       }),
       response: listOf(logEntrySchema),
     },
-    async ({ query: { q, limit, cursor } }) => {
-      const rows = await db.models.OperationsLogEntry.findAll({
-        where: {
-          ...(cursor && { id: { [Op.lt]: readCursor(cursor) } }),
-          ...(q && { [Op.or]: { subject: q, actor: q.toLowerCase(), action: q.toLowerCase() } }),
-        },
-        order: [['id', 'DESC']],
-        limit: limit + 1,
-        raw: true,
-      });
-      return toPage(rows, limit, row => row.id);
+    ({ query: { q, ...page } }) => {
+      const where = q ? { [Op.or]: { subject: q, actor: q.toLowerCase(), action: q.toLowerCase() } } : {};
+      return readSeqPage(db.models.OperationsLogEntry, where, page, { by: 'id' });
     },
   );
 }

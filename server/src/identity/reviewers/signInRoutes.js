@@ -38,7 +38,7 @@ export function addReviewerSignIn({ http, settings, operations }, reviewers) {
   );
 
   http.route(
-    { method: 'post', path: '/console/auth/sign-out', access: 'reviewer', summary: 'Sign the reviewer out' },
+    { method: 'post', path: '/console/auth/sign-out', summary: 'Sign the reviewer out' },
     async ({ session, c }) => {
       await session.destroy();
       cookie.clear(c);
@@ -46,13 +46,7 @@ export function addReviewerSignIn({ http, settings, operations }, reviewers) {
   );
 
   http.route(
-    {
-      method: 'get',
-      path: '/console/me',
-      access: 'reviewer',
-      summary: 'The signed-in reviewer',
-      response: reviewerSchema,
-    },
+    { path: '/console/me', summary: 'The signed-in reviewer', response: reviewerSchema },
     ({ reviewer }) => reviewer,
   );
 
@@ -60,7 +54,6 @@ export function addReviewerSignIn({ http, settings, operations }, reviewers) {
     {
       method: 'post',
       path: '/console/me/password',
-      access: 'reviewer',
       summary: "Change the reviewer's password",
       body: passwordChangeSchema,
     },

@@ -1,35 +1,15 @@
 import { Op } from 'sequelize';
 import { found } from '#core/refusal';
-import { idParams, listOf, readCursor, timeAndId, toPage, z } from '#platform/http';
+import { listOf, z } from '#platform/http';
 import { decideCase, openIndividualAccounts } from './decideCase.js';
 import { documentReply } from './documents.js';
 import { caseSchema, decisionRequest, queuedCaseSchema, queueQuery, summarySchema } from './schemas.js';
-import { searchQueryOf } from './searchWords.js';
+import { readQueue } from './sql.js';
 import { tfnOf } from './storedDetails.js';
 
-/** Waiting cases come oldest first, and decided ones newest first. */
-async function readQueue(db, { queue, status, q, limit, cursor }) {
-  const [onwards, direction] = status === 'pending' ? ['>', 'ASC'] : ['<', 'DESC'];
-  const [at = null, id = null] = readCursor(cursor, timeAndId) ?? [];
-  const rows = await db.query(
-    `SELECT page.*, holder.* FROM (
-       SELECT id, user_id, kind, status, name, account_id, review_note, revision, created_at, submitted_at, decided_at,
-         nullif(details ->> 'entity_reg_no', '') AS entity_reg_no
-       FROM applications
-       WHERE queue = $1 AND status = $2
-         AND ($3::tsquery IS NULL OR search_words @@ $3)
-         AND ($4::timestamptz IS NULL OR (submitted_at, id) ${onwards} ($4, $5::uuid))
-       ORDER BY submitted_at ${direction}, id ${direction} LIMIT $6
-     ) page, LATERAL (SELECT email, status AS holder_status FROM users WHERE id = page.user_id) holder
-     ORDER BY submitted_at ${direction}, id ${direction}`,
-    [queue, status, q ? searchQueryOf(q) : null, at, id, limit + 1],
-  );
-  return toPage(rows, limit, row => [row.submitted_at, row.id]);
-}
-
-async function readCase({ models: { Account, Application, Document, User } }, application) {
+async function readCase({ models: { Account, Application, Document } }, application) {
   const { id, user_id: userId, details } = application;
-  const identity = await Application.findOne({ where: { user_id: userId, kind: 'identity' } });
+  const identity = await Application.findOne({ where: { user_id: userId, kind: 'identity' }, include: 'user' });
   const sameNumber = await Account.findAll({
     where: { entity_reg_no: details.entity_reg_no, user_id: { [Op.ne]: userId }, state: { [Op.ne]: 'closed' } },
     limit: 5,
@@ -37,36 +17,28 @@ async function readCase({ models: { Account, Application, Document, User } }, ap
   return {
     ...application.get(),
     documents: await Document.findAll({ where: { application_id: id }, raw: true }),
-    holder: { ...(await User.findByPk(userId, { raw: true })), case_id: identity.id, details: identity.details },
+    holder: { ...identity.user.get(), case_id: identity.id, details: identity.details },
     same_number_user_ids: sameNumber.map(account => account.user_id),
   };
 }
 
 export function addCaseRoutes(ctx) {
   const { http, db, operations } = ctx;
-  const route = (definition, handle) => http.route({ access: 'reviewer', params: idParams, ...definition }, handle);
   // A draft is the customer's alone until they first submit it.
   const caseOf = async id =>
     found(await db.models.Application.findOne({ where: { id, queue: { [Op.ne]: null } } }), 'Case');
 
-  route(
-    {
-      method: 'get',
-      path: '/console/cases',
-      summary: 'A review queue',
-      params: undefined,
-      query: queueQuery,
-      response: listOf(queuedCaseSchema),
-    },
+  http.route(
+    { path: '/console/cases', summary: 'A review queue', query: queueQuery, response: listOf(queuedCaseSchema) },
     ({ query }) => readQueue(db, query),
   );
 
-  route(
-    { method: 'get', path: '/console/cases/:id', summary: 'A case with its form and history', response: caseSchema },
+  http.route(
+    { path: '/console/cases/:id', summary: 'A case with its form and history', response: caseSchema },
     async ({ params }) => readCase(db, await caseOf(params.id)),
   );
 
-  route(
+  http.route(
     {
       method: 'post',
       path: '/console/cases/:id/decision',
@@ -81,9 +53,8 @@ export function addCaseRoutes(ctx) {
     },
   );
 
-  route(
+  http.route(
     {
-      method: 'get',
       path: '/console/cases/:id/tfn',
       summary: "A case's tax file number; reading it is logged",
       response: z.object({ tfn: z.string() }),
@@ -101,13 +72,8 @@ export function addCaseRoutes(ctx) {
     },
   );
 
-  route(
-    {
-      method: 'get',
-      path: '/console/documents/:id',
-      summary: "A case's document; reading it is logged",
-      produces: '*/*',
-    },
+  http.route(
+    { path: '/console/documents/:id', summary: "A case's document; reading it is logged", produces: '*/*' },
     async ({ params, actor }) => {
       const document = found(await db.models.Document.findByPk(params.id), 'Document');
       const detail = { case_id: (await caseOf(document.application_id)).id, document_id: document.id };

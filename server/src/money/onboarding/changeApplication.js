@@ -23,7 +23,7 @@ export function withoutProblems({ cleaned, problems }) {
 
 /** Takes the same lock on the owner as the books do, until the transaction ends. */
 export async function lockOwner(db, userId) {
-  const owner = await db.one('SELECT * FROM users WHERE id = $1 FOR NO KEY UPDATE', [userId]);
+  const owner = await db.models.User.findByPk(userId, { lock: 'NO KEY UPDATE', raw: true });
   if (owner.status === 'deletion_requested') {
     throw new Refusal('deletion_requested', 'Applications are on hold while a request to delete this login is open');
   }

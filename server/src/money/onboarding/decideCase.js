@@ -11,11 +11,6 @@ const OUTCOMES = {
   rejected: { action: 'reject-case', userStatus: 'rejected', accountState: 'closed' },
 };
 
-const READY_SQL = `
-  SELECT applications.id, user_id, account_id, revision FROM applications JOIN users ON users.id = user_id
-  WHERE queue IS NULL AND applications.status = 'pending' AND users.status = 'verified' AND ($1::uuid IS NULL OR user_id = $1)
-  LIMIT 100`;
-
 const conflict = (code, message) => new Refusal(code, message, { status: 409 });
 
 function checkDecidable(application, owner, { outcome, revision, checked = [], actor }) {
@@ -81,9 +76,15 @@ export function decideCase(ctx, application, decision) {
 }
 
 /** An individual account has nothing to review but its holder, so it opens once they are verified. */
-export async function openIndividualAccounts(ctx, userId = null) {
+export async function openIndividualAccounts(ctx, userId) {
+  const ready = await ctx.db.models.Application.findAll({
+    where: { queue: null, status: 'pending', ...(userId && { user_id: userId }) },
+    include: { association: 'user', attributes: [], where: { status: 'verified' } },
+    limit: 100,
+    raw: true,
+  });
   let opened = 0;
-  for (const application of await ctx.db.query(READY_SQL, [userId])) {
+  for (const application of ready) {
     try {
       await decideCase(ctx, application, { outcome: 'approved', revision: application.revision, actor: 'brolga' });
       opened += 1;

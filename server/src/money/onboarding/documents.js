@@ -64,9 +64,9 @@ export async function storeDocument(ctx, application, file) {
     created_at: new Date(),
   });
   for (let start = 0; start < bytes.length; start += PART_BYTES) {
-    const place = placeOfPart({ document_id: document.id, start });
-    const sealed = seal(settings, place, bytes.subarray(start, start + PART_BYTES));
-    await db.query('INSERT INTO document_parts VALUES ($1, $2, $3)', [document.id, start, sealed]);
+    const part = { document_id: document.id, start };
+    const sealed = seal(settings, placeOfPart(part), bytes.subarray(start, start + PART_BYTES));
+    await db.models.DocumentPart.create({ ...part, sealed }, { returning: false });
   }
   return document;
 }

@@ -1,29 +1,33 @@
+import { Op } from 'sequelize';
 import { formatAddress } from '#core/onboarding/fields';
 import { isEntity, rolesOf, structureOf } from '#core/onboarding/kinds';
 import { mailOfficers } from './notices.js';
 
-const NAMES_SQL = `
-  SELECT users.id, email, applications.name FROM users
-  LEFT JOIN applications ON user_id = users.id AND kind = 'identity' AND submitted_at IS NOT NULL
-  WHERE users.id = ANY($1::uuid[])`;
-
+const SUBMITTED_IDENTITY = { kind: 'identity', submitted_at: { [Op.ne]: null } };
 const NO_ENTITY = { officers: [], members: [], trustee_name: null, trustee_acn: null, address: null };
 
 /** What other areas need to know of the people behind an account. */
 export function createHolders(ctx) {
-  const { db } = ctx;
+  const { Application, User } = ctx.db.models;
   const entityOf = async account =>
-    isEntity(account.type) ? db.models.Application.findOne({ where: { account_id: account.id }, raw: true }) : null;
-  const legalName = async userId => (await db.one(NAMES_SQL, [[userId]]))?.name ?? null;
+    isEntity(account.type) ? Application.findOne({ where: { account_id: account.id }, raw: true }) : null;
+  const legalName = async userId =>
+    (await Application.findOne({ where: { ...SUBMITTED_IDENTITY, user_id: userId }, attributes: ['name'] }))?.name ??
+    null;
 
   /** A map from each account's id to its entity's name or its holder's. Someone with only a paper account has just an e-mail. */
   async function holderNames(accounts) {
-    const users = await db.query(NAMES_SQL, [accounts.map(account => account.user_id)]);
-    const names = new Map(users.map(user => [user.id, user.name ?? user.email ?? 'Former customer']));
+    const users = await User.findAll({
+      where: { id: accounts.map(account => account.user_id) },
+      include: { association: 'applications', attributes: ['name'], where: SUBMITTED_IDENTITY, required: false },
+      raw: true,
+    });
+    const names = new Map(users.map(user => [user.id, user['applications.name'] ?? user.email ?? 'Former customer']));
     return new Map(accounts.map(account => [account.id, account.entity_name ?? names.get(account.user_id)]));
   }
 
   return {
+    identityOf: userId => Application.findOne({ where: { user_id: userId, kind: 'identity' }, raw: true }),
     legalName,
     holderNames,
     holderName: async account => (await holderNames([account])).get(account.id),
@@ -33,7 +37,7 @@ export function createHolders(ctx) {
       const where = isEntity(account.type)
         ? { account_id: account.id }
         : { user_id: account.user_id, kind: 'identity' };
-      const application = await db.models.Application.findOne({ where, attributes: ['details'], raw: true });
+      const application = await Application.findOne({ where, attributes: ['details'], raw: true });
       return ['tfn', 'abn', 'exempt'].includes(application?.details.tax_status);
     },
 
@@ -55,9 +59,7 @@ export function createHolders(ctx) {
     },
 
     async mailOtherOfficers(account, mail) {
-      const application = await db.models.Application.findOne({
-        where: { account_id: account.id, status: 'approved' },
-      });
+      const application = await Application.findOne({ where: { account_id: account.id, status: 'approved' } });
       if (application) await mailOfficers(ctx, application, mail);
     },
   };

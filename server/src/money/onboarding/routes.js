@@ -27,14 +27,13 @@ export function addApplicantRoutes(ctx) {
   const { http, db, settings, clock } = ctx;
   const { Application, Document } = db.models;
   const uploads = ctx.rateLimits.define({ name: 'documents', points: 200, seconds: 24 * 3600 });
-  const identityOf = user => Application.findOne({ where: { user_id: user.id, kind: 'identity' }, raw: true });
 
   const present = async (application, user) => ({
     ...application.get(),
     // A TFN is sent back only to a form that is still being filled in.
     details: isEditable(application) ? formOf(settings, application) : application.details,
     documents: await Document.findAll({ where: { application_id: application.id }, raw: true }),
-    holder: { ...(await identityOf(user)).details, email: user.email },
+    holder: { ...(await ctx.onboarding.identityOf(user.id)).details, email: user.email },
     today: sydneyDate(clock.now()),
   });
 
@@ -53,7 +52,6 @@ export function addApplicantRoutes(ctx) {
 
   http.route(
     {
-      method: 'get',
       path: '/applications',
       summary: "The user's identity check and account applications",
       response: listOf(summarySchema),
@@ -136,9 +134,9 @@ export function addApplicantRoutes(ctx) {
   );
 
   http.route(
-    { method: 'get', path: '/me/identity', summary: 'The identity that the user submitted', response: identitySchema },
+    { path: '/me/identity', summary: 'The identity that the user submitted', response: identitySchema },
     async ({ user }) => {
-      const identity = await identityOf(user);
+      const identity = await ctx.onboarding.identityOf(user.id);
       found(identity?.submitted_at, 'Identity');
       const { address, document } = identity.details;
       return {

@@ -10,9 +10,8 @@ import { removeUnusedDocuments } from './documents.js';
 import { searchWordsOf } from './searchWords.js';
 import { formOf, toColumns } from './storedDetails.js';
 
-async function finishedForm({ db, clock, settings }, application, owner) {
-  const { Application, Document } = db.models;
-  const identity = await Application.findOne({ where: { user_id: owner.id, kind: 'identity' } });
+async function finishedForm({ db, clock, settings, onboarding }, application, owner) {
+  const identity = await onboarding.identityOf(owner.id);
   const context = {
     kind: application.kind,
     today: sydneyDate(clock.now()),
@@ -20,7 +19,7 @@ async function finishedForm({ db, clock, settings }, application, owner) {
   };
   const cleaned = withoutProblems(checkApplication(formOf(settings, application), context));
   const ids = documentIdsOf(cleaned);
-  if ((await Document.count({ where: { id: ids, application_id: application.id } })) < ids.length) {
+  if ((await db.models.Document.count({ where: { id: ids, application_id: application.id } })) < ids.length) {
     throw new Refusal('document_missing', 'One of the documents is missing. Please add it again.');
   }
   return draftSchema.parse(cleaned);

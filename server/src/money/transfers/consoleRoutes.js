@@ -1,14 +1,13 @@
 import { listOf, pageQuery, readSeqPage, z } from '#platform/http';
-import { holder, reviewerRoutes, withHolders } from './reviewerRoutes.js';
+import { holder, withHolders } from './withHolders.js';
 import { bankAccountSchema } from './schemas.js';
 
 export function addTransferConsoleRoutes(ctx) {
   const { BankAccount } = ctx.db.models;
-  const route = reviewerRoutes(ctx);
 
-  route(
+  ctx.http.route(
     {
-      path: '/bank-accounts',
+      path: '/console/bank-accounts',
       summary: 'Bank accounts that wait to be verified, oldest first, or decided ones, newest first',
       query: pageQuery.extend({ status: z.enum(['pending', 'verified', 'rejected']).default('pending') }),
       response: listOf(bankAccountSchema.extend(holder)),

@@ -12,45 +12,40 @@ import { addPaymentRoutes } from './payments/routes.js';
 import { presentTransfers } from './presentTransfers.js';
 import { addTransferRoutes } from './routes.js';
 import { checkTransferSettings, TRANSFER_SETTINGS } from './settings.js';
-import { setUpStatements } from './statements/index.js';
+import { HELD_FOR_WITHDRAWALS } from './sql.js';
+import { creditMatched } from './statements/importStatement.js';
 import { statementOperations } from './statements/operations.js';
+import { addStatementRoutes } from './statements/routes.js';
 
 export { amountOf } from './bookedTransfer.js';
 export { accountName } from './decision.js';
 export { paymentReference } from './payments/bankFiles.js';
 
 function setup(ctx) {
-  const { BankAccount, Transfer } = ctx.db.models;
+  const { BankAccount, BankCredit, Transfer } = ctx.db.models;
+  const { addPersonalRows, inAccountsOf } = ctx.access;
   addTransferRoutes(ctx);
   addTransferConsoleRoutes(ctx);
-  setUpStatements(ctx);
+  addStatementRoutes(ctx);
   addPaymentRoutes(ctx);
+  ctx.jobs.add({ name: 'credit_bank_deposits', everyMs: MINUTE_MS, run: () => creditMatched(ctx) });
   ctx.jobs.add({ name: 'expire_card_deposits', everyMs: MINUTE_MS, run: now => expireCardDeposits(ctx, now) });
 
-  const rowsOf = async (Model, user, where) =>
-    Model.findAll({ where: { ...(await ctx.access.inAccountsOf(user)), ...where }, order: ['seq'], raw: true });
-  const bankingOf = async user => ({
-    bank_accounts: await rowsOf(BankAccount, user),
-  });
+  const kept = { exported: true, retained: true, order: ['seq'] };
+  const booked = { status: ['credited', 'reversed'] };
+  const removed = { holder_name: null, bank_code: null, number: null, status: 'removed' };
+  addPersonalRows(BankCredit, { ...kept, section: 'bank_deposits', only: booked, blanked: { narrative: null } });
+  addPersonalRows(Transfer, { exported: true, order: ['seq'] });
+  addPersonalRows(BankAccount, { ...kept, blanked: removed });
 
   ctx.hooks.on({
     start: () => checkTransferSettings(ctx.settings),
-
-    heldAmountsSql: () => `
-      SELECT account_id, currency AS asset, true AS is_cash, amount
-      FROM transfers WHERE kind = 'withdraw' AND status = 'pending'`,
-
+    heldAmountsSql: () => HELD_FOR_WITHDRAWALS,
     deletionBlockers: async user =>
-      (await rowsOf(Transfer, user, { status: 'pending' })).map(
+      (await Transfer.findAll({ where: { ...(await inAccountsOf(user)), status: 'pending' }, order: ['seq'] })).map(
         transfer =>
           `A ${transfer.kind === 'withdraw' ? 'withdrawal' : 'card deposit'} of ${amountOf(transfer)} is still pending.`,
       ),
-    exportUser: async user => ({ transfers: await rowsOf(Transfer, user), ...(await bankingOf(user)) }),
-    retainUser: bankingOf,
-    async eraseUser(user) {
-      const where = await ctx.access.inAccountsOf(user);
-      await BankAccount.update({ holder_name: null, bank_code: null, number: null, status: 'removed' }, { where });
-    },
   });
 
   return {

@@ -1,7 +1,7 @@
 import { Op } from 'sequelize';
 import { CURRENCIES } from '#core/money';
 import { checkCanDeposit } from '#core/transfers/requests';
-import { idParams, listOf, pageQuery, readSeqPage } from '#platform/http';
+import { listOf, pageQuery, readSeqPage } from '#platform/http';
 import { addBankAccount, removeBankAccount } from './bankAccounts.js';
 import { referenceOf } from './bankDeposits.js';
 import { cardLimitIn, receiveCardCallback, startCardDeposit } from './cardDeposits.js';
@@ -100,11 +100,9 @@ export function addTransferRoutes(ctx) {
   );
   ctx.http.route(
     {
-      method: 'get',
       path: '/card-returns/:id',
       access: 'public',
       summary: 'Leads from the card page back to the phone app',
-      params: idParams,
       produces: 'text/html',
     },
     ({ c, params }) => cardReturnPage(c, params.id),

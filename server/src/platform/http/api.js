@@ -2,7 +2,7 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import { HTTPException } from 'hono/http-exception';
 import { invalidRequest, Refusal } from '#core/refusal';
 import { checkJsonBody, checkStorable, limitBody, limitUploadsInFlight, MAX_JSON_BYTES } from './requestLimits.js';
-import { refusalSchema, z } from './schemas.js';
+import { idParams, refusalSchema, z } from './schemas.js';
 
 const json = schema => ({ 'application/json': { schema } });
 
@@ -81,8 +81,11 @@ export function createApi({ log, version, settings, rateLimits }, edge) {
     /**
      * Adds a route. Its handler's result passes through `response`, so only documented fields leave the server.
      * A route with `produces` gives a Response, and one with neither answers 204.
+     * Unless it says otherwise it is a GET, its :id is a UUID, and it is for reviewers if under /console, or else for investors.
      */
-    route({ access = 'investor', maxBytes = MAX_JSON_BYTES, ...route }, handle) {
+    route({ method = 'get', maxBytes = MAX_JSON_BYTES, ...route }, handle) {
+      const access = route.access ?? (route.path.startsWith('/console/') ? 'reviewer' : 'investor');
+      const params = route.params ?? (route.path.includes('/:id') ? idParams : undefined);
       const { body, form, response, produces, status = response || produces ? 200 : 204 } = route;
       const admit = async (c, next) => {
         c.set('route', route.path);
@@ -99,7 +102,7 @@ export function createApi({ log, version, settings, rateLimits }, edge) {
         body && checkJsonBody,
       ].filter(Boolean);
 
-      app.openapi({ ...describeRoute({ ...route, access, status }), middleware }, async c => {
+      app.openapi({ ...describeRoute({ ...route, method, access, params, status }), middleware }, async c => {
         const input = { params: c.req.valid('param'), query: c.req.valid('query'), form: c.req.valid('form') };
         checkStorable(input);
         const result = await handle({ ...c.get('caller'), ...input, body: c.req.valid('json'), c });

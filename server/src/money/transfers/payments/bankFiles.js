@@ -10,11 +10,6 @@ import { takePayable } from './withholding.js';
 
 const CSV_HEADINGS = ['Reference', 'Date', 'Beneficiary', 'SWIFT', 'Account', 'Currency', 'Amount'];
 
-const PAYMENTS = `
-  SELECT transfers.seq, amount, holder_name, bank_code, number
-  FROM transfers JOIN bank_accounts ON bank_accounts.id = bank_account_id
-  WHERE transfers.id = ANY($1::uuid[]) ORDER BY transfers.seq`;
-
 export const paymentReference = transfer => `Brolga ${transfer.seq}`;
 
 /** ABA lines are counted in bytes and take few characters, so letters are spelt in ASCII and odd signs become spaces. */
@@ -73,7 +68,13 @@ export async function downloadBatch(ctx, id) {
   const { db, settings } = ctx;
   ctx.restoreHold.checkReleased();
   const batch = found(await db.models.PaymentBatch.findByPk(id, { raw: true }), 'Batch');
-  const payments = await db.query(PAYMENTS, [await takePayable(ctx, batch)]);
+  const payments = await db.models.Transfer.findAll({
+    attributes: ['seq', 'amount', 'bank_account.holder_name', 'bank_account.bank_code', 'bank_account.number'],
+    where: { id: await takePayable(ctx, batch) },
+    include: { association: 'bank_account', attributes: [], required: true },
+    order: ['seq'],
+    raw: true,
+  });
   if (payments.length === 0)
     throw new Refusal(
       'nothing_waiting',

@@ -9,11 +9,20 @@ import { transferCommand } from '../bookedTransfer.js';
 const MOST_PAYMENTS = 500;
 
 // A deposit that the bank may have taken back must not be paid out while its reversal waits for a reviewer.
-const WAITING = `
-  SELECT transfers.* FROM transfers JOIN accounts ON accounts.id = account_id
-  WHERE kind = 'withdraw' AND status = 'pending' AND batch_id IS NULL AND currency = $1 AND accounts.state = 'active'
-    AND NOT EXISTS (SELECT FROM bank_credits line WHERE line.account_id = accounts.id AND is_debit AND line.status = 'unmatched')
-  ORDER BY seq LIMIT ${MOST_PAYMENTS}`;
+const readPayable = ({ Transfer, BankCredit }, currency) =>
+  Transfer.scope('awaitingBatch').findAll({
+    where: { currency, '$account.bank_credits.account_id$': null },
+    include: {
+      association: 'account',
+      attributes: [],
+      where: { state: 'active' },
+      include: { model: BankCredit.scope('undecidedReversal'), as: 'bank_credits', attributes: [], required: false },
+    },
+    order: ['seq'],
+    limit: MOST_PAYMENTS,
+    subQuery: false,
+    raw: true,
+  });
 
 function withinFileTotal(payments) {
   let total = dec(0);
@@ -54,7 +63,7 @@ export async function makeBatch(ctx, currency, actor) {
     ctx.accounts.announce(book);
     return book.update('transfers', transfer, { batch_id: batchId });
   };
-  const waiting = withinFileTotal(await ctx.db.query(WAITING, [currency]));
+  const waiting = withinFileTotal(await readPayable(ctx.db.models, currency));
   const batch = await bookAsBatch(ctx, actor, id => waiting.map(seen => transferCommand(seen, claimFor(id))));
   if (!batch) throw new Refusal('nothing_waiting', `No ${currency} withdrawals are waiting for a batch`);
   return batch;

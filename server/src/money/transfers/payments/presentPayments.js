@@ -1,27 +1,35 @@
+import { cast, col, fn, Op } from 'sequelize';
 import { DAY_MS } from '#core/calendar/dates';
 import { presentTransfers } from '../presentTransfers.js';
 import { paymentReference } from './bankFiles.js';
 import { undecidedReversals } from './withholding.js';
 
-const RECENT_CARD_DAYS = 30;
+const RECENT_CARD_MS = 30 * DAY_MS;
 
 // A deposit with a ledger entry was credited, even if it has since been charged back.
-const CARD_DEPOSITS = `
-  SELECT accounts.user_id, asset AS currency, count(*)::int, sum(amount) AS total, max(at) AS latest_at
-  FROM accounts JOIN ledger_entries ON account_id = accounts.id
-  WHERE accounts.user_id = ANY($1::uuid[]) AND contra = 'cards' AND amount > 0 AND at > $2
-  GROUP BY accounts.user_id, asset ORDER BY asset`;
+const recentCardDeposits = ({ db, clock }, userIds) =>
+  db.models.LedgerEntry.findAll({
+    attributes: [
+      'account.user_id',
+      ['asset', 'currency'],
+      [cast(fn('count', col('amount')), 'int'), 'count'],
+      [fn('sum', col('amount')), 'total'],
+      [fn('max', col('at')), 'latest_at'],
+    ],
+    where: { contra: 'cards', amount: { [Op.gt]: 0 }, at: { [Op.gt]: new Date(clock.now() - RECENT_CARD_MS) } },
+    include: { association: 'account', attributes: [], where: { user_id: userIds } },
+    group: ['account.user_id', 'asset'],
+    order: ['asset'],
+    raw: true,
+  });
 
 /** Withdrawals with what a reviewer should know before paying them. */
 export async function presentPayments(ctx, transfers) {
-  const { BankCredit, WithheldPayment } = ctx.db.models;
+  const { WithheldPayment } = ctx.db.models;
   const all = field => transfers.map(transfer => transfer[field]);
-  const cards = await ctx.db.query(CARD_DEPOSITS, [
-    all('user_id'),
-    new Date(ctx.clock.now() - RECENT_CARD_DAYS * DAY_MS),
-  ]);
+  const cards = await recentCardDeposits(ctx, all('user_id'));
   const withheld = await WithheldPayment.findAll({ where: { transfer_id: all('id') }, raw: true });
-  const reversals = await BankCredit.findAll({ where: undecidedReversals(transfers), raw: true });
+  const reversals = await undecidedReversals(ctx.db.models, transfers);
   return (await presentTransfers(ctx, transfers)).map(payment => ({
     ...payment,
     reference: paymentReference(payment),

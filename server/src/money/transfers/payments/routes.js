@@ -1,6 +1,6 @@
 import { found } from '#core/refusal';
-import { cash, currency, date, id, idParams, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
-import { holder, reviewerRoutes, withHolders } from '../reviewerRoutes.js';
+import { cash, currency, date, id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
+import { holder, withHolders } from '../withHolders.js';
 import { transferSchema } from '../schemas.js';
 import { downloadBatch } from './bankFiles.js';
 import { presentBatches, presentPayments } from './presentPayments.js';
@@ -34,42 +34,45 @@ const paymentSchema = transferSchema.extend({
 
 export function addPaymentRoutes(ctx) {
   const { PaymentBatch, Transfer } = ctx.db.models;
-  const route = reviewerRoutes(ctx);
 
   async function readBatches(where, query) {
     const page = await readSeqPage(PaymentBatch, where, query);
     return { ...page, items: await presentBatches(ctx, page.items) };
   }
 
-  route(
+  ctx.http.route(
     {
-      path: '/withdrawals',
+      path: '/console/withdrawals',
       summary: "Withdrawals that wait for a batch, or one batch's payments, oldest first",
       query: pageQuery.extend({ batch_id: id.optional() }),
       response: listOf(paymentSchema),
     },
     async ({ query: { batch_id: batchId, ...query } }) => {
-      const where = batchId ? { batch_id: batchId } : { kind: 'withdraw', status: 'pending', batch_id: null };
-      const page = await readSeqPage(Transfer, where, query, { oldestFirst: true });
+      const [Listed, where] = batchId ? [Transfer, { batch_id: batchId }] : [Transfer.scope('awaitingBatch'), {}];
+      const page = await readSeqPage(Listed, where, query, { oldestFirst: true });
       return withHolders(ctx, { ...page, items: await presentPayments(ctx, page.items) });
     },
   );
 
-  route(
-    { path: '/payment-batches', summary: 'Batches of payments', query: pageQuery, response: listOf(batchSchema) },
+  ctx.http.route(
+    {
+      path: '/console/payment-batches',
+      summary: 'Batches of payments',
+      query: pageQuery,
+      response: listOf(batchSchema),
+    },
     ({ query }) => readBatches({}, query),
   );
 
-  route(
-    { path: '/payment-batches/:id', summary: 'One batch of payments', params: idParams, response: batchSchema },
+  ctx.http.route(
+    { path: '/console/payment-batches/:id', summary: 'One batch of payments', response: batchSchema },
     async ({ params }) => found((await readBatches(params, { limit: 1 })).items[0], 'Batch'),
   );
 
-  route(
+  ctx.http.route(
     {
-      path: '/payment-batches/:id/file',
+      path: '/console/payment-batches/:id/file',
       summary: 'A batch as an ABA file (AUD) or CSV (USD)',
-      params: idParams,
       produces: 'text/plain',
     },
     async ({ params, actor }) => {

@@ -9,12 +9,9 @@ export function paymentCommand(seen, act) {
   return { ...command, load: [...command.load, { from: 'withheld_payments', by }] };
 }
 
-/** Selects the statement lines that may have taken back a deposit from the accounts of `transfers`. */
-export const undecidedReversals = transfers => ({
-  account_id: transfers.map(transfer => transfer.account_id),
-  is_debit: true,
-  status: 'unmatched',
-});
+/** The statement lines that may have taken back a deposit from the accounts of `transfers`. */
+export const undecidedReversals = ({ BankCredit }, transfers) =>
+  BankCredit.scope('undecidedReversal').findAll({ where: { account_id: transfers.map(row => row.account_id) } });
 
 function leaveBatch(ctx, book, transfer) {
   ctx.accounts.announce(book);
@@ -33,9 +30,9 @@ async function recount({ db }, batchId) {
  * is withheld until a reviewer says what became of it.
  */
 export async function takePayable(ctx, batch) {
-  const { BankCredit, PaymentBatch, Transfer } = ctx.db.models;
+  const { PaymentBatch, Transfer } = ctx.db.models;
   const pending = await Transfer.findAll({ where: { batch_id: batch.id, status: 'pending' }, raw: true });
-  const reversals = await BankCredit.findAll({ where: undecidedReversals(pending), raw: true });
+  const reversals = await undecidedReversals(ctx.db.models, pending);
 
   function sort(book, transfer, withheld) {
     if (transfer.status !== 'pending' || transfer.batch_id !== batch.id || withheld) return [];

@@ -1,6 +1,6 @@
 import { cash, currency, date, id, listOf, pageQuery, readSeqPage, z } from '#platform/http';
 import { findDepositAccount } from '../bankDeposits.js';
-import { holder, reviewerRoutes, withHolders } from '../reviewerRoutes.js';
+import { holder, withHolders } from '../withHolders.js';
 import { importStatementFile } from './importStatement.js';
 
 const MAX_STATEMENT_BYTES = 20 * 1024 ** 2;
@@ -34,12 +34,11 @@ const statementResult = z.object({
 
 export function addStatementRoutes(ctx) {
   const { BankCredit } = ctx.db.models;
-  const route = reviewerRoutes(ctx);
 
-  route(
+  ctx.http.route(
     {
       method: 'post',
-      path: '/bank-statements',
+      path: '/console/bank-statements',
       summary: 'Upload a bank statement and credit its deposits',
       form: z.object({
         file: z.file().openapi({ type: 'string', format: 'binary' }),
@@ -55,9 +54,9 @@ export function addStatementRoutes(ctx) {
     },
   );
 
-  route(
+  ctx.http.route(
     {
-      path: '/bank-credits',
+      path: '/console/bank-credits',
       summary: 'Deposits and reversals that wait for a decision, oldest first, or decided ones, newest first',
       query: pageQuery.extend({ status: creditStatus.default('unmatched') }),
       response: listOf(creditSchema),
@@ -66,9 +65,9 @@ export function addStatementRoutes(ctx) {
       withHolders(ctx, await readSeqPage(BankCredit, { status }, page, { oldestFirst: status === 'unmatched' })),
   );
 
-  route(
+  ctx.http.route(
     {
-      path: '/deposit-account',
+      path: '/console/deposit-account',
       summary: 'Whose account a deposit reference or account id names',
       query: z.object({ q: z.string().trim().max(60) }),
       response: z.object({ account_id: id, ...holder }),

@@ -5,7 +5,7 @@ import { dec } from '#core/money';
 import { soundsReversed } from '#core/statements/directions';
 import { REDATING_DAYS, sortRepeats } from '#core/statements/repeats';
 import { referencesIn } from '#core/transfers/reference';
-import { REFERENCED } from '../bankDeposits.js';
+import { accountsByReference } from '../bankDeposits.js';
 
 const LONGEST_TEXT = 500;
 
@@ -71,8 +71,8 @@ export async function storeNewLines({ db, clock }, currency, all) {
   return db.transaction(async () => {
     await db.lock('bank statements');
     const known = await readKnown(db.models, lines);
-    const referenced = await db.query(REFERENCED, [lines.flatMap(line => line.references)]);
-    const accounts = new Map(referenced.map(account => [account.reference, account]));
+    const references = lines.flatMap(line => line.references);
+    const accounts = await accountsByReference(db.models, references);
     const sorted = sortRepeats(
       lines,
       known.filter(row => row.currency === currency),

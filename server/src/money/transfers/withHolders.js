@@ -6,11 +6,6 @@ export const holder = {
   account_state: z.string().nullable(),
 };
 
-export const reviewerRoutes =
-  ctx =>
-  ({ method = 'get', path, ...rest }, handle) =>
-    ctx.http.route({ ...rest, method, path: `/console${path}`, access: 'reviewer' }, handle);
-
 /** Each row with the name that its money must be in. */
 export async function withHolders(ctx, { items, ...page }) {
   const accounts = await ctx.db.models.Account.findAll({
