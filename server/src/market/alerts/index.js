@@ -10,16 +10,13 @@ function setup(ctx) {
   ctx.hooks.on({
     ...watchLevels(ctx),
     onCorporateAction: action => followCorporateAction(ctx, action),
-    exportUser: async user => ({
-      alerts: await Alert.findAll({ where: { user_id: user.id }, order: ['seq'], raw: true }),
-    }),
-    eraseUser: user => Alert.destroy({ where: { user_id: user.id } }),
   });
+  ctx.access.addPersonalRows(Alert, { exported: true, erased: true, order: ['seq'] });
 }
 
 export const alertsArea = {
   name: 'alerts',
-  needs: ['db', 'bus', 'http', 'notifications', 'instruments', 'controls', 'prices'],
+  needs: ['db', 'bus', 'http', 'access', 'notifications', 'instruments', 'controls', 'prices'],
   models,
   setup,
 };

@@ -1,5 +1,5 @@
 import { Op } from 'sequelize';
-import { idParams, listOf, readCursor, toPage } from '#platform/http';
+import { listOf, readCursor, toPage } from '#platform/http';
 import { createAlert, deleteAlert, rearmAlert } from './manageAlerts.js';
 import { alertSchema, alertsQuery, newAlertSchema, withInstrument } from './schemas.js';
 
@@ -14,7 +14,7 @@ export function addAlertRoutes(ctx) {
   );
 
   route(
-    { method: 'get', path: '/alerts', summary: 'Price alerts', query: alertsQuery, response: listOf(alertSchema) },
+    { path: '/alerts', summary: 'Price alerts', query: alertsQuery, response: listOf(alertSchema) },
     async ({ user, query: { limit, cursor, ...filters } }) => {
       const where = { ...filters, user_id: user.id, ...(cursor && { seq: { [Op.lt]: readCursor(cursor) } }) };
       const rows = await ctx.db.models.Alert.findAll({ where, order: [['seq', 'DESC']], limit: limit + 1, raw: true });
@@ -28,13 +28,12 @@ export function addAlertRoutes(ctx) {
       method: 'post',
       path: '/alerts/:id/rearm',
       summary: 'Arm an alert again',
-      params: idParams,
       response: alertSchema,
     },
     async ({ user, params }) => withInstrument(ctx, await rearmAlert(ctx, user.id, params.id)),
   );
 
-  route({ method: 'delete', path: '/alerts/:id', summary: 'Delete an alert', params: idParams }, ({ user, params }) =>
+  route({ method: 'delete', path: '/alerts/:id', summary: 'Delete an alert' }, ({ user, params }) =>
     deleteAlert(ctx, user.id, params.id),
   );
 }

@@ -13,11 +13,8 @@ function setup(ctx) {
       if (action.kind === 'split') await layouts.followSplit(action);
       if (action.kind === 'symbol_change') await layouts.followSymbol(action);
     },
-    exportUser: async user => ({
-      chart_layouts: await ChartLayout.findAll({ where: { user_id: user.id }, order: ['symbol'], raw: true }),
-    }),
-    eraseUser: user => ChartLayout.destroy({ where: { user_id: user.id } }),
   });
+  ctx.access.addPersonalRows(ChartLayout, { exported: true, erased: true, order: ['symbol'] });
 }
 
-export const chartsArea = { name: 'charts', needs: ['db', 'http', 'instruments', 'prices'], models, setup };
+export const chartsArea = { name: 'charts', needs: ['db', 'http', 'access', 'instruments', 'prices'], models, setup };

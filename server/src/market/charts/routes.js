@@ -21,7 +21,7 @@ export function addChartRoutes(ctx, layouts) {
         act({ user_id: user.id, symbol: found(ctx.instruments.get(params.symbol), 'Instrument').symbol }, body),
     );
 
-  layoutRoute({ method: 'get', summary: "A symbol's indicators and drawings" }, layouts.read);
+  layoutRoute({ summary: "A symbol's indicators and drawings" }, layouts.read);
   layoutRoute(
     { method: 'put', summary: "Replace a symbol's indicators and drawings", body: layoutSchema },
     layouts.replace,

@@ -6,7 +6,6 @@ import { instrumentQuery, instrumentSchema } from './schemas.js';
 export function addInstrumentRoutes({ http }, instruments) {
   http.route(
     {
-      method: 'get',
       path: '/instruments',
       summary: 'Search instruments by symbol or name, best match first',
       query: instrumentQuery,
@@ -17,7 +16,6 @@ export function addInstrumentRoutes({ http }, instruments) {
 
   http.route(
     {
-      method: 'get',
       path: '/instruments/:symbol',
       summary: 'One instrument',
       params: symbolParams,

@@ -10,7 +10,6 @@ export function addMarketRoutes(ctx) {
 
   route(
     {
-      method: 'get',
       path: '/quotes',
       summary: 'The latest quotes. A symbol that has none is left out.',
       query: quotesQuery,
@@ -21,7 +20,6 @@ export function addMarketRoutes(ctx) {
 
   route(
     {
-      method: 'get',
       path: '/instruments/:symbol/candles',
       summary: 'Candles, oldest first. The next page is older.',
       params: symbolParams,
@@ -38,7 +36,6 @@ export function addMarketRoutes(ctx) {
 
   route(
     {
-      method: 'get',
       path: '/instruments/:symbol/stats',
       summary: 'The 52-week range, average volume and price changes',
       params: symbolParams,

@@ -13,7 +13,6 @@ const tradingRulesSchema = z
 export function addTradingRulesRoute(ctx) {
   ctx.http.route(
     {
-      method: 'get',
       path: '/trading-rules',
       access: 'public',
       summary: "The server's time, fees, closures and halts",

@@ -13,7 +13,7 @@ export function addWatchlistRoutes(ctx) {
     });
   const entry = { path: '/watchlist/:symbol', params: symbolParams };
 
-  answer({ method: 'get', path: '/watchlist', summary: 'The watchlist, in the order added' }, userId =>
+  answer({ path: '/watchlist', summary: 'The watchlist, in the order added' }, userId =>
     ctx.watchlist.symbolsOf(userId),
   );
   answer({ ...entry, method: 'put', summary: 'Add to the watchlist' }, (...args) => ctx.watchlist.add(...args));

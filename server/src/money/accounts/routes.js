@@ -37,7 +37,6 @@ export function addAccountRoutes(ctx) {
 
   http.route(
     {
-      method: 'get',
       path: '/accounts',
       summary: "The user's accounts, with their values in AUD",
       query: wholeListQuery,

@@ -39,18 +39,16 @@ function setup(ctx) {
             `${formatMoney(payableYield(balance), balance.currency)} of yield is owed to you. Withdraw or convert everything to have it paid.`,
         );
     },
-    exportUser: async user => ({
-      yield_days: await YieldDay.findAll({ where: await ctx.access.inAccountsOf(user), order: ['date'], raw: true }),
-    }),
-    eraseUser: async user => YieldAccount.destroy({ where: await ctx.access.inAccountsOf(user) }),
   });
+  ctx.access.addPersonalRows(YieldDay, { exported: true, order: ['date'] });
+  ctx.access.addPersonalRows(YieldAccount, { erased: true });
 
   return { payOut: (book, currency) => payOut(ctx, book, currency) };
 }
 
 export const yieldsArea = {
   name: 'yields',
-  needs: ['db', 'jobs', 'access', 'controls', 'books', 'accounts'],
+  needs: ['db', 'jobs', 'http', 'access', 'controls', 'books', 'accounts'],
   models,
   setup,
 };

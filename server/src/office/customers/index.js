@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { found } from '#core/refusal';
-import { id, idParams, listOf, pageQuery, readCursor, toPage, z } from '#platform/http';
+import { id, listOf, pageQuery, readCursor, toPage, z } from '#platform/http';
 import { userSchema } from '#identity/auth';
 import { accountSchema, positionSchema } from '#money/accounts';
 import { searchQuery, summarySchema } from '#money/onboarding';
@@ -27,7 +27,6 @@ const restrictionSchema = z.object({ id, user_id: id, type: z.string(), holder: 
 
 function setup(ctx) {
   const { http, db } = ctx;
-  const route = (definition, handle) => http.route({ method: 'get', access: 'reviewer', ...definition }, handle);
   const customerOf = async userOrAccountId =>
     found((await findCustomers(db, { q: userOrAccountId, limit: 1 })).items[0], 'Customer');
 
@@ -41,7 +40,7 @@ function setup(ctx) {
     return { ...(await ctx.accounts.value(account)), orders: orders.map(order => ctx.orders.present(order)) };
   }
 
-  route(
+  http.route(
     {
       path: '/console/customers',
       summary: 'Customers, by name, e-mail, entity, ABN, ACN or id',
@@ -51,11 +50,10 @@ function setup(ctx) {
     ({ query }) => findCustomers(db, query),
   );
 
-  route(
+  http.route(
     {
       path: '/console/customers/:id',
       summary: "A customer, by their id or an account's",
-      params: idParams,
       response: customerSchema,
     },
     async ({ params }) => {
@@ -69,12 +67,11 @@ function setup(ctx) {
     },
   );
 
-  route(
+  http.route(
     {
       method: 'post',
       path: '/console/customers/:id/sign-out',
       summary: "Sign all of a customer's devices out",
-      params: idParams,
     },
     async ({ params, actor }) => {
       const customer = await customerOf(params.id);
@@ -83,7 +80,7 @@ function setup(ctx) {
     },
   );
 
-  route(
+  http.route(
     {
       path: '/console/restrictions',
       summary: 'Restricted accounts',

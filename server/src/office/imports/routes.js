@@ -31,7 +31,6 @@ export function addImportRoutes(ctx) {
     {
       method: 'post',
       path: '/console/imports',
-      access: 'reviewer',
       summary: 'Import a reference file, or report what importing it would change',
       form: upload,
       maxBytes: MAX_TABLE_BYTES,

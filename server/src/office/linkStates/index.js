@@ -34,9 +34,7 @@ function setup(ctx) {
 
   ctx.http.route(
     {
-      method: 'get',
       path: '/console/links',
-      access: 'reviewer',
       summary: 'The state of each venue and feed connection',
       query: linkStateSchema.pick({ state: true }).partial(),
       response: listOf(linkStateSchema),

@@ -23,9 +23,7 @@ export function addDeletionQueueRoute(ctx) {
   });
   ctx.http.route(
     {
-      method: 'get',
       path: '/console/deletion-requests',
-      access: 'reviewer',
       summary: 'Open deletion requests, oldest first, or completed ones, newest first',
       query: pageQuery.extend({ state: z.enum(['open', 'completed']).default('open') }),
       response: listOf(requestSchema),

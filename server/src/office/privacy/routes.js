@@ -27,7 +27,7 @@ export function addPrivacyRoutes(ctx) {
   const exports = ctx.rateLimits.define({ name: 'data_exports', points: 10, seconds: 3600 });
 
   http.route(
-    { method: 'get', path: '/me/export', summary: "All the user's data, as a JSON file", produces: 'application/json' },
+    { path: '/me/export', summary: "All the user's data, as a JSON file", produces: 'application/json' },
     async ({ user }) => {
       await exports.spend(user.id);
       const now = ctx.clock.now();
@@ -41,7 +41,6 @@ export function addPrivacyRoutes(ctx) {
 
   http.route(
     {
-      method: 'get',
       path: REQUEST_PATH,
       summary: 'Whether deletion has been requested, and what stands in its way',
       response: standingSchema,

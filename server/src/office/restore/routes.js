@@ -26,9 +26,7 @@ export function addRestoreRoutes(ctx) {
 
   ctx.http.route(
     {
-      method: 'get',
       path: '/console/restore-holds',
-      access: 'reviewer',
       summary: 'The hold that follows a restore, while it lasts',
       response: listOf(holdSchema),
     },
@@ -37,9 +35,7 @@ export function addRestoreRoutes(ctx) {
 
   ctx.http.route(
     {
-      method: 'get',
       path: '/console/restore-doubts',
-      access: 'reviewer',
       summary: 'What may have happened since the backup, oldest first',
       query: pageQuery.extend({ kind: checkKind.default('withdrawals') }),
       response: listOf(doubtSchema),

@@ -25,17 +25,14 @@ function setup(ctx) {
     ctx.jobs.add({ name: 'maintain_database', everyMs: 30_000, isUpkeep: true, run: () => maintainEmbedded(db) });
   if (settings.BROLGA_METRICS_TOKEN) serveMetrics(ctx, settings.BROLGA_METRICS_TOKEN);
 
-  ctx.http.route(
-    { method: 'get', path: '/about', access: 'public', summary: 'Who runs this server', response: aboutSchema },
-    () => ({
-      version: ctx.version,
-      broker_name: settings.BROLGA_BROKER_NAME,
-      crypto_provider_name: settings.BROLGA_CRYPTO_PROVIDER_NAME,
-      sentry_dsn: settings.BROLGA_SENTRY_DSN ?? null,
-      simulation_url: settings.BROLGA_SIMULATION_URL ?? null,
-      is_on_hold: ctx.restoreHold.isHeld(),
-    }),
-  );
+  ctx.http.route({ path: '/about', access: 'public', summary: 'Who runs this server', response: aboutSchema }, () => ({
+    version: ctx.version,
+    broker_name: settings.BROLGA_BROKER_NAME,
+    crypto_provider_name: settings.BROLGA_CRYPTO_PROVIDER_NAME,
+    sentry_dsn: settings.BROLGA_SENTRY_DSN ?? null,
+    simulation_url: settings.BROLGA_SIMULATION_URL ?? null,
+    is_on_hold: ctx.restoreHold.isHeld(),
+  }));
 
   return { claimDatabase: kind => claimDatabase(ctx, kind), checkSecret: () => checkSecret(ctx) };
 }

@@ -65,9 +65,7 @@ function setup({ db, http, clock }) {
 
   http.route(
     {
-      method: 'get',
       path: '/console/exceptions',
-      access: 'reviewer',
       summary: 'Open exceptions, oldest first, or resolved ones, newest first',
       query: pageQuery.extend({ state: z.enum(['open', 'resolved']).default('open') }),
       response: listOf(exceptionSchema),

@@ -34,9 +34,7 @@ async function listStuck({ db }, query) {
 export const addStuckMailRoute = ctx =>
   ctx.http.route(
     {
-      method: 'get',
       path: '/console/stuck-mail',
-      access: 'reviewer',
       summary: 'Mail that the mail server has not taken, oldest first',
       query: pageQuery,
       response: listOf(stuckMailSchema),

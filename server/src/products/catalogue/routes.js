@@ -11,11 +11,9 @@ import {
 } from './schemas.js';
 
 export function addCatalogueRoutes(ctx, { search, research }) {
-  const get = (path, route, handle) => ctx.http.route({ method: 'get', path, ...route }, handle);
-
-  get(
-    '/etfs',
+  ctx.http.route(
     {
+      path: '/etfs',
       summary: 'Search, filter and sort funds, with a count for each filter',
       query: fundQuery,
       response: fundListSchema,
@@ -26,13 +24,14 @@ export function addCatalogueRoutes(ctx, { search, research }) {
     },
   );
 
-  get('/etfs/:symbol', { summary: "A fund's research", params: symbolParams, response: fundSchema }, ({ params }) =>
-    research.page(params.symbol),
+  ctx.http.route(
+    { path: '/etfs/:symbol', summary: "A fund's research", params: symbolParams, response: fundSchema },
+    ({ params }) => research.page(params.symbol),
   );
 
-  get(
-    '/etf-comparison',
+  ctx.http.route(
     {
+      path: '/etf-comparison',
       summary: 'Funds side by side, with the overlap of each pair',
       query: comparisonQuery,
       response: comparisonSchema,

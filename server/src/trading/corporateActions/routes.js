@@ -28,9 +28,7 @@ const previewSchema = z.object({
 export function addCorporateActionRoutes(ctx) {
   ctx.http.route(
     {
-      method: 'get',
       path: '/console/corporate-actions',
-      access: 'reviewer',
       summary: 'Corporate actions, newest first',
       query: pageQuery,
       response: listOf(actionSchema),
@@ -42,7 +40,6 @@ export function addCorporateActionRoutes(ctx) {
     {
       method: 'post',
       path: '/console/corporate-actions/preview',
-      access: 'reviewer',
       summary: 'The holders and total of a corporate action or its reversal, without recording it',
       body: z.looseObject({
         operation: z.string().describe("The brolga command. Its options are the body's other fields."),

@@ -51,7 +51,6 @@ function switchOptions(ctx, account, enabled) {
 export function addOptionRoutes(ctx, listings) {
   ctx.http.route(
     {
-      method: 'get',
       path: '/options/:underlying/chain',
       summary: "One expiry of an underlying's options",
       params: z.object({ underlying: symbol }),

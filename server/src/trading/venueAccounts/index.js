@@ -7,9 +7,7 @@ import { VENUE_ACCOUNT_OPERATIONS } from './operations.js';
 function setup(ctx) {
   const { VenueAccount } = ctx.db.models;
   addVenueAccountRoutes(ctx);
-  const ofUser = async user => ({
-    venue_accounts: await VenueAccount.findAll({ where: await ctx.access.inAccountsOf(user), raw: true }),
-  });
+  ctx.access.addPersonalRows(VenueAccount, { exported: true, retained: true, erased: true });
 
   /** Those of these accounts that need a number at the venue and have none. */
   async function unnumbered(venue, accountIds) {
@@ -26,9 +24,6 @@ function setup(ctx) {
         'This account is still being opened for this market. You can trade here once that is done.',
       );
     },
-    exportUser: ofUser,
-    retainUser: ofUser,
-    eraseUser: async user => VenueAccount.destroy({ where: await ctx.access.inAccountsOf(user) }),
   });
 
   return { unnumbered };
