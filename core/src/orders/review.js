@@ -1,7 +1,7 @@
 import { DAY_MS } from '../calendar/dates.js';
 import { formatMoney } from '../format.js';
 import { CASH_PLACES, dec, max, percentOf, roundDown } from '../money.js';
-import { Refusal } from '../refusal.js';
+import { Refusal, refusalOf } from '../refusal.js';
 import { chargesFor, costWithin, isConverted, valueAt } from './charges.js';
 import { checkMinimum, checkNoSelfTrade, checkPosition, checkShape, checkTradable, hasExpired } from './checks.js';
 import { qtyPlaces, quotedPrice } from './prices.js';
@@ -60,16 +60,6 @@ function checkAcceptable(request, trade, priced, facts) {
   if (priced.qty.gte(LARGEST_QTY) || priced.estimate.cost.gte(LARGEST_VALUE))
     throw new Refusal('invalid_request', 'That order is too large');
   checkNoSelfTrade({ ...request, ...priced }, openOrders);
-}
-
-function refusalOf(check) {
-  try {
-    check();
-    return null;
-  } catch (error) {
-    if (error instanceof Refusal) return error;
-    throw error;
-  }
 }
 
 /**

@@ -27,14 +27,8 @@ export async function markOrderSent(ctx, { id, ...terms }) {
     throw new Refusal('wrong_state', 'That order cannot have reached a venue');
   }
   function mark(order) {
-    const { now } = order.book;
-    if (!order.row.sent_at) {
-      // The earliest that it can have left, since it cannot have traded before it was sent.
-      const sentAt = new Date(Math.min(order.row.release_at, now));
-      order.change(termsAsSent(order.row, terms));
-      order.change({ sent_at: sentAt, send_at: null, is_deferred: false, unanswered_since: order.isOpen ? now : null });
-      order.addEvent('sent', `We found that it had already been sent to ${order.venueName}.`);
-    }
+    order.amend(termsAsSent(order.row, terms));
+    order.apply('found_sent');
     return order.row;
   }
   const [order] = await ctx.books.runTogether([ctx.orders.command(head, mark)], () =>

@@ -1,10 +1,8 @@
 import { formatMoney, formatPrice, formatQty } from '#core/format';
 import { dec, toCents } from '#core/money';
 import { exerciseTerms, lastCloseOf } from '#core/options/contracts';
-import { VENUE_NAMES } from '#core/orders/progress';
 import { inAud } from '#core/valuation';
 import { accountOf, acquire, dispose, holdingRows, rollOver } from '#money/books';
-import { recordShortfall } from '#trading/venues';
 import { endClaim } from './claims.js';
 import { countContracts, noticeOf } from './holders.js';
 
@@ -86,8 +84,8 @@ export function bookOutcome(ctx, book, row, { exercisedQty, fxRate, reportedBy }
   if (lapsedQty.gt(0)) notify(bookLapse(book, contract, lapsedQty, entry));
   if (dec(exercisedQty).gt(0)) {
     notify(bookExercise(ctx, book, contract, exercisedQty, entry));
-    const trade = { ctx, book, row: { symbol: row.underlying }, venueName: VENUE_NAMES[row.venue] };
-    if (row.kind === 'lapse') recordShortfall(trade, { detail: { exercise_id: row.id } });
+    const trade = { symbol: row.underlying, venue: row.venue };
+    if (row.kind === 'lapse') ctx.venues.recordShortfall(book, trade, { detail: { exercise_id: row.id } });
   }
 
   const resolution = `Booked: ${formatQty(exercisedQty)} exercised, ${formatQty(lapsedQty)} lapsed.`;

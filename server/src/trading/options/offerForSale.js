@@ -2,8 +2,8 @@ import { MINUTE_MS } from '#core/calendar/dates';
 import { dec, min, sumOf } from '#core/money';
 import { describeNeed } from '#core/options/cover';
 import { isOpen } from '#core/orders/states';
+import { pathTo } from '#core/paths';
 import { Refusal } from '#core/refusal';
-import { requestCancel } from '#trading/orders';
 import { expiryOf, noteExpiry } from './expiries.js';
 import { countContracts, noticeOf } from './holders.js';
 
@@ -38,7 +38,7 @@ function placeSale(ctx, book, { contract, qty, expiry }, market) {
   if (expiry?.sale_id) return;
   const body = `${why} Whatever has not sold by the close expires worthless.`;
   const notice = noticeOf(book.account, contract, { kind: 'option_offered', headline: 'Offered for sale', body });
-  ctx.notifications.write(book, { ...notice, link: `/orders/${id}` });
+  ctx.notifications.write(book, { ...notice, link: pathTo.order(id) });
 }
 
 /** An open sale makes way for another once the bid has fallen past its protection price, or there is more to offer. */
@@ -48,9 +48,7 @@ function tendOpenSale(ctx, book, sale, { unoffered, quote }) {
   const hasGapped = isResting && Number(quote?.bid) > 0 && dec(quote.bid).lt(sale.protection_price);
   const hasActed = ctx.prices.isLive(sale.symbol) && (hasGapped || unoffered.gt(0));
   if (!hasActed) return { trouble: isResting && 'its sale has not filled' };
-  const order = ctx.orders.booked(book, sale.id);
-  requestCancel(order, 'option_expiry');
-  order.announce();
+  ctx.orders.cancelIn(book, sale, 'option_expiry');
   return { hasActed };
 }
 

@@ -1,17 +1,24 @@
 import { accountName } from '#core/accounts';
 import { ratesAt } from '#core/fees/rates';
-import { dec, max } from '#core/money';
+import { dec } from '#core/money';
+import { transition } from '#core/orders/lifecycle';
 import { tradeOf } from '#core/orders/pricing';
 import { describeOrder, VENUE_NAMES } from '#core/orders/progress';
-import { canBecome, isOpen } from '#core/orders/states';
+import { isOpen } from '#core/orders/states';
+import { pathTo } from '#core/paths';
 import { accountOf, positionRows } from '#money/books';
 import { presentOrder } from './presentOrder.js';
 import { orderSchema } from './schemas.js';
 
-/** One order inside a books command: its current row, and the small steps that every change to it is made of. */
+/** What can change outside the table of transitions. */
+const TERMS = ['qty', 'notional', 'protection_price', 'venue_amount', 'estimate', 'is_deferred', 'parked_reports'];
+
+/** One order inside a books command, and the only writer of its state. */
 export class BookedOrder {
+  #ctx;
+
   constructor(ctx, book, id) {
-    this.ctx = ctx;
+    this.#ctx = ctx;
     this.book = book;
     this.id = id;
   }
@@ -25,7 +32,7 @@ export class BookedOrder {
   }
 
   get instrument() {
-    return this.ctx.instruments.get(this.row.symbol);
+    return this.#ctx.instruments.get(this.row.symbol);
   }
 
   get venueName() {
@@ -34,60 +41,81 @@ export class BookedOrder {
 
   /** An order keeps the rates of the day it was priced. */
   get trade() {
-    return tradeOf(this.row, this.instrument, ratesAt(this.ctx.controls.fees(), this.row.created_at));
+    return tradeOf(this.row, this.instrument, ratesAt(this.#ctx.controls.fees(), this.row.created_at));
   }
 
-  /** The cash or units that the rest of the order could still use. */
-  get need() {
-    const { side, max_total, pay_total, qty, filled_qty } = this.row;
-    if (!this.isOpen) return dec(0);
-    return side === 'buy' ? dec(max_total).minus(pay_total) : max(dec(qty).minus(filled_qty), 0);
+  /** Carries out what the table says of an event. Says whether the order changed. */
+  apply(type, facts) {
+    const { row, book, instrument } = this;
+    const replacementId = row.replaced_by_id && this.#replacement?.id;
+    const { changes, effects } = transition(row, { type, at: book.now, instrument, replacementId, ...facts });
+    this.#write(changes);
+    for (const effect of effects) BookedOrder.#EFFECTS[effect.type](this, effect);
+    return this.row !== row;
   }
 
-  /** The order that is waiting to take this one's place. */
-  get replacement() {
-    const row = this.book.find('orders', { replaces_id: this.id, awaits_original: true }).find(isOpen);
-    return row && new BookedOrder(this.ctx, this.book, row.id);
+  static #EFFECTS = {
+    entry: (order, { kind, message }) => order.addEvent(kind, message),
+    hold: (order, { amount }) => order.#holdExactly(amount),
+    notice: (order, notice) => order.#notify(notice),
+    exception: (order, { kind, message, detail }) => order.raise(kind, message, detail),
+    replacement: (order, { id, event, facts }) => applyTo(order.#ctx, order.book, id, event, facts),
+    ended: order => order.#ctx.hooks.onOrderEnded(order.book, order.row),
+  };
+
+  get #replacement() {
+    return this.book.find('orders', { replaces_id: this.id, awaits_original: true }).find(isOpen);
   }
 
-  change(changes) {
-    const { status } = this.row;
-    if (!canBecome(status, changes.status ?? status))
-      throw new Error(`A ${status} order cannot become ${changes.status}`);
-    this.book.update('orders', this, changes);
+  #write(changes) {
+    if (Object.keys(changes).length > 0) this.book.update('orders', this, changes);
   }
 
-  holdExactly(amount) {
+  amend(terms) {
+    const field = Object.keys(terms).find(name => !TERMS.includes(name));
+    if (field) throw new Error(`Only an event changes an order's ${field}`);
+    this.#write(terms);
+  }
+
+  #holdExactly(amount) {
     const { side, held, pay_currency: currency, symbol } = this.row;
     const more = dec(amount).minus(held);
     if (more.eq(0)) return;
     if (side === 'buy') this.book.hold(currency, more);
     else this.book.holdUnits(symbol, more);
-    this.change({ held: dec(amount).toFixed() });
+    this.#write({ held: dec(amount).toFixed() });
   }
 
   addEvent(kind, message) {
     this.book.insert('order_events', { order_id: this.id, kind, message, at: this.book.now });
   }
 
-  notify(kind, headline, body, options) {
+  #notify({ kind, headline, body, options }) {
     const named = this.row.venue === 'paper' ? '' : ` · ${accountName(this.book.account)}`;
     const title = `${headline}: ${describeOrder(this.row, this.instrument)}${named}`;
-    this.ctx.notifications.write(this.book, { kind, title, body, link: `/orders/${this.id}`, ...options });
+    this.#ctx.notifications.write(this.book, { kind, title, body, link: pathTo.order(this.id), ...options });
   }
 
   raise(kind, message, detail) {
-    this.ctx.exceptions.write(this.book, { kind, message, detail, order_id: this.id });
+    this.#ctx.exceptions.write(this.book, { kind, message, detail, order_id: this.id });
   }
 
   /** Tells the owner's devices, and the venue's sender if it is owed a message. Call it once the order is as it will be committed. */
   announce() {
-    this.change({ revision: this.row.revision + 1 });
-    this.book.emit('order_update', orderSchema.parse(presentOrder(this.ctx, this.row)));
-    this.ctx.accounts.announce(this.book);
+    this.#write({ revision: this.row.revision + 1 });
+    this.book.emit('order_update', orderSchema.parse(presentOrder(this.#ctx, this.row)));
+    this.#ctx.accounts.announce(this.book);
     const { send_at: dueAt, venue } = this.row;
     if (dueAt && dueAt <= this.book.now) this.book.announce('wake_job', `send_to_${venue}`);
   }
+}
+
+/** Gives an event to an order other than the command's own, and announces it. Gives its row. */
+export function applyTo(ctx, book, id, type, facts) {
+  const order = new BookedOrder(ctx, book, id);
+  order.apply(type, facts);
+  order.announce();
+  return order.row;
 }
 
 export const ORDER_HEAD = 'id, account_id, user_id, symbol, side';
@@ -98,7 +126,7 @@ export const orderRows = head => [
   ...(head.side === 'sell' ? positionRows(head.account_id, head.symbol) : []),
 ];
 
-/** A books command that runs `act` on an existing order and announces whatever it changed. `head` has ORDER_HEAD's columns. */
+/** A books command that runs `act` on an existing order and announces whatever it changed. `head` is as in that scope. */
 export const orderCommand = (ctx, head, act, { load = [], ...options } = {}) => ({
   ...options,
   account: accountOf(head),

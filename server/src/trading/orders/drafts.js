@@ -2,8 +2,7 @@ import { MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { accountOf } from '#money/books';
-import { BookedOrder, orderRows } from './bookedOrder.js';
-import { requestCancel } from './endOrder.js';
+import { applyTo, orderRows } from './bookedOrder.js';
 import { placeReviewed, reviewInBook, ticketRows } from './placeOrder.js';
 import { warningGuard } from './warningGuard.js';
 
@@ -89,9 +88,6 @@ export const withdrawDraft = (ctx, { id, terms }) =>
     load: [{ from: 'order_drafts', by: { id } }, ...orderRows({ ...terms, id })],
     decide(book) {
       book.update('order_drafts', { id }, { is_withdrawn: true });
-      const order = new BookedOrder(ctx, book, id);
-      if (!order.row) return;
-      requestCancel(order, 'user');
-      order.announce();
+      if (book.get('orders', { id })) applyTo(ctx, book, id, 'cancel_asked', { cause: 'user' });
     },
   });

@@ -1,21 +1,15 @@
 import { accountName } from '#core/accounts';
-import { formatSydneyTime, MINUTE_MS } from '#core/calendar/dates';
+import { MINUTE_MS } from '#core/calendar/dates';
 import { ratesAt } from '#core/fees/rates';
-import { dec, max, min } from '#core/money';
-import { describeHold } from '#core/orders/progress';
+import { dec, min } from '#core/money';
+import { phaseOf } from '#core/orders/lifecycle';
 import { reviewOrder } from '#core/orders/review';
 import { isOpen } from '#core/orders/states';
 import { found, Refusal } from '#core/refusal';
 import { positionRows } from '#money/books';
-import { BookedOrder } from './bookedOrder.js';
-import { requestCancel } from './endOrder.js';
+import { applyTo, BookedOrder } from './bookedOrder.js';
 
 const VENUES = { US: 'us_broker', ASX: 'asx_broker', CRYPTO: 'crypto_provider' };
-const PLACED_BY = {
-  manual: 'Approved.',
-  autoinvest: 'Placed by your Auto-Invest plan.',
-  diy: 'Approved with its basket.',
-};
 
 export const venueFor = (account, instrument) => (account.type === 'paper' ? 'paper' : VENUES[instrument.market]);
 
@@ -51,9 +45,8 @@ export const ownLiveOrders = (book, symbol) =>
 function findOriginal(book, request) {
   if (!request.replaces_id) return undefined;
   const original = found(book.find('orders', { id: request.replaces_id, account_id: book.accountId })[0], 'Order');
-  if (!isOpen(original) || original.cancel_requested_at || original.venue_ending) {
+  if (!['waiting', 'queued', 'sent', 'live'].includes(phaseOf(original)))
     throw new Refusal('order_not_open', 'That order has ended or is being cancelled, so it cannot be changed');
-  }
   if (original.awaits_original) throw new Refusal('order_not_open', 'Wait for the last change to this order to finish');
   const isSameKind = ['symbol', 'side', 'type', 'pay_currency'].every(field => original[field] === request[field]);
   if (original.type !== 'limit' || !isSameKind) {
@@ -120,26 +113,10 @@ export function reviewInBook(ctx, book, { budget, session, ...fields }, market, 
 
 /** Books reviewed terms as a submitted order, holds what it needs, and gives its row. */
 export function placeReviewed(ctx, book, { warnings, original_filled_qty, ...terms }) {
-  const original = terms.replaces_id && new BookedOrder(ctx, book, terms.replaces_id);
-  const { id } = book.insert('orders', {
-    ...terms,
-    status: 'submitted',
-    submitted_at: book.now,
-    awaits_original: Boolean(original),
-    send_at: original ? null : terms.release_at,
-  });
-  const order = new BookedOrder(ctx, book, id);
-  order.holdExactly(original ? max(order.need.minus(original.row.held), 0) : order.need);
-
-  const held = original ? 'It takes over the hold of the original order, once that is cancelled.' : describeHold(terms);
-  order.addEvent('approved', `${terms.placed_by ?? PLACED_BY[terms.source]} ${held}`);
-  if (terms.release_at > book.now)
-    order.addEvent('queued', `Queued until ${formatSydneyTime(terms.release_at)}, when the market opens.`);
-  if (original) {
-    original.change({ replaced_by_id: id });
-    requestCancel(original, 'replaced');
-    original.announce();
-  }
+  const original = terms.replaces_id && book.get('orders', { id: terms.replaces_id });
+  const order = new BookedOrder(ctx, book, book.insert('orders', { ...terms, status: 'draft' }).id);
+  order.apply('placed', { original, placedBy: terms.placed_by });
+  if (original) applyTo(ctx, book, original.id, 'cancel_asked', { cause: 'replaced', replacementId: order.id });
   order.announce();
   return order.row;
 }

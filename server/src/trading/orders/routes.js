@@ -1,13 +1,14 @@
 import { Op } from 'sequelize';
 import { approvalSubject } from '#core/approvalSubject';
+import { tooLateTo } from '#core/orders/endings';
 import { ORDER_TABS } from '#core/orders/states';
 import { found } from '#core/refusal';
 import { listOf, pageQuery, readSeqPage, symbol, z } from '#platform/http';
 import { approvalSchema } from '#identity/approvals';
 import { createDraft, draftAsOrder, submitDraft, withdrawDraft } from './drafts.js';
-import { tooLateTo } from './endOrder.js';
 import { presentOrder } from './presentOrder.js';
 import { orderDetailSchema, orderRequestSchema, orderSchema } from './schemas.js';
+import { unplacedDraft } from './sql.js';
 import { acknowledgedSchema } from './warningGuard.js';
 
 const TAB_FILTERS = {
@@ -15,10 +16,6 @@ const TAB_FILTERS = {
   filled: { ended_at: { [Op.ne]: null }, filled_qty: { [Op.gt]: 0 } },
   cancelled: { status: ['cancelled', 'rejected'] },
 };
-
-const UNPLACED_DRAFT = `
-  SELECT draft.terms, accounts.* FROM order_drafts draft JOIN accounts ON accounts.id = (draft.terms ->> 'account_id')::uuid
-  WHERE draft.id = $1 AND NOT EXISTS (SELECT FROM orders WHERE orders.id = $1)`;
 
 export function addOrderRoutes(ctx) {
   const { http, db } = ctx;
@@ -32,7 +29,7 @@ export function addOrderRoutes(ctx) {
   const orderRoute = ctx.access.routesUnder('/orders', Order, {
     /** Gives the `account`, with its `draft` or, once that is placed, its `order`. */
     async find(id) {
-      const { terms, ...account } = (await db.one(UNPLACED_DRAFT, [id])) ?? {};
+      const { terms, ...account } = (await unplacedDraft(db, id)) ?? {};
       if (terms) return { account, draft: { id, terms } };
       const order = await Order.findByPk(id, { include: 'account', raw: true, nest: true });
       return order && { account: order.account, order };

@@ -1,6 +1,6 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { formatPrice, formatQty } from '#core/format';
-import { dec, PRICE_PLACES, roundTo, sum, sumOf } from '#core/money';
+import { dec } from '#core/money';
 import { isConverted } from '#core/orders/charges';
 import { chargeFill, divideFill, FILL_FIGURES, totalsOf, venueQtyOf } from '#core/orders/fills';
 import { instrumentLabel } from '#core/orders/progress';
@@ -19,16 +19,17 @@ const describeUnits = ({ row, instrument }, fill) =>
 
 export const describeFill = (order, fill) => `${describeUnits(order, fill)} at ${formatPrice(fill.price)}`;
 
-const settlementOf = (order, at) => order.ctx.controls.calendar().settlement(order.instrument.market, at);
+const settlementOf = (ctx, order, at) => ctx.controls.calendar().settlement(order.instrument.market, at);
 
 /** One ledger entry for each part of a trade's price. `figures` are negative where a correction takes them back. */
-function postCash(order, figures, { fill, prefix = '' }) {
+function postCash(ctx, order, figures, { fill, prefix = '' }) {
   const { ts: at, fx_rate: fxRate } = fill;
   const { book, trade, row } = order;
   const { currency } = trade.instrument;
   const label = instrumentLabel(trade.instrument);
   const isBuy = row.side === 'buy';
-  const shared = { currency, refId: order.id, effectiveAt: at, settlesAt: isBuy ? null : settlementOf(order, at).at };
+  const settlesAt = isBuy ? null : settlementOf(ctx, order, at).at;
+  const shared = { currency, refId: order.id, effectiveAt: at, settlesAt };
   const post = (kind, contra, amount, text, changes) =>
     book.post({ ...shared, kind, contra, amount, description: prefix + text, ...changes });
 
@@ -57,18 +58,6 @@ function postCash(order, figures, { fill, prefix = '' }) {
   post('brokerage', 'brokerage', figures.brokerage.neg(), `Brokerage on ${label}`);
   post('regulatory_fees', 'regulators', figures.fees.neg(), `Regulatory fees on ${label}`);
   post('fx_fee', 'fx_fees', figures.fx_fee.neg(), `FX fee on ${label}`);
-}
-
-function updateTotals(order) {
-  const fills = standingFills(order);
-  const qty = sumOf(fills, 'qty');
-  const value = sum(fills.map(fill => dec(fill.qty).times(fill.price)));
-  order.change({
-    ...totalsOf(fills),
-    filled_qty: qty.toFixed(),
-    avg_price: qty.gt(0) ? roundTo(value.div(qty), PRICE_PLACES) : null,
-  });
-  order.holdExactly(order.need);
 }
 
 /** The customer's units of `fill` and what they are charged, after the `earlier` ones. */
@@ -100,7 +89,7 @@ function moveUnits(order, fill, splits) {
 }
 
 /** Books one new fill: its cash, units and parcel. `fxRate` is that of its own time, and `splits` are those since. */
-export function bookFill(order, { at, ...traded }, { fxRate, splits, isLate }) {
+export function bookFill(ctx, order, { at, ...traded }, { fxRate, splits, isLate }) {
   const priced = { ...traded, residue: '0', fx_rate: fxRate ?? order.row.estimate.fx_rate };
   const figures = figuresOf(order, standingFills(order), priced);
   const fill = order.book.insert('fills', {
@@ -110,12 +99,12 @@ export function bookFill(order, { at, ...traded }, { fxRate, splits, isLate }) {
     number: fillsOf(order).length + 1,
     first_qty: traded.qty,
     ts: at,
-    settles_on: settlementOf(order, at).date,
+    settles_on: settlementOf(ctx, order, at).date,
   });
-  postCash(order, figures, { fill });
+  postCash(ctx, order, figures, { fill });
   moveUnits(order, fill, splits);
-  if (isLate) order.ctx.hooks.onPastTradeChanged(order.book, order.row.symbol, at);
-  updateTotals(order);
+  if (isLate) ctx.hooks.onPastTradeChanged(order.book, order.row.symbol, at);
+  order.apply('fills_booked', { fills: standingFills(order) });
   return fill;
 }
 
@@ -133,7 +122,7 @@ function amendMovement(order, fill, formerQty, splits) {
  * Busts or corrects a fill, and gives it as amended. Fees and residues follow the running total, so every fill is
  * worked out afresh and the difference posted.
  */
-export function amendFill(order, fill, changes, splits) {
+export function amendFill(ctx, order, fill, changes, splits) {
   const { book, row } = order;
   const formerly = standingFills(order);
   const before = totalsOf(formerly);
@@ -151,7 +140,7 @@ export function amendFill(order, fill, changes, splits) {
   const prefix = changes.is_busted ? 'Reversed: ' : 'Corrected: ';
   const amended = book.get('fills', fill);
   const description = describeFill(order, amended);
-  postCash(order, difference, { fill: amended, prefix });
+  postCash(ctx, order, difference, { fill: amended, prefix });
   restate(book, row.symbol, {
     contra: row.venue,
     kind: 'trade',
@@ -159,7 +148,7 @@ export function amendFill(order, fill, changes, splits) {
     refId: order.id,
     effectiveAt: fill.ts,
   });
-  order.ctx.hooks.onPastTradeChanged(book, row.symbol, fill.ts);
-  updateTotals(order);
+  ctx.hooks.onPastTradeChanged(book, row.symbol, fill.ts);
+  order.apply('fills_booked', { fills: standingFills(order) });
   return amended;
 }

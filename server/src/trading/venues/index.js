@@ -1,13 +1,15 @@
+import { Op } from 'sequelize';
 import { receiveReports } from './receiveReports.js';
 import { recheckParked } from './recheckParked.js';
 import { chaseUnanswered, openAtVenue, reconcile, sendDue } from './sendInstructions.js';
 import { settleOrderOperation } from './settleOrder.js';
+import { recordShortfall } from './shortfall.js';
 
-export { recordShortfall } from './shortfall.js';
-
-const UNWANTED = `
-  SELECT id FROM orders
-  WHERE id = ANY($1::uuid[]) AND (ended_at IS NOT NULL OR cancel_requested_at IS NOT NULL OR expires_at <= $2)`;
+async function unwantedAmong({ db, clock }, ids) {
+  const isWanted = { ended_at: null, cancel_requested_at: null, expires_at: { [Op.gt]: clock.now() } };
+  const orders = await db.models.Order.scope('head').findAll({ where: { id: ids, [Op.not]: isWanted } });
+  return orders.map(order => order.id);
+}
 
 /** Joins the books to each venue's link. One process at a time holds a link, and only that one sends. */
 function setup(ctx) {
@@ -22,7 +24,7 @@ function setup(ctx) {
         round = {};
         ctx.jobs.wake(`send_to_${venue}`);
       },
-      unwanted: async orderIds => (await ctx.db.query(UNWANTED, [orderIds, ctx.clock.now()])).map(order => order.id),
+      unwanted: orderIds => unwantedAmong(ctx, orderIds),
     };
     const duty = ctx.leadership.add(`venue ${venue}`, {
       start: () => link.start(host),
@@ -48,7 +50,12 @@ function setup(ctx) {
 
   ctx.jobs.add({ name: 'recheck_parked_reports', everyMs: 5000, run: now => recheckParked(ctx, now) });
   for (const [venue, link] of Object.entries(ctx.links.venues)) add(venue, link);
-  return { add, link: venue => links.get(venue), links: () => [...links.values()] };
+  return {
+    add,
+    link: venue => links.get(venue),
+    links: () => [...links.values()],
+    recordShortfall: (book, trade, about) => recordShortfall(ctx, book, trade, about),
+  };
 }
 
 export const venuesArea = {

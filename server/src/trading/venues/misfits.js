@@ -41,8 +41,8 @@ function unusableNumbers({ instrument }, { qty, price }) {
   return !isUsable && 'its quantity or price is not usable';
 }
 
-function absurdPrice(order, { price, received_at: receivedAt, is_price_confirmed: isConfirmed }) {
-  const { ctx, book, row } = order;
+function absurdPrice(ctx, order, { price, received_at: receivedAt, is_price_confirmed: isConfirmed }) {
+  const { book, row } = order;
   const quote = book.now - new Date(receivedAt) <= FEED_CATCH_UP_MS ? ctx.prices.latest(row.symbol) : null;
   const known = [workingLimit(row), quote?.bid, quote?.ask, quote?.last, ...fillsOf(order).map(fill => fill.price)];
   const isNear = other => other && dec(price).times(2).gte(other) && dec(other).times(2).gte(price);
@@ -61,11 +61,11 @@ function repeatOfStatement(order, { kind, exec_id: execId, qty, price, cum_qty: 
 }
 
 /** What is wrong with a fill, bust or correction in itself. */
-export const doubtAbout = (order, report) =>
+export const doubtAbout = (ctx, order, report) =>
   otherSubject(order, report) ||
   impossibleDate(order, report) ||
   (report.kind !== 'bust' &&
-    (unusableNumbers(order, report) || absurdPrice(order, report) || repeatOfStatement(order, report)));
+    (unusableNumbers(order, report) || absurdPrice(ctx, order, report) || repeatOfStatement(order, report)));
 
 export function excessOf({ row }, { qty, price }, otherFills) {
   const fills = [...otherFills, { qty, residue: 0, venue_price: price }];

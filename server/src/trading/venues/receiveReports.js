@@ -1,12 +1,10 @@
 import { id } from '#platform/http';
 import { acquisitionRows, historyRows, holdingRows } from '#money/books';
-import { ORDER_HEAD } from '#trading/orders';
 import { applyReport, isExecution, isOrderReport } from './applyReport.js';
 import { lotOf } from './bookFills.js';
 import { misfitRows } from './parkedReports.js';
 import { lookUpFacts } from './reportFacts.js';
-
-export const REPORTED_HEAD = `${ORDER_HEAD}, created_at, ended_at, parked_reports`;
+import { ordersSentTo } from './sql.js';
 
 const LONGEST_TEXT = 300;
 
@@ -65,10 +63,7 @@ function describeStray(venue, report, head) {
 export async function receiveReports(ctx, venue, received, alongside) {
   const reports = received.map(report => ({ ...storable(report), at: report.at ?? ctx.clock.now() }));
   const ids = reports.map(report => report.order_id).filter(orderId => id.safeParse(orderId).success);
-  const rows = await ctx.db.query(
-    `SELECT ${REPORTED_HEAD} FROM orders WHERE id = ANY($1::uuid[]) AND venue = $2 AND sent_at IS NOT NULL`,
-    [ids, venue],
-  );
+  const rows = await ordersSentTo(ctx.db, venue, ids);
   const heads = new Map(rows.map(head => [head.id, head]));
   const loadedFor = new Map();
   for (const head of rows) {
@@ -85,12 +80,8 @@ export async function receiveReports(ctx, venue, received, alongside) {
     if (head && isOrderReport(report)) {
       const loaded = loadedFor.get(head.id);
       const load = loaded.hasHistory ? rowsToRestate(head) : rowsToBook(head, report);
-      commands.push(
-        ctx.orders.command(head, order => applyReport(order, report, loaded), {
-          load,
-          mayOverdraw: true,
-        }),
-      );
+      const apply = order => applyReport(ctx, order, report, loaded);
+      commands.push(ctx.orders.command(head, apply, { load, mayOverdraw: true }));
       continue;
     }
     const isForOtherArea = !isOrderReport(report) && report.kind !== 'unknown_order';

@@ -1,17 +1,11 @@
+import { Op } from 'sequelize';
 import { MINUTE_MS } from '#core/calendar/dates';
-import { accountOf } from '#money/books';
-import { instructionFor, ORDER_HEAD, placementRows, takeInstruction } from '#trading/orders';
+import { phaseOf } from '#core/orders/lifecycle';
+import { instructionFor } from '#trading/orders';
+import { ordersDue } from './sql.js';
 
 const BATCH = 50;
 const PATIENCE_MS = MINUTE_MS;
-
-// People's own orders go ahead of a queue of plan orders.
-const DUE = [false, true]
-  .map(
-    isAutomatic => `(SELECT ${ORDER_HEAD}, is_deferred FROM orders
-      WHERE venue = $1 AND (source <> 'manual') IS ${isAutomatic} AND send_at <= $2 ORDER BY source <> 'manual', send_at, seq LIMIT ${BATCH})`,
-  )
-  .join(' UNION ALL ');
 
 /** The link stores the commands' instructions in their own transaction, and writes them only once that has committed. */
 async function commitThenSend(ctx, link, commands) {
@@ -26,17 +20,13 @@ async function commitThenSend(ctx, link, commands) {
 
 /** Sends a batch of the new orders and cancels that a venue is owed. */
 export async function sendDue(ctx, venue, link, now) {
-  const due = await ctx.db.query(DUE, [venue, now]);
+  const due = await ordersDue(ctx.db, venue, now, BATCH);
   const deferred = due.filter(head => head.is_deferred);
   if (deferred.length > 0) await ctx.prices.quotes([...new Set(deferred.map(head => head.symbol))]);
   const accountIds = due.map(head => head.account_id);
   const unnumbered = await ctx.venueAccounts.unnumbered(venue, accountIds);
   const termsFor = head => ({ takesAmounts: link.takesAmounts, knowsAccount: !unnumbered.includes(head.account_id) });
-  const commandFor = head =>
-    ctx.orders.command(head, order => takeInstruction(order, termsFor(head)), {
-      load: head.is_deferred ? placementRows(accountOf(head), head) : [],
-    });
-  const commands = due.map(commandFor);
+  const commands = due.map(head => ctx.orders.sendCommand(head, termsFor(head)));
   return commitThenSend(ctx, link, commands).catch(async error => {
     // One order that cannot be sent must not hold up the rest. A repeat finds nothing due, so it sends nothing twice.
     ctx.log.error({ err: error, venue }, 'sending failed; trying each order alone');
@@ -49,25 +39,18 @@ export async function sendDue(ctx, venue, link, now) {
 function askAbout(order, link) {
   const { row, trade } = order;
   if (!order.isOpen) return [];
-  const kinds = [
-    link.takesStatusRequests && 'status',
-    row.cancel_requested_at && !row.send_at && !row.venue_ending && 'cancel',
-  ].filter(Boolean);
-  if (kinds.length > 0 || row.unanswered_since) order.change({ unanswered_since: order.book.now });
+  const kinds = [link.takesStatusRequests && 'status', phaseOf(row) === 'cancelSent' && 'cancel'].filter(Boolean);
+  if (kinds.length > 0 || row.unanswered_since) order.apply('chased');
   return kinds.map(kind => instructionFor(kind, row, trade));
 }
 
-const askAboutEach = (ctx, link, heads) =>
-  commitThenSend(
-    ctx,
-    link,
-    heads.map(head => ctx.orders.command(head, order => askAbout(order, link))),
-  );
+function askAboutEach(ctx, link, heads) {
+  const commands = heads.map(head => ctx.orders.command(head, order => askAbout(order, link)));
+  return commitThenSend(ctx, link, commands);
+}
 
 export const openAtVenue = (ctx, venue) =>
-  ctx.db.query(`SELECT ${ORDER_HEAD} FROM orders WHERE ended_at IS NULL AND venue = $1 AND sent_at IS NOT NULL`, [
-    venue,
-  ]);
+  ctx.db.models.Order.scope('open', 'head').findAll({ where: { venue, sent_at: { [Op.ne]: null } } });
 
 /** Checks a batch of `unchecked` orders with the venue and takes them off the list, so new orders can go in between. */
 export async function reconcile(ctx, link, unchecked) {
@@ -76,10 +59,8 @@ export async function reconcile(ctx, link, unchecked) {
 }
 
 export async function chaseUnanswered(ctx, venue, link, now) {
-  const silent = await ctx.db.query(
-    `SELECT ${ORDER_HEAD} FROM orders WHERE venue = $1 AND unanswered_since <= $2 LIMIT ${BATCH}`,
-    [venue, new Date(now - PATIENCE_MS)],
-  );
+  const where = { venue, unanswered_since: { [Op.lte]: new Date(now - PATIENCE_MS) } };
+  const silent = await ctx.db.models.Order.scope('head').findAll({ where, limit: BATCH });
   for (const { id, account_id } of silent) {
     const message = `${venue} has left this order or its cancel unanswered for a minute. It stays open, with its hold.`;
     await ctx.exceptions.raise({

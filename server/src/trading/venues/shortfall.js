@@ -1,23 +1,18 @@
-import { isOpen } from '#core/orders/states';
-import { requestCancel } from '#trading/orders';
+import { VENUE_NAMES } from '#core/orders/progress';
+import { pathTo } from '#core/paths';
 
 /** After the venue has had its last word: a balance below zero is a debt, which restricts the account. */
-export function recordShortfall(order, about = { order_id: order.id }) {
-  const { ctx, book } = order;
-  const { symbol } = order.row;
+export function recordShortfall(ctx, book, { symbol, venue }, about) {
   if (book.freeUnits(symbol).lt(0)) {
-    for (const { id } of book.find('orders', { account_id: book.accountId, symbol, side: 'sell' }).filter(isOpen)) {
-      const sale = ctx.orders.booked(book, id);
-      requestCancel(sale, 'shortfall');
-      sale.announce();
-    }
+    for (const sale of book.find('orders', { account_id: book.accountId, symbol, side: 'sell', ended_at: null }))
+      ctx.orders.cancelIn(book, sale, 'shortfall');
   }
 
   ctx.accounts.recordDebt(book, {
     symbol,
     cause: 'a late fill or correction',
     about,
-    explanation: `A ${symbol} trade was reported late or corrected by ${order.venueName}.`,
-    link: order.id ? `/orders/${order.id}` : '/portfolio',
+    explanation: `A ${symbol} trade was reported late or corrected by ${VENUE_NAMES[venue]}.`,
+    link: about.order_id ? pathTo.order(about.order_id) : pathTo.portfolio(),
   });
 }

@@ -1,5 +1,3 @@
-import { requestCancel } from '#trading/orders';
-
 /** Rows to load in order to `cancelUnsentOrders`. */
 export const unsentOrderRows = ({ account_id }) => [
   { from: 'runs', by: { account_id }, where: 'finished_at IS NULL' },
@@ -9,9 +7,6 @@ export const unsentOrderRows = ({ account_id }) => [
 /** Sending takes the same lock, so an order has either left already, and goes on, or never will. */
 export function cancelUnsentOrders(ctx, book, source) {
   const runs = book.find('runs').filter(run => (run.plan_id ?? run.basket_id) === source.id);
-  for (const { id } of runs.flatMap(run => book.find('orders', { source_id: run.id, sent_at: null, ended_at: null }))) {
-    const order = ctx.orders.booked(book, id);
-    requestCancel(order, source.deleted_at ? 'source_deleted' : 'plan_paused');
-    order.announce();
-  }
+  for (const order of runs.flatMap(run => book.find('orders', { source_id: run.id, sent_at: null, ended_at: null })))
+    ctx.orders.cancelIn(book, order, source.deleted_at ? 'source_deleted' : 'plan_paused');
 }
