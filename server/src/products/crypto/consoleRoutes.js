@@ -1,5 +1,4 @@
-import { Op } from 'sequelize';
-import { decimal, id, listOf, pageQuery, readCursor, timestamp, toPage, z } from '#platform/http';
+import { decimal, id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
 import { MAX_STATEMENT_BYTES } from './readStatement.js';
 import { asAtSchema, reconcileProvider } from './reconcile.js';
 
@@ -26,16 +25,7 @@ export function addReconciliationRoutes(ctx) {
       query: pageQuery,
       response: listOf(reconciliationSchema),
     },
-    async ({ query }) => {
-      const before = readCursor(query.cursor);
-      const rows = await ctx.db.models.ProviderReconciliation.findAll({
-        where: before ? { seq: { [Op.lt]: before } } : {},
-        order: [['seq', 'DESC']],
-        limit: query.limit + 1,
-        raw: true,
-      });
-      return toPage(rows, query.limit, row => row.seq);
-    },
+    ({ query }) => readSeqPage(ctx.db.models.ProviderReconciliation, {}, query),
   );
 
   ctx.http.route(

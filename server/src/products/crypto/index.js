@@ -58,6 +58,7 @@ export const cryptoArea = {
     'instruments',
     'books',
     'accounts',
+    'orders',
   ],
   models,
   operations: cryptoOperations,

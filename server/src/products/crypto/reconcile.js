@@ -4,6 +4,7 @@ import { isCoin } from '#core/crypto/strategyLimit';
 import { dec } from '#core/money';
 import { Refusal } from '#core/refusal';
 import { z } from '#platform/http';
+import { coinsHeldAt } from './sql.js';
 
 const READER = new URL('./readStatement.js', import.meta.url);
 
@@ -11,13 +12,6 @@ export const asAtSchema = z
   .union([givenDate(), givenInstant], 'must be a date, or a time such as 2027-06-30T00:00:00Z')
   .optional()
   .describe('When the statement was struck: a time, or a date for the end of that Sydney day. Now, if left out');
-
-const CUSTOMERS_HELD = `
-  SELECT symbol, sum(qty) AS qty
-  FROM (SELECT account_id, symbol, qty FROM positions UNION ALL SELECT account_id, symbol, -qty FROM movements WHERE at >= $1) parts
-  JOIN accounts ON accounts.id = account_id
-  WHERE symbol LIKE '%-USD' AND type <> 'paper'
-  GROUP BY symbol HAVING sum(qty) <> 0`;
 
 function instantOf(asAt, now) {
   if (!asAt) return now;
@@ -49,17 +43,12 @@ export async function reconcileProvider(ctx, { bytes, filename, asAt, actor }) {
   const now = ctx.clock.now();
   const instant = instantOf(asAt, now);
   const provider = await ctx.uploads.read(READER, 'readStatement', bytes, ctx.instruments.all().filter(isCoin));
-  const held = await ctx.db.query(CUSTOMERS_HELD, [instant]);
+  const held = await coinsHeldAt(ctx.db, instant);
   const lines = compare(provider, new Map(held.map(row => [row.symbol, row.qty])));
 
   return ctx.db.transaction(async () => {
-    const saved = await ctx.db.models.ProviderReconciliation.create({
-      as_at: instant,
-      filename,
-      lines,
-      actor,
-      created_at: now,
-    });
+    const reconciliation = { as_at: instant, filename, lines, actor, created_at: now };
+    const saved = await ctx.db.models.ProviderReconciliation.create(reconciliation);
     for (const line of differing(lines)) {
       await ctx.exceptions.raise({
         key: `provider_holdings ${sydneyDate(instant)} ${line.symbol} ${line.difference}`,

@@ -3,6 +3,7 @@ import { tickerOf } from '#core/instruments/symbols';
 import { found } from '#core/refusal';
 import { cash, date, decimal, id, idParams, listOf, symbol, timestamp, z } from '#platform/http';
 import { enableCrypto } from './enableCrypto.js';
+import { cryptoResults } from './sql.js';
 import { setStrategyLimit } from './strategyLimit.js';
 
 const ICON_CACHE = 'public, max-age=604800';
@@ -21,12 +22,9 @@ const parcelSchema = z
   .object({ id, seq: z.number().int(), acquired_at: timestamp, qty: decimal, cost_aud: cash })
   .openapi('Parcel');
 
-const RESULTS = `SELECT
-  (SELECT coalesce(sum(cost_aud), 0) FROM parcels WHERE account_id = $1 AND symbol LIKE '%-USD') AS cost_aud,
-  (SELECT coalesce(sum(proceeds_aud - cost_aud), 0) FROM disposals WHERE account_id = $1 AND symbol LIKE '%-USD') AS realised_aud`;
-
 export function addCryptoRoutes(ctx) {
   const { db, http } = ctx;
+  const { accountRoute } = ctx.access;
 
   async function cryptoOf(account) {
     const { declarations, limit } = await ctx.crypto.permissionsOf(account.id);
@@ -34,11 +32,9 @@ export function addCryptoRoutes(ctx) {
       enabled: account.crypto_enabled,
       declaration: declarations.at(-1) ?? null,
       strategy_limit_pct: limit,
-      ...(await db.one(RESULTS, [account.id])),
+      ...(await cryptoResults(db, account.id)),
     };
   }
-
-  const accountRoute = ctx.access.accountRoute;
 
   accountRoute(
     { path: '/crypto', response: cryptoSchema, summary: "An account's declaration, strategy limit and results" },
@@ -83,13 +79,10 @@ export function addCryptoRoutes(ctx) {
       params: idParams.extend({ symbol }),
       response: listOf(parcelSchema),
     },
-    async (account, { params }) => ({
-      items: await db.models.Parcel.findAll({
-        where: { account_id: account.id, symbol: params.symbol },
-        order: ['acquired_at', 'seq'],
-        raw: true,
-      }),
-    }),
+    async (account, { params }) => {
+      const where = { account_id: account.id, symbol: params.symbol };
+      return { items: await db.models.Parcel.findAll({ where, order: ['acquired_at', 'seq'], raw: true }) };
+    },
   );
 
   http.route(

@@ -1,11 +1,9 @@
 import { accountName } from '#core/accounts';
 import { cryptoShare, formatShare, isPastLimit } from '#core/crypto/strategyLimit';
-import { sum } from '#core/money';
+import { dec, max, sum } from '#core/money';
+import { pathTo } from '#core/paths';
 import { inAud } from '#core/valuation';
-
-const OPEN_BUYS = `
-  SELECT coalesce(sum(greatest((estimate ->> 'cost')::numeric - cost, 0)), 0) AS unfilled FROM orders
-  WHERE account_id = $1 AND ended_at IS NULL AND side = 'buy' AND venue = 'crypto_provider' AND id IS DISTINCT FROM $2::uuid`;
+import { limitedAccounts } from './sql.js';
 
 /** A null `limit` removes it. An account that is already past a new limit is not told: the wallet shows it. */
 export async function setStrategyLimit(ctx, account, limit) {
@@ -20,7 +18,10 @@ export async function limitWarnings(ctx, { account, order, estimate }) {
   const row = await ctx.db.models.StrategyLimit.findByPk(account.id, { raw: true });
   if (!row) return [];
   const valued = await ctx.accounts.value(account);
-  const { unfilled } = await ctx.db.one(OPEN_BUYS, [account.id, order.replaces_id ?? null]);
+  const where = { account_id: account.id, side: 'buy', venue: 'crypto_provider' };
+  const buys = await ctx.db.models.Order.scope('open', 'head').findAll({ attributes: ['estimate', 'cost'], where });
+  const others = buys.filter(buy => buy.id !== order.replaces_id);
+  const unfilled = sum(others.map(buy => max(dec(buy.estimate.cost).minus(buy.cost), 0)));
   const share = cryptoShare(valued, inAud(sum([estimate.cost, unfilled]), 'USD', valued.fx_rate) ?? 0);
   if (!isPastLimit({ share, limit: row.limit_pct })) return [];
   const message = `This would make crypto about ${formatShare(share)} of the account, past its strategy limit of ${formatShare(row.limit_pct)}.`;
@@ -40,17 +41,13 @@ const recordCrossing = (ctx, account, share) =>
       kind: 'strategy_limit',
       title: `${accountName(account)} is past its crypto limit`,
       body: `Crypto is now ${formatShare(share)} of the account, and its strategy limit is ${formatShare(limit)}. Nothing is sold for you.`,
-      link: `/crypto?account=${id}`,
+      link: pathTo.crypto({ account: id }),
     });
   });
 
 /** Values each account that has a limit, one at a time so that orders are never crowded out. */
 export async function watchLimits(ctx) {
-  const accounts = await ctx.db.query(
-    `SELECT accounts.*, limit_pct, is_past FROM strategy_limits JOIN accounts ON accounts.id = account_id
-     WHERE is_past OR EXISTS (SELECT FROM positions WHERE account_id = accounts.id AND symbol LIKE '%-USD' AND qty > 0)`,
-  );
-  for (const account of accounts) {
+  for (const account of await limitedAccounts(ctx.db)) {
     const valued = await ctx.accounts.value(account);
     const share = cryptoShare(valued);
     const isPast = isPastLimit({ share, limit: account.limit_pct, wasPast: account.is_past });

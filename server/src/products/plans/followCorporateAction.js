@@ -1,5 +1,6 @@
-import { addressedTo } from './remindOfCash.js';
+import { Transaction } from 'sequelize';
 import { delistedNotice } from './runs/notices.js';
+import { updateSources } from './sql.js';
 
 const renameKey = (map, from, to) =>
   Object.fromEntries(Object.entries(map).map(([symbol, value]) => [symbol === from ? to : symbol, value]));
@@ -10,21 +11,23 @@ const renamed = (source, { symbol, new_symbol: newSymbol }) => ({
   ...(source.carry && { carry: renameKey(source.carry, symbol, newSymbol) }),
 });
 
-const BUYS_IT = `deleted_at IS NULL AND legs @> jsonb_build_array(jsonb_build_object('symbol', $1::text))`;
-
-/** Carries the plans or baskets in `table` through a symbol change, inside the action's transaction. */
-export async function followCorporateAction({ db }, table, action) {
-  if (action.kind !== 'symbol_change') return;
+/** Carries the rows of Plan or Basket through a symbol change, inside the action's transaction. */
+async function rename({ db }, Model, action) {
+  const { User } = db.models;
+  const Buying = Model.scope('living', { method: ['buying', action.symbol] });
+  const include = { model: Buying, as: Model.tableName, attributes: [], required: true };
   // The books' own lock, so that no run overwrites these rows with what it read before.
-  await db.query(
-    `SELECT 1 FROM users WHERE id IN (SELECT user_id FROM ${table} WHERE ${BUYS_IT}) ORDER BY id FOR NO KEY UPDATE`,
-    [action.symbol],
-  );
-  const rows = await db.query(`SELECT * FROM ${table} WHERE ${BUYS_IT}`, [action.symbol]);
-  await db.query(db.table(table).updateSql('$1'), [JSON.stringify(rows.map(row => renamed(row, action)))]);
+  const lock = { level: Transaction.LOCK.NO_KEY_UPDATE, of: User };
+  await User.findAll({ attributes: ['id'], include, order: ['id'], lock, raw: true });
+  const rows = (await Buying.findAll({ raw: true })).map(row => renamed(row, action));
+  await updateSources(db, Model.tableName, rows);
 }
 
-export async function reportDelisting(ctx, symbol) {
-  const plans = await ctx.db.query(`SELECT * FROM plans WHERE ${BUYS_IT}`, [symbol]);
-  await ctx.notifications.sendAll(plans.map(plan => addressedTo(plan, delistedNotice(plan, symbol))));
+export async function followCorporateAction(ctx, action) {
+  const { kind, symbol } = action;
+  const { Plan, Basket } = ctx.db.models;
+  if (kind === 'symbol_change') for (const Model of [Basket, Plan]) await rename(ctx, Model, action);
+  if (kind !== 'delisting') return;
+  const plans = await Plan.scope('living', { method: ['buying', symbol] }).findAll({ raw: true });
+  await ctx.notifications.sendAll(plans.map(plan => delistedNotice(plan, symbol)));
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '#core/calendar/dates';
-import { setUpBaskets } from './baskets/index.js';
+import { addBasketRoutes } from './basketRoutes.js';
 import { restoreRuns } from './followCalendar.js';
-import { followCorporateAction, reportDelisting } from './followCorporateAction.js';
+import { followCorporateAction } from './followCorporateAction.js';
 import { models } from './models.js';
 import { watchOutages } from './outages.js';
 import { offerCatchUps, warnOfShortfalls } from './remindOfCash.js';
@@ -19,10 +19,11 @@ const CATCH_UP_JOB = 'offer_catch_ups';
 
 function setup(ctx) {
   const { jobs } = ctx;
-  const store = createSourceStore(ctx, ctx.db.models.Plan);
+  const plans = createSourceStore(ctx, ctx.db.models.Plan);
+  const baskets = createSourceStore(ctx, ctx.db.models.Basket);
   const outages = watchOutages(ctx);
-  addPlanRoutes(ctx, store);
-  setUpBaskets(ctx);
+  addPlanRoutes(ctx, plans);
+  addBasketRoutes(ctx, baskets);
 
   jobs.add({ name: 'share_broker_states', everyMs: 2000, run: outages.tellOthers });
   jobs.add({ name: SETTLE_JOB, everyMs: 10_000, run: () => settleRuns(ctx) });
@@ -39,14 +40,16 @@ function setup(ctx) {
     onMarketReopened: date => restoreRuns(ctx, date),
     onOrderEnded: noteEndedOrder,
     onCashArrived: book => book.announce('wake_job', CATCH_UP_JOB),
-    onCorporateAction: action =>
-      action.kind === 'delisting' ? reportDelisting(ctx, action.symbol) : followCorporateAction(ctx, 'plans', action),
+    onCorporateAction: action => followCorporateAction(ctx, action),
 
     async exportUser(user) {
-      const runs = await readRuns(ctx, await ctx.access.inAccountsOf(user));
-      return { plans: await store.exportUser(user), runs: runs.map(run => runSchema.parse(run)) };
+      const runs = (await readRuns(ctx, await ctx.access.inAccountsOf(user))).map(run => runSchema.parse(run));
+      return { baskets: await baskets.exportUser(user), plans: await plans.exportUser(user), runs };
     },
-    eraseUser: user => store.eraseUser(user, STOPPED),
+    async eraseUser(user) {
+      await baskets.eraseUser(user);
+      await plans.eraseUser(user, STOPPED);
+    },
   });
 }
 
@@ -59,6 +62,7 @@ export const plansArea = {
     'http',
     'exceptions',
     'links',
+    'auth',
     'access',
     'approvals',
     'notifications',

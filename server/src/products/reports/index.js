@@ -45,6 +45,7 @@ export const reportsArea = {
     'approvals',
     'disclosures',
     'prices',
+    'books',
     'onboarding',
     'crypto',
   ],

@@ -1,6 +1,5 @@
-import { Op } from 'sequelize';
 import { reportLinkSchema, reportLinkSubject } from '#core/reports/inputs';
-import { listOf, pageQuery, readCursor, toPage, z } from '#platform/http';
+import { listOf, pageQuery, readSeqPage, z } from '#platform/http';
 import { approvalSchema } from '#identity/approvals';
 import { checkReportable } from './makeReport.js';
 import { linkSchema, linkUseSchema } from './schemas.js';
@@ -28,12 +27,8 @@ export function addLinkRoutes(ctx, links) {
     },
     async (account, { user, session, body }) => {
       checkReportable(account);
-      await ctx.approvals.verify({
-        user,
-        session,
-        approval: body.approval,
-        subject: reportLinkSubject(account.id, body),
-      });
+      const subject = reportLinkSubject(account.id, body);
+      await ctx.approvals.verify({ user, session, approval: body.approval, subject });
       return ctx.auth.whileSignedIn({ user, session }, () => links.create(user, account, body));
     },
   );
@@ -44,11 +39,6 @@ export function addLinkRoutes(ctx, links) {
 
   linkRoute(
     { path: '/uses', summary: 'Each use of a report link', query: pageQuery, response: listOf(linkUseSchema) },
-    async (link, { query }) => {
-      const before = readCursor(query.cursor);
-      const where = { link_id: link.id, ...(before && { id: { [Op.lt]: before } }) };
-      const rows = await ReportLinkUse.findAll({ where, order: [['id', 'DESC']], limit: query.limit + 1, raw: true });
-      return toPage(rows, query.limit, row => row.id);
-    },
+    (link, { query }) => readSeqPage(ReportLinkUse, { link_id: link.id }, query, { by: 'id' }),
   );
 }

@@ -2,6 +2,7 @@ import { createHash, randomBytes } from 'node:crypto';
 import { accountName } from '#core/accounts';
 import { DAY_MS, formatSydneyTime } from '#core/calendar/dates';
 import { Refusal } from '#core/refusal';
+import { linksWithUse } from './sql.js';
 
 export const SHARED_PATH = '/shared-reports';
 const MOST_ACTIVE = 20;
@@ -20,13 +21,7 @@ export function createLinks(ctx) {
   const { ReportLink } = db.models;
 
   async function list(userId, accountId = null) {
-    const rows = await db.query(
-      `SELECT report_links.*, used.* FROM report_links,
-         LATERAL (SELECT count(*)::int AS use_count, max(at) AS last_used_at FROM report_link_uses WHERE link_id = report_links.id) used
-       WHERE user_id = $1 AND account_id = coalesce($2, account_id)
-       ORDER BY (revoked_at IS NULL AND expires_at > $3) DESC, created_at DESC LIMIT ${MOST_LISTED}`,
-      [userId, accountId, clock.now()],
-    );
+    const rows = await linksWithUse(db, userId, accountId, clock.now(), MOST_LISTED);
     return rows.map(row => withState(row, clock.now()));
   }
 
@@ -61,7 +56,8 @@ export function createLinks(ctx) {
     create,
     revoke: where => ReportLink.update({ revoked_at: clock.now() }, { where: { ...where, revoked_at: null } }),
     async findActive(token) {
-      const link = await ReportLink.findOne({ where: { token_digest: digestOf(token) }, raw: true });
+      const where = { token_digest: digestOf(token) };
+      const link = await ReportLink.findOne({ where, include: 'account', raw: true, nest: true });
       return link && withState(link, clock.now()).state === 'active' ? link : null;
     },
   };

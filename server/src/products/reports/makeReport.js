@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { sydneyDate } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { valuingPrice } from '#core/market/quotes';
@@ -33,7 +34,8 @@ async function subjectOf(ctx, account) {
 }
 
 async function livePrices(ctx, account) {
-  const held = await ctx.db.query('SELECT symbol FROM positions WHERE account_id = $1 AND qty <> 0', [account.id]);
+  const where = { account_id: account.id, qty: { [Op.ne]: 0 } };
+  const held = await ctx.db.models.Position.findAll({ where, raw: true });
   const quotes = await ctx.prices.quotes([FX_SYMBOL, ...held.map(position => position.symbol)]);
   const evidenceOf = quote => ({
     price: valuingPrice(quote),
@@ -45,7 +47,7 @@ async function livePrices(ctx, account) {
 
 /** A day's prices are stored just after it ends. A valuation made before then would read differently later. */
 async function checkPricesTaken({ db }, date) {
-  const { last } = await db.one('SELECT max(date)::text AS last FROM closed_days');
+  const last = await db.models.ClosedDay.max('date');
   if (last && date > last)
     throw new Refusal('prices_pending', "That day's prices are still being recorded. Try again in a minute.");
 }

@@ -4,15 +4,11 @@ import { date, listOf, pageQuery, readCursor, symbol, timeAndId, toPage, z } fro
 import { REPORT_FILES, REPORTS } from './kinds.js';
 import { checkReportable, yearsOf } from './makeReport.js';
 import { transactionSchema, year } from './schemas.js';
-import { presentTransaction, selectTransactions } from './transactions.js';
-
-const HISTORY_PAGE = `(
-  SELECT * FROM movements WHERE account_id = $1 AND symbol LIKE '%-USD' AND ($2::text IS NULL OR symbol = $2)
-    AND at <= $3 AND (at < $3 OR id < $4::uuid)
-  ORDER BY at DESC, id DESC LIMIT $5)`;
+import { coinHistory } from './sql.js';
+import { presentTransaction } from './transactions.js';
 
 export function addReportRoutes(ctx, maker) {
-  const accountRoute = ctx.access.accountRoute;
+  const { accountRoute } = ctx.access;
 
   accountRoute(
     {
@@ -60,9 +56,7 @@ export function addReportRoutes(ctx, maker) {
       response: listOf(transactionSchema),
     },
     async (account, { query }) => {
-      const before = readCursor(query.cursor, timeAndId) ?? ['infinity', null];
-      const sql = `${selectTransactions(HISTORY_PAGE)} ORDER BY at DESC, moved.id DESC`;
-      const rows = await ctx.db.query(sql, [account.id, query.symbol ?? null, ...before, query.limit + 1]);
+      const rows = await coinHistory(ctx.db, account.id, query, readCursor(query.cursor, timeAndId));
       return toPage(rows.map(presentTransaction), query.limit, row => [row.at, row.id]);
     },
   );

@@ -19,7 +19,7 @@ async function showProblemsAsPages(c, next) {
 
 /** What an accountant can reach with a link. The token is the only credential, and every use is recorded. */
 export function addSharedRoutes(ctx, { links, maker }) {
-  const { Account, ReportLinkUse } = ctx.db.models;
+  const { ReportLinkUse } = ctx.db.models;
   const limit = ctx.rateLimits.define({ name: 'report_links', points: 120, seconds: 600 });
   ctx.http.app.use(EVERY_PATH, showProblemsAsPages);
 
@@ -28,13 +28,7 @@ export function addSharedRoutes(ctx, { links, maker }) {
     if (!link)
       throw new Refusal('not_found', 'This link has expired or been revoked. Ask the account holder for a new one.');
     await limit.spend(link.id);
-    const response = await respond({
-      c,
-      link,
-      params,
-      query,
-      account: await Account.findByPk(link.account_id, { raw: true }),
-    });
+    const response = await respond({ c, link, params, query, account: link.account });
     const address = ctx.http.edge.clientAddress(c.env.incoming);
     await ReportLinkUse.create({ link_id: link.id, at: ctx.clock.now(), description: describe(query), address });
     return response;

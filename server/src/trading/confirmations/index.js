@@ -2,16 +2,24 @@ import { MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { orderPages } from '#platform/db';
 import { createWorkerPool } from '#platform/runtime';
-import { issueDue, queuePartlyFilled } from './issueConfirmations.js';
+import { issueDue } from './issueConfirmations.js';
 import { models } from './models.js';
 import { addConfirmationRoutes } from './routes.js';
+import { queuePartlyFilled } from './sql.js';
+
+/** An order can stay partly filled for months, so what has traded is confirmed once it has been quiet for a while. */
+const quietSince = now => new Date(now - 15 * MINUTE_MS);
 
 /** The books only note that a confirmation is due. A job issues it, and its PDF is made when someone asks for it. */
 function setup(ctx) {
   const { db, jobs } = ctx;
   const worker = createWorkerPool(ctx);
   addConfirmationRoutes(ctx, worker);
-  jobs.add({ name: 'confirm_partly_filled', everyMs: 5 * MINUTE_MS, run: now => queuePartlyFilled(ctx, now) });
+  jobs.add({
+    name: 'confirm_partly_filled',
+    everyMs: 5 * MINUTE_MS,
+    run: now => queuePartlyFilled(db, quietSince(now)),
+  });
   jobs.add({ name: 'issue_confirmations', everyMs: 1000, run: now => issueDue(ctx, now) });
 
   ctx.hooks.on({

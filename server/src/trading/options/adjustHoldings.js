@@ -2,16 +2,8 @@ import { dec } from '#core/money';
 import { adjustContract, timesAdjusted } from '#core/options/adjustment';
 import { rename, renameRows, split } from '#money/books';
 import { expiryRows, moveExpiry } from './expiries.js';
-import { countContracts, noticeOf } from './holders.js';
-
-// Closed positions move too: a held contract may be about to take the symbol that their history is under.
-// A contract that was bought only after a split's date is already a new one.
-const HOLDERS = `
-  SELECT account_id AS id, user_id, array_agg(symbol) AS symbols FROM positions JOIN accounts ON accounts.id = account_id
-  WHERE symbol = ANY($1::text[]) AND last_seq > 0 AND NOT EXISTS (SELECT FROM command_keys WHERE key = $2 || account_id)
-    AND (qty = 0 OR 0 <> (
-      SELECT sum(qty) FROM movements WHERE account_id = accounts.id AND symbol = positions.symbol AND at < $3))
-  GROUP BY account_id, user_id HAVING bool_or(qty <> 0)`;
+import { countContracts, heldSymbols, noticeOf } from './holders.js';
+import { unadjustedHolders } from './sql.js';
 
 /** In this order, each contract has left its symbol before another takes it. */
 const inMovingOrder = (a, b) => timesAdjusted(b) - timesAdjusted(a) || dec(a.strike).cmp(b.strike);
@@ -44,7 +36,7 @@ export async function adjustHoldings(ctx, listings, action) {
   const symbols = (await listings.contractsOf(action.symbol)).map(contract => contract.symbol);
   const keyStart = `adjust options ${action.id} `;
   const holders =
-    action.kind === 'delisting' ? [] : await ctx.db.query(HOLDERS, [symbols, keyStart, action.cut_off ?? 'infinity']);
+    action.kind === 'delisting' ? [] : await unadjustedHolders(ctx.db, symbols, keyStart, action.cut_off ?? 'infinity');
 
   for (const { symbols: held, ...account } of holders) {
     const moves = held
@@ -68,15 +60,8 @@ export async function adjustHoldings(ctx, listings, action) {
   }
 
   // The feed lists afresh whatever still trades.
-  const stillHeld =
-    action.kind === 'split'
-      ? await ctx.db.query('SELECT DISTINCT symbol FROM positions WHERE symbol = ANY($1::text[]) AND qty <> 0', [
-          symbols,
-        ])
-      : [];
-  const kept = new Set(stillHeld.map(row => row.symbol));
-  await ctx.instruments.upsert(
-    symbols.filter(symbol => !kept.has(symbol)).map(symbol => ({ symbol, state: 'delisted' })),
-  );
+  const stillHeld = action.kind === 'split' ? await heldSymbols(ctx, { symbol: symbols }) : [];
+  const ended = symbols.filter(symbol => !stillHeld.includes(symbol));
+  await ctx.instruments.upsert(ended.map(symbol => ({ symbol, state: 'delisted' })));
   listings.forget(action.symbol);
 }

@@ -50,10 +50,3 @@ export function trimClaim(ctx, book, row) {
   book.releaseUnits(row.symbol, missing);
   return book.update('option_exercises', row, { qty: dec(row.qty).minus(missing).toFixed() });
 }
-
-export const HELD_FOR_EXERCISE = `
-  SELECT account_id, held.asset, held.is_cash, held.amount
-  FROM option_exercises, LATERAL (VALUES
-    (symbol, false, CASE WHEN is_final THEN qty END), (underlying, false, held_shares), ('USD', true, held_cash))
-    AS held (asset, is_cash, amount)
-  WHERE settled_at IS NULL AND held.amount > 0`;

@@ -1,7 +1,3 @@
-const ENDED = `
-  DELETE FROM option_expiries expiry WHERE NOT EXISTS (
-    SELECT FROM positions WHERE account_id = expiry.account_id AND symbol = expiry.symbol AND qty > 0)`;
-
 export const expiryRows = accountId => [{ from: 'option_expiries', by: { account_id: accountId } }];
 
 /** Whether the holder has declined exercise, and the sale placed for them, if either has happened. Needs `expiryRows`. */
@@ -20,6 +16,3 @@ export function moveExpiry(book, symbol, newSymbol) {
   book.remove('option_expiries', row);
   noteExpiry(book, newSymbol, { ...row, symbol: newSymbol });
 }
-
-/** A choice is about one holding, and must not bind a later purchase of the same contract. */
-export const forgetEndedExpiries = ({ db }) => db.query(ENDED);

@@ -1,16 +1,13 @@
+import { Op } from 'sequelize';
 import { addDays, dateIn, NEW_YORK } from '#core/calendar/dates';
+import { pathTo } from '#core/paths';
+import { expiringPositions } from './sql.js';
 
 export const NOTICE_DAYS = 7;
 
-const EXPIRING = `
-  SELECT accounts.id, accounts.user_id, type, entity_name, symbol, qty, declined_at
-  FROM positions JOIN instruments USING (symbol) LEFT JOIN option_expiries USING (account_id, symbol)
-  JOIN accounts ON accounts.id = account_id
-  WHERE qty > 0 AND expiry <= $1 AND ($2::uuid IS NULL OR account_id = $2) ORDER BY expiry, symbol`;
-
 /** Everyone's, or one account's, positions in contracts that expire within a week or have expired. */
-export async function expiringHoldings({ db, instruments }, now, accountId = null) {
-  const rows = await db.query(EXPIRING, [addDays(dateIn(now, NEW_YORK), NOTICE_DAYS), accountId]);
+export async function expiringHoldings({ db, instruments }, now, accountId) {
+  const rows = await expiringPositions(db, addDays(dateIn(now, NEW_YORK), NOTICE_DAYS), accountId);
   return rows.map(({ symbol, qty, declined_at: declinedAt, ...account }) => ({
     account,
     contract: instruments.get(symbol),
@@ -19,12 +16,17 @@ export async function expiringHoldings({ db, instruments }, now, accountId = nul
   }));
 }
 
-/** A notification about a contract, marked where it is only on paper. */
-export const noticeOf = (account, contract, { kind, headline, body }) => ({
-  kind,
-  title: `${account.type === 'paper' ? 'PAPER: ' : ''}${headline}: ${contract.name}`,
-  body,
-  link: `/portfolio?tab=positions&account=${account.id}`,
+/** The symbols of the positions that match `where`, and that somebody holds. */
+export async function heldSymbols({ db }, where) {
+  const held = await db.models.Position.count({ where: { qty: { [Op.ne]: 0 }, ...where }, group: ['symbol'] });
+  return held.map(row => row.symbol);
+}
+
+export const noticeOf = (account, contract, { headline, ...notice }) => ({
+  ...notice,
+  account_id: account.id,
+  title: `${headline}: ${contract.name}`,
+  link: pathTo.portfolio({ tab: 'positions' }),
 });
 
 export const countContracts = qty => (Number(qty) === 1 ? '1 contract' : `${Number(qty)} contracts`);

@@ -2,18 +2,17 @@ import { MINUTE_MS } from '#core/calendar/dates';
 import { windUpTimeOf } from '#core/options/contracts';
 import { Refusal } from '#core/refusal';
 import { adjustHoldings } from './adjustHoldings.js';
-import { endClaim, HELD_FOR_EXERCISE } from './claims.js';
+import { endClaim } from './claims.js';
 import { addExpiryRoutes } from './expiryRoutes.js';
+import { heldSymbols } from './holders.js';
 import { commandForReport, instructBroker } from './instructBroker.js';
 import { createListings } from './listings.js';
 import { models } from './models.js';
 import { remindHolders } from './remindHolders.js';
 import { addOptionRoutes } from './routes.js';
 import { refuseUnbookedTask, settleOptionOperation } from './settleOption.js';
+import { HELD_FOR_EXERCISE } from './sql.js';
 import { windUpContracts } from './windUp.js';
-
-const HELD_UNDERLYINGS = `
-  SELECT DISTINCT underlying FROM positions JOIN instruments USING (symbol) WHERE qty > 0 AND underlying IS NOT NULL`;
 
 function setup(ctx) {
   const { db, jobs } = ctx;
@@ -41,7 +40,7 @@ function setup(ctx) {
       }
     },
 
-    neededSymbols: async () => (await db.query(HELD_UNDERLYINGS)).map(row => row.underlying),
+    neededSymbols: async () => (await heldSymbols(ctx)).flatMap(held => ctx.instruments.get(held)?.underlying ?? []),
     heldAmountsSql: () => HELD_FOR_EXERCISE,
     exportUser: async user => ({
       option_exercises: await db.models.OptionExercise.findAll({ where: { user_id: user.id }, raw: true }),

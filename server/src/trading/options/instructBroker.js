@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { DAY_MS, MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { isInTheMoney } from '#core/options/contracts';
@@ -12,10 +13,6 @@ const VENUE = 'us_broker';
 const LINK_PATIENCE_MS = 15 * MINUTE_MS;
 // A Friday's exercises may not be reported until Monday.
 const REPORT_PATIENCE_MS = 3 * DAY_MS;
-
-const DUE = `
-  SELECT * FROM option_exercises
-  WHERE settled_at IS NULL AND is_final AND task_id IS NULL AND due_at <= $1 AND (sent_at IS NULL OR sent_at <= $2)`;
 
 function raiseTask(ctx, book, row, reason) {
   const contracts = `${countContracts(row.qty)} of ${ctx.instruments.get(row.symbol).name}`;
@@ -70,7 +67,9 @@ async function nextStep(ctx, head, link, now) {
 /** After the last close, tells the broker what to exercise and what must lapse. Paper claims are booked here instead. */
 export async function instructBroker(ctx, now) {
   const link = ctx.venues.link(VENUE);
-  const due = await ctx.db.query(DUE, [now, new Date(now - REPORT_PATIENCE_MS)]);
+  const unsentOrUnanswered = { [Op.or]: [null, { [Op.lte]: new Date(now - REPORT_PATIENCE_MS) }] };
+  const where = { is_final: true, task_id: null, due_at: { [Op.lte]: now }, sent_at: unsentOrUnanswered };
+  const due = await ctx.db.models.OptionExercise.scope('open').findAll({ where, raw: true });
   const commands = (await Promise.all(due.map(head => nextStep(ctx, head, link, now)))).flat();
   async function commitThenSend(command) {
     const [instruction] = await ctx.books.runTogether([command], ([made]) => made && link.stage([made]));

@@ -1,4 +1,5 @@
 import { EventEmitter, once } from 'node:events';
+import { Op } from 'sequelize';
 import { dateIn, NEW_YORK } from '#core/calendar/dates';
 
 const LISTING_WAIT_MS = 5000;
@@ -52,10 +53,12 @@ export function createListings(ctx) {
     /** An underlying's unexpired contracts, by expiry, strike and right. */
     async contractsOf(underlying) {
       const { date } = ctx.controls.calendar().sessionFor({ market: 'US' }, clock.now());
-      const rows = await db.query(
-        'SELECT symbol FROM instruments WHERE underlying = $1 AND expiry >= $2 ORDER BY expiry, strike, "right"',
-        [underlying, date],
-      );
+      const rows = await db.models.Instrument.findAll({
+        attributes: ['symbol'],
+        where: { underlying, expiry: { [Op.gte]: date } },
+        order: ['expiry', 'strike', 'right'],
+        raw: true,
+      });
       return rows.map(row => ctx.instruments.get(row.symbol)).filter(Boolean);
     },
   };

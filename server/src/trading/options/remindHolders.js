@@ -29,13 +29,8 @@ export async function remindHolders(ctx, now) {
     const days = now < closesAt && DAYS_AHEAD.find(ahead => closesAt - now <= ahead * DAY_MS);
     if (!days) return [];
     const body = describeExpiry(holding, closesAt);
-    const notice = noticeOf(account, contract, { kind: 'option_expiring', headline: 'Expiring soon', body });
-    return {
-      ...notice,
-      user_id: account.user_id,
-      account_id: account.id,
-      key: `expiry ${account.id} ${contract.symbol} ${days}`,
-    };
+    const key = `expiry ${account.id} ${contract.symbol} ${days}`;
+    return noticeOf(account, contract, { key, kind: 'option_expiring', headline: 'Expiring soon', body });
   });
   if (reminders.length > 0) await ctx.notifications.sendAll(reminders);
 }

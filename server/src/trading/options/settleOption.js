@@ -1,7 +1,6 @@
-import { z } from 'zod';
 import { dec } from '#core/money';
 import { found, Refusal } from '#core/refusal';
-import { id } from '#platform/http';
+import { id, z } from '#platform/http';
 import { bookOutcome, claimCommand, rateOfOutcome } from './bookOutcome.js';
 import { countContracts } from './holders.js';
 
@@ -9,7 +8,7 @@ const invalidQty = problem => new Refusal('invalid_request', `qty: ${problem}`, 
 
 /** Closing a task with a note would leave its contracts, cash and shares held for good. */
 export async function refuseUnbookedTask({ db }, taskId) {
-  const claim = await db.models.OptionExercise.findOne({ where: { task_id: taskId, settled_at: null } });
+  const claim = await db.models.OptionExercise.scope('open').findOne({ where: { task_id: taskId } });
   if (claim)
     throw new Refusal('wrong_state', `This task ends when its outcome is booked, with settle-option ${claim.id}`);
 }

@@ -3,26 +3,9 @@ import { countContracts, noticeOf } from './holders.js';
 
 // The wind-up comes round every few seconds, so each of these has a key that keeps it to one.
 
-const UNSOLD_KEY = 'expiry sale refused';
+export const UNSOLD_KEY = 'expiry sale refused';
 
-// Its key is given up, so that the same trouble can be raised again. One whose contracts lapsed is left for a person.
-const RESOLVE_UNSOLD = `
-  UPDATE exceptions SET resolved_at = $1, resolved_by = 'Brolga', key = NULL,
-    resolution = 'The contracts were sold, or covered for exercise.'
-  FROM positions, LATERAL (
-    SELECT coalesce(sum(qty) FILTER (WHERE settled_at IS NULL), 0) AS qty, bool_or(kind = 'lapse') AS has_lapsed
-    FROM option_exercises WHERE account_id = positions.account_id AND symbol = positions.symbol) claims
-  WHERE resolved_at IS NULL AND kind = 'option_unsold' AND positions.account_id = exceptions.account_id
-    AND key = concat_ws(' ', $2::text, positions.account_id, symbol)
-    AND positions.qty <= claims.qty AND has_lapsed IS NOT TRUE`;
-
-const notify = (ctx, account, contract, { key, ...notice }) =>
-  ctx.notifications.send({
-    ...noticeOf(account, contract, notice),
-    key,
-    user_id: account.user_id,
-    account_id: account.id,
-  });
+const notify = (ctx, account, contract, notice) => ctx.notifications.send(noticeOf(account, contract, notice));
 
 const tellCovered = (ctx, account, { contract, covered }) =>
   notify(ctx, account, contract, {
@@ -70,8 +53,6 @@ export async function tellOutcome(ctx, account, outcome, now) {
   if (outcome.isOnOwnOffer) await tellOwnOffer(ctx, account, outcome);
   if (outcome.trouble) await tellUnsold(ctx, account, outcome, isTrading);
 }
-
-export const resolveUnsold = ({ db }, now) => db.query(RESOLVE_UNSOLD, [now, UNSOLD_KEY]);
 
 export const tellSaleInDoubt = (ctx, { id, account_id, symbol }) =>
   ctx.exceptions.raise({

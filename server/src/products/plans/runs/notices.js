@@ -3,7 +3,7 @@ import { formatMoney, formatQty } from '#core/format';
 import { dec } from '#core/money';
 import { pathTo } from '#core/paths';
 
-export const planTitle = plan => plan.name || `Your ${plan.frequency} plan`;
+const planTitle = plan => plan.name || `Your ${plan.frequency} plan`;
 
 const NOT_BOUGHT_BECAUSE = {
   not_tradable: 'it is no longer listed. Edit the plan to replace it',
@@ -44,6 +44,7 @@ export function boughtNotice(plan, run) {
 
 const notice = (plan, kind, headline, body) => ({
   kind,
+  account_id: plan.account_id,
   title: `${planTitle(plan)} ${headline}`,
   body,
   link: pathTo.plan(plan.id),

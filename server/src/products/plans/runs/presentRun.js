@@ -16,27 +16,20 @@ export function presentRun(run, orders) {
 }
 
 async function presentRuns({ db }, runs) {
-  const { Order, Plan, Basket } = db.models;
-  const idsOf = field => [...new Set(runs.map(run => run[field]).filter(Boolean))];
-  const sourcesIn = (Model, field) =>
-    Model.findAll({ attributes: ['id', 'name', 'deleted_at'], where: { id: idsOf(field) }, raw: true });
-  const sources = [...(await sourcesIn(Plan, 'plan_id')), ...(await sourcesIn(Basket, 'basket_id'))];
-
   const orders = new Map(runs.map(run => [run.id, []]));
-  for (const order of await Order.findAll({ where: { source_id: idsOf('id') }, raw: true })) {
-    orders.get(order.source_id).push(order);
-  }
-  return runs.map(run => {
-    const source = sources.find(each => each.id === (run.plan_id ?? run.basket_id));
+  const where = { source_id: [...orders.keys()] };
+  for (const order of await db.models.Order.findAll({ where, raw: true })) orders.get(order.source_id).push(order);
+  return runs.map(({ plan, basket, ...run }) => {
+    const source = run.plan_id ? plan : basket;
     return { ...presentRun(run, orders.get(run.id)), name: source.name, is_source_deleted: Boolean(source.deleted_at) };
   });
 }
 
 /** Runs, oldest first, each with its orders and the name of its plan or basket. */
 export const readRuns = async (ctx, where) =>
-  presentRuns(ctx, await ctx.db.models.Run.findAll({ where, order: ['seq'], raw: true }));
+  presentRuns(ctx, await ctx.db.models.Run.scope('withSource').findAll({ where, order: ['seq'] }));
 
 export async function readRunPage(ctx, where, query) {
-  const page = await readSeqPage(ctx.db.models.Run, where, query);
+  const page = await readSeqPage(ctx.db.models.Run.scope('withSource'), where, query);
   return { ...page, items: await presentRuns(ctx, page.items) };
 }

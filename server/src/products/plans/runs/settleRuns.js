@@ -55,26 +55,25 @@ function settle(ctx, book, head, table) {
   ctx.accounts.announce(book);
 }
 
+function commandFor(ctx, head) {
+  const table = head.plan_id ? 'plans' : 'baskets';
+  return {
+    account: accountOf(head),
+    load: [
+      { from: 'runs', by: { id: head.id } },
+      { from: table, by: { id: head.plan_id ?? head.basket_id } },
+      { from: 'orders', by: { source_id: head.id } },
+      { from: 'unsettled_runs', by: { run_id: head.id } },
+    ],
+    decide: book => settle(ctx, book, head, table),
+  };
+}
+
 /** Adds what ended orders paid to their plan's or basket's `invested`, and what they left to its carry. */
 export async function settleRuns(ctx) {
-  const heads = await ctx.db.query(
-    `SELECT run.*, noted.user_id
-     FROM (SELECT DISTINCT run_id, user_id FROM (SELECT * FROM unsettled_runs ORDER BY id LIMIT $1) oldest) noted,
-       LATERAL (SELECT id, account_id, plan_id, basket_id FROM runs WHERE id = noted.run_id OFFSET 0) run`,
-    [BATCH],
-  );
-  const commandFor = head => {
-    const table = head.plan_id ? 'plans' : 'baskets';
-    return {
-      account: accountOf(head),
-      load: [
-        { from: 'runs', by: { id: head.id } },
-        { from: table, by: { id: head.plan_id ?? head.basket_id } },
-        { from: 'orders', by: { source_id: head.id } },
-        { from: 'unsettled_runs', by: { run_id: head.id } },
-      ],
-      decide: book => settle(ctx, book, head, table),
-    };
-  };
-  return (await Promise.all(heads.map(head => ctx.books.run(commandFor(head))))).length;
+  const include = { association: 'run', attributes: ['id', 'account_id', 'plan_id', 'basket_id'], required: true };
+  const { UnsettledRun } = ctx.db.models;
+  const notes = await UnsettledRun.findAll({ include, order: ['id'], limit: BATCH, raw: true, nest: true });
+  const heads = new Map(notes.map(({ run, user_id }) => [run.id, { ...run, user_id }]));
+  return (await Promise.all([...heads.values()].map(head => ctx.books.run(commandFor(ctx, head))))).length;
 }

@@ -1,13 +1,10 @@
 import { addDisposal, assessDisposal, NO_GAINS, settleYears } from '#core/tax/capitalGains';
 import { discountName, isIndexed } from '#core/tax/discount';
 import { yearOfDate } from '#core/tax/years';
+import { disposalPages } from '../sql.js';
 import { createListing } from '../write/listing.js';
 import { DISPOSALS } from '../write/tables.js';
-import { pagesByTime } from './pages.js';
 import { periodOf } from './period.js';
-
-const SELECT = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, proceeds_aud, disposed_at AS reached
-  FROM page ORDER BY disposed_at, symbol, acquired_at, movement_id, parcel_id`;
 
 const WHY_NO_NET_GAIN =
   'From 1 July 2027 the law replaces the discount with indexation for individuals and trusts. Brolga does not work out indexation, so this report lists each disposal before indexation and gives no discount or net figure.';
@@ -23,12 +20,7 @@ export async function readGains(job, year) {
   const listing = createListing(DISPOSALS, job);
   const totalsByYear = new Map();
 
-  for await (const rows of pagesByTime(job, {
-    table: 'disposals',
-    time: 'disposed_at',
-    until: period.until,
-    select: SELECT,
-  })) {
+  for await (const rows of disposalPages(job, period.until)) {
     const disposals = rows.map(row => assessDisposal(row, account.type));
     for (const disposal of disposals) {
       const sold = yearOfDate(disposal.disposed_on);

@@ -1,23 +1,14 @@
-import { SYDNEY, sydneyDate } from '#core/calendar/dates';
-import { FX_SYMBOL } from '#core/instruments/symbols';
+import { sydneyDate } from '#core/calendar/dates';
 import { sumOf } from '#core/money';
 import { inAud } from '#core/valuation';
-
-const DIVIDENDS =
-  'SELECT * FROM income WHERE account_id = $1 AND paid_at >= $2 AND paid_at < $3 AND reversed_at IS NULL ORDER BY paid_at, symbol';
-
-// Yield is paid at midnight, so its rate is the one that closed the day before.
-const YIELD = `
-  SELECT asset AS currency, amount AS gross, effective_at AS paid_at,
-    (SELECT price FROM closing_prices WHERE symbol = '${FX_SYMBOL}' AND date = (effective_at AT TIME ZONE '${SYDNEY}')::date - 1) AS fx_rate
-  FROM ledger_entries WHERE id = ANY($1::bigint[]) ORDER BY id`;
+import { dividendsIn, yieldPayments } from '../sql.js';
 
 const NO_TAX = { withheld_aud: '0', franked_aud: '0', franking_credit_aud: '0' };
 const TYPES = { dividend: 'Dividend', distribution: 'Distribution', yield: 'Yield on cash' };
 
-async function readPayments(job, { from, until }, yieldEntryIds) {
-  const dividends = await job.query(DIVIDENDS, [job.subject.account.id, from, until]);
-  const yields = (await job.query(YIELD, [yieldEntryIds])).map(row => ({
+async function readPayments(job, period, yieldEntryIds) {
+  const dividends = await dividendsIn(job, period);
+  const yields = (await yieldPayments(job, yieldEntryIds)).map(row => ({
     ...row,
     ...NO_TAX,
     kind: 'yield',

@@ -1,21 +1,22 @@
 import { randomUUID } from 'node:crypto';
 import { basketTermsSchema, checkCanInvest, investmentSchema } from '#core/plans/terms';
 import { decimal, listOf, retryId, slicePage, wholeListQuery, z } from '#platform/http';
-import { RUN_LIST } from '../routes.js';
-import { investNow } from '../runs/investNow.js';
-import { readRunPage } from '../runs/presentRun.js';
-import { previewRun } from '../runs/previewRun.js';
-import { previewSchema, runSchema, sourceFields } from '../runs/schemas.js';
-import { consent } from '../schemas.js';
-import { checkLegs } from '../sources.js';
-import { readValuation, valueSource } from '../valuation.js';
+import { RUN_LIST } from './routes.js';
+import { investNow } from './runs/investNow.js';
+import { readRunPage } from './runs/presentRun.js';
+import { previewRun } from './runs/previewRun.js';
+import { previewSchema, runSchema, sourceFields } from './runs/schemas.js';
+import { consent } from './schemas.js';
+import { checkLegs } from './sources.js';
+import { readValuation, valueSource } from './valuation.js';
 
 const basketSchema = z
   .object({ ...sourceFields, legs: z.array(z.object({ symbol: z.string(), weight: decimal })) })
   .openapi('DiyBasket', { description: 'Its amounts are in AUD' });
 
+/** A basket is a plan without a schedule or a carry, and shares its runs. */
 export function addBasketRoutes(ctx, store) {
-  const accountRoute = ctx.access.accountRoute;
+  const { accountRoute } = ctx.access;
   const basketRoute = store.route;
 
   async function presentAll(baskets) {

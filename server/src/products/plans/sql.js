@@ -1,0 +1,45 @@
+// All of an account's due plans come in the same batch, so that they can run oldest first.
+const DUE = `
+  SELECT plan.* FROM (
+    (SELECT account_id FROM plans WHERE check_at <= $1 ORDER BY check_at LIMIT $3)
+    UNION (SELECT account_id FROM plans WHERE waiting_for = ANY($2::text[]) ORDER BY waiting_for LIMIT $3)
+  ) due, LATERAL (
+    SELECT * FROM plans WHERE account_id = due.account_id OFFSET 0
+  ) plan
+  WHERE plan.check_at <= $1 OR plan.waiting_for = ANY($2::text[])
+  ORDER BY plan.seq`;
+export const duePlans = (db, now, endedOutages, limit) => db.query(DUE, [now, endedOutages, limit]);
+
+const CLAIM_WARNINGS = `
+  UPDATE plans SET warn_at = NULL WHERE id = ANY(ARRAY(
+    SELECT id FROM plans WHERE warn_at <= $1 ORDER BY warn_at LIMIT $2 FOR NO KEY UPDATE SKIP LOCKED)) RETURNING *`;
+export const claimWarnings = (db, now, limit) => db.query(CLAIM_WARNINGS, [now, limit]);
+
+const CLAIM_CATCH_UPS = `
+  UPDATE plans SET catch_up = 'offered' WHERE id = ANY(ARRAY(
+    SELECT id FROM plans JOIN cash_balances USING (account_id, currency)
+    WHERE catch_up = 'awaiting_cash' AND available >= amount LIMIT $1 FOR NO KEY UPDATE OF plans SKIP LOCKED)) RETURNING *`;
+export const claimCatchUps = (db, limit) => db.query(CLAIM_CATCH_UPS, [limit]);
+
+// A parcel has the id of the fill that opened it. Its AUD cost says how much of its order is left, whatever splits
+// have done to its units. A plan counts in its own currency, and a basket in AUD.
+const HOLDINGS = `
+  SELECT source_id, symbol, sum(qty) AS qty, sum(cost) AS cost FROM (
+    SELECT source_id, parcels.symbol, sum(parcels.qty) AS qty,
+      round(sum(parcels.cost_aud) * coalesce(paid_per_aud, 1), 2) AS cost
+    FROM parcels, LATERAL (
+      SELECT orders.id AS order_id, coalesce(runs.plan_id, runs.basket_id) AS source_id,
+        CASE WHEN runs.plan_id IS NOT NULL AND runs.currency <> 'AUD' THEN (
+          SELECT orders.pay_total / nullif(sum(total_aud), 0) FROM fills WHERE order_id = orders.id AND NOT is_busted
+        ) END AS paid_per_aud
+      FROM fills JOIN orders ON orders.id = fills.order_id JOIN runs ON runs.id = orders.source_id
+      WHERE fills.id = parcels.id OFFSET 0
+    ) origin
+    WHERE parcels.account_id = ANY($1::uuid[]) AND source_id = ANY($2::uuid[])
+    GROUP BY source_id, parcels.symbol, order_id, paid_per_aud
+  ) of_each_order
+  GROUP BY source_id, symbol`;
+export const holdingsOfSources = (db, sources) =>
+  db.query(HOLDINGS, [sources.map(source => source.account_id), sources.map(source => source.id)]);
+
+export const updateSources = (db, table, rows) => db.query(db.table(table).updateSql('$1'), [JSON.stringify(rows)]);

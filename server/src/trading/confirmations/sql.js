@@ -1,0 +1,26 @@
+const LATEST = 'SELECT version, trade FROM confirmations WHERE order_id = orders.id ORDER BY version DESC LIMIT 1';
+// Decimals go into JSON as text, which keeps them exact.
+const FILLS = `
+  SELECT coalesce(jsonb_agg(jsonb_build_object('qty', qty::text, 'price', price::text, 'fx_rate', fx_rate::text,
+    'ts', floor(extract(epoch FROM ts) * 1000), 'settles_on', settles_on, 'is_busted', is_busted) ORDER BY number), '[]') AS fills,
+    max(ts) AS last_fill_at
+  FROM fills WHERE order_id = orders.id AND qty > 0`;
+
+// One statement, so that an order's totals and its fills are of the same moment.
+const CLAIM_DUE = `
+  WITH claimed AS (
+    DELETE FROM confirmations_due WHERE id = ANY (ARRAY(SELECT id FROM confirmations_due ORDER BY id LIMIT $1)) RETURNING order_id)
+  SELECT orders.id, seq, account_id, symbol, side, ended_at, filled_qty, avg_price, cost, spread, brokerage, fees, fx_fee,
+    total, pay_total, covered, pay_currency, traded.fills, latest.version, latest.trade AS confirmed,
+    (SELECT email FROM users WHERE id = orders.user_id), (SELECT to_jsonb(accounts) FROM accounts WHERE id = account_id) AS account
+  FROM orders CROSS JOIN LATERAL (${FILLS}) traded LEFT JOIN LATERAL (${LATEST}) latest ON true
+  WHERE orders.id = ANY (ARRAY(SELECT order_id FROM claimed)) ORDER BY seq`;
+export const claimDue = (db, limit) => db.query(CLAIM_DUE, [limit]);
+
+const QUEUE_PARTLY_FILLED = `
+  INSERT INTO confirmations_due (order_id)
+  SELECT orders.id FROM orders CROSS JOIN LATERAL (${FILLS}) traded LEFT JOIN LATERAL (${LATEST}) latest ON true
+  WHERE ended_at IS NULL AND status <> 'submitted' AND venue <> 'paper' AND traded.last_fill_at <= $1
+    AND traded.fills IS DISTINCT FROM latest.trade -> 'fills' AND orders.id NOT IN (SELECT order_id FROM confirmations_due)
+  RETURNING id`;
+export const queuePartlyFilled = async (db, quietSince) => (await db.query(QUEUE_PARTLY_FILLED, [quietSince])).length;
