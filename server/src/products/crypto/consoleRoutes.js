@@ -18,9 +18,7 @@ const reconciliationSchema = z
 export function addReconciliationRoutes(ctx) {
   ctx.http.route(
     {
-      method: 'get',
       path: PATH,
-      access: 'reviewer',
       summary: "Past reconciliations with the crypto provider's statements",
       query: pageQuery,
       response: listOf(reconciliationSchema),
@@ -32,7 +30,6 @@ export function addReconciliationRoutes(ctx) {
     {
       method: 'post',
       path: PATH,
-      access: 'reviewer',
       summary: "Import the crypto provider's holdings statement and reconcile it",
       form: z.object({ file: z.file().openapi({ type: 'string', format: 'binary' }), as_at: asAtSchema }),
       maxBytes: MAX_STATEMENT_BYTES,

@@ -21,16 +21,9 @@ function setup(ctx) {
       await ctx.disclosures.require(user.id, 'crypto');
       return limitWarnings(ctx, review);
     },
-
-    async exportUser(user) {
-      const where = await ctx.access.inAccountsOf(user);
-      return {
-        crypto_declarations: await CryptoDeclaration.findAll({ where, raw: true }),
-        strategy_limits: await StrategyLimit.findAll({ where, raw: true }),
-      };
-    },
-    eraseUser: async user => StrategyLimit.destroy({ where: await ctx.access.inAccountsOf(user) }),
   });
+  ctx.access.addPersonalRows(CryptoDeclaration, { exported: true });
+  ctx.access.addPersonalRows(StrategyLimit, { exported: true, erased: true });
 
   return {
     enable: (account, declared) => enableCrypto(ctx, account, declared),

@@ -87,7 +87,6 @@ export function addCryptoRoutes(ctx) {
 
   http.route(
     {
-      method: 'get',
       path: '/coins/:symbol/icon',
       access: 'public',
       summary: "A coin's icon",

@@ -14,19 +14,16 @@ function setup(ctx) {
   addLinkRoutes(ctx, links);
   addSharedRoutes(ctx, { links, maker });
 
+  ctx.access.addPersonalRows(EarlierLoss, { exported: true, erased: true });
+  ctx.access.addPersonalRows(ReportLink, { erased: true });
   ctx.hooks.on({
     onPasswordReset: user => links.revoke({ user_id: user.id }),
     async exportUser(user) {
       const made = await links.list(user.id);
       return {
-        earlier_losses: await EarlierLoss.findAll({ where: await ctx.access.inAccountsOf(user), raw: true }),
         report_links: made.map(link => linkSchema.parse(link)),
         report_link_uses: await ReportLinkUse.findAll({ where: { link_id: made.map(link => link.id) }, raw: true }),
       };
-    },
-    async eraseUser(user) {
-      await EarlierLoss.destroy({ where: await ctx.access.inAccountsOf(user) });
-      await ReportLink.destroy({ where: { user_id: user.id } });
     },
     stop: maker.stop,
   });

@@ -38,7 +38,6 @@ export function addSharedRoutes(ctx, { links, maker }) {
     ctx.http.route(
       {
         ...route,
-        method: 'get',
         access: 'public',
         path: `${SHARED_PATH}/:token${path}`,
         params: z.object({ token: z.string().max(100) }),

@@ -42,12 +42,9 @@ function setup(ctx) {
 
     neededSymbols: async () => (await heldSymbols(ctx)).flatMap(held => ctx.instruments.get(held)?.underlying ?? []),
     heldAmountsSql: () => HELD_FOR_EXERCISE,
-    exportUser: async user => ({
-      option_exercises: await db.models.OptionExercise.findAll({ where: { user_id: user.id }, raw: true }),
-      option_expiries: await db.models.OptionExpiry.findAll({ where: { user_id: user.id }, raw: true }),
-    }),
-    eraseUser: user => db.models.OptionExpiry.destroy({ where: { user_id: user.id } }),
   });
+  ctx.access.addPersonalRows(db.models.OptionExercise, { exported: true });
+  ctx.access.addPersonalRows(db.models.OptionExpiry, { exported: true, erased: true });
 
   return { endClaim: (book, row, exercisedQty) => endClaim(ctx, book, row, exercisedQty) };
 }

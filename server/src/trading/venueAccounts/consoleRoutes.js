@@ -10,9 +10,7 @@ const venueAccountSchema = z
 export function addVenueAccountRoutes(ctx) {
   ctx.http.route(
     {
-      method: 'get',
       path: '/console/venue-accounts',
-      access: 'reviewer',
       summary: 'Accounts that lack a number at a venue that needs one, or the numbers that are stored',
       query: pageQuery.extend({
         state: z.enum(['missing', 'stored']).default('missing'),
