@@ -6,6 +6,20 @@ import { modelsFor, namesFor } from '../../server/src/setUpAreas.js';
 const LIBRARIES = ['runtime', 'fix', 'pdf', 'tables'];
 const DEEPEST_FOLDER = 2;
 
+/** Beside each area's sql.js, only these hold SQL: the database layer itself, and the audit's checks. */
+const MORE_SQL_FILES = { db: ['*.js'], system: ['auditChecks/*.js'] };
+// The tail of an `insertRows` may say DO UPDATE.
+const STATEMENT = String.raw`/\b(SELECT|INSERT INTO|(?<!DO )UPDATE|DELETE FROM)\s/`;
+const NO_SQL = {
+  selector: [
+    `Literal[value=${STATEMENT}]`,
+    `TemplateElement[value.raw=${STATEMENT}]`,
+    'CallExpression:matches([callee.name=literal], [callee.object.name=/^[sS]equelize$/][callee.property.name=literal])',
+    'MemberExpression[property.name=/^(query|one)$/]:matches([object.name=/^(db|sequelize)$/], [object.property.name=/^(db|sequelize)$/])',
+  ].join(),
+  message: "Use a model, or put the query in its area's sql.js.",
+};
+
 const oneOf = names => `/^(${names.join('|')})$/`;
 
 /** Finds `holder.name` and `const { name } = holder`, for any name but these. */
@@ -51,11 +65,18 @@ function wallAround(folder, reachable, rules) {
   });
 }
 
+function rulesOf(area, folder) {
+  const names = namesRule(area);
+  const sqlFiles = ['sql.js', ...(MORE_SQL_FILES[area.name] ?? [])];
+  return [
+    ...wallAround(folder, [...LIBRARIES, ...area.needs], { 'no-restricted-syntax': [...names, NO_SQL] }),
+    { files: sqlFiles.map(file => `server/src/${folder}/${file}`), rules: { 'no-restricted-syntax': names } },
+  ];
+}
+
 export const serverWalls = [
-  ...LIBRARIES.flatMap(name => wallAround(`platform/${name}`, ['runtime'])),
-  ...Object.entries(GROUPS).flatMap(([group, areas]) =>
-    areas.flatMap(area =>
-      wallAround(`${group}/${area.name}`, [...LIBRARIES, ...area.needs], { 'no-restricted-syntax': namesRule(area) }),
-    ),
+  ...LIBRARIES.flatMap(name =>
+    wallAround(`platform/${name}`, ['runtime'], { 'no-restricted-syntax': ['error', NO_SQL] }),
   ),
+  ...Object.entries(GROUPS).flatMap(([group, areas]) => areas.flatMap(area => rulesOf(area, `${group}/${area.name}`))),
 ];

@@ -16,6 +16,12 @@ test.each([
   ['money/accounts/a.js', 'const { Plan } = ctx.db.models;', /model's area/],
   ['money/accounts/a.js', 'ctx.hooks.erazeUser();', /no such hook/],
   ['money/accounts/a.js', "book.announce('wake_jobs', 'mail');", /no such topic/],
+  ['money/accounts/a.js', "const a = 'DELETE FROM accounts';", /sql\.js/],
+  ['money/accounts/a.js', 'const a = `UPDATE ${table} SET a = 1`;', /sql\.js/],
+  ['money/accounts/a.js', "literal('a + 1');", /sql\.js/],
+  ['products/plans/runs/sql.js', 'ctx.db.query(A);', /sql\.js/],
+  ['platform/fix/a.js', 'db.one(A);', /sql\.js/],
+  ['money/accounts/sql.js', 'db.models.Plan;', /model's area/],
 ])('lint refuses in %s: %s', (file, code, message) => {
   expect(problemsIn(file, code)).toEqual([expect.stringMatching(message)]);
 });
@@ -23,4 +29,13 @@ test.each([
 test('lint allows what an area declares', () => {
   const code = "import '#trading/orders'; import '../schemas.js'; ctx.orders.place(ctx.db.models.Order);";
   expect(problemsIn('products/plans/runs/a.js', code)).toEqual([]);
+});
+
+test.each([
+  ['money/accounts/sql.js', "db.one('SELECT 1');"],
+  ['platform/db/a.js', "db.one('SELECT 1');"],
+  ['office/system/auditChecks/a.js', "const a = 'SELECT 1';"],
+  ['money/accounts/a.js', "db.insertRows('a', [], 'ON CONFLICT (id) DO UPDATE SET a = 1'); z.literal('a');"],
+])('lint allows in %s: %s', (file, code) => {
+  expect(problemsIn(file, code)).toEqual([]);
 });
