@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { found } from '#core/refusal';
-import { id, listOf, pageQuery, readCursor, toPage, z } from '#platform/http';
+import { id, listOf, pageQuery, readCursor, readSeqPage, toPage, z } from '#platform/http';
 import { userSchema } from '#identity/auth';
 import { accountSchema, positionSchema } from '#money/accounts';
 import { searchQuery, summarySchema } from '#money/onboarding';
@@ -31,12 +31,7 @@ function setup(ctx) {
     found((await findCustomers(db, { q: userOrAccountId, limit: 1 })).items[0], 'Customer');
 
   async function describeAccount(account) {
-    const orders = await db.models.Order.findAll({
-      where: { account_id: account.id },
-      order: [['seq', 'DESC']],
-      limit: RECENT_ORDERS,
-      raw: true,
-    });
+    const { items: orders } = await readSeqPage(db.models.Order, { account_id: account.id }, { limit: RECENT_ORDERS });
     return { ...(await ctx.accounts.value(account)), orders: orders.map(order => ctx.orders.present(order)) };
   }
 
@@ -51,11 +46,7 @@ function setup(ctx) {
   );
 
   http.route(
-    {
-      path: '/console/customers/:id',
-      summary: "A customer, by their id or an account's",
-      response: customerSchema,
-    },
+    { path: '/console/customers/:id', summary: "A customer, by their id or an account's", response: customerSchema },
     async ({ params }) => {
       const customer = await customerOf(params.id);
       const where = { user_id: customer.id, queue: { [Op.ne]: null } };
@@ -68,11 +59,7 @@ function setup(ctx) {
   );
 
   http.route(
-    {
-      method: 'post',
-      path: '/console/customers/:id/sign-out',
-      summary: "Sign all of a customer's devices out",
-    },
+    { method: 'post', path: '/console/customers/:id/sign-out', summary: "Sign all of a customer's devices out" },
     async ({ params, actor }) => {
       const customer = await customerOf(params.id);
       await ctx.auth.endSessionsOf(customer.id);

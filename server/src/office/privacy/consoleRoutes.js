@@ -1,5 +1,5 @@
-import { col, Op } from 'sequelize';
-import { id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
+import { col } from 'sequelize';
+import { id, listOf, pageQuery, readQueuePage, timestamp, z } from '#platform/http';
 import { findBlockers } from './blockers.js';
 
 const requestSchema = z
@@ -29,9 +29,7 @@ export function addDeletionQueueRoute(ctx) {
       response: listOf(requestSchema),
     },
     async ({ query }) => {
-      const oldestFirst = query.state === 'open';
-      const where = { completed_at: oldestFirst ? null : { [Op.ne]: null } };
-      const page = await readSeqPage(WithCustomer, where, query, { oldestFirst });
+      const page = await readQueuePage(WithCustomer, 'completed_at', query);
       for (const row of page.items) {
         row.name = row.completed_at ? null : await ctx.onboarding.legalName(row.user_id);
         row.blockers = row.completed_at ? [] : await findBlockers(ctx, { id: row.user_id, email: row.email });

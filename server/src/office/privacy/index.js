@@ -6,13 +6,6 @@ import { purgeRecords, sealedRecords } from './retainedRecords.js';
 import { addPrivacyRoutes } from './routes.js';
 
 /** Export and deletion reach every other area through its `exportUser`, `deletionBlockers`, `retainUser` and `eraseUser`. */
-function setup(ctx) {
-  addPrivacyRoutes(ctx);
-  addDeletionQueueRoute(ctx);
-  ctx.jobs.add({ name: 'purge_retained_records', everyMs: HOUR_MS, run: now => purgeRecords(ctx, now) });
-  ctx.hooks.on({ sealedColumns: () => [sealedRecords(ctx)] });
-}
-
 export const privacyArea = {
   name: 'privacy',
   needs: [
@@ -37,5 +30,10 @@ export const privacyArea = {
   ],
   models,
   operations: privacyOperations,
-  setup,
+  setup(ctx) {
+    addPrivacyRoutes(ctx);
+    addDeletionQueueRoute(ctx);
+    ctx.jobs.add({ name: 'purge_retained_records', everyMs: HOUR_MS, run: now => purgeRecords(ctx, now) });
+    ctx.hooks.on({ sealedColumns: () => [sealedRecords(ctx)] });
+  },
 };

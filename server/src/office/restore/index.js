@@ -3,16 +3,6 @@ import { restoreOperations } from './operations.js';
 import { addRestoreRoutes } from './routes.js';
 
 /** What an operator checks and marks before releasing the hold that follows a restore. */
-function setup(ctx) {
-  addRestoreRoutes(ctx);
-  ctx.hooks.on({
-    async reviewOrder({ order: { replaces_id: id } }) {
-      const original = id && ctx.restoreHold.isHeld() && (await ctx.db.models.Order.findByPk(id, { raw: true }));
-      if (original) ctx.restoreHold.checkChangeable(original);
-    },
-  });
-}
-
 export const restoreArea = {
   name: 'restore',
   needs: [
@@ -31,5 +21,13 @@ export const restoreArea = {
     'privacy',
   ],
   operations: [backupOperation, ...restoreOperations],
-  setup,
+  setup(ctx) {
+    addRestoreRoutes(ctx);
+    ctx.hooks.on({
+      async reviewOrder({ order: { replaces_id: id } }) {
+        const original = id && ctx.restoreHold.isHeld() && (await ctx.db.models.Order.findByPk(id, { raw: true }));
+        if (original) ctx.restoreHold.checkChangeable(original);
+      },
+    });
+  },
 };

@@ -17,7 +17,7 @@ export function serveMetrics(ctx, token) {
   const unanswered = { unanswered_since: { [Op.ne]: null } };
 
   collectDefaultMetrics({ register: registry });
-  backlog('open_orders', 'Orders that have not ended', Order, { ended_at: null });
+  backlog('open_orders', 'Orders that have not ended', Order.scope('open'));
   backlog('unanswered_orders', 'Orders or cancels that a venue has yet to answer', Order, unanswered);
   backlog('open_exceptions', 'Exceptions that wait for a person', Exception, { resolved_at: null });
   backlog('stuck_mail', 'Mail that the mail server has not taken', OutboxMail.scope('stuck'));

@@ -1,6 +1,5 @@
-import { Op } from 'sequelize';
 import { found } from '#core/refusal';
-import { id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
+import { id, listOf, pageQuery, readQueuePage, timestamp, z } from '#platform/http';
 import { models } from './models.js';
 
 const exceptionSchema = z
@@ -56,12 +55,7 @@ const operations = [
 
 /** Whatever Brolga will not guess at waits here for a person. */
 function setup({ db, http, clock }) {
-  const { Exception } = db.models;
-
-  const list = ({ state, ...page }) =>
-    readSeqPage(Exception, { resolved_at: state === 'open' ? null : { [Op.ne]: null } }, page, {
-      oldestFirst: state === 'open',
-    });
+  const list = query => readQueuePage(db.models.Exception, 'resolved_at', query);
 
   http.route(
     {

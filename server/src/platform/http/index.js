@@ -6,7 +6,7 @@ export { download, streamOf } from './download.js';
 export { htmlPage } from './htmlPage.js';
 export { listOf, pageQuery, readCursor, slicePage, timeAndId, toPage, wholeListQuery, writeCursor } from './paging.js';
 export * from './schemas.js';
-export { readSeqPage } from './seqPage.js';
+export { readQueuePage, readSeqPage } from './seqPage.js';
 
 function setup(ctx) {
   const edge = createEdge(ctx.settings);

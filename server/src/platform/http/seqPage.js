@@ -12,3 +12,9 @@ export async function readSeqPage(Model, where, { limit, cursor }, { by = 'seq',
   });
   return toPage(rows, limit, row => row[by]);
 }
+
+/** A page of a queue whose rows are `open` until `endedAt` is set: those oldest first, or the rest newest first. */
+export function readQueuePage(Model, endedAt, { state, ...page }) {
+  const isOpen = state === 'open';
+  return readSeqPage(Model, { [endedAt]: isOpen ? null : { [Op.ne]: null } }, page, { oldestFirst: isOpen });
+}
