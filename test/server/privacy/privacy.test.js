@@ -174,6 +174,9 @@ describe('a customer who has used everything', () => {
     expect((await tablesHolding([mai.user_id])).filter(table => preferences.includes(table))).toEqual([]);
     expect((await mai.get('/me')).status).toBe(401);
     expect((await brolga.mail(EMAIL))[0].text).toMatch(/seven years.*6 Mar 2034/s);
+    expect(accepted(await reviewer.get('/console/deletion-requests?state=completed')).items).toMatchObject([
+      { user_id: mai.user_id, email: null, name: null, purge_at: expect.stringMatching(/^2034-03-05/) },
+    ]);
     expect((await operate('audit')).ok).toBe(true);
   });
 
