@@ -32,16 +32,10 @@ export function checkTradable({ account, instrument, halt }) {
   if (instrument.state === 'delisted') throw new Refusal('not_tradable', `${instrument.symbol} is no longer listed`);
   if (halt) throw new Refusal('halted', `Trading in ${instrument.symbol} is halted: ${halt.reason}`);
   if (account.type === 'paper') return;
-  if (instrument.class === 'option' && !account.options_enabled) {
-    throw new Refusal('disclosure_required', 'Read the options disclosure and turn on options for this account first', {
-      kind: 'options',
-    });
-  }
-  if (instrument.class === 'crypto' && !account.crypto_enabled) {
-    throw new Refusal('disclosure_required', 'Read the crypto risk warning and turn on crypto for this account first', {
-      kind: 'crypto',
-    });
-  }
+  const kind = { option: 'options', crypto: 'crypto' }[instrument.class];
+  if (!kind || account[`${kind}_enabled`]) return;
+  const title = kind === 'options' ? 'options disclosure' : 'crypto risk warning';
+  throw new Refusal('disclosure_required', `Read the ${title} and turn on ${kind} for this account first`, { kind });
 }
 
 function checkQty({ qty, tif = 'day', side }, instrument, position) {

@@ -3,6 +3,7 @@ import { dec, toCents } from '#core/money';
 import { exerciseTerms, lastCloseOf } from '#core/options/contracts';
 import { inAud } from '#core/valuation';
 import { accountOf, acquire, dispose, holdingRows, rollOver } from '#money/books';
+import { openOrderRows } from '#trading/orders';
 import { endClaim } from './claims.js';
 import { countContracts, noticeOf } from './holders.js';
 
@@ -14,7 +15,7 @@ export const claimCommand = (head, act) => ({
   load: [
     { from: 'option_exercises', by: { id: head.id } },
     ...(head.task_id ? [{ from: 'exceptions', by: { id: head.task_id }, where: 'resolved_at IS NULL' }] : []),
-    { from: 'orders', by: { symbol: head.underlying, user_id: head.user_id, side: 'sell' }, where: 'ended_at IS NULL' },
+    ...openOrderRows(head, head.underlying, 'sell'),
     ...[head.symbol, head.underlying].flatMap(symbol => holdingRows(head.account_id, symbol)),
   ],
   decide(book) {

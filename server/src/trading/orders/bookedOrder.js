@@ -118,8 +118,6 @@ export function applyTo(ctx, book, id, type, facts) {
   return order.row;
 }
 
-export const ORDER_HEAD = 'id, account_id, user_id, symbol, side';
-
 export const orderRows = head => [
   { from: 'orders', by: { id: head.id } },
   { from: 'orders', by: { replaces_id: head.id } },

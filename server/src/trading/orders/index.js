@@ -11,8 +11,7 @@ import { expireIfDue, requeueIfClosed, requeueIfReopened, sendCommand } from './
 import { addOrderRoutes } from './routes.js';
 import { warningGuard } from './warningGuard.js';
 
-export { ORDER_HEAD } from './bookedOrder.js';
-export { venueFor } from './placeOrder.js';
+export { openOrderRows, venueFor } from './placeOrder.js';
 export { instructionFor } from './releaseOrder.js';
 export { orderSchema } from './schemas.js';
 export { acknowledgedSchema } from './warningGuard.js';
@@ -57,10 +56,7 @@ function setup(ctx) {
     },
 
     neededSymbols: async () =>
-      (await Order.scope('open').findAll({ attributes: ['symbol'], group: 'symbol', raw: true })).map(
-        row => row.symbol,
-      ),
-
+      (await Order.scope('open').count({ attributes: ['symbol'], group: 'symbol' })).map(row => row.symbol),
     exportUser: user => ({
       orders: orderPages(db, Order, user, 'id'),
       fills: orderPages(db, Fill, user),

@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { FILL_FIGURES } from '#core/orders/fills';
 import {
   BOOLEAN,
@@ -72,10 +73,14 @@ const ORDER_COLUMNS = {
   revision: withDefault(INTEGER, 0),
 };
 
+/** What it takes to run a command on an order. */
+const HEAD = ['id', 'account_id', 'user_id', 'symbol', 'side'];
+
 const ORDER_SCOPES = {
   open: { where: { ended_at: null } },
-  // What it takes to run a command on an order.
-  head: { attributes: ['id', 'account_id', 'user_id', 'symbol', 'side'], raw: true },
+  sent: { where: { sent_at: { [Op.ne]: null } } },
+  head: { attributes: HEAD, raw: true },
+  reportHead: { attributes: [...HEAD, 'created_at', 'ended_at', 'parked_reports'], raw: true },
 };
 
 export const models = {

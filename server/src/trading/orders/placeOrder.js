@@ -16,13 +16,13 @@ export const venueFor = (account, instrument) => (account.type === 'paper' ? 'pa
 const fingerprintOf = ({ symbol, side, qty, notional }) =>
   `${side} ${notional ? `$${dec(notional)}` : dec(qty ?? 0)} ${symbol}`;
 
+export const openOrderRows = ({ user_id }, symbol, side) => [
+  { from: 'orders', by: { symbol, user_id, side }, where: 'ended_at IS NULL' },
+];
+
 /** Rows to load in order to place an order on one side of a symbol. */
 export const placementRows = (account, { symbol, side }) => [
-  {
-    from: 'orders',
-    by: { symbol, user_id: account.user_id, side: side === 'buy' ? 'sell' : 'buy' },
-    where: 'ended_at IS NULL',
-  },
+  ...openOrderRows(account, symbol, side === 'buy' ? 'sell' : 'buy'),
   ...(side === 'sell' ? positionRows(account.id, symbol) : []),
 ];
 

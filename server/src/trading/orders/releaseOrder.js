@@ -65,15 +65,8 @@ function priceDeferred(ctx, order) {
   if (size.qty && !dec(size.qty).eq(row.qty)) {
     order.addEvent('released', `At the opening price, its budget buys ${formatQty(size.qty)}.`);
   }
-  const { qty, protection_price, venue_amount, estimate } = priceOrder({ ...row, ...size }, trade, facts);
-  order.amend({
-    ...size,
-    qty,
-    protection_price,
-    venue_amount,
-    estimate: { ...estimate, max_total: row.max_total },
-    is_deferred: false,
-  });
+  const { needed, estimate, ...priced } = priceOrder({ ...row, ...size }, trade, facts);
+  order.amend({ ...size, ...priced, estimate: { ...estimate, max_total: row.max_total }, is_deferred: false });
   checkNoSelfTrade(order.row, ownLiveOrders(book, row.symbol));
 }
 

@@ -34,26 +34,17 @@ function postCash(ctx, order, figures, { fill, prefix = '' }) {
     book.post({ ...shared, kind, contra, amount, description: prefix + text, ...changes });
 
   const inPayCurrency = { currency: trade.payCurrency };
-  post(
-    'price_protection',
-    'write_offs',
-    figures.covered,
-    `Covered by us, to keep ${label} within its maximum`,
-    inPayCurrency,
-  );
+  const cover = `Covered by us, to keep ${label} within its maximum`;
+  post('price_protection', 'write_offs', figures.covered, cover, inPayCurrency);
   if (isConverted(trade)) {
     const conversion = `Converted ${trade.payCurrency} to ${currency} at ${dec(fxRate)} for ${label}`;
     post('fx', 'fx_desk', figures.pay_total.plus(figures.covered).neg(), conversion, inPayCurrency);
     post('fx', 'fx_desk', figures.total, conversion);
   }
-  post(
-    'trade',
-    row.venue,
-    (isBuy ? figures.cost.neg() : figures.cost).plus(figures.spread),
-    figures.spread.eq(0)
-      ? describeFill(order, fill)
-      : describeUnits(order, fill) + atPriceBeforeSpread(fill.venue_price),
-  );
+  const traded = figures.spread.eq(0)
+    ? describeFill(order, fill)
+    : describeUnits(order, fill) + atPriceBeforeSpread(fill.venue_price);
+  post('trade', row.venue, (isBuy ? figures.cost.neg() : figures.cost).plus(figures.spread), traded);
   post('spread', 'crypto_spread', figures.spread.neg(), `Spread on ${label}`);
   post('brokerage', 'brokerage', figures.brokerage.neg(), `Brokerage on ${label}`);
   post('regulatory_fees', 'regulators', figures.fees.neg(), `Regulatory fees on ${label}`);
@@ -139,15 +130,9 @@ export function amendFill(ctx, order, fill, changes, splits) {
   const difference = Object.fromEntries(FILL_FIGURES.map(figure => [figure, after[figure].minus(before[figure])]));
   const prefix = changes.is_busted ? 'Reversed: ' : 'Corrected: ';
   const amended = book.get('fills', fill);
-  const description = describeFill(order, amended);
+  const description = prefix + describeFill(order, amended);
   postCash(ctx, order, difference, { fill: amended, prefix });
-  restate(book, row.symbol, {
-    contra: row.venue,
-    kind: 'trade',
-    description: prefix + description,
-    refId: order.id,
-    effectiveAt: fill.ts,
-  });
+  restate(book, row.symbol, { contra: row.venue, kind: 'trade', description, refId: order.id, effectiveAt: fill.ts });
   ctx.hooks.onPastTradeChanged(book, row.symbol, fill.ts);
   order.apply('fills_booked', { fills: standingFills(order) });
   return amended;

@@ -1,19 +1,19 @@
 import { Op } from 'sequelize';
 import { receiveReports } from './receiveReports.js';
 import { recheckParked } from './recheckParked.js';
-import { chaseUnanswered, openAtVenue, reconcile, sendDue } from './sendInstructions.js';
+import { chaseUnanswered, reconcile, sendDue } from './sendInstructions.js';
 import { settleOrderOperation } from './settleOrder.js';
 import { recordShortfall } from './shortfall.js';
 
-async function unwantedAmong({ db, clock }, ids) {
-  const isWanted = { ended_at: null, cancel_requested_at: null, expires_at: { [Op.gt]: clock.now() } };
-  const orders = await db.models.Order.scope('head').findAll({ where: { id: ids, [Op.not]: isWanted } });
-  return orders.map(order => order.id);
-}
-
 /** Joins the books to each venue's link. One process at a time holds a link, and only that one sends. */
 function setup(ctx) {
+  const { Order } = ctx.db.models;
   const links = new Map();
+
+  async function unwanted(ids) {
+    const isWanted = { ended_at: null, cancel_requested_at: null, expires_at: { [Op.gt]: ctx.clock.now() } };
+    return (await Order.scope('head').findAll({ where: { id: ids, [Op.not]: isWanted } })).map(order => order.id);
+  }
 
   function add(venue, link) {
     // After each logon, every open order is checked with the venue.
@@ -24,7 +24,7 @@ function setup(ctx) {
         round = {};
         ctx.jobs.wake(`send_to_${venue}`);
       },
-      unwanted: orderIds => unwantedAmong(ctx, orderIds),
+      unwanted,
     };
     const duty = ctx.leadership.add(`venue ${venue}`, {
       start: () => link.start(host),
@@ -35,7 +35,7 @@ function setup(ctx) {
 
     async function send(now) {
       const current = round;
-      current.unchecked ??= await openAtVenue(ctx, venue);
+      current.unchecked ??= await Order.scope('open', 'sent', 'head').findAll({ where: { venue } });
       return (await reconcile(ctx, link, current.unchecked)) + (await sendDue(ctx, venue, link, now));
     }
 

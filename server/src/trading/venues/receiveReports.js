@@ -1,10 +1,10 @@
 import { id } from '#platform/http';
 import { acquisitionRows, historyRows, holdingRows } from '#money/books';
+import { openOrderRows } from '#trading/orders';
 import { applyReport, isExecution, isOrderReport } from './applyReport.js';
 import { lotOf } from './bookFills.js';
 import { misfitRows } from './parkedReports.js';
 import { lookUpFacts } from './reportFacts.js';
-import { ordersSentTo } from './sql.js';
 
 const LONGEST_TEXT = 300;
 
@@ -18,16 +18,12 @@ const storable = report =>
   );
 
 const fillRows = head => ({ from: 'fills', by: { order_id: head.id } });
-const openSales = ({ symbol, user_id }) => ({
-  from: 'orders',
-  by: { symbol, user_id, side: 'sell' },
-  where: 'ended_at IS NULL',
-});
+const openSales = head => openOrderRows(head, head.symbol, 'sell');
 
 /** Rows that serve for any report, a bust or a parked one included. */
 export const rowsToRestate = head => [
   fillRows(head),
-  openSales(head),
+  ...openSales(head),
   ...historyRows(head.account_id, head.symbol),
   ...misfitRows(head.id),
 ];
@@ -35,35 +31,26 @@ export const rowsToRestate = head => [
 function rowsToBook(head, report) {
   const { account_id: accountId, symbol } = head;
   if (report.kind !== 'fill') return [fillRows(head)];
-  if (head.side === 'sell') return [fillRows(head), openSales(head), ...holdingRows(accountId, symbol)];
+  if (head.side === 'sell') return [fillRows(head), ...openSales(head), ...holdingRows(accountId, symbol)];
   return [fillRows(head), ...acquisitionRows(accountId, symbol, lotOf(head.id, report.at))];
 }
 
 function describeStray(venue, report, head) {
-  const stray = {
-    key: `stray ${venue} ${report.kind} ${report.order_id} ${head ? '' : report.exec_id}`,
-    detail: report,
-  };
-  return head
-    ? {
-        ...stray,
-        kind: 'unknown_at_venue',
-        account_id: head.account_id,
-        order_id: head.id,
-        message: `${venue} says that it does not know this order. Check its statement, then settle the order.`,
-      }
-    : {
-        ...stray,
-        kind: 'unmatched_report',
-        message: `${venue} sent a report (${report.kind}) that fits no order sent to it.`,
-      };
+  const key = `stray ${venue} ${report.kind} ${report.order_id} ${head ? '' : report.exec_id}`;
+  const [kind, message] = head
+    ? [
+        'unknown_at_venue',
+        `${venue} says that it does not know this order. Check its statement, then settle the order.`,
+      ]
+    : ['unmatched_report', `${venue} sent a report (${report.kind}) that fits no order sent to it.`];
+  return { key, kind, message, detail: report, ...(head && { account_id: head.account_id, order_id: head.id }) };
 }
 
 /** Books a venue's reports, all or none, with `alongside` in the same transaction. */
 export async function receiveReports(ctx, venue, received, alongside) {
   const reports = received.map(report => ({ ...storable(report), at: report.at ?? ctx.clock.now() }));
   const ids = reports.map(report => report.order_id).filter(orderId => id.safeParse(orderId).success);
-  const rows = await ordersSentTo(ctx.db, venue, ids);
+  const rows = await ctx.db.models.Order.scope('sent', 'reportHead').findAll({ where: { id: ids, venue } });
   const heads = new Map(rows.map(head => [head.id, head]));
   const loadedFor = new Map();
   for (const head of rows) {

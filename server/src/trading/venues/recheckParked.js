@@ -1,13 +1,15 @@
+import { Op } from 'sequelize';
 import { fillsOf } from './bookFills.js';
 import { FEED_CATCH_UP_MS } from './misfits.js';
 import { retryParked } from './parkedReports.js';
 import { rowsToRestate } from './receiveReports.js';
 import { lookUpFacts } from './reportFacts.js';
-import { ordersParkedSince } from './sql.js';
 
 /** Books the fills after a real gap that were reported before the feed showed it. Gives the number of orders changed. */
 export async function recheckParked(ctx, now) {
-  const heads = await ordersParkedSince(ctx.db, new Date(now - FEED_CATCH_UP_MS));
+  const lastIsFresh = { '-1': { 'received_at::timestamptz': { [Op.gte]: new Date(now - FEED_CATCH_UP_MS) } } };
+  const where = [{ parked_reports: { [Op.ne]: null } }, { parked_reports: lastIsFresh }];
+  const heads = await ctx.db.models.Order.scope('reportHead').findAll({ where });
   await ctx.prices.quotes(heads.map(head => head.symbol));
   let changed = 0;
   for (const head of heads) {

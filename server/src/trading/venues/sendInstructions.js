@@ -49,9 +49,6 @@ function askAboutEach(ctx, link, heads) {
   return commitThenSend(ctx, link, commands);
 }
 
-export const openAtVenue = (ctx, venue) =>
-  ctx.db.models.Order.scope('open', 'head').findAll({ where: { venue, sent_at: { [Op.ne]: null } } });
-
 /** Checks a batch of `unchecked` orders with the venue and takes them off the list, so new orders can go in between. */
 export async function reconcile(ctx, link, unchecked) {
   const asked = await askAboutEach(ctx, link, unchecked.slice(0, BATCH));
