@@ -49,8 +49,8 @@ export const TABLE = {
   cancel_sent: { ...NOT_SENT, atVenue: to.sendCancel, ended: never },
   chased: { ...NOT_SENT, atVenue: to.awaitAnswer, ended: never },
 
-  // For a replacement. It is at the venue before its original has ended only if it was found sent.
-  original_ended: { draft: never, waiting: to.takeOver, queued: never, atVenue: to.takeOver, over: never },
+  // For a replacement. One that was found sent must not rejoin the queue, where it would go out as a cancel.
+  original_ended: { draft: never, waiting: to.takeOver, queued: never, atVenue: to.takeHold, over: never },
   change_failed: { draft: never, waiting: to.giveUp, queued: never, atVenue: to.giveUp, over: never },
 
   // Reports repeat and overtake one another, so none is impossible once the order has left.

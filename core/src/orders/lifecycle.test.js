@@ -45,7 +45,7 @@ const CELLS = `
   cancel_asked    !       endedUnsent  endedUnsent  cancelDue  cancelDue  -           -           =       -      -
   cancel_sent     !       !            !            =          =          cancelSent  =           =       !      !
   chased          !       !            !            =          =          =           =           =       !      !
-  original_ended  !       queued       !            =          =          =           cancelDue   =       !      !
+  original_ended  !       queued       !            =          =          =           =           =       !      !
   change_failed   !       endedUnsent  !            ended      ended      ended       ended       ended   !      !
   accepted        !       !            !            live       -          -           -           -       -      !
   cancel_refused  !       !            !            -          -          =           =           -       -      !
@@ -96,6 +96,11 @@ describe('a change', () => {
     expect([waiting.held, after(waiting, 'original_ended').held]).toEqual(['10', '30']);
   });
 
+  test('that was found sent after a restore takes over the hold, and owes the venue nothing', () => {
+    const order = after(after(waiting, 'found_sent'), 'original_ended');
+    expect(order).toMatchObject({ awaits_original: false, held: '30', send_at: null });
+  });
+
   test.each(['traded', 'trade_amended', 'cancel_refused', 'cancel_asked'])('is called off by %s', type => {
     const { replaced_by_id: replacedBy, effects } = after(changing, type, { replacementId });
     expect([replacedBy, effects.at(-1)]).toMatchObject([null, { id: replacementId, event: 'change_failed' }]);
@@ -136,6 +141,7 @@ test('whatever happens, an order is sent at most once, and once ended never reop
       if (order.ended_at) expect(order).toMatchObject({ held: '0', send_at: null, unanswered_since: null });
       else if (!order.awaits_original) expect(dec(order.held).plus(order.pay_total).toFixed()).toBe('30');
       if (!order.sent_at) expect(Boolean(order.send_at)).toBe(phaseOf(order) === 'queued');
+      else if (!order.cancel_requested_at) expect(order.send_at).toBeNull();
     }
   }
 

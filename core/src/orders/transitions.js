@@ -34,12 +34,13 @@ export function place(order, { at, original, placedBy = PLACED_BY[order.source] 
   return { status: 'submitted', submitted_at: at, ...turn, effects };
 }
 
-export function takeOver(order) {
+export function takeHold(order) {
   const message = `The original order has ended, so this one takes its place. ${describeHold(order)}`;
   const effects = [hold(needOf(order)), entry('released', message)];
-  return { awaits_original: false, send_at: order.release_at, effects };
+  return { awaits_original: false, effects };
 }
 
+export const takeOver = order => ({ ...takeHold(order), send_at: order.release_at });
 export const giveUp = (order, event) => end(order, event, 'cancelled', event.reason);
 
 const dropReplacement = ({ replacementId }, reason) =>
