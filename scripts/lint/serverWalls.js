@@ -1,6 +1,7 @@
 import { HOOKS, TOPICS } from '#platform/runtime';
 import { AREAS, GROUPS } from '../../server/src/areas.js';
 import { modelsFor, namesFor } from '../../server/src/setUpAreas.js';
+import { oneOf, PATH_TEXT, unknownPath } from './selectors.js';
 
 /** Folders of platform/ that hold no state, so any area may import them. */
 const LIBRARIES = ['runtime', 'fix', 'pdf', 'tables'];
@@ -20,7 +21,14 @@ const NO_SQL = {
   message: "Use a model, or put the query in its area's sql.js.",
 };
 
-const oneOf = names => `/^(${names.join('|')})$/`;
+const WITH_ORIGIN = 'TemplateLiteral:has(Identifier[name=/^(BROLGA_PUBLIC_URL|origin)$/])';
+const NO_PATH_TEXT = {
+  selector: [
+    `:matches(Property[key.name=link], VariableDeclarator[id.name=link]) ${PATH_TEXT}`,
+    String.raw`${WITH_ORIGIN}:not(:has([value.raw=/^\x2Fv1/])) > TemplateElement[value.raw=/^\x2F/]`,
+  ].join(),
+  message: "A screen's path comes from pathTo.",
+};
 
 /** Finds `holder.name` and `const { name } = holder`, for any name but these. */
 function onlyTakeFrom(holder, names, message) {
@@ -45,6 +53,8 @@ function namesRule(area) {
       selector: `:matches(${topicCall})[callee.property.name=/^(publish|subscribe|announce)$/] > Literal:first-child[value!=${oneOf(TOPICS)}]`,
       message: 'The switchboard has no such topic.',
     },
+    unknownPath,
+    NO_PATH_TEXT,
   ];
 }
 
