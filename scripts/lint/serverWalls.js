@@ -30,6 +30,17 @@ const NO_PATH_TEXT = {
   message: "A screen's path comes from pathTo.",
 };
 
+const ORDER_SQL = String.raw`/\b(UPDATE|INSERT INTO|DELETE FROM) orders\b/`;
+const NO_ORDER_WRITES = {
+  selector: [
+    'CallExpression[callee.property.name=/^(insert|insertRows|update|remove)$/][arguments.0.value=orders]',
+    'MemberExpression[property.name=/^(create|bulkCreate|upsert|update|increment|destroy)$/]:has(Identifier[name=Order])',
+    `Literal[value=${ORDER_SQL}]`,
+    `TemplateElement[value.raw=${ORDER_SQL}]`,
+  ].join(),
+  message: 'Change an order by giving it an event, through ctx.orders.',
+};
+
 /** Finds `holder.name` and `const { name } = holder`, for any name but these. */
 function onlyTakeFrom(holder, names, message) {
   const is = side => `:matches([${side}.name=${holder}], [${side}.property.name=${holder}])`;
@@ -55,6 +66,7 @@ function namesRule(area) {
     },
     unknownPath,
     NO_PATH_TEXT,
+    ...(area.name === 'orders' ? [] : [NO_ORDER_WRITES]),
   ];
 }
 

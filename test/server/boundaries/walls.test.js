@@ -25,6 +25,9 @@ test.each([
   ['products/plans/runs/sql.js', 'ctx.db.query(A);', /sql\.js/],
   ['platform/fix/a.js', 'db.one(A);', /sql\.js/],
   ['money/accounts/sql.js', 'db.models.Plan;', /model's area/],
+  ['trading/venues/a.js', "book.update('orders', row, { sent_at: null });", /giving it an event/],
+  ['trading/paper/a.js', "ctx.db.models.Order.scope('open').update({ status });", /giving it an event/],
+  ['office/restore/sql.js', "db.query('UPDATE orders SET sent_at = now()');", /giving it an event/],
 ])('lint refuses in %s: %s', (file, code, message) => {
   expect(problemsIn(file, code)).toEqual([expect.stringMatching(message)]);
 });
