@@ -12,6 +12,7 @@ const COMPANIES_SHOWN = 12;
 
 export const withSummary = fund => ({ ...fund, summary: summarise(fund) });
 
+const bySymbol = entries => new Map(entries.map(entry => [entry.fund.symbol, entry]));
 const holdingsSource = ({ complete, largest }) => ((complete ?? largest) ? sourceOf(complete ?? largest) : null);
 const withTopShared = overlap => ({
   ...overlap,
@@ -48,14 +49,8 @@ export function createResearch(ctx, snapshots) {
   async function positionsOf(account) {
     const { positions } = await ctx.accounts.value(account);
     const { sectorsOfShares } = await snapshots.current();
-    const funds = new Map(
-      (
-        await readFunds(
-          ctx,
-          positions.map(({ symbol }) => symbol),
-        )
-      ).map(entry => [entry.fund.symbol, entry]),
-    );
+    const symbols = positions.map(({ symbol }) => symbol);
+    const funds = bySymbol(await readFunds(ctx, symbols));
     return positions.map(({ symbol, market_value_aud }) => {
       const instrument = ctx.instruments.get(symbol);
       const { fund, lists } = funds.get(symbol) ?? {};
@@ -73,12 +68,8 @@ export function createResearch(ctx, snapshots) {
     },
 
     async compare(symbols) {
-      const entries = await readFunds(ctx, symbols);
-      for (const symbol of symbols)
-        found(
-          entries.some(({ fund }) => fund.symbol === symbol),
-          `Fund ${symbol}`,
-        );
+      const funds = bySymbol(await readFunds(ctx, symbols));
+      const entries = symbols.map(symbol => found(funds.get(symbol), `Fund ${symbol}`));
       return { funds: entries.map(inDetail), overlaps: overlapsAmong(entries) };
     },
 

@@ -55,6 +55,6 @@ export function addCatalogueRoutes(ctx, { search, research }) {
       summary: "An account's holdings by sector and company, seen through its funds",
       response: lookThroughSchema,
     },
-    account => research.lookThrough(account),
+    research.lookThrough,
   );
 }

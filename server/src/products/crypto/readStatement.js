@@ -1,4 +1,4 @@
-import { dec } from '#core/money';
+import { sum } from '#core/money';
 import { readTable, RowProblem, unreadableFile } from '#platform/tables';
 
 export const MAX_STATEMENT_BYTES = 5 * 1024 ** 2;
@@ -25,12 +25,7 @@ export async function readStatement(bytes, coins) {
     if (!symbol) throw row.problem('coin', 'is not a coin');
     const qty = row.number('qty');
     if (qty === null) throw row.problem('qty', 'is missing');
-    held.set(
-      symbol,
-      dec(qty)
-        .plus(held.get(symbol) ?? 0)
-        .toFixed(),
-    );
+    held.set(symbol, sum([qty, held.get(symbol) ?? 0]).toFixed());
   }
   if (held.size === 0) throw unreadableFile('The statement lists no coins.');
   if (held.size > MOST_COINS) throw unreadableFile(`The statement lists more than ${MOST_COINS} coins.`);

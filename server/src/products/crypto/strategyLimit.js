@@ -36,7 +36,6 @@ const recordCrossing = (ctx, account, share) =>
     const [changed] = await ctx.db.models.StrategyLimit.update({ is_past: !wasPast }, { where });
     if (changed === 0 || wasPast) return;
     await ctx.notifications.send({
-      user_id: account.user_id,
       account_id: id,
       kind: 'strategy_limit',
       title: `${accountName(account)} is past its crypto limit`,

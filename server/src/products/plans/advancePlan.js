@@ -30,17 +30,14 @@ function skip(ctx, book, plan, occurrence, reason, { market, holdingsOf }) {
   if (reason === 'insufficient_cash') book.update('plans', plan, { catch_up: 'awaiting_cash' });
 }
 
+function whyLapsed(plan, { due }) {
+  if (due === plan.skip_due) return { outcome: 'skipped', reason: 'by_request' };
+  const wasWaiting = plan.waiting_for && due === plan.next_due;
+  return { outcome: 'missed', reason: wasWaiting ? 'outage' : 'downtime' };
+}
+
 function recordLapsed(ctx, book, plan, lapsed) {
-  const runs = lapsed.map(occurrence => {
-    if (occurrence.due === plan.skip_due) {
-      return recordWithoutOrders(book, plan, occurrence, { outcome: 'skipped', reason: 'by_request' });
-    }
-    const wasWaiting = plan.waiting_for && occurrence.due === plan.next_due;
-    return recordWithoutOrders(book, plan, occurrence, {
-      outcome: 'missed',
-      reason: wasWaiting ? 'outage' : 'downtime',
-    });
-  });
+  const runs = lapsed.map(occurrence => recordWithoutOrders(book, plan, occurrence, whyLapsed(plan, occurrence)));
   const missed = runs.filter(run => run.outcome === 'missed');
   if (missed.length === 0) return;
   ctx.notifications.write(book, missedNotice(plan, missed));

@@ -63,12 +63,8 @@ export async function changePlan(ctx, store, seen, body, { user, session }) {
 export async function previewPlan(ctx, store, account, { plan_id: planId, ...terms }) {
   checkCanInvest(account);
   const plans = await store.ofAccount(account.id);
-  const saved =
-    planId &&
-    found(
-      plans.find(plan => plan.id === planId),
-      'Plan',
-    );
+  const saved = plans.find(plan => plan.id === planId);
+  if (planId) found(saved, 'Plan');
   checkLegs(ctx, terms.legs);
   const [now, calendar] = [ctx.clock.now(), ctx.controls.calendar()];
   const plan = saved ? revisePlan(saved, terms, now, calendar) : startPlan(terms, now, calendar);

@@ -7,7 +7,9 @@ import { SHARED_PATH } from './links.js';
 import { yearsOf } from './makeReport.js';
 import { problemPage, sharedPage } from './sharedPage.js';
 
+const TOKEN_PATH = `${SHARED_PATH}/:token`;
 const EVERY_PATH = `/v1${SHARED_PATH}/*`;
+const tokenParams = z.object({ token: z.string().max(100) });
 
 /** A person in a browser gets a page for whatever went wrong, including what is refused before a route is reached. */
 async function showProblemsAsPages(c, next) {
@@ -23,27 +25,18 @@ export function addSharedRoutes(ctx, { links, maker }) {
   const limit = ctx.rateLimits.define({ name: 'report_links', points: 120, seconds: 600 });
   ctx.http.app.use(EVERY_PATH, showProblemsAsPages);
 
-  async function serve({ c, params, query }, describe, respond) {
-    const link = await links.findActive(params.token);
-    if (!link)
-      throw new Refusal('not_found', 'This link has expired or been revoked. Ask the account holder for a new one.');
-    await limit.spend(link.id);
-    const response = await respond({ c, link, params, query, account: link.account });
-    const address = ctx.http.edge.clientAddress(c.env.incoming);
-    await ReportLinkUse.create({ link_id: link.id, at: ctx.clock.now(), description: describe(query), address });
-    return response;
-  }
-
   const sharedRoute = ({ path = '', ...route }, describe, respond) =>
-    ctx.http.route(
-      {
-        ...route,
-        access: 'public',
-        path: `${SHARED_PATH}/:token${path}`,
-        params: z.object({ token: z.string().max(100) }),
-      },
-      request => serve(request, describe, respond),
-    );
+    ctx.http.route({ ...route, access: 'public', path: TOKEN_PATH + path, params: tokenParams }, async request => {
+      const { c, params, query } = request;
+      const link = await links.findActive(params.token);
+      if (!link)
+        throw new Refusal('not_found', 'This link has expired or been revoked. Ask the account holder for a new one.');
+      await limit.spend(link.id);
+      const response = await respond({ c, link, params, query, account: link.account });
+      const address = ctx.http.edge.clientAddress(c.env.incoming);
+      await ReportLinkUse.create({ link_id: link.id, at: ctx.clock.now(), description: describe(query), address });
+      return response;
+    });
 
   sharedRoute(
     { summary: "The accountant's page", produces: 'text/html' },

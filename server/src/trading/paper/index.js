@@ -5,31 +5,17 @@ import { createPaperVenue } from './paperVenue.js';
 function setup(ctx) {
   ctx.venues.add('paper', createPaperVenue(ctx));
 
-  ctx.http.route(
-    {
-      method: 'post',
-      path: '/paper',
-      summary: "The user's paper account, opened on first use",
-      response: accountSchema,
-    },
-    async ({ user }) => ctx.accounts.value(await paperAccountOf(ctx, user)),
-  );
-
-  ctx.http.route(
-    {
-      method: 'post',
-      path: '/paper/reset',
-      summary: "Cancel the paper account's orders, empty it and restore its balance",
-      response: accountSchema,
-    },
-    async ({ user }) => {
+  const reset = account => resetPaperAccount(ctx, account);
+  const paperRoute = (path, summary, act) =>
+    ctx.http.route({ method: 'post', path, summary, response: accountSchema }, async ({ user }) => {
       const account = await paperAccountOf(ctx, user);
-      await resetPaperAccount(ctx, account);
+      await act?.(account);
       return ctx.accounts.value(account);
-    },
-  );
+    });
+  paperRoute('/paper', "The user's paper account, opened on first use");
+  paperRoute('/paper/reset', "Cancel the paper account's orders, empty it and restore its balance", reset);
 
-  return { reset: account => resetPaperAccount(ctx, account) };
+  return { reset };
 }
 
 export const paperArea = {

@@ -49,14 +49,8 @@ export async function investNow(ctx, store, seen, { approval, acknowledged, ...r
           `Not enough cash: ${formatMoney(max(available, 0), currency)} is available`,
         );
       }
-      const run = placeRun(
-        ctx,
-        book,
-        store.table,
-        source,
-        { id, amount, currency, date: sydneyDate(book.now) },
-        valuation,
-      );
+      const terms = { id, amount, currency, date: sydneyDate(book.now) };
+      const run = placeRun(ctx, book, store.table, source, terms, valuation);
       checkWorthwhile(run);
       checkWarnings(warningsAbout(ctx, source, { ...valuation, buying: run.legs.filter(leg => leg.order_id) }));
       ctx.accounts.announce(book);

@@ -1,10 +1,10 @@
 import { zipSync } from 'fflate';
-import * as sections from './sections.js';
 import { formatDate } from '#core/calendar/dates';
 import { entitiesStatement } from '#core/reports/entitiesStatement';
 import { formatYear } from '#core/tax/years';
 import { csvHeading, csvLines } from '#platform/tables';
 import { note, notice, wordingRows } from './blocks.js';
+import * as sections from './sections.js';
 
 const SCOPE_NAMES = { all: 'All assets', crypto: 'Crypto only' };
 const NOT_ADVICE = "General information, not personal or tax advice. Dates and printed times are Sydney's.";
