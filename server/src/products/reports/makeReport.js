@@ -8,6 +8,7 @@ import { firstDayOf, lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { download } from '#platform/http';
 import { createWorkerPool } from '#platform/runtime';
 import { entityNames } from '#identity/disclosures';
+import { workerQueries } from './sql.js';
 
 const WRITER = new URL('./reportWorker.js', import.meta.url);
 
@@ -76,7 +77,7 @@ export function createReportMaker(ctx) {
     const live = await pricesFor(ctx, account, name, query, sydneyDate(now));
     const subject = await subjectOf(ctx, account);
     const request = { subject, now, live, format, scope: query.scope, when: query.year ?? query.date };
-    return worker.run(WRITER, 'writeReport', [name, request], ctx.db.query);
+    return worker.run(WRITER, 'writeReport', [name, request], workerQueries(ctx.db));
   }
 
   return {

@@ -4,6 +4,7 @@ import { CASH_WORDING } from '#core/transfers/cashWording';
 
 // Reports read in many short queries and hold no transaction, so an order never waits long behind one.
 // They are made in a worker thread, which has no models. A `job` is `{ query, subject, scope, now, live, withCsv }`.
+export const workerQueries = db => db.query;
 
 const PAGE = 500;
 const SUMMED_PAGE = 4000;
