@@ -15,6 +15,7 @@ const CANCEL_CAUSES = {
   shortfall: 'A corrected trade left too few units to sell.',
   plan_paused: 'You paused its plan before it was sent.',
   source_deleted: 'You deleted its plan or basket before it was sent.',
+  change_failed: 'The change that it was part of did not go ahead.',
   over_budget: 'At the opening price, its budget was too small to buy any.',
 };
 export const ASKED_BY_OWNER = ['user', 'replaced', 'paper_reset', 'plan_paused', 'source_deleted'];

@@ -51,7 +51,7 @@ export const TABLE = {
 
   // For a replacement. One that was found sent must not rejoin the queue, where it would go out as a cancel.
   original_ended: { draft: never, waiting: to.takeOver, queued: never, atVenue: to.takeHold, over: never },
-  change_failed: { draft: never, waiting: to.giveUp, queued: never, atVenue: to.giveUp, over: never },
+  change_failed: { draft: never, waiting: to.giveUp, queued: never, atVenue: to.recall, over: never },
 
   // Reports repeat and overtake one another, so none is impossible once the order has left.
   accepted: { ...NOT_SENT, atVenue: to.accept, live: ignored, ended: ignored },

@@ -46,7 +46,7 @@ const CELLS = `
   cancel_sent     !       !            !            =          =          cancelSent  =           =       !      !
   chased          !       !            !            =          =          =           =           =       !      !
   original_ended  !       queued       !            =          =          =           =           =       !      !
-  change_failed   !       endedUnsent  !            ended      ended      ended       ended       ended   !      !
+  change_failed   !       endedUnsent  !            cancelDue  cancelDue  -           -           =       !      !
   accepted        !       !            !            live       -          -           -           -       -      !
   cancel_refused  !       !            !            -          -          =           =           -       -      !
   end_reported    !       !            !            ending     ending     ending      ending      -       -      !

@@ -87,6 +87,7 @@ export function queueCancel(order, event) {
   return { ...cancelRequest(event), send_at: at, replaced_by_id: replacementId, effects };
 }
 
+export const recall = (order, event) => queueCancel(order, { ...event, cause: 'change_failed' });
 export const sendCancel = (order, { at }) => ({ send_at: null, unanswered_since: at });
 export const awaitAnswer = (order, { at }) => ({ unanswered_since: at });
 
