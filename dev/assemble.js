@@ -12,6 +12,7 @@ import { followServer } from './followServer.js';
 import { createInvestor, deposit } from './investors.js';
 import { startMailCatcher } from './mail/catcher.js';
 import { addControlPage } from './page/routes.js';
+import { addSimulatedCandles } from './pastPrices.js';
 import { sandboxSettings } from './settings.js';
 import { createSettler } from './settle.js';
 
@@ -30,14 +31,9 @@ export async function assemble({ env, dataDir, url, booksOptions, validatorOf },
 
   const links = { BROLGA_SMTP_URL: mailbox.url, ...exchange.linkSettings() };
   const settings = sandboxSettings({ env, dataDir, origin: url, parts, links });
-  const priceHistory = { candles: exchange.market.candles, priceAt: exchange.market.priceAt };
-  const ctx = await createServer({
-    settings,
-    clock,
-    createLinks: server => ({ ...createLinks(server), priceHistory }),
-    booksOptions,
-  });
+  const ctx = await createServer({ settings, clock, createLinks, booksOptions });
   onClose(ctx.close);
+  addSimulatedCandles(ctx.prices, exchange.market);
   return Object.assign(sandbox, { ctx, mailbox, exchange }, createSettler({ ctx, clock, exchange }));
 }
 

@@ -5,6 +5,7 @@ import { listen } from '../server/src/platform/http/listen.js';
 import { readSettings } from '../server/src/platform/runtime/settings.js';
 import { catchUpAfterRestore } from './afterRestore.js';
 import { assemble, furnish } from './assemble.js';
+import { storeMissedTicks } from './pastPrices.js';
 import { readPlace } from './settings.js';
 import { sandboxFile } from './store/files.js';
 import { createPast, forgetUnfinishedStory, playStory, setStoryState, storyState } from './story.js';
@@ -70,6 +71,7 @@ export async function startSandbox(env, options = {}) {
     }
     await furnish(sandbox);
     const open = serveLater(ctx, listener);
+    await storeMissedTicks(ctx, sandbox.exchange.market);
     await ctx.start();
     await sandbox.settle();
     if (isNew && story) await playStory(sandbox);

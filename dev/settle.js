@@ -1,12 +1,28 @@
+import { storeMissedTicks } from './pastPrices.js';
 import { watchWire } from './wire.js';
 
 // Under steady load from other clients something is always happening, so the wait has an end.
 const MOST_ROUNDS = 25;
 
+/** Gives a count that grows whenever a job does something. */
+function countWork(jobs) {
+  let batches = 0;
+  for (const job of jobs.all()) {
+    const { run } = job;
+    job.run = async now => {
+      const count = await run(now);
+      if (count > 0) batches += 1;
+      return count;
+    };
+  }
+  return () => batches;
+}
+
 /** Gives `settle`, which resolves once everything set off so far has been booked, and `jumpTo`, which moves the clock. */
 export function createSettler({ ctx, clock, exchange }) {
   const wire = watchWire(ctx, exchange);
-  const activity = () => ctx.jobs.workDone() + wire.traffic();
+  const workDone = countWork(ctx.jobs);
+  const activity = () => workDone() + wire.traffic();
   let turn = Promise.resolve();
 
   // A jump stops the jobs, so it must not overlap a wait for them.
@@ -30,7 +46,7 @@ export function createSettler({ ctx, clock, exchange }) {
     await drain();
     for (let round = 0, before; round < MOST_ROUNDS && before !== activity(); round += 1) {
       before = activity();
-      await ctx.jobs.runDue();
+      for (const job of ctx.jobs.all()) if (!job.isUpkeep) await ctx.jobs.trigger(job);
       await drain();
     }
   }
@@ -48,6 +64,7 @@ export function createSettler({ ctx, clock, exchange }) {
       if (instant > clock.now()) clock.set(instant);
       exchange.requote();
       await drain();
+      await storeMissedTicks(ctx, exchange.market);
     } finally {
       ctx.jobs.start();
     }

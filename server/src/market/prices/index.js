@@ -7,6 +7,7 @@ import { holdFeed } from './holdFeed.js';
 import { models } from './models.js';
 import { createEstimates } from './optionEstimates.js';
 import { createQuoteBoard } from './quoteBoard.js';
+import { readCandles } from './readCandles.js';
 import { readPastRate } from './readPastRate.js';
 import { createRecorder } from './recordTicks.js';
 import { addMarketRoutes } from './routes.js';
@@ -57,6 +58,7 @@ function setup(ctx) {
     ...board,
     ...feed,
     fxRate: () => board.latest(FX_SYMBOL) && valuingPrice(board.latest(FX_SYMBOL)),
+    candles: (instrument, interval, range) => readCandles(ctx, instrument, interval, range),
     fxRateAt: instant => readPastRate(ctx, recorder, new Date(instant)),
     estimates: createEstimates(ctx),
     addSplit: splits.add,

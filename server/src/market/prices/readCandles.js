@@ -54,13 +54,11 @@ function addLatestQuote(ctx, byTime, instrument, interval) {
   byTime.set(ts, { open, high: max(high, last), low: min(low, last), close: last, volume });
 }
 
-/** Up to `limit` candles before `before`, oldest first: published history, then the link's, then Brolga's own ticks. */
+/** Up to `limit` candles before `before`, oldest first: published history, or else Brolga's own ticks. */
 export async function readCandles(ctx, instrument, interval, { before, limit }) {
   const { symbol } = instrument;
   const stored = await storedCandles(ctx.db, symbol, interval, { before, limit });
-  const supplied = (await ctx.links.priceHistory?.candles(symbol, interval, { before, limit })) ?? [];
-  const weakestFirst = [...stored, ...supplied, ...stored.filter(candle => candle.is_published)];
-  const byTime = new Map(weakestFirst.map(candle => [new Date(candle.ts).getTime(), candle]));
+  const byTime = new Map(stored.map(candle => [new Date(candle.ts).getTime(), candle]));
   if (!before) addLatestQuote(ctx, byTime, instrument, interval);
   return [...byTime]
     .sort(([a], [b]) => a - b)

@@ -20,12 +20,11 @@ const NEAREST_RATE = `
  * The exchange rate as of `instant`: the last one heard by then, else that Sydney day's closing or published rate, else
  * the nearest day's. Null only if no rate has ever been known.
  */
-export async function readPastRate({ clock, db, links, prices }, recorder, instant) {
+export async function readPastRate({ clock, db, prices }, recorder, instant) {
   const now = clock.now();
   const live = prices.fxRate();
   if (live && now - instant < MINUTE_MS) return live;
-  const atHand =
-    (await links.priceHistory?.priceAt(FX_SYMBOL, instant)) ?? recorder.unsavedMinute(FX_SYMBOL, instant)?.close;
+  const atHand = recorder.unsavedMinute(FX_SYMBOL, instant)?.close;
   if (atHand) return atHand;
   return (await db.one(NEAREST_RATE, [FX_SYMBOL, instant, sydneyDate(instant), live, sydneyDate(now)]))?.rate ?? null;
 }

@@ -1,7 +1,6 @@
 import { DAYS_FOR_STATS, keyStats } from '#core/market/keyStats';
 import { found } from '#core/refusal';
 import { listOf, symbolParams } from '#platform/http';
-import { readCandles } from './readCandles.js';
 import { candleSchema, candlesQuery, keyStatsSchema, quoteSchema, quotesQuery } from './schemas.js';
 
 export function addMarketRoutes(ctx) {
@@ -28,7 +27,7 @@ export function addMarketRoutes(ctx) {
     },
     async ({ params, query: { interval, limit, cursor, before = cursor } }) => {
       const range = { before: before && new Date(before), limit: limit + 1 };
-      const candles = await readCandles(ctx, instrumentAt(params), interval, range);
+      const candles = await ctx.prices.candles(instrumentAt(params), interval, range);
       const items = candles.slice(-limit);
       return { items, next_cursor: candles.length > limit ? items[0].ts.toISOString() : null };
     },
@@ -42,6 +41,6 @@ export function addMarketRoutes(ctx) {
       response: keyStatsSchema,
     },
     async ({ params }) =>
-      keyStats(await readCandles(ctx, instrumentAt(params), '1D', { limit: DAYS_FOR_STATS }), ctx.clock.now()),
+      keyStats(await ctx.prices.candles(instrumentAt(params), '1D', { limit: DAYS_FOR_STATS }), ctx.clock.now()),
   );
 }

@@ -25,18 +25,6 @@ async function heldSince(db, date) {
   return [FX_SYMBOL, ...rows.map(row => row.symbol)];
 }
 
-async function fromHistory({ links }, symbols, days) {
-  const rows = [];
-  for (const date of days) {
-    const at = new Date(endOfSydneyDay(date) - 1);
-    for (const symbol of symbols) {
-      const price = await links.priceHistory.priceAt(symbol, at);
-      if (price) rows.push({ symbol, date, price, source: sourceOf(links.feed, symbol), at });
-    }
-  }
-  return rows;
-}
-
 /** Whether a symbol's price cannot move at any time of a Sydney day, which spans two dates in New York. */
 function standsStill(calendar, symbol, date) {
   if (symbol === FX_SYMBOL) return weekdayOf(date) === SUNDAY;
@@ -98,8 +86,7 @@ export async function takeClosingPrices(ctx, recorder, now) {
   if (days.length === 0) return 0;
   await recorder.save();
   const symbols = await heldSince(db, days[0]);
-  const read = ctx.links.priceHistory ? fromHistory : fromTicks;
-  const prices = await ctx.prices.estimates.closingPrices(symbols, quoted => read(ctx, quoted, days));
+  const prices = await ctx.prices.estimates.closingPrices(symbols, quoted => fromTicks(ctx, quoted, days));
   const closed = days.map(date => ({ date }));
   await db.transaction(async () => {
     await db.insertRows('closing_prices', [...fromLastQuotes(ctx, symbols, days), ...prices], 'ON CONFLICT DO NOTHING');

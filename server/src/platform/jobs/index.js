@@ -8,7 +8,6 @@ function setup(ctx) {
   const { clock, bus, log } = ctx;
   const jobs = new Map();
   let isRunning = false;
-  let workDone = 0;
 
   const runOnce = job => (job.waitsAfterRestore && ctx.restoreHold.isHeld() ? 0 : job.run(clock.now()));
 
@@ -16,11 +15,7 @@ function setup(ctx) {
     while (job.isWanted && isRunning) {
       job.isWanted = false;
       try {
-        const count = await runOnce(job);
-        if (count > 0) {
-          workDone += count;
-          job.isWanted = true;
-        }
+        if ((await runOnce(job)) > 0) job.isWanted = true;
       } catch (error) {
         log.error({ err: error, job: job.name }, 'job failed');
       }
@@ -49,13 +44,11 @@ function setup(ctx) {
     },
     /** Runs a job now, in every process, instead of at its next interval. */
     wake: name => bus.publish('wake_job', name),
-    /** Grows whenever a job does something. */
-    workDone: () => workDone,
     /** One batch of one job, for a caller that drives time itself instead of starting the timers. */
     step: name => runOnce(jobs.get(name)),
-    async runDue() {
-      for (const job of jobs.values()) if (!job.isUpkeep) await trigger(job);
-    },
+    all: () => [...jobs.values()],
+    /** Resolves once the job has nothing left to do. */
+    trigger,
     start() {
       isRunning = true;
       for (const job of jobs.values()) {

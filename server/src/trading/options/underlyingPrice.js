@@ -4,11 +4,11 @@ import { lastCloseOf } from '#core/options/contracts';
 
 const LAST_MINUTES_MS = 5 * MINUTE_MS;
 // Whichever process holds the feed saves its ticks every ten seconds.
-const RECORDING_MS = 30_000;
+export const RECORDING_MS = 30_000;
 
 /** Whether the regular session's last price can be read yet. */
 export const isCloseRecorded = (ctx, contract, now) =>
-  now - lastCloseOf(contract, ctx.controls.calendar()) >= (ctx.links.priceHistory ? 0 : RECORDING_MS);
+  now - lastCloseOf(contract, ctx.controls.calendar()) >= RECORDING_MS;
 
 /**
  * The price that decides whether a contract is in the money, or null: live until its last close, then the regular
@@ -22,7 +22,6 @@ export async function decidingPrice(ctx, contract, now) {
     return ctx.prices.isLive(symbol) ? quote.last : null;
   }
   if (!isCloseRecorded(ctx, contract, now)) return null;
-  if (ctx.links.priceHistory) return ctx.links.priceHistory.priceAt(symbol, closesAt);
   const ts = { [Op.gte]: new Date(closesAt - LAST_MINUTES_MS), [Op.lt]: closesAt };
   const last = await ctx.db.models.TickCandle.findOne({ where: { symbol, span: '1m', ts }, order: [['ts', 'DESC']] });
   return last?.close ?? null;
