@@ -1,20 +1,9 @@
 import { formatPrice } from '#core/format';
 import { pathTo } from '#core/paths';
 import { alertSchema, withInstrument } from './schemas.js';
+import { fireReached } from './sql.js';
 
 const BATCH = 1000;
-
-const reached = (direction, comparison, price) => `
-  SELECT id FROM alerts
-  WHERE symbol = $1 AND state = 'armed' AND direction = '${direction}' AND level ${comparison} ${price}::numeric
-    AND armed_at <= $4 AND outdated_price IS DISTINCT FROM ${price}::numeric`;
-
-// Checking the state again on the locked row is what makes each alert fire once, whoever else is trying.
-const FIRE = `
-  UPDATE alerts SET state = 'fired', fired_at = $5, fired_price = CASE direction WHEN 'above' THEN $2 ELSE $3 END
-  WHERE state = 'armed' AND id = ANY(ARRAY(
-    ${reached('above', '<=', '$2')} UNION ALL ${reached('below', '>=', '$3')} LIMIT ${BATCH}))
-  RETURNING *`;
 
 function notificationOf({ user_id, symbol, direction, level, fired_price, instrument }) {
   const price = value => `${instrument.currency} ${formatPrice(value)}`;
@@ -27,10 +16,10 @@ function notificationOf({ user_id, symbol, direction, level, fired_price, instru
   };
 }
 
-/** Fires the alerts that were armed by `seenAt` and that prices between `low` and `high` have reached. */
-export async function fireAlerts(ctx, symbol, { high, low, seenAt }) {
+/** Fires the alerts that were armed by the range's `seenAt` and that prices between its `low` and `high` have reached. */
+export async function fireAlerts(ctx, symbol, range) {
   const count = await ctx.db.transaction(async () => {
-    const rows = await ctx.db.query(FIRE, [symbol, high, low, seenAt, ctx.clock.now()]);
+    const rows = await fireReached(ctx.db, symbol, range, ctx.clock.now(), BATCH);
     const fired = rows.map(row => alertSchema.parse(withInstrument(ctx, row)));
     for (const alert of fired) {
       ctx.bus.publish('user_event', { user_id: alert.user_id, event: 'alert_fired', payload: alert });
@@ -38,5 +27,5 @@ export async function fireAlerts(ctx, symbol, { high, low, seenAt }) {
     await ctx.notifications.sendAll(fired.map(notificationOf));
     return fired.length;
   });
-  if (count === BATCH) await fireAlerts(ctx, symbol, { high, low, seenAt });
+  if (count === BATCH) await fireAlerts(ctx, symbol, range);
 }

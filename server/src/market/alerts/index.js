@@ -4,14 +4,13 @@ import { addAlertRoutes } from './routes.js';
 import { watchLevels } from './watchLevels.js';
 
 function setup(ctx) {
-  const { Alert } = ctx.db.models;
   addAlertRoutes(ctx);
 
   ctx.hooks.on({
     ...watchLevels(ctx),
     onCorporateAction: action => followCorporateAction(ctx, action),
   });
-  ctx.access.addPersonalRows(Alert, { exported: true, erased: true, order: ['seq'] });
+  ctx.access.addPersonalRows(ctx.db.models.Alert, { exported: true, erased: true, order: ['seq'] });
 }
 
 export const alertsArea = {

@@ -1,6 +1,6 @@
 import { MAX_ALERTS } from '#core/alerts/alert';
-import { PRICE_PLACES } from '#core/money';
 import { found, Refusal } from '#core/refusal';
+import { rescaleLevels } from './sql.js';
 
 /** Gives the fields of an armed alert, and has its symbol watched once the transaction commits. */
 function arm(ctx, symbol) {
@@ -48,21 +48,8 @@ export const deleteAlert = (ctx, userId, id) =>
   });
 
 export async function followCorporateAction({ db, bus, prices }, action) {
-  const { kind, symbol, new_symbol, ratio, repriced_at: repricedAt } = action;
-  if (kind === 'split') {
-    const rescaled = `greatest(round(level * $2 / $3, ${PRICE_PLACES}), 1e-${PRICE_PLACES})`;
-    // A level that was chosen after the price had moved is already in new units.
-    await db.query(
-      `UPDATE alerts SET level = ${rescaled}, outdated_price = $4 WHERE symbol = $1 AND created_at <= $5`,
-      [
-        symbol,
-        ratio.from,
-        ratio.to,
-        repricedAt ? null : (prices.latest(symbol)?.last ?? null),
-        repricedAt ?? 'infinity',
-      ],
-    );
-  }
+  const { kind, symbol, new_symbol } = action;
+  if (kind === 'split') await rescaleLevels(db, action, action.repriced_at ? null : prices.latest(symbol)?.last);
   if (kind === 'symbol_change') {
     await db.models.Alert.update({ symbol: new_symbol }, { where: { symbol } });
     bus.publish('alerts_moved', new_symbol);

@@ -1,5 +1,4 @@
-import { Op } from 'sequelize';
-import { listOf, readCursor, toPage } from '#platform/http';
+import { listOf, readSeqPage } from '#platform/http';
 import { createAlert, deleteAlert, rearmAlert } from './manageAlerts.js';
 import { alertSchema, alertsQuery, newAlertSchema, withInstrument } from './schemas.js';
 
@@ -16,10 +15,8 @@ export function addAlertRoutes(ctx) {
   route(
     { path: '/alerts', summary: 'Price alerts', query: alertsQuery, response: listOf(alertSchema) },
     async ({ user, query: { limit, cursor, ...filters } }) => {
-      const where = { ...filters, user_id: user.id, ...(cursor && { seq: { [Op.lt]: readCursor(cursor) } }) };
-      const rows = await ctx.db.models.Alert.findAll({ where, order: [['seq', 'DESC']], limit: limit + 1, raw: true });
-      const alerts = rows.map(row => withInstrument(ctx, row));
-      return toPage(alerts, limit, alert => alert.seq);
+      const page = await readSeqPage(ctx.db.models.Alert, { ...filters, user_id: user.id }, { limit, cursor });
+      return { ...page, items: page.items.map(alert => withInstrument(ctx, alert)) };
     },
   );
 

@@ -1,10 +1,5 @@
 import { fireAlerts } from './fireAlerts.js';
-
-const nearest = (pick, direction) => `
-  (SELECT ${pick}(level)::float8 FROM alerts WHERE symbol = given.symbol AND state = 'armed' AND direction = '${direction}')`;
-
-const nearestLevels = symbols =>
-  `SELECT symbol, ${nearest('min', 'above')} AS above, ${nearest('max', 'below')} AS below FROM (${symbols}) given`;
+import { nearestLevels } from './sql.js';
 
 /**
  * Watches quotes for alerts. Memory holds just each symbol's nearest level in each direction, so a quote costs two
@@ -19,20 +14,19 @@ export function watchLevels(ctx) {
   // Reads take turns, so that an older answer never replaces a newer one.
   const inTurn = work => (turn = turn.then(work, work));
 
-  async function read(symbols, bind) {
-    for (const { symbol, above, below } of await db.query(nearestLevels(symbols), bind)) {
+  async function read(only) {
+    for (const { symbol, above, below } of await nearestLevels(db, only)) {
       if (above === null && below === null) levels.delete(symbol);
       else levels.set(symbol, { above: above ?? Infinity, below: below ?? -Infinity });
     }
   }
-  const readOne = symbol => read('SELECT $1::text AS symbol', [symbol]);
-  const readAll = () => inTurn(() => read(`SELECT DISTINCT symbol FROM alerts WHERE state = 'armed'`));
+  const readAll = () => inTurn(() => read());
 
   async function check(symbol) {
     const range = unchecked.get(symbol);
     unchecked.delete(symbol);
     await fireAlerts(ctx, symbol, range);
-    await readOne(symbol);
+    await read(symbol);
   }
 
   function consider({ symbol, last }) {
@@ -58,9 +52,9 @@ export function watchLevels(ctx) {
   }
 
   bus.subscribe('quotes', considerAll);
-  bus.subscribe('alerts_moved', symbol => inTurn(() => readOne(symbol)));
+  bus.subscribe('alerts_moved', symbol => inTurn(() => read(symbol)));
   bus.subscribe('alert_armed', async symbol => {
-    await inTurn(() => readOne(symbol));
+    await inTurn(() => read(symbol));
     if (ctx.prices.isLive(symbol)) await considerAll([ctx.prices.latest(symbol)]);
   });
   bus.subscribe('resync', readAll);

@@ -2,28 +2,22 @@ import { EMPTY_LAYOUT, layoutSchema } from '#core/charts/layout';
 import { editDrawings, editIndicators, findDrawing, haveSamePoints } from '#core/charts/layoutEdits';
 import { drawingAfterSplit, rescaleDrawing } from '#core/charts/splitDrawings';
 import { Refusal } from '#core/refusal';
+import { lockSymbol, moveLayouts } from './sql.js';
 
 const MAX_LAYOUTS = 1000;
 
 /** Saved layouts, each found by `{ user_id, symbol }`, with their drawings kept in the symbol's current units. */
 export function createLayouts(ctx) {
   const { db, clock } = ctx;
-  const { ChartLayout } = db.models;
-
-  // A split holds this alone, so that no read or save sees its drawings without its record, or the reverse.
-  const lockSymbol = (symbol, lock) => db.query(`SELECT ${lock}(hashtext('charts'), hashtext($1))`, [symbol]);
+  const { ChartLayout, PriceSplit } = db.models;
 
   const withLayout = (where, work) =>
     db.transaction(async () => {
-      await lockSymbol(where.symbol, 'pg_advisory_xact_lock_shared');
+      await lockSymbol(db, where.symbol, { isShared: true });
       // Two first saves have no row to lock.
       await db.lock(`chart layouts ${where.user_id}`);
       const saved = (await ChartLayout.findOne({ where, raw: true })) ?? EMPTY_LAYOUT;
-      const splits = await db.models.PriceSplit.findAll({
-        where: { symbol: where.symbol },
-        order: ['applied_at'],
-        raw: true,
-      });
+      const splits = await PriceSplit.findAll({ where: { symbol: where.symbol }, order: ['applied_at'], raw: true });
       const splitAt = splits.at(-1)?.applied_at ?? null;
       const asOf = new Date(Math.max(clock.now(), Number(splitAt) + 1));
       return { ...where, ...(await work(saved, { splits, asOf })), as_of: asOf, split_at: splitAt };
@@ -68,18 +62,16 @@ export function createLayouts(ctx) {
 
   async function followSplit({ symbol, ratio, repriced_at: repricedAt, new_prices_from: newPricesFrom }) {
     const split = { ratio, repricedAt, newPricesFrom, price: ctx.prices.latest(symbol)?.last };
-    await lockSymbol(symbol, 'pg_advisory_xact_lock');
+    await lockSymbol(db, symbol, { isShared: false });
     for (const layout of await ChartLayout.findAll({ where: { symbol } })) {
       await layout.update({ drawings: layout.drawings.map(drawing => drawingAfterSplit(drawing, split)) });
     }
   }
 
-  const followSymbol = ({ symbol, new_symbol }) =>
-    db.query(
-      `WITH moved AS (DELETE FROM chart_layouts WHERE symbol = $1 RETURNING *)
-       INSERT INTO chart_layouts SELECT user_id, $2, indicators, drawings FROM moved ON CONFLICT DO NOTHING`,
-      [symbol, new_symbol],
-    );
+  async function onCorporateAction(action) {
+    if (action.kind === 'split') await followSplit(action);
+    if (action.kind === 'symbol_change') await moveLayouts(db, action);
+  }
 
-  return { read: where => withLayout(where, saved => saved), replace, edit, followSplit, followSymbol };
+  return { read: where => withLayout(where, saved => saved), replace, edit, onCorporateAction };
 }

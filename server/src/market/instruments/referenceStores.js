@@ -1,25 +1,18 @@
 import { inBatches } from '#platform/runtime';
-import { replacing, rowsWithSymbols } from './symbolSql.js';
+import { factsBySymbol, replacing } from './sql.js';
 
 // A store keeps facts by symbol and field. `read(symbols)` gives a Map from symbol to its facts, and
 // `write(changes)` takes `[{ symbol, facts, fields }]`, where `fields` names the facts that are new.
 // `remove(symbol)` forgets all of a symbol's.
 
-function jsonStore(db, model, table) {
-  return {
-    async read(symbols) {
-      const sql = `SELECT json_object_agg(symbol, facts) AS found FROM ${rowsWithSymbols(table)}`;
-      return new Map(Object.entries((await db.one(sql, [symbols])).found ?? {}));
-    },
-    write: changes =>
-      db.insertRows(
-        table,
-        changes.map(({ symbol, facts }) => ({ symbol, facts })),
-        replacing('symbol', ['facts']),
-      ),
-    remove: symbol => db.models[model].destroy({ where: { symbol } }),
-  };
-}
+const jsonStore = (db, Model) => ({
+  read: symbols => factsBySymbol(db, Model.tableName, symbols),
+  write(changes) {
+    const rows = changes.map(({ symbol, facts }) => ({ symbol, facts }));
+    return db.insertRows(Model.tableName, rows, replacing('symbol', ['facts']));
+  },
+  remove: symbol => Model.destroy({ where: { symbol } }),
+});
 
 const PRICE_FIELDS = ['open', 'high', 'low', 'close', 'volume', 'source', 'as_of', 'saved_at'];
 
@@ -47,7 +40,7 @@ function priceStore(db) {
 }
 
 export const createStores = db => ({
-  facts: jsonStore(db, 'ReferenceFacts', 'reference_facts'),
-  holdings: jsonStore(db, 'FundHoldings', 'fund_holdings'),
+  facts: jsonStore(db, db.models.ReferenceFacts),
+  holdings: jsonStore(db, db.models.FundHoldings),
   prices: priceStore(db),
 });

@@ -1,13 +1,6 @@
 import { needsGearingWarning } from '#core/catalogue/gearing';
 import { currencyOfMarket, marketOf } from '#core/instruments/symbols';
-import { replacing, rowsWithSymbols } from './symbolSql.js';
-
-// One JSON value crosses from the database several times faster than ten thousand rows do.
-const selectFrom = rows => `SELECT coalesce(json_agg(listed), '[]') AS rows FROM (
-  SELECT symbol, market, class, name, currency, underlying, expiry, strike::text, "right", multiplier,
-         state, leveraged, sample, sector, popularity, reused_on, revision,
-         price_step::text, qty_step::text, min_qty::text, min_amount::text, fractional, overnight
-  FROM ${rows}) listed`;
+import { allInstruments, instrumentsWith, replacing } from './sql.js';
 
 const differs = (row, known) => !known || Object.keys(known).some(field => field in row && row[field] !== known[field]);
 
@@ -19,7 +12,6 @@ function impliedBy(row) {
 /** Every instrument, in memory, kept the same in each server process. */
 export function createRegistry({ db, bus }) {
   const bySymbol = new Map();
-  const read = async (from, values) => (await db.one(selectFrom(from), values)).rows;
   let edition = 0;
 
   function remember(rows) {
@@ -29,13 +21,13 @@ export function createRegistry({ db, bus }) {
     if (fresh.some(row => row.class !== 'option')) edition += 1;
   }
 
-  const load = async () => remember(await read('instruments'));
+  const load = async () => remember(await allInstruments(db));
 
   async function write(rows) {
     await db.lock('instruments');
     const table = db.table('instruments');
-    const found = await read(rowsWithSymbols('instruments'), [rows.map(row => row.symbol)]);
-    const stored = new Map(found.map(row => [row.symbol, row]));
+    const symbols = rows.map(row => row.symbol);
+    const stored = new Map((await instrumentsWith(db, symbols)).map(row => [row.symbol, row]));
     const merged = new Map();
     for (const row of rows) {
       const known = merged.get(row.symbol) ?? stored.get(row.symbol);

@@ -1,3 +1,4 @@
+import { found } from '#core/refusal';
 import { id, symbolParams, z } from '#platform/http';
 import { instrumentSchema } from '#market/instruments';
 
@@ -5,7 +6,7 @@ const watchlistSchema = z
   .object({ user_id: id, symbols: z.array(z.string()), items: z.array(instrumentSchema) })
   .openapi('Watchlist');
 
-export function addWatchlistRoutes(ctx) {
+export function addWatchlistRoutes(ctx, { symbolsOf, change }) {
   const answer = (route, symbolsAfter) =>
     ctx.http.route({ ...route, response: watchlistSchema }, async ({ user, params }) => {
       const symbols = await symbolsAfter(user.id, params?.symbol);
@@ -13,11 +14,11 @@ export function addWatchlistRoutes(ctx) {
     });
   const entry = { path: '/watchlist/:symbol', params: symbolParams };
 
-  answer({ path: '/watchlist', summary: 'The watchlist, in the order added' }, userId =>
-    ctx.watchlist.symbolsOf(userId),
+  answer({ path: '/watchlist', summary: 'The watchlist, in the order added' }, symbolsOf);
+  answer({ ...entry, method: 'put', summary: 'Add to the watchlist' }, (userId, symbol) =>
+    change(userId, symbols => [...symbols, found(ctx.instruments.get(symbol), 'Instrument').symbol]),
   );
-  answer({ ...entry, method: 'put', summary: 'Add to the watchlist' }, (...args) => ctx.watchlist.add(...args));
-  answer({ ...entry, method: 'delete', summary: 'Remove from the watchlist' }, (...args) =>
-    ctx.watchlist.remove(...args),
+  answer({ ...entry, method: 'delete', summary: 'Remove from the watchlist' }, (userId, symbol) =>
+    change(userId, symbols => symbols.filter(other => other !== symbol)),
   );
 }

@@ -9,12 +9,13 @@ import {
   pageQuery,
   readCursor,
   slicePage,
+  streamOf,
   toPage,
   wholeListQuery,
   z,
 } from '#platform/http';
 import { cancelRequest, REQUEST_KINDS } from '#money/books';
-import { readActivity, streamActivityCsv } from './activity.js';
+import { activityLines, readActivity } from './activity.js';
 import {
   accountChanges,
   accountSchema,
@@ -27,13 +28,12 @@ import { readCash } from './valueAccount.js';
 
 export function addAccountRoutes(ctx) {
   const { http, db } = ctx;
+  const { accountRoute } = ctx.access;
   http.socketEvent('account_update', {
     from: 'server',
     summary: "An account's state, cash or holdings changed",
     schema: z.object({ account_id: id }),
   });
-
-  const accountRoute = ctx.access.accountRoute;
 
   http.route(
     {
@@ -44,13 +44,8 @@ export function addAccountRoutes(ctx) {
     },
     async ({ user, query }) => {
       const accounts = await Promise.all((await ctx.access.ofUser(user.id)).map(ctx.accounts.value));
-      return {
-        ...slicePage(accounts, query),
-        real_total: sumOf(
-          accounts.filter(account => account.type !== 'paper'),
-          'total_value',
-        ),
-      };
+      const real = accounts.filter(account => account.type !== 'paper');
+      return { ...slicePage(accounts, query), real_total: sumOf(real, 'total_value') };
     },
   );
 
@@ -110,13 +105,9 @@ export function addAccountRoutes(ctx) {
       query: pageQuery.extend({ currency: currency.optional() }),
       response: listOf(activitySchema),
     },
-    async (account, { query }) => {
-      const rows = await readActivity(db, account.id, {
-        ...query,
-        before: readCursor(query.cursor),
-        limit: query.limit + 1,
-      });
-      return toPage(rows, query.limit, row => row.id);
+    async (account, { query: { cursor, limit, ...filters } }) => {
+      const rows = await readActivity(db, account.id, { ...filters, before: readCursor(cursor), limit: limit + 1 });
+      return toPage(rows, limit, row => row.id);
     },
   );
 
@@ -128,7 +119,7 @@ export function addAccountRoutes(ctx) {
       produces: 'text/csv',
     },
     (account, { query }) =>
-      download(streamActivityCsv(db, account.id, query.currency), {
+      download(streamOf(activityLines(db, account.id, query.currency)), {
         type: 'text/csv; charset=utf-8',
         filename: 'brolga-activity.csv',
       }),
