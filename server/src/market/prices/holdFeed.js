@@ -35,11 +35,8 @@ export function holdFeed(ctx, recorder, splits) {
 
   async function reviewLeases() {
     if (!feed) return;
-    const held = await db.query('SELECT DISTINCT symbol FROM positions WHERE qty <> 0');
     // A halted symbol stays subscribed, or the end of its halt would go unheard.
-    const needed = [held.map(row => row.symbol), halts, ...(await ctx.hooks.neededSymbols())].flatMap(list => [
-      ...list,
-    ]);
+    const needed = [...halts, ...(await ctx.hooks.neededSymbols()).flat()];
     lease([FX_SYMBOL, ...needed.filter(symbol => ctx.instruments.get(symbol)?.state === 'active')]);
     giveUp([...leases.keys()].filter(symbol => leases.get(symbol).until < performance.now()));
     keepUnquotedTrades();

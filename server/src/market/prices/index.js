@@ -1,7 +1,6 @@
 import { Op } from 'sequelize';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { valuingPrice } from '#core/market/quotes';
-import { adjustHistory, retireHistory } from './adjustHistory.js';
 import { followSplits } from './followSplits.js';
 import { holdFeed } from './holdFeed.js';
 import { models } from './models.js';
@@ -11,6 +10,7 @@ import { readCandles } from './readCandles.js';
 import { readPastRate } from './readPastRate.js';
 import { createRecorder } from './recordTicks.js';
 import { addMarketRoutes } from './routes.js';
+import { copyCandles, renameQuotes, rescaleCandles } from './sql.js';
 import { takeClosingPrices } from './takeClosingPrices.js';
 import { addTradingRulesRoute } from './tradingRules.js';
 
@@ -21,6 +21,7 @@ const SAVE_EVERY_MS = 10_000;
 const CLOSE_DAYS_EVERY_MS = 60_000;
 
 function setup(ctx) {
+  const { db } = ctx;
   addMarketRoutes(ctx);
   addTradingRulesRoute(ctx);
   const board = createQuoteBoard(ctx);
@@ -46,11 +47,17 @@ function setup(ctx) {
       await splits.load();
     },
     beforeCorporateAction: recorder.save,
+    // A chart stays continuous across a split or a change of symbol. Closing prices are evidence, and stay as they were.
     async onCorporateAction(action) {
-      await adjustHistory(ctx, action);
+      const { kind, symbol, new_symbol } = action;
+      if (kind === 'split') await rescaleCandles(db, action, ctx.controls.calendar());
+      if (kind === 'symbol_change') await copyCandles(db, symbol, new_symbol);
       if (!action.is_retirement) return;
-      await splits.end(action.symbol);
-      await retireHistory(ctx, action);
+      // The symbol is freed for another instrument, and its last price goes with the old one.
+      await splits.end(symbol);
+      await db.models.TickCandle.destroy({ where: { symbol } });
+      await renameQuotes(db, symbol, new_symbol);
+      ctx.bus.publish('symbol_retired', { symbol, new_symbol });
     },
   });
 
@@ -66,7 +73,7 @@ function setup(ctx) {
     async heardHours(symbol, from, until) {
       await recorder.save();
       const where = { symbol, span: '1h', ts: { [Op.between]: [from, until] } };
-      return ctx.db.models.TickCandle.findAll({ where, order: ['ts'], raw: true });
+      return db.models.TickCandle.findAll({ where, order: ['ts'], raw: true });
     },
   };
 }

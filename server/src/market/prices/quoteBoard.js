@@ -1,4 +1,5 @@
 import { FX_SYMBOL } from '#core/instruments/symbols';
+import { lastQuotes } from './sql.js';
 
 const SILENT_AFTER_MS = 10_000;
 const SNAPSHOT_WAIT_MS = 3000;
@@ -108,8 +109,7 @@ export function createQuoteBoard(ctx) {
     isLive: symbol => live.has(symbol) && !isFeedSilent(feedOf(symbol)),
 
     async load() {
-      const rows = await db.query('SELECT DISTINCT ON (symbol) quote FROM stored_quotes ORDER BY symbol, date DESC');
-      for (const { quote } of rows) if (!latest.has(quote.symbol)) latest.set(quote.symbol, quote);
+      for (const { quote } of await lastQuotes(db)) if (!latest.has(quote.symbol)) latest.set(quote.symbol, quote);
     },
   };
 }

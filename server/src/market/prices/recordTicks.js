@@ -1,7 +1,9 @@
+import { Op } from 'sequelize';
 import { addDays, DAY_MS, sydneyDate } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { candleTime } from '#core/market/candles';
 import { tradedSince, valuingPrice } from '#core/market/quotes';
+import { dropSupersededQuotes } from './sql.js';
 
 const KEPT_DAYS = { '1m': 30, '1h': 730 };
 const UNHELD_QUOTE_DAYS = 90;
@@ -19,6 +21,7 @@ export const sourceOf = (feed, symbol) => feed.sourceOf?.(symbol) ?? feed.source
 /** Gathers ticks into candles and each day's last quote, and saves them a batch at a time. */
 export function createRecorder(ctx) {
   const { db } = ctx;
+  const { StoredQuote, TickCandle } = db.models;
   let quotes = new Map();
   let candles = new Map();
   let saving = Promise.resolve();
@@ -80,18 +83,12 @@ export function createRecorder(ctx) {
 
   async function prune(now) {
     for (const [span, days] of Object.entries(KEPT_DAYS)) {
-      await db.query('DELETE FROM tick_candles WHERE span = $1 AND ts < $2', [span, new Date(now - days * DAY_MS)]);
+      await TickCandle.destroy({ where: { span, ts: { [Op.lt]: new Date(now - days * DAY_MS) } } });
     }
-    await db.query(
-      `DELETE FROM stored_quotes old WHERE date < $1
-       AND EXISTS (SELECT FROM stored_quotes newer WHERE newer.symbol = old.symbol AND newer.date > old.date)`,
-      [addDays(sydneyDate(now), -1)],
-    );
+    await dropSupersededQuotes(db, addDays(sydneyDate(now), -1));
     // Otherwise every expired option's last quote would be loaded at each start.
-    await db.query(
-      'DELETE FROM stored_quotes WHERE date < $1 AND symbol NOT IN (SELECT DISTINCT symbol FROM positions WHERE qty <> 0)',
-      [addDays(sydneyDate(now), -UNHELD_QUOTE_DAYS)],
-    );
+    const date = { [Op.lt]: addDays(sydneyDate(now), -UNHELD_QUOTE_DAYS) };
+    await StoredQuote.destroy({ where: { date, symbol: { [Op.notIn]: (await ctx.hooks.heldSymbols()).flat() } } });
   }
 
   /** The latest minute up to `instant` that has not been saved yet. */

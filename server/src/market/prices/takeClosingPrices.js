@@ -9,20 +9,11 @@ const SUNDAY = 7;
 
 async function openDays(db, now) {
   const today = sydneyDate(now);
-  const { last } = await db.one('SELECT max(date)::text AS last FROM closed_days');
+  const last = await db.models.ClosedDay.max('date');
   const days = [];
   let date = last ? addDays(last, 1) : addDays(today, -1);
   for (; date < today && days.length < DAYS_AT_ONCE; date = addDays(date, 1)) days.push(date);
   return days;
-}
-
-/** Everything that can have been held at any time since `date` began. */
-async function heldSince(db, date) {
-  const rows = await db.query(
-    'SELECT symbol FROM positions WHERE qty <> 0 UNION SELECT symbol FROM movements WHERE at >= $1',
-    [startOfSydneyDay(date)],
-  );
-  return [FX_SYMBOL, ...rows.map(row => row.symbol)];
 }
 
 /** Whether a symbol's price cannot move at any time of a Sydney day, which spans two dates in New York. */
@@ -85,7 +76,7 @@ export async function takeClosingPrices(ctx, recorder, now) {
   const days = await openDays(db, now);
   if (days.length === 0) return 0;
   await recorder.save();
-  const symbols = await heldSince(db, days[0]);
+  const symbols = [FX_SYMBOL, ...(await ctx.hooks.heldSymbols(startOfSydneyDay(days[0]))).flat()];
   const prices = await ctx.prices.estimates.closingPrices(symbols, quoted => fromTicks(ctx, quoted, days));
   const closed = days.map(date => ({ date }));
   await db.transaction(async () => {

@@ -1,9 +1,11 @@
+import { Op } from 'sequelize';
 import { CURRENCIES } from '#core/money';
 import { accountPages } from '#platform/db';
 import { recordDebt } from './debts.js';
 import { addHistoryRoute } from './history.js';
 import { accountOperations } from './operations.js';
 import { addAccountRoutes } from './routes.js';
+import { symbolsHeldSince } from './sql.js';
 import { readValuedAccount } from './valueAccount.js';
 
 export { accountSchema, positionSchema } from './schemas.js';
@@ -12,13 +14,21 @@ const EXPORTED_MODELS = ['CashBalance', 'Position', 'Parcel', 'Disposal', 'Ledge
 
 function setup(ctx) {
   const { db } = ctx;
-  const { Account } = db.models;
+  const { Account, CashBalance } = db.models;
   addAccountRoutes(ctx);
   addHistoryRoute(ctx);
 
   const announce = book => book.emit('account_update', { account_id: book.accountId });
 
+  /** The symbols of the positions that match `where`, and that somebody holds. */
+  async function heldSymbols(where) {
+    const held = await db.models.Position.count({ where: { qty: { [Op.ne]: 0 }, ...where }, group: ['symbol'] });
+    return held.map(row => row.symbol);
+  }
+
   ctx.hooks.on({
+    neededSymbols: heldSymbols,
+    heldSymbols: since => (since ? symbolsHeldSince(db, since) : heldSymbols()),
     async exportUser(user) {
       const sections = { accounts: (await ctx.access.ofUser(user.id)).map(({ state_reason, ...account }) => account) };
       for (const Model of EXPORTED_MODELS.map(name => db.models[name]))
@@ -29,16 +39,14 @@ function setup(ctx) {
 
   return {
     announce,
+    heldSymbols,
     recordDebt: (book, debt) => recordDebt(ctx, book, debt),
     value: account => readValuedAccount(ctx, account),
 
     open: fields =>
       db.transaction(async () => {
         const account = (await Account.create({ created_at: ctx.clock.now(), ...fields })).get({ plain: true });
-        await db.insertRows(
-          'cash_balances',
-          CURRENCIES.map(currency => ({ account_id: account.id, currency })),
-        );
+        await CashBalance.bulkCreate(CURRENCIES.map(currency => ({ account_id: account.id, currency })));
         return account;
       }),
 

@@ -16,6 +16,9 @@ const HELD_SINCE = `
   ORDER BY symbol`;
 export const positionsHeldSince = (db, accountId, since) => db.query(HELD_SINCE, [accountId, since]);
 
+const SYMBOLS_SINCE = 'SELECT symbol FROM positions WHERE qty <> 0 UNION SELECT symbol FROM movements WHERE at >= $1';
+export const symbolsHeldSince = async (db, since) => (await db.query(SYMBOLS_SINCE, [since])).map(row => row.symbol);
+
 // A row for each split, and one for all the trades after it. A paper account starts afresh when it is reset.
 const MOVED_TODAY = `
   SELECT symbol, ratio, sum(qty) AS qty, sum(sign(qty) * amount) AS cost FROM (

@@ -14,6 +14,7 @@ const AWAITED_HOOKS = [
   'retainUser', // (user) => sections that the law keeps
   'eraseUser', // (user)
   'neededSymbols', // () => symbols that must stay quoted
+  'heldSymbols', // (since) => symbols that are held or, given an instant, can have been held since
   'onClosuresChanged', // () => how many orders moved
   'onMarketReopened', // (date)
   'beforeCorporateAction', // (action)

@@ -2,7 +2,7 @@ import { dec } from '#core/money';
 import { adjustContract, timesAdjusted } from '#core/options/adjustment';
 import { rename, renameRows, split } from '#money/books';
 import { expiryRows, moveExpiry } from './expiries.js';
-import { countContracts, heldSymbols, noticeOf } from './holders.js';
+import { countContracts, noticeOf } from './holders.js';
 import { unadjustedHolders } from './sql.js';
 
 /** In this order, each contract has left its symbol before another takes it. */
@@ -60,7 +60,7 @@ export async function adjustHoldings(ctx, listings, action) {
   }
 
   // The feed lists afresh whatever still trades.
-  const stillHeld = action.kind === 'split' ? await heldSymbols(ctx, { symbol: symbols }) : [];
+  const stillHeld = action.kind === 'split' ? await ctx.accounts.heldSymbols({ symbol: symbols }) : [];
   const ended = symbols.filter(symbol => !stillHeld.includes(symbol));
   await ctx.instruments.upsert(ended.map(symbol => ({ symbol, state: 'delisted' })));
   listings.forget(action.symbol);

@@ -1,4 +1,3 @@
-import { Op } from 'sequelize';
 import { addDays, dateIn, NEW_YORK } from '#core/calendar/dates';
 import { pathTo } from '#core/paths';
 import { expiringPositions } from './sql.js';
@@ -14,12 +13,6 @@ export async function expiringHoldings({ db, instruments }, now, accountId) {
     qty,
     isDeclined: Boolean(declinedAt),
   }));
-}
-
-/** The symbols of the positions that match `where`, and that somebody holds. */
-export async function heldSymbols({ db }, where) {
-  const held = await db.models.Position.count({ where: { qty: { [Op.ne]: 0 }, ...where }, group: ['symbol'] });
-  return held.map(row => row.symbol);
 }
 
 export const noticeOf = (account, contract, { headline, ...notice }) => ({

@@ -4,7 +4,6 @@ import { Refusal } from '#core/refusal';
 import { adjustHoldings } from './adjustHoldings.js';
 import { endClaim } from './claims.js';
 import { addExpiryRoutes } from './expiryRoutes.js';
-import { heldSymbols } from './holders.js';
 import { commandForReport, instructBroker } from './instructBroker.js';
 import { createListings } from './listings.js';
 import { models } from './models.js';
@@ -40,7 +39,8 @@ function setup(ctx) {
       }
     },
 
-    neededSymbols: async () => (await heldSymbols(ctx)).flatMap(held => ctx.instruments.get(held)?.underlying ?? []),
+    neededSymbols: async () =>
+      (await ctx.accounts.heldSymbols()).flatMap(held => ctx.instruments.get(held)?.underlying ?? []),
     heldAmountsSql: () => HELD_FOR_EXERCISE,
   });
   ctx.access.addPersonalRows(db.models.OptionExercise, { exported: true });
