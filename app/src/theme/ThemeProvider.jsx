@@ -3,10 +3,7 @@ import { StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import { DESKTOP_WIDTH } from './metrics';
 import { dark, greyed, light } from './palettes';
 
-const pairOf = (colors, isDark) => ({
-  live: { colors, isDark, isGreyed: false },
-  greyed: { colors: greyed(colors), isDark, isGreyed: true },
-});
+const pairOf = (colors, isDark) => ({ live: { colors, isDark }, greyed: { colors: greyed(colors), isDark } });
 const THEMES = { light: pairOf(light, false), dark: pairOf(dark, true) };
 
 const ThemeContext = createContext(THEMES.light.live);

@@ -2,14 +2,14 @@ import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-
 import { useTheme } from '../../theme';
 
 /** Decorative: the control or text beside an icon carries its meaning. */
-export function Icon({ name, size = 20, tone = 'text', color, style }) {
+export function Icon({ name, size = 20, tone = 'text', style }) {
   const { colors } = useTheme();
   return (
     <MaterialDesignIcons
       aria-hidden
       name={name}
       size={size}
-      color={color ?? colors[tone]}
+      color={colors[tone]}
       style={[{ width: size, lineHeight: size }, style]}
     />
   );

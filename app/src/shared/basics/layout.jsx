@@ -15,8 +15,8 @@ export function Row({ gap = space.sm, align = 'center', wrap, style, ...rest }) 
 }
 
 /** Lets tabs and rows, which carry their own gutters, reach the edges of a padded screen or sheet. */
-export function Bleed({ style, ...rest }) {
-  return <View style={[{ marginHorizontal: -space.gutter }, style]} {...rest} />;
+export function Bleed(props) {
+  return <View style={{ marginHorizontal: -space.gutter }} {...props} />;
 }
 
 export function Divider({ vertical, style }) {

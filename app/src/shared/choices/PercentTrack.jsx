@@ -6,7 +6,7 @@ import { Tappable } from '../buttons/Tappable';
 const STOPS = [0, 25, 50, 75, 100];
 
 /** Five diamonds from 0 to 100%, coloured up to `value`. `fullLabel` names the last, such as "Max". */
-export function PercentTrack({ label, value = 0, onChange, tone = 'chartUp', fullLabel, disabled }) {
+export function PercentTrack({ label, value = 0, onChange, tone = 'chartUp', fullLabel }) {
   const styles = useStyles();
   const color = useTheme().colors[tone];
   const reached = Math.min(Math.max(value, 0), 100);
@@ -18,7 +18,7 @@ export function PercentTrack({ label, value = 0, onChange, tone = 'chartUp', ful
       {STOPS.map(stop => {
         const isChosen = stop === value;
         return (
-          <Tappable key={stop} disabled={disabled} onPress={() => onChange(stop)} style={styles.stop}>
+          <Tappable key={stop} onPress={() => onChange(stop)} style={styles.stop}>
             <View style={[styles.diamond, stop <= reached && { backgroundColor: color, borderColor: color }]} />
             <Text variant="caption" weight={isChosen ? 'semibold' : 'regular'} tone={isChosen ? 'text' : 'muted'}>
               {(stop === 100 && fullLabel) || `${stop}%`}

@@ -7,11 +7,11 @@ import { Stack } from '../basics/layout';
 import { useKit } from '../kitContext';
 
 /** Goes wherever market data does. Where the server's prices are simulated, it says that too. */
-export function AdviceNotice({ style }) {
+export function AdviceNotice() {
   const { t } = useTranslation('kit');
   const { simulationUrl } = useKit();
   return (
-    <Stack gap={0} align="center" style={[styles.notice, style]}>
+    <Stack gap={0} align="center" style={styles.notice}>
       <Text variant="caption" tone="muted" align="center">
         {t('generalAdvice')}
       </Text>

@@ -2,7 +2,6 @@ import { formatPercent, formatSigned } from '@brolga/core/format';
 import { dec, toCents } from '@brolga/core/money';
 import { StyleSheet, View } from 'react-native';
 import { radius, useTheme } from '../../theme';
-import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 
 /** Stands where a figure is not known. */
@@ -25,12 +24,11 @@ export function toneOf(value) {
   return dec(value).gt(0) ? 'gain' : 'loss';
 }
 
-export function Badge({ title, tone = 'neutral', icon, style }) {
+export function Badge({ title, tone = 'neutral', style }) {
   const { colors } = useTheme();
   const { fill, ink } = BADGE_TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor: colors[fill] }, style]}>
-      {icon && <Icon name={icon} size={12} tone={ink} />}
       <Text variant="caption" weight="semibold" tone={ink} numberOfLines={1}>
         {title}
       </Text>
@@ -69,7 +67,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 3,
     paddingHorizontal: 6,
     paddingVertical: 2,
     borderRadius: radius.badge,

@@ -24,10 +24,10 @@ function Note({ children, align }) {
 }
 
 /** A label on the left and its value on the right. `strong` marks a total. */
-export function ValueRow({ label, value, hint, valueHint, tone, strong, trailing, testID }) {
+export function ValueRow({ label, value, hint, valueHint, tone, strong, trailing }) {
   const isCrowded = useHasLargeText() && Boolean(trailing);
   return (
-    <Row role="group" aria-label={label} testID={testID} gap={space.md} align={trailing ? 'center' : 'flex-start'}>
+    <Row role="group" aria-label={label} gap={space.md} align={trailing ? 'center' : 'flex-start'}>
       <Stack gap={2} style={styles.label}>
         <Text
           variant={strong ? 'body' : 'label'}
@@ -50,7 +50,7 @@ export function ValueRow({ label, value, hint, valueHint, tone, strong, trailing
 }
 
 /** A small label above its value. */
-export function Stat({ label, value, hint, tone, align = 'left', variant = 'body', grow, style }) {
+export function Stat({ label, value, hint, tone, align = 'left', variant = 'body', grow }) {
   return (
     <Stack
       role="group"
@@ -58,7 +58,7 @@ export function Stat({ label, value, hint, tone, align = 'left', variant = 'body
       gap={2}
       grow={grow}
       align={align === 'right' ? 'flex-end' : 'flex-start'}
-      style={[styles.stat, style]}
+      style={styles.stat}
     >
       <Note align={align}>{label}</Note>
       <Figure variant={variant} tone={tone} align={align}>
@@ -70,11 +70,11 @@ export function Stat({ label, value, hint, tone, align = 'left', variant = 'body
 }
 
 /** Stats spread across a row, with the last against the right edge. In large text they break into lines. */
-export function StatRow({ children, style }) {
+export function StatRow({ children }) {
   const stats = Children.toArray(children);
   const wraps = useHasLargeText();
   return (
-    <Row gap={space.md} align="flex-start" justify="space-between" wrap={wraps} style={style}>
+    <Row gap={space.md} align="flex-start" justify="space-between" wrap={wraps}>
       {stats.map((stat, index) =>
         !wraps && index > 0 && index === stats.length - 1 ? cloneElement(stat, { align: 'right' }) : stat,
       )}

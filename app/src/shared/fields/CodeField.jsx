@@ -3,16 +3,15 @@ import { fonts, useTheme } from '../../theme';
 import { FieldFrame } from './FieldFrame';
 
 /** Six boxes for a one-time code. It keeps its own digits: `ref.current.clear()` empties it. */
-export function CodeField({ ref, label, hint, error, onChange, onFilled, disabled, autoFocus = true }) {
+export function CodeField({ ref, label, error, onChange, onFilled }) {
   const { colors } = useTheme();
   return (
-    <FieldFrame label={label} hint={hint} error={error}>
+    <FieldFrame label={label} error={error}>
       <OtpInput
         ref={ref}
         numberOfDigits={6}
         type="numeric"
-        autoFocus={autoFocus}
-        disabled={disabled}
+        autoFocus
         focusColor={colors.text}
         onTextChange={onChange}
         onFilled={onFilled}

@@ -10,18 +10,18 @@ import { useFocus } from './useFocus';
 
 const LONGEST_SEARCH = 100;
 
-export function SearchField({ value, onChange, onSubmit, placeholder, label = placeholder, grow, style, ...rest }) {
+export function SearchField({ value, onChange, onSubmit, placeholder, style, ...rest }) {
   const { t } = useTranslation('kit');
   const { colors } = useTheme();
   const field = useFieldStyles();
   const styles = useStyles();
   const [isFocused, focusHandlers] = useFocus();
   return (
-    <View style={[field.box, field.compact, styles.box, isFocused && field.focused, grow && styles.grow, style]}>
+    <View style={[field.box, field.compact, styles.box, isFocused && field.focused, style]}>
       <Icon name="magnify" tone="muted" />
       <TextInput
         role="searchbox"
-        aria-label={label}
+        aria-label={placeholder}
         value={value}
         onChangeText={onChange}
         onSubmitEditing={onSubmit && (() => onSubmit())}
@@ -59,6 +59,5 @@ export function SearchButton({ placeholder, onPress, style }) {
 
 const useStyles = makeStyles(({ colors }) => ({
   box: { minHeight: 46, gap: space.sm, paddingLeft: space.md, paddingRight: 0, backgroundColor: colors.panel },
-  grow: { flex: 1 },
   input: { fontSize: typeScale.body.fontSize },
 }));

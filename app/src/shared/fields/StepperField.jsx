@@ -9,12 +9,12 @@ import { readNumber } from './numbers';
 import { useFocus } from './useFocus';
 
 /** A number between minus and plus buttons. They move it by `step`, or call `onStep(-1 or 1)` where steps vary. */
-export function StepperField({ label, value, onChange, onBlur, step = 1, onStep, whole, disabled, error, ...rest }) {
+export function StepperField({ label, value, onChange, step = 1, onStep, whole, error, ...rest }) {
   const { placeholder = '0', unit, onSubmit, ...frame } = rest;
   const { t } = useTranslation('kit');
   const { colors } = useTheme();
   const field = useFieldStyles();
-  const [isFocused, focusHandlers] = useFocus({ onBlur });
+  const [isFocused, focusHandlers] = useFocus();
   const labelHeight = typeScale.caption.lineHeight * useWindowDimensions().fontScale;
 
   const typed = readNumber(value, unit);
@@ -27,7 +27,7 @@ export function StepperField({ label, value, onChange, onBlur, step = 1, onStep,
       label={t(name, { label })}
       tone="muted"
       size={16}
-      disabled={disabled || Boolean(typed.problem)}
+      disabled={Boolean(typed.problem)}
       onPress={() => (onStep ?? stepEvenly)(direction)}
     />
   );
@@ -45,7 +45,6 @@ export function StepperField({ label, value, onChange, onBlur, step = 1, onStep,
           value={value ?? ''}
           onChangeText={onChange}
           onSubmitEditing={onSubmit && (() => onSubmit())}
-          readOnly={disabled}
           placeholder={placeholder}
           placeholderTextColor={colors.muted}
           inputMode={whole ? 'numeric' : 'decimal'}

@@ -24,8 +24,7 @@ export function LineChart({
   markers = [],
   height = 180,
   formatX = String,
-  formatY = formatCompact,
-  formatValue = formatY,
+  formatValue = formatCompact,
 }) {
   const { colors } = useTheme();
   const [width, onLayout] = useMeasuredWidth();
@@ -77,7 +76,7 @@ export function LineChart({
                   stroke={tick === 0 ? colors.outline : colors.divider}
                 />
                 <SvgText x={width} y={y(tick) + 4} textAnchor="end" {...lettering}>
-                  {formatY(tick)}
+                  {formatCompact(tick)}
                 </SvgText>
               </Fragment>
             ))}

@@ -33,14 +33,14 @@ export function Legend({ parts }) {
 }
 
 /** With `total`, whatever the parts leave of it stays an empty track, so partial data is never scaled up. */
-export function AllocationBar({ parts, total, legend = true, height = 6 }) {
+export function AllocationBar({ parts, total, legend = true }) {
   const { colors } = useTheme();
   const colorOf = useColorOf();
   const whole = Math.max(Number(total ?? 0), totalOf(parts)) || 1;
   const rest = 1 - totalOf(parts) / whole;
   return (
     <Stack gap={space.sm}>
-      <View aria-hidden style={[styles.bar, { height }]}>
+      <View aria-hidden style={[styles.bar, { height: 6 }]}>
         {parts.map(
           (part, index) =>
             Number(part.value) > 0 && (

@@ -65,7 +65,7 @@ function Cell({ column, row }) {
   );
 }
 
-function TableRow({ columns, row, onPress, selected }) {
+function TableRow({ columns, row, onPress }) {
   const styles = useStyles();
   const cellsOf = isAction =>
     columns
@@ -74,7 +74,7 @@ function TableRow({ columns, row, onPress, selected }) {
   const actions = cellsOf(true);
   const Frame = onPress ? Tappable : View;
   return (
-    <View style={[styles.line, selected && styles.selected]}>
+    <View style={styles.line}>
       <Frame
         {...(onPress && { highlight: true, onPress: () => onPress(row) })}
         style={[styles.cells, actions.length > 0 && styles.beforeActions]}
@@ -99,18 +99,12 @@ export function Table({
   onSort,
   onRowPress,
   canPress = () => true,
-  selectedKey,
   keyOf = keyOfItem,
   label,
   ...list
 }) {
   const styles = useStyles();
-  const rowProps = (row, index) => ({
-    columns,
-    row,
-    onPress: canPress(row) ? onRowPress : undefined,
-    selected: selectedKey !== undefined && keyOf(row, index) === selectedKey,
-  });
+  const rowProps = row => ({ columns, row, onPress: canPress(row) ? onRowPress : undefined });
   return (
     <View role="group" aria-label={label} style={query && styles.fill}>
       <View style={styles.line}>
@@ -121,14 +115,9 @@ export function Table({
         </View>
       </View>
       {query ? (
-        <EndlessList
-          query={query}
-          keyOf={keyOf}
-          renderItem={(row, index) => <TableRow {...rowProps(row, index)} />}
-          {...list}
-        />
+        <EndlessList query={query} keyOf={keyOf} renderItem={row => <TableRow {...rowProps(row)} />} {...list} />
       ) : (
-        rows.map((row, index) => <TableRow key={keyOf(row, index)} {...rowProps(row, index)} />)
+        rows.map((row, index) => <TableRow key={keyOf(row, index)} {...rowProps(row)} />)
       )}
     </View>
   );
@@ -137,7 +126,6 @@ export function Table({
 const useStyles = makeStyles(({ colors }) => ({
   fill: { flex: 1 },
   line: { flexDirection: 'row', borderBottomWidth: 1, borderColor: colors.divider },
-  selected: { backgroundColor: colors.panel },
   cells: {
     flex: 1,
     minHeight: sizes.touch,

@@ -5,9 +5,9 @@ import { Row, Stack } from '../basics/layout';
 import { Pulse } from './Pulse';
 
 /** One grey shape of a skeleton. */
-export function Bone({ width = '100%', height = 14, radius = 6, style }) {
+export function Bone({ width = '100%', height = 14, radius = 6 }) {
   const { colors } = useTheme();
-  return <View style={[{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }, style]} />;
+  return <View style={{ width, height, borderRadius: radius, backgroundColor: colors.skeleton }} />;
 }
 
 /** Pulses its Bones, and tells a screen reader that something is loading. */

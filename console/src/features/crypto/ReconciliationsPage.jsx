@@ -106,7 +106,7 @@ export function ReconciliationsPage() {
       columns={titled(t, columns)}
       onRowPress={setResult}
       empty={{ icon: 'scale-balance', title: t('empty'), message: t('importHint') }}
-      actions={<FileButton title={t('import')} accept=".csv,.tsv,.txt,.xlsx" onPick={([picked]) => setFile(picked)} />}
+      actions={<FileButton title={t('import')} accept=".csv,.tsv,.txt,.xlsx" onPick={setFile} />}
     >
       {file && <ImportDialog file={file} onClose={() => setFile(null)} onDone={setResult} />}
       {result && <ResultDialog result={result} onClose={() => setResult(null)} />}

@@ -60,7 +60,7 @@ export function ImportsPage() {
   // Only what a dry run has shown can be imported.
   const isAsChecked = JSON.stringify(sent?.values) === JSON.stringify(form.values);
 
-  function start([file]) {
+  function start(file) {
     form.resetForm();
     check(file, BLANK);
   }

@@ -82,7 +82,7 @@ export function DepositsPage() {
           accept=".csv,.txt,.tsv,.xlsx,.ofx,.qfx"
           variant={currency === 'AUD' ? 'primary' : 'secondary'}
           loading={uploading.isPending}
-          onPick={([file]) => send(file, currency)}
+          onPick={file => send(file, currency)}
         />
       ))}
     >

@@ -30,7 +30,6 @@ function setup(ctx) {
   });
 
   return {
-    hasAccepted,
     acceptances,
     /** Accepting again keeps the first date. */
     accept: (userId, kind) =>
