@@ -21,7 +21,7 @@ export function readPlace(env) {
   return { ...readSettings({ PORT, BROLGA_DATA_DIR }, env), BROLGA_HOST: LOOPBACK };
 }
 
-export function sandboxSecretOf(dataDir) {
+function sandboxSecretOf(dataDir) {
   const file = sandboxFile(dataDir, 'secret');
   if (!fs.existsSync(file)) replaceFile(file, randomBytes(32).toString('hex'));
   return fs.readFileSync(file, 'utf8');

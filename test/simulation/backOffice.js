@@ -3,7 +3,7 @@ import { downloadBatch } from '../../server/src/money/transfers/payments/bankFil
 import { importStatement } from '../../server/src/money/transfers/statements/importStatement.js';
 import { readStatement } from '../../server/src/money/transfers/statements/readStatement.js';
 
-export const unless =
+const unless =
   (...codes) =>
   error => {
     if (!codes.includes(error.code)) throw error;

@@ -1,2 +1,2 @@
-export { contentWidths, DESKTOP_WIDTH, fonts, radius, sizes, space, typeScale } from './metrics';
+export { contentWidths, fonts, radius, sizes, space, typeScale } from './metrics';
 export { Greyed, makeStyles, ThemeProvider, useHasLargeText, useIsDesktop, useTheme } from './ThemeProvider';

@@ -1,5 +1,5 @@
 export { api, download, runOperation, upload } from '../services/api';
-export { useData, useList } from '../services/queries';
+export { useData } from '../services/queries';
 export { ActionButton, ActionDialog } from './ActionDialog';
 export { FileButton } from './FileButton';
 export { ListPage } from './ListPage';

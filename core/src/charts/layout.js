@@ -4,7 +4,7 @@ import { readSpec, writeSpec } from './indicatorSpec.js';
 
 export const MAX_INDICATORS = 5;
 export const MAX_DRAWINGS = 100;
-export const MAX_NOTE_LENGTH = 80;
+const MAX_NOTE_LENGTH = 80;
 export const EMPTY_LAYOUT = { indicators: [], drawings: [] };
 
 const MOST_REMOVED = 2000;

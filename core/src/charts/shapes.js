@@ -13,8 +13,7 @@ export const middle = (a, b) => along(a, b, 0.5);
 const SCREEN_SPAN = 8000;
 
 /** The point past `to` at which a line from `from` has left any screen. */
-export const beyond = (from, to) =>
-  along(from, to, 1 + (SCREEN_SPAN + Math.hypot(to.x, to.y)) / (distance(from, to) || 1));
+const beyond = (from, to) => along(from, to, 1 + (SCREEN_SPAN + Math.hypot(to.x, to.y)) / (distance(from, to) || 1));
 
 export const ray = (from, through, isGuide) => line(from, beyond(from, through), isGuide);
 export const endless = (a, b, isGuide) => line(beyond(b, a), beyond(a, b), isGuide);

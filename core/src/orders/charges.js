@@ -43,7 +43,7 @@ function regulatoryFeesOn({ instrument, side, rates }, qty, cost) {
 // Rounding could give back all of a fee of a cent or less, and tiny buys would then convert for nothing.
 const roundConverted = (amount, fxFee) => (fxFee.lte(CENT) ? roundUp(amount, CASH_PLACES) : toCents(amount));
 
-export function fxFeeOn(amount, rates) {
+function fxFeeOn(amount, rates) {
   const fee = percentOf(amount, rates.fx_pct);
   return roundConverted(fee, fee);
 }

@@ -14,7 +14,7 @@ const LARGEST_QTY = '1e18';
 const LARGEST_VALUE = '1e12';
 
 /** When an order that belongs to `session` is released, and when it ends. */
-export function orderTimes({ tif }, session, now, rates) {
+function orderTimes({ tif }, session, now, rates) {
   return {
     release_at: session.opensAt > now ? session.opensAt : now,
     expires_at: tif === 'gtc' ? new Date(now.getTime() + rates.gtc_days * DAY_MS) : session.closesAt,

@@ -1,7 +1,7 @@
 import { dec, min, PRICE_PLACES, QTY_PLACES, roundDown, roundTo, sumOf, toCents, ZERO } from '../money.js';
 
 export const PARCEL_METHODS = ['fifo', 'lifo', 'highest_cost'];
-export const EMPTY_HOLDING = { qty: '0', cost: '0', parcels: [] };
+const EMPTY_HOLDING = { qty: '0', cost: '0', parcels: [] };
 
 const oldestFirst = (a, b) => new Date(a.acquired_at) - new Date(b.acquired_at) || a.seq - b.seq;
 const ORDER_OF_USE = {

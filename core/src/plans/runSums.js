@@ -11,7 +11,7 @@ export function carriedBack(leg, order) {
 }
 
 /** What was paid for an order or an estimate, itemised in the currency that paid. */
-export function itemisePaid({ brokerage, fees, fx_fee: fxFee, total, pay_total: paid }) {
+function itemisePaid({ brokerage, fees, fx_fee: fxFee, total, pay_total: paid }) {
   const partOf = figure => (dec(figure).eq(0) ? ZERO : toCents(dec(paid).times(figure).div(total)));
   const charged = { brokerage: partOf(brokerage), fx_fee: partOf(fxFee) };
   const allFees = charged.brokerage.plus(charged.fx_fee).plus(partOf(fees));

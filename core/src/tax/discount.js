@@ -2,7 +2,7 @@ import { addDays, makeDate } from '../calendar/dates.js';
 import { dec, toCents, ZERO } from '../money.js';
 import { yearOfDate } from './years.js';
 
-export const FIRST_INDEXED_YEAR = 2028;
+const FIRST_INDEXED_YEAR = 2028;
 
 // `divisor` is 2 where half of a gain is discounted.
 const RULES = {
@@ -13,7 +13,7 @@ const RULES = {
 
 /** Whether the law has replaced this kind of account's discount with indexation in `year`. */
 export const isIndexed = (accountType, year) => year >= (RULES[accountType]?.indexedFrom ?? Infinity);
-export const hasDiscount = (accountType, year) => accountType in RULES && !isIndexed(accountType, year);
+const hasDiscount = (accountType, year) => accountType in RULES && !isIndexed(accountType, year);
 export const discountName = accountType => RULES[accountType]?.name ?? 'none';
 export const discountOn = (gain, accountType) =>
   accountType in RULES ? toCents(dec(gain).div(RULES[accountType].divisor)) : ZERO;

@@ -4,7 +4,7 @@ import { applyMovement } from '../parcels/holding.js';
 import { assessDisposal } from './capitalGains.js';
 import { discountDate } from './discount.js';
 
-export const LONGEST_WAIT_DAYS = 30;
+const LONGEST_WAIT_DAYS = 30;
 
 /**
  * What selling `qty` now would do, worked out as the books would. A parcel's `wait_days` is set where it would

@@ -5,7 +5,7 @@ import { Refusal } from '../refusal.js';
 import { otherCurrency } from './cash.js';
 import { MAX_CARD_DEPOSIT } from './requests.js';
 
-export const CARD_LIMIT_DAYS = 7;
+const CARD_LIMIT_DAYS = 7;
 export const CARD_CLEARING_DAYS = 10;
 
 const daysAfter = (instant, days) => new Date(instant.getTime() + days * DAY_MS);

@@ -2,10 +2,10 @@ import { CASH_PLACES, convert, dec, percentOf, roundDown, roundUp, ZERO } from '
 import { Refusal } from '../refusal.js';
 import { otherCurrency } from './cash.js';
 
-export const HELD_RATE_BAND_PCT = '0.25';
+const HELD_RATE_BAND_PCT = '0.25';
 
 /** Too little to leave behind, so it may be converted whatever it gives. */
-export const isDust = amount => dec(amount).lt(1);
+const isDust = amount => dec(amount).lt(1);
 
 /** Whether a request takes the last cents of a `balance`. Cash on hold could be freed, a little at a time, to do so again. */
 export const sweepsDust = ({ everything, amount }, balance) =>

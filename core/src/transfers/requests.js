@@ -73,7 +73,7 @@ export const bankAccountApproval = (accountId, details) =>
 export const withdrawalApproval = (accountId, request) =>
   approvalSubject('withdrawal', { account_id: accountId, ...request });
 
-export const formatBsb = bsb => `${bsb.slice(0, 3)}-${bsb.slice(3)}`;
+const formatBsb = bsb => `${bsb.slice(0, 3)}-${bsb.slice(3)}`;
 export const formatBankCode = account =>
   account.currency === 'AUD' ? formatBsb(account.bank_code) : account.bank_code;
 

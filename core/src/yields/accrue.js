@@ -5,7 +5,7 @@ import { payableYield } from '../transfers/cash.js';
 
 const ACCRUAL_PLACES = 4;
 
-export const yieldRate = (rates, currency) => (currency === 'AUD' ? rates.yield_aud_pct : rates.yield_usd_pct);
+const yieldRate = (rates, currency) => (currency === 'AUD' ? rates.yield_aud_pct : rates.yield_usd_pct);
 
 /**
  * Accrues each Sydney day from `from` up to, but not including, `today`, and pays at each month's end.

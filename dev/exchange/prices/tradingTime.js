@@ -12,7 +12,7 @@ function weekdaysBefore(date) {
 }
 
 /** `{ date, opensAt, closesAt }` in milliseconds, or null on a closed day. A coin's day is the UTC day. */
-export function sessionOn(instrument, date) {
+function sessionOn(instrument, date) {
   const midnight = Date.parse(date);
   if (instrument.market === 'CRYPTO') return { date, opensAt: midnight, closesAt: midnight + DAY_MS };
   if (!calendar.isTradingDay(instrument.market, date)) return null;

@@ -15,7 +15,7 @@ export function WhenLoaded({ title, query, children }) {
 }
 
 /** Why an account cannot do something yet. `refusal` comes from one of core's account checks. */
-export function AccountNotReady({ refusal }) {
+function AccountNotReady({ refusal }) {
   const { t } = useTranslation('cash');
   return refusal.code === 'pending_review' ? (
     <EmptyState icon="clock-outline" title={refusal.message} message={t('pendingReview')} />

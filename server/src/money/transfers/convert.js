@@ -10,7 +10,7 @@ import { isSigned, sign } from '#platform/runtime';
 import { yieldRows } from '#money/yields';
 import { addTransfer, newTransferCommand, settlementIn, unsettledRows } from './bookedTransfer.js';
 
-export const RATE_HELD_SECONDS = 60;
+const RATE_HELD_SECONDS = 60;
 const PURPOSE = 'conversion rate';
 
 function currentRate({ prices }) {

@@ -26,7 +26,7 @@ export const cardCallback = z.object({
   signature: z.string().max(200),
 });
 
-export const bankDetailFields = { currency, holder_name: z.string(), bank_code: z.string(), number: z.string() };
+const bankDetailFields = { currency, holder_name: z.string(), bank_code: z.string(), number: z.string() };
 
 export const bankAccountSchema = z
   .object({

@@ -16,7 +16,7 @@ function pay(book, currency, { date, amount }, effectiveAt) {
 }
 
 /** Accrues every day that has ended since the account was last accrued. The day moves on with the money, so never twice. */
-export function catchUp(ctx, book) {
+function catchUp(ctx, book) {
   const progress = book.get('yield_accounts', { account_id: book.accountId });
   const today = sydneyDate(book.now);
   if (!progress || progress.accrued_until >= today) return;

@@ -22,7 +22,7 @@ export function encodeFields(fields) {
 }
 
 /** The bytes of a message: `content` (its fields from MsgType on) between its length and its checksum. */
-export function frame(beginString, content) {
+function frame(beginString, content) {
   const bytes = Buffer.from(`8=${beginString}${SOH}9=${content.length}${SOH}${content}10=000${SOH}`, 'latin1');
   const trailerAt = bytes.length - 7;
   let sum = 0;

@@ -2,7 +2,7 @@ import { TAGS } from './tags.js';
 import { readCount } from './values.js';
 
 /** Received fields, in their order on the wire. */
-export class Fields {
+class Fields {
   constructor(tags, values) {
     this.tags = tags;
     this.values = values;

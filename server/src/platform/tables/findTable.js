@@ -4,7 +4,7 @@ const MAX_TITLE_ROWS = 100;
 const FIGURE = /^[-+$]?\d[\d.,%/-]*$/;
 
 /** "Weight (%)", "weight_pct" and " WEIGHT " are the same heading. */
-export const headingKey = text =>
+const headingKey = text =>
   text
     .toLowerCase()
     .replace(/^%/, 'pct')

@@ -6,7 +6,7 @@ import { INTERVAL_MS } from '@brolga/core/market/candles';
 import { scaleOf, ticksAround } from '../../../shared/graphics/plotting';
 import { formatReading, placesFor } from './figures';
 
-export const TIME_AXIS_HEIGHT = 24;
+const TIME_AXIS_HEIGHT = 24;
 const TALLEST_STUDY = 110;
 const LEGEND_HEIGHT = 20;
 const LEGEND_LINE = 15;

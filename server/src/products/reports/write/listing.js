@@ -4,7 +4,7 @@ import { formatAmount, formatDecimal, formatPrice, formatQty } from '#core/forma
 import { CASH_PLACES, dec } from '#core/money';
 import { csvHeading, csvLines } from '#platform/tables';
 
-export const MOST_ROWS_SHOWN = 5000;
+const MOST_ROWS_SHOWN = 5000;
 /** Stands in a cell whose figure should be there and is not. */
 export const MISSING = 'Missing';
 
