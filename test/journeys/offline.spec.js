@@ -30,7 +30,7 @@ test('Acceptance check 9: offline, Instrument Detail shows the cached quote with
   await expectCachedQuote();
 
   await test.step('also when the app is opened without a network', async () => {
-    await expect.poll(stored).toMatch(/queryKey\W+instruments\W+MSFT\W+data.*431\.17/);
+    await expect.poll(stored).toMatch(/queryKey\W+instruments\W+MSFT\W+queryHash.*431\.17/);
     await page.reload();
     await expectCachedQuote();
   });
