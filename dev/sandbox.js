@@ -10,7 +10,6 @@ import { readPlace } from './settings.js';
 import { sandboxFile } from './store/files.js';
 import { createPast, forgetUnfinishedStory, playStory, setStoryState, storyState } from './story.js';
 
-export { sandboxClockOf } from './clock.js';
 export { printWelcome } from './welcome.js';
 
 const MAIN_LOGIN = { label: 'Investor', name: 'Alex Nguyen', email: 'alex@example.com', password: 'dancing-crane-27' };
