@@ -1,5 +1,6 @@
 import { HOOKS, TOPICS } from '#platform/runtime';
-import { AREAS, GROUPS } from '../../server/src/areas.js';
+import { AREAS, GROUPS, MODELS } from '../../server/src/areas.js';
+import { MONEY_TABLES } from '../../server/src/money/books/book.js';
 import { modelsFor, namesFor } from '../../server/src/setUpAreas.js';
 import { oneOf, PATH_TEXT, unknownPath } from './selectors.js';
 
@@ -30,16 +31,17 @@ const NO_PATH_TEXT = {
   message: "A screen's path comes from pathTo.",
 };
 
-const ORDER_SQL = String.raw`/\b(UPDATE|INSERT INTO|DELETE FROM) orders\b/`;
-const NO_ORDER_WRITES = {
-  selector: [
-    'CallExpression[callee.property.name=/^(insert|insertRows|update|remove)$/][arguments.0.value=orders]',
-    'MemberExpression[property.name=/^(create|bulkCreate|upsert|update|increment|destroy)$/]:has(Identifier[name=Order])',
-    `Literal[value=${ORDER_SQL}]`,
-    `TemplateElement[value.raw=${ORDER_SQL}]`,
-  ].join(),
-  message: 'Change an order by giving it an event, through ctx.orders.',
-};
+function noWritesTo(tables, message) {
+  const models = Object.keys(MODELS).filter(name => tables.includes(MODELS[name].tableName));
+  const sql = String.raw`/\b(UPDATE|INSERT INTO|DELETE FROM) (${tables.join('|')})\b/`;
+  const selector = [
+    `CallExpression[callee.property.name=/^(insert|insertRows|update|remove)$/][arguments.0.value=${oneOf(tables)}]`,
+    `MemberExpression[property.name=/^(create|bulkCreate|upsert|update|increment|destroy)$/]:has(Identifier[name=${oneOf(models)}])`,
+    `Literal[value=${sql}]`,
+    `TemplateElement[value.raw=${sql}]`,
+  ].join();
+  return { selector, message };
+}
 
 /** Finds `holder.name` and `const { name } = holder`, for any name but these. */
 function onlyTakeFrom(holder, names, message) {
@@ -66,7 +68,10 @@ function namesRule(area) {
     },
     unknownPath,
     NO_PATH_TEXT,
-    ...(area.name === 'orders' ? [] : [NO_ORDER_WRITES]),
+    ...(area.name === 'orders'
+      ? []
+      : [noWritesTo(['orders'], 'Change an order by giving it an event, through ctx.orders.')]),
+    ...(area.name === 'books' ? [] : [noWritesTo(MONEY_TABLES, "Money changes only through the books' verbs.")]),
   ];
 }
 

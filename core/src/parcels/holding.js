@@ -31,7 +31,16 @@ const adjusted = (parcel, qty, costAud) => ({
   cost_aud: dec(parcel.cost_aud).plus(costAud).toFixed(),
 });
 
-const newParcel = ({ id, seq, lot, at }) => ({ id, seq, lot: lot ?? id, acquired_at: at, qty: '0', cost_aud: '0' });
+/** `acquired_at` is the tax date, and `held_since` is when the units came into custody. */
+const newParcel = ({ id, seq, lot, at, acquired_at }) => ({
+  id,
+  seq,
+  lot: lot ?? id,
+  acquired_at: acquired_at ?? at,
+  held_since: at,
+  qty: '0',
+  cost_aud: '0',
+});
 
 function acquire(holding, movement) {
   const parcels = [];
@@ -48,7 +57,7 @@ function acquire(holding, movement) {
     disposals.push({
       movement_id: shortfall.id,
       parcel_id: movement.id,
-      acquired_at: movement.at,
+      acquired_at: movement.acquired_at ?? movement.at,
       disposed_at: shortfall.acquired_at,
       qty: covered.toFixed(),
       cost_aud: cost.toFixed(),

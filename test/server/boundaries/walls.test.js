@@ -25,6 +25,7 @@ test.each([
   ['products/plans/runs/sql.js', 'ctx.db.query(A);', /sql\.js/],
   ['platform/fix/a.js', 'db.one(A);', /sql\.js/],
   ['money/accounts/sql.js', 'db.models.Plan;', /model's area/],
+  ['money/yields/a.js', 'ctx.db.models.CashBalance.update({ available });', /books' verbs/],
   ['trading/venues/a.js', "book.update('orders', row, { sent_at: null });", /giving it an event/],
   ['trading/paper/a.js', "ctx.db.models.Order.scope('open').update({ status });", /giving it an event/],
   ['office/restore/sql.js', "db.query('UPDATE orders SET sent_at = now()');", /giving it an event/],

@@ -1,5 +1,4 @@
 import { Op } from 'sequelize';
-import { CURRENCIES } from '#core/money';
 import { accountPages } from '#platform/db';
 import { recordDebt } from './debts.js';
 import { addHistoryRoute } from './history.js';
@@ -14,7 +13,7 @@ const EXPORTED_MODELS = ['CashBalance', 'Position', 'Parcel', 'Disposal', 'Ledge
 
 function setup(ctx) {
   const { db } = ctx;
-  const { Account, CashBalance } = db.models;
+  const { Account } = db.models;
   addAccountRoutes(ctx);
   addHistoryRoute(ctx);
 
@@ -46,7 +45,7 @@ function setup(ctx) {
     open: fields =>
       db.transaction(async () => {
         const account = (await Account.create({ created_at: ctx.clock.now(), ...fields })).get({ plain: true });
-        await CashBalance.bulkCreate(CURRENCIES.map(currency => ({ account_id: account.id, currency })));
+        await ctx.books.open(account);
         return account;
       }),
 

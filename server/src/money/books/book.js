@@ -1,4 +1,3 @@
-import { sydneyDate } from '#core/calendar/dates';
 import { dec, toCents } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 
@@ -16,14 +15,33 @@ const TRADING_CONTRAS = [
 ];
 const CONTRAS = [...TRADING_CONTRAS, 'bank', 'cards', 'yield', 'issuers', 'tax_withheld', 'write_offs'];
 
-/** What a command's `decide` works with: one account's money, and the rows that were loaded for its owner. */
+export const MONEY_TABLES = [
+  'cash_balances',
+  'ledger_entries',
+  'positions',
+  'movements',
+  'parcels',
+  'disposals',
+  'command_keys',
+];
+
+function unlessMoney(table) {
+  if (MONEY_TABLES.includes(table)) throw new Error(`Only the books' own verbs change ${table}`);
+  return table;
+}
+
+/** `book[ROWS]` writes any table. It never leaves this area. */
+export const ROWS = Symbol('rows');
+
+/** What a command's `decide` works with: one account's money, and the rows that the command loaded. */
 export class Book {
-  #set;
+  #hooks;
   #announcements;
   #spendableBefore = new Map();
 
-  constructor({ set, account, now, announcements }) {
-    this.#set = set;
+  constructor({ rows, account, now, announcements, hooks }) {
+    this[ROWS] = rows;
+    this.#hooks = hooks;
     this.#announcements = announcements;
     this.accountId = account.id;
     this.now = now;
@@ -36,24 +54,29 @@ export class Book {
 
   /** A loaded row by its primary key. Rows are never changed in place: `update` gives the new one. */
   get(table, key) {
-    return this.#set.get(table, key);
+    return this[ROWS].get(table, key);
   }
 
-  /** The owner's loaded rows that have these values. Other commands' rows are among them, so be exact. */
+  /** The loaded rows that have these values, which must include those of one selection's `by`. */
   find(table, values) {
-    return this.#set.find(table, values);
+    return this[ROWS].find(table, values);
+  }
+
+  /** The rows with these values that this transaction is adding for the same owner. */
+  findAdded(table, values) {
+    return this[ROWS].findAdded(table, values);
   }
 
   insert(table, values) {
-    return this.#set.insert(table, values);
+    return this[ROWS].insert(unlessMoney(table), values);
   }
 
   update(table, row, changes) {
-    return this.#set.update(table, row, changes);
+    return this[ROWS].update(unlessMoney(table), row, changes);
   }
 
   remove(table, row) {
-    this.#set.remove(table, row);
+    this[ROWS].remove(unlessMoney(table), row);
   }
 
   /** Publishes on the bus once the transaction has committed. */
@@ -96,6 +119,12 @@ export class Book {
     this.hold(currency, dec(amount).neg());
   }
 
+  /** Changes what another area keeps beside a balance, and never the balance. */
+  annotateCash(currency, notes) {
+    const { available, held } = this.cash(currency);
+    this[ROWS].update('cash_balances', this.cash(currency), { ...notes, available, held });
+  }
+
   holdUnits(symbol, qty) {
     this.#changePosition(symbol, { held_qty: dec(this.position(symbol).held_qty).plus(qty).toFixed() });
   }
@@ -128,11 +157,11 @@ export class Book {
     if (!toCents(toAvailable).eq(toAvailable)) throw new Error('Cash moves in whole cents');
     const read = () => ({ spendable: this.cash(currency).available, held: this.cash(currency).held });
     this.#watch(`cash ${currency}`, read, ['insufficient_cash', `Not enough ${currency} cash`]);
+    this.#hooks.beforeCashChange(this, currency);
     const cash = this.cash(currency);
-    return this.update('cash_balances', cash, {
+    return this[ROWS].update('cash_balances', cash, {
       available: dec(cash.available).plus(toAvailable).toFixed(),
       held: dec(cash.held).plus(toHeld).toFixed(),
-      ...(this.account.yield_enabled && { openings: { [sydneyDate(this.now)]: cash.available, ...cash.openings } }),
     });
   }
 
@@ -140,9 +169,9 @@ export class Book {
     const read = () => ({ spendable: this.freeUnits(symbol), held: this.position(symbol).held_qty });
     this.#watch(`units ${symbol}`, read, ['insufficient_position', `Not enough ${symbol} to sell`]);
     const position = this.position(symbol);
-    // A position that exists but was not loaded makes this insert fail, instead of being overwritten.
-    if (this.get('positions', position)) this.update('positions', position, changes);
-    else this.insert('positions', { ...position, ...changes });
+    // An empty position that a `where` left out makes this insert fail, instead of being overwritten.
+    if (this.get('positions', position)) this[ROWS].update('positions', position, changes);
+    else this[ROWS].insert('positions', { ...position, ...changes });
   }
 
   #record({ contra, refId = null, effectiveAt = this.now, settlesAt = null, ...entry }) {
@@ -151,7 +180,7 @@ export class Book {
     if (isPaper ? !TRADING_CONTRAS.includes(contra) : contra === 'paper') {
       throw new Refusal('paper_account', 'Paper money and real money never mix');
     }
-    this.insert('ledger_entries', {
+    this[ROWS].insert('ledger_entries', {
       ...entry,
       account_id: this.accountId,
       contra: isPaper ? 'paper' : contra,

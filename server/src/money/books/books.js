@@ -1,7 +1,9 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { CURRENCIES } from '#core/money';
 import { Book } from './book.js';
 import { digestOf, idInUse } from './requests.js';
-import { loadWorkingSets, saveWorkingSets } from './storage.js';
+import { SelectedRows } from './selectedRows.js';
+import { loadWorkingSets, saveWorkingSets } from './sql.js';
 
 const LONG_BATCH_MS = 120;
 const GIVE_WAY_MS = 100;
@@ -12,34 +14,36 @@ const GIVE_WAY_MS = 100;
  *   account    { id, user_id }; its owner is locked, and its row and cash are always loaded
  *   key        optional; a command whose key has been booked runs `onRepeat(book)` instead
  *   terms      with `key`, from `requested`; a repeat with other terms, or for another account, is refused
- *   load       more rows: [{ from: table, by: { column: value }, where: fixed SQL, latest: column }]
+ *   load       more rows: [{ from: table, by: { column: value }, where: fixed SQL, latest: column }]; reading others throws
  *   decide     (book) => result; synchronous; whatever it throws undoes it
  *   mayOverdraw  set only where a venue has the last word
  *
  * Commands that arrive together share a transaction.
  */
-export function createBooks({ db, bus, clock, http }, { batchSize = 256, lanes = db.embedded ? 1 : 2 } = {}) {
+export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes = db.embedded ? 1 : 2 } = {}) {
   const waiting = [];
   const running = new Set();
 
-  function decide(command, set, now, announcements) {
-    const book = new Book({ set, account: command.account, now, announcements });
+  function decide(command, rows, now, announcements) {
+    const book = new Book({ rows, account: command.account, now, announcements, hooks });
     if (command.key) {
-      const [booked, digest] = [set.get('command_keys', command), digestOf(command)];
+      const [booked, digest] = [rows.get('command_keys', command), digestOf(command)];
       if (booked && booked.digest !== digest) throw idInUse();
       if (booked) return command.onRepeat?.(book);
-      set.insert('command_keys', { key: command.key, digest, at: now });
+      rows.insert('command_keys', { key: command.key, digest, at: now });
     }
     const result = command.decide(book);
     book.checkLimits(command.mayOverdraw);
     return result;
   }
 
-  function decideTogether({ commands }, sets, now) {
+  function decideTogether({ commands }, { sets, selections }, now) {
     const setOf = command => sets.get(command.account.user_id);
     const announcements = [];
     try {
-      const results = commands.map(command => decide(command, setOf(command), now, announcements));
+      const results = commands.map(command =>
+        decide(command, new SelectedRows(setOf(command), selections.get(command)), now, announcements),
+      );
       for (const command of commands) setOf(command).keep();
       return { results, announcements };
     } catch (error) {
@@ -52,13 +56,13 @@ export function createBooks({ db, bus, clock, http }, { batchSize = 256, lanes =
     let outcomes;
     try {
       await db.transaction(async () => {
-        const sets = await loadWorkingSets(
+        const loaded = await loadWorkingSets(
           db,
           batch.flatMap(unit => unit.commands),
         );
         const now = clock.now();
-        const decided = batch.map(unit => ({ ...unit, ...decideTogether(unit, sets, now) }));
-        await saveWorkingSets(db, sets);
+        const decided = batch.map(unit => ({ ...unit, ...decideTogether(unit, loaded, now) }));
+        await saveWorkingSets(db, loaded.sets);
         for (const { alongside, results } of decided) if (results && alongside) await alongside(results);
         outcomes = decided;
       });
@@ -83,10 +87,11 @@ export function createBooks({ db, bus, clock, http }, { batchSize = 256, lanes =
   }
 
   /**
-   * The embedded database has one connection, so each query of a request would wait out another long batch.
-   * After one, a request that has not yet reached the books is given a moment to get there.
+   * The embedded database has one connection, so each query of other work would wait out another long batch.
+   * After one, work that has not yet reached the books is given a moment to get there.
    */
-  const shouldGiveWay = batchMs => db.embedded && batchMs > LONG_BATCH_MS && http.hasRequestOlderThan(batchMs / 2);
+  const shouldGiveWay = batchMs =>
+    db.embedded && batchMs > LONG_BATCH_MS && hooks.hasWorkOlderThan(batchMs / 2).some(Boolean);
 
   function openLane() {
     const lane = (async () => {
@@ -114,6 +119,8 @@ export function createBooks({ db, bus, clock, http }, { batchSize = 256, lanes =
   return {
     runTogether,
     run: async command => (await runTogether([command]))[0],
+    /** Gives a new account its empty balances, in the transaction that makes it. */
+    open: ({ id }) => db.models.CashBalance.bulkCreate(CURRENCIES.map(currency => ({ account_id: id, currency }))),
     async idle() {
       while (running.size > 0) await Promise.all(running);
     },

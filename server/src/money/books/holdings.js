@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dec, max, sumOf, toCents } from '#core/money';
 import { applyMovement, pickParcels, replayMovements, rescaleQty } from '#core/parcels/holding';
+import { ROWS } from './book.js';
 
 // Each change to a holding is a movement. Positions, parcels and disposals follow from the movements in order.
 
@@ -20,26 +21,20 @@ export const holdingRows = (accountId, symbol) => [
   { from: 'parcels', by: { account_id: accountId, symbol } },
 ];
 
-/** Rows to load in order to `restate`. */
+/** Rows to load in order to `restate` or `rename`. */
 export const historyRows = (accountId, symbol) => [
   ...holdingRows(accountId, symbol),
   { from: 'movements', by: { account_id: accountId, symbol } },
   { from: 'disposals', by: { account_id: accountId, symbol } },
 ];
 
-/** Rows to load in order to `rename`. */
-export const renameRows = (accountId, symbol, newSymbol) => [
-  ...historyRows(accountId, symbol),
-  ...positionRows(accountId, newSymbol),
-  { from: 'orders', by: { account_id: accountId, symbol } },
-  { from: 'changed_trades', by: { account_id: accountId, symbol } },
-];
-
 const scopeOf = (book, symbol) => ({ account_id: book.accountId, symbol });
 
+const allOf = (book, table, symbol, values) =>
+  book[ROWS].find(table, { ...scopeOf(book, symbol), ...values }, { isWhole: true });
+
 const movementsFrom = (book, symbol, at) =>
-  book
-    .find('movements', scopeOf(book, symbol))
+  allOf(book, 'movements', symbol)
     .filter(movement => new Date(movement.at) >= at)
     .sort((a, b) => a.seq - b.seq);
 
@@ -52,8 +47,15 @@ function moveAhead(book, { symbol, at, seq, ref_id: refId }) {
   const later = movementsFrom(book, symbol, at).filter(
     movement => movement.seq < seq && !(movement.kind === 'split' && movement.ref_id === refId),
   );
-  later.forEach((movement, index) => book.update('movements', movement, { seq: seq + 1 + index }));
+  later.forEach((movement, index) => book[ROWS].update('movements', movement, { seq: seq + 1 + index }));
   return seq + later.length;
+}
+
+/** A purchase touches only its own lot, and any shortfall that it covers. */
+function parcelsFor(book, { kind, symbol, lot }) {
+  if (kind !== 'acquire') return allOf(book, 'parcels', symbol);
+  const shortfalls = book.find('parcels', scopeOf(book, symbol)).filter(parcel => dec(parcel.qty).lt(0));
+  return [...shortfalls, ...(lot ? allOf(book, 'parcels', symbol, { lot }) : [])];
 }
 
 function move(book, kind, signedQty, details) {
@@ -61,7 +63,7 @@ function move(book, kind, signedQty, details) {
   const { amount = '0', amountAud = '0', fxRate = null, lot = null, ratio = null } = details;
   const scope = scopeOf(book, symbol);
   const position = book.position(symbol);
-  const movement = book.insert('movements', {
+  const movement = book[ROWS].insert('movements', {
     ...scope,
     id,
     seq: position.last_seq + 1,
@@ -76,26 +78,28 @@ function move(book, kind, signedQty, details) {
     ratio,
     ref_id: refId,
     at,
+    acquired_at: details.acquiredAt ?? null,
   });
   const entry = { contra, kind: cause, description, refId, effectiveAt: at };
   const lastSeq = details.isBackdated ? moveAhead(book, movement) : movement.seq;
   if (lastSeq > movement.seq) return restate(book, symbol, entry, { last_seq: lastSeq });
 
   const { qty, cost, parcels, disposals } = applyMovement(
-    { ...position, parcels: book.find('parcels', scope) },
+    { ...position, parcels: parcelsFor(book, movement) },
     movement,
   );
   for (const parcel of parcels) {
-    book.remove('parcels', parcel);
-    if (!dec(parcel.qty).eq(0)) book.insert('parcels', { ...parcel, ...scope });
+    book[ROWS].remove('parcels', { ...parcel, ...scope });
+    if (!dec(parcel.qty).eq(0)) book[ROWS].insert('parcels', { ...parcel, ...scope });
   }
-  for (const disposal of disposals) book.insert('disposals', { ...disposal, ...scope });
+  for (const disposal of disposals) book[ROWS].insert('disposals', { ...disposal, ...scope });
   book.postUnits(symbol, { qty, cost, last_seq: lastSeq }, entry);
 }
 
 /**
  * Adds units. Takes `symbol`, `qty`, `amount` (their cost with fees, in the instrument's currency), `amountAud`,
  * `fxRate`, `contra` and `description`, and optionally `cause`, `refId`, `lot`, `at` and `id`. Cash is posted separately.
+ * `at` is when they came into custody. Units that were owned before that also have `acquiredAt`, their tax date.
  * With `isBackdated`, which needs `historyRows`, whatever happened from `at` on is restated to follow it.
  */
 export const acquire = (book, details) => move(book, 'acquire', dec(details.qty), details);
@@ -106,11 +110,7 @@ export const dispose = (book, details) => move(book, 'dispose', dec(details.qty)
 /** Removes units without a taxable event, and gives their `{ amount, amountAud }` to carry into another holding. */
 export function rollOver(book, details) {
   const position = book.position(details.symbol);
-  const picks = pickParcels(
-    book.find('parcels', scopeOf(book, details.symbol)),
-    details.qty,
-    book.account.parcel_method,
-  );
+  const picks = pickParcels(allOf(book, 'parcels', details.symbol), details.qty, book.account.parcel_method);
   const cost = {
     amount: toCents(dec(position.cost).times(details.qty).div(max(position.qty, details.qty))),
     amountAud: sumOf(picks, 'cost_aud'),
@@ -128,41 +128,43 @@ export function split(book, details) {
 /** Adds the past `splits` that found nothing held, so that a trade from before them follows them. Needs `historyRows`. */
 export function joinSplits(book, splits, details) {
   for (const { action_id: refId, ratio, effective_at: at } of splits) {
-    const isJoined = book.find('movements', { ...scopeOf(book, details.symbol), ref_id: refId }).length > 0;
+    const isJoined = allOf(book, 'movements', details.symbol, { ref_id: refId }).length > 0;
     if (!isJoined) split(book, { ...details, refId, ratio, at, isBackdated: true });
   }
 }
 
+/** Each of these must be followed by `restate`. */
+export const correctMovement = (book, movement, changes) => book[ROWS].update('movements', movement, changes);
+export const removeMovement = (book, movement) => book[ROWS].remove('movements', movement);
+
 /** Rebuilds a position, its parcels and its disposals after past movements were corrected or removed. */
 export function restate(book, symbol, entry, changes) {
   const scope = scopeOf(book, symbol);
-  const movements = book.find('movements', scope).sort((a, b) => a.seq - b.seq);
+  const movements = allOf(book, 'movements', symbol).sort((a, b) => a.seq - b.seq);
 
   let running = dec(0);
   for (const movement of movements) {
     const moved = movement.kind === 'split' ? rescaleQty(running, movement.ratio).minus(running) : dec(movement.qty);
-    if (!moved.eq(movement.qty)) book.update('movements', movement, { qty: moved.toFixed() });
+    if (!moved.eq(movement.qty)) book[ROWS].update('movements', movement, { qty: moved.toFixed() });
     running = running.plus(moved);
   }
 
   const { qty, cost, ...rebuilt } = replayMovements(movements);
   for (const [table, rows] of Object.entries(rebuilt)) {
-    for (const row of book.find(table, scope)) book.remove(table, row);
-    for (const row of rows) book.insert(table, { ...row, ...scope });
+    for (const row of allOf(book, table, symbol)) book[ROWS].remove(table, row);
+    for (const row of rows) book[ROWS].insert(table, { ...row, ...scope });
   }
   book.postUnits(symbol, { ...changes, qty, cost }, entry);
 }
 
-/** Carries a holding over to a new symbol. Its past orders follow, so that a later correction of one still finds it. */
+/** Carries a holding over to a new symbol. It needs that symbol's `positionRows` too. */
 export function rename(book, symbol, newSymbol, entry) {
   const [from, to] = [book.position(symbol), book.position(newSymbol)];
   for (const table of ['movements', 'parcels']) {
-    for (const row of book.find(table, scopeOf(book, symbol)))
-      book.update(table, row, { symbol: newSymbol, seq: to.last_seq + row.seq });
+    for (const row of allOf(book, table, symbol))
+      book[ROWS].update(table, row, { symbol: newSymbol, seq: to.last_seq + row.seq });
   }
-  for (const table of ['disposals', 'orders', 'changed_trades']) {
-    for (const row of book.find(table, scopeOf(book, symbol))) book.update(table, row, { symbol: newSymbol });
-  }
+  for (const row of allOf(book, 'disposals', symbol)) book[ROWS].update('disposals', row, { symbol: newSymbol });
   const joined = field => sumOf([from, to], field).toFixed();
   book.postUnits(symbol, { qty: '0', cost: '0', last_seq: 0 }, entry);
   book.postUnits(newSymbol, { qty: joined('qty'), cost: joined('cost'), last_seq: from.last_seq + to.last_seq }, entry);

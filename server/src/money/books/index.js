@@ -1,26 +1,28 @@
 import { createBooks } from './books.js';
 import { models } from './models.js';
 
+export * from './holdings.js';
+export { accountOf, cancelRequest, idInUse, REQUEST_KINDS, requested } from './requests.js';
 export {
   acquire,
   acquisitionRows,
+  correctMovement,
   dispose,
   heldBefore,
   historyRows,
   holdingRows,
   joinSplits,
   positionRows,
+  removeMovement,
   rename,
-  renameRows,
   restate,
   rollOver,
   split,
 } from './holdings.js';
-export { accountOf, cancelRequest, idInUse, REQUEST_KINDS, requested } from './requests.js';
 
 export const booksArea = {
   name: 'books',
-  needs: ['booksOptions', 'db', 'bus', 'http'],
+  needs: ['booksOptions', 'db', 'bus'],
   models,
   setup: ctx => createBooks(ctx, ctx.booksOptions),
 };

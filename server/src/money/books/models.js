@@ -22,6 +22,7 @@ export const models = {
     currency: key(TEXT),
     available: fromZero(),
     held: fromZero(),
+    // Kept here by `annotateCash`. The books never read them.
     accrued_yield: fromZero(),
     paid_yield: fromZero(),
     openings: withDefault(JSONB, {}),
@@ -65,6 +66,7 @@ export const models = {
     ratio: JSONB,
     ref_id: UUID,
     at: INSTANT,
+    acquired_at: INSTANT,
   }),
   Parcel: table('parcels', {
     id: key(UUID),
@@ -73,6 +75,7 @@ export const models = {
     seq: INTEGER,
     lot: TEXT,
     acquired_at: INSTANT,
+    held_since: INSTANT,
     qty: DECIMAL,
     cost_aud: DECIMAL,
   }),

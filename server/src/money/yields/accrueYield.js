@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { addDays, formatDate, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
 import { CURRENCIES } from '#core/money';
 import { payableYield } from '#core/transfers/cash';
@@ -9,10 +10,17 @@ const BATCH = 250;
 /** Rows to load in order to `catchUp` or `payOut`. */
 export const yieldRows = accountId => [{ from: 'yield_accounts', by: { account_id: accountId } }];
 
+/** Notes the balance before each day's first change, so that a day that is accrued late earns on what it ended with. */
+export function noteOpening(book, currency) {
+  if (!book.account.yield_enabled) return;
+  const { available, openings } = book.cash(currency);
+  book.annotateCash(currency, { openings: { [sydneyDate(book.now)]: available, ...openings } });
+}
+
 function pay(book, currency, { date, amount }, effectiveAt) {
   const description = `Yield to ${formatDate(addDays(date, -1))}`;
   book.post({ currency, amount, contra: 'yield', kind: 'yield', description, effectiveAt });
-  book.update('cash_balances', book.cash(currency), { paid_yield: amount.plus(book.cash(currency).paid_yield) });
+  book.annotateCash(currency, { paid_yield: amount.plus(book.cash(currency).paid_yield) });
 }
 
 /** Accrues every day that has ended since the account was last accrued. The day moves on with the money, so never twice. */
@@ -27,7 +35,7 @@ function catchUp(ctx, book) {
     const { days, payments, accrued } = accrue(book.cash(currency), period);
     for (const day of days) book.insert('yield_days', { ...day, account_id: book.accountId, currency });
     for (const payment of payments) pay(book, currency, payment, startOfSydneyDay(payment.date));
-    book.update('cash_balances', book.cash(currency), { accrued_yield: accrued, openings: {} });
+    book.annotateCash(currency, { accrued_yield: accrued, openings: {} });
   }
 
   const isOwed = CURRENCIES.some(currency => payableYield(book.cash(currency)).gt(0));
@@ -40,7 +48,7 @@ function catchUp(ctx, book) {
 export function payOut(ctx, book, currency) {
   catchUp(ctx, book);
   pay(book, currency, { date: sydneyDate(book.now), amount: payableYield(book.cash(currency)) });
-  book.update('cash_balances', book.cash(currency), { accrued_yield: '0' });
+  book.annotateCash(currency, { accrued_yield: '0' });
 }
 
 /** Accrues the days gone by as they were, then sets the switch. */
@@ -57,10 +65,8 @@ export const switchYield = (ctx, account, isOn) =>
   });
 
 export async function accrueDue(ctx, now) {
-  const due = await ctx.db.query(
-    'SELECT account_id, user_id FROM yield_accounts WHERE accrued_until < $1 ORDER BY accrued_until LIMIT $2',
-    [sydneyDate(now), BATCH],
-  );
+  const where = { accrued_until: { [Op.lt]: sydneyDate(now) } };
+  const due = await ctx.db.models.YieldAccount.findAll({ where, order: ['accrued_until'], limit: BATCH, raw: true });
   const commandFor = row => ({
     account: accountOf(row),
     load: yieldRows(row.account_id),

@@ -1,7 +1,8 @@
+import { Op } from 'sequelize';
 import { formatMoney } from '#core/format';
 import { payableYield } from '#core/transfers/cash';
 import { cash, currency, date, decimal, listOf, pageQuery, readCursor, toPage, z } from '#platform/http';
-import { accrueDue, payOut, switchYield } from './accrueYield.js';
+import { accrueDue, noteOpening, payOut, switchYield } from './accrueYield.js';
 import { models } from './models.js';
 
 export { yieldRows } from './accrueYield.js';
@@ -18,17 +19,17 @@ function setup(ctx) {
   ctx.access.accountRoute(
     { path: '/yield-days', summary: 'What each day has earned', query: pageQuery, response: listOf(yieldDaySchema) },
     async (account, { query: { limit, cursor } }) => {
-      const before = readCursor(cursor, z.tuple([date, currency])) ?? ['infinity', ''];
-      const rows = await db.query(
-        `SELECT * FROM yield_days WHERE account_id = $1 AND (date, currency) < ($2::date, $3::text)
-         ORDER BY date DESC, currency DESC LIMIT $4`,
-        [account.id, ...before, limit + 1],
-      );
+      const [day, code] = readCursor(cursor, z.tuple([date, currency])) ?? [];
+      const before = day && { [Op.or]: [{ date: { [Op.lt]: day } }, { date: day, currency: { [Op.lt]: code } }] };
+      const order = ['date', 'currency'].map(column => [column, 'DESC']);
+      const where = { account_id: account.id, ...before };
+      const rows = await YieldDay.findAll({ where, order, limit: limit + 1, raw: true });
       return toPage(rows, limit, row => [row.date, row.currency]);
     },
   );
 
   ctx.hooks.on({
+    beforeCashChange: noteOpening,
     beforeAccountChange: (account, { yield_enabled: isOn }) => isOn !== undefined && switchYield(ctx, account, isOn),
     async deletionBlockers(user) {
       const balances = await db.models.CashBalance.findAll({ where: await ctx.access.inAccountsOf(user), raw: true });

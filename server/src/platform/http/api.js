@@ -28,7 +28,7 @@ function describeRoute({ method, path, access, summary, params, query, body, for
 }
 
 /** The validated, documented routes under /v1. */
-export function createApi({ log, version, settings, rateLimits }, edge) {
+export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
   const requests = rateLimits.define({
     name: 'requests',
     points: settings.BROLGA_REQUESTS_PER_MINUTE,
@@ -42,6 +42,7 @@ export function createApi({ log, version, settings, rateLimits }, edge) {
   let document;
   let observer;
   const unanswered = new Map();
+  hooks.on({ hasWorkOlderThan: ms => performance.now() - unanswered.values().next().value > ms });
 
   app.onError((error, c) => {
     if (error instanceof Refusal) {
@@ -66,8 +67,6 @@ export function createApi({ log, version, settings, rateLimits }, edge) {
 
   return {
     app,
-
-    hasRequestOlderThan: ms => performance.now() - unanswered.values().next().value > ms,
 
     /** Reports each answer's `{ method, route, status }` and the seconds that it took. */
     observe: report => (observer = report),

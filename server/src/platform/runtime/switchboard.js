@@ -28,6 +28,8 @@ const IMMEDIATE_HOOKS = [
   'onListening', // (listener)
   'sealedColumns', // () => the columns that are encrypted with the secret
   'heldAmountsSql', // () => a query of what is held, for the audit
+  'hasWorkOlderThan', // (ms) => whether someone has been waiting that long
+  'beforeCashChange', // (book, currency)
   'onCashArrived', // (book)
   'onOrderEnded', // (book, order)
   'onPastTradeChanged', // (book, symbol, tradedAt)

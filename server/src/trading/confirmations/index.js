@@ -24,10 +24,11 @@ function setup(ctx) {
 
   ctx.hooks.on({
     onOrderEnded(book, order) {
+      if (!order.sent_at || order.venue === 'paper') return;
       // An order with nothing filled can still have fills, which were busted.
       const hasTraded =
         dec(order.filled_qty).gt(0) || book.find('fills', { order_id: order.id }).some(fill => dec(fill.qty).gt(0));
-      if (hasTraded && order.venue !== 'paper') book.insert('confirmations_due', { order_id: order.id });
+      if (hasTraded) book.insert('confirmations_due', { order_id: order.id });
     },
     exportUser: user => ({ confirmations: orderPages(db, db.models.Confirmation, user) }),
     stop: worker.stop,

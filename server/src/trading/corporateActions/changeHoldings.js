@@ -4,9 +4,10 @@ import { sizeDown } from '#core/orders/sizes';
 import { rescaleQty } from '#core/parcels/holding';
 import { pathTo } from '#core/paths';
 import { inAud } from '#core/valuation';
-import { dispose, heldBefore, historyRows, holdingRows, rename, renameRows, split } from '#money/books';
+import { dispose, heldBefore, historyRows, holdingRows, split } from '#money/books';
 import { venueFor } from '#trading/orders';
 import { cutOffOf, isDated } from './dates.js';
+import { renameHolding, renameRows } from './renameHolding.js';
 import { lastMovedAt, touchedAccounts } from './sql.js';
 import { tellHolder } from './tellHolder.js';
 
@@ -54,7 +55,7 @@ const CHANGES = {
   symbol_change(book, { action: { symbol, terms } }, entry) {
     const title = `${symbol} is now ${terms.new_symbol}`;
     const isHeld = !dec(book.position(symbol).qty).eq(0);
-    rename(book, symbol, terms.new_symbol, { ...entry, kind: 'symbol_change', description: title });
+    renameHolding(book, symbol, terms.new_symbol, { ...entry, kind: 'symbol_change', description: title });
     return isHeld && { title, body: 'Your holding, its cost and its purchase dates are unchanged.' };
   },
 

@@ -9,6 +9,8 @@ import { reverseAction } from './reverseAction.js';
 import { addCorporateActionRoutes } from './routes.js';
 import { splitsSince } from './sql.js';
 
+export { renameHolding, renameRows } from './renameHolding.js';
+
 /** One action that fails must not hold up the others. It is tried again on the next run. */
 async function countFinished(ctx, actions, finish) {
   let finished = 0;

@@ -1,7 +1,7 @@
 import { formatMoney } from '#core/format';
 import { dec, sumOf } from '#core/money';
 import { pathTo } from '#core/paths';
-import { historyRows, restate } from '#money/books';
+import { historyRows, removeMovement, restate } from '#money/books';
 import { venueFor } from '#trading/orders';
 import { runOnce } from './applyAction.js';
 import { incomeRows, isIncome, standingIncome, takeBackIncome } from './payIncome.js';
@@ -31,7 +31,7 @@ const PAYOUT = {
       effectiveAt: at,
       refId,
     };
-    book.remove('movements', payment);
+    removeMovement(book, payment);
     restate(book, symbol, entry);
     book.post({ ...entry, currency: instrument.currency, amount: dec(amount).neg() });
     return formatMoney(amount, instrument.currency);

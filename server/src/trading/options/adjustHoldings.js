@@ -1,6 +1,7 @@
 import { dec } from '#core/money';
 import { adjustContract, timesAdjusted } from '#core/options/adjustment';
-import { rename, renameRows, split } from '#money/books';
+import { split } from '#money/books';
+import { renameHolding, renameRows } from '#trading/corporateActions';
 import { expiryRows, moveExpiry } from './expiries.js';
 import { countContracts, noticeOf } from './holders.js';
 import { unadjustedHolders } from './sql.js';
@@ -13,7 +14,7 @@ function moveHolding(ctx, book, action, { old, contract, factor }) {
   const entry = { contra: 'us_broker', description: `${old.name} became ${contract.name}`, refId: action.id };
   if (wasHeld && !factor.eq(1))
     split(book, { ...entry, symbol: old.symbol, ratio: { from: '1', to: factor.toFixed() } });
-  rename(book, old.symbol, contract.symbol, { ...entry, kind: action.kind });
+  renameHolding(book, old.symbol, contract.symbol, { ...entry, kind: action.kind });
   if (!wasHeld) return;
   moveExpiry(book, old.symbol, contract.symbol);
 

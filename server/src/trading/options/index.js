@@ -69,6 +69,7 @@ export const optionsArea = {
     'books',
     'accounts',
     'orders',
+    'corporateActions',
     'venues',
   ],
   models,

@@ -64,7 +64,10 @@ export class BookedOrder {
   };
 
   get #replacement() {
-    return this.book.find('orders', { replaces_id: this.id, awaits_original: true }).find(isOpen);
+    const { account_id, user_id, symbol, side } = this.row;
+    return this.book
+      .find('orders', { account_id, user_id, symbol, side, replaces_id: this.id, awaits_original: true })
+      .find(isOpen);
   }
 
   #write(changes) {

@@ -76,7 +76,8 @@ function setup(ctx) {
     marketFor: async symbols => ({ quotes: await ctx.prices.quotes(symbols), fxRate: ctx.prices.fxRate() }),
     rowsFor: (account, symbols, side = 'buy') => symbols.flatMap(symbol => placementRows(account, { symbol, side })),
     /** Refuses before it changes anything, so a caller may catch the refusal and carry on. */
-    place: (book, request, market) => placeReviewed(ctx, book, reviewInBook(ctx, book, request, market)),
+    place: (book, request, market) =>
+      placeReviewed(ctx, book, reviewInBook(ctx, book, { ...request, isUnattended: true }, market)),
     cancelIn: (book, { id }, cause) => applyTo(ctx, book, id, 'cancel_asked', { cause }),
     command: (head, act, options) => orderCommand(ctx, head, act, options),
     sendCommand: (head, venueTerms) => sendCommand(ctx, head, venueTerms),

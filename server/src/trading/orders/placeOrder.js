@@ -9,6 +9,8 @@ import { found, Refusal } from '#core/refusal';
 import { positionRows } from '#money/books';
 import { applyTo, BookedOrder } from './bookedOrder.js';
 
+const opposite = side => (side === 'buy' ? 'sell' : 'buy');
+
 const VENUES = { US: 'us_broker', ASX: 'asx_broker', CRYPTO: 'crypto_provider' };
 
 export const venueFor = (account, instrument) => (account.type === 'paper' ? 'paper' : VENUES[instrument.market]);
@@ -22,7 +24,7 @@ export const openOrderRows = ({ user_id }, symbol, side) => [
 
 /** Rows to load in order to place an order on one side of a symbol. */
 export const placementRows = (account, { symbol, side }) => [
-  ...openOrderRows(account, symbol, side === 'buy' ? 'sell' : 'buy'),
+  ...openOrderRows(account, symbol, opposite(side)),
   ...(side === 'sell' ? positionRows(account.id, symbol) : []),
 ];
 
@@ -34,11 +36,11 @@ export const ticketRows = (account, request) => [
 ];
 
 /** The user's own orders that a new one could meet at the venue. A deferred order has no price yet, and is checked when it gets one. */
-export const ownLiveOrders = (book, symbol) =>
+export const ownLiveOrders = (book, { symbol, side }) =>
   book.account.type === 'paper'
     ? []
     : book
-        .find('orders', { symbol, is_deferred: false })
+        .find('orders', { symbol, user_id: book.account.user_id, side: opposite(side), is_deferred: false })
         .filter(order => isOpen(order) && order.venue !== 'paper')
         .map(order => ({ ...order, account_name: accountName(book.get('accounts', { id: order.account_id })) }));
 
@@ -59,7 +61,7 @@ function findOriginal(book, request) {
  * Runs every check against the books and gives the order's terms, or refuses. It changes nothing.
  * `approved` is the draft that is being submitted.
  */
-export function reviewInBook(ctx, book, { budget, session, ...fields }, market, approved) {
+export function reviewInBook(ctx, book, { budget, session, isUnattended, ...fields }, market, approved) {
   const { account, now } = book;
   const instrument = found(ctx.instruments.get(fields.symbol), fields.symbol);
   const request = { tif: 'day', source: 'manual', ...fields, pay_currency: fields.pay_currency ?? instrument.currency };
@@ -68,7 +70,7 @@ export function reviewInBook(ctx, book, { budget, session, ...fields }, market, 
   const freed = side => (original?.side === side ? original.held : 0);
   const available = dec(book.cash(request.pay_currency).available).plus(freed('buy'));
   const cash = budget ? min(available, budget) : available;
-  const position = book.position(request.symbol);
+  const position = request.side === 'sell' ? book.position(request.symbol) : { qty: 0, held_qty: 0 };
   const fingerprint = request.source === 'manual' ? fingerprintOf(request) : null;
   const isRecent = order => now - order.submitted_at < MINUTE_MS;
   const createdAt = approved?.created_at ?? now;
@@ -88,9 +90,12 @@ export function reviewInBook(ctx, book, { budget, session, ...fields }, market, 
       : ctx.controls.calendar().sessionFor(instrument, now),
     cash,
     position: { qty: position.qty, held_qty: dec(position.held_qty).minus(freed('sell')) },
-    openOrders: ownLiveOrders(book, request.symbol),
+    openOrders: ownLiveOrders(book, request),
     isRepeat:
-      Boolean(fingerprint) && !original && book.find('orders', { account_id: account.id, fingerprint }).some(isRecent),
+      Boolean(fingerprint) &&
+      !isUnattended &&
+      !original &&
+      book.find('orders', { account_id: account.id, fingerprint }).some(isRecent),
   });
   if (refusal) throw refusal;
 

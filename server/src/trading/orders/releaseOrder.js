@@ -67,7 +67,7 @@ function priceDeferred(ctx, order) {
   }
   const { needed, estimate, ...priced } = priceOrder({ ...row, ...size }, trade, facts);
   order.amend({ ...size, ...priced, estimate: { ...estimate, max_total: row.max_total }, is_deferred: false });
-  checkNoSelfTrade(order.row, ownLiveOrders(book, row.symbol));
+  checkNoSelfTrade(order.row, ownLiveOrders(book, row));
 }
 
 function sizeByQuantity(order) {

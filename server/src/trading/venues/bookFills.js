@@ -6,7 +6,7 @@ import { chargeFill, divideFill, FILL_FIGURES, totalsOf, venueQtyOf } from '#cor
 import { instrumentLabel } from '#core/orders/progress';
 import { rescaleQty } from '#core/parcels/holding';
 import { atPriceBeforeSpread } from '#core/transfers/cashWording';
-import { acquire, dispose, joinSplits, restate } from '#money/books';
+import { acquire, correctMovement, dispose, joinSplits, removeMovement, restate } from '#money/books';
 
 /** A buy's fills of one Sydney day make one parcel. */
 export const lotOf = (orderId, at) => `${orderId} ${sydneyDate(at)}`;
@@ -102,11 +102,12 @@ export function bookFill(ctx, order, { at, ...traded }, { fxRate, splits, isLate
 /** Makes the movement of a fill that was for `formerQty` follow what the fill has become. */
 function amendMovement(order, fill, formerQty, splits) {
   const { book } = order;
-  const movement = book.get('movements', fill);
-  if (fill.is_busted || dec(fill.qty).eq(0)) return book.remove('movements', fill);
+  const key = { id: fill.id, account_id: book.accountId, symbol: order.row.symbol };
+  const movement = book.get('movements', key);
+  if (fill.is_busted || dec(fill.qty).eq(0)) return removeMovement(book, key);
   if (!movement) return moveUnits(order, fill, splits);
   const qty = rescaleQty(movement.qty, { from: formerQty, to: fill.qty }).toFixed();
-  book.update('movements', fill, { qty, amount: fill.total, amount_aud: fill.total_aud });
+  correctMovement(book, key, { qty, amount: fill.total, amount_aud: fill.total_aud });
 }
 
 /**

@@ -31,7 +31,8 @@ function tradedTerms(order, report) {
 
 function followUp(ctx, order, news) {
   order.apply('past_changed', { ...news, fills: standingFills(order) });
-  recordShortfall(ctx, order.book, order.row, { order_id: order.id });
+  const gainedUnits = news.report.kind === 'fill' && order.row.side === 'buy';
+  recordShortfall(ctx, order.book, { ...order.row, gainedUnits }, { order_id: order.id });
 }
 
 function applyFill(ctx, order, report, facts) {

@@ -12,7 +12,7 @@ const NOTHING_YET = { cost: 0, carried: 0 };
 export function noteEndedOrder(book, order) {
   if (order.source === 'manual' || !order.source_id) return;
   const note = { run_id: order.source_id, user_id: order.user_id };
-  if (book.find('unsettled_runs', note).length > 0) return;
+  if (book.findAdded('unsettled_runs', note).length > 0) return;
   book.insert('unsettled_runs', note);
   book.announce('wake_job', SETTLE_JOB);
 }
