@@ -1,12 +1,15 @@
 import { inBatches } from '#platform/runtime';
-import { factsBySymbol, replacing } from './sql.js';
+import { replacing } from './sql.js';
 
 // A store keeps facts by symbol and field. `read(symbols)` gives a Map from symbol to its facts, and
 // `write(changes)` takes `[{ symbol, facts, fields }]`, where `fields` names the facts that are new.
 // `remove(symbol)` forgets all of a symbol's.
 
 const jsonStore = (db, Model) => ({
-  read: symbols => factsBySymbol(db, Model.tableName, symbols),
+  async read(symbols) {
+    const rows = await Model.findAll({ where: { symbol: symbols }, raw: true });
+    return new Map(rows.map(row => [row.symbol, row.facts]));
+  },
   write(changes) {
     const rows = changes.map(({ symbol, facts }) => ({ symbol, facts }));
     return db.insertRows(Model.tableName, rows, replacing('symbol', ['facts']));

@@ -1,6 +1,6 @@
 import { needsGearingWarning } from '#core/catalogue/gearing';
 import { currencyOfMarket, marketOf } from '#core/instruments/symbols';
-import { allInstruments, instrumentsWith, replacing } from './sql.js';
+import { replacing } from './sql.js';
 
 const differs = (row, known) => !known || Object.keys(known).some(field => field in row && row[field] !== known[field]);
 
@@ -11,6 +11,7 @@ function impliedBy(row) {
 
 /** Every instrument, in memory, kept the same in each server process. */
 export function createRegistry({ db, bus }) {
+  const { Instrument } = db.models;
   const bySymbol = new Map();
   let edition = 0;
 
@@ -21,13 +22,13 @@ export function createRegistry({ db, bus }) {
     if (fresh.some(row => row.class !== 'option')) edition += 1;
   }
 
-  const load = async () => remember(await allInstruments(db));
+  const load = async () => remember(await Instrument.findAll({ raw: true }));
 
   async function write(rows) {
     await db.lock('instruments');
     const table = db.table('instruments');
-    const symbols = rows.map(row => row.symbol);
-    const stored = new Map((await instrumentsWith(db, symbols)).map(row => [row.symbol, row]));
+    const found = await Instrument.findAll({ where: { symbol: rows.map(row => row.symbol) }, raw: true });
+    const stored = new Map(found.map(row => [row.symbol, row]));
     const merged = new Map();
     for (const row of rows) {
       const known = merged.get(row.symbol) ?? stored.get(row.symbol);
