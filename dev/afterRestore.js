@@ -28,9 +28,8 @@ export async function catchUpAfterRestore({ ctx, env, clock, exchange }) {
   if ((await restartSessionsThatDisagree(ctx, exchange)) === 0) return;
   const { at } = await ctx.db.one(LATEST_MOMENT);
   if (at && (at > clock.now() || env.BROLGA_SANDBOX_NOW)) clock.set(at);
-  for (const row of await ctx.db.query(
-    `SELECT * FROM orders WHERE ended_at IS NULL AND sent_at IS NOT NULL AND venue <> 'paper'`,
-  )) {
+  const sent = await ctx.db.models.Order.scope('open', 'sent').findAll({ raw: true });
+  for (const row of sent.filter(order => order.venue !== 'paper')) {
     const trade = tradeOf(row, ctx.instruments.get(row.symbol), ratesAt(ctx.controls.fees(), row.submitted_at));
     const { side, qty, amount, limit_price, tif, expires_at } = instructionFor('new', row, trade);
     const { id, venue, account_id: account, symbol } = row;

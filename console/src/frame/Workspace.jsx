@@ -9,7 +9,7 @@ import { FeatureContext, useOpen } from '../parts/Page';
 import { dataQuery } from '../services/queries';
 import { ProfilePage } from './ProfilePage';
 
-const SECTIONS = Object.values(FEATURES).filter(feature => feature.pages.length > 0);
+const SECTIONS = Object.entries(FEATURES).map(([name, feature]) => ({ name, ...feature }));
 const PROFILE = {
   icon: 'account-circle-outline',
   title: 'profile.rail',

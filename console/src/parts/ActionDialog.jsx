@@ -133,8 +133,11 @@ export function ActionHost({ children }) {
   );
 }
 
-/** A button that opens an ActionDialog with the props in `action`. */
-export function ActionButton({ action, ...button }) {
+/** A button that opens an ActionDialog with the rest of its props, under its own `title` unless given a `heading`. */
+export function ActionButton({ title, heading = title, size = 'medium', variant, icon, grow, disabled, ...action }) {
   const openAction = useContext(OpenActionContext);
-  return <Button size="medium" {...button} onPress={() => openAction({ title: button.title, ...action })} />;
+  const button = { title, size, variant, icon, grow, disabled };
+  return <Button {...button} onPress={() => openAction({ title: heading, ...action })} />;
 }
+
+export const RowAction = props => <ActionButton size="small" variant="outline" {...props} />;

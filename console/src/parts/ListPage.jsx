@@ -1,13 +1,15 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'wouter';
 import { Chips, EmptyState, ListSkeleton, Row, SearchField, space, Stack, Table, useSettled } from '../kit';
 import { useList } from '../services/queries';
-import { Page } from './Page';
+import { FeatureContext, Page, useOpen } from './Page';
+import { titled } from './tables';
 
 /**
  * A page that is one endless table over a list route. `filter` is `{ name, options }`, shown as chips and kept in the
  * URL; `columns` and `empty` may be functions of its value. `search` is a placeholder, and sends what is typed as `q`.
+ * Columns take their titles from the feature's strings. Pressing a row opens `rowPath(row)`, or calls `onRowPress`.
  */
 export function ListPage({
   path,
@@ -16,6 +18,7 @@ export function ListPage({
   search,
   columns,
   empty,
+  rowPath,
   onRowPress,
   keyOf,
   label,
@@ -23,6 +26,8 @@ export function ListPage({
   ...page
 }) {
   const { t } = useTranslation();
+  const { t: inFeature } = useTranslation(useContext(FeatureContext).name);
+  const open = useOpen();
   const [inUrl, setInUrl] = useSearchParams();
   // Typing stays out of the URL, since it is often a customer's name.
   const [typed, setTyped] = useState(inUrl.get('q') ?? '');
@@ -54,9 +59,9 @@ export function ListPage({
       <Table
         label={label}
         query={query}
-        columns={forChoice(columns)}
+        columns={titled(inFeature, forChoice(columns))}
         keyOf={keyOf}
-        onRowPress={onRowPress}
+        onRowPress={rowPath ? row => open(rowPath(row)) : onRowPress}
         skeleton={<ListSkeleton avatar={false} />}
         empty={
           q ? (

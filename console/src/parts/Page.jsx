@@ -1,13 +1,18 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'wouter';
-import { Row, Screen, Tabs } from '../kit';
+import { Button, Row, Screen, Tabs } from '../kit';
 
 /** The feature whose page is showing. */
 export const FeatureContext = createContext(null);
 
 /** Gives `open(path)`, for a path under /console. */
 export const useOpen = () => useLocation()[1];
+
+export function OpenButton({ path, ...button }) {
+  const open = useOpen();
+  return <Button size="small" variant="outline" {...button} onPress={() => open(path)} />;
+}
 
 /** A console page: its feature's title and tabs, unless it is given a `title` of its own. */
 export function Page({ title, actions, header, ...screen }) {

@@ -1,8 +1,10 @@
 export { api, download, runOperation, upload } from '../services/api';
 export { useData } from '../services/queries';
-export { ActionButton, ActionDialog } from './ActionDialog';
+export { ActionButton, ActionDialog, RowAction } from './ActionDialog';
+export { CaseStatus } from './CaseStatus';
 export { FileButton } from './FileButton';
 export { ListPage } from './ListPage';
-export { Page, useOpen } from './Page';
-export { titled } from './titled';
+export { OpenButton, Page, useOpen } from './Page';
+export { SettleOrderButton } from './SettleOrderButton';
+export { actionColumn, filterBy, titled } from './tables';
 export { useSingleMutation } from './useSingleMutation';

@@ -1,22 +1,10 @@
 import { queueOf } from '@brolga/core/onboarding/kinds';
 import { useTranslation } from 'react-i18next';
-import {
-  Button,
-  Divider,
-  EmptyState,
-  formatMoment,
-  QueryView,
-  Row,
-  ScrollBody,
-  Section,
-  Stack,
-  Timeline,
-} from '../../kit';
-import { Page, useData, useOpen } from '../../parts';
+import { Divider, EmptyState, formatMoment, QueryView, Row, ScrollBody, Section, Stack, Timeline } from '../../kit';
+import { CaseStatus, OpenButton, Page, useData, useOpen } from '../../parts';
 import { CaseForm } from './CaseForm';
 import { Decision } from './Decision';
 import { DocumentViewer } from './DocumentViewer';
-import { CaseStatus } from './QueuePages';
 
 const EVENT_LOOKS = {
   pending: { icon: 'send-outline', tone: 'muted' },
@@ -64,12 +52,7 @@ export function CasePage({ params }) {
         shown && (
           <>
             <CaseStatus {...shown} />
-            <Button
-              title={t('customer')}
-              size="medium"
-              variant="secondary"
-              onPress={() => open(`/customers/${shown.user_id}`)}
-            />
+            <OpenButton title={t('customer')} size="medium" variant="secondary" path={`/customers/${shown.user_id}`} />
           </>
         )
       }

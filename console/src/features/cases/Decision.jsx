@@ -25,14 +25,12 @@ export function Decision({ application: { id, kind, revision, holder }, onDecide
       grow
       title={t(`decide.${outcome}`)}
       variant={variant}
-      action={{
-        fields: [{ name: 'note', label: t(`decide.note_${outcome}`), hint: t('decide.noteHint'), multiline: true }],
-        schema: reviewNoteSchema,
-        destructive: outcome === 'rejected',
-        run: note => decide(outcome, note),
-        done: t(`decide.done_${outcome}`),
-        onDone: onDecided,
-      }}
+      fields={[{ name: 'note', label: t(`decide.note_${outcome}`), hint: t('decide.noteHint'), multiline: true }]}
+      schema={reviewNoteSchema}
+      destructive={outcome === 'rejected'}
+      run={note => decide(outcome, note)}
+      done={t(`decide.done_${outcome}`)}
+      onDone={onDecided}
     />
   );
 

@@ -103,7 +103,7 @@ export function ReconciliationsPage() {
     <ListPage
       subtitle={t('about')}
       path={PATH}
-      columns={titled(t, columns)}
+      columns={columns}
       onRowPress={setResult}
       empty={{ icon: 'scale-balance', title: t('empty'), message: t('importHint') }}
       actions={<FileButton title={t('import')} accept=".csv,.tsv,.txt,.xlsx" onPick={setFile} />}

@@ -5,7 +5,6 @@ import {
   Badge,
   Banner,
   Bleed,
-  Button,
   momentColumn,
   NO_FIGURE,
   Panel,
@@ -16,8 +15,7 @@ import {
   Table,
   Text,
 } from '../../kit';
-import { titled, useOpen } from '../../parts';
-import { SettleOrderButton } from '../trading/SettleOrderButton';
+import { actionColumn, OpenButton, SettleOrderButton, titled } from '../../parts';
 import { RestrictionButton } from './parts';
 
 const STATE_TONES = { pending_review: 'gold', active: 'gain', restricted: 'loss' };
@@ -47,7 +45,7 @@ const orderColumns = t => [
   { key: 'filled_qty', render: order => formatQty(order.filled_qty) },
   momentColumn('placed', 'created_at'),
   { key: 'id', width: 300 },
-  { key: 'settle', width: 64, action: true, render: order => <SettleOrderButton orderId={order.id} /> },
+  actionColumn('settle', 64, order => <SettleOrderButton orderId={order.id} />),
 ];
 
 function Listing({ title, columns, rows }) {
@@ -67,7 +65,6 @@ function Listing({ title, columns, rows }) {
 
 export function AccountSection({ account }) {
   const { t } = useTranslation('customers');
-  const open = useOpen();
   const features = FEATURES.filter(name => account[name]).map(name => t(`feature.${name}`));
   return (
     <Section
@@ -75,7 +72,7 @@ export function AccountSection({ account }) {
       trailing={
         <>
           <Badge title={t(`states.${account.state}`)} tone={STATE_TONES[account.state]} />
-          <Button title={t('log')} size="small" variant="outline" onPress={() => open(`/log?q=${account.id}`)} />
+          <OpenButton title={t('log')} path={`/log?q=${account.id}`} />
           <RestrictionButton accountId={account.id} state={account.state} />
         </>
       }

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Button, formatDay, Panel, QueryView, Row, space, Stat, Text } from '../../kit';
-import { ActionButton, api, Page, useData, useOpen } from '../../parts';
-import { CaseStatus } from '../cases/QueuePages';
+import { ActionButton, api, CaseStatus, Page, useData, useOpen } from '../../parts';
 import { AccountSection } from './AccountSection';
 import { CustomerStatus } from './parts';
 
@@ -54,7 +53,7 @@ export function CustomerPage({ params }) {
         id && (
           <>
             <Button title={t('log')} size="medium" variant="secondary" onPress={() => open(`/log?q=${id}`)} />
-            <ActionButton title={t('signOut.title')} variant="secondary" action={signOut} />
+            <ActionButton title={t('signOut.title')} variant="secondary" {...signOut} />
           </>
         )
       }

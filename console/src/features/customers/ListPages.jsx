@@ -1,18 +1,17 @@
 import { ACCOUNT_TYPE_NAMES } from '@brolga/core/accounts';
 import { useTranslation } from 'react-i18next';
 import { formatDay } from '../../kit';
-import { ListPage, titled, useOpen } from '../../parts';
+import { actionColumn, ListPage } from '../../parts';
 import { CustomerStatus, RestrictionButton } from './parts';
 
 export function CustomersPage() {
   const { t } = useTranslation('customers');
-  const open = useOpen();
-  const columns = titled(t, [
+  const columns = [
     { key: 'legal_name', flex: 2, strong: true },
     { key: 'email', flex: 2 },
     { key: 'status', render: customer => <CustomerStatus status={customer.status} /> },
     { key: 'created_at', align: 'right', render: customer => formatDay(customer.created_at) },
-  ]);
+  ];
   return (
     <ListPage
       path="/console/customers"
@@ -20,32 +19,26 @@ export function CustomersPage() {
       search={t('search')}
       columns={columns}
       empty={{ title: t('none') }}
-      onRowPress={({ id }) => open(`/customers/${id}`)}
+      rowPath={({ id }) => `/customers/${id}`}
     />
   );
 }
 
 export function RestrictionsPage() {
   const { t } = useTranslation('customers');
-  const open = useOpen();
-  const columns = titled(t, [
+  const columns = [
     { key: 'holder', flex: 2, strong: true },
     { key: 'type', render: account => ACCOUNT_TYPE_NAMES[account.type] },
     { key: 'state_reason', flex: 4 },
-    {
-      key: 'lift',
-      width: 120,
-      action: true,
-      render: ({ id }) => <RestrictionButton accountId={id} state="restricted" />,
-    },
-  ]);
+    actionColumn('lift', 120, ({ id }) => <RestrictionButton accountId={id} state="restricted" />),
+  ];
   return (
     <ListPage
       path="/console/restrictions"
       label={t('restricted')}
       columns={columns}
       empty={{ icon: 'lock-open-outline', ...t('noneRestricted', { returnObjects: true }) }}
-      onRowPress={account => open(`/customers/${account.user_id}`)}
+      rowPath={account => `/customers/${account.user_id}`}
     />
   );
 }

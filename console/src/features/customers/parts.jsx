@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge } from '../../kit';
-import { ActionButton, runOperation } from '../../parts';
+import { RowAction, runOperation } from '../../parts';
 
 const STATUS_TONES = { kyc_pending: 'gold', verified: 'gain', rejected: 'loss', deletion_requested: 'loss' };
 const OPERATION_FOR_STATE = { active: 'restrict', restricted: 'unrestrict' };
@@ -15,16 +15,13 @@ export function RestrictionButton({ accountId, state }) {
   const operation = OPERATION_FOR_STATE[state];
   if (!operation) return null;
   return (
-    <ActionButton
+    <RowAction
       title={t(`${operation}.title`)}
-      size="small"
       variant={state === 'active' ? 'danger' : 'outline'}
-      action={{
-        message: t(`${operation}.message`),
-        fields: [{ name: 'reason', label: t('columns.state_reason'), hint: t('reasonHint') }],
-        destructive: state === 'active',
-        run: ({ reason }) => runOperation(operation, { account_id: accountId, reason }),
-      }}
+      message={t(`${operation}.message`)}
+      fields={[{ name: 'reason', label: t('columns.state_reason'), hint: t('reasonHint') }]}
+      destructive={state === 'active'}
+      run={({ reason }) => runOperation(operation, { account_id: accountId, reason })}
     />
   );
 }

@@ -42,23 +42,19 @@ export function LinkCard({ link }) {
         <ActionButton
           title={t('reconnect')}
           variant="secondary"
-          action={{
-            title: t('reconnectTitle', { name }),
-            confirmTitle: t('reconnect'),
-            message: t('reconnectAbout'),
-            run: () => runOperation('reconnect-link', { link: link.name }),
-          }}
+          heading={t('reconnectTitle', { name })}
+          confirmTitle={t('reconnect')}
+          message={t('reconnectAbout')}
+          run={() => runOperation('reconnect-link', { link: link.name })}
         />
         {isDown && link.kind === 'orders' && (
           <ActionButton
             title={t('setNumbers')}
             variant="secondary"
-            action={{
-              message: t('setNumbersAbout'),
-              fields: [numberField('next_in', t('nextIn')), numberField('next_out', t('nextOut'))],
-              destructive: true,
-              run: numbers => runOperation('set-link-sequence', { link: link.name, ...numbers }),
-            }}
+            message={t('setNumbersAbout')}
+            fields={[numberField('next_in', t('nextIn')), numberField('next_out', t('nextOut'))]}
+            destructive
+            run={numbers => runOperation('set-link-sequence', { link: link.name, ...numbers })}
           />
         )}
       </Row>

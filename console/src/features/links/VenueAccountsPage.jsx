@@ -1,10 +1,10 @@
 import { ACCOUNT_TYPE_NAMES } from '@brolga/core/accounts';
 import { useTranslation } from 'react-i18next';
 import { Row } from '../../kit';
-import { ActionButton, ListPage, runOperation, titled, useOpen } from '../../parts';
+import { ActionButton, actionColumn, filterBy, ListPage, RowAction, runOperation } from '../../parts';
+import { optionsOf } from '../../parts/fields';
 
 const VENUES = ['us_broker', 'asx_broker', 'crypto_provider'];
-const SMALL = { size: 'small', variant: 'outline' };
 
 const numberField = (t, value) => ({
   name: 'number',
@@ -19,7 +19,7 @@ function Changes({ row }) {
   const place = { link: row.venue, account_id: row.account_id };
   const facts = { ...row, type: ACCOUNT_TYPE_NAMES[row.type], venue: t(`names.${row.venue}`) };
   const set = {
-    title: t('accounts.setTitle'),
+    heading: t('accounts.setTitle'),
     confirmTitle: t('accounts.save'),
     message: t('accounts.setFor', facts),
     fields: [numberField(t, row.number)],
@@ -32,53 +32,42 @@ function Changes({ row }) {
   };
   return (
     <Row>
-      <ActionButton title={t(row.number ? 'accounts.change' : 'accounts.set')} {...SMALL} action={set} />
-      {row.number && <ActionButton title={t('accounts.remove')} {...SMALL} action={remove} />}
+      <RowAction title={t(row.number ? 'accounts.change' : 'accounts.set')} {...set} />
+      {row.number && <RowAction title={t('accounts.remove')} {...remove} />}
     </Row>
   );
 }
 
 export function VenueAccountsPage() {
   const { t } = useTranslation('links');
-  const open = useOpen();
   const add = {
     confirmTitle: t('accounts.save'),
     fields: [
-      {
-        name: 'link',
-        label: t('columns.venue'),
-        type: 'radio',
-        options: VENUES.map(value => ({ value, label: t(`names.${value}`) })),
-      },
+      { name: 'link', label: t('columns.venue'), type: 'radio', options: optionsOf(VENUES, id => t(`names.${id}`)) },
       { name: 'account_id', label: t('columns.account_id') },
       numberField(t),
     ],
     run: values => runOperation('set-venue-account', values),
   };
-  const columns = state =>
-    titled(t, [
-      { key: 'holder', flex: 2, strong: true },
-      { key: 'type', width: 90, render: row => ACCOUNT_TYPE_NAMES[row.type] },
-      { key: 'account_id', width: 300 },
-      { key: 'venue', width: 120, render: row => t(`names.${row.venue}`) },
-      ...(state === 'stored' ? [{ key: 'number', flex: 2, strong: true }] : []),
-      { key: 'changes', width: 170, action: true, render: row => <Changes row={row} /> },
-    ]);
+  const columns = state => [
+    { key: 'holder', flex: 2, strong: true },
+    { key: 'type', width: 90, render: row => ACCOUNT_TYPE_NAMES[row.type] },
+    { key: 'account_id', width: 300 },
+    { key: 'venue', width: 120, render: row => t(`names.${row.venue}`) },
+    ...(state === 'stored' ? [{ key: 'number', flex: 2, strong: true }] : []),
+    actionColumn('changes', 170, row => <Changes row={row} />),
+  ];
   return (
     <ListPage
       path="/console/venue-accounts"
       label={t('tabs.accounts')}
       subtitle={t('accounts.about')}
-      actions={<ActionButton title={t('accounts.setTitle')} action={add} />}
-      filter={{
-        name: 'state',
-        label: t('accounts.show'),
-        options: ['missing', 'stored'].map(value => ({ value, label: t(`accounts.${value}.label`) })),
-      }}
+      actions={<ActionButton title={t('accounts.setTitle')} {...add} />}
+      filter={filterBy('state', t('accounts.show'), ['missing', 'stored'], state => t(`accounts.${state}.label`))}
       search={t('accounts.search')}
       columns={columns}
       keyOf={row => `${row.account_id} ${row.venue}`}
-      onRowPress={row => open(`/customers/${row.account_id}`)}
+      rowPath={row => `/customers/${row.account_id}`}
       empty={state => ({
         icon: 'bank-outline',
         title: t(`accounts.${state}.empty`),

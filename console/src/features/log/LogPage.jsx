@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { momentColumn } from '../../kit';
-import { ListPage, titled } from '../../parts';
+import { ListPage } from '../../parts';
 
 function inWords(value) {
   if (Array.isArray(value)) return value.map(inWords).join(', ');
@@ -26,7 +26,7 @@ export function LogPage() {
       subtitle={t('about')}
       path="/console/log"
       search={t('search')}
-      columns={titled(t, columns)}
+      columns={columns}
       empty={{ icon: 'history', title: t('empty') }}
     />
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, momentColumn, Row } from '../../kit';
-import { ActionButton, ListPage, runOperation, titled } from '../../parts';
+import { ActionButton, ListPage, RowAction, runOperation } from '../../parts';
 
 const TONES = { retrying: 'gold', stopped: 'loss' };
 
@@ -14,8 +14,8 @@ function Remedies({ mail: { id, to, subject, state } }) {
   };
   return (
     <Row>
-      <ActionButton title={t('retry')} size="small" variant="outline" disabled={state === 'held'} action={retry} />
-      <ActionButton title={t('discard')} size="small" variant="danger" action={discard} />
+      <RowAction title={t('retry')} disabled={state === 'held'} {...retry} />
+      <RowAction title={t('discard')} variant="danger" {...discard} />
     </Row>
   );
 }
@@ -23,7 +23,7 @@ function Remedies({ mail: { id, to, subject, state } }) {
 export function StuckMailPage() {
   const { t } = useTranslation('mail');
   const retryAll = { message: t('retryAllMessage'), run: () => runOperation('retry-mail') };
-  const columns = titled(t, [
+  const columns = [
     momentColumn('failing_since'),
     { key: 'to', flex: 2, strong: true, lines: 2 },
     { key: 'subject', flex: 2, lines: 3 },
@@ -31,7 +31,7 @@ export function StuckMailPage() {
     { key: 'attempts', width: 45 },
     { key: 'state', width: 80, render: ({ state }) => <Badge title={t(`state.${state}`)} tone={TONES[state]} /> },
     { key: 'remedies', width: 150, align: 'right', action: true, render: mail => <Remedies mail={mail} /> },
-  ]);
+  ];
   return (
     <ListPage
       subtitle={t('about')}
@@ -39,7 +39,7 @@ export function StuckMailPage() {
       label={t('title')}
       columns={columns}
       empty={{ icon: 'check-all', title: t('empty.title'), message: t('empty.message') }}
-      actions={<ActionButton title={t('retryAll')} variant="secondary" action={retryAll} />}
+      actions={<ActionButton title={t('retryAll')} variant="secondary" {...retryAll} />}
     />
   );
 }

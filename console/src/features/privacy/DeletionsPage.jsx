@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Badge, formatDay, momentColumn, Row, Text } from '../../kit';
-import { ActionButton, ListPage, runOperation, titled } from '../../parts';
+import { actionColumn, filterBy, ListPage, RowAction, runOperation } from '../../parts';
 
 function Readiness({ blockers }) {
   const { t } = useTranslation('privacy');
@@ -17,15 +17,17 @@ function Readiness({ blockers }) {
 
 function CompleteButton({ request: { user_id, email, blockers } }) {
   const { t } = useTranslation('privacy');
-  const action = {
-    title: t('confirm.title', { email }),
-    message: t('confirm.message'),
-    confirmTitle: t('confirm.action'),
-    destructive: true,
-    run: () => runOperation('complete-deletion', { user_id }),
-  };
   return (
-    <ActionButton title={t('complete')} size="small" variant="danger" disabled={blockers.length > 0} action={action} />
+    <RowAction
+      title={t('complete')}
+      variant="danger"
+      disabled={blockers.length > 0}
+      heading={t('confirm.title', { email })}
+      message={t('confirm.message')}
+      confirmTitle={t('confirm.action')}
+      destructive
+      run={() => runOperation('complete-deletion', { user_id })}
+    />
   );
 }
 
@@ -37,7 +39,7 @@ export function DeletionsPage() {
       { key: 'name', flex: 2, strong: true },
       { key: 'email', flex: 3 },
       { key: 'blockers', flex: 4, render: row => <Readiness blockers={row.blockers} /> },
-      { key: 'complete', width: 100, action: true, render: row => <CompleteButton request={row} /> },
+      actionColumn('complete', 100, row => <CompleteButton request={row} />),
     ],
     completed: [
       momentColumn('completed_at'),
@@ -51,12 +53,8 @@ export function DeletionsPage() {
     <ListPage
       subtitle={t('about')}
       path="/console/deletion-requests"
-      filter={{
-        name: 'state',
-        label: t('state.label'),
-        options: Object.keys(columns).map(value => ({ value, label: t(`state.${value}`) })),
-      }}
-      columns={state => titled(t, columns[state])}
+      filter={filterBy('state', t('state.label'), Object.keys(columns), state => t(`state.${state}`))}
+      columns={state => columns[state]}
       keyOf={row => row.user_id}
       empty={state => ({ icon: 'account-remove-outline', title: t(`empty.${state}`) })}
     />

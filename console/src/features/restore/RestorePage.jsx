@@ -3,8 +3,9 @@ import { formatMoney } from '@brolga/core/format';
 import { CURRENCIES } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'wouter';
-import { Banner, Button, EmptyState, PageSkeleton, QueryView, Row, Stack } from '../../kit';
-import { ActionButton, ListPage, Page, runOperation, titled, useData, useOpen } from '../../parts';
+import { Banner, EmptyState, PageSkeleton, QueryView, Row, Stack } from '../../kit';
+import { ActionButton, actionColumn, ListPage, OpenButton, Page, runOperation, useData, useOpen } from '../../parts';
+import { labelled, optionsOf } from '../../parts/fields';
 
 const MARKS = { withdrawals: 'mark-paid', orders: 'mark-sent', plans: 'mark-run' };
 const SENT_TERMS = [
@@ -15,26 +16,18 @@ const SENT_TERMS = [
 
 function DoubtActions({ kind, doubt }) {
   const { t } = useTranslation('restore');
-  const open = useOpen();
   const { id, due } = doubt;
-  const fields = doubt.needs_terms ? SENT_TERMS.map(field => ({ ...field, label: t(`sentTerms.${field.name}`) })) : [];
+  const fields = doubt.needs_terms ? labelled(t, SENT_TERMS, 'sentTerms') : [];
   return (
     <Row>
-      <Button
-        title={t('customer')}
-        size="small"
-        variant="outline"
-        onPress={() => open(`/customers/${doubt.user_id}`)}
-      />
+      <OpenButton title={t('customer')} path={`/customers/${doubt.user_id}`} />
       {doubt.can_mark && (
         <ActionButton
           title={t(`marks.${kind}.title`)}
           size="small"
-          action={{
-            message: `${doubt.description}. ${t(`marks.${kind}.when`)}`,
-            fields,
-            run: terms => runOperation(MARKS[kind], { ...terms, id, due }),
-          }}
+          message={`${doubt.description}. ${t(`marks.${kind}.when`)}`}
+          fields={fields}
+          run={terms => runOperation(MARKS[kind], { ...terms, id, due })}
         />
       )}
     </Row>
@@ -43,13 +36,12 @@ function DoubtActions({ kind, doubt }) {
 
 function HoldActions({ checks }) {
   const { t } = useTranslation('restore');
-  const currencies = CURRENCIES.map(value => ({ value, label: value }));
   const record = {
     message: t('record.message'),
     fields: [
       { name: 'account' },
       { name: 'amount', type: 'number', unit: ({ currency }) => currency || '$' },
-      { name: 'currency', type: 'radio', options: currencies },
+      { name: 'currency', type: 'radio', options: optionsOf(CURRENCIES) },
       { name: 'reference', hint: t('record.referenceHint') },
     ].map(field => ({ ...field, label: t(`record.${field.name}`) })),
     readBack: ({ account, amount, currency }) =>
@@ -67,8 +59,8 @@ function HoldActions({ checks }) {
   };
   return (
     <>
-      <ActionButton title={t('record.title')} variant="secondary" action={record} />
-      <ActionButton title={t('release.title')} action={release} />
+      <ActionButton title={t('record.title')} variant="secondary" {...record} />
+      <ActionButton title={t('release.title')} {...release} />
     </>
   );
 }
@@ -81,7 +73,7 @@ function Checklist({ hold: { restored_to: restoredTo, checks } }) {
   const columns = [
     { key: 'description', flex: 3 },
     { key: 'id', width: 310 },
-    { key: 'mark', width: 210, action: true, render: row => <DoubtActions kind={kind} doubt={row} /> },
+    actionColumn('mark', 210, row => <DoubtActions kind={kind} doubt={row} />),
   ];
   return (
     <ListPage
@@ -92,7 +84,7 @@ function Checklist({ hold: { restored_to: restoredTo, checks } }) {
         label: t('check'),
         options: checks.map(check => ({ value: check.kind, label: check.title })),
       }}
-      columns={titled(t, columns)}
+      columns={columns}
       empty={{ icon: 'backup-restore', title: t('empty') }}
       actions={<HoldActions checks={checks} />}
     >

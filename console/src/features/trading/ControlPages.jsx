@@ -1,8 +1,8 @@
 import { formatDate } from '@brolga/core/calendar/dates';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryView, Table } from '../../kit';
-import { ActionButton, Page, runOperation, titled, useData } from '../../parts';
-import { inWords, labelled, optionsIn, plainOptions } from './fields';
+import { ActionButton, actionColumn, Page, RowAction, runOperation, titled, useData } from '../../parts';
+import { inWords, labelled, optionsIn, optionsOf } from '../../parts/fields';
 
 const LIFTABLE_SOURCES = ['operations', 'feed'];
 
@@ -16,10 +16,7 @@ function RulesPage({ list, columns, keyOf, fields, ...adding }) {
     <Page
       padded={false}
       actions={
-        <ActionButton
-          title={t(`${list}.add`)}
-          action={{ message: about, fields: labelled(t, [...fields, reason]), ...adding }}
-        />
+        <ActionButton title={t(`${list}.add`)} message={about} fields={labelled(t, [...fields, reason])} {...adding} />
       }
     >
       <QueryView query={query} empty={<EmptyState icon="check-all" title={t(`${list}.none`)} message={about} />}>
@@ -42,14 +39,10 @@ export function HaltsPage() {
   }
   const resumeButton = halt =>
     LIFTABLE_SOURCES.includes(halt.source) && (
-      <ActionButton
+      <RowAction
         title={t('halts.resume')}
-        size="small"
-        variant="outline"
-        action={{
-          message: t('halts.resuming', { scope: nameOf(halt) }),
-          run: () => runOperation('resume', targetOf(halt.scope)),
-        }}
+        message={t('halts.resuming', { scope: nameOf(halt) })}
+        run={() => runOperation('resume', targetOf(halt.scope))}
       />
     );
   return (
@@ -60,7 +53,7 @@ export function HaltsPage() {
         { key: 'scope', strong: true, render: nameOf },
         { key: 'reason', flex: 3 },
         { key: 'source', render: halt => inWords(halt.source) },
-        { key: 'resume', width: 80, action: true, render: resumeButton },
+        actionColumn('resume', 80, resumeButton),
       ]}
       fields={[
         { name: 'scope', type: 'radio', value: 'symbol', options: optionsIn(t, 'halts.scopes') },
@@ -68,7 +61,7 @@ export function HaltsPage() {
         {
           name: 'market',
           type: 'select',
-          options: plainOptions(['ASX', 'US', 'CRYPTO']),
+          options: optionsOf(['ASX', 'US', 'CRYPTO']),
           when: ({ scope }) => scope === 'market',
         },
       ]}
@@ -81,14 +74,10 @@ export function HaltsPage() {
 export function ClosuresPage() {
   const { t } = useTranslation('trading');
   const removeButton = ({ market, date }) => (
-    <ActionButton
+    <RowAction
       title={t('closures.remove')}
-      size="small"
-      variant="outline"
-      action={{
-        message: t('closures.removing', { market, date: formatDate(date) }),
-        run: () => runOperation('remove-closure', { market, date }),
-      }}
+      message={t('closures.removing', { market, date: formatDate(date) })}
+      run={() => runOperation('remove-closure', { market, date })}
     />
   );
   return (
@@ -99,10 +88,10 @@ export function ClosuresPage() {
         { key: 'market', strong: true },
         { key: 'date', render: closure => formatDate(closure.date) },
         { key: 'reason', flex: 3 },
-        { key: 'remove', width: 80, action: true, render: removeButton },
+        actionColumn('remove', 80, removeButton),
       ]}
       fields={[
-        { name: 'market', type: 'radio', options: plainOptions(['ASX', 'US']) },
+        { name: 'market', type: 'radio', options: optionsOf(['ASX', 'US']) },
         { name: 'date', type: 'date' },
       ]}
       run={closure => runOperation('add-closure', closure)}

@@ -3,8 +3,8 @@ import { formatMoney, formatQty } from '@brolga/core/format';
 import { currencyOfMarket, marketOf } from '@brolga/core/instruments/symbols';
 import { useTranslation } from 'react-i18next';
 import { Badge, formatFullMoment } from '../../kit';
-import { ActionButton, api, ListPage, runOperation, titled } from '../../parts';
-import { labelled, plainOptions } from './fields';
+import { ActionButton, actionColumn, api, ListPage, RowAction, runOperation } from '../../parts';
+import { labelled, optionsOf } from '../../parts/fields';
 
 const PATH = '/console/corporate-actions';
 const PAYMENTS = ['dividend', 'distribution', 'delisting'];
@@ -29,7 +29,7 @@ function formsOf(t) {
         name: 'company_tax_pct',
         type: 'select',
         value: '30',
-        options: plainOptions(['30', '25']),
+        options: optionsOf(['30', '25']),
         when: values => Boolean(values.franked_pct),
       },
       percentage('withholding_pct'),
@@ -95,14 +95,14 @@ export function CorporateActionsPage() {
   function undoButton(action) {
     if (action.applied_at && (action.reversal_reason || !PAYMENTS.includes(action.kind))) return null;
     const undo = (action.applied_at ? reversal : withdrawal)(action);
-    return <ActionButton title={undo.title} size="small" variant="danger" action={{ ...undo, destructive: true }} />;
+    return <RowAction variant="danger" destructive {...undo} />;
   }
 
   return (
     <ListPage
       path={PATH}
       label={t('actions.title')}
-      columns={titled(t, [
+      columns={[
         { key: 'symbol', strong: true },
         {
           key: 'kind',
@@ -111,8 +111,8 @@ export function CorporateActionsPage() {
         { key: 'date', render: action => formatDate(action.date) },
         { key: 'terms', flex: 2, render: describeTerms },
         { key: 'status', width: 200, render: statusOf },
-        { key: 'undo', width: 90, action: true, render: undoButton },
-      ])}
+        actionColumn('undo', 90, undoButton),
+      ]}
       empty={{ title: t('actions.none'), message: t('actions.about') }}
       actions={Object.entries(formsOf(t)).map(([operation, fields]) => (
         <ActionButton
@@ -120,13 +120,11 @@ export function CorporateActionsPage() {
           title={t(`actions.add.${operation}`)}
           icon="plus"
           variant="secondary"
-          action={{
-            message: t('actions.about'),
-            confirmTitle: t('actions.record'),
-            fields: labelled(t, [{ name: 'symbol', hint: t('hints.symbol') }, ...fields]),
-            readBack: input => readBack(operation, input),
-            run: input => runOperation(operation, input),
-          }}
+          message={t('actions.about')}
+          confirmTitle={t('actions.record')}
+          fields={labelled(t, [{ name: 'symbol', hint: t('hints.symbol') }, ...fields])}
+          readBack={input => readBack(operation, input)}
+          run={input => runOperation(operation, input)}
         />
       ))}
     />

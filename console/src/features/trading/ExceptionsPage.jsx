@@ -1,11 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner, Button, momentColumn, Row, Stack, Text } from '../../kit';
-import { ActionButton, ListPage, runOperation, titled, useOpen } from '../../parts';
-import { inWords, labelled, optionsIn } from './fields';
-import { SettleOrderButton } from './SettleOrderButton';
-
-const SMALL = { size: 'small', variant: 'outline' };
+import { actionColumn, filterBy, ListPage, OpenButton, RowAction, runOperation, SettleOrderButton } from '../../parts';
+import { inWords, labelled, optionsIn } from '../../parts/fields';
 
 function Description({ exception }) {
   const { t } = useTranslation('trading');
@@ -23,8 +20,8 @@ function Description({ exception }) {
 
 function Remedies({ exception: { id, kind, message, detail, account_id: accountId, order_id: orderId } }) {
   const { t } = useTranslation('trading');
-  const open = useOpen();
   const bookOption = {
+    title: t('option.title'),
     message,
     fields: labelled(t, [
       { name: 'outcome', type: 'radio', options: optionsIn(t, 'option.outcomes') },
@@ -33,21 +30,16 @@ function Remedies({ exception: { id, kind, message, detail, account_id: accountI
     run: outcome => runOperation('settle-option', { id: detail.exercise_id, ...outcome }),
   };
   const resolve = {
+    title: t('exceptions.resolve'),
     message,
     fields: labelled(t, [{ name: 'note', hint: t('customers:reasonHint'), multiline: true }]),
     run: ({ note }) => runOperation('resolve-exception', { id, note }),
   };
   return (
     <Row>
-      {accountId && (
-        <Button title={t('exceptions.customer')} {...SMALL} onPress={() => open(`/customers/${accountId}`)} />
-      )}
+      {accountId && <OpenButton title={t('exceptions.customer')} path={`/customers/${accountId}`} />}
       {orderId && <SettleOrderButton orderId={orderId} reported={kind === 'report_misfit' ? detail : null} />}
-      {kind === 'option_task' ? (
-        <ActionButton title={t('option.title')} {...SMALL} action={bookOption} />
-      ) : (
-        <ActionButton title={t('exceptions.resolve')} {...SMALL} action={resolve} />
-      )}
+      <RowAction {...(kind === 'option_task' ? bookOption : resolve)} />
     </Row>
   );
 }
@@ -56,36 +48,23 @@ export function ExceptionsPage() {
   const { t } = useTranslation('trading');
   const audit = useMutation({ mutationFn: () => runOperation('audit') });
   const verdict = audit.data ?? audit.error;
-  const columns = state =>
-    titled(t, [
-      momentColumn('raised_at'),
-      { key: 'kind', width: 140, strong: true, render: exception => inWords(exception.kind) },
-      { key: 'message', flex: 3, render: exception => <Description exception={exception} /> },
-      ...(state === 'open'
-        ? [
-            {
-              key: 'remedies',
-              width: 290,
-              align: 'right',
-              action: true,
-              render: exception => <Remedies exception={exception} />,
-            },
-          ]
-        : [
-            { key: 'resolution', flex: 2, lines: 8 },
-            { key: 'resolved_by', width: 220 },
-          ]),
-    ]);
+  const columns = state => [
+    momentColumn('raised_at'),
+    { key: 'kind', width: 140, strong: true, render: exception => inWords(exception.kind) },
+    { key: 'message', flex: 3, render: exception => <Description exception={exception} /> },
+    ...(state === 'open'
+      ? [{ ...actionColumn('remedies', 290, row => <Remedies exception={row} />), align: 'right' }]
+      : [
+          { key: 'resolution', flex: 2, lines: 8 },
+          { key: 'resolved_by', width: 220 },
+        ]),
+  ];
 
   return (
     <ListPage
       path="/console/exceptions"
       label={t('exceptions.title')}
-      filter={{
-        name: 'state',
-        label: t('columns.status'),
-        options: ['open', 'resolved'].map(value => ({ value, label: t(`exceptions.${value}`) })),
-      }}
+      filter={filterBy('state', t('columns.status'), ['open', 'resolved'], state => t(`exceptions.${state}`))}
       columns={columns}
       empty={state => ({
         icon: 'check-all',

@@ -2,7 +2,7 @@ import { ACCOUNT_TYPE_NAMES } from '@brolga/core/accounts';
 import { BANK_ACCOUNT_REJECTIONS } from '@brolga/core/transfers/requests';
 import { useTranslation } from 'react-i18next';
 import { formatDay, Row } from '../../kit';
-import { ActionButton, ListPage, runOperation, titled, useOpen } from '../../parts';
+import { ActionButton, actionColumn, ListPage, RowAction, runOperation } from '../../parts';
 import { numberOf, reasonField, statusFilter } from './parts';
 
 function Decision({ bankAccount }) {
@@ -21,15 +21,14 @@ function Decision({ bankAccount }) {
   };
   return (
     <Row>
-      <ActionButton title={t('bankAccounts.verify')} size="small" action={verify} />
-      <ActionButton title={t('bankAccounts.reject')} size="small" variant="danger" action={reject} />
+      <ActionButton title={t('bankAccounts.verify')} size="small" {...verify} />
+      <RowAction title={t('bankAccounts.reject')} variant="danger" {...reject} />
     </Row>
   );
 }
 
 export function BankAccountsPage() {
   const { t } = useTranslation('transfers');
-  const open = useOpen();
   const details = [
     { key: 'created_at', width: 110, render: row => formatDay(row.created_at) },
     { key: 'account_type', width: 100, render: row => ACCOUNT_TYPE_NAMES[row.account_type] },
@@ -39,7 +38,7 @@ export function BankAccountsPage() {
     { key: 'number', flex: 2, render: numberOf },
   ];
   const columns = {
-    pending: [...details, { key: 'decide', width: 150, action: true, render: row => <Decision bankAccount={row} /> }],
+    pending: [...details, actionColumn('decide', 150, row => <Decision bankAccount={row} />)],
     verified: details,
     rejected: [...details, { key: 'reason', flex: 3, render: row => row.rejection }],
   };
@@ -48,8 +47,8 @@ export function BankAccountsPage() {
       path="/console/bank-accounts"
       subtitle={t('bankAccounts.about')}
       filter={statusFilter(t, Object.keys(columns))}
-      columns={status => titled(t, columns[status])}
-      onRowPress={row => open(`/customers/${row.account_id}`)}
+      columns={status => columns[status]}
+      rowPath={row => `/customers/${row.account_id}`}
       empty={status => ({ icon: 'bank-outline', title: t(`bankAccounts.empty.${status}`) })}
     />
   );

@@ -4,7 +4,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, Stack, useConfirm } from '../../kit';
-import { FileButton, ListPage, titled, upload } from '../../parts';
+import { actionColumn, FileButton, ListPage, upload } from '../../parts';
 import { BookingDialog, Decision, dismissalsFor } from './LineDecision';
 import { AMOUNT_COLUMN, amountOf, statusFilter } from './parts';
 
@@ -61,7 +61,7 @@ export function DepositsPage() {
       ...line,
       reason,
       holder,
-      { key: 'decide', width: 170, action: true, render: row => <Decision line={row} onFound={setBooking} /> },
+      actionColumn('decide', 170, row => <Decision line={row} onFound={setBooking} />),
     ],
     credited: [...line, holder],
     reversed: [...line, holder],
@@ -73,7 +73,7 @@ export function DepositsPage() {
       path="/console/bank-credits"
       subtitle={t('deposits.about')}
       filter={statusFilter(t, Object.keys(columns))}
-      columns={status => titled(t, columns[status])}
+      columns={status => columns[status]}
       empty={status => ({ icon: 'tray-arrow-down', title: t(`deposits.empty.${status}`) })}
       actions={['USD', 'AUD'].map(currency => (
         <FileButton

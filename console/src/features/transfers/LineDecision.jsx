@@ -3,7 +3,7 @@ import { formatDate } from '@brolga/core/calendar/dates';
 import { DISMISSALS } from '@brolga/core/transfers/requests';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '../../kit';
-import { ActionButton, ActionDialog, api, runOperation } from '../../parts';
+import { ActionButton, ActionDialog, api, RowAction, runOperation } from '../../parts';
 import { amountOf, reasonField } from './parts';
 
 export const dismissalsFor = (t, line) =>
@@ -15,7 +15,7 @@ export function Decision({ line, onFound }) {
   const book = { title: t(line.is_debit ? 'deposits.reverse' : 'deposits.credit'), size: 'small' };
   // The reviewer sees whose account it is before any money moves.
   const find = {
-    title: t('deposits.findTitle'),
+    heading: t('deposits.findTitle'),
     message,
     confirmTitle: t('deposits.find'),
     fields: [{ name: 'q', label: t('deposits.account'), value: line.account_id }],
@@ -32,9 +32,9 @@ export function Decision({ line, onFound }) {
       {line.is_debit && line.account_id ? (
         <Button {...book} onPress={() => onFound(line)} />
       ) : (
-        <ActionButton {...book} action={find} />
+        <ActionButton {...book} {...find} />
       )}
-      <ActionButton title={t('deposits.dismiss')} size="small" variant="outline" action={dismiss} />
+      <RowAction title={t('deposits.dismiss')} {...dismiss} />
     </Row>
   );
 }

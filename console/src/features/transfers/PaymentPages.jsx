@@ -4,7 +4,7 @@ import { PAYMENT_FAILURES, paymentFileName } from '@brolga/core/transfers/reques
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Badge, Button, formatDay, formatFullMoment, momentColumn, Row, showToast, Stack, Text } from '../../kit';
-import { ActionButton, download, ListPage, runOperation, titled, useData, useOpen } from '../../parts';
+import { ActionButton, actionColumn, download, ListPage, RowAction, runOperation, useData, useOpen } from '../../parts';
 import { AMOUNT_COLUMN, amountOf, numberOf, reasonField } from './parts';
 
 const TONES = { pending: 'gold', done: 'gain', empty: 'neutral' };
@@ -49,13 +49,9 @@ function Marking({ payment, isBatched }) {
   const requeue = { message: t('payments.requeueWhen', facts), run: () => runOperation('requeue-payment', { id }) };
   return (
     <Row>
-      {payment.is_withheld && (
-        <ActionButton title={t('payments.requeue')} size="small" variant="outline" action={requeue} />
-      )}
-      {isBatched && status === 'pending' && (
-        <ActionButton title={t('payments.done')} size="small" variant="outline" action={complete} />
-      )}
-      {status !== 'failed' && <ActionButton title={t('payments.fail')} size="small" variant="danger" action={fail} />}
+      {payment.is_withheld && <RowAction title={t('payments.requeue')} {...requeue} />}
+      {isBatched && status === 'pending' && <RowAction title={t('payments.done')} {...complete} />}
+      {status !== 'failed' && <RowAction title={t('payments.fail')} variant="danger" {...fail} />}
     </Row>
   );
 }
@@ -74,18 +70,13 @@ function PaymentList({ batchId, ...page }) {
       render: row => (row.card_deposits.length > 0 ? <CardDeposits deposits={row.card_deposits} /> : null),
     },
     { key: 'status', width: 130, render: row => <Status status={statusOf(row)} /> },
-    {
-      key: 'mark',
-      width: batchId ? 280 : 100,
-      action: true,
-      render: row => <Marking payment={row} isBatched={Boolean(batchId)} />,
-    },
+    actionColumn('mark', batchId ? 280 : 100, row => <Marking payment={row} isBatched={Boolean(batchId)} />),
   ];
   return (
     <ListPage
       path="/console/withdrawals"
       params={{ batch_id: batchId }}
-      columns={titled(t, columns)}
+      columns={columns}
       empty={{ icon: 'tray-arrow-up', title: t('payments.empty') }}
       {...page}
     />
@@ -106,7 +97,7 @@ export function WithdrawalsPage() {
       key={currency}
       title={t('payments.batch', { currency })}
       variant={currency === 'AUD' ? 'primary' : 'secondary'}
-      action={batchOf(currency)}
+      {...batchOf(currency)}
     />
   ));
   return <PaymentList subtitle={t('payments.about')} actions={actions} />;
@@ -124,7 +115,7 @@ function BatchActions({ batch }) {
   };
   return (
     <>
-      <ActionButton title={t('batches.done')} variant="secondary" action={complete} />
+      <ActionButton title={t('batches.done')} variant="secondary" {...complete} />
       <Button
         title={t(`batches.download.${batch.currency}`)}
         icon="tray-arrow-down"
@@ -158,7 +149,6 @@ export function BatchPage({ params: { id } }) {
 
 export function BatchesPage() {
   const { t } = useTranslation('transfers');
-  const open = useOpen();
   const columns = [
     { key: 'seq', width: 100, strong: true, render: row => t('batches.named', { seq: row.seq }) },
     momentColumn('created_at'),
@@ -171,8 +161,8 @@ export function BatchesPage() {
     <ListPage
       path="/console/payment-batches"
       subtitle={t('batches.about')}
-      columns={titled(t, columns)}
-      onRowPress={row => open(`/cash/batches/${row.id}`)}
+      columns={columns}
+      rowPath={row => `/cash/batches/${row.id}`}
       empty={{ icon: 'file-send-outline', title: t('batches.empty') }}
     />
   );

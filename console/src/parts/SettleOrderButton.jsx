@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { ActionButton, runOperation } from '../../parts';
+import { runOperation } from '../services/api';
+import { RowAction } from './ActionDialog';
 import { labelled, optionsIn } from './fields';
 
 const forKinds =
@@ -26,17 +27,13 @@ export function SettleOrderButton({ orderId, reported }) {
     { name: 'confirm', type: 'checkbox', label: t('settle.confirmPrice'), when: forKinds('fill', 'correction') },
   ]);
   return (
-    <ActionButton
+    <RowAction
       title={t('settle.title')}
-      size="small"
-      variant="outline"
-      action={{
-        title: t('settle.heading'),
-        confirmTitle: t('settle.title'),
-        message: t('settle.message'),
-        fields,
-        run: line => runOperation('settle-order', { order_id: orderId, ...line }),
-      }}
+      heading={t('settle.heading')}
+      confirmTitle={t('settle.title')}
+      message={t('settle.message')}
+      fields={fields}
+      run={line => runOperation('settle-order', { order_id: orderId, ...line })}
     />
   );
 }
