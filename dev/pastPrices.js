@@ -4,19 +4,17 @@ import { tidyQuote } from '#core/market/quotes';
 import { lastCloseOf } from '#core/options/contracts';
 import { RECORDING_MS } from '../server/src/trading/options/underlyingPrice.js';
 
-const HELD_SINCE = 'SELECT symbol FROM positions WHERE qty <> 0 UNION SELECT symbol FROM movements WHERE at >= $1';
-
 /**
  * The server hears nothing while the sandbox is stopped or its clock jumps. This stores the ticks that its jobs will
  * look for: each day's last quotes and first exchange rate, and the close that decides an expired option.
  */
-export async function storeMissedTicks({ db, clock, jobs, links, instruments, controls }, market) {
+export async function storeMissedTicks({ db, clock, hooks, jobs, links, instruments, controls }, market) {
   const now = clock.now();
   const days = [];
   const lastClosed = (await db.models.ClosedDay.max('date')) ?? addDays(sydneyDate(now), -2);
   for (let date = addDays(lastClosed, 1); date < sydneyDate(now); date = addDays(date, 1)) days.push(date);
 
-  const held = (await db.query(HELD_SINCE, [endOfSydneyDay(lastClosed)])).map(row => instruments.get(row.symbol));
+  const held = (await hooks.heldSymbols(endOfSydneyDay(lastClosed))).flat().map(symbol => instruments.get(symbol));
   const quoted = held.filter(({ state, underlying }) => state !== 'delisted' || underlying);
   const symbols = new Set([FX_SYMBOL, ...quoted.flatMap(({ symbol, underlying }) => [symbol, underlying ?? symbol])]);
 

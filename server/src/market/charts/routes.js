@@ -1,6 +1,6 @@
 import { drawingSchema, layoutEditSchema, layoutSchema } from '#core/charts/layout';
 import { found } from '#core/refusal';
-import { id, symbolParams, timestamp, z } from '#platform/http';
+import { id, timestamp, z } from '#platform/http';
 
 const savedLayoutSchema = z
   .object({
@@ -15,10 +15,8 @@ const savedLayoutSchema = z
 
 export function addChartRoutes(ctx, layouts) {
   const layoutRoute = (route, act) =>
-    ctx.http.route(
-      { ...route, path: '/charts/:symbol', params: symbolParams, response: savedLayoutSchema },
-      ({ user, params, body }) =>
-        act({ user_id: user.id, symbol: found(ctx.instruments.get(params.symbol), 'Instrument').symbol }, body),
+    ctx.http.route({ ...route, path: '/charts/:symbol', response: savedLayoutSchema }, ({ user, params, body }) =>
+      act({ user_id: user.id, symbol: found(ctx.instruments.get(params.symbol), 'Instrument').symbol }, body),
     );
 
   layoutRoute({ summary: "A symbol's indicators and drawings" }, layouts.read);

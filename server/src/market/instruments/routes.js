@@ -1,5 +1,5 @@
 import { found } from '#core/refusal';
-import { listOf, symbolParams, z } from '#platform/http';
+import { listOf, z } from '#platform/http';
 import { pageOfRanked } from './pageOfRanked.js';
 import { instrumentQuery, instrumentSchema } from './schemas.js';
 
@@ -14,13 +14,7 @@ export function addInstrumentRoutes({ http }, instruments) {
     ({ query }) => pageOfRanked(instruments.search(query), query),
   );
 
-  http.route(
-    {
-      path: '/instruments/:symbol',
-      summary: 'One instrument',
-      params: symbolParams,
-      response: instrumentSchema,
-    },
-    ({ params }) => found(instruments.get(params.symbol), 'Instrument'),
+  http.route({ path: '/instruments/:symbol', summary: 'One instrument', response: instrumentSchema }, ({ params }) =>
+    found(instruments.get(params.symbol), 'Instrument'),
   );
 }

@@ -1,6 +1,6 @@
 import { DAYS_FOR_STATS, keyStats } from '#core/market/keyStats';
 import { found } from '#core/refusal';
-import { listOf, symbolParams } from '#platform/http';
+import { listOf } from '#platform/http';
 import { candleSchema, candlesQuery, keyStatsSchema, quoteSchema, quotesQuery } from './schemas.js';
 
 export function addMarketRoutes(ctx) {
@@ -21,7 +21,6 @@ export function addMarketRoutes(ctx) {
     {
       path: '/instruments/:symbol/candles',
       summary: 'Candles, oldest first. The next page is older.',
-      params: symbolParams,
       query: candlesQuery,
       response: listOf(candleSchema),
     },
@@ -37,7 +36,6 @@ export function addMarketRoutes(ctx) {
     {
       path: '/instruments/:symbol/stats',
       summary: 'The 52-week range, average volume and price changes',
-      params: symbolParams,
       response: keyStatsSchema,
     },
     async ({ params }) =>

@@ -1,4 +1,3 @@
-import { Op } from 'sequelize';
 import { accountPages } from '#platform/db';
 import { recordDebt } from './debts.js';
 import { addHistoryRoute } from './history.js';
@@ -20,10 +19,8 @@ function setup(ctx) {
   const announce = book => book.emit('account_update', { account_id: book.accountId });
 
   /** The symbols of the positions that match `where`, and that somebody holds. */
-  async function heldSymbols(where) {
-    const held = await db.models.Position.count({ where: { qty: { [Op.ne]: 0 }, ...where }, group: ['symbol'] });
-    return held.map(row => row.symbol);
-  }
+  const heldSymbols = async (where = {}) =>
+    (await db.models.Position.scope('held').count({ where, group: ['symbol'] })).map(row => row.symbol);
 
   ctx.hooks.on({
     neededSymbols: heldSymbols,

@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import {
   BOOLEAN,
   DECIMAL,
@@ -15,6 +16,15 @@ import {
 } from '#platform/db';
 
 const fromZero = () => withDefault(DECIMAL, '0');
+
+const POSITION_COLUMNS = {
+  account_id: key(idOf('Account')),
+  symbol: key(TEXT),
+  qty: fromZero(),
+  held_qty: fromZero(),
+  cost: fromZero(),
+  last_seq: withDefault(INTEGER, 0),
+};
 
 export const models = {
   CashBalance: table('cash_balances', {
@@ -42,14 +52,7 @@ export const models = {
     effective_at: INSTANT,
     settles_at: INSTANT,
   }),
-  Position: table('positions', {
-    account_id: key(idOf('Account')),
-    symbol: key(TEXT),
-    qty: fromZero(),
-    held_qty: fromZero(),
-    cost: fromZero(),
-    last_seq: withDefault(INTEGER, 0),
-  }),
+  Position: table('positions', POSITION_COLUMNS, { scopes: { held: { where: { qty: { [Op.ne]: 0 } } } } }),
   Movement: table('movements', {
     id: uuidKey(),
     account_id: idOf('Account'),

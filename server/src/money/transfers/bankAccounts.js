@@ -25,10 +25,8 @@ const pendingTransfers = accountId => ({
 });
 
 function checkUnused(book, bankAccount) {
-  if (
-    book.find('transfers', { account_id: book.accountId, bank_account_id: bankAccount.id, status: 'pending' }).length >
-    0
-  ) {
+  const pending = { account_id: book.accountId, bank_account_id: bankAccount.id, status: 'pending' };
+  if (book.find('transfers', pending).length > 0) {
     throw new Refusal('in_use', 'A withdrawal to this bank account is still pending');
   }
 }

@@ -1,6 +1,6 @@
 import { Op } from 'sequelize';
 import { found } from '#core/refusal';
-import { id, listOf, pageQuery, readCursor, readSeqPage, toPage, z } from '#platform/http';
+import { id, listOf, pageQuery, readSeqPage, z } from '#platform/http';
 import { userSchema } from '#identity/auth';
 import { accountSchema, positionSchema } from '#money/accounts';
 import { searchQuery, summarySchema } from '#money/onboarding';
@@ -75,12 +75,10 @@ function setup(ctx) {
       response: listOf(restrictionSchema),
     },
     async ({ query }) => {
-      const after = readCursor(query.cursor, id);
-      const where = { state: 'restricted', ...(after && { id: { [Op.gt]: after } }) };
-      const accounts = await db.models.Account.findAll({ where, order: ['id'], limit: query.limit + 1, raw: true });
-      const names = await ctx.onboarding.holderNames(accounts);
-      const rows = accounts.map(account => ({ ...account, holder: names.get(account.id) }));
-      return toPage(rows, query.limit, row => row.id);
+      const byId = { by: 'id', schema: id, oldestFirst: true };
+      const page = await readSeqPage(db.models.Account, { state: 'restricted' }, query, byId);
+      const names = await ctx.onboarding.holderNames(page.items);
+      return { ...page, items: page.items.map(account => ({ ...account, holder: names.get(account.id) })) };
     },
   );
 }

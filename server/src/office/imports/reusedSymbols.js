@@ -15,11 +15,7 @@ async function delistingDates({ db }, symbols) {
 }
 
 async function everHeld({ db }, symbols) {
-  const rows = await db.models.Position.findAll({
-    attributes: ['symbol'],
-    where: { symbol: symbols },
-    group: 'symbol',
-  });
+  const rows = await db.models.Position.count({ where: { symbol: symbols }, group: ['symbol'] });
   return new Set(rows.map(({ symbol }) => symbol));
 }
 

@@ -2,7 +2,7 @@ import { OpenAPIHono } from '@hono/zod-openapi';
 import { HTTPException } from 'hono/http-exception';
 import { invalidRequest, Refusal } from '#core/refusal';
 import { checkJsonBody, checkStorable, limitBody, limitUploadsInFlight, MAX_JSON_BYTES } from './requestLimits.js';
-import { idParams, refusalSchema, z } from './schemas.js';
+import { id, refusalSchema, symbol, z } from './schemas.js';
 
 const json = schema => ({ 'application/json': { schema } });
 
@@ -25,6 +25,11 @@ function describeRoute({ method, path, access, summary, params, query, body, for
       '4XX': { description: 'A refusal', content: json(refusalSchema) },
     },
   };
+}
+
+function paramsIn(path) {
+  const named = Object.entries({ id, symbol }).filter(([name]) => path.includes(`/:${name}`));
+  return named.length > 0 ? z.object(Object.fromEntries(named)) : undefined;
 }
 
 /** The validated, documented routes under /v1. */
@@ -80,11 +85,11 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
     /**
      * Adds a route. Its handler's result passes through `response`, so only documented fields leave the server.
      * A route with `produces` gives a Response, and one with neither answers 204.
-     * Unless it says otherwise it is a GET, its :id is a UUID, and it is for reviewers if under /console, or else for investors.
+     * Unless it says otherwise it is a GET, its :id and :symbol are checked, and it is for reviewers if under /console, or else for investors.
      */
     route({ method = 'get', maxBytes = MAX_JSON_BYTES, ...route }, handle) {
       const access = route.access ?? (route.path.startsWith('/console/') ? 'reviewer' : 'investor');
-      const params = route.params ?? (route.path.includes('/:id') ? idParams : undefined);
+      const params = route.params ?? paramsIn(route.path);
       const { body, form, response, produces, status = response || produces ? 200 : 204 } = route;
       const admit = async (c, next) => {
         c.set('route', route.path);

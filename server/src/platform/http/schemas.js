@@ -36,7 +36,5 @@ export const positiveDecimal = (places, wholeDigits = 12) =>
       .refine(text => /[1-9]/.test(text), 'must be above zero'),
   );
 
-export const idParams = z.object({ id });
-export const symbolParams = z.object({ symbol });
 export const refusalSchema = z.looseObject({ code: z.string(), message: z.string() }).openapi('Refusal');
 export const retryId = id.optional().describe('Chosen by the caller, so that the request is safe to send again');

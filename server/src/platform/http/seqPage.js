@@ -1,9 +1,9 @@
 import { Op } from 'sequelize';
 import { readCursor, toPage } from './paging.js';
 
-/** A page of a model's rows in the order of a serial column: newest first, or oldest first for a queue. */
-export async function readSeqPage(Model, where, { limit, cursor }, { by = 'seq', oldestFirst = false } = {}) {
-  const position = readCursor(cursor);
+/** A page of a model's rows in the order of a serial column, or one of `schema`: newest first, or oldest first for a queue. */
+export async function readSeqPage(Model, where, { limit, cursor }, { by = 'seq', schema, oldestFirst = false } = {}) {
+  const position = readCursor(cursor, schema);
   const rows = await Model.findAll({
     where: { ...where, ...(position && { [by]: { [oldestFirst ? Op.gt : Op.lt]: position } }) },
     order: [[by, oldestFirst ? 'ASC' : 'DESC']],

@@ -1,4 +1,3 @@
-import { idParams, symbolParams } from '#platform/http';
 import { withSummary } from './research.js';
 import {
   accountOverlapSchema,
@@ -24,9 +23,8 @@ export function addCatalogueRoutes(ctx, { search, research }) {
     },
   );
 
-  ctx.http.route(
-    { path: '/etfs/:symbol', summary: "A fund's research", params: symbolParams, response: fundSchema },
-    ({ params }) => research.page(params.symbol),
+  ctx.http.route({ path: '/etfs/:symbol', summary: "A fund's research", response: fundSchema }, ({ params }) =>
+    research.page(params.symbol),
   );
 
   ctx.http.route(
@@ -43,7 +41,6 @@ export function addCatalogueRoutes(ctx, { search, research }) {
     {
       path: '/overlap/:symbol',
       summary: 'How much of a fund an account already holds',
-      params: idParams.extend(symbolParams.shape),
       response: accountOverlapSchema,
     },
     (account, { params }) => research.overlapWithAccount(account, params.symbol),

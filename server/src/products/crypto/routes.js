@@ -1,7 +1,7 @@
 import { isCoin, limitSchema } from '#core/crypto/strategyLimit';
 import { tickerOf } from '#core/instruments/symbols';
 import { found } from '#core/refusal';
-import { cash, date, decimal, id, idParams, listOf, symbol, timestamp, z } from '#platform/http';
+import { cash, date, decimal, id, listOf, timestamp, z } from '#platform/http';
 import { enableCrypto } from './enableCrypto.js';
 import { cryptoResults } from './sql.js';
 import { setStrategyLimit } from './strategyLimit.js';
@@ -76,7 +76,6 @@ export function addCryptoRoutes(ctx) {
     {
       path: '/parcels/:symbol',
       summary: "A holding's parcels, oldest first",
-      params: idParams.extend({ symbol }),
       response: listOf(parcelSchema),
     },
     async (account, { params }) => {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { basketTermsSchema, checkCanInvest, investmentSchema } from '#core/plans/terms';
 import { decimal, listOf, retryId, slicePage, wholeListQuery, z } from '#platform/http';
-import { RUN_LIST } from './routes.js';
+import { NEW_RUN, RUN_LIST, RUN_PREVIEW } from './routes.js';
 import { investNow } from './runs/investNow.js';
 import { readRunPage } from './runs/presentRun.js';
 import { previewRun } from './runs/previewRun.js';
-import { previewSchema, runSchema, sourceFields } from './runs/schemas.js';
+import { sourceFields } from './runs/schemas.js';
 import { consent } from './schemas.js';
 import { checkLegs } from './sources.js';
 import { readValuation, valueSource } from './valuation.js';
@@ -18,6 +18,7 @@ const basketSchema = z
 export function addBasketRoutes(ctx, store) {
   const { accountRoute } = ctx.access;
   const basketRoute = store.route;
+  const changeRoute = (route, handle) => basketRoute({ ...route, action: 'trade', response: basketSchema }, handle);
 
   async function presentAll(baskets) {
     const valuation = await readValuation(ctx, baskets);
@@ -49,28 +50,16 @@ export function addBasketRoutes(ctx, store) {
 
   basketRoute({ summary: 'One basket', response: basketSchema }, present);
 
-  basketRoute(
-    {
-      method: 'patch',
-      action: 'trade',
-      summary: 'Edit a basket',
-      body: basketTermsSchema.partial(),
-      response: basketSchema,
-    },
+  changeRoute(
+    { method: 'patch', summary: 'Edit a basket', body: basketTermsSchema.partial() },
     async (basket, { body }) => {
       if (body.legs) checkLegs(ctx, body.legs);
       return present(await store.change(basket, () => body));
     },
   );
 
-  basketRoute(
-    {
-      method: 'delete',
-      action: 'trade',
-      summary: 'Delete a basket, keeping its holdings and runs',
-      response: basketSchema,
-    },
-    async basket => present(await store.remove(basket)),
+  changeRoute({ method: 'delete', summary: 'Delete a basket, keeping its holdings and runs' }, async basket =>
+    present(await store.remove(basket)),
   );
 
   basketRoute({ ...RUN_LIST, summary: 'Each time a basket was invested in' }, (basket, { query }) =>
@@ -78,27 +67,12 @@ export function addBasketRoutes(ctx, store) {
   );
 
   basketRoute(
-    {
-      method: 'post',
-      path: '/runs/preview',
-      action: 'trade',
-      summary: 'The orders that an amount would make, and what is left over',
-      body: investmentSchema,
-      response: previewSchema,
-    },
+    { ...RUN_PREVIEW, summary: 'The orders that an amount would make, and what is left over', body: investmentSchema },
     (basket, { body }) => previewRun(ctx, basket.account, basket, body),
   );
 
   basketRoute(
-    {
-      method: 'post',
-      path: '/runs',
-      action: 'trade',
-      summary: 'Invest in a basket',
-      body: investmentSchema.extend({ id: retryId, ...consent }),
-      response: runSchema,
-      status: 201,
-    },
+    { ...NEW_RUN, summary: 'Invest in a basket', body: investmentSchema.extend({ id: retryId, ...consent }) },
     (basket, request) => investNow(ctx, store, basket, request.body, request),
   );
 }

@@ -16,6 +16,8 @@ import {
 } from './schemas.js';
 
 export const RUN_LIST = { path: '/runs', query: pageQuery, response: listOf(runSchema) };
+export const RUN_PREVIEW = { method: 'post', path: '/runs/preview', action: 'trade', response: previewSchema };
+export const NEW_RUN = { method: 'post', path: '/runs', action: 'trade', response: runSchema, status: 201 };
 
 function addRunRoutes(ctx) {
   const { Plan, Run } = ctx.db.models;
@@ -34,8 +36,9 @@ function addRunRoutes(ctx) {
 }
 
 export function addPlanRoutes(ctx, store) {
-  const accountRoute = ctx.access.accountRoute;
+  const { accountRoute } = ctx.access;
   const planRoute = store.route;
+  const changeRoute = (route, handle) => planRoute({ ...route, action: 'trade', response: planSchema }, handle);
   const present = async plan => (await presentPlans(ctx, store, plan.account_id, [plan]))[0];
   addRunRoutes(ctx);
 
@@ -74,25 +77,13 @@ export function addPlanRoutes(ctx, store) {
 
   planRoute({ summary: 'One plan', response: planSchema }, present);
 
-  planRoute(
-    {
-      method: 'patch',
-      action: 'trade',
-      summary: 'Edit, pause or resume a plan, or skip its next run',
-      body: planChanges,
-      response: planSchema,
-    },
+  changeRoute(
+    { method: 'patch', summary: 'Edit, pause or resume a plan, or skip its next run', body: planChanges },
     async (plan, request) => present(await changePlan(ctx, store, plan, request.body, request)),
   );
 
-  planRoute(
-    {
-      method: 'delete',
-      action: 'trade',
-      summary: 'Delete a plan, keeping its holdings and runs',
-      response: planSchema,
-    },
-    async plan => present(await store.remove(plan, STOPPED)),
+  changeRoute({ method: 'delete', summary: 'Delete a plan, keeping its holdings and runs' }, async plan =>
+    present(await store.remove(plan, STOPPED)),
   );
 
   planRoute(
@@ -103,27 +94,12 @@ export function addPlanRoutes(ctx, store) {
   const extraRunOf = (plan, body) => ({ ...body, amount: body.amount ?? plan.amount, currency: plan.currency });
 
   planRoute(
-    {
-      method: 'post',
-      path: '/runs/preview',
-      action: 'trade',
-      summary: 'What Invest now would buy',
-      body: extraRun.pick({ amount: true }),
-      response: previewSchema,
-    },
+    { ...RUN_PREVIEW, summary: 'What Invest now would buy', body: extraRun.pick({ amount: true }) },
     (plan, { body }) => previewRun(ctx, plan.account, plan, extraRunOf(plan, body)),
   );
 
   planRoute(
-    {
-      method: 'post',
-      path: '/runs',
-      action: 'trade',
-      summary: 'Invest now: an extra run, which leaves the schedule as it is',
-      body: extraRun,
-      response: runSchema,
-      status: 201,
-    },
+    { ...NEW_RUN, summary: 'Invest now: an extra run, which leaves the schedule as it is', body: extraRun },
     (plan, request) => investNow(ctx, store, plan, extraRunOf(plan, request.body), request),
   );
 }

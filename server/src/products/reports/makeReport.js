@@ -1,4 +1,3 @@
-import { Op } from 'sequelize';
 import { sydneyDate } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { valuingPrice } from '#core/market/quotes';
@@ -35,8 +34,7 @@ async function subjectOf(ctx, account) {
 }
 
 async function livePrices(ctx, account) {
-  const where = { account_id: account.id, qty: { [Op.ne]: 0 } };
-  const held = await ctx.db.models.Position.findAll({ where, raw: true });
+  const held = await ctx.db.models.Position.scope('held').findAll({ where: { account_id: account.id }, raw: true });
   const quotes = await ctx.prices.quotes([FX_SYMBOL, ...held.map(position => position.symbol)]);
   const evidenceOf = quote => ({
     price: valuingPrice(quote),

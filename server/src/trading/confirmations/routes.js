@@ -1,5 +1,5 @@
 import { found } from '#core/refusal';
-import { download, idParams, listOf, timestamp, z } from '#platform/http';
+import { download, id, listOf, timestamp, z } from '#platform/http';
 import { describeConfirmation } from './describeConfirmation.js';
 import { confirmationDocument } from './formats.js';
 
@@ -24,9 +24,9 @@ export function addConfirmationRoutes(ctx, worker) {
   const orderRoute = ctx.access.routesUnder('/orders', Order);
   const downloads = ctx.rateLimits.define({ name: 'confirmation_pdfs', points: 120, seconds: 60, perProcess: true });
 
-  async function confirmationsOf({ id, account }) {
+  async function confirmationsOf({ id: orderId, account }) {
     const holder = await ctx.onboarding.holderName(account);
-    const rows = await Confirmation.findAll({ where: { order_id: id }, order: [['version', 'DESC']], raw: true });
+    const rows = await Confirmation.findAll({ where: { order_id: orderId }, order: [['version', 'DESC']], raw: true });
     return rows.map(row => describeConfirmation(row, { account, holder }));
   }
 
@@ -43,7 +43,7 @@ export function addConfirmationRoutes(ctx, worker) {
     {
       path: '/confirmations/:version/pdf',
       summary: 'A confirmation as a PDF',
-      params: idParams.extend({ version: z.coerce.number().pipe(z.int32().min(1)) }),
+      params: z.object({ id, version: z.coerce.number().pipe(z.int32().min(1)) }),
       produces: 'application/pdf',
     },
     async (order, { user, params }) => {

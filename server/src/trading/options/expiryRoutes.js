@@ -21,8 +21,8 @@ const expiringSchema = instrumentSchema
 
 async function readExpiring(ctx, account) {
   const now = ctx.clock.now();
-  const where = { account_id: account.id, kind: 'exercise', settled_at: null };
-  const claims = await ctx.db.models.OptionExercise.findAll({ where, raw: true });
+  const where = { account_id: account.id, kind: 'exercise' };
+  const claims = await ctx.db.models.OptionExercise.scope('open').findAll({ where, raw: true });
   return (await expiringHoldings(ctx, now, account.id)).map(({ contract, qty, isDeclined }) => {
     const closesAt = lastCloseOf(contract, ctx.controls.calendar());
     const covering = claims.filter(claim => claim.symbol === contract.symbol);
