@@ -18,6 +18,7 @@ const CALLERS = [
   'upload',
   'downloadFile',
   'signInThrough',
+  'useApiQuery',
   'usePagedQuery',
   'useAccountPart',
   'useAccountList',

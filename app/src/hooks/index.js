@@ -1,8 +1,8 @@
+export { useApiQuery, usePagedQuery } from './useApiQuery';
 export { useFeedStatus, useIsDelayed, useIsOffline } from './useConnection';
 export { useIsOnScreen } from './useIsOnScreen';
 export { useLeaveGuard } from './useLeaveGuard';
 export { useMe } from './useMe';
-export { usePagedQuery } from './usePagedQuery';
 export { usePolling } from './usePolling';
 export { usePreference } from './usePreference';
 export { useQuote, useQuotes } from './useQuote';

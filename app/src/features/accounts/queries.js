@@ -2,17 +2,16 @@ import { HOUR_MS } from '@brolga/core/calendar/dates';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { usePagedQuery, usePolling } from '../../hooks';
+import { useApiQuery, usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { refreshAccount } from '../../services/cache/queryClient';
-import { showToast } from '../../shared';
+import { showFailure } from '../../shared';
 import { accountSelected, selectAccountId } from '../../store/session';
 
 export const isPaper = account => account?.type === 'paper';
 
 // Changes are announced, but each account's total also drifts with prices.
-export const useAccounts = () =>
-  useQuery({ queryKey: ['accounts'], queryFn: () => api.get('/accounts'), meta: usePolling(5 * 60_000) });
+export const useAccounts = () => useApiQuery(['accounts'], '/accounts', { meta: usePolling(5 * 60_000) });
 
 /** The account that a record belongs to. It has only its id until the accounts have loaded. */
 export const useAccountOf = record =>
@@ -43,7 +42,7 @@ export async function changeAccount(account, method, path, body) {
 
 /** A change that needs no form. It stays pending until the account shows it, and a failure is shown as a toast. */
 export const useAccountAction = (accountId, mutationFn) =>
-  useMutation({ mutationFn, onSuccess: () => refreshAccount(accountId), onError: error => showToast(error.message) });
+  useMutation({ mutationFn, onSuccess: () => refreshAccount(accountId), onError: showFailure });
 
 // Prices stream, but weights and what counts as today's trades come from the server.
 export function usePositionsQuery() {

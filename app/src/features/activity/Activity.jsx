@@ -16,6 +16,7 @@ import {
   ListSkeleton,
   momentColumn,
   Row,
+  showFailure,
   showToast,
   Table,
   Text,
@@ -86,7 +87,7 @@ export function Activity({ account }) {
   const download = useMutation({
     mutationFn: () => downloadActivity(account, currency),
     onSuccess: isSaved => isSaved && showToast(t('exported')),
-    onError: error => showToast(error.message),
+    onError: showFailure,
   });
 
   return (

@@ -3,7 +3,7 @@ import { formatPercent, formatPrice } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline, useQuote } from '../../hooks';
 import { quoteBoard } from '../../services/socket/quoteBoard';
-import { Badge, formatMoment, IconButton, ListRow, Row, showToast, Stack, Text } from '../../shared';
+import { Badge, formatMoment, IconButton, ListRow, Row, showFailure, showToast, Stack, Text } from '../../shared';
 import { space } from '../../theme';
 import { InstrumentRow, titleOf } from '../instrument';
 import { useDeleteAlert, useRearmAlert } from './queries';
@@ -27,11 +27,7 @@ function Actions({ alert, name }) {
   const remove = useDeleteAlert();
   const disabled = useIsOffline() || rearm.isPending || remove.isPending;
 
-  const run = (mutation, done) =>
-    mutation.mutateAsync(alert.id).then(
-      () => showToast(t(done)),
-      error => showToast(error.message),
-    );
+  const run = (mutation, done) => mutation.mutateAsync(alert.id).then(() => showToast(t(done)), showFailure);
 
   function armAgain() {
     const quote = quoteBoard.get(alert.symbol);

@@ -7,7 +7,7 @@ import { InstrumentAlerts } from './InstrumentAlerts';
 export function AlertSheet({ instrument, onClose }) {
   const { t } = useTranslation('alerts');
   return (
-    <Sheet visible title={t('sheetTitle', { name: titleOf(instrument) })} onClose={onClose}>
+    <Sheet title={t('sheetTitle', { name: titleOf(instrument) })} onClose={onClose}>
       <InstrumentAlerts instrument={instrument} onCreated={onClose} />
     </Sheet>
   );

@@ -1,5 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { usePolling, useSocketEvent } from '../../hooks';
+import { useMutation } from '@tanstack/react-query';
+import { useApiQuery, usePolling, useSocketEvent } from '../../hooks';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 
@@ -10,8 +10,7 @@ const params = { limit: 200 };
 const refresh = () => queryClient.invalidateQueries({ queryKey });
 const useChange = mutationFn => useMutation({ mutationFn, onSuccess: refresh });
 
-export const useAlerts = () =>
-  useQuery({ queryKey, queryFn: () => api.get('/alerts', { params }), meta: usePolling() });
+export const useAlerts = () => useApiQuery(queryKey, '/alerts', { params, meta: usePolling() });
 export const useCreateAlert = () => useChange(alert => api.post('/alerts', alert));
 export const useRearmAlert = () => useChange(id => api.post(`/alerts/${id}/rearm`));
 export const useDeleteAlert = () => useChange(id => api.delete(`/alerts/${id}`));

@@ -8,7 +8,6 @@ function FailureDialog({ method, enrolTitle, resolve }) {
   const { t } = useTranslation('approval');
   return (
     <Dialog
-      visible
       width={400}
       title={t('failed.title')}
       onClose={() => resolve(null)}

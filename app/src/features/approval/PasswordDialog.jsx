@@ -37,7 +37,6 @@ export function PasswordDialog({ title, message, confirmTitle, submit, resolve, 
 
   return (
     <Dialog
-      visible
       width={400}
       title={title}
       onClose={close}

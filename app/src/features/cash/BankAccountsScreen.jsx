@@ -11,7 +11,7 @@ import {
   QueryView,
   Screen,
   Stack,
-  useConfirm,
+  useConfirmDestructive,
 } from '../../shared';
 import { AccountSwitcher } from '../accounts';
 import { WithRealAccount } from './gates';
@@ -29,18 +29,12 @@ export function BankAccountsScreen() {
 
 function BankAccountRow({ bankAccount }) {
   const { t } = useTranslation('cash');
-  const confirm = useConfirm();
+  const confirm = useConfirmDestructive();
   const removal = useRemoveBankAccount(bankAccount);
   const details = describeBankAccount(bankAccount);
 
   async function remove() {
-    const question = {
-      title: t('bank.askRemove'),
-      message: details,
-      confirmTitle: t('bank.remove'),
-      destructive: true,
-    };
-    if (await confirm(question)) removal.mutate();
+    if (await confirm(t('bank.askRemove'), details, t('bank.remove'))) removal.mutate();
   }
 
   return (

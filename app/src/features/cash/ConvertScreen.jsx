@@ -1,4 +1,4 @@
-import { formatDecimal, formatMoney, formatPercent } from '@brolga/core/format';
+import { formatMoney, formatPercent } from '@brolga/core/format';
 import { max } from '@brolga/core/money';
 import { otherCurrency } from '@brolga/core/transfers/cash';
 import { priceConversion, sweepsDust } from '@brolga/core/transfers/conversion';
@@ -19,6 +19,7 @@ import {
 import { AccountSwitcher, useMask } from '../accounts';
 import { amountOrEverything, asSeen, checkCovered, EverythingField, useEverythingMask } from './EverythingField';
 import { WithRealAccount } from './gates';
+import { rateText } from './labels';
 import { sendConversion, useConversionRate } from './queries';
 import { SubmitFooter } from './SubmitFooter';
 import { useMoneyForm } from './useMoneyForm';
@@ -107,10 +108,7 @@ function Convert({ account }) {
       <QueryView query={rate} skeleton={<ListSkeleton rows={2} avatar={false} />}>
         {offer => (
           <Panel>
-            <ValueRow
-              label={t('convert.rate')}
-              value={t('convert.rateValue', { rate: formatDecimal(offer.rate, 4, 6) })}
-            />
+            <ValueRow label={t('convert.rate')} value={rateText(t, offer.rate)} />
             <ValueRow
               label={t('convert.feeAt', { pct: formatPercent(offer.fx_pct) })}
               value={maskEverything(figures.fee)}

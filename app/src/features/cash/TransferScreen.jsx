@@ -1,4 +1,4 @@
-import { formatAmount, formatDecimal, formatMoney } from '@brolga/core/format';
+import { formatAmount, formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { openPath, pathTo, useFollowAccount } from '../../navigation';
@@ -13,12 +13,12 @@ import {
   Screen,
   Stack,
   Text,
-  useConfirm,
+  useConfirmDestructive,
   ValueRow,
 } from '../../shared';
 import { space } from '../../theme';
 import { useAccountOf, useMask } from '../accounts';
-import { describeBankAccount, STATUS_TONES, transferTitle } from './labels';
+import { describeBankAccount, rateText, STATUS_TONES, transferTitle } from './labels';
 import { useCancelTransfer, useTransfer } from './queries';
 
 export function TransferScreen({ route }) {
@@ -71,10 +71,7 @@ function Receipt({ transfer }) {
         )}
         {transfer.kind === 'fx' && (
           <>
-            <ValueRow
-              label={t('convert.rate')}
-              value={t('convert.rateValue', { rate: formatDecimal(transfer.fx_rate, 4, 6) })}
-            />
+            <ValueRow label={t('convert.rate')} value={rateText(t, transfer.fx_rate)} />
             <ValueRow label={t('convert.fee')} value={mask(formatMoney(transfer.fee, transfer.currency))} />
             <ValueRow
               label={t('convert.received')}
@@ -98,16 +95,11 @@ function Receipt({ transfer }) {
 
 function NextSteps({ transfer }) {
   const { t } = useTranslation('cash');
-  const confirm = useConfirm();
+  const confirm = useConfirmDestructive();
   const cancelling = useCancelTransfer(transfer);
 
   async function cancel() {
-    const question = {
-      title: t('transfer.askCancel'),
-      confirmTitle: t('transfer.cancel'),
-      cancelTitle: t('transfer.keep'),
-    };
-    if (await confirm({ ...question, destructive: true })) cancelling.mutate();
+    if (await confirm(t('transfer.askCancel'), null, t('transfer.cancel'), t('transfer.keep'))) cancelling.mutate();
   }
 
   if (!transfer.can_cancel) {

@@ -73,7 +73,7 @@ export function DrawingSheet({ editor, onClose }) {
     onClose();
   };
   return (
-    <Sheet visible tall title={t('drawing.title')} onClose={onClose}>
+    <Sheet tall title={t('drawing.title')} onClose={onClose}>
       {drawings.length >= MAX_DRAWINGS ? (
         <Banner icon="information-outline" message={t('drawing.full', { most: MAX_DRAWINGS })} />
       ) : (

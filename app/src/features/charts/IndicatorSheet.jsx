@@ -105,7 +105,7 @@ export function IndicatorSheet({ specs, onChange, onClose }) {
       setEditing(null);
     };
     return (
-      <Sheet visible title={nameOf(study.indicator)} onClose={onClose}>
+      <Sheet title={nameOf(study.indicator)} onClose={onClose}>
         <IndicatorForm {...study} others={without(replaces)} onApply={apply} onBack={() => setEditing(null)} />
       </Sheet>
     );
@@ -121,7 +121,7 @@ export function IndicatorSheet({ specs, onChange, onClose }) {
     </>
   );
   return (
-    <Sheet visible tall padded={false} title={t('indicators.title')} header={header} footer={footer} onClose={onClose}>
+    <Sheet tall padded={false} title={t('indicators.title')} header={header} footer={footer} onClose={onClose}>
       <Group title={t('indicators.active', counts)}>
         {specs.map(spec => (
           <ActiveRow

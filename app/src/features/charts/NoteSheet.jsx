@@ -15,7 +15,6 @@ export function NoteSheet({ note, onSave, onClose }) {
   });
   return (
     <Sheet
-      visible
       title={t('note.title')}
       onClose={onClose}
       footer={<Button title={t('note.save')} onPress={form.submitForm} />}

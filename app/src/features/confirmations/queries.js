@@ -1,14 +1,8 @@
-import { useQuery } from '@tanstack/react-query';
-import { api } from '../../services/api';
+import { useApiQuery } from '../../hooks';
 
 /** With the order's `revision`, they are read again whenever the order changes. */
 export const useConfirmations = ({ id, revision }, options) =>
-  useQuery({
-    queryKey: ['confirmations', id, revision],
-    queryFn: () => api.get(`/orders/${id}/confirmations`),
-    staleTime: 0,
-    ...options,
-  });
+  useApiQuery(['confirmations', id, revision], `/orders/${id}/confirmations`, { staleTime: 0, ...options });
 
 export const confirmationFile = (orderId, { version, number }) => ({
   path: `/orders/${orderId}/confirmations/${version}/pdf`,

@@ -1,4 +1,5 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useApiQuery } from '../../hooks';
 import { api } from '../../services/api';
 import { serverUrl } from '../../services/device/build';
 
@@ -9,11 +10,7 @@ export const DISCLOSURE_KINDS = ['general', 'options', 'crypto'];
 export const documentUrl = (kind, theme) => `${serverUrl}/v1/disclosures/${kind}/document?theme=${theme}`;
 
 export const useDisclosure = kind =>
-  useQuery({
-    queryKey,
-    queryFn: () => api.get('/disclosures'),
-    select: ({ items }) => items.find(item => item.kind === kind),
-  });
+  useApiQuery(queryKey, '/disclosures', { select: ({ items }) => items.find(item => item.kind === kind) });
 
 export function useAcceptDisclosure(onSuccess) {
   const client = useQueryClient();

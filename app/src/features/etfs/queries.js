@@ -1,5 +1,5 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { usePagedQuery } from '../../hooks';
+import { useApiQuery, usePagedQuery } from '../../hooks';
 import { api } from '../../services/api';
 import { useAccountPart } from '../accounts';
 import { candlesEndpoint } from '../instrument';
@@ -20,17 +20,11 @@ export const useFunds = params =>
   });
 
 export const useFund = symbol =>
-  useQuery({
-    queryKey: ['etfs', 'fund', symbol],
-    queryFn: () => api.get(`/etfs/${encodeURIComponent(symbol)}`),
-    enabled: Boolean(symbol),
-    staleTime,
-  });
+  useApiQuery(['etfs', 'fund', symbol], `/etfs/${encodeURIComponent(symbol)}`, { enabled: Boolean(symbol), staleTime });
 
 export const useComparison = symbols =>
-  useQuery({
-    queryKey: ['etfs', 'comparison', symbols],
-    queryFn: () => api.get('/etf-comparison', { params: { symbols: symbols.join(',') } }),
+  useApiQuery(['etfs', 'comparison', symbols], '/etf-comparison', {
+    params: { symbols: symbols.join(',') },
     placeholderData: keepPreviousData,
     staleTime,
   });

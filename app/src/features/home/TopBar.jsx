@@ -1,13 +1,14 @@
 import { formatMoney } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { openPath, pathTo, slotEntries } from '../../navigation';
-import { Change, IconButton, Row, SearchButton, Stat, TextLink, useKit } from '../../shared';
+import { Change, IconButton, Row, SearchButton, Stat, useKit } from '../../shared';
 import { Greyed, makeStyles, sizes, space } from '../../theme';
 import { AccountSwitcher, isPaper, useCurrentAccount, useIsMasked, useValuation } from '../accounts';
 import { InstrumentPicker, MarketStatus } from '../instrument';
 import { DepositButton, ProfileButton } from './buttons';
+import { SimulationLink } from './notices';
 import { useSearchKey } from './useSearchKey';
 
 const WIDTH_FOR_SEARCH = 1200;
@@ -49,14 +50,7 @@ export function TopBar() {
         <IconButton icon="magnify" label={t('quickSearch')} onPress={() => setIsSearching(true)} />
       )}
       <MarketStatus />
-      {Boolean(simulationUrl) && (
-        <TextLink
-          title={t('simulated.short')}
-          variant="small"
-          icon="open-in-new"
-          onPress={() => Linking.openURL(simulationUrl)}
-        />
-      )}
+      {Boolean(simulationUrl) && <SimulationLink title={t('simulated.short')} url={simulationUrl} />}
       <Row gap={space.md} justify="flex-end" style={styles.end}>
         <Greyed when={isOffline}>{showsTotals && <Totals account={account} />}</Greyed>
         <AccountSwitcher variant="pill" />

@@ -3,6 +3,10 @@ import { Linking } from 'react-native';
 import { Banner, Row, Text, TextLink, useKit } from '../../shared';
 import { isPaper, useCurrentAccount } from '../accounts';
 
+export const SimulationLink = ({ title, url }) => (
+  <TextLink title={title} variant="small" icon="open-in-new" onPress={() => Linking.openURL(url)} />
+);
+
 export function SimulationNotice() {
   const { t } = useTranslation('home');
   const { simulationUrl } = useKit();
@@ -12,12 +16,7 @@ export function SimulationNotice() {
       <Text variant="small" tone="muted" grow>
         {t('simulated.title')}
       </Text>
-      <TextLink
-        title={t('simulated.action')}
-        variant="small"
-        icon="open-in-new"
-        onPress={() => Linking.openURL(simulationUrl)}
-      />
+      <SimulationLink title={t('simulated.action')} url={simulationUrl} />
     </Row>
   );
 }

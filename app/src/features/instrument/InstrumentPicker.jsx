@@ -32,7 +32,6 @@ function OpenPicker({ title, classes, filter, exclude = [], onPick, onClose }) {
 
   return (
     <Sheet
-      visible
       tall
       scroll={false}
       width={520}

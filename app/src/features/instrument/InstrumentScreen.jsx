@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Slot, slotEntries } from '../../navigation';
-import { AdviceNotice, Bleed, PageSkeleton, Panel, QueryView, Row, Screen, Stack, Tabs, Toolbar } from '../../shared';
+import { AdviceNotice, Bleed, Panel, QueryView, Row, Screen, Stack, Tabs, Toolbar } from '../../shared';
 import { sizes, space, useIsDesktop } from '../../theme';
 import { useCurrentAccount } from '../accounts';
 import { KeyStats } from './KeyStats';
@@ -109,7 +109,7 @@ export function InstrumentScreen({ route, navigation }) {
       }
       footer={instrument && !isDesktop && <TradeButtons instrument={instrument} />}
     >
-      <QueryView query={query} skeleton={<PageSkeleton />} quiet>
+      <QueryView query={query} quiet>
         {() => (
           <Detail key={instrument.symbol} instrument={instrument}>
             <Slot name="instrument.sections" instrument={instrument} account={account} />

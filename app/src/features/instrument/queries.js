@@ -1,7 +1,7 @@
 import { createCalendar } from '@brolga/core/calendar/calendar';
 import { ratesAt } from '@brolga/core/fees/rates';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
+import { useApiQuery, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
 import { api, guestApi } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 
@@ -12,9 +12,7 @@ const endpointOf = symbol => `/instruments/${encodeURIComponent(symbol)}`;
 export const candlesEndpoint = symbol => `${endpointOf(symbol)}/candles`;
 
 export const useInstrument = symbol =>
-  useQuery({
-    queryKey: ['instruments', symbol],
-    queryFn: () => api.get(endpointOf(symbol)),
+  useApiQuery(['instruments', symbol], endpointOf(symbol), {
     enabled: Boolean(symbol),
     meta: usePolling(FIVE_MINUTES_MS),
   });
@@ -27,9 +25,7 @@ export function rememberInstrument(listed) {
 }
 
 export const useKeyStats = symbol =>
-  useQuery({
-    queryKey: ['instruments', symbol, 'stats'],
-    queryFn: () => api.get(`${endpointOf(symbol)}/stats`),
+  useApiQuery(['instruments', symbol, 'stats'], `${endpointOf(symbol)}/stats`, {
     staleTime: FIVE_MINUTES_MS,
     meta: usePolling(FIVE_MINUTES_MS),
   });

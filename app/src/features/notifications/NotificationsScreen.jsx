@@ -10,7 +10,7 @@ import {
   IconButton,
   ListRow,
   Screen,
-  showToast,
+  showFailure,
   Stack,
   Text,
 } from '../../shared';
@@ -63,7 +63,7 @@ export function NotificationsScreen() {
   const { t } = useTranslation('notifications');
   const query = useNotifications();
   const isOffline = useIsOffline();
-  const readAll = useMutation({ mutationFn: markRead, onError: error => showToast(error.message) });
+  const readAll = useMutation({ mutationFn: markRead, onError: showFailure });
   return (
     <Screen
       title={t('title')}

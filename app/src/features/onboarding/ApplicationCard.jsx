@@ -14,7 +14,7 @@ import {
   Row,
   Text,
   TextLink,
-  useConfirm,
+  useConfirmDestructive,
 } from '../../shared';
 import { space } from '../../theme';
 import { KIND_ICONS } from './kindIcons';
@@ -24,17 +24,11 @@ const UPDATE_PATHS = { home: pathTo.updateAddress, tax: pathTo.updateTax };
 
 function WithdrawButton({ application }) {
   const { t } = useTranslation('onboarding');
-  const confirm = useConfirm();
+  const confirm = useConfirmDestructive();
   const withdraw = useWithdrawApplication();
   const word = key => t(`withdraw.${key}`, { context: application.status });
   async function ask() {
-    const question = {
-      title: word('title'),
-      message: word('message'),
-      confirmTitle: word('action'),
-      destructive: true,
-    };
-    if (await confirm(question)) withdraw.mutate(application);
+    if (await confirm(word('title'), word('message'), word('action'))) withdraw.mutate(application);
   }
   return <Button title={word('action')} size="small" variant="outline" loading={withdraw.isPending} onPress={ask} />;
 }

@@ -1,9 +1,9 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
-import { usePolling } from '../../hooks';
+import { useApiQuery, usePolling } from '../../hooks';
 import { openPath, pathTo } from '../../navigation';
 import { api, upload } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
-import { showToast } from '../../shared';
+import { showFailure } from '../../shared';
 
 // Birth dates, addresses and TFNs are never written to the device.
 const NEVER_STORED = { meta: { persist: false } };
@@ -13,15 +13,9 @@ export const UPLOAD_KEY = ['upload document'];
 const endpointOf = ({ id }) => `/applications/${id}`;
 
 export const useApplications = () =>
-  useQuery({
-    queryKey: ['me', 'applications'],
-    queryFn: () => api.get('/applications'),
-    select: list => list.items,
-    meta: usePolling(),
-  });
+  useApiQuery(['me', 'applications'], '/applications', { select: list => list.items, meta: usePolling() });
 
-export const useIdentity = () =>
-  useQuery({ queryKey: ['me', 'identity'], queryFn: () => api.get('/me/identity'), ...NEVER_STORED });
+export const useIdentity = () => useApiQuery(['me', 'identity'], '/me/identity', NEVER_STORED);
 
 const applicationQuery = id => ({
   queryKey: ['application', id],
@@ -59,8 +53,6 @@ export function useRefreshApplications() {
   const client = useQueryClient();
   return () => Promise.all(['me', 'accounts'].map(key => client.invalidateQueries({ queryKey: [key] })));
 }
-
-const showFailure = error => showToast(error.message);
 
 /** Begins or resumes an application of a kind, and opens its form. */
 export function useStartApplication(opening) {

@@ -44,7 +44,7 @@ export function StrikeList({ query, underlying, ...rest }) {
   const measure = ({ nativeEvent }) => setHeight(known => nativeEvent.layout.height || known);
   return (
     <Stack grow onLayout={measure}>
-      <QueryView query={query} skeleton={<ListSkeleton rows={6} avatar={false} />} empty={empty} quiet>
+      <QueryView query={query} skeleton={<ListSkeleton avatar={false} />} empty={empty} quiet>
         {({ expiry }) => height > 0 && <Strikes key={expiry} query={query} height={height} {...rest} />}
       </QueryView>
     </Stack>

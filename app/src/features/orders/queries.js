@@ -1,5 +1,5 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { usePolling } from '../../hooks';
+import { useMutation } from '@tanstack/react-query';
+import { useApiQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { refresh, refreshAccount } from '../../services/cache/queryClient';
 import { useAccountList } from '../accounts';
@@ -9,8 +9,7 @@ const RECHECK_MS = 60_000;
 
 export const orderEndpoint = id => `/orders/${encodeURIComponent(id)}`;
 
-export const useOrder = id =>
-  useQuery({ queryKey: ['orders', id], queryFn: () => api.get(orderEndpoint(id)), meta: usePolling(RECHECK_MS) });
+export const useOrder = id => useApiQuery(['orders', id], orderEndpoint(id), { meta: usePolling(RECHECK_MS) });
 
 export const useOrders = (accountId, tab) =>
   useAccountList(accountId, 'orders', { params: { tab }, meta: usePolling(RECHECK_MS) });

@@ -14,10 +14,11 @@ import {
   Section,
   Shortcut,
   ShortcutRow,
+  showFailure,
   showToast,
   Text,
   TextLink,
-  useConfirm,
+  useConfirmDestructive,
 } from '../../shared';
 import { isPaper, PaperBanner, useCurrentAccount, usePositions } from '../accounts';
 import { InstrumentPicker, useOpenTicket } from '../instrument';
@@ -28,7 +29,7 @@ import { useEnterPaper, useResetPaper } from './queries';
 
 function Actions({ account }) {
   const { t } = useTranslation('paper');
-  const confirm = useConfirm();
+  const confirm = useConfirmDestructive();
   const isOffline = useIsOffline();
   const openTicket = useOpenTicket();
   const reset = useResetPaper();
@@ -41,12 +42,8 @@ function Actions({ account }) {
 
   async function askAndReset() {
     const message = t('reset.message', { balance: formatMoney(PAPER_BALANCE.USD, 'USD') });
-    if (!(await confirm({ title: t('reset.title'), message, confirmTitle: t('reset.confirm'), destructive: true })))
-      return;
-    reset.mutate(undefined, {
-      onSuccess: () => showToast(t('reset.done')),
-      onError: error => showToast(error.message),
-    });
+    if (!(await confirm(t('reset.title'), message, t('reset.confirm')))) return;
+    reset.mutate(undefined, { onSuccess: () => showToast(t('reset.done')), onError: showFailure });
   }
 
   return (

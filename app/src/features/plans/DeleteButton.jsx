@@ -1,17 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { queryClient, refreshAccount } from '../../services/cache/queryClient';
-import { IconButton, showToast, useConfirm } from '../../shared';
+import { IconButton, showFailure, showToast, useConfirmDestructive } from '../../shared';
 import { deleteSource } from './queries';
 
 /** Deletes a plan or a basket, after a question. `kind` is plans or baskets. */
 export function DeleteButton({ kind, source }) {
   const { t } = useTranslation(kind);
-  const confirm = useConfirm();
+  const confirm = useConfirmDestructive();
 
   async function remove() {
-    const question = { title: t('delete.ask'), message: t('delete.keeps'), confirmTitle: t('delete.confirm') };
-    if (!(await confirm({ ...question, destructive: true }))) return;
+    if (!(await confirm(t('delete.ask'), t('delete.keeps'), t('delete.confirm')))) return;
     await deleteSource(kind, source);
     openPath(pathTo.invest({ tab: kind }));
     queryClient.removeQueries({ queryKey: [kind, source.id] });
@@ -19,11 +18,5 @@ export function DeleteButton({ kind, source }) {
     showToast(t('delete.done'));
   }
 
-  return (
-    <IconButton
-      icon="trash-can-outline"
-      label={t('delete.label')}
-      onPress={() => remove().catch(error => showToast(error.message))}
-    />
-  );
+  return <IconButton icon="trash-can-outline" label={t('delete.label')} onPress={() => remove().catch(showFailure)} />;
 }

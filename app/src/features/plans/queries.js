@@ -1,6 +1,6 @@
 import { investApproval, planApproval, planChangeApproval } from '@brolga/core/plans/terms';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
+import { useApiQuery, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { useAccountAction, useAccountList, useAccountPart } from '../accounts';
 import { remember, sendMoneyRequest, useRecord } from '../requests';
@@ -69,11 +69,7 @@ export const useRunsOf = (kind, source) =>
     params: { limit: RUNS_AT_A_TIME },
   });
 
-export const useGrowth = plan =>
-  useQuery({
-    queryKey: ['plans', plan.id, 'growth', plan.account_id],
-    queryFn: () => api.get(`/plans/${plan.id}/growth`),
-  });
+export const useGrowth = plan => useApiQuery(['plans', plan.id, 'growth', plan.account_id], `/plans/${plan.id}/growth`);
 
 /** What the server's allocator would do with `request` at today's prices. The last answer stays while the next loads. */
 const usePreview = (accountId, path, request) =>

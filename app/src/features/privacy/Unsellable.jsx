@@ -2,7 +2,7 @@ import { formatQty } from '@brolga/core/format';
 import { surrenderSubject } from '@brolga/core/privacy';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Bleed, Button, ListRow, Section, showToast, Text } from '../../shared';
+import { Bleed, Button, ListRow, Section, showFailure, Text } from '../../shared';
 import { useMask } from '../accounts';
 import { useApproval } from '../approval';
 import { surrenderHolding } from './queries';
@@ -21,7 +21,7 @@ function UnsellableRow({ holding, onChange }) {
         message: t('final'),
         send: approval => surrenderHolding(holding, approval),
       }),
-    onError: error => showToast(error.message),
+    onError: showFailure,
     onSettled: () => onChange(),
   });
   return (

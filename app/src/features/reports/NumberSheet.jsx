@@ -24,7 +24,6 @@ export function NumberSheet({ title, message, value, schema, onSave, onClose, ..
   });
   return (
     <Sheet
-      visible
       title={title}
       onClose={onClose}
       footer={<Button title={t('save')} loading={form.isSubmitting} onPress={form.submitForm} />}

@@ -1,13 +1,13 @@
 import { PARCEL_METHODS } from '@brolga/core/parcels/holding';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ListRow, OptionSheet, showToast, Text } from '../../shared';
+import { ListRow, OptionSheet, showFailure, Text } from '../../shared';
 import { saveParcelMethod } from './queries';
 
 export function ParcelMethodRow({ account }) {
   const { t } = useTranslation('reports', { keyPrefix: 'method' });
   const [isOpen, setIsOpen] = useState(false);
-  const choose = method => saveParcelMethod(account, method).catch(error => showToast(error.message));
+  const choose = method => saveParcelMethod(account, method).catch(showFailure);
   return (
     <>
       <ListRow

@@ -15,9 +15,9 @@ import {
   ScrollBody,
   Section,
   Sheet,
-  showToast,
+  showFailure,
   Text,
-  useConfirm,
+  useConfirmDestructive,
 } from '../../shared';
 import { AccountScreen } from '../accounts';
 import { NewLink } from './NewLink';
@@ -27,7 +27,7 @@ function UsesSheet({ link, onClose }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
   const query = useLinkUses(link);
   return (
-    <Sheet visible tall scroll={false} title={t('usesOf', { label: link.label })} onClose={onClose}>
+    <Sheet tall scroll={false} title={t('usesOf', { label: link.label })} onClose={onClose}>
       <EndlessList
         query={query}
         renderItem={use => (
@@ -44,22 +44,16 @@ function UsesSheet({ link, onClose }) {
 
 function LinkRow({ link, onPress, onRevoked }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
-  const confirm = useConfirm();
+  const confirm = useConfirmDestructive();
   const isActive = link.state === 'active';
   const revoke = useMutation({
     mutationFn: () => revokeLink(link),
     onSuccess: () => onRevoked(),
-    onError: error => showToast(error.message),
+    onError: showFailure,
   });
 
   async function askToRevoke() {
-    const question = {
-      title: t('revokeTitle'),
-      message: t('revokeMessage', { label: link.label }),
-      confirmTitle: t('revokeLink'),
-      destructive: true,
-    };
-    if (await confirm(question)) revoke.mutate();
+    if (await confirm(t('revokeTitle'), t('revokeMessage', { label: link.label }), t('revokeLink'))) revoke.mutate();
   }
 
   const when = isActive

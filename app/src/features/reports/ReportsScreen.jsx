@@ -48,7 +48,6 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
           onChange={each => choose({ year: String(each) })}
           outlined
           wrap
-          padded={false}
         />
       )}
       <Segmented

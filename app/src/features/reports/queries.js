@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { downloadFile } from '../../services/api/download';
-import { showToast } from '../../shared';
+import { showFailure, showToast } from '../../shared';
 import { changeAccount, useAccountPart } from '../accounts';
 
 export const useReportChoices = account => useAccountPart(account.id, 'reports');
@@ -39,6 +39,6 @@ export function useDownload() {
   return useMutation({
     mutationFn: ({ path, filename }) => downloadFile(path, filename),
     onSuccess: (isSaved, { filename }) => isSaved && showToast(t('saved', { filename })),
-    onError: error => showToast(error.message),
+    onError: showFailure,
   });
 }

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { useApiQuery } from '../../hooks';
 import { openPath, pathTo } from '../../navigation';
 import { api } from '../../services/api';
 import { queryClient, refreshAccount } from '../../services/cache/queryClient';
@@ -8,8 +8,7 @@ import { orderEndpoint, showPlaced } from '../orders';
 const PAGES = { transfers: pathTo.transfer, plans: pathTo.plan, baskets: pathTo.basket, runs: pathTo.run };
 
 /** One transfer, plan, basket or run. `kind` is the first part of its route. */
-export const useRecord = (kind, id, options) =>
-  useQuery({ queryKey: [kind, id], queryFn: () => api.get(`/${kind}/${encodeURIComponent(id)}`), ...options });
+export const useRecord = (kind, id, options) => useApiQuery([kind, id], `/${kind}/${encodeURIComponent(id)}`, options);
 
 export const openRecord = (kind, id, opening) => openPath(PAGES[kind](id), opening);
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { Badge, Button, formatDay, formatMoment, ListRow, Section, useConfirm } from '../../shared';
+import { Badge, Button, formatDay, formatMoment, ListRow, Section, useConfirmDestructive } from '../../shared';
 import { space } from '../../theme';
 import { useEndSession } from './queries';
 
@@ -8,18 +8,13 @@ const ICONS = { ios: 'cellphone', android: 'cellphone', web: 'laptop' };
 
 function SignOutButton({ name, sessionId, ...button }) {
   const { t } = useTranslation('settings');
-  const confirm = useConfirm();
+  const confirm = useConfirmDestructive();
   const revoke = useEndSession(sessionId);
   const label = t('devices.signOutNamed', { name });
 
   async function signOut() {
-    const question = {
-      title: t('devices.signOutTitle', { name }),
-      message: t('devices.signOutMessage'),
-      confirmTitle: t('signOut.action'),
-      destructive: true,
-    };
-    if (await confirm(question)) revoke.mutate();
+    if (await confirm(t('devices.signOutTitle', { name }), t('devices.signOutMessage'), t('signOut.action')))
+      revoke.mutate();
   }
 
   return (

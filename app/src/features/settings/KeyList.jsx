@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { Banner, Button, formatDay, ListRow, Section, showToast, Text, useConfirm } from '../../shared';
+import { Banner, Button, formatDay, ListRow, Section, showToast, Text, useConfirmDestructive } from '../../shared';
 import { enrol, enrolTitle } from '../approval';
 import { useHoldsKey, useKeyKind, useRevokeKey } from './queries';
 
@@ -9,17 +9,11 @@ const ICONS = { device_key: 'fingerprint', passkey: 'key-outline' };
 
 function KeyRow({ id, name, method, created_at }) {
   const { t } = useTranslation('settings');
-  const confirm = useConfirm();
+  const confirm = useConfirmDestructive();
   const revoke = useRevokeKey(id);
 
   async function remove() {
-    const question = {
-      title: t('keys.removeTitle', { name }),
-      message: t('keys.removeMessage'),
-      confirmTitle: t('keys.remove'),
-      destructive: true,
-    };
-    if (await confirm(question)) revoke.mutate();
+    if (await confirm(t('keys.removeTitle', { name }), t('keys.removeMessage'), t('keys.remove'))) revoke.mutate();
   }
 
   return (

@@ -15,6 +15,7 @@ import {
   Row,
   Screen,
   Section,
+  showFailure,
   showToast,
   Stack,
   Text,
@@ -73,11 +74,7 @@ function Group({ name, user }) {
 function About({ user }) {
   const { t } = useTranslation('settings');
   const facts = { app: appVersion(), device: deviceName(), server: useServerInfo().version, customer: user?.id };
-  const copy = () =>
-    copyText(t('support.details', facts)).then(
-      () => showToast(t('support.copied')),
-      error => showToast(error.message),
-    );
+  const copy = () => copyText(t('support.details', facts)).then(() => showToast(t('support.copied')), showFailure);
   return (
     <Section title={t('support.title')} gap={space.xs}>
       <Bleed>
@@ -108,15 +105,7 @@ export function SettingsScreen() {
         <Group key={name} name={name} user={user} />
       ))}
       <Section title={t('theme.title')} gap={space.xs}>
-        <Chips
-          label={t('theme.title')}
-          options={themes}
-          value={theme}
-          onChange={setTheme}
-          wrap
-          outlined
-          padded={false}
-        />
+        <Chips label={t('theme.title')} options={themes} value={theme} onChange={setTheme} wrap outlined />
       </Section>
       <About user={user} />
       <Button title={t('signOut.action')} icon="logout" variant="secondary" onPress={askToSignOut} />

@@ -1,12 +1,11 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { usePolling } from '../../hooks';
+import { useApiQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 import { approvalKey } from '../../services/device/approvalKey';
-import { showToast } from '../../shared';
+import { showFailure } from '../../shared';
 
-const useMine = name =>
-  useQuery({ queryKey: ['me', name], queryFn: () => api.get(`/me/${name}`), staleTime: 0, meta: usePolling() });
+const useMine = name => useApiQuery(['me', name], `/me/${name}`, { staleTime: 0, meta: usePolling() });
 
 export const useKeys = () => useMine('keys');
 export const useSessions = () => useMine('sessions');
@@ -23,11 +22,7 @@ export const useHoldsKey = keys =>
 export const refreshSecurity = () => queryClient.invalidateQueries({ queryKey: ['me'] });
 
 const useRevoke = endpoint =>
-  useMutation({
-    mutationFn: () => api.delete(endpoint),
-    onError: error => showToast(error.message),
-    onSettled: refreshSecurity,
-  });
+  useMutation({ mutationFn: () => api.delete(endpoint), onError: showFailure, onSettled: refreshSecurity });
 
 export const useRevokeKey = id => useRevoke(`/me/keys/${id}`);
 /** Without an `id`, it ends every sign-in but this one. */

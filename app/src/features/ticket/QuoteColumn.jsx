@@ -41,18 +41,8 @@ export function QuoteColumn({ facts: { instrument, quote, position }, style }) {
       <Stack grow justify="center">
         <Sparkline values={trend} height={26} />
       </Stack>
-      <Line
-        label={t('instrument:quote.ask')}
-        value={shown(quote?.ask)}
-        tone="loss"
-        style={[styles.touch, styles.ask]}
-      />
-      <Line
-        label={t('instrument:quote.bid')}
-        value={shown(quote?.bid)}
-        tone="gain"
-        style={[styles.touch, styles.bid]}
-      />
+      <Line label={t('instrument:quote.ask')} value={shown(quote?.ask)} tone="loss" style={styles.ask} />
+      <Line label={t('instrument:quote.bid')} value={shown(quote?.bid)} tone="gain" style={styles.bid} />
       {instrument.class !== 'crypto' && (
         <Line label={t('spread')} value={shown(quote && dec(quote.ask).minus(quote.bid))} />
       )}
@@ -62,8 +52,9 @@ export function QuoteColumn({ facts: { instrument, quote, position }, style }) {
   );
 }
 
+const TOUCH = { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: 6 };
+
 const useStyles = makeStyles(({ colors }) => ({
-  touch: { paddingHorizontal: space.sm, paddingVertical: space.xs, borderRadius: 6 },
-  ask: { backgroundColor: colors.lossTint },
-  bid: { backgroundColor: colors.gainTint },
+  ask: { ...TOUCH, backgroundColor: colors.lossTint },
+  bid: { ...TOUCH, backgroundColor: colors.gainTint },
 }));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { IconButton, showToast } from '../../shared';
+import { IconButton, showFailure, showToast } from '../../shared';
 import { titleOf } from '../instrument';
 import { useSetWatched, useWatchlist } from './queries';
 
@@ -16,7 +16,7 @@ export function WatchButton({ instrument }) {
       { symbol, isWatched: !isWatched },
       {
         onSuccess: () => showToast(t(isWatched ? 'removed' : 'added', { name: titleOf(instrument) })),
-        onError: error => showToast(error.message),
+        onError: showFailure,
       },
     );
 

@@ -50,12 +50,7 @@ export function DateField({ label, value, onChange, min, max, disabled, error, .
         <Icon name="calendar-blank-outline" tone="muted" />
       </Tappable>
       {wheelDate && (
-        <Sheet
-          visible
-          title={label}
-          onClose={() => setWheelDate(null)}
-          footer={<Button title={t('done')} onPress={finish} />}
-        >
+        <Sheet title={label} onClose={() => setWheelDate(null)} footer={<Button title={t('done')} onPress={finish} />}>
           <DateTimePicker
             {...limits}
             display="spinner"

@@ -27,7 +27,6 @@ function OpenOptionSheet({ title, options, value, onChange, onClose, footer }) {
 
   return (
     <Sheet
-      visible
       title={title}
       onClose={onClose}
       padded={false}

@@ -8,7 +8,7 @@ import { useLayers } from './overlayStack';
 const DOUBLE_TAP_MS = 500;
 
 /** Shows a body in `Frame`. A modal lies above the lock screen, so none shows while the app is locked. */
-export function Overlay({ Frame, visible, ...body }) {
+export function Overlay({ Frame, visible = true, ...body }) {
   const { isLocked } = useKit();
   return visible && !isLocked ? <OpenOverlay Frame={Frame} body={body} /> : null;
 }

@@ -9,6 +9,13 @@ const ConfirmContext = createContext(null);
 /** Gives `confirm({ title, message, confirmTitle, cancelTitle, destructive })`, which resolves to true or false. */
 export const useConfirm = () => useContext(ConfirmContext);
 
+/** For a step that cannot be undone. */
+export function useConfirmDestructive() {
+  const confirm = useConfirm();
+  return (title, message, confirmTitle, cancelTitle) =>
+    confirm({ title, message, confirmTitle, cancelTitle, destructive: true });
+}
+
 export function ConfirmProvider({ children }) {
   const { t } = useTranslation('kit');
   const [question, setQuestion] = useState(null);
@@ -34,7 +41,6 @@ export function ConfirmProvider({ children }) {
       {children}
       {question && (
         <Dialog
-          visible
           width={400}
           title={question.title}
           onClose={() => answer(false)}

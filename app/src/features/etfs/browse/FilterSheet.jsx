@@ -68,7 +68,6 @@ export function FilterSheet({ facets, choices, query, onClose }) {
   );
   return (
     <Sheet
-      visible
       tall={!only}
       title={only ? t(`facets.${only}`) : t('browse.filters', { count: 0 })}
       footer={footer}

@@ -28,7 +28,7 @@ function SharedHoldings({ overlap, onClose }) {
     })),
   ];
   return (
-    <Sheet visible title={titleOf(t, overlap)} onClose={onClose}>
+    <Sheet title={titleOf(t, overlap)} onClose={onClose}>
       <Text variant="label">{describe(t, overlap)}</Text>
       <Bleed>
         <Table label={t('overlap.largestShared')} columns={columns} rows={shared} keyOf={(row, index) => index} />

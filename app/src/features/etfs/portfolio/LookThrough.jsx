@@ -35,7 +35,7 @@ function SourcesSheet({ sources, onClose }) {
   const line = (figures, source) =>
     t('source.of', { figures, source: source ? sourceText(t, source) : t('notAvailable') });
   return (
-    <Sheet visible title={t('lookThrough.sources')} onClose={onClose}>
+    <Sheet title={t('lookThrough.sources')} onClose={onClose}>
       {sources.map(({ symbol, sectors, holdings }) => (
         <Stack key={symbol} gap={2}>
           <Text weight="semibold">{symbol}</Text>

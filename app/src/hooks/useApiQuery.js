@@ -1,5 +1,8 @@
-import { useInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
+
+export const useApiQuery = (queryKey, path, { params, ...options } = {}) =>
+  useQuery({ queryKey, queryFn: () => api.get(path, { params }), ...options });
 
 const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap(page => page.items) });
 

@@ -1,0 +1,3 @@
+import { showToast } from './toast';
+
+export const showFailure = error => showToast(error.message);
