@@ -85,3 +85,9 @@ test('units keep a tax date from before they came into custody, also when restat
   expect(await stored('Disposal')).toMatchObject([{ acquired_at: acquiredAt }]);
   expect(await run(historyRows, book => heldBefore(book, 'BHP.AX', arrivedAt).toFixed())).toBe('4');
 });
+
+test("an account is not found under another's name", async () => {
+  const [{ account }, { user }] = [await server.investor(), await server.investor()];
+  const command = { account: { id: account.id, user_id: user.id }, decide() {} };
+  await expect(server.ctx.books.run(command)).rejects.toMatchObject({ code: 'not_found' });
+});

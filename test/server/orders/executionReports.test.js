@@ -202,3 +202,9 @@ describe('the time of a fill', () => {
     ).toEqual([{ cost_aud: '1507.69' }]);
   });
 });
+
+it('books a fill that is sent again, rightly, in the batch that parked it', async () => {
+  const { ann, order } = await restingBuy();
+  await desk.report(order, { ...FILL, price: '49000' }, FILL);
+  expect([(await ann.reread(order)).status, await openExceptionsOf(order)]).toEqual(['filled', []]);
+});

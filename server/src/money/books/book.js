@@ -45,7 +45,7 @@ export class Book {
     this.#announcements = announcements;
     this.accountId = account.id;
     this.now = now;
-    found(this.account?.user_id === account.user_id, 'Account');
+    found(this.get('accounts', { id: account.id, user_id: account.user_id }), 'Account');
   }
 
   get account() {

@@ -3,22 +3,6 @@ import { models } from './models.js';
 
 export * from './holdings.js';
 export { accountOf, cancelRequest, idInUse, REQUEST_KINDS, requested } from './requests.js';
-export {
-  acquire,
-  acquisitionRows,
-  correctMovement,
-  dispose,
-  heldBefore,
-  historyRows,
-  holdingRows,
-  joinSplits,
-  positionRows,
-  removeMovement,
-  rename,
-  restate,
-  rollOver,
-  split,
-} from './holdings.js';
 
 export const booksArea = {
   name: 'books',

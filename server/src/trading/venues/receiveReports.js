@@ -57,7 +57,10 @@ export async function receiveReports(ctx, venue, received, alongside) {
     const executions = reports.filter(report => report.order_id === head.id && isExecution(report));
     const factsOf = await lookUpFacts(ctx, head, [...(head.parked_reports ?? []), ...executions]);
     const restates = report => report.kind !== 'fill' || factsOf(report).splits.length > 0;
-    loadedFor.set(head.id, { factsOf, hasHistory: head.parked_reports !== null || executions.some(restates) });
+    // Of two reports of one execution, the first may be parked and the second release it.
+    const mayHaveParked =
+      head.parked_reports !== null || new Set(executions.map(report => report.exec_id)).size < executions.length;
+    loadedFor.set(head.id, { factsOf, hasHistory: mayHaveParked || executions.some(restates) });
   }
 
   const commands = [];
