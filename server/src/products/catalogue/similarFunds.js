@@ -23,17 +23,22 @@ function subjectWords(fund) {
   return new Set(wordsOf(`${fund.name} ${indexWordsOf(fund)}`).filter(word => !FILLER.has(word) && !brand.has(word)));
 }
 
-const kindOf = ({ sample, asset_class, region, sector, gearing }) =>
-  [sample, asset_class, region, sector, gearing ?? 'none'].join();
+const kindOf = ({ asset_class, region, sector, gearing }) => [asset_class, region, sector, gearing ?? 'none'].join();
 
-/** Funds of the same kind, in either market, whose names and indexes are most alike. */
+/** Real funds of the same kind, in either market, whose names and indexes are most alike. */
 export function similarFunds(fund, funds) {
   const words = subjectWords(fund);
   const kind = kindOf(fund);
   // Having nothing known about them does not make two funds alike.
   const least = fund.asset_class && (fund.region || fund.sector) ? 0 : LEAST_LIKENESS_ALONE;
   return funds
-    .filter(other => other.asset_class === fund.asset_class && other.symbol !== fund.symbol && kindOf(other) === kind)
+    .filter(
+      other =>
+        !other.sample &&
+        other.asset_class === fund.asset_class &&
+        other.symbol !== fund.symbol &&
+        kindOf(other) === kind,
+    )
     .map(other => {
       const theirs = subjectWords(other);
       const shared = [...theirs].filter(word => words.has(word)).length;

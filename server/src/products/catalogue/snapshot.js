@@ -1,3 +1,4 @@
+import { fundDirectory } from '#core/catalogue/fundDirectory';
 import { isCompany } from '#core/catalogue/holdings';
 import { inBatches } from '#platform/runtime';
 import { readFunds } from './readFunds.js';
@@ -21,11 +22,15 @@ async function build(ctx) {
     .map(({ symbol }) => symbol);
   const entries = [];
   const sectorsOfShares = new Map();
+  const countriesOfShares = new Map();
+  const completeLengths = new Map();
   for await (const batch of inBatches(symbols, FUNDS_AT_ONCE)) {
     for (const { fund, lists } of await readFunds(ctx, batch)) {
       const companies =
         (lists.complete ?? lists.largest)?.value.filter(holding => isCompany(holding, fund.asset_class)) ?? [];
       for (const { symbol, sector } of companies) if (symbol && sector) sectorsOfShares.set(symbol, sector);
+      for (const { symbol, country } of companies) if (symbol && country) countriesOfShares.set(symbol, country);
+      if (lists.complete) completeLengths.set(fund.symbol, lists.complete.value.length);
       entries.push({ fund, companies: companies.filter(({ weight_pct }) => Number(weight_pct) >= LEAST_FINDABLE_PCT) });
     }
   }
@@ -33,6 +38,9 @@ async function build(ctx) {
   return {
     funds,
     sectorsOfShares,
+    countriesOfShares,
+    completeLengths,
+    directory: fundDirectory(funds),
     search: createFundSearch(
       funds,
       entries.map(({ companies }) => companies),
