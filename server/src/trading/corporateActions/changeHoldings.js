@@ -103,7 +103,7 @@ export async function holdingCommands(ctx, action) {
           symbol,
           cause: 'a consolidation was entered late',
           explanation: `More ${symbol} was sold than its consolidation left.`,
-          link: pathTo.portfolio(),
+          link: pathTo.portfolio({ tab: 'positions' }),
         });
       }
     },

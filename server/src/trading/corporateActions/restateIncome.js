@@ -26,7 +26,11 @@ function payAfresh(ctx, book, symbol, { action, ...holder }) {
   payIncome(ctx, book, action, { ...holder, qty });
   if (qty.lt(standing?.qty ?? 0)) {
     const explanation = `A ${symbol} payment on units that were not held has been taken back.`;
-    ctx.accounts.recordDebt(book, { cause: `a ${kind} was restated`, explanation, link: pathTo.portfolio() });
+    ctx.accounts.recordDebt(book, {
+      cause: `a ${kind} was restated`,
+      explanation,
+      link: pathTo.portfolio({ tab: 'positions' }),
+    });
   }
 }
 

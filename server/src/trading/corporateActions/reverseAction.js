@@ -68,7 +68,7 @@ export async function reverseAction(ctx, action) {
       ctx.accounts.recordDebt(book, {
         cause: `a ${kind} was reversed`,
         explanation: `A ${symbol} payment that was made in error has been taken back.`,
-        link: pathTo.portfolio(),
+        link: pathTo.portfolio({ tab: 'positions' }),
       });
     },
   }));

@@ -14,6 +14,6 @@ export function recordShortfall(ctx, book, { symbol, venue, gainedUnits }, about
     cause: 'a late fill or correction',
     about,
     explanation: `A ${symbol} trade was reported late or corrected by ${VENUE_NAMES[venue]}.`,
-    link: about.order_id ? pathTo.order(about.order_id) : pathTo.portfolio(),
+    link: about.order_id ? pathTo.order(about.order_id) : pathTo.portfolio({ tab: 'positions' }),
   });
 }
