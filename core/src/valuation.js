@@ -1,6 +1,7 @@
 import { convert, dec, PRICE_PLACES, roundTo, sum, toCents, ZERO } from './money.js';
 
-const percent = (part, whole) =>
+/** A part as a percentage of a whole, or null where either is unknown. */
+export const percent = (part, whole) =>
   part && whole && dec(whole).gt(0) ? roundTo(dec(part).times(100).div(whole), 2) : null;
 
 /** Null while the amount, or the rate it needs, is unknown. */
@@ -22,6 +23,9 @@ export function dayChangeOf({ qty, multiplier, day_qty: dayQty = 0, day_cost: da
   return start && end ? end.minus(start).minus(dayCost) : null;
 }
 
+/** Today's result against what it was made on. */
+export const dayChangePercent = (change, value) => (change && value ? percent(change, dec(value).minus(change)) : null);
+
 /** Adds a position's figures at a quote. The position carries `qty`, `cost`, `multiplier` and `currency`. */
 export function valuePosition(position, quote, fxRate) {
   const { qty, cost, multiplier, currency } = position;
@@ -36,6 +40,23 @@ export function valuePosition(position, quote, fxRate) {
     unrealised_pl: gain,
     unrealised_pl_pct: percent(gain, cost),
     day_change: dayChangeOf(position, quote),
+  };
+}
+
+/** A valued position with its prices and amounts converted at one rate. Without a rate it keeps its own currency. */
+export function positionInAud(position, fxRate) {
+  const { currency } = position;
+  if (currency === 'AUD' || !fxRate) return position;
+  const price = field => position[field] && convert(position[field], currency, 'AUD', fxRate);
+  const amount = field => inAud(position[field], currency, fxRate);
+  return {
+    ...position,
+    currency: 'AUD',
+    avg_cost: price('avg_cost'),
+    last: price('last'),
+    market_value: amount('market_value'),
+    unrealised_pl: amount('unrealised_pl'),
+    day_change: amount('day_change'),
   };
 }
 
@@ -58,7 +79,7 @@ export function valueAccount({ cash, positions, fxRate, closedDayChange = ZERO }
     unrealised_pl: totalOf('unrealised_pl'),
     day_change: dayChange,
     closed_day_change: closedDayChange,
-    day_change_pct: percent(dayChange, totalValue.minus(dayChange)),
+    day_change_pct: dayChangePercent(dayChange, totalValue),
     yield_earned: total(cash.map(row => inAud(dec(row.paid_yield).plus(row.accrued_yield), row.currency, fxRate))),
     is_partial: [...cashValues, ...holdingValues].includes(null),
     cash,

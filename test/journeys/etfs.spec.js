@@ -25,7 +25,7 @@ test('a newcomer finds a fund, reads it, and sees that they already own much of 
   await page.getByRole('button', { name: 'Buy', exact: true }).click();
   await expect(page.getByRole('button', { name: /At least 34.9% of this fund/ })).toBeVisible();
 
-  await page.goto('/portfolio');
+  await page.goto('/portfolio?tab=positions');
   await page.getByRole('radio', { name: 'Companies' }).click();
   await expect(figure(page, 'NVIDIA Corp.')).toContainText('8.68%');
   await expect(figure(page, 'Companies not known')).toContainText('53.15%');

@@ -17,7 +17,7 @@ test('a covered contract is sold in its last 30 minutes, and the exercise of ano
   await brolga.setClock('2027-03-05T20:35:00Z');
   const panel = page.getByRole('group', { name: 'AAPL 5 Mar 2027 200 Call' });
 
-  await signIn('/portfolio', investor);
+  await signIn('/portfolio?tab=positions', investor);
   await expect(panel).toContainText(/Set aside for it\s*USD 40,000.00/);
   await panel.getByRole('button', { name: 'Sell' }).click();
   await sizeField(page).fill('1');
@@ -26,7 +26,7 @@ test('a covered contract is sold in its last 30 minutes, and the exercise of ano
   await expect(orderStatus(page)).toContainText('Filled');
 
   await brolga.settle();
-  await page.goto('/portfolio');
+  await page.goto('/portfolio?tab=positions');
   await expect(panel).toContainText(/Set aside for it\s*USD 20,000.00/);
   await panel.getByRole('button', { name: 'Don’t exercise' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Don’t exercise' }).click();

@@ -66,10 +66,11 @@ export const OVERLAYS = [
   { file: 'orders/CancelButton', at: '/orders', steps: [tap('Cancel Buy 4 AAPL')], shows: 'Buy 4 AAPL' },
   {
     file: 'options/ExpiringOptions',
-    at: '/portfolio',
+    at: '/portfolio?tab=positions',
     steps: [tap(t('options:expiring.decline'))],
     shows: t('options:expiring.fate.declined'),
   },
+  { file: 'portfolio/PositionControls', at: '/portfolio?tab=positions', steps: [tap(/^Sort/)], shows: 'Best today' },
   { file: 'paper/PaperScreen', at: '/paper', steps: [tap(t('paper:reset.short'))], shows: 'USD 100,000.00' },
   { file: 'plans/DeleteButton', at: `/plans/${ids.plans}`, steps: [tap('Delete plan')], shows: t('plans:delete.ask') },
 
@@ -123,7 +124,7 @@ export const OVERLAYS = [
   { file: 'etfs/browse/FilterSheet', at: '/markets?tab=etfs', steps: [tap('Filters')], shows: 'ASX (' },
   { file: 'etfs/compare/Overlaps', at: '/compare?symbols=VOO,IVV', steps: [tap(/^VOO and IVV/)], shows: 'Apple' },
   { file: 'etfs/fund/TicketNotes', at: '/trade/VOO', steps: [tap(/of this fund is in/)], shows: 'Overlap with AAPL' },
-  { file: 'etfs/portfolio/LookThrough', at: '/portfolio', steps: [tap('Sources')], shows: 'VOO' },
+  { file: 'etfs/portfolio/LookThrough', at: '/portfolio?tab=positions', steps: [tap('Sources')], shows: 'VOO' },
 
   {
     file: 'onboarding/ApplicationCard',

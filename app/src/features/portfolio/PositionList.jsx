@@ -1,76 +1,115 @@
-import { formatAmount, formatAveragePrice, formatPercent, formatQty } from '@brolga/core/format';
-import { useState } from 'react';
+import { formatAmount, formatAveragePrice, formatPercent, formatPrice, formatQty } from '@brolga/core/format';
+import { dayChangePercent, positionInAud } from '@brolga/core/valuation';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
-import { BigFigure, Bleed, Change, Table, TextLink } from '../../shared';
+import { BigFigure, Bleed, Change, Stack, Table, Text } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { useIsMasked, useLivePosition, useMask } from '../accounts';
-import { InstrumentCell, InstrumentRow, QuoteText, shown } from '../instrument';
+import { InstrumentCell, InstrumentRow, shown } from '../instrument';
+import { useFirstRows } from './useFirstRows';
 
-const SHOWN_AT_FIRST = 30;
+const open = position => openPath(pathTo.instrument(position.symbol));
 
-function MarketValue({ position }) {
-  const mask = useMask();
+const useFigures = ({ position, audRate }) => positionInAud(useLivePosition(position), audRate);
+
+function Last(props) {
+  const { last, currency } = useFigures(props);
   return (
-    <BigFigure
-      variant="body"
-      value={mask(shown(useLivePosition(position).market_value, formatAmount))}
-      unit={position.currency}
+    <Text variant="label" numeric>
+      {shown(last, currency === props.position.currency ? formatPrice : formatAveragePrice)}
+    </Text>
+  );
+}
+
+function MarketValue(props) {
+  const mask = useMask();
+  const { market_value: value, currency } = useFigures(props);
+  return <BigFigure variant="body" value={mask(shown(value, formatAmount))} unit={currency} />;
+}
+
+function Today(props) {
+  const live = useFigures(props);
+  const amount = useIsMasked() ? null : live.day_change;
+  return <Change amount={amount} percent={dayChangePercent(live.day_change, live.market_value)} align="right" />;
+}
+
+function Unrealised(props) {
+  const live = useFigures(props);
+  return <Change amount={useIsMasked() ? null : live.unrealised_pl} percent={live.unrealised_pl_pct} align="right" />;
+}
+
+const columnsFor = (t, mask, audRate) =>
+  [
+    {
+      key: 'name',
+      flex: 2.2,
+      align: 'left',
+      descendingFirst: false,
+      render: row => <InstrumentCell instrument={row} />,
+    },
+    { key: 'qty', render: row => mask(formatQty(row.qty)) },
+    { key: 'avg_cost', render: row => formatAveragePrice(positionInAud(row, audRate).avg_cost) },
+    { key: 'last', render: row => <Last position={row} audRate={audRate} /> },
+    { key: 'market_value', flex: 1.3, render: row => <MarketValue position={row} audRate={audRate} /> },
+    { key: 'day_change', flex: 1.4, render: row => <Today position={row} audRate={audRate} /> },
+    { key: 'unrealised_pl', flex: 1.5, render: row => <Unrealised position={row} audRate={audRate} /> },
+    { key: 'weight_pct', flex: 0.7, render: row => shown(row.weight_pct, formatPercent) },
+  ].map(column => ({
+    align: 'right',
+    descendingFirst: true,
+    ...column,
+    title: t(`columns.${column.key}`),
+  }));
+
+function PositionRow({ showsToday, ...figures }) {
+  const { t } = useTranslation('portfolio');
+  const mask = useMask();
+  const { position } = figures;
+  return (
+    <InstrumentRow
+      instrument={position}
+      onPress={open}
+      subtitle={t('holding', { qty: mask(formatQty(position.qty)), weight: shown(position.weight_pct, formatPercent) })}
+      clip={false}
+      value={<MarketValue {...figures} />}
+      valueHint={
+        <Stack gap={1} align="flex-end">
+          <Unrealised {...figures} />
+          {showsToday && (
+            <Text variant="small" tone="muted" align="right">
+              <Today {...figures} /> {t('accounts:today')}
+            </Text>
+          )}
+        </Stack>
+      }
     />
   );
 }
 
-function Unrealised({ position }) {
-  const live = useLivePosition(position);
-  return <Change amount={useIsMasked() ? null : live.unrealised_pl} percent={live.unrealised_pl_pct} align="right" />;
-}
-
-const columnsFor = (t, mask) =>
-  [
-    { key: 'name', flex: 2.4, align: 'left', render: row => <InstrumentCell instrument={row} /> },
-    { key: 'qty', render: row => mask(formatQty(row.qty)) },
-    { key: 'averageCost', render: row => formatAveragePrice(row.avg_cost) },
-    { key: 'last', render: row => <QuoteText symbol={row.symbol} field="last" /> },
-    { key: 'value', flex: 1.2, render: row => <MarketValue position={row} /> },
-    { key: 'unrealised', flex: 1.4, render: row => <Unrealised position={row} /> },
-    { key: 'weight', flex: 0.7, render: row => shown(row.weight_pct, formatPercent) },
-  ].map(column => ({ align: 'right', ...column, title: t(`columns.${column.key}`) }));
-
-/** Positions with their live value, unrealised profit and weight, for a padded page. */
-export function PositionList({ label, positions, asRows }) {
+/**
+ * Positions with their live value, profit and weight, for a padded page. With `audRate` every figure is converted at
+ * it, and with `onSort` the table's headings sort.
+ */
+export function PositionList({ label, positions, asRows, audRate, sort, onSort }) {
   const { t } = useTranslation('portfolio');
   const isDesktop = useIsDesktop();
   const mask = useMask();
-  const [showsAll, setShowsAll] = useState(false);
-  const rows = showsAll ? positions : positions.slice(0, SHOWN_AT_FIRST);
+  const { rows, showAllLink } = useFirstRows(positions);
   return (
     <Bleed>
       {isDesktop && !asRows ? (
         <Table
           label={label}
-          columns={columnsFor(t, mask)}
+          columns={columnsFor(t, mask, audRate).map(column => ({ ...column, sortable: Boolean(onSort) }))}
           rows={rows}
-          onRowPress={row => openPath(pathTo.instrument(row.symbol))}
+          sort={sort}
+          onSort={onSort}
+          onRowPress={open}
         />
       ) : (
-        rows.map(row => (
-          <InstrumentRow
-            key={row.symbol}
-            instrument={row}
-            subtitle={t('holding', { qty: mask(formatQty(row.qty)), weight: shown(row.weight_pct, formatPercent) })}
-            clip={false}
-            value={<MarketValue position={row} />}
-            valueHint={<Unrealised position={row} />}
-          />
-        ))
+        rows.map(row => <PositionRow key={row.symbol} position={row} audRate={audRate} showsToday={!asRows} />)
       )}
-      {rows.length < positions.length && (
-        <TextLink
-          title={t('showAll', { total: positions.length })}
-          onPress={() => setShowsAll(true)}
-          style={{ alignSelf: 'center' }}
-        />
-      )}
+      {showAllLink}
     </Bleed>
   );
 }

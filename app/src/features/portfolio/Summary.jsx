@@ -1,25 +1,10 @@
-import { formatAmount, formatDecimal, formatMoney } from '@brolga/core/format';
+import { formatAmount, formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { AllocationBar, Change, Panel, Row, Stack, Stat, StatRow, Text } from '../../shared';
-import { space, useIsDesktop, useTheme } from '../../theme';
+import { Change, Panel, Row, Stack, Stat, StatRow, Text } from '../../shared';
+import { space, useIsDesktop } from '../../theme';
 import { AccountTotal, MaskButton, useMask, useValuation } from '../accounts';
 import { groupsOf } from './groups';
-
-function Allocation({ valuation: { positions, cash_value: cash, total_value: total } }) {
-  const { t } = useTranslation('portfolio');
-  const { colors } = useTheme();
-  if (positions.length === 0 || dec(total).lte(0)) return null;
-  const parts = [
-    ...groupsOf(positions).map(({ key, value }) => ({ label: t(`groups.${key}`), value })),
-    { label: t('cash'), value: cash, color: colors.divider },
-  ];
-  return (
-    <AllocationBar
-      parts={parts.map(part => ({ ...part, note: `${formatDecimal(dec(part.value).times(100).div(total), 1)}%` }))}
-    />
-  );
-}
 
 export function Summary({ account }) {
   const { t } = useTranslation('portfolio');
@@ -28,36 +13,33 @@ export function Summary({ account }) {
   const valuation = useValuation(account);
   const Columns = isDesktop ? Row : Stack;
   return (
-    <Stack gap={space.lg}>
-      <Columns gap={space.md} align="stretch">
-        <Stack gap={0} grow={isDesktop}>
-          <Row gap={0} style={{ marginVertical: -space.md }}>
-            <Text tone="muted">{t('accounts:totalValue')}</Text>
-            <MaskButton />
-          </Row>
-          <Row>
-            <AccountTotal valuation={valuation} />
-          </Row>
-        </Stack>
-        <Panel grow={isDesktop} style={{ justifyContent: 'center' }}>
-          <StatRow>
-            {valuation.cash.map(({ currency, available, held }) => (
-              <Stat
-                key={currency}
-                label={t('cashIn', { currency })}
-                value={mask(formatAmount(available))}
-                hint={dec(held).gt(0) && t('held', { amount: mask(formatAmount(held)) })}
-              />
-            ))}
+    <Columns gap={space.md} align="stretch">
+      <Stack gap={0} grow={isDesktop}>
+        <Row gap={0} style={{ marginVertical: -space.md }}>
+          <Text tone="muted">{t('accounts:totalValue')}</Text>
+          <MaskButton />
+        </Row>
+        <Row>
+          <AccountTotal valuation={valuation} />
+        </Row>
+      </Stack>
+      <Panel grow={isDesktop} style={{ justifyContent: 'center' }}>
+        <StatRow>
+          {valuation.cash.map(({ currency, available, held }) => (
             <Stat
-              label={t('unrealised')}
-              value={mask(<Change amount={valuation.unrealised_pl} variant="body" weight="semibold" />)}
+              key={currency}
+              label={t('cashIn', { currency })}
+              value={mask(formatAmount(available))}
+              hint={dec(held).gt(0) && t('held', { amount: mask(formatAmount(held)) })}
             />
-          </StatRow>
-        </Panel>
-      </Columns>
-      <Allocation valuation={valuation} />
-    </Stack>
+          ))}
+          <Stat
+            label={t('unrealised')}
+            value={mask(<Change amount={valuation.unrealised_pl} variant="body" weight="semibold" />)}
+          />
+        </StatRow>
+      </Panel>
+    </Columns>
   );
 }
 
