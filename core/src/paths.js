@@ -43,6 +43,7 @@ export const PATHS = {
   investInBasket: '/baskets/:id/invest',
 
   portfolio: '/portfolio',
+  holding: '/holdings/:symbol',
   reports: '/reports',
   reportLinks: '/reports/links',
   crypto: '/crypto',

@@ -10,6 +10,7 @@ import confirmations from './confirmations';
 import crypto from './crypto';
 import disclosures from './disclosures';
 import etfs from './etfs';
+import holdings from './holdings';
 import home from './home';
 import instrument from './instrument';
 import notifications from './notifications';
@@ -54,6 +55,7 @@ export const features = {
   baskets,
   reports,
   confirmations,
+  holdings,
   crypto,
   onboarding,
   privacy,

@@ -17,6 +17,7 @@ export const SLOTS = [
   'order.sections', // order
   'portfolio.tabs', // account
   'portfolio.sections', // account, positions
+  'holding.tabs', // account, instrument
   'settings.profile', // user
   'settings.rows',
 ];

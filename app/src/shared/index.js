@@ -43,6 +43,7 @@ export { BackContext, useKit } from './kitContext';
 export { KitProvider } from './KitProvider';
 export { EndlessList } from './lists/EndlessList';
 export { ListRow } from './lists/ListRow';
+export { Shortened } from './lists/Shortened';
 export { Table } from './lists/Table';
 export { useConfirm, useConfirmDestructive } from './overlays/confirm';
 export { Dialog } from './overlays/Dialog';

@@ -24,6 +24,7 @@ export const kitStrings = {
   onHoldTitle: 'We’re checking our records after a fault',
   retry: 'Try again',
   search: 'Search',
+  showMore: 'Show more ({{left}})',
   showTyping: 'Show what I type',
   simulatedPrices: 'Prices are simulated. Open the sandbox controls',
   sort: {

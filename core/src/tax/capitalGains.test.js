@@ -5,6 +5,7 @@ import { PARCEL_METHODS, replayMovements } from '../parcels/holding.js';
 import { addDisposal, assessDisposal, NO_GAINS, settleYear, settleYears } from './capitalGains.js';
 import { dayAfterAnniversary, discountDate } from './discount.js';
 import { estimateSale } from './estimateSale.js';
+import { valueParcels } from './valueParcels.js';
 import { yearAt } from './years.js';
 
 const noon = date => new Date(`${date}T02:00:00Z`);
@@ -148,13 +149,14 @@ describe('estimating a sale', () => {
     buy('2026-02-06', '1', '150'),
     buy('2026-01-20', '1', '900'),
   ]);
-  const estimate = type =>
+  const estimate = (type, expiry) =>
     estimateSale({
       account: { type, parcel_method: 'fifo' },
       parcels,
       qty: '3.5',
       proceedsAud: '700',
       now: noon('2027-01-07'),
+      expiry,
     });
 
   it('names the parcels, and the wait only for a gain that is at most 30 days from the discount', () => {
@@ -167,6 +169,32 @@ describe('estimating a sale', () => {
         { acquired_on: '2026-02-06', qty: '0.5', wait_days: null },
       ],
     });
+  });
+
+  it('counts the days to the discount, unless an option has expired in New York by then', () => {
+    const days = expiry => estimate('smsf', expiry).parcels.map(parcel => [parcel.discount_days, parcel.wait_days]);
+    expect(days()).toEqual([
+      [0, null],
+      [14, null],
+      [30, 30],
+      [31, null],
+    ]);
+    expect(days('2027-02-05').slice(2)).toEqual([
+      [30, 30],
+      [null, null],
+    ]);
+    expect(days('2027-02-04')[2]).toEqual([null, null]);
+  });
+
+  it("shares a holding's value among its parcels to the cent, and gives no gain without a value for them all", () => {
+    const account = { type: 'smsf', parcel_method: 'highest_cost' };
+    const value = position => asText(valueParcels({ account, parcels, position, now: noon('2027-01-07') }));
+    const valued = value({ qty: '4', market_value_aud: '800.01' });
+    expect(valued).toMatchObject({ cost_aud: '1300', gain_aud: '-499.99' });
+    expect(valued.parcels[3]).toMatchObject({ acquired_on: '2026-01-20', gain_aud: '-700.00', discount_days: 14 });
+    expect(sumOf(valued.parcels, 'gain_aud').toFixed()).toBe('-499.99');
+    for (const position of [undefined, { qty: '4', market_value_aud: null }, { qty: '5', market_value_aud: '1000' }])
+      expect(value(position)).toMatchObject({ gain_aud: null, parcels: Array(4).fill({ gain_aud: null }) });
   });
 
   it('never tells a company to wait', () => {

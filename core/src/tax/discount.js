@@ -1,4 +1,4 @@
-import { addDays, makeDate } from '../calendar/dates.js';
+import { addDays, DAY_MS, makeDate } from '../calendar/dates.js';
 import { dec, toCents, ZERO } from '../money.js';
 import { yearOfDate } from './years.js';
 
@@ -32,4 +32,12 @@ export const isDiscountable = ({ accountType, boughtOn, soldOn }) =>
 export function discountDate({ accountType, boughtOn, today }) {
   const date = dayAfterAnniversary(boughtOn);
   return hasDiscount(accountType, yearOfDate(date > today ? date : today)) ? date : null;
+}
+
+/** That day and the days until it, which are 0 once it has come. Both are null for an option that expires first. */
+export function discountWait({ expiry, ...parcel }) {
+  const date = discountDate(parcel);
+  // An option's last session closes on the next morning in Sydney.
+  if (!date || (expiry && date > addDays(expiry, 1))) return { discount_from: null, discount_days: null };
+  return { discount_from: date, discount_days: Math.max((Date.parse(date) - Date.parse(parcel.today)) / DAY_MS, 0) };
 }

@@ -8,7 +8,7 @@ export const MEMBER_SCREENS = `
   /baskets/new /baskets/:id /baskets/:id/edit /baskets/:id/invest
   /portfolio /cash /cash/deposit /cash/withdraw /cash/convert /cash/bank-accounts /cash/bank-accounts/new /cash/yield
   /transfers/:id /crypto /crypto/declaration /crypto/history /crypto/accounts /crypto/coins/:symbol
-  /reports /reports/links /disclosures/:kind /disclosures/:kind/accept
+  /holdings/:symbol /reports /reports/links /disclosures/:kind /disclosures/:kind/accept
   /onboarding /onboarding/account-type /applications/:id /applications/:id/home /applications/:id/tax
   /settings /settings/profile /settings/security /settings/password /settings/options /settings/deletion /not-found
   /paper`
@@ -18,6 +18,7 @@ export const MEMBER_SCREENS = `
 const TABS_WITHIN = [
   ...['etfs', 'options', 'crypto'].map(tab => `/markets?tab=${tab}`),
   ...['crypto', 'cash', 'orders', 'activity'].map(tab => `/portfolio?tab=${tab}`),
+  ...['trades', 'orders'].map(tab => `/holdings/AAPL?tab=${tab}`),
   '/invest?tab=baskets',
 ];
 const EXAMPLES = { symbol: 'VOO', underlying: 'AAPL', version: 1, kind: 'general' };

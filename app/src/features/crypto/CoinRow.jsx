@@ -5,7 +5,7 @@ import { Change, InstrumentAvatar, ListRow } from '../../shared';
 import { useMask } from '../accounts';
 import { shown } from '../instrument';
 
-export const openCoin = coin => openPath(pathTo.coin(coin.symbol, { account: coin.account_id }));
+export const openCoin = coin => openPath(pathTo.holding(coin.symbol, { account: coin.account_id }));
 
 export function CoinRow({ coin, onPress = () => openCoin(coin) }) {
   const mask = useMask();

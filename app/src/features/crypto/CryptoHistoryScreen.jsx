@@ -4,8 +4,8 @@ import { openPath, pathTo } from '../../navigation';
 import { EmptyState, EndlessList } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { AccountScreen } from '../accounts';
+import { TransactionRow, TransactionTable } from '../holdings';
 import { useCryptoHistory } from './queries';
-import { TransactionRow, TransactionTable } from './Transactions';
 
 function History({ account, symbol }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'history' });
@@ -19,7 +19,7 @@ function History({ account, symbol }) {
     />
   );
   return useIsDesktop() ? (
-    <TransactionTable query={query} empty={empty} />
+    <TransactionTable label={t('title')} query={query} empty={empty} />
   ) : (
     <EndlessList query={query} renderItem={transaction => <TransactionRow transaction={transaction} />} empty={empty} />
   );

@@ -7,7 +7,6 @@ import { space } from '../../theme';
 import { useFxRate, useValuation } from '../accounts';
 import { useDisclosure, useEntitiesStatement } from '../disclosures';
 import { useAccountCrypto } from './queries';
-import { SaleEstimate } from './SaleEstimate';
 
 const openDeclaration = () => openPath(pathTo.cryptoDeclaration());
 
@@ -39,15 +38,12 @@ function BuyNotices({ account, estimate }) {
   );
 }
 
-export function TicketPanel({ account, instrument, order, estimate }) {
+export function TicketPanel({ account, order, estimate }) {
   const { t } = useTranslation('crypto');
   const entities = useEntitiesStatement();
   return (
     <>
       {order.side === 'buy' && account.crypto_enabled && <BuyNotices account={account} estimate={estimate} />}
-      {order.side === 'sell' && estimate && (
-        <SaleEstimate account={account} instrument={instrument} qty={order.qty} proceeds={estimate.total} />
-      )}
       <Text variant="caption" tone="muted">
         {entities} {t('risk.title')}
       </Text>

@@ -26,13 +26,13 @@ import {
 } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { useCurrentAccount, useMask, usePositions, useValuation } from '../accounts';
+import { HoldingValue } from '../holdings';
 import { ReportsRow } from '../reports';
-import { CryptoValue } from './CryptoValue';
 import { Holdings } from './Holdings';
 import { ProviderBanner, RiskBanner } from './notices';
 import { useAccountCrypto } from './queries';
 import { StrategyLimitRow } from './StrategyLimitRow';
-import { RecentTransactions } from './Transactions';
+import { RecentTransactions } from './RecentTransactions';
 import { WalletActions } from './WalletActions';
 
 const NAMED_IN_ALLOCATION = 5;
@@ -119,9 +119,10 @@ function OpenWallet({ account }) {
   return (
     <Columns aside>
       <>
-        <CryptoValue
+        <HoldingValue
           label={t('value')}
-          usd={wallet.value_usd}
+          currency="USD"
+          value={wallet.value_usd}
           aud={wallet.value_aud}
           gain={wallet.unrealised_pl}
           gainPct={wallet.unrealised_pl_pct}

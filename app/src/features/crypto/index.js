@@ -11,7 +11,6 @@ export default {
     screen('cryptoDeclaration', 'crypto:declaration.screen', () => import('./CryptoDeclarationScreen')),
     screen('cryptoHistory', 'crypto:history.title', () => import('./CryptoHistoryScreen')),
     screen('allWallets', 'crypto:all.title', () => import('./AllWalletsScreen')),
-    screen('coin', 'crypto:coin.title', () => import('./CoinScreen')),
   ],
   slots: {
     'home.shortcuts': [{ ...entry, order: 40 }],

@@ -2,7 +2,6 @@ import { changeAccount, useAccountList, useAccountPart } from '../accounts';
 
 /** The account's declaration, strategy limit and results. */
 export const useAccountCrypto = account => useAccountPart(account.id, 'crypto');
-export const useParcels = (account, symbol) => useAccountPart(account.id, `parcels/${encodeURIComponent(symbol)}`);
 export const useCryptoHistory = (account, symbol) =>
   useAccountList(account.id, 'crypto/history', { params: { symbol } });
 

@@ -1,11 +1,7 @@
-const HALF_DISCOUNT =
-  'A gain on a parcel held for more than a year can be discounted by half. From 1 July 2027 the law replaces this discount with indexation.';
-
 export const strings = {
   title: 'Crypto Wallet',
   short: 'Crypto',
   value: 'Crypto value',
-  unrealised: 'unrealised · ≈\u00a0{{aud}}',
   partial: 'A coin has no price just now, so these totals leave it out.',
   otherCoins: 'Other',
   holdings: 'Holdings',
@@ -17,12 +13,6 @@ export const strings = {
     last: 'Last price',
     value: 'Value',
     return: 'Return',
-    transaction: 'Transaction',
-    time: 'Time',
-    qty: 'Quantity',
-    price: 'Price (USD)',
-    amount: 'Amount',
-    aud: 'In AUD',
   },
   turnOn: 'Turn on crypto',
   provider: {
@@ -99,29 +89,9 @@ export const strings = {
     renew: 'Declare again',
     renewed: 'Declaration recorded',
   },
-  coin: {
-    title: '{{symbol}} holding',
-    held: 'Held',
-    average: 'Average cost',
-    last: 'Last price',
-    chart: 'Price and chart',
-    parcels: 'Parcels',
-    parcelColumns: 'Cost / bought',
-    eligibleSince: 'Discount since {{date}}',
-    eligibleFrom: 'Discount from {{date}}',
-    noDiscount: 'No discount',
-    none: 'This account holds no {{ticker}}',
-    discount: {
-      individual: HALF_DISCOUNT,
-      trust: HALF_DISCOUNT,
-      smsf: "A fund's gain on a parcel held for more than a year can be discounted by a third.",
-      company: 'A company gets no discount on its capital gains.',
-    },
-  },
   history: {
     title: 'Crypto history',
     of: '{{ticker}} history',
-    at: '{{qty}} at {{currency}} {{price}}',
     recent: 'Recent transactions',
     all: 'See all',
     empty: 'No crypto transactions yet',
@@ -136,21 +106,5 @@ export const strings = {
     inAud: 'In AUD',
     share: 'Of account',
     empty: 'No account has crypto turned on',
-  },
-  sale: {
-    gain: 'Estimated capital gain',
-    loss: 'Estimated capital loss',
-    parcel: '{{qty}} bought {{date}}',
-    cost: 'Cost {{cost}}',
-    costWithDiscount: 'Cost {{cost}} · Eligible for the discount',
-    more_one: 'Show 1 more parcel',
-    more_other: 'Show more parcels ({{count}})',
-    days_one: '1 day',
-    days_other: '{{count}} days',
-    wait_one:
-      'In {{days}}, on {{date}}, the parcel bought on {{bought}} becomes eligible for the discount. Its gain here is {{gain}}. Prices can fall while you wait.',
-    wait_other:
-      'Within {{days}}, by {{date}}, {{count}} of these parcels become eligible for the discount. Their gain here is {{gain}}. Prices can fall while you wait.',
-    notAdvice: 'Before losses and any discount. This is information, not advice.',
   },
 };

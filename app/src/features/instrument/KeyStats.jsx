@@ -1,6 +1,6 @@
 import { tradesAroundTheClock } from '@brolga/core/calendar/calendar';
 import { formatDate } from '@brolga/core/calendar/dates';
-import { formatCompact, formatPrice } from '@brolga/core/format';
+import { formatAmount, formatCompact, formatPercent, formatPrice } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { useQuote } from '../../hooks';
 import { Change, ListSkeleton, QueryView, Stack, ValueRow } from '../../shared';
@@ -9,6 +9,23 @@ import { useKeyStats } from './queries';
 const known = (value, format) => (value === null || value === undefined ? null : format(value));
 const range = (low, high) => (low && high ? `${formatPrice(low)} – ${formatPrice(high)}` : null);
 const change = percent => <Change percent={percent} variant="label" weight="semibold" />;
+
+/** Those of a share's figures that have been imported, each with its source. */
+function CompanyFigures({ instrument, stats }) {
+  const { t } = useTranslation('instrument', { keyPrefix: 'stats' });
+  const formats = {
+    market_cap: value => `${instrument.currency} ${formatCompact(value)}`,
+    pe_ratio: formatAmount,
+    yield_pct: formatPercent,
+    franked_pct: formatPercent,
+  };
+  const sourceOf = ({ source, as_of: date }) => (date ? t('source', { source, date: formatDate(date) }) : source);
+  return Object.entries(formats)
+    .filter(([field]) => stats[field])
+    .map(([field, format]) => (
+      <ValueRow key={field} label={t(field)} hint={sourceOf(stats.sources[field])} value={format(stats[field])} />
+    ));
+}
 
 function Figures({ instrument, history }) {
   const { t } = useTranslation('instrument');
@@ -43,6 +60,7 @@ function Figures({ instrument, history }) {
           tone={value ? 'text' : 'muted'}
         />
       ))}
+      {instrument.class === 'share' && <CompanyFigures instrument={instrument} stats={history} />}
     </Stack>
   );
 }

@@ -1,6 +1,7 @@
 import { formatAveragePrice, formatMoney, formatPercent, formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { Change, EmptyState, ListSkeleton, QueryView, Stack, ValueRow } from '../../shared';
+import { openPath, pathTo } from '../../navigation';
+import { Change, EmptyState, ListSkeleton, QueryView, Stack, TextLink, ValueRow } from '../../shared';
 import { AccountSwitcher, useIsMasked, useLivePosition, useMask, usePositions, WithAccount } from '../accounts';
 import { shown, titleOf } from './figures';
 
@@ -57,6 +58,11 @@ function PositionIn({ account, instrument }) {
       >
         {data => <Figures held={findHeld(data)} />}
       </QueryView>
+      <TextLink
+        title={t('position.holding')}
+        icon="arrow-right"
+        onPress={() => openPath(pathTo.holding(instrument.symbol))}
+      />
     </Stack>
   );
 }

@@ -18,7 +18,7 @@ export {
 export { LastPrice, QuoteStat, QuoteText } from './QuoteFigures';
 export { PriceAge, StatusBadges } from './StatusBadges';
 export { SymbolButton } from './SymbolButton';
-export { ChainButton } from './TradeButtons';
+export { ChainButton, TradeButtons } from './TradeButtons';
 export { useOpenTicket } from './useOpenTicket';
 
 export default {

@@ -2,7 +2,7 @@ import { ORDER_TABS } from '@brolga/core/orders/states';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
-import { EmptyState, EndlessList, ListSkeleton, QueryView, Stack, Tabs, TextLink } from '../../shared';
+import { Bleed, EmptyState, EndlessList, ListSkeleton, QueryView, Stack, Tabs, TextLink } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { OrderCard } from './OrderCard';
 import { OrderTable } from './OrderTable';
@@ -10,6 +10,22 @@ import { useOrders } from './queries';
 
 const MOST_RECENT = 5;
 const skeleton = <ListSkeleton rows={3} avatar={false} />;
+
+function NoOrders({ tab }) {
+  const { t } = useTranslation('orders');
+  return <EmptyState icon="clipboard-text-outline" title={t(`empty.${tab}`)} message={t(`emptyHint.${tab}`)} />;
+}
+
+function ListedOrders({ tab, orders }) {
+  if (useIsDesktop()) return <OrderTable tab={tab} rows={orders} />;
+  return orders.map(order => <OrderCard key={order.id} order={order} />);
+}
+
+function SeeAll({ account, tab }) {
+  const { t } = useTranslation('orders');
+  const open = () => openPath(pathTo.orders({ tab, account: account.id }));
+  return <TextLink title={t('seeAll')} icon="arrow-right" onPress={open} style={{ alignSelf: 'center' }} />;
+}
 
 function useOrderTabs(account, initialTab) {
   const { t } = useTranslation('orders');
@@ -25,7 +41,7 @@ function useOrderTabs(account, initialTab) {
     tab,
     query: useOrders(account.id, tab),
     tabs: <Tabs label={t('title')} options={options} value={tab} onChange={setTab} />,
-    empty: <EmptyState icon="clipboard-text-outline" title={t(`empty.${tab}`)} message={t(`emptyHint.${tab}`)} />,
+    empty: <NoOrders tab={tab} />,
   };
 }
 
@@ -47,30 +63,28 @@ export function AllOrders({ account, initialTab }) {
 
 /** The latest few, for a page that scrolls as a whole. */
 export function RecentOrders({ account }) {
-  const { t } = useTranslation('orders');
-  const isDesktop = useIsDesktop();
   const { tab, query, tabs, empty } = useOrderTabs(account);
   const orders = query.data?.items.slice(0, MOST_RECENT);
   return (
     <Stack gap={0}>
       {tabs}
       <QueryView query={query} skeleton={skeleton} empty={empty}>
-        {() =>
-          isDesktop ? (
-            <OrderTable tab={tab} rows={orders} />
-          ) : (
-            orders.map(order => <OrderCard key={order.id} order={order} />)
-          )
-        }
+        {() => <ListedOrders tab={tab} orders={orders} />}
       </QueryView>
-      {query.data?.items.length > MOST_RECENT && (
-        <TextLink
-          title={t('seeAll')}
-          icon="arrow-right"
-          onPress={() => openPath(pathTo.orders({ tab, account: account.id }))}
-          style={{ alignSelf: 'center' }}
-        />
-      )}
+      {query.data?.items.length > MOST_RECENT && <SeeAll account={account} tab={tab} />}
     </Stack>
+  );
+}
+
+/** The open orders in one instrument, for a padded page. */
+export function HoldingOrders({ account, instrument }) {
+  const query = useOrders(account.id, 'open', instrument.symbol);
+  return (
+    <Bleed>
+      <QueryView query={query} skeleton={skeleton} empty={<NoOrders tab="open" />}>
+        {({ items }) => <ListedOrders tab="open" orders={items} />}
+      </QueryView>
+      {query.hasNextPage && <SeeAll account={account} tab="open" />}
+    </Bleed>
   );
 }

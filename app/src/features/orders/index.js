@@ -16,6 +16,14 @@ export default {
   ],
   slots: {
     'app.overlays': [{ key: 'orders', component: OrderUpdates }],
+    'holding.tabs': [
+      {
+        key: 'orders',
+        order: 40,
+        title: 'orders:title',
+        component: lazyNamed(() => import('./OrderLists'), 'HoldingOrders'),
+      },
+    ],
     'portfolio.tabs': [
       {
         key: 'orders',

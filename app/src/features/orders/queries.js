@@ -11,8 +11,8 @@ export const orderEndpoint = id => `/orders/${encodeURIComponent(id)}`;
 
 export const useOrder = id => useApiQuery(['orders', id], orderEndpoint(id), { meta: usePolling(RECHECK_MS) });
 
-export const useOrders = (accountId, tab) =>
-  useAccountList(accountId, 'orders', { params: { tab }, meta: usePolling(RECHECK_MS) });
+export const useOrders = (accountId, tab, symbol) =>
+  useAccountList(accountId, 'orders', { params: { tab, symbol }, meta: usePolling(RECHECK_MS) });
 
 export const refreshOrder = id => refresh({ queryKey: ['orders', id] });
 

@@ -1,7 +1,7 @@
 import { isCoin, limitSchema } from '#core/crypto/strategyLimit';
 import { tickerOf } from '#core/instruments/symbols';
 import { found } from '#core/refusal';
-import { cash, date, decimal, id, listOf, timestamp, z } from '#platform/http';
+import { cash, date, decimal, z } from '#platform/http';
 import { enableCrypto } from './enableCrypto.js';
 import { cryptoResults } from './sql.js';
 import { setStrategyLimit } from './strategyLimit.js';
@@ -17,10 +17,6 @@ const cryptoSchema = z
     realised_aud: cash.describe('Gains less losses on every sale of a coin'),
   })
   .openapi('AccountCrypto');
-
-const parcelSchema = z
-  .object({ id, seq: z.number().int(), acquired_at: timestamp, qty: decimal, cost_aud: cash })
-  .openapi('Parcel');
 
 export function addCryptoRoutes(ctx) {
   const { db, http } = ctx;
@@ -69,18 +65,6 @@ export function addCryptoRoutes(ctx) {
     async (account, { body }) => {
       await setStrategyLimit(ctx, account, body.strategy_limit_pct);
       return cryptoOf(account);
-    },
-  );
-
-  accountRoute(
-    {
-      path: '/parcels/:symbol',
-      summary: "A holding's parcels, oldest first",
-      response: listOf(parcelSchema),
-    },
-    async (account, { params }) => {
-      const where = { account_id: account.id, symbol: params.symbol };
-      return { items: await db.models.Parcel.findAll({ where, order: ['acquired_at', 'seq'], raw: true }) };
     },
   );
 

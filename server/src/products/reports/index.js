@@ -1,3 +1,4 @@
+import { addHoldingRoutes } from './holdingRoutes.js';
 import { addLinkRoutes } from './linkRoutes.js';
 import { createLinks } from './links.js';
 import { createReportMaker } from './makeReport.js';
@@ -11,6 +12,7 @@ function setup(ctx) {
   const maker = createReportMaker(ctx);
   const links = createLinks(ctx);
   addReportRoutes(ctx, maker);
+  addHoldingRoutes(ctx);
   addLinkRoutes(ctx, links);
   addSharedRoutes(ctx, { links, maker });
 

@@ -1,11 +1,9 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { earlierLossSchema } from '#core/reports/inputs';
-import { date, listOf, pageQuery, readCursor, symbol, timeAndId, toPage, z } from '#platform/http';
+import { date, z } from '#platform/http';
 import { REPORT_FILES, REPORTS } from './kinds.js';
 import { checkReportable, yearsOf } from './makeReport.js';
-import { transactionSchema, year } from './schemas.js';
-import { coinHistory } from './sql.js';
-import { presentTransaction } from './transactions.js';
+import { year } from './schemas.js';
 
 export function addReportRoutes(ctx, maker) {
   const { accountRoute } = ctx.access;
@@ -45,19 +43,6 @@ export function addReportRoutes(ctx, maker) {
     (account, { body }) => {
       checkReportable(account);
       return ctx.db.models.EarlierLoss.upsert({ ...body, account_id: account.id });
-    },
-  );
-
-  accountRoute(
-    {
-      path: '/crypto/history',
-      summary: "An account's crypto transactions, with their values in AUD",
-      query: pageQuery.extend({ symbol: symbol.optional() }),
-      response: listOf(transactionSchema),
-    },
-    async (account, { query }) => {
-      const rows = await coinHistory(ctx.db, account.id, query, readCursor(query.cursor, timeAndId));
-      return toPage(rows.map(presentTransaction), query.limit, row => [row.at, row.id]);
     },
   );
 }

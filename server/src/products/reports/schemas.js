@@ -97,6 +97,10 @@ export const yearEndSchema = z
   })
   .openapi('YearEnd');
 
+export const parcelSchema = z
+  .object({ id, seq: z.number().int(), acquired_at: timestamp, qty: decimal, cost_aud: cash })
+  .openapi('Parcel');
+
 export const transactionSchema = z
   .object({
     id,

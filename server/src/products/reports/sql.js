@@ -92,13 +92,21 @@ const YIELD = `
   FROM ledger_entries WHERE id = ANY($1::bigint[]) ORDER BY id`;
 export const yieldPayments = (job, entryIds) => job.query(YIELD, [entryIds]);
 
-const HISTORY_PAGE = `(
-  SELECT * FROM movements WHERE account_id = $1 AND symbol LIKE '%-USD' AND ($2::text IS NULL OR symbol = $2)
-    AND at <= $3 AND (at < $3 OR id < $4::uuid)
+const historyPage = filter => `(
+  SELECT * FROM movements WHERE account_id = $1 AND ${inScope(filter)} AND ($2::text IS NULL OR symbol = $2)
+    AND qty <> 0 AND at <= $3 AND (at < $3 OR id < $4::uuid)
   ORDER BY at DESC, id DESC LIMIT $5)`;
-const HISTORY = `${selectTransactions(HISTORY_PAGE)} ORDER BY at DESC, moved.id DESC`;
-export const coinHistory = (db, accountId, { symbol = null, limit }, before = ['infinity', null]) =>
-  db.query(HISTORY, [accountId, symbol, ...before, limit + 1]);
+export const transactionsBefore = (db, accountId, filter, before = ['infinity', null]) =>
+  db.query(`${selectTransactions(historyPage(filter))} ORDER BY at DESC, moved.id DESC`, [
+    accountId,
+    filter.symbol ?? null,
+    ...before,
+    filter.limit + 1,
+  ]);
+
+const REALISED = `SELECT coalesce(sum(proceeds_aud - cost_aud), 0) AS realised_aud FROM disposals
+  WHERE account_id = $1 AND symbol = $2`;
+export const realisedOn = (db, accountId, symbol) => db.one(REALISED, [accountId, symbol]);
 
 const LINKS = `
   SELECT report_links.*, used.* FROM report_links,

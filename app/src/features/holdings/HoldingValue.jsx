@@ -7,21 +7,24 @@ import { shown } from '../instrument';
 // The button keeps its full target without pushing the figure away from its label.
 const LABEL_ROW = { marginVertical: -10 };
 
-/** A value in USD, over its unrealised result and its value in AUD. */
-export function CryptoValue({ label, usd, aud, gain, gainPct }) {
-  const { t } = useTranslation('crypto');
+/** A value in its own currency, over its unrealised result and, if that is not AUD, its value in AUD. */
+export function HoldingValue({ label, currency, value, aud, gain, gainPct }) {
+  const { t } = useTranslation('holdings');
   const mask = useMask();
   const isMasked = useIsMasked();
+  const inAud = mask(shown(aud, amount => formatMoney(amount, 'AUD')));
   return (
     <Stack role="group" aria-label={label} gap={2}>
       <Row gap={0} style={LABEL_ROW}>
-        <Text tone="muted">{label}</Text>
+        <Text tone="muted" numberOfLines={1} style={{ flexShrink: 1 }}>
+          {label}
+        </Text>
         <MaskButton />
       </Row>
-      <BigFigure value={mask(shown(usd, formatAmount))} unit="USD" />
+      <BigFigure value={mask(shown(value, formatAmount))} unit={currency} />
       <Text variant="label" tone="muted">
         <Change variant="label" amount={isMasked ? null : gain} percent={gainPct} />{' '}
-        {t('unrealised', { aud: mask(shown(aud, amount => formatMoney(amount, 'AUD'))) })}
+        {t(currency === 'AUD' ? 'unrealised' : 'unrealisedWithAud', { aud: inAud })}
       </Text>
     </Stack>
   );

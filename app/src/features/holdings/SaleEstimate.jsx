@@ -1,0 +1,69 @@
+import { formatDate } from '@brolga/core/calendar/dates';
+import { formatQty } from '@brolga/core/format';
+import { dec, sumOf } from '@brolga/core/money';
+import { estimateSale } from '@brolga/core/tax/estimateSale';
+import { inAud } from '@brolga/core/valuation';
+import { useTranslation } from 'react-i18next';
+import { Banner, Change, Panel, Shortened, toneOf, ValueRow } from '../../shared';
+import { useFxRate, useMask, useMoney } from '../accounts';
+import { useTradingRules } from '../instrument';
+import { discountText } from './discountText';
+import { useParcels } from './queries';
+
+function Waiting({ parcels }) {
+  const { t } = useTranslation('holdings');
+  const money = useMoney();
+  const last = parcels.reduce((latest, parcel) => (parcel.wait_days > latest.wait_days ? parcel : latest));
+  const message = t('sale.wait', {
+    count: parcels.length,
+    days: t('days', { count: last.wait_days }),
+    bought: formatDate(last.acquired_on),
+    date: formatDate(last.discount_from),
+    gain: money(sumOf(parcels, 'gain_aud'), 'AUD'),
+  });
+  return <Banner icon="calendar-clock-outline" message={message} />;
+}
+
+function UsedParcel({ parcel }) {
+  const { t } = useTranslation('holdings');
+  const money = useMoney();
+  const mask = useMask();
+  const cost = t('parcels.costs', { cost: money(parcel.cost_aud, 'AUD') });
+  return (
+    <ValueRow
+      label={t('parcels.bought', { qty: mask(formatQty(parcel.qty)), date: formatDate(parcel.acquired_on) })}
+      hint={dec(parcel.gain_aud).gt(0) ? `${cost} · ${discountText(t, parcel)}` : cost}
+      value={mask(<Change amount={parcel.gain_aud} variant="label" />)}
+    />
+  );
+}
+
+export function SaleEstimate({ account, instrument, order, estimate }) {
+  const { t } = useTranslation('holdings');
+  const money = useMoney();
+  const parcels = useParcels(account, instrument.symbol).data?.items;
+  const now = useTradingRules().data?.now;
+  const fxRate = useFxRate() ?? account.fx_rate;
+  const proceedsAud = estimate && inAud(estimate.pay_total, order.pay_currency, fxRate);
+  if (!parcels || !now || !proceedsAud || dec(order.qty).gt(sumOf(parcels, 'qty'))) return null;
+
+  const sale = estimateSale({ account, parcels, qty: order.qty, proceedsAud, now, expiry: instrument.expiry });
+  const nearlyEligible = sale.parcels.filter(parcel => parcel.wait_days);
+  return (
+    <>
+      <Panel gap={6}>
+        <ValueRow
+          strong
+          label={t(sale.gain_aud.lt(0) ? 'sale.loss' : 'sale.gain')}
+          hint={t('sale.notAdvice')}
+          value={money(sale.gain_aud.abs(), 'AUD')}
+          tone={toneOf(sale.gain_aud)}
+        />
+        <Shortened items={sale.parcels} first={1}>
+          {listed => listed.map(parcel => <UsedParcel key={parcel.parcel_id} parcel={parcel} />)}
+        </Shortened>
+      </Panel>
+      {nearlyEligible.length > 0 && <Waiting parcels={nearlyEligible} />}
+    </>
+  );
+}

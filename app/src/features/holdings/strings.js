@@ -1,0 +1,66 @@
+const HALF_DISCOUNT =
+  'A gain on a parcel held for more than a year can be discounted by half. From 1 July 2027 the law replaces this discount with indexation.';
+
+export const strings = {
+  title: '{{symbol}} holding',
+  sections: 'About this holding',
+  chart: 'Price and chart',
+  unrealised: 'unrealised',
+  unrealisedWithAud: 'unrealised · ≈\u00a0{{aud}}',
+  held: 'Held',
+  average: 'Average cost',
+  last: 'Last price',
+  none: 'This account holds no {{name}}',
+  days_one: '1 day',
+  days_other: '{{count}} days',
+  discount: {
+    eligible: 'Eligible for the discount',
+    coming: 'Discount in {{days}}',
+    comingOn: 'Discount in {{days}}, on {{date}}',
+    never: 'No discount',
+  },
+  parcels: {
+    title: 'Parcels',
+    cost: 'Cost (AUD)',
+    unrealised: 'Unrealised (AUD)',
+    realised: 'Realised (AUD)',
+    columns: { bought: 'Bought', qty: 'Quantity', cost: 'Cost (AUD)', gain: 'Gain (AUD)', discount: 'Discount' },
+    bought: '{{qty}} bought {{date}}',
+    costs: 'Cost {{cost}}',
+    short: '{{qty}} owed since {{date}}',
+    empty: 'No parcels',
+    emptyHint: 'Each purchase makes a parcel, and sales use them up.',
+    about:
+      "As for tax, gains follow each parcel's cost with its fees, and include moves in the exchange rate. Realised covers all years.",
+    rule: {
+      individual: HALF_DISCOUNT,
+      trust: HALF_DISCOUNT,
+      smsf: "A fund's gain on a parcel held for more than a year can be discounted by a third.",
+      company: 'A company gets no discount on its capital gains.',
+    },
+  },
+  trades: {
+    title: 'Trades',
+    at: '{{qty}} at {{currency}} {{price}}',
+    columns: {
+      transaction: 'Transaction',
+      time: 'Time',
+      qty: 'Quantity',
+      price: 'Price',
+      amount: 'Amount',
+      aud: 'In AUD',
+    },
+    earlier: 'Show earlier trades',
+    empty: 'No trades yet',
+    emptyHint: 'Each buy and sale appears here, with its value in AUD.',
+  },
+  sale: {
+    gain: 'Estimated capital gain',
+    loss: 'Estimated capital loss',
+    wait_one:
+      'In {{days}}, on {{date}}, the parcel bought on {{bought}} becomes eligible for the discount. Its gain here is {{gain}}. Prices can fall while you wait.',
+    wait_other:
+      'Within {{days}}, by {{date}}, {{count}} of these parcels become eligible for the discount. Their gain here is {{gain}}. Prices can fall while you wait.',
+    notAdvice: 'Before losses and any discount. Not tax advice.',
+  },
+};

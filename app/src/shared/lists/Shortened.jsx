@@ -1,0 +1,19 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextLink } from '../buttons/Button';
+
+const MORE_AT_A_TIME = 50;
+
+/** Gives `children` the `first` few of `items`, above a link to more. A last one takes the place of the link. */
+export function Shortened({ items, first, children }) {
+  const { t } = useTranslation('kit');
+  const [wanted, setWanted] = useState(first);
+  const rows = items.length > wanted + 1 ? items.slice(0, wanted) : items;
+  const left = items.length - rows.length;
+  return (
+    <>
+      {children(rows)}
+      {left > 0 && <TextLink title={t('showMore', { left })} onPress={() => setWanted(wanted + MORE_AT_A_TIME)} />}
+    </>
+  );
+}
