@@ -38,6 +38,7 @@ import { venueAccountsArea } from '#trading/venueAccounts';
 import { venuesArea } from '#trading/venues';
 import { catalogueArea } from '#products/catalogue';
 import { cryptoArea } from '#products/crypto';
+import { performanceArea } from '#products/performance';
 import { plansArea } from '#products/plans';
 import { reportsArea } from '#products/reports';
 import { customersArea } from '#office/customers';
@@ -70,7 +71,7 @@ export const GROUPS = {
   market: [instrumentsArea, controlsArea, pricesArea, socketsArea, watchlistArea, alertsArea, chartsArea],
   money: [booksArea, accountsArea, onboardingArea, yieldsArea, transfersArea],
   trading: [ordersArea, corporateActionsArea, venueAccountsArea, venuesArea, confirmationsArea, optionsArea, paperArea],
-  products: [catalogueArea, cryptoArea, plansArea, reportsArea],
+  products: [catalogueArea, cryptoArea, plansArea, reportsArea, performanceArea],
   office: [importsArea, customersArea, linkStatesArea, systemArea, privacyArea, restoreArea],
 };
 

@@ -1,4 +1,5 @@
 import { sydneyDate } from '#core/calendar/dates';
+import { symbolBefore } from '#core/instruments/renames';
 import { currencyOfMarket, FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { CURRENCIES, dec, sum, toCents, ZERO } from '#core/money';
 import { inAud } from '#core/valuation';
@@ -16,13 +17,10 @@ async function addUp(pages) {
 
 async function readHeld(job, until) {
   const units = await addUp(unitBalancePages(job, until));
-  // History is kept under today's symbols, but a price was stored under the symbol of its day.
-  const changes = await symbolChangesSince(job, until);
-  const symbolThen = current =>
-    changes.reduce((name, { symbol, became }) => (became === name ? symbol : name), current);
+  const changes = (await symbolChangesSince(job, until)).reverse();
   return [...units]
     .filter(([, qty]) => !qty.eq(0))
-    .map(([current, qty]) => ({ symbol: symbolThen(current), current_symbol: current, qty }))
+    .map(([current, qty]) => ({ symbol: symbolBefore(changes, current), current_symbol: current, qty }))
     .sort((a, b) => (a.symbol < b.symbol ? -1 : 1));
 }
 
