@@ -1,9 +1,12 @@
 import { dec } from '../money.js';
 import { assetClassIn, hedgingIn, holdsCompanies, regionIn, sectorFocusIn } from './classify.js';
+import { newestFact, valuesAndSources } from './facts.js';
 import { gearingFact, isGeared } from './gearing.js';
-import { countHoldings, sectorWeights } from './holdings.js';
+import { countHoldings, countryWeights, sectorWeights, topTenWeight } from './holdings.js';
 import { issuerFact } from './issuers.js';
 import { SECTORS } from './sectors.js';
+
+export { sourceOf } from './facts.js';
 
 const FOCUS_FROM_PCT = 60;
 const AS_PUBLISHED = [
@@ -16,6 +19,11 @@ const AS_PUBLISHED = [
   'return_5y_pct',
   'inception',
   'distributions',
+  'franked_pct',
+  'category',
+  'domicile',
+  'pds_url',
+  'tmd_url',
 ];
 
 const inferred = value => (value === null ? undefined : { value, inferred: true });
@@ -42,7 +50,7 @@ const dominantSector = ([largest]) =>
  * All that is known of a fund, from its listing, its imported facts and its lists of holdings.
  * An unknown field is null, and `sources` says where each of the others came from.
  */
-export function describeFund(instrument, facts = {}, { complete } = {}) {
+export function describeFund(instrument, facts = {}, { complete, largest } = {}) {
   const { name, market } = instrument;
   const asset_class = assetClassFact(name, facts);
   const top_sectors = publishedOr(facts.sectors, derived(complete, sectorWeights));
@@ -63,19 +71,14 @@ export function describeFund(instrument, facts = {}, { complete } = {}) {
     gearing: gearingFact(name, facts),
     holdings_count: publishedOr(facts.holdings_count, derived(complete, countHoldings)),
     top_sectors,
+    countries: publishedOr(facts.countries, derived(complete, countryWeights)),
   };
   for (const field of AS_PUBLISHED) known[field] = facts[field];
 
-  const fund = { ...instrument, leveraged: instrument.leveraged || isGeared(known.gearing?.value), sources: {} };
-  for (const [field, fact] of Object.entries(known)) {
-    fund[field] = fact?.value ?? null;
-    if (fact) fund.sources[field] = sourceOf(fact);
-  }
-  return fund;
+  return {
+    ...instrument,
+    leveraged: instrument.leveraged || isGeared(known.gearing?.value),
+    top_ten_pct: topTenWeight(newestFact(complete, largest)?.value),
+    ...valuesAndSources(known),
+  };
 }
-
-export const sourceOf = fact => ({
-  source: fact.source ?? null,
-  as_of: fact.as_of ?? null,
-  inferred: Boolean(fact.inferred),
-});

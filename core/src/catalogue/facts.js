@@ -1,5 +1,24 @@
 // A fact is `{ value, as_of, source }`. An imported one also has `saved_at`, the time at which its file was saved.
 
+/** The imported figures that a share has. */
+export const COMPANY_FIGURES = ['market_cap', 'pe_ratio', 'yield_pct', 'franked_pct'];
+
+export const sourceOf = fact => ({
+  source: fact.source ?? null,
+  as_of: fact.as_of ?? null,
+  inferred: Boolean(fact.inferred),
+});
+
+/** Each field's value, null where unknown, and in `sources` where each of the others came from. */
+export function valuesAndSources(facts, fields = Object.keys(facts)) {
+  const described = { sources: {} };
+  for (const field of fields) {
+    described[field] = facts[field]?.value ?? null;
+    if (facts[field]) described.sources[field] = sourceOf(facts[field]);
+  }
+  return described;
+}
+
 const order = (a, b) => Number(a > b) - Number(a < b);
 
 /**

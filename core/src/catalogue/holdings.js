@@ -2,7 +2,7 @@ import { dec, roundTo, sumOf, ZERO } from '../money.js';
 import { holdsCompanies } from './classify.js';
 import { firstMatch } from './firstMatch.js';
 
-// A holding is `{ name, weight_pct }` and, where its file says, `symbol`, `ids`, `sector` and `kind`.
+// A holding is `{ name, weight_pct }` and, where its file says, `symbol`, `ids`, `sector`, `country` and `kind`.
 
 export const TOP_HOLDINGS = 10;
 const LONG_LIST = 50;
@@ -61,16 +61,21 @@ export function isCompleteList(holdings) {
   return totalWeight(holdings).gte(holdings.length > LONG_LIST ? 98 : 99);
 }
 
+export const topTenWeight = holdings =>
+  holdings?.length >= TOP_HOLDINGS ? totalWeight(holdings.slice(0, TOP_HOLDINGS)).toFixed() : null;
+
 export const countHoldings = holdings => holdings.filter(holding => holding.kind !== 'cash').length;
 
-/** Each sector's share of the whole fund. Holdings with no sector are left out, and the rest are not scaled up. */
-export function sectorWeights(holdings) {
+/** Each sector's or country's share of the whole fund. Holdings without one are left out, and the rest are not scaled up. */
+const weightsBy = field => holdings => {
   const weights = new Map();
-  for (const { sector, weight_pct } of holdings) {
-    if (sector) weights.set(sector, (weights.get(sector) ?? ZERO).plus(weight_pct));
+  for (const { [field]: name, weight_pct } of holdings) {
+    if (name) weights.set(name, (weights.get(name) ?? ZERO).plus(weight_pct));
   }
   return [...weights].map(([name, weight]) => ({ name, weight_pct: roundTo(weight, 2).toFixed() })).sort(byWeight);
-}
+};
+export const sectorWeights = weightsBy('sector');
+export const countryWeights = weightsBy('country');
 
 /** A bond fund's "JPMorgan Chase" is a loan, not a share, so a bare name counts only in a fund of shares. */
 export const isCompany = (holding, assetClass) =>

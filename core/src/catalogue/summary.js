@@ -1,82 +1,127 @@
-import { formatDecimal, formatMoney } from '../format.js';
+import { formatCompact, formatDecimal, formatMoney } from '../format.js';
 import { tickerOf } from '../instruments/symbols.js';
-import { holdsCompanies } from './classify.js';
 import { EXAMPLE_BALANCE, feesOver } from './fundFees.js';
+import { isGeared } from './gearing.js';
 
+const ONE_COUNTRY_FROM_PCT = 90;
+const LEANING_FROM_PCT = { country: 55, sector: 40, topTen: 35 };
+const SMALL_BELOW = 25e6;
+const POINTS_TO_WATCH = 2;
+
+const COUNTABLE = { shares: 'shares', property: 'property stocks', bonds: 'debt securities' };
 const ASSETS = {
-  shares: 'company shares',
-  bonds: 'bonds and other debt',
+  ...COUNTABLE,
   cash: 'cash and deposits',
-  property: 'listed property',
-  mixed: 'a mix of assets',
+  mixed: 'a diversified mix of assets',
   commodities: 'commodities',
   crypto: 'crypto assets',
   currency: 'currencies',
-  alternatives: 'alternative strategies',
+  alternatives: 'alternative investments',
 };
 
 const PLACES = {
-  australia: 'in Australia',
-  us: 'in the United States',
-  global: 'across many countries',
-  emerging: 'in emerging markets',
-  asia: 'in Asia and the Pacific',
-  china: 'in China',
-  japan: 'in Japan',
-  india: 'in India',
-  europe: 'in Europe',
+  australia: 'Australian',
+  us: 'US',
+  global: 'international',
+  emerging: 'emerging-market',
+  asia: 'Asia-Pacific',
+  china: 'Chinese',
+  japan: 'Japanese',
+  india: 'Indian',
+  europe: 'European',
+};
+const REGION_OF_COUNTRY = { Australia: 'australia', 'United States': 'us' };
+
+const RISKS = {
+  leveraged: 'its leverage (it magnifies losses as well as gains)',
+  inverse: 'its direction (it loses when its market rises)',
+  bonds: 'interest rates and defaults (both move the price of debt)',
+  cash: 'interest rates (its income falls with them)',
+  commodities: 'commodity prices (they can swing widely)',
+  crypto: 'its swings (crypto assets can lose most of their value)',
+  currency: 'exchange rates (they decide its value)',
 };
 
-const GEARING = { leveraged: 'magnifies both gains and losses', inverse: 'aims to gain when its market falls' };
+const percent = value => `${formatDecimal(value, 0)}%`;
+const isOfCompanies = fund => ['shares', 'property'].includes(fund.asset_class) && !isGeared(fund.gearing);
 
-const listed = parts => (parts.length > 1 ? `${parts.slice(0, -1).join(', ')} and ${parts.at(-1)}` : parts[0]);
+/** The ASX files a fund of US shares under "Global", so what a fund holds outranks its region. */
+function regionOf({ countries, region }) {
+  const [largest] = countries ?? [];
+  return (Number(largest?.weight_pct) >= ONE_COUNTRY_FROM_PCT && REGION_OF_COUNTRY[largest.name]) || region;
+}
 
-/** Each thing that the fund does, with the fields that it rests on. */
-function clausesOf({ issuer, asset_class, region, sector, hedged, gearing }) {
-  const assets = sector && asset_class === 'shares' ? `${sector.toLowerCase()} shares` : ASSETS[asset_class];
-  const invests = [assets && `in ${assets}`, PLACES[region]].filter(Boolean).join(' ');
+function assetsOf(fund) {
+  const { asset_class, holdings_count: count, sector } = fund;
+  if (!COUNTABLE[asset_class]) return ASSETS[asset_class];
+  // A short list is of other funds or of contracts, and says nothing of how many securities lie beneath.
+  const isCounted = count >= 10 && !isGeared(fund.gearing) && !fund.sources.asset_class.inferred;
   return [
-    [issuer && `is run by ${issuer}`, ['issuer']],
-    [invests && `invests ${invests}`, ['asset_class', 'region', 'sector']],
-    [hedged && 'is hedged against currency moves', ['hedged']],
-    [GEARING[gearing], ['gearing']],
-  ].filter(([text]) => text);
+    isCounted && formatDecimal(count, 0),
+    PLACES[regionOf(fund)],
+    asset_class === 'shares' && sector?.toLowerCase(),
+    COUNTABLE[asset_class],
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
-function whatItDoes(fund) {
-  const clauses = clausesOf(fund).map(([text, fields]) => ({
-    text,
-    isInferred: fields.some(field => fund.sources[field]?.inferred),
-  }));
-  const [published, inferred] = [false, true].map(wanted =>
-    listed(clauses.filter(({ isInferred }) => isInferred === wanted).map(({ text }) => text)),
-  );
-  return [published && `It ${published}`, inferred && `Going by its name, it ${inferred}`];
-}
-
-function whatItHolds({ holdings_count: count, top_sectors, asset_class }) {
-  const largest = holdsCompanies(asset_class) && top_sectors?.[0];
-  const sector =
-    largest && `largest sector is ${largest.name.toLowerCase()}, at ${formatDecimal(largest.weight_pct, 0)}%`;
-  if (!count) return sector && `Its ${sector}`;
-  return `It has ${formatDecimal(count, 0)} ${count === 1 ? 'holding' : 'holdings'}${sector ? `, and its ${sector}` : ''}`;
+function whatItHolds(fund) {
+  const subject = `${tickerOf(fund.symbol)}${fund.sample ? ', a fictional sample fund,' : ''}`;
+  const assets = assetsOf(fund);
+  const holds = assets
+    ? `${isGeared(fund.gearing) ? 'is a geared position on' : 'holds'} ${assets}`
+    : `is a fund listed ${fund.market === 'ASX' ? 'on the ASX' : 'in the US'}`;
+  const leaders = isOfCompanies(fund) && !fund.sector && fund.top_sectors?.slice(0, 2);
+  return [
+    fund.sources.asset_class?.inferred && 'Going by its name',
+    `${subject} ${holds}`,
+    leaders && `led by ${leaders.map(({ name }) => name.toLowerCase()).join(' and ')}`,
+    fund.benchmark && `with the ${fund.benchmark.replace(/^the /i, '')} as its benchmark`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 const whatItCosts = ({ expense_ratio_pct: fee, currency }) =>
-  fee !== null &&
-  `Its fee of ${formatDecimal(fee, 2, 4)}% comes to ${formatMoney(feesOver(1, fee), currency)} a year on every ${formatDecimal(EXAMPLE_BALANCE, 0)} invested`;
+  fee === null
+    ? 'Brolga has no figure for its fee'
+    : `Its fee of ${formatDecimal(fee, 2, 4)}% comes to ${formatMoney(feesOver(1, fee), currency)} a year on every ${formatDecimal(EXAMPLE_BALANCE, 0)} invested`;
 
-/** A few plain sentences that say only what is known of a fund from `describeFund`. */
-export function summarise(fund) {
-  const listing = fund.market === 'ASX' ? 'a fund listed on the ASX' : 'a fund listed in the US';
-  return [
-    `${tickerOf(fund.symbol)} is ${fund.sample ? 'a fictional sample fund' : listing}`,
-    ...whatItDoes(fund),
-    fund.benchmark && `Its benchmark is the ${fund.benchmark.replace(/^the /i, '')}`,
-    whatItHolds(fund),
-    whatItCosts(fund),
-  ]
-    .filter(Boolean)
-    .map(sentence => sentence.replace(/\.?$/, '.'))
-    .join(' ');
+function concentrationOf(fund) {
+  const { sector, top_ten_pct: topTen } = fund;
+  const leaning = ([largest], least, named) =>
+    largest?.weight_pct >= least && `its concentration (${percent(largest.weight_pct)} is in ${named(largest.name)})`;
+  if (sector) return `its reliance on one sector (${sector.toLowerCase()})`;
+  return (
+    (regionOf(fund) === 'global' &&
+      leaning(fund.countries ?? [], LEANING_FROM_PCT.country, name => name.replace(/^United/, 'the $&'))) ||
+    leaning(fund.top_sectors ?? [], LEANING_FROM_PCT.sector, name => name.toLowerCase()) ||
+    (topTen >= LEANING_FROM_PCT.topTen &&
+      topTen <= 100 &&
+      `its concentration (ten holdings are ${percent(topTen)} of it)`)
+  );
 }
+
+function currencyRiskOf(fund) {
+  if (fund.market === 'US') return 'the exchange rate (it is priced in US dollars)';
+  const isOverseas = isOfCompanies(fund) && ![null, 'australia'].includes(regionOf(fund));
+  return isOverseas && !fund.hedged && 'the Australian dollar (unhedged holdings abroad lose value as it rises)';
+}
+
+/** The points that most set the fund apart, gravest first. */
+function whatToWatch(fund) {
+  const { net_assets: size, currency } = fund;
+  const points = [
+    RISKS[fund.gearing],
+    fund.market === 'ASX' && fund.domicile === 'US' && 'its US domicile (US tax is withheld from its payouts)',
+    RISKS[fund.asset_class],
+    isOfCompanies(fund) && concentrationOf(fund),
+    size !== null && size < SMALL_BELOW && `its size (a fund of ${currency} ${formatCompact(size)} may close)`,
+    currencyRiskOf(fund),
+  ].filter(Boolean);
+  return `Watch ${points.slice(0, POINTS_TO_WATCH).join(' and ') || 'its markets (it falls when they do)'}`;
+}
+
+/** What a fund from `describeFund` holds, what it costs and what to watch, in a sentence each. */
+export const summarise = fund => [whatItHolds, whatItCosts, whatToWatch].map(say => `${say(fund)}.`).join(' ');

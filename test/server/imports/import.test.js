@@ -3,6 +3,8 @@ import fs from 'node:fs';
 import http from 'node:http';
 import path from 'node:path';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+import { domicileOf } from '#core/instruments/domicile';
+import { readReferenceFile } from '../../../server/src/office/imports/readReferenceFile.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { startTestSandbox } from '../../support/sandbox.js';
 import { workbook } from '../../support/workbook.js';
@@ -26,6 +28,74 @@ const fund = async symbol => (await ann.get(`/etfs/${symbol}`)).body;
 
 const list = (...symbols) =>
   load({ 'list.csv': `symbol,name,class\n${symbols.map(symbol => `${symbol},Plain ${symbol},etf\n`).join('')}` });
+
+describe('domicile, countries, franking and documents', () => {
+  test('reach the fund, and its domicile reaches the instrument whichever file comes first', async () => {
+    await load({
+      'facts.csv': `symbol,Domicile,countries,Franking level,PDS,tmd_url,as_of,source
+DOM.AX,us,JP: 5.5|United States:60|USA:10|Other:2,74.83%,https://example.com/a pds.pdf,http://example.com/tmd,2026-04-30,A sheet`,
+    });
+    await list('DOM.AX');
+    expect(await fund('DOM.AX')).toMatchObject({
+      domicile: 'US',
+      countries: [
+        { name: 'United States', weight_pct: '70' },
+        { name: 'Japan', weight_pct: '5.5' },
+        { name: 'Other', weight_pct: '2' },
+      ],
+      franked_pct: '74.83',
+      pds_url: 'https://example.com/a%20pds.pdf',
+      tmd_url: 'http://example.com/tmd',
+      sources: { countries: { source: 'A sheet', as_of: '2026-04-30' } },
+    });
+    const domiciles = ['DOM.AX', 'BHP.AX', 'AAPL'].map(symbol => domicileOf(brolga.ctx.instruments.get(symbol)));
+    expect(domiciles).toEqual(['US', 'AU', 'US']);
+  });
+
+  test.each([
+    ['pds_url', 'javascript:alert(document.cookie)', 'is not a web address'],
+    ['pds_url', 'https://issuer.example.com@example.org/pds', 'is not a web address'],
+    ['tmd_url', 'ftp://example.com/tmd.pdf', 'is not a web address'],
+    ['domicile', 'ZZ', 'is not a country'],
+    ['countries', 'US:0.7|JP:0.3', 'looks like fractions'],
+    ['countries', 'US:70|JP:40', 'more than 100%'],
+    ['franked_pct', '130', 'is not between 0 and 100'],
+    ['Franking', '0.75', 'look like fractions'],
+  ])('a %s of %s is refused', async (column, cell, why) => {
+    const bytes = Buffer.from(`symbol,${column}\nDOM.AX,${cell}`);
+    await expect(readReferenceFile({ name: 'bad.csv', bytes }, {})).rejects.toThrow(why);
+  });
+
+  test('a whole list of holdings gives countries, without its cash', async () => {
+    await list('GEO.AX');
+    await load({
+      'GEO.AX.csv': `Name,Asset class,Location,Weight (%)
+Han River Chips,Equity,Korea (South),60
+Thames Water Wheels,Equity,Britain,38
+AUD cash,Cash,Australia,2`,
+    });
+    expect((await fund('GEO.AX')).countries).toEqual([
+      { name: 'South Korea', weight_pct: '60' },
+      { name: 'United Kingdom', weight_pct: '38' },
+    ]);
+  });
+
+  test('a share has its market value, P/E and yield, and a list of companies that gives one is still a listing', async () => {
+    const { reports } = await load({
+      'companies.csv': 'ASX code,Company name,Market Cap\nCAP,Capstan Ltd,"5,000,000"\nLOS,Lossmaker Ltd,900000',
+      'ratios.csv': 'symbol,P/E,Dividend yield,as_of\nCAP.AX,17.5,4.2%,2026-06-30\nLOS.AX,-3,0%,2026-06-30',
+    });
+    expect(reports.flatMap(report => report.skipped)).toEqual([]);
+    expect((await ann.get('/instruments/CAP.AX/stats')).body).toMatchObject({
+      market_cap: '5000000',
+      pe_ratio: '17.5',
+      yield_pct: '4.2',
+      franked_pct: null,
+      sources: { pe_ratio: { source: 'ratios', as_of: '2026-06-30' } },
+    });
+    expect((await ann.get('/instruments/LOS.AX/stats')).body).toMatchObject({ pe_ratio: null, yield_pct: '0' });
+  });
+});
 
 describe('listings', () => {
   test('leave out test issues, warrants, rights and units, each with its line', async () => {

@@ -10,6 +10,7 @@ const FORMATS = {
   expense_ratio_pct: value => `${formatDecimal(value, 2, 4)}%`,
   net_assets: (value, fund) => `${fund.currency} ${formatCompact(value)}`,
   yield_pct: value => formatPercent(value),
+  franked_pct: value => `${formatDecimal(value, 0)}%`,
   return_1y_pct: asReturn,
   return_3y_pct: asReturn,
   return_5y_pct: asReturn,
@@ -19,6 +20,7 @@ const FORMATS = {
   asset_class: named('asset_class'),
   region: named('region'),
   gearing: named('gearing'),
+  domicile: (value, fund, t) => t(`domiciles.${value}`, { defaultValue: value }),
   hedged: (value, fund, t) => t(value ? 'yes' : 'no'),
 };
 

@@ -5,7 +5,7 @@ import { addInstrumentRoutes } from './routes.js';
 import { createInstrumentSearch } from './searchInstruments.js';
 
 export { pageOfRanked } from './pageOfRanked.js';
-export { instrumentSchema, searchText } from './schemas.js';
+export { factSourceSchema, instrumentSchema, searchText } from './schemas.js';
 export { relevance } from './searchInstruments.js';
 export {
   createTickerIndex,

@@ -16,6 +16,7 @@ export const models = {
     leveraged: withDefault(BOOLEAN, false),
     sample: withDefault(BOOLEAN, false),
     sector: TEXT,
+    domicile: TEXT,
     popularity: withDefault(INTEGER, 0),
     price_step: DECIMAL,
     qty_step: DECIMAL,

@@ -17,6 +17,7 @@ export const instrumentSchema = z
     leveraged: z.boolean().describe('A leveraged or inverse fund'),
     sample: z.boolean().describe('A fictional fund'),
     sector: z.string().nullable(),
+    domicile: z.string().nullish().describe("The issuer's two-letter country, if research gives it"),
     price_step: decimal.nullish().describe("A coin's tick, if it is not 0.0000000001"),
     qty_step: decimal.nullish().describe("What a coin's quantity is a multiple of, if not 0.00000001"),
     min_qty: decimal.nullish().describe("The provider's smallest order of a coin"),
@@ -25,6 +26,14 @@ export const instrumentSchema = z
     overnight: z.boolean().nullish().describe('False for a US ETF that trades only in regular hours'),
   })
   .openapi('Instrument');
+
+export const factSourceSchema = z
+  .object({
+    source: z.string().nullable(),
+    as_of: date.nullable(),
+    inferred: z.boolean().describe("Worked out from the fund's name"),
+  })
+  .openapi('FactSource');
 
 export const searchText = z.string().trim().max(200).optional();
 

@@ -1,3 +1,4 @@
+import { COMPANY_FIGURES, valuesAndSources } from '#core/catalogue/facts';
 import { DAYS_FOR_STATS, keyStats } from '#core/market/keyStats';
 import { found } from '#core/refusal';
 import { listOf } from '#platform/http';
@@ -35,10 +36,16 @@ export function addMarketRoutes(ctx) {
   route(
     {
       path: '/instruments/:symbol/stats',
-      summary: 'The 52-week range, average volume and price changes',
+      summary: 'The 52-week range, average volume, price changes and imported figures',
       response: keyStatsSchema,
     },
-    async ({ params }) =>
-      keyStats(await ctx.prices.candles(instrumentAt(params), '1D', { limit: DAYS_FOR_STATS }), ctx.clock.now()),
+    async ({ params }) => {
+      const days = await ctx.prices.candles(instrumentAt(params), '1D', { limit: DAYS_FOR_STATS });
+      const facts = await ctx.instruments.stores.facts.read([params.symbol]);
+      return {
+        ...keyStats(days, ctx.clock.now()),
+        ...valuesAndSources(facts.get(params.symbol) ?? {}, COMPANY_FIGURES),
+      };
+    },
   );
 }

@@ -1,6 +1,7 @@
 import { givenInstant } from '#core/calendar/schemas';
 import { INTERVALS } from '#core/market/candles';
 import { decimal, symbol, timestamp, z } from '#platform/http';
+import { factSourceSchema } from '#market/instruments';
 
 const MAX_QUOTES = 200;
 const MAX_CANDLES = 1000;
@@ -47,5 +48,10 @@ export const keyStatsSchema = z
     avg_volume_30d: z.number().nullable(),
     change_1m_pct: decimal.nullable(),
     change_1y_pct: decimal.nullable(),
+    market_cap: decimal.nullable().describe("The company's market value, in the instrument's currency"),
+    pe_ratio: decimal.nullable(),
+    yield_pct: decimal.nullable(),
+    franked_pct: decimal.nullable(),
+    sources: z.record(z.string(), factSourceSchema).describe('Where each imported figure came from'),
   })
   .openapi('KeyStats');

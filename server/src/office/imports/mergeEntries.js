@@ -1,4 +1,4 @@
-import { compareFacts, saysTheSame } from '#core/catalogue/facts';
+import { COMPANY_FIGURES, compareFacts, saysTheSame } from '#core/catalogue/facts';
 import { needsGearingWarning } from '#core/catalogue/gearing';
 import { inBatches } from '#platform/runtime';
 import { groupBy } from './groupBy.js';
@@ -14,6 +14,7 @@ const STORE_OF_KIND = {
 };
 const SYMBOLS_AT_ONCE = { facts: 500, holdings: 500, prices: 10 };
 const UNLISTED = 'not in any listing';
+const SHOWN_FOR_SHARES = [...COMPANY_FIGURES, 'domicile'];
 const NEWLY_LISTED = { state: 'active', sample: false, popularity: 0 };
 
 /** Puts an entry's newer facts into `held`, and says what that amounted to. */
@@ -40,15 +41,17 @@ function instrumentFrom(symbol, facts, known) {
   // The ASX's list of companies has a few funds in it.
   const kind = facts.class?.value ?? known?.class ?? (/\bETF$/i.test(name) ? 'etf' : 'share');
   const leveraged = needsGearingWarning({ name, class: kind }, facts);
-  return { symbol, name, class: kind, sector: facts.sector?.value ?? known?.sector ?? null, leveraged };
+  const latest = field => facts[field]?.value ?? known?.[field] ?? null;
+  return { symbol, name, class: kind, sector: latest('sector'), domicile: latest('domicile'), leveraged };
 }
 
 const valuesOf = (facts, names) => Object.fromEntries(names.map(name => [name, facts[name]?.value ?? null]));
 
 /** Such rows are stored all the same, so that a listing which arrives later finds them. */
-function whyNotShown(kind, instrument) {
+function whyNotShown(kind, instrument, { facts }) {
   if (kind === 'listings' || kind === 'exchange rates') return undefined;
   if (!instrument) return UNLISTED;
+  if (instrument.class === 'share' && SHOWN_FOR_SHARES.some(field => field in facts)) return undefined;
   return ['prices', 'trading terms'].includes(kind) || instrument.class === 'etf' ? undefined : 'not listed as a fund';
 }
 
@@ -73,7 +76,7 @@ export async function mergeEntries({ stores, instruments }, { kind, entries, ski
     for (const entry of group) {
       const outcome = mergeInto(facts, entry, fields);
       const isRelisting = kind === 'listings' && known && outcome === 'added';
-      count(entry, whyNotShown(kind, known) ?? (isRelisting ? 'changed' : outcome));
+      count(entry, whyNotShown(kind, known, entry) ?? (isRelisting ? 'changed' : outcome));
     }
     const change = { symbol, facts, fields: [...fields] };
     if (kind === 'trading terms' && known) {

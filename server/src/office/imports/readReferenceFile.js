@@ -3,7 +3,7 @@ import { asxReportFigures, asxReportFunds } from './kinds/asxReport.js';
 import { issuerHoldings, ownHoldings } from './kinds/holdings.js';
 import { companyListings, listings, screenerListings } from './kinds/listings.js';
 import { exchangeRates, prices } from './kinds/prices.js';
-import { research, researchAlongside } from './kinds/research.js';
+import { plainResearch, research, researchAlongside } from './kinds/research.js';
 import { tradingTerms } from './kinds/tradingTerms.js';
 import { unstackTickers } from './kinds/yfinance.js';
 
@@ -14,11 +14,12 @@ const KINDS = [
   [ownHoldings, researchAlongside],
   [issuerHoldings],
   [listings, research, tradingTerms],
-  [screenerListings],
-  [research, tradingTerms],
-  [tradingTerms],
+  [screenerListings, research],
+  [plainResearch, tradingTerms],
+  [tradingTerms, research],
   [prices],
-  [companyListings],
+  [companyListings, research],
+  [research],
 ];
 
 const NO_KNOWN_HEADER =

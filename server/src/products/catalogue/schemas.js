@@ -1,7 +1,7 @@
 import { ASSET_CLASSES, REGIONS } from '#core/catalogue/classify';
 import { FACETS, MAX_COMPARED, readChoices, SORTS } from '#core/catalogue/filters';
 import { cash, date, decimal, listOf, pageQuery, symbol, z } from '#platform/http';
-import { instrumentSchema, searchText } from '#market/instruments';
+import { factSourceSchema as source, instrumentSchema, searchText } from '#market/instruments';
 
 const MAX_TOPICS = 8;
 
@@ -11,10 +11,6 @@ const weighted = z.object({ name: z.string(), weight_pct: decimal });
 const holding = weighted.extend({ symbol: text.default(null) });
 const eachFacet = describe =>
   Object.fromEntries(Object.entries(FACETS).map(([name, facet]) => [name, describe(facet)]));
-
-const source = z
-  .object({ source: text, as_of: date.nullable(), inferred: z.boolean().describe("Worked out from the fund's name") })
-  .openapi('FactSource');
 
 const fundFields = {
   ...instrumentSchema.pick({
@@ -30,6 +26,8 @@ const fundFields = {
   summary: z.string(),
   issuer: text,
   benchmark: text,
+  category: text.describe("The publisher's own"),
+  domicile: text.describe('The two-letter country in which the fund is set up'),
   asset_class: z.enum(ASSET_CLASSES).nullable(),
   region: z.enum(REGIONS).nullable(),
   sector: text.describe('The sector that the fund concentrates on'),
@@ -38,13 +36,17 @@ const fundFields = {
   expense_ratio_pct: figure,
   net_assets: figure.describe("In the fund's currency"),
   yield_pct: figure,
+  franked_pct: figure.describe('The part of its distributions that was franked'),
   return_1y_pct: figure,
   return_3y_pct: figure.describe('A year, on average'),
   return_5y_pct: figure.describe('A year, on average'),
   holdings_count: z.int().nullable(),
   top_sectors: z.array(weighted).nullable(),
+  countries: z.array(weighted).nullable(),
   inception: date.nullable(),
   distributions: text,
+  pds_url: text.describe('The address of its product disclosure statement'),
+  tmd_url: text.describe('The address of its target market determination'),
   sources: z.record(z.string(), source).describe('Where each known field came from'),
 };
 

@@ -1,3 +1,4 @@
+import { countryName } from '#core/catalogue/countries';
 import { firstMatch } from '#core/catalogue/firstMatch';
 import { kindOfLabel, kindOfName } from '#core/catalogue/holdings';
 import { sectorOf } from '#core/catalogue/sectors';
@@ -47,12 +48,14 @@ export function holdingIn(row, fund) {
   const statedKind = kindOfLabel(row.text('kind')) ?? (row.text('maturity') && 'bond');
   const kind = statedKind ?? (name ? (!sector && kindOfName(name)) || (symbol && 'share') : 'unnamed');
   const isShare = !kind || kind === 'share';
+  const country = !['cash', 'derivative'].includes(kind) && countryName(row.text('country'));
   return {
     name: name ?? 'Not named',
     weight_pct,
     value,
     kind,
     ...(isShare && { symbol, sector }),
+    ...(country && { country }),
     ...(ids.length > 0 && { ids: ids.map(id => `#${id}`) }),
   };
 }

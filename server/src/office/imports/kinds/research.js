@@ -1,20 +1,18 @@
 import Big from 'big.js';
 import { ASSET_CLASSES, assetClassIn, regionIn, REGIONS } from '#core/catalogue/classify';
-import { sectorWeights, totalWeight } from '#core/catalogue/holdings';
-import { sectorOf } from '#core/catalogue/sectors';
 import { dec, roundTo } from '#core/money';
 import { numberReadings, RowProblem, unreadableFile } from '#platform/tables';
 import { numberWithin, SAYS_PERCENT, shortText } from './cells.js';
+import { countriesIn, domicileIn, linkIn, sectorsIn } from './researchCells.js';
 import { readSymbolRows, SYMBOL_COLUMNS } from './symbolRows.js';
 
-const MOST_SECTOR_TOTAL = 102;
-const MOST_SECTORS = 40;
 const FEWEST_TO_JUDGE = 5;
 const LOWEST_FEE_PCT = 0.01;
 // A list of real funds does not stay under these, in percent.
 const FRACTIONS_BELOW = {
   expense_ratio_pct: 0.02,
   yield_pct: 0.2,
+  franked_pct: 1.01,
   return_1y_pct: 1,
   return_3y_pct: 1,
   return_5y_pct: 1,
@@ -43,7 +41,7 @@ function feeIn(row, column) {
   return within(0, 25, 4)(row, column);
 }
 
-// No fund has nothing in it, so a zero here is a publisher's way of saying "unknown".
+// Nothing that is listed is worth nothing, so a zero here is a publisher's way of saying "unknown".
 const zeroAsUnknown = value => (Number(value) === 0 ? null : value);
 
 function countIn(row, column) {
@@ -52,32 +50,23 @@ function countIn(row, column) {
   return zeroAsUnknown(count);
 }
 
-function netAssetsIn(row) {
-  const millions = numberWithin(row, 'net_assets_m', 0, 1e8);
+function sizeIn(row, column) {
+  const millions = numberWithin(row, `${column}_m`, 0, 1e8);
   return zeroAsUnknown(
-    within(0, 1e14, 0)(row, 'net_assets') ?? (millions && dec(`${millions}e6`).round(0, Big.roundHalfEven).toFixed()),
+    within(0, 1e14, 0)(row, column) ?? (millions && dec(`${millions}e6`).round(0, Big.roundHalfEven).toFixed()),
   );
+}
+
+/** A company that makes a loss has no P/E, though some publishers give it a zero or a negative one. */
+function priceToEarningsIn(row, column) {
+  const ratio = within(-1e6, 1e6, 2)(row, column);
+  return Number(ratio) > 0 ? ratio : null;
 }
 
 const oneOf = (values, classify) => (row, column) => {
   const label = row.text(column)?.toLowerCase();
   return values.includes(label) ? label : classify(label);
 };
-
-function sectorsIn(row, column) {
-  const parts = row.text(column)?.split('|').filter(Boolean);
-  if (!parts?.length) return null;
-  const sectors = parts.map(part => {
-    const [, label, weight = ''] = part.match(/^([^:]{1,60}):(.+)$/) ?? [];
-    const { point, comma } = numberReadings(weight);
-    const weight_pct = weight.includes(',') ? comma : point;
-    if (!weight_pct || parts.length > MOST_SECTORS)
-      throw row.problem(column, 'should read like Financials:18.2|Energy:4.5');
-    return { sector: sectorOf(label) ?? label.trim(), weight_pct };
-  });
-  if (totalWeight(sectors).gt(MOST_SECTOR_TOTAL)) throw row.problem(column, 'adds up to more than 100%');
-  return sectorWeights(sectors);
-}
 
 function gearingIn(row) {
   const multiple = row.text('gearing');
@@ -109,16 +98,7 @@ const FIELDS = {
     'TER',
     'Fee',
   ],
-  net_assets: [
-    netAssetsIn,
-    'Assets',
-    'Total assets',
-    'Net assets (USD)',
-    'Net assets (AUD)',
-    'AUM',
-    'FUM',
-    'Fund size',
-  ],
+  net_assets: [sizeIn, 'Assets', 'Total assets', 'Net assets (USD)', 'Net assets (AUD)', 'AUM', 'FUM', 'Fund size'],
   yield_pct: [
     performance(0, 1000),
     'Annual dividend yield',
@@ -155,7 +135,16 @@ const FIELDS = {
   asset_class: [oneOf(ASSET_CLASSES, assetClassIn)],
   region: [oneOf(REGIONS, regionIn)],
   category: [shortText, 'ETF Database Category'],
+  countries: [countriesIn, 'Top countries'],
+  pds_url: [linkIn, 'PDS', 'PDS link', 'Product disclosure statement'],
+  tmd_url: [linkIn, 'TMD', 'TMD link', 'Target market determination'],
+  domicile: [domicileIn, 'Fund domicile', 'Country of domicile'],
+  franked_pct: [within(0, 100, 2), 'franking_pct', 'Franking', 'Franked', 'Franking level'],
+  market_cap: [sizeIn, 'Market capitalisation', 'Market capitalization', 'Market value'],
+  pe_ratio: [priceToEarningsIn, 'P/E', 'Price to earnings'],
 };
+// Lists of companies and files of prices have these too, so they do not make a file research.
+const COMMON_COLUMNS = ['domicile', 'market_cap', 'market_cap_m', 'pe_ratio'];
 
 const mapFields = change =>
   Object.fromEntries(Object.entries(FIELDS).map(([field, rule]) => [field, change(field, rule)]));
@@ -197,6 +186,9 @@ function checkArePercentages(table) {
   if (isWrittenAsFractions(table, PERFORMANCE_FIELDS.filter(hasNoUnit))) {
     throw unreadableFile('The yields or returns look like fractions. Format them as percentages.');
   }
+  if (isWrittenAsFractions(table, ['franked_pct'].filter(hasNoUnit))) {
+    throw unreadableFile('The franking levels look like fractions. Format them as percentages.');
+  }
 }
 
 export const research = {
@@ -205,10 +197,11 @@ export const research = {
     ...SYMBOL_COLUMNS,
     ...mapFields((field, [, ...headings]) => [field, ...headings]),
     net_assets_m: ['FUM ($m)', 'AUM ($m)', 'Net assets ($m)', 'Total assets ($MM)'],
+    market_cap_m: ['Market cap ($m)', 'Mkt cap ($m)'],
     inverse: ['inverse'],
     etf_database: ['ETF Database Category'],
   },
-  required: ['symbol', [...Object.keys(FIELDS), 'net_assets_m', 'inverse']],
+  required: ['symbol', [...Object.keys(FIELDS), 'net_assets_m', 'market_cap_m', 'inverse']],
   read(table, file) {
     const origin = { source: table.has('etf_database') ? 'ETF Database' : undefined };
     checkArePercentages(table);
@@ -216,8 +209,15 @@ export const research = {
   },
 };
 
+/** Research that no other kind of file could be taken for. */
+export const plainResearch = {
+  ...research,
+  required: ['symbol', research.required[1].filter(column => !COMMON_COLUMNS.includes(column))],
+};
+
 /** Research on the rows of another kind of file, where "Asset class" or "Issuer" may describe something else. */
 export const researchAlongside = {
   ...research,
+  columns: Object.fromEntries(Object.entries(research.columns).filter(([column]) => !COMMON_COLUMNS.includes(column))),
   required: ['symbol', ['expense_ratio_pct', 'net_assets', 'return_1y_pct', 'holdings_count', 'sectors', 'benchmark']],
 };
