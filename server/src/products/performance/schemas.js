@@ -3,9 +3,10 @@ import { CLASSES } from '#core/instruments/symbols';
 import { writeCents } from '#core/performance/cents';
 import { date, decimal, symbol, z } from '#platform/http';
 
-const aud = z.preprocess(writeCents, z.string());
+const hundredths = z.preprocess(count => (Number.isInteger(count) ? writeCents(count) : count), z.string());
+const aud = hundredths;
 const knownAud = aud.nullable();
-const percent = z.preprocess(writeCents, z.string()).nullable();
+const percent = hundredths.nullable();
 
 export const performanceQuery = z.object({
   from: givenDate().optional().describe("By default, and at the earliest, the account's first day"),
