@@ -11,6 +11,9 @@ export const CASH_PLACES = 2;
 export const QTY_PLACES = 8;
 export const PRICE_PLACES = 10;
 
+const Cash = Big();
+Cash.DP = CASH_PLACES;
+
 export const dec = value => new Decimal(value);
 export const ZERO = dec(0);
 
@@ -27,6 +30,8 @@ export const roundTo = (value, places) => dec(value).round(places, Decimal.round
 export const roundDown = (value, places) => dec(value).round(places, Decimal.roundDown);
 export const roundUp = (value, places) => dec(value).round(places, Decimal.roundUp);
 export const toCents = value => roundTo(value, CASH_PLACES);
+/** The same as dividing and then `toCents`, without working out the digits that are dropped. */
+export const divideToCents = (value, divisor) => dec(new Cash(value).div(divisor));
 export const percentOf = (value, pct) => dec(value).times(pct).times('0.01');
 
 /** The multiple of `step` at or under a positive `value`. */

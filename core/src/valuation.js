@@ -1,4 +1,4 @@
-import { convert, dec, PRICE_PLACES, roundTo, sum, toCents, ZERO } from './money.js';
+import { convert, dec, divideToCents, PRICE_PLACES, roundTo, sum, toCents, ZERO } from './money.js';
 
 /** A part as a percentage of a whole, or null where either is unknown. */
 export const percent = (part, whole) =>
@@ -8,10 +8,10 @@ export const percent = (part, whole) =>
 export function inAud(amount, currency, fxRate) {
   if (amount === null) return null;
   if (currency === 'AUD' || dec(amount).eq(0)) return toCents(amount);
-  return fxRate ? toCents(convert(amount, currency, 'AUD', fxRate)) : null;
+  return fxRate ? divideToCents(amount, fxRate) : null;
 }
 
-const worth = (units, multiplier, price) => toCents(dec(units).times(multiplier).times(price));
+export const worth = (units, multiplier, price) => toCents(dec(units).times(multiplier).times(price));
 
 /**
  * Today's result of a position, open or closed, or null without a price that it needs. `day_qty` and `day_cost` are what

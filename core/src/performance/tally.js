@@ -1,5 +1,5 @@
-import { dec, toCents } from '../money.js';
-import { inAud } from '../valuation.js';
+import { dec } from '../money.js';
+import { inAud, worth } from '../valuation.js';
 import { centsOf, writeCents } from './cents.js';
 import { dayNumber, growthOfDay } from './rates.js';
 
@@ -54,7 +54,7 @@ function addPayment(holding, { qty, amount }) {
 }
 
 function revalue(holding, { price, multiplier, currency }, { rate, nearestRate }) {
-  const own = isHeld(holding) ? (price ? toCents(dec(holding.qty).times(multiplier).times(price)) : null) : 0;
+  const own = isHeld(holding) ? (price ? worth(holding.qty, multiplier, price) : null) : 0;
   holding.value = centsOf(inAud(own, currency, rate));
   if (holding.value === null) return;
 
