@@ -3,7 +3,6 @@ import { assetClassIn, regionIn } from './classify.js';
 import { describeFund } from './describeFund.js';
 import { feesOver } from './fundFees.js';
 import { gearingIn } from './gearing.js';
-import { growthOf } from './growth.js';
 import { sectorOf } from './sectors.js';
 
 const listing = name => ({ symbol: 'ABC.AX', name, market: 'ASX', currency: 'AUD', leveraged: false, sample: false });
@@ -73,14 +72,4 @@ test('a name that says 2x warns even where research says otherwise', () => {
 
 test('fees on 10,000', () => {
   expect([feesOver(1, '0.03'), feesOver(10, '1'), feesOver(10, '0')].map(String)).toEqual(['3', '956.18', '0']);
-});
-
-test('growth starts when the youngest fund does', () => {
-  const history = closes => Object.entries(closes).map(([ts, close]) => ({ ts, close }));
-  const growth = growthOf([history({ a: '10', b: '20', c: '30' }), history({ b: '5', c: '4' }), []]);
-  expect(growth.map(steps => steps.map(step => String(step.value)))).toEqual([
-    ['10000', '15000'],
-    ['10000', '8000'],
-    [],
-  ]);
 });

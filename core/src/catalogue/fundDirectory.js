@@ -39,7 +39,9 @@ export function fundDirectory(allFunds) {
       if (listed) return isNamedBy(holding, listed) ? listed : undefined;
       if (holding.symbol || !SOUNDS_LIKE_A_FUND.test(holding.name)) return undefined;
       const named = withName(fundKey(holding.name)).filter(fund => fund.symbol !== holder.symbol);
-      const likely = named.length > 1 ? named.filter(fund => fund.market === holder.market) : named;
+      // Both markets have funds of one name. An ASX fund may hold a US one, but never the reverse.
+      const staysHome = named.length > 1 || holder.market === 'US';
+      const likely = staysHome ? named.filter(fund => fund.market === holder.market) : named;
       return likely.length === 1 ? likely[0] : undefined;
     },
   };

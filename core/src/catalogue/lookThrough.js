@@ -1,38 +1,9 @@
-import { dec, max, roundTo, sumOf, toCents, ZERO } from '../money.js';
-import { holdsCompanies } from './classify.js';
-import { byWeight, groupSame, identifiable, labelOf, totalWeight } from './holdings.js';
+import { dec, max, min, roundTo, sum, sumOf, toCents, ZERO } from '../money.js';
+import { SECTOR_OF_CLASS } from './contents.js';
+import { byWeight, groupSame, labelOf, totalWeight } from './holdings.js';
 import { asShare, overlapOf } from './overlap.js';
 
-// "Contents" say what owning an instrument amounts to: `{ holdings, is_partial, sectors }`, in percent.
-
 const WHOLE = '100';
-const UNKNOWN = { holdings: [], is_partial: true, sectors: [] };
-const SECTOR_OF_CLASS = { bonds: 'Bonds', cash: 'Cash funds', commodities: 'Commodities', crypto: 'Crypto' };
-
-const wholly = name => (name ? [{ name, weight_pct: WHOLE }] : []);
-
-export function contentsOfInstrument({ symbol, name, class: kind, sector }) {
-  if (kind === 'crypto') return { holdings: [], is_partial: false, sectors: wholly('Crypto') };
-  if (kind !== 'share') return UNKNOWN;
-  return {
-    holdings: identifiable([{ symbol, name, kind, weight_pct: WHOLE }]),
-    is_partial: false,
-    sectors: wholly(sector),
-  };
-}
-
-export function contentsOfFund(fund, { complete, largest }) {
-  // A geared fund's exposure comes from derivatives, so its holdings would mislead.
-  if (fund.leveraged) return UNKNOWN;
-  const listed = (complete ?? largest)?.value ?? [];
-  const holdings = identifiable(listed, fund.asset_class);
-  const unmatched = totalWeight(listed.filter(holding => holding.kind !== 'cash')).minus(totalWeight(holdings));
-  return {
-    holdings,
-    is_partial: !complete || unmatched.gt(1),
-    sectors: holdsCompanies(fund.asset_class) ? (fund.top_sectors ?? []) : wholly(SECTOR_OF_CLASS[fund.asset_class]),
-  };
-}
 
 const byValue = (a, b) => b.value.cmp(a.value);
 
@@ -44,8 +15,24 @@ function valued(parts, value) {
 }
 
 const sectorsIn = ({ value, contents }) => valued(contents.sectors, value);
+const countriesIn = ({ value, contents }) => valued(contents.countries, value);
 const holdingsIn = ({ symbol, value, contents }) =>
   valued(contents.holdings, value).map(holding => ({ ...holding, through: symbol }));
+
+/** The value in bonds, cash funds, commodities and crypto, which never passes what known companies leave. */
+function outsideCompanies(position) {
+  const classes = sectorsIn(position).filter(({ name }) => Object.values(SECTOR_OF_CLASS).includes(name));
+  if (classes.length === 0) return ZERO;
+  const companies = holdingsIn(position).filter(holding => holding.is_company);
+  return min(sumOf(classes, 'value'), max(dec(position.value).minus(sumOf(companies, 'value')), 0));
+}
+
+/** One fund's countries, each once and the largest first. */
+export const countriesOf = contents =>
+  sumBy('name', countriesIn({ value: WHOLE, contents })).map(({ name, value }) => ({
+    name,
+    weight_pct: roundTo(value, 2),
+  }));
 
 function sumBy(field, parts) {
   const totals = new Map();
@@ -54,10 +41,10 @@ function sumBy(field, parts) {
 }
 
 /**
- * What positions, each `{ symbol, value, contents }` in one currency, hold underneath. Sectors and their unknown part
- * add up to the total to the cent, as do the companies with the three parts that follow them.
+ * What positions, each `{ symbol, value, contents }` in one currency, hold underneath. Sectors, countries and companies,
+ * each with the parts that follow it, add up to the total to the cent.
  */
-export function lookThrough(positions, { companyLimit }) {
+export function lookThrough(positions, { companyLimit, countryLimit }) {
   const total = sumOf(positions, 'value');
 
   /** Rounds running totals rather than each part, so that no cent is lost. The last part takes what is left. */
@@ -79,21 +66,27 @@ export function lookThrough(positions, { companyLimit }) {
     }))
     .sort(byValue);
   const sectorParts = sumBy('name', positions.flatMap(sectorsIn));
-  const hasNoCompanies = ({ contents }) =>
-    Object.values(SECTOR_OF_CLASS).includes(contents.sectors[0]?.name) &&
-    !contents.holdings.some(holding => holding.is_company);
+  const countryParts = sumBy('name', positions.flatMap(countriesIn));
 
   const sectors = shareOut(sectorParts);
+  const countries = shareOut([
+    ...countryParts.slice(0, countryLimit),
+    { value: sumOf(countryParts.slice(countryLimit), 'value') },
+  ]);
+  const [other_countries, unknown_countries] = countries.splice(-2);
   const named = shareOut([
     ...companies.slice(0, companyLimit),
     { value: sumOf(companies.slice(companyLimit), 'value') },
-    { value: sumOf(positions.filter(hasNoCompanies), 'value') },
+    { value: sum(positions.map(outsideCompanies)) },
   ]);
   const [other_companies, not_companies, unknown_companies] = named.splice(-3);
   return {
     total_value: total,
     sectors: sectors.slice(0, -1),
     unknown_sectors: sectors.at(-1),
+    countries,
+    other_countries,
+    unknown_countries,
     companies: named,
     company_count: companies.length,
     other_companies,
@@ -104,14 +97,15 @@ export function lookThrough(positions, { companyLimit }) {
 
 /** How much of a fund is in things that the positions already hold, and its overlap with each of them. */
 export function overlapWithPositions(contents, positions) {
-  const everything = { holdings: positions.flatMap(position => position.contents.holdings) };
+  const all = part => positions.flatMap(position => position.contents[part]);
+  const everything = { holdings: all('holdings'), rests: all('rests') };
   const is_partial = contents.is_partial || positions.some(position => position.contents.is_partial);
-  const shared = overlapOf(contents, everything).shared.map(({ name, symbol, weights_pct }) => ({
-    name,
-    symbol,
+  const shared = overlapOf(contents, everything).shared.map(({ weights_pct, ...holding }) => ({
+    ...holding,
     weight_pct: weights_pct[0],
   }));
-  const isKnown = contents.holdings.length > 0 && (everything.holdings.length > 0 || !is_partial);
+  const isKnown =
+    shared.length > 0 || (contents.holdings.length > 0 && (everything.holdings.length > 0 || !is_partial));
   return {
     owned_pct: isKnown ? asShare(totalWeight(shared), is_partial) : null,
     is_partial,

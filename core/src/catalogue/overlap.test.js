@@ -1,14 +1,21 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sumOf } from '../money.js';
+import { contentsOfFund, contentsOfInstrument } from './contents.js';
+import { fundDirectory } from './fundDirectory.js';
 import { companyKey } from './holdings.js';
-import { contentsOfFund, contentsOfInstrument, lookThrough, overlapWithPositions } from './lookThrough.js';
+import { layerOf } from './layers.js';
+import { lookThrough, overlapWithPositions } from './lookThrough.js';
 import { overlapOf } from './overlap.js';
 
 const plain = value => JSON.parse(JSON.stringify(value));
 const list = rows => ({ value: rows.map(([name, weight_pct, more]) => ({ name, weight_pct, ...more })) });
-const partial = (rows, fund) => contentsOfFund({ asset_class: 'shares', ...fund }, { largest: list(rows) });
-const complete = (rows, fund) => contentsOfFund({ asset_class: 'shares', ...fund }, { complete: list(rows) });
+function contentsOf(lists, given) {
+  const fund = { symbol: JSON.stringify(lists), asset_class: 'shares', sources: {}, ...given };
+  return contentsOfFund(fund.symbol, new Map([[fund.symbol, layerOf({ fund, lists }, [], fundDirectory([]))]]));
+}
+const partial = (rows, fund) => contentsOf({ largest: list(rows) }, fund);
+const complete = (rows, fund) => contentsOf({ complete: list(rows) }, fund);
 const apple = contentsOfInstrument({
   symbol: 'AAPL',
   name: 'Apple Inc.',

@@ -2,7 +2,7 @@ import { lazyNamed, pathTo, screen } from '../../navigation';
 import { strings } from './strings';
 
 export { GearingWarning } from './fund/GearingWarning';
-export { overlapText } from './wording';
+export { pairText, standInsText } from './overlapWording';
 
 const isFund = ({ instrument }) => instrument.class === 'etf';
 

@@ -1,13 +1,10 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData } from '@tanstack/react-query';
 import { useApiQuery, usePagedQuery } from '../../hooks';
-import { api } from '../../services/api';
 import { useAccountPart } from '../accounts';
-import { candlesEndpoint } from '../instrument';
 
 const PAGE_SIZE = 50;
 // Research changes only when a file is imported.
 const staleTime = 10 * 60_000;
-const WEEKS_A_YEAR = 52;
 
 export const useFunds = params =>
   usePagedQuery({
@@ -29,16 +26,11 @@ export const useComparison = symbols =>
     staleTime,
   });
 
-/** Each fund's weekly candles, oldest first. */
-export function useWeeklyPrices(symbols, years) {
-  const params = { interval: '1W', limit: years * WEEKS_A_YEAR + 1 };
-  const candlesOf = async symbol => (await api.get(candlesEndpoint(symbol), { params })).items;
-  return useQuery({
-    queryKey: ['etfs', 'weekly', symbols, years],
-    queryFn: () => Promise.all(symbols.map(candlesOf)),
+export const useGrowth = (symbols, years) =>
+  useApiQuery(['etfs', 'growth', symbols, years], '/etf-growth', {
+    params: { symbols: symbols.join(','), years },
     staleTime,
   });
-}
 
 export const useAccountOverlap = (account, symbol) =>
   useAccountPart(account.id, `overlap/${encodeURIComponent(symbol)}`);

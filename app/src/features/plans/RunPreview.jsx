@@ -2,7 +2,7 @@ import { formatDecimal, formatMoney, formatQty } from '@brolga/core/format';
 import { dec, percentOf } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Banner, Panel, Section, Text, ValueRow } from '../../shared';
-import { overlapText } from '../etfs';
+import { pairText, standInsText } from '../etfs';
 import { formatShare, legNote } from './labels';
 import { describePurchase, LegOutcome } from './LegOutcome';
 import { RunSums } from './RunSums';
@@ -45,10 +45,8 @@ export const Warnings = ({ preview }) =>
 export function MixFacts({ preview }) {
   const { t } = useTranslation('plans');
   const { pct, known_pct: knownPct } = preview.expense_ratio;
-  // Finding nothing in common among partial holdings says nothing.
-  const known = preview.overlaps
-    .filter(pair => pair.overlap_pct !== null && !(pair.is_partial && dec(pair.overlap_pct).eq(0)))
-    .sort((a, b) => dec(b.overlap_pct).cmp(a.overlap_pct));
+  const sizeOf = pair => (pair.relation === 'same_index' ? 100 : Number(pair.overlap_pct));
+  const known = preview.overlaps.filter(pair => pairText(t, pair)).sort((a, b) => sizeOf(b) - sizeOf(a));
   const unknownCount = preview.overlaps.length - known.length;
   const yearly = pct !== null && {
     fee: formatMoney(percentOf(EXAMPLE_HOLDING, pct), preview.currency),
@@ -64,15 +62,14 @@ export function MixFacts({ preview }) {
         }
         value={yearly ? t('mix.perYear', { pct: formatDecimal(pct, 2, 3) }) : t('mix.unknown')}
       />
-      {known
-        .slice(0, MOST_OVERLAPS)
-        .map(({ symbols: [first, second], overlap_pct: overlap, is_partial: isPartial }) => (
-          <ValueRow
-            key={first + second}
-            label={t('mix.overlap', { first, second })}
-            value={overlapText(t, overlap, isPartial)}
-          />
-        ))}
+      {known.slice(0, MOST_OVERLAPS).map(({ symbols: [first, second], ...pair }) => (
+        <ValueRow
+          key={first + second}
+          label={t('mix.overlap', { first, second })}
+          hint={standInsText(t, pair.lists)}
+          value={pairText(t, pair)}
+        />
+      ))}
       {unknownCount > 0 && (
         <ValueRow label={t(known.length > 0 ? 'mix.otherOverlaps' : 'mix.anyOverlap')} value={t('mix.unknown')} />
       )}

@@ -1,16 +1,19 @@
+import { createHeldFunds } from './heldFunds.js';
 import { readFunds } from './readFunds.js';
 import { createResearch } from './research.js';
 import { addCatalogueRoutes } from './routes.js';
 import { createSnapshots } from './snapshot.js';
 
+export { pairOverlapSchema } from './comparisonSchemas.js';
+
 export const catalogueArea = {
   name: 'catalogue',
-  needs: ['bus', 'http', 'access', 'instruments', 'accounts'],
+  needs: ['bus', 'http', 'access', 'instruments', 'prices', 'accounts'],
   setup(ctx) {
     const snapshots = createSnapshots(ctx);
     const research = createResearch(ctx, snapshots);
     const search = async query => (await snapshots.current()).search(query);
-    addCatalogueRoutes(ctx, { search, research });
+    addCatalogueRoutes(ctx, { search, research, held: createHeldFunds(ctx, snapshots) });
     ctx.hooks.on({ start: snapshots.start, stop: snapshots.stop });
 
     return { search, get: async symbol => (await readFunds(ctx, [symbol]))[0]?.fund, overlaps: research.overlaps };

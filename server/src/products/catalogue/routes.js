@@ -1,15 +1,16 @@
-import { withSummary } from './research.js';
+import { compareGrowth } from './compareGrowth.js';
 import {
   accountOverlapSchema,
   comparisonQuery,
   comparisonSchema,
-  fundListSchema,
-  fundQuery,
-  fundSchema,
+  growthQuery,
+  growthSchema,
   lookThroughSchema,
-} from './schemas.js';
+} from './comparisonSchemas.js';
+import { withSummary } from './research.js';
+import { fundListSchema, fundQuery, fundSchema } from './schemas.js';
 
-export function addCatalogueRoutes(ctx, { search, research }) {
+export function addCatalogueRoutes(ctx, { search, research, held }) {
   ctx.http.route(
     {
       path: '/etfs',
@@ -37,21 +38,31 @@ export function addCatalogueRoutes(ctx, { search, research }) {
     ({ query }) => research.compare(query.symbols),
   );
 
+  ctx.http.route(
+    {
+      path: '/etf-growth',
+      summary: "Funds' total return in AUD, with distributions reinvested",
+      query: growthQuery,
+      response: growthSchema,
+    },
+    ({ query }) => compareGrowth(ctx, query),
+  );
+
   ctx.access.accountRoute(
     {
       path: '/overlap/:symbol',
       summary: 'How much of a fund an account already holds',
       response: accountOverlapSchema,
     },
-    (account, { params }) => research.overlapWithAccount(account, params.symbol),
+    (account, { params }) => held.overlapWithAccount(account, params.symbol),
   );
 
   ctx.access.accountRoute(
     {
       path: '/look-through',
-      summary: "An account's holdings by sector and company, seen through its funds",
+      summary: "An account's holdings by sector, country and company, seen through its funds, and their fees",
       response: lookThroughSchema,
     },
-    research.lookThrough,
+    held.lookThrough,
   );
 }

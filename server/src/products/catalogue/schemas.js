@@ -1,6 +1,6 @@
 import { ASSET_CLASSES, REGIONS } from '#core/catalogue/classify';
-import { FACETS, MAX_COMPARED, readChoices, SORTS } from '#core/catalogue/filters';
-import { cash, date, decimal, listOf, pageQuery, symbol, z } from '#platform/http';
+import { FACETS, readChoices, SORTS } from '#core/catalogue/filters';
+import { date, decimal, listOf, pageQuery, z } from '#platform/http';
 import { factSourceSchema as source, instrumentSchema, searchText } from '#market/instruments';
 
 const MAX_TOPICS = 8;
@@ -8,7 +8,7 @@ const MAX_TOPICS = 8;
 const text = z.string().nullable();
 const figure = decimal.nullable();
 const weighted = z.object({ name: z.string(), weight_pct: decimal });
-const holding = weighted.extend({ symbol: text.default(null) });
+export const holding = weighted.extend({ symbol: text.default(null) });
 const eachFacet = describe =>
   Object.fromEntries(Object.entries(FACETS).map(([name, facet]) => [name, describe(facet)]));
 
@@ -50,20 +50,23 @@ const fundFields = {
   sources: z.record(z.string(), source).describe('Where each known field came from'),
 };
 
-const fundDetailFields = {
+export const fundDetailFields = {
   ...fundFields,
   top_holdings: z.array(holding).nullable(),
   has_derivative_weights: z.boolean().describe('The weights add up to well over 100%'),
 };
 
+const otherFund = z
+  .object(fundFields)
+  .pick({ symbol: true, name: true, market: true, sample: true, expense_ratio_pct: true, sources: true });
+
 export const fundSchema = z
   .object({
     ...fundDetailFields,
-    similar: z.array(
-      z
-        .object(fundFields)
-        .pick({ symbol: true, name: true, market: true, sample: true, expense_ratio_pct: true, sources: true }),
-    ),
+    similar: z.array(otherFund),
+    cheaper: z
+      .array(otherFund.extend({ overlap_pct: figure.default(null).describe('Null if it follows the same index') }))
+      .describe('Funds with the same exposure and a lower fee'),
   })
   .openapi('Fund');
 
@@ -95,67 +98,4 @@ export const fundQuery = pageQuery.extend({
     .describe("Words in the fund's own name or index, with alternatives joined by |"),
   sort: z.enum(SORTS).optional(),
   ...eachFacet(filterSchema),
-});
-
-export const comparisonQuery = z.object({
-  symbols: z
-    .string()
-    .transform(given => [
-      ...new Set(
-        given
-          .toUpperCase()
-          .split(',')
-          .map(part => part.trim()),
-      ),
-    ])
-    .pipe(z.array(symbol).max(MAX_COMPARED, `compare at most ${MAX_COMPARED} funds`)),
-});
-
-const isPartial = z.boolean().describe('Some holdings are not known, so the figure is a floor');
-
-export const comparisonSchema = z.object({
-  funds: z.array(z.object(fundDetailFields)),
-  overlaps: z.array(
-    z.object({
-      symbols: z.array(z.string()),
-      sources: z.array(source.nullable()),
-      known_pcts: z.array(decimal).describe('How much of each fund could be compared'),
-      overlap_pct: figure,
-      is_partial: isPartial,
-      shared_count: z.int(),
-      shared: z.array(holding.extend({ weights_pct: z.array(decimal) })),
-    }),
-  ),
-});
-
-export const accountOverlapSchema = z.object({
-  owned_pct: figure.describe("The part of the fund that is in what the account's other holdings also hold"),
-  is_partial: isPartial,
-  is_held: z.boolean(),
-  other_positions: z.int(),
-  source: source.nullable(),
-  shared_count: z.int(),
-  shared: z.array(holding),
-  positions: z.array(z.object({ symbol: z.string(), name: z.string(), overlap_pct: decimal, is_partial: isPartial })),
-});
-
-const share = z.object({ value: cash, weight_pct: decimal });
-
-export const lookThroughSchema = z.object({
-  total_value: cash.describe('Holdings without cash. Every value is in AUD.'),
-  sectors: z.array(share.extend({ name: z.string() })),
-  unknown_sectors: share,
-  companies: z.array(
-    share.extend({
-      name: z.string(),
-      symbol: text,
-      held_through: z.array(z.string()),
-    }),
-  ),
-  company_count: z.int(),
-  other_companies: share,
-  not_companies: share,
-  unknown_companies: share,
-  unpriced: z.array(z.string()).describe('Holdings left out for want of a price'),
-  sources: z.array(z.object({ symbol: z.string(), sectors: source.nullable(), holdings: source.nullable() })),
 });

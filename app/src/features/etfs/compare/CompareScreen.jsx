@@ -6,10 +6,12 @@ import { space } from '../../../theme';
 import { InstrumentPicker } from '../../instrument';
 import { SimilarRows } from '../fund/SimilarFunds';
 import { useComparison, useFund } from '../queries';
+import { Countries } from './Countries';
 import { FeeComparison } from './FeeComparison';
 import { FigureGrid } from './FigureGrid';
 import { GrowthChart } from './GrowthChart';
 import { Overlaps } from './Overlaps';
+import { Paperwork } from './Paperwork';
 import { PickedFunds } from './PickedFunds';
 
 function Suggestions({ symbol, onPick }) {
@@ -26,7 +28,7 @@ function Suggestions({ symbol, onPick }) {
 function Comparison({ symbols }) {
   return (
     <QueryView query={useComparison(symbols)}>
-      {({ funds, overlaps }) => (
+      {({ funds, countries, overlaps }) => (
         <Stack gap={space.xl}>
           <FigureGrid funds={funds} />
           <Columns gap={space.xl}>
@@ -34,6 +36,10 @@ function Comparison({ symbols }) {
             <FeeComparison funds={funds} />
           </Columns>
           {overlaps.length > 0 && <Overlaps overlaps={overlaps} />}
+          <Columns gap={space.xl}>
+            <Countries countries={countries} />
+            <Paperwork funds={funds} />
+          </Columns>
           <AdviceNotice />
         </Stack>
       )}

@@ -1,33 +1,64 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { formatDate } from '@brolga/core/calendar/dates';
-import { growthOf } from '@brolga/core/catalogue/growth';
-import { formatDecimal } from '@brolga/core/format';
-import { Badge, Bone, Chips, LineChart, QueryView, Section, Skeleton, Stack, useKit } from '../../../shared';
+import { GROWTH_YEARS } from '@brolga/core/catalogue/growth';
+import { formatDecimal, formatPercent, formatSigned } from '@brolga/core/format';
+import {
+  Badge,
+  Bone,
+  Chips,
+  LineChart,
+  QueryView,
+  Section,
+  Skeleton,
+  Stack,
+  toneOf,
+  useKit,
+  ValueRow,
+} from '../../../shared';
 import { space } from '../../../theme';
-import { useWeeklyPrices } from '../queries';
+import { useGrowth } from '../queries';
 import { SmallPrint } from '../SmallPrint';
 
 const HEIGHT = 200;
-const SPANS = [1, 3, 5];
 
-function Lines({ symbols, histories }) {
+function describe(t, { points, return_pct, lacks_rates, distributions: { cover, count, sources } }) {
+  if (points.length === 0) return t(lacks_rates ? 'growth.noRates' : 'growth.noPrices');
+  return [
+    t(`growth.${cover}`, { count }),
+    sources.length > 0 && `${t('source.line', { source: sources.join(', ') })}.`,
+    lacks_rates && t('growth.someRates'),
+    return_pct === null && t('growth.endsEarly', { date: formatDate(points.at(-1).date) }),
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+function Lines({ growth: { from, to, funds } }) {
   const { t } = useTranslation('etfs');
-  const series = growthOf(histories).map((steps, index) => ({
-    label: symbols[index],
-    points: steps.map(({ ts, value }) => ({ x: Date.parse(ts), y: value.toFixed() })),
-  }));
-  const missing = series.filter(line => line.points.length === 0).map(line => line.label);
   return (
     <Stack gap={space.sm}>
       <LineChart
-        label={t('compare.growthLabel', { symbols: symbols.join(', ') })}
-        series={series}
+        label={t('growth.label', { symbols: funds.map(fund => fund.symbol).join(', ') })}
+        series={funds.map(({ symbol, points, distributions }) => ({
+          label: symbol,
+          dashed: distributions.cover !== 'whole',
+          points: points.map(({ date, value }) => ({ x: Date.parse(date), y: value })),
+        }))}
         height={HEIGHT}
         formatX={time => formatDate(new Date(time).toISOString().slice(0, 10))}
         formatValue={value => formatDecimal(value, 0)}
       />
-      {missing.length > 0 && <SmallPrint>{t('compare.noHistory', { symbols: missing.join(', ') })}</SmallPrint>}
+      {funds.map(fund => (
+        <ValueRow
+          key={fund.symbol}
+          label={t('growth.returnOf', { symbol: fund.symbol })}
+          hint={describe(t, fund)}
+          value={fund.return_pct === null ? t('notAvailable') : formatSigned(fund.return_pct, formatPercent)}
+          tone={fund.return_pct === null ? 'muted' : toneOf(fund.return_pct)}
+        />
+      ))}
+      {from && <SmallPrint>{t('growth.note', { from: formatDate(from), to: formatDate(to) })}</SmallPrint>}
     </Stack>
   );
 }
@@ -35,7 +66,7 @@ function Lines({ symbols, histories }) {
 export function GrowthChart({ funds }) {
   const { t } = useTranslation('etfs');
   const isSimulated = Boolean(useKit().simulationUrl);
-  const [years, setYears] = useState(SPANS[0]);
+  const [years, setYears] = useState(GROWTH_YEARS[0]);
   const symbols = funds.map(fund => fund.symbol);
   const skeleton = (
     <Skeleton>
@@ -43,17 +74,17 @@ export function GrowthChart({ funds }) {
     </Skeleton>
   );
   return (
-    <Section title={t('compare.growth')} trailing={isSimulated && <Badge tone="gold" title={t('compare.simulated')} />}>
+    <Section title={t('growth.title')} trailing={isSimulated && <Badge tone="gold" title={t('growth.simulated')} />}>
       <Chips
-        label={t('compare.period')}
-        options={SPANS.map(count => ({ value: count, label: t('compare.years', { count }) }))}
+        label={t('growth.period')}
+        options={GROWTH_YEARS.map(count => ({ value: count, label: t('growth.years', { count }) }))}
         value={years}
         onChange={setYears}
       />
-      <QueryView query={useWeeklyPrices(symbols, years)} skeleton={skeleton} quiet>
-        {histories => <Lines symbols={symbols} histories={histories} />}
+      <QueryView query={useGrowth(symbols, years)} skeleton={skeleton} quiet>
+        {growth => <Lines growth={growth} />}
       </QueryView>
-      <SmallPrint>{t(isSimulated ? 'compare.simulatedNote' : 'compare.growthNote')}</SmallPrint>
+      {isSimulated && <SmallPrint>{t('growth.simulatedNote')}</SmallPrint>}
     </Section>
   );
 }

@@ -1,24 +1,44 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { formatDate } from '@brolga/core/calendar/dates';
 import { formatPercent, formatQty } from '@brolga/core/format';
 import { Bleed, Donut, ListRow, Section, Sheet, Stack, Table, Text } from '../../../shared';
 import { space } from '../../../theme';
+import { listText, pairText, standInsText } from '../overlapWording';
 import { SmallPrint } from '../SmallPrint';
-import { overlapText, shareText, sourceText } from '../wording';
+import { shareText } from '../wording';
 
 const titleOf = (t, { symbols: [a, b] }) => t('overlap.pair', { a, b });
 
-function describe(t, { overlap_pct, is_partial, shared_count: count }) {
+const drawnShare = ({ relation, is_partial, overlap_pct }) =>
+  is_partial && relation === 'same_index' ? 100 : (overlap_pct ?? 0);
+
+function describe(t, { overlap_pct, is_partial, relation, shared_count: count }) {
+  if (relation && (is_partial || relation === 'same_index')) return t(`overlap.${relation}`);
   if (overlap_pct === null) return t('overlap.unknown');
   if (count === 0) return t(is_partial ? 'overlap.noneKnown' : 'overlap.noneShared');
   return t(is_partial ? 'overlap.sharedKnown' : 'overlap.shared', { count, total: formatQty(count) });
 }
 
+function datesOf(t, { symbols, sources }) {
+  const dateOf = (source, symbol) => {
+    if (!source) return t('overlap.noList', { symbol });
+    return source.as_of
+      ? t('overlap.dated', { symbol, date: formatDate(source.as_of) })
+      : t('overlap.undated', { symbol });
+  };
+  return sources.map((source, side) => dateOf(source, symbols[side])).join(', ');
+}
+
 function SharedHoldings({ overlap, onClose }) {
   const { t } = useTranslation('etfs');
-  const { symbols, shared, sources, known_pcts } = overlap;
+  const { symbols, shared, lists, known_pcts } = overlap;
   const columns = [
-    { key: 'name', title: t('overlap.largestShared') },
+    {
+      key: 'name',
+      title: t('overlap.largestShared'),
+      render: row => (row.is_rest ? t('overlap.restOf', { fund: row.symbol ?? row.name }) : row.name),
+    },
     ...symbols.map((symbol, side) => ({
       key: symbol,
       title: symbol,
@@ -35,13 +55,10 @@ function SharedHoldings({ overlap, onClose }) {
       </Bleed>
       <Stack gap={space.xs}>
         {symbols.map((symbol, side) => (
-          <SmallPrint key={symbol}>
-            {t('overlap.coverage', {
-              symbol,
-              share: shareText(known_pcts[side]),
-              source: sourceText(t, sources[side]),
-            })}
-          </SmallPrint>
+          <SmallPrint key={symbol}>{t('overlap.coverage', { symbol, share: shareText(known_pcts[side]) })}</SmallPrint>
+        ))}
+        {lists.map(list => (
+          <SmallPrint key={list.symbol}>{listText(t, list)}</SmallPrint>
         ))}
       </Stack>
     </Sheet>
@@ -57,14 +74,12 @@ export function Overlaps({ overlaps }) {
         {overlaps.map(overlap => (
           <ListRow
             key={overlap.symbols.join()}
-            leading={<Donut size={32} thickness={5} total={100} parts={[{ value: overlap.overlap_pct ?? 0 }]} />}
+            leading={<Donut size={32} thickness={5} total={100} parts={[{ value: drawnShare(overlap) }]} />}
             title={titleOf(t, overlap)}
-            subtitle={describe(t, overlap)}
-            value={
-              overlap.is_partial && overlap.shared_count === 0
-                ? t('notAvailable')
-                : overlapText(t, overlap.overlap_pct, overlap.is_partial)
-            }
+            subtitle={[describe(t, overlap), datesOf(t, overlap), standInsText(t, overlap.lists)]
+              .filter(Boolean)
+              .join('\n')}
+            value={pairText(t, overlap) ?? t('notAvailable')}
             chevron={overlap.shared_count > 0}
             onPress={overlap.shared_count > 0 ? () => setOpened(overlap) : undefined}
           />

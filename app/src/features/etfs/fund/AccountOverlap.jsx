@@ -2,9 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { accountName } from '@brolga/core/accounts';
 import { Bone, Panel, QueryView, Skeleton, Stack, Text, ValueRow } from '../../../shared';
 import { space } from '../../../theme';
+import { listText } from '../overlapWording';
 import { useAccountOverlap } from '../queries';
 import { SmallPrint } from '../SmallPrint';
-import { overlapText, sourceText } from '../wording';
+import { overlapText } from '../wording';
 
 const NAMES_SHOWN = 3;
 const POSITIONS_SHOWN = 5;
@@ -34,10 +35,12 @@ export function OverlapDetails({ overlap }) {
         />
       ))}
       {overlap.shared.length > 0 && (
-        <SmallPrint>
-          {overlap.is_partial && `${t('overlap.partial')} `}
-          {t('source.line', { source: sourceText(t, overlap.source) })}
-        </SmallPrint>
+        <Stack gap={2}>
+          {overlap.is_partial && <SmallPrint>{t('overlap.partial')}</SmallPrint>}
+          {overlap.lists.map(list => (
+            <SmallPrint key={list.symbol}>{listText(t, list)}</SmallPrint>
+          ))}
+        </Stack>
       )}
     </Stack>
   );

@@ -1,11 +1,10 @@
-import { MAX_COMPARED } from '@brolga/core/catalogue/filters';
 import { useTranslation } from 'react-i18next';
-import { openPath, pathTo } from '../../../navigation';
-import { Bleed, Section, TextLink } from '../../../shared';
+import { Bleed, Section } from '../../../shared';
 import { InstrumentRow } from '../../instrument';
 import { SmallPrint } from '../SmallPrint';
 import { SourceNotes, useFootnotes } from '../SourceNotes';
 import { fieldText } from '../wording';
+import { CheaperFunds, SideBySideLink } from './CheaperFunds';
 
 /** Similar funds with their fees. A row opens its fund unless `onPress` says otherwise. */
 export function SimilarRows({ funds, ...row }) {
@@ -30,21 +29,16 @@ export function SimilarRows({ funds, ...row }) {
   );
 }
 
-export function SimilarFunds({ fund }) {
+export function SimilarFunds({ fund, account }) {
   const { t } = useTranslation('etfs');
-  if (fund.similar.length === 0) return null;
-  const symbols = [fund, ...fund.similar].slice(0, MAX_COMPARED).map(({ symbol }) => symbol);
   return (
-    <Section
-      title={t('fund.similar')}
-      trailing={
-        <TextLink
-          title={t('fund.sideBySide')}
-          onPress={() => openPath(pathTo.compare({ symbols: symbols.join(',') }))}
-        />
-      }
-    >
-      <SimilarRows funds={fund.similar} />
-    </Section>
+    <>
+      <CheaperFunds fund={fund} account={account} />
+      {fund.similar.length > 0 && (
+        <Section title={t('fund.similar')} trailing={<SideBySideLink funds={[fund, ...fund.similar]} />}>
+          <SimilarRows funds={fund.similar} />
+        </Section>
+      )}
+    </>
   );
 }

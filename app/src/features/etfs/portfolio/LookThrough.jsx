@@ -4,13 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { Columns, ListSkeleton, QueryView, Section, Segmented, Sheet, Stack, Text, TextLink } from '../../../shared';
 import { space, useIsDesktop } from '../../../theme';
 import { useMask } from '../../accounts';
+import { standInsText, usedSourceText } from '../overlapWording';
 import { useLookThrough } from '../queries';
 import { SmallPrint } from '../SmallPrint';
 import { WeightBars } from '../WeightBars';
-import { sourceText } from '../wording';
+import { YearlyFees } from './YearlyFees';
 
-const VIEWS = ['sectors', 'companies'];
-const RESTS = { sectors: ['unknown_sectors'], companies: ['other_companies', 'not_companies', 'unknown_companies'] };
+const VIEWS = ['sectors', 'countries', 'companies'];
+const RESTS = {
+  sectors: ['unknown_sectors'],
+  countries: ['other_countries', 'unknown_countries'],
+  companies: ['other_companies', 'not_companies', 'unknown_companies'],
+};
 
 function Breakdown({ data, view }) {
   const { t } = useTranslation('etfs');
@@ -30,17 +35,29 @@ function Breakdown({ data, view }) {
   return <WeightBars rows={[...data[view], ...rests].map(withHint)} />;
 }
 
+const sourcesUsed = ({ symbol, sectors, countries, holdings, inner }) => [
+  ...[holdings, sectors, countries].map(source => ({ ...source, symbol })),
+  ...inner,
+];
+
 function SourcesSheet({ sources, onClose }) {
   const { t } = useTranslation('etfs');
   const line = (figures, source) =>
-    t('source.of', { figures, source: source ? sourceText(t, source) : t('notAvailable') });
+    t('source.of', { figures, source: source ? usedSourceText(t, source) : t('notAvailable') });
   return (
     <Sheet title={t('lookThrough.sources')} onClose={onClose}>
-      {sources.map(({ symbol, sectors, holdings }) => (
+      {sources.map(({ symbol, sectors, countries, holdings, fee, inner }) => (
         <Stack key={symbol} gap={2}>
           <Text weight="semibold">{symbol}</Text>
           <SmallPrint variant="small">{line(t('lookThrough.sectors'), sectors)}</SmallPrint>
+          <SmallPrint variant="small">{line(t('lookThrough.countries'), countries)}</SmallPrint>
           <SmallPrint variant="small">{line(t('fields.holdings_count'), holdings)}</SmallPrint>
+          {inner.map(list => (
+            <SmallPrint key={list.symbol} variant="small">
+              {line(t('lookThrough.inside', list), list)}
+            </SmallPrint>
+          ))}
+          <SmallPrint variant="small">{line(t('fields.expense_ratio_pct'), fee)}</SmallPrint>
         </Stack>
       ))}
     </Sheet>
@@ -94,10 +111,12 @@ export function LookThrough({ account }) {
       <QueryView query={query} skeleton={<ListSkeleton rows={4} avatar={false} />} quiet>
         {data => (
           <Stack gap={space.md}>
+            <YearlyFees fees={data.fees} />
             <Breakdowns data={data} />
             <SmallPrint>
               {t('lookThrough.note')}{' '}
-              {data.unpriced.length > 0 && t('lookThrough.unpriced', { symbols: data.unpriced.join(', ') })}
+              {data.unpriced.length > 0 && t('lookThrough.unpriced', { symbols: data.unpriced.join(', ') })}{' '}
+              {standInsText(t, data.sources.flatMap(sourcesUsed))}
             </SmallPrint>
           </Stack>
         )}

@@ -1,6 +1,7 @@
 import { ORDER_STATUSES } from '#core/orders/states';
 import { RUN_FIGURES } from '#core/plans/runSums';
 import { cash, currency, date, decimal, id, timestamp, z } from '#platform/http';
+import { pairOverlapSchema } from '#products/catalogue';
 
 const sums = Object.fromEntries(RUN_FIGURES.map(figure => [figure, cash]));
 
@@ -70,7 +71,7 @@ export const previewSchema = z.object({
   ),
   expense_ratio: z.object({ pct: decimal.nullable(), known_pct: decimal }),
   overlaps: z.array(
-    z.object({ symbols: z.array(z.string()), overlap_pct: decimal.nullable(), is_partial: z.boolean() }),
+    pairOverlapSchema.pick({ symbols: true, overlap_pct: true, is_partial: true, relation: true, lists: true }),
   ),
   warnings: z.array(z.object({ code: z.string(), symbol: z.string(), message: z.string() })),
 });
