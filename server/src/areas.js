@@ -20,6 +20,7 @@ import { reviewersArea } from '#identity/reviewers';
 import { alertsArea } from '#market/alerts';
 import { chartsArea } from '#market/charts';
 import { controlsArea } from '#market/controls';
+import { dividendsArea } from '#market/dividends';
 import { instrumentsArea } from '#market/instruments';
 import { pricesArea } from '#market/prices';
 import { socketsArea } from '#market/sockets';
@@ -39,6 +40,7 @@ import { venuesArea } from '#trading/venues';
 import { catalogueArea } from '#products/catalogue';
 import { cryptoArea } from '#products/crypto';
 import { performanceArea } from '#products/performance';
+import { incomeArea } from '#products/income';
 import { plansArea } from '#products/plans';
 import { reportsArea } from '#products/reports';
 import { customersArea } from '#office/customers';
@@ -68,10 +70,19 @@ export const GROUPS = {
     mailArea,
   ],
   identity: [authArea, accessArea, approvalsArea, reviewersArea, notificationsArea, disclosuresArea],
-  market: [instrumentsArea, controlsArea, pricesArea, socketsArea, watchlistArea, alertsArea, chartsArea],
+  market: [
+    instrumentsArea,
+    controlsArea,
+    pricesArea,
+    dividendsArea,
+    socketsArea,
+    watchlistArea,
+    alertsArea,
+    chartsArea,
+  ],
   money: [booksArea, accountsArea, onboardingArea, yieldsArea, transfersArea],
   trading: [ordersArea, corporateActionsArea, venueAccountsArea, venuesArea, confirmationsArea, optionsArea, paperArea],
-  products: [catalogueArea, cryptoArea, plansArea, reportsArea, performanceArea],
+  products: [catalogueArea, cryptoArea, plansArea, reportsArea, incomeArea, performanceArea],
   office: [importsArea, customersArea, linkStatesArea, systemArea, privacyArea, restoreArea],
 };
 

@@ -8,7 +8,13 @@ export const MAX_TABLE_ROWS = 500_000;
 export const importOptions = z.object({
   as_of: givenDate().optional().describe('The date of the figures (YYYY-MM-DD), for rows that have none'),
   source: z.string().trim().min(1).max(120).optional().describe('The publisher to show, for rows that name none'),
-  symbol: z.string().trim().min(1).max(32).optional().describe('The instrument that a holdings or price file is for'),
+  symbol: z
+    .string()
+    .trim()
+    .min(1)
+    .max(32)
+    .optional()
+    .describe('The instrument that a holdings, price or dividend file is for'),
   market: z.enum(['ASX', 'US']).optional().describe('The market of tickers without .AX'),
   date_order: z.enum(['day-first', 'month-first']).optional().describe('How to read a date such as 01/02/2026'),
 });

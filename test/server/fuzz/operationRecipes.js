@@ -106,6 +106,13 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
     'change-symbol': () => ofShare({ new_symbol: make.symbol() })(),
     delist: ofShare({ price: '10' }),
     dividend,
+    async 'confirm-dividend'() {
+      const { symbol, amount, ex_date } = await dividend();
+      await run('import', {
+        paths: [saved(`symbol,ex_date,pay_date,amount\n${symbol},${ex_date},${ex_date},${amount}\n`)],
+      });
+      return { symbol, ex_date };
+    },
     'reverse-action': () => after('dividend', dividend)().then(() => firstOf('corporate-actions')),
     'withdraw-action': () =>
       after('delist', ofShare({ date: '2027-07-01' }))().then(() => firstOf('corporate-actions')),

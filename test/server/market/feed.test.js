@@ -90,7 +90,12 @@ test('candles are built from ticks and joined to imported history', async () => 
   expect(await read('1W')).toEqual(['02-22T00:00 90 99 80 91 7', '03-01T00:00 90 104 80 102 47']);
   expect(await read('1M')).toEqual(['02-01T00:00 90 99 80 91 7', '03-01T00:00 90 104 80 102 47']);
 
-  await server.ctx.hooks.onCorporateAction({ kind: 'split', symbol: 'NVDA', ratio: { from: 1, to: 2 } });
+  await server.ctx.hooks.onCorporateAction({
+    kind: 'split',
+    symbol: 'NVDA',
+    date: '2027-03-02',
+    ratio: { from: 1, to: 2 },
+  });
   expect((await read('1m'))[0]).toBe('03-02T15:00 50 52 49 49 40');
 });
 

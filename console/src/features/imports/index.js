@@ -6,7 +6,7 @@ export const importsFeature = {
   pages: [{ path: '/imports', component: ImportsPage }],
   strings: {
     title: 'Imports',
-    about: 'Listings, fund research, holdings, exchange rates and price history',
+    about: 'Listings, fund research, holdings, dividends, exchange rates and price history',
     choose: 'Choose a file',
     empty: 'Check a file before you import it',
     emptyHint:

@@ -1,15 +1,13 @@
 import { formatDate } from '@brolga/core/calendar/dates';
-import { formatMoney, formatQty } from '@brolga/core/format';
 import { currencyOfMarket, marketOf } from '@brolga/core/instruments/symbols';
 import { useTranslation } from 'react-i18next';
 import { Badge, formatFullMoment } from '../../kit';
-import { ActionButton, actionColumn, api, ListPage, RowAction, runOperation } from '../../parts';
+import { ActionButton, actionColumn, ListPage, RowAction, runOperation } from '../../parts';
 import { labelled, optionsOf } from '../../parts/fields';
+import { describeTerms, preview, readBack } from './describeAction';
 
-const PATH = '/console/corporate-actions';
 const PAYMENTS = ['dividend', 'distribution', 'delisting'];
 const STATUSES = Object.entries({ reversed: 'loss', applied: 'gain', due: 'gold' });
-const SHOWN_TERMS = ['ratio', 'new_symbol', 'amount', 'price', 'franked_pct', 'withholding_pct'];
 
 const currencyOf = ({ symbol }) => currencyOfMarket(marketOf(symbol.trim().toUpperCase()));
 
@@ -49,33 +47,6 @@ function formsOf(t) {
 
 export function CorporateActionsPage() {
   const { t } = useTranslation('trading');
-  const describeTerms = ({ terms }) =>
-    SHOWN_TERMS.filter(name => terms[name])
-      .map(name => t(`actions.terms.${name}`, { value: terms[name], context: terms.ratio ? 'split' : '' }))
-      .join(' · ');
-  async function preview(operation, input) {
-    const {
-      holders,
-      total,
-      currency,
-      qty = 0,
-      qty_after: after = 0,
-    } = await api.post(`${PATH}/preview`, { ...input, operation });
-    if (holders === 0) return t('actions.preview.nobody');
-    return t(`actions.preview.${operation}`, {
-      holders: t('actions.preview.holders', { count: holders }),
-      qty: formatQty(qty),
-      after: formatQty(after),
-      total: formatMoney(total, currency),
-    });
-  }
-  async function readBack(operation, input) {
-    const { symbol, to, from, date, ex_date: exDate, pay_date: due = date, ...terms } = input;
-    const when = due ? t('actions.appliesOn', { date: formatDate(due) }) : t('actions.appliesNow');
-    const what = describeTerms({ terms: { ...terms, ratio: to && { to, from } } });
-    const entitled = exDate && t('actions.exDate', { date: formatDate(exDate) });
-    return `${[symbol.toUpperCase(), what, entitled, when].filter(Boolean).join(' · ')}\n\n${await preview(operation, input)}`;
-  }
   function statusOf(action) {
     const [name, tone] = STATUSES.find(([status]) => action[`${status}_at`]);
     return <Badge tone={tone} title={t(`actions.${name}`, { time: formatFullMoment(action[`${name}_at`]) })} />;
@@ -89,7 +60,7 @@ export function CorporateActionsPage() {
     title: t('actions.reverse'),
     message: t('actions.reversing', { symbol }),
     fields: labelled(t, [{ name: 'reason', hint: t('hints.reason') }]),
-    readBack: input => preview('reverse-action', { ...input, id }),
+    readBack: input => preview(t, 'reverse-action', { ...input, id }),
     run: input => runOperation('reverse-action', { ...input, id }),
   });
   function undoButton(action) {
@@ -100,7 +71,7 @@ export function CorporateActionsPage() {
 
   return (
     <ListPage
-      path={PATH}
+      path="/console/corporate-actions"
       label={t('actions.title')}
       columns={[
         { key: 'symbol', strong: true },
@@ -109,7 +80,7 @@ export function CorporateActionsPage() {
           render: action => t(`actions.kinds.${action.kind}`, { context: action.is_special ? 'special' : '' }),
         },
         { key: 'date', render: action => formatDate(action.date) },
-        { key: 'terms', flex: 2, render: describeTerms },
+        { key: 'terms', flex: 2, render: action => describeTerms(t, action.terms) },
         { key: 'status', width: 200, render: statusOf },
         actionColumn('undo', 90, undoButton),
       ]}
@@ -123,7 +94,7 @@ export function CorporateActionsPage() {
           message={t('actions.about')}
           confirmTitle={t('actions.record')}
           fields={labelled(t, [{ name: 'symbol', hint: t('hints.symbol') }, ...fields])}
-          readBack={input => readBack(operation, input)}
+          readBack={input => readBack(t, operation, input)}
           run={input => runOperation(operation, input)}
         />
       ))}

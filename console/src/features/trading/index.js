@@ -1,5 +1,6 @@
 import { ClosuresPage, HaltsPage } from './ControlPages';
 import { CorporateActionsPage } from './CorporateActionsPage';
+import { DividendsPage } from './DividendsPage';
 import { ExceptionsPage } from './ExceptionsPage';
 import { strings } from './strings';
 
@@ -11,6 +12,7 @@ export const tradingFeature = {
     { path: '/halts', tab: 'trading:halts.title', component: HaltsPage },
     { path: '/closures', tab: 'trading:closures.title', component: ClosuresPage },
     { path: '/corporate-actions', tab: 'trading:actions.title', component: CorporateActionsPage },
+    { path: '/dividends', tab: 'trading:dividends.title', component: DividendsPage },
   ],
   waiting: ['/console/exceptions'],
   strings,

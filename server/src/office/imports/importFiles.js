@@ -18,6 +18,8 @@ async function readParts(ctx, file, options) {
   return parts;
 }
 
+const storesOf = ({ instruments, dividends }) => ({ ...instruments.stores, dividends: dividends.store });
+
 function rehearse({ stores, instruments }) {
   const listed = new Map();
   return {
@@ -36,8 +38,9 @@ async function mergeParts(target, parts) {
 }
 
 /** Writes the parts of one file, all or none, and gives a tally for each. */
-export function saveParts({ db, bus, instruments }, parts) {
-  const { stores } = instruments;
+export function saveParts(ctx, parts) {
+  const { db, bus, instruments } = ctx;
+  const stores = storesOf(ctx);
   // The registry learns of a new instrument at the commit, and research in the same file needs it before then.
   const pending = rehearse({ stores, instruments }).instruments;
   async function upsert(rows) {
@@ -104,7 +107,7 @@ export async function importFiles(ctx, sources, { progress = () => {}, ...option
   // What the other files are about is known only once listings are in.
   const isListing = file => file.parts[0].kind === 'listings';
   files.sort((a, b) => isListing(b) - isListing(a));
-  const real = { stores: ctx.instruments.stores, instruments: ctx.instruments };
+  const real = { stores: storesOf(ctx), instruments: ctx.instruments };
   const target = options.dry_run ? rehearse(real) : real;
   for (const [at, { label, parts }] of files.entries()) {
     progress(`${options.dry_run ? 'Checking' : 'Saving'} ${label} (${at + 1} of ${files.length})`);

@@ -4,7 +4,7 @@ import { addImportRoutes } from './routes.js';
 
 export const importsArea = {
   name: 'imports',
-  needs: ['db', 'bus', 'operations', 'http', 'uploads', 'instruments', 'books', 'corporateActions'],
+  needs: ['db', 'bus', 'operations', 'http', 'uploads', 'instruments', 'dividends', 'books', 'corporateActions'],
   operations: [importOperation],
   setup(ctx) {
     addImportRoutes(ctx);

@@ -11,8 +11,9 @@ const STORE_OF_KIND = {
   holdings: 'holdings',
   prices: 'prices',
   'exchange rates': 'prices',
+  dividends: 'dividends',
 };
-const SYMBOLS_AT_ONCE = { facts: 500, holdings: 500, prices: 10 };
+const SYMBOLS_AT_ONCE = { facts: 500, holdings: 500, prices: 10, dividends: 100 };
 const UNLISTED = 'not in any listing';
 const SHOWN_FOR_SHARES = [...COMPANY_FIGURES, 'domicile'];
 const NEWLY_LISTED = { state: 'active', sample: false, popularity: 0 };
@@ -52,7 +53,9 @@ function whyNotShown(kind, instrument, { facts }) {
   if (kind === 'listings' || kind === 'exchange rates') return undefined;
   if (!instrument) return UNLISTED;
   if (instrument.class === 'share' && SHOWN_FOR_SHARES.some(field => field in facts)) return undefined;
-  return ['prices', 'trading terms'].includes(kind) || instrument.class === 'etf' ? undefined : 'not listed as a fund';
+  return ['prices', 'dividends', 'trading terms'].includes(kind) || instrument.class === 'etf'
+    ? undefined
+    : 'not listed as a fund';
 }
 
 /** Merges one part of a file into the stores, field by field, and counts its rows by what became of them. */

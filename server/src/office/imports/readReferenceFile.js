@@ -1,5 +1,6 @@
 import { findTable, readSheets, unreadableFile, unusedHeadings } from '#platform/tables';
 import { asxReportFigures, asxReportFunds } from './kinds/asxReport.js';
+import { dividends } from './kinds/dividends.js';
 import { issuerHoldings, ownHoldings } from './kinds/holdings.js';
 import { companyListings, listings, screenerListings } from './kinds/listings.js';
 import { exchangeRates, prices } from './kinds/prices.js';
@@ -15,6 +16,7 @@ const KINDS = [
   [issuerHoldings],
   [listings, research, tradingTerms],
   [screenerListings, research],
+  [dividends],
   [plainResearch, tradingTerms],
   [tradingTerms, research],
   [prices],
@@ -25,7 +27,7 @@ const KINDS = [
 const NO_KNOWN_HEADER =
   'No header row was recognised. A listing needs the columns symbol, name and class; research needs symbol and a ' +
   'figure such as expense_ratio_pct; holdings need a name and a weight; prices need date and close; ' +
-  'trading terms need symbol and a term such as qty_step or fractional.';
+  'dividends need ex_date and amount; trading terms need symbol and a term such as qty_step or fractional.';
 
 function checkHasEntries({ entries, skipped: [first] }) {
   if (entries.length > 0) return;

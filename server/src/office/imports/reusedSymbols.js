@@ -21,7 +21,9 @@ async function everHeld({ db }, symbols) {
 
 const hasOtherName = ({ facts }, known) => companyKey(facts.name.value) !== companyKey(known.name);
 const hasOtherClass = ({ facts }, known) => Boolean(facts.class) && facts.class.value !== known.class;
-const dateOf = (kind, { facts }) => (kind === 'prices' ? Object.keys(facts)[0] : Object.values(facts)[0].as_of);
+const isHistory = kind => kind === 'prices' || kind === 'dividends';
+const dateOf = (kind, { facts }) =>
+  isHistory(kind) ? Object.keys(facts)[0].slice(0, 10) : Object.values(facts)[0].as_of;
 
 /** From when a listing's row is of another instrument than the one delisted on `endedOn`, or undefined if it is not. */
 function reusedFrom(entry, known, heldFacts, endedOn) {
@@ -61,7 +63,7 @@ export async function screenParts(ctx, { instruments, stores }, parts) {
     if (date && date < start) return `${symbol} was another instrument before ${start}`;
     if (!known || reused.has(symbol)) return undefined;
     if (isDelisted(entry)) {
-      if (kind === 'prices' && date <= ended.get(symbol)) return undefined;
+      if (isHistory(kind) && date <= ended.get(symbol)) return undefined;
       if (!renamed.has(entry) || !ended.has(symbol)) return 'delisted by operations';
       return `${symbol} is the delisted ${known.name}. Only a row dated from ${ended.get(symbol)} can list another instrument in its place`;
     }

@@ -7,6 +7,8 @@ import { addReportRoutes } from './routes.js';
 import { linkSchema } from './schemas.js';
 import { addSharedRoutes } from './sharedRoutes.js';
 
+export { year } from './schemas.js';
+
 function setup(ctx) {
   const { EarlierLoss, ReportLink, ReportLinkUse } = ctx.db.models;
   const maker = createReportMaker(ctx);

@@ -81,9 +81,13 @@ const SYMBOL_CHANGES = `SELECT symbol, terms ->> 'new_symbol' AS became FROM cor
   WHERE kind = 'symbol_change' AND applied_at >= $1 ORDER BY applied_at DESC, seq DESC`;
 export const symbolChangesSince = (job, instant) => job.query(SYMBOL_CHANGES, [instant]);
 
-const DIVIDENDS =
-  'SELECT * FROM income WHERE account_id = $1 AND paid_at >= $2 AND paid_at < $3 AND reversed_at IS NULL ORDER BY paid_at, symbol';
-export const dividendsIn = (job, { from, until }) => job.query(DIVIDENDS, [job.subject.account.id, from, until]);
+const DIVIDENDS = `
+  SELECT income.*, income.ex_date::text AS ex_date, to_json(instruments) AS instrument
+  FROM income LEFT JOIN dividends USING (action_id) JOIN instruments ON instruments.symbol = coalesce(dividends.symbol, income.symbol)
+  WHERE account_id = $1 AND paid_at >= $2 AND income.ex_date < $3::timestamptz + interval '1 month' AND reversed_at IS NULL
+  ORDER BY paid_at, income.symbol`;
+/** Every payment that can be taxed in the period, and some that are taxed either side of it. */
+export const dividendsAround = (job, { from, until }) => job.query(DIVIDENDS, [job.subject.account.id, from, until]);
 
 // Yield is paid at midnight, so its rate is the one that closed the day before.
 const YIELD = `

@@ -14,7 +14,6 @@ const haltOf = ({ id, symbol, terms }) => ({
 
 /** The halt starts by the clock, so nothing trades between an action falling due and its being applied, even after downtime. */
 export async function haltWhenDue(ctx, action) {
-  if (isIncome(action)) return;
   const { scope: scopes, source } = haltOf(action);
   const reason = `a ${action.kind.replace('_', ' ')} is being applied`;
   for (const scope of scopes) await ctx.controls.setHalt({ scope, source, reason, at: action.due_at });

@@ -1,4 +1,5 @@
 import { accountPages } from '#platform/db';
+import { announceIncome } from './announceIncome.js';
 import { applyAction, nextDue } from './applyAction.js';
 import { models } from './models.js';
 import { corporateActionOperations } from './operations.js';
@@ -38,6 +39,12 @@ function setup(ctx) {
       (await countFinished(ctx, await CorporateAction.scope('halfReversed').findAll({ raw: true }), reverseAction)) +
       (await countFinished(ctx, await nextDue(ctx, now), applyAction)),
   });
+  ctx.jobs.add({
+    name: 'announce_income',
+    everyMs: 60_000,
+    waitsAfterRestore: true,
+    run: now => announceIncome(ctx, now),
+  });
   ctx.jobs.add({ name: 'restate_income', everyMs: 5000, run: now => restateIncome(ctx, now) });
 
   ctx.hooks.on({
@@ -69,6 +76,7 @@ export const corporateActionsArea = {
     'instruments',
     'controls',
     'prices',
+    'dividends',
     'books',
     'accounts',
     'onboarding',

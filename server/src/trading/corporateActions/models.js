@@ -1,5 +1,20 @@
 import { Op } from 'sequelize';
-import { BOOLEAN, DAY, DECIMAL, idOf, INSTANT, JSONB, serial, table, TEXT, uuidKey, withDefault } from '#platform/db';
+import {
+  BOOLEAN,
+  DAY,
+  DECIMAL,
+  idOf,
+  INSTANT,
+  JSONB,
+  serial,
+  table,
+  TEXT,
+  UUID,
+  uuidKey,
+  withDefault,
+} from '#platform/db';
+
+export const INCOME_KINDS = ['dividend', 'distribution'];
 
 const ACTION_COLUMNS = {
   id: uuidKey(),
@@ -13,12 +28,15 @@ const ACTION_COLUMNS = {
   is_special: withDefault(BOOLEAN, false),
   reversal_reason: TEXT,
   reversed_at: INSTANT,
+  announced_at: INSTANT,
+  only_account: UUID,
 };
 
 const ACTION_SCOPES = {
   pending: { where: { applied_at: null } },
   dueBy: now => ({ where: { due_at: { [Op.lte]: now } }, order: ['symbol', 'due_at', 'seq'] }),
   standing: { where: { applied_at: { [Op.ne]: null }, reversed_at: null } },
+  unannouncedAt: now => ({ where: { kind: INCOME_KINDS, announced_at: null, due_at: { [Op.gt]: now } } }),
   halfReversed: { where: { reversal_reason: { [Op.ne]: null }, reversed_at: null } },
 };
 

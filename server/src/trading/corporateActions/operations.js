@@ -2,7 +2,9 @@ import { givenDate } from '#core/calendar/schemas';
 import { PRICE_PLACES } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { id, positiveDecimal, symbol, z } from '#platform/http';
+import { announceWithdrawal } from './announceIncome.js';
 import { liftHalt } from './applyAction.js';
+import { importedDividendOperations } from './importedOperations.js';
 import { isIncome } from './payIncome.js';
 import { planDelisting, planDividend, planSplit, planSymbolChange } from './planAction.js';
 import { previewAction } from './previewAction.js';
@@ -18,6 +20,20 @@ const target = { symbol: symbol.describe('The share or ETF') };
 const effective = {
   date: day.optional().describe("The day it takes effect, in the market's zone (default: at once). It may be past."),
 };
+
+const dividendInput = z.object({
+  ...target,
+  amount: price.describe("Cash for each unit, in the instrument's currency"),
+  ex_date: day.describe('Units held before this day are entitled'),
+  pay_date: day.optional().describe('The day it is paid (default: today)'),
+  franked_pct: percent.optional().describe('The part that is franked (ASX only)'),
+  company_tax_pct: z.enum(['25', '30']).optional().describe('The tax rate behind the franking credits (default: 30)'),
+  withholding_pct: percent
+    .optional()
+    .describe('Withheld from the unfranked part (default: 15 in the US; 47 on the ASX without a TFN or ABN)'),
+  special: z.boolean().optional().describe('A second payment with the same ex-date'),
+  confirm: z.boolean().optional().describe('Pay it even if it is over 20% of the price'),
+});
 
 const recording = plan => ({
   preview: async (ctx, input) => previewAction(ctx, await plan(ctx, input)),
@@ -75,24 +91,10 @@ export const corporateActionOperations = [
     name: 'dividend',
     summary: "Pay a share's cash dividend or a fund's distribution",
     positional: ['symbol', 'amount'],
-    input: z.object({
-      ...target,
-      amount: price.describe("Cash for each unit, in the instrument's currency"),
-      ex_date: day.describe('Units held before this day are entitled'),
-      pay_date: day.optional().describe('The day it is paid (default: today)'),
-      franked_pct: percent.optional().describe('The part that is franked (ASX only)'),
-      company_tax_pct: z
-        .enum(['25', '30'])
-        .optional()
-        .describe('The tax rate behind the franking credits (default: 30)'),
-      withholding_pct: percent
-        .optional()
-        .describe('Withheld from the unfranked part (default: 15 in the US; 47 on the ASX without a TFN or ABN)'),
-      special: z.boolean().optional().describe('A second payment with the same ex-date'),
-      confirm: z.boolean().optional().describe('Pay it even if it is over 20% of the price'),
-    }),
+    input: dividendInput,
     ...recording(planDividend),
   },
+  ...importedDividendOperations(dividendInput),
   {
     name: 'reverse-action',
     summary: 'Take back a dividend, distribution or delisting that was entered wrongly',
@@ -103,9 +105,11 @@ export const corporateActionOperations = [
     }),
     preview: async (ctx, input) => previewReversal(ctx, await findReversible(ctx, input.id)),
     async run(ctx, input) {
-      const action = await ctx.db.transaction(async () =>
-        (await findReversible(ctx, input.id)).update({ reversal_reason: input.reason }),
-      );
+      const action = await ctx.db.transaction(async () => {
+        const reversible = await findReversible(ctx, input.id);
+        await ctx.dividends.removeConfirmed(input.id);
+        return reversible.update({ reversal_reason: input.reason });
+      });
       await reverseAction(ctx, action);
       return { subject: action.symbol, message: `${nameOf(action)} is reversed, and its holders have been told.` };
     },
@@ -119,6 +123,7 @@ export const corporateActionOperations = [
       ctx.db.transaction(async () => {
         const withdrawn = await withdrawUnlessDue(ctx.db, input.id, ctx.clock.now());
         await liftHalt(ctx, found(withdrawn, 'Future corporate action'));
+        await announceWithdrawal(ctx, withdrawn);
         return { subject: withdrawn.symbol, message: 'Withdrawn.' };
       }),
   },

@@ -1,14 +1,23 @@
-import { dividendFor } from '#core/dividends';
+import { incomeFrom } from '#core/dividends';
 import { formatMoney, formatPrice, formatQty } from '#core/format';
 import { dec } from '#core/money';
-import { inAud } from '#core/valuation';
+import { pathTo } from '#core/paths';
+import { INCOME_KINDS } from './models.js';
 import { holdersAt } from './sql.js';
 import { tellHolder } from './tellHolder.js';
 
-export const isIncome = action => action.kind === 'dividend' || action.kind === 'distribution';
+export const isIncome = action => INCOME_KINDS.includes(action.kind);
+export const paymentName = ({ kind, is_special, terms }) =>
+  [terms.label, is_special && 'special', kind].filter(Boolean).join(' ');
+export const incomeLink = () => pathTo.portfolio({ tab: 'income' });
+
+/** The accounts that a payment goes to, each with its `qty`. Until the ex-date, they are those that hold units so far. */
+export async function entitledHolders({ db }, { symbol, terms, only_account: only }) {
+  return (await holdersAt(db, symbol, terms.entitled_before)).filter(account => !only || account.id === only);
+}
 
 /** Posts an income row's cash and tax or, once the row is reversed, their opposites. */
-function postIncome(book, { id, kind, symbol, currency, ...income }) {
+function postIncome(book, { id, kind, symbol, currency, ...income }, name = kind) {
   const [sign, prefix] = income.reversed_at ? [-1, 'Reversed: '] : [1, ''];
   const post = (amount, text, entry) =>
     book.post({
@@ -19,7 +28,7 @@ function postIncome(book, { id, kind, symbol, currency, ...income }) {
       refId: id,
       effectiveAt: income.paid_at,
     });
-  const paid = `${symbol} ${kind}: ${formatQty(income.qty)} at ${formatPrice(income.per_unit)}`;
+  const paid = `${symbol} ${name}: ${formatQty(income.qty)} at ${formatPrice(income.per_unit)}`;
   post(dec(income.gross), paid, { contra: 'issuers', kind });
   post(dec(income.withheld).neg(), `Tax withheld from the ${symbol} ${kind}`, {
     contra: 'tax_withheld',
@@ -42,50 +51,33 @@ export function takeBackIncome(book, standing) {
   return formatMoney(dec(income.gross).minus(income.withheld), income.currency);
 }
 
-export function payIncome(ctx, book, action, { qty, hasTaxNumber, fxRate }) {
+export function payIncome(ctx, book, action, holder) {
   const { kind, symbol, terms } = action;
-  const { market, currency } = ctx.instruments.get(symbol);
-  const { gross, withheld, franked, franking_credit } = dividendFor({
-    qty,
-    market,
-    hasTaxNumber,
-    perUnit: terms.amount,
-    frankedPct: terms.franked_pct,
-    companyTaxPct: terms.company_tax_pct,
-    withholdingPct: terms.withholding_pct,
-  });
+  const figures = incomeFrom(terms, ctx.instruments.get(symbol), holder);
+  const { gross, withheld, currency } = figures;
   if (gross.eq(0)) return;
 
   const income = book.insert('income', {
+    ...figures,
     account_id: book.accountId,
     action_id: action.id,
     kind,
     symbol,
-    qty,
-    per_unit: terms.amount,
-    currency,
-    gross,
-    withheld,
-    fx_rate: fxRate,
-    gross_aud: inAud(gross, currency, fxRate),
-    withheld_aud: inAud(withheld, currency, fxRate),
-    franked_aud: franked,
-    franking_credit_aud: franking_credit,
     ex_date: action.date,
     paid_at: action.due_at,
   });
-  postIncome(book, income);
+  postIncome(book, income, paymentName(action));
 
   const afterTax = withheld.gt(0) ? `, after ${formatMoney(withheld, currency)} of tax was withheld` : '';
   const body = `${formatMoney(gross.minus(withheld), currency)} was added to your cash${afterTax}.`;
-  tellHolder(ctx, book, { kind, title: `${symbol} paid a ${action.is_special ? 'special ' : ''}${kind}`, body });
+  tellHolder(ctx, book, { kind, title: `${symbol} paid a ${paymentName(action)}`, body, link: incomeLink() });
 }
 
 /** The books commands that pay everyone who held units when the ex-date began. */
 export async function incomeCommands(ctx, action) {
   const commands = [];
   const fxRate = await ctx.prices.fxRateAt(action.due_at);
-  for (const { qty, ...account } of await holdersAt(ctx.db, action.symbol, action.terms.entitled_before)) {
+  for (const { qty, ...account } of await entitledHolders(ctx, action)) {
     const holder = { qty, hasTaxNumber: await ctx.onboarding.hasTaxNumber(account), fxRate };
     commands.push({ account, decide: book => payIncome(ctx, book, action, holder) });
   }

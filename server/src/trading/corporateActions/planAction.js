@@ -39,7 +39,7 @@ export function planChange(ctx, kind, { symbol, date }, terms) {
 
 /** A later payment or split was worked out on units that this split would change. */
 async function checkNothingFollows({ db }, { symbol, date }) {
-  const where = { symbol, kind: ['split', 'dividend', 'distribution'], date: { [Op.gt]: date } };
+  const where = { symbol, kind: ['split', 'dividend', 'distribution'], date: { [Op.gt]: date }, only_account: null };
   const later = await db.models.CorporateAction.scope('standing').findOne({ where, raw: true });
   if (!later) return;
   const remedy = later.kind === 'split' ? 'Splits must be entered in order' : `Reverse it first: its id is ${later.id}`;

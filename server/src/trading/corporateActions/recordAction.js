@@ -1,5 +1,6 @@
-import { formatSydneyTime } from '#core/calendar/dates';
+import { formatSydneyTime, sydneyDate } from '#core/calendar/dates';
 import { Refusal } from '#core/refusal';
+import { announceIncome } from './announceIncome.js';
 import { applyAction, haltWhenDue, nextDue } from './applyAction.js';
 import { isIncome } from './payIncome.js';
 
@@ -9,13 +10,22 @@ export const nameOf = ({ kind, symbol, date, is_special: isSpecial }) =>
 async function alreadyRecorded({ db }, planned) {
   const { kind, symbol, date, is_special = false } = planned;
   const { id } = await db.models.CorporateAction.findOne({
-    where: { kind, symbol, date, is_special, reversed_at: null },
+    where: { kind, symbol, date, is_special, reversed_at: null, only_account: null },
   });
   const hint = isIncome(planned) && !is_special ? ' Mark a second payment as special (--special).' : '';
   return new Refusal(
     'already_recorded',
     `${nameOf(planned)} is already recorded, so nothing was changed. Its id is ${id}.${hint}`,
   );
+}
+
+function addToHistory({ dividends }, { id, symbol, date, is_special, due_at, terms }) {
+  const { amount, franked_pct, franking_credit, source } = terms;
+  return dividends.addConfirmed({
+    ...{ action_id: id, symbol, is_special, amount, franked_pct, franking_credit, source },
+    ex_date: date,
+    pay_date: sydneyDate(due_at),
+  });
 }
 
 async function applyIfDue(ctx, action) {
@@ -32,10 +42,11 @@ export async function recordAction(ctx, planned) {
   const action = await ctx.db.transaction(async () => {
     const [added] = await ctx.db.insertRows('corporate_actions', [planned], 'ON CONFLICT DO NOTHING RETURNING *');
     if (!added) throw await alreadyRecorded(ctx, planned);
-    await haltWhenDue(ctx, added);
+    await (isIncome(added) ? addToHistory : haltWhenDue)(ctx, added);
     return added;
   });
   await ctx.controls.load();
+  await announceIncome(ctx, ctx.clock.now());
   const { state, isApplied = false } = await applyIfDue(ctx, action);
   const { id, symbol } = action;
   return { id, subject: symbol, is_applied: isApplied, message: `${nameOf(action)} ${state}. Its id is ${id}.` };

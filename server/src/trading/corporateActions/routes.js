@@ -1,5 +1,6 @@
 import { found, invalidRequest } from '#core/refusal';
 import { cash, currency, date, decimal, id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
+import { awaitingConfirmation } from './importedDividends.js';
 import { corporateActionOperations } from './operations.js';
 
 const actionSchema = z
@@ -25,7 +26,30 @@ const previewSchema = z.object({
   currency,
 });
 
+const declared = { ex_date: date, pay_date: date.nullable(), amount: decimal, franked_pct: decimal.nullable() };
+const importedSchema = previewSchema.omit({ qty_after: true }).extend({
+  id,
+  symbol: z.string(),
+  is_special: z.boolean(),
+  ...declared,
+  source: z.string().nullable(),
+  confirmed: z
+    .object({ action_id: id, ...declared })
+    .nullable()
+    .describe('The same payment, as it was recorded on other terms'),
+  reversal_reason: z.string().nullable().describe('Why it was taken back, if it has been paid before'),
+});
+
 export function addCorporateActionRoutes(ctx) {
+  ctx.http.route(
+    {
+      path: '/console/dividends',
+      summary: "Imported dividends on customers' units that are not confirmed, or were confirmed on other terms",
+      response: listOf(importedSchema),
+    },
+    async () => ({ items: await awaitingConfirmation(ctx) }),
+  );
+
   ctx.http.route(
     {
       path: '/console/corporate-actions',

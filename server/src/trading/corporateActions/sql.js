@@ -20,7 +20,7 @@ export const splitsSince = (db, symbol, tradedAt) => db.query(SPLITS_SINCE, [sym
 const CHANGED_TRADES = `
   SELECT trade.*, to_json(accounts) AS account, (
     SELECT coalesce(json_agg(action), '[]') FROM corporate_actions action
-    WHERE applied_at IS NOT NULL AND reversal_reason IS NULL
+    WHERE applied_at IS NOT NULL AND reversal_reason IS NULL AND coalesce(only_account, accounts.id) = accounts.id
       AND (terms ->> 'entitled_before')::timestamptz > traded_at AND ${actionConcerns('trade.symbol')}) AS payments
   FROM changed_trades trade JOIN accounts ON accounts.id = account_id
   WHERE NOT EXISTS (
@@ -35,6 +35,16 @@ const HOLDERS = `
   WHERE symbol = $1 AND type <> 'paper' AND held.qty > 0`;
 /** The real accounts that held units at `instant`, each with its `qty`. */
 export const holdersAt = (db, symbol, instant = 'infinity') => db.query(HOLDERS, [symbol, instant]);
+
+// An ex-date's cut-off is up to five days before its midnight in UTC, so this may give a few too many.
+const IMPORTED_WHILE_HELD = `
+  SELECT id, symbol FROM dividends WHERE action_id IS NULL AND EXISTS (
+    SELECT FROM positions JOIN accounts ON accounts.id = account_id, LATERAL (
+      SELECT min(at) AS first_at, max(at) AS last_at FROM movements
+      WHERE account_id = accounts.id AND symbol = positions.symbol) moved
+    WHERE positions.symbol = dividends.symbol AND type <> 'paper'
+      AND first_at < ex_date + 1 AND (qty > 0 OR last_at > ex_date - 5))`;
+export const importedWhileHeld = db => db.query(IMPORTED_WHILE_HELD);
 
 // An order that filled nothing is renamed too, since its fill may yet be reported.
 const TOUCHED = `

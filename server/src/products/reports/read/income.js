@@ -1,13 +1,20 @@
 import { sydneyDate } from '#core/calendar/dates';
+import { domicileOf } from '#core/instruments/domicile';
 import { sumOf } from '#core/money';
+import { taxTreatmentOf } from '#core/tax/income';
 import { inAud } from '#core/valuation';
-import { dividendsIn, yieldPayments } from '../sql.js';
+import { dividendsAround, yieldPayments } from '../sql.js';
 
 const NO_TAX = { withheld_aud: '0', franked_aud: '0', franking_credit_aud: '0' };
 const TYPES = { dividend: 'Dividend', distribution: 'Distribution', yield: 'Yield on cash' };
 
 async function readPayments(job, period, yieldEntryIds) {
-  const dividends = await dividendsIn(job, period);
+  const dividends = (await dividendsAround(job, period))
+    .map(({ instrument, ...row }) => ({
+      ...row,
+      ...taxTreatmentOf({ ...row, pay_date: sydneyDate(row.paid_at) }, domicileOf(instrument)),
+    }))
+    .filter(row => row.year === period.year);
   const yields = (await yieldPayments(job, yieldEntryIds)).map(row => ({
     ...row,
     ...NO_TAX,
@@ -25,12 +32,12 @@ async function readPayments(job, period, yieldEntryIds) {
     }));
 }
 
-/** A year's dividends, distributions and yield. Coins pay none. A total is null if a payment in it has no exchange rate. */
+/** The dividends, distributions and yield that are taxed in a year. A total is null if a payment in it has no exchange rate. */
 export async function readIncome(job, period, yieldEntryIds) {
   const payments = job.scope === 'crypto' ? [] : await readPayments(job, period, yieldEntryIds);
   const yields = payments.filter(payment => payment.kind === 'yield');
-  const paidIn = currency => payments.filter(payment => payment.kind !== 'yield' && payment.currency === currency);
-  const [australian, foreign] = [paidIn('AUD'), paidIn('USD')];
+  const australian = payments.filter(payment => payment.kind !== 'yield' && !payment.is_foreign);
+  const foreign = payments.filter(payment => payment.is_foreign);
   return {
     payments,
     franked: sumOf(australian, 'franked_aud'),

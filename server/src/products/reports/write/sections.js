@@ -168,7 +168,9 @@ export function incomeSection({ income }, scope) {
       listing.count > 0 && totals,
       listing.toBlock({ empty }),
       income.payments.some(payment => payment.kind === 'distribution') &&
-        note("A fund's annual tax statement gives the final components of its distributions."),
+        note(
+          "An Australian fund's June distribution counts in the year just ended, though its cash arrives in July. A fund's annual tax statement gives the final components of its distributions.",
+        ),
     ],
   };
 }

@@ -1,0 +1,59 @@
+import { addDays, DAY_MS } from '../calendar/dates.js';
+import { dec } from '../money.js';
+import { rescalePrice } from './splitPrices.js';
+
+// Sources disagree about an ex-date by a day or a weekend. A fund that pays weekly leaves six days or more.
+const NEAR_DAYS = 4;
+const MOST_DRIFT_DAYS = 21;
+
+const daysFrom = (from, to) => (Date.parse(to) - Date.parse(from)) / DAY_MS;
+const isConfirmed = payment => Boolean(payment.action_id);
+
+/** The field of a symbol's facts that holds an imported payment. */
+export const fieldOfDividend = ({ ex_date, is_special }) => (is_special ? `${ex_date} special` : ex_date);
+
+/** Whether two records of one instrument describe the same payment, though their details may differ. */
+export function isSamePayment(a, b) {
+  const isNear = Math.abs(daysFrom(a.ex_date, b.ex_date)) <= NEAR_DAYS;
+  if (a.is_special !== b.is_special) return isNear && dec(a.amount).eq(b.amount);
+  return isNear || (Boolean(a.pay_date) && a.pay_date === b.pay_date);
+}
+
+const outranks = (a, b) => !isConfirmed(b) && (isConfirmed(a) || Number(a.saved_at) > Number(b.saved_at));
+
+/** One record of each payment: what an operator confirmed, or else what the latest file said. */
+export const withoutSuperseded = records =>
+  records.filter(record => !records.some(other => outranks(other, record) && isSamePayment(other, record)));
+
+/** An instrument's payments, oldest first, for each of today's units. One that goes ex on a split's date is on the old units. */
+export function historyOf(records, splits) {
+  return withoutSuperseded(records)
+    .sort((a, b) => a.ex_date.localeCompare(b.ex_date) || a.is_special - b.is_special)
+    .map(record => {
+      const { ex_date, pay_date, amount, franked_pct, franking_credit, is_special, source } = record;
+      const ratios = splits.filter(split => split.date >= ex_date).map(split => split.ratio);
+      const rescaled = value => value && ratios.reduce(rescalePrice, dec(value).toFixed());
+      return {
+        ...{ ex_date, pay_date, franked_pct, is_special, source },
+        amount: rescaled(amount),
+        declared_amount: amount,
+        franking_credit: rescaled(franking_credit),
+        is_confirmed: isConfirmed(record),
+      };
+    });
+}
+
+// 52 weeks, so that a payment falls on the same weekday.
+export const yearAfter = date => addDays(date, 364);
+
+/** A year's ordinary payments up to `today`. Dates drift, so each counts until its successor has come or is overdue. */
+export function lastYearOf(history, today, dateOf = payment => payment.ex_date) {
+  const past = history.filter(payment => !payment.is_special && dateOf(payment) <= today);
+  const [latest, previous] = [past.at(-1), past.at(-2)];
+  const drift = Math.min(MOST_DRIFT_DAYS, previous ? daysFrom(previous.ex_date, latest.ex_date) / 2 : Infinity);
+  return past.filter(
+    payment =>
+      daysFrom(latest.ex_date, yearAfter(payment.ex_date)) > drift &&
+      daysFrom(yearAfter(dateOf(payment)), today) <= drift,
+  );
+}

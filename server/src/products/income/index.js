@@ -1,0 +1,55 @@
+import { Op } from 'sequelize';
+import { sydneyDate } from '#core/calendar/dates';
+import { forecastIncome, incomeByYear } from '#core/incomeSummary';
+import { listOf, symbol as givenSymbol, z } from '#platform/http';
+import { year as givenYear } from '#products/reports';
+import { listPayments } from './listPayments.js';
+import { paymentSchema, summarySchema } from './schemas.js';
+
+async function holdingsWithHistory({ db, instruments, dividends }, account) {
+  if (account.type === 'paper') return [];
+  const where = { account_id: account.id, qty: { [Op.gt]: 0 } };
+  const positions = await db.models.Position.findAll({ where, order: ['symbol'], raw: true });
+  const held = positions.filter(({ symbol }) => ['share', 'etf'].includes(instruments.get(symbol).class));
+  const histories = await dividends.history(held.map(({ symbol }) => symbol));
+  return held.map(({ symbol, qty }) => ({
+    ...{ symbol, qty, currency: instruments.get(symbol).currency },
+    history: histories.get(symbol),
+  }));
+}
+
+function setup(ctx) {
+  ctx.access.accountRoute(
+    {
+      path: '/income',
+      summary: "An account's announced, entitled and paid dividends and distributions, latest first",
+      query: z.object({ year: givenYear.optional(), symbol: givenSymbol.optional() }),
+      response: listOf(paymentSchema),
+    },
+    async (account, { query: { year, symbol } }) => {
+      const isWanted = payment => (!year || payment.year === year) && (!symbol || payment.symbol === symbol);
+      return { items: (await listPayments(ctx, account)).filter(isWanted) };
+    },
+  );
+
+  ctx.access.accountRoute(
+    {
+      path: '/income/summary',
+      summary: "Income by financial year and month, and the next twelve months at last year's rates",
+      response: summarySchema,
+    },
+    async account => {
+      const today = sydneyDate(ctx.clock.now());
+      return {
+        years: incomeByYear(await listPayments(ctx, account), today),
+        forecast: forecastIncome(await holdingsWithHistory(ctx, account), today, ctx.prices.fxRate()),
+      };
+    },
+  );
+}
+
+export const incomeArea = {
+  name: 'income',
+  needs: ['db', 'http', 'access', 'instruments', 'prices', 'dividends', 'books', 'onboarding', 'reports'],
+  setup,
+};

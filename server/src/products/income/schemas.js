@@ -1,0 +1,50 @@
+import { cash, currency, date, decimal, id, z } from '#platform/http';
+
+const atLiveRate = cash.nullable().describe('Until it is paid, at the live exchange rate, and null if there is none');
+const month = z.string().describe('YYYY-MM');
+
+export const paymentSchema = z
+  .object({
+    id: id.describe("The corporate action's"),
+    symbol: z.string(),
+    name: z.string(),
+    kind: z.enum(['dividend', 'distribution']),
+    state: z.enum(['announced', 'entitled', 'paid']).describe('Entitled from the ex-date until it is paid'),
+    is_special: z.boolean(),
+    label: z.string().nullable().describe('A word to show beside it'),
+    ex_date: date,
+    pay_date: date,
+    year: z.int().describe('The financial year in which it is taxed'),
+    qty: decimal,
+    per_unit: decimal,
+    currency,
+    gross: cash,
+    gross_aud: atLiveRate,
+    franked_aud: cash,
+    franking_credit: cash,
+    tax_withheld_aud: atLiveRate,
+    net_aud: atLiveRate,
+    is_foreign: z.boolean().describe("By the issuer's domicile"),
+  })
+  .openapi('IncomePayment');
+
+const yearSchema = z.object({
+  year: z.int(),
+  gross_aud: cash.describe('Paid, as are the four that follow'),
+  franking_credit: cash,
+  tax_withheld_aud: cash,
+  net_aud: cash,
+  foreign_aud: cash,
+  expected_aud: atLiveRate,
+  months: z.array(z.object({ month, paid_aud: cash, expected_aud: atLiveRate })).describe('By pay date'),
+});
+
+const forecastSchema = z.object({
+  gross_aud: atLiveRate,
+  franking_credit: cash,
+  months: z.array(z.object({ month, gross_aud: atLiveRate })),
+  holdings: z.array(z.object({ symbol: z.string(), qty: decimal, per_unit: decimal, currency, gross_aud: atLiveRate })),
+  without_history: z.array(z.string()).describe('Holdings of which no payment is known'),
+});
+
+export const summarySchema = z.object({ years: z.array(yearSchema), forecast: forecastSchema });
