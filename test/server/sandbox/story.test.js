@@ -47,7 +47,32 @@ test('the main login has lived-in accounts whose books balance', async () => {
   );
   for (const tab of ['open', 'filled', 'cancelled']) expect(await list(`orders?tab=${tab}`)).not.toEqual([]);
 
+  const income = await list('income');
+  expect(new Set(income.map(({ state, label }) => `${label} ${state}`))).toEqual(
+    new Set(['simulated announced', 'simulated entitled', 'simulated paid']),
+  );
+
   const open = await sandbox.ctx.db.query('SELECT symbol FROM orders WHERE ended_at IS NULL');
   expect(open.filter(({ symbol }) => LEFT_FOR_CHECKS.includes(symbol))).toEqual([]);
   expect(await sandbox.ctx.operations.run('audit', {}, { actor: 'test' })).toMatchObject({ ok: true });
+});
+
+test('simulated dividends reach no other investor, and leave room for one that is entered', async () => {
+  const { ctx, logins, jumpTo, settle } = sandbox;
+  const operate = (name, input) => ctx.operations.run(name, input, { actor: 'test' });
+  const incomeOf = async client => accepted(await client.get(`/accounts/${client.account_id}/income?symbol=VOO`)).items;
+  const [{ ex_date, pay_date, state }] = await incomeOf(logins.main);
+  expect(state).toBe('announced');
+
+  const investor = await sandbox.investor({ cash: { USD: '10000' } });
+  await jumpTo(new Date('2027-03-08T15:00:00Z'));
+  await investor.order({ symbol: 'VOO', qty: '10' });
+  await settle();
+  expect(await incomeOf(investor)).toEqual([]);
+
+  await operate('dividend', { symbol: 'VOO', amount: '1', ex_date, pay_date });
+  await jumpTo(new Date(`${pay_date}T15:00:00Z`));
+  await settle();
+  expect(await incomeOf(investor)).toMatchObject([{ state: 'paid', gross: '10.00', label: null }]);
+  expect(await operate('audit', {})).toMatchObject({ ok: true });
 });
