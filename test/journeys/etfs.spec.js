@@ -34,7 +34,7 @@ test('a newcomer finds a fund, reads it, and sees that they already own much of 
 test('filters count their funds, and an inverse fund warns on its page and its ticket', async ({ page, signIn }) => {
   await signIn('/markets?tab=etfs');
   await page.getByRole('button', { name: 'Filters' }).click();
-  await page.getByRole('checkbox', { name: 'ASX (52)' }).click();
+  await page.getByRole('checkbox', { name: 'ASX (71)' }).click();
   await page.getByRole('checkbox', { name: 'Inverse (1)' }).click();
   await page.getByRole('button', { name: 'Show 1 fund' }).click();
   // The row shows a live price once it is in view.

@@ -1,25 +1,11 @@
-import { CARDS } from './cards.js';
-import { FROM_ASX_REPORT, FROM_ETF_DATABASE } from './headlines.js';
-import { asxReport, etfDatabase } from './sources.js';
+import { ALLOCATIONS } from './allocations.js';
+import { ASX_FIGURES } from './asxFigures.js';
+import { ISSUER_FACTS } from './issuerFacts.js';
 import { TOP_HOLDINGS } from './topHoldings.js';
+import { US_FIGURES } from './usFigures.js';
 
-const entriesOf = (bySymbol, toFacts = facts => facts) =>
-  Object.entries(bySymbol).map(([symbol, given]) => ({ symbol, facts: toFacts(given) }));
-
-const headlines =
-  publisher =>
-  ([expense_ratio_pct, return_1y_pct, net_assets]) =>
-    publisher({ expense_ratio_pct, return_1y_pct, net_assets });
-
-/** Published facts about the starter funds, for `ctx.imports.save`. */
+/** Published facts about the starter instruments, for `ctx.imports.save`. */
 export const STARTER_RESEARCH = [
-  {
-    kind: 'research',
-    entries: [
-      ...entriesOf(CARDS),
-      ...entriesOf(FROM_ETF_DATABASE, headlines(etfDatabase)),
-      ...entriesOf(FROM_ASX_REPORT, headlines(asxReport)),
-    ],
-  },
-  { kind: 'holdings', entries: entriesOf(TOP_HOLDINGS) },
+  { kind: 'research', entries: [...ASX_FIGURES, ...US_FIGURES, ...ISSUER_FACTS, ...ALLOCATIONS] },
+  { kind: 'holdings', entries: TOP_HOLDINGS },
 ];

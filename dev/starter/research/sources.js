@@ -8,14 +8,30 @@ export const statedBy = (source, as_of, values) =>
       .map(([field, value]) => [field, { value, source, as_of, provisional: true }]),
   );
 
-export const etfDatabase = values => statedBy('ETF Database', '2025-09-28', values);
-export const asxReport = values => statedBy('ASX Investment Products report', '2025-06-30', values);
-export const fundsDataset = values => statedBy('US Funds dataset (Kaggle)', '2021-06-30', values);
-export const prospectus = (as_of, values) => statedBy('SEC prospectus filing', as_of, values);
-export const portfolioFiling = (as_of, values) => statedBy('SEC N-PORT', as_of, values);
-export const issuerFile = (as_of, values) => statedBy('Issuer’s holdings file', as_of, values);
+const rowsOf = ([text]) =>
+  text
+    .trim()
+    .split('\n')
+    .map(line => line.split('|').map(cell => cell || null));
 
-export const sectors = weights => Object.entries(weights).map(([name, weight_pct]) => ({ name, weight_pct }));
+/** Entries from rows under a heading. An empty cell is unknown, and a row may have an `as_of` of its own. */
+export const table = (source, date) => text => {
+  const [fields, ...rows] = rowsOf(text);
+  return rows.map(cells => {
+    const { symbol, as_of, ...values } = Object.fromEntries(cells.map((cell, at) => [fields[at], cell]));
+    values.holdings_count &&= Number(values.holdings_count);
+    return { symbol, facts: statedBy(source, as_of ?? date ?? null, values) };
+  });
+};
 
-export const holdings = rows =>
-  rows.map(([name, weight_pct, symbol]) => ({ name, weight_pct, symbol, kind: symbol ? 'share' : kindOfName(name) }));
+function partOf(field, cell) {
+  const [name, weight_pct, symbol] = cell.split(':');
+  return { name, weight_pct, ...(field === 'largest' && { symbol, kind: symbol ? 'share' : kindOfName(name) }) };
+}
+
+/** Entries from rows of a fund, a date, then each part as name:percent, with :symbol where its publisher gives one. */
+export const lists = (field, source) => text =>
+  rowsOf(text).map(([symbol, as_of, ...cells]) => ({
+    symbol,
+    facts: statedBy(source, as_of, { [field]: cells.map(cell => partOf(field, cell)) }),
+  }));

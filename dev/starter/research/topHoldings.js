@@ -1,313 +1,124 @@
-import { holdings, issuerFile, portfolioFiling } from './sources.js';
+import { lists } from './sources.js';
 
-/** The largest holdings of the most popular funds: name, percent of the fund and, where given, symbol. */
-export const TOP_HOLDINGS = {
-  VOO: portfolioFiling('2026-03-31', {
-    largest: holdings([
-      ['NVIDIA Corp', '7.58'],
-      ['Apple Inc', '6.66'],
-      ['Microsoft Corp', '4.91'],
-      ['Amazon.com Inc', '3.64'],
-      ['Alphabet Inc', '2.99'],
-      ['Broadcom Inc', '2.62'],
-      ['Alphabet Inc', '2.4'],
-      ['Meta Platforms Inc', '2.24'],
-      ['Tesla Inc', '1.87'],
-      ['Berkshire Hathaway Inc', '1.57'],
-    ]),
-  }),
-  QQQ: portfolioFiling('2026-03-31', {
-    largest: holdings([
-      ['NVIDIA Corp.', '8.68'],
-      ['Apple Inc.', '7.63'],
-      ['Microsoft Corp.', '5.63'],
-      ['Amazon.com, Inc.', '4.58'],
-      ['Tesla, Inc.', '3.8'],
-      ['Meta Platforms, Inc.', '3.46'],
-      ['Alphabet Inc.', '3.43'],
-      ['Walmart Inc.', '3.43'],
-      ['Alphabet Inc.', '3.2'],
-      ['Broadcom Inc.', '3.01'],
-    ]),
-  }),
-  VTI: portfolioFiling('2026-03-31', {
-    largest: holdings([
-      ['NVIDIA Corp', '6.42'],
-      ['Apple Inc', '5.94'],
-      ['Microsoft Corp', '4.38'],
-      ['Amazon.com Inc', '3.21'],
-      ['Alphabet Inc', '2.67'],
-      ['Broadcom Inc', '2.34'],
-      ['Alphabet Inc', '2.11'],
-      ['Meta Platforms Inc', '2'],
-      ['Tesla Inc', '1.67'],
-      ['Berkshire Hathaway Inc', '1.37'],
-    ]),
-  }),
-  IVV: portfolioFiling('2026-03-31', {
-    largest: holdings([
-      ['NVIDIA Corp.', '7.56'],
-      ['Apple, Inc.', '6.65'],
-      ['Microsoft Corp.', '4.91'],
-      ['Amazon.com, Inc.', '3.63'],
-      ['Alphabet, Inc.', '2.99'],
-      ['Broadcom, Inc.', '2.62'],
-      ['Alphabet, Inc.', '2.39'],
-      ['Meta Platforms, Inc.', '2.23'],
-      ['Tesla, Inc.', '1.87'],
-      ['Berkshire Hathaway, Inc.', '1.57'],
-    ]),
-  }),
-  SCHD: portfolioFiling('2026-02-28', {
-    largest: holdings([
-      ['Lockheed Martin Corp', '4.82'],
-      ['ConocoPhillips', '4.32'],
-      ['Chevron Corp', '4.31'],
-      ['Verizon Communications Inc', '4.31'],
-      ['Bristol-Myers Squibb Co', '4.28'],
-      ['Merck & Co Inc', '4.24'],
-      ['Altria Group Inc', '4.14'],
-      ['Texas Instruments Inc', '4.06'],
-      ['Coca-Cola Co/The', '4.03'],
-      ['PepsiCo Inc', '4.01'],
-    ]),
-  }),
-  VT: portfolioFiling('2026-04-30', {
-    largest: holdings([
-      ['NVIDIA Corp', '4.19'],
-      ['Apple Inc', '3.5'],
-      ['Microsoft Corp', '2.71'],
-      ['Amazon.com Inc', '2.28'],
-      ['Alphabet Inc', '2.03'],
-      ['Broadcom Inc', '1.73'],
-      ['Alphabet Inc', '1.6'],
-      ['Taiwan Semiconductor Manufacturing Co Ltd', '1.51'],
-      ['Meta Platforms Inc', '1.2'],
-      ['Tesla Inc', '0.97'],
-    ]),
-  }),
-  VXUS: portfolioFiling('2026-04-30', {
-    largest: holdings([
-      ['Taiwan Semiconductor Manufacturing Co Ltd', '3.93'],
-      ['Vanguard Cmt Funds-Vanguard Market Liquidity Fund', '1.74'],
-      ['Samsung Electronics Co Ltd', '1.65'],
-      ['ASML Holding NV', '1.3'],
-      ['SK hynix Inc', '1.12'],
-      ['Tencent Holdings Ltd', '0.87'],
-      ['HSBC Holdings PLC', '0.74'],
-      ['Vanguard Cmt Funds-Vanguard Market Liquidity Fund', '0.73'],
-      ['Alibaba Group Holding Ltd', '0.69'],
-      ['Roche Holding AG', '0.67'],
-    ]),
-  }),
-  BND: portfolioFiling('2026-03-31', {
-    largest: holdings([
-      ['Vanguard Cmt Funds-Vanguard Market Liquidity Fund', '1.07'],
-      ['United States Treasury Note/Bond', '0.48'],
-      ['United States Treasury Note/Bond', '0.42'],
-      ['United States Treasury Note/Bond', '0.42'],
-      ['United States Treasury Note/Bond', '0.42'],
-      ['United States Treasury Note/Bond', '0.41'],
-      ['United States Treasury Note/Bond', '0.41'],
-      ['United States Treasury Note/Bond', '0.4'],
-      ['United States Treasury Note/Bond', '0.39'],
-      ['United States Treasury Note/Bond', '0.39'],
-    ]),
-  }),
-  VUG: portfolioFiling('2026-03-31', {
-    largest: holdings([
-      ['NVIDIA Corp', '13.31'],
-      ['Apple Inc', '12.32'],
-      ['Microsoft Corp', '9.09'],
-      ['Alphabet Inc', '5.54'],
-      ['Amazon.com Inc', '4.59'],
-      ['Broadcom Inc', '4.4'],
-      ['Alphabet Inc', '4.39'],
-      ['Meta Platforms Inc', '4.15'],
-      ['Tesla Inc', '3.47'],
-      ['Eli Lilly & Co', '2.6'],
-    ]),
-  }),
-  VEA: portfolioFiling('2026-03-31', {
-    largest: holdings([
-      ['Samsung Electronics Co Ltd', '1.88'],
-      ['ASML Holding NV', '1.77'],
-      ['Vanguard Cmt Funds-Vanguard Market Liquidity Fund', '1.07'],
-      ['SK hynix Inc', '1.05'],
-      ['AstraZeneca PLC', '1.01'],
-      ['Novartis AG', '1.01'],
-      ['HSBC Holdings PLC', '0.97'],
-      ['Roche Holding AG', '0.96'],
-      ['Shell PLC', '0.9'],
-      ['Nestle SA', '0.87'],
-    ]),
-  }),
-  VWO: portfolioFiling('2026-04-30', {
-    largest: holdings([
-      ['Taiwan Semiconductor Manufacturing Co Ltd', '14.61'],
-      ['Tencent Holdings Ltd', '3.26'],
-      ['Vanguard Cmt Funds-Vanguard Market Liquidity Fund', '2.83'],
-      ['Alibaba Group Holding Ltd', '2.55'],
-      ['Vanguard Cmt Funds-Vanguard Market Liquidity Fund', '1.44'],
-      ['Delta Electronics Inc', '1.17'],
-      ['MediaTek Inc', '1.06'],
-      ['Reliance Industries Ltd', '0.9'],
-      ['China Construction Bank Corp', '0.85'],
-      ['HDFC Bank Ltd', '0.8'],
-    ]),
-  }),
-  QQQM: portfolioFiling('2026-02-28', {
-    largest: holdings([
-      ['NVIDIA Corp.', '8.37'],
-      ['Apple Inc.', '7.59'],
-      ['Microsoft Corp.', '5.67'],
-      ['Amazon.com, Inc.', '4.36'],
-      ['Tesla, Inc.', '3.91'],
-      ['Meta Platforms, Inc.', '3.7'],
-      ['Alphabet Inc.', '3.53'],
-      ['Walmart Inc.', '3.36'],
-      ['Alphabet Inc.', '3.27'],
-      ['Broadcom Inc.', '2.93'],
-    ]),
-  }),
-  AGG: portfolioFiling('2026-02-28', {
-    largest: holdings([
-      ['BLACKROCK CASH FUNDS', '3.19'],
-      ['BlackRock Funds III', '0.52'],
-      ['United States Treasury', '0.46'],
-      ['United States Treasury', '0.43'],
-      ['United States Treasury', '0.42'],
-      ['United States Treasury', '0.42'],
-      ['United States Treasury', '0.42'],
-      ['United States Treasury', '0.41'],
-      ['United States Treasury', '0.41'],
-      ['United States Treasury', '0.41'],
-    ]),
-  }),
-  VGT: portfolioFiling('2026-02-28', {
-    largest: holdings([
-      ['NVIDIA Corp', '17.27'],
-      ['Apple Inc', '15.06'],
-      ['Microsoft Corp', '10.3'],
-      ['Broadcom Inc', '4.31'],
-      ['Micron Technology Inc', '2.41'],
-      ['Advanced Micro Devices Inc', '1.65'],
-      ['Cisco Systems Inc', '1.63'],
-      ['Applied Materials Inc', '1.59'],
-      ['Lam Research Corp', '1.57'],
-      ['Palantir Technologies Inc', '1.57'],
-    ]),
-  }),
-  VIG: portfolioFiling('2026-04-30', {
-    largest: holdings([
-      ['Broadcom Inc', '5.18'],
-      ['Apple Inc', '4.07'],
-      ['Microsoft Corp', '3.97'],
-      ['JPMorgan Chase & Co', '3.59'],
-      ['Eli Lilly & Co', '3.34'],
-      ['Exxon Mobil Corp', '2.9'],
-      ['Walmart Inc', '2.6'],
-      ['Johnson & Johnson', '2.49'],
-      ['Visa Inc', '2.33'],
-      ['Costco Wholesale Corp', '2.03'],
-    ]),
-  }),
-  VYM: portfolioFiling('2026-04-30', {
-    largest: holdings([
-      ['Broadcom Inc', '8.03'],
-      ['JPMorgan Chase & Co', '3.34'],
-      ['Exxon Mobil Corp', '2.72'],
-      ['Johnson & Johnson', '2.3'],
-      ['Caterpillar Inc', '1.72'],
-      ['AbbVie Inc', '1.56'],
-      ['Cisco Systems Inc', '1.52'],
-      ['Chevron Corp', '1.51'],
-      ['Bank of America Corp', '1.44'],
-      ['Procter & Gamble Co/The', '1.44'],
-    ]),
-  }),
-  IWM: portfolioFiling('2026-03-31', {
-    largest: holdings([
-      ['BlackRock Funds III', '14.24'],
-      ['Bloom Energy Corp.', '1.01'],
-      ['Coeur Mining, Inc.', '0.65'],
-      ['Fabrinet', '0.64'],
-      ['Nextpower, Inc.', '0.6'],
-      ['EchoStar Corp.', '0.54'],
-      ['Credo Technology Group Holding Ltd.', '0.51'],
-      ['Kratos Defense & Security Solutions, Inc.', '0.43'],
-      ['Advanced Energy Industries, Inc.', '0.41'],
-      ['Sterling Infrastructure, Inc.', '0.41'],
-    ]),
-  }),
-  SMH: portfolioFiling('2026-03-31', {
-    largest: holdings([
-      ['NVIDIA Corp', '19.64'],
-      ['Taiwan Semiconductor Manufacturing Co Ltd', '11.84'],
-      ['Broadcom Inc', '7.79'],
-      ['ASML Holding NV', '4.99'],
-      ['KLA Corp', '4.74'],
-      ['Analog Devices Inc', '4.7'],
-      ['Advanced Micro Devices Inc', '4.68'],
-      ['Texas Instruments Inc', '4.61'],
-      ['Lam Research Corp', '4.6'],
-      ['Applied Materials Inc', '4.59'],
-    ]),
-  }),
-  'NDQ.AX': issuerFile(null, {
-    largest: holdings([
-      ['MICROSOFT CORP', '8.46', 'MSFT'],
-      ['NVIDIA CORP', '8.11', 'NVDA'],
-      ['APPLE INC', '8.05', 'AAPL'],
-      ['AMAZON.COM INC', '5.15', 'AMZN'],
-      ['META PLATFORMS INC', '4.63', 'META'],
-      ['BROADCOM INC', '4.5', 'AVGO'],
-      ['ALPHABET INC', '2.79', 'GOOGL'],
-      ['ALPHABET INC', '2.71', 'GOOG'],
-      ['COSTCO WHOLESALE CORP', '2.59', 'COST'],
-      ['TESLA INC', '2.3', 'TSLA'],
-    ]),
-  }),
-  'A200.AX': issuerFile(null, {
-    largest: holdings([
-      ['BHP GROUP LTD', '9.73', 'BHP.AX'],
-      ['COMMONWEALTH BANK OF AUSTRALIA', '9.09', 'CBA.AX'],
-      ['CSL LTD', '6.09', 'CSL.AX'],
-      ['NATIONAL AUSTRALIA BANK LTD', '4.72', 'NAB.AX'],
-      ['WESTPAC BANKING CORP', '4.09', 'WBC.AX'],
-      ['ANZ GROUP HOLDINGS LTD', '3.81', 'ANZ.AX'],
-      ['WESFARMERS LTD', '3.27', 'WES.AX'],
-      ['MACQUARIE GROUP LTD', '3.23', 'MQG.AX'],
-      ['GOODMAN GROUP', '2.77', 'GMG.AX'],
-      ['WOODSIDE ENERGY GROUP LTD', '2.19', 'WDS.AX'],
-    ]),
-  }),
-  'BGBL.AX': issuerFile(null, {
-    largest: holdings([
-      ['MICROSOFT CORP', '4.95', 'MSFT'],
-      ['APPLE INC', '4.58', 'AAPL'],
-      ['NVIDIA CORP', '4.57', 'NVDA'],
-      ['AMAZON.COM INC', '2.65', 'AMZN'],
-      ['META PLATFORMS INC', '1.73', 'META'],
-      ['ALPHABET INC', '1.66', 'GOOGL'],
-      ['ALPHABET INC', '1.41', 'GOOG'],
-      ['ELI LILLY & CO', '1.13', 'LLY'],
-      ['BROADCOM INC', '1.02', 'AVGO'],
-      ['JPMORGAN CHASE & CO', '0.9', 'JPM'],
-    ]),
-  }),
-  'E200.AX': issuerFile(null, {
-    largest: holdings([
-      ['Bhp Group Ltd', '12.48', 'BHP.AX'],
-      ['Cmnwlth Bk Of Aust', '10.89', 'CBA.AX'],
-      ['Csl Ltd', '7.36', 'CSL.AX'],
-      ['Natl Australia Bk', '5.92', 'NAB.AX'],
-      ['Anz Group Hldgs Li', '4.82', 'ANZ.AX'],
-      ['Wesfarmers Ltd', '4.16', 'WES.AX'],
-      ['Macquarie Gp Ltd', '3.75', 'MQG.AX'],
-      ['Woodside Energy Gr', '3.13', 'WDS.AX'],
-      ['Goodman Group', '2.96', 'GMG.AX'],
-      ['Rio Tinto Limited', '2.53', 'RIO.AX'],
-    ]),
-  }),
-};
+/** The starter funds' largest holdings. */
+export const TOP_HOLDINGS = [
+  ...lists('largest', 'Issuer’s holdings file')`
+VAS.AX|2026-09-30|BHP Group Ltd:11.19:BHP.AX|Commonwealth Bank of Australia:9.15:CBA.AX|National Australia Bank Ltd:4.42:NAB.AX|Westpac Banking Corp:4.34:WBC.AX|ANZ Group Holdings Ltd:4.18:ANZ.AX|CSL Ltd:3.2:CSL.AX|Wesfarmers Ltd:3.15:WES.AX|Macquarie Group Ltd:3.04:MQG.AX|Rio Tinto Ltd:2.25:RIO.AX|Woodside Energy Group Ltd:2.2:WDS.AX
+IVV.AX|2026-12-29|APPLE:7.83:AAPL|MICROSOFT:5.38:MSFT|NVIDIA CORP:5.3:NVDA|AMAZON.COM INC:4.23:AMZN|BROADCOM INC:2.98:AVGO|ALPHABET CLASS A:2.64:GOOGL|META PLATFORMS CLASS A:2.51:META|ALPHABET CLASS C:2.12:GOOG|BERKSHIRE HATHAWAY INC CLASS B:1.71:BRK.B|TESLA INC:1.7:TSLA
+IOZ.AX|2026-09-04|BHP GROUP LTD:11.46:BHP.AX|COMMONWEALTH BANK OF AUSTRALIA:9.73:CBA.AX|NATIONAL AUSTRALIA BANK LTD:4.36:NAB.AX|WESTPAC BANKING CORPORATION:4.33:WBC.AX|ANZ GROUP HOLDINGS LTD:4.14:ANZ.AX|MACQUARIE GROUP LTD DEF:3.23:MQG.AX|WESFARMERS:3.2:WES.AX|CSL:3.07:CSL.AX|RIO TINTO LTD:2.37:RIO.AX|WOODSIDE ENERGY GROUP LTD:2.19:WDS.AX
+QUAL.AX||Nvidia Corp:7.43:NVDA|Microsoft Corp:4.82:MSFT|Meta Platforms Inc:4.79:META|Apple Inc:3.84:AAPL|Eli Lilly & Co:3.32:LLY|Novo Nordisk A/S:2.64|Broadcom Inc:2.63:AVGO|Visa Inc:2.57:V|Alphabet Inc:2.55:GOOGL|Asml Holding Nv:2.48
+VAP.AX|2026-09-30|Goodman Group:37.14:GMG.AX|Scentre Group:12.22:SCG.AX|Stockland:7:SGP.AX|Vicinity Ltd:6.22:VCX.AX|Charter Hall Group:5.96:CHC.AX|GPT Group/The:5.85:GPT.AX|Mirvac Group:4.88:MGR.AX|Dexus:4.11:DXS.AX|Region RE Ltd:1.71:RGN.AX|BWP Property Group Ltd:1.45:BWP.AX
+IAF.AX||AUSTRALIA (COMMONWEALTH OF) RegS:2.67|AUSTRALIA (COMMONWEALTH OF) RegS:2.54|AUSTRALIA (COMMONWEALTH OF) RegS:2.48|AUSTRALIA (COMMONWEALTH OF) RegS:2.39|AUSTRALIA (COMMONWEALTH OF) RegS:2.3|AUSTRALIA (COMMONWEALTH OF) RegS:2.28|AUSTRALIA (COMMONWEALTH OF) RegS:2.21|AUSTRALIA (COMMONWEALTH OF) RegS:2.2|AUSTRALIA (COMMONWEALTH OF) RegS:2.19|AUSTRALIA (COMMONWEALTH OF) RegS:2.16
+IWLD.AX|2026-12-29|MICROSOFT:7.77:MSFT|NVIDIA CORP:7.65:NVDA|ALPHABET CLASS A:4:GOOGL|ALPHABET CLASS C:3.16:GOOG|TESLA INC:2.63:TSLA|ELI LILLY:2.58:LLY|ADVANCED MICRO DEVICES:1.86:AMD|VISA CLASS A:1.82:V|MASTERCARD CLASS A:1.31:MA|ASML HOLDING:1.28
+GLIN.AX|2026-12-29|AENA SME SA:4.95|TRANSURBAN GROUP STAPLED UNITS:4.94:TCL.AX|NEXTERA ENERGY:4.85:NEE|UNION PACIFIC:3.85:UNP|SOUTHERN:3.33:SO|DUKE ENERGY CORP:3.08:DUK|ENBRIDGE:2.76|NATIONAL GRID PLC:2.5|AMERICAN TOWER REIT:2.39:AMT|AUCKLAND INTERNATIONAL AIRPORT:2.3
+HACK.AX||BROADCOM INC:6.29:AVGO|CISCO SYSTEMS INC:6.18:CSCO|CROWDSTRIKE HOLDINGS INC:5.92:CRWD|INFOSYS LTD:5.52:INFY|PALO ALTO NETWORKS INC:5.3:PANW|DARKTRACE PLC:3.81|THALES SA:3.58|TREND MICRO INC/JAPAN:3.24|GEN DIGITAL INC:3.18:GEN|CHECK POINT SOFTWARE TECHNOLOG:3.15:CHKP
+IXJ.AX|2026-12-28|ELI LILLY:10.73:LLY|JOHNSON & JOHNSON:6.22:JNJ|ABBVIE:5.16:ABBV|MERCK & CO:3.91:MRK|ROCHE PS PAR AG:3.85|UNITEDHEALTH GROUP:3.65:UNH|NOVARTIS AG:3.2|ASTRAZENECA PLC:3.17|THERMO FISHER SCIENTIFIC:3.09:TMO|AMGEN:2.95:AMGN
+ASIA.AX|2026-11-10|TENCENT HOLDINGS LTD:11.88|ALIBABA GROUP HOLDING LTD:10.77:BABA|TAIWAN SEMICONDUCTOR MANUFACTU:10.04:TSM|SAMSUNG ELECTRONICS CO LTD:8.83|SK HYNIX INC:8.39|MEDIATEK INC:6.78|HON HAI PRECISION INDUSTRY CO:3.71|DELTA ELECTRONICS INC:3.46|ASE TECHNOLOGY HOLDING CO LTD:3.34:ASX|XIAOMI CORP:2.78
+VAE.AX||Taiwan Semiconductor Manufacturing Co. Ltd.:8.06|Samsung Electronics Co. Ltd.:4.04|Tencent Holdings Ltd.:3.39|Alibaba Group Holding Ltd.:2.43|Reliance Industries Ltd.:1.82|AIA Group Ltd.:1.43|HDFC Bank Ltd.:1.22|PDD Holdings Inc.:1.16|Infosys Ltd.:1.09|SK Hynix Inc.:0.98
+STW.AX|2026-11-11|Bhp Group Ltd:11.07:BHP.AX|Cmnwlth Bk Of Aust:10.08:CBA.AX|Westpac Bkg Corp:4.6:WBC.AX|Anz Group Hldgs Li:4.35:ANZ.AX|Natl Australia Bk:4.34:NAB.AX|Csl Ltd:3.48:CSL.AX|Wesfarmers Ltd:3.32:WES.AX|Macquarie Gp Ltd:3.07:MQG.AX|Goodman Group:2.17:GMG.AX|Woodside Energy Gr:2.12:WDS.AX
+E200.AX||Bhp Group Ltd:12.48:BHP.AX|Cmnwlth Bk Of Aust:10.89:CBA.AX|Csl Ltd:7.36:CSL.AX|Natl Australia Bk:5.92:NAB.AX|Anz Group Hldgs Li:4.82:ANZ.AX|Wesfarmers Ltd:4.16:WES.AX|Macquarie Gp Ltd:3.75:MQG.AX|Woodside Energy Gr:3.13:WDS.AX|Goodman Group:2.96:GMG.AX|Rio Tinto Limited:2.53:RIO.AX
+MVW.AX||Evolution Mining Ltd:1.58:EVN.AX|Santos Ltd:1.44:STO.AX|Bluescope Steel Ltd:1.43:BSL.AX|South32 Ltd:1.43:S32.AX|Mineral Resources Ltd:1.42:MIN.AX|Qantas Airways Ltd:1.41:QAN.AX|Ampol Ltd:1.4:ALD.AX|Apa Group:1.4:APA.AX|Mirvac Group:1.4:MGR.AX|Orica Ltd:1.4:ORI.AX`,
+  ...lists('largest', 'Betashares fund page')`
+A200.AX|2026-11-16|BHP GROUP LTD:10.7|COMMONWEALTH BANK OF AUSTRALIA:10.5|WESTPAC BANKING CORP:4.8|NATIONAL AUSTRALIA BANK LTD:4.5|ANZ GROUP HOLDINGS LTD:4.4|CSL LTD:3.6|WESFARMERS LTD:3.3|MACQUARIE GROUP LTD:3.2|WOODSIDE ENERGY GROUP LTD:2.2|TELSTRA GROUP LTD:2.1
+BGBL.AX|2026-11-16|APPLE INC:5.9|MICROSOFT CORP:4.4|NVIDIA CORP:4.2|AMAZON.COM INC:2.9|ALPHABET INC:1.9|BROADCOM INC:1.8|ALPHABET INC:1.7|META PLATFORMS INC:1.6|TESLA INC:1.4|ELI LILLY & CO:1.4
+NDQ.AX|2026-11-16|APPLE INC:8.7|MICROSOFT CORP:6.5|NVIDIA CORP:6.4|AMAZON.COM INC:4.7|ADVANCED MICRO DEVICES INC:3.9|MICRON TECHNOLOGY INC:3.8|TESLA INC:3.4|META PLATFORMS INC:3.2|WALMART INC:2.9|ALPHABET INC:2.8`,
+  ...lists('largest', 'VanEck fact sheet')`
+IFRA.AX|2026-05-31|TRANSURBAN GROUP:5.46|AENA SME SA:4.97|NEXTERA ENERGY INC:4.76|UNION PACIFIC CORP:3.98|ENBRIDGE INC:3.13|SOUTHERN CO/THE:3.07|DUKE ENERGY CORP:2.89|NATIONAL GRID PLC:2.42|AMERICAN TOWER CORP:2.29|WILLIAMS COS INC/THE:2.28`,
+  ...lists('largest', 'iShares fact sheet')`
+IEM.AX|2026-04-30|TAIWAN SEMICONDUCTOR MANUFACTURING:14.09|SAMSUNG ELECTRONICS LTD:5.98|SK HYNIX INC:4.01|TENCENT HOLDINGS LTD:3.24|ALIBABA GROUP HOLDING LTD:2.34|DELTA ELECTRONICS INC:1.13|MEDIATEK INC:1.07|CHINA CONSTRUCTION BANK CORP H:0.92|HDFC BANK LTD:0.78|RELIANCE INDUSTRIES LTD:0.78`,
+  ...lists('largest', 'Betashares fact sheet')`
+QPON.AX|2026-04-30|ANZ FRN Feb-30:10.3|WBC FRN Oct-30:10.2|CBA FRN Jan-31:10.2|NAB FRN Mar-30:10.1|WBC FRN Feb-31:10|CBA FRN Aug-30:9.9|NAB FRN Nov-29:9.7|ANZ FRN Jun-29:9.5|Norfina FRN Dec-30:5.1|Macquarie Group FRN Jul-30:5`,
+  ...lists('largest', 'The Motley Fool Australia')`
+VGS.AX|2022-02-28|Apple Inc:4.82:AAPL|Microsoft Corporation:3.79:MSFT|Alphabet Inc:2.82:GOOGL|Amazon.com Inc:2.49:AMZN|Tesla Inc:1.32:TSLA|NVIDIA Corporation:1.08:NVDA|Meta Platforms Inc:0.89|UnitedHealth Group Inc:0.8:UNH|Johnson & Johnson:0.77:JNJ|Berkshire Hathaway Inc:0.75:BRK.B`,
+  ...lists('largest', 'SEC N-PORT')`
+VOO|2026-03-31|NVIDIA Corp:7.58|Apple Inc:6.66|Microsoft Corp:4.91|Amazon.com Inc:3.64|Alphabet Inc:2.99|Broadcom Inc:2.62|Alphabet Inc:2.4|Meta Platforms Inc:2.24|Tesla Inc:1.87|Berkshire Hathaway Inc:1.57
+QQQ|2026-03-31|NVIDIA Corp.:8.68|Apple Inc.:7.63|Microsoft Corp.:5.63|Amazon.com, Inc.:4.58|Tesla, Inc.:3.8|Meta Platforms, Inc.:3.46|Alphabet Inc.:3.43|Walmart Inc.:3.43|Alphabet Inc.:3.2|Broadcom Inc.:3.01
+VTI|2026-03-31|NVIDIA Corp:6.42|Apple Inc:5.94|Microsoft Corp:4.38|Amazon.com Inc:3.21|Alphabet Inc:2.67|Broadcom Inc:2.34|Alphabet Inc:2.11|Meta Platforms Inc:2|Tesla Inc:1.67|Berkshire Hathaway Inc:1.37
+IVV|2026-03-31|NVIDIA Corp.:7.56|Apple, Inc.:6.65|Microsoft Corp.:4.91|Amazon.com, Inc.:3.63|Alphabet, Inc.:2.99|Broadcom, Inc.:2.62|Alphabet, Inc.:2.39|Meta Platforms, Inc.:2.23|Tesla, Inc.:1.87|Berkshire Hathaway, Inc.:1.57
+SCHD|2026-02-28|Lockheed Martin Corp:4.82|ConocoPhillips:4.32|Chevron Corp:4.31|Verizon Communications Inc:4.31|Bristol-Myers Squibb Co:4.28|Merck & Co Inc:4.24|Altria Group Inc:4.14|Texas Instruments Inc:4.06|Coca-Cola Co/The:4.03|PepsiCo Inc:4.01
+VT|2026-04-30|NVIDIA Corp:4.19|Apple Inc:3.5|Microsoft Corp:2.71|Amazon.com Inc:2.28|Alphabet Inc:2.03|Broadcom Inc:1.73|Alphabet Inc:1.6|Taiwan Semiconductor Manufacturing Co Ltd:1.51|Meta Platforms Inc:1.2|Tesla Inc:0.97
+VXUS|2026-04-30|Taiwan Semiconductor Manufacturing Co Ltd:3.93|Vanguard Cmt Funds-Vanguard Market Liquidity Fund:1.74|Samsung Electronics Co Ltd:1.65|ASML Holding NV:1.3|SK hynix Inc:1.12|Tencent Holdings Ltd:0.87|HSBC Holdings PLC:0.74|Vanguard Cmt Funds-Vanguard Market Liquidity Fund:0.73|Alibaba Group Holding Ltd:0.69|Roche Holding AG:0.67
+BND|2026-03-31|Vanguard Cmt Funds-Vanguard Market Liquidity Fund:1.07|United States Treasury Note/Bond:0.48|United States Treasury Note/Bond:0.42|United States Treasury Note/Bond:0.42|United States Treasury Note/Bond:0.42|United States Treasury Note/Bond:0.41|United States Treasury Note/Bond:0.41|United States Treasury Note/Bond:0.4|United States Treasury Note/Bond:0.39|United States Treasury Note/Bond:0.39
+VUG|2026-03-31|NVIDIA Corp:13.31|Apple Inc:12.32|Microsoft Corp:9.09|Alphabet Inc:5.54|Amazon.com Inc:4.59|Broadcom Inc:4.4|Alphabet Inc:4.39|Meta Platforms Inc:4.15|Tesla Inc:3.47|Eli Lilly & Co:2.6
+VEA|2026-03-31|Samsung Electronics Co Ltd:1.88|ASML Holding NV:1.77|Vanguard Cmt Funds-Vanguard Market Liquidity Fund:1.07|SK hynix Inc:1.05|AstraZeneca PLC:1.01|Novartis AG:1.01|HSBC Holdings PLC:0.97|Roche Holding AG:0.96|Shell PLC:0.9|Nestle SA:0.87
+VWO|2026-04-30|Taiwan Semiconductor Manufacturing Co Ltd:14.61|Tencent Holdings Ltd:3.26|Vanguard Cmt Funds-Vanguard Market Liquidity Fund:2.83|Alibaba Group Holding Ltd:2.55|Vanguard Cmt Funds-Vanguard Market Liquidity Fund:1.44|Delta Electronics Inc:1.17|MediaTek Inc:1.06|Reliance Industries Ltd:0.9|China Construction Bank Corp:0.85|HDFC Bank Ltd:0.8
+QQQM|2026-02-28|NVIDIA Corp.:8.37|Apple Inc.:7.59|Microsoft Corp.:5.67|Amazon.com, Inc.:4.36|Tesla, Inc.:3.91|Meta Platforms, Inc.:3.7|Alphabet Inc.:3.53|Walmart Inc.:3.36|Alphabet Inc.:3.27|Broadcom Inc.:2.93
+AGG|2026-02-28|BLACKROCK CASH FUNDS:3.19|BlackRock Funds III:0.52|United States Treasury:0.46|United States Treasury:0.43|United States Treasury:0.42|United States Treasury:0.42|United States Treasury:0.42|United States Treasury:0.41|United States Treasury:0.41|United States Treasury:0.41
+VGT|2026-02-28|NVIDIA Corp:17.27|Apple Inc:15.06|Microsoft Corp:10.3|Broadcom Inc:4.31|Micron Technology Inc:2.41|Advanced Micro Devices Inc:1.65|Cisco Systems Inc:1.63|Applied Materials Inc:1.59|Lam Research Corp:1.57|Palantir Technologies Inc:1.57
+VIG|2026-04-30|Broadcom Inc:5.18|Apple Inc:4.07|Microsoft Corp:3.97|JPMorgan Chase & Co:3.59|Eli Lilly & Co:3.34|Exxon Mobil Corp:2.9|Walmart Inc:2.6|Johnson & Johnson:2.49|Visa Inc:2.33|Costco Wholesale Corp:2.03
+VYM|2026-04-30|Broadcom Inc:8.03|JPMorgan Chase & Co:3.34|Exxon Mobil Corp:2.72|Johnson & Johnson:2.3|Caterpillar Inc:1.72|AbbVie Inc:1.56|Cisco Systems Inc:1.52|Chevron Corp:1.51|Bank of America Corp:1.44|Procter & Gamble Co/The:1.44
+IWM|2026-03-31|BlackRock Funds III:14.24|Bloom Energy Corp.:1.01|Coeur Mining, Inc.:0.65|Fabrinet:0.64|Nextpower, Inc.:0.6|EchoStar Corp.:0.54|Credo Technology Group Holding Ltd.:0.51|Kratos Defense & Security Solutions, Inc.:0.43|Advanced Energy Industries, Inc.:0.41|Sterling Infrastructure, Inc.:0.41
+TLT|2026-02-28|United States of America:4.84|United States of America:4.75|United States of America:4.58|United States of America:4.5|United States of America:4.46|United States of America:4.4|United States of America:4.25|United States of America:4.03|United States of America:3.86|United States of America:3.8
+SMH|2026-03-31|NVIDIA Corp:19.64|Taiwan Semiconductor Manufacturing Co Ltd:11.84|Broadcom Inc:7.79|ASML Holding NV:4.99|KLA Corp:4.74|Analog Devices Inc:4.7|Advanced Micro Devices Inc:4.68|Texas Instruments Inc:4.61|Lam Research Corp:4.6|Applied Materials Inc:4.59
+JEPI|2026-03-31|Johnson & Johnson:1.74|Ross Stores, Inc.:1.71|EOG Resources, Inc.:1.69|NextEra Energy, Inc.:1.64|Howmet Aerospace, Inc.:1.59|AbbVie, Inc.:1.56|RTX Corp.:1.51|Eaton Corp. plc:1.43|PepsiCo, Inc.:1.43|Walmart, Inc.:1.43
+JEPQ|2026-03-31|NVIDIA Corp.:7.34|Apple, Inc.:6.37|Alphabet, Inc.:5.09|Microsoft Corp.:4.81|Amazon.com, Inc.:4.01|Meta Platforms, Inc.:3.02|Tesla, Inc.:2.6|Walmart, Inc.:2.47|Broadcom, Inc.:2.23|Netflix, Inc.:2.07
+ARKK|2026-04-30|TESLA INC:9.74|TEMPUS AI INC:5.36|ADVANCED MICRO DEVICES INC:5.18|CRISPR THERAPEUTICS AG:4.98|SHOPIFY INC:4.37|ROKU INC:4.33|ROBINHOOD MARKETS INC:4.3|COINBASE GLOBAL INC:4.23|CIRCLE INTERNET GROUP INC:3.84|PALANTIR TECHNOLOGIES INC:3.13
+XLK|2026-03-31|NVIDIA Corp:15.5|Apple Inc:13.63|Microsoft Corp:10.05|Broadcom Inc:5.37|Micron Technology Inc:3.39|Palantir Technologies Inc:2.98|Advanced Micro Devices Inc:2.95|Cisco Systems Inc:2.73|Applied Materials Inc:2.42|Lam Research Corp:2.38
+SGOV|2026-02-28|United States of America:10.91|United States of America:9.88|United States of America:9.15|United States of America:8.6|United States of America:8.6|United States of America:6.67|United States of America:6.48|United States of America:6.37|United States of America:5.43|United States of America:5.37
+VTV|2026-03-31|Berkshire Hathaway Inc:3.06|JPMorgan Chase & Co:3.03|Exxon Mobil Corp:2.9|Johnson & Johnson:2.41|Walmart Inc:2.23|Chevron Corp:1.61|AbbVie Inc:1.58|Micron Technology Inc:1.56|Procter & Gamble Co/The:1.38|Caterpillar Inc:1.35
+IEFA|2026-04-30|ASML Holding N.V.:2.21|HSBC HOLDINGS PLC:1.24|ASTRAZENECA PLC:1.16|Roche Holding AG:1.13|Novartis AG:1.11|Nestle S.A.:1.03|SHELL PLC:1.02|Siemens Aktiengesellschaft:0.89|COMMONWEALTH BANK OF AUSTRALIA:0.83|BlackRock Funds III BlackRock Cash Funds Institutional; SL Agency Shares:0.81
+IEMG|2026-02-28|Taiwan Semiconductor Manufacturing Co., Ltd.:11.41|Samsung Electronics Co., Ltd.:5.29|BlackRock Funds III BlackRock Cash Funds Institutional; SL Agency Shares:3.69|Tencent Holdings Limited:3.14|SK hynix Inc.:3.01|Alibaba Group Holding Limited:2.32|HDFC BANK LIMITED:0.82|CHINA CONSTRUCTION BANK CORPORATION:0.73|HON HAI PRECISION INDUSTRY CO., LTD.:0.72|RELIANCE INDUSTRIES LIMITED:0.7
+IJH|2026-03-31|BLACKROCK GLOBAL:3.68|TechnipFMC PLC:0.87|Casey'S General Stores Inc.:0.84|United Therapeutics Corporation:0.8|Curtiss-Wright Corp.:0.78|FLEX LTD:0.75|XPO Inc:0.71|Woodward Inc.:0.67|Royal Gold, Inc.:0.64|US Foods Holding Corp:0.63
+IJR|2026-03-31|BLACKROCK GLOBAL:4.52|BLACKROCK CASH FUNDS:1.38|Eastman Chemical Company:0.57|Element Solutions Inc:0.51|Primoris Services Corp.:0.5|Viavi Solutions Inc:0.5|Argan Inc:0.49|Formfactor Inc:0.49|LKQ Corporation:0.49|ESCO Technologies Inc.:0.48
+IWF|2026-03-31|NVIDIA CORPORATION:12.92|APPLE INC.:11.64|MICROSOFT CORPORATION:8.82|BROADCOM INC.:4.79|AMAZON.COM, INC.:4.66|TESLA, INC.:3.55|ALPHABET INC.:3.54|META PLATFORMS, INC.:3.46|ALPHABET INC.:2.87|ELI LILLY AND COMPANY:2.66
+IWD|2026-03-31|BERKSHIRE HATHAWAY INC.:2.91|JPMORGAN CHASE & CO.:2.63|EXXON MOBIL CORPORATION:2.36|ALPHABET INC.:1.95|JOHNSON & JOHNSON:1.94|AMAZON.COM, INC.:1.81|WALMART INC.:1.6|ALPHABET INC.:1.59|CHEVRON CORPORATION:1.28|MICRON TECHNOLOGY, INC.:1.24
+ITOT|2026-03-31|NVIDIA Corp.:6.69|Apple, Inc.:5.88|Microsoft Corp.:4.34|Amazon.com, Inc.:3.21|Alphabet, Inc.:2.64|Broadcom, Inc.:2.32|Alphabet, Inc.:2.12|Meta Platforms, Inc.:1.98|Tesla, Inc.:1.65|Berkshire Hathaway, Inc.:1.39
+EFA|2026-04-30|ASML Holding N.V.:2.58|HSBC HOLDINGS PLC:1.45|ASTRAZENECA PLC:1.35|Roche Holding AG:1.32|Novartis AG:1.29|Nestle S.A.:1.2|SHELL PLC:1.19|Siemens Aktiengesellschaft:1.04|COMMONWEALTH BANK OF AUSTRALIA:0.97|Mitsubishi UFJ Financial Group, Inc.:0.93
+EEM|2026-02-28|Taiwan Semiconductor Manufacturing Co., Ltd.:13.14|Samsung Electronics Co., Ltd.:6.07|Tencent Holdings Limited:3.61|SK hynix Inc.:3.45|Alibaba Group Holding Limited:2.66|BlackRock Funds III BlackRock Cash Funds Institutional; SL Agency Shares:1.48|HDFC BANK LIMITED:0.93|CHINA CONSTRUCTION BANK CORPORATION:0.84|HON HAI PRECISION INDUSTRY CO., LTD.:0.82|RELIANCE INDUSTRIES LIMITED:0.8
+ACWI|2026-04-30|NVIDIA CORPORATION:4.88|APPLE INC.:4.01|MICROSOFT CORPORATION:2.9|AMAZON.COM, INC.:2.57|ALPHABET INC.:2.25|BROADCOM INC.:1.89|ALPHABET INC.:1.87|Taiwan Semiconductor Manufacturing Company Limited:1.73|META PLATFORMS, INC.:1.34|TESLA, INC.:1.09
+RSP|2026-04-30|Invesco Private Prime Fund:2.85|Invesco Private Government Fund:1.06|Intel Corp.:0.38|Seagate Technology Holdings PLC:0.34|Advanced Micro Devices, Inc.:0.33|ON Semiconductor Corp.:0.33|Sandisk Corp.:0.32|Western Digital Corp.:0.31|Ciena Corp.:0.3|Monolithic Power Systems, Inc.:0.29
+SCHG|2026-02-28|NVIDIA Corp:10.83|Apple Inc:9.82|Microsoft Corp:7.34|Amazon.com Inc:5.14|Meta Platforms Inc:4.58|Alphabet Inc:4.56|Tesla Inc:4.22|Broadcom Inc:3.93|Alphabet Inc:3.64|Eli Lilly & Co:3.17
+SCHX|2026-02-28|NVIDIA Corp:6.91|Apple Inc:6.27|Microsoft Corp:4.69|Amazon.com Inc:3.28|Alphabet Inc:2.91|Broadcom Inc:2.42|Alphabet Inc:2.32|Meta Platforms Inc:2.27|Tesla Inc:1.82|Berkshire Hathaway Inc:1.49
+SCHF|2026-02-28|Samsung Electronics Co Ltd:2.41|ASML Holding NV:1.95|SK hynix Inc:1.36|Roche Holding AG:1.14|Novartis AG:1.11|HSBC Holdings PLC:1.1|AstraZeneca PLC:1.07|Nestle SA:0.94|Toyota Motor Corp:0.89|Shell PLC:0.81
+VO|2026-03-31|Vertiv Holdings Co:1.03|Howmet Aerospace Inc:1.01|Western Digital Corp:1|Constellation Energy Corp:0.94|Seagate Technology Holdings PLC:0.93|Quanta Services Inc:0.89|SLB Ltd:0.84|Cummins Inc:0.81|Phillips 66:0.8|Valero Energy Corp:0.8
+VB|2026-03-31|Vanguard Cmt Funds-Vanguard Market Liquidity Fund:1.11|EMCOR Group Inc:0.46|Atmos Energy Corp:0.43|NRG Energy Inc:0.43|Tapestry Inc:0.4|TechnipFMC PLC:0.39|Casey's General Stores Inc:0.38|Ciena Corp:0.38|Jabil Inc:0.37|Natera Inc:0.37
+VNQ|2026-04-30|Vanguard Real Estate II Index Fund:14.63|Welltower Inc:7.84|Prologis Inc:7|Equinix Inc:5.64|American Tower Corp:4.54|Digital Realty Trust Inc:3.66|Simon Property Group Inc:3.53|Realty Income Corp:3.11|Public Storage:2.54|CBRE Group Inc:2.25
+BNDX|2026-04-30|Vanguard Cmt Funds-Vanguard Market Liquidity Fund:1.25|French Republic Government Bond OAT:0.4|French Republic Government Bond OAT:0.39|United Kingdom Gilt:0.38|United Kingdom Gilt:0.37|United Kingdom Gilt:0.36|United Kingdom Gilt:0.33|United Kingdom Gilt:0.3|Italy Buoni Poliennali Del Tesoro:0.29|Spain Government Bond:0.29
+BIL|2026-03-31|United States Treasury:10.33|United States Treasury:9.28|United States Treasury:8.78|United States Treasury:6.98|United States Treasury:6.93|United States Treasury:6.79|United States Treasury:6.78|United States Treasury:6.43|United States Treasury:6.28|United States Treasury:5.68
+SHY|2026-02-28|United States of America:2.2|United States of America:1.95|United States of America:1.83|United States of America:1.71|United States of America:1.62|United States of America:1.59|United States of America:1.59|United States of America:1.55|United States of America:1.53|United States of America:1.47
+IEF|2026-02-28|United States of America:8.84|United States of America:8.78|United States of America:8.77|United States of America:8.73|United States of America:8.73|United States of America:8.64|United States of America:8.55|United States of America:8.23|United States of America:7.55|United States of America:7.24
+TIP|2026-04-30|United States of America:4.08|United States of America:4.02|United States of America:3.78|United States of America:3.61|United States of America:3.42|United States of America:3.39|United States of America:3.37|United States of America:3.35|United States of America:3.34|United States of America:3.29
+LQD|2026-02-28|BlackRock Funds III:8.2|BLACKROCK CASH FUNDS TREASURY SL AGENCY SHARES:1.15|ANHEUSER-BUSCH CO/INBEV:0.2|CVS HEALTH CORP:0.17|GOLDMAN SACHS GROUP INC:0.17|ABBVIE INC:0.15|GOLDMAN SACHS GROUP INC:0.15|T-MOBILE USA INC:0.15|GOLDMAN SACHS GROUP INC:0.14|META PLATFORMS INC:0.14
+HYG|2026-02-28|BlackRock Funds III:15.84|BLACKROCK CASH FUNDS TREASURY SL AGENCY SHARES:1.24|1261229 BC LTD:0.52|QUIKRETE HOLDINGS INC:0.39|ASURION LLC/ASURION CO:0.35|CLOUD SOFTWARE GRP INC:0.35|CLOUD SOFTWARE GRP INC:0.35|DISH NETWORK CORP:0.34|ECHOSTAR CORP:0.32|WULF COMPUTE LLC:0.31
+EMB|2026-04-30|Argentina Republic Government International Bonds:1.1|BLACKROCK CASH FUNDS TREASURY SL AGENCY SHARES:0.89|Ecuador Government International Bonds:0.77|Argentina Republic Government International Bonds:0.71|Argentina Republic Government International Bonds:0.63|Argentina Republic Government International Bonds:0.52|Ghana Government International Bonds:0.52|Uruguay Government International Bonds:0.51|EAGLE FUNDING LUXCO SARL:0.5|Oman Government International Bonds:0.42
+VCIT|2026-02-28|Vanguard Cmt Funds-Vanguard Market Liquidity Fund:0.73|Meta Platforms Inc:0.3|Oracle Corp:0.27|Bank of America Corp:0.26|Pfizer Investment Enterprises Pte Ltd:0.26|Boeing Co/The:0.24|JPMorgan Chase & Co:0.24|Amgen Inc:0.23|JPMorgan Chase & Co:0.23|Verizon Communications Inc:0.23
+MUB|2026-02-28|BlackRock Liquidity Funds:0.56|Board of Regents of the University of Texas System:0.21|Connecticut State Health & Educational Facilities Authority:0.2|City of Atlanta Water & Wastewater:0.19|New York State Thruway Authority:0.16|Northwest Independent School District:0.16|Houston Higher Education Finance Corp.:0.15|New York State Dormitory Authority:0.14|Ohio State University (The):0.14|State of California:0.13
+GDX|2026-03-31|Agnico Eagle Mines Ltd:12.08|Newmont Corp:10.77|Barrick Mining Corp:7.63|Franco-Nevada Corp:5.16|Anglogold Ashanti Plc:5.09|Wheaton Precious Metals Corp:4.89|Kinross Gold Corp:4.68|Gold Fields Ltd:4.48|Pan American Silver Corp:3.19|Northern Star Resources Ltd:2.59
+XLF|2026-03-31|Berkshire Hathaway Inc:12.46|JPMorgan Chase & Co:11.24|Visa Inc:7.2|Mastercard Inc:5.77|Bank of America Corp:4.59|Goldman Sachs Group Inc/The:3.6|Wells Fargo & Co:3.49|Citigroup Inc:2.81|Morgan Stanley:2.81|American Express Co:2.3
+XLV|2026-03-31|Eli Lilly & Co:13.74|Johnson & Johnson:11.1|AbbVie Inc:7.25|Merck & Co Inc:5.63|UnitedHealth Group Inc:4.62|Amgen Inc:3.57|Thermo Fisher Scientific Inc:3.48|Abbott Laboratories:3.37|Gilead Sciences Inc:3.26|Intuitive Surgical Inc:3.09
+XLE|2026-03-31|Exxon Mobil Corp:23.77|Chevron Corp:17.32|ConocoPhillips:7.22|EOG Resources Inc:4.15|SLB Ltd:4.07|Williams Cos Inc/The:4.06|Valero Energy Corp:3.99|Phillips 66:3.89|Marathon Petroleum Corp:3.81|Kinder Morgan Inc:3.48
+XLY|2026-03-31|Amazon.com Inc:23.53|Tesla Inc:18.97|Home Depot Inc/The:5.94|McDonald's Corp:4.49|TJX Cos Inc/The:4.41|Booking Holdings Inc:3.38|Lowe's Cos Inc:3.3|Starbucks Corp:2.54|O'Reilly Automotive Inc:1.93|Marriott International Inc/MD:1.79
+XLP|2026-03-31|Walmart Inc:11.86|Costco Wholesale Corp:9.63|Procter & Gamble Co/The:7.31|Coca-Cola Co/The:6.41|Philip Morris International Inc:5.6|Mondelez International Inc:4.8|PepsiCo Inc:4.62|Altria Group Inc:4.59|Colgate-Palmolive Co:4.38|Target Corp:3.71
+XLI|2026-03-31|Caterpillar Inc:6.53|General Electric Co:5.89|RTX Corp:5.13|GE Vernova Inc:4.66|Boeing Co/The:3.09|Uber Technologies Inc:2.93|Union Pacific Corp:2.85|Honeywell International Inc:2.84|Deere & Co:2.81|Eaton Corp PLC:2.75
+XLU|2026-03-31|NextEra Energy Inc:13.59|Southern Co/The:7.47|Duke Energy Corp:7.15|Constellation Energy Corp:6.11|American Electric Power Co Inc:4.98|Sempra:4.46|Dominion Energy Inc:3.71|Entergy Corp:3.57|Exelon Corp:3.52|Vistra Corp:3.36
+XLB|2026-03-31|Linde PLC:14.42|Newmont Corp:7.36|Freeport-McMoRan Inc:5.26|Corteva Inc:4.75|Air Products and Chemicals Inc:4.67|Sherwin-Williams Co/The:4.6|CRH PLC:4.51|Vulcan Materials Co:4.51|Martin Marietta Materials Inc:4.4|Nucor Corp:4.39
+XLC|2026-03-31|Meta Platforms Inc:18.2|Alphabet Inc:10.65|Alphabet Inc:8.54|Netflix Inc:5.91|AT&T Inc:5.05|Electronic Arts Inc:4.82|Verizon Communications Inc:4.68|Warner Bros Discovery Inc:4.67|T-Mobile US Inc:4.65|Walt Disney Co/The:4.52
+XLRE|2026-03-31|Welltower Inc:10.18|Prologis Inc:9.07|Equinix Inc:7.11|American Tower Corp:5.96|Digital Realty Trust Inc:4.63|Simon Property Group Inc:4.57|CBRE Group Inc:4.46|Ventas Inc:4.4|Realty Income Corp:4.39|Public Storage:4.19
+SOXX|2026-03-31|NVIDIA Corp.:8.4|Broadcom, Inc.:8.27|Micron Technology, Inc.:6.99|Advanced Micro Devices, Inc.:6.47|Applied Materials, Inc.:5.84|Marvell Technology, Inc.:5.17|Intel Corp.:4.13|KLA Corp.:4.12|Monolithic Power Systems, Inc.:4.08|Teradyne, Inc.:3.95
+IBB|2026-03-31|BlackRock Funds III:9.66|Gilead Sciences, Inc.:7.75|Amgen, Inc.:7.51|Vertex Pharmaceuticals, Inc.:7.44|Regeneron Pharmaceuticals, Inc.:7.21|Alnylam Pharmaceuticals, Inc.:3.99|Insmed, Inc.:3.2|Argenx SE:3.07|Biogen, Inc.:2.46|Natera, Inc.:2.41
+XBI|2026-03-31|State Street Global Advisors:8.01|Apellis Pharmaceuticals Inc:1.83|Alkermes PLC:1.45|Madrigal Pharmaceuticals Inc:1.38|TG Therapeutics Inc:1.35|Insmed Inc:1.34|Scholar Rock Holding Corp:1.3|Apogee Therapeutics Inc:1.28|Protagonist Therapeutics Inc:1.24|Summit Therapeutics Inc:1.24
+ITA|2026-03-31|GENERAL ELECTRIC COMPANY:19.03|RTX CORPORATION:16.55|THE BOEING COMPANY:8.91|GENERAL DYNAMICS CORPORATION:4.77|L3HARRIS TECHNOLOGIES, INC.:4.66|LOCKHEED MARTIN CORPORATION:4.58|Northrop Grumman Corporation:4.58|TRANSDIGM GROUP INCORPORATED:4.53|HOWMET AEROSPACE INC.:4.5|AXON ENTERPRISE, INC.:2.83
+CIBR|2026-03-31|Palo Alto Networks Inc:8.46|Crowdstrike Holdings Inc:8.25|Cisco Systems, Inc.:7.67|Broadcom Inc:7.61|Fortinet Inc:7.4|Cloudflare Inc:4.71|Akamai Technologies, Inc.:3.68|Zscaler Inc:3.65|Check Point Software Technologies Ltd.:3.18|F5 Inc:3.09
+BOTZ|2026-02-28|ABB Ltd:10.5|NVIDIA CORPORATION:9.95|FANUC CORPORATION:9.69|KEYENCE CORPORATION:6.37|INTUITIVE SURGICAL, INC.:5.81|DAIFUKU CO.,LTD.:5.27|BNYREPOS:4.71|SMC CORPORATION:4.54|Rainbow Robotics:3.85|YASKAWA Electric Corporation:3.15
+ICLN|2026-04-30|BLOOM ENERGY CORPORATION:13.7|NEXTPOWER INC.:7.26|BlackRock Funds III BlackRock Cash Funds Institutional; SL Agency Shares:7.14|FIRST SOLAR, INC.:7.14|China Yangtze Power Co., Ltd.:5.88|VESTAS WIND SYSTEMS A/S:3.36|PLUG POWER INC.:3.27|ENPHASE ENERGY, INC.:3.24|EQUATORIAL S.A.:2.88|SUZLON ENERGY LIMITED:2.37
+URA|2026-04-30|CAMECO CORPORATION:23.13|Oklo Inc:7.31|NEXGEN ENERGY LTD.:6.27|URANIUM ENERGY CORP.:5.79|BNYREPOS:4.93|Joint stock company National atomic company Kazatomprom:4.81|Sprott Physical Uranium Trust:4.33|ENERGY FUELS INCORPORATED:4.24|DAEWOO ENGINEERING & CONSTRUCTION CO., LTD.:4.06|PALADIN ENERGY LTD:3.09
+LIT|2026-04-30|RIO TINTO PLC:19.48|SAMSUNG SDI CO., LTD.:6.89|ALBEMARLE CORPORATION:6.86|Panasonic Holdings Corporation:4.51|Ganfeng Lithium Group Co., Ltd.:4.01|PLS GROUP LIMITED:4|Sociedad Quimica y Minera de Chile S.A.:3.91|NAURA Technology Group Co., Ltd.:3.7|Tianqi Lithium Corporation:3.38|Contemporary Amperex Technology Co., Ltd.:3.36
+QUAL|2026-04-30|NVIDIA CORPORATION:6.5|APPLE INC.:6.27|MICROSOFT CORPORATION:5.04|META PLATFORMS, INC.:3.49|LAM RESEARCH CORPORATION:3.22|THE TJX COMPANIES, INC.:3.19|VISA INC.:3.08|ELI LILLY AND COMPANY:2.92|KLA CORPORATION:2.78|ALPHABET INC.:2.53
+MTUM|2026-04-30|MICRON TECHNOLOGY, INC.:5.56|BROADCOM INC.:5.4|NVIDIA CORPORATION:4.64|ADVANCED MICRO DEVICES, INC.:4.03|INTEL CORPORATION:3.83|JOHNSON & JOHNSON:3.76|LAM RESEARCH CORPORATION:3.61|EXXON MOBIL CORPORATION:3.43|CATERPILLAR INC.:3.21|ALPHABET INC.:2.94
+USMV|2026-04-30|CISCO SYSTEMS, INC.:1.8|NVIDIA CORPORATION:1.63|EXXON MOBIL CORPORATION:1.6|MICROSOFT CORPORATION:1.56|DUKE ENERGY CORPORATION:1.55|THE SOUTHERN COMPANY:1.53|AMPHENOL CORPORATION:1.5|Chubb Limited:1.49|VERIZON COMMUNICATIONS INC.:1.49|WASTE MANAGEMENT, INC.:1.47
+DGRO|2026-04-30|BROADCOM INC:3.25|JP MORGAN CHASE & COMPANY:3.04|APPLE INC:2.93|MICROSOFT CORP:2.91|EXXON MOBIL CORP:2.9|JOHNSON & JOHNSON:2.64|ABBVIE INC:2.52|UNITEDHEALTH GROUP INC:2.31|PROCTER & GAMBLE COMPANY (THE):2.07|PHILIP MORRIS INTERNATIONAL INC:1.94
+AVUV|2026-02-28|Five Below Inc:0.97|GATX Corp:0.92|Matson Inc:0.89|Viasat Inc:0.89|Macy's Inc:0.87|Lear Corp:0.85|Avnet Inc:0.79|Archrock Inc:0.77|SM Energy Co:0.77|Dana Inc:0.73
+MOAT|2026-03-31|Bristol-Myers Squibb Co:2.9|Constellation Brands Inc:2.74|Mondelez International Inc:2.74|Kenvue Inc:2.67|Airbnb Inc:2.64|Brown-Forman Corp:2.62|Zimmer Biomet Holdings Inc:2.62|Zoetis Inc:2.62|Clorox Co/The:2.61|Fortinet Inc:2.61
+QYLD|2026-04-30|NVIDIA CORPORATION:8.85|APPLE INC.:7.27|MICROSOFT CORPORATION:5.53|AMAZON.COM, INC.:5.19|ALPHABET INC.:4.09|ALPHABET INC.:3.79|BROADCOM INC.:3.61|TESLA, INC.:3.48|META PLATFORMS, INC.:3.29|WALMART INC.:3.25
+EWJ|2026-02-28|TOYOTA MOTOR CORPORATION:4.41|Mitsubishi UFJ Financial Group, Inc.:4.09|Hitachi, Ltd.:2.88|Sony Group Corporation:2.72|Sumitomo Mitsui Financial Group, Inc.:2.66|ADVANTEST CORPORATION:2.54|Tokyo Electron Limited:2.42|Mizuho Financial Group, Inc.:2.13|Mitsubishi Corporation:2.09|Mitsubishi Heavy Industries, Ltd.:1.96
+INDA|2026-02-28|HDFC Bank Ltd:7.33|Reliance Industries Ltd:6.17|ICICI Bank Ltd:5.28|Bharti Airtel Ltd:3.51|Infosys Ltd:3.14|BLACKROCK CASH FUNDS TREASURY SL AGENCY SHARES:2.89|Axis Bank Ltd:2.31|Mahindra & Mahindra Ltd:2.3|Larsen & Toubro Ltd:2.09|Bajaj Finance Ltd:2.03
+FXI|2026-04-30|Alibaba Group Holding Limited:8.66|CHINA CONSTRUCTION BANK CORPORATION:8.25|Tencent Holdings Limited:7.72|INDUSTRIAL AND COMMERCIAL BANK OF CHINA LIMITED:6.02|XIAOMI CORPORATION:5.41|MEITUAN:4.79|Ping An Insurance (Group) Company of China, Ltd.:4.41|BYD COMPANY LIMITED:4.09|BANK OF CHINA LIMITED:3.72|NETEASE, INC.:3.56
+KWEB|2026-03-31|Tencent Holdings Limited:10.09|Alibaba Group Holding Limited:8.93|PDD Holdings Inc.:8.78|MEITUAN:7.36|NETEASE, INC.:5.91|JD.COM, INC.:4.91|Ke Holdings Inc:4.34|BAIDU, INC.:4.28|JD Health International Inc:4.01|Full Truck Alliance Co Ltd:3.59
+EWA|2026-02-28|COMMONWEALTH BANK OF AUSTRALIA:13.89|BHP GROUP LIMITED:13.79|NATIONAL AUSTRALIA BANK LIMITED:7.14|WESTPAC BANKING CORPORATION:6.92|ANZ GROUP HOLDINGS LIMITED:5.68|WESFARMERS LIMITED:4.3|MACQUARIE GROUP LIMITED.:3.68|CSL LIMITED:3.4|RIO TINTO LIMITED:2.95|GOODMAN GROUP:2.81
+VGK|2026-04-30|ASML Holding NV:3.61|HSBC Holdings PLC:2.03|Roche Holding AG:1.84|AstraZeneca PLC:1.83|Novartis AG:1.83|Nestle SA:1.68|Shell PLC:1.52|Siemens AG:1.4|Banco Santander SA:1.15|Allianz SE:1.12
+TQQQ|2026-02-28|ProShares GENIUS Money Market ETF:22.72|United States of America:5.49|NVIDIA Corp.:4.91|Apple, Inc.:4.45|Microsoft Corp.:3.33|Amazon.com, Inc.:2.56|United States of America:2.47|Tesla, Inc.:2.29|Meta Platforms, Inc.:2.17|Alphabet, Inc.:2.07
+SQQQ|2026-02-28|ProShares GENIUS Money Market ETF:67.68|United States of America:48.13|United States of America:20.18|Repurchase Agreement:1.18|Not named:0.62|Repurchase Agreement:0.59|Repurchase Agreement:0.59|United States of America:0.44|Repurchase Agreement:0.35|Repurchase Agreement:0.35
+SOXL|2026-04-30|DREYFUS:19.54|Not named:18.48|Not named:8.65|Not named:7.78|Not named:7|GOLDMAN FINANCIAL:5.58|DREYFUS GOVERNMENT CASH MANAGE:5.2|Not named:4.99|ADVANCED MICRO DEVICES INC:4.56|Not named:4.53
+UPRO|2026-02-28|ProShares GENIUS Money Market ETF:22.48|Not named:5.78|NVIDIA Corp.:4.49|United States of America:4.33|Apple, Inc.:4.07|Microsoft Corp.:3.04|Amazon.com, Inc.:2.13|Alphabet, Inc.:1.89|Broadcom, Inc.:1.57|Alphabet, Inc.:1.51
+SH|2026-02-28|ProShares GENIUS Money Market ETF:83.94|United States of America:21.8|United States of America:7.84|Repurchase Agreement:2.57|Repurchase Agreement:1.27|Repurchase Agreement:1.27|Repurchase Agreement:0.76|Repurchase Agreement:0.76|Repurchase Agreement:0.64|Repurchase Agreement:0.51`,
+];

@@ -68,4 +68,25 @@ describe.skipIf(!hasPublicData)('the public reference files', () => {
       expect(await read(file, workbook(rows))).toEqual(await read(file));
     },
   );
+
+  test('with the Australian files, every ASX fund has what the ASX’s report gives', async () => {
+    const report = 'australia/asx-investment-products-sep-2026.xlsx';
+    const paths = [report, 'australia/funds', 'australia/holdings'].map(name => publicData(name));
+    const { reports } = await brolga.ctx.operations.run('import', { paths }, { actor: 'test' });
+    expect(reports.filter(({ error }) => error)).toEqual([]);
+
+    const [, { entries }] = await read(report);
+    const [later] = await read('australia/funds/asx-returns-2026-11.csv');
+    expect(entries).toHaveLength(471);
+    for (const { symbol, facts } of entries) {
+      const { issuer, ...newest } = { ...facts, ...later.entries.find(entry => entry.symbol === symbol)?.facts };
+      const figures = Object.entries(newest).map(([field, { value }]) => [field, value]);
+      expect(await brolga.ctx.catalogue.get(symbol)).toMatchObject({
+        ...Object.fromEntries(figures),
+        ...(issuer && { issuer: expect.any(String) }),
+      });
+    }
+    expect(await get('/etfs/VAS.AX')).toMatchObject({ franked_pct: '74.83', countries: [{ name: 'Australia' }] });
+    expect(await get('/instruments/VTS.AX')).toMatchObject({ domicile: 'US' });
+  }, 60_000);
 });
