@@ -1,16 +1,14 @@
 import { dec } from '../money.js';
-import { assetClassIn, hedgingIn, holdsCompanies, regionIn, sectorFocusIn } from './classify.js';
-import { newestFact, valuesAndSources } from './facts.js';
+import { guessSector, hedgingIn, holdsCompanies, sectorFocusIn } from './classify.js';
+import { assetClassFact, benchmarkFact, regionFact } from './exposure.js';
+import { derived, inferred, newestFact, valuesAndSources } from './facts.js';
 import { gearingFact, isGeared } from './gearing.js';
 import { countHoldings, countryWeights, sectorWeights, topTenWeight } from './holdings.js';
 import { issuerFact } from './issuers.js';
 import { SECTORS } from './sectors.js';
 
-export { sourceOf } from './facts.js';
-
 const FOCUS_FROM_PCT = 60;
 const AS_PUBLISHED = [
-  'benchmark',
   'expense_ratio_pct',
   'net_assets',
   'yield_pct',
@@ -26,22 +24,8 @@ const AS_PUBLISHED = [
   'tmd_url',
 ];
 
-const inferred = value => (value === null ? undefined : { value, inferred: true });
-
-/** A fact worked out from another, which keeps that one's source and date. */
-function derived(fact, read) {
-  const value = fact && read(fact.value);
-  return value && value.length !== 0 ? { ...fact, value } : undefined;
-}
-
 /** A published figure comes first, unless it only stands in until something is imported. */
 const publishedOr = (published, worked) => (published?.provisional && worked) || published || worked;
-
-function assetClassFact(name, { asset_class: published }) {
-  const named = assetClassIn(name);
-  // Screeners file bitcoin under currencies.
-  return published && !(published.value === 'currency' && named === 'crypto') ? published : inferred(named);
-}
 
 const dominantSector = ([largest]) =>
   SECTORS.includes(largest.name) && dec(largest.weight_pct).gte(FOCUS_FROM_PCT) && largest.name;
@@ -57,15 +41,10 @@ export function describeFund(instrument, facts = {}, { complete, largest } = {})
   const known = {
     issuer: issuerFact(name, facts),
     asset_class,
-    region:
-      facts.region ??
-      inferred(regionIn(name)) ??
-      derived(facts.category, regionIn) ??
-      derived(facts.benchmark, regionIn),
+    region: regionFact(name, facts),
+    benchmark: benchmarkFact(facts),
     sector: holdsCompanies(asset_class?.value ?? null)
-      ? (derived(facts.category, sectorFocusIn) ??
-        derived(top_sectors, dominantSector) ??
-        inferred(sectorFocusIn(name)))
+      ? (derived(facts.category, sectorFocusIn) ?? derived(top_sectors, dominantSector) ?? inferred(guessSector(name)))
       : undefined,
     hedged: facts.hedged?.value ? facts.hedged : (inferred(hedgingIn(name, market)) ?? facts.hedged),
     gearing: gearingFact(name, facts),

@@ -39,3 +39,12 @@ export const saysTheSame = (a, b) => a.as_of === b.as_of && a.source === b.sourc
 // The database reorders an object's keys.
 const sortedKeys = (_, part) => (part?.constructor === Object ? Object.fromEntries(Object.entries(part).sort()) : part);
 const contentOf = ({ value }) => (typeof value === 'object' ? JSON.stringify(value, sortedKeys) : String(value));
+
+/** A guess as a fact, or none if there is no guess. */
+export const inferred = value => (value === null ? undefined : { value, inferred: true });
+
+/** A fact worked out from another, which keeps that one's source and date. */
+export function derived(fact, read) {
+  const value = fact && read(fact.value);
+  return value && value.length !== 0 ? { ...fact, value } : undefined;
+}

@@ -14,7 +14,12 @@ function OpenPicker({ title, classes, filter, exclude = [], onPick, onClose }) {
   const [search, setSearch] = useState('');
   const [entered, setEntered] = useState(null);
   const settled = useSettled(search);
-  const query = useInstrumentSearch({ search: settled, filter: classes?.length === 1 ? classes[0] : filter });
+  const query = useInstrumentSearch({
+    search: settled,
+    filter: classes?.length === 1 ? classes[0] : filter,
+    // What shows before anything is typed is a suggestion, which a fictional fund must never be.
+    samples: settled.trim() !== '',
+  });
   const items = itemsOf(query.data).filter(
     instrument => (!classes || classes.includes(instrument.class)) && !exclude.includes(instrument.symbol),
   );

@@ -41,8 +41,8 @@ export const useTrend = symbol =>
 export const fetchBestKnown = async () => (await api.get('/instruments', { params: { limit: 1 } })).items[0];
 
 /** `filter` is a class, or one of the Search screen's filters. */
-export function useInstrumentSearch({ search = '', filter, market, limit = 40, enabled }) {
-  const params = { q: search.trim() || undefined, class: filter, market, limit };
+export function useInstrumentSearch({ search = '', filter, market, samples, limit = 40, enabled }) {
+  const params = { q: search.trim() || undefined, class: filter, market, samples, limit };
   return usePagedQuery({
     queryKey: ['instrument-search', params],
     path: '/instruments',

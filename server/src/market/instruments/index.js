@@ -16,6 +16,7 @@ export {
   TICKER_AND_NAME,
   wordsOf,
 } from './textIndex.js';
+export { classWordsOf } from './vocabulary.js';
 
 export const instrumentsArea = {
   name: 'instruments',

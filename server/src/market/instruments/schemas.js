@@ -41,4 +41,5 @@ export const instrumentQuery = pageQuery.extend({
   q: searchText,
   class: z.enum([...new Set([...CLASSES, ...Object.keys(SEARCH_CLASSES)])]).optional(),
   market: z.enum(MARKETS).optional(),
+  samples: z.stringbool().optional().describe('False leaves out fictional funds'),
 });

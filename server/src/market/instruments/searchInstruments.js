@@ -7,9 +7,10 @@ import {
   scoreWord,
   TICKER_AND_NAME,
 } from './textIndex.js';
+import { classWordsOf } from './vocabulary.js';
 
 const WELL_KNOWN_BONUS = 5;
-const SAMPLE_PENALTY = 100;
+const SAMPLE_PENALTY = 10_000;
 
 /** Well-known instruments first and sample funds last. No two tie, so pages never overlap. */
 const byProminence = (a, b) => a.sample - b.sample || b.popularity - a.popularity || (a.symbol < b.symbol ? -1 : 1);
@@ -32,7 +33,7 @@ export function createInstrumentSearch(registry) {
   function matchListed(query) {
     const { listed } = currentIndex();
     if (!query) return listed;
-    index.words ??= createWordIndex(listed, TICKER_AND_NAME);
+    index.words ??= createWordIndex(listed, TICKER_AND_NAME, classWordsOf);
     index.raiseTickers ??= createTickerIndex(listed);
     const byWord = queryWords(query).map(word => scoreWord(word, [index.words])[0]);
     const scores = index.raiseTickers(query, matchingAll(byWord, listed.length));
@@ -52,9 +53,12 @@ export function createInstrumentSearch(registry) {
       .sort(byProminence);
 
   /** Every active instrument that matches, best first. Option contracts appear only when asked for by class. */
-  return ({ q, class: kind, market }) => {
+  return ({ q, class: kind, market, samples = true }) => {
     const isOfClass = SEARCH_CLASSES[kind] ?? (instrument => !kind || instrument.class === kind);
     const matches = kind === 'option' ? matchContracts(q) : matchListed(q);
-    return matches.filter(instrument => isOfClass(instrument) && (!market || instrument.market === market));
+    return matches.filter(
+      instrument =>
+        isOfClass(instrument) && (!market || instrument.market === market) && (samples || !instrument.sample),
+    );
   };
 }

@@ -1,13 +1,15 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { tickerOf } from '#core/instruments/symbols';
+import { FILLER, formsOf, otherWordsFor, synonymsOf } from './vocabulary.js';
 
 const MAX_WORDS = 12;
-const PREFIX_WORTH = 0.75;
-const TYPO_WORTH = 0.5;
-const TICKER_PREFIX_SCORE = 8;
+const WORTH = { word: 1, plural: 0.95, otherName: 0.9, prefix: 0.75, synonym: 0.9, swap: 0.75, typo: 0.5 };
+// More than being well known is worth, so that a word as typed always beats a synonym or a correction.
+const AS_TYPED_BONUS = 8;
+const TICKER_PREFIX_SCORE = 16;
 const EXACT_TICKER_SCORE = 1000;
 
-/** "S&P 500", "s&p500" and "SP500" all give the words "sp" and "500". */
+/** "S&P 500", "s&p500" and "SP500" all give the words "sp" and "500". "Ex US" is one word, so "US" does not find it. */
 export const wordsOf = text =>
   text
     .normalize('NFKD')
@@ -15,6 +17,7 @@ export const wordsOf = text =>
     .replace(/[\u0300-\u036f'’]/g, '')
     .replace(/\bs ?(?:&|and|n|\+) ?p(?![a-z])/g, 'sp')
     .replace(/\b([a-z])\.(?=[a-z]\b)/g, '$1')
+    .replace(/\bex[ -](?=[a-z])/g, 'ex')
     .match(/[a-z]+|\d+/g) ?? [];
 
 /** BRK/B, BRK-B, ASX:BHP and $AAPL, as people write them elsewhere. */
@@ -37,37 +40,75 @@ function append(map, term, ...values) {
 /** The words of a query that a match must have. */
 export function queryWords(query) {
   const words = [...new Set(wordsOf(query))].slice(0, MAX_WORDS);
-  return words.length > 1 ? words.filter(word => word !== 'and') : words;
+  const telling = words.filter(word => !FILLER.has(word));
+  return telling.length > 0 ? telling : words;
 }
 
-/** Indexes the words of `fields`, each `{ weight, read(thing) -> text }`, by each thing's position. */
-export function createWordIndex(things, fields) {
+/**
+ * Indexes the words of `fields`, each `{ weight, read(thing) -> text }`, by each thing's position.
+ * `labelsOf(thing)` gives `{ word: weight }` for what kind of thing it is. Those match only when typed whole.
+ */
+export function createWordIndex(things, fields, labelsOf = () => ({})) {
   const postings = new Map();
+  const labels = new Map();
   things.forEach((thing, position) => {
     const weights = new Map();
+    const add = (word, weight) => weights.set(word, Math.max(weight, weights.get(word) ?? 0));
     for (const { weight, read } of fields) {
-      for (const word of wordsOf(read(thing) ?? '')) weights.set(word, Math.max(weight, weights.get(word) ?? 0));
+      const words = wordsOf(read(thing) ?? '');
+      for (const word of words) add(word, weight);
+      for (const word of otherWordsFor(words)) add(word, weight * WORTH.otherName);
     }
     for (const [word, weight] of weights) append(postings, word, position, weight);
+    for (const [label, weight] of Object.entries(labelsOf(thing))) append(labels, label, position, weight);
   });
-  return { size: things.length, terms: SearchableMap.from(postings) };
+  return { size: things.length, terms: SearchableMap.from(postings), labels };
 }
 
-/** For each word index, every position's score for one word. Zero is no match. */
+const swapsOf = word =>
+  Array.from(word.slice(1), (letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
+
+const listsOf = (terms, words, worth, bonus = 0) =>
+  words.filter(word => terms.has(word)).map(word => ({ list: terms.get(word), worth, bonus }));
+
+function asTyped({ terms, labels }, word) {
+  const forms = formsOf(word);
+  const longer = [...terms.atPrefix(word)].filter(([term]) => !forms.includes(term));
+  return [
+    ...listsOf(terms, [word], WORTH.word, AS_TYPED_BONUS),
+    ...listsOf(terms, forms.slice(1), WORTH.plural, AS_TYPED_BONUS),
+    ...listsOf(labels, forms, WORTH.word, AS_TYPED_BONUS),
+    ...longer.map(([, list]) => ({ list, worth: WORTH.prefix, bonus: AS_TYPED_BONUS })),
+  ];
+}
+
+function asMeant(index, word) {
+  const synonyms = synonymsOf(word).filter(other => !formsOf(word).includes(other));
+  return [index.terms, index.labels]
+    .flatMap(terms => listsOf(terms, synonyms, WORTH.synonym))
+    .concat(asTyped(index, word));
+}
+
+/** Two neighbouring letters swapped count as one slip, and the likeliest. */
+const asCorrected = ({ terms }, word, typos) => [
+  ...listsOf(terms, swapsOf(word), WORTH.swap),
+  ...listsOf(terms, [...terms.fuzzyGet(word, typos).keys()], WORTH.typo),
+];
+
+/** For each word index, every position's score for one word. Zero is no match. `exact` allows no synonym or slip. */
 export function scoreWord(word, indexes, { exact = false } = {}) {
   const mostTypos = exact ? 0 : typosAllowed(word);
-  const matching = find => indexes.map(({ terms }) => find(terms));
-  let found = matching(terms =>
-    [...terms.atPrefix(word)].map(([term, list]) => [list, term === word ? 1 : PREFIX_WORTH]),
-  );
+  let found = indexes.map(index => (exact ? asTyped : asMeant)(index, word));
   // Only a word that matches nothing as typed is taken for a slip.
   for (let typos = 1; typos <= mostTypos && found.every(lists => lists.length === 0); typos += 1) {
-    found = matching(terms => [...terms.fuzzyGet(word, typos).values()].map(([list]) => [list, TYPO_WORTH]));
+    found = indexes.map(index => asCorrected(index, word, typos));
   }
   return found.map((lists, which) => {
     const scores = new Float32Array(indexes[which].size);
-    for (const [list, worth] of lists) {
-      for (let at = 0; at < list.length; at += 2) scores[list[at]] = Math.max(scores[list[at]], list[at + 1] * worth);
+    for (const { list, worth, bonus } of lists) {
+      for (let at = 0; at < list.length; at += 2) {
+        scores[list[at]] = Math.max(scores[list[at]], list[at + 1] * worth + bonus);
+      }
     }
     return scores;
   });

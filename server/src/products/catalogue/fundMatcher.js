@@ -3,6 +3,7 @@ import { readChoices } from '#core/catalogue/filters';
 import { companyKey } from '#core/catalogue/holdings';
 import { tickerOf } from '#core/instruments/symbols';
 import {
+  classWordsOf,
   createTickerIndex,
   createWordIndex,
   matchingAll,
@@ -13,6 +14,10 @@ import {
 } from '#market/instruments';
 
 const FUND_FIELDS = [...TICKER_AND_NAME, { weight: 3, read: fund => fund.issuer }, { weight: 3, read: indexWordsOf }];
+const labelsOf = fund => ({
+  ...classWordsOf(fund),
+  ...Object.fromEntries([fund.asset_class, fund.region].filter(Boolean).map(label => [label, 3])),
+});
 const COMPANY_FIELDS = [
   { weight: 1, read: company => company.name },
   { weight: 1, read: company => company.symbol && tickerOf(company.symbol) },
@@ -43,7 +48,7 @@ function gatherCompanies(holdingsByFund) {
 /** Matches text against funds' tickers, names, issuers and indexes, and the companies that they hold. */
 export function createFundMatcher(funds, holdingsByFund) {
   const companies = gatherCompanies(holdingsByFund);
-  const ownWords = createWordIndex(funds, FUND_FIELDS);
+  const ownWords = createWordIndex(funds, FUND_FIELDS, labelsOf);
   const companyWords = createWordIndex(companies, COMPANY_FIELDS);
   const raiseTickers = createTickerIndex(funds);
   const prominence = Float32Array.from(funds, fund => relevance(fund, 0));

@@ -34,7 +34,8 @@ export function createFundSearch(funds, holdingsByFund) {
     const known = everything
       .filter(at => values[at] !== null)
       .sort((a, b) => direction * compare(values[a], values[b]));
-    return Uint32Array.from([...known, ...everything.filter(at => values[at] === null)]);
+    const order = [...known, ...everything.filter(at => values[at] === null)];
+    return Uint32Array.from(order.sort((a, b) => funds[a].sample - funds[b].sample));
   }
 
   function sorted(positions, sort) {
