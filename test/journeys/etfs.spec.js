@@ -79,7 +79,7 @@ test.describe('on desktop', () => {
     await expect(page.getByRole('button', { name: 'Compare 3 funds' })).toBeFocused();
     await page.keyboard.press('Enter');
     await expect(figure(page, 'IVV.AX')).toContainText('AUD 39.93');
-    await expect(page.getByRole('img', { name: 'Growth of 10,000 in VOO, IVV, IVV.AX' })).toBeVisible();
+    await expect(page.getByRole('slider', { name: 'Growth of 10,000 in VOO, IVV, IVV.AX' })).toBeVisible();
     await page.getByRole('button', { name: /VOO and IVV.*At least 36.4%/ }).click();
     await expect(page.getByRole('dialog')).toContainText('NVIDIA Corp');
   });

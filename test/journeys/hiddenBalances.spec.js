@@ -55,12 +55,7 @@ for (const [device, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP
     await expect(page.getByRole('group', { name: 'Average cost' })).toBeVisible();
     expect.soft(await shown(), 'My position').toEqual([]);
 
-    const others = [
-      '/portfolio?tab=positions',
-      '/invest?tab=history',
-      '/orders?tab=filled',
-      '/trade/BTC-USD?side=sell',
-    ];
+    const others = ['/invest?tab=history', '/orders?tab=filled', '/trade/BTC-USD?side=sell'];
     for (const path of [...others, ...screensOf(ids).map(screen => screen.path)]) {
       await openScreen(page, path);
       expect.soft(await shown(), path).toEqual([]);

@@ -19,7 +19,7 @@ test('Acceptance check 2: three calls cost USD 1.50 in brokerage', async ({ page
   await expect(figure(page, 'Brokerage')).toContainText('USD 1.50');
   await expect(figure(page, 'Estimated total')).toContainText('USD 601.63');
   await expect(figure(page, 'Break-even')).toContainText('202.01');
-  await expect(page.getByRole('img', { name: /^Profit or loss at expiry/ })).toBeVisible();
+  await expect(page.getByRole('slider', { name: /^Profit or loss at expiry/ })).toBeVisible();
 });
 
 test('Acceptance check 4: the options disclosure comes before the chain', async ({ page, signIn }) => {

@@ -17,6 +17,7 @@ export const kitStrings = {
   increase: 'Increase {{label}}',
   loading: 'Loading',
   noMatches: 'Nothing matches',
+  notKnown: 'Not known',
   offlineMessage: 'This will load when Brolga can be reached again.',
   offlineSince: 'Offline. Last updated {{time}}',
   offlineTitle: 'You’re offline',

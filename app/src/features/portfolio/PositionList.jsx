@@ -2,13 +2,14 @@ import { formatAmount, formatAveragePrice, formatPercent, formatPrice, formatQty
 import { dayChangePercent, positionInAud } from '@brolga/core/valuation';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
-import { BigFigure, Bleed, Change, Stack, Table, Text } from '../../shared';
+import { BigFigure, Bleed, Change, Shortened, Stack, Table, Text } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { useIsMasked, useLivePosition, useMask } from '../accounts';
 import { InstrumentCell, InstrumentRow, shown } from '../instrument';
-import { useFirstRows } from './useFirstRows';
 
-const open = position => openPath(pathTo.instrument(position.symbol));
+export const SHOWN_AT_FIRST = 30;
+
+const open = position => openPath(pathTo.holding(position.symbol));
 
 const useFigures = ({ position, audRate }) => positionInAud(useLivePosition(position), audRate);
 
@@ -94,22 +95,24 @@ export function PositionList({ label, positions, asRows, audRate, sort, onSort }
   const { t } = useTranslation('portfolio');
   const isDesktop = useIsDesktop();
   const mask = useMask();
-  const { rows, showAllLink } = useFirstRows(positions);
   return (
-    <Bleed>
-      {isDesktop && !asRows ? (
-        <Table
-          label={label}
-          columns={columnsFor(t, mask, audRate).map(column => ({ ...column, sortable: Boolean(onSort) }))}
-          rows={rows}
-          sort={sort}
-          onSort={onSort}
-          onRowPress={open}
-        />
-      ) : (
-        rows.map(row => <PositionRow key={row.symbol} position={row} audRate={audRate} showsToday={!asRows} />)
+    <Shortened items={positions} first={SHOWN_AT_FIRST}>
+      {rows => (
+        <Bleed>
+          {isDesktop && !asRows ? (
+            <Table
+              label={label}
+              columns={columnsFor(t, mask, audRate).map(column => ({ ...column, sortable: Boolean(onSort) }))}
+              rows={rows}
+              sort={sort}
+              onSort={onSort}
+              onRowPress={open}
+            />
+          ) : (
+            rows.map(row => <PositionRow key={row.symbol} position={row} audRate={audRate} showsToday={!asRows} />)
+          )}
+        </Bleed>
       )}
-      {showAllLink}
-    </Bleed>
+    </Shortened>
   );
 }

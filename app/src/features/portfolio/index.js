@@ -7,7 +7,22 @@ export default {
   strings,
   screens: [screen('portfolio', 'app:tabs.portfolio', () => import('./PortfolioScreen'), { tab: 'portfolio' })],
   slots: {
+    'holding.tabs': [
+      {
+        key: 'performance',
+        order: 10,
+        title: 'portfolio:performance.title',
+        component: lazyNamed(() => import('./performance/HoldingPerformance'), 'HoldingPerformance'),
+      },
+    ],
     'portfolio.tabs': [
+      {
+        key: 'overview',
+        order: 5,
+        title: 'portfolio:overview',
+        onPaper: true,
+        component: lazyNamed(() => import('./performance/Overview'), 'Overview'),
+      },
       {
         key: 'positions',
         order: 10,

@@ -1,4 +1,8 @@
+import { performance } from './performance/strings';
+
 export const strings = {
+  performance,
+  overview: 'Overview',
   sections: 'Portfolio sections',
   positions: 'Positions',
   groups: { ASX: 'AU shares', US: 'US shares', etf: 'ETFs', option: 'Options', crypto: 'Crypto' },
@@ -30,7 +34,6 @@ export const strings = {
   inAud: 'All in AUD',
   convertedAt:
     'US dollar figures, costs included, are converted at 1 AUD = {{rate}} USD. Overview shows what the rate has gained or lost you.',
-  showAll: 'Show all {{total}}',
   empty: {
     title: 'Nothing held yet',
     message: 'What you buy shows here with its value and return.',

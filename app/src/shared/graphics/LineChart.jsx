@@ -1,11 +1,13 @@
 import { formatCompact } from '@brolga/core/format';
-import { Fragment, useState } from 'react';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Circle, Line, Path, Text as SvgText } from 'react-native-svg';
 import { fonts, space, useTheme } from '../../theme';
 import { Stack } from '../basics/layout';
 import { Legend } from './allocation';
 import { extentOf, pathThrough, scaleOf, seriesColor, ticksAround, useMeasuredWidth } from './plotting';
+import { useChartReader } from './useChartReader';
 
 const AXIS_WIDTH = 54;
 const AXIS_HEIGHT = 24;
@@ -14,9 +16,39 @@ const TOP = 16;
 const nearest = (points, x) =>
   points.reduce((best, point) => (Math.abs(point.x - x) < Math.abs(best.x - x) ? point : best));
 
+/** The stretches of a line between its gaps. */
+function runsOf(points) {
+  const runs = [[]];
+  for (const point of points) {
+    if (point.y === null) runs.push([]);
+    else runs.at(-1).push(point);
+  }
+  return runs.filter(run => run.length > 0);
+}
+
+function Run({ line, places, floor }) {
+  const [[left, top]] = places;
+  if (places.length === 1) return <Circle cx={left} cy={top} r={2.5} fill={line.color} />;
+  const path = pathThrough(places, line.stepped);
+  return (
+    <>
+      {line.area && <Path d={`${path}V${floor}H${left}Z`} fill={line.color} fillOpacity={0.1} />}
+      <Path
+        d={path}
+        fill="none"
+        stroke={line.color}
+        strokeWidth={2}
+        strokeLinejoin="round"
+        strokeDasharray={line.dashed ? '4 4' : undefined}
+      />
+    </>
+  );
+}
+
 /**
- * Lines over shared axes. `series` are `{ label, points: [{ x, y }], color, area, dashed, stepped }`, and `markers`
- * are labelled uprights, `{ x, label }`. Pointing at the chart reads its values out in the legend.
+ * Lines over shared axes. `series` are `{ label, points: [{ x, y }], color, area, dashed, stepped }`, where a null `y`
+ * is a gap, and `markers` are labelled uprights, `{ x, label }`. The values at a picked place show in the legend, or in
+ * a `Readout` above the chart, which gets them as `readings` and has the last ones while nothing is picked.
  */
 export function LineChart({
   label,
@@ -25,44 +57,57 @@ export function LineChart({
   height = 180,
   formatX = String,
   formatValue = formatCompact,
+  hidesScale,
+  Readout,
 }) {
+  const { t } = useTranslation('kit');
   const { colors } = useTheme();
   const [width, onLayout] = useMeasuredWidth();
-  const [pointer, setPointer] = useState(null);
 
   const lines = series
     .map((line, index) => ({
       ...line,
       color: line.color ?? seriesColor(colors, index),
-      points: line.points.map(point => ({ x: Number(point.x), y: Number(point.y) })),
+      points: line.points.map(point => ({ x: Number(point.x), y: point.y === null ? null : Number(point.y) })),
     }))
     .filter(line => line.points.length > 0);
-  if (lines.length === 0) return null;
-
   const points = lines.flatMap(line => line.points);
-  const span = extentOf(points.map(point => point.x));
-  const ticks = ticksAround(extentOf(points.map(point => point.y)));
+  const stops = [...new Set(points.map(point => point.x))].sort((a, b) => a - b);
+  const span = extentOf(stops);
   const [right, bottom] = [width - AXIS_WIDTH, height - AXIS_HEIGHT];
   const x = scaleOf(span, 1, right);
+  // A pick takes the place of the markers, so they come back as the finger lifts.
+  const [picked, reader] = useChartReader(stops.map(x), { keepsTouch: markers.length === 0 });
+  const values = points.map(point => point.y).filter(value => value !== null);
+  if (values.length === 0) return null;
+
+  const ticks = ticksAround(extentOf(values));
   const y = scaleOf(extentOf(ticks), bottom, TOP);
   const floor = Math.min(Math.max(y(0), TOP), bottom);
-  const picked = pointer !== null && lines.map(line => nearest(line.points, scaleOf([1, right], ...span)(pointer)));
-  const uprights = picked ? [{ x: picked[0].x, label: formatX(picked[0].x) }] : markers;
+  const isPicked = picked !== null;
+  const stop = stops.at(picked ?? -1);
+  const readings = lines.map(line => {
+    const point = nearest(line.points, stop);
+    return {
+      ...point,
+      label: line.label,
+      color: line.color,
+      note: point.y === null ? t('notKnown') : formatValue(point.y),
+    };
+  });
+  const uprights = isPicked ? [{ x: stop, label: formatX(stop) }] : markers;
   const lettering = { fill: colors.muted, fontSize: 11, fontFamily: fonts.regular };
   const anchorAt = position => (position < 40 ? 'start' : 'middle');
 
   return (
     <Stack gap={space.xs}>
+      {Readout && <Readout readings={readings} />}
       <View
-        accessible
-        role="img"
+        {...reader}
         aria-label={label}
+        aria-valuetext={[formatX(stop), ...readings.map(reading => `${reading.label} ${reading.note}`)].join(', ')}
         onLayout={onLayout}
-        onPointerMove={event => setPointer(event.nativeEvent.offsetX)}
-        onPointerLeave={() => setPointer(null)}
-        onTouchMove={event => setPointer(event.nativeEvent.locationX ?? pointer)}
-        onTouchEnd={() => setPointer(null)}
-        style={{ height }}
+        style={{ height, touchAction: 'pan-y' }}
       >
         {width > AXIS_WIDTH && (
           <Svg width={width} height={height} style={{ position: 'absolute', pointerEvents: 'none' }}>
@@ -76,7 +121,7 @@ export function LineChart({
                   stroke={tick === 0 ? colors.outline : colors.divider}
                 />
                 <SvgText x={width} y={y(tick) + 4} textAnchor="end" {...lettering}>
-                  {formatCompact(tick)}
+                  {hidesScale ? '' : formatCompact(tick)}
                 </SvgText>
               </Fragment>
             ))}
@@ -100,33 +145,27 @@ export function LineChart({
                 </SvgText>
               </Fragment>
             ))}
-            {lines.map((line, index) => {
-              const path = pathThrough(
-                line.points.map(point => [x(point.x), y(point.y)]),
-                line.stepped,
-              );
-              const dot = picked ? picked[index] : line.points.length === 1 && line.points[0];
-              return (
-                <Fragment key={index}>
-                  {line.area && (
-                    <Path d={`${path}V${floor}H${x(line.points[0].x)}Z`} fill={line.color} fillOpacity={0.1} />
-                  )}
-                  <Path
-                    d={path}
-                    fill="none"
-                    stroke={line.color}
-                    strokeWidth={2}
-                    strokeLinejoin="round"
-                    strokeDasharray={line.dashed ? '4 4' : undefined}
-                  />
-                  {dot && <Circle cx={x(dot.x)} cy={y(dot.y)} r={3.5} fill={line.color} />}
-                </Fragment>
-              );
-            })}
+            {lines.map((line, index) =>
+              runsOf(line.points).map(run => (
+                <Run
+                  key={`${index} ${run[0].x}`}
+                  line={line}
+                  places={run.map(point => [x(point.x), y(point.y)])}
+                  floor={floor}
+                />
+              )),
+            )}
+            {readings.map(
+              (reading, index) =>
+                isPicked &&
+                reading.y !== null && (
+                  <Circle key={index} cx={x(reading.x)} cy={y(reading.y)} r={3.5} fill={reading.color} />
+                ),
+            )}
           </Svg>
         )}
       </View>
-      <Legend parts={lines.map((line, index) => ({ ...line, note: picked && formatValue(picked[index].y) }))} />
+      {!Readout && <Legend parts={isPicked ? readings : lines} />}
     </Stack>
   );
 }
