@@ -36,10 +36,10 @@ export function contentsOfInstrument({ symbol, name, class: kind, market, sector
 }
 
 /** A split that the fund, or else another on its index, has published. */
-function published({ fund, twins, inner, source: list }, field) {
+function published({ fund, twins, lists_funds, source: list }, field) {
   // Added up from a list of funds, it would call them all "Financials".
   const isOfTheList = fund.sources[field]?.source === list?.source && fund.sources[field]?.as_of === list?.as_of;
-  const from = [...(inner.length > 0 && isOfTheList ? [] : [fund]), ...twins].find(each => each[field]);
+  const from = [...(lists_funds && isOfTheList ? [] : [fund]), ...twins].find(each => each[field]);
   return (
     from && { parts: from[field], source: { ...from.sources[field], stand_in: from === fund ? null : from.symbol } }
   );

@@ -57,6 +57,7 @@ export function layerOf(entry, twins, directory) {
     fund,
     twins: twins.map(twin => twin.fund),
     source: list ? { ...sourceOf(list), stand_in: standIn?.fund.symbol ?? null } : null,
+    lists_funds: Boolean(entry.lists.complete) && inner.length > 0,
     direct,
     holdings,
     inner,

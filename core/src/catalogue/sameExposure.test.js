@@ -13,6 +13,8 @@ test.each([
   [SP500, ['Vanguard S&P 500 ETF'], true],
   [SP500, ['State Street SPDR Portfolio S&P 500 ETF'], true],
   [SP500, HEDGED, true],
+  [SP500, [HEDGED[0], undefined, 'ASX'], true],
+  [SP500, ['Invesco S&P 500 Hedged ETF'], false],
   [['Betashares NASDAQ 100 ETF', 'NASDAQ 100 Stock Index'], ['Invesco QQQ Trust, Series 1'], true],
   [SP500, ['Invesco S&P 500 Equal Weight ETF'], false],
   [SP500, ['JPMorgan Equity Premium Income Active ETF', "Standard & Poor's 500 Index"], false],

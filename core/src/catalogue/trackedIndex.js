@@ -29,13 +29,14 @@ function wordsIn(text) {
  * A key for the index that a fund plainly holds, hedged or not, or null. Any word of its name that the index does not
  * explain, such as "Active", "ESG" or "Quality", may mean that it holds something else.
  */
-export function trackedIndex({ name, issuer, benchmark, leveraged, sample }) {
+export function trackedIndex({ name, issuer, benchmark, hedged, leveraged, sample }) {
   if (leveraged || sample) return null;
   const brand = new Set(wordsIn(issuer ?? ''));
   const own = wordsIn(name).filter(word => !brand.has(word));
   if (!benchmark) {
     const named = own.filter(word => !['core', 'portfolio', 'spdr'].includes(word)).join(' ');
-    return WELL_KNOWN.test(named) && !/hedged/i.test(name) ? named : null;
+    const isHedgedByOptions = !hedged && /hedged/i.test(name);
+    return WELL_KNOWN.test(named) && !isHedgedByOptions ? named : null;
   }
   if (NOT_AN_INDEX.test(benchmark) && !BOND_COMPOSITE.test(benchmark)) return null;
   const index = wordsIn(benchmark);

@@ -5,6 +5,8 @@ import { totalReturn } from '#core/performance/totalReturn';
 import { found } from '#core/refusal';
 
 const YEAR_DAYS = 365.25;
+// The rate is not an instrument, but it moves all week as a US fund does.
+const EXCHANGE_RATE = { symbol: FX_SYMBOL, market: 'US', class: 'etf' };
 
 /** The growth of one sum of Australian dollars in each fund, with its known distributions reinvested. */
 export async function compareGrowth(ctx, { symbols, years }) {
@@ -19,9 +21,9 @@ export async function compareGrowth(ctx, { symbols, years }) {
     const instrument = ctx.instruments.get(symbol);
     return found(instrument?.class === 'etf' ? instrument : undefined, `Fund ${symbol}`);
   });
-  const payments = new Map(symbols.map(symbol => [symbol, []]));
+  const payments = await ctx.dividends.history(symbols);
   const isForeign = fund => fund.currency !== 'AUD';
-  const rates = funds.some(isForeign) ? await closesOf({ symbol: FX_SYMBOL, market: 'US', class: 'etf' }) : [];
+  const rates = funds.some(isForeign) ? await closesOf(EXCHANGE_RATE) : [];
   const histories = await Promise.all(
     funds.map(async fund =>
       totalReturn({

@@ -8,7 +8,7 @@ export { pairOverlapSchema } from './comparisonSchemas.js';
 
 export const catalogueArea = {
   name: 'catalogue',
-  needs: ['bus', 'http', 'access', 'instruments', 'prices', 'accounts'],
+  needs: ['bus', 'http', 'access', 'instruments', 'prices', 'dividends', 'accounts'],
   setup(ctx) {
     const snapshots = createSnapshots(ctx);
     const research = createResearch(ctx, snapshots);

@@ -1,12 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { formatDate } from '@brolga/core/calendar/dates';
+import { DAY_MS, formatDate } from '@brolga/core/calendar/dates';
 import { formatPercent, formatQty } from '@brolga/core/format';
 import { Bleed, Donut, ListRow, Section, Sheet, Stack, Table, Text } from '../../../shared';
 import { space } from '../../../theme';
 import { listText, pairText, standInsText } from '../overlapWording';
 import { SmallPrint } from '../SmallPrint';
 import { shareText } from '../wording';
+
+const YEAR_MS = 366 * DAY_MS;
 
 const titleOf = (t, { symbols: [a, b] }) => t('overlap.pair', { a, b });
 
@@ -19,6 +21,9 @@ function describe(t, { overlap_pct, is_partial, relation, shared_count: count })
   if (count === 0) return t(is_partial ? 'overlap.noneKnown' : 'overlap.noneShared');
   return t(is_partial ? 'overlap.sharedKnown' : 'overlap.shared', { count, total: formatQty(count) });
 }
+
+const areFarApart = ({ relation, sources: [a, b] }) =>
+  !relation && a?.as_of && b?.as_of && Math.abs(Date.parse(a.as_of) - Date.parse(b.as_of)) > YEAR_MS;
 
 function datesOf(t, { symbols, sources }) {
   const dateOf = (source, symbol) => {
@@ -76,7 +81,12 @@ export function Overlaps({ overlaps }) {
             key={overlap.symbols.join()}
             leading={<Donut size={32} thickness={5} total={100} parts={[{ value: drawnShare(overlap) }]} />}
             title={titleOf(t, overlap)}
-            subtitle={[describe(t, overlap), datesOf(t, overlap), standInsText(t, overlap.lists)]
+            subtitle={[
+              describe(t, overlap),
+              datesOf(t, overlap),
+              areFarApart(overlap) && t('overlap.farApart'),
+              standInsText(t, overlap.lists),
+            ]
               .filter(Boolean)
               .join('\n')}
             value={pairText(t, overlap) ?? t('notAvailable')}
@@ -86,7 +96,9 @@ export function Overlaps({ overlaps }) {
         ))}
       </Bleed>
       <SmallPrint>
-        {t('overlap.method')} {overlaps.some(overlap => overlap.is_partial) && t('overlap.partial')}
+        {t('overlap.method')}{' '}
+        {overlaps.some(overlap => overlap.is_partial && !overlap.relation && overlap.shared_count > 0) &&
+          t('overlap.floors')}
       </SmallPrint>
       {opened && <SharedHoldings overlap={opened} onClose={() => setOpened(null)} />}
     </Section>

@@ -25,18 +25,21 @@ function Savings({ fund, held }) {
   const money = amount => (held ? maskedMoney : formatMoney)(amount, 'AUD');
   const value = held ?? EXAMPLE_BALANCE;
   const footnotes = useFootnotes([fund, ...fund.cheaper].map(each => each.sources.expense_ratio_pct));
-  const feeOf = each => fieldText(t, each, 'expense_ratio_pct') + footnotes.markOf(each.sources.expense_ratio_pct);
+  const feeOf = each => ({
+    fee: fieldText(t, each, 'expense_ratio_pct'),
+    mark: footnotes.markOf(each.sources.expense_ratio_pct),
+  });
   const reasonFor = other =>
     other.overlap_pct
-      ? t('cheaper.sameHoldings', { fee: feeOf(other), share: shareText(other.overlap_pct) })
-      : t('cheaper.sameIndex', { fee: feeOf(other) });
+      ? t('cheaper.sameHoldings', { ...feeOf(other), share: shareText(other.overlap_pct) })
+      : t('cheaper.sameIndex', feeOf(other));
   const hasUsFunds = fund.market !== 'US' && fund.cheaper.some(other => other.market === 'US');
   return (
     <Section title={t('cheaper.title')} trailing={<SideBySideLink funds={[fund, ...fund.cheaper]} />}>
       <SmallPrint variant="small">
         {t(held ? 'cheaper.onHolding' : 'cheaper.onExample', {
           symbol: fund.symbol,
-          fee: feeOf(fund),
+          ...feeOf(fund),
           value: money(value),
         })}
       </SmallPrint>

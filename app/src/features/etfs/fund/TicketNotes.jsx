@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Sheet, Tappable, Text } from '../../../shared';
 import { sizes, space } from '../../../theme';
+import { standInsText } from '../overlapWording';
 import { useAccountOverlap } from '../queries';
 import { overlapText } from '../wording';
 import { OverlapDetails } from './AccountOverlap';
@@ -14,12 +15,14 @@ function OverlapLine({ account, symbol }) {
   const [isOpen, setOpen] = useState(false);
   const { data: overlap } = useAccountOverlap(account, symbol);
   if (!overlap?.shared.length) return null;
+  const standIns = standInsText(t, overlap.lists);
   return (
     <>
       <Tappable style={LINE} onPress={() => setOpen(true)}>
         <Icon name="set-center" tone="gold" />
         <Text variant="small" grow>
           {t('overlap.short', { share: overlapText(t, overlap.owned_pct, overlap.is_partial) })}
+          {standIns && `. ${standIns}`}
         </Text>
         <Icon name="chevron-right" tone="muted" />
       </Tappable>
