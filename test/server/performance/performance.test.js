@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { addDays } from '#core/calendar/dates';
 import { dec, sum, sumOf } from '#core/money';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 
@@ -192,17 +193,24 @@ describe('when the past is restated', () => {
   });
 });
 
-it('puts the same flows into a benchmark, with its distributions', async () => {
-  const closes = { '2027-05-04': '100', '2027-05-05': '90', '2027-05-06': '90' };
-  const published = Object.entries(closes).map(([date, close]) => ({ symbol: 'VAS.AX', date, close, source: 'ASX' }));
-  await brolga.ctx.db.insertRows('daily_prices', published);
-  await pin({ 'VAS.AX': '99' });
+it('puts the same flows into a benchmark from either market, with its distributions', async () => {
+  const firstDays = { 'VAS.AX': '2027-05-04', IVV: '2027-05-03' };
   const ann = await brolga.investor({ cash: { AUD: '1000' } });
   await brolga.setClock('2027-05-07T01:00:00Z');
-  await operate('dividend', { symbol: 'VAS.AX', amount: '10', ex_date: '2027-05-05' });
-  const { benchmark, points } = await performanceOf(ann, { benchmark: 'vas.ax' });
-  expect(benchmark).toMatchObject({ symbol: 'VAS.AX', gain: '100.00', time_weighted_pct: '10.00' });
-  expect(points.map(point => point.benchmark)).toEqual(['0.00', '1000.00', '1000.00', '1000.00', '1100.00']);
+  for (const [symbol, first] of Object.entries(firstDays)) {
+    const published = ['100', '90', '90'].map((close, day) => ({
+      symbol,
+      date: addDays(first, day),
+      close,
+      source: 'Exchange',
+    }));
+    await brolga.ctx.db.insertRows('daily_prices', published);
+    await pin({ [symbol]: '99' });
+    await operate('dividend', { symbol, amount: '10', ex_date: published[1].date });
+    const { benchmark, points } = await performanceOf(ann, { benchmark: symbol.toLowerCase() });
+    expect(benchmark).toMatchObject({ symbol, gain: '100.00', time_weighted_pct: '10.00' });
+    expect(points.map(point => point.benchmark)).toEqual(['0.00', '1000.00', '1000.00', '1000.00', '1100.00']);
+  }
 });
 
 it('agrees with the year-end pack, from stored months as from the books', async () => {

@@ -19,7 +19,19 @@ function setup(ctx) {
 
 export const performanceArea = {
   name: 'performance',
-  needs: ['db', 'bus', 'http', 'access', 'instruments', 'prices', 'books', 'transfers', 'orders', 'corporateActions'],
+  needs: [
+    'db',
+    'bus',
+    'http',
+    'access',
+    'instruments',
+    'prices',
+    'dividends',
+    'books',
+    'transfers',
+    'orders',
+    'corporateActions',
+  ],
   models,
   setup,
 };
