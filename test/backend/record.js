@@ -16,6 +16,8 @@ async function furnishedInvestor(brolga) {
   const investor = await brolga.investor({ account_type: 'smsf', cash, crypto: true, options: true });
   const ids = await acquireBelongings(brolga, investor);
   await brolga.anonymous.post('/auth/sign-in', { email: investor.email, password: investor.password });
+  const dividend = { symbol: 'VOO', amount: '1.80', ex_date: '2027-03-24', pay_date: '2027-03-26' };
+  await brolga.ctx.operations.run('dividend', dividend, { actor: 'test' });
   const [call] = accepted(await investor.get('/options/AAPL/chain')).items;
   await investor.order({ symbol: call.symbol, qty: '1', limit_price: call.ask });
   await investor.order({ symbol: 'AAPL', qty: '5' });

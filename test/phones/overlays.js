@@ -151,6 +151,13 @@ export const OVERLAYS = [
   },
 
   {
+    file: 'income/PaymentSheet',
+    at: '/portfolio?tab=income',
+    steps: [tap(/^VOO.*Announced/)],
+    shows: t('income:fields.perUnit'),
+  },
+
+  {
     file: 'reports/GainsReport',
     at: '/reports?tab=capital-gains',
     steps: [tap(t('reports:earlier.title'))],

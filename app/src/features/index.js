@@ -12,6 +12,7 @@ import disclosures from './disclosures';
 import etfs from './etfs';
 import holdings from './holdings';
 import home from './home';
+import income from './income';
 import instrument from './instrument';
 import notifications from './notifications';
 import onboarding from './onboarding';
@@ -56,6 +57,7 @@ export const features = {
   reports,
   confirmations,
   holdings,
+  income,
   crypto,
   onboarding,
   privacy,

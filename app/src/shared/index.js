@@ -33,7 +33,7 @@ export { Columns } from './frames/Columns';
 export { Rail, RailItem } from './frames/Rail';
 export { Screen, ScrollBody, usePullToRefresh } from './frames/Screen';
 export { Toolbar } from './frames/Toolbar';
-export { AllocationBar, Donut, ProgressBar } from './graphics/allocation';
+export { AllocationBar, Donut, Legend, ProgressBar } from './graphics/allocation';
 export { IconCircle, initialsOf, PersonAvatar } from './graphics/avatars';
 export { InstrumentAvatar } from './graphics/InstrumentAvatar';
 export { LineChart } from './graphics/LineChart';

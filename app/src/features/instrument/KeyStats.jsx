@@ -19,7 +19,7 @@ function CompanyFigures({ instrument, stats }) {
     yield_pct: formatPercent,
     franked_pct: formatPercent,
   };
-  const sourceOf = ({ source, as_of: date }) => (date ? t('source', { source, date: formatDate(date) }) : source);
+  const sourceOf = ({ source, as_of: date }) => [source, date && formatDate(date)].filter(Boolean).join(', ');
   return Object.entries(formats)
     .filter(([field]) => stats[field])
     .map(([field, format]) => (

@@ -36,7 +36,6 @@ export const strings = {
     pe_ratio: 'Price to earnings (P/E)',
     yield_pct: 'Dividend yield',
     franked_pct: 'Franking',
-    source: '{{source}}, {{date}}',
     sector: 'Sector',
     hours: 'Trading hours',
     expiry: 'Expires',
