@@ -36,7 +36,7 @@ function Discount({ parcel }) {
   const { t } = useTranslation('holdings');
   return (
     <Text variant="small" tone={parcel.discount_days === 0 ? 'gain' : 'muted'} style={{ flexShrink: 1 }}>
-      {discountText(t, parcel, { withDate: true })}
+      {discountText(t, parcel)}
     </Text>
   );
 }

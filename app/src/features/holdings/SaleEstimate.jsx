@@ -4,7 +4,7 @@ import { dec, sumOf } from '@brolga/core/money';
 import { estimateSale } from '@brolga/core/tax/estimateSale';
 import { inAud } from '@brolga/core/valuation';
 import { useTranslation } from 'react-i18next';
-import { Banner, Change, Panel, Shortened, toneOf, ValueRow } from '../../shared';
+import { Banner, Change, Panel, Shortened, Text, toneOf, ValueRow } from '../../shared';
 import { useFxRate, useMask, useMoney } from '../accounts';
 import { useTradingRules } from '../instrument';
 import { discountText } from './discountText';
@@ -32,7 +32,7 @@ function UsedParcel({ parcel }) {
   return (
     <ValueRow
       label={t('parcels.bought', { qty: mask(formatQty(parcel.qty)), date: formatDate(parcel.acquired_on) })}
-      hint={dec(parcel.gain_aud).gt(0) ? `${cost} · ${discountText(t, parcel)}` : cost}
+      hint={dec(parcel.gain_aud).gt(0) ? `${cost} · ${discountText(t, parcel, 'brief')}` : cost}
       value={mask(<Change amount={parcel.gain_aud} variant="label" />)}
     />
   );
@@ -55,13 +55,15 @@ export function SaleEstimate({ account, instrument, order, estimate }) {
         <ValueRow
           strong
           label={t(sale.gain_aud.lt(0) ? 'sale.loss' : 'sale.gain')}
-          hint={t('sale.notAdvice')}
           value={money(sale.gain_aud.abs(), 'AUD')}
           tone={toneOf(sale.gain_aud)}
         />
         <Shortened items={sale.parcels} first={1}>
           {listed => listed.map(parcel => <UsedParcel key={parcel.parcel_id} parcel={parcel} />)}
         </Shortened>
+        <Text variant="caption" tone="muted">
+          {t('sale.notAdvice')}
+        </Text>
       </Panel>
       {nearlyEligible.length > 0 && <Waiting parcels={nearlyEligible} />}
     </>

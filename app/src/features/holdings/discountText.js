@@ -1,9 +1,8 @@
 import { formatDate } from '@brolga/core/calendar/dates';
 
-/** Puts core's `discountWait` into words. */
-export function discountText(t, { discount_from: from, discount_days: days }, { withDate } = {}) {
+/** Puts core's `discountWait` into words, and into fewer in the context 'brief'. */
+export function discountText(t, { discount_from: from, discount_days: days }, context) {
   if (!from) return t('discount.never');
-  if (days === 0) return t('discount.eligible');
   const wait = { days: t('days', { count: days }), date: formatDate(from) };
-  return t(withDate ? 'discount.comingOn' : 'discount.coming', wait);
+  return t(days === 0 ? 'discount.eligible' : 'discount.coming', { ...wait, context });
 }

@@ -15,8 +15,9 @@ export const strings = {
   days_other: '{{count}} days',
   discount: {
     eligible: 'Eligible for the discount',
-    coming: 'Discount in {{days}}',
-    comingOn: 'Discount in {{days}}, on {{date}}',
+    eligible_brief: 'Discount applies',
+    coming: 'Discount in {{days}}, on {{date}}',
+    coming_brief: 'Discount in {{days}}',
     never: 'No discount',
   },
   parcels: {
@@ -61,6 +62,6 @@ export const strings = {
       'In {{days}}, on {{date}}, the parcel bought on {{bought}} becomes eligible for the discount. Its gain here is {{gain}}. Prices can fall while you wait.',
     wait_other:
       'Within {{days}}, by {{date}}, {{count}} of these parcels become eligible for the discount. Their gain here is {{gain}}. Prices can fall while you wait.',
-    notAdvice: 'Before losses and any discount. Not tax advice.',
+    notAdvice: 'Before losses and any discount. This is not advice.',
   },
 };

@@ -73,9 +73,11 @@ export function MonthChart({ months, series, height = 150 }) {
                     {brief(stacked(month))}
                   </SvgText>
                 )}
-                <SvgText x={x} y={height - 4} fill={colors.muted} {...lettering}>
-                  {nameOf(month.month, 'LLL').slice(0, step < ROOM_FOR_NAME ? 1 : 3)}
-                </SvgText>
+                {(step >= ROOM_FOR_NAME || index % 2 === 0) && (
+                  <SvgText x={x} y={height - 4} fill={colors.muted} {...lettering}>
+                    {nameOf(month.month, 'LLL')}
+                  </SvgText>
+                )}
               </Fragment>
             );
           })}

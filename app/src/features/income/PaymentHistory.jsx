@@ -9,12 +9,13 @@ import { usePaymentHistory } from './queries';
 
 const LISTED_AT_FIRST = 4;
 
-function Payment({ payment, currency }) {
+function Payment({ payment, currency, withSource }) {
   const { t } = useTranslation('income');
   const notes = [
     payment.is_special && t('special'),
     Number(payment.franked_pct) > 0 && t('history.franked', { percent: formatDecimal(payment.franked_pct, 0, 1) }),
     !dec(payment.amount).eq(payment.declared_amount) && t('history.adjusted'),
+    withSource && payment.source,
   ];
   return (
     <ValueRow
@@ -28,7 +29,8 @@ function Payment({ payment, currency }) {
 
 function History({ history: { items, currency, next_ex_date: next, trailing_amount: trailing } }) {
   const { t } = useTranslation('income', { keyPrefix: 'history' });
-  const sources = [...new Set(items.map(payment => payment.source))].join(', ');
+  const sources = [...new Set(items.map(payment => payment.source))];
+  const sharedSource = sources.length === 1 && sources[0];
   return (
     <>
       <StatRow>
@@ -37,10 +39,15 @@ function History({ history: { items, currency, next_ex_date: next, trailing_amou
       </StatRow>
       <Divider />
       <Shortened items={items} first={LISTED_AT_FIRST}>
-        {listed => listed.map((payment, index) => <Payment key={index} payment={payment} currency={currency} />)}
+        {listed =>
+          listed.map((payment, index) => (
+            <Payment key={index} payment={payment} currency={currency} withSource={!sharedSource} />
+          ))
+        }
       </Shortened>
       <Text variant="caption" tone="muted">
-        {t('source', { sources })}
+        {sharedSource && `${t('source', { source: sharedSource })} `}
+        {t('noPromise')}
       </Text>
     </>
   );

@@ -64,6 +64,7 @@ export const strings = {
     payDate: 'Pay date {{date}}',
     franked: '{{percent}}% franked',
     adjusted: 'Adjusted for splits',
-    source: 'Source: {{sources}}. Past payments do not promise future ones.',
+    source: 'Source: {{source}}.',
+    noPromise: 'Past payments do not promise future ones.',
   },
 };

@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { TextLink } from '../buttons/Button';
 
 const MORE_AT_A_TIME = 50;
+// The link keeps its full target without spacing the list out.
+const LINK = { marginVertical: -6 };
 
 /** Gives `children` the `first` few of `items`, above a link to more. A last one takes the place of the link. */
 export function Shortened({ items, first, children }) {
@@ -13,7 +15,9 @@ export function Shortened({ items, first, children }) {
   return (
     <>
       {children(rows)}
-      {left > 0 && <TextLink title={t('showMore', { left })} onPress={() => setWanted(wanted + MORE_AT_A_TIME)} />}
+      {left > 0 && (
+        <TextLink title={t('showMore', { left })} onPress={() => setWanted(wanted + MORE_AT_A_TIME)} style={LINK} />
+      )}
     </>
   );
 }
