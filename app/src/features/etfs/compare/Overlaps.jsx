@@ -9,17 +9,20 @@ import { SmallPrint } from '../SmallPrint';
 import { shareText } from '../wording';
 
 const YEAR_MS = 366 * DAY_MS;
+// The figure sits beside the title, which leaves the whole width for the dates.
+const AT_LINE_END = { marginLeft: 'auto', flexShrink: 0 };
 
 const titleOf = (t, { symbols: [a, b] }) => t('overlap.pair', { a, b });
 
 const drawnShare = ({ relation, is_partial, overlap_pct }) =>
   is_partial && relation === 'same_index' ? 100 : (overlap_pct ?? 0);
 
-function describe(t, { overlap_pct, is_partial, relation, shared_count: count }) {
+function describe(t, { overlap_pct, is_partial, relation, known_pcts, shared_count: count }) {
   if (relation && (is_partial || relation === 'same_index')) return t(`overlap.${relation}`);
   if (overlap_pct === null) return t('overlap.unknown');
   if (count === 0) return t(is_partial ? 'overlap.noneKnown' : 'overlap.noneShared');
-  return t(is_partial ? 'overlap.sharedKnown' : 'overlap.shared', { count, total: formatQty(count) });
+  const [a, b] = known_pcts.map(shareText);
+  return t(is_partial ? 'overlap.sharedKnown' : 'overlap.shared', { a, b, count, total: formatQty(count) });
 }
 
 const areFarApart = ({ relation, sources: [a, b] }) =>
@@ -89,7 +92,11 @@ export function Overlaps({ overlaps }) {
             ]
               .filter(Boolean)
               .join('\n')}
-            value={pairText(t, overlap) ?? t('notAvailable')}
+            badge={
+              <Text weight="semibold" numeric style={AT_LINE_END}>
+                {pairText(t, overlap) ?? t('notAvailable')}
+              </Text>
+            }
             chevron={overlap.shared_count > 0}
             onPress={overlap.shared_count > 0 ? () => setOpened(overlap) : undefined}
           />
