@@ -125,6 +125,7 @@ export const OVERLAYS = [
   { file: 'etfs/compare/Overlaps', at: '/compare?symbols=VOO,IVV', steps: [tap(/^VOO and IVV/)], shows: 'Apple' },
   { file: 'etfs/fund/TicketNotes', at: '/trade/VOO', steps: [tap(/of this fund is in/)], shows: 'Overlap with AAPL' },
   { file: 'etfs/portfolio/LookThrough', at: '/portfolio?tab=positions', steps: [tap('Sources')], shows: 'VOO' },
+  { file: 'etfs/portfolio/YearlyFees', at: '/portfolio?tab=positions', steps: [tap(/Fund fees/)], shows: '0.03% of' },
 
   {
     file: 'onboarding/ApplicationCard',
