@@ -1,3 +1,4 @@
+import { importingInto } from '../server/imports/importing.js';
 import { openConsole } from '../support/reviewer.js';
 import { DESKTOP, expect, test } from './support/fixtures.js';
 
@@ -16,10 +17,9 @@ test('a newcomer finds a fund, reads it, and sees that they already own much of 
   await page.getByPlaceholder('Fund, issuer, index or holding').fill('vangard s&p500');
   await expect(shown(page, /^1 fund/)).toBeVisible();
   await page.getByRole('button', { name: /Vanguard S&P 500 ETF/ }).click();
-  await expect(figure(page, 'Expense ratio')).toContainText('0.03%USD 3.00 a year');
-  await expect(shown(page, /Expense ratio: SEC prospectus filing, \d+ \w+ \d{4}/)).toBeVisible();
-  await expect(figure(page, 'Index')).toContainText('Not available');
-  await expect(figure(page, 'Region')).toContainText('Inferred from the fund’s name');
+  await expect(figure(page, 'Expense ratio')).toContainText('0.03% ¹USD 3.00 a year per 10,000 At 31 Dec 2025');
+  await expect(shown(page, '¹ SEC prospectus filing, 31 Dec 2025')).toBeVisible();
+  await expect(shown(page, 'Not available: index')).toBeVisible();
   await expect(figure(page, 'Overlap with QQQ')).toContainText('At least 34.9%');
 
   await page.getByRole('button', { name: 'Buy', exact: true }).click();
@@ -29,6 +29,25 @@ test('a newcomer finds a fund, reads it, and sees that they already own much of 
   await page.getByRole('radio', { name: 'Companies' }).click();
   await expect(figure(page, 'NVIDIA Corp.')).toContainText('8.68%');
   await expect(figure(page, 'Companies not known')).toContainText('53.15%');
+});
+
+test('an Australian fund has its research, with dates on old figures and links to its documents', async ({
+  page,
+  brolga,
+  signIn,
+}) => {
+  await importingInto(brolga).load({ 'documents.csv': 'symbol,pds_url\nVAS.AX,https://example.com/pds' });
+  await page.context().route('https://example.com/**', route => route.fulfill({ body: 'The statement' }));
+  await signIn('/instruments/VAS.AX');
+  await expect(shown(page, /^VAS holds 308 Australian shares.* Its fee of 0.07% .* Watch its/)).toBeVisible();
+  await expect(figure(page, 'Yield')).toHaveText('Yield3.12% ¹Quarterly');
+  await expect(figure(page, 'Franking')).toHaveText('Franking75% ³At 30 Apr 2026');
+  await expect(figure(page, 'Domicile')).toContainText('Australia');
+  await expect(page.getByText(/Not available/)).toHaveText(['Not available: target market determination']);
+
+  const opened = page.context().waitForEvent('page');
+  await page.getByRole('link', { name: /Product disclosure statement/ }).click();
+  await expect(await opened).toHaveURL('https://example.com/pds');
 });
 
 test('filters count their funds, and an inverse fund warns on its page and its ticket', async ({ page, signIn }) => {
@@ -80,7 +99,7 @@ test.describe('on desktop', () => {
     await page.keyboard.press('Enter');
     await expect(figure(page, 'IVV.AX')).toContainText('AUD 39.93');
     await expect(page.getByRole('slider', { name: 'Growth of 10,000 in VOO, IVV, IVV.AX' })).toBeVisible();
-    await page.getByRole('button', { name: /VOO and IVV.*At least 36.4%/ }).click();
+    await page.getByRole('button', { name: /VOO and IVV.*Nearly all.*same index/ }).click();
     await expect(page.getByRole('dialog')).toContainText('NVIDIA Corp');
   });
 

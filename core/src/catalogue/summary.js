@@ -35,7 +35,7 @@ const REGION_OF_COUNTRY = { Australia: 'australia', 'United States': 'us' };
 const RISKS = {
   leveraged: 'its leverage (it magnifies losses as well as gains)',
   inverse: 'its direction (it loses when its market rises)',
-  bonds: 'interest rates and defaults (both move the price of debt)',
+  bonds: 'interest rates (they move the price of debt, as do defaults)',
   cash: 'interest rates (its income falls with them)',
   commodities: 'commodity prices (they can swing widely)',
   crypto: 'its swings (crypto assets can lose most of their value)',
@@ -119,8 +119,9 @@ function whatToWatch(fund) {
     isOfCompanies(fund) && concentrationOf(fund),
     size !== null && size < SMALL_BELOW && `its size (a fund of ${currency} ${formatCompact(size)} may close)`,
     currencyRiskOf(fund),
+    isOfCompanies(fund) && !fund.sector && regionOf(fund) === 'australia' && 'its reliance on the Australian market',
   ].filter(Boolean);
-  return `Watch ${points.slice(0, POINTS_TO_WATCH).join(' and ') || 'its markets (it falls when they do)'}`;
+  return `Watch ${points.slice(0, POINTS_TO_WATCH).join(' and ') || 'the markets that it invests in, as it falls with them'}`;
 }
 
 /** What a fund from `describeFund` holds, what it costs and what to watch, in a sentence each. */

@@ -23,13 +23,13 @@ test('says what a fund holds, what it costs and what to watch', () => {
   expect(summaryOf(facts, { lists: { largest } })).toBe(
     'ABC holds 250 Australian shares, led by financials and materials, with the Wattle 250 Index as its benchmark. ' +
       'Its fee of 0.07% comes to AUD 7.00 a year on every 10,000 invested. ' +
-      'Watch its concentration (ten holdings are 47% of it).',
+      'Watch its concentration (ten holdings are 47% of it) and its reliance on the Australian market.',
   );
 });
 
 test('owns up to what it does not know', () => {
   expect(summaryOf({})).toBe(
-    'ABC is a fund listed on the ASX. Brolga has no figure for its fee. Watch its markets (it falls when they do).',
+    'ABC is a fund listed on the ASX. Brolga has no figure for its fee. Watch the markets that it invests in, as it falls with them.',
   );
   expect(summaryOf({}, { name: 'Wattle Government Bond ETF' })).toMatch(
     /^Going by its name, ABC holds debt securities/,

@@ -1,8 +1,10 @@
 import { browsing } from './browse/strings';
+import { page } from './fund/strings';
 import { comparing } from './compare/strings';
 
 export const strings = {
   ...browsing,
+  page,
   ...comparing,
   title: 'ETFs',
   notAvailable: 'Not available',
@@ -46,13 +48,6 @@ export const strings = {
     tmd_url: 'Target market determination',
   },
   domiciles: { AU: 'Australia', US: 'United States' },
-  meanings: {
-    net_assets: 'Money in the fund',
-    yield_pct: 'A year’s payouts',
-    return_3y_pct: 'Yearly average',
-    return_5y_pct: 'Yearly average',
-    benchmark: 'Its benchmark',
-  },
   columns: {
     fund: 'Fund',
     expense_ratio_pct: 'Expense ratio',
@@ -66,15 +61,7 @@ export const strings = {
   fund: {
     research: 'ETF research',
     more: 'Full research',
-    feeInDollars: '{{amount}} a year\nper 10,000',
     feeAYear: 'fee a year',
-    top_holdings: 'Top holdings',
-    top_sectors: 'Sectors',
-    rest: { top_holdings: 'Everything else', top_sectors: 'Other or not known' },
-    derivatives: 'These add up to more than 100% because derivatives are reported at their full exposure.',
-    figures: 'Size, income and returns',
-    about: 'About this fund',
-    hours: 'Trading hours',
     similar: 'Similar funds',
     sideBySide: 'Side by side',
     similarNote: 'Matched by what they invest in and by name. Not a recommendation.',

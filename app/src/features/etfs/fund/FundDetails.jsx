@@ -1,10 +1,57 @@
-import { Columns, QueryView, Stack } from '../../../shared';
+import { Children } from 'react';
+import { useTranslation } from 'react-i18next';
+import { domicileOf } from '@brolga/core/instruments/domicile';
+import { Columns, QueryView, Section, Stack } from '../../../shared';
 import { space } from '../../../theme';
 import { useFund } from '../queries';
+import { SourceNotes } from '../SourceNotes';
+import { About, Documents } from './About';
 import { AccountOverlap } from './AccountOverlap';
-import { Composition } from './Composition';
-import { About, Figures } from './Facts';
+import { Unknowns, useCitations } from './citations';
+import { Composition, Countries } from './Composition';
+import { knownOf, PAGE, RETURNS } from './pageFields';
+import { Returns } from './Returns';
 import { SimilarFunds } from './SimilarFunds';
+
+/** Only the ASX lists funds from other countries, so only there does a domicile need a source. */
+const withUsDomicile = fund => (fund.market === 'US' ? { ...fund, domicile: domicileOf(fund) } : fund);
+
+/** Side by side on a desktop, where a part that is alone takes the whole width. */
+function Pair({ children }) {
+  const parts = Children.toArray(children);
+  return parts.length > 0 && <Columns gap={space.xl}>{parts}</Columns>;
+}
+
+function Details({ fund, account }) {
+  const { t } = useTranslation('etfs');
+  const citations = useCitations(fund, PAGE);
+  const about = { fund, citations };
+  return (
+    <Stack gap={space.xl}>
+      {account && <AccountOverlap account={account} symbol={fund.symbol} />}
+      <Pair>
+        {knownOf(fund, RETURNS).length > 0 && <Returns {...about} />}
+        {fund.countries && <Countries {...about} />}
+      </Pair>
+      <Pair>
+        {knownOf(fund, ['top_holdings', 'top_sectors']).map(field => (
+          <Composition key={field} field={field} {...about} />
+        ))}
+      </Pair>
+      <Pair>
+        <About {...about} />
+        <Stack gap={space.xl}>
+          <Documents {...about} />
+          <Section title={t('page.sources')} gap={space.md}>
+            <SourceNotes footnotes={citations.footnotes} />
+            <Unknowns fund={fund} fields={PAGE} />
+          </Section>
+        </Stack>
+      </Pair>
+      <SimilarFunds fund={fund} account={account} />
+    </Stack>
+  );
+}
 
 /** The research that follows a fund's card. The card shows it loading, or failing to. */
 export function FundDetails({ instrument, account }) {
@@ -12,20 +59,7 @@ export function FundDetails({ instrument, account }) {
   if (!query.data) return null;
   return (
     <QueryView query={query} quiet>
-      {fund => (
-        <Stack gap={space.xl}>
-          {account && <AccountOverlap account={account} symbol={fund.symbol} />}
-          <Columns gap={space.xl}>
-            <Composition fund={fund} field="top_holdings" />
-            <Composition fund={fund} field="top_sectors" />
-          </Columns>
-          <Columns gap={space.xl}>
-            <Figures fund={fund} />
-            <About fund={fund} />
-          </Columns>
-          <SimilarFunds fund={fund} />
-        </Stack>
-      )}
+      {fund => <Details fund={withUsDomicile(fund)} account={account} />}
     </QueryView>
   );
 }

@@ -1,5 +1,6 @@
 import { feesOver } from '@brolga/core/catalogue/fundFees';
 import { formatDecimal, formatMoney } from '@brolga/core/format';
+import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../../navigation';
 import {
@@ -14,78 +15,79 @@ import {
   Skeleton,
   Stack,
   Stat,
-  StatRow,
   Text,
 } from '../../../shared';
-import { space } from '../../../theme';
+import { space, useHasLargeText } from '../../../theme';
 import { useFund } from '../queries';
 import { SmallPrint } from '../SmallPrint';
-import { fieldText, fieldTone, sourceText } from '../wording';
+import { SourceNotes } from '../SourceNotes';
+import { fieldText, fieldTone } from '../wording';
+import { Cited, Unknowns, useCitations } from './citations';
 import { GearingWarning } from './GearingWarning';
+import { CARD, HEADLINES, knownOf } from './pageFields';
 
-const HEADLINES = ['expense_ratio_pct', 'holdings_count', 'return_1y_pct'];
 const SECTORS_SHOWN = 3;
+const SIZE_DIGITS = 3;
 
-/** One line for each source, naming the figures that came from it. */
-function Sources({ fund }) {
+function Headlines({ fund, citations }) {
   const { t } = useTranslation('etfs');
-  const sourced = [...HEADLINES, 'top_sectors']
-    .filter(field => fund.sources[field])
-    .map(field => ({ figure: t(`fields.${field}`), source: sourceText(t, fund.sources[field]) }));
-  const figuresFrom = source =>
-    sourced
-      .filter(each => each.source === source)
-      .map(each => each.figure)
-      .join(', ');
+  const width = useHasLargeText() ? '50%' : '33.33%';
+  const brief = { ...fund, net_assets: fund.net_assets && dec(fund.net_assets).prec(SIZE_DIGITS) };
+  const hintOf = field =>
+    [
+      field === 'expense_ratio_pct' &&
+        t('page.feeInDollars', { amount: formatMoney(feesOver(1, fund[field]), fund.currency) }),
+      field === 'yield_pct' && fund.distributions,
+      citations.ageOf(field),
+    ]
+      .filter(Boolean)
+      .join('\n');
   return (
-    <Stack gap={2}>
-      {[...new Set(sourced.map(each => each.source))].map(source => (
-        <SmallPrint key={source}>{t('source.of', { figures: figuresFrom(source), source })}</SmallPrint>
+    <Row wrap gap={0} align="flex-start" style={{ rowGap: space.md }}>
+      {knownOf(fund, HEADLINES).map(field => (
+        <Stack key={field} style={{ width, paddingRight: space.xs }}>
+          <Stat
+            label={t(`fields.${field}`)}
+            hint={hintOf(field)}
+            value={
+              <Cited field={field} citations={citations} variant="heading" tone={fieldTone(fund, field)}>
+                {fieldText(t, brief, field)}
+              </Cited>
+            }
+          />
+        </Stack>
       ))}
-    </Stack>
+    </Row>
   );
 }
 
-function TopSectors({ sectors }) {
+function TopSectors({ sectors, citations }) {
   const { t } = useTranslation('etfs');
   const label = t('fields.top_sectors');
-  if (!sectors) return <Stat label={label} value={t('notAvailable')} tone="muted" variant="label" />;
   const parts = sectors
     .slice(0, SECTORS_SHOWN)
     .map(({ name, weight_pct }) => ({ label: name, value: weight_pct, note: `${formatDecimal(weight_pct, 0)}%` }));
   return (
     <Stack role="group" aria-label={label} gap={6}>
-      <SmallPrint>{label}</SmallPrint>
+      <Row justify="space-between" wrap>
+        <SmallPrint>{citations.cite(label, 'top_sectors')}</SmallPrint>
+        <SmallPrint>{citations.ageOf('top_sectors')}</SmallPrint>
+      </Row>
       <AllocationBar parts={parts} total={100} />
     </Stack>
   );
 }
 
-function Research({ fund }) {
-  const { t } = useTranslation('etfs');
-  const fee = fund.expense_ratio_pct;
-  const hints = {
-    expense_ratio_pct: fee !== null && t('fund.feeInDollars', { amount: formatMoney(feesOver(1, fee), fund.currency) }),
-  };
+/** On the fund's own page, the footnotes and what is unknown come after the rest of the research. */
+function Research({ fund, compact }) {
+  const citations = useCitations(fund, CARD);
   return (
-    <Stack gap={space.md}>
-      <Text variant="label" tone="muted">
-        {fund.summary}
-      </Text>
-      <StatRow>
-        {HEADLINES.map(field => (
-          <Stat
-            key={field}
-            label={t(`fields.${field}`)}
-            value={fieldText(t, fund, field)}
-            tone={fieldTone(fund, field)}
-            variant={fund[field] === null ? 'label' : 'heading'}
-            hint={hints[field]}
-          />
-        ))}
-      </StatRow>
-      <TopSectors sectors={fund.top_sectors} />
-      <Sources fund={fund} />
+    <Stack gap={space.lg}>
+      <Text variant={compact ? 'label' : 'body'}>{fund.summary}</Text>
+      <Headlines fund={fund} citations={citations} />
+      {fund.top_sectors && <TopSectors sectors={fund.top_sectors} citations={citations} />}
+      {compact && <Unknowns fund={fund} fields={CARD} />}
+      {compact && <SourceNotes footnotes={citations.footnotes} />}
     </Stack>
   );
 }
@@ -110,7 +112,7 @@ export function ResearchCard({ instrument, compact }) {
       {instrument.sample && <Banner icon="flask-outline" title={t('fund.sample')} message={t('fund.sampleNote')} />}
       <Panel title={t('fund.research')} trailing={<Badge tone="gold" title={t('zeroBrokerage')} />} gap={space.md}>
         <QueryView query={useFund(symbol)} skeleton={SKELETON} quiet>
-          {fund => <Research fund={fund} />}
+          {fund => <Research fund={fund} compact={compact} />}
         </QueryView>
         <Row gap={space.sm}>
           {compact && (

@@ -1,0 +1,23 @@
+export const page = {
+  feeInDollars: '{{amount}} a year\nper 10,000',
+  asAt: 'At {{date}}',
+  undated: 'Date not given',
+  unknown: 'Not available: {{fields}}',
+  returns: 'Returns',
+  periods: {
+    return_1y_pct: '1 year',
+    return_3y_pct: '3 years, yearly average',
+    return_5y_pct: '5 years, yearly average',
+  },
+  top_holdings: 'Top holdings',
+  top_sectors: 'Sectors',
+  countries: 'Countries',
+  rest: { top_holdings: 'Everything else', top_sectors: 'Other or not known' },
+  derivatives: 'These add up to more than 100% because derivatives are reported at their full exposure.',
+  about: 'About this fund',
+  hours: 'Trading hours',
+  documents: 'Read before you invest',
+  about_pds_url: 'Its risks and costs, at {{host}}',
+  about_tmd_url: 'Who it is meant for, at {{host}}',
+  sources: 'Sources',
+};
