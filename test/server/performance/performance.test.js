@@ -2,6 +2,7 @@ import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { addDays } from '#core/calendar/dates';
 import { dec, sum, sumOf } from '#core/money';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
+import { seedTrades } from '../reports/seedTrades.js';
 
 // The clock only goes forward, so the stories follow one another.
 let brolga;
@@ -62,6 +63,16 @@ describe('a period', () => {
     const nothing = { gain: '0.00', money_weighted_pct: null, holdings: [] };
     expect(await performanceOf(ann, { to: '2020-01-01', benchmark: 'VOO' })).toMatchObject(nothing);
     expect(await performanceOf(await brolga.investor())).toMatchObject(nothing);
+  });
+
+  it('has gaps where no price was recorded, and no gain if it ends in one', async () => {
+    await pin({ AUDUSD: '0.5', 'BTC-USD': '10000' });
+    const old = await brolga.investor({ crypto: true });
+    await seedTrades(brolga.ctx, old, { count: 1, year: 2027 });
+    const gap = await performanceOf(old, { to: '2026-08-15' });
+    expect(gap).toMatchObject({ end_value: null, gain: null, time_weighted_pct: null, missing: ['AUDUSD', 'BTC-USD'] });
+    expect(valuesIn(gap)).toEqual(['0.00', null]);
+    expect(await performanceOf(old)).toMatchObject({ gain: expect.any(String), missing: [] });
   });
 
   it.each([
