@@ -17,7 +17,7 @@ export const strings = {
   source: {
     dated: '{{source}}, {{date}}',
     undated: '{{source}}, date not given',
-    inferred: 'Inferred from the fund’s name',
+    inferred: 'Inferred from the fund’s name or index',
     line: 'Source: {{source}}',
     of: '{{figures}}: {{source}}',
   },

@@ -31,7 +31,7 @@ export const factSourceSchema = z
   .object({
     source: z.string().nullable(),
     as_of: date.nullable(),
-    inferred: z.boolean().describe("Worked out from the fund's name"),
+    inferred: z.boolean().describe("Worked out from the fund's name or index"),
   })
   .openapi('FactSource');
 
