@@ -5,6 +5,7 @@ import { totalReturn } from '#core/performance/totalReturn';
 import { found } from '#core/refusal';
 
 const YEAR_DAYS = 365.25;
+const MOST_TRADING_DAYS = 263;
 // The rate is not an instrument, but it moves all week as a US fund does.
 const EXCHANGE_RATE = { symbol: FX_SYMBOL, market: 'US', class: 'etf' };
 
@@ -13,7 +14,7 @@ export async function compareGrowth(ctx, { symbols, years }) {
   const days = Math.round(years * YEAR_DAYS);
   const since = addDays(sydneyDate(ctx.clock.now()), -days);
   const closesOf = async instrument =>
-    (await ctx.prices.candles(instrument, '1D', { limit: days + 1 }))
+    (await ctx.prices.candles(instrument, '1D', { limit: years * MOST_TRADING_DAYS }))
       .map(({ ts, close }) => ({ date: ts.toISOString().slice(0, 10), close }))
       .filter(({ date }) => date >= since);
 
