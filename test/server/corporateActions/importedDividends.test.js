@@ -38,6 +38,8 @@ it('pays an imported dividend only once it is confirmed, at its corrected amount
 
   const outcomes = await Promise.allSettled([confirm('CBA.AX', '2027-03-05'), confirm('CBA.AX', '2027-03-05')]);
   expect(outcomes.map(outcome => outcome.reason?.code).sort()).toEqual(['already_recorded', undefined]);
+  const byHand = desk.operate('dividend', { symbol: 'CBA.AX', amount: '2.10', ex_date: '2027-03-04' });
+  await expect(byHand).rejects.toThrow('already confirmed');
   expect(await desk.income(holder)).toMatchObject([{ gross: '21.00', franking_credit_aud: '9.00' }]);
   expect(await waiting('CBA.AX')).toEqual([]);
   expect(await history('CBA.AX')).toMatchObject([{ is_confirmed: false }, { amount: '2.1', is_confirmed: true }]);
@@ -71,7 +73,8 @@ it('asks for what the file left out, and doubts an amount that looks like cents'
 it("pays a fund's published franking credit", async () => {
   const holder = await holderOf('VAS.AX', '2027-03-24T01:00Z');
   await load('VAS.AX,2027-03-22,2027-03-23,1,70,0.41');
-  await confirm('VAS.AX', '2027-03-22');
+  await confirm('VAS.AX', '2027-03-22', { pay_date: '2027-03-24' });
+  expect(await waiting('VAS.AX')).toEqual([]);
   expect(await desk.income(holder)).toMatchObject([{ franked_aud: '7.00', franking_credit_aud: '4.10' }]);
 });
 

@@ -64,7 +64,7 @@ export function DividendsPage() {
         { key: 'terms', flex: 2, render: row => describeTerms(t, row) },
         { key: 'holders', width: 80, render: row => formatQty(row.holders) },
         { key: 'total', render: row => formatMoney(row.total, row.currency) },
-        { key: 'note', flex: 2.5, render: noteOn },
+        { key: 'note', flex: 2.5, lines: 4, render: noteOn },
         actionColumn('review', 90, confirmButton),
       ]}
       empty={{ title: t('dividends.none'), message: t('dividends.about') }}

@@ -44,7 +44,7 @@ export const strings = {
     company_tax_pct: 'Company tax rate (%)',
     withholding_pct: 'Withholding (%)',
     special: 'Special: a second payment with this ex-date',
-    confirm: 'Pay it even if it is over 20% of the price',
+    confirm: 'Pay it even if it is over 20% of the price, or looks like a repeat',
   },
   hints: {
     reason: 'Customers see this.',

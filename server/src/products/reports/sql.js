@@ -82,9 +82,10 @@ const SYMBOL_CHANGES = `SELECT symbol, terms ->> 'new_symbol' AS became FROM cor
 export const symbolChangesSince = (job, instant) => job.query(SYMBOL_CHANGES, [instant]);
 
 const DIVIDENDS = `
-  SELECT income.*, income.ex_date::text AS ex_date, to_json(instruments) AS instrument
-  FROM income LEFT JOIN dividends USING (action_id) JOIN instruments ON instruments.symbol = coalesce(dividends.symbol, income.symbol)
-  WHERE account_id = $1 AND paid_at >= $2 AND income.ex_date < $3::timestamptz + interval '1 month' AND reversed_at IS NULL
+  SELECT income.*, income.ex_date::text AS ex_date, terms ->> 'label' AS label, to_json(instruments) AS instrument
+  FROM income JOIN corporate_actions action ON action.id = action_id LEFT JOIN dividends USING (action_id)
+    JOIN instruments ON instruments.symbol = coalesce(dividends.symbol, income.symbol)
+  WHERE account_id = $1 AND paid_at >= $2 AND income.ex_date < $3::timestamptz + interval '1 month' AND income.reversed_at IS NULL
   ORDER BY paid_at, income.symbol`;
 /** Every payment that can be taxed in the period, and some that are taxed either side of it. */
 export const dividendsAround = (job, { from, until }) => job.query(DIVIDENDS, [job.subject.account.id, from, until]);

@@ -92,5 +92,11 @@ export async function applyAction(ctx, action) {
 /** One action a symbol at a time, in order, since each builds on the holdings that the last one left. */
 export async function nextDue({ db }, now) {
   const due = await db.models.CorporateAction.scope('pending', { method: ['dueBy', now] }).findAll({ raw: true });
-  return due.filter((action, index) => action.symbol !== due[index - 1]?.symbol);
+  const busy = new Set();
+  return due.filter(({ symbol, only_account }) => {
+    const isNext = !busy.has(symbol);
+    // A payment to one account must not hold up everyone else's.
+    if (!only_account) busy.add(symbol);
+    return isNext;
+  });
 }

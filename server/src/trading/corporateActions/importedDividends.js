@@ -19,6 +19,10 @@ const differs = (imported, confirmed) =>
   (imported.franked_pct !== null && !dec(imported.franked_pct).eq(confirmed.franked_pct ?? 0)) ||
   (imported.pay_date !== null && imported.pay_date !== confirmed.pay_date);
 
+/** Terms that an operator chose while confirming this very record need no second look. */
+const isSettled = (imported, confirmed) =>
+  confirmed && (confirmed.saved_at === imported.saved_at || !differs(imported, confirmed));
+
 /** The latest imported record of each payment, with the `confirmed` record and the `reversed` action of it, if any. */
 async function importedOf(ctx, symbols) {
   const records = await ctx.db.models.Dividend.findAll({ where: { symbol: symbols }, raw: true });
@@ -46,7 +50,7 @@ export async function awaitingConfirmation(ctx) {
   const ids = new Set(held.map(({ id }) => id));
   const waiting = [];
   for (const { confirmed, reversed, ...imported } of await importedOf(ctx, [...new Set(held.map(row => row.symbol))])) {
-    if (!ids.has(imported.id) || (confirmed && !differs(imported, confirmed))) continue;
+    if (!ids.has(imported.id) || isSettled(imported, confirmed)) continue;
     const { symbol, ex_date: date, amount } = imported;
     const terms = { amount, entitled_before: cutOffOf(ctx, { symbol, date }) };
     const preview = await previewAction(ctx, { kind: 'dividend', symbol, terms });
@@ -93,5 +97,13 @@ export async function planImportedDividend(ctx, { amount: seen, ...input }) {
 
   const isRefranked = input.company_tax_pct || !dec(franked_pct ?? 0).eq(imported.franked_pct ?? franked_pct ?? 0);
   const franking_credit = (isRefranked ? null : imported.franking_credit) ?? undefined;
-  return planDividend(ctx, { ...input, amount, pay_date, franked_pct, franking_credit, source });
+  return planDividend(ctx, {
+    ...input,
+    amount,
+    pay_date,
+    franked_pct,
+    franking_credit,
+    source,
+    file_saved_at: imported.saved_at,
+  });
 }

@@ -69,6 +69,7 @@ export const corporateActionsArea = {
   name: 'corporateActions',
   needs: [
     'db',
+    'bus',
     'jobs',
     'http',
     'exceptions',

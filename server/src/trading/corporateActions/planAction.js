@@ -3,6 +3,7 @@ import { MARKET_ZONES } from '#core/calendar/calendar';
 import { dateIn } from '#core/calendar/dates';
 import { formatPrice } from '#core/format';
 import { marketOf } from '#core/instruments/symbols';
+import { isSamePayment } from '#core/market/dividendHistory';
 import { unitsOf } from '#core/market/splitPrices';
 import { percentOf } from '#core/money';
 import { found, Refusal } from '#core/refusal';
@@ -97,12 +98,28 @@ async function checkUsualSize(ctx, { symbol, currency }, amount) {
   );
 }
 
+/** A colleague may have confirmed it from a file whose ex-date is a day out, which the action's own key would miss. */
+async function checkNotConfirmedFromFile({ db }, payment) {
+  const { symbol, ex_date, amount } = payment;
+  const isSet = { [Op.ne]: null };
+  const where = { symbol, amount, ex_date: { [Op.ne]: ex_date }, action_id: isSet, saved_at: isSet };
+  const twin = (await db.models.Dividend.findAll({ where, raw: true })).find(other => isSamePayment(other, payment));
+  if (!twin) return;
+  throw new Refusal(
+    'confirmation_required',
+    `The same amount is already confirmed with the ex-date ${twin.ex_date}, as ${twin.action_id}. If this is another payment, confirm it (--confirm).`,
+  );
+}
+
 export async function planDividend(ctx, { symbol, ex_date: date, pay_date: payDate, special, confirm, ...terms }) {
   const security = listedSecurity(ctx, symbol);
   if ((payDate ?? security.today) < date) throw invalid('Give a pay date that is on or after the ex-date');
   if (Number(terms.franked_pct) > 0 && security.market !== 'ASX')
     throw invalid('Only Australian dividends are franked');
-  if (!confirm) await checkUsualSize(ctx, security, terms.amount);
+  if (!confirm) {
+    await checkUsualSize(ctx, security, terms.amount);
+    await checkNotConfirmedFromFile(ctx, { symbol, ex_date: date, amount: terms.amount, is_special: Boolean(special) });
+  }
   return {
     kind: security.class === 'etf' ? 'distribution' : 'dividend',
     symbol,

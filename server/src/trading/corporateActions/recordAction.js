@@ -20,9 +20,9 @@ async function alreadyRecorded({ db }, planned) {
 }
 
 function addToHistory({ dividends }, { id, symbol, date, is_special, due_at, terms }) {
-  const { amount, franked_pct, franking_credit, source } = terms;
+  const { amount, franked_pct, franking_credit, source, file_saved_at: saved_at } = terms;
   return dividends.addConfirmed({
-    ...{ action_id: id, symbol, is_special, amount, franked_pct, franking_credit, source },
+    ...{ action_id: id, symbol, is_special, amount, franked_pct, franking_credit, source, saved_at },
     ex_date: date,
     pay_date: sydneyDate(due_at),
   });
@@ -31,7 +31,9 @@ function addToHistory({ dividends }, { id, symbol, date, is_special, due_at, ter
 async function applyIfDue(ctx, action) {
   const now = ctx.clock.now();
   if (action.due_at > now) return { state: `applies at ${formatSydneyTime(action.due_at)}` };
-  const isNext = (await nextDue(ctx, now)).every(due => due.symbol !== action.symbol || due.id === action.id);
+  const isNext = (await nextDue(ctx, now)).every(
+    due => due.symbol !== action.symbol || due.id === action.id || due.only_account,
+  );
   if (!isNext) return { state: `applies after an earlier action in ${action.symbol}` };
   if (await applyAction(ctx, action)) return { state: 'is applied', isApplied: true };
   return { state: 'applies once the venue has cancelled its open orders. It is halted until then' };

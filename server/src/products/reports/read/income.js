@@ -26,7 +26,7 @@ async function readPayments(job, period, yieldEntryIds) {
     .sort((a, b) => a.paid_at - b.paid_at)
     .map(row => ({
       ...row,
-      type: TYPES[row.kind],
+      type: row.label ? `${TYPES[row.kind]} (${row.label})` : TYPES[row.kind],
       date: sydneyDate(row.paid_at),
       fx_rate: row.currency === 'AUD' ? null : row.fx_rate,
     }));
@@ -42,7 +42,7 @@ export async function readIncome(job, period, yieldEntryIds) {
     payments,
     franked: sumOf(australian, 'franked_aud'),
     unfranked: sumOf(australian, 'gross_aud').minus(sumOf(australian, 'franked_aud')),
-    franking_credits: sumOf(australian, 'franking_credit_aud'),
+    franking_credits: sumOf(payments, 'franking_credit_aud'),
     australian_tax_withheld: sumOf(australian, 'withheld_aud'),
     foreign: sumOf(foreign, 'gross_aud'),
     foreign_tax_withheld: sumOf(foreign, 'withheld_aud'),
