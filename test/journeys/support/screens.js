@@ -17,8 +17,8 @@ export const MEMBER_SCREENS = `
 
 const TABS_WITHIN = [
   ...['etfs', 'options', 'crypto'].map(tab => `/markets?tab=${tab}`),
-  ...['positions', 'crypto', 'cash', 'orders', 'activity'].map(tab => `/portfolio?tab=${tab}`),
-  ...['performance', 'trades', 'orders'].map(tab => `/holdings/AAPL?tab=${tab}`),
+  ...['positions', 'income', 'crypto', 'cash', 'orders', 'activity'].map(tab => `/portfolio?tab=${tab}`),
+  ...['performance', 'trades', 'income', 'orders'].map(tab => `/holdings/AAPL?tab=${tab}`),
   '/invest?tab=baskets',
 ];
 const EXAMPLES = { symbol: 'VOO', underlying: 'AAPL', version: 1, kind: 'general' };
