@@ -33,11 +33,11 @@ test("a share's income and parcels show before its sale, and its history after",
 
   await tab(page, 'Parcels').click();
   await expect(shownText(page, 'Discount in 20 days, on 3 Feb 2027')).toBeVisible();
-  await expect(figure(page, 'Unrealised (AUD)')).toContainText('+997.00');
+  await expect(figure(page, 'Unrealised (AUD)')).toContainText('+998.80');
   await button(page, 'Sell').click();
   await sizeField(page).fill('100');
-  await expect(figure(page, 'Estimated capital gain')).toContainText('AUD 994.00');
-  await expect(figure(page, '100 bought 2 Feb 2026')).toContainText('Cost AUD 4,003.00 · Discount in 20 days');
+  await expect(figure(page, 'Estimated capital gain')).toContainText('AUD 997.30');
+  await expect(figure(page, '100 bought 2 Feb 2026')).toContainText('Cost AUD 4,001.20 · Discount in 20 days');
   await confirmButton(page).click();
   await approveWithPassword(page, investor);
   await expect(orderStatus(page)).toContainText('Filled');
@@ -46,7 +46,7 @@ test("a share's income and parcels show before its sale, and its history after",
   await expect(figure(page, 'Ex 14 Jan 2027')).toContainText(/AUD 0.70.*100% franked/);
   await tab(page, 'My position').click();
   await button(page, 'Holding details and history').click();
-  await expect(button(page, /^Sell 14 Jan 2027/)).toContainText('AUD 4,997.00');
+  await expect(button(page, /^Sell 14 Jan 2027/)).toContainText('AUD 4,998.50');
   await tab(page, 'Parcels').click();
-  await expect(figure(page, 'Realised (AUD)')).toContainText('+994.00');
+  await expect(figure(page, 'Realised (AUD)')).toContainText('+997.30');
 });
