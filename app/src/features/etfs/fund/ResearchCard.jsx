@@ -31,7 +31,7 @@ const SIZE_DIGITS = 3;
 
 function Headlines({ fund, citations }) {
   const { t } = useTranslation('etfs');
-  const width = useHasLargeText() ? '50%' : '33.33%';
+  const widths = useHasLargeText() ? ['50%', '50%'] : ['37%', '33%', '30%'];
   const brief = { ...fund, net_assets: fund.net_assets && dec(fund.net_assets).prec(SIZE_DIGITS) };
   const hintOf = field =>
     [
@@ -44,8 +44,8 @@ function Headlines({ fund, citations }) {
       .join('\n');
   return (
     <Row wrap gap={0} align="flex-start" style={{ rowGap: space.md }}>
-      {knownOf(fund, HEADLINES).map(field => (
-        <Stack key={field} style={{ width, paddingRight: space.xs }}>
+      {knownOf(fund, HEADLINES).map((field, at) => (
+        <Stack key={field} style={{ width: widths[at % widths.length], paddingRight: 2 }}>
           <Stat
             label={t(`fields.${field}`)}
             hint={hintOf(field)}
