@@ -1,5 +1,6 @@
 import { formatCompact, formatDecimal, formatMoney } from '../format.js';
 import { tickerOf } from '../instruments/symbols.js';
+import { assetClassIn, regionIn } from './classify.js';
 import { EXAMPLE_BALANCE, feesOver } from './fundFees.js';
 import { isGeared } from './gearing.js';
 
@@ -66,6 +67,13 @@ function assetsOf(fund) {
     .join(' ');
 }
 
+/** A guess turns to the index only for what the name leaves unsaid. */
+function cluesOf({ name, sources }) {
+  const clueTo = readFrom => (readFrom(name) ? 'name' : 'index');
+  const forClass = clueTo(assetClassIn);
+  return sources.region?.inferred && clueTo(regionIn) !== forClass ? 'name and index' : forClass;
+}
+
 function whatItHolds(fund) {
   const subject = `${tickerOf(fund.symbol)}${fund.sample ? ', a fictional sample fund,' : ''}`;
   const assets = assetsOf(fund);
@@ -74,7 +82,7 @@ function whatItHolds(fund) {
     : `is a fund listed ${fund.market === 'ASX' ? 'on the ASX' : 'in the US'}`;
   const leaders = isOfCompanies(fund) && !fund.sector && fund.top_sectors?.slice(0, 2);
   return [
-    fund.sources.asset_class?.inferred && 'Going by its name',
+    fund.sources.asset_class?.inferred && `Going by its ${cluesOf(fund)}`,
     `${subject} ${holds}`,
     leaders && `led by ${leaders.map(({ name }) => name.toLowerCase()).join(' and ')}`,
     fund.benchmark && `with the ${fund.benchmark.replace(/^the /i, '')} as its benchmark`,

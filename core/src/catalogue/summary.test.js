@@ -31,10 +31,19 @@ test('owns up to what it does not know', () => {
   expect(summaryOf({})).toBe(
     'ABC is a fund listed on the ASX. Brolga has no figure for its fee. Watch the markets that it invests in, as it falls with them.',
   );
-  expect(summaryOf({}, { name: 'Wattle Government Bond ETF' })).toMatch(
-    /^Going by its name, ABC holds debt securities/,
-  );
 });
+
+test.each([
+  ['Wattle Government Bond ETF', {}, 'name, ABC holds debt securities'],
+  [
+    'Wattle Opportunities Fund',
+    { benchmark: 'MSCI World ex Australia Index' },
+    'index, ABC holds international shares',
+  ],
+  ['Wattle Bond ETF', { benchmark: 'Wattle Australian Treasury Index' }, 'name and index, ABC holds Australian debt'],
+])('says what a guess about %s rests on', (name, facts, words) =>
+  expect(summaryOf(facts, { name })).toMatch(new RegExp(`^Going by its ${words}`)),
+);
 
 test.each([
   [{ expense_ratio_pct: '0' }, '0.00% comes to AUD 0.00'],
