@@ -154,7 +154,7 @@ export const OVERLAYS = [
   {
     file: 'income/PaymentSheet',
     at: '/portfolio?tab=income',
-    steps: [tap(/^VOO.*Announced/)],
+    steps: [tap(t('income:states.announced'))],
     shows: t('income:fields.perUnit'),
   },
 
