@@ -19,11 +19,19 @@ export function isSamePayment(a, b) {
   return isNear || (Boolean(a.pay_date) && a.pay_date === b.pay_date);
 }
 
+/** Tests for other records of `payment`. A file that lists a special payment beside an equal ordinary one means both. */
+export function recordOf(payment, records) {
+  const isBeside = other =>
+    !isConfirmed(other) && other.ex_date === payment.ex_date && other.saved_at === payment.saved_at;
+  const isPaired = records.some(other => other.is_special !== payment.is_special && isBeside(other));
+  return other => (!isPaired || other.is_special === payment.is_special) && isSamePayment(other, payment);
+}
+
 const outranks = (a, b) => !isConfirmed(b) && (isConfirmed(a) || Number(a.saved_at) > Number(b.saved_at));
 
 /** One record of each payment: what an operator confirmed, or else what the latest file said. */
 export const withoutSuperseded = records =>
-  records.filter(record => !records.some(other => outranks(other, record) && isSamePayment(other, record)));
+  records.filter(record => !records.filter(other => outranks(other, record)).some(recordOf(record, records)));
 
 /** An instrument's payments, oldest first, for each of today's units. One that goes ex on a split's date is on the old units. */
 export function historyOf(records, splits) {

@@ -1,12 +1,14 @@
 import { expect, it } from 'vitest';
 import { useActionsDesk } from './desk.js';
 
-const desk = useActionsDesk(['CBA.AX', 'WOW.AX', 'CSL.AX', 'OLD.AX'], { funds: ['VAS.AX'] });
+const desk = useActionsDesk(['CBA.AX', 'WOW.AX', 'CSL.AX', 'OLD.AX', 'WES.AX', 'ANZ.AX', 'WAS.AX'], {
+  funds: ['VAS.AX'],
+});
 const HEADER = 'symbol,ex_date,pay_date,amount,franked_pct,franking_credit';
 let savedAt = 0;
 
-async function load(rows, options) {
-  const open = async () => ({ name: 'd.csv', bytes: Buffer.from(`${HEADER}\n${rows}\n`), saved_at: (savedAt += 1) });
+async function load(rows, { header = HEADER, ...options } = {}) {
+  const open = async () => ({ name: 'd.csv', bytes: Buffer.from(`${header}\n${rows}\n`), saved_at: (savedAt += 1) });
   return (await desk.ctx().imports.run([{ label: 'd.csv', open }], options))[0];
 }
 const confirm = (symbol, ex_date, options) => desk.operate('confirm-dividend', { symbol, ex_date, ...options });
@@ -38,7 +40,7 @@ it('pays an imported dividend only once it is confirmed, at its corrected amount
 
   const outcomes = await Promise.allSettled([confirm('CBA.AX', '2027-03-05'), confirm('CBA.AX', '2027-03-05')]);
   expect(outcomes.map(outcome => outcome.reason?.code).sort()).toEqual(['already_recorded', undefined]);
-  const byHand = desk.operate('dividend', { symbol: 'CBA.AX', amount: '2.10', ex_date: '2027-03-04' });
+  const byHand = desk.operate('dividend', { symbol: 'CBA.AX', amount: '2.11', ex_date: '2027-03-04' });
   await expect(byHand).rejects.toThrow('already confirmed');
   expect(await desk.income(holder)).toMatchObject([{ gross: '21.00', franking_credit_aud: '9.00' }]);
   expect(await waiting('CBA.AX')).toEqual([]);
@@ -85,4 +87,39 @@ it('follows a split and a new symbol, with history that is imported afterwards t
   await desk.operate('change-symbol', { symbol: 'OLD.AX', new_symbol: 'NEW.AX' });
   await load('NEW.AX,2026-03-02,2026-03-20,1,100,');
   expect(await history('NEW.AX')).toMatchObject([{ amount: '0.25' }, { amount: '0.5', declared_amount: '2' }]);
+});
+
+it('pays both an ordinary dividend and an equal special one that a file lists beside it', async () => {
+  const holder = await holderOf('WES.AX', '2027-04-01T01:00Z');
+  const row = 'WES.AX,2027-03-31,2027-04-01,1,100,';
+  await load(`${row},\n${row},yes`, { header: `${HEADER},special` });
+  await confirm('WES.AX', '2027-03-31');
+  expect(await waiting('WES.AX')).toEqual([expect.stringContaining('--special')]);
+  expect(await history('WES.AX')).toMatchObject([{ is_confirmed: true }, { is_confirmed: false }]);
+  await confirm('WES.AX', '2027-03-31', { special: true });
+  expect(await desk.cash(holder, 'AUD')).toBe('20.00');
+});
+
+it('pays once when one operator confirms a payment while another types it a day out', async () => {
+  const holder = await holderOf('ANZ.AX', '2027-04-08T01:00Z');
+  await load('ANZ.AX,2027-04-06,2027-04-08,1,100,');
+  await Promise.allSettled([
+    confirm('ANZ.AX', '2027-04-06'),
+    desk.operate('dividend', { symbol: 'ANZ.AX', amount: '1', franked_pct: '100', ex_date: '2027-04-07' }),
+  ]);
+  expect(await history('ANZ.AX')).toHaveLength(1);
+  expect(await desk.cash(holder, 'AUD')).toBe('10.00');
+});
+
+it('remembers under a new symbol what was paid and reversed under the old one', async () => {
+  const holder = await holderOf('WAS.AX', '2027-04-21T01:00Z');
+  await load('WAS.AX,2027-04-12,2027-04-13,1,100,\nWAS.AX,2027-04-19,2027-04-20,2,100,');
+  const paid = await confirm('WAS.AX', '2027-04-12');
+  await desk.operate('reverse-action', { id: (await confirm('WAS.AX', '2027-04-19')).id, reason: 'Cancelled' });
+  await desk.operate('change-symbol', { symbol: 'WAS.AX', new_symbol: 'NOW.AX' });
+
+  await expect(confirm('NOW.AX', '2027-04-19')).rejects.toThrow('reversed (Cancelled)');
+  const again = { symbol: 'NOW.AX', amount: '1', ex_date: '2027-04-12', confirm: true };
+  await expect(desk.operate('dividend', again)).rejects.toThrow(paid.id);
+  expect(await desk.cash(holder, 'AUD')).toBe('10.00');
 });

@@ -69,6 +69,9 @@ it('takes payments from announced to paid, in the year and under the heading tha
     expect(await income('?year=2028')).toMatchObject([{ ...american, state }]);
   }
   expect(await income('?symbol=vts.ax')).toMatchObject([american]);
+  const { items, next_cursor } = await own('/income?limit=1');
+  expect(items).toMatchObject([american]);
+  expect(await own(`/income?limit=1&cursor=${next_cursor}`)).toMatchObject({ items: [australian], next_cursor: null });
 
   const [thisYear, lastYear] = (await own('/income/summary')).years;
   expect(thisYear).toMatchObject({ year: 2028, foreign_aud: '100.00', net_aud: '85.00', expected_aud: '0.00' });

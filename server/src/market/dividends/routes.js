@@ -3,7 +3,7 @@ import { dateIn } from '#core/calendar/dates';
 import { lastYearOf } from '#core/market/dividendHistory';
 import { sumOf } from '#core/money';
 import { found } from '#core/refusal';
-import { currency, date, decimal, listOf, z } from '#platform/http';
+import { currency, date, decimal, listOf, slicePage, wholeListQuery, z } from '#platform/http';
 
 const dividendSchema = z
   .object({
@@ -24,18 +24,19 @@ export function addDividendRoutes(ctx) {
     {
       path: '/instruments/:symbol/dividends',
       summary: "An instrument's dividends or distributions, newest first",
+      query: wholeListQuery,
       response: listOf(dividendSchema, {
         currency,
         next_ex_date: date.nullable(),
         trailing_amount: decimal.describe("The last twelve months' ordinary payments for each unit"),
       }),
     },
-    async ({ params: { symbol } }) => {
+    async ({ params: { symbol }, query }) => {
       const instrument = found(ctx.instruments.get(symbol), 'Instrument');
       const today = dateIn(ctx.clock.now(), MARKET_ZONES[instrument.market]);
       const history = (await ctx.dividends.history([symbol])).get(symbol);
       return {
-        items: history.toReversed(),
+        ...slicePage(history.toReversed(), query),
         currency: instrument.currency,
         next_ex_date: history.find(payment => payment.ex_date > today)?.ex_date ?? null,
         trailing_amount: sumOf(lastYearOf(history, today), 'amount'),

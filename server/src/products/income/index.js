@@ -1,7 +1,7 @@
 import { Op } from 'sequelize';
 import { sydneyDate } from '#core/calendar/dates';
 import { forecastIncome, incomeByYear } from '#core/incomeSummary';
-import { listOf, symbol as givenSymbol, z } from '#platform/http';
+import { listOf, slicePage, symbol as givenSymbol, wholeListQuery } from '#platform/http';
 import { year as givenYear } from '#products/reports';
 import { listPayments } from './listPayments.js';
 import { paymentSchema, summarySchema } from './schemas.js';
@@ -23,12 +23,12 @@ function setup(ctx) {
     {
       path: '/income',
       summary: "An account's announced, entitled and paid dividends and distributions, latest first",
-      query: z.object({ year: givenYear.optional(), symbol: givenSymbol.optional() }),
+      query: wholeListQuery.extend({ year: givenYear.optional(), symbol: givenSymbol.optional() }),
       response: listOf(paymentSchema),
     },
-    async (account, { query: { year, symbol } }) => {
+    async (account, { query: { year, symbol, ...page } }) => {
       const isWanted = payment => (!year || payment.year === year) && (!symbol || payment.symbol === symbol);
-      return { items: (await listPayments(ctx, account)).filter(isWanted) };
+      return slicePage((await listPayments(ctx, account)).filter(isWanted), page);
     },
   );
 

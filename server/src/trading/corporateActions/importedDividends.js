@@ -1,15 +1,13 @@
-import { Op } from 'sequelize';
 import { formatPrice } from '#core/format';
 import { domicileOf } from '#core/instruments/domicile';
-import { isSamePayment, withoutSuperseded } from '#core/market/dividendHistory';
+import { recordOf, withoutSuperseded } from '#core/market/dividendHistory';
 import { dec } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { cutOffOf } from './dates.js';
-import { INCOME_KINDS } from './models.js';
 import { planDividend } from './planAction.js';
 import { previewAction } from './previewAction.js';
 import { nameOf } from './recordAction.js';
-import { importedWhileHeld } from './sql.js';
+import { importedWhileHeld, reversedPayments } from './sql.js';
 
 const asRecord = ({ date, is_special, terms }) => ({ ex_date: date, is_special, amount: terms.amount });
 
@@ -26,18 +24,17 @@ const isSettled = (imported, confirmed) =>
 /** The latest imported record of each payment, with the `confirmed` record and the `reversed` action of it, if any. */
 async function importedOf(ctx, symbols) {
   const records = await ctx.db.models.Dividend.findAll({ where: { symbol: symbols }, raw: true });
-  const reversals = await ctx.db.models.CorporateAction.findAll({
-    where: { symbol: symbols, kind: INCOME_KINDS, reversal_reason: { [Op.ne]: null }, only_account: null },
-    order: ['seq'],
-    raw: true,
-  });
+  const reversals = await reversedPayments(ctx.db);
   return symbols.flatMap(symbol => {
     const own = records.filter(record => record.symbol === symbol);
-    return withoutSuperseded(own.filter(record => !record.action_id)).map(imported => ({
-      ...imported,
-      confirmed: own.find(record => record.action_id && isSamePayment(record, imported)),
-      reversed: reversals.findLast(action => action.symbol === symbol && isSamePayment(asRecord(action), imported)),
-    }));
+    return withoutSuperseded(own.filter(record => !record.action_id)).map(imported => {
+      const isSame = recordOf(imported, own);
+      return {
+        ...imported,
+        confirmed: own.find(record => record.action_id && isSame(record)),
+        reversed: reversals.findLast(action => action.symbol_now === symbol && isSame(asRecord(action))),
+      };
+    });
   });
 }
 
@@ -76,15 +73,21 @@ function checkNotRecorded({ confirmed, reversed, ...imported }, { confirm }) {
   );
 }
 
-/** The dividend action that pays an imported record. The operator's terms complete or replace the file's. */
-export async function planImportedDividend(ctx, { amount: seen, ...input }) {
+/** The imported record that an operator names, unless it has been dealt with. */
+export async function findUnconfirmed(ctx, input) {
   const { symbol, ex_date, special = false } = input;
   const imported = found(
     (await importedOf(ctx, [symbol])).find(record => record.ex_date === ex_date && record.is_special === special),
     `An imported ${special ? 'special ' : ''}payment of ${symbol} with the ex-date ${ex_date}`,
   );
   checkNotRecorded(imported, input);
-  const { amount, source } = imported;
+  return imported;
+}
+
+/** The dividend action that pays an imported record. The operator's terms complete or replace the file's. */
+export async function planImportedDividend(ctx, { amount: seen, ...input }) {
+  const imported = await findUnconfirmed(ctx, input);
+  const { symbol, amount, source } = imported;
   if (seen && !dec(seen).eq(amount))
     throw new Refusal('wrong_state', `The imported amount is ${formatPrice(amount)} a unit. Check it again.`);
 

@@ -1,6 +1,6 @@
 import { formatMoney, formatPrice, formatQty } from '#core/format';
 import { z } from '#platform/http';
-import { awaitingConfirmation, planImportedDividend } from './importedDividends.js';
+import { awaitingConfirmation, findUnconfirmed, planImportedDividend } from './importedDividends.js';
 import { previewAction } from './previewAction.js';
 import { recordAction } from './recordAction.js';
 
@@ -38,7 +38,9 @@ export const importedDividendOperations = dividendInput => [
     async run(ctx, { dry_run, ...input }) {
       const planned = await planImportedDividend(ctx, input);
       const preview = describePayment({ amount: planned.terms.amount, ...(await previewAction(ctx, planned)) });
-      const result = dry_run ? { message: 'Dry run: nothing was changed.' } : await recordAction(ctx, planned);
+      const result = dry_run
+        ? { message: 'Dry run: nothing was changed.' }
+        : await recordAction(ctx, planned, () => findUnconfirmed(ctx, input));
       const logged = { ...input, dry_run, amount: planned.terms.amount };
       return { ...result, logged, message: `${preview}\n${result.message}` };
     },

@@ -6,7 +6,7 @@ import { announceWithdrawal } from './announceIncome.js';
 import { liftHalt } from './applyAction.js';
 import { importedDividendOperations } from './importedOperations.js';
 import { isIncome } from './payIncome.js';
-import { planDelisting, planDividend, planSplit, planSymbolChange } from './planAction.js';
+import { checkNotConfirmedFromFile, planDelisting, planDividend, planSplit, planSymbolChange } from './planAction.js';
 import { previewAction } from './previewAction.js';
 import { nameOf, recordAction } from './recordAction.js';
 import { previewReversal, reverseAction } from './reverseAction.js';
@@ -30,14 +30,22 @@ const dividendInput = z.object({
   company_tax_pct: z.enum(['25', '30']).optional().describe('The tax rate behind the franking credits (default: 30)'),
   withholding_pct: percent
     .optional()
-    .describe('Withheld from the unfranked part (default: 15 in the US; 47 on the ASX without a TFN or ABN)'),
+    .describe(
+      'Withheld from the unfranked part (default: 15 for a US issuer; 47 for an Australian one without a TFN or ABN)',
+    ),
   special: z.boolean().optional().describe('A second payment with the same ex-date'),
-  confirm: z.boolean().optional().describe('Pay it even if it is over 20% of the price'),
+  confirm: z
+    .boolean()
+    .optional()
+    .describe('Pay it even if it is over 20% of the price, or is close to one confirmed from a file'),
 });
 
-const recording = plan => ({
-  preview: async (ctx, input) => previewAction(ctx, await plan(ctx, input)),
-  run: async (ctx, input) => recordAction(ctx, await plan(ctx, input)),
+const recording = (plan, checkIsNew = () => {}) => ({
+  async preview(ctx, input) {
+    await checkIsNew(ctx, input);
+    return previewAction(ctx, await plan(ctx, input));
+  },
+  run: async (ctx, input) => recordAction(ctx, await plan(ctx, input), () => checkIsNew(ctx, input)),
 });
 
 async function findReversible({ db }, actionId) {
@@ -92,7 +100,7 @@ export const corporateActionOperations = [
     summary: "Pay a share's cash dividend or a fund's distribution",
     positional: ['symbol', 'amount'],
     input: dividendInput,
-    ...recording(planDividend),
+    ...recording(planDividend, checkNotConfirmedFromFile),
   },
   ...importedDividendOperations(dividendInput),
   {

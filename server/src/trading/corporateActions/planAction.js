@@ -40,7 +40,7 @@ export function planChange(ctx, kind, { symbol, date }, terms) {
 
 /** A later payment or split was worked out on units that this split would change. */
 async function checkNothingFollows({ db }, { symbol, date }) {
-  const where = { symbol, kind: ['split', 'dividend', 'distribution'], date: { [Op.gt]: date }, only_account: null };
+  const where = { symbol, kind: ['split', 'dividend', 'distribution'], date: { [Op.gt]: date } };
   const later = await db.models.CorporateAction.scope('standing').findOne({ where, raw: true });
   if (!later) return;
   const remedy = later.kind === 'split' ? 'Splits must be entered in order' : `Reverse it first: its id is ${later.id}`;
@@ -99,15 +99,16 @@ async function checkUsualSize(ctx, { symbol, currency }, amount) {
 }
 
 /** A colleague may have confirmed it from a file whose ex-date is a day out, which the action's own key would miss. */
-async function checkNotConfirmedFromFile({ db }, payment) {
-  const { symbol, ex_date, amount } = payment;
+export async function checkNotConfirmedFromFile({ db }, { symbol, ex_date, pay_date, amount, special, confirm }) {
+  if (confirm) return;
+  const payment = { ex_date, pay_date, amount, is_special: Boolean(special) };
   const isSet = { [Op.ne]: null };
-  const where = { symbol, amount, ex_date: { [Op.ne]: ex_date }, action_id: isSet, saved_at: isSet };
+  const where = { symbol, ex_date: { [Op.ne]: ex_date }, action_id: isSet, saved_at: isSet };
   const twin = (await db.models.Dividend.findAll({ where, raw: true })).find(other => isSamePayment(other, payment));
   if (!twin) return;
   throw new Refusal(
     'confirmation_required',
-    `The same amount is already confirmed with the ex-date ${twin.ex_date}, as ${twin.action_id}. If this is another payment, confirm it (--confirm).`,
+    `A payment of ${formatPrice(twin.amount)} a unit is already confirmed with the ex-date ${twin.ex_date}, as ${twin.action_id}. If this is another payment, confirm it (--confirm).`,
   );
 }
 
@@ -116,10 +117,7 @@ export async function planDividend(ctx, { symbol, ex_date: date, pay_date: payDa
   if ((payDate ?? security.today) < date) throw invalid('Give a pay date that is on or after the ex-date');
   if (Number(terms.franked_pct) > 0 && security.market !== 'ASX')
     throw invalid('Only Australian dividends are franked');
-  if (!confirm) {
-    await checkUsualSize(ctx, security, terms.amount);
-    await checkNotConfirmedFromFile(ctx, { symbol, ex_date: date, amount: terms.amount, is_special: Boolean(special) });
-  }
+  if (!confirm) await checkUsualSize(ctx, security, terms.amount);
   return {
     kind: security.class === 'etf' ? 'distribution' : 'dividend',
     symbol,

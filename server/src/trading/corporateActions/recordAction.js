@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { formatSydneyTime, sydneyDate } from '#core/calendar/dates';
 import { Refusal } from '#core/refusal';
 import { announceIncome } from './announceIncome.js';
@@ -7,16 +8,25 @@ import { isIncome } from './payIncome.js';
 export const nameOf = ({ kind, symbol, date, is_special: isSpecial }) =>
   `The ${isSpecial ? 'special ' : ''}${kind.replace('_', ' ')} of ${symbol} on ${date}`;
 
-async function alreadyRecorded({ db }, planned) {
-  const { kind, symbol, date, is_special = false } = planned;
-  const { id } = await db.models.CorporateAction.findOne({
-    where: { kind, symbol, date, is_special, reversed_at: null, only_account: null },
-  });
-  const hint = isIncome(planned) && !is_special ? ' Mark a second payment as special (--special).' : '';
+async function idOfSameAction({ db }, { kind, symbol, date, is_special = false }) {
+  const where = { kind, symbol, date, is_special, reversed_at: null };
+  return (await db.models.CorporateAction.findOne({ where })).id;
+}
+
+function alreadyRecorded(planned, id) {
+  const hint = isIncome(planned) && !planned.is_special ? ' Mark a second payment as special (--special).' : '';
   return new Refusal(
     'already_recorded',
     `${nameOf(planned)} is already recorded, so nothing was changed. Its id is ${id}.${hint}`,
   );
+}
+
+/** The history follows a change of symbol, which a paid action's own key does not. */
+async function checkNotInHistory({ db }, planned) {
+  const { symbol, date: ex_date, is_special } = planned;
+  const where = { symbol, ex_date, is_special, action_id: { [Op.ne]: null } };
+  const same = await db.models.Dividend.findOne({ where });
+  if (same) throw alreadyRecorded(planned, same.action_id);
 }
 
 function addToHistory({ dividends }, { id, symbol, date, is_special, due_at, terms }) {
@@ -31,19 +41,20 @@ function addToHistory({ dividends }, { id, symbol, date, is_special, due_at, ter
 async function applyIfDue(ctx, action) {
   const now = ctx.clock.now();
   if (action.due_at > now) return { state: `applies at ${formatSydneyTime(action.due_at)}` };
-  const isNext = (await nextDue(ctx, now)).every(
-    due => due.symbol !== action.symbol || due.id === action.id || due.only_account,
-  );
+  const isNext = (await nextDue(ctx, now)).every(due => due.symbol !== action.symbol || due.id === action.id);
   if (!isNext) return { state: `applies after an earlier action in ${action.symbol}` };
   if (await applyAction(ctx, action)) return { state: 'is applied', isApplied: true };
   return { state: 'applies once the venue has cancelled its open orders. It is halted until then' };
 }
 
-/** Records a planned action, and applies it if it is due. */
-export async function recordAction(ctx, planned) {
+/** Records a planned action, and applies it if it is due. `checkIsNew` runs while nobody else can record one in its symbol. */
+export async function recordAction(ctx, planned, checkIsNew) {
   const action = await ctx.db.transaction(async () => {
+    await ctx.db.lock(`corporate actions ${planned.symbol}`);
+    if (isIncome(planned)) await checkNotInHistory(ctx, planned);
+    await checkIsNew?.();
     const [added] = await ctx.db.insertRows('corporate_actions', [planned], 'ON CONFLICT DO NOTHING RETURNING *');
-    if (!added) throw await alreadyRecorded(ctx, planned);
+    if (!added) throw alreadyRecorded(planned, await idOfSameAction(ctx, planned));
     await (isIncome(added) ? addToHistory : haltWhenDue)(ctx, added);
     return added;
   });

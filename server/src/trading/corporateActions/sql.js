@@ -20,7 +20,7 @@ export const splitsSince = (db, symbol, tradedAt) => db.query(SPLITS_SINCE, [sym
 const CHANGED_TRADES = `
   SELECT trade.*, to_json(accounts) AS account, (
     SELECT coalesce(json_agg(action), '[]') FROM corporate_actions action
-    WHERE applied_at IS NOT NULL AND reversal_reason IS NULL AND coalesce(only_account, accounts.id) = accounts.id
+    WHERE applied_at IS NOT NULL AND reversal_reason IS NULL
       AND (terms ->> 'entitled_before')::timestamptz > traded_at AND ${actionConcerns('trade.symbol')}) AS payments
   FROM changed_trades trade JOIN accounts ON accounts.id = account_id
   WHERE NOT EXISTS (
@@ -45,6 +45,11 @@ const IMPORTED_WHILE_HELD = `
     WHERE positions.symbol = dividends.symbol AND type <> 'paper'
       AND first_at < ex_date + 1 AND (qty > 0 OR last_at > ex_date - 5))`;
 export const importedWhileHeld = db => db.query(IMPORTED_WHILE_HELD);
+
+const REVERSED_PAYMENTS = `
+  SELECT action.*, (${SYMBOL_NOW}) AS symbol_now FROM corporate_actions action
+  WHERE kind IN ('dividend', 'distribution') AND reversal_reason IS NOT NULL ORDER BY seq`;
+export const reversedPayments = db => db.query(REVERSED_PAYMENTS);
 
 // An order that filled nothing is renamed too, since its fill may yet be reported.
 const TOUCHED = `
