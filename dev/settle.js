@@ -4,10 +4,10 @@ import { watchWire } from './wire.js';
 // Under steady load from other clients something is always happening, so the wait has an end.
 const MOST_ROUNDS = 25;
 
-/** Gives a count that grows whenever a job does something. */
+/** Gives a count that grows whenever a job does something. Nobody waits for upkeep. */
 function countWork(jobs) {
   let batches = 0;
-  for (const job of jobs.all()) {
+  for (const job of jobs.all().filter(({ isUpkeep }) => !isUpkeep)) {
     const { run } = job;
     job.run = async now => {
       const count = await run(now);

@@ -1,4 +1,4 @@
-import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { addDays } from '#core/calendar/dates';
 import { dec, sum, sumOf } from '#core/money';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
@@ -252,4 +252,39 @@ it('agrees with the year-end pack, from stored months as from the books', async 
   await brolga.ctx.db.models.PerformanceMonth.destroy({ where: {} });
   await brolga.setClock('2027-08-04T01:00:00Z');
   expect(await performanceOf(fund, { from: '2027-06-15', to: '2027-08-01' })).toEqual(fromStored);
+});
+
+describe('ended months', () => {
+  const MONTH_ENDS = ['2027-08-31', '2027-09-30'];
+  let ann, bob;
+
+  beforeAll(async () => {
+    ann = await brolga.investor({ cash: { AUD: '1000' } });
+    bob = await brolga.investor({ cash: { AUD: '1000' } });
+    await bob.order({ symbol: 'CBA.AX', qty: '2' });
+    await brolga.setClock('2027-10-02T01:00:00Z');
+  });
+
+  it('are worked out once, however many periods are asked for together', async () => {
+    const store = vi.spyOn(brolga.ctx.db.models.PerformanceMonth, 'bulkCreate');
+    await Promise.all(['2027-08-01', '2027-09-02', '2027-10-01'].map(from => performanceOf(ann, { from })));
+    expect(store.mock.calls.map(([[month]]) => month.last_day)).toEqual(MONTH_ENDS);
+    store.mockRestore();
+  });
+
+  it('are stored before anyone asks, but not for a closed account', async () => {
+    const { db, jobs } = brolga.ctx;
+    const { Account, PerformanceMonth } = db.models;
+    const storedFor = ({ account_id }) => PerformanceMonth.findAll({ where: { account_id }, order: ['last_day'] });
+    await Account.update({ state: 'closed' }, { where: { id: ann.account_id } });
+    await PerformanceMonth.destroy({ where: { account_id: ann.account_id } });
+
+    await jobs.trigger(jobs.all().find(({ name }) => name === 'store_performance_months'));
+    expect((await storedFor(bob)).map(month => month.last_day)).toEqual(MONTH_ENDS);
+    expect(await storedFor(ann)).toEqual([]);
+    expect(await performanceOf(bob)).toMatchObject({
+      net_deposits: '1000.00',
+      parts: { price: '0.00', fees: '-1.00' },
+    });
+  });
 });

@@ -1,9 +1,15 @@
+import { MINUTE_MS } from '#core/calendar/dates';
 import { models } from './models.js';
 import { createPerformanceReader } from './readPerformance.js';
 import { performanceQuery, performanceSchema } from './schemas.js';
+import { createMonthStorer } from './storeAhead.js';
+import { createTallier } from './tallier.js';
 
 function setup(ctx) {
-  const readPerformance = createPerformanceReader(ctx);
+  const tallier = createTallier(ctx);
+  const readPerformance = createPerformanceReader(ctx, tallier);
+  const run = createMonthStorer(ctx, tallier);
+  ctx.jobs.add({ name: 'store_performance_months', everyMs: 5 * MINUTE_MS, isUpkeep: true, run });
   ctx.access.accountRoute(
     {
       path: '/performance',
@@ -22,6 +28,7 @@ export const performanceArea = {
   needs: [
     'db',
     'bus',
+    'jobs',
     'http',
     'access',
     'instruments',

@@ -17,8 +17,8 @@ function emptyDay(date) {
 }
 
 /** Gives `(account, query) => performance`, with its amounts in cents. */
-export function createPerformanceReader(ctx) {
-  const endedPeriod = createEndedPeriods(ctx);
+export function createPerformanceReader(ctx, tallier) {
+  const endedPeriod = createEndedPeriods(ctx, tallier);
   const unitValuesOf = createBenchmarks(ctx);
 
   async function readPeriod(account, { from: asked, to, today }) {

@@ -40,6 +40,15 @@ const EARLIEST_CHANGE = `
 export const earliestChange = async (db, accountId, entryId) =>
   (await db.one(EARLIEST_CHANGE, [accountId, entryId])).date;
 
+const NEXT_LACKING = `
+  SELECT id FROM accounts WHERE ($2::uuid IS NULL OR id > $2) AND state <> 'closed'
+    AND EXISTS (SELECT FROM closed_days WHERE date >= $1::date)
+    AND NOT EXISTS (SELECT FROM performance_months WHERE account_id = accounts.id AND last_day = $1::date)
+    AND (SELECT ${dayOf('min(effective_at)')} FROM ledger_entries WHERE account_id = accounts.id AND is_cash) <= $1::date
+  ORDER BY id LIMIT 1`;
+/** The first open account after `afterId` that had money by a month's end, and has not stored that month. */
+export const nextAccountLacking = (db, monthEnd, afterId) => db.one(NEXT_LACKING, [monthEnd, afterId]);
+
 // What the house covered of a purchase comes off its fees.
 const TRADES = `
   SELECT ${dayOf('at')}::text AS date, symbol, sum(qty) AS qty,
