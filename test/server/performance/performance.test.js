@@ -258,7 +258,16 @@ describe('ended months', () => {
   const MONTH_ENDS = ['2027-08-31', '2027-09-30'];
   let ann, bob;
 
+  const storedFor = ({ account_id }) =>
+    brolga.ctx.db.models.PerformanceMonth.findAll({ where: { account_id }, order: ['last_day'] });
+  function storeAhead() {
+    const { jobs } = brolga.ctx;
+    return jobs.trigger(jobs.all().find(({ name }) => name === 'store_performance_months'));
+  }
+
   beforeAll(async () => {
+    await brolga.setClock('2027-08-05T01:00:00Z');
+    await pin({ 'CBA.AX': '100' });
     ann = await brolga.investor({ cash: { AUD: '1000' } });
     bob = await brolga.investor({ cash: { AUD: '1000' } });
     await bob.order({ symbol: 'CBA.AX', qty: '2' });
@@ -273,18 +282,22 @@ describe('ended months', () => {
   });
 
   it('are stored before anyone asks, but not for a closed account', async () => {
-    const { db, jobs } = brolga.ctx;
-    const { Account, PerformanceMonth } = db.models;
-    const storedFor = ({ account_id }) => PerformanceMonth.findAll({ where: { account_id }, order: ['last_day'] });
+    const { Account, PerformanceMonth } = brolga.ctx.db.models;
     await Account.update({ state: 'closed' }, { where: { id: ann.account_id } });
     await PerformanceMonth.destroy({ where: { account_id: ann.account_id } });
 
-    await jobs.trigger(jobs.all().find(({ name }) => name === 'store_performance_months'));
+    await storeAhead();
     expect((await storedFor(bob)).map(month => month.last_day)).toEqual(MONTH_ENDS);
     expect(await storedFor(ann)).toEqual([]);
     expect(await performanceOf(bob)).toMatchObject({
       net_deposits: '1000.00',
       parts: { price: '0.00', fees: '-1.00' },
     });
+  });
+
+  it('are stored afresh when a holding changes its symbol', async () => {
+    await operate('change-symbol', { symbol: 'CBA.AX', new_symbol: 'CBZ.AX' });
+    await storeAhead();
+    expect((await storedFor(bob)).map(({ tally }) => Object.keys(tally.holdings))).toEqual([['CBZ.AX'], ['CBZ.AX']]);
   });
 });

@@ -4,6 +4,8 @@ import { FX_SYMBOL } from '#core/instruments/symbols';
 const dayOf = instant => `(${instant} AT TIME ZONE '${SYDNEY}')::date`;
 const cents = amount => `coalesce(${amount} * 100, 0)::float8`;
 
+const IS_LANDMARK = `kind IN ('split', 'symbol_change', 'paper_balance', 'paper_reset')`;
+
 // The range and order leave the planner only the account's own index, and not the whole ledger's.
 const lastEntry = isCash => `(
   SELECT id FROM ledger_entries WHERE account_id = $1 AND is_cash <= ${isCash} ORDER BY is_cash DESC, id DESC LIMIT 1)`;
@@ -11,7 +13,7 @@ const lastEntry = isCash => `(
 // An adjusted option has no action of its own: its units leave one symbol and join another.
 const HISTORY = `
   WITH landmarks AS MATERIALIZED (
-    SELECT * FROM ledger_entries WHERE account_id = $1 AND kind IN ('split', 'symbol_change', 'paper_balance', 'paper_reset')
+    SELECT * FROM ledger_entries WHERE account_id = $1 AND ${IS_LANDMARK}
   ), reset AS (
     SELECT id, at FROM landmarks WHERE kind IN ('paper_balance', 'paper_reset') ORDER BY id DESC LIMIT 1
   ), renames AS (
@@ -43,10 +45,14 @@ export const earliestChange = async (db, accountId, entryId) =>
 const NEXT_LACKING = `
   SELECT id FROM accounts WHERE ($2::uuid IS NULL OR id > $2) AND state <> 'closed'
     AND EXISTS (SELECT FROM closed_days WHERE date >= $1::date)
-    AND NOT EXISTS (SELECT FROM performance_months WHERE account_id = accounts.id AND last_day = $1::date)
+    AND NOT EXISTS (SELECT FROM performance_months WHERE account_id = accounts.id AND last_day = $1::date
+      AND entry_id >= ALL (SELECT id FROM ledger_entries WHERE account_id = accounts.id AND ${IS_LANDMARK}))
     AND (SELECT ${dayOf('min(effective_at)')} FROM ledger_entries WHERE account_id = accounts.id AND is_cash) <= $1::date
   ORDER BY id LIMIT 1`;
-/** The first open account after `afterId` that had money by a month's end, and has not stored that month. */
+/**
+ * The first open account after `afterId` that had money by a month's end, and has not stored that month since its last
+ * split, new symbol or reset.
+ */
 export const nextAccountLacking = (db, monthEnd, afterId) => db.one(NEXT_LACKING, [monthEnd, afterId]);
 
 // What the house covered of a purchase comes off its fees.
