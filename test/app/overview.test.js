@@ -68,3 +68,14 @@ test('a benchmark that the server refuses can be removed', async () => {
   await press('Remove the benchmark');
   expect(chart()).toBeVisible();
 });
+
+test.each([
+  [500, 'Since 20 Aug 2025'],
+  [40, 'Held for 40 days'],
+])("a holding held for %i of a period's 500 days says: %s", async (days, words) => {
+  const parts = { price: '5.00', currency: '0.00', income: '0.00', fees: '0.00' };
+  const values = { start_value: '0.00', net_invested: '100.00', end_value: '105.00', gain: '5.00', parts };
+  backend.amend(ROUTE, { from: '2025-08-20', days: 500, holdings: [{ symbol: 'AAPL', days, ...values, ...RATES }] });
+  await launchSignedIn('/holdings/AAPL?tab=performance');
+  expect(screen.getByText(words)).toBeVisible();
+});

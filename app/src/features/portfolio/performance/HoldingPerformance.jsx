@@ -24,7 +24,7 @@ function Results({ performance, instrument, period }) {
     <>
       {holding.gain === null && <MissingPrices symbols={[holding.symbol]} />}
       <Columns>
-        <GainPanel result={holding} from={performance.from} flow={flow} />
+        <GainPanel result={holding} period={performance} flow={flow} />
         <RatesPanel result={holding} subject="holding" />
       </Columns>
     </>

@@ -35,7 +35,7 @@ function Results({ performance, onBenchmark }) {
       <MissingPrices symbols={performance.missing} />
       <Columns aside>
         <ValueChart performance={performance} />
-        <GainPanel result={performance} from={performance.from} flow={flow} />
+        <GainPanel result={performance} period={performance} flow={flow} />
       </Columns>
       <Columns>
         <RatesPanel result={performance} subject="account" />

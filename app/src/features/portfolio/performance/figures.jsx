@@ -36,11 +36,13 @@ export const Explanation = ({ children }) => (
 );
 
 /** A gain in its parts, then the way from the start value to the end. `flow` is the money that was put in on the way. */
-export function GainPanel({ result, from, flow }) {
+export function GainPanel({ result, period, flow }) {
   const t = usePerformanceWords();
   const amount = useAmount();
+  const isPartOfPeriod = result.days > 0 && result.days < period.days;
+  const span = isPartOfPeriod ? t('heldFor', { count: result.days }) : t('since', { date: formatDate(period.from) });
   return (
-    <Panel title={t('gainInAud')} trailing={t('since', { date: formatDate(from) })}>
+    <Panel title={t('gainInAud')} trailing={span}>
       {PARTS.map(part => (
         <ValueRow key={part} label={t(`parts.${part}`)} value={<Gain amount={result.parts[part]} />} />
       ))}

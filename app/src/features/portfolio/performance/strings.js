@@ -10,6 +10,8 @@ export const performance = {
   },
   gainInAud: 'Gain in AUD',
   since: 'Since {{date}}',
+  heldFor_one: 'Held for 1 day',
+  heldFor_other: 'Held for {{count}} days',
   parts: { price: 'Price', currency: 'Currency', income: 'Income', fees: 'Fees' },
   totalGain: 'Total gain',
   startValue: 'Value at the start',
