@@ -52,6 +52,7 @@ export async function playStory(sandbox) {
       sandbox.skippedSteps.push(error);
     }
     await settle();
+    for (const part of parts) await part.afterStoryStep?.(sandbox);
   }
   await jumpTo(past.end);
   await settle();

@@ -1,12 +1,11 @@
-import { sydneyDate } from '#core/calendar/dates';
+import { addDays, sydneyDate } from '#core/calendar/dates';
 import { rescalePrice } from '#core/market/splitPrices';
 import { planDividend } from '../../server/src/trading/corporateActions/planAction.js';
 import { simulatedDividends } from '../starter/dividends.js';
 
 const SCHEDULED_TO = `
-  SELECT symbol, greatest(min(at)::date, (
-    SELECT max(date) FROM corporate_actions WHERE only_account = $1 AND symbol = movements.symbol))::text AS date
-  FROM movements WHERE account_id = $1 GROUP BY symbol HAVING sum(qty) > 0`;
+  SELECT symbol, greatest(min(at)::date, (SELECT max(date) FROM corporate_actions WHERE symbol = movements.symbol))::text AS date
+  FROM movements GROUP BY symbol HAVING sum(qty) > 0`;
 
 /** Gives a symbol's simulated payments, each for the units of its own time. */
 async function simulator({ db, clock }) {
@@ -28,39 +27,21 @@ function addSimulatedHistory(ctx) {
   };
 }
 
-/** Records the simulated payments that an account's holdings have announced, for that account alone. The server pays them. */
-async function schedulePayments({ ctx, past }, accountId, now) {
+/** Records the simulated payments of what is held, up to the sandbox's first day. They reach only the test logins, who alone held it. */
+export async function afterStoryStep({ ctx, past }) {
   const simulate = await simulator(ctx);
+  const lastExDate = addDays(sydneyDate(past.end), -2);
   const actions = [];
-  for (const { symbol, date } of await ctx.db.query(SCHEDULED_TO, [accountId])) {
-    if (ctx.instruments.get(symbol).state === 'delisted') continue;
-    for (const { ex_date, pay_date, amount, franked_pct } of simulate(symbol).filter(each => each.ex_date > date)) {
+  for (const { symbol, date } of await ctx.db.query(SCHEDULED_TO)) {
+    for (const { ex_date, pay_date, amount, franked_pct } of simulate(symbol)) {
+      if (ex_date <= date || ex_date > lastExDate) continue;
       const terms = { amount, franked_pct: franked_pct ?? undefined, label: 'simulated' };
       const action = await planDividend(ctx, { symbol, ex_date, pay_date, confirm: true, ...terms });
-      // Announcements of what has long been paid would only fill the inbox.
-      actions.push({ ...action, only_account: accountId, announced_at: action.due_at < past.end ? now : null });
+      // Announcements of what is long past would only fill the inbox.
+      actions.push({ ...action, announced_at: ctx.clock.now() });
     }
   }
   await ctx.db.insertRows('corporate_actions', actions);
-  return actions.filter(action => action.due_at <= now || !action.announced_at).length;
 }
 
-export async function setup(sandbox) {
-  const { ctx, logins, isNew } = sandbox;
-  addSimulatedHistory(ctx);
-
-  const paidBefore = await ctx.db.one(
-    'SELECT only_account FROM corporate_actions WHERE only_account IS NOT NULL LIMIT 1',
-  );
-  let scheduledOn;
-  ctx.jobs.add({
-    name: 'simulated_dividends',
-    everyMs: 60_000,
-    run(now) {
-      const accountId = isNew ? logins.main?.account_id : paidBefore?.only_account;
-      if (!accountId || scheduledOn === sydneyDate(now)) return 0;
-      scheduledOn = sydneyDate(now);
-      return schedulePayments(sandbox, accountId, now);
-    },
-  });
-}
+export const setup = ({ ctx }) => addSimulatedHistory(ctx);

@@ -93,10 +93,9 @@ export async function applyAction(ctx, action) {
 export async function nextDue({ db }, now) {
   const due = await db.models.CorporateAction.scope('pending', { method: ['dueBy', now] }).findAll({ raw: true });
   const busy = new Set();
-  return due.filter(({ symbol, only_account }) => {
+  return due.filter(({ symbol }) => {
     const isNext = !busy.has(symbol);
-    // A payment to one account must not hold up everyone else's.
-    if (!only_account) busy.add(symbol);
+    busy.add(symbol);
     return isNext;
   });
 }

@@ -1,18 +1,5 @@
 import { Op } from 'sequelize';
-import {
-  BOOLEAN,
-  DAY,
-  DECIMAL,
-  idOf,
-  INSTANT,
-  JSONB,
-  serial,
-  table,
-  TEXT,
-  UUID,
-  uuidKey,
-  withDefault,
-} from '#platform/db';
+import { BOOLEAN, DAY, DECIMAL, idOf, INSTANT, JSONB, serial, table, TEXT, uuidKey, withDefault } from '#platform/db';
 
 export const INCOME_KINDS = ['dividend', 'distribution'];
 
@@ -29,7 +16,6 @@ const ACTION_COLUMNS = {
   reversal_reason: TEXT,
   reversed_at: INSTANT,
   announced_at: INSTANT,
-  only_account: UUID,
 };
 
 const ACTION_SCOPES = {

@@ -12,9 +12,7 @@ export const paymentName = ({ kind, is_special, terms }) =>
 export const incomeLink = () => pathTo.portfolio({ tab: 'income' });
 
 /** The accounts that a payment goes to, each with its `qty`. Until the ex-date, they are those that hold units so far. */
-export async function entitledHolders({ db }, { symbol, terms, only_account: only }) {
-  return (await holdersAt(db, symbol, terms.entitled_before)).filter(account => !only || account.id === only);
-}
+export const entitledHolders = ({ db }, { symbol, terms }) => holdersAt(db, symbol, terms.entitled_before);
 
 /** Posts an income row's cash and tax or, once the row is reversed, their opposites. */
 function postIncome(book, { id, kind, symbol, currency, ...income }, name = kind) {

@@ -8,7 +8,7 @@ const INCOME_LEGS = `
 const PAYMENTS = `
   SELECT id, symbol, applied_at, (terms ->> 'entitled_before')::timestamptz AS cut_off, (terms ->> 'amount')::numeric AS per_unit
   FROM corporate_actions
-  WHERE kind IN ('dividend', 'distribution') AND applied_at IS NOT NULL AND reversal_reason IS NULL AND only_account IS NULL`;
+  WHERE kind IN ('dividend', 'distribution') AND applied_at IS NOT NULL AND reversal_reason IS NULL`;
 const SPLITS = 'SELECT action_id AS id, symbol, applied_at, effective_at AS cut_off FROM price_splits';
 
 /** What each account `held` at each action's cut-off. A holding that was restated or renamed afterwards proves nothing. */
