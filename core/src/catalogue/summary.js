@@ -3,6 +3,7 @@ import { tickerOf } from '../instruments/symbols.js';
 import { assetClassIn, regionIn } from './classify.js';
 import { EXAMPLE_BALANCE, feesOver } from './fundFees.js';
 import { isGeared } from './gearing.js';
+import { isHedged } from './trackedIndex.js';
 
 const ONE_COUNTRY_FROM_PCT = 90;
 const LEANING_FROM_PCT = { country: 55, sector: 40, topTen: 35 };
@@ -33,6 +34,8 @@ const PLACES = {
 };
 const REGION_OF_COUNTRY = { Australia: 'australia', 'United States': 'us' };
 
+const STANCES = { leveraged: 'is a geared position on', inverse: 'is a position against' };
+
 const RISKS = {
   leveraged: 'its leverage (it magnifies losses as well as gains)',
   inverse: 'its direction (it loses when its market rises)',
@@ -42,6 +45,9 @@ const RISKS = {
   crypto: 'its swings (crypto assets can lose most of their value)',
   currency: 'exchange rates (they decide its value)',
 };
+// Such debt resets its interest, so rates barely move its price.
+const FLOATS = /floating|\bFRN\b|hybrid/i;
+const FLOATING_RISK = 'its borrowers (it falls when their credit weakens)';
 
 const percent = value => `${formatDecimal(value, 0)}%`;
 const isOfCompanies = fund => ['shares', 'property'].includes(fund.asset_class) && !isGeared(fund.gearing);
@@ -78,7 +84,7 @@ function whatItHolds(fund) {
   const subject = `${tickerOf(fund.symbol)}${fund.sample ? ', a fictional sample fund,' : ''}`;
   const assets = assetsOf(fund);
   const holds = assets
-    ? `${isGeared(fund.gearing) ? 'is a geared position on' : 'holds'} ${assets}`
+    ? `${STANCES[fund.gearing] ?? 'holds'} ${assets}`
     : `is a fund listed ${fund.market === 'ASX' ? 'on the ASX' : 'in the US'}`;
   const leaders = isOfCompanies(fund) && !fund.sector && fund.top_sectors?.slice(0, 2);
   return [
@@ -114,16 +120,17 @@ function concentrationOf(fund) {
 function currencyRiskOf(fund) {
   if (fund.market === 'US') return 'the exchange rate (it is priced in US dollars)';
   const isOverseas = isOfCompanies(fund) && ![null, 'australia'].includes(regionOf(fund));
-  return isOverseas && !fund.hedged && 'the Australian dollar (unhedged holdings abroad lose value as it rises)';
+  return isOverseas && !isHedged(fund) && 'the Australian dollar (unhedged holdings abroad lose value as it rises)';
 }
 
 /** The points that most set the fund apart, gravest first. */
 function whatToWatch(fund) {
   const { net_assets: size, currency } = fund;
+  const isFloating = fund.asset_class === 'bonds' && FLOATS.test(`${fund.name} ${fund.benchmark}`);
   const points = [
     RISKS[fund.gearing],
     fund.market === 'ASX' && fund.domicile === 'US' && 'its US domicile (US tax is withheld from its payouts)',
-    RISKS[fund.asset_class],
+    isFloating ? FLOATING_RISK : RISKS[fund.asset_class],
     isOfCompanies(fund) && concentrationOf(fund),
     size !== null && size < SMALL_BELOW && `its size (a fund of ${currency} ${formatCompact(size)} may close)`,
     currencyRiskOf(fund),

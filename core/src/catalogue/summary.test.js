@@ -53,5 +53,9 @@ test.each([
   [{ ...WORLD, holdings_count: 1 }, 'holds international shares'],
   [{ ...WORLD, domicile: 'US' }, 'Watch its US domicile'],
   [{ ...WORLD, gearing: 'inverse' }, 'Watch its direction (it loses when its market rises).'],
+  [{ ...WORLD, gearing: 'inverse' }, 'is a position against international shares'],
+  [{ ...WORLD, gearing: 'leveraged' }, 'is a geared position on international shares'],
+  [{ ...WORLD, benchmark: 'Wattle Index (AUD Hedged)' }, 'Watch its concentration (73% is in the United States).'],
+  [{ asset_class: 'bonds', benchmark: 'Wattle Floating Rate Index' }, 'Watch its borrowers'],
   [{ asset_class: 'cash', net_assets: '4000000' }, 'its income falls with them) and its size'],
 ])('%j says "%s"', (facts, words) => expect(summaryOf(facts)).toContain(words));
