@@ -98,6 +98,8 @@ test.describe('on desktop', () => {
     await expect(page.getByRole('button', { name: 'Compare 3 funds' })).toBeFocused();
     await page.keyboard.press('Enter');
     await expect(figure(page, 'IVV.AX')).toContainText('AUD 39.93');
+    await expect(figure(page, 'Domicile')).toContainText('United StatesUnited StatesAustralia');
+    await expect(figure(page, '1-year return').getByText(/^At /)).toHaveText(['At 28 Sep 2025', 'At 28 Sep 2025']);
     await expect(page.getByRole('slider', { name: 'Growth of 10,000 in VOO, IVV, IVV.AX' })).toBeVisible();
     await page.getByRole('button', { name: /VOO and IVV.*Nearly all.*same index/ }).click();
     await expect(page.getByRole('dialog')).toContainText('NVIDIA Corp');

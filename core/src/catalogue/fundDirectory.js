@@ -1,4 +1,4 @@
-import { trackedIndex } from './trackedIndex.js';
+import { broadMarketOf, trackedIndex } from './trackedIndex.js';
 
 const SOUNDS_LIKE_A_FUND = /\b(?:etf|fund|trust|ishares|spdr)\b/i;
 const WRAPPING = /\b(?:etf|fund|trust|index|shares|the|state street|wholesale|class|units)\b/g;
@@ -26,6 +26,7 @@ export function fundDirectory(allFunds) {
   const withSymbol = indexBy(funds, fund => fund.symbol);
   const withName = indexBy(funds, fund => fundKey(fund.name));
   const onIndex = indexBy(funds, trackedIndex);
+  const onMarket = indexBy(funds, broadMarketOf);
 
   // An old list's ticker may have passed from a company to a fund.
   const isNamedBy = ({ name }, fund) =>
@@ -33,6 +34,7 @@ export function fundDirectory(allFunds) {
 
   return {
     onSameIndex: fund => onIndex(trackedIndex(fund)).filter(other => other.symbol !== fund.symbol),
+    onSameMarket: fund => onMarket(broadMarketOf(fund)).filter(other => trackedIndex(other) !== trackedIndex(fund)),
 
     fundHeld(holding, holder) {
       const [listed] = withSymbol(holding.symbol);

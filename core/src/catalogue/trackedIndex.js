@@ -1,3 +1,5 @@
+import { firstMatch } from './firstMatch.js';
+
 // A published benchmark may only be a yardstick: active, geared and screened funds name one that they do not hold.
 
 const SPELLINGS = [
@@ -47,3 +49,12 @@ export function trackedIndex({ name, issuer, benchmark, hedged, leveraged, sampl
 export const isHedged = ({ hedged, benchmark }) => Boolean(hedged) || /\bhedged/i.test(benchmark ?? '');
 
 export const followSameIndex = (a, b) => trackedIndex(a) !== null && trackedIndex(a) === trackedIndex(b);
+
+// Rival indexes that weight the same market's companies by size, and differ only among the smallest.
+const BROAD_MARKETS = [
+  ['Australian shares', /^(?:sp asx|solactive australia|ftse australia) [23]00$/],
+  ['developed shares', /^(?:msci world ex australia|solactive gbs developed markets ex australia large midcap)$/],
+];
+
+/** The whole market that a fund's index covers, if rival indexes cover it too. */
+export const broadMarketOf = fund => firstMatch(BROAD_MARKETS, trackedIndex(fund));

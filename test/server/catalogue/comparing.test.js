@@ -78,9 +78,22 @@ test('a fund inside a fund is opened through its stand-in, and each list is cite
 });
 
 test('cheaper funds have the same index and hedging, or the same holdings', async () => {
-  expect((await get('/etfs/DEAR.AX')).cheaper).toMatchObject([{ symbol: 'CHEAP.AX', overlap_pct: null }]);
-  expect((await get('/etfs/ALIKE.AX')).cheaper).toMatchObject([{ symbol: 'CHEAP.AX', overlap_pct: '98' }]);
+  expect((await get('/etfs/DEAR.AX')).cheaper).toMatchObject([
+    { symbol: 'CHEAP.AX', same: 'index', overlap_pct: null },
+  ]);
+  expect((await get('/etfs/ALIKE.AX')).cheaper).toMatchObject([
+    { symbol: 'CHEAP.AX', same: 'holdings', overlap_pct: '98' },
+  ]);
   expect((await get('/etfs/CHEAP.AX')).cheaper).toEqual([]);
+});
+
+test.each([
+  ['VAS.AX', ['A200.AX', 'IOZ.AX', 'STW.AX']],
+  ['VGS.AX', ['BGBL.AX']],
+  ['VGAD.AX', ['HGBL.AX']],
+])("%s's market costs less through another index: %j", async (symbol, rivals) => {
+  const { cheaper } = await get(`/etfs/${symbol}`);
+  expect(cheaper.map(other => [other.symbol, other.same]).sort()).toEqual(rivals.map(rival => [rival, 'market']));
 });
 
 test("even a sample fund's similar funds are real", async () => {

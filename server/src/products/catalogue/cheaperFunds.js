@@ -25,12 +25,18 @@ async function withSameHoldings(ctx, snapshot, fund, candidates) {
     .filter(other => other.overlap_pct);
 }
 
-/** Funds that cost less for the same index and hedging, or for the same holdings. The cheapest comes first. */
+/** Funds that cost less for the same hedging and the same index, market or holdings. The cheapest comes first. */
 export async function cheaperFunds(ctx, snapshot, fund) {
   const isCheaper = other => couldReplace(fund, other);
   const twins = snapshot.directory.onSameIndex(fund).filter(isCheaper);
-  const listed = snapshot.funds.filter(other => snapshot.completeLengths.has(other.symbol) && !twins.includes(other));
-  const found = [...twins, ...(await withSameHoldings(ctx, snapshot, fund, listed.filter(isCheaper)))];
+  const rivals = snapshot.directory.onSameMarket(fund).filter(isCheaper);
+  const byIndex = [...twins, ...rivals];
+  const listed = snapshot.funds.filter(other => snapshot.completeLengths.has(other.symbol) && !byIndex.includes(other));
+  const found = Object.entries({
+    index: twins,
+    market: rivals,
+    holdings: await withSameHoldings(ctx, snapshot, fund, listed.filter(isCheaper)),
+  }).flatMap(([same, others]) => others.map(other => ({ ...other, same })));
   const byFee = (a, b) => dec(a.expense_ratio_pct).cmp(b.expense_ratio_pct);
   const isAbroad = other => other.market !== fund.market;
   // Cheap US funds must not crowd out the one that needs no other currency.

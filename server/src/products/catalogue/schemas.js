@@ -65,7 +65,12 @@ export const fundSchema = z
     ...fundDetailFields,
     similar: z.array(otherFund),
     cheaper: z
-      .array(otherFund.extend({ overlap_pct: figure.default(null).describe('Null if it follows the same index') }))
+      .array(
+        otherFund.extend({
+          same: z.enum(['index', 'market', 'holdings']),
+          overlap_pct: figure.default(null).describe('Null unless it matched by its holdings'),
+        }),
+      )
       .describe('Funds with the same exposure and a lower fee'),
   })
   .openapi('Fund');

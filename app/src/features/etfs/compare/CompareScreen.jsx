@@ -6,6 +6,7 @@ import { space } from '../../../theme';
 import { InstrumentPicker } from '../../instrument';
 import { SimilarRows } from '../fund/SimilarFunds';
 import { useComparison, useFund } from '../queries';
+import { withUsDomicile } from '../withUsDomicile';
 import { Countries } from './Countries';
 import { FeeComparison } from './FeeComparison';
 import { FigureGrid } from './FigureGrid';
@@ -30,7 +31,7 @@ function Comparison({ symbols }) {
     <QueryView query={useComparison(symbols)}>
       {({ funds, countries, overlaps }) => (
         <Stack gap={space.xl}>
-          <FigureGrid funds={funds} />
+          <FigureGrid funds={funds.map(withUsDomicile)} />
           <Columns gap={space.xl}>
             <GrowthChart funds={funds} />
             <FeeComparison funds={funds} />
@@ -38,7 +39,7 @@ function Comparison({ symbols }) {
           {overlaps.length > 0 && <Overlaps overlaps={overlaps} />}
           <Columns gap={space.xl}>
             <Countries countries={countries} />
-            <Paperwork funds={funds} />
+            <Paperwork funds={funds.map(withUsDomicile)} />
           </Columns>
           <AdviceNotice />
         </Stack>

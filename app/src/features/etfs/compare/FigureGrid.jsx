@@ -5,9 +5,10 @@ import { Badge, Dot, Row, seriesColor, Stack, Tappable, Text } from '../../../sh
 import { makeStyles, sizes, space, useIsDesktop, useTheme } from '../../../theme';
 import { SmallPrint } from '../SmallPrint';
 import { SourceNotes, useFootnotes } from '../SourceNotes';
+import { useOldDate } from '../useOldDate';
 import { fieldText, fieldTone } from '../wording';
 
-const FIELDS = [
+const FIGURES = [
   'expense_ratio_pct',
   'return_1y_pct',
   'return_3y_pct',
@@ -16,14 +17,8 @@ const FIELDS = [
   'franked_pct',
   'net_assets',
   'holdings_count',
-  'benchmark',
-  'market',
-  'domicile',
-  'asset_class',
-  'region',
-  'hedged',
-  'gearing',
 ];
+const FIELDS = [...FIGURES, 'benchmark', 'market', 'domicile', 'asset_class', 'region', 'hedged', 'gearing'];
 
 /** On a phone the label goes above its figures, which leaves the width for four funds. */
 function GridRow({ label, funds, cell }) {
@@ -52,6 +47,7 @@ export function FigureGrid({ funds }) {
   const { colors } = useTheme();
   const styles = useStyles();
   const isDesktop = useIsDesktop();
+  const oldDate = useOldDate();
   const footnotes = useFootnotes(FIELDS.flatMap(field => funds.map(fund => fund.sources[field])));
   const known = FIELDS.filter(field => funds.some(fund => fund[field] !== null));
   const unknown = FIELDS.filter(field => !known.includes(field)).map(field => t(`fields.${field}`).toLowerCase());
@@ -69,18 +65,22 @@ export function FigureGrid({ funds }) {
       {fund.leveraged && <Badge tone="loss" title={fieldText(t, fund, 'gearing')} />}
     </Tappable>
   );
+  const ageOf = (fund, field) => FIGURES.includes(field) && oldDate(fund.sources[field]?.as_of);
   const figure = (fund, field) => (
-    <Text
-      variant={variant}
-      weight={fund[field] === null ? 'regular' : 'semibold'}
-      tone={fieldTone(fund, field)}
-      numeric
-    >
-      {fieldText(t, fund, field)}
-      <Text variant={variant} weight="regular" tone="muted">
-        {footnotes.markOf(fund.sources[field])}
+    <>
+      <Text
+        variant={variant}
+        weight={fund[field] === null ? 'regular' : 'semibold'}
+        tone={fieldTone(fund, field)}
+        numeric
+      >
+        {fieldText(t, fund, field)}
+        <Text variant={variant} weight="regular" tone="muted">
+          {footnotes.markOf(fund.sources[field])}
+        </Text>
       </Text>
-    </Text>
+      {ageOf(fund, field) && <SmallPrint>{ageOf(fund, field)}</SmallPrint>}
+    </>
   );
   return (
     <Stack gap={space.md}>

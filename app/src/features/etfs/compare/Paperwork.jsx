@@ -10,8 +10,8 @@ const POINTS = {
   unknown: ['check'],
 };
 
-function homeOf({ domicile, market }) {
-  if (!domicile) return market === 'US' ? 'US' : 'unknown';
+function homeOf({ domicile }) {
+  if (!domicile) return 'unknown';
   return domicile in POINTS ? domicile : 'other';
 }
 

@@ -102,8 +102,11 @@ export const comparing = {
     title: 'Same exposure for less',
     onHolding: '{{symbol}} costs {{fee}} a year.{{mark}} Savings are on the {{value}} that you hold.',
     onExample: '{{symbol}} costs {{fee}} a year.{{mark}} Savings are on each {{value}} held.',
-    sameIndex: '{{fee}} fee{{mark}}, same index',
-    sameHoldings: '{{fee}} fee{{mark}}, {{share}} the same holdings',
+    same: {
+      index: '{{fee}} fee{{mark}}, same index',
+      market: '{{fee}} fee{{mark}}, same market, other index',
+      holdings: '{{fee}} fee{{mark}}, {{share}} the same holdings',
+    },
     less: 'less a year',
     note: 'Selling to switch can bring capital gains tax that outweighs years of savings. Not a recommendation.',
     usNote: 'A US fund is bought with US dollars, at an FX fee, and has US tax withheld.',

@@ -30,9 +30,7 @@ function Savings({ fund, held }) {
     mark: footnotes.markOf(each.sources.expense_ratio_pct),
   });
   const reasonFor = other =>
-    other.overlap_pct
-      ? t('cheaper.sameHoldings', { ...feeOf(other), share: shareText(other.overlap_pct) })
-      : t('cheaper.sameIndex', feeOf(other));
+    t(`cheaper.same.${other.same}`, { ...feeOf(other), share: other.overlap_pct && shareText(other.overlap_pct) });
   const hasUsFunds = fund.market !== 'US' && fund.cheaper.some(other => other.market === 'US');
   return (
     <Section title={t('cheaper.title')} trailing={<SideBySideLink funds={[fund, ...fund.cheaper]} />}>

@@ -1,10 +1,10 @@
 import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
-import { domicileOf } from '@brolga/core/instruments/domicile';
 import { Columns, QueryView, Section, Stack } from '../../../shared';
 import { space } from '../../../theme';
 import { useFund } from '../queries';
 import { SourceNotes } from '../SourceNotes';
+import { withUsDomicile } from '../withUsDomicile';
 import { About, Documents } from './About';
 import { AccountOverlap } from './AccountOverlap';
 import { Unknowns, useCitations } from './citations';
@@ -12,9 +12,6 @@ import { Composition, Countries } from './Composition';
 import { knownOf, PAGE, RETURNS } from './pageFields';
 import { Returns } from './Returns';
 import { SimilarFunds } from './SimilarFunds';
-
-/** Only the ASX lists funds from other countries, so only there does a domicile need a source. */
-const withUsDomicile = fund => (fund.market === 'US' ? { ...fund, domicile: domicileOf(fund) } : fund);
 
 /** Side by side on a desktop, where a part that is alone takes the whole width. */
 function Pair({ children }) {

@@ -1,9 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { formatDate, sydneyDate } from '@brolga/core/calendar/dates';
-import { isOld } from '@brolga/core/catalogue/isOld';
 import { Text } from '../../../shared';
-import { useTradingRules } from '../../instrument';
 import { useFootnotes } from '../SourceNotes';
+import { useOldDate } from '../useOldDate';
 import { knownOf, missingOf } from './pageFields';
 
 /**
@@ -12,15 +10,14 @@ import { knownOf, missingOf } from './pageFields';
  */
 export function useCitations(fund, fields) {
   const { t } = useTranslation('etfs');
-  const today = sydneyDate(useTradingRules().data?.now ?? new Date());
+  const oldDate = useOldDate();
   const footnotes = useFootnotes(knownOf(fund, fields).map(field => fund.sources[field]));
   return {
     footnotes,
     cite: (label, field) => `${label}${footnotes.markOf(fund.sources[field])}`,
     ageOf(field) {
       const { as_of } = fund.sources[field];
-      if (!as_of) return t('page.undated');
-      return isOld(as_of, today) ? t('page.asAt', { date: formatDate(as_of) }) : undefined;
+      return as_of ? oldDate(as_of) : t('page.undated');
     },
   };
 }
