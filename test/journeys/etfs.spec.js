@@ -101,7 +101,7 @@ test.describe('on desktop', () => {
     await expect(figure(page, 'Domicile')).toContainText('United StatesUnited StatesAustralia');
     await expect(figure(page, '1-year return').getByText(/^At /)).toHaveText(['At 28 Sep 2025', 'At 28 Sep 2025']);
     await expect(page.getByRole('slider', { name: 'Growth of 10,000 in VOO, IVV, IVV.AX' })).toBeVisible();
-    await page.getByRole('button', { name: /VOO and IVV.*Nearly all.*same index/ }).click();
+    await page.getByRole('button', { name: /^VOO and IVV Nearly all.*same index/ }).click();
     await expect(page.getByRole('dialog')).toContainText('NVIDIA Corp');
   });
 

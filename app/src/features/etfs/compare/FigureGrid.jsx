@@ -33,7 +33,7 @@ function GridRow({ label, funds, cell }) {
       )}
       <Row gap={space.sm} align="flex-start" grow={isDesktop}>
         {funds.map((fund, index) => (
-          <Stack key={fund.symbol} grow>
+          <Stack key={fund.symbol} gap={2} grow>
             {cell(fund, index)}
           </Stack>
         ))}
