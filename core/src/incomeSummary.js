@@ -57,9 +57,8 @@ function repeatLastYear({ qty, currency, history }, today, fxRate) {
 
 /** What `holdings`, each `{ symbol, qty, currency, history }`, would earn if last year's ordinary payments came again. */
 export function forecastIncome(holdings, today, fxRate) {
-  const earners = holdings
-    .map(holding => ({ ...holding, payments: repeatLastYear(holding, today, fxRate) }))
-    .filter(({ payments }) => payments.length > 0);
+  const repeated = holdings.map(holding => ({ ...holding, payments: repeatLastYear(holding, today, fxRate) }));
+  const earners = repeated.filter(({ payments }) => payments.length > 0);
   const all = earners.flatMap(({ payments }) => payments);
   return {
     gross_aud: grossAudOf(all),
@@ -72,6 +71,6 @@ export function forecastIncome(holdings, today, fxRate) {
         gross_aud: grossAudOf(payments),
       }))
       .sort((a, b) => dec(b.gross_aud ?? 0).cmp(a.gross_aud ?? 0)),
-    without_history: holdings.filter(({ history }) => history.length === 0).map(({ symbol }) => symbol),
+    without_history: repeated.filter(({ payments }) => payments.length === 0).map(({ symbol }) => symbol),
   };
 }

@@ -32,6 +32,7 @@ VTS.AX,2027-06-28,2027-07-20,1,,
   expect(await income()).toEqual([]);
   const { forecast } = await own('/income/summary');
   expect(forecast).toMatchObject({ gross_aud: '300.00', franking_credit: '90.00', holdings: [{ per_unit: '3' }] });
+  expect(forecast.without_history).toEqual(['VTS.AX']);
   expect(forecast.months.filter(month => month.gross_aud !== '0.00')).toEqual([
     { month: '2027-07', gross_aud: '100.00' },
     { month: '2028-01', gross_aud: '200.00' },

@@ -31,11 +31,16 @@ function History({ history: { items, currency, next_ex_date: next, trailing_amou
   const { t } = useTranslation('income', { keyPrefix: 'history' });
   const sources = [...new Set(items.map(payment => payment.source))];
   const sharedSource = sources.length === 1 && sources[0];
+  const paidLately = dec(trailing).gt(0);
   return (
     <>
       <StatRow>
         <Stat label={t('next')} value={next ? formatDate(next) : t('notAnnounced')} tone={next ? 'text' : 'muted'} />
-        <Stat label={t('trailing')} value={`${currency} ${formatAveragePrice(trailing)}`} />
+        <Stat
+          label={t('trailing')}
+          value={paidLately ? `${currency} ${formatAveragePrice(trailing)}` : t('noneLately')}
+          tone={paidLately ? 'text' : 'muted'}
+        />
       </StatRow>
       <Divider />
       <Shortened items={items} first={LISTED_AT_FIRST}>

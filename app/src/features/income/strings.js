@@ -50,7 +50,7 @@ export const strings = {
     each: '{{qty}} × {{amount}}',
     about:
       "What you hold today, at the last 12 months' payments and today's exchange rate, before tax. Payments can be cut or stopped.",
-    without: 'Left out, for want of a payment history: {{symbols}}.',
+    without: 'Left out, with no payment recorded in the last 12 months: {{symbols}}.',
     none: 'Nothing that you hold has a payment recorded in the last 12 months.',
   },
   history: {
@@ -59,6 +59,7 @@ export const strings = {
     next: 'Next ex-date',
     notAnnounced: 'Not announced',
     trailing: 'Last 12 months, per unit',
+    noneLately: 'None recorded',
     none: 'No payments are recorded for {{ticker}}.',
     exDate: 'Ex {{date}}',
     payDate: 'Pay date {{date}}',

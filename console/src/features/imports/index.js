@@ -30,7 +30,7 @@ export const importsFeature = {
     options: {
       as_of: 'Date of the figures',
       source: 'Publisher',
-      symbol: 'Symbol that a holdings or price file is for',
+      symbol: 'Symbol that a holdings, price or dividend file is for',
       market: 'Market of tickers without .AX',
       date_order: 'A date such as 01/02/2026 is',
     },

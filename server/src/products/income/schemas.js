@@ -44,7 +44,7 @@ const forecastSchema = z.object({
   franking_credit: cash,
   months: z.array(z.object({ month, gross_aud: atLiveRate })),
   holdings: z.array(z.object({ symbol: z.string(), qty: decimal, per_unit: decimal, currency, gross_aud: atLiveRate })),
-  without_history: z.array(z.string()).describe('Holdings of which no payment is known'),
+  without_history: z.array(z.string()).describe('Holdings with no ordinary payment recorded in the last year'),
 });
 
 export const summarySchema = z.object({ years: z.array(yearSchema), forecast: forecastSchema });
