@@ -46,7 +46,7 @@ for (const [device, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP
     const { investor, ids } = await investorWithHoldings(brolga);
     const figures = await figuresOf(investor);
     const shown = async () => (await numbersOn(page)).filter(number => figures.includes(number));
-    await signIn('/portfolio', investor);
+    await signIn('/portfolio?tab=positions', investor);
     await expect.poll(async () => (await shown()).length).toBeGreaterThan(3);
     await page.getByRole('button', { name: 'Hide balances' }).click();
 
