@@ -49,7 +49,7 @@ const page = payment => {
     </html>`;
 };
 
-/** A payment page that does what docs/cash.md asks of a real one, without the card. */
+/** A payment page that does what docs/operators/cash.md asks of a real one, without the card. */
 export function addCardPage({ ctx, control, client }) {
   const secret = ctx.settings.BROLGA_CARD_SECRET;
   function checked(payment) {

@@ -8,7 +8,7 @@ import { until } from './linkHarness.js';
 import { CREDENTIALS, PUBLISHED_RULES } from './publishedRules.js';
 import { startStrictVenue } from './strictVenue.js';
 
-const MANUAL = fs.readFileSync(new URL('../../../docs/venues.md', import.meta.url), 'utf8');
+const MANUAL = fs.readFileSync(new URL('../../../docs/operators/venues.md', import.meta.url), 'utf8');
 const SYMBOLS = { US: 'VOO', CRYPTO: 'BTC-USD' };
 
 let server, investor, config, logged;

@@ -7,7 +7,7 @@ const SIGNED_FIELDS = {
   callback: ['transfer_id', 'amount', 'currency', 'outcome'],
 };
 
-/** The signature of a `page` address or a `callback`, as docs/cash.md describes it. */
+/** The signature of a `page` address or a `callback`, as docs/operators/cash.md describes it. */
 export const signCardMessage = (secret, kind, fields) =>
   createHmac('sha256', secret)
     .update([kind, ...SIGNED_FIELDS[kind].map(field => fields[field])].join('\n'))
