@@ -1,8 +1,8 @@
 import { execFileSync } from 'node:child_process';
 import { msOf } from './peer.js';
 
-// What each venue's public FIX pages require of the messages that Brolga sends. docs/operators/venues.md names the pages, and
-// what could not be read in them. Signatures are checked by the openssl command, which shares no code with Brolga's.
+// What each venue's public FIX pages require of the messages that Brolga sends. docs/operators/venues.md names the
+// pages, and what could not be read in them. Signatures are checked by openssl, which shares no code with Brolga's.
 
 export const CREDENTIALS = { API_KEY: 'key-4f2a9c', PASSPHRASE: 'quiet-heron', API_SECRET: 'q+8/Zm9yIHRlc3RzIG9ubHk=' };
 
