@@ -23,6 +23,8 @@ export const exactNumberAsText = value =>
 
 export const sum = values => values.reduce((total, value) => total.plus(value), ZERO);
 export const sumOf = (rows, field) => sum(rows.map(row => row[field]));
+/** Null if any of the values is. */
+export const sumIfKnown = values => (values.includes(null) ? null : sum(values));
 export const min = (a, b) => (dec(a).lte(b) ? dec(a) : dec(b));
 export const max = (a, b) => (dec(a).gte(b) ? dec(a) : dec(b));
 

@@ -30,10 +30,10 @@ export const dayChangePercent = (change, value) => (change && value ? percent(ch
 export function valuePosition(position, quote, fxRate) {
   const { qty, cost, multiplier, currency } = position;
   const value = quote ? worth(qty, multiplier, quote.last) : null;
-  const gain = value && value.minus(toCents(cost));
+  const gain = cost === null ? null : value && value.minus(toCents(cost));
   return {
     ...position,
-    avg_cost: roundTo(dec(cost).div(dec(qty).times(multiplier)), PRICE_PLACES),
+    avg_cost: cost === null ? null : roundTo(dec(cost).div(dec(qty).times(multiplier)), PRICE_PLACES),
     last: quote?.last ?? null,
     market_value: value,
     market_value_aud: inAud(value, currency, fxRate),
@@ -76,7 +76,7 @@ export function valueAccount({ cash, positions, fxRate, closedDayChange = ZERO }
     total_value: totalValue,
     cash_value: total(cashValues),
     holdings_value: holdingsValue,
-    unrealised_pl: totalOf('unrealised_pl'),
+    unrealised_pl: positions.some(position => position.cost === null) ? null : totalOf('unrealised_pl'),
     day_change: dayChange,
     closed_day_change: closedDayChange,
     day_change_pct: dayChangePercent(dayChange, totalValue),

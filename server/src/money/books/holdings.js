@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dec, max, sumOf, toCents } from '#core/money';
+import { dec, max, sum, sumOf, toCents } from '#core/money';
 import { applyMovement, pickParcels, replayMovements, rescaleQty } from '#core/parcels/holding';
 import { ROWS } from './book.js';
 
@@ -58,6 +58,13 @@ function parcelsFor(book, { kind, symbol, lot }) {
   return [...shortfalls, ...(lot ? allOf(book, 'parcels', symbol, { lot }) : [])];
 }
 
+const knownCost = parcels => sum(parcels.map(parcel => parcel.cost_aud ?? 0)).toFixed();
+
+/** A transfer out keeps the parcels that left with it, which a change to the past can alter. */
+function noteCarried(book, movement, { carried }) {
+  if (carried) correctMovement(book, movement, { parcels: carried, amount_aud: knownCost(carried) });
+}
+
 function move(book, kind, signedQty, details) {
   const { id = randomUUID(), symbol, cause = 'trade', contra, description, refId = null, at = book.now } = details;
   const { amount = '0', amountAud = '0', fxRate = null, lot = null, ratio = null } = details;
@@ -76,6 +83,7 @@ function move(book, kind, signedQty, details) {
     lot,
     method: book.account.parcel_method,
     ratio,
+    parcels: details.parcels ?? null,
     ref_id: refId,
     at,
     acquired_at: details.acquiredAt ?? null,
@@ -84,10 +92,9 @@ function move(book, kind, signedQty, details) {
   const lastSeq = details.isBackdated ? moveAhead(book, movement) : movement.seq;
   if (lastSeq > movement.seq) return restate(book, symbol, entry, { last_seq: lastSeq });
 
-  const { qty, cost, parcels, disposals } = applyMovement(
-    { ...position, parcels: parcelsFor(book, movement) },
-    movement,
-  );
+  const effect = applyMovement({ ...position, parcels: parcelsFor(book, movement) }, movement);
+  const { qty, cost, parcels, disposals } = effect;
+  noteCarried(book, movement, effect);
   for (const parcel of parcels) {
     book[ROWS].remove('parcels', { ...parcel, ...scope });
     if (!dec(parcel.qty).eq(0)) book[ROWS].insert('parcels', { ...parcel, ...scope });
@@ -117,6 +124,31 @@ export function rollOver(book, details) {
   };
   move(book, 'roll_over', dec(details.qty).neg(), { ...details, ...cost });
   return cost;
+}
+
+const withIds = parcels => parcels.map(parcel => ({ ...parcel, id: randomUUID() }));
+
+/**
+ * Adds units that the owner held at another firm. As `acquire`, but with `parcels` of `{ acquired_at, qty, cost, cost_aud }`
+ * in place of `qty` and `amountAud`. All but a parcel's `qty` may be null. A transfer's `amount` is the units' value.
+ */
+export const transferIn = (book, { parcels, ...details }) =>
+  move(book, 'transfer_in', sumOf(parcels, 'qty'), {
+    ...details,
+    cause: 'transfer_in',
+    parcels: withIds(parcels),
+    amountAud: knownCost(parcels),
+  });
+
+/** Removes units with their parcels, and without a taxable event. */
+export const transferOut = (book, details) =>
+  move(book, 'transfer_out', dec(details.qty).neg(), { ...details, cause: 'transfer_out' });
+
+/** Gives a transfer in other `parcels` for the same units, and restates all that followed. Needs `historyRows`. */
+export function replaceParcels(book, movement, parcels) {
+  if (!sumOf(parcels, 'qty').eq(movement.qty)) throw new Error('Parcels must add up to the units transferred');
+  correctMovement(book, movement, { parcels: withIds(parcels), amount_aud: knownCost(parcels) });
+  restate(book, movement.symbol);
 }
 
 /** Rescales a holding by `ratio`, keeping its cost and purchase dates. */
@@ -149,7 +181,7 @@ export function restate(book, symbol, entry, changes) {
     running = running.plus(moved);
   }
 
-  const { qty, cost, ...rebuilt } = replayMovements(movements);
+  const { qty, cost, ...rebuilt } = replayMovements(movements, (...step) => noteCarried(book, ...step));
   for (const [table, rows] of Object.entries(rebuilt)) {
     for (const row of allOf(book, table, symbol)) book[ROWS].remove(table, row);
     for (const row of rows) book[ROWS].insert(table, { ...row, ...scope });

@@ -67,6 +67,7 @@ export const models = {
     lot: TEXT,
     method: TEXT,
     ratio: JSONB,
+    parcels: JSONB,
     ref_id: UUID,
     at: INSTANT,
     acquired_at: INSTANT,

@@ -59,7 +59,8 @@ export const balanceChecks = otherHolds => ({
     ],
     [
       'parcels less gains give',
-      'SELECT account_id, symbol AS asset, cost_aud AS amount FROM parcels UNION ALL SELECT account_id, symbol, cost_aud - proceeds_aud FROM disposals',
+      `SELECT account_id, symbol AS asset, coalesce(cost_aud, 0) AS amount FROM parcels
+       UNION ALL SELECT account_id, symbol, coalesce(cost_aud, 0) - proceeds_aud FROM disposals`,
     ],
   ),
 
