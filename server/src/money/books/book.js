@@ -1,19 +1,8 @@
+import { HOUSE_ACCOUNTS } from '#core/houseAccounts';
 import { dec, toCents } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 
-/** The house's side of each ledger entry. */
-const TRADING_CONTRAS = [
-  'us_broker',
-  'asx_broker',
-  'crypto_provider',
-  'crypto_spread',
-  'brokerage',
-  'regulators',
-  'fx_desk',
-  'fx_fees',
-  'paper',
-];
-const CONTRAS = [...TRADING_CONTRAS, 'bank', 'cards', 'yield', 'issuers', 'tax_withheld', 'write_offs'];
+const CONTRAS = { ...HOUSE_ACCOUNTS, paper: { isTrading: true } };
 
 export const MONEY_TABLES = [
   'cash_balances',
@@ -175,9 +164,9 @@ export class Book {
   }
 
   #record({ contra, refId = null, effectiveAt = this.now, settlesAt = null, ...entry }) {
-    if (!CONTRAS.includes(contra)) throw new Error(`Unknown contra account ${contra}`);
+    if (!Object.hasOwn(CONTRAS, contra)) throw new Error(`Unknown contra account ${contra}`);
     const isPaper = this.account.type === 'paper';
-    if (isPaper ? !TRADING_CONTRAS.includes(contra) : contra === 'paper') {
+    if (isPaper ? !CONTRAS[contra].isTrading : contra === 'paper') {
       throw new Refusal('paper_account', 'Paper money and real money never mix');
     }
     this[ROWS].insert('ledger_entries', {
