@@ -1,4 +1,5 @@
 import { approveWithPassword, DESKTOP, expect, test } from './support/fixtures.js';
+import { orderStatus } from './support/ticket.js';
 import { addAuthenticator } from './support/passkey.js';
 
 test.use({ viewport: DESKTOP });
@@ -25,9 +26,9 @@ test('a passkey is set up once, then approves orders, and a failed one sends not
   await confirmBuy('1');
   await expect(page.getByRole('heading', { name: 'Set up a passkey' })).toBeVisible();
   await approveWithPassword(page, investor);
-  await expect(page).toHaveURL(/\/orders\//);
+  await expect(orderStatus(page)).toBeVisible();
 
-  await page.goBack();
+  await page.getByRole('button', { name: 'Back' }).click();
   await setRecognised(false);
   await confirmBuy('2');
   await expect(page.getByText('Nothing was sent.')).toBeVisible();
@@ -35,7 +36,7 @@ test('a passkey is set up once, then approves orders, and a failed one sends not
 
   await setRecognised(true);
   await page.getByRole('button', { name: 'Try again' }).click();
-  await expect(page).toHaveURL(/\/orders\//);
+  await expect(orderStatus(page)).toBeVisible();
   expect(methods).toEqual(['passkey', 'passkey']);
 
   await page.getByRole('navigation').getByRole('button', { name: 'Settings' }).click();

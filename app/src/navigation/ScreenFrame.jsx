@@ -24,7 +24,24 @@ function useAccountOfLink(accountId) {
   }, [accountId, navigation]);
 }
 
-/** What surrounds every screen: its account, its way back, a skeleton while its code loads, and a boundary for its crashes. */
+/** A screen's way back, a skeleton while its code loads, and a boundary for its crashes. */
+export function FramedScreen({ isShown, recordId, onBack, children }) {
+  // In a browser, the Tab key would otherwise reach the tabs that stay mounted behind this one.
+  return (
+    <View inert={!isShown} style={styles.fill} {...useArrivalFocus(isShown)}>
+      <OnScreenContext value={isShown}>
+        <BackContext value={onBack}>
+          {/* A link to another record can reuse the screen, which must then start afresh. */}
+          <ErrorBoundary key={recordId}>
+            <LazyBoundary fallback={loading}>{children}</LazyBoundary>
+          </ErrorBoundary>
+        </BackContext>
+      </OnScreenContext>
+    </View>
+  );
+}
+
+/** What surrounds every screen of a navigator. */
 export function ScreenFrame({ onBack = null, children }) {
   const isFocused = useIsFocused();
   const { account, id } = useRoute().params ?? {};
@@ -32,18 +49,10 @@ export function ScreenFrame({ onBack = null, children }) {
   useEffect(() => {
     if (isFocused) refetchDue();
   }, [isFocused]);
-  // In a browser, the Tab key would otherwise reach the tabs that stay mounted behind this one.
   return (
-    <View inert={!isFocused} style={styles.fill} {...useArrivalFocus(isFocused)}>
-      <OnScreenContext value={isFocused}>
-        <BackContext value={onBack}>
-          {/* A link to another record can reuse the screen, which must then start afresh. */}
-          <ErrorBoundary key={id}>
-            <LazyBoundary fallback={loading}>{children}</LazyBoundary>
-          </ErrorBoundary>
-        </BackContext>
-      </OnScreenContext>
-    </View>
+    <FramedScreen isShown={isFocused} recordId={id} onBack={onBack}>
+      {children}
+    </FramedScreen>
   );
 }
 

@@ -1,4 +1,5 @@
 export { pathTo } from '@brolga/core/paths';
+export { useDock, useFollowSymbol, useIsDocked } from './Dock';
 export { LazyBoundary, lazyNamed } from './lazy';
 export { goBack, navigationRef, openPath } from './navigate';
 export { screen, slotEntries } from './registry';

@@ -3,13 +3,16 @@ import { shallowEqual } from 'react-redux';
 import { createSignal } from '../services/signal';
 import { store } from '../store';
 import { selectIsSignedIn } from '../store/session';
-import { routeFor } from './routes';
+import { dockingScreen, routeFor } from './routes';
 import { TABS_ROUTE, tabScreens } from './tabs';
 
 export const navigationRef = createNavigationContainerRef();
 
 /** The navigators' state, for the parts of the frame that lie outside them. */
 export const rootState = createSignal(null);
+
+/** The workspace's column, while the workspace is in front. */
+export const dockInFront = createSignal(null);
 
 let waitingPath = null;
 
@@ -37,9 +40,12 @@ export function openPath(path, { replace = false } = {}) {
 
   const { name, params } = route;
   if (isTab(name)) return openTab(name, params);
+  if (dockInFront.get() && dockingScreen(name)) return dockInFront.get().open(path, params);
   const shown = navigationRef.getCurrentRoute();
   if (shown.name === name && shallowEqual(shown.params, params)) return;
-  navigationRef.dispatch(replace ? StackActions.replace(name, params) : StackActions.push(name, params));
+  // A docked screen is not on the stack, so replacing it would take the workspace away.
+  const isReplacing = replace && !dockInFront.get()?.isOpen;
+  navigationRef.dispatch(isReplacing ? StackActions.replace(name, params) : StackActions.push(name, params));
 }
 
 /** Opens a section of its own, leaving nothing of the last one piled up beneath it. */
@@ -50,4 +56,7 @@ export function openFromRail(path) {
   navigationRef.reset({ ...state, index: 1, routes: [state.routes[0], { key: `${name}-section`, name, params }] });
 }
 
-export const goBack = () => navigationRef.canGoBack() && navigationRef.goBack();
+export function goBack() {
+  if (dockInFront.get()?.isOpen) return dockInFront.get().close();
+  if (navigationRef.canGoBack()) navigationRef.goBack();
+}

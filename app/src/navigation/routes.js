@@ -4,7 +4,7 @@ import { TABS_ROUTE, tabScreens } from './tabs';
 
 const pathsOf = list => Object.fromEntries(list.map(({ name, path }) => [name, path.replace(/^\//, '')]));
 
-export const guestScreens = () => screens.filter(({ access }) => access === 'guest');
+export const guestScreens = () => screens.filter(({ access }) => access === 'guest' || access === 'anyone');
 export const stackScreens = () => screens.filter(({ access, tab }) => access !== 'guest' && !tab);
 
 let configs;
@@ -38,12 +38,15 @@ export function routeFor(path, isSignedIn) {
   return state && findFocusedRoute(state);
 }
 
-const pathOf = screenName => screens.find(({ name }) => name === screenName)?.path;
+const screenNamed = screenName => screens.find(({ name }) => name === screenName);
+const pathOf = screenName => screenNamed(screenName)?.path;
 
-/** The item on the desktop's rail whose section a screen is in: Settings, for /settings/security. */
+export const dockingScreen = screenName => (screenNamed(screenName)?.docks ? screenNamed(screenName) : undefined);
+
+/** The item on the desktop's rail whose section a screen is in: Settings, for /settings/security or a `section` of 'settings'. */
 export const railItemAbove = screenName =>
-  [...slotEntries('rail.items'), ...slotEntries('rail.footer')].find(({ path }) =>
-    `${pathOf(screenName)}/`.startsWith(`${path}/`),
+  [...slotEntries('rail.items'), ...slotEntries('rail.footer')].find(
+    ({ key, path }) => key === screenNamed(screenName)?.section || `${pathOf(screenName)}/`.startsWith(`${path}/`),
   );
 
 export const isOnRail = screenName =>

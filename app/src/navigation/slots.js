@@ -11,10 +11,13 @@ export const SLOTS = [
   'instrument.actions', // instrument
   'instrument.chart', // instrument, height
   'instrument.sections', // instrument, account, compact
+  'chart.levels',
   'ticket.gates', // instrument, account
   'ticket.panels', // instrument, account, order, estimate
   'ticket.tabs', // instrument
+  'orders.tabs', // account, brief
   'order.sections', // order
+  'transfer.sections', // transfer
   'portfolio.tabs', // account
   'portfolio.sections', // account, positions
   'holding.tabs', // account, instrument

@@ -1,5 +1,6 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useLayoutEffect } from 'react';
+import { useContext, useLayoutEffect } from 'react';
+import { DockContext } from '../shared';
 import { store } from '../store';
 import { accountSelected, selectAccountId } from '../store/session';
 
@@ -16,6 +17,7 @@ function closeRecords(navigation) {
 export function useFollowAccount(accountId, { closes = true } = {}) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
+  const dock = useContext(DockContext);
 
   useLayoutEffect(() => {
     if (!accountId || !isFocused) return;
@@ -25,9 +27,10 @@ export function useFollowAccount(accountId, { closes = true } = {}) {
     return store.subscribe(() => {
       const chosen = selectAccountId(store.getState());
       if (!chosen || chosen === accountId || !navigation.isFocused()) return;
+      if (dock) return dock.close();
       closeRecords(navigation);
       // A form with unsaved changes stays to ask about them.
       if (navigation.isFocused()) select();
     });
-  }, [accountId, closes, isFocused, navigation]);
+  }, [accountId, closes, dock, isFocused, navigation]);
 }

@@ -39,7 +39,7 @@ export { InstrumentAvatar } from './graphics/InstrumentAvatar';
 export { LineChart } from './graphics/LineChart';
 export { seriesColor, useMeasuredWidth } from './graphics/plotting';
 export { Sparkline } from './graphics/Sparkline';
-export { BackContext, useKit } from './kitContext';
+export { BackContext, DockContext, useKit } from './kitContext';
 export { KitProvider } from './KitProvider';
 export { EndlessList } from './lists/EndlessList';
 export { ListRow } from './lists/ListRow';

@@ -18,7 +18,7 @@ export default {
     screen('bankAccounts', 'cash:bank.title', () => import('./BankAccountsScreen')),
     screen('addBankAccount', 'cash:bank.add', () => import('./AddBankAccountScreen')),
     screen('yield', 'cash:yield.title', () => import('./YieldScreen')),
-    screen('transfer', 'cash:transfer.title', () => import('./TransferScreen')),
+    screen('transfer', 'cash:transfer.title', () => import('./TransferScreen'), { section: 'cash' }),
   ],
   slots: {
     'rail.items': [{ key: 'cash', order: 10, icon: 'bank', title: 'cash:short', path: pathTo.cash() }],

@@ -8,7 +8,10 @@ export default {
   strings,
   screens: [
     // A drag from the left edge pans the chart, and must not also leave it.
-    screen('chart', 'charts:title', () => import('./ChartScreen'), { options: { gestureEnabled: false } }),
+    screen('chart', 'charts:title', () => import('./ChartScreen'), {
+      section: 'markets',
+      options: { gestureEnabled: false },
+    }),
   ],
   slots: { 'instrument.chart': [{ key: 'price', component: PriceChart }] },
 };

@@ -3,7 +3,7 @@ import { strings } from './strings';
 
 export default {
   strings,
-  screens: [screen('confirmation', 'confirmations:title', () => import('./ConfirmationScreen'))],
+  screens: [screen('confirmation', 'confirmations:title', () => import('./ConfirmationScreen'), { section: 'trade' })],
   slots: {
     'order.sections': [
       {

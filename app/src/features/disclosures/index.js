@@ -8,7 +8,7 @@ export { useDisclosure } from './queries';
 export default {
   strings,
   screens: [
-    screen('disclosure', 'disclosures:title', () => import('./DisclosureScreen')),
+    screen('disclosure', 'disclosures:title', () => import('./DisclosureScreen'), { section: 'settings' }),
     screen('acceptDisclosure', 'disclosures:title', () => import('./AcceptDisclosureScreen')),
   ],
   slots: {

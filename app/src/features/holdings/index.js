@@ -5,7 +5,7 @@ import { strings } from './strings';
 export { HoldingValue } from './HoldingValue';
 export { TransactionRow, TransactionTable } from './Transactions';
 
-const holding = screen('holding', 'holdings:title', () => import('./HoldingScreen'));
+const holding = screen('holding', 'holdings:title', () => import('./HoldingScreen'), { section: 'portfolio' });
 const isTaxed = ({ account }) => account.type !== 'paper';
 
 export default {

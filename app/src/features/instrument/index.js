@@ -23,5 +23,5 @@ export { useOpenTicket } from './useOpenTicket';
 
 export default {
   strings,
-  screens: [screen('instrument', 'instrument:title', () => import('./InstrumentScreen'))],
+  screens: [screen('instrument', 'instrument:title', () => import('./InstrumentScreen'), { section: 'markets' })],
 };

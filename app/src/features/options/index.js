@@ -7,7 +7,7 @@ const ExpiringOptions = lazyNamed(() => import('./ExpiringOptions'), 'ExpiringOp
 export default {
   strings,
   screens: [
-    screen('optionsChain', 'options:chainOf', () => import('./OptionsChainScreen')),
+    screen('optionsChain', 'options:chainOf', () => import('./OptionsChainScreen'), { section: 'markets' }),
     screen('optionsAccess', 'options:access.title', () => import('./OptionsAccessScreen')),
   ],
   slots: {

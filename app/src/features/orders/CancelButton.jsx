@@ -6,6 +6,7 @@ import { Button, showFailure, showToast, useConfirmDestructive } from '../../sha
 import { useCancelOrder } from './queries';
 
 export const canCancel = order => isOpen(order) && !order.cancel_requested_at;
+export const canChange = order => canCancel(order) && order.type === 'limit' && !order.awaits_original;
 
 export function CancelButton({ order, size = 'small', grow }) {
   const { t } = useTranslation('orders', { keyPrefix: 'cancel' });

@@ -1,7 +1,7 @@
 import { ORDER_TABS } from '@brolga/core/orders/states';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { openPath, pathTo } from '../../navigation';
+import { LazyBoundary, openPath, pathTo, slotEntries } from '../../navigation';
 import { Bleed, EmptyState, EndlessList, ListSkeleton, QueryView, Stack, Tabs, TextLink } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { OrderCard } from './OrderCard';
@@ -27,19 +27,27 @@ function SeeAll({ account, tab }) {
   return <TextLink title={t('seeAll')} icon="arrow-right" onPress={open} style={{ alignSelf: 'center' }} />;
 }
 
-function useOrderTabs(account, initialTab) {
+function useOrderTabs(account, { initialTab, brief = false, leading = [] } = {}) {
   const { t } = useTranslation('orders');
-  const [tab, setTab] = useState(ORDER_TABS.includes(initialTab) ? initialTab : 'open');
+  const [openTab, ...ended] = ORDER_TABS.map(key => ({ key, title: `tabs.${key}` }));
+  const entries = [...leading, openTab, ...slotEntries('orders.tabs', { account }), ...ended];
+  const [chosen, setTab] = useState(initialTab);
+  const { key: tab, component: Other } = entries.find(({ key }) => key === chosen) ?? openTab;
   const open = useOrders(account.id, 'open').data;
   const openLabel =
     open?.items.length > 0 && t('openCount', { total: `${open.items.length}${open.next_cursor ? '+' : ''}` });
-  const options = ORDER_TABS.map(value => ({
-    value,
-    label: (value === 'open' && openLabel) || t(`tabs.${value}`),
+  const options = entries.map(({ key, title }) => ({
+    value: key,
+    label: (key === 'open' && openLabel) || t(title),
   }));
   return {
     tab,
-    query: useOrders(account.id, tab),
+    query: useOrders(account.id, Other ? 'open' : tab),
+    other: Other && (
+      <LazyBoundary fallback={skeleton}>
+        <Other account={account} brief={brief} />
+      </LazyBoundary>
+    ),
     tabs: <Tabs label={t('title')} options={options} value={tab} onChange={setTab} />,
     empty: <NoOrders tab={tab} />,
   };
@@ -47,31 +55,35 @@ function useOrderTabs(account, initialTab) {
 
 /** Every order of an account, filling its parent. */
 export function AllOrders({ account, initialTab }) {
-  const { tab, query, tabs, empty } = useOrderTabs(account, initialTab);
+  const { tab, query, tabs, empty, other } = useOrderTabs(account, { initialTab });
+  const isDesktop = useIsDesktop();
   const list = { query, empty, skeleton };
   return (
     <>
       {tabs}
-      {useIsDesktop() ? (
-        <OrderTable key={tab} tab={tab} {...list} />
-      ) : (
-        <EndlessList key={tab} renderItem={order => <OrderCard order={order} />} {...list} />
-      )}
+      {other ??
+        (isDesktop ? (
+          <OrderTable key={tab} tab={tab} {...list} />
+        ) : (
+          <EndlessList key={tab} renderItem={order => <OrderCard order={order} />} {...list} />
+        ))}
     </>
   );
 }
 
 /** The latest few, for a page that scrolls as a whole. */
 export function RecentOrders({ account }) {
-  const { tab, query, tabs, empty } = useOrderTabs(account);
+  const { tab, query, tabs, empty, other } = useOrderTabs(account, { brief: true });
   const orders = query.data?.items.slice(0, MOST_RECENT);
   return (
     <Stack gap={0}>
       {tabs}
-      <QueryView query={query} skeleton={skeleton} empty={empty}>
-        {() => <ListedOrders tab={tab} orders={orders} />}
-      </QueryView>
-      {query.data?.items.length > MOST_RECENT && <SeeAll account={account} tab={tab} />}
+      {other ?? (
+        <QueryView query={query} skeleton={skeleton} empty={empty}>
+          {() => <ListedOrders tab={tab} orders={orders} />}
+        </QueryView>
+      )}
+      {!other && query.data?.items.length > MOST_RECENT && <SeeAll account={account} tab={tab} />}
     </Stack>
   );
 }

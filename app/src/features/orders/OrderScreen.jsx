@@ -3,7 +3,7 @@ import { describeOrder } from '@brolga/core/orders/progress';
 import { isOpen } from '@brolga/core/orders/states';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { openPath, pathTo, Slot, useFollowAccount } from '../../navigation';
+import { openPath, pathTo, Slot, useFollowAccount, useFollowSymbol, useIsDocked } from '../../navigation';
 import {
   AdviceNotice,
   Button,
@@ -21,7 +21,7 @@ import {
 import { space, useIsDesktop } from '../../theme';
 import { PaperBadge } from '../accounts';
 import { InstrumentRow, QuoteStat, shown } from '../instrument';
-import { canCancel, CancelButton } from './CancelButton';
+import { canCancel, CancelButton, canChange } from './CancelButton';
 import { filledText } from './figures';
 import { OrderBadge } from './OrderBadge';
 import { OrderDetails } from './OrderDetails';
@@ -58,7 +58,7 @@ function Actions({ order }) {
     return (
       <Row>
         <CancelButton order={order} size="large" grow />
-        {order.type === 'limit' && !order.awaits_original && (
+        {canChange(order) && (
           <Button
             title={t('status.change')}
             disabled={isOffline}
@@ -77,12 +77,11 @@ function Actions({ order }) {
   );
 }
 
-function OrderStatus({ order }) {
-  const isDesktop = useIsDesktop();
-  const Columns = isDesktop ? Row : Stack;
+function OrderStatus({ order, isWide }) {
+  const Columns = isWide ? Row : Stack;
   return (
-    <Columns gap={isDesktop ? space.xxl : space.xl} align={isDesktop ? 'flex-start' : 'stretch'}>
-      <Stack grow={isDesktop}>
+    <Columns gap={isWide ? space.xxl : space.xl} align={isWide ? 'flex-start' : 'stretch'}>
+      <Stack grow={isWide}>
         <InstrumentRow
           instrument={order}
           title={
@@ -95,12 +94,12 @@ function OrderStatus({ order }) {
           chevron
         />
         <Progress order={order} />
-        {isDesktop && <Actions order={order} />}
+        {isWide && <Actions order={order} />}
         <OrderCash order={order} />
         <OrderCharges order={order} />
         <Slot name="order.sections" order={order} />
       </Stack>
-      <Stack gap={space.xl} grow={isDesktop}>
+      <Stack gap={space.xl} grow={isWide}>
         <OrderTimeline order={order} />
         <OrderDetails order={order} />
         {isOpen(order) && <AdviceNotice />}
@@ -111,17 +110,19 @@ function OrderStatus({ order }) {
 
 export function OrderScreen({ route }) {
   const { t } = useTranslation('orders');
-  const isDesktop = useIsDesktop();
+  const isDocked = useIsDocked();
+  const isWide = useIsDesktop() && !isDocked;
   const query = useOrder(route.params.id);
   useFollowAccount(query.data?.account_id);
+  useFollowSymbol(query.data?.symbol);
   return (
     <Screen
       title={t('status.title')}
       width="broad"
       onRefresh={query.refetch}
-      footer={!isDesktop && query.data && <Actions order={query.data} />}
+      footer={!isWide && query.data && <Actions order={query.data} />}
     >
-      <QueryView query={query}>{order => <OrderStatus order={order} />}</QueryView>
+      <QueryView query={query}>{order => <OrderStatus order={order} isWide={isWide} />}</QueryView>
     </Screen>
   );
 }

@@ -11,8 +11,8 @@ export { orderPlaced, showPlaced } from './showPlaced';
 export default {
   strings,
   screens: [
-    screen('orders', 'orders:title', () => import('./OrdersScreen')),
-    screen('order', 'orders:status.title', () => import('./OrderScreen')),
+    screen('orders', 'orders:title', () => import('./OrdersScreen'), { section: 'trade' }),
+    screen('order', 'orders:status.title', () => import('./OrderScreen'), { section: 'trade', docks: true }),
   ],
   slots: {
     'app.overlays': [{ key: 'orders', component: OrderUpdates }],

@@ -1,14 +1,14 @@
 import { formatQty } from '@brolga/core/format';
 import { describeOrder } from '@brolga/core/orders/progress';
 import { useTranslation } from 'react-i18next';
-import { openPath, pathTo, useFollowAccount } from '../../navigation';
+import { openPath, pathTo, useFollowAccount, useFollowSymbol } from '../../navigation';
 import { Banner, EmptyState, QueryView, Screen } from '../../shared';
 import { useAccounts } from '../accounts';
 import { useInstrument } from '../instrument';
 import { canCancel, hasTraded, useOrder } from '../orders';
 import { Ticket, ticketSkeleton } from './Ticket';
 
-function Change({ order }) {
+function Change({ order, proposedLimit }) {
   const { t } = useTranslation('ticket', { keyPrefix: 'change' });
   const account = useAccounts().data?.items.find(({ id }) => id === order.account_id);
   const query = useInstrument(order.symbol);
@@ -38,6 +38,7 @@ function Change({ order }) {
               account={account}
               instrument={instrument}
               original={order}
+              proposedLimit={proposedLimit}
               withQuote
               replacesScreen
             />
@@ -52,10 +53,11 @@ export function ChangeOrderScreen({ route }) {
   const { t } = useTranslation('ticket');
   const query = useOrder(route.params.id);
   useFollowAccount(query.data?.account_id);
+  useFollowSymbol(query.data?.symbol);
   return (
     <Screen title={t('change.title')} subtitle={query.data && describeOrder(query.data, query.data)} width="narrow">
       <QueryView query={query} skeleton={ticketSkeleton} quiet>
-        {order => <Change order={order} />}
+        {order => <Change order={order} proposedLimit={route.params.limit_price} />}
       </QueryView>
     </Screen>
   );

@@ -76,7 +76,7 @@ export function TradeScreen({ route, navigation, isPushed = false }) {
       query={query}
       symbol={symbol}
       isPushed={isPushed}
-      onPick={picked => navigation.setParams({ symbol: picked.symbol, side: undefined })}
+      onPick={picked => navigation.setParams({ symbol: picked.symbol, side: undefined, panel: undefined })}
       ticket={{ side, onSideChange: next => navigation.setParams({ side: next }), replacesScreen: isPushed }}
     />
   );

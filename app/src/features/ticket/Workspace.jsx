@@ -1,7 +1,7 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { LazyBoundary, openPath, pathTo, Slot, slotEntries } from '../../navigation';
+import { LazyBoundary, openPath, pathTo, Slot, slotEntries, useDock } from '../../navigation';
 import {
   Chips,
   Divider,
@@ -88,7 +88,7 @@ function TicketColumn({ ref, account, instrument, ticket }) {
     label: t(title),
   }));
   return (
-    <Stack gap={0} style={styles.ticket}>
+    <>
       <Tabs label={t('panels')} options={options} value={Other ? tab : 'ticket'} onChange={setTab} />
       <ScrollBody ref={ref} gap={space.md}>
         {Other ? (
@@ -102,7 +102,7 @@ function TicketColumn({ ref, account, instrument, ticket }) {
         )}
         <Slot name="instrument.sections" instrument={instrument} account={account} compact />
       </ScrollBody>
-    </Stack>
+    </>
   );
 }
 
@@ -111,35 +111,39 @@ export function Workspace({ query, symbol, onPick, ticket }) {
   const { t } = useTranslation('ticket');
   const { account } = useCurrentAccount();
   const column = useRef(null);
+  const docked = useDock();
   const hasLists = useWindowDimensions().width >= WIDTH_FOR_LISTS;
   return (
     <Screen inTab scroll={false} width="full">
-      <SkipLink title={t('skip')} onPress={() => column.current?.focus()} />
+      {!docked && <SkipLink title={t('skip')} onPress={() => column.current?.focus()} />}
       <Row grow gap={0} align="stretch">
         {hasLists && <Lists account={account} symbol={symbol} onPick={onPick} />}
         {hasLists && <Divider vertical />}
-        <Stack grow>
-          <QueryView query={query} skeleton={<PageSkeleton padded />} quiet>
-            {instrument => (
-              <Row grow gap={0} align="stretch">
-                <Stack grow gap={0}>
+        <Stack grow gap={0}>
+          <Stack grow gap={0}>
+            <QueryView query={query} skeleton={<PageSkeleton padded />} quiet>
+              {instrument => (
+                <>
                   <QuoteBar instrument={instrument} onPick={onPick} />
                   <Divider />
                   <Stack grow padded>
                     <PriceChart instrument={instrument} />
                   </Stack>
-                  {account && (
-                    <Stack gap={0} style={styles.orders}>
-                      <Divider />
-                      <AllOrders key={account.id} account={account} />
-                    </Stack>
-                  )}
-                </Stack>
-                <Divider vertical />
-                <TicketColumn ref={column} account={account} instrument={instrument} ticket={ticket} />
-              </Row>
-            )}
-          </QueryView>
+                </>
+              )}
+            </QueryView>
+          </Stack>
+          {account && (
+            <Stack gap={0} style={styles.orders}>
+              <Divider />
+              <AllOrders key={account.id} account={account} />
+            </Stack>
+          )}
+        </Stack>
+        <Divider vertical />
+        <Stack gap={0} style={styles.ticket}>
+          {docked ??
+            (query.data && <TicketColumn ref={column} account={account} instrument={query.data} ticket={ticket} />)}
         </Stack>
       </Row>
     </Screen>

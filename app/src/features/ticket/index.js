@@ -9,7 +9,10 @@ export default {
   reducers: { ticket: ticketSlice.reducer },
   screens: [
     screen('trade', 'app:tabs.trade', () => import('./TradeScreen'), { tab: 'trade' }),
-    screen('ticket', 'ticket:title', () => import('./TradeScreen')),
-    screen('changeOrder', 'ticket:change.title', () => import('./ChangeOrderScreen')),
+    screen('ticket', 'ticket:title', () => import('./TradeScreen'), { section: 'trade' }),
+    screen('changeOrder', 'ticket:change.title', () => import('./ChangeOrderScreen'), {
+      section: 'trade',
+      docks: true,
+    }),
   ],
 };

@@ -1,7 +1,8 @@
-import { useState } from 'react';
+import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidths, makeStyles, space } from '../../theme';
+import { DockContext } from '../kitContext';
 import { DelayedNotice } from '../states/DelayedNotice';
 import { FormScroller } from '../fields/FormScroller';
 import { HoldNotice } from '../states/HoldNotice';
@@ -60,6 +61,7 @@ export function Screen({ title, subtitle, actions, onBack, header, footer, inTab
   const { width = 'regular', padded = scroll, gap = scroll ? space.lg : 0, scrollRef, ...scrolling } = body;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const isDocked = Boolean(useContext(DockContext));
   const column = columnOf(width);
   const bottomInset = inTab ? 0 : insets.bottom;
   const bodyInset = footer ? 0 : bottomInset;
@@ -69,8 +71,8 @@ export function Screen({ title, subtitle, actions, onBack, header, footer, inTab
         <View style={column}>
           {title !== undefined && <Toolbar title={title} subtitle={subtitle} actions={actions} onBack={onBack} />}
           {header}
-          <HoldNotice />
-          <DelayedNotice />
+          {!isDocked && <HoldNotice />}
+          {!isDocked && <DelayedNotice />}
         </View>
         {scroll ? (
           <ScrollBody ref={scrollRef} width={width} padded={padded} gap={gap} bottomInset={bodyInset} {...scrolling}>
