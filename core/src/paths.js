@@ -61,6 +61,11 @@ export const PATHS = {
   yield: '/cash/yield',
   transfer: '/transfers/:id',
 
+  members: '/members',
+  invite: '/members/invite',
+  approvals: '/approvals',
+  invitations: '/invitations',
+
   settings: '/settings',
   profile: '/settings/profile',
   security: '/settings/security',

@@ -2,6 +2,7 @@ const STATUS_BY_CODE = {
   invalid_request: 400,
   unauthorized: 401,
   approval_failed: 403,
+  not_permitted: 403,
   not_found: 404,
   too_large: 413,
   rate_limited: 429,

@@ -28,6 +28,7 @@ import { watchlistArea } from '#market/watchlist';
 import { accountsArea } from '#money/accounts';
 import { booksArea } from '#money/books';
 import { onboardingArea } from '#money/onboarding';
+import { secondApprovalsArea } from '#money/secondApprovals';
 import { transfersArea } from '#money/transfers';
 import { yieldsArea } from '#money/yields';
 import { confirmationsArea } from '#trading/confirmations';
@@ -80,7 +81,7 @@ export const GROUPS = {
     alertsArea,
     chartsArea,
   ],
-  money: [booksArea, accountsArea, onboardingArea, yieldsArea, transfersArea],
+  money: [booksArea, accountsArea, secondApprovalsArea, onboardingArea, yieldsArea, transfersArea],
   trading: [ordersArea, corporateActionsArea, venueAccountsArea, venuesArea, confirmationsArea, optionsArea, paperArea],
   products: [catalogueArea, cryptoArea, plansArea, reportsArea, incomeArea, performanceArea],
   office: [importsArea, customersArea, linkStatesArea, systemArea, privacyArea, restoreArea],

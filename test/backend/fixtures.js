@@ -15,6 +15,8 @@ export const USER = {
 export const ACCOUNT = {
   id: '00000000-0000-4000-8000-000000000002',
   user_id: USER.id,
+  role: 'admin',
+  is_shared: false,
   type: 'individual',
   name: 'Individual',
   entity_name: null,

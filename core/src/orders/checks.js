@@ -140,7 +140,10 @@ export function checkNoSelfTrade(order, openOrders) {
   if (other) {
     throw new Refusal(
       'self_trade',
-      `This could trade with your own open ${other.side} order at ${formatPrice(workingLimit(other))} in your ${other.account_name} account. Cancel that order or change the price.`,
+      // An account has no name here if some members may not see it, and then neither is its price told.
+      other.account_name
+        ? `This could trade with your own open ${other.side} order at ${formatPrice(workingLimit(other))} in your ${other.account_name} account. Cancel that order or change the price.`
+        : 'This could trade with an open order that you or another member has in a different account. Cancel that order or change the price.',
     );
   }
 }

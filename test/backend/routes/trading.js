@@ -17,6 +17,7 @@ const UNSET = [
   'avg_price',
   'reject_reason',
   'source_id',
+  'approved_by',
   'replaces_id',
   'replaced_by_id',
   'cancel_requested_at',

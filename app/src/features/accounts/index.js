@@ -18,6 +18,7 @@ export {
   useDailyValues,
   usePositions,
 } from './queries';
+export { can, IfCan } from './roles';
 export { byValue, useFxRate, useLivePosition, useValuation, useValuations } from './useValuation';
 export { WithAccount } from './WithAccount';
 

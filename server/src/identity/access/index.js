@@ -1,27 +1,54 @@
-import { found } from '#core/refusal';
+import { Op } from 'sequelize';
+import { ACTIONS, membersWho, roleAllows, roleOf, ROLES } from '#core/members';
+import { found, Refusal } from '#core/refusal';
 import { models } from './models.js';
 
-const ACTIONS = [
-  'view',
-  'trade', // Orders, plans and baskets
-  'move', // Money and holdings, and where they can be sent
-  'manage', // Settings, declarations, applications, and who else can see it
-];
+const ROLE_NEEDED = {
+  trade: 'You can view this account, but not trade in it',
+  move: "Only an admin can move this account's money or holdings",
+  manage: 'Only an admin of this account can do that',
+};
 
 function checkAction(action, asker) {
   if (!ACTIONS.includes(action)) throw new Error(`${asker} must name one of these actions: ${ACTIONS.join(', ')}`);
 }
 
-/** The one door to an account. Its owner may do everything, and to anyone else `what` they asked for does not exist. */
-async function authorize(user, account, action, what = 'Account') {
+/** The one door to an account. Each member may do what their role allows, and to anyone else `what` does not exist. */
+function check(user, account, action, what = 'Account') {
   checkAction(action, 'A check of access');
-  return found(account?.user_id === user.id && account, what);
+  const role = found(account && roleOf(account, user.id), what);
+  if (!roleAllows(role, action)) throw new Refusal('not_permitted', ROLE_NEEDED[action]);
+  return account;
 }
 
 function setup(ctx) {
   const { Account } = ctx.db.models;
-  const ofUser = userId => Account.findAll({ where: { user_id: userId }, order: ['created_at', 'id'], raw: true });
+  const accountsWhere = where => Account.findAll({ where, order: ['created_at', 'id'], raw: true });
+  /** The accounts that a user owns, which their export and deletion cover. */
+  const ofUser = userId => accountsWhere({ user_id: userId });
   const inAccountsOf = async user => ({ account_id: (await ofUser(user.id)).map(account => account.id) });
+
+  /** Every account that a user is a member of, each with their `role`. */
+  async function reachedBy(userId) {
+    const asMember = ROLES.map(role => ({ members: { [Op.contains]: { [userId]: role } } }));
+    const accounts = await accountsWhere({ [Op.or]: [{ user_id: userId }, ...asMember] });
+    return accounts.map(account => ({ ...account, role: roleOf(account, userId) }));
+  }
+
+  /** Sends a socket event to every member of one or more accounts. Its payload names the account. */
+  async function emit(accountIds, event, payload) {
+    for (const account of await accountsWhere({ id: accountIds })) {
+      for (const userId of membersWho(account, 'view'))
+        ctx.bus.publish('user_event', { user_id: userId, event, payload: { account_id: account.id, ...payload } });
+    }
+  }
+
+  /** Gives a function from each of these user ids to that person's legal name, or null. */
+  async function namesOf(userIds) {
+    const names = new Map();
+    for (const id of new Set(userIds.filter(Boolean))) names.set(id, (await ctx.hooks.legalNameOf(id))[0]);
+    return id => names.get(id) ?? null;
+  }
 
   /**
    * Makes routes under `base`/:id. Their handlers first receive that row of `Model`, with its `account`, once the user
@@ -60,7 +87,12 @@ function setup(ctx) {
   }
 
   return {
-    authorize,
+    authorize: async (...asked) => check(...asked),
+    /** For use inside the books, where a removal cannot come between the check and the change. */
+    check,
+    emit,
+    namesOf,
+    reachedBy,
     ofUser,
     inAccountsOf,
     addPersonalRows,
@@ -72,4 +104,4 @@ function setup(ctx) {
   };
 }
 
-export const accessArea = { name: 'access', needs: ['db', 'http'], models, setup };
+export const accessArea = { name: 'access', needs: ['db', 'bus', 'http'], models, setup };

@@ -1,9 +1,10 @@
-import { BOOLEAN, idOf, INSTANT, table, TEXT, uuidKey, withDefault } from '#platform/db';
+import { BOOLEAN, idOf, INSTANT, JSONB, table, TEXT, uuidKey, withDefault } from '#platform/db';
 
 export const models = {
   Account: table('accounts', {
     id: uuidKey(),
     user_id: idOf('User'),
+    members: withDefault(JSONB, {}),
     type: TEXT,
     entity_name: TEXT,
     entity_reg_no: TEXT,

@@ -1,3 +1,5 @@
+import { membersWho } from '#core/members';
+
 const PAPER = 'PAPER: ';
 
 function titleIn({ type, entity_name: name }, title) {
@@ -12,11 +14,15 @@ function linkIn(account, link) {
   return `${path}?${params}`;
 }
 
-/** A notice of a fund's, trust's, company's or paper account never reads as the user's own, and its link opens that account. */
-export const inAccount = (account, { title, link, ...notice }) => ({
-  ...notice,
-  user_id: account.user_id,
-  account_id: account.id,
-  title: titleIn(account, title),
-  link: link && linkIn(account, link),
-});
+/**
+ * A copy of a notice for each member whose role allows the action that it `concerns`, or else for the user ids in `to`.
+ * One of a fund's, trust's, company's or paper account never reads as the user's own, and its link opens that account.
+ */
+export const inAccount = (account, { title, link, concerns = 'trade', to, ...notice }) =>
+  (to ?? membersWho(account, concerns)).map(userId => ({
+    ...notice,
+    user_id: userId,
+    account_id: account.id,
+    title: titleIn(account, title),
+    link: link && linkIn(account, link),
+  }));

@@ -13,6 +13,8 @@ const toRow = ({ emailed = false, ...notification }, now) => ({
   mail_due_at: emailed ? null : new Date(now.getTime() + MINUTE_MS),
 });
 
+const eventOf = row => ({ user_id: row.user_id, event: 'notification', payload: notificationSchema.parse(row) });
+
 function setup(ctx) {
   const { Notification } = ctx.db.models;
   addNotificationRoutes(ctx);
@@ -29,12 +31,11 @@ function setup(ctx) {
     const ids = notifications.map(notification => notification.account_id).filter(Boolean);
     const accounts = ids.length > 0 ? await ctx.db.models.Account.findAll({ where: { id: ids }, raw: true }) : [];
     const byId = new Map(accounts.map(account => [account.id, account]));
-    const rows = notifications.map(each =>
-      toRow(each.account_id ? inAccount(byId.get(each.account_id), each) : each, now),
-    );
+    const rows = notifications
+      .flatMap(each => (each.account_id ? inAccount(byId.get(each.account_id), each) : each))
+      .map(each => toRow(each, now));
     for (const row of await ctx.db.insertRows('notifications', rows, 'ON CONFLICT DO NOTHING RETURNING *')) {
-      const payload = notificationSchema.parse(row);
-      ctx.bus.publish('user_event', { user_id: row.user_id, event: 'notification', payload });
+      ctx.bus.publish('user_event', eventOf(row));
     }
   }
 
@@ -49,8 +50,8 @@ function setup(ctx) {
 
     /** Inside the books, where the command's own key guards against repeats. */
     write(book, notification) {
-      const row = book.insert('notifications', toRow(inAccount(book.account, notification), book.now));
-      book.emit('notification', notificationSchema.parse(row));
+      for (const copy of inAccount(book.account, notification))
+        book.announce('user_event', eventOf(book.insert('notifications', toRow(copy, book.now))));
     },
   };
 }

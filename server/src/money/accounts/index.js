@@ -26,7 +26,9 @@ function setup(ctx) {
     neededSymbols: heldSymbols,
     heldSymbols: since => (since ? symbolsHeldSince(db, since) : heldSymbols()),
     async exportUser(user) {
-      const sections = { accounts: (await ctx.access.ofUser(user.id)).map(({ state_reason, ...account }) => account) };
+      const sections = {
+        accounts: (await ctx.access.ofUser(user.id)).map(({ state_reason, members, ...account }) => account),
+      };
       for (const Model of EXPORTED_MODELS.map(name => db.models[name]))
         sections[Model.tableName] = accountPages(db, Model, user);
       return sections;

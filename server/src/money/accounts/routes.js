@@ -1,3 +1,4 @@
+import { roleOf } from '#core/members';
 import { sumOf } from '#core/money';
 import { Refusal } from '#core/refusal';
 import {
@@ -40,16 +41,20 @@ export function addAccountRoutes(ctx) {
       path: '/accounts',
       summary: "The user's accounts, with their values in AUD",
       query: wholeListQuery,
-      response: listOf(accountSchema, { real_total: cash }),
+      response: listOf(accountSchema, {
+        real_total: cash.describe('Leaves out paper, and accounts that the user only views'),
+      }),
     },
     async ({ user, query }) => {
-      const accounts = await Promise.all((await ctx.access.ofUser(user.id)).map(ctx.accounts.value));
-      const real = accounts.filter(account => account.type !== 'paper');
+      const accounts = await Promise.all((await ctx.access.reachedBy(user.id)).map(ctx.accounts.value));
+      const real = accounts.filter(account => account.type !== 'paper' && account.role !== 'view');
       return { ...slicePage(accounts, query), real_total: sumOf(real, 'total_value') };
     },
   );
 
-  accountRoute({ summary: 'One account', response: accountSchema }, account => ctx.accounts.value(account));
+  accountRoute({ summary: 'One account', response: accountSchema }, (account, { user }) =>
+    ctx.accounts.value({ ...account, role: roleOf(account, user.id) }),
+  );
 
   accountRoute(
     {

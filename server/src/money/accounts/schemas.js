@@ -1,4 +1,5 @@
 import { ACCOUNT_STATES, ACCOUNT_TYPES } from '#core/accounts';
+import { ROLES } from '#core/members';
 import { PARCEL_METHODS } from '#core/parcels/holding';
 import { cash, currency, decimal, id, timestamp, z } from '#platform/http';
 
@@ -33,6 +34,8 @@ export const accountSchema = z
   .object({
     id,
     user_id: id,
+    role: z.enum(ROLES).describe('What the user who asks may do in it'),
+    is_shared: z.boolean().describe('It has more than one member'),
     type: z.enum(ACCOUNT_TYPES),
     name: z.string(),
     entity_name: z.string().nullable(),

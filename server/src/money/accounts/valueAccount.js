@@ -17,7 +17,7 @@ export async function readCash({ db, controls, clock }, accountId) {
   }));
 }
 
-/** The account with its cash, positions and totals at the latest prices. */
+/** The account with its cash, positions and totals at the latest prices, as an admin sees it unless it has a `role`. */
 export async function readValuedAccount(ctx, account) {
   // One snapshot, or a fill between the two reads would be counted twice or not at all.
   const [cash, held] = await ctx.db.snapshot(async () => [
@@ -32,9 +32,16 @@ export async function readValuedAccount(ctx, account) {
   const closedDayChange = sum(
     closed.map(position => inAud(dayChangeOf(position, quotes.get(position.symbol)), position.currency, fxRate) ?? 0),
   );
+  const { role = 'admin' } = account;
+  // An accountant's clients cannot all be called "Individual".
+  const isAnothers = account.type === 'individual' && role !== 'admin';
   return {
     ...account,
-    name: accountName(account),
+    role,
+    is_shared: Object.keys(account.members).length > 0,
+    name: isAnothers
+      ? ((await ctx.access.namesOf([account.user_id]))(account.user_id) ?? accountName(account))
+      : accountName(account),
     fx_rate: fxRate,
     ...valueAccount({ cash, positions, fxRate, closedDayChange }),
   };

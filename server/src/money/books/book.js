@@ -1,4 +1,5 @@
 import { HOUSE_ACCOUNTS } from '#core/houseAccounts';
+import { membersWho } from '#core/members';
 import { dec, toCents } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 
@@ -41,6 +42,14 @@ export class Book {
     return this.get('accounts', { id: this.accountId });
   }
 
+  /** The accounts that any of this one's traders can trade, itself included. It needs a selection with `acrossTraders`. */
+  get tradersAccounts() {
+    const traders = membersWho(this.account, 'trade');
+    return this[ROWS].selected('accounts').filter(account =>
+      membersWho(account, 'trade').some(id => traders.includes(id)),
+    );
+  }
+
   /** A loaded row by its primary key. Rows are never changed in place: `update` gives the new one. */
   get(table, key) {
     return this[ROWS].get(table, key);
@@ -73,9 +82,10 @@ export class Book {
     this.#announcements.push([topic, payload]);
   }
 
-  /** Sends a socket event to the account's owner once the transaction has committed. */
+  /** Sends a socket event to each of the account's members once the transaction has committed. */
   emit(event, payload) {
-    this.announce('user_event', { user_id: this.account.user_id, event, payload });
+    for (const userId of membersWho(this.account, 'view'))
+      this.announce('user_event', { user_id: userId, event, payload });
   }
 
   cash(currency) {

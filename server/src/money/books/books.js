@@ -15,6 +15,7 @@ const GIVE_WAY_MS = 100;
  *   key        optional; a command whose key has been booked runs `onRepeat(book)` instead
  *   terms      with `key`, from `requested`; a repeat with other terms, or for another account, is refused
  *   load       more rows: [{ from: table, by: { column: value }, where: fixed SQL, latest: column }]; reading others throws
+ *              one with `acrossTraders` is repeated for the `user_id` of each account that shares a trader with this one
  *   decide     (book) => result; synchronous; whatever it throws undoes it
  *   mayOverdraw  set only where a venue has the last word
  *

@@ -51,6 +51,10 @@ export class SelectedRows {
   /** With `isWhole`, a selection that a `where` or `latest` narrows will not do. */
   find(table, values, { isWhole } = {}) {
     this.#checkAsked(table, values, isWhole);
+    return this.selected(table, values);
+  }
+
+  selected(table, values) {
     return this.#matching(table, values, slot => this.#isSelected(table, slot));
   }
 

@@ -31,6 +31,9 @@ const IMMEDIATE_HOOKS = [
   'hasWorkOlderThan', // (ms) => whether someone has been waiting that long
   'beforeCashChange', // (book, currency)
   'onCashArrived', // (book)
+  'memberRows', // (account) => the rows that its onMemberRemoved reads
+  'onMemberRemoved', // (book, userId), to end what stands on that person's approval
+  'onIncomeChanged', // (book, income) as it is paid or taken back
   'onOrderEnded', // (book, order)
   'onPastTradeChanged', // (book, symbol, tradedAt)
 ];

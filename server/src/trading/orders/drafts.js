@@ -1,7 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { found, Refusal } from '#core/refusal';
-import { accountOf } from '#money/books';
 import { applyTo, orderRows } from './bookedOrder.js';
 import { placeReviewed, reviewInBook, ticketRows } from './placeOrder.js';
 import { warningGuard } from './warningGuard.js';
@@ -62,6 +61,7 @@ export async function submitDraft(ctx, { user, account, draft, acknowledged }) {
     decide(book) {
       const placed = book.get('orders', { id });
       if (placed) return placed;
+      ctx.access.check(user, book.account, 'trade', 'Order');
       if (book.now > expiryOf(draft) || book.get('order_drafts', { id })?.is_withdrawn) {
         throw new Refusal(
           'draft_expired',
@@ -76,15 +76,15 @@ export async function submitDraft(ctx, { user, account, draft, acknowledged }) {
         );
       }
       checkWarnings([...terms.warnings, ...extraWarnings]);
-      return placeReviewed(ctx, book, { ...terms, id });
+      return placeReviewed(ctx, book, { ...terms, id, approved_by: user.id });
     },
   });
 }
 
 /** Makes sure that a draft never trades, even if its submit is still on its way. */
-export const withdrawDraft = (ctx, { id, terms }) =>
+export const withdrawDraft = (ctx, account, { id, terms }) =>
   ctx.books.run({
-    account: accountOf(terms),
+    account,
     load: [{ from: 'order_drafts', by: { id } }, ...orderRows({ ...terms, id })],
     decide(book) {
       book.update('order_drafts', { id }, { is_withdrawn: true });

@@ -37,6 +37,7 @@ const ORDER_COLUMNS = {
   status: TEXT,
   source: withDefault(TEXT, 'manual'),
   source_id: UUID,
+  approved_by: UUID,
   pay_currency: TEXT,
   protection_price: DECIMAL,
   estimate: JSONB,

@@ -1,6 +1,7 @@
 import { accountName } from '#core/accounts';
 import { MINUTE_MS } from '#core/calendar/dates';
 import { ratesAt } from '#core/fees/rates';
+import { membersWho, roleOf } from '#core/members';
 import { dec, min } from '#core/money';
 import { phaseOf } from '#core/orders/lifecycle';
 import { reviewOrder } from '#core/orders/review';
@@ -24,7 +25,7 @@ export const openOrderRows = ({ user_id }, symbol, side) => [
 
 /** Rows to load in order to place an order on one side of a symbol. */
 export const placementRows = (account, { symbol, side }) => [
-  ...openOrderRows(account, symbol, opposite(side)),
+  ...openOrderRows(account, symbol, opposite(side)).map(selection => ({ ...selection, acrossTraders: true })),
   ...(side === 'sell' ? positionRows(account.id, symbol) : []),
 ];
 
@@ -35,14 +36,27 @@ export const ticketRows = (account, request) => [
   ...(request.replaces_id ? [{ from: 'orders', by: { id: request.replaces_id, account_id: account.id } }] : []),
 ];
 
-/** The user's own orders that a new one could meet at the venue. A deferred order has no price yet, and is checked when it gets one. */
-export const ownLiveOrders = (book, { symbol, side }) =>
-  book.account.type === 'paper'
-    ? []
-    : book
-        .find('orders', { symbol, user_id: book.account.user_id, side: opposite(side), is_deferred: false })
-        .filter(order => isOpen(order) && order.venue !== 'paper')
-        .map(order => ({ ...order, account_name: accountName(book.get('accounts', { id: order.account_id })) }));
+/**
+ * The orders that a new one could meet at the venue, in every account that one of its account's traders can trade.
+ * A deferred order has no price yet, and is checked when it gets one.
+ */
+export function ownLiveOrders(book, { symbol, side }) {
+  if (book.account.type === 'paper') return [];
+  const traders = membersWho(book.account, 'trade');
+  return book.tradersAccounts.flatMap(account => {
+    const isKnownToAll = traders.every(userId => roleOf(account, userId));
+    return book
+      .find('orders', {
+        symbol,
+        account_id: account.id,
+        user_id: account.user_id,
+        side: opposite(side),
+        is_deferred: false,
+      })
+      .filter(order => isOpen(order) && order.venue !== 'paper')
+      .map(order => ({ ...order, account_name: isKnownToAll ? accountName(account) : null }));
+  });
+}
 
 function findOriginal(book, request) {
   if (!request.replaces_id) return undefined;

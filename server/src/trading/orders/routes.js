@@ -97,8 +97,8 @@ export function addOrderRoutes(ctx) {
       summary: 'Cancel an order, or withdraw a draft',
       response: orderDetailSchema,
     },
-    async ({ draft, order }, { params }) => {
-      await (order ? ctx.orders.cancel([order], 'user') : withdrawDraft(ctx, draft));
+    async ({ account, draft, order }, { params }) => {
+      await (order ? ctx.orders.cancel([order], 'user') : withdrawDraft(ctx, account, draft));
       const detail = await readDetail(params.id);
       return detail.status === 'filled' ? { ...detail, status_note: tooLateTo('cancel') } : detail;
     },

@@ -58,6 +58,7 @@ export const orderSchema = z
     reject_reason: z.string().nullable(),
     source: z.enum(['manual', 'autoinvest', 'diy']),
     source_id: id.nullable(),
+    approved_by: id.nullable().describe('The user who approved it, or the plan or stop that placed it'),
     is_paper: z.boolean(),
     replaces_id: id.nullable(),
     replaced_by_id: id.nullable(),
