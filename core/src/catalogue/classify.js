@@ -116,7 +116,9 @@ export function guessSector(name) {
 }
 
 /** Words for a fund's index, for matching only. US fund names call the Nasdaq-100 "QQQ". */
-export const indexWordsOf = ({ name, benchmark }) => benchmark ?? (/\bQQQ\b/.test(name) ? 'Nasdaq 100' : '');
+export const indexWordsOf = ({ name, benchmark }) =>
+  // "Asia Pacific ex Japan, Australia and New Zealand" is not about Australia.
+  benchmark?.replace(/\bex[ -]\w+,? \w+,? and .*/i, '') ?? (/\bQQQ\b/.test(name) ? 'Nasdaq 100' : '');
 
 /** Whether what a fund holds is, as far as is known, shares in companies. */
 export const holdsCompanies = assetClass => ['shares', 'property', null].includes(assetClass);

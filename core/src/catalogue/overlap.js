@@ -38,7 +38,7 @@ const holdOtherKinds = (a, b) =>
   a.asset_class !== null && holdsCompanies(a.asset_class) && HOLDS_NO_COMPANIES.includes(b.asset_class);
 
 /** What two funds set out to hold says what partial lists cannot: that nearly all is shared, or nearly nothing. */
-function relationOf(a, b) {
+export function relationOf(a, b) {
   if (a.leveraged || b.leveraged) return null;
   if (followSameIndex(a, b)) return 'same_index';
   if (holdOtherKinds(a, b) || holdOtherKinds(b, a)) return 'different_assets';

@@ -18,6 +18,7 @@ VAP.AX|28|2026-09-30
 IWLD.AX|579|2026-12-29
 GLIN.AX|329|2026-12-29
 HACK.AX|30
+FANG.AX|10
 IXJ.AX|112|2026-12-28
 ASIA.AX|50|2026-11-10
 VAE.AX|1532
@@ -43,6 +44,7 @@ IVV.AX|AU|2000-05-15|Quarterly
 IOZ.AX|AU|2010-12-06|Quarterly
 IAF.AX|AU|2012-03-12|Quarterly|732
 GLIN.AX|AU|2023-05-16|Quarterly
+ILB.AX|AU|||11
 IEM.AX|AU|2003-04-07|Semi-annual`,
   ...table('Betashares fund page', '2026-10-30')`
 symbol|domicile|inception|distributions|franked_pct|tmd_url|pds_url

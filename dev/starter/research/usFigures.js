@@ -102,6 +102,9 @@ SQQQ|0.95|3257110000|11.57|-54.47|-58.36|-49.86|9|2010-02-09|Quarterly|Proshare 
 SOXL|0.75|12184800000|0.65|-13.4|51.51|17.81|31|2010-03-11|Quarterly|Rafferty Asset Management|shares|Leveraged Equities
 UPRO|0.89|4694500000|0.81|29.12|53.45|33.67|512|2009-06-25|Quarterly|Proshare Advisors LLC|shares|Leveraged Equities
 SH|0.89|1013030000|4.96|-10.52|-12.81|-11.7|5|2006-06-19|Quarterly|Proshare Advisors LLC|shares|Inverse Equities`,
+  ...table('ASX Investment Products report, for its listing as VTS', '2025-06-30')`
+symbol|benchmark
+VTI|CRSP US Total Market Index`,
   ...table('SEC prospectus filing')`
 symbol|expense_ratio_pct|as_of
 VOO|0.03|2025-12-31

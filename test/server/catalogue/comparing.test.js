@@ -146,3 +146,31 @@ test('total return is in AUD with distributions reinvested, and says where they 
   expect((await ann.get('/etf-growth?symbols=AAPL')).status).toBe(404);
   expect((await ann.get('/etf-growth?symbols=VOO&years=2')).body.code).toBe('invalid_request');
 });
+
+test('a fund without a list has the stand-in of its index on its page, and in an account’s overlap', async () => {
+  const [hedged, plain] = [await get('/etfs/QHAL.AX'), await get('/etfs/QUAL.AX')];
+  expect(hedged).toMatchObject({
+    top_holdings: null,
+    stand_in: { symbol: 'QUAL.AX', top_holdings: plain.top_holdings },
+  });
+  expect(plain.stand_in).toBeNull();
+
+  const bob = await brolga.investor({ cash: { USD: '5000' } });
+  for (const symbol of ['VOO', 'QQQ']) await bob.order({ symbol, qty: '1' });
+  const { positions } = accepted(await bob.get(`/accounts/${bob.account_id}/overlap/IVV.AX`));
+  expect(Object.fromEntries(positions.map(each => [each.symbol, each.is_same_index]))).toEqual({
+    VOO: true,
+    QQQ: false,
+  });
+});
+
+test('a starter fund of funds shares all of the fund that it holds', async () => {
+  const { overlaps } = await get('/etf-comparison?symbols=VDHG.AX,VAS.AX');
+  expect(overlaps[0].overlap_pct).toBe('36');
+});
+
+test('a country that an index leaves out does not find its fund', async () => {
+  const symbols = (await get('/etfs?q=aussie shares')).items.map(fund => fund.symbol);
+  expect(symbols[0]).toBe('VAS.AX');
+  expect(symbols).not.toContain('VAE.AX');
+});

@@ -17,6 +17,12 @@ export function pairText(t, { overlap_pct, is_partial, relation }) {
     : overlapText(t, overlap_pct, is_partial);
 }
 
+/** How much of a fund an account holds through some positions. One on the same index holds nearly all, whatever is known. */
+export const heldShareText = (t, share, isPartial, positions) =>
+  isPartial && positions.some(position => position.is_same_index)
+    ? t('etfs:overlap.nearlyAll')
+    : overlapText(t, share, isPartial);
+
 /** Which funds among some lists have another's holdings in place of their own. */
 export const standInsText = (t, lists) =>
   [...new Set(lists.filter(list => list.stand_in).map(list => t('etfs:overlap.standsInFor', list)))].join(' ');

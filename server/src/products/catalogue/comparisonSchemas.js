@@ -90,7 +90,15 @@ export const accountOverlapSchema = z.object({
   lists,
   shared_count: z.int(),
   shared: z.array(sharedHolding),
-  positions: z.array(z.object({ symbol: z.string(), name: z.string(), overlap_pct: decimal, is_partial: isPartial })),
+  positions: z.array(
+    z.object({
+      symbol: z.string(),
+      name: z.string(),
+      overlap_pct: decimal,
+      is_partial: isPartial,
+      is_same_index: z.boolean(),
+    }),
+  ),
 });
 
 const share = z.object({ value: cash, weight_pct: decimal });

@@ -1,7 +1,7 @@
 import { contentsOfInstrument } from '#core/catalogue/contents';
 import { yearlyFees } from '#core/catalogue/fundFees';
 import { lookThrough, overlapWithPositions } from '#core/catalogue/lookThrough';
-import { listsBehind, withTopShared } from '#core/catalogue/overlap';
+import { listsBehind, relationOf, withTopShared } from '#core/catalogue/overlap';
 import { found } from '#core/refusal';
 import { openFunds } from './openFunds.js';
 
@@ -30,12 +30,16 @@ export function createHeldFunds(ctx, snapshots) {
 
   return {
     async overlapWithAccount(account, symbol) {
-      const { contents } = found((await openFunds(ctx, await snapshots.current(), [symbol]))[0], 'Fund');
+      const { fund, contents } = found((await openFunds(ctx, await snapshots.current(), [symbol]))[0], 'Fund');
       const positions = await positionsOf(account);
       const others = positions.filter(position => position.symbol !== symbol);
       const overlap = withTopShared(overlapWithPositions(contents, others));
       return {
         ...overlap,
+        positions: overlap.positions.map(position => ({
+          ...position,
+          is_same_index: Boolean(position.fund) && relationOf(fund, position.fund) === 'same_index',
+        })),
         is_held: others.length < positions.length,
         other_positions: others.length,
         source: contents.sources.holdings,

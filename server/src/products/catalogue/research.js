@@ -27,10 +27,12 @@ export function createResearch(ctx, snapshots) {
 
   return {
     async page(symbol) {
-      const entry = found((await readFunds(ctx, [symbol]))[0], 'Fund');
+      const entry = found((await open([symbol]))[0], 'Fund');
+      const twin = entry.contents.sources.holdings?.stand_in;
       const snapshot = await snapshots.current();
       return {
         ...inDetail(entry),
+        stand_in: twin ? inDetail((await readFunds(ctx, [twin]))[0]) : null,
         similar: similarFunds(entry.fund, snapshot.funds),
         cheaper: await cheaperFunds(ctx, snapshot, entry.fund),
       };

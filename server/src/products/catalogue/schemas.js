@@ -63,6 +63,11 @@ const otherFund = z
 export const fundSchema = z
   .object({
     ...fundDetailFields,
+    stand_in: z
+      .object(fundDetailFields)
+      .pick({ symbol: true, top_holdings: true, top_sectors: true, sources: true })
+      .nullable()
+      .describe('A fund on the same index whose holdings are better known'),
     similar: z.array(otherFund),
     cheaper: z
       .array(

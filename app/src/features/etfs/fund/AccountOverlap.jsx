@@ -2,15 +2,14 @@ import { useTranslation } from 'react-i18next';
 import { accountName } from '@brolga/core/accounts';
 import { Bone, Panel, QueryView, Skeleton, Stack, Text, ValueRow } from '../../../shared';
 import { space } from '../../../theme';
-import { listText } from '../overlapWording';
+import { heldShareText, listText } from '../overlapWording';
 import { useAccountOverlap } from '../queries';
 import { SmallPrint } from '../SmallPrint';
-import { overlapText } from '../wording';
 
 const NAMES_SHOWN = 3;
 const POSITIONS_SHOWN = 5;
 
-function describeOverlap(t, { owned_pct, is_partial, is_held, other_positions, shared }) {
+function describeOverlap(t, { owned_pct, is_partial, is_held, other_positions, shared, positions }) {
   if (other_positions === 0) return t(is_held ? 'overlap.onlyThis' : 'overlap.nothingHeld');
   if (owned_pct === null) return t('overlap.unknown');
   if (shared.length === 0) return t(is_partial ? 'overlap.noneKnown' : 'overlap.noneOwned');
@@ -18,7 +17,7 @@ function describeOverlap(t, { owned_pct, is_partial, is_held, other_positions, s
     .slice(0, NAMES_SHOWN)
     .map(holding => holding.name.replace(/,|\.$/g, ''))
     .join(', ');
-  return t('overlap.owned', { share: overlapText(t, owned_pct, is_partial), names });
+  return t('overlap.owned', { share: heldShareText(t, owned_pct, is_partial, positions), names });
 }
 
 export function OverlapDetails({ overlap }) {
@@ -26,12 +25,12 @@ export function OverlapDetails({ overlap }) {
   return (
     <Stack gap={space.sm}>
       <Text variant="label">{describeOverlap(t, overlap)}</Text>
-      {overlap.positions.slice(0, POSITIONS_SHOWN).map(({ symbol, name, overlap_pct, is_partial }) => (
+      {overlap.positions.slice(0, POSITIONS_SHOWN).map(position => (
         <ValueRow
-          key={symbol}
-          label={t('overlap.with', { symbol })}
-          hint={name}
-          value={overlapText(t, overlap_pct, is_partial)}
+          key={position.symbol}
+          label={t('overlap.with', { symbol: position.symbol })}
+          hint={position.name}
+          value={heldShareText(t, position.overlap_pct, position.is_partial, [position])}
         />
       ))}
       {overlap.shared.length > 0 && (

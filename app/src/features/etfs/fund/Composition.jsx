@@ -31,8 +31,10 @@ export function Composition({ fund, field, citations }) {
   const { t } = useTranslation('etfs');
   const rest = dec(100).minus(totalWeight(fund[field]));
   const restRows = rest.gte(LEAST_REST_PCT) ? [{ name: t(`page.rest.${field}`), weight_pct: rest, isRest: true }] : [];
+  const { stand_in } = fund.sources[field];
   return (
     <Breakdown field={field} citations={citations}>
+      {stand_in && <SmallPrint>{t('overlap.standsInFor', { stand_in, symbol: fund.symbol })}</SmallPrint>}
       <WeightBars rows={[...fund[field], ...restRows]} />
       {field === 'top_holdings' && fund.has_derivative_weights && <SmallPrint>{t('page.derivatives')}</SmallPrint>}
     </Breakdown>

@@ -12,6 +12,7 @@ import { Composition, Countries } from './Composition';
 import { knownOf, PAGE, RETURNS } from './pageFields';
 import { Returns } from './Returns';
 import { SimilarFunds } from './SimilarFunds';
+import { withStandIn } from './withStandIn';
 
 /** Side by side on a desktop, where a part that is alone takes the whole width. */
 function Pair({ children }) {
@@ -56,7 +57,7 @@ export function FundDetails({ instrument, account }) {
   if (!query.data) return null;
   return (
     <QueryView query={query} quiet>
-      {fund => <Details fund={withUsDomicile(fund)} account={account} />}
+      {fund => <Details fund={withStandIn(withUsDomicile(fund))} account={account} />}
     </QueryView>
   );
 }

@@ -2,9 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Icon, Sheet, Tappable, Text } from '../../../shared';
 import { sizes, space } from '../../../theme';
-import { standInsText } from '../overlapWording';
+import { heldShareText, standInsText } from '../overlapWording';
 import { useAccountOverlap } from '../queries';
-import { overlapText } from '../wording';
 import { OverlapDetails } from './AccountOverlap';
 import { GearingWarning } from './GearingWarning';
 
@@ -21,7 +20,7 @@ function OverlapLine({ account, symbol }) {
       <Tappable style={LINE} onPress={() => setOpen(true)}>
         <Icon name="set-center" tone="gold" />
         <Text variant="small" grow>
-          {t('overlap.short', { share: overlapText(t, overlap.owned_pct, overlap.is_partial) })}
+          {t('overlap.short', { share: heldShareText(t, overlap.owned_pct, overlap.is_partial, overlap.positions) })}
           {standIns && `. ${standIns}`}
         </Text>
         <Icon name="chevron-right" tone="muted" />
