@@ -92,12 +92,22 @@ function addCash(tally, day) {
   return flows;
 }
 
+/** Holdings that came from or went to another firm count as deposits and withdrawals. */
+function addTransfers(tally, day, flows) {
+  for (const { moved_in: movedIn = 0, moved_out: movedOut = 0 } of day.trades) {
+    tally.deposits += movedIn - movedOut;
+    flows.inflow += movedIn;
+    flows.outflow += movedOut;
+  }
+}
+
 /**
  * Takes `tally` to the end of its next `day`, whose amounts are cents, in AUD unless said otherwise:
  *
  *   rate         the exchange rate as it ended, if known; `nearestRate` stands in for flows, but never for a value
  *   pricing      (symbol) => { price, multiplier, currency }
- *   trades       [{ symbol, qty, bought, sold, fees, traded }]; `traded` is net purchases before fees, in their own currency
+ *   trades       [{ symbol, qty, bought, sold, fees, traded }]; `traded` is net purchases before fees, in their own currency,
+ *                and `moved_in` and `moved_out` are the parts of `bought` and `sold` that were transfers
  *   payments     [{ symbol, qty, amount }], after tax withheld
  *   cash         [{ currency, amount, part, rate }]; `part` is deposits, income or fees where a holding does not explain it
  *
@@ -106,6 +116,7 @@ function addCash(tally, day) {
 export function addDay(tally, day) {
   addHoldings(tally, day);
   const moved = addCash(tally, day);
+  addTransfers(tally, day, moved);
   const values = [
     tally.cash.AUD,
     centsOf(inAud(writeCents(tally.cash.USD), 'USD', day.rate)),

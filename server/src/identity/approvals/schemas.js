@@ -15,7 +15,7 @@ export const approvalSchema = z
   ])
   .openapi('Approval');
 
-export const challengeRequest = z.object({ subject: z.string().min(1).max(10_000) });
+export const challengeRequest = z.object({ subject: z.string().min(1) });
 export const challengeSchema = z.object({
   challenge,
   has_device_key: z.boolean(),

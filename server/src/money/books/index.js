@@ -4,6 +4,10 @@ import { models } from './models.js';
 export * from './holdings.js';
 export { accountOf, cancelRequest, idInUse, REQUEST_KINDS, requested } from './requests.js';
 
+/** SQL for what a movement's units were worth in AUD. A transfer's own `amount_aud` is what they once cost. */
+export const MOVEMENT_VALUE_AUD = `
+  CASE WHEN kind IN ('transfer_in', 'transfer_out') THEN round(amount / coalesce(fx_rate, 1), 2) ELSE amount_aud END`;
+
 export const booksArea = {
   name: 'books',
   needs: ['booksOptions', 'db', 'bus'],
