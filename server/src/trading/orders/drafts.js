@@ -44,7 +44,7 @@ export async function createDraft(ctx, user, account, request) {
 }
 
 /** Places an approved draft. The order takes the draft's id, so however often it is submitted there is one order. */
-export async function submitDraft(ctx, { user, account, draft, acknowledged }) {
+export async function submitDraft(ctx, { user, account, draft, acknowledged, method }) {
   const { id, terms: approved } = draft;
   const { request } = approved;
   const market = await ctx.orders.marketFor([request.symbol]);
@@ -76,6 +76,7 @@ export async function submitDraft(ctx, { user, account, draft, acknowledged }) {
         );
       }
       checkWarnings([...terms.warnings, ...extraWarnings]);
+      terms.at_approval.method = method;
       return placeReviewed(ctx, book, { ...terms, id, approved_by: user.id });
     },
   });

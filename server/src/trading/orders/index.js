@@ -13,7 +13,7 @@ import { warningGuard } from './warningGuard.js';
 
 export { openOrderRows, venueFor } from './placeOrder.js';
 export { instructionFor } from './releaseOrder.js';
-export { orderSchema } from './schemas.js';
+export { orderDetailSchema, orderSchema } from './schemas.js';
 export { acknowledgedSchema } from './warningGuard.js';
 
 const EXPIRY_BATCH = 200;

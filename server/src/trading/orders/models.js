@@ -41,6 +41,7 @@ const ORDER_COLUMNS = {
   pay_currency: TEXT,
   protection_price: DECIMAL,
   estimate: JSONB,
+  at_approval: JSONB,
   max_total: DECIMAL,
   target_total: DECIMAL,
   fingerprint: TEXT,

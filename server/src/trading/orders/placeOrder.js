@@ -71,6 +71,12 @@ function findOriginal(book, request) {
   return original;
 }
 
+/** For whoever later asks what was agreed to, since an order's size and prices can change as it is sent and filled. */
+function termsToKeep({ qty, protection_price, estimate: { price, fx_rate, pay_total, max_total } }, quote) {
+  const quoted = quote ? { bid: quote.bid, ask: quote.ask, last: quote.last, ts: quote.ts } : undefined;
+  return { qty, protection_price, price, fx_rate, pay_total, max_total, quote: quoted };
+}
+
 /**
  * Runs every check against the books and gives the order's terms, or refuses. It changes nothing.
  * `approved` is the draft that is being submitted.
@@ -122,6 +128,7 @@ export function reviewInBook(ctx, book, { budget, session, isUnattended, ...fiel
     account_id: account.id,
     user_id: account.user_id,
     max_total: review.estimate.max_total,
+    at_approval: termsToKeep(review, market.quotes.get(request.symbol)),
     fingerprint,
     venue: venueFor(account, instrument),
     is_deferred: isDeferred,

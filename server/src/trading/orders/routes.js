@@ -85,7 +85,7 @@ export function addOrderRoutes(ctx) {
     async ({ account, draft, order }, { user, session, params: { id }, body: { approval, acknowledged } }) => {
       if (order) return presentOrder(ctx, order);
       await ctx.approvals.verify({ user, session, approval, subject: approvalSubject('order', { id }) });
-      return presentOrder(ctx, await submitDraft(ctx, { user, account, draft, acknowledged }));
+      return presentOrder(ctx, await submitDraft(ctx, { user, account, draft, acknowledged, method: approval.method }));
     },
   );
 
