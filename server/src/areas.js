@@ -36,6 +36,7 @@ import { corporateActionsArea } from '#trading/corporateActions';
 import { optionsArea } from '#trading/options';
 import { ordersArea } from '#trading/orders';
 import { paperArea } from '#trading/paper';
+import { stopsArea } from '#trading/stops';
 import { venueAccountsArea } from '#trading/venueAccounts';
 import { venuesArea } from '#trading/venues';
 import { catalogueArea } from '#products/catalogue';
@@ -82,7 +83,16 @@ export const GROUPS = {
     chartsArea,
   ],
   money: [booksArea, accountsArea, secondApprovalsArea, onboardingArea, yieldsArea, transfersArea],
-  trading: [ordersArea, corporateActionsArea, venueAccountsArea, venuesArea, confirmationsArea, optionsArea, paperArea],
+  trading: [
+    ordersArea,
+    stopsArea,
+    corporateActionsArea,
+    venueAccountsArea,
+    venuesArea,
+    confirmationsArea,
+    optionsArea,
+    paperArea,
+  ],
   products: [catalogueArea, cryptoArea, plansArea, reportsArea, incomeArea, performanceArea],
   office: [importsArea, customersArea, linkStatesArea, systemArea, privacyArea, restoreArea],
 };

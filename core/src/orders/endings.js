@@ -16,6 +16,7 @@ const CANCEL_CAUSES = {
   plan_paused: 'You paused its plan before it was sent.',
   source_deleted: 'You deleted its plan or basket before it was sent.',
   change_failed: 'The change that it was part of did not go ahead.',
+  stop_gap: 'The price ran past its protection price, so its stop sends the rest again.',
   over_budget: 'At the opening price, its budget was too small to buy any.',
 };
 export const ASKED_BY_OWNER = ['user', 'replaced', 'paper_reset', 'plan_paused', 'source_deleted'];
@@ -46,6 +47,8 @@ function noticeOfEnding(order, instrument) {
     return source !== 'autoinvest' && notice('order_filled', 'Filled', cause ? body : traded, { emailed: true });
   // It may be one of many tries, and the holder is told once that the contracts are unsold.
   if (order.is_expiry_sale && dec(order.filled_qty).eq(0)) return null;
+  // Its stop tries again, and tells the holder if it gives up.
+  if (cause === 'stop_gap') return null;
   if (status === 'rejected') return notice('order_rejected', 'Rejected', body);
   if (EXPIRIES.includes(cause)) return notice('order_expired', 'Expired', body);
   return !ASKED_BY_OWNER.includes(cause) && notice('order_cancelled', 'Cancelled', body);

@@ -5,6 +5,7 @@ import { ENDED, entry, exception, hold, notice, toReplacement } from './effects.
 import { ASKED_BY_OWNER, cancelReason, describeTraded, end, endAsFilled, expiryCause } from './endings.js';
 import { totalsOf, venueQtyOf } from './fills.js';
 import { describeHold, VENUE_NAMES } from './progress.js';
+import { isStopSale } from './states.js';
 
 // The cells of the table in lifecycle.js. Each gives the fields that change and their `effects`, or nothing.
 
@@ -80,6 +81,8 @@ export const cancelAtOnce = (order, event) =>
 
 export function queueCancel(order, event) {
   const { at, cause, replacementId = null } = event;
+  // Whoever else wants it cancelled does not want it sent again.
+  if (order.cancel_cause === 'stop_gap') return { cancel_cause: cause };
   if (order.cancel_requested_at) return dropReplacement(event, 'The order that it was to replace was cancelled.');
   const isOwn = ASKED_BY_OWNER.includes(cause);
   const message = isOwn ? 'You asked to cancel it.' : `Cancel requested. ${cancelReason(cause, event)}`;
@@ -101,7 +104,7 @@ export function keepAsking(order, event) {
 export function accept(order, { isPastProtection }) {
   if (order.status !== 'submitted') return null;
   const effects = [entry('accepted', byVenue('Accepted', order))];
-  if (isPastProtection) {
+  if (isPastProtection && !isStopSale(order)) {
     const message = `The market has moved past this order's protection price of ${formatPrice(order.protection_price)}. It waits there until the price returns, its day ends or you cancel it.`;
     effects.push(entry('resting', message), notice('order_resting', 'Waiting', message));
   }

@@ -8,6 +8,8 @@ const KEY_PREFIXES = {
   plan_edits: 'plan edit',
   baskets: 'baskets',
   runs: 'run',
+  stops: 'stop',
+  stop_edits: 'stop edit',
 };
 export const REQUEST_KINDS = Object.keys(KEY_PREFIXES);
 

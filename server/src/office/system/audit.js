@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { ACTION_CHECKS } from './auditChecks/actions.js';
 import { balanceChecks } from './auditChecks/balances.js';
 import { ORDER_CHECKS } from './auditChecks/orders.js';
+import { STOP_CHECKS } from './auditChecks/stops.js';
 import { TRANSFER_CHECKS } from './auditChecks/transfers.js';
 import { countBooks, runChecks } from './sql.js';
 
@@ -11,6 +12,7 @@ const MOST_LISTED = 100;
 export const auditChecks = ctx => ({
   ...balanceChecks(ctx.hooks.heldAmountsSql()),
   ...ORDER_CHECKS,
+  ...STOP_CHECKS,
   ...TRANSFER_CHECKS,
   ...ACTION_CHECKS,
 });

@@ -34,6 +34,9 @@ const IMMEDIATE_HOOKS = [
   'memberRows', // (account) => the rows that its onMemberRemoved reads
   'onMemberRemoved', // (book, userId), to end what stands on that person's approval
   'onIncomeChanged', // (book, income) as it is paid or taken back
+  'setAsideRows', // (accountId, symbol) => the rows that its onHoldingSplit and onUnitsShort read
+  'onHoldingSplit', // (book, symbol, { ratio, cutOff, repricedAt, last }), once the position is rescaled
+  'onUnitsShort', // (book, symbol, cause), to free units that are set aside and no longer there
   'onOrderEnded', // (book, order)
   'onPastTradeChanged', // (book, symbol, tradedAt)
 ];
@@ -63,6 +66,7 @@ export const TOPICS = [
   'symbol_retired',
   'alert_armed',
   'alerts_moved',
+  'stops_moved',
   'options_wanted',
   'options_listed',
   'brokers_up',

@@ -65,7 +65,7 @@ async function applyToHoldings(ctx, due) {
   const effectiveAt = change.cut_off ?? new Date(ctx.clock.now().getTime() + 1);
   await ctx.hooks.beforeCorporateAction(change);
   if (terms.new_symbol) await ctx.instruments.upsert([{ ...ctx.instruments.get(symbol), symbol: terms.new_symbol }]);
-  await runOnce(ctx, `action ${id}`, await holdingCommands(ctx, action));
+  await runOnce(ctx, `action ${id}`, await holdingCommands(ctx, action, prices));
   await ctx.db.transaction(async () => {
     await liftHalt(ctx, action);
     if (!(await markApplied(ctx, action))) return;

@@ -77,7 +77,7 @@ async function timingOf(ctx, action) {
 }
 
 /** The books commands that apply a split, symbol change or delisting to everyone it touches. */
-export async function holdingCommands(ctx, action) {
+export async function holdingCommands(ctx, action, { repricedAt, last }) {
   const { kind, symbol, terms } = action;
   const isRename = kind === 'symbol_change';
   const timing = await timingOf(ctx, action);
@@ -92,12 +92,15 @@ export async function holdingCommands(ctx, action) {
 
   return accounts.map(account => ({
     account,
-    load: rowsOf(account),
+    load: [...rowsOf(account), ...ctx.hooks.setAsideRows(account.id, symbol).flat()],
     mayOverdraw: true,
     decide(book) {
       const notice = CHANGES[kind](book, facts, { contra: venueFor(book.account, facts.instrument), refId: action.id });
       if (!notice) return;
       tellHolder(ctx, book, { kind, ...notice });
+      if (kind === 'split')
+        ctx.hooks.onHoldingSplit(book, symbol, { ratio: terms.ratio, cutOff: timing.at, repricedAt, last });
+      if (book.freeUnits(symbol).lt(0)) ctx.hooks.onUnitsShort(book, symbol, `The ${kind.replace('_', ' ')}`);
       if (timing.isBackdated && book.freeUnits(symbol).lt(0)) {
         ctx.accounts.recordDebt(book, {
           symbol,

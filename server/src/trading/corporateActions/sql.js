@@ -59,11 +59,9 @@ const TOUCHED = `
   UNION SELECT account_id, user_id FROM orders WHERE $2 AND symbol = $1 AND sent_at IS NOT NULL`;
 export const touchedAccounts = (db, symbol, isRename, since) => db.query(TOUCHED, [symbol, isRename, since]);
 
-// Open sales aside, units can be held for an option that awaits exercise.
 const HELD_FOR_EXERCISE = `
-  SELECT FROM positions WHERE symbol = $1 AND held_qty > 0 AND held_qty > (
-    SELECT coalesce(sum(held), 0) FROM orders
-    WHERE account_id = positions.account_id AND symbol = $1 AND side = 'sell' AND ended_at IS NULL) LIMIT 1`;
+  SELECT FROM option_exercises
+  WHERE settled_at IS NULL AND (underlying = $1 AND held_shares > 0 OR symbol = $1 AND is_final) LIMIT 1`;
 export const isHeldForExercise = (db, symbol) => db.one(HELD_FOR_EXERCISE, [symbol]).then(Boolean);
 
 // Positions have an index by symbol, which movements lack.

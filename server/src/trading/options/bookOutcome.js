@@ -3,19 +3,18 @@ import { dec, toCents } from '#core/money';
 import { exerciseTerms, lastCloseOf } from '#core/options/contracts';
 import { inAud } from '#core/valuation';
 import { accountOf, acquire, dispose, holdingRows, rollOver } from '#money/books';
-import { openOrderRows } from '#trading/orders';
 import { endClaim } from './claims.js';
 import { countContracts, noticeOf } from './holders.js';
 
 /** A books command that runs `act(book, row)` on a claim, unless it has been settled. */
-export const claimCommand = (head, act) => ({
+export const claimCommand = (ctx, head, act) => ({
   account: accountOf(head),
   // The broker may exercise what it was told to let lapse.
   mayOverdraw: true,
   load: [
     { from: 'option_exercises', by: { id: head.id } },
     ...(head.task_id ? [{ from: 'exceptions', by: { id: head.task_id }, where: 'resolved_at IS NULL' }] : []),
-    ...openOrderRows(head, head.underlying, 'sell'),
+    ...ctx.venues.shortfallRows(head, head.underlying),
     ...[head.symbol, head.underlying].flatMap(symbol => holdingRows(head.account_id, symbol)),
   ],
   decide(book) {

@@ -44,7 +44,7 @@ async function nextStep(ctx, head, link, now) {
   const isWorthless = price ? !isInTheMoney(contract, price) : isPaper;
   const fxRate = isPaper ? await rateOfOutcome(ctx, head) : null;
 
-  return claimCommand(head, (book, claimed) => {
+  return claimCommand(ctx, head, (book, claimed) => {
     // Another process got here first.
     if (claimed.task_id || Boolean(claimed.sent_at) !== Boolean(head.sent_at)) return;
     const standing = claimed.sent_at ? claimed : trimClaim(ctx, book, claimed);
@@ -87,12 +87,14 @@ export async function commandForReport(ctx, venue, report) {
   if (!head?.sent_at) return null;
   if (report.kind === 'exercise_refused') {
     const reason = `it refused our instruction (${report.reason ?? 'no reason given'})`;
-    return claimCommand(head, (book, row) => row.task_id ?? raiseTask(ctx, book, row, reason));
+    return claimCommand(ctx, head, (book, row) => row.task_id ?? raiseTask(ctx, book, row, reason));
   }
 
   const exercisedQty = report.kind === 'exercise' ? head.qty : 0;
   const contradictsBooks = head.settled_at && !dec(head.exercised_qty).eq(exercisedQty);
   if (contradictsBooks || Number(report.qty) !== Number(head.qty)) return null;
   const fxRate = await rateOfOutcome(ctx, head);
-  return claimCommand(head, (book, row) => bookOutcome(ctx, book, row, { exercisedQty, fxRate, reportedBy: venue }));
+  return claimCommand(ctx, head, (book, row) =>
+    bookOutcome(ctx, book, row, { exercisedQty, fxRate, reportedBy: venue }),
+  );
 }

@@ -31,7 +31,7 @@ export const settleOptionOperation = {
 
     const fxRate = await rateOfOutcome(ctx, head);
     const message = await ctx.books.run(
-      claimCommand(head, (book, row) => bookOutcome(ctx, book, row, { exercisedQty, fxRate, reportedBy: actor })),
+      claimCommand(ctx, head, (book, row) => bookOutcome(ctx, book, row, { exercisedQty, fxRate, reportedBy: actor })),
     );
     if (!message) throw new Refusal('wrong_state', 'That has already been booked');
     return { subject: head.id, message };

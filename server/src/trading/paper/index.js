@@ -20,6 +20,19 @@ function setup(ctx) {
 
 export const paperArea = {
   name: 'paper',
-  needs: ['db', 'jobs', 'http', 'access', 'controls', 'prices', 'books', 'accounts', 'orders', 'venues', 'options'],
+  needs: [
+    'db',
+    'jobs',
+    'http',
+    'access',
+    'controls',
+    'prices',
+    'books',
+    'accounts',
+    'orders',
+    'stops',
+    'venues',
+    'options',
+  ],
   setup,
 };

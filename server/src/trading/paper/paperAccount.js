@@ -4,6 +4,7 @@ import { isOpen } from '#core/orders/states';
 import { PAPER_BALANCE } from '#core/paper';
 import { Refusal } from '#core/refusal';
 import { rollOver } from '#money/books';
+import { stopRows } from '#trading/stops';
 
 const RESET_TRIES = 50;
 const RETRY_MS = 100;
@@ -32,7 +33,7 @@ export async function paperAccountOf(ctx, user) {
   return account;
 }
 
-/** Empties the account and restores its balance. If any orders are open it does nothing, and gives them. */
+/** Empties the account and restores its balance. If any orders are open it only ends its stops, and gives the orders. */
 function resetCommand(ctx, account) {
   const scope = { account_id: account.id };
   const description = 'Paper account reset';
@@ -43,8 +44,10 @@ function resetCommand(ctx, account) {
       { from: 'option_exercises', by: scope, where: 'settled_at IS NULL' },
       { from: 'positions', by: scope, where: 'qty <> 0' },
       { from: 'parcels', by: scope },
+      ...stopRows(account.id),
     ],
     decide(book) {
+      ctx.stops.cancelAll(book, 'The paper account was reset.');
       const open = book.find('orders', scope).filter(isOpen);
       if (open.length > 0) return open;
       for (const row of book.find('option_exercises', { ...scope, settled_at: null }))

@@ -3,7 +3,7 @@ import { receiveReports } from './receiveReports.js';
 import { recheckParked } from './recheckParked.js';
 import { chaseUnanswered, reconcile, sendDue } from './sendInstructions.js';
 import { settleOrderOperation } from './settleOrder.js';
-import { recordShortfall } from './shortfall.js';
+import { recordShortfall, shortfallRows } from './shortfall.js';
 
 /** Joins the books to each venue's link. One process at a time holds a link, and only that one sends. */
 function setup(ctx) {
@@ -54,6 +54,7 @@ function setup(ctx) {
     add,
     link: venue => links.get(venue),
     links: () => [...links.values()],
+    shortfallRows: (head, symbol) => shortfallRows(ctx, head, symbol),
     recordShortfall: (book, trade, about) => recordShortfall(ctx, book, trade, about),
   };
 }

@@ -1,10 +1,10 @@
 import { id } from '#platform/http';
 import { acquisitionRows, historyRows, holdingRows } from '#money/books';
-import { openOrderRows } from '#trading/orders';
 import { applyReport, isExecution, isOrderReport } from './applyReport.js';
 import { lotOf } from './bookFills.js';
 import { misfitRows } from './parkedReports.js';
 import { lookUpFacts } from './reportFacts.js';
+import { shortfallRows } from './shortfall.js';
 
 const LONGEST_TEXT = 300;
 
@@ -18,20 +18,19 @@ const storable = report =>
   );
 
 const fillRows = head => ({ from: 'fills', by: { order_id: head.id } });
-const openSales = head => openOrderRows(head, head.symbol, 'sell');
 
 /** Rows that serve for any report, a bust or a parked one included. */
-export const rowsToRestate = head => [
+export const rowsToRestate = (ctx, head) => [
   fillRows(head),
-  ...openSales(head),
+  ...shortfallRows(ctx, head),
   ...historyRows(head.account_id, head.symbol),
   ...misfitRows(head.id),
 ];
 
-function rowsToBook(head, report) {
+function rowsToBook(ctx, head, report) {
   const { account_id: accountId, symbol } = head;
   if (report.kind !== 'fill') return [fillRows(head)];
-  if (head.side === 'sell') return [fillRows(head), ...openSales(head), ...holdingRows(accountId, symbol)];
+  if (head.side === 'sell') return [fillRows(head), ...shortfallRows(ctx, head), ...holdingRows(accountId, symbol)];
   return [fillRows(head), ...acquisitionRows(accountId, symbol, lotOf(head.id, report.at))];
 }
 
@@ -69,7 +68,7 @@ export async function receiveReports(ctx, venue, received, alongside) {
     const head = heads.get(report.order_id);
     if (head && isOrderReport(report)) {
       const loaded = loadedFor.get(head.id);
-      const load = loaded.hasHistory ? rowsToRestate(head) : rowsToBook(head, report);
+      const load = loaded.hasHistory ? rowsToRestate(ctx, head) : rowsToBook(ctx, head, report);
       const apply = order => applyReport(ctx, order, report, loaded);
       commands.push(ctx.orders.command(head, apply, { load, mayOverdraw: true }));
       continue;

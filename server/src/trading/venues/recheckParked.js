@@ -21,7 +21,9 @@ export async function recheckParked(ctx, now) {
       order.apply('reported', { fills: fillsOf(order) });
       return 1;
     }
-    changed += await ctx.books.run(ctx.orders.command(head, recheck, { load: rowsToRestate(head), mayOverdraw: true }));
+    changed += await ctx.books.run(
+      ctx.orders.command(head, recheck, { load: rowsToRestate(ctx, head), mayOverdraw: true }),
+    );
   }
   return changed;
 }

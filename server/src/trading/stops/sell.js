@@ -1,0 +1,142 @@
+import { ratesAt } from '#core/fees/rates';
+import { formatPrice, formatQty } from '#core/format';
+import { dec, min } from '#core/money';
+import { ASKED_BY_OWNER, describeTraded } from '#core/orders/endings';
+import { quotedPrice, workingLimit } from '#core/orders/prices';
+import { isOpen } from '#core/orders/states';
+import { Refusal } from '#core/refusal';
+import { canSellOn, fallenTo, levelReached, MOST_RESENDS, saleAt, stopSession } from '#core/stops/trigger';
+import { describeSalePrice, formatStopPrice } from '#core/stops/words';
+import { accountOf } from '#money/books';
+import { actOnEach } from './bookedStop.js';
+import { headsReached, headsToTend } from './sql.js';
+
+const BATCH = 250;
+
+export const conditionsOf = (ctx, instrument, now) => ({
+  instrument,
+  session: stopSession(ctx.controls.calendar(), instrument, now),
+  halt: ctx.controls.haltOf(instrument),
+  isFeedSilent: !ctx.prices.isLive(instrument.symbol),
+});
+
+/** After a restore, a stop that looks armed may have sold since the backup. */
+export function maySellOn(ctx, quote, now) {
+  const instrument = quote && ctx.instruments.get(quote.symbol);
+  if (!instrument || ctx.restoreHold.isHeld() || (instrument.currency === 'USD' && !ctx.prices.fxRate())) return false;
+  return canSellOn(quote, conditionsOf(ctx, instrument, now));
+}
+
+const maySellNow = (ctx, symbol, now) => maySellOn(ctx, ctx.prices.latest(symbol), now);
+const saleRows = (ctx, head) => ctx.orders.rowsFor(accountOf(head), [head.symbol], 'sell');
+
+/** Passes the stop's units to a sale, priced from the latest bid. `why` opens its line on the timeline. */
+function placeSale(ctx, stop, sale, why) {
+  const { book, row } = stop;
+  const market = { quotes: new Map([[row.symbol, ctx.prices.latest(row.symbol)]]), fxRate: ctx.prices.fxRate() };
+  const origin = { source_id: stop.id, approved_by: row.approved_by, placed_by: 'Placed by your stop.' };
+  stop.write({ held: '0' });
+  try {
+    const order = ctx.orders.place(book, { ...sale, ...origin }, market);
+    stop.write({ state: 'triggered', order_id: order.id, is_selling: true, ended_at: row.ended_at ?? book.now });
+    return `${why} A sale of ${formatQty(order.qty)} ${row.symbol} was placed ${describeSalePrice(order.limit_price)}.`;
+  } catch (error) {
+    if (!(error instanceof Refusal)) throw error;
+    stop.fail(`${why} Its sale was refused, and these units have no stop. ${error.message}`);
+    return null;
+  }
+}
+
+function fire(ctx, stop, quote, seenAt) {
+  const { row, book, instrument } = stop;
+  const isDue = stop.isArmed && row.armed_at <= seenAt && row.expires_at > book.now;
+  const level = isDue && maySellNow(ctx, row.symbol, book.now) && levelReached(row, quote);
+  if (!level) return false;
+  const why =
+    level === 'stop'
+      ? `The price fell to ${formatPrice(quote.last)}, with the stop at ${formatStopPrice(row.stop_price, instrument)}.`
+      : `The bid rose to ${formatPrice(quote.bid)}, with the target at ${formatPrice(row.target_price)}.`;
+  const placed = placeSale(ctx, stop, saleAt(level, row, instrument), why);
+  if (placed) {
+    stop.record('triggered', placed);
+    stop.notify('stop_fired', level === 'stop' ? 'Stop fired' : 'Target reached', placed);
+  }
+  return true;
+}
+
+/** Fires every stop that was armed by `seenAt` and that `quote` has reached. */
+export async function fireReached(ctx, quote, seenAt) {
+  const reach = { symbol: quote.symbol, fallenTo: fallenTo(quote).toFixed(), bid: quote.bid, seenAt };
+  const heads = await headsReached(ctx.db, reach, BATCH);
+  const fired = await actOnEach(
+    ctx,
+    heads,
+    stop => fire(ctx, stop, quote, seenAt),
+    head => saleRows(ctx, head),
+  );
+  if (fired > 0 && heads.length >= BATCH) await fireReached(ctx, quote, seenAt);
+}
+
+function callBack(ctx, stop, sale) {
+  const protection = formatPrice(workingLimit(sale));
+  if (stop.row.resends < MOST_RESENDS) return ctx.orders.cancelIn(stop.book, sale, 'stop_gap');
+  stop.fail(
+    `The price ran past its sale ${MOST_RESENDS + 1} times, so it is not sent again. The rest waits at ${protection} until the price returns, its day ends or you cancel it.`,
+  );
+}
+
+/** The rest stays set aside for as long as it cannot be sent, as in a halt. */
+function resend(ctx, stop, sale) {
+  const { row, book, instrument } = stop;
+  const rest = min(dec(sale.qty).minus(sale.filled_qty), book.freeUnits(row.symbol));
+  const qty = dec(row.held).gt(0) ? dec(row.held) : rest;
+  const why = `The price ran past ${formatPrice(workingLimit(sale))} before the sale had filled.`;
+  if (qty.lte(0)) return stop.finish('ended', `${why} No units were left free to send again.`);
+  if (!maySellNow(ctx, row.symbol, book.now)) {
+    if (dec(row.held).eq(0)) stop.record('waiting', `${why} The rest is sent again as soon as it can trade.`);
+    return stop.write({ held: qty.toFixed() });
+  }
+  const placed = placeSale(ctx, stop, saleAt('stop', { ...row, qty: qty.toFixed() }, instrument), why);
+  if (!placed) return;
+  stop.write({ resends: row.resends + 1 });
+  stop.record('resent', placed);
+}
+
+function conclude(stop, sale) {
+  const traded = describeTraded(sale, stop.instrument);
+  if (sale.status === 'filled')
+    return stop.finish('sold', stop.row.resends > 0 ? `The rest filled. ${traded}` : traded);
+  const outcome = `Its sale ended before it had filled. ${sale.end_reason} ${traded}`;
+  if (ASKED_BY_OWNER.includes(sale.cancel_cause)) stop.finish('ended', outcome);
+  else stop.fail(`${outcome} What is left has no stop.`);
+}
+
+function tend(ctx, stop, head) {
+  if (!stop.row.is_selling || stop.row.order_id !== head.order_id) return false;
+  const sale = stop.book.get('orders', { id: head.order_id });
+  if (isOpen(sale) && sale.cancel_requested_at) return false;
+  if (isOpen(sale)) callBack(ctx, stop, sale);
+  else if (sale.status === 'cancelled' && sale.cancel_cause === 'stop_gap') resend(ctx, stop, sale);
+  else conclude(stop, sale);
+  return true;
+}
+
+/**
+ * Follows a batch of the sales that stops have placed. One that the price has run past is cancelled, and its rest is
+ * sent again only once the venue confirms, so the two are never live together.
+ */
+export async function tendSales(ctx, now) {
+  const selling = await ctx.db.models.Stop.count({ where: { is_selling: true }, group: ['symbol'] });
+  if (selling.length === 0) return 0;
+  const rates = ratesAt(ctx.controls.fees(), now);
+  const priceOf = symbol =>
+    quotedPrice({ instrument: ctx.instruments.get(symbol), side: 'sell', rates }, ctx.prices.latest(symbol));
+  const sellable = selling.map(({ symbol }) => symbol).filter(symbol => maySellNow(ctx, symbol, now));
+  const heads = await headsToTend(ctx.db, Object.fromEntries(sellable.map(symbol => [symbol, priceOf(symbol)])), BATCH);
+  return actOnEach(
+    ctx,
+    heads,
+    (stop, head) => tend(ctx, stop, head),
+    head => [{ from: 'orders', by: { id: head.order_id } }, ...saleRows(ctx, head)],
+  );
+}
