@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { formatDecimal } from '../format.js';
-import { dec, roundTo, sum, ZERO } from '../money.js';
+import { dec, percentOf, roundTo, sum, ZERO } from '../money.js';
 
 const LIMIT_PROBLEM = 'Enter a percentage above 0 and up to 100, with at most two decimals';
 
@@ -12,12 +12,17 @@ export const limitSchema = z
 export const formatShare = pct => `${formatDecimal(pct, 0, 2)}%`;
 export const isCoin = position => position.class === 'crypto';
 
+const coinsValue = positions => sum(positions.filter(isCoin).map(position => position.market_value_aud ?? 0));
+
 /** Crypto as a percentage of a valued account, after `addedAud` more of its cash has gone into coins. */
 export function cryptoShare({ positions, total_value: total }, addedAud = ZERO) {
   if (dec(total).lte(0)) return ZERO;
-  const crypto = sum(positions.filter(isCoin).map(position => position.market_value_aud ?? 0));
-  return roundTo(crypto.plus(addedAud).times(100).div(total), 2);
+  return roundTo(coinsValue(positions).plus(addedAud).times(100).div(total), 2);
 }
+
+/** How many more AUD of a valued account's cash can go into coins within `limit`. It is negative once past. */
+export const roomUnder = (limit, { positions, total_value: total }) =>
+  percentOf(total, limit).minus(coinsValue(positions));
 
 // Without this margin, a price that hovers at the limit would tell the holder again and again.
 const REARM_BELOW = '0.95';

@@ -31,6 +31,7 @@ function setup(ctx) {
 
   return {
     acceptances,
+    hasAccepted,
     /** Accepting again keeps the first date. */
     accept: (userId, kind) =>
       Disclosure.bulkCreate([{ ...currentVersion(userId, kind), accepted_at: ctx.clock.now() }], {

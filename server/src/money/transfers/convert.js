@@ -65,6 +65,19 @@ function postConversion(book, transfer, { settled, settles_at: settlesAt }) {
   post({ ...exchange, currency: to, amount: received });
 }
 
+function bookConversion(ctx, book, terms) {
+  const transfer = addTransfer(ctx, book, { ...terms, kind: 'fx', status: 'done' });
+  postConversion(book, transfer, settlementIn(ctx, book, terms.currency));
+  ctx.hooks.onCashArrived(book);
+  return transfer;
+}
+
+/** For a command of another area, which loads `unsettledRows`: the price now, or a refusal, and `make` to convert at it. */
+export function offerConversion(ctx, book, wanted) {
+  const price = agreedPrice(ctx, book, wanted);
+  return { ...price, make: () => bookConversion(ctx, book, { ...wanted, ...price }) };
+}
+
 export function convertCash(ctx, account, { id = randomUUID(), currency, everything, rate_token: token, ...request }) {
   const decide = book => {
     const repaysDebt = dec(book.cash(otherCurrency(currency)).available).lt(0);
@@ -80,10 +93,7 @@ export function convertCash(ctx, account, { id = randomUUID(), currency, everyth
       throw new Refusal('changed', 'More cash has arrived, so this is no longer free. Check it and try again.');
     }
     const price = agreedPrice(ctx, book, { amount, currency, isSweep }, token);
-    const transfer = addTransfer(ctx, book, { ...price, id, kind: 'fx', amount, currency, status: 'done' });
-    postConversion(book, transfer, settlementIn(ctx, book, currency));
-    ctx.hooks.onCashArrived(book);
-    return transfer;
+    return bookConversion(ctx, book, { ...price, id, amount, currency });
   };
   const load = [...unsettledRows(account.id, ctx.clock.now()), ...yieldRows(account.id)];
   return ctx.books.run(

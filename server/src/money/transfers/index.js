@@ -1,9 +1,10 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { createCardLink } from '#platform/links';
 import { findDepositAccount } from './bankDeposits.js';
-import { amountOf } from './bookedTransfer.js';
+import { amountOf, unsettledRows } from './bookedTransfer.js';
 import { expireCardDeposits } from './cardDeposits.js';
 import { addTransferConsoleRoutes } from './consoleRoutes.js';
+import { offerConversion } from './convert.js';
 import { models } from './models.js';
 import { transferOperations } from './operations.js';
 import { findWithdrawal, paymentOperations } from './payments/operations.js';
@@ -51,6 +52,8 @@ function setup(ctx) {
   return {
     cards: createCardLink(ctx.settings),
     present: transfers => presentTransfers(ctx, transfers),
+    conversionRows: accountId => unsettledRows(accountId, ctx.clock.now()),
+    offerConversion: (book, wanted) => offerConversion(ctx, book, wanted),
     findDepositAccount: name => findDepositAccount(ctx, name),
     findWithdrawal: id => findWithdrawal(ctx, id),
     markPastPayment: (seen, actor) => markPastPayment(ctx, seen, actor),

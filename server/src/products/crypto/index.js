@@ -5,7 +5,7 @@ import { enableCrypto } from './enableCrypto.js';
 import { models } from './models.js';
 import { cryptoOperations } from './operations.js';
 import { addCryptoRoutes } from './routes.js';
-import { limitWarnings, watchLimits } from './strategyLimit.js';
+import { limitWarnings, roomForCoins, watchLimits } from './strategyLimit.js';
 
 function setup(ctx) {
   const { CryptoDeclaration, StrategyLimit } = ctx.db.models;
@@ -27,6 +27,7 @@ function setup(ctx) {
 
   return {
     enable: (account, declared) => enableCrypto(ctx, account, declared),
+    roomForCoins: (account, addedAud) => roomForCoins(ctx, account, addedAud),
 
     /** An account's declarations, oldest first, and its strategy limit. */
     permissionsOf: async accountId => ({

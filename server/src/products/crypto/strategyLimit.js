@@ -1,5 +1,5 @@
 import { accountName } from '#core/accounts';
-import { cryptoShare, formatShare, isPastLimit } from '#core/crypto/strategyLimit';
+import { cryptoShare, formatShare, isPastLimit, roomUnder } from '#core/crypto/strategyLimit';
 import { dec, max, sum } from '#core/money';
 import { pathTo } from '#core/paths';
 import { inAud } from '#core/valuation';
@@ -13,18 +13,35 @@ export async function setStrategyLimit(ctx, account, limit) {
   return StrategyLimit.upsert({ account_id: account.id, limit_pct: limit, is_past: isPastLimit({ share, limit }) });
 }
 
-/** The warning for a buy that, with those still open, would take crypto past the account's limit. */
-export async function limitWarnings(ctx, { account, order, estimate }) {
+/** An account's `limit`, its valuation, and the AUD that its open buys are yet to put into coins. Null without a limit. */
+async function readStanding(ctx, account, ignoredOrderId) {
   const row = await ctx.db.models.StrategyLimit.findByPk(account.id, { raw: true });
-  if (!row) return [];
-  const valued = await ctx.accounts.value(account);
+  if (!row) return null;
   const where = { account_id: account.id, side: 'buy', venue: 'crypto_provider' };
   const buys = await ctx.db.models.Order.scope('open', 'head').findAll({ attributes: ['estimate', 'cost'], where });
-  const others = buys.filter(buy => buy.id !== order.replaces_id);
+  const others = buys.filter(buy => buy.id !== ignoredOrderId);
   const unfilled = sum(others.map(buy => max(dec(buy.estimate.cost).minus(buy.cost), 0)));
-  const share = cryptoShare(valued, inAud(sum([estimate.cost, unfilled]), 'USD', valued.fx_rate) ?? 0);
-  if (!isPastLimit({ share, limit: row.limit_pct })) return [];
-  const message = `This would make crypto about ${formatShare(share)} of the account, past its strategy limit of ${formatShare(row.limit_pct)}.`;
+  // Read in this order, a buy that is filling counts twice rather than not at all.
+  const valued = await ctx.accounts.value(account);
+  return { limit: row.limit_pct, valued, unfilled: inAud(unfilled, 'USD', valued.fx_rate) ?? 0 };
+}
+
+/** The AUD that can still go into coins, were the account worth `addedAud` more. Null without a limit. */
+export async function roomForCoins(ctx, account, addedAud = 0) {
+  const standing = await readStanding(ctx, account);
+  if (!standing) return null;
+  const { limit, valued, unfilled } = standing;
+  return roomUnder(limit, { ...valued, total_value: sum([valued.total_value, addedAud]) }).minus(unfilled);
+}
+
+/** The warning for a buy that, with those still open, would take crypto past the account's limit. */
+export async function limitWarnings(ctx, { account, order, estimate }) {
+  const standing = await readStanding(ctx, account, order.replaces_id);
+  if (!standing) return [];
+  const { limit, valued, unfilled } = standing;
+  const share = cryptoShare(valued, sum([inAud(estimate.cost, 'USD', valued.fx_rate) ?? 0, unfilled]));
+  if (!isPastLimit({ share, limit })) return [];
+  const message = `This would make crypto about ${formatShare(share)} of the account, past its strategy limit of ${formatShare(limit)}.`;
   return [{ code: 'strategy_limit', message }];
 }
 

@@ -32,13 +32,11 @@ function setup(ctx) {
   const { CorporateAction, Income } = db.models;
   addCorporateActionRoutes(ctx);
 
-  ctx.jobs.add({
-    name: 'corporate_actions',
-    everyMs: 5000,
-    run: async now =>
-      (await countFinished(ctx, await CorporateAction.scope('halfReversed').findAll({ raw: true }), reverseAction)) +
-      (await countFinished(ctx, await nextDue(ctx, now), applyAction)),
-  });
+  const finishDue = async now =>
+    (await countFinished(ctx, await CorporateAction.scope('halfReversed').findAll({ raw: true }), reverseAction)) +
+    (await countFinished(ctx, await nextDue(ctx, now), applyAction));
+
+  ctx.jobs.add({ name: 'corporate_actions', everyMs: 5000, run: finishDue });
   ctx.jobs.add({
     name: 'announce_income',
     everyMs: 60_000,
@@ -56,6 +54,7 @@ function setup(ctx) {
   });
 
   return {
+    finishDue,
     splitsSince: (symbol, tradedAt) => splitsSince(db, symbol, tradedAt),
     /** Moves a delisted instrument to `newSymbol`, so that another can take its own. Says whether that is done. */
     async retire(symbol, newSymbol) {
@@ -73,6 +72,7 @@ export const corporateActionsArea = {
     'jobs',
     'http',
     'exceptions',
+    'access',
     'notifications',
     'instruments',
     'controls',

@@ -43,9 +43,10 @@ export const standingIncome = (book, action) =>
   book.find('income', { account_id: book.accountId, action_id: action.id }).find(income => !income.reversed_at);
 
 /** Gives the cash that was taken back, in words. */
-export function takeBackIncome(book, standing) {
+export function takeBackIncome(ctx, book, standing) {
   const income = book.update('income', standing, { reversed_at: book.now });
   postIncome(book, income);
+  ctx.hooks.onIncomeChanged(book, income);
   return formatMoney(dec(income.gross).minus(income.withheld), income.currency);
 }
 
@@ -65,6 +66,7 @@ export function payIncome(ctx, book, action, holder) {
     paid_at: action.due_at,
   });
   postIncome(book, income, paymentName(action));
+  ctx.hooks.onIncomeChanged(book, income);
 
   const afterTax = withheld.gt(0) ? `, after ${formatMoney(withheld, currency)} of tax was withheld` : '';
   const body = `${formatMoney(gross.minus(withheld), currency)} was added to your cash${afterTax}.`;

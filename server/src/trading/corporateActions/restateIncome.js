@@ -20,7 +20,7 @@ function payAfresh(ctx, book, symbol, { action, ...holder }) {
   if (isReversed || qty.eq(standing?.qty ?? 0)) return;
 
   if (standing) {
-    const body = `A trade from before the ex-date has changed, so ${formatQty(qty)} units earned it, not ${formatQty(standing.qty)}. The ${takeBackIncome(book, standing)} that was paid has been taken back.`;
+    const body = `A trade from before the ex-date has changed, so ${formatQty(qty)} units earned it, not ${formatQty(standing.qty)}. The ${takeBackIncome(ctx, book, standing)} that was paid has been taken back.`;
     tellHolder(ctx, book, { kind, title: `${symbol} ${kind} restated`, body });
   }
   payIncome(ctx, book, action, { ...holder, qty });

@@ -14,7 +14,7 @@ const INCOME = {
   rows: (payment, action) => incomeRows(payment.account_id, action),
   takeBack(ctx, book, payment, action) {
     const standing = standingIncome(book, action);
-    return standing && takeBackIncome(book, standing);
+    return standing && takeBackIncome(ctx, book, standing);
   },
 };
 
