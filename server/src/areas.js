@@ -43,6 +43,7 @@ import { catalogueArea } from '#products/catalogue';
 import { cryptoArea } from '#products/crypto';
 import { performanceArea } from '#products/performance';
 import { incomeArea } from '#products/income';
+import { orderHistoryArea } from '#products/orderHistory';
 import { plansArea } from '#products/plans';
 import { reportsArea } from '#products/reports';
 import { customersArea } from '#office/customers';
@@ -93,7 +94,7 @@ export const GROUPS = {
     optionsArea,
     paperArea,
   ],
-  products: [catalogueArea, cryptoArea, plansArea, reportsArea, incomeArea, performanceArea],
+  products: [catalogueArea, cryptoArea, plansArea, orderHistoryArea, reportsArea, incomeArea, performanceArea],
   office: [importsArea, customersArea, linkStatesArea, systemArea, privacyArea, restoreArea],
 };
 

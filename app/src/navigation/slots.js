@@ -11,13 +11,14 @@ export const SLOTS = [
   'instrument.actions', // instrument
   'instrument.chart', // instrument, height
   'instrument.sections', // instrument, account, compact
-  'chart.levels',
+  'chart.levels', // instrument, frame
   'ticket.gates', // instrument, account
   'ticket.panels', // instrument, account, order, estimate
   'ticket.tabs', // instrument
   'orders.tabs', // account, brief
   'order.sections', // order
   'transfer.sections', // transfer
+  'legs.notices', // legs, of a plan or basket
   'portfolio.tabs', // account
   'portfolio.sections', // account, positions
   'holding.tabs', // account, instrument

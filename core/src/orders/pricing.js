@@ -1,6 +1,6 @@
 import { CASH_PLACES, convert, dec, max, min, roundDown, roundUp, toCents } from '../money.js';
 import { chargesFor, costWithin, isConverted, payTotalOf, valueAt } from './charges.js';
-import { protectionPrice, protectionWithin, quotedPrice, through, venueAmount, venuePrice } from './prices.js';
+import { isPast, protectionPrice, protectionWithin, quotedPrice, through, venueAmount, venuePrice } from './prices.js';
 import { sizeDown } from './sizes.js';
 
 export const tradeOf = (order, instrument, rates) => ({
@@ -36,6 +36,15 @@ function estimateAt(trade, qty, price, fxRate) {
   };
 }
 
+/** What a limit that the quote already meets would come to at that quote. Null for any other order. */
+function estimateAtOnce(request, trade, size, { quote, fxRate }) {
+  if (request.type !== 'limit' || !quote) return null;
+  const price = quotedPrice(trade, quote);
+  if (price.lte(0) || isPast(price, trade.side, request.limit_price)) return null;
+  const { qty } = trade.side === 'buy' ? sizeAt(request, trade, price) : size;
+  return { ...estimateAt(trade, qty, price, fxRate), qty };
+}
+
 /**
  * Sizes and itemises an order without judging it. `cash` is what it may spend, in the pay currency.
  * `approved` is the draft being submitted, whose protection price and maximum are never loosened.
@@ -48,7 +57,10 @@ export function priceOrder(request, trade, { quote, fxRate, cash, approved }) {
   if (isMarket) price = (side === 'buy' ? min : max)(price, protection);
 
   const size = sizeAt(request, trade, price, approved);
-  const estimate = estimateAt(trade, size.qty, price, fxRate);
+  const estimate = {
+    ...estimateAt(trade, size.qty, price, fxRate),
+    at_once: estimateAtOnce(request, trade, size, { quote, fxRate }),
+  };
   if (side === 'sell') return { ...size, protection_price: protection, estimate: { ...estimate, max_total: dec(0) } };
 
   const totalAt = limit => chargesFor(trade, size.qty, valueAt(instrument, size.qty, limit)).total;

@@ -288,3 +288,42 @@ describe('for any order', () => {
     );
   });
 });
+
+describe('a limit that the quote already meets', () => {
+  const quote = { bid: '169.20', ask: '169.25' };
+  const limit = (side, limit_price, facts) => review(BHP, null, { side, qty: '10', limit_price }, { quote, ...facts });
+
+  it('is also estimated at the bid, with nothing more to acknowledge', () => {
+    expect(limit('sell', '163')).toMatchObject({
+      warnings: [],
+      estimate: { total: '1629', at_once: { price: '169.2', qty: '10', cost: '1692', total: '1691' } },
+    });
+  });
+
+  it('still holds what a buy could cost at its limit', () => {
+    expect(limit('buy', '175').estimate).toMatchObject({
+      max_total: '1751',
+      at_once: { price: '169.25', total: '1693.5' },
+    });
+  });
+
+  it.each([
+    ['sell', '169.20', true],
+    ['sell', '169.21', false],
+    ['buy', '169.25', true],
+    ['buy', '169.24', false],
+  ])('to %s at %s: %s', (side, price, isAtOnce) => {
+    expect(Boolean(limit(side, price).estimate.at_once)).toBe(isAtOnce);
+  });
+
+  it('is never a market order, nor one without a quote', () => {
+    expect(review(BHP, '40', { qty: '10' }).estimate.at_once).toBeNull();
+    expect(limit('sell', '163', { quote: undefined }).estimate.at_once).toBeNull();
+  });
+
+  it("counts a coin's spread, and buys more of it for the same amount", () => {
+    const buy = limit_price => review(BTC, '100000', { notional: '1003', limit_price }).estimate.at_once;
+    expect(buy('100200')).toBeNull();
+    expect(buy('104000')).toMatchObject({ price: '100300', qty: '0.01', total: '1003' });
+  });
+});

@@ -1,21 +1,13 @@
-import { Op } from 'sequelize';
 import { approvalSubject } from '#core/approvalSubject';
 import { tooLateTo } from '#core/orders/endings';
-import { ORDER_TABS } from '#core/orders/states';
 import { found } from '#core/refusal';
-import { listOf, pageQuery, readSeqPage, symbol, z } from '#platform/http';
+import { z } from '#platform/http';
 import { approvalSchema } from '#identity/approvals';
 import { createDraft, draftAsOrder, submitDraft, withdrawDraft } from './drafts.js';
 import { presentOrder } from './presentOrder.js';
 import { orderDetailSchema, orderRequestSchema, orderSchema } from './schemas.js';
 import { unplacedDraft } from './sql.js';
 import { acknowledgedSchema } from './warningGuard.js';
-
-const TAB_FILTERS = {
-  open: { ended_at: null },
-  filled: { ended_at: { [Op.ne]: null }, filled_qty: { [Op.gt]: 0 } },
-  cancelled: { status: ['cancelled', 'rejected'] },
-};
 
 export function addOrderRoutes(ctx) {
   const { http, db } = ctx;
@@ -106,29 +98,5 @@ export function addOrderRoutes(ctx) {
 
   orderRoute({ summary: 'An order with its fills and timeline', response: orderDetailSchema }, ({ draft, order }) =>
     readDetail((order ?? draft).id),
-  );
-
-  accountRoute(
-    {
-      path: '/orders',
-      summary: "An account's orders, newest first",
-      query: pageQuery.extend({
-        tab: z
-          .enum([...ORDER_TABS, 'all'])
-          .default('all')
-          .describe('An order that was cancelled after it traded in part is both filled and cancelled'),
-        symbol: symbol.optional(),
-      }),
-      response: listOf(orderSchema),
-    },
-    async (account, { query }) => {
-      const where = {
-        account_id: account.id,
-        ...TAB_FILTERS[query.tab],
-        ...(query.symbol && { symbol: query.symbol }),
-      };
-      const page = await readSeqPage(Order, where, query);
-      return { ...page, items: page.items.map(row => presentOrder(ctx, row)) };
-    },
   );
 }

@@ -26,8 +26,13 @@ const charges = {
   spread: cash,
   total: cash,
   pay_total: cash,
-  max_total: cash,
 };
+
+const atOnceSchema = z
+  .object({ ...charges, price: decimal, qty: decimal })
+  .nullable()
+  .default(null)
+  .describe('A limit is estimated at its limit. If the quote already met that, this is the estimate at the quote.');
 
 export const orderSchema = z
   .object({
@@ -51,9 +56,16 @@ export const orderSchema = z
     filled_qty: decimal,
     avg_price: decimal.nullable(),
     ...charges,
+    max_total: cash,
     covered: cash.describe('What Brolga paid, in the pay currency, to keep a buy within its maximum'),
     cash: z.object({ held: cash, spent: cash, released: cash, received: cash }).describe('In the pay currency'),
-    estimate: z.object({ ...charges, price: decimal, fx_rate: decimal.nullable() }),
+    estimate: z.object({
+      ...charges,
+      max_total: cash,
+      price: decimal,
+      fx_rate: decimal.nullable(),
+      at_once: atOnceSchema,
+    }),
     warnings: z.array(z.object({ code: z.string(), message: z.string() })).default([]),
     reject_reason: z.string().nullable(),
     source: z.enum(['manual', 'autoinvest', 'diy']),
