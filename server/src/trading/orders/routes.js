@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { approvalSubject } from '#core/approvalSubject';
 import { tooLateTo } from '#core/orders/endings';
 import { found } from '#core/refusal';
