@@ -29,7 +29,9 @@ export const recordIdentity = (ctx, user, name) =>
   record(ctx, user, {
     kind: 'identity',
     status: 'approved',
-    form: identityForm({ ...PEOPLE.siobhan, legal_name: name }),
+    form: identityForm(
+      Object.values(PEOPLE).find(person => person.legal_name === name) ?? { ...PEOPLE.siobhan, legal_name: name },
+    ),
   });
 
 /** Gives an account that was opened directly the application, trustees and directors that it would have had. */

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Row, Text } from '../../shared';
 import { makeStyles, radius, space } from '../../theme';
 import { isPaper } from './queries';
+import { can } from './roles';
 
 const STATE_TONES = { pending_review: 'gold', restricted: 'loss', closed: 'neutral' };
 
@@ -24,12 +25,13 @@ export function PaperBanner({ style }) {
   );
 }
 
-/** What sets an account apart: that it is paper, that it is not active, or its kind of entity. */
+/** What sets an account apart: that it is paper, not active or only viewed, or its kind of entity. */
 export function AccountBadge({ account }) {
   const { t } = useTranslation('accounts');
   if (isPaper(account)) return <PaperBadge />;
   if (account.state !== 'active')
     return <Badge title={t(`states.${account.state}`)} tone={STATE_TONES[account.state]} />;
+  if (!can(account, 'trade')) return <Badge title={t('viewOnly')} />;
   return account.entity_name ? <Badge title={t(`types.${account.type}`)} /> : null;
 }
 

@@ -3,6 +3,12 @@ export const strings = {
   switch: 'Accounts',
   switchFrom: '{{name}}. Switch account',
   open: 'Open an account',
+  viewOnly: 'View only',
+  notPermitted: {
+    trade: 'You can view {{name}}, but not trade in it.',
+    move: 'Only an admin of {{name}} can move its money or holdings.',
+    manage: 'Only an admin of {{name}} can do this.',
+  },
   paperMark: 'PAPER',
   paperNote: 'Virtual money. No real trade is made.',
   virtualMoney: 'Virtual money',

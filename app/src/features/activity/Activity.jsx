@@ -51,6 +51,7 @@ function Movements({ account, query }) {
     const columns = [
       momentColumn('at'),
       { key: 'description', flex: 4, render: row => maskWithin(row.description) },
+      ...(account.is_shared && account.entity_name ? [{ key: 'approved_by_name', flex: 1.5 }] : []),
       { key: 'currency', width: 70 },
       { key: 'amount', align: 'right', render: row => mask(amountOf(row)) },
       { key: 'balance', align: 'right', render: row => mask(formatAmount(row.balance)) },
@@ -67,7 +68,7 @@ function Movements({ account, query }) {
               {maskWithin(row.description)}
             </Text>
           }
-          subtitle={formatFullMoment(row.at)}
+          subtitle={[formatFullMoment(row.at), account.is_shared && row.approved_by_name].filter(Boolean).join(' · ')}
           value={mask(amountOf(row))}
           valueHint={maskWithin(formatMoney(row.balance, row.currency))}
           onPress={hasOrder(row) ? () => openOrder(row) : undefined}

@@ -15,7 +15,7 @@ import { useMoneyForm } from './useMoneyForm';
 export function AddBankAccountScreen() {
   const { t } = useTranslation('cash');
   return (
-    <WithRealAccount title={t('bank.add')} check={checkCanTransfer}>
+    <WithRealAccount title={t('bank.add')} action="move" check={checkCanTransfer}>
       {account => <AddBankAccount account={account} />}
     </WithRealAccount>
   );
@@ -23,6 +23,7 @@ export function AddBankAccountScreen() {
 
 function outcomeOf(saved, listed) {
   if (listed.some(({ id }) => id === saved.id)) return 'unchanged';
+  if (saved.awaits_approval) return 'asked';
   return listed.some(each => describeBankAccount(each) === describeBankAccount(saved)) ? 'replaced' : 'added';
 }
 

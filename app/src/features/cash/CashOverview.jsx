@@ -19,16 +19,16 @@ import {
   Text,
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { useMask } from '../accounts';
+import { can, useMask } from '../accounts';
 import { STATUS_TONES, transferTitle } from './labels';
 import { useTransfers } from './queries';
 import { YieldPanel } from './YieldPanel';
 
 const ICONS = { deposit: 'tray-arrow-down', withdraw: 'tray-arrow-up', fx: 'swap-horizontal' };
 const SHORTCUTS = [
-  ['deposit.title', ICONS.deposit, pathTo.deposit()],
-  ['withdraw.title', ICONS.withdraw, pathTo.withdraw()],
-  ['convert.title', ICONS.fx, pathTo.convert()],
+  ['deposit.title', ICONS.deposit, pathTo.deposit(), 'move'],
+  ['withdraw.title', ICONS.withdraw, pathTo.withdraw(), 'move'],
+  ['convert.title', ICONS.fx, pathTo.convert(), 'move'],
   ['bank.title', 'bank-outline', pathTo.bankAccounts()],
 ];
 const SIGNS = { deposit: '+', withdraw: '−', fx: '' };
@@ -64,7 +64,12 @@ function TransferRow({ transfer }) {
       title={transferTitle(t, transfer)}
       subtitle={formatFullMoment(transfer.created_at)}
       value={mask(`${status === 'failed' ? '' : SIGNS[kind]}${formatMoney(transfer.amount, transfer.currency)}`)}
-      valueHint={<Badge title={t(`transfer.status.${status}`)} tone={STATUS_TONES[status]} />}
+      valueHint={
+        <Badge
+          title={t(transfer.awaits_approval ? 'awaitsApproval' : `transfer.status.${status}`)}
+          tone={STATUS_TONES[status]}
+        />
+      }
       onPress={() => openPath(pathTo.transfer(transfer.id))}
     />
   );
@@ -80,8 +85,14 @@ function Balances({ account }) {
         ))}
       </Row>
       <ShortcutRow>
-        {SHORTCUTS.map(([title, icon, path]) => (
-          <Shortcut key={path} icon={icon} title={t(title)} onPress={() => openPath(path)} />
+        {SHORTCUTS.map(([title, icon, path, action = 'view']) => (
+          <Shortcut
+            key={path}
+            icon={icon}
+            title={t(title)}
+            disabled={!can(account, action)}
+            onPress={() => openPath(path)}
+          />
         ))}
       </ShortcutRow>
       <YieldPanel account={account} />

@@ -27,7 +27,7 @@ import { useMoneyForm } from './useMoneyForm';
 export function ConvertScreen() {
   const { t } = useTranslation('cash');
   return (
-    <WithRealAccount title={t('convert.title')} check={checkCanDeposit}>
+    <WithRealAccount title={t('convert.title')} action="move" check={checkCanDeposit}>
       {account => <Convert account={account} />}
     </WithRealAccount>
   );

@@ -15,7 +15,7 @@ import { useMoneyForm } from './useMoneyForm';
 export function DepositScreen({ route }) {
   const { t } = useTranslation('cash');
   return (
-    <WithRealAccount title={t('deposit.title')} check={checkCanDeposit}>
+    <WithRealAccount title={t('deposit.title')} action="move" check={checkCanDeposit}>
       {account => <Deposit account={account} suggested={route.params ?? {}} />}
     </WithRealAccount>
   );

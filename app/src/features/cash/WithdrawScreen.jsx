@@ -15,7 +15,7 @@ import { useMoneyForm } from './useMoneyForm';
 export function WithdrawScreen() {
   const { t } = useTranslation('cash');
   return (
-    <WithRealAccount title={t('withdraw.title')} check={checkCanTransfer}>
+    <WithRealAccount title={t('withdraw.title')} action="move" check={checkCanTransfer}>
       {account => <Withdraw account={account} />}
     </WithRealAccount>
   );

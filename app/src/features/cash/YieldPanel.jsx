@@ -4,7 +4,7 @@ import { useIsOffline } from '../../hooks';
 import { openPath, pathTo } from '../../navigation';
 import { Divider, Panel, Stat, StatRow, Switch, TextLink } from '../../shared';
 import { space, useHasLargeText } from '../../theme';
-import { useMask } from '../accounts';
+import { can, useMask } from '../accounts';
 import { useSwitchYield } from './queries';
 
 export function YieldPanel({ account }) {
@@ -19,7 +19,7 @@ export function YieldPanel({ account }) {
         label={t('yield.switch')}
         hint={t('yield.hint')}
         value={switching.isPending ? switching.variables : account.yield_enabled}
-        disabled={isOffline}
+        disabled={isOffline || !can(account, 'manage')}
         onChange={isOn => !switching.isPending && switching.mutate(isOn)}
       />
       <Divider />

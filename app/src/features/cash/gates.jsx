@@ -2,7 +2,7 @@ import { refusalOf } from '@brolga/core/refusal';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, QueryView, Screen } from '../../shared';
-import { AccountSwitcher, NoAccount, useCurrentAccount } from '../accounts';
+import { AccountSwitcher, can, NoAccount, useCurrentAccount } from '../accounts';
 
 /** Stands in for a screen until its `query` has data, then gives way to `children(data)`. */
 export function WhenLoaded({ title, query, children }) {
@@ -24,10 +24,15 @@ function AccountNotReady({ refusal }) {
   );
 }
 
-/** Gives the screen `children(account)` the chosen real account, once it passes `check`. Each account starts it afresh. */
-export function WithRealAccount({ title, check, children }) {
+/** Gives the screen `children(account)` the chosen real account, once the user's role allows `action` and it passes `check`. */
+export function WithRealAccount({ title, action = 'view', check, children }) {
+  const { t } = useTranslation('accounts');
   const { account, query } = useCurrentAccount({ realOnly: true });
-  const refusal = account && refusalOf(() => check?.(account));
+  const refusal =
+    account &&
+    (can(account, action)
+      ? refusalOf(() => check?.(account))
+      : { message: t(`notPermitted.${action}`, { name: account.name }) });
   if (account && !refusal) return <Fragment key={account.id}>{children(account)}</Fragment>;
   return (
     <Screen title={title} width="narrow">

@@ -10,6 +10,7 @@ export const strings = {
   availableAmount: '{{amount}} available',
   held: '{{amount}} on hold',
   offline: 'You are offline. What you have typed stays here until you reconnect.',
+  awaitsApproval: 'Needs approval',
   pendingReview: 'This opens once we have approved the account. We will let you know.',
   unavailable: 'Not available for this account',
   deposit: {
@@ -71,6 +72,7 @@ export const strings = {
     submit: 'Add bank account',
     approve: 'Add this bank account',
     outcomes: {
+      asked: 'Sent to another admin for approval',
       added: 'Added. We will tell you once it is verified.',
       replaced: 'Updated. We have to verify it again, and will tell you once we have.',
       unchanged: 'You already have this bank account, so nothing has changed.',
@@ -103,6 +105,7 @@ export const strings = {
     pending: {
       unpaid: 'Pay on the card page within an hour. This page updates by itself.',
       held: 'The money is set aside, and goes to the bank with our next payments.',
+      asked: 'The money is set aside until another admin approves or declines this.',
       withBank: 'The payment is with our bank.',
     },
     done: {
@@ -119,6 +122,7 @@ export const strings = {
     cancel: 'Cancel transfer',
     askCancel: 'Cancel this transfer?',
     keep: 'Keep it',
+    seeApprovals: 'See approvals',
     viewCash: 'View cash',
   },
   yield: {

@@ -9,6 +9,7 @@ import {
   Banner,
   Button,
   Checkbox,
+  EmptyState,
   fieldProps,
   Icon,
   NumberField,
@@ -22,7 +23,7 @@ import {
   Text,
 } from '../../shared';
 import { space } from '../../theme';
-import { AccountScreen } from '../accounts';
+import { AccountScreen, can } from '../accounts';
 import { useRequestForm } from '../auth';
 import { DisclosureGate } from '../disclosures';
 import { optionalNumber } from '../reports';
@@ -87,26 +88,39 @@ function MadeDeclaration({ declaration, onRenew }) {
           </Row>
         ))}
       </Panel>
-      <Text tone="muted">{t('renewHint')}</Text>
-      <Button title={t('renew')} variant="secondary" onPress={onRenew} />
+      {onRenew && (
+        <>
+          {' '}
+          <Text tone="muted">{t('renewHint')}</Text>
+          <Button title={t('renew')} variant="secondary" onPress={onRenew} />
+        </>
+      )}
     </ScrollBody>
   );
 }
 
 function FormOrRecord({ account, crypto }) {
+  const { t } = useTranslation('accounts');
   const [isDeclaring, setIsDeclaring] = useState(!crypto.declaration);
+  const canDeclare = can(account, 'manage');
+  if (isDeclaring && !canDeclare)
+    return <EmptyState icon="lock-outline" title={t('notPermitted.manage', { name: account.name })} />;
   if (isDeclaring) return <DeclarationForm account={account} crypto={crypto} />;
-  return <MadeDeclaration declaration={crypto.declaration} onRenew={() => setIsDeclaring(true)} />;
+  return <MadeDeclaration declaration={crypto.declaration} onRenew={canDeclare && (() => setIsDeclaring(true))} />;
 }
 
 function Declaration({ account }) {
   const query = useAccountCrypto(account);
+  const record = (
+    <QueryView query={query} skeleton={<PageSkeleton padded />}>
+      {crypto => <FormOrRecord account={account} crypto={crypto} />}
+    </QueryView>
+  );
+  if (!can(account, 'trade')) return record;
   return (
     // An account that already has crypto on came here only to read a new version of the warning.
     <DisclosureGate kind="crypto" onAccepted={account.crypto_enabled ? goBack : undefined}>
-      <QueryView query={query} skeleton={<PageSkeleton padded />}>
-        {crypto => <FormOrRecord account={account} crypto={crypto} />}
-      </QueryView>
+      {record}
     </DisclosureGate>
   );
 }

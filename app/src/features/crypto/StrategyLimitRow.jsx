@@ -2,6 +2,7 @@ import { formatShare, isPastLimit, limitSchema } from '@brolga/core/crypto/strat
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../shared';
+import { can } from '../accounts';
 import { NumberSheet } from '../reports';
 import { saveStrategyLimit } from './queries';
 
@@ -9,6 +10,7 @@ export function StrategyLimitRow({ account, share, limit }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'limit' });
   const [isOpen, setIsOpen] = useState(false);
   const isPast = Boolean(limit) && isPastLimit({ share, limit });
+  if (!limit && !can(account, 'manage')) return null;
   return (
     <>
       <ListRow
@@ -16,8 +18,7 @@ export function StrategyLimitRow({ account, share, limit }) {
         title={limit ? t('titleOf', { limit: formatShare(limit) }) : t('set')}
         badge={limit && <Badge title={t(isPast ? 'past' : 'within')} tone={isPast ? 'loss' : 'gain'} />}
         subtitle={t('share', { share: formatShare(share) })}
-        chevron
-        onPress={() => setIsOpen(true)}
+        {...(can(account, 'manage') && { chevron: true, onPress: () => setIsOpen(true) })}
       />
       {isOpen && (
         <NumberSheet

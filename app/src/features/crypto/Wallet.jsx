@@ -25,7 +25,7 @@ import {
   Text,
 } from '../../shared';
 import { useIsDesktop } from '../../theme';
-import { useCurrentAccount, useMask, usePositions, useValuation } from '../accounts';
+import { can, useCurrentAccount, useMask, usePositions, useValuation } from '../accounts';
 import { HoldingValue } from '../holdings';
 import { ReportsRow } from '../reports';
 import { Holdings } from './Holdings';
@@ -164,7 +164,11 @@ function ClosedWallet({ account }) {
         icon="bitcoin"
         title={t('off.title')}
         message={isActive ? t(`off.${account.type}`) : t(`off.${account.state}`)}
-        action={isActive ? { title: t('turnOn'), onPress: () => openPath(pathTo.cryptoDeclaration()) } : undefined}
+        action={
+          isActive && can(account, 'manage')
+            ? { title: t('turnOn'), onPress: () => openPath(pathTo.cryptoDeclaration()) }
+            : undefined
+        }
       />
       <RiskBanner />
       <Bleed>

@@ -2,12 +2,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { Sheet, Shortcut, ShortcutRow } from '../../shared';
+import { can } from '../accounts';
 import { InstrumentPicker, useOpenTicket } from '../instrument';
 import { CoinRow } from './CoinRow';
 
 export function WalletActions({ account, coins }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'actions' });
   const [side, setSide] = useState(null);
+  const canTrade = can(account, 'trade');
   const close = () => setSide(null);
   const openTicket = useOpenTicket(account);
 
@@ -19,11 +21,11 @@ export function WalletActions({ account, coins }) {
   return (
     <>
       <ShortcutRow>
-        <Shortcut icon="arrow-bottom-left" title={t('buy')} onPress={() => setSide('buy')} />
+        <Shortcut icon="arrow-bottom-left" title={t('buy')} disabled={!canTrade} onPress={() => setSide('buy')} />
         <Shortcut
           icon="arrow-top-right"
           title={t('sell')}
-          disabled={coins.length === 0}
+          disabled={!canTrade || coins.length === 0}
           onPress={() => setSide('sell')}
         />
         <Shortcut

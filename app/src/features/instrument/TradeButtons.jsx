@@ -5,6 +5,7 @@ import { useIsOffline } from '../../hooks';
 import { openPath, pathTo } from '../../navigation';
 import { Button, Icon, Row, Tappable, Text } from '../../shared';
 import { sizes } from '../../theme';
+import { can, useCurrentAccount } from '../accounts';
 import { useOpenTicket } from './useOpenTicket';
 
 export function ChainButton({ instrument }) {
@@ -24,7 +25,8 @@ export function ChainButton({ instrument }) {
 export function TradeButtons({ instrument }) {
   const { t } = useTranslation('instrument');
   const openTicket = useOpenTicket();
-  const isDisabled = useIsOffline() || instrument.state === 'delisted';
+  const { account } = useCurrentAccount();
+  const isDisabled = useIsOffline() || !can(account, 'trade') || instrument.state === 'delisted';
   return (
     <Row>
       <ChainButton instrument={instrument} />

@@ -12,7 +12,9 @@ export function AccountTypeScreen() {
   const accounts = useAccounts();
   const start = useStartApplication({ replace: true });
   const [chosen, setChosen] = useState();
-  const hasIndividual = accounts.data?.items.some(({ type, state }) => type === 'individual' && state !== 'closed');
+  const hasIndividual = accounts.data?.items.some(
+    ({ type, role, state }) => type === 'individual' && role === 'admin' && state !== 'closed',
+  );
   const kind = chosen ?? (hasIndividual ? 'smsf' : 'individual');
 
   const options = ACCOUNT_KINDS.map(value => {

@@ -14,7 +14,7 @@ import {
   useConfirm,
   ValueRow,
 } from '../../shared';
-import { useMask } from '../accounts';
+import { can, useMask } from '../accounts';
 import { useOpenTicket } from '../instrument';
 import { useChooseExercise, useExpiringOptions } from './queries';
 
@@ -90,7 +90,7 @@ function ExpiringOption({ account, option }) {
       <Text variant="small" tone="muted">
         {describeFate(option, t)}
       </Text>
-      {!option.has_closed && <Choices account={account} option={option} />}
+      {!option.has_closed && can(account, 'trade') && <Choices account={account} option={option} />}
     </Panel>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
 import { goBack } from '../../navigation';
 import { Button, FieldError, Panel, Screen, ScrollBody, Switch, Text } from '../../shared';
-import { useCurrentAccount, WithAccount } from '../accounts';
+import { can, useCurrentAccount, WithAccount } from '../accounts';
 import { DisclosureGate } from '../disclosures';
 import { useSwitchOptions } from './queries';
 
@@ -10,14 +10,15 @@ function AccountSwitch({ account }) {
   const { t } = useTranslation('accounts');
   const isOffline = useIsOffline();
   const change = useSwitchOptions(account);
+  const canManage = can(account, 'manage');
   const isActive = account.state === 'active';
   return (
     <Panel gap={0}>
       <Switch
         label={account.name}
-        hint={!isActive && t(`states.${account.state}`)}
+        hint={isActive ? !canManage && t('notPermitted.manage', { name: account.name }) : t(`states.${account.state}`)}
         value={account.options_enabled}
-        disabled={!isActive || isOffline || change.isPending}
+        disabled={!isActive || !canManage || isOffline || change.isPending}
         onChange={change.mutate}
       />
       <FieldError>{change.error?.message}</FieldError>

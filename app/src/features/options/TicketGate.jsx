@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { Banner, Button, FieldError, Stack } from '../../shared';
 import { space } from '../../theme';
+import { IfCan } from '../accounts';
 import { useEnterPaper } from '../paper';
 
 export function TicketGate({ account }) {
@@ -10,7 +11,9 @@ export function TicketGate({ account }) {
   return (
     <Stack gap={space.sm}>
       <Banner title={t('title', { name: account.name })} message={t('message')} />
-      <Button title={t('turnOn')} onPress={() => openPath(pathTo.optionsAccess())} />
+      <IfCan account={account} action="manage">
+        <Button title={t('turnOn')} onPress={() => openPath(pathTo.optionsAccess())} />
+      </IfCan>
       <Button title={t('practise')} variant="secondary" loading={enterPaper.isPending} onPress={enterPaper.mutate} />
       <FieldError>{enterPaper.error?.message}</FieldError>
     </Stack>

@@ -2,6 +2,7 @@ import { PARCEL_METHODS } from '@brolga/core/parcels/holding';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ListRow, OptionSheet, showFailure, Text } from '../../shared';
+import { can } from '../accounts';
 import { saveParcelMethod } from './queries';
 
 export function ParcelMethodRow({ account }) {
@@ -14,8 +15,7 @@ export function ParcelMethodRow({ account }) {
         icon="sort"
         title={t('title')}
         subtitle={t(`${account.parcel_method}.name`)}
-        chevron
-        onPress={() => setIsOpen(true)}
+        {...(can(account, 'manage') && { chevron: true, onPress: () => setIsOpen(true) })}
       />
       <OptionSheet
         visible={isOpen}

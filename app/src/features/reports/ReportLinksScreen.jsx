@@ -19,7 +19,7 @@ import {
   Text,
   useConfirmDestructive,
 } from '../../shared';
-import { AccountScreen } from '../accounts';
+import { AccountScreen, can } from '../accounts';
 import { NewLink } from './NewLink';
 import { revokeLink, useLinks, useLinkUses } from './queries';
 
@@ -42,7 +42,7 @@ function UsesSheet({ link, onClose }) {
   );
 }
 
-function LinkRow({ link, onPress, onRevoked }) {
+function LinkRow({ link, canRevoke, onPress, onRevoked }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
   const confirm = useConfirmDestructive();
   const isActive = link.state === 'active';
@@ -67,7 +67,8 @@ function LinkRow({ link, onPress, onRevoked }) {
       chevron
       onPress={onPress}
       action={
-        isActive && (
+        isActive &&
+        canRevoke && (
           <Button title={t('revoke')} size="small" variant="danger" loading={revoke.isPending} onPress={askToRevoke} />
         )
       }
@@ -78,11 +79,12 @@ function LinkRow({ link, onPress, onRevoked }) {
 function Links({ account }) {
   const { t } = useTranslation('reports', { keyPrefix: 'links' });
   const query = useLinks(account);
+  const canManage = can(account, 'manage');
   const [opened, setOpened] = useState(null);
   return (
     <ScrollBody onRefresh={query.refetch}>
       <Text tone="muted">{t('about')}</Text>
-      <NewLink account={account} links={query.data?.items} />
+      {canManage && <NewLink account={account} links={query.data?.items} />}
       <Section title={t('list')}>
         <QueryView
           query={query}
@@ -96,7 +98,13 @@ function Links({ account }) {
           {({ items }) => (
             <Bleed>
               {items.map(link => (
-                <LinkRow key={link.id} link={link} onPress={() => setOpened(link)} onRevoked={query.refetch} />
+                <LinkRow
+                  key={link.id}
+                  link={link}
+                  canRevoke={canManage}
+                  onPress={() => setOpened(link)}
+                  onRevoked={query.refetch}
+                />
               ))}
             </Bleed>
           )}

@@ -13,7 +13,9 @@ export const claimDue = (db, now, limit) =>
     [now, limit],
   );
 
+// Notices of an account that another person owns are about that account, and stay out of this user's export.
+const OWN_NOTIFICATIONS = `SELECT id FROM notifications
+  WHERE user_id = $1 AND (account_id IS NULL OR account_id IN (SELECT id FROM accounts WHERE user_id = $1)) ORDER BY seq`;
+
 export const notificationPages = (db, user) =>
-  jsonPages(db, db.models.Notification, 'id', 'SELECT id FROM notifications WHERE user_id = $1 ORDER BY seq', [
-    user.id,
-  ]);
+  jsonPages(db, db.models.Notification, 'id', OWN_NOTIFICATIONS, [user.id]);

@@ -3,10 +3,12 @@ import { openIndividualAccounts } from './decideCase.js';
 import { placeOfPart } from './documents.js';
 import { createHolders } from './holders.js';
 import { models } from './models.js';
+import { createOfficers } from './officers.js';
 import { addApplicantRoutes } from './routes.js';
 import { documentSchema, summarySchema } from './schemas.js';
 import { formOf, placeOfTfn } from './storedDetails.js';
 
+export { isSamePerson } from './officers.js';
 export { searchQuery, summarySchema } from './schemas.js';
 export { searchQueryOf } from './searchWords.js';
 
@@ -71,6 +73,6 @@ export const onboardingArea = {
 
       eraseUser: user => Application.destroy({ where: { user_id: user.id } }),
     });
-    return holders;
+    return { ...holders, ...createOfficers(ctx) };
   },
 };

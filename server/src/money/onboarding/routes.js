@@ -1,3 +1,4 @@
+import { Op } from 'sequelize';
 import { sydneyDate } from '#core/calendar/dates';
 import { isEditable, MAX_DOCUMENT_BYTES } from '#core/onboarding/kinds';
 import { found } from '#core/refusal';
@@ -57,8 +58,9 @@ export function addApplicantRoutes(ctx) {
       response: listOf(summarySchema),
     },
     async ({ user }) => {
+      const managed = (await ctx.access.reachedBy(user.id)).filter(({ role }) => role === 'admin');
       const own = await Application.findAll({
-        where: { user_id: user.id },
+        where: { [Op.or]: { user_id: user.id, account_id: managed.map(account => account.id) } },
         order: [['created_at', 'DESC']],
         raw: true,
       });
@@ -129,9 +131,12 @@ export function addApplicantRoutes(ctx) {
     },
   );
 
-  documentRoute({ summary: "One of the user's own documents", produces: '*/*' }, document =>
-    documentReply(ctx, document),
-  );
+  documentRoute({ summary: "One of an application's documents", produces: '*/*' }, (document, { user }) => {
+    const { application } = document;
+    // Any member may read an entity's own papers, but only an admin may see a person's ID.
+    if (document.id !== application.details.document) ctx.access.check(user, accountOf(application), 'manage');
+    return documentReply(ctx, document);
+  });
 
   http.route(
     { path: '/me/identity', summary: 'The identity that the user submitted', response: identitySchema },

@@ -28,11 +28,12 @@ function whyUnsellable(ctx, { symbol, qty }, quote) {
   return missedMinimum(instrument, sellable, value) && 'It is under the smallest order that the crypto provider takes.';
 }
 
-/** The user's real holdings that cannot be sold, each with the reason. */
+/** The real holdings that cannot be sold in the accounts that a user is an admin of, each with the reason. */
 export async function findUnsellable(ctx, user) {
+  const ids = (await ctx.access.reachedBy(user.id)).filter(({ role }) => role === 'admin').map(({ id }) => id);
   const held = await ctx.db.models.Position.findAll({
     where: { qty: { [Op.gt]: 0 } },
-    include: { association: 'account', where: { user_id: user.id, type: { [Op.ne]: 'paper' } } },
+    include: { association: 'account', where: { id: ids, type: { [Op.ne]: 'paper' } } },
     order: [['account', 'created_at'], 'symbol'],
     raw: true,
     nest: true,

@@ -5,10 +5,10 @@ import { Refusal } from '#core/refusal';
 import { DOCUMENTS } from '#identity/disclosures';
 
 /** Records the holder's declaration and turns crypto on. Declaring again on a later day renews it. */
-export async function enableCrypto(ctx, account, declared) {
+export async function enableCrypto(ctx, account, declared, userId = account.user_id) {
   if (account.type === 'paper') throw new Refusal('paper_account', 'A paper account needs no declaration');
   checkAccountActive(account);
-  await ctx.disclosures.require(account.user_id, 'crypto');
+  await ctx.disclosures.require(userId, 'crypto');
   const statements = DECLARATIONS[account.type];
   const missing = Object.keys(statements).find(name => !declared.includes(name));
   if (missing) throw new Refusal('declaration_required', `Please declare this first: ${statements[missing]}`);

@@ -46,8 +46,8 @@ export function addCryptoRoutes(ctx) {
       summary: 'Make the declaration for this kind of account, and turn crypto on',
       body: z.object({ declared: z.array(z.string().max(40)).max(10), strategy_limit_pct: limitSchema.nullish() }),
     },
-    async (account, { body }) => {
-      const enabled = await enableCrypto(ctx, account, body.declared);
+    async (account, { user, body }) => {
+      const enabled = await enableCrypto(ctx, account, body.declared, user.id);
       if (body.strategy_limit_pct !== undefined) await setStrategyLimit(ctx, enabled, body.strategy_limit_pct);
       return cryptoOf(enabled);
     },

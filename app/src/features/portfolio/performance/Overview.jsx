@@ -1,7 +1,7 @@
 import { usePreference } from '../../../hooks';
 import { openPath, pathTo } from '../../../navigation';
 import { AdviceNotice, Columns, EmptyState, QueryView, ScrollBody, TextLink } from '../../../shared';
-import { isPaper, usePositions } from '../../accounts';
+import { can, isPaper, usePositions } from '../../accounts';
 import { usePerformance } from '../queries';
 import { Summary } from '../Summary';
 import { Benchmark } from './Benchmark';
@@ -22,7 +22,7 @@ function Unused({ account }) {
       icon="chart-line"
       title={t('empty.title')}
       message={t('empty.message')}
-      action={account.state === 'active' && !isPaper(account) ? deposit : undefined}
+      action={account.state === 'active' && !isPaper(account) && can(account, 'move') ? deposit : undefined}
     />
   );
 }
