@@ -89,8 +89,8 @@ export async function loadWorkingSets(db, commands) {
     const rows = await db.query(db.table(from).selectSql('$1', fields, where, latest), [
       JSON.stringify(items.map(item => item.by)),
     ]);
-    for (const { asked_by: askedBy, ...row } of rows) {
-      const { set, slots } = items[askedBy - 1];
+    for (const { given_place: place, ...row } of rows) {
+      const { set, slots } = items[place - 1];
       slots.add(Object.assign(set.slot(from, row), { stored: row, row }));
     }
   }

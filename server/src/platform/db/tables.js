@@ -37,7 +37,7 @@ export function describeTable(model) {
     deleteSql: param => `DELETE FROM ${name} USING ${given(param)} given WHERE ${matching(keys)}`,
     // OFFSET 0 keeps the planner on one index lookup per given row, whatever it believes of the table's size.
     selectSql: (param, fields, where = 'true', latest) =>
-      `SELECT given.ordinality::int AS asked_by, matched.* FROM ${given(param)} WITH ORDINALITY given,
+      `SELECT given.ordinality::int AS given_place, matched.* FROM ${given(param)} WITH ORDINALITY given,
        LATERAL (SELECT * FROM ${name} WHERE ${matching(fields)} AND (${where})
          ${latest ? `ORDER BY ${latest} DESC LIMIT 1` : 'OFFSET 0'}) matched`,
   };
