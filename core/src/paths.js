@@ -52,6 +52,12 @@ export const PATHS = {
   allWallets: '/crypto/accounts',
   coin: '/crypto/coins/:symbol',
 
+  moves: '/moves',
+  moveIn: '/move-in',
+  moveOut: '/move-out',
+  move: '/moves/:id',
+  holdingCosts: '/holding-transfers/:id/costs',
+
   cash: '/cash',
   deposit: '/cash/deposit',
   withdraw: '/cash/withdraw',

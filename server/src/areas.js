@@ -33,6 +33,7 @@ import { transfersArea } from '#money/transfers';
 import { yieldsArea } from '#money/yields';
 import { confirmationsArea } from '#trading/confirmations';
 import { corporateActionsArea } from '#trading/corporateActions';
+import { holdingTransfersArea } from '#trading/holdingTransfers';
 import { optionsArea } from '#trading/options';
 import { ordersArea } from '#trading/orders';
 import { paperArea } from '#trading/paper';
@@ -92,6 +93,7 @@ export const GROUPS = {
     venuesArea,
     confirmationsArea,
     optionsArea,
+    holdingTransfersArea,
     paperArea,
   ],
   products: [catalogueArea, cryptoArea, plansArea, orderHistoryArea, reportsArea, incomeArea, performanceArea],

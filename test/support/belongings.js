@@ -3,6 +3,13 @@ import { accepted } from './sandbox.js';
 
 const LEGS = [{ symbol: 'VOO', pct: '100', weight: '100' }];
 export const BANK_ACCOUNT = { currency: 'AUD', holder_name: 'Test Investor', bank_code: '062-000', number: '12345678' };
+const ARRIVING = { symbol: 'MSFT', qty: '10', parcels: [{ acquired_on: '2020-03-02', qty: '10', cost_aud: '2500' }] };
+export const MOVE_IN = {
+  ...ARRIVING,
+  direction: 'in',
+  counterparty: { name: 'Old Broker', reference: 'X0001234567' },
+  holdings: [ARRIVING],
+};
 const PUBLIC_KEY = generateKeyPairSync('rsa', { modulusLength: 2048 })
   .publicKey.export({ type: 'spki', format: 'der' })
   .toString('base64');
@@ -78,6 +85,7 @@ export async function acquireBelongings(brolga, investor) {
     'bank-accounts': await make(`${account}/bank-accounts`, { ...BANK_ACCOUNT, approval }),
     alerts: await make('/alerts', { symbol: 'VOO', direction: 'above', level: '9000' }),
   };
+  ids.moves = ids['holding-transfers'] = await make(`${account}/moves`, { ...MOVE_IN, approval });
   ids.documents = await make(`/applications/${ids.applications}/documents`, documentForm());
   ids.runs = await make(`/plans/${ids.plans}/runs`, { approval });
   await brolga.settle();
@@ -97,6 +105,7 @@ export function requestsFor(document, ids, approval, overrides) {
   function bodyFor(path, { content }) {
     if (content['multipart/form-data']) return documentForm();
     if (path.endsWith('/bank-accounts')) return { ...BANK_ACCOUNT, approval };
+    if (/\/(moves|holding-transfers|parcels)$/.test(path)) return { ...MOVE_IN, approval };
     const fields = [
       ...(content['application/json'].schema.required ?? []),
       ...(/withdrawals|conversions/.test(path) ? ['amount'] : []),

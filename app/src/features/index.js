@@ -14,6 +14,7 @@ import holdings from './holdings';
 import home from './home';
 import income from './income';
 import instrument from './instrument';
+import moves from './moves';
 import notifications from './notifications';
 import onboarding from './onboarding';
 import options from './options';
@@ -60,6 +61,7 @@ export const features = {
   income,
   crypto,
   onboarding,
+  moves,
   privacy,
   settings,
   home,

@@ -22,6 +22,7 @@ export const SLOTS = [
   'portfolio.tabs', // account
   'portfolio.sections', // account, positions
   'holding.tabs', // account, instrument
+  'costs.notices', // account, and perhaps one instrument. Wherever a cost or gain is shown.
   'settings.profile', // user
   'settings.rows',
 ];

@@ -5,6 +5,7 @@ import { importsFeature } from './imports';
 import { linksFeature } from './links';
 import { logFeature } from './log';
 import { mailFeature } from './mail';
+import { movesFeature } from './moves';
 import { privacyFeature } from './privacy';
 import { restoreFeature } from './restore';
 import { tradingFeature } from './trading';
@@ -19,6 +20,7 @@ export const FEATURES = {
   customers: customersFeature,
   trading: tradingFeature,
   transfers: transfersFeature,
+  moves: movesFeature,
   crypto: cryptoFeature,
   imports: importsFeature,
   privacy: privacyFeature,

@@ -9,6 +9,7 @@ export const MEMBER_SCREENS = `
   /portfolio /cash /cash/deposit /cash/withdraw /cash/convert /cash/bank-accounts /cash/bank-accounts/new /cash/yield
   /transfers/:id /crypto /crypto/declaration /crypto/history /crypto/accounts /crypto/coins/:symbol
   /holdings/:symbol /reports /reports/links /disclosures/:kind /disclosures/:kind/accept
+  /moves /move-in /move-out /moves/:id /holding-transfers/:id/costs
   /onboarding /onboarding/account-type /applications/:id /applications/:id/home /applications/:id/tax
   /settings /settings/profile /settings/security /settings/password /settings/options /settings/deletion /not-found
   /paper`

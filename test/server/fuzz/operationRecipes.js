@@ -1,5 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { MOVE_IN } from '../../support/belongings.js';
 import { accepted } from '../../support/sandbox.js';
 import { TABLES } from './routeRecipes.js';
 
@@ -28,6 +29,7 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
   const closure = () => ({ market: 'ASX', date: '2027-07-01' });
   const payment = async () => ({ id: (await make.batch()).payment });
   const bankAccount = async () => ({ id: (await make.bankAccount()).id });
+  const move = async () => ({ id: await make.inAccount('moves', MOVE_IN) });
   async function queuedLine(text, amount) {
     await run('import-statement', {
       file: saved(`${TABLES.statement}2027-03-02,${text} ${make.serial()},${amount}\n`),
@@ -126,6 +128,9 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
       await after('assign-deposit', queuedDeposit)();
       return { id: accepted(await investor.get(`/accounts/${investor.account_id}/transfers`)).items[0].id };
     },
+    'lodge-move': move,
+    'complete-holding-transfer': move,
+    'reject-holding-transfer': move,
     'verify-bank-account': bankAccount,
     'reject-bank-account': bankAccount,
     'book-reversal': () => queuedLine('Reversal', '-5.00'),

@@ -2,7 +2,7 @@ import { DECLARATIONS } from '#core/crypto/declarations';
 import { deletionSubject } from '#core/privacy';
 import { reportLinkSubject } from '#core/reports/inputs';
 import { signCardMessage } from '../../../server/src/platform/links/cards.js';
-import { BANK_ACCOUNT, EXAMPLES } from '../../support/belongings.js';
+import { BANK_ACCOUNT, EXAMPLES, MOVE_IN } from '../../support/belongings.js';
 import { mailedCode } from '../../support/mailedCode.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted } from '../../support/sandbox.js';
@@ -30,6 +30,7 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
   };
   const withNew = makeId => async () => ({ params: { id: await makeId() } });
   const passwordChange = ({ password }) => ({ body: { current_password: password, password: NEW_PASSWORD } });
+  const movingIn = ({ approval }) => ({ body: { ...MOVE_IN, approval } });
   const fundDeclarations = { declared: Object.keys(DECLARATIONS.smsf), strategy_limit_pct: '10' };
   const phone = createPhone();
   async function passkeyEnrolment({ post, password }, authenticator = createAuthenticator(brolga.url)) {
@@ -104,6 +105,15 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
 
     'POST /accounts/{id}/withdrawals': () => ({ body: { bank_account_id: ids['bank-accounts'], amount: '1' } }),
     'POST /accounts/{id}/conversions': () => ({ body: { amount: '100' } }),
+    'POST /accounts/{id}/moves': asNew(movingIn),
+    'POST /accounts/{id}/holding-transfers': asNew(movingIn),
+    'POST /moves/{id}/cancel': withNew(() => make.inAccount('moves', MOVE_IN)),
+    'PUT /holding-transfers/{id}/parcels': () => ({ body: { parcels: MOVE_IN.parcels } }),
+    'GET /console/moves/{id}/form': withNew(async () => {
+      const id = await make.inAccount('moves', MOVE_IN);
+      accepted(await reviewer.run('lodge-move', { id }));
+      return id;
+    }),
     'POST /transfers/{id}/cancel': withNew(make.withdrawal),
     'POST /accounts/{id}/bank-accounts': asNew(({ approval }) => ({ body: { ...BANK_ACCOUNT, approval } })),
     async 'DELETE /bank-accounts/{id}'() {

@@ -33,6 +33,10 @@ const BEYOND_VIEWING = {
     'POST /accounts/{id}/bank-accounts',
     'DELETE /bank-accounts/{id}',
     'POST /accounts/{id}/surrenders',
+    'POST /accounts/{id}/moves',
+    'POST /moves/{id}/cancel',
+    'POST /accounts/{id}/holding-transfers',
+    'PUT /holding-transfers/{id}/parcels',
   ],
   manage: [
     'PATCH /accounts/{id}',

@@ -1,6 +1,6 @@
 import { formatAveragePrice, formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { LazyBoundary, openPath, pathTo, slotEntries } from '../../navigation';
+import { LazyBoundary, openPath, pathTo, Slot, slotEntries } from '../../navigation';
 import { refreshAccount } from '../../services/cache/queryClient';
 import {
   AdviceNotice,
@@ -19,7 +19,7 @@ import {
 } from '../../shared';
 import { sizes, space, useIsDesktop } from '../../theme';
 import { isPaper, PaperBanner, useCurrentAccount, useMask, usePositions, WithAccount } from '../accounts';
-import { shown, titleOf, TradeButtons, useInstrument } from '../instrument';
+import { shown, shownCost, titleOf, TradeButtons, useInstrument } from '../instrument';
 import { HoldingValue } from './HoldingValue';
 import { useHolding } from './useHolding';
 
@@ -49,7 +49,10 @@ function Standing({ account, instrument }) {
       />
       <Panel>
         <ValueRow label={t('held')} value={mask(formatQty(held.qty))} />
-        <ValueRow label={t('average')} value={`${currency} ${formatAveragePrice(held.avg_cost)}`} />
+        <ValueRow
+          label={t('average')}
+          value={shownCost(held.avg_cost, cost => `${currency} ${formatAveragePrice(cost)}`)}
+        />
         <ValueRow label={t('last')} value={`${currency} ${shown(held.last)}`} />
       </Panel>
     </Stack>
@@ -82,6 +85,7 @@ function Holding({ account, instrument, tab, onTab }) {
     <>
       {isPaper(account) && <PaperBanner />}
       <Standing account={account} instrument={instrument} />
+      <Slot name="costs.notices" account={account} instrument={instrument} />
     </>
   );
   const sections = (

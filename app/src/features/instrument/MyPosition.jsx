@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { Change, EmptyState, ListSkeleton, QueryView, Stack, TextLink, ValueRow } from '../../shared';
 import { AccountSwitcher, useIsMasked, useLivePosition, useMask, usePositions, WithAccount } from '../accounts';
-import { shown, titleOf } from './figures';
+import { shown, shownCost, titleOf } from './figures';
 
 const skeleton = <ListSkeleton rows={3} avatar={false} padded={false} />;
 
@@ -24,13 +24,15 @@ function Figures({ held }) {
       <ValueRow
         label={t('averageCost')}
         hint={t('withFees')}
-        value={`${position.currency} ${formatAveragePrice(position.avg_cost)}`}
+        value={shownCost(position.avg_cost, cost => `${position.currency} ${formatAveragePrice(cost)}`)}
       />
-      <ValueRow label={t('cost')} value={money(position.cost)} />
+      <ValueRow label={t('cost')} value={shownCost(position.cost, money)} />
       <ValueRow label={t('value')} value={shown(position.market_value, money)} />
       <ValueRow
         label={t('unrealised')}
-        value={change(isMasked ? null : position.unrealised_pl, position.unrealised_pl_pct)}
+        value={shownCost(position.cost, () =>
+          change(isMasked ? null : position.unrealised_pl, position.unrealised_pl_pct),
+        )}
       />
       <ValueRow label={t('today')} value={mask(change(position.day_change))} />
       <ValueRow label={t('weight')} value={shown(position.weight_pct, formatPercent)} />

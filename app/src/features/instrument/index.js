@@ -1,7 +1,7 @@
 import { screen } from '../../navigation';
 import { strings } from './strings';
 
-export { dayChangeOf, shown, titleOf, useLastPrice } from './figures';
+export { dayChangeOf, shown, shownCost, titleOf, useLastPrice } from './figures';
 export { InstrumentPicker } from './InstrumentPicker';
 export { InstrumentCell, InstrumentRow, ListingBadge } from './InstrumentRow';
 export { MarketStatus } from './MarketStatus';
@@ -12,6 +12,7 @@ export {
   fetchTradingRules,
   useInstrument,
   useInstrumentSearch,
+  useToday,
   useTradingRules,
   useTrend,
 } from './queries';

@@ -1,4 +1,5 @@
 import { createCalendar } from '@brolga/core/calendar/calendar';
+import { sydneyDate } from '@brolga/core/calendar/dates';
 import { ratesAt } from '@brolga/core/fees/rates';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useApiQuery, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
@@ -70,3 +71,6 @@ export const useTradingRules = () =>
     refetchInterval: 10_000,
     subscribed: useIsOnScreen(),
   });
+
+/** The server's Sydney date. */
+export const useToday = () => sydneyDate(useTradingRules().data?.now ?? new Date());

@@ -51,7 +51,8 @@ export const strings = {
   },
   position: {
     qty: 'Quantity',
-    offered: '{{qty}} set aside to sell or exercise',
+    offered: '{{qty}} set aside to sell, exercise or transfer',
+    unknown: 'Unknown',
     averageCost: 'Average cost',
     withFees: 'Includes the fees paid to buy',
     cost: 'Total cost',

@@ -2,6 +2,8 @@ import { lazyNamed, pathTo, screen } from '../../navigation';
 import { NewUserRedirect } from './NewUserRedirect';
 import { strings } from './strings';
 
+export { StepHeading } from './StepHeading';
+
 export default {
   strings,
   screens: [

@@ -7,12 +7,12 @@ import { useQuote } from '../../hooks';
 import { LineChart, Panel, Stat, StatRow, ValueRow } from '../../shared';
 import { useMoney, usePositions } from '../accounts';
 
-/** The account's shares of the underlying, and its contracts of the same expiry. */
+/** The account's shares of the underlying, and its contracts of the same expiry. Shares of unknown cost have no payoff. */
 function relatedLegs(positions, { underlying, expiry }) {
   return positions.flatMap(({ symbol, qty, cost, multiplier }) => {
     const contract = parseOptionSymbol(symbol);
     const isRelated = symbol === underlying || (contract?.underlying === underlying && contract.expiry === expiry);
-    return isRelated ? { instrument: contract ?? { symbol, multiplier }, qty, cost } : [];
+    return isRelated && cost !== null ? { instrument: contract ?? { symbol, multiplier }, qty, cost } : [];
   });
 }
 

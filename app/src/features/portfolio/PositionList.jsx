@@ -5,7 +5,7 @@ import { openPath, pathTo } from '../../navigation';
 import { BigFigure, Bleed, Change, Shortened, Stack, Table, Text } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { useIsMasked, useLivePosition, useMask } from '../accounts';
-import { InstrumentCell, InstrumentRow, shown } from '../instrument';
+import { InstrumentCell, InstrumentRow, shown, shownCost } from '../instrument';
 
 export const SHOWN_AT_FIRST = 30;
 
@@ -35,8 +35,17 @@ function Today(props) {
 }
 
 function Unrealised(props) {
+  const { t } = useTranslation('portfolio');
   const live = useFigures(props);
-  return <Change amount={useIsMasked() ? null : live.unrealised_pl} percent={live.unrealised_pl_pct} align="right" />;
+  const isMasked = useIsMasked();
+  if (live.cost === null) {
+    return (
+      <Text variant="small" tone="muted" align="right">
+        {t('costUnknown')}
+      </Text>
+    );
+  }
+  return <Change amount={isMasked ? null : live.unrealised_pl} percent={live.unrealised_pl_pct} align="right" />;
 }
 
 const columnsFor = (t, mask, audRate) =>
@@ -49,7 +58,7 @@ const columnsFor = (t, mask, audRate) =>
       render: row => <InstrumentCell instrument={row} />,
     },
     { key: 'qty', render: row => mask(formatQty(row.qty)) },
-    { key: 'avg_cost', render: row => formatAveragePrice(positionInAud(row, audRate).avg_cost) },
+    { key: 'avg_cost', render: row => shownCost(positionInAud(row, audRate).avg_cost, formatAveragePrice) },
     { key: 'last', render: row => <Last position={row} audRate={audRate} /> },
     { key: 'market_value', flex: 1.3, render: row => <MarketValue position={row} audRate={audRate} /> },
     { key: 'day_change', flex: 1.4, render: row => <Today position={row} audRate={audRate} /> },

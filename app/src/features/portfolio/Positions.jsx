@@ -82,6 +82,7 @@ export function Positions({ account }) {
         {({ items, totals }) => (
           <>
             <Summary account={account} />
+            <Slot name="costs.notices" account={account} />
             {items.length === 0 ? (
               <EmptyState
                 icon="briefcase-outline"

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Change, Panel, Row, Stack, Stat, StatRow, Text } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
 import { AccountTotal, MaskButton, useMask, useValuation } from '../accounts';
+import { shownCost } from '../instrument';
 import { groupsOf } from './groups';
 
 export function Summary({ account }) {
@@ -35,7 +36,9 @@ export function Summary({ account }) {
           ))}
           <Stat
             label={t('unrealised')}
-            value={mask(<Change amount={valuation.unrealised_pl} variant="body" weight="semibold" />)}
+            value={mask(
+              shownCost(valuation.unrealised_pl, gain => <Change amount={gain} variant="body" weight="semibold" />),
+            )}
           />
         </StatRow>
       </Panel>

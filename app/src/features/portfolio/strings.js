@@ -10,6 +10,7 @@ export const strings = {
   cashIn: '{{currency}} cash',
   held: '+ {{amount}} held',
   unrealised: 'Unrealised P/L (AUD)',
+  costUnknown: 'Cost unknown',
   holding: '{{qty}} held · {{weight}} weight',
   columns: {
     name: 'Holding',

@@ -5,7 +5,13 @@ import { queryClient, refreshAccount } from '../../services/cache/queryClient';
 import { fetchTradingRules } from '../instrument';
 import { orderEndpoint, showPlaced } from '../orders';
 
-const PAGES = { transfers: pathTo.transfer, plans: pathTo.plan, baskets: pathTo.basket, runs: pathTo.run };
+const PAGES = {
+  transfers: pathTo.transfer,
+  plans: pathTo.plan,
+  baskets: pathTo.basket,
+  runs: pathTo.run,
+  moves: pathTo.move,
+};
 
 /** One transfer, plan, basket or run. `kind` is the first part of its route. */
 export const useRecord = (kind, id, options) => useApiQuery([kind, id], `/${kind}/${encodeURIComponent(id)}`, options);

@@ -2,6 +2,7 @@ export const strings = {
   kinds: {
     orders: 'order',
     transfers: 'transfer',
+    moves: 'transfer of holdings',
     plans: 'plan',
     plan_edits: 'plan change',
     baskets: 'basket',

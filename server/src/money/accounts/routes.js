@@ -106,7 +106,7 @@ export function addAccountRoutes(ctx) {
   accountRoute(
     {
       path: '/activity',
-      summary: 'Every cash movement, with a running balance',
+      summary: 'Every cash movement, with a running balance. Without a currency, transfers of holdings too.',
       query: pageQuery.extend({ currency: currency.optional() }),
       response: listOf(activitySchema),
     },

@@ -90,5 +90,6 @@ export const activitySchema = z
     amount: cash,
     balance: cash.describe('Available plus held, after this movement'),
     order_id: id.nullable(),
+    move_id: id.nullable().describe('Set on a transfer of holdings, in which no cash moves'),
   })
   .openapi('CashMovement');

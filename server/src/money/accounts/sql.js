@@ -3,12 +3,23 @@ import { CASH_WORDING } from '#core/transfers/cashWording';
 
 const CASH_MOVEMENTS = `
   SELECT id, effective_at AS at, kind, ${CASH_WORDING}, asset AS currency, amount, balance,
-    (SELECT orders.id FROM orders WHERE orders.id = ref_id) AS order_id
+    (SELECT orders.id FROM orders WHERE orders.id = ref_id) AS order_id, NULL AS move_id
   FROM ledger_entries
   WHERE account_id = $1 AND is_cash AND ($2::text IS NULL OR asset = $2) AND ($3::bigint IS NULL OR id < $3)
   ORDER BY id DESC LIMIT $4`;
 export const cashMovements = (db, accountId, { currency = null, before = null, limit }) =>
   db.query(CASH_MOVEMENTS, [accountId, currency, before, limit]);
+
+// No cash moves with them, so each carries on the AUD balance.
+const UNIT_TRANSFERS = `
+  SELECT entry.id, effective_at AS at, kind, description, 'AUD' AS currency, 0 AS amount, NULL AS order_id, move_id,
+    coalesce((SELECT balance FROM ledger_entries
+      WHERE account_id = $1 AND asset = 'AUD' AND is_cash AND id < entry.id ORDER BY id DESC LIMIT 1), 0) AS balance
+  FROM ledger_entries entry JOIN holding_transfers ON holding_transfers.id = ref_id
+  WHERE entry.account_id = $1 AND kind IN ('transfer_in', 'transfer_out') AND ($2::bigint IS NULL OR entry.id < $2)
+  ORDER BY entry.id DESC LIMIT $3`;
+export const unitTransfers = (db, accountId, { before = null, limit }) =>
+  db.query(UNIT_TRANSFERS, [accountId, before, limit]);
 
 const HELD_SINCE = `
   SELECT * FROM positions WHERE account_id = $1

@@ -1,5 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { createCardLink } from '#platform/links';
+import { mailHolders } from './bankAccounts.js';
 import { findDepositAccount } from './bankDeposits.js';
 import { amountOf, unsettledRows } from './bookedTransfer.js';
 import { expireCardDeposits } from './cardDeposits.js';
@@ -17,9 +18,10 @@ import { HELD_FOR_WITHDRAWALS } from './sql.js';
 import { creditMatched } from './statements/importStatement.js';
 import { statementOperations } from './statements/operations.js';
 import { addStatementRoutes } from './statements/routes.js';
+import { prepareWithdrawable } from './withdrawable.js';
 
 export { amountOf } from './bookedTransfer.js';
-export { accountName } from './decision.js';
+export { accountName, decision } from './decision.js';
 export { paymentReference } from './payments/bankFiles.js';
 
 function setup(ctx) {
@@ -55,6 +57,8 @@ function setup(ctx) {
     conversionRows: accountId => unsettledRows(accountId, ctx.clock.now()),
     offerConversion: (book, wanted) => offerConversion(ctx, book, wanted),
     findDepositAccount: name => findDepositAccount(ctx, name),
+    prepareWithdrawable: account => prepareWithdrawable(ctx, account),
+    mailHolders: (user, account, mail) => mailHolders(ctx, user, account, mail),
     findWithdrawal: id => findWithdrawal(ctx, id),
     markPastPayment: (seen, actor) => markPastPayment(ctx, seen, actor),
     recordPastPayment: (payment, alongside) => recordPastPayment(ctx, payment, alongside),

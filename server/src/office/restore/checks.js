@@ -1,5 +1,6 @@
 import { Op } from 'sequelize';
 import { formatDate, formatSydneyTime, sydneyDate } from '#core/calendar/dates';
+import { unitsOf } from '#core/moves/requests';
 import { describeOrder } from '#core/orders/progress';
 import { formatBankCode } from '#core/transfers/requests';
 import { readSeqPage } from '#platform/http';
@@ -35,6 +36,16 @@ async function describeOrders(ctx, orders) {
       needs_terms: order.is_deferred,
     };
   });
+}
+
+async function describeHoldingTransfers(ctx, transfers) {
+  const where = { id: transfers.map(transfer => transfer.account_id) };
+  const accounts = await ctx.db.models.Account.findAll({ where, raw: true });
+  return transfers.map(transfer => ({
+    ...transfer,
+    user_id: accounts.find(({ id }) => id === transfer.account_id).user_id,
+    description: `Transfer ${transfer.direction} of ${unitsOf(transfer)}, not booked`,
+  }));
 }
 
 /** What may have happened between the backup and the restore. Only the outside world knows, so a person checks it. */
@@ -84,6 +95,14 @@ export const CHECKS = {
     }),
     describe: (ctx, deposits) =>
       deposits.map(deposit => ({ ...deposit, description: `Card deposit of ${amountOf(deposit)}, not credited` })),
+  },
+  holdings: {
+    title: 'Transfers of holdings',
+    advice:
+      "Compare these with the broker's statement, and book again each that has moved (complete-holding-transfer). A customer who asked later must ask again.",
+    model: 'HoldingTransfer',
+    where: () => ({ status: 'pending' }),
+    describe: describeHoldingTransfers,
   },
   erasures: {
     title: 'Erased customers',

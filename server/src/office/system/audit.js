@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ACTION_CHECKS } from './auditChecks/actions.js';
 import { balanceChecks } from './auditChecks/balances.js';
+import { MOVE_CHECKS } from './auditChecks/moves.js';
 import { ORDER_CHECKS } from './auditChecks/orders.js';
 import { STOP_CHECKS } from './auditChecks/stops.js';
 import { TRANSFER_CHECKS } from './auditChecks/transfers.js';
@@ -14,6 +15,7 @@ export const auditChecks = ctx => ({
   ...ORDER_CHECKS,
   ...STOP_CHECKS,
   ...TRANSFER_CHECKS,
+  ...MOVE_CHECKS,
   ...ACTION_CHECKS,
 });
 

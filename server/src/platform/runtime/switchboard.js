@@ -38,6 +38,8 @@ const IMMEDIATE_HOOKS = [
   'onHoldingSplit', // (book, symbol, { ratio, cutOff, repricedAt, last }), once the position is rescaled
   'onUnitsShort', // (book, symbol, cause), to free units that are set aside and no longer there
   'onOrderEnded', // (book, order)
+  'onHoldingRenamed', // (book, symbol, newSymbol)
+  'leavingUnits', // (accountId) => a selection of rows, each with the `symbol` and `qty` of units on their way out
   'onPastTradeChanged', // (book, symbol, tradedAt)
 ];
 

@@ -1,5 +1,6 @@
 import { SYDNEY } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
+import { MOVEMENT_VALUE_AUD } from '#money/books';
 
 const dayOf = instant => `(${instant} AT TIME ZONE '${SYDNEY}')::date`;
 const cents = amount => `coalesce(${amount} * 100, 0)::float8`;
@@ -9,6 +10,10 @@ const IS_LANDMARK = `kind IN ('split', 'symbol_change', 'paper_balance', 'paper_
 // The range and order leave the planner only the account's own index, and not the whole ledger's.
 const lastEntry = isCash => `(
   SELECT id FROM ledger_entries WHERE account_id = $1 AND is_cash <= ${isCash} ORDER BY is_cash DESC, id DESC LIMIT 1)`;
+
+const beganAt = accountId => `least(
+  (SELECT min(effective_at) FROM ledger_entries WHERE account_id = ${accountId} AND is_cash),
+  (SELECT min(at) FROM movements WHERE account_id = ${accountId}))`;
 
 // An adjusted option has no action of its own: its units leave one symbol and join another.
 const HISTORY = `
@@ -26,9 +31,7 @@ const HISTORY = `
   )
   SELECT greatest(${lastEntry(true)}, ${lastEntry(false)}, 0) AS entry_id,
     coalesce((SELECT id FROM reset), 0) AS reset_id,
-    coalesce((SELECT at FROM reset), least(
-      (SELECT min(effective_at) FROM ledger_entries WHERE account_id = $1 AND is_cash),
-      (SELECT min(at) FROM movements WHERE account_id = $1))) AS began_at,
+    coalesce((SELECT at FROM reset), ${beganAt('$1')}) AS began_at,
     (SELECT coalesce(max(date), '0001-01-01')::text FROM closed_days) AS closed_through,
     (SELECT coalesce(json_agg(renames ORDER BY at, seq), '[]') FROM renames) AS renames,
     (SELECT coalesce(json_agg(${dayOf('effective_at')}), '[]') FROM price_splits JOIN positions USING (symbol)
@@ -47,23 +50,26 @@ const NEXT_LACKING = `
     AND EXISTS (SELECT FROM closed_days WHERE date >= $1::date)
     AND NOT EXISTS (SELECT FROM performance_months WHERE account_id = accounts.id AND last_day = $1::date
       AND entry_id >= ALL (SELECT id FROM ledger_entries WHERE account_id = accounts.id AND ${IS_LANDMARK}))
-    AND (SELECT ${dayOf('min(effective_at)')} FROM ledger_entries WHERE account_id = accounts.id AND is_cash) <= $1::date
+    AND ${dayOf(beganAt('accounts.id'))} <= $1::date
   ORDER BY id LIMIT 1`;
 /**
- * The first open account after `afterId` that had money by a month's end, and has not stored that month since its last
+ * The first open account after `afterId` that had money or holdings by a month's end, and has not stored that month since its last
  * split, new symbol or reset.
  */
 export const nextAccountLacking = (db, monthEnd, afterId) => db.one(NEXT_LACKING, [monthEnd, afterId]);
 
-// What the house covered of a purchase comes off its fees.
+// What the house covered of a purchase comes off its fees. A transfer counts at its value, and not at its cost.
 const TRADES = `
   SELECT ${dayOf('at')}::text AS date, symbol, sum(qty) AS qty,
-    ${cents('sum(amount_aud) FILTER (WHERE qty > 0)')} AS bought, ${cents('sum(amount_aud) FILTER (WHERE qty < 0)')} AS sold,
+    ${cents('sum(value_aud) FILTER (WHERE qty > 0)')} AS bought, ${cents('sum(value_aud) FILTER (WHERE qty < 0)')} AS sold,
+    ${cents("sum(value_aud) FILTER (WHERE kind = 'transfer_in')")} AS moved_in,
+    ${cents("sum(value_aud) FILTER (WHERE kind = 'transfer_out')")} AS moved_out,
     ${cents('sum(sign(qty) * amount - coalesce(costs, 0))')} AS traded,
     ${cents('sum(CASE WHEN covered = 0 THEN 0 ELSE round(amount / rate, 2) - amount_aud END - round(costs / rate, 2))')} AS fees
   FROM movements moved LEFT JOIN LATERAL (
     SELECT brokerage + fees + fx_fee + spread AS costs, covered, CASE WHEN symbol LIKE '%.AX' THEN 1 ELSE fx_rate END AS rate
-    FROM fills WHERE id = moved.id OFFSET 0) fill ON true
+    FROM fills WHERE id = moved.id OFFSET 0) fill ON true,
+    LATERAL (SELECT ${MOVEMENT_VALUE_AUD} AS value_aud) valued
   WHERE account_id = $1 AND at >= $2 AND at < $3 AND cause <> 'paper_reset' GROUP BY 1, 2`;
 export const tradesByDay = (db, accountId, { from, until }) => db.query(TRADES, [accountId, from, until]);
 

@@ -100,6 +100,7 @@ export async function holdingCommands(ctx, action, { repricedAt, last }) {
       tellHolder(ctx, book, { kind, ...notice });
       if (kind === 'split')
         ctx.hooks.onHoldingSplit(book, symbol, { ratio: terms.ratio, cutOff: timing.at, repricedAt, last });
+      if (isRename) ctx.hooks.onHoldingRenamed(book, symbol, terms.new_symbol);
       if (book.freeUnits(symbol).lt(0)) ctx.hooks.onUnitsShort(book, symbol, `The ${kind.replace('_', ' ')}`);
       if (timing.isBackdated && book.freeUnits(symbol).lt(0)) {
         ctx.accounts.recordDebt(book, {

@@ -1,0 +1,50 @@
+import { unitsOf } from '#core/moves/requests';
+import { PRICE_PLACES } from '#core/money';
+import { positiveDecimal, z } from '#platform/http';
+import { decision } from '#money/transfers';
+import { forOperators } from './consoleRoutes.js';
+import { completeTransfer, lodgeMove, rejectTransfer } from './settleMove.js';
+
+const MOST_LISTED = 200;
+
+const linesOf = ({ id, direction, counterparty: other, holder, stage, holdings }) => [
+  `${id}  ${holder.name}, ${direction === 'in' ? 'in from' : 'out to'} ${other.name} (${other.reference}): ${stage}`,
+  ...holdings.map(transfer => `  ${transfer.id}  ${unitsOf(transfer)}: ${transfer.status}`),
+];
+
+export const moveOperations = [
+  {
+    name: 'moves',
+    summary: 'List the moves of holdings that are under way, each with its transfers',
+    readOnly: true,
+    input: z.object({}),
+    async run(ctx) {
+      const where = { ended_at: null, awaits_approval: false };
+      const moves = await ctx.db.models.HoldingMove.findAll({ where, order: ['seq'], limit: MOST_LISTED, raw: true });
+      return { message: (await forOperators(ctx, moves)).flatMap(linesOf).join('\n') || 'No moves are under way.' };
+    },
+  },
+  decision({
+    name: 'lodge-move',
+    summary: "Confirm that both sides of a move are in the holder's name, and that it is going to the other firm",
+    thing: 'move',
+    act: (ctx, { id }) => lodgeMove(ctx, id).then(() => 'Lodged. Download its form from the console.'),
+  }),
+  decision({
+    name: 'complete-holding-transfer',
+    summary: 'Book a holding that has arrived from, or left for, another firm',
+    thing: 'holding transfer',
+    fields: { price: positiveDecimal(PRICE_PLACES).optional().describe("Today's price, if Brolga has none") },
+    async act(ctx, input) {
+      const done = await completeTransfer(ctx, input);
+      return `Booked ${unitsOf(done)} ${done.direction}.`;
+    },
+  }),
+  decision({
+    name: 'reject-holding-transfer',
+    summary: 'Refuse the transfer of one holding, and tell the customer why',
+    thing: 'holding transfer',
+    fields: { reason: z.string().trim().min(1).max(300).describe('The customer reads this') },
+    act: (ctx, input) => rejectTransfer(ctx, input).then(() => 'Refused. The customer has been told.'),
+  }),
+];
