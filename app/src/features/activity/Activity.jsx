@@ -27,11 +27,16 @@ import { DepositButton } from '../home';
 import { downloadActivity, useActivity } from './queries';
 
 // Money going out is not a loss, so only money coming in is coloured.
-const amountOf = ({ amount }) => (
-  <Change amount={amount} variant="body" weight="semibold" tone={Number(amount) > 0 ? 'gain' : 'text'} />
+const amountOf = ({ amount, move_id: moveId }) => (
+  <Change
+    amount={moveId ? null : amount}
+    variant="body"
+    weight="semibold"
+    tone={Number(amount) > 0 ? 'gain' : 'text'}
+  />
 );
-const hasOrder = movement => Boolean(movement.order_id);
-const openOrder = movement => openPath(pathTo.order(movement.order_id));
+const hasRecord = row => Boolean(row.order_id ?? row.move_id);
+const openRecord = row => openPath(row.order_id ? pathTo.order(row.order_id) : pathTo.move(row.move_id));
 
 function Movements({ account, query }) {
   const { t } = useTranslation('activity');
@@ -56,7 +61,7 @@ function Movements({ account, query }) {
       { key: 'amount', align: 'right', render: row => mask(amountOf(row)) },
       { key: 'balance', align: 'right', render: row => mask(formatAmount(row.balance)) },
     ].map(column => ({ ...column, title: t(`columns.${column.key}`) }));
-    return <Table {...list} label={t('title')} columns={columns} onRowPress={openOrder} canPress={hasOrder} />;
+    return <Table {...list} label={t('title')} columns={columns} onRowPress={openRecord} canPress={hasRecord} />;
   }
   return (
     <EndlessList
@@ -71,14 +76,14 @@ function Movements({ account, query }) {
           subtitle={[formatFullMoment(row.at), account.is_shared && row.approved_by_name].filter(Boolean).join(' · ')}
           value={mask(amountOf(row))}
           valueHint={maskWithin(formatMoney(row.balance, row.currency))}
-          onPress={hasOrder(row) ? () => openOrder(row) : undefined}
+          onPress={hasRecord(row) ? () => openRecord(row) : undefined}
         />
       )}
     />
   );
 }
 
-/** Every cash movement of an account, newest first, with the balance after it. */
+/** Every cash movement and transfer of holdings in an account, newest first, with the balance after it. */
 export function Activity({ account }) {
   const { t } = useTranslation('activity');
   const isOffline = useIsOffline();

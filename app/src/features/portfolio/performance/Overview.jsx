@@ -1,5 +1,5 @@
 import { usePreference } from '../../../hooks';
-import { openPath, pathTo } from '../../../navigation';
+import { openPath, pathTo, Slot } from '../../../navigation';
 import { AdviceNotice, Columns, EmptyState, QueryView, ScrollBody, TextLink } from '../../../shared';
 import { can, isPaper, usePositions } from '../../accounts';
 import { usePerformance } from '../queries';
@@ -58,6 +58,7 @@ export function Overview({ account }) {
         {() => (
           <>
             <Summary account={account} />
+            <Slot name="costs.notices" account={account} />
             <PeriodChips />
             <QueryView query={query} isEmpty={isUnused} empty={<Unused account={account} />}>
               {performance => <Results performance={performance} onBenchmark={setBenchmark} />}
