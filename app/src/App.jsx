@@ -7,6 +7,7 @@ import { features } from './features';
 import { LockGate } from './features/auth';
 import { useIsDelayed, useIsOffline, usePreference, useServerInfo } from './hooks';
 import { setUpText } from './i18n';
+import { openPath, pathTo } from './navigation';
 import { AppNavigation } from './navigation/AppNavigation';
 import { ErrorBoundary } from './navigation/ErrorBoundary';
 import { notFound } from './navigation/NotFoundScreen';
@@ -24,6 +25,8 @@ setUpText(features);
 addReducers(features);
 registerFeatures({ ...features, notFound });
 Object.values(features).forEach(feature => feature.start?.());
+
+const openHelp = () => openPath(pathTo.help());
 
 function Screens() {
   const { colors } = useTheme();
@@ -43,6 +46,7 @@ function Screens() {
         isLocked={isLocked}
         isOnHold={is_on_hold && status === 'signedIn' && !isLocked}
         serverUrl={serverUrl}
+        openHelp={openHelp}
         simulationUrl={simulation_url}
       >
         <ErrorBoundary>

@@ -1,2 +1,3 @@
 export * from '../../app/src/shared';
 export * from '../../app/src/theme';
+export { Table } from './parts/Table';

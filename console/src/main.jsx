@@ -7,7 +7,6 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Router } from 'wouter';
 import '../../app/web/fonts.css';
 import '../../app/web/page.css';
-import './narrowWindow.css';
 import { FEATURES } from './features';
 import { Console } from './frame/Console';
 import { kitStrings, ThemeProvider } from './kit';

@@ -78,6 +78,9 @@ export const PATHS = {
   password: '/settings/password',
   optionsAccess: '/settings/options',
   deletion: '/settings/deletion',
+  help: '/settings/help',
+  supportCase: '/support-cases/:id',
+  newSupportCase: '/support-cases/new/:about/:id',
 };
 
 function fillIn(pattern, values) {

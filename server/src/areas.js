@@ -48,10 +48,12 @@ import { orderHistoryArea } from '#products/orderHistory';
 import { plansArea } from '#products/plans';
 import { reportsArea } from '#products/reports';
 import { customersArea } from '#office/customers';
+import { helpArea } from '#office/help';
 import { importsArea } from '#office/imports';
 import { linkStatesArea } from '#office/linkStates';
 import { privacyArea } from '#office/privacy';
 import { restoreArea } from '#office/restore';
+import { supportArea } from '#office/support';
 import { systemArea } from '#office/system';
 
 /**
@@ -97,7 +99,7 @@ export const GROUPS = {
     paperArea,
   ],
   products: [catalogueArea, cryptoArea, plansArea, orderHistoryArea, reportsArea, incomeArea, performanceArea],
-  office: [importsArea, customersArea, linkStatesArea, systemArea, privacyArea, restoreArea],
+  office: [importsArea, customersArea, helpArea, supportArea, linkStatesArea, systemArea, privacyArea, restoreArea],
 };
 
 export const AREAS = Object.values(GROUPS).flat();

@@ -37,7 +37,7 @@ test('a reviewer signs in with a password and a mailed code, restricts an accoun
   await expect(button(page, 'Lift restriction')).toBeVisible();
   expect((await ann.draft({ symbol: 'VOO', qty: '1' })).body.code).toBe('account_restricted');
 
-  await button(page, 'Log').last().click();
+  await button(page, 'Account log').click();
   await expect(page.getByRole('main')).toContainText(`${email}restrict${ann.account_id}`);
   await button(page, 'You').click();
   await button(page, 'Sign out').click();
@@ -135,14 +135,21 @@ test('every console page is accessible, fits the window and has all its words, i
   await applicant.apply('identity');
   const application = await applicant.apply('smsf');
   const ann = await brolga.investor({ cash: { AUD: '5000', USD: '5000' } });
-  const bankAccount = (await acquireBelongings(brolga, ann))['bank-accounts'];
+  const ids = await acquireBelongings(brolga, ann);
+  const bankAccount = ids['bank-accounts'];
   const reviewer = await openConsole(page, brolga);
   accepted(await reviewer.run('verify-bank-account', { id: bankAccount }));
   const withdrawal = { bank_account_id: bankAccount, amount: '100', approval: ann.approval };
   accepted(await ann.post(`/accounts/${ann.account_id}/withdrawals`, withdrawal));
   const batch = accepted(await reviewer.run('batch-payments', { currency: 'AUD' }));
 
-  const paths = consolePaths({ cases: application.id, customers: ann.user_id, batches: batch.subject });
+  const paths = consolePaths({
+    ...ids,
+    queries: ids['support-cases'],
+    cases: application.id,
+    customers: ann.user_id,
+    batches: batch.subject,
+  });
   expect(paths).toContain(`/console/cases/${application.id}`);
   expect(paths.join()).not.toContain('undefined');
   for (const colorScheme of ['light', 'dark']) {

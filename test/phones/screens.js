@@ -6,6 +6,7 @@ export const GUEST_CONTENT = {
   '/sign-in': 'Forgot password?',
   '/sign-up': 'Already have an account?',
   '/reset-password': 'New password',
+  '/settings/help': 'hello@brolga.example',
 };
 
 /** Something that each screen shows only once it has its data. */
@@ -83,6 +84,9 @@ export const MEMBER_CONTENT = {
   '/settings/password': 'Current password',
   '/settings/options': 'Sample Super Fund',
   '/settings/deletion': 'What must be cleared first',
+  '/settings/help': 'Conversion of AUD 100.00',
+  '/support-cases/:id': 'Why this price?',
+  '/support-cases/new/:about/:id': 'Send query',
   '/not-found': 'Page not found',
   '/paper': 'Paper balance',
 };

@@ -48,7 +48,9 @@ export const EXAMPLES = {
   drawings: [],
   ids: [],
   subject: 'order',
+  message: 'Why this price?',
   makes: 'transfers',
+  mode: 'cash',
   request_id: randomUUID(),
   public_key: PUBLIC_KEY,
 };
@@ -87,6 +89,7 @@ export async function acquireBelongings(brolga, investor) {
   };
   ids.moves = ids['holding-transfers'] = await make(`${account}/moves`, { ...MOVE_IN, approval });
   ids.documents = await make(`/applications/${ids.applications}/documents`, documentForm());
+  ids['support-cases'] = await make(`/transfers/${ids.transfers}/support-cases`, { message: EXAMPLES.message });
   ids.runs = await make(`/plans/${ids.plans}/runs`, { approval });
   await brolga.settle();
   return ids;

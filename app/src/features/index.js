@@ -10,6 +10,7 @@ import confirmations from './confirmations';
 import crypto from './crypto';
 import disclosures from './disclosures';
 import etfs from './etfs';
+import help from './help';
 import holdings from './holdings';
 import home from './home';
 import income from './income';
@@ -63,6 +64,7 @@ export const features = {
   onboarding,
   moves,
   privacy,
+  help,
   settings,
   home,
   activity,

@@ -12,11 +12,12 @@ export function KitProvider({
   isOnHold = false,
   simulationUrl = null,
   serverUrl = '',
+  openHelp,
   children,
 }) {
   const facts = useMemo(
-    () => ({ isOffline, isDelayed, isLocked, isOnHold, simulationUrl, serverUrl }),
-    [isOffline, isDelayed, isLocked, isOnHold, simulationUrl, serverUrl],
+    () => ({ isOffline, isDelayed, isLocked, isOnHold, simulationUrl, serverUrl, openHelp }),
+    [isOffline, isDelayed, isLocked, isOnHold, simulationUrl, serverUrl, openHelp],
   );
   return (
     <KitContext value={facts}>

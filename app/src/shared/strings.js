@@ -10,6 +10,7 @@ export const kitStrings = {
   delayed: 'Delayed',
   delayedMessage: 'Prices have stopped updating.',
   done: 'Done',
+  help: 'Help and complaints',
   errorMessage: 'Something went wrong on our side.',
   errorTitle: 'We couldn’t load this',
   generalAdvice: 'General information only, not personal advice.',

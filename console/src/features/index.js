@@ -8,6 +8,7 @@ import { mailFeature } from './mail';
 import { movesFeature } from './moves';
 import { privacyFeature } from './privacy';
 import { restoreFeature } from './restore';
+import { supportFeature } from './support';
 import { tradingFeature } from './trading';
 import { transfersFeature } from './transfers';
 
@@ -18,6 +19,7 @@ import { transfersFeature } from './transfers';
 export const FEATURES = {
   cases: casesFeature,
   customers: customersFeature,
+  support: supportFeature,
   trading: tradingFeature,
   transfers: transfersFeature,
   moves: movesFeature,

@@ -1,13 +1,12 @@
-import { useQueries } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchRoute, Redirect, Route, useLocation, useRouter } from 'wouter';
 import { FEATURES } from '../features';
-import { Rail, RailItem, Row, Stack } from '../kit';
+import { Stack, useIsDesktop } from '../kit';
 import { ActionHost } from '../parts/ActionDialog';
-import { FeatureContext, useOpen } from '../parts/Page';
-import { dataQuery } from '../services/queries';
+import { FeatureContext } from '../parts/Page';
 import { ProfilePage } from './ProfilePage';
+import { SectionMenu, SectionRail } from './Sections';
 
 const SECTIONS = Object.entries(FEATURES).map(([name, feature]) => ({ name, ...feature }));
 const PROFILE = {
@@ -17,44 +16,21 @@ const PROFILE = {
 };
 const PAGES = [...SECTIONS, PROFILE].flatMap(feature => feature.pages.map(page => ({ ...page, feature })));
 
-// The rail's badge stops at "99+".
-const COUNTED = { limit: 100 };
-const RECOUNT = { refetchInterval: 60_000 };
-
-function SectionLink({ feature, selected }) {
-  const { t } = useTranslation();
-  const open = useOpen();
-  const count = useQueries({
-    queries: (feature.waiting ?? []).map(path => dataQuery(path, COUNTED, RECOUNT)),
-    combine: lists => lists.reduce((total, list) => total + (list.data?.items.length ?? 0), 0),
-  });
-  return (
-    <RailItem
-      icon={feature.icon}
-      title={t(feature.title)}
-      count={count}
-      selected={selected}
-      onPress={() => open(feature.pages[0].path)}
-    />
-  );
-}
-
 export function Workspace() {
   const { t } = useTranslation();
   const { parser } = useRouter();
   const [location] = useLocation();
+  const isDesktop = useIsDesktop();
   const page = PAGES.find(({ path }) => matchRoute(parser, path, location)[0]);
   useEffect(() => {
     if (page) document.title = t('pageTitle', { title: t(page.tab ?? page.feature.title) });
   }, [page, t]);
   if (!page) return <Redirect to={PAGES[0].path} replace />;
 
-  const linkTo = feature => <SectionLink key={feature.title} feature={feature} selected={feature === page.feature} />;
+  const Sections = isDesktop ? SectionRail : SectionMenu;
   return (
-    <Row grow gap={0} align="stretch">
-      <Rail label={t('sections')} footer={linkTo(PROFILE)}>
-        {SECTIONS.map(linkTo)}
-      </Rail>
+    <Stack grow gap={0} style={isDesktop && { flexDirection: 'row' }}>
+      <Sections sections={SECTIONS} profile={PROFILE} current={page.feature} />
       <Stack key={location} role="main" grow>
         <FeatureContext value={page.feature}>
           <ActionHost>
@@ -62,6 +38,6 @@ export function Workspace() {
           </ActionHost>
         </FeatureContext>
       </Stack>
-    </Row>
+    </Stack>
   );
 }

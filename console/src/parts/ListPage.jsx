@@ -1,7 +1,18 @@
 import { useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'wouter';
-import { Chips, EmptyState, ListSkeleton, Row, SearchField, space, Stack, Table, useSettled } from '../kit';
+import {
+  Chips,
+  EmptyState,
+  ListSkeleton,
+  Row,
+  SearchField,
+  space,
+  Stack,
+  Table,
+  useIsDesktop,
+  useSettled,
+} from '../kit';
 import { useList } from '../services/queries';
 import { FeatureContext, Page, useOpen } from './Page';
 import { titled } from './tables';
@@ -9,7 +20,7 @@ import { titled } from './tables';
 /**
  * A page that is one endless table over a list route. `filter` is `{ name, options }`, shown as chips and kept in the
  * URL; `columns` and `empty` may be functions of its value. `search` is a placeholder, and sends what is typed as `q`.
- * Columns take their titles from the feature's strings. Pressing a row opens `rowPath(row)`, or calls `onRowPress`.
+ * Columns take their titles from the feature's strings. Pressing a row opens its `rowPath(row)`, if any, or calls `onRowPress`.
  */
 export function ListPage({
   path,
@@ -28,6 +39,7 @@ export function ListPage({
   const { t } = useTranslation();
   const { t: inFeature } = useTranslation(useContext(FeatureContext).name);
   const open = useOpen();
+  const isDesktop = useIsDesktop();
   const [inUrl, setInUrl] = useSearchParams();
   // Typing stays out of the URL, since it is often a customer's name.
   const [typed, setTyped] = useState(inUrl.get('q') ?? '');
@@ -40,7 +52,7 @@ export function ListPage({
   return (
     <Page scroll={false} {...page}>
       {Boolean(filter || search) && (
-        <Row padded style={{ paddingVertical: space.sm }}>
+        <Row padded wrap={!isDesktop} style={{ paddingVertical: space.sm }}>
           <Stack grow>
             {filter && (
               <Chips
@@ -52,7 +64,14 @@ export function ListPage({
               />
             )}
           </Stack>
-          {search && <SearchField placeholder={search} value={typed} onChange={setTyped} style={{ width: 340 }} />}
+          {search && (
+            <SearchField
+              placeholder={search}
+              value={typed}
+              onChange={setTyped}
+              style={{ width: isDesktop ? 340 : '100%' }}
+            />
+          )}
         </Row>
       )}
       {children}
@@ -62,6 +81,7 @@ export function ListPage({
         columns={titled(inFeature, forChoice(columns))}
         keyOf={keyOf}
         onRowPress={rowPath ? row => open(rowPath(row)) : onRowPress}
+        canPress={rowPath}
         skeleton={<ListSkeleton avatar={false} />}
         empty={
           q ? (

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'wouter';
-import { Button, Row, Screen, Tabs } from '../kit';
+import { Button, Row, Screen, Tabs, useIsDesktop } from '../kit';
 
 /** The feature whose page is showing. */
 export const FeatureContext = createContext(null);
@@ -19,16 +19,22 @@ export function Page({ title, actions, header, ...screen }) {
   const { t } = useTranslation();
   const feature = useContext(FeatureContext);
   const [location, open] = useLocation();
+  const isDesktop = useIsDesktop();
   const tabs = feature.pages.filter(page => page.tab).map(page => ({ value: page.path, label: t(page.tab) }));
   return (
     <Screen
       width="full"
       title={title ?? t(feature.title)}
-      actions={<Row style={{ paddingRight: 10 }}>{actions}</Row>}
+      actions={isDesktop && <Row style={{ paddingRight: 10 }}>{actions}</Row>}
       header={
         <>
           {tabs.some(tab => tab.value === location) && (
             <Tabs label={t(feature.title)} options={tabs} value={location} onChange={path => open(path)} />
+          )}
+          {!isDesktop && Boolean(actions) && (
+            <Row wrap padded>
+              {actions}
+            </Row>
           )}
           {header}
         </>

@@ -9,7 +9,7 @@ const forKinds =
     kinds.includes(kind);
 
 /** `reported` is a report that was not booked. Its ids are filled in, but its terms must come from the statement. */
-export function SettleOrderButton({ orderId, reported }) {
+export function SettleOrderButton({ orderId, reported, title }) {
   const { t } = useTranslation('trading');
   const fields = labelled(t, [
     { name: 'kind', value: reported?.kind, type: 'select', options: optionsIn(t, 'settle.kinds') },
@@ -28,7 +28,7 @@ export function SettleOrderButton({ orderId, reported }) {
   ]);
   return (
     <RowAction
-      title={t('settle.title')}
+      title={title ?? t('settle.title')}
       heading={t('settle.heading')}
       confirmTitle={t('settle.title')}
       message={t('settle.message')}

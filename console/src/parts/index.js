@@ -1,7 +1,8 @@
 export { api, download, runOperation, upload } from '../services/api';
-export { useData } from '../services/queries';
+export { useData, useReviewer } from '../services/queries';
 export { ActionButton, ActionDialog, RowAction } from './ActionDialog';
 export { CaseStatus } from './CaseStatus';
+export { Facts } from './Facts';
 export { FileButton } from './FileButton';
 export { ListPage } from './ListPage';
 export { OpenButton, Page, useOpen } from './Page';

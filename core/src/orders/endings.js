@@ -4,6 +4,7 @@ import { ENDED, entry, hold, notice, toReplacement } from './effects.js';
 
 const CANCEL_CAUSES = {
   user: 'You cancelled it.',
+  staff: 'Our staff cancelled it. Query the order if you did not expect this.',
   replaced: 'You changed it, so a new order took its place.',
   day_end: 'Its trading day ended.',
   gtc_end: 'It reached the end of the time that an order stays open.',

@@ -14,6 +14,7 @@ export const publicRoutes = {
     simulation_url: null,
     is_on_hold: false,
   }),
+  'GET /contacts': () => ({ email: 'hello@brolga.example', phone: null, licence: null, dispute_scheme: null }),
   'GET /trading-rules': () => ({ now: NOW, fx_rate: FX_RATE, fees: FEES, closures: [], halts: [] }),
   'GET /disclosures/{kind}/document': () => '<p>A disclosure</p>',
   'GET /coins/{symbol}/icon': () => '<svg viewBox="0 0 2 2"><circle cx="1" cy="1" r="1" /></svg>',

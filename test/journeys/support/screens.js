@@ -1,4 +1,4 @@
-export const GUEST_SCREENS = ['/', '/sign-in', '/sign-up', '/reset-password'];
+export const GUEST_SCREENS = ['/', '/sign-in', '/sign-up', '/reset-password', '/settings/help'];
 
 /** Every screen of a signed-in user, as its manifest spells it. test/app/screens.test.js fails if one is left out. */
 export const MEMBER_SCREENS = `
@@ -12,6 +12,7 @@ export const MEMBER_SCREENS = `
   /moves /move-in /move-out /moves/:id /holding-transfers/:id/costs
   /onboarding /onboarding/account-type /applications/:id /applications/:id/home /applications/:id/tax
   /settings /settings/profile /settings/security /settings/password /settings/options /settings/deletion /not-found
+  /settings/help /support-cases/:id /support-cases/new/:about/:id
   /paper`
   .trim()
   .split(/\s+/);
@@ -28,7 +29,9 @@ const OWN_EXAMPLES = { '/compare': '/compare?symbols=VOO,IVV', '/crypto/coins/:s
 /** `{ name, path }` for each screen and main tab, filled in with the ids that `acquireBelongings` gave. */
 export function screensOf(ids) {
   const fill = name =>
-    name.replace(/([\w-]+)\/:(\w+)\??/g, (_, thing, part) => `${thing}/${part === 'id' ? ids[thing] : EXAMPLES[part]}`);
+    name
+      .replace(':about/:id', `order/${ids.orders}`)
+      .replace(/([\w-]+)\/:(\w+)\??/g, (_, thing, part) => `${thing}/${part === 'id' ? ids[thing] : EXAMPLES[part]}`);
   // Paper stays last, because opening it switches to the paper account.
   return [...TABS_WITHIN, ...MEMBER_SCREENS].map(name => ({ name, path: OWN_EXAMPLES[name] ?? fill(name) }));
 }

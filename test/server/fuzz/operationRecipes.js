@@ -77,6 +77,10 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
     'import-statement': () => ({ file: saved(TABLES.statement) }),
     backup: () => ({ file: newPath('.backup') }),
 
+    async 'cancel-order'() {
+      const { order } = await brolga.investor({ cash: { AUD: '50000' } });
+      return { order_id: (await order({ symbol: 'BHP.AX', qty: '100' })).id };
+    },
     restrict: ofNewAccount,
     unrestrict: after('restrict', ofNewAccount),
     halt: ofShare({ reason: 'A reason' }),

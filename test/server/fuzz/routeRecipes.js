@@ -23,6 +23,12 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     accepted(await brolga.anonymous.post('/auth/codes', { email, purpose }));
     return { body: { email, password: NEW_PASSWORD, code: await mailedCode(brolga, email) } };
   }
+  let colleague;
+  async function colleaguesCredit() {
+    const { post } = await (colleague ??= signedInReviewer(brolga));
+    const credit = { currency: 'AUD', amount: '1', reason: 'A reason' };
+    return accepted(await post(`/console/accounts/${ids.accounts}/goodwill-credits`, credit)).id;
+  }
   /** Sends as a new investor, in their own account. */
   const asNew = (partsFor, request) => async () => {
     const as = await brolga.investor(request);
@@ -157,6 +163,13 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     'POST /console/auth/sign-out': async () => ({ as: await signedInReviewer(brolga) }),
     'POST /console/me/password': () => signedInReviewer(brolga).then(as => ({ as, ...passwordChange(as) })),
     'POST /console/customers/{id}/sign-out': withNew(async () => (await brolga.investor()).user_id),
+    'POST /console/support-cases/{id}/close': withNew(async () => {
+      const id = ids['support-cases'];
+      accepted(await reviewer.post(`/console/support-cases/${id}/messages`, { message: 'An answer' }));
+      return id;
+    }),
+    'POST /console/goodwill-credits/{id}/approve': withNew(colleaguesCredit),
+    'POST /console/goodwill-credits/{id}/decline': withNew(colleaguesCredit),
     'POST /console/operations/{name}': () => ({ params: { name: 'links' } }),
     'POST /console/corporate-actions/preview': () => ({ body: { operation: 'split', symbol: 'VOO', to: 2, from: 1 } }),
     'GET /console/deposit-account': () => ({ query: { q: investor.account_id } }),

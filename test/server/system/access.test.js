@@ -6,10 +6,11 @@ import { accepted, startTestSandbox } from '../../support/sandbox.js';
 import { connectSocket } from '../../support/sockets.js';
 
 const PUBLIC =
-  /^\w+ \/v1\/(auth\/|console\/auth\/(codes|sign-in)|shared-reports\/|about|trading-rules|card-callbacks|card-returns|coins\/\{symbol\}\/icon|disclosures\/\{kind\}\/document)/;
+  /^\w+ \/v1\/(auth\/|console\/auth\/(codes|sign-in)|shared-reports\/|about|contacts|trading-rules|card-callbacks|card-returns|coins\/\{symbol\}\/icon|disclosures\/\{kind\}\/document)/;
 /** What belongs to a person, and to none of their accounts. */
-const PERSONAL = /\/(sessions|keys|alerts)\/\{id\}/;
+const PERSONAL = /\/(sessions|keys|alerts|support-cases)\/\{id\}/;
 const BEYOND_VIEWING = {
+  view: ['POST /orders/{id}/support-cases', 'POST /transfers/{id}/support-cases'],
   trade: [
     'POST /accounts/{id}/orders',
     'POST /orders/{id}/submit',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Logo, Panel, Screen, Stack, Text } from '../../shared';
+import { openPath, pathTo } from '../../navigation';
+import { IconButton, Logo, Panel, Screen, Stack, Text } from '../../shared';
 import { radius, space, useIsDesktop } from '../../theme';
 import { Wetland } from './Wetland';
 
@@ -35,10 +36,15 @@ export function BesideHero({ children }) {
   );
 }
 
+export function HelpButton() {
+  const { t } = useTranslation('kit');
+  return <IconButton icon="help-circle-outline" label={t('help')} onPress={() => openPath(pathTo.help())} />;
+}
+
 export function AuthPage({ title, lead, onBack, children }) {
   return (
     <BesideHero>
-      <Screen title="" width="narrow" onBack={onBack}>
+      <Screen title="" width="narrow" onBack={onBack} actions={<HelpButton />}>
         <Stack gap={space.sm}>
           <Text variant="balance" heading>
             {title}

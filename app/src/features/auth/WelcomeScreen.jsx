@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { openPath, pathTo } from '../../navigation';
 import { Banner, Button, ListRow, Logo, Screen, Stack, Text, Toolbar } from '../../shared';
 import { useIsDesktop } from '../../theme';
-import { BesideHero, Hero } from './AuthPage';
+import { BesideHero, HelpButton, Hero } from './AuthPage';
 
 const OFFER_ICONS = { etfs: 'chart-donut', plans: 'calendar-sync', options: 'table', crypto: 'currency-btc' };
 
@@ -16,7 +16,7 @@ export function WelcomeScreen() {
       <Screen
         width="narrow"
         header={
-          <Toolbar>
+          <Toolbar actions={<HelpButton />}>
             {isDesktop ? (
               <Text variant="balance" heading>
                 {t('welcome.title')}

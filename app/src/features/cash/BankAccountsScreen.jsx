@@ -5,6 +5,7 @@ import {
   Badge,
   Button,
   EmptyState,
+  HelpLink,
   IconButton,
   ListRow,
   ListSkeleton,
@@ -38,20 +39,23 @@ function BankAccountRow({ bankAccount }) {
   }
 
   return (
-    <ListRow
-      padded={false}
-      icon="bank-outline"
-      title={bankAccount.holder_name}
-      badge={<Badge title={t(`bank.status.${bankAccount.status}`)} tone={STATUS_TONES[bankAccount.status]} />}
-      subtitle={[details, bankAccount.rejection].filter(Boolean).join('\n')}
-      action={
-        <IconButton
-          icon="trash-can-outline"
-          label={t('bank.removeNamed', { number: bankAccount.number })}
-          onPress={remove}
-        />
-      }
-    />
+    <>
+      <ListRow
+        padded={false}
+        icon="bank-outline"
+        title={bankAccount.holder_name}
+        badge={<Badge title={t(`bank.status.${bankAccount.status}`)} tone={STATUS_TONES[bankAccount.status]} />}
+        subtitle={[details, bankAccount.rejection].filter(Boolean).join('\n')}
+        action={
+          <IconButton
+            icon="trash-can-outline"
+            label={t('bank.removeNamed', { number: bankAccount.number })}
+            onPress={remove}
+          />
+        }
+      />
+      <HelpLink after={bankAccount.rejection} />
+    </>
   );
 }
 

@@ -1,7 +1,7 @@
 import { formatAmount, formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
-import { openPath, pathTo, useFollowAccount } from '../../navigation';
+import { openPath, pathTo, Slot, useFollowAccount } from '../../navigation';
 import {
   Badge,
   Banner,
@@ -86,6 +86,7 @@ function Receipt({ transfer }) {
           <ValueRow label={t(`transfer.ended.${status}`)} value={formatFullMoment(transfer.ended_at)} />
         )}
       </Panel>
+      <Slot name="transfer.sections" transfer={transfer} />
       <Text variant="caption" tone="muted" align="center" selectable>
         {t('transfer.id', { id: transfer.id })}
       </Text>

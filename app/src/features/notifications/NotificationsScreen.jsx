@@ -8,6 +8,7 @@ import {
   EndlessList,
   formatMoment,
   IconButton,
+  HelpLink,
   ListRow,
   Screen,
   showFailure,
@@ -38,24 +39,27 @@ function NotificationRow({ notification }) {
   const worded = text => (notification.account_id ? maskWithin(text) : text);
   const account = useCurrentAccount().accounts.find(({ id }) => id === notification.account_id);
   return (
-    <ListRow
-      icon={iconOf(kind)}
-      title={worded(title)}
-      badge={!read_at && <Badge title={t('unread')} tone="gold" />}
-      subtitle={
-        <Stack gap={2}>
-          <Text variant="label">{worded(body)}</Text>
-          <Text variant="caption" tone="muted">
-            {[formatMoment(created_at), account && !title.includes(account.name) && account.name]
-              .filter(Boolean)
-              .join(' · ')}
-          </Text>
-        </Stack>
-      }
-      chevron={Boolean(link)}
-      onPress={link || !read_at ? () => openNotification(notification) : undefined}
-      style={styles.row}
-    />
+    <>
+      <ListRow
+        icon={iconOf(kind)}
+        title={worded(title)}
+        badge={!read_at && <Badge title={t('unread')} tone="gold" />}
+        subtitle={
+          <Stack gap={2}>
+            <Text variant="label">{worded(body)}</Text>
+            <Text variant="caption" tone="muted">
+              {[formatMoment(created_at), account && !title.includes(account.name) && account.name]
+                .filter(Boolean)
+                .join(' · ')}
+            </Text>
+          </Stack>
+        }
+        chevron={Boolean(link)}
+        onPress={link || !read_at ? () => openNotification(notification) : undefined}
+        style={styles.row}
+      />
+      <HelpLink after={body} style={styles.help} />
+    </>
   );
 }
 
@@ -90,6 +94,7 @@ export function NotificationsScreen() {
 }
 
 const styles = StyleSheet.create({
+  help: { alignSelf: 'flex-start', marginLeft: 62 },
   row: { paddingVertical: space.md },
   hint: { marginHorizontal: space.gutter, marginBottom: space.sm },
 });

@@ -24,7 +24,7 @@ import {
 import { space } from '../../theme';
 import { StatusBadge } from './StatusBadge';
 
-const GROUPS = ['account', 'documents', 'data'];
+const GROUPS = ['account', 'help', 'documents', 'data'];
 const THEMES = ['system', 'light', 'dark'];
 
 const MenuRow = ({ icon, tone, ...row }) => (

@@ -1,6 +1,6 @@
 export const strings = {
   title: 'Settings',
-  groups: { account: 'Account', documents: 'Documents', data: 'Your data' },
+  groups: { account: 'Account', help: 'Help', documents: 'Documents', data: 'Your data' },
   theme: { title: 'Theme', system: 'Match device', light: 'Light', dark: 'Dark' },
   statuses: {
     new: 'Not verified',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
-import { Button, Row, Stack, Text, TextLink } from '../../shared';
+import { Button, HelpLink, Row, Stack, Text, TextLink } from '../../shared';
 import { space } from '../../theme';
 import { isPaper } from '../accounts';
 import { otherCurrency } from './readTicket';
@@ -38,6 +38,7 @@ export function ConfirmButton({ ticket, reason, isRefused, isBusy, onPress }) {
           {reason}
         </Text>
       )}
+      <HelpLink after={reason} style={{ alignSelf: 'center', marginVertical: -space.sm }} />
       {isRefused && review.refusal.code === 'insufficient_cash' && <WaysToPay ticket={ticket} />}
     </Stack>
   );

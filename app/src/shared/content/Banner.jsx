@@ -5,6 +5,7 @@ import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { TextLink } from '../buttons/Button';
 import { useAnnouncement } from '../useAnnouncement';
+import { HelpLink } from './HelpLink';
 
 const TONES = {
   gold: { fill: 'goldTint', ink: 'gold', icon: 'information-outline' },
@@ -19,6 +20,7 @@ const TONES = {
 export function Banner({ tone = 'gold', icon, title, message, action, style, children }) {
   const { colors } = useTheme();
   const look = TONES[tone];
+  const link = { tone: tone === 'neutral' ? 'text' : look.ink, style: styles.action };
   useAnnouncement(look.role ? [title, message] : []);
   return (
     <Row
@@ -40,15 +42,8 @@ export function Banner({ tone = 'gold', icon, title, message, action, style, chi
           </Text>
         )}
         {children}
-        {action && (
-          <TextLink
-            variant="small"
-            icon="arrow-right"
-            tone={tone === 'neutral' ? 'text' : look.ink}
-            style={styles.action}
-            {...action}
-          />
-        )}
+        <HelpLink after={`${title} ${message}`} {...link} />
+        {action && <TextLink variant="small" icon="arrow-right" {...link} {...action} />}
       </Stack>
     </Row>
   );

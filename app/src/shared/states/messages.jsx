@@ -5,6 +5,7 @@ import { Icon } from '../basics/Icon';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { Button, TextLink } from '../buttons/Button';
+import { HelpLink } from '../content/HelpLink';
 import { IconCircle } from '../graphics/avatars';
 import { useKit } from '../kitContext';
 import { formatMoment } from '../times';
@@ -25,6 +26,7 @@ export function EmptyState({ icon = 'tray', title, message, action, role, style,
         </Text>
       )}
       {action && <Button size="medium" {...action} />}
+      <HelpLink after={message} />
       {children}
     </Stack>
   );

@@ -1,7 +1,21 @@
 import { queueOf } from '@brolga/core/onboarding/kinds';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Divider, EmptyState, formatMoment, QueryView, Row, ScrollBody, Section, Stack, Timeline } from '../../kit';
+import {
+  Divider,
+  EmptyState,
+  formatMoment,
+  QueryView,
+  Row,
+  ScrollBody,
+  Section,
+  Stack,
+  Tabs,
+  Timeline,
+  useIsDesktop,
+} from '../../kit';
 import { CaseStatus, OpenButton, Page, useData, useOpen } from '../../parts';
+import { optionsIn } from '../../parts/fields';
 import { CaseForm } from './CaseForm';
 import { Decision } from './Decision';
 import { DocumentViewer } from './DocumentViewer';
@@ -28,6 +42,33 @@ function History({ history }) {
 }
 
 /** The form, its documents and the checklist, side by side. */
+/** Side by side, or one at a time in a narrow window. The decision stays mounted, so that it keeps its ticks. */
+function Panes({ application, onDecided }) {
+  const { t } = useTranslation('cases');
+  const isDesktop = useIsDesktop();
+  const [pane, setPane] = useState('form');
+  const styleOf = (name, onDesktop) => (isDesktop ? onDesktop : { flex: 1, display: name === pane ? 'flex' : 'none' });
+  return (
+    <>
+      {!isDesktop && <Tabs label={t('title')} options={optionsIn(t, 'panes')} value={pane} onChange={setPane} />}
+      <Row grow gap={0} align="stretch">
+        <Stack style={styleOf('form', { width: '27%' })}>
+          <CaseForm application={application} />
+        </Stack>
+        {isDesktop && <Divider vertical />}
+        {(isDesktop || pane === 'documents') && <DocumentViewer application={application} />}
+        {isDesktop && <Divider vertical />}
+        <Stack style={styleOf('decision', { width: 320 })}>
+          <ScrollBody>
+            {application.status === 'pending' && <Decision application={application} onDecided={onDecided} />}
+            <History history={application.history} />
+          </ScrollBody>
+        </Stack>
+      </Row>
+    </>
+  );
+}
+
 export function CasePage({ params }) {
   const { t } = useTranslation('cases');
   const open = useOpen();
@@ -61,20 +102,7 @@ export function CasePage({ params }) {
       <QueryView query={query}>
         {application => (
           // A resubmission must not inherit the ticks made for the one before.
-          <Row key={application.revision} grow gap={0} align="stretch">
-            <Stack style={{ width: '27%' }}>
-              <CaseForm application={application} />
-            </Stack>
-            <Divider vertical />
-            <DocumentViewer application={application} />
-            <Divider vertical />
-            <Stack style={{ width: 320 }}>
-              <ScrollBody>
-                {application.status === 'pending' && <Decision application={application} onDecided={backToQueue} />}
-                <History history={application.history} />
-              </ScrollBody>
-            </Stack>
-          </Row>
+          <Panes key={application.revision} application={application} onDecided={backToQueue} />
         )}
       </QueryView>
     </Page>

@@ -39,6 +39,7 @@ export const strings = {
   },
   history: 'History',
   events: { pending: 'Submitted', more_needed: 'More asked for', rejected: 'Rejected', approved: 'Approved' },
+  panes: { form: 'Application', documents: 'Documents', decision: 'Decision' },
   documents: {
     label: 'Documents',
     none: 'This case has no documents',

@@ -1,22 +1,10 @@
 import { ACCOUNT_TYPE_NAMES } from '@brolga/core/accounts';
-import { formatAmount, formatAveragePrice, formatMoney, formatQty } from '@brolga/core/format';
+import { formatAmount, formatAveragePrice, formatMoney, formatPrice, formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import {
-  Badge,
-  Banner,
-  Bleed,
-  momentColumn,
-  NO_FIGURE,
-  Panel,
-  Row,
-  Section,
-  space,
-  Stat,
-  Table,
-  Text,
-} from '../../kit';
-import { actionColumn, OpenButton, SettleOrderButton, titled } from '../../parts';
-import { RestrictionButton } from './parts';
+import { Badge, Banner, momentColumn, NO_FIGURE, Panel, Row, space, Stat } from '../../kit';
+import { actionColumn, OpenButton, SettleOrderButton, useOpen } from '../../parts';
+import { Listing } from './Listing';
+import { GoodwillButton, RestrictionButton, wasAtVenue } from './parts';
 
 const STATE_TONES = { pending_review: 'gold', active: 'gain', restricted: 'loss' };
 const FEATURES = ['options_enabled', 'crypto_enabled', 'yield_enabled'];
@@ -24,7 +12,8 @@ const FEATURES = ['options_enabled', 'crypto_enabled', 'yield_enabled'];
 const POSITION_COLUMNS = [
   { key: 'symbol', flex: 3, strong: true, render: ({ symbol, name }) => `${symbol} · ${name}` },
   { key: 'qty', align: 'right', render: ({ qty }) => formatQty(qty) },
-  { key: 'avg_cost', align: 'right', render: position => formatAveragePrice(position.avg_cost) },
+  { key: 'avg_cost', align: 'right', render: ({ avg_cost: cost }) => (cost ? formatAveragePrice(cost) : NO_FIGURE) },
+  { key: 'last', align: 'right', render: ({ last }) => (last ? formatPrice(last) : NO_FIGURE) },
   {
     key: 'market_value',
     align: 'right',
@@ -43,40 +32,25 @@ const orderColumns = t => [
   },
   { key: 'status', render: order => t(`orderStatuses.${order.status}`) },
   { key: 'filled_qty', render: order => formatQty(order.filled_qty) },
+  { key: 'limit_price', render: order => (order.limit_price ? formatPrice(order.limit_price) : t('market')) },
+  { key: 'avg_price', render: order => (order.avg_price ? formatAveragePrice(order.avg_price) : NO_FIGURE) },
   momentColumn('placed', 'created_at'),
-  { key: 'id', width: 300 },
-  actionColumn('settle', 64, order => <SettleOrderButton orderId={order.id} />),
+  actionColumn('settle', 64, order => wasAtVenue(order) && !order.ended_at && <SettleOrderButton orderId={order.id} />),
 ];
-
-function Listing({ title, columns, rows }) {
-  const { t } = useTranslation('customers');
-  if (rows.length === 0) return null;
-  return (
-    <>
-      <Text weight="semibold" heading={3} style={{ marginTop: space.sm }}>
-        {title}
-      </Text>
-      <Bleed>
-        <Table label={title} columns={titled(t, columns)} rows={rows} />
-      </Bleed>
-    </>
-  );
-}
 
 export function AccountSection({ account }) {
   const { t } = useTranslation('customers');
+  const open = useOpen();
   const features = FEATURES.filter(name => account[name]).map(name => t(`feature.${name}`));
   return (
-    <Section
-      title={account.name}
-      trailing={
-        <>
-          <Badge title={t(`states.${account.state}`)} tone={STATE_TONES[account.state]} />
-          <OpenButton title={t('log')} path={`/log?q=${account.id}`} />
-          <RestrictionButton accountId={account.id} state={account.state} />
-        </>
-      }
-    >
+    <>
+      <Row wrap>
+        <Badge title={t(`states.${account.state}`)} tone={STATE_TONES[account.state]} />
+        <OpenButton title={t('ledger.title')} path={`/accounts/${account.id}/ledger`} />
+        <OpenButton title={t('accountLog')} path={`/log?q=${account.id}`} />
+        <GoodwillButton account={account} />
+        <RestrictionButton accountId={account.id} state={account.state} />
+      </Row>
       {Boolean(account.state_reason) && <Banner tone="warning" message={account.state_reason} />}
       <Panel>
         <Row wrap gap={space.xl} align="flex-start" justify="space-between">
@@ -91,11 +65,15 @@ export function AccountSection({ account }) {
             />
           ))}
           <Stat label={t('features')} value={features.join(', ') || NO_FIGURE} />
-          <Stat label={t('accountId')} value={account.id} />
         </Row>
       </Panel>
       <Listing title={t('positions')} columns={POSITION_COLUMNS} rows={account.positions} />
-      <Listing title={t('orders')} columns={orderColumns(t)} rows={account.orders} />
-    </Section>
+      <Listing
+        title={t('orders')}
+        columns={orderColumns(t)}
+        rows={account.orders}
+        onRowPress={order => open(`/orders/${order.id}`)}
+      />
+    </>
   );
 }

@@ -1,10 +1,46 @@
 import { useTranslation } from 'react-i18next';
-import { Button, formatDay, Panel, QueryView, Row, space, Stat, Text } from '../../kit';
+import { useSearchParams } from 'wouter';
+import { Bleed, Button, formatDay, momentColumn, Panel, QueryView, Row, space, Stat, Tabs, Text } from '../../kit';
 import { ActionButton, api, CaseStatus, Page, useData, useOpen } from '../../parts';
 import { AccountSection } from './AccountSection';
+import { Listing } from './Listing';
 import { CustomerStatus } from './parts';
 
-function Customer({ customer }) {
+function Queries({ customerId }) {
+  const { t } = useTranslation('support');
+  const open = useOpen();
+  const rows = useData('/console/support-cases', { asker_id: customerId }).data?.items ?? [];
+  const columns = [
+    { key: 'reference', width: 90, strong: true },
+    { key: 'title', flex: 3 },
+    { key: 'status', render: ({ status }) => t(`statuses.${status}`) },
+    momentColumn('status_since'),
+  ].map(column => ({ ...column, title: t(`columns.${column.key}`) }));
+  return <Listing title={t('queries')} columns={columns} rows={rows} onRowPress={({ id }) => open(`/queries/${id}`)} />;
+}
+
+/** The page can be opened by an account's id, and then starts on that account's tab. */
+function Accounts({ accounts, openedBy }) {
+  const { t } = useTranslation('customers');
+  const [inUrl, setInUrl] = useSearchParams();
+  const account = accounts.find(({ id }) => id === (inUrl.get('account') ?? openedBy)) ?? accounts[0];
+  if (!account) return null;
+  return (
+    <>
+      <Bleed>
+        <Tabs
+          label={t('accounts')}
+          options={accounts.map(({ id, name }) => ({ value: id, label: name }))}
+          value={account.id}
+          onChange={id => setInUrl({ account: id }, { replace: true })}
+        />
+      </Bleed>
+      <AccountSection account={account} />
+    </>
+  );
+}
+
+function Customer({ customer, openedBy }) {
   const { t } = useTranslation('customers');
   const open = useOpen();
   return (
@@ -13,7 +49,6 @@ function Customer({ customer }) {
         <Stat label={t('columns.status')} value={<CustomerStatus status={customer.status} />} />
         <Stat label={t('columns.email')} value={customer.email} />
         <Stat label={t('columns.created_at')} value={formatDay(customer.created_at)} />
-        <Stat label={t('customerId')} value={customer.id} />
       </Row>
       <Row wrap role="group" aria-label={t('cases')} align="stretch">
         {customer.applications.map(application => (
@@ -28,9 +63,8 @@ function Customer({ customer }) {
           </Panel>
         ))}
       </Row>
-      {customer.accounts.map(account => (
-        <AccountSection key={account.id} account={account} />
-      ))}
+      <Accounts accounts={customer.accounts} openedBy={openedBy} />
+      <Queries customerId={customer.id} />
     </>
   );
 }
@@ -58,7 +92,7 @@ export function CustomerPage({ params }) {
         )
       }
     >
-      <QueryView query={query}>{customer => <Customer customer={customer} />}</QueryView>
+      <QueryView query={query}>{customer => <Customer customer={customer} openedBy={params.id} />}</QueryView>
     </Page>
   );
 }

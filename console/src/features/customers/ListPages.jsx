@@ -1,13 +1,18 @@
 import { ACCOUNT_TYPE_NAMES } from '@brolga/core/accounts';
 import { useTranslation } from 'react-i18next';
-import { formatDay } from '../../kit';
+import { formatDay, NO_FIGURE } from '../../kit';
 import { actionColumn, ListPage } from '../../parts';
 import { CustomerStatus, RestrictionButton } from './parts';
 
 export function CustomersPage() {
   const { t } = useTranslation('customers');
   const columns = [
-    { key: 'legal_name', flex: 2, strong: true },
+    {
+      key: 'legal_name',
+      flex: 2,
+      strong: true,
+      render: ({ legal_name: name, order }) => [name ?? NO_FIGURE, order?.title].filter(Boolean).join(' · '),
+    },
     { key: 'email', flex: 2 },
     { key: 'status', render: customer => <CustomerStatus status={customer.status} /> },
     { key: 'created_at', align: 'right', render: customer => formatDay(customer.created_at) },
@@ -19,7 +24,7 @@ export function CustomersPage() {
       search={t('search')}
       columns={columns}
       empty={{ title: t('none') }}
-      rowPath={({ id }) => `/customers/${id}`}
+      rowPath={({ id, order }) => (order ? `/orders/${order.id}` : `/customers/${id}`)}
     />
   );
 }
@@ -38,7 +43,7 @@ export function RestrictionsPage() {
       label={t('restricted')}
       columns={columns}
       empty={{ icon: 'lock-open-outline', ...t('noneRestricted', { returnObjects: true }) }}
-      rowPath={account => `/customers/${account.user_id}`}
+      rowPath={account => `/customers/${account.id}`}
     />
   );
 }

@@ -3,6 +3,7 @@ import { addOperationRoutes } from './operationRoutes.js';
 import { REVIEWER_OPERATIONS } from './operations.js';
 import { createReviewers } from './reviewers.js';
 import { addReviewerSignIn } from './signInRoutes.js';
+import { eraseTypedReasons } from './sql.js';
 
 export const reviewersArea = {
   name: 'reviewers',
@@ -13,7 +14,7 @@ export const reviewersArea = {
     const reviewers = createReviewers(ctx);
     addReviewerSignIn(ctx, reviewers);
     addOperationRoutes(ctx);
-    ctx.hooks.on({ onSecretRotated: reviewers.endEverySession });
+    ctx.hooks.on({ onSecretRotated: reviewers.endEverySession, eraseUser: user => eraseTypedReasons(ctx.db, user) });
     return reviewers;
   },
 };

@@ -1,11 +1,14 @@
 import { Op } from 'sequelize';
+import { describeOrder } from '#core/orders/progress';
 import { found } from '#core/refusal';
-import { id, listOf, pageQuery, readSeqPage, z } from '#platform/http';
+import { id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
 import { userSchema } from '#identity/auth';
 import { accountSchema, positionSchema } from '#money/accounts';
 import { searchQuery, summarySchema } from '#money/onboarding';
 import { orderSchema } from '#trading/orders';
-import { findCustomers } from './sql.js';
+import { addLedgerRoute } from './ledger.js';
+import { addOrderEvidenceRoute, cancelOrderOperation } from './orders.js';
+import { findCustomers, findOrderNamed } from './sql.js';
 
 const RECENT_ORDERS = 20;
 
@@ -19,7 +22,7 @@ const customerSchema = z.object({
       ...accountSchema.shape,
       state_reason: text,
       positions: z.array(positionSchema),
-      orders: z.array(orderSchema),
+      orders: z.array(z.object({ ...orderSchema.shape, sent_at: timestamp.nullable() })),
     }),
   ),
 });
@@ -27,6 +30,9 @@ const restrictionSchema = z.object({ id, user_id: id, type: z.string(), holder: 
 
 function setup(ctx) {
   const { http, db } = ctx;
+  addOrderEvidenceRoute(ctx);
+  addLedgerRoute(ctx);
+
   const customerOf = async userOrAccountId =>
     found((await findCustomers(db, { q: userOrAccountId, limit: 1 })).items[0], 'Customer');
 
@@ -35,14 +41,23 @@ function setup(ctx) {
     return { ...(await ctx.accounts.value(account)), orders: orders.map(order => ctx.orders.present(order)) };
   }
 
+  async function search(query) {
+    const order = await findOrderNamed(db, query.q);
+    if (!order) return findCustomers(db, query);
+    const { items } = await findCustomers(db, { q: order.user_id, limit: 1 });
+    const title = describeOrder(order, ctx.instruments.get(order.symbol));
+    return { items: items.map(customer => ({ ...customer, order: { id: order.id, title } })) };
+  }
+
   http.route(
     {
       path: '/console/customers',
-      summary: 'Customers, by name, e-mail, entity, ABN, ACN or id',
+      summary:
+        "Customers, by name, part of an e-mail, entity, ABN, ACN or id, or by an order's id or confirmation number",
       query: searchQuery,
-      response: listOf(z.object(listed)),
+      response: listOf(z.object({ ...listed, order: z.object({ id, title: z.string() }).optional() })),
     },
-    ({ query }) => findCustomers(db, query),
+    ({ query }) => search(query),
   );
 
   http.route(
@@ -85,6 +100,20 @@ function setup(ctx) {
 
 export const customersArea = {
   name: 'customers',
-  needs: ['db', 'operations', 'http', 'auth', 'access', 'accounts', 'onboarding', 'orders'],
+  needs: [
+    'db',
+    'operations',
+    'http',
+    'links',
+    'auth',
+    'access',
+    'instruments',
+    'accounts',
+    'onboarding',
+    'orders',
+    'venues',
+    'confirmations',
+  ],
+  operations: [cancelOrderOperation],
   setup,
 };

@@ -1,8 +1,11 @@
 import { html, raw } from 'hono/html';
 
+const DARK =
+  '--ground: #171a20; --ink: #ffffff; --muted: #a2a3a6; --panel: #202630; --line: #303744; color-scheme: dark;';
 const STYLE = `
   :root { --ground: #ffffff; --ink: #000000; --muted: #6b6b6b; --panel: #f7f7f7; --line: #dddddd; }
-  :root.dark { --ground: #171a20; --ink: #ffffff; --muted: #a2a3a6; --panel: #202630; --line: #303744; color-scheme: dark; }
+  :root.dark { ${DARK} }
+  @media (prefers-color-scheme: dark) { :root.device { ${DARK} } }
   body { margin: 0; background: var(--ground); color: var(--ink); font: 16px/1.55 system-ui, sans-serif; }
   main { max-width: 42rem; margin: 0 auto; padding: 1.25rem 1rem 3rem; overflow-wrap: anywhere; }
   h1 { font-size: 1.5rem; line-height: 1.25; margin: 0 0 0.25rem; }

@@ -1,3 +1,5 @@
+import { pathTo } from '#core/paths';
+import { invitesContact } from '#core/support';
 import { isBadRecipient } from './badRecipient.js';
 import { claimDueMail } from './sql.js';
 
@@ -8,7 +10,12 @@ const LONGEST_FAILURE = 500;
 
 const fromNow = ms => new Date(Date.now() + ms);
 
-async function deliver({ db, links, log }, mail) {
+const withWayToHelp = (message, { BROLGA_PUBLIC_URL }) =>
+  invitesContact(message.text)
+    ? { ...message, text: `${message.text}\n\nHelp and complaints: ${BROLGA_PUBLIC_URL}${pathTo.help()}` }
+    : message;
+
+async function deliver({ db, links, log, settings }, mail) {
   const { OutboxMail } = db.models;
   const { id, attempts } = mail;
   // A process that was held up past its claim finds that another has counted an attempt since.
@@ -19,7 +26,7 @@ async function deliver({ db, links, log }, mail) {
   const hasExpired = mail.expires_at <= new Date();
   try {
     if (hasExpired && mail.is_perishable) log.error({ mail: id, attempts }, 'mail expired unsent');
-    else await links.mail.send(mail.message);
+    else await links.mail.send(withWayToHelp(mail.message, settings));
   } catch (error) {
     const isDropped = isBadRecipient(error);
     // A mail server's own words may quote the address, so only codes are logged.

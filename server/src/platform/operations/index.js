@@ -6,7 +6,10 @@ function setup(ctx) {
   const definitions = [];
   const { OperationsLogEntry: LogEntry } = ctx.db.models;
 
-  /** The log outlives a customer's deletion, so `subject` and `detail` name people by id only. */
+  /**
+   * The log outlives a customer's deletion, so `subject` and `detail` name people by id only. What staff type goes in
+   * `detail.reason` or `detail.note`, which are erased with the customer whose thing the `subject` is.
+   */
   const record = ({ actor, action, subject = null, detail = {} }) =>
     LogEntry.create({ at: ctx.clock.now(), actor, action, subject, detail });
 

@@ -83,7 +83,7 @@ export const paymentsByDay = (db, accountId, { from, until }) => db.query(PAYMEN
 const CASH = `
   WITH entries AS (
     SELECT ${dayOf('effective_at')} AS day, asset, amount, kind, ref_id, CASE
-      WHEN contra IN ('bank', 'cards') THEN 'deposits'
+      WHEN contra IN ('bank', 'cards') OR kind = 'goodwill' THEN 'deposits'
       WHEN kind = 'fx_fee' AND (SELECT true FROM transfers WHERE id = ref_id) THEN 'fees'
       WHEN contra IN ('yield', 'tax_withheld') AND (SELECT id FROM income WHERE id = ref_id) IS NULL THEN 'income' END AS part
     FROM ledger_entries WHERE account_id = $1 AND is_cash AND effective_at >= $2 AND effective_at < $3 AND id + 0 > $4

@@ -4,8 +4,10 @@ import { orderPages } from '#platform/db';
 import { createWorkerPool } from '#platform/runtime';
 import { issueDue } from './issueConfirmations.js';
 import { models } from './models.js';
-import { addConfirmationRoutes } from './routes.js';
+import { addConfirmationRoutes, confirmationsOf } from './routes.js';
 import { queuePartlyFilled } from './sql.js';
+
+export { confirmationSchema } from './routes.js';
 
 /** An order can stay partly filled for months, so what has traded is confirmed once it has been quiet for a while. */
 const quietSince = now => new Date(now - 15 * MINUTE_MS);
@@ -33,6 +35,8 @@ function setup(ctx) {
     exportUser: user => ({ confirmations: orderPages(db, db.models.Confirmation, user) }),
     stop: worker.stop,
   });
+
+  return { of: order => confirmationsOf(ctx, order) };
 }
 
 export const confirmationsArea = {

@@ -6,7 +6,7 @@ import { confirmationDocument } from './formats.js';
 const RENDERER = '#platform/pdf';
 
 const rowSchema = z.object({ label: z.string(), value: z.string(), strong: z.boolean() });
-const confirmationSchema = z
+export const confirmationSchema = z
   .object({
     number: z.string(),
     version: z.number().int(),
@@ -19,16 +19,20 @@ const confirmationSchema = z
   })
   .openapi('Confirmation');
 
+export async function confirmationsOf(ctx, { id: orderId, account }) {
+  const holder = await ctx.onboarding.holderName(account);
+  const rows = await ctx.db.models.Confirmation.findAll({
+    where: { order_id: orderId },
+    order: [['version', 'DESC']],
+    raw: true,
+  });
+  return rows.map(row => describeConfirmation(row, { account, holder }));
+}
+
 export function addConfirmationRoutes(ctx, worker) {
-  const { Order, Confirmation } = ctx.db.models;
+  const { Order } = ctx.db.models;
   const orderRoute = ctx.access.routesUnder('/orders', Order);
   const downloads = ctx.rateLimits.define({ name: 'confirmation_pdfs', points: 120, seconds: 60, perProcess: true });
-
-  async function confirmationsOf({ id: orderId, account }) {
-    const holder = await ctx.onboarding.holderName(account);
-    const rows = await Confirmation.findAll({ where: { order_id: orderId }, order: [['version', 'DESC']], raw: true });
-    return rows.map(row => describeConfirmation(row, { account, holder }));
-  }
 
   orderRoute(
     {
@@ -36,7 +40,7 @@ export function addConfirmationRoutes(ctx, worker) {
       summary: "An order's confirmation, then any that it replaced",
       response: listOf(confirmationSchema),
     },
-    async order => ({ items: await confirmationsOf(order) }),
+    async order => ({ items: await confirmationsOf(ctx, order) }),
   );
 
   orderRoute(
@@ -47,7 +51,7 @@ export function addConfirmationRoutes(ctx, worker) {
       produces: 'application/pdf',
     },
     async (order, { user, params }) => {
-      const all = await confirmationsOf(order);
+      const all = await confirmationsOf(ctx, order);
       const confirmation = found(
         all.find(each => each.version === params.version),
         'Confirmation',

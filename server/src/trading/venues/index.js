@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { models } from './models.js';
 import { receiveReports } from './receiveReports.js';
 import { recheckParked } from './recheckParked.js';
 import { chaseUnanswered, reconcile, sendDue } from './sendInstructions.js';
@@ -76,6 +77,7 @@ export const venuesArea = {
     'corporateActions',
     'venueAccounts',
   ],
+  models,
   operations: [settleOrderOperation],
   setup,
 };

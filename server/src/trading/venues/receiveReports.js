@@ -17,6 +17,14 @@ const storable = report =>
     ]),
   );
 
+/** What staff are shown of a report. */
+const gistOf = ({ kind, at, exec_id, ref_exec_id, qty, price, cum_qty, reason, is_from_statement }) => ({
+  kind,
+  at,
+  is_from_statement,
+  fields: { exec_id, ref_exec_id, qty, price, cum_qty, reason },
+});
+
 const fillRows = head => ({ from: 'fills', by: { order_id: head.id } });
 
 /** Rows that serve for any report, a bust or a parked one included. */
@@ -69,7 +77,10 @@ export async function receiveReports(ctx, venue, received, alongside) {
     if (head && isOrderReport(report)) {
       const loaded = loadedFor.get(head.id);
       const load = loaded.hasHistory ? rowsToRestate(ctx, head) : rowsToBook(ctx, head, report);
-      const apply = order => applyReport(ctx, order, report, loaded);
+      const apply = order => {
+        order.book.insert('venue_reports', { order_id: order.id, report: gistOf(report) });
+        return applyReport(ctx, order, report, loaded);
+      };
       commands.push(ctx.orders.command(head, apply, { load, mayOverdraw: true }));
       continue;
     }

@@ -7,7 +7,15 @@ const UNITS = table => `SELECT account_id, symbol AS asset, qty AS amount FROM $
 const ORDER_HOLDS = `
   SELECT account_id, CASE side WHEN 'buy' THEN pay_currency ELSE symbol END AS asset, side = 'buy' AS is_cash, held AS amount
   FROM orders WHERE held <> 0`;
-const RECORDS = ['orders', 'transfers', 'holding_transfers', 'income', 'corporate_actions', 'option_exercises'];
+const RECORDS = [
+  'orders',
+  'transfers',
+  'holding_transfers',
+  'income',
+  'corporate_actions',
+  'option_exercises',
+  'goodwill_credits',
+];
 
 export const balanceChecks = otherHolds => ({
   'balances follow from the ledger': agree(

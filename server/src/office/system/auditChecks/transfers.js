@@ -32,6 +32,15 @@ export const TRANSFER_CHECKS = {
     FROM ledger_entries WHERE kind = 'deposit' AND ref_id IS NOT NULL
     GROUP BY account_id, ref_id HAVING count(*) FILTER (WHERE amount > 0) > 1 AND sum(amount) > 0`,
 
+  'approved goodwill credits are in the ledger': agree(
+    ['asset', 'ref_id'],
+    [
+      'the credit approved is',
+      "SELECT account_id, currency AS asset, id AS ref_id, amount FROM goodwill_credits WHERE status = 'paid'",
+    ],
+    ['the ledger gives', cashEntriesOf('goodwill_credits')],
+  ),
+
   'yield paid is in the ledger': agree(
     ['asset'],
     ['the yield paid is', 'SELECT account_id, currency AS asset, paid_yield AS amount FROM cash_balances'],
