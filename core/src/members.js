@@ -1,6 +1,4 @@
-import { z } from 'zod';
 import { approvalSubject } from './approvalSubject.js';
-import { emailSchema } from './auth/schemas.js';
 
 export const ACTIONS = [
   'view',
@@ -29,12 +27,6 @@ export function rolesOffered({ type }) {
   return type === 'individual' ? ['view'] : ROLES;
 }
 
-export const INVITATION_DAYS = 14;
 export const SECOND_APPROVAL_DAYS = 7;
-
-export const invitationTerms = z.object({ email: emailSchema, role: z.enum(ROLES) });
-
-export const invitationApproval = (accountId, { email, role }) =>
-  approvalSubject('invitation', { account_id: accountId, email, role });
 
 export const secondApproval = id => approvalSubject('second_approval', { id });
