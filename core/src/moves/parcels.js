@@ -7,7 +7,7 @@ import { Refusal } from '../refusal.js';
 
 // What a holder says of units from another firm is a list of `{ acquired_on, qty, cost_aud }`. Null is "not known".
 
-export const MOST_PARCELS = 2000;
+const MOST_PARCELS = 2000;
 const CGT_BEGAN = '1985-09-20';
 
 const figure = (places, message) =>
@@ -21,7 +21,7 @@ export const units = figure(QTY_PLACES, 'Enter a number of units').refine(
   'Enter a number above zero',
 );
 
-export const givenParcel = z
+const givenParcel = z
   .object({
     acquired_on: givenDate('Enter the date on which you bought them')
       .refine(

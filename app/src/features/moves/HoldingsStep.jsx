@@ -15,6 +15,7 @@ import {
   Sheet,
   Stack,
   Text,
+  useConfirm,
 } from '../../shared';
 import { useMask, usePositions } from '../accounts';
 import { InstrumentPicker, useToday } from '../instrument';
@@ -24,7 +25,8 @@ import { useHoldingForm } from './useHoldingForm';
 
 /** A holding that is to leave has the units that are `free`. One that is to arrive has parcels instead. */
 function HoldingSheet({ holding, onSave, onClose }) {
-  const { t } = useTranslation('moves', { keyPrefix: 'holding' });
+  const { t, i18n } = useTranslation('moves', { keyPrefix: 'holding' });
+  const confirm = useConfirm();
   const today = useToday();
   const { free } = holding;
   const form = useHoldingForm({
@@ -40,12 +42,15 @@ function HoldingSheet({ holding, onSave, onClose }) {
       onClose();
     },
   });
+  async function close() {
+    const question = { ...i18n.t('app:discard', { returnObjects: true }), destructive: true };
+    if (!form.dirty || (await confirm(question))) onClose();
+  }
   return (
     <Sheet
       title={holding.symbol}
       width={520}
-      closesOnBackdrop={!form.dirty}
-      onClose={onClose}
+      onClose={close}
       footer={<Button title={t('save')} onPress={form.submitForm} />}
     >
       <NumberField whole label={t('qty')} hint={holding.name} {...fieldProps(form, 'qty')} onSubmit={form.submitForm} />

@@ -22,7 +22,9 @@ import { HoldingRow, moveTitle, StageBadge } from './labels';
 import { parcelFile, useCancelMove, useMove } from './queries';
 
 const AHEAD = { isAhead: true, icon: 'clock-outline' };
-const UNDER_ROW = { marginLeft: 46, alignItems: 'flex-start' };
+const UNDER_ROW = { marginLeft: 46, marginTop: -space.sm, alignItems: 'flex-start' };
+// The link keeps its full target without spacing the list out.
+const LINK = { marginVertical: -space.sm };
 
 function stepsOf(t, { stage, counterparty, created_at: createdAt, lodged_at: lodgedAt, ended_at: endedAt }) {
   const checked = t('move.checked', { firm: counterparty.name });
@@ -58,6 +60,7 @@ function Holding({ transfer, canChange }) {
           <TextLink
             title={t(transfer.lacks_costs ? 'costs.add' : 'costs.edit')}
             icon="arrow-right"
+            style={LINK}
             onPress={() => openPath(pathTo.holdingCosts(id))}
           />
         )}
@@ -97,7 +100,7 @@ function Move({ move, onRefresh }) {
         <ValueRow label={t('firm.reference')} value={move.counterparty.reference} />
       </Panel>
       <Timeline label={t('move.progress')} steps={stepsOf(t, move)} />
-      <Section title={t('move.holdings')} gap={space.xs}>
+      <Section title={t('move.holdings')} gap={space.sm}>
         {move.holdings.map(transfer => (
           <Holding key={transfer.id} transfer={transfer} canChange={canChange} />
         ))}

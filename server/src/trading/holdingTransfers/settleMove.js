@@ -47,8 +47,8 @@ export async function lodgeMove(ctx, id) {
 
 /** What the units are worth as they move, which is the flow in the account's returns. */
 async function valueOf({ prices }, { symbol, currency, multiplier }, qty, givenPrice) {
-  const price = givenPrice ?? (await prices.quotes([symbol])).get(symbol)?.last;
-  if (!price) throw new Refusal('quote_stale', `${symbol} has no price. Give today's with --price.`);
+  const price = (await prices.quotes([symbol])).get(symbol)?.last ?? givenPrice;
+  if (!price) throw new Refusal('quote_stale', `${symbol} has no price, so give today's`, { field: 'price' });
   const amount = worth(qty, multiplier, price);
   const fxRate = currency === 'AUD' ? null : prices.fxRate();
   const valueAud = inAud(amount, currency, fxRate);
