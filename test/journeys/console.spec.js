@@ -6,7 +6,7 @@ import { mailedCode } from '../support/mailedCode.js';
 import { openConsole, signedInReviewer } from '../support/reviewer.js';
 import { accepted } from '../support/sandbox.js';
 import { button, next, textbox } from './support/applying.js';
-import { DESKTOP, expect, test } from './support/fixtures.js';
+import { DESKTOP, expect, PHONE, test } from './support/fixtures.js';
 import { faultsOn } from './support/pageFaults.js';
 
 test.use({ viewport: DESKTOP });
@@ -156,4 +156,6 @@ test('every console page is accessible, fits the window and has all its words, i
     await page.emulateMedia({ colorScheme });
     expect(await faultsOn(page, paths), colorScheme).toEqual([]);
   }
+  await page.setViewportSize(PHONE);
+  expect(await faultsOn(page, paths), 'on a phone').toEqual([]);
 });

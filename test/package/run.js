@@ -37,6 +37,10 @@ async function installAndTrade(name, source) {
       const [, script] = (await (await send(page)).text()).match(/<script[^>]* src="([^"]+)"/);
       assert.match((await send(script)).headers.get('Content-Type'), /javascript/);
     }
+    const guide = await send('/help');
+    assert.equal(guide.status, 200);
+    for (const [, picture] of (await guide.text()).matchAll(/<img src="([^"]+)"/g))
+      assert.equal((await send(picture)).status, 200);
     const investor = createInvestorClient(
       send,
       accepted(await createApiClient(send).post('/sandbox/investors', { cash: { USD: '5000' } })),

@@ -43,7 +43,9 @@ it.skipIf(process.env.BROLGA_TEST_POSTGRES_URL).each(versions)(
     const owner = sandbox.client(
       accepted(await sandbox.client().post('/auth/sign-in', { email, password })).access_token,
     );
-    for (const { route, access, sendAs } of requestsFor(sandbox.ctx.http.document(), ids)) {
+    for (const { route, access, url, sendAs } of requestsFor(sandbox.ctx.http.document(), ids)) {
+      // A release holds none of the kinds of thing that came after it.
+      if (url.includes('/undefined')) continue;
       if (access === 'investor' && /^GET .*\{id\}/.test(route)) expect((await sendAs(owner)).status, route).toBe(200);
     }
   },

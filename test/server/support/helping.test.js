@@ -217,6 +217,17 @@ describe('what was typed about a customer', () => {
       )
     ).length;
 
+  it('is erased by the upgrade, for a customer whom 1.0.0 had deleted', async () => {
+    const { db } = brolga.ctx;
+    const { user_id: id } = await writtenAbout('Her aunt rang');
+    await writtenAbout('His uncle rang');
+    await db.models.User.update({ email: null }, { where: { id } });
+    const file = new URL('../../../server/src/platform/db/migrations/512-erasable-reasons.sql', import.meta.url);
+    await db.query(fs.readFileSync(file, 'utf8').match(/^WITH .*/ms)[0]);
+    // The goodwill credit's own row is left, since 1.0.0 had none.
+    expect([await mentionsOf('Her aunt rang'), await mentionsOf('His uncle rang')]).toEqual([1, 6]);
+  });
+
   it('is erased with them, and nothing else leaves the log', async () => {
     const leaver = await writtenAbout('Her brother rang');
     await writtenAbout('His sister rang');

@@ -25,9 +25,10 @@ function Approval({ order }) {
   const { t } = useTranslation('customers');
   const { approval, at_approval: terms } = order;
   const quote = terms?.quote;
+  const origin = order.source === 'manual' && order.source_id ? 'stop' : order.source;
   const facts = {
     by: approval.email ?? t('orderPage.unnamed'),
-    how: t([`orderPage.methods.${approval.method ?? order.source}`, 'orderPage.unnamed']),
+    how: t([`orderPage.methods.${approval.method ?? origin}`, 'orderPage.unnamed']),
     at: formatExactMoment(approval.at),
     ...(quote && {
       bid: formatPrice(quote.bid),

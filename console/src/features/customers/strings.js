@@ -115,6 +115,7 @@ export const strings = {
       device_key: "The phone's biometrics",
       autoinvest: 'With its Auto-Invest plan',
       diy: 'With its basket',
+      stop: 'With its stop',
     },
     tifs: { day: 'Day', gtc: 'Until cancelled' },
     directions: {
