@@ -165,6 +165,19 @@ export const OVERLAYS = [
     shows: t('reports:earlier.label'),
   },
   {
+    file: 'reports/LineSheet',
+    at: '/reports?tab=tax',
+    steps: [tap(t('reports:statement.showNil')), tap(/Gross interest/)],
+    shows: t('reports:statement.noPayments'),
+  },
+  {
+    file: 'reports/FundStatementSheet',
+    given: amended('GET /accounts/{id}/reports/fund-statements', { items: [{ symbol: 'VAS.AX', year: 2026 }] }),
+    at: '/reports?tab=tax',
+    steps: [tap(/^VAS 2025–26/)],
+    shows: t('reports:funds.fields.other_gain'),
+  },
+  {
     file: 'reports/ParcelMethodRow',
     at: '/reports?tab=capital-gains',
     steps: [tap(t('reports:method.title'))],

@@ -29,6 +29,7 @@ export const EXAMPLES = {
   start_date: '2027-06-01',
   name: 'Core',
   year: 2027,
+  components: {},
   date: '2027-03-01',
   label: 'Accountant',
   days: 30,

@@ -1,4 +1,5 @@
 import { dec, min, PRICE_PLACES, QTY_PLACES, roundDown, roundTo, sumIfKnown, sumOf, toCents, ZERO } from '../money.js';
+import { changedParcels, divideChanges } from './costChanges.js';
 
 export const PARCEL_METHODS = ['fifo', 'lifo', 'highest_cost'];
 const EMPTY_HOLDING = { qty: '0', cost: '0', parcels: [] };
@@ -112,7 +113,8 @@ function dispose(holding, movement) {
 
   for (const pick of pickParcels(holding.parcels, qty, movement.method)) {
     const proceeds = shareOf(proceedsAud, pick.qty, qty);
-    parcels.push(adjusted(pick.parcel, pick.qty.neg(), pick.cost_aud && pick.cost_aud.neg()));
+    const { taken, left } = divideChanges(pick.parcel, pick.qty);
+    parcels.push(adjusted({ ...pick.parcel, ...left }, pick.qty.neg(), pick.cost_aud && pick.cost_aud.neg()));
     disposals.push({
       movement_id: movement.id,
       parcel_id: pick.parcel.id,
@@ -120,6 +122,7 @@ function dispose(holding, movement) {
       disposed_at: movement.at,
       qty: pick.qty.toFixed(),
       cost_aud: asText(pick.cost_aud),
+      ...taken,
       proceeds_aud: proceeds.toFixed(),
     });
     qty = qty.minus(pick.qty);
@@ -134,7 +137,7 @@ function dispose(holding, movement) {
 /** Uses up parcels as a sale would, but they are `carried` away with their dates and costs. */
 function transferOut(holding, movement) {
   const { disposals, ...effect } = dispose(holding, { ...movement, amount_aud: '0' });
-  const carried = disposals.map(({ acquired_at, qty, cost_aud }) => ({ acquired_at, qty, cost_aud }));
+  const carried = disposals.map(({ movement_id, parcel_id, disposed_at, proceeds_aud, ...parcel }) => parcel);
   return { ...effect, disposals: [], carried };
 }
 
@@ -153,10 +156,24 @@ function split(holding, movement) {
   return { cost: holding.cost && dec(holding.cost), parcels, disposals: [] };
 }
 
+const changeCost = (holding, movement) => ({
+  cost: holding.cost && dec(holding.cost),
+  parcels: changedParcels(holding.parcels, movement),
+  disposals: [],
+});
+
 /** `ratio` is `{ from, to }`: every `from` units become `to` units. */
 export const rescaleQty = (qty, ratio) => roundDown(dec(qty).times(ratio.to).div(ratio.from), QTY_PLACES);
 
-const EFFECTS = { acquire, dispose, roll_over: dispose, split, transfer_in: transferIn, transfer_out: transferOut };
+const EFFECTS = {
+  acquire,
+  dispose,
+  roll_over: dispose,
+  split,
+  transfer_in: transferIn,
+  transfer_out: transferOut,
+  change_cost: changeCost,
+};
 
 /**
  * What one movement does to a holding of `{ qty, cost, parcels }`. A movement's `qty` is signed.

@@ -1,19 +1,22 @@
 import { addDays, DAY_MS, makeDate } from '../calendar/dates.js';
 import { dec, toCents, ZERO } from '../money.js';
-import { yearOfDate } from './years.js';
+import { isForeignOn } from './taxpayer.js';
 
-const FIRST_INDEXED_YEAR = 2028;
+/** The last day before indexation, at whose end each parcel's cost is reset to its value. */
+export const RESET_DAY = '2027-06-30';
 
 // `divisor` is 2 where half of a gain is discounted.
 const RULES = {
-  individual: { name: 'one half', divisor: 2, indexedFrom: FIRST_INDEXED_YEAR },
-  trust: { name: 'one half', divisor: 2, indexedFrom: FIRST_INDEXED_YEAR },
+  individual: { name: 'one half', divisor: 2, isIndexed: true },
+  trust: { name: 'one half', divisor: 2, isIndexed: true },
   smsf: { name: 'one third', divisor: 3 },
 };
 
-/** Whether the law has replaced this kind of account's discount with indexation in `year`. */
-export const isIndexed = (accountType, year) => year >= (RULES[accountType]?.indexedFrom ?? Infinity);
-const hasDiscount = (accountType, year) => accountType in RULES && !isIndexed(accountType, year);
+/** Companies and foreign residents get neither the discount nor indexation. */
+export const getsDiscount = (taxpayer, date) => taxpayer.type in RULES && !isForeignOn(taxpayer, date);
+/** Whether indexation takes the place of the discount, for growth since the reset, in a sale on `date`. */
+export const isIndexed = (taxpayer, date) =>
+  date > RESET_DAY && getsDiscount(taxpayer, date) && Boolean(RULES[taxpayer.type].isIndexed);
 export const discountName = accountType => RULES[accountType]?.name ?? 'none';
 export const discountOn = (gain, accountType) =>
   accountType in RULES ? toCents(dec(gain).div(RULES[accountType].divisor)) : ZERO;
@@ -24,20 +27,23 @@ export function dayAfterAnniversary(boughtOn) {
   return addDays(makeDate(year + 1, month, month === 2 ? Math.min(day, 28) : day), 1);
 }
 
-/** Whether a gain on something bought and sold on these Sydney dates can be discounted. */
-export const isDiscountable = ({ accountType, boughtOn, soldOn }) =>
-  hasDiscount(accountType, yearOfDate(soldOn)) && soldOn >= dayAfterAnniversary(boughtOn);
+export const isHeldForAYear = (boughtOn, date) => date >= dayAfterAnniversary(boughtOn);
 
-/** The day from which a parcel that is held `today` can be sold with the discount, or null if it never can. */
-export function discountDate({ accountType, boughtOn, today }) {
-  const date = dayAfterAnniversary(boughtOn);
-  return hasDiscount(accountType, yearOfDate(date > today ? date : today)) ? date : null;
-}
+const NO_RELIEF = { relief: null, discount_from: null, discount_days: null };
 
-/** That day and the days until it, which are 0 once it has come. Both are null for an option that expires first. */
-export function discountWait({ expiry, ...parcel }) {
-  const date = discountDate(parcel);
+/**
+ * What holding a parcel for over a year earns, from which day, and the days until then, which are 0 once it has come.
+ * The `relief` is 'discount', 'indexation', or 'both': the discount up to the reset and indexation after it.
+ */
+export function discountWait({ taxpayer, boughtOn, today, expiry }) {
+  const from = dayAfterAnniversary(boughtOn);
+  const soldOn = from > today ? from : today;
   // An option's last session closes on the next morning in Sydney.
-  if (!date || (expiry && date > addDays(expiry, 1))) return { discount_from: null, discount_days: null };
-  return { discount_from: date, discount_days: Math.max((Date.parse(date) - Date.parse(parcel.today)) / DAY_MS, 0) };
+  if (!getsDiscount(taxpayer, soldOn) || (expiry && from > addDays(expiry, 1))) return NO_RELIEF;
+  const whenIndexed = boughtOn > RESET_DAY ? 'indexation' : 'both';
+  return {
+    relief: isIndexed(taxpayer, soldOn) ? whenIndexed : 'discount',
+    discount_from: from,
+    discount_days: (Date.parse(soldOn) - Date.parse(today)) / DAY_MS,
+  };
 }

@@ -10,3 +10,6 @@ export function taxTreatmentOf({ kind, ex_date, pay_date }, domicile) {
   const isAttributed = kind === 'distribution' && !is_foreign;
   return { is_foreign, year: yearOfDate(isAttributed ? addDays(ex_date, -JUNE_RUNS_ON_DAYS) : pay_date) };
 }
+
+/** The latest year that no distribution still to go ex can belong to. */
+export const lastClosedYear = today => yearOfDate(addDays(today, -JUNE_RUNS_ON_DAYS)) - 1;

@@ -113,6 +113,13 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     'POST /accounts/{id}/conversions': () => ({ body: { amount: '100' } }),
     'POST /accounts/{id}/moves': asNew(movingIn),
     'POST /accounts/{id}/holding-transfers': asNew(movingIn),
+    'PUT /accounts/{id}/reports/fund-statements': asNew(async ({ post, account_id, approval }) => {
+      const parcels = [{ acquired_on: '2025-03-03', qty: '1', cost_aud: '90' }];
+      const request = { ...MOVE_IN, symbol: 'VAS.AX', qty: '1', parcels, approval };
+      const { id } = accepted(await post(`/accounts/${account_id}/holding-transfers`, request));
+      accepted(await reviewer.run('complete-holding-transfer', { id }));
+      return { body: { symbol: 'VAS.AX', year: 2026 } };
+    }),
     'POST /moves/{id}/cancel': withNew(() => make.inAccount('moves', MOVE_IN)),
     'PUT /holding-transfers/{id}/parcels': () => ({ body: { parcels: MOVE_IN.parcels } }),
     'GET /console/moves/{id}/form': withNew(async () => {

@@ -125,7 +125,9 @@ describe('applying', () => {
     const update = (step, details, approval = ann.approval) =>
       ann.patch(`/applications/${identity.id}`, { step, details, approval });
     const storedTfn = async () => (await reviewer.get(`/console/cases/${identity.id}/tfn`)).body.tfn;
-    const hasTaxNumber = () => brolga.ctx.onboarding.hasTaxNumber({ user_id: ann.user_id, type: 'individual' });
+    const hasTaxNumber = async () =>
+      (await brolga.ctx.onboarding.taxStatusOf({ id: ann.account_id, user_id: ann.user_id, type: 'individual' }))
+        .hasTaxNumber;
 
     expect((await update('home', PEOPLE.priya, { ...ann.approval, password: 'wrong' })).status).toBe(403);
     accepted(await update('home', PEOPLE.priya));

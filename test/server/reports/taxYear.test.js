@@ -27,14 +27,15 @@ describe('capital gains', () => {
     ]);
   });
 
-  it("puts a sale after midnight on 30 June in the next year, where an individual's has no net figure", async () => {
+  it("puts a sale after midnight on 30 June in the next year, where an individual's gain until then is deferred", async () => {
     expect(await report(person, 'capital-gains?year=2028')).toMatchObject({
-      disposals: [{ disposed_on: '2027-07-01', qty: '60', discountable: false }],
+      disposals: [
+        { disposed_on: '2027-07-01', qty: '60', deferred_aud: '4500.00', later_aud: '-0.52', discountable: true },
+      ],
       ...{
-        discount: null,
-        net_gain: null,
-        loss_carried_forward: null,
-        indexation_notice: expect.stringContaining('indexation'),
+        is_provisional: false,
+        net_gain: '2249.74',
+        notes: expect.arrayContaining([expect.stringContaining('explanatory memorandum')]),
       },
     });
   });

@@ -45,6 +45,7 @@ const BEYOND_VIEWING = {
     'POST /accounts/{id}/crypto/enable',
     'PUT /accounts/{id}/crypto/strategy-limit',
     'PUT /accounts/{id}/reports/earlier-losses',
+    'PUT /accounts/{id}/reports/fund-statements',
     'POST /accounts/{id}/report-links',
     'DELETE /report-links/{id}',
     ...['GET', 'PUT', 'PATCH', 'DELETE'].map(method => `${method} /applications/{id}`),

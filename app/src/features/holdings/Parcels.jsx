@@ -27,6 +27,8 @@ import { useHolding } from './useHolding';
 
 const LISTED_AT_FIRST = 20;
 
+const costText = (t, { cost_aud: cost }) => (cost === null ? t('unknown') : formatAmount(cost));
+
 function Gain({ amount, variant = 'body' }) {
   const mask = useMask();
   return <Text variant={variant}>{mask(<Change amount={amount} variant={variant} weight="semibold" />)}</Text>;
@@ -54,7 +56,7 @@ function ParcelRow({ parcel }) {
       })}
       subtitle={<Discount parcel={parcel} />}
       value={<Gain amount={parcel.gain_aud} />}
-      valueHint={t('costs', { cost: money(parcel.cost_aud, 'AUD') })}
+      valueHint={parcel.cost_aud === null ? t('costUnknown') : t('costs', { cost: money(parcel.cost_aud, 'AUD') })}
     />
   );
 }
@@ -66,25 +68,25 @@ function ParcelTable({ parcels }) {
     { key: 'bought', align: 'left', strong: true, render: parcel => formatDate(parcel.acquired_on) },
     { key: 'discount', flex: 2.2, align: 'left', render: parcel => <Discount parcel={parcel} /> },
     { key: 'qty', render: parcel => mask(formatQty(parcel.qty)) },
-    { key: 'cost', render: parcel => mask(formatAmount(parcel.cost_aud)) },
+    { key: 'cost', render: parcel => mask(costText(t, parcel)) },
     { key: 'gain', render: parcel => <Gain amount={parcel.gain_aud} variant="label" /> },
   ].map(column => ({ align: 'right', ...column, title: t(`columns.${column.key}`) }));
   return <Table label={t('title')} columns={columns} rows={parcels} />;
 }
 
-function ValuedParcels({ account, instrument, parcels, realised }) {
+function ValuedParcels({ account, instrument, taxpayer, parcels, realised }) {
   const { t } = useTranslation('holdings', { keyPrefix: 'parcels' });
   const isDesktop = useIsDesktop();
   const mask = useMask();
   const now = useTradingRules().data?.now ?? new Date();
   const position = useHolding(account, instrument.symbol);
-  const valued = valueParcels({ account, parcels, position, now, expiry: instrument.expiry });
+  const valued = valueParcels({ account, taxpayer, parcels, position, now, expiry: instrument.expiry });
   const list = rows =>
     isDesktop ? <ParcelTable parcels={rows} /> : rows.map(parcel => <ParcelRow key={parcel.id} parcel={parcel} />);
   return (
     <Stack gap={space.sm}>
       <StatRow>
-        <Stat label={t('cost')} value={mask(formatAmount(valued.cost_aud))} />
+        <Stat label={t('cost')} value={mask(costText(t, valued))} />
         <Stat label={t('unrealised')} value={<Gain amount={valued.gain_aud} />} />
         <Stat label={t('realised')} value={<Gain amount={realised} />} />
       </StatRow>
@@ -105,15 +107,21 @@ export function Parcels({ account, instrument }) {
   return (
     <Stack gap={space.sm}>
       <QueryView query={query} skeleton={<ListSkeleton rows={3} avatar={false} padded={false} />}>
-        {({ items, realised_aud: realised }) => (
-          <ValuedParcels account={account} instrument={instrument} parcels={items} realised={realised} />
+        {({ items, taxpayer, realised_aud: realised }) => (
+          <ValuedParcels
+            account={account}
+            instrument={instrument}
+            taxpayer={taxpayer}
+            parcels={items}
+            realised={realised}
+          />
         )}
       </QueryView>
       <Bleed>
         <ParcelMethodRow account={account} />
       </Bleed>
       <Text variant="small" tone="muted">
-        {t('about')} {t(`rule.${account.type}`)}
+        {t('about')} {t(`rule.${query.data?.taxpayer?.residency.is_foreign ? 'foreign' : account.type}`)}
       </Text>
     </Stack>
   );

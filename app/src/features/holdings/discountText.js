@@ -1,8 +1,8 @@
 import { formatDate } from '@brolga/core/calendar/dates';
 
 /** Puts core's `discountWait` into words, and into fewer in the context 'brief'. */
-export function discountText(t, { discount_from: from, discount_days: days }, context) {
-  if (!from) return t('discount.never');
+export function discountText(t, { relief, discount_from: from, discount_days: days }, context) {
+  if (!relief) return t('relief.never');
   const wait = { days: t('days', { count: days }), date: formatDate(from) };
-  return t(days === 0 ? 'discount.eligible' : 'discount.coming', { ...wait, context });
+  return t(`relief.${relief}.${days === 0 ? 'eligible' : 'coming'}`, { ...wait, context });
 }

@@ -1,8 +1,8 @@
 import { formatDate } from '@brolga/core/calendar/dates';
-import { formatAmount, formatDecimal, formatMoney, formatQty } from '@brolga/core/format';
+import { formatAmount, formatDecimal, formatMoney, formatQty, formatSigned } from '@brolga/core/format';
 import { tickerOf } from '@brolga/core/instruments/symbols';
 import { dec } from '@brolga/core/money';
-import { earlierLossSchema } from '@brolga/core/reports/inputs';
+import { dollarsSchema } from '@brolga/core/reports/inputs';
 import { formatYear } from '@brolga/core/tax/years';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,7 +16,6 @@ import {
   EndlessList,
   ListRow,
   PageSkeleton,
-  Panel,
   Row,
   Section,
   Stack,
@@ -25,36 +24,11 @@ import {
   Text,
 } from '../../shared';
 import { space } from '../../theme';
+import { GainTotals } from './GainTotals';
 import { NumberSheet } from './NumberSheet';
 import { ParcelMethodRow } from './ParcelMethodRow';
-import { AudRow, SmallPrint, UnfinishedYear } from './parts';
+import { SmallPrint, UnfinishedYear, Waiting } from './parts';
 import { saveEarlierLosses, useReport } from './queries';
-
-export function GainTotals({ gains, title }) {
-  const { t } = useTranslation('reports', { keyPrefix: 'gains' });
-  const row = (field, more) => <AudRow label={t(field)} amount={gains[field]} {...more} />;
-  const discountable = !gains.indexation_notice && dec(gains.discountable_gains).gt(0);
-  return (
-    <>
-      {Boolean(gains.indexation_notice) && <Banner message={gains.indexation_notice} />}
-      <Panel title={title}>
-        {row('gains', {
-          hint: discountable && t('discountable', { amount: formatMoney(gains.discountable_gains, 'AUD') }),
-        })}
-        {row('losses')}
-        {gains.loss_brought_forward !== null && row('loss_brought_forward')}
-        {!gains.indexation_notice && (
-          <>
-            {row('discount', { label: t('discount', { name: gains.discount_name }) })}
-            <Divider />
-            {row('net_gain', { strong: true })}
-            {row('loss_carried_forward')}
-          </>
-        )}
-      </Panel>
-    </>
-  );
-}
 
 function EarlierLossesRow({ account, gains }) {
   const { t } = useTranslation('reports', { keyPrefix: 'earlier' });
@@ -76,12 +50,32 @@ function EarlierLossesRow({ account, gains }) {
           label={t('label')}
           prefix="AUD"
           value={entered}
-          schema={earlierLossSchema}
+          schema={dollarsSchema}
           onSave={amount => saveEarlierLosses(account, { year: gains.year, amount: amount ?? '0' })}
           onClose={() => setIsOpen(false)}
         />
       )}
     </>
+  );
+}
+
+function IndexedParts({ disposal }) {
+  const { t } = useTranslation('reports', { keyPrefix: 'gains' });
+  return (
+    <StatRow>
+      {disposal.deferred_aud !== null && (
+        <Stat
+          variant="label"
+          label={t('deferred', { value: formatAmount(disposal.reset_aud) })}
+          value={formatSigned(disposal.deferred_aud)}
+        />
+      )}
+      <Stat
+        variant="label"
+        label={t('later', { cost: formatAmount(disposal.indexed_cost_aud) })}
+        value={formatSigned(disposal.later_aud)}
+      />
+    </StatRow>
   );
 }
 
@@ -98,14 +92,20 @@ function DisposalRow({ disposal }) {
         <Stat
           variant="label"
           label={t('bought', { date: formatDate(disposal.acquired_on) })}
-          value={formatAmount(disposal.cost_aud)}
+          value={disposal.cost_aud === null ? t('unknown') : formatAmount(disposal.cost_aud)}
         />
         <Stat
           variant="label"
-          label={t('sold', { date: formatDate(disposal.disposed_on) })}
+          label={t(disposal.event === 'sale' ? 'sold' : 'excess', { date: formatDate(disposal.disposed_on) })}
           value={formatAmount(disposal.proceeds_aud)}
         />
       </StatRow>
+      {disposal.indexed_cost_aud !== null && <IndexedParts disposal={disposal} />}
+      {Boolean(Number(disposal.cost_change_aud)) && (
+        <Text variant="caption" tone="muted">
+          {t('adjusted', { amount: formatSigned(disposal.cost_change_aud) })}
+        </Text>
+      )}
       <Divider />
     </Stack>
   );
@@ -129,7 +129,8 @@ export function GainsReport({ account, params, controls }) {
           {gains && (
             <>
               <UnfinishedYear report={gains} />
-              <GainTotals gains={gains} />
+              <Waiting account={account} report={gains} />
+              <GainTotals account={account} gains={gains} />
               <Bleed>
                 <EarlierLossesRow account={account} gains={gains} />
                 <ParcelMethodRow account={account} />

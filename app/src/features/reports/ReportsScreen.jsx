@@ -8,24 +8,27 @@ import { DownloadButton } from './DownloadButton';
 import { GainsReport } from './GainsReport';
 import { ShareRow } from './parts';
 import { reportFile, useReportChoices } from './queries';
+import { TaxStatement } from './TaxStatement';
 import { ValuationReport } from './ValuationReport';
 import { YearEndReport } from './YearEndReport';
 
 const SIDEBAR = { width: 340, paddingTop: space.sm };
 const REPORTS = [
   { name: 'year-end', View: YearEndReport, formats: ['zip'] },
+  { name: 'tax', View: TaxStatement, formats: ['pdf'], isOfAllAssets: true },
   { name: 'capital-gains', View: GainsReport, formats: ['csv', 'pdf'] },
   { name: 'valuation', View: ValuationReport, formats: ['csv', 'pdf'], isOfOneDay: true },
 ];
 
-function Report({ account, report: { name, View, formats, isOfOneDay }, calendar: { years, today }, chosen, choose }) {
+function Report({ account, report, calendar: { years, today }, chosen, choose }) {
+  const { name, View, formats, isOfOneDay, isOfAllAssets } = report;
   const { t } = useTranslation('reports');
   const isDesktop = useIsDesktop();
   // The last completed year is the one that an accountant asks for.
   const year = years.find(each => String(each) === chosen.year) ?? years[1] ?? years[0];
   const scope = SCOPES.find(each => each === chosen.scope) ?? SCOPES[0];
   const date = chosen.date ?? (lastDayOf(year) < today ? lastDayOf(year) : today);
-  const params = isOfOneDay ? { date, scope } : { year, scope };
+  const params = { ...(isOfOneDay ? { date } : { year }), ...(!isOfAllAssets && { scope }) };
   const firstDay = firstDayOf(years.at(-1));
   const isRefused = Boolean(isOfOneDay) && !(date >= firstDay && date <= today);
 
@@ -50,13 +53,15 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
           wrap
         />
       )}
-      <Segmented
-        label={t('scope.label')}
-        hideLabel
-        options={SCOPES.map(value => ({ value, label: t(`scope.${value}`) }))}
-        value={scope}
-        onChange={each => choose({ scope: each })}
-      />
+      {!isOfAllAssets && (
+        <Segmented
+          label={t('scope.label')}
+          hideLabel
+          options={SCOPES.map(value => ({ value, label: t(`scope.${value}`) }))}
+          value={scope}
+          onChange={each => choose({ scope: each })}
+        />
+      )}
     </Stack>
   );
 
@@ -81,7 +86,7 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
         </Stack>
         <Stack grow>
           <UnlessMasked>
-            <View account={account} params={params} isRefused={isRefused} />
+            <View account={account} params={params} isRefused={isRefused} choose={choose} />
           </UnlessMasked>
         </Stack>
       </Row>
@@ -89,7 +94,7 @@ function Report({ account, report: { name, View, formats, isOfOneDay }, calendar
   }
   return (
     <UnlessMasked>
-      <View account={account} params={params} isRefused={isRefused} controls={controls} />
+      <View account={account} params={params} isRefused={isRefused} choose={choose} controls={controls} />
       <Divider />
       <Row padded style={{ paddingVertical: space.md }}>
         {downloads}

@@ -5,8 +5,8 @@ import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { Badge, Panel, QueryView, ScrollBody, Text, ValueRow } from '../../shared';
 import { useIsDesktop } from '../../theme';
-import { GainTotals } from './GainsReport';
-import { AudRow, ShareRow, SmallPrint, UnfinishedYear } from './parts';
+import { GainTotals } from './GainTotals';
+import { AudRow, ShareRow, SmallPrint, UnfinishedYear, Waiting } from './parts';
 import { useReport } from './queries';
 
 /** One asset's closing balance, over the sum that leads to it from the opening one. */
@@ -24,7 +24,7 @@ function ReconciledLine({ label, format, line: { asset, opening, closing, ...flo
   );
 }
 
-function YearEnd({ report }) {
+function YearEnd({ account, report }) {
   const { t } = useTranslation('reports', { keyPrefix: 'pack' });
   const isDesktop = useIsDesktop();
   const income = Object.entries(report.income).filter(([, amount]) => amount === null || !dec(amount).eq(0));
@@ -41,7 +41,8 @@ function YearEnd({ report }) {
         <ValueRow label={t('transactions')} value={formatDecimal(report.transaction_count, 0)} />
       </Panel>
       {!isDesktop && <ShareRow />}
-      <GainTotals title={t('gains')} gains={report.gains} />
+      <Waiting account={account} report={report.gains} />
+      <GainTotals account={account} title={t('gains')} gains={report.gains} />
       {income.length > 0 && (
         <Panel title={t('income.title')}>
           {income.map(([name, amount]) => (
@@ -80,7 +81,7 @@ export function YearEndReport({ account, params, controls }) {
   return (
     <ScrollBody onRefresh={query.refetch}>
       {controls}
-      <QueryView query={query}>{report => <YearEnd report={report} />}</QueryView>
+      <QueryView query={query}>{report => <YearEnd account={account} report={report} />}</QueryView>
     </ScrollBody>
   );
 }

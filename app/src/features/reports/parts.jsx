@@ -1,7 +1,7 @@
 import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { openPath, pathTo } from '../../navigation';
-import { Banner, Bleed, ListRow, Stack, Text, ValueRow } from '../../shared';
+import { openPath, pathTo, Slot } from '../../navigation';
+import { Banner, Bleed, ListRow, Shortened, Stack, Text, ValueRow } from '../../shared';
 import { space } from '../../theme';
 import { useEntitiesStatement } from '../disclosures';
 
@@ -20,6 +20,33 @@ export function AudRow({ amount, ...row }) {
 export function UnfinishedYear({ report }) {
   const { t } = useTranslation('reports');
   return !report.is_year_complete && <Banner icon="clock-outline" message={t('unfinishedYear')} />;
+}
+
+/** Formats an amount that is null while it cannot be worked out. */
+export function useAud() {
+  const { t } = useTranslation('reports');
+  return amount => (amount === null ? t('gains.unknown') : formatMoney(amount, 'AUD'));
+}
+
+export function Waiting({ account, report }) {
+  const { t } = useTranslation('reports');
+  if (!report.is_provisional) return null;
+  return (
+    <>
+      <Banner icon="clock-outline" title={t('waiting')}>
+        <Shortened items={report.waiting_notes} first={3}>
+          {notes =>
+            notes.map(note => (
+              <Text key={note} variant="small" tone="muted">
+                {`• ${note}`}
+              </Text>
+            ))
+          }
+        </Shortened>
+      </Banner>
+      <Slot name="costs.notices" account={account} />
+    </>
+  );
 }
 
 export function ShareRow() {

@@ -27,6 +27,10 @@ export const reportFile = (account, name, format, params) => ({
 export const saveParcelMethod = (account, method) => changeAccount(account, 'patch', '', { parcel_method: method });
 export const saveEarlierLosses = (account, losses) => changeAccount(account, 'put', '/reports/earlier-losses', losses);
 
+export const useFundYears = account => useAccountPart(account.id, 'reports/fund-statements');
+export const saveFundStatement = (account, statement) =>
+  changeAccount(account, 'put', '/reports/fund-statements', statement);
+
 export const useLinks = account => useAccountPart(account.id, 'report-links', { staleTime: 0, meta: usePolling() });
 export const useLinkUses = ({ id }) =>
   usePagedQuery({ queryKey: ['report-links', id], path: `/report-links/${id}/uses`, staleTime: 0 });

@@ -69,7 +69,12 @@ export function ImportsPage() {
     <Page
       subtitle={t('about')}
       actions={
-        <FileButton title={t('choose')} accept=".csv,.tsv,.txt,.xlsx" disabled={sending.isPending} onPick={start} />
+        <FileButton
+          title={t('choose')}
+          accept=".csv,.tsv,.txt,.xlsx,.json"
+          disabled={sending.isPending}
+          onPick={start}
+        />
       }
     >
       {sent ? (

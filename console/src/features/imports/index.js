@@ -6,11 +6,11 @@ export const importsFeature = {
   pages: [{ path: '/imports', component: ImportsPage }],
   strings: {
     title: 'Imports',
-    about: 'Listings, fund research, holdings, dividends, exchange rates and price history',
+    about: 'Listings, fund research, holdings, dividends, tax components, the CPI, exchange rates and price history',
     choose: 'Choose a file',
     empty: 'Check a file before you import it',
     emptyHint:
-      'CSV or XLSX, up to {{megabytes}} MB and {{rows}} rows. You see what it would change before anything does.',
+      'CSV, XLSX or Vanguard’s JSON, up to {{megabytes}} MB and {{rows}} rows. You see what it would change before anything does.',
     dryRun: 'Dry run: nothing has changed yet',
     imported: 'Imported',
     nothingToLoad: 'Nothing in this file can be loaded',

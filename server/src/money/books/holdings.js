@@ -169,6 +169,19 @@ export function joinSplits(book, splits, details) {
 export const correctMovement = (book, movement, changes) => book[ROWS].update('movements', movement, changes);
 export const removeMovement = (book, movement) => book[ROWS].remove('movements', movement);
 
+/**
+ * Changes the tax cost of the parcels held at `at`, by a `cost_change` as core's `changedParcels` takes it. It has
+ * a `symbol` and `cause`, and optionally a `ref_id`. Needs `historyRows`, and must be followed by `restate`.
+ */
+export function changeCost(book, { symbol, at, ...change }) {
+  const { qty, last_seq: lastSeq } = book.position(symbol);
+  const movement = { ...scopeOf(book, symbol), ...change, kind: 'change_cost', qty: '0', at, seq: lastSeq + 1 };
+  book[ROWS].insert('movements', { ...movement, method: book.account.parcel_method });
+  // A change for the time spent elsewhere follows the transfer that is made at its own instant.
+  const from = change.cost_change.by === 'days_elsewhere' ? new Date(at.getTime() + 1) : at;
+  book.postUnits(symbol, { qty, last_seq: moveAhead(book, { ...movement, at: from }) });
+}
+
 /** Rebuilds a position, its parcels and its disposals after past movements were corrected or removed. */
 export function restate(book, symbol, entry, changes) {
   const scope = scopeOf(book, symbol);

@@ -67,6 +67,7 @@ export const models = {
     lot: TEXT,
     method: TEXT,
     ratio: JSONB,
+    cost_change: JSONB,
     parcels: JSONB,
     ref_id: UUID,
     at: INSTANT,
@@ -82,6 +83,7 @@ export const models = {
     held_since: INSTANT,
     qty: DECIMAL,
     cost_aud: DECIMAL,
+    cost_changes: JSONB,
   }),
   Disposal: table('disposals', {
     movement_id: key(UUID),
@@ -92,6 +94,7 @@ export const models = {
     disposed_at: INSTANT,
     qty: DECIMAL,
     cost_aud: DECIMAL,
+    cost_changes: JSONB,
     proceeds_aud: DECIMAL,
   }),
   CommandKey: table('command_keys', { key: key(TEXT), digest: TEXT, at: INSTANT }),

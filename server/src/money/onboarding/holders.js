@@ -1,6 +1,9 @@
 import { Op } from 'sequelize';
+import { sydneyDate } from '#core/calendar/dates';
 import { formatAddress } from '#core/onboarding/fields';
-import { isEntity, rolesOf, structureOf } from '#core/onboarding/kinds';
+import { isEntity, rolesOf, structureOf, usTaxFormExpiry } from '#core/onboarding/kinds';
+import { isForeignResident } from '#core/tax/taxpayer';
+import { quotesTaxNumber, taxFormOf } from '#core/tax/withholding';
 import { mailOfficers } from './notices.js';
 
 const SUBMITTED_IDENTITY = { kind: 'identity', submitted_at: { [Op.ne]: null } };
@@ -32,13 +35,21 @@ export function createHolders(ctx) {
     holderNames,
     holderName: async account => (await holderNames([account])).get(account.id),
 
-    /** Whether a TFN, an ABN in its place, or an exemption was quoted. */
-    async hasTaxNumber(account) {
-      const where = isEntity(account.type)
-        ? { account_id: account.id }
-        : { user_id: account.user_id, kind: 'identity' };
-      const application = await Application.findOne({ where, attributes: ['details'], raw: true });
-      return ['tfn', 'abn', 'exempt'].includes(application?.details.tax_status);
+    /** What decides an account's withholding and its discount. */
+    async taxStatusOf(account) {
+      const own = await Application.findOne({ where: { account_id: account.id }, raw: true });
+      const holder = isEntity(account.type) ? own : await Application.findOne({ where: taxFormOf(account), raw: true });
+      const signings = [
+        own?.submitted_at && sydneyDate(own.submitted_at),
+        own?.us_tax_signed_on,
+        holder?.us_tax_signed_on,
+      ];
+      const signedOn = signings.filter(Boolean).sort().at(-1);
+      return {
+        hasTaxNumber: quotesTaxNumber(holder?.details),
+        usFormExpiresOn: signedOn ? usTaxFormExpiry(signedOn) : null,
+        residency: { is_foreign: isForeignResident(holder?.details), changed_on: holder?.residency_changes ?? [] },
+      };
     },
 
     async entityDetails(account) {

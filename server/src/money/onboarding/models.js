@@ -1,5 +1,5 @@
 import { DataTypes } from 'sequelize';
-import { BLOB, idOf, INSTANT, INTEGER, JSONB, key, table, TEXT, uuidKey, withDefault } from '#platform/db';
+import { BLOB, DAY, idOf, INSTANT, INTEGER, JSONB, key, table, TEXT, uuidKey, withDefault } from '#platform/db';
 
 export const models = {
   Application: table('applications', {
@@ -20,6 +20,8 @@ export const models = {
     created_at: INSTANT,
     submitted_at: INSTANT,
     decided_at: INSTANT,
+    us_tax_signed_on: DAY,
+    residency_changes: withDefault(JSONB, []),
   }),
   Document: table('documents', {
     id: uuidKey(),

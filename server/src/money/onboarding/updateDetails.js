@@ -1,10 +1,20 @@
+import { sydneyDate } from '#core/calendar/dates';
 import { checkStep, UPDATABLE_STEPS, updateSubject } from '#core/onboarding/steps';
 import { Refusal } from '#core/refusal';
+import { isForeignResident } from '#core/tax/taxpayer';
 import { IF_NOT_YOU } from '#identity/auth';
 import { changeApplication, withoutProblems } from './changeApplication.js';
 import { formOf, toColumns } from './storedDetails.js';
 
 const WORDS = { home: 'home address', tax: 'tax file status' };
+
+/** Past payments and sales keep the tax status of their own day. */
+const taxDatesOf = (held, form, { declares_us_tax: isSigned }, today) => ({
+  ...(isSigned && { us_tax_signed_on: today }),
+  ...(isForeignResident(form) !== isForeignResident(held.details) && {
+    residency_changes: [...held.residency_changes, today],
+  }),
+});
 
 /** Changes a part of an approved application that needs no new review. */
 export async function updateDetails(ctx, application, { user, session, body: { step, details, approval } }) {
@@ -30,6 +40,7 @@ export async function updateDetails(ctx, application, { user, session, body: { s
       subject: 'Your Brolga details were changed',
       text: `The ${WORDS[step]} of ${fresh.name} was changed.\n\n${IF_NOT_YOU}`,
     });
-    return fresh.update(toColumns(ctx.settings, fresh, form));
+    const taxDates = taxDatesOf(fresh, form, changes, sydneyDate(ctx.clock.now()));
+    return fresh.update({ ...toColumns(ctx.settings, fresh, form), ...taxDates });
   });
 }

@@ -82,9 +82,9 @@ export function convertCash(ctx, account, { id = randomUUID(), currency, everyth
   const decide = book => {
     const repaysDebt = dec(book.cash(otherCurrency(currency)).available).lt(0);
     (repaysDebt ? checkCanDeposit : checkCanTransfer)(book.account);
-    if (everything) ctx.yields.payOut(book, currency);
+    const withheld = everything ? ctx.yields.payOut(book, currency) : 0;
     const available = max(book.cash(currency).available, 0);
-    const amount = dec(request.amount ?? available);
+    const amount = request.amount ? max(dec(request.amount).minus(withheld), 0) : available;
     if (amount.gt(available) || amount.eq(0)) {
       throw new Refusal('insufficient_cash', `Not enough cash: ${formatMoney(available, currency)} is available`);
     }
@@ -95,7 +95,7 @@ export function convertCash(ctx, account, { id = randomUUID(), currency, everyth
     const price = agreedPrice(ctx, book, { amount, currency, isSweep }, token);
     return bookConversion(ctx, book, { ...price, id, amount, currency });
   };
-  const load = [...unsettledRows(account.id, ctx.clock.now()), ...yieldRows(account.id)];
+  const load = [...unsettledRows(account.id, ctx.clock.now()), ...yieldRows(account)];
   return ctx.books.run(
     newTransferCommand(account, { id, kind: 'fx', currency, amount: request.amount }, { load, decide }),
   );

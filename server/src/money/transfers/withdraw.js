@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { formatSydneyTime } from '#core/calendar/dates';
 import { formatMoney } from '#core/format';
-import { dec } from '#core/money';
+import { dec, max } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 import { checkCanTransfer, MAX_PAYMENT, withdrawalApproval } from '#core/transfers/requests';
 import { yieldRows } from '#money/yields';
@@ -54,15 +54,15 @@ export async function requestWithdrawal(ctx, account, request, caller) {
   const { load, withdrawableIn } = await prepareWithdrawable(ctx, account);
   let made;
   const command = newTransferCommand(account, wanted, {
-    load: [{ from: 'bank_accounts', by: { id: bankAccount.id } }, ...load, ...yieldRows(account.id)],
+    load: [{ from: 'bank_accounts', by: { id: bankAccount.id } }, ...load, ...yieldRows(account)],
     decide(book) {
       checkCanTransfer(book.account);
       if (book.get('bank_accounts', bankAccount).status !== 'verified') {
         throw new Refusal('bank_account_unverified', 'Withdrawals go only to a bank account that we have verified');
       }
-      if (request.everything) ctx.yields.payOut(book, currency);
+      const withheld = request.everything ? ctx.yields.payOut(book, currency) : 0;
       const withdrawable = withdrawableIn(book, currency);
-      const amount = dec(request.amount ?? withdrawable.settled);
+      const amount = request.amount ? max(dec(request.amount).minus(withheld), 0) : withdrawable.settled;
       checkWithdrawable(amount, withdrawable);
       book.hold(currency, amount);
       made = addTransfer(ctx, book, { ...wanted, amount, method: 'bank', status: 'pending' });

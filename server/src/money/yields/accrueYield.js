@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { addDays, formatDate, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
 import { CURRENCIES } from '#core/money';
+import { australianTaxOn, quotesTaxNumber, taxFormOf } from '#core/tax/withholding';
 import { payableYield } from '#core/transfers/cash';
 import { accrue } from '#core/yields/accrue';
 import { accountOf } from '#money/books';
@@ -8,7 +9,16 @@ import { accountOf } from '#money/books';
 const BATCH = 250;
 
 /** Rows to load in order to `catchUp` or `payOut`. */
-export const yieldRows = accountId => [{ from: 'yield_accounts', by: { account_id: accountId } }];
+export const yieldRows = ({ id, user_id }) => [
+  { from: 'yield_accounts', by: { account_id: id } },
+  { from: 'applications', by: { account_id: id } },
+  { from: 'applications', by: { user_id, kind: 'identity' } },
+];
+
+function taxOn(book, amount) {
+  const [application] = book.find('applications', taxFormOf(book.account));
+  return australianTaxOn(amount, { hasTaxNumber: quotesTaxNumber(application?.details) });
+}
 
 /** Notes the balance before each day's first change, so that a day that is accrued late earns on what it ended with. */
 export function noteOpening(book, currency) {
@@ -20,6 +30,12 @@ export function noteOpening(book, currency) {
 function pay(book, currency, { date, amount }, effectiveAt) {
   const description = `Yield to ${formatDate(addDays(date, -1))}`;
   book.post({ currency, amount, contra: 'yield', kind: 'yield', description, effectiveAt });
+  const withheld = {
+    contra: 'tax_withheld',
+    kind: 'tax_withheld',
+    description: 'Tax withheld from yield: no TFN given',
+  };
+  book.post({ ...withheld, currency, amount: taxOn(book, amount).neg(), effectiveAt });
   book.annotateCash(currency, { paid_yield: amount.plus(book.cash(currency).paid_yield) });
 }
 
@@ -44,18 +60,23 @@ function catchUp(ctx, book) {
   ctx.accounts.announce(book);
 }
 
-/** For someone who is emptying a balance: pays the accrued yield's whole cents now, and drops the fraction. */
+/**
+ * For someone who is emptying a balance: pays the accrued yield's whole cents now, and drops the fraction.
+ * Gives the tax that was withheld from them.
+ */
 export function payOut(ctx, book, currency) {
   catchUp(ctx, book);
-  pay(book, currency, { date: sydneyDate(book.now), amount: payableYield(book.cash(currency)) });
+  const amount = payableYield(book.cash(currency));
+  pay(book, currency, { date: sydneyDate(book.now), amount });
   book.annotateCash(currency, { accrued_yield: '0' });
+  return taxOn(book, amount);
 }
 
 /** Accrues the days gone by as they were, then sets the switch. */
 export const switchYield = (ctx, account, isOn) =>
   ctx.books.run({
     account,
-    load: yieldRows(account.id),
+    load: yieldRows(account),
     decide(book) {
       catchUp(ctx, book);
       const progress = { account_id: account.id, user_id: account.user_id, accrued_until: sydneyDate(book.now) };
@@ -69,7 +90,7 @@ export async function accrueDue(ctx, now) {
   const due = await ctx.db.models.YieldAccount.findAll({ where, order: ['accrued_until'], limit: BATCH, raw: true });
   const commandFor = row => ({
     account: accountOf(row),
-    load: yieldRows(row.account_id),
+    load: yieldRows(accountOf(row)),
     decide: book => catchUp(ctx, book),
   });
   return (await Promise.all(due.map(row => ctx.books.run(commandFor(row))))).length;

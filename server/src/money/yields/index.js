@@ -49,7 +49,7 @@ function setup(ctx) {
 
 export const yieldsArea = {
   name: 'yields',
-  needs: ['db', 'jobs', 'http', 'access', 'controls', 'books', 'accounts'],
+  needs: ['db', 'jobs', 'http', 'access', 'controls', 'books', 'accounts', 'onboarding'],
   models,
   setup,
 };

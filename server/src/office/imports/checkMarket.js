@@ -7,7 +7,7 @@ const READ_AS_US = 'Every ticker here is listed in both markets, and was read as
 
 /** Refuses a file whose tickers, which have no .AX, look like ASX codes. Gives a note if they could equally be either. */
 export function checkMarket(instruments, { kind, subject, entries }, options) {
-  if (options.market || kind === 'exchange rates') return [];
+  if (options.market || kind === 'exchange rates' || kind === 'CPI') return [];
   const needsFund = kind === 'research' || kind === 'holdings';
   function isListed(symbol) {
     const instrument = instruments.get(symbol);

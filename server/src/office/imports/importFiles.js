@@ -18,7 +18,11 @@ async function readParts(ctx, file, options) {
   return parts;
 }
 
-const storesOf = ({ instruments, dividends }) => ({ ...instruments.stores, dividends: dividends.store });
+const storesOf = ({ instruments, dividends, reports }) => ({
+  ...instruments.stores,
+  ...reports.stores,
+  dividends: dividends.store,
+});
 
 function rehearse({ stores, instruments }) {
   const listed = new Map();

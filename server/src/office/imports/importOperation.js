@@ -39,7 +39,8 @@ function describeReport({ file, error, kind, subject, added, changed, unchanged,
 
 export const importOperation = {
   name: 'import',
-  summary: 'Load listings, fund research, holdings, dividends, exchange rates and prices from files, folders or URLs',
+  summary:
+    'Load listings, fund research, holdings, dividends, tax components, the CPI, exchange rates and prices from files, folders or URLs',
   input: importOptions.extend({
     paths: z.array(z.string().min(1)).min(1).describe('Files, folders or URLs'),
     dry_run: z.boolean().default(false).describe('Report what would change, and change nothing'),

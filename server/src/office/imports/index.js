@@ -4,7 +4,18 @@ import { addImportRoutes } from './routes.js';
 
 export const importsArea = {
   name: 'imports',
-  needs: ['db', 'bus', 'operations', 'http', 'uploads', 'instruments', 'dividends', 'books', 'corporateActions'],
+  needs: [
+    'db',
+    'bus',
+    'operations',
+    'http',
+    'uploads',
+    'instruments',
+    'dividends',
+    'books',
+    'corporateActions',
+    'reports',
+  ],
   operations: [importOperation],
   setup(ctx) {
     addImportRoutes(ctx);

@@ -12,8 +12,10 @@ const STORE_OF_KIND = {
   prices: 'prices',
   'exchange rates': 'prices',
   dividends: 'dividends',
+  'tax components': 'components',
+  CPI: 'cpi',
 };
-const SYMBOLS_AT_ONCE = { facts: 500, holdings: 500, prices: 10, dividends: 100 };
+const SYMBOLS_AT_ONCE = { facts: 500, holdings: 500, prices: 10, dividends: 100, components: 100, cpi: 1 };
 const UNLISTED = 'not in any listing';
 const SHOWN_FOR_SHARES = [...COMPANY_FIGURES, 'domicile'];
 const NEWLY_LISTED = { state: 'active', sample: false, popularity: 0 };
@@ -50,7 +52,7 @@ const valuesOf = (facts, names) => Object.fromEntries(names.map(name => [name, f
 
 /** Such rows are stored all the same, so that a listing which arrives later finds them. */
 function whyNotShown(kind, instrument, { facts }) {
-  if (kind === 'listings' || kind === 'exchange rates') return undefined;
+  if (['listings', 'exchange rates', 'CPI'].includes(kind)) return undefined;
   if (!instrument) return UNLISTED;
   if (instrument.class === 'share' && SHOWN_FOR_SHARES.some(field => field in facts)) return undefined;
   return ['prices', 'dividends', 'trading terms'].includes(kind) || instrument.class === 'etf'

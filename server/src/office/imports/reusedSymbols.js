@@ -21,7 +21,7 @@ async function everHeld({ db }, symbols) {
 
 const hasOtherName = ({ facts }, known) => companyKey(facts.name.value) !== companyKey(known.name);
 const hasOtherClass = ({ facts }, known) => Boolean(facts.class) && facts.class.value !== known.class;
-const isHistory = kind => kind === 'prices' || kind === 'dividends';
+const isHistory = kind => ['prices', 'dividends', 'tax components'].includes(kind);
 const dateOf = (kind, { facts }) =>
   isHistory(kind) ? Object.keys(facts)[0].slice(0, 10) : Object.values(facts)[0].as_of;
 

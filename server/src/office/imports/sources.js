@@ -4,7 +4,7 @@ import { Refusal } from '#core/refusal';
 import { checkTableSize, unreadableFile } from '#platform/tables';
 
 const DOWNLOAD_SECONDS = 120;
-const TABLE_FILE = /\.(?:csv|tsv|txt|xlsx?)$/i;
+const TABLE_FILE = /\.(?:csv|tsv|txt|xlsx?)$|components[^/\\]*\.json$/i;
 // Hidden files, and what Excel and macOS leave beside real ones.
 const CLUTTER = /(?:^|[/\\])(?:\.|~\$|__MACOSX)/;
 const FILE_PROBLEMS = { ENOENT: 'There is no such file or folder.', EACCES: 'Brolga is not allowed to read it.' };

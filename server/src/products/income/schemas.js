@@ -21,7 +21,10 @@ export const paymentSchema = z
     gross: cash,
     gross_aud: atLiveRate,
     franked_aud: cash,
-    franking_credit: cash,
+    franking_credit: cash.describe("What can be claimed. A fund's tax components replace what was announced"),
+    denied_credit: cash.describe(
+      'What cannot, as the units were sold within 45 days or the holder is a foreign resident',
+    ),
     tax_withheld_aud: atLiveRate,
     net_aud: atLiveRate,
     is_foreign: z.boolean().describe("By the issuer's domicile"),

@@ -1,6 +1,10 @@
+import { costBaseOf } from '#core/tax/costBase';
 import { cash, listOf, pageQuery, readCursor, symbol, timeAndId, toPage } from '#platform/http';
-import { parcelSchema, transactionSchema } from './schemas.js';
-import { realisedOn, transactionsBefore } from './sql.js';
+import { bookFundCosts } from './funds/costChanges.js';
+import { createResetPricer } from './read/resetPrices.js';
+import { parcelSchema, taxpayerSchema, transactionSchema } from './schemas.js';
+import { realisedOn, transactionsBefore, workerQueries } from './sql.js';
+import { taxpayerOf } from './taxpayer.js';
 import { presentTransaction } from './transactions.js';
 
 const HISTORIES = [
@@ -8,17 +12,25 @@ const HISTORIES = [
   { path: '/crypto/history', summary: "An account's crypto transactions, with their values in AUD", scope: 'crypto' },
 ];
 
-export function addHoldingRoutes({ db, access: { accountRoute } }) {
+export function addHoldingRoutes(ctx) {
+  const { db } = ctx;
+  const { accountRoute } = ctx.access;
   accountRoute(
     {
       path: '/parcels/:symbol',
       summary: "A holding's parcels, oldest first",
-      response: listOf(parcelSchema, { realised_aud: cash.describe('Gains less losses on every sale of it') }),
+      response: listOf(parcelSchema, {
+        realised_aud: cash.nullable().describe('Gains less losses on every sale of it, before indexation'),
+        taxpayer: taxpayerSchema,
+      }),
     },
     async (account, { params }) => {
+      await bookFundCosts(ctx, account);
       const where = { account_id: account.id, symbol: params.symbol };
-      const items = await db.models.Parcel.findAll({ where, order: ['acquired_at', 'seq'], raw: true });
-      return { items, ...(await realisedOn(db, account.id, params.symbol)) };
+      const parcels = await db.models.Parcel.findAll({ where, order: ['acquired_at', 'seq'], raw: true });
+      await createResetPricer({ query: workerQueries(db), now: ctx.clock.now() })(parcels);
+      const items = parcels.map(parcel => ({ ...parcel, paid_aud: parcel.cost_aud, cost_aud: costBaseOf(parcel) }));
+      return { items, taxpayer: await taxpayerOf(ctx, account), ...(await realisedOn(db, account.id, params.symbol)) };
     },
   );
 

@@ -1,26 +1,41 @@
+import { announceStatements } from './announceStatements.js';
+import { addFundStatementRoutes } from './funds/routes.js';
 import { addHoldingRoutes } from './holdingRoutes.js';
 import { addLinkRoutes } from './linkRoutes.js';
 import { createLinks } from './links.js';
 import { createReportMaker } from './makeReport.js';
 import { models } from './models.js';
+import { creditOf, readDividends, withDeniedCredits } from './read/dividends.js';
+import { createReferenceStores, followSymbolChange } from './referenceStores.js';
 import { addReportRoutes } from './routes.js';
 import { linkSchema } from './schemas.js';
 import { addSharedRoutes } from './sharedRoutes.js';
+import { workerQueries } from './sql.js';
+import { taxpayerOf } from './taxpayer.js';
 
 export { year } from './schemas.js';
 
 function setup(ctx) {
-  const { EarlierLoss, ReportLink, ReportLinkUse } = ctx.db.models;
+  const { EarlierLoss, FinalStatement, FundStatement, ReportLink, ReportLinkUse, StatementCheck } = ctx.db.models;
   const maker = createReportMaker(ctx);
   const links = createLinks(ctx);
   addReportRoutes(ctx, maker);
+  addFundStatementRoutes(ctx);
   addHoldingRoutes(ctx);
   addLinkRoutes(ctx, links);
   addSharedRoutes(ctx, { links, maker });
+  ctx.jobs.add({
+    name: 'announce_statements',
+    everyMs: 60_000,
+    waitsAfterRestore: true,
+    run: now => announceStatements(ctx, maker, now),
+  });
 
-  ctx.access.addPersonalRows(EarlierLoss, { exported: true, erased: true });
-  ctx.access.addPersonalRows(ReportLink, { erased: true });
+  for (const Model of [EarlierLoss, FundStatement, FinalStatement])
+    ctx.access.addPersonalRows(Model, { exported: true, erased: true });
+  for (const Model of [ReportLink, StatementCheck]) ctx.access.addPersonalRows(Model, { erased: true });
   ctx.hooks.on({
+    onCorporateAction: action => followSymbolChange(ctx, action),
     onPasswordReset: user => links.revoke({ user_id: user.id }),
     async exportUser(user) {
       const made = await links.list(user.id);
@@ -31,12 +46,23 @@ function setup(ctx) {
     },
     stop: maker.stop,
   });
+
+  return {
+    stores: createReferenceStores(ctx),
+    /** A Map from each payment's action to its franking `credit`, as attributed, and the part of it that is `denied`. */
+    async frankingCredits(account) {
+      const job = { query: workerQueries(ctx.db), subject: { account, taxpayer: await taxpayerOf(ctx, account) } };
+      const payments = await withDeniedCredits(job, await readDividends(job));
+      return new Map(payments.map(paid => [paid.action_id, { credit: creditOf(paid), denied: paid.denied_credit }]));
+    },
+  };
 }
 
 export const reportsArea = {
   name: 'reports',
   needs: [
     'db',
+    'jobs',
     'rateLimits',
     'http',
     'links',
@@ -44,9 +70,12 @@ export const reportsArea = {
     'auth',
     'access',
     'approvals',
+    'notifications',
     'disclosures',
+    'instruments',
     'prices',
     'books',
+    'accounts',
     'onboarding',
     'crypto',
   ],

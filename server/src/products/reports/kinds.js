@@ -1,10 +1,19 @@
 import { formatDate } from '#core/calendar/dates';
 import { formatYear } from '#core/tax/years';
-import { dateQuery, gainsSchema, valuationSchema, yearEndSchema, yearQuery } from './schemas.js';
+import {
+  dateQuery,
+  gainsSchema,
+  statementQuery,
+  statementSchema,
+  valuationSchema,
+  yearEndSchema,
+  yearQuery,
+} from './schemas.js';
 
 const CONTENT_TYPES = { pdf: 'application/pdf', csv: 'text/csv; charset=utf-8', zip: 'application/zip' };
 
 export const REPORTS = [
+  { name: 'tax', title: 'Tax statement', query: statementQuery, response: statementSchema, formats: ['pdf'] },
   { name: 'capital-gains', title: 'Capital gains', query: yearQuery, response: gainsSchema, formats: ['pdf', 'csv'] },
   { name: 'valuation', title: 'Valuation', query: dateQuery, response: valuationSchema, formats: ['pdf', 'csv'] },
   { name: 'year-end', title: 'Year-end pack', query: yearQuery, response: yearEndSchema, formats: ['zip'] },

@@ -7,7 +7,10 @@ import { firstDayOf, lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { download } from '#platform/http';
 import { createWorkerPool } from '#platform/runtime';
 import { entityNames } from '#identity/disclosures';
+import { bookFundCosts } from './funds/costChanges.js';
+import { fundYearsOf } from './funds/routes.js';
 import { workerQueries } from './sql.js';
+import { taxpayerOf } from './taxpayer.js';
 
 const WRITER = new URL('./reportWorker.js', import.meta.url);
 
@@ -21,7 +24,9 @@ export const yearsOf = (account, now) => yearsBetween(yearAt(account.created_at)
 async function subjectOf(ctx, account) {
   const { declarations, limit } = await ctx.crypto.permissionsOf(account.id);
   const declarant = await ctx.onboarding.holderName({ ...account, entity_name: null });
-  const losses = await ctx.db.models.EarlierLoss.findAll({ where: { account_id: account.id }, raw: true });
+  const { EarlierLoss, FinalStatement } = ctx.db.models;
+  const byYear = async (Model, field) =>
+    new Map((await Model.findAll({ where: { account_id: account.id }, raw: true })).map(row => [row.year, row[field]]));
   return {
     ...entityNames(ctx.settings),
     account,
@@ -29,7 +34,10 @@ async function subjectOf(ctx, account) {
     entity: await ctx.onboarding.entityDetails(account),
     declarations: declarations.map(declaration => ({ ...declaration, declarant })),
     limit,
-    earlierLosses: new Map(losses.map(loss => [loss.year, loss.amount])),
+    taxpayer: await taxpayerOf(ctx, account),
+    fundYears: await fundYearsOf(ctx, account),
+    earlierLosses: await byYear(EarlierLoss, 'amount'),
+    restatedOn: await byYear(FinalStatement, 'restated_on'),
   };
 }
 
@@ -52,7 +60,7 @@ async function checkPricesTaken({ db }, date) {
 }
 
 async function pricesFor(ctx, account, name, { year, date }, today) {
-  if (name === 'capital-gains') return undefined;
+  if (name === 'capital-gains' || name === 'tax') return undefined;
   if ((date ?? firstDayOf(year)) > today) {
     throw new Refusal(
       'invalid_request',
@@ -67,9 +75,8 @@ export function createReportMaker(ctx) {
   const worker = createWorkerPool(ctx);
   const limit = ctx.rateLimits.define({ name: 'reports', points: 120, seconds: 60, perProcess: true });
 
-  async function make(account, { name, format }, query) {
-    checkReportable(account);
-    await limit.spend(account.id);
+  async function write(account, { name, format }, query) {
+    await bookFundCosts(ctx, account);
     // A millisecond on, so that a trade booked in this very instant is inside the report.
     const now = new Date(ctx.clock.now().getTime() + 1);
     const live = await pricesFor(ctx, account, name, query, sydneyDate(now));
@@ -78,7 +85,14 @@ export function createReportMaker(ctx) {
     return worker.run(WRITER, 'writeReport', [name, request], workerQueries(ctx.db));
   }
 
+  async function make(account, report, query) {
+    checkReportable(account);
+    await limit.spend(account.id);
+    return write(account, report, query);
+  }
+
   return {
+    statement: async (account, year) => JSON.parse(await write(account, { name: 'tax' }, { year })),
     figures: async (account, report, query) => JSON.parse(await make(account, report, query)),
     file: async (account, file, query) =>
       download(await make(account, file, query), { type: file.type, filename: reportFilename(account, file, query) }),

@@ -1,7 +1,8 @@
 import { readGains } from './read/gains.js';
+import { readStatement } from './read/statement.js';
 import { readValuation } from './read/valuation.js';
 import { readYearEnd } from './read/yearEnd.js';
-import { gainsDocument, valuationDocument, WRITERS, yearEndDocument } from './write/files.js';
+import { gainsDocument, statementDocument, valuationDocument, WRITERS, yearEndDocument } from './write/files.js';
 
 /** Gives a file's bytes, or without a `format` the figures as JSON. */
 const report =
@@ -18,6 +19,7 @@ const withoutLines = ({ transactions, cash_statement, gains: { disposals, ...gai
 });
 
 const REPORTS = {
+  tax: report(readStatement, statementDocument, withoutLines),
   'capital-gains': report(readGains, gainsDocument),
   valuation: report(readValuation, valuationDocument),
   'year-end': report(readYearEnd, yearEndDocument, withoutLines),

@@ -1,5 +1,5 @@
 import { sydneyDate } from '#core/calendar/dates';
-import { earlierLossSchema } from '#core/reports/inputs';
+import { dollarsSchema } from '#core/reports/inputs';
 import { date, z } from '#platform/http';
 import { REPORT_FILES, REPORTS } from './kinds.js';
 import { checkReportable, yearsOf } from './makeReport.js';
@@ -38,11 +38,12 @@ export function addReportRoutes(ctx, maker) {
       path: '/reports/earlier-losses',
       action: 'manage',
       summary: 'Enter the net capital losses, made outside Brolga, that are brought into a year',
-      body: z.object({ year, amount: earlierLossSchema }),
+      body: z.object({ year, amount: dollarsSchema }),
     },
-    (account, { body }) => {
+    async (account, { body }) => {
       checkReportable(account);
-      return ctx.db.models.EarlierLoss.upsert({ ...body, account_id: account.id });
+      await ctx.db.models.EarlierLoss.upsert({ ...body, account_id: account.id });
+      await ctx.db.models.StatementCheck.destroy({ where: { account_id: account.id } });
     },
   );
 }

@@ -1,10 +1,12 @@
 import { givenDate } from '#core/calendar/schemas';
 import { SCOPES } from '#core/reports/inputs';
+import { COMPONENTS } from '#core/tax/components';
 import { cash, currency, date, decimal, id, timestamp, z } from '#platform/http';
 
 export const year = z.coerce.number().int().min(2000).max(2200).describe('2027 is 1 July 2026 to 30 June 2027');
 const scope = z.enum(SCOPES).default('all');
 export const yearQuery = z.object({ year, scope });
+export const statementQuery = z.object({ year });
 export const dateQuery = z.object({
   date: givenDate().refine(text => text >= '1999', 'must be in 1999 or later'),
   scope,
@@ -13,8 +15,19 @@ export const dateQuery = z.object({
 const fields = (names, schema) => Object.fromEntries(names.map(name => [name, schema]));
 const period = { year: z.number().int(), first_day: date, last_day: date, is_year_complete: z.boolean() };
 
+const waiting = {
+  is_provisional: z.boolean().describe('Whether a figure is waiting for something. See also is_year_complete'),
+  waiting_for: z.array(z.string()).describe('The symbols whose components, cost or value are missing'),
+  waiting_notes: z.array(z.string()).describe('Each thing that is missing, the CPI included, in words'),
+};
+
 const gainTotals = z.object({
   ...period,
+  ...waiting,
+  unknown_costs: z.array(z.string()).describe('Symbols that were sold at an unknown cost, which leaves no net gain'),
+  fund_gains: cash.describe("The part of the gains that funds attributed, before the funds' discount"),
+  later_gains: cash.describe('The part of other_gains that was made from 1 July 2027, after indexation'),
+  later_net_gain: cash.nullable().describe("What losses leave of later_gains. An individual's minimum tax is on this"),
   ...fields(['proceeds', 'cost', 'gains', 'discountable_gains', 'other_gains', 'losses', 'entered_losses'], cash),
   ...fields(
     ['loss_brought_forward', 'losses_applied', 'discount', 'net_gain', 'loss_carried_forward'],
@@ -30,13 +43,47 @@ const disposalSchema = z.object({
   symbol: z.string(),
   qty: decimal,
   ...fields(['acquired_on', 'disposed_on'], date),
-  ...fields(['cost_aud', 'proceeds_aud', 'gain_aud'], cash),
-  discountable: z.boolean(),
+  event: z
+    .enum(['sale', 'excess'])
+    .describe("An excess is a gain from a fall in cost that is more than the parcel's cost"),
+  proceeds_aud: cash,
+  ...fields(['cost_aud', 'gain_aud'], cash.nullable()),
+  cost_change_aud: cash.nullable().describe('The adjustments that are in the cost'),
+  discountable: z.boolean().describe('Under indexation, this is said of the deferred part'),
+  reset_aud: cash.nullable().describe('The value at 30 June 2027. This and the next three are null without indexation'),
+  deferred_aud: cash.nullable().describe('The gain or loss up to that value'),
+  indexed_cost_aud: cash.nullable(),
+  later_aud: cash.nullable().describe('The gain or loss since, after indexation'),
 });
 
 export const gainsSchema = gainTotals
   .extend({ disposals: z.array(disposalSchema).describe('The first 5,000. The CSV has them all') })
   .openapi('CapitalGains');
+
+const lineSchema = z.object({
+  ...fields(['section', 'name'], z.string()),
+  label: z.string().nullable(),
+  amount: cash.nullable(),
+  source: z.enum(['payments', 'gains']).describe('The sales behind gains are in the capital gains report'),
+  payments: z.array(z.object({ date, type: z.string(), symbol: z.string().nullable(), amount: cash.nullable() })),
+});
+
+export const statementSchema = z
+  .object({
+    ...period,
+    ...waiting,
+    status: z.enum(['unfinished', 'provisional', 'final', 'restated']),
+    ...fields(['status_note', 'return_name'], z.string()),
+    labels: z.record(z.string(), cash.nullable()).describe("Amounts in AUD by the return's labels, such as 11T"),
+    lines: z.array(lineSchema),
+    gains: gainTotals,
+    notes: z.array(z.string()),
+  })
+  .openapi('TaxStatement');
+
+export const fundYearSchema = z
+  .object({ symbol: z.string(), year: z.int(), components: z.object(fields(COMPONENTS, cash)).nullable() })
+  .openapi('FundYear');
 
 const evidence = z.object({
   ...fields(['price', 'published_price'], decimal.nullable()),
@@ -72,16 +119,17 @@ export const yearEndSchema = z
     gains: gainTotals,
     income: z.object({
       ...fields(
-        ['franked', 'unfranked', 'franking_credits', 'australian_tax_withheld', 'foreign', 'foreign_tax_withheld'],
+        ['franked', 'unfranked', 'franking_credits', 'denied_credits', 'foreign', 'foreign_tax_withheld'],
         cash,
       ),
-      yield: cash.nullable(),
+      unattributed: cash.describe('Distributions that are waiting for their tax components'),
+      ...fields(['australian_tax_withheld', 'yield'], cash.nullable()),
     }),
     transaction_count: z.number().int(),
     units: z.array(
       z.object({
         asset: z.string(),
-        ...fields(['opening', 'bought', 'sold', 'other', 'closing', 'difference'], decimal),
+        ...fields(['opening', 'bought', 'sold', 'moved_in', 'moved_out', 'other', 'closing', 'difference'], decimal),
       }),
     ),
     cash: z.array(
@@ -98,8 +146,28 @@ export const yearEndSchema = z
   .openapi('YearEnd');
 
 export const parcelSchema = z
-  .object({ id, seq: z.number().int(), acquired_at: timestamp, qty: decimal, cost_aud: cash })
+  .object({
+    id,
+    seq: z.number().int(),
+    acquired_at: timestamp,
+    qty: decimal,
+    cost_aud: cash.nullable().describe('What was paid, after cost_changes and never below zero'),
+    paid_aud: cash.nullable(),
+    cost_changes: z.array(z.object({ on: date, amount: cash })).nullable(),
+    reset_price: decimal
+      .nullable()
+      .default(null)
+      .describe("A unit's value in AUD at 30 June 2027, once that has passed"),
+  })
   .openapi('Parcel');
+
+export const taxpayerSchema = z
+  .object({
+    type: z.string(),
+    residency: z.object({ is_foreign: z.boolean(), changed_on: z.array(date) }),
+    cpi: z.array(z.object({ quarter_end: date, cpi: decimal })),
+  })
+  .describe('What else decides the tax on a sale');
 
 export const transactionSchema = z
   .object({

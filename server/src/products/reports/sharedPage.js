@@ -35,6 +35,7 @@ const yearForm = (year, { base, today }) =>
     ${scopeChoice}
     <div class="row">
       <button class="main">Year-end pack (ZIP)</button>
+      <button formaction="${base}/tax.pdf">Tax statement (PDF)</button>
       <button formaction="${base}/capital-gains.pdf">Capital gains (PDF)</button>
       <button formaction="${base}/capital-gains.csv">Capital gains (CSV)</button>
     </div>

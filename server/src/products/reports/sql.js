@@ -1,6 +1,7 @@
 import { SYDNEY } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { CASH_WORDING } from '#core/transfers/cashWording';
+import { MOVEMENT_VALUE_AUD } from '#money/books';
 
 // Reports read in many short queries and hold no transaction, so an order never waits long behind one.
 // They are made in a worker thread, which has no models. A `job` is `{ query, subject, scope, now, live, withCsv }`.
@@ -38,21 +39,29 @@ async function* walk(start, readAfter) {
 
 /** The movements in `source`, each with the price and fees of its fill, if it was a trade. */
 const selectTransactions = source => `
-  SELECT moved.id, symbol, seq, kind, cause, qty, amount, amount_aud, fx_rate, ref_id, at, at AS reached, fill.*
+  SELECT moved.id, symbol, seq, kind, cause, qty, amount, ${MOVEMENT_VALUE_AUD} AS amount_aud, fx_rate, ref_id, at, at AS reached, fill.*
   FROM ${source} moved
   LEFT JOIN LATERAL (SELECT order_id, price, brokerage + fees + fx_fee + spread AS costs FROM fills WHERE id = moved.id OFFSET 0) fill ON true`;
+
+const DAY = `(effective_at AT TIME ZONE '${SYDNEY}')::date`;
+const closingRate = day => `(SELECT price FROM closing_prices WHERE symbol = '${FX_SYMBOL}' AND date = ${day})`;
+const IS_YIELD = "contra IN ('yield', 'tax_withheld') AND ref_id IS NULL";
+// Yield is paid at midnight, so its rate is the one that closed the day before.
+const RATE_OF_YIELD = closingRate(`${DAY} - 1`);
+const RATE_OF_ENTRY = `CASE WHEN asset = 'AUD' THEN NULL WHEN ${IS_YIELD} THEN ${RATE_OF_YIELD} ELSE coalesce(
+  ${['fills', 'transfers', 'income'].map(table => `(SELECT fx_rate FROM ${table} WHERE id = page.ref_id)`)}, ${closingRate(DAY)}) END`;
 
 // Only the pack lists each line. For the screen the database adds up like lines first.
 const UNITS_LISTED = `${selectTransactions('page')} ORDER BY at, symbol, seq`;
 const UNITS_SUMMED = `SELECT symbol, kind, cause, count(*)::int AS lines, sum(qty) AS qty, sum(amount_aud) AS amount_aud,
   max(at) AS at, max(at) AS reached FROM page GROUP BY symbol, kind, cause ORDER BY reached`;
-const CASH_LISTED = `SELECT id, asset AS currency, contra, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached
-  FROM page ORDER BY id`;
-const CASH_SUMMED = `SELECT max(id) AS id, asset AS currency, contra, sum(amount) AS amount, max(effective_at) AS at,
-  max(id) AS reached FROM page GROUP BY asset, contra, CASE contra WHEN 'yield' THEN id END ORDER BY reached`;
+const CASH_LISTED = `SELECT id, asset AS currency, contra, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached,
+  ${RATE_OF_ENTRY} AS fx_rate FROM page ORDER BY id`;
+const CASH_SUMMED = `SELECT asset AS currency, contra, sum(amount) AS amount, max(effective_at) AS at,
+  max(id) AS reached FROM page GROUP BY asset, contra ORDER BY reached`;
 const UNITS_HELD = 'SELECT symbol AS asset, sum(qty) AS amount, max(at) AS reached FROM page GROUP BY 1 ORDER BY 3';
 const CASH_HELD = 'SELECT asset, sum(amount) AS amount, max(id) AS reached FROM page GROUP BY 1 ORDER BY 3';
-const SOLD = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, proceeds_aud, disposed_at AS reached
+const SOLD = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, cost_changes, proceeds_aud, disposed_at AS reached
   FROM page ORDER BY disposed_at, symbol, acquired_at, movement_id, parcel_id`;
 
 const MOVEMENTS = { table: 'movements', time: 'at' };
@@ -81,21 +90,71 @@ const SYMBOL_CHANGES = `SELECT symbol, terms ->> 'new_symbol' AS became FROM cor
   WHERE kind = 'symbol_change' AND applied_at >= $1 ORDER BY applied_at DESC, seq DESC`;
 export const symbolChangesSince = (job, instant) => job.query(SYMBOL_CHANGES, [instant]);
 
+const SPLITS = 'SELECT ratio, effective_at FROM price_splits WHERE symbol = ANY($1::text[]) AND effective_at >= $2';
+export const splitsSince = (job, symbols, instant) => job.query(SPLITS, [symbols, instant]);
+
 const DIVIDENDS = `
-  SELECT income.*, income.ex_date::text AS ex_date, terms ->> 'label' AS label, to_json(instruments) AS instrument
+  SELECT income.*, income.ex_date::text AS ex_date, terms ->> 'label' AS label, terms ->> 'entitled_before' AS entitled_before,
+    instruments.symbol AS symbol_now, to_json(instruments) AS instrument, attributed.components AS per_unit_components
   FROM income JOIN corporate_actions action ON action.id = action_id LEFT JOIN dividends USING (action_id)
     JOIN instruments ON instruments.symbol = coalesce(dividends.symbol, income.symbol)
-  WHERE account_id = $1 AND paid_at >= $2 AND income.ex_date < $3::timestamptz + interval '1 month' AND income.reversed_at IS NULL
-  ORDER BY paid_at, income.symbol`;
-/** Every payment that can be taxed in the period, and some that are taxed either side of it. */
-export const dividendsAround = (job, { from, until }) => job.query(DIVIDENDS, [job.subject.account.id, from, until]);
+    LEFT JOIN tax_components attributed ON attributed.symbol = instruments.symbol AND attributed.ex_date = income.ex_date
+  WHERE account_id = $1 AND income.reversed_at IS NULL ORDER BY paid_at, income.symbol, action.is_special`;
+export const paidDividends = job => job.query(DIVIDENDS, [job.subject.account.id]);
 
-// Yield is paid at midnight, so its rate is the one that closed the day before.
+const UNPAID = `
+  SELECT kind, symbol AS symbol_now, date::text AS ex_date, due_at AS paid_at, to_json(instruments) AS instrument
+  FROM corporate_actions action JOIN instruments USING (symbol), CAST(terms ->> 'entitled_before' AS timestamptz) cut_off
+  WHERE kind = 'distribution' AND applied_at IS NULL AND (cut_off <= $2 OR date - 7 <= $2::date)
+    AND (SELECT sum(qty) FROM movements WHERE account_id = $1 AND symbol = action.symbol AND at < cut_off) > 0`;
+/** The distributions that the account's units have earned, or will within a week, and that are still to be paid. */
+export const unpaidDistributions = job => job.query(UNPAID, [job.subject.account.id, job.now]);
+
+const MOVED = `SELECT kind, qty, at, acquired_at, ratio, parcels FROM movements
+  WHERE account_id = $1 AND symbol = $2 AND at BETWEEN $3 AND $4 ORDER BY seq`;
+export const movementsBetween = (job, symbol, from, until) =>
+  job.query(MOVED, [job.subject.account.id, symbol, from, until]);
+
+const CHANGED_PARCELS = `
+  SELECT symbol, acquired_at, NULL::timestamptz AS disposed_at, qty, cost_aud, cost_changes FROM parcels WHERE account_id = $1
+  UNION ALL SELECT symbol, acquired_at, disposed_at, qty, cost_aud, cost_changes FROM disposals WHERE account_id = $1
+  UNION ALL SELECT symbol, gone.acquired_at, NULL, gone.qty, cost_aud, cost_changes
+  FROM movements, jsonb_to_recordset(parcels) gone (acquired_at timestamptz, qty numeric, cost_aud numeric, cost_changes jsonb)
+  WHERE account_id = $1 AND kind = 'transfer_out'`;
+/** The parcels whose cost has been changed, whether they are held, sold or transferred out. */
+export const changedParcels = job =>
+  job.query(
+    `SELECT * FROM (${CHANGED_PARCELS}) parcel WHERE cost_changes IS NOT NULL AND ${inScope(job)} ORDER BY symbol, acquired_at, disposed_at`,
+    [job.subject.account.id],
+  );
+
 const YIELD = `
-  SELECT asset AS currency, amount AS gross, effective_at AS paid_at,
-    (SELECT price FROM closing_prices WHERE symbol = '${FX_SYMBOL}' AND date = (effective_at AT TIME ZONE '${SYDNEY}')::date - 1) AS fx_rate
-  FROM ledger_entries WHERE id = ANY($1::bigint[]) ORDER BY id`;
-export const yieldPayments = (job, entryIds) => job.query(YIELD, [entryIds]);
+  SELECT asset AS currency, effective_at AS paid_at, sum(amount) FILTER (WHERE contra = 'yield') AS gross,
+    coalesce(-sum(amount) FILTER (WHERE contra = 'tax_withheld'), 0) AS withheld, ${RATE_OF_YIELD} AS fx_rate
+  FROM ledger_entries WHERE account_id = $1 AND ${IS_YIELD} AND effective_at >= $2 AND effective_at < $3
+  GROUP BY asset, effective_at ORDER BY effective_at, asset`;
+export const yieldPayments = (job, { from, until }) => job.query(YIELD, [job.subject.account.id, from, until]);
+
+// An ended year changes by a backdated entry, or by a distribution that is paid in the months after it.
+const RESTATING = `FROM ledger_entries WHERE account_id = accounts.id AND (contra = 'issuers' OR at - effective_at > interval '1 day')`;
+const TAKE_UNCHECKED = `
+  WITH taken AS (
+    INSERT INTO statement_checks
+    SELECT id, $1, coalesce((SELECT max(id) ${RESTATING}), 0)
+    FROM accounts LEFT JOIN statement_checks checked ON checked.account_id = id
+    WHERE type <> 'paper' AND state <> 'closed' AND created_at < $2 AND (since IS DISTINCT FROM $1::date
+      OR EXISTS (SELECT ${RESTATING} AND id > entry_id AND effective_at < $2::timestamptz + interval '4 months'))
+    ORDER BY id LIMIT $3
+    ON CONFLICT (account_id) DO UPDATE SET since = excluded.since, entry_id = excluded.entry_id
+      WHERE (statement_checks.since, statement_checks.entry_id) <> (excluded.since, excluded.entry_id)
+    RETURNING account_id)
+  SELECT accounts.* FROM accounts JOIN taken ON account_id = id`;
+/**
+ * Marks as checked, and gives, the accounts that were open when a year ended and that have either not been checked
+ * `since` a day, or had that year or an earlier one changed.
+ */
+export const takeUncheckedAccounts = (db, { since, yearEndedAt, limit }) =>
+  db.query(TAKE_UNCHECKED, [since, yearEndedAt, limit]);
 
 const historyPage = filter => `(
   SELECT * FROM movements WHERE account_id = $1 AND ${inScope(filter)} AND ($2::text IS NULL OR symbol = $2)
@@ -109,13 +168,15 @@ export const transactionsBefore = (db, accountId, filter, before = ['infinity', 
     filter.limit + 1,
   ]);
 
-const REALISED = `SELECT coalesce(sum(proceeds_aud - cost_aud), 0) AS realised_aud FROM disposals
+// What took a cost below zero was a gain too, so every change counts in full.
+const REALISED = `SELECT CASE WHEN count(*) = count(cost_aud) THEN coalesce(sum(proceeds_aud - cost_aud - coalesce(changed, 0)), 0) END AS realised_aud
+  FROM disposals, LATERAL (SELECT sum(amount) AS changed FROM jsonb_to_recordset(cost_changes) change (amount numeric)) changes
   WHERE account_id = $1 AND symbol = $2`;
 export const realisedOn = (db, accountId, symbol) => db.one(REALISED, [accountId, symbol]);
 
 const LINKS = `
   SELECT report_links.*, used.* FROM report_links,
     LATERAL (SELECT count(*)::int AS use_count, max(at) AS last_used_at FROM report_link_uses WHERE link_id = report_links.id) used
-  WHERE user_id = $1 AND account_id = coalesce($2, account_id)
+  WHERE user_id = coalesce($1, user_id) AND account_id = coalesce($2, account_id)
   ORDER BY (revoked_at IS NULL AND expires_at > $3) DESC, created_at DESC LIMIT $4`;
 export const linksWithUse = (db, userId, accountId, now, limit) => db.query(LINKS, [userId, accountId, now, limit]);

@@ -1,3 +1,4 @@
+import { sydneyDate } from '#core/calendar/dates';
 import { incomeFrom } from '#core/dividends';
 import { formatMoney, formatPrice, formatQty } from '#core/format';
 import { dec } from '#core/money';
@@ -52,7 +53,7 @@ export function takeBackIncome(ctx, book, standing) {
 
 export function payIncome(ctx, book, action, holder) {
   const { kind, symbol, terms } = action;
-  const figures = incomeFrom(terms, ctx.instruments.get(symbol), holder);
+  const figures = incomeFrom(terms, ctx.instruments.get(symbol), { ...holder, paidOn: sydneyDate(action.due_at) });
   const { gross, withheld, currency } = figures;
   if (gross.eq(0)) return;
 
@@ -78,7 +79,7 @@ export async function incomeCommands(ctx, action) {
   const commands = [];
   const fxRate = await ctx.prices.fxRateAt(action.due_at);
   for (const { qty, ...account } of await entitledHolders(ctx, action)) {
-    const holder = { qty, hasTaxNumber: await ctx.onboarding.hasTaxNumber(account), fxRate };
+    const holder = { qty, ...(await ctx.onboarding.taxStatusOf(account)), fxRate };
     commands.push({ account, decide: book => payIncome(ctx, book, action, holder) });
   }
   return commands;

@@ -35,10 +35,10 @@ function payAfresh(ctx, book, symbol, { action, ...holder }) {
 }
 
 async function commandFor(ctx, { id, symbol, account, payments }) {
-  const hasTaxNumber = payments.length > 0 && (await ctx.onboarding.hasTaxNumber(account));
+  const taxStatus = payments.length > 0 && (await ctx.onboarding.taxStatusOf(account));
   const holders = [];
   for (const action of payments)
-    holders.push({ action, hasTaxNumber, fxRate: await ctx.prices.fxRateAt(action.due_at) });
+    holders.push({ action, ...taxStatus, fxRate: await ctx.prices.fxRateAt(action.due_at) });
   const rowsOf = action => [
     { from: 'corporate_actions', by: { id: action.id } },
     ...incomeRows(account.id, action),

@@ -1,9 +1,12 @@
 import { FX_SYMBOL } from '#core/instruments/symbols';
+import { dec, PRICE_PLACES, roundTo } from '#core/money';
 import { RowProblem, unreadableFile } from '#platform/tables';
 import { dateInTitles } from './titles.js';
 
 const SYMBOL = /^[A-Z0-9]{1,12}(?:\.[A-Z0-9]{1,4}|\$[A-Z]{0,2}){0,2}(?:-USD)?$/;
 const LONGEST_TEXT = 300;
+const MOST_PER_UNIT = 1_000_000;
+const IN_CENTS = /(?<!per ?)cents|\bcp[su]\b|\(c\)|¢/i;
 const TOTAL = /^(?:grand |sub-?)?totals?:?$/i;
 
 export const SAYS_PERCENT = /%|pct|percent/i;
@@ -44,6 +47,14 @@ export function numberWithin(row, column, least, most) {
     throw row.problem(column, `is not between ${least} and ${most.toLocaleString('en-AU')}`);
   }
   return value;
+}
+
+/** Dollars for each unit, though the heading may say that they are cents. */
+export function perUnit(row, column, { isSigned = false } = {}) {
+  const value = numberWithin(row, column, isSigned ? -MOST_PER_UNIT : 0, MOST_PER_UNIT);
+  if (value === null) return null;
+  if (row.text(column).includes('%')) throw row.problem(column, 'is a percentage, not an amount for each unit');
+  return roundTo(dec(value).div(IN_CENTS.test(row.heading(column)) ? 100 : 1), PRICE_PLACES).toFixed();
 }
 
 /** The instrument that a whole file is about: VTI.csv, "IVV.AX_holdings (1).xlsx", or "(VTI)" in a title. */

@@ -1,14 +1,12 @@
 import { createCalendar } from '#core/calendar/calendar';
 import { currencyOfMarket, marketOf } from '#core/instruments/symbols';
 import { fieldOfDividend } from '#core/market/dividendHistory';
-import { dec, PRICE_PLACES, roundTo } from '#core/money';
+import { roundTo } from '#core/money';
 import { RowProblem } from '#platform/tables';
-import { eachRow, numberWithin, shortText, subjectOf, symbolIn } from './cells.js';
+import { eachRow, numberWithin, perUnit, shortText, subjectOf, symbolIn } from './cells.js';
 import { SYMBOL_COLUMNS } from './symbolRows.js';
 
-const MOST_PER_UNIT = 1_000_000;
 const PCT_PLACES = 6;
-const IN_CENTS = /(?<!per ?)cents|\bcp[su]\b|\(c\)|¢/i;
 // Since it began to settle in two days, the ASX's ex-date has been the trading day before the record date.
 const ASX_T2_FROM = '2016-03-08';
 const NOT_PAID = 'Nothing is paid until it is confirmed, in the console or with "brolga confirm-dividend".';
@@ -22,13 +20,6 @@ function datesIn(row, market) {
   if (!ex_date) throw new RowProblem(row.line, 'no ex-date');
   if (pay_date && pay_date < ex_date) throw row.problem('pay_date', 'is before the ex-date');
   return { ex_date, pay_date };
-}
-
-function perUnit(row, column) {
-  const value = numberWithin(row, column, 0, MOST_PER_UNIT);
-  if (value === null) return null;
-  if (row.text(column).includes('%')) throw row.problem(column, 'is a percentage, not an amount for each unit');
-  return roundTo(dec(value).div(IN_CENTS.test(row.heading(column)) ? 100 : 1), PRICE_PLACES).toFixed();
 }
 
 function frankingIn(row, market, amount) {

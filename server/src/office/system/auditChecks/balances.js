@@ -1,4 +1,9 @@
+import { NO_TAX_NUMBER_PCT } from '#core/tax/withholding';
 import { agree } from './agree.js';
+
+const IS_TAX_ON_YIELD = `contra = 'tax_withheld' AND EXISTS (
+  SELECT FROM ledger_entries paid WHERE contra = 'yield' AND trunc(amount * ${NO_TAX_NUMBER_PCT} / 100) = -ledger_entries.amount
+    AND (account_id, asset, effective_at) = (ledger_entries.account_id, ledger_entries.asset, ledger_entries.effective_at))`;
 
 const BALANCES = `
   SELECT account_id, currency AS asset, true AS is_cash, available + held AS amount, held FROM cash_balances
@@ -33,7 +38,7 @@ export const balanceChecks = otherHolds => ({
   'every entry has a record behind it': `
     SELECT account_id, format('%s: nothing accounts for ledger entry %s', asset, id) AS problem FROM ledger_entries
     WHERE ${RECORDS.map(table => `NOT EXISTS (SELECT FROM ${table} WHERE id = ref_id)`).join(' AND ')}
-      AND contra NOT IN ('paper', 'yield') AND NOT (kind = 'surrender' AND amount < 0)
+      AND contra NOT IN ('paper', 'yield') AND NOT (kind = 'surrender' AND amount < 0) AND NOT (${IS_TAX_ON_YIELD})
       AND NOT (kind = 'deposit' AND ref_id IS NULL AND 'production' NOT IN (SELECT kind FROM installation))`,
 
   'everything held is held for something': agree(

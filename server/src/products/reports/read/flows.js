@@ -1,13 +1,14 @@
 import { sydneyDate } from '#core/calendar/dates';
-import { marketOf } from '#core/instruments/symbols';
+import { FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { dec, sum, ZERO } from '#core/money';
 import { describeCash } from '#core/transfers/cashWording';
+import { inAud } from '#core/valuation';
 import { cashFlowPages, unitFlowPages } from '../sql.js';
 import { presentTransaction } from '../transactions.js';
-import { createListing } from '../write/listing.js';
+import { createListing, MISSING } from '../write/listing.js';
 import { CASH_STATEMENT, TRANSACTIONS } from '../write/tables.js';
 
-const UNIT_FLOWS = { Buy: 'bought', Sell: 'sold' };
+const UNIT_FLOWS = { Buy: 'bought', Sell: 'sold', 'Transfer in': 'moved_in', 'Transfer out': 'moved_out' };
 
 /** The line of the cash reconciliation on which each of the house's accounts belongs. */
 const CASH_FLOWS = Object.entries({
@@ -47,14 +48,14 @@ const cashIn = valuation => new Map(valuation.balances.map(row => [row.currency,
 export async function readUnitFlows(job, period, { opening, closing }) {
   const { broker, provider } = job.subject;
   const listing = createListing(TRANSACTIONS, job);
-  const totals = { bought: ZERO, sold: ZERO, other: ZERO };
+  const totals = { bought: ZERO, sold: ZERO, moved_in: ZERO, moved_out: ZERO, other: ZERO };
   const reconciliation = createReconciliation(Object.keys(totals), unitsIn(opening));
   let count = 0;
 
   for await (const rows of unitFlowPages(job, period)) {
-    const transactions = rows.map(row =>
-      presentTransaction({ ...row, through: marketOf(row.symbol) === 'CRYPTO' ? provider : broker }),
-    );
+    const transactions = rows
+      .filter(row => row.kind !== 'change_cost')
+      .map(row => presentTransaction({ ...row, through: marketOf(row.symbol) === 'CRYPTO' ? provider : broker }));
     for (const { symbol, type, qty, amount_aud: aud, lines = 1 } of transactions) {
       count += lines;
       const flow = UNIT_FLOWS[type] ?? 'other';
@@ -66,22 +67,27 @@ export async function readUnitFlows(job, period, { opening, closing }) {
   return { listing, count, totals, lines: reconciliation.against(unitsIn(closing)) };
 }
 
+/** Today has no closing rate yet, so the live one stands in. */
+function inAudOf({ live, now }, { amount, currency, fx_rate: stored, at }) {
+  const isOfToday = currency !== 'AUD' && sydneyDate(at) === sydneyDate(now);
+  const rate = stored ?? (isOfToday ? live?.get(FX_SYMBOL)?.price : null);
+  return { fx_rate: rate, amount_aud: inAud(amount, currency, rate) ?? MISSING };
+}
+
 export async function readCashFlows(job, period, { opening, closing }) {
   const listing = createListing(CASH_STATEMENT, job);
   const reconciliation = createReconciliation([...CASH_FLOWS.map(([name]) => name), 'other'], cashIn(opening));
   const balances = cashIn(opening);
-  const yieldEntryIds = [];
 
   for await (const rows of cashFlowPages(job, period)) {
-    yieldEntryIds.push(...rows.filter(row => row.contra === 'yield').map(row => row.id));
     listing.add(
       rows.map(row => {
         reconciliation.add(row.currency, cashFlowOf(row.contra), row.amount);
         const balance = balances.get(row.currency).plus(row.amount);
         balances.set(row.currency, balance);
-        return { ...row, description: describeCash(row), date: sydneyDate(row.at), balance };
+        return { ...row, ...inAudOf(job, row), description: describeCash(row), date: sydneyDate(row.at), balance };
       }),
     );
   }
-  return { listing, yieldEntryIds, lines: reconciliation.against(cashIn(closing)) };
+  return { listing, lines: reconciliation.against(cashIn(closing)) };
 }

@@ -18,7 +18,7 @@ async function readOnce(job, year) {
     ...period,
     ...valuations,
     gains,
-    income: await readIncome(job, period, cash.yieldEntryIds),
+    income: await readIncome(job, period),
     transactions: units.listing,
     traded: units.totals,
     transaction_count: units.count,

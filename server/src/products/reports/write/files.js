@@ -5,6 +5,7 @@ import { formatYear } from '#core/tax/years';
 import { csvHeading, csvLines } from '#platform/tables';
 import { note, notice, wordingRows } from './blocks.js';
 import * as sections from './sections.js';
+import { componentsSection, statementSection } from './statementSections.js';
 
 const SCOPE_NAMES = { all: 'All assets', crypto: 'Crypto only' };
 const NOT_ADVICE = "General information, not personal or tax advice. Dates and printed times are Sydney's.";
@@ -35,6 +36,20 @@ export const gainsDocument = (job, gains) =>
     parts: [sections.gainsSection(gains, job.subject)],
   });
 
+export const statementDocument = (job, statement) =>
+  documentOf(job, {
+    title: `Tax statement ${formatYear(statement.year)}`,
+    period: statement,
+    createdAt: job.now,
+    parts: [
+      statementSection(statement),
+      sections.incomeSection(statement),
+      componentsSection(statement),
+      // The statement has already said what it is waiting for.
+      sections.gainsSection({ ...statement.gains, is_provisional: false }, job.subject),
+    ],
+  });
+
 /** It carries no time of making, so that it is the same file whenever it is made. */
 export const valuationDocument = (job, valuation) =>
   documentOf(job, {
@@ -55,6 +70,7 @@ export const yearEndDocument = (job, yearEnd) =>
       sections.valuationSection(yearEnd.closing, { title: 'Closing valuation', name: 'valuation-closing' }),
       sections.gainsSection(yearEnd.gains, job.subject),
       sections.incomeSection(yearEnd, job.scope),
+      componentsSection(yearEnd),
       sections.reconciliationSection(yearEnd),
       sections.transactionsSection(yearEnd),
       sections.cashSection(yearEnd, job.scope),

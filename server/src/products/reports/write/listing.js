@@ -7,8 +7,12 @@ import { csvHeading, csvLines } from '#platform/tables';
 const MOST_ROWS_SHOWN = 5000;
 /** Stands in a cell whose figure should be there and is not. */
 export const MISSING = 'Missing';
+/** Stands for a cost that the holder has not given, and for whatever follows from one. */
+export const UNKNOWN = 'Unknown';
 
 const exact = value => dec(value).toFixed();
+const inCents = value => dec(value).toFixed(CASH_PLACES);
+const nameOfEvent = event => (event === 'excess' ? 'Cost below zero' : 'Sale');
 const yesOrNo = value => (value ? 'Yes' : 'No');
 const FORMATS = {
   text: { csv: String, pdf: String },
@@ -18,15 +22,17 @@ const FORMATS = {
     csv: at => new Date(at).toISOString(),
     pdf: at => DateTime.fromJSDate(new Date(at), { zone: SYDNEY }).toFormat('dd/LL/yyyy HH:mm'),
   },
-  money: { csv: value => dec(value).toFixed(CASH_PLACES), pdf: formatAmount, align: 'right' },
+  money: { csv: inCents, pdf: formatAmount, align: 'right' },
+  cost: { csv: inCents, pdf: formatAmount, align: 'right', ifNull: UNKNOWN },
+  event: { csv: nameOfEvent, pdf: nameOfEvent },
   price: { csv: exact, pdf: formatPrice, align: 'right' },
   qty: { csv: exact, pdf: formatQty, align: 'right' },
 };
 
 const cellsOf = (row, columns, medium) =>
   columns.map(({ key, format }) => {
-    const value = row[key] ?? '';
-    return value === '' || value === MISSING ? value : FORMATS[format][medium](value);
+    const value = row[key] ?? FORMATS[format].ifNull ?? '';
+    return value === '' || value === MISSING || value === UNKNOWN ? value : FORMATS[format][medium](value);
   });
 
 /** Takes a table's rows a page at a time. All go into its CSV, and only as many as a screen or PDF shows stay in memory. */

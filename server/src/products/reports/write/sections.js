@@ -3,8 +3,8 @@ import { formatDate, formatSydneyTime } from '#core/calendar/dates';
 import { formatShare } from '#core/crypto/strategyLimit';
 import { formatDecimal } from '#core/format';
 import { formatRegistration } from '#core/reports/registration';
-import { audFact, fact, facts, heading, note, notice, paragraph } from './blocks.js';
-import { listingOf, MISSING } from './listing.js';
+import { audFact, fact, facts, heading, note, notice, paragraph, waitingNotice } from './blocks.js';
+import { listingOf, MISSING, UNKNOWN } from './listing.js';
 import { CASH_RECONCILIATION, HOLDINGS, INCOME, UNIT_RECONCILIATION } from './tables.js';
 
 // A section is `{ blocks, listings }`: its part of the PDF, and its CSV files by name.
@@ -60,26 +60,40 @@ export const declarationsSection = ({ declarations, limit }) => ({
   ],
 });
 
+const gainFact = (label, amount, options) => audFact(label, amount, { ...options, ifNull: UNKNOWN });
+
 export const gainsSection = (gains, { account }) => ({
   listings: { 'capital-gains': gains.disposals },
   blocks: [
     heading('Capital gains'),
+    gains.is_provisional && waitingNotice(gains),
     gains.indexation_notice && notice(gains.indexation_notice),
     facts([
-      !gains.indexation_notice && audFact('Gains that can be discounted', gains.discountable_gains),
-      !gains.indexation_notice && audFact('Other gains', gains.other_gains),
-      audFact('Total gains', gains.gains),
-      audFact('Losses this year', gains.losses),
-      gains.loss_brought_forward && audFact('Losses from earlier years', gains.loss_brought_forward),
-      gains.losses_applied && audFact('Less losses applied', gains.losses_applied),
-      gains.discount && audFact(`Less discount (${gains.discount_name})`, gains.discount),
-      gains.net_gain && audFact('Net capital gain', gains.net_gain, STRONG),
-      gains.loss_carried_forward && audFact('Losses carried forward', gains.loss_carried_forward),
+      gainFact('Gains that can be discounted', gains.discountable_gains),
+      gainFact('Other gains', gains.other_gains.minus(gains.later_gains)),
+      gains.indexation_notice && gainFact('Gains since 1 July 2027, after indexation', gains.later_gains),
+      gainFact('Total gains', gains.is_known ? gains.gains : null),
+      gains.fund_gains.gt(0) && gainFact("Of which from funds, before the funds' discount", gains.fund_gains),
+      gainFact('Losses this year', gains.losses),
+      gainFact('Losses from earlier years', gains.loss_brought_forward),
+      gainFact('Less losses applied', gains.losses_applied),
+      gainFact(`Less discount (${gains.discount_name})`, gains.discount),
+      gainFact('Net capital gain', gains.net_gain, STRONG),
+      gains.indexation_notice &&
+        account.type === 'individual' &&
+        gainFact('Of which the 30% minimum tax can apply to', gains.later_net_gain),
+      gainFact('Losses carried forward', gains.loss_carried_forward),
     ]),
     heading('Disposals'),
     gains.disposals.toBlock({
       empty: 'Nothing was sold in this year.',
-      total: { proceeds_aud: gains.proceeds, cost_aud: gains.cost, gain_aud: gains.gains.minus(gains.losses) },
+      total: {
+        proceeds_aud: gains.proceeds,
+        ...(gains.is_known && {
+          cost_aud: gains.cost,
+          gain_aud: gains.gains.minus(gains.fund_gains).minus(gains.losses),
+        }),
+      },
     }),
     ...gains.notes.map(note),
     note(
@@ -146,7 +160,7 @@ export const transactionsSection = ({ transactions, traded }) => ({
 export function incomeSection({ income }, scope) {
   const listing = listingOf(
     INCOME,
-    income.payments.map(payment => ({ ...payment, gross_aud: payment.gross_aud ?? MISSING })),
+    income.payments.map(payment => ({ ...payment, gross_aud: payment.gross && (payment.gross_aud ?? MISSING) })),
   );
   const empty =
     scope === 'crypto'
@@ -156,9 +170,11 @@ export function incomeSection({ income }, scope) {
     audFact('Australian income, franked', income.franked),
     audFact('Australian income, unfranked', income.unfranked),
     audFact('Franking credits', income.franking_credits),
+    income.denied_credits.gt(0) && audFact('Franking credits that cannot be claimed', income.denied_credits),
     audFact('Australian tax withheld', income.australian_tax_withheld),
     audFact('Foreign income, before tax', income.foreign),
     audFact('Foreign tax withheld', income.foreign_tax_withheld),
+    income.unattributed.gt(0) && audFact('Distributions waiting for tax components', income.unattributed),
     audFact('Yield on cash', income.yield),
   ]);
   return {
@@ -169,7 +185,7 @@ export function incomeSection({ income }, scope) {
       listing.toBlock({ empty }),
       income.payments.some(payment => payment.kind === 'distribution') &&
         note(
-          "An Australian fund's June distribution counts in the year just ended, though its cash arrives in July. A fund's annual tax statement gives the final components of its distributions.",
+          "An Australian fund's June distribution counts in the year just ended, though its cash arrives in July. The totals follow its tax components, which can differ from the cash.",
         ),
     ],
   };
@@ -182,6 +198,9 @@ export const cashSection = ({ cash_statement: statement }, scope) => ({
     scope === 'crypto' &&
       paragraph('The account has one pool of cash, so this covers all of it, not only what went into crypto.'),
     statement.toBlock({ empty: 'No cash moved in this year.' }),
+    note(
+      "A USD movement is in AUD at the rate of its own trade, conversion or payment, or else at that day's last rate. Currency gains and losses on cash are not worked out.",
+    ),
   ],
 });
 

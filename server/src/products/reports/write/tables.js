@@ -5,15 +5,52 @@ const table = (title, columns) => ({
   columns: columns.map(([heading, key, format, width]) => ({ title: heading, key, format, width })),
 });
 
-export const DISPOSALS = table('Disposals', [
-  ['Symbol', 'symbol', 'text', 3],
-  ['Quantity', 'qty', 'qty', 3],
-  ['Bought', 'acquired_on', 'date', 2],
-  ['Sold', 'disposed_on', 'date', 2],
+const DISPOSAL_COLUMNS = [
+  ['Symbol', 'symbol', 'text', 2.6],
+  ['Quantity', 'qty', 'qty', 2.6],
+  ['Bought', 'acquired_on', 'date', 2.2],
+  ['Sold', 'disposed_on', 'date', 2.2],
   ['Proceeds (AUD)', 'proceeds_aud', 'money', 2.5],
-  ['Cost (AUD)', 'cost_aud', 'money', 2.5],
-  ['Gain or loss (AUD)', 'gain_aud', 'money', 2.5],
-  ['Discountable', 'discountable', 'flag', 2],
+  ['Cost (AUD)', 'cost_aud', 'cost', 2.5],
+  ['Gain or loss (AUD)', 'gain_aud', 'cost', 2.5],
+  ['Discountable', 'discountable', 'flag', 2.5],
+];
+
+export const DISPOSALS = table('Disposals', [
+  ...DISPOSAL_COLUMNS,
+  ['Adjustments in cost (AUD)', 'cost_change_aud', 'money', 3.4],
+  ['Event', 'event', 'event', 2.4],
+]);
+
+export const INDEXED_DISPOSALS = table('Disposals', [
+  ...DISPOSAL_COLUMNS,
+  ['Adjustments in cost (AUD)', 'cost_change_aud', 'money'],
+  ['Event', 'event', 'event'],
+  ['Value at 30 June 2027', 'reset_aud', 'money', 2.5],
+  ['Deferred part', 'deferred_aud', 'money', 2.5],
+  ['Indexed cost', 'indexed_cost_aud', 'money', 2.5],
+  ['Later part', 'later_aud', 'money', 2.5],
+]);
+
+export const RETURN_LINES = table('Tax statement', [
+  ['Section', 'section', 'text', 2],
+  ['Label', 'label', 'text', 1],
+  ['Name', 'name', 'text', 5],
+  ['Amount (AUD)', 'amount', 'money', 2],
+]);
+
+export const FUND_COMPONENTS = table("Funds' tax components", [
+  ['Date', 'date', 'date', 1],
+  ['Type', 'type', 'text', 1.3],
+  ['Symbol', 'symbol', 'text', 1],
+  ['Australian income', 'australian_income', 'money', 1],
+  ['Franked income', 'franked_income', 'money', 1],
+  ['Franking credit', 'franking_credit', 'money', 1],
+  ['Foreign income', 'foreign_income', 'money', 1],
+  ['Foreign tax', 'foreign_tax', 'money', 1],
+  ['Discounted gain', 'discounted_gain', 'money', 1],
+  ['Other gain', 'other_gain', 'money', 1],
+  ['Change to cost', 'cost_base_change', 'money', 1],
 ]);
 
 export const HOLDINGS = table('Holdings', [
@@ -58,16 +95,19 @@ export const INCOME = table('Income', [
   ['Franked (AUD)', 'franked_aud', 'money', 1.1],
   ['Franking credit (AUD)', 'franking_credit_aud', 'money', 1.5],
   ['Tax withheld (AUD)', 'withheld_aud', 'money', 1.4],
+  ['Credit not claimable (AUD)', 'denied_credit', 'money', 1.7],
 ]);
 
 export const CASH_STATEMENT = table('Cash statement', [
   ['Date', 'date', 'date', 1],
   ['Time', 'at', 'time'],
-  ['Description', 'description', 'text', 6],
+  ['Description', 'description', 'text', 5],
   ['Currency', 'currency', 'text', 0.8],
   ['Amount', 'amount', 'money', 1.5],
   ['Balance', 'balance', 'money', 1.5],
   ['Reference', 'ref_id', 'text'],
+  ['USD per AUD', 'fx_rate', 'price', 1.3],
+  ['Amount (AUD)', 'amount_aud', 'money', 1.5],
 ]);
 
 export const UNIT_RECONCILIATION = table('Reconciliation of units', [
@@ -75,6 +115,8 @@ export const UNIT_RECONCILIATION = table('Reconciliation of units', [
   ['Opening', 'opening', 'qty', 1],
   ['Bought', 'bought', 'qty', 1],
   ['Sold', 'sold', 'qty', 1],
+  ['Moved in', 'moved_in', 'qty', 1],
+  ['Moved out', 'moved_out', 'qty', 1],
   ['Splits and other', 'other', 'qty', 1],
   ['Closing', 'closing', 'qty', 1],
   ['Unexplained', 'difference', 'qty', 0.7],
