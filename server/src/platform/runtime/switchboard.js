@@ -19,6 +19,7 @@ const AWAITED_HOOKS = [
   'onMarketReopened', // (date)
   'beforeCorporateAction', // (action)
   'onCorporateAction', // (action)
+  'beforeReadingCosts', // (accountId), to bring its parcels' cost changes up to date
   'beforeAccountChange', // (account, changes)
   'reviewOrder', // ({ user, account, instrument, order, estimate }) => warnings, and may refuse
   'commandForReport', // (venue, report) => a books command, for a report that is not about an order

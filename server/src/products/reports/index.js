@@ -1,4 +1,5 @@
 import { announceStatements } from './announceStatements.js';
+import { bookFundCosts } from './funds/costChanges.js';
 import { addFundStatementRoutes } from './funds/routes.js';
 import { addHoldingRoutes } from './holdingRoutes.js';
 import { addLinkRoutes } from './linkRoutes.js';
@@ -35,6 +36,7 @@ function setup(ctx) {
     ctx.access.addPersonalRows(Model, { exported: true, erased: true });
   for (const Model of [ReportLink, StatementCheck]) ctx.access.addPersonalRows(Model, { erased: true });
   ctx.hooks.on({
+    beforeReadingCosts: async id => bookFundCosts(ctx, await ctx.db.models.Account.findByPk(id, { raw: true })),
     onCorporateAction: action => followSymbolChange(ctx, action),
     onPasswordReset: user => links.revoke({ user_id: user.id }),
     async exportUser(user) {

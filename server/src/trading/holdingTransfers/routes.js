@@ -50,7 +50,10 @@ export function addMoveRoutes(ctx) {
   );
   moveRoute(
     { path: '/parcels.csv', summary: 'The dates and costs of the parcels that moved', produces: 'text/csv' },
-    async ({ id }) => parcelHistory(await readMove(ctx, id)),
+    async ({ id, account_id: accountId }) => {
+      await ctx.hooks.beforeReadingCosts(accountId);
+      return parcelHistory(await readMove(ctx, id));
+    },
   );
 
   accountRoute(
