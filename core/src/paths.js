@@ -29,6 +29,9 @@ export const PATHS = {
   order: '/orders/:id',
   changeOrder: '/orders/:id/change',
   confirmation: '/orders/:id/confirmations/:version',
+  newStop: '/holdings/:symbol/stop',
+  stop: '/stops/:id',
+  changeStop: '/stops/:id/change',
   paper: '/paper',
 
   invest: '/invest',

@@ -10,6 +10,7 @@ export const MOVE_IN = {
   counterparty: { name: 'Old Broker', reference: 'X0001234567' },
   holdings: [ARRIVING],
 };
+export const STOP = { symbol: 'VOO', qty: '0.01', trail_pct: '25', limit_price: '200', target_price: '9000' };
 const PUBLIC_KEY = generateKeyPairSync('rsa', { modulusLength: 2048 })
   .publicKey.export({ type: 'spki', format: 'der' })
   .toString('base64');
@@ -93,6 +94,7 @@ export async function acquireBelongings(brolga, investor) {
   ids['support-cases'] = await make(`/transfers/${ids.transfers}/support-cases`, { message: EXAMPLES.message });
   ids.runs = await make(`/plans/${ids.plans}/runs`, { approval });
   await brolga.settle();
+  ids.stops = await make(`${account}/stops`, { ...STOP, approval });
   return ids;
 }
 

@@ -28,6 +28,7 @@ import reports from './reports';
 import requests from './requests';
 import search from './search';
 import settings from './settings';
+import stops from './stops';
 import ticket from './ticket';
 import watchlist from './watchlist';
 
@@ -49,6 +50,7 @@ export const features = {
   etfs,
   orders,
   requests,
+  stops,
   ticket,
   cash,
   portfolio,

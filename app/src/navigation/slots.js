@@ -21,6 +21,7 @@ export const SLOTS = [
   'legs.notices', // legs, of a plan or basket
   'portfolio.tabs', // account
   'portfolio.sections', // account, positions
+  'holding.panels', // account, instrument
   'holding.tabs', // account, instrument
   'costs.notices', // account, and perhaps one instrument. Wherever a cost or gain is shown.
   'settings.profile', // user

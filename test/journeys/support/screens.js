@@ -4,6 +4,7 @@ export const GUEST_SCREENS = ['/', '/sign-in', '/sign-up', '/reset-password', '/
 export const MEMBER_SCREENS = `
   / /markets /instruments/:symbol /charts/:symbol /compare /options/:underlying /alerts /notifications
   /trade/:symbol? /ticket/:symbol /orders /orders/:id /orders/:id/change /orders/:id/confirmations/:version
+  /holdings/:symbol/stop /stops/:id /stops/:id/change
   /invest /plans/new /plans/:id /plans/:id/edit /plans/:id/invest /runs/:id
   /baskets/new /baskets/:id /baskets/:id/edit /baskets/:id/invest
   /portfolio /cash /cash/deposit /cash/withdraw /cash/convert /cash/bank-accounts /cash/bank-accounts/new /cash/yield
@@ -22,6 +23,7 @@ const TABS_WITHIN = [
   ...['positions', 'income', 'crypto', 'cash', 'orders', 'activity'].map(tab => `/portfolio?tab=${tab}`),
   ...['performance', 'trades', 'income', 'orders'].map(tab => `/holdings/AAPL?tab=${tab}`),
   '/invest?tab=baskets',
+  '/orders?tab=stops',
 ];
 const EXAMPLES = { symbol: 'VOO', underlying: 'AAPL', version: 1, kind: 'general' };
 const OWN_EXAMPLES = { '/compare': '/compare?symbols=VOO,IVV', '/crypto/coins/:symbol': '/crypto/coins/BTC-USD' };

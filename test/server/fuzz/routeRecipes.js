@@ -2,7 +2,7 @@ import { DECLARATIONS } from '#core/crypto/declarations';
 import { deletionSubject } from '#core/privacy';
 import { reportLinkSubject } from '#core/reports/inputs';
 import { signCardMessage } from '../../../server/src/platform/links/cards.js';
-import { BANK_ACCOUNT, EXAMPLES, MOVE_IN } from '../../support/belongings.js';
+import { BANK_ACCOUNT, EXAMPLES, MOVE_IN, STOP } from '../../support/belongings.js';
 import { mailedCode } from '../../support/mailedCode.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted } from '../../support/sandbox.js';
@@ -90,6 +90,9 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
       return { params: { id }, body: { acknowledged: warnings.map(({ code }) => code) } };
     },
     'POST /orders/{id}/cancel': withNew(make.openOrder),
+    'POST /accounts/{id}/stops': async () => ({ body: { symbol: await make.heldShare(), qty: '1', stop_price: '5' } }),
+    'PUT /stops/{id}': () => ({ body: STOP }),
+    'POST /stops/{id}/cancel': withNew(() => make.inAccount('stops', STOP)),
     async 'PUT /accounts/{id}/exercise-choice'() {
       const { symbol } = await investor.order({ symbol: 'AAPL270319C00200000', qty: '1' });
       return { body: { symbol } };

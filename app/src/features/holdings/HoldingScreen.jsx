@@ -86,6 +86,7 @@ function Holding({ account, instrument, tab, onTab }) {
       {isPaper(account) && <PaperBanner />}
       <Standing account={account} instrument={instrument} />
       <Slot name="costs.notices" account={account} instrument={instrument} />
+      {isHeld && <Slot name="holding.panels" account={account} instrument={instrument} />}
     </>
   );
   const sections = (

@@ -51,8 +51,8 @@ export const strings = {
   },
   position: {
     qty: 'Quantity',
-    offered: '{{qty}} set aside to sell, exercise or transfer',
     unknown: 'Unknown',
+    offered: '{{qty}} set aside, as for a sale, stop or transfer',
     averageCost: 'Average cost',
     withFees: 'Includes the fees paid to buy',
     cost: 'Total cost',

@@ -18,10 +18,10 @@ export const inFlight = {
     return (await userStorage.read(IN_FLIGHT)) ?? deviceStorage.read(idsKey());
   },
   write(request) {
-    const { kind, id, accountId, planId } = request;
+    const { kind, id, accountId, planId, stopId } = request;
     return Promise.all([
       userStorage.write(IN_FLIGHT, request),
-      deviceStorage.write(idsKey(), { kind, id, accountId, planId }),
+      deviceStorage.write(idsKey(), { kind, id, accountId, planId, stopId }),
     ]);
   },
   forget: () => Promise.all([userStorage.remove(IN_FLIGHT), deviceStorage.remove(idsKey())]),

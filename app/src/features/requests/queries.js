@@ -11,9 +11,10 @@ const PAGES = {
   baskets: pathTo.basket,
   runs: pathTo.run,
   moves: pathTo.move,
+  stops: pathTo.stop,
 };
 
-/** One transfer, plan, basket or run. `kind` is the first part of its route. */
+/** One transfer, plan, basket, run or stop. `kind` is the first part of its route. */
 export const useRecord = (kind, id, options) => useApiQuery([kind, id], `/${kind}/${encodeURIComponent(id)}`, options);
 
 export const openRecord = (kind, id, opening) => openPath(PAGES[kind](id), opening);
@@ -60,10 +61,18 @@ const enquiriesAbout = (kind, find = ({ id }) => getIfAny(`/${kind}/${id}`)) => 
   show: record => showSaved(kind, record, { replace: false }),
 });
 
-const PLAN_EDIT = enquiriesAbout('plans', async ({ id, planId }) => {
-  const plan = await getIfAny(`/plans/${planId}`);
-  return plan?.edit_id === id ? plan : null;
-});
+/** For a change to the record that the request's `field` names, which takes the request's id as its `edit_id`. */
+const enquiriesAboutEdit = (kind, field) =>
+  enquiriesAbout(kind, async request => {
+    const record = await getIfAny(`/${kind}/${request[field]}`);
+    return record?.edit_id === request.id ? record : null;
+  });
+
+const PARTICULAR = {
+  orders: ORDER,
+  plan_edits: enquiriesAboutEdit('plans', 'planId'),
+  stop_edits: enquiriesAboutEdit('stops', 'stopId'),
+};
 
 /**
  * How to ask the server about a request.
@@ -72,6 +81,6 @@ const PLAN_EDIT = enquiriesAbout('plans', async ({ id, planId }) => {
  *   callOff   makes sure that it is never booked, even if it is still on its way; gives its record if it already was
  *   show      opens its record
  */
-export const enquiriesFor = ({ kind }) => ({ orders: ORDER, plan_edits: PLAN_EDIT })[kind] ?? enquiriesAbout(kind);
+export const enquiriesFor = ({ kind }) => PARTICULAR[kind] ?? enquiriesAbout(kind);
 
 export const sendRequest = ({ method = 'post', path, body }, approval) => api[method](path, { ...body, approval });

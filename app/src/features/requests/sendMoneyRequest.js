@@ -37,8 +37,8 @@ export async function findEarlierRequest() {
 /**
  * The one way to send a request that moves money.
  *
- *   kind, id        it makes the record at `/${kind}/${id}`: one of orders, transfers, plans, baskets or runs
- *   planId          with the kind plan_edits: the plan that takes `id` as its `edit_id`
+ *   kind, id        it makes the record at `/${kind}/${id}`: one of orders, stops, transfers, plans, baskets or runs
+ *   planId, stopId  with the kind plan_edits or stop_edits: the record that takes `id` as its `edit_id`
  *   accountId
  *   path, body      what is sent, with the approval added, by `method` or else by POST
  *   subject         what the user approves, if it needs approval

@@ -7,6 +7,8 @@ export const strings = {
     plan_edits: 'plan change',
     baskets: 'basket',
     runs: 'investment',
+    stops: 'stop',
+    stop_edits: 'stop change',
   },
   checking: {
     title: 'Checking on your {{kind}}',

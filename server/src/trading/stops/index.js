@@ -2,6 +2,7 @@ import { MINUTE_MS } from '#core/calendar/dates';
 import { cancelForAction, followSplit, rescaleStops, stopsHolding, trimStops } from './followHolding.js';
 import { ageStops, stopRows } from './manageStops.js';
 import { models } from './models.js';
+import { addStopRoutes } from './routes.js';
 import { tendSales } from './sell.js';
 import { HELD_FOR_STOPS } from './sql.js';
 import { watchQuotes } from './watchQuotes.js';
@@ -12,6 +13,7 @@ const TEND_JOB = 'tend_stop_sales';
 
 function setup(ctx) {
   const { Stop, StopEvent } = ctx.db.models;
+  addStopRoutes(ctx);
   const watcher = watchQuotes(ctx);
 
   ctx.jobs.add({ name: 'check_stops', everyMs: 1000, run: watcher.checkStanding });

@@ -1,6 +1,6 @@
 import { ratesAt } from '#core/fees/rates';
 import { formatPrice, formatQty } from '#core/format';
-import { dec, min } from '#core/money';
+import { dec, min, sum, sumOf } from '#core/money';
 import { ASKED_BY_OWNER, describeTraded } from '#core/orders/endings';
 import { quotedPrice, workingLimit } from '#core/orders/prices';
 import { isOpen } from '#core/orders/states';
@@ -102,10 +102,18 @@ function resend(ctx, stop, sale) {
   stop.record('resent', placed);
 }
 
+/** All of a stop's sales as one. */
+function describeSold({ id, book, instrument }) {
+  const sales = book.find('orders', { source_id: id });
+  const qty = sumOf(sales, 'filled_qty');
+  const value = sum(sales.map(sale => dec(sale.filled_qty).times(sale.avg_price ?? 0)));
+  const totals = { filled_qty: qty, avg_price: qty.gt(0) && value.div(qty), pay_total: sumOf(sales, 'pay_total') };
+  return describeTraded({ ...sales[0], ...totals }, instrument);
+}
+
 function conclude(stop, sale) {
-  const traded = describeTraded(sale, stop.instrument);
-  if (sale.status === 'filled')
-    return stop.finish('sold', stop.row.resends > 0 ? `The rest filled. ${traded}` : traded);
+  const traded = describeSold(stop);
+  if (sale.status === 'filled') return stop.finish('sold', traded);
   const outcome = `Its sale ended before it had filled. ${sale.end_reason} ${traded}`;
   if (ASKED_BY_OWNER.includes(sale.cancel_cause)) stop.finish('ended', outcome);
   else stop.fail(`${outcome} What is left has no stop.`);
@@ -137,6 +145,6 @@ export async function tendSales(ctx, now) {
     ctx,
     heads,
     (stop, head) => tend(ctx, stop, head),
-    head => [{ from: 'orders', by: { id: head.order_id } }, ...saleRows(ctx, head)],
+    head => [{ from: 'orders', by: { source_id: head.id } }, ...saleRows(ctx, head)],
   );
 }

@@ -49,7 +49,7 @@ const SALES_TO_TEND = `
   WHERE is_selling AND CASE
     WHEN orders.ended_at IS NOT NULL THEN stops.held = 0 OR price IS NOT NULL
     ELSE status <> 'submitted' AND cancel_requested_at IS NULL AND protection_price > price END
-  LIMIT $2`;
+  ORDER BY stops.seq LIMIT $2`;
 export const headsToTend = (db, prices, limit) => db.query(SALES_TO_TEND, [JSON.stringify(prices), limit]);
 
 const levelsOf = symbols => `
