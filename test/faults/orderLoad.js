@@ -35,17 +35,19 @@ export function keepOrdering(investors, requests) {
   };
 }
 
-export async function everyOrderOf(investors) {
-  const orders = [];
+export async function everyItemOf(investors, things) {
+  const items = [];
   for (const investor of investors) {
     for (let cursor = ''; cursor !== null;) {
-      const { body } = await investor.get(`/accounts/${investor.account_id}/orders?limit=200&cursor=${cursor}`);
-      orders.push(...body.items);
+      const { body } = await investor.get(`/accounts/${investor.account_id}/${things}?limit=200&cursor=${cursor}`);
+      items.push(...body.items);
       cursor = body.next_cursor;
     }
   }
-  return orders;
+  return items;
 }
+
+export const everyOrderOf = investors => everyItemOf(investors, 'orders');
 
 /** Every acknowledged order is on the books, and books and exchange hold the same orders, each once and filled alike. */
 export function assertNothingLostOrDoubled({ acknowledged, orders, atExchange }) {

@@ -2,7 +2,8 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { accepted, createApiClient, createInvestorClient } from '../../dev/apiClient.js';
-import { assertBooksWhole, keepOrdering, trade, within } from '../faults/orderLoad.js';
+import { assertBooksWhole, everyItemOf, everyOrderOf, keepOrdering, trade, within } from '../faults/orderLoad.js';
+import { armStops, assertFiredOnce, STOP_PRICES, STOPPED_COIN } from '../faults/stopLoad.js';
 import { freePort, startPostgres } from '../support/postgres.js';
 import { eventually, runCommand, startProcess } from '../support/processes.js';
 import { prepareProduction } from '../support/productionStage.js';
@@ -79,10 +80,22 @@ it("resumes trading after the links' holder is killed and the database restarts,
 
   const expectTradingToResume = () => within(RESUMES_WITHIN_MS, trade(probe, ORDER));
 
+  const moveCoin = last => stage.exchange.pin(STOPPED_COIN, { bid: last, ask: last, last });
+  const readStops = () => everyItemOf([probe], 'stops');
+  const untilTrails = isSo => eventually(async () => (await readStops()).filter(stop => stop.trail_pct).every(isSo));
+
+  moveCoin(STOP_PRICES.start);
+  await trade(probe, ORDER);
+  const stops = await armStops(probe, 12);
+  moveCoin(STOP_PRICES.high);
+  await untilTrails(stop => stop.high_price === STOP_PRICES.high);
+
   const load = keepOrdering(busy, [ORDER]);
   try {
     await eventually(() => load.acknowledged.size > 20);
     await servers.shift().stop('SIGKILL');
+    // Only the high that the dead process stored puts this under the trails.
+    moveCoin(STOP_PRICES.underTrails);
     await expectTradingToResume();
     postgres.crash();
     postgres.start();
@@ -91,5 +104,11 @@ it("resumes trading after the links' holder is killed and the database restarts,
     await load.stop();
   }
 
+  await untilTrails(stop => stop.state === 'triggered');
+  moveCoin(STOP_PRICES.low);
+  const answers = await Promise.all(stops.map(async ({ id }) => accepted(await probe.post(`/stops/${id}/cancel`))));
+  const cancelled = answers.filter(stop => stop.state === 'cancelled').map(stop => stop.id);
+
   await assertBooksWhole(stage, investors, load.acknowledged);
+  assertFiredOnce({ stops: await readStops(), orders: await everyOrderOf([probe]), cancelled });
 });

@@ -6,6 +6,7 @@ import { importStatements, payWithdrawals } from './backOffice.js';
 import { checkBooks } from './checks/books.js';
 import { checkNoGain } from './checks/noGain.js';
 import { checkAgainstOutside } from './checks/outside.js';
+import { checkStops } from './checks/stops.js';
 import { clearBacklog, payDividend, splitSomething } from './issuers.js';
 import { callBack } from './outside/cardScheme.js';
 import { loseAndRestore } from './restore.js';
@@ -22,6 +23,7 @@ const BUSY_TIMES = [
 ];
 const HAPPENINGS = `
   SELECT 'event ' || kind AS what, count(*)::int FROM order_events GROUP BY kind
+  UNION ALL SELECT 'stop ' || kind, count(*)::int FROM stop_events GROUP BY kind
   UNION ALL SELECT 'plan run ' || outcome, count(*)::int FROM runs WHERE due IS NOT NULL GROUP BY outcome`;
 
 function passTime({ clock, random }, mustBeBusy) {
@@ -43,7 +45,7 @@ function movePrices(world) {
     // Without a spread, nothing hides what rounding gives.
     quote.ask = random.chance(0.5) ? quote.bid : stepPrice(instrument, quote.bid, 1);
   }
-  world.publishPrices();
+  return world.publishPrices();
 }
 
 async function moveTheWorld(world, { mustBeBusy }) {
@@ -53,7 +55,7 @@ async function moveTheWorld(world, { mustBeBusy }) {
   passTime(world, mustBeBusy);
   if (random.chance(0.08)) await splitSomething(world, lastRoundAt);
   else if (random.chance(0.3)) await clearBacklog(world);
-  movePrices(world);
+  await movePrices(world);
   if (random.chance(0.08)) await payDividend(world);
   if (random.chance(0.2)) await importStatements(world);
   if (random.chance(0.15)) await payWithdrawals(world);
@@ -121,6 +123,7 @@ export async function runEpisode({ seed, investors, rounds }) {
       await serveSkimmers(world);
       await checkNoGain(world, stillSince);
       if (round === rounds || random.chance(0.04)) await catchUp(world).then(() => checkAgainstOutside(world));
+      await checkStops(world);
       await checkBooks(world);
     }
     for (const row of await world.ctx().db.query(HAPPENINGS)) world.count(row.what, row.count);

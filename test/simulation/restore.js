@@ -9,6 +9,7 @@ import { payWithdrawals } from './backOffice.js';
 import { withdraw } from './steps/cash.js';
 
 const SCHEDULED_RUNS = "SELECT id, plan_id, due FROM runs WHERE due IS NOT NULL AND outcome = 'placed'";
+const STOP_SALES = 'SELECT orders.id, source_id, orders.account_id FROM orders JOIN stops ON stops.id = source_id';
 
 /** Gives a function that puts the database back, as the manual says to for its kind. */
 async function backUp(world) {
@@ -30,7 +31,7 @@ async function backUp(world) {
 }
 
 /** An operator compares the checklist with the bank's and venues' records. What it leaves out is paid or sent twice. */
-async function workThroughChecklist(world, { lostPayments, lostRuns }) {
+async function workThroughChecklist(world, { lostPayments, lostRuns, lostSales }) {
   const doubts = async kind =>
     (await readCheck(world.ctx(), kind, { limit: 10_000 })).items.filter(item => item.can_mark);
   const pending = new Set((await doubts('withdrawals')).map(({ id }) => id));
@@ -53,14 +54,20 @@ async function workThroughChecklist(world, { lostPayments, lostRuns }) {
     await world.operate('mark-run', { id, due: run.due });
     world.count('restore: plan run marked');
   }
+  for (const { id } of await doubts('stops')) {
+    if (!lostSales.some(sale => sale.source_id === id)) continue;
+    await world.operate('mark-fired', { id });
+    world.count('restore: stop marked');
+  }
   await world.operate('release-hold', { confirm: true });
 }
 
 /** Backs up, lets plans run, orders leave and the bank pay, then loses all that and recovers. */
 export async function loseAndRestore(world) {
   const readRuns = () => world.ctx().db.query(SCHEDULED_RUNS);
+  const readSales = () => world.ctx().db.query(STOP_SALES);
   const paid = () => world.investors.flatMap(({ withdrawals }) => withdrawals.filter(each => each.reference));
-  const known = new Set([...(await readRuns()), ...paid()].map(({ id }) => id));
+  const known = new Set([...(await readRuns()), ...(await readSales()), ...paid()].map(({ id }) => id));
   const isLost = ({ id }) => !known.has(id);
   const restore = await backUp(world);
 
@@ -68,15 +75,16 @@ export async function loseAndRestore(world) {
   await world.runJobs();
   await payWithdrawals(world, { mayBounce: false });
   const lostRuns = (await readRuns()).filter(isLost);
+  const lostSales = (await readSales()).filter(isLost);
   // The venues are asked to drop the orders that the restored books have never heard of.
   const where = { source_id: lostRuns.map(run => run.id) };
-  for (const order of await world.ctx().db.models.Order.findAll({ where, raw: true }))
+  for (const order of [...lostSales, ...(await world.ctx().db.models.Order.findAll({ where, raw: true }))])
     world.investorOf(order).venue.drop(order.id);
 
   await restore();
   assert.deepEqual(await world.runJobs(), []);
   await assert.rejects(payWithdrawals(world), { code: 'on_hold' });
-  await workThroughChecklist(world, { lostPayments: paid().filter(isLost), lostRuns });
+  await workThroughChecklist(world, { lostPayments: paid().filter(isLost), lostRuns, lostSales });
 
   await world.runJobs();
   await payWithdrawals(world);

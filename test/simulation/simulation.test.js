@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { runEpisode } from './episode.js';
 
-it('keeps the books right through random orders, transfers, plans, unruly news and a restore', async () => {
+it('keeps the books right through random orders, stops, transfers, plans, unruly news and a restore', async () => {
   const tally = await runEpisode({ seed: 1, investors: 25, rounds: 60 });
   const exercised = [
     'event fill',
@@ -15,6 +15,10 @@ it('keeps the books right through random orders, transfers, plans, unruly news a
     'statement line: reversal',
     'payment',
     'plan run placed',
+    'stop changed',
+    'stop triggered',
+    'stop sold',
+    'checked a trail',
     'checked for gain',
     'split',
     'split entered late',

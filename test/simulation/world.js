@@ -28,6 +28,9 @@ const JOBS = [
     'restate_income',
     'settle_runs',
     'run_plans',
+    'age_stops',
+    'check_stops',
+    'tend_stop_sales',
   ],
   ...VENUES.map(venue => `send_to_${venue}`),
 ];
@@ -54,7 +57,7 @@ async function createInvestor(server, name, index) {
   }));
   const send = (path, init) => server.ctx.http.app.request(path, init, CONNECTION);
   return {
-    ...{ name, user, account, random, isSkimmer, bankNumber, placed: [], holdings: [], withdrawals: [] },
+    ...{ name, user, account, random, isSkimmer, bankNumber, placed: [], stops: [], holdings: [], withdrawals: [] },
     path: `/accounts/${account.id}`,
     api: createApiClient(send, (await auth.startSession(user)).access_token),
     approval: { method: 'password', password: 'taken as given' },
@@ -110,6 +113,7 @@ export async function createWorld(seed, investorCount) {
     publishPrices() {
       server.quote('AUDUSD', world.fxRates.at(-1).rate);
       for (const [symbol, { bid, ask }] of world.quotes) server.quote(symbol, bid, ask);
+      return server.ctx.bus.idle();
     },
     banks: Object.fromEntries(
       CURRENCIES.map(currency => [currency, bankAccount(currency, seededRandom(`${seed} ${currency}`), server.clock)]),
@@ -117,6 +121,8 @@ export async function createWorld(seed, investorCount) {
     registry: shareRegistry(),
     /** What operations have yet to enter for each symbol. */
     backlog: new Map(),
+    /** The high that each trailing stop was last seen to have. */
+    highs: new Map(),
     investorOf: row => world.investors.find(({ account }) => account.id === row.account_id),
 
     async deliver({ account, venue }, reports) {
@@ -146,6 +152,6 @@ export async function createWorld(seed, investorCount) {
   world.investors = await Promise.all(
     Array.from({ length: investorCount }, (_, index) => createInvestor(server, `${seed} investor ${index}`, index)),
   );
-  world.publishPrices();
+  await world.publishPrices();
   return world;
 }

@@ -13,6 +13,7 @@ const STOPS_TRADING = [
   'mark-paid',
   'record-payment',
   'mark-run',
+  'mark-fired',
   'hold-after-restore',
   'restore-checklist',
   'release-hold',

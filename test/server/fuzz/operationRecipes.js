@@ -60,6 +60,7 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
       );
       return { id: ids.plans };
     }),
+    'mark-fired': beforeRestore(async () => ({ id: ids.stops })),
     'release-hold': beforeRestore(async () => ({ confirm: true })),
     async 'discard-mail'() {
       const now = ctx.clock.now();

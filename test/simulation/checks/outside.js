@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { CURRENCIES, dec, sumOf } from '#core/money';
 import { isPast } from '#core/orders/prices';
+import { isStopSale } from '#core/orders/states';
 import { valueOf } from '../outside/unrulyVenue.js';
 
 // A cost is rounded to a cent, and so is a coin's spread. Each split rounds a holding to eight decimals.
@@ -28,7 +29,7 @@ async function checkOrders(world) {
     );
   assert.deepEqual(
     orders
-      .filter(order => order.source === 'manual')
+      .filter(order => order.source === 'manual' && !isStopSale(order))
       .map(order => order.id)
       .sort(),
     world.investors.flatMap(({ placed }) => placed.map(order => order.id)).sort(),

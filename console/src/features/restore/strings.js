@@ -13,6 +13,7 @@ export const strings = {
   deletions: 'Open deletion requests',
   marks: {
     withdrawals: { title: 'Mark paid', when: 'Do this if the bank has paid it. It then enters no bank file.' },
+    stops: { title: 'Mark fired', when: 'Do this if the venue has a sale of its units that is missing here.' },
     orders: { title: 'Mark sent', when: 'Do this if the venue has seen it. It is then never sent again.' },
     plans: { title: 'Mark run', when: 'Do this if the venue has its orders. The plan then waits for its next date.' },
   },

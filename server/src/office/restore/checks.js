@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { formatDate, formatSydneyTime, sydneyDate } from '#core/calendar/dates';
 import { unitsOf } from '#core/moves/requests';
+import { formatQty } from '#core/format';
 import { describeOrder } from '#core/orders/progress';
 import { formatBankCode } from '#core/transfers/requests';
 import { readSeqPage } from '#platform/http';
@@ -48,6 +49,18 @@ async function describeHoldingTransfers(ctx, transfers) {
   }));
 }
 
+async function describeStops(ctx, stops) {
+  const where = { id: stops.map(stop => stop.account_id), type: 'paper' };
+  const onPaper = new Set((await ctx.db.models.Account.findAll({ where, raw: true })).map(account => account.id));
+  return stops
+    .filter(stop => !onPaper.has(stop.account_id))
+    .map(stop => ({
+      ...stop,
+      description: `Stop on ${formatQty(stop.qty)} ${stop.symbol}, ${stop.order_id ? `selling by order ${stop.order_id}` : 'armed'}`,
+      can_mark: true,
+    }));
+}
+
 /** What may have happened between the backup and the restore. Only the outside world knows, so a person checks it. */
 export const CHECKS = {
   withdrawals: {
@@ -82,6 +95,14 @@ export const CHECKS = {
         description: `${amountOf(plan)} into ${plan.legs.map(leg => leg.symbol).join(', ')}, due ${formatDate(plan.next_due)}`,
         can_mark: true,
       })),
+  },
+  stops: {
+    title: 'Stops',
+    advice:
+      "Where a venue's statement shows a sale of a stop's units that is missing here, mark the stop as fired (mark-fired), or it sells again.",
+    model: 'Stop',
+    where: () => ({ [Op.or]: [{ state: 'armed' }, { is_selling: true }] }),
+    describe: describeStops,
   },
   deposits: {
     title: 'Deposits',

@@ -18,6 +18,7 @@ export const restoreArea = {
     'accounts',
     'transfers',
     'orders',
+    'stops',
     'holdingTransfers',
     'plans',
     'privacy',

@@ -109,6 +109,16 @@ export const restoreOperations = [
     }),
   }),
   duringHold({
+    name: 'mark-fired',
+    summary: 'After a restore, keep a stop that has already sold from selling again',
+    positional: ['id'],
+    input: z.object({ id: id.describe("The stop's id") }),
+    async run(ctx, input) {
+      await ctx.stops.markFired(input.id);
+      return { subject: input.id, message: 'Marked fired. It sells nothing more, and its customer is told.' };
+    },
+  }),
+  duringHold({
     name: 'release-hold',
     summary: 'Let payments, plan runs and orders go on after a restore',
     input: z.object({ confirm: z.boolean().default(false).describe('Everything on the checklist has been checked') }),

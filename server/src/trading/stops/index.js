@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { cancelForAction, followSplit, rescaleStops, stopsHolding, trimStops } from './followHolding.js';
-import { ageStops, stopRows } from './manageStops.js';
+import { ageStops, markFired, stopRows } from './manageStops.js';
 import { models } from './models.js';
 import { addStopRoutes } from './routes.js';
 import { tendSales } from './sell.js';
@@ -45,6 +45,7 @@ function setup(ctx) {
   });
 
   return {
+    markFired: id => markFired(ctx, id),
     /** For a command that has loaded the account's `stopRows` and positions. */
     cancelAll: (book, reason) => stopsHolding(ctx, book).forEach(stop => stop.finish('cancelled', reason)),
   };

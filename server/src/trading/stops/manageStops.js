@@ -107,6 +107,13 @@ export async function cancelStop(ctx, id) {
   await ctx.books.run(stopCommand(ctx, head, cancel));
 }
 
+/** After a restore: ends a stop whose sale the database has forgotten. */
+export async function markFired(ctx, id) {
+  const reason = 'It sold during a fault of ours, so it sells nothing more. Contact us if that sale is not shown.';
+  const end = stop => (stop.isArmed || stop.row.is_selling) && stop.cancelAndTell(reason);
+  await ctx.books.run(stopCommand(ctx, found((await headsOf(ctx.db, [id]))[0], 'Stop'), end));
+}
+
 function age(stop) {
   const { row, book } = stop;
   if (!stop.isArmed || (row.remind_at ?? row.expires_at) > book.now) return false;
