@@ -134,10 +134,16 @@ function dispose(holding, movement) {
   return { cost, parcels, disposals };
 }
 
+/** Units that arrived with no purchase date are kept under the time of their arrival. */
+const isUndated = parcel => isUnknown(parcel) && new Date(parcel.acquired_at) >= new Date(parcel.held_since);
+
 /** Uses up parcels as a sale would, but they are `carried` away with their dates and costs. */
 function transferOut(holding, movement) {
   const { disposals, ...effect } = dispose(holding, { ...movement, amount_aud: '0' });
-  const carried = disposals.map(({ movement_id, parcel_id, disposed_at, proceeds_aud, ...parcel }) => parcel);
+  const undated = new Set(holding.parcels.filter(isUndated).map(parcel => parcel.id));
+  const carried = disposals.map(({ movement_id, parcel_id: id, disposed_at, proceeds_aud, ...parcel }) =>
+    undated.has(id) ? { ...parcel, acquired_at: null } : parcel,
+  );
   return { ...effect, disposals: [], carried };
 }
 

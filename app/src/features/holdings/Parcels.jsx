@@ -51,6 +51,7 @@ function ParcelRow({ parcel }) {
   return (
     <ListRow
       title={t(qty.lt(0) ? 'short' : 'bought', {
+        context: parcel.cost_aud === null ? 'unknown' : undefined,
         qty: mask(formatQty(qty.abs())),
         date: formatDate(parcel.acquired_on),
       })}
@@ -65,7 +66,12 @@ function ParcelTable({ parcels }) {
   const { t } = useTranslation('holdings', { keyPrefix: 'parcels' });
   const mask = useMask();
   const columns = [
-    { key: 'bought', align: 'left', strong: true, render: parcel => formatDate(parcel.acquired_on) },
+    {
+      key: 'bought',
+      align: 'left',
+      strong: true,
+      render: parcel => t(parcel.cost_aud === null ? 'by' : 'on', { date: formatDate(parcel.acquired_on) }),
+    },
     { key: 'discount', flex: 2.2, align: 'left', render: parcel => <Discount parcel={parcel} /> },
     { key: 'qty', render: parcel => mask(formatQty(parcel.qty)) },
     { key: 'cost', render: parcel => mask(costText(t, parcel)) },

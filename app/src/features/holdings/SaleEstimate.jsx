@@ -33,7 +33,11 @@ function UsedParcel({ parcel }) {
     parcel.cost_aud === null ? t('parcels.costUnknown') : t('parcels.costs', { cost: money(parcel.cost_aud, 'AUD') });
   return (
     <ValueRow
-      label={t('parcels.bought', { qty: mask(formatQty(parcel.qty)), date: formatDate(parcel.acquired_on) })}
+      label={t('parcels.bought', {
+        context: parcel.cost_aud === null ? 'unknown' : undefined,
+        qty: mask(formatQty(parcel.qty)),
+        date: formatDate(parcel.acquired_on),
+      })}
       hint={parcel.gain_aud > 0 ? `${cost} · ${discountText(t, parcel, 'brief')}` : cost}
       value={mask(<Change amount={parcel.gain_aud} variant="label" />)}
     />

@@ -31,6 +31,7 @@ export const strings = {
       coming: 'Indexation in {{days}}, on {{date}}',
       coming_brief: 'Indexation in {{days}}',
     },
+    unknown: 'Discount not known',
     never: 'No discount',
   },
   parcels: {
@@ -40,6 +41,9 @@ export const strings = {
     realised: 'Realised (AUD)',
     columns: { bought: 'Bought', qty: 'Quantity', cost: 'Cost (AUD)', gain: 'Gain (AUD)', discount: 'Discount' },
     bought: '{{qty}} bought {{date}}',
+    bought_unknown: '{{qty}} bought by {{date}}',
+    on: '{{date}}',
+    by: 'By {{date}}',
     costs: 'Cost {{cost}}',
     costUnknown: 'Cost unknown',
     unknown: 'Unknown',

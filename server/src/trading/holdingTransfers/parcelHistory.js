@@ -4,7 +4,16 @@ import { parcelFileName } from '#core/moves/requests';
 import { download } from '#platform/http';
 import { csvHeading, csvLines } from '#platform/tables';
 
-const HEADINGS = ['Symbol', 'Name', 'Bought', 'Quantity', 'Cost (AUD)', 'Transferred', 'Other firm'];
+const HEADINGS = [
+  'Symbol',
+  'Name',
+  'Bought',
+  'Quantity',
+  'Cost (AUD)',
+  'Paid before adjustments (AUD)',
+  'Transferred',
+  'Other firm',
+];
 const UNKNOWN = 'Unknown';
 
 const money = amount => (amount === null ? UNKNOWN : dec(amount).toFixed(2));
@@ -19,6 +28,7 @@ export function parcelHistory(move) {
       parcel.acquired_on ?? UNKNOWN,
       dec(parcel.qty).toFixed(),
       money(parcel.cost_aud),
+      money(parcel.paid_aud ?? parcel.cost_aud),
       sydneyDate(movedAt),
       move.counterparty.name,
     ]),

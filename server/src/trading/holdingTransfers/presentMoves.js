@@ -1,7 +1,13 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { moveReference, stageOf } from '#core/moves/requests';
+import { costBaseOf } from '#core/tax/costBase';
 
-const carriedParcel = ({ acquired_at: acquiredAt, ...parcel }) => ({ ...parcel, acquired_on: sydneyDate(acquiredAt) });
+const carriedParcel = parcel => ({
+  acquired_on: parcel.acquired_at && sydneyDate(parcel.acquired_at),
+  qty: parcel.qty,
+  cost_aud: costBaseOf(parcel),
+  paid_aud: parcel.cost_aud,
+});
 
 export async function presentTransfers({ db, instruments }, transfers) {
   const { HoldingMove, Movement } = db.models;

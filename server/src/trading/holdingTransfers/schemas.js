@@ -26,7 +26,9 @@ export const transferSchema = z
     failure_reason: z.string().nullable(),
     parcels: z
       .array(z.object({ acquired_on: date.nullable(), qty: decimal, cost_aud: cash.nullable() }))
-      .describe('Those that were given for a transfer in, or that left with a transfer out once it is done'),
+      .describe(
+        'Those that were given for a transfer in, or that left with a transfer out once it is done, at their tax cost',
+      ),
     lacks_costs: z.boolean().describe('It is a transfer in, and some of its cost is still to be given'),
     value_aud: cash.nullable().describe('What the units were worth when they moved'),
     created_at: timestamp,
