@@ -15,6 +15,7 @@ const BEYOND_VIEWING = {
     'POST /accounts/{id}/orders',
     'POST /orders/{id}/submit',
     'POST /orders/{id}/cancel',
+    'POST /accounts/{id}/orders/cancel',
     'POST /accounts/{id}/stops',
     'PUT /stops/{id}',
     'POST /stops/{id}/cancel',

@@ -2,7 +2,7 @@ import { Op } from 'sequelize';
 import { approvalSubject } from '#core/approvalSubject';
 import { tooLateTo } from '#core/orders/endings';
 import { found } from '#core/refusal';
-import { z } from '#platform/http';
+import { id, z } from '#platform/http';
 import { approvalSchema } from '#identity/approvals';
 import { createDraft, draftAsOrder, submitDraft, withdrawDraft } from './drafts.js';
 import { presentOrder } from './presentOrder.js';
@@ -99,5 +99,24 @@ export function addOrderRoutes(ctx) {
 
   orderRoute({ summary: 'An order with its fills and timeline', response: orderDetailSchema }, ({ draft, order }) =>
     readDetail((order ?? draft).id),
+  );
+
+  accountRoute(
+    {
+      method: 'post',
+      path: '/orders/cancel',
+      action: 'trade',
+      summary: "Cancel all of an account's open orders",
+      body: z.object({ up_to_id: id.optional().describe('Leaves alone the orders that were placed after this one') }),
+      response: z.object({ count: z.int().describe('How many cancels were asked for') }),
+    },
+    async (account, { body }) => {
+      const own = { account_id: account.id };
+      const last = body.up_to_id && found(await Order.findOne({ where: { ...own, id: body.up_to_id } }), 'Order');
+      const where = { ...own, cancel_requested_at: null, ...(last && { seq: { [Op.lte]: last.seq } }) };
+      const open = await Order.scope('open', 'head').findAll({ where });
+      await ctx.orders.cancel(open, 'user');
+      return { count: open.length };
+    },
   );
 }
