@@ -51,7 +51,7 @@ const figuresOf = (names, { payments, gains }) =>
 
 const linesOf = (sections, year) =>
   Object.entries(sections).flatMap(([section, lines]) =>
-    lines.map(([label, name, ...names]) => ({ section, label, name, ...figuresOf(names, year) })),
+    lines.map(([label, name, ...names]) => ({ key: names.join(), section, label, name, ...figuresOf(names, year) })),
   );
 
 /** A year's `payments` and settled `gains` as the lines of this kind of account's return, and their amounts by label. */

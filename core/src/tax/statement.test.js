@@ -69,7 +69,7 @@ it.each([
 it('withholds 30% of a US payment once the W-8 has expired', () => {
   const holder = { qty: 100, usFormExpiresOn: '2030-12-31' };
   const withheldOn = paidOn =>
-    incomeFrom({ amount: 1 }, { currency: 'AUD', domicile: 'US' }, { ...holder, paidOn }).withheld;
+    incomeFrom({ amount: 1 }, { currency: 'AUD', symbol: 'VTS.AX', market: 'ASX' }, { ...holder, paidOn }).withheld;
   expect(['2030-12-31', '2031-01-01'].map(withheldOn).map(Number)).toEqual([15, 30]);
 });
 

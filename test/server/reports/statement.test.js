@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, expect, it } from 'vitest';
 import { COMPONENTS } from '#core/tax/components';
 import { MOVE_IN } from '../../support/belongings.js';
+import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, ASX_OPEN, startTestSandbox } from '../../support/sandbox.js';
 import { importingInto } from '../imports/importing.js';
 
@@ -16,6 +17,11 @@ const notices = async investor =>
   accepted(await investor.get('/notifications'))
     .items.filter(({ kind }) => kind.startsWith('tax_statement'))
     .map(({ title }) => title);
+
+async function setTaxStatus({ user_id, patch, approval }, tax_status) {
+  const { id } = await brolga.ctx.onboarding.identityOf(user_id);
+  accepted(await patch(`/applications/${id}`, { step: 'tax', details: { tax_status }, approval }));
+}
 
 beforeAll(async () => {
   brolga = await startTestSandbox({ now: ASX_OPEN });
@@ -60,9 +66,7 @@ it('denies a fund the credits on shares that it sold within 45 days', async () =
 });
 
 it('withholds from yield without a TFN, also when everything is converted', async () => {
-  const { id } = await brolga.ctx.onboarding.identityOf(mover.user_id);
-  const update = { step: 'tax', details: { tax_status: 'not_provided' }, approval: mover.approval };
-  accepted(await mover.patch(`/applications/${id}`, update));
+  await setTaxStatus(mover, 'not_provided');
   accepted(await mover.patch(`/accounts/${mover.account_id}`, { yield_enabled: true }));
   await brolga.setClock('2027-04-20T01:00:00Z');
   const { labels } = await statement(mover);
@@ -88,7 +92,12 @@ it("waits for a distribution's components, which fill the labels and restate a s
     labels: { '13U': '0.00' },
   });
 
+  const reviewer = await signedInReviewer(brolga);
+  const awaited = async () => accepted(await reviewer.get('/console/awaited-components')).items;
+  expect(await awaited()).toMatchObject([{ symbol: 'VAS.AX', ex_date: '2027-04-01', year: 2027, holders: 1 }]);
+
   await loadComponents('VAS.AX,2027-04-01,0.10,0.50,0.15,0.20,0.03,0.12,0.02,-0.12');
+  expect(await awaited()).toEqual([]);
   const { labels, lines, ...standing } = await statement(ann);
   expect(standing).toMatchObject({ is_provisional: false, waiting_for: [], status: 'unfinished' });
   expect(labels).toMatchObject({ '13U': '100.00', '13C': '500.00', '13Q': '150.00', '20E': '200.00', '20M': '200.00' });
@@ -144,4 +153,25 @@ it('divides a later sale at the stored value of 30 June 2027, through a split', 
   expect((await own(ann, '/parcels/VAS.AX')).items).toMatchObject([{ reset_price: '6' }]);
   const { ok, message } = await operate('audit', {});
   expect(ok, message).toBe(true);
+});
+
+it('gives a foreign resident no discount from the day that they say so', async () => {
+  await brolga.setClock('2028-03-07T01:00:00Z');
+  await setTaxStatus(ann, 'foreign_resident');
+  await ann.order({ symbol: 'VAS.AX', side: 'sell', qty: '500' });
+  expect((await gains(ann, 2028)).disposals).toMatchObject([
+    { deferred_aud: '1060.00', discountable: true },
+    { gain_aud: '1530.00', deferred_aud: null, discountable: false },
+  ]);
+});
+
+it("withholds 30% of a US fund's payment once the account's W-8 has expired", async () => {
+  const signed = { submitted_at: new Date('2024-12-30T00:00:00Z') };
+  await brolga.ctx.db.models.Application.update(signed, { where: { account_id: fund.account_id } });
+  await brolga.pin('VTS.AX', '100');
+  for (const investor of [ann, fund]) await investor.order({ symbol: 'VTS.AX', qty: '100' });
+  await operate('dividend', { symbol: 'VTS.AX', amount: '1', ex_date: '2028-03-08', pay_date: '2028-03-09' });
+  await brolga.setClock('2028-03-09T01:00:00Z');
+  expect((await statement(ann, 2028)).labels).toMatchObject({ '20E': '100.00', '20O': '15.00' });
+  expect((await statement(fund, 2028)).labels).toMatchObject({ '11D1': '100.00', '13C1': '30.00' });
 });

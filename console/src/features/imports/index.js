@@ -1,12 +1,22 @@
+import { AwaitedComponentsPage } from './AwaitedComponentsPage';
 import { ImportsPage } from './ImportsPage';
 
 export const importsFeature = {
   icon: 'database-import-outline',
   title: 'imports:title',
-  pages: [{ path: '/imports', component: ImportsPage }],
+  pages: [
+    { path: '/imports', tab: 'imports:files', component: ImportsPage },
+    { path: '/awaited-components', tab: 'imports:awaited.title', component: AwaitedComponentsPage },
+  ],
   strings: {
     title: 'Imports',
     about: 'Listings, fund research, holdings, dividends, tax components, the CPI, exchange rates and price history',
+    files: 'Files',
+    awaited: {
+      title: 'Awaited tax components',
+      about: "Holders' tax statements are provisional until these distributions' components are imported",
+      none: 'Every distribution has its components',
+    },
     choose: 'Choose a file',
     empty: 'Check a file before you import it',
     emptyHint:
@@ -23,7 +33,17 @@ export const importsFeature = {
     kindOf: 'Read as {{kind}} of {{subject}}',
     kind: 'Read as {{kind}}',
     counts: { added: 'Rows added', changed: 'Rows changed', unchanged: 'Rows unchanged', skipped: 'Rows skipped' },
-    columns: { skipped: 'Skipped because', left_out: 'Loaded without a value, because', rows: 'Rows', lines: 'Lines' },
+    columns: {
+      skipped: 'Skipped because',
+      left_out: 'Loaded without a value, because',
+      rows: 'Rows',
+      lines: 'Lines',
+      symbol: 'Symbol',
+      name: 'Fund',
+      ex_date: 'Ex-date',
+      year: 'Tax year',
+      holders: 'Accounts',
+    },
     moreLines: '{{lines}} and {{count}} more',
     showAll: 'Show every line',
     details: 'If the file does not say',

@@ -7,6 +7,7 @@ import { lastClosedYear } from '#core/tax/income';
 import { formatYear, lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { takeUncheckedAccounts } from './sql.js';
 
+export const ANNOUNCING = 'announce_statements';
 const BATCH = 10;
 const NOTICES = {
   final: 'It has everything that it was waiting for, and is ready for your return.',
@@ -16,7 +17,9 @@ const NOTICES = {
 async function announce(ctx, account, { year, lines }) {
   const { FinalStatement } = ctx.db.models;
   const key = { account_id: account.id, year };
-  const amounts = lines.map(line => line.amount).filter(amount => Number(amount) !== 0);
+  const amounts = Object.fromEntries(
+    lines.filter(line => Number(line.amount) !== 0).map(line => [line.key, line.amount]),
+  );
   const told = await FinalStatement.findOne({ where: key, raw: true });
   if (isDeepStrictEqual(amounts, told?.amounts ?? [])) return;
 
@@ -54,11 +57,15 @@ export async function announceStatements(ctx, maker, now) {
   return accounts.length;
 }
 
-/** Has the statements looked at again that new components of these funds, or else a new CPI, can change. */
-export async function recheckStatements({ db }, { symbol }) {
-  const { Position, StatementCheck } = db.models;
-  const holders = symbol && (await Position.findAll({ where: { symbol }, attributes: ['account_id'], raw: true }));
-  await StatementCheck.destroy({
-    where: holders ? { account_id: holders.map(row => row.account_id) } : { since: { [Op.gt]: RESET_DAY } },
-  });
+/** Has the statements looked at again of the accounts whose checks meet `where`. */
+export async function recheck({ db, jobs }, where) {
+  await db.models.StatementCheck.destroy({ where });
+  jobs.wake(ANNOUNCING);
+}
+
+/** The same for those that new components of these funds, or else a new CPI, can change. */
+export async function recheckStatements(ctx, { symbol }) {
+  if (!symbol) return recheck(ctx, { since: { [Op.gt]: RESET_DAY } });
+  const holders = await ctx.db.models.Position.findAll({ where: { symbol }, attributes: ['account_id'], raw: true });
+  return recheck(ctx, { account_id: holders.map(row => row.account_id) });
 }

@@ -1,4 +1,5 @@
-import { announceStatements } from './announceStatements.js';
+import { announceStatements, ANNOUNCING } from './announceStatements.js';
+import { addAwaitedComponentsRoute } from './funds/awaitedComponents.js';
 import { bookFundCosts } from './funds/costChanges.js';
 import { addFundStatementRoutes } from './funds/routes.js';
 import { addHoldingRoutes } from './holdingRoutes.js';
@@ -22,11 +23,12 @@ function setup(ctx) {
   const links = createLinks(ctx);
   addReportRoutes(ctx, maker);
   addFundStatementRoutes(ctx);
+  addAwaitedComponentsRoute(ctx);
   addHoldingRoutes(ctx);
   addLinkRoutes(ctx, links);
   addSharedRoutes(ctx, { links, maker });
   ctx.jobs.add({
-    name: 'announce_statements',
+    name: ANNOUNCING,
     everyMs: 60_000,
     waitsAfterRestore: true,
     run: now => announceStatements(ctx, maker, now),

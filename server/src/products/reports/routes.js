@@ -1,6 +1,7 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { dollarsSchema } from '#core/reports/inputs';
 import { date, z } from '#platform/http';
+import { recheck } from './announceStatements.js';
 import { REPORT_FILES, REPORTS } from './kinds.js';
 import { checkReportable, yearsOf } from './makeReport.js';
 import { year } from './schemas.js';
@@ -43,7 +44,7 @@ export function addReportRoutes(ctx, maker) {
     async (account, { body }) => {
       checkReportable(account);
       await ctx.db.models.EarlierLoss.upsert({ ...body, account_id: account.id });
-      await ctx.db.models.StatementCheck.destroy({ where: { account_id: account.id } });
+      await recheck(ctx, { account_id: account.id });
     },
   );
 }

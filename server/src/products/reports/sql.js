@@ -110,6 +110,14 @@ const UNPAID = `
 /** The distributions that the account's units have earned, or will within a week, and that are still to be paid. */
 export const unpaidDistributions = job => job.query(UNPAID, [job.subject.account.id, job.now]);
 
+const WITHOUT_COMPONENTS = `
+  SELECT kind, dividends.symbol, dividends.ex_date::text, count(DISTINCT account_id)::int AS holders
+  FROM dividends JOIN income USING (action_id)
+  WHERE kind = 'distribution' AND reversed_at IS NULL
+    AND NOT EXISTS (SELECT FROM tax_components WHERE (symbol, ex_date) = (dividends.symbol, dividends.ex_date))
+  GROUP BY 1, 2, 3 ORDER BY 3, 2`;
+export const distributionsWithoutComponents = db => db.query(WITHOUT_COMPONENTS);
+
 const MOVED = `SELECT kind, qty, at, acquired_at, ratio, parcels FROM movements
   WHERE account_id = $1 AND symbol = $2 AND at BETWEEN $3 AND $4 ORDER BY seq`;
 export const movementsBetween = (job, symbol, from, until) =>

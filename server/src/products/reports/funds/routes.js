@@ -5,6 +5,7 @@ import { Refusal } from '#core/refusal';
 import { fundStatementSchema } from '#core/reports/inputs';
 import { lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { listOf, symbol as givenSymbol, z } from '#platform/http';
+import { recheck } from '../announceStatements.js';
 import { fundYearSchema, year as givenYear } from '../schemas.js';
 
 function yearsElsewhere({ parcels, at }, today) {
@@ -31,7 +32,7 @@ export async function fundYearsOf({ db, instruments, clock }, account) {
 }
 
 export function addFundStatementRoutes(ctx) {
-  const { FundStatement, StatementCheck } = ctx.db.models;
+  const { FundStatement } = ctx.db.models;
   const path = '/reports/fund-statements';
 
   ctx.access.accountRoute(
@@ -64,7 +65,7 @@ export function addFundStatementRoutes(ctx) {
       }
       const where = { account_id: account.id, symbol, year };
       await (components ? FundStatement.upsert({ ...where, components }) : FundStatement.destroy({ where }));
-      await StatementCheck.destroy({ where: { account_id: account.id } });
+      await recheck(ctx, { account_id: account.id });
     },
   );
 }
