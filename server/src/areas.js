@@ -27,6 +27,7 @@ import { socketsArea } from '#market/sockets';
 import { watchlistArea } from '#market/watchlist';
 import { accountsArea } from '#money/accounts';
 import { booksArea } from '#money/books';
+import { membersArea } from '#money/members';
 import { onboardingArea } from '#money/onboarding';
 import { secondApprovalsArea } from '#money/secondApprovals';
 import { transfersArea } from '#money/transfers';
@@ -86,7 +87,7 @@ export const GROUPS = {
     alertsArea,
     chartsArea,
   ],
-  money: [booksArea, accountsArea, secondApprovalsArea, onboardingArea, yieldsArea, transfersArea],
+  money: [booksArea, accountsArea, secondApprovalsArea, onboardingArea, membersArea, yieldsArea, transfersArea],
   trading: [
     ordersArea,
     stopsArea,

@@ -1,8 +1,9 @@
 // Rewrites recorded.json with one reply for each of the app's routes, as a sandbox gave it to an investor who has one
 // of everything.
 import fs from 'node:fs';
-import { acquireBelongings, requestsFor } from '../support/belongings.js';
+import { acquireBelongings, BANK_ACCOUNT, requestsFor } from '../support/belongings.js';
 import { prepareTemplate } from '../support/freshDatabase.js';
+import { join, sharedFund } from '../support/members.js';
 import { accepted, startTestSandbox } from '../support/sandbox.js';
 import { appRoutesIn } from './appRoutes.js';
 import { ACCOUNT, NOW, PRICES, USER } from './fixtures.js';
@@ -37,7 +38,19 @@ async function repliesTo(brolga, investor, ids) {
   const newcomer = await brolga.investor();
   const approved = accepted(await investor.get('/applications')).items.find(({ kind }) => kind === 'smsf');
   const taxUpdate = { step: 'tax', details: { tax_status: 'not_provided' }, approval: investor.approval };
+  const viewer = await join(
+    investor,
+    await brolga.sandbox.investor({ email: 'viewer@example.com', name: 'Vera Viewer' }),
+    'view',
+  );
   const ownRequests = {
+    'DELETE /accounts/{id}/members/{user_id}': () =>
+      investor.delete(`/accounts/${ids.accounts}/members/${viewer.user_id}`),
+    async 'POST /second-approvals/{id}/approve'() {
+      const { owner, trustee, path } = await sharedFund(brolga);
+      const { id } = accepted(await owner.post(`${path}/bank-accounts`, { ...BANK_ACCOUNT, approval: owner.approval }));
+      return trustee.post(`/second-approvals/${id}/approve`, { approval: trustee.approval });
+    },
     'PATCH /applications/{id}': () => investor.patch(`/applications/${approved.id}`, taxUpdate),
     'POST /accounts/{id}/orders': () => investor.draft({ symbol: 'VOO', qty: '1' }),
     'POST /me/deletion-request': () => newcomer.post('/me/deletion-request', { approval: newcomer.approval }),

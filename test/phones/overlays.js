@@ -38,6 +38,29 @@ export const OVERLAYS = [
     shows: t('app:discard.message'),
   },
   { file: 'accounts/AccountSwitcher', at: '/trade/AAPL', steps: [tap(/Switch account/)], shows: 'Sample Super Fund' },
+  { file: 'members/MembersScreen', at: '/members', steps: [tap('Remove Vera Viewer')], shows: 'lose access at once' },
+  {
+    file: 'members/MembersScreen',
+    at: '/members',
+    steps: [tap(/^Withdraw the invitation/)],
+    shows: t('members:invited.ask'),
+  },
+  {
+    file: 'members/InvitationsScreen',
+    given: amended('GET /me/invitations', { items: replies['GET /accounts/{id}/members'].invitations }),
+    at: '/invitations',
+    steps: [tap('Decline')],
+    shows: t('members:invitations.askDecline'),
+  },
+  {
+    file: 'members/ApprovalsScreen',
+    given: amended('GET /accounts/{id}/second-approvals', {
+      items: [{ ...replies['POST /second-approvals/{id}/approve'], status: 'pending' }],
+    }),
+    at: '/approvals',
+    steps: [tap('Decline')],
+    shows: t('members:approvals.askDecline'),
+  },
   { file: 'alerts/AlertSheet', at: '/instruments/VOO', steps: [tap(t('alerts:open'))], shows: 'Above USD 9,000.00' },
   { file: 'instrument/InstrumentPicker', at: '/alerts', steps: [tap('New alert')], shows: 'BHP Group' },
 

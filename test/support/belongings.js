@@ -54,6 +54,9 @@ export const EXAMPLES = {
   makes: 'transfers',
   mode: 'cash',
   request_id: randomUUID(),
+  email: 'accountant@example.com',
+  role: 'view',
+  user_id: randomUUID(),
   public_key: PUBLIC_KEY,
 };
 
@@ -61,6 +64,14 @@ export function documentForm() {
   const form = new FormData();
   form.set('file', new File(['%PDF-1.4\n%%EOF\n'], 'deed.pdf'));
   return form;
+}
+
+/** A request for a second admin's approval, of a time when the account had one. */
+async function lapsedRequest({ ctx }, { account_id }) {
+  const now = ctx.clock.now();
+  const request = { kind: 'withdrawal', summary: 'Withdraw AUD 100.00', status: 'expired', asked_by: randomUUID() };
+  const times = { created_at: now, expires_at: now, ended_at: now };
+  return (await ctx.db.models.SecondApproval.create({ account_id, ...request, ...times })).id;
 }
 
 /** Gives an investor one of everything that a route can name, and gives the ids by the path segment before them. */
@@ -84,6 +95,8 @@ export async function acquireBelongings(brolga, investor) {
       start_date: '2027-06-01',
       approval,
     }),
+    invitations: await make(`${account}/members`, { ...EXAMPLES, approval }),
+    'second-approvals': await lapsedRequest(brolga, investor),
     baskets: await make(`${account}/baskets`, { name: 'Core', legs: LEGS }),
     transfers: await make(`${account}/conversions`, { currency: 'AUD', amount: '100' }),
     'bank-accounts': await make(`${account}/bank-accounts`, { ...BANK_ACCOUNT, approval }),

@@ -16,6 +16,7 @@ import home from './home';
 import income from './income';
 import instrument from './instrument';
 import moves from './moves';
+import members from './members';
 import notifications from './notifications';
 import onboarding from './onboarding';
 import options from './options';
@@ -63,6 +64,7 @@ export const features = {
   holdings,
   income,
   crypto,
+  members,
   onboarding,
   moves,
   privacy,

@@ -11,6 +11,7 @@ export const MEMBER_SCREENS = `
   /transfers/:id /crypto /crypto/declaration /crypto/history /crypto/accounts /crypto/coins/:symbol
   /holdings/:symbol /reports /reports/links /disclosures/:kind /disclosures/:kind/accept
   /moves /move-in /move-out /moves/:id /holding-transfers/:id/costs
+  /members /members/invite /approvals /invitations
   /onboarding /onboarding/account-type /applications/:id /applications/:id/home /applications/:id/tax
   /settings /settings/profile /settings/security /settings/password /settings/options /settings/deletion /not-found
   /settings/help /support-cases/:id /support-cases/new/:about/:id

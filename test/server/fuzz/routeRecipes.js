@@ -4,6 +4,7 @@ import { reportLinkSubject } from '#core/reports/inputs';
 import { signCardMessage } from '../../../server/src/platform/links/cards.js';
 import { BANK_ACCOUNT, EXAMPLES, MOVE_IN, STOP } from '../../support/belongings.js';
 import { mailedCode } from '../../support/mailedCode.js';
+import { invite, join, sharedFund } from '../../support/members.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted } from '../../support/sandbox.js';
 import { createAuthenticator, createPhone } from '../auth/signers.js';
@@ -45,6 +46,16 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
   const signedBy = async (signer, { post }, subject) => ({
     body: { approval: signer.approve(accepted(await post('/approvals/challenges', { subject })).challenge) },
   });
+  async function asInvitee() {
+    const as = await brolga.investor();
+    return { as, params: { id: accepted(await invite(await brolga.investor(), as, 'view')).id } };
+  }
+  async function asSecondAdmin() {
+    const { owner, trustee } = await sharedFund(brolga);
+    const id = await make.inAccount('bank-accounts', BANK_ACCOUNT, owner);
+    return { as: trustee, params: { id }, body: { approval: trustee.approval } };
+  }
+  const viewerOf = async admin => join(admin, await brolga.investor(), 'view');
   async function filledApplication() {
     const as = await applicant();
     return { as, params: { id: await as.fill('identity') } };
@@ -83,6 +94,17 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     'DELETE /me/deletion-request': asNew(
       async as => void accepted(await as.post('/me/deletion-request', { approval: as.approval })),
     ),
+
+    'POST /accounts/{id}/members': asNew(({ approval }) => ({ body: { email: make.email(), approval } })),
+    'DELETE /accounts/{id}/members/{user_id}': asNew(async as => ({
+      params: { id: as.account_id, user_id: (await viewerOf(as)).user_id },
+    })),
+    'DELETE /accounts/{id}/membership': asNew(async admin => ({ as: await viewerOf(admin) })),
+    'DELETE /invitations/{id}': withNew(() => make.inAccount('members', EXAMPLES)),
+    'POST /invitations/{id}/accept': asInvitee,
+    'POST /invitations/{id}/decline': asInvitee,
+    'POST /second-approvals/{id}/approve': asSecondAdmin,
+    'POST /second-approvals/{id}/decline': async () => ({ ...(await asSecondAdmin()), body: undefined }),
 
     'POST /accounts/{id}/orders': () => ({ body: { type: 'limit', qty: '1', limit_price: '100' } }),
     async 'POST /orders/{id}/submit'() {

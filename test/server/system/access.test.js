@@ -8,9 +8,10 @@ import { connectSocket } from '../../support/sockets.js';
 const PUBLIC =
   /^\w+ \/v1\/(auth\/|console\/auth\/(codes|sign-in)|shared-reports\/|about|contacts|trading-rules|card-callbacks|card-returns|coins\/\{symbol\}\/icon|disclosures\/\{kind\}\/document)/;
 /** What belongs to a person, and to none of their accounts. */
-const PERSONAL = /\/(sessions|keys|alerts|support-cases)\/\{id\}/;
+const PERSONAL = /\/(sessions|keys|alerts|support-cases)\/\{id\}|\/invitations\/\{id\}\//;
 const BEYOND_VIEWING = {
   view: ['POST /orders/{id}/support-cases', 'POST /transfers/{id}/support-cases'],
+  view: ['DELETE /accounts/{id}/membership'],
   trade: [
     'POST /accounts/{id}/orders',
     'POST /orders/{id}/submit',
@@ -38,6 +39,8 @@ const BEYOND_VIEWING = {
     'POST /accounts/{id}/bank-accounts',
     'DELETE /bank-accounts/{id}',
     'POST /accounts/{id}/surrenders',
+    'POST /second-approvals/{id}/approve',
+    'POST /second-approvals/{id}/decline',
     'POST /accounts/{id}/moves',
     'POST /moves/{id}/cancel',
     'POST /accounts/{id}/holding-transfers',
@@ -52,6 +55,9 @@ const BEYOND_VIEWING = {
     'PUT /accounts/{id}/reports/fund-statements',
     'POST /accounts/{id}/report-links',
     'DELETE /report-links/{id}',
+    'POST /accounts/{id}/members',
+    'DELETE /accounts/{id}/members/{user_id}',
+    'DELETE /invitations/{id}',
     ...['GET', 'PUT', 'PATCH', 'DELETE'].map(method => `${method} /applications/{id}`),
     'POST /applications/{id}/submit',
     'POST /applications/{id}/documents',

@@ -14,7 +14,7 @@ import {
   Stack,
   useConfirmDestructive,
 } from '../../shared';
-import { AccountSwitcher } from '../accounts';
+import { AccountSwitcher, can } from '../accounts';
 import { WithRealAccount } from './gates';
 import { describeBankAccount, STATUS_TONES } from './labels';
 import { useBankAccounts, useRemoveBankAccount } from './queries';
@@ -28,7 +28,7 @@ export function BankAccountsScreen() {
   );
 }
 
-function BankAccountRow({ bankAccount }) {
+function BankAccountRow({ account, bankAccount }) {
   const { t } = useTranslation('cash');
   const confirm = useConfirmDestructive();
   const removal = useRemoveBankAccount(bankAccount);
@@ -44,14 +44,21 @@ function BankAccountRow({ bankAccount }) {
         padded={false}
         icon="bank-outline"
         title={bankAccount.holder_name}
-        badge={<Badge title={t(`bank.status.${bankAccount.status}`)} tone={STATUS_TONES[bankAccount.status]} />}
+        badge={
+          <Badge
+            title={t(bankAccount.awaits_approval ? 'awaitsApproval' : `bank.status.${bankAccount.status}`)}
+            tone={STATUS_TONES[bankAccount.status]}
+          />
+        }
         subtitle={[details, bankAccount.rejection].filter(Boolean).join('\n')}
         action={
-          <IconButton
-            icon="trash-can-outline"
-            label={t('bank.removeNamed', { number: bankAccount.number })}
-            onPress={remove}
-          />
+          can(account, 'move') && (
+            <IconButton
+              icon="trash-can-outline"
+              label={t('bank.removeNamed', { number: bankAccount.number })}
+              onPress={remove}
+            />
+          )
         }
       />
       <HelpLink after={bankAccount.rejection} />
@@ -67,7 +74,11 @@ function BankAccounts({ account }) {
       title={t('bank.title')}
       width="narrow"
       onRefresh={query.refetch}
-      footer={<Button title={t('bank.add')} icon="plus" onPress={() => openPath(pathTo.addBankAccount())} />}
+      footer={
+        can(account, 'move') && (
+          <Button title={t('bank.add')} icon="plus" onPress={() => openPath(pathTo.addBankAccount())} />
+        )
+      }
     >
       <AccountSwitcher realOnly />
       <QueryView
@@ -78,7 +89,7 @@ function BankAccounts({ account }) {
         {({ items }) => (
           <Stack gap={0}>
             {items.map(each => (
-              <BankAccountRow key={each.id} bankAccount={each} />
+              <BankAccountRow key={each.id} account={account} bankAccount={each} />
             ))}
           </Stack>
         )}

@@ -17,7 +17,7 @@ import {
   ValueRow,
 } from '../../shared';
 import { space } from '../../theme';
-import { useAccountOf, useMask } from '../accounts';
+import { can, useAccountOf, useMask } from '../accounts';
 import { describeBankAccount, rateText, STATUS_TONES, transferTitle } from './labels';
 import { useCancelTransfer, useTransfer } from './queries';
 
@@ -43,6 +43,10 @@ function Progress({ transfer }) {
   if (status === 'failed')
     return <Banner tone="neutral" title={transfer.failure_reason} message={t(`transfer.failed.${kind}`)} />;
   if (status === 'done') return <Banner tone="success" message={t(`transfer.done.${kind}`)} />;
+  if (transfer.awaits_approval) {
+    const action = { title: t('transfer.seeApprovals'), onPress: () => openPath(pathTo.approvals()) };
+    return <Banner icon="check-decagram-outline" message={t('transfer.pending.asked')} action={action} />;
+  }
   const stage = kind === 'deposit' ? 'unpaid' : canCancel ? 'held' : 'withBank';
   return <Banner icon="clock-outline" message={t(`transfer.pending.${stage}`)} />;
 }
@@ -98,12 +102,13 @@ function NextSteps({ transfer }) {
   const { t } = useTranslation('cash');
   const confirm = useConfirmDestructive();
   const cancelling = useCancelTransfer(transfer);
+  const canMove = can(useAccountOf(transfer), 'move');
 
   async function cancel() {
     if (await confirm(t('transfer.askCancel'), null, t('transfer.cancel'), t('transfer.keep'))) cancelling.mutate();
   }
 
-  if (!transfer.can_cancel) {
+  if (!transfer.can_cancel || !canMove) {
     return (
       <Button
         title={t('transfer.viewCash')}

@@ -1,8 +1,9 @@
 import { stageOf } from '@brolga/core/onboarding/stage';
 import { useTranslation } from 'react-i18next';
-import { openPath, pathTo } from '../../navigation';
+import { LazyBoundary, openPath, pathTo } from '../../navigation';
 import { Button, IconCircle, Panel, QueryView, Screen, Section, Text, Timeline } from '../../shared';
 import { space } from '../../theme';
+import { InvitationPrompts } from '../members';
 import { ApplicationCard } from './ApplicationCard';
 import { useApplications, useStartApplication } from './queries';
 
@@ -88,6 +89,9 @@ export function OnboardingScreen() {
       onRefresh={query.refetch}
       footer={query.data && <NextStepButton applications={query.data} />}
     >
+      <LazyBoundary>
+        <InvitationPrompts />
+      </LazyBoundary>
       <QueryView query={query}>{applications => <Standing applications={applications} />}</QueryView>
     </Screen>
   );

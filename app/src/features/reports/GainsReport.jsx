@@ -25,6 +25,7 @@ import {
 } from '../../shared';
 import { space } from '../../theme';
 import { GainTotals } from './GainTotals';
+import { can } from '../accounts';
 import { NumberSheet } from './NumberSheet';
 import { ParcelMethodRow } from './ParcelMethodRow';
 import { SmallPrint, UnfinishedYear, Waiting } from './parts';
@@ -40,8 +41,7 @@ function EarlierLossesRow({ account, gains }) {
         icon="history"
         title={t('title')}
         subtitle={entered ? formatMoney(entered, 'AUD') : t('none')}
-        chevron
-        onPress={() => setIsOpen(true)}
+        {...(can(account, 'manage') && { chevron: true, onPress: () => setIsOpen(true) })}
       />
       {isOpen && (
         <NumberSheet

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { Button, HelpLink, Row, Stack, Text, TextLink } from '../../shared';
 import { space } from '../../theme';
-import { isPaper } from '../accounts';
+import { can, isPaper } from '../accounts';
 import { otherCurrency } from './readTicket';
 
 function WaysToPay({ ticket: { request, canConvert, available, change, original, facts } }) {
@@ -13,7 +13,9 @@ function WaysToPay({ ticket: { request, canConvert, available, change, original,
       {canConvert && request.tif === 'day' && !original && available[currency].gt(0) && (
         <TextLink title={t('blocked.payOther', { currency })} onPress={() => change({ payCurrency: currency })} />
       )}
-      {!isPaper(facts.account) && <TextLink title={t('blocked.deposit')} onPress={() => openPath(pathTo.deposit())} />}
+      {!isPaper(facts.account) && can(facts.account, 'move') && (
+        <TextLink title={t('blocked.deposit')} onPress={() => openPath(pathTo.deposit())} />
+      )}
     </Row>
   );
 }

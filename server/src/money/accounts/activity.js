@@ -5,8 +5,18 @@ import { activitySchema } from './schemas.js';
 import { cashMovements, unitTransfers } from './sql.js';
 
 const EXPORT_BATCH = 1000;
-const HEADINGS = ['Date (Sydney)', 'Time (UTC)', 'Type', 'Description', 'Currency', 'Amount', 'Balance', 'Order'];
-const FIELDS = ['at', 'kind', 'description', 'currency', 'amount', 'balance', 'order_id'];
+const HEADINGS = [
+  'Date (Sydney)',
+  'Time (UTC)',
+  'Type',
+  'Description',
+  'Currency',
+  'Amount',
+  'Balance',
+  'Order',
+  'Approved by',
+];
+const FIELDS = ['at', 'kind', 'description', 'currency', 'amount', 'balance', 'order_id', 'approved_by_name'];
 
 const cellsOf = movement => [sydneyDate(movement.at), ...FIELDS.map(field => movement[field])];
 

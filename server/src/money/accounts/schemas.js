@@ -90,6 +90,7 @@ export const activitySchema = z
     amount: cash,
     balance: cash.describe('Available plus held, after this movement'),
     order_id: id.nullable(),
+    approved_by_name: z.string().nullable().describe("Who approved its order or transfer, in an entity's account"),
     move_id: id.nullable().describe('Set on a transfer of holdings, in which no cash moves'),
   })
   .openapi('CashMovement');

@@ -1,9 +1,17 @@
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { CASH_WORDING } from '#core/transfers/cashWording';
 
+/** SQL for the legal name of whoever approved the order or transfer with this id, in an entity's account. */
+export const approverNameSql = id => `(
+  SELECT applications.name FROM (
+    SELECT account_id, approved_by FROM orders WHERE orders.id = ${id}
+    UNION ALL SELECT account_id, approved_by FROM transfers WHERE transfers.id = ${id}) done
+  JOIN accounts ON accounts.id = done.account_id AND entity_name IS NOT NULL
+  JOIN applications ON applications.user_id = done.approved_by AND applications.kind = 'identity' LIMIT 1)`;
+
 const CASH_MOVEMENTS = `
   SELECT id, effective_at AS at, kind, ${CASH_WORDING}, asset AS currency, amount, balance,
-    (SELECT orders.id FROM orders WHERE orders.id = ref_id) AS order_id, NULL AS move_id
+    (SELECT orders.id FROM orders WHERE orders.id = ref_id) AS order_id, ${approverNameSql('ledger_entries.ref_id')} AS approved_by_name, NULL AS move_id
   FROM ledger_entries
   WHERE account_id = $1 AND is_cash AND ($2::text IS NULL OR asset = $2) AND ($3::bigint IS NULL OR id < $3)
   ORDER BY id DESC LIMIT $4`;

@@ -2,6 +2,7 @@ import { Op } from 'sequelize';
 import { MINUTE_MS } from '#core/calendar/dates';
 import { models } from './models.js';
 import { createRequests } from './requests.js';
+import { addSecondApprovalRoutes } from './routes.js';
 
 export { secondApprovalRows } from './requests.js';
 
@@ -9,7 +10,8 @@ const EXPIRY_BATCH = 100;
 
 function setup(ctx) {
   const { SecondApproval } = ctx.db.models;
-  const { expire, ...service } = createRequests(ctx);
+  const { answer, expire, ...service } = createRequests(ctx);
+  addSecondApprovalRoutes(ctx, { answer });
   ctx.access.addPersonalRows(SecondApproval, { exported: true, erased: true, order: ['seq'] });
 
   ctx.jobs.add({

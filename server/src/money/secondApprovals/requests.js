@@ -23,7 +23,7 @@ export function createRequests(ctx) {
     return book.update('second_approvals', request, { ...changes, ended_at: book.now });
   }
 
-  function end(book, request, status, { userId = null, reason = REASONS[status] } = {}) {
+  function end(book, request, status, { userId = null, reason = REASONS[status], prepared } = {}) {
     const ended = close(book, request, { status, decided_by: userId });
     tell(book, {
       to: adminsBesides(book, userId),
@@ -31,25 +31,41 @@ export function createRequests(ctx) {
       title: status === 'approved' ? 'A request was approved' : 'A request will not go ahead',
       body: `${request.summary}. ${reason ?? 'A second admin approved it.'}`,
     });
-    const { approve, refuse } = kinds.get(request.kind);
+    const { approve, refuse } = { ...kinds.get(request.kind), ...prepared };
     if (status === 'approved') approve(book, ended);
     else refuse(book, ended, reason);
     return ended;
   }
 
-  /** Runs `act(book, request)` on the request as it stands, and then its kind's `alongside` in the same transaction. */
-  async function change(seen, act) {
-    const { prepare, alongside } = kinds.get(seen.kind);
-    const command = {
-      account: seen.account,
-      load: [...rowsFor(seen), ...((await prepare?.(seen)) ?? [])],
-      decide: book => act(book, book.get('second_approvals', seen)),
-    };
-    return (await ctx.books.runTogether([command], ([request]) => alongside?.(request)))[0];
+  /** Runs `act(book, request)` on the request as it stands. */
+  async function change(seen, act, { load = [], alongside } = {}) {
+    const decide = book => act(book, book.get('second_approvals', seen));
+    const command = { account: seen.account, load: [...rowsFor(seen), ...load], decide };
+    return (await ctx.books.runTogether([command], alongside))[0];
+  }
+
+  async function answer(seen, user, isApproved) {
+    const prepared = isApproved && seen.status === 'pending' ? await kinds.get(seen.kind).prepareApproval?.(seen) : {};
+    function act(book, request) {
+      ctx.access.check(user, book.account, 'move');
+      const isOwn = request.asked_by === user.id;
+      if (isOwn && isApproved) throw new Refusal('not_permitted', 'Another admin must approve what you asked for');
+      const refusal = isOwn ? 'cancelled' : 'declined';
+      const status = isApproved ? 'approved' : refusal;
+      if (request.status === 'pending' && request.expires_at > book.now)
+        return end(book, request, status, { userId: user.id, prepared });
+      if (request.status === status) return request;
+      const outcome = ['pending', 'expired'].includes(request.status) ? 'expired' : `been ${request.status}`;
+      throw new Refusal('already_decided', `This request has already ${outcome}`);
+    }
+    return change(seen, act, prepared);
   }
 
   return {
-    /** `load(request)` gives the rows that `approve(book, request)` and `refuse(book, request, reason)` need. */
+    /**
+     * `load(request)` gives the rows that `approve(book, request)` and `refuse(book, request, reason)` need. A kind that
+     * must read something first has `prepareApproval(request)`, which gives `{ load, approve, alongside }`.
+     */
     register: (kind, handlers) => void kinds.set(kind, handlers),
 
     /** Says whether the thing named `id` must wait, which it does once the account has another admin to ask. */
@@ -81,33 +97,21 @@ export function createRequests(ctx) {
       if (request?.status === 'pending') close(book, request, { status: 'cancelled' });
     },
 
-    answer: (seen, user, isApproved) =>
-      change(seen, (book, request) => {
-        ctx.access.check(user, book.account, 'move');
-        const isOwn = request.asked_by === user.id;
-        if (isOwn && isApproved) throw new Refusal('not_permitted', 'Another admin must approve what you asked for');
-        const refusal = isOwn ? 'cancelled' : 'declined';
-        const status = isApproved ? 'approved' : refusal;
-        if (request.status === 'pending' && request.expires_at > book.now)
-          return end(book, request, status, { userId: user.id });
-        if (request.status === status) return request;
-        const outcome = ['pending', 'expired'].includes(request.status) ? 'expired' : `been ${request.status}`;
-        throw new Refusal('already_decided', `This request has already ${outcome}`);
-      }),
+    answer,
 
     expire: seen =>
       change(seen, (book, request) => (request.status === 'pending' ? end(book, request, 'expired') : request)),
 
-    /** What a command must `load` so that `lapseIn(book)` can end whatever has lost its asker or its last approver. */
+    /** What a command must `load` so that `lapseIn(book, admins)` can end whatever has lost its asker or its last approver. */
     async prepareLapse(account) {
       const pending = { account_id: account.id, status: 'pending' };
       const seen = await ctx.db.models.SecondApproval.findAll({ where: pending, raw: true });
       return {
         load: [{ from: 'second_approvals', by: pending }, ...seen.flatMap(rowsFor)],
-        lapseIn(book) {
-          const admins = membersWho(book.account, 'move');
+        lapseIn(book, admins) {
           for (const request of book.find('second_approvals', pending)) {
-            if (admins.includes(request.asked_by) && admins.length > 1) continue;
+            const people = [request.asked_by, request.member_id].filter(Boolean);
+            if (admins.length > 1 && people.every(id => admins.includes(id))) continue;
             if (!seen.some(({ id }) => id === request.id))
               throw new Refusal('changed', 'A request has just been made in this account. Please try again.');
             end(book, request, 'cancelled', { reason: "The account's admins changed before it was approved." });

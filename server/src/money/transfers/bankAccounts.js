@@ -1,20 +1,27 @@
 import { accountName } from '#core/accounts';
+import { membersWho } from '#core/members';
 import { pathTo } from '#core/paths';
 import { found, Refusal } from '#core/refusal';
 import { BANK_ACCOUNT_REJECTIONS, bankAccountApproval, checkCanTransfer } from '#core/transfers/requests';
 import { accountOf } from '#money/books';
+import { secondApprovalRows } from '#money/secondApprovals';
 
 const MOST_PER_ACCOUNT = 20;
 
 export const endingOf = bankAccount => `the account ending in ${bankAccount.number.slice(-4)}`;
 
-/** Tells the holder by e-mail, and an entity's other trustees or directors too. */
+/** Tells each admin by e-mail, and an entity's other trustees or directors too. `user` is who did it. */
 export async function mailHolders(ctx, user, account, { subject, text }) {
+  const by = account.entity_name ? `\nBy: ${await ctx.onboarding.legalName(user.id)}` : '';
   const mail = {
     subject,
-    text: `${text}\n\nAccount: ${accountName(account)}\n\nIf you did not expect this, contact us at once.`,
+    text: `${text}\n\nAccount: ${accountName(account)}${by}\n\nIf you did not expect this, contact us at once.`,
   };
-  await ctx.mail.send({ ...mail, to: user.email });
+  const admins = await ctx.db.models.User.findAll({ where: { id: membersWho(account, 'move') }, raw: true });
+  const onRecord = (await ctx.onboarding.otherOfficers(account)).map(officer => officer.email);
+  await ctx.mail.sendAll(
+    admins.filter(({ email }) => !onRecord.includes(email)).map(({ email }) => ({ ...mail, to: email })),
+  );
   await ctx.onboarding.mailOtherOfficers(account, mail);
 }
 
@@ -52,14 +59,16 @@ export async function addBankAccount(ctx, account, { approval, ...details }, { u
       }
       for (const replaced of listed.filter(isSame)) {
         checkUnused(book, replaced);
+        if (replaced.awaits_approval)
+          throw new Refusal('in_use', 'This bank account is waiting for approval under another name. Remove it first.');
         book.update('bank_accounts', replaced, { status: 'removed' });
       }
       ctx.accounts.announce(book);
       const owner = { account_id: account.id, user_id: account.user_id };
-      return {
-        isNew: true,
-        row: book.insert('bank_accounts', { ...details, ...owner, status: 'pending', created_at: book.now }),
-      };
+      const row = book.insert('bank_accounts', { ...details, ...owner, status: 'pending', created_at: book.now });
+      const summary = `Allow withdrawals to ${endingOf(row)}, in the name of ${row.holder_name}`;
+      const waits = ctx.secondApprovals.ask(book, { id: row.id, kind: 'bank_account', user, summary });
+      return { isNew: true, row: book.update('bank_accounts', row, { awaits_approval: waits }) };
     },
   };
   const tell = ([{ isNew }]) =>
@@ -74,7 +83,11 @@ export async function addBankAccount(ctx, account, { approval, ...details }, { u
 const changeBankAccount = (ctx, seen, changesTo) =>
   ctx.books.run({
     account: accountOf(seen),
-    load: [{ from: 'bank_accounts', by: { id: seen.id } }, pendingTransfers(seen.account_id)],
+    load: [
+      { from: 'bank_accounts', by: { id: seen.id } },
+      pendingTransfers(seen.account_id),
+      ...secondApprovalRows(seen.id),
+    ],
     decide(book) {
       ctx.accounts.announce(book);
       return book.update('bank_accounts', seen, changesTo(book.get('bank_accounts', seen), book));
@@ -84,7 +97,8 @@ const changeBankAccount = (ctx, seen, changesTo) =>
 export async function removeBankAccount(ctx, seen, user) {
   const removed = await changeBankAccount(ctx, seen, (row, book) => {
     checkUnused(book, row);
-    return { status: 'removed' };
+    ctx.secondApprovals.drop(book, row.id);
+    return { status: 'removed', awaits_approval: false };
   });
   if (seen.status !== 'removed') {
     const mail = { subject: 'A bank account was removed', text: `Withdrawals can no longer go to ${endingOf(seen)}.` };
@@ -98,6 +112,8 @@ export async function reviewBankAccount(ctx, id, reason) {
   const seen = found(await ctx.db.models.BankAccount.findByPk(id, { raw: true }), 'Bank account');
   return changeBankAccount(ctx, seen, (row, book) => {
     if (row.status !== 'pending') throw new Refusal('already_decided', `This bank account is already ${row.status}`);
+    if (row.awaits_approval)
+      throw new Refusal('awaits_approval', "This bank account waits for a second admin's approval");
     const rejection = BANK_ACCOUNT_REJECTIONS[reason] ?? null;
     const status = rejection ? 'rejected' : 'verified';
     ctx.notifications.write(book, {

@@ -2,6 +2,7 @@ import { formatMoney } from '#core/format';
 import { pathTo } from '#core/paths';
 import { settlementOf } from '#core/transfers/cash';
 import { accountOf, idInUse, requested } from '#money/books';
+import { secondApprovalRows } from '#money/secondApprovals';
 
 export const amountOf = transfer => formatMoney(transfer.amount, transfer.currency);
 
@@ -18,7 +19,13 @@ export function addTransfer(ctx, book, fields) {
 
 export function endTransfer(ctx, book, transfer, status, reason = null) {
   ctx.accounts.announce(book);
-  return book.update('transfers', transfer, { status, failure_reason: reason, ended_at: book.now });
+  if (transfer.awaits_approval) ctx.secondApprovals.drop(book, transfer.id);
+  return book.update('transfers', transfer, {
+    status,
+    failure_reason: reason,
+    awaits_approval: false,
+    ended_at: book.now,
+  });
 }
 
 /** Ends a deposit so that nothing can credit it again. */
@@ -61,7 +68,11 @@ export const newTransferCommand = (
 /** A command that runs `act(book, transfer)` on a transfer as it stands under its owner's lock. */
 export const transferCommand = (seen, act, load = []) => ({
   account: accountOf(seen),
-  load: [{ from: 'transfers', by: { id: seen.id } }, ...load],
+  load: [
+    { from: 'transfers', by: { id: seen.id } },
+    ...(seen.awaits_approval ? secondApprovalRows(seen.id) : []),
+    ...load,
+  ],
   decide: book => act(book, book.get('transfers', seen)),
 });
 

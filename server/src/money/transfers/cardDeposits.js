@@ -42,13 +42,13 @@ export function paymentPageOf(cards, transfer, session) {
   return cards.pageFor(payment, { isOnPhone: ['ios', 'android'].includes(session?.platform) });
 }
 
-export function startCardDeposit(ctx, account, { id = randomUUID(), ...request }) {
+export function startCardDeposit(ctx, account, { id = randomUUID(), ...request }, { user }) {
   const wanted = { ...request, id, kind: 'deposit', method: 'card', status: 'pending' };
   const decide = book => {
     checkCanDeposit(book.account);
     if (!ctx.transfers.cards) throw new Refusal('not_offered', 'Card deposits are not offered. Use a bank transfer.');
     checkCardLimit(request.amount, cardLimitIn(book));
-    return addTransfer(ctx, book, wanted);
+    return addTransfer(ctx, book, { ...wanted, approved_by: user.id });
   };
   const load = cardDepositRows(account.user_id, ctx.clock.now());
   return ctx.books.run(newTransferCommand(account, wanted, { load, decide }));

@@ -13,6 +13,9 @@ export function addTransferConsoleRoutes(ctx) {
       response: listOf(bankAccountSchema.extend(holder)),
     },
     async ({ query: { status, ...page } }) =>
-      withHolders(ctx, await readSeqPage(BankAccount, { status }, page, { oldestFirst: status === 'pending' })),
+      withHolders(
+        ctx,
+        await readSeqPage(BankAccount, { status, awaits_approval: false }, page, { oldestFirst: status === 'pending' }),
+      ),
   );
 }

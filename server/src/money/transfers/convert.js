@@ -78,7 +78,12 @@ export function offerConversion(ctx, book, wanted) {
   return { ...price, make: () => bookConversion(ctx, book, { ...wanted, ...price }) };
 }
 
-export function convertCash(ctx, account, { id = randomUUID(), currency, everything, rate_token: token, ...request }) {
+export function convertCash(
+  ctx,
+  account,
+  { id = randomUUID(), currency, everything, rate_token: token, ...request },
+  { user } = {},
+) {
   const decide = book => {
     const repaysDebt = dec(book.cash(otherCurrency(currency)).available).lt(0);
     (repaysDebt ? checkCanDeposit : checkCanTransfer)(book.account);
@@ -93,7 +98,7 @@ export function convertCash(ctx, account, { id = randomUUID(), currency, everyth
       throw new Refusal('changed', 'More cash has arrived, so this is no longer free. Check it and try again.');
     }
     const price = agreedPrice(ctx, book, { amount, currency, isSweep }, token);
-    return bookConversion(ctx, book, { ...price, id, amount, currency });
+    return bookConversion(ctx, book, { ...price, id, amount, currency, approved_by: user?.id ?? null });
   };
   const load = [...unsettledRows(account.id, ctx.clock.now()), ...yieldRows(account)];
   return ctx.books.run(

@@ -13,6 +13,7 @@ import { markPastPayment, recordPastPayment } from './payments/pastPayments.js';
 import { addPaymentRoutes } from './payments/routes.js';
 import { presentTransfers } from './presentTransfers.js';
 import { addTransferRoutes } from './routes.js';
+import { registerSecondApprovals } from './secondAdmin.js';
 import { checkTransferSettings, TRANSFER_SETTINGS } from './settings.js';
 import { HELD_FOR_WITHDRAWALS } from './sql.js';
 import { creditMatched } from './statements/importStatement.js';
@@ -31,6 +32,7 @@ function setup(ctx) {
   addTransferConsoleRoutes(ctx);
   addStatementRoutes(ctx);
   addPaymentRoutes(ctx);
+  registerSecondApprovals(ctx);
   ctx.jobs.add({ name: 'credit_bank_deposits', everyMs: MINUTE_MS, run: () => creditMatched(ctx) });
   ctx.jobs.add({ name: 'expire_card_deposits', everyMs: MINUTE_MS, run: now => expireCardDeposits(ctx, now) });
 
@@ -85,6 +87,7 @@ export const transfersArea = {
     'prices',
     'books',
     'accounts',
+    'secondApprovals',
     'onboarding',
     'yields',
   ],

@@ -31,6 +31,7 @@ export const models = {
     bank_code: TEXT,
     number: TEXT,
     rejection: TEXT,
+    awaits_approval: withDefault(BOOLEAN, false),
     created_at: INSTANT,
   }),
   Transfer: table(
@@ -47,12 +48,18 @@ export const models = {
       fx_rate: DECIMAL,
       bank_account_id: idOf('BankAccount'),
       batch_id: idOf('PaymentBatch'),
+      approved_by: UUID,
+      awaits_approval: withDefault(BOOLEAN, false),
       created_at: INSTANT,
       ended_at: INSTANT,
       paid_at: INSTANT,
       is_void: withDefault(BOOLEAN, false),
     },
-    { scopes: { awaitingBatch: { where: { kind: 'withdraw', status: 'pending', batch_id: null } } } },
+    {
+      scopes: {
+        awaitingBatch: { where: { kind: 'withdraw', status: 'pending', awaits_approval: false, batch_id: null } },
+      },
+    },
   ),
   PaymentBatch: table('payment_batches', {
     id: uuidKey(),

@@ -1,4 +1,5 @@
 import { Op } from 'sequelize';
+import { roleOf } from '#core/members';
 import { CURRENCIES } from '#core/money';
 import { checkCanDeposit } from '#core/transfers/requests';
 import { listOf, pageQuery, readSeqPage } from '#platform/http';
@@ -44,11 +45,16 @@ export function addTransferRoutes(ctx) {
   const { Transfer, BankAccount } = ctx.db.models;
   const { accountRoute, routesUnder } = ctx.access;
   const transferRoute = routesUnder('/transfers', Transfer);
-  const present = async (transfer, { session }) => (await presentTransfers(ctx, [transfer], session))[0];
+  async function presentAll(account, transfers, { user, session }) {
+    const presented = await presentTransfers(ctx, transfers, session);
+    // Whoever has the card page's address can pay or decline the deposit.
+    return roleOf(account, user.id) === 'admin' ? presented : presented.map(each => ({ ...each, payment_url: null }));
+  }
+  const present = async (account, transfer, request) => (await presentAll(account, [transfer], request))[0];
   const newTransferRoute = (route, make) =>
     accountRoute(
       { ...route, method: 'post', action: 'move', response: transferSchema, status: 201 },
-      async (account, request) => present(await make(ctx, account, request.body, request), request),
+      async (account, request) => present(account, await make(ctx, account, request.body, request), request),
     );
 
   accountRoute(
@@ -66,9 +72,9 @@ export function addTransferRoutes(ctx) {
       query: pageQuery,
       response: listOf(transferSchema),
     },
-    async (account, { query, session }) => {
-      const page = await readSeqPage(Transfer, { account_id: account.id }, query);
-      return { ...page, items: await presentTransfers(ctx, page.items, session) };
+    async (account, request) => {
+      const page = await readSeqPage(Transfer, { account_id: account.id }, request.query);
+      return { ...page, items: await presentAll(account, page.items, request) };
     },
   );
 
@@ -76,7 +82,9 @@ export function addTransferRoutes(ctx) {
   newTransferRoute({ path: '/withdrawals', summary: 'Withdraw settled cash', body: newWithdrawal }, requestWithdrawal);
   newTransferRoute({ path: '/conversions', summary: 'Convert between AUD and USD', body: newConversion }, convertCash);
 
-  transferRoute({ summary: 'One transfer', response: transferSchema }, present);
+  transferRoute({ summary: 'One transfer', response: transferSchema }, (transfer, request) =>
+    present(transfer.account, transfer, request),
+  );
   transferRoute(
     {
       method: 'post',
@@ -85,7 +93,7 @@ export function addTransferRoutes(ctx) {
       summary: 'Cancel a transfer that has not been sent',
       response: transferSchema,
     },
-    async (transfer, request) => present(await cancelTransfer(ctx, transfer), request),
+    async (transfer, request) => present(transfer.account, await cancelTransfer(ctx, transfer), request),
   );
 
   ctx.http.route(

@@ -26,6 +26,7 @@ export const cardCallback = z.object({
   signature: z.string().max(200),
 });
 
+const awaitsApproval = z.boolean().describe("It waits for a second admin's approval");
 const bankDetailFields = { currency, holder_name: z.string(), bank_code: z.string(), number: z.string() };
 
 export const bankAccountSchema = z
@@ -35,6 +36,7 @@ export const bankAccountSchema = z
     ...bankDetailFields,
     status: z.enum(['pending', 'verified', 'rejected', 'removed']),
     rejection: z.string().nullable(),
+    awaits_approval: awaitsApproval,
     created_at: timestamp,
   })
   .openapi('BankAccount');
@@ -54,6 +56,8 @@ export const transferSchema = z
     fee: cash.nullable(),
     fx_rate: decimal.nullable(),
     bank_account: z.object(bankDetailFields).nullable(),
+    approved_by: id.nullable().describe('The user who asked for it'),
+    awaits_approval: awaitsApproval,
     can_cancel: z.boolean(),
     payment_url: z.string().nullable().describe('Where to pay a pending card deposit'),
     created_at: timestamp,

@@ -65,7 +65,10 @@ export async function requestWithdrawal(ctx, account, request, caller) {
       const amount = request.amount ? max(dec(request.amount).minus(withheld), 0) : withdrawable.settled;
       checkWithdrawable(amount, withdrawable);
       book.hold(currency, amount);
-      made = addTransfer(ctx, book, { ...wanted, amount, method: 'bank', status: 'pending' });
+      const summary = `Withdraw ${formatMoney(amount, currency)} to ${endingOf(bankAccount)}`;
+      const waits = ctx.secondApprovals.ask(book, { id: wanted.id, kind: 'withdrawal', user: caller.user, summary });
+      const approvals = { approved_by: caller.user.id, awaits_approval: waits };
+      made = addTransfer(ctx, book, { ...wanted, ...approvals, amount, method: 'bank', status: 'pending' });
       return made;
     },
   });
@@ -78,7 +81,7 @@ export async function requestWithdrawal(ctx, account, request, caller) {
   return (await ctx.books.runTogether([command], tell))[0];
 }
 
-/** The owner may call off a card deposit that is unpaid, or a withdrawal that has not gone to the bank. */
+/** An admin may call off a card deposit that is unpaid, or a withdrawal that has not gone to the bank. */
 export const cancelTransfer = (ctx, seen) =>
   ctx.books.run(
     transferCommand(seen, (book, transfer) => {

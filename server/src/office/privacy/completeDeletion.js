@@ -8,6 +8,7 @@ import { retain } from './retainedRecords.js';
 const CLOSED_AND_NAMELESS = {
   state: 'closed',
   state_reason: null,
+  members: {},
   entity_name: null,
   entity_reg_no: null,
   options_enabled: false,
@@ -15,11 +16,16 @@ const CLOSED_AND_NAMELESS = {
   yield_enabled: false,
 };
 
-/** Checks every blocker again, closes the accounts, seals the retained record and erases the rest, all or nothing. */
+/**
+ * Leaves the accounts that others carry on. Then checks every blocker again, closes the other accounts, seals the
+ * retained record and erases the rest, all or nothing.
+ */
 export async function completeDeletion(ctx, userId, actor) {
   const { db } = ctx;
   const readRequest = async () => found(await db.models.DeletionRequest.findByPk(userId), 'Deletion request');
   await readRequest();
+  await checkDeletable(ctx, await db.models.User.findByPk(userId, { raw: true }));
+  await ctx.members.leaveAll(userId);
   const accounts = await ctx.access.ofUser(userId);
   // Otherwise a paper order or option could still fill or expire, and notify the erased user.
   for (const account of accounts) if (account.type === 'paper') await ctx.paper.reset(account);
@@ -31,8 +37,10 @@ export async function completeDeletion(ctx, userId, actor) {
   await ctx.books.runTogether(closings, async () => {
     const user = await lockUser(db, userId);
     const request = await readRequest();
-    if ((await ctx.access.ofUser(userId)).length !== accounts.length) {
-      throw new Refusal('try_again', 'This customer has just opened an account. Please try again.', { status: 409 });
+    if ((await ctx.access.reachedBy(userId)).length !== accounts.length) {
+      throw new Refusal('try_again', 'This customer has just opened or joined an account. Please try again.', {
+        status: 409,
+      });
     }
     await checkDeletable(ctx, user);
     const purgeAt = await retain(ctx, user, accounts);

@@ -25,6 +25,7 @@ export const privacyArea = {
     'books',
     'accounts',
     'onboarding',
+    'members',
     'paper',
     'system',
   ],

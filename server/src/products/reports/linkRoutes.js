@@ -12,7 +12,7 @@ export function addLinkRoutes(ctx, links) {
   const linkRoute = routesUnder(PATH, ReportLink, { what: 'Link' });
 
   accountRoute({ path: PATH, summary: "An account's report links", response: listOf(linkSchema) }, async account => ({
-    items: await links.list(account.user_id, account.id),
+    items: await links.list(null, account.id),
   }));
 
   accountRoute(

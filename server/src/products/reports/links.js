@@ -1,6 +1,7 @@
 import { createHash, randomBytes } from 'node:crypto';
 import { accountName } from '#core/accounts';
 import { DAY_MS, formatSydneyTime } from '#core/calendar/dates';
+import { roleOf } from '#core/members';
 import { Refusal } from '#core/refusal';
 import { linksWithUse } from './sql.js';
 
@@ -26,7 +27,7 @@ export function createLinks(ctx) {
   }
 
   async function create(user, account, { label, days }) {
-    const active = (await list(user.id, account.id)).filter(link => link.state === 'active');
+    const active = (await list(null, account.id)).filter(link => link.state === 'active');
     if (active.length >= MOST_ACTIVE) {
       throw new Refusal('too_many_links', `An account can have ${MOST_ACTIVE} links at once. Revoke one first.`);
     }
@@ -51,6 +52,14 @@ export function createLinks(ctx) {
     };
   }
 
+  ctx.hooks.on({
+    memberRows: account => [{ from: 'report_links', by: { account_id: account.id }, where: 'revoked_at IS NULL' }],
+    onMemberRemoved(book, userId) {
+      for (const link of book.find('report_links', { account_id: book.accountId, user_id: userId }))
+        book.update('report_links', link, { revoked_at: book.now });
+    },
+  });
+
   return {
     list,
     create,
@@ -58,7 +67,8 @@ export function createLinks(ctx) {
     async findActive(token) {
       const where = { token_digest: digestOf(token) };
       const link = await ReportLink.findOne({ where, include: 'account', raw: true, nest: true });
-      return link && withState(link, clock.now()).state === 'active' ? link : null;
+      const isActive = link && withState(link, clock.now()).state === 'active' && roleOf(link.account, link.user_id);
+      return isActive ? link : null;
     },
   };
 }

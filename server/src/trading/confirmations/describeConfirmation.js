@@ -75,6 +75,7 @@ export function describeConfirmation({ order_id, version, issued_at, trade, cove
         rows: listed([
           ['Account holder', `${holder} (${ACCOUNT_TYPE_NAMES[account.type]})`],
           account.entity_reg_no && ['Registration', formatRegistration(account.entity_reg_no)],
+          trade.approver && ['Approved by', trade.approver],
           ['Confirmed by', trade.market === 'CRYPTO' ? trade.provider : trade.broker],
           ['Confirmation number', number],
           ['Issued', formatSydneyTime(issued_at)],

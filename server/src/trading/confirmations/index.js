@@ -5,7 +5,7 @@ import { createWorkerPool } from '#platform/runtime';
 import { issueDue } from './issueConfirmations.js';
 import { models } from './models.js';
 import { addConfirmationRoutes, confirmationsOf } from './routes.js';
-import { queuePartlyFilled } from './sql.js';
+import { forgetApprover, queuePartlyFilled } from './sql.js';
 
 export { confirmationSchema } from './routes.js';
 
@@ -33,6 +33,7 @@ function setup(ctx) {
       if (hasTraded) book.insert('confirmations_due', { order_id: order.id });
     },
     exportUser: user => ({ confirmations: orderPages(db, db.models.Confirmation, user) }),
+    eraseUser: user => forgetApprover(db, user.id),
     stop: worker.stop,
   });
 

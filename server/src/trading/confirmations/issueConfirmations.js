@@ -1,10 +1,11 @@
 import { isDeepStrictEqual } from 'node:util';
+import { membersWho, roleOf } from '#core/members';
 import { instrumentLabel } from '#core/orders/progress';
 import { pathTo } from '#core/paths';
 import { entityNames } from '#identity/disclosures';
 import { describeConfirmation } from './describeConfirmation.js';
 import { confirmationMail } from './formats.js';
-import { claimDue } from './sql.js';
+import { claimDue, emailsOf } from './sql.js';
 
 const BATCH = 50;
 
@@ -23,6 +24,10 @@ function tradeOf(ctx, order) {
   };
 }
 
+/** Each admin, and whoever approved the order while they can still trade in its account. */
+const readersOf = ({ account, approved_by: approverId }) =>
+  membersWho(account, 'trade').filter(userId => userId === approverId || roleOf(account, userId) === 'admin');
+
 const isConfirmed = ({ confirmed, fills, ended_at }) =>
   isDeepStrictEqual(confirmed?.fills, fills) && confirmed.is_open === !ended_at;
 
@@ -35,16 +40,20 @@ export async function issueDue(ctx, now) {
     const claimed = await claimDue(db, BATCH);
     const orders = claimed.filter(order => !isConfirmed(order));
     const holders = await ctx.onboarding.holderNames(orders.map(order => order.account));
+    const nameOf = await ctx.access.namesOf(orders.map(order => order.account.entity_name && order.approved_by));
+    const emails = await emailsOf(db, orders.flatMap(readersOf));
     const rows = orders.map(order => ({
       order_id: order.id,
       version: (order.version ?? 0) + 1,
       issued_at: now,
       covered: order.covered,
-      trade: tradeOf(ctx, order),
+      trade: { ...tradeOf(ctx, order), ...(order.account.entity_name && { approver: nameOf(order.approved_by) }) },
     }));
-    const mails = orders.map(({ id, account, email }, index) => {
+    const mails = orders.flatMap((order, index) => {
+      const { id, account } = order;
       const wording = describeConfirmation(rows[index], { account, holder: holders.get(account.id) });
-      return { to: email, ...confirmationMail(wording, ctx.settings.BROLGA_PUBLIC_URL + pathTo.order(id)) };
+      const mail = confirmationMail(wording, ctx.settings.BROLGA_PUBLIC_URL + pathTo.order(id));
+      return readersOf(order).map(userId => ({ ...mail, to: emails.get(userId) }));
     });
     await db.insertRows('confirmations', rows);
     await ctx.mail.sendAll(mails.filter(mail => mail.to));

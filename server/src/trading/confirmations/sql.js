@@ -12,7 +12,7 @@ const CLAIM_DUE = `
     DELETE FROM confirmations_due WHERE id = ANY (ARRAY(SELECT id FROM confirmations_due ORDER BY id LIMIT $1)) RETURNING order_id)
   SELECT orders.id, seq, account_id, symbol, side, ended_at, filled_qty, avg_price, cost, spread, brokerage, fees, fx_fee,
     total, pay_total, covered, pay_currency, traded.fills, latest.version, latest.trade AS confirmed,
-    (SELECT email FROM users WHERE id = orders.user_id), (SELECT to_jsonb(accounts) FROM accounts WHERE id = account_id) AS account
+    approved_by, (SELECT to_jsonb(accounts) FROM accounts WHERE id = account_id) AS account
   FROM orders CROSS JOIN LATERAL (${FILLS}) traded LEFT JOIN LATERAL (${LATEST}) latest ON true
   WHERE orders.id = ANY (ARRAY(SELECT order_id FROM claimed)) ORDER BY seq`;
 export const claimDue = (db, limit) => db.query(CLAIM_DUE, [limit]);
@@ -24,3 +24,18 @@ const QUEUE_PARTLY_FILLED = `
     AND traded.fills IS DISTINCT FROM latest.trade -> 'fills' AND orders.id NOT IN (SELECT order_id FROM confirmations_due)
   RETURNING id`;
 export const queuePartlyFilled = async (db, quietSince) => (await db.query(QUEUE_PARTLY_FILLED, [quietSince])).length;
+
+export const emailsOf = async (db, userIds) =>
+  new Map(
+    (await db.query('SELECT id, email FROM users WHERE id = ANY($1::uuid[])', [userIds])).map(row => [
+      row.id,
+      row.email,
+    ]),
+  );
+
+export const forgetApprover = (db, userId) =>
+  db.query(
+    `UPDATE confirmations SET trade = trade - 'approver' FROM orders
+     WHERE orders.id = order_id AND approved_by = $1 AND trade ? 'approver'`,
+    [userId],
+  );

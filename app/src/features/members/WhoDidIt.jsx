@@ -1,0 +1,20 @@
+import { useTranslation } from 'react-i18next';
+import { Panel, ValueRow } from '../../shared';
+import { useAccountOf } from '../accounts';
+import { useMembers } from './queries';
+
+/** Names the person behind an order or a transfer, wherever it could have been someone else. */
+export function WhoDidIt({ order, transfer }) {
+  const { t } = useTranslation('members');
+  const { approved_by: userId } = order ?? transfer;
+  const account = useAccountOf(order ?? transfer);
+  const isOfInterest = Boolean(userId && account.entity_name && (account.is_shared || userId !== account.user_id));
+  const members = useMembers(account, { enabled: isOfInterest }).data?.items;
+  if (!isOfInterest || !members) return null;
+  const name = members.find(member => member.user_id === userId)?.name ?? t('formerMember');
+  return (
+    <Panel>
+      <ValueRow label={t(order ? 'approvedBy' : 'askedBy')} value={name} />
+    </Panel>
+  );
+}
