@@ -1,6 +1,11 @@
+import { z } from 'zod';
 import { addDays, sydneyDate } from '#core/calendar/dates';
+import { marketOf } from '#core/instruments/symbols';
 import { rescalePrice } from '#core/market/splitPrices';
+import { windowAt } from '#core/plans/schedule';
+import { positiveDecimal, symbol as givenSymbol } from '../../server/src/platform/http/schemas.js';
 import { planDividend } from '../../server/src/trading/corporateActions/planAction.js';
+import { recordAction } from '../../server/src/trading/corporateActions/recordAction.js';
 import { simulatedDividends } from '../starter/dividends.js';
 
 const SCHEDULED_TO = `
@@ -44,4 +49,35 @@ export async function afterStoryStep({ ctx, past }) {
   await ctx.db.insertRows('corporate_actions', actions);
 }
 
-export const setup = ({ ctx }) => addSimulatedHistory(ctx);
+/** Records a payment on the market's next trading day, and goes to the time on that day at which it is reinvested. */
+async function payNextTradingDay({ ctx, jumpTo }, terms) {
+  const markets = [marketOf(terms.symbol)];
+  const calendar = ctx.controls.calendar();
+  const date = calendar.tradingDayFrom(markets, addDays(calendar.tradeDate(markets[0], ctx.clock.now()), 1));
+  await recordAction(ctx, await planDividend(ctx, { ...terms, ex_date: date, pay_date: date, label: 'simulated' }));
+  await jumpTo(windowAt(markets, calendar.regularSession(markets[0], date).opensAt, calendar).startsAt);
+  return { pay_date: date };
+}
+
+export function setup(sandbox) {
+  addSimulatedHistory(sandbox.ctx);
+  const body = z.object({ symbol: givenSymbol, amount: positiveDecimal(4) });
+  sandbox.control({ method: 'post', path: '/dividends', body }, request => payNextTradingDay(sandbox, request.body));
+  sandbox.panels.push({
+    title: 'Dividend',
+    about:
+      'Pays everyone who holds a share or ETF, and moves the clock to the pay date. To see it reinvested, first choose that under Portfolio, Income.',
+    forms: [
+      {
+        method: 'POST',
+        path: '/dividends',
+        submit: 'Pay dividend',
+        done: 'Paid. See Portfolio, Income in the app.',
+        fields: [
+          { name: 'symbol', label: 'Paid by', placeholder: 'A200.AX' },
+          { name: 'amount', label: 'For each unit', placeholder: '5.00', inputmode: 'decimal' },
+        ],
+      },
+    ],
+  });
+}

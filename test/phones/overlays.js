@@ -175,6 +175,12 @@ export const OVERLAYS = [
   },
 
   {
+    file: 'income/ChoiceSheet',
+    at: '/portfolio?tab=income',
+    steps: [tap(t('income:choice.default'))],
+    shows: t('income:choice.hints.cash'),
+  },
+  {
     file: 'income/PaymentSheet',
     at: '/portfolio?tab=income',
     steps: [tap(t('income:states.announced'))],

@@ -1,3 +1,4 @@
+import { isCoin } from '../crypto/strategyLimit.js';
 import { dec, max, min, sum, sumOf, ZERO } from '../money.js';
 import { spendingPower, tradeOf } from '../orders/pricing.js';
 import { takesFractions } from '../orders/sizes.js';
@@ -34,6 +35,21 @@ function dropUncoveredCarry(legs, spareCash) {
     const weights = purse.map(leg => carryOf([leg]));
     splitAmount(cut, weights).forEach((part, position) => (purse[position].dropped = part));
   });
+}
+
+/** Leaves out each coin leg that `coinRoom` does not cover, and shares again, so that it draws nothing from the others. */
+function budgetLegs(legs, terms) {
+  const { amount, cash, keepToTargets, coinRoom } = terms;
+  shareAmong(legs, amount, keepToTargets);
+  dropUncoveredCarry(legs, dec(cash).minus(amount));
+  for (const leg of legs) leg.budget = leg.share.plus(leg.carry).minus(leg.dropped);
+  if (!coinRoom) return;
+
+  const coins = legs.filter(leg => isFree(leg) && isCoin(leg.instrument) && leg.budget.gt(0));
+  const over = coins.find((leg, index) => sumOf(coins.slice(0, index + 1), 'budget').gt(coinRoom));
+  if (!over) return;
+  over.obstacle = 'strategy_limit';
+  budgetLegs(legs, terms);
 }
 
 /** Legs in whole units share a pool. One that cannot be bought, or has left the pool, still owes what it borrowed. */
@@ -90,13 +106,14 @@ function buy(leg, placeOrder) {
  *   legs        [{ instrument, pct, quote, carry, value (of its holding, for keepToTargets), obstacle }]
  *   cash        available in `currency`, and at least `amount`
  *   carries     true for a plan, whose pooled legs may borrow from one another because later runs repay it
+ *   coinRoom    the most that may go into coins, in `currency`, where the account has a strategy limit
  *   placeOrder  takes a request with a `budget`, and gives an order with its `estimate` or throws a Refusal
  *
  * For every leg that it gives, share + carry_before = reserved + carry_after + returned.
  * `reserved` is the most that its order can cost, and `note` says why it has none.
  */
 export function allocate(
-  { amount, currency, cash, carries, keepToTargets, legs: given },
+  { amount, currency, cash, carries, keepToTargets, coinRoom, legs: given },
   { rates, fxRate, placeOrder },
 ) {
   const legs = given.map(leg => ({
@@ -104,9 +121,7 @@ export function allocate(
     dropped: ZERO,
     trade: tradeOf({ side: 'buy', pay_currency: currency }, leg.instrument, rates),
   }));
-  shareAmong(legs, amount, keepToTargets);
-  dropUncoveredCarry(legs, dec(cash).minus(amount));
-  for (const leg of legs) leg.budget = leg.share.plus(leg.carry).minus(leg.dropped);
+  budgetLegs(legs, { amount, cash, keepToTargets, coinRoom });
 
   sizePooledLegs(legs, { carries, fxRate });
   for (const leg of legs) if (isFree(leg) && !isPooled(leg)) sizeByAmount(leg, fxRate);

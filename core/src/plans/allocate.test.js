@@ -26,7 +26,16 @@ function run(legs, amount, more) {
   function placeOrder({ budget, ...request }) {
     const { instrument, quote } = legs.find(leg => leg.instrument.symbol === request.symbol);
     const session = { opensAt: now, closesAt: now, isOpen: true };
-    const facts = { account: { state: 'active' }, instrument, quote, fxRate, rates, session, now, cash: budget };
+    const facts = {
+      account: { state: 'active', crypto_enabled: true },
+      instrument,
+      quote,
+      fxRate,
+      rates,
+      session,
+      now,
+      cash: budget,
+    };
     const review = reviewOrder(request, facts);
     if (review.refusal) throw review.refusal;
     return { ...request, ...review, budget };
@@ -66,6 +75,26 @@ describe('shares of the amount', () => {
     expect(towards('100', 0, 0, 0)).toEqual(['50', '30', '20']);
     expect(towards('100', 900, 100, 200)).toEqual(['0', '100', '0']);
     expect(towards('200', 700, 200, 100)).toEqual(['0', '110', '90']);
+  });
+});
+
+describe('coins under a strategy limit', () => {
+  const coin = (symbol, pct, more) => legOf(symbol, pct, '100', { class: 'crypto', ...more });
+  const notesWithin = coinRoom =>
+    run([coin('BTC-USD', 50), coin('ETH-USD', 30, { carry: 1 }), coin('SOL-USD', 20)], '100', {
+      coinRoom: dec(coinRoom),
+    }).map(leg => leg.note);
+
+  it('share its room in order, carry included', () => {
+    expect(notesWithin('101')).toEqual([null, null, null]);
+    expect(notesWithin('80.99')).toEqual([null, 'strategy_limit', null]);
+    expect(notesWithin('0')).toEqual(Array(3).fill('strategy_limit'));
+  });
+
+  it('take no money from the other legs by falling behind', () => {
+    const legs = [legOf('VAS.AX', 50, '10', { value: 1000 }), coin('BTC-USD', 50)];
+    const [fund, left] = run(legs, '100', { keepToTargets: true, coinRoom: dec(-5) });
+    expect(written([fund.order.qty, left.note, left.returned])).toEqual(['5', 'strategy_limit', '50']);
   });
 });
 

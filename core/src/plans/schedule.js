@@ -1,5 +1,6 @@
 import { MARKET_ZONES } from '../calendar/calendar.js';
 import { addDays, dateIn, DAY_MS, instantAt, isWeekend, makeDate } from '../calendar/dates.js';
+import { MARKETS } from '../instruments/symbols.js';
 
 // A schedule is `{ start_date, frequency, end_date, markets }`. Its "due" dates count from the start date alone,
 // so a short month or a holiday never shifts the ones that follow.
@@ -31,8 +32,8 @@ export function dueAfter({ start_date: start, frequency }, date) {
   return addDays(date, step - (elapsed % step));
 }
 
-/** The market whose clock starts a run. */
-export const leadMarket = markets => (markets.includes('ASX') ? 'ASX' : 'US');
+/** The market whose clock starts a run: the ASX, else the US, else crypto, which keeps Sydney's. */
+export const leadMarket = markets => MARKETS.find(market => markets.includes(market)) ?? 'ASX';
 export const todayFor = (markets, now) => dateIn(now, MARKET_ZONES[leadMarket(markets)]);
 
 const startTimes = new Map();
@@ -46,7 +47,9 @@ function startOn(market, date) {
 function windowFrom(markets, date, calendar) {
   const market = leadMarket(markets);
   const day = calendar.tradingDayFrom(markets, date);
-  return { date: day, startsAt: startOn(market, day), endsAt: calendar.regularSession(market, day).closesAt };
+  const endsAt =
+    market === 'CRYPTO' ? instantAt(day, '24:00', MARKET_ZONES[market]) : calendar.regularSession(market, day).closesAt;
+  return { date: day, startsAt: startOn(market, day), endsAt };
 }
 
 /** The window that is open at `now`, or else the next. */
@@ -76,8 +79,8 @@ export function firstDueAhead(schedule, due, now, calendar) {
 /** Why a run is not on its due date: `weekend`, `holiday` (with the markets closed) or `after_hours`. */
 export function reasonMoved({ due, date }, markets, calendar) {
   if (date === due) return null;
-  if (isWeekend(due)) return { reason: 'weekend', markets: [] };
   const closed = markets.filter(market => !calendar.isTradingDay(market, due));
+  if (closed.length > 0 && isWeekend(due)) return { reason: 'weekend', markets: [] };
   return { reason: closed.length > 0 ? 'holiday' : 'after_hours', markets: closed };
 }
 

@@ -48,6 +48,9 @@ export const investmentSchema = z.object({ amount, currency });
 
 export const marketsOf = legs => [...new Set(legs.map(leg => marketOf(leg.symbol)))].sort();
 
+export const hasCoins = legs => marketsOf(legs).includes('CRYPTO');
+export const investableClasses = account => ['etf', 'share', ...(account.crypto_enabled ? ['crypto'] : [])];
+
 export function checkTotals100(percentages) {
   const total = sum(percentages);
   if (!total.eq(100)) {
@@ -76,10 +79,13 @@ export function checkDates(terms, now, saved = {}) {
   if (terms.end_date !== saved.end_date && terms.end_date < today) throw invalid('end_date', 'The end date has passed');
 }
 
-export function checkInvestable(legSymbol, instrument) {
+export function checkInvestable(legSymbol, instrument, account) {
   const refuse = (code, problem) => new Refusal(code, `${legSymbol} ${problem}`, { field: 'legs' });
   if (!instrument) throw refuse('invalid_request', 'is not a known symbol');
-  if (!['etf', 'share'].includes(instrument.class)) throw refuse('invalid_request', 'is not an ETF or a share');
+  if (!investableClasses(account).includes(instrument.class)) {
+    if (instrument.class !== 'crypto') throw refuse('invalid_request', 'is not an ETF, a share or a coin');
+    throw refuse('disclosure_required', 'is a coin. Turn on crypto for this account first.');
+  }
   if (instrument.state === 'delisted') throw refuse('not_tradable', 'is no longer listed. Remove or replace it.');
 }
 

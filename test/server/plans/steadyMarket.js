@@ -11,6 +11,8 @@ const PRICES = {
   'IVV.AX': '60',
   'BHP.AX': '40',
   VOO: '500',
+  'BTC-USD': '60000',
+  'ETH-USD': '3000',
 };
 
 export let brolga;

@@ -11,7 +11,7 @@ import { createBasket, editBasket } from './queries';
 export function NewBasketScreen() {
   const { t } = useTranslation('baskets');
   return (
-    <WithRealAccount title={t('new')} check={checkCanInvest}>
+    <WithRealAccount title={t('new')} action="trade" check={checkCanInvest}>
       {account => <BasketForm title={t('new')} account={account} />}
     </WithRealAccount>
   );
@@ -57,7 +57,7 @@ function BasketForm({ title, account, saved }) {
         maxLength={MAX_NAME_LENGTH}
         {...fieldProps(form, 'name')}
       />
-      <LegsEditor form={form} field="weight" />
+      <LegsEditor account={account} form={form} field="weight" />
       <Text variant="small" tone="muted">
         {t('savingBuysNothing')}
       </Text>

@@ -1,9 +1,9 @@
 import { formatAmount, formatMoney } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { openPath, pathTo } from '../../navigation';
+import { openPath, pathTo, Slot } from '../../navigation';
 import { AdviceNotice, Button, Columns, ListRow, Panel, Row, Section, Stat, StatRow } from '../../shared';
-import { useMask } from '../accounts';
+import { IfCan, useMask } from '../accounts';
 import { FOOTER_WIDTH } from '../cash';
 import { Allocation, Gain, RunList, SourceHeading, SourceScreen } from '../plans';
 
@@ -45,14 +45,17 @@ function Basket({ basket, account }) {
           </Panel>
         )}
         <Allocation source={basket} currency="AUD" />
-        <ListRow
-          padded={false}
-          chevron
-          icon="calendar-sync-outline"
-          title={t('makePlan')}
-          subtitle={t('plans:links.startHint')}
-          onPress={() => openPath(pathTo.newPlan({ basket: basket.id }))}
-        />
+        <Slot name="legs.notices" legs={basket.legs} />
+        <IfCan account={account} action="trade">
+          <ListRow
+            padded={false}
+            chevron
+            icon="calendar-sync-outline"
+            title={t('makePlan')}
+            subtitle={t('plans:links.startHint')}
+            onPress={() => openPath(pathTo.newPlan({ basket: basket.id }))}
+          />
+        </IfCan>
       </>
       <>
         <Section title={t('runs.title')}>

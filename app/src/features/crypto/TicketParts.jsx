@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { Banner, Button, Stack, Text } from '../../shared';
 import { space } from '../../theme';
-import { useFxRate, useValuation } from '../accounts';
-import { useDisclosure, useEntitiesStatement } from '../disclosures';
+import { IfCan, useFxRate, useValuation } from '../accounts';
+import { useEntitiesStatement } from '../disclosures';
+import { NewWarningBanner } from './notices';
 import { useAccountCrypto } from './queries';
 
 const openDeclaration = () => openPath(pathTo.cryptoDeclaration());
@@ -21,18 +22,10 @@ function LimitWarning({ account, limit, cost }) {
 }
 
 function BuyNotices({ account, estimate }) {
-  const { t } = useTranslation('crypto');
   const limit = useAccountCrypto(account).data?.strategy_limit_pct;
-  const hasNewWarning = useDisclosure('crypto').data?.accepted === false;
   return (
     <>
-      {hasNewWarning && (
-        <Banner
-          tone="warning"
-          message={t('risk.changed')}
-          action={{ title: t('risk.read'), onPress: openDeclaration }}
-        />
-      )}
+      <NewWarningBanner />
       {Boolean(limit && estimate) && <LimitWarning account={account} limit={limit} cost={estimate.cost} />}
     </>
   );
@@ -51,14 +44,16 @@ export function TicketPanel({ account, order, estimate }) {
   );
 }
 
-export function TicketGate() {
+export function TicketGate({ account }) {
   const { t } = useTranslation('crypto');
   return (
     <Stack gap={space.sm}>
       <Text variant="small" tone="muted" align="center">
         {t('off.title')}
       </Text>
-      <Button title={t('turnOn')} onPress={openDeclaration} />
+      <IfCan account={account} action="manage">
+        <Button title={t('turnOn')} onPress={openDeclaration} />
+      </IfCan>
     </Stack>
   );
 }

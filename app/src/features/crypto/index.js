@@ -1,3 +1,4 @@
+import { hasCoins } from '@brolga/core/plans/terms';
 import { lazyNamed, pathTo, screen } from '../../navigation';
 import { strings } from './strings';
 
@@ -17,6 +18,13 @@ export default {
     'rail.items': [{ ...entry, order: 20 }],
     'portfolio.tabs': [
       { key: 'crypto', order: 20, title: 'crypto:short', component: lazyNamed(() => import('./Wallet'), 'Wallet') },
+    ],
+    'legs.notices': [
+      {
+        key: 'crypto',
+        when: ({ legs }) => hasCoins(legs),
+        component: lazyNamed(() => import('./notices'), 'CoinNotices'),
+      },
     ],
     'ticket.panels': [
       {

@@ -2,7 +2,7 @@ import { formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { Banner } from '../../shared';
-import { useEntities } from '../disclosures';
+import { useDisclosure, useEntities } from '../disclosures';
 import { useTradingRules } from '../instrument';
 
 export function ProviderBanner() {
@@ -28,5 +28,29 @@ export function RiskBanner() {
       title={t('title')}
       message={minimum ? t('withMinimum', { minimum: formatQty(minimum) }) : t('message')}
     />
+  );
+}
+
+export function NewWarningBanner() {
+  const { t } = useTranslation('crypto', { keyPrefix: 'risk' });
+  if (useDisclosure('crypto').data?.accepted !== false) return null;
+  const read = { title: t('read'), onPress: () => openPath(pathTo.cryptoDeclaration()) };
+  return <Banner tone="warning" message={t('changed')} action={read} />;
+}
+
+/** For a plan or basket that has coins in it. */
+export function CoinNotices() {
+  const { t } = useTranslation('crypto');
+  const entities = useEntities();
+  return (
+    <>
+      <NewWarningBanner />
+      <Banner
+        tone="risk"
+        title={t('risk.title')}
+        message={[t('risk.message'), entities && t('provider.ofCoins', entities)].filter(Boolean).join(' ')}
+        action={{ title: t('provider.read'), onPress: () => openPath(pathTo.disclosure('crypto')) }}
+      />
+    </>
   );
 }

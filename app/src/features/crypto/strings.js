@@ -18,6 +18,8 @@ export const strings = {
   provider: {
     title: 'Crypto is provided by {{provider}}',
     message: 'It is a separate legal entity from the share broker, {{broker}}.',
+    ofCoins:
+      'Coins are provided by {{provider}}, a separate legal entity from {{broker}}. Their prices include a spread.',
     read: 'Read the crypto disclosure',
   },
   risk: {

@@ -3,6 +3,7 @@ import { sumOf } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
 import { EmptyState, ListSkeleton, QueryView, Stack } from '../../shared';
 import { space } from '../../theme';
+import { HoldingChoice } from './Choices';
 import { PaymentList } from './PaymentList';
 import { usePayments } from './queries';
 import { Totals } from './Totals';
@@ -21,15 +22,20 @@ function Payments({ payments }) {
   );
 }
 
-export function HoldingIncome({ account, instrument: { symbol } }) {
+export function HoldingIncome({ account, instrument: { symbol, state } }) {
   const { t } = useTranslation('income', { keyPrefix: 'empty' });
   return (
-    <QueryView
-      query={usePayments(account, { symbol })}
-      skeleton={<ListSkeleton rows={3} avatar={false} padded={false} />}
-      empty={<EmptyState icon="cash-multiple" title={t('holding', { ticker: tickerOf(symbol) })} message={t('hint')} />}
-    >
-      {({ items }) => <Payments payments={items} />}
-    </QueryView>
+    <Stack gap={space.sm}>
+      {state !== 'delisted' && <HoldingChoice account={account} symbol={symbol} />}
+      <QueryView
+        query={usePayments(account, { symbol })}
+        skeleton={<ListSkeleton rows={3} avatar={false} padded={false} />}
+        empty={
+          <EmptyState icon="cash-multiple" title={t('holding', { ticker: tickerOf(symbol) })} message={t('hint')} />
+        }
+      >
+        {({ items }) => <Payments payments={items} />}
+      </QueryView>
+    </Stack>
   );
 }

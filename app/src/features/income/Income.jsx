@@ -22,7 +22,8 @@ import {
   Text,
 } from '../../shared';
 import { useTheme } from '../../theme';
-import { MaskButton, useMask, useMoney } from '../accounts';
+import { isPaper, MaskButton, useMask, useMoney } from '../accounts';
+import { AccountChoices } from './Choices';
 import { Forecast } from './Forecast';
 import { MonthChart } from './MonthChart';
 import { PaymentList } from './PaymentList';
@@ -131,6 +132,7 @@ function IncomeByYear({ account, summary: { years, forecast } }) {
         <YearPayments account={account} year={totals.year} />
       </>
       <>
+        {!isPaper(account) && <AccountChoices account={account} />}
         <Forecast forecast={forecast} />
         {years.length > 1 && <Years years={years} />}
         <Text variant="small" tone="muted">

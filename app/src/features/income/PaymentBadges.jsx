@@ -8,7 +8,7 @@ export function PaymentBadges({ payment }) {
   const { t } = useTranslation('income');
   return (
     <Row gap={space.xs} wrap style={{ flexShrink: 1 }}>
-      <Badge title={t(`states.${payment.state}`)} tone={STATE_TONES[payment.state]} />
+      <Badge title={t(`states.${payment.state}`, { context: payment.use?.state })} tone={STATE_TONES[payment.state]} />
       {payment.is_special && <Badge title={t('special')} />}
       {payment.label === 'simulated' && <Badge title={t('simulated')} />}
     </Row>

@@ -9,6 +9,7 @@ import { space } from '../../theme';
 import { useMask, useMoney } from '../accounts';
 import { shown } from '../instrument';
 import { PaymentBadges } from './PaymentBadges';
+import { PaymentUse } from './PaymentUse';
 
 export function PaymentSheet({ payment, visible, withHolding, onClose }) {
   const { t } = useTranslation('income');
@@ -17,9 +18,9 @@ export function PaymentSheet({ payment, visible, withHolding, onClose }) {
   const { symbol, state, currency } = payment;
   const aud = field => shown(payment[field], amount => money(amount, 'AUD'));
 
-  function openHolding() {
+  function open(path) {
     onClose();
-    openPath(pathTo.holding(symbol, { tab: 'income' }));
+    openPath(path);
   }
 
   return (
@@ -50,12 +51,19 @@ export function PaymentSheet({ payment, visible, withHolding, onClose }) {
             <ValueRow label={t('fields.franking')} value={aud('franking_credit')} />
           </>
         )}
+        {payment.use && <PaymentUse payment={payment} onOpen={open} />}
         {state !== 'paid' && (
           <Text variant="small" tone="muted">
             {t(`stateNotes.${state}`)} {currency !== 'AUD' && t('atTodaysRate')}
           </Text>
         )}
-        {withHolding && <Button title={t('openHolding')} variant="secondary" onPress={openHolding} />}
+        {withHolding && (
+          <Button
+            title={t('openHolding')}
+            variant="secondary"
+            onPress={() => open(pathTo.holding(symbol, { tab: 'income' }))}
+          />
+        )}
       </Stack>
     </Sheet>
   );

@@ -1,9 +1,10 @@
 import { dec, sum } from '@brolga/core/money';
 import { evenPercentages } from '@brolga/core/plans/split';
-import { MAX_LEGS } from '@brolga/core/plans/terms';
+import { investableClasses, MAX_LEGS } from '@brolga/core/plans/terms';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { Slot } from '../../navigation';
 import {
   AllocationBar,
   Button,
@@ -78,11 +79,12 @@ function LegRow({ symbol, input: { error, ...input }, onRemove }) {
 }
 
 /** The instruments of a plan or basket, with their percentages and a running total. */
-export function LegsEditor({ form, field }) {
+export function LegsEditor({ account, form, field }) {
   const { t } = useTranslation('plans');
   const [isPicking, setIsPicking] = useState(false);
   const { legs } = form.values;
   const shares = sharesOf(legs, field);
+  const context = account.crypto_enabled ? 'coins' : undefined;
   const isWhole = sum(shares).eq(100);
 
   const evenly = some =>
@@ -103,7 +105,7 @@ export function LegsEditor({ form, field }) {
   return (
     <Section title={t('legs.title')} trailing={total} gap={space.md}>
       <AllocationBar total={100} legend={false} parts={shares.map(value => ({ value }))} />
-      {legs.length === 0 && <Text tone="muted">{t('legs.intro', { most: MAX_LEGS })}</Text>}
+      {legs.length === 0 && <Text tone="muted">{t('legs.intro', { most: MAX_LEGS, context })}</Text>}
       {legs.map((leg, index) => (
         <LegRow
           key={leg.symbol}
@@ -114,7 +116,7 @@ export function LegsEditor({ form, field }) {
       ))}
       <Row wrap>
         <Button
-          title={legs.length < MAX_LEGS ? t('legs.add') : t('legs.full', { most: MAX_LEGS })}
+          title={legs.length < MAX_LEGS ? t('legs.add', { context }) : t('legs.full', { most: MAX_LEGS })}
           icon="plus"
           variant="secondary"
           size="medium"
@@ -130,10 +132,11 @@ export function LegsEditor({ form, field }) {
           />
         )}
       </Row>
+      <Slot name="legs.notices" legs={legs} />
       <InstrumentPicker
         visible={isPicking}
-        title={t('legs.add')}
-        classes={['etf', 'share']}
+        title={t('legs.add', { context })}
+        classes={investableClasses(account)}
         exclude={legs.map(leg => leg.symbol)}
         onPick={({ symbol }) => setLegs([...legs, { symbol, [field]: '' }])}
         onClose={() => setIsPicking(false)}

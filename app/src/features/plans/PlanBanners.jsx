@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { Banner, Row, TextLink } from '../../shared';
 import { space } from '../../theme';
-import { useMoney } from '../accounts';
+import { can, useMoney } from '../accounts';
 import { formatRunDay, planName } from './labels';
 import { usePlanChange, useSources } from './queries';
 import { ShortfallBanner } from './ShortfallBanner';
@@ -38,6 +38,7 @@ export function CatchUpPrompts({ account }) {
 /** Whatever its owner should know before a plan's next run. */
 export function PlanBanners({ plan, account }) {
   const { t } = useTranslation('plans');
+  const money = useMoney();
   const delisted = plan.positions.filter(position => position.state === 'delisted');
   const edit = { title: t('actions.edit'), onPress: () => openPath(pathTo.editPlan(plan.id)) };
   if (account.state === 'restricted')
@@ -56,7 +57,16 @@ export function PlanBanners({ plan, account }) {
           action={edit}
         />
       ))}
-      {plan.can_catch_up && <CatchUpBanner plan={plan} />}
+      {plan.income_waiting?.length > 0 && (
+        <Banner
+          tone="neutral"
+          icon="cash-multiple"
+          message={t('incomeWaiting', {
+            amount: plan.income_waiting.map(({ amount, currency }) => money(amount, currency)).join(' + '),
+          })}
+        />
+      )}
+      {plan.can_catch_up && can(account, 'trade') && <CatchUpBanner plan={plan} />}
       {plan.skip_next && (
         <Banner
           tone="neutral"

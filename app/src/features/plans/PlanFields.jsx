@@ -47,14 +47,14 @@ function PaydayHelper({ form, today, calendar }) {
   );
 }
 
-export function PlanFields({ form, isNew, today, calendar }) {
+export function PlanFields({ account, form, isNew, today, calendar }) {
   const { t } = useTranslation('plans');
   const { currency, end_date: endDate } = form.values;
   const frequencies = FREQUENCIES.map(value => ({ value, label: t(`frequency.${value}`) }));
   return (
     <Columns>
       <>
-        <LegsEditor form={form} field="pct" />
+        <LegsEditor account={account} form={form} field="pct" />
         <Switch
           label={t('form.keepToTargets')}
           hint={t('form.keepToTargetsHint')}

@@ -177,7 +177,13 @@ export function PlanForm({ account, rules, saved, legs = [] }) {
       width="wide"
       footer={<SubmitFooter form={form} title={t('form.review')} blocked={blocked} />}
     >
-      <PlanFields form={form} isNew={!saved} today={sydneyDate(rules.now)} calendar={rules.calendar} />
+      <PlanFields
+        account={account}
+        form={form}
+        isNew={!saved}
+        today={sydneyDate(rules.now)}
+        calendar={rules.calendar}
+      />
     </Screen>
   );
 }

@@ -30,7 +30,7 @@ export function NewPlanScreen({ route }) {
   const title = t('form.new');
   if (basket) return <FromBasket id={basket} title={title} />;
   return (
-    <WithRealAccount title={title} check={checkCanInvest}>
+    <WithRealAccount title={title} action="trade" check={checkCanInvest}>
       {account => <WithRules title={title} account={account} legs={symbol ? [{ symbol, pct: '100' }] : []} />}
     </WithRealAccount>
   );

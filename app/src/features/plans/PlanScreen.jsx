@@ -3,10 +3,10 @@ import { formatAmount, formatMoney } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { openPath, pathTo } from '../../navigation';
+import { openPath, pathTo, Slot } from '../../navigation';
 import { AdviceNotice, Bleed, Button, Columns, EmptyState, Panel, Row, Stack, Stat, StatRow, Tabs } from '../../shared';
 import { space } from '../../theme';
-import { useMask } from '../accounts';
+import { IfCan, useMask } from '../accounts';
 import { FOOTER_WIDTH } from '../cash';
 import { Allocation, SourceHeading } from './Allocation';
 import { FundingGuide } from './FundingGuide';
@@ -77,27 +77,30 @@ function Overview({ plan, account }) {
         </StatRow>
       </Panel>
       <PlanBanners plan={plan} account={account} />
-      <Row>
-        <Button
-          grow
-          size="medium"
-          variant="outline"
-          title={t('actions.investNow')}
-          onPress={() => openPath(pathTo.investInPlan(plan.id))}
-        />
-        {plan.upcoming.length > 0 && (
+      <IfCan account={account} action="trade">
+        <Row>
           <Button
             grow
             size="medium"
             variant="outline"
-            title={t(plan.skip_next ? 'actions.unskip' : 'actions.skip')}
-            disabled={isOffline}
-            loading={change.isPending}
-            onPress={() => change.mutate({ skip_next: !plan.skip_next })}
+            title={t('actions.investNow')}
+            onPress={() => openPath(pathTo.investInPlan(plan.id))}
           />
-        )}
-      </Row>
+          {plan.upcoming.length > 0 && (
+            <Button
+              grow
+              size="medium"
+              variant="outline"
+              title={t(plan.skip_next ? 'actions.unskip' : 'actions.skip')}
+              disabled={isOffline}
+              loading={change.isPending}
+              onPress={() => change.mutate({ skip_next: !plan.skip_next })}
+            />
+          )}
+        </Row>
+      </IfCan>
       <Allocation source={plan} currency={plan.currency} />
+      <Slot name="legs.notices" legs={plan.legs} />
     </>
   );
 }

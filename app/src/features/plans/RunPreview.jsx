@@ -1,6 +1,7 @@
 import { formatDecimal, formatMoney, formatQty } from '@brolga/core/format';
 import { dec, percentOf } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
+import { Slot } from '../../navigation';
 import { Banner, Panel, Section, Text, ValueRow } from '../../shared';
 import { pairText, standInsText } from '../etfs';
 import { formatShare, legNote } from './labels';
@@ -38,8 +39,14 @@ export function RunPreview({ title, preview, carries }) {
   );
 }
 
-export const Warnings = ({ preview }) =>
-  preview.warnings.map(({ code, symbol, message }) => <Banner key={code + symbol} tone="warning" message={message} />);
+export const Warnings = ({ preview }) => (
+  <>
+    <Slot name="legs.notices" legs={preview.legs} />
+    {preview.warnings.map(({ code, symbol, message }) => (
+      <Banner key={code + symbol} tone="warning" message={message} />
+    ))}
+  </>
+);
 
 /** What the mix costs to hold each year, and where its funds own the same things. */
 export function MixFacts({ preview }) {

@@ -48,8 +48,7 @@ function Run({ run }) {
   const mask = useMask();
   const account = useAccountOf(run);
   const { title, tone } = runStatus(t, run);
-  const carries = Boolean(run.plan_id);
-  const kind = carries ? 'plans' : 'baskets';
+  const carries = !run.basket_id;
   return (
     <>
       <Stack align="center" gap={space.xs}>
@@ -79,17 +78,33 @@ function Run({ run }) {
         </Section>
       )}
       <RunSums run={run} carries={carries} mask={mask} />
-      {run.is_source_deleted ? (
-        <Text variant="small" tone="muted">
-          {t(`run.deleted.${kind}`)}
-        </Text>
-      ) : (
-        <TextLink
-          title={t(`run.open.${kind}`)}
-          icon="arrow-right"
-          onPress={() => openRecord(kind, run.plan_id ?? run.basket_id)}
-        />
-      )}
+      <SourceLink run={run} />
     </>
+  );
+}
+
+function SourceLink({ run }) {
+  const { t } = useTranslation('plans');
+  const kind = run.plan_id ? 'plans' : 'baskets';
+  if (run.trigger === 'reinvestment')
+    return (
+      <TextLink
+        title={t('run.open.income')}
+        icon="arrow-right"
+        onPress={() => openPath(pathTo.portfolio({ tab: 'income' }))}
+      />
+    );
+  if (run.is_source_deleted)
+    return (
+      <Text variant="small" tone="muted">
+        {t(`run.deleted.${kind}`)}
+      </Text>
+    );
+  return (
+    <TextLink
+      title={t(`run.open.${kind}`)}
+      icon="arrow-right"
+      onPress={() => openRecord(kind, run.plan_id ?? run.basket_id)}
+    />
   );
 }

@@ -19,7 +19,7 @@ export function RunSums({ run, carries, mask = String }) {
       {!dec(run.in_open_orders).eq(0) && <ValueRow label={t('sums.open')} value={money(run.in_open_orders)} />}
       {carries && (
         <ValueRow
-          label={t(`sums.${carry}`)}
+          label={t(`sums.${carry}`, { context: run.trigger })}
           hint={!dec(run.carry_change).eq(0) && t(`sums.${carry}Hint`)}
           value={money(run.carry_change)}
         />
@@ -30,7 +30,12 @@ export function RunSums({ run, carries, mask = String }) {
         value={money(run.returned)}
       />
       <Divider />
-      <ValueRow strong label={t('sums.amount')} value={money(run.amount)} />
+      <ValueRow
+        strong
+        label={t('sums.amount')}
+        hint={Boolean(run.plan_id) && Number(run.income) > 0 && t('sums.income', { amount: money(run.income) })}
+        value={money(run.amount)}
+      />
     </Panel>
   );
 }

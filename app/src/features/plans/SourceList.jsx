@@ -17,7 +17,7 @@ import {
   Text,
 } from '../../shared';
 import { contentWidths, space, useIsDesktop } from '../../theme';
-import { useIsMasked, useMask } from '../accounts';
+import { can, useIsMasked, useMask } from '../accounts';
 import { openRecord } from '../requests';
 import { Gain, targetParts } from './Allocation';
 import { useSources } from './queries';
@@ -60,7 +60,7 @@ export function SourceList({ kind, account, icon, describe, intro }) {
   const { t } = useTranslation(kind);
   const query = useSources(kind, account.id);
   const isDesktop = useIsDesktop();
-  const create = {
+  const create = can(account, 'trade') && {
     title: t('create'),
     onPress: () => openPath(kind === 'plans' ? pathTo.newPlan() : pathTo.newBasket()),
   };
@@ -80,7 +80,7 @@ export function SourceList({ kind, account, icon, describe, intro }) {
                 {items.map(source => (
                   <SourceCard key={source.id} kind={kind} source={source} {...describe(source)} />
                 ))}
-                <Button icon="plus" {...create} />
+                {create && <Button icon="plus" {...create} />}
                 {isDesktop && intro}
               </Stack>
               <RecentRuns account={account} kind={kind} />

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { QueryView, Screen } from '../../shared';
+import { can } from '../accounts';
 import { DeleteButton } from './DeleteButton';
 import { WithSource } from './WithSource';
 
@@ -13,8 +14,8 @@ export function SourceScreen({ kind, id, footer, children }) {
           title={t('title')}
           width="wide"
           onRefresh={query.refetch}
-          actions={<DeleteButton kind={kind} source={source} />}
-          footer={footer(source)}
+          actions={can(account, 'trade') && <DeleteButton kind={kind} source={source} />}
+          footer={can(account, 'trade') && footer(source)}
         >
           <QueryView query={query}>{() => children(source, account)}</QueryView>
         </Screen>

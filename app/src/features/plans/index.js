@@ -1,9 +1,13 @@
+import { investableClasses } from '@brolga/core/plans/terms';
 import { lazyNamed, pathTo, screen } from '../../navigation';
+import { can } from '../accounts';
 import { strings } from './strings';
 
 export { Allocation, Gain, SourceHeading } from './Allocation';
 export { InvestIn } from './InvestNow';
+export { planName } from './labels';
 export { legNumbers, LegsEditor, legsProblem } from './LegsEditor';
+export { useSources } from './queries';
 export { RunList } from './RunList';
 export { SourceScreen } from './SourceScreen';
 export { WithSource } from './WithSource';
@@ -35,7 +39,7 @@ export default {
       {
         key: 'plans',
         order: 40,
-        when: ({ account }) => account?.state === 'active' && account.type !== 'paper',
+        when: ({ account }) => account?.state === 'active' && account.type !== 'paper' && can(account, 'trade'),
         component: lazyNamed(() => import('./PlanBanners'), 'CatchUpPrompts'),
       },
     ],
@@ -43,7 +47,8 @@ export default {
       {
         key: 'plans',
         order: 15,
-        when: ({ instrument }) => ['etf', 'share'].includes(instrument.class) && instrument.state === 'active',
+        when: ({ instrument, account }) =>
+          investableClasses(account ?? {}).includes(instrument.class) && instrument.state === 'active',
         component: lazyNamed(links, 'StartPlanLink'),
       },
     ],

@@ -7,7 +7,7 @@ const dayFormatter = pattern => date => DateTime.fromISO(date).toFormat(pattern,
 export const formatRunDay = dayFormatter('ccc d LLL');
 export const formatFullRunDay = dayFormatter('ccc d LLL yyyy');
 
-export const planName = (t, plan) => plan.name || t(`unnamed.${plan.frequency}`);
+export const planName = (t, plan) => plan.name || t(`plans:unnamed.${plan.frequency}`);
 
 export function planStatus(t, plan) {
   if (plan.has_ended) return { title: t('status.ended'), tone: 'neutral' };

@@ -50,6 +50,6 @@ function setup(ctx) {
 
 export const incomeArea = {
   name: 'income',
-  needs: ['db', 'http', 'access', 'instruments', 'prices', 'dividends', 'books', 'onboarding', 'reports'],
+  needs: ['db', 'http', 'access', 'instruments', 'prices', 'dividends', 'books', 'onboarding', 'plans', 'reports'],
   setup,
 };

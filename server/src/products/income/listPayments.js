@@ -38,8 +38,10 @@ export async function listPayments(ctx, account) {
   // Read in this order, a payment that is being made is found twice rather than missed, and its paid row stands.
   const rows = [...(await comingIncome(ctx, account)), ...(await paidIncome(ctx.db, account.id))];
   const credits = await ctx.reports.frankingCredits(account);
+  const uses = await ctx.db.models.IncomeUse.findAll({ where: { account_id: account.id }, raw: true });
+  const useOf = new Map(uses.map(use => [use.income_id, { ...use, due_at: use.check_at }]));
   return [...new Map(rows.map(row => [row.action_id, row])).values()]
     .filter(row => dec(row.gross).gt(0))
-    .map(row => present(ctx, row, credits))
+    .map(row => ({ ...present(ctx, row, credits), use: useOf.get(row.id) ?? null }))
     .sort((a, b) => b.paid_at - a.paid_at || a.symbol.localeCompare(b.symbol) || a.is_special - b.is_special);
 }

@@ -1,7 +1,22 @@
-import { cash, currency, date, decimal, id, z } from '#platform/http';
+import { cash, currency, date, decimal, id, timestamp, z } from '#platform/http';
 
 const atLiveRate = cash.nullable().describe('Until it is paid, at the live exchange rate, and null if there is none');
 const month = z.string().describe('YYYY-MM');
+
+const useSchema = z.object({
+  mode: z.enum(['reinvest', 'plan']),
+  state: z.enum(['waiting', 'used', 'kept', 'reversed']).describe('`used` by a run, or `kept` as cash after all'),
+  reason: z.string().nullable().describe('Why it was kept, or `halted` while it waits for trading to resume'),
+  amount: cash.describe("With `already_invested`, the payment after tax, in the payment's currency"),
+  already_invested: cash.describe('By a reversed payment that this one replaces'),
+  conversion: z
+    .object({ amount: cash, currency, fee: cash, fx_rate: decimal })
+    .nullable()
+    .describe("What it became in its plan's currency, after a `fee` in its own"),
+  plan_id: id.nullable(),
+  run_id: id.nullable(),
+  due_at: timestamp.nullable(),
+});
 
 export const paymentSchema = z
   .object({
@@ -28,6 +43,7 @@ export const paymentSchema = z
     tax_withheld_aud: atLiveRate,
     net_aud: atLiveRate,
     is_foreign: z.boolean().describe("By the issuer's domicile"),
+    use: useSchema.nullable().describe('Null until it is paid, and when it is taken as cash'),
   })
   .openapi('IncomePayment');
 

@@ -3,7 +3,9 @@ import { dec } from '#core/money';
 import { valueHoldings } from '#core/plans/holdings';
 import { dueAfter, leadMarket } from '#core/plans/schedule';
 import { alarmsOf, overdueRuns } from '#core/plans/timetable';
-import { lacksRate, obstacleTo } from './runs/allocateRun.js';
+import { takeIncome } from './reinvestment/addToPlan.js';
+import { markUsed } from './reinvestment/uses.js';
+import { lacksLiveRate, obstacleTo } from './runs/allocateRun.js';
 import { missedNotice, skippedNotice } from './runs/notices.js';
 import { placeRun } from './runs/placeRun.js';
 
@@ -56,10 +58,9 @@ function waitFor(ctx, book, plan, window, { market, outages }) {
   const outage = outages.outageIn(leadMarket(plan.markets));
   if (outage) return { waiting_for: outage, waiting_until: window.endsAt, check_at: window.endsAt };
   const obstacles = plan.legs.map(leg => obstacleTo(ctx, leg.symbol, market, book.now));
-  const liveRate = ctx.prices.isFeedSilent('FX') ? null : market.fxRate;
   // Just after a reconnection some prices are still on their way, so a leg without one is waited for once.
   const mayYetBePriced = obstacles.includes('quote_stale') && !plan.waiting_for?.startsWith('legs');
-  if (obstacles.includes(null) && !mayYetBePriced && !lacksRate(plan, plan.currency, liveRate)) return null;
+  if (obstacles.includes(null) && !mayYetBePriced && !lacksLiveRate(ctx, plan, plan.currency, market)) return null;
   return {
     waiting_for: obstacles.includes('halted') ? 'legs halt' : 'legs prices',
     waiting_until: window.endsAt,
@@ -73,7 +74,10 @@ function attempt(ctx, book, plan, { due, date }, window, facts) {
   if (reason) return skip(ctx, book, plan, { due, date }, reason, facts);
   const waiting = waitFor(ctx, book, plan, window, facts);
   if (waiting) return waiting;
-  placeRun(ctx, book, 'plans', plan, { due, date, amount: plan.amount, currency: plan.currency }, facts);
+  const { uses, total: income } = takeIncome(ctx, book, plan, facts.income);
+  const terms = { due, date, amount: income.plus(plan.amount), income, currency: plan.currency };
+  const run = placeRun(ctx, book, 'plans', plan, terms, facts);
+  for (const use of uses) markUsed(book, use, run);
 }
 
 /**

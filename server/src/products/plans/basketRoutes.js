@@ -43,7 +43,7 @@ export function addBasketRoutes(ctx, store) {
     },
     async (account, { user, body: { id = randomUUID(), ...terms } }) => {
       checkCanInvest(account);
-      checkLegs(ctx, terms.legs);
+      checkLegs(ctx, account, terms.legs);
       return present(await store.create(user, account, id, terms));
     },
   );
@@ -53,7 +53,7 @@ export function addBasketRoutes(ctx, store) {
   changeRoute(
     { method: 'patch', summary: 'Edit a basket', body: basketTermsSchema.partial() },
     async (basket, { body }) => {
-      if (body.legs) checkLegs(ctx, body.legs);
+      if (body.legs) checkLegs(ctx, basket.account, body.legs);
       return present(await store.change(basket, () => body));
     },
   );
@@ -68,7 +68,7 @@ export function addBasketRoutes(ctx, store) {
 
   basketRoute(
     { ...RUN_PREVIEW, summary: 'The orders that an amount would make, and what is left over', body: investmentSchema },
-    (basket, { body }) => previewRun(ctx, basket.account, basket, body),
+    (basket, { body, user }) => previewRun(ctx, basket.account, basket, body, { user }),
   );
 
   basketRoute(

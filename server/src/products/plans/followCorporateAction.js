@@ -8,10 +8,11 @@ const renameKey = (map, from, to) =>
 const renamed = (source, { symbol, new_symbol: newSymbol }) => ({
   ...source,
   legs: source.legs.map(leg => (leg.symbol === symbol ? { ...leg, symbol: newSymbol } : leg)),
+  ...(source.symbol && { symbol: newSymbol }),
   ...(source.carry && { carry: renameKey(source.carry, symbol, newSymbol) }),
 });
 
-/** Carries the rows of Plan or Basket through a symbol change, inside the action's transaction. */
+/** Carries one model's sources through a symbol change, inside the action's transaction. */
 async function rename({ db }, Model, action) {
   const { User } = db.models;
   const Buying = Model.scope('living', { method: ['buying', action.symbol] });
@@ -25,8 +26,8 @@ async function rename({ db }, Model, action) {
 
 export async function followCorporateAction(ctx, action) {
   const { kind, symbol } = action;
-  const { Plan, Basket } = ctx.db.models;
-  if (kind === 'symbol_change') for (const Model of [Basket, Plan]) await rename(ctx, Model, action);
+  const { Plan, Basket, Reinvestment } = ctx.db.models;
+  if (kind === 'symbol_change') for (const Model of [Basket, Plan, Reinvestment]) await rename(ctx, Model, action);
   if (kind !== 'delisting') return;
   const plans = await Plan.scope('living', { method: ['buying', symbol] }).findAll({ raw: true });
   await ctx.notifications.sendAll(plans.map(plan => delistedNotice(plan, symbol)));

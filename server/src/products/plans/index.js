@@ -1,9 +1,15 @@
 import { MINUTE_MS } from '#core/calendar/dates';
+import { AS_CASH } from '#core/plans/reinvestment';
 import { addBasketRoutes } from './basketRoutes.js';
 import { restoreRuns } from './followCalendar.js';
 import { followCorporateAction } from './followCorporateAction.js';
+import { memberRows, stopApprovedBy } from './followMembers.js';
 import { models } from './models.js';
 import { watchOutages } from './outages.js';
+import { reinvestDue } from './reinvestment/reinvestDue.js';
+import { noteIncome, ROUTE_JOB, routeIncome } from './reinvestment/routeIncome.js';
+import { addReinvestmentRoutes } from './reinvestment/routes.js';
+import { REINVEST_JOB } from './reinvestment/uses.js';
 import { offerCatchUps, warnOfShortfalls } from './remindOfCash.js';
 import { addPlanRoutes } from './routes.js';
 import { runDuePlans } from './runDuePlans.js';
@@ -24,6 +30,7 @@ function setup(ctx) {
   const outages = watchOutages(ctx);
   addPlanRoutes(ctx, plans);
   addBasketRoutes(ctx, baskets);
+  addReinvestmentRoutes(ctx);
 
   jobs.add({ name: 'share_broker_states', everyMs: 2000, run: outages.tellOthers });
   jobs.add({ name: SETTLE_JOB, everyMs: 10_000, run: () => settleRuns(ctx) });
@@ -35,9 +42,17 @@ function setup(ctx) {
     run: now => warnOfShortfalls(ctx, now),
   });
   jobs.add({ name: CATCH_UP_JOB, everyMs: MINUTE_MS, waitsAfterRestore: true, run: () => offerCatchUps(ctx) });
+  jobs.add({ name: ROUTE_JOB, everyMs: MINUTE_MS, run: () => routeIncome(ctx) });
+  jobs.add({ name: REINVEST_JOB, everyMs: 5000, waitsAfterRestore: true, run: now => reinvestDue(ctx, outages, now) });
+
+  ctx.access.addPersonalRows(ctx.db.models.Reinvestment, { exported: true, blanked: AS_CASH });
+  ctx.access.addPersonalRows(ctx.db.models.IncomeUse, { exported: true });
 
   ctx.hooks.on({
     onMarketReopened: date => restoreRuns(ctx, date),
+    memberRows,
+    onMemberRemoved: (book, userId) => stopApprovedBy(ctx, book, userId),
+    onIncomeChanged: noteIncome,
     onOrderEnded: noteEndedOrder,
     onCashArrived: book => book.announce('wake_job', CATCH_UP_JOB),
     onCorporateAction: action => followCorporateAction(ctx, action),
@@ -66,14 +81,18 @@ export const plansArea = {
     'access',
     'approvals',
     'notifications',
+    'disclosures',
     'instruments',
     'controls',
     'prices',
     'books',
     'accounts',
+    'transfers',
     'orders',
+    'corporateActions',
     'venues',
     'catalogue',
+    'crypto',
   ],
   models,
   setup,

@@ -6,6 +6,7 @@ import {
   idOf,
   INSTANT,
   JSONB,
+  key,
   serial,
   serialKey,
   table,
@@ -48,6 +49,43 @@ const PLAN_COLUMNS = {
   waiting_until: INSTANT,
   catch_up: TEXT,
   edit_id: UUID,
+  approved_by: UUID,
+};
+
+const REINVESTMENT_COLUMNS = {
+  id: uuidKey(),
+  account_id: idOf('Account'),
+  user_id: idOf('User'),
+  symbol: TEXT,
+  mode: TEXT,
+  plan_id: idOf('Plan'),
+  approved_by: UUID,
+  legs: JSONB,
+  carry: withDefault(JSONB, {}),
+  invested: withDefault(DECIMAL, '0'),
+};
+
+const INCOME_USE_COLUMNS = {
+  income_id: key(idOf('Income')),
+  seq: serial(),
+  account_id: idOf('Account'),
+  user_id: UUID,
+  reinvestment_id: idOf('Reinvestment'),
+  ex_date: DAY,
+  mode: TEXT,
+  plan_id: idOf('Plan'),
+  state: TEXT,
+  reason: TEXT,
+  amount: DECIMAL,
+  already_invested: DECIMAL,
+  currency: TEXT,
+  uncarried: withDefault(DECIMAL, '0'),
+  uncovered: withDefault(DECIMAL, '0'),
+  conversion: JSONB,
+  run_id: idOf('Run'),
+  check_at: INSTANT,
+  gives_up_at: INSTANT,
+  created_at: INSTANT,
 };
 
 const RUN_COLUMNS = {
@@ -56,11 +94,13 @@ const RUN_COLUMNS = {
   account_id: idOf('Account'),
   plan_id: idOf('Plan'),
   basket_id: idOf('Basket'),
+  reinvestment_id: idOf('Reinvestment'),
   due: DAY,
   date: DAY,
   outcome: TEXT,
   reason: TEXT,
   amount: DECIMAL,
+  income: withDefault(DECIMAL, '0'),
   currency: TEXT,
   legs: withDefault(JSONB, []),
   money_in_before: DECIMAL,
@@ -74,11 +114,15 @@ const SOURCE_SCOPES = {
   buying: symbol => ({ where: { legs: { [Op.contains]: [{ symbol }] } } }),
 };
 const nameOf = association => ({ association, attributes: ['name', 'deleted_at'] });
-const RUN_SCOPES = { withSource: { include: [nameOf('plan'), nameOf('basket')], raw: true, nest: true } };
+const SOURCE_NAMES = [nameOf('plan'), nameOf('basket'), { association: 'reinvestment', attributes: ['symbol'] }];
+const RUN_SCOPES = { withSource: { include: SOURCE_NAMES, raw: true, nest: true } };
 
 export const models = {
   Plan: table('plans', PLAN_COLUMNS, { scopes: SOURCE_SCOPES }),
   Run: table('runs', RUN_COLUMNS, { scopes: RUN_SCOPES }),
   UnsettledRun: table('unsettled_runs', { id: serialKey(), run_id: idOf('Run'), user_id: UUID }),
   Basket: table('baskets', SOURCE_COLUMNS, { scopes: SOURCE_SCOPES }),
+  Reinvestment: table('reinvestments', REINVESTMENT_COLUMNS, { scopes: { ...SOURCE_SCOPES, living: {} } }),
+  IncomeNews: table('income_news', { id: serialKey(), income_id: UUID, account_id: UUID, is_reversal: BOOLEAN }),
+  IncomeUse: table('income_uses', INCOME_USE_COLUMNS),
 };

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { MARKETS } from '#core/instruments/symbols';
 import { venueFor } from '#trading/orders';
 
-const MARKETS = ['ASX', 'US'];
 const TRUSTED_FOR_MS = 5000;
 
 /** Whether a market's prices and broker are there for a run. */

@@ -1,6 +1,7 @@
 import { sydneyDate } from '#core/calendar/dates';
-import { dec } from '#core/money';
+import { CURRENCIES, dec, sumOf } from '#core/money';
 import { cashNeeded, totalCarry, upcomingRuns } from '#core/plans/timetable';
+import { waitingIncome } from './reinvestment/addToPlan.js';
 import { readRuns } from './runs/presentRun.js';
 import { readValuation, valueSource } from './valuation.js';
 
@@ -22,11 +23,21 @@ export function outlookOf(ctx, plan, plans, available) {
   };
 }
 
+const totalsOf = uses =>
+  CURRENCIES.map(currency => ({
+    currency,
+    amount: sumOf(
+      uses.filter(use => use.currency === currency),
+      'amount',
+    ),
+  })).filter(({ amount }) => amount.gt(0));
+
 /** Some of one account's plans, ready for `planSchema`. */
 export async function presentPlans(ctx, store, accountId, plans) {
   const all = await store.ofAccount(accountId);
   const balances = await ctx.db.models.CashBalance.findAll({ where: { account_id: accountId }, raw: true });
   const valuation = await readValuation(ctx, plans);
+  const income = await waitingIncome(ctx, plans);
   return plans.map(plan => {
     const { available } = balances.find(balance => balance.currency === plan.currency);
     const outlook = outlookOf(ctx, plan, all, available);
@@ -34,6 +45,7 @@ export async function presentPlans(ctx, store, accountId, plans) {
       ...valueSource(ctx, plan, plan.currency, valuation),
       ...outlook,
       carry: totalCarry(plan),
+      income_waiting: totalsOf(income.filter(use => use.plan_id === plan.id)),
       has_ended: plan.state === 'active' && outlook.upcoming.length === 0,
       skip_next: Boolean(outlook.upcoming[0]?.skipped),
       waiting_for: plan.waiting_for?.split(' ')[1] ?? null,

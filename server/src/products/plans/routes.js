@@ -1,5 +1,6 @@
 import { listOf, pageQuery, slicePage, wholeListQuery } from '#platform/http';
 import { presentPlans, readGrowth } from './presentPlan.js';
+import { forgetPlan } from './reinvestment/saveChoice.js';
 import { investNow } from './runs/investNow.js';
 import { readRunPage, readRuns } from './runs/presentRun.js';
 import { previewRun } from './runs/previewRun.js';
@@ -72,7 +73,7 @@ export function addPlanRoutes(ctx, store) {
       body: planPreviewRequest,
       response: planPreviewSchema,
     },
-    (account, { body }) => previewPlan(ctx, store, account, body),
+    (account, { body, user }) => previewPlan(ctx, store, account, body, user),
   );
 
   planRoute({ summary: 'One plan', response: planSchema }, present);
@@ -82,9 +83,11 @@ export function addPlanRoutes(ctx, store) {
     async (plan, request) => present(await changePlan(ctx, store, plan, request.body, request)),
   );
 
-  changeRoute({ method: 'delete', summary: 'Delete a plan, keeping its holdings and runs' }, async plan =>
-    present(await store.remove(plan, STOPPED)),
-  );
+  changeRoute({ method: 'delete', summary: 'Delete a plan, keeping its holdings and runs' }, async plan => {
+    const deleted = await store.remove(plan, STOPPED);
+    await forgetPlan(ctx, deleted);
+    return present(deleted);
+  });
 
   planRoute(
     { path: '/growth', summary: 'Money in against value, oldest first', response: listOf(growthSchema) },
@@ -95,7 +98,7 @@ export function addPlanRoutes(ctx, store) {
 
   planRoute(
     { ...RUN_PREVIEW, summary: 'What Invest now would buy', body: extraRun.pick({ amount: true }) },
-    (plan, { body }) => previewRun(ctx, plan.account, plan, extraRunOf(plan, body)),
+    (plan, { body, user }) => previewRun(ctx, plan.account, plan, extraRunOf(plan, body), { user }),
   );
 
   planRoute(

@@ -55,6 +55,9 @@ export const planSchema = z
     waiting_for: z.enum(['prices', 'broker', 'halt']).nullable(),
     can_catch_up: z.boolean(),
     carry: cash,
+    income_waiting: z
+      .array(z.object({ amount: cash, currency }))
+      .describe('Payments that will join its next scheduled run'),
     edit_id: id.nullable().default(null).describe('That of the latest edit which had one'),
   })
   .openapi('AutoInvestPlan');

@@ -3,7 +3,15 @@ import { found, Refusal } from '#core/refusal';
 import { accountOf, requested } from '#money/books';
 import { cancelUnsentOrders, unsentOrderRows } from './runs/unsentOrders.js';
 
-// A "source" of runs is a plan or a basket.
+// A "source" of runs is a plan, a basket or a holding's reinvestment.
+
+/** The column by which a run names a source in each table. */
+export const SOURCE_KEYS = { plans: 'plan_id', baskets: 'basket_id', reinvestments: 'reinvestment_id' };
+
+export function sourceOf(run) {
+  const table = Object.keys(SOURCE_KEYS).find(name => run[SOURCE_KEYS[name]]);
+  return { table, id: run[SOURCE_KEYS[table]] };
+}
 
 const MOST_PER_ACCOUNT = 100;
 
@@ -11,8 +19,8 @@ export const carries = source => Boolean(source.carry);
 export const pctOf = leg => leg.pct ?? leg.weight;
 export const symbolsOf = ({ legs }) => legs.map(leg => leg.symbol);
 
-export function checkLegs(ctx, legs) {
-  for (const { symbol } of legs) checkInvestable(symbol, ctx.instruments.get(symbol));
+export function checkLegs(ctx, account, legs) {
+  for (const { symbol } of legs) checkInvestable(symbol, ctx.instruments.get(symbol), account);
   checkTotals100(legs.map(pctOf));
 }
 
@@ -64,6 +72,7 @@ export function createSourceStore(ctx, Model) {
         load: rowsOf(id),
         onRepeat: book => current(book, id),
         decide(book) {
+          ctx.access.check(user, book.account, 'trade');
           ctx.accounts.announce(book);
           const owner = { account_id: account.id, user_id: account.user_id };
           return book.insert(table, { ...build(book), ...owner, id, created_at: book.now });

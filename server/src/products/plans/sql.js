@@ -42,4 +42,29 @@ const HOLDINGS = `
 export const holdingsOfSources = (db, sources) =>
   db.query(HOLDINGS, [sources.map(source => source.account_id), sources.map(source => source.id)]);
 
+const UNWANTED_NEWS = `
+  DELETE FROM income_news WHERE id = ANY(ARRAY(
+    SELECT id FROM income_news news WHERE NOT EXISTS (SELECT FROM reinvestments WHERE account_id = news.account_id)
+    FOR UPDATE SKIP LOCKED))`;
+export const dropUnwantedNews = db => db.query(UNWANTED_NEWS);
+
+// One for each account. A payment's history follows a change of symbol, which its own row does not.
+const OLDEST_NEWS = `
+  SELECT DISTINCT ON (news.account_id) news.*, accounts.user_id, income.ex_date, income.currency, used.run_id,
+    income.gross - income.withheld AS net, coalesce(dividends.symbol, income.symbol) AS symbol
+  FROM (SELECT * FROM income_news ORDER BY id LIMIT $1) news
+  JOIN accounts ON accounts.id = news.account_id JOIN income ON income.id = news.income_id
+  LEFT JOIN dividends USING (action_id) LEFT JOIN income_uses used ON used.income_id = news.income_id
+  ORDER BY news.account_id, news.id`;
+export const oldestNews = (db, limit) => db.query(OLDEST_NEWS, [limit]);
+
+const DUE_USES = `
+  SELECT due.*, reinvestments.symbol FROM (
+    (SELECT * FROM income_uses WHERE check_at <= $1 ORDER BY check_at LIMIT $2)
+    UNION ALL (SELECT used.* FROM income_uses used JOIN plans ON plans.id = plan_id
+      WHERE used.state = 'waiting' AND used.check_at IS NULL AND plans.check_at IS NULL LIMIT $2)
+  ) due JOIN reinvestments ON reinvestments.id = reinvestment_id
+  ORDER BY due.seq`;
+export const dueUses = (db, now, limit) => db.query(DUE_USES, [now, limit]);
+
 export const updateSources = (db, table, rows) => db.query(db.table(table).updateSql('$1'), [JSON.stringify(rows)]);

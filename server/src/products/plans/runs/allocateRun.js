@@ -1,4 +1,6 @@
 import { ratesAt } from '#core/fees/rates';
+import { marketOf } from '#core/instruments/symbols';
+import { convert } from '#core/money';
 import { allocate } from '#core/plans/allocate';
 import { valueHoldings } from '#core/plans/holdings';
 import { marketsOf } from '#core/plans/terms';
@@ -17,11 +19,18 @@ export function obstacleTo(ctx, symbol, { quotes }, now) {
   return isStale || !quotes.has(symbol) ? 'quote_stale' : null;
 }
 
-export const lacksRate = ({ legs }, currency, fxRate) =>
-  !fxRate && (currency === 'USD' || marketsOf(legs).includes('US'));
+const lacksRate = ({ legs }, currency, fxRate) =>
+  !fxRate && (currency === 'USD' || marketsOf(legs).some(market => market !== 'ASX'));
 
-/** Gathers what the allocator needs to know about a plan or basket. Gives its legs, and what it was worth before them. */
-export function allocateRun(ctx, source, { amount, currency, cash }, { now, market, holdingsOf, placeOrder }) {
+/** Nobody is there to approve an old rate for a run that starts by itself. */
+export const lacksLiveRate = (ctx, source, currency, { fxRate }) =>
+  lacksRate(source, currency, ctx.prices.isFeedSilent('FX') ? null : fxRate);
+
+const coinObstacle = (symbol, coins) =>
+  marketOf(symbol) === 'CRYPTO' && !coins.isWarningAccepted ? 'disclosure_required' : null;
+
+/** Gathers what the allocator needs to know about a source. Gives its legs, and what it was worth before them. */
+export function allocateRun(ctx, source, { amount, currency, cash }, { now, market, holdingsOf, coins, placeOrder }) {
   if (lacksRate(source, currency, market.fxRate)) {
     throw new Refusal('quote_stale', 'The exchange rate is not available right now. Try again shortly.');
   }
@@ -32,13 +41,14 @@ export function allocateRun(ctx, source, { amount, currency, cash }, { now, mark
     quote: market.quotes.get(leg.symbol),
     carry: source.carry?.[leg.symbol] ?? 0,
     value: values.get(leg.symbol) ?? 0,
-    obstacle: obstacleTo(ctx, leg.symbol, market, now),
+    obstacle: obstacleTo(ctx, leg.symbol, market, now) ?? coinObstacle(leg.symbol, coins),
   }));
+  const coinRoom = coins?.roomAud && convert(coins.roomAud, 'AUD', currency, market.fxRate);
   const facts = { rates: ratesAt(ctx.controls.fees(), now), fxRate: market.fxRate, placeOrder };
   return {
     before,
     legs: allocate(
-      { amount, currency, cash, carries: carries(source), keepToTargets: source.keep_to_targets, legs },
+      { amount, currency, cash, carries: carries(source), keepToTargets: source.keep_to_targets, coinRoom, legs },
       facts,
     ),
   };

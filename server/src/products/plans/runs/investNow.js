@@ -6,6 +6,7 @@ import { checkAmount, checkCanInvest, investApproval } from '#core/plans/terms';
 import { found, Refusal } from '#core/refusal';
 import { requested } from '#money/books';
 import { readValuation } from '../valuation.js';
+import { isRoomAsSeen, readCoinRules } from './coinRules.js';
 import { isAsSeen, placeRun, runRows } from './placeRun.js';
 import { readRuns } from './presentRun.js';
 import { warningsAbout } from './warnings.js';
@@ -15,6 +16,8 @@ const NOTHING_BOUGHT = {
   not_tradable: ['not_tradable', 'Nothing here is listed any more'],
   halted: ['halted', 'Trading is halted. Try again later.'],
   quote_stale: ['quote_stale', 'Prices are delayed. Try again shortly.'],
+  disclosure_required: ['disclosure_required', 'Read and accept the crypto risk warning first', { kind: 'crypto' }],
+  strategy_limit: ['strategy_limit', "This would take crypto past the account's strategy limit"],
   self_trade: ['self_trade', 'This could trade with your own open sell order. Cancel that order first.'],
 };
 
@@ -34,14 +37,17 @@ export async function investNow(ctx, store, seen, { approval, acknowledged, ...r
 
   const valuation = await readValuation(ctx, [seen]);
   const checkWarnings = await ctx.orders.warningGuard(user, acknowledged);
+  const coins = await readCoinRules(ctx, account.id, seen, [user.id]);
   await ctx.books.run({
     account,
     ...requested('runs', id, { source_id: seen.id, amount, currency }),
     load: runRows(ctx, store.table, seen),
     decide(book) {
       const source = store.current(book, seen.id);
+      ctx.access.check(user, book.account, 'trade');
       checkCanInvest(book.account);
-      if (!isAsSeen(seen, source)) throw new Refusal('changed', 'This has just changed. Review it and try again.');
+      if (!isAsSeen(seen, source) || !isRoomAsSeen(book, coins))
+        throw new Refusal('changed', 'This has just changed. Review it and try again.');
       const { available } = book.cash(currency);
       if (dec(available).lt(amount)) {
         throw new Refusal(
@@ -50,7 +56,7 @@ export async function investNow(ctx, store, seen, { approval, acknowledged, ...r
         );
       }
       const terms = { id, amount, currency, date: sydneyDate(book.now) };
-      const run = placeRun(ctx, book, store.table, source, terms, valuation);
+      const run = placeRun(ctx, book, store.table, source, terms, { ...valuation, coins, approvedBy: user.id });
       checkWorthwhile(run);
       checkWarnings(warningsAbout(ctx, source, { ...valuation, buying: run.legs.filter(leg => leg.order_id) }));
       ctx.accounts.announce(book);

@@ -9,6 +9,8 @@ const NOT_BOUGHT_BECAUSE = {
   not_tradable: 'it is no longer listed. Edit the plan to replace it',
   halted: 'trading in it was halted',
   quote_stale: 'it had no price',
+  disclosure_required: 'the current crypto risk warning has not been accepted. Read it in Crypto to carry on',
+  strategy_limit: "it would have taken crypto past the account's strategy limit",
   self_trade: 'it could have traded with your own open sell order',
 };
 
@@ -19,7 +21,8 @@ function describeFailure({ symbol, note, order }) {
 }
 
 /** What a finished run bought. `run` comes from `presentRun`. */
-export function boughtNotice(plan, run) {
+export function boughtNotice(source, run) {
+  const who = run.plan_id ? planTitle(source) : `Your ${source.symbol} income`;
   const money = amount => formatMoney(amount, run.currency);
   const bought = run.legs
     .filter(({ order }) => order && dec(order.filled_qty).gt(0))
@@ -30,13 +33,14 @@ export function boughtNotice(plan, run) {
       `Bought ${bought.join(', ')} for ${money(run.spent)}${run.fees.gt(0) ? `, plus ${money(run.fees)} in fees` : ''}.`,
     bought.length + failures.length === 0 && 'There is not yet enough for the next purchase.',
     ...failures,
+    run.plan_id && dec(run.income).gt(0) && `${money(run.income)} of income was added to this run.`,
     run.carry_change.gt(0) && `${money(run.carry_change)} is carried to the next run.`,
     run.carry_change.lt(0) && `${money(run.carry_change.abs())} came from earlier runs.`,
     run.returned.gt(0) && `${money(run.returned)} stays in your cash.`,
   ];
   return {
-    kind: 'plan_invested',
-    title: `${planTitle(plan)} ${bought.length > 0 ? `invested ${money(run.spent.plus(run.fees))}` : 'bought nothing this time'}`,
+    kind: run.plan_id ? 'plan_invested' : 'income_reinvested',
+    title: `${who} ${bought.length > 0 ? `invested ${money(run.spent.plus(run.fees))}` : 'bought nothing this time'}`,
     body: sentences.filter(Boolean).join(' '),
     link: pathTo.run(run.id),
   };
@@ -97,4 +101,12 @@ export const delistedNotice = (plan, symbol) =>
     'plan_leg_delisted',
     `can no longer buy ${symbol}`,
     `${symbol} has been delisted. Its part of each run stays in your cash until you edit the plan. The rest goes on.`,
+  );
+
+export const approverLeftNotice = plan =>
+  notice(
+    plan,
+    'plan_paused',
+    'was paused',
+    'Whoever approved it can no longer trade in this account. Resume it to carry on.',
   );

@@ -7,9 +7,11 @@ import { takesFractions } from '#core/orders/sizes';
 import { blendedExpenseRatio, brokerageWarning } from '#core/plans/advice';
 import { carriedBack, sumsOfLeg, sumsOfRun } from '#core/plans/runSums';
 import { checkAmount, checkCanInvest } from '#core/plans/terms';
+import { inAud } from '#core/valuation';
 import { carries, pctOf } from '../sources.js';
 import { readValuation } from '../valuation.js';
 import { allocateRun, regularHours } from './allocateRun.js';
+import { readCoinRules } from './coinRules.js';
 import { warningsAbout } from './warnings.js';
 
 const availableCash = async (ctx, accountId, currency) =>
@@ -49,7 +51,7 @@ async function expenseRatioOf(ctx, symbol) {
 }
 
 /** What a run of a plan or basket would do at today's prices, supposing that its amount is there. It changes nothing. */
-export async function previewRun(ctx, account, source, { amount, currency }, { isByHand = true } = {}) {
+export async function previewRun(ctx, account, source, { amount, currency }, { user, isByHand = true }) {
   checkCanInvest(account);
   checkAmount({ amount, currency });
   const now = ctx.clock.now();
@@ -67,7 +69,9 @@ export async function previewRun(ctx, account, source, { amount, currency }, { i
   }
 
   const investment = { amount, currency, cash: max(available, amount) };
-  const allocated = allocateRun(ctx, source, investment, { now, market, holdingsOf, placeOrder });
+  const toArrive = inAud(investment.cash.minus(available), currency, market.fxRate) ?? 0;
+  const coins = await readCoinRules(ctx, account.id, source, [user.id], toArrive);
+  const allocated = allocateRun(ctx, source, investment, { now, market, holdingsOf, coins, placeOrder });
   const legs = allocated.legs.map(leg => asIfFilled(ctx, leg, { source, now }));
   const ratios = await Promise.all(
     source.legs.map(async leg => ({ pct: pctOf(leg), expense_ratio_pct: await expenseRatioOf(ctx, leg.symbol) })),

@@ -24,7 +24,7 @@ export const runSchema = z
     basket_id: id.nullable(),
     name: z.string().nullable(),
     is_source_deleted: z.boolean(),
-    trigger: z.enum(['schedule', 'invest_now', 'basket']),
+    trigger: z.enum(['schedule', 'invest_now', 'basket', 'reinvestment']),
     due: date.nullable(),
     date,
     outcome: z.enum(['placed', 'skipped', 'missed']),
@@ -32,6 +32,7 @@ export const runSchema = z
       .enum(['insufficient_cash', 'by_request', 'account_restricted', 'not_tradable', 'downtime', 'outage'])
       .nullable(),
     amount: cash.describe('Equals spent + fees + in_open_orders + carry_change + returned'),
+    income: cash.describe('The part of `amount` that came from dividends and distributions'),
     currency,
     ...sums,
     legs: z.array(

@@ -1,6 +1,7 @@
 import { convert, dec, toCents } from '#core/money';
 import { carriedBack } from '#core/plans/runSums';
 import { accountOf } from '#money/books';
+import { carries, SOURCE_KEYS, sourceOf } from '../sources.js';
 import { boughtNotice } from './notices.js';
 import { presentRun } from './presentRun.js';
 
@@ -19,7 +20,7 @@ export function noteEndedOrder(book, order) {
 
 /** A plan counts in its own currency. A basket can be paid for in either, and counts in AUD. */
 const costOf = (run, order) =>
-  run.plan_id ? dec(order.pay_total) : toCents(convert(order.pay_total, run.currency, 'AUD', order.estimate.fx_rate));
+  run.basket_id ? toCents(convert(order.pay_total, run.currency, 'AUD', order.estimate.fx_rate)) : dec(order.pay_total);
 
 /** Counts the difference from last time, since a late fill or a correction ends an order again. */
 function countOrder(source, leg, settled) {
@@ -32,16 +33,17 @@ function countOrder(source, leg, settled) {
   };
 }
 
-function settle(ctx, book, head, table) {
+function settle(ctx, book, head) {
+  const { table, id } = sourceOf(head);
   for (const note of book.find('unsettled_runs', { run_id: head.id })) book.remove('unsettled_runs', note);
   const run = book.get('runs', head);
   const orders = book.find('orders', { source_id: run.id });
-  let source = book.get(table, { id: run.plan_id ?? run.basket_id });
+  let source = book.get(table, { id });
 
   const legs = run.legs.map(leg => {
     const order = orders.find(each => each.id === leg.order_id);
     if (!order?.ended_at) return leg;
-    const stillCarries = run.plan_id && source.legs.some(each => each.symbol === leg.symbol);
+    const stillCarries = carries(source) && source.legs.some(each => each.symbol === leg.symbol);
     const carried = stillCarries ? carriedBack(leg, order) : (leg.settled?.carried ?? 0);
     const settled = { cost: costOf(run, order), carried };
     source = countOrder(source, leg, settled);
@@ -51,27 +53,31 @@ function settle(ctx, book, head, table) {
   const finishesNow = !run.finished_at && legs.every(leg => leg.settled || !leg.order_id);
   const row = book.update('runs', run, { legs, ...(finishesNow && { finished_at: book.now }) });
   book.update(table, source, source);
-  if (finishesNow && run.plan_id) ctx.notifications.write(book, boughtNotice(source, presentRun(row, orders)));
+  if (finishesNow && carries(source)) ctx.notifications.write(book, boughtNotice(source, presentRun(row, orders)));
   ctx.accounts.announce(book);
 }
 
 function commandFor(ctx, head) {
-  const table = head.plan_id ? 'plans' : 'baskets';
+  const { table, id } = sourceOf(head);
   return {
     account: accountOf(head),
     load: [
       { from: 'runs', by: { id: head.id } },
-      { from: table, by: { id: head.plan_id ?? head.basket_id } },
+      { from: table, by: { id } },
       { from: 'orders', by: { source_id: head.id } },
       { from: 'unsettled_runs', by: { run_id: head.id } },
     ],
-    decide: book => settle(ctx, book, head, table),
+    decide: book => settle(ctx, book, head),
   };
 }
 
-/** Adds what ended orders paid to their plan's or basket's `invested`, and what they left to its carry. */
+/** Adds what ended orders paid to their source's `invested`, and what they left to its carry. */
 export async function settleRuns(ctx) {
-  const include = { association: 'run', attributes: ['id', 'account_id', 'plan_id', 'basket_id'], required: true };
+  const include = {
+    association: 'run',
+    attributes: ['id', 'account_id', ...Object.values(SOURCE_KEYS)],
+    required: true,
+  };
   const { UnsettledRun } = ctx.db.models;
   const notes = await UnsettledRun.findAll({ include, order: ['id'], limit: BATCH, raw: true, nest: true });
   const heads = new Map(notes.map(({ run, user_id }) => [run.id, { ...run, user_id }]));

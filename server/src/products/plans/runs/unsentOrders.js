@@ -7,7 +7,7 @@ export const unsentOrderRows = ({ account_id }) => [
 /** Sending takes the same lock, so an order has either left already, and goes on, or never will. */
 export function cancelUnsentOrders(ctx, book, source) {
   const own = { account_id: book.accountId };
-  const runs = book.find('runs', own).filter(run => (run.plan_id ?? run.basket_id) === source.id);
+  const runs = book.find('runs', own).filter(run => [run.plan_id, run.basket_id].includes(source.id));
   for (const order of runs.flatMap(run =>
     book.find('orders', { ...own, source_id: run.id, sent_at: null, ended_at: null }),
   ))
