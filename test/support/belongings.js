@@ -27,6 +27,7 @@ export const EXAMPLES = {
   currency: 'AUD',
   legs: LEGS,
   frequency: 'weekly',
+  mode: 'cash',
   start_date: '2027-06-01',
   name: 'Core',
   year: 2027,

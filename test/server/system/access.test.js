@@ -23,6 +23,8 @@ const BEYOND_VIEWING = {
     'PUT /accounts/{id}/exercise-choice',
     'POST /accounts/{id}/cancelled-requests',
     'POST /accounts/{id}/plans/preview',
+    'PUT /accounts/{id}/reinvestment',
+    'PUT /accounts/{id}/reinvestment/{symbol}',
     ...['plans', 'baskets'].flatMap(sources => [
       `POST /accounts/{id}/${sources}`,
       `PATCH /${sources}/{id}`,
