@@ -131,6 +131,17 @@ describe('reinvesting', () => {
     expect(await ann.carry()).toBe('10.00');
   });
 
+  it('waits after a restore, and does not repeat one that is marked as run', async () => {
+    const ann = await reinvestor('VGS.AX');
+    await operate('hold-after-restore', {});
+    await ann.pay('2');
+    const { income_id: id } = await brolga.ctx.db.models.IncomeUse.findOne({ where: { account_id: ann.account_id } });
+    await expect(operate('release-hold', {})).rejects.toThrow(`${id}  AUD 200.00 from VGS.AX, to be reinvested`);
+    await operate('mark-run', { id });
+    await operate('release-hold', { confirm: true });
+    expect([(await ann.use()).state, await ann.allRuns()]).toEqual(['used', []]);
+  });
+
   it('waits out a halt, for a week at most', async () => {
     const ann = await reinvestor('NDQ.AX');
     await operate('halt', { symbol: 'NDQ.AX' });

@@ -7,7 +7,13 @@ import { Banner, EmptyState, PageSkeleton, QueryView, Row, Stack } from '../../k
 import { ActionButton, actionColumn, ListPage, OpenButton, Page, runOperation, useData, useOpen } from '../../parts';
 import { labelled, optionsOf } from '../../parts/fields';
 
-const MARKS = { withdrawals: 'mark-paid', orders: 'mark-sent', plans: 'mark-run', stops: 'mark-fired' };
+const MARKS = {
+  withdrawals: 'mark-paid',
+  orders: 'mark-sent',
+  plans: 'mark-run',
+  reinvestments: 'mark-run',
+  stops: 'mark-fired',
+};
 const SENT_TERMS = [
   { name: 'price', type: 'number', unit: () => '$' },
   { name: 'qty', type: 'number', optional: true },

@@ -15,6 +15,7 @@ export const strings = {
     withdrawals: { title: 'Mark paid', when: 'Do this if the bank has paid it. It then enters no bank file.' },
     stops: { title: 'Mark fired', when: 'Do this if the venue has a sale of its units that is missing here.' },
     orders: { title: 'Mark sent', when: 'Do this if the venue has seen it. It is then never sent again.' },
+    reinvestments: { title: 'Mark run', when: 'Do this if the venue has its order. It then buys nothing more.' },
     plans: { title: 'Mark run', when: 'Do this if the venue has its orders. The plan then waits for its next date.' },
   },
   sentTerms: { price: 'Its limit at the venue', qty: 'Its units', amount: 'Or its amount' },

@@ -61,6 +61,18 @@ async function describeStops(ctx, stops) {
     }));
 }
 
+async function describeIncomeUses(ctx, uses) {
+  const holdings = await ctx.db.models.Reinvestment.findAll({
+    where: { id: uses.map(use => use.reinvestment_id) },
+    raw: true,
+  });
+  return uses.map(use => {
+    const { symbol } = holdings.find(({ id }) => id === use.reinvestment_id);
+    const purpose = use.plan_id ? "for a plan's next run" : 'to be reinvested';
+    return { ...use, id: use.income_id, description: `${amountOf(use)} from ${symbol}, ${purpose}`, can_mark: true };
+  });
+}
+
 /** What may have happened between the backup and the restore. Only the outside world knows, so a person checks it. */
 export const CHECKS = {
   withdrawals: {
@@ -103,6 +115,14 @@ export const CHECKS = {
     model: 'Stop',
     where: () => ({ [Op.or]: [{ state: 'armed' }, { is_selling: true }] }),
     describe: describeStops,
+  },
+  reinvestments: {
+    title: 'Reinvestments',
+    advice:
+      "Where a venue's statement shows that a payment was invested, alone or in a plan's run, mark it (mark-run), or it buys again.",
+    model: 'IncomeUse',
+    where: () => ({ state: 'waiting' }),
+    describe: describeIncomeUses,
   },
   deposits: {
     title: 'Deposits',

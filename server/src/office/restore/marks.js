@@ -38,7 +38,7 @@ export async function markOrderSent(ctx, { id, ...terms }) {
 }
 
 /** Moves a plan past its overdue runs, or those due by `lastDue`, without placing them. Gives how many. */
-export async function markPlanRun(ctx, id, lastDue) {
+async function markPlanRun(ctx, id, lastDue) {
   const seen = found(await ctx.db.models.Plan.findByPk(id, { raw: true }), 'Plan');
   const calendar = ctx.controls.calendar();
   return ctx.books.run({
@@ -56,6 +56,13 @@ export async function markPlanRun(ctx, id, lastDue) {
       return passed.length;
     },
   });
+}
+
+/** `id` names a plan, or a payment that is waiting to be invested. */
+export async function markRun(ctx, id, lastDue) {
+  const where = { income_id: id, state: 'waiting' };
+  const [marked] = await ctx.db.models.IncomeUse.update({ state: 'used', reason: null, check_at: null }, { where });
+  return marked || markPlanRun(ctx, id, lastDue);
 }
 
 export async function markWithdrawalPaid(ctx, id, actor) {

@@ -6,7 +6,7 @@ import { currency, id, positiveDecimal, z } from '#platform/http';
 import { MAIL_HELD_UNTIL } from '#platform/restoreHold';
 import { accountName } from '#money/transfers';
 import { writeChecklist } from './checks.js';
-import { markOrderSent, markPlanRun, markWithdrawalPaid, recordLostPayment } from './marks.js';
+import { markOrderSent, markRun, markWithdrawalPaid, recordLostPayment } from './marks.js';
 import { placeHold } from './sql.js';
 
 export const releaseHold = ({ db, clock }) =>
@@ -97,15 +97,15 @@ export const restoreOperations = [
   }),
   duringHold({
     name: 'mark-run',
-    summary: "After a restore, keep a plan's run that has already happened from happening again",
+    summary: "After a restore, keep a plan's run or a reinvestment that has already happened from happening again",
     positional: ['id'],
     input: z.object({
-      id: id.describe("The plan's id"),
+      id: id.describe("The plan's id, or the payment's"),
       due: givenDate().optional().describe('The due date of the last run that happened; without it, every overdue run'),
     }),
     run: async (ctx, input) => ({
       subject: input.id,
-      message: `Runs marked as having happened: ${await markPlanRun(ctx, input.id, input.due)}.`,
+      message: `Runs marked as having happened: ${await markRun(ctx, input.id, input.due)}.`,
     }),
   }),
   duringHold({
