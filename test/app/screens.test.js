@@ -7,8 +7,8 @@ import { GUEST_SCREENS, MEMBER_SCREENS } from '../journeys/support/screens';
 const declared = [...Object.values(features), notFound].flatMap(({ screens = [] }) => screens);
 
 test('the journey through every screen leaves none out', () => {
-  const paths = declared.map(({ path }) => path);
-  expect([...new Set([...GUEST_SCREENS, ...MEMBER_SCREENS])].sort()).toEqual(paths.sort());
+  const paths = declared.flatMap(({ path, access }) => (access === 'anyone' ? [path, path] : path));
+  expect([...GUEST_SCREENS, ...MEMBER_SCREENS].sort()).toEqual(paths.sort());
 });
 
 test('each named path has one screen', () => {

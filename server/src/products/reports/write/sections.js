@@ -215,7 +215,7 @@ export function reconciliationSection(yearEnd) {
             'The transactions and cash movements in this pack account for every unit and every cent between opening and closing.',
           )
         : notice(
-            'Some of the change between opening and closing is not explained. Download the pack again, and contact us if that remains.',
+            'Some of the change between opening and closing is not explained. Download the pack again. If that remains, contact us from Help and complaints in Settings.',
           ),
       units.toBlock({ empty: 'No units were held in this year.' }),
       cash.toBlock({}),
