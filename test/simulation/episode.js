@@ -11,6 +11,7 @@ import { clearBacklog, payDividend, splitSomething } from './issuers.js';
 import { callBack } from './outside/cardScheme.js';
 import { loseAndRestore } from './restore.js';
 import { takeStep } from './steps/index.js';
+import { settleMoves } from './steps/moves.js';
 import { createWorld } from './world.js';
 
 const MOMENT_MS = 1000;
@@ -117,6 +118,7 @@ export async function runEpisode({ seed, investors, rounds }) {
       clock.advance(MOMENT_MS);
       const stillSince = clock.now();
       await takeSteps(world);
+      await settleMoves(world);
       clock.advance(MOMENT_MS);
       await (round === restoreRound ? loseAndRestore(world) : world.runJobs());
       clock.advance(MOMENT_MS);

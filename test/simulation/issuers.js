@@ -4,7 +4,7 @@ import { addDays, instantAt } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { dayOf } from './outside/registry.js';
 
-const SECURITIES = ['AAPL', 'VOO', 'BHP.AX'];
+export const SECURITIES = ['AAPL', 'VOO', 'BHP.AX'];
 const RATIOS = [
   { to: 2, from: 1 },
   { to: 3, from: 2 },

@@ -57,7 +57,19 @@ async function createInvestor(server, name, index) {
   }));
   const send = (path, init) => server.ctx.http.app.request(path, init, CONNECTION);
   return {
-    ...{ name, user, account, random, isSkimmer, bankNumber, placed: [], stops: [], holdings: [], withdrawals: [] },
+    ...{
+      name,
+      user,
+      account,
+      random,
+      isSkimmer,
+      bankNumber,
+      placed: [],
+      stops: [],
+      holdings: [],
+      withdrawals: [],
+      moves: [],
+    },
     path: `/accounts/${account.id}`,
     api: createApiClient(send, (await auth.startSession(user)).access_token),
     approval: { method: 'password', password: 'taken as given' },

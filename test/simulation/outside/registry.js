@@ -7,10 +7,11 @@ const FRACTIONS = "SELECT account_id, symbol, ref_id, qty FROM movements WHERE c
 export const dayOf = (symbol, at) =>
   symbol.endsWith('.AX') ? sydneyDate(at) : dateIn(at.getTime() + 4 * HOUR_MS, NEW_YORK);
 
-/** The issuers' register, kept from the venues' trades. All that it learns from Brolga is which fractions were cashed. */
+/** The issuers' register, kept from trades and transfers. All that it learns from Brolga is which fractions were cashed. */
 export function shareRegistry() {
   const splits = [];
   const dividends = [];
+  const transfers = [];
   let fractions = [];
 
   const tradesOf = ({ venue }, symbol) =>
@@ -24,11 +25,12 @@ export function shareRegistry() {
     const cashed = fractions
       .filter(fraction => fraction.account_id === investor.account.id && fraction.symbol === symbol)
       .map(({ qty, ref_id: id }) => ({ qty, at: splits.find(split => split.id === id).at }));
+    const moved = transfers.filter(transfer => transfer.investor === investor && transfer.symbol === symbol);
     const afterSplits = ({ qty, at }) =>
       splits
         .filter(split => split.symbol === symbol && split.at > at && isBefore(split))
         .reduce((units, { to, from }) => units.times(to).div(from), dec(qty));
-    return sum([...tradesOf(investor, symbol), ...cashed].filter(isBefore).map(afterSplits));
+    return sum([...tradesOf(investor, symbol), ...moved, ...cashed].filter(isBefore).map(afterSplits));
   }
 
   const entitlement = (investor, { symbol, firstDay, amount }) =>
@@ -41,6 +43,7 @@ export function shareRegistry() {
   return {
     splits,
     dividends,
+    transfers,
     unitsOf,
     learnFractions: async db => void (fractions = await db.query(FRACTIONS)),
     paidTo: (investor, currency) =>
