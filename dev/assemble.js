@@ -1,6 +1,7 @@
 import { createServer } from '../server/src/createServer.js';
 import { createLinks } from '../server/src/platform/links/index.js';
 import { createApiClient, createInvestorClient } from './apiClient.js';
+import { openBank } from './bank/bank.js';
 import { sandboxClockOf } from './clock.js';
 import { addMarketControls } from './controls/market.js';
 import { addOrderControls } from './controls/orders.js';
@@ -9,7 +10,7 @@ import { createControls } from './controls/registry.js';
 import { startExchange } from './exchange/exchange.js';
 import { findParts } from './findParts.js';
 import { followServer } from './followServer.js';
-import { createInvestor, deposit } from './investors.js';
+import { createInvestor, payIn } from './investors.js';
 import { startMailCatcher } from './mail/catcher.js';
 import { addControlPage } from './page/routes.js';
 import { addSimulatedCandles } from './pastPrices.js';
@@ -46,7 +47,8 @@ export async function furnish(sandbox) {
     control: createControls(sandbox),
     client: accessToken => createApiClient(send, accessToken),
     investor: async (request = {}) => createInvestorClient(send, await createInvestor(sandbox, request)),
-    deposit: (account, cash) => deposit(ctx, account, cash),
+    bank: openBank(sandbox.exchange),
+    deposit: (account, cash) => payIn(sandbox, account, cash),
   });
   for (const add of [addMarketControls, addOrderControls, addPeopleControls, addControlPage]) add(sandbox);
   for (const part of sandbox.parts) await part.setup?.(sandbox);

@@ -27,6 +27,12 @@ export const deposit = (ctx, account, cash) =>
     },
   });
 
+/** A deposit that the sandbox's bank has on record too. */
+export async function payIn({ ctx, bank }, account, cash) {
+  await deposit(ctx, account, cash);
+  for (const [currency, amount] of Object.entries(cash)) bank.post({ currency, amount, narrative: 'Deposit' });
+}
+
 /** Makes a verified user with one account, and lets each part finish them. */
 export async function createInvestor(sandbox, given) {
   const { ctx } = sandbox;
@@ -48,7 +54,7 @@ export async function createInvestor(sandbox, given) {
       entity_reg_no: EXAMPLE_ABN,
     }),
   });
-  await deposit(ctx, account, request.cash);
+  await payIn(sandbox, account, request.cash);
   for (const part of sandbox.parts) await part.onInvestor?.(sandbox, { user, account, request });
   const { access_token, refresh_token } = await ctx.auth.startSession(user);
   return { user, account, email, password, access_token, refresh_token, user_id: user.id, account_id: account.id };

@@ -1,8 +1,11 @@
 import { html } from 'hono/html';
+import { addDays, sydneyDate } from '#core/calendar/dates';
 import { formatMoney } from '#core/format';
 import { Refusal } from '#core/refusal';
 import { isCardMessageSigned, signCardMessage } from '../../server/src/platform/links/cards.js';
 import { accepted } from '../apiClient.js';
+
+const PAYOUT_DAYS = 2;
 
 const page = payment => {
   const action = outcome => `/sandbox/cards/${outcome}?${new URLSearchParams(payment)}`;
@@ -50,7 +53,7 @@ const page = payment => {
 };
 
 /** A payment page that does what docs/operators/cash.md asks of a real one, without the card. */
-export function addCardPage({ ctx, control, client }) {
+export function addCardPage({ ctx, control, client, bank }) {
   const secret = ctx.settings.BROLGA_CARD_SECRET;
   function checked(payment) {
     if (!isCardMessageSigned(secret, 'page', payment))
@@ -65,6 +68,8 @@ export function addCardPage({ ctx, control, client }) {
     const result = { transfer_id, amount, currency, outcome };
     const signature = signCardMessage(secret, 'callback', result);
     accepted(await client().post(new URL(callbackUrl).pathname, { ...result, signature }));
+    const date = addDays(sydneyDate(ctx.clock.now()), PAYOUT_DAYS);
+    if (outcome === 'approved') bank.post({ id: transfer_id, date, currency, amount, narrative: 'BROLGA CARDS' });
     return c.redirect(returnUrl, 303);
   });
 }

@@ -1,6 +1,7 @@
 import { EventEmitter } from 'node:events';
 import { sandboxFile } from '../store/files.js';
 import { openJournal } from '../store/journal.js';
+import { createCustody } from './custody.js';
 import { createExercises } from './exercises.js';
 import { startAcceptor } from './fix/acceptor.js';
 import { createGateways, linkSettingsFor } from './fix/gateways.js';
@@ -33,6 +34,7 @@ export async function startExchange({ dataDir, clock = { now: () => new Date() }
   };
   const orders = createOrderBook(parts);
   const exercises = createExercises(parts);
+  const custody = createCustody(parts, orders);
   const gateways = createGateways({ ...parts, orders, exercises }, validatorOf);
   const acceptor = await startAcceptor(gateways, { port });
 
@@ -55,6 +57,7 @@ export async function startExchange({ dataDir, clock = { now: () => new Date() }
   return {
     ...parts,
     orders,
+    custody,
     gateways,
     tick,
     requote,

@@ -54,7 +54,9 @@ async function run(control, body) {
 
 document.addEventListener('submit', event => {
   event.preventDefault();
-  run(event.target, bodyOf(event.target));
+  const [{ method, path }, body] = [event.target.dataset, bodyOf(event.target)];
+  if (method === 'GET') location.assign(`/sandbox${path}?${new URLSearchParams(body)}`);
+  else run(event.target, body);
 });
 
 document.addEventListener('click', ({ target }) => {

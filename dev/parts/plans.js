@@ -26,14 +26,14 @@ const BASKET = {
 };
 
 /** The main login's plan, with a year of runs by the real scheduler, and a basket. */
-export function story({ ctx, past, deposit }, { main }) {
+export function story({ ctx, past, deposit, bank }, { main }) {
   const startedAt = past.session('ASX', 368);
   const schedule = { ...PLAN, markets: ['ASX'], start_date: sydneyDate(startedAt), end_date: sydneyDate(past.end) };
   const runs = [...occurrencesFrom(schedule, schedule.start_date, ctx.controls.calendar())];
   const post = async (path, body) => accepted(await main.post(path, { ...body, approval: main.approval }));
 
   async function startPlan() {
-    await payByBank(ctx, { account_id: main.account_id, amount: '13500.00', currency: 'AUD' });
+    await payByBank({ ctx, bank }, { account_id: main.account_id, amount: '13500.00', currency: 'AUD' });
     await post(`/accounts/${main.account_id}/plans`, { ...PLAN, start_date: schedule.start_date });
   }
 

@@ -29,19 +29,20 @@ export const settings = ({ origin }) => ({
 });
 
 /** Adds a payment to today's statement, and imports the whole of it as operations would. */
-export async function payByBank(ctx, { account_id: accountId, reference = '', amount, currency }) {
+export async function payByBank({ ctx, bank }, { account_id: accountId, reference = '', amount, currency }) {
   if (accountId) found(await ctx.db.models.Account.findByPk(accountId), 'Account');
   const date = sydneyDate(ctx.clock.now());
   const earlier = await ctx.db.models.BankCredit.findAll({ where: { date, currency, is_debit: false }, raw: true });
   const narrative = `Direct credit ${accountId ? await referenceOf(ctx, accountId) : reference}`;
   const payment = { date, narrative, amount: dec(amount).toFixed(2), balance: null, stamp: randomUUID() };
+  bank.post({ id: payment.stamp, currency, amount, narrative });
   return importStatement(ctx, currency, [...earlier.filter(line => line.narrative && line.stamp), payment]);
 }
 
 export function setup(sandbox) {
   addCardPage(sandbox);
   sandbox.control({ method: 'post', path: '/bank/deposits', body: bankPayment }, async ({ body }) => {
-    const { credited } = await payByBank(sandbox.ctx, body);
+    const { credited } = await payByBank(sandbox, body);
     return { credited, message: credited ? 'Credited.' : 'Not credited: it waits in the console, under Cash.' };
   });
   sandbox.panels.push({

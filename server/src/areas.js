@@ -53,6 +53,7 @@ import { helpArea } from '#office/help';
 import { importsArea } from '#office/imports';
 import { linkStatesArea } from '#office/linkStates';
 import { privacyArea } from '#office/privacy';
+import { reconciliationsArea } from '#office/reconciliations';
 import { restoreArea } from '#office/restore';
 import { supportArea } from '#office/support';
 import { systemArea } from '#office/system';
@@ -100,7 +101,17 @@ export const GROUPS = {
     paperArea,
   ],
   products: [catalogueArea, cryptoArea, plansArea, orderHistoryArea, reportsArea, incomeArea, performanceArea],
-  office: [importsArea, customersArea, helpArea, supportArea, linkStatesArea, systemArea, privacyArea, restoreArea],
+  office: [
+    importsArea,
+    customersArea,
+    helpArea,
+    supportArea,
+    linkStatesArea,
+    systemArea,
+    reconciliationsArea,
+    privacyArea,
+    restoreArea,
+  ],
 };
 
 export const AREAS = Object.values(GROUPS).flat();

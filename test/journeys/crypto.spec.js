@@ -2,7 +2,7 @@ import fs from 'node:fs';
 import { openPack } from '../support/documents.js';
 import { openConsole } from '../support/reviewer.js';
 import { approveWithPassword, DESKTOP, expect, test } from './support/fixtures.js';
-import { confirmButton, figure, orderStatus, shownText, sizeField } from './support/ticket.js';
+import { choose, confirmButton, figure, orderStatus, shownText, sizeField } from './support/ticket.js';
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
 
@@ -98,12 +98,14 @@ test("an accountant's link works until the holder revokes it", async ({ page, co
 
 test("a reviewer imports the provider's statement and sees what differs", async ({ page, brolga }) => {
   await page.setViewportSize(DESKTOP);
-  await openConsole(page, brolga, '/crypto');
+  await openConsole(page, brolga, '/reconciliations');
   const chooser = page.waitForEvent('filechooser');
-  await button(page, 'Import statement').click();
+  await button(page, 'Upload statement').click();
   await (
     await chooser
   ).setFiles({ name: 'holdings.csv', mimeType: 'text/csv', buffer: Buffer.from('Coin,Quantity\nXTZ,4.5\n') });
-  await button(page, 'Reconcile').click();
-  await expect(page.getByRole('dialog', { name: /^As at/ })).toContainText(/XTZ-USD.*\+4.5/s);
+  await choose(page, 'The statement lists', 'Holdings');
+  await choose(page, 'From', 'Crypto provider');
+  await button(page.getByRole('dialog'), 'Reconcile').click();
+  await expect(page.getByRole('table', { name: 'Holdings' })).toContainText(/XTZ-USD.*\+4.5/s);
 });

@@ -1,4 +1,5 @@
 import { randomBytes } from 'node:crypto';
+import { openBank } from '../../dev/bank/bank.js';
 import { startExchange } from '../../dev/exchange/exchange.js';
 import { findParts } from '../../dev/findParts.js';
 import { createInvestor } from '../../dev/investors.js';
@@ -34,12 +35,12 @@ export async function prepareProduction({ investors, postgresUrl, clock = { now:
   const ctx = await createServer({ settings: readSettings(SETTINGS, env), clock });
   await ctx.system.claimDatabase('production');
   await ctx.instruments.upsert(STARTER_INSTRUMENTS);
-  const world = { ctx, clock, parts: await findParts() };
+  const world = { ctx, clock, bank: openBank(exchange), parts: await findParts() };
   const logins = [];
   while (logins.length < investors) {
     const login = await createInvestor(world, { crypto: true });
     // In a production database, the audit wants a bank statement behind every deposit.
-    for (const currency of ['AUD', 'USD']) await payByBank(ctx, { ...login, currency, amount: '9000000' });
+    for (const currency of ['AUD', 'USD']) await payByBank(world, { ...login, currency, amount: '9000000' });
     logins.push(login);
   }
   await ctx.close();

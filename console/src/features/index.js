@@ -1,5 +1,4 @@
 import { casesFeature } from './cases';
-import { cryptoFeature } from './crypto';
 import { customersFeature } from './customers';
 import { importsFeature } from './imports';
 import { linksFeature } from './links';
@@ -7,6 +6,7 @@ import { logFeature } from './log';
 import { mailFeature } from './mail';
 import { movesFeature } from './moves';
 import { privacyFeature } from './privacy';
+import { reconcileFeature } from './reconcile';
 import { restoreFeature } from './restore';
 import { supportFeature } from './support';
 import { tradingFeature } from './trading';
@@ -23,7 +23,7 @@ export const FEATURES = {
   trading: tradingFeature,
   transfers: transfersFeature,
   moves: movesFeature,
-  crypto: cryptoFeature,
+  reconcile: reconcileFeature,
   imports: importsFeature,
   privacy: privacyFeature,
   links: linksFeature,

@@ -8,8 +8,8 @@ const forKinds =
   ({ kind }) =>
     kinds.includes(kind);
 
-/** `reported` is a report that was not booked. Its ids are filled in, but its terms must come from the statement. */
-export function SettleOrderButton({ orderId, reported, title }) {
+/** `reported` is a report that was not booked. Its ids are filled in, but terms only where a statement has `stated` them. */
+export function SettleOrderButton({ orderId, reported, stated, title }) {
   const { t } = useTranslation('trading');
   const fields = labelled(t, [
     { name: 'kind', value: reported?.kind, type: 'select', options: optionsIn(t, 'settle.kinds') },
@@ -32,7 +32,7 @@ export function SettleOrderButton({ orderId, reported, title }) {
       heading={t('settle.heading')}
       confirmTitle={t('settle.title')}
       message={t('settle.message')}
-      fields={fields}
+      fields={fields.map(field => ({ ...field, value: stated?.[field.name] ?? field.value }))}
       run={line => runOperation('settle-order', { order_id: orderId, ...line })}
     />
   );

@@ -75,6 +75,13 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
     },
     import: () => ({ paths: [saved(TABLES.prices)] }),
     'reconcile-crypto': () => ({ file: saved(TABLES.coins) }),
+    'reconcile-holdings': () => ({ file: saved(TABLES.coins), venue: 'us_broker' }),
+    'reconcile-trades': () => ({ file: saved(TABLES.trades), venue: 'us_broker', date: '2027-03-01' }),
+    'reconcile-bank': () => ({ file: saved(TABLES.statement), balance: '9.00', date: '2027-03-01' }),
+    async 'file-bank-line'() {
+      await run('reconcile-bank', { file: saved(TABLES.statement), balance: '9.00' });
+      return { id: (await ctx.db.models.BankLine.findOne({ where: { narrative: 'Fee' } })).id, purpose: 'house' };
+    },
     'import-statement': () => ({ file: saved(TABLES.statement) }),
     backup: () => ({ file: newPath('.backup') }),
 

@@ -13,10 +13,11 @@ const NEW_PASSWORD = 'seven brolgas dance at dawn';
 
 export const TABLES = {
   prices: 'Date,Symbol,Open,High,Low,Close,Volume\n2027-02-01,MSFT,10,11,9,10,100\n',
+  trades: 'order_id,symbol,side,quantity,price\nA1,VOO,buy,1,500\n',
   coins: 'Symbol,Quantity\nBTC,1\n',
   statement: 'Date,Description,Amount\n2027-03-01,Direct credit,10.00\n2027-03-01,Fee,-1.00\n',
 };
-const upload = text => () => ({ form: { file: new File([text], 'table.csv') } });
+const upload = (text, fields) => () => ({ form: { file: new File([text], 'table.csv'), ...fields } });
 
 /** For each route that its schema alone cannot satisfy: the parts of a valid request, and who sends it `as`. */
 export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make }) {
@@ -207,6 +208,14 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     'GET /console/deposit-account': () => ({ query: { q: investor.account_id } }),
     'POST /console/imports': () => ({ form: { ...upload(TABLES.prices)().form, dry_run: 'false' } }),
     'POST /console/crypto-reconciliations': upload(TABLES.coins),
+    'POST /console/reconciliations/holdings': upload(TABLES.coins, { venue: 'us_broker' }),
+    'POST /console/reconciliations/trades': upload(TABLES.trades, { venue: 'us_broker', date: '2027-03-01' }),
+    'POST /console/reconciliations/bank': upload(TABLES.statement, { balance: '9.00', date: '2027-03-01' }),
+    'GET /console/reconciliations/{id}': withNew(async () => {
+      const form = new FormData();
+      form.set('file', upload(TABLES.coins)().form.file);
+      return accepted(await reviewer.post('/console/crypto-reconciliations', form)).id;
+    }),
     'POST /console/bank-statements': upload(TABLES.statement),
   };
 }

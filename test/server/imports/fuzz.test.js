@@ -3,7 +3,8 @@ import fc from 'fast-check';
 import { unzipSync, zipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { Refusal } from '#core/refusal';
-import { readStatement } from '../../../server/src/products/crypto/readStatement.js';
+import { readHoldings } from '../../../server/src/office/reconciliations/worker/readHoldings.js';
+import { readTrades } from '../../../server/src/office/reconciliations/worker/readTrades.js';
 import { readReferenceFile } from '../../../server/src/office/imports/readReferenceFile.js';
 import { FUZZ_TEST, fuzzOptions } from '../../support/fuzz.js';
 import { workbook } from '../../support/workbook.js';
@@ -20,6 +21,7 @@ const TABLES = [
   'Price,Close,Close\nTicker,AAA,BBB\nDate,,\n2026-01-30,1,2',
   'Series ID,FXRUSD\n30-Jan-2026,0.65',
   'Coin,Quantity\nBTC,1.5\nETH,20',
+  'Date,Order ID,Symbol,Side,Quantity,Price\n2027-03-02,A1,AAPL,buy,2,200.5',
 ].map(text => text.split('\n').map(line => line.split(',')));
 
 const AWKWARD = [
@@ -82,8 +84,11 @@ function expectStorable(key, value) {
 
 async function readsOrRefuses(bytes) {
   const parts = await readReferenceFile({ name: 'AAA.csv', bytes, saved_at: 1 }, {}).catch(acceptRefusal);
-  const coins = await readStatement(bytes, []).catch(acceptRefusal);
-  JSON.stringify(structuredClone([parts, [...coins]]), expectStorable);
+  const coins = await readHoldings(bytes, { market: 'CRYPTO' }).catch(acceptRefusal);
+  const { orders = [] } = await readTrades(bytes, { market: 'US', basis: 'trade', date: '2027-03-02' }).catch(
+    acceptRefusal,
+  );
+  JSON.stringify(structuredClone([parts, [...coins], [...orders]]), expectStorable);
 }
 
 test.for(Object.entries({ mistyped, rearranged, corrupted, 'corrupted inside its archive': corruptedInside }))(

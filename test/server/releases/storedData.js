@@ -4,6 +4,9 @@ const COLUMNS = `
   WHERE table_schema = 'public' AND table_type = 'BASE TABLE' AND table_name <> 'migrations'
   GROUP BY table_name ORDER BY table_name`;
 
+/** Tables whose rows a later release moved. */
+const MOVED_TO = { provider_reconciliations: 'reconciliations' };
+
 export const listTables = async db =>
   (await db.query(COLUMNS)).map(({ name, columns }) => ({ name, columns: columns.join() }));
 
@@ -16,7 +19,7 @@ export async function digestTables(db, tables) {
       name,
       columns,
       ...(await db.one(
-        `SELECT count(*)::int AS rows, md5(string_agg(${row}, '' ORDER BY ${row} COLLATE "C")) AS digest FROM ${name}`,
+        `SELECT count(*)::int AS rows, md5(string_agg(${row}, '' ORDER BY ${row} COLLATE "C")) AS digest FROM ${MOVED_TO[name] ?? name}`,
       )),
     });
   }

@@ -3,6 +3,7 @@ import { accepted, createApiClient } from '../../../dev/apiClient.js';
 import { startSandbox } from '../../../dev/sandbox.js';
 import { setStoryState } from '../../../dev/story.js';
 import { freshDatabase } from '../../support/freshDatabase.js';
+import { openDesk } from '../reconciliations/desk.js';
 
 const SUNDAY = '2027-03-07T01:00:00Z';
 const LEFT_FOR_CHECKS =
@@ -55,6 +56,20 @@ test('the main login has lived-in accounts whose books balance', async () => {
   const open = await sandbox.ctx.db.query('SELECT symbol FROM orders WHERE ended_at IS NULL');
   expect(open.filter(({ symbol }) => LEFT_FOR_CHECKS.includes(symbol))).toEqual([]);
   expect(await sandbox.ctx.operations.run('audit', {}, { actor: 'test' })).toMatchObject({ ok: true });
+});
+
+test("the test logins' history reconciles with nothing left over", async () => {
+  const desk = await openDesk({ ...sandbox, anonymous: sandbox.client() });
+  expect(await desk.balances()).toEqual([]);
+  for (const venue of ['us_broker', 'asx_broker', 'crypto_provider']) {
+    const dates = new Set((await desk.statement({ name: `${venue}-trades` })).match(/^\d{4}-\d\d-\d\d/gm));
+    expect(dates.size).toBeGreaterThan(2);
+    for (const date of dates) expect((await desk.venue('trades', { venue, date })).differences).toEqual([]);
+  }
+  for (const currency of ['AUD', 'USD'])
+    expect((await desk.bank(currency)).bank.parts.filter(({ part }) => !['house', 'unsettled'].includes(part))).toEqual(
+      [],
+    );
 });
 
 test('simulated dividends reach no other investor, and leave room for one that is entered', async () => {

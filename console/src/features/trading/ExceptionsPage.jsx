@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner, Button, momentColumn, Row, Stack, Text } from '../../kit';
 import { actionColumn, filterBy, ListPage, OpenButton, RowAction, runOperation, SettleOrderButton } from '../../parts';
 import { inWords, labelled, optionsIn } from '../../parts/fields';
+import { BankRemedy } from './BankRemedy';
 
 function Description({ exception }) {
   const { t } = useTranslation('trading');
@@ -38,7 +39,14 @@ function Remedies({ exception: { id, kind, message, detail, account_id: accountI
   return (
     <Row>
       {accountId && <OpenButton title={t('exceptions.customer')} path={`/customers/${accountId}`} />}
-      {orderId && <SettleOrderButton orderId={orderId} reported={kind === 'report_misfit' ? detail : null} />}
+      {orderId && (kind !== 'trade_difference' || detail.settle) && (
+        <SettleOrderButton
+          orderId={orderId}
+          reported={kind === 'report_misfit' ? detail : null}
+          stated={detail?.settle}
+        />
+      )}
+      {kind === 'bank_difference' && <BankRemedy message={message} detail={detail} />}
       <RowAction {...(kind === 'option_task' ? bookOption : resolve)} />
     </Row>
   );

@@ -16,7 +16,7 @@ import { addTransferRoutes } from './routes.js';
 import { registerSecondApprovals } from './secondAdmin.js';
 import { checkTransferSettings, TRANSFER_SETTINGS } from './settings.js';
 import { HELD_FOR_WITHDRAWALS } from './sql.js';
-import { creditMatched } from './statements/importStatement.js';
+import { creditMatched, readStatementFile } from './statements/importStatement.js';
 import { statementOperations } from './statements/operations.js';
 import { addStatementRoutes } from './statements/routes.js';
 import { prepareWithdrawable } from './withdrawable.js';
@@ -61,6 +61,7 @@ function setup(ctx) {
     findDepositAccount: name => findDepositAccount(ctx, name),
     prepareWithdrawable: account => prepareWithdrawable(ctx, account),
     mailHolders: (user, account, mail) => mailHolders(ctx, user, account, mail),
+    readStatement: (currency, bytes) => readStatementFile(ctx, currency, bytes),
     findWithdrawal: id => findWithdrawal(ctx, id),
     markPastPayment: (seen, actor) => markPastPayment(ctx, seen, actor),
     recordPastPayment: (payment, alongside) => recordPastPayment(ctx, payment, alongside),

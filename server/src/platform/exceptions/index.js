@@ -70,8 +70,12 @@ function setup({ db, http, clock }) {
   return {
     list,
     /** A `key` that was raised before is not raised again. */
-    raise: exception =>
-      db.insertRows('exceptions', [{ ...exception, raised_at: clock.now() }], 'ON CONFLICT (key) DO NOTHING'),
+    raise: (...exceptions) =>
+      db.insertRows(
+        'exceptions',
+        exceptions.map(exception => ({ ...exception, raised_at: clock.now() })),
+        'ON CONFLICT (key) DO NOTHING',
+      ),
     /** Inside the books it is the command that must not repeat, so no key is kept. */
     write: (book, exception) =>
       book.insert('exceptions', { account_id: book.accountId, ...exception, key: null, raised_at: book.now }),

@@ -5,8 +5,9 @@ import { models } from './models.js';
 import { createVenueLink } from './venue/venueLink.js';
 
 export { createCardLink } from './cards.js';
-export { LINK_SETTINGS, LINKS, ORDER_LINKS } from './linkSettings.js';
+export { LINK_SETTINGS, linkConfigsIn, LINKS, ORDER_LINKS } from './linkSettings.js';
 export { forgetOldMessages, noteGap, setNumbers } from './sql.js';
+export { orderIdOf } from './venue/orderIds.js';
 
 /** Brolga's connections to the outside, from its settings. None is opened until its holder starts it. */
 export function createLinks(ctx) {

@@ -1,16 +1,13 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { isCoin } from '#core/crypto/strategyLimit';
-import { addReconciliationRoutes } from './consoleRoutes.js';
 import { enableCrypto } from './enableCrypto.js';
 import { models } from './models.js';
-import { cryptoOperations } from './operations.js';
 import { addCryptoRoutes } from './routes.js';
 import { limitWarnings, roomForCoins, watchLimits } from './strategyLimit.js';
 
 function setup(ctx) {
   const { CryptoDeclaration, StrategyLimit } = ctx.db.models;
   addCryptoRoutes(ctx);
-  addReconciliationRoutes(ctx);
   ctx.jobs.add({ name: 'watch_strategy_limits', everyMs: 5 * MINUTE_MS, run: () => watchLimits(ctx) });
 
   ctx.hooks.on({
@@ -39,22 +36,7 @@ function setup(ctx) {
 
 export const cryptoArea = {
   name: 'crypto',
-  needs: [
-    'db',
-    'jobs',
-    'operations',
-    'http',
-    'uploads',
-    'exceptions',
-    'access',
-    'notifications',
-    'disclosures',
-    'instruments',
-    'books',
-    'accounts',
-    'orders',
-  ],
+  needs: ['db', 'jobs', 'http', 'access', 'notifications', 'disclosures', 'instruments', 'books', 'accounts', 'orders'],
   models,
-  operations: cryptoOperations,
   setup,
 };

@@ -1,4 +1,4 @@
-import { BOOLEAN, DAY, DECIMAL, idOf, INSTANT, JSONB, key, serial, table, TEXT, uuidKey } from '#platform/db';
+import { BOOLEAN, DAY, DECIMAL, idOf, INSTANT, JSONB, key, table, TEXT } from '#platform/db';
 
 export const models = {
   CryptoDeclaration: table('crypto_declarations', {
@@ -9,13 +9,4 @@ export const models = {
     warning_version: TEXT,
   }),
   StrategyLimit: table('strategy_limits', { account_id: key(idOf('Account')), limit_pct: DECIMAL, is_past: BOOLEAN }),
-  ProviderReconciliation: table('provider_reconciliations', {
-    id: uuidKey(),
-    seq: serial(),
-    as_at: INSTANT,
-    filename: TEXT,
-    lines: JSONB,
-    actor: TEXT,
-    created_at: INSTANT,
-  }),
 };

@@ -4,14 +4,6 @@ const RESULTS = `SELECT
   (SELECT coalesce(sum(proceeds_aud - cost_aud), 0) FROM disposals WHERE account_id = $1 AND symbol LIKE '%-USD') AS realised_aud`;
 export const cryptoResults = (db, accountId) => db.one(RESULTS, [accountId]);
 
-const CUSTOMERS_HELD = `
-  SELECT symbol, sum(qty) AS qty
-  FROM (SELECT account_id, symbol, qty FROM positions UNION ALL SELECT account_id, symbol, -qty FROM movements WHERE at >= $1) parts
-  JOIN accounts ON accounts.id = account_id
-  WHERE symbol LIKE '%-USD' AND type <> 'paper'
-  GROUP BY symbol HAVING sum(qty) <> 0`;
-export const coinsHeldAt = (db, instant) => db.query(CUSTOMERS_HELD, [instant]);
-
 const LIMITED = `
   SELECT accounts.*, limit_pct, is_past FROM strategy_limits JOIN accounts ON accounts.id = account_id
   WHERE is_past OR EXISTS (SELECT FROM positions WHERE account_id = accounts.id AND symbol LIKE '%-USD' AND qty > 0)`;

@@ -57,8 +57,11 @@ export async function importStatement(ctx, currency, lines) {
   };
 }
 
+export const readStatementFile = (ctx, currency, bytes) =>
+  ctx.uploads.read(READER, 'readStatement', bytes, { currency });
+
 export async function importStatementFile(ctx, currency, bytes) {
-  const { lines, notes } = await ctx.uploads.read(READER, 'readStatement', bytes, { currency });
+  const { lines, notes } = await readStatementFile(ctx, currency, bytes);
   return { ...(await importStatement(ctx, currency, lines)), notes };
 }
 

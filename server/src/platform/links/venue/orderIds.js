@@ -16,7 +16,7 @@ export const clientIdOf = (orderId, { hasShortIds }) =>
 /** Each cancel request needs an id of its own, which still names its order. */
 export const cancelIdOf = clientId => `${clientId}.${randomInt(36 ** 6).toString(36)}`;
 
-function orderIdOf(clientId, { hasShortIds }) {
+export function orderIdOf(clientId, { hasShortIds }) {
   const id = clientId.split('.')[0].toLowerCase();
   if (!hasShortIds || id.length !== SHORT_LENGTH || /[^0-9a-z]/.test(id)) return id;
   const number = [...id].reduce((total, digit) => total * 36n + BigInt(parseInt(digit, 36)), 0n);
