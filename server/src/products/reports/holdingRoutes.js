@@ -1,9 +1,9 @@
 import { costBaseOf } from '#core/tax/costBase';
-import { cash, listOf, pageQuery, readCursor, symbol, timeAndId, toPage } from '#platform/http';
+import { cash, listOf, pageQuery, readCursor, symbol, timeAndId, toPage, z } from '#platform/http';
 import { bookFundCosts } from './funds/costChanges.js';
 import { createResetPricer } from './read/resetPrices.js';
 import { parcelSchema, taxpayerSchema, transactionSchema } from './schemas.js';
-import { realisedOn, transactionsBefore, workerQueries } from './sql.js';
+import { realisedIn, transactionsBefore, workerQueries } from './sql.js';
 import { taxpayerOf } from './taxpayer.js';
 import { presentTransaction } from './transactions.js';
 
@@ -11,6 +11,8 @@ const HISTORIES = [
   { path: '/transactions', summary: "Every change to an account's holdings, newest first, with its value in AUD" },
   { path: '/crypto/history', summary: "An account's crypto transactions, with their values in AUD", scope: 'crypto' },
 ];
+
+const realised = cash.nullable().describe('Gains less losses on every sale of it, before indexation');
 
 export function addHoldingRoutes(ctx) {
   const { db } = ctx;
@@ -20,7 +22,7 @@ export function addHoldingRoutes(ctx) {
       path: '/parcels/:symbol',
       summary: "A holding's parcels, oldest first",
       response: listOf(parcelSchema, {
-        realised_aud: cash.nullable().describe('Gains less losses on every sale of it, before indexation'),
+        realised_aud: realised,
         taxpayer: taxpayerSchema,
       }),
     },
@@ -30,7 +32,20 @@ export function addHoldingRoutes(ctx) {
       const parcels = await db.models.Parcel.findAll({ where, order: ['acquired_at', 'seq'], raw: true });
       await createResetPricer({ query: workerQueries(db), now: ctx.clock.now() })(parcels);
       const items = parcels.map(parcel => ({ ...parcel, paid_aud: parcel.cost_aud, cost_aud: costBaseOf(parcel) }));
-      return { items, taxpayer: await taxpayerOf(ctx, account), ...(await realisedOn(db, account.id, params.symbol)) };
+      const [{ realised_aud } = { realised_aud: 0 }] = await realisedIn(db, account.id, params.symbol);
+      return { items, taxpayer: await taxpayerOf(ctx, account), realised_aud };
+    },
+  );
+
+  accountRoute(
+    {
+      path: '/realised',
+      summary: 'The realised result of each instrument that an account has sold',
+      response: listOf(z.object({ symbol: z.string(), realised_aud: realised })),
+    },
+    async account => {
+      await bookFundCosts(ctx, account);
+      return { items: await realisedIn(db, account.id) };
     },
   );
 

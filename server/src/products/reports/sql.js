@@ -177,10 +177,13 @@ export const transactionsBefore = (db, accountId, filter, before = ['infinity', 
   ]);
 
 // What took a cost below zero was a gain too, so every change counts in full.
-const REALISED = `SELECT CASE WHEN count(*) = count(cost_aud) THEN coalesce(sum(proceeds_aud - cost_aud - coalesce(changed, 0)), 0) END AS realised_aud
+const REALISED = `SELECT symbol, CASE WHEN count(*) = count(cost_aud) THEN coalesce(sum(proceeds_aud - cost_aud - coalesce(changed, 0)), 0) END AS realised_aud
   FROM disposals, LATERAL (SELECT sum(amount) AS changed FROM jsonb_to_recordset(cost_changes) change (amount numeric)) changes
-  WHERE account_id = $1 AND symbol = $2`;
-export const realisedOn = (db, accountId, symbol) => db.one(REALISED, [accountId, symbol]);
+  WHERE account_id = $1 AND ($2::text IS NULL OR symbol = $2)
+    AND disposed_at >= ALL (SELECT at FROM ledger_entries WHERE account_id = $1 AND kind IN ('paper_balance', 'paper_reset'))
+  GROUP BY symbol ORDER BY symbol`;
+/** A row for each symbol that was sold, or for just one. A paper account counts from its last reset. */
+export const realisedIn = (db, accountId, symbol = null) => db.query(REALISED, [accountId, symbol]);
 
 const LINKS = `
   SELECT report_links.*, used.* FROM report_links,
