@@ -94,6 +94,17 @@ export const OVERLAYS = [
     shows: t('options:expiring.fate.declined'),
   },
   { file: 'portfolio/PositionControls', at: '/portfolio?tab=positions', steps: [tap(/^Sort/)], shows: 'Best today' },
+  {
+    file: 'moves/HoldingsStep',
+    at: '/move-out',
+    steps: [
+      enter('Broker or share registry', 'New Broker'),
+      enter('Holder or account number', 'X1'),
+      tap('Continue'),
+      tap(/AAPL/),
+    ],
+    shows: 'Units to move',
+  },
   { file: 'paper/PaperScreen', at: '/paper', steps: [tap(t('paper:reset.short'))], shows: 'USD 100,000.00' },
   { file: 'plans/DeleteButton', at: `/plans/${ids.plans}`, steps: [tap('Delete plan')], shows: t('plans:delete.ask') },
 
