@@ -6,7 +6,7 @@ import { firstDayOf, yearOfDate } from '../tax/years.js';
 // what tax law adds to that cost, or takes off it, on each date.
 
 /** Changes of one date are netted, as a fund's are for a year. */
-export function withChange(changes, { on, amount }) {
+function withChange(changes, { on, amount }) {
   const earlier = changes?.find(change => change.on === on);
   const others = changes?.filter(change => change !== earlier) ?? [];
   const netted = {

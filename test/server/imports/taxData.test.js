@@ -11,14 +11,16 @@ async function read(content, name = 'file.csv') {
 }
 
 it('reads tax components, and names the rows that it cannot use', async () => {
-  const { entries, byDate, skipped } = await read(`symbol,ex_date,${COMPONENTS}
+  const { entries, byDate, skipped, notes } = await read(`symbol,ex_date,${COMPONENTS}
 ABC,2027-04-01,0.10,0.50,0.15,,,0.12,0.02,(0.12)
 ABC.AX,2027-04-01,1,0,0,0,0,0,0,0
 ABC.AX,2027-07-01,-1,0,0,0,0,0,0,0
-ABC.AX,2027-10-01,,,,,,,,`);
+ABC.AX,2027-10-01,,,,,,,,
+ABC.AX,2028-01-04,NaN,1,0,0,0,0,0,0`);
   expect(entries).toMatchObject([{ symbol: 'ABC.AX' }]);
   expect(byDate['2027-04-01']).toMatchObject({ franked_income: '0.5', foreign_tax: '0', cost_base_change: '-0.12' });
-  expect(skipped.map(({ line }) => line)).toEqual([3, 4, 5]);
+  expect(skipped.map(({ line }) => line)).toEqual([3, 4, 5, 6]);
+  expect(notes).toEqual(['Empty cells were read as zero in foreign_income, foreign_tax.']);
 });
 
 it.each([

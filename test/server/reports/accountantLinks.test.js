@@ -29,6 +29,7 @@ describe("an accountant's link", () => {
     expect(accepted(await fund.get(linksOf(fund))).items).toEqual([
       { ...link, url: undefined, open: undefined, use_count: 2, last_used_at: expect.any(String) },
     ]);
+    expect((await link.open('/tax.pdf?year=2027&scope=all')).status).toBe(200);
     expect((await brolga.client(link.url.split('/').at(-1)).get('/accounts')).status).toBe(401);
   });
 

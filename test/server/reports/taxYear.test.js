@@ -135,6 +135,17 @@ describe('the year-end pack', () => {
     expect(openPack(await report(investor, 'year-end.zip?year=2028'))['cash-statement.csv']).toMatchObject([line]);
   });
 
+  it('gives each USD movement in AUD at its own rate, and says that currency gains are left out', async () => {
+    const pack = openPack(await report(person, 'year-end.zip?year=2027'));
+    const lineOf = start => pack['cash-statement.csv'].find(row => row.Description.startsWith(start));
+    expect(['Sold 100 VOO', 'Sold 40 VOO', 'VOO distribution'].map(lineOf)).toMatchObject([
+      { Amount: '20000.00', 'USD per AUD': '0.6', 'Amount (AUD)': '33333.33' },
+      { Amount: '6000.00', 'USD per AUD': '0.4', 'Amount (AUD)': '15000.00' },
+      { Amount: '200.00', 'USD per AUD': '0.5', 'Amount (AUD)': '400.00' },
+    ]);
+    expect(pack['summary.csv'].map(row => row.Item).join()).toContain('on cash are not worked out');
+  });
+
   it('gives foreign income and yield in AUD, at the rate when each was paid', async () => {
     expect((await report(person, 'year-end?year=2027')).income).toMatchObject({
       foreign: '400.00',

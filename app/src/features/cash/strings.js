@@ -4,7 +4,7 @@ export const strings = {
   amount: 'Amount',
   currency: 'Currency',
   everything: 'Everything',
-  includesYield: 'Includes {{earned}} of yield, which is paid now.',
+  includesYield: 'Includes {{earned}} of yield, which is paid now, less tax if you have given no TFN.',
   tooMuch: 'The most you can use is {{most}}',
   availableIn: '{{currency}} available',
   availableAmount: '{{amount}} available',

@@ -85,6 +85,7 @@ export function SaleEstimate({ account, instrument, order, estimate }) {
           {listed => listed.map(parcel => <UsedParcel key={parcel.parcel_id} parcel={parcel} />)}
         </Shortened>
         <Text variant="caption" tone="muted">
+          {sale.parcels.some(parcel => parcel.awaited_cpi.length > 0) && `${t('sale.latestCpi')} `}
           {t('sale.notAdvice')}
         </Text>
       </Panel>

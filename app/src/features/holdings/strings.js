@@ -85,6 +85,7 @@ export const strings = {
     reliefs: { discount: 'the discount', both: 'the discount and indexation', indexation: 'indexation' },
     deferred_aud: 'Deferred part, to 30 June 2027',
     later_aud: 'Later part, after any indexation',
+    latestCpi: "The latest CPI stands in for this quarter's.",
     notAdvice: 'Before losses and any discount. This is not advice.',
   },
 };

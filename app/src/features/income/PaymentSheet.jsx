@@ -49,6 +49,9 @@ export function PaymentSheet({ payment, visible, withHolding, onClose }) {
             <Divider />
             <ValueRow label={t('fields.franked')} value={aud('franked_aud')} />
             <ValueRow label={t('fields.franking')} value={aud('franking_credit')} />
+            {payment.denied_credit > 0 && (
+              <ValueRow label={t('fields.denied')} hint={t('fields.deniedHint')} value={aud('denied_credit')} />
+            )}
           </>
         )}
         {payment.use && <PaymentUse payment={payment} onOpen={open} />}

@@ -79,6 +79,8 @@ export const strings = {
     gross: 'Before tax',
     franked: 'Franked amount',
     franking: 'Franking credit',
+    denied: 'Credit that cannot be claimed',
+    deniedHint: 'It needs an Australian resident, and units held for 45 days.',
     withheld: 'Tax withheld',
     net: 'After tax withheld',
     year: 'Taxed in',

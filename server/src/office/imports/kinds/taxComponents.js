@@ -6,6 +6,8 @@ import { SYMBOL_COLUMNS } from './symbolRows.js';
 function componentsIn(row) {
   const given = eachComponent(name => perUnit(row, name, { isSigned: name === 'cost_base_change' }));
   if (Object.values(given).every(value => value === null)) throw new RowProblem(row.line, 'no components');
+  const unknown = COMPONENTS.find(name => given[name] === null && row.text(name) !== null);
+  if (unknown) throw row.problem(unknown, 'is not a number');
   return eachComponent(name => given[name] ?? '0');
 }
 
@@ -16,6 +18,7 @@ function read(table, file) {
 
   const subject = table.has('symbol') ? undefined : subjectOf(table, { ...file, market: 'ASX' });
   const entries = new Map();
+  const rowsRead = [];
   const skipped = eachRow(table, row => {
     const [symbol, exDate] = [subject ?? symbolIn(row, 'symbol', 'ASX'), row.date('ex_date')];
     if (!exDate) throw new RowProblem(row.line, 'no ex-date');
@@ -24,8 +27,11 @@ function read(table, file) {
     const source = shortText(row, 'source') ?? file.source ?? null;
     const facts = { [exDate]: { value: componentsIn(row), source, saved_at: file.saved_at } };
     entries.set(`${symbol} ${exDate}`, { symbol, lines: [row.line], facts });
+    rowsRead.push(row);
   });
-  return { entries: [...entries.values()], skipped, subject };
+  const withGaps = COMPONENTS.filter(name => rowsRead.some(row => row.text(name) === null));
+  const notes = withGaps.length > 0 ? [`Empty cells were read as zero in ${withGaps.join(', ')}.`] : [];
+  return { entries: [...entries.values()], skipped, subject, notes };
 }
 
 export const taxComponents = {
