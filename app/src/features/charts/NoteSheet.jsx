@@ -1,4 +1,4 @@
-import { noteSchema } from '@brolga/core/charts/layout';
+import { noteSchema } from '@brolga/core/charts/layoutSchemas';
 import { useFormik } from 'formik';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';

@@ -1,4 +1,4 @@
-import { messageSchema } from '@brolga/core/support';
+import { messageSchema } from '@brolga/core/supportMessage';
 import { useFormik } from 'formik';
 import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,5 @@
-import { EMPTY_LAYOUT, layoutSchema } from '#core/charts/layout';
+import { EMPTY_LAYOUT } from '#core/charts/layout';
+import { layoutSchema } from '#core/charts/layoutSchemas';
 import { editDrawings, editIndicators, findDrawing, haveSamePoints } from '#core/charts/layoutEdits';
 import { drawingAfterSplit, rescaleDrawing } from '#core/charts/splitDrawings';
 import { Refusal } from '#core/refusal';

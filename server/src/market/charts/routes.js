@@ -1,4 +1,4 @@
-import { drawingSchema, layoutEditSchema, layoutSchema } from '#core/charts/layout';
+import { drawingSchema, layoutEditSchema, layoutSchema } from '#core/charts/layoutSchemas';
 import { found } from '#core/refusal';
 import { id, timestamp, z } from '#platform/http';
 

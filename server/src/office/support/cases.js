@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { Op } from 'sequelize';
 import { found, Refusal } from '#core/refusal';
-import { messageSchema, SUPPORT_STATUSES } from '#core/support';
+import { SUPPORT_STATUSES } from '#core/support';
+import { messageSchema } from '#core/supportMessage';
 import { id, retryId, timestamp, z } from '#platform/http';
 
 const MOST_MESSAGES = 200;
