@@ -6,6 +6,7 @@ import { ids, replies } from '../backend/routes/recorded';
 
 const { t } = i18next;
 const APPLICATION = `/applications/${ids.applications}`;
+const OPEN_ORDER = replies['GET /accounts/{id}/orders'].items.find(({ id }) => id === ids.openOrder);
 const NOTE = { id: 'note', tool: 'text', text: 'Earnings', points: [{ ts: Date.parse(NOW), price: 500 }] };
 
 const tap = name => () => press(name);
@@ -87,6 +88,21 @@ export const OVERLAYS = [
     shows: 'A second one.',
   },
   { file: 'orders/CancelButton', at: '/orders', steps: [tap('Cancel Buy 4 AAPL')], shows: 'Buy 4 AAPL' },
+  {
+    file: 'orders/CancelButton',
+    given: amended('GET /accounts/{id}/orders', { items: [OPEN_ORDER, { ...OPEN_ORDER, id: ids.orders }] }),
+    at: '/orders',
+    steps: [tap('Cancel all')],
+    shows: 'Cancel all 2 open orders',
+  },
+  { file: 'orders/DatesChip', at: '/orders?tab=filled', steps: [tap('All dates')], shows: 'This financial year' },
+  {
+    file: 'ticket/AtOnceNotice',
+    given: amended('GET /orders/{id}', { side: 'sell', qty: '1' }),
+    at: `/orders/${ids.openOrder}/change`,
+    steps: [tap(t('ticket:atOnce.stop'))],
+    shows: 'holds the units that the stop needs',
+  },
   {
     file: 'options/ExpiringOptions',
     at: '/portfolio?tab=positions',

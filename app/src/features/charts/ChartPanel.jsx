@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { usePreference } from '../../hooks';
-import { openPath, pathTo } from '../../navigation';
+import { LazyBoundary, lazyNamed, openPath, pathTo } from '../../navigation';
 import { Banner, EmptyState, QueryView, useKit } from '../../shared';
 import { ChartCanvas } from './canvas/ChartCanvas';
 import { ChartSkeleton } from './ChartSkeleton';
@@ -12,12 +12,13 @@ import { ChartToolbar } from './ChartToolbar';
 import { DrawingBar } from './DrawingBar';
 import { DrawingSheet } from './DrawingSheet';
 import { IndicatorSheet } from './IndicatorSheet';
-import { NoteSheet } from './NoteSheet';
 import { useCandles } from './queries';
 import { useDrawingEditor } from './useDrawingEditor';
 import { useLayout } from './useLayout';
 import { useLiveCandles } from './useLiveCandles';
 import { useSplitTime } from './useSplitTime';
+
+const NoteSheet = lazyNamed(() => import('./NoteSheet'), 'NoteSheet');
 
 const HEIGHT_PER_PANE = 70;
 
@@ -31,7 +32,7 @@ function LiveCanvas({ history, instrument, interval, splitTime, ...canvas }) {
     <ChartCanvas
       candles={candles}
       interval={interval}
-      market={instrument.market}
+      instrument={instrument}
       label={t('description', { symbol: instrument.symbol, interval })}
       onNearStart={canFetchOlder ? () => history.fetchNextPage({ cancelRefetch: false }) : undefined}
       {...canvas}
@@ -119,7 +120,9 @@ export function ChartPanel({ instrument, height, isFullScreen }) {
         <IndicatorSheet specs={indicators} onChange={next => saved.change({ indicators: next })} onClose={closeSheet} />
       )}
       {sheet === 'tools' && <DrawingSheet editor={editor} onClose={closeSheet} />}
-      {editor.note && <NoteSheet note={editor.note} onSave={editor.put} onClose={editor.cancel} />}
+      <LazyBoundary>
+        {editor.note && <NoteSheet note={editor.note} onSave={editor.put} onClose={editor.cancel} />}
+      </LazyBoundary>
     </View>
   );
 }

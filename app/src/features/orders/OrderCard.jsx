@@ -5,8 +5,8 @@ import { openPath, pathTo } from '../../navigation';
 import { Badge, Divider, formatMoment, Row, Stack, Stat, StatRow, Tappable, Text } from '../../shared';
 import { space } from '../../theme';
 import { PaperBadge, useMoney } from '../accounts';
-import { canCancel, CancelButton } from './CancelButton';
-import { filledText, hasTraded, leadingPrice } from './figures';
+import { CancelButton } from './CancelButton';
+import { canCancel, filledText, hasTraded, leadingPrice, sourceText } from './figures';
 import { OrderBadge } from './OrderBadge';
 
 export const SIDE_TONES = { buy: 'gain', sell: 'loss' };
@@ -14,6 +14,7 @@ export const SIDE_TONES = { buy: 'gain', sell: 'loss' };
 export function OrderCard({ order }) {
   const { t } = useTranslation('orders');
   const money = useMoney();
+  const source = sourceText(order, t);
   const price = leadingPrice(order);
   return (
     <View>
@@ -25,7 +26,7 @@ export function OrderCard({ order }) {
             </Text>
             <OrderBadge order={order} />
             {order.is_paper && <PaperBadge />}
-            {order.source !== 'manual' && <Badge title={t(`sources.${order.source}`)} />}
+            {source && <Badge title={source} style={styles.name} />}
           </Row>
           <Text variant="small" tone="muted">
             <Text weight="medium" tone={SIDE_TONES[order.side]}>

@@ -2,10 +2,12 @@ import { formatDate } from '@brolga/core/calendar/dates';
 import { formatMoney, formatPrice } from '@brolga/core/format';
 import { isOpen } from '@brolga/core/orders/states';
 import { useTranslation } from 'react-i18next';
+import { openPath, pathTo } from '../../navigation';
 import { copyText } from '../../services/device/clipboard';
-import { formatFullMoment, IconButton, Section, showToast, ValueRow } from '../../shared';
+import { formatFullMoment, IconButton, Section, showToast, TextLink, ValueRow } from '../../shared';
 import { space } from '../../theme';
 import { useCurrentAccount } from '../accounts';
+import { sourceText } from './figures';
 
 export function OrderDetails({ order }) {
   const { t } = useTranslation('orders');
@@ -14,7 +16,7 @@ export function OrderDetails({ order }) {
   const lastFill = order.fills[order.fills.length - 1];
   const details = {
     account: accounts.find(account => account.id === order.account_id)?.name,
-    source: order.source !== 'manual' && t(`sources.${order.source}`),
+    source: sourceText(order, t),
     type: t(`types.${order.type}`),
     amount: order.notional && formatMoney(order.notional, order.currency),
     limit: price(order.limit_price),
@@ -42,6 +44,9 @@ export function OrderDetails({ order }) {
           <IconButton icon="content-copy" size={16} label={t('status.copy')} onPress={copyId} style={{ margin: -13 }} />
         }
       />
+      {['autoinvest', 'diy'].includes(order.source) && order.source_id && (
+        <TextLink title={t('status.run')} icon="arrow-right" onPress={() => openPath(pathTo.run(order.source_id))} />
+      )}
     </Section>
   );
 }

@@ -19,10 +19,10 @@ import {
   TextLink,
 } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
-import { PaperBadge } from '../accounts';
+import { can, PaperBadge, useAccountOf } from '../accounts';
 import { InstrumentRow, QuoteStat, shown } from '../instrument';
-import { canCancel, CancelButton, canChange } from './CancelButton';
-import { filledText } from './figures';
+import { CancelButton } from './CancelButton';
+import { canCancel, canChange, filledText } from './figures';
 import { OrderBadge } from './OrderBadge';
 import { OrderDetails } from './OrderDetails';
 import { OrderCash, OrderCharges } from './OrderMoney';
@@ -54,7 +54,8 @@ function Progress({ order }) {
 function Actions({ order }) {
   const { t } = useTranslation('orders');
   const isOffline = useIsOffline();
-  if (canCancel(order)) {
+  const mayTrade = can(useAccountOf(order), 'trade');
+  if (mayTrade && canCancel(order)) {
     return (
       <Row>
         <CancelButton order={order} size="large" grow />
@@ -71,7 +72,14 @@ function Actions({ order }) {
   }
   return (
     <Row>
-      <Button title={t('status.again')} variant="secondary" grow onPress={() => openPath(pathTo.trade(order.symbol))} />
+      {mayTrade && (
+        <Button
+          title={t('status.again')}
+          variant="secondary"
+          grow
+          onPress={() => openPath(pathTo.trade(order.symbol))}
+        />
+      )}
       <Button title={t('status.portfolio')} grow onPress={() => openPath(pathTo.portfolio({ tab: 'positions' }))} />
     </Row>
   );

@@ -1,6 +1,19 @@
 import { formatAveragePrice, formatPrice, formatQty } from '@brolga/core/format';
+import { dec } from '@brolga/core/money';
+import { isOpen, isStopSale } from '@brolga/core/orders/states';
 
 export const hasTraded = order => Number(order.filled_qty) > 0;
+export const unfilled = order => dec(order.qty).minus(order.filled_qty);
+export const canCancel = order => isOpen(order) && !order.cancel_requested_at;
+export const canChange = order => canCancel(order) && order.type === 'limit' && !order.awaits_original;
+
+/** What placed an order, such as "Auto-Invest: Core". Null for one from the ticket. */
+export function sourceText(order, t) {
+  const { source, source_name: name } = order;
+  if (source === 'manual') return isStopSale(order) ? t('orders:sources.stop') : null;
+  const kind = t(`orders:sources.${source}`);
+  return name ? t('orders:sources.named', { kind, name }) : kind;
+}
 
 const isByAmount = order => order.side === 'buy' && Boolean(order.notional);
 

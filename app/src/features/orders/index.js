@@ -2,10 +2,9 @@ import { lazyNamed, screen } from '../../navigation';
 import { OrderUpdates } from './OrderUpdates';
 import { strings } from './strings';
 
-export { canCancel } from './CancelButton';
-export { hasTraded } from './figures';
+export { canChange, hasTraded, unfilled } from './figures';
 export { AllOrders, RecentOrders } from './OrderLists';
-export { orderEndpoint, useOrder } from './queries';
+export { orderEndpoint, useCancelOrder, useOrder, useOrders } from './queries';
 export { orderPlaced, showPlaced } from './showPlaced';
 
 export default {

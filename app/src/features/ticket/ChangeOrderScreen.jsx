@@ -1,18 +1,19 @@
 import { formatQty } from '@brolga/core/format';
 import { describeOrder } from '@brolga/core/orders/progress';
 import { useTranslation } from 'react-i18next';
-import { openPath, pathTo, useFollowAccount, useFollowSymbol } from '../../navigation';
+import { openPath, pathTo, useFollowAccount, useFollowSymbol, useIsDocked } from '../../navigation';
 import { Banner, EmptyState, QueryView, Screen } from '../../shared';
 import { useAccounts } from '../accounts';
 import { useInstrument } from '../instrument';
-import { canCancel, hasTraded, useOrder } from '../orders';
+import { canChange, hasTraded, useOrder } from '../orders';
 import { Ticket, ticketSkeleton } from './Ticket';
 
 function Change({ order, proposedLimit }) {
   const { t } = useTranslation('ticket', { keyPrefix: 'change' });
   const account = useAccounts().data?.items.find(({ id }) => id === order.account_id);
+  const isDocked = useIsDocked();
   const query = useInstrument(order.symbol);
-  if (order.type !== 'limit' || !canCancel(order)) {
+  if (!canChange(order)) {
     const back = () => openPath(pathTo.order(order.replaced_by_id ?? order.id), { replace: true });
     return (
       <EmptyState
@@ -39,7 +40,7 @@ function Change({ order, proposedLimit }) {
               instrument={instrument}
               original={order}
               proposedLimit={proposedLimit}
-              withQuote
+              withQuote={!isDocked}
               replacesScreen
             />
           )

@@ -1,18 +1,19 @@
 import { formatDecimal, formatMoney, formatPercent, formatPrice, formatQty } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { Divider, formatMoment, Panel, useKit, ValueRow } from '../../shared';
+import { likely } from './readTicket';
 
 /** The itemised estimate. `priced` is the ticket's own review, or the server's draft once there is one. */
 export function CostPanel({ request, priced, facts: { account, instrument, rates, session } }) {
   const { t } = useTranslation('ticket', { keyPrefix: 'costs' });
   const { isOnHold } = useKit();
   const { side, pay_currency: payCurrency } = request;
-  const { estimate } = priced;
+  const estimate = likely(priced.estimate);
   const isConverted = payCurrency !== instrument.currency;
   const isFree = ['etf', 'crypto'].includes(instrument.class);
   const figure = (name, currency = instrument.currency) => (estimate ? formatMoney(estimate[name], currency) : null);
   const factors = estimate && [
-    formatQty(priced.qty),
+    formatQty(estimate.qty ?? priced.qty),
     instrument.multiplier > 1 && instrument.multiplier,
     formatPrice(estimate.price),
   ];

@@ -5,17 +5,19 @@ import { useIsOffline } from '../../hooks';
 import { openPath, pathTo, Slot, slotEntries } from '../../navigation';
 import { AdviceNotice, Banner, Bone, QueryView, Row, Skeleton, Stack } from '../../shared';
 import { radius, sizes, space } from '../../theme';
-import { isPaper, PaperBanner, usePositions } from '../accounts';
+import { can, isPaper, PaperBanner, usePositions } from '../accounts';
 import { useDisclosure } from '../disclosures';
 import { useTradingRules } from '../instrument';
 import { useDoubtNotice } from '../requests';
+import { AtOnceNotice, AtOnceReminder } from './AtOnceNotice';
 import { ChoiceNotice } from './ChoiceNotice';
 import { ConfirmButton } from './ConfirmButton';
 import { CostPanel } from './CostPanel';
 import { Funding } from './Funding';
 import { obstaclesOf } from './obstacles';
 import { QuoteColumn } from './QuoteColumn';
-import { selectPlacedCount } from './slice';
+import { likely } from './readTicket';
+import { selectTicketStarts } from './slice';
 import { TicketFields } from './TicketFields';
 import { usePlacement } from './usePlacement';
 import { useTicket } from './useTicket';
@@ -53,7 +55,8 @@ function TicketForm({ withQuote, replacesScreen, ...given }) {
   const doubtNotice = useDoubtNotice();
 
   const { errors, ...inForm } = obstaclesOf(ticket, t);
-  const waitingFor = doubtNotice || (isOffline && t('blocked.offline'));
+  const notPermitted = !can(account, 'trade') && t('accounts:notPermitted.trade', { name: account.name });
+  const waitingFor = notPermitted || doubtNotice || (isOffline && t('blocked.offline'));
   const obstacle = waitingFor ? { reason: waitingFor } : inForm;
   const isGated = account.state === 'active' && slotEntries('ticket.gates', { account, instrument }).length > 0;
   const toSend = { ...request, replaces_id: original?.id };
@@ -76,6 +79,7 @@ function TicketForm({ withQuote, replacesScreen, ...given }) {
         <Funding ticket={ticket} />
       </Stack>
       <ChoiceNotice ticket={ticket} />
+      <AtOnceNotice ticket={ticket} />
       <CostPanel request={placement.draft ?? request} priced={placement.draft ?? review} facts={facts} />
       {review.warnings.map(({ code, message }) => (
         <Banner key={code} tone="warning" message={message} />
@@ -85,9 +89,10 @@ function TicketForm({ withQuote, replacesScreen, ...given }) {
         account={account}
         instrument={instrument}
         order={{ ...request, qty: review.qty?.toFixed() ?? null }}
-        estimate={review.estimate}
+        estimate={likely(review.estimate)}
       />
       {placement.error && shallowEqual(placement.refused, toSend) && <Refusal error={placement.error} />}
+      {!obstacle.reason && <AtOnceReminder ticket={ticket} />}
       {isGated ? (
         <Slot name="ticket.gates" account={account} instrument={instrument} />
       ) : (
@@ -108,7 +113,7 @@ export function Ticket(props) {
   const rules = useTradingRules();
   const holdings = usePositions(props.account.id);
   // A placed order clears the ticket, so that going back to it cannot repeat the order by accident.
-  const key = `${props.account.id} ${props.instrument.symbol} ${useSelector(selectPlacedCount)}`;
+  const key = `${props.account.id} ${props.instrument.symbol} ${useSelector(selectTicketStarts)}`;
   return (
     <QueryView query={holdings} skeleton={ticketSkeleton}>
       {() => (

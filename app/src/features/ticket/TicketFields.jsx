@@ -5,10 +5,12 @@ import { quotedPrice, stepPrice, tickDown, tickUp } from '@brolga/core/orders/pr
 import { tradeOf } from '@brolga/core/orders/pricing';
 import { qtyStep, takesFractions } from '@brolga/core/orders/sizes';
 import { useTranslation } from 'react-i18next';
+import { openPath } from '../../navigation';
 import { asTyped, PercentTrack, Row, SelectField, Stack, StepperField } from '../../shared';
 import { space, useHasLargeText } from '../../theme';
 import { sizeFor } from './readTicket';
 import { SideToggle } from './SideToggle';
+import { stopPathFor } from './stopInstead';
 
 const AMOUNT_STEP = 10;
 
@@ -60,6 +62,8 @@ export function TicketFields({ ticket, errors, onSubmit }) {
     label: t(`orders:types.${value}`),
     hint: t(`typeHints.${value}`, { percent }),
   }));
+  const stopPath = stopPathFor(ticket);
+  if (stopPath) types.push({ value: 'stop', label: t('stopType'), hint: t('typeHints.stop') });
   const tifs = [
     { value: 'day', label: t('orders:tifs.day'), hint: t(isCoin ? 'tifHints.cryptoDay' : 'tifHints.day') },
     {
@@ -69,6 +73,11 @@ export function TicketFields({ ticket, errors, onSubmit }) {
       hint: t(type === 'market' ? 'tifHints.gtcNeedsLimit' : 'tifHints.gtc', { days: rates.gtc_days }),
     },
   ];
+
+  function chooseType(next) {
+    if (next === 'stop') openPath(stopPath);
+    else if (next !== type) change({ type: next, limit: suggestedLimit(facts, side) });
+  }
 
   function stepLimit(direction) {
     const from = request.limit_price ?? facts.quote?.last ?? 0;
@@ -97,7 +106,7 @@ export function TicketFields({ ticket, errors, onSubmit }) {
           options={types}
           value={type}
           disabled={Boolean(original)}
-          onChange={next => next !== type && change({ type: next, limit: suggestedLimit(facts, side) })}
+          onChange={chooseType}
         />
         <SelectField
           compact

@@ -1,7 +1,8 @@
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { LazyBoundary, openPath, pathTo, Slot, slotEntries, useDock } from '../../navigation';
+import { useSelector } from 'react-redux';
+import { LazyBoundary, lazyNamed, openPath, pathTo, Slot, slotEntries, useDock } from '../../navigation';
 import {
   Chips,
   Divider,
@@ -23,12 +24,16 @@ import { ChainButton, LastPrice, QuoteStat, StatusBadges, SymbolButton } from '.
 import { AllOrders } from '../orders';
 import { InstrumentList, WatchButton } from '../watchlist';
 import { SkipLink } from './SkipLink';
+import { selectTicketStarts } from './slice';
 import { Ticket, ticketSkeleton } from './Ticket';
 
 // Below this the chart needs the watchlist's room.
 const WIDTH_FOR_LISTS = 1280;
 const WIDTH_FOR_DAY_RANGE = 800;
 const FILTERS = ['all', 'US', 'ASX', 'etf', 'crypto'];
+const OWN_TABS = [
+  { key: 'positions', title: 'ticket:positions.title', component: lazyNamed(() => import('./Positions'), 'Positions') },
+];
 
 function Lists({ account, symbol, onPick }) {
   const { t } = useTranslation('watchlist', { keyPrefix: 'lists' });
@@ -78,6 +83,25 @@ function QuoteBar({ instrument, onPick }) {
   );
 }
 
+function AccountLists({ account }) {
+  const { t } = useTranslation('ticket');
+  const [isLarge, setIsLarge] = useState(false);
+  const resize = (
+    <IconButton
+      icon={isLarge ? 'chevron-down' : 'chevron-up'}
+      label={t(isLarge ? 'lists.shrink' : 'lists.enlarge')}
+      onPress={() => setIsLarge(!isLarge)}
+      style={styles.resize}
+    />
+  );
+  return (
+    <Stack gap={0} style={[styles.orders, isLarge && styles.largeOrders]}>
+      <Divider />
+      <AllOrders key={account.id} account={account} leading={OWN_TABS} trailing={resize} />
+    </Stack>
+  );
+}
+
 function TicketColumn({ ref, account, instrument, ticket }) {
   const { t } = useTranslation('ticket');
   const [tab, setTab] = useState('ticket');
@@ -112,6 +136,7 @@ export function Workspace({ query, symbol, onPick, ticket }) {
   const { account } = useCurrentAccount();
   const column = useRef(null);
   const docked = useDock();
+  const ticketStarts = useSelector(selectTicketStarts);
   const hasLists = useWindowDimensions().width >= WIDTH_FOR_LISTS;
   return (
     <Screen inTab scroll={false} width="full">
@@ -133,17 +158,14 @@ export function Workspace({ query, symbol, onPick, ticket }) {
               )}
             </QueryView>
           </Stack>
-          {account && (
-            <Stack gap={0} style={styles.orders}>
-              <Divider />
-              <AllOrders key={account.id} account={account} />
-            </Stack>
-          )}
+          {account && <AccountLists account={account} />}
         </Stack>
         <Divider vertical />
         <Stack gap={0} style={styles.ticket}>
           {docked ??
-            (query.data && <TicketColumn ref={column} account={account} instrument={query.data} ticket={ticket} />)}
+            (query.data && (
+              <TicketColumn key={ticketStarts} ref={column} account={account} instrument={query.data} ticket={ticket} />
+            ))}
         </Stack>
       </Row>
     </Screen>
@@ -155,5 +177,7 @@ const styles = StyleSheet.create({
   ticket: { width: sizes.ticket },
   quoteBar: { minHeight: 66, paddingLeft: space.gutter, paddingRight: space.xs, paddingVertical: space.xs },
   stats: { flexGrow: 1 },
-  orders: { height: '30%', minHeight: 180 },
+  orders: { height: '35%', minHeight: 200 },
+  largeOrders: { height: '62%' },
+  resize: { marginHorizontal: space.xs },
 });

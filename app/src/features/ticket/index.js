@@ -1,4 +1,4 @@
-import { screen } from '../../navigation';
+import { lazyNamed, screen } from '../../navigation';
 import { ticketSlice } from './slice';
 import { strings } from './strings';
 
@@ -15,4 +15,5 @@ export default {
       docks: true,
     }),
   ],
+  slots: { 'chart.levels': [{ key: 'trades', component: lazyNamed(() => import('./TradeLines'), 'TradeLines') }] },
 };

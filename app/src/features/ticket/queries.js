@@ -1,7 +1,10 @@
 import { approvalSubject } from '@brolga/core/approvalSubject';
 import { api } from '../../services/api';
+import { useAccountPart } from '../accounts';
 import { orderEndpoint } from '../orders';
 import { sendMoneyRequest } from '../requests';
+
+export const useRealised = accountId => useAccountPart(accountId, 'realised');
 
 export const draftOrder = (account, request) => api.post(`/accounts/${account.id}/orders`, request);
 

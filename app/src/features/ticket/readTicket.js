@@ -9,6 +9,20 @@ const MAX_WHILE_MOVING_PCT = '99.5';
 
 export const otherCurrency = currency => CURRENCIES.find(each => each !== currency);
 
+/** An estimate at the price that the order is likely to get, which is the quote for a limit that would trade at once. */
+export const likely = estimate => estimate && { ...estimate, ...estimate.at_once };
+
+export function blankValues(instrument, side) {
+  const sizeBy = instrument.class === 'crypto' ? 'notional' : 'qty';
+  return { side, type: 'market', tif: 'day', sizeBy, size: '', limit: '', payCurrency: null, percent: null };
+}
+
+export const saleValues = (instrument, qty) => ({
+  ...blankValues(instrument, 'sell'),
+  sizeBy: 'qty',
+  size: qty.toFixed(),
+});
+
 /** The instrument's own currency, which costs no FX fee, unless it is all but empty and the other is not. */
 function fundedCurrency({ currency }, available, fxRate) {
   const other = otherCurrency(currency);

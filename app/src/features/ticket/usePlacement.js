@@ -11,15 +11,26 @@ import { useAcknowledgement } from './useAcknowledgement';
 const NO_BREAK_SPACE = '\u00a0';
 
 function wordsFor(draft, account, t) {
-  const title = t(`approval.${draft.side}`, {
+  const isQueued = draft.release_at > draft.created_at;
+  const likely = draft.estimate.at_once;
+  // A phone's own prompt shows nothing but the title.
+  const title = t(likely ? `approval.${isQueued ? 'atOpen' : 'atOnce'}.${draft.side}` : `approval.${draft.side}`, {
+    likely: likely && `${draft.currency}${NO_BREAK_SPACE}${formatPrice(likely.price)}`,
     order: describeOrder(draft, draft),
     most: formatMoney(draft.estimate.max_total, draft.pay_currency).replace(' ', NO_BREAK_SPACE),
-    price: `${draft.currency} ${formatPrice(workingLimit(draft))}`,
+    price: `${draft.currency}${NO_BREAK_SPACE}${formatPrice(workingLimit(draft))}`,
   });
-  const timing = draft.release_at > draft.created_at ? 'queued' : 'now';
+  const paragraphs = [
+    likely &&
+      t(`approval.likely.${draft.side}`, {
+        why: t(`atOnce.why.${draft.side}`),
+        total: formatMoney(draft.estimate.at_once.pay_total, draft.pay_currency),
+      }),
+    t(`approval.${isQueued ? 'queued' : 'now'}`, { account: account.name, time: formatMoment(draft.release_at) }),
+  ];
   return {
     title: draft.is_paper ? t('approval.paper', { title }) : title,
-    message: t(`approval.${timing}`, { account: account.name, time: formatMoment(draft.release_at) }),
+    message: paragraphs.filter(Boolean).join('\n\n'),
   };
 }
 

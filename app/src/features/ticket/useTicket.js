@@ -7,27 +7,31 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'react-redux';
 import { useFeedStatus, useQuote } from '../../hooks';
-import { asTyped } from '../../shared';
+import { asTyped, readNumber } from '../../shared';
 import { useFxRate } from '../accounts';
-import { readTicket, withChanges } from './readTicket';
+import { unfilled } from '../orders';
+import { blankValues, readTicket, withChanges } from './readTicket';
 import { ticketKept } from './slice';
+import { useShowLimit } from './typedLimit';
 
-const unfilled = order => dec(order.qty).minus(order.filled_qty);
-
-function blankValues(instrument, side) {
-  const sizeBy = instrument.class === 'crypto' ? 'notional' : 'qty';
-  return { side, type: 'market', tif: 'day', sizeBy, size: '', limit: '', payCurrency: null, percent: null };
-}
-
-const valuesOf = order => ({
+const valuesOf = (order, proposedLimit) => ({
   ...blankValues(order, order.side),
   type: order.type,
   tif: order.tif,
   sizeBy: 'qty',
   size: unfilled(order).toFixed(),
-  limit: asTyped(formatPrice(order.limit_price)),
+  limit: asTyped(formatPrice(readNumber(proposedLimit ?? '').value ?? order.limit_price)),
   payCurrency: order.pay_currency,
 });
+
+/** What was last typed, if that was for this account, instrument and side. */
+function startingValues({ kept }, accountId, instrument, side) {
+  const isSameTicket =
+    kept?.accountId === accountId &&
+    kept.symbol === instrument.symbol &&
+    (side ?? kept.values.side) === kept.values.side;
+  return isSameTicket ? { ...kept.values, percent: null } : blankValues(instrument, side ?? 'buy');
+}
 
 /** The cash in each currency and the units that the order may use. What an `original` holds passes to its replacement. */
 function meansOf({ cash, items }, symbol, original) {
@@ -40,27 +44,28 @@ function meansOf({ cash, items }, symbol, original) {
 }
 
 /** The ticket's form, priced and judged at each keystroke and tick by the function that the server uses. */
-export function useTicket({ account, instrument, holdings, rules, side, onSideChange, original }) {
+export function useTicket({ account, instrument, holdings, rules, side, onSideChange, original, proposedLimit }) {
   const { t } = useTranslation('ticket');
   const store = useStore();
   const { symbol } = instrument;
 
-  const [initialValues] = useState(() => {
-    if (original) return valuesOf(original);
-    const { kept } = store.getState().ticket;
-    const isSameTicket =
-      kept?.accountId === account.id && kept.symbol === symbol && (side ?? kept.values.side) === kept.values.side;
-    return isSameTicket ? { ...kept.values, percent: null } : blankValues(instrument, side ?? 'buy');
-  });
+  const [initialValues] = useState(() =>
+    original
+      ? valuesOf(original, proposedLimit)
+      : startingValues(store.getState().ticket, account.id, instrument, side),
+  );
   const { values, setValues } = useFormik({ initialValues });
 
   useEffect(() => {
-    if (side) setValues(current => (current.side === side ? current : blankValues(instrument, side)));
-  }, [side, instrument, setValues]);
+    if (!side) return;
+    const starting = startingValues(store.getState().ticket, account.id, instrument, side);
+    setValues(current => (current.side === side ? current : starting));
+  }, [side, account.id, instrument, setValues, store]);
 
   const fxRate = useFxRate() ?? rules.fxRate;
   const { available, position } = meansOf(holdings, symbol, original);
   const read = readTicket(values, { instrument, available, fxRate }, t);
+  useShowLimit(read.request);
 
   function change(changes) {
     // The currency on show stays from the first touch, whatever cash arrives afterwards.

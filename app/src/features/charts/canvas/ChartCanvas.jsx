@@ -3,6 +3,7 @@ import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { Slot } from '../../../navigation';
 import { IconButton } from '../../../shared';
 import { makeStyles } from '../../../theme';
 import { Axes } from './Axes';
@@ -41,18 +42,19 @@ function useProjected({ frame, editor, moving, pointer }) {
   }, [frame, drawings, tool, placed, moving, next, t]);
 }
 
-/** Draws at least one candle at a given size, and handles every gesture on it. It fetches nothing itself. */
-export function ChartCanvas({ candles, specs, interval, market, style, editor, label, onNearStart, ...box }) {
+/** Draws at least one candle at a given size, and handles every gesture on it. */
+export function ChartCanvas({ candles, specs, interval, instrument, style, editor, label, onNearStart, ...box }) {
   const { width, height, isInScroller } = box;
   const { t } = useTranslation('charts');
   const styles = useStyles();
   const [pointer, setPointer] = useState(null);
   const [moving, setMoving] = useState(null);
-  const studies = useStudies({ specs, candles, interval, market });
+  const [levels, setLevels] = useState();
+  const studies = useStudies({ specs, candles, interval, market: instrument.market });
   const [viewport, camera] = useViewport({ candles, width: width - priceAxisFor(candles).axisWidth });
   const frame = useMemo(
-    () => buildFrame({ candles, studies, interval, viewport, width, height }),
-    [candles, studies, interval, viewport, width, height],
+    () => buildFrame({ candles, studies, interval, viewport, width, height, levels }),
+    [candles, studies, interval, viewport, width, height, levels],
   );
   const projected = useProjected({ frame, editor, moving, pointer });
 
@@ -103,6 +105,8 @@ export function ChartCanvas({ candles, specs, interval, market, style, editor, l
         width={plotWidth}
       />
       {touchSurface}
+      {/* The account's lines would be in the way of a drawing. */}
+      {!editor.isOpen && <Slot name="chart.levels" instrument={instrument} frame={frame} onPrices={setLevels} />}
       {viewport.back > 1 && (
         <IconButton
           icon="chevron-double-right"

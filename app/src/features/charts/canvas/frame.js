@@ -1,3 +1,4 @@
+import { stretchedTo } from '@brolga/core/charts/levels';
 import { CHARACTER_WIDTH } from '@brolga/core/charts/shapes';
 import { createTimeline } from '@brolga/core/charts/timeline';
 import { placeCandles } from '@brolga/core/charts/viewport';
@@ -57,8 +58,8 @@ function paneOf({ top, height, above, below, range, guides = [], ...rest }) {
   return { ...rest, top, height, yOf, valueAt, guides, ticks: (guides.length > 1 ? guides : round).filter(fits) };
 }
 
-/** Everything that places a chart's marks, worked out from the candles in view alone. */
-export function buildFrame({ candles, studies, interval, viewport, width, height }) {
+/** Everything that places a chart's marks, worked out from the candles in view and the prices of any `levels`. */
+export function buildFrame({ candles, studies, interval, viewport, width, height, levels = [] }) {
   const { formatPrice, axisWidth } = priceAxisFor(candles);
   const plotWidth = width - axisWidth;
   const plotHeight = height - TIME_AXIS_HEIGHT;
@@ -70,6 +71,13 @@ export function buildFrame({ candles, studies, interval, viewport, width, height
   const priceHeight = plotHeight - apart.length * studyHeight;
   const volumeHeight = Math.round(priceHeight * VOLUME_SHARE);
 
+  const traded = rangeOf(take => {
+    for (let index = placing.first; index <= placing.last; index += 1) {
+      take(candles[index].low);
+      take(candles[index].high);
+    }
+    includeStudies(overPrice, placing, take);
+  });
   const price = paneOf({
     top: 0,
     height: priceHeight,
@@ -77,13 +85,7 @@ export function buildFrame({ candles, studies, interval, viewport, width, height
     below: volumeHeight + 12,
     studies: overPrice,
     format: formatPrice,
-    range: rangeOf(take => {
-      for (let index = placing.first; index <= placing.last; index += 1) {
-        take(candles[index].low);
-        take(candles[index].high);
-      }
-      includeStudies(overPrice, placing, take);
-    }),
+    range: stretchedTo(traded, levels),
   });
   const others = apart.map((study, index) =>
     paneOf({

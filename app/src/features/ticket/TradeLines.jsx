@@ -1,0 +1,59 @@
+import { formatQty } from '@brolga/core/format';
+import { useSyncExternalStore } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOffline } from '../../hooks';
+import { lazyNamed, openPath, pathTo } from '../../navigation';
+import { itemsOf } from '../../shared';
+import { can, useCurrentAccount, usePositions } from '../accounts';
+import { canChange, unfilled, useOrders } from '../orders';
+import { moveStop, useArmedStops } from '../stops';
+import { typedLimit } from './typedLimit';
+
+const PriceLevels = lazyNamed(() => import('./PriceLevels'), 'PriceLevels');
+
+const orderLevel = (order, t) => ({
+  key: order.id,
+  price: order.limit_price,
+  color: order.side,
+  title: t(`lines.${order.side}`, { qty: formatQty(unfilled(order)) }),
+  onPress: () => openPath(pathTo.order(order.id)),
+  onMove: canChange(order) && (price => openPath(pathTo.changeOrder(order.id, { limit_price: price }))),
+});
+
+const stopLevels = (stop, t) =>
+  [
+    ['stop_price', stop.trail_pct ? 'trail' : 'stop', 'gold'],
+    ['target_price', 'target', 'gain'],
+  ].map(([field, kind, color]) => ({
+    key: `${stop.id} ${field}`,
+    price: stop[field],
+    color,
+    title: t(`lines.${kind}`, { qty: formatQty(stop.qty) }),
+    onPress: () => openPath(pathTo.stop(stop.id)),
+    onMove: price => moveStop(stop, { [field]: price }),
+  }));
+
+function AccountLines({ account, instrument, ...chart }) {
+  const { t } = useTranslation('ticket');
+  const { symbol } = instrument;
+  const orders = itemsOf(useOrders(account.id, 'open', { symbol }).data);
+  const stops = itemsOf(useArmedStops(account.id, symbol).data);
+  const position = itemsOf(usePositions(account.id).data).find(held => held.symbol === symbol);
+  const typed = useSyncExternalStore(typedLimit.subscribe, typedLimit.get);
+  const isMovable = !useIsOffline() && can(account, 'trade');
+  const isTypedNew =
+    typed?.symbol === symbol && !orders.some(order => Number(order.limit_price) === Number(typed.price));
+  const levels = [
+    ...orders.map(order => orderLevel(order, t)),
+    ...stops.flatMap(stop => stopLevels(stop, t)),
+    { key: 'typed', price: isTypedNew && typed.price, color: 'text', title: t('lines.typed'), isPassing: true },
+    { key: 'cost', price: position?.avg_cost, color: 'muted', title: t('lines.cost') },
+  ].filter(level => Number(level.price) > 0);
+  return levels.length > 0 && <PriceLevels instrument={instrument} {...chart} levels={levels} isMovable={isMovable} />;
+}
+
+/** The current account's open orders, stops and average cost, as lines across a chart. */
+export function TradeLines(props) {
+  const { account } = useCurrentAccount();
+  return account ? <AccountLines key={account.id} account={account} {...props} /> : null;
+}
