@@ -1,4 +1,5 @@
-import { createNavigationContainerRef, StackActions } from '@react-navigation/native';
+import { createNavigationContainerRef, findFocusedRoute, StackActions } from '@react-navigation/native';
+import { useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
 import { createSignal } from '../services/signal';
 import { store } from '../store';
@@ -10,6 +11,9 @@ export const navigationRef = createNavigationContainerRef();
 
 /** The navigators' state, for the parts of the frame that lie outside them. */
 export const rootState = createSignal(null);
+
+export const useScreenInFront = () =>
+  useSyncExternalStore(rootState.subscribe, () => rootState.get() && findFocusedRoute(rootState.get()).name);
 
 /** The workspace's column, while the workspace is in front. */
 export const dockInFront = createSignal(null);

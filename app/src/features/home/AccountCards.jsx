@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useIsOffline } from '../../hooks';
 import { Bleed, Change, Panel, Row, Sparkline, Stack, Text, ValueRow } from '../../shared';
-import { Greyed, space, useIsDesktop } from '../../theme';
-import { useCurrentAccount, useDailyValues, useMask, useValuation, useValuations } from '../accounts';
+import { Greyed, space } from '../../theme';
+import { can, useCurrentAccount, useDailyValues, useMask, useValuation, useValuations } from '../accounts';
 
 function CardFigures({ account }) {
   const { t } = useTranslation('accounts');
@@ -31,14 +31,28 @@ function CardFigures({ account }) {
   );
 }
 
+function Card({ account, style, ...panel }) {
+  return (
+    <Panel gap={2} style={[styles.card, style]} {...panel}>
+      <Text variant="small" tone="muted" numberOfLines={1}>
+        {account.name}
+      </Text>
+      <CardFigures account={account} />
+    </Panel>
+  );
+}
+
+/** An accountant's clients are no part of their own wealth. */
 function RealTotal({ accounts }) {
   const { t } = useTranslation('home');
   const mask = useMask();
+  const valuations = useValuations(accounts.filter(account => can(account, 'trade')));
+  if (valuations.length === 0) return null;
   return (
     <ValueRow
       label={t('allAccounts')}
       hint={t('cardKey')}
-      value={mask(formatMoney(sumOf(useValuations(accounts), 'total_value'), 'AUD'))}
+      value={mask(formatMoney(sumOf(valuations, 'total_value'), 'AUD'))}
     />
   );
 }
@@ -46,28 +60,21 @@ function RealTotal({ accounts }) {
 /** A card for each real account, where there are several. */
 export function AccountCards() {
   const { t } = useTranslation('home');
-  const isDesktop = useIsDesktop();
   const isOffline = useIsOffline();
   const { account: current, accounts, select } = useCurrentAccount({ realOnly: true });
   if (accounts.length < 2) return null;
 
   const cards = (
-    <Row role="radiogroup" aria-label={t('accounts')} align="stretch" wrap={isDesktop} padded style={styles.fill}>
+    <Row role="radiogroup" aria-label={t('accounts')} align="stretch" padded style={styles.fill}>
       {accounts.map(account => (
-        <Panel
+        <Card
           key={account.id}
+          account={account}
           role="radio"
           aria-checked={account === current}
           selected={account === current}
           onPress={() => select(account.id)}
-          gap={2}
-          style={[styles.card, isDesktop && styles.wideCard]}
-        >
-          <Text variant="small" tone="muted" numberOfLines={1}>
-            {account.name}
-          </Text>
-          <CardFigures account={account} />
-        </Panel>
+        />
       ))}
     </Row>
   );
@@ -75,13 +82,9 @@ export function AccountCards() {
     <Greyed when={isOffline}>
       <Stack gap={space.sm}>
         <Bleed>
-          {isDesktop ? (
-            cards
-          ) : (
-            <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
-              {cards}
-            </ScrollView>
-          )}
+          <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.fill}>
+            {cards}
+          </ScrollView>
         </Bleed>
         <RealTotal accounts={accounts} />
       </Stack>
@@ -89,9 +92,28 @@ export function AccountCards() {
   );
 }
 
+/** For desktop, where the current account's figures are already on the page. */
+export function OtherAccounts() {
+  const { t } = useTranslation('home');
+  const { account: current, accounts, select } = useCurrentAccount({ realOnly: true });
+  if (accounts.length < 2) return null;
+  return (
+    <Stack role="group" aria-label={t('otherAccounts')} gap={space.sm}>
+      <Row gap={space.sm} align="stretch" wrap>
+        {accounts
+          .filter(account => account !== current)
+          .map(account => (
+            <Card key={account.id} account={account} onPress={() => select(account.id)} style={styles.wrapping} />
+          ))}
+      </Row>
+      <RealTotal accounts={accounts} />
+    </Stack>
+  );
+}
+
 const styles = StyleSheet.create({
   fill: { flexGrow: 1 },
-  wideCard: { flexBasis: 180 },
+  wrapping: { flexBasis: 130 },
   trend: { flex: 1, minWidth: 32, maxWidth: 96 },
   card: { flexGrow: 1, minWidth: 112, paddingHorizontal: 10, paddingVertical: space.sm },
 });

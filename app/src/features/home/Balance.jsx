@@ -1,9 +1,18 @@
 import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
-import { Row, Stack, Text } from '../../shared';
+import { Bone, Row, Skeleton, Stack, Text } from '../../shared';
 import { space, useHasLargeText } from '../../theme';
 import { AccountBadge, AccountSwitcher, AccountTotal, MaskButton, useMask, useValuation } from '../accounts';
 import { DepositButton } from './buttons';
+
+export const balanceSkeleton = (
+  <Skeleton>
+    <Bone width="35%" />
+    <Bone width="55%" height={32} />
+    <Bone width="40%" />
+    <Bone width="70%" />
+  </Skeleton>
+);
 
 function Sum({ label, amount }) {
   const mask = useMask();

@@ -2,7 +2,7 @@ import { formatMoney } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { openPath, pathTo, slotEntries } from '../../navigation';
+import { openPath, pathTo, slotEntries, useScreenInFront } from '../../navigation';
 import { Change, IconButton, Row, SearchButton, Stat, useKit } from '../../shared';
 import { Greyed, makeStyles, sizes, space } from '../../theme';
 import { AccountSwitcher, isPaper, useCurrentAccount, useIsMasked, useValuation } from '../accounts';
@@ -38,7 +38,8 @@ export function TopBar() {
   const [isSearching, setIsSearching] = useState(false);
   useSearchKey(setIsSearching);
   const { width } = useWindowDimensions();
-  const showsTotals = !useIsMasked() && width >= WIDTH_FOR_TOTALS && account && !isPaper(account);
+  const isOnHome = useScreenInFront() === 'home';
+  const showsTotals = !useIsMasked() && !isOnHome && width >= WIDTH_FOR_TOTALS && account && !isPaper(account);
   // Settings is already on the rail.
   const actions = slotEntries('home.actions').filter(({ key }) => key !== 'settings');
 

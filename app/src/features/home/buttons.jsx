@@ -4,7 +4,7 @@ import { useMe } from '../../hooks';
 import { openPath, pathTo } from '../../navigation';
 import { Button, initialsOf, PersonAvatar, Tappable } from '../../shared';
 import { sizes } from '../../theme';
-import { isPaper } from '../accounts';
+import { can, isPaper } from '../accounts';
 
 export function ProfileButton() {
   const { t } = useTranslation('home');
@@ -23,7 +23,7 @@ export function ProfileButton() {
 
 export function DepositButton({ account }) {
   const { t } = useTranslation('home');
-  if (account.state !== 'active' || isPaper(account)) return null;
+  if (account.state !== 'active' || isPaper(account) || !can(account, 'move')) return null;
   return <Button title={t('deposit')} size="medium" onPress={() => openPath(pathTo.deposit())} />;
 }
 

@@ -2,6 +2,7 @@ import { lazyNamed, screen } from '../../navigation';
 import { strings } from './strings';
 
 export { PositionList } from './PositionList';
+export const ValueHistory = lazyNamed(() => import('./performance/ValueHistory'), 'ValueHistory');
 
 export default {
   strings,

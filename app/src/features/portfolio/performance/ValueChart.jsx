@@ -28,7 +28,8 @@ function Readout({ readings }) {
   );
 }
 
-export function ValueChart({ performance: { from, points, benchmark, start_value: startValue } }) {
+/** When `isBrief`, it gives figures only for a day that is picked. */
+export function ValueChart({ performance: { from, points, benchmark, start_value: startValue }, isBrief }) {
   const t = usePerformanceWords();
   const { colors } = useTheme();
   const money = useMoney();
@@ -53,11 +54,11 @@ export function ValueChart({ performance: { from, points, benchmark, start_value
         key={from}
         label={t('chart.label')}
         series={series}
-        height={useIsDesktop() ? 250 : 200}
+        height={useIsDesktop() && !isBrief ? 250 : 200}
         formatX={formatTime}
         formatValue={value => money(value, 'AUD')}
         hidesScale={useIsMasked()}
-        Readout={Readout}
+        Readout={isBrief ? undefined : Readout}
       />
       {hasGaps && <Explanation>{t('chart.gaps')}</Explanation>}
     </Stack>
