@@ -11,6 +11,7 @@ import { assertNothingLostOrDoubled, everyItemOf, everyOrderOf, keepOrdering } f
 import { armStops, assertFiredOnce, STOP_PRICES, STOPPED_COIN } from './stopLoad.js';
 
 const INVESTORS = 6;
+const FUNDED = { cash: { AUD: '9000000', USD: '9000000' }, crypto: true };
 const STOPS_PER_KILL = 8;
 const REQUESTS = [
   { symbol: 'VOO', qty: '1' },
@@ -40,8 +41,7 @@ export async function killUnderLoad(kills, onKill = () => {}) {
     ])
       await anonymous.put(`/sandbox/quotes/${symbol}`, { last });
     const logins = [];
-    while (logins.length < INVESTORS)
-      logins.push(accepted(await anonymous.post('/sandbox/investors', { cash: { AUD: '9000000', USD: '9000000' } })));
+    while (logins.length < INVESTORS) logins.push(accepted(await anonymous.post('/sandbox/investors', FUNDED)));
     // A long run outlasts an access token.
     const signIn = async login => {
       const tokens = accepted(await anonymous.post('/auth/sign-in', { email: login.email, password: login.password }));
@@ -66,7 +66,8 @@ export async function killUnderLoad(kills, onKill = () => {}) {
       try {
         await eventually(() => load.acknowledged.size >= INVESTORS);
         const cancels = stops.slice(0, STOPS_PER_KILL / 2).map(stop => raceCancel(investors[0], stop));
-        const cutShort = Promise.allSettled([moveCoin(STOP_PRICES.low), ...cancels]);
+        const fall = sleep(random.between(0, 200)).then(() => moveCoin(STOP_PRICES.low));
+        const cutShort = Promise.allSettled([fall, ...cancels]);
         await sleep(random.between(0, 600));
         await server.stop('SIGKILL');
         await cutShort;

@@ -88,6 +88,7 @@ export const OVERLAYS = [
     shows: 'A second one.',
   },
   { file: 'orders/CancelButton', at: '/orders', steps: [tap('Cancel Buy 4 AAPL')], shows: 'Buy 4 AAPL' },
+  { file: 'stops/parts', at: `/stops/${ids.stops}`, steps: [tap('Cancel stop')], shows: t('stops:cancel.title') },
   {
     file: 'orders/CancelButton',
     given: amended('GET /accounts/{id}/orders', { items: [OPEN_ORDER, { ...OPEN_ORDER, id: ids.orders }] }),

@@ -3,7 +3,7 @@ import { sizeDown } from '../orders/sizes.js';
 
 export const MOST_RESENDS = 5;
 
-export const trailPrice = (high, pct) => roundDown(dec(high).minus(percentOf(high, pct)), PRICE_PLACES).toFixed();
+const trailPrice = (high, pct) => roundDown(dec(high).minus(percentOf(high, pct)), PRICE_PLACES).toFixed();
 
 /** A stop as it stands once the price has been as high as `high`. */
 export const atHigh = (stop, high) =>

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
+import { join } from '../../support/members.js';
 import { accepted, ASX_OPEN } from '../../support/sandbox.js';
 import { useTradingSandbox } from '../orders/trading.js';
 
@@ -120,6 +121,22 @@ describe('in regular hours', () => {
       expect(await each.notified()).toContain('stop_failed');
       expect(await each.list('positions')).toMatchObject([{ qty: '10', held_qty: '0' }]);
     }
+  });
+
+  it("sells on a member's approval, and ends with their membership", async () => {
+    await pin('AAPL', '200');
+    const owner = await desk.investor({ USD: '9000' }, { account_type: 'smsf' });
+    await owner.order({ symbol: 'AAPL', qty: '10' });
+    const trader = await join(owner, await desk.brolga.investor(), 'trade');
+    const path = `/accounts/${owner.account_id}`;
+    for (const stop_price of ['195', '150'])
+      accepted(await trader.post(`${path}/stops`, { symbol: 'AAPL', qty: '5', stop_price, approval: trader.approval }));
+    await pin('AAPL', '195');
+    expect((await owner.own('orders'))[0]).toMatchObject({ side: 'sell', approved_by: trader.user_id });
+
+    accepted(await owner.delete(`${path}/members/${trader.user_id}`));
+    expect((await owner.own('stops')).map(stop => stop.state)).toEqual(['cancelled', 'triggered']);
+    expect(await owner.own('positions')).toMatchObject([{ qty: '5', held_qty: '0' }]);
   });
 
   it('works on paper, where a reset ends it', async () => {

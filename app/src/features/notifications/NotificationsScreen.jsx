@@ -25,6 +25,7 @@ import { markRead, useNotifications } from './queries';
 const ICONS = [
   [/reject|fail|skip|missed|restrict|bust/, 'alert-circle-outline'],
   [/^alert/, 'bell-ring-outline'],
+  [/^stop/, 'shield-outline'],
   [/^plan/, 'calendar-sync'],
   [/order|fill|option/, 'swap-horizontal'],
   [/deposit|withdraw|transfer|yield|bank|dividend/, 'bank-outline'],

@@ -117,7 +117,7 @@ export const raiseTrails = (db, { symbol, last }, seenAt) => changeTrails(db, [R
 const WAS_REACHED = `symbol = $1 AND ${TIGHTEST_LEVEL} >= $2::numeric`;
 const TIGHTEST = `(SELECT min(trail_pct) FROM stops WHERE ${FOLLOWS_TRAIL})`;
 const LOOSEN_TRAILS = [
-  `DELETE FROM trail_highs trail WHERE ${WAS_REACHED} AND ${TIGHTEST} IS NULL`,
+  `DELETE FROM trail_highs trail WHERE ${WAS_REACHED} AND NOT EXISTS (SELECT FROM stops WHERE ${FOLLOWS_TRAIL} OFFSET 0)`,
   `UPDATE trail_highs trail SET tightest_pct = coalesce(${TIGHTEST}, tightest_pct) WHERE ${WAS_REACHED}`,
 ];
 /** Has the trails that a price has reached forget their stops that have ended. */

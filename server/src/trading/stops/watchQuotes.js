@@ -87,14 +87,20 @@ export function watchQuotes(ctx) {
 
   const hasWork = () => prices.holdsFeed() && (isAllOutdated || outdated.size > 0 || queues.size > 0);
 
+  /** One that fails must not keep the others from their turn. */
+  async function checkEachSymbol() {
+    const outcomes = [];
+    for await (const batch of inBatches([...queues], SYMBOLS_AT_ONCE))
+      outcomes.push(...(await Promise.allSettled(batch.map(checkNext))));
+    const failure = outcomes.find(({ status }) => status === 'rejected');
+    if (failure) throw failure.reason;
+  }
+
   async function workThrough() {
     try {
       while (hasWork()) {
         if (isAllOutdated || outdated.size > 0) await readOutdated();
-        for await (const batch of inBatches([...queues], SYMBOLS_AT_ONCE)) {
-          const failure = (await Promise.allSettled(batch.map(checkNext))).find(({ reason }) => reason);
-          if (failure) throw failure.reason;
-        }
+        await checkEachSymbol();
       }
     } finally {
       working = undefined;
