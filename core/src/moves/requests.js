@@ -15,7 +15,7 @@ const line = (message, longest) =>
     .min(1, message)
     .max(longest, `Use at most ${longest} characters`);
 
-export const counterpartySchema = z.object({
+const counterpartySchema = z.object({
   name: line('Enter the name of the broker or share registry', 100),
   reference: line('Enter your holder or account number there', 40).describe('The HIN, SRN or account number there'),
 });
