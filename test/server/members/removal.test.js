@@ -48,13 +48,23 @@ it('passes the account, whole, to the other admin when its opener is removed', a
   const { owner, trustee, id, path } = await sharedFund(brolga);
   const { approval } = owner;
   const order = await owner.order({ symbol: 'MSFT', qty: '1', limit_price: '100', tif: 'gtc' });
+  await owner.order({ symbol: 'AAPL', qty: '4' });
+  await brolga.setClock('2027-03-04T15:00:00Z');
+  const stop = accepted(await owner.post(`${path}/stops`, { symbol: 'AAPL', qty: '1', stop_price: '150', approval }));
+  const leaving = {
+    direction: 'out',
+    symbol: 'AAPL',
+    qty: '2',
+    counterparty: { name: 'Another Broker', reference: '123456' },
+  };
+  const move = accepted(await owner.post(`${path}/holding-transfers`, { ...leaving, approval }));
   const link = accepted(await owner.post(`${path}/report-links`, { ...EXAMPLES, approval }));
   const plan = accepted(await owner.post(`${path}/plans`, { ...EXAMPLES, approval }));
 
   for (const reply of await Promise.all([1, 2].map(() => trustee.delete(`${path}/members/${owner.user_id}`))))
     expect(reply.body).toEqual({ awaits_approval: true });
-  const [request, ...repeats] = await itemsAt(owner, `${path}/second-approvals`);
-  expect(repeats).toEqual([]);
+  const [request, ...earlier] = await itemsAt(owner, `${path}/second-approvals`);
+  expect(earlier.map(({ kind }) => kind)).toEqual(['holdings_out']);
   accepted(await owner.post(`/second-approvals/${request.id}/approve`, { approval }));
 
   expect(await itemsAt(owner, '/accounts')).toEqual([]);
@@ -64,6 +74,10 @@ it('passes the account, whole, to the other admin when its opener is removed', a
     [id, order.id, plan.id, 'Sample Super Fund'].filter(text => former.includes(text) || !heir.includes(text)),
   ).toEqual([]);
   expect((await fetch(link.url)).status).toBe(404);
+  expect(accepted(await trustee.get(`/plans/${plan.id}`)).state).toBe('paused');
+  expect(accepted(await trustee.get(`/stops/${stop.id}`)).state).toBe('cancelled');
+  expect(accepted(await trustee.get(`/holding-transfers/${move.id}`)).status).toBe('failed');
+  expect(await itemsAt(trustee, `${path}/positions`)).toMatchObject([{ qty: '4', held_qty: '0' }]);
   const account = await brolga.ctx.db.models.Account.findByPk(id, { raw: true });
   expect((await brolga.ctx.onboarding.entityDetails(account)).members).toEqual(['Daniel Okafor', 'Sam Sample']);
   expect(await codeOf(trustee.delete(`${path}/membership`))).toBe('last_admin');

@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { openPack } from '../../support/documents.js';
 import { codeOf, itemsAt, join, otherOfficer } from '../../support/members.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 import { connectSocket } from '../../support/sockets.js';
@@ -36,6 +37,9 @@ it('says who approved an order, and tells each member what concerns them', async
     (await brolga.mail(email)).some(({ text }) => /Approved by\W+Daniel Okafor/.test(text));
   const activity = await itemsAt(viewer, `/accounts/${fund.account_id}/activity`);
   expect([activity[0].approved_by_name, activity.at(-1).approved_by_name]).toEqual(['Daniel Okafor', null]);
+  const files = openPack(accepted(await viewer.get(`/accounts/${fund.account_id}/reports/year-end.zip?year=2027`)));
+  for (const name of ['transactions.csv', 'cash-statement.csv'])
+    expect(files[name].at(-1)['Approved by']).toBe('Daniel Okafor');
   expect(await Promise.all([owner, trader, viewer].map(hasNotice))).toEqual([true, true, false]);
   expect(await Promise.all([owner, trader, viewer].map(hasConfirmation))).toEqual([true, true, false]);
 });

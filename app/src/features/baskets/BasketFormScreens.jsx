@@ -22,7 +22,7 @@ export const InvestInBasketScreen = ({ route }) => <InvestIn kind="baskets" id={
 export function EditBasketScreen({ route }) {
   const { t } = useTranslation('baskets');
   return (
-    <WithSource kind="baskets" id={route.params.id} title={t('edit')}>
+    <WithSource kind="baskets" id={route.params.id} title={t('edit')} action="trade">
       {(basket, { account }) => <BasketForm title={t('edit')} account={account} saved={basket} />}
     </WithSource>
   );

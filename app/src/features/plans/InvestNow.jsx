@@ -28,7 +28,7 @@ const TYPING_PAUSE_MS = 300;
 export function InvestIn({ kind, id }) {
   const { t } = useTranslation('plans');
   return (
-    <WithSource kind={kind} id={id} title={t(`investNow.titles.${kind}`)}>
+    <WithSource action="trade" kind={kind} id={id} title={t(`investNow.titles.${kind}`)}>
       {(source, { account }) => <InvestForm kind={kind} source={source} account={account} />}
     </WithSource>
   );

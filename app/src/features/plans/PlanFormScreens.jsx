@@ -15,7 +15,7 @@ function WithRules({ title, ...form }) {
 
 function FromBasket({ id, title }) {
   return (
-    <WithSource kind="baskets" id={id} title={title}>
+    <WithSource kind="baskets" action="trade" id={id} title={title}>
       {({ legs }, { account }) => (
         <WithRules title={title} account={account} legs={legs.map(({ symbol, weight }) => ({ symbol, pct: weight }))} />
       )}
@@ -39,7 +39,7 @@ export function NewPlanScreen({ route }) {
 export function EditPlanScreen({ route }) {
   const { t } = useTranslation('plans');
   return (
-    <WithSource kind="plans" id={route.params.id} title={t('form.edit')}>
+    <WithSource kind="plans" action="trade" id={route.params.id} title={t('form.edit')}>
       {(plan, { account }) => <WithRules title={t('form.edit')} account={account} saved={plan} />}
     </WithSource>
   );

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo, useFollowAccount } from '../../navigation';
 import { EmptyState, Screen } from '../../shared';
-import { useAccountOf } from '../accounts';
+import { can, useAccountOf } from '../accounts';
 import { WhenLoaded } from '../cash';
 import { useSource } from './queries';
 
-/** Gives the screen `children(source, { account, query })` a plan or basket, for as long as that exists. */
-export function WithSource({ kind, id, title, children }) {
+/** Gives the screen `children(source, { account, query })` a plan or basket, while that exists and the user's role allows `action`. */
+export function WithSource({ kind, id, title, action = 'view', children }) {
   const { t } = useTranslation(kind);
   const query = useSource(kind, id);
   const account = useAccountOf(query.data);
@@ -23,6 +23,13 @@ export function WithSource({ kind, id, title, children }) {
           message={t('gone.message')}
           action={seeAll}
         />
+      </Screen>
+    );
+  }
+  if (!can(account, action)) {
+    return (
+      <Screen title={title}>
+        <EmptyState icon="lock-outline" title={t(`accounts:notPermitted.${action}`, { name: account.name })} />
       </Screen>
     );
   }

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { ListRow } from '../../shared';
+import { can, useCurrentAccount } from '../accounts';
 
 /** On an ETF's or a share's page. */
 export function StartPlanLink({ instrument: { symbol } }) {
   const { t } = useTranslation('plans');
+  if (!can(useCurrentAccount({ realOnly: true }).account, 'trade')) return null;
   return (
     <ListRow
       padded={false}

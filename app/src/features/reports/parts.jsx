@@ -2,6 +2,7 @@ import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo, Slot } from '../../navigation';
 import { Banner, Bleed, ListRow, Shortened, Stack, Text, ValueRow } from '../../shared';
+import { can, useCurrentAccount } from '../accounts';
 import { space } from '../../theme';
 import { useEntitiesStatement } from '../disclosures';
 
@@ -51,6 +52,7 @@ export function Waiting({ account, report }) {
 
 export function ShareRow() {
   const { t } = useTranslation('reports', { keyPrefix: 'pack' });
+  if (!can(useCurrentAccount({ realOnly: true }).account, 'manage')) return null;
   return (
     <Bleed>
       <ListRow

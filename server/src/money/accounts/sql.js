@@ -1,11 +1,10 @@
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { CASH_WORDING } from '#core/transfers/cashWording';
 
-/** SQL for the legal name of whoever approved the order or transfer with this id, in an entity's account. */
-export const approverNameSql = id => `(
+/** SQL for the legal name of whoever approved the row of `tables` with this id, in an entity's account. */
+export const approverNameSql = (id, tables = ['orders', 'transfers']) => `(
   SELECT applications.name FROM (
-    SELECT account_id, approved_by FROM orders WHERE orders.id = ${id}
-    UNION ALL SELECT account_id, approved_by FROM transfers WHERE transfers.id = ${id}) done
+    ${tables.map(table => `SELECT account_id, approved_by FROM ${table} WHERE ${table}.id = ${id}`).join(' UNION ALL ')}) done
   JOIN accounts ON accounts.id = done.account_id AND entity_name IS NOT NULL
   JOIN applications ON applications.user_id = done.approved_by AND applications.kind = 'identity' LIMIT 1)`;
 

@@ -1,6 +1,7 @@
 import { SYDNEY } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { CASH_WORDING } from '#core/transfers/cashWording';
+import { approverNameSql } from '#money/accounts';
 import { MOVEMENT_VALUE_AUD } from '#money/books';
 
 // Reports read in many short queries and hold no transaction, so an order never waits long behind one.
@@ -39,7 +40,8 @@ async function* walk(start, readAfter) {
 
 /** The movements in `source`, each with the price and fees of its fill, if it was a trade. */
 const selectTransactions = source => `
-  SELECT moved.id, symbol, seq, kind, cause, qty, amount, ${MOVEMENT_VALUE_AUD} AS amount_aud, fx_rate, ref_id, at, at AS reached, fill.*
+  SELECT moved.id, symbol, seq, kind, cause, qty, amount, ${MOVEMENT_VALUE_AUD} AS amount_aud, fx_rate, ref_id, at, at AS reached, fill.*,
+    ${approverNameSql('coalesce(fill.order_id, (SELECT move_id FROM holding_transfers WHERE id = moved.ref_id))', ['orders', 'holding_moves'])} AS approver
   FROM ${source} moved
   LEFT JOIN LATERAL (SELECT order_id, price, brokerage + fees + fx_fee + spread AS costs FROM fills WHERE id = moved.id OFFSET 0) fill ON true`;
 
@@ -56,7 +58,7 @@ const UNITS_LISTED = `${selectTransactions('page')} ORDER BY at, symbol, seq`;
 const UNITS_SUMMED = `SELECT symbol, kind, cause, count(*)::int AS lines, sum(qty) AS qty, sum(amount_aud) AS amount_aud,
   max(at) AS at, max(at) AS reached FROM page GROUP BY symbol, kind, cause ORDER BY reached`;
 const CASH_LISTED = `SELECT id, asset AS currency, contra, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached,
-  ${RATE_OF_ENTRY} AS fx_rate FROM page ORDER BY id`;
+  ${RATE_OF_ENTRY} AS fx_rate, ${approverNameSql('page.ref_id')} AS approver FROM page ORDER BY id`;
 const CASH_SUMMED = `SELECT asset AS currency, contra, sum(amount) AS amount, max(effective_at) AS at,
   max(id) AS reached FROM page GROUP BY asset, contra ORDER BY reached`;
 const UNITS_HELD = 'SELECT symbol AS asset, sum(qty) AS amount, max(at) AS reached FROM page GROUP BY 1 ORDER BY 3';

@@ -6,7 +6,7 @@ import { inAud } from '#core/valuation';
 import { cashFlowPages, unitFlowPages } from '../sql.js';
 import { presentTransaction } from '../transactions.js';
 import { createListing, MISSING } from '../write/listing.js';
-import { CASH_STATEMENT, TRANSACTIONS } from '../write/tables.js';
+import { CASH_STATEMENT, TRANSACTIONS, withApprover } from '../write/tables.js';
 
 const UNIT_FLOWS = { Buy: 'bought', Sell: 'sold', 'Transfer in': 'moved_in', 'Transfer out': 'moved_out' };
 
@@ -47,7 +47,7 @@ const cashIn = valuation => new Map(valuation.balances.map(row => [row.currency,
 
 export async function readUnitFlows(job, period, { opening, closing }) {
   const { broker, provider } = job.subject;
-  const listing = createListing(TRANSACTIONS, job);
+  const listing = createListing(withApprover(TRANSACTIONS, job.subject.account), job);
   const totals = { bought: ZERO, sold: ZERO, moved_in: ZERO, moved_out: ZERO, other: ZERO };
   const reconciliation = createReconciliation(Object.keys(totals), unitsIn(opening));
   let count = 0;
@@ -75,7 +75,7 @@ function inAudOf({ live, now }, { amount, currency, fx_rate: stored, at }) {
 }
 
 export async function readCashFlows(job, period, { opening, closing }) {
-  const listing = createListing(CASH_STATEMENT, job);
+  const listing = createListing(withApprover(CASH_STATEMENT, job.subject.account), job);
   const reconciliation = createReconciliation([...CASH_FLOWS.map(([name]) => name), 'other'], cashIn(opening));
   const balances = cashIn(opening);
 

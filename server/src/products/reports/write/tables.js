@@ -5,6 +5,14 @@ const table = (title, columns) => ({
   columns: columns.map(([heading, key, format, width]) => ({ title: heading, key, format, width })),
 });
 
+/** An entity's table also says which of its people approved each line. */
+export const withApprover = ({ title, columns }, account) => ({
+  title,
+  columns: account.entity_name
+    ? [...columns, { title: 'Approved by', key: 'approver', format: 'text', width: 2.4 }]
+    : columns,
+});
+
 const DISPOSAL_COLUMNS = [
   ['Symbol', 'symbol', 'text', 2.6],
   ['Quantity', 'qty', 'qty', 2.6],
