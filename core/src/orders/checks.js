@@ -127,7 +127,7 @@ export function checkPosition(qty, position, { symbol }) {
   if (qty.lte(free)) return;
   if (dec(position.qty).lte(0)) throw new Refusal('insufficient_position', `This account holds no ${symbol}`);
   const offered = dec(position.held_qty).gt(0)
-    ? `, as ${formatQty(position.held_qty)} are set aside for open orders or an option’s exercise`
+    ? `, as ${formatQty(position.held_qty)} are set aside for open orders, stops, transfers or an option’s exercise`
     : '';
   throw new Refusal('insufficient_position', `You can sell up to ${formatQty(max(free, 0))}${offered}`);
 }

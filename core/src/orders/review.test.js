@@ -167,7 +167,7 @@ describe('refusals and warnings', () => {
     ['The price moves in steps of 0.005. Try 1.23 or 1.235.', BHP, { qty: '1', limit_price: '1.231' }],
     ['Sale proceeds stay in USD', AAPL, { side: 'sell', qty: '1', pay_currency: 'AUD' }],
     [
-      'You can sell up to 4, as 6 are set aside for open orders or an option’s exercise',
+      'You can sell up to 4, as 6 are set aside for open orders, stops, transfers or an option’s exercise',
       AAPL,
       { side: 'sell', qty: '5' },
       { position: { qty: '10', held_qty: '6' } },
