@@ -107,5 +107,6 @@ test("a reviewer imports the provider's statement and sees what differs", async 
   await choose(page, 'The statement lists', 'Holdings');
   await choose(page, 'From', 'Crypto provider');
   await button(page.getByRole('dialog'), 'Reconcile').click();
-  await expect(page.getByRole('table', { name: 'Holdings' })).toContainText(/XTZ-USD.*\+4.5/s);
+  await expect(page.getByRole('list', { name: 'Differences' })).toContainText('XTZ-USD: the provider holds 4.5');
+  await expect(page.getByText('+4.5', { exact: true })).toBeVisible();
 });

@@ -3,6 +3,11 @@ import { createWorkerPool } from '#platform/runtime';
 import { unreadableFile } from '#platform/tables';
 import { PAGES } from './sql.js';
 
+const COMPARISONS = {
+  compareBank: new URL('./worker/compareBank.js', import.meta.url),
+  compareHoldings: new URL('./worker/compareHoldings.js', import.meta.url),
+  compareTrades: new URL('./worker/compareTrades.js', import.meta.url),
+};
 const HEAP_MB = 320;
 const REST_MS = { least: 3, most: 40 };
 
@@ -32,6 +37,6 @@ export function createComparer(ctx) {
       await giveWay();
       return answers[question](...about);
     }
-    return pool.run(new URL(`./worker/${name}.js`, import.meta.url), name, args, answer).catch(explain);
+    return pool.run(COMPARISONS[name], name, args, answer).catch(explain);
   };
 }

@@ -45,7 +45,7 @@ export async function compareTrades(bytes, asked, ask) {
     differences: differing
       .filter(id => differs(id, orders.get(id)))
       .map(id => ({
-        ...describeTradeDifference(id, orders.get(id), linesOf(id)),
+        ...describeTradeDifference(orders.has(id) ? id : linesOf(id)[0].written, orders.get(id), linesOf(id)),
         order_id: orders.get(id)?.id,
         account_id: orders.get(id)?.account_id,
       })),

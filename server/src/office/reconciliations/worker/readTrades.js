@@ -101,14 +101,16 @@ export async function readTrades(bytes, day) {
       otherDays += 1;
       continue;
     }
-    const id = row.text('order')?.toLowerCase().slice(0, 100) ?? `without an id, on line ${row.line}`;
+    const written = row.text('order')?.slice(0, 100).toWellFormed() ?? 'without an id';
+    const id = row.text('order') ? written.toLowerCase() : `line ${row.line}`;
     const line = {
       line: row.line,
+      written,
       symbol: symbolOf(row),
       side: readSide(row, qty),
       qty: qty.abs().toFixed(),
       price: requiredNumber(row, 'price'),
-      exec_id: row.text('exec')?.slice(0, 100),
+      exec_id: row.text('exec')?.slice(0, 100).toWellFormed(),
       at: instantIn(row, 'time')?.toISOString(),
     };
     if (!orders.has(id)) orders.set(id, []);
