@@ -10,8 +10,7 @@ const PUBLIC =
 /** What belongs to a person, and to none of their accounts. */
 const PERSONAL = /\/(sessions|keys|alerts|support-cases)\/\{id\}|\/invitations\/\{id\}\//;
 const BEYOND_VIEWING = {
-  view: ['POST /orders/{id}/support-cases', 'POST /transfers/{id}/support-cases'],
-  view: ['DELETE /accounts/{id}/membership'],
+  view: ['DELETE /accounts/{id}/membership', 'POST /orders/{id}/support-cases', 'POST /transfers/{id}/support-cases'],
   trade: [
     'POST /accounts/{id}/orders',
     'POST /orders/{id}/submit',
