@@ -5,10 +5,13 @@ import { addDays } from '../calendar/dates.js';
 import { givenDate } from '../calendar/schemas.js';
 import { formatDecimal } from '../format.js';
 import { hundredths } from '../hundredths.js';
-import { marketOf } from '../instruments/symbols.js';
 import { CURRENCIES, dec, sum } from '../money.js';
 import { Refusal } from '../refusal.js';
+import { investableClasses, marketsOf } from './markets.js';
 import { FREQUENCIES, todayFor } from './schedule.js';
+
+// These are kept apart so that the app can start without loading the schemas.
+export { hasCoins, investableClasses, marketsOf } from './markets.js';
 
 export const MAX_LEGS = 20;
 export const MIN_AMOUNT = 10;
@@ -45,11 +48,6 @@ export const basketTermsSchema = z.object({
 });
 
 export const investmentSchema = z.object({ amount, currency });
-
-export const marketsOf = legs => [...new Set(legs.map(leg => marketOf(leg.symbol)))].sort();
-
-export const hasCoins = legs => marketsOf(legs).includes('CRYPTO');
-export const investableClasses = account => ['etf', 'share', ...(account.crypto_enabled ? ['crypto'] : [])];
 
 export function checkTotals100(percentages) {
   const total = sum(percentages);
