@@ -83,7 +83,7 @@ export function PriceLevels({ instrument, frame, levels, isMovable, onPrices }) 
   }, [steadyPrices, onPrices]);
 
   const plot = { ...frame.price, width: frame.plotWidth };
-  const placed = placeLevels(levels, plot, LABEL);
+  const placed = placeLevels(levels, plot, { ...LABEL, width: Math.min(LABEL.width, plot.width / 2) });
   const shown = level => (level.key === dragged?.key ? dragged : level);
   const movedBy = (level, dy) => ({ ...level, edge: null, ...priceDraggedTo(level.y + dy, plot, instrument) });
 

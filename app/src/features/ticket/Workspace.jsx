@@ -166,6 +166,7 @@ export function Workspace({ query, symbol, onPick, ticket }) {
             (query.data && (
               <TicketColumn key={ticketStarts} ref={column} account={account} instrument={query.data} ticket={ticket} />
             ))}
+          {!docked && query.isPending && <PageSkeleton padded />}
         </Stack>
       </Row>
     </Screen>
