@@ -17,3 +17,4 @@ function canonical(value) {
 export const approvalSubject = (action, fields = {}) => `${action} ${JSON.stringify(canonical(fields))}`;
 
 export const actionOf = subject => subject.split(' ', 1)[0];
+export const fieldsOf = subject => JSON.parse(subject.slice(actionOf(subject).length));

@@ -79,6 +79,8 @@ export const PATHS = {
   profile: '/settings/profile',
   security: '/settings/security',
   password: '/settings/password',
+  changeEmail: '/settings/email',
+  authenticator: '/settings/authenticator',
   optionsAccess: '/settings/options',
   deletion: '/settings/deletion',
   help: '/settings/help',

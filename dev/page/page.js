@@ -1,6 +1,6 @@
 import { html } from 'hono/html';
 import { clockCard, faultsCard, ordersCard, pricesCard } from './marketCards.js';
-import { loginsCard, mailCard } from './peopleCards.js';
+import { authenticatorCard, loginsCard, mailCard } from './peopleCards.js';
 import { badge, card, form } from './widgets.js';
 
 export const renderPage = sandbox =>
@@ -28,7 +28,7 @@ export const renderPage = sandbox =>
           </p>
           <div class="column">${[clockCard, pricesCard, faultsCard, ordersCard].map(draw => draw(sandbox))}</div>
           <div class="column">
-            ${[loginsCard, mailCard].map(draw => draw(sandbox))}
+            ${[loginsCard, mailCard, authenticatorCard].map(draw => draw(sandbox))}
             ${sandbox.panels.map(panel => card(panel, panel.forms.map(form)))}
           </div>
         </main>

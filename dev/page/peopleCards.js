@@ -30,8 +30,30 @@ export function loginsCard({ logins }) {
         { name: 'options', label: 'Options', type: 'checkbox' },
       ],
     }),
+    form({
+      method: 'POST',
+      path: '/reviewers',
+      submit: 'Make a second reviewer',
+      done: 'Sign in at /console as {email} with the password {password}',
+      fields: [],
+    }),
   );
 }
+
+export const authenticatorCard = () =>
+  card(
+    {
+      title: 'Authenticator app',
+      about: 'Stands in for the one on a phone. Keep the key: a new device needs a code too.',
+    },
+    form({
+      method: 'POST',
+      path: '/authenticator-codes',
+      submit: 'Show its code',
+      done: 'The code is {code}',
+      fields: [{ name: 'key', label: 'Key' }],
+    }),
+  );
 
 const letter = ({ id, at, to, subject, text, attachments }) =>
   html`<details id="mail-${id}">

@@ -17,6 +17,7 @@ import { authArea } from '#identity/auth';
 import { disclosuresArea } from '#identity/disclosures';
 import { notificationsArea } from '#identity/notifications';
 import { reviewersArea } from '#identity/reviewers';
+import { securityArea } from '#identity/security';
 import { alertsArea } from '#market/alerts';
 import { chartsArea } from '#market/charts';
 import { controlsArea } from '#market/controls';
@@ -54,6 +55,7 @@ import { importsArea } from '#office/imports';
 import { linkStatesArea } from '#office/linkStates';
 import { privacyArea } from '#office/privacy';
 import { reconciliationsArea } from '#office/reconciliations';
+import { recoveriesArea } from '#office/recoveries';
 import { restoreArea } from '#office/restore';
 import { supportArea } from '#office/support';
 import { systemArea } from '#office/system';
@@ -77,7 +79,7 @@ export const GROUPS = {
     linksArea,
     mailArea,
   ],
-  identity: [authArea, accessArea, approvalsArea, reviewersArea, notificationsArea, disclosuresArea],
+  identity: [authArea, accessArea, approvalsArea, securityArea, reviewersArea, notificationsArea, disclosuresArea],
   market: [
     instrumentsArea,
     controlsArea,
@@ -106,6 +108,7 @@ export const GROUPS = {
     customersArea,
     helpArea,
     supportArea,
+    recoveriesArea,
     linkStatesArea,
     systemArea,
     reconciliationsArea,

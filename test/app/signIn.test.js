@@ -12,6 +12,7 @@ import {
   type,
 } from './support/app';
 import { userStorage } from '../../app/src/services/device/storage';
+import { signOut } from '../../app/src/services/session';
 import { PASSWORD, USER } from '../backend/fixtures';
 
 const homeTab = () => screen.queryByRole('tab', { name: 'Home' });
@@ -42,6 +43,26 @@ test('a one-time code signs in, and the link that opened the app is then followe
 
   await type('Code', backend.state.codes[USER.email]);
   expect(await screen.findByText('Customer since')).toBeOnTheScreen();
+});
+
+test("a new phone is asked for the authenticator's code after the mailed one, and is known after signing out", async () => {
+  backend.state.authenticatorCode = '246810';
+  await launch();
+  await press('Sign in');
+  await press('One-time code', 'tab');
+  await type('E-mail', USER.email);
+  await press('Send code');
+  await type('Code', backend.state.codes[USER.email]);
+  await type('Code', '000000');
+  expect(screen.getByText('That code is wrong or has been used')).toBeVisible();
+  await type('Code', '246810');
+
+  await happen(signOut);
+  await press('Sign in');
+  await type('E-mail', USER.email);
+  await type('Password', PASSWORD);
+  await press('Sign in');
+  expect(homeTab()).toBeVisible();
 });
 
 test('calls that all get a 401 share one refresh', async () => {

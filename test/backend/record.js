@@ -1,6 +1,7 @@
 // Rewrites recorded.json with one reply for each of the app's routes, as a sandbox gave it to an investor who has one
 // of everything.
 import fs from 'node:fs';
+import { appCode, beginAuthenticator } from '../support/authenticator.js';
 import { acquireBelongings, BANK_ACCOUNT, requestsFor } from '../support/belongings.js';
 import { prepareTemplate } from '../support/freshDatabase.js';
 import { join, sharedFund } from '../support/members.js';
@@ -51,6 +52,10 @@ async function repliesTo(brolga, investor, ids) {
       const { id } = accepted(await owner.post(`${path}/bank-accounts`, { ...BANK_ACCOUNT, approval: owner.approval }));
       return trustee.post(`/second-approvals/${id}/approve`, { approval: trustee.approval });
     },
+    async 'POST /me/authenticator'() {
+      return newcomer.post('/me/authenticator', { code: appCode(await beginAuthenticator(newcomer)) });
+    },
+    'POST /me/email': () => investor.post('/me/email', { email: investor.email, code: '000000' }),
     'PATCH /applications/{id}': () => investor.patch(`/applications/${approved.id}`, taxUpdate),
     'POST /accounts/{id}/orders': () => investor.draft({ symbol: 'VOO', qty: '1' }),
     'POST /me/deletion-request': () => newcomer.post('/me/deletion-request', { approval: newcomer.approval }),
@@ -80,13 +85,17 @@ function asSteadyText({ brolga, investor, ids, replies }) {
   const shorten = (_, value) => (Array.isArray(value) ? value.slice(0, LONGEST_LIST) : value);
   const lines = Object.entries(replies).map(([name, body]) => `"${name}": ${JSON.stringify(body, shorten)}`);
   const steadyIds = { [investor.user_id]: USER.id, [investor.account_id]: ACCOUNT.id };
+  let lastCode = 2221;
   const nextId = () => USER.id.slice(0, -3) + String(Object.keys(steadyIds).length + 1).padStart(3, '0');
   return `{"ids": ${JSON.stringify(ids)},\n"replies": {\n${lines.sort().join(',\n')}\n}}\n`
     .replace(UUID, id => (steadyIds[id] ??= nextId()))
     .replace(new RegExp(`${NOW.slice(0, 14)}[\\d:.]+Z`, 'g'), NOW)
     .replace(/(?<="next_cursor":)"[^"]*"/g, 'null')
     .replace(/(?<=shared-reports\/)[\w-]+/g, 'example')
+    .replace(/\b[A-Z2-7]{32}\b/g, 'EXAMPLE2'.repeat(4))
+    .replace(/"(\w{4}-){3}\w{4}"/g, () => `"AAAA-BBBB-CCCC-${(lastCode += 1)}"`)
     .replaceAll(investor.email, USER.email)
+    .replaceAll(encodeURIComponent(investor.email), encodeURIComponent(USER.email))
     .replaceAll(brolga.url, 'https://brolga.example');
 }
 

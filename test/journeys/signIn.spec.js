@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { appCode } from '../support/authenticator.js';
 import { DESKTOP, expect, test } from './support/fixtures.js';
 
 const NEW_PASSWORD = 'wetland sunrise dance';
@@ -41,7 +42,7 @@ test('a forgotten password is reset, which signs out other devices', async ({ pa
   await button(page, 'Send code').click();
   await field(page, 'Code').fill(await mailedCode(brolga, investor.email));
 
-  await expect(page.getByText('withdrawals and unusual orders are paused')).toBeVisible();
+  await expect(page.getByText('nothing can leave your accounts')).toBeVisible();
   expect((await investor.get('/me')).status).toBe(401);
 });
 
@@ -50,6 +51,54 @@ test('a device that is signed out from elsewhere returns to Welcome at once', as
   await expect(page.getByText('This device', { exact: true })).toBeVisible();
   await investor.delete('/me/sessions');
   await expect(page.getByText('You have been signed out')).toBeVisible();
+});
+
+test('a browser that adds an authenticator and changes its e-mail stays known, until its cookies go', async ({
+  page,
+  brolga,
+  signIn,
+}) => {
+  const { password } = await signIn('/settings/authenticator');
+  const email = `${randomUUID()}@example.com`;
+  async function approve() {
+    await field(page, 'Password').fill(password);
+    await button(page, 'Approve').click();
+  }
+  async function signInAgain() {
+    await page.goto('/');
+    await button(page, 'Sign in').click();
+    await field(page, 'E-mail').fill(email);
+    await field(page, 'Password').fill(password);
+    await page.keyboard.press('Enter');
+  }
+
+  await button(page, 'Add authenticator app').click();
+  await approve();
+  const key = await page.getByText(/^([A-Z2-7]{4} ){7}/).innerText();
+  await field(page, 'Code').fill(appCode(key.replaceAll(' ', '')));
+  const recoveryCode = await page
+    .getByText(/^(\w{4}-){3}/)
+    .first()
+    .innerText();
+  await button(page, 'I have saved them').click();
+
+  await page.goto('/settings/email');
+  await field(page, 'New e-mail').fill(email);
+  await button(page, 'Send code').click();
+  await approve();
+  await field(page, 'Code').fill(await mailedCode(brolga, email));
+  await expect(page.getByText('E-mail changed', { exact: true })).toBeVisible();
+
+  await page.context().clearCookies({ name: 'brolga_refresh' });
+  await signInAgain();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
+
+  await page.context().clearCookies();
+  await signInAgain();
+  await button(page, 'Use a recovery code').click();
+  await field(page, 'Recovery code').fill(recoveryCode);
+  await button(page, 'Confirm').click();
+  await expect(page.getByRole('tab', { name: 'Home' })).toBeVisible();
 });
 
 const readableByScripts = page =>

@@ -90,6 +90,8 @@ export const MEMBER_CONTENT = {
   '/settings/profile': '14 Wattlebird Lane',
   '/settings/security': 'This device',
   '/settings/password': 'Current password',
+  '/settings/email': 'New e-mail',
+  '/settings/authenticator': 'Add authenticator app',
   '/settings/options': 'Sample Super Fund',
   '/settings/deletion': 'What must be cleared first',
   '/settings/help': 'Conversion of AUD 100.00',

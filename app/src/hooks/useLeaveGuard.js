@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useConfirm } from '../shared';
 
 /** Asks before a screen with unsaved changes is closed. Call the function that it gives before leaving after a save. */
-export function useLeaveGuard(isDirty) {
+export function useLeaveGuard(isDirty, wording = 'discard') {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
@@ -15,10 +15,10 @@ export function useLeaveGuard(isDirty) {
     return navigation.addListener('beforeRemove', async event => {
       if (mayLeave.current) return;
       event.preventDefault();
-      const question = { ...t('discard', { returnObjects: true }), destructive: true };
+      const question = { ...t(wording, { returnObjects: true }), destructive: true };
       if (await confirm(question)) navigation.dispatch(event.data.action);
     });
-  }, [isDirty, navigation, confirm, t]);
+  }, [isDirty, wording, navigation, confirm, t]);
 
   return useCallback(() => void (mayLeave.current = true), []);
 }

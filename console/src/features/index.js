@@ -7,6 +7,7 @@ import { mailFeature } from './mail';
 import { movesFeature } from './moves';
 import { privacyFeature } from './privacy';
 import { reconcileFeature } from './reconcile';
+import { recoveriesFeature } from './recoveries';
 import { restoreFeature } from './restore';
 import { supportFeature } from './support';
 import { tradingFeature } from './trading';
@@ -20,6 +21,7 @@ export const FEATURES = {
   cases: casesFeature,
   customers: customersFeature,
   support: supportFeature,
+  recoveries: recoveriesFeature,
   trading: tradingFeature,
   transfers: transfersFeature,
   moves: movesFeature,

@@ -3,6 +3,7 @@ import { z } from 'zod';
 export const MIN_PASSWORD_LENGTH = 10;
 export const CODE_LENGTH = 6;
 export const CODE_MINUTES = 10;
+export const RECOVERY_CODE_LENGTH = 16;
 
 const MAX_PASSWORD_LENGTH = 256;
 const FIRST_GUESSES = /^(?:passw[o0]rd|qwerty(?:uiop)?|brolga|0?123456789)+[\d!]*$/i;
@@ -29,6 +30,15 @@ export const codeSchema = z
   .string('Enter the code')
   .overwrite(text => text.replace(/[\s-]/g, ''))
   .regex(new RegExp(`^\\d{${CODE_LENGTH}}$`), `Enter the ${CODE_LENGTH}-digit code`);
+
+/** What an authenticator app shows, or a recovery code. */
+export const authenticatorCodeSchema = z
+  .string('Enter the code')
+  .overwrite(text => text.replace(/[\s\p{Pd}]/gu, '').toUpperCase())
+  .regex(
+    new RegExp(`^(\\d{${CODE_LENGTH}}|[A-Z\\d]{${RECOVERY_CODE_LENGTH}})$`),
+    `Enter the app's ${CODE_LENGTH} digits, or a recovery code of ${RECOVERY_CODE_LENGTH} characters`,
+  );
 
 export const credentialsSchema = z.object({ email: emailSchema, password: passwordSchema });
 export const passwordChangeSchema = z.object({ current_password: passwordSchema, password: newPasswordSchema });

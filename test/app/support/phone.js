@@ -15,6 +15,7 @@ export const resetPhone = () =>
     face: 'matches',
     hasKey: false,
     keychain: null,
+    deviceEntry: null,
     isConnected: true,
     allowsNotifications: true,
     notificationPrompts: 0,
@@ -87,11 +88,13 @@ export const ownModules = {
   },
 };
 
+const entryOf = ({ service }) => (service.endsWith('.device') ? 'deviceEntry' : 'keychain');
+
 export const keychain = {
   ACCESSIBLE: {},
-  setGenericPassword: async (username, password) => (phone.keychain = { username, password }),
-  getGenericPassword: async () => phone.keychain ?? false,
-  resetGenericPassword: async () => (phone.keychain = null),
+  setGenericPassword: async (username, password, options) => (phone[entryOf(options)] = { username, password }),
+  getGenericPassword: async options => phone[entryOf(options)] ?? false,
+  resetGenericPassword: async options => (phone[entryOf(options)] = null),
 };
 
 export const netInfo = {

@@ -8,16 +8,16 @@ function check(isTrue, code, message, status) {
 
 const checkPassword = password => check(password === PASSWORD, 'approval_failed', 'That password is wrong');
 
-function renew(session) {
+function renew(session, deviceToken = randomUUID()) {
   const pair = { access_token: randomUUID(), refresh_token: randomUUID() };
   Object.assign(session, pair);
-  return { ...pair, expires_in: 600, user: USER };
+  return { ...pair, device_token: deviceToken, expires_in: 600, user: USER };
 }
 
-export function startSession(state) {
+export function startSession(state, deviceToken) {
   const session = {};
   state.sessions.push(session);
-  return renew(session);
+  return renew(session, deviceToken);
 }
 
 export function sessionWith(state, field, token) {
@@ -33,9 +33,18 @@ export function checkApproval(state, session, { method, password, challenge, sig
   check(isSigned && state.challenges[challenge] === subject, 'approval_failed', 'We could not verify that approval');
 }
 
-function enterWithCode(state, { email, code }) {
+/** A test gives the user an authenticator by setting `state.authenticatorCode`. */
+function arrive(state, { device_token: deviceToken, authenticator_code: code }) {
+  if (state.authenticatorCode && !deviceToken) {
+    check(code, 'authenticator_required', 'Enter the code from your authenticator app', 401);
+    check(code === state.authenticatorCode, 'wrong_authenticator_code', 'That code is wrong or has been used');
+  }
+  return startSession(state, deviceToken);
+}
+
+function enterWithCode(state, { email, code, ...device }) {
   check(code === state.codes[email], 'wrong_code', 'That code is wrong or has expired', 401);
-  return startSession(state);
+  return arrive(state, device);
 }
 
 export const signInRoutes = ({ state }) => ({
@@ -49,9 +58,9 @@ export const signInRoutes = ({ state }) => ({
     if (body.code) return enterWithCode(state, body);
     const isKnown = body.email === USER.email && body.password === PASSWORD;
     check(isKnown, 'wrong_credentials', 'That e-mail and password do not match', 401);
-    return startSession(state);
+    return arrive(state, body);
   },
-  'POST /auth/refresh': ({ body }) => renew(sessionWith(state, 'refresh_token', body.refresh_token)),
+  'POST /auth/refresh': ({ body }) => renew(sessionWith(state, 'refresh_token', body.refresh_token), body.device_token),
   'POST /auth/sign-out'({ body }) {
     state.sessions = state.sessions.filter(session => session.refresh_token !== body.refresh_token);
   },

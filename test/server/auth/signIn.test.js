@@ -183,7 +183,7 @@ describe('devices and passwords', () => {
     expect((await change(ann.password)).status).toBe(204);
     expect((await change(ann.password)).status).toBe(403);
     expect([await isSignedIn(ann), await isSignedIn(phone)]).toEqual([true, false]);
-    expect(await brolga.ctx.auth.isCoolingOff(ann.user_id)).toBe(false);
+    expect(await brolga.ctx.auth.coolingOffUntil(ann.user_id)).toBeNull();
   });
 
   test('a reset signs every device out, and cools off for 24 hours', async () => {
@@ -199,7 +199,7 @@ describe('devices and passwords', () => {
       [0.2, false],
     ]) {
       await brolga.setClock(brolga.ctx.clock.now().getTime() + hours * 3600_000);
-      expect(await brolga.ctx.auth.isCoolingOff(ann.user_id)).toBe(isCoolingOff);
+      expect(Boolean(await brolga.ctx.auth.coolingOffUntil(ann.user_id))).toBe(isCoolingOff);
     }
   });
 });

@@ -8,6 +8,7 @@ import { invite, join, sharedFund } from '../../support/members.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted } from '../../support/sandbox.js';
 import { createAuthenticator, createPhone } from '../auth/signers.js';
+import { loginRecipes } from './loginRecipes.js';
 
 const NEW_PASSWORD = 'seven brolgas dance at dawn';
 
@@ -68,6 +69,7 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     'POST /auth/reset': async () => codeFor((await brolga.investor()).email, 'reset'),
     'POST /auth/refresh': asNew(({ refresh_token }) => ({ body: { refresh_token } })),
     'POST /auth/sign-out': asNew(({ refresh_token }) => ({ body: { refresh_token } })),
+    ...loginRecipes(brolga, asNew),
     'POST /me/password': asNew(passwordChange),
     'DELETE /me/sessions/{id}': asNew(async as => ({ params: accepted(await as.get('/me/sessions')).items[0] })),
     'DELETE /me/keys/{id}': asNew(async as => ({

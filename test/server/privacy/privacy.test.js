@@ -5,6 +5,7 @@ import { createApplicant } from '../../../dev/onboarding/applicant.js';
 import { PEOPLE } from '../../../dev/onboarding/forms.js';
 import { decideCase } from '../../../server/src/money/onboarding/decideCase.js';
 import { purgeRecords } from '../../../server/src/office/privacy/retainedRecords.js';
+import { addAuthenticator } from '../../support/authenticator.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 
@@ -87,6 +88,9 @@ describe('a customer who has used everything', () => {
     );
     await mai.post('/auth/sign-in', { email: EMAIL, password: 'a wrong password' });
     accepted(await mai.post('/auth/codes', { email: EMAIL }));
+    await addAuthenticator(mai);
+    const recovery = { email: 'quokka.anew@example.com', method: 'in_person', note: 'Quokka brought her passport' };
+    accepted(await reviewer.post(`/console/customers/${mai.user_id}/recoveries`, recovery));
     accepted(await mai.post('/paper'));
     accepted(await mai.put('/watchlist/AAPL'));
     accepted(await mai.put('/charts/AAPL', { indicators: [], drawings: [] }));

@@ -1,19 +1,22 @@
 import { CODE_LENGTH, CODE_MINUTES } from '@brolga/core/auth/schemas';
 import { useMutation } from '@tanstack/react-query';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, CodeField, showToast, Stack, Text, TextLink } from '../../shared';
+import { Banner, showToast, Stack, Text, TextLink } from '../../shared';
 import { AuthPage } from './AuthPage';
+import { CodeEntry } from './CodeEntry';
 import { requestCode } from './queries';
 
 const RESEND_AFTER_SECONDS = 30;
 
-function Resend({ request }) {
+/** `request` gives null if the user backs out. */
+export function Resend({ request }) {
   const { t } = useTranslation('auth');
   const [seconds, setSeconds] = useState(RESEND_AFTER_SECONDS);
   const resend = useMutation({
     mutationFn: request,
-    onSuccess() {
+    onSuccess(answer) {
+      if (answer === null) return;
       setSeconds(RESEND_AFTER_SECONDS);
       showToast(t('code.resent'));
     },
@@ -45,37 +48,13 @@ function Resend({ request }) {
 
 function CodeStep({ email, request, confirm, onBack }) {
   const { t } = useTranslation('auth');
-  const boxes = useRef(null);
-  const [code, setCode] = useState('');
-  const check = useMutation({
-    mutationFn: confirm,
-    onError(error) {
-      if (!error.isRefusal) return;
-      boxes.current?.clear();
-      boxes.current?.focus();
-      setCode('');
-    },
-  });
-
   return (
     <AuthPage
       title={t('code.title')}
       lead={t('code.lead', { email, length: CODE_LENGTH, minutes: CODE_MINUTES })}
       onBack={onBack}
     >
-      <CodeField
-        ref={boxes}
-        label={t('code.label')}
-        error={check.error?.message}
-        onChange={setCode}
-        onFilled={check.mutate}
-      />
-      <Button
-        title={t('code.submit')}
-        loading={check.isPending}
-        disabled={code.length < CODE_LENGTH}
-        onPress={() => check.mutate(code)}
-      />
+      <CodeEntry confirm={confirm} />
       <Resend request={request} />
     </AuthPage>
   );

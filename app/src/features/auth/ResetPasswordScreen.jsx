@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { Banner } from '../../shared';
+import { useAuthenticatorStep } from './authenticator/useAuthenticatorStep';
 import { AuthPage } from './AuthPage';
 import { EmailField, NewPasswordField, Submit } from './fields';
 import { resetPassword } from './queries';
@@ -7,7 +8,9 @@ import { useNewPassword } from './useNewPassword';
 
 export function ResetPasswordScreen() {
   const { t } = useTranslation('auth');
-  const { form, codeStep } = useNewPassword('reset', resetPassword);
+  const { arrive, authenticatorStep } = useAuthenticatorStep(resetPassword);
+  const { form, codeStep } = useNewPassword('reset', arrive);
+  if (authenticatorStep) return authenticatorStep;
   if (codeStep) return codeStep;
 
   return (

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { Bleed, fieldProps, PasswordField, Row, Stack, Tabs, TextLink } from '../../shared';
+import { useAuthenticatorStep } from './authenticator/useAuthenticatorStep';
 import { AuthPage } from './AuthPage';
 import { useCodeStep } from './CodeStep';
 import { EmailField, OtherWay, Submit } from './fields';
@@ -13,12 +14,14 @@ export function SignInScreen() {
   const { t } = useTranslation('auth');
   const [method, setMethod] = useState('byPassword');
   const byPassword = method === 'byPassword';
-  const { sendCode, codeStep } = useCodeStep('sign_in', signIn);
+  const { arrive, authenticatorStep } = useAuthenticatorStep(signIn);
+  const { sendCode, codeStep } = useCodeStep('sign_in', arrive);
   const form = useRequestForm({
     initialValues: { email: '', password: '' },
     rules: { email: emailSchema, ...(byPassword && { password: passwordSchema }) },
-    send: byPassword ? signIn : sendCode,
+    send: byPassword ? arrive : sendCode,
   });
+  if (authenticatorStep) return authenticatorStep;
   if (codeStep) return codeStep;
 
   function switchTo(chosen) {

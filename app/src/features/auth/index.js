@@ -3,6 +3,7 @@ import { strings } from './strings';
 
 export { NewPasswordField, Submit } from './fields';
 export { LockGate } from './LockGate';
+export { useAuthenticator } from './queries';
 export { useRequestForm } from './useRequestForm';
 
 export default {
@@ -12,5 +13,7 @@ export default {
     screen('signIn', 'auth:signIn.title', () => import('./SignInScreen'), { access: 'guest' }),
     screen('signUp', 'auth:signUp.title', () => import('./SignUpScreen'), { access: 'guest' }),
     screen('resetPassword', 'auth:reset.title', () => import('./ResetPasswordScreen'), { access: 'guest' }),
+    screen('changeEmail', 'auth:changeEmail.title', () => import('./ChangeEmailScreen')),
+    screen('authenticator', 'auth:authenticator.title', () => import('./authenticator/AuthenticatorScreen')),
   ],
 };

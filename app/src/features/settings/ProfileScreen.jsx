@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useMe } from '../../hooks';
-import { Slot } from '../../navigation';
-import { formatDay, Panel, QueryView, Screen, Stat } from '../../shared';
+import { openPath, pathTo, Slot } from '../../navigation';
+import { Button, formatDay, Panel, QueryView, Screen, Stat } from '../../shared';
 import { space } from '../../theme';
 
 export function ProfileScreen() {
@@ -17,6 +17,12 @@ export function ProfileScreen() {
               <Stat label={t('profile.status')} value={t(`statuses.${user.status}`)} />
               <Stat label={t('profile.since')} value={formatDay(user.created_at)} />
               <Stat label={t('profile.id')} value={user.id} />
+              <Button
+                title={t('auth:changeEmail.title')}
+                variant="outline"
+                size="medium"
+                onPress={() => openPath(pathTo.changeEmail())}
+              />
             </Panel>
             <Slot name="settings.profile" user={user} />
           </>

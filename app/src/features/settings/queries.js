@@ -8,6 +8,7 @@ import { showFailure } from '../../shared';
 const useMine = name => useApiQuery(['me', name], `/me/${name}`, { staleTime: 0, meta: usePolling() });
 
 export const useKeys = () => useMine('keys');
+export const useRecoveries = () => useMine('recoveries');
 export const useSessions = () => useMine('sessions');
 
 /** What this device can approve with: null if only the password, undefined until known. */
@@ -24,6 +25,7 @@ export const refreshSecurity = () => queryClient.invalidateQueries({ queryKey: [
 const useRevoke = endpoint =>
   useMutation({ mutationFn: () => api.delete(endpoint), onError: showFailure, onSettled: refreshSecurity });
 
+export const useStopRecovery = () => useRevoke('/me/recoveries');
 export const useRevokeKey = id => useRevoke(`/me/keys/${id}`);
 /** Without an `id`, it ends every sign-in but this one. */
 export const useEndSession = id => useRevoke(id ? `/me/sessions/${id}` : '/me/sessions');

@@ -24,7 +24,15 @@ export const strings = {
   profile: { title: 'Profile', email: 'E-mail', status: 'Identity', since: 'Customer since', id: 'Customer ID' },
   security: {
     title: 'Security',
-    coolingOff: 'Your password was reset, so withdrawals and unusual orders are paused until {{time}}.',
+    coolingOff:
+      'Your password was reset or your e-mail changed, so nothing can leave your accounts, and unusual orders are paused, until {{time}}.',
+    authenticatorHint: 'A second step on new devices.',
+    on: 'On',
+  },
+  recovery: {
+    title: 'Someone has asked to recover this login',
+    message: 'They could take it over from {{time}}. If this was not you, contact us at once.',
+    stop: 'Stop the recovery',
   },
   password: {
     title: 'Change password',

@@ -1,4 +1,5 @@
 import { nanoid } from '@reduxjs/toolkit';
+import { deviceToken } from '../device/deviceToken';
 import { tokenVault } from '../device/tokenVault';
 import { ApiError } from './ApiError';
 import { guestApi } from './client';
@@ -19,10 +20,17 @@ function failFor(signIn, error) {
   throw error;
 }
 
+export async function requestTokens(path, fields) {
+  const held = await deviceToken.read();
+  const answer = await guestApi.post(path, { ...fields, device_token: held, ...tokenVault.requestFields });
+  if (answer.device_token !== held) await deviceToken.keep(answer.device_token);
+  return answer;
+}
+
 async function exchange(signIn) {
   try {
     const { refresh_token, retry_key } = signIn.pair;
-    const fresh = await guestApi.post('/auth/refresh', { refresh_token, retry_key, ...tokenVault.requestFields });
+    const fresh = await requestTokens('/auth/refresh', { refresh_token, retry_key });
     if (signIn !== current) throw signedOutError();
     signIn.pair = pairOf(fresh);
     await tokenVault.write(signIn.pair);

@@ -1,9 +1,9 @@
 import { Platform } from 'react-native';
 import { store } from '../../store';
 import { signedIn, signedOut, suspended } from '../../store/session';
-import { checkReachable, guestApi } from '../api/client';
+import { checkReachable } from '../api/client';
 import { offline } from '../api/reachability';
-import { tokens } from '../api/tokens';
+import { requestTokens, tokens } from '../api/tokens';
 import { keepFresh } from '../cache/keepFresh';
 import { keepAnswers, keepQuotes, restoreOfflineCopy } from '../cache/offlineCopy';
 import { queryClient } from '../cache/queryClient';
@@ -12,7 +12,6 @@ import { deviceName } from '../device/build';
 import { watchNetwork } from '../device/network';
 import { notifier } from '../device/notifier';
 import { userStorage } from '../device/storage';
-import { tokenVault } from '../device/tokenVault';
 import { openSocket } from '../socket/connection';
 import { quoteBoard } from '../socket/quoteBoard';
 import { keepChoices, restoreChoices, restoreTheme } from './choices';
@@ -73,7 +72,7 @@ export async function signInThrough(path, fields) {
   // The new token or cookie takes the place of the one that ends the last sign-in.
   await finishSignOut();
   const device = { name: deviceName(), platform: Platform.OS };
-  const answer = await guestApi.post(path, { ...fields, device, ...tokenVault.requestFields });
+  const answer = await requestTokens(path, { ...fields, device });
   await tokens.keep(answer);
   queryClient.setQueryData(['me'], answer.user);
   queryClient.invalidateQueries();

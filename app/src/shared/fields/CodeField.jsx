@@ -3,7 +3,7 @@ import { fonts, useTheme } from '../../theme';
 import { FieldFrame } from './FieldFrame';
 
 /** Six boxes for a one-time code. It keeps its own digits: `ref.current.clear()` empties it. */
-export function CodeField({ ref, label, error, onChange, onFilled }) {
+export function CodeField({ ref, label, error, autoFocus = true, onChange, onFilled }) {
   const { colors } = useTheme();
   return (
     <FieldFrame label={label} error={error}>
@@ -11,7 +11,7 @@ export function CodeField({ ref, label, error, onChange, onFilled }) {
         ref={ref}
         numberOfDigits={6}
         type="numeric"
-        autoFocus
+        autoFocus={autoFocus}
         focusColor={colors.text}
         onTextChange={onChange}
         onFilled={onFilled}

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'wouter';
 import { Bleed, Button, formatDay, momentColumn, Panel, QueryView, Row, space, Stat, Tabs, Text } from '../../kit';
 import { ActionButton, api, CaseStatus, Page, useData, useOpen } from '../../parts';
+import { RecoverButton } from '../recoveries';
 import { AccountSection } from './AccountSection';
 import { Listing } from './Listing';
 import { CustomerStatus } from './parts';
@@ -88,6 +89,7 @@ export function CustomerPage({ params }) {
           <>
             <Button title={t('log')} size="medium" variant="secondary" onPress={() => open(`/log?q=${id}`)} />
             <ActionButton title={t('signOut.title')} variant="secondary" {...signOut} />
+            {Boolean(email) && <RecoverButton customer={query.data} />}
           </>
         )
       }

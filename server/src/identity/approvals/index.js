@@ -1,6 +1,7 @@
 import { actionOf } from '#core/approvalSubject';
 import { Refusal } from '#core/refusal';
 import { createChallenges } from './challenges.js';
+import { checkCoolingOff } from './coolingOff.js';
 import { createDeviceKeys } from './deviceKeys.js';
 import { models } from './models.js';
 import { createPasskeys } from './passkeys.js';
@@ -34,17 +35,22 @@ export const approvalsArea = {
       eraseUser: removeKeys,
     });
 
+    async function checkConsent({ user, session, approval, subject }) {
+      if (!approval) throw new Refusal('approval_failed', 'This needs your approval');
+      if (approval.method === 'password') return ctx.auth.confirmPassword({ user, session }, approval.password);
+      challenges.check(session, subject, approval.challenge);
+      if (!(await signers[approval.method].hasSigned({ user, session }, approval))) {
+        throw new Refusal('approval_failed', 'We could not verify that approval. Please try again.');
+      }
+      // A draft only ever becomes one order, so repeating its approval can do nothing and needs no record.
+      if (actionOf(subject) !== 'order') await challenges.spend(approval.challenge);
+    }
+
     return {
-      /** Refuses unless `approval` is this user's consent to exactly `subject`. */
-      async verify({ user, session, approval, subject }) {
-        if (!approval) throw new Refusal('approval_failed', 'This needs your approval');
-        if (approval.method === 'password') return ctx.auth.confirmPassword({ user, session }, approval.password);
-        challenges.check(session, subject, approval.challenge);
-        if (!(await signers[approval.method].hasSigned({ user, session }, approval))) {
-          throw new Refusal('approval_failed', 'We could not verify that approval. Please try again.');
-        }
-        // A draft only ever becomes one order, so repeating its approval can do nothing and needs no record.
-        if (actionOf(subject) !== 'order') await challenges.spend(approval.challenge);
+      /** Refuses unless `approval` is this user's consent to exactly `subject`, and no hold on their login forbids it. */
+      async verify(request) {
+        await checkConsent(request);
+        await checkCoolingOff(ctx, request);
       },
     };
   },

@@ -1,10 +1,18 @@
 import { randomInt } from 'node:crypto';
+import { setTimeout as delay } from 'node:timers/promises';
 import { Op } from 'sequelize';
 import { CODE_LENGTH, CODE_MINUTES } from '#core/auth/schemas';
 import { Refusal } from '#core/refusal';
 import { isSigned, sign } from '#platform/runtime';
 
 const TRIES = 5;
+// Longer than storing a mail takes, so that the time to answer does not show whether one was sent.
+const ANSWER_MS = 100;
+
+export const wrongCode = (status = 401) =>
+  new Refusal('wrong_code', 'That code is wrong or has expired. Check it, or ask for a new one.', { status });
+
+export const inEvenTime = work => Promise.all([delay(ANSWER_MS), work()]);
 
 /** One-time codes. An address has one live code for each purpose. */
 export function createCodes(ctx, guess) {
@@ -14,11 +22,23 @@ export function createCodes(ctx, guess) {
   const perAddress = rateLimits.define({ name: 'address_codes', points: 300, seconds: 15 * 60 });
   const holderOf = (purpose, email) => sign(settings, 'codes', `${purpose} ${email}`);
 
-  async function take(holder, code) {
+  async function match(holder, code) {
     const where = { holder, tries: { [Op.lt]: TRIES }, expires_at: { [Op.gt]: new Date() } };
     const [[[live]]] = await OneTimeCode.increment('tries', { where });
-    if (!isSigned(settings, 'codes', `${holder} ${code}`, live?.digest)) return false;
-    return (await OneTimeCode.destroy({ where: { holder, digest: live.digest } })) === 1;
+    if (!isSigned(settings, 'codes', `${holder} ${code}`, live?.digest)) return null;
+    const right = { holder, digest: live.digest };
+    await OneTimeCode.decrement('tries', { where: right });
+    return right;
+  }
+
+  /** Refuses a wrong code, with `status`. A right one stays live until the function that this gives is called. */
+  async function check({ purpose, email, address, code, status }) {
+    const holder = holderOf(purpose, email);
+    const right = await guess({ target: holder, address }, () => match(holder, code));
+    if (!right) throw wrongCode(status);
+    return async () => {
+      if (!(await OneTimeCode.destroy({ where: right }))) throw wrongCode(status);
+    };
   }
 
   return {
@@ -37,12 +57,10 @@ export function createCodes(ctx, guess) {
       });
     },
 
-    async redeem({ purpose, email, address, code }) {
-      const holder = holderOf(purpose, email);
-      if (await guess({ target: holder, address }, () => take(holder, code))) return;
-      throw new Refusal('wrong_code', 'That code is wrong or has expired. Check it, or ask for a new one.', {
-        status: 401,
-      });
-    },
+    check,
+    redeem: async request => (await check(request))(),
+
+    revoke: (email, purposes) =>
+      OneTimeCode.destroy({ where: { holder: purposes.map(purpose => holderOf(purpose, email)) } }),
   };
 }

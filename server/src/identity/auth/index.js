@@ -1,7 +1,10 @@
 import { id, z } from '#platform/http';
+import { createArrivals } from './arrivals.js';
+import { createAuthenticators, placeOfKey } from './authenticators.js';
 import { createIdentify } from './callers.js';
 import { createCodes } from './codes.js';
 import { createGuessLimits } from './guessLimits.js';
+import { createKnownDevices } from './knownDevices.js';
 import { createLogins } from './logins.js';
 import { models } from './models.js';
 import { addProfileRoutes } from './profileRoutes.js';
@@ -9,8 +12,9 @@ import { createSessions } from './sessions.js';
 import { addSignInRoutes } from './signInRoutes.js';
 import { bearerToken } from './tokens.js';
 
+export { wrongCredentials } from './arrivals.js';
+export { inEvenTime, wrongCode } from './codes.js';
 export { privateCookie } from './cookies.js';
-export { wrongCredentials } from './logins.js';
 export { codeMail, IF_NOT_YOU } from './mails.js';
 export { hashPassword, isPassword } from './passwords.js';
 export { deviceName, userSchema } from './schemas.js';
@@ -21,11 +25,14 @@ export const authArea = {
   needs: ['db', 'bus', 'jobs', 'rateLimits', 'http', 'mail'],
   models,
   setup(ctx) {
-    const { User, Login, Session, OneTimeCode } = ctx.db.models;
+    const { User, Login, Session, OneTimeCode, KnownDevice, Authenticator } = ctx.db.models;
     const { guess, forgive } = createGuessLimits(ctx);
     const codes = createCodes(ctx, guess);
-    const sessions = createSessions(ctx);
-    const logins = createLogins(ctx, { guess, forgive, codes, sessions });
+    const devices = createKnownDevices(ctx);
+    const sessions = createSessions(ctx, devices);
+    const authenticators = createAuthenticators(ctx, guess);
+    const logins = createLogins(ctx, { guess, codes, sessions });
+    const arrivals = createArrivals(ctx, { guess, forgive, codes, devices, sessions, authenticators, logins });
     const identify = createIdentify(ctx);
 
     ctx.http.guard('investor', c => identify(bearerToken(c)));
@@ -34,18 +41,20 @@ export const authArea = {
       summary: "The user's status or one of their applications changed",
       schema: z.object({ user_id: id }),
     });
-    addSignInRoutes(ctx, { logins, sessions, identify });
+    addSignInRoutes(ctx, { arrivals, sessions, identify });
     addProfileRoutes(ctx, { logins, sessions });
-    ctx.jobs.sweepExpired(Session);
-    ctx.jobs.sweepExpired(OneTimeCode);
+    for (const model of [Session, OneTimeCode, KnownDevice]) ctx.jobs.sweepExpired(model);
 
     function announce(userId) {
       ctx.bus.publish('user_changed', { user_id: userId });
       ctx.bus.publish('user_event', { user_id: userId, event: 'user_update', payload: { user_id: userId } });
     }
-    const endSessionsOf = userId => sessions.end({ user_id: userId });
+    const endSessionsOf = userId => sessions.revokeAll(userId);
 
     ctx.hooks.on({
+      onEmailChanged: user => announce(user.id),
+      sealedColumns: () => [{ model: Authenticator, column: 'sealed_key', placeOf: placeOfKey }],
+
       async onSecretRotated() {
         for (const model of [Session, OneTimeCode]) await model.destroy({ where: {} });
       },
@@ -53,11 +62,13 @@ export const authArea = {
       exportUser: async user => ({
         user: await User.findByPk(user.id, { raw: true }),
         devices: await sessions.list(user.id),
+        authenticator: { added_at: (await authenticators.find(user.id))?.added_at ?? null },
       }),
 
       async eraseUser(user) {
         await Login.destroy({ where: { user_id: user.id } });
         await endSessionsOf(user.id);
+        await authenticators.remove(user.id);
         await User.update({ email: null }, { where: { id: user.id } });
       },
     });
@@ -65,6 +76,7 @@ export const authArea = {
     return {
       guess,
       codes,
+      authenticators,
       identify,
       announce,
       endSessionsOf,
@@ -72,8 +84,10 @@ export const authArea = {
       createUser: logins.createUser,
       confirmPassword: logins.confirmPassword,
       whileSignedIn: logins.whileSignedIn,
+      moveTo: logins.moveTo,
+      coolingOffUntil: logins.coolingOffUntil,
+      forgetSignedOutDevices: sessions.forgetSignedOutDevices,
       startSession: sessions.start,
-      isCoolingOff: async userId => Boolean(await logins.coolingOffUntil(userId)),
 
       async setStatus(userId, status) {
         await User.update({ status }, { where: { id: userId } });

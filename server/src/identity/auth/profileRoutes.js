@@ -40,10 +40,10 @@ export function addProfileRoutes(ctx, { logins, sessions }) {
   );
 
   http.route({ method: 'delete', path: '/me/sessions', summary: 'Sign every other device out' }, ({ user, session }) =>
-    sessions.endOthers(user, session),
+    sessions.revokeOthers(user, session),
   );
 
   http.route({ method: 'delete', path: '/me/sessions/:id', summary: 'Sign a device out' }, async ({ user, params }) =>
-    found(await sessions.end({ id: params.id, user_id: user.id }), 'Device'),
+    found(await sessions.revoke({ id: params.id, user_id: user.id }), 'Device'),
   );
 }

@@ -1,15 +1,32 @@
-import { codeSchema, emailSchema, newPasswordSchema, passwordSchema } from '#core/auth/schemas';
+import {
+  authenticatorCodeSchema,
+  codeSchema,
+  emailSchema,
+  newPasswordSchema,
+  passwordSchema,
+} from '#core/auth/schemas';
 import { id, timestamp, z } from '#platform/http';
 import { CODE_MAILS } from './mails.js';
 
 const platform = z.enum(['ios', 'android', 'web']);
-const useCookie = z.boolean().default(false).describe('Keep the refresh token in an HttpOnly cookie');
+const useCookie = z.boolean().default(false).describe('Keep the refresh and device tokens in HttpOnly cookies');
+
+const deviceToken = z
+  .string()
+  .min(32)
+  .max(200)
+  .nullish()
+  .describe("From this device's last reply, even if it has signed out since. Without it, the device is new.");
 
 export const deviceName = z.string().trim().min(1).max(100);
 
 const arrival = z.object({
   email: emailSchema,
   device: z.object({ name: deviceName, platform }).optional(),
+  device_token: deviceToken,
+  authenticator_code: authenticatorCodeSchema
+    .optional()
+    .describe("After `authenticator_required`, repeat the request with the app's code or a recovery code"),
   use_cookie: useCookie,
 });
 
@@ -27,6 +44,7 @@ export const newPasswordRequest = arrival.extend({ password: newPasswordSchema, 
 export const signOutRequest = z.object({ refresh_token: z.string().max(1000).nullish(), use_cookie: useCookie });
 
 export const refreshRequest = signOutRequest.extend({
+  device_token: deviceToken,
   retry_key: z.string().min(16).max(200).optional().describe('Lets this device repeat a refresh whose reply was lost'),
 });
 
@@ -40,7 +58,13 @@ export const userSchema = z
   .openapi('User');
 
 export const tokensSchema = z
-  .object({ access_token: z.string(), refresh_token: z.string().nullable(), expires_in: z.int(), user: userSchema })
+  .object({
+    access_token: z.string(),
+    refresh_token: z.string().nullable(),
+    device_token: z.string().nullable(),
+    expires_in: z.int(),
+    user: userSchema,
+  })
   .openapi('Tokens');
 
 export const sessionSchema = z

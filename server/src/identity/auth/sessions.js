@@ -1,5 +1,6 @@
 import { Op } from 'sequelize';
 import { isSigned, sign } from '#platform/runtime';
+import { deviceDigest } from './knownDevices.js';
 import { issueTokens, readRefreshToken, signedOut } from './tokens.js';
 
 const DAY_MS = 24 * 3600_000;
@@ -13,7 +14,7 @@ const seenAt = (now, createdAt) => ({
 });
 
 /** A session is one signed-in device. Its refresh tokens are numbered, and only the latest is live. */
-export function createSessions({ db, bus, settings, log }) {
+export function createSessions({ db, bus, settings, log }, devices) {
   const { Session, User } = db.models;
 
   async function end(where) {
@@ -22,6 +23,27 @@ export function createSessions({ db, bus, settings, log }) {
     await Session.destroy({ where: { id: ids } });
     bus.publish('sessions_ended', { session_ids: ids });
     return ids.length;
+  }
+
+  /** Unlike a device that signs itself out, one that is put out has to prove itself again. */
+  async function revoke(where) {
+    const session = await Session.findOne({ where, raw: true });
+    if (session) await devices.forget(session.user_id, session.device_digest);
+    return end(where);
+  }
+
+  async function forgetSignedOutDevices(userId) {
+    const live = await Session.findAll({ where: { user_id: userId, expires_at: { [Op.gt]: new Date() } }, raw: true });
+    await devices.forgetAllBut(
+      userId,
+      live.map(session => session.device_digest),
+    );
+  }
+
+  async function revokeAll(userId, only) {
+    const count = await end({ ...only, user_id: userId });
+    await forgetSignedOutDevices(userId);
+    return count;
   }
 
   /** What presenting token number `serial` changes, or undefined if it shows that the token was copied. */
@@ -41,7 +63,10 @@ export function createSessions({ db, bus, settings, log }) {
 
   return {
     end,
-    endOthers: (user, session) => end({ user_id: user.id, id: { [Op.ne]: session.id } }),
+    revoke,
+    revokeAll,
+    revokeOthers: (user, session) => revokeAll(user.id, { id: { [Op.ne]: session.id } }),
+    forgetSignedOutDevices,
 
     list: userId =>
       Session.findAll({
@@ -51,20 +76,22 @@ export function createSessions({ db, bus, settings, log }) {
         raw: true,
       }),
 
-    async start(user, { name = 'Unnamed device', platform = null } = {}) {
+    async start(user, { name = 'Unnamed device', platform = null, token } = {}) {
       const now = new Date();
       const session = await Session.create({
         user_id: user.id,
         name,
         platform,
+        device_digest: deviceDigest(token),
         serial: 1,
         created_at: now,
         ...seenAt(now, now),
       });
+      await devices.remember(user.id, session.device_digest);
       return { ...(await issueTokens(settings, session)), user };
     },
 
-    async refresh(token, retryKey) {
+    async refresh(token, retryKey, deviceToken) {
       const claim = readRefreshToken(settings, token);
       if (!claim) throw signedOut();
       const renewed = await db.transaction(async () => {
@@ -72,10 +99,18 @@ export function createSessions({ db, bus, settings, log }) {
         const session = await Session.findByPk(claim.sessionId, { lock: true });
         if (!session || session.expires_at <= now) return undefined;
         const changes = rotation(session, claim.serial, retryKey, now);
-        if (changes) return session.update(changes);
-        log.warn({ session: session.id }, 'refresh token reused; session ended');
-        await end({ id: session.id });
-        return undefined;
+        if (!changes) {
+          log.warn({ session: session.id }, 'refresh token reused; session ended');
+          await revoke({ id: session.id });
+          return undefined;
+        }
+        const digest = deviceDigest(deviceToken);
+        // A signed-in device is known, also if it had no token until this reply.
+        if (digest !== session.device_digest) {
+          await devices.forget(session.user_id, session.device_digest);
+          await devices.remember(session.user_id, digest);
+        }
+        return session.update({ ...changes, device_digest: digest });
       });
       if (!renewed) throw signedOut();
       return { ...(await issueTokens(settings, renewed)), user: await User.findByPk(renewed.user_id, { raw: true }) };

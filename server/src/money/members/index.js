@@ -21,6 +21,13 @@ function setup(ctx) {
   ctx.access.addPersonalRows(Invitation, { erased: true });
   ctx.hooks.on({
     onPasswordReset: user => Invitation.destroy({ where: { invited_by: user.id } }),
+    // Whoever holds the old mailbox could otherwise sign up with it and accept them.
+    async onEmailChanged(user, formerEmail) {
+      const where = { email: formerEmail };
+      const accountIds = (await Invitation.findAll({ where, raw: true })).map(invitation => invitation.account_id);
+      await Invitation.destroy({ where });
+      await ctx.access.emit(accountIds, 'account_update');
+    },
     async eraseUser(user) {
       await Invitation.destroy({ where: { email: user.email } });
       await SecondApproval.update({ summary: 'Remove an admin' }, { where: { member_id: user.id } });

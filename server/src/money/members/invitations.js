@@ -20,13 +20,6 @@ async function refreshInvitee(ctx, { email }) {
 export async function invite(ctx, account, { approval, ...terms }, { user, session }) {
   checkAccountActive(account);
   await checkInvitable(ctx, account, terms);
-  // Otherwise a stolen login could bring in an accomplice, whom the pause does not bind.
-  if (terms.role !== 'view' && (await ctx.auth.isCoolingOff(user.id))) {
-    throw new Refusal(
-      'recent_password_reset',
-      'For 24 hours after your sign-in is changed, you can invite only viewers',
-    );
-  }
   await ctx.approvals.verify({ user, session, approval, subject: invitationApproval(account.id, terms) });
 
   function decide(book) {

@@ -1,6 +1,7 @@
 import { addCaseRoutes } from './caseRoutes.js';
 import { openIndividualAccounts } from './decideCase.js';
 import { placeOfPart } from './documents.js';
+import { followEmail } from './followEmail.js';
 import { createHolders } from './holders.js';
 import { models } from './models.js';
 import { createOfficers } from './officers.js';
@@ -48,6 +49,7 @@ export const onboardingArea = {
 
     ctx.hooks.on({
       legalNameOf: holders.legalName,
+      onEmailChanged: (user, formerEmail) => followEmail(ctx, user, formerEmail),
       exportUser: async user => ({
         applications: (await ownedBy(Application, user)).map(row => ({
           ...summarySchema.parse(row),

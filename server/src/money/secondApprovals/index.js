@@ -36,7 +36,7 @@ function setup(ctx) {
 
 export const secondApprovalsArea = {
   name: 'secondApprovals',
-  needs: ['db', 'jobs', 'http', 'auth', 'access', 'approvals', 'notifications', 'books', 'accounts'],
+  needs: ['db', 'jobs', 'http', 'access', 'approvals', 'notifications', 'books', 'accounts'],
   models,
   setup,
 };

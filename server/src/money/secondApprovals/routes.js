@@ -1,5 +1,4 @@
 import { secondApproval } from '#core/members';
-import { Refusal } from '#core/refusal';
 import { id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
 import { approvalSchema } from '#identity/approvals';
 
@@ -57,9 +56,6 @@ export function addSecondApprovalRoutes(ctx, requests) {
   answerRoute(
     { path: '/approve', summary: "Approve another admin's request", body: z.object({ approval: approvalSchema }) },
     async (request, { user, session, body: { approval } }) => {
-      if (await ctx.auth.isCoolingOff(user.id)) {
-        throw new Refusal('recent_password_reset', 'Approvals are paused for 24 hours after your sign-in is changed');
-      }
       await ctx.approvals.verify({ user, session, approval, subject: secondApproval(request.id) });
       return requests.answer(request, user, true);
     },

@@ -23,15 +23,8 @@ function checkWithdrawable(amount, withdrawable) {
   if (amount.gt(MAX_PAYMENT)) throw new Refusal('invalid_request', `Withdraw at most ${money(MAX_PAYMENT)} at a time`);
 }
 
-async function checkApproved(ctx, account, { approval, ...request }, { user, session }) {
-  if (await ctx.auth.isCoolingOff(user.id)) {
-    throw new Refusal(
-      'recent_password_reset',
-      'To protect you, withdrawals are paused for 24 hours after a password reset',
-    );
-  }
-  await ctx.approvals.verify({ user, session, approval, subject: withdrawalApproval(account.id, request) });
-}
+const checkApproved = (ctx, account, { approval, ...request }, { user, session }) =>
+  ctx.approvals.verify({ user, session, approval, subject: withdrawalApproval(account.id, request) });
 
 /** Holds settled, cleared cash for a payment to a verified bank account. */
 export async function requestWithdrawal(ctx, account, request, caller) {

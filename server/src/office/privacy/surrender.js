@@ -50,9 +50,6 @@ export async function findUnsellable(ctx, user) {
 
 /** Gives up a whole holding for nothing, which is a disposal with no proceeds. `qty` is what the holder approved. */
 export async function surrenderHolding(ctx, user, account, { symbol, qty }) {
-  if (await ctx.auth.isCoolingOff(user.id)) {
-    throw new Refusal('recent_password_reset', 'A holding cannot be surrendered for 24 hours after a password reset');
-  }
   const unsellable = await findUnsellable(ctx, user);
   if (!unsellable.some(position => position.account_id === account.id && position.symbol === symbol)) {
     throw new Refusal('not_surrenderable', 'Only a holding that cannot be sold can be surrendered');

@@ -8,6 +8,8 @@ const AWAITED_HOOKS = [
   'onSecretRotated', // ()
   'beforeResolvingException', // (id), and may refuse
   'onPasswordReset', // (user)
+  'onEmailChanged', // (user, formerEmail)
+  'recoveryFor', // (email) => the recovery by staff that a password reset at this address would `complete`, or null
   'legalNameOf', // (userId) => name or null
   'exportUser', // (user) => sections
   'deletionBlockers', // (user) => sentences

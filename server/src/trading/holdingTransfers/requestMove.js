@@ -57,12 +57,6 @@ async function checkRequest(ctx, account, { approval, ...request }, { user, sess
   const { direction, holdings } = request;
   (direction === 'in' ? checkCanDeposit : checkCanTransfer)(account);
   for (const holding of holdings) checkHolding(ctx, direction, holding);
-  if (direction === 'out' && (await ctx.auth.isCoolingOff(user.id))) {
-    throw new Refusal(
-      'recent_password_reset',
-      'To protect you, holdings cannot leave for 24 hours after a password reset',
-    );
-  }
   if ((await ctx.db.models.HoldingMove.count({ where: { account_id: account.id, ended_at: null } })) >= MOST_OPEN_MOVES)
     throw new Refusal('too_many', `An account can have ${MOST_OPEN_MOVES} moves under way`);
   await ctx.approvals.verify({ user, session, approval, subject: moveApproval(account.id, request) });

@@ -13,12 +13,12 @@ export const acknowledgedSchema = z
 /** Gives a check, for use inside the books, that refuses warnings which `user` has not acknowledged or may not. */
 export async function warningGuard(ctx, user, acknowledged = []) {
   const isCoolingOff =
-    acknowledged.some(code => BLOCKED_AFTER_RESET.includes(code)) && (await ctx.auth.isCoolingOff(user.id));
+    acknowledged.some(code => BLOCKED_AFTER_RESET.includes(code)) && (await ctx.auth.coolingOffUntil(user.id));
   return warnings => {
     if (isCoolingOff && warnings.some(({ code }) => BLOCKED_AFTER_RESET.includes(code))) {
       throw new Refusal(
         'recent_password_reset',
-        'For 24 hours after a password reset, orders must be close to the market price',
+        'For 24 hours after a password reset or a change of e-mail, orders must be close to the market price',
       );
     }
     const unread = warnings.find(({ code }) => !acknowledged.includes(code));

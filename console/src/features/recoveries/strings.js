@@ -1,0 +1,55 @@
+export const strings = {
+  title: 'Recoveries',
+  about: 'Customers who have lost their mailbox or authenticator. Begin one from the customer’s page.',
+  state: { open: 'Under way', ended: 'Ended' },
+  empty: { open: 'No recovery is under way', ended: 'No recovery has ended' },
+  customer: 'Customer',
+  columns: {
+    name: 'Customer',
+    email: 'Will sign in as',
+    scope: 'Case',
+    status: 'Status',
+    checks: 'Checked by',
+    ready_at: 'Usable from',
+    ended_at: 'Ended',
+  },
+  scopes: { mailbox: 'Lost mailbox', authenticator: 'Lost authenticator', takenOver: 'Taken over' },
+  statuses: {
+    pending: 'Needs approval',
+    approved: 'Approved',
+    completed: 'Completed',
+    cancelled: 'Stopped',
+    expired: 'Expired',
+  },
+  methods: { video_call: 'Live video call', in_person: 'In person' },
+  fields: {
+    email: 'New e-mail address',
+    removes_authenticator: 'The authenticator and its recovery codes are lost',
+    is_taken_over: 'Someone else holds the login, and must not be able to stop this',
+    method: 'How you saw them with their photo ID',
+    note: 'What you checked',
+    reason: 'Reason',
+  },
+  emailHint: 'Leave it empty if they still have their mailbox.',
+  noteHint: 'The kind of document and what matched. Leave out its number.',
+  open: {
+    title: 'Recover login',
+    message: 'See the customer with their photo ID, and compare both with their identity case.',
+    readBack:
+      'Whoever holds {{email}} can take the login of {{name}} in {{hours}} hours, if a second reviewer approves. The customer is warned at once.',
+    done: 'The recovery waits for a second reviewer',
+  },
+  approve: {
+    title: 'Approve',
+    heading: 'Recover the login of {{name}}?',
+    message:
+      'See the customer yourself, with their photo ID, and have them tell you the address. It must be {{email}}.\n\n{{reviewer}} noted: {{note}}',
+    done: 'Approved. The customer has been mailed the next step.',
+  },
+  stop: {
+    title: 'Stop',
+    heading: 'Stop the recovery for {{name}}?',
+    action: 'Stop recovery',
+    done: 'Recovery stopped',
+  },
+};
