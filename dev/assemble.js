@@ -35,7 +35,9 @@ export async function assemble({ env, dataDir, url, booksOptions, validatorOf },
   const ctx = await createServer({ settings, clock, createLinks, booksOptions });
   onClose(ctx.close);
   addSimulatedCandles(ctx.prices, exchange.market);
-  return Object.assign(sandbox, { ctx, mailbox, exchange }, createSettler({ ctx, clock, exchange }));
+  const stopsBefore = async instant =>
+    (await Promise.all(parts.map(part => part.stopsBefore?.(sandbox, instant) ?? []))).flat();
+  return Object.assign(sandbox, { ctx, mailbox, exchange }, createSettler({ ctx, clock, exchange, stopsBefore }));
 }
 
 /** Adds what parts work with, then the controls, then each part. */

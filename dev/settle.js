@@ -19,7 +19,7 @@ function countWork(jobs) {
 }
 
 /** Gives `settle`, which resolves once everything set off so far has been booked, and `jumpTo`, which moves the clock. */
-export function createSettler({ ctx, clock, exchange }) {
+export function createSettler({ ctx, clock, exchange, stopsBefore }) {
   const wire = watchWire(ctx, exchange);
   const workDone = countWork(ctx.jobs);
   const activity = () => workDone() + wire.traffic();
@@ -56,10 +56,13 @@ export function createSettler({ ctx, clock, exchange }) {
     await ctx.jobs.stop();
     try {
       await drain();
-      // The exchange is not down: resting orders get their chance in a session that the jump passes over.
-      for (const opensAt of exchange.orders.nextOpens().filter(at => at < instant)) {
-        clock.set(opensAt);
-        exchange.orders.sweep();
+      // The outside world is not down: resting orders get their chance in a session that the jump passes over,
+      // and the bank does its day's work.
+      const opens = exchange.orders.nextOpens().map(at => ({ at, run: () => exchange.orders.sweep() }));
+      const stops = [...opens, ...(await stopsBefore(instant))].filter(({ at }) => at < instant);
+      for (const { at, run } of stops.sort((a, b) => a.at - b.at)) {
+        if (at > clock.now()) clock.set(at);
+        await run();
       }
       if (instant > clock.now()) clock.set(instant);
       exchange.requote();

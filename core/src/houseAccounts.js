@@ -11,6 +11,7 @@ export const HOUSE_ACCOUNTS = {
   asx_broker: { label: 'ASX broker', atBank: 'settlement', isTrading: true },
   crypto_provider: { label: 'Crypto provider', atBank: 'settlement', isTrading: true },
   cards: { label: 'Card deposits', atBank: 'uncleared' },
+  debit: { label: 'Direct debits', atBank: 'uncleared' },
   issuers: { label: 'Dividends and other payments by issuers', atBank: 'income' },
   brokerage: { label: 'Brokerage', atBank: 'house', isTrading: true },
   crypto_spread: { label: 'Crypto spread', atBank: 'house', isTrading: true },

@@ -38,6 +38,7 @@ export const PATHS = {
   newPlan: '/plans/new',
   plan: '/plans/:id',
   editPlan: '/plans/:id/edit',
+  planDebit: '/plans/:id/debit',
   investInPlan: '/plans/:id/invest',
   run: '/runs/:id',
   newBasket: '/baskets/new',

@@ -44,6 +44,7 @@ import { venueAccountsArea } from '#trading/venueAccounts';
 import { venuesArea } from '#trading/venues';
 import { catalogueArea } from '#products/catalogue';
 import { cryptoArea } from '#products/crypto';
+import { debitsArea } from '#products/debits';
 import { performanceArea } from '#products/performance';
 import { incomeArea } from '#products/income';
 import { orderHistoryArea } from '#products/orderHistory';
@@ -102,7 +103,16 @@ export const GROUPS = {
     holdingTransfersArea,
     paperArea,
   ],
-  products: [catalogueArea, cryptoArea, plansArea, orderHistoryArea, reportsArea, incomeArea, performanceArea],
+  products: [
+    catalogueArea,
+    cryptoArea,
+    plansArea,
+    debitsArea,
+    orderHistoryArea,
+    reportsArea,
+    incomeArea,
+    performanceArea,
+  ],
   office: [
     importsArea,
     customersArea,

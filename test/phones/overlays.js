@@ -8,6 +8,18 @@ const { t } = i18next;
 const APPLICATION = `/applications/${ids.applications}`;
 const OPEN_ORDER = replies['GET /accounts/{id}/orders'].items.find(({ id }) => id === ids.openOrder);
 const NOTE = { id: 'note', tool: 'text', text: 'Earnings', points: [{ ts: Date.parse(NOW), price: 500 }] };
+const DEBIT_REQUEST = {
+  state: 'active',
+  bank_account: replies['GET /accounts/{id}/bank-accounts'].items[0],
+  bank_account_id: ids['bank-accounts'],
+  amount: '100.00',
+  frequency: 'weekly',
+  words: 'I ask and authorise',
+  approved_by: USER.id,
+  created_at: NOW,
+  ended_at: null,
+  end_reason: null,
+};
 
 const tap = name => () => press(name);
 const enter = (label, text) => () => type(label, text);
@@ -123,6 +135,13 @@ export const OVERLAYS = [
     shows: 'Units to move',
   },
   { file: 'paper/PaperScreen', at: '/paper', steps: [tap(t('paper:reset.short'))], shows: 'USD 100,000.00' },
+  {
+    file: 'debits/PlanDebitScreen',
+    given: amended('GET /plans/{id}/debit', { request: DEBIT_REQUEST }),
+    at: `/plans/${ids.plans}/debit`,
+    steps: [tap('Stop debits')],
+    shows: t('debits:cancel.ask'),
+  },
   { file: 'plans/DeleteButton', at: `/plans/${ids.plans}`, steps: [tap('Delete plan')], shows: t('plans:delete.ask') },
 
   {

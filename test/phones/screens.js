@@ -37,6 +37,7 @@ export const MEMBER_CONTENT = {
   '/plans/new': 'Amount each run',
   '/plans/:id': 'Skip next run',
   '/plans/:id/edit': '1 Jun 2027',
+  '/plans/:id/debit': 'Not available for this plan',
   '/plans/:id/invest': '0.2 × USD 500.00',
   '/runs/:id': '0.2 × USD 500.00',
   '/baskets/new': 'Basket name',

@@ -8,6 +8,7 @@ import cash from './cash';
 import charts from './charts';
 import confirmations from './confirmations';
 import crypto from './crypto';
+import debits from './debits';
 import disclosures from './disclosures';
 import etfs from './etfs';
 import help from './help';
@@ -58,6 +59,7 @@ export const features = {
   paper,
   options,
   plans,
+  debits,
   baskets,
   reports,
   confirmations,

@@ -1,5 +1,5 @@
 import { addDays, instantAt, SYDNEY } from '../calendar/dates.js';
-import { max, sum } from '../money.js';
+import { max, sum, sumOf } from '../money.js';
 import { isPastEnd, occurrencesFrom, reasonMoved, windowAt } from './schedule.js';
 
 // Where a plan stands in its schedule. `next_due` is its first due date without a run, and `skip_due` one that
@@ -59,15 +59,21 @@ const MOST_RUNS_BETWEEN = 6;
 
 /**
  * The cash with which every run of `plans` (oldest first) up to `until` goes ahead, and how much of that
- * `available` lacks. An earlier run may spend its carry too, so that counts against the later ones.
+ * `available` and those runs' direct `debits` lack. An earlier run may spend its carry too, so that counts against
+ * the later ones.
  */
-export function cashNeeded(plans, { until, available, now, calendar }) {
-  const takers = plans
+export function cashNeeded(plans, { until, available, debits = [], now, calendar }) {
+  const runs = plans
     .flatMap(plan => upcomingRuns(plan, now, calendar, MOST_RUNS_BETWEEN).map(run => ({ ...run, plan })))
     .filter(run => !run.skipped && run.startsAt <= until)
-    .sort((a, b) => a.startsAt - b.startsAt)
-    .map(run => run.plan);
+    .sort((a, b) => a.startsAt - b.startsAt);
+  const takers = runs.map(run => run.plan);
+  const coming = debits.filter(debit => runs.some(run => run.plan.id === debit.plan_id && run.due === debit.due));
   const carries = [...new Set(takers.slice(0, -1))].map(totalCarry);
   const needed = sum([...takers.map(plan => plan.amount), ...carries]);
-  return { needed, plan_count: new Set(takers).size, shortfall: max(needed.minus(available), 0) };
+  return {
+    needed,
+    plan_count: new Set(takers).size,
+    shortfall: max(needed.minus(available).minus(sumOf(coming, 'amount')), 0),
+  };
 }

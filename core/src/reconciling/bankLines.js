@@ -1,4 +1,5 @@
 import { addDays } from '../calendar/dates.js';
+import { debitReferenceIn } from '../debits/narratives.js';
 import { HOUSE_ACCOUNTS } from '../houseAccounts.js';
 import { dec } from '../money.js';
 
@@ -19,7 +20,8 @@ export const wordingOf = narrative => (narrative.toUpperCase().match(/\b[A-Z]+\b
 export const purposeNamedIn = narrative =>
   Object.keys(LINE_PURPOSES)
     .filter(name => HOUSE_ACCOUNTS[name]?.atBank !== 'settlement')
-    .find(name => new RegExp(`\\bBROLGA ${name.replaceAll('_', '[ _]')}\\b`, 'i').test(narrative));
+    .find(name => new RegExp(`\\bBROLGA ${name.replaceAll('_', '[ _]')}\\b`, 'i').test(narrative)) ??
+  (debitReferenceIn(narrative) && 'debit');
 
 /** Hands each of a statement's lines, `{ date, amount, reference }`, to at most one claimant. */
 export function createLinePool(lines) {

@@ -26,7 +26,7 @@ export function checkCardLimit(amount, left) {
 const unclearedOf = ({ deposits, now }) =>
   deposits
     .filter(deposit => deposit.status === 'done')
-    .map(deposit => ({ ...deposit, clears_at: daysAfter(deposit.paid_at, CARD_CLEARING_DAYS) }))
+    .map(deposit => ({ ...deposit, clears_at: deposit.clears_at ?? daysAfter(deposit.paid_at, CARD_CLEARING_DAYS) }))
     .filter(deposit => deposit.clears_at > now);
 
 const lastToClear = uncleared => new Date(Math.max(...uncleared.map(deposit => deposit.clears_at)));
@@ -45,7 +45,7 @@ function spareOf(currency, uncleared, { worth, fxRate }) {
 }
 
 /**
- * Takes out of the `settled` cash in `currency` what has to stay, so that the account is still worth its uncleared card
+ * Takes out of the `settled` cash in `currency` what has to stay, so that the account is still worth its uncleared
  * `deposits`. `worth` lists its cash and holdings, less whatever is on its way out, each as `{ currency, amount }`.
  */
 export function clearanceOf(currency, settled, standing) {

@@ -5,7 +5,7 @@ export const MEMBER_SCREENS = `
   / /markets /instruments/:symbol /charts/:symbol /compare /options/:underlying /alerts /notifications
   /trade/:symbol? /ticket/:symbol /orders /orders/:id /orders/:id/change /orders/:id/confirmations/:version
   /holdings/:symbol/stop /stops/:id /stops/:id/change
-  /invest /plans/new /plans/:id /plans/:id/edit /plans/:id/invest /runs/:id
+  /invest /plans/new /plans/:id /plans/:id/edit /plans/:id/invest /plans/:id/debit /runs/:id
   /baskets/new /baskets/:id /baskets/:id/edit /baskets/:id/invest
   /portfolio /cash /cash/deposit /cash/withdraw /cash/convert /cash/bank-accounts /cash/bank-accounts/new /cash/yield
   /transfers/:id /crypto /crypto/declaration /crypto/history /crypto/accounts /crypto/coins/:symbol

@@ -12,6 +12,7 @@ const STOPS_TRADING = [
   'mark-sent',
   'mark-paid',
   'record-payment',
+  'record-debit',
   'mark-run',
   'mark-fired',
   'hold-after-restore',

@@ -1,4 +1,5 @@
 import { BANK_ACCOUNT, EXAMPLES } from '../../support/belongings.js';
+import { payer } from '../../support/debits.js';
 import { accepted } from '../../support/sandbox.js';
 
 /** Ways to make one more of a thing, for requests that use theirs up. */
@@ -8,8 +9,21 @@ export function makersOf({ brolga, investor, reviewer, ids }) {
   const inAccount = async (things, fields, owner = investor) =>
     accepted(await owner.post(`/accounts/${owner.account_id}/${things}`, { approval: owner.approval, ...fields })).id;
   const withdrawal = () => inAccount('withdrawals', { bank_account_id: ids['bank-accounts'], amount: '1' });
+  async function debtor() {
+    const owner = await payer(brolga);
+    accepted(await owner.approve());
+    return owner;
+  }
 
   return {
+    debtor,
+    async debitBatch() {
+      const owner = await debtor();
+      const { subject: id } = accepted(await reviewer.run('batch-debits', {}));
+      await reviewer.get(`/console/debit-batches/${id}/file`);
+      const { items } = accepted(await reviewer.get(`/console/debits?batch_id=${id}&limit=200`));
+      return { id, owner, debit: items.find(debit => debit.plan_id === owner.plan.id).id };
+    },
     serial,
     inAccount,
     withdrawal,

@@ -28,6 +28,8 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
   const venueAccount = async () => ({ ...(await ofNewAccount()), link: 'us_broker', number: make.serial() });
   const closure = () => ({ market: 'ASX', date: '2027-07-01' });
   const payment = async () => ({ id: (await make.batch()).payment });
+  const debitBatch = async () => ({ id: (await make.debitBatch()).id });
+  const debit = async () => ({ id: (await make.debitBatch()).debit });
   const bankAccount = async () => ({ id: (await make.bankAccount()).id });
   const move = async () => ({ id: await make.inAccount('moves', MOVE_IN) });
   async function queuedLine(text, amount) {
@@ -160,6 +162,20 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
     },
     'complete-payment': payment,
     'fail-payment': payment,
+
+    'batch-debits': async () => void (await make.debtor()),
+    'save-debits': async () => ({ ...(await debitBatch()), file: newPath('.aba') }),
+    'complete-debit-batch': debitBatch,
+    'complete-debit': debit,
+    'dishonour-debit': debit,
+    async 'requeue-debit'() {
+      const batch = await make.debitBatch();
+      await batch.owner.delete(batch.owner.path);
+      await reviewer.get(`/console/debit-batches/${batch.id}/file`);
+      return { id: batch.debit };
+    },
+    'cancel-debit-request': async () => ({ id: (await make.debtor()).plan.id }),
+    'record-debit': beforeRestore(async () => ({ reference: `BRDD00000000${make.serial()}` })),
   };
   const recipeOf = inputOf => async () => {
     if (ctx.restoreHold.isHeld()) await run('release-hold', { confirm: true });

@@ -3,6 +3,7 @@ import { deletionSubject } from '#core/privacy';
 import { reportLinkSubject } from '#core/reports/inputs';
 import { signCardMessage } from '../../../server/src/platform/links/cards.js';
 import { BANK_ACCOUNT, EXAMPLES, MOVE_IN, STOP } from '../../support/belongings.js';
+import { payer } from '../../support/debits.js';
 import { mailedCode } from '../../support/mailedCode.js';
 import { invite, join, sharedFund } from '../../support/members.js';
 import { signedInReviewer } from '../../support/reviewer.js';
@@ -57,6 +58,7 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     const id = await make.inAccount('bank-accounts', BANK_ACCOUNT, owner);
     return { as: trustee, params: { id }, body: { approval: trustee.approval } };
   }
+  const debitBatch = async () => (await make.debitBatch()).id;
   const viewerOf = async admin => join(admin, await brolga.investor(), 'view');
   async function filledApplication() {
     const as = await applicant();
@@ -130,6 +132,9 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     'PUT /accounts/{id}/crypto/strategy-limit': asNew(undefined, { account_type: 'smsf', crypto: true }),
     'DELETE /plans/{id}': withNew(() => make.inAccount('plans', EXAMPLES)),
     'PATCH /plans/{id}': () => ({ body: { amount: '200', approval: investor.approval } }),
+    'PUT /plans/{id}/debit': () => payer(brolga).then(as => ({ as, params: { id: as.plan.id }, body: as.body })),
+    'GET /console/debit-batches/{id}': withNew(debitBatch),
+    'GET /console/debit-batches/{id}/file': withNew(debitBatch),
     'DELETE /baskets/{id}': withNew(() => make.inAccount('baskets', EXAMPLES)),
     'DELETE /report-links/{id}': withNew(() => make.inAccount('report-links', EXAMPLES)),
     'DELETE /alerts/{id}': withNew(make.alert),

@@ -11,6 +11,7 @@ import { audit } from '../../../server/src/office/system/audit.js';
 import { openBareServer } from '../../support/bareServer.js';
 import { seededRandom } from '../../support/seededRandom.js';
 import { expectSumHolds } from './planner.js';
+import { DEBIT_SETTINGS, directDebiter } from './simulatedDebits.js';
 import { checkIncome, chooseIncome, incomePayer, readReinvestments } from './simulatedIncome.js';
 
 const SEED = process.env.BROLGA_TEST_SEED ?? '1';
@@ -144,6 +145,7 @@ it(
     const server = await openBareServer({
       instruments: LISTINGS.map(([symbol, kind]) => ({ symbol, class: kind })),
       venues,
+      env: DEBIT_SETTINGS,
     });
     onTestFinished(server.close);
     const { clock } = server;
@@ -161,6 +163,13 @@ it(
     await chooseIncome(server.ctx, accounts);
     const payer = incomePayer(server, random, prices);
 
+    const debited = await server.ctx.db.models.Plan.findAll({
+      where: { currency: 'AUD', frequency: ['fortnightly', 'monthly'] },
+      order: ['seq'],
+    });
+    const debiter = directDebiter(server, seededRandom(`debits ${SEED}`), debited);
+    await debiter.start();
+
     const deaths = [];
     const NEXT_EVENT = `SELECT (SELECT min(check_at) FROM plans) AS run,
       least((SELECT min(send_at) FROM orders), (SELECT min(check_at) FROM income_uses)) AS other`;
@@ -168,7 +177,9 @@ it(
       const { run, other } = await server.ctx.db.one(NEXT_EVENT);
       if (!run && !other) break;
       const downtime = random.chance(0.12) ? random.between(0, 45) * DAY_MS + random.between(0, 23) * HOUR_MS : 0;
-      clock.advance(Math.max(Math.min(run ?? Infinity, other ?? Infinity) - clock.now(), 0) + downtime);
+      const nextAt = Math.min(run ?? Infinity, other ?? Infinity);
+      await debiter.workUntil(nextAt);
+      clock.advance(Math.max(nextAt - clock.now(), 0) + downtime);
       server.quote('AUDUSD', dec(random.between(6200, 6800)).div(10_000));
       for (const [symbol, price] of prices) {
         prices.set(symbol, roundDown(price.times(random.between(970, 1031)).div(1000), 2));
@@ -206,6 +217,7 @@ it(
       checkSource({ ...holding, markets: marketsOf(holding.legs) }, own, calendar);
     }
     await checkIncome(ctx, runs);
+    await debiter.check(runs);
 
     // The ledger knows nothing of runs, yet must agree with them to the cent.
     for (const { asset, paid } of await ctx.db.query(

@@ -39,6 +39,8 @@ const BEYOND_VIEWING = {
     'POST /transfers/{id}/cancel',
     'POST /accounts/{id}/bank-accounts',
     'DELETE /bank-accounts/{id}',
+    'PUT /plans/{id}/debit',
+    'DELETE /plans/{id}/debit',
     'POST /accounts/{id}/surrenders',
     'POST /second-approvals/{id}/approve',
     'POST /second-approvals/{id}/decline',

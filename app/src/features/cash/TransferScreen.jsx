@@ -68,7 +68,7 @@ function Receipt({ transfer }) {
         <ValueRow label={t('transfer.account')} value={account.name} />
         {bankAccount && (
           <ValueRow
-            label={t('withdraw.to')}
+            label={t(transfer.kind === 'deposit' ? 'transfer.from' : 'withdraw.to')}
             value={bankAccount.holder_name}
             valueHint={describeBankAccount(bankAccount)}
           />

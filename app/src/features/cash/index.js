@@ -4,7 +4,8 @@ import { strings } from './strings';
 export { AmountField, CurrencyChoice } from './AmountField';
 export { BankDetails } from './BankDetails';
 export { WhenLoaded, WithRealAccount } from './gates';
-export { useFunding } from './queries';
+export { describeBankAccount } from './labels';
+export { useBankAccounts, useFunding } from './queries';
 export { FOOTER_WIDTH, SubmitFooter } from './SubmitFooter';
 export { useMoneyForm } from './useMoneyForm';
 

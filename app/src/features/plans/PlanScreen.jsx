@@ -99,6 +99,7 @@ function Overview({ plan, account }) {
           )}
         </Row>
       </IfCan>
+      <Slot name="plan.sections" plan={plan} account={account} />
       <Allocation source={plan} currency={plan.currency} />
       <Slot name="legs.notices" legs={plan.legs} />
     </>

@@ -93,14 +93,14 @@ export const strings = {
   },
   payday: {
     title: 'Funding it from your pay?',
-    why: 'Have your bank send the amount each payday, and start two business days later so that it has arrived. The bank details come next.',
+    why: 'Start two business days after payday, so that the money has time to arrive. You choose how to pay next.',
     label: 'Your next payday',
     use: 'Start on {{date}}',
     chosen: 'Starts on {{date}}',
   },
   funding: {
     title: 'Fund it from your pay',
-    how: "Each run uses this account's {{currency}} cash. Brolga never takes money from your bank. Set up a transfer of {{amount}} {{every}} in your banking app, or ask your payroll to, at least two business days before each run.",
+    how: "Each run uses this account's {{currency}} cash. Unless a direct debit pays for it, set up a transfer of {{amount}} {{every}} in your banking app, or ask your payroll to, at least two business days before each run.",
   },
   review: {
     title: 'Review plan',

@@ -1,10 +1,10 @@
 import { formatDate } from '@brolga/core/calendar/dates';
 import { formatMoney } from '@brolga/core/format';
 import { PAYMENT_FAILURES, paymentFileName } from '@brolga/core/transfers/requests';
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, formatDay, formatFullMoment, momentColumn, Row, showToast, Stack, Text } from '../../kit';
-import { ActionButton, actionColumn, download, ListPage, RowAction, runOperation, useData, useOpen } from '../../parts';
+import { Badge, formatDay, formatFullMoment, momentColumn, Row, Stack, Text } from '../../kit';
+import { ActionButton, actionColumn, ListPage, RowAction, runOperation, useData, useOpen } from '../../parts';
+import { BankFileButton } from './BankFileButton';
 import { AMOUNT_COLUMN, amountOf, numberOf, reasonField } from './parts';
 
 const TONES = { pending: 'gold', done: 'gain', empty: 'neutral' };
@@ -105,10 +105,6 @@ export function WithdrawalsPage() {
 
 function BatchActions({ batch }) {
   const { t } = useTranslation('transfers');
-  const saving = useMutation({
-    mutationFn: () => download(`/console/payment-batches/${batch.id}/file`, paymentFileName(batch)),
-    onError: error => showToast(error.message),
-  });
   const complete = {
     message: t('batches.doneWhen'),
     run: () => runOperation('complete-batch', { id: batch.id }),
@@ -116,12 +112,10 @@ function BatchActions({ batch }) {
   return (
     <>
       <ActionButton title={t('batches.done')} variant="secondary" {...complete} />
-      <Button
-        title={t(`batches.download.${batch.currency}`)}
-        icon="tray-arrow-down"
-        size="medium"
-        loading={saving.isPending}
-        onPress={() => saving.mutate()}
+      <BankFileButton
+        currency={batch.currency}
+        path={`/console/payment-batches/${batch.id}/file`}
+        filename={paymentFileName(batch)}
       />
     </>
   );

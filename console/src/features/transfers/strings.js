@@ -1,6 +1,13 @@
 export const strings = {
   title: 'Cash',
-  tabs: { deposits: 'Deposits', bankAccounts: 'Bank accounts', withdrawals: 'Withdrawals', batches: 'Batches' },
+  tabs: {
+    deposits: 'Deposits',
+    bankAccounts: 'Bank accounts',
+    withdrawals: 'Withdrawals',
+    batches: 'Batches',
+    debits: 'Direct debits',
+    debitBatches: 'Debit files',
+  },
   toldWhy: 'The customer is told the reason.',
   status: {
     unmatched: 'To decide',
@@ -17,6 +24,12 @@ export const strings = {
     on_hold: 'Account restricted',
     awaits_reversal: 'Reversal to decide',
     withheld: 'Withheld',
+    open: 'Not yet marked',
+    due: 'Due',
+    to_download: 'To download',
+    sent: 'With the bank',
+    paid: 'Paid',
+    dishonoured: 'Dishonoured',
   },
   columns: {
     date: 'Date',
@@ -34,7 +47,35 @@ export const strings = {
     status: 'Status',
     seq: 'Batch',
     count: 'Payments',
+    debits: 'Debits',
     card_deposits: 'By card, last 30 days',
+  },
+  debits: {
+    about: 'Send these to the bank each business day, and mark them paid before 10:30 on the day of their run.',
+    batchesAbout: 'Each batch of direct debits is one ABA file for the bank.',
+    empty: 'No direct debits here',
+    forRun: 'For the run of {{date}}',
+    batch: 'Batch debits',
+    batchWhen:
+      'This takes the oldest debits that are due, up to 500. Customers can stop theirs until you download the file.',
+    named: 'Debit batch {{seq}}',
+    summary_one: '{{count}} debit, {{total}}, to be drawn on {{date}}',
+    summary_other: '{{count}} debits, {{total}}, to be drawn on {{date}}',
+    dishonours: '{{count}} dishonoured',
+    allPaid: 'Mark all paid',
+    allPaidWhen:
+      'Do this once the bank has credited the batch. Every debit that is with the bank becomes cash that can be invested.',
+    paid: 'Paid',
+    paidWhen: 'This credits {{amount}} to {{name}}. Do it once the bank has paid it.',
+    dishonour: 'Dishonour',
+    dishonourWhen:
+      'This is final, and {{name}} is told the reason. If the {{amount}} was credited and has gone, this leaves a debt and restricts the account.',
+    requeue: 'Not drawn',
+    requeueWhen:
+      'Do this only if no file that the bank took had this debit. It is drawn again if its run still wants it.',
+    cancelRequest: 'Cancel request',
+    cancelRequestWhen:
+      'Do this when the customer or their bank asks. They approved it on {{time}}, in these words:\n\n{{words}}',
   },
   deposits: {
     about: 'Upload the bank statement as often as you like. No deposit is credited twice.',

@@ -10,9 +10,9 @@ const MOST_PER_ACCOUNT = 20;
 
 export const endingOf = bankAccount => `the account ending in ${bankAccount.number.slice(-4)}`;
 
-/** Tells each admin by e-mail, and an entity's other trustees or directors too. `user` is who did it. */
+/** Tells each admin by e-mail, and an entity's other trustees or directors too. `user` is who did it, unless staff did. */
 export async function mailHolders(ctx, user, account, { subject, text }) {
-  const by = account.entity_name ? `\nBy: ${await ctx.onboarding.legalName(user.id)}` : '';
+  const by = user && account.entity_name ? `\nBy: ${await ctx.onboarding.legalName(user.id)}` : '';
   const mail = {
     subject,
     text: `${text}\n\nAccount: ${accountName(account)}${by}\n\nIf you did not expect this, contact us at once.`,

@@ -4,6 +4,12 @@ import { settlementOf } from '#core/transfers/cash';
 import { accountOf, idInUse, requested } from '#money/books';
 import { secondApprovalRows } from '#money/secondApprovals';
 
+export const DEPOSIT_METHODS = {
+  bank: { contra: 'bank', description: 'Bank deposit' },
+  card: { contra: 'cards', description: 'Card deposit' },
+  debit: { contra: 'debit', description: 'Direct debit' },
+};
+
 export const amountOf = transfer => formatMoney(transfer.amount, transfer.currency);
 
 export function addTransfer(ctx, book, fields) {
@@ -38,15 +44,19 @@ export const notifyOf = (ctx, book, transfer, notice) =>
 /** Puts a deposit that is done into the account's cash. */
 export function creditDeposit(ctx, book, transfer) {
   const { id, amount, currency, method } = transfer;
-  const [contra, description] = method === 'card' ? ['cards', 'Card deposit'] : ['bank', 'Bank deposit'];
+  const { contra, description } = DEPOSIT_METHODS[method];
   book.post({ currency, amount, contra, kind: 'deposit', description, refId: id });
   notifyOf(ctx, book, book.update('transfers', transfer, { paid_at: book.now }), {
     kind: 'deposit_arrived',
     title: `${amountOf(transfer)} has arrived`,
-    body: `Your ${method} deposit is ready to invest.`,
+    body: `Your ${description.toLowerCase()} is ready to invest.`,
   });
   ctx.hooks.onCashArrived(book);
 }
+
+/** Records a deposit whose money has arrived, and credits it. */
+export const addDeposit = (ctx, book, fields) =>
+  creditDeposit(ctx, book, addTransfer(ctx, book, { ...fields, kind: 'deposit', status: 'done' }));
 
 /** A command that makes the transfer `id`. Sending it again gives that transfer, and moves nothing more. */
 export const newTransferCommand = (

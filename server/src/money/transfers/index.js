@@ -2,7 +2,7 @@ import { MINUTE_MS } from '#core/calendar/dates';
 import { createCardLink } from '#platform/links';
 import { mailHolders } from './bankAccounts.js';
 import { findDepositAccount } from './bankDeposits.js';
-import { amountOf, unsettledRows } from './bookedTransfer.js';
+import { addDeposit, amountOf, unsettledRows } from './bookedTransfer.js';
 import { expireCardDeposits } from './cardDeposits.js';
 import { addTransferConsoleRoutes } from './consoleRoutes.js';
 import { offerConversion } from './convert.js';
@@ -12,6 +12,7 @@ import { findWithdrawal, paymentOperations } from './payments/operations.js';
 import { markPastPayment, recordPastPayment } from './payments/pastPayments.js';
 import { addPaymentRoutes } from './payments/routes.js';
 import { presentTransfers } from './presentTransfers.js';
+import { takeBackDeposit } from './reverseDeposit.js';
 import { addTransferRoutes } from './routes.js';
 import { registerSecondApprovals } from './secondAdmin.js';
 import { checkTransferSettings, TRANSFER_SETTINGS } from './settings.js';
@@ -20,10 +21,13 @@ import { creditMatched, readStatementFile } from './statements/importStatement.j
 import { statementOperations } from './statements/operations.js';
 import { addStatementRoutes } from './statements/routes.js';
 import { prepareWithdrawable } from './withdrawable.js';
+import { withHolders } from './withHolders.js';
 
+export { abaFile, MOST_IN_A_FILE, withinFileTotal } from './aba.js';
 export { amountOf } from './bookedTransfer.js';
-export { accountName, decision } from './decision.js';
+export { accountName, decision, oneOf } from './decision.js';
 export { paymentReference } from './payments/bankFiles.js';
+export { holder } from './withHolders.js';
 
 function setup(ctx) {
   const { BankAccount, BankCredit, Transfer } = ctx.db.models;
@@ -58,6 +62,9 @@ function setup(ctx) {
     present: transfers => presentTransfers(ctx, transfers),
     conversionRows: accountId => unsettledRows(accountId, ctx.clock.now()),
     offerConversion: (book, wanted) => offerConversion(ctx, book, wanted),
+    addDeposit: (book, fields) => addDeposit(ctx, book, fields),
+    takeBackDeposit: (book, transfer, reason) => takeBackDeposit(ctx, book, transfer, reason),
+    withHolders: page => withHolders(ctx, page),
     findDepositAccount: name => findDepositAccount(ctx, name),
     prepareWithdrawable: account => prepareWithdrawable(ctx, account),
     mailHolders: (user, account, mail) => mailHolders(ctx, user, account, mail),

@@ -53,6 +53,7 @@ export const models = {
       created_at: INSTANT,
       ended_at: INSTANT,
       paid_at: INSTANT,
+      clears_at: INSTANT,
       is_void: withDefault(BOOLEAN, false),
     },
     {

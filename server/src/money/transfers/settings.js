@@ -5,6 +5,7 @@ import { isLoopback } from '#platform/runtime';
 
 const [inAud, inUsd] = bankAccountSchema.options.map(option => option.shape);
 const optional = (schema, description) => schema.optional().describe(description);
+const userId = z.string().regex(/^\d{1,6}$/);
 const isEncrypted = address => address.startsWith('https:') || isLoopback(new URL(address).hostname);
 
 const BANK = {
@@ -15,11 +16,17 @@ const BANK = {
     z.string().regex(/^[A-Z]{3}$/),
     "The bank's three letters in ABA files, such as CBA",
   ),
-  BROLGA_BANK_USER_ID: optional(z.string().regex(/^\d{1,6}$/), 'The Direct Entry user id that the bank has given'),
+  BROLGA_BANK_USER_ID: optional(userId, 'The Direct Entry user id that the bank has given'),
 };
 const USD_BANK = {
   BROLGA_USD_BANK_SWIFT: optional(inUsd.bank_code, "The SWIFT code of the operator's USD account"),
   BROLGA_USD_BANK_ACCOUNT_NUMBER: optional(inUsd.number, "The number of the operator's USD account"),
+};
+const DEBITS = {
+  BROLGA_DEBIT_USER_ID: optional(
+    userId,
+    'The debit user id that the bank has given; without it, direct debit is not offered',
+  ),
 };
 const CARDS = {
   BROLGA_CARD_PAGE_URL: optional(
@@ -32,11 +39,12 @@ const CARDS = {
 export const TRANSFER_SETTINGS = {
   ...BANK,
   ...USD_BANK,
+  ...DEBITS,
   ...CARDS,
   BROLGA_ABA_BALANCING_RECORD: z
     .stringbool()
     .default(false)
-    .describe("true to end each ABA file with a debit of its total from the operator's account, as some banks require"),
+    .describe("true to end each ABA file with a record of its total for the operator's account, as some banks require"),
 };
 
 /** Each group is given whole or not at all. */
@@ -44,6 +52,7 @@ export function checkTransferSettings(settings) {
   const needs = [
     [BANK, BANK],
     [USD_BANK, { ...BANK, ...USD_BANK }],
+    [DEBITS, BANK],
     [CARDS, CARDS],
   ];
   const missing = needs

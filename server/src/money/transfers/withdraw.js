@@ -16,7 +16,7 @@ function checkWithdrawable(amount, withdrawable) {
     const sentences = [
       `You can withdraw up to ${money(settled)}.`,
       settlesAt && `Another ${money(unsettled)} from sales settles by ${formatSydneyTime(settlesAt)}.`,
-      clearsAt && `Another ${money(uncleared)} waits for card deposits to clear, by ${formatSydneyTime(clearsAt)}.`,
+      clearsAt && `Another ${money(uncleared)} waits for recent deposits to clear, by ${formatSydneyTime(clearsAt)}.`,
     ];
     throw new Refusal('insufficient_cash', sentences.filter(Boolean).join(' '));
   }

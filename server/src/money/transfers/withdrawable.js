@@ -34,14 +34,15 @@ function worthIn(book, priced, leavingUnits) {
 export async function prepareWithdrawable(ctx, account) {
   const now = ctx.clock.now();
   const own = { account_id: account.id };
-  const recent = { ...own, method: 'card', paid_at: { [Op.gt]: clearedBefore(now) } };
+  const byCard = { method: 'card', paid_at: { [Op.gt]: clearedBefore(now) } };
+  const recent = { ...own, [Op.or]: [byCard, { clears_at: { [Op.gt]: now } }] };
   // A holding that is bought after this has no price, and so counts for nothing.
   const priced = (await ctx.db.models.Transfer.count({ where: recent }))
     ? (await ctx.accounts.value(account)).positions
     : [];
   const leavingUnits = ctx.hooks.leavingUnits(account.id);
   const standingIn = book => ({
-    deposits: book.find('transfers', { ...own, method: 'card' }),
+    deposits: ['card', 'debit'].flatMap(method => book.find('transfers', { ...own, method })),
     worth: worthIn(book, priced, leavingUnits),
     fxRate: ctx.prices.fxRate(),
     now: book.now,
@@ -53,7 +54,7 @@ export async function prepareWithdrawable(ctx, account) {
       ...unsettledRows(account.id, now),
       ...cardDepositRows(account.user_id, now),
       { from: 'positions', by: own, where: 'qty <> 0' },
-      { from: 'transfers', by: own, where: "status = 'pending'" },
+      { from: 'transfers', by: own, where: `(status = 'pending' OR clears_at > '${now.toISOString()}')` },
     ],
     withdrawableIn(book, currency) {
       const settlement = settlementIn(ctx, book, currency);

@@ -137,6 +137,20 @@ export const CHECKS = {
     describe: (ctx, deposits) =>
       deposits.map(deposit => ({ ...deposit, description: `Card deposit of ${amountOf(deposit)}, not credited` })),
   },
+  debits: {
+    title: 'Direct debits',
+    advice:
+      "These enter no file. Compare them with the files that the bank was given, and mark each paid (complete-debit), dishonoured (dishonour-debit) or not drawn (requeue-debit). Record any paid one that is missing here (record-debit). Cancel again each request that the mail server's log shows was cancelled since then (cancel-debit-request).",
+    model: 'DirectDebit',
+    prepare: ctx => ctx.debits.review(),
+    where: () => ({ status: 'withheld' }),
+    describe: (ctx, debits) =>
+      debits.map(({ id, user_id, reference, amount, date }) => ({
+        id,
+        user_id,
+        description: `${reference}: ${amountOf({ amount, currency: 'AUD' })}, due to be drawn on ${formatDate(date)}`,
+      })),
+  },
   holdings: {
     title: 'Transfers of holdings',
     advice:
@@ -167,9 +181,10 @@ export const CHECKS = {
 
 /** One page of what the database itself shows to be in doubt. */
 export async function readCheck(ctx, kind, page) {
-  const { model, where, describe } = CHECKS[kind];
+  const { model, prepare, where, describe } = CHECKS[kind];
   const hold = ctx.restoreHold.hold();
   if (!hold || !model) return { items: [] };
+  await prepare?.(ctx);
   const rows = await readSeqPage(ctx.db.models[model], where(hold, ctx.clock.now()), page, { oldestFirst: true });
   return { ...rows, items: await describe(ctx, rows.items) };
 }

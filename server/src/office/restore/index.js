@@ -21,6 +21,7 @@ export const restoreArea = {
     'stops',
     'holdingTransfers',
     'plans',
+    'debits',
     'privacy',
   ],
   operations: [backupOperation, ...restoreOperations],

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { ACTION_CHECKS } from './auditChecks/actions.js';
 import { balanceChecks } from './auditChecks/balances.js';
+import { DEBIT_CHECKS } from './auditChecks/debits.js';
 import { MOVE_CHECKS } from './auditChecks/moves.js';
 import { ORDER_CHECKS } from './auditChecks/orders.js';
 import { STOP_CHECKS } from './auditChecks/stops.js';
@@ -15,6 +16,7 @@ export const auditChecks = ctx => ({
   ...ORDER_CHECKS,
   ...STOP_CHECKS,
   ...TRANSFER_CHECKS,
+  ...DEBIT_CHECKS,
   ...MOVE_CHECKS,
   ...ACTION_CHECKS,
 });

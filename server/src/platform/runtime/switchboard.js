@@ -24,6 +24,9 @@ const AWAITED_HOOKS = [
   'beforeReadingCosts', // (accountId), to bring its parcels' cost changes up to date
   'beforeAccountChange', // (account, changes)
   'reviewOrder', // ({ user, account, instrument, order, estimate }) => warnings, and may refuse
+  'claimStatementLines', // (currency, lines) => those of the bank's lines that it books itself
+  'beforeBookingLine', // (line, account), and may refuse
+  'expectedDebits', // (plans) => the `plan_id`, `due` and `amount` of each debit that has yet to arrive
   'commandForReport', // (venue, report) => a books command, for a report that is not about an order
 ];
 

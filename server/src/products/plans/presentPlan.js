@@ -7,8 +7,10 @@ import { readValuation, valueSource } from './valuation.js';
 
 const DATES_SHOWN = 6;
 
+export const debitsFor = async (ctx, plans) => (await ctx.hooks.expectedDebits(plans)).flat();
+
 /** A plan's next dates, and whether cash covers the first. `plans` are all the account's, newest first. */
-export function outlookOf(ctx, plan, plans, available) {
+export function outlookOf(ctx, plan, plans, { available, debits }) {
   const now = ctx.clock.now();
   const calendar = ctx.controls.calendar();
   const upcoming = upcomingRuns(plan, now, calendar, DATES_SHOWN).map(run => ({ ...run, starts_at: run.startsAt }));
@@ -18,7 +20,7 @@ export function outlookOf(ctx, plan, plans, available) {
     upcoming,
     next_run: next?.date ?? null,
     funding: next
-      ? { ...cashNeeded(sharingCash, { until: next.startsAt, available, now, calendar }), available }
+      ? { ...cashNeeded(sharingCash, { until: next.startsAt, available, debits, now, calendar }), available }
       : null,
   };
 }
@@ -38,9 +40,10 @@ export async function presentPlans(ctx, store, accountId, plans) {
   const balances = await ctx.db.models.CashBalance.findAll({ where: { account_id: accountId }, raw: true });
   const valuation = await readValuation(ctx, plans);
   const income = await waitingIncome(ctx, plans);
+  const debits = await debitsFor(ctx, all);
   return plans.map(plan => {
     const { available } = balances.find(balance => balance.currency === plan.currency);
-    const outlook = outlookOf(ctx, plan, all, available);
+    const outlook = outlookOf(ctx, plan, all, { available, debits });
     return {
       ...valueSource(ctx, plan, plan.currency, valuation),
       ...outlook,

@@ -1,10 +1,11 @@
 import { cashNeeded, upcomingRuns } from '#core/plans/timetable';
+import { debitsFor } from './presentPlan.js';
 import { cashArrivedNotice, shortfallNotice } from './runs/notices.js';
 import { claimCatchUps, claimWarnings } from './sql.js';
 
 const BATCH = 200;
 
-/** Three days before a run, says what to deposit if the account's plans together will be short. */
+/** Three days before a run, says what to deposit if the account's plans together will be short, after their direct debits. */
 export const warnOfShortfalls = (ctx, now) =>
   ctx.db.transaction(async () => {
     const due = await claimWarnings(ctx.db, now, BATCH);
@@ -13,6 +14,7 @@ export const warnOfShortfalls = (ctx, now) =>
     const ofAccounts = { account_id: due.map(plan => plan.account_id) };
     const plans = await Plan.scope('living').findAll({ where: ofAccounts, order: ['seq'], raw: true });
     const balances = await CashBalance.findAll({ where: ofAccounts, raw: true });
+    const debits = await debitsFor(ctx, plans);
     const calendar = ctx.controls.calendar();
 
     function warningFor(plan) {
@@ -20,7 +22,7 @@ export const warnOfShortfalls = (ctx, now) =>
       if (!run || run.skipped || run.startsAt <= now) return null;
       const sharesCash = other => other.account_id === plan.account_id && other.currency === plan.currency;
       const { available } = balances.find(sharesCash);
-      const need = cashNeeded(plans.filter(sharesCash), { until: run.startsAt, available, now, calendar });
+      const need = cashNeeded(plans.filter(sharesCash), { until: run.startsAt, available, debits, now, calendar });
       if (need.shortfall.eq(0)) return null;
       // Plans that are due together share one warning.
       const key = `plan_cash_short ${plan.account_id} ${plan.currency} ${run.date} ${need.needed}`;

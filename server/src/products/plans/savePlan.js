@@ -4,7 +4,7 @@ import { checkCanInvest, hasCoins, planApproval, planChangeApproval } from '#cor
 import { found, Refusal } from '#core/refusal';
 import { requested } from '#money/books';
 import { NOT_WAITING } from './advancePlan.js';
-import { outlookOf } from './presentPlan.js';
+import { debitsFor, outlookOf } from './presentPlan.js';
 import { REINVEST_JOB } from './reinvestment/uses.js';
 import { previewRun } from './runs/previewRun.js';
 import { warningsAbout } from './runs/warnings.js';
@@ -82,5 +82,6 @@ export async function previewPlan(ctx, store, account, { plan_id: planId, ...ter
   const plan = saved ? revisePlan(saved, terms, now, calendar) : startPlan(terms, now, calendar);
   const preview = await previewRun(ctx, account, plan, plan, { user, isByHand: false });
   const withOthers = saved ? plans.map(each => (each === saved ? plan : each)) : [plan, ...plans];
-  return { ...preview, ...outlookOf(ctx, plan, withOthers, preview.available) };
+  const debits = await debitsFor(ctx, saved ? withOthers : plans);
+  return { ...preview, ...outlookOf(ctx, plan, withOthers, { available: preview.available, debits }) };
 }

@@ -1,12 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { sydneyDate } from '#core/calendar/dates';
-import { dec, sumOf } from '#core/money';
+import { sumOf } from '#core/money';
 import { Refusal } from '#core/refusal';
-import { MAX_PAYMENT } from '#core/transfers/requests';
+import { MOST_IN_A_FILE, withinFileTotal } from '../aba.js';
 import { transferCommand } from '../bookedTransfer.js';
-
-// The most that every bank takes in one ABA file.
-const MOST_PAYMENTS = 500;
 
 // A deposit that the bank may have taken back must not be paid out while its reversal waits for a reviewer.
 const readPayable = ({ Transfer, BankCredit }, currency) =>
@@ -19,15 +16,10 @@ const readPayable = ({ Transfer, BankCredit }, currency) =>
       include: { model: BankCredit.scope('undecidedReversal'), as: 'bank_credits', attributes: [], required: false },
     },
     order: ['seq'],
-    limit: MOST_PAYMENTS,
+    limit: MOST_IN_A_FILE,
     subQuery: false,
     raw: true,
   });
-
-function withinFileTotal(payments) {
-  let total = dec(0);
-  return payments.filter(payment => (total = total.plus(payment.amount)).lte(MAX_PAYMENT));
-}
 
 /** Books `commandsFor(batchId)`, each of which gives the payment that it put in the batch, if any. Gives the batch, or null. */
 export async function bookAsBatch(ctx, actor, commandsFor, alongside) {

@@ -24,11 +24,12 @@ async function findAccount(ctx, line, name) {
  * Books a debit that took a deposit back, even if that leaves a debt. Says whether any cash moved: none does if the
  * deposit was never credited, or has already been reversed.
  */
-export async function bookReversal(ctx, { id, account: accountName }, actor) {
+export async function bookReversal(ctx, { id, account: accountName, unrelated }, actor) {
   const { db } = ctx;
   const which = { id, is_debit: true, status: 'unmatched' };
   const line = found(await db.models.BankCredit.findOne({ where: which, raw: true }), 'Undecided reversal');
   const account = await findAccount(ctx, line, accountName);
+  if (!unrelated) await ctx.hooks.beforeBookingLine(line, account);
   const credit = await findCredit(db.models, line, account);
   const deposit = credit && (await db.models.Transfer.findByPk(credit.id, { raw: true }));
   const owner = { account_id: account.id, user_id: account.user_id };

@@ -1,7 +1,7 @@
 import { sumOf } from '#core/money';
 import { found } from '#core/refusal';
 import { accountOf } from '#money/books';
-import { addTransfer, creditDeposit } from '../bookedTransfer.js';
+import { addDeposit } from '../bookedTransfer.js';
 import { storeNewLines } from './storeLines.js';
 
 const READER = new URL('./readStatement.js', import.meta.url);
@@ -16,11 +16,7 @@ function credit(ctx, book, row) {
   }
   book.update('bank_credits', row, { status: 'credited', reason: null });
   const { id, amount, currency } = row;
-  creditDeposit(
-    ctx,
-    book,
-    addTransfer(ctx, book, { id, amount, currency, kind: 'deposit', method: 'bank', status: 'done' }),
-  );
+  addDeposit(ctx, book, { id, amount, currency, method: 'bank' });
 }
 
 /** Credits every matched line. As a job, it finishes an upload that a crash cut short. */
@@ -42,7 +38,8 @@ export async function creditMatched(ctx) {
 
 /** Credits a statement's new deposits that carry a reference, and queues the rest, and its reversals, for a decision. */
 export async function importStatement(ctx, currency, lines) {
-  const { ids, considered } = await storeNewLines(ctx, currency, lines);
+  const claimed = new Set((await ctx.hooks.claimStatementLines(currency, lines)).flat());
+  const { ids, considered } = await storeNewLines(ctx, currency, lines, claimed);
   await creditMatched(ctx);
   const stored = await ctx.db.models.BankCredit.findAll({ where: { id: ids }, raw: true });
   const credited = stored.filter(line => line.status === 'credited');
@@ -53,7 +50,8 @@ export async function importStatement(ctx, currency, lines) {
     queued: ids.length - credited.length,
     reversals: stored.filter(line => line.is_debit).length,
     already_seen: considered - ids.length,
-    debits: lines.length - considered,
+    debits: lines.length - considered - claimed.size,
+    notes: claimed.size > 0 ? [`Direct debits and their dishonours, which are booked as such: ${claimed.size}.`] : [],
   };
 }
 
@@ -62,7 +60,8 @@ export const readStatementFile = (ctx, currency, bytes) =>
 
 export async function importStatementFile(ctx, currency, bytes) {
   const { lines, notes } = await readStatementFile(ctx, currency, bytes);
-  return { ...(await importStatement(ctx, currency, lines)), notes };
+  const result = await importStatement(ctx, currency, lines);
+  return { ...result, notes: [...notes, ...result.notes] };
 }
 
 /** Takes a line out of the queue. Of two reviewers who decide it at once, the second is refused. */

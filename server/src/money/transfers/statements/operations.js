@@ -9,6 +9,8 @@ import { accountName, decision, oneOf } from '../decision.js';
 import { bookReversal } from './bookReversal.js';
 import { creditMatched, decideLine, importStatementFile } from './importStatement.js';
 
+const unrelated = z.boolean().optional().describe("The line only looks like one of the account's direct debits");
+
 export const statementOperations = [
   {
     name: 'import-statement',
@@ -48,6 +50,7 @@ export const statementOperations = [
     input: z.object({
       id: id.describe("The reversal's id"),
       account: accountName.optional().describe('A deposit reference or account id, where the line has none'),
+      unrelated,
     }),
     async run(ctx, input, { actor }) {
       const message = (await bookReversal(ctx, input, actor))
@@ -60,9 +63,11 @@ export const statementOperations = [
     name: 'assign-deposit',
     summary: 'Credit a queued bank deposit to an account',
     thing: 'deposit',
-    fields: { account: accountName },
+    fields: { account: accountName, unrelated },
     async act(ctx, input) {
       const account = await findDepositAccount(ctx, input.account);
+      const line = await ctx.db.models.BankCredit.findByPk(input.id, { raw: true });
+      if (line && !input.unrelated) await ctx.hooks.beforeBookingLine(line, account);
       await decideLine(
         ctx,
         { id: input.id, is_debit: false },

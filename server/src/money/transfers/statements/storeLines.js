@@ -60,10 +60,11 @@ function reasonToQueue(line, account, isDoubtful) {
   return account ? null : (['no_reference', 'unknown_reference'][line.references.length] ?? 'several_references');
 }
 
-/** Stores the credits, and the debits that may take one back, that no earlier statement has shown. */
-export async function storeNewLines({ db, clock }, currency, all) {
+/** Stores the credits, and the debits that may take one back, that no earlier statement has shown and no other area has `claimed`. */
+export async function storeNewLines({ db, clock }, currency, all, claimed) {
   const statement = all.length > 0 && digestOf(all);
   const lines = all
+    .filter(line => !claimed.has(line))
     .map(line => describe(line, statement))
     .filter(line => !line.is_debit || line.references.length > 0 || line.soundsReversed);
   if (lines.length === 0) return { ids: [], considered: 0 };

@@ -2,7 +2,7 @@ import { agree, cashEntriesOf } from './agree.js';
 
 const LEGS = `
   SELECT account_id, id AS ref_id, leg.* FROM transfers, LATERAL (VALUES
-    (currency, CASE WHEN kind = 'fx' THEN 'fx_desk' WHEN method = 'card' THEN 'cards' ELSE 'bank' END,
+    (currency, CASE WHEN kind = 'fx' THEN 'fx_desk' WHEN method = 'card' THEN 'cards' ELSE method END,
       CASE kind WHEN 'deposit' THEN amount ELSE coalesce(fee, 0) - amount END),
     (currency, 'fx_fees', -fee),
     (to_currency, 'fx_desk', to_amount)

@@ -1,0 +1,61 @@
+import {
+  BIGINT,
+  DAY,
+  DECIMAL,
+  idOf,
+  INSTANT,
+  JSONB,
+  serial,
+  table,
+  TEXT,
+  UUID,
+  uuidKey,
+  withDefault,
+} from '#platform/db';
+
+const drawing = () => ({
+  id: uuidKey(),
+  seq: serial(),
+  account_id: idOf('Account'),
+  user_id: UUID,
+  plan_id: idOf('Plan'),
+  bank_account_id: idOf('BankAccount'),
+  amount: DECIMAL,
+});
+
+export const models = {
+  DebitRequest: table('debit_requests', {
+    ...drawing(),
+    frequency: TEXT,
+    words: TEXT,
+    approved_by: UUID,
+    created_at: INSTANT,
+    ended_at: INSTANT,
+    end_reason: TEXT,
+    plan_seen: withDefault(JSONB, {}),
+    restore_seen: withDefault(BIGINT, 0),
+    check_at: INSTANT,
+  }),
+  DebitBatch: table('debit_batches', {
+    id: uuidKey(),
+    seq: serial(),
+    date: DAY,
+    created_by: TEXT,
+    created_at: INSTANT,
+    downloaded_at: INSTANT,
+  }),
+  DirectDebit: table('direct_debits', {
+    ...drawing(),
+    request_id: idOf('DebitRequest'),
+    batch_id: idOf('DebitBatch'),
+    due: DAY,
+    run_date: DAY,
+    date: DAY,
+    reference: TEXT,
+    status: TEXT,
+    reason: TEXT,
+    sent_at: INSTANT,
+    paid_at: INSTANT,
+    dishonoured_at: INSTANT,
+  }),
+};

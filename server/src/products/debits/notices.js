@@ -1,0 +1,39 @@
+import { formatDate } from '#core/calendar/dates';
+import { DISHONOURS, REQUEST_ENDINGS } from '#core/debits/terms';
+import { formatMoney } from '#core/format';
+import { pathTo } from '#core/paths';
+
+export const inAud = amount => formatMoney(amount, 'AUD');
+
+export const endedNotice = request => ({
+  kind: 'debit_stopped',
+  title: 'A direct debit has stopped',
+  body: `${REQUEST_ENDINGS[request.end_reason]} The plan uses the account's cash until an admin approves a new debit request.`,
+  link: pathTo.plan(request.plan_id),
+});
+
+export const outgrownNotice = request => ({
+  kind: 'debit_outgrown',
+  title: 'A direct debit needs a new request',
+  body: `Its plan asks for more than the ${inAud(request.amount)} ${request.frequency} that was approved. Nothing is drawn until an admin approves a new request.`,
+  link: pathTo.plan(request.plan_id),
+});
+
+export function whyDishonoured(reason) {
+  const meaning = reason === 'refer_to_customer' ? ', which usually means too little money in the account' : '';
+  return `Your bank dishonoured it: "${DISHONOURS[reason]}"${meaning}.`;
+}
+
+export function dishonourNotice(debit, isRunAhead) {
+  const sentences = [
+    whyDishonoured(debit.reason),
+    debit.paid_at && 'It has been taken back from your cash.',
+    isRunAhead && `The run of ${formatDate(debit.run_date)} goes ahead only if the account has the cash.`,
+  ];
+  return {
+    kind: 'debit_dishonoured',
+    title: `A direct debit of ${inAud(debit.amount)} was dishonoured`,
+    body: sentences.filter(Boolean).join(' '),
+    link: debit.paid_at ? pathTo.transfer(debit.id) : pathTo.plan(debit.plan_id),
+  };
+}
