@@ -59,5 +59,5 @@ test('a sign-out made offline reaches the server when the network returns, also 
 
   await context.setOffline(false);
   await expect.poll(browsers).toEqual([]);
-  await expect.poll(() => context.cookies()).toEqual([]);
+  await expect.poll(() => context.cookies()).toMatchObject([{ name: 'brolga_device' }]);
 });

@@ -130,7 +130,7 @@ test.describe('on desktop', () => {
     await Promise.all([other.goto('/settings/profile'), page.reload()]);
     await expect(other.getByText(investor.email)).toBeVisible();
     await expect.poll(() => readableByScripts(page)).toContain(investor.account_id);
-    const [cookie] = await context.cookies();
+    const cookie = (await context.cookies()).find(({ name }) => name === 'brolga_refresh');
     expect(refresh_token).toBeNull();
     for (const token of [cookie.value, access_token]) expect(await readableByScripts(page)).not.toContain(token);
 
@@ -140,7 +140,7 @@ test.describe('on desktop', () => {
     await button(page.getByRole('dialog'), 'Sign out').click();
     await expect(welcome(page)).toBeVisible();
     await expect(welcome(other)).toBeVisible();
-    await expect.poll(() => context.cookies()).toEqual([]);
+    await expect.poll(() => context.cookies()).toMatchObject([{ name: 'brolga_device', httpOnly: true }]);
     expect(await readableByScripts(page)).not.toContain(investor.account_id);
   });
 });
