@@ -2,6 +2,7 @@ import { addDays, endOfSydneyDay, MINUTE_MS, startOfSydneyDay, sydneyDate } from
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { tidyQuote } from '#core/market/quotes';
 import { lastCloseOf } from '#core/options/contracts';
+import { openDays } from '../server/src/market/prices/takeClosingPrices.js';
 import { RECORDING_MS } from '../server/src/trading/options/underlyingPrice.js';
 
 /**
@@ -10,11 +11,10 @@ import { RECORDING_MS } from '../server/src/trading/options/underlyingPrice.js';
  */
 export async function storeMissedTicks({ db, clock, hooks, jobs, links, instruments, controls }, market) {
   const now = clock.now();
-  const days = [];
-  const lastClosed = (await db.models.ClosedDay.max('date')) ?? addDays(sydneyDate(now), -2);
-  for (let date = addDays(lastClosed, 1); date < sydneyDate(now); date = addDays(date, 1)) days.push(date);
+  const days = await openDays(db, now);
+  const since = startOfSydneyDay(days[0] ?? sydneyDate(now));
 
-  const held = (await hooks.heldSymbols(endOfSydneyDay(lastClosed))).flat().map(symbol => instruments.get(symbol));
+  const held = (await hooks.heldSymbols(since)).flat().map(symbol => instruments.get(symbol));
   const quoted = held.filter(({ state, underlying }) => state !== 'delisted' || underlying);
   const symbols = new Set([FX_SYMBOL, ...quoted.flatMap(({ symbol, underlying }) => [symbol, underlying ?? symbol])]);
 

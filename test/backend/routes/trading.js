@@ -92,7 +92,11 @@ export function tradingRoutes({ state, changeOrder }) {
     'GET /accounts/{id}/cash': () => listOf(CASH),
     'GET /accounts/{id}/positions': () => listOf(state.positions, { totals: totals(state.positions), cash: CASH }),
     'GET /accounts/{id}/orders': ({ query }) =>
-      listOf(state.orders.filter(({ status }) => (TABS[query.tab] ?? Object.values(TABS).flat()).includes(status))),
+      listOf(
+        state.orders
+          .filter(({ status }) => (TABS[query.tab] ?? Object.values(TABS).flat()).includes(status))
+          .map(order => ({ source_name: null, ...order })),
+      ),
     'POST /accounts/{id}/orders'({ body }) {
       state.orders.unshift(draft(state, body));
       return state.orders[0];

@@ -7,12 +7,13 @@ import { sourceOf } from './recordTicks.js';
 const DAYS_AT_ONCE = 60;
 const SUNDAY = 7;
 
-async function openDays(db, now) {
+/** The Sydney days that have ended and have no closing prices yet. */
+export async function openDays(db, now) {
   const today = sydneyDate(now);
   const last = await db.models.ClosedDay.max('date');
   const days = [];
   let date = last ? addDays(last, 1) : addDays(today, -1);
-  for (; date < today && days.length < DAYS_AT_ONCE; date = addDays(date, 1)) days.push(date);
+  for (; date < today; date = addDays(date, 1)) days.push(date);
   return days;
 }
 
@@ -73,7 +74,7 @@ const fromLastQuotes = ({ instruments, links, prices }, symbols, days) =>
  */
 export async function takeClosingPrices(ctx, recorder, now) {
   const { db } = ctx;
-  const days = await openDays(db, now);
+  const days = (await openDays(db, now)).slice(0, DAYS_AT_ONCE);
   if (days.length === 0) return 0;
   await recorder.save();
   const symbols = [FX_SYMBOL, ...(await ctx.hooks.heldSymbols(startOfSydneyDay(days[0]))).flat()];
