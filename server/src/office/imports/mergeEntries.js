@@ -1,7 +1,7 @@
 import { COMPANY_FIGURES, compareFacts, saysTheSame } from '#core/catalogue/facts';
 import { needsGearingWarning } from '#core/catalogue/gearing';
 import { inBatches } from '#platform/runtime';
-import { groupBy } from './groupBy.js';
+import { groupBy } from '#core/groupBy';
 import { TERM_NAMES } from './kinds/tradingTerms.js';
 
 const STORE_OF_KIND = {

@@ -1,9 +1,8 @@
-import { FX_SYMBOL } from '#core/instruments/symbols';
+import { FX_SYMBOL, toSymbol } from '#core/instruments/symbols';
 import { dec, PRICE_PLACES, roundTo } from '#core/money';
 import { RowProblem, unreadableFile } from '#platform/tables';
 import { dateInTitles } from './titles.js';
 
-const SYMBOL = /^[A-Z0-9]{1,12}(?:\.[A-Z0-9]{1,4}|\$[A-Z]{0,2}){0,2}(?:-USD)?$/;
 const LONGEST_TEXT = 300;
 const MOST_PER_UNIT = 1_000_000;
 const IN_CENTS = /(?<!per ?)cents|\bcp[su]\b|\(c\)|¢/i;
@@ -15,18 +14,6 @@ export const PROVENANCE_COLUMNS = {
   as_of: ['as_of', 'As of date', 'As at', 'Effective date', 'Date'],
   source: ['source'],
 };
-
-/** Brolga's symbol for a ticker as some file writes it, or undefined if it cannot be one. */
-export function toSymbol(ticker, market) {
-  const written = ticker
-    .normalize('NFKC')
-    .toUpperCase()
-    .replace(/^ASX: ?(.+)/, '$1.AX')
-    .replace(/[/ -](?=[A-Z]$)/, '.')
-    .replace('^', '$');
-  const symbol = market === 'ASX' && !written.endsWith('.AX') ? `${written}.AX` : written;
-  return SYMBOL.test(symbol) ? symbol : undefined;
-}
 
 export function symbolIn(row, column, market) {
   if (row.text(column) === null) throw new RowProblem(row.line, 'no symbol');

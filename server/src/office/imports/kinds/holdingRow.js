@@ -2,9 +2,9 @@ import { countryName } from '#core/catalogue/countries';
 import { firstMatch } from '#core/catalogue/firstMatch';
 import { kindOfLabel, kindOfName } from '#core/catalogue/holdings';
 import { sectorOf } from '#core/catalogue/sectors';
-import { marketOf } from '#core/instruments/symbols';
+import { marketOf, toSymbol } from '#core/instruments/symbols';
 import { RowProblem } from '#platform/tables';
-import { numberWithin, shortText, toSymbol } from './cells.js';
+import { numberWithin, shortText } from './cells.js';
 
 const MOST_WEIGHT = 100_000;
 const MARKETS_BY_PLACE = [

@@ -1,7 +1,7 @@
 import { byWeight, isCompleteList, isOverweight, TOP_HOLDINGS, totalWeight } from '#core/catalogue/holdings';
 import { roundTo, sumOf } from '#core/money';
 import { unreadableFile } from '#platform/tables';
-import { groupBy } from '../groupBy.js';
+import { groupBy } from '#core/groupBy';
 import { eachRow, PROVENANCE_COLUMNS, provenanceReader, SAYS_PERCENT, subjectOf, symbolIn } from './cells.js';
 import { holdingIn } from './holdingRow.js';
 
