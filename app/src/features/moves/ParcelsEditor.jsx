@@ -1,5 +1,6 @@
 import { formatQty } from '@brolga/core/format';
 import { dec, sum } from '@brolga/core/money';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   Button,
@@ -18,6 +19,8 @@ import { space } from '../../theme';
 
 // The button keeps its full target without making the heading taller.
 const IN_HEADING = { margin: -space.md };
+// Trade files can give hundreds, and every field is drawn again at each keystroke.
+const PAGE = 20;
 
 function ParcelFields({ form, index, ownedBy, onRemove }) {
   const { t } = useTranslation('moves', { keyPrefix: 'parcels' });
@@ -39,23 +42,52 @@ function ParcelFields({ form, index, ownedBy, onRemove }) {
 export function ParcelsEditor({ form, ownedBy }) {
   const { t } = useTranslation('moves', { keyPrefix: 'parcels' });
   const { value: parcels, onChange, error, attempt } = fieldProps(form, 'parcels');
+  const [wantedPage, setPage] = useState(0);
+  const lastPage = Math.max(0, Math.ceil(parcels.length / PAGE) - 1);
+  const page = Math.min(wantedPage, lastPage);
+  const [first, end] = [page * PAGE, Math.min(parcels.length, (page + 1) * PAGE)];
+  const [submits, setSubmits] = useState(form.submitCount);
+  if (submits !== form.submitCount && !form.isSubmitting) {
+    setSubmits(form.submitCount);
+    if (Array.isArray(form.errors.parcels)) setPage(Math.floor(form.errors.parcels.findIndex(Boolean) / PAGE));
+  }
   const unitsIn = ({ qty }) => readNumber(qty).value ?? 0;
   const rest = dec(unitsIn(form.values)).minus(sum(parcels.map(unitsIn)));
-  const add = () => onChange([...parcels, { acquired_on: '', qty: rest.gt(0) ? rest.toFixed() : '', cost_aud: '' }]);
+  function add() {
+    onChange([...parcels, { acquired_on: '', qty: rest.gt(0) ? rest.toFixed() : '', cost_aud: '' }]);
+    setPage(Math.floor(parcels.length / PAGE));
+  }
   return (
     <Section title={t('title')} gap={space.md}>
       <Text variant="label" tone="muted">
         {t('about')}
       </Text>
-      {parcels.map((parcel, index) => (
+      {parcels.slice(first, end).map((parcel, index) => (
         <ParcelFields
-          key={index}
+          key={first + index}
           form={form}
-          index={index}
+          index={first + index}
           ownedBy={ownedBy}
           onRemove={() => onChange(parcels.filter(other => other !== parcel))}
         />
       ))}
+      {lastPage > 0 && (
+        <Row justify="space-between">
+          <IconButton
+            icon="chevron-left"
+            label={t('earlier')}
+            disabled={page === 0}
+            onPress={() => setPage(page - 1)}
+          />
+          <Text variant="label">{t('range', { first: first + 1, end, total: parcels.length })}</Text>
+          <IconButton
+            icon="chevron-right"
+            label={t('later')}
+            disabled={page === lastPage}
+            onPress={() => setPage(page + 1)}
+          />
+        </Row>
+      )}
       <FieldFrame error={error} attempt={attempt} />
       {rest.gt(0) && (
         <Text variant="small" tone="gold">

@@ -10,12 +10,13 @@ const asFields = ({ acquired_on: date, qty, cost_aud: cost }) => ({
   cost_aud: cost ?? '',
 });
 const isDescribed = parcel => parcel.acquired_on !== null;
+export const parcelFields = parcels => parcels.filter(isDescribed).map(asFields);
 const completed = ({ qty, parcels }) => ({ qty, parcels: withUnknownRest(parcels, qty) });
 
 /** A form of a holding's `qty` and `parcels`, all bought by the date `ownedBy`. Units that no parcel lists have an unknown cost. */
 export const useHoldingForm = ({ holding: { symbol, qty = '', parcels = [] }, ownedBy, check, send }) =>
   useMoneyForm({
-    initialValues: { qty, parcels: parcels.filter(isDescribed).map(asFields) },
+    initialValues: { qty, parcels: parcelFields(parcels) },
     schema,
     numbers: values =>
       Object.fromEntries([
