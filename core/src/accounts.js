@@ -1,3 +1,4 @@
+import { approvalSubject } from './approvalSubject.js';
 import { Refusal } from './refusal.js';
 
 export const ACCOUNT_TYPES = ['individual', 'smsf', 'trust', 'company', 'paper'];
@@ -17,6 +18,8 @@ const STATE_REFUSALS = {
 };
 
 export const accountName = account => account.entity_name ?? ACCOUNT_TYPE_NAMES[account.type];
+
+export const closureApproval = id => approvalSubject('close_account', { id });
 
 export function checkAccountActive(account) {
   if (account.state !== 'active') throw new Refusal(...STATE_REFUSALS[account.state]);

@@ -11,6 +11,9 @@ export const PATHS = {
   application: '/applications/:id',
   updateAddress: '/applications/:id/home',
   updateTax: '/applications/:id/tax',
+  updateUsTax: '/applications/:id/us-tax',
+  accountDetails: '/accounts/:id',
+  closeAccount: '/accounts/:id/close',
   disclosure: '/disclosures/:kind',
   acceptDisclosure: '/disclosures/:kind/accept',
 

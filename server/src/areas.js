@@ -50,6 +50,7 @@ import { incomeArea } from '#products/income';
 import { orderHistoryArea } from '#products/orderHistory';
 import { plansArea } from '#products/plans';
 import { reportsArea } from '#products/reports';
+import { accountDetailsArea } from '#office/accountDetails';
 import { customersArea } from '#office/customers';
 import { helpArea } from '#office/help';
 import { importsArea } from '#office/imports';
@@ -123,6 +124,7 @@ export const GROUPS = {
     systemArea,
     reconciliationsArea,
     privacyArea,
+    accountDetailsArea,
     restoreArea,
   ],
 };

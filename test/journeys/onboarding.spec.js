@@ -143,12 +143,12 @@ test('asked for more, a user fixes one thing: bad input is explained, and closin
 
 test('a verified investor updates their address, with an approval', async ({ page, signIn }) => {
   const investor = await signIn('/settings/profile');
-  await button(page, 'Update your address or tax details').click();
+  await button(page, 'Update your name, address or tax details').click();
   await button(page, 'Update address').click();
   await textbox(page, 'Street address').fill('3 Billabong Way');
   await button(page, 'Save').click();
   await approveWithPassword(page, investor);
-  await expect(page.getByRole('heading', { name: 'Your applications' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Your details' })).toBeVisible();
   await button(page, 'Back').click();
   await expect(page.getByRole('group', { name: 'Address' })).toContainText('3 Billabong Way, Northcote');
 });

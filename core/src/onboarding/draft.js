@@ -45,6 +45,7 @@ export const draftSchema = z.object({
   people: z.array(draftPersonSchema).max(MAX_PEOPLE).default([]),
   document: text,
   document_back: text,
+  evidence: z.string().max(MAX_TEXT).optional().describe('In a change, the document that shows it'),
   declares_authority: flag(false),
   declares_us_tax: flag(false),
   signature: text,

@@ -73,3 +73,6 @@ export const address = ({ country }) =>
 
 export const formatAddress = ({ street, suburb, state, postcode, country }) =>
   [street, [suburb, state, postcode].filter(Boolean).join(' '), COUNTRIES[country]].filter(Boolean).join(', ');
+
+export const isSamePerson = (one, other) =>
+  folded(one.legal_name) === folded(other.legal_name) && one.dob === other.dob;

@@ -1,4 +1,4 @@
-// An application is either the user's own identity or one account.
+// An application is the user's own identity, one account, or a change of either. An identity's change is of kind 'name'.
 export const ENTITY_KINDS = ['smsf', 'trust', 'company'];
 export const ACCOUNT_KINDS = ['individual', ...ENTITY_KINDS];
 export const APPLICATION_KINDS = ['identity', ...ACCOUNT_KINDS];
@@ -14,7 +14,7 @@ export const MAX_DOCUMENT_BYTES = 20 * 1024 ** 2;
 
 export const isEntity = kind => ENTITY_KINDS.includes(kind);
 export const isEditable = ({ status }) => ['draft', 'more_needed', 'rejected'].includes(status);
-export const queueOf = kind => (isEntity(kind) && 'entities') || (kind === 'identity' ? 'identities' : null);
+export const queueOf = kind => (isEntity(kind) && 'entities') || (kind === 'individual' ? null : 'identities');
 export const numberNameOf = kind => (kind === 'company' ? 'ACN' : 'ABN');
 
 const OWN_TAX_STATUSES = { identity: ['foreign_resident'], smsf: ['abn'], trust: ['abn'], company: [] };
@@ -40,7 +40,8 @@ export const rolesOf = (person, { officer, hasMembers, hasOwners }) =>
   ].filter(Boolean);
 
 export const usTaxFormOf = kind => (isEntity(kind) ? 'W-8BEN-E' : 'W-8BEN');
+export const US_TAX_NOTICE_DAYS = 60;
 export const usTaxFormExpiry = signedOn => `${Number(signedOn.slice(0, 4)) + 3}-12-31`;
 
-export const documentIdsOf = ({ document, document_back: back, people = [] }) =>
-  [document, back, ...people.map(person => person.document)].filter(Boolean);
+export const documentIdsOf = ({ document, document_back: back, evidence, people = [] }) =>
+  [document, back, evidence, ...people.map(person => person.document)].filter(Boolean);

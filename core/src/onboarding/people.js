@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { emailSchema } from '../auth/schemas.js';
 import { dec } from '../money.js';
 import { readTypedNumber } from '../typedNumber.js';
-import { address, dateOfBirth, folded, line } from './fields.js';
+import { address, dateOfBirth, folded, isSamePerson, line } from './fields.js';
 import { structureOf } from './kinds.js';
 
 const LEAST_OWNED_PCT = 25;
@@ -22,8 +22,11 @@ function stakeFields({ hasMembers, hasOwners }, isOfficer) {
   return { ...(hasMembers && { is_member: z.boolean() }), ...(hasOwners && { owned_pct: share }) };
 }
 
+/** Someone who was identified before a change need not be again. */
+export const isOnRecord = (person, held) => Boolean(held?.people.some(other => isSamePerson(other, person)));
+
 /** A trustee, director or owner other than the applicant, who is one of `people`. */
-export function personSchema(person, people, structure, { today, holder }) {
+export function personSchema(person, people, structure, { today, holder, held }) {
   const holdsOffice = other => other.is_officer || !structure.hasOwners;
   const isOfficer = holdsOffice(person);
   const earlierOfficers = people.slice(0, people.indexOf(person)).filter(holdsOffice);
@@ -41,7 +44,7 @@ export function personSchema(person, people, structure, { today, holder }) {
     ...stakeFields(structure, isOfficer),
     ...(isOfficer && { email }),
     address: address(person.address),
-    document: z.guid('Add a photo of their ID'),
+    ...(!isOnRecord(person, held) && { document: z.guid('Add a photo of their ID') }),
   });
 }
 

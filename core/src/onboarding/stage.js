@@ -6,7 +6,7 @@ export function stageOf(applications) {
   const identity = applications.find(({ kind }) => kind === 'identity');
   if (!identity || identity.status === 'draft') return { stage: 'identify', application: identity };
 
-  const accounts = applications.filter(other => other !== identity);
+  const accounts = applications.filter(other => other !== identity && !other.amends_id);
   const at = (stage, ...statuses) => {
     const application = [identity, ...accounts].find(({ status }) => statuses.includes(status));
     return application && { stage, application };

@@ -5,8 +5,7 @@ import { address, dateOfBirth, identifier, line } from './fields.js';
 import { ID_TYPES, numberNameOf, taxStatusesOf, TRUST_KINDS, TRUSTEE_KINDS } from './kinds.js';
 import { peopleStep } from './people.js';
 
-/** The form shows these one at a time, and the server checks them all. */
-export const STEPS = {
+const STEPS = {
   identity: ['about', 'home', 'tax', 'photo'],
   individual: ['declarations'],
   smsf: ['entity', 'trustee', 'people', 'tax', 'evidence', 'declarations'],
@@ -14,13 +13,26 @@ export const STEPS = {
   company: ['entity', 'people', 'tax', 'evidence', 'declarations'],
 };
 
+const CHANGE_STEPS = {
+  name: ['name', 'photo', 'proof', 'declarations'],
+  smsf: ['entity', 'trustee', 'people', 'proof', 'declarations'],
+  trust: ['entity', 'parties', 'trustee', 'people', 'proof', 'declarations'],
+  company: ['entity', 'people', 'proof', 'declarations'],
+};
+
+/** The form shows these one at a time, and the server checks them all. */
+export const stepsOf = ({ kind, held }) => (held ? CHANGE_STEPS : STEPS)[kind];
+
+/** Who signs a form's declarations. A change of name is signed in the new one. */
+export const signerOf = (details, { kind, holder }) => (kind === 'name' ? details : holder);
+
 /** The steps that a holder can answer again after approval, with no new review. */
 export const UPDATABLE_STEPS = {
   identity: ['home', 'tax'],
-  individual: [],
-  smsf: ['tax'],
-  trust: ['tax'],
-  company: ['tax'],
+  individual: ['us_tax'],
+  smsf: ['tax', 'us_tax'],
+  trust: ['tax', 'us_tax'],
+  company: ['tax', 'us_tax'],
 };
 
 export const updateSubject = ({ id }, changes) => approvalSubject('update_details', { id, ...changes });
@@ -50,6 +62,11 @@ export const isMovingCountry = (details, held) => Boolean(held) && details.addre
 const SCHEMAS = {
   about: (details, { today }) => z.object({ legal_name: line('Enter your full legal name'), dob: dateOfBirth(today) }),
 
+  name: (details, { held }) =>
+    z.object({
+      legal_name: line('Enter your full legal name').refine(name => name !== held.legal_name, 'Enter your new name'),
+    }),
+
   home: (details, { kind, held }) =>
     z.object({
       address: ownAddress(details, kind),
@@ -70,10 +87,12 @@ const SCHEMAS = {
       ...(details.id_type !== 'passport' && details.document_back && { document_back: z.guid('Add this photo again') }),
     }),
 
-  entity: (details, { kind }) =>
+  entity: (details, { kind, held }) =>
     z.object({
       entity_name: line('Enter the full name'),
-      entity_reg_no: identifier(numberNameOf(kind)),
+      entity_reg_no: held
+        ? z.literal(held.entity_reg_no, `Another ${numberNameOf(kind)} is another entity, which needs its own account`)
+        : identifier(numberNameOf(kind)),
       address: ownAddress(details, kind),
     }),
 
@@ -99,14 +118,22 @@ const SCHEMAS = {
   evidence: (details, { kind }) =>
     z.object({ document: z.guid(kind === 'company' ? 'Add the company extract' : 'Add the trust deed') }),
 
-  declarations: (details, { holder }) =>
-    z.object({ declares_authority: ticked, declares_us_tax: ticked, signature: signatureOf(holder) }),
+  proof: () => z.object({ evidence: z.guid('Add the document that shows this change') }),
+
+  us_tax: (details, { holder }) => z.object({ declares_us_tax: ticked, signature: signatureOf(holder) }),
+
+  declarations: (details, context) =>
+    z.object({
+      declares_authority: ticked,
+      declares_us_tax: ticked,
+      signature: signatureOf(signerOf(details, context)),
+    }),
 };
 
 /**
  * Gives a step's `cleaned` values, or its `problems`: the first message for each dotted field path.
  * `details` is a draft, and `context` is `{ kind, today, holder: { legal_name, dob, email } }`.
- * In an update, `context.held` is the approved form: a TFN that it quotes can be left empty, to keep it.
+ * In an update or a change, `context.held` is the approved form: a TFN that it quotes can be left empty, to keep it.
  */
 export function checkStep(step, details, context) {
   const { data, error } = SCHEMAS[step](details, context).safeParse(details);
@@ -116,7 +143,7 @@ export function checkStep(step, details, context) {
 }
 
 export function checkApplication(details, context) {
-  const checks = STEPS[context.kind].map(step => checkStep(step, details, context));
+  const checks = stepsOf(context).map(step => checkStep(step, details, context));
   return {
     cleaned: Object.assign({}, ...checks.map(check => check.cleaned)),
     problems: Object.assign({}, ...checks.map(check => check.problems)),

@@ -1,6 +1,13 @@
 /** The words that the app and the console both use for a form. Each loads them into i18next. */
 export const FORM_WORDS = {
-  kinds: { identity: 'Identity', individual: 'Individual', smsf: 'SMSF', trust: 'Trust', company: 'Company' },
+  kinds: {
+    identity: 'Identity',
+    name: 'Legal name',
+    individual: 'Individual',
+    smsf: 'SMSF',
+    trust: 'Trust',
+    company: 'Company',
+  },
   statuses: {
     draft: 'Not finished',
     pending: 'Pending review',
@@ -35,6 +42,7 @@ export const FORM_WORDS = {
     document_smsf: 'Trust deed',
     document_trust: 'Trust deed',
     document_company: 'Company extract',
+    evidence: 'Evidence of the change',
     document_back: 'Back of the card',
   },
   choices: {

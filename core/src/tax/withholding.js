@@ -1,5 +1,5 @@
 import { percentOf, roundDown, toCents, ZERO } from '../money.js';
-import { isEntity } from '../onboarding/kinds.js';
+import { isEntity, usTaxFormExpiry } from '../onboarding/kinds.js';
 
 const US_TREATY_PCT = 15;
 const US_FULL_PCT = 30;
@@ -16,6 +16,19 @@ export const quotesTaxNumber = details => ['tfn', 'abn', 'exempt'].includes(deta
 export const australianTaxOn = (amount, { hasTaxNumber }) =>
   hasTaxNumber ? ZERO : roundDown(percentOf(amount, NO_TAX_NUMBER_PCT), 0);
 
+/** From the dates on which an account's W-8s were signed: when the last expires, and the gaps between them. */
+export function usFormCover(signings) {
+  const dates = [...signings].sort();
+  const gaps = dates.slice(1).map((before, index) => ({ after: usTaxFormExpiry(dates[index]), before }));
+  return {
+    usFormExpiresOn: dates.length > 0 ? usTaxFormExpiry(dates.at(-1)) : null,
+    usFormLapses: gaps.filter(({ after, before }) => after < before),
+  };
+}
+
 /** The treaty's rate needs a W-8 that is in force on the day of payment. */
-export const usTaxOn = (amount, { usFormExpiresOn, paidOn }) =>
-  toCents(percentOf(amount, paidOn > usFormExpiresOn ? US_FULL_PCT : US_TREATY_PCT));
+export function usTaxOn(amount, { usFormExpiresOn, usFormLapses = [], paidOn }) {
+  const hasNone =
+    paidOn > usFormExpiresOn || usFormLapses.some(({ after, before }) => paidOn > after && paidOn < before);
+  return toCents(percentOf(amount, hasNone ? US_FULL_PCT : US_TREATY_PCT));
+}

@@ -13,6 +13,7 @@ export const MEMBER_SCREENS = `
   /moves /move-in /move-out /moves/:id /holding-transfers/:id/costs
   /members /members/invite /approvals /invitations
   /onboarding /onboarding/account-type /applications/:id /applications/:id/home /applications/:id/tax
+  /applications/:id/us-tax /accounts/:id /accounts/:id/close
   /settings /settings/profile /settings/security /settings/password /settings/email /settings/authenticator
   /settings/options /settings/deletion /not-found
   /settings/help /support-cases/:id /support-cases/new/:about/:id

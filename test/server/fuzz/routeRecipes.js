@@ -176,6 +176,10 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     'DELETE /applications/{id}': withNew(
       async () => accepted(await investor.post('/applications', { kind: 'company' })).id,
     ),
+    'POST /accounts/{id}/closure': asNew(({ approval }) => ({ body: { approval } }), { cash: {} }),
+    'POST /applications/{id}/changes': withNew(
+      async () => (await brolga.ctx.onboarding.identityOf(investor.user_id)).id,
+    ),
     'POST /applications/{id}/submit': filledApplication,
     async 'PUT /applications/{id}'() {
       const { as, params } = await filledApplication();

@@ -63,6 +63,8 @@ const BEYOND_VIEWING = {
     'DELETE /invitations/{id}',
     ...['GET', 'PUT', 'PATCH', 'DELETE'].map(method => `${method} /applications/{id}`),
     'POST /applications/{id}/submit',
+    'POST /applications/{id}/changes',
+    'POST /accounts/{id}/closure',
     'POST /applications/{id}/documents',
   ],
 };

@@ -33,9 +33,9 @@ export function AccountSwitcher({ variant = 'title', realOnly, style }) {
   const isPill = variant === 'pill';
   const fullName = each => each.entity_name ?? t('named', { name: each.name });
 
-  function openAnother() {
+  function leaveFor(path) {
     setIsOpen(false);
-    openPath(pathTo.onboarding());
+    openPath(path);
   }
 
   return (
@@ -70,7 +70,18 @@ export function AccountSwitcher({ variant = 'title', realOnly, style }) {
         }))}
         onChange={select}
         onClose={() => setIsOpen(false)}
-        footer={<Button title={t('open')} icon="plus" variant="secondary" onPress={openAnother} />}
+        footer={
+          <>
+            {!isPaper(account) && (
+              <Button
+                title={t('details')}
+                variant="outline"
+                onPress={() => leaveFor(pathTo.accountDetails(account.id))}
+              />
+            )}
+            <Button title={t('open')} icon="plus" variant="secondary" onPress={() => leaveFor(pathTo.onboarding())} />
+          </>
+        }
       />
     </>
   );

@@ -4,6 +4,7 @@ export { AccountBadge, PaperBadge, PaperBanner } from './AccountBadge';
 export { AccountScreen } from './AccountScreen';
 export { AccountSwitcher } from './AccountSwitcher';
 export { AccountTotal } from './AccountTotal';
+export { Blockers } from './Blockers';
 export { MaskButton, UnlessMasked, useIsMasked, useMask, useMaskWithin, useMoney } from './masking';
 export { NoAccount } from './NoAccount';
 export {

@@ -63,9 +63,10 @@ export function useCurrentAccount({ realOnly = false } = {}) {
   const chosenId = useSelector(selectAccountId);
   const select = useCallback(id => dispatch(accountSelected(id)), [dispatch]);
 
-  // A withdrawn or rejected application leaves an empty, closed account behind.
+  // A withdrawn or rejected application leaves an empty, closed account behind. One that its holder closed shows only while chosen.
   const all = (query.data?.items ?? []).filter(
-    account => account.state !== 'closed' || Number(account.total_value) !== 0,
+    account =>
+      account.state !== 'closed' || Number(account.total_value) !== 0 || (account.closed_at && account.id === chosenId),
   );
   const real = all.filter(account => !isPaper(account));
   const accounts = realOnly ? real : [...real, ...all.filter(isPaper)];

@@ -3,6 +3,7 @@ export const strings = {
   switch: 'Accounts',
   switchFrom: '{{name}}. Switch account',
   open: 'Open an account',
+  details: 'Account details',
   viewOnly: 'View only',
   notPermitted: {
     trade: 'You can view {{name}}, but not trade in it.',
@@ -20,6 +21,7 @@ export const strings = {
   partial: 'A price is missing, so this total leaves something out.',
   types: { individual: 'Individual', smsf: 'SMSF', trust: 'Trust', company: 'Company', paper: 'Paper' },
   states: { pending_review: 'Pending review', restricted: 'Restricted', closed: 'Closed' },
+  blockers: { title: 'What must be cleared first', positions: 'Positions', cash: 'Cash' },
   none: {
     title: 'Start investing',
     message: 'Invest in your own name, or for your SMSF, trust or company.',

@@ -18,7 +18,7 @@ import {
 } from '../../shared';
 import { space } from '../../theme';
 import { KIND_ICONS } from './kindIcons';
-import { useWithdrawApplication } from './queries';
+import { useStartChange, useWithdrawApplication } from './queries';
 
 const UPDATE_PATHS = { home: pathTo.updateAddress, tax: pathTo.updateTax };
 
@@ -36,7 +36,8 @@ function WithdrawButton({ application }) {
 export function ApplicationCard({ application }) {
   const { t } = useTranslation('onboarding');
   const { kind, status, name, review_note: note } = application;
-  const kindName = t(`names.${kind}`);
+  const change = useStartChange();
+  const kindName = application.amends_id ? t('change.title', { context: kind }) : t(`names.${kind}`);
   const progress =
     status === 'pending' &&
     (kind === 'individual' ? t('afterIdentity') : t('submittedAt', { time: formatMoment(application.submitted_at) }));
@@ -67,7 +68,7 @@ export function ApplicationCard({ application }) {
         </Row>
       )}
       {status === 'approved' && (
-        <Row wrap gap={0} style={{ columnGap: space.xl }}>
+        <Row wrap gap={0} style={{ columnGap: space.lg }}>
           {UPDATABLE_STEPS[kind].map(step => (
             <TextLink
               key={step}
@@ -76,6 +77,12 @@ export function ApplicationCard({ application }) {
               onPress={() => openPath(UPDATE_PATHS[step](application.id))}
             />
           ))}
+          <TextLink
+            title={t('change.name')}
+            variant="small"
+            disabled={change.isPending}
+            onPress={() => change.mutate(application.id)}
+          />
         </Row>
       )}
     </Panel>

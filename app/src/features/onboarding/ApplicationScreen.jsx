@@ -10,8 +10,8 @@ import { OnboardingScreen } from './OnboardingScreen';
 import { isOutdated } from './queries';
 import { StepHeading } from './StepHeading';
 import { DeclarationsStep } from './steps/DeclarationsStep';
-import { EntityStep, EvidenceStep, PartiesStep, TrusteeStep } from './steps/entitySteps';
-import { AboutStep, HomeStep, PhotoStep, TaxStep } from './steps/identitySteps';
+import { EntityStep, EvidenceStep, PartiesStep, ProofStep, TrusteeStep } from './steps/entitySteps';
+import { AboutStep, HomeStep, NameStep, PhotoStep, TaxStep } from './steps/identitySteps';
 import { PeopleStep } from './steps/PeopleStep';
 import { ReviewStep } from './steps/ReviewStep';
 import { useApplicationForm } from './useApplicationForm';
@@ -19,6 +19,7 @@ import { WithApplication } from './WithApplication';
 
 const STEP_VIEWS = {
   about: AboutStep,
+  name: NameStep,
   home: HomeStep,
   tax: TaxStep,
   photo: PhotoStep,
@@ -27,6 +28,7 @@ const STEP_VIEWS = {
   trustee: TrusteeStep,
   people: PeopleStep,
   evidence: EvidenceStep,
+  proof: ProofStep,
   declarations: DeclarationsStep,
   review: ReviewStep,
 };
@@ -68,7 +70,7 @@ function ApplicationForm({ application }) {
 
   const progress = t('form.progress', { number: index + 1, total });
   const frame = {
-    title: t(`names.${kind}`),
+    title: application.held ? t('change.title', { context: kind }) : t(`names.${kind}`),
     width: 'narrow',
     ...(total > 1 && {
       subtitle: progress,
@@ -98,7 +100,10 @@ function ApplicationForm({ application }) {
   return (
     <ApplicationContext value={state}>
       <Screen {...frame} scrollRef={scroller} footer={<Footer state={state} />}>
-        <StepHeading title={t(`steps.${step}`, { context: kind })} about={t(`about.${step}`, { context: kind })} />
+        <StepHeading
+          title={t(`steps.${step}`, { context: kind })}
+          about={t([...(application.held ? [`change.about.${step}`] : []), `about.${step}`], { context: kind })}
+        />
         {Boolean(note) && <Banner tone="warning" title={t('reviewerSays')} message={note} />}
         <Step />
       </Screen>

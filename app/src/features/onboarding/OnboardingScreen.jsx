@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { LazyBoundary, openPath, pathTo } from '../../navigation';
 import { Button, IconCircle, Panel, QueryView, Screen, Section, Text, Timeline } from '../../shared';
 import { space } from '../../theme';
+import { isPaper, useAccounts } from '../accounts';
 import { InvitationPrompts } from '../members';
+import { AccountCard } from './account/AccountCard';
 import { ApplicationCard } from './ApplicationCard';
 import { useApplications, useStartApplication } from './queries';
 
@@ -30,21 +32,35 @@ function Journey({ stage }) {
   );
 }
 
+const hasOpened = account =>
+  !isPaper(account) && (account.closed_at || ['active', 'restricted'].includes(account.state));
+
 function Standing({ applications }) {
   const { t } = useTranslation('onboarding');
   const { stage } = stageOf(applications);
+  const accounts = useAccounts().data?.items.filter(hasOpened) ?? [];
+  const listed = applications.filter(({ kind, status }) => kind === 'identity' || status !== 'approved');
   return (
     <>
-      <Panel gradient role="status" style={{ padding: space.lg }}>
-        <IconCircle icon={STAGES[stage].icon} tone="gold" fill="page" size={48} />
-        <Text variant="price" heading>
-          {t(`stages.${stage}.title`)}
-        </Text>
-        <Text tone="muted">{t(`stages.${stage}.message`)}</Text>
-      </Panel>
+      {stage !== 'done' && (
+        <Panel gradient role="status" style={{ padding: space.lg }}>
+          <IconCircle icon={STAGES[stage].icon} tone="gold" fill="page" size={48} />
+          <Text variant="price" heading>
+            {t(`stages.${stage}.title`)}
+          </Text>
+          <Text tone="muted">{t(`stages.${stage}.message`)}</Text>
+        </Panel>
+      )}
+      {accounts.length > 0 && (
+        <Section title={t('account.list')}>
+          {accounts.map(account => (
+            <AccountCard key={account.id} account={account} />
+          ))}
+        </Section>
+      )}
       {stage !== 'identify' && (
-        <Section title={t('applications')}>
-          {applications.map(application => (
+        <Section title={t('applications', { context: stage })}>
+          {listed.map(application => (
             <ApplicationCard key={application.id} application={application} />
           ))}
           {STAGES[stage].path !== pathTo.accountType() && (

@@ -9,16 +9,19 @@ import { Banner, Button, Screen, showToast, Text } from '../../shared';
 import { useApproval } from '../approval';
 import { ApplicationContext, errorsIn } from './fields/context';
 import { updateApproved, useRefreshApplications } from './queries';
-import { SignedUsTaxDeclaration } from './steps/DeclarationsStep';
+import { SignedUsTaxDeclaration, UsTaxStep } from './steps/DeclarationsStep';
 import { HomeStep, TaxStep } from './steps/identitySteps';
 import { WithApplication } from './WithApplication';
+
+const STEP_VIEWS = { home: HomeStep, tax: TaxStep, us_tax: UsTaxStep };
 
 function UpdateForm({ application, step }) {
   const { t } = useTranslation('onboarding');
   const approve = useApproval();
   const refresh = useRefreshApplications();
+  const Step = STEP_VIEWS[step];
   const title = t(`update.${step}`);
-  const context = { kind: application.kind, held: application.details };
+  const context = { kind: application.kind, held: application.details, holder: application.holder };
 
   const saving = useMutation({
     async mutationFn(values) {
@@ -26,7 +29,7 @@ function UpdateForm({ application, step }) {
       const send = approval => updateApproved(application, { step, details, approval });
       if (!(await approve({ title, subject: updateSubject(application, details), send }))) return;
       refresh();
-      showToast(t('update.done'));
+      showToast(t('update.done', { context: step }));
       allowLeaving();
       goBack();
     },
@@ -41,7 +44,7 @@ function UpdateForm({ application, step }) {
   const footer = (
     <>
       {saving.isError && <Banner tone="error" message={saving.error.message} />}
-      <Button title={t('update.save')} loading={saving.isPending} onPress={form.submitForm} />
+      <Button title={t('update.save', { context: step })} loading={saving.isPending} onPress={form.submitForm} />
     </>
   );
   return (
@@ -51,7 +54,7 @@ function UpdateForm({ application, step }) {
         {step === 'tax' && application.details.tax_status === 'tfn' && (
           <Banner tone="neutral" icon="lock-outline" message={t('update.tfnHeld')} />
         )}
-        {step === 'home' ? <HomeStep /> : <TaxStep />}
+        <Step />
         {isMovingCountry(form.values, application.details) && step === 'home' && (
           <SignedUsTaxDeclaration kind="individual" />
         )}
@@ -71,3 +74,4 @@ const screenFor = step =>
 
 export const UpdateAddressScreen = screenFor('home');
 export const UpdateTaxScreen = screenFor('tax');
+export const UpdateUsTaxScreen = screenFor('us_tax');

@@ -12,6 +12,9 @@ export default {
     screen('application', 'onboarding:title', () => import('./ApplicationScreen')),
     screen('updateAddress', 'onboarding:update.home', () => import('./UpdateScreen')),
     screen('updateTax', 'onboarding:update.tax', () => import('./UpdateScreen')),
+    screen('updateUsTax', 'onboarding:update.us_tax', () => import('./UpdateScreen')),
+    screen('accountDetails', 'onboarding:account.title', () => import('./account/AccountDetailsScreen')),
+    screen('closeAccount', 'onboarding:closing.title', () => import('./account/CloseAccountScreen')),
   ],
   slots: {
     'app.overlays': [{ key: 'onboarding', component: NewUserRedirect }],

@@ -4,6 +4,7 @@ import { openPath, pathTo } from '../../navigation';
 import { api, upload } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 import { showFailure } from '../../shared';
+import { changeAccount, useAccountPart } from '../accounts';
 
 // Birth dates, addresses and TFNs are never written to the device.
 const NEVER_STORED = { meta: { persist: false } };
@@ -54,11 +55,10 @@ export function useRefreshApplications() {
   return () => Promise.all(['me', 'accounts'].map(key => client.invalidateQueries({ queryKey: [key] })));
 }
 
-/** Begins or resumes an application of a kind, and opens its form. */
-export function useStartApplication(opening) {
+function useOpeningForm(mutationFn, opening) {
   const refresh = useRefreshApplications();
   return useMutation({
-    mutationFn: kind => api.post('/applications', { kind }),
+    mutationFn,
     onSuccess(application) {
       refresh();
       openPath(pathTo.application(application.id), opening);
@@ -67,9 +67,22 @@ export function useStartApplication(opening) {
   });
 }
 
+/** Begins or resumes an application of a kind, and opens its form. */
+export const useStartApplication = opening => useOpeningForm(kind => api.post('/applications', { kind }), opening);
+
+/** The same for a change, given the id of the approved application. */
+export const useStartChange = () => useOpeningForm(id => api.post(`${endpointOf({ id })}/changes`));
+
 export const useWithdrawApplication = () =>
   useMutation({
     mutationFn: application => api.delete(endpointOf(application)),
     onSettled: useRefreshApplications(),
     onError: showFailure,
   });
+
+const ALWAYS_FRESH = { staleTime: 0, ...NEVER_STORED };
+
+export const useAccountDetails = id => useAccountPart(id, 'details', ALWAYS_FRESH);
+export const documentFile = ({ id, name }) => ({ path: `/documents/${id}`, filename: name });
+export const useClosure = id => useAccountPart(id, 'closure', ALWAYS_FRESH);
+export const closeAccount = (account, approval) => changeAccount(account, 'post', '/closure', { approval });

@@ -10,7 +10,7 @@ export const summaryOf = (details, { t, kind, documentOf }) =>
       label: t('fields.tfn'),
       value: details.tfn && t('tfnEnding', { digits: identifierDigits(details.tfn).slice(-3) }),
     },
-    ...['document', 'document_back'].map(name => ({
+    ...['document', 'document_back', 'evidence'].map(name => ({
       label: t(`fields.${name}`, { context: kind }),
       value: documentOf(details[name])?.name,
     })),

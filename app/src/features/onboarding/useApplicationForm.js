@@ -1,6 +1,6 @@
 import { afterEdit } from '@brolga/core/onboarding/declarations';
 import { isSameAnswer } from '@brolga/core/onboarding/draft';
-import { checkStep, STEPS } from '@brolga/core/onboarding/steps';
+import { checkStep, stepsOf } from '@brolga/core/onboarding/steps';
 import { useNavigation, useRoute } from '@react-navigation/native';
 import { useIsMutating, useMutation } from '@tanstack/react-query';
 import { setIn, useFormik } from 'formik';
@@ -14,16 +14,16 @@ import { useAutosave } from './useAutosave';
 import { useStepHistory } from './useStepHistory';
 
 /** The step that the route names, unless an earlier one is not finished. An edit from the review ends with a reload. */
-function usePlace(steps, furthest) {
+function usePlace(steps, furthest, start) {
   const { setParams } = useNavigation();
   const { params } = useRoute();
   const [arrival] = useState(params);
   const isReachable = steps.slice(0, steps.indexOf(furthest) + 1).includes(params.step);
   const isKept = isReachable && !(params === arrival && params.from);
   useLayoutEffect(() => {
-    if (!isKept) setParams({ step: furthest, from: undefined });
-  }, [isKept, furthest, setParams]);
-  return isKept ? params : { step: furthest };
+    if (!isKept) setParams({ step: start, from: undefined });
+  }, [isKept, start, setParams]);
+  return isKept ? params : { step: start };
 }
 
 /** The state of a step-by-step application. It opens at the first step that is not finished. */
@@ -31,7 +31,7 @@ export function useApplicationForm(application) {
   const { t } = useTranslation('onboarding');
   const confirm = useConfirm();
   const refresh = useRefreshApplications();
-  const questions = STEPS[application.kind];
+  const questions = stepsOf(application);
   const steps = questions.length > 1 ? [...questions, 'review'] : questions;
   const firstUnfinished = values =>
     questions.find(question => !checkStep(question, values, application).cleaned) ?? steps.at(-1);
@@ -51,7 +51,9 @@ export function useApplicationForm(application) {
     },
   });
   const { setFormikState } = form;
-  const { step, from } = usePlace(steps, firstUnfinished(form.values));
+  const furthest = firstUnfinished(form.values);
+  // A new change has every answer filled in already, and the user has come to alter them.
+  const { step, from } = usePlace(steps, furthest, application.held && !form.values.evidence ? steps[0] : furthest);
   const index = steps.indexOf(step);
   const isLast = index === steps.length - 1;
   if (form.values.signature && step !== 'declarations' && !wasSigned) setWasSigned(true);

@@ -2,50 +2,13 @@ import { deletionSubject } from '@brolga/core/privacy';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
-import {
-  Banner,
-  Bleed,
-  Button,
-  formatFullMoment,
-  Icon,
-  ListRow,
-  Panel,
-  QueryView,
-  Row,
-  Screen,
-  Section,
-  Text,
-} from '../../shared';
+import { Banner, Bleed, Button, formatFullMoment, Icon, ListRow, QueryView, Screen, Section, Text } from '../../shared';
 import { space } from '../../theme';
-import { useMaskWithin } from '../accounts';
+import { Blockers } from '../accounts';
 import { useApproval } from '../approval';
 import { ExportRow } from './ExportRow';
 import { cancelDeletion, fetchDeletion, requestDeletion, useDeletion } from './queries';
 import { Unsellable } from './Unsellable';
-
-function Blockers({ blockers }) {
-  const { t } = useTranslation('privacy', { keyPrefix: 'blockers' });
-  const maskWithin = useMaskWithin();
-  return (
-    <Panel title={t('title')}>
-      {blockers.map((blocker, index) => (
-        <Text key={index} variant="label">
-          {maskWithin(blocker)}
-        </Text>
-      ))}
-      <Row>
-        <Button
-          title={t('positions')}
-          size="medium"
-          variant="outline"
-          grow
-          onPress={() => openPath(pathTo.portfolio({ tab: 'positions' }))}
-        />
-        <Button title={t('cash')} size="medium" variant="outline" grow onPress={() => openPath(pathTo.cash())} />
-      </Row>
-    </Panel>
-  );
-}
 
 function Standing({ standing, onChange }) {
   const { t } = useTranslation('privacy');

@@ -9,7 +9,6 @@ export const strings = {
     message: 'Requested {{time}}. Our operations team will complete it and e-mail you.',
     review: 'Review or withdraw',
   },
-  blockers: { title: 'What must be cleared first', positions: 'Positions', cash: 'Cash' },
   erased: {
     title: 'What we erase',
     about:

@@ -6,6 +6,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { Banner, FieldError, Panel, ScrollBody, space, Stat, TextLink } from '../../kit';
 import { api, useOpen } from '../../parts';
+import { Differences } from './Differences';
 
 function Answers({ details, kind, children, ...panel }) {
   const { t } = useTranslation('cases');
@@ -63,6 +64,7 @@ export function CaseForm({ application }) {
   const { t } = useTranslation('cases');
   const open = useOpen();
   const { id, kind, details, holder } = application;
+  const { dob, address } = holder.details;
   return (
     <ScrollBody gap={space.md}>
       {isEditable(application) && <Banner tone="neutral" message={t('withCustomer')} />}
@@ -81,7 +83,8 @@ export function CaseForm({ application }) {
           action={{ title: t('sameNumber.open'), onPress: () => open(`/customers/${userId}`) }}
         />
       ))}
-      <Answers title={t('application')} details={details} kind={kind}>
+      {application.held && <Differences application={application} />}
+      <Answers title={t('application')} details={kind === 'name' ? { ...details, dob, address } : details} kind={kind}>
         {details.tax_status === 'tfn' && <TaxFileNumber caseId={id} />}
       </Answers>
       {isEntity(kind) && <PeopleAndDeclarations application={application} />}

@@ -1,14 +1,16 @@
-import { CHECKLISTS, reviewNoteSchema } from '@brolga/core/onboarding/review';
+import { checklistOf, reviewNoteSchema } from '@brolga/core/onboarding/review';
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Checkbox, Row, Section, showToast, Stack, Text } from '../../kit';
 import { ActionButton, api } from '../../parts';
 
-export function Decision({ application: { id, kind, revision, holder }, onDecided }) {
+export function Decision({ application, onDecided }) {
+  const { id, kind, revision, holder } = application;
+  const checklist = checklistOf(application);
   const { t } = useTranslation('cases');
   const [ticks, setTicks] = useState({});
-  const checked = CHECKLISTS[kind].filter(item => ticks[item]);
+  const checked = checklist.filter(item => ticks[item]);
   const decide = (outcome, fields) => api.post(`/console/cases/${id}/decision`, { outcome, revision, ...fields });
   const approval = useMutation({
     mutationFn: () => decide('approved', { checked }),
@@ -18,7 +20,7 @@ export function Decision({ application: { id, kind, revision, holder }, onDecide
   });
   const obstacle =
     (kind !== 'identity' && holder.status !== 'verified' && t('holderUnverified.message')) ||
-    (checked.length < CHECKLISTS[kind].length && t('decide.incomplete'));
+    (checked.length < checklist.length && t('decide.incomplete'));
 
   const sendBack = (outcome, variant) => (
     <ActionButton
@@ -37,7 +39,7 @@ export function Decision({ application: { id, kind, revision, holder }, onDecide
   return (
     <Section title={t('checklist')}>
       <Stack gap={0}>
-        {CHECKLISTS[kind].map(item => (
+        {checklist.map(item => (
           <Checkbox
             key={item}
             label={t(`checks.${item}`)}

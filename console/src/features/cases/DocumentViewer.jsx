@@ -4,6 +4,7 @@ import { EmptyState, ErrorState, IconButton, Row, space, Stack, Tabs, useTheme }
 
 function labelledDocuments({ kind, details, documents }, t) {
   const named = [
+    [details.evidence, t('fields.evidence')],
     [details.document, t('fields.document', { context: kind })],
     [details.document_back, t('fields.document_back')],
     ...details.people.map(person => [person.document, person.legal_name]),

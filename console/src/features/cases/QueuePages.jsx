@@ -10,6 +10,10 @@ function Queue({ queue, details = [] }) {
   const columns = [
     { key: 'name', flex: 2, strong: true },
     { key: 'email', flex: 2 },
+    {
+      key: 'kind',
+      render: row => t(row.amends_id ? 'change.kind' : `kinds.${row.kind}`, { kind: t(`kinds.${row.kind}`) }),
+    },
     ...details,
     { key: 'status', render: row => <CaseStatus {...row} /> },
     { ...momentColumn('submitted_at'), align: 'right' },
@@ -37,7 +41,6 @@ export const IdentityQueue = () => <Queue queue="identities" />;
 export function EntityQueue() {
   const { t } = useTranslation('cases');
   const details = [
-    { key: 'kind', render: row => t(`kinds.${row.kind}`) },
     { key: 'entity_reg_no', render: row => formatIdentifier(row.entity_reg_no ?? '') },
     { key: 'holder', render: row => t(row.holder_status === 'verified' ? 'verified' : 'unverified') },
   ];

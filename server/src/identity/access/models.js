@@ -15,5 +15,6 @@ export const models = {
     yield_enabled: withDefault(BOOLEAN, false),
     parcel_method: withDefault(TEXT, 'fifo'),
     created_at: INSTANT,
+    closed_at: INSTANT,
   }),
 };

@@ -46,6 +46,7 @@ export const accountSchema = z
     yield_enabled: z.boolean(),
     parcel_method: z.enum(PARCEL_METHODS),
     created_at: timestamp,
+    closed_at: timestamp.nullable().describe('When its holder closed it'),
     ...totals,
     cash: z.array(cashBalanceSchema),
   })

@@ -1,6 +1,6 @@
 import { membersWho, roleOf, ROLES, rolesOffered } from '#core/members';
+import { isSamePerson } from '#core/onboarding/fields';
 import { Refusal } from '#core/refusal';
-import { isSamePerson } from '#money/onboarding';
 
 export const outranks = (role, other) => ROLES.indexOf(role) > ROLES.indexOf(other);
 

@@ -55,6 +55,7 @@ async function prepareRemoval(ctx, account, userId) {
         await copyOwner(ctx.db, changed);
         ctx.auth.announce(changed.user_id);
       }
+      await ctx.onboarding.dropChanges(account, { user_id: userId });
       await Notification.destroy({ where: { user_id: userId, account_id: account.id } });
       await ctx.mail.send({ to: member.email, ...removedMail(await ctx.onboarding.holderName(account)) });
       ctx.auth.announce(userId);
@@ -83,6 +84,10 @@ export function createRemovals(ctx) {
     return result;
   }
 
+  const remove = (account, userId, alongside) =>
+    run(account, userId, (book, { removeIn }) => removeIn(book), alongside);
+  ctx.hooks.on({ onOfficerDropped: remove });
+
   return {
     /** Removes a member, or asks a second admin where the member is an admin. Says whether it waits for that. */
     request: (account, userId, user) =>
@@ -101,6 +106,6 @@ export function createRemovals(ctx) {
      * Removes a member with nobody's approval, as a reviewed change of trustees or a deletion does. `alongside()` runs in
      * the same transaction, once the account and its application have passed to another admin if need be.
      */
-    remove: (account, userId, alongside) => run(account, userId, (book, { removeIn }) => removeIn(book), alongside),
+    remove,
   };
 }

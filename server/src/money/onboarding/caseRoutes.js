@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { found } from '#core/refusal';
 import { listOf, z } from '#platform/http';
+import { droppedAdmins } from './applyChange.js';
 import { decideCase, openIndividualAccounts } from './decideCase.js';
 import { documentReply } from './documents.js';
 import { caseSchema, decisionRequest, queuedCaseSchema, queueQuery, summarySchema } from './schemas.js';
@@ -8,7 +9,7 @@ import { readQueue } from './sql.js';
 import { tfnOf } from './storedDetails.js';
 
 async function readCase({ models: { Account, Application, Document } }, application) {
-  const { id, user_id: userId, details } = application;
+  const { id, user_id: userId, amends_id: amendsId, details } = application;
   const identity = await Application.findOne({ where: { user_id: userId, kind: 'identity' }, include: 'user' });
   const sameNumber = await Account.findAll({
     where: { entity_reg_no: details.entity_reg_no, user_id: { [Op.ne]: userId }, state: { [Op.ne]: 'closed' } },
@@ -16,9 +17,10 @@ async function readCase({ models: { Account, Application, Document } }, applicat
   });
   return {
     ...application.get(),
-    documents: await Document.findAll({ where: { application_id: id }, raw: true }),
+    // An approved change's documents have passed to what it amended.
+    documents: await Document.findAll({ where: { application_id: [id, amendsId ?? id] }, raw: true }),
     holder: { ...identity.user.get(), case_id: identity.id, details: identity.details },
-    same_number_user_ids: sameNumber.map(account => account.user_id),
+    same_number_user_ids: amendsId ? [] : sameNumber.map(account => account.user_id),
   };
 }
 
@@ -35,7 +37,15 @@ export function addCaseRoutes(ctx) {
 
   http.route(
     { path: '/console/cases/:id', summary: 'A case with its form and history', response: caseSchema },
-    async ({ params }) => readCase(db, await caseOf(params.id)),
+    async ({ params }) => {
+      const application = await caseOf(params.id);
+      const { userIds = [] } =
+        application.amends_id && application.status === 'pending' ? await droppedAdmins(ctx, application) : {};
+      return {
+        ...(await readCase(db, application)),
+        dropped_admins: await Promise.all(userIds.map(ctx.onboarding.legalName)),
+      };
+    },
   );
 
   http.route(

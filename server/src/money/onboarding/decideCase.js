@@ -1,6 +1,9 @@
+import { membersWho } from '#core/members';
 import { isSignedBy } from '#core/onboarding/declarations';
-import { CHECKLISTS } from '#core/onboarding/review';
+import { checklistOf } from '#core/onboarding/review';
+import { signerOf } from '#core/onboarding/steps';
 import { Refusal } from '#core/refusal';
+import { applyChange, droppedAdmins } from './applyChange.js';
 import { changeApplication, withEvent } from './changeApplication.js';
 import { tellOfDecision } from './notices.js';
 import { askToSignAgain } from './signAgain.js';
@@ -28,7 +31,7 @@ function checkDecidable(application, owner, { outcome, revision, checked = [], a
   if (application.kind !== 'identity' && owner.status !== 'verified') {
     throw new Refusal('holder_unverified', "Approve the holder's identity first");
   }
-  if (CHECKLISTS[application.kind]?.some(item => !checked.includes(item))) {
+  if (checklistOf(application).some(item => !checked.includes(item))) {
     throw new Refusal('checklist_incomplete', 'Confirm every item of the checklist before approving');
   }
 }
@@ -42,7 +45,7 @@ async function checkSignatures(ctx, { kind, details }, owner) {
       owner,
       other => other.status === 'pending' && !isSignedBy(other.details.signature, holder),
     );
-  } else if (!isSignedBy(details.signature, holder)) {
+  } else if (!isSignedBy(details.signature, signerOf(details, { kind, holder }))) {
     throw new Refusal(
       'signature_outdated',
       'The declarations are signed in an earlier name. Ask the holder to sign again.',
@@ -50,8 +53,7 @@ async function checkSignatures(ctx, { kind, details }, owner) {
   }
 }
 
-/** `decision` is `{ outcome, revision, note, checked, actor }`. Of two that race, the second is refused. */
-export function decideCase(ctx, application, decision) {
+function recordDecision(ctx, application, decision) {
   const { outcome, note = null, checked, actor } = decision;
   const { action, userStatus, accountState } = OUTCOMES[outcome];
 
@@ -65,6 +67,7 @@ export function decideCase(ctx, application, decision) {
       decided_at: now,
       history: withEvent(fresh, { status: outcome, at: now, actor, note }),
     });
+    if (fresh.amends_id && outcome === 'approved') await applyChange(ctx, fresh);
     if (fresh.kind === 'identity') await ctx.auth.setStatus(owner.id, userStatus);
     else ctx.auth.announce(owner.id);
     // The note may name people, so it stays with the case, which a deletion erases.
@@ -74,6 +77,33 @@ export function decideCase(ctx, application, decision) {
     return fresh;
   });
 }
+
+/** Each admin whom a change drops goes in a transaction that a refusal undoes, and the last with the decision itself. */
+async function approveChange(ctx, change, decision) {
+  const { account, userIds } = await droppedAdmins(ctx, change);
+  if (
+    account &&
+    (await ctx.db.models.User.count({ where: { id: membersWho(account, 'view'), email: decision.actor } }))
+  )
+    throw new Refusal('own_case', 'Another reviewer must decide a change to an account that you are a member of');
+  if (userIds.length === 0) return recordDecision(ctx, change, decision);
+  const check = () => changeApplication(ctx, change, {}, (fresh, owner) => checkDecidable(fresh, owner, decision));
+  for (const userId of userIds)
+    await ctx.hooks.onOfficerDropped(
+      account,
+      userId,
+      userId === userIds.at(-1) ? () => recordDecision(ctx, change, decision) : check,
+    );
+  return change.reload();
+}
+
+/** `decision` is `{ outcome, revision, note, checked, actor }`. Of two that race, the second is refused. */
+export const decideCase = (ctx, application, decision) =>
+  (application.amends_id && decision.outcome === 'approved' ? approveChange : recordDecision)(
+    ctx,
+    application,
+    decision,
+  );
 
 /** An individual account has nothing to review but its holder, so it opens once they are verified. */
 export async function openIndividualAccounts(ctx, userId) {

@@ -12,8 +12,14 @@ const MOST_DRAFTS = 10;
 export const startApplication = ({ db, clock }, user, kind) =>
   db.transaction(async () => {
     await lockOwner(db, user.id);
-    const own = await db.models.Application.findAll({ where: { user_id: user.id } });
-    const begun = own.find(other => other.kind === kind && !(isEntity(kind) && (other.name || other.submitted_at)));
+    const own = await db.models.Application.findAll({
+      where: { user_id: user.id, amends_id: null },
+      include: 'account',
+    });
+    const begun = own.find(
+      other =>
+        other.kind === kind && !other.account?.closed_at && !(isEntity(kind) && (other.name || other.submitted_at)),
+    );
     if (begun) return begun;
 
     const identity = own.find(other => other.kind === 'identity' && other.submitted_at);
@@ -42,7 +48,7 @@ export const saveDraft = (ctx, application, { details, version }) =>
     return fresh.update({ ...toColumns(ctx.settings, fresh, afterEdit(before, details)), version: fresh.version + 1 });
   });
 
-/** Deletes an application for an account that never opened, with its documents. */
+/** Deletes a change that was not approved, or an application for an account that never opened, with its documents. */
 export const withdrawApplication = (ctx, application) =>
   changeApplication(ctx, application, { accountState: 'closed' }, async fresh => {
     if (fresh.kind === 'identity' || fresh.status === 'approved' || fresh.account_id !== application.account_id) {

@@ -1,9 +1,9 @@
 import { Op } from 'sequelize';
 import { sydneyDate } from '#core/calendar/dates';
 import { formatAddress } from '#core/onboarding/fields';
-import { isEntity, rolesOf, structureOf, usTaxFormExpiry } from '#core/onboarding/kinds';
+import { isEntity, rolesOf, structureOf } from '#core/onboarding/kinds';
 import { isForeignResident } from '#core/tax/taxpayer';
-import { quotesTaxNumber, taxFormOf } from '#core/tax/withholding';
+import { quotesTaxNumber, taxFormOf, usFormCover } from '#core/tax/withholding';
 import { mailOfficers } from './notices.js';
 
 const SUBMITTED_IDENTITY = { kind: 'identity', submitted_at: { [Op.ne]: null } };
@@ -11,7 +11,7 @@ const NO_ENTITY = { officers: [], members: [], trustee_name: null, trustee_acn: 
 
 /** What other areas need to know of the people behind an account. */
 export function createHolders(ctx) {
-  const { Application, User } = ctx.db.models;
+  const { Application, FormerHolder, User } = ctx.db.models;
   const entityOf = async account =>
     isEntity(account.type) ? Application.findOne({ where: { account_id: account.id }, raw: true }) : null;
   const legalName = async userId =>
@@ -29,7 +29,23 @@ export function createHolders(ctx) {
     return new Map(accounts.map(account => [account.id, account.entity_name ?? names.get(account.user_id)]));
   }
 
+  const holderNow = async account => ({
+    name: await ctx.onboarding.holderName(account),
+    owner_name: await ctx.onboarding.holderName({ ...account, entity_name: null }),
+    entity: await ctx.onboarding.entityDetails(account),
+  });
+
   return {
+    /** An account's `name`, its `owner_name` and its `entity` details, as they were at an instant. */
+    async holderAt(account, at) {
+      const where = { account_id: account.id, ended_at: { [Op.gt]: at } };
+      return (await FormerHolder.findOne({ where, order: ['ended_at', 'id'] }))?.holder ?? holderNow(account);
+    },
+
+    /** Comes just before any of those changes. */
+    keepHolder: async account =>
+      FormerHolder.create({ account_id: account.id, ended_at: ctx.clock.now(), holder: await holderNow(account) }),
+
     identityOf: userId => Application.findOne({ where: { user_id: userId, kind: 'identity' }, raw: true }),
     legalName,
     holderNames,
@@ -41,13 +57,11 @@ export function createHolders(ctx) {
       const holder = isEntity(account.type) ? own : await Application.findOne({ where: taxFormOf(account), raw: true });
       const signings = [
         own?.submitted_at && sydneyDate(own.submitted_at),
-        own?.us_tax_signed_on,
-        holder?.us_tax_signed_on,
+        ...[own, holder].flatMap(form => form && [form.us_tax_signed_on, ...form.earlier_us_tax_signings]),
       ];
-      const signedOn = signings.filter(Boolean).sort().at(-1);
       return {
         hasTaxNumber: quotesTaxNumber(holder?.details),
-        usFormExpiresOn: signedOn ? usTaxFormExpiry(signedOn) : null,
+        ...usFormCover(signings.filter(Boolean)),
         residency: { is_foreign: isForeignResident(holder?.details), changed_on: holder?.residency_changes ?? [] },
       };
     },

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '#core/calendar/dates';
 import { addCaseRoutes } from './caseRoutes.js';
 import { openIndividualAccounts } from './decideCase.js';
 import { placeOfPart } from './documents.js';
@@ -8,8 +9,8 @@ import { createOfficers } from './officers.js';
 import { addApplicantRoutes } from './routes.js';
 import { documentSchema, summarySchema } from './schemas.js';
 import { formOf, placeOfTfn } from './storedDetails.js';
+import { remindOfUsTaxForms } from './usTaxForms.js';
 
-export { isSamePerson } from './officers.js';
 export { searchQuery, summarySchema } from './schemas.js';
 export { searchQueryOf } from './searchWords.js';
 
@@ -33,7 +34,7 @@ export const onboardingArea = {
   ],
   models,
   setup(ctx) {
-    const { Application, Document, DocumentPart } = ctx.db.models;
+    const { Application, Document, DocumentPart, FormerHolder } = ctx.db.models;
     addApplicantRoutes(ctx);
     addCaseRoutes(ctx);
     // Finishes what a crash between verifying a holder and opening their account would leave undone.
@@ -43,6 +44,13 @@ export const onboardingArea = {
       everyMs: 10 * 60_000,
       run: () => openIndividualAccounts(ctx),
     });
+    ctx.jobs.add({
+      name: 'remind_of_us_tax_forms',
+      everyMs: HOUR_MS,
+      waitsAfterRestore: true,
+      run: now => remindOfUsTaxForms(ctx, now),
+    });
+    ctx.access.addPersonalRows(FormerHolder, { exported: true, retained: true, erased: true, order: ['id'] });
 
     const ownedBy = (model, user) => model.findAll({ where: { user_id: user.id }, order: ['created_at'], raw: true });
     const holders = createHolders(ctx);
@@ -53,7 +61,8 @@ export const onboardingArea = {
       exportUser: async user => ({
         applications: (await ownedBy(Application, user)).map(row => ({
           ...summarySchema.parse(row),
-          details: formOf(ctx.settings, row),
+          // An entity's change copies a record that may be another member's.
+          ...(!row.held?.entity_name && { details: formOf(ctx.settings, row) }),
         })),
         documents: (await ownedBy(Document, user)).map(row => ({
           ...documentSchema.parse(row),

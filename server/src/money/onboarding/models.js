@@ -1,5 +1,19 @@
 import { DataTypes } from 'sequelize';
-import { BLOB, DAY, idOf, INSTANT, INTEGER, JSONB, key, table, TEXT, uuidKey, withDefault } from '#platform/db';
+import {
+  BLOB,
+  DAY,
+  idOf,
+  INSTANT,
+  INTEGER,
+  JSONB,
+  key,
+  serialKey,
+  table,
+  TEXT,
+  UUID,
+  uuidKey,
+  withDefault,
+} from '#platform/db';
 
 export const models = {
   Application: table('applications', {
@@ -21,7 +35,17 @@ export const models = {
     submitted_at: INSTANT,
     decided_at: INSTANT,
     us_tax_signed_on: DAY,
+    earlier_us_tax_signings: withDefault(JSONB, []),
+    us_tax_reminded_on: DAY,
     residency_changes: withDefault(JSONB, []),
+    amends_id: UUID,
+    held: JSONB,
+  }),
+  FormerHolder: table('former_holders', {
+    id: serialKey(),
+    account_id: idOf('Account'),
+    ended_at: INSTANT,
+    holder: JSONB,
   }),
   Document: table('documents', {
     id: uuidKey(),

@@ -1,9 +1,7 @@
+import { withApplicant } from '#core/onboarding/changes';
 import { draftPersonSchema } from '#core/onboarding/draft';
-import { folded } from '#core/onboarding/fields';
 import { searchWordsOf } from './searchWords.js';
-
-export const isSamePerson = (one, other) =>
-  folded(one.legal_name) === folded(other.legal_name) && one.dob === other.dob;
+import { openChangesOf } from './startChange.js';
 
 /** An entity's trustees or directors, as the people who may share its account. */
 export function createOfficers(ctx) {
@@ -23,17 +21,18 @@ export function createOfficers(ctx) {
     /** Those on record besides the account's owner. */
     otherOfficers: async account => (await recordOf(account))?.details.people.filter(person => person.is_officer) ?? [],
 
+    /** Deletes an account's open changes, or those that match `where`. */
+    async dropChanges(account, where) {
+      const record = await recordOf(account);
+      if (record) await Application.destroy({ where: { ...openChangesOf(record), ...where } });
+    },
+
     /** Makes another officer the application's holder. The former one stays on record until a review says otherwise. */
     async handOver(account, heirId) {
       const application = await recordOf(account);
       const [former, heir] = [await verifiedPerson(application.user_id), await verifiedPerson(heirId)];
-      const { applicant, people } = application.details;
-      const listed = people.find(person => isSamePerson(person, heir)) ?? heir;
-      const details = {
-        ...application.details,
-        applicant: { is_member: listed.is_member, owned_pct: listed.owned_pct },
-        people: [{ ...former, ...applicant }, ...people.filter(person => person !== listed)],
-      };
+      const details = withApplicant(application.details, { from: former, to: heir });
+      await ctx.onboarding.keepHolder(account);
       await application.update({
         user_id: heirId,
         details,

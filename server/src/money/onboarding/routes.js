@@ -18,6 +18,7 @@ import {
   updateRequest,
   uploadRequest,
 } from './schemas.js';
+import { startChange } from './startChange.js';
 import { formOf } from './storedDetails.js';
 import { submitApplication } from './submitApplication.js';
 import { updateDetails } from './updateDetails.js';
@@ -54,7 +55,7 @@ export function addApplicantRoutes(ctx) {
   http.route(
     {
       path: '/applications',
-      summary: "The user's identity check and account applications",
+      summary: "The user's identity check, account applications and open changes",
       response: listOf(summarySchema),
     },
     async ({ user }) => {
@@ -64,8 +65,12 @@ export function addApplicantRoutes(ctx) {
         order: [['created_at', 'DESC']],
         raw: true,
       });
-      // A form that was only looked at is not worth a reminder.
-      return { items: own.filter(({ status, name }) => status !== 'draft' || name) };
+      // A form that was only looked at is not worth a reminder, and an approved change is part of what it amended.
+      return {
+        items: own.filter(({ status, name, amends_id: amendsId }) =>
+          status === 'draft' ? name : !(amendsId && status === 'approved'),
+        ),
+      };
     },
   );
 
@@ -103,15 +108,27 @@ export function addApplicantRoutes(ctx) {
   formRoute(
     {
       method: 'patch',
-      summary: "Update an approved application's home address or tax file status",
+      summary: "Update an approved application's home address or tax file status, or sign its W-8 again",
       body: updateRequest,
       response: summarySchema,
     },
     (application, request) => updateDetails(ctx, application, request),
   );
 
-  formRoute({ method: 'delete', summary: 'Withdraw the application for an account that has not opened' }, application =>
-    withdrawApplication(ctx, application),
+  formRoute(
+    {
+      method: 'post',
+      path: '/changes',
+      summary:
+        "Begin or resume a change of legal name, or of an entity's details. It is filled in and submitted as an application.",
+      response: applicationSchema,
+    },
+    async (application, { user }) => present(await startChange(ctx, application, user), user),
+  );
+
+  formRoute(
+    { method: 'delete', summary: 'Withdraw a change, or the application for an account that has not opened' },
+    application => withdrawApplication(ctx, application),
   );
 
   formRoute(

@@ -14,7 +14,7 @@ export const draftRequest = z.object({ details: draftSchema, version: z.int().op
 export const submitQuery = z.object({ version: z.coerce.number().int().optional().describe(SEEN) });
 export const updateRequest = z.object({
   details: draftSchema,
-  step: z.enum(['home', 'tax']),
+  step: z.enum(['home', 'tax', 'us_tax']),
   approval: approvalSchema,
 });
 export const uploadRequest = z.object({
@@ -28,7 +28,8 @@ export const documentSchema = z
 const summary = {
   id,
   user_id: id,
-  kind: z.enum(APPLICATION_KINDS),
+  kind: z.enum([...APPLICATION_KINDS, 'name']),
+  amends_id: id.nullable().describe('In a change, the approved application that it would amend'),
   status,
   name: text,
   account_id: id.nullable(),
@@ -39,6 +40,8 @@ const summary = {
   decided_at: timestamp.nullable(),
 };
 const version = z.int().describe('Counts changes to the form');
+const withoutTfn = draftSchema.omit({ tfn: true });
+const held = withoutTfn.nullable().describe('In a change, the answers that were on record');
 const documents = z.array(documentSchema);
 
 export const summarySchema = z.object(summary).openapi('ApplicationSummary');
@@ -48,6 +51,7 @@ export const applicationSchema = z
     ...summary,
     version,
     details: draftSchema,
+    held,
     documents,
     holder: z.object({ legal_name: z.string(), dob: z.string(), email: z.string() }),
     today: z.string().describe('The date in Sydney, by which ages are judged'),
@@ -77,14 +81,15 @@ export const queuedCaseSchema = z
   .object({ ...summary, email: z.string(), holder_status: userSchema.shape.status, entity_reg_no: text })
   .openapi('QueuedCase');
 
-const withoutTfn = draftSchema.omit({ tfn: true });
 export const caseSchema = z
   .object({
     ...summary,
     details: withoutTfn,
+    held,
     documents,
     history: z.array(z.object({ status, at: timestamp, actor: text, note: text })),
     holder: z.object({ ...userSchema.shape, case_id: id, details: withoutTfn }),
+    dropped_admins: z.array(z.string()).describe('The names of the admins whom approving it would remove'),
     same_number_user_ids: z.array(id).describe('Other customers who have an account with this ABN or ACN'),
   })
   .openapi('Case');

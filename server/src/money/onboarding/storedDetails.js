@@ -5,7 +5,7 @@ export const placeOfTfn = ({ id }) => `tfn ${id}`;
 /** The columns that hold a form. The TFN is kept apart from the rest, encrypted. */
 export const toColumns = (settings, { id, kind }, { tfn, ...details }) => ({
   details,
-  name: (kind === 'identity' ? details.legal_name : details.entity_name).trim() || null,
+  name: (['identity', 'name'].includes(kind) ? details.legal_name : details.entity_name).trim() || null,
   sealed_tfn: tfn ? seal(settings, placeOfTfn({ id }), tfn) : null,
 });
 

@@ -7,13 +7,16 @@ import { Refusal } from '#core/refusal';
 import { changeApplication, checkEditable, checkVersion, withEvent, withoutProblems } from './changeApplication.js';
 import { openIndividualAccounts } from './decideCase.js';
 import { removeUnusedDocuments } from './documents.js';
+import { tellOthersOfChange } from './notices.js';
 import { searchWordsOf } from './searchWords.js';
+import { checkSubmittable } from './startChange.js';
 import { formOf, toColumns } from './storedDetails.js';
 
 async function finishedForm({ db, clock, settings, onboarding }, application, owner) {
   const identity = await onboarding.identityOf(owner.id);
   const context = {
     kind: application.kind,
+    held: application.held,
     today: sydneyDate(clock.now()),
     holder: { ...identity.details, email: owner.email },
   };
@@ -60,10 +63,11 @@ export async function submitApplication(ctx, application, version) {
     if (fresh.status === 'pending') return;
     checkEditable(fresh);
     const details = await finishedForm(ctx, fresh, owner);
+    const record = fresh.amends_id && (await checkSubmittable(ctx, fresh, details));
     const now = ctx.clock.now();
     await fresh.update({
       ...toColumns(ctx.settings, fresh, details),
-      account_id: fresh.kind === 'identity' ? null : await accountFor(ctx, fresh, details),
+      account_id: fresh.kind === 'identity' || record ? null : await accountFor(ctx, fresh, details),
       status: 'pending',
       queue: queueOf(fresh.kind),
       search_words: searchWordsOf(details, owner.email),
@@ -74,6 +78,7 @@ export async function submitApplication(ctx, application, version) {
       decided_at: null,
     });
     await removeUnusedDocuments(ctx, fresh);
+    if (record?.account) await tellOthersOfChange(ctx, fresh, record.account.get());
     if (fresh.kind === 'identity') await ctx.auth.setStatus(owner.id, 'kyc_pending');
     else ctx.auth.announce(owner.id);
   });

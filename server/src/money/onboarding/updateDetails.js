@@ -5,12 +5,13 @@ import { isForeignResident } from '#core/tax/taxpayer';
 import { IF_NOT_YOU } from '#identity/auth';
 import { changeApplication, withoutProblems } from './changeApplication.js';
 import { formOf, toColumns } from './storedDetails.js';
+import { signedAgain } from './usTaxForms.js';
 
-const WORDS = { home: 'home address', tax: 'tax file status' };
+const WORDS = { home: 'home address', tax: 'tax file status', us_tax: 'US tax declaration' };
 
 /** Past payments and sales keep the tax status of their own day. */
 const taxDatesOf = (held, form, { declares_us_tax: isSigned }, today) => ({
-  ...(isSigned && { us_tax_signed_on: today }),
+  ...(isSigned && signedAgain(held, today)),
   ...(isForeignResident(form) !== isForeignResident(held.details) && {
     residency_changes: [...held.residency_changes, today],
   }),
@@ -18,16 +19,18 @@ const taxDatesOf = (held, form, { declares_us_tax: isSigned }, today) => ({
 
 /** Changes a part of an approved application that needs no new review. */
 export async function updateDetails(ctx, application, { user, session, body: { step, details, approval } }) {
-  if (application.status !== 'approved' || !UPDATABLE_STEPS[application.kind].includes(step)) {
+  if (application.status !== 'approved' || application.amends_id || !UPDATABLE_STEPS[application.kind].includes(step)) {
     throw new Refusal('not_editable', 'That cannot be updated here', { status: 409 });
   }
-  const changes = withoutProblems(checkStep(step, details, { kind: application.kind, held: application.details }));
+  const holder = { legal_name: await ctx.onboarding.legalName(user.id) };
+  const check = ({ kind, details: held }) => withoutProblems(checkStep(step, details, { kind, held, holder }));
+  const changes = check(application);
   await ctx.approvals.verify({ user, session, approval, subject: updateSubject(application, changes) });
 
   return changeApplication(ctx, application, {}, async fresh => {
     // Another device may have withdrawn the TFN that this one means to keep.
-    withoutProblems(checkStep(step, details, { kind: fresh.kind, held: fresh.details }));
-    const form = { ...formOf(ctx.settings, fresh), ...changes };
+    check(fresh);
+    const form = { ...formOf(ctx.settings, fresh), ...(step !== 'us_tax' && changes) };
     if (form.tax_status !== 'tfn') form.tfn = '';
     await ctx.operations.record({
       actor: 'customer',
@@ -38,7 +41,7 @@ export async function updateDetails(ctx, application, { user, session, body: { s
     await ctx.mail.send({
       to: user.email,
       subject: 'Your Brolga details were changed',
-      text: `The ${WORDS[step]} of ${fresh.name} was changed.\n\n${IF_NOT_YOU}`,
+      text: `The ${WORDS[step]} of ${fresh.name ?? holder.legal_name} was ${step === 'us_tax' ? 'signed again' : 'changed'}.\n\n${IF_NOT_YOU}`,
     });
     const taxDates = taxDatesOf(fresh, form, changes, sydneyDate(ctx.clock.now()));
     return fresh.update({ ...toColumns(ctx.settings, fresh, form), ...taxDates });

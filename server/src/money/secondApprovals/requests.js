@@ -108,13 +108,13 @@ export function createRequests(ctx) {
       const seen = await ctx.db.models.SecondApproval.findAll({ where: pending, raw: true });
       return {
         load: [{ from: 'second_approvals', by: pending }, ...seen.flatMap(rowsFor)],
-        lapseIn(book, admins) {
+        lapseIn(book, admins, reason = "The account's admins changed before it was approved.") {
           for (const request of book.find('second_approvals', pending)) {
             const people = [request.asked_by, request.member_id].filter(Boolean);
             if (admins.length > 1 && people.every(id => admins.includes(id))) continue;
             if (!seen.some(({ id }) => id === request.id))
               throw new Refusal('changed', 'A request has just been made in this account. Please try again.');
-            end(book, request, 'cancelled', { reason: "The account's admins changed before it was approved." });
+            end(book, request, 'cancelled', { reason });
           }
         },
       };

@@ -31,7 +31,7 @@ export { holder } from './withHolders.js';
 
 function setup(ctx) {
   const { BankAccount, BankCredit, Transfer } = ctx.db.models;
-  const { addPersonalRows, inAccountsOf } = ctx.access;
+  const { addPersonalRows } = ctx.access;
   addTransferRoutes(ctx);
   addTransferConsoleRoutes(ctx);
   addStatementRoutes(ctx);
@@ -50,8 +50,8 @@ function setup(ctx) {
   ctx.hooks.on({
     start: () => checkTransferSettings(ctx.settings),
     heldAmountsSql: () => HELD_FOR_WITHDRAWALS,
-    deletionBlockers: async user =>
-      (await Transfer.findAll({ where: { ...(await inAccountsOf(user)), status: 'pending' }, order: ['seq'] })).map(
+    closingBlockers: async where =>
+      (await Transfer.findAll({ where: { ...where, status: 'pending' }, order: ['seq'] })).map(
         transfer =>
           `A ${transfer.kind === 'withdraw' ? 'withdrawal' : 'card deposit'} of ${amountOf(transfer)} is still pending.`,
       ),

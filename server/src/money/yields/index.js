@@ -31,8 +31,8 @@ function setup(ctx) {
   ctx.hooks.on({
     beforeCashChange: noteOpening,
     beforeAccountChange: (account, { yield_enabled: isOn }) => isOn !== undefined && switchYield(ctx, account, isOn),
-    async deletionBlockers(user) {
-      const balances = await db.models.CashBalance.findAll({ where: await ctx.access.inAccountsOf(user), raw: true });
+    async closingBlockers(where) {
+      const balances = await db.models.CashBalance.findAll({ where, raw: true });
       return balances
         .filter(balance => payableYield(balance).gt(0))
         .map(

@@ -36,7 +36,7 @@ export async function findCustomers(db, { q, limit, cursor }) {
   const [at = null, lastId = null] = readCursor(cursor, timeAndId) ?? [];
   const [condition, values] = matching(q);
   const rows = await db.query(
-    `SELECT users.*, (SELECT name FROM applications WHERE user_id = users.id AND queue = 'identities') AS legal_name
+    `SELECT users.*, (SELECT name FROM applications WHERE user_id = users.id AND kind = 'identity' AND queue IS NOT NULL) AS legal_name
      FROM users
      WHERE email IS NOT NULL AND ${condition} AND ($1::timestamptz IS NULL OR (created_at, id) < ($1, $2::uuid))
      ORDER BY created_at DESC, id DESC LIMIT $3`,

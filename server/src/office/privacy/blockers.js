@@ -1,5 +1,6 @@
 import { accountName } from '#core/accounts';
 import { formatMoney } from '#core/format';
+import { membersWho } from '#core/members';
 import { dec } from '#core/money';
 import { Refusal } from '#core/refusal';
 import { remainsOf } from './sql.js';
@@ -23,10 +24,20 @@ function describeRemains({ symbols, open_orders: orders, payers, cash, ...accoun
   return remains.length > 0 ? [`${accountName(account)} account ${remains.join('; ')}.`] : [];
 }
 
-/** What stands in the way of deleting a user. Paper money never does. */
+/** What stands in the way of closing some accounts. Paper money never does. */
+export async function blockersIn(ctx, accounts) {
+  const ids = accounts.map(account => account.id);
+  const own = (await remainsOf(ctx.db, ids)).flatMap(describeRemains);
+  return [...own, ...(await ctx.hooks.closingBlockers({ account_id: ids })).flat()];
+}
+
+/** What stands in the way of deleting a user. An account that has another admin passes to them, so it never does. */
 export async function findBlockers(ctx, user) {
-  const own = (await remainsOf(ctx.db, user)).flatMap(describeRemains);
-  return [...own, ...(await ctx.hooks.deletionBlockers(user)).flat()];
+  const owned = await ctx.access.ofUser(user.id);
+  return blockersIn(
+    ctx,
+    owned.filter(account => membersWho(account, 'manage').length === 1),
+  );
 }
 
 export async function checkDeletable(ctx, user) {

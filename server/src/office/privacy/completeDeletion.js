@@ -8,6 +8,7 @@ import { retain } from './retainedRecords.js';
 const CLOSED_AND_NAMELESS = {
   state: 'closed',
   state_reason: null,
+  closed_at: null,
   members: {},
   entity_name: null,
   entity_reg_no: null,

@@ -1,4 +1,3 @@
-// An account that has another admin passes to them, so nothing in it stands in the way.
 const REMAINS = `
   SELECT accounts.*,
     ARRAY(SELECT symbol FROM positions WHERE account_id = accounts.id AND qty <> 0 ORDER BY symbol) AS symbols,
@@ -9,9 +8,7 @@ const REMAINS = `
             WHERE account_id = accounts.id AND symbol = action.symbol AND at < (terms ->> 'entitled_before')::timestamptz)) AS payers,
     (SELECT json_object_agg(currency, (available + held)::text ORDER BY currency) FROM cash_balances
      WHERE account_id = accounts.id AND (available <> 0 OR held <> 0)) AS cash
-  FROM accounts WHERE user_id = $1 AND type <> 'paper'
-    AND 'admin' NOT IN (SELECT value FROM jsonb_each_text(members))
-  ORDER BY created_at`;
+  FROM accounts WHERE id = ANY($1::uuid[]) AND type <> 'paper' ORDER BY created_at`;
 
 /** One statement, so that money on its way from one place to another is seen in one of them. */
-export const remainsOf = (db, user) => db.query(REMAINS, [user.id]);
+export const remainsOf = (db, accountIds) => db.query(REMAINS, [accountIds]);

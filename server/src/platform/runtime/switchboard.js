@@ -11,8 +11,10 @@ const AWAITED_HOOKS = [
   'onEmailChanged', // (user, formerEmail)
   'recoveryFor', // (email) => the recovery by staff that a password reset at this address would `complete`, or null
   'legalNameOf', // (userId) => name or null
+  'onOfficerDropped', // (account, userId, alongside), to remove that admin
+  'onHolderChanged', // (account), in the transaction that renames it or drops an officer
   'exportUser', // (user) => sections
-  'deletionBlockers', // (user) => sentences
+  'closingBlockers', // (where) => sentences on what is unfinished in the accounts that it selects
   'retainUser', // (user) => sections that the law keeps
   'eraseUser', // (user)
   'neededSymbols', // () => symbols that must stay quoted
@@ -37,8 +39,9 @@ const IMMEDIATE_HOOKS = [
   'hasWorkOlderThan', // (ms) => whether someone has been waiting that long
   'beforeCashChange', // (book, currency)
   'onCashArrived', // (book)
-  'memberRows', // (account) => the rows that its onMemberRemoved reads
+  'memberRows', // (account) => the rows that its onMemberRemoved and onAccountClosed read
   'onMemberRemoved', // (book, userId), to end what stands on that person's approval
+  'onAccountClosed', // (book), to end whatever would act on it later
   'onIncomeChanged', // (book, income) as it is paid or taken back
   'setAsideRows', // (accountId, symbol) => the rows that its onHoldingSplit and onUnitsShort read
   'onHoldingSplit', // (book, symbol, { ratio, cutOff, repricedAt, last }), once the position is rescaled

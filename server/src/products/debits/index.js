@@ -3,14 +3,14 @@ import { models } from './models.js';
 import { inAud } from './notices.js';
 import { debitOperations } from './operations.js';
 import { expectedDebits } from './presentDebits.js';
-import { endApprovedBy, memberRows } from './requests.js';
+import { endAll, endApprovedBy, memberRows } from './requests.js';
 import { REVIEW_JOB, reviewAll, reviewDebits } from './review.js';
 import { addDebitRoutes } from './routes.js';
 import { checkIsNoDebit, claimStatementLines } from './statementLines.js';
 
 function setup(ctx) {
   const { DebitRequest, DirectDebit } = ctx.db.models;
-  const { addPersonalRows, inAccountsOf } = ctx.access;
+  const { addPersonalRows } = ctx.access;
   addDebitRoutes(ctx);
   addDebitConsoleRoutes(ctx);
   // It goes on after a restore, to list what is in doubt. Only a file reaches the bank, and files wait.
@@ -26,8 +26,9 @@ function setup(ctx) {
     expectedDebits: plans => expectedDebits(ctx, plans),
     claimStatementLines: (currency, lines) => claimStatementLines(ctx, currency, lines),
     beforeBookingLine: (line, account) => checkIsNoDebit(ctx, line, account),
-    deletionBlockers: async user =>
-      (await DirectDebit.findAll({ where: { ...(await inAccountsOf(user)), status: ['sent', 'withheld'] } })).map(
+    onAccountClosed: book => endAll(ctx, book),
+    closingBlockers: async where =>
+      (await DirectDebit.findAll({ where: { ...where, status: ['sent', 'withheld'] } })).map(
         debit => `A direct debit of ${inAud(debit.amount)} is still with the bank.`,
       ),
   });

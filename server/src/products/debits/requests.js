@@ -91,3 +91,8 @@ export function endApprovedBy(ctx, book, userId) {
   for (const request of book.find('debit_requests', { account_id: book.accountId, approved_by: userId }))
     if (!request.ended_at) endRequest(ctx, book, request, 'approver_left');
 }
+
+export function endAll(ctx, book) {
+  for (const request of book.find('debit_requests', { account_id: book.accountId, ended_at: null }))
+    endRequest(ctx, book, request, 'cancelled');
+}

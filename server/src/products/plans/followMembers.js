@@ -18,3 +18,10 @@ export function stopApprovedBy(ctx, book, userId) {
   for (const { symbol } of choices) saveChoice(ctx, book, symbol, AS_CASH);
   if (choices.length > 0) ctx.notifications.write(book, choicesEndedNotice());
 }
+
+/** A closed account's plans stay stopped, even if it opens again. */
+export function stopAll(ctx, book) {
+  const own = { account_id: book.accountId };
+  for (const plan of book.find('plans', own).filter(each => each.check_at)) book.update('plans', plan, STOPPED);
+  for (const { symbol } of book.find('reinvestments', own).filter(spendsIncome)) saveChoice(ctx, book, symbol, AS_CASH);
+}

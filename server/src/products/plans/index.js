@@ -3,7 +3,7 @@ import { AS_CASH } from '#core/plans/reinvestment';
 import { addBasketRoutes } from './basketRoutes.js';
 import { restoreRuns } from './followCalendar.js';
 import { followCorporateAction } from './followCorporateAction.js';
-import { memberRows, stopApprovedBy } from './followMembers.js';
+import { memberRows, stopAll, stopApprovedBy } from './followMembers.js';
 import { models } from './models.js';
 import { watchOutages } from './outages.js';
 import { reinvestDue } from './reinvestment/reinvestDue.js';
@@ -52,6 +52,7 @@ function setup(ctx) {
     onMarketReopened: date => restoreRuns(ctx, date),
     memberRows,
     onMemberRemoved: (book, userId) => stopApprovedBy(ctx, book, userId),
+    onAccountClosed: book => stopAll(ctx, book),
     onIncomeChanged: noteIncome,
     onOrderEnded: noteEndedOrder,
     onCashArrived: book => book.announce('wake_job', CATCH_UP_JOB),

@@ -1,4 +1,4 @@
-import { sydneyDate } from '#core/calendar/dates';
+import { addDays, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { valuingPrice } from '#core/market/quotes';
 import { Refusal } from '#core/refusal';
@@ -20,19 +20,21 @@ export function checkReportable(account) {
 
 export const yearsOf = (account, now) => yearsBetween(yearAt(account.created_at), yearAt(now));
 
-/** Whom a report is about. */
-async function subjectOf(ctx, account) {
+/** Whom a report is about, by the names that they had on its last day. */
+async function subjectOf(ctx, account, { year, date = lastDayOf(year) }) {
   const { declarations, limit } = await ctx.crypto.permissionsOf(account.id);
-  const declarant = await ctx.onboarding.holderName({ ...account, entity_name: null });
+  const holderAt = at => ctx.onboarding.holderAt(account, at);
+  const withDeclarant = async made => ({ ...made, declarant: (await holderAt(made.declared_at)).owner_name });
+  const { name, entity } = await holderAt(startOfSydneyDay(addDays(date, 1)));
   const { EarlierLoss, FinalStatement } = ctx.db.models;
   const byYear = async (Model, field) =>
     new Map((await Model.findAll({ where: { account_id: account.id }, raw: true })).map(row => [row.year, row[field]]));
   return {
     ...entityNames(ctx.settings),
     account,
-    holder: await ctx.onboarding.holderName(account),
-    entity: await ctx.onboarding.entityDetails(account),
-    declarations: declarations.map(declaration => ({ ...declaration, declarant })),
+    holder: name,
+    entity,
+    declarations: await Promise.all(declarations.map(withDeclarant)),
     limit,
     taxpayer: await taxpayerOf(ctx, account),
     fundYears: await fundYearsOf(ctx, account),
@@ -80,7 +82,7 @@ export function createReportMaker(ctx) {
     // A millisecond on, so that a trade booked in this very instant is inside the report.
     const now = new Date(ctx.clock.now().getTime() + 1);
     const live = await pricesFor(ctx, account, name, query, sydneyDate(now));
-    const subject = await subjectOf(ctx, account);
+    const subject = await subjectOf(ctx, account, query);
     const request = { subject, now, live, format, scope: query.scope, when: query.year ?? query.date };
     return worker.run(WRITER, 'writeReport', [name, request], workerQueries(ctx.db));
   }

@@ -20,13 +20,13 @@ export const confirmationSchema = z
   .openapi('Confirmation');
 
 export async function confirmationsOf(ctx, { id: orderId, account }) {
-  const holder = await ctx.onboarding.holderName(account);
   const rows = await ctx.db.models.Confirmation.findAll({
     where: { order_id: orderId },
     order: [['version', 'DESC']],
     raw: true,
   });
-  return rows.map(row => describeConfirmation(row, { account, holder }));
+  const holderOf = async row => (await ctx.onboarding.holderAt(account, row.issued_at)).name;
+  return Promise.all(rows.map(async row => describeConfirmation(row, { account, holder: await holderOf(row) })));
 }
 
 export function addConfirmationRoutes(ctx, worker) {

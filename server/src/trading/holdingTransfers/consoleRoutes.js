@@ -16,11 +16,13 @@ const holderSchema = z.object({
 });
 const operatorsMove = moveSchema.extend({ holder: holderSchema });
 
-async function holderOf({ onboarding }, account) {
+/** A lodged move keeps the name that was checked with the other firm. */
+async function holderOf({ onboarding, clock }, account, move) {
+  const { name, entity } = await onboarding.holderAt(account, move.lodged_at ?? clock.now());
   const home = !account.entity_name && (await onboarding.identityOf(account.user_id))?.details.address;
   return {
-    name: await onboarding.holderName(account),
-    address: home ? formatAddress(home) : (await onboarding.entityDetails(account)).address,
+    name,
+    address: home ? formatAddress(home) : entity.address,
     registration: account.entity_reg_no,
     account_state: account.state,
   };
@@ -31,7 +33,7 @@ export async function forOperators(ctx, moves) {
   const described = [];
   for (const move of await presentMoves(ctx, moves)) {
     const account = await ctx.db.models.Account.findByPk(move.account_id, { raw: true });
-    described.push({ ...move, holder: await holderOf(ctx, account) });
+    described.push({ ...move, holder: await holderOf(ctx, account, move) });
   }
   return described;
 }

@@ -11,7 +11,7 @@ import { HELD_FOR_TRANSFERS } from './sql.js';
 /** Holdings that move between Brolga and another firm without being sold. A move is the request, and has a transfer for each. */
 function setup(ctx) {
   const { HoldingMove, HoldingTransfer } = ctx.db.models;
-  const { addPersonalRows, inAccountsOf } = ctx.access;
+  const { addPersonalRows } = ctx.access;
   const worker = createWorkerPool(ctx);
   addMoveRoutes(ctx);
   addMoveConsoleRoutes(ctx, worker);
@@ -56,8 +56,8 @@ function setup(ctx) {
     async onCorporateAction({ kind, symbol, new_symbol: newSymbol }) {
       if (kind === 'symbol_change') await HoldingTransfer.update({ symbol: newSymbol }, { where: { symbol } });
     },
-    deletionBlockers: async user =>
-      (await pending(await inAccountsOf(user))).map(
+    closingBlockers: async where =>
+      (await pending(where)).map(
         transfer => `A transfer ${transfer.direction} of ${unitsOf(transfer)} is still pending.`,
       ),
     stop: worker.stop,

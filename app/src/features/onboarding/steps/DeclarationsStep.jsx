@@ -1,5 +1,6 @@
 import { formatDate } from '@brolga/core/calendar/dates';
 import { usTaxFormExpiry, usTaxFormOf } from '@brolga/core/onboarding/kinds';
+import { signerOf } from '@brolga/core/onboarding/steps';
 import { Banner, Checkbox, Panel } from '../../../shared';
 import { useOpenForm } from '../fields/context';
 import { LineField } from '../fields/textFields';
@@ -19,14 +20,24 @@ export function SignedUsTaxDeclaration({ kind, hint }) {
       <LineField
         name="signature"
         label={t('declarations.signature')}
-        hint={t('declarations.signatureHint', { name: application.holder.legal_name })}
+        hint={t('declarations.signatureHint', { name: signerOf(values, application).legal_name })}
       />
     </>
   );
 }
 
+export function UsTaxStep() {
+  const { t, kind, application } = useOpenForm();
+  return (
+    <SignedUsTaxDeclaration
+      kind={kind === 'name' ? 'individual' : kind}
+      hint={t('declarations.usTaxAbout', { date: formatDate(usTaxFormExpiry(application.today)) })}
+    />
+  );
+}
+
 export function DeclarationsStep() {
-  const { t, kind, field, values, application, wasSigned } = useOpenForm();
+  const { t, kind, field, values, wasSigned } = useOpenForm();
   return (
     <>
       {wasSigned && !values.signature && <Banner tone="neutral" message={t('declarations.signAgain')} />}
@@ -36,10 +47,7 @@ export function DeclarationsStep() {
           label={t('declarations.authority_text', { context: kind, name: values.entity_name.trim() })}
         />
       </Panel>
-      <SignedUsTaxDeclaration
-        kind={kind}
-        hint={t('declarations.usTaxAbout', { date: formatDate(usTaxFormExpiry(application.today)) })}
-      />
+      <UsTaxStep />
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { describeRoles } from '@brolga/core/onboarding/answers';
 import { draftPersonSchema } from '@brolga/core/onboarding/draft';
 import { structureOf } from '@brolga/core/onboarding/kinds';
-import { personSchema } from '@brolga/core/onboarding/people';
+import { isOnRecord, personSchema } from '@brolga/core/onboarding/people';
 import { useState } from 'react';
 import { Badge, Button, Checkbox, Icon, ListRow, PersonAvatar, Stack, Text, useConfirm } from '../../../shared';
 import { makeStyles, radius, space } from '../../../theme';
@@ -37,7 +37,7 @@ function StakeField({ path, structure }) {
 const hasStakes = structure => structure.hasMembers || structure.hasOwners;
 
 function PersonFields({ path, person, structure, onRemove }) {
-  const { t, field, isUploading } = useOpenForm();
+  const { t, field, application, isUploading } = useOpenForm();
   return (
     <>
       <LineField name={`${path}.legal_name`} />
@@ -48,7 +48,9 @@ function PersonFields({ path, person, structure, onRemove }) {
         <LineField name={`${path}.email`} inputMode="email" autoCapitalize="none" />
       )}
       <AddressFields name={`${path}.address`} />
-      <DocumentField name={`${path}.document`} label={t('fields.document')} isPhoto />
+      {!isOnRecord(person, application.held) && (
+        <DocumentField name={`${path}.document`} label={t('fields.document')} isPhoto />
+      )}
       <Button title={t('people.remove')} size="medium" variant="danger" disabled={isUploading} onPress={onRemove} />
     </>
   );

@@ -1,5 +1,5 @@
 import { usTaxFormOf } from '@brolga/core/onboarding/kinds';
-import { checkStep, STEPS } from '@brolga/core/onboarding/steps';
+import { checkStep, stepsOf } from '@brolga/core/onboarding/steps';
 import { ListRow, Panel, PersonAvatar, Stack, Stat, TextLink } from '../../../shared';
 import { useOpenForm } from '../fields/context';
 import { peopleIn, summaryOf } from '../summaries';
@@ -31,8 +31,8 @@ function Answers({ step }) {
 }
 
 export function ReviewStep() {
-  const { t, kind, revisit } = useOpenForm();
-  return STEPS[kind].map(step => {
+  const { t, kind, application, revisit } = useOpenForm();
+  return stepsOf(application).map(step => {
     const title = t(`steps.${step}`, { context: kind });
     const edit = (
       <TextLink

@@ -8,11 +8,11 @@ import { DocumentField } from '../fields/DocumentField';
 import { IdentifierField, LineField } from '../fields/textFields';
 
 export function EntityStep() {
-  const { t, kind } = useOpenForm();
+  const { t, kind, application } = useOpenForm();
   return (
     <>
       <LineField name="entity_name" />
-      <IdentifierField name="entity_reg_no" identifier={numberNameOf(kind)} />
+      {!application.held && <IdentifierField name="entity_reg_no" identifier={numberNameOf(kind)} />}
       <Section title={t(`address.${kind}`)} gap={space.lg}>
         <AddressFields />
       </Section>
@@ -56,3 +56,5 @@ export function TrusteeStep() {
 }
 
 export const EvidenceStep = () => <DocumentField name="document" />;
+
+export const ProofStep = () => <DocumentField name="evidence" />;

@@ -5,11 +5,16 @@ import { useOpenForm } from '../fields/context';
 import { DocumentField } from '../fields/DocumentField';
 import { BirthDateField, IdentifierField, LineField } from '../fields/textFields';
 
+export function NameStep() {
+  const { t } = useOpenForm();
+  return <LineField name="legal_name" autoComplete="name" hint={t('hints.legal_name')} />;
+}
+
 export function AboutStep() {
   const { t } = useOpenForm();
   return (
     <>
-      <LineField name="legal_name" autoComplete="name" hint={t('hints.legal_name')} />
+      <NameStep />
       <BirthDateField name="dob" hint={t('hints.dob')} />
     </>
   );
