@@ -23,7 +23,7 @@ const settings = readSettings(SETTINGS, env, { allowMissing: true });
 const ctx = await createServer({
   settings,
   clock: { now: () => new Date() },
-  createLinks: () => ({ venues: {}, mail: createMailLink(settings) }),
+  createLinks: given => ({ venues: {}, mail: createMailLink(given) }),
 });
 
 const operate = async name => (await ctx.operations.run(name, {}, { actor: 'test' })).message;

@@ -1,4 +1,7 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { Op } from 'sequelize';
+
+const GIVE_WAY_MS = 1000;
 
 /**
  * Timed work. A job asks the database what is due at the clock's time, does a bounded batch of it and
@@ -8,6 +11,7 @@ function setup(ctx) {
   const { clock, bus, log } = ctx;
   const jobs = new Map();
   let isRunning = false;
+  let rushEndsAt = 0;
 
   const runOnce = job => (job.waitsAfterRestore && ctx.restoreHold.isHeld() ? 0 : job.run(clock.now()));
 
@@ -44,6 +48,12 @@ function setup(ctx) {
     },
     /** Runs a job now, in every process, instead of at its next interval. */
     wake: name => bus.publish('wake_job', name),
+    /** Says that orders or their reports are queueing. */
+    noteRush: () => void (rushEndsAt = performance.now() + GIVE_WAY_MS),
+    /** A job with a backlog that can wait calls this after each batch, and so does about one a second during a rush. */
+    async giveWay() {
+      if (isRunning && rushEndsAt > performance.now()) await sleep(rushEndsAt - performance.now());
+    },
     /** One batch of one job, for a caller that drives time itself instead of starting the timers. */
     step: name => runOnce(jobs.get(name)),
     all: () => [...jobs.values()],

@@ -18,7 +18,7 @@ export function createLinks(ctx) {
   return {
     venues,
     feed,
-    mail: createMailLink(ctx.settings),
+    mail: createMailLink(ctx),
     connections: [...Object.values(venues).map(link => link.connection), ...feed.connections],
   };
 }

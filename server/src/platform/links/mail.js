@@ -1,8 +1,7 @@
 import fs from 'node:fs';
-import nodemailer from 'nodemailer';
-import { isLoopback } from '#platform/runtime';
+import { createWorkerPool, isLoopback } from '#platform/runtime';
 
-const TIMEOUT_MS = 15_000;
+const WORKER = new URL('./mailWorker.js', import.meta.url);
 
 /** SMTP to BROLGA_SMTP_URL. A server on another machine is reached only over verified TLS, whatever the URL asks. */
 export function smtpOptions({ BROLGA_SMTP_URL, BROLGA_SMTP_CA_FILE }) {
@@ -16,24 +15,21 @@ export function smtpOptions({ BROLGA_SMTP_URL, BROLGA_SMTP_CA_FILE }) {
     secure,
     requireTLS: !isLocal,
     ignoreTLS: isLocal,
-    tls: { rejectUnauthorized: true, ca: BROLGA_SMTP_CA_FILE && fs.readFileSync(BROLGA_SMTP_CA_FILE) },
+    tls: { rejectUnauthorized: true, ca: BROLGA_SMTP_CA_FILE && fs.readFileSync(BROLGA_SMTP_CA_FILE, 'utf8') },
   };
 }
 
-export function createMailLink(settings) {
-  const transport = nodemailer.createTransport({
-    ...smtpOptions(settings),
-    pool: true,
-    connectionTimeout: TIMEOUT_MS,
-    greetingTimeout: TIMEOUT_MS,
-    socketTimeout: TIMEOUT_MS,
-    disableFileAccess: true,
-    disableUrlAccess: true,
-  });
+/** Mail is encoded and sent on a thread of its own. */
+export function createMailLink({ settings, log }) {
+  const options = smtpOptions(settings);
+  const worker = createWorkerPool({ log }, { atOnce: 20 });
   return {
-    // As an object, the address is never read as a list of recipients.
-    send: ({ to, ...message }) =>
-      transport.sendMail({ ...message, from: settings.BROLGA_MAIL_FROM, to: { address: to } }),
-    close: () => transport.close(),
+    async send({ to, ...content }) {
+      // As an object, the address is never read as a list of recipients.
+      const message = { ...content, from: settings.BROLGA_MAIL_FROM, to: { address: to } };
+      const failure = await worker.run(WORKER, 'send', [options, message]);
+      if (failure) throw Object.assign(new Error(), failure);
+    },
+    close: worker.stop,
   };
 }

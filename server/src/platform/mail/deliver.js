@@ -1,8 +1,9 @@
 import { pathTo } from '#core/paths';
 import { invitesContact } from '#core/support';
 import { isBadRecipient } from './badRecipient.js';
-import { claimDueMail } from './sql.js';
+import { claimDueMail, removeMail, renewClaim } from './sql.js';
 
+const BATCH = 20;
 // No other process sends a claimed mail for this long. After a crash, it is then sent again.
 const CLAIM_MS = 3 * 60_000;
 const LONGEST_WAIT_MS = 15 * 60_000;
@@ -16,13 +17,7 @@ const withWayToHelp = (message, { BROLGA_PUBLIC_URL }) =>
     : message;
 
 async function deliver({ db, links, log, settings }, mail) {
-  const { OutboxMail } = db.models;
   const { id, attempts } = mail;
-  // A process that was held up past its claim finds that another has counted an attempt since.
-  const whileOurs = { where: { id, attempts } };
-  const [isOurs] = await OutboxMail.update({ claimed_until: fromNow(CLAIM_MS) }, whileOurs);
-  if (!isOurs) return undefined;
-
   const hasExpired = mail.expires_at <= new Date();
   try {
     if (hasExpired && mail.is_perishable) log.error({ mail: id, attempts }, 'mail expired unsent');
@@ -38,20 +33,23 @@ async function deliver({ db, links, log, settings }, mail) {
         failing_since: mail.failing_since ?? new Date(),
         failure: (error.response ?? error.message).replace(/\p{C}+/gu, ' ').slice(0, LONGEST_FAILURE),
       };
-      return OutboxMail.update(setback, whileOurs);
+      return db.models.OutboxMail.update(setback, { where: { id, attempts } });
     }
   }
-  return OutboxMail.destroy({ where: { id } });
+  return removeMail(db, mail);
+}
+
+async function deliverInOrder(ctx, [first, ...later]) {
+  await deliver(ctx, first);
+  for (const mail of later) if (await renewClaim(ctx.db, mail, fromNow(CLAIM_MS))) await deliver(ctx, mail);
 }
 
 /** Sends one batch: recipients side by side, and each one's mail in the order it was written. */
 export async function deliverDueMail(ctx) {
-  const claimed = await claimDueMail(ctx.db, fromNow(CLAIM_MS));
+  const claimed = await claimDueMail(ctx.db, fromNow(CLAIM_MS), BATCH);
   const recipients = new Set(claimed.map(mail => mail.message.to));
-  await Promise.all(
-    [...recipients].map(async to => {
-      for (const mail of claimed) if (mail.message.to === to) await deliver(ctx, mail);
-    }),
-  );
+  const mailTo = to => claimed.filter(mail => mail.message.to === to);
+  await Promise.all([...recipients].map(to => deliverInOrder(ctx, mailTo(to))));
+  if (claimed.length === BATCH && !claimed.every(mail => mail.is_perishable)) await ctx.jobs.giveWay();
   return claimed.length;
 }

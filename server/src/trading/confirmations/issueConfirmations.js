@@ -35,7 +35,7 @@ const isConfirmed = ({ confirmed, fills, ended_at }) =>
 export async function issueDue(ctx, now) {
   const { db } = ctx;
   if (!(await db.models.ConfirmationDue.findOne({ raw: true }))) return 0;
-  return db.transaction(async () => {
+  const count = await db.transaction(async () => {
     await db.lock('confirmations');
     const claimed = await claimDue(db, BATCH);
     const orders = claimed.filter(order => !isConfirmed(order));
@@ -59,4 +59,6 @@ export async function issueDue(ctx, now) {
     await ctx.mail.sendAll(mails.filter(mail => mail.to));
     return claimed.length;
   });
+  if (count === BATCH) await ctx.jobs.giveWay();
+  return count;
 }

@@ -139,7 +139,9 @@ export function createReportReader(config, store) {
       // A repeat must carry the same time as the original, since execution ids are unique only within a day.
       at: ['TransactTime', 'OrigSendingTime', 'SendingTime'].map(name => readTime(message.get(name))).find(Boolean),
     };
-    return (await readers[message.type](message, { order_id, isCancel })).map(report => ({ ...shared, ...report }));
+    return (await readers[message.type](message, { order_id, isCancel })).map(report =>
+      Object.assign({}, shared, report),
+    );
   }
 
   return { read, types: Object.keys(readers) };

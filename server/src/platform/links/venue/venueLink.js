@@ -132,10 +132,12 @@ export function createVenueLink(ctx, config) {
     },
   });
 
-  /** On a paced link it resolves once all has gone, so that orders queue in the books, where a customer's own go first. */
+  /**
+   * It resolves once all has gone, which waits for the link's pace and for the reports that have arrived to be booked.
+   * So orders queue in the books, where a customer's own go first.
+   */
   function flush() {
-    const sent = connection.isUp() && connection.session().flush();
-    return config.messagesPerSecond && sent;
+    return connection.isUp() && connection.session().flush();
   }
 
   async function stage(instructions) {
