@@ -286,7 +286,7 @@ describe('the quote stream', () => {
     await eventually(() => JSON.parse(heard)[1].last === '4');
 
     wire.pause();
-    const event = { user_id: door.user.id, event: 'order_update', payload: 'x'.repeat(MAX_BACKLOG_BYTES / 100) };
+    const event = { user_id: door.user.id, event: 'notification', payload: 'x'.repeat(MAX_BACKLOG_BYTES / 100) };
     for (let sent = 0; sent < 1000 && !connection.destroyed; sent += 1)
       await sleep(0, server.ctx.bus.publish('user_event', event));
     expect(connection.destroyed).toBe(true);

@@ -81,7 +81,8 @@ function setup(ctx) {
   });
 
   bus.subscribe('user_event', ({ user_id, event, payload }) => {
-    if (adapter.rooms.has(userRoom(user_id))) io.to(userRoom(user_id)).emit(event, payload);
+    if (adapter.rooms.has(userRoom(user_id)))
+      io.to(userRoom(user_id)).emit(event, ctx.http.socketPayload(event, payload));
   });
   bus.subscribe('price_split', ({ symbol, applied_at }) => io.emit('split', { symbol, at: applied_at }));
   bus.subscribe('sessions_ended', ({ session_ids }) => {

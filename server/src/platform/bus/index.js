@@ -6,18 +6,17 @@ async function setup({ db, settings, log }) {
   const handlers = new Map();
   const unfinished = new Set();
 
-  async function call(handler, topic, payload) {
-    try {
-      await handler(payload);
-    } catch (error) {
-      log.error({ err: error, topic }, 'event handler failed');
-    }
-  }
-
   function deliver(topic, payload) {
+    const fail = error => log.error({ err: error, topic }, 'event handler failed');
     for (const handler of handlers.get(topic) ?? []) {
-      const work = call(handler, topic, payload).then(() => unfinished.delete(work));
-      unfinished.add(work);
+      try {
+        const result = handler(payload);
+        if (!result?.then) continue;
+        const work = result.catch(fail).then(() => unfinished.delete(work));
+        unfinished.add(work);
+      } catch (error) {
+        fail(error);
+      }
     }
   }
 

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { deflateRawSync, inflateRawSync } from 'node:zlib';
+import { promisify } from 'node:util';
+import { deflateRaw, inflateRawSync } from 'node:zlib';
 import { keepConnected } from '#platform/db';
 import { listen, notify } from './sql.js';
 
@@ -27,9 +28,8 @@ export async function relayThroughPostgres(ctx, deliver) {
   async function flush() {
     await nextTurn();
     while (unsent.length > 0) {
-      const packed = deflateRawSync(JSON.stringify(unsent.splice(0)), { level: 1 })
-        .toString('base64')
-        .match(PART);
+      const deflated = await promisify(deflateRaw)(JSON.stringify(unsent.splice(0)), { level: 1 });
+      const packed = deflated.toString('base64').match(PART);
       const payloads = packed.map((part, index) => `${self} ${packed.length - 1 - index} ${part}`);
       await notify(connection, payloads);
     }

@@ -44,6 +44,7 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
   const guards = new Map([['public', () => ({})]]);
   const limitUploads = limitUploadsInFlight();
   const socketEvents = {};
+  const presenters = new Map();
   let document;
   let observer;
   const unanswered = new Map();
@@ -115,8 +116,12 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
       });
     },
 
-    /** Documents a socket event. `from` is 'server' or 'client'. */
-    socketEvent(name, { from, summary, schema }) {
+    /**
+     * Documents a socket event. `from` is 'server' or 'client'. With `present`, the bus carries what that takes, and
+     * only a process where someone is listening makes the payload.
+     */
+    socketEvent(name, { from, summary, schema, present }) {
+      if (present) presenters.set(name, carried => schema.parse(present(carried)));
       app.openAPIRegistry.register(`${name}_event`, z.object({ payload: schema }));
       socketEvents[name] = {
         from,
@@ -124,6 +129,7 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
         payload: { $ref: `#/components/schemas/${name}_event/properties/payload` },
       };
     },
+    socketPayload: (name, carried) => presenters.get(name)?.(carried) ?? carried,
 
     document: () =>
       (document ??= {

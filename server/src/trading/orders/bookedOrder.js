@@ -7,8 +7,6 @@ import { describeOrder, VENUE_NAMES } from '#core/orders/progress';
 import { isOpen } from '#core/orders/states';
 import { pathTo } from '#core/paths';
 import { accountOf, positionRows } from '#money/books';
-import { presentOrder } from './presentOrder.js';
-import { orderSchema } from './schemas.js';
 
 /** What can change outside the table of transitions. */
 const TERMS = ['qty', 'notional', 'protection_price', 'venue_amount', 'estimate', 'is_deferred', 'parked_reports'];
@@ -106,7 +104,7 @@ export class BookedOrder {
   /** Tells the owner's devices, and the venue's sender if it is owed a message. Call it once the order is as it will be committed. */
   announce() {
     this.#write({ revision: this.row.revision + 1 });
-    this.book.emit('order_update', orderSchema.parse(presentOrder(this.#ctx, this.row)));
+    this.book.emit('order_update', this.row);
     this.#ctx.accounts.announce(this.book);
     const { send_at: dueAt, venue } = this.row;
     if (dueAt && dueAt <= this.book.now) this.book.announce('wake_job', `send_to_${venue}`);
@@ -129,8 +127,8 @@ export const orderRows = head => [
 
 /** A books command that runs `act` on an existing order and announces whatever it changed. `head` is as in that scope. */
 export const orderCommand = (ctx, head, act, { load = [], ...options } = {}) => ({
-  ...options,
   account: accountOf(head),
+  ...options,
   load: [...orderRows(head), ...load],
   decide(book) {
     const order = new BookedOrder(ctx, book, head.id);

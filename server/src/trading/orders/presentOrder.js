@@ -11,8 +11,8 @@ function cashOf(order) {
 export function presentOrder({ instruments, clock, restoreHold }, order) {
   const instrument = instruments.get(order.symbol);
   return {
-    ...order,
     name: instrument.name,
+    ...order,
     market: instrument.market,
     class: instrument.class,
     currency: instrument.currency,

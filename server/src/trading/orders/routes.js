@@ -48,6 +48,7 @@ export function addOrderRoutes(ctx) {
     from: 'server',
     summary: "One of the user's orders changed",
     schema: orderSchema,
+    present: row => ctx.orders.present(row),
   });
 
   accountRoute(
