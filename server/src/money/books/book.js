@@ -1,6 +1,6 @@
 import { HOUSE_ACCOUNTS } from '#core/houseAccounts';
 import { membersWho } from '#core/members';
-import { dec, toCents } from '#core/money';
+import { dec, toCents, ZERO } from '#core/money';
 import { found, Refusal } from '#core/refusal';
 
 const CONTRAS = { ...HOUSE_ACCOUNTS, paper: { isTrading: true } };
@@ -94,7 +94,7 @@ export class Book {
 
   position(symbol) {
     const key = { account_id: this.accountId, symbol };
-    return this.get('positions', key) ?? { ...key, qty: '0', held_qty: '0', cost: '0', last_seq: 0 };
+    return this.get('positions', key) ?? { qty: '0', held_qty: '0', cost: '0', last_seq: 0, ...key };
   }
 
   /** The units that no open sale or exercise has a claim on. */
@@ -104,14 +104,15 @@ export class Book {
   }
 
   /** Moves cash between the account and `contra`. A positive `amount` is money in. */
-  post({ currency, amount, ...entry }) {
-    if (dec(amount).eq(0)) return;
-    const { available, held } = this.#changeCash(currency, amount, 0);
-    this.#record({ ...entry, asset: currency, is_cash: true, amount, balance: dec(available).plus(held) });
+  post(entry) {
+    const { currency, amount } = entry;
+    if (dec(amount).eq(ZERO)) return;
+    const { available, held } = this.#changeCash(currency, dec(amount), ZERO);
+    this.#record(entry, { asset: currency, is_cash: true, amount, balance: dec(available).plus(held) });
   }
 
   hold(currency, amount) {
-    this.#changeCash(currency, dec(amount).neg(), amount);
+    this.#changeCash(currency, dec(amount).neg(), dec(amount));
   }
 
   release(currency, amount) {
@@ -136,7 +137,7 @@ export class Book {
   postUnits(symbol, changes, entry) {
     const amount = dec(changes.qty).minus(this.position(symbol).qty);
     this.#changePosition(symbol, changes);
-    if (!amount.eq(0)) this.#record({ ...entry, asset: symbol, is_cash: false, amount, balance: changes.qty });
+    if (!amount.eq(0)) this.#record(entry, { asset: symbol, is_cash: false, amount, balance: changes.qty });
   }
 
   /** The last line of defence, whatever a command checked for itself. */
@@ -173,15 +174,17 @@ export class Book {
     else this[ROWS].insert('positions', { ...position, ...changes });
   }
 
-  #record({ contra, refId = null, effectiveAt = this.now, settlesAt = null, ...entry }) {
+  #record({ contra, kind, description, refId = null, effectiveAt = this.now, settlesAt = null }, moved) {
     if (!Object.hasOwn(CONTRAS, contra)) throw new Error(`Unknown contra account ${contra}`);
     const isPaper = this.account.type === 'paper';
     if (isPaper ? !CONTRAS[contra].isTrading : contra === 'paper') {
       throw new Refusal('paper_account', 'Paper money and real money never mix');
     }
     this[ROWS].insert('ledger_entries', {
-      ...entry,
       account_id: this.accountId,
+      kind,
+      description,
+      ...moved,
       contra: isPaper ? 'paper' : contra,
       ref_id: refId,
       at: this.now,

@@ -21,7 +21,7 @@ const GIVE_WAY_MS = 100;
  *
  * Commands that arrive together share a transaction.
  */
-export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes = db.embedded ? 1 : 2 } = {}) {
+export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes = db.embedded ? 1 : 3 } = {}) {
   const waiting = [];
   const running = new Set();
 
@@ -53,6 +53,15 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
     }
   }
 
+  function publish(announcements) {
+    const jobsToWake = new Set();
+    for (const [topic, payload] of announcements) {
+      if (topic === 'wake_job') jobsToWake.add(payload);
+      else bus.publish(topic, payload);
+    }
+    for (const job of jobsToWake) bus.publish('wake_job', job);
+  }
+
   async function commit(batch) {
     let outcomes;
     try {
@@ -74,8 +83,8 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
       await commit(batch.slice(0, batch.length >> 1));
       return commit(batch.slice(batch.length >> 1));
     }
-    for (const { results, announcements = [], error, resolve, reject } of outcomes) {
-      for (const [topic, payload] of announcements) bus.publish(topic, payload);
+    publish(outcomes.flatMap(outcome => outcome.announcements ?? []));
+    for (const { results, error, resolve, reject } of outcomes) {
       if (results) resolve(results);
       else reject(error);
     }

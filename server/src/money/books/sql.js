@@ -1,9 +1,6 @@
 import { WorkingSet } from './workingSet.js';
 
-function addTo(groups, name, start, item) {
-  if (!groups.has(name)) groups.set(name, { ...start, items: [] });
-  groups.get(name).items.push(item);
-}
+const entryOf = (map, key, make) => map.get(key) ?? map.set(key, make()).get(key);
 
 const tradersOf = ids => `
   SELECT accounts.id AS account_id, trader FROM accounts, LATERAL (
@@ -44,11 +41,9 @@ async function lockPeople(db, commands) {
   await db.query(LOCK_PEOPLE, [[...new Set(commands.map(({ account }) => account.user_id))], accountIds]);
   const links = new Map();
   for (const link of reaching.size > 0 ? await db.query(LINKED_OWNERS, [accountIds]) : [])
-    addTo(links, link.account_id, {}, link.user_id);
+    entryOf(links, link.account_id, () => []).push(link.user_id);
   return command =>
-    reaching.has(command)
-      ? (links.get(command.account.id)?.items ?? []).filter(id => id !== command.account.user_id)
-      : [];
+    reaching.has(command) ? (links.get(command.account.id) ?? []).filter(id => id !== command.account.user_id) : [];
 }
 
 /** Each owner's working set. Those whose accounts are linked share one, so that each sees the other's new orders. */
@@ -60,55 +55,83 @@ function setsFor(db, commands, linkedOwnersOf) {
   return sets;
 }
 
+/** Fills the slots of each group's selections, in one statement. */
+async function loadGroups(db, groups) {
+  const selects = groups.map(
+    ({ from, fields, where, latest }, index) =>
+      `(${db.table(from).selectSql(`$${index + 1}`, fields, where, latest)}) AS "${index}"`,
+  );
+  const found = await db.one(
+    `SELECT ${selects.join(', ')}`,
+    groups.map(({ items }) => JSON.stringify(items.map(item => item.by))),
+  );
+  groups.forEach(({ from, items }, index) => {
+    for (const [place, row] of found[index] ?? []) {
+      const { set, slots } = items[place];
+      const slot = set.slot(from, db.table(from).revive(row));
+      slot.stored = slot.row = row;
+      slots.add(slot);
+    }
+  });
+}
+
 /**
- * Locks the commands' owners, then loads their rows with one query for each shape of selection. Gives the `sets` by
- * owner, and the `selections` by command, each with the slots that it filled.
+ * Locks the commands' owners, then loads their rows. Gives the `sets` by owner, and the `selections` by command, each
+ * with the slots that it filled.
  */
 export async function loadWorkingSets(db, commands) {
   const linkedOwnersOf = await lockPeople(db, commands);
   const sets = setsFor(db, commands, linkedOwnersOf);
 
   const groups = new Map();
-  const asked = new Map();
   const selections = new Map(commands.map(command => [command, []]));
   for (const command of commands) {
     const owner = command.account.user_id;
     for (const { from, by, where, latest } of selectionsOf(command, linkedOwnersOf(command))) {
       const fields = Object.keys(by);
       const shape = `${from} ${fields} ${where} ${latest}`;
-      const question = `${shape} ${owner} ${Object.values(by)}`;
-      if (!asked.has(question)) {
-        asked.set(question, { from, by, where, latest, set: sets.get(owner), slots: new Set() });
-        addTo(groups, shape, { from, fields, where, latest }, asked.get(question));
-      }
-      selections.get(command).push(asked.get(question));
+      const { asked } = entryOf(groups, shape, () => ({ from, fields, where, latest, asked: new Map() }));
+      const ask = () => ({ from, by, where, latest, set: sets.get(owner), slots: new Set() });
+      selections.get(command).push(entryOf(asked, `${owner} ${Object.values(by)}`, ask));
     }
   }
-
-  for (const { from, fields, where, latest, items } of groups.values()) {
-    const rows = await db.query(db.table(from).selectSql('$1', fields, where, latest), [
-      JSON.stringify(items.map(item => item.by)),
-    ]);
-    for (const { given_place: place, ...row } of rows) {
-      const { set, slots } = items[place - 1];
-      slots.add(Object.assign(set.slot(from, row), { stored: row, row }));
-    }
-  }
+  await loadGroups(
+    db,
+    [...groups.values()].map(group => ({ items: [...group.asked.values()], ...group })),
+  );
   return { sets, selections };
 }
+
+function pick(row, fields) {
+  const picked = {};
+  for (const field of fields) picked[field] = row[field] ?? undefined;
+  return picked;
+}
+
+/** The statement for each kind of change to a table's slots, and the rows that it takes. */
+const WRITES = {
+  insert: (table, slots) => ({ sql: table.insertSql, rows: slots.map(slot => slot.row) }),
+  delete: (table, slots) => ({ sql: table.deleteSql, rows: slots.map(slot => pick(slot.stored, table.keys)) }),
+  update(table, slots) {
+    const changed = table.settable.filter(field => slots.some(({ stored, row }) => row[field] !== stored[field]));
+    if (changed.length === 0) return [];
+    const fields = [...table.keys, ...changed];
+    return { sql: param => table.updateSql(param, changed), rows: slots.map(slot => pick(slot.row, fields)) };
+  },
+};
 
 /** Writes every change in one statement, so the order of tables does not matter to their foreign keys. */
 export async function saveWorkingSets(db, sets) {
   const groups = new Map();
   for (const set of new Set(sets.values())) {
-    set.eachChange((table, change, row) => addTo(groups, `${change}_${table}`, { table, change }, row));
+    set.eachChange((table, change, slot) =>
+      entryOf(groups, `${change} ${table}`, () => ({ table, change, slots: [] })).slots.push(slot),
+    );
   }
-  if (groups.size === 0) return;
-  const steps = [...groups].map(
-    ([name, { table, change }], index) => `${name} AS (${db.table(table)[`${change}Sql`](`$${index + 1}`)})`,
-  );
+  const writes = [...groups.values()].flatMap(({ table, change, slots }) => WRITES[change](db.table(table), slots));
+  if (writes.length === 0) return;
   await db.query(
-    `WITH ${steps.join(', ')} SELECT 1`,
-    [...groups.values()].map(({ items }) => JSON.stringify(items)),
+    `WITH ${writes.map(({ sql }, index) => `step_${index} AS (${sql(`$${index + 1}`)})`).join(', ')} SELECT 1`,
+    writes.map(({ rows }) => JSON.stringify(rows)),
   );
 }

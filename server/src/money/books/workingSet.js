@@ -37,13 +37,13 @@ export class WorkingSet {
     for (const [slot, row] of this.#undo.splice(0).reverse()) slot.row = row;
   }
 
-  /** Calls `visit(table, 'insert' | 'update' | 'delete', row)` for each difference from the database. */
+  /** Calls `visit(table, 'insert' | 'update' | 'delete', slot)` for each difference from the database. */
   eachChange(visit) {
     for (const [table, slots] of this.#tables) {
-      for (const { stored, row } of slots.values()) {
-        if (row === stored) continue;
-        if (!row) visit(table, 'delete', stored);
-        else visit(table, stored ? 'update' : 'insert', row);
+      for (const slot of slots.values()) {
+        if (slot.row === slot.stored) continue;
+        if (!slot.row) visit(table, 'delete', slot);
+        else visit(table, slot.stored ? 'update' : 'insert', slot);
       }
     }
   }

@@ -2,6 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { DataTypes } from 'sequelize';
 
 const quoted = column => `"${column}"`;
+const typeOf = attribute => attribute.type.key;
+const isLongNumber = attribute => ['DECIMAL', 'BIGINT'].includes(typeOf(attribute));
 
 /**
  * Set-based SQL for a model's table. Each statement takes its rows as one JSON parameter,
@@ -21,24 +23,45 @@ export function describeTable(model) {
       .map(field => `${name}.${field} = given.${field}`)
       .join(' AND ');
   const list = columns.map(quoted).join(', ');
-  const assignments = columns
-    .filter(column => !keys.includes(column))
-    .map(quoted)
-    .map(column => `${column} = given.${column}`);
+  const settable = columns.filter(column => !keys.includes(column));
+  const assignments = fields => fields.map(quoted).map(field => `${field} = given.${field}`);
+
+  const everything = Object.values(model.getAttributes());
+  const exactly = everything.map(column => `matched.${quoted(column.field)}${isLongNumber(column) ? '::text' : ''}`);
+  const instants = everything.filter(column => typeOf(column) === 'DATE').map(column => column.field);
+
+  function keyOf(row) {
+    let key;
+    for (const field of keys) {
+      if (!(field in row)) return undefined;
+      key = key === undefined ? String(row[field]) : `${key} ${row[field]}`;
+    }
+    return key;
+  }
 
   return {
     name,
+    keys,
+    settable,
     /** A row has no key until the database has given it its serial number. */
-    keyOf: row => (keys.every(field => field in row) ? keys.map(field => row[field]).join(' ') : undefined),
-    complete: row => ({ ...blank, ...row, ...(makesOwnId && !row.id && { id: randomUUID() }) }),
+    keyOf,
+    complete: row => Object.assign({}, blank, row, makesOwnId && !row.id && { id: randomUUID() }),
     insertSql: param => `INSERT INTO ${name} (${list}) SELECT ${list} FROM ${given(param)}`,
-    updateSql: param =>
-      `UPDATE ${name} SET ${assignments.join(', ')} FROM ${given(param)} given WHERE ${matching(keys)}`,
+    updateSql: (param, fields = settable) =>
+      `UPDATE ${name} SET ${assignments(fields)} FROM ${given(param)} given WHERE ${matching(keys)}`,
     deleteSql: param => `DELETE FROM ${name} USING ${given(param)} given WHERE ${matching(keys)}`,
-    // OFFSET 0 keeps the planner on one index lookup per given row, whatever it believes of the table's size.
+    /**
+     * One JSON value, so that a statement can hold many: a list of `[place of the given row, row that it matched]`, or
+     * null. OFFSET 0 keeps the planner on one index lookup per given row, whatever it believes of the table's size.
+     */
     selectSql: (param, fields, where = 'true', latest) =>
-      `SELECT given.ordinality::int AS given_place, matched.* FROM ${given(param)} WITH ORDINALITY given,
+      `SELECT json_agg(json_build_array(given.ordinality - 1, exact)) FROM ${given(param)} WITH ORDINALITY given,
        LATERAL (SELECT * FROM ${name} WHERE ${matching(fields)} AND (${where})
-         ${latest ? `ORDER BY ${latest} DESC LIMIT 1` : 'OFFSET 0'}) matched`,
+         ${latest ? `ORDER BY ${latest} DESC LIMIT 1` : 'OFFSET 0'}) matched, LATERAL (SELECT ${exactly}) exact`,
+    /** Makes a row from `selectSql` what any other query would give. */
+    revive(row) {
+      for (const field of instants) row[field] &&= new Date(row[field]);
+      return row;
+    },
   };
 }
