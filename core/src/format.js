@@ -1,4 +1,4 @@
-import { CASH_PLACES, dec, PRICE_PLACES, QTY_PLACES, roundTo } from './money.js';
+import { CASH_PLACES, dec, PRICE_PLACES, QTY_PLACES, roundTo, ZERO } from './money.js';
 
 const MINUS = '−';
 
@@ -7,7 +7,7 @@ export function formatDecimal(value, fewest, most = fewest) {
   const rounded = roundTo(value, most);
   const [whole, fraction = ''] = rounded.abs().toFixed().split('.');
   const decimals = fraction.padEnd(fewest, '0');
-  return `${rounded.lt(0) ? MINUS : ''}${whole.replace(/\B(?=(\d{3})+$)/g, ',')}${decimals && `.${decimals}`}`;
+  return `${rounded.lt(ZERO) ? MINUS : ''}${whole.replace(/\B(?=(\d{3})+$)/g, ',')}${decimals && `.${decimals}`}`;
 }
 
 export const formatAmount = value => formatDecimal(value, CASH_PLACES);

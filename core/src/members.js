@@ -12,14 +12,18 @@ export const ROLES = Object.keys(ACTIONS_OF);
 
 export const roleAllows = (role, action) => Boolean(ACTIONS_OF[role]?.includes(action));
 
-/** Each person's role by user id. The owner is always an admin, and `account.members` has the others. */
-export const rolesIn = account => ({ [account.user_id]: 'admin', ...account.members });
+const peopleIn = account => [...new Set([account.user_id, ...Object.keys(account.members ?? {})])];
 
-export const roleOf = (account, userId) => rolesIn(account)[userId];
+/** The owner is always an admin, and `account.members` has the others. */
+export const roleOf = (account, userId) =>
+  account.members?.[userId] ?? (userId === account.user_id ? 'admin' : undefined);
+
+/** Each person's role by user id. */
+export const rolesIn = account => Object.fromEntries(peopleIn(account).map(id => [id, roleOf(account, id)]));
 
 /** The ids of everyone who may do `action` in an account. */
 export const membersWho = (account, action) =>
-  Object.entries(rolesIn(account)).flatMap(([userId, role]) => (roleAllows(role, action) ? [userId] : []));
+  peopleIn(account).filter(userId => roleAllows(roleOf(account, userId), action));
 
 /** The roles that an account can give. Only a fund, trust or company is run by more than one person. */
 export function rolesOffered({ type }) {

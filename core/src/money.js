@@ -14,7 +14,7 @@ export const PRICE_PLACES = 10;
 const Cash = Big();
 Cash.DP = CASH_PLACES;
 
-export const dec = value => new Decimal(value);
+export const dec = value => (value?.constructor === Decimal ? value : new Decimal(value));
 export const ZERO = dec(0);
 
 /** A JSON number's digits, unless reading it has rounded it or made it infinite. Anything else stays as it is. */

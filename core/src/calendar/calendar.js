@@ -58,7 +58,7 @@ export function createCalendar(closures = []) {
     const sessionFrom = date => sessionOn(market, tradingDayFrom([market], date), hours);
     const first = sessionFrom(dateIn(now, MARKET_ZONES[market]));
     const session = now < first.closesAt ? first : sessionFrom(addDays(first.date, 1));
-    return { ...session, isOpen: now >= session.opensAt };
+    return { isOpen: now >= session.opensAt, ...session };
   }
 
   /** The start of the latest day on which the instrument has traded: what "today" means for its price change. */

@@ -31,16 +31,22 @@ export const sydneyDate = instant => dateIn(instant, SYDNEY);
 export const startOfSydneyDay = date => instantAt(date, '00:00', SYDNEY);
 export const endOfSydneyDay = date => startOfSydneyDay(addDays(date, 1));
 
-export const formatDate = date => DateTime.fromISO(date, { locale: 'en-US' }).toFormat('d LLL yyyy');
-
-// Thousands of plan orders queue for the same open, so the last answer is kept.
-let lastFormatted = {};
-
-export function formatSydneyTime(instant) {
-  const ms = new Date(instant).getTime();
-  if (lastFormatted.ms !== ms) {
-    const time = DateTime.fromMillis(ms, { zone: SYDNEY, locale: 'en-US' });
-    lastFormatted = { ms, text: time.toFormat("ccc d LLL yyyy, HH:mm 'Sydney time'") };
-  }
-  return lastFormatted.text;
+/** Formatting is slow, and thousands of orders name the same few dates and minutes. */
+function keepingRecent(format) {
+  const texts = new Map();
+  return key => {
+    if (texts.size > 100) texts.clear();
+    if (!texts.has(key)) texts.set(key, format(key));
+    return texts.get(key);
+  };
 }
+
+export const formatDate = keepingRecent(date => DateTime.fromISO(date, { locale: 'en-US' }).toFormat('d LLL yyyy'));
+
+const formatMinute = keepingRecent(minute =>
+  DateTime.fromMillis(minute * MINUTE_MS, { zone: SYDNEY, locale: 'en-US' }).toFormat(
+    "ccc d LLL yyyy, HH:mm 'Sydney time'",
+  ),
+);
+
+export const formatSydneyTime = instant => formatMinute(Math.floor(new Date(instant).getTime() / MINUTE_MS));

@@ -119,7 +119,7 @@ export function checkMinimum(request, trade, priced, position) {
     if (afterFees.lt(rates.fractional_min))
       throw new Refusal('below_minimum', `Minimum USD ${rates.fractional_min} after fees`);
   }
-  checkVenueMinimum(trade, { ...request, ...priced });
+  checkVenueMinimum(trade, Object.assign({}, request, priced));
 }
 
 export function checkPosition(qty, position, { symbol }) {

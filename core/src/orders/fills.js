@@ -53,7 +53,7 @@ export function chargeFill(trade, earlier, fill, maxTotal) {
     added.total = ZERO;
   }
 
-  const owed = payTotalOf(trade, [...earlier, { ...fill, ...added }]);
+  const owed = payTotalOf(trade, [...earlier, { fx_rate: fill.fx_rate, ...added }]);
   const paid = side === 'buy' ? min(owed, maxTotal) : owed;
   const payTotal = paid.minus(charged.pay_total);
   const covered = owed.minus(paid).minus(charged.covered);
@@ -62,5 +62,5 @@ export function chargeFill(trade, earlier, fill, maxTotal) {
     payCurrency === 'AUD'
       ? payTotal
       : toCents(inAud(added.total, instrument.currency).minus(inAud(covered, payCurrency)));
-  return { ...added, pay_total: payTotal, covered, total_aud: totalAud };
+  return { total_aud: totalAud, ...added, pay_total: payTotal, covered };
 }

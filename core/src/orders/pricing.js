@@ -28,10 +28,10 @@ function sizeAt(request, trade, price, approved) {
 function estimateAt(trade, qty, price, fxRate) {
   const charges = chargesFor(trade, qty, valueAt(trade.instrument, qty, price));
   return {
-    ...charges,
     price,
+    ...charges,
     spread: toCents(price.minus(venuePrice(trade, price)).abs().times(qty)),
-    pay_total: payTotalOf(trade, [{ ...charges, fx_rate: fxRate }]),
+    pay_total: payTotalOf(trade, [{ fx_rate: fxRate, ...charges }]),
     fx_rate: fxRate ?? null,
   };
 }
@@ -58,10 +58,11 @@ export function priceOrder(request, trade, { quote, fxRate, cash, approved }) {
 
   const size = sizeAt(request, trade, price, approved);
   const estimate = {
-    ...estimateAt(trade, size.qty, price, fxRate),
+    max_total: dec(0),
     at_once: estimateAtOnce(request, trade, size, { quote, fxRate }),
+    ...estimateAt(trade, size.qty, price, fxRate),
   };
-  if (side === 'sell') return { ...size, protection_price: protection, estimate: { ...estimate, max_total: dec(0) } };
+  if (side === 'sell') return { protection_price: protection, estimate, ...size };
 
   const totalAt = limit => chargesFor(trade, size.qty, valueAt(instrument, size.qty, limit)).total;
   if (isMarket && !request.notional) {
@@ -76,5 +77,5 @@ export function priceOrder(request, trade, { quote, fxRate, cash, approved }) {
   const wanted = isConverted(trade) ? roundUp(through(worst, side, trade.rates.fx_move_pct), CASH_PLACES) : worst;
   const needed = payTotalOf(trade, [{ ...estimate, total: request.notional ?? estimate.total }]);
   const maxTotal = min(approved?.estimate.max_total ?? wanted, max(cash, needed));
-  return { ...size, protection_price: protection, needed, estimate: { ...estimate, max_total: maxTotal } };
+  return { protection_price: protection, needed, estimate: { ...estimate, max_total: maxTotal }, ...size };
 }

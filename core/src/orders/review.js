@@ -59,7 +59,7 @@ function checkAcceptable(request, trade, priced, facts) {
   }
   if (priced.qty.gte(LARGEST_QTY) || priced.estimate.cost.gte(LARGEST_VALUE))
     throw new Refusal('invalid_request', 'That order is too large');
-  checkNoSelfTrade({ ...request, ...priced }, openOrders);
+  checkNoSelfTrade(Object.assign({}, request, priced), openOrders);
 }
 
 /**
@@ -83,10 +83,10 @@ export function reviewOrder(request, facts) {
   const priced = priceOrder(request, trade, facts);
   const { needed, ...terms } = priced;
   return {
-    ...times,
-    ...terms,
     refusal: untradable ?? refusalOf(() => checkAcceptable(request, trade, priced, facts)),
     warnings: warningsFor({ request, trade, quote, isRepeat, estimate: priced.estimate }),
+    ...times,
+    ...terms,
   };
 }
 

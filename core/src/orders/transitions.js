@@ -131,9 +131,9 @@ export const noteAmendment = (order, event) =>
 export function addUp(order, { fills }) {
   const qty = sumOf(fills, 'qty');
   const value = sum(fills.map(fill => dec(fill.qty).times(fill.price)));
-  const totals = { ...totalsOf(fills), filled_qty: qty.toFixed() };
+  const totals = { filled_qty: qty.toFixed(), ...totalsOf(fills) };
   const effects = [!order.ended_at && hold(needOf({ ...order, ...totals }))];
-  return { ...totals, avg_price: qty.gt(0) ? roundTo(value.div(qty), PRICE_PLACES) : null, effects };
+  return { avg_price: qty.gt(0) ? roundTo(value.div(qty), PRICE_PLACES) : null, ...totals, effects };
 }
 
 export function explain(order, { kind, headline, message, report, instrument }) {

@@ -93,7 +93,7 @@ function buy(leg, placeOrder) {
   const returnable = min(wanted.cost, ownMoney);
   try {
     const request = { symbol: instrument.symbol, side: 'buy', type: 'market', tif: 'day', ...wanted.size };
-    return outcome({ order: placeOrder({ ...request, pay_currency: leg.trade.payCurrency }), returnable });
+    return outcome({ order: placeOrder({ pay_currency: leg.trade.payCurrency, ...request }), returnable });
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     return outcome(error.code === 'below_minimum' ? { note: 'too_small' } : { note: error.code, returned: returnable });
@@ -117,8 +117,8 @@ export function allocate(
   { rates, fxRate, placeOrder },
 ) {
   const legs = given.map(leg => ({
-    ...leg,
     dropped: ZERO,
+    ...leg,
     trade: tradeOf({ side: 'buy', pay_currency: currency }, leg.instrument, rates),
   }));
   budgetLegs(legs, { amount, cash, keepToTargets, coinRoom });

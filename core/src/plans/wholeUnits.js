@@ -7,11 +7,13 @@ import { splitAmount } from './split.js';
 function buyerOf({ budget, trade, quote }, fxRate) {
   const { instrument } = trade;
   const chargesOn = units => chargesFor(trade, units, valueAt(instrument, units, quote.ask));
-  return {
-    budget,
-    price: convert(quote.ask, instrument.currency, trade.payCurrency, fxRate),
-    costOf: units => (units === 0 ? ZERO : payTotalOf(trade, [{ ...chargesOn(units), fx_rate: fxRate }])),
-  };
+  // Sharing out a pool asks about the same few counts many times.
+  const costs = new Map([[0, ZERO]]);
+  function costOf(units) {
+    if (!costs.has(units)) costs.set(units, payTotalOf(trade, [{ fx_rate: fxRate, ...chargesOn(units) }]));
+    return costs.get(units);
+  }
+  return { budget, price: convert(quote.ask, instrument.currency, trade.payCurrency, fxRate), costOf };
 }
 
 function withProtection(trade, cost) {

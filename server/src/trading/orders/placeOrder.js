@@ -25,7 +25,7 @@ export const openOrderRows = ({ user_id }, symbol, side) => [
 
 /** Rows to load in order to place an order on one side of a symbol. */
 export const placementRows = (account, { symbol, side }) => [
-  ...openOrderRows(account, symbol, opposite(side)).map(selection => ({ ...selection, acrossTraders: true })),
+  ...openOrderRows(account, symbol, opposite(side)).map(selection => ({ acrossTraders: true, ...selection })),
   ...(side === 'sell' ? positionRows(account.id, symbol) : []),
 ];
 
@@ -123,13 +123,13 @@ export function reviewInBook(ctx, book, { budget, session, isUnattended, ...fiel
   const isDeferred = Boolean(session) && session.opensAt > now;
   if (isDeferred && budget) review.estimate.max_total = cash;
   return {
+    fingerprint,
     ...request,
     ...review,
     account_id: account.id,
     user_id: account.user_id,
     max_total: review.estimate.max_total,
     at_approval: termsToKeep(review, market.quotes.get(request.symbol)),
-    fingerprint,
     venue: venueFor(account, instrument),
     is_deferred: isDeferred,
     original_filled_qty: original?.filled_qty,
@@ -140,7 +140,7 @@ export function reviewInBook(ctx, book, { budget, session, isUnattended, ...fiel
 /** Books reviewed terms as a submitted order, holds what it needs, and gives its row. */
 export function placeReviewed(ctx, book, { warnings, original_filled_qty, ...terms }) {
   const original = terms.replaces_id && book.get('orders', { id: terms.replaces_id });
-  const order = new BookedOrder(ctx, book, book.insert('orders', { ...terms, status: 'draft' }).id);
+  const order = new BookedOrder(ctx, book, book.insert('orders', Object.assign(terms, { status: 'draft' })).id);
   order.apply('placed', { original, placedBy: terms.placed_by });
   if (original) applyTo(ctx, book, original.id, 'cancel_asked', { cause: 'replaced', replacementId: order.id });
   order.announce();

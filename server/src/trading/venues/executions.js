@@ -40,8 +40,8 @@ function applyFill(ctx, order, report, facts) {
   if (misfit) return misfit;
   order.apply('traded', { report });
   const traded = {
-    ...tradedTerms(order, report),
     reports: [stampOf(report)],
+    ...tradedTerms(order, report),
     at: new Date(report.at),
     is_from_statement: Boolean(report.is_from_statement),
   };

@@ -63,7 +63,7 @@ export function retryParked(ctx, order, loaded) {
 
 export function bookOrPark(ctx, order, received, loaded) {
   if (isAlreadyBooked(order, received)) return;
-  const report = { ...received, received_at: order.book.now };
+  const report = Object.assign({}, received, { received_at: order.book.now });
   const misfit = attempt(ctx, order, report, loaded);
   // A statement's line also stands for a parked report of the same execution whose date was wrong.
   const isReplaced = other =>

@@ -9,13 +9,12 @@ import { shortfallRows } from './shortfall.js';
 const LONGEST_TEXT = 300;
 
 /** A venue's text is bounded and made storable, since a report that cannot be stored would block its link. */
-const storable = report =>
-  Object.fromEntries(
-    Object.entries(report).map(([field, value]) => [
-      field,
-      typeof value === 'string' ? value.slice(0, LONGEST_TEXT).replaceAll('\0', '').toWellFormed() : value,
-    ]),
-  );
+function storable(received, now) {
+  const report = { ...received, at: received.at ?? now };
+  for (const [field, value] of Object.entries(report))
+    if (typeof value === 'string') report[field] = value.slice(0, LONGEST_TEXT).replaceAll('\0', '').toWellFormed();
+  return report;
+}
 
 /** What staff are shown of a report. */
 const gistOf = ({ kind, at, exec_id, ref_exec_id, qty, price, cum_qty, reason, is_from_statement }) => ({
@@ -55,13 +54,15 @@ function describeStray(venue, report, head) {
 
 /** Books a venue's reports, all or none, with `alongside` in the same transaction. */
 export async function receiveReports(ctx, venue, received, alongside) {
-  const reports = received.map(report => ({ ...storable(report), at: report.at ?? ctx.clock.now() }));
-  const ids = reports.map(report => report.order_id).filter(orderId => id.safeParse(orderId).success);
+  const reports = received.map(report => storable(report, ctx.clock.now()));
+  const ids = [...new Set(reports.map(report => report.order_id))].filter(orderId => id.safeParse(orderId).success);
   const rows = await ctx.db.models.Order.scope('sent', 'reportHead').findAll({ where: { id: ids, venue } });
   const heads = new Map(rows.map(head => [head.id, head]));
+  const executionsOf = new Map(rows.map(head => [head.id, []]));
+  for (const report of reports.filter(isExecution)) executionsOf.get(report.order_id)?.push(report);
   const loadedFor = new Map();
   for (const head of rows) {
-    const executions = reports.filter(report => report.order_id === head.id && isExecution(report));
+    const executions = executionsOf.get(head.id);
     const factsOf = await lookUpFacts(ctx, head, [...(head.parked_reports ?? []), ...executions]);
     const restates = report => report.kind !== 'fill' || factsOf(report).splits.length > 0;
     // Of two reports of one execution, the first may be parked and the second release it.
