@@ -26,6 +26,7 @@ describe('the next debits', () => {
     ['stop while it is paused', '2027-03-08', { state: 'paused' }, []],
     ['stop for a cent more', '2027-03-08', { amount: '100.01' }, []],
     ['stop for more runs', '2027-03-08', { approved: { frequency: 'fortnightly' } }, []],
+    ['stop for a later end', '2027-03-08', { approved: { end_date: '2027-12-31' } }, []],
     ['go on for less, less often', '2027-03-08', { amount: '50', frequency: 'monthly' }, ['2027-03-04', '2027-04-06']],
     [
       'leave out a run that moved after its debit',

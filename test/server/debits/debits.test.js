@@ -1,11 +1,12 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { afterEach, describe, expect, it } from 'vitest';
-import { addDays } from '#core/calendar/dates';
+import { addDays, formatDate } from '#core/calendar/dates';
+import { abaFile } from '#money/transfers';
 import { restoreBackup } from '../../../server/src/office/restore/backup.js';
 import { embeddedFolder } from '../../../server/src/platform/db/embedded.js';
 import { payer } from '../../support/debits.js';
-import { codeOf, itemsAt, join } from '../../support/members.js';
+import { codeOf, itemsAt, join, otherOfficer } from '../../support/members.js';
 import { accepted } from '../../support/sandbox.js';
 import { comingWednesday, inSydney } from '../plans/planner.js';
 import { brolga, openSteadyMarket } from '../plans/steadyMarket.js';
@@ -143,6 +144,44 @@ describe('a direct debit', () => {
     expect(await codeOf(ann.approve())).toBe('wrong_state');
     accepted(await ann.approve({ amount: '900' }));
     expect(await ann.stored()).toMatchObject([{ amount: '900.00', status: 'due' }]);
+  });
+
+  it('does not outlast the end date that was approved', async () => {
+    const ann = await debtor();
+    const endDate = addDays(ann.plan.start_date, 30);
+    await ann.change({ end_date: endDate });
+    expect(await codeOf(ann.approve())).toBe('wrong_state');
+    expect(accepted(await ann.approve({ end_date: endDate })).request.words).toContain(`until ${formatDate(endDate)}`);
+    await ann.change({ end_date: null });
+    expect(await ann.standing()).toMatchObject({ request: { state: 'outgrown' }, debits: [] });
+  });
+
+  it('ends when the admin who approved it leaves', async () => {
+    const ann = await debtor({ account_type: 'smsf' });
+    const trustee = await join(ann, await otherOfficer(brolga), 'admin');
+    accepted(await trustee.delete(ann.path));
+    accepted(await trustee.put(ann.path, { ...ann.body, approval: trustee.approval }));
+    accepted(await trustee.delete(`/accounts/${ann.account_id}/membership`));
+    const [leaving] = await itemsAt(ann, `/accounts/${ann.account_id}/second-approvals`);
+    accepted(await ann.post(`/second-approvals/${leaving.id}/approve`, { approval: ann.approval }));
+    expect(await ann.standing()).toMatchObject({ request: { end_reason: 'approver_left' }, debits: [] });
+  });
+
+  it('loses its words when its customer is erased', async () => {
+    const { post, approval, user_id } = await debtor();
+    accepted(await post('/me/deletion-request', { approval }));
+    await operate('complete-deletion', { user_id });
+    await brolga.settle();
+    const request = await brolga.ctx.db.models.DebitRequest.findOne({ where: { user_id }, raw: true });
+    expect(request).toMatchObject({ words: null, ended_at: expect.any(Date), check_at: null });
+  });
+
+  it('is balanced, by a setting, with a credit to the operator', () => {
+    const entries = [{ bank_code: '062692', number: '1', holder_name: 'Ann', amount: '5', reference: 'A' }];
+    const file = { draws: true, userId: '2', description: 'B', reference: 'C', date: '2027-03-01', entries };
+    const records = abaFile({ ...brolga.ctx.settings, BROLGA_ABA_BALANCING_RECORD: true }, file).split('\r\n');
+    expect(records[2].slice(0, 30)).toBe('1000-000 10000001 500000000500');
+    expect(records[3].slice(20, 80)).toBe(`000000000000000005000000000500${' '.repeat(24)}000002`);
   });
 
   it('stops after two dishonours in a row, and leaves a debt for money that was invested', async () => {

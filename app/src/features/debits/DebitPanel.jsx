@@ -7,16 +7,22 @@ import { DebitSteps } from './DebitSteps';
 import { usePlanDebit } from './queries';
 import { RequestBanner } from './RequestBanner';
 
+function whyNoDebit(t, plan, account, debits) {
+  if (account.state !== 'active') return t('restricted');
+  if (!plan.next_run) return t('noneComing');
+  const isNextRunDebited = debits.some(debit => debit.is_run_ahead && debit.run_date <= plan.next_run);
+  return !isNextRunDebited && t('fromCash', { date: formatDate(plan.next_run) });
+}
+
 /** The last debit stays on show until the next falls due. */
-function Progress({ plan, request, debits }) {
+function Progress({ plan, account, request, debits }) {
   const { t } = useTranslation('debits');
   const [first, second] = debits;
   const isOn = request.state === 'active';
   const shown = first?.status === 'scheduled' && second ? second : first;
-  const isNextRunDebited = debits.some(debit => debit.is_run_ahead && debit.run_date <= plan.next_run);
   const notes = [
     t('from', { ending: request.bank_account.number.slice(-4) }),
-    plan.next_run ? !isNextRunDebited && t('fromCash', { date: formatDate(plan.next_run) }) : t('noneComing'),
+    whyNoDebit(t, plan, account, debits),
     shown !== first && t('next', { date: formatDate(first.date) }),
   ];
   return (
@@ -46,7 +52,7 @@ export function DebitPanel({ plan, account }) {
     <Panel title={t('title')}>
       <RequestBanner request={request} />
       {request ? (
-        <Progress plan={plan} request={request} debits={debits} />
+        <Progress plan={plan} account={account} request={request} debits={debits} />
       ) : (
         <Text variant="label" tone="muted">
           {t('offer', { amount: money(plan.amount, plan.currency) })}

@@ -22,6 +22,7 @@ function arrival(t, { status, paid_at: paidAt }) {
 
 function investing(t, { status, run, run_date: runDate, is_run_ahead: isRunAhead, paid_at: paidAt }) {
   if (status === 'dishonoured' && !(paidAt && run)) return null;
+  if (run?.outcome === 'placed' && !run.has_orders) return { title: t('steps.carried'), time: dayOf(run.at) };
   if (run)
     return { ...(run.outcome !== 'placed' && FAILED), title: t(`steps.outcomes.${run.outcome}`), time: dayOf(run.at) };
   if (isRunAhead) return { ...AHEAD, title: t('steps.invests'), time: formatDate(runDate) };

@@ -44,7 +44,7 @@ function Form({ plan, banks, creditor, request, debits }) {
   const approve = useApproval();
   const [chosen, choose] = useState(request?.bank_account_id);
   const bank = banks.find(({ id }) => id === chosen) ?? banks[0];
-  const terms = { bank_account_id: bank.id, amount: plan.amount, frequency: plan.frequency };
+  const terms = { bank_account_id: bank.id, amount: plan.amount, frequency: plan.frequency, end_date: plan.end_date };
 
   const saving = useMutation({
     async mutationFn() {

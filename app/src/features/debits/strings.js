@@ -8,10 +8,11 @@ export const strings = {
   outgrown: {
     title: 'Nothing is being drawn',
     message:
-      'The plan asks for more than the {{amount}} {{every}} that was approved. An admin must approve a new request.',
+      'The request is for {{amount}} {{every}}. The plan asks for more, or for longer, so an admin must approve a new one.',
   },
   ended: { title: 'Direct debit stopped on {{date}}', message: "{{why}} Runs use the account's cash." },
   next: 'The next debit is due on {{date}}.',
+  restricted: 'Nothing is drawn while the account is restricted.',
   noneComing: 'Nothing is drawn while the plan has no run coming.',
   fromCash: "The run of {{date}} has no debit, and uses the account's cash.",
   steps: {
@@ -27,6 +28,7 @@ export const strings = {
     takenBack: 'Dishonoured, and taken back',
     invests: 'The plan invests it',
     outcomes: { placed: 'Invested', skipped: 'Run skipped', missed: 'Run missed' },
+    carried: 'Carried to the next run',
     keptAsCash: 'Kept as cash',
     noRun: 'Its run was paused, skipped or moved',
   },

@@ -27,6 +27,7 @@ export const models = {
   DebitRequest: table('debit_requests', {
     ...drawing(),
     frequency: TEXT,
+    end_date: DAY,
     words: TEXT,
     approved_by: UUID,
     created_at: INSTANT,

@@ -15,7 +15,7 @@ export const endedNotice = request => ({
 export const outgrownNotice = request => ({
   kind: 'debit_outgrown',
   title: 'A direct debit needs a new request',
-  body: `Its plan asks for more than the ${inAud(request.amount)} ${request.frequency} that was approved. Nothing is drawn until an admin approves a new request.`,
+  body: `Its plan asks for more money, more often or for longer than was approved. Nothing is drawn until an admin approves a new request.`,
   link: pathTo.plan(request.plan_id),
 });
 

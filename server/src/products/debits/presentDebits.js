@@ -31,10 +31,12 @@ export async function presentPlanDebit(ctx, plan) {
   return {
     creditor: plan.currency === 'AUD' ? creditorOf(ctx.settings) : null,
     request: request && { ...request, state: stateOf(request, plan) },
-    debits: [...coming, ...drawn].map(debit => ({
+    debits: [...(plan.account.state === 'active' ? coming : []), ...drawn].map(debit => ({
       ...debit,
       is_run_ahead: ahead.some(run => run.due === debit.due),
-      run: runs.find(run => run.due === debit.due),
+      run: runs
+        .filter(run => run.due === debit.due)
+        .map(run => ({ ...run, has_orders: run.legs.some(leg => leg.order_id) }))[0],
     })),
   };
 }

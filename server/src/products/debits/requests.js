@@ -9,7 +9,8 @@ import { endRequest, latestRestore, planCommand, reviewPlan, standingIn } from '
 export const creditorOf = ({ BROLGA_BANK_ACCOUNT_NAME: name, BROLGA_DEBIT_USER_ID: userId }) =>
   userId ? { name, user_id: userId } : null;
 
-const hasTerms = (row, terms) => dec(row.amount).eq(terms.amount) && row.frequency === terms.frequency;
+const hasTerms = (row, terms) =>
+  dec(row.amount).eq(terms.amount) && row.frequency === terms.frequency && row.end_date === (terms.end_date ?? null);
 
 function checkRequest(account, plan, bank, terms) {
   checkCanTransfer(account);
@@ -18,10 +19,8 @@ function checkRequest(account, plan, bank, terms) {
   if (plan.currency !== 'AUD') throw new Refusal('not_offered', 'Only a plan in AUD can be paid by direct debit');
   if (bank.currency !== 'AUD' || bank.status !== 'verified')
     throw new Refusal('invalid_request', 'Choose a verified AUD bank account', { field: 'bank_account_id' });
-  if (!hasTerms(plan, terms)) {
-    const message = `The plan is for ${inAud(plan.amount)} ${plan.frequency}. Read the request again before you approve it.`;
-    throw new Refusal('wrong_state', message);
-  }
+  if (!hasTerms(plan, terms))
+    throw new Refusal('wrong_state', 'The plan has another amount, frequency or end date. Read the request again.');
 }
 
 /** Stores an admin's request in place of any earlier one. The same request again changes nothing. */

@@ -15,6 +15,7 @@ export const newRequest = z.object({
   bank_account_id: id.describe('A verified AUD bank account'),
   amount: planTermsSchema.shape.amount.describe("The plan's amount, as the admin saw it"),
   frequency: z.enum(FREQUENCIES).describe("The plan's frequency, as the admin saw it"),
+  end_date: date.nullish().describe("The plan's end, if it has one"),
   approval: approvalSchema,
 });
 
@@ -57,7 +58,7 @@ export const planDebitSchema = z
           ...debitFields,
           status: z.enum(['scheduled', ...STATUSES]),
           is_run_ahead: z.boolean(),
-          run: z.object({ id, outcome: z.string(), at: timestamp }).nullable().default(null),
+          run: z.object({ id, outcome: z.string(), has_orders: z.boolean(), at: timestamp }).nullable().default(null),
         }),
       )
       .describe('The next debit and the latest drawn, newest first'),

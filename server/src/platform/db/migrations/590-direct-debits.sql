@@ -12,6 +12,7 @@ CREATE TABLE debit_requests (
   bank_account_id uuid NOT NULL REFERENCES bank_accounts,
   amount numeric(18, 2) NOT NULL CHECK (amount > 0),
   frequency text NOT NULL,
+  end_date date,
   -- Null once the user has been erased.
   words text,
   approved_by uuid NOT NULL,
