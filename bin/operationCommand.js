@@ -66,13 +66,14 @@ export function addOperationCommand(program, operation) {
       const flags = `--${field.replaceAll('_', '-')}${typeOf(schema) === 'boolean' ? '' : ' <value>'}`;
       const option = new Option(flags, schema.description).makeOptionMandatory(!isOptional(schema));
       command.addOption(option);
-      return [field, option.attributeName()];
+      // Commander stores --no-x as x being false.
+      return [field, given => (option.negate ? !given[option.attributeName()] : given[option.attributeName()])];
     });
 
   command.action((...args) =>
     run(operation, {
       ...Object.fromEntries(positional.map((field, index) => [field, args[index]])),
-      ...Object.fromEntries(options.map(([field, attribute]) => [field, command.opts()[attribute]])),
+      ...Object.fromEntries(options.map(([field, valueIn]) => [field, valueIn(command.opts())])),
     }),
   );
 }

@@ -1,11 +1,11 @@
+import { CAPITAL_KINDS, ENDING_KINDS, entitlementOf, splitUnits } from '#core/corporateActions/outcomes';
 import { incomeFrom } from '#core/dividends';
 import { dec, toCents, ZERO } from '#core/money';
 import { adjustContract } from '#core/options/adjustment';
 import { cutOffOf, isDated } from '../../server/src/trading/corporateActions/dates.js';
-import { splitUnits } from '../../server/src/trading/corporateActions/changeHoldings.js';
 
 /** What each kind of announcement does to one account's `qty` of an `instrument`. */
-function actionsOn({ add, settle, pay }) {
+function actionsOn({ add, settle, pay, describe }) {
   function payOut(holding, qty, { terms, at }) {
     add(holding, qty.neg());
     settle(holding, at, toCents(qty.times(terms.price)));
@@ -14,7 +14,14 @@ function actionsOn({ add, settle, pay }) {
     const { gross, withheld } = incomeFrom(terms, instrument, { qty, hasTaxNumber: true, fxRate: '1' });
     pay(instrument, at, gross.minus(withheld));
   }
+  function changeCapital(holding, { kind, terms, due_at: dueAt }) {
+    const { kept, paid } = entitlementOf(terms, holding.qty, terms.into && describe(terms.into));
+    if (ENDING_KINDS.includes(kind)) add(holding, holding.qty.neg());
+    if (terms.into) add({ ...holding, symbol: terms.into }, kept);
+    if (paid.gt(0)) pay(holding.instrument, new Date(terms.effective_at ?? dueAt), paid);
+  }
   return {
+    ...Object.fromEntries(CAPITAL_KINDS.map(kind => [kind, changeCapital])),
     split(holding, action) {
       const { kept, fraction } = splitUnits(holding.qty, action.terms.ratio, holding.instrument);
       add(holding, fraction.plus(kept).minus(holding.qty));
@@ -31,7 +38,8 @@ function actionsOn({ add, settle, pay }) {
 }
 
 function takesEffectAt(action, calendar) {
-  if (action.terms.entitled_before) return new Date(action.terms.entitled_before);
+  const cutOff = action.terms.entitled_before ?? action.terms.effective_at;
+  if (cutOff) return new Date(cutOff);
   if (!isDated(action) || action.kind === 'symbol_change') return action.applied_at;
   return action.kind === 'split' ? cutOffOf({ controls: { calendar: () => calendar } }, action) : action.due_at;
 }
@@ -62,7 +70,7 @@ export function replay({ custody, market }, { announcements, calendar }, counts 
     addTo(settlements, name + date, { market: name, currency, date }, amount);
   }
   const pay = ({ symbol, currency }, at, amount) => addTo(income, symbol + at, { symbol, currency, at }, amount);
-  const actions = actionsOn({ add, settle, pay });
+  const actions = actionsOn({ add, settle, pay, describe: market.describe });
 
   function trade(record) {
     const qty = dec(record.qty).times(record.side === 'buy' ? 1 : -1);
@@ -79,8 +87,14 @@ export function replay({ custody, market }, { announcements, calendar }, counts 
   function announce(action) {
     for (const holding of [...held.values()]) {
       if (holding.symbol === action.symbol) actions[action.kind](holding, action);
-      else if (holding.instrument.underlying === action.symbol && ['split', 'symbol_change'].includes(action.kind)) {
-        const { contract, factor } = adjustContract(holding.instrument, action.terms);
+      else if (
+        holding.instrument.underlying === action.symbol &&
+        ['split', 'symbol_change', 'demerger'].includes(action.kind)
+      ) {
+        const { contract, factor } = adjustContract(
+          holding.instrument,
+          action.kind === 'demerger' ? action : action.terms,
+        );
         add(holding, holding.qty.neg());
         add({ ...holding, symbol: contract.symbol }, holding.qty.times(factor));
       }

@@ -10,11 +10,12 @@ export const timesAdjusted = contract => Number(rootOf(contract).slice(contract.
  * What a contract becomes after a split (`ratio`) or a symbol change (`new_symbol`): `{ contract, factor }`, where
  * `factor` multiplies the number held. A whole-number split multiplies contracts and divides the strike. Any other
  * keeps the number and the cost of exercising, and changes the shares delivered; such a contract cannot be traded here.
+ * Nor can one that delivers demerged shares as well.
  */
-export function adjustContract(contract, { ratio = { from: 1, to: 1 }, new_symbol: newSymbol }) {
+export function adjustContract(contract, { kind, ratio = { from: 1, to: 1 }, new_symbol: newSymbol }) {
   const underlying = newSymbol ?? contract.underlying;
   const factor = dec(ratio.to).div(ratio.from);
-  if (factor.mod(1).eq(0) && timesAdjusted(contract) === 0) {
+  if (factor.mod(1).eq(0) && timesAdjusted(contract) === 0 && kind !== 'demerger') {
     const strike = factor.eq(1) ? contract.strike : toCents(dec(contract.strike).div(factor));
     return { factor, contract: { ...optionInstrument({ ...contract, underlying, strike }), state: 'active' } };
   }

@@ -3,14 +3,14 @@ import { dec, sum, toCents, ZERO } from '../money.js';
 import { firstDayOf, yearOfDate } from '../tax/years.js';
 
 // A parcel's `cost_aud` is what was paid for it. Its `cost_changes`, if any, are `{ on, amount }`, oldest first:
-// what tax law adds to that cost, or takes off it, on each date.
+// what tax law adds to that cost, or takes off it, on each date. One that `is_payment` is capital returned in cash.
 
 /** Changes of one date are netted, as a fund's are for a year. */
-function withChange(changes, { on, amount }) {
-  const earlier = changes?.find(change => change.on === on);
+function withChange(changes, { amount, ...added }) {
+  const earlier = changes?.find(change => change.on === added.on && change.is_payment === added.is_payment);
   const others = changes?.filter(change => change !== earlier) ?? [];
   const netted = {
-    on,
+    ...added,
     amount: dec(amount)
       .plus(earlier?.amount ?? 0)
       .toFixed(),
@@ -23,7 +23,7 @@ export function divideChanges({ cost_changes: changes, qty: held }, qty) {
   if (!changes) return {};
   const shareOf = amount => toCents(dec(amount).times(qty).div(held));
   const part = amountOf => ({
-    cost_changes: changes.map(({ on, amount }) => ({ on, amount: amountOf(amount).toFixed() })),
+    cost_changes: changes.map(change => ({ ...change, amount: amountOf(change.amount).toFixed() })),
   });
   return { taken: part(shareOf), left: part(amount => dec(amount).minus(shareOf(amount))) };
 }
@@ -53,14 +53,15 @@ const WEIGHTS = {
 
 /**
  * The parcels that a movement's `cost_change`, `{ on, amount, by }`, alters. It is shared `by` the units held or, among
- * the parcels that arrived at the movement's time, by their days elsewhere.
+ * the parcels that arrived at the movement's time, by their days elsewhere. A capital return also has what was
+ * `returned`, in the instrument's currency.
  */
-export function changedParcels(parcels, { cost_change: { on, amount, by }, at }) {
+export function changedParcels(parcels, { cost_change: { on, amount, by, returned }, at }) {
   const weightOf = parcel => WEIGHTS[by](parcel, { on, at });
   const sharing = parcels.filter(parcel => dec(weightOf(parcel)).gt(0));
   const shares = spread(amount, sharing.map(weightOf));
   return sharing.map((parcel, index) => ({
     ...parcel,
-    cost_changes: withChange(parcel.cost_changes, { on, amount: shares[index] }),
+    cost_changes: withChange(parcel.cost_changes, { on, amount: shares[index], ...(returned && { is_payment: true }) }),
   }));
 }

@@ -1,5 +1,18 @@
-import { dec, min, PRICE_PLACES, QTY_PLACES, roundDown, roundTo, sumIfKnown, sumOf, toCents, ZERO } from '../money.js';
+import {
+  dec,
+  max,
+  min,
+  PRICE_PLACES,
+  QTY_PLACES,
+  roundDown,
+  roundTo,
+  sumIfKnown,
+  sumOf,
+  toCents,
+  ZERO,
+} from '../money.js';
 import { changedParcels, divideChanges } from './costChanges.js';
+import { carveOut, exchange } from './exchanges.js';
 
 export const PARCEL_METHODS = ['fifo', 'lifo', 'highest_cost'];
 const EMPTY_HOLDING = { qty: '0', cost: '0', parcels: [] };
@@ -39,8 +52,10 @@ const adjusted = (parcel, qty, costAud) => ({
   cost_aud: asText(sumIfKnown([parcel.cost_aud, costAud])),
 });
 
+const originsOf = ({ origins }) => origins && { origins };
+
 /** `acquired_at` is the tax date, and `held_since` is when the units came into custody. */
-const newParcel = ({ id, seq, lot, at, acquired_at }) => ({
+const newParcel = ({ id, seq, lot, at, acquired_at, cost_changes, origins }) => ({
   id,
   seq,
   lot: lot ?? id,
@@ -48,6 +63,8 @@ const newParcel = ({ id, seq, lot, at, acquired_at }) => ({
   held_since: at,
   qty: '0',
   cost_aud: '0',
+  ...(cost_changes && { cost_changes }),
+  ...originsOf({ origins }),
 });
 
 function acquire(holding, movement) {
@@ -123,6 +140,7 @@ function dispose(holding, movement) {
       qty: pick.qty.toFixed(),
       cost_aud: asText(pick.cost_aud),
       ...taken,
+      ...originsOf(pick.parcel),
       proceeds_aud: proceeds.toFixed(),
     });
     qty = qty.minus(pick.qty);
@@ -163,13 +181,22 @@ function split(holding, movement) {
 }
 
 const changeCost = (holding, movement) => ({
-  cost: holding.cost && dec(holding.cost),
+  cost: holding.cost && max(dec(holding.cost).minus(movement.cost_change.returned ?? 0), 0),
   parcels: changedParcels(holding.parcels, movement),
   disposals: [],
 });
 
+/** Marks the day on which returned capital is paid. Its cost came off the parcels that were entitled to it. */
+const payBack = holding => ({ cost: holding.cost && dec(holding.cost), parcels: [], disposals: [] });
+
 /** `ratio` is `{ from, to }`: every `from` units become `to` units. */
 export const rescaleQty = (qty, ratio) => roundDown(dec(qty).times(ratio.to).div(ratio.from), QTY_PLACES);
+
+/** A split or an exchange is of whatever is `held` by then. */
+export function unitsMoved({ kind, qty, ratio }, held) {
+  if (kind === 'split') return rescaleQty(held, ratio).minus(held);
+  return kind === 'exchange' ? max(held, 0).neg() : dec(qty);
+}
 
 const EFFECTS = {
   acquire,
@@ -179,6 +206,10 @@ const EFFECTS = {
   transfer_in: transferIn,
   transfer_out: transferOut,
   change_cost: changeCost,
+  pay_back: payBack,
+  exchange,
+  carve_out: carveOut,
+  carry_in: transferIn,
 };
 
 /**
@@ -187,7 +218,7 @@ const EFFECTS = {
  */
 export function applyMovement(holding, movement) {
   const { cost, disposals, ...effect } = EFFECTS[movement.kind](holding, movement);
-  const qty = movement.kind === 'split' ? rescaleQty(holding.qty, movement.ratio) : dec(holding.qty).plus(movement.qty);
+  const qty = unitsMoved(movement, holding.qty).plus(holding.qty);
   return {
     ...effect,
     qty: qty.toFixed(),

@@ -10,9 +10,14 @@ import { createIndex, quarterEndOf } from './indexation.js';
 const NOT_INDEXED = { reset_aud: null, deferred_aud: null, indexed_cost_aud: null, later_aud: null, awaited_cpi: [] };
 const inCents = amount => amount?.toFixed(2) ?? null;
 
-/** A change that falls due after the sale is made just before it. */
+/** Capital that is returned on units already sold has no cost to come off, so all of it is a gain. */
+const isPaidAfter = (soldOn, change) => change.is_payment && soldOn < change.on;
+
+/** Any other change that falls due after the sale is made just before it. */
 const changesOf = ({ cost_changes: changes }, soldOn) =>
-  (changes ?? []).map(change => (soldOn < change.on ? { ...change, on: soldOn } : change));
+  (changes ?? [])
+    .filter(change => !isPaidAfter(soldOn, change))
+    .map(change => (soldOn < change.on ? { ...change, on: soldOn } : change));
 
 /** Follows a parcel's cost up to the reset, as `before`, and from then or its later purchase, as `after`. */
 function followThroughReset(parcel, boughtOn, changes, index) {
@@ -59,17 +64,17 @@ function indexedResult(disposal, taxpayer, { acquired_on: boughtOn, disposed_on:
  * and only the first can be `discountable`.
  */
 export function assessDisposal(disposal, taxpayer) {
-  const cost = costBaseOf(disposal);
+  const [boughtOn, soldOn] = [sydneyDate(disposal.acquired_at), sydneyDate(disposal.disposed_at)];
+  const cost = costBaseOf({ cost_aud: disposal.cost_aud, cost_changes: changesOf(disposal, soldOn) });
   const sale = {
     ...disposal,
     ...NOT_INDEXED,
     event: 'sale',
-    acquired_on: sydneyDate(disposal.acquired_at),
-    disposed_on: sydneyDate(disposal.disposed_at),
+    acquired_on: boughtOn,
+    disposed_on: soldOn,
     cost_aud: inCents(cost),
     cost_change_aud: disposal.cost_changes ? inCents(cost?.minus(disposal.cost_aud)) : null,
   };
-  const { acquired_on: boughtOn, disposed_on: soldOn } = sale;
   if (!cost) return Object.assign(sale, { gain_aud: null, discountable: false });
   if (isIndexed(taxpayer, soldOn)) return Object.assign(sale, indexedResult(disposal, taxpayer, sale));
   const gain = dec(disposal.proceeds_aud).minus(cost);
@@ -77,17 +82,22 @@ export function assessDisposal(disposal, taxpayer) {
   return Object.assign(sale, { gain_aud: inCents(gain), discountable });
 }
 
-/** The gains made where a parcel's cost would have gone below zero, each shaped as an assessed disposal. */
+/** The gains made where a parcel had no cost left to take a reduction, each shaped as an assessed disposal. */
 export function assessExcesses(parcel, taxpayer) {
   if (!parcel.cost_changes || parcel.cost_aud === null) return [];
   const boughtOn = sydneyDate(parcel.acquired_at);
-  const changes = changesOf(parcel, parcel.disposed_at ? sydneyDate(parcel.disposed_at) : undefined);
+  const soldOn = parcel.disposed_at ? sydneyDate(parcel.disposed_at) : undefined;
+  const changes = changesOf(parcel, soldOn);
+  const paidLater = parcel.cost_changes
+    .filter(change => isPaidAfter(soldOn, change))
+    .map(({ on, amount }) => ({ on, amount: dec(amount).neg() }));
   const index = createIndex(taxpayer.cpi);
-  const { before, after } = isIndexed(taxpayer, changes.at(-1).on)
-    ? followThroughReset(parcel, boughtOn, changes, index)
-    : { before: followCost(parcel.cost_aud, changes) };
+  const { before, after } =
+    changes.length > 0 && isIndexed(taxpayer, changes.at(-1).on)
+      ? followThroughReset(parcel, boughtOn, changes, index)
+      : { before: followCost(parcel.cost_aud, changes) };
 
-  return [...before.excesses, ...(after?.excesses ?? [])].map(({ on, amount }) => ({
+  return [...before.excesses, ...(after?.excesses ?? []), ...paidLater].map(({ on, amount }) => ({
     ...NOT_INDEXED,
     ...{ event: 'excess', symbol: parcel.symbol, qty: parcel.qty, acquired_on: boughtOn, disposed_on: on },
     ...{ cost_aud: '0', cost_change_aud: null, proceeds_aud: inCents(amount), gain_aud: inCents(amount) },

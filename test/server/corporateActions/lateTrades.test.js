@@ -73,6 +73,70 @@ it('books a fill from before a dividend, a split and new symbols as of its own d
   expect(await settle({ kind: 'bust', exec_id: 'D', ref_exec_id: 'C' })).toEqual({ cash: '1000.00', units: undefined });
 });
 
+it("restates the cash for a split's fraction when the trade behind it is corrected or busted", async () => {
+  const { world, goTo, send, at } = await openAccount();
+  const { settle } = await send('buy');
+  await settle({ kind: 'fill', exec_id: 'A', qty: '100', price: '1.95', at });
+  goTo('2027-03-04');
+  await world.operate('split', { symbol: 'BHP.AX', to: 1, from: 8, price: '16' });
+  const corrected = { kind: 'correction', price: '1.95' };
+  const [less, even] = [
+    { exec_id: 'B', ref_exec_id: 'A', qty: '82' },
+    { exec_id: 'C', ref_exec_id: 'B', qty: '80' },
+  ];
+  expect(await settle({ ...corrected, ...less })).toEqual({ cash: '843.10', units: '10' });
+  expect(await settle({ ...corrected, ...even })).toEqual({ cash: '843.00', units: '10' });
+  expect(await settle({ ...corrected, exec_id: 'D', ref_exec_id: 'C', qty: '86' })).toEqual({
+    cash: '843.30',
+    units: '10',
+  });
+  expect(await settle({ kind: 'bust', exec_id: 'E', ref_exec_id: 'D' })).toEqual({ cash: '1000.00', units: undefined });
+  expect(await world.ctx().db.models.Exception.count({ where: { kind: 'debt' } })).toBe(0);
+});
+
+it('takes a late fill, its correction and its bust through a capital return, a takeover and what followed', async () => {
+  const { world, read, goTo, send, at } = await openAccount();
+  const { settle } = await send('buy');
+  await settle({ kind: 'cancelled' });
+  goTo('2027-03-04');
+  await world.operate('capital-return', { symbol: 'BHP.AX', amount: '0.1', ex_date: '2027-03-04' });
+  goTo('2027-03-05');
+  await world.operate('takeover', { symbol: 'BHP.AX', new_symbol: 'BID.AX', to: 1, from: 8, cash: '1', price: '16' });
+  goTo('2027-03-08');
+  await world.operate('dividend', {
+    symbol: 'BID.AX',
+    amount: '1',
+    ex_date: '2027-03-08',
+    franked_pct: '100',
+    confirm: true,
+  });
+  goTo('2027-03-09');
+  await world.operate('split', { symbol: 'BID.AX', to: 2, from: 1, price: '8' });
+  await world.operate('change-symbol', { symbol: 'BID.AX', new_symbol: 'BIG.AX' });
+
+  // 10 of capital, 100 in cash, 8 for half a unit, and 12 of dividend.
+  const fill = { kind: 'fill', exec_id: 'A', qty: '100', price: '1.95', at };
+  expect(await settle(fill)).toEqual({ cash: '934.00', units: '24' });
+  // Two thirds of the 186 left is rolled over, less the share of the half unit.
+  expect((await read('parcels/BIG.AX')).items).toMatchObject([{ cost_aud: '119.04', acquired_at: at }]);
+  const correction = { kind: 'correction', exec_id: 'B', ref_exec_id: 'A', qty: '80', price: '1.95' };
+  expect(await settle(correction)).toEqual({ cash: '941.00', units: '20' });
+  expect(await settle({ kind: 'bust', exec_id: 'C', ref_exec_id: 'B' })).toEqual({ cash: '1000.00', units: undefined });
+  expect(await world.ctx().db.models.Exception.count({ where: { kind: 'debt' } })).toBe(0);
+});
+
+it('a sale reported after a takeover takes the new units back, and leaves no debt', async () => {
+  const { world, goTo, send, at } = await openAccount();
+  const fill = { kind: 'fill', exec_id: 'A', qty: '100', price: '1.95', at };
+  await (await send('buy')).settle(fill);
+  const { settle } = await send('sell');
+  await settle({ kind: 'cancelled' });
+  goTo('2027-03-04');
+  await world.operate('takeover', { symbol: 'BHP.AX', new_symbol: 'BID.AX', to: 1, from: 2, price: '5' });
+  expect(await settle({ ...fill, qty: '40' })).toEqual({ cash: '881.00', units: '30' });
+  expect(await world.ctx().db.models.Exception.count({ where: { kind: 'debt' } })).toBe(0);
+});
+
 it('rescales the price once, though the venue confirms its cancel over a week after the split', async () => {
   const { world, read, goTo, send, at } = await openAccount();
   const { settle } = await send('buy');

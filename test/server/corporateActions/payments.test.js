@@ -87,9 +87,9 @@ describe('reversing a payment', () => {
     expect(await desk.cash(holder, 'AUD')).toBe('185.00');
   });
 
-  it('is refused for what is not a payment, or is not yet paid', async () => {
+  it('is refused for a split, or what is not yet paid', async () => {
     await expect(reverse(await desk.operate('split', { symbol: 'BHP.AX', to: 2, from: 1 }))).rejects.toThrow(
-      'not a payment',
+      'cannot be reversed',
     );
     const future = await dividend('BHP.AX', '1', '2027-06-01', { pay_date: '2027-06-02' });
     await expect(reverse(future)).rejects.toThrow('has not been paid');

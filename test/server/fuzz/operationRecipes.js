@@ -24,6 +24,12 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
   const beforeRestore = inputOf => () => inputOf().finally(() => run('hold-after-restore'));
   const ofNewAccount = async () => ({ account_id: (await brolga.investor()).account_id, reason: 'A reason' });
   const ofShare = fields => async () => ({ symbol: await make.heldShare(), ...fields });
+  const giving = symbol => ({ new_symbol: symbol, to: 1, from: 2 });
+  const ofCoin = fields => async () => {
+    const symbol = `${make.symbol()}-USD`;
+    await ctx.instruments.upsert([{ symbol, name: symbol, class: 'crypto' }]);
+    return { symbol, ...giving(`${make.symbol()}-USD`), ...fields };
+  };
   const dividend = ofShare({ amount: '0.1', ex_date: '2027-03-01' });
   const venueAccount = async () => ({ ...(await ofNewAccount()), link: 'us_broker', number: make.serial() });
   const closure = () => ({ market: 'ASX', date: '2027-07-01' });
@@ -122,6 +128,12 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
     'change-symbol': () => ofShare({ new_symbol: make.symbol() })(),
     delist: ofShare({ price: '10' }),
     dividend,
+    'capital-return': dividend,
+    takeover: () => ofShare({ ...giving(make.symbol()), cash: '1', price: '10' })(),
+    demerge: () => ofShare({ ...giving(make.symbol()), cost_pct: '10', price: '10' })(),
+    'declare-worthless': ofShare(),
+    'chain-split': ofCoin(),
+    airdrop: ofCoin({ price: '1' }),
     async 'confirm-dividend'() {
       const { symbol, amount, ex_date } = await dividend();
       await run('import', {

@@ -27,9 +27,9 @@ import { DepositButton } from '../home';
 import { downloadActivity, useActivity } from './queries';
 
 // Money going out is not a loss, so only money coming in is coloured.
-const amountOf = ({ amount, move_id: moveId }) => (
+const amountOf = ({ amount }) => (
   <Change
-    amount={moveId ? null : amount}
+    amount={Number(amount) === 0 ? null : amount}
     variant="body"
     weight="semibold"
     tone={Number(amount) > 0 ? 'gain' : 'text'}

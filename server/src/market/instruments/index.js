@@ -25,14 +25,13 @@ export const instrumentsArea = {
   setup(ctx) {
     const { load, ...registry } = createRegistry(ctx);
 
-    async function onCorporateAction({ kind, symbol, new_symbol, is_retirement }) {
-      if (kind === 'split') return;
+    async function onCorporateAction({ kind, symbol, new_symbol, is_retirement, ends_listing }) {
       if (kind === 'symbol_change') {
         await registry.upsert([
           { ...registry.get(symbol), symbol: new_symbol, state: is_retirement ? 'delisted' : 'active' },
         ]);
       }
-      await registry.upsert([{ symbol, state: 'delisted' }]);
+      if (new_symbol || ends_listing) await registry.upsert([{ symbol, state: 'delisted' }]);
     }
 
     const instruments = { ...registry, search: createInstrumentSearch(registry), stores: createStores(ctx.db) };

@@ -33,7 +33,7 @@ export function createEstimates(ctx) {
     if (timesAdjusted(old) > 0) return (await AdjustedOption.findByPk(old.symbol))?.volatility;
     const [quote, underlying] = [old.symbol, old.underlying].map(ctx.prices.latest);
     if (!quote || !underlying) return null;
-    const spot = repricedAt ? underlying.last : rescalePrice(underlying.last, ratio);
+    const spot = repricedAt || !ratio ? underlying.last : rescalePrice(underlying.last, ratio);
     const price = (quote.last * old.multiplier) / contract.multiplier;
     return volatilityAt(modelTerms(contract, factsAt(ctx.clock.now(), spot)), price);
   }

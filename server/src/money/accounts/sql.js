@@ -1,5 +1,7 @@
+import { CAPITAL_KINDS } from '#core/corporateActions/outcomes';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { CASH_WORDING } from '#core/transfers/cashWording';
+import { signedSql } from '#money/books';
 
 /** SQL for the legal name, at the time, of whoever approved the row of `tables` with this id, in an entity's account. */
 export const approverNameSql = (id, tables = ['orders', 'transfers']) => `(
@@ -22,10 +24,12 @@ export const cashMovements = (db, accountId, { currency = null, before = null, l
 // No cash moves with them, so each carries on the AUD balance.
 const UNIT_TRANSFERS = `
   SELECT entry.id, effective_at AS at, kind, description, 'AUD' AS currency, 0 AS amount, NULL AS order_id, move_id,
+    NULL AS approved_by_name,
     coalesce((SELECT balance FROM ledger_entries
       WHERE account_id = $1 AND asset = 'AUD' AND is_cash AND id < entry.id ORDER BY id DESC LIMIT 1), 0) AS balance
-  FROM ledger_entries entry JOIN holding_transfers ON holding_transfers.id = ref_id
-  WHERE entry.account_id = $1 AND kind IN ('transfer_in', 'transfer_out') AND ($2::bigint IS NULL OR entry.id < $2)
+  FROM ledger_entries entry LEFT JOIN holding_transfers ON holding_transfers.id = ref_id
+  WHERE entry.account_id = $1 AND ($2::bigint IS NULL OR entry.id < $2)
+    AND (kind IN ('transfer_in', 'transfer_out') OR NOT is_cash AND kind = ANY('{${CAPITAL_KINDS}}'))
   ORDER BY entry.id DESC LIMIT $3`;
 export const unitTransfers = (db, accountId, { before = null, limit }) =>
   db.query(UNIT_TRANSFERS, [accountId, before, limit]);
@@ -41,11 +45,11 @@ export const symbolsHeldSince = async (db, since) => (await db.query(SYMBOLS_SIN
 
 // A row for each split, and one for all the trades after it. A paper account starts afresh when it is reset.
 const MOVED_TODAY = `
-  SELECT symbol, ratio, sum(qty) AS qty, sum(sign(qty) * amount) AS cost FROM (
+  SELECT symbol, ratio, sum(qty) AS qty, sum(${signedSql('amount')}) AS cost FROM (
     SELECT day.symbol, ratio, qty, amount, count(ratio) OVER (PARTITION BY day.symbol ORDER BY seq) AS splits
     FROM unnest($2::text[], $3::timestamptz[]) day (symbol, began_at)
     JOIN movements ON movements.symbol = day.symbol AND at >= day.began_at
-    WHERE account_id = $1 AND cause <> 'paper_reset' AND at >= (
+    WHERE account_id = $1 AND cause NOT IN ('paper_reset', 'capital_return') AND at >= (
       SELECT coalesce(max(effective_at), $4) FROM ledger_entries
       WHERE $5 AND account_id = $1 AND is_cash AND effective_at >= $4 AND kind = 'paper_balance')
   ) moved GROUP BY symbol, splits, ratio ORDER BY splits, ratio IS NULL`;

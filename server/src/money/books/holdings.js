@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { dec, max, sum, sumOf, toCents } from '#core/money';
-import { applyMovement, pickParcels, replayMovements, rescaleQty } from '#core/parcels/holding';
+import { applyMovement, pickParcels, replayMovements, rescaleQty, unitsMoved } from '#core/parcels/holding';
 import { ROWS } from './book.js';
 
 // Each change to a holding is a movement. Positions, parcels and disposals follow from the movements in order.
@@ -42,10 +42,16 @@ const movementsFrom = (book, symbol, at) =>
 export const heldBefore = (book, symbol, at) =>
   dec(book.position(symbol).qty).minus(sumOf(movementsFrom(book, symbol, at), 'qty'));
 
-/** Puts the newest movement ahead of those from its time on, its own split aside, and gives the last number in the new order. */
+/** The holding as it stood just before `at`, with its parcels. Needs `historyRows`. */
+export const holdingBefore = (book, symbol, at) =>
+  replayMovements(allOf(book, 'movements', symbol).filter(movement => new Date(movement.at) < at));
+
+const LEADING_KINDS = ['split', 'exchange', 'carry_in'];
+
+/** Puts the newest movement ahead of those from its time on, its own action's aside, and gives the last number in the new order. */
 function moveAhead(book, { symbol, at, seq, ref_id: refId }) {
   const later = movementsFrom(book, symbol, at).filter(
-    movement => movement.seq < seq && !(movement.kind === 'split' && movement.ref_id === refId),
+    movement => movement.seq < seq && !(LEADING_KINDS.includes(movement.kind) && movement.ref_id === refId),
   );
   later.forEach((movement, index) => book[ROWS].update('movements', movement, { seq: seq + 1 + index }));
   return seq + later.length;
@@ -60,9 +66,11 @@ function parcelsFor(book, { kind, symbol, lot }) {
 
 const knownCost = parcels => sum(parcels.map(parcel => parcel.cost_aud ?? 0)).toFixed();
 
-/** A transfer out keeps the parcels that left with it, which a change to the past can alter. */
+/** A movement keeps the parcels that left with it, which a change to the past can alter. */
 function noteCarried(book, movement, { carried }) {
-  if (carried) correctMovement(book, movement, { parcels: carried, amount_aud: knownCost(carried) });
+  if (!carried) return;
+  const cash = carried.length > 0 ? (movement.terms?.cash_aud ?? 0) : 0;
+  correctMovement(book, movement, { parcels: carried, amount_aud: dec(cash).plus(knownCost(carried)).toFixed() });
 }
 
 function move(book, kind, signedQty, details) {
@@ -169,17 +177,22 @@ export function joinSplits(book, splits, details) {
 export const correctMovement = (book, movement, changes) => book[ROWS].update('movements', movement, changes);
 export const removeMovement = (book, movement) => book[ROWS].remove('movements', movement);
 
+/** Adds a movement, given as its row, ahead of those `from` an instant on. Needs `historyRows`. */
+export function insertMovement(book, { symbol, parcels, ...row }, from = row.at) {
+  const { qty, last_seq: lastSeq } = book.position(symbol);
+  const movement = { ...scopeOf(book, symbol), ...row, parcels: parcels && withIds(parcels), seq: lastSeq + 1 };
+  book[ROWS].insert('movements', { method: book.account.parcel_method, ...movement });
+  book.postUnits(symbol, { qty, last_seq: moveAhead(book, { ...movement, at: from }) });
+}
+
 /**
  * Changes the tax cost of the parcels held at `at`, by a `cost_change` as core's `changedParcels` takes it. It has
  * a `symbol` and `cause`, and optionally a `ref_id`. Needs `historyRows`, and must be followed by `restate`.
  */
 export function changeCost(book, { symbol, at, ...change }) {
-  const { qty, last_seq: lastSeq } = book.position(symbol);
-  const movement = { ...scopeOf(book, symbol), ...change, kind: 'change_cost', qty: '0', at, seq: lastSeq + 1 };
-  book[ROWS].insert('movements', { ...movement, method: book.account.parcel_method });
   // A change for the time spent elsewhere follows the transfer that is made at its own instant.
   const from = change.cost_change.by === 'days_elsewhere' ? new Date(at.getTime() + 1) : at;
-  book.postUnits(symbol, { qty, last_seq: moveAhead(book, { ...movement, at: from }) });
+  insertMovement(book, { ...change, symbol, at, kind: 'change_cost', qty: '0' }, from);
 }
 
 /** Rebuilds a position, its parcels and its disposals after past movements were corrected or removed. */
@@ -189,7 +202,7 @@ export function restate(book, symbol, entry, changes) {
 
   let running = dec(0);
   for (const movement of movements) {
-    const moved = movement.kind === 'split' ? rescaleQty(running, movement.ratio).minus(running) : dec(movement.qty);
+    const moved = unitsMoved(movement, running);
     if (!moved.eq(movement.qty)) book[ROWS].update('movements', movement, { qty: moved.toFixed() });
     running = running.plus(moved);
   }

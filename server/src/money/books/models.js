@@ -69,6 +69,7 @@ export const models = {
     ratio: JSONB,
     cost_change: JSONB,
     parcels: JSONB,
+    terms: JSONB,
     ref_id: UUID,
     at: INSTANT,
     acquired_at: INSTANT,
@@ -84,6 +85,7 @@ export const models = {
     qty: DECIMAL,
     cost_aud: DECIMAL,
     cost_changes: JSONB,
+    origins: JSONB,
   }),
   Disposal: table('disposals', {
     movement_id: key(UUID),
@@ -95,6 +97,7 @@ export const models = {
     qty: DECIMAL,
     cost_aud: DECIMAL,
     cost_changes: JSONB,
+    origins: JSONB,
     proceeds_aud: DECIMAL,
   }),
   CommandKey: table('command_keys', { key: key(TEXT), digest: TEXT, at: INSTANT }),

@@ -1,4 +1,5 @@
 import { companyKey } from '#core/catalogue/holdings';
+import { ENDING_KINDS } from '#core/corporateActions/outcomes';
 import { tickerOf } from '#core/instruments/symbols';
 import { Refusal } from '#core/refusal';
 
@@ -6,7 +7,7 @@ import { Refusal } from '#core/refusal';
 
 async function delistingDates({ db }, symbols) {
   const actions = await db.models.CorporateAction.findAll({
-    where: { kind: ['delisting', 'symbol_change'], symbol: symbols },
+    where: { kind: ['delisting', 'symbol_change', ...ENDING_KINDS], symbol: symbols },
     order: ['seq'],
     raw: true,
   });

@@ -3,7 +3,7 @@ const REMAINS = `
     ARRAY(SELECT symbol FROM positions WHERE account_id = accounts.id AND qty <> 0 ORDER BY symbol) AS symbols,
     (SELECT count(*)::int FROM orders WHERE account_id = accounts.id AND ended_at IS NULL) AS open_orders,
     ARRAY(SELECT DISTINCT symbol FROM corporate_actions action
-          WHERE applied_at IS NULL AND kind IN ('dividend', 'distribution') AND 0 < (
+          WHERE applied_at IS NULL AND 0 < (
             SELECT sum(qty) FROM movements
             WHERE account_id = accounts.id AND symbol = action.symbol AND at < (terms ->> 'entitled_before')::timestamptz)) AS payers,
     (SELECT json_object_agg(currency, (available + held)::text ORDER BY currency) FROM cash_balances

@@ -1,6 +1,6 @@
 import { SYDNEY } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
-import { MOVEMENT_VALUE_AUD } from '#money/books';
+import { MOVEMENT_VALUE_AUD, signedSql } from '#money/books';
 
 const dayOf = instant => `(${instant} AT TIME ZONE '${SYDNEY}')::date`;
 const cents = amount => `coalesce(${amount} * 100, 0)::float8`;
@@ -61,10 +61,10 @@ export const nextAccountLacking = (db, monthEnd, afterId) => db.one(NEXT_LACKING
 // What the house covered of a purchase comes off its fees. A transfer counts at its value, and not at its cost.
 const TRADES = `
   SELECT ${dayOf('at')}::text AS date, symbol, sum(qty) AS qty,
-    ${cents('sum(value_aud) FILTER (WHERE qty > 0)')} AS bought, ${cents('sum(value_aud) FILTER (WHERE qty < 0)')} AS sold,
+    ${cents('sum(value_aud) FILTER (WHERE qty > 0)')} AS bought, ${cents('sum(value_aud) FILTER (WHERE qty <= 0)')} AS sold,
     ${cents("sum(value_aud) FILTER (WHERE kind = 'transfer_in')")} AS moved_in,
     ${cents("sum(value_aud) FILTER (WHERE kind = 'transfer_out')")} AS moved_out,
-    ${cents('sum(sign(qty) * amount - coalesce(costs, 0))')} AS traded,
+    ${cents(`sum(${signedSql('amount')} - coalesce(costs, 0))`)} AS traded,
     ${cents('sum(CASE WHEN covered = 0 THEN 0 ELSE round(amount / rate, 2) - amount_aud END - round(costs / rate, 2))')} AS fees
   FROM movements moved LEFT JOIN LATERAL (
     SELECT brokerage + fees + fx_fee + spread AS costs, covered, CASE WHEN symbol LIKE '%.AX' THEN 1 ELSE fx_rate END AS rate

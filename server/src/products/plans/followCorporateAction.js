@@ -28,7 +28,7 @@ export async function followCorporateAction(ctx, action) {
   const { kind, symbol } = action;
   const { Plan, Basket, Reinvestment } = ctx.db.models;
   if (kind === 'symbol_change') for (const Model of [Basket, Plan, Reinvestment]) await rename(ctx, Model, action);
-  if (kind !== 'delisting') return;
+  if (!action.ends_listing) return;
   const plans = await Plan.scope('living', { method: ['buying', symbol] }).findAll({ raw: true });
   await ctx.notifications.sendAll(plans.map(plan => delistedNotice(plan, symbol)));
 }

@@ -21,8 +21,8 @@ const CLAIM_CATCH_UPS = `
     WHERE catch_up = 'awaiting_cash' AND available >= amount LIMIT $1 FOR NO KEY UPDATE OF plans SKIP LOCKED)) RETURNING *`;
 export const claimCatchUps = (db, limit) => db.query(CLAIM_CATCH_UPS, [limit]);
 
-// A parcel has the id of the fill that opened it. Its AUD cost says how much of its order is left, whatever splits
-// have done to its units. A plan counts in its own currency, and a basket in AUD.
+// A parcel has the id of the fill that opened it, or its origin has. Its AUD cost says how much of its order is left,
+// whatever splits have done to its units. A plan counts in its own currency, and a basket in AUD.
 const HOLDINGS = `
   SELECT source_id, symbol, sum(qty) AS qty, sum(cost) AS cost FROM (
     SELECT source_id, parcels.symbol, sum(parcels.qty) AS qty,
@@ -33,7 +33,7 @@ const HOLDINGS = `
           SELECT orders.pay_total / nullif(sum(total_aud), 0) FROM fills WHERE order_id = orders.id AND NOT is_busted
         ) END AS paid_per_aud
       FROM fills JOIN orders ON orders.id = fills.order_id JOIN runs ON runs.id = orders.source_id
-      WHERE fills.id = parcels.id OFFSET 0
+      WHERE fills.id = coalesce((parcels.origins -> 0 ->> 'parcel_id')::uuid, parcels.id) OFFSET 0
     ) origin
     WHERE parcels.account_id = ANY($1::uuid[]) AND source_id = ANY($2::uuid[])
     GROUP BY source_id, parcels.symbol, order_id, paid_per_aud

@@ -81,6 +81,7 @@ export const reportsArea = {
     'books',
     'accounts',
     'onboarding',
+    'corporateActions',
     'crypto',
   ],
   models,

@@ -51,19 +51,20 @@ const IS_YIELD = "contra IN ('yield', 'tax_withheld') AND ref_id IS NULL";
 // Yield is paid at midnight, so its rate is the one that closed the day before.
 const RATE_OF_YIELD = closingRate(`${DAY} - 1`);
 const RATE_OF_ENTRY = `CASE WHEN asset = 'AUD' THEN NULL WHEN ${IS_YIELD} THEN ${RATE_OF_YIELD} ELSE coalesce(
-  ${['fills', 'transfers', 'income'].map(table => `(SELECT fx_rate FROM ${table} WHERE id = page.ref_id)`)}, ${closingRate(DAY)}) END`;
+  ${['fills', 'transfers', 'income'].map(table => `(SELECT fx_rate FROM ${table} WHERE id = page.ref_id)`)},
+  (SELECT (terms ->> 'fx_rate')::numeric FROM corporate_actions WHERE id = page.ref_id), ${closingRate(DAY)}) END`;
 
 // Only the pack lists each line. For the screen the database adds up like lines first.
 const UNITS_LISTED = `${selectTransactions('page')} ORDER BY at, symbol, seq`;
 const UNITS_SUMMED = `SELECT symbol, kind, cause, count(*)::int AS lines, sum(qty) AS qty, sum(amount_aud) AS amount_aud,
   max(at) AS at, max(at) AS reached FROM page GROUP BY symbol, kind, cause ORDER BY reached`;
-const CASH_LISTED = `SELECT id, asset AS currency, contra, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached,
+const CASH_LISTED = `SELECT id, asset AS currency, contra, kind, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached,
   ${RATE_OF_ENTRY} AS fx_rate, ${approverNameSql('page.ref_id')} AS approver FROM page ORDER BY id`;
-const CASH_SUMMED = `SELECT asset AS currency, contra, sum(amount) AS amount, max(effective_at) AS at,
-  max(id) AS reached FROM page GROUP BY asset, contra ORDER BY reached`;
+const CASH_SUMMED = `SELECT asset AS currency, contra, kind, sum(amount) AS amount, max(effective_at) AS at,
+  max(id) AS reached FROM page GROUP BY asset, contra, kind ORDER BY reached`;
 const UNITS_HELD = 'SELECT symbol AS asset, sum(qty) AS amount, max(at) AS reached FROM page GROUP BY 1 ORDER BY 3';
 const CASH_HELD = 'SELECT asset, sum(amount) AS amount, max(id) AS reached FROM page GROUP BY 1 ORDER BY 3';
-const SOLD = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, cost_changes, proceeds_aud, disposed_at AS reached
+const SOLD = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, cost_changes, origins, proceeds_aud, disposed_at AS reached
   FROM page ORDER BY disposed_at, symbol, acquired_at, movement_id, parcel_id`;
 
 const MOVEMENTS = { table: 'movements', time: 'at' };
@@ -126,10 +127,10 @@ export const movementsBetween = (job, symbol, from, until) =>
   job.query(MOVED, [job.subject.account.id, symbol, from, until]);
 
 const CHANGED_PARCELS = `
-  SELECT symbol, acquired_at, NULL::timestamptz AS disposed_at, qty, cost_aud, cost_changes FROM parcels WHERE account_id = $1
-  UNION ALL SELECT symbol, acquired_at, disposed_at, qty, cost_aud, cost_changes FROM disposals WHERE account_id = $1
-  UNION ALL SELECT symbol, gone.acquired_at, NULL, gone.qty, cost_aud, cost_changes
-  FROM movements, jsonb_to_recordset(parcels) gone (acquired_at timestamptz, qty numeric, cost_aud numeric, cost_changes jsonb)
+  SELECT symbol, acquired_at, NULL::timestamptz AS disposed_at, qty, cost_aud, cost_changes, origins FROM parcels WHERE account_id = $1
+  UNION ALL SELECT symbol, acquired_at, disposed_at, qty, cost_aud, cost_changes, origins FROM disposals WHERE account_id = $1
+  UNION ALL SELECT symbol, gone.acquired_at, NULL, gone.qty, cost_aud, cost_changes, origins
+  FROM movements, jsonb_to_recordset(parcels) gone (acquired_at timestamptz, qty numeric, cost_aud numeric, cost_changes jsonb, origins jsonb)
   WHERE account_id = $1 AND kind = 'transfer_out'`;
 /** The parcels whose cost has been changed, whether they are held, sold or transferred out. */
 export const changedParcels = job =>

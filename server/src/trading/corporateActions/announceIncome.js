@@ -9,8 +9,8 @@ async function tellEntitled(ctx, action, noticeFor) {
     ...noticeFor(qty),
   }));
   await ctx.notifications.sendAll(notices);
-  for (const { user_id, account_id } of notices)
-    ctx.bus.publish('user_event', { user_id, event: 'account_update', payload: { account_id } });
+  const accountIds = notices.map(notice => notice.account_id);
+  await ctx.access.emit(accountIds, 'account_update');
 }
 
 function announce(ctx, action) {

@@ -1,8 +1,11 @@
+import { CAPITAL_KINDS, ENDING_KINDS, kindInWords } from '#core/corporateActions/outcomes';
 import { inBatches } from '#platform/runtime';
+import { capitalCommands, fixTerms } from './capital/commands.js';
 import { holdingCommands } from './changeHoldings.js';
-import { cutOffOf, isDated } from './dates.js';
+import { cutOffOf, hasExDate, isDated } from './dates.js';
 import { incomeCommands, isIncome } from './payIncome.js';
 import { priceSplit } from './priceSplit.js';
+import { restateAll } from './restateActions.js';
 import { addMissingTerms, isHeldForExercise } from './sql.js';
 
 const ACCOUNTS_AT_ONCE = 200;
@@ -15,7 +18,7 @@ const haltOf = ({ id, symbol, terms }) => ({
 /** The halt starts by the clock, so nothing trades between an action falling due and its being applied, even after downtime. */
 export async function haltWhenDue(ctx, action) {
   const { scope: scopes, source } = haltOf(action);
-  const reason = `a ${action.kind.replace('_', ' ')} is being applied`;
+  const reason = `a ${kindInWords(action.kind)} is being applied`;
   for (const scope of scopes) await ctx.controls.setHalt({ scope, source, reason, at: action.due_at });
 }
 
@@ -42,6 +45,11 @@ async function outdatedOrders(ctx, { symbol, terms }, repricedAt) {
   return repricedAt ? orders.filter(order => !stands(order)) : orders;
 }
 
+async function commandsOf(ctx, action, prices) {
+  if (CAPITAL_KINDS.includes(action.kind)) return capitalCommands(ctx, await fixTerms(ctx, action));
+  return isIncome(action) ? incomeCommands(ctx, action) : holdingCommands(ctx, action, prices);
+}
+
 async function applyToHoldings(ctx, due) {
   const { id, kind, symbol, date, terms } = due;
   const isSplit = kind === 'split';
@@ -56,8 +64,10 @@ async function applyToHoldings(ctx, due) {
   // The price of a fraction is fixed once, so that every holder gets the same.
   const action = isSplit ? await addMissingTerms(ctx.db, id, { price: prices.priceThen }) : due;
   const change = {
-    ...{ id, kind, symbol, date, new_symbol: terms.new_symbol, is_retirement: terms.is_retirement, ratio: terms.ratio },
-    cut_off: isSplit && isDated(action) ? cutOffOf(ctx, action) : null,
+    ...{ id, kind, symbol, date, new_symbol: terms.new_symbol, is_retirement: terms.is_retirement },
+    ends_listing: kind === 'delisting' || ENDING_KINDS.includes(kind),
+    ratio: isSplit ? terms.ratio : undefined,
+    cut_off: hasExDate(action) && isDated(action) ? cutOffOf(ctx, action) : null,
     new_prices_from: prices.newPricesFrom ?? null,
     repriced_at: prices.repricedAt ?? null,
   };
@@ -65,7 +75,7 @@ async function applyToHoldings(ctx, due) {
   const effectiveAt = change.cut_off ?? new Date(ctx.clock.now().getTime() + 1);
   await ctx.hooks.beforeCorporateAction(change);
   if (terms.new_symbol) await ctx.instruments.upsert([{ ...ctx.instruments.get(symbol), symbol: terms.new_symbol }]);
-  await runOnce(ctx, `action ${id}`, await holdingCommands(ctx, action, prices));
+  await runOnce(ctx, `action ${id}`, await commandsOf(ctx, action, prices));
   await ctx.db.transaction(async () => {
     await liftHalt(ctx, action);
     if (!(await markApplied(ctx, action))) return;
@@ -81,21 +91,22 @@ async function applyToHoldings(ctx, due) {
   return true;
 }
 
-/** Takes a due action as far as it can go now. Says whether it is finished. */
-export async function applyAction(ctx, action) {
-  if (!isIncome(action)) return applyToHoldings(ctx, action);
-  await runOnce(ctx, `action ${action.id}`, await incomeCommands(ctx, action));
+/** Trading goes on, since the units that are entitled were settled at a cut-off. */
+async function applyToEntitled(ctx, action) {
+  await runOnce(ctx, `action ${action.id}`, await commandsOf(ctx, action));
   await markApplied(ctx, action);
   return true;
+}
+
+/** Takes a due action as far as it can go now. Says whether it is finished. */
+export async function applyAction(ctx, action) {
+  const isFinished = await (action.terms.entitled_before ? applyToEntitled : applyToHoldings)(ctx, action);
+  if (isFinished && CAPITAL_KINDS.includes(action.kind)) await restateAll(ctx);
+  return isFinished;
 }
 
 /** One action a symbol at a time, in order, since each builds on the holdings that the last one left. */
 export async function nextDue({ db }, now) {
   const due = await db.models.CorporateAction.scope('pending', { method: ['dueBy', now] }).findAll({ raw: true });
-  const busy = new Set();
-  return due.filter(({ symbol }) => {
-    const isNext = !busy.has(symbol);
-    busy.add(symbol);
-    return isNext;
-  });
+  return due.filter(({ symbol }, index) => symbol !== due[index - 1]?.symbol);
 }

@@ -1,7 +1,6 @@
+import { splitUnits } from '#core/corporateActions/outcomes';
 import { formatMoney, formatQty } from '#core/format';
 import { dec, toCents } from '#core/money';
-import { sizeDown } from '#core/orders/sizes';
-import { rescaleQty } from '#core/parcels/holding';
 import { pathTo } from '#core/paths';
 import { inAud } from '#core/valuation';
 import { dispose, heldBefore, historyRows, holdingRows, split } from '#money/books';
@@ -10,13 +9,6 @@ import { cutOffOf, isDated } from './dates.js';
 import { renameHolding, renameRows } from './renameHolding.js';
 import { lastMovedAt, touchedAccounts } from './sql.js';
 import { tellHolder } from './tellHolder.js';
-
-/** What a split makes of `qty` units: those that are `kept`, and the `fraction` that cannot be traded and is paid in cash. */
-export function splitUnits(qty, ratio, instrument) {
-  const rescaled = rescaleQty(qty, ratio);
-  const kept = sizeDown(instrument, rescaled);
-  return { kept, fraction: rescaled.minus(kept) };
-}
 
 function payOut(book, { instrument, action, fxRate, timing }, qty, entry) {
   if (!action.terms.price || qty.lte(0)) return '';

@@ -8,5 +8,8 @@ export const startOfDay = (symbol, date) => instantAt(date, '00:00', MARKET_ZONE
 export const cutOffOf = ({ controls }, { symbol, date }) =>
   marketOf(symbol) === 'US' ? controls.calendar().tradeDateStart('US', date) : startOfDay(symbol, date);
 
+/** Whether the units go on trading without it, from its date. */
+export const hasExDate = ({ kind }) => ['split', 'demerger'].includes(kind);
+
 /** A change that was entered without a date applies to whatever is held when it is applied. */
 export const isDated = action => Boolean(action.terms.trades_from);

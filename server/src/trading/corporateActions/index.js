@@ -1,14 +1,15 @@
 import { accountPages } from '#platform/db';
 import { announceIncome } from './announceIncome.js';
 import { applyAction, nextDue } from './applyAction.js';
+import { notePastTrade } from './changedTrades.js';
 import { models } from './models.js';
 import { corporateActionOperations } from './operations.js';
 import { planChange } from './planAction.js';
 import { recordAction } from './recordAction.js';
-import { notePastTrade, restateIncome } from './restateIncome.js';
+import { restateActions, restateAll } from './restateActions.js';
 import { reverseAction } from './reverseAction.js';
 import { addCorporateActionRoutes } from './routes.js';
-import { splitsSince } from './sql.js';
+import { readSplitsSince, restateFractions } from './splitFractions.js';
 
 export { renameHolding, renameRows } from './renameHolding.js';
 
@@ -43,7 +44,7 @@ function setup(ctx) {
     waitsAfterRestore: true,
     run: now => announceIncome(ctx, now),
   });
-  ctx.jobs.add({ name: 'restate_income', everyMs: 5000, run: now => restateIncome(ctx, now) });
+  ctx.jobs.add({ name: 'restate_income', everyMs: 5000, run: now => restateActions(ctx, now) });
 
   ctx.hooks.on({
     exportUser: user => ({ income: accountPages(db, Income, user) }),
@@ -55,7 +56,11 @@ function setup(ctx) {
 
   return {
     finishDue,
-    splitsSince: (symbol, tradedAt) => splitsSince(db, symbol, tradedAt),
+    splitsSince: (symbol, tradedAt) => readSplitsSince(ctx, symbol, tradedAt),
+    hasEnded: symbol => ctx.instruments.get(symbol).state === 'delisted' && !ctx.instruments.get(symbol).underlying,
+    restateFractions: (book, symbol, splits) => restateFractions(ctx, book, symbol, splits),
+    /** Brings an account's past actions up to date with whatever has changed before them. */
+    restate: accountId => restateAll(ctx, accountId),
     /** Moves a delisted instrument to `newSymbol`, so that another can take its own. Says whether that is done. */
     async retire(symbol, newSymbol) {
       const planned = planChange(ctx, 'symbol_change', { symbol }, { new_symbol: newSymbol, is_retirement: true });
@@ -68,7 +73,6 @@ export const corporateActionsArea = {
   name: 'corporateActions',
   needs: [
     'db',
-    'bus',
     'jobs',
     'http',
     'exceptions',

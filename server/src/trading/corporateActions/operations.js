@@ -1,31 +1,18 @@
-import { givenDate } from '#core/calendar/schemas';
-import { PRICE_PLACES } from '#core/money';
 import { found, Refusal } from '#core/refusal';
-import { id, positiveDecimal, symbol, z } from '#platform/http';
+import { id, symbol, z } from '#platform/http';
 import { announceWithdrawal } from './announceIncome.js';
 import { liftHalt } from './applyAction.js';
+import { capitalOperations } from './capital/operations.js';
 import { importedDividendOperations } from './importedOperations.js';
-import { isIncome } from './payIncome.js';
+import { effective, newSymbol, payment, percent, price, recording, target, units } from './inputs.js';
 import { checkNotConfirmedFromFile, planDelisting, planDividend, planSplit, planSymbolChange } from './planAction.js';
-import { previewAction } from './previewAction.js';
-import { nameOf, recordAction } from './recordAction.js';
+import { nameOf } from './recordAction.js';
 import { previewReversal, reverseAction } from './reverseAction.js';
 import { withdrawUnlessDue } from './sql.js';
 
-const day = givenDate();
-const price = positiveDecimal(PRICE_PLACES);
-const units = z.coerce.number().int().min(1).max(1_000_000);
-const percent = z.coerce.string().regex(/^(100|\d{1,2}(\.\d{1,6})?)$/, 'must be a percentage from 0 to 100');
-const target = { symbol: symbol.describe('The share or ETF') };
-const effective = {
-  date: day.optional().describe("The day it takes effect, in the market's zone (default: at once). It may be past."),
-};
-
 const dividendInput = z.object({
   ...target,
-  amount: price.describe("Cash for each unit, in the instrument's currency"),
-  ex_date: day.describe('Units held before this day are entitled'),
-  pay_date: day.optional().describe('The day it is paid (default: today)'),
+  ...payment,
   franked_pct: percent.optional().describe('The part that is franked (ASX only)'),
   company_tax_pct: z.enum(['25', '30']).optional().describe('The tax rate behind the franking credits (default: 30)'),
   withholding_pct: percent
@@ -40,18 +27,10 @@ const dividendInput = z.object({
     .describe('Pay it even if it is over 20% of the price, or is close to one confirmed from a file'),
 });
 
-const recording = (plan, checkIsNew = () => {}) => ({
-  async preview(ctx, input) {
-    await checkIsNew(ctx, input);
-    return previewAction(ctx, await plan(ctx, input));
-  },
-  run: async (ctx, input) => recordAction(ctx, await plan(ctx, input), () => checkIsNew(ctx, input)),
-});
-
 async function findReversible({ db }, actionId) {
   const action = found(await db.models.CorporateAction.findByPk(actionId, { lock: true }), 'Corporate action');
   const refuse = why => new Refusal('wrong_state', `${nameOf(action)} ${why}`);
-  if (!isIncome(action) && action.kind !== 'delisting') throw refuse('is not a payment, so it cannot be reversed');
+  if (['split', 'symbol_change'].includes(action.kind)) throw refuse('cannot be reversed. Enter its opposite instead.');
   if (!action.applied_at) throw refuse('has not been paid. Until it is due, it can be withdrawn.');
   if (action.reversal_reason) throw refuse('is already reversed');
   return action;
@@ -78,8 +57,8 @@ export const corporateActionOperations = [
     summary: 'Carry holdings, plans and alerts over to a new symbol',
     positional: ['symbol', 'new_symbol'],
     input: z.object({
-      ...target,
-      new_symbol: symbol.regex(/^[A-Z0-9.]+$/, 'must be letters, digits and dots').describe('Its new symbol'),
+      symbol: symbol.describe('The share, ETF or coin'),
+      new_symbol: newSymbol.describe('Its new symbol'),
       ...effective,
     }),
     ...recording(planSymbolChange),
@@ -91,7 +70,7 @@ export const corporateActionOperations = [
     input: z.object({
       ...target,
       ...effective,
-      price: price.optional().describe('Cash paid for each unit, as in a takeover'),
+      price: price.optional().describe('Cash paid for each unit, as in a takeover for cash alone'),
     }),
     ...recording(planDelisting),
   },
@@ -103,9 +82,10 @@ export const corporateActionOperations = [
     ...recording(planDividend, checkNotConfirmedFromFile),
   },
   ...importedDividendOperations(dividendInput),
+  ...capitalOperations,
   {
     name: 'reverse-action',
-    summary: 'Take back a dividend, distribution or delisting that was entered wrongly',
+    summary: 'Undo a corporate action that was entered wrongly, other than a split or symbol change',
     positional: ['id'],
     input: z.object({
       id: id.describe("The action's id"),
@@ -118,8 +98,10 @@ export const corporateActionOperations = [
         await ctx.dividends.removeConfirmed(input.id);
         return reversible.update({ reversal_reason: input.reason });
       });
-      await reverseAction(ctx, action);
-      return { subject: action.symbol, message: `${nameOf(action)} is reversed, and its holders have been told.` };
+      const state = (await reverseAction(ctx, action))
+        ? 'is reversed, and its holders have been told'
+        : 'will be reversed once the venue has cancelled the open sales of its units';
+      return { subject: action.symbol, message: `${nameOf(action)} ${state}.` };
     },
   },
   {

@@ -1,31 +1,39 @@
 import { Op } from 'sequelize';
 import { MARKET_ZONES } from '#core/calendar/calendar';
 import { dateIn } from '#core/calendar/dates';
+import { CAPITAL_KINDS, kindInWords } from '#core/corporateActions/outcomes';
 import { formatPrice } from '#core/format';
 import { marketOf } from '#core/instruments/symbols';
 import { isSamePayment } from '#core/market/dividendHistory';
 import { unitsOf } from '#core/market/splitPrices';
 import { percentOf } from '#core/money';
 import { found, Refusal } from '#core/refusal';
-import { cutOffOf, startOfDay } from './dates.js';
+import { cutOffOf, hasExDate, startOfDay } from './dates.js';
 import { priceSplit } from './priceSplit.js';
 import { lastMovedAt } from './sql.js';
 
 // Each plan checks an operator's input and gives the action that it asks for, without recording it.
 
 const USUAL_PAYMENT_PCT = 20;
+const SECURITIES = { classes: ['share', 'etf'], name: 'shares and ETFs' };
+const COINS = { classes: ['crypto'], name: 'coins' };
+const APPLIES_TO = {
+  symbol_change: { classes: ['share', 'etf', 'crypto'], name: 'shares, ETFs and coins' },
+  chain_split: COINS,
+  airdrop: COINS,
+};
 
-const invalid = message => new Refusal('invalid_request', message);
+export const invalid = message => new Refusal('invalid_request', message);
 
-function listedSecurity(ctx, symbol) {
+function listedSecurity(ctx, symbol, { classes, name } = SECURITIES) {
   const instrument = found(ctx.instruments.get(symbol), symbol);
-  if (!['share', 'etf'].includes(instrument.class)) throw invalid('Corporate actions apply to shares and ETFs');
+  if (!classes.includes(instrument.class)) throw invalid(`This action applies to ${name}`);
   return { ...instrument, today: dateIn(ctx.clock.now(), MARKET_ZONES[instrument.market]) };
 }
 
 export function planChange(ctx, kind, { symbol, date }, terms) {
-  const { today, state, market } = listedSecurity(ctx, symbol);
-  if (state === 'delisted' && kind !== 'delisting' && !terms.is_retirement)
+  const { today, state, market } = listedSecurity(ctx, symbol, APPLIES_TO[kind]);
+  if (state === 'delisted' && !['delisting', 'worthless'].includes(kind) && !terms.is_retirement)
     throw invalid(`${symbol} is no longer listed`);
   if (!date) return { kind, symbol, date: today, terms, due_at: ctx.clock.now() };
   const start = startOfDay(symbol, date);
@@ -34,17 +42,19 @@ export function planChange(ctx, kind, { symbol, date }, terms) {
     symbol,
     date,
     terms: { ...terms, trades_from: ctx.controls.calendar().sessionFor({ market }, start).opensAt },
-    due_at: kind === 'split' ? cutOffOf(ctx, { symbol, date }) : start,
+    due_at: hasExDate({ kind }) ? cutOffOf(ctx, { symbol, date }) : start,
   };
 }
 
-/** A later payment or split was worked out on units that this split would change. */
+/** A later action was worked out on units that this split would change. */
 async function checkNothingFollows({ db }, { symbol, date }) {
-  const where = { symbol, kind: ['split', 'dividend', 'distribution'], date: { [Op.gt]: date } };
+  const where = { symbol, kind: ['split', 'dividend', 'distribution', ...CAPITAL_KINDS], date: { [Op.gt]: date } };
   const later = await db.models.CorporateAction.scope('standing').findOne({ where, raw: true });
   if (!later) return;
   const remedy = later.kind === 'split' ? 'Splits must be entered in order' : `Reverse it first: its id is ${later.id}`;
-  throw invalid(`The ${later.kind} of ${later.date} was applied to units that this split would change. ${remedy}.`);
+  throw invalid(
+    `The ${kindInWords(later.kind)} of ${later.date} was applied to units that this split would change. ${remedy}.`,
+  );
 }
 
 /** Without a date, units that were bought at the new price would be split again. */

@@ -1,12 +1,13 @@
 import { Op } from 'sequelize';
 import { formatSydneyTime, sydneyDate } from '#core/calendar/dates';
+import { kindInWords } from '#core/corporateActions/outcomes';
 import { Refusal } from '#core/refusal';
 import { announceIncome } from './announceIncome.js';
 import { applyAction, haltWhenDue, nextDue } from './applyAction.js';
 import { isIncome } from './payIncome.js';
 
 export const nameOf = ({ kind, symbol, date, is_special: isSpecial }) =>
-  `The ${isSpecial ? 'special ' : ''}${kind.replace('_', ' ')} of ${symbol} on ${date}`;
+  `The ${isSpecial ? 'special ' : ''}${kindInWords(kind)} of ${symbol} on ${date}`;
 
 async function idOfSameAction({ db }, { kind, symbol, date, is_special = false }) {
   const where = { kind, symbol, date, is_special, reversed_at: null };
@@ -55,7 +56,8 @@ export async function recordAction(ctx, planned, checkIsNew) {
     await checkIsNew?.();
     const [added] = await ctx.db.insertRows('corporate_actions', [planned], 'ON CONFLICT DO NOTHING RETURNING *');
     if (!added) throw alreadyRecorded(planned, await idOfSameAction(ctx, planned));
-    await (isIncome(added) ? addToHistory : haltWhenDue)(ctx, added);
+    if (isIncome(added)) await addToHistory(ctx, added);
+    if (!added.terms.entitled_before) await haltWhenDue(ctx, added);
     return added;
   });
   await ctx.controls.load();

@@ -1,11 +1,18 @@
+import { CAPITAL_KINDS, ENDING_KINDS } from '#core/corporateActions/outcomes';
 import { formatMoney } from '#core/format';
 import { dec, sumOf } from '#core/money';
 import { pathTo } from '#core/paths';
 import { historyRows, removeMovement, restate } from '#money/books';
 import { venueFor } from '#trading/orders';
 import { runOnce } from './applyAction.js';
+import { cashOf } from './capital/bookOutcome.js';
+import { capitalCommands } from './capital/commands.js';
 import { incomeRows, isIncome, standingIncome, takeBackIncome } from './payIncome.js';
+import { restateAll } from './restateActions.js';
+import { withNamesNow } from './sql.js';
 import { tellHolder } from './tellHolder.js';
+
+const DELISTING_KINDS = ['delisting', ...ENDING_KINDS];
 
 const withAccounts = (Model, where) => Model.findAll({ where, include: 'account', raw: true, nest: true });
 
@@ -39,7 +46,7 @@ const PAYOUT = {
 };
 
 async function relist({ db, instruments }, { id, symbol }) {
-  const where = { kind: ['delisting', 'symbol_change'], symbol };
+  const where = { kind: [...DELISTING_KINDS, 'symbol_change'], symbol };
   const endings = await db.models.CorporateAction.scope('standing').findAll({ where, raw: true });
   if (endings.every(ending => ending.id === id)) await instruments.upsert([{ symbol, state: 'active' }]);
 }
@@ -47,16 +54,33 @@ async function relist({ db, instruments }, { id, symbol }) {
 const paymentKindOf = action => (isIncome(action) ? INCOME : PAYOUT);
 
 export async function previewReversal(ctx, action) {
-  const paid = (await paymentKindOf(action).payments(ctx, action)).filter(({ account }) => account.type !== 'paper');
-  const total = sumOf(paid, isIncome(action) ? 'gross' : 'amount');
-  return { holders: paid.length, total, currency: ctx.instruments.get(action.symbol).currency };
+  const isCapital = CAPITAL_KINDS.includes(action.kind);
+  const all = await (isCapital
+    ? withAccounts(ctx.db.models.Movement, { ref_id: action.id })
+    : paymentKindOf(action).payments(ctx, action));
+  const paid = all.filter(({ account }) => account.type !== 'paper');
+  return {
+    holders: new Set(paid.map(payment => payment.account_id)).size,
+    total: isCapital ? cashOf(paid) : sumOf(paid, isIncome(action) ? 'gross' : 'amount'),
+    currency: ctx.instruments.get(action.symbol).currency,
+  };
 }
 
-/** Takes back what an action paid, by entries of the payment's own date. It is safe to repeat. */
-export async function reverseAction(ctx, action) {
-  const { id, kind, symbol, reversal_reason: reason } = action;
+/** Null while the venue still has sales of the units that are to be taken back. */
+async function capitalReversals(ctx, { id }) {
+  const action = await withNamesNow(ctx.db, id);
+  const commands = await capitalCommands(ctx, action);
+  if (!action.into_now) return commands;
+  const where = { symbol: action.into_now, side: 'sell', account_id: commands.map(({ account }) => account.id) };
+  const openSales = () => ctx.db.models.Order.scope('open', 'head').findAll({ where });
+  await ctx.orders.cancel(await openSales(), 'action_reversed');
+  return (await openSales()).length > 0 ? null : commands;
+}
+
+async function paymentReversals(ctx, action) {
+  const { kind, symbol, reversal_reason: reason } = action;
   const { payments, rows, takeBack } = paymentKindOf(action);
-  const commands = (await payments(ctx, action)).map(payment => ({
+  return (await payments(ctx, action)).map(payment => ({
     account: payment.account,
     load: rows(payment, action),
     mayOverdraw: true,
@@ -72,8 +96,17 @@ export async function reverseAction(ctx, action) {
       });
     },
   }));
+}
+
+/** Undoes an action, by entries of its own date. It is safe to repeat, and says whether it is finished. */
+export async function reverseAction(ctx, action) {
+  const { id, kind } = action;
+  const isCapital = CAPITAL_KINDS.includes(kind);
+  const commands = await (isCapital ? capitalReversals : paymentReversals)(ctx, action);
+  if (!commands) return false;
   await runOnce(ctx, `reverse action ${id}`, commands);
-  if (kind === 'delisting') await relist(ctx, action);
+  if (DELISTING_KINDS.includes(kind)) await relist(ctx, action);
   await ctx.db.models.CorporateAction.update({ reversed_at: ctx.clock.now() }, { where: { id, reversed_at: null } });
+  if (isCapital) await restateAll(ctx);
   return true;
 }

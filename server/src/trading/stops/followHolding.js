@@ -1,3 +1,4 @@
+import { kindInWords } from '#core/corporateActions/outcomes';
 import { formatQty } from '#core/format';
 import { dec } from '#core/money';
 import { predatesSplit, rescaleStop } from '#core/stops/split';
@@ -48,7 +49,7 @@ export function rescaleStops(ctx, book, symbol, split) {
 /** The symbol is halted by then, so no stop is set or fired meanwhile. */
 export async function cancelForAction(ctx, { kind, symbol }) {
   if (kind === 'split') return;
-  const reason = `${symbol} had a ${kind.replace('_', ' ')}, which ends its stops. Set a new one if you still want it.`;
+  const reason = `${symbol} had a ${kindInWords(kind)}, which ends its stops. Set a new one if you still want it.`;
   const heads = await headsHolding(ctx.db, symbol);
   await actOnEach(ctx, heads, stop => dec(stop.row.held).gt(0) && stop.cancelAndTell(reason));
   if (heads.length > 0 && (await headsHolding(ctx.db, symbol)).length > 0)

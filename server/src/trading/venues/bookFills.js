@@ -58,7 +58,7 @@ function figuresOf({ row, trade }, earlier, fill) {
   return { ...units, ...chargeFill(trade, earlier, { ...fill, ...units }, row.max_total) };
 }
 
-function moveUnits(order, fill, splits) {
+function moveUnits(order, fill, splits, isBeforeEnd = false) {
   const { book, row } = order;
   if (dec(fill.qty).eq(0)) return;
   const details = { symbol: row.symbol, contra: row.venue, description: describeFill(order, fill) };
@@ -69,7 +69,7 @@ function moveUnits(order, fill, splits) {
     ...details,
     id: fill.id,
     qty: earlier.reduce((qty, { ratio }) => rescaleQty(qty, ratio), fill.qty),
-    isBackdated: later.length > 0,
+    isBackdated: later.length > 0 || isBeforeEnd,
     amount: fill.total,
     amountAud: fill.total_aud,
     fxRate: fill.fx_rate,
@@ -80,7 +80,7 @@ function moveUnits(order, fill, splits) {
 }
 
 /** Books one new fill: its cash, units and parcel. `fxRate` is that of its own time, and `splits` are those since. */
-export function bookFill(ctx, order, { at, ...traded }, { fxRate, splits, isLate }) {
+export function bookFill(ctx, order, { at, ...traded }, { fxRate, splits, isLate, isBeforeEnd }) {
   const priced = { ...traded, residue: '0', fx_rate: fxRate ?? order.row.estimate.fx_rate };
   const figures = figuresOf(order, standingFills(order), priced);
   const fill = order.book.insert('fills', {
@@ -93,7 +93,8 @@ export function bookFill(ctx, order, { at, ...traded }, { fxRate, splits, isLate
     settles_on: settlementOf(ctx, order, at).date,
   });
   postCash(ctx, order, figures, { fill });
-  moveUnits(order, fill, splits);
+  moveUnits(order, fill, splits, isBeforeEnd);
+  ctx.corporateActions.restateFractions(order.book, order.row.symbol, splits);
   if (isLate) ctx.hooks.onPastTradeChanged(order.book, order.row.symbol, at);
   order.apply('fills_booked', { fills: standingFills(order) });
   return fill;
@@ -134,6 +135,7 @@ export function amendFill(ctx, order, fill, changes, splits) {
   const description = prefix + describeFill(order, amended);
   postCash(ctx, order, difference, { fill: amended, prefix });
   restate(book, row.symbol, { contra: row.venue, kind: 'trade', description, refId: order.id, effectiveAt: fill.ts });
+  ctx.corporateActions.restateFractions(book, row.symbol, splits);
   ctx.hooks.onPastTradeChanged(book, row.symbol, fill.ts);
   order.apply('fills_booked', { fills: standingFills(order) });
   return amended;

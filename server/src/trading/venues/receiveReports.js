@@ -64,7 +64,8 @@ export async function receiveReports(ctx, venue, received, alongside) {
   for (const head of rows) {
     const executions = executionsOf.get(head.id);
     const factsOf = await lookUpFacts(ctx, head, [...(head.parked_reports ?? []), ...executions]);
-    const restates = report => report.kind !== 'fill' || factsOf(report).splits.length > 0;
+    const restates = report =>
+      report.kind !== 'fill' || factsOf(report).splits.length > 0 || factsOf(report).isBeforeEnd;
     // Of two reports of one execution, the first may be parked and the second release it.
     const mayHaveParked =
       head.parked_reports !== null || new Set(executions.map(report => report.exec_id)).size < executions.length;

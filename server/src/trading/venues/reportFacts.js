@@ -13,6 +13,8 @@ export async function lookUpFacts(ctx, head, reports) {
     const countedAt = new Date(Math.min(at, head.ended_at ?? at));
     known.set(time, {
       isLate,
+      // A takeover or the like may have taken the units since.
+      isBeforeEnd: Boolean(isLate) && ctx.corporateActions.hasEnded(head.symbol),
       fxRate: await ctx.prices.fxRateAt(at),
       splits: isLate ? await ctx.corporateActions.splitsSince(head.symbol, countedAt) : [],
     });

@@ -1,3 +1,4 @@
+import { CAPITAL_KINDS } from '#core/corporateActions/outcomes';
 import { agree, cashEntriesOf } from './agree.js';
 
 const INCOME_LEGS = `
@@ -10,6 +11,10 @@ const PAYMENTS = `
   FROM corporate_actions
   WHERE kind IN ('dividend', 'distribution') AND applied_at IS NOT NULL AND reversal_reason IS NULL`;
 const SPLITS = 'SELECT action_id AS id, symbol, applied_at, effective_at AS cut_off FROM price_splits';
+
+const CAPITAL_ACTIONS = `
+  SELECT id, kind, symbol, applied_at, terms, coalesce(terms ->> 'entitled_before', terms ->> 'effective_at')::timestamptz AS cut_off
+  FROM corporate_actions WHERE kind = ANY('{${CAPITAL_KINDS}}') AND applied_at IS NOT NULL AND reversal_reason IS NULL`;
 
 /** What each account `held` at each action's cut-off. A holding that was restated or renamed afterwards proves nothing. */
 const holdersOf = actions => `
@@ -49,6 +54,22 @@ export const ACTION_CHECKS = {
       LEFT JOIN movements ON (movements.account_id, movements.symbol, ref_id, kind) = (holder.account_id, holder.symbol, holder.id, 'split')
     WHERE held <> 0 GROUP BY holder.account_id, holder.symbol, holder.id HAVING count(ref_id) <> 1`,
 
+  'every holding got what its capital action gives': `
+    SELECT holder.account_id, format('%s: action %s did not give what %s units are due', holder.symbol, holder.id, trim_scale(due.qty)) AS problem
+    FROM (${holdersOf(CAPITAL_ACTIONS)}) holder JOIN accounts ON accounts.id = account_id AND type <> 'paper',
+      LATERAL (SELECT coalesce(sum((terms ->> 'cash')::numeric), 0) AS cash, -sum(qty) FILTER (WHERE kind = 'exchange') AS given_up,
+          coalesce(sum(qty) FILTER (WHERE kind = 'carry_in' AND symbol <> holder.symbol), 0) AS units
+        FROM movements WHERE account_id = holder.account_id AND at >= cut_off AND ref_id = holder.id) got,
+      LATERAL (SELECT coalesce(given_up, greatest(held, 0)) AS qty) due
+    WHERE NOT EXISTS (SELECT FROM changed_trades WHERE account_id = holder.account_id)
+      AND (holder.kind NOT IN ('takeover', 'worthless') OR given_up IS NOT NULL)
+      AND (cash <> round(due.qty * coalesce((holder.terms ->> 'amount')::numeric, 0), 2)
+        OR abs(units - due.qty * (holder.terms #>> '{ratio,to}')::numeric / (holder.terms #>> '{ratio,from}')::numeric) > 1e-8)`,
+
+  'a reversed action has left nothing behind': `
+    SELECT DISTINCT account_id, format('%s: action %s is reversed, but still booked', movements.symbol, ref_id) AS problem
+    FROM movements JOIN corporate_actions action ON action.id = ref_id WHERE reversed_at IS NOT NULL`,
+
   'a split rescales by its ratio': `
     SELECT account_id, format('%s: split %s left %s units, which its ratio does not', symbol, ref_id, trim_scale(held)) AS problem
     FROM (SELECT *, sum(qty) OVER (PARTITION BY account_id, symbol ORDER BY seq) AS held FROM movements) history
@@ -58,8 +79,9 @@ export const ACTION_CHECKS = {
     ['ref_id'],
     [
       'the units paid out were worth',
-      `SELECT account_id, ref_id, round(-qty * (terms ->> 'price')::numeric, 2) AS amount
-       FROM movements JOIN corporate_actions action ON action.id = ref_id WHERE cause IN ('cash_in_lieu', 'delisting')`,
+      `SELECT account_id, ref_id, round(-qty * (action.terms ->> 'price')::numeric, 2) AS amount
+       FROM movements JOIN corporate_actions action ON action.id = ref_id WHERE cause IN ('cash_in_lieu', 'delisting')
+       UNION ALL SELECT account_id, ref_id, (terms ->> 'cash')::numeric FROM movements WHERE terms ->> 'cash' IS NOT NULL`,
     ],
     ['the ledger paid', cashEntriesOf('corporate_actions')],
   ),

@@ -68,7 +68,7 @@ export const balanceChecks = otherHolds => ({
     ['asset'],
     [
       'purchases less sales come to AUD',
-      'SELECT account_id, symbol AS asset, sign(qty) * amount_aud AS amount FROM movements',
+      'SELECT account_id, symbol AS asset, CASE WHEN qty > 0 THEN 1 ELSE -1 END * amount_aud AS amount FROM movements',
     ],
     [
       'parcels less gains give',

@@ -50,6 +50,10 @@ function rebook(ctx, book, symbol, changes) {
     removeMovement(book, movement);
   for (const change of changes) changeCost(book, { ...change, cause: CAUSE });
   restate(book, symbol);
+  const handedOn = book
+    .find('movements', { account_id: book.accountId, symbol })
+    .filter(({ kind }) => ['exchange', 'carve_out'].includes(kind));
+  for (const { at } of handedOn) ctx.hooks.onPastTradeChanged(book, symbol, new Date(new Date(at) - 1));
   ctx.accounts.announce(book);
 }
 
@@ -67,4 +71,5 @@ export async function bookFundCosts(ctx, account) {
     const load = historyRows(account.id, symbol);
     await ctx.books.run({ account, load, decide: book => rebook(ctx, book, symbol, changes) });
   }
+  await ctx.corporateActions.restate(account.id);
 }

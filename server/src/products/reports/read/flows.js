@@ -1,4 +1,5 @@
 import { sydneyDate } from '#core/calendar/dates';
+import { CAPITAL_KINDS } from '#core/corporateActions/outcomes';
 import { FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { dec, sum, ZERO } from '#core/money';
 import { describeCash } from '#core/transfers/cashWording';
@@ -18,7 +19,12 @@ const CASH_FLOWS = Object.entries({
   conversions: ['fx_desk'],
   income: ['issuers', 'tax_withheld', 'yield'],
 });
-const cashFlowOf = contra => CASH_FLOWS.find(([, contras]) => contras.includes(contra))?.[0] ?? 'other';
+
+function cashFlowOf({ contra, kind }) {
+  // Issuers pay capital too, which is no income.
+  if (CAPITAL_KINDS.includes(kind)) return 'other';
+  return CASH_FLOWS.find(([, contras]) => contras.includes(contra))?.[0] ?? 'other';
+}
 
 /** Follows each asset from its `opening` balance, a Map, through the year's flows. */
 function createReconciliation(flowNames, opening) {
@@ -82,7 +88,7 @@ export async function readCashFlows(job, period, { opening, closing }) {
   for await (const rows of cashFlowPages(job, period)) {
     listing.add(
       rows.map(row => {
-        reconciliation.add(row.currency, cashFlowOf(row.contra), row.amount);
+        reconciliation.add(row.currency, cashFlowOf(row), row.amount);
         const balance = balances.get(row.currency).plus(row.amount);
         balances.set(row.currency, balance);
         return { ...row, ...inAudOf(job, row), description: describeCash(row), date: sydneyDate(row.at), balance };

@@ -21,23 +21,39 @@ async function readReset(job, current) {
   // After a split, nothing says which units a published close is in.
   const price = unit.price ?? (splits.length === 0 ? unit.published_price : null);
   const [currency, rate] = [currencyOfMarket(marketOf(symbol)), fx.price ?? fx.published_price];
-  if (!price || (currency !== 'AUD' && !rate)) return null;
+  if (!price || (currency !== 'AUD' && !rate)) return { price: null, splits };
   return { price: convert(dec(price).times(unit.multiplier ?? 1), currency, 'AUD', rate), splits };
 }
 
 /** Gives a function that adds the `reset_price` to held or sold parcels from before the reset, in their own units. */
 export function createResetPricer(job) {
   const resets = new Map();
+
+  async function resetOf(symbol) {
+    if (!resets.has(symbol)) resets.set(symbol, await readReset(job, symbol));
+    return resets.get(symbol);
+  }
+
+  /** Follows the value of the units held at the reset through every split, takeover and demerger `until` an instant. */
+  async function priceOf({ symbol, origins }, until) {
+    const steps = [...(origins ?? []).filter(({ at }) => new Date(at) >= RESET_AT), { symbol, at: until, units: 1 }];
+    let [{ price }, from] = [await resetOf(steps[0].symbol), new Date(0)];
+    if (!price) return undefined;
+    for (const step of steps) {
+      const at = new Date(step.at);
+      price = (await resetOf(step.symbol)).splits
+        .filter(split => split.effective_at > from && split.effective_at <= at)
+        .reduce((before, { ratio }) => before.times(ratio.from).div(ratio.to), price.times(step.units));
+      from = at;
+    }
+    return price.toFixed();
+  }
+
   return async parcels => {
     for (const parcel of parcels) {
       const until = new Date(parcel.disposed_at ?? job.now);
-      if (until < RESET_AT || new Date(parcel.acquired_at) >= RESET_AT) continue;
-      if (!resets.has(parcel.symbol)) resets.set(parcel.symbol, await readReset(job, parcel.symbol));
-      const reset = resets.get(parcel.symbol);
-      parcel.reset_price = reset?.splits
-        .filter(split => split.effective_at <= until)
-        .reduce((price, { ratio }) => price.times(ratio.from).div(ratio.to), reset.price)
-        .toFixed();
+      if (until >= RESET_AT && new Date(parcel.acquired_at) < RESET_AT)
+        parcel.reset_price = await priceOf(parcel, until);
     }
     return parcels;
   };
