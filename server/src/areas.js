@@ -40,6 +40,7 @@ import { optionsArea } from '#trading/options';
 import { ordersArea } from '#trading/orders';
 import { paperArea } from '#trading/paper';
 import { stopsArea } from '#trading/stops';
+import { tradeHistoryArea } from '#trading/tradeHistory';
 import { venueAccountsArea } from '#trading/venueAccounts';
 import { venuesArea } from '#trading/venues';
 import { catalogueArea } from '#products/catalogue';
@@ -102,6 +103,7 @@ export const GROUPS = {
     confirmationsArea,
     optionsArea,
     holdingTransfersArea,
+    tradeHistoryArea,
     paperArea,
   ],
   products: [

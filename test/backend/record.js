@@ -57,7 +57,14 @@ async function repliesTo(brolga, investor, ids) {
     },
     'POST /me/email': () => investor.post('/me/email', { email: investor.email, code: '000000' }),
     'PATCH /applications/{id}': () => investor.patch(`/applications/${approved.id}`, taxUpdate),
+    'POST /accounts/{id}/trade-history/preview'() {
+      const form = new FormData();
+      form.set('file', new File(['Date,Code,Units,Price\n2021-03-02,VAS,10,80'], 'trades.csv'));
+      return investor.post(`/accounts/${ids.accounts}/trade-history/preview`, form);
+    },
     'POST /accounts/{id}/orders': () => investor.draft({ symbol: 'VOO', qty: '1' }),
+    'POST /accounts/{id}/closure': () =>
+      newcomer.post(`/accounts/${newcomer.account_id}/closure`, { approval: newcomer.approval }),
     'POST /me/deletion-request': () => newcomer.post('/me/deletion-request', { approval: newcomer.approval }),
   };
 

@@ -1,6 +1,7 @@
 import { backend, pass, phone, press, type } from './support';
 import i18next from 'i18next';
 import { accountForm, PEOPLE } from '../../dev/onboarding/forms';
+import { files } from '../app/support/phoneFiles';
 import { NOW, PASSWORD, USER } from '../backend/fixtures';
 import { ids, replies } from '../backend/routes/recorded';
 
@@ -27,6 +28,14 @@ const amended = (name, changes) => () => backend.amend(name, changes);
 
 const buyTwo = [enter('Quantity (units)', '2'), tap('Confirm buy')];
 const withPassword = action => [enter('Password', PASSWORD), tap(action)];
+const withTradeFile = [
+  enter('Broker or share registry', 'Old Broker'),
+  enter('Holder or account number', 'X1'),
+  tap('Continue'),
+  () => pass(1000),
+  () => (files.chosen = { format: 'csv' }),
+  tap('Choose files'),
+];
 const withDrawnChart = amended('GET /charts/{symbol}', { indicators: ['SMA(2)'], drawings: [NOTE] });
 
 /** A company's application, which opens at its people because the director's ID is missing. */
@@ -133,6 +142,13 @@ export const OVERLAYS = [
       tap(/AAPL/),
     ],
     shows: 'Units to move',
+  },
+  { file: 'tradeFiles/TradeFiles', at: '/move-in', steps: withTradeFile, shows: '10 VAS.AX' },
+  {
+    file: 'tradeFiles/ColumnsSheet',
+    at: '/move-in',
+    steps: [...withTradeFile, tap('Match columns')],
+    shows: 'Trade date',
   },
   { file: 'paper/PaperScreen', at: '/paper', steps: [tap(t('paper:reset.short'))], shows: 'USD 100,000.00' },
   {

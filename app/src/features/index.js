@@ -32,6 +32,7 @@ import search from './search';
 import settings from './settings';
 import stops from './stops';
 import ticket from './ticket';
+import tradeFiles from './tradeFiles';
 import watchlist from './watchlist';
 
 /**
@@ -68,6 +69,7 @@ export const features = {
   crypto,
   members,
   onboarding,
+  tradeFiles,
   moves,
   privacy,
   help,

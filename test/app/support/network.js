@@ -11,7 +11,7 @@ axios.defaults.adapter = config =>
       method: config.method,
       path: config.url,
       query: config.params,
-      body: config.data && JSON.parse(config.data),
+      body: config.data instanceof FormData ? undefined : config.data && JSON.parse(config.data),
       token: config.headers.Authorization?.replace('Bearer ', ''),
     };
     network.backend.answer(request).then(answer => {

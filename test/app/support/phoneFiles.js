@@ -4,6 +4,7 @@ const CACHE = '/cache';
 const FORMATS = {
   jpeg: { type: 'image/jpeg', uti: 'public.jpeg', bytes: 'ffd8ffe00010' },
   heic: { type: 'image/heic', uti: 'public.heic', bytes: '000000186674797068656963' },
+  csv: { type: 'text/csv', uti: 'public.comma-separated-values-text' },
   pdf: { type: 'application/pdf', uti: 'com.adobe.pdf' },
 };
 
@@ -71,7 +72,7 @@ export const documentPicker = {
   async pick({ type: wanted }) {
     const { format, size = 900_000 } = files.chosen ?? {};
     const { type, uti } = FORMATS[format] ?? {};
-    const hasRequestedType = wanted.includes(isIos() ? uti : type);
+    const hasRequestedType = !wanted || wanted.includes(isIos() ? uti : type);
     if (!format || (isIos() && !hasRequestedType)) throw dismissal();
     const name = `my passport.${format}`;
     return [{ uri: isIos() ? cached(name) : 'content://documents/1', name, type, size, hasRequestedType }];

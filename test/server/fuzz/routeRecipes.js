@@ -10,6 +10,7 @@ import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted } from '../../support/sandbox.js';
 import { createAuthenticator, createPhone } from '../auth/signers.js';
 import { loginRecipes } from './loginRecipes.js';
+import { SAMPLES } from '../tradeHistory/samples.js';
 
 const NEW_PASSWORD = 'seven brolgas dance at dawn';
 
@@ -154,6 +155,7 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
       return { body: { symbol: 'VAS.AX', year: 2026 } };
     }),
     'POST /moves/{id}/cancel': withNew(() => make.inAccount('moves', MOVE_IN)),
+    'POST /accounts/{id}/trade-history/preview': upload(SAMPLES.CommSec, { options: '[{}]', as_of: '2027-03-01' }),
     'PUT /holding-transfers/{id}/parcels': () => ({ body: { parcels: MOVE_IN.parcels } }),
     'GET /console/moves/{id}/form': withNew(async () => {
       const id = await make.inAccount('moves', MOVE_IN);

@@ -48,6 +48,7 @@ const BEYOND_VIEWING = {
     'POST /moves/{id}/cancel',
     'POST /accounts/{id}/holding-transfers',
     'PUT /holding-transfers/{id}/parcels',
+    'POST /accounts/{id}/trade-history/preview',
   ],
   manage: [
     'PATCH /accounts/{id}',

@@ -2,16 +2,17 @@ import { sydneyDate } from '@brolga/core/calendar/dates';
 import { costsApproval, unitsOf } from '@brolga/core/moves/requests';
 import { useTranslation } from 'react-i18next';
 import { useLeaveGuard } from '../../hooks';
-import { goBack, useFollowAccount } from '../../navigation';
+import { goBack, LazyBoundary, useFollowAccount } from '../../navigation';
 import { Banner, EmptyState, Screen, showToast } from '../../shared';
 import { can, UnlessMasked, useAccountOf, useIsMasked } from '../accounts';
 import { useApproval } from '../approval';
 import { SubmitFooter, WhenLoaded } from '../cash';
 import { useToday } from '../instrument';
 import { remember } from '../requests';
+import { TradeFiles } from '../tradeFiles';
 import { ParcelsEditor } from './ParcelsEditor';
 import { saveCosts, useHoldingTransfer } from './queries';
-import { useHoldingForm } from './useHoldingForm';
+import { parcelFields, useHoldingForm } from './useHoldingForm';
 
 function CostsForm({ transfer }) {
   const { t } = useTranslation('moves', { keyPrefix: 'costs' });
@@ -47,6 +48,15 @@ function CostsForm({ transfer }) {
     >
       <UnlessMasked>
         <Banner tone="neutral" message={transfer.ended_at ? `${about} ${t('restates')}` : about} />
+        <LazyBoundary>
+          <TradeFiles
+            isFixed
+            accountId={transfer.account_id}
+            holdings={[transfer]}
+            asOf={ownedBy}
+            onChange={([{ parcels }]) => form.setFieldValue('parcels', parcelFields(parcels))}
+          />
+        </LazyBoundary>
         <ParcelsEditor form={form} ownedBy={ownedBy} />
       </UnlessMasked>
     </Screen>

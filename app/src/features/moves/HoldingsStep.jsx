@@ -4,7 +4,9 @@ import { checkMovable, MOST_HOLDINGS, MOVABLE_CLASSES } from '@brolga/core/moves
 import { Refusal } from '@brolga/core/refusal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { LazyBoundary } from '../../navigation';
 import {
+  Banner,
   Button,
   FieldFrame,
   fieldProps,
@@ -19,6 +21,7 @@ import {
 } from '../../shared';
 import { useMask, usePositions } from '../accounts';
 import { InstrumentPicker, useToday } from '../instrument';
+import { TradeFiles } from '../tradeFiles';
 import { HoldingRow } from './labels';
 import { ParcelsEditor } from './ParcelsEditor';
 import { useHoldingForm } from './useHoldingForm';
@@ -38,7 +41,7 @@ function HoldingSheet({ holding, onSave, onClose }) {
         throw new Refusal('insufficient_position', t('tooMany', { qty: formatQty(free) }), { field: 'qty' });
     },
     send({ qty, parcels }) {
-      onSave({ ...holding, qty, parcels: free ? undefined : parcels });
+      onSave({ ...holding, qty, parcels: free ? undefined : parcels, doubts: undefined });
       onClose();
     },
   });
@@ -54,6 +57,7 @@ function HoldingSheet({ holding, onSave, onClose }) {
       footer={<Button title={t('save')} onPress={form.submitForm} />}
     >
       <NumberField whole label={t('qty')} hint={holding.name} {...fieldProps(form, 'qty')} onSubmit={form.submitForm} />
+      {holding.doubts?.length > 0 && <Banner tone="warning" message={holding.doubts.join(' ')} />}
       {!free && <ParcelsEditor form={form} ownedBy={today} />}
     </Sheet>
   );
@@ -160,6 +164,11 @@ export function HoldingsStep({ account, form }) {
         onPickAll={others => onChange([...holdings, ...others])}
       />
       <FieldFrame error={error} attempt={attempt} />
+      {form.values.direction === 'in' && (
+        <LazyBoundary>
+          <TradeFiles accountId={account.id} holdings={holdings} onChange={onChange} />
+        </LazyBoundary>
+      )}
       {editing && <HoldingSheet holding={editing} onSave={save} onClose={() => setEditing(null)} />}
     </>
   );

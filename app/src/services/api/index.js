@@ -11,11 +11,11 @@ export const api = withVerbs(request =>
   tokens.authorise(headers => send({ ...request, headers: { ...request.headers, ...headers } })),
 );
 
-/** Posts a multipart form. A value is text, or a file from services/device/filePicker. */
+/** Posts a multipart form. A value is text, or one or more files from services/device/filePicker. */
 export function upload(path, fields, options) {
   const form = new FormData();
   for (const [name, value] of Object.entries(fields)) {
-    if (value !== undefined && value !== null) form.append(name, value.formPart ?? value);
+    for (const part of [value ?? []].flat()) form.append(name, part.formPart ?? part);
   }
   return api.post(path, form, { timeout: UPLOAD_MS, headers: { 'Content-Type': 'multipart/form-data' }, ...options });
 }

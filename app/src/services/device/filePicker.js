@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { launchCamera, launchImageLibrary } from 'react-native-image-picker';
 import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import { nullIfDismissed } from './dismissal';
-import { withDiscard } from './pickedCopies';
+import { discardable, withDiscard } from './pickedCopies';
 
 // Large enough to read an ID, small enough to upload on a slow line. "compatible" turns HEIC into JPEG.
 const PHOTO = {
@@ -55,3 +55,11 @@ export const takePhoto = withDiscard(async () =>
 );
 export const pickPhoto = withDiscard(() => launchImageLibrary(PHOTO).then(photoFrom));
 export const pickDocument = withDiscard(() => pick({ type: documentTypes() }).then(documentFrom, nullIfDismissed));
+
+// Any type may be chosen, because apps label a CSV file in many ways. The server goes by what is in it.
+export async function pickTables() {
+  const picked = await pick({ allowMultiSelection: true }).catch(nullIfDismissed);
+  return (picked ?? []).map(({ uri, name, type, size }) =>
+    discardable({ uri, name, size, formPart: { uri, name, type: type ?? 'application/octet-stream' } }),
+  );
+}

@@ -31,3 +31,9 @@ export const withDiscard = pick => async () => {
     if (!file) await discard(null);
   }
 };
+
+/** The same for one of several documents that were picked together. */
+export function discardable(file) {
+  picksInUse++;
+  return { ...file, discard: () => discard(file) };
+}
