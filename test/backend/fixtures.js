@@ -27,6 +27,7 @@ export const ACCOUNT = {
   yield_enabled: false,
   parcel_method: 'fifo',
   created_at: USER.created_at,
+  closed_at: null,
 };
 
 export const PAPER_ACCOUNT = { ...ACCOUNT, id: '00000000-0000-4000-8000-100000000002', type: 'paper', name: 'Paper' };
