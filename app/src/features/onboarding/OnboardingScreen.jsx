@@ -39,7 +39,9 @@ function Standing({ applications }) {
   const { t } = useTranslation('onboarding');
   const { stage } = stageOf(applications);
   const accounts = useAccounts().data?.items.filter(hasOpened) ?? [];
-  const listed = applications.filter(({ kind, status }) => kind === 'identity' || status !== 'approved');
+  // The two lists are read apart, so an account can be open while its application still seems to wait.
+  const isUnopened = ({ status, account_id: id }) => status !== 'approved' && !accounts.some(each => each.id === id);
+  const listed = applications.filter(application => application.kind === 'identity' || isUnopened(application));
   return (
     <>
       {stage !== 'done' && (
