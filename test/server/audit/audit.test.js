@@ -47,6 +47,8 @@ const DAMAGE = [
   ['every holding was split once', copyOf('movements', NEW_ID, "kind = 'split'")],
   ['a split rescales by its ratio', "UPDATE movements SET qty = qty * 2 WHERE kind = 'split'"],
   ['units that were paid out got their price', `UPDATE corporate_actions SET terms = terms || '{"price": "9"}'`],
+  ['every holding got what its capital action gives', "DELETE FROM movements WHERE cause = 'demerger'"],
+  ['a reversed action has left nothing behind', 'UPDATE corporate_actions SET reversed_at = now()'],
 ];
 
 let world;
@@ -80,6 +82,7 @@ beforeAll(async () => {
   await world.operate('split', { symbol: 'BHP.AX', to: 3, from: 2 });
   skipTo('2027-03-05T11:00+11:00');
   await world.operate('dividend', { symbol: 'BHP.AX', amount: '0.1', ex_date: '2027-03-05' });
+  await world.operate('demerge', { symbol: 'BHP.AX', new_symbol: 'KID.AX', to: 1, from: 4, cost_pct: '10' });
 });
 afterAll(() => world.close());
 

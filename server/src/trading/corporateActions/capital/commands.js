@@ -12,12 +12,14 @@ const dueLater = ({ kind, due_at: dueAt }) => new Date(dueAt.getTime() + (kind =
 /** Fixes an action's instant, price and exchange rate once, so that every holder and every restatement gets the same. */
 export async function fixTerms(ctx, action) {
   const { id, terms } = action;
+  // Priced before it is listed, as it was for the preview.
+  const price = await valueOfNewUnit(ctx, action);
   if (terms.into && !ctx.instruments.get(terms.into)) await ctx.instruments.upsert([instrumentGiven(ctx, action)]);
   // Without a date, it takes in every trade up to and including this instant.
   const effectiveAt = terms.trades_from ? dueLater(action) : new Date(ctx.clock.now().getTime() + 1);
   return addMissingTerms(ctx.db, id, {
     ...(!terms.entitled_before && { effective_at: effectiveAt }),
-    price: await valueOfNewUnit(ctx, action),
+    price,
     fx_rate: await ctx.prices.fxRateAt(action.due_at),
   });
 }
