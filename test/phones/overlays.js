@@ -158,6 +158,13 @@ export const OVERLAYS = [
     steps: [tap('Stop debits')],
     shows: t('debits:cancel.ask'),
   },
+  {
+    file: 'plans/rebalance/RebalanceScreen',
+    given: amended('GET /rebalances/{id}', { state: 'selling', reason: null, finished_at: null }),
+    at: `/rebalances/${ids.rebalances}`,
+    steps: [tap('Stop rebalance')],
+    shows: t('plans:rebalance.stop.ask'),
+  },
   { file: 'plans/DeleteButton', at: `/plans/${ids.plans}`, steps: [tap('Delete plan')], shows: t('plans:delete.ask') },
 
   {

@@ -26,6 +26,7 @@ export const EXAMPLES = {
   amount: '100',
   currency: 'AUD',
   legs: LEGS,
+  sales: [{ symbol: 'VOO', qty: '1' }],
   frequency: 'weekly',
   mode: 'cash',
   start_date: '2027-06-01',
@@ -75,6 +76,13 @@ async function lapsedRequest({ ctx }, { account_id }) {
   return (await ctx.db.models.SecondApproval.create({ account_id, ...request, ...times })).id;
 }
 
+/** A rebalance that was stopped before it sold anything, so that the holdings stay as they are. */
+async function stoppedRebalance({ ctx }, { account_id, user_id }, planId) {
+  const terms = { account_id, user_id, approved_by: user_id, plan_id: planId, legs: LEGS };
+  const ending = { state: 'stopped', reason: 'by_request', at: ctx.clock.now(), finished_at: ctx.clock.now() };
+  return (await ctx.db.models.Rebalance.create({ ...terms, ...ending })).id;
+}
+
 /** Gives an investor one of everything that a route can name, and gives the ids by the path segment before them. */
 export async function acquireBelongings(brolga, investor) {
   const { approval } = investor;
@@ -108,6 +116,7 @@ export async function acquireBelongings(brolga, investor) {
   ids['support-cases'] = await make(`/transfers/${ids.transfers}/support-cases`, { message: EXAMPLES.message });
   ids.runs = await make(`/plans/${ids.plans}/runs`, { approval });
   await brolga.settle();
+  ids.rebalances = await stoppedRebalance(brolga, investor, ids.plans);
   ids.stops = await make(`${account}/stops`, { ...STOP, approval });
   return ids;
 }

@@ -20,11 +20,12 @@ const CANCEL_CAUSES = {
   shortfall: 'A corrected trade left too few units to sell.',
   plan_paused: 'You paused its plan before it was sent.',
   source_deleted: 'You deleted its plan or basket before it was sent.',
+  rebalance_stopped: 'Its rebalance was stopped.',
   change_failed: 'The change that it was part of did not go ahead.',
   stop_gap: 'The price ran past its protection price, so its stop sends the rest again.',
   over_budget: 'At the opening price, its budget was too small to buy any.',
 };
-export const ASKED_BY_OWNER = ['user', 'replaced', 'paper_reset', 'plan_paused', 'source_deleted'];
+export const ASKED_BY_OWNER = ['user', 'replaced', 'paper_reset', 'plan_paused', 'source_deleted', 'rebalance_stopped'];
 const EXPIRIES = ['day_end', 'gtc_end'];
 
 export const expiryCause = ({ tif }) => (tif === 'gtc' ? 'gtc_end' : 'day_end');

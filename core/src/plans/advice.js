@@ -30,9 +30,9 @@ export function brokerageWarning({ symbol, size, brokerage }, currency) {
 
 export const needsAcknowledging = warning => TO_ACKNOWLEDGE.includes(warning.code);
 
-/** The ticket's warnings about buying `instrument`, at any size. Its spread counts only where a `quote` is given. */
-export function ticketWarnings(instrument, rates, quote) {
-  const trade = tradeOf({ side: 'buy' }, instrument, rates);
+/** The ticket's warnings about trading `instrument`, at any size. Its spread counts only where a `quote` is given. */
+export function ticketWarnings(instrument, rates, quote, side = 'buy') {
+  const trade = tradeOf({ side }, instrument, rates);
   return warningsFor({ request: { type: quote && 'market' }, trade, quote, estimate: { cost: 0 } })
     .filter(needsAcknowledging)
     .map(({ code, message }) => ({ code, symbol: instrument.symbol, message: `${instrument.symbol}: ${message}` }));

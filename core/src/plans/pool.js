@@ -6,7 +6,7 @@ import { dec, max, min, roundDown, roundUp, sum } from '../money.js';
 const FEW_UNITS = 24;
 
 /** The least whole number from 0 to `most` that passes `test`, which once true stays true. */
-function leastPassing(most, test) {
+export function leastPassing(most, test) {
   let [low, high] = [0, most];
   while (low < high) {
     const middle = Math.floor((low + high) / 2);

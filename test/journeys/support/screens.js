@@ -7,6 +7,7 @@ export const MEMBER_SCREENS = `
   /holdings/:symbol/stop /stops/:id /stops/:id/change
   /invest /plans/new /plans/:id /plans/:id/edit /plans/:id/invest /plans/:id/debit /runs/:id
   /baskets/new /baskets/:id /baskets/:id/edit /baskets/:id/invest
+  /plans/:id/rebalance /baskets/:id/rebalance /rebalances/:id
   /portfolio /cash /cash/deposit /cash/withdraw /cash/convert /cash/bank-accounts /cash/bank-accounts/new /cash/yield
   /transfers/:id /crypto /crypto/declaration /crypto/history /crypto/accounts /crypto/coins/:symbol
   /holdings/:symbol /reports /reports/links /disclosures/:kind /disclosures/:kind/accept

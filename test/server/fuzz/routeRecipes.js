@@ -10,6 +10,7 @@ import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted } from '../../support/sandbox.js';
 import { createAuthenticator, createPhone } from '../auth/signers.js';
 import { loginRecipes } from './loginRecipes.js';
+import { rebalanceRecipes } from './rebalanceRecipes.js';
 import { SAMPLES } from '../tradeHistory/samples.js';
 
 const NEW_PASSWORD = 'seven brolgas dance at dawn';
@@ -136,6 +137,7 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
     'PUT /plans/{id}/debit': () => payer(brolga).then(as => ({ as, params: { id: as.plan.id }, body: as.body })),
     'GET /console/debit-batches/{id}': withNew(debitBatch),
     'GET /console/debit-batches/{id}/file': withNew(debitBatch),
+    ...rebalanceRecipes({ brolga }),
     'DELETE /baskets/{id}': withNew(() => make.inAccount('baskets', EXAMPLES)),
     'DELETE /report-links/{id}': withNew(() => make.inAccount('report-links', EXAMPLES)),
     'DELETE /alerts/{id}': withNew(make.alert),

@@ -209,3 +209,23 @@ it('skips, pauses, edits, ends and deletes a plan, keeping holdings and history'
   expect(await ann.runs(plan)).toMatchObject([{ reason: 'by_request' }, { date: week(2), spent: '200.00' }]);
   expect((await ann.read(`${ann.base}/positions`)).items).toMatchObject([{ symbol: 'VAS.AX', qty: '2' }]);
 });
+
+it("offers example mixes, and grows a mix's payments as Compare grows a fund", async () => {
+  const ann = await saver();
+  const past = async (legs, currency = 'AUD') => {
+    const terms = { legs, currency, amount: '100', frequency: 'monthly', years: 1 };
+    return accepted(await ann.post(`${ann.base}/plans/past-growth`, terms)).growth;
+  };
+  const { items: mixes } = await ann.read('/example-mixes');
+  expect(mixes.map(mix => mix.key)).toEqual(['cautious', 'balanced', 'growth', 'all_shares']);
+  expect((await past(mixes[0].legs)).fees).toBe('0.00');
+  const inUsd = await past(mixes[0].legs, 'USD');
+  expect(inUsd.fees / inUsd.money_in).toBeCloseTo(0.005, 3);
+
+  const growth = await past(legsOf({ VOO: 100 }));
+  const [{ history }] = await brolga.ctx.catalogue.returns([brolga.ctx.instruments.get('VOO')], { years: 1 });
+  const valueOn = date => history.find(step => step.date === date).value;
+  const grown = growth.points.slice(0, growth.payments).map(({ date }) => valueOn(growth.to) / valueOn(date));
+  // USD 65.00, of which 0.32 is the FX fee.
+  expect(Number(growth.value)).toBeCloseTo(grown.reduce((a, b) => a + b) * (64.68 / 0.65), 1);
+});

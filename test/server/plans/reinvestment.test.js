@@ -85,6 +85,7 @@ describe('reinvesting', () => {
     expect(runs[2]).toMatchObject({ id: (await ann.use()).run_id, trigger: 'reinvestment', name: 'IVV.AX income' });
     expect(await brolga.ctx.db.models.Parcel.count({ where: { account_id: ann.account_id } })).toBe(4);
     expect((await ann.notices('income_reinvested'))[0].title).toBe('Your IVV.AX income invested AUD 120.00');
+    expect((await ann.read(`${ann.base}/orders`)).items[0].purpose).toBe('reinvestment');
   });
 
   it('buys a US fund by amount, net of tax withheld', async () => {

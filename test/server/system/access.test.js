@@ -22,6 +22,8 @@ const BEYOND_VIEWING = {
     'PUT /accounts/{id}/exercise-choice',
     'POST /accounts/{id}/cancelled-requests',
     'POST /accounts/{id}/plans/preview',
+    'POST /accounts/{id}/plans/past-growth',
+    'POST /rebalances/{id}/cancel',
     'PUT /accounts/{id}/reinvestment',
     'PUT /accounts/{id}/reinvestment/{symbol}',
     ...['plans', 'baskets'].flatMap(sources => [
@@ -30,6 +32,8 @@ const BEYOND_VIEWING = {
       `DELETE /${sources}/{id}`,
       `POST /${sources}/{id}/runs`,
       `POST /${sources}/{id}/runs/preview`,
+      `POST /${sources}/{id}/rebalances`,
+      `POST /${sources}/{id}/rebalances/preview`,
     ]),
   ],
   move: [

@@ -5,7 +5,7 @@ import { openPath, pathTo, Slot } from '../../navigation';
 import { AdviceNotice, Button, Columns, ListRow, Panel, Row, Section, Stat, StatRow } from '../../shared';
 import { IfCan, useMask } from '../accounts';
 import { FOOTER_WIDTH } from '../cash';
-import { Allocation, Gain, RunList, SourceHeading, SourceScreen } from '../plans';
+import { Allocation, Gain, RebalanceLinks, RunList, SourceHeading, SourceScreen } from '../plans';
 
 export const BasketScreen = ({ route }) => (
   <SourceScreen kind="baskets" id={route.params.id} footer={basket => <MainActions basket={basket} />}>
@@ -45,6 +45,7 @@ function Basket({ basket, account }) {
           </Panel>
         )}
         <Allocation source={basket} currency="AUD" />
+        <RebalanceLinks kind="baskets" source={basket} account={account} />
         <Slot name="legs.notices" legs={basket.legs} />
         <IfCan account={account} action="trade">
           <ListRow

@@ -2,12 +2,12 @@ import { formatDate } from '@brolga/core/calendar/dates';
 import { formatMoney, formatPrice } from '@brolga/core/format';
 import { isOpen } from '@brolga/core/orders/states';
 import { useTranslation } from 'react-i18next';
-import { openPath, pathTo } from '../../navigation';
+import { openPath } from '../../navigation';
 import { copyText } from '../../services/device/clipboard';
 import { formatFullMoment, IconButton, Section, showToast, TextLink, ValueRow } from '../../shared';
 import { space } from '../../theme';
 import { useCurrentAccount } from '../accounts';
-import { sourceText } from './figures';
+import { sourcePath, sourceText } from './figures';
 
 export function OrderDetails({ order }) {
   const { t } = useTranslation('orders');
@@ -45,7 +45,11 @@ export function OrderDetails({ order }) {
         }
       />
       {['autoinvest', 'diy'].includes(order.source) && order.source_id && (
-        <TextLink title={t('status.run')} icon="arrow-right" onPress={() => openPath(pathTo.run(order.source_id))} />
+        <TextLink
+          title={t('status.run', { context: order.purpose ?? undefined })}
+          icon="arrow-right"
+          onPress={() => openPath(sourcePath(order))}
+        />
       )}
     </Section>
   );

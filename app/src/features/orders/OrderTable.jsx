@@ -14,7 +14,7 @@ const ROOMY_WIDTH = 660;
 
 function Naming({ order }) {
   const { t } = useTranslation('orders');
-  const source = order.source_name ?? sourceText(order, t);
+  const source = (!order.purpose && order.source_name) || sourceText(order, t);
   return (
     <Stack gap={0} grow>
       <Text variant="label" weight="semibold" numberOfLines={2}>

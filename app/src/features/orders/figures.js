@@ -1,6 +1,7 @@
 import { formatAveragePrice, formatPrice, formatQty } from '@brolga/core/format';
 import { dec } from '@brolga/core/money';
 import { isOpen, isStopSale } from '@brolga/core/orders/states';
+import { pathTo } from '../../navigation';
 
 export const hasTraded = order => Number(order.filled_qty) > 0;
 export const unfilled = order => dec(order.qty).minus(order.filled_qty);
@@ -11,9 +12,12 @@ export const canChange = order => canCancel(order) && order.type === 'limit' && 
 export function sourceText(order, t) {
   const { source, source_name: name } = order;
   if (source === 'manual') return isStopSale(order) ? t('orders:sources.stop') : null;
-  const kind = t(`orders:sources.${source}`);
+  const kind = t(`orders:sources.${order.purpose ?? source}`);
   return name ? t('orders:sources.named', { kind, name }) : kind;
 }
+
+/** The page of the run or the rebalance that an order is part of. */
+export const sourcePath = order => (order.purpose === 'rebalance' ? pathTo.rebalance : pathTo.run)(order.source_id);
 
 const isByAmount = order => order.side === 'buy' && Boolean(order.notional);
 

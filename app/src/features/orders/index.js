@@ -2,7 +2,7 @@ import { lazyNamed, screen } from '../../navigation';
 import { OrderUpdates } from './OrderUpdates';
 import { strings } from './strings';
 
-export { canChange, hasTraded, unfilled } from './figures';
+export { canChange, hasTraded, sourcePath, unfilled } from './figures';
 export { AllOrders, RecentOrders } from './OrderLists';
 export { orderEndpoint, useCancelOrder, useOrder, useOrders } from './queries';
 export { orderPlaced, showPlaced } from './showPlaced';

@@ -12,7 +12,14 @@ export const strings = {
   sides: { buy: 'Buy', sell: 'Sell' },
   types: { market: 'Market', limit: 'Limit' },
   tifs: { day: 'Day', gtc: 'GTC' },
-  sources: { autoinvest: 'Auto-Invest', diy: 'Basket', stop: 'Stop', named: '{{kind}}: {{name}}' },
+  sources: {
+    autoinvest: 'Auto-Invest',
+    diy: 'Basket',
+    reinvestment: 'Reinvestment',
+    rebalance: 'Rebalance',
+    stop: 'Stop',
+    named: '{{kind}}: {{name}}',
+  },
   states: {
     draft: 'Not placed',
     submitted: 'Submitted',
@@ -121,6 +128,8 @@ export const strings = {
     again: 'New order',
     replacedBy: 'See the order that replaces this one',
     run: 'See the run that placed it',
+    run_reinvestment: 'See the reinvestment that placed it',
+    run_rebalance: 'See the rebalance that placed it',
     replaces: 'See the order that this one replaces',
   },
   events: {

@@ -12,30 +12,37 @@ const CHART_HEIGHT = 180;
 
 const formatTime = ms => formatDate(new Date(ms).toISOString().slice(0, 10));
 
-function GrowthChart({ plan }) {
+export const GrowthSkeleton = () => (
+  <Skeleton>
+    <Bone height={CHART_HEIGHT} />
+  </Skeleton>
+);
+
+/** `points` are `{ date, money_in, value }`. */
+export function GrowthLines({ label, points, currency }) {
   const { t } = useTranslation('plans');
   const { colors } = useTheme();
-  const lineOf = (items, figure) => items.map(point => ({ x: Date.parse(point.date), y: point[figure] }));
-  const skeleton = (
-    <Skeleton>
-      <Bone height={CHART_HEIGHT} />
-    </Skeleton>
-  );
+  const lineOf = figure => points.map(point => ({ x: Date.parse(point.date), y: point[figure] }));
   return (
-    <QueryView query={useGrowth(plan)} skeleton={skeleton} quiet>
+    <LineChart
+      label={label}
+      height={CHART_HEIGHT}
+      formatX={formatTime}
+      formatValue={value => formatMoney(value, currency)}
+      series={[
+        { label: t('growth.value'), points: lineOf('value'), color: colors.accent, area: true },
+        { label: t('growth.moneyIn'), points: lineOf('money_in'), color: colors.muted, dashed: true },
+      ]}
+    />
+  );
+}
+
+function GrowthChart({ plan }) {
+  const { t } = useTranslation('plans');
+  return (
+    <QueryView query={useGrowth(plan)} skeleton={<GrowthSkeleton />} quiet>
       {({ items }) =>
-        items.length > 1 && (
-          <LineChart
-            label={t('growth.chart')}
-            height={CHART_HEIGHT}
-            formatX={formatTime}
-            formatValue={value => formatMoney(value, plan.currency)}
-            series={[
-              { label: t('growth.value'), points: lineOf(items, 'value'), color: colors.accent, area: true },
-              { label: t('growth.moneyIn'), points: lineOf(items, 'money_in'), color: colors.muted, dashed: true },
-            ]}
-          />
-        )
+        items.length > 1 && <GrowthLines label={t('growth.chart')} points={items} currency={plan.currency} />
       }
     </QueryView>
   );

@@ -36,7 +36,7 @@ export function InvestIn({ kind, id }) {
 
 export const InvestInPlanScreen = ({ route }) => <InvestIn kind="plans" id={route.params.id} />;
 
-function ClosedMarkets({ legs }) {
+export function ClosedMarkets({ legs, words = 'investNow.queued' }) {
   const { t } = useTranslation('plans');
   const waiting = legs.filter(leg => leg.opens_at && !leg.note);
   return [...new Set(waiting.map(leg => leg.opens_at))].map(opensAt => {
@@ -46,7 +46,7 @@ function ClosedMarkets({ legs }) {
         key={opensAt}
         tone="neutral"
         icon="clock-outline"
-        message={t('investNow.queued', {
+        message={t(words, {
           count: symbols.length,
           symbols: symbols.join(', '),
           when: formatMoment(opensAt),

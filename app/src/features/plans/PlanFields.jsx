@@ -18,6 +18,7 @@ import {
 } from '../../shared';
 import { space } from '../../theme';
 import { AmountField, CurrencyChoice } from '../cash';
+import { ExampleMixes } from './choosing/ExampleMixes';
 import { formatRunDay } from './labels';
 import { LegsEditor } from './LegsEditor';
 
@@ -55,6 +56,7 @@ export function PlanFields({ account, form, isNew, today, calendar }) {
     <Columns>
       <>
         <LegsEditor account={account} form={form} field="pct" />
+        {isNew && form.values.legs.length === 0 && <ExampleMixes onChoose={legs => form.setFieldValue('legs', legs)} />}
         <Switch
           label={t('form.keepToTargets')}
           hint={t('form.keepToTargetsHint')}

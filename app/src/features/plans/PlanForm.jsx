@@ -23,6 +23,7 @@ import {
 import { SubmitFooter, useMoneyForm } from '../cash';
 import { remember, showSaved } from '../requests';
 import { useAcknowledgement } from '../ticket';
+import { PastGrowth } from './choosing/PastGrowth';
 import { FundingGuide } from './FundingGuide';
 import { planName } from './labels';
 import { legNumbers, legsProblem } from './LegsEditor';
@@ -80,6 +81,7 @@ function Review({ account, terms, preview, isPaused, now }) {
         <MixFacts preview={preview} />
       </>
       <>
+        <PastGrowth account={account} terms={terms} />
         {first && (
           <Section
             title={t('review.dates')}

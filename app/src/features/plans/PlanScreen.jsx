@@ -14,6 +14,7 @@ import { Growth } from './Growth';
 import { formatRunDay, planName, planStatus } from './labels';
 import { PlanBanners } from './PlanBanners';
 import { usePlanChange } from './queries';
+import { RebalanceLinks } from './rebalance/RebalanceLinks';
 import { RunList } from './RunList';
 import { SourceScreen } from './SourceScreen';
 import { UpcomingDates } from './UpcomingDates';
@@ -101,6 +102,7 @@ function Overview({ plan, account }) {
       </IfCan>
       <Slot name="plan.sections" plan={plan} account={account} />
       <Allocation source={plan} currency={plan.currency} />
+      <RebalanceLinks kind="plans" source={plan} account={account} />
       <Slot name="legs.notices" legs={plan.legs} />
     </>
   );

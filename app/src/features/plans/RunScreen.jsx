@@ -35,7 +35,7 @@ export function RunScreen({ route }) {
   );
 }
 
-function describeOrder(t, run, { symbol, order }, mask) {
+export function describeOrder(t, run, { symbol, order }, mask) {
   if (order.status === 'submitted' && order.release_at > run.at)
     return t('run.queued', { when: formatMoment(order.release_at) });
   const bought =
@@ -83,7 +83,7 @@ function Run({ run }) {
   );
 }
 
-function SourceLink({ run }) {
+export function SourceLink({ run }) {
   const { t } = useTranslation('plans');
   const kind = run.plan_id ? 'plans' : 'baskets';
   if (run.trigger === 'reinvestment')

@@ -8,11 +8,13 @@ export { InvestIn } from './InvestNow';
 export { planName } from './labels';
 export { legNumbers, LegsEditor, legsProblem } from './LegsEditor';
 export { useSources } from './queries';
+export { RebalanceLinks } from './rebalance/RebalanceLinks';
 export { RunList } from './RunList';
 export { SourceScreen } from './SourceScreen';
 export { WithSource } from './WithSource';
 
 const forms = () => import('./PlanFormScreens');
+const rebalanceForm = () => import('./rebalance/RebalanceForm');
 const links = () => import('./links');
 
 export default {
@@ -24,6 +26,9 @@ export default {
     screen('editPlan', 'plans:form.edit', forms, { section: 'invest' }),
     screen('investInPlan', 'plans:actions.investNow', () => import('./InvestNow'), { section: 'invest' }),
     screen('run', 'plans:tab', () => import('./RunScreen'), { section: 'invest' }),
+    screen('rebalancePlan', 'plans:rebalance.title', rebalanceForm, { section: 'invest' }),
+    screen('rebalanceBasket', 'plans:rebalance.title', rebalanceForm, { section: 'invest' }),
+    screen('rebalance', 'plans:rebalance.title', () => import('./rebalance/RebalanceScreen'), { section: 'invest' }),
   ],
   slots: {
     'home.shortcuts': [

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
 import { ListRow } from '../../shared';
 import { can, useCurrentAccount } from '../accounts';
+import { sourcePath } from '../orders';
 
 /** On an ETF's or a share's page. */
 export function StartPlanLink({ instrument: { symbol } }) {
@@ -27,9 +28,9 @@ export function RunLink({ order }) {
       padded={false}
       chevron
       icon={order.source === 'diy' ? 'basket-outline' : 'calendar-sync-outline'}
-      title={t(`links.${order.source}`)}
+      title={t(`links.${order.purpose ?? order.source}`)}
       subtitle={t('links.runHint')}
-      onPress={() => openPath(pathTo.run(order.source_id))}
+      onPress={() => openPath(sourcePath(order))}
     />
   );
 }

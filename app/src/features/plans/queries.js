@@ -1,3 +1,4 @@
+import { rebalanceApproval } from '@brolga/core/plans/rebalance/terms';
 import { investApproval, planApproval, planChangeApproval } from '@brolga/core/plans/terms';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useApiQuery, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
@@ -6,6 +7,7 @@ import { useAccountAction, useAccountList, useAccountPart } from '../accounts';
 import { remember, sendMoneyRequest, useRecord } from '../requests';
 
 const RUNS_AT_A_TIME = 12;
+const REBALANCES_AT_A_TIME = 2;
 const PREVIEW_REFRESH_MS = 15_000;
 
 // The value of a plan or basket drifts with prices, unannounced.
@@ -86,3 +88,39 @@ const usePreview = (accountId, path, request) =>
 
 export const usePlanPreview = (account, terms) => usePreview(account.id, `/accounts/${account.id}/plans`, terms);
 export const useRunPreview = (kind, source, run) => usePreview(source.account_id, runsPath(kind, source), run);
+
+export const useExampleMixes = () => useApiQuery(['example-mixes'], '/example-mixes');
+
+export const usePastGrowth = (account, terms) =>
+  useQuery({
+    queryKey: ['past-growth', terms],
+    queryFn: () => api.post(`/accounts/${account.id}/plans/past-growth`, terms),
+    meta: { persist: false },
+  });
+
+const rebalancesPath = (kind, source) => `/${kind}/${source.id}/rebalances`;
+
+export const useRebalance = id => useRecord('rebalances', id);
+export const useRebalancePreview = (kind, source, request) =>
+  usePreview(source.account_id, rebalancesPath(kind, source), request);
+
+export const useRebalancesOf = (kind, source) =>
+  usePagedQuery({
+    queryKey: [kind, source.id, 'rebalances', source.account_id],
+    path: rebalancesPath(kind, source),
+    params: { limit: REBALANCES_AT_A_TIME },
+  });
+
+export const startRebalance = (kind, source, request, words) =>
+  sendMoneyRequest({
+    ...words,
+    kind: 'rebalances',
+    id: request.id,
+    accountId: source.account_id,
+    path: rebalancesPath(kind, source),
+    body: request,
+    subject: rebalanceApproval(source, request),
+  });
+
+export const useStopRebalance = ({ id, account_id: accountId }) =>
+  useAccountAction(accountId, async () => remember('rebalances', await api.post(`/rebalances/${id}/cancel`)));

@@ -1,4 +1,9 @@
+import { choosing } from './choosing/strings';
+import { rebalance } from './rebalance/strings';
+
 export const strings = {
+  ...choosing,
+  rebalance,
   tab: 'Invest',
   title: 'Auto-Invest',
   tabs: { plans: 'Auto-Invest', baskets: 'Baskets', history: 'History' },
@@ -290,6 +295,8 @@ export const strings = {
     startHint: 'Buy it every week, fortnight or month',
     autoinvest: 'Part of an Auto-Invest run',
     diy: 'Part of a basket investment',
+    reinvestment: 'Part of a reinvestment',
+    rebalance: 'Part of a rebalance',
     runHint: 'See its other orders, and where every cent went',
   },
 };

@@ -10,6 +10,7 @@ const PAGES = {
   plans: pathTo.plan,
   baskets: pathTo.basket,
   runs: pathTo.run,
+  rebalances: pathTo.rebalance,
   moves: pathTo.move,
   stops: pathTo.stop,
 };

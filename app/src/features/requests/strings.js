@@ -7,6 +7,7 @@ export const strings = {
     plan_edits: 'plan change',
     baskets: 'basket',
     runs: 'investment',
+    rebalances: 'rebalance',
     stops: 'stop',
     stop_edits: 'stop change',
   },

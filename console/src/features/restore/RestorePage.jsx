@@ -12,6 +12,7 @@ const MARKS = {
   orders: 'mark-sent',
   plans: 'mark-run',
   reinvestments: 'mark-run',
+  rebalances: 'mark-run',
   stops: 'mark-fired',
 };
 const SENT_TERMS = [

@@ -16,6 +16,10 @@ export const strings = {
     stops: { title: 'Mark fired', when: 'Do this if the venue has a sale of its units that is missing here.' },
     orders: { title: 'Mark sent', when: 'Do this if the venue has seen it. It is then never sent again.' },
     reinvestments: { title: 'Mark run', when: 'Do this if the venue has its order. It then buys nothing more.' },
+    rebalances: {
+      title: 'Mark run',
+      when: 'Do this if the venue has its buys. It then stops, and frees its proceeds.',
+    },
     plans: { title: 'Mark run', when: 'Do this if the venue has its orders. The plan then waits for its next date.' },
   },
   sentTerms: { price: 'Its limit at the venue', qty: 'Its units', amount: 'Or its amount' },

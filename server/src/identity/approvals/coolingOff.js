@@ -10,6 +10,7 @@ const CARRIES_ON = [
   'plan',
   'plan_change',
   'invest',
+  'rebalance',
   'reinvestment',
   'debit_request',
   'exercise_choice',

@@ -8,6 +8,7 @@ const KEY_PREFIXES = {
   plan_edits: 'plan edit',
   baskets: 'baskets',
   runs: 'run',
+  rebalances: 'rebalance',
   moves: 'move',
   stops: 'stop',
   stop_edits: 'stop edit',

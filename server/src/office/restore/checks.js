@@ -124,6 +124,18 @@ export const CHECKS = {
     where: () => ({ state: 'waiting' }),
     describe: describeIncomeUses,
   },
+  rebalances: {
+    title: 'Rebalances',
+    advice: "Where a venue's statement shows that a rebalance went on to buy, mark it (mark-run), or it buys again.",
+    model: 'Rebalance',
+    where: () => ({ state: 'selling' }),
+    describe: (ctx, rebalances) =>
+      rebalances.map(rebalance => ({
+        ...rebalance,
+        description: `Rebalance that is to buy ${rebalance.legs.map(leg => leg.symbol).join(', ')}`,
+        can_mark: true,
+      })),
+  },
   deposits: {
     title: 'Deposits',
     advice:

@@ -62,7 +62,7 @@ async function markPlanRun(ctx, id, lastDue) {
 export async function markRun(ctx, id, lastDue) {
   const where = { income_id: id, state: 'waiting' };
   const [marked] = await ctx.db.models.IncomeUse.update({ state: 'used', reason: null, check_at: null }, { where });
-  return marked || markPlanRun(ctx, id, lastDue);
+  return marked || (await ctx.plans.markRebalanced(id)) || markPlanRun(ctx, id, lastDue);
 }
 
 export async function markWithdrawalPaid(ctx, id, actor) {

@@ -97,10 +97,11 @@ export const restoreOperations = [
   }),
   duringHold({
     name: 'mark-run',
-    summary: "After a restore, keep a plan's run or a reinvestment that has already happened from happening again",
+    summary:
+      "After a restore, keep a plan's run, a reinvestment or a rebalance that has already happened from happening again",
     positional: ['id'],
     input: z.object({
-      id: id.describe("The plan's id, or the payment's"),
+      id: id.describe('The id of the plan, the payment or the rebalance'),
       due: givenDate().optional().describe('The due date of the last run that happened; without it, every overdue run'),
     }),
     run: async (ctx, input) => ({

@@ -24,6 +24,7 @@ const AWAITED_HOOKS = [
   'beforeCorporateAction', // (action)
   'onCorporateAction', // (action)
   'beforeReadingCosts', // (accountId), to bring its parcels' cost changes up to date
+  'taxParcelsOf', // (account, symbol) => { items, taxpayer }, from which a sale's gain is estimated
   'beforeAccountChange', // (account, changes)
   'reviewOrder', // ({ user, account, instrument, order, estimate }) => warnings, and may refuse
   'claimStatementLines', // (currency, lines) => those of the bank's lines that it books itself

@@ -1,5 +1,6 @@
 import { createHeldFunds } from './heldFunds.js';
 import { readFunds } from './readFunds.js';
+import { readReturns } from './readReturns.js';
 import { createResearch } from './research.js';
 import { addCatalogueRoutes } from './routes.js';
 import { createSnapshots } from './snapshot.js';
@@ -16,6 +17,11 @@ export const catalogueArea = {
     addCatalogueRoutes(ctx, { search, research, held: createHeldFunds(ctx, snapshots) });
     ctx.hooks.on({ start: snapshots.start, stop: snapshots.stop });
 
-    return { search, get: async symbol => (await readFunds(ctx, [symbol]))[0]?.fund, overlaps: research.overlaps };
+    return {
+      search,
+      get: async symbol => (await readFunds(ctx, [symbol]))[0]?.fund,
+      overlaps: research.overlaps,
+      returns: (instruments, period) => readReturns(ctx, instruments, period),
+    };
   },
 };

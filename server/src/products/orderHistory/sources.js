@@ -1,8 +1,10 @@
-// The source_id of a plan's or basket's order is its run.
+// The source_id of a plan's or basket's order is its run or its rebalance.
 
 async function namedRuns({ db }, where) {
-  const include = ['plan', 'basket'].map(association => ({ association, attributes: ['name'] }));
-  const runs = await db.models.Run.findAll({ attributes: ['id'], where, include, raw: true, nest: true });
+  const { Run, Rebalance } = db.models;
+  const include = () => ['plan', 'basket'].map(association => ({ association, attributes: ['name'] }));
+  const read = Model => Model.findAll({ attributes: ['id'], where, include: include(), raw: true, nest: true });
+  const runs = [...(await read(Run)), ...(await read(Rebalance))];
   return runs.map(({ id, plan, basket }) => ({ id, name: plan.name ?? basket.name })).filter(run => run.name);
 }
 

@@ -26,8 +26,9 @@ async function rename({ db }, Model, action) {
 
 export async function followCorporateAction(ctx, action) {
   const { kind, symbol } = action;
-  const { Plan, Basket, Reinvestment } = ctx.db.models;
-  if (kind === 'symbol_change') for (const Model of [Basket, Plan, Reinvestment]) await rename(ctx, Model, action);
+  const { Plan, Basket, Rebalance, Reinvestment } = ctx.db.models;
+  if (kind === 'symbol_change')
+    for (const Model of [Basket, Plan, Rebalance, Reinvestment]) await rename(ctx, Model, action);
   if (!action.ends_listing) return;
   const plans = await Plan.scope('living', { method: ['buying', symbol] }).findAll({ raw: true });
   await ctx.notifications.sendAll(plans.map(plan => delistedNotice(plan, symbol)));

@@ -1,4 +1,5 @@
 import { AS_CASH, spendsIncome } from '#core/plans/reinvestment';
+import { stopRebalances } from './rebalance/stopRebalance.js';
 import { choicesEndedNotice } from './reinvestment/notices.js';
 import { saveChoice, savingRows } from './reinvestment/saveChoice.js';
 import { approverLeftNotice } from './runs/notices.js';
@@ -10,6 +11,7 @@ export const memberRows = ({ id }) => [...savingRows(id), ...unsentOrderRows({ a
 /** Nothing goes on spending on the approval of someone who has left the account. */
 export function stopApprovedBy(ctx, book, userId) {
   const theirs = { account_id: book.accountId, approved_by: userId };
+  stopRebalances(ctx, book, rebalance => rebalance.approved_by === userId, 'approver_left');
   for (const plan of book.find('plans', theirs).filter(each => each.check_at)) {
     cancelUnsentOrders(ctx, book, book.update('plans', plan, STOPPED));
     ctx.notifications.write(book, approverLeftNotice(plan));

@@ -1,11 +1,15 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { AS_CASH } from '#core/plans/reinvestment';
 import { addBasketRoutes } from './basketRoutes.js';
+import { addChoosingRoutes } from './choosingRoutes.js';
 import { restoreRuns } from './followCalendar.js';
 import { followCorporateAction } from './followCorporateAction.js';
 import { memberRows, stopAll, stopApprovedBy } from './followMembers.js';
 import { models } from './models.js';
 import { watchOutages } from './outages.js';
+import { advanceRebalances } from './rebalance/advanceRebalances.js';
+import { addRebalanceRoutes } from './rebalance/routes.js';
+import { REBALANCE_JOB, stopRebalance } from './rebalance/stopRebalance.js';
 import { reinvestDue } from './reinvestment/reinvestDue.js';
 import { noteIncome, ROUTE_JOB, routeIncome } from './reinvestment/routeIncome.js';
 import { addReinvestmentRoutes } from './reinvestment/routes.js';
@@ -31,6 +35,8 @@ function setup(ctx) {
   addPlanRoutes(ctx, plans);
   addBasketRoutes(ctx, baskets);
   addReinvestmentRoutes(ctx);
+  addChoosingRoutes(ctx);
+  addRebalanceRoutes(ctx, [plans, baskets]);
 
   jobs.add({ name: 'share_broker_states', everyMs: 2000, run: outages.tellOthers });
   jobs.add({ name: SETTLE_JOB, everyMs: 10_000, run: () => settleRuns(ctx) });
@@ -44,7 +50,14 @@ function setup(ctx) {
   jobs.add({ name: CATCH_UP_JOB, everyMs: MINUTE_MS, waitsAfterRestore: true, run: () => offerCatchUps(ctx) });
   jobs.add({ name: ROUTE_JOB, everyMs: MINUTE_MS, run: () => routeIncome(ctx) });
   jobs.add({ name: REINVEST_JOB, everyMs: 5000, waitsAfterRestore: true, run: now => reinvestDue(ctx, outages, now) });
+  jobs.add({
+    name: REBALANCE_JOB,
+    everyMs: 5000,
+    waitsAfterRestore: true,
+    run: now => advanceRebalances(ctx, outages, now),
+  });
 
+  ctx.access.addPersonalRows(ctx.db.models.Rebalance, { exported: true });
   ctx.access.addPersonalRows(ctx.db.models.Reinvestment, { exported: true, blanked: AS_CASH });
   ctx.access.addPersonalRows(ctx.db.models.IncomeUse, { exported: true });
 
@@ -67,6 +80,14 @@ function setup(ctx) {
       await plans.eraseUser(user, STOPPED);
     },
   });
+
+  return {
+    /** After a restore: ends a rebalance whose buys may have been placed already. Gives how many it ended. */
+    async markRebalanced(id) {
+      const rebalance = await ctx.db.models.Rebalance.findByPk(id, { raw: true });
+      return rebalance ? stopRebalance(ctx, rebalance, 'restored') : 0;
+    },
+  };
 }
 
 export const plansArea = {

@@ -109,6 +109,26 @@ const RUN_COLUMNS = {
   finished_at: INSTANT,
 };
 
+const REBALANCE_COLUMNS = {
+  id: uuidKey(),
+  seq: serial(),
+  account_id: idOf('Account'),
+  user_id: idOf('User'),
+  plan_id: idOf('Plan'),
+  basket_id: idOf('Basket'),
+  approved_by: UUID,
+  state: TEXT,
+  reason: TEXT,
+  legs: JSONB,
+  notes: withDefault(JSONB, []),
+  conversion: JSONB,
+  paid_per_aud: DECIMAL,
+  check_at: INSTANT,
+  gives_up_at: INSTANT,
+  at: INSTANT,
+  finished_at: INSTANT,
+};
+
 const SOURCE_SCOPES = {
   living: { where: { deleted_at: null } },
   buying: symbol => ({ where: { legs: { [Op.contains]: [{ symbol }] } } }),
@@ -116,6 +136,11 @@ const SOURCE_SCOPES = {
 const nameOf = association => ({ association, attributes: ['name', 'deleted_at'] });
 const SOURCE_NAMES = [nameOf('plan'), nameOf('basket'), { association: 'reinvestment', attributes: ['symbol'] }];
 const RUN_SCOPES = { withSource: { include: SOURCE_NAMES, raw: true, nest: true } };
+const REBALANCE_SCOPES = {
+  ...SOURCE_SCOPES,
+  living: { where: { state: 'selling' } },
+  withSource: { include: [nameOf('plan'), nameOf('basket')], raw: true, nest: true },
+};
 
 export const models = {
   Plan: table('plans', PLAN_COLUMNS, { scopes: SOURCE_SCOPES }),
@@ -123,6 +148,7 @@ export const models = {
   UnsettledRun: table('unsettled_runs', { id: serialKey(), run_id: idOf('Run'), user_id: UUID }),
   Basket: table('baskets', SOURCE_COLUMNS, { scopes: SOURCE_SCOPES }),
   Reinvestment: table('reinvestments', REINVESTMENT_COLUMNS, { scopes: { ...SOURCE_SCOPES, living: {} } }),
+  Rebalance: table('rebalances', REBALANCE_COLUMNS, { scopes: REBALANCE_SCOPES }),
   IncomeNews: table('income_news', { id: serialKey(), income_id: UUID, account_id: UUID, is_reversal: BOOLEAN }),
   IncomeUse: table('income_uses', INCOME_USE_COLUMNS),
 };

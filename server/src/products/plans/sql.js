@@ -21,26 +21,75 @@ const CLAIM_CATCH_UPS = `
     WHERE catch_up = 'awaiting_cash' AND available >= amount LIMIT $1 FOR NO KEY UPDATE OF plans SKIP LOCKED)) RETURNING *`;
 export const claimCatchUps = (db, limit) => db.query(CLAIM_CATCH_UPS, [limit]);
 
+// The plan or basket that placed an order.
+const TRADER = 'coalesce(runs.plan_id, runs.basket_id, rebalances.plan_id, rebalances.basket_id)';
+const TRADER_JOINS =
+  'LEFT JOIN runs ON runs.id = orders.source_id LEFT JOIN rebalances ON rebalances.id = orders.source_id';
+
 // A parcel has the id of the fill that opened it, or its origin has. Its AUD cost says how much of its order is left,
 // whatever splits have done to its units. A plan counts in its own currency, and a basket in AUD.
 const HOLDINGS = `
   SELECT source_id, symbol, sum(qty) AS qty, sum(cost) AS cost FROM (
     SELECT source_id, parcels.symbol, sum(parcels.qty) AS qty,
       round(sum(parcels.cost_aud) * coalesce(paid_per_aud, 1), 2) AS cost
-    FROM parcels, LATERAL (
-      SELECT orders.id AS order_id, coalesce(runs.plan_id, runs.basket_id) AS source_id,
+    FROM (
+      SELECT id, symbol, qty, cost_aud, origins FROM parcels
+      WHERE account_id = ANY($1::uuid[]) AND account_id || ' ' || symbol <> ALL($3::text[])
+      UNION ALL SELECT * FROM jsonb_to_recordset($4::text::jsonb)
+        AS given (id uuid, symbol text, qty numeric, cost_aud numeric, origins jsonb)
+    ) parcels, LATERAL (
+      SELECT orders.id AS order_id,
+        ${TRADER} AS source_id,
         CASE WHEN runs.plan_id IS NOT NULL AND runs.currency <> 'AUD' THEN (
           SELECT orders.pay_total / nullif(sum(total_aud), 0) FROM fills WHERE order_id = orders.id AND NOT is_busted
-        ) END AS paid_per_aud
-      FROM fills JOIN orders ON orders.id = fills.order_id JOIN runs ON runs.id = orders.source_id
+        ) ELSE rebalances.paid_per_aud END AS paid_per_aud
+      FROM fills JOIN orders ON orders.id = fills.order_id
+      ${TRADER_JOINS}
       WHERE fills.id = coalesce((parcels.origins -> 0 ->> 'parcel_id')::uuid, parcels.id) OFFSET 0
     ) origin
-    WHERE parcels.account_id = ANY($1::uuid[]) AND source_id = ANY($2::uuid[])
+    WHERE source_id = ANY($2::uuid[])
     GROUP BY source_id, parcels.symbol, order_id, paid_per_aud
   ) of_each_order
   GROUP BY source_id, symbol`;
-export const holdingsOfSources = (db, sources) =>
-  db.query(HOLDINGS, [sources.map(source => source.account_id), sources.map(source => source.id)]);
+
+/** `recounted` maps a holding, as its account's id, a space and its symbol, to parcels that stand in for the books'. */
+export const holdingsOfSources = (db, sources, recounted) =>
+  db.query(HOLDINGS, [
+    sources.map(source => source.account_id),
+    sources.map(source => source.id),
+    [...recounted.keys()],
+    JSON.stringify([...recounted.values()].flat()),
+  ]);
+
+// A movement follows a change of symbol, which its order does not.
+const REBALANCED_HISTORIES = `
+  SELECT account_id || ' ' || symbol AS holding, history.* FROM (
+    SELECT DISTINCT sold.account_id AS owner, sold.symbol AS held FROM orders
+    JOIN fills ON fills.order_id = orders.id JOIN movements sold ON sold.id = fills.id
+    WHERE orders.account_id = ANY($1::uuid[]) AND purpose = 'rebalance' AND side = 'sell'
+  ) rebalanced, LATERAL (
+    SELECT movements.*, rebalances.id AS rebalance_id, (
+        SELECT jsonb_object_agg(fills.id, ${TRADER})
+        FROM jsonb_array_elements(movements.parcels) carried
+        JOIN fills ON fills.id = (carried -> 'origins' -> 0 ->> 'parcel_id')::uuid
+        JOIN orders ON orders.id = fills.order_id ${TRADER_JOINS}
+      ) AS buyers,
+      ${TRADER} AS source_id
+    FROM movements LEFT JOIN orders ON orders.id = movements.ref_id
+    ${TRADER_JOINS}
+    WHERE movements.account_id = owner AND movements.symbol = rebalanced.held OFFSET 0
+  ) history
+  ORDER BY history.seq`;
+
+/** Every movement, in order, of each holding from which a rebalance has sold. */
+export const rebalancedHistories = (db, sources) =>
+  db.query(REBALANCED_HISTORIES, [sources.map(source => source.account_id)]);
+
+const DUE_REBALANCES = `
+  SELECT id FROM rebalances
+  WHERE check_at <= $1 AND NOT EXISTS (SELECT FROM orders WHERE source_id = rebalances.id AND ended_at IS NULL)
+  ORDER BY check_at LIMIT $2`;
+export const dueRebalances = (db, now, limit) => db.query(DUE_REBALANCES, [now, limit]);
 
 const UNWANTED_NEWS = `
   DELETE FROM income_news WHERE id = ANY(ARRAY(

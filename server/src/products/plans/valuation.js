@@ -1,6 +1,18 @@
 import { actualWeights, valueHoldings } from '#core/plans/holdings';
+import { parcelsAsCounted } from '#core/plans/rebalance/ownParcels';
 import { pctOf, symbolsOf } from './sources.js';
-import { holdingsOfSources } from './sql.js';
+import { holdingsOfSources, rebalancedHistories } from './sql.js';
+
+/** Rows of `{ source_id, symbol, qty, cost }`. `withoutRebalance` gives them as if that one had sold nothing. */
+export async function readHoldings({ db }, sources, { withoutRebalance } = {}) {
+  const movements = (await rebalancedHistories(db, sources)).filter(row => row.rebalance_id !== withoutRebalance);
+  function recount(holding) {
+    const history = movements.filter(movement => movement.holding === holding);
+    return [holding, parcelsAsCounted(history).map(parcel => ({ ...parcel, symbol: history[0].symbol }))];
+  }
+  const rebalanced = [...new Set(movements.map(movement => movement.holding))];
+  return holdingsOfSources(db, sources, new Map(rebalanced.map(recount)));
+}
 
 /**
  * What `sources` hold, and the prices of that and of their legs. Each parcel was bought by one order and is used up
@@ -8,7 +20,7 @@ import { holdingsOfSources } from './sql.js';
  */
 export async function readValuation(ctx, sources) {
   const saved = sources.filter(source => source.id);
-  const rows = await holdingsOfSources(ctx.db, saved);
+  const rows = await readHoldings(ctx, saved);
   const symbols = new Set([...sources.flatMap(symbolsOf), ...rows.map(row => row.symbol)]);
   return {
     market: await ctx.orders.marketFor([...symbols]),

@@ -14,9 +14,19 @@ const HISTORIES = [
 
 const realised = cash.nullable().describe('Gains less losses on every sale of it, before indexation');
 
+async function taxParcelsOf(ctx, account, heldSymbol) {
+  await bookFundCosts(ctx, account);
+  const where = { account_id: account.id, symbol: heldSymbol };
+  const parcels = await ctx.db.models.Parcel.findAll({ where, order: ['acquired_at', 'seq'], raw: true });
+  await createResetPricer({ query: workerQueries(ctx.db), now: ctx.clock.now() })(parcels);
+  const items = parcels.map(parcel => ({ ...parcel, paid_aud: parcel.cost_aud, cost_aud: costBaseOf(parcel) }));
+  return { items, taxpayer: await taxpayerOf(ctx, account) };
+}
+
 export function addHoldingRoutes(ctx) {
   const { db } = ctx;
   const { accountRoute } = ctx.access;
+  ctx.hooks.on({ taxParcelsOf: (...holding) => taxParcelsOf(ctx, ...holding) });
   accountRoute(
     {
       path: '/parcels/:symbol',
@@ -27,13 +37,9 @@ export function addHoldingRoutes(ctx) {
       }),
     },
     async (account, { params }) => {
-      await bookFundCosts(ctx, account);
-      const where = { account_id: account.id, symbol: params.symbol };
-      const parcels = await db.models.Parcel.findAll({ where, order: ['acquired_at', 'seq'], raw: true });
-      await createResetPricer({ query: workerQueries(db), now: ctx.clock.now() })(parcels);
-      const items = parcels.map(parcel => ({ ...parcel, paid_aud: parcel.cost_aud, cost_aud: costBaseOf(parcel) }));
+      const held = await taxParcelsOf(ctx, account, params.symbol);
       const [{ realised_aud } = { realised_aud: 0 }] = await realisedIn(db, account.id, params.symbol);
-      return { items, taxpayer: await taxpayerOf(ctx, account), realised_aud };
+      return { ...held, realised_aud };
     },
   );
 

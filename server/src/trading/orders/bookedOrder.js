@@ -11,6 +11,8 @@ import { accountOf, positionRows } from '#money/books';
 /** What can change outside the table of transitions. */
 const TERMS = ['qty', 'notional', 'protection_price', 'venue_amount', 'estimate', 'is_deferred', 'parked_reports'];
 
+const heldProceeds = order => dec(order.holds_proceeds ? order.pay_total : 0);
+
 /** One order inside a books command, and the only writer of its state. */
 export class BookedOrder {
   #ctx;
@@ -69,7 +71,17 @@ export class BookedOrder {
   }
 
   #write(changes) {
-    if (Object.keys(changes).length > 0) this.book.update('orders', this, changes);
+    if (Object.keys(changes).length === 0) return;
+    const before = this.row;
+    const after = this.book.update('orders', this, changes);
+    // The hold follows every fill, bust and correction, in the command that books it.
+    const more = before.holds_proceeds && heldProceeds(after).minus(heldProceeds(before));
+    if (more && !more.eq(0)) this.book.hold(after.pay_currency, more);
+  }
+
+  /** Makes available what a sale that was placed with `holds_proceeds` has brought in, and may yet bring. */
+  freeProceeds() {
+    if (this.row.holds_proceeds) this.#write({ holds_proceeds: false });
   }
 
   amend(terms) {

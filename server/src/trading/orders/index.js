@@ -2,13 +2,14 @@ import { Op } from 'sequelize';
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
 import { orderPages } from '#platform/db';
-import { applyTo, orderCommand } from './bookedOrder.js';
+import { applyTo, BookedOrder, orderCommand } from './bookedOrder.js';
 import { createDraft, submitDraft } from './drafts.js';
 import { models } from './models.js';
 import { placementRows, placeReviewed, reviewInBook } from './placeOrder.js';
 import { presentOrder } from './presentOrder.js';
 import { expireIfDue, requeueIfClosed, requeueIfReopened, sendCommand } from './releaseOrder.js';
 import { addOrderRoutes } from './routes.js';
+import { HELD_PROCEEDS } from './sql.js';
 import { warningGuard } from './warningGuard.js';
 
 export { openOrderRows, venueFor } from './placeOrder.js';
@@ -55,6 +56,7 @@ function setup(ctx) {
       return moved.filter(Boolean).length;
     },
 
+    heldAmountsSql: () => HELD_PROCEEDS,
     neededSymbols: async () =>
       (await Order.scope('open').count({ attributes: ['symbol'], group: 'symbol' })).map(row => row.symbol),
     exportUser: user => ({
@@ -79,6 +81,7 @@ function setup(ctx) {
     place: (book, request, market) =>
       placeReviewed(ctx, book, reviewInBook(ctx, book, { ...request, isUnattended: true }, market)),
     cancelIn: (book, { id }, cause) => applyTo(ctx, book, id, 'cancel_asked', { cause }),
+    freeProceeds: (book, { id }) => new BookedOrder(ctx, book, id).freeProceeds(),
     command: (head, act, options) => orderCommand(ctx, head, act, options),
     sendCommand: (head, venueTerms) => sendCommand(ctx, head, venueTerms),
     warningGuard: (user, acknowledged) => warningGuard(ctx, user, acknowledged),

@@ -37,6 +37,8 @@ const ORDER_COLUMNS = {
   status: TEXT,
   source: withDefault(TEXT, 'manual'),
   source_id: UUID,
+  purpose: TEXT,
+  holds_proceeds: withDefault(BOOLEAN, false),
   approved_by: UUID,
   pay_currency: TEXT,
   protection_price: DECIMAL,

@@ -49,6 +49,7 @@ export function instructionFor(kind, row, trade) {
 }
 
 function sizeAtOpen({ row, trade }, facts) {
+  if (row.side === 'sell') return { qty: row.qty };
   if (row.notional && takesFractions(trade.instrument))
     return { qty: null, notional: spendingPower(trade, row.max_total, facts.fxRate) };
   return {

@@ -70,6 +70,11 @@ export const orderSchema = z
     reject_reason: z.string().nullable(),
     source: z.enum(['manual', 'autoinvest', 'diy']),
     source_id: id.nullable(),
+    purpose: z
+      .enum(['reinvestment', 'rebalance'])
+      .nullable()
+      .default(null)
+      .describe('Set where it is not part of an ordinary run'),
     approved_by: id.nullable().describe('The user who approved it, or the plan or stop that placed it'),
     is_paper: z.boolean(),
     replaces_id: id.nullable(),

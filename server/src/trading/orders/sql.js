@@ -5,3 +5,6 @@ export const unplacedDraft = (db, id) =>
      WHERE draft.id = $1 AND NOT EXISTS (SELECT FROM orders WHERE orders.id = $1)`,
     [id],
   );
+
+export const HELD_PROCEEDS = `
+  SELECT account_id, pay_currency AS asset, true AS is_cash, pay_total AS amount FROM orders WHERE holds_proceeds`;

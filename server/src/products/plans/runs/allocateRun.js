@@ -26,14 +26,18 @@ const lacksRate = ({ legs }, currency, fxRate) =>
 export const lacksLiveRate = (ctx, source, currency, { fxRate }) =>
   lacksRate(source, currency, ctx.prices.isFeedSilent('FX') ? null : fxRate);
 
-const coinObstacle = (symbol, coins) =>
+export function checkHasRate(source, currency, fxRate) {
+  if (lacksRate(source, currency, fxRate)) {
+    throw new Refusal('quote_stale', 'The exchange rate is not available right now. Try again shortly.');
+  }
+}
+
+export const coinObstacle = (symbol, coins) =>
   marketOf(symbol) === 'CRYPTO' && !coins.isWarningAccepted ? 'disclosure_required' : null;
 
 /** Gathers what the allocator needs to know about a source. Gives its legs, and what it was worth before them. */
 export function allocateRun(ctx, source, { amount, currency, cash }, { now, market, holdingsOf, coins, placeOrder }) {
-  if (lacksRate(source, currency, market.fxRate)) {
-    throw new Refusal('quote_stale', 'The exchange rate is not available right now. Try again shortly.');
-  }
+  checkHasRate(source, currency, market.fxRate);
   const { values, ...before } = valueHoldings(holdingsOf(source), currency, market);
   const legs = source.legs.map(leg => ({
     instrument: ctx.instruments.get(leg.symbol),

@@ -14,7 +14,7 @@ const NOT_BOUGHT_BECAUSE = {
   self_trade: 'it could have traded with your own open sell order',
 };
 
-function describeFailure({ symbol, note, order }) {
+export function describeFailure({ symbol, note, order }) {
   if (order && order.status !== 'filled') return `The ${symbol} order was ${order.status}.`;
   if (order || note === 'too_small') return null;
   return `${symbol} was not bought: ${NOT_BOUGHT_BECAUSE[note] ?? 'its order was refused'}.`;

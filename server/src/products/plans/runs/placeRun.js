@@ -22,7 +22,7 @@ export function placeRun(ctx, book, table, source, { id = randomUUID(), ...run }
     source: carries(source) ? 'autoinvest' : 'diy',
     source_id: id,
     approved_by: approvedBy ?? book.account.user_id,
-    ...(table === 'reinvestments' && { placed_by: 'Placed to reinvest your income.' }),
+    ...(table === 'reinvestments' && { purpose: 'reinvestment', placed_by: 'Placed to reinvest your income.' }),
   };
   // Every leg waits for regular hours, where spreads are narrowest, even in a fund that trades all day.
   const sessionOf = symbol => regularHours(ctx, marketOf(symbol), book.now);

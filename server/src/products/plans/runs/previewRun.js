@@ -17,19 +17,40 @@ import { warningsAbout } from './warnings.js';
 const availableCash = async (ctx, accountId, currency) =>
   (await ctx.db.models.CashBalance.findOne({ where: { account_id: accountId, currency }, raw: true })).available;
 
+/** Prices a leg's order as placing it would, or throws its refusal. A sale needs the account's `position`. */
+export function tryOrder(ctx, { budget, ...request }, { market, ...facts }) {
+  const instrument = ctx.instruments.get(request.symbol);
+  const review = reviewOrder(request, {
+    ...facts,
+    instrument,
+    quote: market.quotes.get(request.symbol),
+    fxRate: market.fxRate,
+    rates: ratesAt(ctx.controls.fees(), facts.now),
+    session: regularHours(ctx, instrument.market, facts.now),
+    cash: budget,
+  });
+  if (review.refusal) throw review.refusal;
+  return review;
+}
+
+/** When a leg's order would leave the queue, or null if at once. */
+export function opensAt(ctx, symbol, now) {
+  const hours = regularHours(ctx, ctx.instruments.get(symbol).market, now);
+  return hours.isOpen ? null : hours.opensAt;
+}
+
 /** A leg as it would stand if its order filled at the estimate. */
 function asIfFilled(ctx, { order, ...leg }, { source, now }) {
   const instrument = ctx.instruments.get(leg.symbol);
   const filled = order ? { ...order.estimate, status: 'filled' } : undefined;
   const settled = { carried: filled ? carriedBack(leg, filled) : ZERO };
-  const hours = regularHours(ctx, instrument.market, now);
   return {
     ...leg,
     ...sumsOfLeg({ ...leg, settled }, filled, { carries: carries(source) }),
     name: instrument.name,
     qty: order?.qty ?? 0,
     price: order?.estimate.price ?? null,
-    opens_at: hours.isOpen ? null : hours.opensAt,
+    opens_at: opensAt(ctx, leg.symbol, now),
   };
 }
 
@@ -59,15 +80,7 @@ export async function previewRun(ctx, account, source, { amount, currency }, { u
   const available = await availableCash(ctx, account.id, currency);
   const { market, holdingsOf } = await readValuation(ctx, [source]);
 
-  function placeOrder({ budget, ...request }) {
-    const instrument = ctx.instruments.get(request.symbol);
-    const prices = { quote: market.quotes.get(request.symbol), fxRate: market.fxRate, rates };
-    const session = regularHours(ctx, instrument.market, now);
-    const review = reviewOrder(request, { ...prices, account, instrument, session, now, cash: budget });
-    if (review.refusal) throw review.refusal;
-    return review;
-  }
-
+  const placeOrder = request => tryOrder(ctx, request, { account, market, now });
   const investment = { amount, currency, cash: max(available, amount) };
   const toArrive = inAud(investment.cash.minus(available), currency, market.fxRate) ?? 0;
   const coins = await readCoinRules(ctx, account.id, source, [user.id], toArrive);

@@ -16,6 +16,15 @@ const legFields = {
   note: z.string().nullable().describe('Why it has no order: too_small, or a refusal code'),
 };
 
+export const legOrderSchema = z.object({
+  id,
+  status: z.enum(ORDER_STATUSES),
+  qty: decimal,
+  filled_qty: decimal,
+  avg_price: decimal.nullable(),
+  release_at: timestamp,
+});
+
 export const runSchema = z
   .object({
     id,
@@ -38,16 +47,7 @@ export const runSchema = z
     legs: z.array(
       z.object({
         ...legFields,
-        order: z
-          .object({
-            id,
-            status: z.enum(ORDER_STATUSES),
-            qty: decimal,
-            filled_qty: decimal,
-            avg_price: decimal.nullable(),
-            release_at: timestamp,
-          })
-          .nullable(),
+        order: legOrderSchema.nullable(),
       }),
     ),
     at: timestamp,

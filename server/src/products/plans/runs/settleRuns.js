@@ -1,6 +1,7 @@
 import { convert, dec, toCents } from '#core/money';
 import { carriedBack } from '#core/plans/runSums';
 import { accountOf } from '#money/books';
+import { REBALANCE_JOB } from '../rebalance/stopRebalance.js';
 import { carries, SOURCE_KEYS, sourceOf } from '../sources.js';
 import { boughtNotice } from './notices.js';
 import { presentRun } from './presentRun.js';
@@ -12,6 +13,7 @@ const NOTHING_YET = { cost: 0, carried: 0 };
 /** An order's own command has not loaded its run, so it leaves a note for `settleRuns`. */
 export function noteEndedOrder(book, order) {
   if (order.source === 'manual' || !order.source_id) return;
+  if (order.purpose === 'rebalance') return book.announce('wake_job', REBALANCE_JOB);
   const note = { run_id: order.source_id, user_id: order.user_id };
   if (book.findAdded('unsettled_runs', note).length > 0) return;
   book.insert('unsettled_runs', note);
