@@ -61,6 +61,12 @@ export const PATHS = {
   cryptoHistory: '/crypto/history',
   allWallets: '/crypto/accounts',
   coin: '/crypto/coins/:symbol',
+  receiveCoins: '/crypto/receive',
+  sendCoins: '/crypto/send',
+  addresses: '/crypto/addresses',
+  addAddress: '/crypto/addresses/new',
+  heldElsewhere: '/crypto/elsewhere',
+  declareElsewhere: '/crypto/elsewhere/declare',
 
   moves: '/moves',
   moveIn: '/move-in',

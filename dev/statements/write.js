@@ -20,7 +20,7 @@ const PAYMENT_FILES = `
   GROUP BY batch.id ORDER BY batch.seq`;
 
 const TRANSFER_FORMS = `
-  SELECT id, account_id AS account, symbol, CASE direction WHEN 'in' THEN qty ELSE -qty END AS qty, ended_at AS at
+  SELECT id, account_id AS account, symbol, CASE direction WHEN 'in' THEN qty ELSE -qty - coalesce(network_fee, 0) END AS qty, ended_at AS at
   FROM holding_transfers WHERE status = 'done'`;
 
 const csv = (headings, rows) => csvHeading(headings) + csvLines(rows);

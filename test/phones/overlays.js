@@ -205,6 +205,13 @@ export const OVERLAYS = [
     shows: t('charts:note.save'),
   },
 
+  { file: 'crypto/WalletActions', at: '/crypto', steps: [tap('Transfer')], shows: 'Addresses' },
+  {
+    file: 'moves/coins/AddressesScreen',
+    at: '/crypto/addresses',
+    steps: [tap('Remove Hardware wallet')],
+    shows: t('moves:coins.addresses.removing'),
+  },
   { file: 'crypto/WalletActions', at: '/crypto', steps: [tap('Sell')], shows: 'Bitcoin' },
   {
     file: 'crypto/StrategyLimitRow',

@@ -49,10 +49,10 @@ function movePrices(world) {
   return world.publishPrices();
 }
 
-async function moveTheWorld(world, { mustBeBusy }) {
+async function moveTheWorld(world, { mustBeBusy, mustRestart }) {
   const { random, clock } = world;
   const lastRoundAt = clock.now();
-  if (random.chance(0.02)) await world.restart().then(() => world.count('restart'));
+  if (random.chance(0.02) || mustRestart) await world.restart().then(() => world.count('restart'));
   passTime(world, mustBeBusy);
   if (random.chance(0.08)) await splitSomething(world, lastRoundAt);
   else if (random.chance(0.3)) await clearBacklog(world);
@@ -114,7 +114,7 @@ export async function runEpisode({ seed, investors, rounds }) {
     await importStatements(world);
 
     for (let round = 1; round <= rounds; round += 1) {
-      await moveTheWorld(world, { mustBeBusy: round === restoreRound });
+      await moveTheWorld(world, { mustBeBusy: round === restoreRound, mustRestart: round === Math.ceil(rounds / 4) });
       clock.advance(MOMENT_MS);
       const stillSince = clock.now();
       await takeSteps(world);

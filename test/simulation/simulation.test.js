@@ -16,6 +16,8 @@ it('keeps the books right through random orders, stops, transfers, plans, unruly
     'payment',
     'moved in',
     'moved out',
+    'moved coins in',
+    'moved coins out',
     'correct costs: done',
     'plan run placed',
     'stop changed',

@@ -10,6 +10,8 @@ export const MOVE_IN = {
   counterparty: { name: 'Old Broker', reference: 'X0001234567' },
   holdings: [ARRIVING],
 };
+const ADDRESS = { network: 'bitcoin', address: 'bc1qw508d6qejxtdg4y5r3zarvary0c5xw7kv8f3t4' };
+export const WALLET = { ...ADDRESS, label: 'Hardware wallet', is_own: true };
 export const STOP = { symbol: 'VOO', qty: '0.01', trail_pct: '25', limit_price: '200', target_price: '9000' };
 const PUBLIC_KEY = generateKeyPairSync('rsa', { modulusLength: 2048 })
   .publicKey.export({ type: 'spki', format: 'der' })
@@ -17,6 +19,8 @@ const PUBLIC_KEY = generateKeyPairSync('rsa', { modulusLength: 2048 })
 
 /** A valid value for each name that a route requires. */
 export const EXAMPLES = {
+  ...ADDRESS,
+  is_own: true,
   symbol: 'VOO',
   symbols: 'VOO,IVV',
   underlying: 'AAPL',
@@ -28,7 +32,6 @@ export const EXAMPLES = {
   legs: LEGS,
   sales: [{ symbol: 'VOO', qty: '1' }],
   frequency: 'weekly',
-  mode: 'cash',
   start_date: '2027-06-01',
   name: 'Core',
   year: 2027,
@@ -109,6 +112,7 @@ export async function acquireBelongings(brolga, investor) {
     baskets: await make(`${account}/baskets`, { name: 'Core', legs: LEGS }),
     transfers: await make(`${account}/conversions`, { currency: 'AUD', amount: '100' }),
     'bank-accounts': await make(`${account}/bank-accounts`, { ...BANK_ACCOUNT, approval }),
+    wallets: await make(`${account}/wallets`, { ...WALLET, approval }),
     alerts: await make('/alerts', { symbol: 'VOO', direction: 'above', level: '9000' }),
   };
   ids.moves = ids['holding-transfers'] = await make(`${account}/moves`, { ...MOVE_IN, approval });

@@ -14,6 +14,21 @@ export const isCoin = position => position.class === 'crypto';
 
 const coinsValue = positions => sum(positions.filter(isCoin).map(position => position.market_value_aud ?? 0));
 
+/** A valued account as its limit sees it: with what its holder has declared `elsewhere`, if anything. */
+export function wholeFund(valued, elsewhere) {
+  if (!elsewhere) return valued;
+  return {
+    ...valued,
+    positions: [...valued.positions, { class: 'crypto', market_value_aud: elsewhere.coins_aud }],
+    total_value: sum([valued.total_value, elsewhere.coins_aud, elsewhere.other_assets_aud]),
+    is_partial: valued.is_partial || elsewhere.is_partial,
+    has_elsewhere: true,
+  };
+}
+
+/** What a share is of, in a sentence. */
+export const measuredAgainst = fund => (fund.has_elsewhere ? 'all that is held here and elsewhere' : 'the account');
+
 /** Crypto as a percentage of a valued account, after `addedAud` more of its cash has gone into coins. */
 export function cryptoShare({ positions, total_value: total }, addedAud = ZERO) {
   if (dec(total).lte(0)) return ZERO;

@@ -8,13 +8,13 @@ export function walletOf(account) {
   const coins = account.positions.filter(isCoin).sort((a, b) => dec(b.market_value ?? 0).cmp(a.market_value ?? 0));
   const priced = coins.filter(coin => coin.market_value_aud !== null);
   const total = field => sum(priced.map(coin => toCents(coin[field])));
-  const gain = total('unrealised_pl');
+  const gain = priced.some(coin => coin.cost === null) ? null : total('unrealised_pl');
   return {
     coins,
     value_usd: total('market_value'),
     value_aud: total('market_value_aud'),
     unrealised_pl: gain,
-    unrealised_pl_pct: percent(gain, total('cost')),
+    unrealised_pl_pct: gain && percent(gain, total('cost')),
     share_pct: cryptoShare(account),
     is_partial: priced.length < coins.length,
   };

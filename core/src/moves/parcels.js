@@ -10,16 +10,14 @@ import { Refusal } from '../refusal.js';
 const MOST_PARCELS = 2000;
 const CGT_BEGAN = '1985-09-20';
 
-const figure = (places, message) =>
+export const figure = (places, message) =>
   z.preprocess(
     exactNumberAsText,
     z.string(message).regex(new RegExp(`^\\d{1,12}(\\.\\d{1,${places}}0{0,20})?$`), { error: message, abort: true }),
   );
 
-export const units = figure(QTY_PLACES, 'Enter a number of units').refine(
-  qty => dec(qty).gt(0),
-  'Enter a number above zero',
-);
+export const unitsOrNone = figure(QTY_PLACES, 'Enter a number of units');
+export const units = unitsOrNone.refine(qty => dec(qty).gt(0), 'Enter a number above zero');
 
 const givenParcel = z
   .object({
@@ -72,4 +70,11 @@ export function splitParcels(parcels, rescaled, qty) {
 export function withUnknownRest(parcels, qty) {
   const rest = dec(qty).minus(sumOf(parcels, 'qty'));
   return rest.gt(0) ? [...parcels, { acquired_on: null, qty: rest.toFixed(), cost_aud: null }] : parcels;
+}
+
+/** The parcels of a holding of which `qty` arrived. A shortfall comes evenly out of each, and any more has an unknown cost. */
+export function arrivedParcels(parcels, qty) {
+  const asked = sumOf(parcels, 'qty');
+  if (asked.lte(qty)) return withUnknownRest(parcels, qty);
+  return splitParcels(parcels, asked, qty).filter(parcel => dec(parcel.qty).gt(0));
 }

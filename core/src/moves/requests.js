@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { approvalSubject } from '../approvalSubject.js';
+import { isCoin } from '../crypto/strategyLimit.js';
 import { formatQty } from '../format.js';
+import { marketOf, tickerOf } from '../instruments/symbols.js';
 import { dec } from '../money.js';
 import { Refusal } from '../refusal.js';
 import { givenParcels, units } from './parcels.js';
@@ -8,7 +10,7 @@ import { givenParcels, units } from './parcels.js';
 export const MOST_HOLDINGS = 100;
 export const MOVABLE_CLASSES = ['share', 'etf'];
 
-const line = (message, longest) =>
+export const line = (message, longest) =>
   z
     .string(message)
     .overwrite(text => text.replace(/\s+/g, ' ').trim())
@@ -28,7 +30,8 @@ export const holdingSchema = z.object({
 
 export const moveSchema = z.object({
   direction: z.enum(['in', 'out']),
-  counterparty: counterpartySchema,
+  counterparty: counterpartySchema.optional().describe('Needed for shares and ETFs'),
+  wallet_id: z.uuid('Choose an address').optional().describe('Needed for a coin, which moves by itself'),
   holdings: z
     .array(holdingSchema)
     .min(1, 'Add a holding')
@@ -43,6 +46,8 @@ export const moveApproval = (accountId, move) => approvalSubject('holding_move',
 export const costsApproval = (transferId, parcels) => approvalSubject('holding_costs', { id: transferId, parcels });
 
 export function checkMovable(instrument, qty) {
+  if (isCoin(instrument))
+    throw new Refusal('invalid_request', `${instrument.symbol} is not a share or ETF. A coin needs a wallet.`);
   if (!MOVABLE_CLASSES.includes(instrument.class))
     throw new Refusal('invalid_request', `${instrument.symbol} is not a share or ETF, so it cannot be moved this way`);
   if (!dec(qty).mod(1).eq(0))
@@ -51,7 +56,9 @@ export function checkMovable(instrument, qty) {
     });
 }
 
-export const unitsOf = ({ qty, symbol }) => `${formatQty(qty)} ${symbol}`;
+export const isOfCoins = ({ symbol }) => marketOf(symbol) === 'CRYPTO';
+export const unitsOf = holding =>
+  `${formatQty(holding.qty)} ${isOfCoins(holding) ? tickerOf(holding.symbol) : holding.symbol}`;
 export const describeHoldings = holdings =>
   holdings.length === 1 ? unitsOf(holdings[0]) : `${holdings.length} holdings`;
 

@@ -11,6 +11,7 @@ export const MEMBER_SCREENS = `
   /portfolio /cash /cash/deposit /cash/withdraw /cash/convert /cash/bank-accounts /cash/bank-accounts/new /cash/yield
   /transfers/:id /crypto /crypto/declaration /crypto/history /crypto/accounts /crypto/coins/:symbol
   /holdings/:symbol /reports /reports/links /disclosures/:kind /disclosures/:kind/accept
+  /crypto/receive /crypto/send /crypto/addresses /crypto/addresses/new /crypto/elsewhere /crypto/elsewhere/declare
   /moves /move-in /move-out /moves/:id /holding-transfers/:id/costs
   /members /members/invite /approvals /invitations
   /onboarding /onboarding/account-type /applications/:id /applications/:id/home /applications/:id/tax

@@ -37,6 +37,7 @@ const DAMAGE = [
   ['a deposit is credited only once', newEntry("kind = 'deposit'")],
   ['yield paid is in the ledger', newEntry("kind = 'deposit'", "'kind', 'yield', 'contra', 'yield', 'ref_id', null")],
 
+  ['each network fee was disposed of once', "UPDATE movements SET cause = 'network_fee' WHERE kind = 'acquire'"],
   ['the ledger paid each item of income', newEntry("kind = 'dividend'")],
   ['the ledger paid each item of income', 'UPDATE income SET withheld = 0'],
   ['income follows from its action', `UPDATE corporate_actions SET terms = terms || '{"amount": "22.5"}'`],

@@ -2,7 +2,7 @@ import { DECLARATIONS } from '#core/crypto/declarations';
 import { deletionSubject } from '#core/privacy';
 import { reportLinkSubject } from '#core/reports/inputs';
 import { signCardMessage } from '../../../server/src/platform/links/cards.js';
-import { BANK_ACCOUNT, EXAMPLES, MOVE_IN, STOP } from '../../support/belongings.js';
+import { BANK_ACCOUNT, EXAMPLES, MOVE_IN, STOP, WALLET } from '../../support/belongings.js';
 import { payer } from '../../support/debits.js';
 import { mailedCode } from '../../support/mailedCode.js';
 import { invite, join, sharedFund } from '../../support/members.js';
@@ -156,6 +156,12 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
       accepted(await reviewer.run('complete-holding-transfer', { id }));
       return { body: { symbol: 'VAS.AX', year: 2026 } };
     }),
+    'DELETE /wallets/{id}': withNew(() => make.inAccount('wallets', WALLET)),
+    'PUT /accounts/{id}/held-elsewhere': asNew(
+      () => ({ body: { coins: [{ symbol: 'BTC-USD', qty: '1', place: 'A safe' }] } }),
+      { account_type: 'smsf' },
+    ),
+    'POST /accounts/{id}/held-elsewhere/evidence': asNew(undefined, { account_type: 'smsf' }),
     'POST /moves/{id}/cancel': withNew(() => make.inAccount('moves', MOVE_IN)),
     'POST /accounts/{id}/trade-history/preview': upload(SAMPLES.CommSec, { options: '[{}]', as_of: '2027-03-01' }),
     'PUT /holding-transfers/{id}/parcels': () => ({ body: { parcels: MOVE_IN.parcels } }),

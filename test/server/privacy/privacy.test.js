@@ -6,6 +6,7 @@ import { PEOPLE } from '../../../dev/onboarding/forms.js';
 import { decideCase } from '../../../server/src/money/onboarding/decideCase.js';
 import { purgeRecords } from '../../../server/src/office/privacy/retainedRecords.js';
 import { addAuthenticator } from '../../support/authenticator.js';
+import { documentForm, WALLET } from '../../support/belongings.js';
 import { signedInReviewer } from '../../support/reviewer.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 
@@ -95,7 +96,7 @@ describe('a customer who has used everything', () => {
     accepted(await mai.put('/watchlist/AAPL'));
     accepted(await mai.put('/charts/AAPL', { indicators: [], drawings: [] }));
     accepted(await mai.post('/alerts', { symbol: 'VOO', direction: 'above', level: '900' }));
-    accepted(await mai.post('/disclosures/crypto/accept', { version: '1.0' }));
+    accepted(await mai.post('/disclosures/crypto/accept', { version: '1.1' }));
     await send('/crypto/enable', { declared: ['deed', 'strategy', 'sole_purpose'], strategy_limit_pct: '10' });
     await send('/report-links', { label: "Quokka's accountant", days: 7 });
     await send('/baskets', { name: 'Quokka basket', legs: [{ symbol: 'VOO', weight: '100' }] });
@@ -111,6 +112,10 @@ describe('a customer who has used everything', () => {
       await mai.order({ symbol: 'VOO', qty: '1', side });
       await brolga.settle();
     }
+    await send('/wallets', { ...WALLET, label: "Quokka's wallet" });
+    const elsewhere = `/accounts/${mai.account_id}/held-elsewhere`;
+    const evidence = [accepted(await mai.post(`${elsewhere}/evidence`, documentForm())).id];
+    accepted(await mai.put(elsewhere, { coins: [{ symbol: 'BTC-USD', qty: '1', place: "Quokka's safe" }], evidence }));
     const bank = await send('/bank-accounts', {
       currency: 'USD',
       holder_name: 'Banksia Super Fund',

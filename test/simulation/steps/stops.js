@@ -35,7 +35,7 @@ const onRecentStop = act => (world, investor) => {
 export const STOP_STEPS = {
   'set stop': [10, setStop],
   'change stop': [
-    2,
+    4,
     onRecentStop((world, investor, stop) => investor.api.put(`/stops/${stop.id}`, randomTerms(world, investor, stop))),
   ],
   'cancel stop': [1, onRecentStop((world, { api }, { id }) => api.post(`/stops/${id}/cancel`))],

@@ -1,8 +1,8 @@
 import { formatBankCode } from '@brolga/core/transfers/requests';
 import { useTranslation } from 'react-i18next';
-import { copyText } from '../../services/device/clipboard';
-import { IconButton, Row, showToast, Stack, Stat } from '../../shared';
+import { Stack } from '../../shared';
 import { space } from '../../theme';
+import { CopyRow } from './CopyRow';
 
 /** The operator's bank details and the account's reference, each with a button that copies it. */
 export function BankDetails({ payTo, reference }) {
@@ -14,27 +14,10 @@ export function BankDetails({ payTo, reference }) {
     [t('deposit.reference'), reference],
   ];
 
-  async function copy(label, value) {
-    try {
-      await copyText(value);
-      showToast(t('deposit.copied', { label }));
-    } catch {
-      showToast(t('deposit.notCopied'));
-    }
-  }
-
   return (
     <Stack gap={space.sm}>
       {rows.map(([label, value]) => (
-        <Row key={label}>
-          <Stat grow variant="lead" label={label} value={value} />
-          <IconButton
-            icon="content-copy"
-            size={18}
-            label={t('deposit.copy', { label })}
-            onPress={() => copy(label, value)}
-          />
-        </Row>
+        <CopyRow key={label} label={label} value={value} />
       ))}
     </Stack>
   );

@@ -3,6 +3,7 @@ import { strings } from './strings';
 
 export { AmountField, CurrencyChoice } from './AmountField';
 export { BankDetails } from './BankDetails';
+export { CopyRow } from './CopyRow';
 export { WhenLoaded, WithRealAccount } from './gates';
 export { describeBankAccount } from './labels';
 export { useBankAccounts, useFunding } from './queries';

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Bleed, Change, Section, Table } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { useMask } from '../accounts';
-import { InstrumentCell, shown } from '../instrument';
+import { InstrumentCell, shown, shownCost } from '../instrument';
 import { CoinRow, openCoin } from './CoinRow';
 
 const columnsFor = (t, mask) =>
@@ -16,7 +16,7 @@ const columnsFor = (t, mask) =>
         <InstrumentCell instrument={coin} clip={false} subtitle={`${mask(formatQty(coin.qty))} ${coin.name}`} />
       ),
     },
-    { key: 'average', flex: 1.1, render: coin => formatAveragePrice(coin.avg_cost) },
+    { key: 'average', flex: 1.1, render: coin => shownCost(coin.avg_cost, formatAveragePrice) },
     { key: 'last', render: coin => shown(coin.last) },
     { key: 'value', strong: true, render: coin => mask(shown(coin.market_value, formatAmount)) },
     { key: 'return', flex: 0.8, render: coin => <Change percent={coin.unrealised_pl_pct} variant="label" /> },

@@ -1,4 +1,4 @@
-import { formatShare, isPastLimit, limitSchema } from '@brolga/core/crypto/strategyLimit';
+import { limitSchema } from '@brolga/core/crypto/strategyLimit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, ListRow } from '../../shared';
@@ -6,18 +6,17 @@ import { can } from '../accounts';
 import { NumberSheet } from '../reports';
 import { saveStrategyLimit } from './queries';
 
-export function StrategyLimitRow({ account, share, limit }) {
+export function StrategyLimitRow({ account, standing: { limit, isPast, words } }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'limit' });
   const [isOpen, setIsOpen] = useState(false);
-  const isPast = Boolean(limit) && isPastLimit({ share, limit });
   if (!limit && !can(account, 'manage')) return null;
   return (
     <>
       <ListRow
         icon="gauge"
-        title={limit ? t('titleOf', { limit: formatShare(limit) }) : t('set')}
+        title={limit ? t('titleOf', words) : t('set')}
         badge={limit && <Badge title={t(isPast ? 'past' : 'within')} tone={isPast ? 'loss' : 'gain'} />}
-        subtitle={t('share', { share: formatShare(share) })}
+        subtitle={t('share', words)}
         {...(can(account, 'manage') && { chevron: true, onPress: () => setIsOpen(true) })}
       />
       {isOpen && (

@@ -1,4 +1,3 @@
-import { cryptoShare, formatShare, isPastLimit } from '@brolga/core/crypto/strategyLimit';
 import { inAud } from '@brolga/core/valuation';
 import { useTranslation } from 'react-i18next';
 import { openPath, pathTo } from '../../navigation';
@@ -8,25 +7,27 @@ import { IfCan, useFxRate, useValuation } from '../accounts';
 import { useEntitiesStatement } from '../disclosures';
 import { NewWarningBanner } from './notices';
 import { useAccountCrypto } from './queries';
+import { standingOf } from './standing';
 
 const openDeclaration = () => openPath(pathTo.cryptoDeclaration());
 
 /** An early word. The server's own warning, which also counts open orders, must still be acknowledged. */
-function LimitWarning({ account, limit, cost }) {
+function LimitWarning({ account, crypto, cost }) {
   const { t } = useTranslation('crypto');
-  const share = cryptoShare(useValuation(account), inAud(cost, 'USD', useFxRate() ?? account.fx_rate) ?? 0);
-  if (!isPastLimit({ share, limit }) || share.gt(100)) return null;
-  return (
-    <Banner tone="warning" message={t('limit.wouldPass', { share: formatShare(share), limit: formatShare(limit) })} />
-  );
+  const addedAud = inAud(cost, 'USD', useFxRate() ?? account.fx_rate) ?? 0;
+  const { share, isPast, words } = standingOf(useValuation(account), crypto, addedAud);
+  if (!isPast || share.gt(100)) return null;
+  return <Banner tone="warning" message={t('limit.wouldPass', words)} />;
 }
 
 function BuyNotices({ account, estimate }) {
-  const limit = useAccountCrypto(account).data?.strategy_limit_pct;
+  const crypto = useAccountCrypto(account).data;
   return (
     <>
       <NewWarningBanner />
-      {Boolean(limit && estimate) && <LimitWarning account={account} limit={limit} cost={estimate.cost} />}
+      {Boolean(crypto?.strategy_limit_pct && estimate) && (
+        <LimitWarning account={account} crypto={crypto} cost={estimate.cost} />
+      )}
     </>
   );
 }

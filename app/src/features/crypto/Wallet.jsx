@@ -1,5 +1,4 @@
 import { formatDate } from '@brolga/core/calendar/dates';
-import { formatShare, isPastLimit } from '@brolga/core/crypto/strategyLimit';
 import { walletOf } from '@brolga/core/crypto/wallet';
 import { formatAmount, formatDecimal } from '@brolga/core/format';
 import { tickerOf } from '@brolga/core/instruments/symbols';
@@ -27,10 +26,12 @@ import {
 import { useIsDesktop } from '../../theme';
 import { can, useCurrentAccount, useMask, usePositions, useValuation } from '../accounts';
 import { HoldingValue } from '../holdings';
+import { shownCost } from '../instrument';
 import { ReportsRow } from '../reports';
 import { Holdings } from './Holdings';
 import { ProviderBanner, RiskBanner } from './notices';
 import { useAccountCrypto } from './queries';
+import { standingOf } from './standing';
 import { StrategyLimitRow } from './StrategyLimitRow';
 import { RecentTransactions } from './RecentTransactions';
 import { WalletActions } from './WalletActions';
@@ -59,10 +60,10 @@ function Results({ wallet, crypto }) {
   return (
     <Panel title={t('title')}>
       <StatRow>
-        <Stat label={t('cost')} value={mask(formatAmount(crypto.cost_aud))} />
+        <Stat label={t('cost')} value={mask(shownCost(crypto.cost_aud, formatAmount))} />
         <Stat
           label={t('unrealised')}
-          value={signed(wallet.is_partial ? null : wallet.value_aud.minus(crypto.cost_aud))}
+          value={signed(wallet.is_partial || crypto.cost_aud === null ? null : wallet.value_aud.minus(crypto.cost_aud))}
         />
         <Stat label={t('realised')} value={signed(crypto.realised_aud)} />
       </StatRow>
@@ -88,14 +89,29 @@ function AllAccountsRow({ account }) {
   );
 }
 
-function Records({ account, wallet, crypto }) {
+function ElsewhereRow({ declared }) {
+  const { t } = useTranslation('crypto', { keyPrefix: 'elsewhere' });
+  const subtitle = declared ? t('asAt', { date: formatDate(declared.as_at) }) : t('none');
+  return (
+    <ListRow
+      icon="safe"
+      title={t('title')}
+      subtitle={subtitle}
+      chevron
+      onPress={() => openPath(pathTo.heldElsewhere())}
+    />
+  );
+}
+
+function Records({ account, wallet, crypto, standing }) {
   const { t } = useTranslation('crypto', { keyPrefix: 'declaration' });
   const declared = crypto.declaration ? t('madeOn', { date: formatDate(crypto.declaration.date) }) : t('none');
   return (
     <>
       <Results wallet={wallet} crypto={crypto} />
       <Bleed>
-        <StrategyLimitRow account={account} share={wallet.share_pct} limit={crypto.strategy_limit_pct} />
+        <StrategyLimitRow account={account} standing={standing} />
+        {Boolean(account.entity_name) && <ElsewhereRow declared={crypto.held_elsewhere} />}
         <ListRow
           icon="file-sign"
           title={t('title')}
@@ -113,9 +129,10 @@ function Records({ account, wallet, crypto }) {
 function OpenWallet({ account }) {
   const { t } = useTranslation('crypto');
   const isDesktop = useIsDesktop();
-  const wallet = walletOf(useValuation(account));
+  const valued = useValuation(account);
+  const wallet = walletOf(valued);
   const crypto = useAccountCrypto(account);
-  const standing = { share: wallet.share_pct, limit: crypto.data?.strategy_limit_pct };
+  const standing = standingOf(valued, crypto.data);
   return (
     <Columns aside>
       <>
@@ -129,12 +146,7 @@ function OpenWallet({ account }) {
         />
         {wallet.is_partial && <Banner tone="warning" message={t('partial')} />}
         {wallet.value_usd.gt(0) && <Allocation wallet={wallet} />}
-        {Boolean(standing.limit) && isPastLimit(standing) && (
-          <Banner
-            tone="warning"
-            message={t('limit.isPast', { share: formatShare(standing.share), limit: formatShare(standing.limit) })}
-          />
-        )}
+        {standing.isPast && <Banner tone="warning" message={t('limit.isPast', standing.words)} />}
         <WalletActions account={account} coins={wallet.coins} />
         {wallet.coins.length === 0 ? (
           <EmptyState icon="bitcoin" title={t('empty.title')} message={t('empty.message')} />
@@ -147,7 +159,7 @@ function OpenWallet({ account }) {
         {isDesktop && <ProviderBanner />}
         <RiskBanner />
         <QueryView query={crypto} skeleton={<ListSkeleton rows={3} />} quiet>
-          {data => <Records account={account} wallet={wallet} crypto={data} />}
+          {data => <Records account={account} wallet={wallet} crypto={data} standing={standing} />}
         </QueryView>
         <AdviceNotice />
       </>

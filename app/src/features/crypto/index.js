@@ -12,6 +12,10 @@ export default {
     screen('cryptoDeclaration', 'crypto:declaration.screen', () => import('./CryptoDeclarationScreen')),
     screen('cryptoHistory', 'crypto:history.title', () => import('./CryptoHistoryScreen')),
     screen('allWallets', 'crypto:all.title', () => import('./AllWalletsScreen')),
+    screen('heldElsewhere', 'crypto:elsewhere.title', () => import('./HeldElsewhereScreen'), { section: 'crypto' }),
+    screen('declareElsewhere', 'crypto:elsewhere.declare', () => import('./DeclareElsewhereScreen'), {
+      section: 'crypto',
+    }),
   ],
   slots: {
     'home.shortcuts': [{ ...entry, order: 40 }],

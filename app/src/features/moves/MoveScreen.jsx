@@ -18,7 +18,8 @@ import { space } from '../../theme';
 import { can, useAccountOf, useMoney } from '../accounts';
 import { WhenLoaded } from '../cash';
 import { DownloadButton } from '../reports';
-import { HoldingRow, moveTitle, StageBadge } from './labels';
+import { CoinFacts, DepositAddress } from './coins/CoinDetails';
+import { HoldingRow, moveTitle, StageBadge, stageShown } from './labels';
 import { parcelFile, useCancelMove, useMove } from './queries';
 
 const AHEAD = { isAhead: true, icon: 'clock-outline' };
@@ -26,17 +27,22 @@ const UNDER_ROW = { marginLeft: 46, marginTop: -space.sm, alignItems: 'flex-star
 // The link keeps its full target without spacing the list out.
 const LINK = { marginVertical: -space.sm };
 
-function stepsOf(t, { stage, counterparty, created_at: createdAt, lodged_at: lodgedAt, ended_at: endedAt }) {
-  const checked = t('move.checked', { firm: counterparty.name });
+const wordsFor = counterparty => (counterparty.wallet ? 'coins.move' : 'move');
+
+function stepsOf(t, { stage, direction, counterparty, created_at: createdAt, lodged_at: lodgedAt, ended_at: endedAt }) {
+  const words = wordsFor(counterparty);
+  const checked = t(counterparty.wallet ? `coins.move.checked.${direction}` : 'move.checked', {
+    firm: counterparty.name,
+  });
   const outcome = { title: t(`stages.${stage}`), ...(stage === 'failed' && { icon: 'close', tone: 'muted' }) };
   return [
     { title: t('move.requested'), time: formatDay(createdAt) },
     stage === 'awaiting_approval' && { ...AHEAD, title: t('move.approval') },
     lodgedAt && { title: checked, time: formatDay(lodgedAt) },
-    !lodgedAt && !endedAt && { ...AHEAD, title: checked, detail: t('move.checking') },
+    !lodgedAt && !endedAt && { ...AHEAD, title: checked, detail: t(`${words}.checking`) },
     endedAt
       ? { ...outcome, time: formatDay(endedAt) }
-      : { ...AHEAD, title: t('move.moving'), detail: t('move.waiting') },
+      : { ...AHEAD, title: t(`${words}.moving`), detail: t(`${words}.waiting`) },
   ].filter(Boolean);
 }
 
@@ -89,15 +95,23 @@ function Move({ move, onRefresh }) {
   const { t } = useTranslation('moves');
   const account = useAccountOf(move);
   const canChange = can(account, 'move');
+  const { wallet, reference } = move.counterparty;
   const footer = move.holdings.some(({ status }) => status === 'done') ? (
     <DownloadButton title={t('move.download')} variant="secondary" {...parcelFile(move)} />
   ) : (
     canChange && !move.lodged_at && !move.ended_at && <CancelButton move={move} />
   );
   return (
-    <Screen title={t('move.title')} subtitle={account.name} width="narrow" onRefresh={onRefresh} footer={footer}>
-      <Panel title={moveTitle(t, move)} trailing={<StageBadge stage={move.stage} />} gap={space.md}>
-        <ValueRow label={t('firm.reference')} value={move.counterparty.reference} />
+    <Screen
+      title={t(`${wordsFor(move.counterparty)}.title`)}
+      subtitle={account.name}
+      width="narrow"
+      onRefresh={onRefresh}
+      footer={footer}
+    >
+      {wallet && <DepositAddress move={move} />}
+      <Panel title={moveTitle(t, move)} trailing={<StageBadge stage={stageShown(move)} />} gap={space.md}>
+        {wallet ? <CoinFacts move={move} /> : <ValueRow label={t('firm.reference')} value={reference} />}
       </Panel>
       <Timeline label={t('move.progress')} steps={stepsOf(t, move)} />
       <Section title={t('move.holdings')} gap={space.sm}>

@@ -4,7 +4,7 @@ import { EmptyState, EndlessList, formatDay, ListRow, Screen, Stack, Text } from
 import { space } from '../../theme';
 import { AccountSwitcher, can } from '../accounts';
 import { WithRealAccount } from '../cash';
-import { moveTitle, StageBadge, symbolsText } from './labels';
+import { moveTitle, StageBadge, stageShown, symbolsText } from './labels';
 import { useMoves } from './queries';
 
 const WAYS = {
@@ -48,7 +48,7 @@ function Moves({ account }) {
             icon={WAYS[move.direction].icon}
             title={moveTitle(t, move)}
             subtitle={`${formatDay(move.created_at)} · ${symbolsText(t, move.holdings)}`}
-            trailing={<StageBadge stage={move.stage} />}
+            trailing={<StageBadge stage={stageShown(move)} />}
             onPress={() => openPath(pathTo.move(move.id))}
           />
         )}

@@ -3,6 +3,7 @@ import { strings } from './strings';
 
 const isReal = ({ account }) => account.type !== 'paper';
 const inPortfolio = { section: 'portfolio' };
+const inCrypto = { section: 'crypto' };
 const unknownCosts = { key: 'unknown-costs', component: lazyNamed(() => import('./UnknownCosts'), 'UnknownCosts') };
 
 export default {
@@ -13,6 +14,10 @@ export default {
     screen('moveOut', 'moves:out.title', () => import('./MoveFormScreens'), inPortfolio),
     screen('move', 'moves:move.title', () => import('./MoveScreen'), inPortfolio),
     screen('holdingCosts', 'moves:costs.title', () => import('./HoldingCostsScreen'), inPortfolio),
+    screen('receiveCoins', 'moves:coins.in.title', () => import('./coins/CoinFormScreens'), inCrypto),
+    screen('sendCoins', 'moves:coins.out.title', () => import('./coins/CoinFormScreens'), inCrypto),
+    screen('addresses', 'moves:coins.addresses.title', () => import('./coins/AddressesScreen'), inCrypto),
+    screen('addAddress', 'moves:coins.addresses.add', () => import('./coins/AddAddressScreen'), inCrypto),
   ],
   slots: {
     'costs.notices': [{ ...unknownCosts, when: isReal }],

@@ -11,6 +11,10 @@ export function StageBadge({ stage }) {
   return <Badge title={t(`stages.${stage}`)} tone={TONES[stage] ?? 'gold'} />;
 }
 
+const WITH_PROVIDER = { in: 'ready', out: 'sending' };
+export const stageShown = ({ stage, direction, counterparty }) =>
+  stage === 'lodged' && counterparty.wallet ? WITH_PROVIDER[direction] : stage;
+
 export const moveTitle = (t, { direction, counterparty }) => t(`${direction}.with`, { firm: counterparty.name });
 
 export const symbolsText = (t, holdings) =>

@@ -1,6 +1,7 @@
 import { moveApproval, parcelFileName } from '@brolga/core/moves/requests';
+import { usePolling } from '../../hooks';
 import { api } from '../../services/api';
-import { useAccountAction, useAccountList } from '../accounts';
+import { changeAccount, useAccountAction, useAccountList, useAccountPart } from '../accounts';
 import { sendMoneyRequest, useRecord } from '../requests';
 
 // Holder numbers stay off the device's disk.
@@ -27,3 +28,11 @@ export const sendMove = (account, body, words) =>
     body,
     ...words,
   });
+
+// Addresses stay off the device's disk, and their wait ends unannounced.
+export const useWallets = account =>
+  useAccountPart(account.id, 'wallets', { meta: { ...usePolling(), persist: false } });
+
+export const checkAddress = address => api.post('/address-checks', address);
+export const addWallet = (account, body) => changeAccount(account, 'post', '/wallets', body);
+export const useRemoveWallet = ({ id, account_id }) => useAccountAction(account_id, () => api.delete(`/wallets/${id}`));

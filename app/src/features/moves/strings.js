@@ -1,4 +1,7 @@
+import { coinStrings } from './coins/strings';
+
 export const strings = {
+  coins: coinStrings,
   title: 'Move holdings',
   about: 'From or to another broker, without selling',
   step: 'Step {{number}} of {{count}}',
@@ -87,6 +90,8 @@ export const strings = {
     awaiting_approval: 'Needs approval',
     checking: 'Checking',
     lodged: 'With the firm',
+    ready: 'Ready to send',
+    sending: 'Sending',
     pending: 'Pending',
     done: 'Moved',
     partly_done: 'Partly moved',

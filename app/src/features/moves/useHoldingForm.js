@@ -31,5 +31,5 @@ export const useHoldingForm = ({ holding: { symbol, qty = '', parcels = [] }, ow
       check?.(holding);
       checkedParcels({ symbol, ...completed(holding) }, ownedBy);
     },
-    send: async holding => send(completed(holding)),
+    send: async (holding, id) => send(completed(holding), id),
   });

@@ -1,5 +1,5 @@
 import { formatMoney, formatQty } from '@brolga/core/format';
-import { describeHoldings, formFileName, unitsOf } from '@brolga/core/moves/requests';
+import { describeHoldings, formFileName, isOfCoins, unitsOf } from '@brolga/core/moves/requests';
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import {
@@ -31,6 +31,7 @@ import {
   useData,
   useOpen,
 } from '../../parts';
+import { coinFacts, completingCoins, lodgingCoins } from './coins';
 
 const TONES = { done: 'gain', failed: 'neutral' };
 
@@ -65,6 +66,7 @@ export function MovesPage() {
 function Decision({ transfer, isLodged }) {
   const { t } = useTranslation('moves');
   const units = unitsOf(transfer);
+  const price = { name: 'price', label: t('complete.price'), type: 'number', optional: true };
   const running = name => values => runOperation(name, { ...values, id: transfer.id });
   return (
     <Row>
@@ -73,7 +75,8 @@ function Decision({ transfer, isLodged }) {
           title={t('complete.title')}
           size="small"
           message={t(`complete.${transfer.direction}`, { units })}
-          fields={[{ name: 'price', label: t('complete.price'), type: 'number', optional: true }]}
+          fields={[price]}
+          {...(isOfCoins(transfer) && completingCoins(t, transfer, price))}
           run={running('complete-holding-transfer')}
         />
       )}
@@ -103,7 +106,8 @@ function Actions({ move }) {
         <ActionButton
           title={t('lodge.title')}
           message={t('lodge.message', { firm: other.name, number: other.reference, holder: holder.name })}
-          run={() => runOperation('lodge-move', { id })}
+          {...(other.wallet && lodgingCoins(t, move))}
+          run={values => runOperation('lodge-move', { ...values, id })}
         />
       )}
       {stage === 'lodged' && (
@@ -126,7 +130,7 @@ function Details({ move }) {
     name,
     registration,
     address,
-    number: move.counterparty?.reference,
+    ...(move.counterparty?.wallet ? coinFacts(t, move) : { number: move.counterparty?.reference }),
     requested: formatFullMoment(move.created_at),
     lodged: move.lodged_at && formatFullMoment(move.lodged_at),
   };

@@ -24,12 +24,12 @@ export const cashMovements = (db, accountId, { currency = null, before = null, l
 // No cash moves with them, so each carries on the AUD balance.
 const UNIT_TRANSFERS = `
   SELECT entry.id, effective_at AS at, kind, description, 'AUD' AS currency, 0 AS amount, NULL AS order_id, move_id,
-    NULL AS approved_by_name,
+    ${approverNameSql('move_id', ['holding_moves'])} AS approved_by_name,
     coalesce((SELECT balance FROM ledger_entries
       WHERE account_id = $1 AND asset = 'AUD' AND is_cash AND id < entry.id ORDER BY id DESC LIMIT 1), 0) AS balance
   FROM ledger_entries entry LEFT JOIN holding_transfers ON holding_transfers.id = ref_id
   WHERE entry.account_id = $1 AND ($2::bigint IS NULL OR entry.id < $2)
-    AND (kind IN ('transfer_in', 'transfer_out') OR NOT is_cash AND kind = ANY('{${CAPITAL_KINDS}}'))
+    AND (kind IN ('transfer_in', 'transfer_out') OR kind = 'network_fee' OR NOT is_cash AND kind = ANY('{${CAPITAL_KINDS}}'))
   ORDER BY entry.id DESC LIMIT $3`;
 export const unitTransfers = (db, accountId, { before = null, limit }) =>
   db.query(UNIT_TRANSFERS, [accountId, before, limit]);

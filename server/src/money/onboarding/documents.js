@@ -46,18 +46,20 @@ export async function removeUnusedDocuments({ db }, application, before = new Da
 }
 
 export async function storeDocument(ctx, application, file) {
-  const { db, settings } = ctx;
-  const bytes = Buffer.from(await file.arrayBuffer());
-  const type = await recognise(bytes);
   await removeUnusedDocuments(ctx, application, new Date(Date.now() - UNUSED_AFTER_MS));
-  if ((await db.models.Document.count({ where: { application_id: application.id } })) >= MOST_DOCUMENTS) {
+  if ((await ctx.db.models.Document.count({ where: { application_id: application.id } })) >= MOST_DOCUMENTS) {
     throw new Refusal('rate_limited', 'Too many uploads. Try again in 10 minutes.');
   }
+  return sealDocument(ctx, { application_id: application.id, user_id: application.user_id }, file);
+}
 
+/** `owner` has a `user_id`, and the `application_id` or `account_id` that the document belongs to. */
+export async function sealDocument({ db, settings }, owner, file) {
+  const bytes = Buffer.from(await file.arrayBuffer());
+  const type = await recognise(bytes);
   // Nobody learns the id until every part is stored, so a half-stored document is only ever an unused one.
   const document = await db.models.Document.create({
-    application_id: application.id,
-    user_id: application.user_id,
+    ...owner,
     name: [...file.name.replace(/\p{C}/gu, '')].slice(-100).join(''),
     content_type: type,
     size: bytes.length,
@@ -71,13 +73,18 @@ export async function storeDocument(ctx, application, file) {
   return document;
 }
 
-export async function documentReply({ db, settings }, { id, size, content_type: type }) {
+export async function readDocument({ db, settings }, { id, size }) {
   const parts = [];
   for (let start = 0; start < size; start += parts.at(-1).length) {
     const part = found(await db.models.DocumentPart.findOne({ where: { document_id: id, start } }), 'Document');
     parts.push(unseal(settings, placeOfPart(part), part.sealed));
   }
-  return new Response(Buffer.concat(parts), {
+  return Buffer.concat(parts);
+}
+
+export async function documentReply(ctx, document) {
+  const type = document.content_type;
+  return new Response(await readDocument(ctx, document), {
     headers: { 'Content-Type': type, 'Content-Disposition': `inline; filename="document.${type.split('/')[1]}"` },
   });
 }

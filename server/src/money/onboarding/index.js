@@ -1,7 +1,7 @@
 import { HOUR_MS } from '#core/calendar/dates';
 import { addCaseRoutes } from './caseRoutes.js';
 import { openIndividualAccounts } from './decideCase.js';
-import { placeOfPart } from './documents.js';
+import { placeOfPart, readDocument, sealDocument } from './documents.js';
 import { followEmail } from './followEmail.js';
 import { createHolders } from './holders.js';
 import { models } from './models.js';
@@ -11,6 +11,7 @@ import { documentSchema, summarySchema } from './schemas.js';
 import { formOf, placeOfTfn } from './storedDetails.js';
 import { remindOfUsTaxForms } from './usTaxForms.js';
 
+export { DOCUMENT_UPLOAD } from './routes.js';
 export { searchQuery, summarySchema } from './schemas.js';
 export { searchQueryOf } from './searchWords.js';
 
@@ -84,6 +85,12 @@ export const onboardingArea = {
 
       eraseUser: user => Application.destroy({ where: { user_id: user.id } }),
     });
-    return { ...holders, ...createOfficers(ctx) };
+    ctx.access.addPersonalRows(Document, { erased: true });
+    return {
+      ...holders,
+      ...createOfficers(ctx),
+      keepDocument: (account, file) => sealDocument(ctx, { account_id: account.id, user_id: account.user_id }, file),
+      readDocument: document => readDocument(ctx, document),
+    };
   },
 };

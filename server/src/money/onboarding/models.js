@@ -10,7 +10,6 @@ import {
   serialKey,
   table,
   TEXT,
-  UUID,
   uuidKey,
   withDefault,
 } from '#platform/db';
@@ -38,7 +37,7 @@ export const models = {
     earlier_us_tax_signings: withDefault(JSONB, []),
     us_tax_reminded_on: DAY,
     residency_changes: withDefault(JSONB, []),
-    amends_id: UUID,
+    amends_id: idOf('Application'),
     held: JSONB,
   }),
   FormerHolder: table('former_holders', {
@@ -50,6 +49,7 @@ export const models = {
   Document: table('documents', {
     id: uuidKey(),
     application_id: idOf('Application'),
+    account_id: idOf('Account'),
     user_id: idOf('User'),
     name: TEXT,
     content_type: TEXT,

@@ -25,6 +25,15 @@ import { updateDetails } from './updateDetails.js';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 
+/** What every route that takes a document has in common. */
+export const DOCUMENT_UPLOAD = {
+  method: 'post',
+  form: uploadRequest,
+  maxBytes: MAX_DOCUMENT_BYTES + FORM_OVERHEAD_BYTES,
+  response: documentSchema,
+  status: 201,
+};
+
 export function addApplicantRoutes(ctx) {
   const { http, db, settings, clock } = ctx;
   const { Application, Document } = db.models;
@@ -48,8 +57,8 @@ export function addApplicantRoutes(ctx) {
   // Even reading a form is managing, since it can hold a TFN.
   const formRoute = (route, handle) => applicationRoute({ action: 'manage', ...route }, handle);
   const documentRoute = ctx.access.routesUnder('/documents', Document, {
-    find: id => Document.findByPk(id, { include: { association: 'application', include: 'account' } }),
-    accountOf: document => accountOf(document.application),
+    find: id => Document.findByPk(id, { include: ['account', { association: 'application', include: 'account' }] }),
+    accountOf: document => document.account ?? accountOf(document.application),
   });
 
   http.route(
@@ -133,13 +142,9 @@ export function addApplicantRoutes(ctx) {
 
   formRoute(
     {
-      method: 'post',
+      ...DOCUMENT_UPLOAD,
       path: '/documents',
       summary: 'Upload a JPEG, PNG or PDF of up to 20 MB, for the form to name by its id',
-      form: uploadRequest,
-      maxBytes: MAX_DOCUMENT_BYTES + FORM_OVERHEAD_BYTES,
-      response: documentSchema,
-      status: 201,
     },
     async (application, { form }) => {
       checkEditable(application);
@@ -151,7 +156,8 @@ export function addApplicantRoutes(ctx) {
   documentRoute({ summary: "One of an application's documents", produces: '*/*' }, (document, { user }) => {
     const { application } = document;
     // Any member may read an entity's own papers, but only an admin may see a person's ID.
-    if (document.id !== application.details.document) ctx.access.check(user, accountOf(application), 'manage');
+    if (application && document.id !== application.details.document)
+      ctx.access.check(user, accountOf(application), 'manage');
     return documentReply(ctx, document);
   });
 

@@ -1,16 +1,22 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { isCoin } from '#core/crypto/strategyLimit';
+import { addElsewhereRoutes } from './elsewhereRoutes.js';
 import { enableCrypto } from './enableCrypto.js';
+import { elsewhereOn, symbolsElsewhere } from './heldElsewhere.js';
 import { models } from './models.js';
 import { addCryptoRoutes } from './routes.js';
 import { limitWarnings, roomForCoins, watchLimits } from './strategyLimit.js';
 
 function setup(ctx) {
-  const { CryptoDeclaration, StrategyLimit } = ctx.db.models;
+  const { CryptoDeclaration, HeldElsewhere, StrategyLimit } = ctx.db.models;
   addCryptoRoutes(ctx);
+  addElsewhereRoutes(ctx);
   ctx.jobs.add({ name: 'watch_strategy_limits', everyMs: 5 * MINUTE_MS, run: () => watchLimits(ctx) });
 
   ctx.hooks.on({
+    neededSymbols: () => symbolsElsewhere(ctx),
+    heldSymbols: () => symbolsElsewhere(ctx),
+
     /** A new version of the risk warning stops buys until it is read, and never a sale. */
     async reviewOrder(review) {
       const { user, account, instrument, order } = review;
@@ -21,8 +27,10 @@ function setup(ctx) {
   });
   ctx.access.addPersonalRows(CryptoDeclaration, { exported: true });
   ctx.access.addPersonalRows(StrategyLimit, { exported: true, erased: true });
+  ctx.access.addPersonalRows(HeldElsewhere, { exported: true, erased: true });
 
   return {
+    elsewhereOn: (...asked) => elsewhereOn(ctx, ...asked),
     enable: (account, declared) => enableCrypto(ctx, account, declared),
     roomForCoins: (account, addedAud) => roomForCoins(ctx, account, addedAud),
 
@@ -36,7 +44,21 @@ function setup(ctx) {
 
 export const cryptoArea = {
   name: 'crypto',
-  needs: ['db', 'jobs', 'http', 'access', 'notifications', 'disclosures', 'instruments', 'books', 'accounts', 'orders'],
+  needs: [
+    'db',
+    'jobs',
+    'http',
+    'access',
+    'notifications',
+    'disclosures',
+    'instruments',
+    'prices',
+    'books',
+    'accounts',
+    'onboarding',
+    'orders',
+    'corporateActions',
+  ],
   models,
   setup,
 };

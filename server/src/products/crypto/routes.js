@@ -3,6 +3,7 @@ import { tickerOf } from '#core/instruments/symbols';
 import { found } from '#core/refusal';
 import { cash, date, decimal, z } from '#platform/http';
 import { enableCrypto } from './enableCrypto.js';
+import { valueElsewhere } from './heldElsewhere.js';
 import { cryptoResults } from './sql.js';
 import { setStrategyLimit } from './strategyLimit.js';
 
@@ -13,8 +14,12 @@ const cryptoSchema = z
     enabled: z.boolean(),
     declaration: z.object({ date, statements: z.array(z.string()), warning_version: z.string() }).nullable(),
     strategy_limit_pct: decimal.nullable(),
-    cost_aud: cash.describe('What the coins now held cost'),
-    realised_aud: cash.describe('Gains less losses on every sale of a coin'),
+    cost_aud: cash.nullable().describe('What the coins now held cost, unless some of that is unknown'),
+    realised_aud: cash.nullable().describe('Gains less losses on every sale of a coin'),
+    held_elsewhere: z
+      .object({ as_at: date, coins_aud: cash, other_assets_aud: cash, is_partial: z.boolean() })
+      .nullable()
+      .describe("The latest declaration, at today's prices. Only the strategy limit counts it."),
   })
   .openapi('AccountCrypto');
 
@@ -28,6 +33,7 @@ export function addCryptoRoutes(ctx) {
       enabled: account.crypto_enabled,
       declaration: declarations.at(-1) ?? null,
       strategy_limit_pct: limit,
+      held_elsewhere: await valueElsewhere(ctx, account.id),
       ...(await cryptoResults(db, account.id)),
     };
   }

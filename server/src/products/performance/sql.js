@@ -59,13 +59,15 @@ const NEXT_LACKING = `
 export const nextAccountLacking = (db, monthEnd, afterId) => db.one(NEXT_LACKING, [monthEnd, afterId]);
 
 // What the house covered of a purchase comes off its fees. A transfer counts at its value, and not at its cost.
+// Coins spent on a network fee are a sale whose proceeds all went in fees.
 const TRADES = `
   SELECT ${dayOf('at')}::text AS date, symbol, sum(qty) AS qty,
-    ${cents('sum(value_aud) FILTER (WHERE qty > 0)')} AS bought, ${cents('sum(value_aud) FILTER (WHERE qty <= 0)')} AS sold,
+    ${cents('sum(value_aud) FILTER (WHERE qty > 0)')} AS bought, ${cents("sum(value_aud) FILTER (WHERE qty <= 0 AND cause <> 'network_fee')")} AS sold,
     ${cents("sum(value_aud) FILTER (WHERE kind = 'transfer_in')")} AS moved_in,
     ${cents("sum(value_aud) FILTER (WHERE kind = 'transfer_out')")} AS moved_out,
     ${cents(`sum(${signedSql('amount')} - coalesce(costs, 0))`)} AS traded,
-    ${cents('sum(CASE WHEN covered = 0 THEN 0 ELSE round(amount / rate, 2) - amount_aud END - round(costs / rate, 2))')} AS fees
+    ${cents('sum(CASE WHEN covered = 0 THEN 0 ELSE round(amount / rate, 2) - amount_aud END - round(costs / rate, 2))')}
+      - ${cents("sum(value_aud) FILTER (WHERE cause = 'network_fee')")} AS fees
   FROM movements moved LEFT JOIN LATERAL (
     SELECT brokerage + fees + fx_fee + spread AS costs, covered, CASE WHEN symbol LIKE '%.AX' THEN 1 ELSE fx_rate END AS rate
     FROM fills WHERE id = moved.id OFFSET 0) fill ON true,

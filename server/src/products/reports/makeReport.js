@@ -43,9 +43,12 @@ async function subjectOf(ctx, account, { year, date = lastDayOf(year) }) {
   };
 }
 
-async function livePrices(ctx, account) {
+async function livePrices(ctx, { account, elsewhere }) {
   const held = await ctx.db.models.Position.scope('held').findAll({ where: { account_id: account.id }, raw: true });
-  const quotes = await ctx.prices.quotes([FX_SYMBOL, ...held.map(position => position.symbol)]);
+  const quotes = await ctx.prices.quotes([
+    FX_SYMBOL,
+    ...[...held, ...(elsewhere?.coins ?? [])].map(({ symbol }) => symbol),
+  ]);
   const evidenceOf = quote => ({
     price: valuingPrice(quote),
     price_source: ctx.links.feed?.source ?? null,
@@ -61,7 +64,7 @@ async function checkPricesTaken({ db }, date) {
     throw new Refusal('prices_pending', "That day's prices are still being recorded. Try again in a minute.");
 }
 
-async function pricesFor(ctx, account, name, { year, date }, today) {
+async function pricesFor(ctx, subject, name, { year, date }, today) {
   if (name === 'capital-gains' || name === 'tax') return undefined;
   if ((date ?? firstDayOf(year)) > today) {
     throw new Refusal(
@@ -70,7 +73,7 @@ async function pricesFor(ctx, account, name, { year, date }, today) {
     );
   }
   const valuedOn = date ?? lastDayOf(year);
-  return valuedOn < today ? checkPricesTaken(ctx, valuedOn) : livePrices(ctx, account);
+  return valuedOn < today ? checkPricesTaken(ctx, valuedOn) : livePrices(ctx, subject);
 }
 
 export function createReportMaker(ctx) {
@@ -81,8 +84,12 @@ export function createReportMaker(ctx) {
     await bookFundCosts(ctx, account);
     // A millisecond on, so that a trade booked in this very instant is inside the report.
     const now = new Date(ctx.clock.now().getTime() + 1);
-    const live = await pricesFor(ctx, account, name, query, sydneyDate(now));
     const subject = await subjectOf(ctx, account, query);
+    if (name === 'year-end')
+      subject.elsewhere = await ctx.crypto.elsewhereOn(account.id, lastDayOf(query.year), {
+        withBytes: format === 'zip',
+      });
+    const live = await pricesFor(ctx, subject, name, query, sydneyDate(now));
     const request = { subject, now, live, format, scope: query.scope, when: query.year ?? query.date };
     return worker.run(WRITER, 'writeReport', [name, request], workerQueries(ctx.db));
   }

@@ -3,10 +3,11 @@ import { formFileName } from '#core/moves/requests';
 import { formatAddress } from '#core/onboarding/fields';
 import { Refusal } from '#core/refusal';
 import { download, listOf, pageQuery, readSeqPage, z } from '#platform/http';
+import { entityNames } from '#identity/disclosures';
 import { withAccount } from './bookedMove.js';
 import { presentMoves } from './presentMoves.js';
 import { moveSchema } from './schemas.js';
-import { transferForm } from './transferForm.js';
+import { coinForm, transferForm } from './transferForm.js';
 
 const holderSchema = z.object({
   name: z.string(),
@@ -74,7 +75,9 @@ export function addMoveConsoleRoutes(ctx, worker) {
         throw new Refusal('not_lodged', 'A move has a form only from the check of its name until it ends');
       if (move.direction === 'out' && move.holder.account_state !== 'active')
         throw new Refusal('account_restricted', 'Nothing can leave this account while it is restricted');
-      const form = transferForm(move, {
+      const formOf = move.counterparty.wallet ? coinForm : transferForm;
+      const form = formOf(move, {
+        provider: entityNames(ctx.settings).provider,
         custodian: ctx.settings.BROLGA_BROKER_NAME,
         numbers: await VenueAccount.findAll({ where: { account_id: move.account_id }, raw: true }),
         approver: await ctx.onboarding.legalName(move.approved_by),

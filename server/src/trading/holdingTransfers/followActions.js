@@ -1,6 +1,6 @@
-import { dec, min, roundDown } from '#core/money';
+import { dec, min, QTY_PLACES, roundDown } from '#core/money';
 import { splitParcels } from '#core/moves/parcels';
-import { unitsOf } from '#core/moves/requests';
+import { isOfCoins, unitsOf } from '#core/moves/requests';
 import { rescaleQty } from '#core/parcels/holding';
 import { Refusal } from '#core/refusal';
 import { failAndTell, notifyOf, pendingWith, transferRows } from './bookedMove.js';
@@ -32,7 +32,7 @@ function follow(ctx, book, transfer, change, most) {
   const isOut = transfer.direction === 'out';
   const newSymbol = change.new_symbol ?? symbol;
   const rescaled = unitsAfter(transfer, change);
-  const qty = roundDown(min(rescaled, most ?? rescaled), 0);
+  const qty = roundDown(min(rescaled, most ?? rescaled), isOfCoins(transfer) ? QTY_PLACES : 0);
   if (qty.lte(0)) return failAndTell(ctx, book, transfer, `No whole unit was left after ${cause}.`);
   if (qty.eq(transfer.qty) && newSymbol === symbol) return;
 

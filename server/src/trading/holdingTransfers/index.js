@@ -7,16 +7,30 @@ import { models } from './models.js';
 import { moveOperations } from './operations.js';
 import { addMoveRoutes } from './routes.js';
 import { HELD_FOR_TRANSFERS } from './sql.js';
+import { addWalletRoutes } from './walletRoutes.js';
+import { dropWallet, walletRows, walletsOf } from './wallets.js';
 
-/** Holdings that move between Brolga and another firm without being sold. A move is the request, and has a transfer for each. */
+/** Holdings that move between Brolga and another firm or wallet without being sold. A move is the request, and has a transfer for each. */
 function setup(ctx) {
-  const { HoldingMove, HoldingTransfer } = ctx.db.models;
+  const { HoldingMove, HoldingTransfer, Wallet } = ctx.db.models;
   const { addPersonalRows } = ctx.access;
   const worker = createWorkerPool(ctx);
   addMoveRoutes(ctx);
+  addWalletRoutes(ctx);
   addMoveConsoleRoutes(ctx, worker);
-  addPersonalRows(HoldingMove, { exported: true, retained: true, blanked: { counterparty: null }, order: ['seq'] });
-  addPersonalRows(HoldingTransfer, { exported: true, blanked: { failure_reason: null }, order: ['seq'] });
+  addPersonalRows(HoldingMove, {
+    exported: true,
+    retained: true,
+    blanked: { counterparty: null, send_to: null },
+    order: ['seq'],
+  });
+  addPersonalRows(HoldingTransfer, {
+    exported: true,
+    retained: true,
+    blanked: { failure_reason: null, tx_hash: null },
+    order: ['seq'],
+  });
+  addPersonalRows(Wallet, { exported: true, erased: true, order: ['seq'] });
 
   ctx.secondApprovals.register('holdings_out', {
     load: moveRows,
@@ -40,6 +54,11 @@ function setup(ctx) {
       by: { account_id: accountId, direction: 'out', status: 'pending' },
     }),
     setAsideRows: openRows,
+    memberRows: account => walletRows(account.id),
+    // Whoever declared a wallet may hold its keys.
+    onMemberRemoved(book, userId) {
+      for (const wallet of walletsOf(book, { approved_by: userId })) dropWallet(ctx, book, wallet);
+    },
     onHoldingSplit: (book, symbol, { ratio, cutOff }) =>
       followLeaving(ctx, book, { kind: 'split', symbol, ratio, cut_off: cutOff }),
     onHoldingRenamed: (book, symbol, newSymbol) =>
@@ -76,6 +95,7 @@ export const holdingTransfersArea = {
     'access',
     'approvals',
     'notifications',
+    'disclosures',
     'instruments',
     'prices',
     'books',

@@ -1,5 +1,7 @@
+import { unitsOrNone } from '#core/moves/parcels';
 import { unitsOf } from '#core/moves/requests';
-import { PRICE_PLACES } from '#core/money';
+import { describeAddress } from '#core/moves/wallets';
+import { PRICE_PLACES, QTY_PLACES } from '#core/money';
 import { positiveDecimal, z } from '#platform/http';
 import { decision } from '#money/transfers';
 import { forOperators } from './consoleRoutes.js';
@@ -7,8 +9,14 @@ import { completeTransfer, lodgeMove, rejectTransfer } from './settleMove.js';
 
 const MOST_LISTED = 200;
 
+const transactionId = z
+  .string()
+  .trim()
+  .regex(/^[\w.@+/=-]{16,128}$/, "Give the transaction's id alone, as the provider shows it");
+const placeOf = ({ reference, wallet }) => (wallet ? describeAddress(wallet) : reference);
+
 const linesOf = ({ id, direction, counterparty: other, holder, stage, holdings }) => [
-  `${id}  ${holder.name}, ${direction === 'in' ? 'in from' : 'out to'} ${other.name} (${other.reference}): ${stage}`,
+  `${id}  ${holder.name}, ${direction === 'in' ? 'in from' : 'out to'} ${other.name} (${placeOf(other)}): ${stage}`,
   ...holdings.map(transfer => `  ${transfer.id}  ${unitsOf(transfer)}: ${transfer.status}`),
 ];
 
@@ -28,13 +36,22 @@ export const moveOperations = [
     name: 'lodge-move',
     summary: "Confirm that both sides of a move are in the holder's name, and that it is going to the other firm",
     thing: 'move',
-    act: (ctx, { id }) => lodgeMove(ctx, id).then(() => 'Lodged. Download its form from the console.'),
+    fields: {
+      address: z.string().trim().max(128).optional().describe("For coins coming in: the provider's deposit address"),
+      memo: z.string().trim().min(1).max(256).optional().describe('Its memo or destination tag'),
+    },
+    act: (ctx, input) => lodgeMove(ctx, input).then(() => 'Lodged. Download its form from the console.'),
   }),
   decision({
     name: 'complete-holding-transfer',
     summary: 'Book a holding that has arrived from, or left for, another firm',
     thing: 'holding transfer',
-    fields: { price: positiveDecimal(PRICE_PLACES).optional().describe("Today's price, if Brolga has none") },
+    fields: {
+      price: positiveDecimal(PRICE_PLACES).optional().describe("Today's price, if Brolga has none"),
+      tx: transactionId.optional().describe("For coins: the transaction's id on its network"),
+      qty: positiveDecimal(QTY_PLACES).optional().describe('For coins coming in: how many arrived'),
+      fee: unitsOrNone.optional().describe('For coins going out: how many of them the network took'),
+    },
     async act(ctx, input) {
       const done = await completeTransfer(ctx, input);
       return `Booked ${unitsOf(done)} ${done.direction}.`;

@@ -65,8 +65,8 @@ export function addMoveRoutes(ctx) {
       response: transferSchema,
     },
     async (account, request) => {
-      const { id, approval, direction, counterparty, ...holding } = request.body;
-      const move = { id, approval, direction, counterparty, holdings: [holding] };
+      const { symbol: moving, qty, parcels, ...terms } = request.body;
+      const move = { ...terms, holdings: [{ symbol: moving, qty, parcels }] };
       return readTransfer({ id: await requestMove(ctx, account, move, request) });
     },
   );

@@ -1,5 +1,6 @@
 import { givenParcels } from '#core/moves/parcels';
 import { holdingSchema, moveSchema as askedMove } from '#core/moves/requests';
+import { walletSchema as declaredWallet } from '#core/moves/wallets';
 import { cash, date, decimal, id, retryId, timestamp, z } from '#platform/http';
 import { approvalSchema } from '#identity/approvals';
 
@@ -10,7 +11,21 @@ export const newMove = askedMove.extend(consent);
 export const newTransfer = askedMove.omit({ holdings: true }).extend({ ...holdingSchema.shape, ...consent });
 export const newCosts = z.object({ parcels: givenParcels, approval: consent.approval });
 
-const counterparty = z.object({ name: z.string(), reference: z.string() }).nullable();
+export const newWallet = declaredWallet.extend({ approval: consent.approval });
+
+const address = z.object({ address: z.string(), memo: z.string().nullable() });
+const wallet = address.extend({ id, network: z.string(), exchange: z.string().nullable(), declaration: z.string() });
+const counterparty = z.object({ name: z.string(), reference: z.string(), wallet: wallet.optional() }).nullable();
+
+export const walletSchema = wallet
+  .extend({
+    account_id: id,
+    label: z.string(),
+    created_at: timestamp,
+    usable_at: timestamp.describe('When coins can first be sent to it'),
+    is_waiting: z.boolean(),
+  })
+  .openapi('Wallet');
 
 export const transferSchema = z
   .object({
@@ -20,7 +35,12 @@ export const transferSchema = z
     direction,
     symbol: z.string(),
     name: z.string(),
-    qty: decimal.describe('While it is pending, this follows splits'),
+    qty: decimal.describe(
+      'While it is pending, this follows splits. Once it is done, it is what reached the other side.',
+    ),
+    requested_qty: decimal.nullable().describe('Of coins that have moved, how many were asked for'),
+    network_fee: decimal.nullable().describe('The coins that sending them took, which are a disposal'),
+    tx_hash: z.string().nullable(),
     counterparty,
     status: z.enum(['pending', 'done', 'failed']),
     failure_reason: z.string().nullable(),
@@ -45,6 +65,7 @@ export const moveSchema = z
     counterparty,
     stage: z.enum(['awaiting_approval', 'checking', 'lodged', 'done', 'partly_done', 'failed']),
     holdings: z.array(transferSchema),
+    send_to: address.nullable().describe('Where to send coins that are coming in, once the move is lodged'),
     approved_by: id,
     created_at: timestamp,
     lodged_at: timestamp.nullable().describe('When it went to the other firm. Until then it can be cancelled.'),

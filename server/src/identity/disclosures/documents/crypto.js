@@ -1,5 +1,5 @@
 export const crypto = {
-  version: '1.0',
+  version: '1.1',
   title: 'Crypto risk warning',
   write: ({ broker, provider }) => ({
     summary: 'Crypto is high risk. You could lose your full investment.',
@@ -32,9 +32,9 @@ export const crypto = {
         ],
       },
       {
-        heading: 'Coins stay in the account',
+        heading: 'Sending and receiving coins',
         paragraphs: [
-          'You can buy, hold and sell. You cannot send coins to or from another wallet, or move them between your accounts.',
+          'Coins can go to and come from only a wallet that belongs to the holder of the account. They cannot move between your accounts. A transfer cannot be called back, and coins sent to a wrong address or over a wrong network can be lost for good.',
         ],
       },
       {

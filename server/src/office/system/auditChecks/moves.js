@@ -12,6 +12,15 @@ export const MOVE_CHECKS = {
     ['the units that moved are', `SELECT account_id, id, qty AS amount ${MOVED}`],
   ),
 
+  'each network fee was disposed of once': agree(
+    ['id'],
+    ['the network took', 'SELECT account_id, id, network_fee AS amount FROM holding_transfers WHERE network_fee > 0'],
+    [
+      'the disposal is of',
+      "SELECT account_id, ref_id AS id, -qty AS amount FROM movements WHERE cause = 'network_fee'",
+    ],
+  ),
+
   'arriving units cost what their holder said': agree(
     ['id'],
     [

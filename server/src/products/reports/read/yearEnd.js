@@ -1,4 +1,5 @@
 import { addDays } from '#core/calendar/dates';
+import { readElsewhere } from './elsewhere.js';
 import { readCashFlows, readUnitFlows } from './flows.js';
 import { readGains } from './gains.js';
 import { readIncome } from './income.js';
@@ -17,6 +18,7 @@ async function readOnce(job, year) {
   return {
     ...period,
     ...valuations,
+    elsewhere: await readElsewhere(job, valuations.closing),
     gains,
     income: await readIncome(job, period),
     transactions: units.listing,

@@ -4,6 +4,7 @@ import { entitiesStatement } from '#core/reports/entitiesStatement';
 import { formatYear } from '#core/tax/years';
 import { csvHeading, csvLines } from '#platform/tables';
 import { note, notice, wordingRows } from './blocks.js';
+import { elsewhereSection } from './elsewhereSection.js';
 import * as sections from './sections.js';
 import { componentsSection, statementSection } from './statementSections.js';
 
@@ -25,6 +26,7 @@ function documentOf(job, { title, period, createdAt, parts }) {
       ...[sections.holderSection(subject), ...parts].flatMap(part => part.blocks),
     ].filter(Boolean),
     listings: Object.assign({}, ...parts.map(part => part.listings)),
+    attachments: Object.assign({}, ...parts.map(part => part.attachments)),
   };
 }
 
@@ -68,6 +70,7 @@ export const yearEndDocument = (job, yearEnd) =>
       sections.declarationsSection(job.subject),
       sections.valuationSection(yearEnd.opening, { title: 'Opening valuation', name: 'valuation-opening' }),
       sections.valuationSection(yearEnd.closing, { title: 'Closing valuation', name: 'valuation-closing' }),
+      elsewhereSection(yearEnd.elsewhere, job.scope),
       sections.gainsSection(yearEnd.gains, job.subject),
       sections.incomeSection(yearEnd, job.scope),
       componentsSection(yearEnd),
@@ -99,6 +102,7 @@ async function zip(document) {
     'summary.csv': Buffer.from(csvHeading(['Item', 'Value']) + csvLines(wordingOf(document))),
   };
   for (const [name, listing] of Object.entries(document.listings)) files[`${name}.csv`] = listing.toCsv();
+  for (const [name, bytes] of Object.entries(document.attachments)) files[name] = [bytes, { level: 0 }];
   return zipSync(files, { level: 1 });
 }
 

@@ -76,6 +76,15 @@ export const HOLDINGS = table('Holdings', [
   ['Published by', 'published_source', 'text', 2.4],
 ]);
 
+export const HELD_ELSEWHERE = table('Coins held elsewhere', [
+  ['Symbol', 'symbol', 'text', 2],
+  ['Name', 'name', 'text', 3],
+  ['Held at', 'place', 'text', 5],
+  ['Quantity', 'qty', 'qty', 3],
+  ['Price (USD)', 'price', 'price', 2.2],
+  ['Value (AUD)', 'value_aud', 'money', 2.2],
+]);
+
 export const TRANSACTIONS = table('Transactions', [
   ['Date', 'date', 'date', 1.8],
   ['Time', 'at', 'time'],
