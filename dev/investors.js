@@ -30,7 +30,8 @@ export const deposit = (ctx, account, cash) =>
 /** A deposit that the sandbox's bank has on record too. */
 export async function payIn({ ctx, bank }, account, cash) {
   await deposit(ctx, account, cash);
-  for (const [currency, amount] of Object.entries(cash)) bank.post({ currency, amount, narrative: 'Deposit' });
+  for (const [currency, amount] of Object.entries(cash))
+    bank.post({ currency, amount, narrative: 'Deposit', isCredited: true });
 }
 
 /** Makes a verified user with one account, and lets each part finish them. */

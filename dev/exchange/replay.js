@@ -1,17 +1,29 @@
+import { sydneyDate } from '#core/calendar/dates';
 import { CAPITAL_KINDS, ENDING_KINDS, entitlementOf, splitUnits } from '#core/corporateActions/outcomes';
 import { incomeFrom } from '#core/dividends';
 import { dec, toCents, ZERO } from '#core/money';
+import { usTaxFormExpiry } from '#core/onboarding/kinds';
 import { adjustContract } from '#core/options/adjustment';
 import { cutOffOf, isDated } from '../../server/src/trading/corporateActions/dates.js';
 
 /** What each kind of announcement does to one account's `qty` of an `instrument`. */
-function actionsOn({ add, settle, pay, describe }) {
+function actionsOn({ add, settle, pay, describe, usForms }) {
   function payOut(holding, qty, { terms, at }) {
     add(holding, qty.neg());
     settle(holding, at, toCents(qty.times(terms.price)));
   }
-  function payIncome({ instrument, qty }, { terms, due_at: at }) {
-    const { gross, withheld } = incomeFrom(terms, instrument, { qty, hasTaxNumber: true, fxRate: '1' });
+  function payIncome({ account, instrument, qty }, { terms, due_at: at }) {
+    const paidOn = sydneyDate(at);
+    const signedOn = usForms.get(account)?.findLast(date => date < paidOn);
+    // Australian tax is the broker's to withhold, so the issuer pays as if it had a tax number.
+    const holder = {
+      qty,
+      hasTaxNumber: true,
+      usFormExpiresOn: signedOn && usTaxFormExpiry(signedOn),
+      paidOn,
+      fxRate: '1',
+    };
+    const { gross, withheld } = incomeFrom(terms, instrument, holder);
     pay(instrument, at, gross.minus(withheld));
   }
   function changeCapital(holding, { kind, terms, due_at: dueAt }) {
@@ -48,7 +60,7 @@ function takesEffectAt(action, calendar) {
  * Plays the venues' records and the issuers' `announcements` in time order, leaving out a record unless it `counts`.
  * Gives the `holdings` that result, each venue's net `settlements`, and the `income` that issuers pay.
  */
-export function replay({ custody, market }, { announcements, calendar }, counts = () => true) {
+export function replay({ custody, market }, { announcements, usForms, calendar }, counts = () => true) {
   const held = new Map();
   const [settlements, income, orderValues] = [new Map(), new Map(), new Map()];
   const addTo = (totals, key, fields, amount) =>
@@ -70,7 +82,7 @@ export function replay({ custody, market }, { announcements, calendar }, counts 
     addTo(settlements, name + date, { market: name, currency, date }, amount);
   }
   const pay = ({ symbol, currency }, at, amount) => addTo(income, symbol + at, { symbol, currency, at }, amount);
-  const actions = actionsOn({ add, settle, pay, describe: market.describe });
+  const actions = actionsOn({ add, settle, pay, describe: market.describe, usForms });
 
   function trade(record) {
     const qty = dec(record.qty).times(record.side === 'buy' ? 1 : -1);

@@ -77,6 +77,10 @@ const PANELS = [
 export function setup(sandbox) {
   const { control } = sandbox;
   sandbox.panels.push(...PANELS);
+  // An investor's first cash is credited without a statement, so importing its line must not offer it again.
+  sandbox.ctx.hooks.on({
+    houseCreditsAmong: (currency, lines) => lines.filter(line => sandbox.bank.lines.get(line.stamp)?.isCredited),
+  });
 
   control({ method: 'get', path: '/statements' }, async ({ query }) => {
     const { data: asked, error } = statementQuery.safeParse(query);

@@ -7,7 +7,7 @@ import { csvHeading, csvLines } from '../../server/src/platform/tables/writeCsv.
 import { replay } from '../exchange/replay.js';
 
 // All that a statement takes from the server is what the outside world is told: holidays, issuers' announcements,
-// transfer forms and payment files. Nothing comes from the ledger, positions or fills.
+// tax and transfer forms, and payment files. Nothing comes from the ledger, positions or fills.
 
 const ANNOUNCEMENTS = `
   SELECT kind, symbol, date::text, terms, due_at, applied_at FROM corporate_actions
@@ -23,11 +23,30 @@ const TRANSFER_FORMS = `
   SELECT id, account_id AS account, symbol, CASE direction WHEN 'in' THEN qty ELSE -qty - coalesce(network_fee, 0) END AS qty, ended_at AS at
   FROM holding_transfers WHERE status = 'done'`;
 
+const US_FORMS = `
+  SELECT own.account_id, own.submitted_at, own.us_tax_signed_on::text AS renewed_on, holder.us_tax_signed_on::text AS holder_renewed_on
+  FROM applications own LEFT JOIN applications holder
+    ON own.kind = 'individual' AND holder.kind = 'identity' AND holder.user_id = own.user_id
+  WHERE own.account_id IS NOT NULL AND own.submitted_at IS NOT NULL`;
+
+/** The days on which each account's W-8 was signed, earliest first. */
+const signingsIn = forms =>
+  new Map(
+    forms.map(form => [
+      form.account_id,
+      [sydneyDate(form.submitted_at), form.renewed_on, form.holder_renewed_on].filter(Boolean).sort(),
+    ]),
+  );
+
 const csv = (headings, rows) => csvHeading(headings) + csvLines(rows);
 
 async function hearNews({ ctx, exchange }) {
   for (const form of await ctx.db.query(TRANSFER_FORMS)) exchange.custody.move(form);
-  return { announcements: await ctx.db.query(ANNOUNCEMENTS), calendar: ctx.controls.calendar() };
+  return {
+    announcements: await ctx.db.query(ANNOUNCEMENTS),
+    usForms: signingsIn(await ctx.db.query(US_FORMS)),
+    calendar: ctx.controls.calendar(),
+  };
 }
 
 export function tradesStatement({ ctx, exchange }, { venue, date, basis }) {

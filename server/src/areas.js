@@ -53,6 +53,7 @@ import { plansArea } from '#products/plans';
 import { reportsArea } from '#products/reports';
 import { accountDetailsArea } from '#office/accountDetails';
 import { customersArea } from '#office/customers';
+import { daysArea } from '#office/days';
 import { helpArea } from '#office/help';
 import { importsArea } from '#office/imports';
 import { linkStatesArea } from '#office/linkStates';
@@ -123,8 +124,9 @@ export const GROUPS = {
     supportArea,
     recoveriesArea,
     linkStatesArea,
-    systemArea,
     reconciliationsArea,
+    daysArea,
+    systemArea,
     privacyArea,
     accountDetailsArea,
     restoreArea,

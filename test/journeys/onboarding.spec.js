@@ -21,7 +21,7 @@ import { approveWithPassword, DESKTOP, expect, test } from './support/fixtures.j
 async function openDesk(page, brolga) {
   const desk = await page.context().newPage();
   await desk.setViewportSize(DESKTOP);
-  await openConsole(desk, brolga);
+  await openConsole(desk, brolga, '/identities');
   return desk;
 }
 

@@ -10,14 +10,16 @@ import { reconcileFeature } from './reconcile';
 import { recoveriesFeature } from './recoveries';
 import { restoreFeature } from './restore';
 import { supportFeature } from './support';
+import { todayFeature } from './today';
 import { tradingFeature } from './trading';
 import { transfersFeature } from './transfers';
 
 /**
- * In the rail's order. A feature is `{ icon, title, pages: [{ path, component, tab }], waiting, strings }`.
- * `waiting` names the list routes whose items its badge counts, and `strings` loads under the feature's name.
+ * In the rail's order. A feature is `{ icon, title, pages: [{ path, component, tab, queue }], strings }`.
+ * A `queue` is the list route of what waits on that page, which Today and the rail count. `strings` loads under the feature's name.
  */
 export const FEATURES = {
+  today: todayFeature,
   cases: casesFeature,
   customers: customersFeature,
   support: supportFeature,

@@ -1,24 +1,13 @@
-import { useQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Bleed, Button, Divider, ListRow, Logo, Rail, RailItem, Row, Sheet, Stack } from '../kit';
 import { useOpen } from '../parts/Page';
-import { dataQuery } from '../services/queries';
-
-// A badge stops at "99+".
-const COUNTED = { limit: 100 };
-const RECOUNT = { refetchInterval: 60_000 };
-
-const useWaiting = feature =>
-  useQueries({
-    queries: (feature.waiting ?? []).map(path => dataQuery(path, COUNTED, RECOUNT)),
-    combine: lists => lists.reduce((total, list) => total + (list.data?.items.length ?? 0), 0),
-  });
+import { useQueues } from '../parts/queues';
 
 function SectionLink({ as: Link, feature, current, onOpened }) {
   const { t } = useTranslation();
   const open = useOpen();
-  const count = useWaiting(feature);
+  const count = useQueues([feature]).reduce((total, queue) => total + (queue.count ?? 0), 0);
   function go() {
     open(feature.pages[0].path);
     onOpened?.();

@@ -4,7 +4,7 @@ import { matchRoute, Redirect, Route, useLocation, useRouter } from 'wouter';
 import { FEATURES } from '../features';
 import { Stack, useIsDesktop } from '../kit';
 import { ActionHost } from '../parts/ActionDialog';
-import { FeatureContext } from '../parts/Page';
+import { FeatureContext, FeaturesContext } from '../parts/Page';
 import { ProfilePage } from './ProfilePage';
 import { SectionMenu, SectionRail } from './Sections';
 
@@ -32,11 +32,13 @@ export function Workspace() {
     <Stack grow gap={0} style={isDesktop && { flexDirection: 'row' }}>
       <Sections sections={SECTIONS} profile={PROFILE} current={page.feature} />
       <Stack key={location} role="main" grow>
-        <FeatureContext value={page.feature}>
-          <ActionHost>
-            <Route path={page.path} component={page.component} />
-          </ActionHost>
-        </FeatureContext>
+        <FeaturesContext value={SECTIONS}>
+          <FeatureContext value={page.feature}>
+            <ActionHost>
+              <Route path={page.path} component={page.component} />
+            </ActionHost>
+          </FeatureContext>
+        </FeaturesContext>
       </Stack>
     </Stack>
   );

@@ -6,6 +6,9 @@ import { Button, Row, Screen, Tabs, useIsDesktop } from '../kit';
 /** The feature whose page is showing. */
 export const FeatureContext = createContext(null);
 
+/** Every feature, in the rail's order. */
+export const FeaturesContext = createContext([]);
+
 /** Gives `open(path)`, for a path under /console. */
 export const useOpen = () => useLocation()[1];
 

@@ -22,7 +22,7 @@ export const upload = (path, fields) =>
   api.postForm(path, fields, { timeout: UPLOAD_MS, formSerializer: { indexes: null } });
 
 export async function download(path, filename) {
-  const href = URL.createObjectURL(await api.get(path, { responseType: 'blob' }));
+  const href = URL.createObjectURL(await api.get(path, { responseType: 'blob', timeout: UPLOAD_MS }));
   Object.assign(document.createElement('a'), { href, download: filename }).click();
   setTimeout(() => URL.revokeObjectURL(href), SLOW_CALL_MS);
 }

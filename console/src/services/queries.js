@@ -41,14 +41,8 @@ export const useReviewer = () =>
 // Customers and colleagues change what is on screen, and the console has no stream to hear of it.
 const refetchInterval = ({ state }) => state.error?.code !== 'not_found' && REFRESH_MS;
 
-export const dataQuery = (path, params, options) => ({
-  queryKey: ['data', path, params],
-  queryFn: () => api.get(path, { params }),
-  refetchInterval,
-  ...options,
-});
-
-export const useData = (...request) => useQuery(dataQuery(...request));
+export const useData = (path, params, options) =>
+  useQuery({ queryKey: ['data', path, params], queryFn: () => api.get(path, { params }), refetchInterval, ...options });
 
 export const useList = (path, params, options) =>
   useInfiniteQuery({

@@ -23,6 +23,13 @@ export const purposeNamedIn = narrative =>
     .find(name => new RegExp(`\\bBROLGA ${name.replaceAll('_', '[ _]')}\\b`, 'i').test(narrative)) ??
   (debitReferenceIn(narrative) && 'debit');
 
+/** Gives the purpose of a line by its words alone: that of a `known` line which `is_usual`, or else the one it names. */
+export function usualPurposes(known) {
+  const kindOf = line => `${dec(line.amount).gt(0)} ${wordingOf(line.narrative ?? '')}`;
+  const usual = new Map(known.filter(line => line.is_usual).map(line => [kindOf(line), line.purpose]));
+  return line => line.narrative && (usual.get(kindOf(line)) ?? purposeNamedIn(line.narrative));
+}
+
 /** Hands each of a statement's lines, `{ date, amount, reference }`, to at most one claimant. */
 export function createLinePool(lines) {
   const free = new Set(lines);

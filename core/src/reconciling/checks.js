@@ -1,9 +1,9 @@
 import { CURRENCIES } from '../money.js';
 
 export const VENUES = {
-  us_broker: { market: 'US', label: 'US broker', noun: 'broker' },
-  asx_broker: { market: 'ASX', label: 'ASX broker', noun: 'broker' },
-  crypto_provider: { market: 'CRYPTO', label: 'crypto provider', noun: 'provider' },
+  us_broker: { market: 'US', currency: 'USD', label: 'US broker', noun: 'broker' },
+  asx_broker: { market: 'ASX', currency: 'AUD', label: 'ASX broker', noun: 'broker' },
+  crypto_provider: { market: 'CRYPTO', currency: 'USD', label: 'crypto provider', noun: 'provider' },
 };
 
 /** Whether a statement counts a trade from the day it is made, or from the day it settles. */

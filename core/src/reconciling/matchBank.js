@@ -5,7 +5,7 @@ import { createLinePool } from './bankLines.js';
 
 // A bank may move a weekend's line to the next business day.
 const REDATED_DAYS = 3;
-const SETTLING = { before: 1, after: 7, reference: null };
+export const SETTLING = { before: 1, after: 7, reference: null };
 // A payment that the bank made outside any batch is booked afterwards, as a batch of its own.
 const BOOKED_LATE_DAYS = 30;
 const NEAR_MISS_PCT = 5;

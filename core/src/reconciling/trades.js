@@ -70,6 +70,6 @@ export function describeTradeDifference(id, order, lines) {
   return {
     identity: `${id} ${theirs} ${ours}`,
     message: `Order ${id}: the statement has ${theirs}${place}, and the books have ${ours}. ${advice}`,
-    detail: { settle },
+    detail: { settle, moves_units: !sumOf(lines, 'qty').eq(sumOf(order?.fills ?? [], 'qty')) },
   };
 }

@@ -90,6 +90,10 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
       await run('reconcile-bank', { file: saved(TABLES.statement), balance: '9.00' });
       return { id: (await ctx.db.models.BankLine.findOne({ where: { narrative: 'Fee' } })).id, purpose: 'house' };
     },
+    async 'sign-off-day'() {
+      await ctx.db.models.SignOff.destroy({ where: {} });
+      return { date: '2027-03-01', note: 'A note' };
+    },
     'import-statement': () => ({ file: saved(TABLES.statement) }),
     backup: () => ({ file: newPath('.backup') }),
 

@@ -237,6 +237,9 @@ export function routeRecipes({ brolga, investor, reviewer, ids, applicant, make 
       form.set('file', upload(TABLES.coins)().form.file);
       return accepted(await reviewer.post('/console/crypto-reconciliations', form)).id;
     }),
+    'GET /console/days/{date}': () => ({ params: { date: '2027-03-03' } }),
+    'GET /console/days/{date}/figures': () => ({ params: { date: '2027-03-03' } }),
+    'GET /console/trades': () => ({ query: { from: '2027-03-01', to: '2027-03-03' } }),
     'POST /console/bank-statements': upload(TABLES.statement),
   };
 }

@@ -35,6 +35,7 @@ export async function openDesk(brolga) {
     venue,
     bank,
     operate: async (name, input) => accepted(await reviewer.post(`/console/operations/${name}`, input)),
+    reviewer: () => reviewer,
     exceptions: async () =>
       accepted(await reviewer.get('/console/exceptions')).items.filter(item => item.detail?.check),
     async goTo(instant) {

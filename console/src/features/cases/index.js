@@ -6,10 +6,14 @@ export const casesFeature = {
   icon: 'card-account-details-outline',
   title: 'cases:title',
   pages: [
-    { path: '/identities', tab: 'cases:queues.identities', component: IdentityQueue },
-    { path: '/entities', tab: 'cases:queues.entities', component: EntityQueue },
+    {
+      path: '/identities',
+      tab: 'cases:queues.identities',
+      component: IdentityQueue,
+      queue: '/console/cases?queue=identities',
+    },
+    { path: '/entities', tab: 'cases:queues.entities', component: EntityQueue, queue: '/console/cases?queue=entities' },
     { path: '/cases/:id', component: CasePage },
   ],
-  waiting: ['/console/cases?queue=identities', '/console/cases?queue=entities'],
   strings,
 };

@@ -6,7 +6,12 @@ export const importsFeature = {
   title: 'imports:title',
   pages: [
     { path: '/imports', tab: 'imports:files', component: ImportsPage },
-    { path: '/awaited-components', tab: 'imports:awaited.title', component: AwaitedComponentsPage },
+    {
+      path: '/awaited-components',
+      tab: 'imports:awaited.title',
+      component: AwaitedComponentsPage,
+      queue: '/console/awaited-components',
+    },
   ],
   strings: {
     title: 'Imports',

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { Badge, Banner, formatFullMoment, Panel, Row, space, ValueRow } from '../../kit';
+import { Banner, formatFullMoment, Panel, Row, space, ValueRow } from '../../kit';
 import { ActionButton, runOperation } from '../../parts';
+import { LinkState } from '../../parts/LinkState';
 
-const TONES = { up: 'gain', connecting: 'gold', down: 'loss' };
 const CARD = { flexGrow: 1, flexShrink: 1, flexBasis: 320, padding: space.lg };
 const FOOT = { marginTop: 'auto', paddingTop: space.xs };
 
@@ -20,13 +20,7 @@ export function LinkCard({ link }) {
   });
 
   return (
-    <Panel
-      role="group"
-      aria-label={name}
-      style={CARD}
-      title={name}
-      trailing={<Badge title={t(`states.${link.state}`)} tone={TONES[link.state]} />}
-    >
+    <Panel role="group" aria-label={name} style={CARD} title={name} trailing={<LinkState state={link.state} />}>
       {isDown && <Banner tone="error" title={link.reason} message={t(`effects.${link.kind}`)} />}
       <ValueRow label={t('since')} value={formatFullMoment(link.since)} />
       {link.kind === 'orders' && <ValueRow label={t('waiting')} value={String(link.waiting_orders)} />}

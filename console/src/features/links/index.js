@@ -5,10 +5,14 @@ export const linksFeature = {
   icon: 'lan-connect',
   title: 'links:title',
   pages: [
-    { path: '/links', tab: 'links:tabs.connections', component: LinksPage },
-    { path: '/links/accounts', tab: 'links:tabs.accounts', component: VenueAccountsPage },
+    { path: '/links', tab: 'links:tabs.connections', component: LinksPage, queue: '/console/links?state=down' },
+    {
+      path: '/links/accounts',
+      tab: 'links:tabs.accounts',
+      component: VenueAccountsPage,
+      queue: '/console/venue-accounts',
+    },
   ],
-  waiting: ['/console/links?state=down', '/console/venue-accounts'],
   strings: {
     title: 'Links',
     tabs: { connections: 'Connections', accounts: 'Account numbers' },

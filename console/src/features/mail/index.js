@@ -3,8 +3,7 @@ import { StuckMailPage } from './StuckMailPage';
 export const mailFeature = {
   icon: 'email-alert-outline',
   title: 'mail:title',
-  pages: [{ path: '/mail', component: StuckMailPage }],
-  waiting: ['/console/stuck-mail'],
+  pages: [{ path: '/mail', component: StuckMailPage, queue: '/console/stuck-mail' }],
   strings: {
     title: 'Stuck mail',
     about: 'Messages that the mail server has not taken. Each is tried for seven days, then waits here.',

@@ -4,10 +4,9 @@ export const movesFeature = {
   icon: 'swap-horizontal',
   title: 'moves:title',
   pages: [
-    { path: '/moves', component: MovesPage },
+    { path: '/moves', component: MovesPage, queue: '/console/moves' },
     { path: '/moves/:id', component: MovePage },
   ],
-  waiting: ['/console/moves'],
   strings: {
     title: 'Moves',
     about: 'Holdings that customers are moving from or to another firm or wallet.',

@@ -3,8 +3,7 @@ import { DeletionsPage } from './DeletionsPage';
 export const privacyFeature = {
   icon: 'account-remove-outline',
   title: 'privacy:title',
-  pages: [{ path: '/deletions', component: DeletionsPage }],
-  waiting: ['/console/deletion-requests'],
+  pages: [{ path: '/deletions', component: DeletionsPage, queue: '/console/deletion-requests' }],
   strings: {
     title: 'Deletions',
     about: 'Customers who have asked for their data to be deleted.',

@@ -3,6 +3,7 @@ import { formatDecimal, formatMoney, formatSigned } from '@brolga/core/format';
 import { sumOf } from '@brolga/core/money';
 import { BANK_PARTS } from '@brolga/core/reconciling/checks';
 import { useTranslation } from 'react-i18next';
+import { useSearchParams } from 'wouter';
 import {
   Badge,
   Banner,
@@ -19,7 +20,7 @@ import {
   ValueRow,
 } from '../../kit';
 import { Facts, Page, titled, useData, useOpen } from '../../parts';
-import { nameOf } from './nameOf';
+import { nameOfReconciliation } from '../../parts/ReconcileButton';
 
 const MOST_SHOWN = 200;
 // A venue may count in finer units than Brolga does, and a difference must never round away.
@@ -124,11 +125,12 @@ export function ReconciliationPage({ params }) {
   const open = useOpen();
   const query = useData(`/console/reconciliations/${params.id}`, undefined, { refetchInterval: false });
   const shown = query.data;
+  const [inUrl] = useSearchParams();
   return (
     <Page
-      title={shown && nameOf(t, shown)}
+      title={shown && nameOfReconciliation(t, shown)}
       subtitle={shown && formatDate(shown.date)}
-      onBack={() => open('/reconciliations')}
+      onBack={() => open(inUrl.get('from') === 'today' ? `/today?date=${shown?.date ?? ''}` : '/reconciliations')}
     >
       <QueryView query={query}>
         {result => (

@@ -50,6 +50,9 @@ export const strings = {
     reverse: 'Reverse',
     complete: 'Mark done',
     import: 'Import',
+    transfer: 'Open transfer',
+    action: 'Enter action',
+    trades: 'Check trades',
   },
   columns: {
     name: 'Check',

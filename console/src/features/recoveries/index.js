@@ -6,7 +6,6 @@ export { RecoverButton } from './actions';
 export const recoveriesFeature = {
   icon: 'key-outline',
   title: 'recoveries:title',
-  pages: [{ path: '/recoveries', component: RecoveriesPage }],
-  waiting: ['/console/recoveries'],
+  pages: [{ path: '/recoveries', component: RecoveriesPage, queue: '/console/recoveries' }],
   strings,
 };

@@ -4,7 +4,6 @@ import { strings } from './strings';
 export const restoreFeature = {
   icon: 'backup-restore',
   title: 'restore:title',
-  pages: [{ path: '/restore', component: RestorePage }],
-  waiting: ['/console/restore-holds'],
+  pages: [{ path: '/restore', component: RestorePage, queue: '/console/restore-holds' }],
   strings,
 };

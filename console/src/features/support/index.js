@@ -6,10 +6,9 @@ export const supportFeature = {
   icon: 'message-text-outline',
   title: 'support:title',
   pages: [
-    { path: '/queries', tab: 'support:queries', component: QueriesPage },
-    { path: '/goodwill', tab: 'support:credits', component: CreditsPage },
+    { path: '/queries', tab: 'support:queries', component: QueriesPage, queue: '/console/support-cases' },
+    { path: '/goodwill', tab: 'support:credits', component: CreditsPage, queue: '/console/goodwill-credits' },
     { path: '/queries/:id', component: QueryPage },
   ],
-  waiting: ['/console/support-cases', '/console/goodwill-credits'],
   strings,
 };

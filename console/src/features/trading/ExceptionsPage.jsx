@@ -4,6 +4,7 @@ import { Banner, Button, momentColumn, Row, Stack, Text } from '../../kit';
 import { actionColumn, filterBy, ListPage, OpenButton, RowAction, runOperation, SettleOrderButton } from '../../parts';
 import { inWords, labelled, optionsIn } from '../../parts/fields';
 import { BankRemedy } from './BankRemedy';
+import { HoldingRemedy } from './HoldingRemedy';
 
 function Description({ exception }) {
   const { t } = useTranslation('trading');
@@ -47,6 +48,7 @@ function Remedies({ exception: { id, kind, message, detail, account_id: accountI
         />
       )}
       {kind === 'bank_difference' && <BankRemedy message={message} detail={detail} />}
+      {detail?.check?.startsWith('holdings') && !orderId && <HoldingRemedy detail={detail} />}
       <RowAction {...(kind === 'option_task' ? bookOption : resolve)} />
     </Row>
   );

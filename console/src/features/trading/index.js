@@ -8,12 +8,11 @@ export const tradingFeature = {
   icon: 'swap-horizontal-circle-outline',
   title: 'trading:title',
   pages: [
-    { path: '/exceptions', tab: 'trading:exceptions.title', component: ExceptionsPage },
+    { path: '/exceptions', tab: 'trading:exceptions.title', component: ExceptionsPage, queue: '/console/exceptions' },
     { path: '/halts', tab: 'trading:halts.title', component: HaltsPage },
     { path: '/closures', tab: 'trading:closures.title', component: ClosuresPage },
     { path: '/corporate-actions', tab: 'trading:actions.title', component: CorporateActionsPage },
-    { path: '/dividends', tab: 'trading:dividends.title', component: DividendsPage },
+    { path: '/dividends', tab: 'trading:dividends.title', component: DividendsPage, queue: '/console/dividends' },
   ],
-  waiting: ['/console/exceptions'],
   strings,
 };

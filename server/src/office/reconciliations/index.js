@@ -1,18 +1,24 @@
 import { CHECKS, VENUES } from '#core/reconciling/checks';
 import { createComparer } from './comparer.js';
+import { houseCreditsAmong } from './houseCredits.js';
 import { models } from './models.js';
 import { reconciliationOperations } from './operations.js';
 import { checkName } from './recordCheck.js';
 import { addReconciliationRoutes } from './routes.js';
+import { settlementsBetween } from './settlements.js';
 import { openCountsOn } from './sql.js';
+
+export { marketSql, WITHHELD_ABROAD_SQL } from './sql.js';
 
 /** Compares the books with what the brokers, the crypto provider and the bank say. */
 function setup(ctx) {
   const { db, controls } = ctx;
   addReconciliationRoutes(ctx);
+  ctx.hooks.on({ houseCreditsAmong: (currency, lines) => houseCreditsAmong(ctx, currency, lines) });
 
   return {
     compare: createComparer(ctx),
+    settlementsBetween: (from, to) => settlementsBetween(ctx, from, to),
 
     /**
      * Every check, as `{ kind, subject, is_due, result, open_differences }`. The `result` is the date's latest, or null.
@@ -47,6 +53,7 @@ export const reconciliationsArea = {
     'transfers',
     'orders',
     'corporateActions',
+    'holdingTransfers',
   ],
   models,
   operations: reconciliationOperations,

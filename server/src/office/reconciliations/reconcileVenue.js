@@ -6,22 +6,14 @@ import { symbolAfter } from '#core/instruments/renames';
 import { marketOf } from '#core/instruments/symbols';
 import { dec } from '#core/money';
 import { VENUES } from '#core/reconciling/checks';
+import { tradedBefore } from '#core/reconciling/days';
 import { Refusal } from '#core/refusal';
 import { linkConfigsIn } from '#platform/links';
+import { withCauses } from './holdingCauses.js';
 import { orderQuestions } from './orderQuestions.js';
 import { recordCheck } from './recordCheck.js';
 
 const notYet = message => new Refusal('invalid_request', message);
-
-/** The instant before which a trade must be made to count by the end of `date`. */
-function tradedBefore(calendar, market, date, basis) {
-  let start = calendar.tradeDateStart(market, addDays(date, 1));
-  const lastBefore = () => new Date(start - 1);
-  while (basis === 'settlement' && calendar.settlement(market, lastBefore()).date > date) {
-    start = calendar.tradeDateStart(market, calendar.tradeDate(market, lastBefore()));
-  }
-  return start;
-}
 
 async function renamesSince({ db }, instant) {
   const where = { kind: 'symbol_change', applied_at: { [Op.gte]: instant }, reversed_at: null };
@@ -83,8 +75,9 @@ export async function reconcileHoldings(ctx, { bytes, ...source }, { venue, date
     surrendered: await surrenderedBefore(ctx, market, until),
   };
   const result = await ctx.reconciliations.compare('compareHoldings', [bytes, asked]);
+  const differences = await withCauses(ctx, venue, result.differences);
   const check = { kind: 'holdings', subject: venue, date, basis, as_at: until };
-  return recordCheck(ctx, { ...check, ...source, ...result }, `${noun}_holdings`);
+  return recordCheck(ctx, { ...check, ...source, ...result, differences }, `${noun}_holdings`);
 }
 
 /** Compares a venue's trades of one trade date, or of one settlement date, with the fills that were booked. */

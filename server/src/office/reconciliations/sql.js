@@ -6,7 +6,8 @@ const page =
 
 const NO_ID = "'00000000-0000-0000-0000-000000000000'";
 const AFTER = `coalesce($2::uuid, ${NO_ID})`;
-const MARKET = "CASE WHEN symbol LIKE '%.AX' THEN 'ASX' WHEN symbol LIKE '%-USD' THEN 'CRYPTO' ELSE 'US' END";
+export const marketSql = symbol =>
+  `CASE WHEN ${symbol} LIKE '%.AX' THEN 'ASX' WHEN ${symbol} LIKE '%-USD' THEN 'CRYPTO' ELSE 'US' END`;
 
 // An account's positions and its later movements are read together, so a trade made meanwhile is in both or neither.
 const HELD = `
@@ -19,7 +20,7 @@ const HELD = `
     UNION ALL SELECT later.* FROM owners, LATERAL (
       SELECT account_id, symbol, -qty FROM movements
       WHERE account_id = owners.id AND at >= $5 AND (at >= $4 OR cause IN ('trade', 'exercise')) OFFSET 0) later) parts
-  WHERE ${MARKET} = $3 AND account_id NOT IN (SELECT id FROM owners WHERE type = 'paper')`;
+  WHERE ${marketSql('symbol')} = $3 AND account_id NOT IN (SELECT id FROM owners WHERE type = 'paper')`;
 
 const fillsWhere = (condition, columns) => `
   WITH page AS (
@@ -36,7 +37,7 @@ const FILLS = fillsWhere('true', 'order_id, symbol, side, (qty + residue)::text,
 const RESIDUES = fillsWhere('residue <> 0', "symbol, ts, (CASE side WHEN 'buy' THEN residue ELSE -residue END)::text");
 
 // Tax that another country withholds never reaches the bank, so it comes off what the issuer pays.
-const WITHHELD_ABROAD = `
+export const WITHHELD_ABROAD_SQL = `
   SELECT coalesce(domicile, CASE market WHEN 'ASX' THEN 'AU' ELSE 'US' END) <> 'AU'
   FROM income JOIN instruments USING (symbol) WHERE income.id = ref_id`;
 
@@ -46,7 +47,7 @@ const CASH = `
     SELECT id, account_id, contra, asset, is_cash, amount, ref_id, effective_at FROM ledger_entries
     WHERE id > coalesce($2::bigint, 0) ORDER BY id LIMIT $1
   ), totals AS (
-    SELECT CASE WHEN contra <> 'tax_withheld' THEN contra WHEN (${WITHHELD_ABROAD}) THEN 'issuers' ELSE contra END AS contra,
+    SELECT CASE WHEN contra <> 'tax_withheld' THEN contra WHEN (${WITHHELD_ABROAD_SQL}) THEN 'issuers' ELSE contra END AS contra,
       date_trunc('hour', effective_at, 'UTC') AS hour,
       CASE contra WHEN 'bank' THEN jsonb_build_object('id', coalesce(ref_id::text, 'ledger entry ' || id), 'transfer_id', ref_id,
         'account_id', account_id, 'batch_id', (SELECT batch_id FROM transfers WHERE transfers.id = ref_id),
@@ -78,6 +79,11 @@ export const PAGES = {
   bankLines: page(BANK_LINES, 300),
   batches: page(BATCHES, 5),
 };
+
+const VENUE_CASH = `
+  SELECT date_trunc('hour', effective_at, 'UTC') AS hour, sum(amount)::text AS amount, count(*)::int FROM ledger_entries
+  WHERE contra = $1 AND is_cash AND effective_at >= $2 AND effective_at < $3 GROUP BY 1`;
+export const venueCashByHour = (db, venue, from, until) => db.query(VENUE_CASH, [venue, from, until]);
 
 const SENT_AS = `
   SELECT order_id, client_number::text, venue_order_id FROM fix_messages WHERE order_id = ANY($2) AND session = $1`;

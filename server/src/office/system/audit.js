@@ -25,6 +25,15 @@ export const auditChecks = ctx => ({
 export const audit = ctx =>
   ctx.db.snapshot(async () => ({ problems: await runChecks(ctx.db, auditChecks(ctx)), ...(await countBooks(ctx.db)) }));
 
+function describeAudit({ problems, accounts, orders, entries }) {
+  if (problems.length === 0)
+    return `The books balance: ${accounts} accounts, ${orders} orders, ${entries} ledger entries.`;
+  const lines = problems.slice(0, MOST_LISTED).map(({ account_id, problem }) => `  Account ${account_id}: ${problem}`);
+  return [`The books are wrong in ${problems.length} ${problems.length === 1 ? 'place' : 'places'}:`, ...lines].join(
+    '\n',
+  );
+}
+
 export const auditOperation = {
   name: 'audit',
   summary: 'Prove that balances, orders, transfers, income and corporate actions agree with the ledger',
@@ -32,18 +41,9 @@ export const auditOperation = {
   needsExistingData: true,
   input: z.object({}),
   async run(ctx) {
-    const { problems, accounts, orders, entries } = await audit(ctx);
-    if (problems.length === 0)
-      return { message: `The books balance: ${accounts} accounts, ${orders} orders, ${entries} ledger entries.` };
-    const lines = problems
-      .slice(0, MOST_LISTED)
-      .map(({ account_id, problem }) => `  Account ${account_id}: ${problem}`);
-    return {
-      ok: false,
-      message: [
-        `The books are wrong in ${problems.length} ${problems.length === 1 ? 'place' : 'places'}:`,
-        ...lines,
-      ].join('\n'),
-    };
+    const result = await audit(ctx);
+    const message = describeAudit(result);
+    await ctx.days.recordAudit({ problem_count: result.problems.length, message });
+    return { ok: result.problems.length === 0, message };
   },
 };

@@ -53,6 +53,7 @@ export const systemArea = {
     'prices',
     'sockets',
     'orders',
+    'days',
   ],
   models,
   operations: [auditOperation],

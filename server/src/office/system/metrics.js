@@ -21,6 +21,9 @@ export function serveMetrics(ctx, token) {
   backlog('unanswered_orders', 'Orders or cancels that a venue has yet to answer', Order, unanswered);
   backlog('open_exceptions', 'Exceptions that wait for a person', Exception, { resolved_at: null });
   backlog('stuck_mail', 'Mail that the mail server has not taken', OutboxMail.scope('stuck'));
+  gauge('unsigned_days', 'Days that have ended and wait for a sign-off', async self =>
+    self.set((await ctx.days.unsigned()).length),
+  );
   gauge('sockets', 'Connected devices', self => self.set(ctx.sockets.connectionCount()));
   gauge('dropped_quotes', 'Quotes dropped since this process started', droppedQuotes, ['reason']);
   gauge('venue_up', 'Whether this process has the venue connected', venuesUp, ['venue']);

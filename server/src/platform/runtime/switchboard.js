@@ -30,6 +30,7 @@ const AWAITED_HOOKS = [
   'claimStatementLines', // (currency, lines) => those of the bank's lines that it books itself
   'beforeBookingLine', // (line, account), and may refuse
   'expectedDebits', // (plans) => the `plan_id`, `due` and `amount` of each debit that has yet to arrive
+  'houseCreditsAmong', // (currency, lines) => those of the bank's credits that are no customer's
   'commandForReport', // (venue, report) => a books command, for a report that is not about an order
 ];
 

@@ -1,12 +1,11 @@
 import { ACCOUNT_TYPE_NAMES } from '#core/accounts';
 import { formatDate, formatSydneyTime, sydneyDate } from '#core/calendar/dates';
 import { formatMoney, formatPrice, formatQty } from '#core/format';
-import { dec, toCents } from '#core/money';
+import { dec } from '#core/money';
 import { entitiesStatement } from '#core/reports/entitiesStatement';
 import { formatRegistration } from '#core/reports/registration';
+import { gstIn } from '#core/tax/gst';
 
-// GST is 10%, so it is an eleventh of a price that includes it.
-const GST_DIVISOR = 11;
 const MARKET_NAMES = { ASX: 'ASX', US: 'United States', CRYPTO: 'Crypto' };
 const US_DATES = "The trade date is Sydney's, as in your tax reports. Settlement is counted from the US trading day.";
 
@@ -23,7 +22,7 @@ function amountRows(trade, covered) {
     [isBuy ? 'Cost' : 'Proceeds', money(trade.cost)],
     trade.market === 'CRYPTO' && ['Spread, included in the price', money(trade.spread)],
     ['Brokerage', money(trade.brokerage)],
-    trade.market === 'ASX' && ['GST, included in brokerage', money(toCents(dec(trade.brokerage).div(GST_DIVISOR)))],
+    trade.market === 'ASX' && ['GST, included in brokerage', money(gstIn(trade.brokerage))],
     ['Regulatory fees', money(trade.fees)],
     ['FX fee', money(trade.fx_fee)],
     isConverted && [`Total in ${trade.currency}`, money(trade.total)],

@@ -40,6 +40,11 @@ export function addPaymentRoutes(ctx) {
     return { ...page, items: await presentBatches(ctx, page.items) };
   }
 
+  async function pendingBatchIds() {
+    const counts = await Transfer.count({ where: { status: 'pending' }, group: ['batch_id'] });
+    return counts.flatMap(row => row.batch_id ?? []);
+  }
+
   ctx.http.route(
     {
       path: '/console/withdrawals',
@@ -58,10 +63,12 @@ export function addPaymentRoutes(ctx) {
     {
       path: '/console/payment-batches',
       summary: 'Batches of payments',
-      query: pageQuery,
+      query: pageQuery.extend({
+        status: z.literal('pending').optional().describe('Only those with a payment to mark'),
+      }),
       response: listOf(batchSchema),
     },
-    ({ query }) => readBatches({}, query),
+    async ({ query: { status, ...page } }) => readBatches(status ? { id: await pendingBatchIds() } : {}, page),
   );
 
   ctx.http.route(

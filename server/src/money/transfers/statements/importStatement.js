@@ -39,7 +39,9 @@ export async function creditMatched(ctx) {
 /** Credits a statement's new deposits that carry a reference, and queues the rest, and its reversals, for a decision. */
 export async function importStatement(ctx, currency, lines) {
   const claimed = new Set((await ctx.hooks.claimStatementLines(currency, lines)).flat());
-  const { ids, considered } = await storeNewLines(ctx, currency, lines, claimed);
+  const rest = lines.filter(line => !claimed.has(line));
+  const houses = new Set((await ctx.hooks.houseCreditsAmong(currency, rest)).flat());
+  const { ids, considered } = await storeNewLines(ctx, currency, lines, new Set([...claimed, ...houses]));
   await creditMatched(ctx);
   const stored = await ctx.db.models.BankCredit.findAll({ where: { id: ids }, raw: true });
   const credited = stored.filter(line => line.status === 'credited');
@@ -50,8 +52,11 @@ export async function importStatement(ctx, currency, lines) {
     queued: ids.length - credited.length,
     reversals: stored.filter(line => line.is_debit).length,
     already_seen: considered - ids.length,
-    debits: lines.length - considered - claimed.size,
-    notes: claimed.size > 0 ? [`Direct debits and their dishonours, which are booked as such: ${claimed.size}.`] : [],
+    debits: rest.length - considered - houses.size,
+    notes: [
+      claimed.size > 0 && `Direct debits and their dishonours, which are booked as such: ${claimed.size}.`,
+      houses.size > 0 && `Settlements and other credits that are no customer's: ${houses.size}.`,
+    ].filter(Boolean),
   };
 }
 

@@ -2,7 +2,7 @@ import { createCalendar } from '#core/calendar/calendar';
 import { addDays, sydneyDate } from '#core/calendar/dates';
 import { HOUSE_ACCOUNTS } from '#core/houseAccounts';
 import { dec, max, ZERO } from '#core/money';
-import { purposeNamedIn, wordingOf } from '#core/reconciling/bankLines';
+import { usualPurposes } from '#core/reconciling/bankLines';
 import { VENUES } from '#core/reconciling/checks';
 import { explainBank } from '#core/reconciling/explainBank';
 import { referencesIn } from '#core/transfers/reference';
@@ -83,16 +83,11 @@ async function readBooks(ask, { currency, date }, calendar) {
 export async function compareBank({ closures, ...asked }, ask) {
   const calendar = createCalendar(closures);
   const stored = await readAll(ask, 'bankLines', asked.currency);
-  const kindOf = line => `${dec(line.amount).gt(0)} ${wordingOf(line.narrative ?? '')}`;
-  const usual = new Map(stored.filter(line => line.is_usual).map(line => [kindOf(line), line.purpose]));
+  const purposeOf = usualPurposes(stored);
   const lines = stored
     .filter(line => line.date >= asked.since && line.date <= asked.date)
     .sort((a, b) => a.date.localeCompare(b.date))
-    .map(line =>
-      Object.assign(line, {
-        usualPurpose: line.narrative && (usual.get(kindOf(line)) ?? purposeNamedIn(line.narrative)),
-      }),
-    );
+    .map(line => Object.assign(line, { usualPurpose: purposeOf(line) }));
 
   const books = await readBooks(ask, asked, calendar);
   // What is paid on one banking day may show on the next, and New York's day ends on Sydney's next.

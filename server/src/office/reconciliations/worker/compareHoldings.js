@@ -28,7 +28,7 @@ function describeDifference(line, noun) {
   const own = line.house_qty === '0' ? '' : `, beside the house's ${line.house_qty}`;
   return {
     identity: `${line.symbol} ${line.difference}`,
-    message: `${line.symbol}: the ${noun} holds ${line.provider_qty} and customers hold ${line.customer_qty}${own}, so the ${noun} is ${dec(line.difference).abs().toFixed()} ${isShort ? 'short' : 'over'}. Book any trade, transfer or corporate action that the books lack, or else ask the ${noun}.`,
+    message: `${line.symbol}: the ${noun} holds ${line.provider_qty} and customers hold ${line.customer_qty}${own}, so the ${noun} is ${dec(line.difference).abs().toFixed()} ${isShort ? 'short' : 'over'}.`,
     detail: line,
   };
 }

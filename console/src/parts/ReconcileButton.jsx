@@ -1,17 +1,32 @@
-import { instantAt, SYDNEY } from '@brolga/core/calendar/dates';
+import { formatDate, instantAt, SYDNEY } from '@brolga/core/calendar/dates';
 import { CURRENCIES } from '@brolga/core/money';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { ActionDialog, upload } from '../../parts';
-import { labelled, optionsIn, optionsOf } from '../../parts/fields';
+import { upload } from '../services/api';
+import { ActionDialog } from './ActionDialog';
+import { labelled, optionsIn, optionsOf } from './fields';
+import { FileButton } from './FileButton';
 
 const isBank = ({ kind }) => kind === 'bank';
 const isVenue = ({ kind }) => kind !== 'bank';
 // Coins trade all day, so the provider's holdings can be struck at any time of it.
 const hasTime = ({ kind, venue, date }) => kind === 'holdings' && venue === 'crypto_provider' && Boolean(date);
 
-export function UploadDialog({ file, ...dialog }) {
+export const nameOfReconciliation = (t, { kind, subject }) =>
+  t(`reconcile:names.${kind}`, { subject: kind === 'bank' ? subject : t(`reconcile:venues.${subject}`) });
+
+const answersFor = ({ kind, subject, date }) => ({
+  kind,
+  venue: kind === 'bank' ? undefined : subject,
+  currency: kind === 'bank' ? subject : undefined,
+  day: date,
+  date,
+});
+
+function UploadDialog({ file, check, ...dialog }) {
   const { t } = useTranslation('reconcile');
+  const known = check ? answersFor(check) : {};
   const fields = labelled(t, [
     { name: 'kind', type: 'select', options: optionsIn(t, 'kinds') },
     { name: 'venue', type: 'select', options: optionsIn(t, 'venues'), when: isVenue },
@@ -28,6 +43,9 @@ export function UploadDialog({ file, ...dialog }) {
     { name: 'time', hint: t('hints.time'), optional: true, when: hasTime },
     { name: 'balance', type: 'number', unit: () => '$', hint: t('hints.balance'), optional: true, when: isBank },
   ]);
+  const asked = fields
+    .filter(({ name }) => !(name in known))
+    .map(field => ({ ...field, when: values => field.when?.({ ...values, ...known }) }));
   const send = ({ kind, day, date = day, time, ...options }) =>
     upload(`/console/reconciliations/${kind}`, {
       file,
@@ -36,13 +54,24 @@ export function UploadDialog({ file, ...dialog }) {
     });
   return (
     <ActionDialog
-      title={t('upload')}
+      title={check ? `${nameOfReconciliation(t, check)}, ${formatDate(check.date)}` : t('upload')}
       message={file.name}
-      fields={fields}
+      fields={asked}
       schema={z.object({ time: z.iso.time(t('badTime')).optional() })}
       confirmTitle={t('reconcile')}
-      run={send}
+      run={values => send({ ...values, ...known })}
       {...dialog}
     />
+  );
+}
+
+/** Asks for a statement and reconciles it. Given a `check`, `{ kind, subject, date }`, it does not ask what the statement is. */
+export function ReconcileButton({ check, onDone, ...button }) {
+  const [file, setFile] = useState(null);
+  return (
+    <>
+      <FileButton {...button} accept=".csv,.tsv,.txt,.xlsx,.ofx,.qfx" onPick={setFile} />
+      {file && <UploadDialog file={file} check={check} onClose={() => setFile(null)} onDone={onDone} />}
+    </>
   );
 }

@@ -1,2 +1,0 @@
-export const nameOf = (t, { kind, subject }) =>
-  t(`reconcile:names.${kind}`, { subject: kind === 'bank' ? subject : t(`reconcile:venues.${subject}`) });
