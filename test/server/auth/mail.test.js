@@ -94,6 +94,21 @@ test('a process that was held up leaves the rest of its batch to the one that to
   expect([sending.mock.calls.length, await db.models.OutboxMail.destroy({ where: {} })]).toEqual([1, 1]);
 });
 
+test('a backlog of mail gives way to orders, and one of sign-in codes does not', async () => {
+  const givingWay = vi.spyOn(brolga.ctx.jobs, 'giveWay');
+  async function sendMany(more) {
+    await brolga.ctx.mail.sendAll(
+      Array.from({ length: 21 }, (_, n) => ({ to: `many${n}@example.com`, subject: 'Hello', text: 'Hello', ...more })),
+    );
+    await brolga.settle();
+    return [givingWay.mock.calls.length, await waiting()];
+  }
+  expect(await sendMany({ expiresAt: new Date(Date.now() + 600_000) })).toEqual([0, 0]);
+  brolga.ctx.jobs.noteRush();
+  expect(await sendMany()).toEqual([1, 0]);
+  expect(await brolga.mail('many20@example.com')).toHaveLength(2);
+});
+
 test("users' text in a subject stays in the subject", async () => {
   await send('named@example.com', { subject: '王 & <b>Zoë</b>\r\nBcc: other@example.com' });
   await brolga.settle();

@@ -91,3 +91,18 @@ test("an account is not found under another's name", async () => {
   const command = { account: { id: account.id, user_id: user.id }, decide() {} };
   await expect(server.ctx.books.run(command)).rejects.toMatchObject({ code: 'not_found' });
 });
+
+test('loads a row exactly as a query gives it, and leaves the columns that it does not change', async () => {
+  const { run, stored } = await holder();
+  await run(acquisitionRows, book => acquire(book, { ...TRADE, qty: '12345678901234567.12345678' }));
+  const { account_id, symbol } = (await stored('Parcel'))[0];
+  for (const table of ['positions', 'parcels', 'movements']) {
+    const loaded = await run(historyRows, book => book.find(table, { account_id, symbol }));
+    const queried = await server.ctx.db.query(`SELECT * FROM ${table} WHERE account_id = $1`, [account_id]);
+    expect(new Set(loaded)).toEqual(new Set(queried));
+  }
+
+  const before = await run(positionRows, book => book.update('accounts', book.account, {}));
+  await run(positionRows, book => book.update('accounts', book.account, { crypto_enabled: false }));
+  expect(await run(positionRows, book => book.account)).toEqual({ ...before, crypto_enabled: false });
+});

@@ -116,7 +116,10 @@ const WRITES = {
     const changed = table.settable.filter(field => slots.some(({ stored, row }) => row[field] !== stored[field]));
     if (changed.length === 0) return [];
     const fields = [...table.keys, ...changed];
-    return { sql: param => table.updateSql(param, changed), rows: slots.map(slot => pick(slot.row, fields)) };
+    return {
+      sql: (param, count) => table.updateSql(param, count, changed),
+      rows: slots.map(slot => pick(slot.row, fields)),
+    };
   },
 };
 
@@ -130,8 +133,9 @@ export async function saveWorkingSets(db, sets) {
   }
   const writes = [...groups.values()].flatMap(({ table, change, slots }) => WRITES[change](db.table(table), slots));
   if (writes.length === 0) return;
+  const steps = writes.map(({ sql, rows }, index) => `step_${index} AS (${sql(`$${index + 1}`, rows.length)})`);
   await db.query(
-    `WITH ${writes.map(({ sql }, index) => `step_${index} AS (${sql(`$${index + 1}`)})`).join(', ')} SELECT 1`,
+    `WITH ${steps.join(', ')} SELECT 1`,
     writes.map(({ rows }) => JSON.stringify(rows)),
   );
 }

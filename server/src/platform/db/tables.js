@@ -17,6 +17,8 @@ export function describeTable(model) {
   const makesOwnId = blank.id instanceof DataTypes.UUIDV4;
 
   const given = param => `json_populate_recordset(NULL::${name}, ${param})`;
+  // The planner takes JSON for 100 rows, and would read all of a middling table to change a few.
+  const counted = (param, count = 'ALL') => `(SELECT * FROM ${given(param)} LIMIT ${count}) given`;
   const matching = fields =>
     fields
       .map(quoted)
@@ -47,9 +49,9 @@ export function describeTable(model) {
     keyOf,
     complete: row => Object.assign({}, blank, row, makesOwnId && !row.id && { id: randomUUID() }),
     insertSql: param => `INSERT INTO ${name} (${list}) SELECT ${list} FROM ${given(param)}`,
-    updateSql: (param, fields = settable) =>
-      `UPDATE ${name} SET ${assignments(fields)} FROM ${given(param)} given WHERE ${matching(keys)}`,
-    deleteSql: param => `DELETE FROM ${name} USING ${given(param)} given WHERE ${matching(keys)}`,
+    updateSql: (param, count, fields = settable) =>
+      `UPDATE ${name} SET ${assignments(fields)} FROM ${counted(param, count)} WHERE ${matching(keys)}`,
+    deleteSql: (param, count) => `DELETE FROM ${name} USING ${counted(param, count)} WHERE ${matching(keys)}`,
     /**
      * One JSON value, so that a statement can hold many: a list of `[place of the given row, row that it matched]`, or
      * null. OFFSET 0 keeps the planner on one index lookup per given row, whatever it believes of the table's size.

@@ -1,4 +1,4 @@
-const BATCH = 200;
+const BATCH = 500;
 const MOST_EARLY_BYTES = 4 * 1024 * 1024;
 
 /**

@@ -4,7 +4,9 @@ import { phaseOf } from '#core/orders/lifecycle';
 import { instructionFor } from '#trading/orders';
 import { ordersDue } from './sql.js';
 
-const BATCH = 100;
+const BATCH = 50;
+// PostgreSQL books other people's orders beside a batch, where the embedded database makes them wait for it.
+const POSTGRES_BATCH = 200;
 const PATIENCE_MS = MINUTE_MS;
 
 /** The link stores the commands' instructions in their own transaction, and writes them only once that has committed. */
@@ -20,8 +22,9 @@ async function commitThenSend(ctx, link, commands) {
 
 /** Sends a batch of the new orders and cancels that a venue is owed. */
 export async function sendDue(ctx, venue, link, now) {
-  const due = await ordersDue(ctx.db, venue, now, BATCH);
-  if (due.length >= BATCH) ctx.jobs.noteRush();
+  const most = ctx.db.embedded ? BATCH : POSTGRES_BATCH;
+  const due = await ordersDue(ctx.db, venue, now, Math.min(most, link.messagesPerSecond || most));
+  if (due.length >= most) ctx.jobs.noteRush();
   const deferred = due.filter(head => head.is_deferred);
   if (deferred.length > 0) await ctx.prices.quotes([...new Set(deferred.map(head => head.symbol))]);
   const accountIds = due.map(head => head.account_id);

@@ -1,8 +1,9 @@
-// Each half reads the queue's index in order, which holds an expression.
+// Each half reads the queue's index in order, which holds an expression. Statistics nearly always say that the queue is
+// empty, and a planner that could see the limit would then sort all of it for each batch.
 const DUE = [false, true]
   .map(
     isAutomatic => `(SELECT id, account_id, user_id, symbol, side, is_deferred FROM orders
-      WHERE venue = $1 AND (source <> 'manual') IS ${isAutomatic} AND send_at <= $2 ORDER BY source <> 'manual', send_at, seq LIMIT $3)`,
+      WHERE venue = $1 AND (source <> 'manual') IS ${isAutomatic} AND send_at <= $2 ORDER BY source <> 'manual', send_at, seq LIMIT (SELECT $3::int))`,
   )
   .join(' UNION ALL ');
 

@@ -159,6 +159,7 @@ export function createVenueLink(ctx, config) {
     takesStatusRequests: config.takesStatusRequests,
     takesExercises: config.takesExercises,
     hasAccountNumbers: config.hasAccountNumbers,
+    messagesPerSecond: config.messagesPerSecond,
     isUp: connection.isUp,
     stage,
     flush: send,
