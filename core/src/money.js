@@ -16,6 +16,7 @@ Cash.DP = CASH_PLACES;
 
 export const dec = value => (value?.constructor === Decimal ? value : new Decimal(value));
 export const ZERO = dec(0);
+const HUNDREDTH = dec('0.01');
 
 /** A JSON number's digits, unless reading it has rounded it or made it infinite. Anything else stays as it is. */
 export const exactNumberAsText = value =>
@@ -34,7 +35,7 @@ export const roundUp = (value, places) => dec(value).round(places, Decimal.round
 export const toCents = value => roundTo(value, CASH_PLACES);
 /** The same as dividing and then `toCents`, without working out the digits that are dropped. */
 export const divideToCents = (value, divisor) => dec(new Cash(value).div(divisor));
-export const percentOf = (value, pct) => dec(value).times(pct).times('0.01');
+export const percentOf = (value, pct) => dec(value).times(pct).times(HUNDREDTH);
 
 /** The multiple of `step` at or under a positive `value`. */
 export const stepDown = (value, step) => dec(value).minus(dec(value).mod(step));

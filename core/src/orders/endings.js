@@ -71,7 +71,7 @@ export function end(order, { at, instrument, replacementId = null }, status, rea
     ENDED,
   ];
   const nothingOwed = { send_at: null, unanswered_since: null, venue_ending: null };
-  return { ...outcome, ...nothingOwed, ended_at: at, replaced_by_id: replacementId, effects };
+  return { ended_at: at, ...outcome, ...nothingOwed, replaced_by_id: replacementId, effects };
 }
 
 export function endAsFilled(order, event, alsoChanged) {

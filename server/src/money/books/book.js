@@ -144,8 +144,8 @@ export class Book {
   checkLimits(mayOverdraw) {
     for (const { before, read, refusal } of this.#spendableBefore.values()) {
       const { spendable, held } = read();
-      if (dec(held).lt(0)) throw new Error('More was released than was held');
-      if (!mayOverdraw && dec(spendable).lt(0) && dec(spendable).lt(before)) throw new Refusal(...refusal);
+      if (dec(held).lt(ZERO)) throw new Error('More was released than was held');
+      if (!mayOverdraw && dec(spendable).lt(ZERO) && dec(spendable).lt(before)) throw new Refusal(...refusal);
     }
   }
 
@@ -155,7 +155,10 @@ export class Book {
 
   #changeCash(currency, toAvailable, toHeld) {
     if (!toCents(toAvailable).eq(toAvailable)) throw new Error('Cash moves in whole cents');
-    const read = () => ({ spendable: this.cash(currency).available, held: this.cash(currency).held });
+    const read = () => {
+      const { available: spendable, held } = this.cash(currency);
+      return { spendable, held };
+    };
     this.#watch(`cash ${currency}`, read, ['insufficient_cash', `Not enough ${currency} cash`]);
     this.#hooks.beforeCashChange(this, currency);
     const cash = this.cash(currency);

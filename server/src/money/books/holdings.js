@@ -79,8 +79,8 @@ function move(book, kind, signedQty, details) {
   const scope = scopeOf(book, symbol);
   const position = book.position(symbol);
   const movement = book[ROWS].insert('movements', {
-    ...scope,
     id,
+    ...scope,
     seq: position.last_seq + 1,
     kind,
     cause,
@@ -100,12 +100,13 @@ function move(book, kind, signedQty, details) {
   const lastSeq = details.isBackdated ? moveAhead(book, movement) : movement.seq;
   if (lastSeq > movement.seq) return restate(book, symbol, entry, { last_seq: lastSeq });
 
-  const effect = applyMovement({ ...position, parcels: parcelsFor(book, movement) }, movement);
+  const effect = applyMovement({ parcels: parcelsFor(book, movement), ...position }, movement);
   const { qty, cost, parcels, disposals } = effect;
   noteCarried(book, movement, effect);
   for (const parcel of parcels) {
-    book[ROWS].remove('parcels', { ...parcel, ...scope });
-    if (!dec(parcel.qty).eq(0)) book[ROWS].insert('parcels', { ...parcel, ...scope });
+    const row = Object.assign({}, parcel, scope);
+    book[ROWS].remove('parcels', row);
+    if (!dec(parcel.qty).eq(0)) book[ROWS].insert('parcels', row);
   }
   for (const disposal of disposals) book[ROWS].insert('disposals', { ...disposal, ...scope });
   book.postUnits(symbol, { qty, cost, last_seq: lastSeq }, entry);

@@ -36,8 +36,7 @@ export class SelectedRows {
     return this.#set.put(slot, row);
   }
 
-  get(table, key) {
-    const slot = this.#set.slot(table, key);
+  get(table, key, slot = this.#set.slot(table, key)) {
     return this.#isSelected(table, slot) ? slot.row : this.#checkAsked(table, key);
   }
 
@@ -70,9 +69,10 @@ export class SelectedRows {
   }
 
   update(table, key, changes) {
-    const row = this.get(table, key);
+    const slot = this.#set.slot(table, key);
+    const row = this.get(table, key, slot);
     if (!row) throw new Error(`${table} has no such row`);
-    return this.#put(this.#set.slot(table, key), { ...row, ...changes });
+    return this.#put(slot, { ...row, ...changes });
   }
 
   remove(table, key) {

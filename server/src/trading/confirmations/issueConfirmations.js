@@ -16,8 +16,8 @@ function tradeOf(ctx, order) {
   const { name, market, currency, multiplier } = instrument;
   const tradeDateOf = fill => ctx.controls.calendar().tradeDate(market, new Date(fill.ts));
   return {
-    ...entityNames(ctx.settings),
     trade_dates: fills.filter(fill => !fill.is_busted).map(tradeDateOf),
+    ...entityNames(ctx.settings),
     ...{ symbol, name, market, currency, multiplier, label: instrumentLabel(instrument) },
     ...{ order_number: order.seq, side, qty: order.filled_qty, is_open: !order.ended_at, fills },
     ...{ avg_price, cost, spread, brokerage, fees, fx_fee, total, pay_total, pay_currency },
@@ -53,7 +53,7 @@ export async function issueDue(ctx, now) {
       const { id, account } = order;
       const wording = describeConfirmation(rows[index], { account, holder: holders.get(account.id) });
       const mail = confirmationMail(wording, ctx.settings.BROLGA_PUBLIC_URL + pathTo.order(id));
-      return readersOf(order).map(userId => ({ ...mail, to: emails.get(userId) }));
+      return readersOf(order).map(userId => ({ to: emails.get(userId), ...mail }));
     });
     await db.insertRows('confirmations', rows);
     await ctx.mail.sendAll(mails.filter(mail => mail.to));

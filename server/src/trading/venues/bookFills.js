@@ -31,7 +31,7 @@ function postCash(ctx, order, figures, { fill, prefix = '' }) {
   const settlesAt = isBuy ? null : settlementOf(ctx, order, at).at;
   const shared = { currency, refId: order.id, effectiveAt: at, settlesAt };
   const post = (kind, contra, amount, text, changes) =>
-    book.post({ ...shared, kind, contra, amount, description: prefix + text, ...changes });
+    book.post({ kind, contra, amount, description: prefix + text, ...shared, ...changes });
 
   const inPayCurrency = { currency: trade.payCurrency };
   const cover = `Covered by us, to keep ${label} within its maximum`;
@@ -55,7 +55,7 @@ function postCash(ctx, order, figures, { fill, prefix = '' }) {
 function figuresOf({ row, trade }, earlier, fill) {
   const size = { instrument: trade.instrument, amount: row.venue_amount, forSale: row.side === 'sell' && row.qty };
   const units = divideFill(size, earlier, venueQtyOf(fill), fill.venue_price);
-  return { ...units, ...chargeFill(trade, earlier, { ...fill, ...units }, row.max_total) };
+  return Object.assign(chargeFill(trade, earlier, { ...fill, ...units }, row.max_total), units);
 }
 
 function moveUnits(order, fill, splits, isBeforeEnd = false) {
@@ -66,8 +66,8 @@ function moveUnits(order, fill, splits, isBeforeEnd = false) {
   const earlier = splits.filter(split => !later.includes(split));
   joinSplits(book, later, details);
   (row.side === 'buy' ? acquire : dispose)(book, {
-    ...details,
     id: fill.id,
+    ...details,
     qty: earlier.reduce((qty, { ratio }) => rescaleQty(qty, ratio), fill.qty),
     isBackdated: later.length > 0 || isBeforeEnd,
     amount: fill.total,
@@ -81,12 +81,12 @@ function moveUnits(order, fill, splits, isBeforeEnd = false) {
 
 /** Books one new fill: its cash, units and parcel. `fxRate` is that of its own time, and `splits` are those since. */
 export function bookFill(ctx, order, { at, ...traded }, { fxRate, splits, isLate, isBeforeEnd }) {
-  const priced = { ...traded, residue: '0', fx_rate: fxRate ?? order.row.estimate.fx_rate };
+  const priced = Object.assign(traded, { residue: '0', fx_rate: fxRate ?? order.row.estimate.fx_rate });
   const figures = figuresOf(order, standingFills(order), priced);
   const fill = order.book.insert('fills', {
+    order_id: order.id,
     ...priced,
     ...figures,
-    order_id: order.id,
     number: fillsOf(order).length + 1,
     first_qty: traded.qty,
     ts: at,

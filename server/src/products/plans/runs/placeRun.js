@@ -36,7 +36,7 @@ export function placeRun(ctx, book, table, source, { id = randomUUID(), ...run }
       holdingsOf,
       coins,
       placeOrder: request =>
-        ctx.orders.place(book, { ...request, ...origin, session: sessionOf(request.symbol) }, market),
+        ctx.orders.place(book, { session: sessionOf(request.symbol), ...request, ...origin }, market),
     },
   );
 
@@ -49,7 +49,7 @@ export function placeRun(ctx, book, table, source, { id = randomUUID(), ...run }
     account_id: book.accountId,
     [SOURCE_KEYS[table]]: source.id,
     outcome: 'placed',
-    legs: legs.map(({ order, ...leg }) => ({ ...leg, order_id: order?.id ?? null })),
+    legs: legs.map(({ order, ...leg }) => ({ order_id: order?.id ?? null, ...leg })),
     money_in_before: before.money_in,
     value_before: before.value,
     at: book.now,
