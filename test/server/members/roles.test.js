@@ -10,8 +10,9 @@ const LEAVE = 'DELETE /v1/accounts/{id}/membership';
 let brolga, document, owner, ids;
 const actions = new Map();
 
-// What deletes a thing comes after all that needs it.
-const lateness = ({ route }) => (route === LEAVE ? 2 : Number(route.startsWith('DELETE')));
+// What deletes a thing comes after all that needs it, the deletion of its parts included.
+const lateness = ({ route }) =>
+  [route.startsWith('DELETE'), /^DELETE.*\{id\}$/.test(route), route === LEAVE].lastIndexOf(true);
 const requestsBy = ({ approval }) =>
   requestsFor(document, ids, approval, { user_id: owner.user_id, email: 'another@example.com' })
     .filter(({ access, route }) => access === 'investor' && route.includes('{id}'))
