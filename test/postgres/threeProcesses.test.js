@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { accepted, createApiClient, createInvestorClient } from '../../dev/apiClient.js';
 import { assertBooksWhole, everyItemOf, everyOrderOf, keepOrdering, trade, within } from '../faults/orderLoad.js';
 import { armStops, assertFiredOnce, STOP_PRICES, STOPPED_COIN } from '../faults/stopLoad.js';
+import { join } from '../support/members.js';
 import { freePort, startPostgres } from '../support/postgres.js';
 import { eventually, runCommand, startProcess } from '../support/processes.js';
 import { prepareProduction } from '../support/productionStage.js';
@@ -40,6 +41,34 @@ it('brings events to a user on any process', async () => {
     .toContainEqual(expect.objectContaining({ id, status: 'filled' }));
   await expect.poll(() => socket.heard('quote')[0]?.symbol, { timeout: 20_000 }).toBe('ETH-USD');
   socket.close();
+});
+
+it("ends a removed member's access at once, on every process and socket", async () => {
+  const [ownerLogin, viewerLogin] = stage.logins;
+  const [owner, viewer] = [investorOn(servers[1], ownerLogin), investorOn(servers[2], viewerLogin)];
+  const account = `/accounts/${owner.account_id}`;
+  const statuses = () =>
+    Promise.all(servers.map(async server => (await investorOn(server, viewerLogin).get(account)).status));
+  const sockets = await Promise.all(servers.map(server => connectSocket(server.url, viewerLogin.access_token)));
+  async function fillHeardBy(listeners, investor) {
+    const { id } = await eventually(() => investor.order(ORDER));
+    const hasHeard = socket => socket.heard('order_update').some(order => order.id === id && order.status === 'filled');
+    await eventually(() => listeners.every(hasHeard));
+    return id;
+  }
+
+  await join(owner, viewer, 'view');
+  expect(await statuses()).toEqual([200, 200, 200]);
+  await fillHeardBy(sockets, owner);
+
+  accepted(await owner.delete(`${account}/members/${viewer.user_id}`));
+  expect(await statuses()).toEqual([404, 404, 404]);
+  const ownSocket = await connectSocket(servers[2].url, ownerLogin.access_token);
+  const hidden = await fillHeardBy([ownSocket], owner);
+  // Events keep their order, so the hidden one would have come before this.
+  await fillHeardBy(sockets, viewer);
+  expect(sockets.flatMap(socket => socket.heard('order_update')).map(({ id }) => id)).not.toContain(hidden);
+  for (const socket of [...sockets, ownSocket]) socket.close();
 });
 
 it('holds halts and imports across processes', async () => {
