@@ -18,6 +18,7 @@ function statusOf(payment) {
   if (payment.status !== 'pending') return payment.status;
   if (payment.is_withheld) return 'withheld';
   if (payment.account_state !== 'active') return 'on_hold';
+  if (payment.is_bank_unverified) return 'bank_unverified';
   return payment.awaits_reversal ? 'awaits_reversal' : 'pending';
 }
 

@@ -23,6 +23,7 @@ export const strings = {
     empty: 'Empty',
     on_hold: 'Account restricted',
     awaits_reversal: 'Reversal to decide',
+    bank_unverified: 'Bank not verified',
     withheld: 'Withheld',
     open: 'Not yet marked',
     due: 'Due',

@@ -5,6 +5,7 @@ import { found, Refusal } from '#core/refusal';
 import { BANK_ACCOUNT_REJECTIONS, bankAccountApproval, checkCanTransfer } from '#core/transfers/requests';
 import { accountOf } from '#money/books';
 import { secondApprovalRows } from '#money/secondApprovals';
+import { endTransfer } from './bookedTransfer.js';
 
 const MOST_PER_ACCOUNT = 20;
 
@@ -31,9 +32,20 @@ const pendingTransfers = accountId => ({
   where: "status = 'pending'",
 });
 
+const pendingWith = (book, bankAccount) =>
+  book.find('transfers', { account_id: book.accountId, bank_account_id: bankAccount.id, status: 'pending' });
+
+/** One that may have reached the bank is left for a reviewer. */
+function returnWithdrawals(ctx, book, bankAccount) {
+  for (const transfer of pendingWith(book, bankAccount)) {
+    if (transfer.kind !== 'withdraw' || transfer.batch_id || ctx.restoreHold.doubtAbout(transfer)) continue;
+    book.release(transfer.currency, transfer.amount);
+    endTransfer(ctx, book, transfer, 'failed', 'We could not verify its bank account.');
+  }
+}
+
 function checkUnused(book, bankAccount) {
-  const pending = { account_id: book.accountId, bank_account_id: bankAccount.id, status: 'pending' };
-  if (book.find('transfers', pending).length > 0) {
+  if (pendingWith(book, bankAccount).length > 0) {
     throw new Refusal('in_use', 'A withdrawal to this bank account is still pending');
   }
 }
@@ -87,6 +99,7 @@ const changeBankAccount = (ctx, seen, changesTo) =>
       { from: 'bank_accounts', by: { id: seen.id } },
       pendingTransfers(seen.account_id),
       ...secondApprovalRows(seen.id),
+      { from: 'second_approvals', by: { account_id: seen.account_id, status: 'pending' } },
     ],
     decide(book) {
       ctx.accounts.announce(book);
@@ -122,6 +135,7 @@ export async function reviewBankAccount(ctx, id, reason) {
       body: rejection ? `We cannot pay ${endingOf(row)}. ${rejection}` : `You can now withdraw to ${endingOf(row)}.`,
       link: pathTo.bankAccounts({ account: row.account_id }),
     });
+    if (rejection) returnWithdrawals(ctx, book, row);
     return { status, rejection };
   });
 }

@@ -10,7 +10,7 @@ export async function recheckBankAccounts(ctx, { id }) {
     concerns: 'move',
     kind: 'bank_account_recheck',
     title: 'We are checking your bank accounts again',
-    body: 'They must match your new details before you can withdraw to them. If one has a new name, add it again in that name. Any direct debit must be set up again.',
+    body: 'They must match your new details before any withdrawal is paid to them. If one has a new name, add it again in that name. Any direct debit must be set up again.',
     link: pathTo.bankAccounts({ account: id }),
   });
 }

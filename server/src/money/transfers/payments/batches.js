@@ -3,18 +3,21 @@ import { sydneyDate } from '#core/calendar/dates';
 import { sumOf } from '#core/money';
 import { Refusal } from '#core/refusal';
 import { MOST_IN_A_FILE, withinFileTotal } from '../aba.js';
-import { transferCommand } from '../bookedTransfer.js';
+import { canBePaid, paymentCommand } from './withholding.js';
 
 // A deposit that the bank may have taken back must not be paid out while its reversal waits for a reviewer.
 const readPayable = ({ Transfer, BankCredit }, currency) =>
   Transfer.scope('awaitingBatch').findAll({
     where: { currency, '$account.bank_credits.account_id$': null },
-    include: {
-      association: 'account',
-      attributes: [],
-      where: { state: 'active' },
-      include: { model: BankCredit.scope('undecidedReversal'), as: 'bank_credits', attributes: [], required: false },
-    },
+    include: [
+      {
+        association: 'account',
+        attributes: [],
+        where: { state: 'active' },
+        include: { model: BankCredit.scope('undecidedReversal'), as: 'bank_credits', attributes: [], required: false },
+      },
+      { association: 'bank_account', attributes: [], where: { status: 'verified' } },
+    ],
     order: ['seq'],
     limit: MOST_IN_A_FILE,
     subQuery: false,
@@ -51,12 +54,12 @@ export async function makeBatch(ctx, currency, actor) {
     throw new Refusal('not_offered', "An ABA file needs the operator's bank details. Set the BROLGA_BANK settings.");
   }
   const claimFor = batchId => (book, transfer) => {
-    if (transfer.status !== 'pending' || transfer.batch_id || book.account.state !== 'active') return null;
+    if (transfer.status !== 'pending' || transfer.batch_id || !canBePaid(book, transfer)) return null;
     ctx.accounts.announce(book);
     return book.update('transfers', transfer, { batch_id: batchId });
   };
   const waiting = withinFileTotal(await readPayable(ctx.db.models, currency));
-  const batch = await bookAsBatch(ctx, actor, id => waiting.map(seen => transferCommand(seen, claimFor(id))));
+  const batch = await bookAsBatch(ctx, actor, id => waiting.map(seen => paymentCommand(seen, claimFor(id))));
   if (!batch) throw new Refusal('nothing_waiting', `No ${currency} withdrawals are waiting for a batch`);
   return batch;
 }

@@ -35,6 +35,7 @@ export async function presentPayments(ctx, transfers) {
     reference: paymentReference(payment),
     is_withheld: payment.status === 'pending' && withheld.some(row => row.transfer_id === payment.id),
     awaits_reversal: reversals.some(line => line.account_id === payment.account_id),
+    is_bank_unverified: payment.status === 'pending' && payment.bank_account?.status !== 'verified',
     card_deposits: cards.filter(row => row.user_id === payment.user_id),
   }));
 }

@@ -27,6 +27,7 @@ const paymentSchema = transferSchema.extend({
   reference: z.string(),
   is_withheld: z.boolean().describe('It was in an earlier file of its batch, and is kept out of later ones'),
   awaits_reversal: z.boolean().describe("The bank may have taken back one of the account's deposits"),
+  is_bank_unverified: z.boolean().describe('Its bank account is being checked again, or failed that check'),
   card_deposits: z
     .array(z.object({ currency, count: z.int(), total: cash, latest_at: timestamp }))
     .describe("The customer's recent card deposits, in any account, reversed ones included"),

@@ -5,9 +5,15 @@ import { transferCommand } from '../bookedTransfer.js';
 /** A command that runs `act(book, transfer, withheld)`, where `withheld` is the payment's row in that table, if any. */
 export function paymentCommand(seen, act) {
   const by = { transfer_id: seen.id };
-  const command = transferCommand(seen, (book, transfer) => act(book, transfer, book.get('withheld_payments', by)));
-  return { ...command, load: [...command.load, { from: 'withheld_payments', by }] };
+  return transferCommand(seen, (book, transfer) => act(book, transfer, book.get('withheld_payments', by)), [
+    { from: 'withheld_payments', by },
+    { from: 'bank_accounts', by: { account_id: seen.account_id } },
+  ]);
 }
+
+/** For use in a `paymentCommand`. A change of name or trustees can undo a verification after the withdrawal was asked for. */
+export const canBePaid = (book, { account_id, bank_account_id: id }) =>
+  book.account.state === 'active' && book.find('bank_accounts', { account_id, id, status: 'verified' }).length > 0;
 
 /** The statement lines that may have taken back a deposit from the accounts of `transfers`. */
 export const undecidedReversals = ({ BankCredit }, transfers) =>
@@ -25,7 +31,7 @@ async function recount({ db }, batchId) {
 }
 
 /**
- * The ids of the payments that a download of the batch may hold: those still pending, of active accounts with no
+ * The ids of the payments that a download of the batch may hold: those still pending that can be paid, with no
  * undecided reversal. Any other pending one goes back to wait or, if an earlier file may have taken it to the bank,
  * is withheld until a reviewer says what became of it.
  */
@@ -37,7 +43,7 @@ export async function takePayable(ctx, batch) {
   function sort(book, transfer, withheld) {
     if (transfer.status !== 'pending' || transfer.batch_id !== batch.id || withheld) return [];
     const awaitsReversal = reversals.some(line => line.account_id === book.accountId);
-    if (book.account.state === 'active' && !awaitsReversal) return transfer.id;
+    if (canBePaid(book, transfer) && !awaitsReversal) return transfer.id;
     if (batch.downloaded_at) book.insert('withheld_payments', { transfer_id: transfer.id });
     else leaveBatch(ctx, book, transfer);
     return [];
