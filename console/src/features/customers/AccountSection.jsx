@@ -21,6 +21,12 @@ const POSITION_COLUMNS = [
   },
 ];
 
+const memberColumns = t => [
+  { key: 'legal_name', flex: 2, strong: true, render: ({ name }) => name ?? t('unverified') },
+  { key: 'email', flex: 3 },
+  { key: 'role', render: ({ role }) => t(`roles.${role}`) },
+];
+
 const sizeOf = order => (order.notional ? formatMoney(order.notional, order.currency) : formatQty(order.qty));
 
 const orderColumns = t => [
@@ -67,6 +73,14 @@ export function AccountSection({ account }) {
           <Stat label={t('features')} value={features.join(', ') || NO_FIGURE} />
         </Row>
       </Panel>
+      {account.members.length > 1 && (
+        <Listing
+          title={t('members')}
+          columns={memberColumns(t)}
+          rows={account.members.map(member => ({ ...member, id: member.user_id }))}
+          onRowPress={({ id }) => open(`/customers/${id}`)}
+        />
+      )}
       <Listing title={t('positions')} columns={POSITION_COLUMNS} rows={account.positions} />
       <Listing
         title={t('orders')}

@@ -31,7 +31,10 @@ function Accounts({ accounts, openedBy }) {
       <Bleed>
         <Tabs
           label={t('accounts')}
-          options={accounts.map(({ id, name }) => ({ value: id, label: name }))}
+          options={accounts.map(({ id, name, role }) => ({
+            value: id,
+            label: role === 'admin' ? name : `${name} · ${t(`roles.${role}`)}`,
+          }))}
           value={account.id}
           onChange={id => setInUrl({ account: id }, { replace: true })}
         />

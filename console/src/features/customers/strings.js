@@ -11,6 +11,7 @@ export const strings = {
     status: 'Status',
     created_at: 'Joined',
     holder: 'Holder',
+    role: 'Role',
     type: 'Account',
     state_reason: 'Reason',
     symbol: 'Instrument',
@@ -69,6 +70,9 @@ export const strings = {
   held: '{{amount}} held',
   features: 'Switched on',
   feature: { options_enabled: 'Options', crypto_enabled: 'Crypto', yield_enabled: 'Yield' },
+  members: 'Members',
+  roles: { admin: 'Admin', trade: 'Can trade', view: 'View only' },
+  unverified: 'Not verified',
   positions: 'Positions',
   orders: 'Latest orders',
   signOut: {

@@ -4,7 +4,9 @@ import { membersWho } from '#core/members';
 import { models } from './models.js';
 import { forgetInNotices } from './notices.js';
 import { createRemovals } from './removal.js';
-import { addMemberRoutes } from './routes.js';
+import { addMemberRoutes, listMembers } from './routes.js';
+
+export { memberSchema } from './schemas.js';
 
 function setup(ctx) {
   const { Invitation, SecondApproval } = ctx.db.models;
@@ -47,6 +49,7 @@ function setup(ctx) {
   });
 
   return {
+    list: account => listMembers(ctx, account),
     remove: removals.remove,
 
     /** Takes a user out of every account that has another admin to carry it on. */

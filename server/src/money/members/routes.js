@@ -8,7 +8,7 @@ import { obstacleTo, officersToInvite } from './eligibility.js';
 import { acceptInvitation, endInvitation, invite } from './invitations.js';
 import { invitationSchema, membersSchema, ownInvitationsSchema, removalSchema } from './schemas.js';
 
-async function listMembers(ctx, account) {
+export async function listMembers(ctx, account) {
   const roles = rolesIn(account);
   const users = await ctx.db.models.User.findAll({ where: { id: Object.keys(roles) }, order: ['email'], raw: true });
   const members = await Promise.all(

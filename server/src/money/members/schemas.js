@@ -24,7 +24,7 @@ export const ownInvitationsSchema = listOf(
   }),
 );
 
-const memberSchema = z
+export const memberSchema = z
   .object({ user_id: id, email: z.string(), name: z.string().nullable().describe('Only once verified'), role })
   .openapi('Member');
 

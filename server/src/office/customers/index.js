@@ -4,6 +4,7 @@ import { found } from '#core/refusal';
 import { id, listOf, pageQuery, readSeqPage, timestamp, z } from '#platform/http';
 import { userSchema } from '#identity/auth';
 import { accountSchema, positionSchema } from '#money/accounts';
+import { memberSchema } from '#money/members';
 import { searchQuery, summarySchema } from '#money/onboarding';
 import { orderSchema } from '#trading/orders';
 import { addLedgerRoute } from './ledger.js';
@@ -21,6 +22,7 @@ const customerSchema = z.object({
     z.object({
       ...accountSchema.shape,
       state_reason: text,
+      members: z.array(memberSchema),
       positions: z.array(positionSchema),
       orders: z.array(z.object({ ...orderSchema.shape, sent_at: timestamp.nullable() })),
     }),
@@ -38,7 +40,11 @@ function setup(ctx) {
 
   async function describeAccount(account) {
     const { items: orders } = await readSeqPage(db.models.Order, { account_id: account.id }, { limit: RECENT_ORDERS });
-    return { ...(await ctx.accounts.value(account)), orders: orders.map(order => ctx.orders.present(order)) };
+    return {
+      ...(await ctx.accounts.value(account)),
+      members: await ctx.members.list(account),
+      orders: orders.map(order => ctx.orders.present(order)),
+    };
   }
 
   async function search(query) {
@@ -68,7 +74,7 @@ function setup(ctx) {
       return {
         ...customer,
         applications: await db.models.Application.findAll({ where, order: ['created_at'], raw: true }),
-        accounts: await Promise.all((await ctx.access.ofUser(customer.id)).map(describeAccount)),
+        accounts: await Promise.all((await ctx.access.reachedBy(customer.id)).map(describeAccount)),
       };
     },
   );
@@ -110,6 +116,7 @@ export const customersArea = {
     'instruments',
     'accounts',
     'onboarding',
+    'members',
     'orders',
     'venues',
     'confirmations',
