@@ -12,6 +12,7 @@ export async function enableCrypto(ctx, account, declared, userId = account.user
   const statements = DECLARATIONS[account.type];
   const missing = Object.keys(statements).find(name => !declared.includes(name));
   if (missing) throw new Refusal('declaration_required', `Please declare this first: ${statements[missing]}`);
+  const declarant = await ctx.onboarding.legalName(userId);
 
   return ctx.books.run({
     account,
@@ -23,6 +24,7 @@ export async function enableCrypto(ctx, account, declared, userId = account.user
         book.insert('crypto_declarations', {
           ...today,
           declared_at: book.now,
+          declarant,
           statements: Object.values(statements),
           warning_version: DOCUMENTS.crypto.version,
         });

@@ -25,7 +25,7 @@ function setup(ctx) {
       return limitWarnings(ctx, review);
     },
   });
-  ctx.access.addPersonalRows(CryptoDeclaration, { exported: true });
+  ctx.access.addPersonalRows(CryptoDeclaration, { exported: true, blanked: { declarant: null } });
   ctx.access.addPersonalRows(StrategyLimit, { exported: true, erased: true });
   ctx.access.addPersonalRows(HeldElsewhere, { exported: true, erased: true });
 

@@ -5,6 +5,7 @@ export const models = {
     account_id: key(idOf('Account')),
     date: key(DAY),
     declared_at: INSTANT,
+    declarant: TEXT,
     statements: JSONB,
     warning_version: TEXT,
   }),

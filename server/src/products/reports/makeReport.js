@@ -24,7 +24,10 @@ export const yearsOf = (account, now) => yearsBetween(yearAt(account.created_at)
 async function subjectOf(ctx, account, { year, date = lastDayOf(year) }) {
   const { declarations, limit } = await ctx.crypto.permissionsOf(account.id);
   const holderAt = at => ctx.onboarding.holderAt(account, at);
-  const withDeclarant = async made => ({ ...made, declarant: (await holderAt(made.declared_at)).owner_name });
+  const withDeclarant = async made => ({
+    ...made,
+    declarant: made.declarant ?? (await holderAt(made.declared_at)).owner_name,
+  });
   const { name, entity } = await holderAt(startOfSydneyDay(addDays(date, 1)));
   const { EarlierLoss, FinalStatement } = ctx.db.models;
   const byYear = async (Model, field) =>
