@@ -1,6 +1,7 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { MOVE_IN } from '../../support/belongings.js';
+import { join } from '../../support/members.js';
 import { accepted } from '../../support/sandbox.js';
 import { TABLES } from './routeRecipes.js';
 
@@ -69,6 +70,15 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
       return { id: ids.plans };
     }),
     'mark-fired': beforeRestore(async () => ({ id: ids.stops })),
+    'remove-member': beforeRestore(async () => {
+      const owner = await brolga.investor();
+      return { account_id: owner.account_id, email: (await join(owner, await brolga.investor(), 'view')).email };
+    }),
+    'move-login': beforeRestore(async () => ({
+      email: (await brolga.investor()).email,
+      new_email: `moved-${make.serial()}@example.com`,
+    })),
+    'close-account': beforeRestore(async () => ({ account_id: (await brolga.investor()).account_id })),
     'release-hold': beforeRestore(async () => ({ confirm: true })),
     async 'discard-mail'() {
       const now = ctx.clock.now();

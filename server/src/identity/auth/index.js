@@ -84,6 +84,7 @@ export const authArea = {
       createUser: logins.createUser,
       confirmPassword: logins.confirmPassword,
       whileSignedIn: logins.whileSignedIn,
+      lockLogin: logins.lockLogin,
       moveTo: logins.moveTo,
       coolingOffUntil: logins.coolingOffUntil,
       forgetSignedOutDevices: sessions.forgetSignedOutDevices,

@@ -6,13 +6,18 @@ const KIND = 'close_account';
 
 export const pendingClosure = account => ({ account_id: account.id, kind: KIND, status: 'pending' });
 
+function checkClosable(account) {
+  if (account.type === 'paper') throw new Refusal('paper_account', 'A paper account can be reset, but not closed');
+  checkAccountActive(account);
+}
+
 async function checkEmpty(ctx, account) {
   const blockers = await ctx.privacy.blockersIn(account);
   if (blockers.length > 0)
     throw new Refusal('holdings_remain', `Only an empty account can be closed. ${blockers.join(' ')}`, { blockers });
 }
 
-/** The parts of a command that closes an account for `userId`. */
+/** The parts of a command that closes an account for `userId` or, without one, for an operator. */
 async function prepareClosure(ctx, account, userId) {
   const { load, lapseIn } = await ctx.secondApprovals.prepareLapse(account);
   let isClosed = false;
@@ -40,14 +45,21 @@ async function prepareClosure(ctx, account, userId) {
       await checkEmpty(ctx, account);
       await ctx.db.models.Invitation.destroy({ where: { account_id: account.id } });
       await ctx.onboarding.dropChanges(account);
-      await ctx.operations.record({ actor: 'customer', action: 'close-account', subject: account.id });
-      await ctx.transfers.mailHolders({ id: userId }, account, {
+      await ctx.transfers.mailHolders(userId && { id: userId }, account, {
         subject: 'A Brolga account was closed',
         text: 'It can no longer trade or take deposits. Its reports can still be read.',
       });
-      ctx.auth.announce(userId);
+      if (userId) await ctx.operations.record({ actor: 'customer', action: 'close-account', subject: account.id });
+      ctx.auth.announce(userId ?? account.user_id);
     },
   };
+}
+
+/** Repeats a closure that a restore has undone. */
+export async function closeAgain(ctx, account) {
+  checkClosable(account);
+  const { load, approve, alongside } = await prepareClosure(ctx, account);
+  await ctx.books.runTogether([{ account, load, decide: approve }], alongside);
 }
 
 export function createClosures(ctx) {
@@ -60,8 +72,7 @@ export function createClosures(ctx) {
   /** Says whether the closure waits for a second admin. Asking again changes nothing. */
   return async function close(account, { user, session, body: { approval } }) {
     if (account.closed_at) return false;
-    if (account.type === 'paper') throw new Refusal('paper_account', 'A paper account can be reset, but not closed');
-    checkAccountActive(account);
+    checkClosable(account);
     await checkEmpty(ctx, account);
     await ctx.approvals.verify({ user, session, approval, subject: closureApproval(account.id) });
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '#core/calendar/dates';
-import { createClosures } from './closeAccount.js';
+import { closeAgain, createClosures } from './closeAccount.js';
 import { recheckBankAccounts } from './recheckBankAccounts.js';
 import { reopenAccounts } from './reopenAccounts.js';
 import { addAccountDetailsRoutes } from './routes.js';
@@ -28,5 +28,6 @@ export const accountDetailsArea = {
     addAccountDetailsRoutes(ctx, createClosures(ctx));
     ctx.jobs.add({ name: 'reopen_accounts', everyMs: MINUTE_MS, run: () => reopenAccounts(ctx) });
     ctx.hooks.on({ onHolderChanged: account => recheckBankAccounts(ctx, account) });
+    return { closeAgain: account => closeAgain(ctx, account) };
   },
 };

@@ -184,6 +184,11 @@ export const CHECKS = {
         description: `Asked to be erased on ${formatSydneyTime(requested_at)}`,
       })),
   },
+  access: {
+    title: 'Members and logins',
+    advice:
+      "Members who were removed since then are back, logins have their old addresses and passwords, and closed accounts are open. The mail server's log shows each. Repeat them on the server (remove-member, move-login, close-account), and sign out anyone who had changed a password. Changes of name or trustees must be applied for again.",
+  },
   decisions: {
     title: 'Decisions',
     advice:

@@ -5,6 +5,7 @@ import { Refusal } from '#core/refusal';
 import { currency, id, positiveDecimal, z } from '#platform/http';
 import { MAIL_HELD_UNTIL } from '#platform/restoreHold';
 import { accountName } from '#money/transfers';
+import { accessOperations } from './accessOperations.js';
 import { writeChecklist } from './checks.js';
 import { markOrderSent, markRun, markWithdrawalPaid, recordLostPayment } from './marks.js';
 import { placeHold } from './sql.js';
@@ -119,6 +120,7 @@ export const restoreOperations = [
       return { subject: input.id, message: 'Marked fired. It sells nothing more, and its customer is told.' };
     },
   }),
+  ...accessOperations.map(duringHold),
   duringHold({
     name: 'release-hold',
     summary: 'Let payments, plan runs and orders go on after a restore',
