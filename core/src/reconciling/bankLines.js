@@ -14,10 +14,10 @@ export const LINE_PURPOSES = {
 };
 
 /** A narrative without its dates and numbers, so that a line which recurs reads the same. */
-export const wordingOf = narrative => (narrative.toUpperCase().match(/\b[A-Z]+\b/g) ?? []).join(' ');
+const wordingOf = narrative => (narrative.toUpperCase().match(/\b[A-Z]+\b/g) ?? []).join(' ');
 
 /** The purpose that a reference such as BROLGA HOUSE names. Only a reviewer accepts a settlement that differs. */
-export const purposeNamedIn = narrative =>
+const purposeNamedIn = narrative =>
   Object.keys(LINE_PURPOSES)
     .filter(name => HOUSE_ACCOUNTS[name]?.atBank !== 'settlement')
     .find(name => new RegExp(`\\bBROLGA ${name.replaceAll('_', '[ _]')}\\b`, 'i').test(narrative)) ??
