@@ -5,7 +5,7 @@ const REMAINS = `
     ARRAY(SELECT DISTINCT symbol FROM corporate_actions action
           WHERE applied_at IS NULL AND 0 < (
             SELECT sum(qty) FROM movements
-            WHERE account_id = accounts.id AND symbol = action.symbol AND at < (terms ->> 'entitled_before')::timestamptz)) AS payers,
+            WHERE account_id = accounts.id AND symbol = action.symbol AND at < (action.terms ->> 'entitled_before')::timestamptz)) AS payers,
     (SELECT json_object_agg(currency, (available + held)::text ORDER BY currency) FROM cash_balances
      WHERE account_id = accounts.id AND (available <> 0 OR held <> 0)) AS cash
   FROM accounts WHERE id = ANY($1::uuid[]) AND type <> 'paper' ORDER BY created_at`;

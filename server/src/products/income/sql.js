@@ -1,7 +1,7 @@
 const COMING = `
   SELECT action.*, held.qty FROM corporate_actions action, LATERAL (
     SELECT sum(qty) AS qty FROM movements
-    WHERE account_id = $1 AND symbol = action.symbol AND at < (terms ->> 'entitled_before')::timestamptz) held
+    WHERE account_id = $1 AND symbol = action.symbol AND at < (action.terms ->> 'entitled_before')::timestamptz) held
   WHERE kind IN ('dividend', 'distribution') AND applied_at IS NULL AND held.qty > 0`;
 /** The payments still to be made on an account's units, each with the `qty` that earns it so far. */
 export const comingPayments = (db, accountId) => db.query(COMING, [accountId]);
