@@ -28,6 +28,15 @@ const amended = (name, changes) => () => backend.amend(name, changes);
 
 const buyTwo = [enter('Quantity (units)', '2'), tap('Confirm buy')];
 const withPassword = action => [enter('Password', PASSWORD), tap(action)];
+const toHoldingSheet = [
+  enter('Broker or share registry', 'New Broker'),
+  enter('Holder or account number', 'X1'),
+  tap('Continue'),
+  tap(/AAPL/),
+];
+const withFundYear = amended('GET /accounts/{id}/reports/fund-statements', {
+  items: [{ symbol: 'VAS.AX', year: 2026 }],
+});
 const withTradeFile = [
   enter('Broker or share registry', 'Old Broker'),
   enter('Holder or account number', 'X1'),
@@ -135,13 +144,20 @@ export const OVERLAYS = [
   {
     file: 'moves/HoldingsStep',
     at: '/move-out',
-    steps: [
-      enter('Broker or share registry', 'New Broker'),
-      enter('Holder or account number', 'X1'),
-      tap('Continue'),
-      tap(/AAPL/),
-    ],
+    steps: toHoldingSheet,
     shows: 'Units to move',
+  },
+  {
+    file: 'moves/HoldingsStep',
+    at: '/move-out',
+    steps: [...toHoldingSheet, enter('Units to move', '1'), tap('Close')],
+    shows: t('app:discard.message'),
+  },
+  {
+    file: 'moves/MoveScreen',
+    at: `/moves/${ids.moves}`,
+    steps: [tap('Cancel transfer')],
+    shows: t('moves:move.askCancel'),
   },
   { file: 'tradeFiles/TradeFiles', at: '/move-in', steps: withTradeFile, shows: '10 VAS.AX' },
   {
@@ -278,7 +294,14 @@ export const OVERLAYS = [
   },
   {
     file: 'reports/FundStatementSheet',
-    given: amended('GET /accounts/{id}/reports/fund-statements', { items: [{ symbol: 'VAS.AX', year: 2026 }] }),
+    given: withFundYear,
+    at: '/reports?tab=tax',
+    steps: [tap(/^VAS 2025–26/), enter(t('reports:funds.fields.other_gain'), '5'), tap('Close')],
+    shows: t('reports:funds.discard.message'),
+  },
+  {
+    file: 'reports/FundStatementSheet',
+    given: withFundYear,
     at: '/reports?tab=tax',
     steps: [tap(/^VAS 2025–26/)],
     shows: t('reports:funds.fields.other_gain'),

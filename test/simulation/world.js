@@ -38,6 +38,7 @@ const CHASES = VENUES.map(venue => `chase_${venue}`);
 const RUNS_PER_CHASE = 5;
 const SETTINGS = {
   ...bankSettings({ origin: 'http://localhost' }),
+  BROLGA_DEBIT_USER_ID: '000002',
   BROLGA_CARD_SECRET: CARD_SECRET,
   BROLGA_SECRET: 'the simulation signs its tokens with this',
   BROLGA_REQUESTS_PER_MINUTE: '1000000',

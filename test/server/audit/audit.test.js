@@ -50,6 +50,22 @@ const DAMAGE = [
   ['units that were paid out got their price', `UPDATE corporate_actions SET terms = terms || '{"price": "9"}'`],
   ['every holding got what its capital action gives', "DELETE FROM movements WHERE cause = 'demerger'"],
   ['a reversed action has left nothing behind', 'UPDATE corporate_actions SET reversed_at = now()'],
+
+  ['a stop holds what it may still sell', 'UPDATE stops SET qty = qty + 1'],
+  [
+    'a stop fires once, and has one sale open at most',
+    "UPDATE orders SET side = 'sell', source_id = (SELECT id FROM stops)",
+  ],
+  ['a trail keeps its high', 'DELETE FROM trail_highs'],
+  ['each holding transfer moved its units once', 'UPDATE holding_transfers SET qty = qty + 1'],
+  ['arriving units cost what their holder said', "UPDATE movements SET amount_aud = 1 WHERE kind = 'transfer_in'"],
+  ['paid direct debits are in the ledger', "UPDATE direct_debits SET status = 'paid'"],
+  ['each direct debit was allowed by its request', 'UPDATE direct_debits SET amount = amount + 1, sent_at = now()'],
+  [
+    'approved goodwill credits are in the ledger',
+    `INSERT INTO goodwill_credits (id, account_id, currency, amount, status, proposed_by, proposed_at, decided_by)
+     SELECT gen_random_uuid(), id, 'AUD', 5, 'paid', 'rita', now(), 'sam' FROM accounts`,
+  ],
 ];
 
 let world;
@@ -84,6 +100,19 @@ beforeAll(async () => {
   skipTo('2027-03-05T11:00+11:00');
   await world.operate('dividend', { symbol: 'BHP.AX', amount: '0.1', ex_date: '2027-03-05' });
   await world.operate('demerge', { symbol: 'BHP.AX', new_symbol: 'KID.AX', to: 1, from: 4, cost_pct: '10' });
+
+  const make = async (things, body) => accepted(await api.post(`${path}/${things}`, { ...body, approval }));
+  await world.publishPrices();
+  const parcels = [{ acquired_on: '2020-01-02', qty: '2', cost_aud: '900' }];
+  const counterparty = { name: 'Other Broker', reference: '12345678' };
+  const arrival = await make('holding-transfers', { direction: 'in', symbol: 'VOO', qty: '2', counterparty, parcels });
+  await world.operate('complete-holding-transfer', { id: arrival.id });
+  await make('stops', { symbol: 'VOO', qty: '1', trail_pct: '5' });
+  const terms = { amount: '100', frequency: 'weekly' };
+  const legs = [{ symbol: 'BHP.AX', pct: '100' }];
+  const plan = await make('plans', { ...terms, legs, currency: 'AUD', start_date: '2027-03-08' });
+  accepted(await api.put(`/plans/${plan.id}/debit`, { ...terms, bank_account_id: bankAccounts[0].id, approval }));
+  await world.ctx().jobs.step('review_debits');
 });
 afterAll(() => world.close());
 
