@@ -41,6 +41,17 @@ describe('turning crypto on', () => {
     expect((await enable(investor, ['deed'])).body.code).toBe('pending_review');
   });
 
+  it('lets the warning that was accepted before coins could be sent stand', async () => {
+    const investor = await brolga.investor({ crypto: true, cash: { USD: '100' } });
+    await brolga.ctx.db.models.Disclosure.update({ version: '1.0' }, { where: { user_id: investor.user_id } });
+    expect(accepted(await investor.get('/disclosures')).items[2]).toMatchObject({
+      version: '1.1',
+      accepted: true,
+      accepted_version: '1.0',
+    });
+    expect((await investor.draft({ symbol: 'BTC-USD', notional: '30' })).body.status).toBe('draft');
+  });
+
   it('asks again when the warning changes, but never stops a sale', async () => {
     const investor = await brolga.investor({ crypto: true, cash: { USD: '100' } });
     const { filled_qty: qty } = await investor.order({ symbol: 'BTC-USD', notional: '20' });

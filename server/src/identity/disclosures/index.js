@@ -1,16 +1,21 @@
 import { Refusal } from '#core/refusal';
-import { DOCUMENTS } from './documents/index.js';
+import { DOCUMENTS, standingVersions } from './documents/index.js';
 import { models } from './models.js';
 import { addDisclosureRoutes } from './routes.js';
 
-export { DOCUMENTS, entityNames } from './documents/index.js';
+export { entityNames } from './documents/index.js';
 
 function setup(ctx) {
   const { Disclosure } = ctx.db.models;
   addDisclosureRoutes(ctx);
 
   const currentVersion = (userId, kind) => ({ user_id: userId, kind, version: DOCUMENTS[kind].version });
-  const hasAccepted = async (userId, kind) => (await Disclosure.count({ where: currentVersion(userId, kind) })) > 0;
+  /** The latest version that the user has accepted and that still stands, if any. */
+  async function acceptedVersion(userId, kind) {
+    const where = { user_id: userId, kind, version: standingVersions(kind) };
+    return (await Disclosure.findOne({ where, order: [['accepted_at', 'DESC']], raw: true }))?.version;
+  }
+  const hasAccepted = async (userId, kind) => Boolean(await acceptedVersion(userId, kind));
 
   /** Every version that the user has accepted, oldest first. */
   const acceptances = userId =>
@@ -37,8 +42,10 @@ function setup(ctx) {
       Disclosure.bulkCreate([{ ...currentVersion(userId, kind), accepted_at: ctx.clock.now() }], {
         ignoreDuplicates: true,
       }),
+    /** Gives the version that was accepted. */
     async require(userId, kind) {
-      if (await hasAccepted(userId, kind)) return;
+      const version = await acceptedVersion(userId, kind);
+      if (version) return version;
       throw new Refusal('disclosure_required', `Read and accept “${DOCUMENTS[kind].title}” first`, { kind });
     },
   };

@@ -1,7 +1,7 @@
 import { html } from 'hono/html';
 import { Refusal } from '#core/refusal';
 import { htmlPage, listOf, timestamp, z } from '#platform/http';
-import { DISCLOSURE_KINDS, documentOf, DOCUMENTS } from './documents/index.js';
+import { DISCLOSURE_KINDS, documentOf, DOCUMENTS, standingVersions } from './documents/index.js';
 
 const kind = z.enum(DISCLOSURE_KINDS);
 const params = z.object({ kind });
@@ -13,7 +13,7 @@ const disclosureSchema = z
     version: z.string(),
     summary: z.string(),
     sections: z.array(z.object({ heading: z.string(), paragraphs: z.array(z.string()) })),
-    accepted: z.boolean().describe('Whether the current version has been accepted'),
+    accepted: z.boolean().describe('Whether a version that still stands has been accepted'),
     accepted_version: z.string().nullable(),
     accepted_at: timestamp.nullable(),
   })
@@ -39,7 +39,7 @@ export function addDisclosureRoutes(ctx) {
     return DISCLOSURE_KINDS.map(name => {
       const document = documentOf(name, ctx.settings);
       const own = history.filter(acceptance => acceptance.kind === name);
-      const current = own.find(acceptance => acceptance.version === document.version);
+      const current = own.findLast(acceptance => standingVersions(name).includes(acceptance.version));
       const { version = null, accepted_at = null } = current ?? own.at(-1) ?? {};
       return { ...document, accepted: Boolean(current), accepted_version: version, accepted_at };
     });

@@ -2,13 +2,12 @@ import { checkAccountActive } from '#core/accounts';
 import { sydneyDate } from '#core/calendar/dates';
 import { DECLARATIONS } from '#core/crypto/declarations';
 import { Refusal } from '#core/refusal';
-import { DOCUMENTS } from '#identity/disclosures';
 
 /** Records the holder's declaration and turns crypto on. Declaring again on a later day renews it. */
 export async function enableCrypto(ctx, account, declared, userId = account.user_id) {
   if (account.type === 'paper') throw new Refusal('paper_account', 'A paper account needs no declaration');
   checkAccountActive(account);
-  await ctx.disclosures.require(userId, 'crypto');
+  const warningVersion = await ctx.disclosures.require(userId, 'crypto');
   const statements = DECLARATIONS[account.type];
   const missing = Object.keys(statements).find(name => !declared.includes(name));
   if (missing) throw new Refusal('declaration_required', `Please declare this first: ${statements[missing]}`);
@@ -26,7 +25,7 @@ export async function enableCrypto(ctx, account, declared, userId = account.user
           declared_at: book.now,
           declarant,
           statements: Object.values(statements),
-          warning_version: DOCUMENTS.crypto.version,
+          warning_version: warningVersion,
         });
       }
       return ctx.accounts.change(book, { crypto_enabled: true });

@@ -1,5 +1,7 @@
 export const crypto = {
   version: '1.1',
+  // Its successor adds only the risk of sending coins, which each transfer warns of.
+  standing: ['1.0'],
   title: 'Crypto risk warning',
   write: ({ broker, provider }) => ({
     summary: 'Crypto is high risk. You could lose your full investment.',
