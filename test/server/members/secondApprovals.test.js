@@ -99,3 +99,19 @@ it('lets a request lapse after seven days, and leaves the books whole', async ()
   expect(await cash()).toMatchObject(UNTOUCHED);
   expect(await operate('audit')).toMatchObject({ ok: true });
 });
+
+it('surrenders a holding only once the other admin has approved', async () => {
+  const { owner, trustee, path } = await sharedFund(brolga);
+  const holding = { symbol: 'QQQ', qty: '1' };
+  await owner.order(holding);
+  await operate('delist', { symbol: holding.symbol });
+  for (const admin of [owner, trustee])
+    accepted(await admin.post(`${path}/surrenders`, { ...holding, approval: admin.approval }));
+  expect(await itemsAt(owner, `${path}/positions`)).toHaveLength(1);
+  expect(accepted(await owner.get('/me/deletion-request')).unsellable[0].reason).toContain('second admin');
+
+  const [request, ...others] = await itemsAt(trustee, `${path}/second-approvals`);
+  expect([others, await codeOf(approve(owner, request))]).toEqual([[], 'not_permitted']);
+  accepted(await approve(trustee, request));
+  expect(await itemsAt(owner, `${path}/positions`)).toEqual([]);
+});

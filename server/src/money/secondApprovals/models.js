@@ -1,4 +1,4 @@
-import { idOf, INSTANT, serial, table, TEXT, UUID, uuidKey } from '#platform/db';
+import { idOf, INSTANT, JSONB, serial, table, TEXT, UUID, uuidKey } from '#platform/db';
 
 export const models = {
   SecondApproval: table('second_approvals', {
@@ -8,6 +8,7 @@ export const models = {
     kind: TEXT,
     summary: TEXT,
     member_id: UUID,
+    terms: JSONB,
     status: TEXT,
     asked_by: UUID,
     decided_by: UUID,

@@ -5,6 +5,7 @@ import { models } from './models.js';
 import { privacyOperations } from './operations.js';
 import { purgeRecords, sealedRecords } from './retainedRecords.js';
 import { addPrivacyRoutes } from './routes.js';
+import { registerSurrenders } from './surrender.js';
 
 /** Export and deletion reach every other area through its `exportUser`, `closingBlockers`, `retainUser` and `eraseUser`. */
 export const privacyArea = {
@@ -25,6 +26,7 @@ export const privacyArea = {
     'prices',
     'books',
     'accounts',
+    'secondApprovals',
     'onboarding',
     'members',
     'paper',
@@ -34,6 +36,7 @@ export const privacyArea = {
   operations: privacyOperations,
   setup(ctx) {
     addPrivacyRoutes(ctx);
+    registerSurrenders(ctx);
     addDeletionQueueRoute(ctx);
     ctx.jobs.add({ name: 'purge_retained_records', everyMs: HOUR_MS, run: now => purgeRecords(ctx, now) });
     ctx.hooks.on({ sealedColumns: () => [sealedRecords(ctx)] });

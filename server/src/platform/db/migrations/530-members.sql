@@ -12,6 +12,7 @@ CREATE TABLE second_approvals (
   kind text NOT NULL,
   summary text,
   member_id uuid,
+  terms jsonb,
   status text NOT NULL CHECK (status IN ('pending', 'approved', 'declined', 'cancelled', 'expired')),
   asked_by uuid NOT NULL,
   decided_by uuid,
