@@ -1,8 +1,10 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
+import { deposit } from '../../../dev/investors.js';
 import { EXAMPLES, MOVE_IN } from '../../support/belongings.js';
+import { payer } from '../../support/debits.js';
 import { codeOf, invite, itemsAt, sharedFund } from '../../support/members.js';
 import { accepted } from '../../support/sandbox.js';
-import { brolga, customer, openBackOffice } from '../bank/backOffice.js';
+import { brolga, customer, openBackOffice, reviewer } from '../bank/backOffice.js';
 import { read, stateOf, verifiedApplicant } from './reviewDesk.js';
 
 openBackOffice();
@@ -50,6 +52,41 @@ test('of a closure and a transfer that race, exactly one goes ahead', async () =
     ['holdings_remain', undefined],
     [undefined, 'account_closed'],
   ]).toContainEqual([closure.body.code, move.code]);
+});
+
+test('of a closure and a card deposit that race, exactly one goes ahead', async () => {
+  const sam = await customer({});
+  const [closure, card] = await Promise.all([
+    close(sam),
+    sam.send('/card-deposits', { amount: '50', currency: 'AUD' }),
+  ]);
+  expect([
+    ['holdings_remain', undefined],
+    [undefined, 'account_closed'],
+  ]).toContainEqual([closure.body.code, card.code]);
+});
+
+test.each(['a deposit', 'an order'])('%s that comes while a closure is being approved stops it', async kind => {
+  const sam = await customer({});
+  const { approvals } = brolga.ctx;
+  const { verify } = approvals;
+  const slowed = vi.spyOn(approvals, 'verify').mockImplementationOnce(async request => {
+    await deposit(brolga.ctx, { id: sam.account_id, user_id: sam.user_id }, { USD: '100' });
+    if (kind === 'an order') await sam.order({ symbol: 'VOO', notional: '50' });
+    return verify(request);
+  });
+  expect([await codeOf(close(sam)), await stateOf(sam, sam)]).toEqual(['holdings_remain', 'active']);
+  slowed.mockRestore();
+});
+
+test('closing ends a direct debit request, and nothing more is drawn', async () => {
+  const sam = await payer(brolga);
+  accepted(await sam.approve());
+  await brolga.settle();
+  expect((await read(sam, sam.path)).debits).toMatchObject([{ status: 'due' }]);
+  accepted(await close(sam));
+  expect(await read(sam, sam.path)).toMatchObject({ request: { state: 'ended' }, debits: [] });
+  expect(await codeOf(reviewer.run('batch-debits', {}))).toBe('nothing_waiting');
 });
 
 test('a second admin must agree, and cannot once money has come in', async () => {
