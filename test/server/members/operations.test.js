@@ -23,13 +23,19 @@ it("shows a reviewer an account's members, and each account that a customer is a
   });
 });
 
-it('names the admin who made a crypto declaration', async () => {
+it('names the admin who made a declaration, even once they have gone', async () => {
   const owner = await brolga.investor({ account_type: 'smsf' });
   const trustee = await join(owner, await otherOfficer(brolga, { crypto: true }), 'admin');
   const declared = Object.keys(DECLARATIONS.smsf);
   accepted(await trustee.post(`/accounts/${owner.account_id}/crypto/enable`, { declared }));
   const { declarations } = await brolga.ctx.crypto.permissionsOf(owner.account_id);
   expect(declarations).toMatchObject([{ declarant: PEOPLE.daniel.legal_name }]);
+
+  accepted(await trustee.put(`/accounts/${owner.account_id}/held-elsewhere`, { coins: [], other_assets_aud: '100' }));
+  accepted(await trustee.post('/me/deletion-request', { approval: trustee.approval }));
+  await command('complete-deletion', { user_id: trustee.user_id });
+  const kept = await brolga.ctx.db.models.HeldElsewhere.findAll({ raw: true });
+  expect(kept).toMatchObject([{ declarant: PEOPLE.daniel.legal_name }]);
 });
 
 it('pays nothing to a bank account that is being checked again, and gives the cash back if it fails', async () => {

@@ -68,7 +68,8 @@ export async function declareElsewhere(ctx, account, declared, user) {
   const evidence = [...new Set(declared.evidence)];
   if ((await Document.count({ where: { id: evidence, account_id: account.id } })) < evidence.length)
     throw new Refusal('document_missing', 'One of the files is missing. Please attach it again.');
-  const made = { account_id: account.id, approved_by: user.id, declared_at: now };
+  const declarant = await ctx.onboarding.legalName(user.id);
+  const made = { account_id: account.id, approved_by: user.id, declarant, declared_at: now };
   await HeldElsewhere.upsert({ ...declared, ...made, as_at: asAt, evidence });
 }
 
@@ -95,6 +96,5 @@ export async function elsewhereOn(ctx, accountId, date, { withBytes }) {
     raw: true,
   });
   if (withBytes) for (const file of files) file.bytes = await ctx.onboarding.readDocument(file);
-  const declarant = await ctx.onboarding.legalName(declared.approved_by);
-  return { ...declared, coins: await withCurrentSymbols(ctx, declared), files, declarant };
+  return { ...declared, coins: await withCurrentSymbols(ctx, declared), files };
 }

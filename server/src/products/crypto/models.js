@@ -16,6 +16,7 @@ export const models = {
     other_assets_aud: DECIMAL,
     evidence: JSONB,
     approved_by: UUID,
+    declarant: TEXT,
     declared_at: INSTANT,
   }),
   StrategyLimit: table('strategy_limits', { account_id: key(idOf('Account')), limit_pct: DECIMAL, is_past: BOOLEAN }),

@@ -7,6 +7,8 @@ CREATE TABLE held_elsewhere (
   -- The ids of its documents.
   evidence jsonb NOT NULL,
   approved_by uuid NOT NULL,
+  -- Their name at the time.
+  declarant text,
   declared_at timestamptz NOT NULL,
   PRIMARY KEY (account_id, as_at)
 );
