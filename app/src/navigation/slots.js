@@ -18,6 +18,7 @@ export const SLOTS = [
   'orders.tabs', // account, brief
   'order.sections', // order
   'transfer.sections', // transfer
+  'move.sections', // move
   'plan.sections', // plan, account
   'legs.notices', // legs, of a plan or basket
   'portfolio.tabs', // account

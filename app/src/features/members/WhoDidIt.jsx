@@ -4,10 +4,11 @@ import { useAccountOf } from '../accounts';
 import { useMembers } from './queries';
 
 /** Names the person behind an order or a transfer, wherever it could have been someone else. */
-export function WhoDidIt({ order, transfer }) {
+export function WhoDidIt({ order, transfer, move }) {
   const { t } = useTranslation('members');
-  const { approved_by: userId } = order ?? transfer;
-  const account = useAccountOf(order ?? transfer);
+  const record = order ?? transfer ?? move;
+  const { approved_by: userId } = record;
+  const account = useAccountOf(record);
   const isOfInterest = Boolean(userId && account.entity_name && (account.is_shared || userId !== account.user_id));
   const members = useMembers(account, { enabled: isOfInterest }).data?.items;
   if (!isOfInterest || !members) return null;

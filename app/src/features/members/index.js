@@ -20,6 +20,7 @@ export default {
     ],
     'order.sections': [whoDidIt],
     'transfer.sections': [whoDidIt],
+    'move.sections': [whoDidIt],
     'settings.rows': [
       {
         key: 'members',

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { openPath, pathTo, useFollowAccount } from '../../navigation';
+import { openPath, pathTo, Slot, useFollowAccount } from '../../navigation';
 import {
   Button,
   formatDay,
@@ -113,6 +113,7 @@ function Move({ move, onRefresh }) {
       <Panel title={moveTitle(t, move)} trailing={<StageBadge stage={stageShown(move)} />} gap={space.md}>
         {wallet ? <CoinFacts move={move} /> : <ValueRow label={t('firm.reference')} value={reference} />}
       </Panel>
+      <Slot name="move.sections" move={move} />
       <Timeline label={t('move.progress')} steps={stepsOf(t, move)} />
       <Section title={t('move.holdings')} gap={space.sm}>
         {move.holdings.map(transfer => (
