@@ -2,6 +2,7 @@ import { DateTime } from 'luxon';
 import { expect, it } from 'vitest';
 import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
 import { dec, roundDown, sum, sumOf } from '#core/money';
+import { isPast } from '#core/orders/prices';
 import { startPlan } from '#core/plans/revise';
 import { splitAmount } from '#core/plans/split';
 import { marketsOf } from '#core/plans/terms';
@@ -13,6 +14,7 @@ import { seededRandom } from '../../support/seededRandom.js';
 import { expectSumHolds } from './planner.js';
 import { DEBIT_SETTINGS, directDebiter } from './simulatedDebits.js';
 import { checkIncome, chooseIncome, incomePayer, readReinvestments } from './simulatedIncome.js';
+import { rebalancer } from './simulatedRebalances.js';
 
 const SEED = process.env.BROLGA_TEST_SEED ?? '1';
 const LAST_DAY = '2032-04-02';
@@ -42,10 +44,10 @@ const prices = new Map(LISTINGS.map(([symbol, , price]) => [symbol, dec(price)])
 function unreliableBroker() {
   const inbox = [];
   let host;
-  function reportsFor({ kind, order_id, instrument, qty, amount, limit_price: limit }, at) {
+  function reportsFor({ kind, order_id, instrument, side, qty, amount, limit_price: limit }, at) {
     const price = prices.get(instrument.symbol);
     const ending = { order_id, at, kind: 'cancelled' };
-    if (kind !== 'new' || price.gt(limit)) return [ending];
+    if (kind !== 'new' || isPast(price, side, limit)) return [ending];
     const luck = seededRandom(`${SEED} ${at.toISOString()} ${instrument.symbol} ${qty ?? amount}`);
     if (luck.chance(0.04)) return [{ ...ending, kind: 'rejected', reason: 'Refused' }];
     const whole = dec(qty ?? roundDown(dec(amount).div(price), 6));
@@ -169,10 +171,12 @@ it(
     });
     const debiter = directDebiter(server, seededRandom(`debits ${SEED}`), debited);
     await debiter.start();
+    const keeper = rebalancer(server, seededRandom(`rebalances ${SEED}`), [...prices.keys()]);
 
     const deaths = [];
     const NEXT_EVENT = `SELECT (SELECT min(check_at) FROM plans) AS run,
-      least((SELECT min(send_at) FROM orders), (SELECT min(check_at) FROM income_uses)) AS other`;
+      least((SELECT min(send_at) FROM orders), (SELECT min(check_at) FROM income_uses),
+        (SELECT min(check_at) FROM rebalances WHERE state = 'selling' AND gives_up_at IS NOT NULL)) AS other`;
     for (let turn = 0; ; turn += 1) {
       const { run, other } = await server.ctx.db.one(NEXT_EVENT);
       if (!run && !other) break;
@@ -190,6 +194,7 @@ it(
           await server.deposit(plan.account, plan.currency, dec(plan.amount).times(random.between(3, 9)));
       }
       if (run && turn % 9 === 8) await payer.payOrCorrect();
+      if (run && turn % 13 === 12) await keeper.rebalanceOne();
 
       if (run && run <= clock.now()) {
         if (deaths.length < 2 && turn > 100 * (deaths.length + 1) && !downtime)
@@ -202,6 +207,7 @@ it(
       for (const [name, venue] of Object.entries(venues))
         await step(`send_to_${name}`).then(() => venue.answer(clock.now()));
       await step('settle_runs');
+      await keeper.advance();
     }
 
     const { ctx } = server;
@@ -218,13 +224,17 @@ it(
     }
     await checkIncome(ctx, runs);
     await debiter.check(runs);
+    const rebalanceSums = await keeper.check();
 
     // The ledger knows nothing of runs, yet must agree with them to the cent.
     for (const { asset, paid } of await ctx.db.query(
       "SELECT asset, -sum(amount) AS paid FROM ledger_entries WHERE is_cash AND kind <> 'deposit' AND ref_id NOT IN (SELECT id FROM income UNION SELECT id FROM transfers) GROUP BY asset",
     )) {
       const own = runs.filter(run => run.currency === asset);
-      expect(sum(own.flatMap(run => [run.spent, run.fees])).toFixed(2)).toBe(dec(paid).toFixed(2));
+      const traded = rebalanceSums
+        .filter(sums => sums.currency === asset)
+        .map(sums => sums.spent.plus(sums.fees).minus(sums.fx_fee).minus(sums.sold));
+      expect(sum([...own.flatMap(run => [run.spent, run.fees]), ...traded]).toFixed(2)).toBe(dec(paid).toFixed(2));
     }
     expect((await audit(ctx)).problems).toEqual([]);
     const coinLegs = runs.flatMap(run => run.legs).filter(leg => leg.symbol.endsWith('-USD'));
