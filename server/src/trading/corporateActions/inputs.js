@@ -6,7 +6,11 @@ import { recordAction } from './recordAction.js';
 
 const day = givenDate();
 export const price = positiveDecimal(PRICE_PLACES);
-export const units = z.coerce.number().int().min(1).max(1_000_000);
+export const units = z.coerce
+  .number()
+  .int('must be a whole number: give 0.6275 for 1 as 6275 for 10000')
+  .min(1)
+  .max(1_000_000);
 export const percent = z.coerce.string().regex(/^(100|\d{1,2}(\.\d{1,6})?)$/, 'must be a percentage from 0 to 100');
 export const newSymbol = symbol.regex(/^[A-Z0-9.]+(-USD)?$/, 'must be letters, digits and dots');
 export const target = { symbol: symbol.describe('The share or ETF') };

@@ -9,8 +9,8 @@ import { isIncome } from './payIncome.js';
 export const nameOf = ({ kind, symbol, date, is_special: isSpecial }) =>
   `The ${isSpecial ? 'special ' : ''}${kindInWords(kind)} of ${symbol} on ${date}`;
 
-async function idOfSameAction({ db }, { kind, symbol, date, is_special = false }) {
-  const where = { kind, symbol, date, is_special, reversed_at: null };
+async function idOfSameAction({ db }, { kind, symbol, date, is_special = false, terms: { into } }) {
+  const where = { kind, symbol, date, is_special, reversed_at: null, ...(into && { terms: { into } }) };
   return (await db.models.CorporateAction.findOne({ where })).id;
 }
 

@@ -43,7 +43,11 @@ export const planTakeover = (ctx, input) =>
 
 export const planDemerger = (ctx, input) => planGiving(ctx, 'demerger', input, { cost_pct: input.cost_pct });
 
-export const planWorthless = (ctx, input) => planChange(ctx, 'worthless', input, {});
+export async function planWorthless(ctx, input) {
+  // Another company may since have taken the symbol.
+  if (ctx.instruments.get(input.symbol)?.state === 'delisted') await checkIsFirst(ctx, 'worthless', input.symbol);
+  return planChange(ctx, 'worthless', input, {});
+}
 
 export const planChainSplit = async (ctx, input) =>
   asSnapshot(ctx, await planGiving(ctx, 'chain_split', input, { is_free: true, is_abandoned: input.abandoned }));
