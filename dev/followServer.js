@@ -1,8 +1,9 @@
 import { rescaleQuote } from '#core/market/splitPrices';
+import { SIMULATED } from './starter/taxComponents.js';
 
 const CLOSES = `
   SELECT symbol, json_agg(json_build_object('date', date, 'close', close) ORDER BY date) AS closes
-  FROM daily_prices GROUP BY symbol`;
+  FROM daily_prices WHERE saved_at IS DISTINCT FROM ${SIMULATED.saved_at} GROUP BY symbol`;
 
 const ACTIONS = `
   SELECT symbol, terms FROM corporate_actions

@@ -1,8 +1,10 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { COMPONENTS } from '#core/tax/components';
 import { accepted, createApiClient } from '../../../dev/apiClient.js';
 import { startSandbox } from '../../../dev/sandbox.js';
 import { setStoryState } from '../../../dev/story.js';
 import { freshDatabase } from '../../support/freshDatabase.js';
+import { importingInto } from '../imports/importing.js';
 import { openDesk } from '../reconciliations/desk.js';
 
 const SUNDAY = '2027-03-07T01:00:00Z';
@@ -70,6 +72,24 @@ test("the test logins' history reconciles with nothing left over", async () => {
     expect((await desk.bank(currency)).bank.parts.filter(({ part }) => !['house', 'unsettled'].includes(part))).toEqual(
       [],
     );
+});
+
+test("last year's pack is final on simulated facts, until real ones are imported", async () => {
+  const { main } = sandbox.logins;
+  const report = async path => accepted(await main.get(`/accounts/${main.account_id}/reports/${path}`));
+  const sourcesOf = ({ closing }) => new Set([closing.fx_rate, ...closing.holdings].map(each => each.published_source));
+  const pack = await report('year-end?year=2026');
+  expect([pack.status, sourcesOf(pack)]).toEqual(['final', new Set(['Simulated'])]);
+  expect((await report('tax?year=2026')).notes).toContain("Source of funds' tax components: Simulated.");
+  expect((await report('tax?year=2027')).waiting_for).toContain('VAS.AX');
+
+  await importingInto({ ...sandbox, env: { BROLGA_DATA_DIR: sandbox.dataDir } }).load({
+    'components.csv': `symbol,ex_date,source,${COMPONENTS}\nVAS.AX,2026-07-01,Issuer,1,0,0,0,0,0,0,0\n`,
+    'prices.csv': `symbol,date,close\nVAS.AX,2026-06-30,101.5\n`,
+  });
+  expect((await report('tax?year=2026')).notes).toContain("Source of funds' tax components: Simulated, Issuer.");
+  const { holdings } = await report('valuation?date=2026-06-30');
+  expect(holdings.find(({ symbol }) => symbol === 'VAS.AX').published_price).toBe('101.5');
 });
 
 test('simulated dividends reach no other investor, and leave room for one that is entered', async () => {
