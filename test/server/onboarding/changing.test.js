@@ -3,7 +3,7 @@ import { DAY_MS, sydneyDate } from '#core/calendar/dates';
 import { differencesOf } from '#core/onboarding/changes';
 import { PEOPLE } from '../../../dev/onboarding/forms.js';
 import { documentForm } from '../../support/belongings.js';
-import { canReadPdf, pdfText } from '../../support/documents.js';
+import { canReadPdf, openPack, pdfText } from '../../support/documents.js';
 import { codeOf, itemsAt, join, sharedFund } from '../../support/members.js';
 import { accepted } from '../../support/sandbox.js';
 import { AUD_BANK, brolga, customer, openBackOffice, reviewer, wait } from '../bank/backOffice.js';
@@ -102,6 +102,9 @@ test('an admin who is renamed while a change waits stays an admin, and past trad
   expect((await read(trustee, path)).role).toBe('admin');
   expect(await namesIn(trustee, path)).toEqual(['Sam Sample', 'Daniel Adeyemi']);
   expect((await itemsAt(owner, `${path}/activity`))[0].approved_by_name).toBe('Daniel Okafor');
+  const pack = openPack(await read(owner, `${path}/reports/year-end.zip?year=2027`));
+  for (const name of ['transactions.csv', 'cash-statement.csv', 'confirmations.csv'])
+    expect(pack[name].at(-1)['Approved by']).toBe('Daniel Okafor');
   expect((await itemsAt(trustee, '/applications')).filter(each => each.amends_id)).toEqual([]);
 });
 

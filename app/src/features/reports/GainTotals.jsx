@@ -9,6 +9,7 @@ export function GainTotals({ account, gains, title }) {
   const { t } = useTranslation('reports', { keyPrefix: 'gains' });
   const aud = useAud();
   const row = (field, more) => <ValueRow label={t(field)} value={aud(gains[field])} {...more} />;
+  const ifUnknown = !gains.is_known && { value: aud(null), hint: undefined };
   const hintOf = fields =>
     fields
       .filter(field => gains[field] > 0)
@@ -17,8 +18,8 @@ export function GainTotals({ account, gains, title }) {
   return (
     <>
       <Panel title={title}>
-        {row('gains', { hint: hintOf(PARTS_OF_GAINS) })}
-        {row('losses')}
+        {row('gains', { hint: hintOf(PARTS_OF_GAINS), ...ifUnknown })}
+        {row('losses', ifUnknown)}
         {row('loss_brought_forward')}
         {row('discount', { label: t('discount', { name: gains.discount_name }) })}
         <Divider />

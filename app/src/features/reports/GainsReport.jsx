@@ -91,7 +91,7 @@ function DisposalRow({ disposal }) {
       <StatRow>
         <Stat
           variant="label"
-          label={t('bought', { date: formatDate(disposal.acquired_on) })}
+          label={disposal.acquired_on ? t('bought', { date: formatDate(disposal.acquired_on) }) : t('undated')}
           value={disposal.cost_aud === null ? t('unknown') : formatAmount(disposal.cost_aud)}
         />
         <Stat

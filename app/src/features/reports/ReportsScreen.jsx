@@ -1,12 +1,14 @@
 import { SCOPES } from '@brolga/core/reports/inputs';
-import { firstDayOf, formatYear, lastDayOf } from '@brolga/core/tax/years';
+import { firstDayOf, lastDayOf } from '@brolga/core/tax/years';
 import { useTranslation } from 'react-i18next';
-import { Chips, DateField, Divider, PageSkeleton, QueryView, Row, Screen, Segmented, Stack, Tabs } from '../../shared';
+import { Divider, PageSkeleton, QueryView, Row, Screen, Segmented, Stack, Tabs } from '../../shared';
 import { space, useIsDesktop } from '../../theme';
 import { AccountSwitcher, UnlessMasked, WithAccount } from '../accounts';
 import { DownloadButton } from './DownloadButton';
+import { ExportReport } from './ExportReport';
 import { GainsReport } from './GainsReport';
 import { ShareRow } from './parts';
+import { A_DAY, A_YEAR, DAYS_FOR_A_PROGRAM } from './periods';
 import { reportFile, useReportChoices } from './queries';
 import { TaxStatement } from './TaxStatement';
 import { ValuationReport } from './ValuationReport';
@@ -17,42 +19,26 @@ const REPORTS = [
   { name: 'year-end', View: YearEndReport, formats: ['zip'] },
   { name: 'tax', View: TaxStatement, formats: ['pdf'], isOfAllAssets: true },
   { name: 'capital-gains', View: GainsReport, formats: ['csv', 'pdf'] },
-  { name: 'valuation', View: ValuationReport, formats: ['csv', 'pdf'], isOfOneDay: true },
+  { name: 'valuation', View: ValuationReport, formats: ['csv', 'pdf'], period: A_DAY },
+  { name: 'export', View: ExportReport, formats: ['zip'], period: DAYS_FOR_A_PROGRAM, isOfAllAssets: true },
 ];
 
 function Report({ account, report, calendar: { years, today }, chosen, choose }) {
-  const { name, View, formats, isOfOneDay, isOfAllAssets } = report;
+  const { name, View, formats, period = A_YEAR, isOfAllAssets } = report;
   const { t } = useTranslation('reports');
   const isDesktop = useIsDesktop();
   // The last completed year is the one that an accountant asks for.
   const year = years.find(each => String(each) === chosen.year) ?? years[1] ?? years[0];
   const scope = SCOPES.find(each => each === chosen.scope) ?? SCOPES[0];
-  const date = chosen.date ?? (lastDayOf(year) < today ? lastDayOf(year) : today);
-  const params = { ...(isOfOneDay ? { date } : { year }), ...(!isOfAllAssets && { scope }) };
-  const firstDay = firstDayOf(years.at(-1));
-  const isRefused = Boolean(isOfOneDay) && !(date >= firstDay && date <= today);
+  const calendar = { years, today, firstDay: firstDayOf(years.at(-1)) };
+  const lastDay = lastDayOf(year) < today ? lastDayOf(year) : today;
+  const params = { ...period.params(chosen, { year, lastDay }), ...(!isOfAllAssets && { scope }) };
+  const errors = period.errors(params, calendar);
+  const isRefused = Object.values(errors).some(Boolean);
 
   const controls = (
     <Stack gap={space.sm}>
-      {isOfOneDay ? (
-        <DateField
-          label={t('valuation.date')}
-          value={date}
-          min={firstDay}
-          max={today}
-          onChange={day => choose({ date: day })}
-          error={isRefused ? t('valuation.badDate') : undefined}
-        />
-      ) : (
-        <Chips
-          label={t('year')}
-          options={years.map(each => ({ value: each, label: formatYear(each) }))}
-          value={year}
-          onChange={each => choose({ year: String(each) })}
-          outlined
-          wrap
-        />
-      )}
+      <period.Fields params={params} errors={errors} calendar={calendar} choose={choose} />
       {!isOfAllAssets && (
         <Segmented
           label={t('scope.label')}
@@ -68,7 +54,7 @@ function Report({ account, report, calendar: { years, today }, chosen, choose })
   const downloads = formats.map(format => (
     <DownloadButton
       key={format}
-      title={t(`download.${format}`)}
+      title={t([`download.${name}`, `download.${format}`])}
       variant={format === 'csv' ? 'secondary' : 'primary'}
       grow={!isDesktop}
       disabled={isRefused}

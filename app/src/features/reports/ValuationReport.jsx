@@ -10,16 +10,14 @@ import {
   InstrumentAvatar,
   ListRow,
   Panel,
-  QueryView,
-  ScrollBody,
   Section,
   Stack,
   Text,
   ValueRow,
 } from '../../shared';
 import { space } from '../../theme';
+import { DatedReport } from './DatedReport';
 import { AudRow, SmallPrint } from './parts';
-import { useReport } from './queries';
 
 const UNDER_TITLE = { paddingLeft: 46, marginTop: -space.sm };
 
@@ -94,17 +92,8 @@ function Valuation({ valuation }) {
   );
 }
 
-export function ValuationReport({ account, params, isRefused, controls }) {
-  const { t } = useTranslation('reports', { keyPrefix: 'valuation' });
-  const query = useReport(account, 'valuation', params, { enabled: !isRefused });
-  return (
-    <ScrollBody onRefresh={async () => isRefused || query.refetch()}>
-      {controls}
-      {isRefused ? (
-        <EmptyState icon="calendar-blank-outline" title={t('noDate')} message={t('noDateHint')} />
-      ) : (
-        <QueryView query={query}>{valuation => <Valuation valuation={valuation} />}</QueryView>
-      )}
-    </ScrollBody>
-  );
-}
+export const ValuationReport = props => (
+  <DatedReport name="valuation" {...props}>
+    {valuation => <Valuation valuation={valuation} />}
+  </DatedReport>
+);

@@ -39,6 +39,7 @@ function YearEnd({ account, report }) {
           <AudRow key={date} label={t('valueAt', { date: formatDate(date) })} amount={total} />
         ))}
         <ValueRow label={t('transactions')} value={formatDecimal(report.transaction_count, 0)} />
+        <ValueRow label={t('status')} value={t(report.status, { keyPrefix: 'statement.status' })} />
       </Panel>
       {!isDesktop && <ShareRow />}
       <Waiting account={account} report={report.gains} />

@@ -1,7 +1,10 @@
 import { formatDate } from '#core/calendar/dates';
+import { PROGRAM_NAMES } from '#core/reports/programs';
 import { formatYear } from '#core/tax/years';
 import {
   dateQuery,
+  exportQuery,
+  exportSchema,
   gainsSchema,
   statementQuery,
   statementSchema,
@@ -17,6 +20,7 @@ export const REPORTS = [
   { name: 'capital-gains', title: 'Capital gains', query: yearQuery, response: gainsSchema, formats: ['pdf', 'csv'] },
   { name: 'valuation', title: 'Valuation', query: dateQuery, response: valuationSchema, formats: ['pdf', 'csv'] },
   { name: 'year-end', title: 'Year-end pack', query: yearQuery, response: yearEndSchema, formats: ['zip'] },
+  { name: 'export', title: 'Export', query: exportQuery, response: exportSchema, formats: ['zip'] },
 ];
 
 /** Each report in each of its formats. The holder and their accountant download the same files. */
@@ -24,5 +28,10 @@ export const REPORT_FILES = REPORTS.flatMap(({ formats, ...report }) =>
   formats.map(format => ({ ...report, format, file: `${report.name}.${format}`, type: CONTENT_TYPES[format] })),
 );
 
-export const describeFile = ({ title, format }, { year, date, scope }) =>
-  `${title} ${year ? formatYear(year) : `at ${formatDate(date)}`}${scope === 'crypto' ? ', crypto only' : ''} (${format.toUpperCase()})`;
+function describePeriod({ year, date, program, from, to }) {
+  if (program) return `for ${PROGRAM_NAMES[program]}, ${formatDate(from)} to ${formatDate(to)}`;
+  return year ? formatYear(year) : `at ${formatDate(date)}`;
+}
+
+export const describeFile = ({ title, format }, query) =>
+  `${title} ${describePeriod(query)}${query.scope === 'crypto' ? ', crypto only' : ''} (${format.toUpperCase()})`;

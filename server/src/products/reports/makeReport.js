@@ -21,7 +21,7 @@ export function checkReportable(account) {
 export const yearsOf = (account, now) => yearsBetween(yearAt(account.created_at), yearAt(now));
 
 /** Whom a report is about, by the names that they had on its last day. */
-async function subjectOf(ctx, account, { year, date = lastDayOf(year) }) {
+async function subjectOf(ctx, account, { year, to, date = to ?? lastDayOf(year) }) {
   const { declarations, limit } = await ctx.crypto.permissionsOf(account.id);
   const holderAt = at => ctx.onboarding.holderAt(account, at);
   const withDeclarant = async made => ({
@@ -68,7 +68,7 @@ async function checkPricesTaken({ db }, date) {
 }
 
 async function pricesFor(ctx, subject, name, { year, date }, today) {
-  if (name === 'capital-gains' || name === 'tax') return undefined;
+  if (name !== 'valuation' && name !== 'year-end') return undefined;
   if ((date ?? firstDayOf(year)) > today) {
     throw new Refusal(
       'invalid_request',
@@ -93,7 +93,7 @@ export function createReportMaker(ctx) {
         withBytes: format === 'zip',
       });
     const live = await pricesFor(ctx, subject, name, query, sydneyDate(now));
-    const request = { subject, now, live, format, scope: query.scope, when: query.year ?? query.date };
+    const request = { subject, now, live, format, scope: query.scope, when: query.year ?? query.date ?? query };
     return worker.run(WRITER, 'writeReport', [name, request], workerQueries(ctx.db));
   }
 

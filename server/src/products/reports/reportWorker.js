@@ -1,3 +1,5 @@
+import { readExport } from './exports/readExport.js';
+import { writeExport } from './exports/writeExport.js';
 import { readGains } from './read/gains.js';
 import { readStatement } from './read/statement.js';
 import { readValuation } from './read/valuation.js';
@@ -6,12 +8,14 @@ import { gainsDocument, statementDocument, valuationDocument, WRITERS, yearEndDo
 
 /** Gives a file's bytes, or without a `format` the figures as JSON. */
 const report =
-  (read, toDocument, onScreen = figures => figures) =>
+  (read, write, onScreen = figures => figures) =>
   async ({ format, when, ...request }, query) => {
     const job = { ...request, query, withCsv: format === 'csv' || format === 'zip' };
     const figures = await read(job, when);
-    return format ? WRITERS[format](toDocument(job, figures)) : JSON.stringify(onScreen(figures));
+    return format ? write(job, figures, format) : JSON.stringify(onScreen(figures));
   };
+
+const printed = toDocument => (job, figures, format) => WRITERS[format](toDocument(job, figures));
 
 const withoutLines = ({ transactions, cash_statement, gains: { disposals, ...gains }, ...totals }) => ({
   ...totals,
@@ -19,10 +23,11 @@ const withoutLines = ({ transactions, cash_statement, gains: { disposals, ...gai
 });
 
 const REPORTS = {
-  tax: report(readStatement, statementDocument, withoutLines),
-  'capital-gains': report(readGains, gainsDocument),
-  valuation: report(readValuation, valuationDocument),
-  'year-end': report(readYearEnd, yearEndDocument, withoutLines),
+  tax: report(readStatement, printed(statementDocument), withoutLines),
+  'capital-gains': report(readGains, printed(gainsDocument)),
+  valuation: report(readValuation, printed(valuationDocument)),
+  'year-end': report(readYearEnd, printed(yearEndDocument), withoutLines),
+  export: report(readExport, writeExport),
 };
 
 export const writeReport = (name, request, query) => REPORTS[name](request, query);

@@ -1,5 +1,6 @@
 import { givenDate } from '#core/calendar/schemas';
 import { SCOPES } from '#core/reports/inputs';
+import { PROGRAMS } from '#core/reports/programs';
 import { COMPONENTS } from '#core/tax/components';
 import { cash, currency, date, decimal, id, timestamp, z } from '#platform/http';
 
@@ -7,10 +8,12 @@ export const year = z.coerce.number().int().min(2000).max(2200).describe('2027 i
 const scope = z.enum(SCOPES).default('all');
 export const yearQuery = z.object({ year, scope });
 export const statementQuery = z.object({ year });
-export const dateQuery = z.object({
-  date: givenDate().refine(text => text >= '1999', 'must be in 1999 or later'),
-  scope,
-});
+const day = givenDate().refine(text => text >= '1999', 'must be in 1999 or later');
+export const dateQuery = z.object({ date: day, scope });
+const program = z.enum(PROGRAMS);
+export const exportQuery = z
+  .object({ program, from: day.describe('The first Sydney day'), to: day.describe('The last') })
+  .refine(({ from, to }) => from <= to, { path: ['to'], error: 'must not be before the first day' });
 
 const fields = (names, schema) => Object.fromEntries(names.map(name => [name, schema]));
 const period = { year: z.number().int(), first_day: date, last_day: date, is_year_complete: z.boolean() };
@@ -24,6 +27,7 @@ const waiting = {
 const gainTotals = z.object({
   ...period,
   ...waiting,
+  is_known: z.boolean().describe("False while a sale's result is unknown. The gains and losses then leave it out"),
   unknown_costs: z.array(z.string()).describe('Symbols that were sold at an unknown cost, which leaves no net gain'),
   fund_gains: cash.describe("The part of the gains that funds attributed, before the funds' discount"),
   later_gains: cash.describe('The part of other_gains that was made from 1 July 2027, after indexation'),
@@ -42,7 +46,8 @@ const gainTotals = z.object({
 const disposalSchema = z.object({
   symbol: z.string(),
   qty: decimal,
-  ...fields(['acquired_on', 'disposed_on'], date),
+  acquired_on: date.nullable().describe('Null for units that were transferred in without a date'),
+  disposed_on: date,
   event: z
     .enum(['sale', 'excess'])
     .describe("An excess is a gain from a fall in cost that is more than the parcel's cost"),
@@ -68,11 +73,13 @@ const lineSchema = z.object({
   payments: z.array(z.object({ date, type: z.string(), symbol: z.string().nullable(), amount: cash.nullable() })),
 });
 
+const status = z.enum(['unfinished', 'provisional', 'final', 'restated']);
+
 export const statementSchema = z
   .object({
     ...period,
     ...waiting,
-    status: z.enum(['unfinished', 'provisional', 'final', 'restated']),
+    status,
     ...fields(['status_note', 'return_name'], z.string()),
     labels: z.record(z.string(), cash.nullable()).describe("Amounts in AUD by the return's labels, such as 11T"),
     lines: z.array(lineSchema),
@@ -115,6 +122,7 @@ export const valuationSchema = z
 export const yearEndSchema = z
   .object({
     ...period,
+    status: status.describe("That of the year's tax figures"),
     ...fields(['opening', 'closing'], valuationSchema),
     gains: gainTotals,
     income: z.object({
@@ -144,6 +152,19 @@ export const yearEndSchema = z
     is_reconciled: z.boolean(),
   })
   .openapi('YearEnd');
+
+export const exportSchema = z
+  .object({
+    program,
+    ...fields(['from', 'to'], date),
+    files: z.array(z.object({ name: z.string(), lines: z.int() })),
+    left_out: z
+      .array(z.object({ date, type: z.string(), symbol: z.string(), qty: decimal }))
+      .describe('The first 5,000 changes to holdings that the files have no place for. The ZIP lists them all'),
+    left_out_count: z.int(),
+    notes: z.array(z.string()),
+  })
+  .openapi('Export');
 
 export const parcelSchema = z
   .object({

@@ -2,6 +2,7 @@ import { html } from 'hono/html';
 import { ACCOUNT_TYPE_NAMES } from '#core/accounts';
 import { addDays, formatDate, formatSydneyTime } from '#core/calendar/dates';
 import { entitiesStatement } from '#core/reports/entitiesStatement';
+import { PROGRAM_NAMES, PROGRAMS } from '#core/reports/programs';
 import { formatRegistration } from '#core/reports/registration';
 import { firstDayOf, formatYear, lastDayOf } from '#core/tax/years';
 import { htmlPage } from '#platform/http';
@@ -41,20 +42,16 @@ const yearForm = (year, { base, today }) =>
     </div>
   </form>`;
 
-const valuationForm = (firstYear, { base, today }) =>
+const dateField = (label, name, value, { firstDay, today }) =>
+  html`<label
+    >${label} <input type="date" name="${name}" required min="${firstDay}" max="${today}" value="${value}"
+  /></label>`;
+
+const valuationForm = ({ base, firstDay, today }) =>
   html`<form action="${base}/valuation.pdf" aria-label="Valuation">
     <h2>Valuation at any date</h2>
     <div class="row">
-      <label
-        >End of
-        <input
-          type="date"
-          name="date"
-          required
-          min="${firstDayOf(firstYear)}"
-          max="${today}"
-          value="${today > firstDayOf(firstYear) ? addDays(today, -1) : today}"
-      /></label>
+      ${dateField('End of', 'date', today > firstDay ? addDays(today, -1) : today, { firstDay, today })}
     </div>
     ${scopeChoice}
     <div class="row">
@@ -63,7 +60,21 @@ const valuationForm = (firstYear, { base, today }) =>
     </div>
   </form>`;
 
-export function sharedPage({ account, holder, link, years, ...page }) {
+const exportForm = (year, { base, ...days }) =>
+  html`<form action="${base}/export.zip" aria-label="Export">
+    <h2>Files for your software</h2>
+    <p class="muted">Each ZIP says how to import it, and lists whatever must be entered by hand.</p>
+    <div class="row">
+      ${dateField('From', 'from', firstDayOf(year), days)}
+      ${dateField('To', 'to', lastDayOf(year) < days.today ? lastDayOf(year) : days.today, days)}
+    </div>
+    <div class="row">
+      ${PROGRAMS.map(program => html`<button name="program" value="${program}">${PROGRAM_NAMES[program]}</button>`)}
+    </div>
+  </form>`;
+
+export function sharedPage({ account, holder, link, years, ...given }) {
+  const page = { ...given, firstDay: firstDayOf(years.at(-1)) };
   const about = [ACCOUNT_TYPE_NAMES[account.type], account.entity_reg_no && formatRegistration(account.entity_reg_no)]
     .filter(Boolean)
     .join(' · ');
@@ -77,7 +88,7 @@ export function sharedPage({ account, holder, link, years, ...page }) {
         These reports are shared with ${link.label}, read-only, until ${formatSydneyTime(link.expires_at)}. The account
         holder sees each visit and download, with its network address.
       </p>
-      ${years.map(year => yearForm(year, page))} ${valuationForm(years.at(-1), page)}
+      ${years.map(year => yearForm(year, page))} ${valuationForm(page)} ${exportForm(years[1] ?? years[0], page)}
       <p class="muted">${entitiesStatement(page)} General information, not personal or tax advice.</p>`,
   });
 }

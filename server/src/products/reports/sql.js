@@ -64,7 +64,10 @@ const CASH_SUMMED = `SELECT asset AS currency, contra, kind, sum(amount) AS amou
   max(id) AS reached FROM page GROUP BY asset, contra, kind ORDER BY reached`;
 const UNITS_HELD = 'SELECT symbol AS asset, sum(qty) AS amount, max(at) AS reached FROM page GROUP BY 1 ORDER BY 3';
 const CASH_HELD = 'SELECT asset, sum(amount) AS amount, max(id) AS reached FROM page GROUP BY 1 ORDER BY 3';
-const SOLD = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, cost_changes, origins, proceeds_aud, disposed_at AS reached
+// Units that arrived with no purchase date are kept under the time of their arrival.
+const IS_UNDATED = `CASE WHEN cost_aud IS NULL THEN acquired_at IN (SELECT at FROM movements WHERE account_id = $1 AND kind = 'transfer_in') END`;
+const SOLD = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, cost_changes, origins, proceeds_aud, disposed_at AS reached,
+  ${IS_UNDATED} AS is_undated
   FROM page ORDER BY disposed_at, symbol, acquired_at, movement_id, parcel_id`;
 
 const MOVEMENTS = { table: 'movements', time: 'at' };
@@ -76,6 +79,32 @@ export const cashFlowPages = (job, period) =>
 export const unitBalancePages = (job, until) => pagesByTime(job, { ...MOVEMENTS, until, select: UNITS_HELD });
 export const cashBalancePages = (job, until) => cashPages(job, { until, select: CASH_HELD });
 export const disposalPages = (job, until) => pagesByTime(job, { ...DISPOSALS, until, select: SOLD });
+
+// Funds' cost adjustments go with their tax components, and a split can find nothing held. An airdrop's value is its cost.
+const UNITS_EXPORTED = `
+  SELECT symbol, kind, cause, qty, fx_rate, ratio, parcels, cost_change, terms ->> 'cash_aud' AS cash_aud, at, at AS reached, fill.*,
+    CASE cause WHEN 'airdrop' THEN amount_aud ELSE ${MOVEMENT_VALUE_AUD} END AS amount_aud,
+    cause <> 'fund_statement' AND (kind <> 'split' OR qty <> 0) AS is_listed,
+    (SELECT class = 'option' FROM instruments WHERE symbol = page.symbol) AS is_option
+  FROM page LEFT JOIN LATERAL (
+    SELECT orders.seq AS order_number, number AS fill_number, fills.cost,
+      fills.brokerage + fills.fees + fills.fx_fee AS fees, fills.pay_total, pay_currency, settles_on::text
+    FROM fills JOIN orders ON orders.id = order_id WHERE fills.id = page.id OFFSET 0) fill ON true
+  ORDER BY at, symbol, seq`;
+const CASH_EXPORTED = `SELECT asset AS currency, amount, ${CASH_WORDING}, effective_at AS at, id AS reached FROM page ORDER BY id`;
+export const exportedMovementPages = (job, period) =>
+  pagesByTime(job, { ...MOVEMENTS, ...period, select: UNITS_EXPORTED });
+export const exportedCashPages = (job, period) => cashPages(job, { ...period, select: CASH_EXPORTED });
+
+const confirmedIn = job => `
+  WITH page AS (SELECT id, seq FROM orders WHERE account_id = $1 AND seq > $2 AND ${inScope(job)} ORDER BY seq LIMIT ${PAGE})
+  SELECT seq AS reached, issued.* FROM page LEFT JOIN LATERAL (
+    SELECT *, version < max(version) OVER () AS is_replaced FROM confirmations WHERE order_id = page.id
+  ) issued ON (SELECT bool_or(ts >= $3 AND ts < $4) FROM jsonb_to_recordset(trade -> 'fills') fill (ts numeric))
+  ORDER BY seq, version`;
+/** Walks the account's orders. One with no confirmed fill in the period gives a row without a `trade`. */
+export const confirmationPages = (job, { from, until }) =>
+  walk('0', after => job.query(confirmedIn(job), [job.subject.account.id, after, +from, +until]));
 
 const EVIDENCE = `
   SELECT wanted.symbol, name, multiplier, closing.price, closing.source AS price_source, closing.at AS price_at,
@@ -98,7 +127,8 @@ export const splitsSince = (job, symbols, instant) => job.query(SPLITS, [symbols
 
 const DIVIDENDS = `
   SELECT income.*, income.ex_date::text AS ex_date, terms ->> 'label' AS label, terms ->> 'entitled_before' AS entitled_before,
-    instruments.symbol AS symbol_now, to_json(instruments) AS instrument, attributed.components AS per_unit_components
+    instruments.symbol AS symbol_now, to_json(instruments) AS instrument, attributed.components AS per_unit_components,
+    attributed.source AS components_source
   FROM income JOIN corporate_actions action ON action.id = action_id LEFT JOIN dividends USING (action_id)
     JOIN instruments ON instruments.symbol = coalesce(dividends.symbol, income.symbol)
     LEFT JOIN tax_components attributed ON attributed.symbol = instruments.symbol AND attributed.ex_date = income.ex_date

@@ -2,6 +2,7 @@ import { ACCOUNT_TYPE_NAMES } from '#core/accounts';
 import { formatDate, formatSydneyTime, sydneyDate } from '#core/calendar/dates';
 import { formatMoney, formatPrice, formatQty } from '#core/format';
 import { dec } from '#core/money';
+import { confirmationNumber } from '#core/orders/confirmationNumber';
 import { entitiesStatement } from '#core/reports/entitiesStatement';
 import { formatRegistration } from '#core/reports/registration';
 import { gstIn } from '#core/tax/gst';
@@ -9,7 +10,6 @@ import { gstIn } from '#core/tax/gst';
 const MARKET_NAMES = { ASX: 'ASX', US: 'United States', CRYPTO: 'Crypto' };
 const US_DATES = "The trade date is Sydney's, as in your tax reports. Settlement is counted from the US trading day.";
 
-const numberOf = (trade, version) => `C${trade.order_number.padStart(7, '0')}-${version}`;
 const listed = rows => rows.filter(Boolean).map(([label, value, strong = false]) => ({ label, value, strong }));
 const listDates = dates => [...new Set(dates)].map(date => formatDate(date)).join(', ');
 
@@ -40,7 +40,7 @@ function fillRow(trade, fill) {
 
 /** A confirmation's wording, which the app, the e-mail and the PDF all show. */
 export function describeConfirmation({ order_id, version, issued_at, trade, covered }, { account, holder }) {
-  const number = numberOf(trade, version);
+  const number = confirmationNumber(trade.order_number, version);
   const hasTraded = dec(trade.qty).gt(0);
   const standing = trade.fills.filter(fill => !fill.is_busted);
   const traded = `${trade.side === 'buy' ? 'Bought' : 'Sold'} ${formatQty(trade.qty)} ${trade.label}`;
@@ -51,7 +51,8 @@ export function describeConfirmation({ order_id, version, issued_at, trade, cove
     title: version > 1 ? 'Revised trade confirmation' : 'Trade confirmation',
     summary: hasTraded ? traded : `Your trade in ${trade.label} was reversed`,
     notices: [
-      version > 1 && `This replaces confirmation ${numberOf(trade, version - 1)}, because the order has changed since.`,
+      version > 1 &&
+        `This replaces confirmation ${confirmationNumber(trade.order_number, version - 1)}, because the order has changed since.`,
       trade.is_open && 'The rest of this order is still open. A new confirmation follows when it ends.',
     ].filter(Boolean),
     sections: [

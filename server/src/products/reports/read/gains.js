@@ -58,7 +58,7 @@ export async function readGains(job, year) {
     }
     const ofYear = results.filter(result => result.disposed_on >= period.first_day);
     for (const { symbol } of ofYear) sold.add(symbol);
-    listing.add(ofYear);
+    listing.add(ofYear.map(result => (result.is_undated ? { ...result, acquired_on: null } : result)));
   }
 
   for (const { symbol_now: symbol, components, ...paid } of await readAttributions(job)) {

@@ -12,6 +12,7 @@ const OFFSET_WITHOUT_LIMIT = 1000;
 
 function notesOn({ taxpayer, fundYears }, { year, last_day, income, lines }) {
   const unentered = new Set(fundYears.filter(each => each.year <= year && !each.components).map(each => each.symbol));
+  const sources = new Set(income.payments.flatMap(payment => (payment.components && payment.components_source) || []));
   return [
     'This statement covers this account alone. Add income, gains, losses and deductions from elsewhere before you lodge.',
     lines.some(line => !line.label) && "An amount without a label goes by its name in the return's instructions.",
@@ -22,6 +23,7 @@ function notesOn({ taxpayer, fundYears }, { year, last_day, income, lines }) {
       `A franking credit needs its units to be held for 45 days, not counting the days of purchase and sale, with the latest bought taken as sold first.${taxpayer.type === 'individual' ? ' That is waived while your credits for the year are under AUD 5,000, counting any from elsewhere.' : ''}`,
     income.foreign_tax_withheld?.gt(OFFSET_WITHOUT_LIMIT) &&
       'A foreign income tax offset above AUD 1,000 has a limit that depends on your other income. This is the tax paid, before that limit.',
+    sources.size > 0 && `Source of funds' tax components: ${[...sources].join(', ')}.`,
     unentered.size > 0 &&
       `Some annual statements of ${[...unentered].join(', ')}, from before the units came to Brolga, have not been entered. Their income and cost adjustments are left out.`,
     'Currency gains and losses on USD cash are not worked out.',

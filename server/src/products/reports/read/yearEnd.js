@@ -1,9 +1,9 @@
 import { addDays } from '#core/calendar/dates';
+import { readConfirmations } from './confirmations.js';
 import { readElsewhere } from './elsewhere.js';
 import { readCashFlows, readUnitFlows } from './flows.js';
-import { readGains } from './gains.js';
-import { readIncome } from './income.js';
 import { periodOf } from './period.js';
+import { readStatement } from './statement.js';
 import { readValuation } from './valuation.js';
 
 async function readOnce(job, year) {
@@ -12,7 +12,7 @@ async function readOnce(job, year) {
     opening: await readValuation(job, addDays(period.first_day, -1)),
     closing: await readValuation(job, period.last_day),
   };
-  const gains = await readGains(job, year);
+  const { gains, income, ...statement } = await readStatement(job, year);
   const units = await readUnitFlows(job, period, valuations);
   const cash = await readCashFlows(job, period, valuations);
   return {
@@ -20,7 +20,10 @@ async function readOnce(job, year) {
     ...valuations,
     elsewhere: await readElsewhere(job, valuations.closing),
     gains,
-    income: await readIncome(job, period),
+    income,
+    statement,
+    status: statement.status,
+    confirmations: job.withCsv && (await readConfirmations(job, period)),
     transactions: units.listing,
     traded: units.totals,
     transaction_count: units.count,

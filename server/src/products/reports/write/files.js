@@ -66,6 +66,7 @@ export const yearEndDocument = (job, yearEnd) =>
     period: yearEnd,
     createdAt: job.now,
     parts: [
+      ...(job.scope === 'all' ? [statementSection(yearEnd.statement)] : []),
       sections.ownershipSection(job.subject),
       sections.declarationsSection(job.subject),
       sections.valuationSection(yearEnd.opening, { title: 'Opening valuation', name: 'valuation-opening' }),
@@ -76,6 +77,7 @@ export const yearEndDocument = (job, yearEnd) =>
       componentsSection(yearEnd),
       sections.reconciliationSection(yearEnd),
       sections.transactionsSection(yearEnd),
+      sections.confirmationsSection(yearEnd),
       sections.cashSection(yearEnd, job.scope),
     ],
   });

@@ -10,14 +10,16 @@ export const MISSING = 'Missing';
 /** Stands for a cost that the holder has not given, and for whatever follows from one. */
 export const UNKNOWN = 'Unknown';
 
-const exact = value => dec(value).toFixed();
-const inCents = value => dec(value).toFixed(CASH_PLACES);
+export const exact = value => dec(value).toFixed();
+export const inCents = value => dec(value).toFixed(CASH_PLACES);
+export const dayFirst = date => date.split('-').reverse().join('/');
 const nameOfEvent = event => (event === 'excess' ? 'Cost below zero' : 'Sale');
 const yesOrNo = value => (value ? 'Yes' : 'No');
 const FORMATS = {
   text: { csv: String, pdf: String },
   flag: { csv: yesOrNo, pdf: yesOrNo },
-  date: { csv: String, pdf: date => date.split('-').reverse().join('/') },
+  date: { csv: String, pdf: dayFirst },
+  bought: { csv: String, pdf: dayFirst, ifNull: UNKNOWN },
   time: {
     csv: at => new Date(at).toISOString(),
     pdf: at => DateTime.fromJSDate(new Date(at), { zone: SYDNEY }).toFormat('dd/LL/yyyy HH:mm'),

@@ -62,6 +62,9 @@ export const declarationsSection = ({ declarations, limit }) => ({
 
 const gainFact = (label, amount, options) => audFact(label, amount, { ...options, ifNull: UNKNOWN });
 
+/** One unknown result could be a gain of either kind, or a loss. */
+const subtotalFact = (gains, label, amount) => gainFact(label, gains.is_known ? amount : null);
+
 export const gainsSection = (gains, { account }) => ({
   listings: { 'capital-gains': gains.disposals },
   blocks: [
@@ -69,12 +72,12 @@ export const gainsSection = (gains, { account }) => ({
     gains.is_provisional && waitingNotice(gains),
     gains.indexation_notice && notice(gains.indexation_notice),
     facts([
-      gainFact('Gains that can be discounted', gains.discountable_gains),
-      gainFact('Other gains', gains.other_gains.minus(gains.later_gains)),
-      gains.indexation_notice && gainFact('Gains since 1 July 2027, after indexation', gains.later_gains),
-      gainFact('Total gains', gains.is_known ? gains.gains : null),
+      subtotalFact(gains, 'Gains that can be discounted', gains.discountable_gains),
+      subtotalFact(gains, 'Other gains', gains.other_gains.minus(gains.later_gains)),
+      gains.indexation_notice && subtotalFact(gains, 'Gains since 1 July 2027, after indexation', gains.later_gains),
+      subtotalFact(gains, 'Total gains', gains.gains),
       gains.fund_gains.gt(0) && gainFact("Of which from funds, before the funds' discount", gains.fund_gains),
-      gainFact('Losses this year', gains.losses),
+      subtotalFact(gains, 'Losses this year', gains.losses),
       gainFact('Losses from earlier years', gains.loss_brought_forward),
       gainFact('Less losses applied', gains.losses_applied),
       gainFact(`Less discount (${gains.discount_name})`, gains.discount),
@@ -154,6 +157,18 @@ export const transactionsSection = ({ transactions, traded }) => ({
     facts([audFact('Bought, with fees', traded.bought), audFact('Sold, after fees', traded.sold)]),
     transactions.toBlock({ empty: 'There were no transactions in this year.' }),
     transactions.count > 0 && note("A coin's price already includes its spread. Other fees are on top of the price."),
+  ],
+});
+
+export const confirmationsSection = ({ confirmations }) => ({
+  listings: { confirmations },
+  blocks: [
+    heading('Trade confirmations'),
+    confirmations.toBlock({ empty: 'No trade was confirmed in this year.' }),
+    confirmations.count > 0 &&
+      note(
+        "Each is as it was issued, and covers its whole order, even fills in another year. The dates are those of its last fill. The CSV file has each fee, and the order's page in Brolga has the confirmation itself.",
+      ),
   ],
 });
 

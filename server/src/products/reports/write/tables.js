@@ -16,7 +16,7 @@ export const withApprover = ({ title, columns }, account) => ({
 const DISPOSAL_COLUMNS = [
   ['Symbol', 'symbol', 'text', 2.6],
   ['Quantity', 'qty', 'qty', 2.6],
-  ['Bought', 'acquired_on', 'date', 2.2],
+  ['Bought', 'acquired_on', 'bought', 2.2],
   ['Sold', 'disposed_on', 'date', 2.2],
   ['Proceeds (AUD)', 'proceeds_aud', 'money', 2.5],
   ['Cost (AUD)', 'cost_aud', 'cost', 2.5],
@@ -59,6 +59,7 @@ export const FUND_COMPONENTS = table("Funds' tax components", [
   ['Discounted gain', 'discounted_gain', 'money', 1],
   ['Other gain', 'other_gain', 'money', 1],
   ['Change to cost', 'cost_base_change', 'money', 1],
+  ['Source', 'components_source', 'text'],
 ]);
 
 export const HOLDINGS = table('Holdings', [
@@ -99,6 +100,44 @@ export const TRANSACTIONS = table('Transactions', [
   ['Total (AUD)', 'amount_aud', 'money', 2.3],
   ['Through', 'through', 'text'],
   ['Reference', 'ref_id', 'text'],
+]);
+
+export const CONFIRMATIONS = table('Trade confirmations', [
+  ['Number', 'number', 'text', 2.3],
+  ['Status', 'standing', 'text', 1.8],
+  ['First traded', 'first_date', 'date'],
+  ['Traded', 'date', 'date', 2.1],
+  ['Settles', 'settles_on', 'date', 2.1],
+  ['Side', 'side', 'text', 1.1],
+  ['Symbol', 'symbol', 'text', 3.2],
+  ['Name', 'name', 'text'],
+  ['Quantity', 'qty', 'qty', 3.2],
+  ['Currency', 'currency', 'text', 1.7],
+  ['Average price', 'avg_price', 'price', 2.8],
+  ['Cost or proceeds', 'cost', 'money'],
+  ['Spread, in the price', 'spread', 'money'],
+  ['Brokerage', 'brokerage', 'money'],
+  ['Regulatory fees', 'fees', 'money'],
+  ['FX fee', 'fx_fee', 'money'],
+  ['All fees', 'all_fees', 'money', 1.7],
+  ['Total', 'pay_total', 'money', 2.4],
+  ['Paid in', 'pay_currency', 'text', 1.4],
+  ['Approved by', 'approver', 'text'],
+  ['Confirmed by', 'confirmed_by', 'text'],
+  ['Issued', 'issued_at', 'time'],
+  ['Order', 'order_id', 'text'],
+]);
+
+export const LEFT_OUT = table('To enter by hand', [
+  ['Date', 'date', 'date'],
+  ['Type', 'type', 'text'],
+  ['Symbol', 'symbol', 'text'],
+  ['Change in units', 'qty', 'qty'],
+  ['Value (AUD)', 'amount_aud', 'money'],
+  ['Of which cash (AUD)', 'cash_aud', 'money'],
+  ['Bought', 'acquired_on', 'date'],
+  ['Cost (AUD)', 'cost_aud', 'money'],
+  ['Change to cost (AUD)', 'cost_change_aud', 'money'],
 ]);
 
 export const INCOME = table('Income', [
