@@ -2,6 +2,7 @@ import { formatDate } from '../calendar/dates.js';
 import { formatQty } from '../format.js';
 import { groupBy } from '../groupBy.js';
 import { sumOf } from '../money.js';
+import { costAfterAction } from './costAfterAction.js';
 import { replayTrades } from './replayTrades.js';
 
 const WORDS = {
@@ -13,6 +14,8 @@ const WORDS = {
   moved_in: (units, when) => `${units} came from elsewhere ${when}, with no purchase date or cost.`,
   free: (units, when) => `${units} acquired ${when} cost nothing. For tax, the cost may be that day's value.`,
   split: (_, when) => `Units are adjusted for splitting or consolidating ${when}.`,
+  capital_return: (_, when) => `Costs are lowered by capital that was returned ${when}.`,
+  demerger: (_, when) => `Part of the cost went to the shares that were demerged ${when}. Add those yourself.`,
 };
 
 function warningsOf(symbol, doubts) {
@@ -45,15 +48,19 @@ export function holdingsFrom(trades, { asOf, method, rates, splits, otherActions
   );
   const result = { items: [], moved_out: [], warnings: [] };
   for (const symbol of [...tradesOf.keys()].sort()) {
-    const played = replayTrades(tradesOf.get(symbol), { splits: splitsOf.get(symbol), rates, method });
+    const actions = (actionsOf.get(symbol) ?? []).map(action => ({ ...action, costAfter: costAfterAction(action) }));
+    const costChanges = actions.filter(action => action.costAfter);
+    const played = replayTrades(tradesOf.get(symbol), { splits: splitsOf.get(symbol), costChanges, rates, method });
     const { qty, parcels, last_out: out } = played;
     const isHeld = parcels.length > 0;
     if (isHeld) result.items.push({ symbol, qty, parcels });
     if (out.length > 0) result.moved_out.push({ symbol, qty: sumOf(out, 'qty').toFixed(), parcels: out });
 
     const doubts = played.doubts.filter(({ kind }) => isHeld || out.length > 0 || kind === 'short');
-    const missed = actionsOf.get(symbol)?.filter(({ date }) => parcels.some(parcel => parcel.acquired_on < date));
-    result.warnings.push(...warningsOf(symbol, doubts), ...(missed ?? []).map(unappliedWarning));
+    const missed = actions.filter(
+      ({ date, costAfter }) => !costAfter && parcels.some(parcel => parcel.acquired_on < date),
+    );
+    result.warnings.push(...warningsOf(symbol, doubts), ...missed.map(unappliedWarning));
   }
   return result;
 }

@@ -43,11 +43,25 @@ describe('the holdings that a history leaves', () => {
 
   it('name a sale of more than was bought, and an action that is not applied', () => {
     const trades = [buy('2020-01-02', '10', '100'), trade('sell', '2020-02-03', '12'), buy('2020-03-02', '1', '9')];
-    const otherActions = [{ symbol, kind: 'capital_return', date: '2021-01-04' }];
+    const otherActions = [{ symbol, kind: 'takeover', date: '2021-01-04' }];
     expect(play(trades, { otherActions }).warnings.map(({ message }) => message)).toEqual([
       expect.stringContaining('short of 2 units on 3 Feb 2020'),
-      expect.stringContaining('capital return of 4 Jan 2021'),
+      expect.stringContaining('takeover of 4 Jan 2021'),
     ]);
+  });
+
+  it('lower the cost of earlier purchases by returned capital, but not below nothing, and by a demerger', () => {
+    const trades = [buy('2020-01-02', '10', '100'), buy('2020-02-03', '10', '15'), buy('2021-01-04', '10', '100')];
+    const otherActions = [
+      { symbol, kind: 'capital_return', date: '2021-01-04', terms: { amount: '1', fx_rate: '0.5' } },
+      { symbol, kind: 'demerger', date: '2022-01-04', terms: { cost_pct: '25' } },
+    ];
+    expect(held(trades, { otherActions })).toEqual([
+      '2020-01-02 10 60.00',
+      '2020-02-03 10 0.00',
+      '2021-01-04 10 75.00',
+    ]);
+    expect(play(trades, { otherActions }).warnings).toMatchObject([{ code: 'capital_return' }, { code: 'demerger' }]);
   });
 
   it('keep the parcels of the last transfer away, and say what is doubtful about them', () => {

@@ -54,6 +54,10 @@ export function createParcelPile(method) {
       return taken;
     },
 
+    changeCosts(costAfter) {
+      for (const parcel of parcels.slice(first)) parcel.cost_aud &&= costAfter(parcel);
+    },
+
     split(ratio) {
       if (held.eq(0)) return;
       const open = parcels.slice(first);

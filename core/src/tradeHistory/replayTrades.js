@@ -5,7 +5,7 @@ import { asGivenParcel, createParcelPile } from './parcelPile.js';
 
 // A broker books a split some days after the market does.
 const SAME_SPLIT_MS = 10 * DAY_MS;
-const ORDER_IN_A_DAY = { split: 0, in: 1, buy: 1, sell: 2, out: 2 };
+const ORDER_IN_A_DAY = { split: 0, capital_return: 1, demerger: 2, in: 3, buy: 3, sell: 4, out: 4 };
 
 const compare = (a, b) => Number(a > b) - Number(a < b);
 const inOrder = (a, b) =>
@@ -14,10 +14,10 @@ const oldestFirst = parcels => parcels.filter(parcel => parcel.qty.gt(0)).sort((
 
 /**
  * Plays one symbol's trades, each a `buy`, `sell`, transfer `in` or `out`, or `split` that adds `qty` units. `splits` are
- * the `{ date, ratio }` that Brolga knows of. Gives what is still held, the `last_out` to be transferred away, and
- * `doubts`, each `{ kind, date, qty }`.
+ * the `{ date, ratio }` that Brolga knows of, and `costChanges` its `{ kind, date, costAfter }`. Gives what is still held,
+ * the `last_out` to be transferred away, and `doubts`, each `{ kind, date, qty }`.
  */
-export function replayTrades(trades, { splits = [], rates, method }) {
+export function replayTrades(trades, { splits = [], costChanges, rates, method }) {
   const pile = createParcelPile(method);
   const doubts = [];
   let lastOut = [];
@@ -26,6 +26,7 @@ export function replayTrades(trades, { splits = [], rates, method }) {
     kind === 'split' && splits.some(split => Math.abs(Date.parse(split.date) - Date.parse(date)) <= SAME_SPLIT_MS);
   const events = [
     ...splits.map(split => ({ ...split, kind: 'split' })),
+    ...costChanges,
     ...trades.filter(trade => !isKnownSplit(trade)),
   ].sort(inOrder);
 
@@ -34,7 +35,10 @@ export function replayTrades(trades, { splits = [], rates, method }) {
     const held = pile.held();
     if (kind === 'buy') pile.add({ seq, date, acquired_on: date, qty, ...costInAud(event, rates) });
     else if (kind === 'in') pile.add({ seq, date, acquired_on: null, qty, cost_aud: null, doubt: 'moved_in' });
-    else if (kind === 'split') {
+    else if (event.costAfter) {
+      pile.changeCosts(event.costAfter);
+      if (held.gt(0)) doubts.push({ kind, date, qty: held });
+    } else if (kind === 'split') {
       const ratio = event.ratio ?? { from: held, to: held.plus(qty) };
       if (held.gt(0) && dec(ratio.to).gt(0)) {
         pile.split(ratio);
