@@ -40,6 +40,7 @@ export { IconCircle, initialsOf, PersonAvatar } from './graphics/avatars';
 export { InstrumentAvatar } from './graphics/InstrumentAvatar';
 export { LineChart } from './graphics/LineChart';
 export { seriesColor, useMeasuredWidth } from './graphics/plotting';
+export { QrCode } from './graphics/QrCode';
 export { Sparkline } from './graphics/Sparkline';
 export { BackContext, DockContext, useKit } from './kitContext';
 export { KitProvider } from './KitProvider';

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { copyText } from '../../../services/device/clipboard';
-import { Banner, Button, Panel, Row, showFailure, showToast, Text, TextLink } from '../../../shared';
+import { Banner, Button, Panel, QrCode, Row, showFailure, showToast, Text, TextLink } from '../../../shared';
 import { space } from '../../../theme';
 import { CodeEntry } from '../CodeEntry';
-import { QrCode } from './QrCode';
 
 function Secrets({ lines, copied, copyTitle }) {
   const { t } = useTranslation('auth', { keyPrefix: 'authenticator' });

@@ -3,7 +3,7 @@ import { dec } from '@brolga/core/money';
 import { NETWORKS } from '@brolga/core/moves/networks';
 import { unitsOf } from '@brolga/core/moves/requests';
 import { useTranslation } from 'react-i18next';
-import { Banner, Panel, ValueRow } from '../../../shared';
+import { Banner, Panel, QrCode, Row, ValueRow } from '../../../shared';
 import { space } from '../../../theme';
 import { useMask } from '../../accounts';
 import { CopyRow } from '../../cash';
@@ -20,6 +20,9 @@ export function DepositAddress({ move }) {
   return (
     <>
       <Panel title={t('move.sendTo', { units: mask(unitsOf(holdings[0])) })} gap={space.md}>
+        <Row justify="center">
+          <QrCode text={sendTo.address} label={t('move.picture')} />
+        </Row>
         <CopyRow label={t('move.depositAddress', { network })} value={sendTo.address} />
         {Boolean(sendTo.memo) && <CopyRow label={memo.name} value={sendTo.memo} />}
       </Panel>

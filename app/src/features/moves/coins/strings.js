@@ -66,6 +66,7 @@ export const coinStrings = {
     onlyWithMemo:
       'Send only {{ticker}}, over {{network}}, from {{wallet}}, and include the {{memo}}. Anything else can be lost. Ask again for each transfer.',
     depositAddress: '{{network}} deposit address',
+    picture: 'QR code of the deposit address',
     ownAddress: 'Your {{network}} address',
     selfHosted: 'The account holder',
     keys: 'Keys held by',
