@@ -92,6 +92,21 @@ function addCash(tally, day) {
   return flows;
 }
 
+/** A transfer counts at its day's closing value, so it makes no gain by itself. Without that, it stays as it was booked. */
+function withTransfersRevalued(trades, day) {
+  if (!trades.transfers) return trades;
+  const { price, multiplier, currency } = day.pricing(trades.symbol);
+  if (!price || (currency !== 'AUD' && !day.rate)) return trades;
+  const revalued = { ...trades };
+  for (const { qty, own, aud } of trades.transfers) {
+    const value = worth(dec(qty).abs(), multiplier, price);
+    const change = centsOf(inAud(value, currency, day.rate)) - aud;
+    for (const flow of qty > 0 ? ['bought', 'moved_in'] : ['sold', 'moved_out']) revalued[flow] += change;
+    revalued.traded += Math.sign(qty) * centsOf(value) - own;
+  }
+  return revalued;
+}
+
 /** Holdings that came from or went to another firm count as deposits and withdrawals. */
 function addTransfers(tally, day, flows) {
   for (const { moved_in: movedIn = 0, moved_out: movedOut = 0 } of day.trades) {
@@ -102,18 +117,20 @@ function addTransfers(tally, day, flows) {
 }
 
 /**
- * Takes `tally` to the end of its next `day`, whose amounts are cents, in AUD unless said otherwise:
+ * Takes `tally` to the end of its next day, whose amounts are cents, in AUD unless said otherwise:
  *
  *   rate         the exchange rate as it ended, if known; `nearestRate` stands in for flows, but never for a value
  *   pricing      (symbol) => { price, multiplier, currency }
  *   trades       [{ symbol, qty, bought, sold, fees, traded }]; `traded` is net purchases before fees, in their own currency,
- *                and `moved_in` and `moved_out` are the parts of `bought` and `sold` that were transfers
+ *                and `moved_in` and `moved_out` are the parts of `bought` and `sold` that were `transfers`, each
+ *                `{ qty, own, aud }` with its part of `traded` and its value
  *   payments     [{ symbol, qty, amount }], after tax withheld
  *   cash         [{ currency, amount, part, rate }]; `part` is deposits, income or fees where a holding does not explain it
  *
  * Gives the day's record. Its `flows` are what each holding paid the account, as `[symbol, cents]`.
  */
-export function addDay(tally, day) {
+export function addDay(tally, booked) {
+  const day = { ...booked, trades: booked.trades.map(trades => withTransfersRevalued(trades, booked)) };
   addHoldings(tally, day);
   const moved = addCash(tally, day);
   addTransfers(tally, day, moved);

@@ -59,12 +59,16 @@ const NEXT_LACKING = `
 export const nextAccountLacking = (db, monthEnd, afterId) => db.one(NEXT_LACKING, [monthEnd, afterId]);
 
 // What the house covered of a purchase comes off its fees. A transfer counts at its value, and not at its cost.
-// Coins spent on a network fee are a sale whose proceeds all went in fees.
+// Coins spent on a network fee are a sale whose proceeds all went in fees. The day's price does not fit units that moved before its split.
 const TRADES = `
   SELECT ${dayOf('at')}::text AS date, symbol, sum(qty) AS qty,
     ${cents('sum(value_aud) FILTER (WHERE qty > 0)')} AS bought, ${cents("sum(value_aud) FILTER (WHERE qty <= 0 AND cause <> 'network_fee')")} AS sold,
     ${cents("sum(value_aud) FILTER (WHERE kind = 'transfer_in')")} AS moved_in,
     ${cents("sum(value_aud) FILTER (WHERE kind = 'transfer_out')")} AS moved_out,
+    json_agg(json_build_object('qty', qty::text, 'own', ${cents(signedSql('amount'))}, 'aud', ${cents('value_aud')}))
+      FILTER (WHERE kind IN ('transfer_in', 'transfer_out') AND NOT EXISTS (SELECT FROM price_splits split
+        WHERE split.symbol = moved.symbol AND split.effective_at >= moved.at
+          AND ${dayOf('split.effective_at')} = ${dayOf('moved.at')})) AS transfers,
     ${cents(`sum(${signedSql('amount')} - coalesce(costs, 0))`)} AS traded,
     ${cents('sum(CASE WHEN covered = 0 THEN 0 ELSE round(amount / rate, 2) - amount_aud END - round(costs / rate, 2))')}
       - ${cents("sum(value_aud) FILTER (WHERE cause = 'network_fee')")} AS fees
