@@ -171,6 +171,7 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
     'lodge-move': move,
     'complete-holding-transfer': move,
     'reject-holding-transfer': move,
+    'reopen-holding-transfer': after('complete-holding-transfer', move),
     'verify-bank-account': bankAccount,
     'reject-bank-account': bankAccount,
     'book-reversal': () => queuedLine('Reversal', '-5.00'),

@@ -65,6 +65,16 @@ describe('coins coming in', () => {
     expect((await positionOf(ann)).qty).toBe('2.15');
     expect((await ann.read('/crypto')).cost_aud).toBeNull();
   });
+
+  it('get their costs back when a mistyped quantity is undone', async () => {
+    const ann = await fund();
+    const [transfer, tx] = [await ann.ask('in', { parcels: PARCELS }), randomUUID()];
+    await complete(transfer, { qty: '0.1', tx });
+    await run('reopen-holding-transfer', { id: transfer.id, reason: 'We mistyped the quantity.' });
+    await complete(transfer, { qty: '1', tx });
+    expect((await moveOf(ann, transfer)).holdings).toMatchObject([{ qty: '1', parcels: [{ cost_aud: '2000.00' }] }]);
+    expect((await positionOf(ann)).qty).toBe('1');
+  });
 });
 
 describe('coins going out', () => {
@@ -90,6 +100,9 @@ describe('coins going out', () => {
   it('dispose of the network fee, which is a cost in returns and is explained everywhere', async () => {
     const transfer = await ann.ask('out');
     await expect(complete(transfer, { fee: '1' })).rejects.toThrow('less than 1');
+    await complete(transfer, { fee: '0.1' });
+    await run('reopen-holding-transfer', { id: transfer.id, reason: 'We mistyped the fee.' });
+    expect(await positionOf(ann)).toMatchObject({ qty: '1', held_qty: '1' });
     await complete(transfer, { fee: '0.01' });
     expect((await moveOf(ann, transfer)).holdings).toMatchObject([
       { qty: '0.99', network_fee: '0.01', parcels: [{ acquired_on: '2020-03-02', cost_aud: '1980.00' }] },
@@ -133,5 +146,15 @@ describe('coins going out', () => {
     const [removal] = (await bob.read('/second-approvals')).items;
     accepted(await bob.post(`/second-approvals/${removal.id}/approve`, { approval: bob.approval }));
     expect((await bob.read('/wallets')).items).toEqual([]);
+  });
+
+  it('cannot go to an address from before a restore, which may have been removed since', async () => {
+    await complete(await ann.ask('in'), { qty: '1' });
+    const { id } = await ann.ask('out');
+    const { message } = await run('hold-after-restore', {});
+    expect(message).toContain(`${id}  Transfer out of 1 BTC, not booked`);
+    await run('release-hold', { confirm: true });
+    expect((await ann.read('/wallets')).items).toEqual([]);
+    await expect(run('lodge-move', { id })).rejects.toThrow('removed its address');
   });
 });

@@ -227,3 +227,51 @@ it('counts transfers as flows at their value, and in valuations and the pack fro
     { type: 'Transfer in', qty: '10', amount_aud: '1000.00' },
   ]);
 });
+
+describe('a completed transfer', () => {
+  const reopen = ({ id }) => run('reopen-holding-transfer', { id, reason: 'It had not moved.' });
+
+  it('can be undone once, unless its units have gone', async () => {
+    const ann = await customer();
+    const arrived = await arrive(ann, { parcels: PARCELS });
+    const left = accepted(await ask(ann, 'out', { qty: '7' }));
+    await complete(left);
+    await expect(reopen(arrived)).rejects.toThrow('Only 3 AAPL');
+    await reopen(left);
+    await expect(reopen(left)).rejects.toThrow('nothing to undo');
+    expect(await positionOf(ann)).toMatchObject({ qty: '10', held_qty: '7' });
+    await run('reject-holding-transfer', { id: left.id, reason: 'The names differ.' });
+    await reopen(arrived);
+    expect(await positionOf(ann)).toBeUndefined();
+    expect(accepted(await ann.get(`/moves/${arrived.id}`))).toMatchObject({
+      stage: 'lodged',
+      holdings: [{ parcels: PARCELS }],
+    });
+    expect((await ann.read('/activity')).items[0].description).toBe('Reversed: Transferred in 10 AAPL');
+  });
+
+  it("counts in returns at its day's value, wherever the price and rate then go", async () => {
+    const ann = await customer();
+    const pin = async (price, rate) => {
+      await brolga.pin('AAPL', price);
+      await brolga.pin('AUDUSD', rate);
+    };
+    const today = () => sydneyDate(brolga.ctx.clock.now());
+    const returnsOn = date => ann.read(`/performance?from=${date}&to=${date}`);
+    await pin('100', '0.5');
+    await arrive(ann);
+    const first = today();
+    await pin('120', '0.8');
+    const noGain = { net_deposits: '1500.00', gain: '0.00', parts: { price: '0.00', currency: '0.00' } };
+    expect(await returnsOn(first)).toMatchObject(noGain);
+    await wait(DAY_MS);
+    expect(await returnsOn(first)).toMatchObject(noGain);
+
+    await complete(accepted(await ask(ann, 'out', { qty: '4' })));
+    await pin('160', '0.8');
+    expect(await returnsOn(today())).toMatchObject({
+      net_deposits: '-800.00',
+      parts: { price: '500.00', currency: '0.00' },
+    });
+  });
+});

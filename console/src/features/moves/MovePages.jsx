@@ -68,6 +68,17 @@ function Decision({ transfer, isLodged }) {
   const units = unitsOf(transfer);
   const price = { name: 'price', label: t('complete.price'), type: 'number', optional: true };
   const running = name => values => runOperation(name, { ...values, id: transfer.id });
+  const reason = { name: 'reason', label: t('refuse.reason') };
+  if (transfer.status === 'done')
+    return (
+      <RowAction
+        title={t('reopen.title')}
+        destructive
+        message={t('reopen.message', { units })}
+        fields={[reason]}
+        run={running('reopen-holding-transfer')}
+      />
+    );
   return (
     <Row>
       {isLodged && (
@@ -85,7 +96,7 @@ function Decision({ transfer, isLodged }) {
         variant="danger"
         destructive
         message={t('refuse.message', { units })}
-        fields={[{ name: 'reason', label: t('refuse.reason') }]}
+        fields={[reason]}
         run={running('reject-holding-transfer')}
       />
     </Row>
@@ -134,7 +145,7 @@ function Details({ move }) {
     requested: formatFullMoment(move.created_at),
     lodged: move.lodged_at && formatFullMoment(move.lodged_at),
   };
-  const decide = row => row.status === 'pending' && <Decision transfer={row} isLodged={move.stage === 'lodged'} />;
+  const decide = row => row.status !== 'failed' && <Decision transfer={row} isLodged={move.stage === 'lodged'} />;
   const columns = [
     { key: 'symbol', flex: 3, strong: true, render: row => `${row.symbol} · ${row.name}` },
     { key: 'qty', align: 'right', render: row => formatQty(row.qty) },

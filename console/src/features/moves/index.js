@@ -60,8 +60,8 @@ export const movesFeature = {
       address: "The provider's deposit address",
       memo: 'Its memo or tag',
       complete: {
-        in: "Do this once the provider's records show coins from the declared wallet. {{units}} were expected. It cannot be undone.",
-        out: "Do this once the provider's records show that {{units}} have left, the network fee included. It cannot be undone.",
+        in: "Do this once the provider's records show coins from the declared wallet. {{units}} were expected.",
+        out: "Do this once the provider's records show that {{units}} have left, the network fee included.",
       },
       readBack: {
         in: 'Credit {{units}}, where {{asked}} were expected?',
@@ -73,11 +73,15 @@ export const movesFeature = {
     },
     complete: {
       title: 'Complete',
-      in: "Do this once the broker's records show that {{units}} have arrived. It cannot be undone.",
-      out: "Do this once the broker's records show that {{units}} have left. It cannot be undone.",
+      in: "Do this once the broker's records show that {{units}} have arrived.",
+      out: "Do this once the broker's records show that {{units}} have left.",
       price: "Today's price, only if Brolga has none",
     },
     refuse: { title: 'Refuse', message: 'The customer is told why {{units}} did not move.', reason: 'Reason' },
+    reopen: {
+      title: 'Undo',
+      message: 'The transfer of {{units}} is unbooked, and is pending again. The customer is told why.',
+    },
     holdings: 'Holdings',
     columns: {
       created_at: 'Requested',

@@ -166,7 +166,7 @@ export const CHECKS = {
   holdings: {
     title: 'Transfers of holdings',
     advice:
-      "Compare these with the broker's statement, and book again each that has moved (complete-holding-transfer). A customer who asked later must ask again.",
+      "Compare these with the broker's statement, and book again each that has moved (complete-holding-transfer). A customer who asked later must ask again. All coin addresses have been removed, so tell customers to add theirs again.",
     model: 'HoldingTransfer',
     where: () => ({ status: 'pending' }),
     describe: describeHoldingTransfers,

@@ -30,7 +30,7 @@ export function outcomeOf(transfer, { tx, qty, fee }) {
     return {};
   }
   if (!tx) throw refuse('tx', "Give the transaction's id on its network");
-  const asked = { tx_hash: tx, requested_qty: transfer.qty };
+  const asked = { tx_hash: tx, requested_qty: transfer.qty, requested_parcels: transfer.parcels };
   if (transfer.direction === 'in') {
     if (fee) throw refuse('fee', 'The sender pays the network fee. Give the quantity that arrived.');
     if (!qty) throw refuse('qty', 'Give the quantity that arrived');

@@ -44,7 +44,11 @@ export async function giveCosts(ctx, seen, { parcels: given, approval }, { user,
       const transfer = book.get('holding_transfers', seen);
       if (transfer.status === 'failed') throw new Refusal('too_late', 'This transfer did not go ahead');
       if (transfer.symbol !== symbol || !dec(transfer.qty).eq(seen.qty)) throw changedMeanwhile();
-      book.update('holding_transfers', transfer, { parcels, lacks_costs: lacksCosts(parcels) });
+      book.update('holding_transfers', transfer, {
+        parcels,
+        requested_parcels: null,
+        lacks_costs: lacksCosts(parcels),
+      });
       ctx.accounts.announce(book);
       if (transfer.status === 'pending') return;
       replaceParcels(book, book.get('movements', { id }), bookable);

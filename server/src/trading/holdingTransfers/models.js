@@ -29,6 +29,7 @@ export const models = {
     failure_reason: TEXT,
     value_aud: DECIMAL,
     requested_qty: DECIMAL,
+    requested_parcels: JSONB,
     network_fee: DECIMAL,
     tx_hash: TEXT,
   }),

@@ -5,6 +5,7 @@ import { PRICE_PLACES, QTY_PLACES } from '#core/money';
 import { positiveDecimal, z } from '#platform/http';
 import { decision } from '#money/transfers';
 import { forOperators } from './consoleRoutes.js';
+import { reopenTransfer } from './reopenTransfer.js';
 import { completeTransfer, lodgeMove, rejectTransfer } from './settleMove.js';
 
 const MOST_LISTED = 200;
@@ -13,6 +14,7 @@ const transactionId = z
   .string()
   .trim()
   .regex(/^[\w.@+/=-]{16,128}$/, "Give the transaction's id alone, as the provider shows it");
+const reason = z.string().trim().min(1).max(300).describe('The customer reads this');
 const placeOf = ({ reference, wallet }) => (wallet ? describeAddress(wallet) : reference);
 
 const linesOf = ({ id, direction, counterparty: other, holder, stage, holdings }) => [
@@ -61,7 +63,14 @@ export const moveOperations = [
     name: 'reject-holding-transfer',
     summary: 'Refuse the transfer of one holding, and tell the customer why',
     thing: 'holding transfer',
-    fields: { reason: z.string().trim().min(1).max(300).describe('The customer reads this') },
+    fields: { reason },
     act: (ctx, input) => rejectTransfer(ctx, input).then(() => 'Refused. The customer has been told.'),
+  }),
+  decision({
+    name: 'reopen-holding-transfer',
+    summary: 'Undo a transfer that was completed in error, and leave it pending',
+    thing: 'holding transfer',
+    fields: { reason },
+    act: async (ctx, input) => `The transfer of ${unitsOf(await reopenTransfer(ctx, input))} is pending again.`,
   }),
 ];

@@ -11,6 +11,7 @@ import { arrivalRows, checkNotCredited, depositAddressOf, outcomeOf } from './co
 import { bookableParcels, changedMeanwhile } from './costs.js';
 import { checkNoActionDue, dueActionRows } from './followActions.js';
 import { checkCanSend } from './requestMove.js';
+import { walletRows, walletsOf } from './wallets.js';
 
 function checkCanProceed(book, move) {
   if (move.awaits_approval) throw new Refusal('awaits_approval', 'A second admin has not yet approved this');
@@ -42,12 +43,18 @@ export async function lodgeMove(ctx, { id, ...given }) {
   const seen = await withAccount(ctx.db.models.HoldingMove, id);
   await ctx.books.run({
     account: seen.account,
-    load: moveRows(seen),
+    load: [...moveRows(seen), ...walletRows(seen.account_id)],
     decide(book) {
       const move = book.get('holding_moves', seen);
       if (move.lodged_at || move.ended_at)
         throw new Refusal('already_decided', `This move has already ${move.ended_at ? 'ended' : 'been lodged'}`);
       checkCanProceed(book, move);
+      const { wallet } = move.counterparty;
+      if (wallet && walletsOf(book, { id: wallet.id }).length === 0)
+        throw new Refusal(
+          'wrong_state',
+          'A restore removed its address. Refuse it, unless the coins have already moved.',
+        );
       const lodged = book.update('holding_moves', move, {
         lodged_at: book.now,
         send_to: depositAddressOf(move, given),
@@ -58,7 +65,7 @@ export async function lodgeMove(ctx, { id, ...given }) {
   });
 }
 
-/** Gives a function from units to what they are worth as they move, which is the flow in the account's returns. */
+/** Gives a function from units to what they are worth as they move. */
 async function valuerOf({ prices }, { symbol, currency, multiplier }, givenPrice) {
   const price = (await prices.quotes([symbol])).get(symbol)?.last ?? givenPrice;
   if (!price) throw new Refusal('quote_stale', `${symbol} has no price, so give today's`, { field: 'price' });

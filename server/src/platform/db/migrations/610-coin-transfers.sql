@@ -18,7 +18,8 @@ CREATE TABLE wallets (
 CREATE INDEX ON wallets (account_id);
 
 ALTER TABLE holding_moves ADD send_to jsonb;
-ALTER TABLE holding_transfers ADD requested_qty numeric(28, 8), ADD network_fee numeric(28, 8), ADD tx_hash text;
+ALTER TABLE holding_transfers ADD requested_qty numeric(28, 8), ADD requested_parcels jsonb,
+  ADD network_fee numeric(28, 8), ADD tx_hash text;
 
 -- Activity lists these beside their transfers.
 CREATE INDEX ON ledger_entries (account_id, id) WHERE kind = 'network_fee';
