@@ -18,7 +18,7 @@ export function describeStop(stop, instrument, units = formatQty(stop.qty)) {
 }
 
 /** One sentence that says what is happening to a stop now. */
-export function describeStatus(stop, { session, halt, isFeedSilent, isOnHold }) {
+export function describeStatus(stop, { session, halt, isFeedSilent, isOnHold, isBlocked }) {
   if (stop.outcome) return stop.outcome;
   if (stop.state === 'triggered')
     return dec(stop.held).gt(0)
@@ -27,5 +27,8 @@ export function describeStatus(stop, { session, halt, isFeedSilent, isOnHold }) 
   if (isOnHold) return 'It cannot fire while we check our records after a fault.';
   if (halt) return `It cannot fire while trading in ${stop.symbol} is halted.`;
   if (!session.isOpen) return `It can next fire when regular hours start, on ${formatSydneyTime(session.opensAt)}.`;
-  return isFeedSilent ? 'It cannot fire while prices are delayed.' : 'Watching the price.';
+  if (isFeedSilent) return 'It cannot fire while prices are delayed.';
+  return isBlocked
+    ? `Its sale could trade with your open buy of ${stop.symbol}, so it waits until that fills or you cancel it.`
+    : 'Watching the price.';
 }

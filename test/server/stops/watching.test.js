@@ -9,7 +9,7 @@ import { presentStops } from '../../../server/src/trading/stops/presentStops.js'
 import { openBareServer } from '../../support/bareServer.js';
 import { seededRandom } from '../../support/seededRandom.js';
 
-const SYMBOLS = ['WALK', 'RUSH', 'RACE', 'FALL', 'HALT', 'KEEP', 'LOST'];
+const SYMBOLS = ['WALK', 'RUSH', 'RACE', 'FALL', 'HALT', 'KEEP', 'REST', 'LOST'];
 let server, ctx, host, investor;
 const staged = [];
 
@@ -140,6 +140,19 @@ async function runPast(symbol) {
   return id;
 }
 
+it('never frees the rest between the cancel and the next sale, and leaves out a late fill', async () => {
+  const id = await runPast('REST');
+  await step('send_to_us_broker');
+  staged.length = 0;
+  const [{ id: order_id }] = await salesOf(id);
+  const position = () => ctx.db.query("SELECT trim_scale(held_qty)::text AS held FROM positions WHERE symbol = 'REST'");
+  await host.onReports([{ kind: 'cancelled', order_id }]);
+  expect(await position()).toEqual([{ held: '10' }]);
+  await host.onReports([{ kind: 'fill', order_id, exec_id: 'E2', qty: '4', price: '90', cum_qty: '4' }]);
+  await exchangeMessages();
+  expect((await salesOf(id)).map(sale => `${dec(sale.qty)} ${sale.status}`)).toEqual(['10 cancelled', '6 working']);
+});
+
 it('keeps the rest set aside through a halt, and sends it afterwards', async () => {
   const id = await runPast('HALT');
   const halt = { scope: 'HALT', source: 'feed', reason: 'News' };
@@ -158,12 +171,15 @@ it('sends nothing more once the holder has cancelled the sale too', async () => 
   expect(await salesOf(id)).toMatchObject([{ status: 'cancelled', end_reason: 'You cancelled it.' }]);
 });
 
-it('waits after a restore, and does not fire one that operations mark as fired', async () => {
+it('waits after a restore, asks each holder once to check, and does not fire one that operations mark as fired', async () => {
   await quote('LOST', '100');
   const ids = [await arm('LOST', { stop_price: '95' }), await arm('LOST', { stop_price: '94' })];
   const operate = (name, input = {}) => ctx.operations.run(name, input, { actor: 'test' });
   await operate('hold-after-restore');
   await quote('LOST', '90');
+  await step('ask_about_restored_stops', 'ask_about_restored_stops');
+  const asked = await ctx.db.query("SELECT link FROM notifications WHERE kind = 'stop_restored' AND title ~ 'LOST'");
+  expect(asked).toHaveLength(2);
   expect((await readCheck(ctx, 'stops', { limit: 200 })).items.map(({ id }) => id).slice(-2)).toEqual(ids);
   await operate('mark-fired', { id: ids[0] });
   await operate('release-hold', { confirm: true });

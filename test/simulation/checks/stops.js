@@ -29,6 +29,7 @@ export async function checkStops(world) {
     const { isOpen, opensAt } = controls.calendar().sessionFor({ market: instrument.market }, now);
     const isQuoted = instrument.market === 'CRYPTO' || new Date(prices.latest(symbol).ts) >= opensAt;
     if (!isOpen || !isQuoted || stop.expires_at <= now) continue;
+    if (stop.blocked_at && (await db.models.Order.scope('open').count({ where: { symbol, side: 'buy' } }))) continue;
     const level = pct ? dec(high).times(dec(100).minus(pct)).div(100) : stop.stop_price;
     assert(price.gt(level) && !(target && price.gte(target)), `Stop ${id} did not fire at ${price}`);
   }

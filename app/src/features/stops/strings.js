@@ -117,6 +117,7 @@ export const strings = {
     split: 'Rescaled',
     reduced: 'Reduced',
     ending: 'A week left',
+    restored: 'Check this stop',
     triggered: 'Fired',
     waiting: 'Waiting',
     resent: 'Sent again',

@@ -137,11 +137,15 @@ export const orderRows = head => [
   ...(head.side === 'sell' ? positionRows(head.account_id, head.symbol) : []),
 ];
 
+/** What placed a sale may take its units back as it ends. */
+const sourceRows = (ctx, { side, source_id, account_id, symbol }) =>
+  side === 'buy' || source_id === null ? [] : ctx.hooks.setAsideRows(account_id, symbol).flat();
+
 /** A books command that runs `act` on an existing order and announces whatever it changed. `head` is as in that scope. */
 export const orderCommand = (ctx, head, act, { load = [], ...options } = {}) => ({
   account: accountOf(head),
   ...options,
-  load: [...orderRows(head), ...load],
+  load: [...orderRows(head), ...sourceRows(ctx, head), ...load],
   decide(book) {
     const order = new BookedOrder(ctx, book, head.id);
     const before = order.row;

@@ -78,7 +78,7 @@ const ORDER_COLUMNS = {
 };
 
 /** What it takes to run a command on an order. */
-const HEAD = ['id', 'account_id', 'user_id', 'symbol', 'side'];
+const HEAD = ['id', 'account_id', 'user_id', 'symbol', 'side', 'source_id'];
 
 const ORDER_SCOPES = {
   open: { where: { ended_at: null } },

@@ -1,9 +1,9 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { cancelForAction, followSplit, rescaleStops, stopsHolding, trimStops } from './followHolding.js';
-import { ageStops, markFired, stopRows } from './manageStops.js';
+import { ageStops, askAboutRestored, markFired, stopRows } from './manageStops.js';
 import { models } from './models.js';
 import { addStopRoutes } from './routes.js';
-import { tendSales } from './sell.js';
+import { keepRest, tendSales } from './sell.js';
 import { HELD_FOR_STOPS } from './sql.js';
 import { watchQuotes } from './watchQuotes.js';
 
@@ -21,10 +21,15 @@ function setup(ctx) {
   ctx.jobs.add({ name: 'reread_stops', everyMs: 15_000, isUpkeep: true, run: watcher.readAll });
   ctx.jobs.add({ name: TEND_JOB, everyMs: 1000, waitsAfterRestore: true, run: now => tendSales(ctx, now) });
   ctx.jobs.add({ name: 'age_stops', everyMs: MINUTE_MS, waitsAfterRestore: true, run: now => ageStops(ctx, now) });
+  ctx.jobs.add({ name: 'ask_about_restored_stops', everyMs: 1000, run: () => askAboutRestored(ctx) });
 
   ctx.hooks.on({
     heldAmountsSql: () => HELD_FOR_STOPS,
-    onOrderEnded: (book, order) => order.cancel_cause === 'stop_gap' && book.announce('wake_job', TEND_JOB),
+    onOrderEnded(book, order) {
+      if (order.cancel_cause !== 'stop_gap') return;
+      keepRest(ctx, book, order);
+      book.announce('wake_job', TEND_JOB);
+    },
     setAsideRows: stopRows,
     onHoldingSplit: (book, symbol, split) => rescaleStops(ctx, book, symbol, split),
     onUnitsShort: (book, symbol, cause) => trimStops(ctx, book, symbol, cause),

@@ -9,15 +9,15 @@ import { describeStop } from '#core/stops/words';
 import { positionRows, requested } from '#money/books';
 import { actOnEach, BookedStop, stopCommand } from './bookedStop.js';
 import { conditionsOf } from './sell.js';
-import { headsAgeing, headsOf, joinTrail } from './sql.js';
+import { headsAgeing, headsOf, headsRestored, joinTrail } from './sql.js';
 
 const MOST_PER_HOLDING = 50;
 const NOTICE_MS = 7 * DAY_MS;
-const AGEING_BATCH = 200;
+const BATCH = 200;
 
-/** Rows to load in order to find the stops that have units of `symbol`, or of anything, set aside. */
+/** Rows to load in order to find the stops that hold or are selling units of `symbol`, or of anything. */
 export const stopRows = (accountId, symbol) => [
-  { from: 'stops', by: { account_id: accountId, ...(symbol && { symbol }) }, where: 'held > 0' },
+  { from: 'stops', by: { account_id: accountId, ...(symbol && { symbol }) }, where: '(held > 0 OR is_selling)' },
 ];
 
 /** Gives a check, for use inside the books, that gives the fields of a stop which `user` arms now, or refuses. */
@@ -44,7 +44,12 @@ async function reviewerFor(ctx, user, symbol) {
     });
     if (refusal) throw refusal;
     checkWarnings(warnings);
-    const armed = { approved_by: user.id, armed_at: now, armed_price: quote.last };
+    const armed = {
+      approved_by: user.id,
+      armed_at: now,
+      armed_price: quote.last,
+      restore_number: ctx.restoreHold.hold()?.id ?? null,
+    };
     return { ...stop, ...armed, held: stop.qty, remind_at: new Date(stop.expires_at - NOTICE_MS) };
   };
 }
@@ -114,6 +119,20 @@ export async function markFired(ctx, id) {
   await ctx.books.run(stopCommand(ctx, found((await headsOf(ctx.db, [id]))[0], 'Stop'), end));
 }
 
+/** After a restore, only its holder knows whether a stop was since cancelled or changed. None fires during the hold. */
+export async function askAboutRestored(ctx) {
+  const hold = ctx.restoreHold.hold();
+  if (!hold) return 0;
+  return actOnEach(ctx, await headsRestored(ctx.db, hold.id, BATCH), stop => {
+    if (!stop.isArmed || stop.row.restore_number === hold.id) return false;
+    const message = `After a fault of ours, any recent change or cancel of this stop was lost. ${describeStop(stop.row, stop.instrument)} If you do not want that, cancel or change it now.`;
+    stop.write({ restore_number: hold.id });
+    stop.record('restored', message);
+    stop.notify('stop_restored', 'Check your stop', message);
+    return true;
+  });
+}
+
 function age(stop) {
   const { row, book } = stop;
   if (!stop.isArmed || (row.remind_at ?? row.expires_at) > book.now) return false;
@@ -129,4 +148,4 @@ function age(stop) {
 }
 
 /** Warns of a batch of the stops that have a week left, and ends those that have no time left. */
-export const ageStops = async (ctx, now) => actOnEach(ctx, await headsAgeing(ctx.db, now, AGEING_BATCH), age);
+export const ageStops = async (ctx, now) => actOnEach(ctx, await headsAgeing(ctx.db, now, BATCH), age);

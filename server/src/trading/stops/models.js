@@ -38,6 +38,8 @@ export const models = {
     order_id: idOf('Order'),
     is_selling: withDefault(BOOLEAN, false),
     resends: withDefault(INTEGER, 0),
+    blocked_at: INSTANT,
+    restore_number: BIGINT,
     outcome: TEXT,
     created_at: INSTANT,
     remind_at: INSTANT,

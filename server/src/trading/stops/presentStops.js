@@ -1,4 +1,4 @@
-import { atHigh } from '#core/stops/trigger';
+import { atHigh, levelReached } from '#core/stops/trigger';
 import { describeStatus } from '#core/stops/words';
 import { conditionsOf } from './sell.js';
 import { headsOf } from './sql.js';
@@ -11,15 +11,18 @@ export async function presentStops(ctx, account, rows) {
   return rows.map(row => {
     const instrument = ctx.instruments.get(row.symbol);
     const conditions = { ...conditionsOf(ctx, instrument, ctx.clock.now()), isOnHold: ctx.restoreHold.isHeld() };
+    const stop = atHigh(row, highs.get(row.id));
+    const quote = ctx.prices.latest(row.symbol);
+    const isBlocked = Boolean(row.blocked_at && quote && levelReached(stop, quote));
     return {
-      ...atHigh(row, highs.get(row.id)),
+      ...stop,
       name: instrument.name,
       market: instrument.market,
       class: instrument.class,
       currency: instrument.currency,
       is_paper: account.type === 'paper',
       held_qty: row.held,
-      status_note: describeStatus(row, conditions),
+      status_note: describeStatus(row, { ...conditions, isBlocked }),
     };
   });
 }

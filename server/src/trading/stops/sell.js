@@ -1,6 +1,7 @@
+import { DAY_MS } from '#core/calendar/dates';
 import { ratesAt } from '#core/fees/rates';
 import { formatPrice, formatQty } from '#core/format';
-import { dec, min, sum, sumOf } from '#core/money';
+import { dec, max, min, sum, sumOf } from '#core/money';
 import { ASKED_BY_OWNER, describeTraded } from '#core/orders/endings';
 import { quotedPrice, workingLimit } from '#core/orders/prices';
 import { isOpen } from '#core/orders/states';
@@ -8,7 +9,7 @@ import { Refusal } from '#core/refusal';
 import { canSellOn, fallenTo, levelReached, MOST_RESENDS, saleAt, stopSession } from '#core/stops/trigger';
 import { describeSalePrice, formatStopPrice } from '#core/stops/words';
 import { accountOf } from '#money/books';
-import { actOnEach } from './bookedStop.js';
+import { actOnEach, BookedStop } from './bookedStop.js';
 import { headsReached, headsToTend } from './sql.js';
 
 const BATCH = 250;
@@ -30,6 +31,15 @@ export function maySellOn(ctx, quote, now) {
 const maySellNow = (ctx, symbol, now) => maySellOn(ctx, ctx.prices.latest(symbol), now);
 const saleRows = (ctx, head) => ctx.orders.rowsFor(accountOf(head), [head.symbol], 'sell');
 
+/** The buy fills as the price falls to it, so waiting costs little, while ending would leave the units with no stop. */
+function waitForOwnBuy(stop, message) {
+  const { row, book } = stop;
+  if (row.blocked_at && book.now - row.blocked_at < DAY_MS) return;
+  stop.write({ blocked_at: book.now });
+  stop.record('waiting', message);
+  stop.notify('stop_waiting', 'Stop is waiting', message);
+}
+
 /** Passes the stop's units to a sale, priced from the latest bid. `why` opens its line on the timeline. */
 function placeSale(ctx, stop, sale, why) {
   const { book, row } = stop;
@@ -42,7 +52,12 @@ function placeSale(ctx, stop, sale, why) {
     return `${why} A sale of ${formatQty(order.qty)} ${row.symbol} was placed ${describeSalePrice(order.limit_price)}.`;
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
-    stop.fail(`${why} Its sale was refused, and these units have no stop. ${error.message}`);
+    if (error.code === 'self_trade') {
+      stop.write({ held: row.held });
+      waitForOwnBuy(stop, `${why} It cannot sell until an open buy has filled or ended. ${error.message}`);
+    } else {
+      stop.fail(`${why} Its sale was refused, and these units have no stop. ${error.message}`);
+    }
     return null;
   }
 }
@@ -61,12 +76,12 @@ function fire(ctx, stop, quote, seenAt) {
     stop.record('triggered', placed);
     stop.notify('stop_fired', level === 'stop' ? 'Stop fired' : 'Target reached', placed);
   }
-  return true;
+  return !stop.isArmed;
 }
 
 /** Fires every stop that was armed by `seenAt` and that `quote` has reached. */
-export async function fireReached(ctx, quote, seenAt) {
-  const reach = { symbol: quote.symbol, fallenTo: fallenTo(quote).toFixed(), bid: quote.bid, seenAt };
+export async function fireReached(ctx, quote, seenAt, tried = []) {
+  const reach = { symbol: quote.symbol, fallenTo: fallenTo(quote).toFixed(), bid: quote.bid, seenAt, tried };
   const heads = await headsReached(ctx.db, reach, BATCH);
   const fired = await actOnEach(
     ctx,
@@ -74,7 +89,9 @@ export async function fireReached(ctx, quote, seenAt) {
     stop => fire(ctx, stop, quote, seenAt),
     head => saleRows(ctx, head),
   );
-  if (fired > 0 && heads.length >= BATCH) await fireReached(ctx, quote, seenAt);
+  if (heads.length < BATCH || !maySellNow(ctx, quote.symbol, ctx.clock.now())) return;
+  // Those that stay armed must not fill every batch.
+  await fireReached(ctx, quote, seenAt, fired === heads.length ? tried : [...tried, ...heads.map(head => head.id)]);
 }
 
 function callBack(ctx, stop, sale) {
@@ -85,21 +102,36 @@ function callBack(ctx, stop, sale) {
   );
 }
 
-/** The rest stays set aside for as long as it cannot be sent, as in a halt. */
+const restOf = sale => dec(sale.qty).minus(sale.filled_qty);
+const ranPast = sale => `The price ran past ${formatPrice(workingLimit(sale))} before the sale had filled.`;
+
+/** Takes back the rest of a sale in the command that ends it, so that its units are never free before they are sent again. */
+export function keepRest(ctx, book, sale) {
+  const { account_id, symbol } = sale;
+  const [row] = book.find('stops', { account_id, symbol, order_id: sale.id, is_selling: true });
+  // A late fill or a correction ends a sale again.
+  if (!row || dec(row.held).gt(0) || sale.status !== 'cancelled') return;
+  const stop = new BookedStop(ctx, book, row);
+  stop.write({ held: max(min(restOf(sale), book.freeUnits(symbol)), 0).toFixed() });
+  if (!maySellNow(ctx, symbol, book.now))
+    stop.record('waiting', `${ranPast(sale)} The rest is sent again as soon as it can trade.`);
+}
+
+/** Says whether the stop has moved on. */
 function resend(ctx, stop, sale) {
   const { row, book, instrument } = stop;
-  const rest = min(dec(sale.qty).minus(sale.filled_qty), book.freeUnits(row.symbol));
-  const qty = dec(row.held).gt(0) ? dec(row.held) : rest;
-  const why = `The price ran past ${formatPrice(workingLimit(sale))} before the sale had filled.`;
-  if (qty.lte(0)) return stop.finish('ended', `${why} No units were left free to send again.`);
-  if (!maySellNow(ctx, row.symbol, book.now)) {
-    if (dec(row.held).eq(0)) stop.record('waiting', `${why} The rest is sent again as soon as it can trade.`);
-    return stop.write({ held: qty.toFixed() });
+  // A fill can be reported after the cancel. Since a split, though, the sale's figures are in other units.
+  const qty = row.armed_at >= sale.ended_at ? dec(row.held) : min(row.held, restOf(sale));
+  if (qty.lte(0)) {
+    stop.finish('ended', `${ranPast(sale)} No units were left to send again.`);
+    return true;
   }
-  const placed = placeSale(ctx, stop, saleAt('stop', { ...row, qty: qty.toFixed() }, instrument), why);
-  if (!placed) return;
+  if (!maySellNow(ctx, row.symbol, book.now)) return false;
+  const placed = placeSale(ctx, stop, saleAt('stop', { ...row, qty: qty.toFixed() }, instrument), ranPast(sale));
+  if (!placed) return !stop.row.is_selling;
   stop.write({ resends: row.resends + 1 });
   stop.record('resent', placed);
+  return true;
 }
 
 /** All of a stop's sales as one. */
@@ -123,8 +155,8 @@ function tend(ctx, stop, head) {
   if (!stop.row.is_selling || stop.row.order_id !== head.order_id) return false;
   const sale = stop.book.get('orders', { id: head.order_id });
   if (isOpen(sale) && sale.cancel_requested_at) return false;
+  if (sale.status === 'cancelled' && sale.cancel_cause === 'stop_gap') return resend(ctx, stop, sale);
   if (isOpen(sale)) callBack(ctx, stop, sale);
-  else if (sale.status === 'cancelled' && sale.cancel_cause === 'stop_gap') resend(ctx, stop, sale);
   else conclude(stop, sale);
   return true;
 }

@@ -26,21 +26,26 @@ const AGEING = `
   ORDER BY coalesce(remind_at, expires_at) LIMIT $2`;
 export const headsAgeing = (db, now, limit) => db.query(AGEING, [now, limit]);
 
+const RESTORED = `
+  SELECT ${HEAD_AND_HIGH} FROM stops WHERE state = 'armed' AND restore_number IS DISTINCT FROM $1 LIMIT $2`;
+export const headsRestored = (db, restoreNumber, limit) => db.query(RESTORED, [restoreNumber, limit]);
+
+const UNTRIED = 'armed_at <= $4 AND stops.id <> ALL($6::uuid[])';
 // OFFSET 0 keeps the planner on one index range for each trail that has been reached.
 const REACHED = `
   (SELECT ${HEAD}, NULL::numeric AS high FROM stops
-   WHERE symbol = $1 AND ${FIXED} AND stop_price >= $2::numeric AND armed_at <= $4 ORDER BY stop_price DESC LIMIT $5)
+   WHERE symbol = $1 AND ${FIXED} AND stop_price >= $2::numeric AND ${UNTRIED} ORDER BY stop_price DESC LIMIT $5)
   UNION ALL (
     SELECT reached.*, high FROM trail_highs trail, LATERAL (
       SELECT ${HEAD} FROM stops
-      WHERE ${FOLLOWS_TRAIL} AND trail_pct <= 100 - 100 * $2::numeric / high AND armed_at <= $4 OFFSET 0) reached
+      WHERE ${FOLLOWS_TRAIL} AND trail_pct <= 100 - 100 * $2::numeric / high AND ${UNTRIED} OFFSET 0) reached
     WHERE trail.symbol = $1 AND ${TIGHTEST_LEVEL} >= $2::numeric LIMIT $5)
   UNION ALL (
     SELECT ${HEAD_AND_HIGH} FROM stops
-    WHERE symbol = $1 AND state = 'armed' AND target_price <= $3::numeric AND armed_at <= $4
+    WHERE symbol = $1 AND state = 'armed' AND target_price <= $3::numeric AND ${UNTRIED}
     ORDER BY target_price LIMIT $5)`;
-export const headsReached = (db, { symbol, fallenTo, bid, seenAt }, limit) =>
-  db.query(REACHED, [symbol, fallenTo, bid, seenAt, limit]);
+export const headsReached = (db, { symbol, fallenTo, bid, seenAt, tried }, limit) =>
+  db.query(REACHED, [symbol, fallenTo, bid, seenAt, limit, tried]);
 
 // A sale has ended, or is resting above the price that `$1` gives for its symbol. Without one, the rest of it waits.
 const SALES_TO_TEND = `
@@ -49,7 +54,7 @@ const SALES_TO_TEND = `
   WHERE is_selling AND CASE
     WHEN orders.ended_at IS NOT NULL THEN stops.held = 0 OR price IS NOT NULL
     ELSE status <> 'submitted' AND cancel_requested_at IS NULL AND protection_price > price END
-  ORDER BY stops.seq LIMIT $2`;
+  ORDER BY blocked_at NULLS FIRST, stops.seq LIMIT $2`;
 export const headsToTend = (db, prices, limit) => db.query(SALES_TO_TEND, [JSON.stringify(prices), limit]);
 
 const levelsOf = symbols => `

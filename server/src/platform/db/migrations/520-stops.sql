@@ -22,6 +22,10 @@ CREATE TABLE stops (
   order_id uuid REFERENCES orders,
   is_selling boolean NOT NULL,
   resends integer NOT NULL,
+  -- When its holder was last told that an open buy of theirs keeps it from selling.
+  blocked_at timestamptz,
+  -- The latest restore after which its holder was asked to check it.
+  restore_number bigint,
   outcome text,
   created_at timestamptz NOT NULL,
   remind_at timestamptz,
