@@ -80,7 +80,10 @@ test('dragging an order proposes its change, and Cancel all ends the rest', asyn
   await expect(shownText(page, 'No orders match')).toBeVisible();
 });
 
-test('a sale offers a stop in its place, which is then dragged on the chart', async ({ page, signIn }) => {
+test('a sale offers a stop in its place, which is then dragged on the chart, and Back closes its form', async ({
+  page,
+  signIn,
+}) => {
   await signIn('/trade/VOO?side=sell', holder);
   await choose(page, 'Order type', 'Limit');
   await sizeField(page).fill('4');
@@ -101,6 +104,16 @@ test('a sale offers a stop in its place, which is then dragged on the chart', as
   await tab(page, 'Positions').click();
   await button(page, 'Protect VOO').click();
   await expect(sizeField(page)).toHaveValue('6');
+
+  await sizeField(page).fill('5');
+  await page.goBack();
+  await button(page, 'Keep editing').click();
+  await expect(page).toHaveURL(/panel=/);
+  await expect(sizeField(page)).toHaveValue('5');
+  await page.goBack();
+  await button(page, 'Discard').click();
+  await expect(confirmButton(page)).toBeVisible();
+  await expect(page.getByTestId('chart-area')).toBeVisible();
 });
 
 test('Home says each thing once, and a link marks its own section', async ({ page, signIn }) => {

@@ -1,24 +1,29 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useContext, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirm } from '../shared';
+import { DockContext, useConfirm } from '../shared';
 
 /** Asks before a screen with unsaved changes is closed. Call the function that it gives before leaving after a save. */
 export function useLeaveGuard(isDirty, wording = 'discard') {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const mayLeave = useRef(false);
+  const dock = useContext(DockContext);
+  const isSaved = useRef(false);
 
   useEffect(() => {
     if (!isDirty) return;
+    const ask = () => confirm({ ...t(wording, { returnObjects: true }), destructive: true });
+    if (dock) {
+      dock.setGuard({ mayLeave: async () => isSaved.current || ask() });
+      return () => dock.setGuard(null);
+    }
     return navigation.addListener('beforeRemove', async event => {
-      if (mayLeave.current) return;
+      if (isSaved.current) return;
       event.preventDefault();
-      const question = { ...t(wording, { returnObjects: true }), destructive: true };
-      if (await confirm(question)) navigation.dispatch(event.data.action);
+      if (await ask()) navigation.dispatch(event.data.action);
     });
-  }, [isDirty, wording, navigation, confirm, t]);
+  }, [isDirty, wording, dock, navigation, confirm, t]);
 
-  return useCallback(() => void (mayLeave.current = true), []);
+  return useCallback(() => void (isSaved.current = true), []);
 }

@@ -1,9 +1,23 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { useContext, useEffect, useLayoutEffect, useMemo } from 'react';
+import { useContext, useEffect, useLayoutEffect, useMemo, useState } from 'react';
 import { DockContext } from '../shared';
 import { dockInFront } from './navigate';
 import { dockingScreen, routeFor } from './routes';
 import { FramedScreen } from './ScreenFrame';
+
+/** A form with unsaved changes stays on show until its `mayLeave` agrees, however its panel was closed or replaced. */
+function useGuardedPanel() {
+  const navigation = useNavigation();
+  const { panel, symbol } = useRoute().params ?? {};
+  const [guard, setGuard] = useState(null);
+  const [shown, setShown] = useState({ panel, symbol });
+  const isLeaving = panel !== shown.panel;
+  if (isLeaving ? !guard : symbol !== shown.symbol) setShown({ panel, symbol });
+  useEffect(() => {
+    if (isLeaving) guard?.mayLeave().then(yes => (yes ? setGuard(null) : navigation.setParams(shown)));
+  }, [guard, isLeaving, navigation, shown]);
+  return [shown.panel, setGuard];
+}
 
 /**
  * Makes this screen a dock: while it is in front, a screen whose manifest says `docks` opens inside it, as its `panel`
@@ -12,14 +26,15 @@ import { FramedScreen } from './ScreenFrame';
 export function useDock() {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const { panel } = useRoute().params ?? {};
+  const [panel, setGuard] = useGuardedPanel();
   const dock = useMemo(
     () => ({
       open: (path, { symbol } = {}) => navigation.setParams({ panel: path, ...(symbol && { symbol }) }),
       close: () => navigation.setParams({ panel: undefined }),
       showSymbol: symbol => navigation.setParams({ symbol }),
+      setGuard,
     }),
-    [navigation],
+    [navigation, setGuard],
   );
   useLayoutEffect(() => {
     if (!isFocused) return;

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useIsDesktop } from '../theme';
+import { withPanelHistory } from './panelHistory';
 import { guestScreens, isOnRail, stackScreens } from './routes';
 import { ScreenFrame } from './ScreenFrame';
 import { TabBar } from './TabBar';
@@ -29,7 +30,13 @@ const listed = (Navigator, screens) =>
 
 function MainTabs() {
   return (
-    <Tabs.Navigator backBehavior="history" tabBar={tabBar} screenLayout={asTab} screenOptions={{ headerShown: false }}>
+    <Tabs.Navigator
+      backBehavior="history"
+      UNSTABLE_router={withPanelHistory}
+      tabBar={tabBar}
+      screenLayout={asTab}
+      screenOptions={{ headerShown: false }}
+    >
       {listed(Tabs, tabScreens())}
     </Tabs.Navigator>
   );

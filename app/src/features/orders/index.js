@@ -6,6 +6,7 @@ export { canChange, hasTraded, sourcePath, unfilled } from './figures';
 export { AllOrders, RecentOrders } from './OrderLists';
 export { orderEndpoint, useCancelOrder, useOrder, useOrders } from './queries';
 export { orderPlaced, showPlaced } from './showPlaced';
+export { typedPrice, useShowTypedPrice } from './typedPrice';
 
 export default {
   strings,

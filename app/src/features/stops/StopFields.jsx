@@ -2,6 +2,7 @@ import { formatQty } from '@brolga/core/format';
 import { dec, max, percentOf } from '@brolga/core/money';
 import { tickAt, tickDown } from '@brolga/core/orders/prices';
 import { qtyStep, sizeDown, takesFractions } from '@brolga/core/orders/sizes';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Checkbox, Chips, Segmented, Stack, StepperField } from '../../shared';
 import { space } from '../../theme';
@@ -25,7 +26,15 @@ export function StopFields({ form: { values, change, terms, facts, review, free 
   const { instrument, quote } = facts;
   const { currency } = instrument;
   const isFixed = values.kind === 'fixed';
-  const below = pct => shareOf(instrument, quote?.last, 100 - pct);
+  // The chosen distance stays marked while the price moves on.
+  const [picked, setPicked] = useState({});
+
+  function pickDistance(pct) {
+    if (!isFixed) return change({ trail_pct: pct });
+    const price = shareOf(instrument, quote?.last, 100 - pct);
+    setPicked({ [price]: pct });
+    change({ stop_price: price });
+  }
 
   const field = name => ({
     label: t(name, { currency }),
@@ -61,8 +70,8 @@ export function StopFields({ form: { values, change, terms, facts, review, free 
           outlined
           label={t('distance')}
           options={DISTANCES_PCT.map(value => ({ value, label: `−${value}%` }))}
-          value={isFixed ? DISTANCES_PCT.find(pct => quote && below(pct) === values.stop_price) : values.trail_pct}
-          onChange={pct => change(isFixed ? { stop_price: below(pct) } : { trail_pct: pct })}
+          value={isFixed ? picked[values.stop_price] : values.trail_pct}
+          onChange={pickDistance}
         />
       </Stack>
       <StepperField

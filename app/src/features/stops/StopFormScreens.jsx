@@ -8,6 +8,8 @@ import { STOP_ICON } from './parts';
 import { useStop } from './queries';
 import { StopForm } from './StopForm';
 
+const skeleton = <PageSkeleton padded />;
+
 function NothingToProtect({ instrument }) {
   const { t } = useTranslation('stops', { keyPrefix: 'form' });
   const { symbol } = instrument;
@@ -28,7 +30,7 @@ function LoadedForm({ account, symbol, ...form }) {
   const position = positions.data?.items.find(held => held.symbol === instrument.data?.symbol);
   const waitingFor = [instrument, rules].find(query => !query.data) ?? positions;
   return (
-    <QueryView query={waitingFor}>
+    <QueryView query={waitingFor} skeleton={skeleton}>
       {() =>
         position && canHaveStop(instrument.data) ? (
           <StopForm {...form} account={account} instrument={instrument.data} position={position} rules={rules.data} />
@@ -48,8 +50,8 @@ export function NewStopScreen({ route }) {
   const { account } = useCurrentAccount();
   useFollowSymbol(symbol);
   return (
-    <Screen title={t('form.new')} subtitle={subtitleOf(symbol, account)} width="narrow">
-      <WithAccount skeleton={<PageSkeleton />}>
+    <Screen title={t('form.new')} subtitle={subtitleOf(symbol, account)} width="narrow" scroll={false}>
+      <WithAccount>
         {() => (
           <LoadedForm
             key={`${symbol} ${qty} ${stop_price}`}
@@ -72,8 +74,8 @@ export function ChangeStopScreen({ route }) {
   useFollowSymbol(query.data?.symbol);
   const back = { title: t('form.back'), onPress: () => openPath(pathTo.stop(id), { replace: true }) };
   return (
-    <Screen title={t('form.change')} subtitle={subtitleOf(query.data?.symbol, account)} width="narrow">
-      <QueryView query={query} quiet>
+    <Screen title={t('form.change')} subtitle={subtitleOf(query.data?.symbol, account)} width="narrow" scroll={false}>
+      <QueryView query={query} skeleton={skeleton} quiet>
         {stop =>
           stop.state === 'armed' ? (
             account.state && <LoadedForm key={id} account={account} symbol={stop.symbol} original={stop} />

@@ -30,11 +30,13 @@ import { CancelStopButton, StopBadge, useLiveStop } from './parts';
 import { useStop } from './queries';
 
 const waiting = { icon: 'clock-outline', tone: 'gold' };
+const warning = { icon: 'alert-outline', tone: 'gold' };
 const over = { icon: 'close', tone: 'muted' };
 const MARKS = {
   changed: { icon: 'pencil-outline' },
   split: { icon: 'call-split' },
-  reduced: { icon: 'alert-outline', tone: 'gold' },
+  reduced: warning,
+  restored: warning,
   ending: waiting,
   waiting,
   triggered: { icon: 'flash-outline' },

@@ -33,6 +33,7 @@ export const summaryOf = (t, { trail_pct: pct, limit_price: limit, target_price:
 
 export function StopBadge({ stop }) {
   const { t } = useTranslation('stops');
+  if (stop.events.at(-1).kind === 'failed') return <Badge title={t('events.failed')} tone="loss" />;
   return <Badge title={t(`states.${stop.state}`)} tone={TONES[stop.state]} />;
 }
 

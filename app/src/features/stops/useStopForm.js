@@ -5,9 +5,10 @@ import { reviewStop } from '@brolga/core/stops/review';
 import { stopSession } from '@brolga/core/stops/trigger';
 import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
-import { useFeedStatus, useQuote } from '../../hooks';
+import { useFeedStatus, useLeaveGuard, useQuote } from '../../hooks';
 import { asTyped, readNumber } from '../../shared';
 import { isPaper, useFxRate } from '../accounts';
+import { useShowTypedPrice } from '../orders';
 import { showSaved } from '../requests';
 import { askingFor } from './actions';
 import { createStop, editStop } from './queries';
@@ -56,7 +57,8 @@ export function useStopForm({ account, instrument, position, rules, original, su
   const others = dec(position.held_qty).minus(original?.held_qty ?? 0);
   const free = max(dec(position.qty).minus(others), 0);
   const [initialValues] = useState(() => valuesOf(original ?? suggested, free));
-  const { values, setValues } = useFormik({ initialValues });
+  const { values, setValues, dirty } = useFormik({ initialValues });
+  const allowLeaving = useLeaveGuard(dirty);
   const [progress, setProgress] = useState({});
   // State would still be stale on the second of two quick taps.
   const isUnderWay = useRef(false);
@@ -76,6 +78,7 @@ export function useStopForm({ account, instrument, position, rules, original, su
   };
   const read = readValues(values, instrument);
   const review = reviewStop(read.terms, facts);
+  useShowTypedPrice(symbol, review.stop?.stop_price);
 
   function change(changes) {
     setValues({ ...values, ...changes });
@@ -91,7 +94,10 @@ export function useStopForm({ account, instrument, position, rules, original, su
       const saved = await (original
         ? editStop(original, read.terms, words)
         : createStop(account.id, { symbol, ...read.terms }, words));
-      if (saved) showSaved('stops', saved);
+      if (saved) {
+        allowLeaving();
+        showSaved('stops', saved);
+      }
       setProgress({});
     } catch (error) {
       setProgress({ error });

@@ -50,7 +50,7 @@ function TicketForm({ withQuote, replacesScreen, ...given }) {
   const { account, instrument, original } = given;
   const ticket = useTicket(given);
   const { request, review, facts } = ticket;
-  const placement = usePlacement(account, { replacesScreen });
+  const placement = usePlacement(account, { replacesScreen, isUnsaved: Boolean(original) && ticket.isDirty });
   const isOffline = useIsOffline();
   const doubtNotice = useDoubtNotice();
 

@@ -5,9 +5,8 @@ import { useIsOffline } from '../../hooks';
 import { lazyNamed, openPath, pathTo } from '../../navigation';
 import { itemsOf } from '../../shared';
 import { can, useCurrentAccount, usePositions } from '../accounts';
-import { canChange, unfilled, useOrders } from '../orders';
+import { canChange, typedPrice, unfilled, useOrders } from '../orders';
 import { moveStop, useArmedStops } from '../stops';
-import { typedLimit } from './typedLimit';
 
 const PriceLevels = lazyNamed(() => import('./PriceLevels'), 'PriceLevels');
 
@@ -39,10 +38,10 @@ function AccountLines({ account, instrument, ...chart }) {
   const orders = itemsOf(useOrders(account.id, 'open', { symbol }).data);
   const stops = itemsOf(useArmedStops(account.id, symbol).data);
   const position = itemsOf(usePositions(account.id).data).find(held => held.symbol === symbol);
-  const typed = useSyncExternalStore(typedLimit.subscribe, typedLimit.get);
+  const typed = useSyncExternalStore(typedPrice.subscribe, typedPrice.get);
   const isMovable = !useIsOffline() && can(account, 'trade');
-  const isTypedNew =
-    typed?.symbol === symbol && !orders.some(order => Number(order.limit_price) === Number(typed.price));
+  const placed = [...orders.map(order => order.limit_price), ...stops.map(stop => stop.stop_price)];
+  const isTypedNew = typed?.symbol === symbol && !placed.map(Number).includes(Number(typed.price));
   const levels = [
     ...orders.map(order => orderLevel(order, t)),
     ...stops.flatMap(stop => stopLevels(stop, t)),

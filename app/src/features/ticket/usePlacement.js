@@ -3,6 +3,7 @@ import { workingLimit } from '@brolga/core/orders/prices';
 import { describeOrder } from '@brolga/core/orders/progress';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLeaveGuard } from '../../hooks';
 import { formatMoment } from '../../shared';
 import { showPlaced } from '../orders';
 import { draftOrder, submitOrder } from './queries';
@@ -35,9 +36,10 @@ function wordsFor(draft, account, t) {
 }
 
 /** Takes a request through draft, warnings and approval. `draft` is the server's pricing while that is under way. */
-export function usePlacement(account, { replacesScreen }) {
+export function usePlacement(account, { replacesScreen, isUnsaved }) {
   const { t } = useTranslation('ticket');
   const acknowledge = useAcknowledgement(t('warnings.back'));
+  const allowLeaving = useLeaveGuard(isUnsaved);
   const [progress, setProgress] = useState({});
   // State would still be stale on the second of two quick taps.
   const isUnderWay = useRef(false);
@@ -50,7 +52,10 @@ export function usePlacement(account, { replacesScreen }) {
       const draft = await draftOrder(account, request);
       setProgress({ isBusy: true, draft });
       const order = await acknowledge(draft.warnings, codes => submitOrder(draft, codes, wordsFor(draft, account, t)));
-      if (order) showPlaced(order, { replace: replacesScreen });
+      if (order) {
+        allowLeaving();
+        showPlaced(order, { replace: replacesScreen });
+      }
       setProgress({});
     } catch (error) {
       setProgress({ error, refused: request });

@@ -9,10 +9,9 @@ import { useStore } from 'react-redux';
 import { useFeedStatus, useQuote } from '../../hooks';
 import { asTyped, readNumber } from '../../shared';
 import { useFxRate } from '../accounts';
-import { unfilled } from '../orders';
+import { unfilled, useShowTypedPrice } from '../orders';
 import { blankValues, readTicket, withChanges } from './readTicket';
 import { ticketKept } from './slice';
-import { useShowLimit } from './typedLimit';
 
 const valuesOf = (order, proposedLimit) => ({
   ...blankValues(order, order.side),
@@ -54,7 +53,7 @@ export function useTicket({ account, instrument, holdings, rules, side, onSideCh
       ? valuesOf(original, proposedLimit)
       : startingValues(store.getState().ticket, account.id, instrument, side),
   );
-  const { values, setValues } = useFormik({ initialValues });
+  const { values, setValues, dirty } = useFormik({ initialValues });
 
   useEffect(() => {
     if (!side) return;
@@ -65,7 +64,7 @@ export function useTicket({ account, instrument, holdings, rules, side, onSideCh
   const fxRate = useFxRate() ?? rules.fxRate;
   const { available, position } = meansOf(holdings, symbol, original);
   const read = readTicket(values, { instrument, available, fxRate }, t);
-  useShowLimit(read.request);
+  useShowTypedPrice(symbol, read.request.limit_price);
 
   function change(changes) {
     // The currency on show stays from the first touch, whatever cash arrives afterwards.
@@ -89,5 +88,14 @@ export function useTicket({ account, instrument, holdings, rules, side, onSideCh
     halt: findHalt(rules.halts, instrument),
     cash: available[read.request.pay_currency],
   };
-  return { ...read, values, change, available, facts, original, review: reviewOrder(read.request, facts) };
+  return {
+    ...read,
+    values,
+    isDirty: dirty,
+    change,
+    available,
+    facts,
+    original,
+    review: reviewOrder(read.request, facts),
+  };
 }
