@@ -113,6 +113,7 @@ test('a sale offers a stop in its place, which is then dragged on the chart, and
   await page.goBack();
   await button(page, 'Discard').click();
   await expect(confirmButton(page)).toBeVisible();
+  await expect(sizeField(page)).toHaveValue('');
   await expect(page.getByTestId('chart-area')).toBeVisible();
 });
 

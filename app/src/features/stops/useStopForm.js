@@ -7,8 +7,9 @@ import { useFormik } from 'formik';
 import { useRef, useState } from 'react';
 import { useFeedStatus, useLeaveGuard, useQuote } from '../../hooks';
 import { asTyped, readNumber } from '../../shared';
+import { store } from '../../store';
 import { isPaper, useFxRate } from '../accounts';
-import { useShowTypedPrice } from '../orders';
+import { orderPlaced, useShowTypedPrice } from '../orders';
 import { showSaved } from '../requests';
 import { askingFor } from './actions';
 import { createStop, editStop } from './queries';
@@ -97,6 +98,8 @@ export function useStopForm({ account, instrument, position, rules, original, su
       if (saved) {
         allowLeaving();
         showSaved('stops', saved);
+        // The sale that it took the place of must not wait on the ticket, one tap from selling.
+        if (!original) store.dispatch(orderPlaced());
       }
       setProgress({});
     } catch (error) {
