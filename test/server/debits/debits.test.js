@@ -1,6 +1,6 @@
 import fs from 'node:fs';
 import path from 'node:path';
-import { afterEach, describe, expect, it } from 'vitest';
+import { afterEach, describe, expect, it, vi } from 'vitest';
 import { addDays, formatDate } from '#core/calendar/dates';
 import { abaFile } from '#money/transfers';
 import { restoreBackup } from '../../../server/src/office/restore/backup.js';
@@ -82,6 +82,41 @@ describe('a direct debit', () => {
     expect((await ann.standing()).debits.map(debit => debit.run?.outcome)).toEqual([undefined, 'placed', 'placed']);
     expect(await ann.cash()).toBe('0.00');
     expect(await ann.notices()).not.toContain('plan_cash_short');
+  });
+
+  it('keeps its run waiting while the bank has it, even overnight', async () => {
+    const [ann, bob] = [await debtor(), await debtor()];
+    await ann.goTo(-2, '15:01');
+    // The sandbox's bank answers on the day after a debit's date.
+    const { DirectDebit } = brolga.ctx.db.models;
+    await DirectDebit.update(
+      { date: addDays(ann.plan.start_date, 1) },
+      { where: { plan_id: [ann.plan.id, bob.plan.id] } },
+    );
+    const outcomes = async person => (await itemsAt(person, `/plans/${person.plan.id}/runs`)).map(run => run.outcome);
+    for (const day of [0, 1]) {
+      await ann.goTo(day, '10:31');
+      expect(accepted(await ann.get(`/plans/${ann.plan.id}`)).waiting_for).toBe('debit');
+      expect(await outcomes(ann)).toEqual([]);
+    }
+    await operate('complete-debit', { id: (await ann.stored())[0].id });
+    await operate('dishonour-debit', { id: (await bob.stored())[0].id, reason: 'stopped' });
+    await brolga.settle();
+    expect([await outcomes(ann), await outcomes(bob)]).toEqual([['placed'], ['skipped']]);
+    expect(await ann.cash()).toBe('0.00');
+  });
+
+  it('that nobody sends lapses, with word to each customer and one exception', async () => {
+    const people = [await debtor(), await debtor()];
+    const [{ goTo, plan }] = people;
+    await goTo(-2, '09:01');
+    const run = vi.spyOn(brolga.ctx.operations, 'run').mockResolvedValue(undefined);
+    await goTo(0, '00:01');
+    run.mockRestore();
+    for (const person of people)
+      expect((await person.notices()).filter(kind => kind === 'debit_lapsed')).toHaveLength(1);
+    const raised = await brolga.ctx.db.models.Exception.findAll({ where: { kind: 'debits_lapsed' }, raw: true });
+    expect(raised).toMatchObject([{ message: expect.stringContaining(formatDate(plan.start_date)) }]);
   });
 
   it('cannot leave the account for three business days', async () => {
@@ -191,6 +226,7 @@ describe('a direct debit', () => {
     await dishonour('next');
     for (const day of [0, 7]) await ann.goTo(day);
     expect(await ann.statuses()).toEqual(['scheduled', 'paid', 'dishonoured']);
+    expect(await ann.notices()).not.toContain('plan_cash_arrived');
     expect((await dishonour('last')).message).toMatch(/owes AUD.100\.00/);
     expect(await ann.cash()).toBe('-100.00');
     expect((await ann.standing()).request.end_reason).toBe('dishonoured');

@@ -46,7 +46,11 @@ export function PlanBanners({ plan, account }) {
   return (
     <>
       {plan.waiting_for && (
-        <Banner icon="clock-outline" title={t(`waiting.${plan.waiting_for}`)} message={t('waiting.retries')} />
+        <Banner
+          icon="clock-outline"
+          title={t(`waiting.${plan.waiting_for}`)}
+          message={t(plan.waiting_for === 'debit' ? 'waiting.untilPaid' : 'waiting.retries')}
+        />
       )}
       {delisted.map(({ symbol }) => (
         <Banner

@@ -263,6 +263,8 @@ export const strings = {
     prices: "Today's run is waiting for live prices",
     broker: "Today's run is waiting for the broker",
     halt: "Today's run is waiting for trading to resume",
+    debit: 'This run is waiting for its direct debit',
+    untilPaid: 'It goes ahead when the money arrives from your bank.',
     retries: 'We keep trying until the market closes. No cash has been taken.',
   },
   delisted: {

@@ -45,6 +45,7 @@ export const debitsArea = {
     'jobs',
     'operations',
     'http',
+    'exceptions',
     'access',
     'approvals',
     'notifications',

@@ -19,6 +19,20 @@ export const outgrownNotice = request => ({
   link: pathTo.plan(request.plan_id),
 });
 
+export const lapsedNotice = debit => ({
+  kind: 'debit_lapsed',
+  title: `A direct debit of ${inAud(debit.amount)} was not drawn`,
+  body: `We did not send it to your bank in time. The run of ${formatDate(debit.run_date)} goes ahead only if the account has the cash. Later debits go on.`,
+  link: pathTo.plan(debit.plan_id),
+});
+
+/** One for each day's runs, however many customers it touched. */
+export const lapsedException = runDate => ({
+  kind: 'debits_lapsed',
+  key: `debits lapsed ${runDate}`,
+  message: `Direct debits for the runs of ${formatDate(runDate)} were not sent to the bank in time, and are not drawn. Their customers have been told.`,
+});
+
 export function whyDishonoured(reason) {
   const meaning = reason === 'refer_to_customer' ? ', which usually means too little money in the account' : '';
   return `Your bank dishonoured it: "${DISHONOURS[reason]}"${meaning}.`;

@@ -2,6 +2,7 @@ import { sydneyDate } from '#core/calendar/dates';
 import { debitClearsAt, hasTwoDishonoursInARow } from '#core/debits/timing';
 import { found, Refusal } from '#core/refusal';
 import { accountOf } from '#money/books';
+import { noteDebitAnswered } from '#products/plans';
 import { findBatch } from './batches.js';
 import { dishonourNotice, whyDishonoured } from './notices.js';
 import { endRequest, latestRestore, planCommand, reviewAll, reviewPlan, standingIn } from './review.js';
@@ -28,7 +29,9 @@ function credit(ctx, book, debit) {
   const { id, amount, bank_account_id } = debit;
   const clears_at = debitClearsAt(book.now, ctx.controls.calendar());
   ctx.transfers.addDeposit(book, { id, amount, currency: 'AUD', method: 'debit', bank_account_id, clears_at });
-  return book.update('direct_debits', debit, { status: 'paid', paid_at: book.now });
+  const paid = book.update('direct_debits', debit, { status: 'paid', paid_at: book.now });
+  if (paid.plan_id) noteDebitAnswered(book, paid);
+  return paid;
 }
 
 export const markPaid = (ctx, seen) =>
@@ -54,6 +57,7 @@ function dishonour(ctx, book, drawn, reason) {
   const { plan, request } = debit.plan_id ? standingIn(book, debit.plan_id) : {};
   ctx.notifications.write(book, dishonourNotice(debit, plan?.state === 'active' && plan.next_due === debit.due));
   ctx.accounts.announce(book);
+  if (plan) noteDebitAnswered(book, debit);
   if (request && hasTwoDishonoursInARow(book.find('direct_debits', { plan_id: plan.id, request_id: request.id })))
     endRequest(ctx, book, request, 'dishonoured');
   if (!debit.paid_at) return null;

@@ -2,9 +2,9 @@ import { hash } from 'node:crypto';
 import { endOfSydneyDay, sydneyDate } from '#core/calendar/dates';
 import { makeDebitReference } from '#core/debits/narratives';
 import { isWithin } from '#core/debits/terms';
-import { comingDebits, debitsDueBy } from '#core/debits/timing';
+import { bankingDay, comingDebits, debitsDueBy } from '#core/debits/timing';
 import { accountOf } from '#money/books';
-import { endedNotice, outgrownNotice } from './notices.js';
+import { endedNotice, lapsedException, lapsedNotice, outgrownNotice } from './notices.js';
 import { plansToReview } from './sql.js';
 
 export const REVIEW_JOB = 'review_debits';
@@ -92,12 +92,22 @@ function reviewRequest(ctx, book, standing, restore) {
     ctx.notifications.write(book, outgrownNotice(request));
 }
 
+/** The unsent debit that its plan still wants, if it is too late for the bank to draw it. */
+function lapsedDebit(ctx, book, { request, plan }) {
+  const [debit] = book.find('direct_debits', { plan_id: plan.id, status: 'due' });
+  const isWanted =
+    debit && request && book.account.state === 'active' && plan.state === 'active' && plan.skip_due !== debit.due;
+  return isWanted && debit.run_date <= bankingDay(book.now, ctx.controls.calendar()) ? debit : null;
+}
+
 /** Brings a plan's one unsent debit into line with the plan and its request as they stand. Gives that debit, if any. */
 export function reviewPlan(ctx, book, planId, restore) {
   const before = standingIn(book, planId);
   if (before.request) reviewRequest(ctx, book, before, restore);
 
   const standing = standingIn(book, planId);
+  const lapsed = lapsedDebit(ctx, book, standing);
+  if (lapsed) ctx.notifications.write(book, lapsedNotice(lapsed));
   const [next] = comingDebits(standing, book.now, ctx.controls.calendar(), 1);
   const isDue = next?.dueAt <= book.now;
   const checkAt = isDue ? endOfSydneyDay(sydneyDate(book.now)) : next?.dueAt;
@@ -121,9 +131,15 @@ export function reviewPlan(ctx, book, planId, restore) {
 export async function reviewDebits(ctx) {
   const restore = await latestRestore(ctx);
   const plans = await plansToReview(ctx.db, ctx.clock.now(), restore.id, BATCH);
-  await Promise.all(
-    plans.map(seen => ctx.books.run(planCommand(seen, book => reviewPlan(ctx, book, seen.plan_id, restore)))),
-  );
+  const review = seen =>
+    planCommand(seen, book => {
+      const lapsed = lapsedDebit(ctx, book, standingIn(book, seen.plan_id));
+      reviewPlan(ctx, book, seen.plan_id, restore);
+      // After a restore it is withheld instead.
+      return lapsed && !book.get('direct_debits', { id: lapsed.id }) ? [lapsed.run_date] : [];
+    });
+  const runDates = new Set((await Promise.all(plans.map(seen => ctx.books.run(review(seen))))).flat());
+  for (const date of runDates) await ctx.exceptions.raise(lapsedException(date));
   return plans.length;
 }
 

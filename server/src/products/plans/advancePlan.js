@@ -10,6 +10,8 @@ import { missedNotice, skippedNotice } from './runs/notices.js';
 import { placeRun } from './runs/placeRun.js';
 
 export const NOT_WAITING = { waiting_for: null, waiting_until: null };
+const AWAITING_DEBIT = 'cash debit';
+const LOOK_FOR_OTHER_CASH_MS = 15 * MINUTE_MS;
 
 const recordWithoutOrders = (book, plan, { due, date }, fields) =>
   book.insert('runs', {
@@ -68,9 +70,21 @@ function waitFor(ctx, book, plan, window, { market, outages }) {
   };
 }
 
+/** Has a run that waits for this direct debit tried at once. The plan must be loaded. */
+export function noteDebitAnswered(book, debit) {
+  const plan = book.get('plans', { id: debit.plan_id });
+  // Catching up on an earlier run with this money would leave its own run short.
+  if (plan.catch_up && debit.status === 'paid' && debit.due >= plan.next_due)
+    book.update('plans', plan, { catch_up: null });
+  if (plan.waiting_for === AWAITING_DEBIT) book.update('plans', plan, { check_at: book.now });
+}
+
 /** Places or skips a run whose window is open. Where it has to wait instead, gives the plan's changes. */
 function attempt(ctx, book, plan, { due, date }, window, facts) {
   const reason = reasonToSkip(ctx, book, plan, { due });
+  // Money that was drawn for this run must not be left idle, so this wait ends only with the plan's next run.
+  if (reason === 'insufficient_cash' && facts.debits.some(debit => debit.plan_id === plan.id && debit.due === due))
+    return { waiting_for: AWAITING_DEBIT, check_at: new Date(book.now.getTime() + LOOK_FOR_OTHER_CASH_MS) };
   if (reason) return skip(ctx, book, plan, { due, date }, reason, facts);
   const waiting = waitFor(ctx, book, plan, window, facts);
   if (waiting) return waiting;

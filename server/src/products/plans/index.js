@@ -23,7 +23,7 @@ import { noteEndedOrder, SETTLE_JOB, settleRuns } from './runs/settleRuns.js';
 import { RUN_JOB, STOPPED } from './savePlan.js';
 import { createSourceStore } from './sources.js';
 
-export { NOT_WAITING } from './advancePlan.js';
+export { NOT_WAITING, noteDebitAnswered } from './advancePlan.js';
 
 const CATCH_UP_JOB = 'offer_catch_ups';
 

@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { accountOf } from '#money/books';
 import { advancePlan } from './advancePlan.js';
+import { debitsFor } from './presentPlan.js';
 import { incomeForRuns, incomeRows } from './reinvestment/addToPlan.js';
 import { isRoomAsSeen, readCoinRules } from './runs/coinRules.js';
 import { isAsSeen, runRows } from './runs/placeRun.js';
@@ -43,11 +44,12 @@ export async function runDuePlans(ctx, outages, now) {
   const due = await duePlans(ctx.db, now, outages.ended(), BATCH);
   if (due.length === 0) return 0;
   const income = await incomeForRuns(ctx, due, now);
-  const valuation = await readValuation(ctx, due);
+  const debits = (await debitsFor(ctx, due)).filter(debit => debit.status === 'sent');
+  const facts = { ...(await readValuation(ctx, due)), outages, debits };
 
   const advance = seen =>
-    advanceAsSeen(ctx, seen, { ...valuation, outages, income: income.filter(use => use.plan_id === seen.id) }).catch(
-      error => setPlanAside(ctx, seen, error),
+    advanceAsSeen(ctx, seen, { ...facts, income: income.filter(use => use.plan_id === seen.id) }).catch(error =>
+      setPlanAside(ctx, seen, error),
     );
 
   const turns = new Map();

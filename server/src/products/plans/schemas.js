@@ -52,7 +52,7 @@ export const planSchema = z
     ...outlook,
     has_ended: z.boolean(),
     skip_next: z.boolean(),
-    waiting_for: z.enum(['prices', 'broker', 'halt']).nullable(),
+    waiting_for: z.enum(['prices', 'broker', 'halt', 'debit']).nullable(),
     can_catch_up: z.boolean(),
     carry: cash,
     income_waiting: z
