@@ -17,6 +17,7 @@ export const SLOTS = [
   'ticket.tabs', // instrument
   'orders.tabs', // account, brief
   'order.sections', // order
+  'stop.sections', // stop
   'transfer.sections', // transfer
   'move.sections', // move
   'plan.sections', // plan, account

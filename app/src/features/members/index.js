@@ -19,6 +19,7 @@ export default {
       { key: 'approvals', order: 5, component: lazyNamed(() => import('./prompts'), 'ApprovalPrompts') },
     ],
     'order.sections': [whoDidIt],
+    'stop.sections': [whoDidIt],
     'transfer.sections': [whoDidIt],
     'move.sections': [whoDidIt],
     'settings.rows': [

@@ -3,7 +3,7 @@ import { STOP_DAYS } from '@brolga/core/stops/terms';
 import { formatStopPrice } from '@brolga/core/stops/words';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { openPath, pathTo, useFollowAccount, useFollowSymbol } from '../../navigation';
+import { openPath, pathTo, Slot, useFollowAccount, useFollowSymbol } from '../../navigation';
 import {
   Button,
   formatExactMoment,
@@ -125,6 +125,7 @@ function StopStatus({ stop: read, mayTrade }) {
       <Standing stop={stop} />
       <Terms stop={stop} mayTrade={mayTrade} />
       {stop.state === 'armed' && <GapNotice limit={stop.limit_price} />}
+      <Slot name="stop.sections" stop={stop} />
       <StopTimeline events={stop.events} />
     </Stack>
   );
