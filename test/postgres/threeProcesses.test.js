@@ -1,9 +1,13 @@
 import fs from 'node:fs';
 import path from 'node:path';
 import { afterAll, beforeAll, expect, it } from 'vitest';
+import { createCalendar } from '#core/calendar/calendar';
+import { addDays } from '#core/calendar/dates';
+import { bankingDay } from '#core/debits/timing';
 import { accepted, createApiClient, createInvestorClient } from '../../dev/apiClient.js';
 import { assertBooksWhole, everyItemOf, everyOrderOf, keepOrdering, trade, within } from '../faults/orderLoad.js';
 import { armStops, assertFiredOnce, STOP_PRICES, STOPPED_COIN } from '../faults/stopLoad.js';
+import { DEBIT_SETTINGS } from '../server/plans/simulatedDebits.js';
 import { join } from '../support/members.js';
 import { freePort, startPostgres } from '../support/postgres.js';
 import { eventually, runCommand, startProcess } from '../support/processes.js';
@@ -20,6 +24,7 @@ const investorOn = (server, login = stage.logins[0]) => createInvestorClient(ser
 beforeAll(async () => {
   postgres = await startPostgres();
   stage = await prepareProduction({ investors: 5, postgresUrl: postgres.url });
+  Object.assign(stage.env, DEBIT_SETTINGS);
   stage.exchange.pin('BTC-USD', { bid: '100000', ask: '100000', last: '100000' });
   // One after another, so that the first holds every link.
   while (servers.length < 3)
@@ -85,6 +90,32 @@ it('holds halts and imports across processes', async () => {
   await expect
     .poll(() => onEach(async investor => (await investor.get('/instruments/ZZZZ.AX')).status), { timeout: 5000 })
     .toEqual([200, 200, 200]);
+});
+
+it('makes one debit for a run and puts it in one batch, whichever processes are asked', async () => {
+  const investor = investorOn(servers[0]);
+  const { approval } = investor;
+  const make = async (things, body) =>
+    accepted(await investor.post(`/accounts/${investor.account_id}/${things}`, { ...body, approval }));
+  const bank = await make('bank-accounts', {
+    currency: 'AUD',
+    holder_name: 'Ann Lee',
+    bank_code: '062-692',
+    number: '4321432',
+  });
+  await runCommand(['verify-bank-account', bank.id], stage.env);
+  const terms = { amount: '100', frequency: 'weekly' };
+  const start_date = addDays(bankingDay(new Date(), createCalendar()), 1);
+  const plan = await make('plans', { ...terms, legs: [{ symbol: 'VAS.AX', pct: '100' }], currency: 'AUD', start_date });
+
+  const request = { ...terms, bank_account_id: bank.id, approval };
+  await Promise.all(servers.map(server => investorOn(server).put(`/plans/${plan.id}/debit`, request).then(accepted)));
+  const batchings = await Promise.all([1, 2].map(() => runCommand(['batch-debits'], stage.env)));
+  expect(batchings.map(({ output }) => output).sort()).toEqual([
+    expect.stringMatching(/^Debit batch .* draws AUD.100\.00/),
+    expect.stringMatching(/^No direct debits are waiting/),
+  ]);
+  expect((await runCommand(['list-debits'], stage.env)).output.match(/BRDD/g)).toHaveLength(1);
 });
 
 it('holds sign-outs and guessing limits across processes', async () => {
