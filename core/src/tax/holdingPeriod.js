@@ -4,6 +4,8 @@ import { isForeignOn } from './taxpayer.js';
 
 export const DAYS_AT_RISK = 45;
 const SMALL_HOLDER_CREDITS = 5000;
+// Units that are given up in a takeover stop being at risk, even with rollover.
+const SALES = ['dispose', 'exchange'];
 
 /** Neither the day of purchase nor the day of sale counts. */
 const daysHeld = (from, until) => (Date.parse(sydneyDate(until)) - Date.parse(sydneyDate(from))) / DAY_MS - 1;
@@ -27,7 +29,8 @@ export function unitsSoldTooSoon(movements, cutOff) {
       const lot = lots.pop();
       const used = min(left, lot.qty);
       const hasEarned = lot.isBefore && !isBefore;
-      if (kind === 'dispose' && hasEarned && daysHeld(lot.acquired_at, at) < DAYS_AT_RISK) tooSoon = tooSoon.plus(used);
+      if (SALES.includes(kind) && hasEarned && daysHeld(lot.acquired_at, at) < DAYS_AT_RISK)
+        tooSoon = tooSoon.plus(used);
       if (used.lt(lot.qty)) lots.push({ ...lot, qty: lot.qty.minus(used) });
       left = left.minus(used);
     }

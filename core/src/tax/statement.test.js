@@ -91,6 +91,10 @@ describe('the 45-day rule', () => {
     ]);
   });
 
+  it('counts a takeover as a sale', () => {
+    expect(tooSoon(trade('2025-03-01', 100), { ...trade('2025-03-27', -100), kind: 'exchange' })).toBe(100);
+  });
+
   it('takes the latest units as sold first', () => {
     const held = [trade('2024-03-01', 1000), trade('2025-03-10', 400)];
     expect(tooSoon(...held, trade('2025-04-01', -500))).toBe(400);
