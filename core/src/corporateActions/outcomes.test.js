@@ -69,7 +69,7 @@ it('capital returned on shares sold before it was paid is all gain, and leaves t
   ann.sell('OLD', 40, '160', '2026-06-25');
   expect(ann.results()).toMatchObject([
     { cost_aud: '200.00', gain_aud: '-40.00' },
-    { gain_aud: '20.00', disposed_on: '2026-07-02', discountable: true },
+    { event: 'paid_after_sale', gain_aud: '20.00', disposed_on: '2026-07-02', discountable: true },
   ]);
   expect(ann.costs('OLD')).toEqual([['60', '270']]);
 });

@@ -90,16 +90,16 @@ export function assessExcesses(parcel, taxpayer) {
   const changes = changesOf(parcel, soldOn);
   const paidLater = parcel.cost_changes
     .filter(change => isPaidAfter(soldOn, change))
-    .map(({ on, amount }) => ({ on, amount: dec(amount).neg() }));
+    .map(({ on, amount }) => ({ on, amount: dec(amount).neg(), event: 'paid_after_sale' }));
   const index = createIndex(taxpayer.cpi);
   const { before, after } =
     changes.length > 0 && isIndexed(taxpayer, changes.at(-1).on)
       ? followThroughReset(parcel, boughtOn, changes, index)
       : { before: followCost(parcel.cost_aud, changes) };
 
-  return [...before.excesses, ...(after?.excesses ?? []), ...paidLater].map(({ on, amount }) => ({
+  return [...before.excesses, ...(after?.excesses ?? []), ...paidLater].map(({ on, amount, event = 'excess' }) => ({
     ...NOT_INDEXED,
-    ...{ event: 'excess', symbol: parcel.symbol, qty: parcel.qty, acquired_on: boughtOn, disposed_on: on },
+    ...{ event, symbol: parcel.symbol, qty: parcel.qty, acquired_on: boughtOn, disposed_on: on },
     ...{ cost_aud: '0', cost_change_aud: null, proceeds_aud: inCents(amount), gain_aud: inCents(amount) },
     discountable: getsDiscount(taxpayer, on) && !isIndexed(taxpayer, on) && isHeldForAYear(boughtOn, on),
     ...(isIndexed(taxpayer, on) && {

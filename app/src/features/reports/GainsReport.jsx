@@ -96,7 +96,7 @@ function DisposalRow({ disposal }) {
         />
         <Stat
           variant="label"
-          label={t(disposal.event === 'sale' ? 'sold' : 'excess', { date: formatDate(disposal.disposed_on) })}
+          label={t(disposal.event === 'sale' ? 'sold' : disposal.event, { date: formatDate(disposal.disposed_on) })}
           value={formatAmount(disposal.proceeds_aud)}
         />
       </StatRow>

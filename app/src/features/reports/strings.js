@@ -61,6 +61,7 @@ export const strings = {
     },
     unknown: 'Unknown',
     excess: 'Fall in cost below zero, {{date}}',
+    paid_after_sale: 'Capital paid after the sale, {{date}}',
     adjusted: 'The cost includes adjustments of {{amount}}.',
     deferred: 'Deferred part (worth {{value}} on 30 June 2027)',
     later: 'Later part (indexed cost {{cost}})',

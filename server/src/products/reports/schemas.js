@@ -49,8 +49,10 @@ const disposalSchema = z.object({
   acquired_on: date.nullable().describe('Null for units that were transferred in without a date'),
   disposed_on: date,
   event: z
-    .enum(['sale', 'excess'])
-    .describe("An excess is a gain from a fall in cost that is more than the parcel's cost"),
+    .enum(['sale', 'excess', 'paid_after_sale'])
+    .describe(
+      "An excess is a gain from a fall in cost that is more than the parcel's cost. Capital that is paid after the sale is all gain",
+    ),
   proceeds_aud: cash,
   ...fields(['cost_aud', 'gain_aud'], cash.nullable()),
   cost_change_aud: cash.nullable().describe('The adjustments that are in the cost'),

@@ -13,7 +13,8 @@ export const UNKNOWN = 'Unknown';
 export const exact = value => dec(value).toFixed();
 export const inCents = value => dec(value).toFixed(CASH_PLACES);
 export const dayFirst = date => date.split('-').reverse().join('/');
-const nameOfEvent = event => (event === 'excess' ? 'Cost below zero' : 'Sale');
+const EVENTS = { sale: 'Sale', excess: 'Cost below zero', paid_after_sale: 'Capital paid after sale' };
+const nameOfEvent = event => EVENTS[event];
 const yesOrNo = value => (value ? 'Yes' : 'No');
 const FORMATS = {
   text: { csv: String, pdf: String },
