@@ -1,4 +1,6 @@
+import { HOUR_MS } from '#core/calendar/dates';
 import { announceStatements, ANNOUNCING } from './announceStatements.js';
+import { askForResetPrices, checkResetPriceGiven } from './askForResetPrices.js';
 import { addAwaitedComponentsRoute } from './funds/awaitedComponents.js';
 import { bookFundCosts } from './funds/costChanges.js';
 import { addFundStatementRoutes } from './funds/routes.js';
@@ -33,12 +35,14 @@ function setup(ctx) {
     waitsAfterRestore: true,
     run: now => announceStatements(ctx, maker, now),
   });
+  ctx.jobs.add({ name: 'ask_for_reset_prices', everyMs: HOUR_MS, run: now => askForResetPrices(ctx, now) });
 
   for (const Model of [EarlierLoss, FundStatement, FinalStatement])
     ctx.access.addPersonalRows(Model, { exported: true, erased: true });
   for (const Model of [ReportLink, StatementCheck]) ctx.access.addPersonalRows(Model, { erased: true });
   ctx.hooks.on({
     beforeReadingCosts: async id => bookFundCosts(ctx, await ctx.db.models.Account.findByPk(id, { raw: true })),
+    beforeResolvingException: id => checkResetPriceGiven(ctx, id),
     onCorporateAction: action => followSymbolChange(ctx, action),
     onPasswordReset: user => links.revoke({ user_id: user.id }),
     async exportUser(user) {
@@ -69,6 +73,7 @@ export const reportsArea = {
     'jobs',
     'rateLimits',
     'http',
+    'exceptions',
     'links',
     'mail',
     'auth',

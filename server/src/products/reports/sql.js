@@ -1,5 +1,6 @@
 import { SYDNEY } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
+import { RESET_DAY } from '#core/tax/discount';
 import { CASH_WORDING } from '#core/transfers/cashWording';
 import { approverNameSql } from '#money/accounts';
 import { MOVEMENT_VALUE_AUD } from '#money/books';
@@ -224,3 +225,15 @@ const LINKS = `
   WHERE user_id = coalesce($1, user_id) AND account_id = coalesce($2, account_id)
   ORDER BY (revoked_at IS NULL AND expires_at > $3) DESC, created_at DESC LIMIT $4`;
 export const linksWithUse = (db, userId, accountId, now, limit) => db.query(LINKS, [userId, accountId, now, limit]);
+
+const FILE_END = 'SELECT as_of::text FROM daily_prices WHERE symbol = $1 AND date = $2';
+/** The last day in the file that gave the reset day's published close. */
+export const closeFileEnd = async (job, symbol) => (await job.query(FILE_END, [symbol, RESET_DAY]))[0]?.as_of;
+
+const ARRIVED_UNPRICED = `
+  SELECT DISTINCT movements.symbol FROM holding_transfers JOIN movements USING (id)
+  WHERE direction = 'in' AND at >= $1
+    AND NOT EXISTS (SELECT FROM closing_prices WHERE symbol = movements.symbol AND date = $2)
+    AND EXISTS (SELECT FROM jsonb_to_recordset(movements.parcels) parcel (acquired_at timestamptz) WHERE parcel.acquired_at < $1)`;
+/** What was bought elsewhere before the reset, came to Brolga after it, and has no stored price of that day. */
+export const arrivedUnpriced = (db, resetAt) => db.query(ARRIVED_UNPRICED, [resetAt, RESET_DAY]);

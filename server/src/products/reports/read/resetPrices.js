@@ -3,13 +3,20 @@ import { symbolBefore } from '#core/instruments/renames';
 import { currencyOfMarket, FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { convert, dec } from '#core/money';
 import { RESET_DAY } from '#core/tax/discount';
-import { splitsSince, symbolChangesSince } from '../sql.js';
+import { closeFileEnd, splitsSince, symbolChangesSince } from '../sql.js';
 import { readEvidence } from './evidence.js';
 
-const RESET_AT = endOfSydneyDay(RESET_DAY);
+export const RESET_AT = endOfSydneyDay(RESET_DAY);
+
+/** Nothing says which units a published close is in, if its file runs on past a split. */
+async function mayBeAdjusted(job, symbol, splits) {
+  if (splits.length === 0) return false;
+  const lastDay = await closeFileEnd(job, symbol);
+  return !lastDay || splits.some(split => split.effective_at < endOfSydneyDay(lastDay));
+}
 
 /** A unit's value in AUD as the reset day ended, and the `splits` since. The published close serves where none was stored. */
-async function readReset(job, current) {
+export async function readReset(job, current) {
   const symbol = symbolBefore((await symbolChangesSince(job, RESET_AT)).reverse(), current);
   const wanted = [
     { symbol: FX_SYMBOL, current_symbol: FX_SYMBOL },
@@ -18,8 +25,7 @@ async function readReset(job, current) {
   const evidence = await readEvidence(job, wanted, { date: RESET_DAY, until: RESET_AT, isFinal: true });
   const splits = await splitsSince(job, [symbol, current], RESET_AT);
   const [unit, fx] = [evidence.get(symbol), evidence.get(FX_SYMBOL)];
-  // After a split, nothing says which units a published close is in.
-  const price = unit.price ?? (splits.length === 0 ? unit.published_price : null);
+  const price = unit.price ?? ((await mayBeAdjusted(job, current, splits)) ? null : unit.published_price);
   const [currency, rate] = [currencyOfMarket(marketOf(symbol)), fx.price ?? fx.published_price];
   if (!price || (currency !== 'AUD' && !rate)) return { price: null, splits };
   return { price: convert(dec(price).times(unit.multiplier ?? 1), currency, 'AUD', rate), splits };

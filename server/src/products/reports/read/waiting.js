@@ -6,7 +6,8 @@ const WORDING = {
     `${symbol}'s tax components for its distribution with the ex-date ${formatDate(date)}`,
   payment: ({ symbol, date }) => `${symbol}'s distribution with the ex-date ${formatDate(date)}, which is not yet paid`,
   cost: ({ symbol }) => `What the ${symbol} units that were transferred in and sold cost you`,
-  reset: ({ symbol }) => `The value of ${symbol} at ${formatDate(RESET_DAY)}`,
+  reset: ({ symbol }) =>
+    `The closing price of ${symbol} on ${formatDate(RESET_DAY)}. We will add it from published prices, so you need do nothing`,
   cpi: ({ date }) => `The CPI for the quarter to ${formatDate(date)}. Until then the latest stands in`,
   rate: ({ date }) => `The exchange rate for the yield paid on ${formatDate(date)}`,
 };
