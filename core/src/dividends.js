@@ -1,5 +1,6 @@
 import { domicileOf } from './instruments/domicile.js';
 import { dec, percentOf, toCents, ZERO } from './money.js';
+import { isForeignOn } from './tax/taxpayer.js';
 import { australianTaxOn, usTaxOn } from './tax/withholding.js';
 import { inAud } from './valuation.js';
 
@@ -18,11 +19,12 @@ export function dividendFor({ amount, franked_pct, franking_credit, company_tax_
 function withholdingOn(unfranked, { withholding_pct }, domicile, holder) {
   if (withholding_pct !== undefined) return toCents(percentOf(unfranked, withholding_pct));
   if (domicile === 'US') return usTaxOn(unfranked, holder);
-  return domicile === 'AU' ? australianTaxOn(unfranked, holder) : ZERO;
+  const isForeign = isForeignOn(holder, holder.paidOn);
+  return domicile === 'AU' ? australianTaxOn(unfranked, { ...holder, isForeign }, 'unfranked') : ZERO;
 }
 
 /**
- * One holder's income from a dividend or distribution on these `terms`. The holder also has `hasTaxNumber`,
+ * One holder's income from a dividend or distribution on these `terms`. The holder also has `hasTaxNumber`, `residency`,
  * `usFormExpiresOn` and the day that they are `paidOn`. The franked part is never withheld from.
  */
 export function incomeFrom(terms, instrument, { qty, fxRate, ...holder }) {

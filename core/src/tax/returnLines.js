@@ -84,5 +84,6 @@ export const OUTSIDE_THE_RETURN = {
   'Not in the figures above': [
     [null, "Distributions waiting for the fund's tax components", 'unattributed'],
     [null, 'Franking credits that cannot be claimed', 'denied_credit'],
+    [null, 'Final tax withheld from a foreign resident', 'final_tax'],
   ],
 };

@@ -13,6 +13,8 @@ const asAnnounced = ({ gross_aud, franked_aud, franking_credit_aud }) => ({
 /** What one payment adds to each amount of a return. A credit that is denied is neither income nor an offset. */
 export function taxAmountsOf(payment) {
   const { kind, components, gross_aud: gross, withheld_aud: withheld, denied_credit = 0 } = payment;
+  if (payment.is_finally_taxed)
+    return { ...taxAmountsOf({ ...payment, is_finally_taxed: false, withheld_aud: 0 }), final_tax: withheld };
   if (kind === 'yield') return { interest: gross, interest_withheld: withheld };
   if (payment.is_foreign) return { foreign_income: gross, foreign_tax: withheld };
   if (kind === 'dividend') {

@@ -1,9 +1,10 @@
-import { percentOf, roundDown, toCents, ZERO } from '../money.js';
+import { dec, percentOf, roundDown, toCents, ZERO } from '../money.js';
 import { isEntity, usTaxFormExpiry } from '../onboarding/kinds.js';
 
 const US_TREATY_PCT = 15;
 const US_FULL_PCT = 30;
 export const NO_TAX_NUMBER_PCT = 47;
+export const FOREIGN_RESIDENT_PCT = { interest: 10, unfranked: 30 };
 
 /** The fields that pick out the application which holds an account's tax file status. */
 export const taxFormOf = account =>
@@ -12,9 +13,18 @@ export const taxFormOf = account =>
 /** Whether an application quotes a TFN, an ABN in its place, or an exemption. */
 export const quotesTaxNumber = details => ['tfn', 'abn', 'exempt'].includes(details?.tax_status);
 
-/** The tax office takes whole dollars only. */
-export const australianTaxOn = (amount, { hasTaxNumber }) =>
-  hasTaxNumber ? ZERO : roundDown(percentOf(amount, NO_TAX_NUMBER_PCT), 0);
+/** A foreign resident needs no TFN, and pays a final tax instead. For want of one, the tax office takes whole dollars only. */
+export function australianTaxOn(amount, { hasTaxNumber, isForeign }, income) {
+  if (isForeign) return toCents(percentOf(amount, FOREIGN_RESIDENT_PCT[income]));
+  return hasTaxNumber ? ZERO : roundDown(percentOf(amount, NO_TAX_NUMBER_PCT), 0);
+}
+
+/** Whether a foreign resident's payment lost that final tax, and not an amount that a return can claim back. */
+export function isFinallyTaxed({ kind, gross, franked_aud, withheld }) {
+  if (!(withheld > 0)) return false;
+  const income = kind === 'yield' ? 'interest' : 'unfranked';
+  return australianTaxOn(dec(gross).minus(franked_aud), { isForeign: true }, income).eq(withheld);
+}
 
 /** From the dates on which an account's W-8s were signed: when the last expires, and the gaps between them. */
 export function usFormCover(signings) {

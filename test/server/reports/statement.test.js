@@ -175,3 +175,44 @@ it("withholds 30% of a US fund's payment once the account's W-8 has expired", as
   expect((await statement(ann, 2028)).labels).toMatchObject({ '20E': '100.00', '20O': '15.00' });
   expect((await statement(fund, 2028)).labels).toMatchObject({ '11D1': '100.00', '13C1': '30.00' });
 });
+
+it("withholds a foreign resident's final tax, which is no TFN amount", async () => {
+  const abroad = await brolga.investor({ cash: { AUD: '100000' } });
+  await setTaxStatus(abroad, 'foreign_resident');
+  accepted(await abroad.patch(`/accounts/${abroad.account_id}`, { yield_enabled: true }));
+  await abroad.order({ symbol: 'CBA.AX', qty: '100' });
+  const dates = { ex_date: '2028-03-10', pay_date: '2028-03-13' };
+  await operate('dividend', { symbol: 'CBA.AX', amount: '1', franked_pct: '55', ...dates });
+  await brolga.setClock('2028-04-03T01:00:00Z');
+
+  const { labels, lines } = await statement(abroad, 2028);
+  expect(labels).toMatchObject({ '10M': '0.00', '11V': '0.00' });
+  expect(lines.find(({ name }) => name.startsWith('Final tax')).payments.map(({ amount }) => Number(amount))).toEqual([
+    13.5,
+    Math.round(labels['10L'] * 10) / 100,
+  ]);
+  const { ok, message } = await operate('audit', {});
+  expect(ok, message).toBe(true);
+});
+
+it('asks operations for the 30 June 2027 close of units that arrived later, which serves after a split too', async () => {
+  const symbol = 'LATE.AX';
+  await brolga.ctx.instruments.upsert([{ symbol, name: 'Late', class: 'share' }]);
+  await brolga.pin(symbol, '20');
+  const parcels = [{ acquired_on: '2020-01-02', qty: '100', cost_aud: '1000' }];
+  const request = { ...MOVE_IN, symbol, qty: '100', parcels, approval: mover.approval };
+  const moved = accepted(await mover.post(`/accounts/${mover.account_id}/holding-transfers`, request));
+  await operate('complete-holding-transfer', { id: moved.id });
+  await operate('split', { symbol, to: 2, from: 1 });
+  await brolga.pin(symbol, '10');
+  await mover.order({ symbol, side: 'sell', qty: '200' });
+  expect(await statement(mover, 2028)).toMatchObject({ waiting_for: [symbol], labels: { '18A': null } });
+
+  await brolga.ctx.jobs.step('ask_for_reset_prices');
+  const { id } = await brolga.ctx.db.models.Exception.findOne({ where: { kind: 'reset_price_missing' } });
+  const resolve = () => operate('resolve-exception', { id, note: 'Imported' });
+  await expect(resolve()).rejects.toThrow('LATE.AX,2027-06-30,PRICE');
+  await load('symbol,date,close\nLATE.AX,2027-06-30,19.50\n');
+  await resolve();
+  expect(await statement(mover, 2028)).toMatchObject({ waiting_for: [], labels: { '18A': '475.00' } });
+});

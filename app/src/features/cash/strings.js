@@ -4,7 +4,7 @@ export const strings = {
   amount: 'Amount',
   currency: 'Currency',
   everything: 'Everything',
-  includesYield: 'Includes {{earned}} of yield, which is paid now, less tax if you have given no TFN.',
+  includesYield: 'Includes {{earned}} of yield, which is paid now, less any tax that must be withheld.',
   tooMuch: 'The most you can use is {{most}}',
   availableIn: '{{currency}} available',
   availableAmount: '{{amount}} available',

@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { addDays, formatDate, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
 import { CURRENCIES } from '#core/money';
+import { isForeignResident } from '#core/tax/taxpayer';
 import { australianTaxOn, quotesTaxNumber, taxFormOf } from '#core/tax/withholding';
 import { payableYield } from '#core/transfers/cash';
 import { accrue } from '#core/yields/accrue';
@@ -15,10 +16,12 @@ export const yieldRows = ({ id, user_id }) => [
   { from: 'applications', by: { user_id, kind: 'identity' } },
 ];
 
-function taxOn(book, amount) {
-  const [application] = book.find('applications', taxFormOf(book.account));
-  return australianTaxOn(amount, { hasTaxNumber: quotesTaxNumber(application?.details) });
+function statusOf(book) {
+  const { details } = book.find('applications', taxFormOf(book.account))[0] ?? {};
+  return { hasTaxNumber: quotesTaxNumber(details), isForeign: isForeignResident(details) };
 }
+
+const taxOn = (book, amount) => australianTaxOn(amount, statusOf(book), 'interest');
 
 /** Notes the balance before each day's first change, so that a day that is accrued late earns on what it ended with. */
 export function noteOpening(book, currency) {
@@ -33,7 +36,7 @@ function pay(book, currency, { date, amount }, effectiveAt) {
   const withheld = {
     contra: 'tax_withheld',
     kind: 'tax_withheld',
-    description: 'Tax withheld from yield: no TFN given',
+    description: `Tax withheld from yield: ${statusOf(book).isForeign ? 'foreign resident' : 'no TFN given'}`,
   };
   book.post({ ...withheld, currency, amount: taxOn(book, amount).neg(), effectiveAt });
   book.annotateCash(currency, { paid_yield: amount.plus(book.cash(currency).paid_yield) });

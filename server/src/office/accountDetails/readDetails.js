@@ -32,7 +32,7 @@ export async function readDetails(ctx, account, user) {
     raw: true,
   });
   const entity = isEntity(account.type) ? record : null;
-  const { hasTaxNumber, usFormExpiresOn } = await ctx.onboarding.taxStatusOf(account);
+  const { hasTaxNumber, residency, usFormExpiresOn } = await ctx.onboarding.taxStatusOf(account);
   return {
     holder: await ctx.onboarding.holderName(account),
     application_id: isAdmin && record ? record.id : null,
@@ -42,6 +42,7 @@ export async function readDetails(ctx, account, user) {
     people: entity ? peopleOf(entity, await ctx.onboarding.identityOf(entity.user_id)) : [],
     documents: entity ? await documentsOf(ctx.db.models, entity, isAdmin) : [],
     has_tax_number: hasTaxNumber,
+    is_foreign_resident: residency.is_foreign,
     us_tax_expires_on: usFormExpiresOn,
     today: sydneyDate(ctx.clock.now()),
   };

@@ -31,6 +31,7 @@ const detailsSchema = z
       )
       .describe('Those that the user may read'),
     has_tax_number: z.boolean().describe('A TFN, an ABN in its place or an exemption is on record'),
+    is_foreign_resident: z.boolean(),
     us_tax_expires_on: date.nullable().describe("The W-8's last day"),
     today: date.describe('The date in Sydney'),
   })

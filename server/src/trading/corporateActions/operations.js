@@ -18,7 +18,7 @@ const dividendInput = z.object({
   withholding_pct: percent
     .optional()
     .describe(
-      'Withheld from the unfranked part (default: 15 for a US issuer; 47 for an Australian one without a TFN or ABN)',
+      'Withheld from the unfranked part (default: 15 for a US issuer; for an Australian one, 47 without a TFN or ABN and 30 for a foreign resident)',
     ),
   special: z.boolean().optional().describe('A second payment with the same ex-date'),
   confirm: z

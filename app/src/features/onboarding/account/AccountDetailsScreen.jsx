@@ -40,6 +40,7 @@ function UsTaxWarning({ account, details: { application_id: id, us_tax_expires_o
 function Facts({ account, details }) {
   const { t } = useTranslation('onboarding');
   const { us_tax_expires_on: expiresOn, today } = details;
+  const otherTaxStatus = details.is_foreign_resident ? 'foreign_resident' : 'not_provided';
   const facts = [
     [t('accountType.title'), t(`kinds.${account.type}`, { defaultValue: account.name })],
     [
@@ -49,7 +50,10 @@ function Facts({ account, details }) {
     [t('fields.address'), details.address],
     [t('fields.trustee_name'), details.trustee_name],
     [t('fields.trustee_acn'), details.trustee_acn && formatIdentifier(details.trustee_acn)],
-    [t('fields.tax_status'), t(details.has_tax_number ? 'account.hasTaxNumber' : 'choices.tax_status.not_provided')],
+    [
+      t('fields.tax_status'),
+      t(details.has_tax_number ? 'account.hasTaxNumber' : `choices.tax_status.${otherTaxStatus}`),
+    ],
     [
       t('declarations.usTax', { form: usTaxFormOf(account.type) }),
       expiresOn && t(today > expiresOn ? 'account.expiredOn' : 'account.validUntil', { date: formatDate(expiresOn) }),

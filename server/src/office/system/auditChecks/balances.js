@@ -1,8 +1,9 @@
-import { NO_TAX_NUMBER_PCT } from '#core/tax/withholding';
+import { FOREIGN_RESIDENT_PCT, NO_TAX_NUMBER_PCT } from '#core/tax/withholding';
 import { agree } from './agree.js';
 
 const IS_TAX_ON_YIELD = `contra = 'tax_withheld' AND EXISTS (
-  SELECT FROM ledger_entries paid WHERE contra = 'yield' AND trunc(amount * ${NO_TAX_NUMBER_PCT} / 100) = -ledger_entries.amount
+  SELECT FROM ledger_entries paid WHERE contra = 'yield'
+    AND -ledger_entries.amount IN (trunc(amount * ${NO_TAX_NUMBER_PCT} / 100), round(amount * ${FOREIGN_RESIDENT_PCT.interest} / 100, 2))
     AND (account_id, asset, effective_at) = (ledger_entries.account_id, ledger_entries.asset, ledger_entries.effective_at))`;
 
 const BALANCES = `

@@ -1,5 +1,7 @@
 import { sydneyDate } from '#core/calendar/dates';
 import { taxAmountsOf, totalOf } from '#core/tax/statement';
+import { isForeignOn } from '#core/tax/taxpayer';
+import { isFinallyTaxed } from '#core/tax/withholding';
 import { inAud } from '#core/valuation';
 import { yieldPayments } from '../sql.js';
 import { enteredStatements, readDividends, withDeniedCredits } from './dividends.js';
@@ -25,7 +27,10 @@ async function readPayments(job, period) {
       ...row,
       type: row.label ? `${TYPES[row.kind]} (${row.label})` : TYPES[row.kind],
       fx_rate: row.currency === 'AUD' ? null : row.fx_rate,
-      amounts: taxAmountsOf(row),
+      amounts: taxAmountsOf({
+        ...row,
+        is_finally_taxed: !row.is_foreign && isForeignOn(job.subject.taxpayer, row.date) && isFinallyTaxed(row),
+      }),
     }));
 }
 
@@ -38,7 +43,7 @@ export async function readIncome(job, period) {
     unfranked: totalOf(payments, 'unfranked', 'australian_income'),
     franking_credits: totalOf(payments, 'dividend_credit', 'franking_credit'),
     denied_credits: totalOf(payments, 'denied_credit'),
-    australian_tax_withheld: totalOf(payments, 'interest_withheld', 'dividend_withheld', 'fund_withheld'),
+    australian_tax_withheld: totalOf(payments, 'interest_withheld', 'dividend_withheld', 'fund_withheld', 'final_tax'),
     foreign: totalOf(payments, 'foreign_income'),
     foreign_tax_withheld: totalOf(payments, 'foreign_tax'),
     unattributed: totalOf(payments, 'unattributed'),
