@@ -7,7 +7,7 @@ import { checkBooks } from './checks/books.js';
 import { checkNoGain } from './checks/noGain.js';
 import { checkAgainstOutside } from './checks/outside.js';
 import { checkStops } from './checks/stops.js';
-import { clearBacklog, payDividend, splitSomething } from './issuers.js';
+import { clearBacklog, enterMistakes, payDividend, splitSomething } from './issuers.js';
 import { callBack } from './outside/cardScheme.js';
 import { loseAndRestore } from './restore.js';
 import { takeStep } from './steps/index.js';
@@ -87,7 +87,7 @@ async function catchUp(world) {
   await clearBacklog(world);
   const countUnapplied = () => world.ctx().db.models.CorporateAction.count({ where: { applied_at: null } });
   for (let tries = 1; (await countUnapplied()) > 0; tries += 1) {
-    assert(tries < MOST_TRIES, 'A split never applied');
+    assert(tries < MOST_TRIES, 'An action never applied');
     // A cancel that the venue refused is sent again a minute later.
     world.clock.advance(MINUTE_MS);
     await world.runJobs();
@@ -98,6 +98,16 @@ async function catchUp(world) {
     for (const charge of investor.card.charges.filter(each => !each.isReported)) await callBack(investor, charge);
   }
   await importStatements(world);
+}
+
+async function makeAndUndoMistakes(world) {
+  const reverse = await enterMistakes(world);
+  await catchUp(world);
+  await checkBooks(world);
+  await reverse();
+  await catchUp(world);
+  await checkAgainstOutside(world);
+  await checkBooks(world);
 }
 
 /**
@@ -128,6 +138,7 @@ export async function runEpisode({ seed, investors, rounds }) {
       await checkStops(world);
       await checkBooks(world);
     }
+    await makeAndUndoMistakes(world);
     for (const row of await world.ctx().db.query(HAPPENINGS)) world.count(row.what, row.count);
     return world.tally;
   } finally {

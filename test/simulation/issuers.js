@@ -54,7 +54,7 @@ export async function splitSomething(world, lastRoundAt) {
   }
 }
 
-/** A dividend that has gone ex already. Operations sometimes take its cents for dollars, and put that right later. */
+/** A dividend that has gone ex already, perhaps with capital. Operations sometimes take its cents for dollars, and put that right later. */
 export async function payDividend(world) {
   const { symbol, market, currency, date, firstDay, isPaidFor } = (await pickSecurity(world)) ?? {};
   const paidAt = symbol && instantAt(date, '00:00', MARKET_ZONES[market]);
@@ -62,21 +62,22 @@ export async function payDividend(world) {
   const amount = dec(world.quotes.get(symbol).bid).div(80).round(4);
   const terms = { symbol, ex_date: date, pay_date: date };
 
-  async function enter(more) {
+  async function enter(more, kind = 'dividend') {
     const { db } = world.ctx();
     world.registry.dividends.push({ symbol, currency, amount, firstDay });
-    const { id } = await world.operate('dividend', { ...terms, amount: amount.toFixed(), ...more });
+    const { id } = await world.operate(kind, { ...terms, amount: amount.toFixed(), ...more });
     for (const { fx_rate: rate } of await db.models.Income.findAll({
       where: { action_id: id, currency: 'USD' },
       limit: 1,
     }))
       assert(world.fxRateAt(paidAt).eq(rate), `A dividend of ${date} took the rate ${rate}`);
-    world.count('dividend');
+    world.count(kind);
   }
 
   if (world.random.chance(0.6)) {
     await enter();
     if (world.random.chance(0.3)) await enter({ special: true });
+    else await enter({}, 'capital-return');
     return;
   }
   const { id } = await world.operate('dividend', { ...terms, amount: amount.times(100).toFixed(), confirm: true });
@@ -92,4 +93,21 @@ export async function payDividend(world) {
 export async function clearBacklog(world) {
   for (const enter of world.backlog.values()) await enter();
   world.backlog.clear();
+}
+
+/** Enters actions that never happened, over whatever has been traded. Gives a function that reverses them. */
+export async function enterMistakes(world) {
+  const ratio = () => world.random.pick(RATIOS);
+  const mistakes = {
+    demerge: { symbol: 'BHP.AX', new_symbol: 'S32.AX', ...ratio(), cost_pct: '7.1' },
+    takeover: { symbol: 'AAPL', new_symbol: 'VOO', ...ratio(), cash: '3.33' },
+    'chain-split': { symbol: 'BTC-USD', new_symbol: 'BCH-USD', ...ratio(), abandoned: world.random.chance(0.5) },
+    airdrop: { symbol: 'ETH-USD', new_symbol: 'SHIB-USD', ...ratio() },
+  };
+  const ids = [];
+  for (const [name, input] of Object.entries(mistakes)) ids.push((await world.operate(name, input)).id);
+  return async () => {
+    for (const id of ids) await world.operate('reverse-action', { id, reason: 'It never happened' });
+    world.count('capital actions reversed');
+  };
 }

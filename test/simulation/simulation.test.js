@@ -28,6 +28,8 @@ it('keeps the books right through random orders, stops, transfers, plans, unruly
     'split',
     'split entered late',
     'dividend reversed',
+    'capital-return',
+    'capital actions reversed',
     'restart',
     'restore: payment marked',
   ];
