@@ -1,4 +1,4 @@
-import { afterAll, afterEach, beforeAll, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, expect, it, vi } from 'vitest';
 import { dec, max } from '#core/money';
 import { acquire, acquisitionRows } from '#money/books';
 import { readCheck } from '../../../server/src/office/restore/checks.js';
@@ -9,7 +9,7 @@ import { presentStops } from '../../../server/src/trading/stops/presentStops.js'
 import { openBareServer } from '../../support/bareServer.js';
 import { seededRandom } from '../../support/seededRandom.js';
 
-const SYMBOLS = ['WALK', 'RUSH', 'RACE', 'FALL', 'HALT', 'KEEP', 'REST', 'LOST'];
+const SYMBOLS = ['WALK', 'RUSH', 'RACE', 'FALL', 'HALT', 'KEEP', 'REST', 'SLOW', 'LOST'];
 let server, ctx, host, investor;
 const staged = [];
 
@@ -169,6 +169,19 @@ it('sends nothing more once the holder has cancelled the sale too', async () => 
   await ctx.orders.cancel(await salesOf(id), 'user');
   await exchangeMessages();
   expect(await salesOf(id)).toMatchObject([{ status: 'cancelled', end_reason: 'You cancelled it.' }]);
+});
+
+it('rescales a price once when a split waits for a cancel, even with no candles to go by', async () => {
+  await runPast('SLOW');
+  const id = await arm('SLOW', { trail_pct: '5' });
+  await ctx.operations.run('split', { symbol: 'SLOW', from: 1, to: 2 }, { actor: 'test' });
+  await quote('SLOW', '41');
+  const heard = vi.spyOn(ctx.prices, 'heardHours').mockResolvedValue([]);
+  await exchangeMessages();
+  await step('corporate_actions', 'check_stops');
+  heard.mockRestore();
+  expect(ctx.prices.latest('SLOW').last).toBe('41');
+  expect(await read({ id })).toMatchObject([{ state: 'armed', held: '20.00000000' }]);
 });
 
 it('waits after a restore, asks each holder once to check, and does not fire one that operations mark as fired', async () => {

@@ -59,10 +59,11 @@ async function applyToHoldings(ctx, due) {
   // If another process has just finished the action, these are new orders.
   if ((await ctx.db.models.CorporateAction.findByPk(id)).applied_at) return true;
   await ctx.orders.cancel(outdated, kind);
-  if (!prices || (await openOrders()).length > 0 || (await isHeldForExercise(ctx.db, symbol))) return false;
-
-  // The price of a fraction is fixed once, so that every holder gets the same.
+  if (!prices) return false;
+  // Fixed before any wait: every holder's fraction gets the same price, and it tells whether later quotes are in new units.
   const action = isSplit ? await addMissingTerms(ctx.db, id, { price: prices.priceThen }) : due;
+  if ((await openOrders()).length > 0 || (await isHeldForExercise(ctx.db, symbol))) return false;
+
   const change = {
     ...{ id, kind, symbol, date, new_symbol: terms.new_symbol, is_retirement: terms.is_retirement },
     ends_listing: kind === 'delisting' || ENDING_KINDS.includes(kind),
