@@ -250,6 +250,15 @@ describe('a completed transfer', () => {
     expect((await ann.read('/activity')).items[0].description).toBe('Reversed: Transferred in 10 AAPL');
   });
 
+  it('cannot be undone into a closed account', async () => {
+    const sam = await customer(undefined, { account_type: 'smsf' });
+    await arrive(sam);
+    const left = accepted(await ask(sam, 'out'));
+    await complete(left);
+    accepted(await sam.post(`/accounts/${sam.account_id}/closure`, { approval: sam.approval }));
+    await expect(reopen(left)).rejects.toThrow('has since been closed');
+  });
+
   it("counts in returns at its day's value, wherever the price and rate then go", async () => {
     const ann = await customer();
     const pin = async (price, rate) => {

@@ -21,6 +21,7 @@ const NO_OUTCOME = {
 /** Payments are restated, but after any other action the transfer would name units that no longer exist. */
 function checkCanReopen(book, { status, direction, symbol, qty, ended_at: endedAt }) {
   if (status !== 'done') throw new Refusal('wrong_state', `This transfer is ${status}, so there is nothing to undo`);
+  if (book.account.state === 'closed') throw new Refusal('too_late', 'The account has since been closed');
   const hasFallenDue = action => !action.reversed_at && action.due_at <= book.now;
   const since = book
     .find('corporate_actions', { symbol })
