@@ -5,7 +5,7 @@ import { upcomingRuns } from '#core/plans/timetable';
 import { found } from '#core/refusal';
 import { answerTime, openDirectEntry, sendingTime } from '../bank/directEntry.js';
 
-const WHICH = { next: 'The next debit, before it is paid', last: 'The last debit that was paid' };
+const WHICH = { next: 'The next one', last: 'The last one paid' };
 
 const dishonourRequest = z.object({
   which: z.enum(Object.keys(WHICH)).default('next'),

@@ -16,7 +16,7 @@ export const choosing = {
     chart: 'The same payments against what they would have been worth',
     paidIn: 'Paid in',
     value: 'Worth after fees',
-    fees: 'Fees',
+    fees: 'Trading fees',
     span: '{{count}} payments, from {{from}} to {{to}}.',
     shorter: 'That is as far back as prices are known for all of the mix.',
     counts:

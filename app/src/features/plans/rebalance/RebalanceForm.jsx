@@ -82,6 +82,19 @@ function Preview({ kind, account, preview, form }) {
             {...fieldProps(form, 'sells_removed')}
           />
         )}
+        {isChanging && <CostOfSelling preview={preview} account={account} />}
+        {preview.sales
+          .filter(sale => sale.held_a_year_on)
+          .map(({ symbol, held_a_year_on: date }) => (
+            <Banner
+              key={symbol}
+              icon="calendar-clock-outline"
+              message={t('rebalance.selling.nearlyAYear', { symbol, date: formatDate(date) })}
+            />
+          ))}
+        {!isEmpty && preview.without_selling && <WithoutSelling kind={kind} outlook={preview.without_selling} />}
+      </>
+      <>
         <Trades
           rebalance={preview}
           trailing={t('preview.atTodaysPrices')}
@@ -94,19 +107,6 @@ function Preview({ kind, account, preview, form }) {
             {t('rebalance.how')}
           </Text>
         )}
-      </>
-      <>
-        {isChanging && <CostOfSelling preview={preview} account={account} />}
-        {preview.sales
-          .filter(sale => sale.held_a_year_on)
-          .map(({ symbol, held_a_year_on: date }) => (
-            <Banner
-              key={symbol}
-              icon="calendar-clock-outline"
-              message={t('rebalance.selling.nearlyAYear', { symbol, date: formatDate(date) })}
-            />
-          ))}
-        {!isEmpty && preview.without_selling && <WithoutSelling kind={kind} outlook={preview.without_selling} />}
         <RebalanceSums rebalance={preview} />
         <AdviceNotice />
       </>

@@ -20,7 +20,7 @@ export function Trades({ rebalance, describe, trailing, mask = String }) {
           leading={<InstrumentAvatar symbol={trade.symbol} />}
           title={trade.symbol}
           subtitle={describe(trade)}
-          value={mask(formatMoney(trade.cost, trade.currency))}
+          value={dec(trade.cost).gt(0) ? mask(formatMoney(trade.cost, trade.currency)) : undefined}
           valueHint={dec(trade.fees).gt(0) ? t('fees', { fees: mask(formatAmount(trade.fees)) }) : undefined}
           onPress={trade.order ? () => openPath(pathTo.order(trade.order.id)) : undefined}
         />
@@ -72,8 +72,9 @@ function CurrencySums({ sums, mask }) {
   );
 }
 
-/** Where every cent goes. In each currency, the rows add up to what came in. */
+/** Where every cent goes, starting in the currency that is converted. In each currency, the rows add up to what came in. */
 export const RebalanceSums = ({ rebalance, mask = String }) =>
   rebalance.sums
     .filter(sums => Number(sums.sold) > 0 || Number(sums.converted) > 0 || Number(sums.returned) < 0)
+    .sort((a, b) => dec(a.converted).cmp(b.converted))
     .map(sums => <CurrencySums key={sums.currency} sums={sums} mask={mask} />);

@@ -28,7 +28,7 @@ export const rebalance = {
     unknown: 'Not known',
     beforeDiscount: 'Estimated, before any discount',
     method:
-      'Only units that it bought are counted and sold. For tax, the sales use this account’s {{parcels}} parcels first, however they were bought.',
+      'Only units bought through this mix are sold. For tax, the sales use this account’s {{parcels}} parcels first, however they were bought.',
     parcels: { fifo: 'oldest', lifo: 'newest', highest_cost: 'dearest' },
     nearlyAYear:
       'Some of the {{symbol}} to be sold will have been held for a year on {{date}}, which may lower the tax.',
