@@ -38,6 +38,9 @@ const cellsOf = (row, columns, medium) =>
     return value === '' || value === MISSING || value === UNKNOWN ? value : FORMATS[format][medium](value);
   });
 
+const totalCells = (total, columns) =>
+  columns.flatMap(column => (column.key in total ? cellsOf(total, [column], 'pdf') : ''));
+
 /** Takes a table's rows a page at a time. All go into its CSV, and only as many as a screen or PDF shows stay in memory. */
 export function createListing({ title, columns }, { withCsv }) {
   const rows = [];
@@ -68,7 +71,7 @@ export function createListing({ title, columns }, { withCsv }) {
         title,
         columns: printed.map(column => ({ ...column, align: FORMATS[column.format].align })),
         rows: rows.map(row => cellsOf(row, printed, 'pdf')),
-        total: total && ['Total', ...cellsOf(total, printed.slice(1), 'pdf')],
+        total: total && ['Total', ...totalCells(total, printed.slice(1))],
       };
     },
   };
