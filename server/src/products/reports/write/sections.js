@@ -91,7 +91,7 @@ export const gainsSection = (gains, { account }) => ({
     gains.disposals.toBlock({
       empty: 'Nothing was sold in this year.',
       total: {
-        proceeds_aud: gains.proceeds,
+        ...{ proceeds_aud: gains.proceeds, cost_aud: null, gain_aud: null },
         ...(gains.is_known && {
           cost_aud: gains.cost,
           gain_aud: gains.gains.minus(gains.fund_gains).minus(gains.losses),
