@@ -44,7 +44,10 @@ it('transfers follow a new symbol, and their costs can still be corrected', asyn
   const { receiver, sender, arriving, leaving } = await underWay('BBB.AX');
   await desk.operate('change-symbol', { symbol: 'BBB.AX', new_symbol: 'NEW.AX' });
   for (const id of [arriving, leaving]) await complete(id);
+  const unsure = await desk.investor();
+  await complete(await ask(unsure, 'in', 'NEW.AX', '10'));
   await desk.operate('change-symbol', { symbol: 'NEW.AX', new_symbol: 'NWR.AX' });
+  expect(await desk.parcels(unsure)).toMatchObject([{ symbol: 'NWR.AX', cost_aud: null }]);
   await giveCosts(desk.ctx(), await read(arriving), { parcels: bought('10', '70') }, callerOf(receiver));
   expect(await desk.parcels(receiver)).toMatchObject([{ symbol: 'NWR.AX', cost_aud: '70.00' }]);
   expect(await desk.held(sender)).toEqual([1]);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { dec, max, sum, sumOf, toCents } from '#core/money';
+import { dec, max, sum, sumIfKnown, sumOf, toCents } from '#core/money';
 import { applyMovement, pickParcels, replayMovements, rescaleQty, unitsMoved } from '#core/parcels/holding';
 import { ROWS } from './book.js';
 
@@ -224,7 +224,7 @@ export function rename(book, symbol, newSymbol, entry) {
       book[ROWS].update(table, row, { symbol: newSymbol, seq: to.last_seq + row.seq });
   }
   for (const row of allOf(book, 'disposals', symbol)) book[ROWS].update('disposals', row, { symbol: newSymbol });
-  const joined = field => sumOf([from, to], field).toFixed();
+  const joined = field => sumIfKnown([from[field], to[field]])?.toFixed() ?? null;
   book.postUnits(symbol, { qty: '0', cost: '0', last_seq: 0 }, entry);
   book.postUnits(newSymbol, { qty: joined('qty'), cost: joined('cost'), last_seq: from.last_seq + to.last_seq }, entry);
 }
