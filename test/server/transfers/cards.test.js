@@ -156,7 +156,7 @@ describe('an uncleared deposit', () => {
     const withdraw = await ann.verifiedBank(AUD_BANK);
     await pay(ann, '1000');
     expect((await withdraw({ amount: '500.01' })).message).toMatch(
-      /up to AUD 500.00. Another AUD 1,000.00 waits for card/,
+      /up to AUD 500.00. Another AUD 1,000.00 waits for recent deposits to clear/,
     );
     const replies = await Promise.all([1, 2, 3].map(() => withdraw({ amount: '500' })));
     expect(replies.filter(reply => reply.id)).toHaveLength(1);
