@@ -2,6 +2,7 @@ import fs from 'node:fs';
 import { createApplicant } from '../../dev/onboarding/applicant.js';
 import { PEOPLE } from '../../dev/onboarding/forms.js';
 import { acquireBelongings } from '../support/belongings.js';
+import { payer } from '../support/debits.js';
 import { mailedCode } from '../support/mailedCode.js';
 import { openConsole, signedInReviewer } from '../support/reviewer.js';
 import { accepted } from '../support/sandbox.js';
@@ -120,7 +121,7 @@ function consolePaths(ids) {
     .flatMap(({ name }) => [
       ...fs.readFileSync(new URL(`${name}/index.js`, features), 'utf8').matchAll(/path: '(.+?)'/g),
     ])
-    .map(([, path]) => `/console${path.replace(/(\w+)\/:id/, (_, thing) => `${thing}/${ids[thing]}`)}`);
+    .map(([, path]) => `/console${path.replace(/([\w-]+)\/:id/, (_, thing) => `${thing}/${ids[thing]}`)}`);
 }
 
 test('every console page is accessible, fits the window and has all its words, in both themes', async ({
@@ -142,6 +143,13 @@ test('every console page is accessible, fits the window and has all its words, i
   const withdrawal = { bank_account_id: bankAccount, amount: '100', approval: ann.approval };
   accepted(await ann.post(`/accounts/${ann.account_id}/withdrawals`, withdrawal));
   const batch = accepted(await reviewer.run('batch-payments', { currency: 'AUD' }));
+  accepted(await (await payer(brolga)).approve());
+  await brolga.settle();
+  const debits = accepted(await reviewer.run('batch-debits', {}));
+  const statement = new FormData();
+  statement.set('venue', 'us_broker');
+  statement.set('file', new Blob(['symbol,quantity\nMSFT,3']), 'holdings.csv');
+  const reconciliation = accepted(await reviewer.post('/console/reconciliations/holdings', statement));
 
   const paths = consolePaths({
     ...ids,
@@ -149,6 +157,8 @@ test('every console page is accessible, fits the window and has all its words, i
     cases: application.id,
     customers: ann.user_id,
     batches: batch.subject,
+    'debit-batches': debits.subject,
+    reconciliations: reconciliation.id,
   });
   expect(paths).toContain(`/console/cases/${application.id}`);
   expect(paths.join()).not.toContain('undefined');

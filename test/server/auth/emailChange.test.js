@@ -110,7 +110,12 @@ test.each(Object.keys(CHANGES))('for 24 hours after %s nothing leaves, and the r
   accepted(await send(`${path}/holding-transfers`, MOVE_IN));
   const draft = accepted(await client.post(`${path}/orders`, { symbol: 'VOO', side: 'buy', type: 'market', qty: '1' }));
   accepted(await send(`/orders/${draft.id}/submit`, { acknowledged: draft.warnings.map(warning => warning.code) }));
-  const unheardOf = { user: { id: owner.user_id }, approval: owner.approval, subject: approvalSubject('new_way_out') };
+  const unheardOf = {
+    user: { id: owner.user_id },
+    session: {},
+    approval: owner.approval,
+    subject: approvalSubject('new_way_out'),
+  };
   await expect(brolga.ctx.approvals.verify(unheardOf)).rejects.toMatchObject({ code: 'recent_password_reset' });
   expect(await heldAfter(23.9)).toEqual(waysOut.map(() => true));
   expect(await heldAfter(0.2)).toEqual(waysOut.map(() => false));

@@ -97,8 +97,9 @@ export function operationRecipes({ brolga, investor, reviewer, ids, make }) {
     'reconcile-trades': () => ({ file: saved(TABLES.trades), venue: 'us_broker', date: '2027-03-01' }),
     'reconcile-bank': () => ({ file: saved(TABLES.statement), balance: '9.00', date: '2027-03-01' }),
     async 'file-bank-line'() {
-      await run('reconcile-bank', { file: saved(TABLES.statement), balance: '9.00' });
-      return { id: (await ctx.db.models.BankLine.findOne({ where: { narrative: 'Fee' } })).id, purpose: 'house' };
+      // An amount that no customer's payment has, since a line that is matched to one loses its words.
+      await run('reconcile-bank', { file: saved('Date,Description,Amount\n2027-03-01,Stamps,-0.37'), balance: '9.00' });
+      return { id: (await ctx.db.models.BankLine.findOne({ where: { narrative: 'Stamps' } })).id, purpose: 'house' };
     },
     async 'sign-off-day'() {
       await ctx.db.models.SignOff.destroy({ where: {} });

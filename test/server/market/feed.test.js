@@ -94,7 +94,7 @@ test('candles are built from ticks and joined to imported history', async () => 
     kind: 'split',
     symbol: 'NVDA',
     date: '2027-03-02',
-    effective_at: server.clock.now(),
+    repriced_at: null,
     ratio: { from: 1, to: 2 },
   });
   expect((await read('1m'))[0]).toBe('03-02T15:00 50 52 49 49 40');

@@ -15,10 +15,10 @@ const TILE = {
   justifyContent: 'center',
 };
 
-function Tile({ title, hint, path, label, children }) {
+function Tile({ title, hint, path, children }) {
   const open = useOpen();
   return (
-    <Panel role="link" label={label} style={TILE} onPress={() => open(path)}>
+    <Panel role="link" style={TILE} onPress={() => open(path)}>
       <Row>
         <Stack grow gap={0}>
           <Text variant="label" weight="medium">
@@ -48,9 +48,8 @@ export function Queues() {
         {queues.map(({ path, tab, feature, count }) => {
           const title = t(tab ?? feature.title);
           const figure = count > MOST_COUNTED ? `${MOST_COUNTED}+` : (count ?? NO_FIGURE);
-          const label = t('today:queue', { name: title, figure });
           return (
-            <Tile key={path} title={title} hint={tab && t(feature.title)} path={path} label={label}>
+            <Tile key={path} title={title} hint={tab && t(feature.title)} path={path}>
               <Text variant="heading" tone={count > 0 ? 'gold' : 'muted'} weight={count > 0 ? 'semibold' : 'regular'}>
                 {figure}
               </Text>

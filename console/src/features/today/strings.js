@@ -2,7 +2,6 @@ export const strings = {
   title: 'Today',
   tabs: { checks: 'Queues and checks', figures: 'Settlements and fees' },
   waiting: 'Waiting for someone',
-  queue: '{{name}}: {{figure}}',
   day: 'Day',
   dayStatuses: { under_way: 'Under way', unsigned: 'Not signed off', signed: 'Signed off', reopened: 'Reopened' },
   unsigned_one: '1 day is not signed off',
