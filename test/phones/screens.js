@@ -31,7 +31,7 @@ export const MEMBER_CONTENT = {
   '/orders?tab=stops': 'Trails 25%',
   '/holdings/:symbol/stop': 'What will happen',
   '/stops/:id': 'Watching the price',
-  '/stops/:id/change': 'USD 375.00',
+  '/stops/:id/change': 'falls 25% from its highest',
   '/invest': 'USD 100.00 every week',
   '/invest?tab=baskets': '1 holding',
   '/plans/new': 'Amount each run',

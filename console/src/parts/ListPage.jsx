@@ -82,6 +82,8 @@ export function ListPage({
         keyOf={keyOf}
         onRowPress={rowPath ? row => open(rowPath(row)) : onRowPress}
         canPress={rowPath}
+        // A keyboard can scroll only what it can focus.
+        tabIndex={rowPath || onRowPress ? undefined : 0}
         skeleton={<ListSkeleton avatar={false} />}
         empty={
           q ? (
