@@ -1,4 +1,4 @@
-// Saves this version's sandbox database beside the test that every later version must pass on it.
+// Saves this version's data beside the tests that every later version must pass on it.
 import fs from 'node:fs';
 import path from 'node:path';
 import { brotliCompressSync, constants, gunzipSync } from 'node:zlib';
@@ -6,6 +6,8 @@ import { openDatabase } from '../../../server/src/platform/db/database.js';
 import { backupOperation } from '../../../server/src/office/restore/backup.js';
 import { acquireBelongings } from '../../support/belongings.js';
 import { startTestSandbox } from '../../support/sandbox.js';
+import { keepTrading } from './keepTrading.js';
+import { keptFile } from './keptFiles.js';
 import { digestTables, listTables } from './storedData.js';
 
 const brolga = await startTestSandbox({ story: true });
@@ -24,7 +26,7 @@ for (let segment = 0; segment < 4; segment += 1) await db.query('SELECT pg_switc
 await backupOperation.run({ db }, { file });
 await db.close();
 
-const save = (ending, content) => fs.writeFileSync(new URL(`./${version}.${ending}`, import.meta.url), content);
+const save = (ending, content) => fs.writeFileSync(keptFile(version, ending), content);
 save(
   'tar.br',
   brotliCompressSync(gunzipSync(fs.readFileSync(file)), {
@@ -36,3 +38,5 @@ save(
   `${JSON.stringify({ now, secret: settings.BROLGA_SECRET, email: investor.email, password: investor.password, ids, tables }, null, 2)}\n`,
 );
 await brolga.close();
+
+await keepTrading(startTestSandbox);
