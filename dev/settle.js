@@ -3,31 +3,36 @@ import { watchWire } from './wire.js';
 
 // Under steady load from other clients something is always happening, so the wait has an end.
 const MOST_ROUNDS = 25;
+const BUSY_ROUNDS = 4;
+const LATEST_BATCHES = 12;
 
-/** Gives a count that grows whenever a job does something. Nobody waits for upkeep. */
-function countWork(jobs) {
+/** Counts the batches in which a job did something, and knows which jobs did the latest. */
+function watchWork(jobs) {
   let batches = 0;
-  for (const job of jobs.all().filter(({ isUpkeep }) => !isUpkeep)) {
+  const latest = [];
+  for (const job of jobs) {
     const { run } = job;
     job.run = async now => {
       const count = await run(now);
-      if (count > 0) batches += 1;
+      if (count > 0) latest[batches++ % LATEST_BATCHES] = job;
       return count;
     };
   }
-  return () => batches;
+  return { batches: () => batches, busyJobs: () => jobs.filter(job => latest.includes(job)) };
 }
 
 /** Gives `settle`, which resolves once everything set off so far has been booked, and `jumpTo`, which moves the clock. */
 export function createSettler({ ctx, clock, exchange, stopsBefore }) {
   const wire = watchWire(ctx, exchange);
-  const workDone = countWork(ctx.jobs);
-  const activity = () => workDone() + wire.traffic();
+  // Nobody waits for upkeep.
+  const awaitedJobs = () => ctx.jobs.all().filter(job => !job.isUpkeep);
+  const work = watchWork(awaitedJobs());
+  const activity = () => work.batches() + wire.traffic();
   let turn = Promise.resolve();
 
   // A jump stops the jobs, so it must not overlap a wait for them.
-  const inTurn = work => {
-    const result = turn.then(work);
+  const inTurn = task => {
+    const result = turn.then(task);
     turn = result.catch(() => {});
     return result;
   };
@@ -41,13 +46,22 @@ export function createSettler({ ctx, clock, exchange, stopsBefore }) {
     await ctx.bus.idle();
   }
 
+  /** Says whether anything happened. */
+  async function runRound(jobs) {
+    const before = activity();
+    for (const job of jobs) await ctx.jobs.trigger(job);
+    await drain();
+    return activity() !== before;
+  }
+
+  /** Ends on a round of every job in which nothing happens. Such rounds are slow, so the busy jobs finish first. */
   async function settle() {
     exchange.tick();
     await drain();
-    for (let round = 0, before; round < MOST_ROUNDS && before !== activity(); round += 1) {
-      before = activity();
-      for (const job of ctx.jobs.all()) if (!job.isUpkeep) await ctx.jobs.trigger(job);
-      await drain();
+    await Promise.all(awaitedJobs().map(job => job.draining));
+    for (let round = 0; round < MOST_ROUNDS; round += 1) {
+      for (let rounds = 1; rounds <= BUSY_ROUNDS && (await runRound(work.busyJobs())); rounds += 1);
+      if (!(await runRound(awaitedJobs()))) return;
     }
   }
 
