@@ -3,7 +3,7 @@ import { IN_SYDNEY, launchOptions, PHONE } from './test/journeys/support/chromiu
 
 export default defineConfig({
   testDir: 'test/journeys',
-  globalSetup: './test/journeys/support/globalSetup.js',
+  globalSetup: './test/support/globalSetup.js',
   workers: 2,
   timeout: 90_000,
   expect: { timeout: 20_000 },

@@ -9,6 +9,8 @@ export default defineConfig({
     globalSetup: 'test/support/globalSetup.js',
     // Each file starts a server of its own, so sharing loaded modules between files is safe and much faster.
     isolate: false,
+    // Node loads all but the tests itself, as it does in production. Vite's copies are slower to load and to run.
+    server: { deps: { external: [/(?<!\.test)\.js$/] } },
     maxWorkers: '100%',
     testTimeout: 120_000,
     hookTimeout: 120_000,

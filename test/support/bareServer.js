@@ -32,8 +32,8 @@ function scriptedFeed(clock) {
 }
 
 /** The real server and books with no port, timers or exchange: the caller supplies prices, venues and time. */
-export async function openBareServer({ instruments, venues = {}, postgresUrl, booksOptions, env }) {
-  const database = await freshDatabase(postgresUrl);
+export async function openBareServer({ instruments, venues = {}, postgresUrl, booksOptions, env, isOnDisk }) {
+  const database = await freshDatabase(postgresUrl, { hasSchema: true, isOnDisk });
   let time = Date.parse('2027-03-02T15:00:00Z');
   const clock = { now: () => new Date(time), advance: ms => (time += ms) };
   const feed = scriptedFeed(clock);

@@ -11,7 +11,7 @@ export const ASX_OPEN = '2027-03-03T00:00:00Z';
 
 /** A sandbox of its own, in this process, on a fresh database. `env` adds settings; other options go to `startSandbox`. */
 export async function startTestSandbox({ now = US_OPEN, env: extra, ...options } = {}) {
-  const database = await freshDatabase();
+  const database = await freshDatabase(undefined, { hasSchema: true });
   const env = {
     PORT: '0',
     BROLGA_SANDBOX_NOW: new Date(now).toISOString(),

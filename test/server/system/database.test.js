@@ -9,7 +9,7 @@ import { runCommand } from '../../support/processes.js';
 
 let server;
 beforeAll(async () => {
-  server = await openBareServer({ instruments: [] });
+  server = await openBareServer({ instruments: [], isOnDisk: true });
 });
 afterAll(() => server.close());
 

@@ -1,1 +1,0 @@
-export { prepareTemplate as default } from '../../support/freshDatabase.js';
