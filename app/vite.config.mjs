@@ -1,6 +1,7 @@
 import { defineConfig } from 'vite';
 import manifest from './package.json' with { type: 'json' };
 import { offlineApp } from './web/offlineApp.mjs';
+import { precompress } from './web/precompress.mjs';
 import { reactNativeWeb } from './web/reactNativeWeb.mjs';
 
 const target = process.env.BROLGA_SERVER_URL ?? 'http://localhost:3000';
@@ -9,7 +10,7 @@ const toServer = { target, changeOrigin: true, ws: true, headers: { origin: targ
 
 export default defineConfig({
   root: 'web',
-  plugins: [reactNativeWeb(), offlineApp()],
+  plugins: [reactNativeWeb(), offlineApp(), precompress()],
   define: { 'import.meta.env.APP_VERSION': JSON.stringify(manifest.version) },
   server: { proxy: Object.fromEntries(['/v1', '/healthz', '/socket.io', '/sandbox'].map(path => [path, toServer])) },
   build: { outDir: '../../dist/app', emptyOutDir: true },

@@ -35,7 +35,9 @@ async function installAndTrade(name, source) {
     const send = (route, init) => fetch(server.url + route, init);
     for (const page of ['/', '/console']) {
       const [, script] = (await (await send(page)).text()).match(/<script[^>]* src="([^"]+)"/);
-      assert.match((await send(script)).headers.get('Content-Type'), /javascript/);
+      const { headers } = await send(script, { headers: { 'Accept-Encoding': 'br' } });
+      assert.match(headers.get('Content-Type'), /javascript/);
+      assert.equal(headers.get('Content-Encoding'), 'br');
     }
     const guide = await send('/help');
     assert.equal(guide.status, 200);

@@ -1,4 +1,4 @@
-import { z } from '#platform/http';
+import { compressFiles, z } from '#platform/http';
 import { addContactRoute } from './contacts.js';
 import { serveManual } from './manual.js';
 
@@ -21,6 +21,7 @@ export const helpArea = {
   },
   setup(ctx) {
     addContactRoute(ctx);
+    ctx.http.app.use('/help/*', compressFiles);
     serveManual(ctx.http.app);
   },
 };

@@ -1,6 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { HTTPException } from 'hono/http-exception';
 import { invalidRequest, Refusal } from '#core/refusal';
+import { compressFiles, jsonReply } from './compression.js';
 import { checkJsonBody, checkStorable, limitBody, limitUploadsInFlight, MAX_JSON_BYTES } from './requestLimits.js';
 import { id, refusalSchema, symbol, z } from './schemas.js';
 
@@ -105,6 +106,7 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
         form && limitUploads,
         (body || form) && limitBody(maxBytes),
         body && checkJsonBody,
+        produces && compressFiles,
       ].filter(Boolean);
 
       app.openapi({ ...describeRoute({ ...route, method, access, params, status }), middleware }, async c => {
@@ -112,7 +114,7 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
         checkStorable(input);
         const result = await handle({ ...c.get('caller'), ...input, body: c.req.valid('json'), c });
         if (result instanceof Response) return result;
-        return response ? c.json(response.parse(result), status) : c.body(null, status);
+        return response ? jsonReply(c, JSON.stringify(response.parse(result)), status) : c.body(null, status);
       });
     },
 

@@ -1,5 +1,6 @@
 import { getRequestListener } from '@hono/node-server';
 import { Refusal } from '#core/refusal';
+import { jsonReply } from './compression.js';
 import { securityHeaders } from './edge.js';
 import { serveWebApps } from './webApps.js';
 
@@ -22,7 +23,7 @@ export function createFrontDoor(ctx, { app, document }, edge) {
     await next();
     if (!c.res.headers.has('Cache-Control')) c.res.headers.set('Cache-Control', 'no-store');
   });
-  app.get('/v1/openapi.json', c => c.json(document()));
+  app.get('/v1/openapi.json', c => jsonReply(c, JSON.stringify(document())));
 
   return {
     open(bound) {

@@ -2,6 +2,7 @@ import { createApi } from './api.js';
 import { createEdge } from './edge.js';
 import { createFrontDoor } from './frontDoor.js';
 
+export { compressFiles, jsonReply } from './compression.js';
 export { download, streamOf } from './download.js';
 export { htmlPage } from './htmlPage.js';
 export { listOf, pageQuery, readCursor, slicePage, timeAndId, toPage, wholeListQuery, writeCursor } from './paging.js';

@@ -2,7 +2,6 @@ import fs from 'node:fs';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { serveStatic } from '@hono/node-server/serve-static';
-import { compress } from 'hono/compress';
 
 const DIST = fileURLToPath(new URL('../../../../dist', import.meta.url));
 const NOT_A_PAGE = /^\/(?:v1|sandbox|assets|console\/assets)(?:\/|$)/;
@@ -15,16 +14,16 @@ export function serveWebApps(app) {
   ]) {
     const root = path.join(DIST, folder);
     if (!fs.existsSync(root)) continue;
-    const page = serveStatic({ root, path: 'index.html' });
+    const page = serveStatic({ root, precompressed: true, path: 'index.html' });
     app.get(
       `${prefix}/*`,
-      compress(),
       async (c, next) => {
         await next();
         const isFingerprinted = c.res.ok && c.req.path.startsWith(`${prefix}/assets/`);
-        c.header('Cache-Control', isFingerprinted ? 'public, max-age=31536000, immutable' : 'no-cache');
+        c.res.headers.set('Vary', 'Accept-Encoding');
+        c.res.headers.set('Cache-Control', isFingerprinted ? 'public, max-age=31536000, immutable' : 'no-cache');
       },
-      serveStatic({ root, rewriteRequestPath: requested => requested.slice(prefix.length) }),
+      serveStatic({ root, precompressed: true, rewriteRequestPath: requested => requested.slice(prefix.length) }),
       (c, next) => (NOT_A_PAGE.test(c.req.path) ? c.notFound() : page(c, next)),
     );
   }

@@ -1,0 +1,41 @@
+import { pipeline, Readable } from 'node:stream';
+import { createGzip, gzipSync } from 'node:zlib';
+import { accepts } from 'hono/accepts';
+import { COMPRESSIBLE_CONTENT_TYPE_REGEX } from 'hono/compress';
+
+// Hono's middleware will not do: on Node 20 it reads a whole download into memory ahead of a slow client.
+
+// What fits in one packet gains nothing.
+const LEAST_BYTES = 1400;
+const QUICKLY = { level: 2 };
+const GZIP_OR_NOT = { header: 'Accept-Encoding', supports: ['gzip', 'identity'], default: 'identity' };
+
+/**
+ * Only reads are compressed. Tokens, keys and links are all given in answer to a POST, beside text that its sender
+ * chose, and the size of such a reply would give them away (BREACH).
+ */
+function takesGzip(c) {
+  if (c.req.method !== 'GET') return false;
+  c.header('Vary', 'Accept-Encoding', { append: true });
+  return accepts(c, GZIP_OR_NOT) === 'gzip';
+}
+
+/** A reply of JSON that is already written, as text or bytes. */
+export function jsonReply(c, written, status = 200) {
+  const headers = { 'Content-Type': 'application/json' };
+  if (written.length < LEAST_BYTES || !takesGzip(c)) return c.body(written, status, headers);
+  // This takes less time than writing the JSON did, and the thread pool may be busy with passwords.
+  return c.body(gzipSync(written, QUICKLY), status, { 'Content-Encoding': 'gzip', ...headers });
+}
+
+/** Middleware for pages and files. It takes from a stream only as fast as the client reads. */
+export async function compressFiles(c, next) {
+  await next();
+  const { status, headers } = c.res;
+  if (status !== 200 || !COMPRESSIBLE_CONTENT_TYPE_REGEX.test(headers.get('Content-Type')) || !takesGzip(c)) return;
+  // A failure destroys the last stream, which breaks the reply off.
+  const compressed = pipeline(Readable.fromWeb(c.res.body), createGzip(QUICKLY), () => {});
+  c.res = new Response(Readable.toWeb(compressed), c.res);
+  c.res.headers.delete('Content-Length');
+  c.res.headers.set('Content-Encoding', 'gzip');
+}
