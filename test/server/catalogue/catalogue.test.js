@@ -1,5 +1,5 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
-import { COLLECTIONS, FACETS, SORTS } from '#core/catalogue/filters';
+import { COLLECTIONS, FACETS, FIGURE_SORTS, SORTS } from '#core/catalogue/filters';
 import { addSampleFunds } from '../../../dev/starter/sampleFunds.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 
@@ -167,6 +167,22 @@ describe('fund search', () => {
   ])('%s is refused', async path => {
     expect((await ann.get(path)).body.code).toBe('invalid_request');
   });
+});
+
+test("a listed fund says what its own page does, and a row only what the app's list shows", async () => {
+  const query = { q: 'betashares nvidia' };
+  const [full, rows] = [await get('/etfs', query), await get('/etfs', { ...query, detail: 'row' })];
+  const [{ matched_holding, sources, ...fund }] = full.items;
+  expect(matched_holding.name).toMatch(/nvidia/i);
+  expect(await get(`/etfs/${fund.symbol}`)).toMatchObject({ ...fund, sources });
+  expect(fund.summary).toContain('Its fee');
+
+  expect(full).toMatchObject(rows);
+  expect(Object.keys(rows.items[0])).toEqual(expect.arrayContaining(['name', 'matched_holding', ...FIGURE_SORTS]));
+  expect(rows.items[0]).not.toHaveProperty('sources');
+  // What one search matched a fund by is not kept for the next.
+  expect((await get('/etfs', { q: fund.symbol })).items[0]).toEqual({ ...fund, sources, matched_holding: null });
+  expect(await get('/etfs', { q: 'qqqqzzzz' })).toMatchObject({ items: [], total: 0, next_cursor: null });
 });
 
 test('a fund has its card, a source for each figure, and similar funds from both markets', async () => {

@@ -10,7 +10,7 @@ export const useFunds = params =>
   usePagedQuery({
     queryKey: ['etfs', 'list', params],
     path: '/etfs',
-    params: { ...params, limit: PAGE_SIZE },
+    params: { ...params, limit: PAGE_SIZE, detail: 'row' },
     placeholderData: keepPreviousData,
     staleTime,
     meta: { persist: !Object.values(params).some(Boolean) },

@@ -1,3 +1,4 @@
+import { jsonReply } from '#platform/http';
 import { compareGrowth } from './compareGrowth.js';
 import {
   accountOverlapSchema,
@@ -7,8 +8,8 @@ import {
   growthSchema,
   lookThroughSchema,
 } from './comparisonSchemas.js';
-import { withSummary } from './research.js';
 import { fundListSchema, fundQuery, fundSchema } from './schemas.js';
+import { writeFundList } from './writeFundList.js';
 
 export function addCatalogueRoutes(ctx, { search, research, held }) {
   ctx.http.route(
@@ -18,10 +19,7 @@ export function addCatalogueRoutes(ctx, { search, research, held }) {
       query: fundQuery,
       response: fundListSchema,
     },
-    async ({ query }) => {
-      const page = await search(query);
-      return { ...page, items: page.items.map(withSummary) };
-    },
+    async ({ query, c }) => jsonReply(c, writeFundList(await search(query), query.detail)),
   );
 
   ctx.http.route({ path: '/etfs/:symbol', summary: "A fund's research", response: fundSchema }, ({ params }) =>

@@ -1,5 +1,5 @@
 import { ASSET_CLASSES, REGIONS } from '#core/catalogue/classify';
-import { FACETS, readChoices, SORTS } from '#core/catalogue/filters';
+import { FACETS, FIGURE_SORTS, readChoices, SORTS } from '#core/catalogue/filters';
 import { date, decimal, listOf, pageQuery, z } from '#platform/http';
 import { factSourceSchema as source, instrumentSchema, searchText } from '#market/instruments';
 
@@ -12,17 +12,13 @@ export const holding = weighted.extend({ symbol: text.default(null) });
 const eachFacet = describe =>
   Object.fromEntries(Object.entries(FACETS).map(([name, facet]) => [name, describe(facet)]));
 
+const only = (schema, fields) => schema.pick(Object.fromEntries(fields.map(field => [field, true])));
+
+const LISTING = ['symbol', 'name', 'market', 'class', 'currency', 'state', 'leveraged', 'sample'];
+const IN_A_ROW = [...LISTING, 'gearing', ...FIGURE_SORTS];
+
 const fundFields = {
-  ...instrumentSchema.pick({
-    symbol: true,
-    name: true,
-    market: true,
-    class: true,
-    currency: true,
-    state: true,
-    leveraged: true,
-    sample: true,
-  }).shape,
+  ...only(instrumentSchema, LISTING).shape,
   summary: z.string(),
   issuer: text,
   benchmark: text,
@@ -80,8 +76,12 @@ export const fundSchema = z
   })
   .openapi('Fund');
 
+export const listedFundSchema = z.object(fundFields);
+export const fundRowSchema = only(listedFundSchema, IN_A_ROW);
+export const matchedHoldingSchema = weighted.nullable().default(null);
+
 export const fundListSchema = listOf(
-  z.object({ ...fundFields, matched_holding: weighted.nullable().default(null) }).openapi('ListedFund'),
+  listedFundSchema.extend({ matched_holding: matchedHoldingSchema }).openapi('ListedFund'),
   {
     total: z.int(),
     facets: z
@@ -107,5 +107,9 @@ export const fundQuery = pageQuery.extend({
     .refine(given => readChoices(given).length <= MAX_TOPICS, `give at most ${MAX_TOPICS} alternatives`)
     .describe("Words in the fund's own name or index, with alternatives joined by |"),
   sort: z.enum(SORTS).optional(),
+  detail: z
+    .enum(['full', 'row'])
+    .default('full')
+    .describe(`With \`row\`, each fund has only ${IN_A_ROW.join(', ')} and matched_holding`),
   ...eachFacet(filterSchema),
 });

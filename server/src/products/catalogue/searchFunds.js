@@ -60,10 +60,11 @@ export function createFundSearch(funds, holdingsByFund) {
     );
     const ranked = query.sort ? sorted(positions, query.sort) : match ? byRank(positions, match.rankOf) : positions;
     const page = pageOfRanked(ranked, query, at => funds[at].symbol);
-    const items = page.items.map(at => {
-      const matched_holding = match?.holdingOf(at);
-      return matched_holding ? { ...funds[at], matched_holding } : funds[at];
-    });
-    return { ...page, items, facets: query.cursor ? null : facets };
+    return {
+      ...page,
+      items: page.items.map(at => funds[at]),
+      matchedHoldings: page.items.map(at => match?.holdingOf(at)),
+      facets: query.cursor ? null : facets,
+    };
   };
 }
