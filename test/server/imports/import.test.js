@@ -113,7 +113,7 @@ describe('listings', () => {
       'nasdaqlisted.txt (listings): 3 added, 0 changed, 0 unchanged, 3 skipped',
       '  skipped lines 3, 4: a warrant, right or unit',
       '  skipped line 7: a test issue',
-      '  columns not used: "Market Category", "NextShares"',
+      '  columns not used: "NextShares"',
     ]);
     expect((await ann.get('/instruments/NA')).body).toMatchObject({
       name: 'Nano Labs',

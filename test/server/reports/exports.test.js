@@ -1,8 +1,10 @@
-import { afterAll, beforeAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+import { tickerOf } from '#core/instruments/symbols';
 import { dec, sum } from '#core/money';
-import { MOVE_IN } from '../../support/belongings.js';
+import { MOVE_IN, WALLET } from '../../support/belongings.js';
 import { csvRows, openPack } from '../../support/documents.js';
 import { accepted, ASX_OPEN, startTestSandbox } from '../../support/sandbox.js';
+import { importingInto } from '../imports/importing.js';
 
 const SHARES = ['SPL.AX', 'TGT.AX', 'BID.AX', 'KID.AX'];
 let brolga, fund;
@@ -199,4 +201,105 @@ it('gives no purchase date or subtotal that it does not know', async () => {
   expect(cells(rows, 'Symbol', 'Quantity')).toEqual(
     expect.arrayContaining(['Gains that can be discounted|Unknown', 'Other gains|Unknown', 'Losses this year|Unknown']),
   );
+});
+
+describe('once coins have moved, and holdings have been sold after a split', () => {
+  beforeAll(async () => {
+    const { id: wallet_id } = await send('/wallets', WALLET);
+    async function moveCoins(request, reported) {
+      const { id } = await send('/holding-transfers', { ...request, wallet_id, symbol: 'BTC-USD' });
+      await operate('complete-holding-transfer', { id, tx: id, ...reported });
+    }
+    await moveCoins({ direction: 'in', qty: '0.5' }, { qty: '0.5' });
+    await brolga.setClock('2027-03-04T16:00:00Z');
+    await moveCoins({ direction: 'out', qty: '0.106' }, { fee: '0.001' });
+    for (const symbol of ['ETH-USD', 'SOL-USD']) await brolga.pin(symbol, '100');
+    await operate('airdrop', { symbol: 'BTC-USD', new_symbol: 'ETH-USD', to: 5, from: 1, price: '100' });
+    await operate('chain-split', { symbol: 'BTC-USD', new_symbol: 'SOL-USD', to: 1, from: 1 });
+
+    await operate('split', { symbol: 'AAPL', to: 4, from: 1 });
+    await brolga.pin('AAPL', '50');
+    await fund.order({ symbol: 'AAPL', side: 'sell', qty: '3' });
+    for (const symbol of ['VOO', 'JPM', 'MSFT']) await fund.order({ symbol, qty: '0.5' });
+    await importingInto(brolga).load({
+      'nasdaqlisted.txt': 'Symbol|Security Name|Market Category|Test Issue|ETF\nAAPL|Apple Inc.|Q|N|N\n',
+      'otherlisted.txt':
+        'ACT Symbol|Security Name|Exchange|ETF|Test Issue\nVOO|Vanguard S&P 500 ETF|P|Y|N\nJPM|JPMorgan Chase|N|N|N\n',
+    });
+  });
+
+  const signed = (units, isSale) => dec(units).times(isSale ? -1 : 1);
+  const inAud = row => [[row['Security Code'], signed(row.Units, row['Buy/Sell'] === 'Sell')]];
+  const UNITS = {
+    bgl: ['bgl-trades.csv', inAud],
+    class: ['trades.csv', inAud],
+    sharesight: [
+      'sharesight-trades.csv',
+      row => [[row['Instrument Code'], signed(row.Quantity, row['Transaction Type'] === 'SELL')]],
+    ],
+    koinly: [
+      'koinly-universal.csv',
+      row =>
+        ['Sent', 'Received'].map(side => [
+          row[`${side} Currency`],
+          signed(row[`${side} Amount`] || 0, side === 'Sent'),
+        ]),
+    ],
+  };
+
+  it.each(Object.keys(UNITS))("%s's file and the lines to enter by hand add up to what is held", async program => {
+    const [name, unitsIn] = UNITS[program];
+    const files = await filesFor(program);
+    const byHand = (files['enter-by-hand.csv'] ?? []).map(row => [tickerOf(row.Symbol), row['Change in units']]);
+    const totals = {};
+    for (const [code, units] of [...files[name].flatMap(unitsIn), ...byHand])
+      totals[code] = dec(units).plus(totals[code] ?? 0);
+
+    const held = (await own('/positions')).items.filter(item => program !== 'koinly' || item.class === 'crypto');
+    const left = Object.entries(totals).filter(([code, units]) => !['AUD', 'USD'].includes(code) && !units.eq(0));
+    expect(left.map(([code, units]) => `${units} ${code}`).sort()).toEqual(
+      held.map(({ symbol, qty }) => `${qty} ${tickerOf(symbol)}`).sort(),
+    );
+  });
+
+  it("gives Sharesight each listing's exchange where a directory has named it, and each day's own units", async () => {
+    const { 'sharesight-trades.csv': rows } = await filesFor('sharesight', '2027-03-04');
+    expect(cells(rows, 'Instrument Code', 'Market Code', 'Quantity')).toEqual([
+      'AAPL|NASDAQ|2',
+      'AAPL|NASDAQ|3',
+      'VOO|NYSE|0.5',
+      'JPM|NYSE|0.5',
+      'MSFT||0.5',
+    ]);
+  });
+
+  it('gives Koinly transfers, their fee and new coins with one side each', async () => {
+    const { 'koinly-universal.csv': rows, 'enter-by-hand.csv': leftOut = [] } = await filesFor('koinly', '2027-03-04');
+    const columns = ['Sent Amount', 'Sent Currency', 'Received Amount', 'Received Currency', 'Net Worth Amount', 'Tag'];
+    expect([...cells(rows, ...columns), ...leftOut.map(row => Object.values(row).join('|'))]).toMatchInlineSnapshot(`
+      [
+        "0.004|BTC|398.80|USD|797.60|",
+        "||0.5|BTC|100000.00|",
+        "0.105|BTC|||21000.00|",
+        "0.001|BTC|||200.00|cost",
+        "||2|ETH|400.00|airdrop",
+        "2027-03-05|Chain split|SOL-USD|0.4|||2027-03-05|0.00|",
+      ]
+    `);
+  });
+
+  it("gives BGL each moved parcel's cost, or says that it is unknown", async () => {
+    const { 'enter-by-hand.csv': rows } = await filesFor('bgl', '2027-03-04');
+    expect(rows.map(row => Object.values(row).join('|'))).toMatchInlineSnapshot(`
+      [
+        "2027-03-04|Transfer in|BTC-USD|0.5|||Unknown|Unknown|",
+        "2027-03-05|Transfer out|BTC-USD|-0.006|||2027-03-03|1209.62|",
+        "2027-03-05|Transfer out|BTC-USD|-0.099|||Unknown|Unknown|",
+        "2027-03-05|Network fee|BTC-USD|-0.001|200.00||||",
+        "2027-03-05|Airdrop|ETH-USD|2|||2027-03-05|400.00|",
+        "2027-03-05|Chain split|SOL-USD|0.4|||2027-03-05|0.00|",
+        "2027-03-05|Split, 4 for 1|AAPL|6|0.00||||",
+      ]
+    `);
+  });
 });

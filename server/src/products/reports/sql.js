@@ -86,7 +86,8 @@ const UNITS_EXPORTED = `
   SELECT symbol, kind, cause, qty, fx_rate, ratio, parcels, cost_change, terms ->> 'cash_aud' AS cash_aud, at, at AS reached, fill.*,
     CASE cause WHEN 'airdrop' THEN amount_aud ELSE ${MOVEMENT_VALUE_AUD} END AS amount_aud,
     cause <> 'fund_statement' AND (kind <> 'split' OR qty <> 0) AS is_listed,
-    (SELECT class = 'option' FROM instruments WHERE symbol = page.symbol) AS is_option
+    (SELECT class = 'option' FROM instruments WHERE symbol = page.symbol) AS is_option,
+    (SELECT facts #>> '{exchange,value}' FROM reference_facts WHERE symbol = page.symbol) AS exchange
   FROM page LEFT JOIN LATERAL (
     SELECT orders.seq AS order_number, number AS fill_number, fills.cost,
       fills.brokerage + fills.fees + fills.fx_fee AS fees, fills.pay_total, pay_currency, settles_on::text

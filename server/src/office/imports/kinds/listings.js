@@ -7,6 +7,7 @@ import { readSymbolRows, SYMBOL_COLUMNS } from './symbolRows.js';
 const CLASS_NAMES = new Map(
   Object.entries({ etf: 'etf', fund: 'etf', share: 'share', stock: 'share', crypto: 'crypto' }),
 );
+const EXCHANGE_LETTERS = new Map(Object.entries({ N: 'NYSE', P: 'NYSE Arca', A: 'NYSE American', Z: 'Cboe BZX' }));
 const PLAIN_SHARE_SUFFIX = /(?: -)? (?:Common Stock|Common Shares|Ordinary Shares?)$/i;
 // In these the last words finish a phrase: "each representing two common shares".
 const DESCRIBES_SHARES = /represent|deposit[ao]ry|\bADSs?[ ,]|\bpurchase\b|\b(?:of|into|for) (?:Common|Ordinary) \w+$/i;
@@ -43,6 +44,12 @@ export function nameIn(row) {
 
 const withoutShareSuffix = name => (DESCRIBES_SHARES.test(name) ? name : name.replace(PLAIN_SHARE_SUFFIX, ''));
 
+/** Nasdaq Trader gives Nasdaq's own listings a tier, and the others their exchange's letter. */
+function exchangeIn(row) {
+  if (!row.heading('is_test')) return null;
+  return row.text('nasdaq_tier') ? 'Nasdaq' : (EXCHANGE_LETTERS.get(row.text('market')) ?? null);
+}
+
 function listingIn(row, { symbol }) {
   if (row.flag('is_test')) throw new RowProblem(row.line, 'a test issue');
   const name = nameIn(row);
@@ -50,7 +57,12 @@ function listingIn(row, { symbol }) {
   if (!row.heading('class') && kind !== 'etf' && marketOf(symbol) === 'US' && isWarrantRightOrUnit(symbol, name)) {
     throw new RowProblem(row.line, 'a warrant, right or unit');
   }
-  return { name: withoutShareSuffix(name), class: kind, sector: sectorOf(row.text('sector')) };
+  return {
+    name: withoutShareSuffix(name),
+    class: kind,
+    sector: sectorOf(row.text('sector')),
+    exchange: exchangeIn(row),
+  };
 }
 
 /** Nasdaq Trader dates a file in its last line: "File Creation Time: 0501202614:01". */
@@ -78,6 +90,7 @@ export const listings = {
     class: ['class'],
     is_etf: ['ETF'],
     is_test: ['Test issue'],
+    nasdaq_tier: ['Market category'],
     sector: ['sector', 'GICS sector', 'GICS industry group', 'Industry group', 'Industry'],
     asx_code: ['ASX code'],
     company: ['Company name', 'Company', 'Security name'],

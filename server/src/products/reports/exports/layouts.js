@@ -43,6 +43,8 @@ const cashFiles = (program, amountColumns) =>
     columns: { Date: dateOf, Description: entry => entry.description, ...amountColumns },
   }));
 
+const SHARESIGHT_MARKETS = { Nasdaq: 'NASDAQ', NYSE: 'NYSE', 'NYSE Arca': 'NYSE' };
+
 const SHARESIGHT_TRADES = {
   name: 'sharesight-trades.csv',
   of: 'movements',
@@ -50,7 +52,7 @@ const SHARESIGHT_TRADES = {
   columns: {
     'Trade Date': trade => dayFirst(calendar.tradeDate(trade.market, trade.at)),
     'Instrument Code': codeOf,
-    'Market Code': trade => (trade.market === 'ASX' ? 'ASX' : ''),
+    'Market Code': trade => (trade.market === 'ASX' ? 'ASX' : SHARESIGHT_MARKETS[trade.exchange]),
     Quantity: unitsOf,
     // A fill's value is rounded to the cent, so this is the price that gives back what was charged.
     Price: trade => exact(roundTo(dec(trade.cost).div(unitsOf(trade)), PRICE_PLACES)),
@@ -116,7 +118,7 @@ export const LAYOUTS = {
     scope: 'all',
     files: [SHARESIGHT_TRADES],
     notes: [
-      'Brolga does not record which US exchange lists an investment. Fill in each empty Market Code, such as NASDAQ or NYSE, before you import.',
+      'Market Code is ASX, NASDAQ or NYSE, which includes NYSE Arca. It is empty where the exchange is another, or unknown. Fill those in before you import.',
       "Dates are day first, and are each market's own trading day. A US trade can be a day later in Brolga's tax reports. Exchange Rate is USD per AUD.",
       'Coins, options, cash and dividends are left out. Check whether Sharesight has applied a split or other corporate action before you enter it.',
       INCOME,
