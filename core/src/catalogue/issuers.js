@@ -1,7 +1,7 @@
 // Research files name a fund's parent company, and investors know its brand: [brand, in a name, in a file].
 const BRANDS_WITH_PARENTS = [
   ['iShares (BlackRock)', /^ishares/i, /blackrock/i],
-  ['State Street (SPDR)', /^state street|\bspdr\b/i, /state street|world gold/i],
+  ['State Street (SPDR)', /^state street|\bspdr\b/i, /state ?street|world gold/i],
   ['First Trust', /^(?:first trust|ft )/i, /first trust/i],
   ['ProShares', /^proshares/i, /proshare/i],
   ['Direxion', /^direxion/i, /rafferty/i],
@@ -25,11 +25,12 @@ const BRANDS_WITH_PARENTS = [
   ['PIMCO', /^pimco/i, /allianz/i],
   ['Harbor', /^harbor/i, /orix/i],
   ['John Hancock', /^john hancock/i, /manulife/i],
+  ['Dimensional', /^dimensional\b/i, /dimensional|^dfa$/i],
 ];
 
 const OWN_BRANDS = `abrdn, AdvisorShares, Airlie, Alphinity, American Century, Amplify, Antipodes, Aoris, Aptus, ARK,
   Ausbil, Betashares, Bitwise, BNY Mellon, BondBloxx, Calamos, Cambria, Capital Group, Claremont, Daintree,
-  Dimensional, DoubleLine, ETFS, Fidelity, Firetrail, Franklin, Goldman Sachs, GraniteShares, Grayscale, Hartford,
+  DoubleLine, ETFS, Fidelity, Firetrail, Franklin, Goldman Sachs, GraniteShares, Grayscale, Hartford,
   Hejaz, Hyperion, Innovator, Intelligent Investor, Invesco, Investors Mutual, Janus Henderson, L1 Capital,
   Loftus Peak, Macquarie, Magellan, Matthews, Montaka, Munro, Nanuk, NEOS, Pacer, Perennial, Perpetual, Perth Mint,
   Principal, Quay, Resolution Capital, Roundhill, Russell Investments, Schroder, Schwab, Simplify, Sprott,
