@@ -60,6 +60,11 @@ describe.each(versionsWith('trading.br'))('release %s, upgraded in the middle of
     expect(await desk.operate('audit')).toMatchObject({ ok: true });
   });
 
+  it('tells of the latest tax statement, and not of every year', async () => {
+    const notices = (await get('/notifications')).items.filter(({ kind }) => kind.startsWith('tax_statement'));
+    expect(notices.map(({ title }) => title)).toEqual(['Your 2025–26 tax statement is final']);
+  });
+
   it('sends the order that had not left', async () => {
     const { id, ...login } = kept.unsent;
     const owner = brolga.client(accepted(await brolga.anonymous.post('/auth/sign-in', login)).access_token);
@@ -80,6 +85,10 @@ describe.each(versionsWith('trading.br'))('release %s, upgraded in the middle of
     expect(await statusOf('orders', orders.resting)).toBe('filled');
     expect(await statusOf('orders', orders.coin)).toBe('cancelled');
     expect(brolga.exchange.orders.all().filter(order => order.times_received !== 1)).toEqual([]);
+  });
+
+  it('takes a coin order on the risk warning that was accepted then', async () => {
+    expect((await sam.draft({ symbol: 'BTC-USD', notional: '10' })).body).toMatchObject({ status: 'draft' });
   });
 
   it("takes the approval of a phone's key", async () => {

@@ -14,18 +14,20 @@ const NOTICES = {
   restated: 'Its figures have changed since it was final. If you have lodged that return, you may need to amend it.',
 };
 
-async function announce(ctx, account, { year, lines }) {
+/** Gives `final` or `restated` where that is news. With `isQuiet`, a first `final` is recorded and not told. */
+async function announce(ctx, account, { year, lines }, { isQuiet }) {
   const { FinalStatement } = ctx.db.models;
   const key = { account_id: account.id, year };
   const amounts = Object.fromEntries(
     lines.filter(line => Number(line.amount) !== 0).map(line => [line.key, line.amount]),
   );
   const told = await FinalStatement.findOne({ where: key, raw: true });
-  if (isDeepStrictEqual(amounts, told?.amounts ?? [])) return;
+  if (isDeepStrictEqual(amounts, told?.amounts ?? [])) return undefined;
 
   const state = told ? 'restated' : 'final';
   await ctx.db.transaction(async () => {
     await FinalStatement.upsert({ ...key, amounts, restated_on: told && sydneyDate(ctx.clock.now()) });
+    if (isQuiet && !told) return;
     await ctx.notifications.send({
       account_id: account.id,
       concerns: 'view',
@@ -35,6 +37,7 @@ async function announce(ctx, account, { year, lines }) {
       link: pathTo.reports({ tab: 'tax', year }),
     });
   });
+  return state;
 }
 
 /** Tells holders of each statement that has become final, or has changed since it was. Gives how many accounts it read. */
@@ -46,9 +49,12 @@ export async function announceStatements(ctx, maker, now) {
   const accounts = await takeUncheckedAccounts(ctx.db, { since, yearEndedAt, limit: BATCH });
   for (const account of accounts) {
     try {
+      // Of years that become final together, as all do at an upgrade, only the latest is worth a mail.
+      let isQuiet = false;
       for (const year of yearsBetween(yearAt(account.created_at), last).reverse()) {
         const statement = await maker.statement(account, year);
-        if (!statement.is_provisional) await announce(ctx, account, statement);
+        if (statement.is_provisional) continue;
+        if ((await announce(ctx, account, statement, { isQuiet })) === 'final') isQuiet = true;
       }
     } catch (error) {
       ctx.log.error({ err: error, account_id: account.id }, 'tax statement failed');
