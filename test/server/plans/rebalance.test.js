@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { afterEach, beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeEach, describe, expect, it, onTestFinished } from 'vitest';
 import { addDays } from '#core/calendar/dates';
 import { audit } from '../../../server/src/office/system/audit.js';
 import { join, otherOfficer } from '../../support/members.js';
@@ -7,13 +7,30 @@ import { accepted } from '../../support/sandbox.js';
 import { comingWednesday, inNewYork, inSydney, legsOf } from './planner.js';
 import { brolga, openSteadyMarket, saver } from './steadyMarket.js';
 
+const GOOD_FRIDAY = '2027-03-26';
+
 openSteadyMarket();
 
 let today;
-beforeEach(() => brolga.setClock(inSydney((today = comingWednesday(brolga)))).then(() => {}));
+beforeEach(async () => {
+  today = comingWednesday(brolga);
+  // Some tests trade until the Friday.
+  if (addDays(today, 2) === GOOD_FRIDAY) today = addDays(today, 7);
+  await brolga.setClock(inSydney(today));
+});
 afterEach(async () => expect((await audit(brolga.ctx)).problems).toEqual([]));
 
 const tradesOf = trades => trades.map(({ qty, symbol }) => `${qty} ${symbol}`);
+const operate = (name, input) => brolga.ctx.operations.run(name, input, { actor: 'test' });
+
+/** Gives what resumes it. */
+async function halt(symbol) {
+  await operate('halt', { symbol, reason: 'News pending' });
+  let resumed;
+  const resume = () => (resumed ??= operate('resume', { symbol }));
+  onTestFinished(resume);
+  return resume;
+}
 
 function stepsFor(ann, path) {
   const preview = async (body = {}) => accepted(await ann.post(`${path}/rebalances/preview`, body));
@@ -96,6 +113,31 @@ it('leaves units that a stop has set aside, and refuses to sell more than the ba
   expect([tradesOf(preview.sales), preview.legs[0].note]).toEqual([['1 VAS.AX'], 'set_aside']);
 });
 
+it('sells nothing that is halted, nor for the sake of it', async () => {
+  const ann = await saver('2000');
+  const basket = await driftedBasket(ann);
+  const approved = await basket.preview();
+  for (const symbol of ['VAS.AX', 'NDQ.AX']) {
+    const resume = await halt(symbol);
+    expect((await basket.preview()).sales, symbol).toEqual([]);
+    expect((await basket.send(approved)).body.code, symbol).toBe('changed');
+    await resume();
+  }
+});
+
+it('rebalances a paused plan, which stays paused', async () => {
+  const ann = await saver('2000');
+  const { id } = await ann.plan({ 'VAS.AX': 50, 'NDQ.AX': 50 });
+  const plan = stepsFor(ann, `/plans/${id}`);
+  accepted(await ann.post(`${plan.path}/runs`, { amount: '2000', approval: ann.approval }));
+  await brolga.pin('VAS.AX', '100');
+  accepted(await ann.patch(plan.path, { state: 'paused' }));
+  await brolga.pin('VAS.AX', '250');
+  expect((await (await plan.rebalance())()).state).toBe('done');
+  expect(await plan.units()).toEqual(['7 VAS.AX', '35 NDQ.AX']);
+  expect(await ann.read(plan.path)).toMatchObject({ state: 'paused', next_run: null });
+});
+
 it('sells what has left the mix only when asked', async () => {
   const ann = await saver('2000');
   const basket = await driftedBasket(ann);
@@ -165,7 +207,7 @@ describe('while a sale waits for New York', () => {
       const [[execId]] = reports;
       const change = at === 0 ? { kind: 'correction', qty: '1', price: '200' } : { kind: 'bust' };
       const line = { ...change, order_id: sold, exec_id: `again ${execId}`, ref_exec_id: execId };
-      await brolga.ctx.operations.run('settle-order', line, { actor: 'test' });
+      await operate('settle-order', line);
     }
     expect((await ann.cash('AUD')).held).toBe('200.00');
     accepted(await ann.post(`/orders/${queued}/cancel`));
@@ -175,7 +217,68 @@ describe('while a sale waits for New York', () => {
     expect((await ann.read(ann.base)).state).toBe('active');
   });
 
+  const cancelQueued = async ({ ann, read }) => {
+    accepted(await ann.post(`/orders/${(await read()).sales[1].order.id}/cancel`));
+    await brolga.settle();
+  };
+
+  it('buys with what the other sale brought, when the waiting one meets a halt', async () => {
+    const { ann, read } = await halfSold();
+    await halt('VOO');
+    await brolga.setClock(inNewYork(today));
+    await brolga.setClock(inSydney(addDays(today, 1)));
+    expect(await read()).toMatchObject({
+      state: 'done',
+      sales: [{ qty: '3' }, { qty: '0', order: { status: 'rejected' } }],
+      buys: [{ symbol: 'NDQ.AX', qty: '12' }],
+    });
+    expect(await ann.notices('rebalance_finished')).toMatchObject([{ title: 'Your plan was not fully rebalanced' }]);
+  });
+
+  it.each([
+    ['buys once it resumes', true, { buys: [{ qty: '12' }], sums: [{ returned: '0.00' }, {}] }],
+    ['frees them after a day', false, { buys: [{ qty: '0', note: 'halted' }], sums: [{ returned: '600.00' }, {}] }],
+  ])('holds the proceeds while what it is to buy is halted, and %s', async (title, resumes, outcome) => {
+    const made = await halfSold();
+    const resume = await halt('NDQ.AX');
+    await cancelQueued(made);
+    await brolga.setClock(inSydney(today, '15:00'));
+    expect(await made.read()).toMatchObject({ state: 'selling', sums: [{ held: '600.00' }, {}] });
+
+    if (resumes) await resume();
+    await brolga.setClock(resumes ? inSydney(today, '15:02') : inSydney(addDays(today, 1)));
+    expect(await made.read()).toMatchObject({ state: 'done', ...outcome });
+    expect((await made.ann.cash('AUD')).held).toBe('0.00');
+  });
+
+  it('stands still after a restore, is on the checklist, and then buys only if it was not marked', async () => {
+    const marked = await halfSold();
+    const resume = await halt('NDQ.AX');
+    await cancelQueued(marked);
+    await resume();
+    const bob = await saver('2000');
+    await brolga.pin('VAS.AX', '100');
+    const basket = await driftedBasket(bob);
+    await brolga.ctx.jobs.stop();
+    const unmarked = accepted(await basket.send(await basket.preview()));
+
+    const { message } = await operate('hold-after-restore', {});
+    brolga.ctx.jobs.start();
+    const { id } = await marked.read();
+    for (const listed of [id, unmarked.id]) expect(message).toContain(listed);
+    await brolga.setClock(inSydney(today, '11:00'));
+    expect(await marked.read()).toMatchObject({ state: 'selling', buys: [] });
+
+    await operate('mark-run', { id });
+    await operate('release-hold', { confirm: true });
+    await brolga.setClock(inSydney(today, '11:05'));
+    expect(await marked.read()).toMatchObject({ state: 'stopped', reason: 'restored', buys: [] });
+    expect((await marked.ann.cash('AUD')).held).toBe('0.00');
+    expect(await basket.units()).toEqual(['7 VAS.AX', '35 NDQ.AX']);
+  });
+
   const STOPS = {
+    plan_paused: ({ ann, plan }) => ann.patch(plan.path, { state: 'paused' }),
     by_request: ({ ann }, { id }) => ann.post(`/rebalances/${id}/cancel`),
     source_deleted: ({ ann, plan }) => ann.delete(plan.path),
     approver_left: ({ ann }, rebalance, approver) => ann.delete(`${ann.base}/members/${approver.user_id}`),
