@@ -51,7 +51,7 @@ export async function announceStatements(ctx, maker, now) {
     try {
       // Of years that become final together, as all do at an upgrade, only the latest is worth a mail.
       let isQuiet = false;
-      for (const year of yearsBetween(yearAt(account.created_at), last).reverse()) {
+      for (const year of yearsBetween(yearAt(account.created_at), last)) {
         const statement = await maker.statement(account, year);
         if (statement.is_provisional) continue;
         if ((await announce(ctx, account, statement, { isQuiet })) === 'final') isQuiet = true;
