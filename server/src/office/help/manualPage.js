@@ -14,7 +14,7 @@ const STYLE = `
   h3 { font-size: 1rem; margin: 1.25rem 0 0.25rem; }
   ul, ol { padding-left: 1.25rem; }
   li { margin: 0.25rem 0; }
-  img { max-width: 100%; max-height: 34rem; border: 1px solid var(--line); border-radius: 12px; box-sizing: border-box; }
+  img { width: min(100%, 24rem); border: 1px solid var(--line); border-radius: 12px; box-sizing: border-box; }
   code, pre, blockquote { background: var(--panel); border-radius: 6px; padding: 0.1rem 0.3rem; }
   pre, blockquote { margin: 1rem 0; padding: 0.5rem 1rem; overflow-x: auto; }
   .table { overflow-x: auto; margin: 1rem 0; }
