@@ -26,7 +26,6 @@ export default [
       'no-var': 'error',
       'prefer-const': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
-      'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-duplicates': 'error',
       'import/named': 'error',
     },

@@ -10,7 +10,9 @@ const webTwins = [...stems].filter(stem => stems.has(`${stem}.web`)).map(stem =>
 
 // Knip itself follows the scripts of package.json, the runners' settings and each `new URL(file, import.meta.url)`.
 export default {
-  include: ['files', 'exports', 'nsExports', 'duplicates', 'dependencies', 'unresolved'],
+  include: ['files', 'exports', 'nsExports', 'duplicates', 'dependencies', 'unresolved', 'cycles'],
+  rules: { cycles: 'error' },
+  cycles: { dynamicImports: true },
   workspaces: {
     '.': {
       entry: [
