@@ -8,12 +8,14 @@ import { acquireBelongings } from '../../support/belongings.js';
 import { startTestSandbox } from '../../support/sandbox.js';
 import { keepTrading } from './keepTrading.js';
 import { keptFile } from './keptFiles.js';
+import { addLaterThings } from './laterThings.js';
 import { digestTables, listTables } from './storedData.js';
 
 const brolga = await startTestSandbox({ story: true });
 const { version, settings } = brolga.ctx;
 const investor = await brolga.investor({ cash: { AUD: '5000', USD: '5000' } });
 const ids = await acquireBelongings(brolga, investor);
+await addLaterThings(brolga);
 const now = brolga.ctx.clock.now();
 await brolga.sandbox.close();
 

@@ -14,6 +14,9 @@ import { keptFile, versionsWith } from './keptFiles.js';
 import { loadRows, readRows, withConnection } from './rows.js';
 import { digestTables } from './storedData.js';
 
+// A restore places a hold, and has every coin address declared again.
+const CHANGED_BY_RESTORING = ['restore_holds', 'wallets'];
+
 async function restoreEmbedded(place, archive) {
   const file = path.join(place.BROLGA_DATA_DIR, 'backup.tar.gz');
   fs.writeFileSync(file, gzipSync(archive, { level: 0 }));
@@ -37,7 +40,8 @@ it.each(versionsWith('tar.br'))('opens the database of release %s whole', async 
   await (isRestored ? restoreEmbedded : copyToPostgres)(place, archive);
 
   const db = await openDatabase(place);
-  expect(await digestTables(db, tables).finally(db.close)).toEqual(tables);
+  const unchanged = tables.filter(({ name }) => !isRestored || !CHANGED_BY_RESTORING.includes(name));
+  expect(await digestTables(db, unchanged).finally(db.close)).toEqual(unchanged);
 
   const sandbox = await startSandbox({
     ...place,

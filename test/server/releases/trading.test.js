@@ -175,7 +175,7 @@ describe.each(versionsWith('trading.br'))('release %s, upgraded in the middle of
     });
   });
 
-  it('owes a sign-off only from the upgrade, and agrees with the venues', async () => {
+  it('agrees with the venues, and owes no sign-off from before days were signed', async () => {
     const date = '2027-03-03';
     expect(await desk.operate('audit')).toMatchObject({ ok: true });
     for (const { kind, subject } of CHECKS.filter(check => check.kind !== 'bank')) {
@@ -183,7 +183,7 @@ describe.each(versionsWith('trading.br'))('release %s, upgraded in the middle of
     }
     await desk.operate('sign-off-day', { date, note: 'The bank sent no statement' });
     const { items } = accepted(await desk.reviewer().get('/console/days'));
-    expect(items[0].date).toBe('2027-03-04');
+    expect(items[0].date).toBe(kept.rows.tables.first_day ? '2023-03-07' : '2027-03-04');
     expect(accepted(await desk.reviewer().get('/console/exceptions')).items).toEqual([]);
   });
 });
