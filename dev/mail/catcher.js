@@ -9,7 +9,7 @@ const MOST_KEPT = 2000;
 
 /** An SMTP server on loopback that keeps the latest mail instead of delivering it. */
 export async function startMailCatcher({ dataDir, clock }) {
-  const journal = openJournal(sandboxFile(dataDir, 'mail.journal'));
+  const journal = openJournal(sandboxFile(dataDir, 'mail.journal'), { isSynced: false });
   const caught = journal.table('mail');
   let lastId = caught.keys().at(-1) ?? 0;
 

@@ -5,9 +5,9 @@ const COMPACT_PAST_BYTES = 32 * 1024 * 1024;
 
 /**
  * Durable tables of JSON values in one append-only file. Each commit is one line, so a kill keeps
- * all of a commit's changes or none.
+ * all of a commit's changes or none. Only one that `isSynced` also outlasts a power cut.
  */
-export function openJournal(file) {
+export function openJournal(file, { isSynced = true } = {}) {
   const tables = new Map();
   const rowsOf = name => tables.get(name) ?? tables.set(name, new Map()).get(name);
   const uncommitted = new Map();
@@ -46,7 +46,7 @@ export function openJournal(file) {
     const line = `${JSON.stringify([...uncommitted.values()])}\n`;
     uncommitted.clear();
     fs.appendFileSync(handle, line);
-    fs.fdatasyncSync(handle);
+    if (isSynced) fs.fdatasyncSync(handle);
     bytes += line.length;
     if (bytes > compactAt) compact();
   }
