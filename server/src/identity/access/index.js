@@ -1,6 +1,7 @@
 import { Op } from 'sequelize';
 import { ACTIONS, membersWho, roleAllows, roleOf, ROLES } from '#core/members';
 import { found, Refusal } from '#core/refusal';
+import { batchedById } from '#platform/db';
 import { models } from './models.js';
 
 const ROLE_NEEDED = {
@@ -98,7 +99,7 @@ function setup(ctx) {
     addPersonalRows,
     routesUnder,
     accountRoute: routesUnder('/accounts', Account, {
-      find: id => Account.findByPk(id, { raw: true }),
+      find: batchedById(ids => Account.findAll({ where: { id: ids }, raw: true })),
       accountOf: account => account,
     }),
   };

@@ -17,7 +17,7 @@ function setup(ctx) {
   addAccountRoutes(ctx);
   addHistoryRoute(ctx);
 
-  const announce = book => book.emit('account_update', { account_id: book.accountId });
+  const announce = book => book.emit('account_update', { account_id: book.accountId }, { latestOf: book.accountId });
 
   /** The symbols of the positions that match `where`, and that somebody holds. */
   const heldSymbols = async (where = {}) =>

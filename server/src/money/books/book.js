@@ -77,15 +77,18 @@ export class Book {
     this[ROWS].remove(unlessMoney(table), row);
   }
 
-  /** Publishes on the bus once the transaction has committed. */
-  announce(topic, payload) {
-    this.#announcements.push([topic, payload]);
+  /** Publishes on the bus once the transaction has committed. Of those that are `about` the same thing, only the last goes. */
+  announce(topic, payload, about) {
+    this.#announcements.push({ topic, payload, about });
   }
 
-  /** Sends a socket event to each of the account's members once the transaction has committed. */
-  emit(event, payload) {
+  /**
+   * Sends a socket event to each of the account's members once the transaction has committed. One that tells how a record
+   * stands names it in `latestOf`, and then gives way to a later one of the same transaction.
+   */
+  emit(event, payload, { latestOf } = {}) {
     for (const userId of membersWho(this.account, 'view'))
-      this.announce('user_event', { user_id: userId, event, payload });
+      this.announce('user_event', { user_id: userId, event, payload }, latestOf && `${userId} ${event} ${latestOf}`);
   }
 
   cash(currency) {

@@ -1,9 +1,8 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { CURRENCIES } from '#core/money';
-import { Book } from './book.js';
-import { digestOf, idInUse } from './requests.js';
-import { SelectedRows } from './selectedRows.js';
-import { loadWorkingSets, saveWorkingSets } from './sql.js';
+import { batched } from '#platform/db';
+import { decideAndSave, decideAndUndo, decideWhileSaving, SLICE } from './decide.js';
+import { loadWorkingSets, lockPeople } from './sql.js';
 
 const LONG_BATCH_MS = 120;
 const GIVE_WAY_MS = 100;
@@ -24,55 +23,28 @@ const GIVE_WAY_MS = 100;
 export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes = db.embedded ? 1 : 3 } = {}) {
   const waiting = [];
   const running = new Set();
-
-  function decide(command, rows, now, announcements) {
-    const book = new Book({ rows, account: command.account, now, announcements, hooks });
-    if (command.key) {
-      const [booked, digest] = [rows.get('command_keys', command), digestOf(command)];
-      if (booked && booked.digest !== digest) throw idInUse();
-      if (booked) return command.onRepeat?.(book);
-      rows.insert('command_keys', { key: command.key, digest, at: now });
-    }
-    const result = command.decide(book);
-    book.checkLimits(command.mayOverdraw);
-    return result;
-  }
-
-  function decideTogether({ commands }, { sets, selections }, now) {
-    const setOf = command => sets.get(command.account.user_id);
-    const announcements = [];
-    try {
-      const results = commands.map(command =>
-        decide(command, new SelectedRows(setOf(command), selections.get(command)), now, announcements),
-      );
-      for (const command of commands) setOf(command).keep();
-      return { results, announcements };
-    } catch (error) {
-      for (const command of commands) setOf(command).undo();
-      return { error };
-    }
-  }
+  const runningAlone = new Set();
 
   function publish(announcements) {
     const jobsToWake = new Set();
-    for (const [topic, payload] of announcements) {
+    const latest = new Map(announcements.map(announcement => [announcement.about, announcement]));
+    for (const announcement of announcements) {
+      const { topic, payload, about } = announcement;
       if (topic === 'wake_job') jobsToWake.add(payload);
-      else bus.publish(topic, payload);
+      else if (!about || latest.get(about) === announcement) bus.publish(topic, payload);
     }
     for (const job of jobsToWake) bus.publish('wake_job', job);
   }
 
-  async function commit(batch) {
+  async function commit(batch, decideAll = decideAndSave) {
     let outcomes;
     try {
       await db.transaction(async () => {
-        const loaded = await loadWorkingSets(
-          db,
-          batch.flatMap(unit => unit.commands),
-        );
-        const now = clock.now();
-        const decided = batch.map(unit => ({ ...unit, ...decideTogether(unit, loaded, now) }));
-        await saveWorkingSets(db, loaded.sets);
+        const commands = batch.flatMap(unit => unit.commands);
+        await lockPeople(db, commands);
+        const loaded = await loadWorkingSets(db, commands);
+        const verdicts = await decideAll(db, { loaded, now: clock.now(), hooks }, batch);
+        const decided = batch.map((unit, place) => Object.assign(verdicts[place], unit));
         for (const { alongside, results } of decided) if (results && alongside) await alongside(results);
         outcomes = decided;
       });
@@ -117,22 +89,42 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
     running.add(lane);
   }
 
+  /** A venue's large batch neither waits for a lane nor carries other work, since a morning of plans goes at its pace. */
+  function runAlone(unit) {
+    const run = commit([unit], decideWhileSaving).finally(() => runningAlone.delete(run));
+    runningAlone.add(run);
+  }
+
   /** Books all of `commands` or none. `alongside(results)` may write more in the same transaction. */
   function runTogether(commands, alongside) {
     if (db.inTransaction()) return Promise.reject(new Error('The books cannot be called inside a transaction'));
     return new Promise((resolve, reject) => {
-      waiting.push({ commands, alongside, resolve, reject });
+      const unit = { commands, alongside, resolve, reject };
+      if (!db.embedded && commands.length >= SLICE) return runAlone(unit);
+      waiting.push(unit);
       if (running.size < lanes) openLane();
     });
   }
 
+  const loadUnlocked = batched(async commands => {
+    const loaded = await loadWorkingSets(db, commands);
+    return commands.map(() => loaded);
+  });
+
+  /** What a command would give now. Nothing is locked, written or announced, so the answer binds nobody. */
+  async function preview(command) {
+    const loaded = await loadUnlocked(command);
+    return decideAndUndo({ loaded, now: clock.now(), hooks }, command);
+  }
+
   return {
+    preview,
     runTogether,
     run: async command => (await runTogether([command]))[0],
     /** Gives a new account its empty balances, in the transaction that makes it. */
     open: ({ id }) => db.models.CashBalance.bulkCreate(CURRENCIES.map(currency => ({ account_id: id, currency }))),
     async idle() {
-      while (running.size > 0) await Promise.all(running);
+      while (running.size + runningAlone.size > 0) await Promise.all([...running, ...runningAlone]);
     },
   };
 }

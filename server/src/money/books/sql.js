@@ -8,8 +8,9 @@ const tradersOf = ids => `
   WHERE accounts.id = ANY(${ids}::uuid[])`;
 
 // Always in id order, so that two transactions cannot each wait for the other.
-const LOCK_PEOPLE = `SELECT 1 FROM users WHERE id = ANY($1::uuid[] || ARRAY(SELECT trader FROM (${tradersOf('$2')}) traders))
-  ORDER BY id FOR NO KEY UPDATE`;
+const LOCK_PEOPLE = `SELECT count(*) FROM (
+  SELECT FROM users WHERE id = ANY($1::uuid[] || ARRAY(SELECT trader FROM (${tradersOf('$2')}) traders))
+  ORDER BY id FOR NO KEY UPDATE) locked`;
 
 // OFFSET 0 keeps the planner on one index lookup for each trader.
 const LINKED_OWNERS = `
@@ -31,16 +32,23 @@ const selectionsOf = ({ account, key, load = [] }, linkedOwners) => [
   ]),
 ];
 
+const isReaching = command => command.load?.some(reachesAcross);
+const accountIdsOf = commands => [...commands].map(({ account }) => account.id);
+
 /**
  * Locks each owner, and each trader of an account that a command reaches across from, so that two accounts with a trader
- * in common take turns. Gives a function from a command to the owners of those other accounts.
+ * in common take turns.
  */
-async function lockPeople(db, commands) {
-  const reaching = new Set(commands.filter(command => command.load?.some(reachesAcross)));
-  const accountIds = [...reaching].map(({ account }) => account.id);
-  await db.query(LOCK_PEOPLE, [[...new Set(commands.map(({ account }) => account.user_id))], accountIds]);
+export function lockPeople(db, commands) {
+  const owners = [...new Set(commands.map(({ account }) => account.user_id))];
+  return db.prepared(LOCK_PEOPLE, [owners, accountIdsOf(commands.filter(isReaching))]);
+}
+
+/** Gives a function from a command to the owners of the other accounts that it reaches. */
+async function findLinks(db, commands) {
+  const reaching = new Set(commands.filter(isReaching));
   const links = new Map();
-  for (const link of reaching.size > 0 ? await db.query(LINKED_OWNERS, [accountIds]) : [])
+  for (const link of reaching.size > 0 ? await db.prepared(LINKED_OWNERS, [accountIdsOf(reaching)]) : [])
     entryOf(links, link.account_id, () => []).push(link.user_id);
   return command =>
     reaching.has(command) ? (links.get(command.account.id) ?? []).filter(id => id !== command.account.user_id) : [];
@@ -61,7 +69,7 @@ async function loadGroups(db, groups) {
     ({ from, fields, where, latest }, index) =>
       `(${db.table(from).selectSql(`$${index + 1}`, fields, where, latest)}) AS "${index}"`,
   );
-  const found = await db.one(
+  const [found] = await db.prepared(
     `SELECT ${selects.join(', ')}`,
     groups.map(({ items }) => JSON.stringify(items.map(item => item.by))),
   );
@@ -75,12 +83,9 @@ async function loadGroups(db, groups) {
   });
 }
 
-/**
- * Locks the commands' owners, then loads their rows. Gives the `sets` by owner, and the `selections` by command, each
- * with the slots that it filled.
- */
+/** Loads the commands' rows. Gives the `sets` by owner, and the `selections` by command, each with the slots that it filled. */
 export async function loadWorkingSets(db, commands) {
-  const linkedOwnersOf = await lockPeople(db, commands);
+  const linkedOwnersOf = await findLinks(db, commands);
   const sets = setsFor(db, commands, linkedOwnersOf);
 
   const groups = new Map();
@@ -117,7 +122,7 @@ const WRITES = {
     if (changed.length === 0) return [];
     const fields = [...table.keys, ...changed];
     return {
-      sql: (param, count) => table.updateSql(param, count, changed),
+      sql: param => table.updateSql(param, changed),
       rows: slots.map(slot => pick(slot.row, fields)),
     };
   },
@@ -126,15 +131,15 @@ const WRITES = {
 /** Writes every change in one statement, so the order of tables does not matter to their foreign keys. */
 export async function saveWorkingSets(db, sets) {
   const groups = new Map();
-  for (const set of new Set(sets.values())) {
+  for (const set of sets) {
     set.eachChange((table, change, slot) =>
       entryOf(groups, `${change} ${table}`, () => ({ table, change, slots: [] })).slots.push(slot),
     );
   }
   const writes = [...groups.values()].flatMap(({ table, change, slots }) => WRITES[change](db.table(table), slots));
   if (writes.length === 0) return;
-  const steps = writes.map(({ sql, rows }, index) => `step_${index} AS (${sql(`$${index + 1}`, rows.length)})`);
-  await db.query(
+  const steps = writes.map(({ sql }, index) => `step_${index} AS (${sql(`$${index + 1}`)})`);
+  await db.prepared(
     `WITH ${steps.join(', ')} SELECT 1`,
     writes.map(({ rows }) => JSON.stringify(rows)),
   );

@@ -1,4 +1,3 @@
-import pg from 'pg';
 import { QueryTypes, Sequelize, Transaction } from 'sequelize';
 import { createLog } from '#platform/runtime';
 import { defineModels } from './defineModels.js';
@@ -6,13 +5,14 @@ import { createHealth } from './health.js';
 import { migrate } from './migrate.js';
 import { watchPeers } from './peers.js';
 import { postgresOptions } from './postgresOptions.js';
+import { createNamer, preparingPg } from './prepared.js';
 import { describeTable } from './tables.js';
 import { afterCommit, inTransaction, transact } from './transactions.js';
 
 const POOL_SIZE = 16;
 // By default a query's condition on a column would replace its scope's, instead of narrowing it.
 const EVERY_MODEL = { timestamps: false, whereMergeStrategy: 'and' };
-const COMMON = { dialect: 'postgres', dialectModule: pg, logging: false, define: EVERY_MODEL };
+const COMMON = { dialect: 'postgres', dialectModule: preparingPg, logging: false, define: EVERY_MODEL };
 
 class WatchedSequelize extends Sequelize {
   query(...request) {
@@ -49,6 +49,8 @@ export async function openDatabase(settings, log = createLog('error'), models = 
 
   /** Runs SQL with $1-style parameters and gives plain rows. */
   const query = (sql, bind) => sequelize.query(sql, { bind, type: QueryTypes.SELECT });
+  const named = createNamer();
+  const prepared = (sql, bind) => query(named(sql), bind);
 
   const db = {
     sequelize,
@@ -56,6 +58,11 @@ export async function openDatabase(settings, log = createLog('error'), models = 
     embedded,
     models: sequelize.models,
     query,
+    /**
+     * `query` for a statement that runs many times a second and finds its rows by an index, whatever its parameters.
+     * It must list the columns that it gives, since a migration would change what `*` means under it.
+     */
+    prepared,
     one: async (sql, bind) => (await query(sql, bind))[0],
     transaction: work => transact(sequelize, work),
     /** A transaction in which every query sees the same moment. */
@@ -71,7 +78,7 @@ export async function openDatabase(settings, log = createLog('error'), models = 
     /** Inserts many rows in one statement. `tail` may add ON CONFLICT and RETURNING clauses. */
     insertRows(name, rows, tail = '') {
       const table = tables.get(name);
-      return query(`${table.insertSql('$1')} ${tail}`, [JSON.stringify(rows.map(table.complete))]);
+      return (tail ? query : prepared)(`${table.insertSql('$1')} ${tail}`, [JSON.stringify(rows.map(table.complete))]);
     },
 
     async close() {

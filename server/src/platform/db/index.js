@@ -1,5 +1,6 @@
 import { openDatabase } from './database.js';
 
+export { batched, batchedById } from './batched.js';
 export * from './columns.js';
 export { loadEmbedded, openDatabase } from './database.js';
 export { lockFolder } from './folderLock.js';

@@ -16,9 +16,11 @@ export function describeTable(model) {
   const blank = Object.fromEntries(attributes.map(({ field, defaultValue }) => [field, defaultValue ?? null]));
   const makesOwnId = blank.id instanceof DataTypes.UUIDV4;
 
-  const given = param => `json_populate_recordset(NULL::${name}, ${param})`;
-  // The planner takes JSON for 100 rows, and would read all of a middling table to change a few.
-  const counted = (param, count = 'ALL') => `(SELECT * FROM ${given(param)} LIMIT ${count}) given`;
+  const typed = fields => fields.map(field => `${quoted(field)} ${model.getAttributes()[field].type.toSql()}`);
+  const given = (param, fields) => `ROWS FROM (json_to_recordset(${param}) AS (${typed(fields)}))`;
+  // The planner takes JSON for 100 rows, and would read all of a middling table to change a few. Behind a limit that it
+  // cannot see, and which is none, it takes it for ten.
+  const few = (param, fields) => `(SELECT * FROM ${given(param, fields)} LIMIT (SELECT NULL::int)) given`;
   const matching = fields =>
     fields
       .map(quoted)
@@ -45,19 +47,22 @@ export function describeTable(model) {
     name,
     keys,
     settable,
+    /** Every column, for SQL that may not say `*`. */
+    all: everything.map(column => `${name}.${quoted(column.field)}`).join(', '),
     /** A row has no key until the database has given it its serial number. */
     keyOf,
     complete: row => Object.assign({}, blank, row, makesOwnId && !row.id && { id: randomUUID() }),
-    insertSql: param => `INSERT INTO ${name} (${list}) SELECT ${list} FROM ${given(param)}`,
-    updateSql: (param, count, fields = settable) =>
-      `UPDATE ${name} SET ${assignments(fields)} FROM ${counted(param, count)} WHERE ${matching(keys)}`,
-    deleteSql: (param, count) => `DELETE FROM ${name} USING ${counted(param, count)} WHERE ${matching(keys)}`,
+    insertSql: param =>
+      `INSERT INTO ${name} (${list}) SELECT ${list} FROM json_populate_recordset(NULL::${name}, ${param})`,
+    updateSql: (param, fields = settable) =>
+      `UPDATE ${name} SET ${assignments(fields)} FROM ${few(param, [...keys, ...fields])} WHERE ${matching(keys)}`,
+    deleteSql: param => `DELETE FROM ${name} USING ${few(param, keys)} WHERE ${matching(keys)}`,
     /**
      * One JSON value, so that a statement can hold many: a list of `[place of the given row, row that it matched]`, or
      * null. OFFSET 0 keeps the planner on one index lookup per given row, whatever it believes of the table's size.
      */
     selectSql: (param, fields, where = 'true', latest) =>
-      `SELECT json_agg(json_build_array(given.ordinality - 1, exact)) FROM ${given(param)} WITH ORDINALITY given,
+      `SELECT json_agg(json_build_array(given.ordinality - 1, exact)) FROM ${given(param, fields)} WITH ORDINALITY given,
        LATERAL (SELECT * FROM ${name} WHERE ${matching(fields)} AND (${where})
          ${latest ? `ORDER BY ${latest} DESC LIMIT 1` : 'OFFSET 0'}) matched, LATERAL (SELECT ${exactly}) exact`,
     /** Makes a row from `selectSql` what any other query would give. */

@@ -43,10 +43,10 @@ const OPEN_AT_VENUE = `
 export const takeNumber = (db, { name, holder }) =>
   db.one(`UPDATE fix_sessions SET next_out = next_out + 1 WHERE ${HELD} RETURNING next_out - 1 AS seq`, [name, holder]);
 
-export const takeStaged = (db, { name, holder }, time, most) => db.query(TAKE_STAGED, [name, holder, time, most]);
+export const takeStaged = (db, { name, holder }, time, most) => db.prepared(TAKE_STAGED, [name, holder, time, most]);
 
-export const saveNextIn = (db, { name, holder }, seq, answered) =>
-  db.one(SAVE_NEXT_IN, [name, holder, seq, [...answered.keys()], [...answered.values()]]);
+export const saveNextIn = async (db, { name, holder }, seq, answered) =>
+  (await db.prepared(SAVE_NEXT_IN, [name, holder, seq, [...answered.keys()], [...answered.values()]]))[0];
 
 export const sentBetween = (db, name, from, to) => db.query(SENT_IN_THIS_RUN, [name, from, to]);
 export const ordersOpenAt = (db, name) => db.query(OPEN_AT_VENUE, [name]);

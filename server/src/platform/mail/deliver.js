@@ -1,7 +1,7 @@
 import { pathTo } from '#core/paths';
 import { invitesContact } from '#core/support';
 import { isBadRecipient } from './badRecipient.js';
-import { claimDueMail, removeMail, renewClaim } from './sql.js';
+import { claimDueMail, moveOn } from './sql.js';
 
 const BATCH = 20;
 // No other process sends a claimed mail for this long. After a crash, it is then sent again.
@@ -16,6 +16,7 @@ const withWayToHelp = (message, { BROLGA_PUBLIC_URL }) =>
     ? { ...message, text: `${message.text}\n\nHelp and complaints: ${BROLGA_PUBLIC_URL}${pathTo.help()}` }
     : message;
 
+/** Says whether the mail is finished with. */
 async function deliver({ db, links, log, settings }, mail) {
   const { id, attempts } = mail;
   const hasExpired = mail.expires_at <= new Date();
@@ -33,23 +34,39 @@ async function deliver({ db, links, log, settings }, mail) {
         failing_since: mail.failing_since ?? new Date(),
         failure: (error.response ?? error.message).replace(/\p{C}+/gu, ' ').slice(0, LONGEST_FAILURE),
       };
-      return db.models.OutboxMail.update(setback, { where: { id, attempts } });
+      await db.models.OutboxMail.update(setback, { where: { id, attempts } });
+      return false;
     }
   }
-  return removeMail(db, mail);
+  return true;
 }
 
-async function deliverInOrder(ctx, [first, ...later]) {
-  await deliver(ctx, first);
-  for (const mail of later) if (await renewClaim(ctx.db, mail, fromNow(CLAIM_MS))) await deliver(ctx, mail);
+/** Each recipient's first mail, then each one's second, and so on. */
+function inRounds(mails) {
+  const rounds = [];
+  const counts = new Map();
+  for (const mail of mails) {
+    const place = counts.get(mail.message.to) ?? 0;
+    counts.set(mail.message.to, place + 1);
+    (rounds[place] ??= []).push(mail);
+  }
+  return rounds;
+}
+
+/** Gives those of the `next` round that are still this process's to send. */
+async function deliverRound(ctx, round, next) {
+  const outcomes = await Promise.all(round.map(mail => deliver(ctx, mail)));
+  const finished = round.filter((mail, place) => outcomes[place]);
+  return moveOn(ctx.db, finished, next, fromNow(CLAIM_MS));
 }
 
 /** Sends one batch: recipients side by side, and each one's mail in the order it was written. */
 export async function deliverDueMail(ctx) {
   const claimed = await claimDueMail(ctx.db, fromNow(CLAIM_MS), BATCH);
-  const recipients = new Set(claimed.map(mail => mail.message.to));
-  const mailTo = to => claimed.filter(mail => mail.message.to === to);
-  await Promise.all([...recipients].map(to => deliverInOrder(ctx, mailTo(to))));
+  if (claimed.length === 0) return 0;
+  const [first, ...later] = inRounds(claimed);
+  let round = first;
+  for (const next of [...later, []]) round = await deliverRound(ctx, round, next);
   if (claimed.length === BATCH && !claimed.every(mail => mail.is_perishable)) await ctx.jobs.giveWay();
   return claimed.length;
 }

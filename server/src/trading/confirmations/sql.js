@@ -15,7 +15,7 @@ const CLAIM_DUE = `
     approved_by, (SELECT to_jsonb(accounts) FROM accounts WHERE id = account_id) AS account
   FROM orders CROSS JOIN LATERAL (${FILLS}) traded LEFT JOIN LATERAL (${LATEST}) latest ON true
   WHERE orders.id = ANY (ARRAY(SELECT order_id FROM claimed)) ORDER BY seq`;
-export const claimDue = (db, limit) => db.query(CLAIM_DUE, [limit]);
+export const claimDue = (db, limit) => db.prepared(CLAIM_DUE, [limit]);
 
 const QUEUE_PARTLY_FILLED = `
   INSERT INTO confirmations_due (order_id)

@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { found, Refusal } from '#core/refusal';
+import { batched } from '#platform/db';
 import { applyTo, orderRows } from './bookedOrder.js';
 import { placeReviewed, reviewInBook, ticketRows } from './placeOrder.js';
 import { warningGuard } from './warningGuard.js';
@@ -28,19 +29,21 @@ async function otherWarnings(ctx, user, account, terms) {
     .filter(Boolean);
 }
 
-/** Prices an order and keeps it for approval. Nothing is held. */
-export async function createDraft(ctx, user, account, request) {
-  const market = await ctx.orders.marketFor([found(ctx.instruments.get(request.symbol), request.symbol).symbol]);
-  const terms = await ctx.books.run({
-    account,
-    load: ticketRows(account, request),
-    decide: book => reviewInBook(ctx, book, request, market),
-  });
-  terms.warnings.push(...(await otherWarnings(ctx, user, account, terms)));
-  return ctx.books.run({
-    account,
-    decide: book => book.insert('order_drafts', { user_id: user.id, terms: { ...terms, request } }),
-  });
+/** Gives the function that prices an order and keeps it for approval. Nothing is held, and a submit checks it all again. */
+export function createDrafter(ctx) {
+  const keep = batched(drafts => ctx.db.insertRows('order_drafts', drafts));
+  return async function draft(user, account, request) {
+    const market = await ctx.orders.marketFor([found(ctx.instruments.get(request.symbol), request.symbol).symbol]);
+    const terms = await ctx.books.preview({
+      account,
+      load: ticketRows(account, request),
+      decide: book => reviewInBook(ctx, book, request, market),
+    });
+    terms.warnings.push(...(await otherWarnings(ctx, user, account, terms)));
+    const row = ctx.db.table('order_drafts').complete({ user_id: user.id, terms: { request, ...terms } });
+    await keep(row);
+    return row;
+  };
 }
 
 /** Places an approved draft. The order takes the draft's id, so however often it is submitted there is one order. */

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
 import { orderPages } from '#platform/db';
 import { applyTo, BookedOrder, orderCommand } from './bookedOrder.js';
-import { createDraft, submitDraft } from './drafts.js';
+import { createDrafter, submitDraft } from './drafts.js';
 import { models } from './models.js';
 import { placementRows, placeReviewed, reviewInBook } from './placeOrder.js';
 import { presentOrder } from './presentOrder.js';
@@ -68,7 +68,7 @@ function setup(ctx) {
 
   return {
     present: order => presentOrder(ctx, order),
-    draft: (user, account, request) => createDraft(ctx, user, account, request),
+    draft: createDrafter(ctx),
     submit: approved => submitDraft(ctx, approved),
     /** Asks to cancel orders, given their rows. The causes are listed in core's endings.js. */
     cancel: (orders, cause) => actOnEach(orders, order => order.apply('cancel_asked', { cause })),

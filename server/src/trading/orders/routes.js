@@ -2,12 +2,13 @@ import { Op } from 'sequelize';
 import { approvalSubject } from '#core/approvalSubject';
 import { tooLateTo } from '#core/orders/endings';
 import { found } from '#core/refusal';
+import { batchedById } from '#platform/db';
 import { id, z } from '#platform/http';
 import { approvalSchema } from '#identity/approvals';
-import { createDraft, draftAsOrder, submitDraft, withdrawDraft } from './drafts.js';
+import { draftAsOrder, submitDraft, withdrawDraft } from './drafts.js';
 import { presentOrder } from './presentOrder.js';
 import { orderDetailSchema, orderRequestSchema, orderSchema } from './schemas.js';
-import { unplacedDraft } from './sql.js';
+import { unplacedDrafts } from './sql.js';
 import { acknowledgedSchema } from './warningGuard.js';
 
 export function addOrderRoutes(ctx) {
@@ -19,11 +20,12 @@ export function addOrderRoutes(ctx) {
     seconds: 60,
   });
   const { accountRoute } = ctx.access;
+  const unplacedDraft = batchedById(ids => unplacedDrafts(db, ids), 'draft_id');
   const orderRoute = ctx.access.routesUnder('/orders', Order, {
     /** Gives the `account`, with its `draft` or, once that is placed, its `order`. */
     async find(id) {
-      const { terms, ...account } = (await unplacedDraft(db, id)) ?? {};
-      if (terms) return { account, draft: { id, terms } };
+      const { draft_id, terms, ...account } = (await unplacedDraft(id)) ?? {};
+      if (terms) return { account, draft: { id: draft_id, terms } };
       const order = await Order.findByPk(id, { include: 'account', raw: true, nest: true });
       return order && { account: order.account, order };
     },
@@ -63,7 +65,7 @@ export function addOrderRoutes(ctx) {
     },
     async (account, { user, body }) => {
       await drafting.spend(user.id);
-      return presentOrder(ctx, draftAsOrder(ctx, await createDraft(ctx, user, account, body)));
+      return presentOrder(ctx, draftAsOrder(ctx, await ctx.orders.draft(user, account, body)));
     },
   );
 

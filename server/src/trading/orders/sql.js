@@ -1,9 +1,10 @@
-/** A draft's `terms` beside its account's columns. The join runs through the JSON, and every submit waits for it. */
-export const unplacedDraft = (db, id) =>
-  db.one(
-    `SELECT draft.terms, accounts.* FROM order_drafts draft JOIN accounts ON accounts.id = (draft.terms ->> 'account_id')::uuid
-     WHERE draft.id = $1 AND NOT EXISTS (SELECT FROM orders WHERE orders.id = $1)`,
-    [id],
+/** Each draft's `draft_id` and `terms` beside its account's columns. The join runs through the JSON, and every submit waits for it. */
+export const unplacedDrafts = (db, ids) =>
+  db.prepared(
+    `SELECT draft_id, found.* FROM unnest($1::uuid[]) draft_id, LATERAL (
+       SELECT draft.terms, ${db.table('accounts').all} FROM order_drafts draft JOIN accounts ON accounts.id = (draft.terms ->> 'account_id')::uuid
+       WHERE draft.id = draft_id AND NOT EXISTS (SELECT FROM orders WHERE orders.id = draft_id) OFFSET 0) found`,
+    [ids],
   );
 
 export const HELD_PROCEEDS = `

@@ -7,6 +7,8 @@ import { ordersDue } from './sql.js';
 const BATCH = 50;
 // PostgreSQL books other people's orders beside a batch, where the embedded database makes them wait for it.
 const POSTGRES_BATCH = 200;
+// With this many waiting at once, orders are arriving faster than they leave.
+const QUEUE = 10;
 const PATIENCE_MS = MINUTE_MS;
 
 /** The link stores the commands' instructions in their own transaction, and writes them only once that has committed. */
@@ -24,7 +26,7 @@ async function commitThenSend(ctx, link, commands) {
 export async function sendDue(ctx, venue, link, now) {
   const most = ctx.db.embedded ? BATCH : POSTGRES_BATCH;
   const due = await ordersDue(ctx.db, venue, now, Math.min(most, link.messagesPerSecond || most));
-  if (due.length >= most) ctx.jobs.noteRush();
+  if (due.length >= QUEUE) ctx.jobs.noteRush();
   const deferred = due.filter(head => head.is_deferred);
   if (deferred.length > 0) await ctx.prices.quotes([...new Set(deferred.map(head => head.symbol))]);
   const accountIds = due.map(head => head.account_id);

@@ -8,4 +8,4 @@ const DUE = [false, true]
   .join(' UNION ALL ');
 
 /** People's own orders go ahead of a queue of plan orders. */
-export const ordersDue = (db, venue, now, limit) => db.query(DUE, [venue, now, limit]);
+export const ordersDue = (db, venue, now, limit) => db.prepared(DUE, [venue, now, limit]);
