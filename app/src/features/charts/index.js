@@ -2,6 +2,7 @@ import { screen } from '../../navigation';
 import { PriceChart } from './PriceChart';
 import { strings } from './strings';
 
+export { useFrame as useChartFrame } from './canvas/frameContext';
 export { PriceChart } from './PriceChart';
 
 export default {

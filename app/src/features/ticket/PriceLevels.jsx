@@ -7,6 +7,7 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Svg, { Line } from 'react-native-svg';
 import { Icon, Row, Tappable, Text } from '../../shared';
 import { makeStyles, radius, sizes, useIsDesktop, useTheme } from '../../theme';
+import { useChartFrame } from '../charts';
 
 const LABEL = { width: 148, height: sizes.touch };
 const LINE_REACH = 9;
@@ -71,7 +72,8 @@ function Handle({ level, isMovable, onDrag, onDrop }) {
  * Labelled lines over a chart's prices. Each level is `{ key, price, color, title }`, with `onPress` where it can be
  * opened and `onMove(price)` where it can be dragged. `onPrices` tells the chart what its scale should take in.
  */
-export function PriceLevels({ instrument, frame, levels, isMovable, onPrices }) {
+export function PriceLevels({ instrument, levels, isMovable, onPrices }) {
+  const frame = useChartFrame();
   const styles = useStyles();
   const { colors } = useTheme();
   const [dragged, setDragged] = useState(null);

@@ -1,8 +1,7 @@
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '@brolga/core/calendar/dates';
-import { useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
+import { View } from 'react-native';
 import { Slot } from '../../../navigation';
 import { IconButton } from '../../../shared';
 import { makeStyles } from '../../../theme';
@@ -11,11 +10,11 @@ import { createControls } from './createControls';
 import { Crosshair } from './Crosshair';
 import { anchorAt, project } from './drawingGeometry';
 import { Drawings } from './Drawings';
-import { buildFrame, priceAxisFor } from './frame';
+import { buildFrame, priceAxisFor, slotAt } from './frame';
+import { FrameContext } from './frameContext';
 import { Legend } from './Legend';
 import { Plots } from './Plots';
-import { useChartGesture } from './useChartGesture';
-import { useMouseAndKeys } from './useMouseAndKeys';
+import { Surface } from './Surface';
 import { useStudies } from './useStudies';
 import { useViewport } from './useViewport';
 
@@ -42,85 +41,92 @@ function useProjected({ frame, editor, moving, pointer }) {
   }, [frame, drawings, tool, placed, moving, next, t]);
 }
 
+/** The layers stay as they are through a pan. Only the marks in them read the frame. */
+const Picture = memo(function Picture({ studies, style, pointer, width, height, plotWidth, plotHeight, children }) {
+  const styles = useStyles();
+  return (
+    <View aria-hidden style={styles.layer}>
+      <Plots studies={studies} style={style} width={plotWidth} height={plotHeight} />
+      <View style={styles.layer}>
+        <Axes width={width} height={height} />
+      </View>
+      {children && <View style={styles.layer}>{children}</View>}
+      <View style={styles.layer}>{pointer && <Crosshair pointer={pointer} width={width} height={height} />}</View>
+    </View>
+  );
+});
+
+const Levels = memo(function Levels(props) {
+  return <Slot name="chart.levels" {...props} />;
+});
+
+const LatestButton = memo(function LatestButton({ onPress, left, top }) {
+  const { t } = useTranslation('charts');
+  const styles = useStyles();
+  return (
+    <IconButton
+      icon="chevron-double-right"
+      label={t('showLatest')}
+      onPress={onPress}
+      style={[styles.latest, { left, top }]}
+    />
+  );
+});
+
 /** Draws at least one candle at a given size, and handles every gesture on it. */
 export function ChartCanvas({ candles, specs, interval, instrument, style, editor, label, onNearStart, ...box }) {
   const { width, height, isInScroller } = box;
-  const { t } = useTranslation('charts');
-  const styles = useStyles();
   const [pointer, setPointer] = useState(null);
   const [moving, setMoving] = useState(null);
   const [levels, setLevels] = useState();
   const studies = useStudies({ specs, candles, interval, market: instrument.market });
-  const [viewport, camera] = useViewport({ candles, width: width - priceAxisFor(candles).axisWidth });
+  const priceAxis = useMemo(() => priceAxisFor(candles), [candles]);
+  const [viewport, camera] = useViewport({ candles, width: width - priceAxis.axisWidth });
   const frame = useMemo(
-    () => buildFrame({ candles, studies, interval, viewport, width, height, levels }),
-    [candles, studies, interval, viewport, width, height, levels],
+    () => buildFrame({ candles, priceAxis, studies, interval, viewport, width, height, levels }),
+    [candles, priceAxis, studies, interval, viewport, width, height, levels],
   );
   const projected = useProjected({ frame, editor, moving, pointer });
 
   const scene = useRef(null);
-  const surface = useRef(null);
   const controls = useMemo(() => createControls(scene), []);
   useLayoutEffect(() => {
     scene.current = { frame, projected, editor, camera, pointer, setPointer, setMoving };
     if (frame.first < FETCH_AHEAD) onNearStart?.();
   }, [frame, projected, editor, camera, pointer, onNearStart]);
   const leavesScrolling = Boolean(isInScroller) && !editor.tool && !editor.selected;
-  const gesture = useChartGesture(controls, leavesScrolling);
-  useMouseAndKeys(surface, controls, leavesScrolling);
 
-  const slot = pointer ? Math.round(frame.positionAt(pointer.x)) : undefined;
-  const { plotWidth, price, panes } = frame;
-  const touchSurface = useMemo(
-    () => (
-      <GestureDetector gesture={gesture} touchAction={leavesScrolling ? 'pan-y' : 'none'}>
-        <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <View ref={surface} accessible role="img" aria-label={label} tabIndex={0} style={styles.surface} />
-        </View>
-      </GestureDetector>
-    ),
-    [gesture, leavesScrolling, label, styles],
-  );
-
+  const { plotWidth, plotHeight, price, panes } = frame;
+  const sizes = { width, height, plotWidth, plotHeight };
   return (
     <View style={{ width, height }}>
-      <View aria-hidden style={styles.layer}>
-        <Plots frame={frame} style={style} />
-        <View style={styles.layer}>
-          <Axes frame={frame} />
-        </View>
-        {projected.length > 0 && (
-          <View style={styles.layer}>
+      <FrameContext value={frame}>
+        <Picture studies={studies} style={style} pointer={pointer} {...sizes}>
+          {projected.length > 0 && (
             <Drawings projected={projected} selectedId={editor.selectedId} width={plotWidth} height={price.height} />
-          </View>
-        )}
-        <View style={styles.layer}>{pointer && <Crosshair frame={frame} slot={slot} y={pointer.y} />}</View>
-      </View>
-      <Legend
-        candles={candles}
-        studies={studies}
-        slot={slot}
-        paneTop={price.height}
-        paneHeight={panes[1]?.height}
-        width={plotWidth}
-      />
-      {touchSurface}
-      {/* The account's lines would be in the way of a drawing. */}
-      {!editor.isOpen && <Slot name="chart.levels" instrument={instrument} frame={frame} onPrices={setLevels} />}
-      {viewport.back > 1 && (
-        <IconButton
-          icon="chevron-double-right"
-          label={t('showLatest')}
-          onPress={camera.showLatest}
-          style={[styles.latest, { left: plotWidth - 52, top: price.height - 52 }]}
+          )}
+        </Picture>
+        <Legend
+          candles={candles}
+          studies={studies}
+          slot={pointer ? slotAt(frame, pointer) : undefined}
+          formatPrice={priceAxis.formatPrice}
+          paneTop={price.height}
+          paneHeight={panes[1]?.height}
+          width={plotWidth}
         />
-      )}
+        <Surface controls={controls} leavesScrolling={leavesScrolling} label={label} />
+        {/* The account's lines would be in the way of a drawing. */}
+        {!editor.isOpen && <Levels instrument={instrument} onPrices={setLevels} />}
+        {viewport.back > 1 && (
+          <LatestButton onPress={camera.showLatest} left={plotWidth - 52} top={price.height - 52} />
+        )}
+      </FrameContext>
     </View>
   );
 }
 
 const useStyles = makeStyles(({ colors }) => ({
   layer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
-  surface: { flex: 1, outlineOffset: -2 },
   latest: { position: 'absolute', backgroundColor: colors.field },
 }));

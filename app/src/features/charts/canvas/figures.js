@@ -19,12 +19,10 @@ export function formatCandleTime(ts, interval) {
   return timeOf(ts, interval).toFormat(isIntraday(interval) ? 'ccc d LLL, HH:mm' : dayPattern);
 }
 
-/** Labels for the time axis, each saying only what has changed since the one before. */
-export function formatTimeTicks(times, interval) {
-  const moments = times.map(ts => timeOf(ts, interval));
-  return moments.map((moment, index) => {
-    const before = moments[index - 1];
-    if (isIntraday(interval)) return moment.toFormat(moment.day === before?.day ? 'HH:mm' : 'd LLL');
-    return moment.toFormat(interval === '1D' && moment.year === before?.year ? 'd LLL' : 'LLL yyyy');
-  });
+/** A label of the time axis, which says only what has changed since the one at `tsBefore`, if there is one. */
+export function formatTimeTick(ts, tsBefore, interval) {
+  const moment = timeOf(ts, interval);
+  const before = tsBefore === undefined ? undefined : timeOf(tsBefore, interval);
+  if (isIntraday(interval)) return moment.toFormat(moment.day === before?.day ? 'HH:mm' : 'd LLL');
+  return moment.toFormat(interval === '1D' && moment.year === before?.year ? 'd LLL' : 'LLL yyyy');
 }

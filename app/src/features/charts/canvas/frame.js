@@ -59,8 +59,8 @@ function paneOf({ top, height, above, below, range, guides = [], ...rest }) {
 }
 
 /** Everything that places a chart's marks, worked out from the candles in view and the prices of any `levels`. */
-export function buildFrame({ candles, studies, interval, viewport, width, height, levels = [] }) {
-  const { formatPrice, axisWidth } = priceAxisFor(candles);
+export function buildFrame({ candles, priceAxis, studies, interval, viewport, width, height, levels = [] }) {
+  const { formatPrice, axisWidth } = priceAxis;
   const plotWidth = width - axisWidth;
   const plotHeight = height - TIME_AXIS_HEIGHT;
   const placing = placeCandles(viewport, { width: plotWidth, count: candles.length });
@@ -104,3 +104,6 @@ export function buildFrame({ candles, studies, interval, viewport, width, height
   const sizes = { width, height, plotWidth, plotHeight, axisWidth, volumeHeight };
   return { ...placing, ...timeline, ...sizes, candles, interval, price, panes: [price, ...others] };
 }
+
+/** The candle under a point, which can be an empty slot beyond the history. */
+export const slotAt = (frame, { x }) => Math.round(frame.positionAt(x));

@@ -41,6 +41,8 @@ export function useMouseAndKeys(ref, controls, leavesScrolling) {
       const isSideways = Math.abs(event.deltaX) > Math.abs(event.deltaY);
       if (leavesScrolling && !isSideways && !event.ctrlKey) return;
       event.preventDefault();
+      // Gesture Handler would measure the page for each of its gestures, though none takes the wheel.
+      event.stopPropagation();
       if (isSideways) controls.pan(-event.deltaX);
       else controls.zoom(Math.exp(-event.deltaY * ZOOM_PER_WHEEL_PIXEL), placeOf(event).x);
     });
