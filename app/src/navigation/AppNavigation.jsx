@@ -1,8 +1,9 @@
 import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import i18next from 'i18next';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useTheme } from '../theme';
 import { DesktopFrame } from './DesktopFrame';
+import { fetchCodeAhead } from './lazy';
 import { linkingFor } from './linking';
 import { navigationRef, openWaitingPath, rootState } from './navigate';
 import { GuestNavigator, MemberNavigator } from './navigators';
@@ -30,6 +31,7 @@ function useNavigationTheme() {
 
 export function AppNavigation({ isSignedIn }) {
   const linking = useMemo(() => linkingFor(isSignedIn), [isSignedIn]);
+  useEffect(() => (isSignedIn ? fetchCodeAhead() : undefined), [isSignedIn]);
 
   function onReady() {
     publishState();

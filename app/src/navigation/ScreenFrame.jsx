@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation, useRoute } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OnScreenContext } from '../hooks/useIsOnScreen';
 import { refetchDue } from '../services/cache/keepFresh';
@@ -8,6 +8,8 @@ import { ErrorBoundary } from './ErrorBoundary';
 import { LazyBoundary } from './lazy';
 import { useArrivalFocus } from './useArrivalFocus';
 import { useFollowAccount } from './useFollowAccount';
+
+const HEAD_START_MS = 1000;
 
 const loading = (
   <Screen title="">
@@ -22,6 +24,18 @@ function useAccountOfLink(accountId) {
   useEffect(() => {
     if (accountId) navigation.setParams({ account: undefined });
   }, [accountId, navigation]);
+}
+
+/** A link puts Home beneath its screen. Home then waits, so that it does not hold up the screen in front. */
+function useHasBegun(isFocused) {
+  const [hasBegun, setHasBegun] = useState(isFocused);
+  if (isFocused && !hasBegun) setHasBegun(true);
+  useEffect(() => {
+    if (hasBegun) return undefined;
+    const timer = setTimeout(() => setHasBegun(true), HEAD_START_MS);
+    return () => clearTimeout(timer);
+  }, [hasBegun]);
+  return hasBegun;
 }
 
 /** A screen's way back, a skeleton while its code loads, and a boundary for its crashes. */
@@ -45,13 +59,14 @@ export function FramedScreen({ isShown, recordId, onBack, children }) {
 export function ScreenFrame({ onBack = null, children }) {
   const isFocused = useIsFocused();
   const { account, id } = useRoute().params ?? {};
+  const hasBegun = useHasBegun(isFocused);
   useAccountOfLink(isFocused ? account : undefined);
   useEffect(() => {
     if (isFocused) refetchDue();
   }, [isFocused]);
   return (
     <FramedScreen isShown={isFocused} recordId={id} onBack={onBack}>
-      {children}
+      {hasBegun ? children : loading}
     </FramedScreen>
   );
 }
