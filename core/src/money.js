@@ -13,6 +13,8 @@ export const PRICE_PLACES = 10;
 
 const Cash = Big();
 Cash.DP = CASH_PLACES;
+const Price = Big();
+Price.DP = PRICE_PLACES;
 
 export const dec = value => (value?.constructor === Decimal ? value : new Decimal(value));
 export const ZERO = dec(0);
@@ -35,6 +37,7 @@ export const roundUp = (value, places) => dec(value).round(places, Decimal.round
 export const toCents = value => roundTo(value, CASH_PLACES);
 /** The same as dividing and then `toCents`, without working out the digits that are dropped. */
 export const divideToCents = (value, divisor) => dec(new Cash(value).div(divisor));
+export const divideToPrice = (value, divisor) => dec(new Price(value).div(divisor));
 export const percentOf = (value, pct) => dec(value).times(pct).times(HUNDREDTH);
 
 /** The multiple of `step` at or under a positive `value`. */

@@ -1,8 +1,8 @@
-import { convert, dec, divideToCents, PRICE_PLACES, roundTo, sum, toCents, ZERO } from './money.js';
+import { convert, dec, divideToCents, divideToPrice, sum, toCents, ZERO } from './money.js';
 
 /** A part as a percentage of a whole, or null where either is unknown. */
 export const percent = (part, whole) =>
-  part && whole && dec(whole).gt(0) ? roundTo(dec(part).times(100).div(whole), 2) : null;
+  part && whole && dec(whole).gt(0) ? divideToCents(dec(part).times(100), whole) : null;
 
 /** Null while the amount, or the rate it needs, is unknown. */
 export function inAud(amount, currency, fxRate) {
@@ -33,7 +33,7 @@ export function valuePosition(position, quote, fxRate) {
   const gain = cost === null ? null : value && value.minus(toCents(cost));
   return {
     ...position,
-    avg_cost: cost === null ? null : roundTo(dec(cost).div(dec(qty).times(multiplier)), PRICE_PLACES),
+    avg_cost: cost === null ? null : divideToPrice(cost, dec(qty).times(multiplier)),
     last: quote?.last ?? null,
     market_value: value,
     market_value_aud: inAud(value, currency, fxRate),
