@@ -3,11 +3,13 @@ import { formatAmount, formatDecimal, formatQty, formatSigned } from '@brolga/co
 import { tickerOf } from '@brolga/core/instruments/symbols';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { Badge, Panel, QueryView, ScrollBody, Text, ValueRow } from '../../shared';
+import { Badge, Panel, QueryView, ScrollBody, Shortened, Text, ValueRow } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { GainTotals } from './GainTotals';
 import { AudRow, ShareRow, SmallPrint, UnfinishedYear, Waiting } from './parts';
 import { useReport } from './queries';
+
+const UNITS_AT_FIRST = 20;
 
 /** One asset's closing balance, over the sum that leads to it from the opening one. */
 function ReconciledLine({ label, format, line: { asset, opening, closing, ...flows } }) {
@@ -60,9 +62,14 @@ function YearEnd({ account, report }) {
           />
         }
       >
-        {report.units.map(line => (
-          <ReconciledLine key={line.asset} label={tickerOf(line.asset)} line={line} format={formatQty} />
-        ))}
+        {/* A line that does not reconcile is never left behind the link. */}
+        <Shortened items={report.units} first={report.is_reconciled ? UNITS_AT_FIRST : Infinity}>
+          {lines =>
+            lines.map(line => (
+              <ReconciledLine key={line.asset} label={tickerOf(line.asset)} line={line} format={formatQty} />
+            ))
+          }
+        </Shortened>
         {report.cash.map(line => (
           <ReconciledLine
             key={line.asset}

@@ -12,6 +12,8 @@ export const keyOfItem = item => String(item.id ?? item.symbol);
 
 // Otherwise a row added at the top, such as a new order, would arrive out of sight.
 const STAY_AT_TOP = { disabled: true };
+// The phones' own default. A browser's is twice this, which more than doubles the rows that an opening screen draws.
+const DRAW_DISTANCE = 250;
 
 /**
  * A recycling list over a query, infinite or not, with every state of QueryView. It fetches the next page near its
@@ -40,6 +42,7 @@ export function EndlessList({ query, items, renderItem, keyOf = keyOfItem, heade
         renderItem={({ item, index }) => (
           <Greyed when={isOffline || Boolean(query.isRefetchError)}>{renderItem(item, index)}</Greyed>
         )}
+        drawDistance={DRAW_DISTANCE}
         onEndReached={fetchMore}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={STAY_AT_TOP}

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextLink } from '../buttons/Button';
 
 const MORE_AT_A_TIME = 50;
+const SCREENFUL = 10;
 // The link keeps its full target without spacing the list out.
 const LINK = { marginVertical: -6 };
 
@@ -12,6 +13,9 @@ export function Shortened({ items, first, children }) {
   const [wanted, setWanted] = useState(first);
   const rows = items.length > wanted + 1 ? items.slice(0, wanted) : items;
   const left = items.length - rows.length;
+  // The rows in view come first, and do not wait for those below them.
+  const isOpening = useDeferredValue(false, rows.length > SCREENFUL);
+  if (isOpening) return <>{children(rows.slice(0, SCREENFUL))}</>;
   return (
     <>
       {children(rows)}

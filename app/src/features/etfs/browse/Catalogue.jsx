@@ -7,7 +7,7 @@ import { FilterBar } from './FilterBar';
 import { FundList } from './FundList';
 import { FundTable } from './FundTable';
 import { useFilters } from './useFilters';
-import { useVisibleSymbols, VisibleSymbols } from './visibleRows';
+import { useVisibleRange, VisibleFunds } from './visibleRows';
 
 export function Catalogue({ search = '' }) {
   const { t } = useTranslation('etfs');
@@ -17,7 +17,7 @@ export function Catalogue({ search = '' }) {
   const Results = useIsDesktop() ? FundTable : FundList;
   const isFiltered = choices.collection !== 'all';
 
-  const visible = useVisibleSymbols(query.data?.items);
+  const visible = useVisibleRange();
   const listRef = useRef(null);
   const asked = JSON.stringify(params);
   useEffect(() => {
@@ -35,14 +35,14 @@ export function Catalogue({ search = '' }) {
   return (
     <Stack gap={0} grow>
       <FilterBar choices={choices} query={query} isSearching={Boolean(params.q)} />
-      <VisibleSymbols value={visible.symbols}>
+      <VisibleFunds funds={query.data?.items} range={visible.range}>
         <Results
           query={query}
           choices={choices}
           list={{ ref: listRef, empty, ...visible.listProps }}
           isNarrowed={isFiltered || Boolean(params.q)}
         />
-      </VisibleSymbols>
+      </VisibleFunds>
       <AdviceNotice />
     </Stack>
   );
