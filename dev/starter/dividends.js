@@ -45,8 +45,7 @@ function habitOf({ symbol, name, class: kind, market, price }, place) {
 
 const PAYERS = new Map(STARTER_INSTRUMENTS.map((starter, place) => [starter.symbol, habitOf(starter, place)]));
 
-/** The payments that a starter instrument has announced by `today`, oldest first and the same on every machine. */
-export function simulatedDividends(symbol, today) {
+function announcedBy(symbol, today) {
   const habit = PAYERS.get(symbol);
   if (!habit) return [];
   const { market, franked_pct } = habit;
@@ -59,4 +58,12 @@ export function simulatedDividends(symbol, today) {
     const amount = (habit.usualAmount * growth * (0.9 + 0.2 * chance(seedOf(symbol), month))).toFixed(4);
     payments.push({ ex_date, pay_date, amount, franked_pct, franking_credit: null, is_special: false, source: SOURCE });
   }
+}
+
+const lastAsked = new Map();
+
+/** The payments that a starter instrument has announced by `today`, oldest first and the same on every machine. */
+export function simulatedDividends(symbol, today) {
+  if (lastAsked.get(symbol)?.today !== today) lastAsked.set(symbol, { today, payments: announcedBy(symbol, today) });
+  return lastAsked.get(symbol).payments;
 }

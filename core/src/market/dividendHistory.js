@@ -52,7 +52,8 @@ export function historyOf(records, splits) {
 }
 
 // 52 weeks, so that a payment falls on the same weekday.
-export const yearAfter = date => addDays(date, 364);
+const YEAR_DAYS = 364;
+export const yearAfter = date => addDays(date, YEAR_DAYS);
 
 /** A year's ordinary payments up to `today`. Dates drift, so each counts until its successor has come or is overdue. */
 export function lastYearOf(history, today, dateOf = payment => payment.ex_date) {
@@ -61,7 +62,7 @@ export function lastYearOf(history, today, dateOf = payment => payment.ex_date) 
   const drift = Math.min(MOST_DRIFT_DAYS, previous ? daysFrom(previous.ex_date, latest.ex_date) / 2 : Infinity);
   return past.filter(
     payment =>
-      daysFrom(latest.ex_date, yearAfter(payment.ex_date)) > drift &&
-      daysFrom(yearAfter(dateOf(payment)), today) <= drift,
+      daysFrom(latest.ex_date, payment.ex_date) + YEAR_DAYS > drift &&
+      daysFrom(dateOf(payment), today) - YEAR_DAYS <= drift,
   );
 }

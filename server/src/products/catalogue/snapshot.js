@@ -1,6 +1,7 @@
 import { fundDirectory } from '#core/catalogue/fundDirectory';
 import { isCompany } from '#core/catalogue/holdings';
 import { inBatches } from '#platform/runtime';
+import { createOpenedFunds } from './openFunds.js';
 import { readFunds } from './readFunds.js';
 import { createFundSearch } from './searchFunds.js';
 
@@ -41,6 +42,7 @@ async function build(ctx) {
     countriesOfShares,
     completeLengths,
     directory: fundDirectory(funds),
+    opened: createOpenedFunds(),
     search: createFundSearch(
       funds,
       entries.map(({ companies }) => companies),
