@@ -1,6 +1,9 @@
 import { dec, min, sumOf } from '../../money.js';
 import { applyMovement } from '../../parcels/holding.js';
 
+/** The id of the fill that first opened a parcel, whatever it has become since. */
+export const firstIdOf = ({ id, origins }) => origins?.[0].parcel_id ?? id;
+
 /**
  * A holding's parcels as plans and baskets count them. For tax, a rebalance's sale uses parcels by the account's
  * method, whoever bought them. Here it uses its own source's, so that nobody else's count changes.
@@ -9,7 +12,7 @@ import { applyMovement } from '../../parcels/holding.js';
  */
 export function parcelsAsCounted(movements) {
   const buyers = new Map(movements.flatMap(each => [[each.id, each.source_id], ...Object.entries(each.buyers ?? {})]));
-  const buyerOf = ({ id, origins }) => buyers.get(origins?.[0].parcel_id ?? id);
+  const buyerOf = parcel => buyers.get(firstIdOf(parcel));
   const parcels = new Map();
   let qty = '0';
 

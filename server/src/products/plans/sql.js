@@ -1,3 +1,5 @@
+import { firstIdOf } from '#core/plans/rebalance/ownParcels';
+
 // All of an account's due plans come in the same batch, so that they can run oldest first.
 const DUE = `
   SELECT plan.* FROM (
@@ -28,38 +30,41 @@ const TRADER_JOINS =
 
 // A parcel has the id of the fill that opened it, or its origin has. Its AUD cost says how much of its order is left,
 // whatever splits have done to its units. A plan counts in its own currency, and a basket in AUD.
+// This starts from the sources' own orders, so that the rest of a large account is never read.
 const HOLDINGS = `
-  SELECT source_id, symbol, sum(qty) AS qty, sum(cost) AS cost FROM (
-    SELECT source_id, parcels.symbol, sum(parcels.qty) AS qty,
-      round(sum(parcels.cost_aud) * coalesce(paid_per_aud, 1), 2) AS cost
-    FROM (
-      SELECT id, symbol, qty, cost_aud, origins FROM parcels
-      WHERE account_id = ANY($1::uuid[]) AND account_id || ' ' || symbol <> ALL($3::text[])
-      UNION ALL SELECT * FROM jsonb_to_recordset($4::text::jsonb)
-        AS given (id uuid, symbol text, qty numeric, cost_aud numeric, origins jsonb)
-    ) parcels, LATERAL (
-      SELECT orders.id AS order_id,
-        ${TRADER} AS source_id,
-        CASE WHEN runs.plan_id IS NOT NULL AND runs.currency <> 'AUD' THEN (
-          SELECT orders.pay_total / nullif(sum(total_aud), 0) FROM fills WHERE order_id = orders.id AND NOT is_busted
-        ) ELSE rebalances.paid_per_aud END AS paid_per_aud
-      FROM fills JOIN orders ON orders.id = fills.order_id
-      ${TRADER_JOINS}
-      WHERE fills.id = coalesce((parcels.origins -> 0 ->> 'parcel_id')::uuid, parcels.id) OFFSET 0
-    ) origin
-    WHERE source_id = ANY($2::uuid[])
-    GROUP BY source_id, parcels.symbol, order_id, paid_per_aud
-  ) of_each_order
-  GROUP BY source_id, symbol`;
+  SELECT trade.source_id, symbol, sum(qty) AS qty, sum(round(cost_aud * coalesce(CASE WHEN is_foreign THEN (
+    SELECT bought.pay_total / nullif(sum(total_aud), 0) FROM fills WHERE order_id = bought.id AND NOT is_busted
+  ) ELSE paid_per_aud END, 1), 2)) AS cost
+  FROM (
+    SELECT id, coalesce(plan_id, basket_id) AS source_id, plan_id IS NOT NULL AND currency <> 'AUD' AS is_foreign,
+      NULL AS paid_per_aud FROM runs WHERE account_id = ANY($1::uuid[])
+    UNION ALL SELECT id, coalesce(plan_id, basket_id), false, paid_per_aud FROM rebalances WHERE account_id = ANY($1::uuid[])
+  ) trade, LATERAL (
+    SELECT id, pay_total FROM orders WHERE source_id = trade.id OFFSET 0
+  ) bought, LATERAL (
+    SELECT parcel.symbol, sum(parcel.qty) AS qty, sum(parcel.cost_aud) AS cost_aud FROM fills, LATERAL (
+      SELECT symbol, qty, cost_aud FROM (
+        SELECT * FROM parcels WHERE id = fills.id AND origins -> 0 ->> 'parcel_id' IS NULL
+        UNION ALL SELECT * FROM parcels WHERE origins -> 0 ->> 'parcel_id' = fills.id::text OFFSET 0
+      ) stored WHERE account_id = ANY($1::uuid[]) AND account_id || ' ' || symbol <> ALL($3::text[])
+      UNION ALL SELECT * FROM jsonb_to_recordset($4::jsonb -> fills.id::text) given (symbol text, qty numeric, cost_aud numeric)
+    ) parcel
+    WHERE order_id = bought.id GROUP BY parcel.symbol
+  ) remaining
+  WHERE trade.source_id = ANY($2::uuid[])
+  GROUP BY trade.source_id, symbol`;
 
 /** `recounted` maps a holding, as its account's id, a space and its symbol, to parcels that stand in for the books'. */
-export const holdingsOfSources = (db, sources, recounted) =>
-  db.query(HOLDINGS, [
+export function holdingsOfSources(db, sources, recounted) {
+  const byFill = {};
+  for (const parcel of [...recounted.values()].flat()) (byFill[firstIdOf(parcel)] ??= []).push(parcel);
+  return db.query(HOLDINGS, [
     sources.map(source => source.account_id),
     sources.map(source => source.id),
     [...recounted.keys()],
-    JSON.stringify([...recounted.values()].flat()),
+    JSON.stringify(byFill),
   ]);
+}
 
 // A movement follows a change of symbol, which its order does not.
 const REBALANCED_HISTORIES = `
