@@ -57,7 +57,7 @@ export const movedToday = (db, account, symbols, dayStarts, earliest) =>
   db.query(MOVED_TODAY, [account.id, symbols, dayStarts, earliest, account.type === 'paper']);
 
 // Starts from what is held now and undoes what came after each day, so that old trades are never added up.
-// `width_bucket` counts the days that had ended by an instant.
+// `width_bucket` counts the days that had ended by an instant. Prices are looked up one by one, since a join works out every stored one.
 const CLOSING_VALUES = `
   WITH parts (asset, is_cash, amount, days_ended) AS (
     SELECT symbol, false, qty, $6::int FROM positions WHERE account_id = $1 AND qty <> 0
@@ -74,7 +74,7 @@ const CLOSING_VALUES = `
     SELECT date, asset AS currency, amount AS value FROM held WHERE is_cash
     UNION ALL SELECT held.date, currency, round(amount * multiplier * price, 2)
       FROM held LEFT JOIN instruments ON instruments.symbol = asset
-      LEFT JOIN valuing_prices closing ON closing.symbol = asset AND closing.date = held.date
+      LEFT JOIN LATERAL (SELECT price FROM valuing_prices WHERE symbol = asset AND date = held.date OFFSET 0) closing ON true
       WHERE NOT is_cash
   )
   SELECT date::text,
