@@ -39,10 +39,17 @@ async function* walk(start, readAfter) {
   for (let rows = await readAfter(start); rows.length > 0; rows = await readAfter(rows.at(-1).reached)) yield rows;
 }
 
+const MOVE_APPROVER = approverNameSql(
+  'coalesce(fill.order_id, (SELECT move_id FROM holding_transfers WHERE id = moved.ref_id))',
+  ['orders', 'holding_moves'],
+);
+// Only an entity's files name approvers, and planning the search for one takes longer than reading a page.
+const ifEntity = (job, approver) => (job.subject.account.entity_name ? approver : 'NULL');
+
 /** The movements in `source`, each with the price and fees of its fill, if it was a trade. */
-const selectTransactions = source => `
+const selectTransactions = (source, approver = MOVE_APPROVER) => `
   SELECT moved.id, symbol, seq, kind, cause, qty, amount, ${MOVEMENT_VALUE_AUD} AS amount_aud, fx_rate, ref_id, at, at AS reached, fill.*,
-    ${approverNameSql('coalesce(fill.order_id, (SELECT move_id FROM holding_transfers WHERE id = moved.ref_id))', ['orders', 'holding_moves'])} AS approver
+    ${approver} AS approver
   FROM ${source} moved
   LEFT JOIN LATERAL (SELECT order_id, price, brokerage + fees + fx_fee + spread AS costs FROM fills WHERE id = moved.id OFFSET 0) fill ON true`;
 
@@ -56,11 +63,12 @@ const RATE_OF_ENTRY = `CASE WHEN asset = 'AUD' THEN NULL WHEN ${IS_YIELD} THEN $
   (SELECT (terms ->> 'fx_rate')::numeric FROM corporate_actions WHERE id = page.ref_id), ${closingRate(DAY)}) END`;
 
 // Only the pack lists each line. For the screen the database adds up like lines first.
-const UNITS_LISTED = `${selectTransactions('page')} ORDER BY at, symbol, seq`;
+const unitsListed = job => `${selectTransactions('page', ifEntity(job, MOVE_APPROVER))} ORDER BY at, symbol, seq`;
 const UNITS_SUMMED = `SELECT symbol, kind, cause, count(*)::int AS lines, sum(qty) AS qty, sum(amount_aud) AS amount_aud,
   max(at) AS at, max(at) AS reached FROM page GROUP BY symbol, kind, cause ORDER BY reached`;
-const CASH_LISTED = `SELECT id, asset AS currency, contra, kind, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached,
-  ${RATE_OF_ENTRY} AS fx_rate, ${approverNameSql('page.ref_id')} AS approver FROM page ORDER BY id`;
+const cashListed =
+  job => `SELECT id, asset AS currency, contra, kind, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached,
+  ${RATE_OF_ENTRY} AS fx_rate, ${ifEntity(job, approverNameSql('page.ref_id'))} AS approver FROM page ORDER BY id`;
 const CASH_SUMMED = `SELECT asset AS currency, contra, kind, sum(amount) AS amount, max(effective_at) AS at,
   max(id) AS reached FROM page GROUP BY asset, contra, kind ORDER BY reached`;
 const UNITS_HELD = 'SELECT symbol AS asset, sum(qty) AS amount, max(at) AS reached FROM page GROUP BY 1 ORDER BY 3';
@@ -74,9 +82,9 @@ const SOLD = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, cost_chang
 const MOVEMENTS = { table: 'movements', time: 'at' };
 const DISPOSALS = { table: 'disposals', time: 'disposed_at' };
 export const unitFlowPages = (job, period) =>
-  pagesByTime(job, { ...MOVEMENTS, ...period, select: job.withCsv ? UNITS_LISTED : UNITS_SUMMED });
+  pagesByTime(job, { ...MOVEMENTS, ...period, select: job.withCsv ? unitsListed(job) : UNITS_SUMMED });
 export const cashFlowPages = (job, period) =>
-  cashPages(job, { ...period, select: job.withCsv ? CASH_LISTED : CASH_SUMMED });
+  cashPages(job, { ...period, select: job.withCsv ? cashListed(job) : CASH_SUMMED });
 export const unitBalancePages = (job, until) => pagesByTime(job, { ...MOVEMENTS, until, select: UNITS_HELD });
 export const cashBalancePages = (job, until) => cashPages(job, { until, select: CASH_HELD });
 export const disposalPages = (job, until) => pagesByTime(job, { ...DISPOSALS, until, select: SOLD });

@@ -7,10 +7,10 @@ export function presentTransaction(row) {
   const currency = currencyOfMarket(marketOf(row.symbol));
   const side = row.kind === 'acquire' ? 'Buy' : 'Sell';
   return {
-    ...row,
     currency,
     date: sydneyDate(row.at),
     type: row.cause === 'trade' ? side : inWords(row.cause),
+    ...row,
     fx_rate: currency === 'AUD' ? null : row.fx_rate,
   };
 }

@@ -4,6 +4,7 @@ import { confirmationNumber } from '#core/orders/confirmationNumber';
 import { describeCash } from '#core/transfers/cashWording';
 import { csvLines } from '#platform/tables';
 import { cutOff } from '../read/period.js';
+import { readingAhead } from '../read/readingAhead.js';
 import { exportedCashPages, exportedMovementPages } from '../sql.js';
 import { presentTransaction } from '../transactions.js';
 import { createListing } from '../write/listing.js';
@@ -15,9 +16,9 @@ const AS_IT_STANDS =
   "Trades are as they now stand, under today's symbols: a busted one is gone, and a corrected one has its new figures. Units are those of each trade's day, before any later split.";
 
 const presentMovement = row => ({
-  ...presentTransaction(row),
   market: marketOf(row.symbol),
   contract: row.order_number && confirmationNumber(row.order_number, `F${row.fill_number}`),
+  ...presentTransaction(row),
 });
 
 /** Programs read these files, so they have no byte order mark to spoil the first heading. */
@@ -47,13 +48,13 @@ export async function readExport(request, { program, from, to }) {
   const [ofMovements, ofCash] = ['movements', 'cash'].map(source => files.filter(file => file.of === source));
   const leftOut = createListing(LEFT_OUT, job);
 
-  for await (const rows of exportedMovementPages(job, period)) {
+  for await (const rows of readingAhead(exportedMovementPages(job, period))) {
     const page = rows.filter(row => row.is_listed).map(presentMovement);
     for (const file of ofMovements) file.add(page);
     leftOut.add(page.filter(row => !ofMovements.some(file => file.takes(row))).flatMap(linesToEnter));
   }
-  for await (const rows of ofCash.length > 0 ? exportedCashPages(job, period) : []) {
-    const page = rows.map(row => ({ ...row, date: sydneyDate(row.at), description: describeCash(row) }));
+  for await (const rows of ofCash.length > 0 ? readingAhead(exportedCashPages(job, period)) : []) {
+    const page = rows.map(row => ({ date: sydneyDate(row.at), ...row, description: describeCash(row) }));
     for (const file of ofCash) file.add(page);
   }
   const notes = [...layout.notes, AS_IT_STANDS];

@@ -8,6 +8,7 @@ import { cashFlowPages, unitFlowPages } from '../sql.js';
 import { presentTransaction } from '../transactions.js';
 import { createListing, MISSING } from '../write/listing.js';
 import { CASH_STATEMENT, TRANSACTIONS, withApprover } from '../write/tables.js';
+import { readingAhead } from './readingAhead.js';
 
 const UNIT_FLOWS = { Buy: 'bought', Sell: 'sold', 'Transfer in': 'moved_in', 'Transfer out': 'moved_out' };
 
@@ -58,10 +59,10 @@ export async function readUnitFlows(job, period, { opening, closing }) {
   const reconciliation = createReconciliation(Object.keys(totals), unitsIn(opening));
   let count = 0;
 
-  for await (const rows of unitFlowPages(job, period)) {
+  for await (const rows of readingAhead(unitFlowPages(job, period))) {
     const transactions = rows
       .filter(row => row.kind !== 'change_cost')
-      .map(row => presentTransaction({ ...row, through: marketOf(row.symbol) === 'CRYPTO' ? provider : broker }));
+      .map(row => presentTransaction({ through: marketOf(row.symbol) === 'CRYPTO' ? provider : broker, ...row }));
     for (const { symbol, type, qty, amount_aud: aud, lines = 1 } of transactions) {
       count += lines;
       const flow = UNIT_FLOWS[type] ?? 'other';
@@ -85,13 +86,17 @@ export async function readCashFlows(job, period, { opening, closing }) {
   const reconciliation = createReconciliation([...CASH_FLOWS.map(([name]) => name), 'other'], cashIn(opening));
   const balances = cashIn(opening);
 
-  for await (const rows of cashFlowPages(job, period)) {
+  for await (const rows of readingAhead(cashFlowPages(job, period))) {
     listing.add(
       rows.map(row => {
         reconciliation.add(row.currency, cashFlowOf(row), row.amount);
         const balance = balances.get(row.currency).plus(row.amount);
         balances.set(row.currency, balance);
-        return { ...row, ...inAudOf(job, row), description: describeCash(row), date: sydneyDate(row.at), balance };
+        return Object.assign(row, inAudOf(job, row), {
+          description: describeCash(row),
+          date: sydneyDate(row.at),
+          balance,
+        });
       }),
     );
   }
