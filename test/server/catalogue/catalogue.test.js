@@ -1,6 +1,7 @@
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { COLLECTIONS, FACETS, FIGURE_SORTS, SORTS } from '#core/catalogue/filters';
 import { addSampleFunds } from '../../../dev/starter/sampleFunds.js';
+import { fundListSchema } from '../../../server/src/products/catalogue/schemas.js';
 import { accepted, startTestSandbox } from '../../support/sandbox.js';
 
 let brolga;
@@ -173,6 +174,7 @@ test("a listed fund says what its own page does, and a row only what the app's l
   const query = { q: 'betashares nvidia' };
   const [full, rows] = [await get('/etfs', query), await get('/etfs', { ...query, detail: 'row' })];
   const [{ matched_holding, sources, ...fund }] = full.items;
+  expect(fundListSchema.parse(full)).toEqual(full);
   expect(matched_holding.name).toMatch(/nvidia/i);
   expect(await get(`/etfs/${fund.symbol}`)).toMatchObject({ ...fund, sources });
   expect(fund.summary).toContain('Its fee');

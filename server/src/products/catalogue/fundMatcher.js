@@ -94,7 +94,9 @@ export function createFundMatcher(funds, holdingsByFund) {
         positions,
         rankOf: at => prominence[at] + (own[at] ? OWN_MATCH_BONUS + own[at] : weights[at] * POINTS_PER_PERCENT_HELD),
         holdingOf: at =>
-          weights[at] ? { name: companies[companyAt[at]].name, weight_pct: weights[at].toFixed(4) } : null,
+          weights[at]
+            ? { name: companies[companyAt[at]].name, weight_pct: String(Number(weights[at].toFixed(4))) }
+            : null,
       };
     },
 

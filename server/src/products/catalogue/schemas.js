@@ -78,10 +78,9 @@ export const fundSchema = z
 
 export const listedFundSchema = z.object(fundFields);
 export const fundRowSchema = only(listedFundSchema, IN_A_ROW);
-export const matchedHoldingSchema = weighted.nullable().default(null);
 
 export const fundListSchema = listOf(
-  listedFundSchema.extend({ matched_holding: matchedHoldingSchema }).openapi('ListedFund'),
+  listedFundSchema.extend({ matched_holding: weighted.nullable().default(null) }).openapi('ListedFund'),
   {
     total: z.int(),
     facets: z

@@ -1,8 +1,7 @@
 import { withSummary } from './research.js';
-import { fundListSchema, fundRowSchema, listedFundSchema, matchedHoldingSchema } from './schemas.js';
+import { fundRowSchema, listedFundSchema } from './schemas.js';
 
-const restOfListSchema = fundListSchema.omit({ items: true });
-const endingWith = holding => Buffer.from(`,"matched_holding":${JSON.stringify(matchedHoldingSchema.parse(holding))}}`);
+const endingWith = holding => Buffer.from(`,"matched_holding":${JSON.stringify(holding)}}`);
 const [OPENING, COMMA, PLAIN_ENDING] = [Buffer.from('{"items":['), Buffer.from(','), endingWith(null)];
 
 /** Gives a fund's JSON without its closing brace. A snapshot's funds never change, so it is kept as long as they are. */
@@ -20,12 +19,12 @@ const WRITERS = {
 };
 
 /** A page of a search as the JSON of `fundListSchema`. Writing its funds afresh would take eight times as long as the search. */
-export function writeFundList({ items, matchedHoldings, ...rest }, detail) {
+export function writeFundList({ items, matchedHoldings, next_cursor, total, facets }, detail) {
   const pieces = [OPENING];
   items.forEach((fund, at) => {
     if (at > 0) pieces.push(COMMA);
     pieces.push(WRITERS[detail](fund), matchedHoldings[at] ? endingWith(matchedHoldings[at]) : PLAIN_ENDING);
   });
-  pieces.push(Buffer.from(`],${JSON.stringify(restOfListSchema.parse(rest)).slice(1)}`));
+  pieces.push(Buffer.from(`],${JSON.stringify({ next_cursor, total, facets }).slice(1)}`));
   return Buffer.concat(pieces);
 }
