@@ -3,9 +3,10 @@ import { accepted } from '../../support/sandbox.js';
 
 const HALVES = ['VOO', 'IVV'].map(symbol => ({ symbol, pct: '50', weight: '50' }));
 
-export function rebalanceRecipes({ brolga }) {
+/** Each is of a new plan or basket: `investor`'s, or else a new investor's. */
+export function rebalanceRecipes({ brolga }, investor) {
   const offTarget = kind => async () => {
-    const as = await brolga.investor({ cash: { USD: '100' } });
+    const as = investor ?? (await brolga.investor({ cash: { USD: '100' } }));
     const terms = { ...EXAMPLES, currency: 'USD', approval: as.approval };
     const { id } = accepted(await as.post(`/accounts/${as.account_id}/${kind}`, terms));
     accepted(await as.post(`/${kind}/${id}/runs`, terms));

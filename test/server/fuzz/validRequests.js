@@ -7,6 +7,8 @@ import { makersOf } from './makers.js';
 import { operationRecipes } from './operationRecipes.js';
 import { routeRecipes } from './routeRecipes.js';
 
+export const WELL_OFF = { cash: { AUD: '9000000', USD: '9000000' }, crypto: true, options: true };
+
 /** What a schema requires, with each field's value taken from `examples` by its name. */
 function exampleOf(schema, examples, name) {
   const [branch] = schema.anyOf ?? schema.oneOf ?? [];
@@ -22,8 +24,8 @@ function exampleOf(schema, examples, name) {
  * Gives a function from a route or operation to a request that it accepts. Most follow from their schemas and one
  * investor's belongings. A recipe adds what a schema cannot say, and makes anew what a request uses up.
  */
-export async function prepareValidRequests(brolga) {
-  const investor = await brolga.investor({ cash: { AUD: '9000000', USD: '9000000' }, crypto: true, options: true });
+export async function prepareValidRequests(brolga, { investor: given, moreRecipes } = {}) {
+  const investor = given ?? (await brolga.investor(WELL_OFF));
   const reviewer = await signedInReviewer(brolga);
   const ids = await acquireBelongings(brolga, investor);
   accepted(await reviewer.run('verify-bank-account', { id: ids['bank-accounts'] }));
@@ -47,7 +49,7 @@ export async function prepareValidRequests(brolga) {
     reason: 'A reason',
     note: 'A note',
   };
-  const recipes = { ...routeRecipes(world), ...operationRecipes(world) };
+  const recipes = { ...routeRecipes(world), ...operationRecipes(world), ...moreRecipes?.(world) };
 
   return async ({ name, access, schema }) => {
     const id = ids[name.match(/([\w-]+)\/\{id\}/)?.[1]];
