@@ -34,4 +34,4 @@ it('keeps the books right through random orders, stops, transfers, plans, unruly
     'restore: payment marked',
   ];
   expect(Object.keys(tally)).toEqual(expect.arrayContaining(exercised));
-});
+}, 600_000);

@@ -88,5 +88,5 @@ describe.skipIf(!hasPublicData)('the public reference files', () => {
     }
     expect(await get('/etfs/VAS.AX')).toMatchObject({ franked_pct: '74.83', countries: [{ name: 'Australia' }] });
     expect(await get('/instruments/VTS.AX')).toMatchObject({ domicile: 'US' });
-  }, 60_000);
+  });
 });

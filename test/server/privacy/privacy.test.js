@@ -125,7 +125,7 @@ describe('a customer who has used everything', () => {
     await operate('verify-bank-account', { id: bank.id });
     await brolga.setClock('2027-03-05T15:00:00Z');
     await send('/withdrawals', { bank_account_id: bank.id, amount: '999.97' });
-  }, 60_000);
+  });
 
   it('can export all of it, without any secret', async () => {
     const data = accepted(await mai.get('/me/export'));

@@ -54,6 +54,6 @@ async function makeHistory() {
 
 /** Gives a test file one sandbox, in which a fund and a person have traded. */
 export function openHistory() {
-  beforeAll(makeHistory, 60_000);
+  beforeAll(makeHistory);
   afterAll(() => brolga.close());
 }
