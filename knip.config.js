@@ -21,6 +21,8 @@ export default {
         'bench/*.bench.js',
         'bench/charts/page.jsx',
         'test/{app,phones,postgres}/*.test.{js,jsx}',
+        // Started by .ci/run.
+        'scripts/ci.js',
         // Started through `unshare`.
         'test/faults/fullDisk.js',
         'test/mail/run.js',
