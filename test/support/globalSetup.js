@@ -14,8 +14,9 @@ function hasMemoryDisk() {
 /** For Vitest and Playwright. Their databases go in memory where there is room, so that no test waits for a disk. */
 export default async function setUp() {
   await prepareTemplate();
-  if (!hasMemoryDisk()) return undefined;
+  if (!hasMemoryDisk()) return;
   const folder = fs.mkdtempSync(`${MEMORY_DISK}/brolga-`);
   process.env.BROLGA_TEST_MEMORY_DIR = folder;
-  return () => fs.rmSync(folder, { recursive: true, force: true });
+  // Unlike a teardown, this also runs after Ctrl-C.
+  process.once('exit', () => fs.rmSync(folder, { recursive: true, force: true, maxRetries: 3 }));
 }
