@@ -146,6 +146,18 @@ describe('the year-end pack', () => {
     expect(pack['summary.csv'].map(row => row.Item).join()).toContain('on cash are not worked out');
   });
 
+  it("values a trade's cash at the rate of its fill, though the rate moved later that day", async () => {
+    const buyer = await brolga.investor({ crypto: true, cash: { AUD: '1000' } });
+    await brolga.pin('AUDUSD', '0.5');
+    await buyer.order({ symbol: 'BTC-USD', notional: '100', pay_currency: 'AUD' });
+    await brolga.pin('AUDUSD', '0.4');
+    const rows = openPack(await report(buyer, 'year-end.zip?year=2028'))['cash-statement.csv'];
+    const rates = rows.filter(row => row.Currency === 'USD').map(row => row['USD per AUD']);
+    expect(new Set(rates)).toEqual(new Set(['0.5']));
+    const conversion = rows.filter(row => row.Description.startsWith('Converted'));
+    expect([conversion.length, sumOf(conversion, 'Amount (AUD)').toFixed(2)]).toEqual([2, '0.00']);
+  });
+
   it('gives foreign income and yield in AUD, at the rate when each was paid', async () => {
     expect((await report(person, 'year-end?year=2027')).income).toMatchObject({
       foreign: '400.00',

@@ -58,8 +58,10 @@ const closingRate = day => `(SELECT price FROM closing_prices WHERE symbol = '${
 const IS_YIELD = "contra IN ('yield', 'tax_withheld') AND ref_id IS NULL";
 // Yield is paid at midnight, so its rate is the one that closed the day before.
 const RATE_OF_YIELD = closingRate(`${DAY} - 1`);
+// A trade's entries name its order, and have the time of their fill.
 const RATE_OF_ENTRY = `CASE WHEN asset = 'AUD' THEN NULL WHEN ${IS_YIELD} THEN ${RATE_OF_YIELD} ELSE coalesce(
-  ${['fills', 'transfers', 'income'].map(table => `(SELECT fx_rate FROM ${table} WHERE id = page.ref_id)`)},
+  (SELECT fx_rate FROM fills WHERE order_id = page.ref_id AND ts = page.effective_at ORDER BY number LIMIT 1),
+  ${['transfers', 'income'].map(table => `(SELECT fx_rate FROM ${table} WHERE id = page.ref_id)`)},
   (SELECT (terms ->> 'fx_rate')::numeric FROM corporate_actions WHERE id = page.ref_id), ${closingRate(DAY)}) END`;
 
 // Only the pack lists each line. For the screen the database adds up like lines first.
