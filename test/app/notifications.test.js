@@ -1,6 +1,7 @@
 import { backend, happen, launchSignedIn, open, phone, press, quit, screen, setAppState, type } from './support/app';
 import { EventType } from '@notifee/react-native';
 import { Linking } from 'react-native';
+import { ACCOUNT } from '../backend/fixtures';
 import { backgroundFetch, runAs } from './support/phone';
 
 const skipPlan = () => backend.notify({ kind: 'plan_skipped', title: 'Plan skipped', body: 'Not enough cash.' });
@@ -38,6 +39,19 @@ test('with permission denied, Alerts shows a hint, and what nobody saw is left f
   await happen(skipPlan);
   expect(unshown()).toHaveLength(1);
   expect(phone).toMatchObject({ toasts: ['Plan skipped'], notifications: [] });
+});
+
+test.each([
+  ['a toast', false],
+  ['a notification', true],
+])('with balances hidden, %s hides its figures', async (_, isAllowed) => {
+  phone.allowsNotifications = isAllowed;
+  await launchSignedIn();
+  await press('Hide balances');
+  const arrival = { kind: 'deposit', title: 'AUD 1,250.00 has arrived', body: 'You have AUD 9,120.50.' };
+  await happen(() => backend.notify({ ...arrival, account_id: ACCOUNT.id }));
+  const shown = [...phone.toasts, ...phone.notifications.flatMap(({ title, body }) => [title, body])];
+  expect(shown).toEqual(['AUD •••••• has arrived', ...(isAllowed ? ['You have AUD ••••••.'] : [])]);
 });
 
 describe.each([

@@ -5,7 +5,7 @@ export { AccountScreen } from './AccountScreen';
 export { AccountSwitcher } from './AccountSwitcher';
 export { AccountTotal } from './AccountTotal';
 export { Blockers } from './Blockers';
-export { MaskButton, UnlessMasked, useIsMasked, useMask, useMaskWithin, useMoney } from './masking';
+export { MaskButton, maskWithin, UnlessMasked, useIsMasked, useMask, useMaskWithin, useMoney } from './masking';
 export { NoAccount } from './NoAccount';
 export {
   changeAccount,

@@ -2,6 +2,7 @@ import { formatMoney } from '@brolga/core/format';
 import { useTranslation } from 'react-i18next';
 import { usePreference } from '../../hooks';
 import { EmptyState, IconButton } from '../../shared';
+import { store } from '../../store';
 
 const HIDDEN = '••••••';
 
@@ -29,6 +30,10 @@ export function useMaskWithin() {
   const mask = useMask();
   return sentence => sentence.replace(FIGURES, mask);
 }
+
+/** `useMaskWithin` for what is shown outside a screen, such as a toast. */
+export const maskWithin = sentence =>
+  store.getState().preferences.hidesBalances ? sentence.replace(FIGURES, HIDDEN) : sentence;
 
 /** Stands in for a document that is all figures, such as a report. */
 export function UnlessMasked({ children }) {

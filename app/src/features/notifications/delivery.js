@@ -6,6 +6,7 @@ import { runInBackground } from '../../services/device/backgroundWork';
 import { notifier } from '../../services/device/notifier';
 import { showToast } from '../../shared';
 import { store } from '../../store';
+import { maskWithin } from '../accounts';
 import { fetchUnshown, markRead, markShown } from './queries';
 
 const SUMMARY_ID = 'summary';
@@ -16,6 +17,11 @@ const handled = new Set();
 
 // Whatever fails here stays unshown on the server, which then e-mails it.
 const leaveToMail = () => {};
+
+const masked = notification =>
+  notification.account_id
+    ? { ...notification, title: maskWithin(notification.title), body: maskWithin(notification.body) }
+    : notification;
 
 async function show(notification) {
   const bySystem = () =>
@@ -31,7 +37,7 @@ async function show(notification) {
 }
 
 async function showAll(newestFirst) {
-  const fresh = newestFirst.filter(({ id }) => !handled.has(id));
+  const fresh = newestFirst.filter(({ id }) => !handled.has(id)).map(masked);
   const ids = fresh.map(({ id }) => id);
   ids.forEach(id => handled.add(id));
 
