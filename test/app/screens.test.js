@@ -15,6 +15,14 @@ test('each named path has one screen', () => {
   expect(declared.map(({ name }) => name).sort()).toEqual(Object.keys(PATHS).sort());
 });
 
+test('a screen that is opened by a link marks its own section of the rail', () => {
+  const rail = Object.values(features).flatMap(({ slots }) => [slots?.['rail.items'], slots?.['rail.footer']].flat());
+  const isPlaced = ({ path, tab, section, access }) =>
+    tab || section || access === 'guest' || rail.some(item => item && `${path}/`.startsWith(`${item.path}/`));
+  const underHome = ['acceptDisclosure', 'notifications', 'onboarding', 'accountType', 'application', 'notFound'];
+  expect(declared.filter(each => !isPlaced(each)).map(({ name }) => name)).toEqual(underHome);
+});
+
 test('start-up refuses an unknown screen or slot', () => {
   expect(() => screen('depsoit')).toThrow('There is no path named depsoit');
   expect(() => registerFeatures({ cash: { slots: { 'rail.item': [] } } })).toThrow('There is no slot named rail.item');

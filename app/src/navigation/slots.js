@@ -21,6 +21,7 @@ export const SLOTS = [
   'transfer.sections', // transfer
   'move.sections', // move
   'plan.sections', // plan, account
+  'debit.sections', // debit: a plan's debit request, with the plan's account_id
   'legs.notices', // legs, of a plan or basket
   'portfolio.tabs', // account
   'portfolio.sections', // account, positions

@@ -2,7 +2,7 @@ import { formatMoney } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
-import { goBack } from '../../navigation';
+import { goBack, Slot } from '../../navigation';
 import { Button, Panel, Row, Screen, showFailure, showToast, useConfirmDestructive, ValueRow } from '../../shared';
 import { can, useMoney } from '../accounts';
 import { describeBankAccount, FOOTER_WIDTH, WhenLoaded } from '../cash';
@@ -31,7 +31,7 @@ function PlanDebit({ plan, isAdmin }) {
       return <RequestForm plan={plan} debit={debit} />;
     if (!debit.request) return <Unavailable why={isAdmin ? 'notOffered' : 'notAdmin'} />;
     const actions = <Actions plan={plan} request={debit.request} onRenew={canApprove && (() => setRenewing(true))} />;
-    return <StoredRequest {...debit} footer={isAdmin && !debit.request.ended_at && actions} />;
+    return <StoredRequest plan={plan} {...debit} footer={isAdmin && !debit.request.ended_at && actions} />;
   }
   return (
     <WhenLoaded title={t('title')} query={usePlanDebit(plan)}>
@@ -73,7 +73,7 @@ function Actions({ plan, request, onRenew }) {
   );
 }
 
-function StoredRequest({ request, debits, footer }) {
+function StoredRequest({ plan, request, debits, footer }) {
   const { t } = useTranslation('debits');
   const amount = useMoney()(request.amount, 'AUD');
   const every = t(`plans:every.${request.frequency}`);
@@ -85,6 +85,7 @@ function StoredRequest({ request, debits, footer }) {
         <ValueRow label={t('current.limit')} value={t('current.limitValue', { amount, every })} />
         <ValueRow label={t('current.approved')} value={dayOf(request.created_at)} />
       </Panel>
+      <Slot name="debit.sections" debit={{ ...request, account_id: plan.account_id }} />
       <DebitHistory debits={debits} />
       <RequestWords
         paragraphs={request.words.replace(formatMoney(request.amount, 'AUD'), () => amount).split('\n\n')}

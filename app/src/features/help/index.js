@@ -3,12 +3,14 @@ import { strings } from './strings';
 
 const queryRow = name => ({ key: 'query', order: 90, component: lazyNamed(() => import('./QueryRows'), name) });
 
+const inSettings = { section: 'settings' };
+
 export default {
   strings,
   screens: [
     screen('help', 'help:title', () => import('./HelpScreen'), { access: 'anyone' }),
-    screen('newSupportCase', 'help:ask.title', () => import('./NewSupportCaseScreen')),
-    screen('supportCase', 'help:case.title', () => import('./SupportCaseScreen')),
+    screen('newSupportCase', 'help:ask.title', () => import('./NewSupportCaseScreen'), inSettings),
+    screen('supportCase', 'help:case.title', () => import('./SupportCaseScreen'), inSettings),
   ],
   slots: {
     'settings.rows': [

@@ -5,13 +5,15 @@ export const InvitationPrompts = lazyNamed(() => import('./prompts'), 'Invitatio
 
 const whoDidIt = { key: 'members', order: 5, component: lazyNamed(() => import('./WhoDidIt'), 'WhoDidIt') };
 
+const inSettings = { section: 'settings' };
+
 export default {
   strings,
   screens: [
-    screen('members', 'members:title', () => import('./MembersScreen')),
-    screen('invite', 'members:invite.title', () => import('./InviteScreen')),
-    screen('approvals', 'members:approvals.title', () => import('./ApprovalsScreen')),
-    screen('invitations', 'members:invitations.title', () => import('./InvitationsScreen')),
+    screen('members', 'members:title', () => import('./MembersScreen'), inSettings),
+    screen('invite', 'members:invite.title', () => import('./InviteScreen'), inSettings),
+    screen('approvals', 'members:approvals.title', () => import('./ApprovalsScreen'), inSettings),
+    screen('invitations', 'members:invitations.title', () => import('./InvitationsScreen'), inSettings),
   ],
   slots: {
     'home.prompts': [
@@ -19,6 +21,8 @@ export default {
       { key: 'approvals', order: 5, component: lazyNamed(() => import('./prompts'), 'ApprovalPrompts') },
     ],
     'order.sections': [whoDidIt],
+    'plan.sections': [{ ...whoDidIt, order: 60 }],
+    'debit.sections': [whoDidIt],
     'stop.sections': [whoDidIt],
     'transfer.sections': [whoDidIt],
     'move.sections': [whoDidIt],

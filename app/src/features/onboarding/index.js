@@ -4,17 +4,19 @@ import { strings } from './strings';
 
 export { StepHeading } from './StepHeading';
 
+const inSettings = { section: 'settings' };
+
 export default {
   strings,
   screens: [
     screen('onboarding', 'onboarding:title', () => import('./OnboardingScreen')),
     screen('accountType', 'onboarding:accountType.title', () => import('./AccountTypeScreen')),
     screen('application', 'onboarding:title', () => import('./ApplicationScreen')),
-    screen('updateAddress', 'onboarding:update.home', () => import('./UpdateScreen')),
-    screen('updateTax', 'onboarding:update.tax', () => import('./UpdateScreen')),
-    screen('updateUsTax', 'onboarding:update.us_tax', () => import('./UpdateScreen')),
-    screen('accountDetails', 'onboarding:account.title', () => import('./account/AccountDetailsScreen')),
-    screen('closeAccount', 'onboarding:closing.title', () => import('./account/CloseAccountScreen')),
+    screen('updateAddress', 'onboarding:update.home', () => import('./UpdateScreen'), inSettings),
+    screen('updateTax', 'onboarding:update.tax', () => import('./UpdateScreen'), inSettings),
+    screen('updateUsTax', 'onboarding:update.us_tax', () => import('./UpdateScreen'), inSettings),
+    screen('accountDetails', 'onboarding:account.title', () => import('./account/AccountDetailsScreen'), inSettings),
+    screen('closeAccount', 'onboarding:closing.title', () => import('./account/CloseAccountScreen'), inSettings),
   ],
   slots: {
     'app.overlays': [{ key: 'onboarding', component: NewUserRedirect }],

@@ -58,6 +58,7 @@ export const planSchema = z
     income_waiting: z
       .array(z.object({ amount: cash, currency }))
       .describe('Payments that will join its next scheduled run'),
+    approved_by: id.nullable().describe('The user whose approval its runs stand on'),
     edit_id: id.nullable().default(null).describe('That of the latest edit which had one'),
   })
   .openapi('AutoInvestPlan');
