@@ -21,7 +21,8 @@ import {
 import { space } from '../../../theme';
 import { useAccountOf } from '../../accounts';
 import { useDownload } from '../../reports';
-import { documentFile, useAccountDetails, useStartChange } from '../queries';
+import { ApplicationCard } from '../ApplicationCard';
+import { documentFile, useAccountDetails, useApplications, useStartChange } from '../queries';
 import { StateBadge } from './AccountCard';
 
 function UsTaxWarning({ account, details: { application_id: id, us_tax_expires_on: expiresOn, today } }) {
@@ -35,6 +36,13 @@ function UsTaxWarning({ account, details: { application_id: id, us_tax_expires_o
       action={id && { title: t('account.signAgain'), onPress: () => openPath(pathTo.updateUsTax(id)) }}
     />
   );
+}
+
+function OpenChange({ details }) {
+  const isOpen = ({ amends_id: amended, status }) =>
+    amended && amended === details.application_id && status !== 'approved';
+  const change = useApplications().data?.find(isOpen);
+  return change ? <ApplicationCard application={change} /> : null;
 }
 
 function Facts({ account, details }) {
@@ -160,6 +168,7 @@ export function AccountDetailsScreen({ route }) {
           account.type && (
             <>
               <UsTaxWarning account={account} details={details} />
+              <OpenChange details={details} />
               <Facts account={account} details={details} />
               <PeopleAndDocuments account={account} details={details} />
               <Actions account={account} details={details} />
