@@ -12,7 +12,7 @@ import { useChartFrame } from '../charts';
 const LABEL = { width: 148, height: sizes.touch };
 const LINE_REACH = 9;
 const DRAG_SLOP = 4;
-// A browser ends a drag with a click.
+// A browser ends a drag with a click. That comes before any timer, however long the drop takes to draw.
 const CLICK_AFTER_DRAG_MS = 300;
 const EDGE_ICONS = { above: 'arrow-up', below: 'arrow-down' };
 
@@ -36,7 +36,7 @@ function Handle({ level, isMovable, onDrag, onDrop }) {
   const { t } = useTranslation('ticket');
   const styles = useStyles();
   const isDesktop = useIsDesktop();
-  const draggedAt = useRef(0);
+  const wasJustDragged = useRef(false);
   const drag = usePanGesture({
     runOnJS: true,
     enabled: isMovable,
@@ -44,7 +44,8 @@ function Handle({ level, isMovable, onDrag, onDrop }) {
     activeOffsetY: [-DRAG_SLOP, DRAG_SLOP],
     onUpdate: event => onDrag(event.translationY),
     onDeactivate(event) {
-      draggedAt.current = Date.now();
+      wasJustDragged.current = true;
+      setTimeout(() => (wasJustDragged.current = false), CLICK_AFTER_DRAG_MS);
       onDrop(event.canceled ? null : event.translationY);
     },
   });
@@ -57,7 +58,7 @@ function Handle({ level, isMovable, onDrag, onDrop }) {
         {level.x !== null && (
           <Tappable
             label={t('lines.named', named)}
-            onPress={() => Date.now() - draggedAt.current > CLICK_AFTER_DRAG_MS && level.onPress()}
+            onPress={() => !wasJustDragged.current && level.onPress()}
             style={[styles.target, { left: level.x }]}
           >
             <Label level={level} icon={EDGE_ICONS[level.edge] ?? (isMovable && 'drag-vertical')} />

@@ -1,4 +1,5 @@
 import { formatQty } from '@brolga/core/format';
+import { tickDown } from '@brolga/core/orders/prices';
 import { useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOffline } from '../../hooks';
@@ -25,7 +26,7 @@ const stopLevels = (stop, t) =>
     ['target_price', 'target', 'gain'],
   ].map(([field, kind, color]) => ({
     key: `${stop.id} ${field}`,
-    price: stop[field],
+    price: stop[field] && tickDown(stop, stop[field]).toFixed(),
     color,
     title: t(`lines.${kind}`, { qty: formatQty(stop.qty) }),
     onPress: () => openPath(pathTo.stop(stop.id)),
