@@ -91,6 +91,7 @@ function MoveForm({ account, direction }) {
       title={title}
       subtitle={`${account.name} · ${progress}`}
       width="narrow"
+      step={name}
       onBack={index > 0 ? () => setIndex(index - 1) : undefined}
       footer={
         field ? (

@@ -1,5 +1,5 @@
 import { isEditable } from '@brolga/core/onboarding/kinds';
-import { useEffect, useRef, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnScreen } from '../../hooks';
 import { Banner, Button, FieldError, ProgressBar, Screen, Stack } from '../../shared';
@@ -63,10 +63,8 @@ function ApplicationForm({ application }) {
   const { t } = useTranslation('onboarding');
   const state = useApplicationForm(application);
   const disclosure = useDisclosure('general');
-  const scroller = useRef(null);
   const { step, index, total } = state;
   const { kind, review_note: note } = application;
-  useEffect(() => void scroller.current?.scrollTo({ y: 0, animated: false }), [step]);
 
   const progress = t('form.progress', { number: index + 1, total });
   const frame = {
@@ -99,7 +97,7 @@ function ApplicationForm({ application }) {
   const Step = STEP_VIEWS[step];
   return (
     <ApplicationContext value={state}>
-      <Screen {...frame} scrollRef={scroller} footer={<Footer state={state} />}>
+      <Screen {...frame} step={step} footer={<Footer state={state} />}>
         <StepHeading
           title={t(`steps.${step}`, { context: kind })}
           about={t([...(application.held ? [`change.about.${step}`] : []), `about.${step}`], { context: kind })}

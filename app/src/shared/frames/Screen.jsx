@@ -1,4 +1,4 @@
-import { useContext, useState } from 'react';
+import { useContext, useEffect, useRef, useState } from 'react';
 import { KeyboardAvoidingView, Platform, RefreshControl, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { contentWidths, makeStyles, space } from '../../theme';
@@ -56,9 +56,14 @@ export function ScrollBody({
 /**
  * The frame of every screen: clear of the status bar, home bar and keyboard, and a readable width on desktop.
  * `inTab` says that the tab bar already covers the home bar. A body that is a list sets `scroll={false}`.
+ * Each new `step` of a form starts at the top.
  */
 export function Screen({ title, subtitle, actions, onBack, header, footer, inTab, scroll = true, children, ...body }) {
-  const { width = 'regular', padded = scroll, gap = scroll ? space.lg : 0, scrollRef, ...scrolling } = body;
+  const { width = 'regular', padded = scroll, gap = scroll ? space.lg : 0, step, ...scrolling } = body;
+  const scroller = useRef(null);
+  useEffect(() => {
+    if (step) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [step]);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDocked = Boolean(useContext(DockContext));
@@ -75,7 +80,7 @@ export function Screen({ title, subtitle, actions, onBack, header, footer, inTab
           {!isDocked && <DelayedNotice />}
         </View>
         {scroll ? (
-          <ScrollBody ref={scrollRef} width={width} padded={padded} gap={gap} bottomInset={bodyInset} {...scrolling}>
+          <ScrollBody ref={scroller} width={width} padded={padded} gap={gap} bottomInset={bodyInset} {...scrolling}>
             {children}
           </ScrollBody>
         ) : (
