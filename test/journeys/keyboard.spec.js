@@ -40,6 +40,7 @@ test('a whole trade by keyboard alone, with Escape closing each dialog', async (
   await tabTo(page, sizeField(page));
   await keyboard.type('2');
   await tabTo(page, confirmButton(page));
+  await expect(confirmButton(page)).toHaveCSS('outline-offset', '2px');
   await keyboard.press('Enter');
   await expect(dialog).toContainText('Buy 2 VOO');
   await keyboard.press('Escape');

@@ -55,7 +55,8 @@ export function TextLink({ title, tone = 'gold', variant = 'label', icon, disabl
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: sizes.touch, justifyContent: 'center', borderRadius: radius.pill },
+  // Without a gap, the keyboard's ring cannot be seen around a dark button.
+  target: { minHeight: sizes.touch, justifyContent: 'center', borderRadius: radius.pill, outlineOffset: 2 },
   grow: { flex: 1 },
   disabled: { opacity: 0.35 },
   face: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: 6, borderWidth: 1 },

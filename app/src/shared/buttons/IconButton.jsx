@@ -34,6 +34,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderRadius: radius.pill,
     alignItems: 'center',
     justifyContent: 'center',
+    outlineOffset: -5,
   },
   disabled: { opacity: 0.35 },
   count: {
