@@ -1,7 +1,7 @@
 export { api, download, runOperation, upload } from '../services/api';
 export { useData, useReviewer } from '../services/queries';
 export { ActionButton, ActionDialog, RowAction } from './ActionDialog';
-export { CaseStatus } from './CaseStatus';
+export { caseKind, CaseStatus } from './CaseStatus';
 export { Facts } from './Facts';
 export { FileButton } from './FileButton';
 export { ListPage } from './ListPage';

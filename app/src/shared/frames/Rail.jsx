@@ -1,3 +1,4 @@
+import { Children, createContext, useContext } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { makeStyles, sizes, space } from '../../theme';
 import { Icon } from '../basics/Icon';
@@ -6,11 +7,13 @@ import { Text } from '../basics/Text';
 import { Tappable } from '../buttons/Tappable';
 import { Badge } from '../content/badges';
 
-const HEIGHT_FOR_ROOMY_ITEMS = 800;
+const ROOMY_ITEM = 64;
+const AROUND_ITEMS = 80;
+const IsTight = createContext(false);
 
 export function RailItem({ icon, title, selected, count, onPress }) {
   const styles = useStyles();
-  const isTight = useWindowDimensions().height < HEIGHT_FOR_ROOMY_ITEMS;
+  const isTight = useContext(IsTight);
   const tone = selected ? 'text' : 'muted';
   return (
     <Tappable
@@ -31,13 +34,17 @@ export function RailItem({ icon, title, selected, count, onPress }) {
 /** The desktop's side navigation: the logo, RailItems, and `footer` items at the bottom. */
 export function Rail({ label, footer, children }) {
   const styles = useStyles();
+  const count = Children.count(children) + Children.count(footer);
+  const isTight = useWindowDimensions().height < AROUND_ITEMS + count * ROOMY_ITEM;
   return (
     <View role="navigation" aria-label={label} style={styles.rail}>
       <View style={styles.logo}>
         <Logo size={18} />
       </View>
-      <ScrollView showsVerticalScrollIndicator={false}>{children}</ScrollView>
-      {footer}
+      <IsTight value={isTight}>
+        <ScrollView>{children}</ScrollView>
+        {footer}
+      </IsTight>
     </View>
   );
 }
@@ -60,7 +67,7 @@ const useStyles = makeStyles(({ colors }) => ({
     gap: 3,
     borderRadius: 10,
   },
-  tight: { minHeight: 48, marginVertical: 1 },
+  tight: { minHeight: sizes.touch, marginHorizontal: space.xs, marginVertical: 1, gap: 0 },
   selected: { backgroundColor: colors.field },
   count: { position: 'absolute', top: 2, right: 4 },
 }));

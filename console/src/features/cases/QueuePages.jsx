@@ -1,7 +1,7 @@
 import { formatIdentifier } from '@brolga/core/onboarding/identifiers';
 import { useTranslation } from 'react-i18next';
 import { momentColumn } from '../../kit';
-import { CaseStatus, filterBy, ListPage } from '../../parts';
+import { caseKind, CaseStatus, filterBy, ListPage } from '../../parts';
 
 const STATUSES = ['pending', 'more_needed', 'rejected', 'approved'];
 
@@ -10,10 +10,7 @@ function Queue({ queue, details = [] }) {
   const columns = [
     { key: 'name', flex: 2, strong: true },
     { key: 'email', flex: 2 },
-    {
-      key: 'kind',
-      render: row => t(row.amends_id ? 'change.kind' : `kinds.${row.kind}`, { kind: t(`kinds.${row.kind}`) }),
-    },
+    { key: 'kind', render: caseKind },
     ...details,
     { key: 'status', render: row => <CaseStatus {...row} /> },
     { ...momentColumn('submitted_at'), align: 'right' },

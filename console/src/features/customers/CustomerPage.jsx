@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useSearchParams } from 'wouter';
 import { Bleed, Button, formatDay, momentColumn, Panel, QueryView, Row, space, Stat, Tabs, Text } from '../../kit';
-import { ActionButton, api, CaseStatus, Page, useData, useOpen } from '../../parts';
+import { ActionButton, api, caseKind, CaseStatus, Page, useData, useOpen } from '../../parts';
 import { RecoverButton } from '../recoveries';
 import { AccountSection } from './AccountSection';
 import { Listing } from './Listing';
@@ -59,7 +59,7 @@ function Customer({ customer, openedBy }) {
           <Panel key={application.id} style={{ width: 270 }} onPress={() => open(`/cases/${application.id}`)}>
             <Row>
               <Text variant="small" tone="muted" grow>
-                {t(`cases:kinds.${application.kind}`)}
+                {caseKind(application)}
               </Text>
               <CaseStatus {...application} />
             </Row>

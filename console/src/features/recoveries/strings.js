@@ -15,7 +15,7 @@ export const strings = {
   },
   scopes: { mailbox: 'Lost mailbox', authenticator: 'Lost authenticator', takenOver: 'Taken over' },
   statuses: {
-    pending: 'Needs approval',
+    pending: 'Needs a second reviewer',
     approved: 'Approved',
     completed: 'Completed',
     cancelled: 'Stopped',
