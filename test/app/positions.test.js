@@ -35,7 +35,11 @@ test('positions sort by what they are worth in AUD, or as chosen', async () => {
 });
 
 test("a US holding's value, profit and day can be shown in AUD", async () => {
-  expect(rowOf('ZUS')).toHaveTextContent(/1,950\.00 USD\+650\.00 \(\+50\.00%\)−130\.00 \(−6\.25%\) today/);
+  expect(rowOf('ZUS')).toHaveTextContent(
+    /1,950\.00 USD10 held · 30\.00% weight\+650\.00 \(\+50\.00%\)−130\.00 \(−6\.25%\) today/,
+  );
   await press('All in AUD', 'checkbox');
-  expect(rowOf('ZUS')).toHaveTextContent(/3,000\.00 AUD\+1,000\.00 \(\+50\.00%\)−200\.00 \(−6\.25%\) today/);
+  expect(rowOf('ZUS')).toHaveTextContent(
+    /3,000\.00 AUD10 held · 30\.00% weight\+1,000\.00 \(\+50\.00%\)−200\.00 \(−6\.25%\) today/,
+  );
 });

@@ -98,7 +98,7 @@ export function Activity({ account }) {
 
   return (
     <>
-      <Row padded justify="space-between">
+      <Row padded wrap gap={0} justify="space-between">
         <Chips
           label={t('currency')}
           options={[{ value: 'all', label: t('all') }, ...CURRENCIES.map(value => ({ value, label: value }))]}

@@ -17,7 +17,7 @@ export function CaseRow({ supportCase, title = supportCase.title }) {
       icon="message-text-outline"
       title={maskWithin(title)}
       subtitle={`${supportCase.reference} · ${formatMoment(supportCase.status_since)}`}
-      trailing={<CaseBadge status={supportCase.status} />}
+      status={<CaseBadge status={supportCase.status} />}
       chevron
       onPress={() => openPath(pathTo.supportCase(supportCase.id))}
     />

@@ -15,7 +15,7 @@ function SupportCase({ id, about, about_id: aboutId, title, status, messages }) 
         <ListRow
           title={maskWithin(title)}
           subtitle={t('case.view', { context: about })}
-          trailing={<CaseBadge status={status} />}
+          status={<CaseBadge status={status} />}
           chevron
           onPress={() => openPath(about === 'order' ? pathTo.order(aboutId) : pathTo.transfer(aboutId))}
         />

@@ -21,7 +21,7 @@ import {
   Table,
   Text,
 } from '../../shared';
-import { useTheme } from '../../theme';
+import { useHasLargeText, useTheme } from '../../theme';
 import { isPaper, MaskButton, useMask, useMoney } from '../accounts';
 import { AccountChoices } from './Choices';
 import { Forecast } from './Forecast';
@@ -88,6 +88,7 @@ function YearPayments({ account, year }) {
 function Years({ years }) {
   const { t } = useTranslation('income');
   const mask = useMask();
+  const hasLargeText = useHasLargeText();
   const amount = (key, field) => ({
     key,
     title: t(`totals.${key}`),
@@ -100,6 +101,17 @@ function Years({ years }) {
     amount('withheld', 'tax_withheld_aud'),
     amount('franking', 'franking_credit'),
   ];
+  if (hasLargeText) {
+    return (
+      <Section title={t('years.title')}>
+        {years.map(row => (
+          <Panel key={row.year} title={formatYear(row.year)}>
+            <Totals gross={row.gross_aud} withheld={row.tax_withheld_aud} franking={row.franking_credit} />
+          </Panel>
+        ))}
+      </Section>
+    );
+  }
   return (
     <Section title={t('years.title')} gap={0}>
       <Bleed>

@@ -1,12 +1,13 @@
 import { memo } from 'react';
 import { useIsOffline } from '../../hooks';
 import { BigFigure, Change, ChangeBadge, Stack, Text } from '../../shared';
-import { Greyed } from '../../theme';
+import { Greyed, useHasLargeText } from '../../theme';
 import { shown, useLastPrice } from './figures';
 import { InstrumentRow } from './InstrumentRow';
 
 // Only this part of a row renders again on a tick.
 export function LivePrice({ instrument, compact }) {
+  const hasLargeText = useHasLargeText();
   const { last, percent } = useLastPrice(instrument.symbol);
   return (
     <Greyed when={useIsOffline()}>
@@ -19,8 +20,9 @@ export function LivePrice({ instrument, compact }) {
             {instrument.currency}
           </Text>
         )}
+        {!compact && hasLargeText && <Change percent={percent} />}
       </Stack>
-      {!compact && <ChangeBadge percent={percent} />}
+      {!compact && !hasLargeText && <ChangeBadge percent={percent} />}
     </Greyed>
   );
 }

@@ -21,13 +21,6 @@ import { WithRealAccount } from '../cash';
 import { useMembers, useRemoveMember, useWithdrawInvitation } from './queries';
 import { RoleBadge } from './RoleBadge';
 
-// An e-mail address has no spaces, and must still wrap.
-const Name = ({ children }) => (
-  <Text weight="semibold" style={{ flexShrink: 1, minWidth: 0 }}>
-    {children}
-  </Text>
-);
-
 function MemberRow({ account, member, isOnlyAdmin }) {
   const { t } = useTranslation('members');
   const confirm = useConfirmDestructive();
@@ -48,7 +41,7 @@ function MemberRow({ account, member, isOnlyAdmin }) {
   return (
     <ListRow
       leading={<PersonAvatar name={name} />}
-      title={<Name>{name}</Name>}
+      title={name}
       badge={<RoleBadge of={member} />}
       subtitle={[isMe && t('you'), member.name && member.email].filter(Boolean).join(' · ')}
       action={
@@ -78,7 +71,7 @@ function InvitedRow({ account, invitation }) {
   return (
     <ListRow
       icon="email-outline"
-      title={<Name>{email}</Name>}
+      title={email}
       badge={<RoleBadge of={invitation} />}
       subtitle={t('until', { date: formatDay(invitation.expires_at) })}
       action={can(account, 'manage') && <IconButton icon="close" label={t('withdraw', { email })} onPress={withdraw} />}

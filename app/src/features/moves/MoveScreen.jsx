@@ -55,7 +55,7 @@ function Holding({ transfer, canChange }) {
     : transfer.failure_reason;
   return (
     <Stack gap={0} role="group" aria-label={transfer.symbol}>
-      <HoldingRow holding={transfer} trailing={<StageBadge stage={status} />} />
+      <HoldingRow holding={transfer} status={<StageBadge stage={status} />} />
       <Stack gap={0} style={UNDER_ROW}>
         {Boolean(note) && (
           <Text variant="small" tone="muted">

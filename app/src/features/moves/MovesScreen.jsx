@@ -48,7 +48,7 @@ function Moves({ account }) {
             icon={WAYS[move.direction].icon}
             title={moveTitle(t, move)}
             subtitle={`${formatDay(move.created_at)} · ${symbolsText(t, move.holdings)}`}
-            trailing={<StageBadge stage={stageShown(move)} />}
+            status={<StageBadge stage={stageShown(move)} />}
             onPress={() => openPath(pathTo.move(move.id))}
           />
         )}

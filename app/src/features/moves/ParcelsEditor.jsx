@@ -13,9 +13,10 @@ import {
   readNumber,
   Row,
   Section,
+  Stack,
   Text,
 } from '../../shared';
-import { space } from '../../theme';
+import { space, useHasLargeText } from '../../theme';
 
 // The button keeps its full target without making the heading taller.
 const IN_HEADING = { margin: -space.md };
@@ -25,15 +26,17 @@ const PAGE = 20;
 function ParcelFields({ form, index, ownedBy, onRemove }) {
   const { t } = useTranslation('moves', { keyPrefix: 'parcels' });
   const field = name => fieldProps(form, `parcels.${index}.${name}`);
+  const isStacked = useHasLargeText();
+  const Fields = isStacked ? Stack : Row;
   const number = index + 1;
   const remove = <IconButton icon="close" label={t('remove', { number })} onPress={onRemove} style={IN_HEADING} />;
   return (
     <Panel role="group" aria-label={t('numbered', { number })} title={t('numbered', { number })} trailing={remove}>
       <DateField label={t('date')} max={ownedBy} {...field('acquired_on')} />
-      <Row align="flex-start">
-        <NumberField grow label={t('qty')} {...field('qty')} />
-        <NumberField grow label={t('cost')} {...field('cost_aud')} />
-      </Row>
+      <Fields align={isStacked ? 'stretch' : 'flex-start'} gap={space.sm}>
+        <NumberField grow={!isStacked} label={t('qty')} {...field('qty')} />
+        <NumberField grow={!isStacked} label={t('cost')} {...field('cost_aud')} />
+      </Fields>
     </Panel>
   );
 }

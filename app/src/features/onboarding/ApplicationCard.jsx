@@ -49,7 +49,7 @@ export function ApplicationCard({ application }) {
         leading={<IconCircle icon={KIND_ICONS[kind]} fill="page" />}
         title={name ?? kindName}
         subtitle={name && kindName}
-        trailing={<Badge title={t(`statuses.${status}`, { context: kind })} tone={STATUS_TONES[status]} />}
+        status={<Badge title={t(`statuses.${status}`, { context: kind })} tone={STATUS_TONES[status]} />}
       />
       {Boolean(note) && <Banner tone="warning" title={t('reviewerSays')} message={note} />}
       {(isEditable(application) || (progress && kind !== 'identity')) && (

@@ -48,6 +48,7 @@ export function OrderHistory({ account, tab }) {
     setDates({});
   }
 
+  const summary = totals?.count > 0 && <Totals totals={totals} />;
   const noMatch = (
     <EmptyState
       icon="magnify"
@@ -62,9 +63,22 @@ export function OrderHistory({ account, tab }) {
           <SearchField placeholder={t('search')} value={search} onChange={setSearch} style={styles.search} />
           <DatesChip value={dates} onChange={setDates} />
         </Row>
-        {totals?.count > 0 && <Totals totals={totals} />}
+        {isDesktop && summary}
       </Row>
-      <OrderList key={tab} tab={tab} query={query} empty={Object.values(filter).some(Boolean) ? noMatch : undefined} />
+      <OrderList
+        key={tab}
+        tab={tab}
+        query={query}
+        header={
+          !isDesktop &&
+          summary && (
+            <Stack padded style={styles.bar}>
+              {summary}
+            </Stack>
+          )
+        }
+        empty={Object.values(filter).some(Boolean) ? noMatch : undefined}
+      />
     </>
   );
 }

@@ -12,8 +12,8 @@ function NoOrders({ tab }) {
 }
 
 /** A query's orders, filling their parent and scrolling without end. */
-export function OrderList({ tab, query, empty = <NoOrders tab={tab} /> }) {
-  const list = { query, empty, skeleton: ordersSkeleton };
+export function OrderList({ tab, query, header, empty = <NoOrders tab={tab} /> }) {
+  const list = { query, header, empty, skeleton: ordersSkeleton };
   if (useIsDesktop()) return <OrderTable tab={tab} {...list} />;
   return <EndlessList renderItem={order => <OrderCard order={order} />} {...list} />;
 }

@@ -58,8 +58,10 @@ export function SourceHeading({ source, title, badge, figure, unit, caption }) {
         </Text>
       </Stack>
       <Donut parts={targetParts(source)}>
-        <Text variant="heading">{count}</Text>
-        <Text variant="caption" tone="muted">
+        <Text variant="heading" maxFontSizeMultiplier={1.3}>
+          {count}
+        </Text>
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
           {t(`allocation.of.${classes.size === 1 ? [...classes][0] : 'mixed'}`, { count })}
         </Text>
       </Donut>

@@ -39,7 +39,7 @@ export function RunRow({ run, named }) {
       title={named ? (run.name ?? t('title')) : date}
       badge={run.trigger === 'invest_now' && <Badge title={t('run.extra')} />}
       subtitle={named ? `${date} · ${outcome}` : outcome}
-      trailing={<Badge {...badge} />}
+      status={<Badge {...badge} />}
       onPress={() => openPath(pathTo.run(run.id))}
     />
   );

@@ -16,7 +16,7 @@ import {
   Stack,
   Text,
 } from '../../shared';
-import { contentWidths, space, useIsDesktop } from '../../theme';
+import { contentWidths, space, useHasLargeText, useIsDesktop } from '../../theme';
 import { can, useIsMasked, useMask } from '../accounts';
 import { openRecord } from '../requests';
 import { Gain, targetParts } from './Allocation';
@@ -28,10 +28,12 @@ const INTRO_WIDTH = { width: '100%', maxWidth: contentWidths.narrow, alignSelf: 
 function SourceCard({ kind, source, title, badge, caption, note }) {
   const mask = useMask();
   const isMasked = useIsMasked();
+  const isStacked = useHasLargeText();
+  const Top = isStacked ? Stack : Row;
   return (
     <Panel gap={space.md} onPress={() => openRecord(kind, source.id)}>
-      <Row align="flex-start">
-        <Stack gap={2} grow>
+      <Top gap={space.sm} align="flex-start">
+        <Stack gap={2} grow={!isStacked}>
           <Row wrap gap={6}>
             <Text variant="lead">{title}</Text>
             {badge && <Badge {...badge} />}
@@ -41,14 +43,14 @@ function SourceCard({ kind, source, title, badge, caption, note }) {
           </Text>
         </Stack>
         {dec(source.money_in).gt(0) && (
-          <Stack gap={2} align="flex-end">
+          <Stack gap={2} align={isStacked ? 'flex-start' : 'flex-end'}>
             <Text variant="lead" numeric>
               {mask(formatMoney(source.value, source.currency ?? 'AUD'))}
             </Text>
             {!isMasked && <Gain source={source} />}
           </Stack>
         )}
-      </Row>
+      </Top>
       <AllocationBar parts={targetParts(source)} />
       {note}
     </Panel>

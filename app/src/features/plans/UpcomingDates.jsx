@@ -18,7 +18,7 @@ export function UpcomingDates({ upcoming }) {
           icon={run.moved ? 'calendar-arrow-right' : 'calendar-blank-outline'}
           iconTone={run.moved ? 'gold' : 'muted'}
           subtitle={whyMoved(run)}
-          trailing={run.skipped && <Badge title={t('upcoming.skipped')} tone="gold" />}
+          status={run.skipped && <Badge title={t('upcoming.skipped')} tone="gold" />}
         />
       ))}
     </Stack>

@@ -21,7 +21,7 @@ export function FundStatements({ account }) {
     <ListRow
       key={nameOf(fundYear)}
       title={nameOf(fundYear)}
-      trailing={fundYear.components ? <Badge title={t('entered')} tone="gain" /> : <Badge title={t('notEntered')} />}
+      status={fundYear.components ? <Badge title={t('entered')} tone="gain" /> : <Badge title={t('notEntered')} />}
       {...(can(account, 'manage') && { chevron: true, onPress: () => setOpen(fundYear) })}
     />
   );

@@ -20,6 +20,7 @@ import { SmallPrint, useAud, Waiting } from './parts';
 import { useReport } from './queries';
 
 const STATUS_TONES = { unfinished: 'gold', provisional: 'gold', final: 'gain', restated: 'gold' };
+const SHRINKS = { flexShrink: 1 };
 const LABEL = { minWidth: 44, minHeight: 26 };
 
 const isNil = line => line.amount === '0.00';
@@ -35,7 +36,11 @@ function Lines({ lines, onOpen }) {
             <ListRow
               key={line.name}
               leading={line.label && <Badge title={line.label} tone="gold" style={LABEL} />}
-              title={<Text variant="label">{line.name}</Text>}
+              title={
+                <Text variant="label" style={SHRINKS}>
+                  {line.name}
+                </Text>
+              }
               value={aud(line.amount)}
               chevron
               onPress={() => onOpen(line.name)}

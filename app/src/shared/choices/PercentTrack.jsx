@@ -20,7 +20,12 @@ export function PercentTrack({ label, value = 0, onChange, tone = 'chartUp', ful
         return (
           <Tappable key={stop} onPress={() => onChange(stop)} style={styles.stop}>
             <View style={[styles.diamond, stop <= reached && { backgroundColor: color, borderColor: color }]} />
-            <Text variant="caption" weight={isChosen ? 'semibold' : 'regular'} tone={isChosen ? 'text' : 'muted'}>
+            <Text
+              variant="caption"
+              weight={isChosen ? 'semibold' : 'regular'}
+              tone={isChosen ? 'text' : 'muted'}
+              maxFontSizeMultiplier={1.3}
+            >
               {(stop === 100 && fullLabel) || `${stop}%`}
             </Text>
           </Tappable>

@@ -52,5 +52,5 @@ export function Banner({ tone = 'gold', icon, title, message, action, style, chi
 const styles = StyleSheet.create({
   banner: { padding: space.md, borderRadius: radius.card },
   // The link keeps its full target without making the banner taller.
-  action: { alignSelf: 'flex-start', marginTop: -10, marginBottom: -space.md },
+  action: { alignSelf: 'flex-start', marginTop: -10, marginBottom: -space.md, paddingVertical: 11 },
 });

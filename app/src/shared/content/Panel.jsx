@@ -1,15 +1,19 @@
 import { StyleSheet, View } from 'react-native';
-import { makeStyles, radius, space, useTheme } from '../../theme';
+import { makeStyles, radius, space, useHasLargeText, useTheme } from '../../theme';
 import { Row, Stack } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { Tappable } from '../buttons/Tappable';
 import { Gradient } from '../graphics/Gradient';
 
+const HEADING = { columnGap: space.sm };
+const WHOLE_TITLE = { flexGrow: 1, flexShrink: 1 };
+
 function Heading({ title, trailing, variant }) {
+  const wraps = useHasLargeText();
   if (!title) return null;
   return (
-    <Row>
-      <Text variant={variant} weight="semibold" heading grow>
+    <Row gap={0} wrap={wraps} style={HEADING}>
+      <Text variant={variant} weight="semibold" heading grow={!wraps} style={wraps && WHOLE_TITLE}>
         {title}
       </Text>
       {typeof trailing === 'string' ? (

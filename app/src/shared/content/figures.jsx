@@ -25,9 +25,12 @@ function Note({ children, align }) {
 
 /** A label on the left and its value on the right. `strong` marks a total. */
 export function ValueRow({ label, value, hint, valueHint, tone, strong, trailing }) {
-  const isCrowded = useHasLargeText() && Boolean(trailing);
-  return (
-    <Row role="group" aria-label={label} gap={space.md} align={trailing ? 'center' : 'flex-start'}>
+  const hasLargeText = useHasLargeText();
+  const isCrowded = hasLargeText && Boolean(trailing);
+  const isHintBelow = hasLargeText && Boolean(hint);
+  const group = { role: 'group', 'aria-label': label };
+  const row = (
+    <Row {...(!isHintBelow && group)} gap={space.md} align={trailing ? 'center' : 'flex-start'}>
       <Stack gap={2} style={styles.label}>
         <Text
           variant={strong ? 'body' : 'label'}
@@ -36,7 +39,7 @@ export function ValueRow({ label, value, hint, valueHint, tone, strong, trailing
         >
           {label}
         </Text>
-        <Note>{hint}</Note>
+        {!isHintBelow && <Note>{hint}</Note>}
       </Stack>
       <Stack gap={2} align="flex-end" style={isCrowded ? styles.narrowValue : styles.value}>
         <Figure variant={strong ? 'lead' : 'label'} tone={tone} align="right" style={styles.fitted} selectable>
@@ -46,6 +49,13 @@ export function ValueRow({ label, value, hint, valueHint, tone, strong, trailing
       </Stack>
       {trailing}
     </Row>
+  );
+  if (!isHintBelow) return row;
+  return (
+    <Stack gap={2} {...group}>
+      {row}
+      <Note>{hint}</Note>
+    </Stack>
   );
 }
 

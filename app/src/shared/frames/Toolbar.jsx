@@ -14,6 +14,8 @@ export function Toolbar({ title, subtitle, actions, onBack, children }) {
   const isDesktop = useIsDesktop();
   const goBack = onBack === undefined ? screenBack : onBack;
   const isCentred = Boolean(goBack) && !children && !isDesktop;
+  // The bar never scrolls away and has one line for its title, so its text grows only a little.
+  const line = { align: isCentred ? 'center' : 'left', numberOfLines: 1, maxFontSizeMultiplier: 1.3 };
   return (
     <Row gap={0} style={[styles.bar, !goBack && styles.withoutBack]}>
       {goBack && (
@@ -23,12 +25,12 @@ export function Toolbar({ title, subtitle, actions, onBack, children }) {
       )}
       <Stack gap={0} grow={!isCentred} style={styles.middle}>
         {children ?? (
-          <Text variant="title" heading={title ? 1 : false} align={isCentred ? 'center' : 'left'} numberOfLines={1}>
+          <Text variant="title" heading={title ? 1 : false} {...line}>
             {title}
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="small" tone="muted" align={isCentred ? 'center' : 'left'} numberOfLines={1}>
+          <Text variant="small" tone="muted" {...line}>
             {subtitle}
           </Text>
         )}

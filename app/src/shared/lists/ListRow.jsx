@@ -11,16 +11,53 @@ function Line({ children, ...text }) {
   return typeof children === 'object' ? children : <Text {...text}>{children}</Text>;
 }
 
+/** Two columns would be too narrow for large text, so `right` drops to a line of its own where it must. */
+function Pair({ left, right, wraps = true }) {
+  const styles = useStyles();
+  return (
+    <Row gap={0} align="flex-start" justify="flex-end" wrap={wraps} style={styles.heading}>
+      <View style={styles.left}>{left}</View>
+      <View style={styles.right}>{right}</View>
+    </Row>
+  );
+}
+
 /**
  * A row with its own gutters: an icon or `leading`, a title over a subtitle, a value over a hint, then `trailing`.
+ * A `status` badge also goes at the end, or with the title in large text.
  * A button of the row's own goes in `action`, outside the part that is pressed. `clip` keeps each text to a line.
  */
 export function ListRow({ icon, iconTone, leading, title, badge, subtitle, value, valueHint, trailing, ...frame }) {
-  const { tone, chevron, action, clip, selected, padded = true, style, ...press } = frame;
+  const { status, tone, chevron, action, clip, selected, padded = true, style, ...press } = frame;
   const styles = useStyles();
   const hasLargeText = useHasLargeText();
   const Frame = press.onPress ? Tappable : View;
   const lines = clip ? 1 : undefined;
+  const hasFigures = value !== undefined || valueHint !== undefined;
+  const heading = (
+    <Row gap={0} wrap={hasLargeText} style={styles.heading}>
+      <Line weight="semibold" tone={tone} numberOfLines={lines} style={styles.title}>
+        {title}
+      </Line>
+      {badge}
+      {hasLargeText && status}
+    </Row>
+  );
+  const detail = (
+    <Line variant="small" tone="muted" numberOfLines={lines}>
+      {subtitle}
+    </Line>
+  );
+  const figure = (
+    <Line weight="semibold" align="right" numeric>
+      {value}
+    </Line>
+  );
+  const figureHint = (
+    <Line variant="small" tone="muted" align="right" numeric>
+      {valueHint}
+    </Line>
+  );
   const row = (
     <Frame
       {...(press.onPress && { highlight: padded })}
@@ -36,27 +73,26 @@ export function ListRow({ icon, iconTone, leading, title, badge, subtitle, value
       {...press}
     >
       {icon ? <IconCircle icon={icon} tone={iconTone ?? tone} /> : leading}
-      <Stack gap={1} grow>
-        <Row gap={0} wrap={hasLargeText} style={styles.heading}>
-          <Line weight="semibold" tone={tone} numberOfLines={lines} style={styles.title}>
-            {title}
-          </Line>
-          {badge}
-        </Row>
-        <Line variant="small" tone="muted" numberOfLines={lines}>
-          {subtitle}
-        </Line>
-      </Stack>
-      {(value !== undefined || valueHint !== undefined) && (
-        <Stack gap={1} align="flex-end" style={styles.values}>
-          <Line weight="semibold" align="right" numeric>
-            {value}
-          </Line>
-          <Line variant="small" tone="muted" align="right" numeric>
-            {valueHint}
-          </Line>
+      {hasFigures && hasLargeText ? (
+        <Stack gap={1} grow>
+          <Pair left={heading} right={figure} />
+          <Pair left={detail} right={figureHint} wraps={!clip} />
         </Stack>
+      ) : (
+        <>
+          <Stack gap={1} grow>
+            {heading}
+            {detail}
+          </Stack>
+          {hasFigures && (
+            <Stack gap={1} align="flex-end" style={styles.values}>
+              {figure}
+              {figureHint}
+            </Stack>
+          )}
+        </>
       )}
+      {!hasLargeText && status}
       {trailing}
       {chevron && <Icon name="chevron-right" tone="muted" />}
     </Frame>
@@ -84,7 +120,9 @@ const useStyles = makeStyles(({ colors }) => ({
   selected: { backgroundColor: colors.panel },
   disabled: { opacity: 0.5 },
   heading: { columnGap: 6 },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, minWidth: 0 },
+  left: { flexGrow: 1, flexShrink: 1 },
+  right: { maxWidth: '100%', alignItems: 'flex-end' },
   values: { maxWidth: '50%' },
   besideAction: { flex: 1, paddingRight: space.sm },
   actionGutter: { paddingRight: space.gutter },

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { DAY_MS, formatDate } from '@brolga/core/calendar/dates';
 import { formatPercent, formatQty } from '@brolga/core/format';
 import { Bleed, Donut, ListRow, Section, Sheet, Stack, Table, Text } from '../../../shared';
-import { space } from '../../../theme';
+import { space, useHasLargeText } from '../../../theme';
 import { listText, pairText, standInsText } from '../overlapWording';
 import { SmallPrint } from '../SmallPrint';
 import { shareText } from '../wording';
@@ -39,6 +39,7 @@ function datesOf(t, { symbols, sources }) {
 }
 
 function SharedHoldings({ overlap, onClose }) {
+  const hasLargeText = useHasLargeText();
   const { t } = useTranslation('etfs');
   const { symbols, shared, lists, known_pcts } = overlap;
   const columns = [
@@ -50,7 +51,7 @@ function SharedHoldings({ overlap, onClose }) {
     ...symbols.map((symbol, side) => ({
       key: symbol,
       title: symbol,
-      width: 68,
+      width: hasLargeText ? 88 : 68,
       align: 'right',
       render: row => formatPercent(row.weights_pct[side]),
     })),

@@ -23,7 +23,7 @@ export function AccountCard({ account }) {
         leading={<IconCircle icon={KIND_ICONS[account.type]} fill="page" />}
         title={name ?? kindName}
         subtitle={name && kindName}
-        trailing={<StateBadge account={account} />}
+        status={<StateBadge account={account} />}
         chevron
         onPress={() => openPath(pathTo.accountDetails(account.id))}
       />

@@ -36,7 +36,7 @@ export function RebalanceLinks({ kind, source, account }) {
           subtitle={t('rebalance.row', {
             count: [...rebalance.sales, ...rebalance.buys].filter(trade => trade.order).length,
           })}
-          trailing={<Badge {...rebalanceStatus(t, rebalance)} />}
+          status={<Badge {...rebalanceStatus(t, rebalance)} />}
           onPress={() => openPath(pathTo.rebalance(rebalance.id))}
         />
       ))}
