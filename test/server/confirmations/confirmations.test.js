@@ -40,6 +40,19 @@ describe('confirmations', () => {
     expect((await (await funded()).get(`/orders/${order.id}/confirmations/1/pdf`)).status).toBe(404);
   });
 
+  it('words a dozen that fall due together, each for its own order', async () => {
+    await brolga.pin('MSFT', '100');
+    const investor = await funded({ cash: { USD: '10000' } });
+    const sizes = Array.from({ length: 12 }, (_, place) => String(place + 1));
+    const orders = [];
+    for (const qty of sizes) orders.push(await investor.order({ symbol: 'MSFT', qty, limit_price: '99' }));
+    await brolga.pin('MSFT', '99');
+    const mails = await brolga.mail(investor.email);
+    expect(orders.map(({ id }) => mails.filter(mail => mail.text.includes(id)).map(mail => mail.subject))).toEqual(
+      sizes.map(qty => [`Trade confirmation: Bought ${qty} MSFT`]),
+    );
+  });
+
   it('is reissued after a correction and after a bust, and keeps what it replaced', async () => {
     const investor = await funded();
     const order = await investor.order({ symbol: 'AAPL', qty: '10' });

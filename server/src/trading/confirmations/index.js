@@ -15,14 +15,14 @@ const quietSince = now => new Date(now - 15 * MINUTE_MS);
 /** The books only note that a confirmation is due. A job issues it, and its PDF is made when someone asks for it. */
 function setup(ctx) {
   const { db, jobs } = ctx;
-  const worker = createWorkerPool(ctx);
-  addConfirmationRoutes(ctx, worker);
+  const [printer, wordsmith] = [createWorkerPool(ctx), createWorkerPool(ctx)];
+  addConfirmationRoutes(ctx, printer);
   jobs.add({
     name: 'confirm_partly_filled',
     everyMs: 5 * MINUTE_MS,
     run: now => queuePartlyFilled(db, quietSince(now)),
   });
-  jobs.add({ name: 'issue_confirmations', everyMs: 1000, run: now => issueDue(ctx, now) });
+  jobs.add({ name: 'issue_confirmations', everyMs: 1000, run: now => issueDue(ctx, now, wordsmith) });
 
   ctx.hooks.on({
     onOrderEnded(book, order) {
@@ -34,7 +34,7 @@ function setup(ctx) {
     },
     exportUser: user => ({ confirmations: orderPages(db, db.models.Confirmation, user) }),
     eraseUser: user => forgetApprover(db, user.id),
-    stop: worker.stop,
+    stop: () => Promise.all([printer.stop(), wordsmith.stop()]),
   });
 
   return { of: order => confirmationsOf(ctx, order) };

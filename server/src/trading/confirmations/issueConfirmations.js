@@ -3,11 +3,12 @@ import { membersWho, roleOf } from '#core/members';
 import { instrumentLabel } from '#core/orders/progress';
 import { pathTo } from '#core/paths';
 import { entityNames } from '#identity/disclosures';
-import { describeConfirmation } from './describeConfirmation.js';
-import { confirmationMail } from './formats.js';
 import { claimDue, emailsOf } from './sql.js';
+import { wordMails } from './wordMails.js';
 
 const BATCH = 50;
+const WORDING = new URL('./wordMails.js', import.meta.url);
+const WORTH_A_THREAD = 10;
 
 function tradeOf(ctx, order) {
   const { symbol, side, fills, avg_price, cost, spread, brokerage, fees, fx_fee, total, pay_total, pay_currency } =
@@ -31,8 +32,14 @@ const readersOf = ({ account, approved_by: approverId }) =>
 const isConfirmed = ({ confirmed, fills, ended_at }) =>
   isDeepStrictEqual(confirmed?.fills, fills) && confirmed.is_open === !ended_at;
 
+/** The embedded database has one connection, and every order would wait while this transaction held it for the worker. */
+const word = (db, worker, confirmations) =>
+  db.embedded || confirmations.length < WORTH_A_THREAD
+    ? wordMails(confirmations)
+    : worker.run(WORDING, 'wordMails', [confirmations]);
+
 /** Issues and mails a batch of confirmations, and gives the number of orders it looked at. */
-export async function issueDue(ctx, now) {
+export async function issueDue(ctx, now, worker) {
   const { db } = ctx;
   if (!(await db.models.ConfirmationDue.findOne({ raw: true }))) return 0;
   const count = await db.transaction(async () => {
@@ -49,12 +56,15 @@ export async function issueDue(ctx, now) {
       covered: order.covered,
       trade: { ...tradeOf(ctx, order), ...(order.account.entity_name && { approver: nameOf(order.approved_by) }) },
     }));
-    const mails = orders.flatMap((order, index) => {
-      const { id, account } = order;
-      const wording = describeConfirmation(rows[index], { account, holder: holders.get(account.id) });
-      const mail = confirmationMail(wording, ctx.settings.BROLGA_PUBLIC_URL + pathTo.order(id));
-      return readersOf(order).map(userId => ({ to: emails.get(userId), ...mail }));
-    });
+    const toWord = orders.map(({ id, account }, index) => ({
+      row: rows[index],
+      account,
+      holder: holders.get(account.id),
+      address: ctx.settings.BROLGA_PUBLIC_URL + pathTo.order(id),
+    }));
+    const mails = (await word(db, worker, toWord)).flatMap((mail, index) =>
+      readersOf(orders[index]).map(userId => ({ to: emails.get(userId), ...mail })),
+    );
     await db.insertRows('confirmations', rows);
     await ctx.mail.sendAll(mails.filter(mail => mail.to));
     return claimed.length;
