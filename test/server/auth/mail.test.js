@@ -104,7 +104,7 @@ test('a backlog of mail gives way to orders, and one of sign-in codes does not',
     return [givingWay.mock.calls.length, await waiting()];
   }
   expect(await sendMany({ expiresAt: new Date(Date.now() + 600_000) })).toEqual([0, 0]);
-  brolga.ctx.jobs.noteRush();
+  brolga.ctx.jobs.noteQueue(10);
   expect(await sendMany()).toEqual([1, 0]);
   expect(await brolga.mail('many20@example.com')).toHaveLength(2);
 });

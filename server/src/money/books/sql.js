@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { WorkingSet } from './workingSet.js';
 
 const entryOf = (map, key, make) => map.get(key) ?? map.set(key, make()).get(key);
@@ -107,15 +108,21 @@ export async function loadWorkingSets(db, commands) {
   return { sets, selections };
 }
 
+// Writing a date is slow, and a transaction's rows share a few.
+const isoTexts = new LRUCache({ max: 64, memoMethod: time => new Date(time).toJSON() });
+
 function pick(row, fields) {
   const picked = {};
-  for (const field of fields) picked[field] = row[field] ?? undefined;
+  for (const field of fields) {
+    const value = row[field];
+    picked[field] = value instanceof Date ? isoTexts.memo(value.getTime()) : (value ?? undefined);
+  }
   return picked;
 }
 
 /** The statement for each kind of change to a table's slots, and the rows that it takes. */
 const WRITES = {
-  insert: (table, slots) => ({ sql: table.insertSql, rows: slots.map(slot => slot.row) }),
+  insert: (table, slots) => ({ sql: table.insertSql, rows: slots.map(slot => pick(slot.row, table.columns)) }),
   delete: (table, slots) => ({ sql: table.deleteSql, rows: slots.map(slot => pick(slot.stored, table.keys)) }),
   update(table, slots) {
     const changed = table.settable.filter(field => slots.some(({ stored, row }) => row[field] !== stored[field]));

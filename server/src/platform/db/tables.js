@@ -46,6 +46,7 @@ export function describeTable(model) {
   return {
     name,
     keys,
+    columns,
     settable,
     /** Every column, for SQL that may not say `*`. */
     all: everything.map(column => `${name}.${quoted(column.field)}`).join(', '),

@@ -2,6 +2,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { Op } from 'sequelize';
 
 const GIVE_WAY_MS = 1000;
+// With this many waiting at once, orders are arriving faster than they leave.
+const RUSH = 10;
 
 /**
  * Timed work. A job asks the database what is due at the clock's time, does a bounded batch of it and
@@ -48,8 +50,10 @@ function setup(ctx) {
     },
     /** Runs a job now, in every process, instead of at its next interval. */
     wake: name => bus.publish('wake_job', name),
-    /** Says that orders or their reports are queueing. */
-    noteRush: () => void (rushEndsAt = performance.now() + GIVE_WAY_MS),
+    /** Says how many orders, or reports of them, are waiting. Enough of them make a rush. */
+    noteQueue(length) {
+      if (length >= RUSH) rushEndsAt = performance.now() + GIVE_WAY_MS;
+    },
     /** A job with a backlog that can wait calls this after each batch, and so does about one a second during a rush. */
     async giveWay() {
       if (isRunning && rushEndsAt > performance.now()) await sleep(rushEndsAt - performance.now());

@@ -6,15 +6,14 @@ const DAYS_KEPT = 100;
 const HELD = 'name = $1 AND holder = $2';
 
 const TAKE_STAGED = `
-  WITH staged AS (
-    SELECT id, row_number() OVER (ORDER BY id) AS place
-    FROM (SELECT id FROM fix_messages WHERE session = $1 AND state = 'staged' ORDER BY id LIMIT $4) oldest
+  WITH staged AS MATERIALIZED (
+    SELECT ARRAY(SELECT id FROM fix_messages WHERE session = $1 AND state = 'staged' ORDER BY id LIMIT $4) AS ids
   ), taken AS (
-    UPDATE fix_sessions SET next_out = next_out + total FROM (SELECT count(*) AS total FROM staged) counted
-    WHERE ${HELD} AND total > 0 RETURNING run, next_out - total AS first_seq
+    UPDATE fix_sessions SET next_out = next_out + cardinality(ids) FROM staged
+    WHERE ${HELD} AND cardinality(ids) > 0 RETURNING run, ids, next_out - cardinality(ids) AS first_seq
   )
-  UPDATE fix_messages SET state = 'sent', run = taken.run, seq = first_seq + place - 1, sending_time = $3
-  FROM staged, taken WHERE fix_messages.id = staged.id AND fix_messages.id = ANY(ARRAY(SELECT id FROM staged))
+  UPDATE fix_messages SET state = 'sent', run = taken.run, seq = first_seq + array_position(ids, id) - 1, sending_time = $3
+  FROM taken WHERE id = ANY(ids)
   RETURNING seq, type, body`;
 
 const SAVE_NEXT_IN = `

@@ -86,9 +86,14 @@ const REBALANCED_HISTORIES = `
   ) history
   ORDER BY history.seq`;
 
+// Most accounts have never rebalanced, and this takes far less time to plan.
+const ANY_REBALANCED = `SELECT DISTINCT account_id FROM orders WHERE account_id = ANY($1::uuid[]) AND purpose = 'rebalance'`;
+
 /** Every movement, in order, of each holding from which a rebalance has sold. */
-export const rebalancedHistories = (db, sources) =>
-  db.query(REBALANCED_HISTORIES, [sources.map(source => source.account_id)]);
+export async function rebalancedHistories(db, sources) {
+  const accounts = [sources.map(source => source.account_id)];
+  return (await db.query(ANY_REBALANCED, accounts)).length > 0 ? db.query(REBALANCED_HISTORIES, accounts) : [];
+}
 
 const DUE_REBALANCES = `
   SELECT id FROM rebalances

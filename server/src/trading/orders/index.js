@@ -79,7 +79,7 @@ function setup(ctx) {
     rowsFor: (account, symbols, side = 'buy') => symbols.flatMap(symbol => placementRows(account, { symbol, side })),
     /** Refuses before it changes anything, so a caller may catch the refusal and carry on. */
     place: (book, request, market) =>
-      placeReviewed(ctx, book, reviewInBook(ctx, book, { ...request, isUnattended: true }, market)),
+      placeReviewed(ctx, book, reviewInBook(ctx, book, { isUnattended: true, ...request }, market)),
     cancelIn: (book, { id }, cause) => applyTo(ctx, book, id, 'cancel_asked', { cause }),
     freeProceeds: (book, { id }) => new BookedOrder(ctx, book, id).freeProceeds(),
     command: (head, act, options) => orderCommand(ctx, head, act, options),

@@ -57,6 +57,7 @@ export async function receiveReports(ctx, venue, received, alongside) {
   const reports = received.map(report => storable(report, ctx.clock.now()));
   const ids = [...new Set(reports.map(report => report.order_id))].filter(orderId => id.safeParse(orderId).success);
   const rows = await ctx.db.models.Order.scope('sent', 'reportHead').findAll({ where: { id: ids, venue } });
+  ctx.jobs.noteQueue(rows.length);
   const heads = new Map(rows.map(head => [head.id, head]));
   const executionsOf = new Map(rows.map(head => [head.id, []]));
   for (const report of reports.filter(isExecution)) executionsOf.get(report.order_id)?.push(report);

@@ -7,8 +7,6 @@ import { ordersDue } from './sql.js';
 const BATCH = 50;
 // PostgreSQL books other people's orders beside a batch, where the embedded database makes them wait for it.
 const POSTGRES_BATCH = 200;
-// With this many waiting at once, orders are arriving faster than they leave.
-const QUEUE = 10;
 const PATIENCE_MS = MINUTE_MS;
 
 /** The link stores the commands' instructions in their own transaction, and writes them only once that has committed. */
@@ -22,11 +20,18 @@ async function commitThenSend(ctx, link, commands) {
   return commands.length;
 }
 
+/** Leaves the last account's orders for the next batch, which would otherwise wait for its lock until this one's fills are booked. */
+function withWholeAccounts(full) {
+  const end = full.findLastIndex(head => head.account_id !== full.at(-1).account_id) + 1;
+  return end > full.length / 2 ? full.slice(0, end) : full;
+}
+
 /** Sends a batch of the new orders and cancels that a venue is owed. */
 export async function sendDue(ctx, venue, link, now) {
   const most = ctx.db.embedded ? BATCH : POSTGRES_BATCH;
-  const due = await ordersDue(ctx.db, venue, now, Math.min(most, link.messagesPerSecond || most));
-  if (due.length >= QUEUE) ctx.jobs.noteRush();
+  const waiting = await ordersDue(ctx.db, venue, now, Math.min(most, link.messagesPerSecond || most));
+  const due = waiting.length >= POSTGRES_BATCH ? withWholeAccounts(waiting) : waiting;
+  ctx.jobs.noteQueue(due.length);
   const deferred = due.filter(head => head.is_deferred);
   if (deferred.length > 0) await ctx.prices.quotes([...new Set(deferred.map(head => head.symbol))]);
   const accountIds = due.map(head => head.account_id);

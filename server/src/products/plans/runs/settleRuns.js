@@ -8,6 +8,7 @@ import { presentRun } from './presentRun.js';
 
 export const SETTLE_JOB = 'settle_runs';
 const BATCH = 100;
+const BACKLOG = 10;
 const NOTHING_YET = { cost: 0, carried: 0 };
 
 /** An order's own command has not loaded its run, so it leaves a note for `settleRuns`. */
@@ -83,5 +84,7 @@ export async function settleRuns(ctx) {
   const { UnsettledRun } = ctx.db.models;
   const notes = await UnsettledRun.findAll({ include, order: ['id'], limit: BATCH, raw: true, nest: true });
   const heads = new Map(notes.map(({ run, user_id }) => [run.id, { ...run, user_id }]));
-  return (await Promise.all([...heads.values()].map(head => ctx.books.run(commandFor(ctx, head))))).length;
+  await Promise.all([...heads.values()].map(head => ctx.books.run(commandFor(ctx, head))));
+  if (heads.size >= BACKLOG) await ctx.jobs.giveWay();
+  return heads.size;
 }
