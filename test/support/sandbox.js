@@ -28,19 +28,26 @@ export async function startTestSandbox({ now = US_OPEN, env: extra, ...options }
     Object.assign(brolga, { sandbox, ctx: sandbox.ctx, url: sandbox.url, exchange: sandbox.exchange });
   }
 
+  function investorOf(login) {
+    const investor = createInvestorClient(send, login);
+    async function order(fields) {
+      const { id } = await investor.order(fields);
+      await brolga.settle();
+      return accepted(await investor.get(`/orders/${id}`));
+    }
+    return { ...investor, order };
+  }
+
   const brolga = {
     env,
     anonymous,
     client: accessToken => createApiClient(send, accessToken),
     /** Its `order(fields)` drafts, approves, waits for the exchange, and gives the Order as it then stands. */
-    async investor(request) {
-      const investor = createInvestorClient(send, accepted(await anonymous.post('/sandbox/investors', request)));
-      async function order(fields) {
-        const { id } = await investor.order(fields);
-        await brolga.settle();
-        return accepted(await investor.get(`/orders/${id}`));
-      }
-      return { ...investor, order };
+    investor: async request => investorOf(accepted(await anonymous.post('/sandbox/investors', request))),
+    /** The same investor with a new access token, since one lasts for 15 minutes. */
+    async signInAgain({ email, password, account_id, user_id }) {
+      const { access_token } = accepted(await anonymous.post('/auth/sign-in', { email, password }));
+      return investorOf({ email, password, account_id, user_id, access_token });
     },
     setClock: instant => put('/clock', { now: new Date(instant).toISOString() }),
     /** Takes `{ bid, ask, last, size }`, or one price for all three. */
