@@ -20,6 +20,8 @@ export default {
         'dev/page/page.browser.js',
         'bench/*.bench.js',
         'bench/charts/page.jsx',
+        // Loaded from each release's own folder.
+        'bench/support/smallAndLarge.js',
         'test/{app,phones,postgres}/*.test.{js,jsx}',
         // Started by .ci/run.
         'scripts/ci.js',
