@@ -19,8 +19,7 @@ function Reading({ values, shift, format }) {
   return Number.isFinite(value) ? format(value) : '–';
 }
 
-function Prices({ candles, format }) {
-  const { t } = useTranslation('charts');
+function Prices({ candles, format, t }) {
   const candle = candles[useContext(ShownSlot)];
   return t('readout', {
     ...Object.fromEntries(PRICES.map(name => [name, format(candle[name])])),
@@ -45,12 +44,13 @@ function Readings({ study, format }) {
 }
 
 const Rows = memo(function Rows({ candles, studies, formatPrice, showsPrices, paneTop, paneHeight, width }) {
+  const { t } = useTranslation('charts');
   return (
     <>
       <View style={[styles.legend, { width }]}>
         {showsPrices && (
           <Figure testID="chart-readout">
-            <Prices candles={candles} format={formatPrice} />
+            <Prices candles={candles} format={formatPrice} t={t} />
           </Figure>
         )}
         {studies

@@ -1,7 +1,6 @@
 // Marks of one colour share one SVG path, so a frame changes a dozen elements however many candles are in view.
 
-const tenth = value => Math.round(value * 10) / 10;
-const box = (left, width, top, bottom) => `M${left} ${top}h${width}V${Math.max(bottom, top + 1)}h${-width}z`;
+const box = (left, width, top, bottom) => `M${left} ${top}h${width}v${Math.max(bottom - top, 1)}H${left}z`;
 
 /** An odd number of pixels, so that a one-pixel wick sits in the middle. */
 const bodyWidth = spacing => Math.max(1, 2 * Math.round((spacing * 0.62 - 1) / 2) + 1);
@@ -42,35 +41,50 @@ export function volumePaths(frame) {
 function runsOf({ first, lastSlot }, has) {
   const runs = [];
   for (let slot = first; slot <= lastSlot; slot += 1) {
-    if (!has(slot)) continue;
-    if (runs.at(-1)?.[1] === slot - 1) runs.at(-1)[1] = slot;
-    else runs.push([slot, slot]);
+    const from = slot;
+    while (slot <= lastSlot && has(slot)) slot += 1;
+    if (slot > from) runs.push([from, slot - 1]);
   }
   return runs;
 }
 
-function pointsOf(frame, pane, valueAt, [from, to]) {
-  const points = [];
-  for (let slot = from; slot <= to; slot += 1)
-    points.push(`${tenth(frame.xOf(slot))} ${tenth(pane.yOf(valueAt(slot)))}`);
-  return points;
+/**
+ * Goes through the values from one slot to another, with the command `first` to the first and `step` to each later one.
+ * Steps are relative, since short and repeated numbers are much quicker to write and to parse.
+ */
+function trace({ xOf }, { yOf }, valueAt, from, to, { first = 'M', step = 'l' } = {}) {
+  const direction = to < from ? -1 : 1;
+  let x = Math.round(xOf(from) * 10);
+  let y = Math.round(yOf(valueAt(from)) * 10);
+  let path = `${first}${x / 10} ${y / 10}`;
+  for (let slot = from + direction; slot !== to + direction; slot += direction) {
+    const dx = Math.round(xOf(slot) * 10) - x;
+    const dy = Math.round(yOf(valueAt(slot)) * 10) - y;
+    path += `${step}${dx / 10} ${dy / 10}`;
+    x += dx;
+    y += dy;
+  }
+  return path;
 }
 
-const eachRun = (frame, pane, valueAt, draw) =>
-  runsOf(frame, slot => Number.isFinite(valueAt(slot)))
-    .map(run => draw(pointsOf(frame, pane, valueAt, run)))
+const eachRun = (frame, readers, draw) =>
+  runsOf(frame, slot => readers.every(valueAt => Number.isFinite(valueAt(slot))))
+    .map(([from, to]) => draw(from, to))
     .join('');
 
-export const linePath = (frame, pane, valueAt) => eachRun(frame, pane, valueAt, points => `M${points.join('L')}`);
+export const linePath = (frame, pane, valueAt) =>
+  eachRun(frame, [valueAt], (from, to) => trace(frame, pane, valueAt, from, to));
 
-/** Drawn with round caps, a line of no length is a dot. */
-export const dotsPath = (frame, pane, valueAt) => eachRun(frame, pane, valueAt, points => `M${points.join('h.1M')}h.1`);
+/** Drawn with round caps, a line of next to no length is a dot. */
+export const dotsPath = (frame, pane, valueAt) =>
+  eachRun(frame, [valueAt], (from, to) => `${trace(frame, pane, valueAt, from, to, { step: 'h.1m-.1 0m' })}h.1`);
 
 export const bandPath = (frame, pane, upperAt, lowerAt) =>
-  runsOf(frame, slot => Number.isFinite(upperAt(slot)) && Number.isFinite(lowerAt(slot)))
-    .map(run => [...pointsOf(frame, pane, upperAt, run), ...pointsOf(frame, pane, lowerAt, run).reverse()])
-    .map(points => `M${points.join('L')}z`)
-    .join('');
+  eachRun(
+    frame,
+    [upperAt, lowerAt],
+    (from, to) => `${trace(frame, pane, upperAt, from, to)}${trace(frame, pane, lowerAt, to, from, { first: 'L' })}z`,
+  );
 
 export function barPaths(frame, pane, valueAt) {
   const paths = { up: '', down: '' };
