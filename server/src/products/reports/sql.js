@@ -87,8 +87,23 @@ export const unitFlowPages = (job, period) =>
   pagesByTime(job, { ...MOVEMENTS, ...period, select: job.withCsv ? unitsListed(job) : UNITS_SUMMED });
 export const cashFlowPages = (job, period) =>
   cashPages(job, { ...period, select: job.withCsv ? cashListed(job) : CASH_SUMMED });
-export const unitBalancePages = (job, until) => pagesByTime(job, { ...MOVEMENTS, until, select: UNITS_HELD });
-export const cashBalancePages = (job, until) => cashPages(job, { until, select: CASH_HELD });
+
+// What is held now is in the books, less whatever was booked since the report began. Earlier days add up their history.
+const unitsNow = job => `SELECT symbol AS asset, sum(qty) AS amount FROM (
+  SELECT symbol, qty FROM positions WHERE account_id = $1
+  UNION ALL SELECT symbol, -qty FROM movements WHERE account_id = $1 AND at >= $2) parts WHERE ${inScope(job)} GROUP BY 1`;
+const CASH_NOW = `SELECT asset, sum(amount) AS amount FROM (
+  SELECT currency AS asset, available + held AS amount FROM cash_balances WHERE account_id = $1
+  UNION ALL SELECT asset, -amount FROM ledger_entries WHERE account_id = $1 AND is_cash AND effective_at >= $2) parts GROUP BY 1`;
+
+async function* heldNow(job, sql) {
+  yield await job.query(sql, [job.subject.account.id, job.now]);
+}
+
+export const unitBalancePages = (job, until) =>
+  until < job.now ? pagesByTime(job, { ...MOVEMENTS, until, select: UNITS_HELD }) : heldNow(job, unitsNow(job));
+export const cashBalancePages = (job, until) =>
+  until < job.now ? cashPages(job, { until, select: CASH_HELD }) : heldNow(job, CASH_NOW);
 export const disposalPages = (job, until) => pagesByTime(job, { ...DISPOSALS, until, select: SOLD });
 
 // Funds' cost adjustments go with their tax components, and a split can find nothing held. An airdrop's value is its cost.
