@@ -11,7 +11,7 @@ export const SLOTS = [
   'instrument.actions', // instrument
   'instrument.chart', // instrument, height
   'instrument.sections', // instrument, account, compact
-  'chart.levels', // instrument, frame, onPrices
+  'chart.levels', // instrument, onPrices; the frame comes from useChartFrame
   'ticket.gates', // instrument, account
   'ticket.panels', // instrument, account, order, estimate
   'ticket.tabs', // instrument
