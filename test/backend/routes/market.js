@@ -7,7 +7,7 @@ const WATCHED = ['VOO', 'AAPL', 'BHP.AX'];
 
 export const publicRoutes = {
   'GET /about': () => ({
-    version: '1.0.0',
+    version: '1.1.0',
     broker_name: 'Example Securities',
     crypto_provider_name: 'Example Digital Assets',
     sentry_dsn: null,
