@@ -7,7 +7,6 @@ import { symbolsHeldSince } from './sql.js';
 import { readValuedAccount } from './valueAccount.js';
 
 export { accountSchema, positionSchema } from './schemas.js';
-export { approverNameSql } from './sql.js';
 
 const EXPORTED_MODELS = ['CashBalance', 'Position', 'Parcel', 'Disposal', 'LedgerEntry'];
 

@@ -1,6 +1,6 @@
 import { SYDNEY } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
-import { MOVEMENT_VALUE_AUD, signedSql } from '#money/books';
+import { MOVEMENT_VALUE_AUD, signedSql } from '#core/parcels/movementValue';
 
 const dayOf = instant => `(${instant} AT TIME ZONE '${SYDNEY}')::date`;
 const cents = amount => `coalesce(${amount} * 100, 0)::float8`;

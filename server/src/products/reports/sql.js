@@ -1,12 +1,13 @@
+import { approverNameSql } from '#core/approverName';
 import { SYDNEY } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
+import { MOVEMENT_VALUE_AUD } from '#core/parcels/movementValue';
 import { RESET_DAY } from '#core/tax/discount';
 import { CASH_WORDING } from '#core/transfers/cashWording';
-import { approverNameSql } from '#money/accounts';
-import { MOVEMENT_VALUE_AUD } from '#money/books';
 
 // Reports read in many short queries and hold no transaction, so an order never waits long behind one.
-// They are made in a worker thread, which has no models. A `job` is `{ query, subject, scope, now, live, withCsv }`.
+// They are made in a worker thread, which has no models and starts sooner for importing no other area.
+// A `job` is `{ query, subject, scope, now, live, withCsv }`.
 export const workerQueries = db => db.query;
 
 const PAGE = 500;
