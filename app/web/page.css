@@ -13,3 +13,7 @@ body {
 #root {
   display: flex;
 }
+
+div:has(> [data-row]) {
+  reading-flow: source-order;
+}

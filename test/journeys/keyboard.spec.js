@@ -57,3 +57,21 @@ test('a whole trade by keyboard alone, with Escape closing each dialog', async (
   await keyboard.press('Enter');
   await expect(page).toHaveURL(/portfolio/);
 });
+
+test('Tab goes down a list in order after a search has recycled its rows', async ({ page, signIn }) => {
+  await signIn('/markets?tab=etfs');
+  const boxes = page.getByRole('checkbox');
+  await boxes.nth(5).waitFor();
+  const found = page.waitForResponse(/etfs\?.*q=vanguard/);
+  await page.getByPlaceholder('Fund, issuer, index or holding').fill('vanguard');
+  const symbols = (await (await found).json()).items.slice(0, 8).map(fund => fund.symbol);
+  const boxOf = symbol => page.getByRole('checkbox', { name: `Compare ${symbol}`, exact: true });
+  await expect(boxOf('QQQ')).toHaveCount(0);
+
+  await boxOf(symbols[0]).focus();
+  for (const symbol of symbols.slice(1)) {
+    await page.keyboard.press('Tab');
+    await page.keyboard.press('Tab');
+    await expect(boxOf(symbol)).toBeFocused();
+  }
+});
