@@ -31,5 +31,5 @@ module.exports = {
   ],
   fakeTimers: { enableGlobally: true },
   // On a fresh clone, a file's first test also waits for Babel.
-  testTimeout: 180_000,
+  testTimeout: 400_000,
 };

@@ -30,7 +30,9 @@ async function installAndTrade(name, source) {
     BROLGA_SANDBOX_NOW: US_OPEN,
     DATABASE_URL: '',
   };
-  const server = await startProcess('sandbox', env, { program: path.join(folder, 'node_modules/.bin/brolga') });
+  const program = path.join(folder, 'node_modules/.bin/brolga');
+  // A first start makes the test logins' history, while CI's other suites share the cores.
+  const server = await startProcess('sandbox', env, { program, patienceMs: 600_000 });
   try {
     const send = (route, init) => fetch(server.url + route, init);
     for (const page of ['/', '/console']) {

@@ -29,7 +29,7 @@ export const runCommand = (args, env) =>
   });
 
 /** Starts `brolga sandbox` or `brolga serve` as a process of its own on `env.PORT`, and waits until it is ready. */
-export async function startProcess(command, env, { program = BROLGA, isReady } = {}) {
+export async function startProcess(command, env, { program = BROLGA, isReady, patienceMs = 180_000 } = {}) {
   const url = `http://localhost:${env.PORT}`;
   const child = spawn(process.execPath, [program, command], {
     env: { ...process.env, ...env },
@@ -47,7 +47,7 @@ export async function startProcess(command, env, { program = BROLGA, isReady } =
 
   await eventually(
     async () => child.exitCode !== null || (isReady ? isReady(running) : (await fetch(`${url}/healthz`)).ok),
-    180_000,
+    patienceMs,
   );
   if (child.exitCode !== null) throw new Error(`brolga ${command} stopped:\n${running.log}`);
   return running;
