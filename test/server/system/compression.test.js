@@ -34,6 +34,19 @@ describe('the server', () => {
     },
   );
 
+  test.each([
+    ['/v1/about', 'no-store'],
+    ['/v1/me', 'no-store'],
+    ['/', 'no-cache'],
+  ])('gives %s the security headers, and says how it may be kept', async (path, caching) => {
+    expect(Object.fromEntries((await fetchWith(path, 'gzip')).headers)).toMatchObject({
+      'content-security-policy': expect.stringContaining("default-src 'self'"),
+      'x-content-type-options': 'nosniff',
+      'x-frame-options': 'SAMEORIGIN',
+      'cache-control': caching,
+    });
+  });
+
   test('leaves small replies and archives as they are', async () => {
     for (const path of ['/me', `/accounts/${ann.account_id}/reports/year-end.zip?year=2027`]) {
       const { status, headers } = await ann.get(path, undefined, taking('gzip'));

@@ -9,7 +9,11 @@ const MISSING = `# There is no such page\n\nIt may have moved. [See all the guid
 
 /** The investors' pages of the manual: fees.md is /help/fees, and `?theme=` overrides the device's theme. */
 export function serveManual(app) {
-  const pictures = serveStatic({ root: FOLDER, rewriteRequestPath: requested => requested.slice('/help'.length) });
+  const pictures = serveStatic({
+    root: FOLDER,
+    rewriteRequestPath: requested => requested.slice('/help'.length),
+    onFound: (file, c) => c.header('Cache-Control', 'public, max-age=3600'),
+  });
   app.get('/help/pictures/*', pictures, c => c.notFound());
 
   app.on('GET', ['/help', '/help/', '/help/:page'], async c => {

@@ -1,6 +1,7 @@
 import { OpenAPIHono } from '@hono/zod-openapi';
 import { HTTPException } from 'hono/http-exception';
 import { invalidRequest, Refusal } from '#core/refusal';
+import { readAddress } from './address.js';
 import { compressFiles, jsonReply } from './compression.js';
 import { checkJsonBody, checkStorable, limitBody, limitUploadsInFlight, MAX_JSON_BYTES } from './requestLimits.js';
 import { id, refusalSchema, symbol, z } from './schemas.js';
@@ -8,8 +9,7 @@ import { id, refusalSchema, symbol, z } from './schemas.js';
 const json = schema => ({ 'application/json': { schema } });
 
 function refuseInvalid(result) {
-  if (result.success) return;
-  throw result.target === 'param' ? new Refusal('not_found', 'Not found') : invalidRequest(result.error);
+  if (!result.success) throw invalidRequest(result.error);
 }
 
 function describeRoute({ method, path, access, summary, params, query, body, form, response, produces, status }) {
@@ -92,13 +92,14 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
     route({ method = 'get', maxBytes = MAX_JSON_BYTES, ...route }, handle) {
       const access = route.access ?? (route.path.startsWith('/console/') ? 'reviewer' : 'investor');
       const params = route.params ?? paramsIn(route.path);
-      const { body, form, response, produces, status = response || produces ? 200 : 204 } = route;
+      const { query, body, form, response, produces, status = response || produces ? 200 : 204 } = route;
       const admit = async (c, next) => {
         c.set('route', route.path);
         const caller = await guards.get(access)(c);
         c.set('caller', caller);
         c.set('sender', caller.user?.id ?? caller.actor ?? edge.clientAddress(c.env.incoming));
         await requests.spend(c.get('sender'));
+        c.set('address', readAddress(c.req, { params, query }));
         await next();
       };
       const middleware = [
@@ -109,10 +110,12 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
         produces && compressFiles,
       ].filter(Boolean);
 
-      app.openapi({ ...describeRoute({ ...route, method, access, params, status }), middleware }, async c => {
-        const input = { params: c.req.valid('param'), query: c.req.valid('query'), form: c.req.valid('form') };
-        checkStorable(input);
-        const result = await handle({ ...c.get('caller'), ...input, body: c.req.valid('json'), c });
+      const described = describeRoute({ ...route, method, access, params, status });
+      app.openAPIRegistry.registerPath(described);
+      app.openapi({ ...described, hide: true, request: { body: described.request.body }, middleware }, async c => {
+        const sent = { c, body: c.req.valid('json'), form: c.req.valid('form') };
+        checkStorable(sent.form);
+        const result = await handle(Object.assign(sent, c.get('caller'), c.get('address')));
         if (result instanceof Response) return result;
         return response ? jsonReply(c, JSON.stringify(response.parse(result)), status) : c.body(null, status);
       });

@@ -8,6 +8,11 @@ import { COMPRESSIBLE_CONTENT_TYPE_REGEX } from 'hono/compress';
 // What fits in one packet gains nothing.
 const LEAST_BYTES = 1400;
 const QUICKLY = { level: 2 };
+// Setting up zlib's usual tables takes longer than compressing a short reply does.
+const SHORT_BYTES = 24_000;
+const IN_LITTLE_MEMORY = { level: 1, windowBits: 12, memLevel: 5, chunkSize: 4000 };
+// Each step waits for this thread, which the embedded database may be holding.
+const IN_LARGE_STEPS = { ...QUICKLY, chunkSize: 512 * 1024 };
 const GZIP_OR_NOT = { header: 'Accept-Encoding', supports: ['gzip', 'identity'], default: 'identity' };
 
 /**
@@ -25,7 +30,8 @@ export function jsonReply(c, written, status = 200) {
   const headers = { 'Content-Type': 'application/json' };
   if (written.length < LEAST_BYTES || !takesGzip(c)) return c.body(written, status, headers);
   // This takes less time than writing the JSON did, and the thread pool may be busy with passwords.
-  return c.body(gzipSync(written, QUICKLY), status, { 'Content-Encoding': 'gzip', ...headers });
+  const zipped = gzipSync(written, written.length < SHORT_BYTES ? IN_LITTLE_MEMORY : QUICKLY);
+  return c.body(zipped, status, { 'Content-Encoding': 'gzip', ...headers });
 }
 
 /** Middleware for pages and files. It takes from a stream only as fast as the client reads. */
@@ -34,7 +40,7 @@ export async function compressFiles(c, next) {
   const { status, headers } = c.res;
   if (status !== 200 || !COMPRESSIBLE_CONTENT_TYPE_REGEX.test(headers.get('Content-Type')) || !takesGzip(c)) return;
   // A failure destroys the last stream, which breaks the reply off.
-  const compressed = pipeline(Readable.fromWeb(c.res.body), createGzip(QUICKLY), () => {});
+  const compressed = pipeline(Readable.fromWeb(c.res.body), createGzip(IN_LARGE_STEPS), () => {});
   c.res = new Response(Readable.toWeb(compressed), c.res);
   c.res.headers.delete('Content-Length');
   c.res.headers.set('Content-Encoding', 'gzip');

@@ -1,4 +1,5 @@
 import net from 'node:net';
+import { Hono } from 'hono';
 import { secureHeaders } from 'hono/secure-headers';
 import proxyAddr from 'proxy-addr';
 import { Refusal } from '#core/refusal';
@@ -29,7 +30,7 @@ export function createEdge({ BROLGA_TRUSTED_PROXIES = '' }) {
   };
 }
 
-export const securityHeaders = ({ BROLGA_SENTRY_DSN }) =>
+const securityHeaders = ({ BROLGA_SENTRY_DSN }) =>
   secureHeaders({
     xFrameOptions: 'SAMEORIGIN',
     contentSecurityPolicy: {
@@ -45,3 +46,9 @@ export const securityHeaders = ({ BROLGA_SENTRY_DSN }) =>
       formAction: ["'self'"],
     },
   });
+
+/** The headers that every reply starts with. They never vary, and Node sets them far faster than the middleware does. */
+export async function standingHeaders(settings) {
+  const { headers } = await new Hono().get('/', securityHeaders(settings), c => c.body(null)).request('/');
+  return new Map(headers).set('Cache-Control', 'no-store');
+}

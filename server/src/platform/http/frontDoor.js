@@ -1,16 +1,16 @@
 import { getRequestListener } from '@hono/node-server';
 import { Refusal } from '#core/refusal';
 import { jsonReply } from './compression.js';
-import { securityHeaders } from './edge.js';
+import { standingHeaders } from './edge.js';
 import { serveWebApps } from './webApps.js';
 
 const DRAIN_MS = 10_000;
 
 /** What every request passes first, and the opening and graceful closing of the port. */
-export function createFrontDoor(ctx, { app, document }, edge) {
+export async function createFrontDoor(ctx, { app, document }, edge) {
+  const headers = await standingHeaders(ctx.settings);
   let listener;
 
-  app.use(securityHeaders(ctx.settings));
   app.get('/healthz', async c => {
     const isReady = (await ctx.db.isWritable()) && listener.listening;
     return c.json({ status: isReady ? 'ready' : 'unavailable', version: ctx.version }, isReady ? 200 : 503);
@@ -19,17 +19,17 @@ export function createFrontDoor(ctx, { app, document }, edge) {
     if (!edge.isPrivate(c.env.incoming)) throw new Refusal('https_required', 'Use HTTPS', { status: 403 });
     return next();
   });
-  app.use('/v1/*', async (c, next) => {
-    await next();
-    if (!c.res.headers.has('Cache-Control')) c.res.headers.set('Cache-Control', 'no-store');
-  });
   app.get('/v1/openapi.json', c => jsonReply(c, JSON.stringify(document())));
 
   return {
     open(bound) {
       listener = bound;
       serveWebApps(app);
-      listener.removeAllListeners('request').on('request', getRequestListener(app.fetch));
+      const answer = getRequestListener(app.fetch);
+      listener.removeAllListeners('request').on('request', (request, response) => {
+        response.setHeaders(headers);
+        answer(request, response);
+      });
       ctx.hooks.onListening(listener);
     },
     /** Lets requests in flight finish, for up to ten seconds. */

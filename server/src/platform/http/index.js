@@ -9,10 +9,10 @@ export { listOf, pageQuery, readCursor, slicePage, timeAndId, toPage, wholeListQ
 export * from './schemas.js';
 export { readQueuePage, readSeqPage } from './seqPage.js';
 
-function setup(ctx) {
+async function setup(ctx) {
   const edge = createEdge(ctx.settings);
   const api = createApi(ctx, edge);
-  return { ...api, edge, frontDoor: createFrontDoor(ctx, api, edge) };
+  return { ...api, edge, frontDoor: await createFrontDoor(ctx, api, edge) };
 }
 
 export const httpArea = { name: 'http', needs: ['version', 'db', 'rateLimits'], setup };

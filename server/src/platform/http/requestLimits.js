@@ -45,7 +45,10 @@ export function checkStorable(value, depth = 0) {
   if (value === null || typeof value !== 'object') return;
   if (depth >= MAX_NESTING)
     throw new Refusal('invalid_request', `The request is nested more than ${MAX_NESTING} levels deep`);
-  for (const part of Object.entries(value).flat()) checkStorable(part, depth + 1);
+  for (const key of Object.keys(value)) {
+    checkStorable(key);
+    checkStorable(value[key], depth + 1);
+  }
 }
 
 export async function checkJsonBody(c, next) {
