@@ -5,16 +5,15 @@ import { View } from 'react-native';
 import { Slot } from '../../../navigation';
 import { IconButton } from '../../../shared';
 import { makeStyles } from '../../../theme';
-import { Axes } from './Axes';
 import { createControls } from './createControls';
-import { Crosshair } from './Crosshair';
 import { anchorAt, project } from './drawingGeometry';
 import { Drawings } from './Drawings';
 import { buildFrame, priceAxisFor, slotAt } from './frame';
 import { FrameContext } from './frameContext';
 import { Legend } from './Legend';
-import { Plots } from './Plots';
+import { Picture } from './Picture';
 import { Surface } from './Surface';
+import { useLayers } from './useLayers';
 import { useStudies } from './useStudies';
 import { useViewport } from './useViewport';
 
@@ -41,21 +40,6 @@ function useProjected({ frame, editor, moving, pointer }) {
   }, [frame, drawings, tool, placed, moving, next, t]);
 }
 
-/** The layers stay as they are through a pan. Only the marks in them read the frame. */
-const Picture = memo(function Picture({ studies, style, pointer, width, height, plotWidth, plotHeight, children }) {
-  const styles = useStyles();
-  return (
-    <View aria-hidden style={styles.layer}>
-      <Plots studies={studies} style={style} width={plotWidth} height={plotHeight} />
-      <View style={styles.layer}>
-        <Axes width={width} height={height} />
-      </View>
-      {children && <View style={styles.layer}>{children}</View>}
-      <View style={styles.layer}>{pointer && <Crosshair pointer={pointer} width={width} height={height} />}</View>
-    </View>
-  );
-});
-
 const Levels = memo(function Levels(props) {
   return <Slot name="chart.levels" {...props} />;
 });
@@ -76,6 +60,7 @@ const LatestButton = memo(function LatestButton({ onPress, left, top }) {
 /** Draws at least one candle at a given size, and handles every gesture on it. */
 export function ChartCanvas({ candles, specs, interval, instrument, style, editor, label, onNearStart, ...box }) {
   const { width, height, isInScroller } = box;
+  const styles = useStyles();
   const [pointer, setPointer] = useState(null);
   const [moving, setMoving] = useState(null);
   const [levels, setLevels] = useState();
@@ -86,6 +71,7 @@ export function ChartCanvas({ candles, specs, interval, instrument, style, edito
     () => buildFrame({ candles, priceAxis, studies, interval, viewport, width, height, levels }),
     [candles, priceAxis, studies, interval, viewport, width, height, levels],
   );
+  const layers = useLayers({ frame, studies, style, pointer });
   const projected = useProjected({ frame, editor, moving, pointer });
 
   const scene = useRef(null);
@@ -96,16 +82,18 @@ export function ChartCanvas({ candles, specs, interval, instrument, style, edito
   }, [frame, projected, editor, camera, pointer, onNearStart]);
   const leavesScrolling = Boolean(isInScroller) && !editor.tool && !editor.selected;
 
-  const { plotWidth, plotHeight, price, panes } = frame;
-  const sizes = { width, height, plotWidth, plotHeight };
+  const { plotWidth, price, panes } = frame;
   return (
     <View style={{ width, height }}>
       <FrameContext value={frame}>
-        <Picture studies={studies} style={style} pointer={pointer} {...sizes}>
+        <View aria-hidden style={styles.picture}>
+          <Picture layers={layers} width={width} height={height} />
           {projected.length > 0 && (
-            <Drawings projected={projected} selectedId={editor.selectedId} width={plotWidth} height={price.height} />
+            <View style={styles.picture}>
+              <Drawings projected={projected} selectedId={editor.selectedId} width={plotWidth} height={price.height} />
+            </View>
           )}
-        </Picture>
+        </View>
         <Legend
           candles={candles}
           studies={studies}
@@ -127,6 +115,6 @@ export function ChartCanvas({ candles, specs, interval, instrument, style, edito
 }
 
 const useStyles = makeStyles(({ colors }) => ({
-  layer: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  picture: { position: 'absolute', top: 0, left: 0, right: 0, bottom: 0, pointerEvents: 'none' },
   latest: { position: 'absolute', backgroundColor: colors.field },
 }));

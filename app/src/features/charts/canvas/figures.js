@@ -20,9 +20,19 @@ export function formatCandleTime(ts, interval) {
 }
 
 /** A label of the time axis, which says only what has changed since the one at `tsBefore`, if there is one. */
-export function formatTimeTick(ts, tsBefore, interval) {
+function formatTimeTick(ts, tsBefore, interval) {
   const moment = timeOf(ts, interval);
   const before = tsBefore === undefined ? undefined : timeOf(tsBefore, interval);
   if (isIntraday(interval)) return moment.toFormat(moment.day === before?.day ? 'HH:mm' : 'd LLL');
   return moment.toFormat(interval === '1D' && moment.year === before?.year ? 'd LLL' : 'LLL yyyy');
+}
+
+/** `formatTimeTick` for one chart. A pan asks for the same labels at every step, so they are remembered. */
+export function timeTickFormatter(interval) {
+  const known = new Map();
+  return (ts, tsBefore) => {
+    const key = `${ts} ${tsBefore}`;
+    if (!known.has(key)) known.set(key, formatTimeTick(ts, tsBefore, interval));
+    return known.get(key);
+  };
 }
