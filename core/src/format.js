@@ -7,7 +7,8 @@ export function formatDecimal(value, fewest, most = fewest) {
   const rounded = roundTo(value, most);
   const [whole, fraction = ''] = rounded.abs().toFixed().split('.');
   const decimals = fraction.padEnd(fewest, '0');
-  return `${rounded.lt(ZERO) ? MINUS : ''}${whole.replace(/\B(?=(\d{3})+$)/g, ',')}${decimals && `.${decimals}`}`;
+  const grouped = whole.length > 3 ? whole.replace(/\B(?=(\d{3})+$)/g, ',') : whole;
+  return `${rounded.lt(ZERO) ? MINUS : ''}${grouped}${decimals && `.${decimals}`}`;
 }
 
 export const formatAmount = value => formatDecimal(value, CASH_PLACES);

@@ -12,7 +12,7 @@ export const ROLES = Object.keys(ACTIONS_OF);
 
 export const roleAllows = (role, action) => Boolean(ACTIONS_OF[role]?.includes(action));
 
-const peopleIn = account => [...new Set([account.user_id, ...Object.keys(account.members ?? {})])];
+const peopleIn = ({ user_id: owner, members }) => [owner, ...Object.keys(members ?? {}).filter(id => id !== owner)];
 
 /** The owner is always an admin, and `account.members` has the others. */
 export const roleOf = (account, userId) =>

@@ -13,6 +13,9 @@ export const PRICE_PLACES = 10;
 
 const Cash = Big();
 Cash.DP = CASH_PLACES;
+const CashDown = Big();
+CashDown.DP = CASH_PLACES;
+CashDown.RM = Big.roundDown;
 const Price = Big();
 Price.DP = PRICE_PLACES;
 
@@ -24,7 +27,8 @@ const HUNDREDTH = dec('0.01');
 export const exactNumberAsText = value =>
   Number.isFinite(value) && Number(value.toPrecision(15)) === value ? dec(value).toFixed() : value;
 
-export const sum = values => values.reduce((total, value) => total.plus(value), ZERO);
+export const sum = values =>
+  values.length === 1 ? dec(values[0]) : values.reduce((total, value) => total.plus(value), ZERO);
 export const sumOf = (rows, field) => sum(rows.map(row => row[field]));
 /** Null if any of the values is. */
 export const sumIfKnown = values => (values.includes(null) ? null : sum(values));
@@ -37,6 +41,7 @@ export const roundUp = (value, places) => dec(value).round(places, Decimal.round
 export const toCents = value => roundTo(value, CASH_PLACES);
 /** The same as dividing and then `toCents`, without working out the digits that are dropped. */
 export const divideToCents = (value, divisor) => dec(new Cash(value).div(divisor));
+export const divideDownToCents = (value, divisor) => dec(new CashDown(value).div(divisor));
 export const divideToPrice = (value, divisor) => dec(new Price(value).div(divisor));
 export const percentOf = (value, pct) => dec(value).times(pct).times(HUNDREDTH);
 

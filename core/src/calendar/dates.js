@@ -7,7 +7,17 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
-const dateOfUtc = ms => new Date(ms).toISOString().slice(0, 10);
+/** Writing a date is slow, and thousands of orders name the same few dates and minutes. */
+function keepingRecent(format) {
+  const texts = new Map();
+  return key => {
+    if (texts.size > 100) texts.clear();
+    if (!texts.has(key)) texts.set(key, format(key));
+    return texts.get(key);
+  };
+}
+
+const dateOfUtc = keepingRecent(ms => new Date(ms).toISOString().slice(0, 10));
 
 /** Days and months past their end roll over, so day 0 is the last of the month before. */
 export const makeDate = (year, month, day) => dateOfUtc(Date.UTC(year, month - 1, day));
@@ -30,16 +40,6 @@ export function dateIn(instant, zone) {
 export const sydneyDate = instant => dateIn(instant, SYDNEY);
 export const startOfSydneyDay = date => instantAt(date, '00:00', SYDNEY);
 export const endOfSydneyDay = date => startOfSydneyDay(addDays(date, 1));
-
-/** Formatting is slow, and thousands of orders name the same few dates and minutes. */
-function keepingRecent(format) {
-  const texts = new Map();
-  return key => {
-    if (texts.size > 100) texts.clear();
-    if (!texts.has(key)) texts.set(key, format(key));
-    return texts.get(key);
-  };
-}
 
 export const formatDate = keepingRecent(date => DateTime.fromISO(date, { locale: 'en-US' }).toFormat('d LLL yyyy'));
 

@@ -1,4 +1,4 @@
-import { CASH_PLACES, dec, max, roundDown, sum } from '../money.js';
+import { dec, divideDownToCents, max, sum } from '../money.js';
 
 const CENT = dec('0.01');
 
@@ -8,7 +8,7 @@ export function splitAmount(amount, weights) {
   // Remainders are compared before dividing, so that equal ones tie exactly and the earlier wins.
   const parts = weights.map(weight => {
     const scaled = dec(amount).times(weight);
-    const share = roundDown(scaled.div(total), CASH_PLACES);
+    const share = divideDownToCents(scaled, total);
     return { share, remainder: scaled.minus(share.times(total)) };
   });
   const oddCents = dec(amount)
