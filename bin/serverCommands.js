@@ -9,6 +9,7 @@ import { restoreBackup } from '../server/src/office/restore/backup.js';
 export const REAL_CLOCK = { now: () => new Date() };
 
 const SHUTDOWN_SECONDS = 25;
+const embeddedOptions = { onThread: true };
 
 /** The first signal shuts down in good order. Later ones are ignored, since npm passes on the terminal's own. */
 function closeOnSignal(log, close) {
@@ -24,6 +25,7 @@ export async function runSandbox() {
   const { printWelcome, startSandbox } = await import('../dev/sandbox.js');
   let stopCommands;
   const sandbox = await startSandbox(process.env, {
+    embeddedOptions,
     beforeReady: async ctx => (stopCommands = await serveCommands(ctx)),
   });
   closeOnSignal(sandbox.ctx.log, () => sandbox.close().then(stopCommands));
@@ -34,7 +36,7 @@ export async function serve() {
   const { createLinks, LINK_SETTINGS } = await import('../server/src/platform/links/index.js');
   const settings = readSettings({ ...SETTINGS, ...LINK_SETTINGS }, process.env);
   const listener = await listen(settings);
-  const ctx = await createServer({ settings, clock: REAL_CLOCK, createLinks });
+  const ctx = await createServer({ settings, clock: REAL_CLOCK, createLinks, embeddedOptions });
   await ctx.system.claimDatabase('production');
   await ctx.start();
   // On PostgreSQL a command opens the database itself.

@@ -20,7 +20,7 @@ import { createSettler } from './settle.js';
 const FROM_THIS_PROCESS = { incoming: { socket: { remoteAddress: '127.0.0.1' }, headers: { host: 'localhost' } } };
 
 /** Opens the simulated outside world, and a server whose production links lead to it. `onClose` collects what must be closed. */
-export async function assemble({ env, dataDir, url, booksOptions, validatorOf }, onClose) {
+export async function assemble({ env, dataDir, url, booksOptions, embeddedOptions, validatorOf }, onClose) {
   const clock = sandboxClockOf(dataDir);
   const parts = await findParts();
   const sandbox = { url, env, dataDir, clock, parts };
@@ -32,7 +32,7 @@ export async function assemble({ env, dataDir, url, booksOptions, validatorOf },
 
   const links = { BROLGA_SMTP_URL: mailbox.url, ...exchange.linkSettings() };
   const settings = sandboxSettings({ env, dataDir, origin: url, parts, links });
-  const ctx = await createServer({ settings, clock, createLinks, booksOptions });
+  const ctx = await createServer({ settings, clock, createLinks, booksOptions, embeddedOptions });
   onClose(ctx.close);
   addSimulatedCandles(ctx.prices, exchange.market);
   const stopsBefore = async instant =>

@@ -6,10 +6,26 @@ import { setUpAreas } from './setUpAreas.js';
 export const { version: VERSION } = createRequire(import.meta.url)('../../package.json');
 
 /** Assembles Brolga from settings, a clock and links. Nothing runs in the background until `start`. */
-export async function createServer({ settings, clock, createLinks = () => ({ venues: {} }), booksOptions }) {
+export async function createServer({
+  settings,
+  clock,
+  createLinks = () => ({ venues: {} }),
+  booksOptions,
+  embeddedOptions,
+}) {
   const log = createLog(settings.BROLGA_LOG_LEVEL);
   const hooks = createHooks();
-  const given = { settings, clock, log, hooks, createLinks, booksOptions, version: VERSION, allModels: MODELS };
+  const given = {
+    settings,
+    clock,
+    log,
+    hooks,
+    createLinks,
+    booksOptions,
+    embeddedOptions,
+    version: VERSION,
+    allModels: MODELS,
+  };
   const server = await setUpAreas(AREAS, given);
   await hooks.load();
 

@@ -1,11 +1,15 @@
 import fs from 'node:fs';
 import path from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 import { openDatabase } from '../../../server/src/platform/db/database.js';
 import { postgresOptions } from '../../../server/src/platform/db/postgresOptions.js';
 import { serveCommands } from '../../../server/src/platform/operations/commandSocket.js';
 import { openBareServer } from '../../support/bareServer.js';
+import { freshDatabase } from '../../support/freshDatabase.js';
 import { runCommand } from '../../support/processes.js';
+
+const GZIP_MAGIC = [0x1f, 0x8b];
 
 let server;
 beforeAll(async () => {
@@ -71,6 +75,18 @@ describe.skipIf(process.env.BROLGA_TEST_POSTGRES_URL)('the embedded database', (
     await server.deposit(account, 'AUD', '1');
     expect(fsync).toHaveBeenCalled();
     fsync.mockRestore();
+  });
+
+  it("leaves a server's thread free while it works, and answers as it does without a thread of its own", async () => {
+    const { env, remove } = await freshDatabase();
+    const db = await openDatabase(env, undefined, {}, { onThread: true });
+    const slow = db.one('SELECT count(*)::int FROM generate_series(1, 2000000)');
+    const first = await Promise.race([slow, sleep(30, 'timer')]);
+    expect([first, await slow]).toEqual(['timer', { count: 2_000_000 }]);
+    await expect(db.query('SELECT 1 / 0')).rejects.toThrow('division by zero');
+    expect([...(await db.embedded.dump()).subarray(0, 2)]).toEqual(GZIP_MAGIC);
+    await db.close();
+    await remove();
   });
 
   it('cannot be opened twice', async () => {

@@ -11,6 +11,6 @@ export { keepConnected } from './standingConnection.js';
 
 export const dbArea = {
   name: 'db',
-  needs: ['allModels'],
-  setup: ctx => openDatabase(ctx.settings, ctx.log, ctx.allModels),
+  needs: ['allModels', 'embeddedOptions'],
+  setup: ctx => openDatabase(ctx.settings, ctx.log, ctx.allModels, ctx.embeddedOptions),
 };
