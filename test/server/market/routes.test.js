@@ -66,6 +66,27 @@ describe('market data', () => {
     expect(anns.connected).toBe(true);
     anns.close();
   });
+
+  test("another process's news of an order is told as the order, unless later news is on its way", async () => {
+    const { id } = await ann.order({ symbol: 'MSFT', qty: '2' });
+    await brolga.settle();
+    const { events, fills, ...order } = accepted(await ann.get(`/orders/${id}`));
+    const socket = await connectSocket(brolga.url, ann.access_token);
+    for (const revision of [order.revision - 1, order.revision])
+      brolga.ctx.bus.publish('user_event', { user_id: ann.user_id, event: 'order_update', pointer: { id, revision } });
+    await eventually(() => socket.heard('order_update').length > 0);
+    expect(socket.heard('order_update')).toEqual([order]);
+    socket.close();
+  });
+
+  test.each([['websocket'], ['polling']])('events of any length arrive whole and in order over %s', async transport => {
+    const socket = await connectSocket(brolga.url, ann.access_token, { transports: [transport] });
+    const texts = [1, 112, 113, 65_522, 65_523, 200_000].map(length => 'x'.repeat(length)).concat('é'.repeat(70));
+    for (const payload of texts) brolga.ctx.bus.publish('user_event', { user_id: ann.user_id, event: 'test', payload });
+    await eventually(() => socket.heard('test').length === texts.length);
+    expect(socket.heard('test')).toEqual(texts);
+    socket.close();
+  });
 });
 
 test('a watchlist keeps every one of many simultaneous additions, once', async () => {

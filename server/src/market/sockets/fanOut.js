@@ -1,4 +1,4 @@
-import { frameOf } from './outlet.js';
+import { packEvent } from './outlet.js';
 
 const FLUSH_EVERY_MS = 250;
 const REPEAT_EVERY_MS = 5000;
@@ -14,7 +14,7 @@ export function createFanOut(ctx) {
 
   function refresh(channel) {
     const quote = ctx.prices.latest(channel.symbol);
-    if (quote !== channel.quote) Object.assign(channel, { quote, frame: frameOf(quote) });
+    if (quote !== channel.payload) Object.assign(channel, packEvent('quote', quote));
     return channel;
   }
 

@@ -5,7 +5,7 @@ import { timestamp, z } from '#platform/http';
 import { RENEW_EVERY_MS } from '#market/prices';
 import { createFanOut } from './fanOut.js';
 import { MAX_MESSAGE_BYTES } from './limits.js';
-import { createOutlet } from './outlet.js';
+import { createOutlet, packEvent } from './outlet.js';
 import { documentSubscriptions, takeSubscriptions } from './takeSubscriptions.js';
 
 const SIGN_IN_WITHIN_MS = 10_000;
@@ -69,6 +69,7 @@ function setup(ctx) {
   io.use((socket, next) => admit(socket).then(next, error => next(asConnectError(error))));
 
   io.on('connection', socket => {
+    socket.data.outlet = createOutlet(socket);
     socket.join(socket.data.rooms);
     const expiry = setTimeout(() => socket.disconnect(true), socket.data.expiresAt - Date.now());
     socket.on('disconnect', () => {
@@ -76,13 +77,18 @@ function setup(ctx) {
       // A connection that has left the namespace is no longer signed in.
       socket.conn.close();
     });
-    takeSubscriptions(ctx, socket, fanOut.join(createOutlet(socket)));
+    takeSubscriptions(ctx, socket, fanOut.join(socket.data.outlet));
     beat(socket);
   });
 
-  bus.subscribe('user_event', ({ user_id, event, payload }) => {
-    if (adapter.rooms.has(userRoom(user_id)))
-      io.to(userRoom(user_id)).emit(event, ctx.http.socketPayload(event, payload));
+  bus.subscribe('user_event', ({ user_id, event, payload, pointer }) => {
+    if (!adapter.rooms.has(userRoom(user_id))) return;
+    function send(carried) {
+      if (!carried) return;
+      const packed = packEvent(event, ctx.http.socketPayload(event, carried));
+      for (const id of adapter.rooms.get(userRoom(user_id)) ?? []) sockets.get(id).data.outlet.gather(packed);
+    }
+    return pointer ? ctx.hooks.recallEvent(event, pointer).then(found => send(found.find(Boolean))) : send(payload);
   });
   bus.subscribe('price_split', ({ symbol, applied_at }) => io.emit('split', { symbol, at: applied_at }));
   bus.subscribe('sessions_ended', ({ session_ids }) => {

@@ -78,17 +78,21 @@ export class Book {
   }
 
   /** Publishes on the bus once the transaction has committed. Of those that are `about` the same thing, only the last goes. */
-  announce(topic, payload, about) {
-    this.#announcements.push({ topic, payload, about });
+  announce(topic, payload, { about, relayed } = {}) {
+    this.#announcements.push({ topic, payload, about, relayed });
   }
 
   /**
    * Sends a socket event to each of the account's members once the transaction has committed. One that tells how a record
-   * stands names it in `latestOf`, and then gives way to a later one of the same transaction.
+   * stands names it in `latestOf`, and then gives way to a later one of the same transaction. With a `pointer`, other
+   * processes are told only that, and one where a member is listening finds the payload through `recallEvent`.
    */
-  emit(event, payload, { latestOf } = {}) {
-    for (const userId of membersWho(this.account, 'view'))
-      this.announce('user_event', { user_id: userId, event, payload }, latestOf && `${userId} ${event} ${latestOf}`);
+  emit(event, payload, { latestOf, pointer } = {}) {
+    for (const userId of membersWho(this.account, 'view')) {
+      const about = latestOf && `${userId} ${event} ${latestOf}`;
+      const relayed = pointer && { user_id: userId, event, pointer };
+      this.announce('user_event', { user_id: userId, event, payload }, { about, relayed });
+    }
   }
 
   cash(currency) {

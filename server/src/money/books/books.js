@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { CURRENCIES } from '#core/money';
 import { batched } from '#platform/db';
-import { decideAndSave, decideAndUndo, decideWhileSaving, SLICE } from './decide.js';
+import { decideAndSave, decideAndUndo, decideInSlices, SLICE } from './decide.js';
 import { loadWorkingSets, lockPeople } from './sql.js';
 
 const LONG_BATCH_MS = 120;
@@ -29,9 +29,9 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
     const jobsToWake = new Set();
     const latest = new Map(announcements.map(announcement => [announcement.about, announcement]));
     for (const announcement of announcements) {
-      const { topic, payload, about } = announcement;
+      const { topic, payload, about, relayed } = announcement;
       if (topic === 'wake_job') jobsToWake.add(payload);
-      else if (!about || latest.get(about) === announcement) bus.publish(topic, payload);
+      else if (!about || latest.get(about) === announcement) bus.publish(topic, payload, relayed);
     }
     for (const job of jobsToWake) bus.publish('wake_job', job);
   }
@@ -40,10 +40,11 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
     let outcomes;
     try {
       await db.transaction(async () => {
-        const commands = batch.flatMap(unit => unit.commands);
-        await lockPeople(db, commands);
-        const loaded = await loadWorkingSets(db, commands);
-        const verdicts = await decideAll(db, { loaded, now: clock.now(), hooks }, batch);
+        await lockPeople(
+          db,
+          batch.flatMap(unit => unit.commands),
+        );
+        const verdicts = await decideAll({ db, clock, hooks }, batch);
         const decided = batch.map((unit, place) => Object.assign(verdicts[place], unit));
         for (const { alongside, results } of decided) if (results && alongside) await alongside(results);
         outcomes = decided;
@@ -91,7 +92,7 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
 
   /** A venue's large batch neither waits for a lane nor carries other work, since a morning of plans goes at its pace. */
   function runAlone(unit) {
-    const run = commit([unit], decideWhileSaving).finally(() => runningAlone.delete(run));
+    const run = commit([unit], decideInSlices).finally(() => runningAlone.delete(run));
     runningAlone.add(run);
   }
 

@@ -2,10 +2,10 @@ import { setImmediate as nextTurn } from 'node:timers/promises';
 import { Book } from './book.js';
 import { digestOf, idInUse } from './requests.js';
 import { SelectedRows } from './selectedRows.js';
-import { saveWorkingSets } from './sql.js';
+import { isReaching, loadWorkingSets, saveWorkingSets } from './sql.js';
 
-/** How many commands are decided before their rows are sent to be written, while the next are decided. */
-export const SLICE = 100;
+/** How many commands of a large unit are loaded, decided and written at a time. */
+export const SLICE = 40;
 
 const setOf = ({ sets }, command) => sets.get(command.account.user_id);
 
@@ -45,47 +45,70 @@ function decideTogether(moment, commands) {
   }
 }
 
-/** Decides and writes each unit's commands, all or none. Gives each unit's `results` and `announcements`, or its `error`. */
-export async function decideAndSave(db, moment, units) {
+/** Loads, decides and writes each unit's commands, all or none. Gives each unit's `results` and `announcements`, or its `error`. */
+export async function decideAndSave({ db, clock, hooks }, units) {
+  const loaded = await loadWorkingSets(
+    db,
+    units.flatMap(unit => unit.commands),
+  );
+  const moment = { loaded, now: clock.now(), hooks };
   const outcomes = units.map(unit => decideTogether(moment, unit.commands));
-  await saveWorkingSets(db, new Set(moment.loaded.sets.values()));
+  await saveWorkingSets(db, loaded);
   return outcomes;
 }
 
-/** The places of the commands in slices, with all that share a working set in the same one and in their order. */
-function slicesOf(loaded, commands) {
+/** The places of the commands in slices, with each owner's in the same one and in their order. */
+function slicesOf(commands) {
+  // Any owner may turn out to be linked to any other, and must then see what their commands have done.
+  if (commands.some(isReaching)) return [[...commands.keys()]];
   const slices = [];
-  const sliceOfSet = new Map();
-  commands.forEach((command, place) => {
-    const set = setOf(loaded, command);
-    if (!sliceOfSet.has(set)) {
-      if (slices.length === 0 || slices.at(-1).places.length >= SLICE) slices.push({ places: [], sets: [] });
-      sliceOfSet.set(set, slices.at(-1)).get(set).sets.push(set);
+  const sliceOfOwner = new Map();
+  commands.forEach(({ account: { user_id: owner } }, place) => {
+    if (!sliceOfOwner.has(owner)) {
+      if (slices.length === 0 || slices.at(-1).length >= SLICE) slices.push([]);
+      sliceOfOwner.set(owner, slices.at(-1));
     }
-    sliceOfSet.get(set).places.push(place);
+    sliceOfOwner.get(owner).push(place);
   });
   return slices;
 }
 
 /**
- * The same for one large unit, so that PostgreSQL writes a slice while this thread decides the next. A refusal comes too
- * late to be undone in memory, so it is thrown, and rolls the transaction back.
+ * The same for one large unit, so that PostgreSQL reads and writes other slices while this thread decides one. Slices share
+ * no rows, so their statements may run in any order. A refusal comes too late to be undone in memory, so it is thrown, and
+ * rolls the transaction back.
  */
-export async function decideWhileSaving(db, moment, [{ commands }]) {
+export async function decideInSlices({ db, clock, hooks }, [{ commands }]) {
   const results = [];
   const announcements = [];
-  let saving = Promise.resolve();
+  const now = clock.now();
+  const statements = [];
+  function start(statement) {
+    // A failure is thrown where it is awaited.
+    statements.push(statement.catch(() => {}));
+    return statement;
+  }
+  const slices = slicesOf(commands);
+  const loadings = slices.map(places =>
+    start(
+      loadWorkingSets(
+        db,
+        places.map(place => commands[place]),
+      ),
+    ),
+  );
+  const savings = [];
   try {
-    for (const { places, sets } of slicesOf(moment.loaded, commands)) {
-      for (const place of places) results[place] = decide(moment, commands[place], announcements);
-      await saving;
-      saving = saveWorkingSets(db, sets);
-      // The statement leaves during this turn. Its failure is thrown where it is awaited.
-      saving.catch(() => {});
+    for (const [index, places] of slices.entries()) {
+      const loaded = await loadings[index];
+      for (const place of places) results[place] = decide({ loaded, now, hooks }, commands[place], announcements);
+      savings.push(start(saveWorkingSets(db, loaded)));
+      // The statement leaves during this turn.
       await nextTurn();
     }
+    await Promise.all(savings);
   } finally {
-    await saving;
+    await Promise.all(statements);
   }
   return [{ results, announcements }];
 }

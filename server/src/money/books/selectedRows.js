@@ -42,7 +42,7 @@ export class SelectedRows {
 
   #matching(table, values, isWanted) {
     const rows = [];
-    for (const slot of this.#set.slots(table).values())
+    for (const slot of this.#set.slots(table))
       if (slot.row && has(slot.row, values) && isWanted(slot)) rows.push(slot.row);
     return rows;
   }

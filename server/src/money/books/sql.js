@@ -4,7 +4,7 @@ import { WorkingSet } from './workingSet.js';
 const entryOf = (map, key, make) => map.get(key) ?? map.set(key, make()).get(key);
 
 const tradersOf = ids => `
-  SELECT accounts.id AS account_id, trader FROM accounts, LATERAL (
+  SELECT accounts.id AS account_id, accounts.user_id AS owner, trader FROM accounts, LATERAL (
     SELECT user_id UNION ALL SELECT key::uuid FROM jsonb_each_text(members) WHERE value <> 'view') people (trader)
   WHERE accounts.id = ANY(${ids}::uuid[])`;
 
@@ -14,11 +14,11 @@ const LOCK_PEOPLE = `SELECT count(*) FROM (
   ORDER BY id FOR NO KEY UPDATE) locked`;
 
 // OFFSET 0 keeps the planner on one index lookup for each trader.
-const LINKED_OWNERS = `
-  SELECT DISTINCT account_id, user_id FROM (${tradersOf('$1')}) traders, LATERAL (
+const otherOwnersSql = ids => `
+  SELECT json_agg(DISTINCT ARRAY[account_id, user_id]) FROM (${tradersOf(ids)}) traders, LATERAL (
     SELECT trader UNION ALL
     SELECT user_id FROM accounts WHERE members ? trader::text AND members ->> trader::text <> 'view' OFFSET 0
-  ) linked (user_id)`;
+  ) linked (user_id) WHERE user_id <> owner`;
 
 const reachesAcross = selection => selection.acrossTraders;
 
@@ -33,8 +33,8 @@ const selectionsOf = ({ account, key, load = [] }, linkedOwners) => [
   ]),
 ];
 
-const isReaching = command => command.load?.some(reachesAcross);
-const accountIdsOf = commands => [...commands].map(({ account }) => account.id);
+export const isReaching = command => command.load?.some(reachesAcross);
+const reachingAccounts = commands => commands.filter(isReaching).map(({ account }) => account.id);
 
 /**
  * Locks each owner, and each trader of an account that a command reaches across from, so that two accounts with a trader
@@ -42,17 +42,7 @@ const accountIdsOf = commands => [...commands].map(({ account }) => account.id);
  */
 export function lockPeople(db, commands) {
   const owners = [...new Set(commands.map(({ account }) => account.user_id))];
-  return db.prepared(LOCK_PEOPLE, [owners, accountIdsOf(commands.filter(isReaching))]);
-}
-
-/** Gives a function from a command to the owners of the other accounts that it reaches. */
-async function findLinks(db, commands) {
-  const reaching = new Set(commands.filter(isReaching));
-  const links = new Map();
-  for (const link of reaching.size > 0 ? await db.prepared(LINKED_OWNERS, [accountIdsOf(reaching)]) : [])
-    entryOf(links, link.account_id, () => []).push(link.user_id);
-  return command =>
-    reaching.has(command) ? (links.get(command.account.id) ?? []).filter(id => id !== command.account.user_id) : [];
+  return db.prepared(LOCK_PEOPLE, [owners, reachingAccounts(commands)]);
 }
 
 /** Each owner's working set. Those whose accounts are linked share one, so that each sees the other's new orders. */
@@ -64,16 +54,40 @@ function setsFor(db, commands, linkedOwnersOf) {
   return sets;
 }
 
-/** Fills the slots of each group's selections, in one statement. */
-async function loadGroups(db, groups) {
+/** The selections of one shape, which one part of a statement answers. */
+function groupFor(groups, { from, by, where, latest }) {
+  const fields = Object.keys(by);
+  const isAlike = group =>
+    group.from === from &&
+    group.where === where &&
+    group.latest === latest &&
+    group.fields.length === fields.length &&
+    group.fields.every((field, place) => field === fields[place]);
+  if (!groups.some(isAlike)) groups.push({ from, fields, where, latest, items: [], itemsOfOwner: new Map() });
+  return groups.find(isAlike);
+}
+
+/** Commands of one owner that select the same rows share the answer. */
+function itemFor({ from, fields, where, latest, items, itemsOfOwner }, by, owner, set) {
+  const asked = entryOf(itemsOfOwner, owner, () => []);
+  let item = asked.find(other => fields.every(field => other.by[field] === by[field]));
+  if (!item) {
+    item = { from, by, where, latest, set, slots: new Set() };
+    asked.push(item);
+    items.push(item);
+  }
+  return item;
+}
+
+/** Fills the slots of each group's selections in one statement, which also gives the `[account, owner]` links of `reaching`. */
+async function loadGroups(db, groups, reaching) {
   const selects = groups.map(
     ({ from, fields, where, latest }, index) =>
       `(${db.table(from).selectSql(`$${index + 1}`, fields, where, latest)}) AS "${index}"`,
   );
-  const [found] = await db.prepared(
-    `SELECT ${selects.join(', ')}`,
-    groups.map(({ items }) => JSON.stringify(items.map(item => item.by))),
-  );
+  const params = groups.map(({ items }) => JSON.stringify(items.map(item => item.by)));
+  if (reaching.length > 0) selects.push(`(${otherOwnersSql(`$${params.push(reaching)}`)}) AS links`);
+  const [found] = await db.prepared(`SELECT ${selects.join(', ')}`, params);
   groups.forEach(({ from, items }, index) => {
     for (const [place, row] of found[index] ?? []) {
       const { set, slots } = items[place];
@@ -82,30 +96,27 @@ async function loadGroups(db, groups) {
       slots.add(slot);
     }
   });
+  return found.links;
 }
 
-/** Loads the commands' rows. Gives the `sets` by owner, and the `selections` by command, each with the slots that it filled. */
-export async function loadWorkingSets(db, commands) {
-  const linkedOwnersOf = await findLinks(db, commands);
+/**
+ * Loads the commands' rows. Gives the `sets` by owner, and the `selections` by command, each with the slots that it filled.
+ * Few accounts share a trader with another owner's, so it first takes it that none does, and loads again if it finds `links`.
+ */
+export async function loadWorkingSets(db, commands, links) {
+  const linkedOwnersOf = command =>
+    links && isReaching(command) ? links.filter(([id]) => id === command.account.id).map(([, owner]) => owner) : [];
   const sets = setsFor(db, commands, linkedOwnersOf);
 
-  const groups = new Map();
-  const selections = new Map(commands.map(command => [command, []]));
+  const groups = [];
+  const selections = new Map();
   for (const command of commands) {
     const owner = command.account.user_id;
-    for (const { from, by, where, latest } of selectionsOf(command, linkedOwnersOf(command))) {
-      const fields = Object.keys(by);
-      const shape = `${from} ${fields} ${where} ${latest}`;
-      const { asked } = entryOf(groups, shape, () => ({ from, fields, where, latest, asked: new Map() }));
-      const ask = () => ({ from, by, where, latest, set: sets.get(owner), slots: new Set() });
-      selections.get(command).push(entryOf(asked, `${owner} ${Object.values(by)}`, ask));
-    }
+    const toItem = selection => itemFor(groupFor(groups, selection), selection.by, owner, sets.get(owner));
+    selections.set(command, selectionsOf(command, linkedOwnersOf(command)).map(toItem));
   }
-  await loadGroups(
-    db,
-    [...groups.values()].map(group => ({ items: [...group.asked.values()], ...group })),
-  );
-  return { sets, selections };
+  const found = await loadGroups(db, groups, links ? [] : reachingAccounts(commands));
+  return found ? loadWorkingSets(db, commands, found) : { sets, selections };
 }
 
 // Writing a date is slow, and a transaction's rows share a few.
@@ -115,7 +126,7 @@ function pick(row, fields) {
   const picked = {};
   for (const field of fields) {
     const value = row[field];
-    picked[field] = value instanceof Date ? isoTexts.memo(value.getTime()) : (value ?? undefined);
+    if (value !== null) picked[field] = value instanceof Date ? isoTexts.memo(value.getTime()) : value;
   }
   return picked;
 }
@@ -136,14 +147,13 @@ const WRITES = {
 };
 
 /** Writes every change in one statement, so the order of tables does not matter to their foreign keys. */
-export async function saveWorkingSets(db, sets) {
-  const groups = new Map();
-  for (const set of sets) {
-    set.eachChange((table, change, slot) =>
-      entryOf(groups, `${change} ${table}`, () => ({ table, change, slots: [] })).slots.push(slot),
-    );
-  }
-  const writes = [...groups.values()].flatMap(({ table, change, slots }) => WRITES[change](db.table(table), slots));
+export async function saveWorkingSets(db, { sets }) {
+  const tables = new Map();
+  for (const set of new Set(sets.values()))
+    set.eachChange((table, change, slot) => (entryOf(tables, table, () => ({}))[change] ??= []).push(slot));
+  const writes = [...tables].flatMap(([table, changes]) =>
+    Object.entries(changes).flatMap(([change, slots]) => WRITES[change](db.table(table), slots)),
+  );
   if (writes.length === 0) return;
   const steps = writes.map(({ sql }, index) => `step_${index} AS (${sql(`$${index + 1}`)})`);
   await db.prepared(

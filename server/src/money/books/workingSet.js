@@ -10,17 +10,35 @@ export class WorkingSet {
     this.db = db;
   }
 
-  slots(table) {
-    if (!this.#tables.has(table)) this.#tables.set(table, new Map());
-    return this.#tables.get(table);
+  #table(name) {
+    let table = this.#tables.get(name);
+    if (!table) this.#tables.set(name, (table = { keys: this.db.table(name).keys, slots: [], index: new Map() }));
+    return table;
   }
 
+  slots(table) {
+    return this.#table(table).slots;
+  }
+
+  /** The index has a level for each field of the key, since joining them into one text takes longer than the lookups. */
   slot(table, row) {
-    const slots = this.slots(table);
+    const { keys, slots, index: top } = this.#table(table);
+    let index = top;
     // A row whose key the database will assign stands for itself.
-    const key = this.db.table(table).keyOf(row) ?? row;
-    if (!slots.has(key)) slots.set(key, {});
-    return slots.get(key);
+    let step = row;
+    if (keys.every(field => field in row)) {
+      for (let level = 0; level < keys.length - 1; level += 1) {
+        step = String(row[keys[level]]);
+        index = index.get(step) ?? index.set(step, new Map()).get(step);
+      }
+      step = String(row[keys.at(-1)]);
+    }
+    let slot = index.get(step);
+    if (!slot) {
+      index.set(step, (slot = { stored: undefined, row: undefined }));
+      slots.push(slot);
+    }
+    return slot;
   }
 
   put(slot, row) {
@@ -39,8 +57,8 @@ export class WorkingSet {
 
   /** Calls `visit(table, 'insert' | 'update' | 'delete', slot)` for each difference from the database. */
   eachChange(visit) {
-    for (const [table, slots] of this.#tables) {
-      for (const slot of slots.values()) {
+    for (const [table, { slots }] of this.#tables) {
+      for (const slot of slots) {
         if (slot.row === slot.stored) continue;
         if (!slot.row) visit(table, 'delete', slot);
         else visit(table, slot.stored ? 'update' : 'insert', slot);

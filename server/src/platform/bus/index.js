@@ -27,11 +27,11 @@ async function setup({ db, settings, log }) {
   }
 
   return {
-    /** Inside a transaction, the message waits for the commit. */
-    publish(topic, payload) {
+    /** Inside a transaction, the message waits for the commit. Other processes may be given a shorter one, `relayed`. */
+    publish(topic, payload, relayed = payload) {
       declaredTopic(topic);
       db.afterCommit(() => {
-        relay?.send(topic, payload);
+        relay?.send(topic, relayed);
         deliver(topic, payload);
       });
     },

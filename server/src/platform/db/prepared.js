@@ -26,6 +26,11 @@ export function createNamer() {
 class PreparingClient extends pg.Client {
   #plannedAt = performance.now();
 
+  /** A transaction's statements that are asked for together leave together, except to the embedded database's `stream`. */
+  constructor(config) {
+    super({ ...config, pipeline: !config.stream });
+  }
+
   query(...request) {
     const [text, values, done] = request;
     const name = done && NAME_IN_FRONT.exec(text)?.[1];

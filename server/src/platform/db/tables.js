@@ -34,15 +34,6 @@ export function describeTable(model) {
   const exactly = everything.map(column => `matched.${quoted(column.field)}${isLongNumber(column) ? '::text' : ''}`);
   const instants = everything.filter(column => typeOf(column) === 'DATE').map(column => column.field);
 
-  function keyOf(row) {
-    let key;
-    for (const field of keys) {
-      if (!(field in row)) return undefined;
-      key = key === undefined ? String(row[field]) : `${key} ${row[field]}`;
-    }
-    return key;
-  }
-
   return {
     name,
     keys,
@@ -50,8 +41,6 @@ export function describeTable(model) {
     settable,
     /** Every column, for SQL that may not say `*`. */
     all: everything.map(column => `${name}.${quoted(column.field)}`).join(', '),
-    /** A row has no key until the database has given it its serial number. */
-    keyOf,
     complete: row => Object.assign({}, blank, row, makesOwnId && !row.id && { id: randomUUID() }),
     insertSql: param =>
       `INSERT INTO ${name} (${list}) SELECT ${list} FROM json_populate_recordset(NULL::${name}, ${param})`,

@@ -31,6 +31,7 @@ const AWAITED_HOOKS = [
   'beforeBookingLine', // (line, account), and may refuse
   'expectedDebits', // (plans) => the `plan_id`, `due` and `amount` of each debit that has yet to arrive
   'houseCreditsAmong', // (currency, lines) => those of the bank's credits that are no customer's
+  'recallEvent', // (event, pointer) => the payload of another process's socket event, unless a later one is on its way
   'commandForReport', // (venue, report) => a books command, for a report that is not about an order
 ];
 

@@ -116,9 +116,9 @@ export class BookedOrder {
   /** Tells the owner's devices, and the venue's sender if it is owed a message. Call it once the order is as it will be committed. */
   announce() {
     this.#write({ revision: this.row.revision + 1 });
-    this.book.emit('order_update', this.row, { latestOf: this.id });
+    const { id, revision, send_at: dueAt, venue } = this.row;
+    this.book.emit('order_update', this.row, { latestOf: id, pointer: { id, revision } });
     this.#ctx.accounts.announce(this.book);
-    const { send_at: dueAt, venue } = this.row;
     if (dueAt && dueAt <= this.book.now) this.book.announce('wake_job', `send_to_${venue}`);
   }
 }

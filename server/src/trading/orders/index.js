@@ -1,7 +1,7 @@
 import { Op } from 'sequelize';
 import { z } from 'zod';
 import { DAY_MS, HOUR_MS } from '#core/calendar/dates';
-import { orderPages } from '#platform/db';
+import { batchedById, orderPages } from '#platform/db';
 import { applyTo, BookedOrder, orderCommand } from './bookedOrder.js';
 import { createDrafter, submitDraft } from './drafts.js';
 import { models } from './models.js';
@@ -49,7 +49,14 @@ function setup(ctx) {
       void (await OrderDraft.destroy({ where: { stored_at: { [Op.lt]: new Date(Date.now() - DRAFTS_KEPT_MS) } } })),
   });
 
+  const readOrder = batchedById(ids => Order.findAll({ where: { id: ids }, raw: true }));
+
   ctx.hooks.on({
+    async recallEvent(event, { id, revision }) {
+      const order = event === 'order_update' && (await readOrder(id));
+      return order?.revision === revision && order;
+    },
+
     async onClosuresChanged() {
       const unsent = await OpenOrder.findAll({ where: { sent_at: null } });
       const moved = await actOnEach(unsent, order => requeueIfClosed(ctx, order) || requeueIfReopened(ctx, order));

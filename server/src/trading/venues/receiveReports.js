@@ -5,6 +5,7 @@ import { lotOf } from './bookFills.js';
 import { misfitRows } from './parkedReports.js';
 import { lookUpFacts } from './reportFacts.js';
 import { shortfallRows } from './shortfall.js';
+import { sentOrders } from './sql.js';
 
 const LONGEST_TEXT = 300;
 
@@ -34,11 +35,36 @@ export const rowsToRestate = (ctx, head) => [
   ...misfitRows(head.id),
 ];
 
-function rowsToBook(ctx, head, report) {
+function rowsToBook(ctx, head, reports) {
   const { account_id: accountId, symbol } = head;
-  if (report.kind !== 'fill') return [fillRows(head)];
+  const fills = reports.filter(report => report.kind === 'fill');
+  if (fills.length === 0) return [fillRows(head)];
   if (head.side === 'sell') return [fillRows(head), ...shortfallRows(ctx, head), ...holdingRows(accountId, symbol)];
-  return [fillRows(head), ...acquisitionRows(accountId, symbol, lotOf(head.id, report.at))];
+  const lots = new Set(fills.map(fill => lotOf(head.id, fill.at)));
+  return [fillRows(head), ...[...lots].flatMap(lot => acquisitionRows(accountId, symbol, lot))];
+}
+
+function commandToBook(ctx, head, reports, loaded) {
+  const load = loaded.hasHistory ? rowsToRestate(ctx, head) : rowsToBook(ctx, head, reports);
+  function applyEach(order) {
+    for (const report of reports) {
+      order.book.insert('venue_reports', { order_id: order.id, report: gistOf(report) });
+      applyReport(ctx, order, report, loaded);
+    }
+  }
+  return ctx.orders.command(head, applyEach, { load, mayOverdraw: true });
+}
+
+/** The reports in their order, with each order's acceptance joined to a report that directly follows it. */
+function inRuns(reports, heads) {
+  const runs = [];
+  reports.forEach((report, place) => {
+    const last = reports[place - 1];
+    const followsAcceptance = last?.kind === 'accepted' && last.order_id === report.order_id && isOrderReport(report);
+    if (followsAcceptance && heads.has(report.order_id)) runs.at(-1).push(report);
+    else runs.push([report]);
+  });
+  return runs;
 }
 
 function describeStray(venue, report, head) {
@@ -56,7 +82,7 @@ function describeStray(venue, report, head) {
 export async function receiveReports(ctx, venue, received, alongside) {
   const reports = received.map(report => storable(report, ctx.clock.now()));
   const ids = [...new Set(reports.map(report => report.order_id))].filter(orderId => id.safeParse(orderId).success);
-  const rows = await ctx.db.models.Order.scope('sent', 'reportHead').findAll({ where: { id: ids, venue } });
+  const rows = await sentOrders(ctx.db, venue, ids);
   ctx.jobs.noteQueue(rows.length);
   const heads = new Map(rows.map(head => [head.id, head]));
   const executionsOf = new Map(rows.map(head => [head.id, []]));
@@ -75,16 +101,11 @@ export async function receiveReports(ctx, venue, received, alongside) {
 
   const commands = [];
   const strays = [];
-  for (const report of reports) {
+  for (const run of inRuns(reports, heads)) {
+    const [report] = run;
     const head = heads.get(report.order_id);
     if (head && isOrderReport(report)) {
-      const loaded = loadedFor.get(head.id);
-      const load = loaded.hasHistory ? rowsToRestate(ctx, head) : rowsToBook(ctx, head, report);
-      const apply = order => {
-        order.book.insert('venue_reports', { order_id: order.id, report: gistOf(report) });
-        return applyReport(ctx, order, report, loaded);
-      };
-      commands.push(ctx.orders.command(head, apply, { load, mayOverdraw: true }));
+      commands.push(commandToBook(ctx, head, run, loadedFor.get(head.id)));
       continue;
     }
     const isForOtherArea = !isOrderReport(report) && report.kind !== 'unknown_order';

@@ -9,3 +9,11 @@ const DUE = [false, true]
 
 /** People's own orders go ahead of a queue of plan orders. */
 export const ordersDue = (db, venue, now, limit) => db.prepared(DUE, [venue, now, limit]);
+
+const SENT = `
+  SELECT found.* FROM unnest($2::uuid[]) given (id), LATERAL (
+    SELECT id, account_id, user_id, symbol, side, source_id, created_at, ended_at, parked_reports FROM orders
+    WHERE orders.id = given.id AND venue = $1 AND sent_at IS NOT NULL OFFSET 0) found`;
+
+/** What it takes to book reports of these orders. Every batch of reports waits for it. */
+export const sentOrders = (db, venue, ids) => db.prepared(SENT, [venue, ids]);

@@ -7,7 +7,8 @@ import { boughtNotice } from './notices.js';
 import { presentRun } from './presentRun.js';
 
 export const SETTLE_JOB = 'settle_runs';
-const BATCH = 100;
+// Each run has several orders, so this is about as much work as a batch of confirmations.
+const BATCH = 25;
 const BACKLOG = 10;
 const NOTHING_YET = { cost: 0, carried: 0 };
 
