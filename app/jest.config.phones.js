@@ -1,6 +1,6 @@
-const { testTimeout, ...shared } = require('./jest.config');
+const { testTimeout, transform, ...shared } = require('./jest.config');
 
-// Each project resolves its own platform's files, in React Native and every library, as Metro does.
+// Each project resolves its own platform's files, in React Native and every library, and compiles them as Metro does.
 module.exports = {
   rootDir: shared.rootDir,
   testTimeout,
@@ -9,6 +9,7 @@ module.exports = {
     rootDir: `${__dirname}/..`,
     displayName: platform,
     roots: ['<rootDir>/test/phones'],
+    transform: { '\\.(jsx?|tsx?)$': Object.values(transform).find(([name]) => name === 'babel-jest') },
     haste: { defaultPlatform: platform, platforms: [platform, 'native'] },
   })),
 };

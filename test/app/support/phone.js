@@ -2,7 +2,9 @@ import { generateKeyPairSync, sign } from 'node:crypto';
 import { EventEmitter } from 'node:events';
 import { Platform } from 'react-native';
 
-const keyPair = generateKeyPairSync('rsa', { modulusLength: 2048 });
+let madeKeys;
+// Making one takes a third of a second, and most tests need none.
+const keyPair = () => (madeKeys ??= generateKeyPairSync('rsa', { modulusLength: 2048 }));
 
 /** The state behind the native modules. `face` is how its owner answers a prompt: matches, cancels or fails. */
 export const phone = { events: new EventEmitter().setMaxListeners(0) };
@@ -66,12 +68,12 @@ export class Biometrics {
   async createSignature({ payload }) {
     const isInvalidated = Platform.OS === 'android' && phone.keyFaces !== phone.enrolledFaces.join();
     if (isInvalidated) throw new Error('Key permanently invalidated');
-    return prompt({ signature: sign('sha256', Buffer.from(payload), keyPair.privateKey).toString('base64') });
+    return prompt({ signature: sign('sha256', Buffer.from(payload), keyPair().privateKey).toString('base64') });
   }
 
   async createKeys() {
     Object.assign(phone, { hasKey: true, keyFaces: phone.enrolledFaces.join() });
-    return { publicKey: keyPair.publicKey.export({ format: 'der', type: 'spki' }).toString('base64') };
+    return { publicKey: keyPair().publicKey.export({ format: 'der', type: 'spki' }).toString('base64') };
   }
 
   async deleteKeys() {
