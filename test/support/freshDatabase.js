@@ -40,6 +40,10 @@ function migratedTemplate() {
 /** Called before starting processes that would each make the templates. */
 export const prepareTemplate = async () => void (await migratedTemplate());
 
+/** Clearing the usual 128 MB is a third of a start, and files that are in memory need little cache. */
+const shrinkPageCache = dataDir =>
+  fs.appendFileSync(path.join(embeddedFolder(dataDir), 'postgresql.auto.conf'), 'shared_buffers = 16MB\n');
+
 async function administer(connectionString, sql) {
   const client = new pg.Client({ connectionString });
   await client.connect();
@@ -51,13 +55,14 @@ async function administer(connectionString, sql) {
  * With `hasSchema` an embedded one is already migrated. With `isOnDisk` the folder is never in memory.
  */
 export async function freshDatabase(postgresUrl = process.env.BROLGA_TEST_POSTGRES_URL, { hasSchema, isOnDisk } = {}) {
-  const parent = (!isOnDisk && process.env.BROLGA_TEST_MEMORY_DIR) || os.tmpdir();
-  const dataDir = fs.mkdtempSync(path.join(parent, 'brolga-test-'));
+  const memoryDir = !isOnDisk && process.env.BROLGA_TEST_MEMORY_DIR;
+  const dataDir = fs.mkdtempSync(path.join(memoryDir || os.tmpdir(), 'brolga-test-'));
   const name = `brolga_${randomBytes(6).toString('hex')}`;
   if (postgresUrl) {
     await administer(postgresUrl, `CREATE DATABASE ${name}`);
   } else {
     copyDatabase(await (hasSchema ? migratedTemplate() : emptyTemplate()), dataDir);
+    if (memoryDir) shrinkPageCache(dataDir);
   }
   return {
     env: { BROLGA_DATA_DIR: dataDir, DATABASE_URL: postgresUrl ? new URL(`/${name}`, postgresUrl).href : '' },
