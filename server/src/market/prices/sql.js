@@ -4,7 +4,7 @@ import { INTERVAL_MS, isIntraday } from '#core/market/candles';
 import { PRICE_PLACES } from '#core/money';
 
 const PRICES = ['open', 'high', 'low', 'close'];
-const PERIODS = { '1D': 'day', '1W': 'week', '1M': 'month' };
+const PERIODS = { '1W': 'week', '1M': 'month' };
 
 const grouped = (bucket, parts) => `
   SELECT ${bucket} AS ts, (array_agg(open ORDER BY ts))[1] AS open, max(high) AS high, min(low) AS low,
@@ -20,31 +20,34 @@ const rescaled = price => `trim_scale(round(coalesce(${price}, close) * scale, $
 
 // A file that ends before a split has not been adjusted for it.
 const PUBLISHED = `
-  SELECT date::timestamp AT TIME ZONE 'UTC' AS ts, ${PRICES.map(rescaled)},
-    coalesce(volume, 0) / scale AS volume, true AS is_published
-  FROM daily_prices, LATERAL (
+  SELECT ts, ${PRICES.map(rescaled)}, coalesce(volume, 0) / scale AS volume, true AS is_published
+  FROM (
+    SELECT date::timestamp AT TIME ZONE 'UTC' AS ts, ${PRICES}, volume, as_of FROM daily_prices
+    WHERE symbol = $1 AND date < $2::timestamptz AT TIME ZONE 'UTC' ORDER BY date DESC LIMIT $3
+  ) latest, LATERAL (
     SELECT coalesce(exp(sum(ln((ratio ->> 'from')::numeric / (ratio ->> 'to')::numeric))), 1) AS scale
-    FROM price_splits WHERE symbol = $1 AND date > as_of) splits
-  WHERE symbol = $1`;
+    FROM price_splits WHERE symbol = $1 AND date > as_of) splits`;
 
 // Ticks are heard only while someone needs the symbol, so a published day replaces the one built from them.
-const DAILY = grouped(
-  `date_trunc($5, ts, 'UTC')`,
-  `SELECT * FROM (
-     SELECT DISTINCT ON (ts) * FROM (
-       ${PUBLISHED}
-       UNION ALL
-       SELECT ts, open, high, low, close, volume, false FROM tick_candles WHERE symbol = $1 AND span = $6
-     ) sources WHERE ts < $2 ORDER BY ts, is_published DESC
-   ) days`,
-);
+const DAYS = `
+  SELECT DISTINCT ON (ts) * FROM (
+    ${PUBLISHED}
+    UNION ALL (
+      SELECT ts, ${PRICES}, volume, false FROM tick_candles
+      WHERE symbol = $1 AND span = '1D' AND ts < $2 ORDER BY ts DESC LIMIT $3)
+  ) sources ORDER BY ts DESC, is_published DESC`;
+
+const LONGER = grouped(`date_trunc($5, ts, 'UTC')`, `SELECT * FROM (${DAYS}) days`);
 
 export function storedCandles(db, symbol, interval, { before, limit }) {
+  const range = [symbol, before ?? 'infinity'];
+  if (interval === '1D') return db.query(`${DAYS} LIMIT $3`, [...range, limit]);
   const span = ['1D', '1h', '1m'].find(stored => INTERVAL_MS[stored] <= INTERVAL_MS[interval]);
   // One candle more than asked for is read, since the oldest may be cut short.
   const parts = (limit + 1) * Math.ceil(INTERVAL_MS[interval] / INTERVAL_MS[span]);
-  const period = PERIODS[interval] ?? `${INTERVAL_MS[interval]} milliseconds`;
-  return db.query(isIntraday(interval) ? INTRADAY : DAILY, [symbol, before ?? 'infinity', parts, limit, period, span]);
+  return isIntraday(interval)
+    ? db.query(INTRADAY, [...range, parts, limit, `${INTERVAL_MS[interval]} milliseconds`, span])
+    : db.query(LONGER, [...range, parts, limit, PERIODS[interval]]);
 }
 
 const RESCALE = `
