@@ -25,9 +25,14 @@ async function simulator({ db, clock }) {
 /** An instrument has a simulated history until a real one is imported. It is never stored, so nobody can confirm it. */
 function addSimulatedHistory(ctx) {
   const { records: readStored } = ctx.dividends;
-  ctx.dividends.records = async symbols => {
+  ctx.dividends.records = async (symbols, since = '') => {
     const [found, simulate] = [await readStored(symbols), await simulator(ctx)];
     for (const [symbol, records] of found) if (records.every(row => row.action_id)) records.push(...simulate(symbol));
+    for (const [symbol, records] of found)
+      found.set(
+        symbol,
+        records.filter(row => row.ex_date >= since),
+      );
     return found;
   };
 }

@@ -31,7 +31,10 @@ const outranks = (a, b) => !isConfirmed(b) && (isConfirmed(a) || Number(a.saved_
 
 /** One record of each payment: what an operator confirmed, or else what the latest file said. */
 export const withoutSuperseded = records =>
-  records.filter(record => !records.filter(other => outranks(other, record)).some(recordOf(record, records)));
+  records.filter(record => {
+    const rivals = records.filter(other => outranks(other, record));
+    return rivals.length === 0 || !rivals.some(recordOf(record, records));
+  });
 
 /** An instrument's payments, oldest first, for each of today's units. One that goes ex on a split's date is on the old units. */
 export function historyOf(records, splits) {

@@ -1,11 +1,13 @@
+import { Op } from 'sequelize';
 import { historyOf } from '#core/market/dividendHistory';
 import { createImportStore } from './importStore.js';
 import { models } from './models.js';
 import { addDividendRoutes } from './routes.js';
 
-async function rowsBySymbol(Model, symbols) {
+async function rowsBySymbol(Model, symbols, filter) {
   const found = new Map(symbols.map(symbol => [symbol, []]));
-  for (const row of await Model.findAll({ where: { symbol: symbols }, raw: true })) found.get(row.symbol).push(row);
+  const where = { symbol: symbols, ...filter };
+  for (const row of await Model.findAll({ where, raw: true })) found.get(row.symbol).push(row);
   return found;
 }
 
@@ -26,11 +28,11 @@ function setup(ctx) {
 
   return {
     store: createImportStore(ctx.db),
-    /** A Map from each symbol to its imported and confirmed records, as they were declared. */
-    records: symbols => rowsBySymbol(Dividend, symbols),
+    /** A Map from each symbol to its imported and confirmed records, as they were declared, from the ex-date `since` on. */
+    records: (symbols, since) => rowsBySymbol(Dividend, symbols, since && { ex_date: { [Op.gte]: since } }),
     /** A Map from each symbol to its payments, as `historyOf` gives them. */
-    async history(symbols) {
-      const records = await ctx.dividends.records(symbols);
+    async history(symbols, since) {
+      const records = await ctx.dividends.records(symbols, since);
       const splits = await rowsBySymbol(UnitChange, symbols);
       return new Map(symbols.map(symbol => [symbol, historyOf(records.get(symbol), splits.get(symbol))]));
     },

@@ -1,17 +1,23 @@
 import { Op } from 'sequelize';
-import { sydneyDate } from '#core/calendar/dates';
+import { addDays, sydneyDate } from '#core/calendar/dates';
 import { forecastIncome, incomeByYear } from '#core/incomeSummary';
 import { listOf, slicePage, symbol as givenSymbol, wholeListQuery } from '#platform/http';
 import { year as givenYear } from '#products/reports';
 import { listPayments } from './listPayments.js';
 import { paymentSchema, summarySchema } from './schemas.js';
 
-async function holdingsWithHistory({ db, instruments, dividends }, account) {
+// A forecast repeats the last year's payments, and spaces them by the ones before.
+const FORECAST_READS_DAYS = 730;
+
+async function holdingsWithHistory({ db, instruments, dividends }, account, today) {
   if (account.type === 'paper') return [];
   const where = { account_id: account.id, qty: { [Op.gt]: 0 } };
   const positions = await db.models.Position.findAll({ where, order: ['symbol'], raw: true });
   const held = positions.filter(({ symbol }) => ['share', 'etf'].includes(instruments.get(symbol).class));
-  const histories = await dividends.history(held.map(({ symbol }) => symbol));
+  const histories = await dividends.history(
+    held.map(({ symbol }) => symbol),
+    addDays(today, -FORECAST_READS_DAYS),
+  );
   return held.map(({ symbol, qty }) => ({
     ...{ symbol, qty, currency: instruments.get(symbol).currency },
     history: histories.get(symbol),
@@ -42,7 +48,7 @@ function setup(ctx) {
       const today = sydneyDate(ctx.clock.now());
       return {
         years: incomeByYear(await listPayments(ctx, account), today),
-        forecast: forecastIncome(await holdingsWithHistory(ctx, account), today, ctx.prices.fxRate()),
+        forecast: forecastIncome(await holdingsWithHistory(ctx, account, today), today, ctx.prices.fxRate()),
       };
     },
   );
