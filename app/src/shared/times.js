@@ -11,14 +11,16 @@ export const formatWeekdayClock = instant => onDevice(instant).toFormat('ccc HH:
 // A date is Sydney's, as in the reports, so a trade is in one financial year wherever it is read.
 export const formatDay = instant => onDevice(instant).setZone(SYDNEY).toFormat('d LLL yyyy');
 
-function zoneMark(instant) {
-  const local = onDevice(instant);
-  const sydney = local.setZone(SYDNEY);
+function zoneMark(local, sydney = local.setZone(SYDNEY)) {
   if (!local.isValid || local.offset === sydney.offset) return '';
   return sydney.isInDST ? ' AEDT' : ' AEST';
 }
 
-const momentFormatter = pattern => instant => onDevice(instant).setZone(SYDNEY).toFormat(pattern) + zoneMark(instant);
+const momentFormatter = pattern => instant => {
+  const local = onDevice(instant);
+  const sydney = local.setZone(SYDNEY);
+  return sydney.toFormat(pattern) + zoneMark(local, sydney);
+};
 
 export const formatMoment = momentFormatter('d LLL, HH:mm');
 export const formatFullMoment = momentFormatter('d LLL yyyy, HH:mm');
@@ -30,6 +32,6 @@ const SUMMER_AND_WINTER = ['2027-01-01', '2027-07-01'];
 /** A table's column of full moments, wide enough to keep each on one line. */
 export const momentColumn = (key, field = key) => ({
   key,
-  width: SUMMER_AND_WINTER.some(zoneMark) ? 176 : 136,
+  width: SUMMER_AND_WINTER.some(day => zoneMark(onDevice(day))) ? 176 : 136,
   render: row => formatFullMoment(row[field]),
 });

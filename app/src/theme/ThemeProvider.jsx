@@ -32,6 +32,19 @@ export function makeStyles(build) {
   };
 }
 
+/**
+ * Turns `(...values) => style` into a function that builds each style once, for the parts that fill every screen. A
+ * browser gets a class for it, where an inline style is worked out and parsed for each element.
+ */
+export function styleFor(build) {
+  const built = new Map();
+  return (...values) => {
+    const key = values.join();
+    if (!built.has(key)) built.set(key, StyleSheet.create({ style: build(...values) }).style);
+    return built.get(key);
+  };
+}
+
 export const useIsDesktop = () => useWindowDimensions().width >= DESKTOP_WIDTH;
 
 /** True where the phone's text size is set so high that crowded rows need a roomier layout. */

@@ -1,2 +1,2 @@
 export { contentWidths, fonts, radius, sizes, space, typeScale } from './metrics';
-export { Greyed, makeStyles, ThemeProvider, useHasLargeText, useIsDesktop, useTheme } from './ThemeProvider';
+export { Greyed, makeStyles, styleFor, ThemeProvider, useHasLargeText, useIsDesktop, useTheme } from './ThemeProvider';

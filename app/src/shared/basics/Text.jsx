@@ -1,8 +1,14 @@
 import { createContext, useContext } from 'react';
 import { Text as NativeText, StyleSheet } from 'react-native';
-import { fonts, typeScale, useTheme } from '../../theme';
+import { fonts, styleFor, typeScale, useTheme } from '../../theme';
 
 const InsideText = createContext(false);
+
+const lookOf = styleFor((color, fontFamily, textAlign) => ({
+  ...(color && { color }),
+  ...(fontFamily && { fontFamily }),
+  ...(textAlign && { textAlign }),
+}));
 
 /** `tone` names a theme colour. Text inside other text inherits whatever it does not set. */
 export function Text({ variant, weight, tone, align, numeric, heading, grow, style, children, ...rest }) {
@@ -14,9 +20,7 @@ export function Text({ variant, weight, tone, align, numeric, heading, grow, sty
       {...(heading && { role: 'heading', 'aria-level': heading === true ? 2 : heading })}
       style={[
         (variant || !isNested) && styles[variant ?? 'body'],
-        (tone || !isNested) && { color: colors[tone ?? 'text'] },
-        weight && { fontFamily: fonts[weight] },
-        align && { textAlign: align },
+        lookOf(colors[tone ?? (isNested ? undefined : 'text')], fonts[weight], align),
         numeric && styles.numeric,
         grow && styles.grow,
         style,

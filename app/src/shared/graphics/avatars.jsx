@@ -1,12 +1,21 @@
 import { View } from 'react-native';
-import { useTheme } from '../../theme';
+import { styleFor, useTheme } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 
+const disc = styleFor((size, backgroundColor) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  alignItems: 'center',
+  justifyContent: 'center',
+  backgroundColor,
+}));
+const lettering = styleFor(size => ({ fontSize: size * 0.36, lineHeight: size / 2 }));
+
 export function Circle({ size, color, children }) {
-  const shape = { width: size, height: size, borderRadius: size / 2, alignItems: 'center', justifyContent: 'center' };
   return (
-    <View aria-hidden style={[shape, { backgroundColor: color }]}>
+    <View aria-hidden style={disc(size, color)}>
       {children}
     </View>
   );
@@ -14,12 +23,7 @@ export function Circle({ size, color, children }) {
 
 export function Letters({ size, tone, children }) {
   return (
-    <Text
-      weight="semibold"
-      tone={tone}
-      allowFontScaling={false}
-      style={{ fontSize: size * 0.36, lineHeight: size / 2 }}
-    >
+    <Text weight="semibold" tone={tone} allowFontScaling={false} style={lettering(size)}>
       {children}
     </Text>
   );

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { makeStyles, sizes, space } from '../../theme';
+import { makeStyles, sizes, space, styleFor } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Text } from '../basics/Text';
 import { Tappable } from '../buttons/Tappable';
@@ -9,12 +9,13 @@ import { EndlessList, keyOfItem } from './EndlessList';
 
 const SORT_ICONS = { ascending: 'arrow-up', descending: 'arrow-down', none: 'unfold-more-horizontal' };
 
-const cellStyle = ({ width, flex = 1, align }) => ({
+const sized = styleFor((width, flex, align) => ({
   ...(width ? { width } : { flex, minWidth: 0 }),
   flexDirection: 'row',
   alignItems: 'center',
   justifyContent: align === 'right' ? 'flex-end' : 'flex-start',
-});
+}));
+const cellStyle = ({ width, flex = 1, align }) => sized(width, flex, align);
 
 function HeaderCell({ column, sort, onSort }) {
   const { t } = useTranslation('kit');
