@@ -1,4 +1,4 @@
-export { useApiQuery, usePagedQuery } from './useApiQuery';
+export { pagedQuery, useApiQuery, usePagedQuery } from './useApiQuery';
 export { useFeedStatus, useIsDelayed, useIsOffline } from './useConnection';
 export { useIsOnScreen } from './useIsOnScreen';
 export { useLeaveGuard } from './useLeaveGuard';

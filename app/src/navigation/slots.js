@@ -9,6 +9,7 @@ export const SLOTS = [
   'home.shortcuts',
   'markets.tabs', // search, filter, onSearchAll
   'instrument.actions', // instrument
+  'instrument.ahead', // symbol. These draw nothing, and ask for what the screen will need.
   'instrument.chart', // instrument, height
   'instrument.sections', // instrument, account, compact
   'chart.levels', // instrument, onPrices; the frame comes from useChartFrame

@@ -12,7 +12,7 @@ import { ChartToolbar } from './ChartToolbar';
 import { DrawingBar } from './DrawingBar';
 import { DrawingSheet } from './DrawingSheet';
 import { IndicatorSheet } from './IndicatorSheet';
-import { useCandles } from './queries';
+import { useCandles, useChartInterval } from './queries';
 import { useDrawingEditor } from './useDrawingEditor';
 import { useLayout } from './useLayout';
 import { useLiveCandles } from './useLiveCandles';
@@ -59,7 +59,7 @@ function Trouble({ history, saved }) {
 }
 
 export function ChartPanel({ instrument, height, isFullScreen }) {
-  const [interval, setInterval] = usePreference('chartInterval', '1D');
+  const [interval, setInterval] = useChartInterval();
   const [style, setStyle] = usePreference('chartStyle', 'candles');
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [sheet, setSheet] = useState(null);

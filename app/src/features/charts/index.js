@@ -1,5 +1,6 @@
 import { screen } from '../../navigation';
 import { PriceChart } from './PriceChart';
+import { CandlesAhead } from './queries';
 import { strings } from './strings';
 
 export { useFrame as useChartFrame } from './canvas/frameContext';
@@ -14,5 +15,8 @@ export default {
       options: { gestureEnabled: false },
     }),
   ],
-  slots: { 'instrument.chart': [{ key: 'price', component: PriceChart }] },
+  slots: {
+    'instrument.ahead': [{ key: 'candles', component: CandlesAhead }],
+    'instrument.chart': [{ key: 'price', component: PriceChart }],
+  },
 };

@@ -1,4 +1,5 @@
-import { useIsOnScreen, usePagedQuery } from '../../hooks';
+import { useInfiniteQuery, usePrefetchInfiniteQuery } from '@tanstack/react-query';
+import { pagedQuery, useIsOnScreen, usePreference } from '../../hooks';
 import { api } from '../../services/api';
 import { candlesEndpoint } from '../instrument';
 
@@ -23,15 +24,29 @@ const toPlotted = ({ ts, open, high, low, close, volume }) => ({
 
 const oldestFirst = ({ pages }) => [...pages].reverse().flatMap(page => page.items.map(toPlotted));
 
-/** History as one array, oldest first. Each further page is older. */
-export const useCandles = (symbol, interval) =>
-  usePagedQuery({
+export const useChartInterval = () => usePreference('chartInterval', '1D');
+
+const candlesQuery = (symbol, interval) =>
+  pagedQuery({
     queryKey: ['candles', symbol, interval],
     path: candlesEndpoint(symbol),
     params: { interval, limit: PAGE_SIZE },
     select: oldestFirst,
     structuralSharing: false,
     gcTime: KEPT_MS,
+  });
+
+/** History as one array, oldest first. Each further page is older. */
+export const useCandles = (symbol, interval) =>
+  useInfiniteQuery({
+    ...candlesQuery(symbol, interval),
     // A hidden chart hears no ticks, so it fetches what it missed when it is shown again.
     enabled: useIsOnScreen(),
   });
+
+/** Asks for the candles that a chart will show, while its instrument is still on the way. */
+export function CandlesAhead({ symbol }) {
+  const [interval] = useChartInterval();
+  usePrefetchInfiniteQuery(candlesQuery(symbol, interval));
+  return null;
+}

@@ -23,11 +23,12 @@ import {
 } from '../../shared';
 import { useHasLargeText, useTheme } from '../../theme';
 import { isPaper, MaskButton, useMask, useMoney } from '../accounts';
+import { useToday } from '../instrument';
 import { AccountChoices } from './Choices';
 import { Forecast } from './Forecast';
 import { MonthChart } from './MonthChart';
 import { PaymentList } from './PaymentList';
-import { useIncomeSummary, usePayments } from './queries';
+import { useChoices, useIncomeSummary, usePayments } from './queries';
 import { Totals } from './Totals';
 
 function YearSummary({ totals }) {
@@ -157,11 +158,13 @@ function IncomeByYear({ account, summary: { years, forecast } }) {
 }
 
 export function Income({ account }) {
+  const summary = useIncomeSummary(account);
+  // What the summary's parts will show is asked for along with it.
+  usePayments(account, { year: yearOfDate(useToday()) });
+  useChoices(account, { enabled: !isPaper(account) });
   return (
     <ScrollBody onRefresh={() => refreshAccount(account.id)}>
-      <QueryView query={useIncomeSummary(account)}>
-        {summary => <IncomeByYear account={account} summary={summary} />}
-      </QueryView>
+      <QueryView query={summary}>{figures => <IncomeByYear account={account} summary={figures} />}</QueryView>
     </ScrollBody>
   );
 }

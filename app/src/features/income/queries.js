@@ -14,7 +14,7 @@ export const usePaymentHistory = symbol =>
     meta: usePolling(HOUR_MS),
   });
 
-export const useChoices = account => useAccountPart(account.id, 'reinvestment');
+export const useChoices = (account, options) => useAccountPart(account.id, 'reinvestment', options);
 
 /** Saves a holding's `choice`, or without a `symbol` the account's. One that spends income is approved in `words`. */
 export function useChooseIncome(account, symbol) {

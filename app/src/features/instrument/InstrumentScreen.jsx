@@ -6,7 +6,7 @@ import { sizes, space, useIsDesktop } from '../../theme';
 import { useCurrentAccount } from '../accounts';
 import { KeyStats } from './KeyStats';
 import { MyPosition } from './MyPosition';
-import { useInstrument } from './queries';
+import { KeyStatsAhead, useInstrument } from './queries';
 import { LastPrice, QuoteStat } from './QuoteFigures';
 import { HaltBanner, StatusBadges } from './StatusBadges';
 import { SymbolButton } from './SymbolButton';
@@ -109,6 +109,8 @@ export function InstrumentScreen({ route, navigation }) {
       }
       footer={instrument && !isDesktop && <TradeButtons instrument={instrument} />}
     >
+      <Slot name="instrument.ahead" symbol={route.params.symbol} />
+      {isDesktop && <KeyStatsAhead symbol={route.params.symbol} />}
       <QueryView query={query} quiet>
         {() => (
           <Detail key={instrument.symbol} instrument={instrument}>

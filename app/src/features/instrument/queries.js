@@ -1,7 +1,7 @@
 import { createCalendar } from '@brolga/core/calendar/calendar';
 import { sydneyDate } from '@brolga/core/calendar/dates';
 import { ratesAt } from '@brolga/core/fees/rates';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, usePrefetchQuery, useQuery } from '@tanstack/react-query';
 import { useApiQuery, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
 import { api, guestApi } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
@@ -25,11 +25,18 @@ export function rememberInstrument(listed) {
   queryClient.setQueryData(['instruments', listed.symbol], known => (known ? undefined : listed), { updatedAt: 0 });
 }
 
-export const useKeyStats = symbol =>
-  useApiQuery(['instruments', symbol, 'stats'], `${endpointOf(symbol)}/stats`, {
-    staleTime: FIVE_MINUTES_MS,
-    meta: usePolling(FIVE_MINUTES_MS),
-  });
+const keyStatsQuery = symbol => ({
+  queryKey: ['instruments', symbol, 'stats'],
+  queryFn: () => api.get(`${endpointOf(symbol)}/stats`),
+  staleTime: FIVE_MINUTES_MS,
+});
+
+export const useKeyStats = symbol => useQuery({ ...keyStatsQuery(symbol), meta: usePolling(FIVE_MINUTES_MS) });
+
+export function KeyStatsAhead({ symbol }) {
+  usePrefetchQuery(keyStatsQuery(symbol));
+  return null;
+}
 
 /** The last 30 daily closes, for a sparkline. */
 export const useTrend = symbol =>

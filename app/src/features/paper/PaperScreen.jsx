@@ -22,7 +22,7 @@ import {
 } from '../../shared';
 import { isPaper, PaperBanner, useCurrentAccount, usePositions } from '../accounts';
 import { InstrumentPicker, useOpenTicket } from '../instrument';
-import { RecentOrders } from '../orders';
+import { RecentOrders, useOrders } from '../orders';
 import { PositionList } from '../portfolio';
 import { PaperBalance } from './PaperBalance';
 import { useEnterPaper, useResetPaper } from './queries';
@@ -68,8 +68,11 @@ function Actions({ account }) {
 
 function PaperAccount({ account }) {
   const { t } = useTranslation('paper');
+  const positions = usePositions(account.id);
+  // Otherwise they would be asked for only once the positions had come.
+  useOrders(account.id, 'open');
   return (
-    <QueryView query={usePositions(account.id)}>
+    <QueryView query={positions}>
       {({ items }) => (
         <>
           <PaperBalance account={account} />

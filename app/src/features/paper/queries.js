@@ -11,7 +11,12 @@ export function useEnterPaper() {
     async onSuccess(paper) {
       // Were it missing from the list, the choice would fall back to a real account.
       await queryClient.cancelQueries({ queryKey: ['accounts'], exact: true });
-      await queryClient.invalidateQueries({ queryKey: ['accounts'], exact: true }, { throwOnError: true });
+      queryClient.setQueryData(
+        ['accounts'],
+        list => list && { ...list, items: [...list.items.filter(({ id }) => id !== paper.id), paper] },
+      );
+      if (!queryClient.getQueryData(['accounts']))
+        await queryClient.invalidateQueries({ queryKey: ['accounts'], exact: true }, { throwOnError: true });
       select(paper.id);
     },
   });

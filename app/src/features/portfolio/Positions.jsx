@@ -1,9 +1,22 @@
 import { formatDecimal } from '@brolga/core/format';
 import { positionInAud } from '@brolga/core/valuation';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreference } from '../../hooks';
 import { openPath, pathTo, Slot } from '../../navigation';
-import { AdviceNotice, AllocationBar, EmptyState, QueryView, ScrollBody, Section, Stack, Text } from '../../shared';
+import {
+  AdviceNotice,
+  AfterPaint,
+  AllocationBar,
+  EmptyState,
+  ListSkeleton,
+  QueryView,
+  SCREENFUL,
+  ScrollBody,
+  Section,
+  Stack,
+  Text,
+} from '../../shared';
 import { space } from '../../theme';
 import { usePositions } from '../accounts';
 import { groupsOf } from './groups';
@@ -30,6 +43,16 @@ function Allocation({ groups }) {
   );
 }
 
+/** Whatever lies below a screenful of rows is drawn a frame after them. */
+function Below({ rows, children }) {
+  const [isOutOfSight] = useState(rows >= SCREENFUL);
+  return isOutOfSight ? (
+    <AfterPaint fallback={<ListSkeleton rows={2} padded={false} />}>{children}</AfterPaint>
+  ) : (
+    children
+  );
+}
+
 // Weights and the order come from the server's last answer, so that they agree and rows do not jump with each tick.
 function Groups({ account, items, fxRate }) {
   const { t } = useTranslation('portfolio');
@@ -48,21 +71,18 @@ function Groups({ account, items, fxRate }) {
         isInAud={isInAud}
         onInAud={setPrefersAud}
       />
-      {groups.map(group => (
-        <Section
-          key={group.key}
-          title={t(`groups.${group.key}`)}
-          trailing={<GroupValue account={account} group={group} />}
-          gap={0}
-        >
-          <PositionList
-            label={t(`groups.${group.key}`)}
-            positions={group.members}
-            audRate={isInAud ? fxRate : null}
-            sort={sort}
-            onSort={setSort}
-          />
-        </Section>
+      {groups.map((group, at) => (
+        <Below key={group.key} rows={groups.slice(0, at).flatMap(({ members }) => members).length}>
+          <Section title={t(`groups.${group.key}`)} trailing={<GroupValue account={account} group={group} />} gap={0}>
+            <PositionList
+              label={t(`groups.${group.key}`)}
+              positions={group.members}
+              audRate={isInAud ? fxRate : null}
+              sort={sort}
+              onSort={setSort}
+            />
+          </Section>
+        </Below>
       ))}
       {isInAud && (
         <Text variant="caption" tone="muted">
@@ -93,7 +113,9 @@ export function Positions({ account }) {
             ) : (
               <Groups account={account} items={items} fxRate={totals.fx_rate} />
             )}
-            <Slot name="portfolio.sections" account={account} positions={items} />
+            <Below rows={items.length}>
+              <Slot name="portfolio.sections" account={account} positions={items} />
+            </Below>
             <AdviceNotice />
           </>
         )}

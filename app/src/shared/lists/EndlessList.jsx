@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { Greyed } from '../../theme';
 import { usePullToRefresh } from '../frames/Screen';
 import { useKit } from '../kitContext';
+import { useHasPainted } from '../states/AfterPaint';
 import { ErrorState } from '../states/messages';
 import { itemsOf, QueryView } from '../states/QueryView';
 import { ListSkeleton } from '../states/Skeleton';
@@ -14,6 +15,14 @@ export const keyOfItem = item => String(item.id ?? item.symbol);
 const STAY_AT_TOP = { disabled: true };
 // The phones' own default. A browser's is twice this, which more than doubles the rows that an opening screen draws.
 const DRAW_DISTANCE = 250;
+// The first rows are otherwise drawn two at a time, and the page is laid out after each pair.
+const FIRST_ROWS = { initialDrawBatchSize: 8 };
+
+/** Draws the rows in view, and those beyond them a frame later. */
+function Recycler({ drawDistance = DRAW_DISTANCE, ...list }) {
+  const hasPainted = useHasPainted(list.data.length > 0);
+  return <FlashList overrideProps={FIRST_ROWS} drawDistance={hasPainted ? drawDistance : 0} {...list} />;
+}
 
 /**
  * A recycling list over a query, infinite or not, with every state of QueryView. It fetches the next page near its
@@ -35,14 +44,13 @@ export function EndlessList({ query, items, renderItem, keyOf = keyOfItem, heade
 
   return (
     <RowCount value={rows.length}>
-      <FlashList
+      <Recycler
         CellRendererComponent={ListCell}
         data={rows}
         keyExtractor={keyOf}
         renderItem={({ item, index }) => (
           <Greyed when={isOffline || Boolean(query.isRefetchError)}>{renderItem(item, index)}</Greyed>
         )}
-        drawDistance={DRAW_DISTANCE}
         onEndReached={fetchMore}
         onEndReachedThreshold={1}
         maintainVisibleContentPosition={STAY_AT_TOP}

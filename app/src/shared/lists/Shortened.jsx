@@ -1,9 +1,10 @@
-import { useDeferredValue, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextLink } from '../buttons/Button';
+import { useHasPainted } from '../states/AfterPaint';
 
 const MORE_AT_A_TIME = 50;
-const SCREENFUL = 10;
+export const SCREENFUL = 10;
 // The link keeps its full target without spacing the list out.
 const LINK = { marginVertical: -6 };
 
@@ -14,8 +15,9 @@ export function Shortened({ items, first, children }) {
   const rows = items.length > wanted + 1 ? items.slice(0, wanted) : items;
   const left = items.length - rows.length;
   // The rows in view come first, and do not wait for those below them.
-  const isOpening = useDeferredValue(false, rows.length > SCREENFUL);
-  if (isOpening) return <>{children(rows.slice(0, SCREENFUL))}</>;
+  const [isLong] = useState(rows.length > SCREENFUL);
+  const hasPainted = useHasPainted(isLong);
+  if (isLong && !hasPainted) return <>{children(rows.slice(0, SCREENFUL))}</>;
   return (
     <>
       {children(rows)}

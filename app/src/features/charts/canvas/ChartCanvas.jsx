@@ -3,7 +3,7 @@ import { memo, useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Slot } from '../../../navigation';
-import { IconButton } from '../../../shared';
+import { AfterPaint, IconButton } from '../../../shared';
 import { makeStyles } from '../../../theme';
 import { createControls } from './createControls';
 import { anchorAt, project } from './drawingGeometry';
@@ -103,9 +103,11 @@ export function ChartCanvas({ candles, specs, interval, instrument, style, edito
           paneHeight={panes[1]?.height}
           width={plotWidth}
         />
-        <Surface controls={controls} leavesScrolling={leavesScrolling} label={label} />
-        {/* The account's lines would be in the way of a drawing. */}
-        {!editor.isOpen && <Levels instrument={instrument} onPrices={setLevels} />}
+        <AfterPaint>
+          <Surface controls={controls} leavesScrolling={leavesScrolling} label={label} />
+          {/* The account's lines would be in the way of a drawing. */}
+          {!editor.isOpen && <Levels instrument={instrument} onPrices={setLevels} />}
+        </AfterPaint>
         {viewport.back > 1 && (
           <LatestButton onPress={camera.showLatest} left={plotWidth - 52} top={price.height - 52} />
         )}

@@ -1,6 +1,7 @@
+import { useIsFetching } from '@tanstack/react-query';
 import { Children } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Columns, QueryView, Section, Stack } from '../../../shared';
+import { AfterPaint, Columns, ListSkeleton, QueryView, Section, Stack } from '../../../shared';
 import { space } from '../../../theme';
 import { useFund } from '../queries';
 import { SourceNotes } from '../SourceNotes';
@@ -51,13 +52,29 @@ function Details({ fund, account }) {
   );
 }
 
+/** The chart and figures above come first. */
+function AfterTheRest({ symbol, children }) {
+  const predicate = ({ queryKey, state }) => queryKey.includes(symbol) && state.data === undefined;
+  return (
+    <AfterPaint
+      isReady={useIsFetching({ predicate }) === 0}
+      fallback={<ListSkeleton rows={3} avatar={false} padded={false} />}
+    >
+      {children}
+    </AfterPaint>
+  );
+}
+
 /** The research that follows a fund's card. The card shows it loading, or failing to. */
 export function FundDetails({ instrument, account }) {
   const query = useFund(instrument.symbol);
   if (!query.data) return null;
   return (
-    <QueryView query={query} quiet>
-      {fund => <Details fund={withStandIn(withUsDomicile(fund))} account={account} />}
-    </QueryView>
+    <AfterTheRest symbol={instrument.symbol}>
+      {' '}
+      <QueryView query={query} quiet>
+        {fund => <Details fund={withStandIn(withUsDomicile(fund))} account={account} />}
+      </QueryView>
+    </AfterTheRest>
   );
 }
