@@ -74,9 +74,8 @@ function slicesOf(commands) {
 }
 
 /**
- * The same for one large unit, so that PostgreSQL reads and writes other slices while this thread decides one. Slices share
- * no rows, so their statements may run in any order. A refusal comes too late to be undone in memory, so it is thrown, and
- * rolls the transaction back.
+ * The same for one large unit, so that PostgreSQL reads and writes other slices while this thread decides one. A refusal
+ * comes too late to be undone in memory, so it is thrown, and rolls the transaction back.
  */
 export async function decideInSlices({ db, clock, hooks }, [{ commands }]) {
   const results = [];
