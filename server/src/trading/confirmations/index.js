@@ -2,7 +2,7 @@ import { MINUTE_MS } from '#core/calendar/dates';
 import { dec } from '#core/money';
 import { orderPages } from '#platform/db';
 import { createWorkerPool } from '#platform/runtime';
-import { issueDue } from './issueConfirmations.js';
+import { createIssuer } from './issueConfirmations.js';
 import { models } from './models.js';
 import { addConfirmationRoutes, confirmationsOf } from './routes.js';
 import { forgetApprover, queuePartlyFilled } from './sql.js';
@@ -22,7 +22,7 @@ function setup(ctx) {
     everyMs: 5 * MINUTE_MS,
     run: now => queuePartlyFilled(db, quietSince(now)),
   });
-  jobs.add({ name: 'issue_confirmations', everyMs: 1000, run: now => issueDue(ctx, now, wordsmith) });
+  jobs.add({ name: 'issue_confirmations', everyMs: 1000, run: createIssuer(ctx, wordsmith) });
 
   ctx.hooks.on({
     onOrderEnded(book, order) {

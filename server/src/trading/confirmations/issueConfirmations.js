@@ -3,7 +3,7 @@ import { membersWho, roleOf } from '#core/members';
 import { instrumentLabel } from '#core/orders/progress';
 import { pathTo } from '#core/paths';
 import { entityNames } from '#identity/disclosures';
-import { claimDue, emailsOf } from './sql.js';
+import { emailsOf, readDue, takeDue } from './sql.js';
 import { wordMails } from './wordMails.js';
 
 const BATCH = 50;
@@ -32,43 +32,58 @@ const readersOf = ({ account, approved_by: approverId }) =>
 const isConfirmed = ({ confirmed, fills, ended_at }) =>
   isDeepStrictEqual(confirmed?.fills, fills) && confirmed.is_open === !ended_at;
 
-/** The embedded database has one connection, and every order would wait while this transaction held it for the worker. */
-const word = (db, worker, confirmations) =>
-  db.embedded || confirmations.length < WORTH_A_THREAD
-    ? wordMails(confirmations)
-    : worker.run(WORDING, 'wordMails', [confirmations]);
+const word = (worker, confirmations) =>
+  confirmations.length < WORTH_A_THREAD ? wordMails(confirmations) : worker.run(WORDING, 'wordMails', [confirmations]);
 
-/** Issues and mails a batch of confirmations, and gives the number of orders it looked at. */
-export async function issueDue(ctx, now, worker) {
+async function issueBatch(ctx, now, worker) {
   const { db } = ctx;
-  if (!(await db.models.ConfirmationDue.findOne({ raw: true }))) return 0;
-  const count = await db.transaction(async () => {
-    await db.lock('confirmations');
-    const claimed = await claimDue(db, BATCH);
-    const orders = claimed.filter(order => !isConfirmed(order));
-    const holders = await ctx.onboarding.holderNames(orders.map(order => order.account));
-    const nameOf = await ctx.access.namesOf(orders.map(order => order.account.entity_name && order.approved_by));
-    const emails = await emailsOf(db, orders.flatMap(readersOf));
-    const rows = orders.map(order => ({
-      order_id: order.id,
-      version: (order.version ?? 0) + 1,
-      issued_at: now,
-      covered: order.covered,
-      trade: { ...tradeOf(ctx, order), ...(order.account.entity_name && { approver: nameOf(order.approved_by) }) },
-    }));
-    const toWord = orders.map(({ id, account }, index) => ({
-      row: rows[index],
-      account,
-      holder: holders.get(account.id),
-      address: ctx.settings.BROLGA_PUBLIC_URL + pathTo.order(id),
-    }));
-    const mails = (await word(db, worker, toWord)).flatMap((mail, index) =>
-      readersOf(orders[index]).map(userId => ({ to: emails.get(userId), ...mail })),
+  const due = await readDue(db, BATCH);
+  const orders = [...new Map(due.map(order => [order.id, order])).values()].filter(
+    order => order.id && !isConfirmed(order),
+  );
+  const holders = await ctx.onboarding.holderNames(orders.map(order => order.account));
+  const nameOf = await ctx.access.namesOf(orders.map(order => order.account.entity_name && order.approved_by));
+  const emails = await emailsOf(db, orders.flatMap(readersOf));
+  const rows = orders.map(order => ({
+    order_id: order.id,
+    version: (order.version ?? 0) + 1,
+    issued_at: now,
+    covered: order.covered,
+    trade: { ...tradeOf(ctx, order), ...(order.account.entity_name && { approver: nameOf(order.approved_by) }) },
+  }));
+  const toWord = orders.map(({ id, account }, index) => ({
+    row: rows[index],
+    account,
+    holder: holders.get(account.id),
+    address: ctx.settings.BROLGA_PUBLIC_URL + pathTo.order(id),
+  }));
+  const mails = (await word(worker, toWord)).flatMap((mail, index) =>
+    readersOf(orders[index]).map(userId => ({ to: emails.get(userId), ...mail })),
+  );
+  await db.transaction(async () => {
+    await takeDue(
+      db,
+      due.map(note => note.due_id),
     );
     await db.insertRows('confirmations', rows);
     await ctx.mail.sendAll(mails.filter(mail => mail.to));
-    return claimed.length;
   });
-  if (count === BATCH) await ctx.jobs.giveWay();
-  return count;
+  return due.length;
+}
+
+/** Gives the function that issues and mails a batch of confirmations, and gives the number of notes that it dealt with. */
+export function createIssuer(ctx, worker) {
+  const { db } = ctx;
+  let lastTurn = Promise.resolve();
+
+  // The embedded database has one process, and every order would wait while a transaction held its connection for the worker.
+  const inTurn = work =>
+    db.embedded ? (lastTurn = lastTurn.then(work, work)) : db.transaction(() => db.lock('confirmations').then(work));
+
+  return async now => {
+    if (!(await db.models.ConfirmationDue.findOne({ raw: true }))) return 0;
+    const count = await inTurn(() => issueBatch(ctx, now, worker));
+    if (count === BATCH) await ctx.jobs.giveWay();
+    return count;
+  };
 }

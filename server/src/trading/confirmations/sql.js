@@ -7,15 +7,17 @@ const FILLS = `
   FROM fills WHERE order_id = orders.id AND qty > 0`;
 
 // One statement, so that an order's totals and its fills are of the same moment.
-const CLAIM_DUE = `
-  WITH claimed AS (
-    DELETE FROM confirmations_due WHERE id = ANY (ARRAY(SELECT id FROM confirmations_due ORDER BY id LIMIT $1)) RETURNING order_id)
-  SELECT orders.id, seq, account_id, symbol, side, ended_at, filled_qty, avg_price, cost, spread, brokerage, fees, fx_fee,
+const DUE = `
+  SELECT due.id AS due_id, orders.id, seq, account_id, symbol, side, ended_at, filled_qty, avg_price, cost, spread, brokerage, fees, fx_fee,
     total, pay_total, covered, pay_currency, traded.fills, latest.version, latest.trade AS confirmed,
     approved_by, (SELECT to_jsonb(accounts) FROM accounts WHERE id = account_id) AS account
-  FROM orders CROSS JOIN LATERAL (${FILLS}) traded LEFT JOIN LATERAL (${LATEST}) latest ON true
-  WHERE orders.id = ANY (ARRAY(SELECT order_id FROM claimed)) ORDER BY seq`;
-export const claimDue = (db, limit) => db.prepared(CLAIM_DUE, [limit]);
+  FROM (SELECT * FROM confirmations_due ORDER BY id LIMIT $1) due
+  LEFT JOIN LATERAL (SELECT * FROM orders WHERE id = due.order_id OFFSET 0) orders ON true
+  CROSS JOIN LATERAL (${FILLS}) traded LEFT JOIN LATERAL (${LATEST}) latest ON true ORDER BY seq`;
+/** A row for each note that a confirmation is due, with its order as it now stands. */
+export const readDue = (db, limit) => db.prepared(DUE, [limit]);
+
+export const takeDue = (db, ids) => db.prepared('DELETE FROM confirmations_due WHERE id = ANY($1::bigint[])', [ids]);
 
 const QUEUE_PARTLY_FILLED = `
   INSERT INTO confirmations_due (order_id)
