@@ -10,9 +10,12 @@ export { relevance } from './searchInstruments.js';
 export {
   createTickerIndex,
   createWordIndex,
+  findWord,
   matchingAll,
+  positionsOf,
   queryWords,
-  scoreWord,
+  scoreQuery,
+  scoresOf,
   TICKER_AND_NAME,
   wordsOf,
 } from './textIndex.js';

@@ -1,12 +1,5 @@
 import { SEARCH_CLASSES } from '#core/instruments/symbols';
-import {
-  createTickerIndex,
-  createWordIndex,
-  matchingAll,
-  queryWords,
-  scoreWord,
-  TICKER_AND_NAME,
-} from './textIndex.js';
+import { createTickerIndex, createWordIndex, scoreQuery, TICKER_AND_NAME } from './textIndex.js';
 import { classWordsOf } from './vocabulary.js';
 
 const WELL_KNOWN_BONUS = 5;
@@ -35,8 +28,7 @@ export function createInstrumentSearch(registry) {
     if (!query) return listed;
     index.words ??= createWordIndex(listed, TICKER_AND_NAME, classWordsOf);
     index.raiseTickers ??= createTickerIndex(listed);
-    const byWord = queryWords(query).map(word => scoreWord(word, [index.words])[0]);
-    const scores = index.raiseTickers(query, matchingAll(byWord, listed.length));
+    const scores = index.raiseTickers(query, scoreQuery(query, index.words));
     return listed
       .flatMap((instrument, at) => (scores[at] ? [{ instrument, rank: relevance(instrument, scores[at]) }] : []))
       .sort((a, b) => b.rank - a.rank)

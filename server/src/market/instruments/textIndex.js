@@ -62,67 +62,84 @@ export function createWordIndex(things, fields, labelsOf = () => ({})) {
     for (const [word, weight] of weights) append(postings, word, position, weight);
     for (const [label, weight] of Object.entries(labelsOf(thing))) append(labels, label, position, weight);
   });
-  return { size: things.length, terms: SearchableMap.from(postings), labels };
+  return { size: things.length, postings, terms: SearchableMap.from(postings), labels };
 }
 
 const swapsOf = word =>
   Array.from(word.slice(1), (letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
 
-const listsOf = (terms, words, worth, bonus = 0) =>
-  words.filter(word => terms.has(word)).map(word => ({ list: terms.get(word), worth, bonus }));
-
-function asTyped({ terms, labels }, word) {
-  const forms = formsOf(word);
-  const longer = [...terms.atPrefix(word)].filter(([term]) => !forms.includes(term));
-  return [
-    ...listsOf(terms, [word], WORTH.word, AS_TYPED_BONUS),
-    ...listsOf(terms, forms.slice(1), WORTH.plural, AS_TYPED_BONUS),
-    ...listsOf(labels, forms, WORTH.word, AS_TYPED_BONUS),
-    ...longer.map(([, list]) => ({ list, worth: WORTH.prefix, bonus: AS_TYPED_BONUS })),
-  ];
+function addLists(found, listsByWord, words, worth, bonus = 0) {
+  for (const word of words) if (listsByWord.has(word)) found.push({ list: listsByWord.get(word), worth, bonus });
 }
 
-function asMeant(index, word) {
-  const synonyms = synonymsOf(word).filter(other => !formsOf(word).includes(other));
-  return [index.terms, index.labels]
-    .flatMap(terms => listsOf(terms, synonyms, WORTH.synonym))
-    .concat(asTyped(index, word));
+function asMeant({ postings, terms, labels }, { word, forms, synonyms }) {
+  const found = [];
+  addLists(found, postings, [word], WORTH.word, AS_TYPED_BONUS);
+  addLists(found, postings, forms.slice(1), WORTH.plural, AS_TYPED_BONUS);
+  addLists(found, labels, forms, WORTH.word, AS_TYPED_BONUS);
+  addLists(found, postings, synonyms, WORTH.synonym);
+  addLists(found, labels, synonyms, WORTH.synonym);
+  const whole = postings.get(word);
+  for (const list of terms.atPrefix(word).values()) {
+    if (list !== whole) found.push({ list, worth: WORTH.prefix, bonus: AS_TYPED_BONUS });
+  }
+  return found;
 }
 
 /** Two neighbouring letters swapped count as one slip, and the likeliest. */
-const asCorrected = ({ terms }, word, typos) => [
-  ...listsOf(terms, swapsOf(word), WORTH.swap),
-  ...listsOf(terms, [...terms.fuzzyGet(word, typos).keys()], WORTH.typo),
-];
+function asCorrected({ postings, terms }, word, typos) {
+  const found = [];
+  addLists(found, postings, swapsOf(word), WORTH.swap);
+  addLists(found, postings, terms.fuzzyGet(word, typos).keys(), WORTH.typo);
+  return found;
+}
 
-/** For each word index, every position's score for one word. Zero is no match. `exact` allows no synonym or slip. */
-export function scoreWord(word, indexes, { exact = false } = {}) {
+/** For each word index, what one word finds there. `exact` allows no synonym or slip. */
+export function findWord(word, indexes, { exact = false } = {}) {
   const mostTypos = exact ? 0 : typosAllowed(word);
-  let found = indexes.map(index => (exact ? asTyped : asMeant)(index, word));
+  const meant = { word, forms: formsOf(word), synonyms: exact ? [] : synonymsOf(word) };
+  let found = indexes.map(index => asMeant(index, meant));
   // Only a word that matches nothing as typed is taken for a slip.
   for (let typos = 1; typos <= mostTypos && found.every(lists => lists.length === 0); typos += 1) {
     found = indexes.map(index => asCorrected(index, word, typos));
   }
-  return found.map((lists, which) => {
-    const scores = new Float32Array(indexes[which].size);
-    for (const { list, worth, bonus } of lists) {
-      for (let at = 0; at < list.length; at += 2) {
-        scores[list[at]] = Math.max(scores[list[at]], list[at + 1] * worth + bonus);
-      }
-    }
-    return scores;
-  });
+  return found;
 }
 
-/** Adds up the scores of the positions that match every word. */
-export function matchingAll(scoresByWord, size) {
-  const [first, ...others] = scoresByWord;
-  const scores = first?.slice() ?? new Float32Array(size);
-  for (const other of others) {
-    for (let at = 0; at < size; at += 1) scores[at] = scores[at] && other[at] && scores[at] + other[at];
+/** The positions that a word found. */
+export function positionsOf(found) {
+  const positions = new Set();
+  for (const { list } of found) for (let at = 0; at < list.length; at += 2) positions.add(list[at]);
+  return positions;
+}
+
+/** Every position's score for what a word found. Zero is no match. */
+export function scoresOf(found, size) {
+  const scores = new Float32Array(size);
+  for (const { list, worth, bonus } of found) {
+    for (let at = 0; at < list.length; at += 2) {
+      scores[list[at]] = Math.max(scores[list[at]], list[at + 1] * worth + bonus);
+    }
   }
   return scores;
 }
+
+/** Adds up the scores of the positions that match every word. A lone word's scores are given back as they are. */
+export function matchingAll(scoresByWord, size) {
+  if (scoresByWord.length === 0) return new Float32Array(size);
+  return scoresByWord.reduce((scores, other) => {
+    const both = new Float32Array(size);
+    for (let at = 0; at < size; at += 1) if (scores[at] > 0 && other[at] > 0) both[at] = scores[at] + other[at];
+    return both;
+  });
+}
+
+/** Every position's score in one index for the whole of a query. */
+export const scoreQuery = (query, index, options) =>
+  matchingAll(
+    queryWords(query).map(word => scoresOf(findWord(word, [index], options)[0], index.size)),
+    index.size,
+  );
 
 /** Gives a function that raises the scores of things whose ticker is, or starts with, the query. */
 export function createTickerIndex(things) {

@@ -18,36 +18,35 @@ export function createFacetIndex(funds) {
     return byValue;
   });
 
-  function describe(counts, isChosen) {
-    const options = NAMES.map((name, facet) => {
-      const shown = [];
-      for (const [value, code] of codesByValue[facet])
-        if (counts[code] || isChosen[code]) shown.push({ value, count: counts[code] });
-      return [name, shown];
+  const openings = codesByValue.flatMap(byValue =>
+    [...byValue.keys()].map(value => `{"value":${JSON.stringify(value)},"count":`),
+  );
+  // Every search writes over these, since making an array takes longer than filling it.
+  const isChosen = new Uint8Array(codeCount);
+  const counts = new Uint32Array(codeCount);
+  const kept = new Uint32Array(funds.length);
+
+  /** Marks the values that are chosen, and gives the facets that have a filter. */
+  function choose(filters) {
+    isChosen.fill(0);
+    const active = [];
+    NAMES.forEach((name, facet) => {
+      if (!filters[name]) return;
+      active.push(facet);
+      for (const value of readChoices(filters[name]))
+        if (codesByValue[facet].has(value)) isChosen[codesByValue[facet].get(value)] = 1;
     });
-    return Object.fromEntries(options);
+    return active;
   }
 
-  /**
-   * Keeps the positions that pass every filter. A value's count ignores its own facet's filter, so it is
-   * how many funds choosing that value would add.
-   */
-  return (positions, filters) => {
-    const isChosen = new Uint8Array(codeCount);
-    const active = NAMES.flatMap((name, facet) => (filters[name] ? [facet] : []));
-    for (const facet of active) {
-      const chosen = readChoices(filters[NAMES[facet]]).filter(value => codesByValue[facet].has(value));
-      for (const value of chosen) isChosen[codesByValue[facet].get(value)] = 1;
-    }
-
-    const counts = new Uint32Array(codeCount);
-    const kept = new Uint32Array(positions.length);
+  function keepAndCount(positions, active) {
+    counts.fill(0);
     let size = 0;
     for (let at = 0; at < positions.length; at += 1) {
       const first = positions[at] * WIDTH;
       let misses = 0;
       let missed = 0;
-      for (let which = 0; which < active.length; which += 1) {
+      for (let which = 0; which < active.length && misses < 2; which += 1) {
         if (isChosen[codes[first + active[which]]]) continue;
         misses += 1;
         missed = active[which];
@@ -58,6 +57,28 @@ export function createFacetIndex(funds) {
       kept[size] = positions[at];
       size += 1;
     }
-    return { positions: kept.subarray(0, size), facets: describe(counts, isChosen) };
-  };
+    return kept.subarray(0, size);
+  }
+
+  /** Making an object for each of hundreds of values, only to write it, would take as long as the search. */
+  function writeCounts() {
+    let json = '';
+    let code = 0;
+    for (let facet = 0; facet < WIDTH; facet += 1) {
+      json += `${facet === 0 ? '{' : '],'}"${NAMES[facet]}":[`;
+      let separator = '';
+      for (const end = code + codesByValue[facet].size; code < end; code += 1) {
+        if (counts[code] === 0 && isChosen[code] === 0) continue;
+        json += separator + openings[code] + counts[code] + '}';
+        separator = ',';
+      }
+    }
+    return `${json}]}`;
+  }
+
+  /**
+   * Keeps the positions that pass every filter, which hold until the next call, and gives the facets as JSON. A value's
+   * count ignores its own facet's filter, so it is how many funds choosing that value would add.
+   */
+  return (positions, filters) => ({ positions: keepAndCount(positions, choose(filters)), facetsJson: writeCounts() });
 }

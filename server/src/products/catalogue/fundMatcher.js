@@ -6,10 +6,13 @@ import {
   classWordsOf,
   createTickerIndex,
   createWordIndex,
+  findWord,
   matchingAll,
+  positionsOf,
   queryWords,
   relevance,
-  scoreWord,
+  scoreQuery,
+  scoresOf,
   TICKER_AND_NAME,
 } from '#market/instruments';
 
@@ -26,6 +29,9 @@ const COMPANY_FIELDS = [
 const OWN_MATCH_BONUS = 50;
 const POINTS_PER_PERCENT_HELD = 0.25;
 const SHORTEST_HOLDING_QUERY = 3;
+
+/** Whether each word is in either the fund's own text or the company's name. */
+const haveAll = (words, position, which) => words.every(word => word.scores[position] > 0 || word.companies.has(which));
 
 function gatherCompanies(holdingsByFund) {
   const companies = new Map();
@@ -52,46 +58,50 @@ export function createFundMatcher(funds, holdingsByFund) {
   const companyWords = createWordIndex(companies, COMPANY_FIELDS);
   const raiseTickers = createTickerIndex(funds);
   const prominence = Float32Array.from(funds, fund => relevance(fund, 0));
+  // Every search writes over these, since making an array takes longer than filling it.
+  const weights = new Float32Array(funds.length);
+  const companyAt = new Uint32Array(funds.length);
+  const matched = new Uint32Array(funds.length);
+
+  function noteHolders(which, ownScores, otherWords) {
+    const { positions, weights: held } = companies[which];
+    for (let at = 0; at < positions.length; at += 1) {
+      const position = positions[at];
+      if (ownScores[position] > 0 || Math.fround(held[at]) <= weights[position]) continue;
+      if (otherWords.length > 0 && !haveAll(otherWords, position, which)) continue;
+      weights[position] = held[at];
+      companyAt[position] = which;
+    }
+  }
 
   /** The words that a fund's own text lacks must all be in one company's name, as in "vanguard nvidia". */
-  function holdersOf(byWord, ownScores) {
-    const weights = new Float32Array(funds.length);
-    const companyAt = new Uint32Array(funds.length);
-    const named = new Set();
-    for (const [, inCompanies = []] of byWord) {
-      for (let at = 0; at < inCompanies.length; at += 1) if (inCompanies[at]) named.add(at);
+  function findHolders(words, ownScores) {
+    weights.fill(0);
+    for (const word of words) {
+      const others = words.filter(other => other !== word);
+      for (const which of word.companies) noteHolders(which, ownScores, others);
     }
-    for (const which of named) {
-      const stillNeeded = byWord.filter(([, inCompanies]) => !inCompanies[which]).map(([own]) => own);
-      const company = companies[which];
-      for (let at = 0; at < company.positions.length; at += 1) {
-        const position = company.positions[at];
-        if (ownScores[position] || company.weights[at] <= weights[position] || stillNeeded.some(own => !own[position]))
-          continue;
-        weights[position] = company.weights[at];
-        companyAt[position] = which;
-      }
-    }
-    return { weights, companyAt };
+  }
+
+  function positionsMatched(ownScores) {
+    let size = 0;
+    for (let at = 0; at < matched.length; at += 1) if (ownScores[at] > 0 || weights[at] > 0) matched[size++] = at;
+    return matched.subarray(0, size);
   }
 
   return {
-    /** Gives the positions that match, and for any of them its rank and the holding that it matched by. */
+    /** Gives the positions that match, and for any of them its rank and the holding that it matched by. They hold until the next match. */
     match(query) {
       const indexes = query.length >= SHORTEST_HOLDING_QUERY ? [ownWords, companyWords] : [ownWords];
-      const byWord = queryWords(query).map(word => scoreWord(word, indexes));
-      const own = raiseTickers(
-        query,
-        matchingAll(
-          byWord.map(([scores]) => scores),
-          funds.length,
-        ),
-      );
-      const { weights, companyAt } = holdersOf(byWord, own);
-      const positions = [];
-      for (let at = 0; at < funds.length; at += 1) if (own[at] || weights[at]) positions.push(at);
+      const words = queryWords(query).map(word => {
+        const [inFunds, inCompanies = []] = findWord(word, indexes);
+        return { scores: scoresOf(inFunds, funds.length), companies: positionsOf(inCompanies) };
+      });
+      const scoresByWord = words.map(word => word.scores);
+      const own = raiseTickers(query, matchingAll(scoresByWord, funds.length));
+      findHolders(words, own);
       return {
-        positions,
+        positions: positionsMatched(own),
         rankOf: at => prominence[at] + (own[at] ? OWN_MATCH_BONUS + own[at] : weights[at] * POINTS_PER_PERCENT_HELD),
         holdingOf: at =>
           weights[at]
@@ -102,12 +112,7 @@ export function createFundMatcher(funds, holdingsByFund) {
 
     /** Gives a test of whether a position's own text has any of the topic's alternatives. */
     about(topic) {
-      const alternatives = readChoices(topic).map(text =>
-        matchingAll(
-          queryWords(text).map(word => scoreWord(word, [ownWords], { exact: true })[0]),
-          funds.length,
-        ),
-      );
+      const alternatives = readChoices(topic).map(text => scoreQuery(text, ownWords, { exact: true }));
       return at => alternatives.some(scores => scores[at]);
     },
   };

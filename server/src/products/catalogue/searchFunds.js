@@ -6,24 +6,34 @@ import { createFundMatcher } from './fundMatcher.js';
 const RANK_STEPS = 16;
 const compareText = new Intl.Collator('en').compare;
 
-/** Positions are in order of prominence already, so dealing them into piles by rank keeps that order within a tie. */
-function byRank(positions, rankOf) {
+/**
+ * The first `wanted` by rank. Positions are in order of prominence already, so dealing them into piles by rank keeps
+ * that order within a tie, and once a pile is large enough nothing of its rank or lower can get in.
+ */
+function byRank(positions, rankOf, wanted) {
   const piles = new Map();
-  for (const position of positions) {
-    const rank = Math.round(rankOf(position) * RANK_STEPS);
+  let tooLow = -Infinity;
+  for (let at = 0; at < positions.length; at += 1) {
+    const rank = Math.round(rankOf(positions[at]) * RANK_STEPS);
+    if (rank <= tooLow) continue;
     const pile = piles.get(rank);
-    if (pile) pile.push(position);
-    else piles.set(rank, [position]);
+    if (!pile) piles.set(rank, [positions[at]]);
+    else if (pile.push(positions[at]) >= wanted) tooLow = rank;
   }
-  return [].concat(...[...piles.keys()].sort((a, b) => b - a).map(rank => piles.get(rank)));
+  const best = [];
+  for (const rank of Float64Array.from(piles.keys()).sort().reverse()) {
+    for (const position of piles.get(rank)) if (best.push(position) === wanted) return best;
+  }
+  return best;
 }
 
 /** Searches, filters, counts and sorts funds that are given in order of prominence, which settles every tie. */
 export function createFundSearch(funds, holdingsByFund) {
   const matcher = createFundMatcher(funds, holdingsByFund);
   const narrow = createFacetIndex(funds);
-  const everything = funds.map((_, position) => position);
+  const everything = Uint32Array.from(funds.keys());
   const orders = new Map();
+  const isKept = new Uint8Array(funds.length);
 
   function orderBy(sort) {
     const field = sort.replace(/^-/, '');
@@ -31,40 +41,44 @@ export function createFundSearch(funds, holdingsByFund) {
     const isText = TEXT_SORTS.includes(field);
     const values = funds.map(fund => (isText || fund[field] === null ? fund[field] : Number(fund[field])));
     const compare = isText ? compareText : (a, b) => a - b;
-    const known = everything
+    const known = [...everything]
       .filter(at => values[at] !== null)
       .sort((a, b) => direction * compare(values[a], values[b]));
     const order = [...known, ...everything.filter(at => values[at] === null)];
     return Uint32Array.from(order.sort((a, b) => funds[a].sample - funds[b].sample));
   }
 
-  function sorted(positions, sort) {
+  function sorted(positions, sort, wanted) {
     if (!orders.has(sort)) orders.set(sort, orderBy(sort));
     const order = orders.get(sort);
-    const isKept = new Uint8Array(funds.length);
+    isKept.fill(0);
     for (let at = 0; at < positions.length; at += 1) isKept[positions[at]] = 1;
-    const result = new Uint32Array(positions.length);
-    for (let at = 0, size = 0; size < result.length; at += 1) {
-      result[size] = order[at];
-      size += isKept[order[at]];
-    }
-    return result;
+    const first = [];
+    for (let at = 0; first.length < wanted; at += 1) if (isKept[order[at]] === 1) first.push(order[at]);
+    return first;
+  }
+
+  /** A first page needs only its own funds in order, and one more to tell that another page follows. */
+  function rank(positions, match, { sort, cursor, limit }) {
+    const wanted = cursor ? positions.length : Math.min(positions.length, limit + 1);
+    if (sort) return sorted(positions, sort, wanted);
+    return match ? byRank(positions, match.rankOf, wanted) : Array.from(positions.subarray(0, wanted));
   }
 
   return query => {
     const match = query.q ? matcher.match(query.q) : undefined;
     const candidates = match?.positions ?? everything;
-    const { positions, facets } = narrow(
+    const { positions, facetsJson } = narrow(
       query.topic ? candidates.filter(matcher.about(query.topic)) : candidates,
       query,
     );
-    const ranked = query.sort ? sorted(positions, query.sort) : match ? byRank(positions, match.rankOf) : positions;
-    const page = pageOfRanked(ranked, query, at => funds[at].symbol);
+    const page = pageOfRanked(rank(positions, match, query), query, at => funds[at].symbol);
     return {
-      ...page,
+      next_cursor: page.next_cursor,
+      total: positions.length,
       items: page.items.map(at => funds[at]),
       matchedHoldings: page.items.map(at => match?.holdingOf(at)),
-      facets: query.cursor ? null : facets,
+      facetsJson: query.cursor ? null : facetsJson,
     };
   };
 }

@@ -1,16 +1,18 @@
 import { withSummary } from './research.js';
 import { fundRowSchema, listedFundSchema } from './schemas.js';
 
-const endingWith = holding => Buffer.from(`,"matched_holding":${JSON.stringify(holding)}}`);
-const [OPENING, COMMA, PLAIN_ENDING] = [Buffer.from('{"items":['), Buffer.from(','), endingWith(null)];
+const OPENING = Buffer.from('{"items":[');
+const UNMATCHED = 'null},';
 
-/** Gives a fund's JSON without its closing brace. A snapshot's funds never change, so it is kept as long as they are. */
+/** Gives a fund's JSON with a comma after it. A snapshot's funds never change, so it is kept as long as they are. */
 function keepingWritten(present) {
-  const written = new WeakMap();
-  return fund => {
-    if (!written.has(fund)) written.set(fund, Buffer.from(JSON.stringify(present(fund)).slice(0, -1)));
-    return written.get(fund);
-  };
+  const kept = new WeakMap();
+  function write(fund) {
+    const bytes = Buffer.from(`${JSON.stringify(present(fund)).slice(0, -1)},"matched_holding":${UNMATCHED}`);
+    kept.set(fund, bytes);
+    return bytes;
+  }
+  return fund => kept.get(fund) ?? write(fund);
 }
 
 const WRITERS = {
@@ -18,13 +20,25 @@ const WRITERS = {
   row: keepingWritten(fund => fundRowSchema.parse(fund)),
 };
 
+/** Writes a fund's row before anyone waits for it. */
+export const writeRowAhead = WRITERS.row;
+
 /** A page of a search as the JSON of `fundListSchema`. Writing its funds afresh would take eight times as long as the search. */
-export function writeFundList({ items, matchedHoldings, next_cursor, total, facets }, detail) {
-  const pieces = [OPENING];
-  items.forEach((fund, at) => {
-    if (at > 0) pieces.push(COMMA);
-    pieces.push(WRITERS[detail](fund), matchedHoldings[at] ? endingWith(matchedHoldings[at]) : PLAIN_ENDING);
+export function writeFundList({ items, matchedHoldings, next_cursor, total, facetsJson }, detail) {
+  const funds = items.map(WRITERS[detail]);
+  const endings = matchedHoldings.map(holding => holding && `${JSON.stringify(holding)}},`);
+  const closing = `],"next_cursor":${JSON.stringify(next_cursor)},"total":${total},"facets":${facetsJson}}`;
+  let room = OPENING.length + Buffer.byteLength(closing);
+  funds.forEach((bytes, at) => (room += bytes.length + (endings[at] ? Buffer.byteLength(endings[at]) : 0)));
+
+  const page = Buffer.allocUnsafe(room);
+  let size = OPENING.copy(page);
+  funds.forEach((bytes, at) => {
+    page.set(bytes, size);
+    size += bytes.length;
+    if (endings[at]) size += page.write(endings[at], size - UNMATCHED.length) - UNMATCHED.length;
   });
-  pieces.push(Buffer.from(`],${JSON.stringify({ next_cursor, total, facets }).slice(1)}`));
-  return Buffer.concat(pieces);
+  // The closing goes over the last fund's comma.
+  if (funds.length > 0) size -= 1;
+  return page.subarray(0, size + page.write(closing, size));
 }
