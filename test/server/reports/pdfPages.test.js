@@ -22,3 +22,14 @@ it.skipIf(!canReadPdf).each([1, 14])(
     }
   },
 );
+
+it.skipIf(!canReadPdf)("a schedule's cells read as they were given", async () => {
+  const cells = ['Fund (hedged', 'back\\slash)', 'Nestlé – A', '日本'];
+  const rows = Array.from({ length: 60 }, (_, place) => [`Row ${place}`, ...cells]);
+  const pdf = await renderPdf({
+    ...{ title: 'Report', subtitle: 'Holder', footer: [''], landscape: true, createdAt: '2027-07-01' },
+    blocks: [{ kind: 'table', title: 'Long', columns: rows[0].map(() => ({ title: 'Column' })), rows }],
+  });
+  const text = pdfText(pdf);
+  for (const cell of [...cells, 'Row ']) expect([cell, text.split(cell).length - 1]).toEqual([cell, rows.length]);
+});

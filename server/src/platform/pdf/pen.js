@@ -7,8 +7,12 @@ const FACES = ['Helvetica', 'Helvetica-Bold'];
 const IN_HELVETICA = /^[ -~\u00a0-\u00ff–]*$/;
 // Its encoding is Latin-1, with the en dash added here.
 const EN_DASH = '\u0096';
+const NOT_AS_IT_IS = /[–()\\]/g;
+const MINUS_OR_ODD_SPACE = /−|\s{2,}|[^\S ]/g;
 
-function createPlainPen(pdf) {
+const rounded = number => Math.round(number * 100) / 100;
+
+function createPlainPen(pdf, operators) {
   const fonts = Object.fromEntries(
     FACES.map(face => [
       face,
@@ -28,10 +32,10 @@ function createPlainPen(pdf) {
       unitWidth += widths.get(character);
     }
     function draw(x, y, size) {
-      const hex = Buffer.from(text.replaceAll('–', EN_DASH), 'latin1').toString('hex');
+      const literal = text.replace(NOT_AS_IT_IS, character => (character === '–' ? EN_DASH : `\\${character}`));
       pdf.page.fonts[face] = ref;
       // Pages count downwards from the top, so the text's own matrix turns it upright again.
-      pdf.addContent(`BT /${face} ${size.toFixed(2)} Tf 1 0 0 -1 ${x.toFixed(2)} ${y.toFixed(2)} Tm <${hex}> Tj ET`);
+      operators.push(`BT /${face} ${rounded(size)} Tf 1 0 0 -1 ${rounded(x)} ${rounded(y)} Tm (${literal}) Tj ET`);
     }
     return { unitWidth, draw };
   };
@@ -43,14 +47,19 @@ const shapedRun = (pdf, { text, font }) => ({
     pdf.font(openFont(font)).fontSize(size).text(text, x, y, { lineBreak: false, baseline: 'alphabetic' }),
 });
 
-/** Gives a function that writes one line on the current page. Text that is too wide is set smaller, never cut. */
+/** Writes lines on the current page. Call `finish` before the colour or the page changes. */
 export function createPen(pdf) {
-  const plainRun = createPlainPen(pdf);
-  return (line, { x, y, width, align, isBold = false, size = 7.5 }) => {
-    const text = line.replaceAll('−', '–').replace(/\s+/g, ' ');
-    const runs = IN_HELVETICA.test(text)
-      ? [plainRun(text, FACES[Number(isBold)])]
-      : toRuns(text).map(run => shapedRun(pdf, run));
+  const operators = [];
+  const plainRun = createPlainPen(pdf, operators);
+  const finish = () => operators.length > 0 && pdf.addContent(operators.splice(0).join('\n'));
+
+  /** Text that is too wide is set smaller, never cut. */
+  function write(line, { x, y, width, align, isBold = false, size = 7.5 }) {
+    const text = line.replace(MINUS_OR_ODD_SPACE, found => (found === '−' ? '–' : ' '));
+    const isPlain = IN_HELVETICA.test(text);
+    // A reader gives text in the order in which it was drawn.
+    if (!isPlain) finish();
+    const runs = isPlain ? [plainRun(text, FACES[Number(isBold)])] : toRuns(text).map(run => shapedRun(pdf, run));
     const unitWidth = runs.reduce((total, run) => total + run.unitWidth, 0);
     const fitted = Math.min(size, width / unitWidth);
     let left = align === 'right' ? x + width - unitWidth * fitted : x;
@@ -58,5 +67,6 @@ export function createPen(pdf) {
       run.draw(left, y, fitted);
       left += run.unitWidth * fitted;
     }
-  };
+  }
+  return { write, finish };
 }

@@ -31,18 +31,19 @@ export function setAsideLongTables(blocks, page) {
   return { sheets, blocks: blocks.map(block => (long.includes(block) ? pointerTo(block) : block)) };
 }
 
-function drawTable(pdf, write, { columns, rows, total }, page) {
+function drawTable(pdf, { write, finish }, { columns, rows, total }, page) {
   const widths = shareWidth(columns, page);
   const lines = [columns.map(column => column.title), ...rows, ...(total ? [total] : [])];
   const topOf = line => TOP + line * ROW_HEIGHT;
 
+  const isBoldLine = (cells, line) => line === 0 || cells === total;
+
   lines.forEach((cells, line) => {
-    const isBold = line === 0 || cells === total;
-    if (isBold)
-      pdf
-        .rect(MARGIN, topOf(line), page.width - 2 * MARGIN, ROW_HEIGHT)
-        .fill(PANEL)
-        .fillColor('black');
+    if (isBoldLine(cells, line)) pdf.rect(MARGIN, topOf(line), page.width - 2 * MARGIN, ROW_HEIGHT);
+  });
+  pdf.fill(PANEL).fillColor('black');
+  lines.forEach((cells, line) => {
+    const isBold = isBoldLine(cells, line);
     let x = MARGIN + CELL_PADDING;
     cells.forEach((cell, index) => {
       const width = widths[index] - 2 * CELL_PADDING;
@@ -50,22 +51,25 @@ function drawTable(pdf, write, { columns, rows, total }, page) {
       x += widths[index];
     });
   });
+  finish();
   lines.forEach((_, line) => pdf.moveTo(MARGIN, topOf(line + 1)).lineTo(page.width - MARGIN, topOf(line + 1)));
   pdf.lineWidth(0.5).stroke(RULE);
 }
 
 /** Adds the sheets after the `pagesBefore` that pdfmake laid out. */
 export function drawSchedules(pdf, sheets, { page, footer, pagesBefore }) {
-  const write = createPen(pdf);
+  const pen = createPen(pdf);
+  const { write, finish } = pen;
   const across = { x: MARGIN, width: page.width - 2 * MARGIN };
   const footerLine = line => ({ ...across, size: 7, y: page.height - FOOTER_HEIGHT + 20.5 + line * 8.2 });
 
   sheets.forEach((sheet, index) => {
     pdf.addPage({ size: [page.width, page.height], margin: 0 });
     write(sheet.heading, { ...across, y: MARGIN + 12, size: 13, isBold: true });
-    drawTable(pdf, write, sheet, page);
+    drawTable(pdf, pen, sheet, page);
     pdf.fillColor(MUTED);
     footer.forEach((text, line) => write(text, footerLine(line)));
     write(pageNumber(pagesBefore + index + 1, pagesBefore + sheets.length), { ...footerLine(0), align: 'right' });
+    finish();
   });
 }
