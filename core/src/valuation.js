@@ -7,7 +7,7 @@ export const percent = (part, whole) =>
 /** Null while the amount, or the rate it needs, is unknown. */
 export function inAud(amount, currency, fxRate) {
   if (amount === null) return null;
-  if (currency === 'AUD' || dec(amount).eq(0)) return toCents(amount);
+  if (currency === 'AUD' || dec(amount).eq(ZERO)) return toCents(amount);
   return fxRate ? divideToCents(amount, fxRate) : null;
 }
 

@@ -5,7 +5,7 @@ import { modelsFor, namesFor } from '../../server/src/setUpAreas.js';
 import { oneOf, PATH_TEXT, unknownPath } from './selectors.js';
 
 /** Folders of platform/ that hold no state, so any area may import them. */
-const LIBRARIES = ['runtime', 'fix', 'pdf', 'tables'];
+const LIBRARIES = ['runtime', 'fix', 'pdf', 'tables', 'byColumn'];
 const DEEPEST_FOLDER = 2;
 
 /** Beside each area's sql.js, only these hold SQL: the database layer itself, and the audit's checks. */

@@ -66,15 +66,13 @@ function indexedResult(disposal, taxpayer, { acquired_on: boughtOn, disposed_on:
 export function assessDisposal(disposal, taxpayer) {
   const [boughtOn, soldOn] = [sydneyDate(disposal.acquired_at), sydneyDate(disposal.disposed_at)];
   const cost = costBaseOf({ cost_aud: disposal.cost_aud, cost_changes: changesOf(disposal, soldOn) });
-  const sale = {
-    ...disposal,
-    ...NOT_INDEXED,
+  const sale = Object.assign({}, disposal, NOT_INDEXED, {
     event: 'sale',
     acquired_on: boughtOn,
     disposed_on: soldOn,
     cost_aud: inCents(cost),
     cost_change_aud: disposal.cost_changes ? inCents(cost?.minus(disposal.cost_aud)) : null,
-  };
+  });
   if (!cost) return Object.assign(sale, { gain_aud: null, discountable: false });
   if (isIndexed(taxpayer, soldOn)) return Object.assign(sale, indexedResult(disposal, taxpayer, sale));
   const gain = dec(disposal.proceeds_aud).minus(cost);

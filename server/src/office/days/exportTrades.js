@@ -1,17 +1,17 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { endOfSydneyDay, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
-import { dec } from '#core/money';
+import { exact, inCents } from '#core/decimalText';
 import { venueQtyOf } from '#core/orders/fills';
 import { VENUES } from '#core/reconciling/checks';
 import { csvHeading, csvLines } from '#platform/tables';
 import { tradesBetween } from './sql.js';
 
 const text = field => fill => fill[field];
-const exact = field => fill => dec(fill[field]).toFixed();
-const cents = field => fill => dec(fill[field]).toFixed(2);
+const figure = field => fill => exact(fill[field]);
+const cents = field => fill => inCents(fill[field]);
 
 const COLUMNS = {
-  Time: text('ts'),
+  Time: fill => fill.ts.toISOString(),
   'Sydney date': fill => sydneyDate(fill.ts),
   'Trade date': (fill, calendar) => calendar.tradeDate(VENUES[fill.venue].market, fill.ts),
   'Settlement date': text('settles_on'),
@@ -23,10 +23,10 @@ const COLUMNS = {
   Source: text('source'),
   Symbol: text('symbol'),
   Side: text('side'),
-  Quantity: exact('qty'),
-  Price: exact('price'),
+  Quantity: figure('qty'),
+  Price: figure('price'),
   'Venue quantity': fill => venueQtyOf(fill).toFixed(),
-  'Venue price': exact('venue_price'),
+  'Venue price': figure('venue_price'),
   Currency: fill => VENUES[fill.venue].currency,
   Value: cents('cost'),
   Spread: cents('spread'),

@@ -1,3 +1,4 @@
+import { byColumn } from '#platform/byColumn';
 import { marketSql, WITHHELD_ABROAD_SQL } from '#office/reconciliations';
 
 const spanBind = span => [span.starts_at, span.midnight_at, span.ends_at];
@@ -44,16 +45,22 @@ export const takingsOn = (db, span, contras) => db.query(TAKINGS, [span.starts_a
 const TRADES = `
   SELECT page.*, account_id, symbol, side, venue, source, pay_currency,
     (SELECT type FROM accounts WHERE id = account_id) AS account_type
-  FROM (SELECT * FROM fills WHERE (ts, id) > ($1, $2::uuid) AND ts < $3 ORDER BY ts, id LIMIT 500) page, LATERAL (
+  FROM (SELECT * FROM fills WHERE (ts, id) > ($1, $2::uuid) AND ts < $3 ORDER BY ts, id LIMIT 1000) page, LATERAL (
     SELECT account_id, symbol, side, venue, source, pay_currency
     FROM orders WHERE id = order_id LIMIT 1) its_order
   ORDER BY ts, id`;
+const TRADE_COLUMNS = byColumn({
+  plain: 'id order_id reports is_busted settles_on account_id account_type symbol side venue source pay_currency',
+  exact: 'qty residue price venue_price cost spread brokerage fees fx_fee total pay_total',
+  instants: 'ts',
+});
+const TRADE_PAGE = `SELECT ${TRADE_COLUMNS.gathered} FROM (${TRADES}) listed`;
 
 /** Pages of the real fills that stand, oldest first. Other queries get their turn between pages. */
 export async function* tradesBetween(db, from, until) {
   let last = { ts: from, id: '00000000-0000-0000-0000-000000000000' };
   while (last) {
-    const fills = await db.query(TRADES, [last.ts, last.id, until]);
+    const fills = TRADE_COLUMNS.rowsOf(await db.one(TRADE_PAGE, [last.ts, last.id, until]));
     yield fills.filter(fill => fill.venue !== 'paper' && !fill.is_busted);
     last = fills.at(-1);
   }

@@ -1,5 +1,6 @@
 import { z } from '@hono/zod-openapi';
-import { CASH_PLACES, CURRENCIES, dec, exactNumberAsText } from '#core/money';
+import { exact, inCents } from '#core/decimalText';
+import { CURRENCIES, exactNumberAsText } from '#core/money';
 
 export { z };
 
@@ -7,14 +8,8 @@ const isAbsent = value => value === null || value === undefined;
 const written = (write, schema) => z.preprocess(value => (isAbsent(value) ? value : write(value)), schema);
 
 // Replies pass through these, so a handler may give big.js values, database strings or Dates.
-export const decimal = written(value => dec(value).toFixed(), z.string());
-export const cash = written(
-  value =>
-    dec(value)
-      .toFixed(CASH_PLACES)
-      .replace(/^-(?=0\.00$)/, ''),
-  z.string(),
-);
+export const decimal = written(exact, z.string());
+export const cash = written(value => inCents(value).replace(/^-(?=0\.00$)/, ''), z.string());
 export const timestamp = written(value => new Date(value).toISOString(), z.string().openapi({ format: 'date-time' }));
 /** A date in a reply. Requests take `givenDate`. */
 export const date = z.iso.date();

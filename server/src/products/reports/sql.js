@@ -4,40 +4,54 @@ import { FX_SYMBOL } from '#core/instruments/symbols';
 import { MOVEMENT_VALUE_AUD } from '#core/parcels/movementValue';
 import { RESET_DAY } from '#core/tax/discount';
 import { CASH_WORDING } from '#core/transfers/cashWording';
+import { byColumn } from '#platform/byColumn';
 
 // Reports read in many short queries and hold no transaction, so an order never waits long behind one.
 // They are made in a worker thread, which has no models and starts sooner for importing no other area.
 // A `job` is `{ query, subject, scope, now, live, withCsv }`.
 export const workerQueries = db => db.query;
 
-const PAGE = 500;
+const LISTED_PAGE = 1000;
 const SUMMED_PAGE = 4000;
 const BEGINNING = new Date(0);
 
-const pageSizeFor = select => (select.includes('GROUP BY') ? SUMMED_PAGE : PAGE);
+// A planner that expects fewer rows than a page would read and sort all that remain, for every page. Behind a limit
+// that it cannot see, it follows the index.
+const pageSizeFor = columns => `(SELECT ${columns ? LISTED_PAGE : SUMMED_PAGE})`;
 const inScope = ({ scope }) => (scope === 'crypto' ? "symbol LIKE '%-USD'" : 'true');
 
 /**
  * Walks an account's rows of `table` from `from` until `until`. `select` is SQL that reads the CTE `page` and gives
  * a `reached` column, highest last. A page takes in every row that ties with its last, so none is skipped or repeated.
  */
-async function* pagesByTime(job, { table, time, from = BEGINNING, until, select }) {
+function pagesByTime(job, { table, time, from = BEGINNING, until, select, columns }) {
   const sql = `WITH page AS (
     SELECT * FROM ${table} WHERE account_id = $1 AND ${time} > $2 AND ${time} < $3 AND ${inScope(job)}
-    ORDER BY ${time} FETCH FIRST ${pageSizeFor(select)} ROWS WITH TIES) ${select}`;
-  yield* walk(new Date(from - 1), after => job.query(sql, [job.subject.account.id, after, until]));
+    ORDER BY ${time} FETCH FIRST ${pageSizeFor(columns)} ROWS WITH TIES) ${select}`;
+  return walk(job, { sql, columns, start: new Date(from - 1), bind: [until] });
 }
 
-/** The same for the account's cash movements, in the order in which they were booked. */
-async function* cashPages(job, { from = BEGINNING, until, select }) {
+const ACCOUNT_CASH = 'ledger_entries WHERE account_id = $1 AND is_cash';
+const IN_PERIOD = 'effective_at >= $3 AND effective_at < $4';
+
+/**
+ * The same for the account's cash movements, in the order in which they were booked. The index by time is not in that
+ * order, so IS TRUE keeps the page off it, and it only tells whether the period is empty.
+ */
+function cashPages(job, { from = BEGINNING, until, select, columns }) {
   const sql = `WITH page AS (
-    SELECT * FROM ledger_entries WHERE account_id = $1 AND is_cash AND id > $2 AND effective_at >= $3 AND effective_at < $4
-    ORDER BY id LIMIT ${pageSizeFor(select)}) ${select}`;
-  yield* walk('0', after => job.query(sql, [job.subject.account.id, after, from, until]));
+    SELECT * FROM ${ACCOUNT_CASH} AND id > $2 AND (${IN_PERIOD}) IS TRUE
+      AND (SELECT min(effective_at) FROM ${ACCOUNT_CASH} AND ${IN_PERIOD}) IS NOT NULL
+    ORDER BY id LIMIT ${pageSizeFor(columns)}) ${select}`;
+  return walk(job, { sql, columns, start: '0', bind: [from, until] });
 }
 
-async function* walk(start, readAfter) {
-  for (let rows = await readAfter(start); rows.length > 0; rows = await readAfter(rows.at(-1).reached)) yield rows;
+/** `sql` takes the account, where the last page reached, and then `bind`. Listings name their `columns`, and totals come as rows. */
+async function* walk(job, { sql, columns, start, bind }) {
+  const pageSql = columns ? `SELECT max(reached) AS reached, ${columns.gathered} FROM (${sql}) listed` : sql;
+  const readAfter = after => job.query(pageSql, [job.subject.account.id, after, ...bind]);
+  for (let rows = await readAfter(start); rows.at(-1)?.reached; rows = await readAfter(rows.at(-1).reached))
+    yield columns ? columns.rowsOf(rows[0]) : rows;
 }
 
 const MOVE_APPROVER = approverNameSql(
@@ -45,7 +59,7 @@ const MOVE_APPROVER = approverNameSql(
   ['orders', 'holding_moves'],
 );
 // Only an entity's files name approvers, and planning the search for one takes longer than reading a page.
-const ifEntity = (job, approver) => (job.subject.account.entity_name ? approver : 'NULL');
+const ifEntity = (job, approver) => (job.subject.account.entity_name ? approver : 'NULL::text');
 
 /** The movements in `source`, each with the price and fees of its fill, if it was a trade. */
 const selectTransactions = (source, approver = MOVE_APPROVER) => `
@@ -66,12 +80,25 @@ const RATE_OF_ENTRY = `CASE WHEN asset = 'AUD' THEN NULL WHEN ${IS_YIELD} THEN $
   (SELECT (terms ->> 'fx_rate')::numeric FROM corporate_actions WHERE id = page.ref_id), ${closingRate(DAY)}) END`;
 
 // Only the pack lists each line. For the screen the database adds up like lines first.
-const unitsListed = job => `${selectTransactions('page', ifEntity(job, MOVE_APPROVER))} ORDER BY at, symbol, seq`;
+const unitsListed = job => ({
+  select: `${selectTransactions('page', ifEntity(job, MOVE_APPROVER))} ORDER BY at, symbol, seq`,
+  columns: byColumn({
+    plain: 'symbol kind cause ref_id approver',
+    exact: 'qty amount amount_aud fx_rate price costs',
+    instants: 'at',
+  }),
+});
 const UNITS_SUMMED = `SELECT symbol, kind, cause, count(*)::int AS lines, sum(qty) AS qty, sum(amount_aud) AS amount_aud,
   max(at) AS at, max(at) AS reached FROM page GROUP BY symbol, kind, cause ORDER BY reached`;
-const cashListed =
-  job => `SELECT id, asset AS currency, contra, kind, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached,
-  ${RATE_OF_ENTRY} AS fx_rate, ${ifEntity(job, approverNameSql('page.ref_id'))} AS approver FROM page ORDER BY id`;
+const cashListed = job => ({
+  select: `SELECT asset AS currency, contra, kind, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached,
+    ${RATE_OF_ENTRY} AS fx_rate, ${ifEntity(job, approverNameSql('page.ref_id'))} AS approver FROM page ORDER BY id`,
+  columns: byColumn({
+    plain: 'currency contra kind description ref_id approver',
+    exact: 'amount venue_price fx_rate',
+    instants: 'at',
+  }),
+});
 const CASH_SUMMED = `SELECT asset AS currency, contra, kind, sum(amount) AS amount, max(effective_at) AS at,
   max(id) AS reached FROM page GROUP BY asset, contra, kind ORDER BY reached`;
 const UNITS_HELD = 'SELECT symbol AS asset, sum(qty) AS amount, max(at) AS reached FROM page GROUP BY 1 ORDER BY 3';
@@ -81,13 +108,18 @@ const IS_UNDATED = `CASE WHEN cost_aud IS NULL THEN acquired_at IN (SELECT at FR
 const SOLD = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, cost_changes, origins, proceeds_aud, disposed_at AS reached,
   ${IS_UNDATED} AS is_undated
   FROM page ORDER BY disposed_at, symbol, acquired_at, movement_id, parcel_id`;
+const SOLD_COLUMNS = byColumn({
+  plain: 'symbol cost_changes origins is_undated',
+  exact: 'qty cost_aud proceeds_aud',
+  instants: 'acquired_at disposed_at',
+});
 
 const MOVEMENTS = { table: 'movements', time: 'at' };
 const DISPOSALS = { table: 'disposals', time: 'disposed_at' };
 export const unitFlowPages = (job, period) =>
-  pagesByTime(job, { ...MOVEMENTS, ...period, select: job.withCsv ? unitsListed(job) : UNITS_SUMMED });
+  pagesByTime(job, { ...MOVEMENTS, ...period, ...(job.withCsv ? unitsListed(job) : { select: UNITS_SUMMED }) });
 export const cashFlowPages = (job, period) =>
-  cashPages(job, { ...period, select: job.withCsv ? cashListed(job) : CASH_SUMMED });
+  cashPages(job, { ...period, ...(job.withCsv ? cashListed(job) : { select: CASH_SUMMED }) });
 
 // What is held now is in the books, less whatever was booked since the report began. Earlier days add up their history.
 const unitsNow = job => `SELECT symbol AS asset, sum(qty) AS amount FROM (
@@ -105,34 +137,50 @@ export const unitBalancePages = (job, until) =>
   until < job.now ? pagesByTime(job, { ...MOVEMENTS, until, select: UNITS_HELD }) : heldNow(job, unitsNow(job));
 export const cashBalancePages = (job, until) =>
   until < job.now ? cashPages(job, { until, select: CASH_HELD }) : heldNow(job, CASH_NOW);
-export const disposalPages = (job, until) => pagesByTime(job, { ...DISPOSALS, until, select: SOLD });
+export const disposalPages = (job, until) =>
+  pagesByTime(job, { ...DISPOSALS, until, select: SOLD, columns: SOLD_COLUMNS });
 
+// Pages are joined in full, since the planner cannot do that by comparing every pair, however few rows it expects.
 // Funds' cost adjustments go with their tax components, and a split can find nothing held. An airdrop's value is its cost.
 const UNITS_EXPORTED = `
   SELECT symbol, kind, cause, qty, fx_rate, ratio, parcels, cost_change, terms ->> 'cash_aud' AS cash_aud, at, at AS reached, fill.*,
     CASE cause WHEN 'airdrop' THEN amount_aud ELSE ${MOVEMENT_VALUE_AUD} END AS amount_aud,
-    cause <> 'fund_statement' AND (kind <> 'split' OR qty <> 0) AS is_listed,
-    (SELECT class = 'option' FROM instruments WHERE symbol = page.symbol) AS is_option,
-    (SELECT facts #>> '{exchange,value}' FROM reference_facts WHERE symbol = page.symbol) AS exchange
-  FROM page LEFT JOIN LATERAL (
+    cause <> 'fund_statement' AND (kind <> 'split' OR qty <> 0) AS is_listed, is_option, exchange
+  FROM page FULL JOIN (
+    SELECT symbol, (SELECT class = 'option' FROM instruments WHERE symbol = moved.symbol) AS is_option,
+      (SELECT facts #>> '{exchange,value}' FROM reference_facts WHERE symbol = moved.symbol) AS exchange
+    FROM page moved GROUP BY symbol) described USING (symbol)
+  LEFT JOIN LATERAL (
     SELECT orders.seq AS order_number, number AS fill_number, fills.cost,
-      fills.brokerage + fills.fees + fills.fx_fee AS fees, fills.pay_total, pay_currency, settles_on::text
+      fills.brokerage + fills.fees + fills.fx_fee AS fees, fills.pay_total, pay_currency, settles_on
     FROM fills JOIN orders ON orders.id = order_id WHERE fills.id = page.id OFFSET 0) fill ON true
   ORDER BY at, symbol, seq`;
+const UNIT_COLUMNS = byColumn({
+  plain: `symbol kind cause ratio parcels cost_change cash_aud fill_number pay_currency settles_on is_listed is_option exchange`,
+  exact: 'qty fx_rate amount_aud order_number cost fees pay_total',
+  instants: 'at',
+});
 const CASH_EXPORTED = `SELECT asset AS currency, amount, ${CASH_WORDING}, effective_at AS at, id AS reached FROM page ORDER BY id`;
+const CASH_COLUMNS = byColumn({ plain: 'currency description', exact: 'amount venue_price', instants: 'at' });
 export const exportedMovementPages = (job, period) =>
-  pagesByTime(job, { ...MOVEMENTS, ...period, select: UNITS_EXPORTED });
-export const exportedCashPages = (job, period) => cashPages(job, { ...period, select: CASH_EXPORTED });
+  pagesByTime(job, { ...MOVEMENTS, ...period, select: UNITS_EXPORTED, columns: UNIT_COLUMNS });
+export const exportedCashPages = (job, period) =>
+  cashPages(job, { ...period, select: CASH_EXPORTED, columns: CASH_COLUMNS });
 
+const CONFIRMATION_COLUMNS = byColumn({ plain: 'order_id version is_replaced trade', instants: 'issued_at' });
 const confirmedIn = job => `
-  WITH page AS (SELECT id, seq FROM orders WHERE account_id = $1 AND seq > $2 AND ${inScope(job)} ORDER BY seq LIMIT ${PAGE})
-  SELECT seq AS reached, issued.* FROM page LEFT JOIN LATERAL (
-    SELECT *, version < max(version) OVER () AS is_replaced FROM confirmations WHERE order_id = page.id
-  ) issued ON (SELECT bool_or(ts >= $3 AND ts < $4) FROM jsonb_to_recordset(trade -> 'fills') fill (ts numeric))
+  WITH page AS (SELECT id, seq FROM orders WHERE account_id = $1 AND seq > $2 AND ${inScope(job)} ORDER BY seq LIMIT ${pageSizeFor(CONFIRMATION_COLUMNS)})
+  SELECT seq AS reached, issued.* FROM page FULL JOIN (
+    SELECT * FROM (
+      SELECT *, version < max(version) OVER (PARTITION BY order_id) AS is_replaced
+      FROM confirmations WHERE order_id = ANY (ARRAY(SELECT id FROM page))) versions
+    WHERE trade @? $3::jsonpath) issued ON order_id = id
   ORDER BY seq, version`;
 /** Walks the account's orders. One with no confirmed fill in the period gives a row without a `trade`. */
-export const confirmationPages = (job, { from, until }) =>
-  walk('0', after => job.query(confirmedIn(job), [job.subject.account.id, after, +from, +until]));
+export function confirmationPages(job, { from, until }) {
+  const bind = [`$.fills[*] ? (@.ts >= ${+from} && @.ts < ${+until})`];
+  return walk(job, { sql: confirmedIn(job), columns: CONFIRMATION_COLUMNS, start: '0', bind });
+}
 
 const EVIDENCE = `
   SELECT wanted.symbol, name, multiplier, closing.price, closing.source AS price_source, closing.at AS price_at,

@@ -1,8 +1,9 @@
 import { createCalendar } from '#core/calendar/calendar';
+import { exact, inCents } from '#core/decimalText';
 import { tickerOf } from '#core/instruments/symbols';
 import { CURRENCIES, dec, PRICE_PLACES, roundTo } from '#core/money';
 import { inAud } from '#core/valuation';
-import { dayFirst, exact, inCents } from '../write/listing.js';
+import { dayFirst } from '../write/listing.js';
 
 // A file is `{ name, of, takes, columns }`. It has a line for each of the `movements` or `cash` entries that it takes,
 // and each column is a heading and the function that gives its cell.
@@ -10,8 +11,11 @@ import { dayFirst, exact, inCents } from '../write/listing.js';
 const calendar = createCalendar();
 
 const isTrade = ({ cause, is_option }) => cause === 'trade' && !is_option;
-const isIncoming = ({ qty }) => dec(qty).gt(0);
-const unitsOf = ({ qty }) => dec(qty).abs().toFixed();
+// Figures are the database's text here, so their signs can be read without arithmetic.
+const isAboveZero = figure => /^[\d.]*[1-9]/.test(figure);
+const unsigned = figure => figure.replace('-', '');
+const isIncoming = ({ qty }) => isAboveZero(qty);
+const unitsOf = ({ qty }) => exact(unsigned(qty));
 const codeOf = ({ symbol }) => tickerOf(symbol);
 const dateOf = ({ date }) => dayFirst(date);
 
@@ -32,8 +36,8 @@ const tradesInAud = name => ({
   },
 });
 
-const moneyIn = ({ amount }) => (dec(amount).gt(0) ? inCents(amount) : '');
-const moneyOut = ({ amount }) => moneyIn({ amount: dec(amount).neg() });
+const moneyIn = ({ amount }) => (isAboveZero(amount) ? inCents(amount) : '');
+const moneyOut = ({ amount }) => (amount.startsWith('-') ? inCents(unsigned(amount)) : '');
 
 const cashFiles = (program, amountColumns) =>
   CURRENCIES.map(currency => ({

@@ -15,11 +15,11 @@ import { linesToEnter } from './leftOut.js';
 const AS_IT_STANDS =
   "Trades are as they now stand, under today's symbols: a busted one is gone, and a corrected one has its new figures. Units are those of each trade's day, before any later split.";
 
-const presentMovement = row => ({
-  market: marketOf(row.symbol),
-  contract: row.order_number && confirmationNumber(row.order_number, `F${row.fill_number}`),
-  ...presentTransaction(row),
-});
+const presentMovement = row =>
+  Object.assign(presentTransaction(row), {
+    market: marketOf(row.symbol),
+    contract: row.order_number && confirmationNumber(row.order_number, `F${row.fill_number}`),
+  });
 
 /** Programs read these files, so they have no byte order mark to spoil the first heading. */
 function createFile({ name, of, takes, columns }, { withCsv }) {
@@ -54,7 +54,7 @@ export async function readExport(request, { program, from, to }) {
     leftOut.add(page.filter(row => !ofMovements.some(file => file.takes(row))).flatMap(linesToEnter));
   }
   for await (const rows of ofCash.length > 0 ? readingAhead(exportedCashPages(job, period)) : []) {
-    const page = rows.map(row => ({ date: sydneyDate(row.at), ...row, description: describeCash(row) }));
+    const page = rows.map(row => Object.assign(row, { date: sydneyDate(row.at), description: describeCash(row) }));
     for (const file of ofCash) file.add(page);
   }
   const notes = [...layout.notes, AS_IT_STANDS];

@@ -1,7 +1,7 @@
-import { zipSync } from 'fflate';
 import { formatDate } from '#core/calendar/dates';
 import { entitiesStatement } from '#core/reports/entitiesStatement';
 import { PROGRAM_NAMES } from '#core/reports/programs';
+import { zipFiles } from '../write/zipFiles.js';
 
 const LEFT_OUT_FILE = 'enter-by-hand.csv';
 
@@ -14,12 +14,9 @@ export function writeExport({ subject }, { program, from, to, files, left_out: l
     ...notes,
     entitiesStatement(subject),
   ];
-  return zipSync(
-    {
-      'read-me.txt': Buffer.from(`${paragraphs.filter(Boolean).join('\r\n\r\n')}\r\n`),
-      ...Object.fromEntries(files.map(file => [file.name, file.toCsv()])),
-      ...(leftOut.count > 0 && { [LEFT_OUT_FILE]: leftOut.toCsv() }),
-    },
-    { level: 1 },
-  );
+  return zipFiles({
+    'read-me.txt': Buffer.from(`${paragraphs.filter(Boolean).join('\r\n\r\n')}\r\n`),
+    ...Object.fromEntries(files.map(file => [file.name, file.toCsv()])),
+    ...(leftOut.count > 0 && { [LEFT_OUT_FILE]: leftOut.toCsv() }),
+  });
 }

@@ -6,10 +6,12 @@ import { createListing } from '../write/listing.js';
 import { CONFIRMATIONS } from '../write/tables.js';
 import { readingAhead } from './readingAhead.js';
 
-function present({ trade, version, is_replaced: isReplaced, ...row }) {
+function present({ trade, version, is_replaced: isReplaced, order_id, issued_at }) {
   const last = trade.fills.findLast(fill => !fill.is_busted) ?? trade.fills.at(-1);
   const standing = dec(trade.qty).gt(0) ? 'Stands' : 'Reversed';
-  return Object.assign(row, trade, {
+  return Object.assign(trade, {
+    order_id,
+    issued_at,
     number: confirmationNumber(trade.order_number, version),
     standing: isReplaced ? 'Replaced' : standing,
     side: trade.side === 'buy' ? 'Buy' : 'Sell',

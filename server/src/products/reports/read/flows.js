@@ -21,11 +21,10 @@ const CASH_FLOWS = Object.entries({
   income: ['issuers', 'tax_withheld', 'yield'],
 });
 
-function cashFlowOf({ contra, kind }) {
-  // Issuers pay capital too, which is no income.
-  if (CAPITAL_KINDS.includes(kind)) return 'other';
-  return CASH_FLOWS.find(([, contras]) => contras.includes(contra))?.[0] ?? 'other';
-}
+const FLOWS_BY_CONTRA = new Map(CASH_FLOWS.flatMap(([flow, contras]) => contras.map(contra => [contra, flow])));
+
+// Issuers pay capital too, which is no income.
+const cashFlowOf = ({ contra, kind }) => (!CAPITAL_KINDS.includes(kind) && FLOWS_BY_CONTRA.get(contra)) || 'other';
 
 /** Follows each asset from its `opening` balance, a Map, through the year's flows. */
 function createReconciliation(flowNames, opening) {
@@ -62,7 +61,9 @@ export async function readUnitFlows(job, period, { opening, closing }) {
   for await (const rows of readingAhead(unitFlowPages(job, period))) {
     const transactions = rows
       .filter(row => row.kind !== 'change_cost')
-      .map(row => presentTransaction({ through: marketOf(row.symbol) === 'CRYPTO' ? provider : broker, ...row }));
+      .map(row =>
+        presentTransaction(Object.assign(row, { through: marketOf(row.symbol) === 'CRYPTO' ? provider : broker })),
+      );
     for (const { symbol, type, qty, amount_aud: aud, lines = 1 } of transactions) {
       count += lines;
       const flow = UNIT_FLOWS[type] ?? 'other';
@@ -75,11 +76,8 @@ export async function readUnitFlows(job, period, { opening, closing }) {
 }
 
 /** Today has no closing rate yet, so the live one stands in. */
-function inAudOf({ live, now }, { amount, currency, fx_rate: stored, at }) {
-  const isOfToday = currency !== 'AUD' && sydneyDate(at) === sydneyDate(now);
-  const rate = stored ?? (isOfToday ? live?.get(FX_SYMBOL)?.price : null);
-  return { fx_rate: rate, amount_aud: inAud(amount, currency, rate) ?? MISSING };
-}
+const liveRateFor = ({ live, now }, { currency, date }) =>
+  currency !== 'AUD' && date === sydneyDate(now) ? live?.get(FX_SYMBOL)?.price : null;
 
 export async function readCashFlows(job, period, { opening, closing }) {
   const listing = createListing(withApprover(CASH_STATEMENT, job.subject.account), job);
@@ -89,14 +87,15 @@ export async function readCashFlows(job, period, { opening, closing }) {
   for await (const rows of readingAhead(cashFlowPages(job, period))) {
     listing.add(
       rows.map(row => {
-        reconciliation.add(row.currency, cashFlowOf(row), row.amount);
-        const balance = balances.get(row.currency).plus(row.amount);
-        balances.set(row.currency, balance);
-        return Object.assign(row, inAudOf(job, row), {
-          description: describeCash(row),
-          date: sydneyDate(row.at),
-          balance,
-        });
+        const amount = dec(row.amount);
+        reconciliation.add(row.currency, cashFlowOf(row), amount);
+        row.balance = balances.get(row.currency).plus(amount);
+        balances.set(row.currency, row.balance);
+        row.date = sydneyDate(row.at);
+        row.description = describeCash(row);
+        row.fx_rate ??= liveRateFor(job, row);
+        row.amount_aud = inAud(amount, row.currency, row.fx_rate) ?? MISSING;
+        return row;
       }),
     );
   }

@@ -1,4 +1,3 @@
-import { zipSync } from 'fflate';
 import { formatDate } from '#core/calendar/dates';
 import { entitiesStatement } from '#core/reports/entitiesStatement';
 import { formatYear } from '#core/tax/years';
@@ -7,6 +6,7 @@ import { note, notice, wordingRows } from './blocks.js';
 import { elsewhereSection } from './elsewhereSection.js';
 import * as sections from './sections.js';
 import { componentsSection, statementSection } from './statementSections.js';
+import { zipFiles } from './zipFiles.js';
 
 const SCOPE_NAMES = { all: 'All assets', crypto: 'Crypto only' };
 const NOT_ADVICE = "General information, not personal or tax advice. Dates and printed times are Sydney's.";
@@ -100,12 +100,11 @@ function csv(document) {
 /** One PDF of everything, each table as a CSV with nothing else in it, and the totals and notes as another. */
 async function zip(document) {
   const files = {
-    'year-end-report.pdf': [await pdf(document), { level: 0 }],
+    'year-end-report.pdf': await pdf(document),
     'summary.csv': Buffer.from(csvHeading(['Item', 'Value']) + csvLines(wordingOf(document))),
   };
   for (const [name, listing] of Object.entries(document.listings)) files[`${name}.csv`] = listing.toCsv();
-  for (const [name, bytes] of Object.entries(document.attachments)) files[name] = [bytes, { level: 0 }];
-  return zipSync(files, { level: 1 });
+  return zipFiles({ ...files, ...document.attachments });
 }
 
 export const WRITERS = { pdf, csv, zip };

@@ -1,7 +1,7 @@
 import { DateTime } from 'luxon';
 import { SYDNEY } from '#core/calendar/dates';
+import { exact, inCents } from '#core/decimalText';
 import { formatAmount, formatDecimal, formatPrice, formatQty } from '#core/format';
-import { CASH_PLACES, dec } from '#core/money';
 import { csvHeading, csvLines } from '#platform/tables';
 
 const MOST_ROWS_SHOWN = 5000;
@@ -10,9 +10,7 @@ export const MISSING = 'Missing';
 /** Stands for a cost that the holder has not given, and for whatever follows from one. */
 export const UNKNOWN = 'Unknown';
 
-export const exact = value => dec(value).toFixed();
-export const inCents = value => dec(value).toFixed(CASH_PLACES);
-export const dayFirst = date => date.split('-').reverse().join('/');
+export const dayFirst = date => `${date.slice(8)}/${date.slice(5, 7)}/${date.slice(0, 4)}`;
 const EVENTS = { sale: 'Sale', excess: 'Cost below zero', paid_after_sale: 'Capital paid after sale' };
 const nameOfEvent = event => EVENTS[event];
 const yesOrNo = value => (value ? 'Yes' : 'No');
@@ -32,14 +30,20 @@ const FORMATS = {
   qty: { csv: exact, pdf: formatQty, align: 'right' },
 };
 
-const cellsOf = (row, columns, medium) =>
-  columns.map(({ key, format }) => {
-    const value = row[key] ?? FORMATS[format].ifNull ?? '';
-    return value === '' || value === MISSING || value === UNKNOWN ? value : FORMATS[format][medium](value);
+/** Gives the function that writes a row's cells for the `medium`, csv or pdf. */
+function cellsFor(columns, medium) {
+  const writers = columns.map(({ key, format }) => {
+    const { [medium]: write, ifNull = '' } = FORMATS[format];
+    return row => {
+      const value = row[key] ?? ifNull;
+      return value === '' || value === MISSING || value === UNKNOWN ? value : write(value);
+    };
   });
+  return row => writers.map(write => write(row));
+}
 
 const totalCells = (total, columns) =>
-  columns.flatMap(column => (column.key in total ? cellsOf(total, [column], 'pdf') : ''));
+  columns.flatMap(column => (column.key in total ? cellsFor([column], 'pdf')(total) : ''));
 
 /** Takes a table's rows a page at a time. All go into its CSV, and only as many as a screen or PDF shows stay in memory. */
 export function createListing({ title, columns }, { withCsv }) {
@@ -53,7 +57,7 @@ export function createListing({ title, columns }, { withCsv }) {
     add(page) {
       this.count += page.length;
       rows.push(...page.slice(0, MOST_ROWS_SHOWN - rows.length));
-      if (withCsv) chunks.push(Buffer.from(csvLines(page.map(row => cellsOf(row, columns, 'csv')))));
+      if (withCsv) chunks.push(Buffer.from(csvLines(page.map(cellsFor(columns, 'csv')))));
       return this;
     },
     toJSON: () => rows,
@@ -70,7 +74,7 @@ export function createListing({ title, columns }, { withCsv }) {
         kind: 'table',
         title,
         columns: printed.map(column => ({ ...column, align: FORMATS[column.format].align })),
-        rows: rows.map(row => cellsOf(row, printed, 'pdf')),
+        rows: rows.map(cellsFor(printed, 'pdf')),
         total: total && ['Total', ...totalCells(total, printed.slice(1))],
       };
     },
