@@ -2,6 +2,7 @@ import { sydneyDate } from '#core/calendar/dates';
 import { QTY_PLACES } from '#core/money';
 import { deletionSubject, surrenderSubject } from '#core/privacy';
 import { decimal, download, id, positiveDecimal, streamOf, symbol, timestamp, z } from '#platform/http';
+import { createWorkerPool } from '#platform/runtime';
 import { approvalSchema } from '#identity/approvals';
 import { userSchema } from '#identity/auth';
 import { findBlockers, HOLDINGS_REMAIN } from './blockers.js';
@@ -25,6 +26,8 @@ const standingSchema = z
 export function addPrivacyRoutes(ctx) {
   const { http } = ctx;
   const exports = ctx.rateLimits.define({ name: 'data_exports', points: 10, seconds: 3600 });
+  const worker = createWorkerPool(ctx);
+  ctx.hooks.on({ stop: worker.stop });
 
   http.route(
     { path: '/me/export', summary: "All the user's data, as a JSON file", produces: 'application/json' },
@@ -32,7 +35,7 @@ export function addPrivacyRoutes(ctx) {
       await exports.spend(user.id);
       const now = ctx.clock.now();
       const sections = Object.assign({}, ...(await ctx.hooks.exportUser(user)));
-      return download(streamOf(writeExport(now, sections)), {
+      return download(streamOf(writeExport(now, sections, worker)), {
         type: 'application/json',
         filename: `brolga-data-${sydneyDate(now)}.json`,
       });

@@ -1,19 +1,22 @@
+import { byColumn } from '#platform/byColumn';
+
 const KEYS_A_PAGE = 1000;
 
 /**
- * For exports of any size: the rows of `Model` whose `column` is among the values that `keysSql` selects, as pages of
- * comma-separated JSON. The database writes the JSON, and other queries get their turn between pages.
+ * For exports of any size: the rows of `Model` whose `column` is among the ids that `keysSql` selects, in pages of
+ * `{ count, columns }`, where each column is the JSON of its values. Other queries get their turn between pages.
  */
 export async function* jsonPages(db, Model, column, keysSql, bind) {
-  const { keys } = await db.one(`SELECT ARRAY(${keysSql})::text[] AS keys`, bind);
-  const fields = Object.values(Model.getAttributes()).map(
-    ({ field, type }) => `"${field}"${type.key === 'DECIMAL' ? '::text' : ''}`,
-  );
-  const sql = `SELECT string_agg(to_json(found)::text, E',\\n') AS json
+  const { joined } = await db.one(`SELECT array_to_string(ARRAY(${keysSql}), ',') AS joined`, bind);
+  const keys = joined ? joined.split(',') : [];
+  const attributes = Object.values(Model.getAttributes());
+  const fields = attributes.map(({ field, type }) => `"${field}"${type.key === 'DECIMAL' ? '::text' : ''}`);
+  const { gathered } = byColumn({ plain: attributes.map(({ field }) => field).join(' ') });
+  const sql = `SELECT count(*)::int AS "row count", ${gathered}
     FROM (SELECT ${fields} FROM ${Model.tableName} WHERE ${column} = ANY($1)) found`;
   for (let start = 0; start < keys.length; start += KEYS_A_PAGE) {
-    const { json } = await db.one(sql, [keys.slice(start, start + KEYS_A_PAGE)]);
-    if (json) yield json;
+    const { 'row count': count, ...columns } = await db.one(sql, [`{${keys.slice(start, start + KEYS_A_PAGE)}}`]);
+    if (count > 0) yield { count, columns };
   }
 }
 
