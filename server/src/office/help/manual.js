@@ -14,7 +14,6 @@ export function serveManual(app) {
     rewriteRequestPath: requested => requested.slice('/help'.length),
     onFound: (file, c) => c.header('Cache-Control', 'public, max-age=3600'),
   });
-  app.get('/help/pictures/*', pictures, c => c.notFound());
 
   app.on('GET', ['/help', '/help/', '/help/:page'], async c => {
     const name = c.req.param('page') ?? INDEX;
@@ -23,4 +22,6 @@ export function serveManual(app) {
     const theme = ['light', 'dark'].find(each => each === c.req.query('theme'));
     return c.html(manualPage(markdown, theme), file ? 200 : 404);
   });
+  // A fixed folder beside :page would put every request on Hono's slower router.
+  app.get('/help/:folder/*', pictures, c => c.notFound());
 }
