@@ -19,8 +19,7 @@ test('a screen that is opened by a link marks its own section of the rail', () =
   const rail = Object.values(features).flatMap(({ slots }) => [slots?.['rail.items'], slots?.['rail.footer']].flat());
   const isPlaced = ({ path, tab, section, access }) =>
     tab || section || access === 'guest' || rail.some(item => item && `${path}/`.startsWith(`${item.path}/`));
-  const underHome = ['acceptDisclosure', 'notifications', 'onboarding', 'accountType', 'application', 'notFound'];
-  expect(declared.filter(each => !isPlaced(each)).map(({ name }) => name)).toEqual(underHome);
+  expect(declared.filter(each => !isPlaced(each)).map(({ name }) => name)).toEqual(['notFound']);
 });
 
 test('start-up refuses an unknown screen or slot', () => {

@@ -9,7 +9,7 @@ export default {
   strings,
   screens: [
     screen('disclosure', 'disclosures:title', () => import('./DisclosureScreen'), { section: 'settings' }),
-    screen('acceptDisclosure', 'disclosures:title', () => import('./AcceptDisclosureScreen')),
+    screen('acceptDisclosure', 'disclosures:title', () => import('./AcceptDisclosureScreen'), { section: 'trade' }),
   ],
   slots: {
     'settings.rows': [

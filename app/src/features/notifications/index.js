@@ -10,7 +10,9 @@ export { askToNotify } from './permission';
 export default {
   strings,
   start: startDelivery,
-  screens: [screen('notifications', 'notifications:title', () => import('./NotificationsScreen'))],
+  screens: [
+    screen('notifications', 'notifications:title', () => import('./NotificationsScreen'), { section: 'settings' }),
+  ],
   slots: {
     'app.overlays': [{ key: 'notifications', component: NotificationListener }],
     'home.actions': [{ key: 'notifications', order: 10, component: Bell }],

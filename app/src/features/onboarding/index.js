@@ -9,9 +9,9 @@ const inSettings = { section: 'settings' };
 export default {
   strings,
   screens: [
-    screen('onboarding', 'onboarding:title', () => import('./OnboardingScreen')),
-    screen('accountType', 'onboarding:accountType.title', () => import('./AccountTypeScreen')),
-    screen('application', 'onboarding:title', () => import('./ApplicationScreen')),
+    screen('onboarding', 'onboarding:title', () => import('./OnboardingScreen'), inSettings),
+    screen('accountType', 'onboarding:accountType.title', () => import('./AccountTypeScreen'), inSettings),
+    screen('application', 'onboarding:title', () => import('./ApplicationScreen'), inSettings),
     screen('updateAddress', 'onboarding:update.home', () => import('./UpdateScreen'), inSettings),
     screen('updateTax', 'onboarding:update.tax', () => import('./UpdateScreen'), inSettings),
     screen('updateUsTax', 'onboarding:update.us_tax', () => import('./UpdateScreen'), inSettings),
