@@ -25,15 +25,13 @@ export function useMoney() {
   return (amount, currency) => mask(formatMoney(amount, currency));
 }
 
+const maskerWithin = isMasked => sentence => (isMasked ? sentence.replace(FIGURES, HIDDEN) : sentence);
+
 /** Like `useMask`, for the figures in a sentence that the server wrote. */
-export function useMaskWithin() {
-  const mask = useMask();
-  return sentence => sentence.replace(FIGURES, mask);
-}
+export const useMaskWithin = () => maskerWithin(useIsMasked());
 
 /** `useMaskWithin` for what is shown outside a screen, such as a toast. */
-export const maskWithin = sentence =>
-  store.getState().preferences.hidesBalances ? sentence.replace(FIGURES, HIDDEN) : sentence;
+export const maskWithin = sentence => maskerWithin(store.getState().preferences.hidesBalances)(sentence);
 
 /** Stands in for a document that is all figures, such as a report. */
 export function UnlessMasked({ children }) {
