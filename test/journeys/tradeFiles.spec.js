@@ -33,6 +33,9 @@ test('trade files are dragged in or picked, matched, checked and moved in', asyn
   await dragOnto(page, page.getByRole('button', { name: 'Choose files' }), [path]);
   await expect(page.getByRole('checkbox')).toContainText('150 VAS.AX');
   await expect(shownText(page, /Line 3: Type "Dividend"/)).toBeVisible();
+  await press('Match columns');
+  await expect(page.getByRole('button', { name: 'Buy or sell: Type' })).toBeVisible();
+  await press('Read the file');
 
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), press('Add more files')]);
   await chooser.setFiles({ name: '2022.csv', mimeType: 'text/csv', buffer: Buffer.from(SECOND_YEAR) });

@@ -78,6 +78,11 @@ describe("other firms' layouts", () => {
       expect(parcelsIn(await preview(text, { columns }))).toEqual(['VAS.AX 2021-03-02 6 480.00']);
   });
 
+  it('says which columns it took by their headings', async () => {
+    const [file] = (await preview('Note,Code,Qty,Date,Price,Fees\nFirst,VAS,10,2021-03-02,80,5')).files;
+    expect(file.matched).toEqual({ symbol: 1, qty: 2, date: 3, price: 4, fee: 5 });
+  });
+
   it('never takes sales for purchases because their column has a strange heading', async () => {
     const read = await preview('Date,Code,Way,Units,Price\n2021-03-02,VAS,Buy,10,80\n2021-04-02,VAS,Sell,4,90');
     expect(read).toMatchObject({ items: [], files: [{ asks: ['columns'] }] });

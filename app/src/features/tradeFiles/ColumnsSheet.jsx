@@ -23,7 +23,8 @@ export function ColumnsSheet({ name, columns, matched, onSave, onClose }) {
   function save() {
     setHasTried(true);
     if (error) return;
-    onSave(data);
+    // Reading by position leaves out columns such as GST, which a file's own headings bring in.
+    if (MATCHED_COLUMNS.some(column => data[column] !== matched?.[column])) onSave(data);
     onClose();
   }
   const footer = (
@@ -35,7 +36,7 @@ export function ColumnsSheet({ name, columns, matched, onSave, onClose }) {
   return (
     <Sheet title={t('title')} width={520} onClose={onClose} footer={footer}>
       <Text variant="label" tone="muted">
-        {name}
+        {t('about', { name })}
       </Text>
       {MATCHED_COLUMNS.map(column => {
         const isNeeded = NEEDED_COLUMNS.includes(column);

@@ -41,7 +41,7 @@ export function DropZone({ isCompact, onFiles, children }) {
           <Text weight="semibold" align="center">
             {t(isDesktop ? 'dragging' : 'title')}
           </Text>
-          <Text variant="small" tone="muted" align="center">
+          <Text variant="small" tone="muted" align="center" style={styles.about}>
             {t('about')}
           </Text>
           {button}
@@ -60,6 +60,7 @@ const useStyles = makeStyles(({ colors }) => ({
     borderStyle: 'dashed',
     borderColor: colors.outline,
   },
+  about: { marginBottom: space.sm },
   compact: { padding: space.xs },
   over: { borderStyle: 'solid', borderColor: colors.text, backgroundColor: colors.panel },
 }));

@@ -54,7 +54,7 @@ export function FilePanel({ name, read, isReading, options, onOptions, onRemove 
         <ColumnsSheet
           name={name}
           columns={columns}
-          matched={options.columns}
+          matched={options.columns ?? read.matched}
           onSave={matched => onOptions({ ...options, columns: matched })}
           onClose={() => setIsMatching(false)}
         />

@@ -27,6 +27,7 @@ export const strings = {
   },
   columns: {
     title: 'Match columns',
+    about: 'After a change here, {{name}} is read by these columns alone.',
     save: 'Read the file',
     none: 'Not in this file',
     numbered: 'Column {{number}}',

@@ -37,12 +37,13 @@ export async function previewFiles(uploads, reference) {
     warnings: [...guesses.values(), ...warnings],
     skipped: skipped.slice(0, MOST_SKIPPED_NAMED),
     skipped_count: skipped.length,
-    files: files.map(({ name, layout, problem, asks, columns, trades: own }) => ({
+    files: files.map(({ name, layout, problem, asks, columns, matched, trades: own }) => ({
       name,
       layout,
       problem,
       asks,
       columns: layout ? [] : columns,
+      matched: layout ? null : matched,
       trades: own.length,
       repeats: own.filter(trade => merged.repeats.has(trade)).length,
     })),

@@ -61,6 +61,7 @@ export const previewSchema = z.object({
         problem: z.string().nullable(),
         asks: z.array(fileOptions.keyof()).describe('The options that would settle a doubt'),
         columns: z.array(z.object({ heading: z.string(), example: z.string() })),
+        matched: z.record(z.string(), z.int()).nullable().describe('Which of them were read, as in the option columns'),
       }),
     )
     .describe('In the order sent. If none can be read, the refusal unreadable_file carries this list.'),

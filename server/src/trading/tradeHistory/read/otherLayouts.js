@@ -1,4 +1,4 @@
-import { NEEDED_COLUMNS } from '#core/tradeHistory/options';
+import { MATCHED_COLUMNS, NEEDED_COLUMNS } from '#core/tradeHistory/options';
 import { currencyIn } from './cells.js';
 
 const SEARCHED_ROWS = 100;
@@ -57,6 +57,7 @@ function topOf({ rows }) {
   return headed > 0 ? { start: headed, header: top[headed - 1].cells } : { start: top.findIndex(isData), header: [] };
 }
 
+const shown = text => (text ?? '').slice(0, LONGEST_SHOWN).toWellFormed();
 const longestOf = sheets => sheets.reduce((best, sheet) => (sheet.rows.length > best.rows.length ? sheet : best));
 
 /** The columns that a holder can choose from, each `{ heading, example }`. */
@@ -64,9 +65,15 @@ export function columnsOf(sheets) {
   const sheet = longestOf(sheets);
   const { start, header } = topOf(sheet);
   const first = sheet.rows[start]?.cells ?? [];
-  const shown = text => (text ?? '').slice(0, LONGEST_SHOWN).toWellFormed();
   const length = Math.min(MOST_HEADINGS, Math.max(header.length, first.length));
   return Array.from({ length }, (_, at) => ({ heading: shown(header[at]), example: shown(first[at]) }));
+}
+
+/** Where among `columns` a table's headings put those that a holder can match. */
+export function matchedIn({ sections: [{ header }] }, columns) {
+  const positions = { fee: header.positions.other_fee, ...header.positions };
+  const isOffered = at => at < columns.length && shown(header.cells[at]) === columns[at].heading;
+  return Object.fromEntries(MATCHED_COLUMNS.map(name => [name, positions[name]]).filter(([, at]) => isOffered(at)));
 }
 
 /** A layout of the columns that a holder matched by position, and the sheets with those columns under its headings. */

@@ -2,7 +2,7 @@ import { Refusal } from '#core/refusal';
 import { dateReadings, findTable, readSheets, RowProblem } from '#platform/tables';
 import { BROKER_LAYOUTS } from './brokerLayouts.js';
 import { COIN_LAYOUTS } from './coinLayouts.js';
-import { asMatched, byHeadings, columnsOf } from './otherLayouts.js';
+import { asMatched, byHeadings, columnsOf, matchedIn } from './otherLayouts.js';
 import { readTrade } from './tradeRow.js';
 
 const LAYOUTS = [...BROKER_LAYOUTS, ...COIN_LAYOUTS, byHeadings];
@@ -63,14 +63,17 @@ function readRows({ layout, table }) {
  */
 export async function readFile(bytes, options) {
   let columns = [];
+  let matched = options.columns ?? null;
   try {
     const sheets = await readSheets(bytes);
     columns = columnsOf(sheets);
     const candidates = options.columns ? asMatched(sheets, options.columns) : { layouts: LAYOUTS, sheets };
-    return { columns, problem: null, asks: [], ...readRows(findLayout(candidates, options.date_order)) };
+    const found = findLayout(candidates, options.date_order);
+    matched ??= matchedIn(found.table, columns);
+    return { columns, matched, problem: null, asks: [], ...readRows(found) };
   } catch (error) {
     if (!(error instanceof Refusal)) throw error;
     const { asks = [] } = error.details;
-    return { columns, problem: error.message, asks: [asks].flat(), layout: null, trades: [], skipped: [] };
+    return { columns, matched, problem: error.message, asks: [asks].flat(), layout: null, trades: [], skipped: [] };
   }
 }
