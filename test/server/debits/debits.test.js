@@ -98,6 +98,7 @@ describe('a direct debit', () => {
       await ann.goTo(day, '10:31');
       expect(accepted(await ann.get(`/plans/${ann.plan.id}`)).waiting_for).toBe('debit');
       expect(await outcomes(ann)).toEqual([]);
+      expect((await ann.standing()).debits.at(-1).run_date).toBe(addDays(ann.plan.start_date, day));
     }
     await operate('complete-debit', { id: (await ann.stored())[0].id });
     await operate('dishonour-debit', { id: (await bob.stored())[0].id, reason: 'stopped' });

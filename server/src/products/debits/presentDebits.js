@@ -28,12 +28,14 @@ export async function presentPlanDebit(ctx, plan) {
     status: debit.dueAt <= now ? 'due' : 'scheduled',
   }));
   const ahead = upcomingRuns(plan, now, calendar, RUNS_AHEAD).filter(run => !run.skipped);
+  const runAhead = debit => ahead.find(run => run.due === debit.due);
   return {
     creditor: plan.currency === 'AUD' ? creditorOf(ctx.settings) : null,
     request: request && { ...request, state: stateOf(request, plan) },
     debits: [...(plan.account.state === 'active' ? coming : []), ...drawn].map(debit => ({
       ...debit,
-      is_run_ahead: ahead.some(run => run.due === debit.due),
+      is_run_ahead: Boolean(runAhead(debit)),
+      run_date: runAhead(debit)?.date ?? debit.run_date,
       run: runs
         .filter(run => run.due === debit.due)
         .map(run => ({ ...run, has_orders: run.legs.some(leg => leg.order_id) }))[0],
