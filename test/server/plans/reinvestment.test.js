@@ -88,6 +88,14 @@ describe('reinvesting', () => {
     expect((await ann.read(`${ann.base}/orders`)).items[0].purpose).toBe('reinvestment');
   });
 
+  it('says that a payment was carried, until one is enough for a unit', async () => {
+    const ann = await reinvestor('IVV.AX');
+    await ann.pay('0.4');
+    expect(await ann.use()).toMatchObject({ state: 'used', is_carried: true });
+    await ann.pay('0.4');
+    expect(await ann.use()).toMatchObject({ state: 'used', is_carried: false });
+  });
+
   it('buys a US fund by amount, net of tax withheld', async () => {
     const ann = await reinvestor('VOO', { cash: { USD: '60000' } });
     accepted(await brolga.anonymous.post('/sandbox/dividends', { symbol: 'voo', amount: '1' }));

@@ -17,7 +17,11 @@ export function PaymentUse({ payment: { use, currency }, onOpen }) {
         <ValueRow label={t('already')} hint={t('alreadyHint')} value={money(use.already_invested, currency)} />
       )}
       {Number(use.amount) > 0 && (
-        <ValueRow label={t([`${state}.${mode}`, 'kept'])} hint={hint} value={money(use.amount, currency)} />
+        <ValueRow
+          label={t(use.is_carried ? 'carried' : [`${state}.${mode}`, 'kept'])}
+          hint={hint}
+          value={money(use.amount, currency)}
+        />
       )}
       {conversion && (
         <ValueRow

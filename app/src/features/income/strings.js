@@ -13,6 +13,7 @@ export const strings = {
     paid: 'Paid',
     paid_waiting: 'To reinvest',
     paid_used: 'Reinvested',
+    paid_carried: 'Carried',
   },
   choice: {
     title: 'Reinvestment',
@@ -41,6 +42,7 @@ export const strings = {
   use: {
     waiting: { reinvest: 'To be reinvested', plan: "For the plan's next run" },
     used: { reinvest: 'Reinvested', plan: "Added to a plan's run" },
+    carried: 'Carried to the next payment',
     kept: 'Left as cash',
     from: 'From {{when}}',
     reasons: {

@@ -32,14 +32,21 @@ function present({ instruments }, { symbol_now: symbol, state = 'paid', label = 
   };
 }
 
+/** What became of each payment that was to be invested, by its id. */
+async function usesOf({ db }, account) {
+  const include = { association: 'run', attributes: ['legs'] };
+  const uses = await db.models.IncomeUse.findAll({ where: { account_id: account.id }, include, raw: true, nest: true });
+  const isCarried = ({ mode, run }) => mode === 'reinvest' && Boolean(run.legs?.every(leg => !leg.order_id));
+  return new Map(uses.map(use => [use.income_id, { ...use, due_at: use.check_at, is_carried: isCarried(use) }]));
+}
+
 /** An account's announced, entitled and paid dividends and distributions, latest first. A paper account earns none. */
 export async function listPayments(ctx, account) {
   if (account.type === 'paper') return [];
   // Read in this order, a payment that is being made is found twice rather than missed, and its paid row stands.
   const rows = [...(await comingIncome(ctx, account)), ...(await paidIncome(ctx.db, account.id))];
   const credits = await ctx.reports.frankingCredits(account);
-  const uses = await ctx.db.models.IncomeUse.findAll({ where: { account_id: account.id }, raw: true });
-  const useOf = new Map(uses.map(use => [use.income_id, { ...use, due_at: use.check_at }]));
+  const useOf = await usesOf(ctx, account);
   return [...new Map(rows.map(row => [row.action_id, row])).values()]
     .filter(row => dec(row.gross).gt(0))
     .map(row => ({ ...present(ctx, row, credits), use: useOf.get(row.id) ?? null }))

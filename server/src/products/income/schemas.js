@@ -6,6 +6,7 @@ const month = z.string().describe('YYYY-MM');
 const useSchema = z.object({
   mode: z.enum(['reinvest', 'plan']),
   state: z.enum(['waiting', 'used', 'kept', 'reversed']).describe('`used` by a run, or `kept` as cash after all'),
+  is_carried: z.boolean().describe('Its run could buy nothing, so all of it waits for the next payment'),
   reason: z.string().nullable().describe('Why it was kept, or `halted` while it waits for trading to resume'),
   amount: cash.describe("With `already_invested`, the payment after tax, in the payment's currency"),
   already_invested: cash.describe('By a reversed payment that this one replaces'),
