@@ -297,7 +297,7 @@ export const OVERLAYS = [
     given: withFundYear,
     at: '/reports?tab=tax',
     steps: [tap(/^VAS 2025–26/), enter(t('reports:funds.fields.other_gain'), '5'), tap('Close')],
-    shows: t('reports:funds.discard.message'),
+    shows: t('app:discard.message'),
   },
   {
     file: 'reports/FundStatementSheet',

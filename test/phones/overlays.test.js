@@ -7,7 +7,7 @@ import { OVERLAYS } from './overlays';
 
 const SOURCE = path.join(__dirname, '../../app/src');
 // A `confirm()` counts only in a file that has `useConfirm`.
-const RAISES_OVERLAY = /<(Sheet|Dialog|OptionSheet|NumberSheet)\b|\bconfirm\((?<=useConfirm[^]*)/g;
+const RAISES_OVERLAY = /<(Sheet|Dialog|OptionSheet|NumberSheet)\b|= useGuardedClose\(|\bconfirm\((?<=useConfirm[^]*)/g;
 const BUILDING_BLOCKS = /^shared\/overlays\/|NumberSheet/;
 
 function overlaysInSource() {

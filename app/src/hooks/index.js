@@ -1,7 +1,7 @@
 export { pagedQuery, useApiQuery, usePagedQuery } from './useApiQuery';
 export { useFeedStatus, useIsDelayed, useIsOffline } from './useConnection';
 export { useIsOnScreen } from './useIsOnScreen';
-export { useLeaveGuard } from './useLeaveGuard';
+export { useGuardedClose, useLeaveGuard } from './useLeaveGuard';
 export { useMe } from './useMe';
 export { usePolling } from './usePolling';
 export { usePreference } from './usePreference';

@@ -4,6 +4,7 @@ import { checkMovable, MOST_HOLDINGS, MOVABLE_CLASSES } from '@brolga/core/moves
 import { Refusal } from '@brolga/core/refusal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useGuardedClose } from '../../hooks';
 import { LazyBoundary } from '../../navigation';
 import {
   Banner,
@@ -17,7 +18,6 @@ import {
   Sheet,
   Stack,
   Text,
-  useConfirm,
 } from '../../shared';
 import { useMask, usePositions } from '../accounts';
 import { InstrumentPicker, useToday } from '../instrument';
@@ -28,8 +28,7 @@ import { useHoldingForm } from './useHoldingForm';
 
 /** A holding that is to leave has the units that are `free`. One that is to arrive has parcels instead. */
 function HoldingSheet({ holding, onSave, onClose }) {
-  const { t, i18n } = useTranslation('moves', { keyPrefix: 'holding' });
-  const confirm = useConfirm();
+  const { t } = useTranslation('moves', { keyPrefix: 'holding' });
   const today = useToday();
   const { free } = holding;
   const form = useHoldingForm({
@@ -45,10 +44,7 @@ function HoldingSheet({ holding, onSave, onClose }) {
       onClose();
     },
   });
-  async function close() {
-    const question = { ...i18n.t('app:discard', { returnObjects: true }), destructive: true };
-    if (!form.dirty || (await confirm(question))) onClose();
-  }
+  const close = useGuardedClose(form.dirty, onClose);
   return (
     <Sheet
       title={holding.symbol}

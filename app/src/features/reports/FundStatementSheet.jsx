@@ -2,7 +2,8 @@ import { dec } from '@brolga/core/money';
 import { dollarsSchema } from '@brolga/core/reports/inputs';
 import { COMPONENTS, eachComponent } from '@brolga/core/tax/components';
 import { useTranslation } from 'react-i18next';
-import { Banner, Button, fieldProps, NumberField, Sheet, Text, useConfirm } from '../../shared';
+import { useGuardedClose } from '../../hooks';
+import { Banner, Button, fieldProps, NumberField, Sheet, Text } from '../../shared';
 import { useRequestForm } from '../auth';
 import { optionalNumber } from './NumberSheet';
 import { saveFundStatement } from './queries';
@@ -25,27 +26,24 @@ function toComponents(fields) {
 
 export function FundStatementSheet({ account, fundYear: { symbol, year, components }, title, onClose }) {
   const { t } = useTranslation('reports');
-  const confirm = useConfirm();
   const form = useRequestForm({
     initialValues: toFields(components),
     rules: eachField(() => optionalNumber(dollarsSchema, 'AUD')),
     send: fields => saveFundStatement(account, { symbol, year, components: toComponents(fields) }).then(onClose),
   });
-  async function close() {
-    if (!form.dirty || (await confirm(t('funds.discard', { returnObjects: true })))) onClose();
-  }
+  const close = useGuardedClose(form.dirty, onClose);
+  const footer = (
+    <>
+      {Boolean(form.status) && <Banner tone="error" message={form.status} />}
+      <Button title={t('save')} loading={form.isSubmitting} onPress={form.submitForm} />
+    </>
+  );
   return (
-    <Sheet
-      tall
-      title={title}
-      onClose={close}
-      footer={<Button title={t('save')} loading={form.isSubmitting} onPress={form.submitForm} />}
-    >
+    <Sheet tall title={title} onClose={close} footer={footer}>
       <Text tone="muted">{t('funds.how')}</Text>
       {FIELDS.map(name => (
         <NumberField key={name} label={t(`funds.fields.${name}`)} prefix="AUD" {...fieldProps(form, name)} />
       ))}
-      {Boolean(form.status) && <Banner tone="error" message={form.status} />}
     </Sheet>
   );
 }

@@ -49,7 +49,6 @@ export const strings = {
       decrease: 'Cost base net amount: excess (lowers cost)',
       increase: 'Cost base net amount: shortfall (raises cost)',
     },
-    discard: { title: 'Discard these figures?', message: 'They have not been saved.', confirmTitle: 'Discard' },
   },
   gains: {
     gains: 'Gains',
