@@ -46,6 +46,13 @@ test('a reviewer signs in with a password and a mailed code, restricts an accoun
   expect((await page.request.get('/v1/console/me')).status()).toBe(401);
 });
 
+test('the Tab key goes on from the page that a section opened, not from the rail', async ({ page, brolga }) => {
+  await openConsole(page, brolga, '/customers');
+  await page.getByRole('navigation').getByRole('button', { name: 'Reconcile' }).press('Enter');
+  await page.keyboard.press('Tab');
+  await expect(button(page, 'Upload statement')).toBeFocused();
+});
+
 test('a case that is withdrawn while open loses its buttons', async ({ page, brolga }) => {
   const applicant = await createApplicant(brolga, Object.values(PEOPLE)[1]);
   await applicant.apply('identity');

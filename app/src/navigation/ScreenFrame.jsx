@@ -3,10 +3,9 @@ import { useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OnScreenContext } from '../hooks/useIsOnScreen';
 import { refetchDue } from '../services/cache/keepFresh';
-import { BackContext, PageSkeleton, Screen } from '../shared';
+import { BackContext, PageSkeleton, Screen, useArrivalFocus } from '../shared';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LazyBoundary } from './lazy';
-import { useArrivalFocus } from './useArrivalFocus';
 import { useFollowAccount } from './useFollowAccount';
 
 const HEAD_START_MS = 1000;

@@ -34,6 +34,7 @@ export { useSettled } from './fields/useSettled';
 export { Columns } from './frames/Columns';
 export { Rail, RailItem } from './frames/Rail';
 export { Screen, ScrollBody, usePullToRefresh } from './frames/Screen';
+export { useArrivalFocus } from './frames/useArrivalFocus';
 export { Toolbar } from './frames/Toolbar';
 export { AllocationBar, Donut, Legend, ProgressBar } from './graphics/allocation';
 export { IconCircle, initialsOf, PersonAvatar } from './graphics/avatars';

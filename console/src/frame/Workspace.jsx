@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { matchRoute, Redirect, Route, useLocation, useRouter } from 'wouter';
 import { FEATURES } from '../features';
-import { Stack, useIsDesktop } from '../kit';
+import { Stack, useArrivalFocus, useIsDesktop } from '../kit';
 import { ActionHost } from '../parts/ActionDialog';
 import { FeatureContext, FeaturesContext } from '../parts/Page';
 import { ProfilePage } from './ProfilePage';
@@ -15,6 +15,14 @@ const PROFILE = {
   pages: [{ path: '/profile', component: ProfilePage }],
 };
 const PAGES = [...SECTIONS, PROFILE].flatMap(feature => feature.pages.map(page => ({ ...page, feature })));
+
+function Main({ children }) {
+  return (
+    <Stack role="main" grow style={{ outlineWidth: 0, outlineStyle: 'solid' }} {...useArrivalFocus(true)}>
+      {children}
+    </Stack>
+  );
+}
 
 export function Workspace() {
   const { t } = useTranslation();
@@ -31,7 +39,7 @@ export function Workspace() {
   return (
     <Stack grow gap={0} style={isDesktop && { flexDirection: 'row' }}>
       <Sections sections={SECTIONS} profile={PROFILE} current={page.feature} />
-      <Stack key={location} role="main" grow>
+      <Main key={location}>
         <FeaturesContext value={SECTIONS}>
           <FeatureContext value={page.feature}>
             <ActionHost>
@@ -39,7 +47,7 @@ export function Workspace() {
             </ActionHost>
           </FeatureContext>
         </FeaturesContext>
-      </Stack>
+      </Main>
     </Stack>
   );
 }

@@ -1,7 +1,7 @@
 import { createContext, useContext } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLocation } from 'wouter';
-import { Button, Row, Screen, Tabs, useIsDesktop } from '../kit';
+import { Button, Row, Screen, space, Tabs, useIsDesktop } from '../kit';
 
 /** The feature whose page is showing. */
 export const FeatureContext = createContext(null);
@@ -28,6 +28,7 @@ export function Page({ title, actions, header, ...screen }) {
     <Screen
       width="full"
       title={title ?? t(feature.title)}
+      subtitleLines={4}
       actions={isDesktop && <Row style={{ paddingRight: 10 }}>{actions}</Row>}
       header={
         <>
@@ -35,7 +36,7 @@ export function Page({ title, actions, header, ...screen }) {
             <Tabs label={t(feature.title)} options={tabs} value={location} onChange={path => open(path)} />
           )}
           {!isDesktop && Boolean(actions) && (
-            <Row wrap padded>
+            <Row wrap padded style={{ paddingVertical: space.sm }}>
               {actions}
             </Row>
           )}

@@ -14,6 +14,7 @@ const PADDED = { gap: space.xs, paddingHorizontal: space.gutter, paddingVertical
 
 function Field({ column, row }) {
   const content = column.render ? column.render(row) : (row[column.key] ?? NO_FIGURE);
+  if (!content && content !== 0) return null;
   return (
     <Row align="flex-start">
       <Text variant="small" tone="muted" style={{ width: 96 }}>

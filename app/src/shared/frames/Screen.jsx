@@ -59,7 +59,7 @@ export function ScrollBody({
  * Each new `step` of a form starts at the top.
  */
 export function Screen({ title, subtitle, actions, onBack, header, footer, inTab, scroll = true, children, ...body }) {
-  const { width = 'regular', padded = scroll, gap = scroll ? space.lg : 0, step, ...scrolling } = body;
+  const { width = 'regular', padded = scroll, gap = scroll ? space.lg : 0, step, subtitleLines, ...scrolling } = body;
   const scroller = useRef(null);
   useEffect(() => {
     if (step) scroller.current?.scrollTo({ y: 0, animated: false });
@@ -74,7 +74,15 @@ export function Screen({ title, subtitle, actions, onBack, header, footer, inTab
     <View style={[styles.page, { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right }]}>
       <KeyboardAvoidingView behavior="padding" style={styles.fill}>
         <View style={column}>
-          {title !== undefined && <Toolbar title={title} subtitle={subtitle} actions={actions} onBack={onBack} />}
+          {title !== undefined && (
+            <Toolbar
+              title={title}
+              subtitle={subtitle}
+              subtitleLines={subtitleLines}
+              actions={actions}
+              onBack={onBack}
+            />
+          )}
           {header}
           {!isDocked && <HoldNotice />}
           {!isDocked && <DelayedNotice />}

@@ -8,7 +8,7 @@ import { IconButton } from '../buttons/IconButton';
 import { BackContext } from '../kitContext';
 
 /** A back chevron, a title and actions. `children` take the title's place. */
-export function Toolbar({ title, subtitle, actions, onBack, children }) {
+export function Toolbar({ title, subtitle, subtitleLines = 1, actions, onBack, children }) {
   const { t } = useTranslation('kit');
   const screenBack = useContext(BackContext);
   const isDesktop = useIsDesktop();
@@ -30,7 +30,7 @@ export function Toolbar({ title, subtitle, actions, onBack, children }) {
           </Text>
         )}
         {Boolean(subtitle) && (
-          <Text variant="small" tone="muted" {...line}>
+          <Text variant="small" tone="muted" {...line} numberOfLines={subtitleLines}>
             {subtitle}
           </Text>
         )}
