@@ -24,16 +24,34 @@ function textFaults(unfinished) {
   });
 }
 
-/** Opens each path in turn, and lists what is inaccessible, off the edge or without its words. */
-export async function faultsOn(page, paths) {
+/** Words and figures that break across lines, because their box is narrower than they are. */
+function brokenWords() {
+  const texts = document.createTreeWalker(document.getElementById('root'), NodeFilter.SHOW_TEXT);
+  const faults = [];
+  for (let node = texts.nextNode(); node; node = texts.nextNode()) {
+    if (node.parentElement.closest('[inert]')) continue;
+    // Addresses and references are longer than any word, and may break.
+    for (const { 0: word, index } of node.nodeValue.matchAll(/(?<![\w,.@])[\w,.]{2,16}(?![\w,.@])/g)) {
+      const range = new Range();
+      range.setStart(node, index);
+      range.setEnd(node, index + word.length);
+      if (new Set([...range.getClientRects()].map(line => line.top)).size > 1) faults.push(`broken: ${word}`);
+    }
+  }
+  return faults;
+}
+
+/** Opens each path in turn, and lists what is inaccessible, off the edge, broken or without its words. */
+export async function faultsOn(page, paths, { onlyText = false } = {}) {
   await page.getByRole('button').first().waitFor();
-  await page.evaluate(axe.source);
+  if (!onlyText) await page.evaluate(axe.source);
   const faults = [];
   for (const path of paths) {
     await openScreen(page, path);
     expect.soft(new URL(page.url()).pathname).toBe(path.split('?')[0]);
     const found = [
-      ...(await page.evaluate(accessibilityFaults)),
+      ...(onlyText ? [] : await page.evaluate(accessibilityFaults)),
+      ...(await page.evaluate(brokenWords)),
       ...(await page.evaluate(textFaults, UNFINISHED_TEXT)),
     ];
     faults.push(...found.map(fault => `${path} ${fault}`));
