@@ -16,7 +16,7 @@ const dishonourRequest = z.object({
 const PANEL = {
   title: 'Direct debit',
   about:
-    "Set one up on a plan, then move the clock. The sandbox's operator sends it to the bank at 3 pm, two business days before the run, and marks it paid the next morning.",
+    "Set one up on a plan, then move the clock. A new bank account must first be verified in the console, under Cash. The sandbox's operator sends it to the bank at 3 pm, two business days before the run, and marks it paid the next morning.",
   forms: [
     {
       method: 'POST',

@@ -78,8 +78,8 @@ export const strings = {
     useRecoveryCode: 'Use a recovery code',
     useApp: 'Use your authenticator app',
     prove: {
-      recovery_codes: 'Enter a code to confirm. Your present recovery codes will stop working.',
-      remove: 'Enter a code to confirm. A new device will then need only your password or your mailbox.',
+      recovery_codes: 'Enter a code to get new recovery codes. Your present ones will stop working.',
+      remove: 'Enter a code to remove the app. A new device will then need only your password or your mailbox.',
     },
     scan: {
       lead: 'In your authenticator app, add an account. Scan this code, or enter the key below it.',

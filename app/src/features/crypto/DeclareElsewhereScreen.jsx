@@ -137,7 +137,7 @@ function DeclarationForm({ account, latest = NOTHING }) {
     >
       <Text tone="muted">{t('everything')}</Text>
       <DateField label={t('date')} hint={t('dateHint')} max={today} {...fieldProps(form, 'as_at')} />
-      <NumberField label={t('other')} hint={t('otherHint')} suffix="AUD" {...fieldProps(form, 'other_assets_aud')} />
+      <NumberField label={t('other')} hint={t('otherHint')} prefix="AUD" {...fieldProps(form, 'other_assets_aud')} />
       <Coins form={form} />
       <Evidence form={form} attaching={attaching} />
     </Screen>

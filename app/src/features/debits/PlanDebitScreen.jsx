@@ -46,7 +46,7 @@ function Actions({ plan, request, onRenew }) {
   const isOffline = useIsOffline();
 
   async function cancel() {
-    if (!(await confirm(t('cancel.ask'), t('cancel.effect'), t('cancel.confirm')))) return;
+    if (!(await confirm(t('cancel.ask'), t('cancel.effect'), t('cancel.confirm'), t('cancel.keep')))) return;
     await cancelRequest(plan);
     showToast(t('cancel.done'));
     goBack();

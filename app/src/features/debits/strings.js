@@ -53,6 +53,7 @@ export const strings = {
     ask: 'Cancel this direct debit request?',
     effect: "The plan goes on with the account's cash. A debit that has already gone to your bank still arrives.",
     confirm: 'Stop debits',
+    keep: 'Keep debits',
     done: 'Direct debit cancelled',
   },
   cannot: {

@@ -61,7 +61,7 @@ export function SourceHeading({ source, title, badge, figure, unit, caption }) {
         <Text variant="heading" maxFontSizeMultiplier={1.3}>
           {count}
         </Text>
-        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.3}>
+        <Text variant="caption" tone="muted" allowFontScaling={false}>
           {t(`allocation.of.${classes.size === 1 ? [...classes][0] : 'mixed'}`, { count })}
         </Text>
       </Donut>

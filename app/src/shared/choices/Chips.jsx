@@ -1,9 +1,12 @@
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, radius, sizes, space } from '../../theme';
 import { Icon } from '../basics/Icon';
 import { Row } from '../basics/layout';
 import { Text } from '../basics/Text';
 import { Tappable } from '../buttons/Tappable';
+
+const NEIGHBOUR_PEEK = 120;
 
 export function Chip({ title, selected, icon, trailingIcon, outlined, role = 'button', ...rest }) {
   const styles = useStyles();
@@ -25,6 +28,9 @@ export function Chip({ title, selected, icon, trailingIcon, outlined, role = 'bu
 /** One choice among chips, in a row that scrolls sideways or, with `wrap`, breaks into lines. */
 export function Chips({ options, value, onChange, label, wrap, outlined, padded, style }) {
   const styles = useStyles();
+  const scroller = useRef(null);
+  const reveal = ({ nativeEvent }) =>
+    scroller.current?.scrollTo({ x: Math.max(0, nativeEvent.layout.x - NEIGHBOUR_PEEK), animated: false });
   const chips = (
     <Row role="radiogroup" aria-label={label} gap={0} wrap={wrap} padded={padded} style={outlined && styles.spaced}>
       {options.map(option => (
@@ -36,6 +42,7 @@ export function Chips({ options, value, onChange, label, wrap, outlined, padded,
           outlined={outlined}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
+          onLayout={option.value === value ? reveal : undefined}
         />
       ))}
     </Row>
@@ -45,7 +52,12 @@ export function Chips({ options, value, onChange, label, wrap, outlined, padded,
       {wrap ? (
         chips
       ) : (
-        <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          ref={scroller}
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          keyboardShouldPersistTaps="handled"
+        >
           {chips}
         </ScrollView>
       )}

@@ -91,7 +91,7 @@ export function AuthenticatorScreen() {
   }
 
   return (
-    <Screen title={t(wanted ?? 'title')} width="narrow" onBack={issued || wanted ? showOverview : undefined}>
+    <Screen title={t('title')} width="narrow" onBack={issued || wanted ? showOverview : undefined}>
       {content()}
     </Screen>
   );

@@ -19,7 +19,7 @@ export function ExampleMixes({ onChoose }) {
             chevron
             leading={<Donut parts={parts} size={36} thickness={6} />}
             title={t(`${key}.name`)}
-            subtitle={`${t(`${key}.about`)}\n${parts.map(({ label, note }) => `${label} ${note}`).join(' · ')}`}
+            subtitle={`${t(`${key}.about`)}\n${parts.map(({ label, note }) => `${label}\u00a0${note}`).join(' · ')}`}
             onPress={() => onChoose(legs)}
           />
         );

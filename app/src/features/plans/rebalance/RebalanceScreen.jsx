@@ -33,7 +33,7 @@ function StopButton({ rebalance }) {
       title={t('action')}
       disabled={useIsOffline()}
       loading={stop.isPending}
-      onPress={async () => (await confirm(t('ask'), t('message'), t('action'))) && stop.mutate()}
+      onPress={async () => (await confirm(t('ask'), t('message'), t('action'), t('keep'))) && stop.mutate()}
     />
   );
 }
