@@ -1,12 +1,9 @@
-import {
-  generateAuthenticationOptions,
-  generateRegistrationOptions,
-  verifyAuthenticationResponse,
-  verifyRegistrationResponse,
-} from '@simplewebauthn/server';
 import { Refusal } from '#core/refusal';
 import { createChallenges } from './challenges.js';
 import { saveKey } from './saveKey.js';
+
+// It takes longer to load than any other package, and no command needs it.
+const webAuthn = () => import('@simplewebauthn/server');
 
 // EdDSA, ES256 and RS256.
 const ALGORITHMS = [-8, -7, -257];
@@ -37,6 +34,7 @@ export function createPasskeys(ctx) {
     async enrolmentOptions({ user, session }, password) {
       await ctx.auth.confirmPassword({ user, session }, password);
       const excludeCredentials = await credentialsOf(user);
+      const { generateRegistrationOptions } = await webAuthn();
       return generateRegistrationOptions({
         rpName: 'Brolga',
         rpID: siteName(),
@@ -53,6 +51,7 @@ export function createPasskeys(ctx) {
       const checkChallenge = async () =>
         enrolments.check(caller.session, enrolmentBeside(await credentialsOf(caller.user)), request.challenge);
       await checkChallenge();
+      const { verifyRegistrationResponse } = await webAuthn();
       const { verified, registrationInfo } = await verifyRegistrationResponse({
         ...expectations(request),
         supportedAlgorithmIDs: ALGORITHMS,
@@ -73,6 +72,7 @@ export function createPasskeys(ctx) {
     async approvalOptions(user, challenge) {
       const allowCredentials = await credentialsOf(user);
       if (allowCredentials.length === 0) return null;
+      const { generateAuthenticationOptions } = await webAuthn();
       return generateAuthenticationOptions({
         rpID: siteName(),
         allowCredentials,
@@ -84,6 +84,7 @@ export function createPasskeys(ctx) {
     async hasSigned({ user }, approval) {
       const key = await ApprovalKey.findOne({ where: { user_id: user.id, credential_id: approval.credential.id } });
       if (!key) return false;
+      const { verifyAuthenticationResponse } = await webAuthn();
       const { verified, authenticationInfo } = await verifyAuthenticationResponse({
         ...expectations(approval),
         credential: { id: key.credential_id, publicKey: new Uint8Array(key.public_key), counter: Number(key.counter) },

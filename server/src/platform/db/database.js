@@ -23,9 +23,9 @@ class WatchedSequelize extends Sequelize {
   }
 }
 
-function optionsFor(settings, embedded) {
-  if (embedded) {
-    const dialectOptions = { stream: embedded.connect };
+function optionsFor(settings, connectToEmbedded) {
+  if (!settings.DATABASE_URL) {
+    const dialectOptions = { stream: connectToEmbedded };
     return { username: 'postgres', database: 'postgres', dialectOptions, pool: { min: 1, max: 1 } };
   }
   const { host, port, user: username, password, database, ...dialectOptions } = postgresOptions(settings);
@@ -38,14 +38,17 @@ function optionsFor(settings, embedded) {
 export const loadEmbedded = () => import('./embedded.js');
 
 export async function openDatabase(settings, log = createLog('error'), models = {}, embeddedOptions = {}) {
-  const embedded = settings.DATABASE_URL
+  // Its thread starts while the models are defined.
+  const opening = settings.DATABASE_URL
     ? undefined
-    : await (await loadEmbedded()).openEmbedded(settings.BROLGA_DATA_DIR, log, embeddedOptions);
+    : (await loadEmbedded()).openEmbedded(settings.BROLGA_DATA_DIR, log, embeddedOptions);
   const health = createHealth(sql => sequelize.query(sql));
-  const sequelize = new WatchedSequelize({ ...COMMON, ...optionsFor(settings, embedded), onQueryError: health.note });
+  const options = optionsFor(settings, () => embedded.connect());
+  const sequelize = new WatchedSequelize({ ...COMMON, ...options, onQueryError: health.note });
   let stopWatching;
   defineModels(sequelize, models);
   const tables = new Map(Object.values(sequelize.models).map(model => [model.tableName, describeTable(model)]));
+  const embedded = await opening;
 
   /** Runs SQL with $1-style parameters and gives plain rows. */
   const query = (sql, bind) => sequelize.query(sql, { bind, type: QueryTypes.SELECT });

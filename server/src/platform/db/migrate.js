@@ -1,5 +1,4 @@
 import fs from 'node:fs';
-import { Umzug } from 'umzug';
 import { Refusal } from '#core/refusal';
 
 const FOLDER = new URL('./migrations/', import.meta.url);
@@ -17,6 +16,8 @@ export function migrate(db) {
         'This database was last used by a newer Brolga. Upgrade Brolga to open it.',
       );
     }
+    if (applied.length === names.length) return;
+    const { Umzug } = await import('umzug');
     await new Umzug({
       migrations: names.map(name => ({ name, up: () => db.query(fs.readFileSync(new URL(name, FOLDER), 'utf8')) })),
       storage: {
