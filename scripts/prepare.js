@@ -39,6 +39,8 @@ async function whenChanged(files, stamp, work) {
 const hasJustInstalled = ['ci', 'install'].includes(process.env.npm_command) && fs.existsSync('node_modules/vite');
 
 await whenChanged(['package-lock.json'], INSTALLED, () => hasJustInstalled || npm('ci --include=dev --ignore-scripts'));
-await whenChanged(['package-lock.json', ...['app', 'console', 'core'].flatMap(filesIn)], BUILT, () =>
-  Promise.all(['app', 'console'].map(workspace => npm(`run build --workspace ${workspace}`))),
-);
+if (!process.argv.includes('--no-build')) {
+  await whenChanged(['package-lock.json', ...['app', 'console', 'core'].flatMap(filesIn)], BUILT, () =>
+    Promise.all(['app', 'console'].map(workspace => npm(`run build --workspace ${workspace}`))),
+  );
+}

@@ -17,12 +17,15 @@ function runScript(script) {
 
 /**
  * Runs npm scripts, stage after stage. A stage is a list of lanes that run side by side, and a lane is a list of
- * scripts that run in turn. Every script runs, and the process fails if any did.
+ * scripts that run in turn, and of promises to wait for. Every script runs, and the process fails if any did.
  */
 export async function runLanes(...stages) {
   const results = [];
-  const runLane = async scripts => {
-    for (const script of scripts) results.push(await runScript(script));
+  const runLane = async steps => {
+    for (const step of steps) {
+      if (step instanceof Promise) await step;
+      else results.push(await runScript(step));
+    }
   };
   for (const lanes of stages) await Promise.all(lanes.map(runLane));
   console.log([...results.map(result => result.summary), `${clockTime(performance.now())}  in all`].join('\n'));
