@@ -10,24 +10,20 @@ import { startTestSandbox } from '../../support/sandbox.js';
 import { workbook } from '../../support/workbook.js';
 import { importingInto } from './importing.js';
 
-const NASDAQ_HEADER = 'Symbol|Security Name|Market Category|Test Issue|ETF|NextShares\n';
-
 let brolga;
 let ann;
 let run;
 let load;
+let list;
 let folderOf;
 beforeAll(async () => {
   brolga = await startTestSandbox();
   ann = await brolga.investor();
-  ({ run, load, folderOf } = importingInto(brolga));
+  ({ run, load, list, folderOf } = importingInto(brolga));
 });
 afterAll(() => brolga.close());
 
 const fund = async symbol => (await ann.get(`/etfs/${symbol}`)).body;
-
-const list = (...symbols) =>
-  load({ 'list.csv': `symbol,name,class\n${symbols.map(symbol => `${symbol},Plain ${symbol},etf\n`).join('')}` });
 
 describe('domicile, countries, franking and documents', () => {
   test('reach the fund, and its domicile reaches the instrument whichever file comes first', async () => {
@@ -94,51 +90,6 @@ AUD cash,Cash,Australia,2`,
       sources: { pe_ratio: { source: 'ratios', as_of: '2026-06-30' } },
     });
     expect((await ann.get('/instruments/LOS.AX/stats')).body).toMatchObject({ pe_ratio: null, yield_pct: '0' });
-  });
-});
-
-describe('listings', () => {
-  test('leave out test issues, warrants, rights and units, each with its line', async () => {
-    const rows = [
-      'NA|Nano Labs - Common Stock|G|N|N|N',
-      'BLNKW|Blank Corp - Warrant|G|N|N|N',
-      'BLNKU|Blank Partners Corp - Units|G|N|N|N',
-      'PIPE|Pipeline, L.P. - Common Units|G|N|N|N',
-      'TWOX|Example 2x Long Rights ETF|G|N|Y|N',
-      'ZTST|Test Stock|G|Y|N|N',
-      'File Creation Time: 0501202614:01|||||',
-    ];
-    const { message } = await load({ 'nasdaqlisted.txt': NASDAQ_HEADER + rows.join('\n') });
-    expect(message.split('\n')).toEqual([
-      'nasdaqlisted.txt (listings): 3 added, 0 changed, 0 unchanged, 3 skipped',
-      '  skipped lines 3, 4: a warrant, right or unit',
-      '  skipped line 7: a test issue',
-      '  columns not used: "NextShares"',
-    ]);
-    expect((await ann.get('/instruments/NA')).body).toMatchObject({
-      name: 'Nano Labs',
-      class: 'share',
-      currency: 'USD',
-    });
-    expect((await ann.get('/instruments/TWOX')).body).toMatchObject({ class: 'etf', leveraged: true });
-    expect((await ann.get('/instruments/ZTST')).status).toBe(404);
-  });
-
-  test('one that is cut short removes and spoils nothing', async () => {
-    const before = brolga.ctx.instruments.all().length;
-    const { reports } = await load({ 'short.txt': `${NASDAQ_HEADER}MSFT|Microsoft|Q|N|N|N\nQQQ|Inve` });
-    expect(reports[0].skipped).toEqual([{ line: 3, reason: 'the file ends in the middle of this row' }]);
-    expect(brolga.ctx.instruments.all()).toHaveLength(before);
-    expect((await fund('QQQ')).name).toContain('Invesco QQQ');
-  });
-
-  test('a list of companies never turns a fund into a share', async () => {
-    await load({
-      'asx.csv':
-        'ASX listed companies as at Fri Dec 05 08:08:59 AEDT 2025\n\nCompany name,ASX code,GICS industry group\nPERTH MINT,PMGOLD,Not Applic\nNEW BANK,NBK,Banks',
-    });
-    expect(brolga.ctx.instruments.get('PMGOLD.AX').class).toBe('etf');
-    expect(brolga.ctx.instruments.get('NBK.AX')).toMatchObject({ class: 'share', market: 'ASX', sector: 'Financials' });
   });
 });
 
@@ -259,38 +210,6 @@ test('prices and Reserve Bank rates', async () => {
     { symbol: 'AUDUSD', date: '2023-01-03', close: '0.6828', source: 'Reserve Bank of Australia' },
   ]);
   expect((await run([folder])).reports).toMatchObject([{ unchanged: 1 }, { unchanged: 1 }]);
-});
-
-describe('a ticker without .AX', () => {
-  const HOLDINGS = 'Name,Weight (%)\nOne,70\nTwo,30';
-  const FEES = 'Ticker,MER\nTWIN,0.4\nSOLO,0.5';
-  const refused = text => ({ ok: false, reports: [{ error: expect.stringContaining(text) }] });
-  beforeAll(() => list('TWIN', 'TWIN.AX', 'SOLO.AX'));
-
-  test("in a file's name needs its market if both list it", async () => {
-    expect(await load({ 'TWIN.csv': HOLDINGS })).toMatchObject(refused('Which market'));
-    await load({ 'TWIN.csv': HOLDINGS }, { market: 'ASX' });
-    expect([(await fund('TWIN.AX')).holdings_count, (await fund('TWIN')).holdings_count]).toEqual([2, null]);
-    await load({ 'TWIN.csv': HOLDINGS }, { symbol: 'TWIN' });
-    expect((await fund('TWIN')).holdings_count).toBe(2);
-  });
-
-  test('that the US does not list loads no prices', async () => {
-    const days = 'Date,Close\n2026-03-02,4';
-    expect(await load({ 'SOLO.csv': days })).toMatchObject(refused('If the file is for SOLO.AX (Plain SOLO.AX)'));
-    expect(await brolga.ctx.db.models.DailyPrice.count({ where: { symbol: 'SOLO' } })).toBe(0);
-    expect(await load({ 'NONE.csv': days })).toMatchObject({
-      ok: false,
-      reports: [{ added: 0, skipped: [{ reason: 'not in any listing' }] }],
-    });
-  });
-
-  test('among ASX codes does not reach the US fund', async () => {
-    expect(await load({ 'fees.csv': FEES })).toMatchObject(refused('look like ASX codes'));
-    expect((await fund('TWIN')).expense_ratio_pct).toBeNull();
-    expect((await load({ 'fees.csv': FEES }, { market: 'ASX' })).reports).toMatchObject([{ added: 2 }]);
-    expect((await load({ 'fees.csv': 'symbol,MER\nTWIN,0.1' })).message).toContain('read as the US one');
-  });
 });
 
 test('a dry run reports what the import then does, and changes nothing', async () => {

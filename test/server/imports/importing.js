@@ -9,5 +9,8 @@ export function importingInto(brolga) {
     for (const [name, content] of Object.entries(files)) fs.writeFileSync(path.join(folder, name), content);
     return folder;
   }
-  return { run, folderOf, load: (files, options) => run([folderOf(files)], options) };
+  const load = (files, options) => run([folderOf(files)], options);
+  const list = (...symbols) =>
+    load({ 'list.csv': `symbol,name,class\n${symbols.map(symbol => `${symbol},Plain ${symbol},etf\n`).join('')}` });
+  return { run, folderOf, load, list };
 }
