@@ -88,7 +88,7 @@ describe.skipIf(!hasPublicData)("QuickFIX's acceptance cases for FIX 4.4", () =>
   let count = 0;
 
   beforeAll(async () => {
-    database = await freshDatabase();
+    database = await freshDatabase(undefined, { hasSchema: true });
     db = await openDatabase(database.env, undefined, MODELS);
     journal = openJournal(path.join(database.env.BROLGA_DATA_DIR, 'journal'));
     config = {

@@ -35,7 +35,7 @@ async function expectEverythingToOpen() {
 }
 
 beforeAll(async () => {
-  database = await freshDatabase();
+  database = await freshDatabase(undefined, { hasSchema: true });
   await open(OLD);
   await ctx.system.claimDatabase('production');
   const login = { email: 'sam@example.com', password: 'a long password' };
