@@ -59,12 +59,13 @@ export function lookThrough(positions, { companyLimit, countryLimit }) {
   }
 
   const companies = groupSame(positions.flatMap(holdingsIn).filter(holding => holding.is_company))
-    .map(group => ({
-      ...labelOf(group),
-      value: sumOf(group, 'value'),
-      held_through: sumBy('through', group).map(({ through }) => through),
-    }))
+    .map(group => ({ group, value: sumOf(group, 'value') }))
     .sort(byValue);
+  const described = ({ group, value }) => ({
+    ...labelOf(group),
+    value,
+    held_through: sumBy('through', group).map(({ through }) => through),
+  });
   const sectorParts = sumBy('name', positions.flatMap(sectorsIn));
   const countryParts = sumBy('name', positions.flatMap(countriesIn));
 
@@ -75,7 +76,7 @@ export function lookThrough(positions, { companyLimit, countryLimit }) {
   ]);
   const [other_countries, unknown_countries] = countries.splice(-2);
   const named = shareOut([
-    ...companies.slice(0, companyLimit),
+    ...companies.slice(0, companyLimit).map(described),
     { value: sumOf(companies.slice(companyLimit), 'value') },
     { value: sum(positions.map(outsideCompanies)) },
   ]);
