@@ -1,8 +1,16 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
 
-export const useApiQuery = (queryKey, path, { params, ...options } = {}) =>
-  useQuery({ queryKey, queryFn: () => api.get(path, { params }), ...options });
+export const apiQuery = (queryKey, path, { params, ...options } = {}) => ({
+  queryKey,
+  queryFn: () => api.get(path, { params }),
+  ...options,
+});
+
+export const useApiQuery = (...query) => useQuery(apiQuery(...query));
+
+/** For a query that is asked early and read further down. One whose result goes unread renders its caller at every change. */
+export const UNREAD = { notifyOnChangeProps: [] };
 
 const joinPages = ({ pages }) => ({ ...pages[0], items: pages.flatMap(page => page.items) });
 

@@ -9,9 +9,8 @@ export const SLOTS = [
   'home.shortcuts',
   'markets.tabs', // search, filter, onSearchAll
   'instrument.actions', // instrument
-  'instrument.ahead', // symbol. These draw nothing, and ask for what the screen will need.
-  'instrument.chart', // instrument, height
-  'instrument.sections', // instrument, account, compact
+  'instrument.chart', // instrument, height. An entry's prefetch(instrument) runs before the screen is drawn.
+  'instrument.sections', // instrument, account, compact; and prefetch, as above
   'chart.levels', // instrument, onPrices; the frame comes from useChartFrame
   'ticket.gates', // instrument, account
   'ticket.panels', // instrument, account, order, estimate

@@ -1,6 +1,6 @@
 import { screen } from '../../navigation';
 import { PriceChart } from './PriceChart';
-import { CandlesAhead } from './queries';
+import { prefetchCandles } from './queries';
 import { strings } from './strings';
 
 export { useFrame as useChartFrame } from './canvas/frameContext';
@@ -15,8 +15,5 @@ export default {
       options: { gestureEnabled: false },
     }),
   ],
-  slots: {
-    'instrument.ahead': [{ key: 'candles', component: CandlesAhead }],
-    'instrument.chart': [{ key: 'price', component: PriceChart }],
-  },
+  slots: { 'instrument.chart': [{ key: 'price', component: PriceChart, prefetch: prefetchCandles }] },
 };

@@ -1,6 +1,8 @@
-import { useInfiniteQuery, usePrefetchInfiniteQuery } from '@tanstack/react-query';
+import { useInfiniteQuery } from '@tanstack/react-query';
 import { pagedQuery, useIsOnScreen, usePreference } from '../../hooks';
 import { api } from '../../services/api';
+import { queryClient } from '../../services/cache/queryClient';
+import { store } from '../../store';
 import { candlesEndpoint } from '../instrument';
 
 const layoutPath = symbol => `/charts/${encodeURIComponent(symbol)}`;
@@ -9,6 +11,7 @@ export const layoutKey = symbol => ['chart-layout', symbol];
 export const fetchLayout = symbol => api.get(layoutPath(symbol));
 export const sendLayoutEdit = (symbol, edit) => api.patch(layoutPath(symbol), edit);
 
+const FIRST_INTERVAL = '1D';
 const PAGE_SIZE = 500;
 const KEPT_MS = 5 * 60_000;
 
@@ -24,7 +27,7 @@ const toPlotted = ({ ts, open, high, low, close, volume }) => ({
 
 const oldestFirst = ({ pages }) => [...pages].reverse().flatMap(page => page.items.map(toPlotted));
 
-export const useChartInterval = () => usePreference('chartInterval', '1D');
+export const useChartInterval = () => usePreference('chartInterval', FIRST_INTERVAL);
 
 const candlesQuery = (symbol, interval) =>
   pagedQuery({
@@ -44,9 +47,5 @@ export const useCandles = (symbol, interval) =>
     enabled: useIsOnScreen(),
   });
 
-/** Asks for the candles that a chart will show, while its instrument is still on the way. */
-export function CandlesAhead({ symbol }) {
-  const [interval] = useChartInterval();
-  usePrefetchInfiniteQuery(candlesQuery(symbol, interval));
-  return null;
-}
+export const prefetchCandles = ({ symbol }) =>
+  queryClient.prefetchInfiniteQuery(candlesQuery(symbol, store.getState().preferences.chartInterval ?? FIRST_INTERVAL));

@@ -1,4 +1,5 @@
 import { lazyNamed, pathTo, screen } from '../../navigation';
+import { prefetchFund } from './queries';
 import { strings } from './strings';
 
 export { GearingWarning } from './fund/GearingWarning';
@@ -27,6 +28,7 @@ export default {
         key: 'research',
         order: 10,
         when: isFund,
+        prefetch: prefetchFund,
         component: lazyNamed(() => import('./fund/ResearchCard'), 'ResearchCard'),
       },
       {

@@ -1,5 +1,6 @@
-import { keepPreviousData } from '@tanstack/react-query';
-import { useApiQuery, usePagedQuery } from '../../hooks';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { apiQuery, useApiQuery, usePagedQuery } from '../../hooks';
+import { queryClient } from '../../services/cache/queryClient';
 import { useAccountPart } from '../accounts';
 
 const PAGE_SIZE = 50;
@@ -16,8 +17,10 @@ export const useFunds = params =>
     meta: { persist: !Object.values(params).some(Boolean) },
   });
 
-export const useFund = symbol =>
-  useApiQuery(['etfs', 'fund', symbol], `/etfs/${encodeURIComponent(symbol)}`, { enabled: Boolean(symbol), staleTime });
+const fundQuery = symbol => apiQuery(['etfs', 'fund', symbol], `/etfs/${encodeURIComponent(symbol)}`, { staleTime });
+
+export const useFund = symbol => useQuery({ ...fundQuery(symbol), enabled: Boolean(symbol) });
+export const prefetchFund = ({ symbol }) => queryClient.prefetchQuery(fundQuery(symbol));
 
 export const useComparison = symbols =>
   useApiQuery(['etfs', 'comparison', symbols], '/etf-comparison', {

@@ -2,6 +2,7 @@ import { formatAmount } from '@brolga/core/format';
 import { formatYear, yearOfDate } from '@brolga/core/tax/years';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { UNREAD } from '../../hooks';
 import { openPath, pathTo } from '../../navigation';
 import { refreshAccount } from '../../services/cache/queryClient';
 import {
@@ -160,8 +161,8 @@ function IncomeByYear({ account, summary: { years, forecast } }) {
 export function Income({ account }) {
   const summary = useIncomeSummary(account);
   // What the summary's parts will show is asked for along with it.
-  usePayments(account, { year: yearOfDate(useToday()) });
-  useChoices(account, { enabled: !isPaper(account) });
+  usePayments(account, { year: yearOfDate(useToday()) }, UNREAD);
+  useChoices(account, { ...UNREAD, enabled: !isPaper(account) });
   return (
     <ScrollBody onRefresh={() => refreshAccount(account.id)}>
       <QueryView query={summary}>{figures => <IncomeByYear account={account} summary={figures} />}</QueryView>

@@ -1,4 +1,5 @@
 import { lazyNamed } from '../../navigation';
+import { prefetchPaymentHistory } from './queries';
 import { strings } from './strings';
 
 const tab = { key: 'income', title: 'income:title' };
@@ -21,6 +22,7 @@ export default {
         key: 'payments',
         order: 20,
         when: props => canPay(props) && !props.compact,
+        prefetch: prefetchPaymentHistory,
         component: lazyNamed(() => import('./PaymentHistory'), 'PaymentHistory'),
       },
     ],

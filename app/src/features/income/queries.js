@@ -1,18 +1,20 @@
 import { HOUR_MS } from '@brolga/core/calendar/dates';
 import { reinvestmentApproval, spendsIncome } from '@brolga/core/plans/reinvestment';
-import { useMutation } from '@tanstack/react-query';
-import { useApiQuery, usePolling } from '../../hooks';
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { apiQuery, usePolling } from '../../hooks';
+import { queryClient } from '../../services/cache/queryClient';
 import { changeAccount, useAccountList, useAccountPart } from '../accounts';
 import { useApproval } from '../approval';
 
 /** `params` is a financial `year`, a `symbol`, or both. */
-export const usePayments = (account, params) => useAccountList(account.id, 'income', { params });
+export const usePayments = (account, params, options) => useAccountList(account.id, 'income', { params, ...options });
 export const useIncomeSummary = account => useAccountPart(account.id, 'income/summary');
 
-export const usePaymentHistory = symbol =>
-  useApiQuery(['instruments', symbol, 'dividends'], `/instruments/${encodeURIComponent(symbol)}/dividends`, {
-    meta: usePolling(HOUR_MS),
-  });
+const historyQuery = symbol =>
+  apiQuery(['instruments', symbol, 'dividends'], `/instruments/${encodeURIComponent(symbol)}/dividends`);
+
+export const usePaymentHistory = symbol => useQuery({ ...historyQuery(symbol), meta: usePolling(HOUR_MS) });
+export const prefetchPaymentHistory = ({ symbol }) => queryClient.prefetchQuery(historyQuery(symbol));
 
 export const useChoices = (account, options) => useAccountPart(account.id, 'reinvestment', options);
 

@@ -1,8 +1,8 @@
 import { createCalendar } from '@brolga/core/calendar/calendar';
 import { sydneyDate } from '@brolga/core/calendar/dates';
 import { ratesAt } from '@brolga/core/fees/rates';
-import { keepPreviousData, usePrefetchQuery, useQuery } from '@tanstack/react-query';
-import { useApiQuery, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { apiQuery, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
 import { api, guestApi } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 
@@ -12,11 +12,12 @@ const TREND = { interval: '1D', limit: 30 };
 const endpointOf = symbol => `/instruments/${encodeURIComponent(symbol)}`;
 export const candlesEndpoint = symbol => `${endpointOf(symbol)}/candles`;
 
+const instrumentQuery = symbol => apiQuery(['instruments', symbol], endpointOf(symbol));
+
 export const useInstrument = symbol =>
-  useApiQuery(['instruments', symbol], endpointOf(symbol), {
-    enabled: Boolean(symbol),
-    meta: usePolling(FIVE_MINUTES_MS),
-  });
+  useQuery({ ...instrumentQuery(symbol), enabled: Boolean(symbol), meta: usePolling(FIVE_MINUTES_MS) });
+
+export const whenInstrumentIsKnown = symbol => queryClient.ensureQueryData(instrumentQuery(symbol));
 
 /** Lets a list's copy stand in until the instrument is fetched, so that its screen opens at once, and offline too. */
 export function rememberInstrument(listed) {
@@ -25,18 +26,11 @@ export function rememberInstrument(listed) {
   queryClient.setQueryData(['instruments', listed.symbol], known => (known ? undefined : listed), { updatedAt: 0 });
 }
 
-const keyStatsQuery = symbol => ({
-  queryKey: ['instruments', symbol, 'stats'],
-  queryFn: () => api.get(`${endpointOf(symbol)}/stats`),
-  staleTime: FIVE_MINUTES_MS,
-});
+const keyStatsQuery = symbol =>
+  apiQuery(['instruments', symbol, 'stats'], `${endpointOf(symbol)}/stats`, { staleTime: FIVE_MINUTES_MS });
 
 export const useKeyStats = symbol => useQuery({ ...keyStatsQuery(symbol), meta: usePolling(FIVE_MINUTES_MS) });
-
-export function KeyStatsAhead({ symbol }) {
-  usePrefetchQuery(keyStatsQuery(symbol));
-  return null;
-}
+export const prefetchKeyStats = ({ symbol }) => queryClient.prefetchQuery(keyStatsQuery(symbol));
 
 /** The last 30 daily closes, for a sparkline. */
 export const useTrend = symbol =>
@@ -69,7 +63,7 @@ function toRules({ now, fees, closures, halts, fx_rate: fxRate }) {
 export const fetchTradingRules = () => guestApi.get('/trading-rules');
 
 /** What core's rules need from the server. `now` is the server's time, since a device's clock may be wrong. */
-export const useTradingRules = () =>
+export const useTradingRules = options =>
   useQuery({
     queryKey: ['trading-rules'],
     queryFn: fetchTradingRules,
@@ -77,6 +71,7 @@ export const useTradingRules = () =>
     staleTime: 2000,
     refetchInterval: 10_000,
     subscribed: useIsOnScreen(),
+    ...options,
   });
 
 /** The server's Sydney date. */

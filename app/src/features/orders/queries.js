@@ -11,8 +11,8 @@ export const orderEndpoint = id => `/orders/${encodeURIComponent(id)}`;
 
 export const useOrder = id => useApiQuery(['orders', id], orderEndpoint(id), { meta: usePolling(RECHECK_MS) });
 
-export const useOrders = (accountId, tab, filter) =>
-  useAccountList(accountId, 'orders', { params: { tab, ...filter }, meta: usePolling(RECHECK_MS) });
+export const useOrders = (accountId, tab, filter, options) =>
+  useAccountList(accountId, 'orders', { params: { tab, ...filter }, meta: usePolling(RECHECK_MS), ...options });
 
 export function useOrderTotals(accountId, tab, filter) {
   const params = { tab, ...filter };

@@ -2,7 +2,7 @@ import { formatMoney } from '@brolga/core/format';
 import { PAPER_BALANCE } from '@brolga/core/paper';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOffline, useIsOnScreen } from '../../hooks';
+import { UNREAD, useIsOffline, useIsOnScreen } from '../../hooks';
 import { openPath, pathTo, useFollowAccount } from '../../navigation';
 import {
   AdviceNotice,
@@ -70,7 +70,7 @@ function PaperAccount({ account }) {
   const { t } = useTranslation('paper');
   const positions = usePositions(account.id);
   // Otherwise they would be asked for only once the positions had come.
-  useOrders(account.id, 'open');
+  useOrders(account.id, 'open', {}, UNREAD);
   return (
     <QueryView query={positions}>
       {({ items }) => (

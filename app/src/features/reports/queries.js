@@ -1,13 +1,25 @@
+import { sydneyDate } from '@brolga/core/calendar/dates';
 import { reportFilename } from '@brolga/core/reports/filename';
+import { yearAt, yearsBetween } from '@brolga/core/tax/years';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { usePagedQuery, usePolling } from '../../hooks';
+import { UNREAD, usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { downloadFile } from '../../services/api/download';
 import { showFailure, showToast } from '../../shared';
 import { changeAccount, useAccountPart } from '../accounts';
+import { useTradingRules } from '../instrument';
 
-export const useReportChoices = account => useAccountPart(account.id, 'reports');
+/** The server's years and date. Its last known time stands in, so that the first report need not wait for them. */
+export function useReportChoices(account) {
+  const now = useTradingRules(UNREAD).data?.now;
+  return useAccountPart(account.id, 'reports', {
+    placeholderData:
+      now >= new Date(account.created_at)
+        ? { years: yearsBetween(yearAt(account.created_at), yearAt(now)), today: sydneyDate(now) }
+        : undefined,
+  });
+}
 
 export const useReport = (account, name, params, options) =>
   useQuery({

@@ -2,7 +2,9 @@ import { hasExpired } from '@brolga/core/orders/checks';
 import { useQuery } from '@tanstack/react-query';
 import i18next from 'i18next';
 import { useEffect } from 'react';
-import { usePreference } from '../../hooks';
+import { useDispatch, useSelector } from 'react-redux';
+import { UNREAD } from '../../hooks';
+import { preferencesChanged } from '../../store/preferences';
 import { fetchBestKnown, useInstrument, useTradingRules } from '../instrument';
 import { fetchWatchlist } from '../watchlist';
 
@@ -15,7 +17,9 @@ async function findDefault() {
   return instrument.symbol;
 }
 
-function isGone({ data: instrument, error }, rules) {
+function useIsGone({ data: instrument, error }) {
+  // The rules are read again every few seconds, which would draw the whole screen again. Only an option needs them.
+  const rules = useTradingRules(instrument?.expiry ? {} : UNREAD);
   if (!instrument?.expiry) return error?.code === 'not_found' || instrument?.state === 'delisted';
   const { calendar, now } = rules.data ?? {};
   return (
@@ -28,18 +32,18 @@ function isGone({ data: instrument, error }, rules) {
  * that still trades, or else the top of the watchlist, or else the best-known listing.
  */
 export function useTradeSymbol(asked) {
-  const rules = useTradingRules();
-  const [lastSymbol, setLastSymbol] = usePreference('tradeSymbol');
-  const last = useInstrument(asked ? undefined : lastSymbol);
-  const wanted = asked ?? (isGone(last, rules) ? undefined : lastSymbol);
+  const dispatch = useDispatch();
+  const lastSymbol = useSelector(state => (asked ? undefined : state.preferences.tradeSymbol));
+  const isLastGone = useIsGone(useInstrument(lastSymbol));
+  const wanted = asked ?? (isLastGone ? undefined : lastSymbol);
   const fallback = useQuery({ queryKey: ['default-symbol'], queryFn: findDefault, enabled: !wanted });
   const symbol = wanted ?? fallback.data;
   const query = useInstrument(symbol);
 
-  const toRemember = !isGone(query, rules) && query.data?.symbol;
+  const toRemember = !useIsGone(query) && query.data?.symbol;
   useEffect(() => {
-    if (toRemember) setLastSymbol(toRemember);
-  }, [toRemember, setLastSymbol]);
+    if (toRemember) dispatch(preferencesChanged({ tradeSymbol: toRemember }));
+  }, [toRemember, dispatch]);
 
   return { symbol, query: symbol ? query : fallback };
 }
