@@ -31,8 +31,7 @@ export function valuePosition(position, quote, fxRate) {
   const { qty, cost, multiplier, currency } = position;
   const value = quote ? worth(qty, multiplier, quote.last) : null;
   const gain = cost === null ? null : value && value.minus(toCents(cost));
-  return {
-    ...position,
+  return Object.assign({}, position, {
     avg_cost: cost === null ? null : divideToPrice(cost, dec(qty).times(multiplier)),
     last: quote?.last ?? null,
     market_value: value,
@@ -40,7 +39,7 @@ export function valuePosition(position, quote, fxRate) {
     unrealised_pl: gain,
     unrealised_pl_pct: percent(gain, cost),
     day_change: dayChangeOf(position, quote),
-  };
+  });
 }
 
 /** A valued position with its prices and amounts converted at one rate. Without a rate it keeps its own currency. */
@@ -83,9 +82,8 @@ export function valueAccount({ cash, positions, fxRate, closedDayChange = ZERO }
     yield_earned: total(cash.map(row => inAud(dec(row.paid_yield).plus(row.accrued_yield), row.currency, fxRate))),
     is_partial: [...cashValues, ...holdingValues].includes(null),
     cash,
-    positions: positions.map(position => ({
-      ...position,
-      weight_pct: percent(position.market_value_aud, holdingsValue),
-    })),
+    positions: positions.map(position =>
+      Object.assign({}, position, { weight_pct: percent(position.market_value_aud, holdingsValue) }),
+    ),
   };
 }

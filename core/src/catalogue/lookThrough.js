@@ -1,4 +1,4 @@
-import { dec, max, min, roundTo, sum, sumOf, toCents, ZERO } from '../money.js';
+import { dec, divideToCents, max, min, roundTo, sum, sumOf, toCents, ZERO } from '../money.js';
 import { SECTOR_OF_CLASS } from './contents.js';
 import { byWeight, groupSame, labelOf, totalWeight } from './holdings.js';
 import { asShare, overlapOf } from './overlap.js';
@@ -11,13 +11,13 @@ const byValue = (a, b) => b.value.cmp(a.value);
 function valued(parts, value) {
   const held = parts.filter(part => dec(part.weight_pct).gt(0));
   const perPercent = dec(value).div(max(totalWeight(held), WHOLE));
-  return held.map(part => ({ ...part, value: perPercent.times(part.weight_pct) }));
+  return held.map(part => Object.assign({}, part, { value: perPercent.times(part.weight_pct) }));
 }
 
 const sectorsIn = ({ value, contents }) => valued(contents.sectors, value);
 const countriesIn = ({ value, contents }) => valued(contents.countries, value);
 const holdingsIn = ({ symbol, value, contents }) =>
-  valued(contents.holdings, value).map(holding => ({ ...holding, through: symbol }));
+  valued(contents.holdings, value).map(holding => Object.assign(holding, { through: symbol }));
 
 /** The value in bonds, cash funds, commodities and crypto, which never passes what known companies leave. */
 function outsideCompanies(position) {
@@ -54,7 +54,7 @@ export function lookThrough(positions, { companyLimit, countryLimit }) {
       const before = toCents(running);
       running = running.plus(part.value);
       const value = toCents(running).minus(before);
-      return { ...part, value, weight_pct: total.gt(0) ? roundTo(value.times(100).div(total), 2) : ZERO };
+      return { ...part, value, weight_pct: total.gt(0) ? divideToCents(value.times(100), total) : ZERO };
     });
   }
 

@@ -45,7 +45,11 @@ export function historyOf(records, splits) {
       const ratios = splits.filter(split => split.date >= ex_date).map(split => split.ratio);
       const rescaled = value => value && ratios.reduce(rescalePrice, dec(value).toFixed());
       return {
-        ...{ ex_date, pay_date, franked_pct, is_special, source },
+        ex_date,
+        pay_date,
+        franked_pct,
+        is_special,
+        source,
         amount: rescaled(amount),
         declared_amount: amount,
         franking_credit: rescaled(franking_credit),

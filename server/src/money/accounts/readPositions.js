@@ -10,7 +10,9 @@ export async function readPositions({ db, controls, clock, instruments }, accoun
   const earliest = new Date(Math.min(...MARKETS.map(market => dayStart({ market }))));
   const rows = await positionsHeldSince(db, account.id, earliest);
   if (rows.length === 0) return [];
-  const positions = rows.map(row => ({ ...instruments.get(row.symbol), ...row, day_qty: dec(0), day_cost: dec(0) }));
+  const positions = rows.map(row =>
+    Object.assign({}, instruments.get(row.symbol), row, { day_qty: dec(0), day_cost: dec(0) }),
+  );
   const bySymbol = new Map(positions.map(position => [position.symbol, position]));
   const moves = await movedToday(db, account, [...bySymbol.keys()], positions.map(dayStart), earliest);
   for (const { symbol, ratio, qty, cost } of moves) {
