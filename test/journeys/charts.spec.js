@@ -27,7 +27,7 @@ const candlesInView = async page => (await paintedOn(page)).filter(({ opacity })
 const wordsOn = async (page, isWanted) =>
   (await paintedOn(page)).filter(call => call.name === 'fillText' && isWanted(call)).map(({ values }) => values[0]);
 const lastPrice = async page => (await wordsOn(page, ({ font }) => font.includes('SemiBold')))[0];
-const timesInView = page => wordsOn(page, ({ values, font }) => font.includes('Regular') && /:|[a-z]/.test(values[0]));
+const timesInView = page => wordsOn(page, ({ values }) => /^\d+(:\d\d| [A-Z][a-z]+)$/.test(values[0]));
 
 /** The points of lines and the bars, leaving out the grid's rules. */
 const plottedOn = async page =>
@@ -145,6 +145,7 @@ test.describe('with a mouse', () => {
     const before = await candlesInView(page);
     await page.mouse.move(...at(0.5, 0.5));
     await expect(page.getByTestId('chart-readout')).toContainText(/O [\d,.]+ +H/);
+    expect(await wordsOn(page, ({ values }) => /^[OHLC] [\d,.]+$/.test(values[0]))).toHaveLength(4);
     await page.mouse.wheel(0, 200);
     await expect.poll(() => candlesInView(page)).toBeGreaterThan(before * 1.3);
 

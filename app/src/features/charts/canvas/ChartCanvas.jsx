@@ -14,6 +14,7 @@ import { Legend } from './Legend';
 import { Picture } from './Picture';
 import { Surface } from './Surface';
 import { useLayers } from './useLayers';
+import { useLegend } from './useLegend';
 import { useStudies } from './useStudies';
 import { useViewport } from './useViewport';
 
@@ -71,7 +72,8 @@ export function ChartCanvas({ candles, specs, interval, instrument, style, edito
     () => buildFrame({ candles, priceAxis, studies, interval, viewport, width, height, levels }),
     [candles, priceAxis, studies, interval, viewport, width, height, levels],
   );
-  const layers = useLayers({ frame, studies, style, pointer });
+  const legend = useLegend({ frame, slot: pointer ? slotAt(frame, pointer) : undefined });
+  const layers = useLayers({ frame, studies, style, pointer, legend: legend.marks });
   const projected = useProjected({ frame, editor, moving, pointer });
 
   const scene = useRef(null);
@@ -97,7 +99,8 @@ export function ChartCanvas({ candles, specs, interval, instrument, style, edito
         <Legend
           candles={candles}
           studies={studies}
-          slot={pointer ? slotAt(frame, pointer) : undefined}
+          slot={legend.slot}
+          isPainted={Boolean(legend.marks)}
           formatPrice={priceAxis.formatPrice}
           paneTop={price.height}
           paneHeight={panes[1]?.height}

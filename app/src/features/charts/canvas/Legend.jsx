@@ -9,33 +9,36 @@ const PRICES = ['open', 'high', 'low', 'close'];
 
 export const titleOf = ({ indicator, values }) => [indicator.id, ...values].join(' ');
 
+export const LEGEND_GAPS = { top: 3, groups: 12, words: 4, dot: 3, dotSize: 6 };
+
+export function readingOf({ indicator, series }, line, slot, format) {
+  const value = series[line][slot - indicator.plots[line].shift];
+  return Number.isFinite(value) ? format(value) : '–';
+}
+
+export const pricesOf = (candle, format, t) =>
+  t('readout', {
+    ...Object.fromEntries(PRICES.map(name => [name, format(candle[name])])),
+    volume: formatCompact(candle.volume),
+  });
+
 const Figure = props => <Text variant="caption" tone="muted" numeric maxFontSizeMultiplier={1.3} {...props} />;
 
 // Only the words follow the crosshair. The views around them are left as they are.
 const ShownSlot = createContext(0);
 
-function Reading({ values, shift, format }) {
-  const value = values[useContext(ShownSlot) - shift];
-  return Number.isFinite(value) ? format(value) : '–';
-}
-
-function Prices({ candles, format, t }) {
-  const candle = candles[useContext(ShownSlot)];
-  return t('readout', {
-    ...Object.fromEntries(PRICES.map(name => [name, format(candle[name])])),
-    volume: formatCompact(candle.volume),
-  });
-}
+const Reading = ({ study, line, format }) => readingOf(study, line, useContext(ShownSlot), format);
+const Prices = ({ candles, format, t }) => pricesOf(candles[useContext(ShownSlot)], format, t);
 
 function Readings({ study, format }) {
   return (
-    <Row gap={4} wrap testID={`legend-${study.indicator.id}`} style={styles.readings}>
+    <Row gap={LEGEND_GAPS.words} wrap testID={`legend-${study.indicator.id}`} style={styles.readings}>
       <Figure>{titleOf(study)}</Figure>
-      {study.indicator.plots.map(({ shift }, line) => (
-        <Row key={line} gap={3}>
-          <Dot size={6} color={study.colors[line]} />
+      {study.colors.map((color, line) => (
+        <Row key={line} gap={LEGEND_GAPS.dot}>
+          <Dot size={LEGEND_GAPS.dotSize} color={color} />
           <Figure tone="text">
-            <Reading values={study.series[line]} shift={shift} format={format} />
+            <Reading study={study} line={line} format={format} />
           </Figure>
         </Row>
       ))}
@@ -43,11 +46,12 @@ function Readings({ study, format }) {
   );
 }
 
-const Rows = memo(function Rows({ candles, studies, formatPrice, showsPrices, paneTop, paneHeight, width }) {
+const Rows = memo(function Rows({ candles, studies, formatPrice, showsPrices, paneTop, paneHeight, width, isPainted }) {
   const { t } = useTranslation('charts');
+  const look = [styles.legend, isPainted && styles.unseen, { width }];
   return (
     <>
-      <View style={[styles.legend, { width }]}>
+      <View style={look}>
         {showsPrices && (
           <Figure testID="chart-readout">
             <Prices candles={candles} format={formatPrice} t={t} />
@@ -62,7 +66,7 @@ const Rows = memo(function Rows({ candles, studies, formatPrice, showsPrices, pa
       {studies
         .filter(study => !study.indicator.isOverPrice)
         .map((study, index) => (
-          <View key={study.spec} style={[styles.legend, { width, top: paneTop + index * paneHeight }]}>
+          <View key={study.spec} style={[look, { top: paneTop + index * paneHeight }]}>
             <Readings study={study} format={formatReading} />
           </View>
         ))}
@@ -81,6 +85,13 @@ export function Legend({ candles, slot, ...rows }) {
 }
 
 const styles = StyleSheet.create({
-  legend: { position: 'absolute', flexDirection: 'row', flexWrap: 'wrap', paddingTop: 3, columnGap: 12 },
+  legend: {
+    position: 'absolute',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingTop: LEGEND_GAPS.top,
+    columnGap: LEGEND_GAPS.groups,
+  },
+  unseen: { opacity: 0 },
   readings: { flexShrink: 1 },
 });

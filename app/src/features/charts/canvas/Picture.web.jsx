@@ -1,6 +1,7 @@
 import { useLayoutEffect, useRef } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from '../../../theme';
+import { paintLegend } from './paintLegend';
 
 function follow(pen, lines) {
   pen.beginPath();
@@ -40,6 +41,7 @@ const KINDS = {
     pen.textAlign = align;
     for (const { x, y, text } of labels) pen.fillText(text, x, y);
   },
+  legend: paintLegend,
 };
 
 function paint(canvas, layers, { background, scale }) {
@@ -54,7 +56,7 @@ function paint(canvas, layers, { background, scale }) {
     pen.rect(0, 0, Math.round(width * scale) / scale, Math.round(height * scale) / scale);
     pen.clip();
     for (const mark of marks) {
-      pen.fillStyle = mark.color;
+      if (mark.color) pen.fillStyle = mark.color;
       pen.globalAlpha = mark.opacity ?? 1;
       KINDS[mark.kind](pen, mark, scale);
     }

@@ -5,7 +5,7 @@ import { timeTickFormatter } from './figures';
 import { plotMarks } from './plotMarks';
 
 /** The chart's picture from the back to the front. Each layer is `marks` within a `width` and `height`. */
-export function useLayers({ frame, studies, style, pointer }) {
+export function useLayers({ frame, studies, style, pointer, legend }) {
   const { colors } = useTheme();
   const { width, height, plotWidth, plotHeight, interval } = frame;
   const formatTick = useMemo(() => timeTickFormatter(interval), [interval]);
@@ -16,7 +16,8 @@ export function useLayers({ frame, studies, style, pointer }) {
       { marks: plots, width: plotWidth, height: plotHeight },
       { marks: axes, width, height },
       ...(pointer ? [{ marks: crosshairMarks(frame, pointer, colors), width, height }] : []),
+      ...(legend ? [{ marks: legend, width, height }] : []),
     ],
-    [plots, axes, frame, pointer, colors, width, height, plotWidth, plotHeight],
+    [plots, axes, legend, frame, pointer, colors, width, height, plotWidth, plotHeight],
   );
 }
