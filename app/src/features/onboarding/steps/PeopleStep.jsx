@@ -141,5 +141,5 @@ export function PeopleStep() {
 
 const useStyles = makeStyles(({ colors }) => ({
   card: { paddingHorizontal: space.md, borderRadius: radius.card, borderWidth: 1, borderColor: colors.divider },
-  fields: { gap: space.lg, paddingBottom: space.md },
+  fields: { paddingBottom: space.md },
 }));
