@@ -11,7 +11,7 @@ const QUICKLY = { level: 2 };
 // Setting up zlib's usual tables takes longer than compressing a short reply does.
 const SHORT_BYTES = 24_000;
 const IN_LITTLE_MEMORY = { level: 1, windowBits: 12, memLevel: 5, chunkSize: 4000 };
-// Each step waits for this thread, which the embedded database may be holding.
+// Each step waits its turn on this thread, so there are few.
 const IN_LARGE_STEPS = { ...QUICKLY, chunkSize: 512 * 1024 };
 const GZIP_OR_NOT = { header: 'Accept-Encoding', supports: ['gzip', 'identity'], default: 'identity' };
 
