@@ -17,8 +17,11 @@ test('a holding moves in with no cost, which is asked for and then given', async
   await page.keyboard.press('Enter');
   await enter('Units to move', '120');
   await press('Save');
-  await press('Continue');
-  await page.getByRole('checkbox').click();
+  await page.getByRole('button', { name: 'Continue' }).press('Enter');
+  await expect(page.getByRole('heading', { name: 'Check and approve' })).toBeVisible();
+  await page.keyboard.press('Tab');
+  await expect(page.getByRole('checkbox')).toBeFocused();
+  await page.keyboard.press('Space');
   await press('Approve transfer');
   await approveWithPassword(page, investor);
   await expect(figure(page, 'VAS.AX')).toContainText('Pending');

@@ -53,17 +53,26 @@ export function ScrollBody({
   );
 }
 
+/** Gives the ref for a form's scroller. Each new `step` starts at its top, and so does the Tab key. */
+function useStepStart(step) {
+  const scroller = useRef(null);
+  const shown = useRef(step);
+  useEffect(() => {
+    if (step === shown.current) return;
+    shown.current = step;
+    scroller.current?.scrollTo({ y: 0, animated: false });
+    if (Platform.OS === 'web') scroller.current?.focus({ preventScroll: true });
+  }, [step]);
+  return scroller;
+}
+
 /**
  * The frame of every screen: clear of the status bar, home bar and keyboard, and a readable width on desktop.
  * `inTab` says that the tab bar already covers the home bar. A body that is a list sets `scroll={false}`.
- * Each new `step` of a form starts at the top.
  */
 export function Screen({ title, subtitle, actions, onBack, header, footer, inTab, scroll = true, children, ...body }) {
   const { width = 'regular', padded = scroll, gap = scroll ? space.lg : 0, step, subtitleLines, ...scrolling } = body;
-  const scroller = useRef(null);
-  useEffect(() => {
-    if (step) scroller.current?.scrollTo({ y: 0, animated: false });
-  }, [step]);
+  const scroller = useStepStart(step);
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isDocked = Boolean(useContext(DockContext));
