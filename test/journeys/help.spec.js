@@ -13,6 +13,12 @@ test('someone who cannot sign in finds how to get in touch, and the guides', asy
   await expect((await opening).getByRole('link', { name: 'Brolga guides' })).toBeVisible();
 });
 
+test("the guides follow the browser's text size", async ({ page }) => {
+  await page.goto('/help');
+  await page.evaluate(() => (document.documentElement.style.fontSize = '24px'));
+  await expect(page.getByRole('paragraph').first()).toHaveCSS('font-size', '24px');
+});
+
 test('a customer queries an order, and a reviewer answers from a phone', async ({ page, context, brolga, signIn }) => {
   const ann = await brolga.investor({ cash: { USD: '5000' } });
   const order = await ann.order({ symbol: 'VOO', qty: '1' });

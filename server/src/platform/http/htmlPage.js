@@ -6,7 +6,7 @@ const STYLE = `
   :root { --ground: #ffffff; --ink: #000000; --muted: #6b6b6b; --panel: #f7f7f7; --line: #dddddd; }
   :root.dark { ${DARK} }
   @media (prefers-color-scheme: dark) { :root.device { ${DARK} } }
-  body { margin: 0; background: var(--ground); color: var(--ink); font: 16px/1.55 system-ui, sans-serif; }
+  body { margin: 0; background: var(--ground); color: var(--ink); font: 1rem/1.55 system-ui, sans-serif; }
   main { max-width: 42rem; margin: 0 auto; padding: 1.25rem 1rem 3rem; overflow-wrap: anywhere; }
   h1 { font-size: 1.5rem; line-height: 1.25; margin: 0 0 0.25rem; }
   h2 { font-size: 1.05rem; margin: 1.75rem 0 0.25rem; }
