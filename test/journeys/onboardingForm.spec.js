@@ -41,7 +41,7 @@ test('a form open on two devices loses nothing, and submits only what its review
 
   await textbox(page, 'Fund name').fill('Wattle Super Fund');
   await expect(page.getByRole('radio', { name: 'From the other device' })).toContainText('Banksia Super Fund');
-  await page.getByRole('radio', { name: 'From this device' }).click();
+  await page.getByRole('radiogroup', { name: 'Name and ABN' }).getByRole('radio', { name: 'From this device' }).click();
   await button(page, 'Keep these answers').click();
   await textbox(page, 'ABN').fill('91999000111');
   for (const step of ['The trustee', 'Members and trustees', 'Tax details', 'The trust deed', 'Declarations']) {

@@ -107,7 +107,12 @@ export const strings = {
   clash: {
     title: 'Which answers are right?',
     about: 'You changed these both here and on another device. All your other answers, from both, are kept.',
-    labels: { applicant: 'Your part', people: 'The other people' },
+    labels: {
+      applicant: 'Your part',
+      people: 'The other people',
+      entity_name: 'Name and ABN',
+      entity_name_company: 'Name and ACN',
+    },
     mine: 'From this device',
     theirs: 'From the other device',
     empty: 'Left empty',
