@@ -173,17 +173,18 @@ describe('fund search', () => {
 test("a listed fund says what its own page does, and a row only what the app's list shows", async () => {
   const query = { q: 'betashares nvidia' };
   const [full, rows] = [await get('/etfs', query), await get('/etfs', { ...query, detail: 'row' })];
-  const [{ matched_holding, sources, ...fund }] = full.items;
+  const [{ matched_holding, ...fund }] = full.items;
   expect(fundListSchema.parse(full)).toEqual(full);
   expect(matched_holding.name).toMatch(/nvidia/i);
-  expect(await get(`/etfs/${fund.symbol}`)).toMatchObject({ ...fund, sources });
+  expect(await get(`/etfs/${fund.symbol}`)).toMatchObject(fund);
+  expect(fund).not.toHaveProperty('sources');
   expect(fund.summary).toContain('Its fee');
 
   expect(full).toMatchObject(rows);
   expect(Object.keys(rows.items[0])).toEqual(expect.arrayContaining(['name', 'matched_holding', ...FIGURE_SORTS]));
-  expect(rows.items[0]).not.toHaveProperty('sources');
+  expect(rows.items[0]).not.toHaveProperty('summary');
   // What one search matched a fund by is not kept for the next.
-  expect((await get('/etfs', { q: fund.symbol })).items[0]).toEqual({ ...fund, sources, matched_holding: null });
+  expect((await get('/etfs', { q: fund.symbol })).items[0]).toEqual({ ...fund, matched_holding: null });
   expect(await get('/etfs', { q: 'qqqqzzzz' })).toMatchObject({ items: [], total: 0, next_cursor: null });
 });
 

@@ -19,16 +19,13 @@ const GZIP_OR_NOT = { header: 'Accept-Encoding', supports: ['gzip', 'identity'],
  * Only reads are compressed. Tokens, keys and links are all given in answer to a POST, beside text that its sender
  * chose, and the size of such a reply would give them away (BREACH).
  */
-function takesGzip(c) {
-  if (c.req.method !== 'GET') return false;
-  c.header('Vary', 'Accept-Encoding', { append: true });
-  return accepts(c, GZIP_OR_NOT) === 'gzip';
-}
+const takesGzip = c => c.req.method === 'GET' && accepts(c, GZIP_OR_NOT) === 'gzip';
 
 /** A reply of JSON that is already written, as text or bytes. */
 export function jsonReply(c, written, status = 200) {
-  const headers = { 'Content-Type': 'application/json' };
-  if (written.length < LEAST_BYTES || !takesGzip(c)) return c.body(written, status, headers);
+  if (written.length < LEAST_BYTES) return c.body(written, status, { 'Content-Type': 'application/json' });
+  const headers = { 'Content-Type': 'application/json', Vary: 'Accept-Encoding' };
+  if (!takesGzip(c)) return c.body(written, status, headers);
   // This takes less time than writing the JSON did, and the thread pool may be busy with passwords.
   const zipped = gzipSync(written, written.length < SHORT_BYTES ? IN_LITTLE_MEMORY : QUICKLY);
   return c.body(zipped, status, { 'Content-Encoding': 'gzip', ...headers });
@@ -38,7 +35,9 @@ export function jsonReply(c, written, status = 200) {
 export async function compressFiles(c, next) {
   await next();
   const { status, headers } = c.res;
-  if (status !== 200 || !COMPRESSIBLE_CONTENT_TYPE_REGEX.test(headers.get('Content-Type')) || !takesGzip(c)) return;
+  if (status !== 200 || !COMPRESSIBLE_CONTENT_TYPE_REGEX.test(headers.get('Content-Type'))) return;
+  c.header('Vary', 'Accept-Encoding', { append: true });
+  if (!takesGzip(c)) return;
   // A failure destroys the last stream, which breaks the reply off.
   const compressed = pipeline(Readable.fromWeb(c.res.body), createGzip(IN_LARGE_STEPS), () => {});
   c.res = new Response(Readable.toWeb(compressed), c.res);

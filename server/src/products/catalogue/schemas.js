@@ -76,7 +76,8 @@ export const fundSchema = z
   })
   .openapi('Fund');
 
-export const listedFundSchema = z.object(fundFields);
+// Sources would be half of a page.
+export const listedFundSchema = z.object(fundFields).omit({ sources: true });
 export const fundRowSchema = only(listedFundSchema, IN_A_ROW);
 
 export const fundListSchema = listOf(
