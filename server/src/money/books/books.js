@@ -1,7 +1,7 @@
 import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { CURRENCIES } from '#core/money';
 import { batched } from '#platform/db';
-import { decideAndSave, decideAndUndo, decideInSlices, SLICE } from './decide.js';
+import { decideAndSave, decideAndUndo, decideInSlices, sliceSizeOn } from './decide.js';
 import { loadWorkingSets, lockPeople } from './sql.js';
 
 const LONG_BATCH_MS = 120;
@@ -36,7 +36,10 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
     for (const job of jobsToWake) bus.publish('wake_job', job);
   }
 
-  async function commit(batch, decideAll = decideAndSave) {
+  const isLarge = unit => unit.commands.length >= sliceSizeOn(db);
+
+  async function commit(batch) {
+    const decideAll = isLarge(batch[0]) ? decideInSlices : decideAndSave;
     let outcomes;
     try {
       await db.transaction(async () => {
@@ -63,9 +66,13 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
     }
   }
 
+  /** A large unit is a batch by itself. */
   function takeBatch() {
+    if (isLarge(waiting[0])) return waiting.splice(0, 1);
     let size = 0;
-    const overflow = waiting.findIndex((unit, index) => (size += unit.commands.length) > batchSize && index > 0);
+    const overflow = waiting.findIndex(
+      (unit, index) => ((size += unit.commands.length) > batchSize || isLarge(unit)) && index > 0,
+    );
     return waiting.splice(0, overflow < 0 ? waiting.length : overflow);
   }
 
@@ -92,7 +99,7 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
 
   /** A venue's large batch neither waits for a lane nor carries other work, since a morning of plans goes at its pace. */
   function runAlone(unit) {
-    const run = commit([unit], decideInSlices).finally(() => runningAlone.delete(run));
+    const run = commit([unit]).finally(() => runningAlone.delete(run));
     runningAlone.add(run);
   }
 
@@ -101,7 +108,7 @@ export function createBooks({ db, bus, clock, hooks }, { batchSize = 256, lanes 
     if (db.inTransaction()) return Promise.reject(new Error('The books cannot be called inside a transaction'));
     return new Promise((resolve, reject) => {
       const unit = { commands, alongside, resolve, reject };
-      if (!db.embedded && commands.length >= SLICE) return runAlone(unit);
+      if (!db.embedded && isLarge(unit)) return runAlone(unit);
       waiting.push(unit);
       if (running.size < lanes) openLane();
     });

@@ -5,7 +5,7 @@ import { SelectedRows } from './selectedRows.js';
 import { isReaching, loadWorkingSets, saveWorkingSets } from './sql.js';
 
 /** How many commands of a large unit are loaded, decided and written at a time. */
-export const SLICE = 40;
+export const sliceSizeOn = db => (db.embedded ? 16 : 40);
 
 const setOf = ({ sets }, command) => sets.get(command.account.user_id);
 
@@ -58,14 +58,14 @@ export async function decideAndSave({ db, clock, hooks }, units) {
 }
 
 /** The places of the commands in slices, with each owner's in the same one and in their order. */
-function slicesOf(commands) {
+function slicesOf(commands, size) {
   // Any owner may turn out to be linked to any other, and must then see what their commands have done.
   if (commands.some(isReaching)) return [[...commands.keys()]];
   const slices = [];
   const sliceOfOwner = new Map();
   commands.forEach(({ account: { user_id: owner } }, place) => {
     if (!sliceOfOwner.has(owner)) {
-      if (slices.length === 0 || slices.at(-1).length >= SLICE) slices.push([]);
+      if (slices.length === 0 || slices.at(-1).length >= size) slices.push([]);
       sliceOfOwner.set(owner, slices.at(-1));
     }
     sliceOfOwner.get(owner).push(place);
@@ -74,7 +74,7 @@ function slicesOf(commands) {
 }
 
 /**
- * The same for one large unit, so that PostgreSQL reads and writes other slices while this thread decides one. A refusal
+ * The same for one large unit, so that the database reads and writes other slices while this thread decides one. A refusal
  * comes too late to be undone in memory, so it is thrown, and rolls the transaction back.
  */
 export async function decideInSlices({ db, clock, hooks }, [{ commands }]) {
@@ -87,7 +87,7 @@ export async function decideInSlices({ db, clock, hooks }, [{ commands }]) {
     statements.push(statement.catch(() => {}));
     return statement;
   }
-  const slices = slicesOf(commands);
+  const slices = slicesOf(commands, sliceSizeOn(db));
   const loadings = slices.map(places =>
     start(
       loadWorkingSets(

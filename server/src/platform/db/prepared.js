@@ -26,9 +26,9 @@ export function createNamer() {
 class PreparingClient extends pg.Client {
   #plannedAt = performance.now();
 
-  /** A transaction's statements that are asked for together leave together, except to the embedded database's `stream`. */
+  /** A transaction's statements that are asked for together leave together. */
   constructor(config) {
-    super({ ...config, pipeline: !config.stream });
+    super({ ...config, pipeline: true });
   }
 
   query(...request) {
