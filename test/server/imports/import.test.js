@@ -152,14 +152,9 @@ describe('research', () => {
       ]),
     });
     expect((await ann.get('/etfs?q=wombat')).body.items).toMatchObject([
-      {
-        symbol: 'VTI',
-        expense_ratio_pct: '0.09',
-        net_assets: '1200',
-        gearing: 'inverse',
-        sources: { net_assets: { as_of: '2020-01-31' } },
-      },
+      { symbol: 'VTI', expense_ratio_pct: '0.09', net_assets: '1200', gearing: 'inverse' },
     ]);
+    expect((await ann.get('/etfs/VTI')).body.sources).toMatchObject({ net_assets: { as_of: '2020-01-31' } });
     expect(brolga.ctx.instruments.get('VTI').leveraged).toBe(true);
   });
 
