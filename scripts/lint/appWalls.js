@@ -45,7 +45,12 @@ const apiCall = {
   message: "Only a feature's queries.js calls the API.",
 };
 
-const refusing = (...more) => ({ 'no-restricted-syntax': ['error', unknownPath, unknownSlot, ...more] });
+const looseSpace = {
+  selector: `:matches(JSXFragment, JSXElement):not([openingElement.name.name=${oneOf(['Text', 'SmallPrint'])}]) > JSXExpressionContainer > Literal[value=' ']`,
+  message: 'A phone throws on text that is outside a Text.',
+};
+
+const refusing = (...more) => ({ 'no-restricted-syntax': ['error', unknownPath, unknownSlot, looseSpace, ...more] });
 const keepingOut = (...patterns) => ({ 'no-restricted-imports': ['error', { patterns }] });
 
 const PRIVATE = 'Reach a feature through its public file, index.js.';

@@ -90,7 +90,6 @@ function MadeDeclaration({ declaration, onRenew }) {
       </Panel>
       {onRenew && (
         <>
-          {' '}
           <Text tone="muted">{t('renewHint')}</Text>
           <Button title={t('renew')} variant="secondary" onPress={onRenew} />
         </>

@@ -71,7 +71,6 @@ export function FundDetails({ instrument, account }) {
   if (!query.data) return null;
   return (
     <AfterTheRest symbol={instrument.symbol}>
-      {' '}
       <QueryView query={query} quiet>
         {fund => <Details fund={withStandIn(withUsDomicile(fund))} account={account} />}
       </QueryView>
