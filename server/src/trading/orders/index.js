@@ -12,6 +12,7 @@ import { addOrderRoutes } from './routes.js';
 import { HELD_PROCEEDS } from './sql.js';
 import { warningGuard } from './warningGuard.js';
 
+export { REPORT_HEAD } from './models.js';
 export { openOrderRows, venueFor } from './placeOrder.js';
 export { instructionFor } from './releaseOrder.js';
 export { orderDetailSchema, orderSchema } from './schemas.js';

@@ -79,12 +79,14 @@ const ORDER_COLUMNS = {
 
 /** What it takes to run a command on an order. */
 const HEAD = ['id', 'account_id', 'user_id', 'symbol', 'side', 'source_id'];
+/** What it takes to book an order's reports. */
+export const REPORT_HEAD = [...HEAD, 'created_at', 'ended_at', 'parked_reports'];
 
 const ORDER_SCOPES = {
   open: { where: { ended_at: null } },
   sent: { where: { sent_at: { [Op.ne]: null } } },
   head: { attributes: HEAD, raw: true },
-  reportHead: { attributes: [...HEAD, 'created_at', 'ended_at', 'parked_reports'], raw: true },
+  reportHead: { attributes: REPORT_HEAD, raw: true },
 };
 
 export const models = {

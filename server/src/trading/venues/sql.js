@@ -1,3 +1,5 @@
+import { REPORT_HEAD } from '#trading/orders';
+
 // Each half reads the queue's index in order, which holds an expression. Statistics nearly always say that the queue is
 // empty, and a planner that could see the limit would then sort all of it for each batch.
 const DUE = [false, true]
@@ -12,8 +14,8 @@ export const ordersDue = (db, venue, now, limit) => db.prepared(DUE, [venue, now
 
 const SENT = `
   SELECT found.* FROM unnest($2::uuid[]) given (id), LATERAL (
-    SELECT id, account_id, user_id, symbol, side, source_id, created_at, ended_at, parked_reports FROM orders
+    SELECT ${REPORT_HEAD} FROM orders
     WHERE orders.id = given.id AND venue = $1 AND sent_at IS NOT NULL OFFSET 0) found`;
 
-/** What it takes to book reports of these orders. Every batch of reports waits for it. */
+/** Those of the orders that went to the venue, as in the scope `reportHead`. Every batch of reports waits for it. */
 export const sentOrders = (db, venue, ids) => db.prepared(SENT, [venue, ids]);
