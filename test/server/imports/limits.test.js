@@ -1,15 +1,13 @@
 import { afterAll, expect, test } from 'vitest';
 import { readSheets } from '../../../server/src/platform/tables/index.js';
 import { createUploadReader } from '../../../server/src/platform/uploads/index.js';
-import { createLog } from '../../../server/src/platform/runtime/log.js';
 import { workbook } from '../../support/workbook.js';
 
 const READERS = new URL('./misbehavingReaders.js', import.meta.url);
 const REFERENCE = new URL('../../../server/src/office/imports/readReferenceFile.js', import.meta.url);
 
-const ctx = { log: createLog('error') };
-const cramped = createUploadReader(ctx, { heapMb: 48, seconds: 60 });
-const hurried = createUploadReader(ctx, { heapMb: 48, seconds: 1 });
+const cramped = createUploadReader({ heapMb: 48, seconds: 60 });
+const hurried = createUploadReader({ heapMb: 48, seconds: 1 });
 afterAll(() => Promise.all([cramped.stop(), hurried.stop()]));
 
 const refusal = text => ({ code: 'unreadable_file', status: 422, message: expect.stringContaining(text) });
@@ -33,11 +31,14 @@ test.each([
   await expect(readSheets(Buffer.from(line.repeat(times)))).rejects.toMatchObject(refusal(`more than ${limit}`));
 });
 
-test('a reader that runs out of memory fails alone, and the file behind it is read', async () => {
-  const [first, second] = await Promise.allSettled([cramped.read(READERS, 'hoard'), cramped.read(READERS, 'echo', 7)]);
-  expect(first.reason).toMatchObject(refusal('more than 48 MB of memory'));
-  expect(second.value).toBe(7);
-});
+test.each(['hoard', 'gulp'])(
+  'a reader that runs out of memory (%s) fails alone, and the file behind it is read',
+  async name => {
+    const [first, second] = await Promise.allSettled([cramped.read(READERS, name), cramped.read(READERS, 'echo', 7)]);
+    expect(first.reason).toMatchObject(refusal('more than 48 MB of memory'));
+    expect(second.value).toBe(7);
+  },
+);
 
 test('a reader that never ends is stopped', async () => {
   await expect(hurried.read(READERS, 'spin')).rejects.toMatchObject(refusal('not read within 1 seconds'));

@@ -1,5 +1,5 @@
 import { setTimeout as rest } from 'node:timers/promises';
-import { createWorkerPool } from '#platform/runtime';
+import { createProcessPool } from '#platform/runtime';
 import { unreadableFile } from '#platform/tables';
 import { PAGES } from './sql.js';
 
@@ -21,13 +21,13 @@ async function giveWay() {
   } while (performance.eventLoopUtilization(before).utilization > 0.5 && performance.now() < until);
 }
 
-/** Runs the comparisons of `worker/` on a thread of their own, and reads the books for them in the gaps between orders. */
+/** Runs the comparisons of `worker/` in a process of their own, and reads the books for them in the gaps between orders. */
 export function createComparer(ctx) {
-  const pool = createWorkerPool(ctx, { atOnce: 1, longestQueue: 8, heapMb: HEAP_MB, seconds: 15 * 60 });
+  const pool = createProcessPool({ longestQueue: 8, heapMb: HEAP_MB, seconds: 15 * 60 });
   ctx.hooks.on({ stop: pool.stop });
 
   function explain(error) {
-    if (error.code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
+    if (error.code !== 'out_of_memory') throw error;
     throw unreadableFile(`Comparing needs more than ${HEAP_MB} MB of memory. Save the statement with fewer columns.`);
   }
 

@@ -5,4 +5,4 @@ export { isLoopback } from './loopback.js';
 export { deriveKey, isSigned, seal, sign, unseal } from './secrets.js';
 export { BASE_SETTINGS } from './settings.js';
 export { createHooks, declaredTopic, HOOKS, TOPICS } from './switchboard.js';
-export { createWorkerPool } from './workerPool.js';
+export { createProcessPool, createWorkerPool } from './workers/pool.js';

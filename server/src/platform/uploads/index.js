@@ -1,17 +1,17 @@
-import { createWorkerPool } from '#platform/runtime';
+import { createProcessPool } from '#platform/runtime';
 import { unreadableFile } from '#platform/tables';
 
 const LIMITS = { heapMb: 1024, seconds: 60 };
 
-/** `read(moduleUrl, name, ...args)` calls a file's reader on a thread of its own, so that one past a limit fails alone. */
-export function createUploadReader(ctx, { heapMb, seconds } = LIMITS) {
-  const pool = createWorkerPool(ctx, { atOnce: 1, longestQueue: 4, heapMb, seconds });
+/** `read(moduleUrl, name, ...args)` calls a file's reader in a process of its own, so that one past a limit fails alone. */
+export function createUploadReader({ heapMb, seconds } = LIMITS) {
+  const pool = createProcessPool({ longestQueue: 4, heapMb, seconds });
 
   function explain(error) {
-    if (error.code === 'ERR_WORKER_OUT_OF_MEMORY') {
+    if (error.code === 'out_of_memory') {
       throw unreadableFile(`Reading the file needs more than ${heapMb} MB of memory. Split it into parts.`);
     }
-    if (error.name !== 'AbortError') throw error;
+    if (error.code !== 'out_of_time') throw error;
     throw unreadableFile(`The file was not read within ${seconds} seconds. Try again, or split it into parts.`);
   }
 
@@ -22,7 +22,7 @@ export const uploadsArea = {
   name: 'uploads',
   needs: [],
   setup(ctx) {
-    const { read, stop } = createUploadReader(ctx);
+    const { read, stop } = createUploadReader();
     ctx.hooks.on({ stop });
     return { read };
   },

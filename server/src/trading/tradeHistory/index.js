@@ -10,8 +10,8 @@ const LONGEST_NAME = 100;
 
 /** Works out parcels from another firm's trade files. Nothing is stored. */
 function setup(ctx) {
-  // Customers have a thread apart from the one that reads operations' files.
-  const reader = createUploadReader(ctx);
+  // Customers have a process apart from the one that reads operations' files.
+  const reader = createUploadReader();
   const inTurn = takeTurns();
   ctx.hooks.on({ stop: reader.stop });
 

@@ -8,7 +8,7 @@ import { readFile } from './read/readFile.js';
 const MOST_SKIPPED_NAMED = 1000;
 const MOST_PARCELS = 60_000;
 
-/** Runs on a thread of its own. `uploads` are `{ name, bytes, options }`. */
+/** Runs in a process of its own. `uploads` are `{ name, bytes, options }`. */
 export async function previewFiles(uploads, reference) {
   const files = [];
   for (const { name, bytes, options } of uploads)
