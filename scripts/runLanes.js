@@ -1,5 +1,7 @@
 import { exec } from 'node:child_process';
 
+const LINES_REPEATED = 80;
+
 const clockTime = ms => new Date(ms).toISOString().slice(11, 19).replace(/^00:/, '');
 
 /** Prints a script's output in one piece when it ends. */
@@ -10,7 +12,7 @@ function runScript(script) {
     exec(`npm run --silent ${script} 2>&1`, { maxBuffer: Infinity }, (error, output) => {
       const summary = `${clockTime(performance.now() - startedAt)}  ${script} ${error ? 'FAILED' : 'passed'}`;
       console.log(`\n${summary}\n${output}`);
-      resolve({ summary, hasFailed: Boolean(error) });
+      resolve({ summary, output, hasFailed: Boolean(error) });
     });
   });
 }
@@ -28,6 +30,10 @@ export async function runLanes(...stages) {
     }
   };
   for (const lanes of stages) await Promise.all(lanes.map(runLane));
+  const failures = results.filter(result => result.hasFailed);
+  // A long log is often kept only by its end.
+  for (const { summary, output } of failures)
+    console.log([summary, ...output.split('\n').slice(-LINES_REPEATED)].join('\n'));
   console.log([...results.map(result => result.summary), `${clockTime(performance.now())}  in all`].join('\n'));
-  process.exitCode = Number(results.some(result => result.hasFailed));
+  process.exitCode = Number(failures.length > 0);
 }
