@@ -1,3 +1,4 @@
+import { LRUCache } from 'lru-cache';
 import { parseOptionSymbol } from '#core/instruments/optionSymbol';
 import { FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { dec, max, min, roundTo, PRICE_PLACES } from '#core/money';
@@ -14,6 +15,7 @@ const STARTERS = new Map(STARTER_INSTRUMENTS.map(instrument => [instrument.symbo
 const EXCHANGE_RATE = { symbol: FX_SYMBOL, market: 'US', class: 'etf' };
 const HALF_SPREADS = { share: 0.0001, etf: 0.00005, crypto: 0.0001, option: 0.012 };
 const DAILY_TURNOVER = { US: 2e9, ASX: 4e7, CRYPTO: 3e8 };
+const HISTORIES_KEPT = 100;
 
 /** The simulated market's quotes and history: the price model, overridden by whatever is pinned. */
 export function createMarket({ clock, pins, findInstrument = () => undefined }) {
@@ -21,6 +23,7 @@ export function createMarket({ clock, pins, findInstrument = () => undefined }) 
   // After a split or a change of symbol, prices follow the `origin` symbol's path at some `scale`.
   const lineages = new Map();
   const lineageOf = symbol => lineages.get(symbol) ?? { origin: symbol, scale: 1 };
+  const histories = new LRUCache({ max: HISTORIES_KEPT });
   let importedCloses = new Map();
 
   function describe(symbol) {
@@ -98,7 +101,7 @@ export function createMarket({ clock, pins, findInstrument = () => undefined }) 
     return { symbol, bid, ask, last, volume, ts: new Date(ms).toISOString() };
   }
 
-  function candles(symbol, interval, { before, limit = 300 } = {}) {
+  function simulateCandles(symbol, interval, before, limit) {
     const series = seriesOf(symbol);
     const range = { now: nowMs(), before: before ? new Date(before).getTime() : undefined, limit };
     const write = price =>
@@ -111,6 +114,16 @@ export function createMarket({ clock, pins, findInstrument = () => undefined }) 
       close: write(close),
       volume,
     }));
+  }
+
+  /** Only the newest candle can still change, so those before it are worked out once. */
+  function candles(symbol, interval, { before, limit = 300 } = {}) {
+    const [newest] = simulateCandles(symbol, interval, before, 1);
+    if (!newest || limit === 1) return newest ? [newest] : [];
+    const key = [symbol, interval, newest.ts, Boolean(pins.get(symbol))].join();
+    if (!(histories.get(key)?.limit >= limit))
+      histories.set(key, { limit, older: simulateCandles(symbol, interval, newest.ts, limit - 1) });
+    return [...histories.get(key).older, newest].slice(-limit);
   }
 
   return {
@@ -154,12 +167,14 @@ export function createMarket({ clock, pins, findInstrument = () => undefined }) 
     applyAction({ symbol, new_symbol, ratio }) {
       const { origin, scale } = lineageOf(symbol);
       lineages.set(new_symbol ?? symbol, { origin, scale: ratio ? (scale * ratio.from) / ratio.to : scale });
+      histories.clear();
     },
 
     /** `closes` maps symbols to their imported daily closes, oldest first. */
     joinHistory(closes) {
       importedCloses = closes;
       paths.clear();
+      histories.clear();
     },
   };
 }

@@ -57,3 +57,24 @@ test('the simulated past passes through imported closes, and carries on from the
   expect(market.priceAt('AAPL', '2024-05-03T21:00Z') / 173.03).toBeCloseTo(1, 1);
   expect(market.quote('AAPL').last).toBe(today);
 });
+
+test('a market that has shown its candles gives the same as a new one, later, after a split and after an import', () => {
+  let now = '2027-03-02T15:00Z';
+  const running = createMarket({ clock: { now: () => new Date(now) }, pins: NO_PINS });
+  const changes = [];
+  for (const change of [
+    () => {},
+    () => (now = '2027-03-02T18:00Z'),
+    () => (now = '2027-03-04T18:00Z'),
+    market => market.applyAction({ symbol: 'AAPL', ratio: { from: 1, to: 4 } }),
+    market => market.joinHistory(new Map([['AAPL', [{ date: '2027-03-01', close: '99' }]]])),
+  ]) {
+    change(running);
+    changes.push(change);
+    for (const limit of [5, 9, 3]) {
+      const fresh = marketAt(now);
+      for (const each of changes) each(fresh);
+      expect(running.candles('AAPL', '1D', { limit })).toEqual(fresh.candles('AAPL', '1D', { limit }));
+    }
+  }
+});
