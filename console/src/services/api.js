@@ -5,7 +5,7 @@ const SLOW_CALL_MS = 30_000;
 const UPLOAD_MS = 10 * 60_000;
 
 /** The routes under /v1. Each verb gives the answer's body, or throws an error whose `message` is fit to show. */
-export const api = axios.create({ baseURL: '/v1', timeout: SLOW_CALL_MS });
+export const api = axios.create({ baseURL: '/v1', timeout: SLOW_CALL_MS, withXSRFToken: false });
 
 api.interceptors.response.use(
   response => response.data,

@@ -10,6 +10,8 @@ const HEALTH_PATH = '/healthz';
 const http = axios.create({
   baseURL: `${serverUrl}/v1`,
   timeout: SLOW_CALL_MS,
+  // The server sets no XSRF cookie, and looking for one holds every request until the browser answers.
+  withXSRFToken: false,
   transitional: { clarifyTimeoutError: true },
 });
 

@@ -14,6 +14,8 @@ const signedOutError = () => new ApiError({ code: 'unauthorized' }, 401);
 const pairOf = ({ access_token, refresh_token }) =>
   refresh_token ? { access_token, refresh_token, retry_key: nanoid() } : { access_token };
 
+const tokenInHand = signIn => !signIn?.refreshing && signIn?.pair.access_token;
+
 // Only the server's refusal ends a sign-in. A bad connection never does.
 function failFor(signIn, error) {
   if (error.status === 401 && signIn === current) onExpiry();
@@ -65,8 +67,8 @@ export const tokens = {
   /** An access token other than `refused`. Everyone who needs a new one shares a single refresh. */
   async access(refused, signIn = current) {
     if (!signIn || signIn !== current) throw signedOutError();
-    const held = signIn.pair.access_token;
-    if (!signIn.refreshing && held && held !== refused) return held;
+    const held = tokenInHand(signIn);
+    if (held && held !== refused) return held;
     signIn.refreshing ??= tokenVault.exclusively(() => exchange(signIn)).finally(() => (signIn.refreshing = null));
     return signIn.refreshing;
   },
@@ -75,7 +77,8 @@ export const tokens = {
   async authorise(call) {
     const signIn = current;
     const callWith = token => call({ Authorization: `Bearer ${token}` });
-    const token = await tokens.access();
+    // Any wait, however short, would hold the request until React has drawn the screen that asked for it.
+    const token = tokenInHand(signIn) || (await tokens.access());
     try {
       return await callWith(token);
     } catch (refusal) {
