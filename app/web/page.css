@@ -14,6 +14,7 @@ body {
   display: flex;
 }
 
-div:has(> [data-row]) {
+/* The box that holds a list's rows. With :has(), every element would be tested for them. */
+[data-list] > div > div {
   reading-flow: source-order;
 }

@@ -7,7 +7,7 @@ import { useHasPainted } from '../states/AfterPaint';
 import { ErrorState } from '../states/messages';
 import { itemsOf, QueryView } from '../states/QueryView';
 import { ListSkeleton } from '../states/Skeleton';
-import { ListCell, RowCount } from './ListCell';
+import { ListCell, ORDERED_LIST, RowCount } from './ListCell';
 
 export const keyOfItem = item => String(item.id ?? item.symbol);
 
@@ -69,6 +69,7 @@ export function EndlessList({ query, items, renderItem, keyOf = keyOfItem, heade
           </>
         }
         ListFooterComponent={<>{ending()}</>}
+        {...ORDERED_LIST}
         {...pull}
         {...rest}
       />
