@@ -1,3 +1,6 @@
-import { Image } from 'react-native';
+const hide = ({ target }) => (target.hidden = true);
 
-export const CoinIcon = ({ uri, size }) => <Image key={uri} source={{ uri }} style={{ width: size, height: size }} />;
+/** An SVG is parsed on the thread that draws the page, so a list's icons wait until its rows are on show. */
+export const CoinIcon = ({ uri, size }) => (
+  <img key={uri} src={uri} alt="" width={size} height={size} loading="lazy" draggable={false} onError={hide} />
+);
