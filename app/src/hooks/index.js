@@ -1,4 +1,4 @@
-export { apiQuery, pagedQuery, UNREAD, useApiQuery, usePagedQuery } from './useApiQuery';
+export { apiQuery, askNow, pagedQuery, UNREAD, useApiQuery, usePagedQuery } from './useApiQuery';
 export { useFeedStatus, useIsDelayed, useIsOffline } from './useConnection';
 export { useIsOnScreen } from './useIsOnScreen';
 export { useGuardedClose, useLeaveGuard } from './useLeaveGuard';

@@ -1,5 +1,6 @@
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
 import { api } from '../services/api';
+import { queryClient } from '../services/cache/queryClient';
 
 export const apiQuery = (queryKey, path, { params, ...options } = {}) => ({
   queryKey,
@@ -8,6 +9,14 @@ export const apiQuery = (queryKey, path, { params, ...options } = {}) => ({
 });
 
 export const useApiQuery = (...query) => useQuery(apiQuery(...query));
+
+/** Gives `query` back, having sent it if it is new. A hook waits until its screen is drawn, which a large screen should not. */
+export function askNow(query) {
+  if (query.enabled === false || queryClient.getQueryState(query.queryKey)) return query;
+  if (query.getNextPageParam) queryClient.prefetchInfiniteQuery(query);
+  else queryClient.prefetchQuery(query);
+  return query;
+}
 
 /** For a query that is asked early and read further down. One whose result goes unread renders its caller at every change. */
 export const UNREAD = { notifyOnChangeProps: [] };

@@ -9,7 +9,7 @@ export const SLOTS = [
   'home.shortcuts',
   'markets.tabs', // search, filter, onSearchAll
   'instrument.actions', // instrument
-  'instrument.chart', // instrument, height. An entry's prefetch(instrument) runs before the screen is drawn.
+  'instrument.chart', // instrument, height. An entry's prefetch(symbol) runs before the screen is drawn.
   'instrument.sections', // instrument, account, compact; and prefetch, as above
   'chart.levels', // instrument, onPrices; the frame comes from useChartFrame
   'ticket.gates', // instrument, account

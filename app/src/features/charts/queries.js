@@ -1,7 +1,6 @@
 import { useInfiniteQuery } from '@tanstack/react-query';
-import { pagedQuery, useIsOnScreen, usePreference } from '../../hooks';
+import { askNow, pagedQuery, useIsOnScreen, usePreference } from '../../hooks';
 import { api } from '../../services/api';
-import { queryClient } from '../../services/cache/queryClient';
 import { store } from '../../store';
 import { candlesEndpoint } from '../instrument';
 
@@ -47,5 +46,5 @@ export const useCandles = (symbol, interval) =>
     enabled: useIsOnScreen(),
   });
 
-export const prefetchCandles = ({ symbol }) =>
-  queryClient.prefetchInfiniteQuery(candlesQuery(symbol, store.getState().preferences.chartInterval ?? FIRST_INTERVAL));
+export const prefetchCandles = symbol =>
+  askNow(candlesQuery(symbol, store.getState().preferences.chartInterval ?? FIRST_INTERVAL));

@@ -1,4 +1,5 @@
-import { useApiQuery } from '../../hooks';
+import { useQuery } from '@tanstack/react-query';
+import { apiQuery, askNow } from '../../hooks';
 import { api } from '../../services/api';
 import { queryClient, refreshAccount } from '../../services/cache/queryClient';
 
@@ -6,7 +7,7 @@ const keyOf = plan => ['plans', plan.id, 'debit', plan.account_id];
 const pathOf = plan => `/plans/${plan.id}/debit`;
 
 // Bank details stay off the device's disk.
-export const usePlanDebit = plan => useApiQuery(keyOf(plan), pathOf(plan), { meta: { persist: false } });
+export const usePlanDebit = plan => useQuery(askNow(apiQuery(keyOf(plan), pathOf(plan), { meta: { persist: false } })));
 
 function show(plan, debit) {
   queryClient.setQueryData(keyOf(plan), debit);

@@ -1,14 +1,13 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { apiQuery, useApiQuery, usePagedQuery } from '../../hooks';
-import { queryClient } from '../../services/cache/queryClient';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { apiQuery, askNow, pagedQuery, useApiQuery } from '../../hooks';
 import { useAccountPart } from '../accounts';
 
 const PAGE_SIZE = 50;
 // Research changes only when a file is imported.
 const staleTime = 10 * 60_000;
 
-export const useFunds = params =>
-  usePagedQuery({
+const fundsQuery = params =>
+  pagedQuery({
     queryKey: ['etfs', 'list', params],
     path: '/etfs',
     params: { ...params, limit: PAGE_SIZE, detail: 'row' },
@@ -17,10 +16,13 @@ export const useFunds = params =>
     meta: { persist: !Object.values(params).some(Boolean) },
   });
 
+export const useFunds = params => useInfiniteQuery(fundsQuery(params));
+export const prefetchFunds = params => askNow(fundsQuery(params));
+
 const fundQuery = symbol => apiQuery(['etfs', 'fund', symbol], `/etfs/${encodeURIComponent(symbol)}`, { staleTime });
 
 export const useFund = symbol => useQuery({ ...fundQuery(symbol), enabled: Boolean(symbol) });
-export const prefetchFund = ({ symbol }) => queryClient.prefetchQuery(fundQuery(symbol));
+export const prefetchFund = symbol => askNow(fundQuery(symbol));
 
 export const useComparison = symbols =>
   useApiQuery(['etfs', 'comparison', symbols], '/etf-comparison', {

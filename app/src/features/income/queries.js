@@ -1,8 +1,7 @@
 import { HOUR_MS } from '@brolga/core/calendar/dates';
 import { reinvestmentApproval, spendsIncome } from '@brolga/core/plans/reinvestment';
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { apiQuery, usePolling } from '../../hooks';
-import { queryClient } from '../../services/cache/queryClient';
+import { apiQuery, askNow, usePolling } from '../../hooks';
 import { changeAccount, useAccountList, useAccountPart } from '../accounts';
 import { useApproval } from '../approval';
 
@@ -14,7 +13,7 @@ const historyQuery = symbol =>
   apiQuery(['instruments', symbol, 'dividends'], `/instruments/${encodeURIComponent(symbol)}/dividends`);
 
 export const usePaymentHistory = symbol => useQuery({ ...historyQuery(symbol), meta: usePolling(HOUR_MS) });
-export const prefetchPaymentHistory = ({ symbol }) => queryClient.prefetchQuery(historyQuery(symbol));
+export const prefetchPaymentHistory = symbol => askNow(historyQuery(symbol));
 
 export const useChoices = (account, options) => useAccountPart(account.id, 'reinvestment', options);
 

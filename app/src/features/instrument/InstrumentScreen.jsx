@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Slot, slotEntries } from '../../navigation';
 import { AdviceNotice, Bleed, Panel, QueryView, Row, Screen, Stack, Tabs, Toolbar } from '../../shared';
@@ -6,7 +6,7 @@ import { sizes, space, useIsDesktop } from '../../theme';
 import { useCurrentAccount } from '../accounts';
 import { KeyStats } from './KeyStats';
 import { MyPosition } from './MyPosition';
-import { prefetchKeyStats, useInstrument, whenInstrumentIsKnown } from './queries';
+import { prefetchInstrument, prefetchKeyStats, useInstrument } from './queries';
 import { LastPrice, QuoteStat } from './QuoteFigures';
 import { HaltBanner, StatusBadges } from './StatusBadges';
 import { SymbolButton } from './SymbolButton';
@@ -88,24 +88,21 @@ function DesktopDetail({ instrument, children }) {
   );
 }
 
-/** Sends the requests of the page's parts as soon as the instrument arrives, so that they are answered while it is drawn. */
-function usePrefetchParts(symbol, showsStats) {
-  useEffect(() => {
-    function prefetch(instrument) {
-      const entries = ['instrument.chart', 'instrument.sections'].flatMap(slot => slotEntries(slot, { instrument }));
-      for (const entry of entries) entry.prefetch?.(instrument);
-      if (showsStats) prefetchKeyStats(instrument);
-    }
-    // The screen's own query shows a failure.
-    whenInstrumentIsKnown(symbol).then(prefetch, () => {});
-  }, [symbol, showsStats]);
+/** Sends each part's request as soon as it is known to be needed, so that it is answered while the page is drawn. */
+function useInstrumentAndParts(symbol, showsStats) {
+  prefetchInstrument(symbol);
+  for (const chart of slotEntries('instrument.chart')) chart.prefetch(symbol);
+  if (showsStats) prefetchKeyStats(symbol);
+  const query = useInstrument(symbol);
+  const sections = query.data ? slotEntries('instrument.sections', { instrument: query.data }) : [];
+  for (const section of sections) section.prefetch?.(symbol);
+  return query;
 }
 
 export function InstrumentScreen({ route, navigation }) {
   const isDesktop = useIsDesktop();
   const { account } = useCurrentAccount();
-  const query = useInstrument(route.params.symbol);
-  usePrefetchParts(route.params.symbol, isDesktop);
+  const query = useInstrumentAndParts(route.params.symbol, isDesktop);
   const instrument = query.data;
   const Detail = isDesktop ? DesktopDetail : PhoneDetail;
   return (

@@ -2,7 +2,7 @@ import { createCalendar } from '@brolga/core/calendar/calendar';
 import { sydneyDate } from '@brolga/core/calendar/dates';
 import { ratesAt } from '@brolga/core/fees/rates';
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { apiQuery, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
+import { apiQuery, askNow, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
 import { api, guestApi } from '../../services/api';
 import { queryClient } from '../../services/cache/queryClient';
 
@@ -17,7 +17,7 @@ const instrumentQuery = symbol => apiQuery(['instruments', symbol], endpointOf(s
 export const useInstrument = symbol =>
   useQuery({ ...instrumentQuery(symbol), enabled: Boolean(symbol), meta: usePolling(FIVE_MINUTES_MS) });
 
-export const whenInstrumentIsKnown = symbol => queryClient.ensureQueryData(instrumentQuery(symbol));
+export const prefetchInstrument = symbol => askNow(instrumentQuery(symbol));
 
 /** Lets a list's copy stand in until the instrument is fetched, so that its screen opens at once, and offline too. */
 export function rememberInstrument(listed) {
@@ -30,7 +30,7 @@ const keyStatsQuery = symbol =>
   apiQuery(['instruments', symbol, 'stats'], `${endpointOf(symbol)}/stats`, { staleTime: FIVE_MINUTES_MS });
 
 export const useKeyStats = symbol => useQuery({ ...keyStatsQuery(symbol), meta: usePolling(FIVE_MINUTES_MS) });
-export const prefetchKeyStats = ({ symbol }) => queryClient.prefetchQuery(keyStatsQuery(symbol));
+export const prefetchKeyStats = symbol => askNow(keyStatsQuery(symbol));
 
 /** The last 30 daily closes, for a sparkline. */
 export const useTrend = symbol =>

@@ -1,7 +1,7 @@
 import { rebalanceApproval } from '@brolga/core/plans/rebalance/terms';
 import { investApproval, planApproval, planChangeApproval } from '@brolga/core/plans/terms';
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
-import { useApiQuery, useIsOnScreen, usePagedQuery, usePolling } from '../../hooks';
+import { keepPreviousData, useInfiniteQuery, useQuery } from '@tanstack/react-query';
+import { apiQuery, askNow, pagedQuery, useApiQuery, useIsOnScreen, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { useAccountAction, useAccountList, useAccountPart } from '../accounts';
 import { remember, sendMoneyRequest, useRecord } from '../requests';
@@ -65,13 +65,18 @@ export const usePlanChange = plan =>
   useAccountAction(plan.account_id, async changes => remember('plans', await api.patch(`/plans/${plan.id}`, changes)));
 
 export const useRunsOf = (kind, source) =>
-  usePagedQuery({
-    queryKey: [kind, source.id, 'runs', source.account_id],
-    path: runsPath(kind, source),
-    params: { limit: RUNS_AT_A_TIME },
-  });
+  useInfiniteQuery(
+    askNow(
+      pagedQuery({
+        queryKey: [kind, source.id, 'runs', source.account_id],
+        path: runsPath(kind, source),
+        params: { limit: RUNS_AT_A_TIME },
+      }),
+    ),
+  );
 
-export const useGrowth = plan => useApiQuery(['plans', plan.id, 'growth', plan.account_id], `/plans/${plan.id}/growth`);
+export const useGrowth = plan =>
+  useQuery(askNow(apiQuery(['plans', plan.id, 'growth', plan.account_id], `/plans/${plan.id}/growth`)));
 
 /** What the server's allocator would do with `request` at today's prices. The last answer stays while the next loads. */
 const usePreview = (accountId, path, request) =>
@@ -105,11 +110,15 @@ export const useRebalancePreview = (kind, source, request) =>
   usePreview(source.account_id, rebalancesPath(kind, source), request);
 
 export const useRebalancesOf = (kind, source) =>
-  usePagedQuery({
-    queryKey: [kind, source.id, 'rebalances', source.account_id],
-    path: rebalancesPath(kind, source),
-    params: { limit: REBALANCES_AT_A_TIME },
-  });
+  useInfiniteQuery(
+    askNow(
+      pagedQuery({
+        queryKey: [kind, source.id, 'rebalances', source.account_id],
+        path: rebalancesPath(kind, source),
+        params: { limit: REBALANCES_AT_A_TIME },
+      }),
+    ),
+  );
 
 export const startRebalance = (kind, source, request, words) =>
   sendMoneyRequest({

@@ -1,4 +1,5 @@
-import { useApiQuery } from '../../hooks';
+import { useQuery } from '@tanstack/react-query';
+import { apiQuery, askNow } from '../../hooks';
 import { openPath, pathTo } from '../../navigation';
 import { api } from '../../services/api';
 import { queryClient, refreshAccount } from '../../services/cache/queryClient';
@@ -16,7 +17,8 @@ const PAGES = {
 };
 
 /** One transfer, plan, basket, run or stop. `kind` is the first part of its route. */
-export const useRecord = (kind, id, options) => useApiQuery([kind, id], `/${kind}/${encodeURIComponent(id)}`, options);
+export const useRecord = (kind, id, options) =>
+  useQuery(askNow(apiQuery([kind, id], `/${kind}/${encodeURIComponent(id)}`, options)));
 
 export const openRecord = (kind, id, opening) => openPath(PAGES[kind](id), opening);
 

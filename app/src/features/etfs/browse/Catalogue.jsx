@@ -2,17 +2,15 @@ import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AdviceNotice, EmptyState, Stack } from '../../../shared';
 import { useIsDesktop } from '../../../theme';
-import { useFunds } from '../queries';
+import { prefetchFunds, useFunds } from '../queries';
 import { FilterBar } from './FilterBar';
 import { FundList } from './FundList';
 import { FundTable } from './FundTable';
 import { useFilters } from './useFilters';
 import { useVisibleRange, VisibleFunds } from './visibleRows';
 
-export function Catalogue({ search = '' }) {
+function Funds({ choices, params }) {
   const { t } = useTranslation('etfs');
-  const choices = useFilters();
-  const params = { ...choices.filters, sort: choices.sort, q: search.trim() || undefined };
   const query = useFunds(params);
   const Results = useIsDesktop() ? FundTable : FundList;
   const isFiltered = choices.collection !== 'all';
@@ -33,16 +31,25 @@ export function Catalogue({ search = '' }) {
     />
   );
   return (
+    <VisibleFunds funds={query.data?.items} range={visible.range}>
+      <Results
+        query={query}
+        choices={choices}
+        list={{ ref: listRef, empty, ...visible.listProps }}
+        isNarrowed={isFiltered || Boolean(params.q)}
+      />
+    </VisibleFunds>
+  );
+}
+
+export function Catalogue({ search = '' }) {
+  const choices = useFilters();
+  const params = { ...choices.filters, sort: choices.sort, q: search.trim() || undefined };
+  prefetchFunds(params);
+  return (
     <Stack gap={0} grow>
-      <FilterBar choices={choices} query={query} isSearching={Boolean(params.q)} />
-      <VisibleFunds funds={query.data?.items} range={visible.range}>
-        <Results
-          query={query}
-          choices={choices}
-          list={{ ref: listRef, empty, ...visible.listProps }}
-          isNarrowed={isFiltered || Boolean(params.q)}
-        />
-      </VisibleFunds>
+      <FilterBar choices={choices} params={params} />
+      <Funds choices={choices} params={params} />
       <AdviceNotice />
     </Stack>
   );

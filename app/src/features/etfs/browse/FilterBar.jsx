@@ -58,7 +58,7 @@ function SortChip({ choices: { sort, setSort }, isSearching }) {
   );
 }
 
-export function FilterBar({ choices, query, isSearching }) {
+export function FilterBar({ choices, params }) {
   const { t } = useTranslation('etfs');
   const isDesktop = useIsDesktop();
   const [openFacets, setOpenFacets] = useState(null);
@@ -93,7 +93,7 @@ export function FilterBar({ choices, query, isSearching }) {
               selected={inUse.length > 0}
               onPress={() => setOpenFacets(EVERY_FACET)}
             />
-            <SortChip choices={choices} isSearching={isSearching} />
+            <SortChip choices={choices} isSearching={Boolean(params.q)} />
             {inUse.map(facet => (
               <FacetChip key={facet} facet={facet} choices={choices} />
             ))}
@@ -107,7 +107,7 @@ export function FilterBar({ choices, query, isSearching }) {
         </ScrollView>
       )}
       {openFacets && (
-        <FilterSheet facets={openFacets} choices={choices} query={query} onClose={() => setOpenFacets(null)} />
+        <FilterSheet facets={openFacets} choices={choices} params={params} onClose={() => setOpenFacets(null)} />
       )}
     </View>
   );

@@ -4,6 +4,7 @@ import { FACETS, NOT_KNOWN } from '@brolga/core/catalogue/filters';
 import { formatQty } from '@brolga/core/format';
 import { Button, Chip, QueryView, Row, SearchField, Sheet, Stack, Text } from '../../../shared';
 import { space } from '../../../theme';
+import { useFunds } from '../queries';
 import { SmallPrint } from '../SmallPrint';
 import { choiceLabel } from './choiceLabel';
 
@@ -52,8 +53,9 @@ function Facet({ facet, options, choices, isAlone }) {
   );
 }
 
-export function FilterSheet({ facets, choices, query, onClose }) {
+export function FilterSheet({ facets, choices, params, onClose }) {
   const { t } = useTranslation('etfs');
+  const query = useFunds(params);
   const only = facets.length === 1 ? facets[0] : undefined;
   const count = query.data?.total;
   const footer = (
