@@ -34,16 +34,28 @@ export function createPast(ctx, end) {
   };
 }
 
+const PAY_DAYS = `
+  SELECT DISTINCT due_at FROM corporate_actions WHERE applied_at IS NULL AND due_at > $1 AND due_at < $2 ORDER BY due_at`;
+
+/** A jump is like downtime, so one over a payment's day would book it late, and out of order in Activity. */
+async function travelTo({ ctx, clock, jumpTo, settle }, instant) {
+  for (const { due_at: dueAt } of await ctx.db.query(PAY_DAYS, [clock.now(), instant])) {
+    await jumpTo(dueAt);
+    await settle();
+  }
+  await jumpTo(instant);
+}
+
 /** Plays every part's steps in time order, through the real clock, books and exchange. */
 export async function playStory(sandbox) {
-  const { parts, logins, past, jumpTo, settle } = sandbox;
+  const { parts, logins, past, settle } = sandbox;
   Object.assign(logins.main, await sandbox.investor({ ...logins.main, options: false, crypto: true }));
   const steps = [];
   sandbox.skippedSteps = [];
   for (const part of parts) steps.push(...((await part.story?.(sandbox, logins)) ?? []));
   const timed = steps.map(step => ({ ...step, at: new Date(step.at) })).filter(({ at }) => at <= past.end);
   for (const { at, run } of timed.sort((a, b) => a.at - b.at)) {
-    if (at > sandbox.clock.now()) await jumpTo(at);
+    if (at > sandbox.clock.now()) await travelTo(sandbox, at);
     try {
       await run?.();
     } catch (error) {
@@ -54,6 +66,6 @@ export async function playStory(sandbox) {
     await settle();
     for (const part of parts) await part.afterStoryStep?.(sandbox);
   }
-  await jumpTo(past.end);
+  await travelTo(sandbox, past.end);
   await settle();
 }

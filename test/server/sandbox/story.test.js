@@ -1,4 +1,5 @@
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { sydneyDate } from '#core/calendar/dates';
 import { COMPONENTS } from '#core/tax/components';
 import { accepted, createApiClient } from '../../../dev/apiClient.js';
 import { startSandbox } from '../../../dev/sandbox.js';
@@ -54,6 +55,9 @@ test('the main login has lived-in accounts whose books balance', async () => {
   expect(new Set(income.map(({ state, label }) => `${label} ${state}`))).toEqual(
     new Set(['simulated entitled', 'simulated paid']),
   );
+
+  const dates = (await list('activity?limit=200')).map(({ at }) => sydneyDate(new Date(at)));
+  expect(dates).toEqual(dates.toSorted().reverse());
 
   const open = await sandbox.ctx.db.query('SELECT symbol FROM orders WHERE ended_at IS NULL');
   expect(open.filter(({ symbol }) => LEFT_FOR_CHECKS.includes(symbol))).toEqual([]);
