@@ -1,10 +1,14 @@
 import { dec, max } from '../money.js';
 import { tickAt, tickDown } from '../orders/prices.js';
+import { CHARACTER_WIDTH } from './shapes.js';
 import { clamp } from './viewport.js';
 
 // Clear of the legend above, and of the time axis below.
-const TOP_MARGIN = 28;
+const TOP_MARGIN = 10;
 const BOTTOM_MARGIN = 12;
+const LEAST_LABEL_WIDTH = 148;
+// A label's icon, edges and gaps.
+const LABEL_TRIM = 35;
 // A pixel is coarser than this, and a coin's tick is far finer.
 const DRAGGED_DIGITS = 5;
 
@@ -18,10 +22,23 @@ export function stretchedTo([low, high], prices) {
   return [Math.min(low, ...near), Math.max(high, ...near)];
 }
 
-const withinPlot = (y, plot) => clamp(y, TOP_MARGIN, Math.max(TOP_MARGIN, plot.height - BOTTOM_MARGIN));
+function withinPlot(y, { legendHeight, height }) {
+  const top = legendHeight + TOP_MARGIN;
+  return clamp(y, top, Math.max(top, height - BOTTOM_MARGIN));
+}
 
 /**
- * Gives each `{ price }` its `y` on a plot `{ yOf, width, height }`, and its label an `x` at which it covers no other.
+ * The `width` for each label, of which two must fit across the plot, and the `levels`, each with `isTight` if its
+ * `title` and `figure` need more than that.
+ */
+export function fitLabels(levels, plotWidth) {
+  const needed = ({ title, figure }) => (title + figure).length * CHARACTER_WIDTH + LABEL_TRIM;
+  const width = Math.min(plotWidth / 2, Math.max(LEAST_LABEL_WIDTH, ...levels.map(needed)));
+  return { width, levels: levels.map(level => ({ isTight: needed(level) > width, ...level })) };
+}
+
+/**
+ * Gives each `{ price }` its `y` on a plot `{ yOf, width, height, legendHeight }`, and its label an `x` at which it covers no other.
  * One that is off the scale waits at that `edge`. Where labels do not all fit, the furthest get an `x` of null.
  */
 export function placeLevels(levels, plot, label) {

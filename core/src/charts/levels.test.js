@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { placeLevels, priceDraggedTo, stretchedTo } from './levels.js';
+import { fitLabels, placeLevels, priceDraggedTo, stretchedTo } from './levels.js';
 
 // From 200 at the top to 100 at the bottom.
-const PLOT = { width: 300, height: 400, yOf: price => (200 - price) * 4, valueAt: y => 200 - y / 4 };
+const PLOT = { width: 300, height: 400, legendHeight: 18, yOf: price => (200 - price) * 4, valueAt: y => 200 - y / 4 };
 const LABEL = { width: 150, height: 44 };
 const SHARE = { market: 'US', class: 'share' };
 
@@ -29,6 +29,23 @@ it('keeps a level that is off the scale at its edge, the nearest first', () => {
     { edge: 'below', x: 150 },
     { edge: 'above', y: 28, x: 0 },
   ]);
+});
+
+it('keeps labels below a legend of several lines', () => {
+  expect(placeLevels([{ price: '195' }], { ...PLOT, legendHeight: 63 }, LABEL)).toMatchObject([
+    { y: 73, edge: 'above' },
+  ]);
+});
+
+it('widens labels where the plot allows, and otherwise marks those that would be cut short', () => {
+  const levels = [
+    { title: 'Target 0.01234567', figure: '104,250.00' },
+    { title: 'Stop 10', figure: '190.00' },
+  ];
+  const tightAt = plotWidth => fitLabels(levels, plotWidth).levels.map(level => level.isTight);
+  expect(tightAt(290)).toEqual([true, false]);
+  expect(tightAt(800)).toEqual([false, false]);
+  expect(fitLabels(levels, 290).width).toBe(145);
 });
 
 it('drags to a valid price, and never off the plot or to nothing', () => {

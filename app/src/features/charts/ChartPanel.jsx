@@ -20,7 +20,8 @@ import { useSplitTime } from './useSplitTime';
 
 const NoteSheet = lazyNamed(() => import('./NoteSheet'), 'NoteSheet');
 
-const HEIGHT_PER_PANE = 70;
+// An indicator over the prices adds a line to their legend, and any other adds a pane.
+const addedHeight = spec => (readSpec(spec).indicator.isOverPrice ? 15 : 70);
 
 function LiveCanvas({ history, instrument, interval, splitTime, ...canvas }) {
   const { t } = useTranslation('charts');
@@ -69,7 +70,6 @@ export function ChartPanel({ instrument, height, isFullScreen }) {
   const { indicators, drawings } = saved.layout ?? EMPTY_LAYOUT;
   const editor = useDrawingEditor(drawings, next => saved.change({ drawings: next }), saved.splitAt);
 
-  const paneCount = indicators.filter(spec => !readSpec(spec).indicator.isOverPrice).length;
   const closeSheet = () => setSheet(null);
   const expand = () => openPath(pathTo.chart(instrument.symbol));
   // A hidden screen measures nothing, and should keep its place in the history.
@@ -92,7 +92,7 @@ export function ChartPanel({ instrument, height, isFullScreen }) {
       <View
         testID="chart-area"
         onLayout={measure}
-        style={height ? { height: height + paneCount * HEIGHT_PER_PANE } : styles.fill}
+        style={height ? { height: indicators.reduce((total, spec) => total + addedHeight(spec), height) } : styles.fill}
       >
         <View style={styles.plot}>
           <QueryView query={history} skeleton={<ChartSkeleton />} quiet>

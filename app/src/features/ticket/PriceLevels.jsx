@@ -1,4 +1,4 @@
-import { placeLevels, priceDraggedTo } from '@brolga/core/charts/levels';
+import { fitLabels, placeLevels, priceDraggedTo } from '@brolga/core/charts/levels';
 import { formatAveragePrice, formatPrice } from '@brolga/core/format';
 import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -9,12 +9,14 @@ import { Icon, Row, Tappable, Text } from '../../shared';
 import { makeStyles, radius, sizes, useIsDesktop, useTheme } from '../../theme';
 import { useChartFrame } from '../charts';
 
-const LABEL = { width: 148, height: sizes.touch };
+const LABEL_HEIGHT = sizes.touch;
 const LINE_REACH = 9;
 const DRAG_SLOP = 4;
 // A browser ends a drag with a click. That comes before any timer, however long the drop takes to draw.
 const CLICK_AFTER_DRAG_MS = 300;
 const EDGE_ICONS = { above: 'arrow-up', below: 'arrow-down' };
+
+const figureOf = level => (level.onPress ? formatPrice : formatAveragePrice)(level.price);
 
 function Label({ level, icon }) {
   const styles = useStyles();
@@ -23,10 +25,10 @@ function Label({ level, icon }) {
     <Row gap={3} style={[styles.label, { borderColor: colors[level.color] }]}>
       {icon && <Icon name={icon} size={13} tone={level.color} />}
       <Text variant="caption" weight="semibold" numberOfLines={1} allowFontScaling={false} style={styles.title}>
-        {level.title}
+        {(level.isTight && level.shortTitle) || level.title}
       </Text>
       <Text variant="caption" tone="muted" numeric allowFontScaling={false}>
-        {(level.onPress ? formatPrice : formatAveragePrice)(level.price)}
+        {figureOf(level)}
       </Text>
     </Row>
   );
@@ -52,7 +54,7 @@ function Handle({ level, isMovable, onDrag, onDrop }) {
   const named = { title: level.title, price: formatPrice(level.price) };
   return (
     <GestureDetector gesture={drag} touchAction={isMovable ? 'none' : 'auto'}>
-      <View collapsable={false} style={[styles.band, { top: level.y - LABEL.height / 2 }]}>
+      <View collapsable={false} style={[styles.band, { top: level.y - LABEL_HEIGHT / 2 }]}>
         {/* A finger takes only the label, so that panning across a line never moves it. */}
         {isMovable && isDesktop && <View style={styles.grip} />}
         {level.x !== null && (
@@ -61,7 +63,7 @@ function Handle({ level, isMovable, onDrag, onDrop }) {
             onPress={() => !wasJustDragged.current && level.onPress()}
             style={[styles.target, { left: level.x }]}
           >
-            <Label level={level} icon={EDGE_ICONS[level.edge] ?? (isMovable && 'drag-vertical')} />
+            <Label level={level} icon={EDGE_ICONS[level.edge] ?? (isMovable && !level.isTight && 'drag-vertical')} />
           </Tappable>
         )}
       </View>
@@ -70,8 +72,8 @@ function Handle({ level, isMovable, onDrag, onDrop }) {
 }
 
 /**
- * Labelled lines over a chart's prices. Each level is `{ key, price, color, title }`, with `onPress` where it can be
- * opened and `onMove(price)` where it can be dragged. `onPrices` tells the chart what its scale should take in.
+ * Labelled lines over a chart's prices. Each level is `{ key, price, color, title, shortTitle }`, with `onPress` where it
+ * can be opened and `onMove(price)` where it can be dragged. `onPrices` tells the chart what its scale should take in.
  */
 export function PriceLevels({ instrument, levels, isMovable, onPrices }) {
   const frame = useChartFrame();
@@ -86,7 +88,11 @@ export function PriceLevels({ instrument, levels, isMovable, onPrices }) {
   }, [steadyPrices, onPrices]);
 
   const plot = { ...frame.price, width: frame.plotWidth };
-  const placed = placeLevels(levels, plot, { ...LABEL, width: Math.min(LABEL.width, plot.width / 2) });
+  const fitted = fitLabels(
+    levels.map(level => ({ figure: figureOf(level), ...level })),
+    plot.width,
+  );
+  const placed = placeLevels(fitted.levels, plot, { width: fitted.width, height: LABEL_HEIGHT });
   const shown = level => (level.key === dragged?.key ? dragged : level);
   const movedBy = (level, dy) => ({ ...level, edge: null, ...priceDraggedTo(level.y + dy, plot, instrument) });
 
@@ -128,7 +134,7 @@ export function PriceLevels({ instrument, levels, isMovable, onPrices }) {
           level.x !== null && (
             <View
               key={level.key}
-              style={[styles.target, styles.passive, { left: level.x, top: level.y - LABEL.height / 2 }]}
+              style={[styles.target, styles.passive, { left: level.x, top: level.y - LABEL_HEIGHT / 2 }]}
             >
               <Label level={level} icon={EDGE_ICONS[level.edge]} />
             </View>
@@ -146,12 +152,12 @@ const useStyles = makeStyles(({ colors }) => ({
     position: 'absolute',
     left: 0,
     right: 0,
-    height: LABEL.height,
+    height: LABEL_HEIGHT,
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
   grip: { height: LINE_REACH, cursor: 'pointer' },
-  target: { position: 'absolute', height: LABEL.height, maxWidth: LABEL.width - 4, justifyContent: 'center' },
+  target: { position: 'absolute', height: LABEL_HEIGHT, justifyContent: 'center' },
   label: { height: 20, paddingHorizontal: 5, borderWidth: 1, borderRadius: radius.badge, backgroundColor: colors.page },
   title: { flexShrink: 1 },
 }));

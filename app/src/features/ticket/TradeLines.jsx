@@ -11,11 +11,16 @@ import { moveStop, useArmedStops } from '../stops';
 
 const PriceLevels = lazyNamed(() => import('./PriceLevels'), 'PriceLevels');
 
+const titlesOf = (kind, qty, t) => ({
+  title: t('lines.withQty', { kind: t(`lines.${kind}`), qty: formatQty(qty) }),
+  shortTitle: t(`lines.${kind}`),
+});
+
 const orderLevel = (order, t) => ({
   key: order.id,
   price: order.limit_price,
   color: order.side,
-  title: t(`lines.${order.side}`, { qty: formatQty(unfilled(order)) }),
+  ...titlesOf(order.side, unfilled(order), t),
   onPress: () => openPath(pathTo.order(order.id)),
   onMove: canChange(order) && (price => openPath(pathTo.changeOrder(order.id, { limit_price: price }))),
 });
@@ -28,7 +33,7 @@ const stopLevels = (stop, t) =>
     key: `${stop.id} ${field}`,
     price: stop[field] && tickDown(stop, stop[field]).toFixed(),
     color,
-    title: t(`lines.${kind}`, { qty: formatQty(stop.qty) }),
+    ...titlesOf(kind, stop.qty, t),
     onPress: () => openPath(pathTo.stop(stop.id)),
     onMove: price => moveStop(stop, { [field]: price }),
   }));
@@ -47,7 +52,13 @@ function AccountLines({ account, instrument, ...chart }) {
     ...orders.map(order => orderLevel(order, t)),
     ...stops.flatMap(stop => stopLevels(stop, t)),
     { key: 'typed', price: isTypedNew && typed.price, color: 'text', title: t('lines.typed'), isPassing: true },
-    { key: 'cost', price: position?.avg_cost, color: 'muted', title: t('lines.cost') },
+    {
+      key: 'cost',
+      price: position?.avg_cost,
+      color: 'muted',
+      title: t('lines.cost'),
+      shortTitle: t('lines.shortCost'),
+    },
   ].filter(level => Number(level.price) > 0);
   return levels.length > 0 && <PriceLevels instrument={instrument} {...chart} levels={levels} isMovable={isMovable} />;
 }

@@ -15,6 +15,7 @@ import { Picture } from './Picture';
 import { Surface } from './Surface';
 import { useLayers } from './useLayers';
 import { useLegend } from './useLegend';
+import { useLegendHeights } from './useLegendHeights';
 import { useStudies } from './useStudies';
 import { useViewport } from './useViewport';
 
@@ -67,10 +68,12 @@ export function ChartCanvas({ candles, specs, interval, instrument, style, edito
   const [levels, setLevels] = useState();
   const studies = useStudies({ specs, candles, interval, market: instrument.market });
   const priceAxis = useMemo(() => priceAxisFor(candles), [candles]);
-  const [viewport, camera] = useViewport({ candles, width: width - priceAxis.axisWidth });
+  const plotWidth = width - priceAxis.axisWidth;
+  const [viewport, camera] = useViewport({ candles, width: plotWidth });
+  const legendHeights = useLegendHeights({ studies, priceLength: priceAxis.priceLength, width: plotWidth });
   const frame = useMemo(
-    () => buildFrame({ candles, priceAxis, studies, interval, viewport, width, height, levels }),
-    [candles, priceAxis, studies, interval, viewport, width, height, levels],
+    () => buildFrame({ candles, priceAxis, studies, interval, viewport, width, height, legendHeights, levels }),
+    [candles, priceAxis, studies, interval, viewport, width, height, legendHeights, levels],
   );
   const legend = useLegend({ frame, slot: pointer ? slotAt(frame, pointer) : undefined });
   const layers = useLayers({ frame, studies, style, pointer, legend: legend.marks });
@@ -84,7 +87,7 @@ export function ChartCanvas({ candles, specs, interval, instrument, style, edito
   }, [frame, projected, editor, camera, pointer, onNearStart]);
   const leavesScrolling = Boolean(isInScroller) && !editor.tool && !editor.selected;
 
-  const { plotWidth, price, panes } = frame;
+  const { price, panes } = frame;
   return (
     <View style={{ width, height }}>
       <FrameContext value={frame}>

@@ -10,6 +10,7 @@ const PRICES = ['open', 'high', 'low', 'close'];
 export const titleOf = ({ indicator, values }) => [indicator.id, ...values].join(' ');
 
 export const LEGEND_GAPS = { top: 3, groups: 12, words: 4, dot: 3, dotSize: 6 };
+export const LEGEND_MOST_SCALE = 1.3;
 
 export function readingOf({ indicator, series }, line, slot, format) {
   const value = series[line][slot - indicator.plots[line].shift];
@@ -22,7 +23,9 @@ export const pricesOf = (candle, format, t) =>
     volume: formatCompact(candle.volume),
   });
 
-const Figure = props => <Text variant="caption" tone="muted" numeric maxFontSizeMultiplier={1.3} {...props} />;
+const Figure = props => (
+  <Text variant="caption" tone="muted" numeric maxFontSizeMultiplier={LEGEND_MOST_SCALE} {...props} />
+);
 
 // Only the words follow the crosshair. The views around them are left as they are.
 const ShownSlot = createContext(0);

@@ -9,8 +9,6 @@ import { formatReading, placesFor } from './figures';
 
 const TIME_AXIS_HEIGHT = 24;
 const TALLEST_STUDY = 110;
-const LEGEND_HEIGHT = 20;
-const LEGEND_LINE = 15;
 const VOLUME_SHARE = 0.14;
 const PIXELS_PER_TICK = 44;
 
@@ -19,7 +17,8 @@ export function priceAxisFor(candles) {
   const { close } = candles.at(-1);
   const places = placesFor(close);
   const formatPrice = value => formatDecimal(value, places);
-  return { formatPrice, axisWidth: Math.ceil(Math.max(formatPrice(close).length, 6) * CHARACTER_WIDTH) + 18 };
+  const priceLength = formatPrice(close).length;
+  return { formatPrice, priceLength, axisWidth: Math.ceil(Math.max(priceLength, 6) * CHARACTER_WIDTH) + 18 };
 }
 
 function rangeOf(include) {
@@ -44,12 +43,6 @@ function includeStudies(studies, { first, lastSlot }, take) {
   }
 }
 
-/** About the room that the legend takes once it has wrapped, where a title or a figure is as wide as the axis. */
-function legendHeight(studies, plotWidth, axisWidth) {
-  const figures = studies.reduce((count, { series }) => count + 1 + series.length, 0);
-  return LEGEND_HEIGHT + LEGEND_LINE * Math.floor((figures * axisWidth) / plotWidth);
-}
-
 function paneOf({ top, height, above, below, range, guides = [], ...rest }) {
   const yOf = scaleOf(range, top + height - below, top + above);
   const valueAt = scaleOf([top + height - below, top + above], ...range);
@@ -59,7 +52,8 @@ function paneOf({ top, height, above, below, range, guides = [], ...rest }) {
 }
 
 /** Everything that places a chart's marks, worked out from the candles in view and the prices of any `levels`. */
-export function buildFrame({ candles, priceAxis, studies, interval, viewport, width, height, levels = [] }) {
+export function buildFrame({ candles, priceAxis, studies, interval, viewport, levels = [], ...room }) {
+  const { width, height, legendHeights } = room;
   const { formatPrice, axisWidth } = priceAxis;
   const plotWidth = width - axisWidth;
   const plotHeight = height - TIME_AXIS_HEIGHT;
@@ -70,6 +64,7 @@ export function buildFrame({ candles, priceAxis, studies, interval, viewport, wi
   const studyHeight = Math.floor(Math.min(TALLEST_STUDY, plotHeight / (apart.length + 3.5)));
   const priceHeight = plotHeight - apart.length * studyHeight;
   const volumeHeight = Math.round(priceHeight * VOLUME_SHARE);
+  const legendHeight = Math.min(priceHeight / 2, legendHeights[0]);
 
   const traded = rangeOf(take => {
     for (let index = placing.first; index <= placing.last; index += 1) {
@@ -81,7 +76,8 @@ export function buildFrame({ candles, priceAxis, studies, interval, viewport, wi
   const price = paneOf({
     top: 0,
     height: priceHeight,
-    above: Math.min(priceHeight / 4, legendHeight(overPrice, plotWidth, axisWidth)) + 10,
+    legendHeight,
+    above: legendHeight + 12,
     below: volumeHeight + 12,
     studies: overPrice,
     format: formatPrice,
@@ -91,7 +87,7 @@ export function buildFrame({ candles, priceAxis, studies, interval, viewport, wi
     paneOf({
       top: priceHeight + index * studyHeight,
       height: studyHeight,
-      above: Math.min(LEGEND_HEIGHT, studyHeight / 3),
+      above: Math.min(legendHeights[index + 1] + 2, studyHeight / 2),
       below: 5,
       studies: [study],
       format: formatReading,

@@ -1,6 +1,7 @@
+import { wrapLegend } from '@brolga/core/charts/wrapLegend';
 import { LEGEND_GAPS } from './Legend';
 
-const { top: ABOVE, groups: BETWEEN_GROUPS, dot: AFTER_DOT, dotSize: DOT } = LEGEND_GAPS;
+const { top: ABOVE, dot: AFTER_DOT, dotSize: DOT } = LEGEND_GAPS;
 const TO_BASELINE = 4;
 
 /** Every digit is given the same room, so that words stay put while their figures change. */
@@ -17,20 +18,11 @@ function paintWord(pen, { text, color, dot }, x, middle) {
   pen.fillText(text, dot ? x + DOT + AFTER_DOT : x, middle + TO_BASELINE);
 }
 
-/** Paints `groups` of words on a canvas, in lines of `width`. A group is broken only if no line can hold it. */
+/** Paints `groups` of words on a canvas, in lines of `width`. */
 export function paintLegend(pen, { groups, top, width, font, size, lineHeight }) {
   pen.font = `${size}px ${font}`;
-  let [x, middle] = [0, top + ABOVE + Math.floor(lineHeight / 2)];
-  function makeRoom(needed) {
-    if (x > 0 && x + needed > width) [x, middle] = [0, middle + lineHeight];
-  }
-  for (const words of groups) {
-    const widths = words.map(word => Math.round(widthOf(pen, word)));
-    makeRoom(widths.reduce((total, each, at) => total + each + (at > 0 ? words[at].gap : 0), 0));
-    words.forEach((word, at) => {
-      makeRoom(widths[at]);
-      paintWord(pen, word, x, middle);
-      x += widths[at] + (words[at + 1]?.gap ?? BETWEEN_GROUPS);
-    });
-  }
+  const measured = groups.map(words => words.map(word => ({ width: Math.round(widthOf(pen, word)), ...word })));
+  const middle = top + ABOVE + Math.floor(lineHeight / 2);
+  for (const { word, x, line } of wrapLegend(measured, width, LEGEND_GAPS))
+    paintWord(pen, word, x, middle + line * lineHeight);
 }

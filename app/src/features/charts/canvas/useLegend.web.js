@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSettled } from '../../../shared';
 import { fonts, typeScale, useTheme } from '../../../theme';
-import { LEGEND_GAPS, pricesOf, readingOf, titleOf } from './Legend';
+import { pricesOf, readingOf, titleOf } from './Legend';
 
 const { fontSize: size, lineHeight } = typeScale.caption;
 
@@ -11,14 +11,13 @@ function legendMarks({ candles, panes, price, plotWidth }, slot, { colors, t }) 
   const ofPrices = () =>
     pricesOf(candles[slot], price.format, t)
       .split('  ')
-      .map(text => ({ text, color: colors.muted, gap: LEGEND_GAPS.words }));
+      .map(text => ({ text, color: colors.muted }));
   const ofStudy = (study, format) => [
-    { text: titleOf(study), color: colors.muted, gap: LEGEND_GAPS.words },
+    { text: titleOf(study), color: colors.muted },
     ...study.colors.map((dot, line) => ({
       text: readingOf(study, line, shown, format),
       color: colors.text,
       dot,
-      gap: LEGEND_GAPS.words,
     })),
   ];
   return panes.map(pane => ({
