@@ -16,23 +16,28 @@ function currentSection() {
   return item ?? tabs?.state?.routes[tabs.state.index ?? 0].name;
 }
 
+// Only the two items whose mark changes are drawn again as a screen opens.
+function SectionItem({ section, ...item }) {
+  const isCurrent = useSyncExternalStore(rootState.subscribe, () => currentSection() === section);
+  return <RailItem selected={isCurrent} {...item} />;
+}
+
 function MainRail() {
   const { t } = useTranslation();
-  const section = useSyncExternalStore(rootState.subscribe, currentSection);
   const itemsIn = slot =>
     slotEntries(slot).map(item => (
-      <RailItem
+      <SectionItem
         key={item.key}
+        section={item}
         icon={item.icon}
         title={t(item.title)}
-        selected={section === item}
         onPress={() => openFromRail(item.path)}
       />
     ));
   return (
     <Rail label={t('navigation')} footer={itemsIn('rail.footer')}>
       {tabScreens().map(({ name, icon, label }) => (
-        <RailItem key={name} icon={icon} title={t(label)} selected={section === name} onPress={() => openTab(name)} />
+        <SectionItem key={name} section={name} icon={icon} title={t(label)} onPress={() => openTab(name)} />
       ))}
       {itemsIn('rail.items')}
     </Rail>

@@ -12,8 +12,11 @@ export const navigationRef = createNavigationContainerRef();
 /** The navigators' state, for the parts of the frame that lie outside them. */
 export const rootState = createSignal(null);
 
-export const useScreenInFront = () =>
-  useSyncExternalStore(rootState.subscribe, () => rootState.get() && findFocusedRoute(rootState.get()).name);
+export const useIsInFront = screenName =>
+  useSyncExternalStore(
+    rootState.subscribe,
+    () => Boolean(rootState.get()) && findFocusedRoute(rootState.get()).name === screenName,
+  );
 
 /** The workspace's column, while the workspace is in front. */
 export const dockInFront = createSignal(null);

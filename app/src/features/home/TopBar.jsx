@@ -2,7 +2,7 @@ import { formatMoney } from '@brolga/core/format';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { openPath, pathTo, slotEntries, useScreenInFront } from '../../navigation';
+import { openPath, pathTo, slotEntries, useIsInFront } from '../../navigation';
 import { Change, IconButton, Row, SearchButton, Stat, useKit } from '../../shared';
 import { Greyed, makeStyles, sizes, space } from '../../theme';
 import { AccountSwitcher, isPaper, useCurrentAccount, useIsMasked, useValuation } from '../accounts';
@@ -38,7 +38,7 @@ export function TopBar() {
   const [isSearching, setIsSearching] = useState(false);
   useSearchKey(setIsSearching);
   const { width } = useWindowDimensions();
-  const isOnHome = useScreenInFront() === 'home';
+  const isOnHome = useIsInFront('home');
   const showsTotals = !useIsMasked() && !isOnHome && width >= WIDTH_FOR_TOTALS && account && !isPaper(account);
   // Settings is already on the rail.
   const actions = slotEntries('home.actions').filter(({ key }) => key !== 'settings');
