@@ -12,9 +12,9 @@ export function Tabs({ options, value, onChange, label, trailing, style }) {
   const scroller = useRef(null);
   const offsets = useRef({});
 
-  const reveal = (x = 0) => scroller.current?.scrollTo({ x: Math.max(0, x - NEIGHBOUR_PEEK) });
+  const reveal = x => scroller.current?.scrollTo({ x: Math.max(0, x - NEIGHBOUR_PEEK) });
   useEffect(() => {
-    reveal(offsets.current[value]);
+    if (value in offsets.current) reveal(offsets.current[value]);
   }, [value]);
 
   return (
