@@ -16,6 +16,7 @@ import { useCandles, useChartInterval } from './queries';
 import { useDrawingEditor } from './useDrawingEditor';
 import { useLayout } from './useLayout';
 import { useLiveCandles } from './useLiveCandles';
+import { useSize } from './useSize';
 import { useSplitTime } from './useSplitTime';
 
 const NoteSheet = lazyNamed(() => import('./NoteSheet'), 'NoteSheet');
@@ -62,7 +63,7 @@ function Trouble({ history, saved }) {
 export function ChartPanel({ instrument, height, isFullScreen }) {
   const [interval, setInterval] = useChartInterval();
   const [style, setStyle] = usePreference('chartStyle', 'candles');
-  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [size, measuring] = useSize();
   const [sheet, setSheet] = useState(null);
   const history = useCandles(instrument.symbol, interval);
   const splitTime = useSplitTime(instrument.symbol);
@@ -72,9 +73,6 @@ export function ChartPanel({ instrument, height, isFullScreen }) {
 
   const closeSheet = () => setSheet(null);
   const expand = () => openPath(pathTo.chart(instrument.symbol));
-  // A hidden screen measures nothing, and should keep its place in the history.
-  const measure = ({ nativeEvent: { layout } }) =>
-    layout.width > 0 && setSize({ width: layout.width, height: layout.height });
 
   return (
     <View style={!height && styles.fill}>
@@ -91,13 +89,15 @@ export function ChartPanel({ instrument, height, isFullScreen }) {
       )}
       <View
         testID="chart-area"
-        onLayout={measure}
+        {...measuring}
         style={height ? { height: indicators.reduce((total, spec) => total + addedHeight(spec), height) } : styles.fill}
       >
         <View style={styles.plot}>
           <QueryView query={history} skeleton={<ChartSkeleton />} quiet>
             {() =>
-              size.width > 0 && (
+              size.width === 0 ? (
+                <ChartSkeleton />
+              ) : (
                 <LiveCanvas
                   key={interval}
                   history={history}
