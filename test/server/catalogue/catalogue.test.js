@@ -108,6 +108,19 @@ describe('fund search', () => {
     expect(items).toMatchObject([{ symbol: 'NDQ.AX', matched_holding: { weight_pct: '6.4' } }, { symbol: 'BGBL.AX' }]);
   });
 
+  test('the words that a fund lacks must all be in the name of one company that it holds', async () => {
+    expect(await symbolsAt('/etfs', { q: 'nvidia betashares' })).toEqual(['NDQ.AX', 'BGBL.AX']);
+    expect(await symbolsAt('/etfs', { q: 'betashares nvidia apple' })).toEqual([]);
+  });
+
+  test.each(['/etfs', '/instruments'])('a search at %s keeps nothing of the one before', async path => {
+    const queries = ['vanguard', 'v', 'global shares', 'vanguard apple', 'apple', 'ivv', '$', 'banks'];
+    const found = new Map();
+    for (const q of queries) found.set(q, await get(path, { q }));
+    for (const q of queries.toReversed()) expect(await get(path, { q }), q).toEqual(found.get(q));
+    expect(found.get('$').items).toEqual([]);
+  });
+
   test('sample funds are marked, and follow the real ones', async () => {
     const funds = await everyFund();
     expect(funds.map(fund => fund.sample)).toEqual([...Array(169).fill(false), ...Array(250).fill(true)]);

@@ -5,17 +5,16 @@ import { addInstrumentRoutes } from './routes.js';
 import { createInstrumentSearch } from './searchInstruments.js';
 
 export { pageOfRanked } from './pageOfRanked.js';
+export { layEndToEnd } from './postings.js';
 export { factSourceSchema, instrumentSchema, searchText } from './schemas.js';
+export { createScoreboard } from './scoreboard.js';
 export { relevance } from './searchInstruments.js';
 export {
   createTickerIndex,
   createWordIndex,
+  findQuery,
   findWord,
-  matchingAll,
-  positionsOf,
   queryWords,
-  scoreQuery,
-  scoresOf,
   TICKER_AND_NAME,
   wordsOf,
 } from './textIndex.js';

@@ -1,5 +1,6 @@
 import { SEARCH_CLASSES } from '#core/instruments/symbols';
-import { createTickerIndex, createWordIndex, scoreQuery, TICKER_AND_NAME } from './textIndex.js';
+import { createScoreboard } from './scoreboard.js';
+import { createTickerIndex, createWordIndex, findQuery, TICKER_AND_NAME } from './textIndex.js';
 import { classWordsOf } from './vocabulary.js';
 
 const WELL_KNOWN_BONUS = 5;
@@ -28,11 +29,14 @@ export function createInstrumentSearch(registry) {
     if (!query) return listed;
     index.words ??= createWordIndex(listed, TICKER_AND_NAME, classWordsOf);
     index.raiseTickers ??= createTickerIndex(listed);
-    const scores = index.raiseTickers(query, scoreQuery(query, index.words));
-    return listed
-      .flatMap((instrument, at) => (scores[at] ? [{ instrument, rank: relevance(instrument, scores[at]) }] : []))
-      .sort((a, b) => b.rank - a.rank)
-      .map(({ instrument }) => instrument);
+    const board = (index.board ??= createScoreboard(listed.length));
+    board.tally(findQuery(query, index.words));
+    index.raiseTickers(query, board);
+    return board
+      .matches()
+      .map(at => ({ at, rank: relevance(listed[at], board.scores[at]) }))
+      .sort((a, b) => b.rank - a.rank || a.at - b.at)
+      .map(({ at }) => listed[at]);
   }
 
   const matchContracts = (query = '') =>

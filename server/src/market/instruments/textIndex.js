@@ -1,8 +1,9 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { tickerOf } from '#core/instruments/symbols';
+import { packPostings } from './postings.js';
+import { MAX_WORDS } from './scoreboard.js';
 import { FILLER, formsOf, otherWordsFor, synonymsOf } from './vocabulary.js';
 
-const MAX_WORDS = 12;
 const WORTH = { word: 1, plural: 0.95, otherName: 0.9, prefix: 0.75, synonym: 0.9, swap: 0.75, typo: 0.5 };
 // More than being well known is worth, so that a word as typed always beats a synonym or a correction.
 const AS_TYPED_BONUS = 8;
@@ -62,35 +63,37 @@ export function createWordIndex(things, fields, labelsOf = () => ({})) {
     for (const [word, weight] of weights) append(postings, word, position, weight);
     for (const [label, weight] of Object.entries(labelsOf(thing))) append(labels, label, position, weight);
   });
-  return { size: things.length, postings, terms: SearchableMap.from(postings), labels };
+  const words = packPostings(postings);
+  return { words, spellings: SearchableMap.from(words.runs), labels: packPostings(labels) };
 }
 
 const swapsOf = word =>
   Array.from(word.slice(1), (letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
 
-function addLists(found, listsByWord, words, worth, bonus = 0) {
-  for (const word of words) if (listsByWord.has(word)) found.push({ list: listsByWord.get(word), worth, bonus });
+function addRuns(found, { runs }, terms, worth, bonus = 0) {
+  for (const term of terms) {
+    const run = runs.get(term);
+    if (run) found.push({ run, worth, bonus });
+  }
 }
 
-function asMeant({ postings, terms, labels }, { word, forms, synonyms }) {
+function asMeant({ words, labels }, { word, forms, synonyms }) {
   const found = [];
-  addLists(found, postings, [word], WORTH.word, AS_TYPED_BONUS);
-  addLists(found, postings, forms.slice(1), WORTH.plural, AS_TYPED_BONUS);
-  addLists(found, labels, forms, WORTH.word, AS_TYPED_BONUS);
-  addLists(found, postings, synonyms, WORTH.synonym);
-  addLists(found, labels, synonyms, WORTH.synonym);
-  const whole = postings.get(word);
-  for (const list of terms.atPrefix(word).values()) {
-    if (list !== whole) found.push({ list, worth: WORTH.prefix, bonus: AS_TYPED_BONUS });
-  }
+  addRuns(found, words, [word], WORTH.word, AS_TYPED_BONUS);
+  addRuns(found, words, forms.slice(1), WORTH.plural, AS_TYPED_BONUS);
+  addRuns(found, labels, forms, WORTH.word, AS_TYPED_BONUS);
+  addRuns(found, words, synonyms, WORTH.synonym);
+  addRuns(found, labels, synonyms, WORTH.synonym);
+  const run = words.longerThan(word);
+  if (run) found.push({ run, worth: WORTH.prefix, bonus: AS_TYPED_BONUS });
   return found;
 }
 
 /** Two neighbouring letters swapped count as one slip, and the likeliest. */
-function asCorrected({ postings, terms }, word, typos) {
+function asCorrected({ words, spellings }, word, typos) {
   const found = [];
-  addLists(found, postings, swapsOf(word), WORTH.swap);
-  addLists(found, postings, terms.fuzzyGet(word, typos).keys(), WORTH.typo);
+  addRuns(found, words, swapsOf(word), WORTH.swap);
+  addRuns(found, words, spellings.fuzzyGet(word, typos).keys(), WORTH.typo);
   return found;
 }
 
@@ -100,64 +103,33 @@ export function findWord(word, indexes, { exact = false } = {}) {
   const meant = { word, forms: formsOf(word), synonyms: exact ? [] : synonymsOf(word) };
   let found = indexes.map(index => asMeant(index, meant));
   // Only a word that matches nothing as typed is taken for a slip.
-  for (let typos = 1; typos <= mostTypos && found.every(lists => lists.length === 0); typos += 1) {
+  for (let typos = 1; typos <= mostTypos && found.every(runs => runs.length === 0); typos += 1) {
     found = indexes.map(index => asCorrected(index, word, typos));
   }
   return found;
 }
 
-/** The positions that a word found. */
-export function positionsOf(found) {
-  const positions = new Set();
-  for (const { list } of found) for (let at = 0; at < list.length; at += 2) positions.add(list[at]);
-  return positions;
-}
+/** What each word of a query finds in one index. */
+export const findQuery = (query, index, options) => queryWords(query).map(word => findWord(word, [index], options)[0]);
 
-/** Every position's score for what a word found. Zero is no match. */
-export function scoresOf(found, size) {
-  const scores = new Float32Array(size);
-  for (const { list, worth, bonus } of found) {
-    for (let at = 0; at < list.length; at += 2) {
-      scores[list[at]] = Math.max(scores[list[at]], list[at + 1] * worth + bonus);
-    }
-  }
-  return scores;
-}
-
-/** Adds up the scores of the positions that match every word. A lone word's scores are given back as they are. */
-export function matchingAll(scoresByWord, size) {
-  if (scoresByWord.length === 0) return new Float32Array(size);
-  return scoresByWord.reduce((scores, other) => {
-    const both = new Float32Array(size);
-    for (let at = 0; at < size; at += 1) if (scores[at] > 0 && other[at] > 0) both[at] = scores[at] + other[at];
-    return both;
-  });
-}
-
-/** Every position's score in one index for the whole of a query. */
-export const scoreQuery = (query, index, options) =>
-  matchingAll(
-    queryWords(query).map(word => scoresOf(findWord(word, [index], options)[0], index.size)),
-    index.size,
-  );
-
-/** Gives a function that raises the scores of things whose ticker is, or starts with, the query. */
+/** Gives a function that raises on a scoreboard the things whose ticker is, or starts with, the query. */
 export function createTickerIndex(things) {
-  const positionsByTicker = new Map();
+  const scoresByTicker = new Map();
   things.forEach(({ symbol }, position) => {
-    for (const ticker of new Set([symbol, tickerOf(symbol)])) append(positionsByTicker, tickerKey(ticker), position);
+    for (const ticker of new Set([symbol, tickerOf(symbol)])) {
+      append(scoresByTicker, tickerKey(ticker), position, EXACT_TICKER_SCORE * (ticker === symbol ? 1.001 : 1));
+    }
   });
-  const tickers = SearchableMap.from(positionsByTicker);
+  const tickers = packPostings(scoresByTicker);
 
-  return (query, scores) => {
+  return (query, board) => {
     const typed = tickerKey(query);
-    for (const positions of typed ? tickers.atPrefix(typed).values() : []) {
-      for (const position of positions) scores[position] = Math.max(scores[position], TICKER_PREFIX_SCORE);
-    }
-    for (const position of positionsByTicker.get(typed) ?? []) {
-      scores[position] = EXACT_TICKER_SCORE * (tickerKey(things[position].symbol) === typed ? 1.001 : 1);
-    }
-    return scores;
+    if (!typed) return;
+    const longer = tickers.longerThan(typed);
+    const exact = tickers.runs.get(typed);
+    if (longer)
+      for (let at = longer.from; at < longer.to; at += 1) board.raise(longer.positions[at], TICKER_PREFIX_SCORE);
+    if (exact) for (let at = exact.from; at < exact.to; at += 1) board.raise(exact.positions[at], exact.weights[at]);
   };
 }
 

@@ -4,15 +4,14 @@ import { companyKey } from '#core/catalogue/holdings';
 import { tickerOf } from '#core/instruments/symbols';
 import {
   classWordsOf,
+  createScoreboard,
   createTickerIndex,
   createWordIndex,
+  findQuery,
   findWord,
-  matchingAll,
-  positionsOf,
+  layEndToEnd,
   queryWords,
   relevance,
-  scoreQuery,
-  scoresOf,
   TICKER_AND_NAME,
 } from '#market/instruments';
 
@@ -29,9 +28,7 @@ const COMPANY_FIELDS = [
 const OWN_MATCH_BONUS = 50;
 const POINTS_PER_PERCENT_HELD = 0.25;
 const SHORTEST_HOLDING_QUERY = 3;
-
-/** Whether each word is in either the fund's own text or the company's name. */
-const haveAll = (words, position, which) => words.every(word => word.scores[position] > 0 || word.companies.has(which));
+const [BY_OWN_TEXT, BY_HOLDING] = [1, 2];
 
 function gatherCompanies(holdingsByFund) {
   const companies = new Map();
@@ -40,12 +37,12 @@ function gatherCompanies(holdingsByFund) {
     for (const { name, symbol, weight_pct } of holdings) {
       if (!keysByName.has(name)) keysByName.set(name, companyKey(name));
       const key = keysByName.get(name);
-      if (!companies.has(key)) companies.set(key, { name, positions: [], weights: [] });
+      if (!companies.has(key)) companies.set(key, { name, holders: [] });
       const company = companies.get(key);
       company.symbol ??= symbol;
-      const isAnotherClass = company.positions.at(-1) === position;
-      company.weights.push(Number(weight_pct) + (isAnotherClass ? company.weights.pop() : 0));
-      if (!isAnotherClass) company.positions.push(position);
+      const isAnotherClass = company.holders.at(-2) === position;
+      if (isAnotherClass) company.holders[company.holders.length - 1] += Number(weight_pct);
+      else company.holders.push(position, Number(weight_pct));
     }
   });
   return [...companies.values()];
@@ -54,66 +51,76 @@ function gatherCompanies(holdingsByFund) {
 /** Matches text against funds' tickers, names, issuers and indexes, and the companies that they hold. */
 export function createFundMatcher(funds, holdingsByFund) {
   const companies = gatherCompanies(holdingsByFund);
+  const names = companies.map(({ name }) => name);
+  const holders = layEndToEnd(companies.map(company => company.holders));
   const ownWords = createWordIndex(funds, FUND_FIELDS, labelsOf);
   const companyWords = createWordIndex(companies, COMPANY_FIELDS);
   const raiseTickers = createTickerIndex(funds);
   const prominence = Float32Array.from(funds, fund => relevance(fund, 0));
+  const own = createScoreboard(funds.length);
+  const named = createScoreboard(companies.length);
+  const onTopic = createScoreboard(funds.length);
   // Every search writes over these, since making an array takes longer than filling it.
+  const howMatched = new Uint8Array(funds.length);
   const weights = new Float32Array(funds.length);
   const companyAt = new Uint32Array(funds.length);
   const matched = new Uint32Array(funds.length);
 
-  function noteHolders(which, ownScores, otherWords) {
-    const { positions, weights: held } = companies[which];
-    for (let at = 0; at < positions.length; at += 1) {
-      const position = positions[at];
-      if (ownScores[position] > 0 || Math.fround(held[at]) <= weights[position]) continue;
-      if (otherWords.length > 0 && !haveAll(otherWords, position, which)) continue;
-      weights[position] = held[at];
-      companyAt[position] = which;
-    }
-  }
-
   /** The words that a fund's own text lacks must all be in one company's name, as in "vanguard nvidia". */
-  function findHolders(words, ownScores) {
-    weights.fill(0);
-    for (const word of words) {
-      const others = words.filter(other => other !== word);
-      for (const which of word.companies) noteHolders(which, ownScores, others);
+  function noteHolders(found, everyWord) {
+    const { starts, positions, weights: held } = holders;
+    for (let next = 0; next < found.length; next += 1) {
+      const which = found[next];
+      const lacking = everyWord & ~named.marks[which];
+      for (let at = starts[which], end = starts[which + 1]; at < end; at += 1) {
+        const position = positions[at];
+        if (lacking !== 0 && (own.marks[position] & lacking) !== lacking) continue;
+        const how = howMatched[position];
+        if (how === BY_OWN_TEXT || (how === BY_HOLDING && held[at] <= weights[position])) continue;
+        howMatched[position] = BY_HOLDING;
+        weights[position] = held[at];
+        companyAt[position] = which;
+      }
     }
   }
 
-  function positionsMatched(ownScores) {
+  function positionsMatched() {
     let size = 0;
-    for (let at = 0; at < matched.length; at += 1) if (ownScores[at] > 0 || weights[at] > 0) matched[size++] = at;
+    for (let at = 0; at < howMatched.length; at += 1) if (howMatched[at] !== 0) matched[size++] = at;
     return matched.subarray(0, size);
   }
+
+  const rankOf = at =>
+    prominence[at] +
+    (howMatched[at] === BY_OWN_TEXT ? OWN_MATCH_BONUS + own.scores[at] : weights[at] * POINTS_PER_PERCENT_HELD);
+
+  const holdingOf = at =>
+    howMatched[at] === BY_HOLDING
+      ? { name: names[companyAt[at]], weight_pct: String(Math.round(weights[at] * 1e4) / 1e4) }
+      : null;
 
   return {
     /** Gives the positions that match, and for any of them its rank and the holding that it matched by. They hold until the next match. */
     match(query) {
       const indexes = query.length >= SHORTEST_HOLDING_QUERY ? [ownWords, companyWords] : [ownWords];
-      const words = queryWords(query).map(word => {
-        const [inFunds, inCompanies = []] = findWord(word, indexes);
-        return { scores: scoresOf(inFunds, funds.length), companies: positionsOf(inCompanies) };
-      });
-      const scoresByWord = words.map(word => word.scores);
-      const own = raiseTickers(query, matchingAll(scoresByWord, funds.length));
-      findHolders(words, own);
-      return {
-        positions: positionsMatched(own),
-        rankOf: at => prominence[at] + (own[at] ? OWN_MATCH_BONUS + own[at] : weights[at] * POINTS_PER_PERCENT_HELD),
-        holdingOf: at =>
-          weights[at]
-            ? { name: companies[companyAt[at]].name, weight_pct: String(Number(weights[at].toFixed(4))) }
-            : null,
-      };
+      const found = queryWords(query).map(word => findWord(word, indexes));
+      own.tally(found.map(([inFunds]) => inFunds));
+      raiseTickers(query, own);
+      named.tally(found.map(([, inCompanies = []]) => inCompanies));
+      howMatched.fill(0);
+      for (const position of own.matches()) howMatched[position] = BY_OWN_TEXT;
+      noteHolders(named.marked(), own.everyWord());
+      return { positions: positionsMatched(), rankOf, holdingOf };
     },
 
     /** Gives a test of whether a position's own text has any of the topic's alternatives. */
     about(topic) {
-      const alternatives = readChoices(topic).map(text => scoreQuery(text, ownWords, { exact: true }));
-      return at => alternatives.some(scores => scores[at]);
+      const isAbout = new Uint8Array(funds.length);
+      for (const text of readChoices(topic)) {
+        onTopic.tally(findQuery(text, ownWords, { exact: true }));
+        for (const position of onTopic.matches()) isAbout[position] = 1;
+      }
+      return at => isAbout[at];
     },
   };
 }

@@ -13,12 +13,11 @@ export const catalogueArea = {
   setup(ctx) {
     const snapshots = createSnapshots(ctx);
     const research = createResearch(ctx, snapshots);
-    const search = async query => (await snapshots.current()).search(query);
-    addCatalogueRoutes(ctx, { search, research, held: createHeldFunds(ctx, snapshots) });
+    addCatalogueRoutes(ctx, { snapshots, research, held: createHeldFunds(ctx, snapshots) });
     ctx.hooks.on({ start: snapshots.start, stop: snapshots.stop });
 
     return {
-      search,
+      search: async query => (await snapshots.current()).search(query),
       get: async symbol => (await readFunds(ctx, [symbol]))[0]?.fund,
       overlaps: research.overlaps,
       returns: (instruments, period) => readReturns(ctx, instruments, period),

@@ -9,7 +9,7 @@ import { openFunds } from './openFunds.js';
 import { readFunds } from './readFunds.js';
 import { similarFunds } from './similarFunds.js';
 
-export const withSummary = fund => ({ ...fund, summary: summarise(fund) });
+export const withSummary = fund => ({ summary: summarise(fund), ...fund });
 
 function inDetail({ fund, lists }) {
   const newest = newestFact(lists.complete, lists.largest);

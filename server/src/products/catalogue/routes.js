@@ -9,9 +9,8 @@ import {
   lookThroughSchema,
 } from './comparisonSchemas.js';
 import { fundListSchema, fundQuery, fundSchema } from './schemas.js';
-import { writeFundList } from './writeFundList.js';
 
-export function addCatalogueRoutes(ctx, { search, research, held }) {
+export function addCatalogueRoutes(ctx, { snapshots, research, held }) {
   ctx.http.route(
     {
       path: '/etfs',
@@ -19,7 +18,10 @@ export function addCatalogueRoutes(ctx, { search, research, held }) {
       query: fundQuery,
       response: fundListSchema,
     },
-    async ({ query, c }) => jsonReply(c, writeFundList(await search(query), query.detail)),
+    async ({ query, c }) => {
+      const { search, writeList } = await snapshots.current();
+      return jsonReply(c, writeList(search(query), query.detail));
+    },
   );
 
   ctx.http.route({ path: '/etfs/:symbol', summary: "A fund's research", response: fundSchema }, ({ params }) =>

@@ -21,7 +21,7 @@ function byRank(positions, rankOf, wanted) {
     else if (pile.push(positions[at]) >= wanted) tooLow = rank;
   }
   const best = [];
-  for (const rank of Float64Array.from(piles.keys()).sort().reverse()) {
+  for (const rank of [...piles.keys()].sort((a, b) => b - a)) {
     for (const position of piles.get(rank)) if (best.push(position) === wanted) return best;
   }
   return best;
@@ -76,6 +76,7 @@ export function createFundSearch(funds, holdingsByFund) {
     return {
       next_cursor: page.next_cursor,
       total: positions.length,
+      positions: page.items,
       items: page.items.map(at => funds[at]),
       matchedHoldings: page.items.map(at => match?.holdingOf(at)),
       facetsJson: query.cursor ? null : facetsJson,

@@ -4,7 +4,7 @@ import { inBatches } from '#platform/runtime';
 import { createOpenedFunds } from './openFunds.js';
 import { readFunds } from './readFunds.js';
 import { createFundSearch } from './searchFunds.js';
-import { writeRowAhead } from './writeFundList.js';
+import { createFundListWriter, writeRow } from './writeFundList.js';
 
 const FUNDS_AT_ONCE = 250;
 const LEAST_FINDABLE_PCT = 0.01;
@@ -33,8 +33,11 @@ async function build(ctx) {
       for (const { symbol, sector } of companies) if (symbol && sector) sectorsOfShares.set(symbol, sector);
       for (const { symbol, country } of companies) if (symbol && country) countriesOfShares.set(symbol, country);
       if (lists.complete) completeLengths.set(fund.symbol, lists.complete.value.length);
-      writeRowAhead(fund);
-      entries.push({ fund, companies: companies.filter(({ weight_pct }) => Number(weight_pct) >= LEAST_FINDABLE_PCT) });
+      entries.push({
+        fund,
+        row: writeRow(fund),
+        companies: companies.filter(({ weight_pct }) => Number(weight_pct) >= LEAST_FINDABLE_PCT),
+      });
     }
   }
   const funds = entries.sort(byProminence).map(({ fund }) => fund);
@@ -48,6 +51,10 @@ async function build(ctx) {
     search: createFundSearch(
       funds,
       entries.map(({ companies }) => companies),
+    ),
+    writeList: createFundListWriter(
+      funds,
+      entries.map(({ row }) => row),
     ),
   };
 }
