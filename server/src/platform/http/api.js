@@ -8,6 +8,12 @@ import { id, refusalSchema, symbol, z } from './schemas.js';
 
 const json = schema => ({ 'application/json': { schema } });
 
+/** Gives the schema in its compiled form, which is made when first needed, since most routes are seldom used. */
+function compiledLater(schema) {
+  let compiled;
+  return () => schema && (compiled ??= z.compile(schema));
+}
+
 function refuseInvalid(result) {
   if (!result.success) throw invalidRequest(result.error);
 }
@@ -64,7 +70,11 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
   app.use('/v1/*', async (c, next) => {
     const started = performance.now();
     unanswered.set(c, started);
-    await next().finally(() => unanswered.delete(c));
+    try {
+      await next();
+    } finally {
+      unanswered.delete(c);
+    }
     observer?.(
       { method: c.req.method, route: c.get('route') ?? 'none', status: c.res.status },
       (performance.now() - started) / 1000,
@@ -93,13 +103,14 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
       const access = route.access ?? (route.path.startsWith('/console/') ? 'reviewer' : 'investor');
       const params = route.params ?? paramsIn(route.path);
       const { query, body, form, response, produces, status = response || produces ? 200 : 204 } = route;
+      const [paramsRule, queryRule, responseRule] = [params, query, response].map(compiledLater);
       const admit = async (c, next) => {
         c.set('route', route.path);
         const caller = await guards.get(access)(c);
         c.set('caller', caller);
         c.set('sender', caller.user?.id ?? caller.actor ?? edge.clientAddress(c.env.incoming));
         await requests.spend(c.get('sender'));
-        c.set('address', readAddress(c.req, { params, query }));
+        c.set('address', readAddress(c.req, { params: paramsRule(), query: queryRule() }));
         await next();
       };
       const middleware = [
@@ -117,7 +128,7 @@ export function createApi({ log, hooks, version, settings, rateLimits }, edge) {
         checkStorable(sent.form);
         const result = await handle(Object.assign(sent, c.get('caller'), c.get('address')));
         if (result instanceof Response) return result;
-        return response ? jsonReply(c, JSON.stringify(response.parse(result)), status) : c.body(null, status);
+        return response ? jsonReply(c, JSON.stringify(responseRule().parse(result)), status) : c.body(null, status);
       });
     },
 
