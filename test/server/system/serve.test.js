@@ -55,7 +55,7 @@ it('serves HTTPS with security headers and guarded metrics, without dev/, and st
   try {
     expect((await get('/v1/about')).headers).toMatchObject({
       'strict-transport-security': expect.stringContaining('max-age'),
-      'content-security-policy': expect.stringContaining("default-src 'self'"),
+      'content-security-policy': expect.stringContaining("default-src 'none'"),
       'cache-control': 'no-store',
     });
     expect((await get('/sandbox/mail')).status).toBe(404);

@@ -30,25 +30,42 @@ export function createEdge({ BROLGA_TRUSTED_PROXIES = '' }) {
   };
 }
 
-const securityHeaders = ({ BROLGA_SENTRY_DSN }) =>
-  secureHeaders({
-    xFrameOptions: 'SAMEORIGIN',
-    contentSecurityPolicy: {
-      defaultSrc: ["'self'"],
-      // react-native-web writes its styles into the page.
-      styleSrc: ["'self'", "'unsafe-inline'"],
-      imgSrc: ["'self'", 'data:', 'blob:'],
-      fontSrc: ["'self'", 'data:'],
-      frameSrc: ["'self'", 'blob:'],
-      connectSrc: ["'self'", 'blob:', ...(BROLGA_SENTRY_DSN ? [new URL(BROLGA_SENTRY_DSN).origin] : [])],
-      frameAncestors: ["'self'"],
-      baseUri: ["'none'"],
-      formAction: ["'self'"],
-    },
-  });
+const forPages = ({ BROLGA_SENTRY_DSN }) => ({
+  xFrameOptions: 'SAMEORIGIN',
+  contentSecurityPolicy: {
+    defaultSrc: ["'self'"],
+    // react-native-web writes its styles into the page.
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:', 'blob:'],
+    fontSrc: ["'self'", 'data:'],
+    frameSrc: ["'self'", 'blob:'],
+    connectSrc: ["'self'", 'blob:', ...(BROLGA_SENTRY_DSN ? [new URL(BROLGA_SENTRY_DSN).origin] : [])],
+    frameAncestors: ["'self'"],
+    baseUri: ["'none'"],
+    formAction: ["'self'"],
+  },
+});
 
-/** The headers that every reply starts with. They never vary, and Node sets them far faster than the middleware does. */
-export async function standingHeaders(settings) {
-  const { headers } = await new Hono().get('/', securityHeaders(settings), c => c.body(null)).request('/');
+// OWASP's REST Security Cheat Sheet. Those that are left out bear only on a page or a file that a browser opens.
+const FOR_JSON = {
+  xFrameOptions: 'DENY',
+  contentSecurityPolicy: { defaultSrc: ["'none'"], frameAncestors: ["'none'"] },
+  crossOriginOpenerPolicy: false,
+  originAgentCluster: false,
+  referrerPolicy: false,
+  xDnsPrefetchControl: false,
+  xDownloadOptions: false,
+  xPermittedCrossDomainPolicies: false,
+  xXssProtection: false,
+};
+
+async function headersFrom(options) {
+  const { headers } = await new Hono().get('/', secureHeaders(options), c => c.body(null)).request('/');
   return new Map(headers).set('Cache-Control', 'no-store');
 }
+
+/** The headers that a reply starts with. They never vary, and Node sets them far faster than the middleware does. */
+export const standingHeaders = async settings => ({
+  json: await headersFrom(FOR_JSON),
+  page: await headersFrom(forPages(settings)),
+});

@@ -1,6 +1,6 @@
 import { getRequestListener } from '@hono/node-server';
 import { Refusal } from '#core/refusal';
-import { jsonReply } from './compression.js';
+import { isJsonReply, jsonReply } from './compression.js';
 import { standingHeaders } from './edge.js';
 import { serveWebApps } from './webApps.js';
 
@@ -21,15 +21,17 @@ export async function createFrontDoor(ctx, { app, document }, edge) {
   });
   app.get('/v1/openapi.json', c => jsonReply(c, JSON.stringify(document())));
 
+  async function answer(request, env) {
+    const reply = await app.fetch(request, env);
+    env.outgoing.setHeaders(isJsonReply(reply) ? headers.json : headers.page);
+    return reply;
+  }
+
   return {
     open(bound) {
       listener = bound;
       serveWebApps(app);
-      const answer = getRequestListener(app.fetch);
-      listener.removeAllListeners('request').on('request', (request, response) => {
-        response.setHeaders(headers);
-        answer(request, response);
-      });
+      listener.removeAllListeners('request').on('request', getRequestListener(answer));
       ctx.hooks.onListening(listener);
     },
     /** Lets requests in flight finish, for up to ten seconds. */
