@@ -1,5 +1,8 @@
 import { makeDate, sydneyDate } from '../calendar/dates.js';
 
+/** No report can be asked for of an earlier year. */
+export const FIRST_YEAR = 2000;
+
 // A financial year is named by the calendar year in which it ends: 2027 runs from 1 July 2026 to 30 June 2027.
 export const yearOfDate = date => Number(date.slice(0, 4)) + (date.slice(5) >= '07-01' ? 1 : 0);
 export const yearAt = instant => yearOfDate(sydneyDate(instant));

@@ -1,4 +1,5 @@
-import { addDays, startOfSydneyDay, sydneyDate } from '#core/calendar/dates';
+import { LRUCache } from 'lru-cache';
+import { sydneyDate } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { valuingPrice } from '#core/market/quotes';
 import { Refusal } from '#core/refusal';
@@ -6,45 +7,21 @@ import { reportFilename } from '#core/reports/filename';
 import { firstDayOf, lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { download } from '#platform/http';
 import { createWorkerPool } from '#platform/runtime';
-import { entityNames } from '#identity/disclosures';
+import { figuresAsJson } from './figures.js';
 import { bookFundCosts } from './funds/costChanges.js';
-import { fundYearsOf } from './funds/routes.js';
-import { workerQueries } from './sql.js';
-import { taxpayerOf } from './taxpayer.js';
+import { readYearSums } from './read/yearSums.js';
+import { hasMoreToAssess, workerQueries } from './sql.js';
+import { subjectOf } from './subject.js';
 
 const WRITER = new URL('./reportWorker.js', import.meta.url);
+const MOST_ASSESSED_HERE = 500;
+const MOST_SUMS_KEPT = 50_000;
 
 export function checkReportable(account) {
   if (account.type === 'paper') throw new Refusal('paper_account', 'A paper account has no tax reports');
 }
 
 export const yearsOf = (account, now) => yearsBetween(yearAt(account.created_at), yearAt(now));
-
-/** Whom a report is about, by the names that they had on its last day. */
-async function subjectOf(ctx, account, { year, to, date = to ?? lastDayOf(year) }) {
-  const { declarations, limit } = await ctx.crypto.permissionsOf(account.id);
-  const holderAt = at => ctx.onboarding.holderAt(account, at);
-  const withDeclarant = async made => ({
-    ...made,
-    declarant: made.declarant ?? (await holderAt(made.declared_at)).owner_name,
-  });
-  const { name, entity } = await holderAt(startOfSydneyDay(addDays(date, 1)));
-  const { EarlierLoss, FinalStatement } = ctx.db.models;
-  const byYear = async (Model, field) =>
-    new Map((await Model.findAll({ where: { account_id: account.id }, raw: true })).map(row => [row.year, row[field]]));
-  return {
-    ...entityNames(ctx.settings),
-    account,
-    holder: name,
-    entity,
-    declarations: await Promise.all(declarations.map(withDeclarant)),
-    limit,
-    taxpayer: await taxpayerOf(ctx, account),
-    fundYears: await fundYearsOf(ctx, account),
-    earlierLosses: await byYear(EarlierLoss, 'amount'),
-    restatedOn: await byYear(FinalStatement, 'restated_on'),
-  };
-}
 
 async function livePrices(ctx, { account, elsewhere }) {
   const held = await ctx.db.models.Position.scope('held').findAll({ where: { account_id: account.id }, raw: true });
@@ -79,35 +56,56 @@ async function pricesFor(ctx, subject, name, { year, date }, today) {
   return valuedOn < today ? checkPricesTaken(ctx, valuedOn) : livePrices(ctx, subject);
 }
 
+/** Most accounts' figures take less time than an idle worker does to start, and too little to hold up an order. */
+const isLight = async ({ db }, account, name) =>
+  name === 'valuation' || (name !== 'export' && !(await hasMoreToAssess(db, account.id, MOST_ASSESSED_HERE)));
+
 export function createReportMaker(ctx) {
   const worker = createWorkerPool(ctx);
   const limit = ctx.rateLimits.define({ name: 'reports', points: 120, seconds: 60, perProcess: true });
+  const keptSums = new LRUCache({
+    maxSize: MOST_SUMS_KEPT,
+    sizeCalculation: ({ units, cash }) => units.length + cash.length + 1,
+  });
+  const ask = workerQueries(ctx.db);
+  const inWorker = (name, request) => worker.run(WRITER, 'writeReport', [name, request], ask);
 
-  async function write(account, { name, format }, query) {
-    await bookFundCosts(ctx, account);
-    // A millisecond on, so that a trade booked in this very instant is inside the report.
-    const now = new Date(ctx.clock.now().getTime() + 1);
-    const subject = await subjectOf(ctx, account, query);
-    if (name === 'year-end')
-      subject.elsewhere = await ctx.crypto.elsewhereOn(account.id, lastDayOf(query.year), {
-        withBytes: format === 'zip',
-      });
-    const live = await pricesFor(ctx, subject, name, query, sydneyDate(now));
-    const request = { subject, now, live, format, scope: query.scope, when: query.year ?? query.date ?? query };
-    return worker.run(WRITER, 'writeReport', [name, request], workerQueries(ctx.db));
+  async function yearSumsOf(account, now) {
+    const sums = await readYearSums({ query: ask, subject: { account }, now }, keptSums.get(account.id));
+    if (sums.isWhole) keptSums.set(account.id, sums);
+    return sums;
   }
 
-  async function make(account, report, query) {
+  async function prepare(account, report, query) {
+    const { name, format } = report;
+    const [subject] = await Promise.all([subjectOf(ctx, account, report, query), bookFundCosts(ctx, account)]);
+    // A millisecond on, so that a trade booked in this very instant is inside the report.
+    const now = new Date(ctx.clock.now().getTime() + 1);
+    const [live, sums] = await Promise.all([
+      pricesFor(ctx, subject, name, query, sydneyDate(now)),
+      name === 'year-end' && !format ? yearSumsOf(account, now) : undefined,
+    ]);
+    return { subject, now, live, sums, format, scope: query.scope, when: query.year ?? query.date ?? query };
+  }
+
+  async function admit(account) {
     checkReportable(account);
     await limit.spend(account.id);
-    return write(account, report, query);
   }
 
   return {
-    statement: async (account, year) => JSON.parse(await write(account, { name: 'tax' }, { year })),
-    figures: async (account, report, query) => JSON.parse(await make(account, report, query)),
-    file: async (account, file, query) =>
-      download(await make(account, file, query), { type: file.type, filename: reportFilename(account, file, query) }),
+    statement: async (account, year) =>
+      JSON.parse(await inWorker('tax', await prepare(account, { name: 'tax' }, { year }))),
+    async figures(account, { name }, query) {
+      await admit(account);
+      const [request, isHere] = await Promise.all([prepare(account, { name }, query), isLight(ctx, account, name)]);
+      return JSON.parse(await (isHere ? figuresAsJson(name, request, ask) : inWorker(name, request)));
+    },
+    async file(account, file, query) {
+      await admit(account);
+      const bytes = await inWorker(file.name, await prepare(account, file, query));
+      return download(bytes, { type: file.type, filename: reportFilename(account, file, query) });
+    },
     stop: worker.stop,
   };
 }

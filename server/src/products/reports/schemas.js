@@ -2,9 +2,10 @@ import { givenDate } from '#core/calendar/schemas';
 import { SCOPES } from '#core/reports/inputs';
 import { PROGRAMS } from '#core/reports/programs';
 import { COMPONENTS } from '#core/tax/components';
+import { FIRST_YEAR } from '#core/tax/years';
 import { cash, currency, date, decimal, id, timestamp, z } from '#platform/http';
 
-export const year = z.coerce.number().int().min(2000).max(2200).describe('2027 is 1 July 2026 to 30 June 2027');
+export const year = z.coerce.number().int().min(FIRST_YEAR).max(2200).describe('2027 is 1 July 2026 to 30 June 2027');
 const scope = z.enum(SCOPES).default('all');
 export const yearQuery = z.object({ year, scope });
 export const statementQuery = z.object({ year });

@@ -3,32 +3,35 @@ import { SYDNEY } from '#core/calendar/dates';
 import { FX_SYMBOL } from '#core/instruments/symbols';
 import { MOVEMENT_VALUE_AUD } from '#core/parcels/movementValue';
 import { RESET_DAY } from '#core/tax/discount';
+import { FIRST_YEAR, firstDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { CASH_WORDING } from '#core/transfers/cashWording';
 import { byColumn } from '#platform/byColumn';
 
 // Reports read in many short queries and hold no transaction, so an order never waits long behind one.
-// They are made in a worker thread, which has no models and starts sooner for importing no other area.
-// A `job` is `{ query, subject, scope, now, live, withCsv }`.
+// Most are made in a worker thread, which has no models and starts sooner for importing no other area.
+// A `job` is `{ query, subject, scope, now, live, sums, withCsv }`.
 export const workerQueries = db => db.query;
 
 const LISTED_PAGE = 1000;
-const SUMMED_PAGE = 4000;
+const SUMMED_PAGE = 10_000;
 const BEGINNING = new Date(0);
+
+const pageSize = columns => (columns ? LISTED_PAGE : SUMMED_PAGE);
 
 // A planner that expects fewer rows than a page would read and sort all that remain, for every page. Behind a limit
 // that it cannot see, it follows the index.
-const pageSizeFor = columns => `(SELECT ${columns ? LISTED_PAGE : SUMMED_PAGE})`;
+const pageSizeFor = columns => `(SELECT ${pageSize(columns)})`;
 const inScope = ({ scope }) => (scope === 'crypto' ? "symbol LIKE '%-USD'" : 'true');
 
 /**
  * Walks an account's rows of `table` from `from` until `until`. `select` is SQL that reads the CTE `page` and gives
  * a `reached` column, highest last. A page takes in every row that ties with its last, so none is skipped or repeated.
  */
-function pagesByTime(job, { table, time, from = BEGINNING, until, select, columns }) {
+function pagesByTime(job, { table, time, from = BEGINNING, until, where = inScope(job), select, columns, bind = [] }) {
   const sql = `WITH page AS (
-    SELECT * FROM ${table} WHERE account_id = $1 AND ${time} > $2 AND ${time} < $3 AND ${inScope(job)}
+    SELECT * FROM ${table} WHERE account_id = $1 AND ${time} > $2 AND ${time} < $3 AND ${where}
     ORDER BY ${time} FETCH FIRST ${pageSizeFor(columns)} ROWS WITH TIES) ${select}`;
-  return walk(job, { sql, columns, start: new Date(from - 1), bind: [until] });
+  return walk(job, { sql, columns, start: new Date(from - 1), bind: [until, ...bind] });
 }
 
 const ACCOUNT_CASH = 'ledger_entries WHERE account_id = $1 AND is_cash';
@@ -46,12 +49,20 @@ function cashPages(job, { from = BEGINNING, until, select, columns }) {
   return walk(job, { sql, columns, start: '0', bind: [from, until] });
 }
 
-/** `sql` takes the account, where the last page reached, and then `bind`. Listings name their `columns`, and totals come as rows. */
+/**
+ * `sql` takes the account, where the last page reached, and then `bind`. Listings name their `columns`. Totals come as
+ * rows, each with the number of `lines` in it.
+ */
 async function* walk(job, { sql, columns, start, bind }) {
   const pageSql = columns ? `SELECT max(reached) AS reached, ${columns.gathered} FROM (${sql}) listed` : sql;
-  const readAfter = after => job.query(pageSql, [job.subject.account.id, after, ...bind]);
-  for (let rows = await readAfter(start); rows.at(-1)?.reached; rows = await readAfter(rows.at(-1).reached))
-    yield columns ? columns.rowsOf(rows[0]) : rows;
+  for (let after = start, isFull = true; isFull;) {
+    const found = await job.query(pageSql, [job.subject.account.id, after, ...bind]);
+    after = found.at(-1)?.reached;
+    if (!after) return;
+    const rows = columns ? columns.rowsOf(found[0]) : found;
+    isFull = (columns ? rows.length : rows.reduce((count, row) => count + row.lines, 0)) >= pageSize(columns);
+    yield rows;
+  }
 }
 
 const MOVE_APPROVER = approverNameSql(
@@ -79,7 +90,6 @@ const RATE_OF_ENTRY = `CASE WHEN asset = 'AUD' THEN NULL WHEN ${IS_YIELD} THEN $
   ${['transfers', 'income'].map(table => `(SELECT fx_rate FROM ${table} WHERE id = page.ref_id)`)},
   (SELECT (terms ->> 'fx_rate')::numeric FROM corporate_actions WHERE id = page.ref_id), ${closingRate(DAY)}) END`;
 
-// Only the pack lists each line. For the screen the database adds up like lines first.
 const unitsListed = job => ({
   select: `${selectTransactions('page', ifEntity(job, MOVE_APPROVER))} ORDER BY at, symbol, seq`,
   columns: byColumn({
@@ -88,8 +98,6 @@ const unitsListed = job => ({
     instants: 'at',
   }),
 });
-const UNITS_SUMMED = `SELECT symbol, kind, cause, count(*)::int AS lines, sum(qty) AS qty, sum(amount_aud) AS amount_aud,
-  max(at) AS at, max(at) AS reached FROM page GROUP BY symbol, kind, cause ORDER BY reached`;
 const cashListed = job => ({
   select: `SELECT asset AS currency, contra, kind, amount, ${CASH_WORDING}, ref_id, effective_at AS at, id AS reached,
     ${RATE_OF_ENTRY} AS fx_rate, ${ifEntity(job, approverNameSql('page.ref_id'))} AS approver FROM page ORDER BY id`,
@@ -99,10 +107,9 @@ const cashListed = job => ({
     instants: 'at',
   }),
 });
-const CASH_SUMMED = `SELECT asset AS currency, contra, kind, sum(amount) AS amount, max(effective_at) AS at,
-  max(id) AS reached FROM page GROUP BY asset, contra, kind ORDER BY reached`;
-const UNITS_HELD = 'SELECT symbol AS asset, sum(qty) AS amount, max(at) AS reached FROM page GROUP BY 1 ORDER BY 3';
-const CASH_HELD = 'SELECT asset, sum(amount) AS amount, max(id) AS reached FROM page GROUP BY 1 ORDER BY 3';
+const LINES = 'count(*)::int AS lines';
+const UNITS_HELD = `SELECT symbol, sum(qty) AS qty, max(at) AS reached, ${LINES} FROM page GROUP BY 1 ORDER BY 3`;
+const CASH_HELD = `SELECT asset AS currency, sum(amount) AS amount, max(id) AS reached, ${LINES} FROM page GROUP BY 1 ORDER BY 3`;
 // Units that arrived with no purchase date are kept under the time of their arrival.
 const IS_UNDATED = `CASE WHEN cost_aud IS NULL THEN acquired_at IN (SELECT at FROM movements WHERE account_id = $1 AND kind = 'transfer_in') END`;
 const SOLD = `SELECT symbol, qty, acquired_at, disposed_at, cost_aud, cost_changes, origins, proceeds_aud, disposed_at AS reached,
@@ -116,27 +123,57 @@ const SOLD_COLUMNS = byColumn({
 
 const MOVEMENTS = { table: 'movements', time: 'at' };
 const DISPOSALS = { table: 'disposals', time: 'disposed_at' };
-export const unitFlowPages = (job, period) =>
-  pagesByTime(job, { ...MOVEMENTS, ...period, ...(job.withCsv ? unitsListed(job) : { select: UNITS_SUMMED }) });
-export const cashFlowPages = (job, period) =>
-  cashPages(job, { ...period, ...(job.withCsv ? cashListed(job) : { select: CASH_SUMMED }) });
+export const unitFlowPages = (job, period) => pagesByTime(job, { ...MOVEMENTS, ...period, ...unitsListed(job) });
+export const cashFlowPages = (job, period) => cashPages(job, { ...period, ...cashListed(job) });
+
+// No sum runs across the start of a financial year, nor across the moment of the report.
+const periodOf = (time, firstDays, now) => `page.${time} < ${now},
+  width_bucket(page.${time}, ARRAY(SELECT day::timestamp AT TIME ZONE '${SYDNEY}' FROM unnest(${firstDays}::date[]) day ORDER BY 1))`;
+const periodsOf = ({ now }) => [yearsBetween(FIRST_YEAR, yearAt(now)).map(firstDayOf), now];
+
+const UNITS_SUMMED = `SELECT symbol, kind, cause, sum(qty) AS qty, max(at) AS at, max(at) AS reached, ${LINES}
+  FROM page GROUP BY symbol, kind, cause, ${periodOf('at', '$4', '$5')} ORDER BY reached`;
+/** The movements of some `symbols`, or else of all, with like ones added up. */
+export const unitSumPages = (job, symbols) =>
+  pagesByTime(job, {
+    ...MOVEMENTS,
+    until: 'infinity',
+    where: '($6::text[] IS NULL OR symbol = ANY($6))',
+    select: UNITS_SUMMED,
+    bind: [...periodsOf(job), symbols],
+  });
+
+const CASH_SUMMED = `
+  SELECT asset AS currency, contra, kind, sum(amount) AS amount, max(effective_at) AS at, max(id) AS reached, ${LINES}
+  FROM (SELECT * FROM ${ACCOUNT_CASH} AND id > $2 ORDER BY id LIMIT ${pageSizeFor()}) page
+  GROUP BY asset, contra, kind, ${periodOf('effective_at', '$3', '$4')} ORDER BY reached`;
+/** The same for the cash entries after the id `start`. */
+export const cashSumPages = (job, start) => walk(job, { sql: CASH_SUMMED, start, bind: periodsOf(job) });
+
+const VERSIONS = 'SELECT json_object_agg(symbol, xmin::text) AS versions FROM positions WHERE account_id = $1';
+/** For each symbol that the account has ever held, the transaction that last wrote its position. */
+export const positionVersions = async job => (await job.query(VERSIONS, [job.subject.account.id]))[0].versions ?? {};
 
 // What is held now is in the books, less whatever was booked since the report began. Earlier days add up their history.
-const unitsNow = job => `SELECT symbol AS asset, sum(qty) AS amount FROM (
+const unitsNow = job => `SELECT symbol, sum(qty) AS qty FROM (
   SELECT symbol, qty FROM positions WHERE account_id = $1
   UNION ALL SELECT symbol, -qty FROM movements WHERE account_id = $1 AND at >= $2) parts WHERE ${inScope(job)} GROUP BY 1`;
-const CASH_NOW = `SELECT asset, sum(amount) AS amount FROM (
-  SELECT currency AS asset, available + held AS amount FROM cash_balances WHERE account_id = $1
+const CASH_NOW = `SELECT currency, sum(amount) AS amount FROM (
+  SELECT currency, available + held AS amount FROM cash_balances WHERE account_id = $1
   UNION ALL SELECT asset, -amount FROM ledger_entries WHERE account_id = $1 AND is_cash AND effective_at >= $2) parts GROUP BY 1`;
 
 async function* heldNow(job, sql) {
   yield await job.query(sql, [job.subject.account.id, job.now]);
 }
 
-export const unitBalancePages = (job, until) =>
-  until < job.now ? pagesByTime(job, { ...MOVEMENTS, until, select: UNITS_HELD }) : heldNow(job, unitsNow(job));
-export const cashBalancePages = (job, until) =>
-  until < job.now ? cashPages(job, { until, select: CASH_HELD }) : heldNow(job, CASH_NOW);
+/** Pages of the `units` and `cash` that add up to what was held. Nothing is read until they are taken. */
+export const balancePages = (job, until) =>
+  until < job.now
+    ? {
+        units: pagesByTime(job, { ...MOVEMENTS, until, select: UNITS_HELD }),
+        cash: cashPages(job, { until, select: CASH_HELD }),
+      }
+    : { units: heldNow(job, unitsNow(job)), cash: heldNow(job, CASH_NOW) };
 export const disposalPages = (job, until) =>
   pagesByTime(job, { ...DISPOSALS, until, select: SOLD, columns: SOLD_COLUMNS });
 
@@ -232,18 +269,27 @@ const MOVED = `SELECT kind, qty, at, acquired_at, ratio, parcels FROM movements
 export const movementsBetween = (job, symbol, from, until) =>
   job.query(MOVED, [job.subject.account.id, symbol, from, until]);
 
-const CHANGED_PARCELS = `
+const PARCELS_EVER = `
   SELECT symbol, acquired_at, NULL::timestamptz AS disposed_at, qty, cost_aud, cost_changes, origins FROM parcels WHERE account_id = $1
   UNION ALL SELECT symbol, acquired_at, disposed_at, qty, cost_aud, cost_changes, origins FROM disposals WHERE account_id = $1
   UNION ALL SELECT symbol, gone.acquired_at, NULL, gone.qty, cost_aud, cost_changes, origins
   FROM movements, jsonb_to_recordset(parcels) gone (acquired_at timestamptz, qty numeric, cost_aud numeric, cost_changes jsonb, origins jsonb)
   WHERE account_id = $1 AND kind = 'transfer_out'`;
+// Only a movement changes a cost, and finding that there is none spares reading every parcel.
+const CHANGED_PARCELS = `(${PARCELS_EVER}) parcel WHERE cost_changes IS NOT NULL
+  AND EXISTS (SELECT FROM movements WHERE account_id = $1 AND kind = 'change_cost')`;
 /** The parcels whose cost has been changed, whether they are held, sold or transferred out. */
 export const changedParcels = job =>
-  job.query(
-    `SELECT * FROM (${CHANGED_PARCELS}) parcel WHERE cost_changes IS NOT NULL AND ${inScope(job)} ORDER BY symbol, acquired_at, disposed_at`,
-    [job.subject.account.id],
-  );
+  job.query(`SELECT * FROM ${CHANGED_PARCELS} AND ${inScope(job)} ORDER BY symbol, acquired_at, disposed_at`, [
+    job.subject.account.id,
+  ]);
+
+const ASSESSED = `
+  SELECT FROM disposals WHERE account_id = $1 UNION ALL SELECT FROM income WHERE account_id = $1
+  UNION ALL SELECT FROM ${CHANGED_PARCELS} OFFSET $2 LIMIT 1`;
+/** Whether an account has over `count` sales, payments and changed parcels, each of which a tax report assesses. */
+export const hasMoreToAssess = async (db, accountId, count) =>
+  (await db.query(ASSESSED, [accountId, count])).length > 0;
 
 const YIELD = `
   SELECT asset AS currency, effective_at AS paid_at, sum(amount) FILTER (WHERE contra = 'yield') AS gross,

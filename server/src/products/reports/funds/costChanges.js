@@ -35,7 +35,8 @@ async function wantedChanges({ db }, account) {
   const where = { account_id: account.id };
   const paid = await readDividends({ query: workerQueries(db), subject: { account } });
   const statements = await FundStatement.findAll({ where, raw: true });
-  const transfers = await Movement.findAll({ where: { ...where, kind: 'transfer_in' }, order: ['seq'], raw: true });
+  const arrivals = { where: { ...where, kind: 'transfer_in' }, order: ['seq'], raw: true };
+  const transfers = statements.length > 0 ? await Movement.findAll(arrivals) : [];
   return [
     ...paid.filter(payment => payment.components).map(fromDistribution),
     ...statements.flatMap(statement => fromStatement(statement, transfers)),

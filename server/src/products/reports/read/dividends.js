@@ -18,6 +18,7 @@ const isAttributed = ({ kind, is_foreign }) => kind === 'distribution' && !is_fo
 
 /** Every dividend and distribution that the account has been paid. An Australian fund's has its `components`, once imported. */
 export async function readDividends(job) {
+  if (job.dividends) return job.dividends;
   const attributed = new Set();
   return (await paidDividends(job)).map(treated).map(({ per_unit_components: perUnit, ...payment }) => {
     if (!perUnit || !isAttributed(payment)) return { ...payment, components: null };
@@ -28,6 +29,9 @@ export async function readDividends(job) {
     return { ...payment, components };
   });
 }
+
+/** The job with its dividends read, for a report that needs them more than once. */
+export const withDividends = async job => ({ ...job, dividends: await readDividends(job) });
 
 /** The annual statements that the holder entered, each as a payment that brought no cash. */
 export const enteredStatements = ({ subject }) =>

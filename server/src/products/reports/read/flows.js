@@ -4,11 +4,9 @@ import { FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { dec, sum, ZERO } from '#core/money';
 import { describeCash } from '#core/transfers/cashWording';
 import { inAud } from '#core/valuation';
-import { cashFlowPages, unitFlowPages } from '../sql.js';
 import { presentTransaction } from '../transactions.js';
 import { createListing, MISSING } from '../write/listing.js';
 import { CASH_STATEMENT, TRANSACTIONS, withApprover } from '../write/tables.js';
-import { readingAhead } from './readingAhead.js';
 
 const UNIT_FLOWS = { Buy: 'bought', Sell: 'sold', 'Transfer in': 'moved_in', 'Transfer out': 'moved_out' };
 
@@ -51,14 +49,14 @@ function createReconciliation(flowNames, opening) {
 const unitsIn = valuation => new Map(valuation.holdings.map(holding => [holding.current_symbol, holding.qty]));
 const cashIn = valuation => new Map(valuation.balances.map(row => [row.currency, row.balance]));
 
-export async function readUnitFlows(job, period, { opening, closing }) {
+export async function readUnitFlows(job, pages, { opening, closing }) {
   const { broker, provider } = job.subject;
   const listing = createListing(withApprover(TRANSACTIONS, job.subject.account), job);
   const totals = { bought: ZERO, sold: ZERO, moved_in: ZERO, moved_out: ZERO, other: ZERO };
   const reconciliation = createReconciliation(Object.keys(totals), unitsIn(opening));
   let count = 0;
 
-  for await (const rows of readingAhead(unitFlowPages(job, period))) {
+  for await (const rows of pages) {
     const transactions = rows
       .filter(row => row.kind !== 'change_cost')
       .map(row =>
@@ -68,23 +66,23 @@ export async function readUnitFlows(job, period, { opening, closing }) {
       count += lines;
       const flow = UNIT_FLOWS[type] ?? 'other';
       reconciliation.add(symbol, flow, qty);
-      totals[flow] = totals[flow].plus(aud);
+      if (job.withCsv) totals[flow] = totals[flow].plus(aud);
     }
     listing.add(transactions);
   }
-  return { listing, count, totals, lines: reconciliation.against(unitsIn(closing)) };
+  return { listing, count, totals: job.withCsv && totals, lines: reconciliation.against(unitsIn(closing)) };
 }
 
 /** Today has no closing rate yet, so the live one stands in. */
 const liveRateFor = ({ live, now }, { currency, date }) =>
   currency !== 'AUD' && date === sydneyDate(now) ? live?.get(FX_SYMBOL)?.price : null;
 
-export async function readCashFlows(job, period, { opening, closing }) {
+export async function readCashFlows(job, pages, { opening, closing }) {
   const listing = createListing(withApprover(CASH_STATEMENT, job.subject.account), job);
   const reconciliation = createReconciliation([...CASH_FLOWS.map(([name]) => name), 'other'], cashIn(opening));
   const balances = cashIn(opening);
 
-  for await (const rows of readingAhead(cashFlowPages(job, period))) {
+  for await (const rows of pages) {
     listing.add(
       rows.map(row => {
         const amount = dec(row.amount);

@@ -1,7 +1,4 @@
-/**
- * Asks for the next page before it gives this one, so that the database and the worker are busy together.
- * A worker asks one thing at a time, so whoever takes these pages must not query between them.
- */
+/** Asks for the next page before it gives this one, so that the database and the worker are busy together. */
 export async function* readingAhead(pages) {
   for (let page = await pages.next(); !page.done;) {
     const next = pages.next();

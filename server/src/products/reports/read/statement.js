@@ -3,6 +3,7 @@ import { RESET_DAY } from '#core/tax/discount';
 import { lastClosedYear } from '#core/tax/income';
 import { statementOf } from '#core/tax/statement';
 import { isForeignOn } from '#core/tax/taxpayer';
+import { withDividends } from './dividends.js';
 import { readGains } from './gains.js';
 import { readIncome } from './income.js';
 import { periodOf } from './period.js';
@@ -45,7 +46,8 @@ function standingOf(job, { year, is_year_complete, is_provisional }) {
 }
 
 /** A year's income and gains by the labels of the account's kind of return. */
-export async function readStatement(job, year) {
+export async function readStatement(request, year) {
+  const job = await withDividends(request);
   const period = periodOf(job, year);
   const gains = await readGains(job, year);
   const income = await readIncome(job, period);

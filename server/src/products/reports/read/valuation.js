@@ -3,20 +3,21 @@ import { symbolBefore } from '#core/instruments/renames';
 import { currencyOfMarket, FX_SYMBOL, marketOf } from '#core/instruments/symbols';
 import { CURRENCIES, dec, sum, toCents, ZERO } from '#core/money';
 import { inAud } from '#core/valuation';
-import { cashBalancePages, symbolChangesSince, unitBalancePages } from '../sql.js';
+import { balancePages, symbolChangesSince } from '../sql.js';
 import { readEvidence } from './evidence.js';
 import { cutOff } from './period.js';
 
-async function addUp(pages) {
+async function addUp(pages, asset, amount) {
   const totals = new Map();
   for await (const rows of pages) {
-    for (const { asset, amount } of rows) totals.set(asset, dec(amount).plus(totals.get(asset) ?? 0));
+    for (const row of rows) totals.set(row[asset], dec(row[amount]).plus(totals.get(row[asset]) ?? ZERO));
   }
   return totals;
 }
 
-async function readHeld(job, until) {
-  const units = await addUp(unitBalancePages(job, until));
+async function readHeld(job, until, pages) {
+  const units = await addUp(pages, 'symbol', 'qty');
+  if (units.size === 0) return [];
   const changes = (await symbolChangesSince(job, until)).reverse();
   return [...units]
     .filter(([, qty]) => !qty.eq(0))
@@ -25,10 +26,10 @@ async function readHeld(job, until) {
 }
 
 /** What the account held at the end of a Sydney day. Today's is provisional, at the latest prices. */
-export async function readValuation(job, date) {
+export async function readValuation(job, date, pages = balancePages(job, cutOff(job, date))) {
   const until = cutOff(job, date);
   const isFinal = date < sydneyDate(job.now);
-  const held = await readHeld(job, until);
+  const held = await readHeld(job, until, pages.units);
   const wanted = [{ symbol: FX_SYMBOL, current_symbol: FX_SYMBOL }, ...held];
   const evidence = await readEvidence(job, wanted, { date, until, isFinal });
   const rate = evidence.get(FX_SYMBOL);
@@ -46,7 +47,7 @@ export async function readValuation(job, date) {
       value_aud: inAud(value, currency, rate.price),
     };
   });
-  const totals = await addUp(cashBalancePages(job, until));
+  const totals = await addUp(pages.cash, 'currency', 'amount');
   const balances = CURRENCIES.map(currency => ({ currency, balance: totals.get(currency) ?? ZERO }));
   const cash = balances
     .filter(row => job.scope !== 'crypto' && !row.balance.eq(0))

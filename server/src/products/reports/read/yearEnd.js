@@ -1,20 +1,46 @@
 import { addDays } from '#core/calendar/dates';
+import { marketOf } from '#core/instruments/symbols';
+import { cashFlowPages, unitFlowPages } from '../sql.js';
 import { readConfirmations } from './confirmations.js';
 import { readElsewhere } from './elsewhere.js';
 import { readCashFlows, readUnitFlows } from './flows.js';
 import { periodOf } from './period.js';
+import { readingAhead } from './readingAhead.js';
 import { readStatement } from './statement.js';
 import { readValuation } from './valuation.js';
+import { readYearSums } from './yearSums.js';
 
-async function readOnce(job, year) {
-  const period = periodOf(job, year);
-  const valuations = {
-    opening: await readValuation(job, addDays(period.first_day, -1)),
-    closing: await readValuation(job, period.last_day),
+/** The pages of a year's flows. The pack lists each line, and its valuations add up the history for themselves. */
+const listedYear = (job, period) => ({
+  units: readingAhead(unitFlowPages(job, period)),
+  cash: readingAhead(cashFlowPages(job, period)),
+});
+
+/** The screen takes its flows and balances from each year's sums. A year that has not ended closes with what the books hold. */
+function summedYear({ scope, now }, { from, until }, sums) {
+  const units = sums.units.filter(({ symbol }) => scope !== 'crypto' || marketOf(symbol) === 'CRYPTO');
+  const pagesBetween = (start, end) => {
+    const pagesOf = rows => [rows.filter(({ at }) => at >= start && at < end).map(row => ({ ...row }))];
+    return { units: pagesOf(units), cash: pagesOf(sums.cash) };
   };
-  const { gains, income, ...statement } = await readStatement(job, year);
-  const units = await readUnitFlows(job, period, valuations);
-  const cash = await readCashFlows(job, period, valuations);
+  return {
+    ...pagesBetween(from, until),
+    opening: pagesBetween(0, from),
+    closing: until < now ? pagesBetween(0, until) : undefined,
+  };
+}
+
+async function readOnce(job, year, sums) {
+  const period = periodOf(job, year);
+  const pages = job.withCsv ? listedYear(job, period) : summedYear(job, period, sums ?? (await readYearSums(job)));
+  const [opening, closing, { gains, income, ...statement }] = await Promise.all([
+    readValuation(job, addDays(period.first_day, -1), pages.opening),
+    readValuation(job, period.last_day, pages.closing),
+    readStatement(job, year),
+  ]);
+  const valuations = { opening, closing };
+  const units = await readUnitFlows(job, pages.units, valuations);
+  const cash = await readCashFlows(job, pages.cash, valuations);
   return {
     ...period,
     ...valuations,
@@ -36,6 +62,6 @@ async function readOnce(job, year) {
 
 /** Everything in the year-end pack. A trade that is booked or corrected midway shows as a difference, so that earns a second reading. */
 export async function readYearEnd(job, year) {
-  const first = await readOnce(job, year);
+  const first = await readOnce(job, year, job.sums);
   return first.is_reconciled ? first : readOnce(job, year);
 }
