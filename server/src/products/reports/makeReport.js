@@ -23,8 +23,10 @@ export function checkReportable(account) {
 
 export const yearsOf = (account, now) => yearsBetween(yearAt(account.created_at), yearAt(now));
 
-async function livePrices(ctx, { account, elsewhere }) {
-  const held = await ctx.db.models.Position.scope('held').findAll({ where: { account_id: account.id }, raw: true });
+async function livePrices(ctx, { account, elsewhere }, sums) {
+  const held =
+    sums?.held.units.filter(({ qty }) => Number(qty) !== 0) ??
+    (await ctx.db.models.Position.scope('held').findAll({ where: { account_id: account.id }, raw: true }));
   const quotes = await ctx.prices.quotes([
     FX_SYMBOL,
     ...[...held, ...(elsewhere?.coins ?? [])].map(({ symbol }) => symbol),
@@ -44,8 +46,9 @@ async function checkPricesTaken({ db }, date) {
     throw new Refusal('prices_pending', "That day's prices are still being recorded. Try again in a minute.");
 }
 
-async function pricesFor(ctx, subject, name, { year, date }, today) {
+async function pricesFor(ctx, name, { year, date }, { subject, now, sums }) {
   if (name !== 'valuation' && name !== 'year-end') return undefined;
+  const today = sydneyDate(now);
   if ((date ?? firstDayOf(year)) > today) {
     throw new Refusal(
       'invalid_request',
@@ -53,7 +56,7 @@ async function pricesFor(ctx, subject, name, { year, date }, today) {
     );
   }
   const valuedOn = date ?? lastDayOf(year);
-  return valuedOn < today ? checkPricesTaken(ctx, valuedOn) : livePrices(ctx, subject);
+  return valuedOn < today ? checkPricesTaken(ctx, valuedOn) : livePrices(ctx, subject, sums);
 }
 
 /** Most accounts' figures take less time than an idle worker does to start, and too little to hold up an order. */
@@ -65,7 +68,7 @@ export function createReportMaker(ctx) {
   const limit = ctx.rateLimits.define({ name: 'reports', points: 120, seconds: 60, perProcess: true });
   const keptSums = new LRUCache({
     maxSize: MOST_SUMS_KEPT,
-    sizeCalculation: ({ units, cash }) => units.length + cash.length + 1,
+    sizeCalculation: ({ units, cash, held }) => units.length + cash.length + held.units.length + 1,
   });
   const ask = workerQueries(ctx.db);
   const inWorker = (name, request) => worker.run(WRITER, 'writeReport', [name, request], ask);
@@ -81,10 +84,8 @@ export function createReportMaker(ctx) {
     const [subject] = await Promise.all([subjectOf(ctx, account, report, query), bookFundCosts(ctx, account)]);
     // A millisecond on, so that a trade booked in this very instant is inside the report.
     const now = new Date(ctx.clock.now().getTime() + 1);
-    const [live, sums] = await Promise.all([
-      pricesFor(ctx, subject, name, query, sydneyDate(now)),
-      name === 'year-end' && !format ? yearSumsOf(account, now) : undefined,
-    ]);
+    const sums = name === 'year-end' && !format ? await yearSumsOf(account, now) : undefined;
+    const live = await pricesFor(ctx, name, query, { subject, now, sums });
     return { subject, now, live, sums, format, scope: query.scope, when: query.year ?? query.date ?? query };
   }
 

@@ -150,9 +150,13 @@ const CASH_SUMMED = `
 /** The same for the cash entries after the id `start`. */
 export const cashSumPages = (job, start) => walk(job, { sql: CASH_SUMMED, start, bind: periodsOf(job) });
 
-const VERSIONS = 'SELECT json_object_agg(symbol, xmin::text) AS versions FROM positions WHERE account_id = $1';
-/** For each symbol that the account has ever held, the transaction that last wrote its position. */
-export const positionVersions = async job => (await job.query(VERSIONS, [job.subject.account.id]))[0].versions ?? {};
+const BOOKS = `SELECT
+  (SELECT coalesce(json_agg(line), '[]') FROM (
+    SELECT symbol, qty::text, xmin::text AS version FROM positions WHERE account_id = $1) line) AS units,
+  (SELECT coalesce(json_agg(line), '[]') FROM (
+    SELECT currency, (available + held)::text AS amount FROM cash_balances WHERE account_id = $1) line) AS cash`;
+/** The `units` and `cash` that the books hold. Each symbol ever held is there, with the transaction that last wrote it as its `version`. */
+export const heldInBooks = async job => (await job.query(BOOKS, [job.subject.account.id]))[0];
 
 // What is held now is in the books, less whatever was booked since the report began. Earlier days add up their history.
 const unitsNow = job => `SELECT symbol, sum(qty) AS qty FROM (

@@ -18,16 +18,14 @@ const listedYear = (job, period) => ({
 
 /** The screen takes its flows and balances from each year's sums. A year that has not ended closes with what the books hold. */
 function summedYear({ scope, now }, { from, until }, sums) {
-  const units = sums.units.filter(({ symbol }) => scope !== 'crypto' || marketOf(symbol) === 'CRYPTO');
-  const pagesBetween = (start, end) => {
-    const pagesOf = rows => [rows.filter(({ at }) => at >= start && at < end).map(row => ({ ...row }))];
-    return { units: pagesOf(units), cash: pagesOf(sums.cash) };
+  const isInScope = ({ symbol }) => scope !== 'crypto' || marketOf(symbol) === 'CRYPTO';
+  const pagesOf = ({ units, cash }, isWanted = () => true) => {
+    const page = rows => rows.filter(isWanted).map(row => ({ ...row }));
+    return { units: [page(units.filter(isInScope))], cash: [page(cash)] };
   };
-  return {
-    ...pagesBetween(from, until),
-    opening: pagesBetween(0, from),
-    closing: until < now ? pagesBetween(0, until) : undefined,
-  };
+  const between = (start, end) => pagesOf(sums, ({ at }) => at >= start && at < end);
+  const heldNow = sums.isWhole ? pagesOf(sums.held) : undefined;
+  return { ...between(from, until), opening: between(0, from), closing: until < now ? between(0, until) : heldNow };
 }
 
 async function readOnce(job, year, sums) {

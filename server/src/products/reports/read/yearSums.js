@@ -1,8 +1,8 @@
 import { dec } from '#core/money';
 import { yearAt } from '#core/tax/years';
-import { cashSumPages, positionVersions, unitSumPages } from '../sql.js';
+import { cashSumPages, heldInBooks, unitSumPages } from '../sql.js';
 
-const NOTHING_YET = { now: new Date(0), versions: {}, units: [], lastEntry: '0', cash: [] };
+const NOTHING_YET = { now: new Date(0), held: { units: [] }, units: [], lastEntry: '0', cash: [] };
 
 /** Joins the rows of a financial year that are alike in `keys`, adding up their `lines` and their `figure`. */
 function merged(rows, keys, figure) {
@@ -26,31 +26,34 @@ async function allRows(pages) {
 }
 
 /** The books write a holding's position whenever they add, correct or remove one of its movements. */
-async function readChangedUnits(job, earlier) {
-  const versions = await positionVersions(job);
-  const isSame = symbol => versions[symbol] === earlier.versions[symbol];
-  const standing = earlier.units.filter(row => isSame(row.symbol));
-  const changed = Object.keys(versions).filter(symbol => !isSame(symbol));
-  const fresh = changed.length > 0 ? await allRows(unitSumPages(job, standing.length > 0 ? changed : null)) : [];
-  return { versions, standing, fresh };
+async function readChangedUnits(job, held, earlier) {
+  const versions = new Map(earlier.held.units.map(({ symbol, version }) => [symbol, version]));
+  const changed = new Set(
+    held.units.filter(({ symbol, version }) => version !== versions.get(symbol)).map(row => row.symbol),
+  );
+  const standing = earlier.units.filter(row => !changed.has(row.symbol));
+  const fresh = changed.size > 0 ? await allRows(unitSumPages(job, standing.length > 0 ? [...changed] : null)) : [];
+  return { standing, fresh };
 }
 
 /**
- * An account's `units` and `cash` movements up to `job.now`, added up by kind and financial year. Each sum is `at` an
- * instant in its year. If the result `isWhole`, a later reading may start from it, whatever any process has booked
- * meanwhile: it adds the newer ledger entries, since one account's commit in order, and reads changed holdings again.
+ * An account's `units` and `cash` movements up to `job.now`, added up by kind and financial year, and what the books
+ * `held`. Each sum is `at` an instant in its year. The result `isWhole` unless it left out something later. A whole one
+ * may be `kept` for the next reading, whatever any process books meanwhile: that adds the newer ledger entries, since
+ * one account's commit in the order of their ids, and reads the changed holdings again.
  */
 export async function readYearSums(job, kept) {
   const earlier = kept?.now <= job.now ? kept : NOTHING_YET;
-  const [{ versions, standing, fresh }, entries] = await Promise.all([
-    readChangedUnits(job, earlier),
+  const held = await heldInBooks(job);
+  const [{ standing, fresh }, entries] = await Promise.all([
+    readChangedUnits(job, held, earlier),
     allRows(cashSumPages(job, earlier.lastEntry)),
   ]);
   const isPast = row => row.at < job.now;
   return {
     now: job.now,
     isWhole: fresh.every(isPast) && entries.every(isPast),
-    versions,
+    held,
     units: [...standing, ...merged(fresh.filter(isPast), ['symbol', 'kind', 'cause'], 'qty')],
     lastEntry: entries.at(-1)?.reached ?? earlier.lastEntry,
     cash: merged([...earlier.cash, ...entries.filter(isPast)], ['currency', 'contra', 'kind'], 'amount'),
