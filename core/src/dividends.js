@@ -9,6 +9,7 @@ const COMPANY_TAX_PCT = 30;
 /** What `qty` units earn before tax, in the instrument's currency. A published credit for each unit outranks the formula. */
 export function dividendFor({ amount, franked_pct, franking_credit, company_tax_pct = COMPANY_TAX_PCT }, qty) {
   const gross = toCents(dec(qty).times(amount));
+  if (!franked_pct && !franking_credit) return { gross, franked: ZERO, franking_credit: ZERO };
   const franked = toCents(percentOf(gross, franked_pct ?? 0));
   const credit = franking_credit
     ? dec(qty).times(franking_credit)

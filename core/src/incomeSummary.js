@@ -60,17 +60,18 @@ export function forecastIncome(holdings, today, fxRate) {
   const repeated = holdings.map(holding => ({ ...holding, payments: repeatLastYear(holding, today, fxRate) }));
   const earners = repeated.filter(({ payments }) => payments.length > 0);
   const all = earners.flatMap(({ payments }) => payments);
+  const months = new Map(monthsFrom(today, 13).map(month => [month, []]));
+  for (const payment of all) months.get(monthOf(payment.pay_date)).push(payment);
+  const totals = earners.map(({ history, payments, ...holding }) => ({
+    ...holding,
+    per_unit: sumOf(payments, 'amount'),
+    gross_aud: grossAudOf(payments),
+  }));
   return {
-    gross_aud: grossAudOf(all),
+    gross_aud: grossAudOf(totals),
     franking_credit: sumOf(all, 'franking_credit'),
-    months: monthsFrom(today, 13).map(month => ({ month, gross_aud: grossAudOf(inMonth(all, month)) })),
-    holdings: earners
-      .map(({ history, payments, ...holding }) => ({
-        ...holding,
-        per_unit: sumOf(payments, 'amount'),
-        gross_aud: grossAudOf(payments),
-      }))
-      .sort((a, b) => dec(b.gross_aud ?? 0).cmp(a.gross_aud ?? 0)),
+    months: [...months].map(([month, payments]) => ({ month, gross_aud: grossAudOf(payments) })),
+    holdings: totals.sort((a, b) => dec(b.gross_aud ?? 0).cmp(a.gross_aud ?? 0)),
     without_history: repeated.filter(({ payments }) => payments.length === 0).map(({ symbol }) => symbol),
   };
 }

@@ -12,14 +12,17 @@ const SCHEDULED_TO = `
   SELECT symbol, greatest(min(at)::date, (SELECT max(date) FROM corporate_actions WHERE symbol = movements.symbol))::text AS date
   FROM movements GROUP BY symbol HAVING sum(qty) > 0`;
 
-/** Gives a symbol's simulated payments, each for the units of its own time. */
+/** Gives a symbol's simulated payments from an ex-date on, each for the units of its own time. */
 async function simulator({ db, clock }) {
   const splits = await db.models.UnitChange.findAll({ raw: true });
-  return symbol =>
-    simulatedDividends(symbol, sydneyDate(clock.now())).map(payment => {
-      const earlier = splits.filter(split => split.symbol === symbol && split.date < payment.ex_date);
-      return { ...payment, amount: earlier.map(split => split.ratio).reduce(rescalePrice, payment.amount) };
-    });
+  const today = sydneyDate(clock.now());
+  return (symbol, since = '') =>
+    simulatedDividends(symbol, today)
+      .filter(payment => payment.ex_date >= since)
+      .map(payment => {
+        const earlier = splits.filter(split => split.symbol === symbol && split.date < payment.ex_date);
+        return { ...payment, amount: earlier.map(split => split.ratio).reduce(rescalePrice, payment.amount) };
+      });
 }
 
 /** An instrument has a simulated history until a real one is imported. It is never stored, so nobody can confirm it. */
@@ -27,12 +30,10 @@ function addSimulatedHistory(ctx) {
   const { records: readStored } = ctx.dividends;
   ctx.dividends.records = async (symbols, since = '') => {
     const [found, simulate] = [await readStored(symbols), await simulator(ctx)];
-    for (const [symbol, records] of found) if (records.every(row => row.action_id)) records.push(...simulate(symbol));
-    for (const [symbol, records] of found)
-      found.set(
-        symbol,
-        records.filter(row => row.ex_date >= since),
-      );
+    for (const [symbol, records] of found) {
+      const simulated = records.every(row => row.action_id) ? simulate(symbol, since) : [];
+      found.set(symbol, [...records.filter(row => row.ex_date >= since), ...simulated]);
+    }
     return found;
   };
 }

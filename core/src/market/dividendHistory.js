@@ -66,10 +66,9 @@ export const yearAfter = date => addDays(date, YEAR_DAYS);
 export function lastYearOf(history, today, dateOf = payment => payment.ex_date) {
   const past = history.filter(payment => !payment.is_special && dateOf(payment) <= today);
   const [latest, previous] = [past.at(-1), past.at(-2)];
+  if (!latest) return [];
   const drift = Math.min(MOST_DRIFT_DAYS, previous ? daysFrom(previous.ex_date, latest.ex_date) / 2 : Infinity);
-  return past.filter(
-    payment =>
-      daysFrom(latest.ex_date, payment.ex_date) + YEAR_DAYS > drift &&
-      daysFrom(dateOf(payment), today) - YEAR_DAYS <= drift,
-  );
+  const succeededBy = addDays(latest.ex_date, Math.floor(drift) - YEAR_DAYS);
+  const overdueBefore = addDays(today, -Math.floor(drift) - YEAR_DAYS);
+  return past.filter(payment => payment.ex_date > succeededBy && dateOf(payment) >= overdueBefore);
 }

@@ -46,10 +46,11 @@ function setup(ctx) {
     },
     async account => {
       const today = sydneyDate(ctx.clock.now());
-      return {
-        years: incomeByYear(await listPayments(ctx, account), today),
-        forecast: forecastIncome(await holdingsWithHistory(ctx, account, today), today, ctx.prices.fxRate()),
-      };
+      const [payments, holdings] = await Promise.all([
+        listPayments(ctx, account),
+        holdingsWithHistory(ctx, account, today),
+      ]);
+      return { years: incomeByYear(payments, today), forecast: forecastIncome(holdings, today, ctx.prices.fxRate()) };
     },
   );
 }

@@ -45,8 +45,8 @@ export async function listPayments(ctx, account) {
   if (account.type === 'paper') return [];
   // Read in this order, a payment that is being made is found twice rather than missed, and its paid row stands.
   const rows = [...(await comingIncome(ctx, account)), ...(await paidIncome(ctx.db, account.id))];
-  const credits = await ctx.reports.frankingCredits(account);
-  const useOf = await usesOf(ctx, account);
+  if (rows.length === 0) return [];
+  const [credits, useOf] = await Promise.all([ctx.reports.frankingCredits(account), usesOf(ctx, account)]);
   return [...new Map(rows.map(row => [row.action_id, row])).values()]
     .filter(row => dec(row.gross).gt(0))
     .map(row => ({ ...present(ctx, row, credits), use: useOf.get(row.id) ?? null }))
