@@ -51,37 +51,39 @@ export function MonthChart({ months, series, height = 150 }) {
         onLayout={onLayout}
         style={{ height }}
       >
-        <Svg width={width} height={height} style={{ position: 'absolute' }}>
-          <Line x1={0} x2={width} y1={floor} y2={floor} stroke={colors.divider} />
-          {months.map((month, index) => {
-            const x = (index + 0.5) * step;
-            return (
-              <Fragment key={month.month}>
-                {series.map(({ field, color }, level) => (
-                  <Rect
-                    key={field}
-                    x={x - barWidth / 2}
-                    y={floor - heightOf(stacked(month, level + 1))}
-                    width={barWidth}
-                    height={heightOf(month[field])}
-                    rx={2}
-                    fill={color}
-                  />
-                ))}
-                {!isMasked && stacked(month) > 0 && (
-                  <SvgText x={x} y={floor - heightOf(stacked(month)) - 5} fill={colors.text} {...lettering}>
-                    {brief(stacked(month))}
-                  </SvgText>
-                )}
-                {(step >= ROOM_FOR_NAME || index % 2 === 0) && (
-                  <SvgText x={x} y={height - 4} fill={colors.muted} {...lettering}>
-                    {nameOf(month.month, 'LLL')}
-                  </SvgText>
-                )}
-              </Fragment>
-            );
-          })}
-        </Svg>
+        {width > 0 && (
+          <Svg width={width} height={height} style={{ position: 'absolute' }}>
+            <Line x1={0} x2={width} y1={floor} y2={floor} stroke={colors.divider} />
+            {months.map((month, index) => {
+              const x = (index + 0.5) * step;
+              return (
+                <Fragment key={month.month}>
+                  {series.map(({ field, color }, level) => (
+                    <Rect
+                      key={field}
+                      x={x - barWidth / 2}
+                      y={floor - heightOf(stacked(month, level + 1))}
+                      width={barWidth}
+                      height={heightOf(month[field])}
+                      rx={2}
+                      fill={color}
+                    />
+                  ))}
+                  {!isMasked && stacked(month) > 0 && (
+                    <SvgText x={x} y={floor - heightOf(stacked(month)) - 5} fill={colors.text} {...lettering}>
+                      {brief(stacked(month))}
+                    </SvgText>
+                  )}
+                  {(step >= ROOM_FOR_NAME || index % 2 === 0) && (
+                    <SvgText x={x} y={height - 4} fill={colors.muted} {...lettering}>
+                      {nameOf(month.month, 'LLL')}
+                    </SvgText>
+                  )}
+                </Fragment>
+              );
+            })}
+          </Svg>
+        )}
       </View>
       {series.length > 1 && <Legend parts={series} />}
     </Stack>

@@ -1,13 +1,18 @@
 import { HOUR_MS } from '@brolga/core/calendar/dates';
 import { reinvestmentApproval, spendsIncome } from '@brolga/core/plans/reinvestment';
-import { useMutation, useQuery } from '@tanstack/react-query';
-import { apiQuery, askNow, usePolling } from '../../hooks';
-import { changeAccount, useAccountList, useAccountPart } from '../accounts';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
+import { apiQuery, askNow, pagedQuery, usePolling } from '../../hooks';
+import { changeAccount } from '../accounts';
 import { useApproval } from '../approval';
 
+const partQuery = ({ id }, part, options) => apiQuery(['accounts', id, part], `/accounts/${id}/${part}`, options);
+const paymentsQuery = ({ id }, params) =>
+  pagedQuery({ queryKey: ['accounts', id, 'income', params], path: `/accounts/${id}/income`, params });
+
 /** `params` is a financial `year`, a `symbol`, or both. */
-export const usePayments = (account, params, options) => useAccountList(account.id, 'income', { params, ...options });
-export const useIncomeSummary = account => useAccountPart(account.id, 'income/summary');
+export const usePayments = (account, params, options) =>
+  useInfiniteQuery({ ...askNow(paymentsQuery(account, params)), ...options });
+export const useIncomeSummary = account => useQuery(askNow(partQuery(account, 'income/summary')));
 
 const historyQuery = symbol =>
   apiQuery(['instruments', symbol, 'dividends'], `/instruments/${encodeURIComponent(symbol)}/dividends`);
@@ -15,7 +20,7 @@ const historyQuery = symbol =>
 export const usePaymentHistory = symbol => useQuery({ ...historyQuery(symbol), meta: usePolling(HOUR_MS) });
 export const prefetchPaymentHistory = symbol => askNow(historyQuery(symbol));
 
-export const useChoices = (account, options) => useAccountPart(account.id, 'reinvestment', options);
+export const useChoices = (account, options) => useQuery(askNow(partQuery(account, 'reinvestment', options)));
 
 /** Saves a holding's `choice`, or without a `symbol` the account's. One that spends income is approved in `words`. */
 export function useChooseIncome(account, symbol) {

@@ -3,17 +3,21 @@ import { reportFilename } from '@brolga/core/reports/filename';
 import { yearAt, yearsBetween } from '@brolga/core/tax/years';
 import { useMutation, useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
-import { UNREAD, usePagedQuery, usePolling } from '../../hooks';
+import { askNow, UNREAD, usePagedQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { downloadFile } from '../../services/api/download';
 import { showFailure, showToast } from '../../shared';
 import { changeAccount, useAccountPart } from '../accounts';
 import { useTradingRules } from '../instrument';
 
+// A selected answer that equals its placeholder stays the same object, so the screen is not drawn again.
+const asItIs = choices => choices;
+
 /** The server's years and date. Its last known time stands in, so that the first report need not wait for them. */
 export function useReportChoices(account) {
   const now = useTradingRules(UNREAD).data?.now;
   return useAccountPart(account.id, 'reports', {
+    select: asItIs,
     placeholderData:
       now >= new Date(account.created_at)
         ? { years: yearsBetween(yearAt(account.created_at), yearAt(now)), today: sydneyDate(now) }
@@ -22,13 +26,15 @@ export function useReportChoices(account) {
 }
 
 export const useReport = (account, name, params, options) =>
-  useQuery({
-    queryKey: ['accounts', account.id, 'report', name, params],
-    queryFn: ({ signal }) => api.get(`/accounts/${account.id}/reports/${name}`, { params, signal }),
-    // A report can run to thousands of lines, which is too much to keep for offline use.
-    meta: { persist: false },
-    ...options,
-  });
+  useQuery(
+    askNow({
+      queryKey: ['accounts', account.id, 'report', name, params],
+      queryFn: ({ signal }) => api.get(`/accounts/${account.id}/reports/${name}`, { params, signal }),
+      // A report can run to thousands of lines, which is too much to keep for offline use.
+      meta: { persist: false },
+      ...options,
+    }),
+  );
 
 /** The props of a DownloadButton for a report. */
 export const reportFile = (account, name, format, params) => ({
