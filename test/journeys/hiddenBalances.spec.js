@@ -39,13 +39,25 @@ const numbersOn = page =>
     return [document.body.innerText, ...spoken].join(' ').match(/\d[\d,]*(\.\d+)?/g) ?? [];
   });
 
+/** The prices streamed to a page so far. A moving price can pass through the very figure of a balance. */
+function watchPrices(page) {
+  const prices = new Set();
+  function note({ payload }) {
+    for (const [, price] of String(payload).matchAll(/"(?:bid|ask|last|high|low)":"([\d.]+)"/g))
+      prices.add(formatAmount(price));
+  }
+  page.on('websocket', socket => socket.on('framereceived', note));
+  return prices;
+}
+
 for (const [device, viewport] of Object.entries({ phone: PHONE, desktop: DESKTOP })) {
   test(`on a ${device}, no screen shows a hidden balance`, async ({ page, brolga, signIn }) => {
     test.slow();
     await page.setViewportSize(viewport);
     const { investor, ids } = await investorWithHoldings(brolga);
     const figures = await figuresOf(investor);
-    const shown = async () => (await numbersOn(page)).filter(number => figures.includes(number));
+    const prices = watchPrices(page);
+    const shown = async () => (await numbersOn(page)).filter(number => figures.includes(number) && !prices.has(number));
     await signIn('/portfolio?tab=positions', investor);
     await expect.poll(async () => (await shown()).length).toBeGreaterThan(3);
     await page.getByRole('button', { name: 'Hide balances' }).click();
