@@ -1,7 +1,7 @@
 import fs from 'node:fs';
 import { DAY_MS } from '#core/calendar/dates';
 import { openConsole } from '../support/reviewer.js';
-import { approveWithPassword, DESKTOP, expect, test } from './support/fixtures.js';
+import { approveWithPassword, DESKTOP, expect, test, whenStored } from './support/fixtures.js';
 import { confirmButton, figure, orderStatus, shownText, sizeField } from './support/ticket.js';
 
 // Tuesday 9 March 2027, 10:00 in New York.
@@ -143,6 +143,7 @@ test('Hide balances covers Convert, Withdraw, a transfer and the yield days', as
   await brolga.setClock(brolga.ctx.clock.now().getTime() + DAY_MS);
   await button(page, 'Hide balances').click();
   await expect(button(page, 'Show balances')).toBeVisible();
+  await whenStored(page, /hidesBalances\W+true/);
 
   for (const path of ['/cash/convert', '/cash/withdraw', `/transfers/${transferId}`, '/cash/yield']) {
     await page.goto(path);

@@ -1,4 +1,4 @@
-import { expect, test } from './support/fixtures.js';
+import { expect, test, whenStored } from './support/fixtures.js';
 
 test.use({ serviceWorkers: 'allow' });
 
@@ -10,7 +10,6 @@ test('Acceptance check 9: offline, Instrument Detail shows the cached quote with
 }) => {
   const price = text => page.getByText(text).filter({ visible: true }).first();
   const buy = page.getByRole('button', { name: 'Buy', exact: true });
-  const stored = async () => JSON.stringify(await context.storageState({ indexedDB: true }));
 
   async function expectCachedQuote() {
     await expect(page.getByText(/Price as of .*\d\d:\d\d/)).toBeVisible();
@@ -30,7 +29,7 @@ test('Acceptance check 9: offline, Instrument Detail shows the cached quote with
   await expectCachedQuote();
 
   await test.step('also when the app is opened without a network', async () => {
-    await expect.poll(stored).toMatch(/queryKey\W+instruments\W+MSFT\W+queryHash.*431\.17/);
+    await whenStored(page, /queryKey\W+instruments\W+MSFT\W+queryHash.*431\.17/);
     await page.reload();
     await expectCachedQuote();
   });
@@ -52,7 +51,7 @@ test('a sign-out made offline reaches the server when the network returns, also 
   await page.getByRole('button', { name: 'Sign out' }).click();
   await context.setOffline(true);
   await page.locator('[aria-modal]').getByRole('button', { name: 'Sign out' }).click();
-  await expect.poll(async () => JSON.stringify(await context.storageState({ indexedDB: true }))).toContain('SignOut');
+  await whenStored(page, 'SignOut');
   await page.reload();
   await expect(page.getByRole('button', { name: 'Sign in' })).toBeVisible();
   expect(await browsers()).toHaveLength(1);

@@ -1,6 +1,6 @@
 import { comingWednesday, inSydney, legsOf, planner } from '../server/plans/planner.js';
 import { accepted } from '../support/sandbox.js';
-import { approveWithPassword, expect, test } from './support/fixtures.js';
+import { approveWithPassword, expect, test, whenStored } from './support/fixtures.js';
 import { addAuthenticator } from './support/passkey.js';
 import { figure, shownText } from './support/ticket.js';
 
@@ -166,6 +166,7 @@ test('Hide balances covers plans, baskets and their runs', async ({ page, brolga
 
   await signIn('/', investor);
   await button(page, 'Hide balances').click();
+  await whenStored(page, /hidesBalances\W+true/);
   for (const path of ['/invest', '/invest?tab=baskets', '/invest?tab=history', plan, basket, `${basket}/invest`, run]) {
     await page.goto(path);
     await expect(shownText(page, /••••••/).first()).toBeVisible();
@@ -179,10 +180,13 @@ test("a link to a plan opens it in the plan's own account", async ({ page, brolg
   const investor = await planner(brolga, { cash: { AUD: '5000' } });
   const plan = await investor.plan({ 'VAS.AX': 100 });
   const paper = accepted(await investor.post('/paper'));
+  const whenChosen = id => whenStored(page, new RegExp(`accountId\\W+${id}\\W+preferences`));
   await signIn(`/portfolio?account=${paper.id}`, investor);
   await expect(shownText(page, 'PAPER').first()).toBeVisible();
+  await whenChosen(paper.id);
   await page.goto(`/plans/${plan.id}`);
   await expect(shownText(page, 'Active')).toBeVisible();
+  await whenChosen(investor.account_id);
   await page.goto('/portfolio');
   await expect(shownText(page, /5,000\.00/).first()).toBeVisible();
   await expect(shownText(page, 'PAPER')).toHaveCount(0);

@@ -62,6 +62,8 @@ test('trade files are dragged in or picked, matched, checked and moved in', asyn
   await page.getByRole('checkbox').click();
   await press('Approve transfer');
   await approveWithPassword(page, investor);
+  // A page that is left before the answer comes opens the transfer at its next start.
+  await expect(page).toHaveURL(/\/moves\//);
   const transfers = async () =>
     accepted(await investor.get(`/accounts/${investor.account_id}/holding-transfers`)).items;
   await expect

@@ -48,3 +48,7 @@ export async function approveWithPassword(page, { password }) {
   await field.fill(password);
   await field.press('Enter');
 }
+
+/** Waits for the browser to store something. A page that is left sooner loses what it was still writing. */
+export const whenStored = (page, pattern) =>
+  expect.poll(async () => JSON.stringify(await page.context().storageState({ indexedDB: true }))).toMatch(pattern);
