@@ -40,7 +40,7 @@ function PersonFields({ path, person, structure, onRemove }) {
   const { t, field, application, isUploading } = useOpenForm();
   return (
     <>
-      <LineField name={`${path}.legal_name`} />
+      <LineField name={`${path}.legal_name`} autoFocus={!person.legal_name} />
       <BirthDateField name={`${path}.dob`} />
       {structure.hasOwners && <Checkbox {...field(`${path}.is_officer`)} label={t('people.isDirector')} />}
       {hasStakes(structure) && <StakeField path={path} structure={structure} />}
