@@ -1,6 +1,9 @@
 import { WALLET } from '../support/belongings.js';
+import { sharedFund } from '../support/members.js';
 import { accepted } from '../support/sandbox.js';
 import { approveWithPassword, expect, test } from './support/fixtures.js';
+import { enlargeText } from './support/largeText.js';
+import { faultsOn } from './support/pageFaults.js';
 import { figure, shownText } from './support/ticket.js';
 
 const DEPOSIT_ADDRESS = '1A1zP1eP5QGefi2DMPTfTL5SLmv7DivfNa';
@@ -46,4 +49,27 @@ test('a fund declares its wallet, is told where to send, and sees coins of unkno
   await page.goto('/crypto');
   await expect(figure(page, 'Crypto value')).toContainText('49,990.00');
   await expect(figure(page, 'Cost')).toContainText('Unknown');
+});
+
+test('a second admin reads the whole address in large text, and lets coins go', async ({ page, brolga, signIn }) => {
+  const { owner, trustee, path } = await sharedFund(brolga, { crypto: true });
+  const make = async (things, body) =>
+    accepted(await owner.post(`${path}/${things}`, { ...body, approval: owner.approval })).id;
+  await brolga.pin('BTC-USD', '100000');
+  await owner.order({ symbol: 'BTC-USD', notional: '400' });
+  const walletId = await make('wallets', WALLET);
+  await brolga.ctx.db.models.Wallet.update({ usable_at: brolga.ctx.clock.now() }, { where: { id: walletId } });
+  const holdings = [{ symbol: 'BTC-USD', qty: '0.002' }];
+  const move = `/moves/${await make('moves', { direction: 'out', wallet_id: walletId, holdings })}`;
+
+  await page.setViewportSize({ width: 360, height: 740 });
+  await enlargeText(page);
+  await signIn(move, trustee);
+  await expect(shownText(page, '0.002 BTC')).toBeVisible();
+  expect(await faultsOn(page, [move, '/approvals'], { onlyText: true })).toEqual([]);
+  await expect(page.getByRole('heading', { name: WALLET.address })).toBeVisible();
+  await page.getByRole('button', { name: 'Approve' }).click();
+  await approveWithPassword(page, trustee);
+  await expect(shownText(page, /Approved by/)).toBeVisible();
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
 });

@@ -57,8 +57,8 @@ export function checkMovable(instrument, qty) {
 }
 
 export const isOfCoins = ({ symbol }) => marketOf(symbol) === 'CRYPTO';
-export const unitsOf = holding =>
-  `${formatQty(holding.qty)} ${isOfCoins(holding) ? tickerOf(holding.symbol) : holding.symbol}`;
+export const nameOf = holding => (isOfCoins(holding) ? tickerOf(holding.symbol) : holding.symbol);
+export const unitsOf = holding => `${formatQty(holding.qty)} ${nameOf(holding)}`;
 export const describeHoldings = holdings =>
   holdings.length === 1 ? unitsOf(holdings[0]) : `${holdings.length} holdings`;
 

@@ -6,7 +6,7 @@ import { Tappable } from '../buttons/Tappable';
 import { Gradient } from '../graphics/Gradient';
 
 const HEADING = { columnGap: space.sm };
-const WHOLE_TITLE = { flexGrow: 1, flexShrink: 1 };
+const WHOLE_TITLE = { flexGrow: 1, flexShrink: 1, minWidth: 0 };
 
 function Heading({ title, trailing, variant }) {
   const wraps = useHasLargeText();
