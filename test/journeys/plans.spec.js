@@ -1,4 +1,5 @@
 import { comingWednesday, inSydney, legsOf, planner } from '../server/plans/planner.js';
+import { payer } from '../support/debits.js';
 import { accepted } from '../support/sandbox.js';
 import { approveWithPassword, expect, test, whenStored } from './support/fixtures.js';
 import { addAuthenticator } from './support/passkey.js';
@@ -190,4 +191,21 @@ test("a link to a plan opens it in the plan's own account", async ({ page, brolg
   await page.goto('/portfolio');
   await expect(shownText(page, /5,000\.00/).first()).toBeVisible();
   await expect(shownText(page, 'PAPER')).toHaveCount(0);
+});
+
+test('a skipped run says where its direct debit went', async ({ page, brolga, signIn }) => {
+  const today = comingWednesday(brolga);
+  await brolga.setClock(inSydney(today, '09:00'));
+  const { plan, approve, ...login } = await payer(brolga);
+  accepted(await approve());
+  await brolga.setClock(inSydney(plan.start_date, '08:00'));
+  await signIn(`/plans/${plan.id}`, login);
+  await button(page, 'Skip next run').click();
+  await expect(shownText(page, 'Kept as cash')).toBeVisible();
+
+  await brolga.setClock(inSydney(plan.start_date));
+  await expect(page.getByRole('listitem').filter({ hasText: 'Run skipped' })).toContainText('left in your cash');
+  await button(page, /You skipped this run/).click();
+  await expect(shownText(page, 'None of your cash was spent.')).toBeVisible();
+  await expect(figure(page, 'Returned to your cash')).toHaveCount(0);
 });

@@ -18,6 +18,12 @@ export const DISHONOURS = {
   unstated: 'No reason given',
 };
 
+/** The bank's own words, and what they mean where a customer would not know. */
+export function explainDishonour(reason) {
+  const meaning = reason === 'refer_to_customer' ? ', which usually means too little money in the account' : '';
+  return `"${DISHONOURS[reason]}"${meaning}`;
+}
+
 export const REQUEST_ENDINGS = {
   cancelled: 'It was cancelled.',
   replaced: 'A new request took its place.',

@@ -1,5 +1,5 @@
 import { formatDate, sydneyDate } from '@brolga/core/calendar/dates';
-import { DISHONOURS } from '@brolga/core/debits/terms';
+import { explainDishonour } from '@brolga/core/debits/terms';
 import { useTranslation } from 'react-i18next';
 import { Timeline } from '../../shared';
 import { useMoney } from '../accounts';
@@ -23,8 +23,10 @@ function arrival(t, { status, paid_at: paidAt }) {
 function investing(t, { status, run, run_date: runDate, is_run_ahead: isRunAhead, paid_at: paidAt }) {
   if (status === 'dishonoured' && !(paidAt && run)) return null;
   if (run?.outcome === 'placed' && !run.has_orders) return { title: t('steps.carried'), time: dayOf(run.at) };
-  if (run)
-    return { ...(run.outcome !== 'placed' && FAILED), title: t(`steps.outcomes.${run.outcome}`), time: dayOf(run.at) };
+  if (run) {
+    const unspent = { ...FAILED, detail: status === 'paid' && t('steps.leftInCash') };
+    return { ...(run.outcome !== 'placed' && unspent), title: t(`steps.outcomes.${run.outcome}`), time: dayOf(run.at) };
+  }
   if (isRunAhead) return { ...AHEAD, title: t('steps.invests'), time: formatDate(runDate) };
   return { icon: 'cash', isAhead: !paidAt, title: t('steps.keptAsCash'), detail: t('steps.noRun') };
 }
@@ -33,7 +35,7 @@ const dishonour = (t, { reason, paid_at: paidAt, dishonoured_at: at }) =>
   at && {
     ...FAILED,
     title: t(paidAt ? 'steps.takenBack' : 'steps.dishonoured'),
-    detail: DISHONOURS[reason],
+    detail: explainDishonour(reason),
     time: dayOf(at),
   };
 

@@ -29,6 +29,7 @@ export const strings = {
     invests: 'The plan invests it',
     outcomes: { placed: 'Invested', skipped: 'Run skipped', missed: 'Run missed' },
     carried: 'Carried to the next run',
+    leftInCash: 'The money was left in your cash',
     keptAsCash: 'Kept as cash',
     noRun: 'Its run was paused, skipped or moved',
   },

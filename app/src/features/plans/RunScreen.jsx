@@ -77,7 +77,7 @@ function Run({ run }) {
           ))}
         </Section>
       )}
-      <RunSums run={run} carries={carries} mask={mask} />
+      {!run.reason && <RunSums run={run} carries={carries} mask={mask} />}
       <SourceLink run={run} />
     </>
   );

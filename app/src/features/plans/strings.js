@@ -200,7 +200,7 @@ export const strings = {
       downtime: 'Brolga could not run it in time',
       outage: 'The market could not be traded that day',
     },
-    nothingTaken: 'No cash was taken.',
+    nothingTaken: 'None of your cash was spent.',
     orders_one: '{{count}} order · {{amount}}',
     orders_other: '{{count}} orders · {{amount}}',
     noOrders: 'No orders this time',

@@ -1,5 +1,5 @@
 import { formatDate } from '#core/calendar/dates';
-import { DISHONOURS, REQUEST_ENDINGS } from '#core/debits/terms';
+import { explainDishonour, REQUEST_ENDINGS } from '#core/debits/terms';
 import { formatMoney } from '#core/format';
 import { pathTo } from '#core/paths';
 
@@ -33,10 +33,7 @@ export const lapsedException = runDate => ({
   message: `Direct debits for the runs of ${formatDate(runDate)} were not sent to the bank in time, and are not drawn. Their customers have been told.`,
 });
 
-export function whyDishonoured(reason) {
-  const meaning = reason === 'refer_to_customer' ? ', which usually means too little money in the account' : '';
-  return `Your bank dishonoured it: "${DISHONOURS[reason]}"${meaning}.`;
-}
+export const whyDishonoured = reason => `Your bank dishonoured it: ${explainDishonour(reason)}.`;
 
 export function dishonourNotice(debit, isRunAhead) {
   const sentences = [
