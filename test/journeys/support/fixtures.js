@@ -6,16 +6,28 @@ export { expect };
 export { DESKTOP, PHONE } from './chromium.js';
 
 export const test = base.extend({
-  /** For `startTestSandbox`. Files with equal options share a sandbox, so one that moves the clock sets its own. */
-  sandboxOptions: [{}, { scope: 'worker', option: true }],
+  /** For `startTestSandbox`, for a whole file. */
+  sandboxOptions: [{}, { option: true }],
 
-  brolga: [
-    async ({ sandboxOptions }, provide) => {
-      const brolga = await startTestSandbox(sandboxOptions);
-      await provide(brolga);
-      await brolga.close();
+  /** Each file has a sandbox to itself, since chance decides which files a worker takes. */
+  sandboxOf: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
+    async ({}, provide) => {
+      let current;
+      await provide(async (file, options) => {
+        if (current?.file === file) return current.brolga;
+        await current?.brolga.close();
+        current = { file, brolga: await startTestSandbox(options) };
+        return current.brolga;
+      });
+      await current?.brolga.close();
     },
     { scope: 'worker', timeout: 120_000 },
+  ],
+
+  brolga: [
+    async ({ sandboxOf, sandboxOptions }, provide, { file }) => provide(await sandboxOf(file, sandboxOptions)),
+    { timeout: 120_000 },
   ],
 
   baseURL: ({ brolga }, provide) => provide(brolga.url),
