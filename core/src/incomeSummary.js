@@ -47,8 +47,9 @@ export function incomeByYear(payments, today) {
 
 function repeatLastYear({ qty, currency, history }, today, fxRate) {
   const payDateOf = payment => payment.pay_date ?? payment.ex_date;
+  const units = dec(qty);
   return lastYearOf(history, today, payDateOf).map(payment => {
-    const { gross, franking_credit } = dividendFor(payment, qty);
+    const { gross, franking_credit } = dividendFor(payment, units);
     const due = yearAfter(payDateOf(payment));
     const gross_aud = inAud(gross, currency, fxRate);
     return { pay_date: due > today ? due : today, amount: payment.amount, gross_aud, franking_credit };
@@ -57,13 +58,15 @@ function repeatLastYear({ qty, currency, history }, today, fxRate) {
 
 /** What `holdings`, each `{ symbol, qty, currency, history }`, would earn if last year's ordinary payments came again. */
 export function forecastIncome(holdings, today, fxRate) {
-  const repeated = holdings.map(holding => ({ ...holding, payments: repeatLastYear(holding, today, fxRate) }));
+  const repeated = holdings.map(holding => ({ payments: repeatLastYear(holding, today, fxRate), ...holding }));
   const earners = repeated.filter(({ payments }) => payments.length > 0);
   const all = earners.flatMap(({ payments }) => payments);
   const months = new Map(monthsFrom(today, 13).map(month => [month, []]));
   for (const payment of all) months.get(monthOf(payment.pay_date)).push(payment);
-  const totals = earners.map(({ history, payments, ...holding }) => ({
-    ...holding,
+  const totals = earners.map(({ symbol, qty, currency, payments }) => ({
+    symbol,
+    qty,
+    currency,
     per_unit: sumOf(payments, 'amount'),
     gross_aud: grossAudOf(payments),
   }));

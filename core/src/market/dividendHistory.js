@@ -32,18 +32,18 @@ const outranks = (a, b) => !isConfirmed(b) && (isConfirmed(a) || Number(a.saved_
 /** One record of each payment: what an operator confirmed, or else what the latest file said. */
 export const withoutSuperseded = records =>
   records.filter(record => {
-    const rivals = records.filter(other => outranks(other, record));
-    return rivals.length === 0 || !rivals.some(recordOf(record, records));
+    const isOutranking = other => outranks(other, record);
+    return !records.some(isOutranking) || !records.filter(isOutranking).some(recordOf(record, records));
   });
 
 /** An instrument's payments, oldest first, for each of today's units. One that goes ex on a split's date is on the old units. */
 export function historyOf(records, splits) {
   return withoutSuperseded(records)
-    .sort((a, b) => a.ex_date.localeCompare(b.ex_date) || a.is_special - b.is_special)
+    .sort((a, b) => (a.ex_date === b.ex_date ? a.is_special - b.is_special : a.ex_date < b.ex_date ? -1 : 1))
     .map(record => {
       const { ex_date, pay_date, amount, franked_pct, franking_credit, is_special, source } = record;
       const ratios = splits.filter(split => split.date >= ex_date).map(split => split.ratio);
-      const rescaled = value => value && ratios.reduce(rescalePrice, dec(value).toFixed());
+      const rescaled = value => value && ratios.reduce(rescalePrice, value);
       return {
         ex_date,
         pay_date,

@@ -19,7 +19,9 @@ async function holdingsWithHistory({ db, instruments, dividends }, account, toda
     addDays(today, -FORECAST_READS_DAYS),
   );
   return held.map(({ symbol, qty }) => ({
-    ...{ symbol, qty, currency: instruments.get(symbol).currency },
+    symbol,
+    qty,
+    currency: instruments.get(symbol).currency,
     history: histories.get(symbol),
   }));
 }
