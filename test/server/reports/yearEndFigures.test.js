@@ -17,7 +17,8 @@ const valueOf = rows => ({ total_aud: sumOf(rows, 'Value (AUD)').toFixed(2) });
 
 /** The screen starts from the sums that it kept last time, and the pack from every line. Gives the screen's figures. */
 async function agreedFigures(investor, query) {
-  const figures = await report(investor, `year-end?${query}`);
+  const figures = await report(investor, `year-end?${query}&detail=totals`);
+  expect(await report(investor, `year-end?${query}`)).toMatchObject(figures);
   const pack = openPack(await report(investor, `year-end.zip?${query}`));
   expect(figures).toMatchObject({
     opening: valueOf(pack['valuation-opening.csv']),

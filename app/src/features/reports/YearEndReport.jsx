@@ -3,13 +3,15 @@ import { formatAmount, formatDecimal, formatQty, formatSigned } from '@brolga/co
 import { tickerOf } from '@brolga/core/instruments/symbols';
 import { dec } from '@brolga/core/money';
 import { useTranslation } from 'react-i18next';
-import { Badge, Panel, QueryView, ScrollBody, Shortened, Text, ValueRow } from '../../shared';
+import { AfterPaint, Badge, Panel, QueryView, ScrollBody, Shortened, Text, ValueRow } from '../../shared';
 import { useIsDesktop } from '../../theme';
 import { GainTotals } from './GainTotals';
 import { AudRow, ShareRow, SmallPrint, UnfinishedYear, Waiting } from './parts';
 import { useReport } from './queries';
 
 const UNITS_AT_FIRST = 20;
+// The reconciliation starts at the foot of the screen, or below it.
+const UNITS_IN_VIEW = 4;
 
 /** One asset's closing balance, over the sum that leads to it from the opening one. */
 function ReconciledLine({ label, format, line: { asset, opening, closing, ...flows } }) {
@@ -24,6 +26,31 @@ function ReconciledLine({ label, format, line: { asset, opening, closing, ...flo
       hint={[`${t('opening')} ${format(opening)}`, ...steps].join('\n')}
     />
   );
+}
+
+const unitLines = lines =>
+  lines.map(line => <ReconciledLine key={line.asset} label={tickerOf(line.asset)} line={line} format={formatQty} />);
+
+function Reconciliation({ report: { units, cash, is_reconciled: isReconciled } }) {
+  const { t } = useTranslation('reports', { keyPrefix: 'pack' });
+  const everyLine = (
+    <>
+      {/* A line that does not reconcile is never left behind the link. */}
+      <Shortened items={units} first={isReconciled ? UNITS_AT_FIRST : Infinity}>
+        {unitLines}
+      </Shortened>
+      {cash.map(line => (
+        <ReconciledLine
+          key={line.asset}
+          label={t('cash', { currency: line.asset })}
+          line={line}
+          format={formatAmount}
+        />
+      ))}
+    </>
+  );
+  if (units.length <= UNITS_IN_VIEW) return everyLine;
+  return <AfterPaint fallback={unitLines(units.slice(0, UNITS_IN_VIEW))}>{everyLine}</AfterPaint>;
 }
 
 function YearEnd({ account, report }) {
@@ -62,22 +89,7 @@ function YearEnd({ account, report }) {
           />
         }
       >
-        {/* A line that does not reconcile is never left behind the link. */}
-        <Shortened items={report.units} first={report.is_reconciled ? UNITS_AT_FIRST : Infinity}>
-          {lines =>
-            lines.map(line => (
-              <ReconciledLine key={line.asset} label={tickerOf(line.asset)} line={line} format={formatQty} />
-            ))
-          }
-        </Shortened>
-        {report.cash.map(line => (
-          <ReconciledLine
-            key={line.asset}
-            label={t('cash', { currency: line.asset })}
-            line={line}
-            format={formatAmount}
-          />
-        ))}
+        <Reconciliation report={report} />
       </Panel>
       <SmallPrint notes={report.gains.notes} />
     </>
@@ -85,7 +97,7 @@ function YearEnd({ account, report }) {
 }
 
 export function YearEndReport({ account, params, controls }) {
-  const query = useReport(account, 'year-end', params);
+  const query = useReport(account, 'year-end', { ...params, detail: 'totals' });
   return (
     <ScrollBody onRefresh={query.refetch}>
       {controls}

@@ -16,7 +16,16 @@ const withoutLines = ({ transactions, cash_statement, statement, gains: { dispos
   ...totals,
   gains,
 });
-const ON_SCREEN = { tax: withoutLines, 'year-end': withoutLines };
+const totalOf = ({ date, total_aud }) => ({ date, total_aud });
+const withTotals = ({ opening, closing, ...rest }) => ({
+  opening: totalOf(opening),
+  closing: totalOf(closing),
+  ...rest,
+});
+const ON_SCREEN = {
+  tax: withoutLines,
+  'year-end': (figures, { detail }) => withoutLines(detail === 'totals' ? withTotals(figures) : figures),
+};
 
 /** A report's `figures`, and the `job` that read them. */
 export async function readReport(name, { format, when, ...request }, query) {
@@ -27,5 +36,5 @@ export async function readReport(name, { format, when, ...request }, query) {
 /** What a screen shows of a report, as JSON. */
 export async function figuresAsJson(name, request, query) {
   const { figures } = await readReport(name, request, query);
-  return JSON.stringify(ON_SCREEN[name]?.(figures) ?? figures);
+  return JSON.stringify(ON_SCREEN[name]?.(figures, request) ?? figures);
 }

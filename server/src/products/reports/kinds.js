@@ -9,6 +9,7 @@ import {
   statementQuery,
   statementSchema,
   valuationSchema,
+  yearEndQuery,
   yearEndSchema,
   yearQuery,
 } from './schemas.js';
@@ -19,13 +20,26 @@ export const REPORTS = [
   { name: 'tax', title: 'Tax statement', query: statementQuery, response: statementSchema, formats: ['pdf'] },
   { name: 'capital-gains', title: 'Capital gains', query: yearQuery, response: gainsSchema, formats: ['pdf', 'csv'] },
   { name: 'valuation', title: 'Valuation', query: dateQuery, response: valuationSchema, formats: ['pdf', 'csv'] },
-  { name: 'year-end', title: 'Year-end pack', query: yearQuery, response: yearEndSchema, formats: ['zip'] },
+  {
+    name: 'year-end',
+    title: 'Year-end pack',
+    query: yearEndQuery,
+    fileQuery: yearQuery,
+    response: yearEndSchema,
+    formats: ['zip'],
+  },
   { name: 'export', title: 'Export', query: exportQuery, response: exportSchema, formats: ['zip'] },
 ];
 
 /** Each report in each of its formats. The holder and their accountant download the same files. */
-export const REPORT_FILES = REPORTS.flatMap(({ formats, ...report }) =>
-  formats.map(format => ({ ...report, format, file: `${report.name}.${format}`, type: CONTENT_TYPES[format] })),
+export const REPORT_FILES = REPORTS.flatMap(({ formats, query, fileQuery = query, ...report }) =>
+  formats.map(format => ({
+    ...report,
+    query: fileQuery,
+    format,
+    file: `${report.name}.${format}`,
+    type: CONTENT_TYPES[format],
+  })),
 );
 
 function describePeriod({ year, date, program, from, to }) {

@@ -86,7 +86,8 @@ export function createReportMaker(ctx) {
     const now = new Date(ctx.clock.now().getTime() + 1);
     const sums = name === 'year-end' && !format ? await yearSumsOf(account, now) : undefined;
     const live = await pricesFor(ctx, name, query, { subject, now, sums });
-    return { subject, now, live, sums, format, scope: query.scope, when: query.year ?? query.date ?? query };
+    const { scope, detail } = query;
+    return { subject, now, live, sums, format, scope, detail, when: query.year ?? query.date ?? query };
   }
 
   async function admit(account) {

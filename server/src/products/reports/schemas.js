@@ -8,6 +8,12 @@ import { cash, currency, date, decimal, id, timestamp, z } from '#platform/http'
 export const year = z.coerce.number().int().min(FIRST_YEAR).max(2200).describe('2027 is 1 July 2026 to 30 June 2027');
 const scope = z.enum(SCOPES).default('all');
 export const yearQuery = z.object({ year, scope });
+export const yearEndQuery = yearQuery.extend({
+  detail: z
+    .enum(['full', 'totals'])
+    .default('full')
+    .describe('`totals` gives only the date and total of each valuation'),
+});
 export const statementQuery = z.object({ year });
 const day = givenDate().refine(text => text >= '1999', 'must be in 1999 or later');
 export const dateQuery = z.object({ date: day, scope });
@@ -126,7 +132,7 @@ export const yearEndSchema = z
   .object({
     ...period,
     status: status.describe("That of the year's tax figures"),
-    ...fields(['opening', 'closing'], valuationSchema),
+    ...fields(['opening', 'closing'], z.union([valuationSchema, z.object({ date, total_aud: cash.nullable() })])),
     gains: gainTotals,
     income: z.object({
       ...fields(

@@ -9,7 +9,7 @@ import { byColumn } from '#platform/byColumn';
 
 // Reports read in many short queries and hold no transaction, so an order never waits long behind one.
 // Most are made in a worker thread, which has no models and starts sooner for importing no other area.
-// A `job` is `{ query, subject, scope, now, live, sums, withCsv }`.
+// A `job` is `{ query, subject, scope, detail, now, live, sums, withCsv }`.
 export const workerQueries = db => db.query;
 
 const LISTED_PAGE = 1000;
@@ -223,15 +223,19 @@ export function confirmationPages(job, { from, until }) {
   return walk(job, { sql: confirmedIn(job), columns: CONFIRMATION_COLUMNS, start: '0', bind });
 }
 
+const pricedOn = date => `LEFT JOIN instruments ON instruments.symbol = current_symbol
+  LEFT JOIN valuing_prices closing ON closing.symbol = wanted.symbol AND closing.date = ${date}`;
+const PRICES = `SELECT wanted.symbol, multiplier, closing.price
+  FROM unnest($1::text[], $2::text[]) wanted (symbol, current_symbol) ${pricedOn('$3')}`;
+export const closingPrices = (job, symbols, currentSymbols, date) => job.query(PRICES, [symbols, currentSymbols, date]);
+
 const EVIDENCE = `
   SELECT wanted.symbol, name, multiplier, closing.price, closing.source AS price_source, closing.at AS price_at,
     published.close AS published_price, published.source AS published_source, published.date::text AS published_on,
     (SELECT jsonb_agg(ratio || jsonb_build_object('is_in_effect', effective_at < $5) ORDER BY effective_at) FROM price_splits
      WHERE symbol IN (wanted.symbol, current_symbol) AND date >= published.date) AS splits
-  FROM unnest($1::text[], $2::text[], $3::date[]) wanted (symbol, current_symbol, date)
-  LEFT JOIN daily_prices published ON published.symbol = current_symbol AND published.date = wanted.date
-  LEFT JOIN instruments ON instruments.symbol = current_symbol
-  LEFT JOIN valuing_prices closing ON closing.symbol = wanted.symbol AND closing.date = $4`;
+  FROM unnest($1::text[], $2::text[], $3::date[]) wanted (symbol, current_symbol, date) ${pricedOn('$4')}
+  LEFT JOIN daily_prices published ON published.symbol = current_symbol AND published.date = wanted.date`;
 export const priceEvidence = (job, symbols, currentSymbols, publishedOn, { date, until }) =>
   job.query(EVIDENCE, [symbols, currentSymbols, publishedOn, date, until]);
 

@@ -1,7 +1,7 @@
 import { addDays, isWeekend, weekdayOf } from '#core/calendar/dates';
 import { marketOf } from '#core/instruments/symbols';
 import { inUnitsOf } from '#core/market/splitPrices';
-import { priceEvidence } from '../sql.js';
+import { closingPrices, priceEvidence } from '../sql.js';
 
 const FRIDAY = 5;
 
@@ -20,10 +20,17 @@ function inUnitsHeld({ splits, ...evidence }) {
   return { ...evidence, published_price: restated, published_source: `${source}, restated for a split` };
 }
 
-/** The price of each of `holdings` at the end of a day, and the published close beside it, by that day's symbol. */
+const symbolsOf = holdings => ['symbol', 'current_symbol'].map(field => holdings.map(holding => holding[field]));
+const bySymbol = (job, rows, isFinal, present = row => row) =>
+  new Map(rows.map(row => [row.symbol, present(isFinal ? row : Object.assign(row, job.live.get(row.symbol)))]));
+
+/** The price of each of `holdings` at the end of a day, by that day's symbol. */
+export const readPrices = async (job, holdings, { date, isFinal }) =>
+  bySymbol(job, await closingPrices(job, ...symbolsOf(holdings), date), isFinal);
+
+/** The same with its source, and the published close beside it. */
 export async function readEvidence(job, holdings, { date, until, isFinal }) {
-  const [symbols, currentSymbols] = ['symbol', 'current_symbol'].map(field => holdings.map(holding => holding[field]));
-  const published = symbols.map(symbol => publishedOn(symbol, date));
-  const rows = await priceEvidence(job, symbols, currentSymbols, published, { date, until });
-  return new Map(rows.map(row => [row.symbol, inUnitsHeld(isFinal ? row : { ...row, ...job.live.get(row.symbol) })]));
+  const published = holdings.map(({ symbol }) => publishedOn(symbol, date));
+  const rows = await priceEvidence(job, ...symbolsOf(holdings), published, { date, until });
+  return bySymbol(job, rows, isFinal, inUnitsHeld);
 }

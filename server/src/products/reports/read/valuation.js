@@ -4,7 +4,7 @@ import { currencyOfMarket, FX_SYMBOL, marketOf } from '#core/instruments/symbols
 import { CURRENCIES, dec, sum, toCents, ZERO } from '#core/money';
 import { inAud } from '#core/valuation';
 import { balancePages, symbolChangesSince } from '../sql.js';
-import { readEvidence } from './evidence.js';
+import { readEvidence, readPrices } from './evidence.js';
 import { cutOff } from './period.js';
 
 async function addUp(pages, asset, amount) {
@@ -31,21 +31,20 @@ export async function readValuation(job, date, pages = balancePages(job, cutOff(
   const isFinal = date < sydneyDate(job.now);
   const held = await readHeld(job, until, pages.units);
   const wanted = [{ symbol: FX_SYMBOL, current_symbol: FX_SYMBOL }, ...held];
-  const evidence = await readEvidence(job, wanted, { date, until, isFinal });
+  const read = job.detail === 'totals' ? readPrices : readEvidence;
+  const evidence = await read(job, wanted, { date, until, isFinal });
   const rate = evidence.get(FX_SYMBOL);
 
   const holdings = held.map(holding => {
     const { name, multiplier, ...priced } = evidence.get(holding.symbol);
     const currency = currencyOfMarket(marketOf(holding.symbol));
     const value = priced.price === null ? null : toCents(holding.qty.times(multiplier ?? 1).times(priced.price));
-    return {
-      ...priced,
-      ...holding,
+    return Object.assign(priced, holding, {
       name: name ?? holding.symbol,
       currency,
       value,
       value_aud: inAud(value, currency, rate.price),
-    };
+    });
   });
   const totals = await addUp(pages.cash, 'currency', 'amount');
   const balances = CURRENCIES.map(currency => ({ currency, balance: totals.get(currency) ?? ZERO }));
