@@ -1,4 +1,5 @@
 import { addDays, DAY_MS } from '../calendar/dates.js';
+import { exact } from '../decimalText.js';
 import { dec } from '../money.js';
 import { rescalePrice } from './splitPrices.js';
 
@@ -43,7 +44,7 @@ export function historyOf(records, splits) {
     .map(record => {
       const { ex_date, pay_date, amount, franked_pct, franking_credit, is_special, source } = record;
       const ratios = splits.filter(split => split.date >= ex_date).map(split => split.ratio);
-      const rescaled = value => value && ratios.reduce(rescalePrice, value);
+      const rescaled = value => value && ratios.reduce(rescalePrice, exact(value));
       return {
         ex_date,
         pay_date,
