@@ -8,7 +8,6 @@ import { firstDayOf, lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { download } from '#platform/http';
 import { createWorkerPool } from '#platform/runtime';
 import { figuresAsJson } from './figures.js';
-import { bookFundCosts } from './funds/costChanges.js';
 import { readYearSums } from './read/yearSums.js';
 import { hasMoreToAssess, workerQueries } from './sql.js';
 import { subjectOf } from './subject.js';
@@ -81,7 +80,7 @@ export function createReportMaker(ctx) {
 
   async function prepare(account, report, query) {
     const { name, format } = report;
-    const [subject] = await Promise.all([subjectOf(ctx, account, report, query), bookFundCosts(ctx, account)]);
+    const subject = await subjectOf(ctx, account, report, query);
     // A millisecond on, so that a trade booked in this very instant is inside the report.
     const now = new Date(ctx.clock.now().getTime() + 1);
     const sums = name === 'year-end' && !format ? await yearSumsOf(account, now) : undefined;

@@ -1,21 +1,22 @@
 import { addDays, startOfSydneyDay } from '#core/calendar/dates';
 import { lastDayOf } from '#core/tax/years';
 import { entityNames } from '#identity/disclosures';
-import { fundYearsOf } from './funds/routes.js';
+import { bookFundCosts } from './funds/costChanges.js';
+import { fundYearsIn } from './funds/routes.js';
 import { taxpayerOf } from './taxpayer.js';
 
-/** What a report's figures depend on, apart from the books. */
+/** Brings the account's costs up to date, and gives what else a report's figures depend on. */
 async function taxFacts(ctx, account) {
   const { EarlierLoss, FinalStatement } = ctx.db.models;
   const byYear = async (Model, field) =>
     new Map((await Model.findAll({ where: { account_id: account.id }, raw: true })).map(row => [row.year, row[field]]));
-  const [taxpayer, fundYears, earlierLosses, restatedOn] = await Promise.all([
+  const [fundRecords, taxpayer, earlierLosses, restatedOn] = await Promise.all([
+    bookFundCosts(ctx, account),
     taxpayerOf(ctx, account),
-    fundYearsOf(ctx, account),
     byYear(EarlierLoss, 'amount'),
     byYear(FinalStatement, 'restated_on'),
   ]);
-  return { taxpayer, fundYears, earlierLosses, restatedOn };
+  return { taxpayer, fundYears: fundYearsIn(ctx, fundRecords), earlierLosses, restatedOn };
 }
 
 /** What only a file says: who the holder was on the report's last day, and what they had declared. */

@@ -4,8 +4,7 @@ import { lastDayOf } from '#core/tax/years';
 import { changeCost, historyRows, removeMovement, restate } from '#money/books';
 import { readDividends } from '../read/dividends.js';
 import { workerQueries } from '../sql.js';
-
-const CAUSE = 'fund_statement';
+import { COST_CAUSE as CAUSE, readFundRecords } from './records.js';
 
 const fromDistribution = ({ symbol_now: symbol, entitled_before: at, year, components }) => ({
   symbol,
@@ -30,13 +29,7 @@ function fromStatement({ symbol, year, components }, transfers) {
   }));
 }
 
-async function wantedChanges({ db }, account) {
-  const { FundStatement, Movement } = db.models;
-  const where = { account_id: account.id };
-  const paid = await readDividends({ query: workerQueries(db), subject: { account } });
-  const statements = await FundStatement.findAll({ where, raw: true });
-  const arrivals = { where: { ...where, kind: 'transfer_in' }, order: ['seq'], raw: true };
-  const transfers = statements.length > 0 ? await Movement.findAll(arrivals) : [];
+function wantedChanges(paid, { statements, transfers }) {
   return [
     ...paid.filter(payment => payment.components).map(fromDistribution),
     ...statements.flatMap(statement => fromStatement(statement, transfers)),
@@ -61,11 +54,14 @@ function rebook(ctx, book, symbol, changes) {
 /**
  * Brings an account's parcels and past sales into line with its funds' components and entered statements. Those follow
  * from imports, payments, reversals and transfers in any order, so whatever reads a cost base calls this first.
+ * Gives the fund records that it went by.
  */
 export async function bookFundCosts(ctx, account) {
-  const wanted = await wantedChanges(ctx, account);
-  const where = { account_id: account.id, kind: 'change_cost', cause: CAUSE };
-  const booked = await ctx.db.models.Movement.findAll({ where, raw: true });
+  const [paid, records] = await Promise.all([
+    readDividends({ query: workerQueries(ctx.db), subject: { account } }),
+    readFundRecords(ctx, account),
+  ]);
+  const [wanted, booked] = [wantedChanges(paid, records), records.booked];
   for (const symbol of new Set([...wanted, ...booked].map(change => change.symbol))) {
     const [changes, standing] = [wanted, booked].map(all => all.filter(change => change.symbol === symbol));
     if (describe(changes) === describe(standing)) continue;
@@ -73,4 +69,5 @@ export async function bookFundCosts(ctx, account) {
     await ctx.books.run({ account, load, decide: book => rebook(ctx, book, symbol, changes) });
   }
   await ctx.corporateActions.restate(account.id);
+  return records;
 }

@@ -7,6 +7,7 @@ import { lastDayOf, yearAt, yearsBetween } from '#core/tax/years';
 import { listOf, symbol as givenSymbol, z } from '#platform/http';
 import { recheck } from '../announceStatements.js';
 import { fundYearSchema, year as givenYear } from '../schemas.js';
+import { readFundRecords } from './records.js';
 
 function yearsElsewhere({ parcels, at }, today) {
   const dated = parcels.filter(parcel => parcel.acquired_at).map(parcel => ({ ...parcel, held_since: at }));
@@ -17,19 +18,20 @@ function yearsElsewhere({ parcels, at }, today) {
 }
 
 /** Each ended year in which an Australian fund's units were held before they came to Brolga, and each one entered. */
-export async function fundYearsOf({ db, instruments, clock }, account) {
-  const where = { account_id: account.id };
+export function fundYearsIn({ instruments, clock }, { statements, transfers }) {
   const years = new Map();
   const add = fundYear => years.set(`${fundYear.symbol} ${fundYear.year}`, fundYear);
-  for (const transfer of await db.models.Movement.findAll({ where: { ...where, kind: 'transfer_in' }, raw: true })) {
+  for (const transfer of transfers) {
     const instrument = instruments.get(transfer.symbol);
     if (instrument.class !== 'etf' || domicileOf(instrument) !== 'AU') continue;
     for (const year of yearsElsewhere(transfer, sydneyDate(clock.now())))
       add({ symbol: transfer.symbol, year, components: null });
   }
-  for (const entered of await db.models.FundStatement.findAll({ where, raw: true })) add(entered);
+  for (const entered of statements) add(entered);
   return [...years.values()].sort((a, b) => a.symbol.localeCompare(b.symbol) || b.year - a.year);
 }
+
+const fundYearsOf = async (ctx, account) => fundYearsIn(ctx, await readFundRecords(ctx, account));
 
 export function addFundStatementRoutes(ctx) {
   const { FundStatement } = ctx.db.models;
