@@ -7,17 +7,8 @@ import { createInstrumentSearch } from './searchInstruments.js';
 export { pageOfRanked } from './pageOfRanked.js';
 export { layEndToEnd } from './postings.js';
 export { factSourceSchema, instrumentSchema, searchText } from './schemas.js';
-export { createScoreboard } from './scoreboard.js';
 export { relevance } from './searchInstruments.js';
-export {
-  createTickerIndex,
-  createWordIndex,
-  findQuery,
-  findWord,
-  queryWords,
-  TICKER_AND_NAME,
-  wordsOf,
-} from './textIndex.js';
+export { createTickerIndex, createWordIndex, scoreQuery, TICKER_AND_NAME, wordsOf } from './textIndex.js';
 export { classWordsOf } from './vocabulary.js';
 
 export const instrumentsArea = {

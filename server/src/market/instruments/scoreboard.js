@@ -13,7 +13,8 @@ export function createScoreboard(size) {
   let count = 0;
   let everyWord = 1;
 
-  function addRun(bit, { run: { positions, weights, from, to }, worth, bonus }) {
+  /** Scores a run of postings for the word whose bit is `bit`. */
+  function add(bit, { positions, weights, from, to }, worth, bonus) {
     for (let at = from; at < to; at += 1) {
       const position = positions[at];
       const mark = marks[position];
@@ -40,14 +41,14 @@ export function createScoreboard(size) {
     /** The positions with any of the words, in no order. */
     marked: () => marked.subarray(0, count),
 
-    /** Starts again, with what `findWord` found for each word. */
-    tally(foundByWord) {
+    /** Starts on a query of so many words. */
+    reset(words) {
       while (count > 0) marks[marked[--count]] = 0;
       // Without words there is still a bit to lack.
-      everyWord = (1 << Math.max(1, foundByWord.length)) - 1;
-      for (let word = 0; word < foundByWord.length; word += 1)
-        for (const found of foundByWord[word]) addRun(1 << word, found);
+      everyWord = (1 << Math.max(1, words)) - 1;
     },
+
+    add,
 
     /** Makes a position a match, whatever words it has, with at least this score. */
     raise(position, score) {

@@ -1,6 +1,5 @@
 import { SEARCH_CLASSES } from '#core/instruments/symbols';
-import { createScoreboard } from './scoreboard.js';
-import { createTickerIndex, createWordIndex, findQuery, TICKER_AND_NAME } from './textIndex.js';
+import { createTickerIndex, createWordIndex, scoreQuery, TICKER_AND_NAME } from './textIndex.js';
 import { classWordsOf } from './vocabulary.js';
 
 const WELL_KNOWN_BONUS = 5;
@@ -29,8 +28,8 @@ export function createInstrumentSearch(registry) {
     if (!query) return listed;
     index.words ??= createWordIndex(listed, TICKER_AND_NAME, classWordsOf);
     index.raiseTickers ??= createTickerIndex(listed);
-    const board = (index.board ??= createScoreboard(listed.length));
-    board.tally(findQuery(query, index.words));
+    const { board } = index.words;
+    scoreQuery(query, [index.words]);
     index.raiseTickers(query, board);
     return board
       .matches()

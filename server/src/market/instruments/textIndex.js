@@ -1,7 +1,7 @@
 import SearchableMap from 'minisearch/SearchableMap';
 import { tickerOf } from '#core/instruments/symbols';
 import { packPostings } from './postings.js';
-import { MAX_WORDS } from './scoreboard.js';
+import { createScoreboard, MAX_WORDS } from './scoreboard.js';
 import { FILLER, formsOf, otherWordsFor, synonymsOf } from './vocabulary.js';
 
 const WORTH = { word: 1, plural: 0.95, otherName: 0.9, prefix: 0.75, synonym: 0.9, swap: 0.75, typo: 0.5 };
@@ -39,7 +39,7 @@ function append(map, term, ...values) {
 }
 
 /** The words of a query that a match must have. */
-export function queryWords(query) {
+function queryWords(query) {
   const words = [...new Set(wordsOf(query))].slice(0, MAX_WORDS);
   const telling = words.filter(word => !FILLER.has(word));
   return telling.length > 0 ? telling : words;
@@ -64,53 +64,63 @@ export function createWordIndex(things, fields, labelsOf = () => ({})) {
     for (const [label, weight] of Object.entries(labelsOf(thing))) append(labels, label, position, weight);
   });
   const words = packPostings(postings);
-  return { words, spellings: SearchableMap.from(words.runs), labels: packPostings(labels) };
+  return {
+    words,
+    spellings: SearchableMap.from(words.runs),
+    labels: packPostings(labels),
+    board: createScoreboard(things.length),
+  };
 }
 
 const swapsOf = word =>
   Array.from(word.slice(1), (letter, at) => word.slice(0, at) + letter + word[at] + word.slice(at + 2));
 
-function addRuns(found, { runs }, terms, worth, bonus = 0) {
+/** This and the next two give how many runs they scored. */
+function scoreTerms(board, bit, { runs }, terms, worth, bonus = 0) {
+  let found = 0;
   for (const term of terms) {
     const run = runs.get(term);
-    if (run) found.push({ run, worth, bonus });
+    if (!run) continue;
+    board.add(bit, run, worth, bonus);
+    found += 1;
   }
+  return found;
 }
 
-function asMeant({ words, labels }, { word, forms, synonyms }) {
-  const found = [];
-  addRuns(found, words, [word], WORTH.word, AS_TYPED_BONUS);
-  addRuns(found, words, forms.slice(1), WORTH.plural, AS_TYPED_BONUS);
-  addRuns(found, labels, forms, WORTH.word, AS_TYPED_BONUS);
-  addRuns(found, words, synonyms, WORTH.synonym);
-  addRuns(found, labels, synonyms, WORTH.synonym);
-  const run = words.longerThan(word);
-  if (run) found.push({ run, worth: WORTH.prefix, bonus: AS_TYPED_BONUS });
-  return found;
+function scoreAsMeant({ words, labels, board }, bit, forms, synonyms) {
+  const found =
+    scoreTerms(board, bit, words, forms.slice(0, 1), WORTH.word, AS_TYPED_BONUS) +
+    scoreTerms(board, bit, words, forms.slice(1), WORTH.plural, AS_TYPED_BONUS) +
+    scoreTerms(board, bit, labels, forms, WORTH.word, AS_TYPED_BONUS) +
+    scoreTerms(board, bit, words, synonyms, WORTH.synonym) +
+    scoreTerms(board, bit, labels, synonyms, WORTH.synonym);
+  const longer = words.longerThan(forms[0]);
+  if (longer) board.add(bit, longer, WORTH.prefix, AS_TYPED_BONUS);
+  return longer ? found + 1 : found;
 }
 
 /** Two neighbouring letters swapped count as one slip, and the likeliest. */
-function asCorrected({ words, spellings }, word, typos) {
-  const found = [];
-  addRuns(found, words, swapsOf(word), WORTH.swap);
-  addRuns(found, words, spellings.fuzzyGet(word, typos).keys(), WORTH.typo);
-  return found;
-}
+const scoreAsCorrected = ({ words, spellings, board }, bit, word, typos) =>
+  scoreTerms(board, bit, words, swapsOf(word), WORTH.swap) +
+  scoreTerms(board, bit, words, [...spellings.fuzzyGet(word, typos).keys()], WORTH.typo);
 
-/** For each word index, what one word finds there. `exact` allows no synonym or slip. */
-export function findWord(word, indexes, { exact = false } = {}) {
-  const mostTypos = exact ? 0 : typosAllowed(word);
-  const meant = { word, forms: formsOf(word), synonyms: exact ? [] : synonymsOf(word) };
-  let found = indexes.map(index => asMeant(index, meant));
+function scoreWord(word, bit, indexes, exact) {
+  const forms = formsOf(word);
+  const synonyms = exact ? [] : synonymsOf(word);
+  let found = 0;
+  for (const index of indexes) found += scoreAsMeant(index, bit, forms, synonyms);
   // Only a word that matches nothing as typed is taken for a slip.
-  for (let typos = 1; typos <= mostTypos && found.every(runs => runs.length === 0); typos += 1) {
-    found = indexes.map(index => asCorrected(index, word, typos));
+  for (let typos = 1; found === 0 && !exact && typos <= typosAllowed(word); typos += 1) {
+    for (const index of indexes) found += scoreAsCorrected(index, bit, word, typos);
   }
-  return found;
 }
 
-/** What each word of a query finds in one index. */
-export const findQuery = (query, index, options) => queryWords(query).map(word => findWord(word, [index], options)[0]);
+/** Scores a query on the `board` of each word index, over the last query's scores. `exact` allows no synonym or slip. */
+export function scoreQuery(query, indexes, { exact = false } = {}) {
+  const words = queryWords(query);
+  for (const { board } of indexes) board.reset(words.length);
+  words.forEach((word, number) => scoreWord(word, 1 << number, indexes, exact));
+}
 
 /** Gives a function that raises on a scoreboard the things whose ticker is, or starts with, the query. */
 export function createTickerIndex(things) {

@@ -4,14 +4,11 @@ import { companyKey } from '#core/catalogue/holdings';
 import { tickerOf } from '#core/instruments/symbols';
 import {
   classWordsOf,
-  createScoreboard,
   createTickerIndex,
   createWordIndex,
-  findQuery,
-  findWord,
   layEndToEnd,
-  queryWords,
   relevance,
+  scoreQuery,
   TICKER_AND_NAME,
 } from '#market/instruments';
 
@@ -57,14 +54,18 @@ export function createFundMatcher(funds, holdingsByFund) {
   const companyWords = createWordIndex(companies, COMPANY_FIELDS);
   const raiseTickers = createTickerIndex(funds);
   const prominence = Float32Array.from(funds, fund => relevance(fund, 0));
-  const own = createScoreboard(funds.length);
-  const named = createScoreboard(companies.length);
-  const onTopic = createScoreboard(funds.length);
+  const own = ownWords.board;
+  const named = companyWords.board;
   // Every search writes over these, since making an array takes longer than filling it.
   const howMatched = new Uint8Array(funds.length);
   const weights = new Float32Array(funds.length);
   const companyAt = new Uint32Array(funds.length);
   const matched = new Uint32Array(funds.length);
+
+  function noteOwn(found, everyWord) {
+    for (let at = 0; at < found.length; at += 1)
+      if (own.marks[found[at]] === everyWord) howMatched[found[at]] = BY_OWN_TEXT;
+  }
 
   /** The words that a fund's own text lacks must all be in one company's name, as in "vanguard nvidia". */
   function noteHolders(found, everyWord) {
@@ -100,16 +101,14 @@ export function createFundMatcher(funds, holdingsByFund) {
       : null;
 
   return {
-    /** Gives the positions that match, and for any of them its rank and the holding that it matched by. They hold until the next match. */
+    /** Gives the positions that match, and for any of them its rank and the holding that it matched by. They hold until this or `about` is next called. */
     match(query) {
-      const indexes = query.length >= SHORTEST_HOLDING_QUERY ? [ownWords, companyWords] : [ownWords];
-      const found = queryWords(query).map(word => findWord(word, indexes));
-      own.tally(found.map(([inFunds]) => inFunds));
+      const isLongEnough = query.length >= SHORTEST_HOLDING_QUERY;
+      scoreQuery(query, isLongEnough ? [ownWords, companyWords] : [ownWords]);
       raiseTickers(query, own);
-      named.tally(found.map(([, inCompanies = []]) => inCompanies));
       howMatched.fill(0);
-      for (const position of own.matches()) howMatched[position] = BY_OWN_TEXT;
-      noteHolders(named.marked(), own.everyWord());
+      noteOwn(own.marked(), own.everyWord());
+      if (isLongEnough) noteHolders(named.marked(), own.everyWord());
       return { positions: positionsMatched(), rankOf, holdingOf };
     },
 
@@ -117,8 +116,8 @@ export function createFundMatcher(funds, holdingsByFund) {
     about(topic) {
       const isAbout = new Uint8Array(funds.length);
       for (const text of readChoices(topic)) {
-        onTopic.tally(findQuery(text, ownWords, { exact: true }));
-        for (const position of onTopic.matches()) isAbout[position] = 1;
+        scoreQuery(text, [ownWords], { exact: true });
+        for (const position of own.matches()) isAbout[position] = 1;
       }
       return at => isAbout[at];
     },

@@ -66,12 +66,10 @@ export function createFundSearch(funds, holdingsByFund) {
   }
 
   return query => {
+    const isOnTopic = query.topic && matcher.about(query.topic);
     const match = query.q ? matcher.match(query.q) : undefined;
     const candidates = match?.positions ?? everything;
-    const { positions, facetsJson } = narrow(
-      query.topic ? candidates.filter(matcher.about(query.topic)) : candidates,
-      query,
-    );
+    const { positions, facetsJson } = narrow(isOnTopic ? candidates.filter(isOnTopic) : candidates, query);
     const page = pageOfRanked(rank(positions, match, query), query, at => funds[at].symbol);
     return {
       next_cursor: page.next_cursor,
