@@ -29,7 +29,7 @@ async function simulator({ db, clock }) {
 function addSimulatedHistory(ctx) {
   const { records: readStored } = ctx.dividends;
   ctx.dividends.records = async (symbols, since = '') => {
-    const [found, simulate] = [await readStored(symbols), await simulator(ctx)];
+    const [found, simulate] = await Promise.all([readStored(symbols), simulator(ctx)]);
     for (const [symbol, records] of found) {
       const simulated = records.every(row => row.action_id) ? simulate(symbol, since) : [];
       found.set(symbol, [...records.filter(row => row.ex_date >= since), ...simulated]);

@@ -1,5 +1,5 @@
 import { formatAmount } from '@brolga/core/format';
-import { DateTime } from 'luxon';
+import { Info } from 'luxon';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -13,7 +13,9 @@ const AXIS_HEIGHT = 20;
 const WIDEST_BAR = 32;
 const ROOM_FOR_NAME = 26;
 
-const nameOf = (month, pattern) => DateTime.fromISO(month, { locale: 'en-US' }).toFormat(pattern);
+const [SHORT_NAMES, NAMES] = ['short', 'long'].map(length => Info.months(length, { locale: 'en-US' }));
+const nameOf = (month, names) => names[Number(month.slice(5)) - 1];
+const inFull = month => `${nameOf(month, NAMES)} ${month.slice(0, 4)}`;
 
 /** At most four characters, to fit above a bar on a phone. */
 function brief(amount) {
@@ -40,7 +42,7 @@ export function MonthChart({ months, series, height = 150 }) {
   const step = width / months.length;
   const barWidth = Math.min(step * 0.6, WIDEST_BAR);
   const lettering = { fontSize: 11, fontFamily: fonts.regular, textAnchor: 'middle' };
-  const spoken = paying.map(month => `${nameOf(month.month, 'LLLL yyyy')} ${formatAmount(stacked(month).toFixed(2))}`);
+  const spoken = paying.map(month => `${inFull(month.month)} ${formatAmount(stacked(month).toFixed(2))}`);
 
   return (
     <Stack gap={space.xs}>
@@ -76,7 +78,7 @@ export function MonthChart({ months, series, height = 150 }) {
                   )}
                   {(step >= ROOM_FOR_NAME || index % 2 === 0) && (
                     <SvgText x={x} y={height - 4} fill={colors.muted} {...lettering}>
-                      {nameOf(month.month, 'LLL')}
+                      {nameOf(month.month, SHORT_NAMES)}
                     </SvgText>
                   )}
                 </Fragment>

@@ -32,8 +32,10 @@ function setup(ctx) {
     records: (symbols, since) => rowsBySymbol(Dividend, symbols, since && { ex_date: { [Op.gte]: since } }),
     /** A Map from each symbol to its payments, as `historyOf` gives them. */
     async history(symbols, since) {
-      const records = await ctx.dividends.records(symbols, since);
-      const splits = await rowsBySymbol(UnitChange, symbols);
+      const [records, splits] = await Promise.all([
+        ctx.dividends.records(symbols, since),
+        rowsBySymbol(UnitChange, symbols),
+      ]);
       return new Map(symbols.map(symbol => [symbol, historyOf(records.get(symbol), splits.get(symbol))]));
     },
     addConfirmed: record => Dividend.create(record),

@@ -12,7 +12,12 @@ const FORECAST_READS_DAYS = 730;
 async function holdingsWithHistory({ db, instruments, dividends }, account, today) {
   if (account.type === 'paper') return [];
   const where = { account_id: account.id, qty: { [Op.gt]: 0 } };
-  const positions = await db.models.Position.findAll({ where, order: ['symbol'], raw: true });
+  const positions = await db.models.Position.findAll({
+    attributes: ['symbol', 'qty'],
+    where,
+    order: ['symbol'],
+    raw: true,
+  });
   const held = positions.filter(({ symbol }) => ['share', 'etf'].includes(instruments.get(symbol).class));
   const histories = await dividends.history(
     held.map(({ symbol }) => symbol),
