@@ -190,7 +190,7 @@ test("a listed fund says what its own page does, and a row only what the app's l
   expect(fundListSchema.parse(full)).toEqual(full);
   expect(matched_holding.name).toMatch(/nvidia/i);
   expect(await get(`/etfs/${fund.symbol}`)).toMatchObject(fund);
-  expect(fund).not.toHaveProperty('sources');
+  for (const field of ['sources', 'countries', 'pds_url']) expect(fund).not.toHaveProperty(field);
   expect(fund.summary).toContain('Its fee');
 
   expect(full).toMatchObject(rows);

@@ -76,8 +76,18 @@ export const fundSchema = z
   })
   .openapi('Fund');
 
-// Sources would be half of a page.
-export const listedFundSchema = z.object(fundFields).omit({ sources: true });
+// A list leaves these to the fund's own route. Sources alone would be half of a page.
+export const listedFundSchema = z
+  .object(fundFields)
+  .omit({
+    sources: true,
+    category: true,
+    domicile: true,
+    franked_pct: true,
+    countries: true,
+    pds_url: true,
+    tmd_url: true,
+  });
 export const fundRowSchema = only(listedFundSchema, IN_A_ROW);
 
 export const fundListSchema = listOf(
