@@ -193,7 +193,12 @@ test("a listed fund says what its own page does, and a row only what the app's l
   for (const field of ['sources', 'countries', 'pds_url']) expect(fund).not.toHaveProperty(field);
   expect(fund.summary).toContain('Its fee');
 
-  expect(full).toMatchObject(rows);
+  expect(rows.facets).toBeNull();
+  expect(full).toMatchObject({ ...rows, facets: expect.any(Object) });
+  const filtered = { market: 'ASX', sort: '-net_assets' };
+  expect({ ...(await get('/etfs', filtered)), facets: null }).toMatchObject(
+    await get('/etfs', { ...filtered, detail: 'row' }),
+  );
   expect(Object.keys(rows.items[0])).toEqual(expect.arrayContaining(['name', 'matched_holding', ...FIGURE_SORTS]));
   expect(rows.items[0]).not.toHaveProperty('summary');
   // What one search matched a fund by is not kept for the next.

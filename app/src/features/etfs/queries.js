@@ -19,6 +19,15 @@ const fundsQuery = params =>
 export const useFunds = params => useInfiniteQuery(fundsQuery(params));
 export const prefetchFunds = params => askNow(fundsQuery(params));
 
+/** How many funds each filter would give. A list's rows come without these counts. */
+export const useFundCounts = ({ sort, ...filters }) =>
+  useApiQuery(['etfs', 'counts', filters], '/etfs', {
+    params: { ...filters, limit: 1 },
+    placeholderData: keepPreviousData,
+    staleTime,
+    meta: { persist: false },
+  });
+
 const fundQuery = symbol => apiQuery(['etfs', 'fund', symbol], `/etfs/${encodeURIComponent(symbol)}`, { staleTime });
 
 export const useFund = symbol => useQuery({ ...fundQuery(symbol), enabled: Boolean(symbol) });

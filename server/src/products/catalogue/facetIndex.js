@@ -77,8 +77,14 @@ export function createFacetIndex(funds) {
   }
 
   /**
-   * Keeps the positions that pass every filter, which hold until the next call, and gives the facets as JSON. A value's
+   * Keeps the positions that pass every filter, which hold until the next call, and gives the facets as JSON if `isCounted`. A value's
    * count ignores its own facet's filter, so it is how many funds choosing that value would add.
    */
-  return (positions, filters) => ({ positions: keepAndCount(positions, choose(filters)), facetsJson: writeCounts() });
+  return (positions, filters, isCounted) => {
+    const active = choose(filters);
+    return {
+      positions: isCounted || active.length > 0 ? keepAndCount(positions, active) : positions,
+      facetsJson: isCounted ? writeCounts() : null,
+    };
+  };
 }

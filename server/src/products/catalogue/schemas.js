@@ -77,17 +77,15 @@ export const fundSchema = z
   .openapi('Fund');
 
 // A list leaves these to the fund's own route. Sources alone would be half of a page.
-export const listedFundSchema = z
-  .object(fundFields)
-  .omit({
-    sources: true,
-    category: true,
-    domicile: true,
-    franked_pct: true,
-    countries: true,
-    pds_url: true,
-    tmd_url: true,
-  });
+export const listedFundSchema = z.object(fundFields).omit({
+  sources: true,
+  category: true,
+  domicile: true,
+  franked_pct: true,
+  countries: true,
+  pds_url: true,
+  tmd_url: true,
+});
 export const fundRowSchema = only(listedFundSchema, IN_A_ROW);
 
 export const fundListSchema = listOf(
@@ -97,7 +95,7 @@ export const fundListSchema = listOf(
     facets: z
       .object(eachFacet(() => z.array(z.object({ value: z.string(), count: z.int() }))))
       .nullable()
-      .describe('On the first page'),
+      .describe('On the first page, unless `detail` is `row`'),
   },
 );
 

@@ -69,7 +69,8 @@ export function createFundSearch(funds, holdingsByFund) {
     const isOnTopic = query.topic && matcher.about(query.topic);
     const match = query.q ? matcher.match(query.q) : undefined;
     const candidates = match?.positions ?? everything;
-    const { positions, facetsJson } = narrow(isOnTopic ? candidates.filter(isOnTopic) : candidates, query);
+    const isCounted = !query.cursor && query.detail !== 'row';
+    const { positions, facetsJson } = narrow(isOnTopic ? candidates.filter(isOnTopic) : candidates, query, isCounted);
     const page = pageOfRanked(rank(positions, match, query), query, at => funds[at].symbol);
     return {
       next_cursor: page.next_cursor,
@@ -77,7 +78,7 @@ export function createFundSearch(funds, holdingsByFund) {
       positions: page.items,
       items: page.items.map(at => funds[at]),
       matchedHoldings: page.items.map(at => match?.holdingOf(at)),
-      facetsJson: query.cursor ? null : facetsJson,
+      facetsJson,
     };
   };
 }

@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FACETS, NOT_KNOWN } from '@brolga/core/catalogue/filters';
 import { formatQty } from '@brolga/core/format';
-import { Button, Chip, QueryView, Row, SearchField, Sheet, Stack, Text } from '../../../shared';
+import { Button, Chip, ListSkeleton, QueryView, Row, SearchField, Sheet, Stack, Text } from '../../../shared';
 import { space } from '../../../theme';
-import { useFunds } from '../queries';
+import { useFundCounts } from '../queries';
 import { SmallPrint } from '../SmallPrint';
 import { choiceLabel } from './choiceLabel';
 
@@ -55,7 +55,7 @@ function Facet({ facet, options, choices, isAlone }) {
 
 export function FilterSheet({ facets, choices, params, onClose }) {
   const { t } = useTranslation('etfs');
-  const query = useFunds(params);
+  const query = useFundCounts(params);
   const only = facets.length === 1 ? facets[0] : undefined;
   const count = query.data?.total;
   const footer = (
@@ -75,7 +75,7 @@ export function FilterSheet({ facets, choices, params, onClose }) {
       footer={footer}
       onClose={onClose}
     >
-      <QueryView query={query}>
+      <QueryView query={query} skeleton={<ListSkeleton rows={2} avatar={false} padded={false} />}>
         {data => (
           <Stack gap={space.lg}>
             {facets.map(facet => (
