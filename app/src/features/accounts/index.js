@@ -8,6 +8,8 @@ export { Blockers } from './Blockers';
 export { MaskButton, maskWithin, UnlessMasked, useIsMasked, useMask, useMaskWithin, useMoney } from './masking';
 export { NoAccount } from './NoAccount';
 export {
+  accountListQuery,
+  accountPartQuery,
   changeAccount,
   isPaper,
   useAccountAction,

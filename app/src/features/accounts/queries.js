@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@brolga/core/calendar/dates';
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
 import { useCallback } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import { useApiQuery, usePagedQuery, usePolling } from '../../hooks';
+import { pagedQuery, useApiQuery, usePolling } from '../../hooks';
 import { api } from '../../services/api';
 import { refreshAccount } from '../../services/cache/queryClient';
 import { showFailure } from '../../shared';
@@ -17,21 +17,24 @@ export const useAccounts = () => useApiQuery(['accounts'], '/accounts', { meta: 
 export const useAccountOf = record =>
   useAccounts().data?.items.find(account => account.id === record?.account_id) ?? { id: record?.account_id };
 
-const partQuery = (accountId, part) => ({
+export const accountPartQuery = (accountId, part) => ({
   queryKey: ['accounts', accountId, part],
   queryFn: () => api.get(`/accounts/${accountId}/${part}`),
   enabled: Boolean(accountId),
 });
 
 /** Reads `part` under an account. It is read again whenever the account changes. */
-export const useAccountPart = (accountId, part, options) => useQuery({ ...partQuery(accountId, part), ...options });
+export const useAccountPart = (accountId, part, options) =>
+  useQuery({ ...accountPartQuery(accountId, part), ...options });
 
-export const useAccountList = (accountId, part, options) =>
-  usePagedQuery({
+export const accountListQuery = (accountId, part, options) =>
+  pagedQuery({
     queryKey: ['accounts', accountId, part, options?.params],
     path: `/accounts/${accountId}/${part}`,
     ...options,
   });
+
+export const useAccountList = (...list) => useInfiniteQuery(accountListQuery(...list));
 
 /** Sends a change to `path` under an account, and resolves once the screens show it. */
 export async function changeAccount(account, method, path, body) {
@@ -47,14 +50,18 @@ export const useAccountAction = (accountId, mutationFn) =>
 // Prices stream, but weights and what counts as today's trades come from the server.
 export function usePositionsQuery() {
   const meta = usePolling(60_000);
-  return accountId => ({ ...partQuery(accountId, 'positions'), meta });
+  return accountId => ({ ...accountPartQuery(accountId, 'positions'), meta });
 }
 
 export const usePositions = accountId => useQuery(usePositionsQuery()(accountId));
 
 // Days that have ended do not change, so the key is one that a trade does not refetch.
 export const useDailyValues = accountId =>
-  useQuery({ ...partQuery(accountId, 'daily-values'), queryKey: ['daily-values', { accountId }], staleTime: HOUR_MS });
+  useQuery({
+    ...accountPartQuery(accountId, 'daily-values'),
+    queryKey: ['daily-values', { accountId }],
+    staleTime: HOUR_MS,
+  });
 
 /** The account that the user chose, or else their first active real one. With `realOnly` it is never the paper one. */
 export function useCurrentAccount({ realOnly = false } = {}) {

@@ -1,18 +1,14 @@
 import { HOUR_MS } from '@brolga/core/calendar/dates';
 import { reinvestmentApproval, spendsIncome } from '@brolga/core/plans/reinvestment';
 import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query';
-import { apiQuery, askNow, pagedQuery, usePolling } from '../../hooks';
-import { changeAccount } from '../accounts';
+import { apiQuery, askNow, usePolling } from '../../hooks';
+import { accountListQuery, accountPartQuery, changeAccount } from '../accounts';
 import { useApproval } from '../approval';
-
-const partQuery = ({ id }, part, options) => apiQuery(['accounts', id, part], `/accounts/${id}/${part}`, options);
-const paymentsQuery = ({ id }, params) =>
-  pagedQuery({ queryKey: ['accounts', id, 'income', params], path: `/accounts/${id}/income`, params });
 
 /** `params` is a financial `year`, a `symbol`, or both. */
 export const usePayments = (account, params, options) =>
-  useInfiniteQuery({ ...askNow(paymentsQuery(account, params)), ...options });
-export const useIncomeSummary = account => useQuery(askNow(partQuery(account, 'income/summary')));
+  useInfiniteQuery(askNow(accountListQuery(account.id, 'income', { params, ...options })));
+export const useIncomeSummary = account => useQuery(askNow(accountPartQuery(account.id, 'income/summary')));
 
 const historyQuery = symbol =>
   apiQuery(['instruments', symbol, 'dividends'], `/instruments/${encodeURIComponent(symbol)}/dividends`);
@@ -20,7 +16,8 @@ const historyQuery = symbol =>
 export const usePaymentHistory = symbol => useQuery({ ...historyQuery(symbol), meta: usePolling(HOUR_MS) });
 export const prefetchPaymentHistory = symbol => askNow(historyQuery(symbol));
 
-export const useChoices = (account, options) => useQuery(askNow(partQuery(account, 'reinvestment', options)));
+export const useChoices = (account, options) =>
+  useQuery(askNow({ ...accountPartQuery(account.id, 'reinvestment'), ...options }));
 
 /** Saves a holding's `choice`, or without a `symbol` the account's. One that spends income is approved in `words`. */
 export function useChooseIncome(account, symbol) {
