@@ -64,16 +64,18 @@ export const startRun = (kind, source, run, words) =>
 export const usePlanChange = plan =>
   useAccountAction(plan.account_id, async changes => remember('plans', await api.patch(`/plans/${plan.id}`, changes)));
 
-export const useRunsOf = (kind, source) =>
+const useListOf = (kind, source, part, limit) =>
   useInfiniteQuery(
     askNow(
       pagedQuery({
-        queryKey: [kind, source.id, 'runs', source.account_id],
-        path: runsPath(kind, source),
-        params: { limit: RUNS_AT_A_TIME },
+        queryKey: [kind, source.id, part, source.account_id],
+        path: `/${kind}/${source.id}/${part}`,
+        params: { limit },
       }),
     ),
   );
+
+export const useRunsOf = (kind, source) => useListOf(kind, source, 'runs', RUNS_AT_A_TIME);
 
 export const useGrowth = plan =>
   useQuery(askNow(apiQuery(['plans', plan.id, 'growth', plan.account_id], `/plans/${plan.id}/growth`)));
@@ -109,16 +111,7 @@ export const useRebalance = id => useRecord('rebalances', id);
 export const useRebalancePreview = (kind, source, request) =>
   usePreview(source.account_id, rebalancesPath(kind, source), request);
 
-export const useRebalancesOf = (kind, source) =>
-  useInfiniteQuery(
-    askNow(
-      pagedQuery({
-        queryKey: [kind, source.id, 'rebalances', source.account_id],
-        path: rebalancesPath(kind, source),
-        params: { limit: REBALANCES_AT_A_TIME },
-      }),
-    ),
-  );
+export const useRebalancesOf = (kind, source) => useListOf(kind, source, 'rebalances', REBALANCES_AT_A_TIME);
 
 export const startRebalance = (kind, source, request, words) =>
   sendMoneyRequest({
