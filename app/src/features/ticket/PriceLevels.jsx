@@ -16,6 +16,7 @@ const DRAG_SLOP = 4;
 const CLICK_AFTER_DRAG_MS = 300;
 const EDGE_ICONS = { above: 'arrow-up', below: 'arrow-down' };
 
+const titleOf = level => (level.isTight && level.shortTitle) || level.title;
 const figureOf = level => (level.onPress ? formatPrice : formatAveragePrice)(level.price);
 
 function Label({ level, icon }) {
@@ -25,7 +26,7 @@ function Label({ level, icon }) {
     <Row gap={3} style={[styles.label, { borderColor: colors[level.color] }]}>
       {icon && <Icon name={icon} size={13} tone={level.color} />}
       <Text variant="caption" weight="semibold" numberOfLines={1} allowFontScaling={false} style={styles.title}>
-        {(level.isTight && level.shortTitle) || level.title}
+        {titleOf(level)}
       </Text>
       <Text variant="caption" tone="muted" numeric allowFontScaling={false}>
         {figureOf(level)}
@@ -51,7 +52,8 @@ function Handle({ level, isMovable, onDrag, onDrop }) {
       onDrop(event.canceled ? null : event.translationY);
     },
   });
-  const named = { title: level.title, price: formatPrice(level.price) };
+  // Voice control goes by the words on show, so they come first.
+  const named = { title: titleOf(level), price: figureOf(level), whole: level.title };
   return (
     <GestureDetector gesture={drag} touchAction={isMovable ? 'none' : 'auto'}>
       <View collapsable={false} style={[styles.band, { top: level.y - LABEL_HEIGHT / 2 }]}>
@@ -59,7 +61,7 @@ function Handle({ level, isMovable, onDrag, onDrop }) {
         {isMovable && isDesktop && <View style={styles.grip} />}
         {level.x !== null && (
           <Tappable
-            label={t('lines.named', named)}
+            label={t(named.title === named.whole ? 'lines.named' : 'lines.namedBriefly', named)}
             onPress={() => !wasJustDragged.current && level.onPress()}
             style={[styles.target, { left: level.x }]}
           >

@@ -70,6 +70,7 @@ export const strings = {
     cost: 'Avg cost',
     shortCost: 'Cost',
     named: '{{title}} {{price}}, on the chart',
+    namedBriefly: '{{title}} {{price}}, on the chart: {{whole}}',
   },
   lists: { enlarge: 'Enlarge the lists', shrink: 'Enlarge the chart' },
   positions: {
