@@ -30,6 +30,7 @@ const SILENT = {
 
 // Every view measures the same, and low enough that a list draws several rows.
 const ROW_HEIGHT = 50;
+const MEASURES = [0, 0, WINDOW.width, ROW_HEIGHT];
 
 const VERSIONS = { ios: { osVersion: '27.0', interfaceIdiom: 'phone' }, android: { Version: 36, uiMode: 'normal' } };
 
@@ -47,7 +48,7 @@ export function nativeModules(device) {
     ExceptionsManager: { reportException: ({ message, extraData }) => fail(`${message}\n${extraData?.rawStack}`) },
     NativeMicrotasksCxx: { queueMicrotask },
     NativeDOMCxx: lenient(
-      { measureLayout: (node, parent, onFail, give) => give(0, 0, WINDOW.width, ROW_HEIGHT) },
+      { measureLayout: (node, parent, onFail, give) => give(...MEASURES), getBoundingClientRect: () => MEASURES },
       () => {},
     ),
     NativeReactNativeFeatureFlagsCxx: lenient({}, () => {}),
